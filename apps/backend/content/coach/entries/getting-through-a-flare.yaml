@@ -1,0 +1,1320 @@
+- id: what-is-a-flare
+  question: What is a gout flare?
+  phrasings:
+    - what is a gout attack
+    - is a flare the same as an attack
+    - what does flare up mean
+    - acute gout meaning
+    - what happens during a gout episode
+  keywords:
+    - what is a flare
+    - flare meaning
+    - acute gout
+    - gout episode
+  answer: >-
+    A flare, also called an attack, is a bout of inflammation caused by your body’s reaction to
+    uric acid crystals. The joint becomes severely painful, hot, swollen and often red. Flares
+    often start at night, reach their worst within a day, and last from a few days to about two
+    weeks. The first twinge is the time to begin the plan you agreed on with your doctor.
+  lessonId: a-flare-from-start-to-finish
+
+- id: flare-symptoms
+  question: What are the symptoms of gout?
+  phrasings:
+    - what does gout feel like
+    - signs of a gout attack
+    - what does a flare look like
+    - gout symptoms
+    - is it normal for the joint to be red hot and throbbing
+    - describe gout pain
+  keywords:
+    - symptoms
+    - feel like
+    - look like
+    - signs of gout
+    - throbbing
+  answer: >-
+    A gout flare brings sudden, severe pain in a joint, often in the foot or ankle. The joint is
+    usually hot, swollen and red, although redness can be harder to see on brown or black skin.
+    Even bedding can be too much. It often starts at night and peaks within a day. Fever,
+    chills, feeling sick or pain that keeps getting worse needs urgent care, because the joint
+    could be infected.
+  lessonId: a-flare-from-start-to-finish
+
+- id: flare-duration
+  question: How long does a flare last?
+  phrasings:
+    - how long does a gout attack last
+    - when will this pain go away
+    - how many days till a flare ends
+    - typical length of a flare up
+    - day 4 of gout how much longer
+    - gout recovery time
+  keywords:
+    - how long flare
+    - flare last
+    - duration
+    - how many days
+    - recovery time
+  answer: >-
+    A flare lasts from a few days to about two weeks. Without treatment, one to two weeks is
+    typical. Prescribed flare medicine should begin to help within 2 days, so call your doctor
+    if it hasn’t, or if pain lingers beyond about two weeks. Get urgent care if the pain keeps
+    getting worse, or if you have a fever or chills or feel sick.
+  lessonId: a-flare-from-start-to-finish
+
+- id: early-flare-signs
+  question: What are the early signs of a flare?
+  phrasings:
+    - how do i know an attack is coming
+    - i feel a twinge in my toe is a flare starting
+    - first signs of gout coming on
+    - warning before a flare up
+    - think a flare is brewing
+  keywords:
+    - early signs
+    - twinge
+    - coming on
+    - flare starting
+    - brewing
+  answer: >-
+    Flares come on fast, often at night, so there may be little warning. If you have had them
+    before, you may recognize the first twinge in the joint. Pain, heat and swelling then build,
+    usually peaking in less than 24 hours. That first twinge is the time to begin the plan you
+    agreed on with your doctor. Ask which early signs should tell you to start treatment.
+  lessonId: a-flare-from-start-to-finish
+
+- id: flares-at-night
+  question: Why do flares start at night?
+  phrasings:
+    - why is gout worse at night
+    - why does it always hit at 3am
+    - gout wakes me up in the middle of the night why
+    - attacks in the early morning
+    - nighttime flare reason
+  keywords:
+    - at night
+    - nighttime
+    - early morning
+    - overnight
+    - wakes me
+  answer: >-
+    The reason isn’t proven, but the pattern is real. In a study of 724 people with gout, flares
+    were more than twice as likely to start between midnight and 8 a.m. as in the daytime. That
+    was true even when people had not been drinking. Researchers suspect a cooler body, loss of
+    fluid during sleep, or a nightly dip in the hormone cortisol.
+  lessonId: a-flare-from-start-to-finish
+
+- id: flare-peak
+  question: When is a flare at its worst?
+  phrasings:
+    - when does gout pain peak
+    - which day of an attack is the worst
+    - how fast does gout come on
+    - can it start this suddenly
+    - what are the phases of a flare
+  keywords:
+    - peak
+    - worst day
+    - how fast
+    - sudden onset
+    - phases of a flare
+  answer: >-
+    Gout pain usually reaches its worst in less than 24 hours. You may go to bed feeling fine
+    and wake with a throbbing joint. After the peak, a flare eases more slowly, over a few days
+    to about two weeks. Pain that keeps getting worse doesn’t fit that pattern and needs urgent
+    care, as does a fever, chills or feeling sick. The joint could be infected.
+  lessonId: a-flare-from-start-to-finish
+
+- id: flare-without-treatment
+  question: Will a flare go away on its own?
+  phrasings:
+    - does gout go away by itself
+    - can i just wait out an attack
+    - do i have to take anything or will it pass
+    - ride out a flare without meds
+    - will it clear up with no medication
+  keywords:
+    - on its own
+    - by itself
+    - wait it out
+    - ride out
+    - flare without medicine
+  answer: >-
+    A flare usually does settle by itself, but without treatment that typically takes one to two
+    weeks. Prescribed flare medicine should begin to help within 2 days, so there is no need to
+    tough it out. The end of a flare is not the end of gout, either. Without treatment to lower
+    uric acid, the gaps between flares can shrink and the flares may last longer.
+  lessonId: a-flare-from-start-to-finish
+
+- id: flare-not-ending
+  question: What if my flare has lasted for weeks?
+  phrasings:
+    - gout attack going on 3 weeks
+    - flare wont go away
+    - can a flare last a month
+    - never ending gout attack
+    - had this flare for ages is that normal
+  keywords:
+    - lasted weeks
+    - won’t go away
+    - flare for a month
+    - never ending
+    - prolonged flare
+  answer: >-
+    Call your doctor. Most flares last from a few days to about two weeks, so a longer one needs
+    another look. Sometimes crystals cause inflammation that doesn’t settle, and sometimes the
+    pain comes from joint damage or a different condition. Get urgent care if the pain keeps
+    getting worse, or if you have a fever or chills, feel sick or can’t eat.
+  lessonId: a-flare-from-start-to-finish
+
+- id: lingering-pain
+  question: Why is my joint still sore or swollen after a flare?
+  phrasings:
+    - attack is over but toe still aches
+    - lingering pain after gout
+    - foot still puffy after the flare ended
+    - joint stiff after an attack
+    - dull ache between flares
+    - residual swelling wont go down
+  keywords:
+    - lingering
+    - still sore
+    - still swollen
+    - residual
+    - stiff
+    - dull ache
+  answer: >-
+    Flares ease more slowly than they start, and can take about two weeks to settle. If pain or
+    swelling lingers beyond that, call your doctor. Sometimes crystals cause inflammation that
+    doesn’t settle, which is called chronic gouty arthritis. Lasting pain can also come from
+    joint damage or from another condition. It takes an exam to tell which, so note how long it
+    has lasted.
+  lessonId: a-flare-from-start-to-finish
+
+- id: several-joints
+  question: Can a flare affect more than one joint?
+  phrasings:
+    - gout in both feet at once
+    - can gout move from one joint to another
+    - it spread from my toe to my ankle
+    - multiple joints flaring at the same time
+    - polyarticular gout
+    - pain jumped to the other foot
+  keywords:
+    - multiple joints
+    - both feet
+    - move to another joint
+    - polyarticular
+    - more than one joint
+  answer: >-
+    Yes. A flare often involves a single joint in the foot or ankle, but gout can also strike a
+    knee, hand, wrist or elbow. Tell your doctor promptly if several joints are inflamed at
+    once, since that can affect the choice of treatment. Note each joint when you log the flare.
+    Get urgent care if the pain keeps getting worse, or if you have a fever or chills or feel
+    sick.
+  lessonId: a-flare-from-start-to-finish
+
+- id: flare-frequency
+  question: How often do flares come back?
+  phrasings:
+    - will i get another attack
+    - how often do people get gout flares
+    - does gout always come back
+    - had one attack will it happen again
+    - how many flares a year is typical
+    - time between attacks
+  keywords:
+    - how often flares
+    - another attack
+    - come back
+    - recur
+    - happen again
+  answer: >-
+    It varies, and nobody can predict the date. Early on, flares may be months or years apart.
+    Without treatment to lower uric acid, the gaps can shrink and the flares may last longer.
+    Keep a record of each one, including the mild ones, because how often you flare helps you
+    and your doctor decide about treatment.
+  lessonId: a-flare-from-start-to-finish
+
+- id: flare-without-redness
+  question: Can it be a flare if the joint isn’t red or the pain is mild?
+  phrasings:
+    - gout without swelling
+    - can you have a mild gout attack
+    - no redness could it still be a flare
+    - mini flares
+    - what does gout look like on dark skin
+    - does a small niggle count as a flare
+  keywords:
+    - mild flare
+    - no redness
+    - without swelling
+    - mini flare
+    - dark skin
+    - niggle
+  answer: >-
+    It can be. Redness can be harder to see on brown or black skin, and not every flare has
+    every sign. Researchers look for three of four things in someone with known gout: they
+    believe it is a flare, their resting pain is above 3 out of 10, a joint is swollen, and a
+    joint is warm. That isn’t a self-test, so log mild episodes and show your doctor.
+  lessonId: a-flare-from-start-to-finish
+
+- id: skin-changes-after-flare
+  question: Is peeling or itchy skin over the joint part of a flare?
+  phrasings:
+    - skin peeling on my toe after gout
+    - toe itches as the attack fades
+    - flaky skin after a flare
+    - shiny skin over the gout joint
+    - why is my foot peeling where the swelling was
+  keywords:
+    - peeling after flare
+    - itchy joint
+    - flaky
+    - shiny skin
+  answer: >-
+    Our sources don’t cover peeling or itching over a joint. They describe a flare as pain,
+    heat, swelling and redness that ease within about two weeks. Show any skin change to your
+    doctor or pharmacist, and do so right away if it could be a rash from a medicine. Get urgent
+    care if the pain keeps getting worse, or if you have a fever or chills or feel sick.
+  lessonId: a-flare-from-start-to-finish
+
+- id: what-to-record
+  question: What should I write down about a flare?
+  phrasings:
+    - what details should i log for an attack
+    - how do i keep a gout diary
+    - is it worth tracking flares
+    - what to note when i have a flare up
+    - should i record small attacks
+  keywords:
+    - log a flare
+    - record
+    - diary
+    - track flares
+    - write down
+  answer: >-
+    Note when it started and ended, which joints hurt and what you took. It also helps to record
+    how bad the pain was at rest, and whether the joint was swollen or warm. Include mild flares
+    as well as severe ones. How often you flare helps decide your treatment, so a full record
+    gives you and your doctor something solid to work from.
+  lessonId: a-flare-from-start-to-finish
+
+- id: chronic-gouty-arthritis
+  question: What is chronic gout?
+  phrasings:
+    - acute vs chronic gout
+    - what does chronic gouty arthritis mean
+    - gout pain all the time
+    - can gout become constant
+    - doctor says my gout is chronic
+  keywords:
+    - chronic gout
+    - chronic gouty arthritis
+    - acute versus chronic
+    - constant pain
+  answer: >-
+    People often use that term for joint inflammation from crystals that doesn’t settle. Doctors
+    call it chronic gouty arthritis. It differs from a flare, which comes on fast and lasts from
+    a few days to about two weeks. Lasting pain can also come from joint damage or from another
+    condition. It takes an exam to tell, so see your doctor if a joint never fully calms down.
+  lessonId: a-flare-from-start-to-finish
+
+- id: flare-first-steps
+  question: What should I do when a flare starts?
+  phrasings:
+    - im having a gout attack what do i do
+    - help my gout is flaring right now
+    - flare just started
+    - gout first aid
+    - woke up with an attack what now
+    - how to stop a flare in its tracks
+  keywords:
+    - having a flare
+    - flare right now
+    - what to do
+    - first aid
+    - stop a flare
+  answer: >-
+    Start the flare medicine you agreed on with your doctor, exactly as prescribed. Rest and
+    raise the joint, and use a wrapped cold pack for up to 20 minutes at a time. Drink water
+    unless you were told to limit fluids. Keep taking any daily uric acid medicine, but stop it
+    and get help right away for a rash or allergy signs. Fever, chills, feeling sick or pain
+    that keeps getting worse needs urgent care first.
+  lessonId: the-first-hours-what-helps
+
+- id: flare-treatment
+  question: How is a flare treated?
+  phrasings:
+    - what can i take for a gout attack
+    - treatment for acute gout
+    - what do doctors prescribe for a flare up
+    - medicine for gout pain
+    - which drugs treat an attack
+    - what to take for gout
+  keywords:
+    - flare treatment
+    - treat attack
+    - take for flare
+    - flare medicine
+    - prescribe
+  answer: >-
+    The usual choices are an anti-inflammatory painkiller (an NSAID), colchicine or a steroid.
+    Your doctor picks the one that is safe for you, and guidelines say to start it as early as
+    you can. Rest, raising the joint and a wrapped cold pack help alongside it. The medicine
+    should start to help within 2 days. If it doesn’t, call your doctor instead of taking extra.
+  lessonId: the-first-hours-what-helps
+
+- id: fast-pain-relief
+  question: What is the fastest way to ease gout pain?
+  phrasings:
+    - how to get rid of gout pain fast
+    - quick relief for gout
+    - the pain is unbearable what helps
+    - how do i bring the swelling down
+    - need instant gout relief
+    - how can i shorten an attack
+  keywords:
+    - pain relief
+    - fast relief
+    - ease pain
+    - unbearable
+    - reduce swelling
+    - shorten flare
+  answer: >-
+    Take your agreed flare medicine as early as you can, exactly as prescribed and never extra.
+    Then rest the joint, raise it on pillows and hold a wrapped cold pack on it for up to 20
+    minutes at a time. If you have no medicine, call your doctor, an after-hours line or a
+    pharmacist today. Get urgent care for pain that keeps getting worse, a fever, chills or
+    feeling sick.
+  lessonId: the-first-hours-what-helps
+
+- id: ice-for-flare
+  question: Should I put ice on a flare?
+  phrasings:
+    - does icing help gout
+    - how long can i keep a cold pack on
+    - ice pack on my toe good or bad
+    - frozen peas on gout
+    - cold compress for an attack
+  keywords:
+    - ice
+    - icing
+    - cold pack
+    - cold compress
+    - frozen peas
+  answer: >-
+    Yes, ice can help with the pain. Wrap a cold pack or a bag of frozen peas in a towel, and
+    hold it on the joint for up to 20 minutes at a time. US and UK guidelines support ice as an
+    extra way to ease a flare. Use it along with your flare medicine, and rest and raise the
+    joint too.
+  lessonId: the-first-hours-what-helps
+
+- id: heat-for-flare
+  question: Is heat or a foot soak good for a flare?
+  phrasings:
+    - heat or ice for gout
+    - can i use a heating pad on gout
+    - epsom salt soak for an attack
+    - hot bath during a flare
+    - should i soak my foot in warm water
+    - hot water bottle on my toe
+  keywords:
+    - heat
+    - heating pad
+    - soak
+    - epsom salt
+    - hot bath
+    - warm water
+  answer: >-
+    Guidelines advise cold for a flare, and we have no good evidence on heat or foot soaks. So a
+    cold pack is the better-supported choice. Wrap it in a towel and use it for up to 20 minutes
+    at a time, with the joint rested and raised. Use it along with the flare medicine you agreed
+    on with your doctor.
+  lessonId: the-first-hours-what-helps
+
+- id: elevating-the-joint
+  question: Does raising the joint help during a flare?
+  phrasings:
+    - should i elevate my foot with gout
+    - keep my leg up during an attack
+    - prop foot on pillows
+    - is elevation good for a flare
+    - best position for a gouty foot
+  keywords:
+    - elevate
+    - raise the joint
+    - leg up
+    - prop
+    - position
+  answer: >-
+    Yes, resting and raising the joint is standard advice for a flare. Prop the leg or arm on
+    pillows, keep pressure off it, and don’t let bedding touch it. You can add a wrapped cold
+    pack for up to 20 minutes at a time. These steps are for comfort, so use them along with the
+    flare medicine you agreed on with your doctor.
+  lessonId: the-first-hours-what-helps
+
+- id: walking-during-flare
+  question: Should I walk on it or rest during a flare?
+  phrasings:
+    - can i walk with a gout attack
+    - should i stay off my foot
+    - is it ok to walk it off
+    - cant put weight on my foot from gout
+    - do i need crutches or a cane for a flare
+    - does walking make an attack worse
+  keywords:
+    - walk on it
+    - rest the joint
+    - stay off
+    - crutches
+    - put weight on
+  answer: >-
+    Rest it. Stay off a sore foot as much as you can, prop it on pillows and keep pressure away
+    from the joint. Exercise can wait until the flare settles. Your flare medicine should start
+    to help within 2 days, so call your doctor if it doesn’t. Get urgent care if the pain keeps
+    getting worse, or if you have a fever or chills or feel sick.
+  lessonId: the-first-hours-what-helps
+
+- id: work-or-driving-during-flare
+  question: Can I work or drive during a flare?
+  phrasings:
+    - should i take time off work for a gout attack
+    - can i drive with gout in my right foot
+    - i stand all day at my job and im flaring
+    - do i need a sick day for gout
+    - when can i go back to work after a flare
+  keywords:
+    - time off
+    - drive
+    - my job
+    - sick day
+    - back to work
+    - go to work
+  answer: >-
+    Our sources set no rule on work or driving. They do advise resting and raising the joint and
+    keeping pressure off it, which is hard to do on your feet or at the pedals. If pain could
+    get in the way of driving safely, ask someone for a ride. Starting your flare medicine early
+    matters, and it should begin to help within 2 days. Ask your doctor about time off.
+  lessonId: the-first-hours-what-helps
+
+- id: sleeping-during-flare
+  question: How can I sleep during a flare?
+  phrasings:
+    - cant sleep because of gout pain
+    - even the bed sheet hurts my toe
+    - how to get comfortable in bed with gout
+    - blanket touching my foot is agony
+    - tips for getting through the night with an attack
+  keywords:
+    - sleep with flare
+    - bed sheet
+    - blanket
+    - bedding
+    - comfortable in bed
+  answer: >-
+    Keep bedding off the joint. Leave it outside the covers or lift them with a pillow, and prop
+    the leg or arm up. Before you settle down, try a wrapped cold pack for up to 20 minutes.
+    Take your flare medicine exactly as prescribed, and don’t take extra to get through the
+    night. Pain that keeps getting worse, a fever, chills or feeling sick needs urgent care,
+    whatever the hour.
+  lessonId: the-first-hours-what-helps
+
+- id: footwear-during-flare
+  question: What should I wear on a sore foot?
+  phrasings:
+    - best shoes for gout
+    - cant get my shoe on during an attack
+    - are compression socks ok in a flare
+    - should i wrap or bandage my gouty foot
+    - slippers or sandals for gout
+  keywords:
+    - shoes
+    - socks
+    - footwear
+    - compression
+    - bandage
+    - sandals
+  answer: >-
+    Choose whatever keeps pressure off the joint. During a flare, skip tight shoes and socks,
+    and avoid anything that squeezes the sore area. Our sources don’t name a best shoe for gout.
+    Stay off the foot as much as you can and prop it on pillows. A wrapped cold pack, for up to
+    20 minutes at a time, can ease the pain.
+  lessonId: the-first-hours-what-helps
+
+- id: massage-and-creams
+  question: Do massage or creams help a flare?
+  phrasings:
+    - should i massage a gout joint
+    - can i rub the crystals out
+    - is there a cream for gout
+    - voltaren gel on my toe
+    - topical ointment for an attack
+    - icy hot or biofreeze for gout
+  keywords:
+    - massage
+    - rub
+    - cream
+    - gel
+    - topical
+    - ointment
+  answer: >-
+    Flare advice is to keep pressure off the joint, so don’t rub or squeeze it. We have no good
+    evidence on creams or gels for gout, so check with a pharmacist before adding one to your
+    other medicines. What guidelines do support is starting your agreed flare medicine early,
+    and using a wrapped cold pack for up to 20 minutes at a time.
+  lessonId: the-first-hours-what-helps
+
+- id: fluids-during-flare
+  question: Should I drink more water during a flare?
+  phrasings:
+    - does drinking water help an attack
+    - what should i drink while flaring
+    - will lots of fluids end a flare sooner
+    - hydration during a gout attack
+    - im on a fluid restriction and having a flare
+  keywords:
+    - water during flare
+    - fluids
+    - fluid restriction
+    - drink while flaring
+  answer: >-
+    Yes, drink plenty of water through the day, unless your doctor has told you to limit fluids.
+    In that case, stick to your limit. Keeping a glass within reach saves you trips on a sore
+    foot. Water is one part of flare care, along with starting your agreed medicine early and
+    resting, raising and cooling the joint.
+  lessonId: the-first-hours-what-helps
+
+- id: daily-medicine-during-flare
+  question: Should I keep taking allopurinol during a flare?
+  phrasings:
+    - do i stop allopurinol during an attack
+    - take allo while flaring or pause it
+    - continue febuxostat during a flare up
+    - im on allopurinol and having gout should i skip it
+    - is it ok to carry on with my daily tablet in an attack
+  keywords:
+    - allopurinol during flare
+    - febuxostat during flare
+    - keep taking
+    - pause
+    - continue
+    - stop during attack
+  answer: >-
+    Yes. If you already take allopurinol or another medicine to lower uric acid, keep taking it
+    as usual through the flare. There is one exception: if you have a rash or signs of an
+    allergy, stop that medicine and get medical help right away. Your daily medicine won’t ease
+    today’s pain, so use the flare medicine you agreed on with your doctor as well.
+  lessonId: the-first-hours-what-helps
+
+- id: extra-allopurinol-for-flare
+  question: Will extra allopurinol stop a flare?
+  phrasings:
+    - should i double my allopurinol when i get an attack
+    - can i take more allo for the pain
+    - does allopurinol help an acute attack
+    - increase my daily tablet during a flare
+    - will allopurinol take the pain away
+  keywords:
+    - extra allopurinol
+    - more allopurinol
+    - allopurinol for pain
+    - double during flare
+  answer: >-
+    No. Allopurinol won’t ease today’s pain, so don’t raise the amount. Its job is to prevent
+    flares in the future. If you already take it, keep taking your usual amount, unless you have
+    a rash or allergy signs. Then stop it and get medical help right away. For the flare itself,
+    use the medicine you agreed on with your doctor, or call if you have none.
+  lessonId: the-first-hours-what-helps
+
+- id: no-flare-medicine
+  question: What if I have a flare and no medicine at home?
+  phrasings:
+    - gout attack and no meds
+    - ran out of colchicine and im flaring
+    - its the weekend and i cant get a prescription
+    - flare with nothing to take
+    - can i borrow my friends gout pills
+  keywords:
+    - no medicine
+    - ran out
+    - weekend
+    - borrow pills
+    - nothing to take
+  answer: >-
+    Call your doctor, an after-hours line or a pharmacist today, because a flare is best treated
+    early. Don’t borrow someone else’s pills. Ask before using store-bought ibuprofen or
+    naproxen, which can be unsafe with kidney, heart or stomach problems, blood thinners or
+    pregnancy. Meanwhile, rest and raise the joint, and use a wrapped cold pack for up to 20
+    minutes at a time.
+  lessonId: the-first-hours-what-helps
+
+- id: flare-medicine-not-helping
+  question: What if my flare medicine isn’t helping?
+  phrasings:
+    - colchicine isnt working
+    - naproxen not touching the pain
+    - took my meds for 3 days and the attack is no better
+    - nothing is helping this flare
+    - ibuprofen does nothing for my gout
+    - prednisone not helping
+  keywords:
+    - not helping
+    - no better
+    - colchicine not working
+    - painkiller not working
+    - nothing helps
+  answer: >-
+    Call your doctor if your flare medicine hasn’t started to help within 2 days. Don’t take
+    extra or add someone else’s pills while you wait. Keep resting, raising and cooling the
+    joint. Get urgent care now if the pain keeps getting worse, or if you have a fever or chills
+    or feel sick. An infected joint can look just like gout.
+  lessonId: the-first-hours-what-helps
+
+- id: when-to-call-doctor
+  question: When should I see a doctor about a flare?
+  phrasings:
+    - do i need to see a doctor for gout
+    - should i call my gp about this attack
+    - first ever gout attack do i need an appointment
+    - can i manage a flare at home or go in
+    - at what point do i phone the doctor
+  keywords:
+    - see a doctor
+    - call the doctor
+    - first attack
+    - manage at home
+  answer: >-
+    See a doctor if this is your first flare, if you have no flare medicine, or if your medicine
+    hasn’t started to help within 2 days. Some signs can’t wait for an appointment. Get urgent
+    care now if you have a fever or chills, feel sick, or have pain that keeps getting worse. An
+    infected joint can look just like gout, and home care won’t treat it.
+  lessonId: the-first-hours-what-helps
+
+- id: flare-kit
+  question: How can I be ready for the next flare?
+  phrasings:
+    - should i keep gout medicine at home just in case
+    - what goes in a gout flare kit
+    - rescue pack for gout
+    - pill in pocket approach
+    - how do i make a flare action plan
+  keywords:
+    - flare kit
+    - rescue pack
+    - keep at home
+    - action plan
+    - be ready
+    - on hand
+  answer: >-
+    Agree on a plan with your doctor, and put together a small kit. Include your flare medicine,
+    stored away from children, and written instructions on when to start and stop it. Add a
+    number to call after hours, and keep a cold pack in the freezer. The American College of
+    Rheumatology supports keeping flare medicine at home, so that you can start it at the first
+    signs.
+  lessonId: the-first-hours-what-helps
+
+- id: flare-medicine-time-to-work
+  question: How soon should prednisone or an NSAID start to help?
+  phrasings:
+    - how fast does prednisone work for gout
+    - when will naproxen kick in
+    - how long until steroids help the attack
+    - how quickly does indomethacin work
+    - how long for flare meds to take effect
+  keywords:
+    - prednisone kick in
+    - naproxen kick in
+    - how fast steroid
+    - take effect
+    - indomethacin time to work
+  answer: >-
+    Prescribed flare medicine should start to help within 2 days, whether it is a steroid, an
+    NSAID or colchicine. Take it exactly as prescribed, and don’t take extra to speed it up.
+    Rest, raise and cool the joint while you wait. Call your doctor if it hasn’t helped by then.
+    Get urgent care for a fever, chills, feeling sick or pain that keeps getting worse.
+  lessonId: the-first-hours-what-helps
+
+- id: when-to-get-urgent-help
+  question: When is gout an emergency?
+  phrasings:
+    - should i go to the ER for gout
+    - when to go to a&e with a flare
+    - gout red flags
+    - what warning signs need urgent care
+    - do i need the hospital for a gout attack
+  keywords:
+    - emergency
+    - urgent care
+    - emergency room
+    - red flags
+    - warning signs
+    - hospital
+  answer: >-
+    Get urgent care for a painful, swollen joint with a fever, chills, feeling sick or pain that
+    keeps getting worse. For a rash on allopurinol or febuxostat, stop it and get help right
+    away. Call your local emergency number for chest pain, trouble breathing, stroke signs, a
+    swollen face or a blistering rash. Do the same for black stools, vomiting blood,
+    fast-spreading redness or too much colchicine.
+  lessonId: when-to-get-urgent-help
+
+- id: fever-with-flare
+  question: What if I have a fever or chills with a flare?
+  phrasings:
+    - can gout cause a fever
+    - shivering and my knee is hot and swollen
+    - high temperature with gout attack
+    - flare plus chills and sweats
+    - feel flu-ish and sick with my gout
+    - burning up and toe is swollen
+  keywords:
+    - fever
+    - chills
+    - shivering
+    - high temperature
+    - feel sick with flare
+  answer: >-
+    Get urgent care now. A painful, swollen joint with a fever, chills or shivering could be
+    infected, and so could one that leaves you feeling sick or unable to eat. Infection can be
+    hard to tell from gout, even for a doctor, and it can damage a joint within days. If redness
+    is spreading fast, or you are confused or your pulse is racing, call your local emergency
+    number.
+  lessonId: when-to-get-urgent-help
+
+- id: gout-or-joint-infection
+  question: How can I tell gout from a joint infection?
+  phrasings:
+    - is it gout or septic arthritis
+    - could my joint be infected
+    - what is septic arthritis
+    - no temperature so it cant be infection right
+    - infected toe or gout
+    - this feels different from my usual attacks
+  keywords:
+    - septic arthritis
+    - joint infection
+    - infected
+    - feels different
+  answer: >-
+    You can’t tell safely at home. An infected joint, called septic arthritis, can be hard to
+    tell from gout even for a doctor. Be seen now if you have a fever or chills, feel sick, or
+    have pain that keeps getting worse. A normal temperature doesn’t rule it out, since only
+    about half of people with an infected joint have a fever. If you suspect infection, get
+    urgent care.
+  lessonId: when-to-get-urgent-help
+
+- id: artificial-joint
+  question: What if an artificial joint is hot or swollen?
+  phrasings:
+    - my knee replacement is red and swollen is it gout
+    - gout in a replaced hip
+    - prosthetic joint feels hot
+    - flare in my artificial knee
+    - swelling around my joint implant
+  keywords:
+    - knee replacement
+    - hip replacement
+    - artificial joint
+    - prosthetic
+    - implant
+  answer: >-
+    Get urgent care now, and don’t assume it is gout. New heat, redness or swelling at an
+    artificial hip or knee can be a sign of joint infection. Only about half of people with an
+    infected joint have a fever, so a normal temperature is no reason to wait. Tell the staff
+    about the artificial joint and your gout, and bring a list of your medicines.
+  lessonId: when-to-get-urgent-help
+
+- id: gout-or-cellulitis
+  question: Could spreading redness be a skin infection?
+  phrasings:
+    - gout or cellulitis
+    - redness is creeping up my leg
+    - red area on my foot keeps getting bigger
+    - red streaks from my toe
+    - skin is hot and tight way past the joint
+  keywords:
+    - cellulitis
+    - spreading redness
+    - skin infection
+    - red streaks
+  answer: >-
+    Yes. Hot, painful, swollen skin may be cellulitis, an infection that needs antibiotics, so
+    get care now. Call your local emergency number if the redness is spreading fast, or if you
+    also have a fever, confusion or a racing pulse. Cellulitis can look like gout, and it isn’t
+    safe to wait and see whether flare medicine helps.
+  lessonId: when-to-get-urgent-help
+
+- id: chest-pain
+  question: What if I have chest pain or trouble breathing?
+  phrasings:
+    - tight chest during a gout flare
+    - short of breath since my attack
+    - pressure in my chest and arm
+    - can gout give you chest pain
+    - coughing up blood
+    - cant catch my breath
+  keywords:
+    - chest pain
+    - trouble breathing
+    - short of breath
+    - chest pressure
+    - coughing blood
+  answer: >-
+    Call your local emergency number now. Chest pain or pressure and trouble breathing can mean
+    a heart attack or a blood clot in the lung. Other signs include sweating, nausea, fainting,
+    coughing up blood, or discomfort in the arms, neck or back. Never write these off as gout.
+    Tell the staff when it began and which medicines you take.
+  lessonId: when-to-get-urgent-help
+
+- id: stroke-signs
+  question: What are the signs of a stroke?
+  phrasings:
+    - one side of my body went numb
+    - sudden slurred speech
+    - my arm is weak and face is drooping
+    - suddenly cant see properly or keep my balance
+    - stroke symptoms to watch for
+  keywords:
+    - stroke signs
+    - slurred speech
+    - one side weak
+    - face drooping
+    - sudden numbness
+  answer: >-
+    Sudden weakness or numbness on one side of the body can be a stroke. So can sudden trouble
+    with speech, sight or balance. If you or someone with you has any of these signs, call your
+    local emergency number now. Don’t put them down to gout or a medicine. Tell the staff what
+    changed and when it began, and bring your medicines or a list.
+  lessonId: when-to-get-urgent-help
+
+- id: swollen-calf
+  question: What if my calf is painful and swollen?
+  phrasings:
+    - is it gout or a blood clot
+    - one calf is warm and swollen after a flare
+    - could this be a dvt
+    - back of my lower leg is tender and puffy
+    - calf pain with gout
+  keywords:
+    - calf
+    - blood clot
+    - DVT
+    - deep vein thrombosis
+    - lower leg swollen
+  answer: >-
+    Get urgent care now. One painful, warm, swollen calf may be a blood clot, so don’t assume it
+    is part of a flare. Call your local emergency number if you also have trouble breathing or
+    chest pain, cough up blood or faint. Those signs can mean that a clot has reached a lung.
+    Mention any recent flare, and bring a list of your medicines.
+  lessonId: when-to-get-urgent-help
+
+- id: kidney-stone-warning-signs
+  question: What if I have severe side or back pain, or blood in my urine?
+  phrasings:
+    - blood in my pee
+    - terrible pain in my side and back
+    - am i passing a kidney stone
+    - flank pain and throwing up
+    - burning cloudy urine with gout
+  keywords:
+    - blood in urine
+    - flank pain
+    - side pain
+    - passing a stone
+    - burning urine
+  answer: >-
+    Get urgent care now. Severe pain in your side or back may be a kidney stone. Other signs are
+    bloody, cloudy or burning urine, vomiting and fever. These need a doctor, and they are not
+    something to treat as a flare at home. Tell the staff that you have gout and when the
+    symptoms began, and bring your medicines or a list of them.
+  lessonId: when-to-get-urgent-help
+
+- id: serious-allergic-reaction
+  question: What are the signs of a serious medicine allergy?
+  phrasings:
+    - my lips are swelling after taking my gout pill
+    - throat feels tight after a tablet
+    - wheezing since i took the medicine
+    - tongue and face puffed up
+    - what does anaphylaxis look like
+  keywords:
+    - swollen lips
+    - tight throat
+    - wheezing
+    - swollen tongue
+    - swollen face
+    - anaphylaxis
+  answer: >-
+    A swollen face, lips or tongue, wheezing, a tight throat or trouble breathing can mean a
+    serious allergy. A rash that spreads or blisters may be a severe reaction too. For any of
+    these, call your local emergency number now and take no more of the medicine. Tell the staff
+    what you took and when, and bring your medicines or a list of them.
+  lessonId: when-to-get-urgent-help
+
+- id: stomach-bleeding-signs
+  question: What if I have black stools or vomit blood?
+  phrasings:
+    - my poop is black after taking naproxen
+    - tarry stool on indomethacin
+    - threw up blood
+    - blood in my stool since starting painkillers
+    - signs of a stomach bleed
+  keywords:
+    - black stools
+    - vomiting blood
+    - tarry
+    - bloody stool
+    - stomach bleed
+  answer: >-
+    Call your local emergency number now. Black or bloody stools and vomiting blood suggest
+    bleeding in the stomach or gut. Take no more ibuprofen, naproxen or similar painkillers.
+    Feeling faint, or stomach pain that won’t go away, on one of those medicines also means
+    stopping it and getting urgent care. Bring your medicines or a list, so the staff know what
+    you took.
+  lessonId: when-to-get-urgent-help
+
+- id: child-swallowed-medicine
+  question: What if a child has swallowed my gout medicine?
+  phrasings:
+    - my grandson ate some of my colchicine
+    - toddler got into my gout pills
+    - kid may have swallowed a tablet
+    - baby chewed one of my pills
+    - found my daughter with the open pill bottle
+  keywords:
+    - child swallowed
+    - toddler
+    - grandchild ate
+    - kid took pills
+  answer: >-
+    Call your local emergency number now, even if the child seems well and even if you aren’t
+    sure that any was swallowed. This matters most with colchicine, where too much is an
+    emergency whether or not there are symptoms. Tell the staff which medicine it was, when it
+    happened and how much may be missing. Take the container with you.
+  lessonId: when-to-get-urgent-help
+
+- id: flare-triggers
+  question: What can trigger a flare?
+  phrasings:
+    - what sets off gout attacks
+    - common gout triggers
+    - what brought on this flare
+    - why did i get an attack
+    - what causes flare ups
+    - things that make gout act up
+  keywords:
+    - triggers
+    - set off
+    - bring on
+    - cause flare
+    - act up
+  answer: >-
+    Possible triggers include an illness with a fever, dehydration, an injury to a joint, heavy
+    drinking, a very big fatty meal, a stressful event and some medicines. Flares can also
+    increase just after you start medicine to lower uric acid. A trigger may set off a flare,
+    but the cause is crystals already in the joint. You won’t always find one, and that is not a
+    failure.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: stress-as-trigger
+  question: Can stress trigger a flare?
+  phrasings:
+    - does stress cause gout attacks
+    - flare after a really stressful week
+    - can anxiety bring on gout
+    - emotional upset and gout
+    - is worry making my gout flare
+  keywords:
+    - stress
+    - stressful
+    - emotional strain
+    - anxiety trigger
+  answer: >-
+    It may. A stressful event is on the list of possible flare triggers, although nobody can
+    prove that it set off any one flare. The underlying cause is still crystals in the joint.
+    Note stressful times when you log a flare, and see whether a pattern appears. You can’t
+    avoid every hard week, which is one reason to ask your doctor about lowering uric acid.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: injury-as-trigger
+  question: Can an injury trigger a flare?
+  phrasings:
+    - stubbed my toe and now i have gout
+    - can a knock set off an attack
+    - flare after twisting my ankle
+    - does trauma to a joint bring on gout
+    - bumped my foot and it flared
+  keywords:
+    - injury trigger
+    - stubbed
+    - knock
+    - trauma
+    - twisted
+    - bumped
+  answer: >-
+    Yes, an injury to a joint, such as a stubbed toe or a twisted ankle, is a possible trigger.
+    It may set off a flare when crystals are already there. That doesn’t mean pain after a knock
+    is always gout, so have it checked if you are unsure. Note the injury when you log the
+    flare, and mention it at your follow-up visit.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: illness-as-trigger
+  question: Can being sick trigger a flare?
+  phrasings:
+    - gout attack after the flu
+    - can covid set off gout
+    - flare every time i get a cold
+    - does a virus or infection bring on gout
+    - got gout after a stomach bug
+  keywords:
+    - illness trigger
+    - after flu
+    - covid
+    - virus
+    - stomach bug
+  answer: >-
+    Yes, an illness with a fever is a possible trigger, and so is being short of fluid. Either
+    may set off a flare when crystals are already in the joint. Ask your doctor what to do about
+    your gout when you are sick. If you have a fever and a hot, swollen joint at the same time,
+    don’t assume it is gout. Get urgent care.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: dehydration-as-trigger
+  question: Can dehydration trigger a flare?
+  phrasings:
+    - does being dehydrated cause gout attacks
+    - flare after not drinking enough
+    - sweating a lot then got gout
+    - can lack of fluids set it off
+    - dehydration and gout
+  keywords:
+    - dehydration
+    - dehydrated
+    - not drinking enough
+    - lack of fluids
+  answer: >-
+    Yes. Dehydration, which means your body is short of fluid, is one of the possible triggers
+    for a flare. It isn’t the root cause, though. That is the crystals already in the joint,
+    which lowering uric acid slowly clears. When you log a flare, think back over the last two
+    days and note whether you were short on fluids, so you can spot a pattern.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: weather-as-trigger
+  question: Does the weather affect gout?
+  phrasings:
+    - is gout worse in winter
+    - can cold weather trigger an attack
+    - more flares in summer heat
+    - humidity or barometric pressure and gout
+    - is gout seasonal
+  keywords:
+    - weather and gout
+    - winter
+    - summer
+    - seasonal
+    - humidity
+    - barometric
+  answer: >-
+    Our sources don’t settle whether weather sets off flares. They do list dehydration as a
+    possible trigger, which is worth remembering on hot days. If you think the seasons affect
+    you, log your flares and look for a pattern. Something that appears once may be chance, but
+    something that appears again and again is worth raising with your doctor.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: surgery-or-vaccine-as-trigger
+  question: Can surgery or a vaccine trigger a flare?
+  phrasings:
+    - gout attack after my operation
+    - flare after flu shot
+    - can the shingles vaccine cause gout
+    - having surgery soon worried about a flare
+    - gout after covid jab
+  keywords:
+    - flare after surgery
+    - operation
+    - vaccine
+    - jab
+    - flu shot
+  answer: >-
+    Our sources don’t settle whether surgery or vaccines set off flares. They do list feverish
+    illness, dehydration, stressful events and some medicines as possible triggers. If you have
+    an operation coming up, or you flared after a past operation or vaccine, tell your doctor
+    ahead of time. You can then agree on what to do about your gout and your medicines.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: trigger-timing
+  question: How soon after a trigger does a flare start?
+  phrasings:
+    - how long after eating does gout flare
+    - can last nights dinner cause an attack today
+    - how quickly does food set off gout
+    - delay between drinking and a flare
+    - could something from last week have triggered it
+  keywords:
+    - how soon after eating
+    - delay
+    - how quickly trigger
+    - last night
+    - hours after
+  answer: >-
+    Studies have looked at the day or two before a flare. One linked flares to alcohol in the
+    previous 24 hours. Another linked them to eating a lot of purines, mainly from animal foods,
+    over the previous two days. So two days is a sensible window to think back over. These are
+    patterns across hundreds of people, and they can’t show that one meal caused one flare.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: finding-triggers
+  question: How can I find my own triggers?
+  phrasings:
+    - how do i work out what sets off my gout
+    - cant figure out my trigger
+    - flare for no reason
+    - attack came out of nowhere and i did nothing different
+    - are triggers different for everyone
+  keywords:
+    - find my triggers
+    - no reason
+    - out of nowhere
+    - pattern
+    - identify trigger
+  answer: >-
+    When you log a flare, think back over the last two days. Were you sick, short on fluids or
+    under strain? Did a medicine change? Something that appears once may be chance, while
+    something that appears again and again is worth raising with your doctor. You won’t always
+    find a trigger, and that is not a failure. The real cause is the crystals in the joint.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: preventing-flares
+  question: How can I prevent flares?
+  phrasings:
+    - how do i stop gout coming back
+    - best way to avoid future attacks
+    - gout prevention
+    - i never want another flare what should i do
+    - how to keep gout away
+    - ways to have fewer attacks
+  keywords:
+    - prevent flares
+    - prevention
+    - avoid attacks
+    - stop coming back
+    - keep gout away
+  answer: >-
+    The lasting way is to clear the crystals by lowering uric acid, so ask your doctor about
+    long-term treatment. Think of crystals as dry firewood and triggers as sparks. It makes
+    sense to avoid sparks such as dehydration, heavy drinking and very big fatty meals. But you
+    can’t avoid every illness or stressful week, and lowering uric acid slowly takes away the
+    wood.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: between-flares
+  question: Do I still have gout between flares?
+  phrasings:
+    - pain is gone so is my gout gone
+    - what is intercritical gout
+    - are the crystals still there when it doesnt hurt
+    - is gout doing harm when i feel fine
+    - what happens in between attacks
+  keywords:
+    - between flares
+    - intercritical
+    - crystals still there
+    - gout gone
+    - quiet period
+  answer: >-
+    Yes. The joint may feel completely normal, but crystals remain in it after a flare ends.
+    Doctors call this quiet stretch intercritical gout. Without treatment, more crystals build
+    up, and flares may come closer together. That makes the quiet time a good moment to see your
+    doctor, test your uric acid and discuss long-term treatment, which clears crystals and
+    protects the joints.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: untreated-gout
+  question: What happens if gout isn’t treated?
+  phrasings:
+    - complications of gout
+    - long term effects of untreated gout
+    - what if i just ignore it
+    - does gout get worse over time
+    - what are the stages of gout
+    - how does gout progress
+  keywords:
+    - untreated
+    - complications
+    - ignore
+    - worse over time
+    - stages
+    - progress
+  answer: >-
+    Without treatment, crystals keep building up. Flares may come closer together and last
+    longer. Over years, some people develop lumps called tophi, inflammation that never quite
+    settles, or permanent joint damage. This path is not a given. Long-term treatment that
+    lowers uric acid clears crystals and protects the joints, so it is worth discussing even if
+    your flares are still far apart.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: joint-damage
+  question: Can gout damage my joints for good?
+  phrasings:
+    - does gout cause permanent joint damage
+    - can gout erode bone
+    - will gout deform my toes
+    - could i end up disabled from gout
+    - is gout destroying my joints
+  keywords:
+    - joint damage
+    - permanent
+    - erosion
+    - deformity
+    - disabled
+  answer: >-
+    Yes, it can if it goes untreated. Crystals stay in a joint between flares and keep building
+    up. Over years, some people develop inflammation that never quite settles, or permanent
+    joint damage. Long-term treatment clears crystals and protects the joints, so this is not a
+    given. If a joint stays painful or has changed shape, ask your doctor to look at it.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: flares-more-frequent
+  question: Why are my flares coming more often?
+  phrasings:
+    - why do i keep getting gout attacks
+    - back to back flares
+    - attacks every month now
+    - used to be once a year now its constant
+    - recurring gout again and again
+  keywords:
+    - more frequent
+    - keep getting flares
+    - back to back
+    - recurring
+    - more often
+  answer: >-
+    Without treatment to lower uric acid, crystals keep building up, so flares may come closer
+    together and last longer. Flares can also increase just after you start uric acid medicine,
+    and some other medicines are possible triggers. Either way, book a visit and bring your
+    flare log. Your doctor can test your uric acid, review your medicines and discuss long-term
+    treatment.
+  lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: after-a-flare
+  question: What should I do after a flare ends?
+  phrasings:
+    - attack is over now what
+    - do i need a follow up after a flare
+    - next steps once the gout settles
+    - flare finished should i still see the doctor
+    - aftercare for gout attack
+  keywords:
+    - after flare
+    - follow-up
+    - flare is over
+    - next steps
+    - aftercare
+  answer: >-
+    Book a follow-up visit, even though you feel better. The UK’s national guideline suggests
+    one after a flare settles. It is a chance to test your uric acid, look at your habits and
+    other health conditions, review your medicines and discuss long-term treatment. The crystals
+    are still in the joint after the pain has gone. Bring your flare log, since dates and
+    details beat a guess.
+  lessonId: triggers-and-the-quiet-time-between-flares

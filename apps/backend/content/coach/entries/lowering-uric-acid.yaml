@@ -1,0 +1,749 @@
+- id: what-is-urate-lowering-therapy
+  question: What is urate-lowering therapy?
+  phrasings:
+    - what does ULT mean
+    - what is long term gout treatment
+    - medicines that lower uric acid
+    - is there a daily pill to prevent gout
+    - what are gout preventer tablets
+  keywords:
+    - urate-lowering therapy
+    - ULT
+    - long-term treatment
+    - daily pill
+    - preventive medicine
+  answer: >-
+    Urate-lowering therapy, or ULT, is long-term treatment that lowers the uric acid in your
+    blood. It usually means a daily pill, such as allopurinol or febuxostat. When the level
+    stays low, crystals dissolve. Over time, that prevents flares, shrinks the lumps called
+    tophi and protects your joints. Flare medicine gets you through a bad week, while this aims
+    to stop those weeks from coming.
+  lessonId: who-is-offered-long-term-treatment
+
+- id: who-needs-long-term-treatment
+  question: Do I need daily medicine for gout?
+  phrasings:
+    - should i go on allopurinol
+    - who needs urate lowering treatment
+    - how many attacks before they put you on medication
+    - two flares this year is it time for a preventer
+    - do i qualify for long term gout meds
+    - when is allo recommended
+  keywords:
+    - need daily medicine
+    - should I go on allopurinol
+    - who needs
+    - qualify
+    - two flares a year
+  answer: >-
+    The American College of Rheumatology strongly advises it if you have two or more flares a
+    year, a tophus (a lump of crystals) or joint damage from gout. The UK guideline also offers
+    it to people with gout who take a water pill or have kidney disease at stage 3 or beyond.
+    With rarer flares, the advice is less firm and your wishes count for more. Decide together
+    with your doctor.
+  lessonId: who-is-offered-long-term-treatment
+
+- id: treatment-after-first-flare
+  question: Should I start long-term treatment after just one flare?
+  phrasings:
+    - only had one attack do i need allopurinol
+    - doctor wants me on meds after my first flare
+    - is a single gout attack enough for daily tablets
+    - can i wait for a second attack before starting
+    - first flare and offered allo
+  keywords:
+    - one flare
+    - single attack
+    - after first flare
+    - wait for second attack
+  answer: >-
+    Guidelines differ, so this is a decision to make with your doctor. The American College of
+    Rheumatology usually advises waiting, unless you have kidney stones, kidney disease at stage
+    3 or beyond, or uric acid above 9 mg/dL. The European guideline says to consider it from the
+    first flare, and the British Society for Rheumatology would offer it to everyone. If you
+    wait, agree on what would change your mind.
+  lessonId: who-is-offered-long-term-treatment
+
+- id: treatment-for-rare-flares
+  question: Can I just treat flares when they happen?
+  phrasings:
+    - i only get gout once a year is daily medicine worth it
+    - attacks are rare do i need a preventer
+    - rather just take painkillers when it flares
+    - one flare every few years should i bother with allopurinol
+    - can i skip the daily pill and treat attacks only
+  keywords:
+    - rare flares
+    - once a year
+    - just treat flares
+    - occasional attacks
+    - infrequent
+  answer: >-
+    You can choose that with your doctor, but waiting has a cost, because crystals keep forming.
+    If you have had more than one flare and they are rare, the American College of Rheumatology
+    still leans toward long-term treatment, although less firmly. With two or more flares a
+    year, tophi or joint damage, it strongly advises it. If you wait, agree on what would change
+    your mind.
+  lessonId: who-is-offered-long-term-treatment
+
+- id: high-uric-acid-without-symptoms
+  question: Should high uric acid be treated if I have no symptoms?
+  phrasings:
+    - uric acid is high but ive never had gout
+    - asymptomatic hyperuricemia treatment
+    - high UA on routine blood work no pain do i need meds
+    - elevated urate no attacks should i worry
+    - allopurinol without ever having a flare
+  keywords:
+    - no symptoms
+    - asymptomatic
+    - never had gout
+    - high uric acid no pain
+    - routine blood work
+  answer: >-
+    Usually not with medicine. If you have never had a flare or a tophus, the American College
+    of Rheumatology suggests not using medicine to lower uric acid, and the US allopurinol label
+    agrees. Many people with a high level never get gout. It is still worth going over the
+    result with your doctor, and telling them if a joint ever becomes suddenly painful and
+    swollen.
+  lessonId: who-is-offered-long-term-treatment
+
+- id: long-term-treatment-tradeoffs
+  question: What are the pros and cons of long-term treatment?
+  phrasings:
+    - is going on allopurinol worth it
+    - nervous about starting a daily gout pill
+    - benefits of lowering uric acid
+    - i dont want to be on medication
+    - reasons for and against urate lowering drugs
+  keywords:
+    - pros and cons
+    - worth it
+    - benefits
+    - nervous about starting
+    - reluctant
+  answer: >-
+    The benefit is that crystals dissolve, which prevents flares, shrinks tophi and protects
+    your joints. In return, treatment usually continues for life, you need regular blood tests
+    at first, and flares can increase in the early months. Rarely, allopurinol causes a severe
+    skin reaction, so any rash means stopping it and getting help right away. Weigh that with
+    your doctor against what flares take from your sleep, work and plans.
+  lessonId: who-is-offered-long-term-treatment
+
+- id: treatment-not-offered
+  question: Why hasn’t my doctor offered long-term treatment?
+  phrasings:
+    - my gp only gives me painkillers for gout
+    - doctor wont prescribe allopurinol
+    - how do i ask to be put on a preventer
+    - nobody has mentioned lowering my uric acid
+    - two doctors disagree on whether i need daily meds
+  keywords:
+    - not offered
+    - won’t prescribe
+    - ask for allopurinol
+    - doctors disagree
+    - only painkillers
+  answer: >-
+    There may be a good reason, since guidelines differ after a single flare. But this treatment
+    is also underused. The authors of the UK guideline reported that only about one in three
+    people with gout is given it. You can raise the subject yourself: “Would you advise
+    long-term treatment for me, and why?” It is strongly advised for two or more flares a year,
+    tophi or joint damage.
+  lessonId: who-is-offered-long-term-treatment
+
+- id: uric-acid-goal
+  question: What uric acid level should I aim for?
+  phrasings:
+    - what should my uric acid be
+    - target urate level for gout
+    - what number do i need to get under
+    - ideal UA for someone with gout
+    - how low does it need to go
+    - what goal should i set
+  keywords:
+    - goal
+    - target level
+    - aim for
+    - ideal uric acid
+    - how low
+  answer: >-
+    Your goal is one to agree on with your doctor. The American College of Rheumatology, the
+    European group EULAR and NICE in the UK all advise a level below 6 mg/dL (360 µmol/L) for
+    people on treatment. For severe gout, EULAR advises below 5 mg/dL (300 µmol/L). The aim is
+    to stay comfortably below the point where crystals form, so that old ones dissolve.
+  lessonId: agreeing-on-a-goal-with-your-doctor
+
+- id: treat-to-target
+  question: What does “treat to target” mean?
+  phrasings:
+    - explain treat to target
+    - what is the t2t approach
+    - why treat a number if i feel ok
+    - why does my doctor keep testing and adjusting
+    - why does the uric acid goal matter
+  keywords:
+    - treat to target
+    - T2T
+    - treat a number
+    - why goal matters
+  answer: >-
+    It means adjusting your medicine until your uric acid reaches a goal that you agree on with
+    your doctor. You start on a low dose and have a blood test. If you are above your goal, your
+    doctor raises the dose a step, and you test again. The number matters because you can’t feel
+    your level, so a quiet month doesn’t tell you whether treatment is working.
+  lessonId: agreeing-on-a-goal-with-your-doctor
+
+- id: lower-goal-for-severe-gout
+  question: Who needs a lower uric acid goal?
+  phrasings:
+    - should my target be 5 or 6
+    - why does my rheumatologist want me under 5
+    - 300 or 360 which target is right
+    - urate goal with tophi
+    - stricter target for severe gout
+  keywords:
+    - lower goal
+    - under 5
+    - 300 or 360
+    - severe gout target
+    - goal with tophi
+  answer: >-
+    The European guideline advises below 5 mg/dL (300 µmol/L) for severe gout. NICE in the UK
+    considers that goal for people with tophi, lasting joint inflammation or flares that stay
+    frequent. The British Society for Rheumatology uses 300 µmol/L in general. In one study,
+    tophi shrank faster when the level was kept lower. Your own goal is one to agree on with
+    your doctor.
+  lessonId: agreeing-on-a-goal-with-your-doctor
+
+- id: uric-acid-too-low
+  question: Can uric acid be too low?
+  phrasings:
+    - my urate is 2.5 is that too low
+    - is very low uric acid dangerous
+    - can allopurinol drop it too far
+    - whats the lowest safe level
+    - is lower always better for UA
+  keywords:
+    - too low
+    - very low uric acid
+    - lowest safe
+    - lower limit
+    - drop too far
+  answer: >-
+    Lower is not always better. The European guideline advises against staying below 3 mg/dL for
+    the long term. If your results are that low, ask your doctor to review your treatment, and
+    leave any dose change to them. A single result can mislead, because uric acid drifts from
+    one test to the next. Your own goal is one to agree on with your doctor.
+  lessonId: agreeing-on-a-goal-with-your-doctor
+
+- id: lab-range-versus-goal
+  question: My lab says my result is normal. Why is my goal lower?
+  phrasings:
+    - lab range says 7 is fine but doctor wants it lower
+    - normal range vs gout target
+    - result not flagged high so am i at goal
+    - is within reference range good enough for gout
+    - why is the target below the lab normal
+  keywords:
+    - lab range
+    - reference range
+    - normal versus target
+    - not flagged
+  answer: >-
+    The range printed on a lab report is not a treatment goal. Crystals can form when uric acid
+    stays above roughly 6.8 mg/dL (about 400 µmol/L), and treatment aims comfortably below that
+    so old crystals dissolve. That is why the American College of Rheumatology advises below 6
+    mg/dL (360 µmol/L). Even if a result isn’t marked as high, compare it with the goal you
+    agreed on with your doctor.
+  lessonId: agreeing-on-a-goal-with-your-doctor
+
+- id: time-to-reach-goal
+  question: How long does it take to reach my uric acid goal?
+  phrasings:
+    - how long to get uric acid down to target
+    - when will my levels be under control
+    - how many months until i hit my goal
+    - how fast can urate be lowered
+    - timeline for getting to target
+  keywords:
+    - time to reach goal
+    - months to target
+    - how long to lower
+    - timeline
+  answer: >-
+    It often takes weeks to months. You start on a low dose, and your doctor raises it in steps
+    until blood tests show that you have reached the goal you agreed on. NICE in the UK suggests
+    a test each month at this stage. Your blood improves before your joints do, since crystals
+    can take months or even a few years to clear.
+  lessonId: agreeing-on-a-goal-with-your-doctor
+
+- id: flares-at-goal
+  question: Why do I still get flares when my uric acid is at goal?
+  phrasings:
+    - levels are good but i still had an attack
+    - UA is 5 and im flaring why
+    - under target and still getting gout
+    - numbers came down but flares havent stopped
+    - attack even though urate is controlled
+  keywords:
+    - flare at goal
+    - levels good still flaring
+    - under target still attacks
+    - controlled but flare
+  answer: >-
+    Your blood improves before your joints do. Crystals can take months or even a few years to
+    clear, so you may still have flares with a good result. It doesn’t mean that treatment has
+    failed. Look at several results, since a single one can mislead. If flares stay frequent,
+    ask your doctor whether a lower goal would suit you.
+  lessonId: agreeing-on-a-goal-with-your-doctor
+
+- id: guidelines-on-goals
+  question: Do all doctors agree on using a uric acid goal?
+  phrasings:
+    - my doctor says the number doesnt matter
+    - gp doesnt believe in urate targets
+    - why do gout guidelines disagree
+    - acp vs acr on gout
+    - which guidelines does this app follow
+  keywords:
+    - guidelines disagree
+    - number doesn’t matter
+    - American College of Physicians
+    - which guidelines
+    - ACR
+    - EULAR
+  answer: >-
+    Not all of them. The American College of Rheumatology, the European group EULAR and NICE in
+    the UK advise treating to a uric acid goal. In 2017, the American College of Physicians
+    found too little evidence for that, and offered treating by symptoms as an option.
+    Evenstep’s lessons follow the rheumatology guidelines. Ask your doctor which approach they
+    advise for you, and agree on any goal together.
+  lessonId: agreeing-on-a-goal-with-your-doctor
+
+- id: flares-after-starting
+  question: Why am I getting flares after starting allopurinol?
+  phrasings:
+    - started allopurinol and now my gout is worse
+    - can allo trigger an attack
+    - flare two weeks into febuxostat
+    - does allopurinol make gout worse at first
+    - more attacks since beginning urate lowering meds
+    - flare after my dose went up
+  keywords:
+    - flare after starting
+    - allopurinol worse
+    - early flares
+    - allopurinol trigger attack
+    - worse at first
+  answer: >-
+    Flares can become more frequent just after you start allopurinol, febuxostat or a similar
+    medicine. This is well known, and it doesn’t mean that treatment has failed. Treat the flare
+    with your agreed plan and keep taking your uric acid medicine. The exception is a rash or
+    allergy signs: stop it and get medical help right away. Ask your doctor about a second
+    medicine to protect you in the first months.
+  lessonId: the-first-months-expecting-early-flares
+
+- id: when-early-flares-end
+  question: When will flares stop once I’m on treatment?
+  phrasings:
+    - how long do the startup flares last on allopurinol
+    - six months on allo when do attacks stop
+    - will the flares ever settle on urate lowering therapy
+    - how long until im flare free on medication
+    - what to expect in the first year of treatment
+  keywords:
+    - when flares stop
+    - first year
+    - flare free on treatment
+    - settle down
+    - startup flares
+  answer: >-
+    It varies, but the second year tends to be much calmer than the first. In a Norwegian study
+    of 211 people treated to a goal, about 8 in 10 had a flare in the first year, most often in
+    months 3 to 6. In the second year, only about 1 in 4 did. While crystals remain, a flare is
+    possible. Tell your doctor if flares are frequent or wearing you down.
+  lessonId: the-first-months-expecting-early-flares
+
+- id: early-flare-meaning
+  question: Does an early flare mean the medicine is working?
+  phrasings:
+    - is a flare a sign the crystals are dissolving
+    - does an attack mean allo is doing its job
+    - no flares since starting is it still working
+    - is getting worse before better a good sign
+    - what is a mobilization flare
+  keywords:
+    - sign it is working
+    - good sign
+    - mobilization flare
+    - worse before better
+  answer: >-
+    A flare can’t tell you either way. Early flares are a well-known part of lowering uric acid,
+    so having one doesn’t mean that treatment has failed. You also don’t need to have one for it
+    to be working. Blood tests are the better guide to early progress. Reaching your goal takes
+    weeks to months, and clearing the crystals takes longer still.
+  lessonId: the-first-months-expecting-early-flares
+
+- id: starting-during-flare
+  question: Can I start allopurinol during a flare, or should I wait?
+  phrasings:
+    - when should i start allopurinol after an attack
+    - just prescribed allo but im still flaring
+    - do i wait for the gout to settle before beginning
+    - how long after a flare to start febuxostat
+    - is it ok to begin urate lowering mid attack
+  keywords:
+    - start during flare
+    - when to start allopurinol
+    - wait to start
+    - begin after attack
+  answer: >-
+    Guidelines differ, so follow the plan your doctor gives you. NICE in the UK usually waits at
+    least 2 to 4 weeks after a flare ends, unless flares are frequent. The American College of
+    Rheumatology leans toward starting during the flare. That debate is only about starting. If
+    you already take it, keep taking it, but stop and get help right away for a rash or allergy
+    signs.
+  lessonId: the-first-months-expecting-early-flares
+
+- id: preventing-early-flares
+  question: How can I prevent flares when starting long-term treatment?
+  phrasings:
+    - what is flare prophylaxis
+    - how to avoid attacks when beginning allopurinol
+    - do i need cover while starting allo
+    - wasnt given anything to prevent flares with my new tablets
+    - naproxen as prophylaxis when starting febuxostat
+  keywords:
+    - prophylaxis
+    - prevent early flares
+    - cover when starting
+    - protection first months
+  answer: >-
+    Ask your doctor about a second medicine for the first several months. This is called
+    prophylaxis, and it is an anti-inflammatory medicine, often colchicine. The American College
+    of Rheumatology advises it for at least 3 to 6 months. If colchicine doesn’t suit you, ask
+    about another anti-inflammatory. Agree on a plan for any flare that breaks through, so you
+    can treat it early.
+  lessonId: the-first-months-expecting-early-flares
+
+- id: colchicine-with-allopurinol
+  question: Why was I given colchicine along with allopurinol?
+  phrasings:
+    - can i take colchicine and allopurinol together
+    - allo plus colchicine at the same time
+    - doctor prescribed both allopurinol and colcrys
+    - colchicine with febuxostat
+    - do i really need both tablets
+  keywords:
+    - colchicine and allopurinol together
+    - colchicine with febuxostat
+    - both tablets
+    - prescribed both
+  answer: >-
+    They are often prescribed together because they do different jobs. Allopurinol lowers uric
+    acid and is for the long term. Flares can increase when you first start it, so colchicine
+    guards against them for the first several months. Take each as prescribed, and don’t add
+    extra colchicine for a flare unless your doctor has told you exactly how. For a rash or
+    allergy signs, stop allopurinol and get help right away.
+  lessonId: the-first-months-expecting-early-flares
+
+- id: flare-medicine-with-allopurinol
+  question: Can I use my flare medicine while I’m on allopurinol?
+  phrasings:
+    - can i take ibuprofen with allopurinol
+    - naproxen and allo together
+    - prednisone while on allopurinol
+    - painkillers with febuxostat
+    - is indomethacin ok with my daily gout tablet
+  keywords:
+    - ibuprofen with allopurinol
+    - naproxen with allopurinol
+    - prednisone with allopurinol
+    - painkiller with febuxostat
+  answer: >-
+    Yes, the usual plan is to treat a flare with your agreed medicine while you keep taking
+    allopurinol or febuxostat. The exception is a rash or allergy signs: stop the uric acid
+    medicine and get medical help right away. Which flare medicine is safe depends on your
+    health and your other medicines. If you have no agreed plan, ask a doctor or pharmacist
+    before taking one.
+  lessonId: the-first-months-expecting-early-flares
+
+- id: prophylaxis-duration
+  question: How long do I take daily colchicine to prevent flares?
+  phrasings:
+    - can i take colchicine every day
+    - when can i come off the daily colchicine
+    - is long term colchicine ok
+    - how many months of prophylaxis
+    - been on colchicine for a year should i still be
+  keywords:
+    - daily colchicine
+    - long-term colchicine
+    - prophylaxis length
+    - come off colchicine
+    - colchicine every day
+  answer: >-
+    Usually for the first several months of uric acid treatment. The American College of
+    Rheumatology advises at least 3 to 6 months, and the European guideline 6 months. NICE in
+    the UK offers it until you reach your goal. It is meant to be temporary, but your doctor
+    sets the end date. Ask for a review before it ends, especially if you are still having
+    flares.
+  lessonId: the-first-months-expecting-early-flares
+
+- id: flare-on-daily-colchicine
+  question: What if I flare while already taking daily colchicine?
+  phrasings:
+    - breakthrough attack on prophylaxis
+    - already on colchicine every day and got a flare
+    - can i increase my preventive colchicine for an attack
+    - daily colcrys didnt stop this flare
+    - flaring despite colchicine cover
+  keywords:
+    - breakthrough flare
+    - flare on daily colchicine
+    - despite prophylaxis
+    - already on colchicine
+  answer: >-
+    Don’t add more colchicine unless your doctor has told you exactly how. Use the flare plan
+    you agreed on, or call your doctor today if you have none. Keep taking your uric acid
+    medicine as usual, but stop it and get help right away for a rash or allergy signs. Log the
+    flare, and call if it isn’t easing within 2 days. Your protection may need adjusting.
+  lessonId: the-first-months-expecting-early-flares
+
+- id: treatment-duration
+  question: Do I have to take allopurinol for life?
+  phrasings:
+    - how long do i need to stay on allopurinol
+    - is gout medication forever
+    - will i be on these pills the rest of my life
+    - is allo lifelong
+    - is febuxostat permanent or just a course
+  keywords:
+    - for life
+    - forever
+    - lifelong
+    - how long take allopurinol
+    - rest of my life
+  answer: >-
+    Usually, yes. Uric acid medicine works only while you take it, and it doesn’t change the
+    reason your level was high. Guidelines say it normally continues after you reach your goal,
+    usually for life. When people stop, their level tends to climb again. The exception is a
+    rash or any sign of allergy. In that case, stop the medicine and get medical help right
+    away.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: stopping-when-well
+  question: Can I stop my medicine now that I feel well?
+  phrasings:
+    - no attacks for two years can i quit allopurinol
+    - my uric acid is normal now can i stop the tablets
+    - want to come off allo
+    - can i wean off febuxostat
+    - do i still need it if i have no flares
+  keywords:
+    - stop allopurinol
+    - quit
+    - come off
+    - wean off
+    - feel well
+    - still need
+  answer: >-
+    Talk with your doctor first, because feeling well is usually a sign that the medicine is
+    doing its job. It works only while you take it, and crystals can outlast the pain by months
+    or years. Guidelines say treatment normally continues after you reach your goal. The
+    exception is a rash or any sign of allergy. In that case, stop it and get medical help right
+    away.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: after-stopping-treatment
+  question: What happens if I stop taking uric acid medicine?
+  phrasings:
+    - will gout come back if i stop allopurinol
+    - what happens when you quit allo cold turkey
+    - does urate go back up after stopping
+    - i stopped my tablets months ago and feel fine
+    - effects of discontinuing febuxostat
+  keywords:
+    - what happens if I stop
+    - after stopping
+    - cold turkey
+    - discontinue
+    - go back up
+  answer: >-
+    Your uric acid is likely to climb again, and gout can return. In a study of 211 people who
+    stopped after at least five years, the average level rose from 4.9 to 8.5 mg/dL. You
+    wouldn’t feel that rise, so a few good months can be misleading. Talk with your doctor
+    before stopping, unless you have a rash or allergy signs. Then stop and get medical help
+    right away.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: reducing-dose-at-goal
+  question: Can I take less once I reach my goal?
+  phrasings:
+    - can i cut my allopurinol in half now
+    - lower my dose since my levels are good
+    - take allo every other day
+    - reduce febuxostat after hitting target
+    - is there a smaller maintenance dose
+  keywords:
+    - reduce dose
+    - cut in half
+    - every other day
+    - maintenance dose
+    - take less
+  answer: >-
+    Don’t cut back on your own. A good result shows what your level is on your current dose, and
+    the medicine works only while you take it. If you want to take less, talk with your doctor
+    first and agree on how to check your level afterward. The exception is a rash or any sign of
+    allergy, which means stopping the medicine and getting medical help right away.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: missed-daily-dose
+  question: What if I miss a dose of allopurinol?
+  phrasings:
+    - forgot my allopurinol this morning
+    - missed a dose should i take two
+    - skipped allo for a day
+    - forgot to take febuxostat last night
+    - cant remember if i took my gout pill
+  keywords:
+    - missed dose
+    - forgot allopurinol
+    - skipped
+    - take two
+    - forgot febuxostat
+  answer: >-
+    Never take two doses to make up for one. Get back to your usual schedule, and check the
+    leaflet or ask a pharmacist if you are unsure about a late pill. It happens to everyone. If
+    you miss doses often, try a weekly pill box or a phone alarm, and let your doctor know. If
+    you have been off it for a while, call before you restart.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: extra-daily-dose
+  question: What if I took extra allopurinol by mistake?
+  phrasings:
+    - accidentally took my allopurinol twice
+    - double dose of allo today
+    - took two febuxostat by accident
+    - too much allopurinol
+    - allopurinol overdose
+  keywords:
+    - allopurinol twice
+    - double dose by mistake
+    - too much allopurinol
+    - allopurinol overdose
+  answer: >-
+    Call a pharmacist, doctor or poison center for advice right away. Tell them which medicine
+    it was, how much you took and when, and ask what to do about your next dose. A rash or any
+    sign of allergy needs medical help at once. If the extra pills were colchicine, call your
+    local emergency number, even if you feel well. A weekly pill box can help prevent mix-ups.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: restarting-treatment
+  question: How do I restart after a break from my medicine?
+  phrasings:
+    - been off allopurinol for months can i just start again
+    - ran out of allo for three weeks
+    - restart at my old dose
+    - going back on febuxostat after stopping
+    - resume gout tablets after a gap
+  keywords:
+    - restart
+    - start again
+    - resume
+    - back on allopurinol
+    - after a break
+  answer: >-
+    Call your doctor before you restart. Treatment normally begins low and builds up, so your
+    old dose may not be the place to start. Flares can also increase just after starting, so ask
+    how to prepare for that. If you stopped because of a rash or allergy signs, never restart on
+    your own. Tell your doctor what led to the break, so the new plan fits your life.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: allopurinol-as-needed
+  question: Can I take allopurinol only when I have a flare?
+  phrasings:
+    - can i use allo as needed
+    - i only take allopurinol when my toe hurts
+    - does it have to be every day
+    - on and off allopurinol ok
+    - take allopurinol just before a big weekend
+  keywords:
+    - as needed
+    - only when it hurts
+    - on and off
+    - must be daily
+    - occasionally
+  answer: >-
+    No. Allopurinol doesn’t work as an on-and-off remedy. It won’t relieve a flare, and flares
+    can increase just after you start it. It lowers uric acid only while you take it, and
+    crystals need months or years to dissolve. If you have been taking it now and then, tell
+    your doctor and agree on a steady plan. For a rash or allergy signs, stop it and get help
+    right away.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: remembering-daily-medicine
+  question: How can I remember my daily pill?
+  phrasings:
+    - i keep forgetting my gout medication
+    - tips for taking allopurinol consistently
+    - hard to stick with daily tablets
+    - pill reminder ideas
+    - how to make allo a habit
+  keywords:
+    - remember
+    - keep forgetting
+    - reminder
+    - pill box
+    - habit
+    - stick with
+  answer: >-
+    Tie it to something you already do every day, such as making breakfast. A weekly pill box,
+    kept away from children, shows at a glance whether you have taken it, and a phone alarm
+    helps too. Order refills before you run low, and pack spares for trips. If you do miss one,
+    never take two to make up for it. Tell your doctor if it happens often.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: does-treatment-work
+  question: How well does long-term treatment work?
+  phrasings:
+    - does urate lowering therapy actually work
+    - success rate of gout medication
+    - will daily tablets really stop my attacks
+    - evidence that treating to target helps
+    - is there hope of getting this under control
+  keywords:
+    - success rate
+    - actually work
+    - evidence
+    - effective treatment
+    - under control
+  answer: >-
+    It works well when it is adjusted to a goal and followed through. In a UK trial of 517
+    adults, nurses explained gout and adjusted each person’s medicine. After two years, 95% of
+    that group were at goal, compared with 30% in usual care. In the second year, 8% had two or
+    more flares, compared with 24%. It takes patience, because crystals need months or years to
+    dissolve.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: treatment-cost
+  question: What if cost or refills make it hard to stay on treatment?
+  phrasings:
+    - cant afford my gout medicine
+    - allopurinol refills are a hassle
+    - insurance wont cover my gout pills
+    - cheaper option for gout medication
+    - stretching my tablets to save money
+  keywords:
+    - afford
+    - cost
+    - insurance
+    - refills
+    - cheaper
+  answer: >-
+    Tell your doctor or pharmacist, and ask, “Can we make my refills simpler or cheaper?” Do it
+    before you run out or start stretching your pills, since uric acid medicine works only while
+    you take it. Mention any doses you have missed, too. If your doctor doesn’t know about them,
+    a high result could lead to an increase you don’t need.
+  lessonId: keeping-going-when-you-feel-well

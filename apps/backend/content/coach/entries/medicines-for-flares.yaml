@@ -1,0 +1,993 @@
+- id: what-are-nsaids
+  question: What are NSAIDs, and how do they help gout?
+  phrasings:
+    - what does nsaid stand for
+    - anti inflammatories for gout
+    - which drugs are nsaids
+    - do anti-inflammatory tablets work for an attack
+    - list of nsaids used in gout
+  keywords:
+    - NSAID
+    - anti-inflammatory
+    - nonsteroidal
+    - anti-inflammatories
+  answer: >-
+    NSAIDs, or nonsteroidal anti-inflammatory drugs, ease pain and reduce inflammation. They
+    include ibuprofen, naproxen, indomethacin, diclofenac and celecoxib. US, European and UK
+    guidelines all list them as a first choice for a flare, although they don’t clear crystals.
+    They aren’t safe for everyone. Ask first if you have kidney, heart or stomach problems, take
+    a blood thinner or are pregnant.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: ibuprofen-for-flare
+  question: Can I take ibuprofen for a flare?
+  phrasings:
+    - does advil help gout
+    - is ibuprofen good for a gout attack
+    - motrin for gout pain
+    - nurofen for my toe
+    - ibuprofin ok for gout
+  keywords:
+    - ibuprofen
+    - Advil
+    - Motrin
+    - Nurofen
+  answer: >-
+    Often, yes. Ibuprofen (Advil, Motrin) is an NSAID, and NSAIDs are a first-choice flare
+    treatment. Ask a doctor or pharmacist first if you have kidney, liver or heart disease, high
+    blood pressure, asthma or a past ulcer. Ask too if you are pregnant or take a blood thinner,
+    water pill, steroid or aspirin. Never take it with another NSAID or after an allergic
+    reaction to a painkiller.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: naproxen-for-flare
+  question: Can I take naproxen for a flare?
+  phrasings:
+    - does aleve work for gout
+    - naproxen for gout attack
+    - gp gave me naprosyn
+    - is naproxin good for a flare up
+    - aleve for toe pain from gout
+  keywords:
+    - naproxen
+    - Aleve
+    - Naprosyn
+  answer: >-
+    Often, yes. Naproxen (Aleve, Naprosyn) is an NSAID, one of the three first-choice flare
+    treatments. Start it early, as your doctor directs, and don’t add ibuprofen or another
+    NSAID. Check first if you have kidney, liver, heart or stomach problems, high blood pressure
+    or asthma, are pregnant, or take a blood thinner or other medicines. Never take it after an
+    allergic reaction to a painkiller.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: prescription-nsaids
+  question: What about indomethacin, diclofenac or celecoxib?
+  phrasings:
+    - what is indomethacin for
+    - indocin for gout
+    - doctor prescribed diclofenac for my attack
+    - does celebrex help a flare
+    - etoricoxib arcoxia gout
+    - is indometacin a painkiller
+  keywords:
+    - indomethacin
+    - Indocin
+    - diclofenac
+    - celecoxib
+    - Celebrex
+    - etoricoxib
+    - Arcoxia
+  answer: >-
+    Indomethacin, diclofenac, celecoxib and etoricoxib are all NSAIDs, the same family as
+    ibuprofen and naproxen. They ease the pain and inflammation of a flare, but they don’t clear
+    crystals. Take yours early and as directed, and never with a second NSAID. They can cause
+    stomach bleeding and raise heart risks, so make sure your doctor knows about your other
+    conditions and medicines.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: best-nsaid
+  question: Which NSAID works best for gout?
+  phrasings:
+    - ibuprofen or naproxen which is better
+    - aleve vs advil for gout
+    - is indomethacin stronger than naproxen
+    - strongest anti inflammatory for an attack
+    - best nsaid
+  keywords:
+    - best NSAID
+    - ibuprofen or naproxen
+    - Aleve versus Advil
+    - strongest anti-inflammatory
+  answer: >-
+    In general, NSAIDs work about equally well, although one may suit you better than another.
+    It matters more to start early in a flare and to be sure that an NSAID is safe for you. Ask
+    a doctor or pharmacist to help you choose, especially if you have kidney, heart or stomach
+    problems. Use only one at a time, because taking two adds to the risk of stomach bleeding.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: over-the-counter-options
+  question: What can I buy over the counter for a flare?
+  phrasings:
+    - otc medicine for gout
+    - best painkiller from the drugstore for gout
+    - anything without a prescription for an attack
+    - what can i get at the chemist for gout pain
+    - non prescription gout relief
+  keywords:
+    - over the counter
+    - OTC
+    - without prescription
+    - drugstore
+    - chemist
+    - painkiller
+  answer: >-
+    Some NSAIDs, such as ibuprofen, are sold without a prescription, and NSAIDs are a
+    first-choice flare treatment. That doesn’t make them safe for everyone. Ask the pharmacist
+    first if you have kidney, liver, heart or stomach problems, high blood pressure or asthma,
+    are pregnant, or take other medicines. Use only one NSAID, follow the directions, and never
+    take one after an allergic reaction to a painkiller.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: nsaid-amount
+  question: How much ibuprofen or naproxen can I take, and for how long?
+  phrasings:
+    - ibuprofen dose for gout
+    - how many aleve can i take a day
+    - max naproxen for an attack
+    - how many days should i take indomethacin
+    - is it ok to take advil every day
+    - nsaid dosage
+  keywords:
+    - ibuprofen dose
+    - naproxen dose
+    - NSAID dose
+    - indomethacin dose
+    - how many Aleve
+    - NSAID every day
+  answer: >-
+    I can’t give a dose, because the safe amount depends on the medicine and on your health.
+    Follow your prescription or the label, and ask your doctor or pharmacist how many days to
+    take it. Taking more than directed, or for longer, raises the chance of stomach bleeding. If
+    it isn’t enough for the pain, call your doctor instead of adding more or taking a second
+    NSAID.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: nsaid-side-effects
+  question: What are the risks of NSAIDs?
+  phrasings:
+    - naproxen side effects
+    - is ibuprofen safe
+    - indomethacin side effects
+    - who should not take anti inflammatories
+    - dangers of nsaids
+  keywords:
+    - NSAID side effects
+    - naproxen side effects
+    - ibuprofen side effects
+    - indomethacin side effects
+    - NSAID risks
+  answer: >-
+    NSAIDs can cause stomach bleeding and allergic reactions. Apart from aspirin, they also
+    raise the chance of heart attack, heart failure and stroke, and they may be unsafe with
+    kidney disease. Stop and get urgent care if you feel faint or have lasting stomach pain.
+    Call your local emergency number for black or bloody stools, vomiting blood, chest pain,
+    trouble breathing, stroke signs or a swollen face.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: nsaids-and-stomach
+  question: Can NSAIDs harm my stomach?
+  phrasings:
+    - naproxen upsets my stomach
+    - i had an ulcer can i take ibuprofen
+    - why was i given omeprazole with naproxen
+    - do i need a stomach protector with anti inflammatories
+    - heartburn from indomethacin
+    - ppi with nsaid
+  keywords:
+    - NSAID stomach
+    - ulcer
+    - omeprazole
+    - proton pump inhibitor
+    - stomach protector
+    - heartburn
+  answer: >-
+    Yes, NSAIDs can cause stomach bleeding. The chance is higher if you are 60 or older, have
+    had an ulcer, or take a blood thinner or steroid, so ask first. Your doctor may add a
+    stomach protector, such as omeprazole. Stop and get urgent care for faintness or lasting
+    stomach pain. Black or bloody stools, or vomiting blood, means calling your local emergency
+    number.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: nsaids-and-kidneys
+  question: Can I take an NSAID if I have kidney disease?
+  phrasings:
+    - is ibuprofen bad for my kidneys
+    - naproxen with ckd
+    - low egfr can i use aleve
+    - anti inflammatories and kidney function
+    - indomethacin with renal problems
+  keywords:
+    - NSAID kidney
+    - ibuprofen kidney
+    - naproxen kidney
+    - anti-inflammatory CKD
+  answer: >-
+    Not without asking your doctor first. NSAID labels tell people with kidney disease to check
+    before use, and the European guideline advises against NSAIDs when kidney function is
+    severely reduced. That includes store-bought ibuprofen and naproxen. Mention it too if you
+    take a water pill. NSAIDs are only one of three first-choice flare treatments, so ask which
+    is safest for your kidneys.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: nsaids-and-heart
+  question: Are NSAIDs safe with heart disease or high blood pressure?
+  phrasings:
+    - can i take naproxen with high blood pressure
+    - ibuprofen after a heart attack
+    - i have heart failure is aleve ok
+    - do anti inflammatories raise stroke risk
+    - advil with my blood pressure pills
+  keywords:
+    - NSAID heart
+    - NSAID blood pressure
+    - ibuprofen heart
+    - naproxen blood pressure
+    - heart failure painkiller
+  answer: >-
+    Ask your doctor or pharmacist before taking one. Apart from aspirin, NSAIDs raise the chance
+    of heart attack, heart failure and stroke. Their labels tell people with heart disease or
+    high blood pressure, and those on water pills, to check first. Ibuprofen can also weaken the
+    protection that daily aspirin gives your heart. Chest pain, trouble breathing or stroke
+    signs means calling your local emergency number.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: nsaids-and-blood-thinners
+  question: What can I take for a flare if I’m on a blood thinner?
+  phrasings:
+    - ibuprofen with warfarin
+    - im on eliquis can i take naproxen for gout
+    - xarelto and gout painkillers
+    - anticoagulant and anti inflammatory
+    - on apixaban and having an attack
+    - plavix and aleve
+  keywords:
+    - blood thinner
+    - warfarin
+    - Eliquis
+    - Xarelto
+    - anticoagulant
+    - apixaban
+    - Plavix
+  answer: >-
+    Ask your doctor or pharmacist before you take anything. NSAIDs such as ibuprofen and
+    naproxen can cause stomach bleeding, and a blood thinner makes that more likely. Your doctor
+    may choose colchicine or a steroid instead, after checking it against all your medicines.
+    Call your local emergency number if you have black or bloody stools or vomit blood.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: two-nsaids-together
+  question: Can I take two NSAIDs together?
+  phrasings:
+    - can i take ibuprofen and naproxen together
+    - advil and aleve at the same time
+    - alternate indomethacin and ibuprofen
+    - add ibuprofen on top of diclofenac
+    - mixing two anti inflammatories
+  keywords:
+    - two NSAIDs
+    - ibuprofen and naproxen
+    - Advil and Aleve
+    - alternate
+    - mix anti-inflammatories
+  answer: >-
+    No. Use only one NSAID at a time, because taking two adds to the risk of stomach bleeding.
+    Ibuprofen, naproxen, indomethacin, diclofenac and celecoxib all belong to this family. Check
+    cold and flu products too, since some contain an NSAID. If one isn’t controlling your flare,
+    ask your doctor about colchicine or a steroid instead of adding another.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: nsaids-and-alcohol
+  question: Can I drink alcohol while taking an NSAID?
+  phrasings:
+    - beer with naproxen
+    - can i drink on indomethacin
+    - ibuprofen and alcohol
+    - is wine ok while taking aleve
+    - drinking while on anti inflammatories
+  keywords:
+    - NSAID alcohol
+    - naproxen alcohol
+    - ibuprofen alcohol
+    - indomethacin alcohol
+  answer: >-
+    Alcohol can add to the risk. NSAIDs can cause stomach bleeding, and the label warns that the
+    chance rises with three or more alcoholic drinks a day. It is also higher if you are 60 or
+    older, have had an ulcer, or take a blood thinner or steroid. Ask your pharmacist what is
+    safe for you. Black stools or vomiting blood is an emergency.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: nsaids-with-asthma-or-allergy
+  question: Can I take an NSAID if I have asthma or a painkiller allergy?
+  phrasings:
+    - im allergic to aspirin can i take naproxen
+    - asthma and ibuprofen for gout
+    - had a reaction to advil what about aleve
+    - nsaid allergy and gout
+    - asthmatic are anti inflammatories ok
+  keywords:
+    - NSAID asthma
+    - painkiller allergy
+    - allergic to aspirin
+    - allergic to ibuprofen
+  answer: >-
+    Never take an NSAID if you have had an allergic reaction to a painkiller. If you have
+    asthma, talk to a doctor or pharmacist before taking one. You still have options, because
+    colchicine and steroids also treat flares. If you ever have trouble breathing or a swollen
+    face after a painkiller, call your local emergency number.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: acetaminophen-for-flare
+  question: Does acetaminophen (Tylenol, paracetamol) help gout?
+  phrasings:
+    - can i take tylenol for gout
+    - paracetamol for a flare
+    - is acetaminophen any good for an attack
+    - tylenol or ibuprofen for gout
+    - panadol with my gout tablets
+  keywords:
+    - acetaminophen
+    - Tylenol
+    - paracetamol
+    - Panadol
+  answer: >-
+    Acetaminophen isn’t one of the three first-choice flare treatments, which are NSAIDs,
+    colchicine and steroids. It is not an NSAID, so a pharmacist may suggest it for pain if
+    NSAIDs don’t suit you. Follow the label, and check that it fits with your other medicines.
+    Ask your doctor about colchicine or a steroid to treat the flare itself.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: aspirin-for-flare-pain
+  question: Can I take aspirin for gout pain?
+  phrasings:
+    - is aspirin ok as a painkiller in an attack
+    - will aspirin help my flare
+    - only have aspirin in the house for the pain
+    - excedrin for gout pain
+    - bayer for a sore gouty toe
+  keywords:
+    - aspirin for pain
+    - aspirin for flare
+    - aspirin painkiller
+    - Excedrin
+  answer: >-
+    Ask a doctor or pharmacist first, because aspirin can push uric acid up and can cause
+    stomach bleeding. They can suggest a flare treatment that suits you. Low-dose aspirin for
+    your heart is a separate matter. If it was prescribed for a good reason, the US guideline
+    suggests staying on it. A rash, allergy signs or bleeding is the exception, and needs help
+    right away.
+  lessonId: anti-inflammatory-painkillers-nsaids
+
+- id: what-is-colchicine
+  question: What is colchicine for?
+  phrasings:
+    - what does colchicine do
+    - how does colchicine work
+    - what is colcrys
+    - is colchicine a painkiller
+    - tell me about colchicine
+    - why was i prescribed mitigare
+    - does colchicine help gout
+  keywords:
+    - colchicine
+    - Colcrys
+    - Mitigare
+    - colchicine purpose
+  answer: >-
+    Colchicine calms the inflammation that crystals cause in a joint. It has two uses in gout. A
+    short course treats a flare, and regular use helps prevent flares during the first months of
+    uric acid treatment. It is not a general painkiller. It is generally safe when taken as
+    directed, but the gap between a helpful amount and a poisonous one is small, so never take
+    extra.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-timing
+  question: When should I start colchicine for a flare?
+  phrasings:
+    - is it too late to take colchicine on day 3
+    - should i take colchicine at the first twinge
+    - when to take colchicine in an attack
+    - does colchicine still work after 24 hours
+    - how early do i need to start colcrys
+  keywords:
+    - when to take colchicine
+    - too late colchicine
+    - first sign
+    - start colchicine early
+  answer: >-
+    Start it at the first signs, if that is the plan you agreed on with your doctor. The
+    European guideline advises starting within 12 hours of a flare beginning. If you are later
+    than that, ask your doctor which treatment is best, and don’t take extra to catch up. Follow
+    your own prescription exactly, since directions and pill strengths vary between countries.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-amount
+  question: How much colchicine should I take?
+  phrasings:
+    - colchicine dose for gout attack
+    - how many colchicine tablets in a day
+    - max dose of colchicine
+    - colcrys dosage
+    - how do i take colchicine
+    - how often can i take colchicine
+  keywords:
+    - colchicine dose
+    - how many colchicine
+    - maximum colchicine
+    - colchicine directions
+  answer: >-
+    Take only what your own prescription says. I can’t give a dose, because directions and pill
+    strengths vary, and kidney or liver problems and other medicines change what is safe. If
+    your label is unclear, ask a pharmacist before you take it. Never take extra. If you may
+    have taken too much, call your local emergency number now, even if you feel well.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: extra-colchicine
+  question: Can I take more colchicine if it still hurts?
+  phrasings:
+    - can i take an extra colchicine
+    - should i take colchicine every hour until it works
+    - is a higher dose of colchicine better
+    - can i repeat the colchicine course straight away
+    - old advice was take it till you get the runs
+  keywords:
+    - extra colchicine
+    - more colchicine
+    - repeat course
+    - every hour
+    - higher dose colchicine
+  answer: >-
+    No. Don’t take more than prescribed, and ask before repeating a course. Low doses work about
+    as well as high ones with fewer side effects, and extra pills spread over a few days have
+    been fatal. It may be a day or two before you feel better, so call your doctor if you need
+    more help. If you already took extra, call your local emergency number now, even if you feel
+    well.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-time-to-work
+  question: How long does colchicine take to work?
+  phrasings:
+    - when will colchicine kick in
+    - how fast does colcrys work
+    - took colchicine this morning when will i feel better
+    - how quickly does colchicine relieve pain
+    - colchicine onset time
+  keywords:
+    - colchicine kick in
+    - colchicine time to work
+    - how fast colchicine
+    - colchicine onset
+  answer: >-
+    It may be a day or two before you feel better. Colchicine is meant to be started early, and
+    the European guideline advises within 12 hours of the first signs. Don’t take more while you
+    wait, because the gap between a helpful amount and a poisonous one is small. If you are no
+    better after two days, call your doctor to ask which treatment is best.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-side-effects
+  question: What are the side effects of colchicine?
+  phrasings:
+    - is colchicine safe
+    - colchicine side affects
+    - how dangerous is colchicine
+    - what should i watch for on colcrys
+    - risks of taking colchicine
+  keywords:
+    - colchicine side effects
+    - colchicine safe
+    - colchicine risks
+    - colchicine dangerous
+  answer: >-
+    The most common are diarrhea, nausea, vomiting and belly pain. These can also be the first
+    signs of poisoning, so for vomiting or diarrhea, stop and get medical advice right away.
+    Stop and be seen at once for muscle pain or weakness, or numb or tingling fingers or toes.
+    Colchicine is generally safe when taken as directed. Extra pills, kidney or liver problems
+    and certain medicines make it dangerous.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-stomach-upset
+  question: What if colchicine gives me diarrhea or makes me sick?
+  phrasings:
+    - colchicine is giving me the runs
+    - diarrhoea after colchicine
+    - throwing up since starting colchicine
+    - stomach cramps on colcrys
+    - colchicine makes me nauseous
+    - should i take imodium with colchicine
+  keywords:
+    - colchicine diarrhea
+    - colchicine vomiting
+    - colchicine nausea
+    - the runs
+    - stomach cramps
+  answer: >-
+    For vomiting or diarrhea, stop colchicine and get medical advice right away. If you have
+    nausea or belly pain, ask before your next dose. These are its most common side effects, but
+    they can also be the first signs of poisoning, so don’t push through them. If you may have
+    taken more than prescribed, call your local emergency number now.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-muscle-symptoms
+  question: What if I have weak muscles or tingling on colchicine?
+  phrasings:
+    - legs feel weak since taking colchicine
+    - numb fingers on colchicine
+    - muscle aches from colcrys
+    - pins and needles in my toes after colchicine
+    - can colchicine cause nerve damage
+  keywords:
+    - colchicine muscle pain
+    - colchicine weakness
+    - tingling
+    - numb fingers
+    - pins and needles
+    - neuropathy
+  answer: >-
+    Stop colchicine and be seen at once. Muscle pain or weakness, and numb or tingling fingers
+    or toes, can mean that it is harming your muscles or nerves. Tell the doctor how much you
+    have taken and about all your other medicines, especially a statin or an antibiotic. Mention
+    any kidney or liver problems too, because they add to the danger.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-overdose
+  question: What if I took too much colchicine?
+  phrasings:
+    - accidentally took too many colchicine
+    - colchicine overdose symptoms
+    - i doubled my colchicine by mistake
+    - can you overdose on colchicine
+    - colchicine poisoning
+    - took extra colcrys but feel fine
+  keywords:
+    - too much colchicine
+    - colchicine overdose
+    - poisoning
+    - toxicity
+    - too many colchicine
+  answer: >-
+    Call your local emergency number now, even if you feel well. Signs of colchicine poisoning
+    can take up to 6 hours to appear, and some take a week or more. Stomach upset comes first,
+    and organ failure can follow. Extra pills spread over a few days count as an overdose too.
+    Take no more, and tell the staff how much you took and when.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-interactions
+  question: Which medicines are unsafe with colchicine?
+  phrasings:
+    - colchicine drug interactions
+    - what cant i take with colchicine
+    - colchicine and verapamil
+    - paxlovid with colchicine
+    - is colchicine ok with my other meds
+    - antifungal or cyclosporine with colcrys
+  keywords:
+    - colchicine interactions
+    - verapamil
+    - cyclosporine
+    - ketoconazole
+    - ritonavir
+    - Paxlovid
+  answer: >-
+    Medicines that make colchicine dangerous include clarithromycin, erythromycin, verapamil,
+    cyclosporine, ketoconazole and ritonavir, which is part of Paxlovid. With a statin, there is
+    a risk of muscle or nerve harm. Avoid grapefruit and its juice too. This list isn’t
+    complete, so have a pharmacist check everything you take, and ask again before adding any
+    medicine, even for a few days.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-and-antibiotics
+  question: Can I take colchicine with an antibiotic?
+  phrasings:
+    - colchicine and clarithromycin
+    - just got antibiotics is my colchicine safe
+    - erythromycin with colcrys
+    - dentist prescribed an antibiotic and im on colchicine
+    - z pack or amoxicillin with colchicine
+  keywords:
+    - colchicine antibiotic
+    - clarithromycin
+    - erythromycin
+    - Biaxin
+    - azithromycin
+  answer: >-
+    Check with a doctor or pharmacist before you take them together, even for a short course.
+    The antibiotics clarithromycin and erythromycin make colchicine dangerous, and people have
+    died after taking it with clarithromycin. Make sure whoever prescribes an antibiotic knows
+    that you use colchicine. If you have already taken it with either of those two, get medical
+    advice right away.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-and-statins
+  question: Can I take colchicine with a statin?
+  phrasings:
+    - colchicine and atorvastatin
+    - im on lipitor is colchicine safe
+    - simvastatin with colcrys
+    - cholesterol pills and colchicine
+    - rosuvastatin colchicine interaction
+  keywords:
+    - colchicine statin
+    - atorvastatin
+    - simvastatin
+    - rosuvastatin
+    - Lipitor
+    - Crestor
+  answer: >-
+    Ask your doctor or pharmacist first. Taking colchicine with a statin carries a risk of
+    muscle or nerve harm, and kidney or liver problems add to the danger. Don’t change either
+    medicine on your own unless you have warning signs. If you get muscle pain or weakness, or
+    numb or tingling fingers or toes, stop colchicine and be seen at once.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-and-grapefruit
+  question: Is there any food or drink to avoid with colchicine?
+  phrasings:
+    - can i eat grapefruit on colchicine
+    - grapefruit juice and colcrys
+    - foods to avoid while taking colchicine
+    - can i drink alcohol with colchicine
+    - colchicine and beer
+  keywords:
+    - grapefruit
+    - colchicine food
+    - colchicine alcohol
+    - colchicine juice
+  answer: >-
+    Yes. Avoid grapefruit and grapefruit juice while you take colchicine. The gap between a
+    helpful amount of this medicine and a poisonous one is small, so that warning matters. If
+    you drink alcohol, ask your pharmacist what is safe for you, especially if you have liver or
+    kidney problems. Stop colchicine and get medical advice right away for vomiting or diarrhea.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-and-kidneys
+  question: Is colchicine safe with kidney or liver disease?
+  phrasings:
+    - colchicine with ckd
+    - is colchicine hard on the kidneys
+    - i have liver problems can i take colcrys
+    - colchicine on dialysis
+    - low kidney function and colchicine
+  keywords:
+    - colchicine kidney
+    - colchicine liver
+    - colchicine CKD
+    - colchicine dialysis
+  answer: >-
+    It needs extra care, so ask your doctor before taking it. Kidney or liver problems add to
+    the danger of colchicine poisoning. The European guideline advises against it when kidney
+    function is severely reduced. Your other medicines matter too, so have them checked. If you
+    do take it, stop and get help right away for vomiting, diarrhea, weak muscles or numbness.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-missed-dose
+  question: What if I miss a dose of colchicine?
+  phrasings:
+    - forgot my colchicine
+    - missed a colcrys tablet should i take two
+    - skipped colchicine yesterday
+    - late taking my colchicine
+    - can i double colchicine to catch up
+  keywords:
+    - missed colchicine
+    - forgot colchicine
+    - skipped colchicine
+    - catch up
+  answer: >-
+    Never double up after a missed dose of colchicine. The gap between a helpful amount and a
+    poisonous one is small. Follow your own prescription, and ask a pharmacist if you aren’t
+    sure when to take the next pill. If you have already taken more than prescribed, call your
+    local emergency number now, even if you feel well.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-and-uric-acid
+  question: Does colchicine lower uric acid?
+  phrasings:
+    - will colchicine bring my urate down
+    - does colchicine dissolve crystals
+    - is colchicine alone enough for gout
+    - can colcrys fix gout long term
+    - on colchicine but UA is still high
+  keywords:
+    - colchicine lower uric acid
+    - colchicine dissolve crystals
+    - colchicine alone
+    - colchicine urate
+  answer: >-
+    No, that isn’t its job. Colchicine calms the inflammation that crystals cause, so it can
+    treat a flare or help prevent one. It doesn’t replace medicine that lowers uric acid. The
+    two are often prescribed together during the first months of uric acid treatment. If
+    colchicine is your only gout medicine and you need it often, ask your doctor about lowering
+    your uric acid.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: steroids-for-flare
+  question: Are steroids such as prednisone used for gout?
+  phrasings:
+    - prednisone for gout
+    - does prednisolone help an attack
+    - why did my doctor give me steroids
+    - medrol dose pack for a flare
+    - what are corticosteroids
+    - how do steroids help gout
+  keywords:
+    - steroid
+    - prednisone
+    - prednisolone
+    - corticosteroid
+    - Medrol
+    - methylprednisolone
+  answer: >-
+    Yes. Steroids such as prednisone and prednisolone reduce inflammation, and they are a
+    first-choice flare treatment in US, European and UK guidelines. They can be given as a short
+    course of pills, or as a shot into the joint or a muscle. Tell your doctor first if you have
+    diabetes or any sign of infection, or if you take an NSAID such as ibuprofen.
+  lessonId: steroids-and-other-options
+
+- id: steroid-side-effects
+  question: What are the side effects of a short steroid course?
+  phrasings:
+    - prednisone side effects
+    - cant sleep on prednisolone
+    - steroids make me so hungry
+    - is a week of prednisone safe
+    - indigestion from steroid tablets
+  keywords:
+    - steroid side effects
+    - prednisone side effects
+    - prednisone sleep
+    - appetite
+    - prednisone safe
+  answer: >-
+    A short course of steroids can cause indigestion, a bigger appetite, trouble sleeping and
+    higher blood sugar. Most side effects pass when the course ends. Taking the pills with
+    breakfast or soon after helps protect your stomach. Steroids can also make an infection
+    worse, so get urgent care for a fever or chills with a hot joint. Tell your doctor about any
+    effect that troubles you.
+  lessonId: steroids-and-other-options
+
+- id: steroid-schedule
+  question: How much prednisone do I take, and do I need to taper?
+  phrasings:
+    - prednisone dose for gout
+    - how many days of steroids for an attack
+    - can i stop prednisone early if the pain is gone
+    - do i have to taper prednisolone
+    - should i take steroids in the morning with food
+  keywords:
+    - prednisone dose
+    - taper
+    - steroid course length
+    - stop prednisone early
+    - steroid with food
+  answer: >-
+    I can’t give a dose, so follow the schedule you were given. For a flare, steroid pills
+    usually come as a short course of several days, best taken with breakfast or soon after.
+    Talk to your doctor before stopping early, and get help right away for a rash or allergy
+    signs. People who have taken steroids for more than a few weeks usually need to come off
+    them gradually.
+  lessonId: steroids-and-other-options
+
+- id: steroid-injection
+  question: Can I get a steroid shot for a flare?
+  phrasings:
+    - cortisone shot for gout
+    - injection into the joint for an attack
+    - is there a jab that stops a flare
+    - steroid injection vs pills
+    - can they inject my knee for gout
+  keywords:
+    - steroid shot
+    - cortisone
+    - injection
+    - inject the joint
+  answer: >-
+    Yes. A steroid can be given as a shot into the joint or into a muscle, as well as in pills.
+    A shot into the joint can work well when only one joint is inflamed. Tell your doctor first
+    if you have diabetes, since steroids can raise blood sugar. They can also make an infection
+    worse, so a fever or chills with a hot joint needs urgent care first.
+  lessonId: steroids-and-other-options
+
+- id: steroids-and-diabetes
+  question: Can I take steroids for a flare if I have diabetes?
+  phrasings:
+    - prednisone and blood sugar
+    - im diabetic is prednisolone ok
+    - glucose went up on steroids
+    - will a cortisone shot raise my sugar
+    - type 2 and given prednisone for gout
+  keywords:
+    - steroid diabetes
+    - prednisone blood sugar
+    - steroid glucose
+    - diabetic prednisone
+  answer: >-
+    It may be possible, but make sure the prescriber knows about your diabetes. Even a short
+    course of steroids can raise blood sugar. Ask how often to check your sugar and what to do
+    if it climbs, and call if it is already running high. Your doctor may prefer an NSAID or
+    colchicine instead, depending on your kidneys and your other medicines.
+  lessonId: steroids-and-other-options
+
+- id: flare-returns-after-steroids
+  question: What if the flare comes back after steroids?
+  phrasings:
+    - gout came back when i finished prednisone
+    - rebound flare after steroid pack
+    - pain returned after the last prednisolone
+    - can i take leftover prednisone
+    - third round of steroids this year is that bad
+  keywords:
+    - rebound
+    - after prednisone
+    - leftover steroids
+    - repeated steroids
+    - pain returned
+  answer: >-
+    Call your doctor if the pain returns after a course ends, instead of starting on leftover
+    pills. Steroids reduce inflammation, but they don’t clear crystals, and problems are more
+    likely with long or frequent courses. If you need them again and again, ask about lowering
+    your uric acid. A fever or chills with a hot joint needs urgent care, because steroids can
+    make an infection worse.
+  lessonId: steroids-and-other-options
+
+- id: choosing-flare-medicine
+  question: Which flare medicine is best?
+  phrasings:
+    - colchicine or prednisone which is better
+    - naproxen vs colchicine
+    - steroids or nsaids for a gout attack
+    - whats the most effective drug for a flare
+    - how does the doctor pick between them
+  keywords:
+    - best flare medicine
+    - colchicine or prednisone
+    - colchicine versus naproxen
+    - steroid or NSAID
+    - most effective
+  answer: >-
+    No single one is best for everyone. NSAIDs, colchicine and steroids are all first-choice
+    treatments in US, European and UK guidelines. The choice depends on your other conditions,
+    your other medicines and what has worked before. It also depends on when the flare began,
+    which joints hurt and what you prefer. Ask your doctor which fits your health, ideally
+    before the next flare.
+  lessonId: steroids-and-other-options
+
+- id: combining-flare-medicines
+  question: Can I combine flare medicines?
+  phrasings:
+    - can i take colchicine and ibuprofen together
+    - colchicine with naproxen
+    - prednisone and colchicine at the same time
+    - is it ok to mix indomethacin and colcrys
+    - two medicines for one bad attack
+  keywords:
+    - combine
+    - colchicine and ibuprofen
+    - colchicine and naproxen
+    - colchicine and prednisone
+    - together
+  answer: >-
+    Only if your doctor tells you to. The British Society for Rheumatology says that flare
+    treatments can be combined when one alone isn’t enough, but some pairs add risk. For
+    example, a steroid taken with an NSAID raises the risk of stomach bleeding. The safe choice
+    depends on your kidneys, your other conditions and your other medicines, so call before you
+    add anything.
+  lessonId: steroids-and-other-options
+
+- id: steroid-with-nsaid
+  question: Can I take ibuprofen or naproxen with prednisone?
+  phrasings:
+    - advil while on prednisone
+    - naproxen and prednisolone together
+    - can i add aleve to my steroid pack
+    - anti inflammatory plus steroids safe
+    - painkillers with prednisone
+  keywords:
+    - ibuprofen with prednisone
+    - naproxen with prednisone
+    - steroid with NSAID
+    - painkiller with steroid
+  answer: >-
+    Not unless your doctor tells you to. A steroid such as prednisone taken with an NSAID, such
+    as ibuprofen or naproxen, raises the risk of stomach bleeding. Doctors do sometimes combine
+    flare treatments when one alone isn’t enough, but that decision is theirs to make. If the
+    steroid isn’t controlling your pain, call and ask what you can safely add.
+  lessonId: steroids-and-other-options
+
+- id: flare-medicine-with-kidney-disease
+  question: What can I take for a flare if I have kidney disease?
+  phrasings:
+    - gout attack treatment with ckd
+    - safest gout pain medicine for bad kidneys
+    - stage 4 kidney disease and flaring
+    - kidney friendly flare relief
+    - one kidney what can i use for an attack
+  keywords:
+    - flare with kidney disease
+    - kidney safe pain relief
+    - CKD flare treatment
+    - kidney friendly
+  answer: >-
+    Ask your doctor before taking anything, including store-bought painkillers. The European
+    guideline advises against both NSAIDs and colchicine in severe kidney disease. That can make
+    a steroid the better fit, either as pills or as a shot. Steroids are a first-choice flare
+    treatment in their own right. The best option also depends on your other conditions, such as
+    diabetes, and on your other medicines.
+  lessonId: steroids-and-other-options
+
+- id: interleukin-1-blockers
+  question: What if I can’t take NSAIDs, colchicine or steroids?
+  phrasings:
+    - what is canakinumab
+    - ilaris for gout
+    - anakinra for flares
+    - il-1 blocker
+    - none of the usual attack meds suit me
+    - biologic for gout flares
+  keywords:
+    - interleukin-1
+    - canakinumab
+    - Ilaris
+    - anakinra
+    - biologic
+    - IL-1
+  answer: >-
+    Ask to see a rheumatologist about interleukin-1 blockers. These medicines block one of the
+    signals that drive inflammation. One of them, canakinumab (Ilaris), is a shot that was
+    approved in the US for certain gout flares in 2023. The UK’s national guideline saves them
+    for people who can’t use, or aren’t helped by, all three usual treatments. They must not be
+    used during an infection.
+  lessonId: steroids-and-other-options
+
+- id: flare-medicine-alternatives
+  question: What else can I use if one flare medicine doesn’t suit me?
+  phrasings:
+    - cant take nsaids what else for an attack
+    - alternative to colchicine
+    - i cant tolerate colchicine
+    - substitute for naproxen in a flare
+    - dont want prednisone any other option
+  keywords:
+    - alternative to colchicine
+    - can’t take NSAIDs
+    - alternative to prednisone
+    - substitute
+    - colchicine intolerance
+  answer: >-
+    You still have good options. There are three first-choice flare treatments: NSAIDs,
+    colchicine and steroids. If one doesn’t suit you, your doctor can consider the other two. A
+    steroid can also be given as a shot instead of pills. Tell your doctor what happened with
+    the last medicine. For people who can’t use any of the three, a specialist may consider an
+    interleukin-1 blocker.
+  lessonId: steroids-and-other-options
+
+- id: stronger-painkillers
+  question: Do I need a stronger painkiller, such as an opioid?
+  phrasings:
+    - tramadol for gout
+    - will codeine help a flare
+    - oxycodone for gout attack
+    - can i use leftover hydrocodone for my toe
+    - opioids for gout pain
+  keywords:
+    - opioid
+    - tramadol
+    - codeine
+    - oxycodone
+    - hydrocodone
+    - stronger painkiller
+  answer: >-
+    Opioids such as codeine or tramadol are not among the first-choice flare treatments.
+    Guidelines name NSAIDs, colchicine and steroids, which work on the inflammation behind the
+    pain. If one of those isn’t enough, call your doctor instead of starting on leftover pills.
+    Your doctor may switch your treatment, combine two of them, or give a steroid shot into the
+    joint.
+  lessonId: steroids-and-other-options

@@ -1,0 +1,960 @@
+- id: what-is-gout
+  question: What is gout?
+  phrasings:
+    - explain gout to me in simple terms
+    - what exactly is gout
+    - gout meaning
+    - tell me about gout
+    - what does gouty arthritis mean
+    - whats this gout thing my doctor says i have
+  keywords:
+    - what is gout
+    - gout definition
+    - explain gout
+    - gouty arthritis
+    - gout basics
+  answer: >-
+    Gout is a kind of arthritis caused by uric acid crystals in and around a joint. When uric
+    acid in the blood stays high for a long time, crystals can form. They can inflame the joint
+    and make it hot, swollen and very painful, which is called a flare. Gout is a long-term
+    condition, but it is also one of the easiest kinds of arthritis to control. With treatment,
+    many people stop having flares.
+  lessonId: what-gout-is
+
+- id: gout-as-arthritis
+  question: Is gout a type of arthritis?
+  phrasings:
+    - is gout the same as arthritis
+    - difference between gout and arthritis
+    - does gout count as arthritis
+    - what kind of disease is gout
+    - is gout an autoimmune disease
+    - is it an inflammatory condition
+  keywords:
+    - type of arthritis
+    - arthritis
+    - inflammatory
+    - autoimmune
+    - kind of disease
+  answer: >-
+    Yes. Gout is the most common form of inflammatory arthritis. What sets it apart from other
+    kinds is its cause: needle-shaped crystals of uric acid that collect in and around a joint.
+    That matters for treatment. Medicine that lowers uric acid lets those crystals slowly
+    dissolve, which makes gout one of the easiest kinds of arthritis to control.
+  lessonId: what-gout-is
+
+- id: how-common-is-gout
+  question: How common is gout?
+  phrasings:
+    - how many people have gout
+    - is gout rare
+    - what percentage of adults get gout
+    - gout prevalence
+    - gout statistics in the US
+  keywords:
+    - common
+    - prevalence
+    - how many people
+    - rare
+    - statistics
+  answer: >-
+    Gout is very common. It is the most common form of inflammatory arthritis. A US survey from
+    2007 and 2008 found it in about 4 of every 100 adults, which was more than 8 million people.
+    It affects more men than women, but roughly a quarter of those people were women. You are
+    far from alone.
+  lessonId: what-gout-is
+
+- id: joints-affected
+  question: Which joints can gout affect?
+  phrasings:
+    - is gout only in the big toe
+    - where on the body can you get gout
+    - what parts of the body does it hit
+    - where does gout usually show up
+    - can gout be in any joint
+    - most common place for gout
+  keywords:
+    - which joints
+    - where
+    - parts of the body
+    - only big toe
+    - location
+  answer: >-
+    The base of the big toe is the best-known spot, but gout is not limited to it. It can also
+    start in the middle of the foot, or in an ankle, knee, hand, wrist or elbow. Beyond joints,
+    it can affect the small cushions near a joint, the sleeves around tendons and the kidneys.
+    Other problems can look like gout, so have pain in a new place checked.
+  lessonId: what-gout-is
+
+- id: gout-in-big-toe
+  question: What is podagra, or gout in the big toe?
+  phrasings:
+    - why does gout go for the big toe
+    - podagra meaning
+    - doctor wrote podagra in my notes
+    - why is it always my big toe
+    - gout at the base of my toe
+  keywords:
+    - podagra
+    - big toe
+    - base of toe
+    - why toe
+  answer: >-
+    Podagra is the medical name for a gout flare at the base of the big toe, the best-known spot
+    for gout. Uric acid crystals collect there and inflame the joint, so it turns hot, swollen
+    and very painful. Our sources don’t settle why this joint is such a frequent target. It is
+    treated like any other flare, with an anti-inflammatory painkiller, colchicine or a steroid.
+  lessonId: what-gout-is
+
+- id: gout-in-knee-ankle-foot
+  question: Can gout affect my knee, ankle or foot?
+  phrasings:
+    - can you get gout in your knee
+    - gout in ankle
+    - could the pain on top of my foot be gout
+    - gout in the heel or arch
+    - midfoot gout
+    - does gout happen in the smaller toes
+  keywords:
+    - knee
+    - ankle
+    - heel
+    - midfoot
+    - arch
+    - top of foot
+  answer: >-
+    Yes. Gout can start in the middle of the foot, an ankle or a knee, as well as the big toe.
+    It can also affect the cushions and tendon sleeves near those joints. Other problems can
+    cause pain in the same places, so see a doctor to confirm it. A hot, swollen joint with a
+    fever or chills needs urgent care.
+  lessonId: what-gout-is
+
+- id: gout-in-hand-wrist-elbow
+  question: Can gout affect my hands, wrists or elbows?
+  phrasings:
+    - gout in fingers
+    - can u get gout in your thumb
+    - is wrist gout a thing
+    - my elbow is sore could gout go there
+    - gout in the knuckles of my hand
+  keywords:
+    - hand
+    - finger
+    - thumb
+    - wrist
+    - elbow
+    - knuckle
+  answer: >-
+    Yes. Although the big toe is the best-known spot, gout can also start in a hand, wrist or
+    elbow. After some years, crystals may gather into firm lumps under the skin, called tophi.
+    Other problems can look like gout, so ask a doctor to confirm the cause. A hot, swollen
+    joint with a fever or chills needs urgent care.
+  lessonId: what-gout-is
+
+- id: gout-in-hip-shoulder-spine
+  question: Could pain in my hip, shoulder or spine be gout?
+  phrasings:
+    - can you get gout in your shoulder
+    - gout in the hip
+    - spinal gout
+    - can gout affect the neck or back
+    - gout in unusual places like the jaw
+  keywords:
+    - gout in hip
+    - gout in shoulder
+    - spine
+    - gout in neck
+    - unusual place
+  answer: >-
+    Those are not among the usual starting places, so don’t assume that pain there is gout.
+    Guidelines point to the big toe, the middle of the foot, and the ankle, knee, hand, wrist or
+    elbow. Having gout doesn’t stop you from having another problem too, so ask a doctor to
+    examine you. A hot, swollen joint with a fever or chills needs urgent care.
+  lessonId: what-gout-is
+
+- id: gout-outside-joints
+  question: Can gout affect tendons or other tissue?
+  phrasings:
+    - gout in achilles tendon
+    - can gout cause bursitis
+    - does gout affect muscles or only joints
+    - tendonitis from gout
+    - can crystals get into soft tissue
+  keywords:
+    - tendon
+    - achilles
+    - bursa
+    - bursitis
+    - soft tissue
+    - tendonitis
+  answer: >-
+    Yes. Gout is not limited to joints. It can affect the sleeves around tendons and the small
+    cushions near a joint, which are called bursae. It can affect the kidneys too, and after
+    some years crystals may form firm lumps under the skin. Pain around a tendon can have other
+    causes, so ask a doctor to check before you treat it as gout.
+  lessonId: what-gout-is
+
+- id: gout-treatment-overview
+  question: How is gout treated?
+  phrasings:
+    - what are the treatment options for gout
+    - best treatment for gout
+    - what medications are used for gout
+    - how do you manage gout
+    - what can be done about gout
+    - is gout treatable
+  keywords:
+    - gout treatment
+    - treatment options
+    - manage gout
+    - treatable
+    - gout medications
+  answer: >-
+    Treatment has two jobs. The first is to calm a flare, using an anti-inflammatory painkiller,
+    colchicine or a steroid. The second is to clear the crystals behind it. A daily medicine,
+    such as allopurinol, lowers uric acid so that crystals slowly dissolve. Over time, that
+    prevents flares, shrinks lumps and protects your joints. Many people need both kinds, and
+    your doctor can help you decide.
+  lessonId: what-gout-is
+
+- id: newly-diagnosed
+  question: I was just diagnosed with gout. Where do I start?
+  phrasings:
+    - just found out i have gout now what
+    - newly diagnosed any advice
+    - new to gout what should i know
+    - first steps after a gout diagnosis
+    - doc told me yesterday its gout, what next
+  keywords:
+    - newly diagnosed
+    - just diagnosed
+    - new to gout
+    - first steps
+    - where to start
+  answer: >-
+    Start with three things. Agree with your doctor on a plan for your next flare. Ask for your
+    latest uric acid result. And begin keeping a record of your flares, which will help you both
+    decide about long-term treatment. There is good reason for hope: gout is one of the easiest
+    kinds of arthritis to control, and many people who are treated stop having flares.
+  lessonId: what-gout-is
+
+- id: is-gout-serious
+  question: Is gout serious?
+  phrasings:
+    - is gout dangerous
+    - should i be worried about having gout
+    - can gout kill you
+    - is gout a big deal
+    - how bad is gout for my health
+    - is gout life threatening
+  keywords:
+    - serious
+    - dangerous
+    - worried about gout
+    - big deal
+    - life threatening
+  answer: >-
+    Gout deserves to be taken seriously, but it is very treatable. Without treatment, new
+    crystals keep forming, flares may last longer, and joints can be damaged for good. People
+    with gout also often have high blood pressure, kidney disease or diabetes, so it is worth
+    being checked for those. When gout is found early and treated, many people stop having
+    flares.
+  lessonId: what-gout-is
+
+- id: flare-medicine-versus-daily-medicine
+  question: What is the difference between flare medicine and daily uric acid medicine?
+  phrasings:
+    - colchicine vs allopurinol
+    - whats the difference between allopurinol and colchicine
+    - why do i have two different gout pills
+    - is allopurinol a painkiller
+    - can i take colchicine instead of allo
+    - which tablet is for attacks and which is the preventer
+  keywords:
+    - colchicine versus allopurinol
+    - two gout medicines
+    - difference
+    - preventer
+    - instead of allopurinol
+  answer: >-
+    They do separate jobs. Flare medicines, such as colchicine, anti-inflammatory painkillers
+    and steroids, treat the pain and swelling you have today. Daily medicines, such as
+    allopurinol, lower uric acid so that crystals slowly dissolve. Think of a leaking pipe:
+    flare medicine mops the floor, and lowering uric acid fixes the leak. Many people need both,
+    and one can’t do the work of the other.
+  lessonId: what-gout-is
+
+- id: what-is-uric-acid
+  question: What is uric acid?
+  phrasings:
+    - where does uric acid come from
+    - how is uric acid made in the body
+    - explain uric acid
+    - does everyone have uric acid
+    - what produces urate
+  keywords:
+    - what is uric acid
+    - uric acid comes from
+    - waste product
+    - produce uric acid
+  answer: >-
+    Uric acid is what is left when your body breaks down purines, natural substances found in
+    your own tissues and in food. Everyone has some. It dissolves in your blood, travels to your
+    kidneys and leaves in your urine. It becomes a problem only when there is too much of it for
+    too long, because it can then form crystals in your joints.
+  lessonId: uric-acid-and-crystals
+
+- id: urate-versus-uric-acid
+  question: Are urate and uric acid the same thing?
+  phrasings:
+    - what is serum urate
+    - what does SUA stand for
+    - urate vs uric acid
+    - my lab report says urate what is that
+    - what does UA mean on blood work
+  keywords:
+    - serum urate
+    - urate versus uric acid
+    - SUA stand for
+    - abbreviation
+  answer: >-
+    Yes. On a lab report, urate, serum urate and uric acid all refer to the same blood test. You
+    may also see it shortened to UA or SUA. The test shows how much uric acid is dissolved in
+    your blood on that day. It doesn’t count any crystals in your joints, so a good result and a
+    sore joint can happen in the same week.
+  lessonId: uric-acid-and-crystals
+
+- id: what-are-purines
+  question: What are purines?
+  phrasings:
+    - purine meaning
+    - what is a purine
+    - how are purines related to uric acid
+    - does my body make purines
+    - everyone talks about purines, explain
+  keywords:
+    - what are purines
+    - purine meaning
+    - purine breakdown
+    - body makes purines
+  answer: >-
+    Purines are natural substances found in your body’s own tissues, and also in food. When your
+    body breaks them down, uric acid is what’s left. Food is only part of the story, though.
+    More than 9 in 10 people with gout have high uric acid because their body clears too little
+    of it. So you can eat with great care and still have a high level.
+  lessonId: uric-acid-and-crystals
+
+- id: cause-of-gout
+  question: What causes gout?
+  phrasings:
+    - how do you get gout
+    - why do people get gout
+    - what is the root cause of gout
+    - where does gout come from
+    - reason for gout
+    - how does gout develop
+  keywords:
+    - cause of gout
+    - root cause
+    - get gout
+    - gout develop
+  answer: >-
+    Gout is caused by uric acid crystals. When uric acid in the blood stays high for a long
+    time, needle-shaped crystals can collect in and near your joints. A flare happens when they
+    inflame the joint. In more than 9 in 10 people with gout, the level is high because the body
+    clears too little uric acid, like a sink with a slow drain.
+  lessonId: uric-acid-and-crystals
+
+- id: why-uric-acid-is-high
+  question: Why is my uric acid high?
+  phrasings:
+    - what causes high uric acid
+    - what makes urate build up
+    - why is my UA elevated when i eat healthy
+    - am i an underexcreter or overproducer
+    - what raises uric acid levels
+    - why cant my body get rid of uric acid
+  keywords:
+    - why high uric acid
+    - build up
+    - underexcreter
+    - overproducer
+    - elevated
+    - raises uric acid
+  answer: >-
+    In gout, the usual reason is that the body clears too little of it. That is true for more
+    than 9 in 10 people with gout. Uric acid comes from your own tissues as well as from food,
+    and it leaves in your urine. If it drains away too slowly, the level rises even when you eat
+    with great care. Ask your doctor how well your kidneys are working.
+  lessonId: uric-acid-and-crystals
+
+- id: how-crystals-form
+  question: How do gout crystals form?
+  phrasings:
+    - what are urate crystals
+    - at what level does uric acid crystallize
+    - what is the saturation point
+    - why does uric acid turn into crystals
+    - what are the needles in my joint made of
+  keywords:
+    - crystals form
+    - crystallize
+    - saturation point
+    - needle shaped
+    - monosodium urate
+  answer: >-
+    Crystals can form when there is more uric acid than your blood can keep dissolved, much like
+    extra sugar settling in iced tea. That limit, called the saturation point, is roughly 6.8
+    mg/dL (about 400 µmol/L). When the level stays high for a long time, needle-shaped crystals
+    can collect in and near joints. The limit is not a treatment goal. You agree on that with
+    your doctor.
+  lessonId: uric-acid-and-crystals
+
+- id: what-is-hyperuricemia
+  question: What is hyperuricemia, and is it the same as gout?
+  phrasings:
+    - hyperuricemia meaning
+    - hyperuricaemia vs gout
+    - does high uric acid mean i have gout
+    - will i definitely get gout if my urate is high
+    - does everyone with elevated UA get gout
+  keywords:
+    - hyperuricemia
+    - hyperuricaemia
+    - high uric acid means gout
+    - same as gout
+  answer: >-
+    Hyperuricemia is the medical word for high uric acid in the blood, and it is not the same as
+    gout. A level that stays high is the biggest risk factor for gout, yet many people who have
+    it never get gout. Doctors use the word gout only once crystals have caused a problem, such
+    as a flare, lasting joint inflammation or a lump under the skin.
+  lessonId: uric-acid-and-crystals
+
+- id: how-to-lower-uric-acid
+  question: How can I lower my uric acid?
+  phrasings:
+    - best way to bring down uric acid
+    - how do i reduce my urate level
+    - what lowers UA
+    - how to get my numbers down
+    - need to decrease uric acid what works
+    - how to control uric acid
+  keywords:
+    - lower uric acid
+    - reduce uric acid
+    - bring down
+    - decrease
+    - control uric acid
+  answer: >-
+    For people with gout, daily medicine such as allopurinol is the main way to lower uric acid.
+    Changes to food tend to move the level only a little, because most people with gout clear
+    too little uric acid, whatever they eat. When treatment keeps the level low, crystals
+    gradually dissolve and flares become less likely. Ask your doctor whether it is right for
+    you, and agree on a goal together.
+  lessonId: uric-acid-and-crystals
+
+- id: flush-uric-acid
+  question: Can I flush uric acid out quickly?
+  phrasings:
+    - how to flush out uric acid fast
+    - uric acid detox or cleanse
+    - get rid of uric acid overnight
+    - quickest way to wash crystals out
+    - how does uric acid leave the body
+    - can i sweat out urate
+  keywords:
+    - flush
+    - detox
+    - cleanse
+    - wash out
+    - leave the body
+    - sweat out
+  answer: >-
+    No. Guidelines describe no quick way to flush crystals out. Uric acid travels in your blood
+    to your kidneys and leaves in your urine, but most people with gout clear too little of it.
+    Crystals dissolve gradually, over months to years, once the level is kept low. Daily
+    medicine, such as allopurinol, is the main tool for that, so talk it over with your doctor.
+  lessonId: uric-acid-and-crystals
+
+- id: why-gout-hurts
+  question: Why does gout hurt so much?
+  phrasings:
+    - why is gout so painful
+    - what makes the pain so intense
+    - what is happening inside my joint during an attack
+    - why does the joint get hot and swollen
+    - how can a toe be this agonizing
+  keywords:
+    - why painful
+    - hurt so much
+    - inside the joint
+    - inflammation
+    - agonizing
+  answer: >-
+    The pain comes from inflammation. Needle-shaped crystals of uric acid collect in and near a
+    joint, where they may sit without hurting. A flare begins when they inflame the joint,
+    making it hot, swollen and tender. The long-term answer is to keep uric acid low so that the
+    crystals gradually dissolve. As they clear, flares become less likely.
+  lessonId: uric-acid-and-crystals
+
+- id: risk-factors
+  question: What raises the risk of getting gout?
+  phrasings:
+    - gout risk factors
+    - who gets gout
+    - why did i get gout
+    - who is most likely to develop it
+    - what makes someone prone to gout
+    - why me
+  keywords:
+    - risk factors
+    - who gets gout
+    - prone
+    - at risk
+    - why me
+  answer: >-
+    The main risk factors include your genes, older age, being male, menopause, kidney disease
+    and high blood pressure. Extra body weight and alcohol add to the risk, and so do some
+    medicines, such as water pills. Much of this comes from things you never chose. The UK’s
+    national guideline says each person should be told which risk factors apply to them, so ask
+    your doctor about yours.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth
+
+- id: heredity
+  question: Does gout run in families?
+  phrasings:
+    - is gout hereditary
+    - is gout genetic
+    - my dad had gout is that why i have it
+    - will my kids inherit gout
+    - can i pass it on to my son
+    - family history of gout
+    - is it genes or diet
+  keywords:
+    - hereditary
+    - genetic
+    - inherit
+    - family history
+    - runs in families
+    - genes
+  answer: >-
+    Yes, a tendency toward gout can run in a family. In a study of 16,760 US adults without
+    gout, common gene differences explained about 24% of the variation in uric acid levels.
+    Overall eating patterns explained less than 1%. That doesn’t mean your children are sure to
+    get gout, since many people with high uric acid never have a flare.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth
+
+- id: is-gout-my-fault
+  question: Is gout my fault?
+  phrasings:
+    - did i bring this on myself
+    - did i cause my gout by eating badly
+    - is gout self inflicted
+    - is it really the disease of kings
+    - rich mans disease true or myth
+    - i feel guilty about having gout
+  keywords:
+    - my fault
+    - blame
+    - self inflicted
+    - disease of kings
+    - rich man’s disease
+    - guilty
+  answer: >-
+    No. The idea that people bring gout on themselves is a myth. Much of the risk comes from
+    things you never chose, such as your genes, your age and how well your body clears uric
+    acid. Weight and alcohol play a part, but they are only part of the picture. If you have
+    changed your habits and still have flares, you haven’t failed. Your body may need help from
+    medicine.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth
+
+- id: is-gout-contagious
+  question: Is gout contagious?
+  phrasings:
+    - can you catch gout from someone
+    - can my wife get gout from me
+    - is gout infectious
+    - does gout spread person to person
+    - is gout caused by a virus or germ
+  keywords:
+    - contagious
+    - catch gout
+    - infectious
+    - person to person
+    - germs
+  answer: >-
+    No. Gout comes from uric acid crystals rather than germs, so nobody can catch it from you.
+    It can show up in several members of one family, but a big reason for that is shared genes,
+    which affect uric acid levels. Other risk factors include older age, kidney disease, high
+    blood pressure, extra weight, alcohol and some medicines.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth
+
+- id: gout-at-young-age
+  question: Can younger people get gout?
+  phrasings:
+    - im only 28 how do i have gout
+    - am i too young for gout
+    - gout in your 20s or 30s
+    - is gout just an old persons disease
+    - what age does gout start
+    - does getting older make gout more likely
+  keywords:
+    - young
+    - age
+    - early onset
+    - older
+    - twenties
+    - thirties
+  answer: >-
+    Yes. The risk of gout rises with age, but younger adults can get it too. Genes play a big
+    part in uric acid levels, and kidney disease and some medicines can raise the risk. When
+    gout begins before age 40, the European guideline advises starting long-term treatment
+    early. Ask your doctor which risk factors apply to you and whether that advice fits.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth
+
+- id: gout-in-men
+  question: Is gout more common in men?
+  phrasings:
+    - why do men get gout more
+    - is gout a male disease
+    - do only guys get gout
+    - does gender matter for gout risk
+    - men vs women gout
+  keywords:
+    - men
+    - male
+    - gender
+    - guys
+  answer: >-
+    Yes, the risk of gout is higher in men, and it rises with age. But gout is not only a men’s
+    condition. Women rarely get it before menopause, and their risk goes up afterward. For
+    anyone, other things matter too, including genes, kidney disease, high blood pressure, body
+    weight, alcohol and medicines such as water pills.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth
+
+- id: gout-despite-healthy-habits
+  question: Why do I have gout when I live a healthy life?
+  phrasings:
+    - i dont drink and im not overweight so why gout
+    - can thin people get gout
+    - im fit and eat well and still got gout
+    - teetotal with gout how
+    - can skinny healthy people have it
+  keywords:
+    - healthy lifestyle
+    - thin
+    - skinny
+    - fit
+    - teetotal
+    - never drink
+  answer: >-
+    A slim, active person who never drinks can still get gout. Most people with gout clear too
+    little uric acid, and genes play a big part in uric acid levels. Age, kidney disease, high
+    blood pressure and some medicines raise the risk as well. Your habits are still good for
+    your whole health. If flares keep coming, your body may simply need help from medicine.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth
+
+- id: explaining-gout-to-others
+  question: How do I explain gout to people who joke or blame me?
+  phrasings:
+    - my friends make fun of my gout
+    - family thinks its because i eat too much what do i say
+    - how to tell my boss about gout
+    - people laugh when i say i have gout
+    - my doctor just lectures me about food
+  keywords:
+    - jokes
+    - make fun
+    - explain to family
+    - tell people
+    - judged
+    - lecture
+  answer: >-
+    It can help to have a sentence ready: “Gout is a type of arthritis. My body doesn’t clear
+    enough uric acid, and genes play a big part in that.” The old myth that people bring it on
+    themselves is common, even in clinics, and it is wrong. If a medical visit turns into a talk
+    about food and nothing else, ask about your other risk factors.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth
+
+- id: conditions-that-raise-risk
+  question: Can another health condition lead to gout?
+  phrasings:
+    - what medical conditions cause gout
+    - is gout a sign of something else
+    - metabolic syndrome and gout
+    - could an underlying illness be behind my gout
+    - does lead exposure cause gout
+  keywords:
+    - underlying condition
+    - metabolic syndrome
+    - lead exposure
+    - sign of something else
+    - secondary gout
+  answer: >-
+    Yes, some conditions raise the risk. They include long-term kidney disease, high blood
+    pressure and metabolic syndrome, a group of problems that involve weight, blood pressure,
+    blood sugar and blood fats. Exposure to lead is another risk factor, and some medicines push
+    uric acid up. Having gout doesn’t mean that your kidneys are failing, but guidelines do
+    advise checking them.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth
+
+- id: is-this-gout
+  question: How do I know if I have gout?
+  phrasings:
+    - is this gout
+    - do i have gout
+    - woke up with a red swollen big toe could it be gout
+    - my toe is killing me is it gout
+    - how can i tell if its gout
+    - think i might have gout
+  keywords:
+    - is this gout
+    - do I have gout
+    - could it be gout
+    - how to tell
+    - suspect gout
+  answer: >-
+    Only a doctor can tell for sure. Gout is suspected when a joint, often the big toe, quickly
+    turns very painful, red and swollen, often overnight. Pain that peaks in less than a day and
+    similar past episodes are other clues. See a doctor the first time this happens, because
+    other problems look the same. Get urgent care if the pain keeps getting worse, or you have a
+    fever or chills or feel sick.
+  lessonId: how-gout-is-diagnosed
+
+- id: how-gout-is-diagnosed
+  question: How is gout diagnosed?
+  phrasings:
+    - what tests confirm gout
+    - how do doctors test for gout
+    - is there a test for gout
+    - how will the gp diagnose it
+    - how do i get checked for gout
+  keywords:
+    - diagnose
+    - diagnosis
+    - test for gout
+    - confirm gout
+    - get checked
+  answer: >-
+    A doctor works it out from your story, an exam and a uric acid blood test. Typical symptoms
+    together with a raised result are often enough. The surest test is to draw a little fluid
+    from the joint and look for crystals under a microscope. If the answer is still unclear,
+    your doctor may order an X-ray, an ultrasound or a dual-energy CT scan.
+  lessonId: how-gout-is-diagnosed
+
+- id: normal-result-with-gout
+  question: Can I have gout with a normal uric acid result?
+  phrasings:
+    - my uric acid came back normal but i have all the symptoms
+    - blood test was fine can it still be gout
+    - gout with low uric acid
+    - doc says not gout because UA is in range
+    - does a normal urate rule out gout
+  keywords:
+    - normal uric acid
+    - normal result
+    - rule out
+    - still gout
+    - in range
+  answer: >-
+    Yes. A normal result doesn’t rule gout out, especially if the blood was taken during a
+    flare. In one study of 339 people having a flare, about 1 in 7 had a level of 6 mg/dL or
+    less. If gout still seems likely, the UK guideline advises testing again at least 2 weeks
+    after the flare ends. A joint fluid test or a scan can also help.
+  lessonId: how-gout-is-diagnosed
+
+- id: blood-test-during-flare
+  question: Should uric acid be tested during a flare or afterward?
+  phrasings:
+    - is a blood test accurate during an attack
+    - how long after a flare should i get bloods done
+    - does uric acid drop during a flare
+    - should i wait til the attack is over to test
+    - when to retest after a flare up
+  keywords:
+    - test during flare
+    - test after flare
+    - retest
+    - wait to test
+    - drop during flare
+  answer: >-
+    It can be tested during a flare, but a normal result at that time can mislead. In one study,
+    about 1 in 7 people in a flare had a level of 6 mg/dL or less. If your result is under that
+    figure and gout still seems likely, the UK guideline advises testing again at least 2 weeks
+    after the flare ends. Tell your doctor when the flare began and ended.
+  lessonId: how-gout-is-diagnosed
+
+- id: blood-test-alone
+  question: Can a blood test alone diagnose gout?
+  phrasings:
+    - is a high uric acid test enough to say its gout
+    - does gout show up in blood work
+    - what uric acid level confirms gout
+    - diagnosed just from bloods is that reliable
+    - does a blood test prove gout
+  keywords:
+    - blood test alone
+    - blood test prove
+    - level confirms gout
+    - show in blood work
+  answer: >-
+    No. A high result isn’t enough by itself, because many people have high uric acid and never
+    get gout. A normal result doesn’t rule it out either. Doctors read the test alongside your
+    symptoms. NICE, which writes UK guidelines, says that typical symptoms plus a result of 6
+    mg/dL (360 µmol/L) or more confirm gout. When there is doubt, testing joint fluid can settle
+    it.
+  lessonId: how-gout-is-diagnosed
+
+- id: joint-fluid-test
+  question: What is a joint fluid test, and do I need one?
+  phrasings:
+    - what is joint aspiration
+    - doctor wants to stick a needle in my knee to test for crystals
+    - arthrocentesis for gout
+    - do they have to draw fluid to be sure
+    - synovial fluid analysis
+    - most accurate gout test
+  keywords:
+    - joint fluid
+    - aspiration
+    - arthrocentesis
+    - synovial
+    - draw fluid
+    - microscope
+  answer: >-
+    In a joint fluid test, or aspiration, a doctor draws a little fluid from the joint with a
+    needle and looks at it under a microscope. Finding uric acid crystals confirms gout, so it
+    is the surest test. The European guideline advises it whenever gout is suspected, while the
+    UK guideline saves it for cases that are in doubt. Either route is normal care.
+  lessonId: how-gout-is-diagnosed
+
+- id: scans-for-gout
+  question: Can an X-ray, ultrasound or CT scan show gout?
+  phrasings:
+    - does gout show on xray
+    - what is a DECT scan
+    - ultrasound for gout crystals
+    - do i need imaging for gout
+    - dual energy ct
+    - would an mri show gout
+  keywords:
+    - x-ray
+    - ultrasound
+    - dual-energy CT
+    - DECT
+    - scan
+    - imaging
+    - MRI
+  answer: >-
+    Scans can help when the diagnosis is still unclear. The UK guideline names three: an X-ray,
+    an ultrasound and a special scan called dual-energy CT. Many people never need one, because
+    their symptoms and a blood test give the answer. Finding crystals in joint fluid remains the
+    surest test. Ask your doctor whether a scan would change your care.
+  lessonId: how-gout-is-diagnosed
+
+- id: pseudogout
+  question: What is the difference between gout and pseudogout?
+  phrasings:
+    - what is pseudogout
+    - gout vs cppd
+    - could it be pseudo gout
+    - calcium crystals in my joint is that gout
+    - how do they tell false gout from real gout
+  keywords:
+    - pseudogout
+    - pseudo gout
+    - CPPD
+    - calcium pyrophosphate
+    - calcium crystals
+  answer: >-
+    They cause similar flares, but the crystals are different. Gout crystals are made of uric
+    acid. In pseudogout, which doctors also call CPPD, they are made of calcium pyrophosphate.
+    Pseudogout is more common in older people. Symptoms alone may not separate the two, but
+    looking at joint fluid under a microscope can show which crystal you have.
+  lessonId: how-gout-is-diagnosed
+
+- id: gout-or-bunion
+  question: Is it gout or a bunion?
+  phrasings:
+    - bunion vs gout
+    - bump on the side of my big toe gout or bunion
+    - how do i tell a bunion from gout
+    - can gout be mistaken for a bunion
+    - hallux valgus or gout
+  keywords:
+    - bunion
+    - hallux valgus
+    - bony bump
+    - toe leaning
+  answer: >-
+    Timing is a useful clue. A bunion is a bony bump at the base of the big toe, with the toe
+    leaning toward the others, and it develops gradually. A gout flare arrives within hours,
+    often overnight, and makes the joint very painful, red and swollen. Both affect the same
+    joint, so ask a doctor to look. A photo of any swelling can help.
+  lessonId: how-gout-is-diagnosed
+
+- id: gout-or-other-arthritis
+  question: Is it gout or another kind of arthritis?
+  phrasings:
+    - gout vs rheumatoid arthritis
+    - is it osteoarthritis or gout
+    - difference between RA and gout
+    - could psoriatic arthritis be mistaken for gout
+    - wear and tear or gout how to know
+  keywords:
+    - rheumatoid
+    - osteoarthritis
+    - psoriatic
+    - gout versus arthritis
+    - wear and tear
+  answer: >-
+    It takes a doctor to tell them apart. Clues that point toward gout include pain in one joint
+    of the foot or ankle, pain that peaks in less than a day, and similar episodes in the past.
+    But other kinds of arthritis, such as rheumatoid and psoriatic arthritis, can look similar.
+    Finding uric acid crystals in joint fluid confirms gout, and a scan can help when there is
+    doubt.
+  lessonId: how-gout-is-diagnosed
+
+- id: gout-or-injury
+  question: Is it gout or an injury?
+  phrasings:
+    - did i break my toe or is it gout
+    - sprained ankle or gout
+    - feels like a broken foot but i didnt do anything
+    - gout vs turf toe
+    - stress fracture or gout
+    - plantar fasciitis or gout
+  keywords:
+    - sprain or gout
+    - broken toe
+    - fracture
+    - turf toe
+    - plantar fasciitis
+  answer: >-
+    It can be hard to tell, so have it examined. Gout is suspected when a joint quickly turns
+    very painful, red and swollen, often overnight, and especially if it has happened before.
+    Tell your doctor about any recent knock or twist. An injury can hurt by itself, and it can
+    also set off a flare. A blood test, joint fluid test or X-ray may help sort it out.
+  lessonId: how-gout-is-diagnosed
+
+- id: gout-look-alikes
+  question: What else can look like gout?
+  phrasings:
+    - what can be mistaken for gout
+    - could i have been misdiagnosed
+    - if its not gout what is it
+    - conditions that mimic gout
+    - what else could this joint swelling be
+  keywords:
+    - mistaken for gout
+    - misdiagnosed
+    - mimic
+    - not gout
+    - what else
+  answer: >-
+    Several problems can look like gout. They include joint infection, pseudogout, other kinds
+    of inflammatory arthritis, a skin infection called cellulitis, a bunion and an injury.
+    Infection is the one that can’t wait. Get urgent care if the pain keeps getting worse, or if
+    you have a fever or chills or feel sick. If you doubt your diagnosis, ask whether a joint
+    fluid test or scan would help.
+  lessonId: how-gout-is-diagnosed
