@@ -1,0 +1,1340 @@
+- id: what-to-eat
+  question: What should I eat with gout?
+  phrasings:
+    - best diet for gout
+    - what foods are good for gout
+    - gout friendly foods
+    - what can I safely eat
+    - is there a special gout diet
+    - diet advice please
+    - which foods lower uric acid
+  keywords:
+    - what to eat
+    - diet
+    - good foods
+    - gout friendly
+    - best foods
+    - nutrition
+  answer: >-
+    Aim for healthy, balanced meals. No special gout diet has been proven to work. Build most meals
+    around vegetables, beans, grains and low-fat dairy, with some whole fruit. Keep servings of meat
+    and seafood modest, and cut back on alcohol and sugary drinks. Make water your usual drink. You
+    don't need to eat perfectly. Food has only a small effect on uric acid, so it works alongside
+    medicine and often can't replace it.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: foods-to-limit
+  question: Which foods should I avoid with gout?
+  phrasings:
+    - what not to eat with gout
+    - worst foods for gout
+    - list of bad foods
+    - what foods cause gout attacks
+    - foods that raise uric acid
+    - what should I cut out of my diet
+    - which foods are off limits
+  keywords:
+    - foods to avoid
+    - worst foods
+    - bad foods
+    - cut out
+    - not to eat
+    - trigger foods
+  answer: >-
+    The main things to limit are alcohol, sugary drinks, heavy meals, and large amounts of meat or
+    seafood. That list comes from European guidelines. US guidance is similar, and names alcohol,
+    purines and high-fructose corn syrup. You don't need a long list of banned foods, and you don't
+    need to cut out vegetables or beans. Start with the one or two changes that you can keep up.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: diet-instead-of-medicine
+  question: Can I control gout with diet alone?
+  phrasings:
+    - can I manage gout without medication
+    - diet instead of allopurinol
+    - I'd rather change my eating than take pills
+    - is lifestyle enough to fix gout
+    - do I need drugs if I eat right
+    - beat gout without tablets
+  keywords:
+    - diet alone
+    - without medicine
+    - instead of pills
+    - lifestyle
+    - drug free
+  answer: >-
+    For many people, diet alone is not enough. In one trial, eight weeks of a healthy diet lowered
+    uric acid by 0.25 mg/dL on average, and by about 0.7 in those who started highest. Someone who
+    starts at 9 would still be above 8, and crystals can form above about 6.8. Eating well is still
+    worth it. Ask your doctor how far you are from your goal. Needing medicine is no failure.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: lower-uric-acid-naturally
+  question: How can I lower my uric acid naturally?
+  phrasings:
+    - natural ways to reduce uric acid
+    - how much can diet lower my UA
+    - how to bring uric acid down
+    - lifestyle changes for high urate
+    - how do I flush out uric acid fast
+    - tips to get my level down
+  keywords:
+    - naturally
+    - lower uric acid
+    - reduce
+    - bring down
+    - flush out
+    - lifestyle changes
+  answer: >-
+    Healthy eating can lower it a little. Build meals around vegetables, beans, grains and low-fat
+    dairy. Cut back on alcohol, sugary drinks, and large servings of meat or seafood. Expect a small
+    change: in one trial, a healthy diet lowered uric acid by 0.25 mg/dL on average over eight weeks.
+    If your level is well above the goal that you agreed on with your doctor, ask about medicine too.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: flare-despite-healthy-diet
+  question: Why do I get gout when I eat so carefully?
+  phrasings:
+    - strict diet and still getting attacks
+    - cut out meat and beer but still have gout
+    - I eat healthy so why is my uric acid high
+    - changed my diet and nothing improved
+    - don't drink and eat clean yet gout continues
+  keywords:
+    - strict diet
+    - eat healthy
+    - still gout
+    - diet not working
+    - careful
+  answer: >-
+    Because food is only a small part of the picture. In a study of 16,760 adults, overall diet explained
+    less than 1% of the differences in uric acid between people. Common gene variants explained about
+    24%. Even a good diet lowers the level only a little, which may leave it high enough for crystals
+    to form. You have not failed. Ask your doctor for a uric acid test and a talk about treatment.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: how-soon-food-acts
+  question: How soon after eating or drinking can a flare start?
+  phrasings:
+    - how long after eating does gout hit
+    - can last night's dinner cause an attack today
+    - how quickly does food trigger gout
+    - delay between a meal and a flare
+    - how many hours after drinking does gout start
+    - could something I ate last week do this
+  keywords:
+    - how soon
+    - after eating
+    - hours
+    - delay
+    - last night
+    - next day
+  answer: >-
+    Studies point to the next day or two. In people with gout, flares were more likely within a day
+    of drinking alcohol. They were also more likely after two days of eating a lot of purines. These
+    are links, and they can't prove that one meal caused your flare. When you log a flare, note what
+    you ate and drank in the two days before, and look for patterns over time.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: dash-diet
+  question: Does the DASH or Mediterranean diet help gout?
+  phrasings:
+    - is the dash diet good for uric acid
+    - mediterranean diet and gout
+    - does a heart healthy eating plan help gout
+    - anti inflammatory diet for gout
+    - alkaline diet for uric acid
+  keywords:
+    - dash
+    - mediterranean
+    - eating plan
+    - alkaline diet
+    - anti-inflammatory diet
+  answer: >-
+    The DASH diet helps a little. It is rich in fruit, vegetables and low-fat dairy. In a trial of
+    327 adults, it lowered uric acid by 0.25 mg/dL on average, and by about 0.7 in those who started
+    highest. I don't have trial results for the Mediterranean diet or other named plans. NICE, the
+    guidance body for England, found too little evidence for any special gout diet, and advises healthy,
+    balanced eating.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: meal-ideas
+  question: What are some meal ideas for gout?
+  phrasings:
+    - what should I have for breakfast with gout
+    - gout meal plan
+    - gout friendly dinner recipes
+    - lunch ideas for high uric acid
+    - sample menu for gout
+    - snacks that are ok with gout
+  keywords:
+    - meal ideas
+    - meal plan
+    - breakfast
+    - lunch
+    - dinner
+    - menu
+    - snacks
+  answer: >-
+    A simple day might be oatmeal with milk for breakfast, lentil soup for lunch, and a vegetable
+    stir-fry for dinner. Low-fat yogurt or a piece of fruit makes an easy snack. The pattern matters
+    more than the recipe. Build meals around vegetables, beans, grains and low-fat dairy, and keep
+    meat and seafood to modest servings. Have water as your usual drink.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: daily-water
+  question: How much water should I drink with gout?
+  phrasings:
+    - does drinking water help gout
+    - can water flush uric acid
+    - how many glasses a day for gout
+    - how many litres of fluid should I have
+    - does staying hydrated prevent attacks
+    - is alkaline or sparkling water good for gout
+  keywords:
+    - water
+    - hydration
+    - fluids
+    - glasses
+    - liters
+    - hydrated
+  answer: >-
+    Drink enough to avoid getting dehydrated, which is a possible trigger for flares. I don't have
+    a set daily amount, so ask your doctor what is right for you. Make water your usual drink, and
+    take extra care in hot weather or when you are ill. If a doctor has told you to limit fluids,
+    follow that advice. Water is a good habit, but it doesn't take the place of treatment that lowers
+    uric acid.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: eating-out
+  question: How do I handle parties and eating out with gout?
+  phrasings:
+    - what to order at a restaurant with gout
+    - thanksgiving or christmas dinner and gout
+    - going to a wedding, how do I avoid an attack
+    - can I have a cheat meal
+    - barbecue this weekend and I have gout
+    - buffet tips for gout
+  keywords:
+    - restaurant
+    - eating out
+    - party
+    - feast
+    - christmas
+    - barbecue
+    - cheat meal
+  answer: >-
+    Go easy on the mix of a very large meal, lots of meat or seafood, and several drinks. Each of
+    those is a possible trigger. You could choose the one treat that you would enjoy most, keep the
+    serving modest, and fill the rest of your plate with vegetables. Have water with the meal. You
+    don't need to eat perfectly, and a flare afterward doesn't prove that the meal caused it.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: fatty-and-fast-food
+  question: Are fried foods and fast food bad for gout?
+  phrasings:
+    - can I eat pizza with gout
+    - does greasy food trigger gout
+    - french fries and uric acid
+    - is junk food a problem for gout
+    - takeaway and gout
+    - processed fatty foods gout
+  keywords:
+    - fried
+    - fast food
+    - fatty
+    - pizza
+    - junk food
+    - takeout
+    - greasy
+  answer: >-
+    A very large, fatty meal is a possible trigger, and European guidelines advise avoiding heavy
+    meals. Fast food also tends to come with a lot of meat and a sugary drink, which are both worth
+    limiting. You don't need to ban any one dish. Try a smaller serving, add some vegetables, and
+    have water with it. Balanced eating most of the time is what counts.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: counting-purines
+  question: Do I need to follow a low-purine diet?
+  phrasings:
+    - should I count purines
+    - how many purines a day are allowed
+    - does a low purine diet work
+    - daily purine limit
+    - do I need a purine chart
+  keywords:
+    - low-purine diet
+    - count purines
+    - purine limit
+    - purine chart
+  answer: >-
+    You don't need to count purines. The American College of Rheumatology suggests limiting them,
+    while NICE, in England, found too little evidence for any special diet. Flares are more likely
+    after two days of eating a lot of purines, so it makes sense to keep servings of meat and seafood
+    modest. Beyond that, balanced eating is enough. Diet lowers uric acid only a little, so it often
+    can't replace medicine.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: salt-and-spices
+  question: Do salt or spicy foods affect gout?
+  phrasings:
+    - is spicy food bad for gout
+    - does salt raise uric acid
+    - can I eat curry with gout
+    - chili peppers and gout
+    - msg or soy sauce and gout
+    - hot sauce gout trigger
+  keywords:
+    - salt
+    - spicy
+    - sodium
+    - curry
+    - chili
+    - msg
+    - seasoning
+  answer: >-
+    The guideline advice in my library doesn't name salt, spices or seasonings as things to limit
+    for gout. It focuses on alcohol, sugary drinks, heavy meals, and large amounts of meat or seafood.
+    So with a dish like curry, look at the size of the meal and how much meat is in it. If you have
+    been told to cut salt for another condition, follow that advice.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: eating-during-flare
+  question: What should I eat during a flare?
+  phrasings:
+    - what to eat while having a gout attack
+    - foods to avoid mid flare
+    - best food when gout is acting up
+    - will any food calm an attack
+    - diet during an acute episode
+  keywords:
+    - eat during flare
+    - food during attack
+    - mid flare
+    - diet
+  answer: >-
+    Eat ordinary, balanced meals, and drink water unless you have a fluid limit. I know of no food
+    that has been shown to end a flare. It makes sense to skip alcohol, very large meals, and big
+    servings of meat or seafood, since these are linked to flares. Something simple, like oatmeal
+    or lentil soup, is fine. For the pain, follow the flare plan that you agreed on with your doctor.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: high-purine-foods
+  question: Which foods are high in purines?
+  phrasings:
+    - list of purine rich foods
+    - what has the most purines
+    - highest purine foods
+    - where are purines found in food
+    - are plant purines the same as animal purines
+  keywords:
+    - high purine
+    - purine rich
+    - most purines
+    - animal purines
+    - plant purines
+  answer: >-
+    Foods rich in purines include organ meats such as liver and kidney, game, gravy, sardines, herring,
+    anchovies, mackerel, mussels and scallops. Some plants have them too, such as spinach, asparagus,
+    mushrooms and beans. The source matters. Purines from animals have a much stronger link to gout
+    than those from plants. So keep meat and seafood to smaller servings, and keep eating your vegetables.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: red-meat
+  question: Can I eat red meat with gout?
+  phrasings:
+    - is steak bad for gout
+    - beef and uric acid
+    - can I have a burger
+    - lamb or mutton with gout
+    - do I have to give up meat
+    - how much meat is ok
+    - which meat is best for gout
+  keywords:
+    - red meat
+    - meat
+    - beef
+    - steak
+    - burger
+    - lamb
+    - mutton
+  answer: >-
+    Yes, but smaller servings, less often, are wise. In a large study, men who ate the most meat were
+    about 40% more likely to get gout. In people who have gout, the odds of a flare more than doubled
+    after two days high in animal purines. European guidelines advise against large amounts, but don't
+    ask you to give it up. Try swapping some beef or lamb for beans, eggs or low-fat dairy.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: pork-and-bacon
+  question: Are pork, bacon and ham bad for gout?
+  phrasings:
+    - can I eat pork with gout
+    - is bacon high in purines
+    - sausages and gout
+    - ham or deli meat ok
+    - hot dogs salami uric acid
+    - pork chops gout
+  keywords:
+    - pork
+    - bacon
+    - ham
+    - sausage
+    - deli meat
+    - hot dog
+    - salami
+  answer: >-
+    Treat them like other red meat, and keep servings small. Pork is tied to gout, and bacon appears
+    on lists of foods rich in purines. Count ham, sausage and deli meats toward your meat for the
+    day too. European guidelines advise against large amounts of meat, but they don't ask you to give
+    it up. Eggs or beans make an easy swap at breakfast.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: organ-meat-and-game
+  question: Should I avoid organ meats and game?
+  phrasings:
+    - can I eat liver with gout
+    - is offal bad for uric acid
+    - pate and gout
+    - venison or other wild game
+    - steak and kidney pie gout
+    - sweetbreads purines
+  keywords:
+    - organ meat
+    - offal
+    - eat liver
+    - pate
+    - venison
+    - game meat
+    - sweetbreads
+  answer: >-
+    They are a good place to start cutting back. Organ meats such as liver, kidney and sweetbreads
+    are rich in purines, and so are dishes made from them. Game, such as venison, is tied to gout
+    too. In people with gout, the odds of a flare more than doubled after two days high in purines
+    from animals. If you enjoy these foods, keep them to a small, rare treat.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: chicken-and-turkey
+  question: Can I eat chicken or turkey with gout?
+  phrasings:
+    - is chicken ok for gout
+    - does turkey cause gout attacks
+    - poultry and uric acid
+    - is white meat safer
+    - chicken wings gout
+    - duck with gout
+  keywords:
+    - chicken
+    - turkey
+    - poultry
+    - white meat
+    - duck
+  answer: >-
+    Yes, in modest servings, but poultry is not a free pass. In a large study in Singapore, people
+    who ate the most poultry had a 27% higher risk of gout. Turkey also appears on lists of foods
+    rich in purines. That shows a link, not proof of cause. Serving size counts with every kind of
+    meat, so get some of your protein from beans, eggs or low-fat dairy.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: gravy-and-broth
+  question: Are gravy and meat broth bad for gout?
+  phrasings:
+    - is gravy high in purines
+    - bone broth and gout
+    - can I have meat soup
+    - beef stock uric acid
+    - bouillon or meat extract with gout
+  keywords:
+    - gravy
+    - broth
+    - bone broth
+    - stock
+    - soup
+    - bouillon
+  answer: >-
+    Gravy appears on lists of foods rich in purines, so go easy on it. I don't have figures for bone
+    broth or stock. Since they are made from meat, it is sensible to count them with your other meat.
+    Purines from animals have a much stronger link to gout than those from plants. A soup made with
+    vegetables or beans is an easy swap.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: fish
+  question: Can I eat fish with gout?
+  phrasings:
+    - is salmon ok for gout
+    - tuna and uric acid
+    - which fish is safest
+    - can I have sushi
+    - cod haddock or tilapia with gout
+    - is seafood bad for gout
+    - trout purines
+  keywords:
+    - fish
+    - seafood
+    - salmon
+    - tuna
+    - cod
+    - sushi
+    - trout
+  answer: >-
+    Yes, in modest servings. Sardines, herring, anchovies and mackerel are rich in purines, and salmon,
+    trout and haddock are fairly high. I don't have figures for every fish. In one large study, men
+    who ate the most seafood had about a 50% higher risk of gout. European guidelines advise against
+    large amounts, but don't ask you to give it up. If you eat fish for your heart, ask your doctor
+    how to balance the two.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: sardines-and-anchovies
+  question: Are sardines and anchovies bad for gout?
+  phrasings:
+    - can I eat sardines
+    - anchovies and uric acid
+    - is mackerel high in purines
+    - herring or kippers with gout
+    - tinned oily fish gout
+  keywords:
+    - sardines
+    - anchovies
+    - mackerel
+    - herring
+    - kippers
+    - oily fish
+  answer: >-
+    They are among the foods most worth limiting. Sardines, anchovies, herring and mackerel are all
+    rich in purines. In people with gout, the odds of a flare more than doubled after two days high
+    in purines from animals. That is a link, and it doesn't mean that one serving will cause a flare.
+    Smaller servings, less often, are a fair aim.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: shellfish
+  question: Can I eat shrimp and other shellfish?
+  phrasings:
+    - are prawns bad for gout
+    - crab and uric acid
+    - lobster with gout
+    - oysters clams mussels ok
+    - do scallops trigger attacks
+    - shrimp gout
+  keywords:
+    - shellfish
+    - shrimp
+    - prawns
+    - crab
+    - lobster
+    - oysters
+    - mussels
+    - scallops
+  answer: >-
+    Keep shellfish to smaller servings, less often. As a group, shellfish such as shrimp, crab and
+    lobster is tied to gout. Mussels and scallops are rich in purines. In one large study, men who
+    ate the most seafood had about a 50% higher risk of gout. European guidelines advise against large
+    amounts, but they don't ask you to give it up.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: vegetables
+  question: Do I need to avoid vegetables like spinach or asparagus?
+  phrasings:
+    - is spinach bad for gout
+    - mushrooms and uric acid
+    - can I eat asparagus
+    - cauliflower or broccoli with gout
+    - which veggies are safe
+    - are salad greens ok
+    - cabbage carrots onions gout
+  keywords:
+    - vegetables
+    - spinach
+    - asparagus
+    - mushrooms
+    - cauliflower
+    - broccoli
+    - greens
+    - salad
+  answer: >-
+    No, there is no need to cut out vegetables. Spinach, asparagus and mushrooms do contain purines,
+    which is why old diet sheets warned against them. But in a study of 47,150 men, those who ate
+    more purine-rich vegetables were no more likely to get gout. In people who have gout, plant purines
+    had a much weaker link to flares than animal ones.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: beans-and-lentils
+  question: Are beans and lentils okay with gout?
+  phrasings:
+    - can I eat lentils
+    - do legumes raise uric acid
+    - chickpeas or hummus and gout
+    - is dal bad for gout
+    - peas and gout
+    - baked beans kidney beans ok
+    - pulses purines
+  keywords:
+    - beans
+    - lentils
+    - legumes
+    - chickpeas
+    - peas
+    - dal
+    - pulses
+  answer: >-
+    Yes. Beans, peas and lentils contain purines, but studies have not tied them to a higher risk
+    of getting gout. In a large study in Singapore, they went with a slightly lower risk. In people
+    who have gout, plant purines had a much weaker link to flares than animal ones. That makes beans
+    a good swap for some of the meat in a meal.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: soy-and-tofu
+  question: Can I eat tofu and other soy foods?
+  phrasings:
+    - is soy bad for gout
+    - tofu and uric acid
+    - soya milk with gout
+    - edamame purines
+    - tempeh ok for gout
+  keywords:
+    - soy
+    - tofu
+    - soya
+    - edamame
+    - tempeh
+    - soy milk
+  answer: >-
+    Yes, there is no need to avoid them. In a large study in Singapore, people who ate the most soy
+    foods had a slightly lower risk of getting gout. That is a link, so it doesn't show that soy is
+    a treatment. Purines from plants have a much weaker tie to flares than those from meat and seafood.
+    Tofu is a reasonable swap for meat.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: eggs
+  question: Are eggs okay with gout?
+  phrasings:
+    - can I eat eggs
+    - do eggs raise uric acid
+    - are eggs high in purines
+    - omelette with gout
+    - egg yolk gout
+  keywords:
+    - eggs
+    - egg yolk
+    - omelet
+  answer: >-
+    Yes, you don't need to avoid eggs because of gout. In a large study in Singapore, protein from
+    eggs showed no link to getting gout, while poultry and seafood did. That makes eggs a handy swap
+    for bacon or other meat. If you have been given advice about eggs for another health problem,
+    follow that, or ask your doctor how to fit the two together.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: dairy
+  question: Are milk, cheese and yogurt good for gout?
+  phrasings:
+    - is dairy ok with gout
+    - does milk lower uric acid
+    - can I eat cheese
+    - yoghurt and gout
+    - skim or whole milk for gout
+    - butter and cream with gout
+  keywords:
+    - dairy
+    - milk
+    - cheese
+    - yogurt
+    - skim
+    - low-fat
+  answer: >-
+    Low-fat dairy is a good choice. In a study of 47,150 men, those who had the most dairy were 44%
+    less likely to get gout. European guidelines encourage the low-fat kinds, such as skim milk and
+    low-fat yogurt. I don't have separate results for cheese, butter or cream. The study shows a link,
+    so think of dairy as part of a balanced diet and not as a treatment.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: nuts-and-seeds
+  question: Can I eat nuts and seeds with gout?
+  phrasings:
+    - are peanuts bad for gout
+    - peanut butter and uric acid
+    - almonds walnuts cashews ok
+    - do nuts have purines
+    - sunflower or chia seeds with gout
+  keywords:
+    - nuts
+    - peanuts
+    - peanut butter
+    - almonds
+    - walnuts
+    - cashews
+    - seeds
+  answer: >-
+    Yes, you don't need to avoid them. Nuts don't seem to raise the risk of getting gout. In a large
+    study in Singapore, protein from nuts and seeds showed no link to it. In general, purines from
+    plants have a much weaker tie to flares than those from meat and seafood. A handful of nuts can
+    be part of a balanced diet.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: grains-and-starches
+  question: Are bread, rice and oats okay with gout?
+  phrasings:
+    - is oatmeal bad for gout
+    - can I eat bread
+    - rice and uric acid
+    - pasta or noodles with gout
+    - porridge and cereal ok
+    - does wheat or gluten affect gout
+    - potatoes and gout
+  keywords:
+    - bread
+    - rice
+    - oats
+    - oatmeal
+    - pasta
+    - grains
+    - cereal
+    - potatoes
+  answer: >-
+    Yes, they can be part of balanced meals. Oats don't seem to raise the risk of gout. In a large
+    study in Singapore, protein from grains showed no link to it. I don't have results for every starchy
+    food, but plant foods in general have a much weaker tie to flares than meat and seafood. Look
+    first at the size of the meat serving that goes with them.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: tomatoes
+  question: Do tomatoes trigger gout?
+  phrasings:
+    - are tomatoes bad for gout
+    - tomato sauce and uric acid
+    - can I have ketchup
+    - nightshades and gout
+    - tomato juice set off an attack
+  keywords:
+    - tomatoes
+    - tomato sauce
+    - ketchup
+    - nightshades
+  answer: >-
+    That hasn't been shown. Some people name tomatoes as a trigger, and one study linked them to a
+    tiny rise in uric acid. But it could not show that they set off flares. There is no general need
+    to cut out vegetables for gout. If you notice a pattern in your own flares, note it in your log
+    and talk it over with your doctor.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: protein-supplements
+  question: Are protein shakes and high-protein diets okay with gout?
+  phrasings:
+    - does whey protein raise uric acid
+    - protein powder and gout
+    - is creatine safe with gout
+    - best protein sources for gout
+    - is too much protein bad for gout
+    - collagen or bcaa supplements uric acid
+  keywords:
+    - protein
+    - whey
+    - protein powder
+    - shakes
+    - creatine
+    - collagen
+  answer: >-
+    The source of protein seems to matter more than the amount. Meat and seafood are linked to gout,
+    while dairy, eggs, soy and beans are not. One large study found no link with total protein. Another
+    did, mainly through poultry and seafood. Those studies were about food, so they can't tell us
+    about protein powders, creatine or collagen. Show the label to your doctor or pharmacist first,
+    above all if you have kidney disease.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: vegetarian-diet
+  question: Would going vegetarian help my gout?
+  phrasings:
+    - should I go vegan for gout
+    - plant based diet and uric acid
+    - can vegetarians get gout
+    - will quitting meat stop attacks
+    - meat free diet for gout
+  keywords:
+    - vegetarian
+    - vegan
+    - plant-based
+    - meat-free
+  answer: >-
+    Eating less meat and seafood may help, but you don't have to give them up. Purines from animals
+    have a much stronger link to flares than those from plants. Beans, soy and dairy are linked to
+    a lower risk of getting gout. These are links, not proof, and no way of eating can promise an
+    end to flares. Ask your doctor whether you also need medicine to lower uric acid.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: alcohol
+  question: Can I drink alcohol with gout?
+  phrasings:
+    - is booze bad for gout
+    - do I have to quit drinking
+    - how many drinks are safe
+    - does alcohol trigger attacks
+    - can I have an occasional drink
+    - alcohol and uric acid
+    - gout after a night of heavy drinking
+  keywords:
+    - alcohol
+    - drinking
+    - booze
+    - how many drinks
+    - quit drinking
+  answer: >-
+    Less is better, and no safe amount has been set. In a study of 724 people with gout, the more
+    they drank in a day, the more likely a flare was. With more than two and up to four drinks, the
+    risk was about 51% higher. US guidance suggests limiting alcohol, and European guidance advises
+    avoiding it. Try alcohol-free days, and set a limit before you go out. Ask your doctor what fits
+    your health and medicines.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: beer
+  question: Is beer bad for gout?
+  phrasings:
+    - can I have a beer
+    - does lager cause gout attacks
+    - a few pints and uric acid
+    - is light beer any better
+    - ale stout or ipa with gout
+    - why is beer the worst
+  keywords:
+    - beer
+    - lager
+    - ale
+    - pint
+    - stout
+    - ipa
+  answer: >-
+    Beer has one of the clearest links to gout. In a long study of men, each daily beer went with
+    a 49% higher risk of getting it, more than for spirits or wine. In people who already have gout,
+    beer is linked to flares, and the risk grows with the amount. European guidelines advise avoiding
+    it. Drinking less is a better plan than switching to another kind of alcohol.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: wine
+  question: Is wine okay with gout?
+  phrasings:
+    - can I drink red wine
+    - white wine and uric acid
+    - is a glass of wine with dinner ok
+    - champagne or prosecco gout
+    - does wine trigger attacks
+    - port and gout
+  keywords:
+    - wine
+    - red wine
+    - white wine
+    - champagne
+    - prosecco
+    - port
+  answer: >-
+    Wine is not a risk-free choice once you have gout. One long study found no link between moderate
+    wine drinking and getting gout, which is where its good name comes from. But in a study of people
+    who already had gout, wine was linked to flares, just as beer and spirits were. The more people
+    drank in a day, the higher the risk. If you drink it, keep the amount small.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: spirits
+  question: Are spirits like whiskey or vodka bad for gout?
+  phrasings:
+    - can I drink vodka with gout
+    - whisky and uric acid
+    - is gin ok
+    - tequila or rum gout
+    - hard liquor and attacks
+    - cocktails bourbon brandy with gout
+  keywords:
+    - spirits
+    - liquor
+    - whiskey
+    - vodka
+    - gin
+    - rum
+    - tequila
+    - cocktails
+  answer: >-
+    Spirits are linked to gout too. In a long study of men, each daily shot went with a 15% higher
+    risk of getting it. In people who already have gout, spirits were linked to flares, as were beer
+    and wine. European guidelines name beer and spirits as the drinks to avoid most. Watch the mixer
+    as well, since sugary drinks have their own link to gout.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: safest-alcohol
+  question: Which kind of alcohol is safest for gout?
+  phrasings:
+    - best alcoholic drink for gout
+    - is wine better than beer
+    - least harmful booze
+    - what alcohol won't trigger an attack
+    - is hard cider or seltzer safer than beer
+    - low purine alcohol
+  keywords:
+    - safest alcohol
+    - best alcohol
+    - least harmful
+    - hard cider
+    - hard seltzer
+  answer: >-
+    No kind has been shown to be safe. Beer has the strongest link to getting gout in the first place.
+    But in people who already have it, wine, beer and spirits were all linked to flares. I don't have
+    separate results for hard cider or seltzer. The risk grew with the number of drinks in a day,
+    so drinking less is a better plan than switching drinks.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: alcohol-free-beer
+  question: Is alcohol-free beer okay with gout?
+  phrasings:
+    - non alcoholic beer and gout
+    - does zero alcohol lager raise uric acid
+    - NA beer ok
+    - is 0% beer safe
+    - near beer purines
+  keywords:
+    - alcohol-free beer
+    - non-alcoholic
+    - zero alcohol
+    - na beer
+  answer: >-
+    I can't say for sure, because the study results in my library don't cover alcohol-free beer. They
+    do show that the more alcohol people drink in a day, the more likely a flare is, so cutting alcohol
+    is a useful step. Check the label for added sugar. Sparkling water is another easy swap. If you
+    try it, note any flares in your log and share them with your doctor.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: alcohol-with-allopurinol
+  question: Can I drink alcohol while taking allopurinol?
+  phrasings:
+    - allo and beer
+    - is wine ok on allopurinol
+    - does alcohol interact with zyloprim
+    - can I drink again now I'm on gout tablets
+    - should I skip allopurinol if I'm drinking
+    - drinking on febuxostat
+  keywords:
+    - allopurinol
+    - alcohol
+    - beer
+    - drink on medicine
+    - mix
+  answer: >-
+    Ask your doctor what amount, if any, is okay for you. Don't count on allopurinol to cancel out
+    the risk from drinking, and know that it makes some people sleepy. Don't skip your daily medicine
+    in order to drink. A rash or signs of an allergy are different: stop it and get medical help at
+    once. If you also use ibuprofen or naproxen, three or more drinks a day raise the risk of stomach
+    bleeding.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: sugary-drinks
+  question: Are soda and other sugary drinks bad for gout?
+  phrasings:
+    - can I drink coke with gout
+    - soft drinks and uric acid
+    - fizzy pop gout
+    - is gatorade ok
+    - energy drinks and gout
+    - sweet tea or lemonade with gout
+  keywords:
+    - soda
+    - soft drinks
+    - cola
+    - sugary drinks
+    - energy drinks
+    - sports drinks
+    - fizzy
+  answer: >-
+    Yes, they are worth cutting back. In a study of 46,393 men, one sugary soft drink a day went with
+    a 45% higher risk of getting gout. With two or more a day, the risk was 85% higher. European guidelines
+    advise avoiding sugary drinks. Check the labels of sports drinks, energy drinks and sweet tea
+    too. Water, sparkling water or a diet version is an easy swap.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: diet-soda
+  question: Is diet soda okay with gout?
+  phrasings:
+    - diet coke and gout
+    - coke zero uric acid
+    - are sugar free drinks safe
+    - artificial sweeteners and gout
+    - aspartame or stevia with gout
+  keywords:
+    - diet soda
+    - diet coke
+    - sugar-free
+    - zero sugar
+    - sweetener
+    - aspartame
+  answer: >-
+    For gout, it looks like a better choice than regular soda. In a study of 46,393 men, sugary soft
+    drinks were linked to getting gout, while diet soft drinks showed no link. That study looked at
+    drinks, so it can't tell us about each sweetener. Swapping regular soda for a diet version is
+    a reasonable step. Plain or sparkling water works too.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: sugar-and-sweets
+  question: Do sugar and sweets make gout worse?
+  phrasings:
+    - is fructose bad for gout
+    - high fructose corn syrup uric acid
+    - can I eat chocolate
+    - candy cake and cookies with gout
+    - is honey ok
+    - ice cream and gout
+    - do I need to give up dessert
+  keywords:
+    - sugar
+    - fructose
+    - corn syrup
+    - sweets
+    - dessert
+    - chocolate
+    - honey
+    - ice cream
+  answer: >-
+    The clearest link is with sugary drinks, which often contain a sugar called fructose. US guidance
+    suggests limiting high-fructose corn syrup, so look for it on the labels of candy and desserts
+    too. I don't have separate results for chocolate, honey or ice cream. You don't need to ban every
+    treat. Cut back on sweet drinks first, and keep other sweets to small servings.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: fruit
+  question: Can I eat fruit with gout?
+  phrasings:
+    - which fruits are good for gout
+    - are bananas ok
+    - apples and oranges uric acid
+    - does the fructose in fruit matter
+    - grapes mango or watermelon with gout
+    - strawberries and blueberries gout
+    - pineapple or avocado ok
+  keywords:
+    - fruit
+    - banana
+    - apple
+    - orange
+    - berries
+    - grapes
+    - watermelon
+    - pineapple
+  answer: >-
+    Yes, whole fruit can be part of balanced meals. The evidence is a little mixed. One large study
+    linked fruit juice and high-fructose fruit to getting gout. But in a trial, a diet rich in fruit,
+    vegetables and low-fat dairy lowered uric acid a little. I don't have results for each kind. A
+    fair middle path is to cut back on juice and keep eating whole fruit.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: fruit-juice
+  question: Is fruit juice okay with gout?
+  phrasings:
+    - orange juice and gout
+    - does apple juice raise uric acid
+    - are smoothies ok
+    - cranberry juice for gout
+    - is natural juice better than soda
+  keywords:
+    - juice
+    - orange juice
+    - apple juice
+    - smoothie
+    - cranberry juice
+  answer: >-
+    It is best to cut back on juice. In a study of 46,393 men, fruit juice was linked to a higher
+    risk of getting gout, as were sugary soft drinks. Both can contain a lot of a sugar called fructose.
+    That is a link, not proof of cause. Try whole fruit as part of a meal instead, and have water
+    or sparkling water when you are thirsty.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: best-drinks
+  question: What is best to drink with gout?
+  phrasings:
+    - what can I drink with gout
+    - gout friendly beverages
+    - which drinks should I avoid
+    - what to drink instead of beer
+    - good drinks for high uric acid
+  keywords:
+    - what to drink
+    - best drinks
+    - beverages
+    - drinks to avoid
+  answer: >-
+    Water, plain or sparkling, is the simplest choice. The drinks to cut back on are alcohol, sugary
+    drinks and fruit juice, since all three are linked to gout. Diet soft drinks showed no link in
+    a large study, so they can be a useful swap. If you do have alcohol, decide on a limit first and
+    have a glass of water between drinks.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: cherries
+  question: Do cherries help gout?
+  phrasings:
+    - does tart cherry juice work
+    - how many cherries should I eat
+    - cherry extract capsules for uric acid
+    - black cherry concentrate for attacks
+    - are cherries a cure
+    - montmorency cherry supplement
+  keywords:
+    - cherries
+    - cherry juice
+    - tart cherry
+    - cherry extract
+    - montmorency
+  answer: >-
+    They might, but it is unproven. In a study of 633 people with gout, eating cherries over two days
+    was linked to a 35% lower risk of a flare. But a later trial of tart cherry concentrate found
+    that it did not lower uric acid. So there is no proven amount to take. Enjoy cherries as food
+    if you like them, and check juices for added sugar. They can't replace medicine that lowers uric
+    acid.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: vitamin-c
+  question: Does vitamin C lower uric acid?
+  phrasings:
+    - should I take vitamin c for gout
+    - vit c and uric acid
+    - ascorbic acid for gout
+    - how much vitamin c helps
+    - are vitamin c tablets worth it
+  keywords:
+    - vitamin c
+    - ascorbic acid
+    - vit c
+  answer: >-
+    Not enough to matter, based on one small trial. In 40 people with gout, eight weeks of vitamin
+    C lowered uric acid by about 0.2 mg/dL. People who started or raised allopurinol saw a fall of
+    1.9, about eight times as much. So vitamin C can't replace medicine that lowers uric acid. If
+    you want to take it for another reason, check with your pharmacist first.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: coffee
+  question: Is coffee good or bad for gout?
+  phrasings:
+    - can I drink coffee with gout
+    - does caffeine raise uric acid
+    - should I give up coffee
+    - decaf and gout
+    - does espresso trigger attacks
+  keywords:
+    - coffee
+    - caffeine
+    - decaf
+    - espresso
+  answer: >-
+    Gout is no reason to quit coffee. In a study of 45,869 men, those who drank four or five cups
+    a day were 40% less likely to get gout. Total caffeine showed no link either way. That study only
+    watched what people drank, and didn't test coffee as a treatment. So there is no reason to start
+    it, or to drink more, for your gout.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: tea
+  question: Is tea okay with gout?
+  phrasings:
+    - does green tea help gout
+    - black tea and uric acid
+    - can I drink tea
+    - herbal tea for gout
+    - matcha or chai with gout
+  keywords:
+    - tea
+    - green tea
+    - black tea
+    - herbal tea
+    - matcha
+  answer: >-
+    Yes, ordinary tea seems to be neutral. In a study of 45,869 men, tea showed no link to getting
+    gout, either up or down. So you can enjoy it, but don't expect it to work as a treatment. The
+    guideline advice in my library doesn't cover herbal blends sold for gout. Show the label to a
+    pharmacist before you try one.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: fish-oil
+  question: Is fish oil good or bad for gout?
+  phrasings:
+    - omega 3 and gout
+    - do fish oil capsules raise uric acid
+    - can I take cod liver oil
+    - krill oil with gout
+    - does omega-3 prevent attacks
+  keywords:
+    - fish oil
+    - omega-3
+    - krill oil
+    - cod liver oil
+  answer: >-
+    It has not been shown to help or to raise uric acid. A small trial tested fish oil in 40 people
+    with gout for six months, and found no clear change in their levels. People with more omega-3
+    in their blood had fewer flares, but larger trials are needed. A few had stomach upset. I have
+    no results for krill or cod liver oil. Ask a pharmacist to check any product against your medicines.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: baking-soda
+  question: Does baking soda help gout?
+  phrasings:
+    - bicarbonate of soda for gout
+    - how much baking soda in water
+    - is sodium bicarbonate safe for uric acid
+    - bicarb to stop an attack
+    - drinking baking soda to alkalize
+  keywords:
+    - baking soda
+    - bicarbonate
+    - bicarb
+    - sodium bicarbonate
+    - alkalize
+  answer: >-
+    Please don't drink baking soda for gout. Too much can upset the balance of salts and acid in your
+    blood. Doctors have reported on a man who used it for gout and ended up in the hospital, confused
+    and with injury to his kidneys and liver. If you have been taking it, tell your doctor, and get
+    urgent care if you feel unwell. Ask for a flare plan that is safe for you.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: cider-vinegar
+  question: Does apple cider vinegar help gout?
+  phrasings:
+    - acv for gout
+    - will vinegar lower uric acid
+    - cider vinegar and honey remedy
+    - apple cider vinegar gummies
+    - does vinegar dissolve crystals
+  keywords:
+    - apple cider vinegar
+    - acv
+    - vinegar
+  answer: >-
+    I have no evidence that it does. The guideline advice in my library doesn't cover cider vinegar,
+    so I can't tell you that it works or that it is safe for you. Be careful with success stories.
+    A flare tends to end by itself within about two weeks, and whatever was tried last can get the
+    credit. Check with a pharmacist first, and don't use it in place of your treatment.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: lemon-water
+  question: Does lemon water help gout?
+  phrasings:
+    - lemon juice for uric acid
+    - lime water and gout
+    - warm lemon drink every morning
+    - do lemons dissolve crystals
+    - is lemon good for gout
+  keywords:
+    - lemon
+    - lemon water
+    - lemon juice
+    - lime
+  answer: >-
+    I can't tell you that the lemon does anything for gout, because the guideline advice in my library
+    doesn't cover it. If you like the taste, think of it as a way to enjoy water and not as a treatment.
+    It can't replace medicine that lowers uric acid. Your blood test results over time are the best
+    guide to whether your plan is working.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: turmeric-and-ginger
+  question: Do turmeric or ginger help gout?
+  phrasings:
+    - curcumin for gout
+    - is turmeric good for uric acid
+    - ginger for gout pain
+    - should I take turmeric capsules
+    - garlic or cinnamon for gout
+  keywords:
+    - turmeric
+    - curcumin
+    - ginger
+    - garlic
+    - cinnamon
+  answer: >-
+    I have no evidence that they do. The guideline advice in my library doesn't cover turmeric, ginger
+    or other spices as gout treatments. So I can't tell you that they work, or that a supplement is
+    safe for you. Even a natural product can clash with a medicine. Show the label to a pharmacist
+    before you try one, and don't use it in place of your treatment.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: celery-seed-and-herbs
+  question: Do celery seed or herbal products help gout?
+  phrasings:
+    - celery seed extract for uric acid
+    - celery juice gout
+    - herbs for gout
+    - nettle or milk thistle
+    - ayurvedic or chinese medicine for gout
+    - uric acid cleanse pills
+    - homeopathy for gout
+  keywords:
+    - celery seed
+    - celery
+    - herbal
+    - nettle
+    - milk thistle
+    - ayurvedic
+    - cleanse
+    - homeopathy
+  answer: >-
+    I can't tell you that they work. The guideline advice in my library doesn't cover celery seed,
+    herbal blends or products sold as a uric acid cleanse. Reviews can mislead, because a flare tends
+    to end by itself and the last thing tried gets the credit. Before you buy one, ask a pharmacist
+    whether it is safe with your medicines and kidneys. Don't use it in place of your treatment.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: supplements
+  question: Which supplements help gout?
+  phrasings:
+    - best vitamins for gout
+    - any supplement to lower uric acid
+    - magnesium and gout
+    - vitamin d or b12 with gout
+    - quercetin or bromelain
+    - probiotics for uric acid
+    - is a multivitamin ok with gout
+  keywords:
+    - supplements
+    - vitamins
+    - magnesium
+    - quercetin
+    - probiotics
+    - multivitamin
+    - zinc
+  answer: >-
+    None in my library has been shown to replace medicine that lowers uric acid. In small trials,
+    tart cherry concentrate, vitamin C and fish oil had little or no effect on uric acid. I don't
+    have evidence on other supplements. If you take one, or want to, show the label to a pharmacist.
+    Ask whether it is safe with your medicines and your kidneys.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: home-remedies
+  question: Do natural or home remedies work for gout?
+  phrasings:
+    - natural cure for gout
+    - any home remedy that works
+    - holistic treatment for gout
+    - folk remedies for uric acid
+    - saw a miracle gout cure online
+    - alternative medicine for gout
+  keywords:
+    - home remedy
+    - natural remedy
+    - natural cure
+    - holistic
+    - miracle
+    - folk remedy
+  answer: >-
+    None in my library has been proven to treat gout. Cherries are linked to fewer flares, but didn't
+    lower uric acid in a trial. Vitamin C had very little effect. Baking soda can do real harm. Remedies
+    often seem to work because a flare tends to end by itself within about two weeks. Check any product
+    with a pharmacist, and ask your doctor about treatment that lowers uric acid.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: soaks-and-acupuncture
+  question: Do soaks, creams or acupuncture help gout?
+  phrasings:
+    - epsom salt bath for gout
+    - does acupuncture work for gout
+    - cbd oil or cannabis for gout
+    - essential oils on a gouty toe
+    - foot soak to draw out uric acid
+    - copper bracelet or detox patches for gout
+  keywords:
+    - epsom salt
+    - soak
+    - acupuncture
+    - cbd
+    - essential oils
+    - patches
+    - cannabis
+  answer: >-
+    The guideline advice in my library doesn't cover soaks, creams, acupuncture or similar remedies.
+    So I can't tell you that they work, or that they are safe for you. A flare tends to end by itself
+    within about two weeks, which can make any remedy look good. Check with your doctor or pharmacist
+    before you try one, and don't let it delay the flare treatment that you agreed on.
+  lessonId: cherries-vitamin-c-and-coffee

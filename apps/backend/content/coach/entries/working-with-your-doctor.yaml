@@ -1,0 +1,634 @@
+- id: appointment-preparation
+  question: How should I prepare for a gout appointment?
+  phrasings:
+    - what should I bring to my doctor visit
+    - seeing my gp next week about gout
+    - getting ready for a checkup
+    - what records does my doctor need
+    - what should I tell the doctor about my gout
+  keywords:
+    - appointment
+    - prepare
+    - bring
+    - visit
+    - records
+  answer: >-
+    Bring the dates of your flares, the joints involved and what you took. Add your past uric acid
+    results, a list of all your medicines and supplements, and any photos of swelling or lumps. Mention
+    kidney stones, heart trouble, ulcers and drug allergies. Then pick your top three questions and
+    ask the biggest one first. If you keep records in Evenstep, the appointment summary can gather
+    them for you.
+  lessonId: preparing-for-an-appointment
+
+- id: questions-for-doctor
+  question: What should I ask my doctor about gout?
+  phrasings:
+    - good questions for my gp
+    - what to ask the rheumatologist
+    - list of things to discuss at my consultation
+    - how do I bring up long term treatment
+    - what answers should I leave the visit with
+  keywords:
+    - questions to ask
+    - ask my doctor
+    - discuss
+    - consultation
+  answer: >-
+    Four questions cover the most ground. What should I take at the first sign of a flare, and what
+    should I avoid? Do I need a daily medicine to lower uric acid? What uric acid goal should we agree
+    on? When is my next blood test? Ask the one that matters most to you first. Write the answers
+    down, then say the plan back in your own words.
+  lessonId: preparing-for-an-appointment
+
+- id: follow-up-after-flare
+  question: Do I need to see a doctor once the flare is over?
+  phrasings:
+    - attack has gone should I still go to the gp
+    - follow up after a gout flare
+    - feel fine now, cancel my appointment?
+    - is a checkup needed after gout settles
+    - what happens at a gout review
+  keywords:
+    - follow-up
+    - after flare
+    - review
+    - checkup
+    - feel fine now
+  answer: >-
+    Yes, it is worth going even if the joint looks normal. NICE, the guidance body for England, suggests
+    a visit after a flare has settled. It should include a uric acid test, a review of your medicines,
+    and a talk about your habits and other health problems. A calm day is the best time to plan how
+    to prevent the next flare. Bring a photo of the swelling if you have one.
+  lessonId: preparing-for-an-appointment
+
+- id: doctor-not-listening
+  question: What if my doctor doesn't take my gout seriously?
+  phrasings:
+    - my gp just tells me to change my diet
+    - doctor won't prescribe allopurinol
+    - should I get a second opinion
+    - doc only gives me painkillers
+    - my doctors disagree about treatment
+    - I feel brushed off about my gout
+  keywords:
+    - second opinion
+    - not listening
+    - won't prescribe
+    - dismissed
+    - disagree
+    - brushed off
+  answer: >-
+    Start with plain facts, such as how many flares you have had and what they cost you. Then ask,
+    "Would daily medicine to lower uric acid help me?" Long-term treatment often gets missed, and
+    doctors don't all follow the same guidance. Ask for the reasons behind your plan, since there
+    may be a good one. If flares go on, it is fair to ask for a second opinion.
+  lessonId: preparing-for-an-appointment
+
+- id: what-to-track
+  question: What should I keep track of for my gout?
+  phrasings:
+    - should I keep a gout diary
+    - what to log after an attack
+    - is it worth recording flares
+    - should I photograph the swelling
+    - what notes help my doctor
+  keywords:
+    - track
+    - diary
+    - log
+    - record
+    - journal
+    - photos
+  answer: >-
+    Track your flares, your uric acid results and your medicines. For each flare, note the dates,
+    the joints, how bad it was and what you took. A photo of a swollen joint or a lump helps, since
+    it may look normal by the time of your visit. These records let your doctor see the pattern. The
+    Evenstep appointment summary can gather your flares, readings and medicines for you.
+  lessonId: preparing-for-an-appointment
+
+- id: treatment-cost
+  question: What if I can't afford my gout treatment?
+  phrasings:
+    - gout medicine is too expensive
+    - insurance won't cover uloric
+    - cheaper option than colcrys
+    - how much does gout treatment cost
+    - can't pay for my gout prescription
+  keywords:
+    - cost
+    - afford
+    - expensive
+    - insurance
+    - cheaper
+    - price
+  answer: >-
+    Tell your doctor or pharmacist, just as you would about a side effect. They can only plan around
+    what you share. I don't have prices or insurance details, but you can ask whether a lower-cost
+    choice would suit you. Bring your full medicine list. If cost has made you miss doses, say that
+    too, so that your test results are read in the right light.
+  lessonId: preparing-for-an-appointment
+
+- id: test-frequency
+  question: How often should I have my uric acid tested?
+  phrasings:
+    - how frequently do I need blood tests for gout
+    - when should I recheck my UA
+    - monitoring schedule on allopurinol
+    - is a yearly urate test enough
+    - how regularly to check levels
+    - when is my next blood draw due
+  keywords:
+    - how often
+    - test
+    - recheck
+    - monitoring
+    - monthly
+    - yearly
+  answer: >-
+    It depends on your stage of treatment. While your dose is being adjusted, NICE, the guidance body
+    for England, uses monthly tests. Once you are at the goal that you agreed on with your doctor,
+    it suggests a test each year. It also suggests one at a follow-up visit after a flare. Your doctor
+    may want them more often, so ask when your next one is due.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: test-timing-after-flare
+  question: When is the best time to test uric acid after a flare?
+  phrasings:
+    - should I get blood work during an attack or wait
+    - how long after a flare to check UA
+    - is a urate test accurate mid attack
+    - when to retest after gout settles
+    - wait two weeks before blood test?
+  keywords:
+    - when to test
+    - after flare
+    - retest
+    - wait
+    - two weeks
+  answer: >-
+    A test is easier to trust once the flare has settled. During a flare, the result can mislead.
+    In one study, 14% of people in mid-flare had a level of 6 mg/dL or less. If your result is low
+    but gout still seems likely, NICE, the guidance body for England, advises a repeat at least two
+    weeks after the flare ends. Don't delay care for a painful joint just to wait for a test.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: reading-your-result
+  question: What does my uric acid result mean?
+  phrasings:
+    - my uric acid is 8.2 is that high
+    - UA came back 7.5
+    - is 480 umol bad
+    - what is a normal uric acid level
+    - interpret my serum urate number
+    - what level counts as high or dangerous
+    - sua 9 what does it mean
+  keywords:
+    - result
+    - level
+    - normal range
+    - high
+    - number
+    - reading
+    - mean
+  answer: >-
+    Blood can keep about 6.8 mg/dL (400 µmol/L) of uric acid dissolved. Above that, crystals can form
+    over time, though a high result alone doesn't mean that you have gout. For people on treatment,
+    the American College of Rheumatology, EULAR and NICE set the usual goal below 6 mg/dL (360 µmol/L).
+    Your own goal is something to agree on with your doctor, who can tell you what your result means
+    for you.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: lab-range-or-goal
+  question: Is the lab's normal range the same as my goal?
+  phrasings:
+    - lab says normal but my doctor wants it lower
+    - reference range vs target
+    - result is within range so why more treatment
+    - 6.9 is marked normal on my report
+    - why isn't in range good enough
+  keywords:
+    - reference range
+    - lab range
+    - within range
+    - marked normal
+  answer: >-
+    No. The normal range printed by a lab is not a treatment goal. Crystals can form above about 6.8
+    mg/dL, and treatment aims to stay safely under that. The American College of Rheumatology, EULAR
+    and NICE set the usual goal below 6 mg/dL (360 µmol/L). Your own goal is something to agree on
+    with your doctor. Compare each result with that goal, in the same unit.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: uric-acid-units
+  question: How do mg/dL, µmol/L and mmol/L compare?
+  phrasings:
+    - convert umol to mg/dl
+    - my urate result is in mmol
+    - what is 360 in american units
+    - uric acid unit conversion
+    - why is my number 0.42 when others say 7
+  keywords:
+    - units
+    - convert
+    - mg/dl
+    - umol
+    - mmol
+    - micromoles
+  answer: >-
+    They are three ways to report the same thing. US labs use mg/dL, and many others use µmol/L or
+    mmol/L. Guidelines treat 6 mg/dL, 360 µmol/L and 0.36 mmol/L as the same level. So 1 mg/dL is
+    roughly 60 µmol/L, or 0.06 mmol/L. Always check the unit on your report before you log a reading
+    or compare it with your goal.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: result-variation
+  question: Why does my uric acid go up and down?
+  phrasings:
+    - my readings fluctuate
+    - UA different every test
+    - uric acid went up a bit since last month
+    - does urate vary day to day
+    - two results don't match
+    - sudden jump in my level
+  keywords:
+    - fluctuate
+    - vary
+    - up and down
+    - different results
+    - went up
+    - trend
+  answer: >-
+    Some drift is normal, even when nothing has changed. In a study of 85 young adults without gout,
+    uric acid varied by 8.5% on average from test to test. At a level of 6 mg/dL, that is about half
+    a point. A test taken during a flare can also mislead. Look at the trend across several results.
+    If it keeps climbing, tell your doctor about any missed doses or new medicines.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: home-meters
+  question: Are home uric acid meters accurate?
+  phrasings:
+    - can I test uric acid at home
+    - should I buy a finger prick monitor
+    - best home testing kit for gout
+    - my meter doesn't match the lab
+    - are urate test strips reliable
+    - self testing device for UA
+  keywords:
+    - home meter
+    - home test
+    - finger prick
+    - monitor
+    - test strips
+    - kit
+    - device
+  answer: >-
+    Some may be close, but check yours against a lab. One study tested a single finger-prick model
+    in a clinic, and it agreed well with lab results in about 200 people. That doesn't show that every
+    meter works as well at home, and I can't recommend a brand. If you use one, compare it with a
+    lab test taken on the same day. Never change your dose based on a home reading.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: preparing-for-blood-test
+  question: Do I need to fast before a uric acid test?
+  phrasings:
+    - can I eat before my urate blood test
+    - how to prepare for a uric acid test
+    - is the UA test done fasting
+    - coffee before gout blood work
+    - what does a uric acid test involve
+  keywords:
+    - fast before test
+    - prepare for test
+    - blood draw
+    - eat before
+  answer: >-
+    Ask the lab or your doctor's office, since other tests may be drawn at the same time and their
+    rules can differ. It is a blood test, and on the form it may be called uric acid, serum urate
+    or SUA. Tell your doctor if you are having a flare or have just had one, because a result taken
+    during a flare can mislead.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: other-blood-tests
+  question: Why are my kidneys and liver being tested too?
+  phrasings:
+    - what is egfr on my gout blood work
+    - creatinine and gout
+    - what labs are monitored on gout medication
+    - why liver function tests for gout
+    - which blood tests besides uric acid
+  keywords:
+    - egfr
+    - creatinine
+    - liver tests
+    - kidney tests
+    - blood count
+    - labs
+  answer: >-
+    These tests help your doctor choose safe treatment. Before allopurinol, the US label asks for
+    a blood count and tests of your liver and kidneys. Kidney results may be listed as creatinine
+    or eGFR. They guide your starting dose and the choice of a flare medicine. I can't judge your
+    own results, so ask your doctor what they show and how often they should be repeated.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: medicines-that-raise-uric-acid
+  question: Which medicines can raise uric acid?
+  phrasings:
+    - can my medication cause gout
+    - drugs that trigger gout
+    - what pills should I avoid with gout
+    - does niacin raise uric acid
+    - is one of my prescriptions making gout worse
+    - cyclosporine or levodopa and gout
+  keywords:
+    - medicines that raise
+    - drug-induced
+    - niacin
+    - cyclosporine
+    - levodopa
+    - medication cause
+  answer: >-
+    Water pills, aspirin, niacin, cyclosporine and levodopa can all raise uric acid. Don't stop a
+    prescribed medicine just because it is on this list, since it may be protecting your heart or
+    kidneys. A rash or signs of an allergy are different, and need medical help at once. Take a full
+    list of what you use, with vitamins and herbs included, to your doctor or pharmacist. Sometimes
+    a switch is possible. If a medicine has to stay, your gout can still be treated.
+  lessonId: reviewing-your-other-medicines
+
+- id: water-pills
+  question: Do water pills cause gout?
+  phrasings:
+    - diuretics and gout
+    - does hctz raise uric acid
+    - furosemide gout attacks
+    - should I stop my water tablets
+    - lasix and uric acid
+    - thiazide, indapamide or chlorthalidone with gout
+    - bendroflumethiazide gout
+  keywords:
+    - water pills
+    - diuretic
+    - hydrochlorothiazide
+    - hctz
+    - furosemide
+    - lasix
+    - thiazide
+  answer: >-
+    They can raise uric acid, so they may play a part. Common ones include hydrochlorothiazide (HCTZ)
+    and furosemide (Lasix). US and European guidelines suggest a switch when that is practical. But
+    talk with the prescriber before you change anything, since the pill may be protecting your heart
+    or kidneys. If it has to stay, your gout can still be treated with medicine that lowers uric acid.
+  lessonId: reviewing-your-other-medicines
+
+- id: blood-pressure-medicines
+  question: Which blood pressure medicine is best with gout?
+  phrasings:
+    - is losartan good for gout
+    - do bp tablets cause gout
+    - lisinopril or amlodipine and uric acid
+    - beta blockers and gout
+    - should I change my hypertension meds because of gout
+  keywords:
+    - blood pressure medicine
+    - losartan
+    - lisinopril
+    - amlodipine
+    - beta blocker
+    - bp tablets
+  answer: >-
+    The American College of Rheumatology favors losartan where it fits, and suggests replacing the
+    water pill hydrochlorothiazide when that is practical. Water pills can raise uric acid, and one
+    may be hidden in a combined blood pressure pill. I don't have advice on every other kind. The
+    best choice depends on your heart and kidneys too, so make any switch with your prescriber.
+  lessonId: reviewing-your-other-medicines
+
+- id: low-dose-aspirin
+  question: Should I stop my low-dose aspirin because of gout?
+  phrasings:
+    - does baby aspirin raise uric acid
+    - daily aspirin for my heart and gout
+    - is 81mg aspirin causing attacks
+    - cardiologist has me on aspirin, is that ok with gout
+    - aspirin with allopurinol
+  keywords:
+    - low-dose aspirin
+    - baby aspirin
+    - daily aspirin
+    - aspirin
+  answer: >-
+    Not because of gout alone. Aspirin can raise uric acid, and one study linked low doses to more
+    flares, though not in people taking allopurinol. Still, the American College of Rheumatology suggests
+    staying on it if you take it for a sound reason. Ask your doctor if you aren't sure why you take
+    it. A rash, signs of an allergy or signs of bleeding are exceptions that need medical help at
+    once.
+  lessonId: reviewing-your-other-medicines
+
+- id: diabetes-medicines
+  question: Do diabetes medicines affect gout?
+  phrasings:
+    - jardiance and uric acid
+    - does farxiga help gout
+    - sglt2 inhibitors for gout
+    - metformin and gout
+    - empagliflozin or dapagliflozin flares
+  keywords:
+    - sglt2
+    - jardiance
+    - farxiga
+    - metformin
+    - empagliflozin
+    - diabetes medicine
+  answer: >-
+    One group may help. SGLT2 inhibitors, such as Jardiance and Farxiga, lower uric acid. In a study
+    of people with gout and type 2 diabetes, those who started one had about a third fewer flares
+    than those who started another kind of drug. That is a link, not proof. I don't have evidence
+    on metformin or insulin. Ask your doctor whether gout should play a part in choosing your diabetes
+    medicine.
+  lessonId: reviewing-your-other-medicines
+
+- id: cholesterol-medicines
+  question: Are cholesterol medicines okay with gout?
+  phrasings:
+    - do statins cause gout
+    - lipitor and uric acid
+    - I take rosuvastatin and have gout
+    - cholesterol tablets with gout meds
+    - fenofibrate for gout
+  keywords:
+    - statins
+    - cholesterol medicine
+    - lipitor
+    - atorvastatin
+    - fenofibrate
+  answer: >-
+    It depends on the medicine, and two need a check. Niacin can raise uric acid. And statins taken
+    together with colchicine can harm muscles or nerves. If you take both and get muscle pain, weakness,
+    numbness or tingling, stop colchicine and get seen at once. I don't have advice on other cholesterol
+    drugs. Show your full list to a doctor or pharmacist, and make any change with the prescriber.
+  lessonId: reviewing-your-other-medicines
+
+- id: azathioprine-interaction
+  question: Can I take gout medicine with azathioprine or mercaptopurine?
+  phrasings:
+    - allopurinol and imuran
+    - febuxostat with azathioprine
+    - 6-mp and allo interaction
+    - on azathioprine for crohn's and now have gout
+    - immunosuppressants with gout tablets
+  keywords:
+    - azathioprine
+    - imuran
+    - mercaptopurine
+    - 6-mp
+    - immunosuppressant
+  answer: >-
+    This can be dangerous, so speak to your prescriber first. Febuxostat must not be taken with azathioprine
+    or mercaptopurine. With allopurinol, these two drugs can badly harm your blood cells. If you already
+    take one of these pairs, contact your doctor or pharmacist today to check that every prescriber
+    knows. Cyclosporine, another drug that calms the immune system, is risky with colchicine.
+  lessonId: reviewing-your-other-medicines
+
+- id: blood-thinners-and-gout
+  question: What should I know about gout if I take a blood thinner?
+  phrasings:
+    - on warfarin and have gout
+    - eliquis with gout medicine
+    - xarelto and gout treatment
+    - anticoagulants and gout drugs
+    - apixaban, what can I use for gout
+  keywords:
+    - blood thinner
+    - warfarin
+    - eliquis
+    - xarelto
+    - anticoagulant
+    - apixaban
+  answer: >-
+    Ask your doctor or pharmacist before you take anything for gout, even from a store shelf. Ibuprofen
+    and naproxen raise the risk of stomach bleeding when taken with a blood thinner. Warfarin can
+    also interact with allopurinol, so tell whoever manages it about any change. The best step is
+    to agree on a safe flare medicine ahead of time, and add it to your medicine list.
+  lessonId: reviewing-your-other-medicines
+
+- id: medicine-review
+  question: How do I check that all my medicines are safe together?
+  phrasings:
+    - can a pharmacist review my meds for gout
+    - I take lots of pills, will gout drugs clash
+    - gout medication interactions
+    - should I mention gout tablets before surgery
+    - what to do when I get a new prescription
+  keywords:
+    - medicine review
+    - pharmacist
+    - medicine list
+    - interactions
+    - new prescription
+  answer: >-
+    Keep one list of all that you take, and ask a pharmacist or doctor to go through it. Include vitamins,
+    herbs and your flare medicine, even if you rarely use it. Show the list each time you get a new
+    prescription, and before any surgery or hospital stay. This matters most with colchicine, which
+    has serious clashes even with a short course of some antibiotics.
+  lessonId: reviewing-your-other-medicines
+
+- id: rheumatologist-referral
+  question: When should I see a rheumatologist?
+  phrasings:
+    - do I need a gout specialist
+    - how do I get a referral for gout
+    - is it time for rheumatology
+    - should my gp refer me
+    - my gout is out of control, do I need an expert
+  keywords:
+    - rheumatologist
+    - specialist
+    - referral
+    - rheumatology
+  answer: >-
+    Ask for a referral if it isn't clear that you have gout, if treatment hasn't worked, or if you
+    can't take the usual treatments. NICE, the guidance body for England, also suggests one for people
+    with kidney disease at stage 3b, 4 or 5, and those who have had an organ transplant. You might
+    say, "I am still having flares after a year of treatment. Could I see a rheumatologist?"
+  lessonId: when-a-specialist-or-nurse-can-help
+
+- id: which-doctor
+  question: What kind of doctor treats gout?
+  phrasings:
+    - who do I see for gout
+    - can my family doctor manage gout
+    - podiatrist or rheumatologist
+    - should I go to an orthopedic or foot doctor
+    - would a dietitian help with gout
+  keywords:
+    - which doctor
+    - primary care
+    - podiatrist
+    - family doctor
+    - orthopedic
+    - dietitian
+  answer: >-
+    Start with your primary care doctor, who can often manage gout fully. A rheumatologist, or arthritis
+    specialist, helps when the diagnosis is unclear or treatment isn't working. A pharmacist can check
+    your medicines, a dietitian can help with food, and a podiatrist can help with shoes and sore
+    feet. Whoever you see, make sure that one person is in charge of your uric acid plan.
+  lessonId: when-a-specialist-or-nurse-can-help
+
+- id: specialist-visit
+  question: What will a rheumatologist do for my gout?
+  phrasings:
+    - what to expect at my first rheumatology visit
+    - what can a specialist offer that my gp can't
+    - what happens at the gout clinic
+    - will the rheumatologist run scans
+    - what to take to the specialist
+  keywords:
+    - rheumatologist
+    - what to expect
+    - first visit
+    - gout clinic
+  answer: >-
+    A rheumatologist can take a fresh look at both the diagnosis and the treatment. They may draw
+    a little fluid from a joint to look for crystals, or order an X-ray or scan. They can also weigh
+    medicines that are kept for harder cases. Bring a list of each gout medicine that you have tried,
+    how long you took it and why you stopped. Add your uric acid and kidney results.
+  lessonId: when-a-specialist-or-nurse-can-help
+
+- id: nurse-led-care
+  question: Can a nurse help manage my gout?
+  phrasings:
+    - what is nurse led gout care
+    - is seeing the practice nurse as good as the doctor
+    - nurse practitioner for gout
+    - does regular follow up make a difference
+    - gout nurse clinic results
+  keywords:
+    - nurse
+    - nurse-led
+    - nurse practitioner
+    - support
+  answer: >-
+    Yes, and it can work very well. In a UK trial of 517 adults, nurses explained gout and adjusted
+    treatment until uric acid reached a goal. After two years, 95 in 100 of their patients were at
+    the goal, compared with 30 in 100 who had usual care. They were also less likely to have repeat
+    flares in the second year. Ask who at your clinic could explain, test, adjust and follow up with
+    you.
+  lessonId: when-a-specialist-or-nurse-can-help
+
+- id: gout-after-transplant
+  question: How is gout handled after an organ transplant?
+  phrasings:
+    - kidney transplant and gout
+    - gout since my heart transplant
+    - transplant patient with an attack
+    - anti rejection drugs and gout
+    - tacrolimus and gout
+  keywords:
+    - transplant
+    - anti-rejection
+    - tacrolimus
+    - organ
+  answer: >-
+    Ask for specialist help. NICE, the guidance body for England, suggests that people with gout who
+    have had an organ transplant be referred to a rheumatologist. Check with your transplant team
+    before you take any gout medicine or store-bought painkiller, so that they can look for clashes.
+    A hot, swollen joint with fever, chills, nausea or worsening pain needs care right away. Don't
+    wait for a referral.
+  lessonId: when-a-specialist-or-nurse-can-help

@@ -1,0 +1,767 @@
+- id: what-allopurinol-does
+  question: What is allopurinol and how does it work?
+  phrasings:
+    - what does allopurinol do
+    - what is zyloprim for
+    - doctor put me on allo, what is it
+    - tell me about allopurinol
+    - how does zyloric lower uric acid
+    - why was I prescribed allopurinol
+    - what is a xanthine oxidase inhibitor
+  keywords:
+    - allopurinol
+    - zyloprim
+    - zyloric
+    - xanthine oxidase
+    - purpose
+  answer: >-
+    Allopurinol is a daily medicine that lowers uric acid. It blocks xanthine oxidase, the enzyme
+    that your body uses to make uric acid. When your level stays low enough, crystals in the joints
+    slowly dissolve, which prevents flares over time. It is sold as Zyloprim and Zyloric too. It is
+    not a painkiller, so you still need a separate plan for flares. If you ever get a rash or signs
+    of an allergy, stop it and get medical help at once.
+  lessonId: allopurinol
+
+- id: allopurinol-side-effects
+  question: What are the side effects of allopurinol?
+  phrasings:
+    - does allopurinol have side effects
+    - downsides of taking allo
+    - is allopurinol safe
+    - what are the risks of zyloprim
+    - nervous about starting allopurinol, any bad effects
+    - adverse reactions to allopurinol
+    - is allopurinol dangerous
+  keywords:
+    - allopurinol
+    - side effects
+    - adverse effects
+    - risks
+    - safe
+  answer: >-
+    Side effects are uncommon. Those seen most often are a rash, nausea, an upset stomach, and feeling
+    sleepy or dizzy. Flares may also increase for a while after you start. The one to act on is a
+    rash, because rarely it is the start of a severe reaction. For any rash or sign of an allergy,
+    stop allopurinol and get medical help at once. Tell your doctor or pharmacist about any other
+    change that bothers you.
+  lessonId: allopurinol
+
+- id: allopurinol-dose-steps
+  question: How is my allopurinol dose decided?
+  phrasings:
+    - how much allopurinol should I take
+    - what is the normal dose of allo
+    - is 300mg allopurinol a lot
+    - starting dosage for allopurinol
+    - maximum allopurinol per day
+    - is 100 mg of allopurinol enough
+    - how many zyloric tablets do I need
+  keywords:
+    - allopurinol
+    - dose
+    - dosage
+    - how much
+    - mg
+    - maximum
+  answer: >-
+    Your doctor finds your dose in steps, guided by blood tests, so I can't give you a number. It
+    starts low, and lower still if your kidneys work less well. Your uric acid is then tested, often
+    monthly, and the dose is raised until you reach the goal that you and your doctor agreed on. Don't
+    change it yourself. Raising it too fast adds to the risk of a serious skin reaction.
+  lessonId: allopurinol
+
+- id: allopurinol-dose-increase
+  question: Why does my doctor keep raising my allopurinol?
+  phrasings:
+    - why was my allopurinol increased
+    - doc upped my allo, is my gout worse
+    - why start allopurinol low and go slow
+    - can I increase allopurinol myself
+    - what is titration of allopurinol
+    - gp doubled my allopurinol, should I worry
+  keywords:
+    - allopurinol
+    - increase
+    - raise
+    - titration
+    - higher dose
+    - start low
+  answer: >-
+    Raising the dose in steps is the normal plan. It doesn't mean that your gout is getting worse.
+    Allopurinol starts low on purpose, and your doctor steps it up until blood tests show that you
+    have reached your agreed goal. Leave the timing to your doctor, because raising it too fast adds
+    to the risk of a serious skin reaction. If a rash appears, stop it and get medical help at once.
+  lessonId: allopurinol
+
+- id: allopurinol-time-to-work
+  question: How long does allopurinol take to work?
+  phrasings:
+    - when will allopurinol kick in
+    - how quickly does allo lower uric acid
+    - been on allopurinol 3 weeks and no difference
+    - how soon will I see results from zyloprim
+    - how fast does allopurinol start working
+    - how many months until allopurinol stops the attacks
+  keywords:
+    - allopurinol
+    - take to work
+    - kick in
+    - how quickly
+    - start working
+    - results
+  answer: >-
+    Your uric acid should start to fall within a few weeks, but flares take much longer to stop. Old
+    crystals need time to dissolve, and flares may even increase at first. The charity Versus Arthritis
+    says that they usually stop within a year if the level is low enough. For some people it takes
+    longer. Keep taking it meanwhile, unless you get a rash or signs of an allergy. Then stop it and
+    get medical help at once.
+  lessonId: allopurinol
+
+- id: allopurinol-time-of-day
+  question: What time of day should I take allopurinol?
+  phrasings:
+    - allopurinol morning or night
+    - best time to take allo
+    - can I take allopurinol at bedtime
+    - should allopurinol be taken with food
+    - allopurinol on an empty stomach
+    - zyloric before or after meals
+    - how do I take allopurinol
+  keywords:
+    - allopurinol
+    - morning
+    - bedtime
+    - time of day
+    - with food
+    - empty stomach
+    - after meals
+  answer: >-
+    Choose a time that you can stick to every day. Most people take allopurinol once a day after a
+    meal, so after breakfast or after dinner can both work. Follow your own label if it says something
+    different. Drink plenty of fluids through the day, unless you have been told to limit them. If
+    you forget a dose, never take two to catch up.
+  lessonId: allopurinol
+
+- id: allopurinol-not-a-painkiller
+  question: Does allopurinol relieve gout pain?
+  phrasings:
+    - is allopurinol a painkiller
+    - is allo an anti inflammatory
+    - can I take allopurinol only when it hurts
+    - will an extra allopurinol help the pain
+    - can I use allopurinol as needed
+    - does allopurinol bring down swelling
+  keywords:
+    - allopurinol
+    - painkiller
+    - pain relief
+    - as needed
+    - extra
+    - anti-inflammatory
+  answer: >-
+    No. Allopurinol is not a painkiller, and it won't ease a flare that has begun. It works slowly,
+    by lowering uric acid so that crystals dissolve and future flares are prevented. That is why it
+    is taken every day, not just when you hurt. Don't take extra for pain. Ask your doctor for a separate
+    flare plan. If you get a rash or signs of an allergy, stop allopurinol and get medical help at
+    once.
+  lessonId: allopurinol
+
+- id: allopurinol-and-kidneys
+  question: Is allopurinol safe for my kidneys?
+  phrasings:
+    - does allopurinol damage kidneys
+    - can I take allo with ckd
+    - allopurinol with stage 3 kidney disease
+    - is allopurinol hard on the kidneys
+    - low egfr and allopurinol
+    - zyloprim in renal impairment
+  keywords:
+    - allopurinol
+    - kidneys
+    - kidney disease
+    - ckd
+    - renal
+    - egfr
+  answer: >-
+    Allopurinol can be used with kidney disease. In fact, the American College of Rheumatology strongly
+    prefers it as the first choice, even when kidney disease is moderate or severe. Your kidneys are
+    tested before you start. If they work less well, your doctor begins with a smaller dose and raises
+    it in steps, guided by blood tests. Ask what your own kidney results mean for the plan.
+  lessonId: allopurinol
+
+- id: allopurinol-drowsiness
+  question: Can allopurinol make me sleepy or dizzy?
+  phrasings:
+    - allopurinol making me tired
+    - feel drowsy since starting allo
+    - can I drive on allopurinol
+    - dizziness from allopurinol
+    - does zyloprim cause fatigue
+    - lightheaded and groggy on allopurinol
+  keywords:
+    - allopurinol
+    - sleepy
+    - drowsy
+    - dizzy
+    - tired
+    - drive
+  answer: >-
+    Yes, some people feel sleepy or dizzy on allopurinol, though side effects are uncommon. Wait until
+    you know how it affects you before you drive. Tell your doctor or pharmacist if it continues or
+    bothers you. Feeling flu-like is different. If you have that, a fever, a rash or signs of an allergy,
+    stop allopurinol and get medical help at once.
+  lessonId: allopurinol
+
+- id: allopurinol-upset-stomach
+  question: Can allopurinol upset my stomach?
+  phrasings:
+    - allopurinol makes me nauseous
+    - queasy after taking allo
+    - does allopurinol cause diarrhea
+    - tummy trouble since starting zyloric
+    - indigestion with allopurinol
+    - allopurinol bloating and gas
+  keywords:
+    - allopurinol
+    - upset stomach
+    - nausea
+    - diarrhea
+    - indigestion
+    - queasy
+  answer: >-
+    Yes, nausea and an upset stomach are among its more often reported side effects. Most people take
+    allopurinol after a meal, so try that if you don't already. Tell your doctor or pharmacist if
+    the problem lasts or is severe, and mention any flare medicine that you take too. If you also
+    have a rash, a fever or signs of an allergy, stop allopurinol and get medical help at once.
+  lessonId: allopurinol
+
+- id: allopurinol-other-symptoms
+  question: Could allopurinol cause weight gain, hair loss or other changes?
+  phrasings:
+    - does allopurinol make you gain weight
+    - hair falling out since allo
+    - allopurinol and erectile dysfunction
+    - does allopurinol affect sex drive
+    - headaches since I began allopurinol
+    - could this new symptom be from allopurinol
+  keywords:
+    - allopurinol
+    - weight gain
+    - hair loss
+    - erectile dysfunction
+    - libido
+    - headache
+  answer: >-
+    I can't tell whether allopurinol is behind a change like that, so ask your doctor or pharmacist.
+    The side effects seen most often are a rash, nausea, an upset stomach, and feeling sleepy or dizzy.
+    Note when your symptom began and when any of your medicines changed, and take those dates along.
+    A rash or any sign of an allergy can't wait. Stop allopurinol and get medical help at once.
+  lessonId: allopurinol
+
+- id: tests-before-allopurinol
+  question: Which tests do I need before starting allopurinol?
+  phrasings:
+    - blood work before allopurinol
+    - baseline labs for starting allo
+    - do they check kidneys and liver before zyloprim
+    - what should be checked prior to allopurinol
+    - screening needed before I begin allopurinol
+  keywords:
+    - allopurinol
+    - before starting
+    - baseline
+    - blood work
+    - blood count
+  answer: >-
+    The US label asks for a uric acid test, a blood count, and liver and kidney tests. These give
+    your doctor a starting point and help set your first dose. After that, uric acid is tested again,
+    often monthly, while the dose is stepped up. Also ask whether the gene test for severe skin reactions
+    fits your family background, and have your other medicines checked.
+  lessonId: allopurinol
+
+- id: allopurinol-long-term-safety
+  question: Is it safe to take allopurinol for years?
+  phrasings:
+    - long term effects of allopurinol
+    - is allo harmful over decades
+    - been on allopurinol 20 years is that ok
+    - any danger in prolonged zyloprim use
+    - is daily allopurinol bad for you in the long run
+  keywords:
+    - allopurinol
+    - long-term effects
+    - years
+    - decades
+    - prolonged
+  answer: >-
+    Allopurinol is meant for long-term use, and treatment usually goes on for life. Side effects are
+    uncommon, and keeping uric acid low prevents flares and protects your joints. Ask your doctor
+    how often you need blood tests, and mention any change that bothers you. One rule holds however
+    long you have taken it. If you get a rash or signs of an allergy, stop it and get medical help
+    at once.
+  lessonId: allopurinol
+
+- id: allopurinol-rash-action
+  question: What should I do if I get a rash on allopurinol?
+  phrasings:
+    - rash after starting allopurinol
+    - itchy red spots since taking allo
+    - hives on zyloprim
+    - is a mild rash from allopurinol serious
+    - skin breaking out on allopurinol should I stop
+    - allopurinol itching
+  keywords:
+    - allopurinol
+    - rash
+    - itchy
+    - hives
+    - spots
+    - skin
+  answer: >-
+    Stop taking allopurinol and get medical help at once, even if the rash looks mild. Rarely, a rash
+    is the start of a severe reaction that can be fatal, and you can't tell at home. Call your local
+    emergency number if it is painful, spreading or blistering. Do the same for trouble breathing,
+    or a swollen face, lips or tongue. Say that you take allopurinol, and don't start it again on
+    your own.
+  lessonId: allopurinol-safety-rashes-and-the-gene-test
+
+- id: allopurinol-allergy-signs
+  question: What are the signs of an allergic reaction to allopurinol?
+  phrasings:
+    - how would I know if I'm allergic to allopurinol
+    - allopurinol hypersensitivity syndrome symptoms
+    - what is stevens johnson syndrome
+    - mouth ulcers and sore eyes on allo
+    - flu like feeling after starting allopurinol
+    - what is DRESS from allopurinol
+  keywords:
+    - allopurinol
+    - allergic
+    - hypersensitivity
+    - stevens-johnson
+    - mouth sores
+    - flu-like
+  answer: >-
+    Watch for a new rash, fever, sore throat, a flu-like feeling, mouth sores, or red or gritty eyes.
+    They may not all come together. If you notice any of them, stop allopurinol and get medical help
+    at once. They can be the start of a rare, severe reaction such as Stevens-Johnson syndrome or
+    DRESS. Call your local emergency number for a painful, spreading or blistering rash, trouble breathing,
+    a tight throat, or a swollen face, lips or tongue.
+  lessonId: allopurinol-safety-rashes-and-the-gene-test
+
+- id: allopurinol-reaction-risk
+  question: How likely is a severe reaction to allopurinol?
+  phrasings:
+    - how common is allopurinol allergy
+    - odds of sjs with allo
+    - how rare is the serious allopurinol reaction
+    - when is the danger period for allopurinol hypersensitivity
+    - can you become allergic to allopurinol after years
+    - chances of a bad reaction to zyloric
+  keywords:
+    - allopurinol
+    - severe reaction
+    - how common
+    - chances
+    - rare
+    - odds
+  answer: >-
+    It is rare. Severe skin reactions affect about 5 in every 10,000 people who take allopurinol.
+    Most start in the first two or three months, or after a dose is raised too fast. A gene variant
+    called HLA-B*58:01 raises the risk. These reactions can be fatal, so follow one rule however long
+    you have been taking it. At the first rash or sign of an allergy, stop it and get medical help
+    at once.
+  lessonId: allopurinol-safety-rashes-and-the-gene-test
+
+- id: allopurinol-gene-test
+  question: Do I need the gene test before taking allopurinol?
+  phrasings:
+    - what is HLA-B*5801
+    - genetic testing for allopurinol
+    - I'm Chinese, is allopurinol safe for me
+    - should black patients be tested before allo
+    - hla b58 test who needs it
+    - asian ancestry and allopurinol risk
+    - korean or thai and starting allopurinol
+  keywords:
+    - gene test
+    - hla
+    - hla-b5801
+    - ancestry
+    - asian
+    - african american
+    - allopurinol
+  answer: >-
+    It depends on your family background. The HLA-B*58:01 variant raises the risk of a severe reaction
+    to allopurinol. The American College of Rheumatology suggests testing first for African American
+    people and those of Southeast Asian descent, such as Han Chinese, Korean or Thai. It doesn't suggest
+    routine testing for others. The variant is also more common with Native Hawaiian or Pacific Islander
+    roots. Tell your doctor about your background, and ask whether the test fits you.
+  lessonId: allopurinol-safety-rashes-and-the-gene-test
+
+- id: gene-test-result
+  question: What does my HLA-B*58:01 result mean?
+  phrasings:
+    - tested positive for hla b5801
+    - gene test negative so am I safe on allopurinol
+    - I carry the allopurinol gene what now
+    - can I still react if hla test was negative
+    - hla positive can I take allo
+  keywords:
+    - hla
+    - positive
+    - negative
+    - carrier
+    - gene test result
+  answer: >-
+    A positive result means that you have a higher risk of a severe reaction to allopurinol. Talk
+    with your doctor about other options before you take it, or call today if you already do. A negative
+    result means that your risk is lower, but not zero. People without the variant can still react.
+    Whatever your result, stop allopurinol and get medical help at once for a rash or signs of an
+    allergy.
+  lessonId: allopurinol-safety-rashes-and-the-gene-test
+
+- id: allopurinol-interactions
+  question: Which medicines interact with allopurinol?
+  phrasings:
+    - what can't I take with allopurinol
+    - allo drug interactions
+    - allopurinol and amoxicillin
+    - is warfarin ok with allopurinol
+    - lisinopril together with allopurinol
+    - does zyloprim clash with my other tablets
+  keywords:
+    - allopurinol
+    - interactions
+    - warfarin
+    - amoxicillin
+    - ace inhibitor
+    - clash
+  answer: >-
+    The most serious clashes are with azathioprine and mercaptopurine. Allopurinol sharply increases
+    the harm that they can do to blood cells. Other medicines that can interact include warfarin,
+    water pills, blood pressure pills called ACE inhibitors, and antibiotics such as amoxicillin.
+    This is not a full list. Ask a pharmacist to check all that you take, and check again whenever
+    something is added.
+  lessonId: allopurinol-safety-rashes-and-the-gene-test
+
+- id: allopurinol-and-liver
+  question: Can allopurinol affect my liver or blood?
+  phrasings:
+    - is allopurinol bad for the liver
+    - yellow eyes on allopurinol
+    - bruising easily since starting allo
+    - liver enzymes up on allopurinol
+    - bleeding gums with zyloric
+    - allopurinol with fatty liver
+  keywords:
+    - allopurinol
+    - liver
+    - jaundice
+    - yellow
+    - bruising
+    - liver enzymes
+  answer: >-
+    It can, so a few signs need medical advice right away. They are yellow eyes or skin, bruises that
+    you can't explain, bleeding gums, and a fever with a sore throat or swollen glands. Say that you
+    take allopurinol and when you started it. If you have liver disease or an abnormal liver test,
+    talk it over with your doctor. For a rash or signs of an allergy, stop allopurinol and get medical
+    help at once.
+  lessonId: allopurinol-safety-rashes-and-the-gene-test
+
+- id: allopurinol-after-rash
+  question: Can I go back on allopurinol after a rash?
+  phrasings:
+    - rash cleared up can I restart allopurinol
+    - try allo again after a reaction
+    - retry allopurinol at a lower dose after hives
+    - allopurinol rechallenge
+    - reacted to zyloprim years ago can I take it now
+  keywords:
+    - allopurinol
+    - restart
+    - after rash
+    - try again
+    - rechallenge
+  answer: >-
+    Not on your own, even if the rash has faded. A rash can be the first sign of a severe reaction,
+    and you can't tell at home which kind you had. If no doctor has checked it yet, get medical help
+    now. Tell every prescriber about the reaction, even if it was years ago. There are other ways
+    to lower uric acid, and your doctor can help you choose one.
+  lessonId: allopurinol-safety-rashes-and-the-gene-test
+
+- id: what-febuxostat-does
+  question: What is febuxostat?
+  phrasings:
+    - what is uloric for
+    - tell me about adenuric
+    - how does febuxostat work
+    - doctor prescribed febuxostat what does it do
+    - who should take uloric
+    - febuxostat for gout
+  keywords:
+    - febuxostat
+    - uloric
+    - adenuric
+    - purpose
+  answer: >-
+    Febuxostat is a daily pill that lowers uric acid. It is sold as Uloric and Adenuric. It blocks
+    the same enzyme as allopurinol, so your body makes less uric acid and flares become rarer over
+    time. It doesn't treat the pain of a flare. In the US, it is kept for people who can't use allopurinol
+    or didn't get enough benefit from it. Tell your doctor about any heart trouble before you start.
+  lessonId: febuxostat
+
+- id: febuxostat-or-allopurinol
+  question: Which is better, febuxostat or allopurinol?
+  phrasings:
+    - uloric vs allopurinol
+    - difference between allo and febuxostat
+    - should I switch from allopurinol to adenuric
+    - is febuxostat stronger than allopurinol
+    - compare zyloprim and uloric
+    - is febuxostat safer than allopurinol
+  keywords:
+    - febuxostat
+    - allopurinol
+    - versus
+    - better
+    - difference
+    - switch
+  answer: >-
+    Neither is best for everyone, but allopurinol usually comes first. Both cut the amount of uric
+    acid that you make. In the US, febuxostat is kept for people who can't use allopurinol or don't
+    get enough benefit from it. In England, NICE allows either one first, but picks allopurinol for
+    people with major heart or artery disease. One large trial found more heart-related deaths with
+    febuxostat, and another did not. Weigh the choice with your doctor.
+  lessonId: febuxostat
+
+- id: febuxostat-and-heart
+  question: Is febuxostat safe for my heart?
+  phrasings:
+    - uloric black box warning
+    - does febuxostat cause heart attacks
+    - adenuric with heart disease
+    - cardiovascular risk of febuxostat
+    - CARES and FAST trials
+    - I have a stent can I take uloric
+  keywords:
+    - febuxostat
+    - heart
+    - boxed warning
+    - black box
+    - cardiovascular
+    - death
+  answer: >-
+    The evidence is mixed. In the CARES trial, in people with heart or artery disease, heart-related
+    deaths were more common with febuxostat than allopurinol: about 43 versus 32 per 1,000. The US
+    label carries a boxed warning about this. A second large trial, FAST, found no extra deaths. Go
+    over your heart history with your doctor before changing anything. Call your local emergency number
+    for chest pain, trouble breathing or signs of a stroke.
+  lessonId: febuxostat
+
+- id: febuxostat-side-effects
+  question: What are the side effects of febuxostat?
+  phrasings:
+    - uloric side effects
+    - is febuxostat bad for the liver
+    - nausea on adenuric
+    - rash from febuxostat
+    - is febuxostat safe
+    - risks of taking uloric long term
+  keywords:
+    - febuxostat
+    - side effects
+    - liver
+    - nausea
+    - rash
+    - risks
+  answer: >-
+    The most common ones on the US label are nausea, joint pain, a rash and changes in liver tests.
+    Flares often increase at first. It also carries warnings about heart-related death, liver injury
+    and serious skin reactions. For a rash or signs of an allergy, stop it and get medical help at
+    once. Yellow eyes or skin, or dark urine, need advice right away. For chest pain or signs of a
+    stroke, call your local emergency number.
+  lessonId: febuxostat
+
+- id: taking-febuxostat
+  question: How should I take febuxostat?
+  phrasings:
+    - febuxostat with or without food
+    - how much uloric do I take
+    - best time of day for adenuric
+    - febuxostat dosage
+    - is 80mg febuxostat too much
+    - uloric morning or night
+  keywords:
+    - febuxostat
+    - dose
+    - with food
+    - time of day
+    - how to take
+  answer: >-
+    Take it each day as your prescription says, with or without food. Your doctor sets the dose, and
+    blood tests show whether it is bringing your uric acid down. Flares often increase at first, so
+    you may get a second medicine for a while. Never take febuxostat with azathioprine or mercaptopurine.
+    If you get a rash or signs of an allergy, stop it and get medical help at once.
+  lessonId: febuxostat
+
+- id: allopurinol-alternatives
+  question: What can I take if I can't tolerate allopurinol?
+  phrasings:
+    - alternatives to allopurinol
+    - allergic to allo what else is there
+    - substitute for zyloprim
+    - allopurinol doesn't agree with me, other options
+    - what other drugs lower uric acid
+    - replacement for allopurinol
+  keywords:
+    - alternative
+    - instead of allopurinol
+    - substitute
+    - intolerant
+    - other options
+    - replacement
+  answer: >-
+    There are several options. Febuxostat also cuts the amount of uric acid that you make, though
+    your heart history matters with it. Probenecid and benzbromarone help the kidneys clear more,
+    but aren't advised with kidney stones or more advanced kidney disease. Pegloticase is an infusion
+    kept for severe gout when other treatments have failed. Tell your doctor exactly what happened
+    with allopurinol. Being unable to use a treatment is a fair reason to ask for a rheumatologist.
+  lessonId: when-the-first-medicine-is-not-enough
+
+- id: uric-acid-still-high
+  question: Why is my uric acid still high on medicine?
+  phrasings:
+    - allopurinol isn't lowering my uric acid
+    - UA won't come down despite tablets
+    - still above target after 6 months of allo
+    - allopurinol not working
+    - levels stuck even on febuxostat
+    - can't reach my urate goal
+  keywords:
+    - still high
+    - not working
+    - not lowering
+    - won't come down
+    - stuck
+    - above goal
+  answer: >-
+    Often the dose just hasn't been stepped up yet. Treatment starts low on purpose, and reaching
+    a goal takes weeks to months. Missed doses can play a part, and so can medicines such as water
+    pills. Ask your doctor to go through these with you. The next step may be a higher dose, a different
+    pill or a second one. Don't add extra pills yourself.
+  lessonId: when-the-first-medicine-is-not-enough
+
+- id: flares-despite-treatment
+  question: Why do I still get flares after a long time on allopurinol?
+  phrasings:
+    - on allo two years and still getting attacks
+    - gout keeps coming back despite allopurinol
+    - breakthrough flares on medication
+    - take my tablets every day and still get gout
+    - still flaring even though uric acid is at goal
+  keywords:
+    - still flaring
+    - despite allopurinol
+    - breakthrough
+    - still getting attacks
+    - at goal
+  answer: >-
+    There are two likely reasons, and a blood test helps tell them apart. Your uric acid may still
+    be too high, perhaps because the dose was never stepped up. Or your level may be fine, and old
+    crystals need more time. They can stay in a joint for months or years. Ask your doctor for a review.
+    Keep taking your medicine meanwhile, unless you get a rash or signs of an allergy. Then stop it
+    and get medical help at once.
+  lessonId: when-the-first-medicine-is-not-enough
+
+- id: what-probenecid-does
+  question: What is probenecid?
+  phrasings:
+    - how does probenecid work
+    - what are uricosurics
+    - tell me about benzbromarone
+    - is there a pill that makes you pee out uric acid
+    - probenecid vs allopurinol
+    - benemid for gout
+  keywords:
+    - probenecid
+    - uricosuric
+    - benzbromarone
+    - benemid
+  answer: >-
+    Probenecid is a pill that helps your kidneys send more uric acid out in urine. Drugs of this kind
+    are called uricosurics, and benzbromarone is another. European guidelines use them, alone or with
+    allopurinol, when allopurinol is not enough. They don't suit everyone. US guidance advises against
+    them with kidney stones, or kidney disease at stage 3 or worse. People who take them need to stay
+    well hydrated.
+  lessonId: when-the-first-medicine-is-not-enough
+
+- id: probenecid-precautions
+  question: What should I watch out for with probenecid?
+  phrasings:
+    - probenecid side effects
+    - does probenecid cause kidney stones
+    - probenecid and aspirin
+    - who shouldn't take probenecid
+    - probenecid with methotrexate
+    - is probenecid safe with ckd
+  keywords:
+    - probenecid
+    - precautions
+    - side effects
+    - methotrexate
+    - interactions
+    - stones
+  answer: >-
+    The main concerns are your kidneys and your other medicines. The American College of Rheumatology
+    advises against probenecid if you have kidney stones, or kidney disease at stage 3 or worse. You
+    need to stay well hydrated on it. It raises methotrexate levels, and aspirin works against it.
+    Ask a pharmacist to check your list and go over side effects. For a rash or signs of an allergy,
+    stop it and get medical help at once.
+  lessonId: when-the-first-medicine-is-not-enough
+
+- id: pegloticase-infusion
+  question: What is pegloticase (Krystexxa)?
+  phrasings:
+    - krystexxa infusions
+    - is there an IV treatment for gout
+    - who qualifies for pegloticase
+    - krystexxa side effects and risks
+    - drip for severe refractory gout
+    - why a G6PD test before krystexxa
+  keywords:
+    - pegloticase
+    - krystexxa
+    - infusion
+    - iv
+    - g6pd
+    - refractory
+  answer: >-
+    Pegloticase is a treatment for severe gout that is given through a vein. The American College
+    of Rheumatology keeps it for people who still have frequent flares or lasting tophi after other
+    treatments have failed. It is not a first choice. It can cause a severe allergic reaction, so
+    it is given in a clinic where staff can watch you. People with an enzyme problem called G6PD deficiency
+    must not have it.
+  lessonId: when-the-first-medicine-is-not-enough
+
+- id: combining-uric-acid-medicines
+  question: Can two uric acid medicines be used together?
+  phrasings:
+    - allopurinol plus probenecid
+    - can a second drug be added to allo
+    - combination therapy to lower urate
+    - febuxostat and allopurinol at the same time
+    - add on treatment when allopurinol alone isn't enough
+  keywords:
+    - combination
+    - add on
+    - second drug
+    - together
+    - allopurinol plus probenecid
+  answer: >-
+    Sometimes, if your doctor prescribes it. When allopurinol is not enough, European guidelines allow
+    adding a drug such as probenecid. The two work in different ways: one cuts how much uric acid
+    you make, and the other helps you pass more. Febuxostat is an option to switch to, since it does
+    the same job as allopurinol. Never combine them yourself. If you have been given both, check with
+    your pharmacist.
+  lessonId: when-the-first-medicine-is-not-enough
