@@ -1,0 +1,3 @@
+from evenstep.app import create_app
+
+__all__ = ["create_app"]

@@ -1,0 +1,5 @@
+"""Celery's production entry point: `celery --app evenstep.worker worker`."""
+
+from evenstep import create_app
+
+celery = create_app().extensions["celery"]
