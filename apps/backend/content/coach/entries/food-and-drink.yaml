@@ -74,16 +74,13 @@
   phrasings:
     - natural ways to reduce uric acid
     - how much can diet lower my UA
-    - how to bring uric acid down
+    - bring uric acid down the natural way
     - lifestyle changes for high urate
-    - how do I flush out uric acid fast
-    - tips to get my level down
+    - lowering UA through food and habits
   keywords:
     - naturally
     - lower uric acid
-    - reduce
-    - bring down
-    - flush out
+    - natural ways
     - lifestyle changes
   answer: >-
     Healthy eating can lower it a little. Build meals around vegetables, beans, grains and low-fat

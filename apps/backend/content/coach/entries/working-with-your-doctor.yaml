@@ -65,7 +65,7 @@
   question: What if my doctor doesn't take my gout seriously?
   phrasings:
     - my gp just tells me to change my diet
-    - doctor won't prescribe allopurinol
+    - my doctor isn't listening about my gout
     - should I get a second opinion
     - doc only gives me painkillers
     - my doctors disagree about treatment
@@ -73,7 +73,6 @@
   keywords:
     - second opinion
     - not listening
-    - won't prescribe
     - dismissed
     - disagree
     - brushed off

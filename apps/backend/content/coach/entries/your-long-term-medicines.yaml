@@ -142,30 +142,6 @@
     you forget a dose, never take two to catch up.
   lessonId: allopurinol
 
-- id: allopurinol-not-a-painkiller
-  question: Does allopurinol relieve gout pain?
-  phrasings:
-    - is allopurinol a painkiller
-    - is allo an anti inflammatory
-    - can I take allopurinol only when it hurts
-    - will an extra allopurinol help the pain
-    - can I use allopurinol as needed
-    - does allopurinol bring down swelling
-  keywords:
-    - allopurinol
-    - painkiller
-    - pain relief
-    - as needed
-    - extra
-    - anti-inflammatory
-  answer: >-
-    No. Allopurinol is not a painkiller, and it won't ease a flare that has begun. It works slowly,
-    by lowering uric acid so that crystals dissolve and future flares are prevented. That is why it
-    is taken every day, not just when you hurt. Don't take extra for pain. Ask your doctor for a separate
-    flare plan. If you get a rash or signs of an allergy, stop allopurinol and get medical help at
-    once.
-  lessonId: allopurinol
-
 - id: allopurinol-and-kidneys
   question: Is allopurinol safe for my kidneys?
   phrasings:
@@ -659,13 +635,12 @@
     - gout keeps coming back despite allopurinol
     - breakthrough flares on medication
     - take my tablets every day and still get gout
-    - still flaring even though uric acid is at goal
+    - years on febuxostat and the flares continue
   keywords:
     - still flaring
     - despite allopurinol
     - breakthrough
     - still getting attacks
-    - at goal
   answer: >-
     There are two likely reasons, and a blood test helps tell them apart. Your uric acid may still
     be too high, perhaps because the dose was never stepped up. Or your level may be fine, and old

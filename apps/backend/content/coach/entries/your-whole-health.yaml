@@ -510,10 +510,10 @@
   question: Can a gout flare raise the risk of blood clots?
   phrasings:
     - gout and dvt
-    - is it gout or a blood clot
+    - are blood clots more common with gout
     - thrombosis after a gout attack
     - does gout affect circulation
-    - calf swelling after a flare
+    - does gout increase the chance of an embolism
   keywords:
     - blood clot
     - dvt
@@ -534,7 +534,7 @@
     - gout and high cholesterol
     - what else should I be screened for
     - comorbidities of gout
-    - is gout a sign of something else
+    - which illnesses are linked with gout
     - smoking and gout
     - metabolic syndrome with gout
   keywords:
