@@ -276,29 +276,9 @@
   answer: >-
     Our sources don’t cover peeling or itching over a joint. They describe a flare as pain,
     heat, swelling and redness that ease within about two weeks. Show any skin change to your
-    doctor or pharmacist, and do so right away if it could be a rash from a medicine. Get urgent
-    care if the pain keeps getting worse, or if you have a fever or chills or feel sick.
-  lessonId: a-flare-from-start-to-finish
-
-- id: what-to-record
-  question: What should I write down about a flare?
-  phrasings:
-    - what details should i log for an attack
-    - how do i keep a gout diary
-    - is it worth tracking flares
-    - what to note when i have a flare up
-    - should i record small attacks
-  keywords:
-    - log a flare
-    - record
-    - diary
-    - track flares
-    - write down
-  answer: >-
-    Note when it started and ended, which joints hurt and what you took. It also helps to record
-    how bad the pain was at rest, and whether the joint was swollen or warm. Include mild flares
-    as well as severe ones. How often you flare helps decide your treatment, so a full record
-    gives you and your doctor something solid to work from.
+    doctor or pharmacist. If it could be a rash and you take allopurinol or febuxostat, stop
+    that medicine and get help right away. Get urgent care if the pain keeps getting worse, or
+    if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
 
 - id: chronic-gouty-arthritis
@@ -405,10 +385,10 @@
     - cold compress
     - frozen peas
   answer: >-
-    Yes, ice can help with the pain. Wrap a cold pack or a bag of frozen peas in a towel, and
-    hold it on the joint for up to 20 minutes at a time. US and UK guidelines support ice as an
-    extra way to ease a flare. Use it along with your flare medicine, and rest and raise the
-    joint too.
+    Ice can help with the pain. Wrap a cold pack or a bag of frozen peas in a towel, and hold it
+    on the joint for up to 20 minutes at a time. US and UK guidelines support ice as an extra
+    way to ease a flare. Use it along with your flare medicine, and rest and raise the joint
+    too.
   lessonId: the-first-hours-what-helps
 
 - id: heat-for-flare
@@ -471,32 +451,10 @@
     - crutches
     - put weight on
   answer: >-
-    Rest it. Stay off a sore foot as much as you can, prop it on pillows and keep pressure away
-    from the joint. Exercise can wait until the flare settles. Your flare medicine should start
-    to help within 2 days, so call your doctor if it doesn’t. Get urgent care if the pain keeps
-    getting worse, or if you have a fever or chills or feel sick.
-  lessonId: the-first-hours-what-helps
-
-- id: work-or-driving-during-flare
-  question: Can I work or drive during a flare?
-  phrasings:
-    - should i take time off work for a gout attack
-    - can i drive with gout in my right foot
-    - i stand all day at my job and im flaring
-    - do i need a sick day for gout
-    - when can i go back to work after a flare
-  keywords:
-    - time off
-    - drive
-    - my job
-    - sick day
-    - back to work
-    - go to work
-  answer: >-
-    Our sources set no rule on work or driving. They do advise resting and raising the joint and
-    keeping pressure off it, which is hard to do on your feet or at the pedals. If pain could
-    get in the way of driving safely, ask someone for a ride. Starting your flare medicine early
-    matters, and it should begin to help within 2 days. Ask your doctor about time off.
+    Rest the joint. Stay off a sore foot as much as you can, prop it on pillows and keep
+    pressure away from the joint. Exercise can wait until the flare settles. Your flare medicine
+    should start to help within 2 days, so call your doctor if it doesn’t. Get urgent care if
+    the pain keeps getting worse, or if you have a fever or chills or feel sick.
   lessonId: the-first-hours-what-helps
 
 - id: sleeping-during-flare
@@ -519,28 +477,6 @@
     Take your flare medicine exactly as prescribed, and don’t take extra to get through the
     night. Pain that keeps getting worse, a fever, chills or feeling sick needs urgent care,
     whatever the hour.
-  lessonId: the-first-hours-what-helps
-
-- id: footwear-during-flare
-  question: What should I wear on a sore foot?
-  phrasings:
-    - best shoes for gout
-    - cant get my shoe on during an attack
-    - are compression socks ok in a flare
-    - should i wrap or bandage my gouty foot
-    - slippers or sandals for gout
-  keywords:
-    - shoes
-    - socks
-    - footwear
-    - compression
-    - bandage
-    - sandals
-  answer: >-
-    Choose whatever keeps pressure off the joint. During a flare, skip tight shoes and socks,
-    and avoid anything that squeezes the sore area. Our sources don’t name a best shoe for gout.
-    Stay off the foot as much as you can and prop it on pillows. A wrapped cold pack, for up to
-    20 minutes at a time, can ease the pain.
   lessonId: the-first-hours-what-helps
 
 - id: massage-and-creams
@@ -580,10 +516,10 @@
     - fluid restriction
     - drink while flaring
   answer: >-
-    Yes, drink plenty of water through the day, unless your doctor has told you to limit fluids.
-    In that case, stick to your limit. Keeping a glass within reach saves you trips on a sore
-    foot. Water is one part of flare care, along with starting your agreed medicine early and
-    resting, raising and cooling the joint.
+    Drink plenty of water through the day, unless your doctor has told you to limit fluids. In
+    that case, stick to your limit. Keeping a glass within reach saves you trips on a sore foot.
+    Water is one part of flare care, along with starting your agreed medicine early and resting,
+    raising and cooling the joint.
   lessonId: the-first-hours-what-helps
 
 - id: daily-medicine-during-flare
@@ -602,10 +538,10 @@
     - continue
     - stop during attack
   answer: >-
-    Yes. If you already take allopurinol or another medicine to lower uric acid, keep taking it
-    as usual through the flare. There is one exception: if you have a rash or signs of an
-    allergy, stop that medicine and get medical help right away. Your daily medicine won’t ease
-    today’s pain, so use the flare medicine you agreed on with your doctor as well.
+    If you already take allopurinol or another medicine to lower uric acid, keep taking it as
+    usual through the flare. There is one exception: if you have a rash or signs of an allergy,
+    stop that medicine and get medical help right away. Your daily medicine won’t ease today’s
+    pain, so use the flare medicine you agreed on with your doctor as well.
   lessonId: the-first-hours-what-helps
 
 - id: extra-allopurinol-for-flare
@@ -613,13 +549,12 @@
   phrasings:
     - should i double my allopurinol when i get an attack
     - can i take more allo for the pain
-    - does allopurinol help an acute attack
+    - take two allopurinol to end a flare sooner
     - increase my daily tablet during a flare
-    - will allopurinol take the pain away
+    - bump up my febuxostat while flaring
   keywords:
     - extra allopurinol
     - more allopurinol
-    - allopurinol for pain
     - double during flare
   answer: >-
     No. Allopurinol won’t ease today’s pain, so don’t raise the amount. Its job is to prevent
@@ -891,7 +826,7 @@
 - id: swollen-calf
   question: What if my calf is painful and swollen?
   phrasings:
-    - is it gout or a blood clot
+    - my calf hurts and is bigger than the other one
     - one calf is warm and swollen after a flare
     - could this be a dvt
     - back of my lower leg is tender and puffy
@@ -1143,27 +1078,6 @@
     ahead of time. You can then agree on what to do about your gout and your medicines.
   lessonId: triggers-and-the-quiet-time-between-flares
 
-- id: trigger-timing
-  question: How soon after a trigger does a flare start?
-  phrasings:
-    - how long after eating does gout flare
-    - can last nights dinner cause an attack today
-    - how quickly does food set off gout
-    - delay between drinking and a flare
-    - could something from last week have triggered it
-  keywords:
-    - how soon after eating
-    - delay
-    - how quickly trigger
-    - last night
-    - hours after
-  answer: >-
-    Studies have looked at the day or two before a flare. One linked flares to alcohol in the
-    previous 24 hours. Another linked them to eating a lot of purines, mainly from animal foods,
-    over the previous two days. So two days is a sensible window to think back over. These are
-    patterns across hundreds of people, and they can’t show that one meal caused one flare.
-  lessonId: triggers-and-the-quiet-time-between-flares
-
 - id: finding-triggers
   question: How can I find my own triggers?
   phrasings:
@@ -1188,18 +1102,16 @@
 - id: preventing-flares
   question: How can I prevent flares?
   phrasings:
-    - how do i stop gout coming back
     - best way to avoid future attacks
     - gout prevention
+    - can flares be prevented
     - i never want another flare what should i do
-    - how to keep gout away
     - ways to have fewer attacks
   keywords:
     - prevent flares
     - prevention
     - avoid attacks
-    - stop coming back
-    - keep gout away
+    - fewer attacks
   answer: >-
     The lasting way is to clear the crystals by lowering uric acid, so ask your doctor about
     long-term treatment. Think of crystals as dry firewood and triggers as sparks. It makes
@@ -1223,11 +1135,11 @@
     - gout gone
     - quiet period
   answer: >-
-    Yes. The joint may feel completely normal, but crystals remain in it after a flare ends.
-    Doctors call this quiet stretch intercritical gout. Without treatment, more crystals build
-    up, and flares may come closer together. That makes the quiet time a good moment to see your
-    doctor, test your uric acid and discuss long-term treatment, which clears crystals and
-    protects the joints.
+    Gout is still there between flares. The joint may feel completely normal, but crystals
+    remain in it after a flare ends. Doctors call this quiet stretch intercritical gout. Without
+    treatment, more crystals build up, and flares may come closer together. That makes the quiet
+    time a good moment to see your doctor, test your uric acid and discuss long-term treatment,
+    which clears crystals and protects the joints.
   lessonId: triggers-and-the-quiet-time-between-flares
 
 - id: untreated-gout
@@ -1295,26 +1207,4 @@
     and some other medicines are possible triggers. Either way, book a visit and bring your
     flare log. Your doctor can test your uric acid, review your medicines and discuss long-term
     treatment.
-  lessonId: triggers-and-the-quiet-time-between-flares
-
-- id: after-a-flare
-  question: What should I do after a flare ends?
-  phrasings:
-    - attack is over now what
-    - do i need a follow up after a flare
-    - next steps once the gout settles
-    - flare finished should i still see the doctor
-    - aftercare for gout attack
-  keywords:
-    - after flare
-    - follow-up
-    - flare is over
-    - next steps
-    - aftercare
-  answer: >-
-    Book a follow-up visit, even though you feel better. The UK’s national guideline suggests
-    one after a flare settles. It is a chance to test your uric acid, look at your habits and
-    other health conditions, review your medicines and discuss long-term treatment. The crystals
-    are still in the joint after the pain has gone. Bring your flare log, since dates and
-    details beat a guess.
   lessonId: triggers-and-the-quiet-time-between-flares

@@ -134,13 +134,12 @@
   question: Why hasn’t my doctor offered long-term treatment?
   phrasings:
     - my gp only gives me painkillers for gout
-    - doctor wont prescribe allopurinol
+    - years of gout and never been offered a daily tablet
     - how do i ask to be put on a preventer
     - nobody has mentioned lowering my uric acid
     - two doctors disagree on whether i need daily meds
   keywords:
     - not offered
-    - won’t prescribe
     - ask for allopurinol
     - doctors disagree
     - only painkillers
@@ -235,27 +234,6 @@
     the long term. If your results are that low, ask your doctor to review your treatment, and
     leave any dose change to them. A single result can mislead, because uric acid drifts from
     one test to the next. Your own goal is one to agree on with your doctor.
-  lessonId: agreeing-on-a-goal-with-your-doctor
-
-- id: lab-range-versus-goal
-  question: My lab says my result is normal. Why is my goal lower?
-  phrasings:
-    - lab range says 7 is fine but doctor wants it lower
-    - normal range vs gout target
-    - result not flagged high so am i at goal
-    - is within reference range good enough for gout
-    - why is the target below the lab normal
-  keywords:
-    - lab range
-    - reference range
-    - normal versus target
-    - not flagged
-  answer: >-
-    The range printed on a lab report is not a treatment goal. Crystals can form when uric acid
-    stays above roughly 6.8 mg/dL (about 400 µmol/L), and treatment aims comfortably below that
-    so old crystals dissolve. That is why the American College of Rheumatology advises below 6
-    mg/dL (360 µmol/L). Even if a result isn’t marked as high, compare it with the goal you
-    agreed on with your doctor.
   lessonId: agreeing-on-a-goal-with-your-doctor
 
 - id: time-to-reach-goal
@@ -462,7 +440,7 @@
     - prednisone with allopurinol
     - painkiller with febuxostat
   answer: >-
-    Yes, the usual plan is to treat a flare with your agreed medicine while you keep taking
+    The usual plan is to treat a flare with your agreed medicine while you keep taking
     allopurinol or febuxostat. The exception is a rash or allergy signs: stop the uric acid
     medicine and get medical help right away. Which flare medicine is safe depends on your
     health and your other medicines. If you have no agreed plan, ask a doctor or pharmacist
@@ -526,11 +504,11 @@
     - how long take allopurinol
     - rest of my life
   answer: >-
-    Usually, yes. Uric acid medicine works only while you take it, and it doesn’t change the
-    reason your level was high. Guidelines say it normally continues after you reach your goal,
-    usually for life. When people stop, their level tends to climb again. The exception is a
-    rash or any sign of allergy. In that case, stop the medicine and get medical help right
-    away.
+    Most people need it for the long term. Uric acid medicine works only while you take it, and
+    it doesn’t change the reason your level was high. Guidelines say it normally continues after
+    you reach your goal, usually for life. When people stop, their level tends to climb again.
+    The exception is a rash or any sign of allergy. In that case, stop the medicine and get
+    medical help right away.
   lessonId: keeping-going-when-you-feel-well
 
 - id: stopping-when-well
@@ -676,11 +654,10 @@
     - must be daily
     - occasionally
   answer: >-
-    No. Allopurinol doesn’t work as an on-and-off remedy. It won’t relieve a flare, and flares
-    can increase just after you start it. It lowers uric acid only while you take it, and
-    crystals need months or years to dissolve. If you have been taking it now and then, tell
-    your doctor and agree on a steady plan. For a rash or allergy signs, stop it and get help
-    right away.
+    Allopurinol doesn’t work as an on-and-off remedy. It won’t relieve a flare, and flares can
+    increase just after you start it. It lowers uric acid only while you take it, and crystals
+    need months or years to dissolve. If you have been taking it now and then, tell your doctor
+    and agree on a steady plan. For a rash or allergy signs, stop it and get help right away.
   lessonId: keeping-going-when-you-feel-well
 
 - id: remembering-daily-medicine
@@ -725,25 +702,4 @@
     that group were at goal, compared with 30% in usual care. In the second year, 8% had two or
     more flares, compared with 24%. It takes patience, because crystals need months or years to
     dissolve.
-  lessonId: keeping-going-when-you-feel-well
-
-- id: treatment-cost
-  question: What if cost or refills make it hard to stay on treatment?
-  phrasings:
-    - cant afford my gout medicine
-    - allopurinol refills are a hassle
-    - insurance wont cover my gout pills
-    - cheaper option for gout medication
-    - stretching my tablets to save money
-  keywords:
-    - afford
-    - cost
-    - insurance
-    - refills
-    - cheaper
-  answer: >-
-    Tell your doctor or pharmacist, and ask, “Can we make my refills simpler or cheaper?” Do it
-    before you run out or start stretching your pills, since uric acid medicine works only while
-    you take it. Mention any doses you have missed, too. If your doctor doesn’t know about them,
-    a high result could lead to an increase you don’t need.
   lessonId: keeping-going-when-you-feel-well

@@ -33,8 +33,8 @@
     - Motrin
     - Nurofen
   answer: >-
-    Often, yes. Ibuprofen (Advil, Motrin) is an NSAID, and NSAIDs are a first-choice flare
-    treatment. Ask a doctor or pharmacist first if you have kidney, liver or heart disease, high
+    Ibuprofen (Advil, Motrin) is an NSAID, a first-choice flare treatment, but it isn’t safe for
+    everyone. Ask a doctor or pharmacist first if you have kidney, liver or heart disease, high
     blood pressure, asthma or a past ulcer. Ask too if you are pregnant or take a blood thinner,
     water pill, steroid or aspirin. Never take it with another NSAID or after an allergic
     reaction to a painkiller.
@@ -53,8 +53,8 @@
     - Aleve
     - Naprosyn
   answer: >-
-    Often, yes. Naproxen (Aleve, Naprosyn) is an NSAID, one of the three first-choice flare
-    treatments. Start it early, as your doctor directs, and don’t add ibuprofen or another
+    Naproxen (Aleve, Naprosyn) is an NSAID, a first-choice flare treatment, but it isn’t safe
+    for everyone. Start it early, as your doctor directs, and don’t add ibuprofen or another
     NSAID. Check first if you have kidney, liver, heart or stomach problems, high blood pressure
     or asthma, are pregnant, or take a blood thinner or other medicines. Never take it after an
     allergic reaction to a painkiller.
@@ -191,11 +191,10 @@
     - stomach protector
     - heartburn
   answer: >-
-    Yes, NSAIDs can cause stomach bleeding. The chance is higher if you are 60 or older, have
-    had an ulcer, or take a blood thinner or steroid, so ask first. Your doctor may add a
-    stomach protector, such as omeprazole. Stop and get urgent care for faintness or lasting
-    stomach pain. Black or bloody stools, or vomiting blood, means calling your local emergency
-    number.
+    NSAIDs can cause stomach bleeding. The chance is higher if you are 60 or older, have had an
+    ulcer, or take a blood thinner or steroid, so ask first. Your doctor may add a stomach
+    protector, such as omeprazole. Stop and get urgent care for faintness or lasting stomach
+    pain. Black or bloody stools, or vomiting blood, means calling your local emergency number.
   lessonId: anti-inflammatory-painkillers-nsaids
 
 - id: nsaids-and-kidneys
@@ -242,7 +241,7 @@
   lessonId: anti-inflammatory-painkillers-nsaids
 
 - id: nsaids-and-blood-thinners
-  question: What can I take for a flare if I’m on a blood thinner?
+  question: Can I take an NSAID with a blood thinner?
   phrasings:
     - ibuprofen with warfarin
     - im on eliquis can i take naproxen for gout
@@ -642,10 +641,10 @@
     - colchicine alcohol
     - colchicine juice
   answer: >-
-    Yes. Avoid grapefruit and grapefruit juice while you take colchicine. The gap between a
-    helpful amount of this medicine and a poisonous one is small, so that warning matters. If
-    you drink alcohol, ask your pharmacist what is safe for you, especially if you have liver or
-    kidney problems. Stop colchicine and get medical advice right away for vomiting or diarrhea.
+    Avoid grapefruit and grapefruit juice while you take colchicine. The gap between a helpful
+    amount of this medicine and a poisonous one is small, so that warning matters. If you drink
+    alcohol, ask your pharmacist what is safe for you, especially if you have liver or kidney
+    problems. Stop colchicine and get medical advice right away for vomiting or diarrhea.
   lessonId: colchicine-why-more-is-not-better
 
 - id: colchicine-and-kidneys
@@ -726,7 +725,7 @@
     - Medrol
     - methylprednisolone
   answer: >-
-    Yes. Steroids such as prednisone and prednisolone reduce inflammation, and they are a
+    Steroids such as prednisone and prednisolone reduce inflammation, and they are a
     first-choice flare treatment in US, European and UK guidelines. They can be given as a short
     course of pills, or as a shot into the joint or a muscle. Tell your doctor first if you have
     diabetes or any sign of infection, or if you take an NSAID such as ibuprofen.

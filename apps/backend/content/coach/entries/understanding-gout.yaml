@@ -28,19 +28,17 @@
     - difference between gout and arthritis
     - does gout count as arthritis
     - what kind of disease is gout
-    - is gout an autoimmune disease
     - is it an inflammatory condition
   keywords:
     - type of arthritis
     - arthritis
     - inflammatory
-    - autoimmune
     - kind of disease
   answer: >-
-    Yes. Gout is the most common form of inflammatory arthritis. What sets it apart from other
-    kinds is its cause: needle-shaped crystals of uric acid that collect in and around a joint.
-    That matters for treatment. Medicine that lowers uric acid lets those crystals slowly
-    dissolve, which makes gout one of the easiest kinds of arthritis to control.
+    Gout is a type of arthritis, and the most common form of inflammatory arthritis. What sets
+    it apart from other kinds is its cause: needle-shaped crystals of uric acid that collect in
+    and around a joint. That matters for treatment. Medicine that lowers uric acid lets those
+    crystals slowly dissolve, which makes gout one of the easiest kinds of arthritis to control.
   lessonId: what-gout-is
 
 - id: how-common-is-gout
@@ -188,7 +186,7 @@
     - soft tissue
     - tendonitis
   answer: >-
-    Yes. Gout is not limited to joints. It can affect the sleeves around tendons and the small
+    Gout is not limited to joints. It can affect the sleeves around tendons and the small
     cushions near a joint, which are called bursae. It can affect the kidneys too, and after
     some years crystals may form firm lumps under the skin. Pain around a tendon can have other
     causes, so ask a doctor to check before you treat it as gout.
@@ -267,7 +265,6 @@
     - colchicine vs allopurinol
     - whats the difference between allopurinol and colchicine
     - why do i have two different gout pills
-    - is allopurinol a painkiller
     - can i take colchicine instead of allo
     - which tablet is for attacks and which is the preventer
   keywords:
@@ -470,7 +467,7 @@
     - leave the body
     - sweat out
   answer: >-
-    No. Guidelines describe no quick way to flush crystals out. Uric acid travels in your blood
+    No. Our sources describe no quick way to flush crystals out. Uric acid travels in your blood
     to your kidneys and leaves in your urine, but most people with gout clear too little of it.
     Crystals dissolve gradually, over months to years, once the level is kept low. Daily
     medicine, such as allopurinol, is the main tool for that, so talk it over with your doctor.
@@ -538,10 +535,10 @@
     - runs in families
     - genes
   answer: >-
-    Yes, a tendency toward gout can run in a family. In a study of 16,760 US adults without
-    gout, common gene differences explained about 24% of the variation in uric acid levels.
-    Overall eating patterns explained less than 1%. That doesn’t mean your children are sure to
-    get gout, since many people with high uric acid never have a flare.
+    A tendency toward gout can run in a family. In a study of 16,760 US adults without gout,
+    common gene differences explained about 24% of the variation in uric acid levels. Overall
+    eating patterns explained less than 1%. That doesn’t mean your children are sure to get
+    gout, since many people with high uric acid never have a flare.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
 
 - id: is-gout-my-fault
@@ -606,10 +603,10 @@
     - twenties
     - thirties
   answer: >-
-    Yes. The risk of gout rises with age, but younger adults can get it too. Genes play a big
-    part in uric acid levels, and kidney disease and some medicines can raise the risk. When
-    gout begins before age 40, the European guideline advises starting long-term treatment
-    early. Ask your doctor which risk factors apply to you and whether that advice fits.
+    Younger adults can get gout too, although the risk rises with age. Genes play a big part in
+    uric acid levels, and kidney disease and some medicines can raise the risk. When gout begins
+    before age 40, the European guideline advises starting long-term treatment early. Ask your
+    doctor which risk factors apply to you and whether that advice fits.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
 
 - id: gout-in-men
@@ -626,61 +623,17 @@
     - gender
     - guys
   answer: >-
-    Yes, the risk of gout is higher in men, and it rises with age. But gout is not only a men’s
+    The risk of gout is higher in men, and it rises with age. But gout is not only a men’s
     condition. Women rarely get it before menopause, and their risk goes up afterward. For
     anyone, other things matter too, including genes, kidney disease, high blood pressure, body
     weight, alcohol and medicines such as water pills.
-  lessonId: why-me-genes-kidneys-and-the-blame-myth
-
-- id: gout-despite-healthy-habits
-  question: Why do I have gout when I live a healthy life?
-  phrasings:
-    - i dont drink and im not overweight so why gout
-    - can thin people get gout
-    - im fit and eat well and still got gout
-    - teetotal with gout how
-    - can skinny healthy people have it
-  keywords:
-    - healthy lifestyle
-    - thin
-    - skinny
-    - fit
-    - teetotal
-    - never drink
-  answer: >-
-    A slim, active person who never drinks can still get gout. Most people with gout clear too
-    little uric acid, and genes play a big part in uric acid levels. Age, kidney disease, high
-    blood pressure and some medicines raise the risk as well. Your habits are still good for
-    your whole health. If flares keep coming, your body may simply need help from medicine.
-  lessonId: why-me-genes-kidneys-and-the-blame-myth
-
-- id: explaining-gout-to-others
-  question: How do I explain gout to people who joke or blame me?
-  phrasings:
-    - my friends make fun of my gout
-    - family thinks its because i eat too much what do i say
-    - how to tell my boss about gout
-    - people laugh when i say i have gout
-    - my doctor just lectures me about food
-  keywords:
-    - jokes
-    - make fun
-    - explain to family
-    - tell people
-    - judged
-    - lecture
-  answer: >-
-    It can help to have a sentence ready: “Gout is a type of arthritis. My body doesn’t clear
-    enough uric acid, and genes play a big part in that.” The old myth that people bring it on
-    themselves is common, even in clinics, and it is wrong. If a medical visit turns into a talk
-    about food and nothing else, ask about your other risk factors.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
 
 - id: conditions-that-raise-risk
   question: Can another health condition lead to gout?
   phrasings:
     - what medical conditions cause gout
-    - is gout a sign of something else
+    - which diseases make gout more likely
     - metabolic syndrome and gout
     - could an underlying illness be behind my gout
     - does lead exposure cause gout
@@ -688,7 +641,6 @@
     - underlying condition
     - metabolic syndrome
     - lead exposure
-    - sign of something else
     - secondary gout
   answer: >-
     Yes, some conditions raise the risk. They include long-term kidney disease, high blood
@@ -757,31 +709,10 @@
     - still gout
     - in range
   answer: >-
-    Yes. A normal result doesn’t rule gout out, especially if the blood was taken during a
-    flare. In one study of 339 people having a flare, about 1 in 7 had a level of 6 mg/dL or
-    less. If gout still seems likely, the UK guideline advises testing again at least 2 weeks
-    after the flare ends. A joint fluid test or a scan can also help.
-  lessonId: how-gout-is-diagnosed
-
-- id: blood-test-during-flare
-  question: Should uric acid be tested during a flare or afterward?
-  phrasings:
-    - is a blood test accurate during an attack
-    - how long after a flare should i get bloods done
-    - does uric acid drop during a flare
-    - should i wait til the attack is over to test
-    - when to retest after a flare up
-  keywords:
-    - test during flare
-    - test after flare
-    - retest
-    - wait to test
-    - drop during flare
-  answer: >-
-    It can be tested during a flare, but a normal result at that time can mislead. In one study,
-    about 1 in 7 people in a flare had a level of 6 mg/dL or less. If your result is under that
-    figure and gout still seems likely, the UK guideline advises testing again at least 2 weeks
-    after the flare ends. Tell your doctor when the flare began and ended.
+    A normal result doesn’t rule gout out, especially if the blood was taken during a flare. In
+    one study of 339 people having a flare, about 1 in 7 had a level of 6 mg/dL or less. If gout
+    still seems likely, the UK guideline advises testing again at least 2 weeks after the flare
+    ends. A joint fluid test or a scan can also help.
   lessonId: how-gout-is-diagnosed
 
 - id: blood-test-alone
