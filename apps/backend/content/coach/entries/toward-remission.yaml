@@ -386,7 +386,7 @@
 - id: staying-well
   question: How do I keep gout from coming back?
   phrasings:
-    - how to prevent gout attacks
+    - how do I stop it returning now that I am well
     - stop future flares
     - best way to stay gout free
     - long term gout prevention
