@@ -545,17 +545,21 @@
   lessonId: the-first-hours-what-helps
 
 - id: extra-allopurinol-for-flare
-  question: Will extra allopurinol stop a flare?
+  question: Will allopurinol ease a flare, or should I take extra?
   phrasings:
     - should i double my allopurinol when i get an attack
     - can i take more allo for the pain
     - take two allopurinol to end a flare sooner
     - increase my daily tablet during a flare
     - bump up my febuxostat while flaring
+    - does allopurinol help an acute attack
+    - will allopurinol take the pain away
+    - is allopurinol a painkiller
   keywords:
     - extra allopurinol
     - more allopurinol
     - double during flare
+    - allopurinol for pain
   answer: >-
     No. Allopurinol won’t ease today’s pain, so don’t raise the amount. Its job is to prevent
     flares in the future. If you already take it, keep taking your usual amount, unless you have
