@@ -5,11 +5,17 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from evenstep.account.routes import blueprint as account_blueprint
 from evenstep.auth.authentication import init_authentication
 from evenstep.auth.routes import blueprint as auth_blueprint
+from evenstep.coach.routes import blueprint as coach_blueprint
+from evenstep.content.routes import blueprint as content_blueprint
 from evenstep.database import init_database
+from evenstep.drugs.routes import blueprint as drugs_blueprint
+from evenstep.entitlements.routes import blueprint as entitlements_blueprint
 from evenstep.errors import register_error_handlers
 from evenstep.health import blueprint as health_blueprint
 from evenstep.jobs import init_celery
 from evenstep.limiter import init_limiter
+from evenstep.media.routes import blueprint as media_blueprint
+from evenstep.push.routes import blueprint as push_blueprint
 from evenstep.services import Services, create_production_services
 from evenstep.settings import Settings, load_settings
 from evenstep.sync.events import init_events
@@ -20,7 +26,13 @@ MAX_JSON_BODY_BYTES = 4 * 1024 * 1024
 BLUEPRINTS = [
     account_blueprint,
     auth_blueprint,
+    coach_blueprint,
+    content_blueprint,
+    drugs_blueprint,
+    entitlements_blueprint,
     health_blueprint,
+    media_blueprint,
+    push_blueprint,
     sync_blueprint,
 ]
 

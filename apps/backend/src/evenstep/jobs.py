@@ -11,10 +11,16 @@ from evenstep.errors import describe_exception
 
 TASK_MODULES = [
     "evenstep.auth.tasks",
+    "evenstep.entitlements.tasks",
+    "evenstep.media.tasks",
+    "evenstep.push.tasks",
 ]
 
 BEAT_SCHEDULE = {
     "evenstep.auth.tasks.delete_expired_credentials": crontab(minute=10),
+    "evenstep.entitlements.tasks.dispatch_store_checks": crontab(),
+    "evenstep.media.tasks.remove_deleted_media": crontab(),
+    "evenstep.push.tasks.send_daily_notifications": crontab(),
 }
 
 

@@ -23,6 +23,13 @@ def get_email(user_id: UUID) -> str:
     return email
 
 
+def lock_user(user_id: UUID) -> None:
+    """Lock the user's row until the commit, or raise 401 if it has been deleted."""
+    query = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
+    if db.session.scalar(query) is None:
+        raise AccountDeletedError
+
+
 def delete_user(user_id: UUID) -> None:
     """Delete every row of the user. A periodic task then removes the unreferenced media files."""
     session_ids = list_session_ids(user_id)

@@ -1,0 +1,13 @@
+"""Gunicorn reads this file from the working directory. Command-line options override it."""
+
+from evenstep.sync.socket_limit import MAX_SOCKETS_PER_PROCESS
+
+HTTP_THREAD_COUNT = 50
+
+workers = 2
+threads = MAX_SOCKETS_PER_PROCESS + HTTP_THREAD_COUNT
+# Longer than a proxy's idle timeout, so that the proxy never reuses a closed connection.
+keepalive = 75
+# Open sockets never finish, so a shutdown always waits this long.
+graceful_timeout = 10
+control_socket_disable = True
