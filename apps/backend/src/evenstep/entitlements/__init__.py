@@ -1,0 +1,1 @@
+"""Store subscriptions, and the premium access that they grant."""

@@ -1,0 +1,1 @@
+"""Upload, download and removal of the files of attachments."""

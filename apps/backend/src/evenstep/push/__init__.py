@@ -1,0 +1,1 @@
+"""Push tokens and the daily remote notification."""
