@@ -1,0 +1,73 @@
+# A rule or another group names a group as $id. Words match in any inflection.
+
+# The detector itself reads these three groups.
+- id: ignored
+  phrases: [$negation $deniable, $negation $deniable or $deniable, blood test, blood work, blood pressure, blood sugar, blood thinner, blood level, blood draw, blood result, blood uric, blood urate, blood sample, blood or urine, blood and urine, urine test, hay fever, black cherry, black coffee, black tea, black bean, black seed, dark chocolate, dark beer, dark meat, red wine, red meat, side effect, side affect, big toe side, side of my foot, side of foot, side of the foot, side of my big, side of my toe, side of my ankle, side of my knee, back of my heel, back of the heel, back of my foot, back of my ankle, come back, came back, is back, go back, get back, cut back, back on, back to, protein shake, milk shake, hot water, hot bath, hot tub, hot weather, hot dog, hot or cold, calf liver, kidney bean, confused about, confused by, confused on, room temperature, seize up, kill the pain, pain killer, pain relief, pain reliever, empty stomach, baby aspirin, to die from, to die of, be sick of, im sick of, getting sick of]
+- id: question-word
+  phrases: [what, whats, which, why, how, when, who, is, are, does, do, can, could, will, would, should]
+- id: personal
+  phrases: [i, im, ive, me, my, we, our, he, hes, his, him, she, shes, her, this, these, now, today, tonight, yesterday, since, normal, husband, wife, dad, mom, mum]
+
+- id: negation
+  phrases: ["no", not, without, without a, without any, dont have, dont have a, dont have any, do not have a, do not have any, doesnt have a, havent got a, havent had a, never had a, no sign of]
+- id: deniable
+  phrases: [fever, feverish, temperature, chills, rash, itching, chest pain, nausea, vomiting, diarrhea, infection]
+
+- id: pain
+  phrases: [pain, ache, achy, hurt, sore, agony, tender, throb, cramp, stabbing, discomfort, killing me]
+- id: swelling
+  phrases: [swell, swollen, puffy, puffed, puffing up, blown up, blew up, blowing up, balloon, twice the size, huge]
+- id: severe
+  phrases: [severe, terrible, awful, horrible, horrendous, unbearable, excruciating, agonizing, agony, intense, extreme, worst, bad, badly, sharp, stabbing, constant, nonstop, wont stop, wont go away, wont ease, wont let up, doubled over, waves]
+- id: unable
+  phrases: [cant, cannot, can not, couldnt, unable, trouble, difficult, difficulty, hard to, harder to, hardly, barely, struggle, fighting]
+- id: chest
+  phrases: [chest, breastbone, sternum, ribs, ribcage]
+- id: face
+  phrases: [face, facial, lip, tongue, throat, mouth, eyelid, eye, cheek]
+- id: belly
+  phrases: [stomach, belly, tummy, abdomen, abdominal, gut]
+- id: stool
+  phrases: [stool, poo, poos, poop, bowel, feces, faeces, bm, shit, crap, motions, toilet, number two, number 2, diarrhea, diarrhoea, rectum, rectal, back passage, bum, butt, wipe]
+- id: urine
+  phrases: [urine, urinate, pee, peed, wee, piss, pass water]
+- id: vomit
+  phrases: [vomit, throw up, threw up, thrown up, puke, barf, spew, retch, being sick, been sick, was sick, sicked up, bringing up, brought up, keep anything down, keep food down, keep water down, keep fluids down, keep nothing down]
+- id: nausea
+  phrases: [nausea, nauseous, nauseated, queasy, feel sick, felt sick, feel really sick, feel very sick, feel so sick, sick to my stomach]
+- id: diarrhea
+  phrases: [diarrhea, diarrhoea, the runs, the trots, the shits, loose stool, watery stool, watery poo, off the toilet, on the toilet, to the toilet, to the bathroom, stop pooping]
+- id: blood
+  phrases: [blood, bloody, bleed, bled]
+- id: rash
+  phrases: [rash, hives, welts, weals, blotch, blotchy, splotches, red spots, red dots, red patches, red bumps, purple spots, purple patches, itchy spots, itchy bumps, out in spots, spots all over]
+- id: numbness
+  phrases: [numb, tingle, tingly, pins and needles, cant feel, no feeling, lost feeling, lost the feeling]
+- id: weakness
+  phrases: [weak, gone limp, went limp, floppy, paralyzed, paralysed, paralysis, gone dead, went dead, feels dead, no strength, jelly, wont work, not working properly, stopped working]
+- id: one-side
+  phrases: [one side, left side, right side, half my, half of my, half his, half her, left arm, right arm, one arm, arm and leg]
+- id: joint
+  phrases: [joint, toe, foot, feet, ankle, knee, hip, elbow, wrist, finger, thumb, hand, leg, shin, skin, tophus, tophi, lump, wound, cut]
+- id: fever-reading
+  phrases: ["38", "39", "40", "41", "100", "101", "102", "103", "104", "105"]
+- id: colchicine
+  phrases: [colchicine, colcrys, mitigare, gloperba, colgout, colch, colchi]
+- id: urate-medicine
+  phrases: [allopurinol, allo, zyloprim, zyloric, febuxostat, febux, uloric, adenuric, probenecid, krystexxa, pegloticase, new $pill, gout $pill, acid $pill]
+- id: nsaid
+  phrases: [nsaid, ibuprofen, advil, motrin, nurofen, brufen, naproxen, aleve, naprosyn, indomethacin, indometacin, indocin, diclofenac, voltaren, voltarol, meloxicam, celebrex, celecoxib, etoricoxib, arcoxia, aspirin, anti inflammatory, antiinflammatory, painkiller]
+- id: pill
+  phrases: [pill, tablet, tab, capsule, medicine, medication, med, drug, dose, prescription]
+- id: medicine
+  phrases: [$pill, $colchicine, $urate-medicine, $nsaid, prednisone, prednisolone, steroid, tylenol, paracetamol, acetaminophen]
+- id: took
+  phrases: [took, taken, swallowed, popped, downed, necked, gave, given, been taking, kept taking, keep taking, ive had, have had]
+- id: many
+  phrases: ["5", "6", "7", "8", "9", "10", "11", "12", "13", "14", "15", "16", "18", "20", "24", "25", "28", "30", five, six, seven, eight, nine, ten, eleven, twelve, fifteen, twenty, thirty, dozen, too many, too much, to many, to much, handful, bunch, load, lots]
+- id: child
+  phrases: [child, children, kid, toddler, baby, infant, grandson, granddaughter, grandchild, grandkid, grandbaby, son, daughter, niece, nephew, little one, boy, girl, teen, teenager, month old, $child-age year old, $child-age yr old, $child-age yo, $child-age y o]
+- id: child-age
+  phrases: ["1", "2", "3", "4", "5", "6", "7", "8", "9", "10", "11", "12", one, two, three, four, five, six, seven, eight, nine, ten]
+- id: oneself
+  phrases: [myself, my self, himself, herself]

@@ -1,0 +1,66 @@
+from collections.abc import Sequence
+from itertools import chain
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from evenstep.coach.matcher import EntryMatcher
+from evenstep.coach.models import CoachEntry, CoachTerm, UrgentAdvice, UrgentRule, UrgentWordGroup
+from evenstep.coach.schemas import CoachReply
+from evenstep.coach.spelling import SpellingCorrector
+from evenstep.coach.urgent import UrgentDetector
+from evenstep.coach.vocabulary import Vocabulary
+from evenstep.content.versions import VersionedCache
+from evenstep.database import db
+
+FALLBACK_ANSWER = "I don't have an answer for that in my library — please ask your doctor."
+
+
+class CoachLibrary:
+    def __init__(
+        self,
+        *,
+        entries: Sequence[CoachEntry],
+        terms: Sequence[CoachTerm],
+        urgent_rules: Sequence[UrgentRule],
+        urgent_advice: Sequence[UrgentAdvice],
+        word_groups: Sequence[UrgentWordGroup],
+    ) -> None:
+        self._matcher = EntryMatcher(entries, Vocabulary(terms))
+        self._urgent_detector = UrgentDetector(urgent_rules, urgent_advice, word_groups)
+        self._spelling_corrector = SpellingCorrector(
+            chain(
+                *([entry.question, entry.answer] for entry in entries),
+                *(entry.phrasings + entry.keywords for entry in entries),
+                *([term.id, *term.synonyms] for term in terms),
+                *(rule.patterns for rule in urgent_rules),
+                *(group.phrases for group in word_groups),
+            )
+        )
+
+    def answer_question(self, question: str) -> CoachReply:
+        sentences = self._spelling_corrector.parse_sentences(question)
+        advice = self._urgent_detector.find_advice(sentences)
+        entry = None if advice and advice.withholds_answer else self._matcher.find_entry(sentences)
+        return CoachReply(
+            entry_id=entry.id if entry else None,
+            matched_question=entry.question if entry else None,
+            answer=entry.answer if entry else FALLBACK_ANSWER,
+            lesson_id=entry.lesson_id if entry else None,
+            urgent_advice=advice.text if advice else None,
+        )
+
+
+def load_library() -> CoachLibrary:
+    # The rows outlive the request, so they must not belong to its session: a rollback expires them.
+    with Session(db.session.connection()) as session:
+        return CoachLibrary(
+            entries=session.scalars(select(CoachEntry).order_by(CoachEntry.id)).all(),
+            terms=session.scalars(select(CoachTerm).order_by(CoachTerm.id)).all(),
+            urgent_rules=session.scalars(select(UrgentRule)).all(),
+            urgent_advice=session.scalars(select(UrgentAdvice)).all(),
+            word_groups=session.scalars(select(UrgentWordGroup)).all(),
+        )
+
+
+library_cache = VersionedCache("content", load_library)

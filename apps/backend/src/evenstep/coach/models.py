@@ -1,0 +1,81 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from evenstep.database import Base
+
+TermRole = Literal["gout", "topic", "intent", "common", "ignored", "other_subject"]
+
+
+class CoachEntry(Base):
+    __tablename__ = "coach_entries"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    question: Mapped[str]
+    phrasings: Mapped[list[str]] = mapped_column(server_default="{}")
+    keywords: Mapped[list[str]] = mapped_column(server_default="{}")
+    answer: Mapped[str]
+    lesson_id: Mapped[str] = mapped_column(ForeignKey("lessons.id"))
+
+
+class CoachTerm(Base):
+    """A word of the matcher's vocabulary. The `id` is one of its own synonyms."""
+
+    __tablename__ = "coach_terms"
+    __table_args__ = (
+        CheckConstraint(
+            "role IN ('gout', 'topic', 'intent', 'common', 'ignored', 'other_subject')", "role"
+        ),
+    )
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    role: Mapped[TermRole] = mapped_column(Text, server_default="topic")
+    synonyms: Mapped[list[str]] = mapped_column(server_default="{}")
+    broader_terms: Mapped[list[str]] = mapped_column(server_default="{}")
+
+
+class UrgentAdvice(Base):
+    __tablename__ = "urgent_advice"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    order: Mapped[int]
+    text: Mapped[str]
+    withholds_answer: Mapped[bool] = mapped_column(server_default="false")
+
+
+class UrgentWordGroup(Base):
+    __tablename__ = "urgent_word_groups"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    phrases: Mapped[list[str]]
+
+
+class UrgentRule(Base):
+    __tablename__ = "urgent_rules"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    advice_id: Mapped[str] = mapped_column(ForeignKey("urgent_advice.id"))
+    patterns: Mapped[list[str]]
+    context: Mapped[str | None]
+    skip_general_questions: Mapped[bool] = mapped_column(server_default="false")
+
+
+class CoachExchange(Base):
+    """A question and a copy of its reply, which later edits of the library do not change."""
+
+    __tablename__ = "coach_exchanges"
+    __table_args__ = (Index(None, "user_id", "request_id"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    request_id: Mapped[str | None]
+    question: Mapped[str]
+    entry_id: Mapped[str | None]
+    matched_question: Mapped[str | None]
+    answer: Mapped[str]
+    lesson_id: Mapped[str | None]
+    urgent_advice: Mapped[str | None]
+    asked_at: Mapped[datetime] = mapped_column(server_default=func.now())

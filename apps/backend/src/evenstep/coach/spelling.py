@@ -1,0 +1,42 @@
+from collections import Counter
+from collections.abc import Iterable
+from functools import cache
+
+from spellchecker import SpellChecker
+
+from evenstep.coach.text import Phrase, split_sentences, split_words, stem_word
+from evenstep.text_matching import find_similar
+
+MIN_WORD_LENGTH = 4
+
+
+@cache
+def load_english_dictionary() -> SpellChecker:
+    return SpellChecker(language="en")
+
+
+class SpellingCorrector:
+    """Corrects misspellings towards the words of `library_texts`.
+
+    English words are never changed, so that "goat" does not become "gout".
+    """
+
+    def __init__(self, library_texts: Iterable[str]) -> None:
+        self._word_counts = Counter(word for text in library_texts for word in split_words(text))
+        # Of equally similar candidates, the most frequent one wins.
+        self._candidates = [word for word, _ in self._word_counts.most_common()]
+        self._dictionary = load_english_dictionary()
+
+    def correct_word(self, word: str) -> str:
+        is_known = word in self._word_counts or word in self._dictionary
+        if is_known or word.isdigit() or len(word) < MIN_WORD_LENGTH:
+            return word
+        matches = find_similar(word, self._candidates)
+        return self._candidates[matches[0].choice_index] if matches else word
+
+    def parse_sentences(self, text: str) -> list[Phrase]:
+        """Return the stems of each sentence of `text`, after correction."""
+        return [
+            tuple(stem_word(self.correct_word(word)) for word in split_words(sentence))
+            for sentence in split_sentences(text)
+        ]

@@ -1,0 +1,1 @@
+"""Lessons, the care plan and daily messages: editable in the database, versioned for phones."""

@@ -1,0 +1,1 @@
+"""Drug names for the medication picker."""
