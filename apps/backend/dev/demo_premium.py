@@ -1,6 +1,7 @@
 """Gives a demo account a subscription, and photos on a recent flare."""
 
 from datetime import UTC, datetime, time, timedelta
+from io import BytesIO
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -47,4 +48,4 @@ def _add_photo(flare: Flare, taken_at: datetime, swelling: float) -> None:
     )
     db.session.add(attachment)
     photo = draw_foot_photo(swelling, is_left=flare.joints[0].startswith("left_"))
-    store_media(flare.user_id, attachment.id, photo)
+    store_media(flare.user_id, attachment.id, BytesIO(photo))

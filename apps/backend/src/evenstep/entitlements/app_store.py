@@ -12,7 +12,6 @@ from typing import Literal
 import httpx
 import jwt
 from cryptography import x509
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from pydantic import AwareDatetime
 
 from evenstep.entitlements.app_store_signature import decode_signed_payload
@@ -70,7 +69,7 @@ class AppStoreVerifier:
     root_certificate: x509.Certificate
     issuer_id: str
     key_id: str
-    private_key: EllipticCurvePrivateKey
+    private_key: jwt.Key
     production_url: str
     sandbox_url: str
     client: httpx.Client = field(default_factory=httpx.Client)
@@ -145,4 +144,4 @@ class AppStoreVerifier:
             "aud": "appstoreconnect-v1",
             "bid": self.bundle_id,
         }
-        return jwt.encode(claims, self.private_key, "ES256", headers={"kid": self.key_id})
+        return jwt.encode(claims, self.private_key, headers={"kid": self.key_id})

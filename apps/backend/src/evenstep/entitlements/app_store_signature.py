@@ -36,7 +36,7 @@ def decode_signed_payload(
         header = _Header.model_validate(unverified["header"])
         signed_at = _SigningTime.model_validate(unverified["payload"]).signed_date
         public_key = _verify_chain(header, root_certificate, signed_at)
-        return payload_type.model_validate(jwt.decode(jws, public_key, algorithms=["ES256"]))
+        return payload_type.model_validate(jwt.decode(jws, jwt.Key.load(public_key, "ES256")))
     except (
         ValueError,
         VerificationError,

@@ -5,7 +5,6 @@ from datetime import UTC, datetime, timedelta
 
 import httpx
 import jwt
-from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
 from pydantic import Field
 
 from evenstep.entitlements.store_api import StorePayload, parse_response, send_request
@@ -24,7 +23,7 @@ class _TokenResponse(StorePayload):
 @dataclass(kw_only=True)
 class ServiceAccount:
     email: str
-    private_key: RSAPrivateKey
+    private_key: jwt.Key
     token_url: str
     _access_token: str = field(default="", init=False, repr=False)
     _refresh_at: datetime | None = field(default=None, init=False)
@@ -48,4 +47,4 @@ class ServiceAccount:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        return jwt.encode(claims, self.private_key, "RS256")
+        return jwt.encode(claims, self.private_key)

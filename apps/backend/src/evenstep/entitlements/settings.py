@@ -10,10 +10,8 @@ from collections.abc import Callable
 from pathlib import Path
 from typing import TypeVar
 
+import jwt
 from cryptography import x509
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
-from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import FilePath
 from pydantic_settings import BaseSettings
 
@@ -55,7 +53,7 @@ class AppStoreSettings(StoreSettings):
             key_id=self.app_store_key_id,
             private_key=_load_file(
                 self.app_store_private_key_file,
-                _parse_app_store_key,
+                lambda content: jwt.Key.load(content, "ES256"),
                 "APP_STORE_PRIVATE_KEY_FILE must be an elliptic-curve key in ASCII PEM (.p8)",
             ),
             production_url=self.app_store_api_url,
@@ -98,22 +96,14 @@ def _has_variable_with_prefix(prefix: str) -> bool:
 def _load_file(path: Path, parse: Callable[[bytes], ParsedT], requirement: str) -> ParsedT:
     try:
         return parse(path.read_bytes())
-    except (KeyError, TypeError, ValueError):
+    except (KeyError, TypeError, ValueError, jwt.InvalidKeyError):
         raise SystemExit(f"Invalid environment. {requirement}, but {path} is not.") from None
-
-
-def _parse_app_store_key(content: bytes) -> EllipticCurvePrivateKey:
-    private_key = load_pem_private_key(content, password=None)
-    if not isinstance(private_key, EllipticCurvePrivateKey):
-        raise TypeError(f"key is a {type(private_key).__name__}")
-    return private_key
 
 
 def _parse_service_account(content: bytes) -> ServiceAccount:
     key_file = json.loads(content)
-    private_key = load_pem_private_key(key_file["private_key"].encode(), password=None)
-    if not isinstance(private_key, RSAPrivateKey):
-        raise TypeError(f"private_key is a {type(private_key).__name__}")
     return ServiceAccount(
-        email=key_file["client_email"], private_key=private_key, token_url=key_file["token_uri"]
+        email=key_file["client_email"],
+        private_key=jwt.Key.load(key_file["private_key"], "RS256"),
+        token_url=key_file["token_uri"],
     )

@@ -14,7 +14,7 @@ REQUEST_TIMEOUT_SECONDS = 10
 class PushSettings(BaseSettings):
     push_gateway_url: HttpUrl | None = None
     push_gateway_token: SecretStr | None = None
-    push_ios_topic: str = "app.evenstep"
+    push_ios_topic: str = "app.evenstep.mobile"
 
 
 def create_push_sender() -> PushSender | None:
