@@ -3,12 +3,11 @@
 import logging
 
 import click
-import flask_migrate
 from redis import Redis, RedisError
 from sqlalchemy.exc import DBAPIError
 from werkzeug.serving import run_simple
 
-from dev.app import create_app
+from dev.app import create_app, prepare_database
 from dev.databases import create_database_if_missing, drop_database
 from dev.settings import DATA_DIRECTORY, DevSettings
 from evenstep.limiter import limiter
@@ -46,11 +45,11 @@ def cli(context: click.Context) -> None:
 @cli.command("prepare")
 @click.option("--reset", is_flag=True, help="Drop the database and clear rate limits first.")
 @click.pass_obj
-def prepare_database(settings: DevSettings, reset: bool) -> None:
+def prepare_environment(settings: DevSettings, reset: bool) -> None:
     """Create the database if it is missing, migrate it and seed the content."""
     require_database(settings.database_url, reset)
     with create_app().app_context():
-        flask_migrate.upgrade()
+        prepare_database()
     if reset:
         limiter.reset()
 

@@ -20,6 +20,10 @@ public_views: set[View] = set()
 
 
 def require_json_body(request: Request) -> None:
+    if request.content_length is None:
+        # Werkzeug truncates a chunked body at the limit, and raises 413 only on the next read.
+        request.get_data()
+        request.stream.read(1)
     try:
         request.get_json()
     except (BadRequest, RecursionError):

@@ -11,6 +11,8 @@ from werkzeug.exceptions import HTTPException, RequestEntityTooLarge, TooManyReq
 
 from evenstep.fields import ApiModel, omit_when_none
 
+DATABASE_OUTAGE_ERRORS = (sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError)
+
 logger = logging.getLogger(__name__)
 
 
@@ -92,6 +94,6 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
     app.register_error_handler(TooManyRequests, handle_rate_limit)
-    app.register_error_handler(sqlalchemy_errors.OperationalError, handle_database_outage)
-    app.register_error_handler(sqlalchemy_errors.TimeoutError, handle_database_outage)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_class, handle_database_outage)
     app.register_error_handler(Exception, handle_unexpected_error)

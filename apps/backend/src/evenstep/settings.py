@@ -1,16 +1,29 @@
 from pathlib import Path
 from typing import Annotated, TypeVar
 
-from pydantic import Field, ValidationError
+from pydantic import AfterValidator, Field, ValidationError
 from pydantic_settings import BaseSettings
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 # Requests continue without Redis, so an unresponsive one may delay them only briefly.
 REDIS_TIMEOUTS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
-DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+\w+)?://")]
-RedisUrl = Annotated[str, Field(pattern=r"^rediss?://")]
+
+def require_valid_url(url: str) -> str:
+    try:
+        make_url(url)
+    except ArgumentError:
+        raise ValueError("expected scheme://user:password@host:port/database") from None
+    return url
+
+
+DatabaseUrl = Annotated[
+    str, Field(pattern=r"^postgres(ql)?(\+\w+)?://"), AfterValidator(require_valid_url)
+]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://"), AfterValidator(require_valid_url)]
 SecretKey = Annotated[str, Field(min_length=32)]
 
 

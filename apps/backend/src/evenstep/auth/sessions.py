@@ -51,7 +51,7 @@ def verify_session_token(token: str) -> ActiveSession:
     """Return the session that `token` names and record its use, or raise 401."""
     try:
         claims = decode_token(token)
-    except (PyJWTError, JWTExtendedException):
+    except (PyJWTError, JWTExtendedException, UnicodeEncodeError):
         raise ApiError(401, "unauthorized", "The session token is missing or invalid.") from None
 
     now = datetime.now(UTC)

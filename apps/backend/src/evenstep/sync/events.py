@@ -9,7 +9,7 @@ from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from evenstep.auth.sessions import list_session_ids, verify_session_token
-from evenstep.errors import ApiError
+from evenstep.errors import DATABASE_OUTAGE_ERRORS, ApiError
 from evenstep.settings import REDIS_TIMEOUTS
 from evenstep.sync.socket_limit import SocketLimitMiddleware
 
@@ -44,6 +44,8 @@ def authenticate_socket(auth: object) -> None:
         session = verify_session_token(str(token))
     except ApiError as error:
         raise SocketRefusedError(error.body.code) from None
+    except DATABASE_OUTAGE_ERRORS:
+        raise SocketRefusedError("database_unavailable") from None
     join_room(str(session.id))
 
 
