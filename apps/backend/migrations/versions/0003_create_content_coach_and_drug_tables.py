@@ -76,7 +76,7 @@ def upgrade() -> None:
             "broader_terms", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
         ),
         sa.CheckConstraint(
-            "role IN ('gout', 'topic', 'intent', 'common', 'ignored', 'other_subject')",
+            "role IN ('gout', 'gout_hint', 'topic', 'other_topic', 'detail', 'common', 'ignored')",
             name=op.f("ck_coach_terms_role"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_coach_terms")),

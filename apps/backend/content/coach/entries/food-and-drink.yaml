@@ -8,6 +8,9 @@
     - is there a special gout diet
     - diet advice please
     - which foods lower uric acid
+    - what can I eat
+    - how does diet affect gout
+    - diet for high uric acid
   keywords:
     - what to eat
     - diet
@@ -77,6 +80,9 @@
     - bring uric acid down the natural way
     - lifestyle changes for high urate
     - lowering UA through food and habits
+    - what lifestyle changes help gout
+    - how to reduce uric acid without medicine
+    - how much will eating right drop my level
   keywords:
     - naturally
     - lower uric acid
@@ -119,6 +125,10 @@
     - delay between a meal and a flare
     - how many hours after drinking does gout start
     - could something I ate last week do this
+    - how long after seafood or beer would an attack start
+    - big meal on Saturday and gout on Monday, can it take that long
+    - how long do purines stay in your system
+    - can one meal cause a flare
   keywords:
     - how soon
     - after eating
@@ -464,6 +474,7 @@
     - cod haddock or tilapia with gout
     - is seafood bad for gout
     - trout purines
+    - which seafood is low in purines
   keywords:
     - fish
     - seafood
@@ -859,6 +870,8 @@
     - what alcohol won't trigger an attack
     - is hard cider or seltzer safer than beer
     - low purine alcohol
+    - which alcohol can I drink
+    - beer or wine or spirits, which is worse
   keywords:
     - safest alcohol
     - best alcohol
@@ -1298,6 +1311,9 @@
     - folk remedies for uric acid
     - saw a miracle gout cure online
     - alternative medicine for gout
+    - are there alternative or complementary therapies for gout
+    - how to treat gout naturally
+    - natural alternative to allopurinol
   keywords:
     - home remedy
     - natural remedy
@@ -1335,3 +1351,64 @@
     within about two weeks, which can make any remedy look good. Check with your doctor or pharmacist
     before you try one, and don't let it delay the flare treatment that you agreed on.
   lessonId: cherries-vitamin-c-and-coffee
+
+- id: diet-on-treatment
+  question: Do I still need to watch my diet on allopurinol?
+  phrasings:
+    - can I eat whatever I want once I'm on allo
+    - foods to avoid on allopurinol
+    - can I go back to a normal diet on febuxostat
+    - are there diet restrictions with uloric
+    - does diet still matter if I take medication
+    - can I eat meat and seafood again on allopurinol
+    - what can I eat now that I take allopurinol
+  keywords:
+    - diet on allopurinol
+    - eat normally
+    - foods to avoid with allopurinol
+  answer: >-
+    You don't need a strict diet, but balanced eating is still advised. Food has only a small effect
+    on uric acid, so your medicine does most of that work. Food and drink may still play a part in
+    when a flare comes. Go easy on alcohol, sugary drinks, heavy meals, and large servings of meat
+    or seafood. You don't need to count purines or eat perfectly.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: low-purine-foods
+  question: Which foods are a better choice than purine-rich ones?
+  phrasings:
+    - which foods are low in purines
+    - low purine food list
+    - what has the least purines
+    - are any foods purine free
+    - low purine snacks
+  keywords:
+    - low purine foods
+    - purine free
+    - least purines
+  answer: >-
+    Low-fat dairy, eggs, grains, nuts, beans and vegetables are all good choices. Some plants do
+    contain purines, but the source matters. Purines from meat and seafood have a much stronger link
+    to gout than those from plants. So you don't need a chart of every food. Keep meat and seafood
+    to smaller servings, and fill the rest of your plate with these.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: unlisted-foods
+  question: What about a food that isn't on the usual lists?
+  phrasings:
+    - is yeast extract bad for gout
+    - can I have marmite or vegemite
+    - is olive oil ok with gout
+    - which cooking oil for gout
+    - mayonnaise or mustard and gout
+    - margarine and uric acid
+  keywords:
+    - yeast
+    - olive oil
+    - mayonnaise
+    - margarine
+  answer: >-
+    I don't have results for every food, but one item is unlikely to decide your gout. In a study of
+    16,760 adults, no single food explained even 1% of the differences in uric acid. Guidelines
+    focus on alcohol, sugary drinks, heavy meals, and large amounts of meat or seafood. If one food
+    seems to come before your flares, note it in your log and tell your doctor.
+  lessonId: what-diet-can-and-cannot-do

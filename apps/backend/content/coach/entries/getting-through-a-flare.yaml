@@ -50,6 +50,11 @@
     - typical length of a flare up
     - day 4 of gout how much longer
     - gout recovery time
+    - how long does the swelling last
+    - how long does gout take to go away
+    - day 9 and still limping, when does it end
+    - how long does gout last with treatment
+    - how long does gout pain last
   keywords:
     - how long flare
     - flare last
@@ -155,6 +160,11 @@
     - can a flare last a month
     - never ending gout attack
     - had this flare for ages is that normal
+    - gout for 6 weeks, is that normal
+    - can gout go on for months
+    - what's the longest an attack can last
+    - why is this flare lasting so long
+    - still in pain after two weeks of gout
   keywords:
     - lasted weeks
     - won’t go away
@@ -177,6 +187,9 @@
     - joint stiff after an attack
     - dull ache between flares
     - residual swelling wont go down
+    - pain has gone but my foot is still swollen a month later
+    - can't bend my toe since the attack
+    - toe still red or purple after the flare
   keywords:
     - lingering
     - still sore
@@ -224,6 +237,7 @@
     - had one attack will it happen again
     - how many flares a year is typical
     - time between attacks
+    - what are the chances of a second attack
   keywords:
     - how often flares
     - another attack
@@ -246,6 +260,10 @@
     - mini flares
     - what does gout look like on dark skin
     - does a small niggle count as a flare
+    - can gout be painless
+    - swollen joint but not much pain, is that a flare
+    - can gout come and go
+    - little twinges that never become a full attack
   keywords:
     - mild flare
     - no redness
@@ -310,6 +328,10 @@
     - gout first aid
     - woke up with an attack what now
     - how to stop a flare in its tracks
+    - gout pain right now what can I do
+    - what works for you in an attack
+    - how do I deal with a flare at home
+    - I feel an attack coming on, what should I do
   keywords:
     - having a flare
     - flare right now
@@ -355,6 +377,11 @@
     - how do i bring the swelling down
     - need instant gout relief
     - how can i shorten an attack
+    - my toe is on fire please help
+    - in agony with gout, help
+    - what helps gout pain
+    - how to stop an attack quickly
+    - how to cure gout fast
   keywords:
     - pain relief
     - fast relief
@@ -530,6 +557,9 @@
     - continue febuxostat during a flare up
     - im on allopurinol and having gout should i skip it
     - is it ok to carry on with my daily tablet in an attack
+    - can allopurinol be taken during an attack
+    - should I take my uric acid medicine when I have a flare
+    - will allopurinol make this attack worse if I keep taking it
   keywords:
     - allopurinol during flare
     - febuxostat during flare
@@ -598,6 +628,7 @@
     - nothing is helping this flare
     - ibuprofen does nothing for my gout
     - prednisone not helping
+    - still in pain after finishing my colchicine
   keywords:
     - not helping
     - no better
@@ -942,6 +973,8 @@
     - why did i get an attack
     - what causes flare ups
     - things that make gout act up
+    - what makes gout worse
+    - what should I avoid with gout
   keywords:
     - triggers
     - set off
@@ -1090,6 +1123,7 @@
     - flare for no reason
     - attack came out of nowhere and i did nothing different
     - are triggers different for everyone
+    - how do I figure out my trigger foods
   keywords:
     - find my triggers
     - no reason
@@ -1111,6 +1145,9 @@
     - can flares be prevented
     - i never want another flare what should i do
     - ways to have fewer attacks
+    - how do I lower my risk of gout
+    - what can I do to avoid another attack
+    - can gout be prevented
   keywords:
     - prevent flares
     - prevention
@@ -1155,6 +1192,8 @@
     - does gout get worse over time
     - what are the stages of gout
     - how does gout progress
+    - what happens if uric acid stays high
+    - what if I don't take medicine for gout
   keywords:
     - untreated
     - complications
@@ -1178,6 +1217,8 @@
     - will gout deform my toes
     - could i end up disabled from gout
     - is gout destroying my joints
+    - do tophi damage the bone
+    - can joint damage from gout be reversed
   keywords:
     - joint damage
     - permanent
@@ -1212,3 +1253,45 @@
     flare log. Your doctor can test your uric acid, review your medicines and discuss long-term
     treatment.
   lessonId: triggers-and-the-quiet-time-between-flares
+
+- id: gout-medicine-side-effects
+  question: Which side effects of gout medicines should I watch for?
+  phrasings:
+    - side effects of gout medication
+    - are gout pills safe
+    - do uric acid tablets have side effects
+    - what are the risks of gout drugs
+    - is medication for gout dangerous
+    - which gout medicine has the fewest side effects
+    - safest medicine for gout
+  keywords:
+    - gout medicine side effects
+    - medicine risks
+    - medicine safe
+  answer: >-
+    It depends on the medicine. On allopurinol or febuxostat, stop and get urgent care at the first
+    sign of a rash. On colchicine, do the same for vomiting, diarrhea, weak muscles or tingling. On
+    ibuprofen, naproxen or a similar painkiller, watch for faintness or stomach pain that won't go
+    away. Black stools are an emergency. Ask your pharmacist what to expect from each medicine that
+    you take.
+  lessonId: when-to-get-urgent-help
+
+- id: numbness-with-gout
+  question: Can gout cause numbness or tingling?
+  phrasings:
+    - toe feels numb after gout
+    - is tingling in my foot a gout symptom
+    - pins and needles with gout
+    - does gout affect the nerves
+    - gout or neuropathy
+    - can high uric acid make my feet tingle
+  keywords:
+    - gout numbness
+    - gout tingling
+    - gout nerve pain
+  answer: >-
+    Don't assume that numbness or tingling is gout, and have a doctor check it. If you take
+    colchicine and your fingers or toes are numb or tingling, stop it and get urgent care. Sudden
+    weakness or numbness on one side of the body can be a stroke, so call your local emergency
+    number for that. Say when it began, and bring a list of your medicines.
+  lessonId: when-to-get-urgent-help

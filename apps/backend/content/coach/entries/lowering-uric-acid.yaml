@@ -6,6 +6,9 @@
     - medicines that lower uric acid
     - is there a daily pill to prevent gout
     - what are gout preventer tablets
+    - which medicine is best for high uric acid
+    - what can I take to lower uric acid
+    - what medication prevents gout attacks
   keywords:
     - urate-lowering therapy
     - ULT
@@ -29,6 +32,14 @@
     - two flares this year is it time for a preventer
     - do i qualify for long term gout meds
     - when is allo recommended
+    - should I take allopurinol or not
+    - when should I start uric acid lowering medicine
+    - third attack this year, is it time for allo
+    - do I need medication for gout
+    - at what uric acid level do you need medicine
+    - how many flares a year before you need a preventative
+    - do I really need allopurinol
+    - should I start allopurinol
   keywords:
     - need daily medicine
     - should I go on allopurinol
@@ -51,6 +62,8 @@
     - is a single gout attack enough for daily tablets
     - can i wait for a second attack before starting
     - first flare and offered allo
+    - one flare so far and the doctor wants me on zyloprim, is it too soon
+    - had my first attack, do I have to go on allopurinol
   keywords:
     - one flare
     - single attack
@@ -94,6 +107,8 @@
     - high UA on routine blood work no pain do i need meds
     - elevated urate no attacks should i worry
     - allopurinol without ever having a flare
+    - my uric acid is 8 with no symptoms
+    - does hyperuricemia need treatment
   keywords:
     - no symptoms
     - asymptomatic
@@ -160,6 +175,10 @@
     - ideal UA for someone with gout
     - how low does it need to go
     - what goal should i set
+    - what is a good uric acid level
+    - what level prevents attacks
+    - what is a safe uric acid number
+    - what level do crystals dissolve at
   keywords:
     - goal
     - target level
@@ -201,6 +220,8 @@
     - 300 or 360 which target is right
     - urate goal with tophi
     - stricter target for severe gout
+    - how low should uric acid be with tophi
+    - what level dissolves tophi
   keywords:
     - lower goal
     - under 5
@@ -223,6 +244,9 @@
     - can allopurinol drop it too far
     - whats the lowest safe level
     - is lower always better for UA
+    - my level is only 2 on febuxostat
+    - what does low uric acid mean
+    - what causes low uric acid
   keywords:
     - too low
     - very low uric acid
@@ -244,6 +268,10 @@
     - how many months until i hit my goal
     - how fast can urate be lowered
     - timeline for getting to target
+    - how long does febuxostat take to work
+    - how long until uric acid is back to normal
+    - how quickly does uloric bring levels down
+    - how many days does it take to reduce uric acid
   keywords:
     - time to reach goal
     - months to target
@@ -264,6 +292,9 @@
     - under target and still getting gout
     - numbers came down but flares havent stopped
     - attack even though urate is controlled
+    - uric acid has been 5 for months so why another flare
+    - my level is normal now but I still have pain
+    - can you get an attack when your level is under 6
   keywords:
     - flare at goal
     - levels good still flaring
@@ -308,6 +339,15 @@
     - does allopurinol make gout worse at first
     - more attacks since beginning urate lowering meds
     - flare after my dose went up
+    - can allopurinol cause gout
+    - does febuxostat cause flares
+    - started allo ten days ago and now have my worst attack
+    - joint pain and twinges since I began allopurinol
+    - my foot hurts 3 weeks into allo
+    - dose increased from 100 to 200 and I flared
+    - is a flare normal when starting treatment
+    - constant flares since starting uloric
+    - why does lowering uric acid trigger attacks
   keywords:
     - flare after starting
     - allopurinol worse
@@ -371,6 +411,8 @@
     - do i wait for the gout to settle before beginning
     - how long after a flare to start febuxostat
     - is it ok to begin urate lowering mid attack
+    - how soon after an attack can I start uric acid tablets
+    - why can't you start allopurinol in an acute attack
   keywords:
     - start during flare
     - when to start allopurinol
@@ -455,6 +497,8 @@
     - is long term colchicine ok
     - how many months of prophylaxis
     - been on colchicine for a year should i still be
+    - how long do I stay on colchicine after starting allopurinol
+    - can colchicine be used to prevent attacks
   keywords:
     - daily colchicine
     - long-term colchicine
@@ -497,6 +541,14 @@
     - will i be on these pills the rest of my life
     - is allo lifelong
     - is febuxostat permanent or just a course
+    - how long should allopurinol be taken
+    - for how long do I continue febuxostat
+    - how long do I have to take uric acid medicine
+    - once you start allopurinol can you ever stop
+    - is allopurinol a short course or long term
+    - will I always need medication for gout
+    - how many months should I take zyloric 100 mg
+    - why is treatment lifelong
   keywords:
     - for life
     - forever
@@ -519,6 +571,13 @@
     - want to come off allo
     - can i wean off febuxostat
     - do i still need it if i have no flares
+    - when can I stop taking allopurinol
+    - level is down to 5 on febuxostat, continue or stop
+    - is it ok to stop allopurinol
+    - can I get off allo if I lose weight and change my diet
+    - I feel fine so why keep taking daily tablets
+    - how do I stop allopurinol safely
+    - should I discontinue my gout medication
   keywords:
     - stop allopurinol
     - quit
@@ -542,6 +601,10 @@
     - does urate go back up after stopping
     - i stopped my tablets months ago and feel fine
     - effects of discontinuing febuxostat
+    - is it dangerous to stop allopurinol suddenly
+    - are there withdrawal symptoms from allopurinol
+    - stopped allo and the gout is back
+    - how soon does uric acid rise after quitting febuxostat
   keywords:
     - what happens if I stop
     - after stopping
@@ -585,6 +648,11 @@
     - skipped allo for a day
     - forgot to take febuxostat last night
     - cant remember if i took my gout pill
+    - missed my allopurinol for 3 days
+    - went away without my zyloric
+    - what happens if I skip a gout pill
+    - will missing one dose cause a flare
+    - ran out of allopurinol for a few days
   keywords:
     - missed dose
     - forgot allopurinol
@@ -647,6 +715,8 @@
     - does it have to be every day
     - on and off allopurinol ok
     - take allopurinol just before a big weekend
+    - take allopurinol when I feel an attack coming instead of daily
+    - do I have to take allopurinol every day
   keywords:
     - as needed
     - only when it hurts
@@ -668,6 +738,7 @@
     - hard to stick with daily tablets
     - pill reminder ideas
     - how to make allo a habit
+    - I always forget to take my allopurinol, any tricks
   keywords:
     - remember
     - keep forgetting

@@ -137,6 +137,8 @@
     - how many days should i take indomethacin
     - is it ok to take advil every day
     - nsaid dosage
+    - how long do I continue naproxen after the pain eases
+    - is 800 mg of ibuprofen ok for gout
   keywords:
     - ibuprofen dose
     - naproxen dose
@@ -333,6 +335,7 @@
     - is acetaminophen any good for an attack
     - tylenol or ibuprofen for gout
     - panadol with my gout tablets
+    - can I take tylenol with colchicine or allopurinol
   keywords:
     - acetaminophen
     - Tylenol
@@ -376,6 +379,10 @@
     - tell me about colchicine
     - why was i prescribed mitigare
     - does colchicine help gout
+    - what is colchicine used for
+    - what kind of drug is colchicine, a steroid or an nsaid
+    - doctor gave me colchicine, should I take it
+    - is colchicine effective for an attack
   keywords:
     - colchicine
     - Colcrys
@@ -397,6 +404,8 @@
     - when to take colchicine in an attack
     - does colchicine still work after 24 hours
     - how early do i need to start colcrys
+    - take colchicine at the first tingle of an attack
+    - can I take colchicine during a flare
   keywords:
     - when to take colchicine
     - too late colchicine
@@ -418,6 +427,11 @@
     - colcrys dosage
     - how do i take colchicine
     - how often can i take colchicine
+    - how should I take colchicine 0.6 mg
+    - colchicine 500 mcg how many
+    - do I take colchicine with or after food
+    - colchicine instructions
+    - how far apart should colchicine doses be
   keywords:
     - colchicine dose
     - how many colchicine
@@ -438,6 +452,8 @@
     - is a higher dose of colchicine better
     - can i repeat the colchicine course straight away
     - old advice was take it till you get the runs
+    - how long between courses of colchicine
+    - when can I have another course of colchicine
   keywords:
     - extra colchicine
     - more colchicine
@@ -480,6 +496,8 @@
     - how dangerous is colchicine
     - what should i watch for on colcrys
     - risks of taking colchicine
+    - can colchicine cause tiredness, headache or hair loss
+    - is colchicine toxic
   keywords:
     - colchicine side effects
     - colchicine safe
@@ -635,6 +653,7 @@
     - foods to avoid while taking colchicine
     - can i drink alcohol with colchicine
     - colchicine and beer
+    - a glass of wine while on colchicine
   keywords:
     - grapefruit
     - colchicine food
@@ -803,6 +822,7 @@
     - glucose went up on steroids
     - will a cortisone shot raise my sugar
     - type 2 and given prednisone for gout
+    - will prednisolone put my sugars up
   keywords:
     - steroid diabetes
     - prednisone blood sugar
@@ -823,6 +843,7 @@
     - pain returned after the last prednisolone
     - can i take leftover prednisone
     - third round of steroids this year is that bad
+    - how often can I have prednisone for gout
   keywords:
     - rebound
     - after prednisone
@@ -990,3 +1011,44 @@
     Your doctor may switch your treatment, combine two of them, or give a steroid shot into the
     joint.
   lessonId: steroids-and-other-options
+
+- id: storing-medicines
+  question: How should I store my gout medicine, and can I use old pills?
+  phrasings:
+    - where should I keep my colchicine
+    - can I take expired colchicine
+    - my gout pills are out of date
+    - how to store allopurinol
+    - shelf life of indomethacin
+    - do my tablets need to go in the fridge
+  keywords:
+    - store
+    - storage
+    - expired
+    - out of date
+    - shelf life
+  answer: >-
+    Store all gout medicine well out of the reach of children. This matters most with colchicine,
+    because children have died after swallowing it and there is no antidote. My library doesn't
+    cover pills that are past their date. Ask a pharmacist before you use them, and ask your doctor
+    whether the old directions still fit your health and your other medicines.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: colchicine-course-length
+  question: How long should I take colchicine?
+  phrasings:
+    - how many days do I take colchicine for an attack
+    - when should I stop colchicine
+    - do I continue colchicine after the pain has gone
+    - how long is it safe to stay on colcrys
+    - do I need to finish the course of colchicine
+  keywords:
+    - how long colchicine
+    - stop colchicine
+    - colchicine course
+  answer: >-
+    It depends on why you take it. For a flare, it is a short course, so stop when your prescription
+    says and ask before repeating it. Call your doctor if you are no better after two days. To
+    prevent flares, it is taken regularly during the first months of uric acid treatment. Either
+    way, stop and get medical advice right away for vomiting, diarrhea, weak muscles or tingling.
+  lessonId: colchicine-why-more-is-not-better

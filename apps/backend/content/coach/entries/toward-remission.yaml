@@ -76,6 +76,8 @@
     - are tophi permanent
     - how to dissolve a tophus
     - can tophi be reversed without surgery
+    - will the lump on my toe go once uric acid is lowered
+    - how to treat tophi on my fingers
   keywords:
     - tophi
     - get rid of
@@ -121,6 +123,8 @@
     - is there surgery for gout
     - can they scrape the crystals out
     - will tophi come back after excision
+    - can I have the lump on my elbow removed
+    - should I get tophi cut out
   keywords:
     - surgery
     - removal
@@ -192,6 +196,10 @@
     - how to get rid of gout permanently
     - is gout reversible
     - is gout a lifelong condition
+    - does gout ever go away completely
+    - once you get gout do you have it for life
+    - permanent cure for high uric acid
+    - can allopurinol cure gout
   keywords:
     - cure
     - curable

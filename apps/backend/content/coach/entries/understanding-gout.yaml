@@ -71,6 +71,8 @@
     - where does gout usually show up
     - can gout be in any joint
     - most common place for gout
+    - can gout affect joints other than the big toe
+    - which joint is most commonly affected
   keywords:
     - which joints
     - where
@@ -157,6 +159,7 @@
     - spinal gout
     - can gout affect the neck or back
     - gout in unusual places like the jaw
+    - can uric acid cause back pain
   keywords:
     - gout in hip
     - gout in shoulder
@@ -245,6 +248,8 @@
     - is gout a big deal
     - how bad is gout for my health
     - is gout life threatening
+    - does gout affect life expectancy
+    - is high uric acid dangerous
   keywords:
     - serious
     - dangerous
@@ -267,6 +272,7 @@
     - why do i have two different gout pills
     - can i take colchicine instead of allo
     - which tablet is for attacks and which is the preventer
+    - what are the two kinds of gout medicine
   keywords:
     - colchicine versus allopurinol
     - two gout medicines
@@ -371,6 +377,8 @@
     - am i an underexcreter or overproducer
     - what raises uric acid levels
     - why cant my body get rid of uric acid
+    - do I produce too much uric acid or not clear it
+    - reasons for increased uric acid
   keywords:
     - why high uric acid
     - build up
@@ -436,6 +444,10 @@
     - how to get my numbers down
     - need to decrease uric acid what works
     - how to control uric acid
+    - treatment for high uric acid
+    - my uric acid is high, what should I do
+    - solution for my uric acid problem
+    - how to keep uric acid normal
   keywords:
     - lower uric acid
     - reduce uric acid
@@ -503,6 +515,7 @@
     - who is most likely to develop it
     - what makes someone prone to gout
     - why me
+    - am I at risk of gout
   keywords:
     - risk factors
     - who gets gout
@@ -527,6 +540,8 @@
     - can i pass it on to my son
     - family history of gout
     - is it genes or diet
+    - will my sons get it too
+    - my father and brother have gout, am I likely to get it
   keywords:
     - hereditary
     - genetic
@@ -595,6 +610,7 @@
     - is gout just an old persons disease
     - what age does gout start
     - does getting older make gout more likely
+    - can children or teenagers get gout
   keywords:
     - young
     - age
@@ -659,6 +675,13 @@
     - my toe is killing me is it gout
     - how can i tell if its gout
     - think i might have gout
+    - do my symptoms sound like gout
+    - sudden pain and swelling in my foot for 3 days, hard to walk, gout?
+    - not sure whether this is gout or not
+    - my ankle is red, hot and painful, is it gout
+    - possible gout
+    - big toe joint pain, what could it be
+    - my knee swelled up overnight, could this be gout
   keywords:
     - is this gout
     - do I have gout
@@ -702,6 +725,10 @@
     - gout with low uric acid
     - doc says not gout because UA is in range
     - does a normal urate rule out gout
+    - uric acid is only 5 but my toe hurts, could it be gout
+    - can you have a flare with low uric acid
+    - gout symptoms but normal levels
+    - do you need high uric acid to have gout
   keywords:
     - normal uric acid
     - normal result
@@ -855,6 +882,7 @@
     - gout vs turf toe
     - stress fracture or gout
     - plantar fasciitis or gout
+    - how can I tell a sprain from gout
   keywords:
     - sprain or gout
     - broken toe
@@ -876,6 +904,9 @@
     - if its not gout what is it
     - conditions that mimic gout
     - what else could this joint swelling be
+    - gout or something else
+    - could another disease cause these symptoms
+    - what other conditions feel like gout
   keywords:
     - mistaken for gout
     - misdiagnosed
@@ -889,3 +920,43 @@
     you have a fever or chills or feel sick. If you doubt your diagnosis, ask whether a joint
     fluid test or scan would help.
   lessonId: how-gout-is-diagnosed
+
+- id: urine-tests
+  question: Do I need a urine test for uric acid?
+  phrasings:
+    - why a 24 hour urine collection
+    - can gout be detected in urine
+    - uric acid in my urine sample
+    - does urine ph matter for gout
+    - urinalysis for gout
+  keywords:
+    - urine test
+    - 24 hour urine
+    - urine ph
+    - urine collection
+  answer: >-
+    Uric acid is usually checked with a blood test, which shows how much is dissolved in your blood
+    that day. Your kidneys do pass uric acid out in your urine, and most people with gout clear too
+    little of it. My library doesn't cover urine tests or urine pH. If your doctor has ordered one,
+    ask what it is for and how the result would change your treatment.
+  lessonId: uric-acid-and-crystals
+
+- id: high-uric-acid-symptoms
+  question: Does high uric acid cause symptoms?
+  phrasings:
+    - signs that my uric acid is high
+    - how do I know if my urate is up
+    - can you feel high uric acid
+    - does high uric acid cause joint pain and body aches
+    - hyperuricemia symptoms
+    - can elevated UA cause leg or muscle pain
+  keywords:
+    - high uric acid symptoms
+    - signs of high uric acid
+    - uric acid aches
+  answer: >-
+    Not by itself. Many people with high uric acid never get gout, and it takes a blood test to know
+    your level. Symptoms come when crystals inflame a joint, making it painful, hot and swollen.
+    Crystals can also form a lump under the skin. If you have aches along with a high result, see
+    your doctor instead of assuming that uric acid is the cause.
+  lessonId: uric-acid-and-crystals

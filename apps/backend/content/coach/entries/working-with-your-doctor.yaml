@@ -136,6 +136,10 @@
     - is a yearly urate test enough
     - how regularly to check levels
     - when is my next blood draw due
+    - how soon after starting allo should I retest
+    - how often do I need blood work on allopurinol
+    - should I get my uric acid checked
+    - why do I need regular blood tests
   keywords:
     - how often
     - test
@@ -158,6 +162,8 @@
     - is a urate test accurate mid attack
     - when to retest after gout settles
     - wait two weeks before blood test?
+    - why is uric acid lower during an attack
+    - does the level go up or down in a flare
   keywords:
     - when to test
     - after flare
@@ -181,6 +187,16 @@
     - interpret my serum urate number
     - what level counts as high or dangerous
     - sua 9 what does it mean
+    - I am 35 male and my uric acid is 7.9, what should I do
+    - uric acid 10, is that dangerous
+    - how bad is a urate of 540
+    - what is considered a high uric acid level
+    - normal uric acid range for men and women
+    - my level is 6.5 mg/dl, is that ok
+    - should I worry about a uric acid of 8
+    - urate 0.50 mmol/l, is that high
+    - how high is too high for uric acid
+    - is 7 a normal uric acid
   keywords:
     - result
     - level
@@ -248,6 +264,9 @@
     - does urate vary day to day
     - two results don't match
     - sudden jump in my level
+    - does time of day change the uric acid result
+    - what can affect a uric acid test
+    - how quickly can uric acid levels change
   keywords:
     - fluctuate
     - vary
@@ -314,6 +333,7 @@
     - what labs are monitored on gout medication
     - why liver function tests for gout
     - which blood tests besides uric acid
+    - what blood tests are needed while on allopurinol
   keywords:
     - egfr
     - creatinine
@@ -337,6 +357,8 @@
     - does niacin raise uric acid
     - is one of my prescriptions making gout worse
     - cyclosporine or levodopa and gout
+    - can omeprazole, antibiotics or antidepressants cause gout
+    - which medications increase uric acid
   keywords:
     - medicines that raise
     - drug-induced
@@ -515,6 +537,7 @@
     - gout medication interactions
     - should I mention gout tablets before surgery
     - what to do when I get a new prescription
+    - will gout medicine interfere with my other medications or supplements
   keywords:
     - medicine review
     - pharmacist
@@ -556,6 +579,7 @@
     - podiatrist or rheumatologist
     - should I go to an orthopedic or foot doctor
     - would a dietitian help with gout
+    - which specialist or department for high uric acid
   keywords:
     - which doctor
     - primary care
@@ -631,3 +655,22 @@
     A hot, swollen joint with fever, chills, nausea or worsening pain needs care right away. Don't
     wait for a referral.
   lessonId: when-a-specialist-or-nurse-can-help
+
+- id: medicines-around-surgery
+  question: What do I do about my gout medicine before surgery?
+  phrasings:
+    - should I stop allopurinol before an operation
+    - do I continue allo when I have surgery
+    - can I take colchicine before surgery
+    - gout tablets and anesthesia
+    - febuxostat before my procedure
+  keywords:
+    - medicine before surgery
+    - allopurinol operation
+    - hospital stay
+  answer: >-
+    Ask your surgical team well ahead of the day, and don't stop a prescribed medicine on your own.
+    A rash or signs of an allergy are the exception, and need medical help at once. Show the team
+    one list of all that you take, with vitamins and herbs included. Add your flare medicine, even
+    if you rarely use it, because colchicine and painkillers can clash with other drugs.
+  lessonId: reviewing-your-other-medicines

@@ -8,6 +8,14 @@
     - how does zyloric lower uric acid
     - why was I prescribed allopurinol
     - what is a xanthine oxidase inhibitor
+    - what is allopurinol 100 mg used for
+    - what type of drug is allopurinol
+    - is allo a steroid, antibiotic or water pill
+    - is generic allopurinol the same as the brand
+    - does allopurinol prevent gout
+    - does allopurinol get rid of crystals
+    - is allopurinol good for gout
+    - does allopurinol lower uric acid
   keywords:
     - allopurinol
     - zyloprim
@@ -32,6 +40,16 @@
     - nervous about starting allopurinol, any bad effects
     - adverse reactions to allopurinol
     - is allopurinol dangerous
+    - what problems can allopurinol cause
+    - what are people's experiences with allopurinol
+    - is allopurinol bad for you
+    - what should I know before taking allopurinol
+    - precautions and warnings for allopurinol
+    - do allopurinol side effects wear off
+    - I feel unwell on allopurinol
+    - are side effects worse on a higher dose of allo
+    - what to expect on allopurinol
+    - who should not take allopurinol
   keywords:
     - allopurinol
     - side effects
@@ -56,6 +74,11 @@
     - maximum allopurinol per day
     - is 100 mg of allopurinol enough
     - how many zyloric tablets do I need
+    - should I be on 100 or 300 mg of allo
+    - is 600 mg allopurinol too high
+    - is my allopurinol dose too low
+    - what's the right dose of allopurinol for a uric acid of 9
+    - lowest effective dose of allopurinol
   keywords:
     - allopurinol
     - dose
@@ -79,6 +102,9 @@
     - can I increase allopurinol myself
     - what is titration of allopurinol
     - gp doubled my allopurinol, should I worry
+    - how quickly can the allopurinol dose be increased
+    - going from 100 to 200 mg of allo
+    - do I need a higher dose of allopurinol
   keywords:
     - allopurinol
     - increase
@@ -102,6 +128,10 @@
     - how soon will I see results from zyloprim
     - how fast does allopurinol start working
     - how many months until allopurinol stops the attacks
+    - how long before allo takes effect
+    - when will I feel better on allopurinol
+    - how much will allopurinol lower my level
+    - how do I know that allopurinol is working
   keywords:
     - allopurinol
     - take to work
@@ -127,6 +157,10 @@
     - allopurinol on an empty stomach
     - zyloric before or after meals
     - how do I take allopurinol
+    - when do I take my allopurinol
+    - once a day or split the allo dose
+    - do I need to drink lots of water with allopurinol
+    - does allopurinol have to be taken at the same time each day
   keywords:
     - allopurinol
     - morning
@@ -197,6 +231,8 @@
     - tummy trouble since starting zyloric
     - indigestion with allopurinol
     - allopurinol bloating and gas
+    - loose stools on allopurinol
+    - stomach pain from allo
   keywords:
     - allopurinol
     - upset stomach
@@ -220,6 +256,16 @@
     - does allopurinol affect sex drive
     - headaches since I began allopurinol
     - could this new symptom be from allopurinol
+    - does allopurinol cause muscle aches or leg cramps
+    - can allo affect mood or cause anxiety
+    - strange taste or dry mouth from allopurinol
+    - blurry vision or eye problems on allopurinol
+    - urinating more often on allopurinol
+    - can allopurinol affect blood pressure or blood sugar
+    - can't sleep since starting allopurinol
+    - does allopurinol cause memory loss or ringing ears
+    - can allopurinol cause weight loss
+    - cough or sweating from allo
   keywords:
     - allopurinol
     - weight gain
@@ -263,6 +309,8 @@
     - been on allopurinol 20 years is that ok
     - any danger in prolonged zyloprim use
     - is daily allopurinol bad for you in the long run
+    - long term side effects of allopurinol
+    - is it safe to take gout medicine for life
   keywords:
     - allopurinol
     - long-term effects
@@ -286,6 +334,8 @@
     - is a mild rash from allopurinol serious
     - skin breaking out on allopurinol should I stop
     - allopurinol itching
+    - can allopurinol cause a rash
+    - what does an allopurinol rash look like
   keywords:
     - allopurinol
     - rash
@@ -334,6 +384,9 @@
     - when is the danger period for allopurinol hypersensitivity
     - can you become allergic to allopurinol after years
     - chances of a bad reaction to zyloric
+    - no rash after months on allo, am I in the clear
+    - how soon would an allopurinol reaction show up
+    - who is at risk of allopurinol hypersensitivity
   keywords:
     - allopurinol
     - severe reaction
@@ -406,6 +459,13 @@
     - is warfarin ok with allopurinol
     - lisinopril together with allopurinol
     - does zyloprim clash with my other tablets
+    - is it ok to take allopurinol with my blood pressure pills
+    - allopurinol with metformin or a statin
+    - can I take antibiotics while on allo
+    - any supplements I can't take with allopurinol
+    - can I take an antihistamine or antidepressant with allopurinol
+    - allopurinol with a water pill
+    - omeprazole together with allopurinol
   keywords:
     - allopurinol
     - interactions
@@ -544,6 +604,9 @@
     - rash from febuxostat
     - is febuxostat safe
     - risks of taking uloric long term
+    - does febuxostat cause tiredness, headache or joint pain
+    - is uloric dangerous
+    - problems with febuxostat
   keywords:
     - febuxostat
     - side effects
@@ -568,6 +631,7 @@
     - febuxostat dosage
     - is 80mg febuxostat too much
     - uloric morning or night
+    - febuxostat 40 mg or 80 mg
   keywords:
     - febuxostat
     - dose
@@ -590,6 +654,14 @@
     - allopurinol doesn't agree with me, other options
     - what other drugs lower uric acid
     - replacement for allopurinol
+    - I have an allopurinol allergy so what can I take
+    - can't take allopurinol or uloric
+    - is there anything better than allopurinol
+    - had side effects on allo, what other medicine is there
+    - alternative to febuxostat
+    - what can I use in place of allopurinol
+    - had to stop allopurinol, what are my options
+    - can I switch to a different gout medication
   keywords:
     - alternative
     - instead of allopurinol
@@ -614,6 +686,11 @@
     - allopurinol not working
     - levels stuck even on febuxostat
     - can't reach my urate goal
+    - uric acid went up even on allopurinol
+    - on 300 mg and my level is still 7
+    - my level isn't dropping with medication
+    - febuxostat isn't working
+    - can allopurinol stop working after years
   keywords:
     - still high
     - not working
@@ -636,6 +713,11 @@
     - breakthrough flares on medication
     - take my tablets every day and still get gout
     - years on febuxostat and the flares continue
+    - can you get an attack while on allopurinol
+    - taking allo faithfully and had another flare
+    - why am I still having gout on febuxostat
+    - still in pain after a year of allopurinol
+    - is allopurinol failing if I still flare
   keywords:
     - still flaring
     - despite allopurinol
@@ -727,6 +809,7 @@
     - combination therapy to lower urate
     - febuxostat and allopurinol at the same time
     - add on treatment when allopurinol alone isn't enough
+    - can I take probenecid with allopurinol
   keywords:
     - combination
     - add on
@@ -740,3 +823,43 @@
     the same job as allopurinol. Never combine them yourself. If you have been given both, check with
     your pharmacist.
   lessonId: when-the-first-medicine-is-not-enough
+
+- id: new-treatments
+  question: Are there newer treatments for gout?
+  phrasings:
+    - any new medication for gout
+    - latest gout treatments
+    - is there a breakthrough in gout research
+    - clinical trials for gout
+    - what new gout drugs are coming
+  keywords:
+    - new treatment
+    - latest
+    - research
+    - clinical trial
+  answer: >-
+    My library doesn't follow new drugs or trials, so a rheumatologist is the best person to ask.
+    There are already several options beyond allopurinol. Febuxostat also cuts the amount of uric
+    acid that you make. Probenecid and benzbromarone help the kidneys clear more. Pegloticase is an
+    infusion that is kept for severe gout after other treatments have failed.
+  lessonId: when-the-first-medicine-is-not-enough
+
+- id: allopurinol-and-heart
+  question: Can I take allopurinol if I have heart disease?
+  phrasings:
+    - is allopurinol bad for your heart
+    - does allo protect the heart
+    - allopurinol after a heart attack
+    - zyloprim with heart failure
+    - does allopurinol affect stroke risk
+  keywords:
+    - allopurinol heart
+    - allopurinol cardiovascular
+    - allopurinol stroke
+  answer: >-
+    Often, yes. NICE, which writes UK guidelines, picks allopurinol over febuxostat for people with
+    major heart or artery disease. One large trial found fewer heart-related deaths with allopurinol
+    than with febuxostat, and a second found no extra deaths with febuxostat. Those trials don't
+    show that allopurinol protects the heart. Tell your doctor about any heart trouble, and weigh
+    the choice together.
+  lessonId: febuxostat

@@ -7,6 +7,7 @@
     - obesity and gout
     - if I slim down will the attacks stop
     - belly fat bmi and gout
+    - if I lose 20 pounds will my gout go away
   keywords:
     - weight loss
     - lose weight
@@ -251,6 +252,9 @@
     - marathon training with gout
     - intense workouts and heavy sweating gout
     - bodybuilding with gout
+    - can a lot of walking cause an attack
+    - does exercise raise uric acid
+    - can exercise cause a flare
   keywords:
     - intense exercise
     - running
@@ -363,6 +367,7 @@
     - my family doesn't understand gout
     - what to say when friends tease me
     - dealing with gout stigma
+    - how do I make my partner understand that it's more than a sore toe
   keywords:
     - explain
     - embarrassed
@@ -431,6 +436,8 @@
     - is high uric acid bad for kidneys
     - should I get my renal function checked
     - does kidney disease cause gout
+    - does gout harm the kidneys
+    - high creatinine and high uric acid
   keywords:
     - kidneys
     - kidney disease
@@ -537,6 +544,10 @@
     - which illnesses are linked with gout
     - smoking and gout
     - metabolic syndrome with gout
+    - does gout raise my risk of other diseases
+    - can high uric acid lead to other health problems
+    - should I get cholesterol and blood sugar checked
+    - does gout affect other organs
   keywords:
     - health checks
     - screening

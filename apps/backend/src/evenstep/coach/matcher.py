@@ -3,7 +3,7 @@ from collections import Counter
 from collections.abc import Sequence
 
 from evenstep.coach.models import CoachEntry
-from evenstep.coach.text import Phrase, parse_phrase
+from evenstep.coach.text import Words, split_words
 from evenstep.coach.vocabulary import Vocabulary
 
 MIN_SCORE = 0.6
@@ -18,13 +18,13 @@ class EntryMatcher:
             entry: {
                 term
                 for text in (entry.question, *entry.phrasings, *entry.keywords)
-                for term in vocabulary.extract_terms(parse_phrase(text))
+                for term in vocabulary.extract_terms(split_words(text))
             }
             for entry in entries
         }
         self._entry_counts = Counter(t for terms in self._terms_by_entry.values() for t in terms)
 
-    def find_entry(self, sentences: Sequence[Phrase]) -> CoachEntry | None:
+    def find_entry(self, sentences: Sequence[Words]) -> CoachEntry | None:
         weights = {
             term: math.log(1 + len(self._terms_by_entry) / (1 + self._entry_counts[term]))
             for sentence in sentences

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from evenstep.database import Base
 
-TermRole = Literal["gout", "topic", "intent", "common", "ignored", "other_subject"]
+TermRole = Literal["gout", "gout_hint", "topic", "other_topic", "detail", "common", "ignored"]
 
 
 class CoachEntry(Base):
@@ -27,7 +27,8 @@ class CoachTerm(Base):
     __tablename__ = "coach_terms"
     __table_args__ = (
         CheckConstraint(
-            "role IN ('gout', 'topic', 'intent', 'common', 'ignored', 'other_subject')", "role"
+            "role IN ('gout', 'gout_hint', 'topic', 'other_topic', 'detail', 'common', 'ignored')",
+            "role",
         ),
     )
 

@@ -4,7 +4,7 @@ from functools import cache
 
 from spellchecker import SpellChecker
 
-from evenstep.coach.text import Phrase, split_sentences, split_words, stem_word
+from evenstep.coach.text import Words, split_sentences, split_words
 from evenstep.text_matching import find_similar
 
 MIN_WORD_LENGTH = 4
@@ -34,9 +34,9 @@ class SpellingCorrector:
         matches = find_similar(word, self._candidates)
         return self._candidates[matches[0].choice_index] if matches else word
 
-    def parse_sentences(self, text: str) -> list[Phrase]:
-        """Return the stems of each sentence of `text`, after correction."""
+    def parse_sentences(self, text: str) -> list[Words]:
+        """Return the corrected words of each sentence of `text`."""
         return [
-            tuple(stem_word(self.correct_word(word)) for word in split_words(sentence))
+            [self.correct_word(word) for word in split_words(sentence)]
             for sentence in split_sentences(text)
         ]

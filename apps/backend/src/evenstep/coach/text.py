@@ -9,6 +9,7 @@ import snowballstemmer
 
 from evenstep.text_matching import fold_text
 
+Words = Sequence[str]
 Phrase = tuple[str, ...]
 """The stems of consecutive words."""
 
@@ -40,11 +41,15 @@ def stem_word(word: str) -> str:
     return str(snowballstemmer.stemmer("english").stemWord(word))
 
 
+def stem_words(words: Words) -> Phrase:
+    return tuple(stem_word(word) for word in words)
+
+
 def parse_phrase(text: str) -> Phrase:
-    return tuple(stem_word(word) for word in split_words(text))
+    return stem_words(split_words(text))
 
 
-def find_phrases(stems: Sequence[str], phrases: Container[Phrase]) -> Iterator[PhraseMatch]:
+def find_phrases(stems: Phrase, phrases: Container[Phrase]) -> Iterator[PhraseMatch]:
     """Yield every occurrence in `stems`, from left to right and the longest first."""
     for start in range(len(stems)):
         for end in range(min(start + MAX_PHRASE_LENGTH, len(stems)), start, -1):

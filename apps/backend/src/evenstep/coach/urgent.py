@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from evenstep.coach.models import UrgentAdvice, UrgentRule, UrgentWordGroup
-from evenstep.coach.text import Phrase, PhraseMatch, find_phrases
+from evenstep.coach.text import Phrase, PhraseMatch, Words, find_phrases, stem_words
 from evenstep.coach.urgent_patterns import (
     Alternatives,
     Pattern,
@@ -60,8 +60,9 @@ class UrgentDetector:
         self._question_words = expand_group("question-word", word_groups)
         self._personal_phrases = expand_group("personal", word_groups)
 
-    def find_advice(self, sentences: Sequence[Phrase]) -> UrgentAdvice | None:
-        """Return the most urgent advice that applies to a message, if any."""
+    def find_advice(self, message: Sequence[Words]) -> UrgentAdvice | None:
+        """Return the most urgent advice that applies to the sentences of `message`, if any."""
+        sentences = [stem_words(words) for words in message]
         matches = [self._find_rule_phrases(sentence) for sentence in sentences]
         is_general = all(self._is_general_question(sentence) for sentence in sentences)
         for rule in self._rules:

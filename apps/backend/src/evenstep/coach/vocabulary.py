@@ -1,31 +1,43 @@
 from collections.abc import Sequence
 
 from evenstep.coach.models import CoachTerm, TermRole
-from evenstep.coach.text import Phrase, find_phrases, parse_phrase
+from evenstep.coach.text import Words, find_phrases, split_words, stem_words
 
 
 class Vocabulary:
     """Maps synonyms to one term. A word outside the vocabulary is its own term: its stem."""
 
     def __init__(self, terms: Sequence[CoachTerm]) -> None:
-        self._terms_by_id = {term.id: term for term in terms}
-        self._terms_by_phrase = {
-            parse_phrase(synonym): term for term in terms for synonym in (term.id, *term.synonyms)
+        self._roles = {term.id: term.role for term in terms}
+        self._broader_terms = {term.id: term.broader_terms for term in terms}
+        self._terms_by_words = {
+            tuple(split_words(synonym)): term.id
+            for term in terms
+            for synonym in (term.id, *term.synonyms)
+        }
+        # Synonyms can share a stem, as "fast" and "fasting" do. The shorter one takes the stem.
+        longest_first = sorted(self._terms_by_words, key=lambda words: -len("".join(words)))
+        self._terms_by_stems = {
+            stem_words(words): self._terms_by_words[words] for words in longest_first
         }
 
-    def extract_terms(self, stems: Phrase) -> list[str]:
+    def extract_terms(self, words: Words) -> list[str]:
         """Replace the longest synonym at each position by its term, and drop ignored terms."""
+        stems = stem_words(words)
         terms: list[str] = []
         position = 0
-        for match in find_phrases(stems, self._terms_by_phrase):
-            if match.start >= position:
-                terms += [*stems[position : match.start], self._terms_by_phrase[match.phrase].id]
-                position = match.end
+        for phrase, start, end in find_phrases(stems, self._terms_by_stems):
+            if start >= position:
+                exact_term = self._terms_by_words.get(tuple(words[start:end]))
+                terms += [*stems[position:start], exact_term or self._terms_by_stems[phrase]]
+                position = end
         terms += stems[position:]
-        return [term for term in terms if self.get_role(term) != "ignored" and not term.isdigit()]
+        return [
+            "0" if term.isdigit() else term for term in terms if self.get_role(term) != "ignored"
+        ]
 
     def get_role(self, term: str) -> TermRole | None:
-        return self._terms_by_id[term].role if term in self._terms_by_id else None
+        return self._roles.get(term)
 
     def get_broader_terms(self, term: str) -> list[str]:
-        return self._terms_by_id[term].broader_terms if term in self._terms_by_id else []
+        return self._broader_terms.get(term, [])

@@ -1,0 +1,272 @@
+- id: joint
+- id: toe
+  broaderTerms: [foot]
+  synonyms: [little toe, pinky toe]
+- id: big-toe
+  role: gout_hint
+  broaderTerms: [toe]
+  synonyms: [great toe, bigtoe]
+- id: foot
+  broaderTerms: [joint]
+  synonyms: [feet]
+- id: ankle
+  broaderTerms: [foot]
+  synonyms:
+    [heel, midfoot, arch, instep, ball of my foot, ball of the foot, top of my foot,
+    top of the foot, top of foot, sole]
+- id: knee
+  broaderTerms: [joint]
+  synonyms: [kneecap]
+- id: hand
+  broaderTerms: [joint]
+  synonyms: [finger, thumb, wrist, elbow, knuckle, fingertip]
+- id: hip
+  role: other_topic
+  broaderTerms: [joint]
+  synonyms:
+    [shoulder, spine, spinal, neck, jaw, my back, your back, the back, lower back, back pain, rib]
+- id: tendon
+  role: other_topic
+  synonyms: [achilles, bursa, bursitis, tendinitis, soft tissue, ligament]
+- id: pain
+  role: detail
+  synonyms:
+    [hurt, ache, achy, sore, agony, agonizing, throb, tender, killing me, excruciating, unbearable,
+    discomfort]
+- id: swelling
+  synonyms: [swollen, puffy, inflamed, inflammation, puffed]
+- id: redness
+  synonyms: [purple, discolored]
+- id: stiff
+  synonyms: [cant bend]
+- id: fever
+  role: other_topic
+  synonyms: [feverish, chills, shiver, temperature, burning up]
+- id: rash
+  role: other_topic
+  broaderTerms: [skin]
+  synonyms: [hives, spots, welts, breaking out, broke out, blotches]
+- id: itch
+  role: other_topic
+  broaderTerms: [skin]
+  synonyms: [itchy]
+- id: peel
+  broaderTerms: [skin]
+  synonyms: [flaky, flake]
+- id: skin
+- id: allergy
+  synonyms:
+    [allergic, reaction, allergic reaction, hypersensitivity, react, sjs, stevens johnson,
+    dress syndrome, ahs]
+- id: stomach
+  synonyms: [tummy, belly, gut, gastric, gi, digestive, abdominal]
+- id: nausea
+  role: other_topic
+  broaderTerms: [stomach]
+  synonyms: [nauseous, nauseated, queasy, vomit, throw up, threw up, feel sick, puke, make me sick]
+- id: diarrhea
+  role: other_topic
+  broaderTerms: [stomach]
+  synonyms: [loose bowels, diarrhoea, the runs, loose stool, the shits, toilet, bathroom]
+- id: indigestion
+  role: other_topic
+  broaderTerms: [stomach]
+  synonyms:
+    [heartburn, reflux, acid reflux, bloating, gas, gerd, upset stomach, stomach upset,
+    constipation, gastritis]
+- id: ulcer
+  role: other_topic
+  broaderTerms: [stomach]
+- id: stool
+  role: other_topic
+  synonyms: [poo, poop, bowel movement, feces]
+- id: urine
+  role: other_topic
+  synonyms: [pee, wee, urinary]
+- id: numb
+  role: other_topic
+  synonyms: [tingle, tingly, pins and needles, neuropathy, nerve]
+- id: tired
+  role: other_topic
+  synonyms:
+    [fatigue, exhausted, no energy, worn out, tiredness, lethargic, wiped out, sleepy, drowsy,
+    groggy, run down]
+- id: dizzy
+  role: other_topic
+  synonyms: [lightheaded, light headed, brain fog]
+- id: sleep
+  role: other_topic
+  synonyms: [bed, asleep, insomnia, slept, awake]
+- id: bedding
+  synonyms: [bed sheet, bedsheet, sheet, blanket, duvet, the covers]
+- id: damage
+  synonyms: [erode, erosion, deform, destroy, cripple, wreck, ruin]
+- id: leak
+  synonyms:
+    [burst, ooze, drain, pop, squeeze, rupture, weeping, coming out, split open, broke open,
+    broken open, discharge, lance]
+- id: kidney
+  synonyms:
+    [renal, ckd, kidney disease, chronic kidney disease, kidney function, kidney problem,
+    kidney failure, egfr, gfr, creatinine, dialysis, nephrologist]
+- id: kidney-stone
+  role: other_topic
+  broaderTerms: [kidney]
+  synonyms: [had stones, calculi, renal stone]
+- id: liver
+  role: other_topic
+  synonyms: [fatty liver, liver enzymes, hepatic, cirrhosis, lft, alt, ast]
+- id: weight
+  synonyms: [stone, overweight, obese, bmi, fat, belly fat, pounds, lbs, kg, kilos]
+- id: weight-loss
+  broaderTerms: [weight]
+  synonyms:
+    [lose weight, lost weight, slim down, weightloss, drop weight, lose some weight, dieting,
+    shed weight]
+- id: weight-gain
+  broaderTerms: [weight]
+  synonyms: [gain weight, put on weight]
+- id: thin
+  synonyms:
+    [skinny, slim, not overweight, normal weight, underweight, lean, not fat, healthy weight]
+- id: injury
+  role: other_topic
+  synonyms:
+    [injure, stub, knock, trauma, twist, sprain, banged, bumped my, dropped something, rolled my,
+    kicked, hit my, jammed]
+- id: fracture
+  role: other_topic
+  broaderTerms: [injury]
+  synonyms: [broken, broke my, break my, turf toe, plantar fasciitis]
+- id: bunion
+  role: other_topic
+  synonyms: [hallux valgus]
+- id: arthritis
+  role: other_topic
+  synonyms: [arthritic]
+- id: infection
+  role: other_topic
+  synonyms: [septic, septic arthritis, sepsis]
+- id: artificial-joint
+  role: other_topic
+  synonyms:
+    [knee replacement, hip replacement, joint replacement, prosthetic, implant, replaced hip,
+    replaced knee, artificial knee, artificial hip]
+- id: woman
+  role: detail
+  synonyms: [women, female, lady, girl]
+- id: man
+  role: detail
+  synonyms: [men, male, guys, gender, bloke]
+- id: young
+  role: detail
+  broaderTerms: [age]
+  synonyms:
+    [younger, twenties, thirties, teenager, teen, 20 s, 30 s, early onset, im only, too young]
+- id: age
+  role: detail
+  synonyms: [older, elderly, old person, old people, old man, old age, senior]
+- id: child
+  role: detail
+  synonyms:
+    [grandkid, grandchildren, children, kid, toddler, baby, grandson, granddaughter, grandchild,
+    son, daughter]
+- id: relative
+  role: detail
+  synonyms:
+    [dad, father, mom, mum, mother, parent, brother, sister, grandfather, grandpa, grandad, grandma,
+    uncle, family]
+- id: partner
+  role: detail
+  synonyms: [husband, wife, spouse, boyfriend, girlfriend, hubby]
+- id: heart
+  role: other_topic
+  synonyms:
+    [cardiac, cardiovascular, heart disease, heart attack, heart failure, heart problem,
+    heart condition, stent, coronary, afib, atrial fibrillation, angina, chf, cardiologist, artery]
+- id: stroke
+  role: other_topic
+- id: blood-pressure
+  role: other_topic
+  synonyms: [high blood pressure, bp, high bp, hypertension]
+- id: diabetes
+  role: other_topic
+  synonyms: [blood sugar, glucose, type 2, prediabetes, insulin resistance, a1c, t2d, hba1c]
+- id: cholesterol
+  role: other_topic
+  synonyms: [triglycerides, lipids, ldl]
+- id: blood-clot
+  role: other_topic
+  synonyms: [clot, dvt, thrombosis, deep vein thrombosis]
+- id: rheumatoid
+  role: other_topic
+  broaderTerms: [arthritis]
+  synonyms:
+    [rheumatoid arthritis, ra, osteoarthritis, oa, osteo, psoriatic, psoriatic arthritis,
+    wear and tear, rheumatism]
+- id: sleep-apnea
+  role: other_topic
+  synonyms: [apnea, apnoea, sleep apnoea, snore, cpap, osa]
+- id: menopause
+  role: other_topic
+  synonyms: [perimenopause, postmenopausal, hrt, estrogen, oestrogen, hormone]
+- id: pregnancy
+  role: other_topic
+  synonyms: [pregnant, conceive, trying for a baby, fertility, ivf, planning a baby, ttc]
+- id: breastfeeding
+  role: other_topic
+  synonyms: [breastfeed, breast feeding, breast milk, lactation, nursing my baby]
+- id: transplant
+  role: other_topic
+  synonyms: [anti rejection, tacrolimus]
+- id: illness
+  role: other_topic
+  synonyms:
+    [flu, covid, virus, viral, a cold, stomach bug, being sick, being ill, getting sick, pneumonia,
+    influenza, coronavirus]
+- id: mood
+  role: other_topic
+  synonyms:
+    [depressed, anxious, anxiety, mental health, fed up, frustrated, cope, getting me down,
+    feel down, feel low, miserable, hopeless, sad, overwhelmed, lonely, discouraged, mentally,
+    emotionally]
+- id: hair-loss
+  role: other_topic
+  synonyms: [hair, bald, alopecia]
+- id: libido
+  role: other_topic
+  synonyms:
+    [erectile dysfunction, erectile, sex drive, impotence, ed, erection, sex, sexual, testosterone,
+    sperm]
+- id: headache
+  role: other_topic
+  synonyms: [migraine]
+- id: smoking
+  role: other_topic
+  synonyms: [cigarette, nicotine, vape, tobacco, cigar]
+- id: asthma
+  role: other_topic
+  synonyms: [asthmatic]
+- id: unrelated-condition
+  role: other_topic
+  synonyms:
+    [asthma attack, anxiety attack, migraine attack, ra flare, arthritis flare, rheumatoid flare,
+    rheumatoid arthritis flare, polymyalgia, piles, psa, tsh, ferritin, pericarditis,
+    mediterranean fever, callus, verruca, nosebleed, lupus, psoriasis, eczema, acne, rosacea,
+    dermatitis, crohns, colitis, ibs, ibd, celiac, coeliac, diverticulitis, fibromyalgia, sciatica,
+    osteoporosis, scoliosis, spondylitis, carpal tunnel, tennis elbow, frozen shoulder,
+    rotator cuff, acl, meniscus, shin splints, cancer, tumor, chemo, chemotherapy, leukemia,
+    lymphoma, melanoma, breast, thyroid, hypothyroidism, goiter, anemia, dementia, alzheimers,
+    parkinsons, epilepsy, sclerosis, adhd, autism, bipolar, schizophrenia, ptsd, panic, copd,
+    bronchitis, sinus, cough, strep, tonsillitis, hay fever, shingles, herpes, cold sore, measles,
+    chickenpox, chicken pox, malaria, lyme, hiv, std, hepatitis, uti, bladder, prostate, gallstones,
+    gallbladder, pancreatitis, appendicitis, hernia, hemorrhoids, vertigo, tinnitus, cataract,
+    glaucoma, conjunctivitis, pink eye, toothache, tooth, teeth, wart, mole, dandruff,
+    athletes foot, fungus, fungal, ingrown, toenail, sunburn, concussion, varicose, endometriosis,
+    pcos, menstrual, period pain, period cramps, lactose, yeast infection, ear infection, earache,
+    food poisoning, colonoscopy, mammogram]
+- id: unrelated-subject
+  role: other_topic
+  synonyms:
+    [solar flare, lens flare, flare gun, labrador, spaniel, dog, cat, puppy, kitten, pet, horse,
+    parrot, hamster, vet, goldfish]

@@ -1,0 +1,108 @@
+- id: another
+  role: common
+  synonyms: [second, 2 nd, 3 rd, third, next]
+- id: condition
+  role: common
+  synonyms: [disease, disorder, health problem, health condition]
+- id: explain
+  role: common
+- id: other
+  role: common
+- id: ok
+  role: common
+  synonyms: [okay, safe, alright, fine, allowed, all right, acceptable]
+- id: good
+  role: common
+  synonyms:
+    [best, better, great, beneficial, benefit, recommend, advise, advice, tip, idea, friendly,
+    useful]
+- id: bad
+  role: common
+  synonyms: [worst, problem, issue, trouble, wrong]
+- id: help
+  role: common
+- id: affect
+  role: common
+  synonyms: [effect, impact, influence, matter]
+- id: take
+  role: common
+  synonyms: [took, taken, use, using]
+- id: need
+  role: common
+  synonyms: [necessary, have to, must, require, supposed to]
+- id: not
+  role: common
+  synonyms:
+    ['no', dont, doesnt, didnt, isnt, arent, wont, cant, cannot, never, havent, hasnt, wasnt,
+    nothing]
+- id: mg
+  role: common
+  synonyms: [milligram, mcg]
+- id: day
+  role: common
+  synonyms: [hour, week, month, year, yr, yrs, wk, hrs]
+- id: how
+  role: common
+- id: what
+  role: common
+  synonyms: [wat, wht, which]
+- id: or
+  role: common
+- id: with
+  role: common
+  synonyms: [w]
+- id: prescribe
+  role: common
+  synonyms: [gave, given, give]
+- id: make
+  role: common
+  synonyms: [made]
+- id: feel
+  role: common
+  synonyms: [felt]
+- id: happen
+  role: common
+- id: mean
+  role: common
+- id: keep
+  role: common
+- id: more
+  role: common
+- id: new
+  role: common
+- id: time
+  role: common
+- id: body
+  role: common
+- id: side
+  role: common
+- id: green
+  role: common
+- id: blood
+  role: common
+- id: now
+  role: common
+  synonyms: [right now, currently]
+- id: know
+  role: common
+- id: the
+  role: ignored
+  synonyms:
+    [a, an, i, im, ive, id, ill, me, my, mine, myself, we, our, us, you, your, u, ur, he, hes, she,
+    shes, him, his, her, they, them, their, theyre, it, this, that, these, those, there, here, is,
+    are, am, was, were, be, been, do, does, did, done, have, has, had, can, could, will, would,
+    should, shall, may, might, get, got, gotten, go, goes, went, to, of, for, in, 'on', at, by,
+    from, as, into, onto, about, around, up, out, 'off', over, and, but, if, so, then, than,
+    because, cuz, also, too, very, really, just, actually, even, ever, any, some, all, much, lot,
+    bit, little, few, couple, quite, pretty, kind of, sort of, thing, stuff, something, anything,
+    anyone, anybody, someone, somebody, everyone, please, pls, plz, thanks, thx, hi, hello, hey,
+    dear, sir, coach, question, wonder, curious, want, wanna, like, think, thought, guess, heard,
+    hear, read that, i read, said, say, told, tell, 'true', possible, maybe, perhaps, usually,
+    typically, generally, normally, exactly, basically, honestly, literally, apparently, recently,
+    lately, ago, today, yesterday, tomorrow, tonight, way, one, try, seem, sure, well, 'yes', yeah,
+    lol, ugh, omg, etc, sorry, quick question, suffer, patient, people, person, folks, experience,
+    notice, love, enjoy, mate, buddy, neighbor, online, internet, swear, swears by, reckon,
+    last week, last month, last year, last night, year old, though, already, always, sometimes, put,
+    come, came, let, whether, regarding, completely, totally, altogether, definitely, consider,
+    occur, suggest, kindly, near, left, right, either, anymore, again, once, such, per, rd, th, nd,
+    st, monday, tuesday, wednesday, thursday, friday, saturday, sunday, r, 'n', s, t, m, d]

@@ -1,0 +1,109 @@
+- id: doctor
+  role: detail
+  synonyms: [doc, dr, gp, physician, pcp, provider, primary care, family doctor, clinician]
+- id: rheumatologist
+  role: gout_hint
+  broaderTerms: [doctor]
+  synonyms: [rheumy, rheum, specialist, consultant, expert, referral, refer]
+- id: podiatrist
+  broaderTerms: [doctor]
+  synonyms:
+    [foot doctor, orthopedic, orthopaedic, orthopedist, ortho, dietitian, dietician, nutritionist,
+    chiropodist]
+- id: appointment
+  role: detail
+  synonyms: [appt, visit, consultation, checkup, check up]
+- id: follow-up
+  broaderTerms: [appointment]
+  synonyms: [followup, aftercare]
+- id: emergency
+  synonyms: [er, a e, a and e, emergency room, urgent care, urgent, hospital, red flags, ambulance]
+- id: surgery
+  role: other_topic
+  synonyms: [remove, operation, surgical, surgeon, excision, op, cut off]
+- id: ice
+  synonyms:
+    [cold pack, ice pack, icepack, cold compress, frozen peas, ice water, ice bath, cold water]
+- id: heat
+  synonyms:
+    [heating pad, hot water bottle, hot bath, warm water, hot water, warm compress, hot tub, sauna,
+    heat pack, hot or cold]
+- id: soak
+  synonyms: [epsom, epsom salt, bath, foot bath]
+- id: massage
+  synonyms: [rub, massage gun]
+- id: acupuncture
+  broaderTerms: [remedy]
+  synonyms:
+    [cbd, cannabis, marijuana, weed, thc, essential oil, copper bracelet, detox patches, magnet,
+    reflexology, castor oil, chiropractor, cupping, tens unit, tens machine, red light, laser]
+- id: elevate-foot
+  synonyms:
+    [elevation, prop, leg up, foot up, feet up, elevate my, elevate the, elevate it,
+    raise the joint, raise my foot, raise my leg, foot elevated, leg elevated, it elevated,
+    it raised, foot raised]
+- id: walk
+  synonyms:
+    [put weight on, bear weight, weight bearing, stay off, crutches, cane, limp, hobble,
+    walking stick]
+- id: rest
+- id: shoe
+  role: other_topic
+  synonyms:
+    [footwear, sandal, slipper, boot, sneaker, trainers, insole, orthotic, crocs, flip flops]
+- id: sock
+  role: other_topic
+  synonyms: [compression, bandage, wrap, brace, splint, tape]
+- id: exercise
+  synonyms:
+    [i work out with, working out, to work out, still work out, workout, gym, sport, activity, swim,
+    cycling, bike, yoga, stretch, golf, tennis, training, cardio, pickleball, football, soccer,
+    basketball, physio, physical therapy, fitness, pilates]
+- id: running
+  role: other_topic
+  broaderTerms: [exercise]
+  synonyms:
+    [jog, marathon, hike, weightlifting, lift weights, weight lifting, weight training,
+    bodybuilding, crossfit, hiit, runner, lifting, strenuous]
+- id: job
+  role: other_topic
+  synonyms:
+    [time off, off work, sick day, sick note, sick leave, employer, boss, go to work, back to work,
+    at work, from work, miss work, workplace, disability, fmla, still work]
+- id: drive
+  role: other_topic
+  synonyms: [driver]
+- id: travel
+  role: other_topic
+  synonyms:
+    [vacation, holiday, trip, fly, flight, plane, airplane, abroad, cruise, overseas, airport]
+- id: weather
+  role: other_topic
+  synonyms:
+    [winter, summer, seasonal, humidity, barometric, climate, cold weather, hot weather, heatwave,
+    heat wave, rain, altitude]
+- id: stress
+  role: other_topic
+- id: night
+  synonyms:
+    [nighttime, overnight, bedtime, 3 am, 2 am, 4 am, evening, before bed, middle of the night,
+    midnight]
+- id: cost
+  role: other_topic
+  synonyms: [afford, expensive, price, cheap, cheaper, insurance, pay, copay, money, pricey]
+- id: track
+  synonyms: [log, diary, journal, record, write down, keep track]
+- id: fault
+  synonyms:
+    [blame, guilty, self inflicted, disease of kings, rich mans disease, on myself, to myself,
+    kings disease]
+- id: stigma
+  role: other_topic
+  synonyms: [joke, make fun, laugh, tease, embarrassed, ashamed, shame, judge, mock, lecture]
+- id: contagious
+  synonyms: [infectious, catch it, catching from, transmitted, transmissible, person to person]
+- id: lifestyle
+  role: detail
+  synonyms: [habits, life style]
+- id: flush
+  synonyms: [detox, cleanse, wash out, purge, flush out]

@@ -1,0 +1,89 @@
+- id: gout
+  role: gout
+  synonyms: [gouty]
+- id: uric-acid
+  role: gout
+  synonyms:
+    [uric, urate, ua, sua, serum urate, serum uric acid, uricacid, urid acid, urine acid,
+    euric acid, yuric acid, ureic acid, uric acid level, urate level, ua level, urea acid]
+- id: hyperuricemia
+  role: gout
+  broaderTerms: [uric-acid, high]
+  synonyms: [hyperuricaemia, hyperuricemic]
+- id: tophi
+  role: gout
+  broaderTerms: [lump]
+  synonyms: [tophus, tophaceous, tofi, tophu, tofus]
+- id: purine
+  role: gout
+- id: podagra
+  role: gout
+  broaderTerms: [big-toe]
+- id: pseudogout
+  role: gout
+  synonyms:
+    [pseudo gout, cppd, false gout, calcium pyrophosphate, calcium crystals, chondrocalcinosis]
+- id: intercritical
+  role: gout
+- id: flare
+  role: gout_hint
+  synonyms:
+    [flare up, flareup, attack, episode, bout, flair, flair up, outbreak, acute, act up, play up,
+    kick off]
+- id: crystal
+  role: gout_hint
+  synonyms: [deposit, crystallise, monosodium urate, msu]
+- id: remission
+  role: gout_hint
+- id: lump
+  synonyms: [bump, nodule, knot, growth, knob, cyst, chalky, chalk]
+- id: level
+  role: detail
+  synonyms: [number, reading, result, value, score, figure]
+- id: goal
+  synonyms: [target, aim, aim for, ideal, optimal, shoot for, optimum]
+- id: treat-to-target
+  role: gout_hint
+  synonyms: [t2t]
+- id: units
+  broaderTerms: [level]
+  synonyms: [mg dl, mgdl, umol, mmol, umol l, mmol l, micromole, μmol, μmol l]
+- id: convert
+  synonyms: [conversion, equivalent]
+- id: reference-range
+  broaderTerms: [normal]
+  synonyms: [lab range, range, normal range]
+- id: test
+  role: detail
+  synonyms:
+    [blood test, blood work, bloodwork, bloods, lab, blood draw, lab work, check, screen, measure,
+    panel, bloodtest]
+- id: retest
+  broaderTerms: [test]
+  synonyms: [recheck, re test, monitor]
+- id: meter
+  broaderTerms: [test]
+  synonyms:
+    [home test, home kit, test kit, finger prick, fingerprick, finger stick, test strip, strips,
+    tester, self test, uasure, home monitor, acid monitor, gadget]
+- id: scan
+  role: other_topic
+  synonyms: [x ray, xray, ultrasound, ct, mri, dect, imaging, dual energy, sonogram]
+- id: aspiration
+  synonyms:
+    [joint fluid, arthrocentesis, synovial, draw fluid, fluid from, fluid out, fluid test,
+    fluid sample, joint tap, fluid taken, fluid drawn, take fluid]
+- id: diagnose
+  synonyms: [diagnosis, confirm, dx, diagnostic, detect]
+- id: gene-test
+  broaderTerms: [test]
+  synonyms: [genetic test, hla, hla b, hlab, dna test]
+- id: ancestry
+  synonyms:
+    [asian, chinese, korean, thai, african, african american, ethnicity, descent, filipino,
+    vietnamese, han, hawaiian, pacific islander, maori, samoan, race, im black, japanese, taiwanese,
+    polynesian]
+- id: hereditary
+  synonyms:
+    [heredity, genetic, gene, inherit, run in families, run in the family, run in my family,
+    family history, pass it on, pass on, passed down, dna, pass it to, familial]

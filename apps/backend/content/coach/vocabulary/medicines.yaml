@@ -1,0 +1,170 @@
+- id: allopurinol
+  role: gout
+  broaderTerms: [urate-lowering]
+  synonyms:
+    [allo, zyloprim, zyloric, aloprim, lopurin, progout, allopurinal, allop, alo, allo purinol,
+    allosig, allupurinol, alopurinol, caplenal, puricos]
+- id: febuxostat
+  role: gout
+  broaderTerms: [urate-lowering]
+  synonyms: [uloric, adenuric, febux, feburic, febuget, febutaz, febu, feboxostat]
+- id: colchicine
+  role: gout
+  broaderTerms: [flare-medicine]
+  synonyms:
+    [colcrys, mitigare, gloperba, colgout, colch, colchi, colchine, colchicum, colchisine,
+    colcochine, lengout]
+- id: probenecid
+  role: gout
+  broaderTerms: [urate-lowering]
+  synonyms:
+    [benemid, uricosuric, benzbromarone, lesinurad, zurampic, sulfinpyrazone, dotinurad, probalan]
+- id: pegloticase
+  role: gout
+  broaderTerms: [urate-lowering]
+  synonyms: [krystexxa, uricase, rasburicase]
+- id: urate-lowering
+  role: gout
+  broaderTerms: [medicine]
+  synonyms:
+    [preventative medicine, a preventative, ult, urate lowering therapy, urate lowering drug,
+    urate lowering medicine, urate lowering medication, urate lowering meds,
+    urate lowering treatment, uric acid medicine, uric acid medication, uric acid meds,
+    uric acid pill, uric acid tablet, uric acid drug, uric acid lowering, ua meds, ua lowering,
+    preventer, preventive medication, preventive meds, daily medicine, daily medication, daily meds,
+    daily pill, daily tablet, daily drug, long term treatment, long term medicine,
+    long term medication, long term meds, maintenance medication, maintenance meds]
+- id: xanthine-oxidase
+  role: gout
+  broaderTerms: [allopurinol]
+  synonyms: [xoi]
+- id: medicine
+  role: detail
+  synonyms: [medication, med, drug, pill, tablet, tab, capsule, prescription, rx, script]
+- id: flare-medicine
+  broaderTerms: [medicine]
+  synonyms:
+    [flare medication, flare meds, flare pill, flare tablet, attack meds, attack medicine,
+    rescue medicine]
+- id: nsaid
+  broaderTerms: [flare-medicine]
+  synonyms: [anti inflammatory, antiinflammatory, nonsteroidal, non steroidal, anti inflam]
+- id: ibuprofen
+  broaderTerms: [nsaid]
+  synonyms: [advil, motrin, nurofen, brufen, ibu]
+- id: naproxen
+  broaderTerms: [nsaid]
+  synonyms: [aleve, naprosyn, anaprox, naproxen sodium, naprox]
+- id: indomethacin
+  broaderTerms: [nsaid]
+  synonyms:
+    [indometacin, indocin, indocid, indo, diclofenac, voltaren, voltarol, celecoxib, celebrex,
+    etoricoxib, arcoxia, meloxicam, mobic, ketorolac, toradol, sulindac, etodolac, nabumetone,
+    piroxicam, ketoprofen, aceclofenac, cataflam]
+- id: steroid
+  broaderTerms: [flare-medicine]
+  synonyms:
+    [prednisone, prednisolone, pred, corticosteroid, cortisone, medrol, methylprednisolone,
+    dexamethasone, kenalog, triamcinolone, dose pack, dosepak, glucocorticoid]
+- id: acetaminophen
+  broaderTerms: [painkiller]
+  synonyms: [tylenol, paracetamol, panadol]
+- id: aspirin
+  synonyms: [bayer, excedrin, asa, disprin]
+- id: low-dose-aspirin
+  broaderTerms: [aspirin]
+  synonyms: [baby aspirin, daily aspirin, 81 mg aspirin, 75 mg aspirin, aspirin 81, cardio aspirin]
+- id: opioid
+  broaderTerms: [painkiller]
+  synonyms:
+    [tramadol, codeine, oxycodone, hydrocodone, morphine, vicodin, percocet, norco, co codamol,
+    cocodamol, narcotic, opiate, oxy]
+- id: painkiller
+  broaderTerms: [flare-medicine]
+  synonyms:
+    [pain killer, pain reliever, pain medicine, pain medication, pain meds, pain pill, analgesic]
+- id: interleukin
+  synonyms: [il 1, canakinumab, ilaris, anakinra, kineret, biologic, rilonacept]
+- id: over-the-counter
+  synonyms:
+    [otc, without a prescription, without prescription, non prescription, drugstore, drug store,
+    chemist, pharmacy, walgreens, cvs, off the shelf]
+- id: prophylaxis
+  broaderTerms: [prevent]
+  synonyms: [prophylactic]
+- id: injection
+  synonyms: [shot, jab]
+- id: infusion
+  synonyms: [iv, drip, intravenous]
+- id: gel
+  synonyms:
+    [ointment, topical, lotion, balm, biofreeze, icy hot, lidocaine, a cream, any cream, rub on,
+    deep heat, salve]
+- id: water-pill
+  role: other_topic
+  synonyms:
+    [water tablet, diuretic, hctz, hydrochlorothiazide, furosemide, frusemide, lasix, thiazide,
+    indapamide, chlorthalidone, bendroflumethiazide, bumetanide, torsemide, spironolactone,
+    fluid pill, fluid tablet]
+- id: blood-pressure-medicine
+  role: other_topic
+  broaderTerms: [blood-pressure, medicine]
+  synonyms:
+    [blood pressure medication, blood pressure meds, blood pressure pill, blood pressure tablet,
+    blood pressure drug, bp meds, bp medicine, bp medication, bp pill, bp tablet, hypertension meds,
+    losartan, cozaar, lisinopril, ramipril, enalapril, perindopril, amlodipine, norvasc,
+    beta blocker, metoprolol, atenolol, bisoprolol, valsartan, candesartan, telmisartan, irbesartan,
+    ace inhibitor, antihypertensive]
+- id: statin
+  role: other_topic
+  broaderTerms: [medicine]
+  synonyms:
+    [atorvastatin, simvastatin, rosuvastatin, pravastatin, lipitor, crestor, zocor,
+    cholesterol pill, cholesterol tablet, cholesterol medicine, cholesterol medication,
+    cholesterol meds, cholesterol drug, fenofibrate, ezetimibe]
+- id: blood-thinner
+  role: other_topic
+  broaderTerms: [medicine]
+  synonyms:
+    [warfarin, coumadin, eliquis, apixaban, xarelto, rivaroxaban, plavix, clopidogrel,
+    anticoagulant, pradaxa, dabigatran, edoxaban, thinner]
+- id: antibiotic
+  role: other_topic
+  broaderTerms: [medicine]
+  synonyms:
+    [clarithromycin, erythromycin, azithromycin, amoxicillin, biaxin, z pack, zpack, penicillin,
+    ampicillin, augmentin, doxycycline, cipro, ciprofloxacin, cephalexin, bactrim]
+- id: diabetes-medicine
+  role: other_topic
+  broaderTerms: [diabetes, medicine]
+  synonyms:
+    [diabetes medication, diabetes meds, diabetes drug, diabetes tablet, metformin, jardiance,
+    farxiga, forxiga, empagliflozin, dapagliflozin, invokana, sglt, insulin, gliclazide, glipizide,
+    januvia]
+- id: ozempic
+  role: other_topic
+  synonyms:
+    [wegovy, mounjaro, semaglutide, tirzepatide, zepbound, glp, weight loss shot,
+    weight loss injection, weight loss jab, weight loss drug, trulicity, saxenda]
+- id: azathioprine
+  role: other_topic
+  broaderTerms: [medicine]
+  synonyms: [imuran, mercaptopurine, 6 mp, immunosuppressant]
+- id: omeprazole
+  role: other_topic
+  broaderTerms: [medicine]
+  synonyms:
+    [ppi, proton pump inhibitor, pantoprazole, lansoprazole, esomeprazole, nexium, prilosec,
+    stomach protector, antacid]
+- id: other-medicine
+  role: other_topic
+  broaderTerms: [medicine, interaction]
+  synonyms:
+    [other medication, other meds, other pills, other tablets, viagra, cialis, sildenafil,
+    levothyroxine, synthroid, thyroxine, antidepressant, sertraline, zoloft, prozac, lexapro,
+    citalopram, amitriptyline, gabapentin, lyrica, xanax, valium, ambien, melatonin, antihistamine,
+    benadryl, zyrtec, claritin, tamsulosin, flomax, adderall, birth control, contraceptive, inhaler,
+    nyquil, sudafed, sleeping pill]
+- id: vaccine
+  role: other_topic
+  synonyms: [flu shot, flu jab, covid shot, covid jab, booster, shingrix, immunization]

@@ -1,0 +1,326 @@
+- id: how-long
+  role: detail
+  synonyms:
+    [how many days, how many weeks, how many months, how many years, how many hours, duration,
+    how much longer, timeline, timeframe, time frame, length, how much time]
+- id: how-soon
+  role: detail
+  broaderTerms: [how-long]
+  synonyms: [how fast, how quickly]
+- id: how-often
+  role: detail
+  synonyms: [how frequently, how regularly, frequency, how many times]
+- id: how-much
+  role: detail
+  synonyms: [too much, too many, how many, amount, quantity]
+- id: dose
+  role: detail
+  broaderTerms: [how-much]
+  synonyms: [dosage, strength]
+- id: maximum
+  role: detail
+  synonyms: [max, highest, upper limit, most i can]
+- id: definition
+  role: detail
+  synonyms:
+    [what is, whats, what are, what exactly, define, meaning, tell me about, stand for, info,
+    information, wat is, what s]
+- id: purpose
+  role: detail
+  synonyms: [what does, used for, point of, mechanism]
+- id: why
+  role: detail
+  synonyms: [reason, how come, 'y']
+- id: cause
+  role: detail
+  synonyms:
+    [lead to, give you, give me, bring on, brought on, bring it on, set off, set it off, trigger,
+    provoke, contribute, induce, responsible, due to, because of, culprit, come from]
+- id: linked
+  role: detail
+  synonyms:
+    [related, connection, relationship, associated, correlation, relation, go together, to do with]
+- id: side-effect
+  role: detail
+  synonyms:
+    [side affect, sideeffect, adverse, adverse effect, adverse reaction, downside, bad effect,
+    drawback, sides, ill effects, negative effects]
+- id: dangerous
+  role: detail
+  synonyms: [harmful, risky, unsafe, toxic, hard on, serious]
+- id: fatal
+  role: detail
+  broaderTerms: [dangerous]
+  synonyms:
+    [kill, die, death, deadly, life threatening, life expectancy, lifespan, shorten my life,
+    shorten your life, mortality]
+- id: risk
+  role: detail
+  synonyms: [chance, odds, likely, likelihood, prone, probability]
+- id: symptom
+  role: detail
+  synonyms: [sign, feel like, look like, indicator]
+- id: treat
+  role: detail
+  synonyms: [control, treatment, therapy, manage, deal with, handle, treatable]
+- id: relief
+  role: detail
+  broaderTerms: [treat]
+  synonyms: [relieve, ease, soothe, calm, alleviate]
+- id: cure
+  role: detail
+  broaderTerms: [treat]
+  synonyms: [solution, curable, reverse, heal, fix, get rid, get rid of, rid of, eliminate]
+- id: permanent
+  role: detail
+  synonyms:
+    [forever, for ever, for good, for life, lifelong, life long, lifetime, rest of my life,
+    rest of your life, indefinitely, whole life, rest of life]
+- id: long-term
+  role: detail
+  synonyms: [longterm, long run, for years, decades, prolonged, many years, long time]
+- id: prevent
+  role: detail
+  synonyms: [prevention, preventive, ward off, keep away, at bay, stave off, head off]
+- id: avoid
+  role: detail
+  synonyms:
+    [stay away, steer clear, cut out, give up, off limits, not eat, not to eat, cant eat,
+    shouldnt eat, cant i eat, shouldnt i eat, limit, forbidden, restrict]
+- id: stop
+  role: detail
+  synonyms:
+    [quit, discontinue, come off, get off, go off, wean, wean off, cold turkey, pause, came off,
+    went off, cease]
+- id: continue
+  role: detail
+  synonyms: [keep taking, carry on, stay on, still take, keep on, remain on]
+- id: start
+  role: detail
+  synonyms: [begin, began, begun, initiate, go on, put me on, put on, commence, get on, went on]
+- id: restart
+  role: detail
+  broaderTerms: [start]
+  synonyms: [resume, start again, back on, go back on, re start, rechallenge, retry, start back]
+- id: miss
+  role: detail
+  synonyms: [forgot, forget, forgotten, skip]
+- id: run-out
+  role: detail
+  synonyms: [ran out, no meds, no medicine, nothing to take]
+- id: remember
+  role: detail
+  synonyms: [reminder, pill box]
+- id: lower
+  role: detail
+  synonyms: [reduce, decrease, bring down, down, drop, reduction, cut back, cut down, fall]
+- id: increase
+  role: detail
+  synonyms:
+    [push up, put up, higher dose, bigger dose, raise, go up, went up, gone up, rise, spike, upped,
+    up my, boost, jump, titrate, climb, bump up]
+- id: extra
+  role: detail
+  synonyms: [double, twice, take more, additional, take two, take 2, double up, another pill]
+- id: overdose
+  role: detail
+  synonyms:
+    [took too much, took too many, taken too much, taken too many, take too much, take too many,
+    poisoning, toxicity]
+- id: accident
+  role: detail
+  synonyms: [accidentally, by mistake]
+- id: high
+  role: detail
+  synonyms: [elevated, higher, above, too high]
+- id: low
+  role: detail
+  synonyms: [too low, lowest]
+- id: normal
+  role: detail
+  synonyms: [in range, within range]
+- id: fluctuate
+  role: detail
+  synonyms: [vary, variation, up and down, bounce, swing, inconsistent, all over the place]
+- id: dissolve
+  role: detail
+  synonyms: [shrink, melt, break down, break up, smaller]
+- id: go-away
+  role: detail
+  synonyms:
+    [clear up, subside, settle, resolve, disappear, wear off, clear, pass, end, gone, be over,
+    is over, went away, finish, recover, recovery, go down]
+- id: last
+  role: detail
+  synonyms: [persist, drag on]
+- id: linger
+  role: detail
+  synonyms: [residual, leftover pain]
+- id: recur
+  role: detail
+  synonyms:
+    [come back, return, came back, recurrence, relapse, keep getting, happen again, reoccur,
+    rebound, is back, its back, back to back]
+- id: frequent
+  role: detail
+  synonyms: [often, every month, every few weeks, so many, every week, every other week]
+- id: constant
+  role: detail
+  synonyms: [all the time, chronic, nonstop, never ending, continuous, ongoing]
+- id: worse
+  role: detail
+  synonyms: [worsen, aggravate, exacerbate]
+- id: take-effect
+  role: detail
+  broaderTerms: [work]
+  synonyms: [kick in, start working, take to work, start to work, to work]
+- id: work
+  role: detail
+  synonyms: [effective, efficacy]
+- id: not-working
+  role: detail
+  synonyms:
+    [isnt working, doesnt work, not helping, isnt helping, doesnt help, didnt work, didnt help,
+    no better, no improvement, not improving, nothing helps, nothing works, nothing is helping,
+    nothing is working, not touching, does nothing, did nothing, doing nothing, no effect,
+    no relief, hasnt worked, hasnt helped, stopped working, not getting better, arent working,
+    arent helping, not doing anything, isnt doing anything, no difference, no change, fail,
+    ineffective, not effective]
+- id: alternative
+  role: detail
+  synonyms:
+    [option, instead, instead of, substitute, other option, replacement, what else, something else,
+    anything else, other than, in place of, another option, apart from]
+- id: intolerant
+  role: detail
+  synonyms:
+    [cant take, cannot take, cant tolerate, cannot tolerate, tolerate, doesnt agree, doesnt suit,
+    cant use, unable to take, cant handle]
+- id: versus
+  role: detail
+  synonyms:
+    [vs, difference, compare, comparison, different from, better than, which is better, same as,
+    same thing, tell apart, distinguish, stronger than, safer than, worse than]
+- id: switch
+  role: detail
+  synonyms: [swap, change to, change from, move to]
+- id: together
+  role: detail
+  synonyms: [same time, combine, mix, alongside, along with, on top of, both, plus, as well as]
+- id: interaction
+  role: detail
+  broaderTerms: [together]
+  synonyms: [clash, interfere, contraindicated, conflict]
+- id: during
+  role: detail
+  synonyms: [while, whilst, mid, in the middle of, middle of, in a, in an]
+- id: after
+  role: detail
+  synonyms: [following, afterward, post, since]
+- id: before
+  role: detail
+  synonyms: [prior, ahead of]
+- id: between
+  role: detail
+- id: without
+  role: detail
+  synonyms: [alone, only with, w o]
+- id: despite
+  role: detail
+  synonyms: [even though, although, even with, even on, even after, still, yet]
+- id: quick
+  role: detail
+  synonyms:
+    [fast, fastest, quickest, faster, rapid, instant, immediate, asap, speed up, right away, sooner]
+- id: sudden
+  role: detail
+  synonyms: [out of nowhere, out of the blue, no reason, random]
+- id: natural
+  role: detail
+- id: on-its-own
+  role: detail
+  synonyms: [by itself, on their own, wait it out, ride it out, ride out, tough it out, itself]
+- id: untreated
+  role: detail
+  synonyms:
+    [ignore, not treated, isnt treated, dont treat, left alone, never treat, without treatment,
+    no treatment]
+- id: complication
+  role: detail
+  synonyms: [consequence]
+- id: early
+  role: detail
+  synonyms: [first sign, twinge, coming on, brewing, warning, onset, niggle]
+- id: first
+  role: detail
+  synonyms: [1 st, initial, newly, new to]
+- id: mild
+  role: detail
+  synonyms: [minor, slight, mini, small, low grade]
+- id: severe
+  role: detail
+  synonyms: [intense, extreme, terrible]
+- id: daily
+  role: detail
+  synonyms: [every day, everyday, each day, a day, per day]
+- id: as-needed
+  role: detail
+  synonyms: [when needed, only when, prn, on and off, now and then]
+- id: rare
+  role: detail
+  synonyms: [occasional, infrequent, once a year, seldom, once in a while, every few years]
+- id: multiple
+  role: detail
+  synonyms:
+    [several, more than one, polyarticular, two joints, at once, different joints, other joints,
+    another joint, both feet, both knees, both ankles, other foot]
+- id: spread
+  role: detail
+  synonyms: [move, migrate, travel to]
+- id: mistaken
+  role: detail
+  synonyms:
+    [misdiagnosed, misdiagnosis, mimic, confused with, mistaken for, not gout, isnt gout,
+    similar to, wrong diagnosis]
+- id: no-symptoms
+  role: detail
+  synonyms:
+    [asymptomatic, never had gout, no gout, no pain, never had a flare, never had an attack,
+    without symptoms, dont have gout, never had any, without gout, not have gout,
+    without having gout]
+- id: flare-free
+  role: detail
+  synonyms:
+    [no flares, no attacks, attack free, gout free, without a flare, without an attack,
+    havent had a flare, havent had an attack, symptom free, not had a flare, not had an attack,
+    havent had gout, no gout attacks, no flare ups, pain free]
+- id: feel-well
+  role: detail
+  synonyms: [feel fine, feel good, feel great, feel ok, feel better]
+- id: worried
+  role: detail
+  synonyms: [scared, afraid, nervous, concerned, fear, terrified, frightened, hesitant, reluctant]
+- id: prepare
+  role: detail
+  synonyms: [ready, prep]
+- id: outlook
+  role: detail
+  synonyms: [prognosis, future, normal life, live with]
+- id: when
+  role: detail
+  synonyms: [what time, best time, time of day, timing, at what point]
+- id: where
+  role: detail
+  synonyms: [location, place, parts of the body, body parts, site]
+- id: how-to-tell
+  role: detail
+  synonyms:
+    [how do i know, how can i tell, how do you know, how would i know, how to know, how do i tell,
+    how can you tell, how will i know, how can i know]
+- id: is-it-gout
+  role: gout
+  broaderTerms: [gout]
+  synonyms:
+    [that i have gout, possible gout, gout or not, is this gout, do i have gout, it be gout,
+    this be gout, if i have gout, if its gout, if it is gout, might have gout, think i have gout,
+    sound like gout, that be gout, is that gout, if you have gout, have i got gout, think its gout]
