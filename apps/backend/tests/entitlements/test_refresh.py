@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import Mock
 
 import pytest
 
@@ -148,3 +149,16 @@ def test_failed_acknowledgement_is_retried(play_store, subscribe, run_checks_at)
     run_checks_at(datetime.now(UTC) + timedelta(minutes=16))
 
     assert len(play_store.get_requests(":acknowledge")) == 2
+
+
+@pytest.mark.parametrize(("state", "expected_event_count"), [("EXPIRED", 1), ("ACTIVE", 0)])
+def test_devices_are_notified_only_of_a_change(
+    app, monkeypatch, play_store, subscribe, run_checks_at, state, expected_event_count
+):
+    subscribe()
+    play_store.set_purchase(state=state)
+    monkeypatch.setitem(app.extensions, "event_publisher", Mock())
+
+    run_checks_at(datetime.now(UTC) + timedelta(days=1))
+
+    assert app.extensions["event_publisher"].emit.call_count == expected_event_count

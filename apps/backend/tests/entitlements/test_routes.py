@@ -1,8 +1,11 @@
+import os
 from datetime import timedelta
 
 import pytest
 
+from dev.production_server import build_environment
 from evenstep.entitlements.access import has_premium_access
+from evenstep.services import create_production_services
 from tests.entitlements.store_stubs import EXPIRES_AT, PRODUCT_ID, PURCHASE_TOKEN
 from tests.support.premium import (
     build_fake_receipt,
@@ -10,6 +13,7 @@ from tests.support.premium import (
     grant_premium,
     post_receipt,
 )
+from tests.support.queries import record_queries
 
 
 def test_new_account_has_no_entitlement(device):
@@ -48,6 +52,13 @@ def test_status_decides_premium_access(device, status, expected_access):
 
     assert get_premium_status(device) == status
     assert has_premium_access(device.user_id) is expected_access
+
+
+def test_access_check_is_one_query(device):
+    with record_queries() as statements:
+        has_premium_access(device.user_id)
+
+    assert len(statements) == 1
 
 
 def test_subscription_without_renewal_ends_at_its_expiry(device, time_machine):
@@ -92,8 +103,10 @@ def test_real_verifier_refuses_a_fake_receipt(device, source):
     assert get_premium_status(device) == "none"
 
 
-def test_unconfigured_store_is_named_in_the_error(device, services):
-    services.receipt_verifiers = {}
+def test_production_without_store_settings_names_the_store(app, device, settings, monkeypatch):
+    monkeypatch.setattr(os, "environ", {})
+    os.environ.update(build_environment(settings))
+    app.extensions["services"] = create_production_services()
 
     response = post_receipt(device, build_fake_receipt(), "playstore")
 

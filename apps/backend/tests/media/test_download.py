@@ -70,3 +70,9 @@ def test_media_of_a_deleted_attachment_is_not_found(device, attachment, media_id
     device.push(build_deletion(attachment))
 
     assert get_error(get_file(device, media_id)) == (404, "media_not_found")
+
+
+def test_row_without_its_file_is_not_found(device, media_id, list_stored_files):
+    list_stored_files()[0].unlink()
+
+    assert get_error(get_file(device, media_id)) == (404, "media_not_found")

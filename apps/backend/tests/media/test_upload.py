@@ -14,8 +14,8 @@ from tests.support.changes import build_edit
 from tests.support.premium import grant_premium
 
 
-def post_stream(device, attachment, content, stream_type=BytesIO):
-    form = {"attachmentId": attachment["id"], "file": FileStorage(BytesIO(content), "photo.jpg")}
+def post_stream(device, attachment, stream_type):
+    form = {"attachmentId": attachment["id"], "file": FileStorage(BytesIO(JPEG), "photo.jpg")}
     boundary, body = encode_multipart(form)
     content_type = f"multipart/form-data; boundary={boundary}"
     return device.post("/media", input_stream=stream_type(body), content_type=content_type)
@@ -119,6 +119,6 @@ def test_no_database_connection_is_held_while_the_body_arrives(device, attachmen
             connection_counts.add(db.engine.pool.checkedout())
             return super().readinto(buffer)
 
-    post_stream(device, attachment, JPEG, ObservedStream)
+    post_stream(device, attachment, ObservedStream)
 
     assert connection_counts == {0}

@@ -56,7 +56,8 @@ def store_media(user_id: UUID, attachment_id: UUID, stream: IO[bytes]) -> UUID:
 def get_media_file(user_id: UUID, media_id: UUID) -> MediaFile:
     query = select(MediaFile).filter_by(id=media_id, user_id=user_id).where(HAS_ATTACHMENT)
     media_file = db.session.scalar(query)
-    if media_file is None:
+    # A database restore brings back the rows of files that were removed after the backup.
+    if media_file is None or not get_file_path(user_id, media_file.attachment_id).exists():
         raise ApiError(404, "media_not_found", "The account has no file with this mediaId.")
     return media_file
 
