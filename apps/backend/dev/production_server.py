@@ -26,6 +26,7 @@ def build_environment(settings: Settings) -> dict[str, str]:
     return {
         **os.environ,
         **{name.upper(): str(getattr(settings, name)) for name in Settings.model_fields},
+        "DATABASE_NAME": "",
         "MAIL_SERVER": "127.0.0.1",
         "MAIL_DEFAULT_SENDER": "evenstep@example.com",
     }
@@ -33,15 +34,24 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 @contextmanager
 def run_production_server(
-    settings: Settings, *gunicorn_options: str, **environment: str
+    settings: Settings,
+    *gunicorn_options: str,
+    app: str = "evenstep:create_app()",
+    **environment: str,
 ) -> Iterator[RunningServer]:
     with socket.create_server(("127.0.0.1", 0)) as listener:
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        command = ["gunicorn", f"--bind=fd://{listener.fileno()}", *gunicorn_options]
+        command = [
+            "gunicorn",
+            "--log-level=warning",
+            f"--bind=fd://{listener.fileno()}",
+            *gunicorn_options,
+        ]
         process = subprocess.Popen(
-            [sys.executable, "-m", *command, "evenstep:create_app()"],
+            [sys.executable, "-m", *command, app],
             cwd=BACKEND_DIRECTORY,
             env=build_environment(settings) | environment,
+            stdout=subprocess.DEVNULL,
             pass_fds=[listener.fileno()],
             process_group=0,
         )

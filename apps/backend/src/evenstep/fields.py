@@ -1,7 +1,7 @@
 """The base model and the field types that every request and response schema uses."""
 
 import re
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from typing import Annotated, Any
 
 from pydantic import (
@@ -18,8 +18,8 @@ from pydantic.alias_generators import to_camel
 MAX_NOTE_LENGTH = 2000
 MAX_TEXT_LENGTH = 300
 MAX_LIST_LENGTH = 50
-MIN_YEAR = 1900
-MAX_YEAR = 2999
+MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(3000, 1, 1, tzinfo=UTC)
 
 DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d")
 TIMESTAMP_PATTERN = re.compile(r"\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)")
@@ -63,19 +63,9 @@ def require_iso_timestamp(value: object) -> object:
     raise ValueError("must be an ISO 8601 timestamp with a UTC offset")
 
 
-def require_supported_year(value: date) -> date:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}")
-    return value
-
-
 def normalize_timestamp(value: datetime) -> datetime:
     """Return `value` in UTC, at the millisecond precision of a JavaScript Date."""
-    # Conversion overflows near years 1 and 9999, and can move a value across a year boundary.
-    require_supported_year(value)
-    utc_value = value.astimezone(UTC)
-    require_supported_year(utc_value)
-    return utc_value.replace(microsecond=utc_value.microsecond // 1000 * 1000)
+    return value.astimezone(UTC) - timedelta.resolution * (value.microsecond % 1000)
 
 
 def format_timestamp(value: datetime) -> str:
@@ -88,10 +78,11 @@ Text = Annotated[str, Field(max_length=MAX_TEXT_LENGTH), Sanitized]
 NonEmptyText = Annotated[str, Field(min_length=1, max_length=MAX_TEXT_LENGTH), Sanitized]
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), Sanitized]
 CalendarDate = Annotated[
-    date, BeforeValidator(require_iso_date), AfterValidator(require_supported_year)
+    date, Field(ge=MIN_TIMESTAMP.date(), lt=MAX_TIMESTAMP.date()), BeforeValidator(require_iso_date)
 ]
 Timestamp = Annotated[
     datetime,
+    Field(ge=MIN_TIMESTAMP, lt=MAX_TIMESTAMP),
     BeforeValidator(require_iso_timestamp),
     AfterValidator(normalize_timestamp),
     PlainSerializer(format_timestamp, when_used="json"),

@@ -71,6 +71,16 @@ def test_edit_between_pages_is_on_next_page(device, stored_changes):
     assert device.pull(cursor)["changes"] == [*stored_changes[1000:], edit]
 
 
+def test_page_emptied_by_later_edits_still_advances(device, stored_changes):
+    for start in (0, 500):
+        device.push(*map(build_edit, stored_changes[start : start + 500]))
+
+    first_page = device.pull()
+
+    assert (first_page["changes"], first_page["hasMore"]) == ([], True)
+    assert len(device.pull(first_page["cursor"])["changes"]) == 1000
+
+
 @pytest.mark.parametrize("cursor", ["0", "2027-01-08T10:00:00Z", "0" * 32 + ".0", "é"])
 def test_unknown_cursor_has_expired(device, cursor):
     response = device.get("/sync", query_string={"since": cursor})

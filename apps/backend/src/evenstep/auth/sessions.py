@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -47,18 +48,24 @@ def create_session_token(user_id: UUID) -> str:
     return token
 
 
-def verify_session_token(token: str) -> ActiveSession:
-    """Return the session that `token` names and record its use, or raise 401."""
+@lru_cache(maxsize=4096)
+def decode_session_token(token: str) -> tuple[UUID, UUID]:
+    """Return the session id and user id. Only this signature check is cached, never the row."""
     try:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException, UnicodeEncodeError):
         raise ApiError(401, "unauthorized", "The session token is missing or invalid.") from None
+    return UUID(claims["sid"]), UUID(claims["sub"])
 
+
+def verify_session_token(token: str) -> ActiveSession:
+    """Return the session that `token` names and record its use, or raise 401."""
+    session_id, user_id = decode_session_token(token)
     now = datetime.now(UTC)
-    parameters = {"id": claims.get("sid"), "cutoff": now - SESSION_IDLE_LIFETIME}
+    parameters = {"id": session_id, "cutoff": now - SESSION_IDLE_LIFETIME}
     row = db.session.connection().execute(SELECT_ACTIVE_SESSION, parameters).first()
     if row is None:
-        if db.session.get(DeletedUser, claims["sub"]):
+        if db.session.get(DeletedUser, user_id):
             raise AccountDeletedError
         raise ApiError(401, "session_expired", "The session has expired or was revoked.")
 

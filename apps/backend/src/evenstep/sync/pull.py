@@ -5,7 +5,7 @@ import re
 
 from evenstep.auth.sessions import ActiveSession
 from evenstep.errors import ApiError
-from evenstep.sync.reads import read_page
+from evenstep.sync.reads import read_version_range
 from evenstep.sync.schemas import PULL_PAGE_SIZE
 
 CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})\.(?P<version>[0-9]+)")
@@ -28,12 +28,13 @@ def parse_cursor(cursor: str, session: ActiveSession) -> int:
 def build_pull_json(session: ActiveSession, cursor: str) -> str:
     """Return the `PullResponse` JSON for the changes after `cursor`, or for all if it is empty."""
     version = parse_cursor(cursor, session) if cursor else 0
-    changes_json, change_count = "[]", 0
-    if version < session.sync_version:
-        changes_json, change_count, version = read_page(session.user_id, version)
-    if change_count < PULL_PAGE_SIZE:
-        # Skip the versions that were reserved for superseded changes.
-        version = max(version, session.sync_version)
-    has_more = change_count == PULL_PAGE_SIZE and version != session.sync_version
+    changes_json, latest_version = "[]", session.sync_version
+    if version < latest_version:
+        # A page is a range of versions, so its cost does not grow with the account. Versions that
+        # were overwritten leave gaps: a page can be short, or empty, although more follow.
+        page_end = version + PULL_PAGE_SIZE
+        changes_json, latest_version = read_version_range(session.user_id, version + 1, page_end)
+        version = min(page_end, latest_version)
+    has_more = version < latest_version
     next_cursor = f"{session.sync_epoch.hex}.{version}"
     return f'{{"changes":{changes_json},"cursor":"{next_cursor}","hasMore":{json.dumps(has_more)}}}'

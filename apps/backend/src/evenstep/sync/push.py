@@ -1,17 +1,18 @@
 """Validates, applies and answers a push, record by record."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from pydantic import ValidationError
 
+from evenstep.auth.sessions import list_session_ids
 from evenstep.database import db
 from evenstep.errors import InvalidInputError, collect_field_errors
 from evenstep.fields import MAX_TEXT_LENGTH, sanitize_text
-from evenstep.sync.events import notify_records_changed
+from evenstep.sync.events import notify_sessions
 from evenstep.sync.reads import read_stored_changes
 from evenstep.sync.record_types import RECORD_TYPES
-from evenstep.sync.schemas import Change, PushResult, SyncChange
+from evenstep.sync.schemas import Change, PushResult, RecordKey, SyncChange
 from evenstep.sync.versions import reserve_versions
 from evenstep.sync.writes import delete_orphaned_attachments, write_changes
 
@@ -64,25 +65,27 @@ def apply_changes(user_id: UUID, changes: Sequence[Change]) -> list[PushResult]:
     pushed = dict(zip(reserve_versions(user_id, len(changes)), changes, strict=True))
     written_versions = write_changes(user_id, pushed)
     may_orphan = any(change.deleted or change.record_type == "attachment" for change in changes)
-    orphan_keys = delete_orphaned_attachments(user_id) if may_orphan else set()
+    orphan_ids = delete_orphaned_attachments(user_id) if may_orphan else set()
     unwritten_changes = [
         change
         for version, change in pushed.items()
-        if version not in written_versions or change.key in orphan_keys
+        if version not in written_versions or change.id in orphan_ids
     ]
     stored_changes = read_stored_changes(user_id, unwritten_changes)
 
     if written_versions:
+        session_ids = list_session_ids(user_id)
         db.session.commit()
-        notify_records_changed(user_id)
+        notify_sessions(session_ids)
     else:
         # Releasing the reserved versions leaves every cursor current after a repeated push.
         db.session.rollback()
-    return [build_result(change, stored_changes.get(change.key)) for change in changes]
+    return [build_result(change, stored_changes) for change in changes]
 
 
-def build_result(change: Change, stored_change: SyncChange | None) -> PushResult:
+def build_result(change: Change, stored_changes: Mapping[RecordKey, SyncChange]) -> PushResult:
     record_type, record_id = change.key
+    stored_change = stored_changes.get((record_type, record_id))
     if stored_change is None or stored_change == change:
         return PushResult(record_type=record_type, id=record_id, status="applied")
     return PushResult(

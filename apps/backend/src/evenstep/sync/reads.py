@@ -1,20 +1,26 @@
 """Reads stored records as `SyncChange` JSON.
 
-PostgreSQL builds the JSON, which is several times faster than a pydantic model per row.
+PostgreSQL fills a JSON template for each row, which is faster than `row_to_json` and several
+times faster than a pydantic model. Text columns are always escaped by `to_json`.
 """
 
+import json
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
 from pydantic import TypeAdapter
 from pydantic.alias_generators import to_camel
+from sqlalchemy.orm import QueryableAttribute
 
+from evenstep.account.errors import AccountDeletedError
+from evenstep.account.models import User
 from evenstep.database import db
 from evenstep.sync.models import SyncedRecord, Tombstone
 from evenstep.sync.record_types import RECORD_TYPES, RecordType
-from evenstep.sync.schemas import PULL_PAGE_SIZE, Change, SyncChange
+from evenstep.sync.schemas import Change, RecordKey, SyncChange
 
 # The format of JavaScript's toISOString. Connections use the UTC time zone.
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
@@ -22,70 +28,78 @@ TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 change_adapter: TypeAdapter[SyncChange] = TypeAdapter(SyncChange)
 
 
-def build_json_object(**fields: Any) -> sa.ScalarSelect[Any]:
-    columns = [
-        (
-            sa.func.to_char(value, TIMESTAMP_FORMAT)
-            if isinstance(value.type, sa.DateTime)
-            else value
-        ).label(to_camel(name))
-        for name, value in fields.items()
-    ]
-    row = sa.select(*columns).correlate_except(None).subquery()
-    return sa.select(sa.func.row_to_json(row.table_valued())).scalar_subquery()
+def build_placeholder(column: QueryableAttribute[Any]) -> tuple[str, Any]:
+    """Return a `format` placeholder and its argument, which together encode `column` as JSON."""
+    if column.nullable:
+        return "%s", sa.func.coalesce(sa.func.to_json(column), sa.text("'null'"))
+    if isinstance(column.type, sa.DateTime):
+        return '"%s"', sa.func.to_char(column, TIMESTAMP_FORMAT)
+    if isinstance(column.type, sa.Uuid):
+        return '"%s"', column
+    if isinstance(column.type, sa.Integer | sa.Float):
+        return "%s", column
+    return "%s", sa.func.to_json(column)
+
+
+def build_template(fields: dict[str, Any]) -> tuple[str, list[Any]]:
+    """Return a `format` template and its arguments for an object of columns and constants."""
+    members, arguments = [], []
+    for name, value in fields.items():
+        if isinstance(value, dict):
+            template, nested_arguments = build_template(value)
+            arguments += nested_arguments
+        elif isinstance(value, QueryableAttribute):
+            template, argument = build_placeholder(value)
+            arguments.append(argument)
+        else:
+            template = json.dumps(value)
+        members.append(f'"{to_camel(name)}":{template}')
+    return "{" + ",".join(members) + "}", arguments
 
 
 def select_changes(model: type[SyncedRecord], **fields: Any) -> sa.Select[int, str]:
-    change = build_json_object(id=model.id, updated_at=model.updated_at, **fields)
-    return sa.select(model.version, sa.cast(change, sa.Text).label("json")).where(
-        model.user_id == sa.bindparam("user_id")
-    )
+    template, arguments = build_template({"id": model.id, "updated_at": model.updated_at, **fields})
+    change_json = sa.func.format(template, *arguments).label("json")
+    return sa.select(model.version, change_json).where(model.user_id == sa.bindparam("user_id"))
 
 
 def select_records(record_type: RecordType) -> sa.Select[int, str]:
     model = record_type.model
     data = {name: getattr(model, name) for name in record_type.data_column_names}
-    return select_changes(
-        model,
-        record_type=sa.literal(record_type.name),
-        deleted=sa.false(),
-        data=build_json_object(**data),
-    )
+    return select_changes(model, record_type=record_type.name, deleted=False, data=data)
 
 
 SELECT_TOMBSTONES = select_changes(
-    Tombstone, record_type=Tombstone.record_type, deleted=sa.true(), data=sa.null()
+    Tombstone, record_type=Tombstone.record_type, deleted=True, data=None
 )
 SELECT_RECORDS = {name: select_records(record_type) for name, record_type in RECORD_TYPES.items()}
 
 
-def select_page() -> sa.Select[str, int, int]:
+@cache
+def select_version_range() -> sa.Select[str, int]:
     changes = sa.union_all(SELECT_TOMBSTONES, *SELECT_RECORDS.values()).subquery()
-    page = (
-        sa.select(changes)
-        .where(changes.c.version > sa.bindparam("since_version"))
-        .order_by(changes.c.version)
-        .limit(PULL_PAGE_SIZE)
-        .subquery()
-    )
-    return sa.select(
-        sa.func.string_agg(page.c.json, ","), sa.func.count(), sa.func.max(page.c.version)
+    items = sa.select(
+        sa.func.aggregate_strings(changes.c.json, ",").aggregate_order_by(changes.c.version)
+    ).where(changes.c.version.between(sa.bindparam("first"), sa.bindparam("last")))
+    return sa.select(items.scalar_subquery(), User.sync_version).where(
+        User.id == sa.bindparam("user_id")
     )
 
 
-SELECT_PAGE = select_page()
+def read_version_range(user_id: UUID, first: int, last: int) -> tuple[str, int]:
+    """Return the JSON array of versions `first` to `last`, and the user's latest version.
+
+    One statement reads both, so they come from the same snapshot.
+    """
+    parameters = {"user_id": user_id, "first": first, "last": last}
+    row = db.session.connection().execute(select_version_range(), parameters).first()
+    if row is None:
+        raise AccountDeletedError
+    items, latest_version = row
+    return f"[{items or ''}]", latest_version
 
 
-def read_page(user_id: UUID, since_version: int) -> tuple[str, int, int]:
-    """Return the next changes as a JSON array, their count and their highest version."""
-    parameters = {"user_id": user_id, "since_version": since_version}
-    items, count, last_version = db.session.connection().execute(SELECT_PAGE, parameters).one()
-    return f"[{items or ''}]", count, last_version or since_version
-
-
-def read_stored_changes(
-    user_id: UUID, changes: Sequence[Change]
-) -> dict[tuple[str, str], SyncChange]:
+def read_stored_changes(user_id: UUID, changes: Sequence[Change]) -> dict[RecordKey, SyncChange]:
     """Return the stored state of each record in `changes`, by key."""
     if not changes:
         return {}

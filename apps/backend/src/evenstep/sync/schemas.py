@@ -20,6 +20,8 @@ from evenstep.sync import record_schemas
 MAX_PUSH_SIZE = 500
 PULL_PAGE_SIZE = 1000
 
+RecordKey = tuple[str, str]
+
 
 class Change(ApiModel):
     record_type: str
@@ -36,7 +38,7 @@ class Change(ApiModel):
         return data
 
     @property
-    def key(self) -> tuple[str, str]:
+    def key(self) -> RecordKey:
         return self.record_type, str(self.id)
 
 

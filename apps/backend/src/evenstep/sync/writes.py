@@ -100,8 +100,8 @@ def write_changes(user_id: UUID, changes: ChangesByVersion) -> set[int]:
     return written_versions
 
 
-def delete_orphaned_attachments(user_id: UUID) -> set[tuple[str, str]]:
-    """Delete the attachments of deleted flares, and return their keys."""
+def delete_orphaned_attachments(user_id: UUID) -> set[UUID]:
+    """Delete the attachments of deleted flares, and return their ids."""
     orphans = db.session.execute(
         sa.select(Attachment.id, Tombstone.updated_at).where(
             Attachment.user_id == user_id,
@@ -119,4 +119,4 @@ def delete_orphaned_attachments(user_id: UUID) -> set[tuple[str, str]]:
     if deletions:
         versions = reserve_versions(user_id, len(deletions))
         write_changes(user_id, dict(zip(versions, deletions, strict=True)))
-    return {deletion.key for deletion in deletions}
+    return {deletion.id for deletion in deletions}
