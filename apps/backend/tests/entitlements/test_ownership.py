@@ -1,7 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
 
 import pytest
 
+from dev.fake_receipt_verifier import FakeReceiptVerifier
+from evenstep.database import db
+from evenstep.entitlements.verifier import Store
 from tests.support.premium import build_fake_receipt, get_premium_status, post_receipt
 
 
@@ -22,8 +26,18 @@ def test_subscription_cannot_unlock_a_second_account(device, create_device):
     assert (get_premium_status(device), get_premium_status(other_device)) == ("active", "none")
 
 
-def test_concurrent_claims_unlock_exactly_one_account(create_device):
+def test_concurrent_claims_unlock_exactly_one_account(create_device, services):
     devices = [create_device() for _ in range(8)]
+    barrier = Barrier(len(devices), timeout=20)
+
+    class SynchronizedVerifier(FakeReceiptVerifier):
+        def verify_receipt(self, receipt):
+            # Opening a connection takes longer than a claim, which would serialize the claims.
+            db.session.connection()
+            barrier.wait()
+            return super().verify_receipt(receipt)
+
+    services.receipt_verifiers[Store.APP_STORE] = SynchronizedVerifier()
 
     with ThreadPoolExecutor(len(devices)) as executor:
         responses = executor.map(lambda device: post_receipt(device, build_fake_receipt()), devices)
