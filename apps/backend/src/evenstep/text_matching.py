@@ -3,7 +3,6 @@
 import re
 import unicodedata
 from collections.abc import Sequence
-from typing import NamedTuple
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -14,19 +13,14 @@ MIN_SIMILARITY = 0.69
 COMBINING_MARK = re.compile(r"[\u0300-\u036f]")
 
 
-class SimilarChoice(NamedTuple):
-    choice_index: int
-    similarity: float
-
-
 def fold_text(text: str) -> str:
     """Return `text` in lowercase, without accents."""
     return COMBINING_MARK.sub("", unicodedata.normalize("NFKD", text)).lower()
 
 
-def find_similar(text: str, choices: Sequence[str]) -> list[SimilarChoice]:
-    """Return up to five `choices` that `text` may misspell: the best first, then the earliest."""
+def find_similar_indexes(text: str, choices: Sequence[str]) -> list[int]:
+    """Return the indexes of up to five `choices` that `text` may misspell, the best first."""
     matches = process.extract(
         text, choices, scorer=OSA.normalized_similarity, score_cutoff=MIN_SIMILARITY, limit=5
     )
-    return [SimilarChoice(index, similarity) for _, similarity, index in matches]
+    return [index for _, _, index in matches]

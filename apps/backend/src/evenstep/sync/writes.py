@@ -11,11 +11,13 @@ from sqlalchemy.dialects.postgresql import distinct_on, insert
 
 from evenstep.database import db
 from evenstep.sync.models import Attachment, SyncedRecord, Tombstone
-from evenstep.sync.record_types import RECORD_TYPES, SYNC_COLUMN_NAMES, RecordType
+from evenstep.sync.record_types import RECORD_TYPES, RecordType
 from evenstep.sync.schemas import AttachmentChange, Change
 from evenstep.sync.versions import reserve_versions
 
 ChangesByVersion = Mapping[int, Change]
+
+USER_ID = sa.bindparam("owner_id", type_=sa.Uuid)
 
 
 def build_precedence(columns: Any, data_names: list[str]) -> sa.Tuple:
@@ -29,24 +31,24 @@ def build_upsert(
 ) -> sa.Executable:
     """Build a last-write-wins upsert of the JSON array `rows` that returns the written versions."""
     table = db.metadata.tables[model.__tablename__]
-    names = SYNC_COLUMN_NAMES + data_names
+    names = ["id", "version", "updated_at", *data_names]
     pushed = (
         sa.func.json_to_recordset(sa.bindparam("rows"))
         .table_valued(*(sa.column(name, table.c[name].type) for name in names))
         .render_derived("pushed", with_types=True)
     )
     # An upsert cannot write a row twice, so only a repeated record's latest revision is kept.
-    key = [pushed.c[column.name] for column in table.primary_key]
+    key = [pushed.c[column.name] for column in table.primary_key if column.name in names]
     latest_revisions = (
-        sa.select(pushed)
+        sa.select(USER_ID, pushed)
         .where(*conditions)
         .ext(distinct_on(*key))
         .order_by(*key, build_precedence(pushed.c, data_names).desc())
     )
-    statement = insert(table).from_select(names, latest_revisions)
+    statement = insert(table).from_select(["user_id", *names], latest_revisions)
     return statement.on_conflict_do_update(
         constraint=table.primary_key,
-        set_={name: statement.excluded[name] for name in ["version", "updated_at", *data_names]},
+        set_={name: statement.excluded[name] for name in names},
         where=build_precedence(statement.excluded, data_names)
         > build_precedence(table.c, data_names),
     ).returning(table.c.version)
@@ -55,7 +57,7 @@ def build_upsert(
 @cache
 def build_record_upsert(record_type: RecordType) -> sa.Executable:
     has_tombstone = sa.exists().where(
-        Tombstone.user_id == sa.literal_column("pushed.user_id"),
+        Tombstone.user_id == USER_ID,
         Tombstone.id == sa.literal_column("pushed.id"),
         Tombstone.record_type == record_type.name,
     )
@@ -66,9 +68,8 @@ def build_record_upsert(record_type: RecordType) -> sa.Executable:
 UPSERT_TOMBSTONES = build_upsert(Tombstone, ["record_type"])
 
 
-def build_row(user_id: UUID, version: int, change: Change) -> dict[str, Any]:
+def build_row(version: int, change: Change) -> dict[str, Any]:
     return {
-        "user_id": user_id,
         "id": change.id,
         "version": version,
         "updated_at": change.updated_at,
@@ -77,8 +78,9 @@ def build_row(user_id: UUID, version: int, change: Change) -> dict[str, Any]:
 
 
 def execute_upsert(statement: sa.Executable, user_id: UUID, changes: ChangesByVersion) -> set[int]:
-    rows = [build_row(user_id, version, change) for version, change in changes.items()]
-    return set(db.session.connection().scalars(statement, {"rows": to_json(rows).decode()}).all())
+    rows = [build_row(version, change) for version, change in changes.items()]
+    parameters = {"owner_id": user_id, "rows": to_json(rows).decode()}
+    return set(db.session.connection().scalars(statement, parameters).all())
 
 
 def write_changes(user_id: UUID, changes: ChangesByVersion) -> set[int]:
