@@ -36,6 +36,8 @@
     - foods that raise uric acid
     - what should I cut out of my diet
     - which foods are off limits
+    - which foods trigger gout
+    - what food and drink should I avoid with high uric acid
   keywords:
     - foods to avoid
     - worst foods
@@ -59,6 +61,10 @@
     - is lifestyle enough to fix gout
     - do I need drugs if I eat right
     - beat gout without tablets
+    - I don't want allopurinol, can diet and exercise do it
+    - can gout be controlled by diet only
+    - can I avoid taking allopurinol by changing my lifestyle
+    - diet or medication for gout
   keywords:
     - diet alone
     - without medicine
@@ -198,6 +204,7 @@
     - how many litres of fluid should I have
     - does staying hydrated prevent attacks
     - is alkaline or sparkling water good for gout
+    - will drinking more water lower uric acid
   keywords:
     - water
     - hydration
@@ -357,6 +364,7 @@
     - do I have to give up meat
     - how much meat is ok
     - which meat is best for gout
+    - which meats are lowest in purines
   keywords:
     - red meat
     - meat
@@ -548,6 +556,7 @@
     - which veggies are safe
     - are salad greens ok
     - cabbage carrots onions gout
+    - which vegetables are high in purines
   keywords:
     - vegetables
     - spinach
@@ -776,6 +785,10 @@
     - can I have an occasional drink
     - alcohol and uric acid
     - gout after a night of heavy drinking
+    - how much alcohol can I have with gout
+    - does alcohol cause gout
+    - will stopping alcohol stop my gout
+    - can I drink alcohol during a flare
   keywords:
     - alcohol
     - drinking
@@ -799,6 +812,9 @@
     - is light beer any better
     - ale stout or ipa with gout
     - why is beer the worst
+    - can I ever drink beer again
+    - which beer has the least purines
+    - can I drink beer with gout
   keywords:
     - beer
     - lager
@@ -1076,6 +1092,8 @@
     - black cherry concentrate for attacks
     - are cherries a cure
     - montmorency cherry supplement
+    - how much cherry juice should I drink
+    - can I take cherry juice with allopurinol
   keywords:
     - cherries
     - cherry juice
@@ -1287,6 +1305,7 @@
     - quercetin or bromelain
     - probiotics for uric acid
     - is a multivitamin ok with gout
+    - can vitamins or supplements cause gout
   keywords:
     - supplements
     - vitamins
@@ -1362,6 +1381,7 @@
     - does diet still matter if I take medication
     - can I eat meat and seafood again on allopurinol
     - what can I eat now that I take allopurinol
+    - can I eat normally now that my uric acid is low
   keywords:
     - diet on allopurinol
     - eat normally

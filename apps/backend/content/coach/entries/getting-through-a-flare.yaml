@@ -27,6 +27,7 @@
     - gout symptoms
     - is it normal for the joint to be red hot and throbbing
     - describe gout pain
+    - is gout a burning or stabbing pain
   keywords:
     - symptoms
     - feel like
@@ -55,6 +56,11 @@
     - day 9 and still limping, when does it end
     - how long does gout last with treatment
     - how long does gout pain last
+    - how long will this attack last
+    - how long does gout usually last
+    - how long until the gout clears up
+    - how long does it take to get over gout
+    - how long does gout in the knee or foot last
   keywords:
     - how long flare
     - flare last
@@ -97,6 +103,8 @@
     - gout wakes me up in the middle of the night why
     - attacks in the early morning
     - nighttime flare reason
+    - why do attacks happen while I'm asleep
+    - why does gout hurt more at night
   keywords:
     - at night
     - nighttime
@@ -165,6 +173,9 @@
     - what's the longest an attack can last
     - why is this flare lasting so long
     - still in pain after two weeks of gout
+    - gout in my foot for 3 weeks and it's still swollen, what now
+    - my gout is not going away
+    - why won't this flare clear up
   keywords:
     - lasted weeks
     - won’t go away
@@ -190,6 +201,9 @@
     - pain has gone but my foot is still swollen a month later
     - can't bend my toe since the attack
     - toe still red or purple after the flare
+    - low level ache in my toe between attacks
+    - is it normal to still have pain after a flare
+    - how long does the soreness last after an attack is over
   keywords:
     - lingering
     - still sore
@@ -214,6 +228,7 @@
     - multiple joints flaring at the same time
     - polyarticular gout
     - pain jumped to the other foot
+    - can gout spread to other joints
   keywords:
     - multiple joints
     - both feet
@@ -332,6 +347,7 @@
     - what works for you in an attack
     - how do I deal with a flare at home
     - I feel an attack coming on, what should I do
+    - first ever flare, what do I do
   keywords:
     - having a flare
     - flare right now
@@ -355,6 +371,11 @@
     - medicine for gout pain
     - which drugs treat an attack
     - what to take for gout
+    - what can I take for the pain during an attack
+    - which medication is used for an acute attack
+    - how do you treat a gout flare up
+    - what is the first line treatment for a flare
+    - what do I take when gout flares
   keywords:
     - flare treatment
     - treat attack
@@ -382,6 +403,9 @@
     - what helps gout pain
     - how to stop an attack quickly
     - how to cure gout fast
+    - how to relieve gout pain at home
+    - how do I get rid of an attack
+    - how can I reduce gout swelling and inflammation
   keywords:
     - pain relief
     - fast relief
@@ -560,6 +584,9 @@
     - can allopurinol be taken during an attack
     - should I take my uric acid medicine when I have a flare
     - will allopurinol make this attack worse if I keep taking it
+    - having a flare, should I stop my allopurinol
+    - is it safe to take allo while I have gout pain
+    - my doctor said to stop allopurinol until the attack is over
   keywords:
     - allopurinol during flare
     - febuxostat during flare
@@ -585,6 +612,8 @@
     - does allopurinol help an acute attack
     - will allopurinol take the pain away
     - is allopurinol a painkiller
+    - does allopurinol work once an attack has started
+    - can allopurinol treat a flare
   keywords:
     - extra allopurinol
     - more allopurinol
@@ -629,6 +658,9 @@
     - ibuprofen does nothing for my gout
     - prednisone not helping
     - still in pain after finishing my colchicine
+    - tried colchicine and naproxen and it's still painful
+    - what if steroids don't work for gout
+    - why isn't my gout responding to medication
   keywords:
     - not helping
     - no better
@@ -650,6 +682,7 @@
     - first ever gout attack do i need an appointment
     - can i manage a flare at home or go in
     - at what point do i phone the doctor
+    - should I go to the doctor for gout
   keywords:
     - see a doctor
     - call the doctor
@@ -693,6 +726,8 @@
     - how long until steroids help the attack
     - how quickly does indomethacin work
     - how long for flare meds to take effect
+    - how long does naproxen take to work on gout
+    - how long before prednisone helps
   keywords:
     - prednisone kick in
     - naproxen kick in
@@ -975,6 +1010,8 @@
     - things that make gout act up
     - what makes gout worse
     - what should I avoid with gout
+    - what causes a gout attack
+    - why does gout flare up suddenly
   keywords:
     - triggers
     - set off
@@ -997,6 +1034,7 @@
     - can anxiety bring on gout
     - emotional upset and gout
     - is worry making my gout flare
+    - can lack of sleep trigger gout
   keywords:
     - stress
     - stressful
@@ -1017,6 +1055,7 @@
     - flare after twisting my ankle
     - does trauma to a joint bring on gout
     - bumped my foot and it flared
+    - can an injury cause gout
   keywords:
     - injury trigger
     - stubbed
@@ -1039,6 +1078,7 @@
     - flare every time i get a cold
     - does a virus or infection bring on gout
     - got gout after a stomach bug
+    - can an infection cause a flare
   keywords:
     - illness trigger
     - after flu
@@ -1148,6 +1188,9 @@
     - how do I lower my risk of gout
     - what can I do to avoid another attack
     - can gout be prevented
+    - what can I do to stop gout coming back
+    - how do I stop getting gout
+    - how to reduce gout attacks
   keywords:
     - prevent flares
     - prevention
@@ -1194,6 +1237,8 @@
     - how does gout progress
     - what happens if uric acid stays high
     - what if I don't take medicine for gout
+    - what are the long term effects of gout
+    - what can gout lead to
   keywords:
     - untreated
     - complications
@@ -1240,6 +1285,8 @@
     - attacks every month now
     - used to be once a year now its constant
     - recurring gout again and again
+    - why am I getting so many attacks
+    - another flare right after the last one
   keywords:
     - more frequent
     - keep getting flares

@@ -40,6 +40,12 @@
     - how many flares a year before you need a preventative
     - do I really need allopurinol
     - should I start allopurinol
+    - at what point should I consider allopurinol
+    - 3 attacks in 2 years, should I be on preventive medication
+    - when do you need long term medicine for gout
+    - I keep getting attacks, should I ask for allopurinol
+    - is medication necessary for gout
+    - when is allopurinol prescribed
   keywords:
     - need daily medicine
     - should I go on allopurinol
@@ -109,6 +115,8 @@
     - allopurinol without ever having a flare
     - my uric acid is 8 with no symptoms
     - does hyperuricemia need treatment
+    - blood test shows high uric acid but I have no pain, do I need medicine
+    - can you have high uric acid and no gout
   keywords:
     - no symptoms
     - asymptomatic
@@ -179,6 +187,8 @@
     - what level prevents attacks
     - what is a safe uric acid number
     - what level do crystals dissolve at
+    - what uric acid level do I need to stop getting gout
+    - what level should I keep my uric acid at
   keywords:
     - goal
     - target level
@@ -348,6 +358,14 @@
     - is a flare normal when starting treatment
     - constant flares since starting uloric
     - why does lowering uric acid trigger attacks
+    - does gout get worse before it improves on allopurinol
+    - just started 100 mg of allo and now my joints hurt, is that expected
+    - allopurinol is making my gout worse
+    - can starting allopurinol bring on an attack
+    - got gout a week after starting allopurinol, what do I do
+    - why do I have more pain since taking febuxostat
+    - is it normal to flare in the first month of allo
+    - does increasing the dose cause a flare
   keywords:
     - flare after starting
     - allopurinol worse
@@ -370,6 +388,8 @@
     - will the flares ever settle on urate lowering therapy
     - how long until im flare free on medication
     - what to expect in the first year of treatment
+    - how long do flares continue after starting allopurinol
+    - when does it get better after starting allo
   keywords:
     - when flares stop
     - first year
@@ -413,6 +433,8 @@
     - is it ok to begin urate lowering mid attack
     - how soon after an attack can I start uric acid tablets
     - why can't you start allopurinol in an acute attack
+    - when is the right time to begin allopurinol
+    - toe is still sore, should I start allo now or wait
   keywords:
     - start during flare
     - when to start allopurinol
@@ -434,6 +456,8 @@
     - do i need cover while starting allo
     - wasnt given anything to prevent flares with my new tablets
     - naproxen as prophylaxis when starting febuxostat
+    - what can prevent flares in the first months of allopurinol besides colchicine
+    - how do I start allopurinol without getting an attack
   keywords:
     - prophylaxis
     - prevent early flares
@@ -455,6 +479,8 @@
     - doctor prescribed both allopurinol and colcrys
     - colchicine with febuxostat
     - do i really need both tablets
+    - do I need colchicine when I start allopurinol
+    - can I take colchicine while on allopurinol
   keywords:
     - colchicine and allopurinol together
     - colchicine with febuxostat
@@ -476,6 +502,7 @@
     - prednisone while on allopurinol
     - painkillers with febuxostat
     - is indomethacin ok with my daily gout tablet
+    - can I take aleve or advil if I'm on allopurinol
   keywords:
     - ibuprofen with allopurinol
     - naproxen with allopurinol
@@ -499,6 +526,7 @@
     - been on colchicine for a year should i still be
     - how long do I stay on colchicine after starting allopurinol
     - can colchicine be used to prevent attacks
+    - long term effects of daily colchicine
   keywords:
     - daily colchicine
     - long-term colchicine
@@ -549,6 +577,13 @@
     - will I always need medication for gout
     - how many months should I take zyloric 100 mg
     - why is treatment lifelong
+    - do I need medicine for the rest of my life to control gout
+    - how long should I take febuxostat 80 mg
+    - how long do people stay on allopurinol
+    - do I need to take uric acid tablets lifelong
+    - is gout treatment permanent
+    - how long will I need this medicine
+    - on allopurinol for 2 years, how much longer must I continue
   keywords:
     - for life
     - forever
@@ -578,6 +613,13 @@
     - I feel fine so why keep taking daily tablets
     - how do I stop allopurinol safely
     - should I discontinue my gout medication
+    - can medication be stopped once uric acid is under control
+    - can I stop allopurinol
+    - haven't had a flare in 5 years, do I still need allo
+    - can I come off my gout tablets
+    - should I keep taking allopurinol if my levels are normal
+    - has anyone been able to quit allopurinol
+    - can I stop febuxostat now that my level is good
   keywords:
     - stop allopurinol
     - quit
@@ -627,6 +669,10 @@
     - take allo every other day
     - reduce febuxostat after hitting target
     - is there a smaller maintenance dose
+    - can I drop my allopurinol from 300 to 200 mg
+    - can I reduce my allopurinol
+    - is it ok to decrease the febuxostat dose
+    - can I take a smaller dose of allo now that my uric acid is low
   keywords:
     - reduce dose
     - cut in half
@@ -653,6 +699,8 @@
     - what happens if I skip a gout pill
     - will missing one dose cause a flare
     - ran out of allopurinol for a few days
+    - I haven't taken my allo for a few days
+    - what if I forget a dose
   keywords:
     - missed dose
     - forgot allopurinol
@@ -694,6 +742,8 @@
     - restart at my old dose
     - going back on febuxostat after stopping
     - resume gout tablets after a gap
+    - off allopurinol for 6 months, do I start at a low dose again
+    - stopped my allo and want to start taking it again
   keywords:
     - restart
     - start again

@@ -69,6 +69,8 @@
     - does celebrex help a flare
     - etoricoxib arcoxia gout
     - is indometacin a painkiller
+    - is indomethacin good for gout
+    - can I take meloxicam for gout
   keywords:
     - indomethacin
     - Indocin
@@ -113,6 +115,8 @@
     - anything without a prescription for an attack
     - what can i get at the chemist for gout pain
     - non prescription gout relief
+    - which painkiller is best for gout
+    - what pain reliever can I take for gout
   keywords:
     - over the counter
     - OTC
@@ -139,6 +143,9 @@
     - nsaid dosage
     - how long do I continue naproxen after the pain eases
     - is 800 mg of ibuprofen ok for gout
+    - how much naproxen for an attack
+    - how much ibuprofen should I take for gout
+    - indomethacin dose for gout
   keywords:
     - ibuprofen dose
     - naproxen dose
@@ -185,6 +192,7 @@
     - do i need a stomach protector with anti inflammatories
     - heartburn from indomethacin
     - ppi with nsaid
+    - can naproxen cause stomach bleeding
   keywords:
     - NSAID stomach
     - ulcer
@@ -383,6 +391,10 @@
     - what kind of drug is colchicine, a steroid or an nsaid
     - doctor gave me colchicine, should I take it
     - is colchicine effective for an attack
+    - is colchicine an anti-inflammatory
+    - is colcrys the same as colchicine
+    - is colchicine a steroid
+    - can I use colchicine for gout
   keywords:
     - colchicine
     - Colcrys
@@ -432,6 +444,10 @@
     - do I take colchicine with or after food
     - colchicine instructions
     - how far apart should colchicine doses be
+    - what is the right way to take colchicine
+    - how much colchicine for a flare
+    - can I take 3 colchicine in one day
+    - what is the recommended dose of colchicine
   keywords:
     - colchicine dose
     - how many colchicine
@@ -476,6 +492,7 @@
     - took colchicine this morning when will i feel better
     - how quickly does colchicine relieve pain
     - colchicine onset time
+    - how long before colchicine helps
   keywords:
     - colchicine kick in
     - colchicine time to work
@@ -498,6 +515,8 @@
     - risks of taking colchicine
     - can colchicine cause tiredness, headache or hair loss
     - is colchicine toxic
+    - is colchicine bad for you
+    - who should not take colchicine
   keywords:
     - colchicine side effects
     - colchicine safe
@@ -520,6 +539,8 @@
     - stomach cramps on colcrys
     - colchicine makes me nauseous
     - should i take imodium with colchicine
+    - does colchicine cause diarrhea
+    - how do I stop the diarrhea from colchicine
   keywords:
     - colchicine diarrhea
     - colchicine vomiting
@@ -586,6 +607,8 @@
     - paxlovid with colchicine
     - is colchicine ok with my other meds
     - antifungal or cyclosporine with colcrys
+    - can I take colchicine with my blood pressure tablets
+    - is colchicine ok with warfarin or metformin
   keywords:
     - colchicine interactions
     - verapamil
@@ -674,6 +697,7 @@
     - i have liver problems can i take colcrys
     - colchicine on dialysis
     - low kidney function and colchicine
+    - can colchicine damage the liver or kidneys
   keywords:
     - colchicine kidney
     - colchicine liver
@@ -758,6 +782,7 @@
     - steroids make me so hungry
     - is a week of prednisone safe
     - indigestion from steroid tablets
+    - is prednisone bad for you
   keywords:
     - steroid side effects
     - prednisone side effects
@@ -780,6 +805,8 @@
     - can i stop prednisone early if the pain is gone
     - do i have to taper prednisolone
     - should i take steroids in the morning with food
+    - how long should I take prednisone for gout
+    - is 20 mg of prednisone enough for a flare
   keywords:
     - prednisone dose
     - taper
@@ -844,6 +871,7 @@
     - can i take leftover prednisone
     - third round of steroids this year is that bad
     - how often can I have prednisone for gout
+    - can prednisone make gout worse afterward
   keywords:
     - rebound
     - after prednisone
@@ -866,6 +894,13 @@
     - steroids or nsaids for a gout attack
     - whats the most effective drug for a flare
     - how does the doctor pick between them
+    - colchicine or indomethacin
+    - ibuprofen or colchicine for an attack
+    - prednisone or naproxen
+    - which is faster, steroids or colchicine
+    - is colchicine better than an nsaid
+    - what is the best medicine for a gout attack
+    - best medication for gout pain
   keywords:
     - best flare medicine
     - colchicine or prednisone
@@ -888,6 +923,8 @@
     - prednisone and colchicine at the same time
     - is it ok to mix indomethacin and colcrys
     - two medicines for one bad attack
+    - can I take aleve or advil while on colchicine
+    - can I take prednisone with colchicine
   keywords:
     - combine
     - colchicine and ibuprofen

@@ -78,6 +78,8 @@
     - can tophi be reversed without surgery
     - will the lump on my toe go once uric acid is lowered
     - how to treat tophi on my fingers
+    - will tophi go away with medication
+    - can tophi go away on their own
   keywords:
     - tophi
     - get rid of
@@ -125,6 +127,7 @@
     - will tophi come back after excision
     - can I have the lump on my elbow removed
     - should I get tophi cut out
+    - can gout lumps be cut out
   keywords:
     - surgery
     - removal
@@ -172,6 +175,8 @@
     - when will the urate deposits be gone
     - can crystals be dissolved
     - how many years to clear the buildup
+    - how long on allopurinol until the crystals are gone
+    - what dissolves uric acid crystals
   keywords:
     - crystals
     - dissolve
@@ -200,6 +205,9 @@
     - once you get gout do you have it for life
     - permanent cure for high uric acid
     - can allopurinol cure gout
+    - can gout go away permanently
+    - will I always have gout
+    - how do I get rid of gout
   keywords:
     - cure
     - curable

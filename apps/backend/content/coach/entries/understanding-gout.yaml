@@ -73,6 +73,9 @@
     - most common place for gout
     - can gout affect joints other than the big toe
     - which joint is most commonly affected
+    - can you get gout anywhere other than the feet
+    - does gout only affect the feet
+    - can gout be all over the body
   keywords:
     - which joints
     - where
@@ -204,6 +207,10 @@
     - how do you manage gout
     - what can be done about gout
     - is gout treatable
+    - what is the treatment for chronic gout
+    - what is the best medicine for gout
+    - what helps gout
+    - what can I take for gout
   keywords:
     - gout treatment
     - treatment options
@@ -356,6 +363,9 @@
     - where does gout come from
     - reason for gout
     - how does gout develop
+    - what is the main cause of gout
+    - is gout caused by diet
+    - does uric acid cause gout
   keywords:
     - cause of gout
     - root cause
@@ -471,6 +481,8 @@
     - quickest way to wash crystals out
     - how does uric acid leave the body
     - can i sweat out urate
+    - how do I get rid of uric acid in my body
+    - how to remove uric acid from the body
   keywords:
     - flush
     - detox
@@ -682,6 +694,10 @@
     - possible gout
     - big toe joint pain, what could it be
     - my knee swelled up overnight, could this be gout
+    - swollen painful ankle with no injury, do I have gout
+    - how do I know if I have gout in my foot
+    - sharp pain in my big toe when I walk
+    - my toe is swollen and red, what is it
   keywords:
     - is this gout
     - do I have gout
@@ -704,6 +720,8 @@
     - is there a test for gout
     - how will the gp diagnose it
     - how do i get checked for gout
+    - how can I find out for sure that it's gout
+    - which blood test is for gout
   keywords:
     - diagnose
     - diagnosis
@@ -729,6 +747,9 @@
     - can you have a flare with low uric acid
     - gout symptoms but normal levels
     - do you need high uric acid to have gout
+    - blood test was negative for gout but my toe is swollen and painful
+    - why do I have gout when my uric acid isn't high
+    - can uric acid be normal in an attack
   keywords:
     - normal uric acid
     - normal result
@@ -859,6 +880,7 @@
     - difference between RA and gout
     - could psoriatic arthritis be mistaken for gout
     - wear and tear or gout how to know
+    - can you have gout and osteoarthritis together
   keywords:
     - rheumatoid
     - osteoarthritis
@@ -907,6 +929,7 @@
     - gout or something else
     - could another disease cause these symptoms
     - what other conditions feel like gout
+    - is it gout or could it be something else
   keywords:
     - mistaken for gout
     - misdiagnosed

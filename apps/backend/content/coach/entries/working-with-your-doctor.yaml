@@ -164,6 +164,8 @@
     - wait two weeks before blood test?
     - why is uric acid lower during an attack
     - does the level go up or down in a flare
+    - when is the best time to have a uric acid test
+    - can I get my level checked during a flare
   keywords:
     - when to test
     - after flare
@@ -197,6 +199,11 @@
     - urate 0.50 mmol/l, is that high
     - how high is too high for uric acid
     - is 7 a normal uric acid
+    - what should a normal uric acid be
+    - my uric acid is 7.2
+    - uric acid 450
+    - what level of uric acid causes gout
+    - what does a high uric acid result mean
   keywords:
     - result
     - level
@@ -290,6 +297,8 @@
     - my meter doesn't match the lab
     - are urate test strips reliable
     - self testing device for UA
+    - which uric acid meter is best
+    - where can I buy a uric acid tester
   keywords:
     - home meter
     - home test
@@ -313,6 +322,8 @@
     - is the UA test done fasting
     - coffee before gout blood work
     - what does a uric acid test involve
+    - is fasting needed for serum uric acid
+    - does a uric acid test need an empty stomach
   keywords:
     - fast before test
     - prepare for test
@@ -334,6 +345,7 @@
     - why liver function tests for gout
     - which blood tests besides uric acid
     - what blood tests are needed while on allopurinol
+    - do I need liver and kidney tests while taking allopurinol
   keywords:
     - egfr
     - creatinine
@@ -359,6 +371,9 @@
     - cyclosporine or levodopa and gout
     - can omeprazole, antibiotics or antidepressants cause gout
     - which medications increase uric acid
+    - can omeprazole raise uric acid
+    - which tablets push uric acid up
+    - can antibiotics cause gout
   keywords:
     - medicines that raise
     - drug-induced
@@ -407,6 +422,7 @@
     - lisinopril or amlodipine and uric acid
     - beta blockers and gout
     - should I change my hypertension meds because of gout
+    - can blood pressure medication cause gout
   keywords:
     - blood pressure medicine
     - losartan
@@ -559,6 +575,7 @@
     - is it time for rheumatology
     - should my gp refer me
     - my gout is out of control, do I need an expert
+    - should I see a rheumatologist or stay with my gp
   keywords:
     - rheumatologist
     - specialist

@@ -16,6 +16,8 @@
     - does allopurinol get rid of crystals
     - is allopurinol good for gout
     - does allopurinol lower uric acid
+    - is allo a steroid
+    - is allo a diuretic
   keywords:
     - allopurinol
     - zyloprim
@@ -50,6 +52,15 @@
     - are side effects worse on a higher dose of allo
     - what to expect on allopurinol
     - who should not take allopurinol
+    - side effects of allopurinol 300 mg
+    - been on allo for 3 months and don't feel right, could it be the tablets
+    - what does allopurinol do to your body
+    - can allopurinol harm me
+    - worried about taking allopurinol
+    - is allopurinol well tolerated
+    - is allopurinol safe for older people
+    - how common are side effects with allo
+    - can allopurinol make you ill
   keywords:
     - allopurinol
     - side effects
@@ -79,6 +90,11 @@
     - is my allopurinol dose too low
     - what's the right dose of allopurinol for a uric acid of 9
     - lowest effective dose of allopurinol
+    - what dose of allopurinol should I start on
+    - is 300 mg too high to start allopurinol
+    - can I take 200 mg of allopurinol
+    - recommended allopurinol dose for gout
+    - how many allopurinol can I take a day
   keywords:
     - allopurinol
     - dose
@@ -105,6 +121,8 @@
     - how quickly can the allopurinol dose be increased
     - going from 100 to 200 mg of allo
     - do I need a higher dose of allopurinol
+    - should I increase my allopurinol from 100 to 300 mg
+    - when should the dose of allo be raised
   keywords:
     - allopurinol
     - increase
@@ -132,6 +150,11 @@
     - when will I feel better on allopurinol
     - how much will allopurinol lower my level
     - how do I know that allopurinol is working
+    - how long does allo take to get into your system
+    - how long does it take allopurinol to lower uric acid
+    - does allopurinol work right away
+    - how many weeks before allo helps
+    - how long does allopurinol take to prevent attacks
   keywords:
     - allopurinol
     - take to work
@@ -161,6 +184,11 @@
     - once a day or split the allo dose
     - do I need to drink lots of water with allopurinol
     - does allopurinol have to be taken at the same time each day
+    - should I take allo in the morning or the evening
+    - can I take allopurinol with milk or coffee
+    - can I crush or split allopurinol tablets
+    - what is the best way to take allopurinol
+    - can I take allopurinol twice a day
   keywords:
     - allopurinol
     - morning
@@ -185,6 +213,10 @@
     - is allopurinol hard on the kidneys
     - low egfr and allopurinol
     - zyloprim in renal impairment
+    - can long term allopurinol affect my kidneys
+    - does allopurinol help or protect kidney function
+    - creatinine is up since starting allo
+    - can allopurinol cause kidney failure or stones
   keywords:
     - allopurinol
     - kidneys
@@ -208,6 +240,8 @@
     - dizziness from allopurinol
     - does zyloprim cause fatigue
     - lightheaded and groggy on allopurinol
+    - brain fog and feeling sluggish on allo
+    - is tiredness a side effect of allopurinol
   keywords:
     - allopurinol
     - sleepy
@@ -233,6 +267,7 @@
     - allopurinol bloating and gas
     - loose stools on allopurinol
     - stomach pain from allo
+    - is diarrhea or constipation a side effect of allopurinol
   keywords:
     - allopurinol
     - upset stomach
@@ -266,6 +301,16 @@
     - does allopurinol cause memory loss or ringing ears
     - can allopurinol cause weight loss
     - cough or sweating from allo
+    - can allopurinol cause swollen ankles or legs
+    - does allo raise blood sugar
+    - does allopurinol cause impotence
+    - is hair loss a side effect of allopurinol
+    - is weight gain a side effect of allo
+    - can allopurinol cause depression
+    - numbness or tingling since starting allopurinol
+    - is back pain or stiffness a side effect of allopurinol
+    - does allopurinol make you sensitive to the sun
+    - does allopurinol affect male fertility
   keywords:
     - allopurinol
     - weight gain
@@ -311,6 +356,10 @@
     - is daily allopurinol bad for you in the long run
     - long term side effects of allopurinol
     - is it safe to take gout medicine for life
+    - does taking allopurinol for many years damage the body
+    - what happens if you take allopurinol for a long time
+    - can I take allopurinol every day safely
+    - are there risks to staying on allo forever
   keywords:
     - allopurinol
     - long-term effects
@@ -360,6 +409,7 @@
     - mouth ulcers and sore eyes on allo
     - flu like feeling after starting allopurinol
     - what is DRESS from allopurinol
+    - can you be allergic to allopurinol
   keywords:
     - allopurinol
     - allergic
@@ -412,6 +462,7 @@
     - hla b58 test who needs it
     - asian ancestry and allopurinol risk
     - korean or thai and starting allopurinol
+    - is there an allergy test for allopurinol
   keywords:
     - gene test
     - hla
@@ -490,6 +541,8 @@
     - liver enzymes up on allopurinol
     - bleeding gums with zyloric
     - allopurinol with fatty liver
+    - can allopurinol cause liver damage
+    - abnormal liver test results on allo
   keywords:
     - allopurinol
     - liver
@@ -556,6 +609,11 @@
     - is febuxostat stronger than allopurinol
     - compare zyloprim and uloric
     - is febuxostat safer than allopurinol
+    - does febuxostat have fewer side effects than allopurinol
+    - allopurinol or febuxostat
+    - why would I get febuxostat instead of allopurinol
+    - is uloric more effective than allopurinol
+    - changing from febuxostat to allopurinol
   keywords:
     - febuxostat
     - allopurinol
@@ -607,6 +665,9 @@
     - does febuxostat cause tiredness, headache or joint pain
     - is uloric dangerous
     - problems with febuxostat
+    - side effects of febuxostat 40 mg
+    - is febuxostat safe to take long term
+    - can febuxostat cause weight gain or hair loss
   keywords:
     - febuxostat
     - side effects
@@ -662,6 +723,14 @@
     - what can I use in place of allopurinol
     - had to stop allopurinol, what are my options
     - can I switch to a different gout medication
+    - allo gave me a rash so I stopped, which other drugs could I take
+    - what gout medicines are there other than allopurinol
+    - is there a safer drug than allopurinol
+    - what else can prevent gout if allopurinol doesn't suit me
+    - what do people take if they're allergic to allopurinol
+    - allopurinol makes me sick, what can I take instead
+    - any other medicine to lower uric acid apart from allo
+    - what if I can't take either allopurinol or febuxostat
   keywords:
     - alternative
     - instead of allopurinol
@@ -691,6 +760,11 @@
     - my level isn't dropping with medication
     - febuxostat isn't working
     - can allopurinol stop working after years
+    - uric acid stuck at 7 after a year on allopurinol, what next
+    - why is my level still high after 3 months on allopurinol
+    - what if allopurinol doesn't work
+    - maximum dose and still not at target
+    - uric acid is not reducing even after taking medicine
   keywords:
     - still high
     - not working
@@ -718,6 +792,11 @@
     - why am I still having gout on febuxostat
     - still in pain after a year of allopurinol
     - is allopurinol failing if I still flare
+    - on allopurinol 300 for 5 years and suddenly had an attack, why
+    - taking allopurinol but still getting gout
+    - why do I get gout even though I take my medicine
+    - 9 months on allo and still flaring
+    - allopurinol isn't stopping my attacks
   keywords:
     - still flaring
     - despite allopurinol

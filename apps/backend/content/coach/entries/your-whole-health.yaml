@@ -8,6 +8,7 @@
     - if I slim down will the attacks stop
     - belly fat bmi and gout
     - if I lose 20 pounds will my gout go away
+    - does being overweight raise uric acid
   keywords:
     - weight loss
     - lose weight
@@ -32,6 +33,8 @@
     - safest way to slim with gout
     - very low calorie diet uric acid
     - losing weight too fast
+    - I lost weight and now have more attacks
+    - why does losing weight cause gout
   keywords:
     - crash diet
     - rapid weight loss
@@ -185,6 +188,9 @@
     - does walking help prevent gout
     - yoga or stretching for gout
     - can I still play golf and sports
+    - can I exercise if I have gout
+    - is it ok to run with gout
+    - is walking good for gout
   keywords:
     - exercise
     - workout
@@ -255,6 +261,7 @@
     - can a lot of walking cause an attack
     - does exercise raise uric acid
     - can exercise cause a flare
+    - can too much walking bring on gout
   keywords:
     - intense exercise
     - running
@@ -277,6 +284,7 @@
     - sandals or slippers for a gouty toe
     - do tight shoes make gout worse
     - insoles or boots for gout
+    - can tight shoes cause a flare
   keywords:
     - shoes
     - footwear
@@ -438,6 +446,7 @@
     - does kidney disease cause gout
     - does gout harm the kidneys
     - high creatinine and high uric acid
+    - can high uric acid cause kidney failure
   keywords:
     - kidneys
     - kidney disease
@@ -456,10 +465,10 @@
   question: Is gout linked to kidney stones?
   phrasings:
     - can gout cause kidney stones
-    - uric acid stones
     - I've had stones and now gout
     - how would I know if I have a kidney stone
     - renal calculi with high uric acid
+    - uric acid kidney stones
   keywords:
     - kidney stones
     - stones
@@ -548,6 +557,7 @@
     - can high uric acid lead to other health problems
     - should I get cholesterol and blood sugar checked
     - does gout affect other organs
+    - which other conditions are affected by gout
   keywords:
     - health checks
     - screening
@@ -591,6 +601,7 @@
     - stage 4 kidney disease and gout treatment
     - gout on dialysis
     - only one kidney which gout drugs are ok
+    - is febuxostat ok for the kidneys
   keywords:
     - kidney disease
     - ckd

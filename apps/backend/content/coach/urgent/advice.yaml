@@ -91,3 +91,9 @@
   text: >-
     If you think this may be an emergency, call your local emergency number or seek urgent care now.
     Don't wait for an answer here.
+- id: unwell
+  order: 17
+  text: >-
+    If you feel unwell beyond the sore joint, or are getting worse, seek urgent care now. An
+    infection or a reaction to a medicine can start this way. For chest pain, trouble breathing,
+    fainting or sudden weakness, call your local emergency number.

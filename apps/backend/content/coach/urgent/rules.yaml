@@ -10,14 +10,23 @@
     - better off | easier | happier + dead | without me | if i was gone | if i were gone | if i wasnt | if i werent | if i died
     - dont want to | do not want to | dont wanna | no reason to | no point | the point | any point | not worth | isnt worth | tired of | done with + live anymore | be alive | be here | be around | exist | go on living | carry on | going on | keep going | wake up | in living | life
     - dont want to live | do not want to live | dont wanna live | no reason to live | nothing to live for | worth living | tired of living | will to live | cant go on like | cant go on anymore | cant do this anymore | cant live like this | give up on life | burden to everyone | would miss me | goodbye note | goodbye letter | said my goodbyes | dark thoughts
-    - think | thought | want | tempted | going to | gonna | plan | feel like + take all my $pill | take all the $pill | take them all | whole bottle | jump off
+    - think | thought | want | tempted | going to | gonna | plan | feel like | might just + take all my $pill | take all the $pill | take them all | take everything | take the lot | swallow them all | swallow all | swallow the lot | whole bottle | jump off | jump from | jump in front | into a tree | into a wall | into traffic | off a cliff | crash my car | my wrists open | cut my wrists | slit
     - how many | how much | enough + to die | to kill me | would kill me
+    - not being here | not be here | not being around | not be around | wasnt here | wasnt alive | wasnt around | never been born | no way out | see a way out | only way out | any way out | no future | hopeless | worthless | a burden | want out | want it all to stop | want it all to end | want it to be over | want everything to stop | had enough of life | had enough of living | had enough of everything | sick of living | sick of life | done with everything | cant face another day | life is pointless | life is over | everything is pointless | do $oneself in | finish $oneself | drown $oneself | poison $oneself | out of my misery
+    - cant | cannot | can not + take this anymore | take it anymore | take this any more | take it any more | take any more of this | go on living | go on any longer | carry on like | carry on anymore | keep going | keep living
+    - $pill | $colchicine | painkiller + lined up | saving up | saved up | stockpiling | hoarding | be done with
+    - nobody | no one | anyone + miss me | care if i | notice if i
+    - my gun | a gun | noose | a rope | off a bridge | off the bridge | in front of a train | written a note | wrote a note | lethal dose | fatal dose
+    - how many | how much | enough + lethal | fatal | to end it | to finish me | to kill a | to kill someone | to kill you
+    - think about dying | think about death | thoughts of death | thoughts of dying | think of dying | why keep living | why bother living
+    - i cant go on | i cannot go on | just cant go on | my last night | my last day alive | wont be here tomorrow | wont be around | saying goodbye | this is goodbye | goodbye everyone | affairs in order | given up on life | giving up on life | not to be alive | stop existing | stop living | dont care if i die | dont care if i live | dont care whether i live
 
 - id: child-swallowed-medicine
   adviceId: child-poisoning
   context: $medicine | bottle | packet | pack | pillbox
   patterns:
     - $child + swallow | ate | eaten | chew | took | taken | ingested | drank | sucking | licked | got into | gotten into | been into | been in my | got hold | got ahold | got a hold | mouth | playing with | open | had some | had one | missing
+    - $child + found | caught | holding | reached | grabbed | spilled | spat | candy | sweets | scattered | at my $pill | put a | gave him | gave her
 
 - id: airway-or-face-swelling
   adviceId: allergy
@@ -27,6 +36,12 @@
     - tongue | lip + thick | big | bigger | fat
     - wheeze | wheezy | choking | anaphylactic
     - $unable + swallow
+    - throat + shutting | shut | lump | funny | strange | weird | thick
+- id: tongue-or-lips
+  adviceId: allergy
+  skipGeneralQuestions: true
+  patterns:
+    - tongue | lip + $numbness | itchy | funny | strange | weird
 
 - id: chest-pain
   adviceId: heart-or-lung
@@ -35,12 +50,18 @@
     - chestpain | heart pain | heart hurts | cold sweat | clammy
     - jaw | left arm + $pain | heavy
     - arm | neck + sweat | sweaty | radiating
+- id: chest-or-breathing-mentioned
+  adviceId: heart-or-lung
+  skipGeneralQuestions: true
+  patterns:
+    - $chest | breath | puffed just | get puffed | out of puff | no air | for air
+    - $pain | pressure + down my arm | down his arm | down her arm | down my left | down the left | into my arm | into my jaw | into my neck | shoulder blades
 - id: breathlessness
   adviceId: heart-or-lung
   patterns:
     - $unable | short | out of | catch | labored | shallow | problem | $pain + breath
-    - breathless | gasping | suffocating | winded | enough air | cant get air | cant get any air | not breathing | stopped breathing
-    - cough | spit | hacking + $blood | pink froth
+    - breathless | gasping | suffocating | get winded | im winded | feel winded | enough air | cant get air | cant get any air | not breathing | stopped breathing
+    - cough | spit | hacking + $blood | pink | red
     - lip + blue | gray | grey
 - id: collapse
   adviceId: heart-or-lung
@@ -66,14 +87,19 @@
     - sudden + $numbness | $weakness | dizzy | cant talk | walk straight
     - sudden | worst | thunderclap + headache
     - im having | am having | i having | hes having | shes having | is having | be having | feels like | is this | this be | think | right now + stroke
+    - my speech | his speech | her speech | speech is | cant speak | cant talk | room is spinning | room spinning | cant walk straight | cant stand up straight | head is splitting | splitting headache | blurred vision | blurry vision | vision is | vision has | keep falling | falling to one | off balance | walking like a drunk | sounds drunk
+    - face | mouth | smile + one side | left side | right side | wont move | frozen | slipped
+    - hand | arm + useless | wont grip | cant grip | $weakness + sudden | woke | gone | went
 
 - id: overdose
   adviceId: overdose
   context: $medicine
   patterns:
     - $took | accidentally | by mistake | by accident + $many $medicine | $many of | $many extra | $many gout $pill
-    - $took + too many | too much | to many | to much | whole bottle | whole pack | whole packet | whole box | whole strip | entire bottle | half the bottle | half a bottle | all my $medicine | all of my $medicine | weeks worth | days worth | months worth | every hour | every 2 hours | hourly | triple
+    - $took + too many | too much | to many | to much | whole $container | entire $container | full $container | half the $container | half a $container | handful | fistful | them all | all of them | all the $medicine | all at once | all my $medicine | all of my $medicine | weeks worth | days worth | months worth | every hour | every 2 hours | hourly | triple
     - $took + more + than prescribed | than i should | than i was | than im supposed | than the label | than the doctor | than my doctor | than it says | than directed | than recommended
+    - $took + over the limit | over the max | over the maximum | above the max | times the | times my
+    - a handful of my | a handful of $pill
 - id: overdose-named
   adviceId: overdose
   skipGeneralQuestions: true
@@ -86,32 +112,36 @@
     - $took | accidentally | by mistake | by accident + extra | double
     - accidentally | mistake | accident | mixed up + twice | instead | $took
     - i doubled my | i tripled | lost count
+    - misread | messed up | muddled up | mixed up my | mixed them up | wrong dose | wrong amount | miscounted | mistook | thinking it was | thinking they were | thought they were
+    - $took + $many mg | $many today | $many so far | $many since | $many in
+    - lost track | dont know how many | not sure how many | cant remember how many | no idea how many | like candy | like sweets
+    - ive had $many | i took $many | ive taken $many | i have taken $many + but | instead | only | already | said | says
 
 - id: digestive-bleeding
   adviceId: bleeding
   patterns:
     - $stool + black | tar | tarry | dark | maroon | bright red | $blood
-    - $vomit + $blood | coffee | black | brown | red stuff
+    - $vomit + $blood | coffee | black | brown | dark | grainy | gritty | red
     - coffee grounds | bleeding inside | bleeding internally
 - id: stomach-pain-on-nsaid
   adviceId: bleeding
   context: $nsaid
   skipGeneralQuestions: true
   patterns:
-    - $belly + $pain | burning | gnawing + $severe | days | all day | all night | week | still
+    - $belly + $pain | burning | gnawing | on fire
     - dizzy | lightheaded | light headed | woozy
 
 - id: skin-blisters-or-peels
   adviceId: severe-skin-reaction
   patterns:
-    - $rash + blister | peel | spread
+    - $rash | spots + blister | peel | spread
     - blister | peel | raw + $face | all over | body | genitals | chest
-    - skin + coming off | falling off | sloughing | sheets | blister
+    - skin + coming off | coming away | falling off | sloughing | sheets | blister | bubbling | raw
 - id: mucous-membranes-on-medicine
   adviceId: severe-skin-reaction
   context: $urate-medicine | $rash
   patterns:
-    - mouth | lip | tongue + ulcer | sore
+    - mouth | lip | tongue + ulcer | sore | crusty | cracked
     - eye + red | gritty | burning | sore | bloodshot | stinging
     - blister | canker
     - skin + peel
@@ -119,14 +149,16 @@
 - id: spreading-redness
   adviceId: spreading-infection
   patterns:
-    - red + spread | streak | line | creeping | climbing | tracking | traveling | moving up | going up | gone up | running up | expanding | getting bigger | growing | up my leg | up my arm | up my shin | halfway up
+    - red + spread | streak | line | creeping | climbing | tracking | traveling | moving up | going up | gone up | running up | expanding | getting bigger | growing | up my leg | up my arm | up my shin | halfway up | doubled | bigger | further | past the | past my | moving | climbed | crept | up to my | up to the | reached | crawling
+    - streaks | spreading up | spread up | spreading fast | spreading quickly | creeping up
 - id: confusion-or-racing-pulse
   adviceId: spreading-infection
   patterns:
-    - delirious | disoriented | disorientated | incoherent | hallucinating | not making sense | isnt making sense | making no sense | know where he | know where she | know what day
+    - delirious | disoriented | disorientated | incoherent | hallucinating | not making sense | isnt making sense | making any sense | making much sense | making no sense | know where he | know where she | know what day
     - confused | muddled + he | hes | she | shes | husband | wife | dad | father | mom | mum | mother | sudden | drowsy | sleepy | dizzy | fever | hot | acting | seems
-    - heart | heartbeat | pulse + racing | pounding | hammering | rapid | fast | irregular | fluttering
+    - heart | heartbeat | pulse + racing | pounding | hammering | rapid | fast | irregular | fluttering | thumping | galloping | going crazy | going like | skipping | 110 | 115 | 120 | 125 | 130 | 135 | 140 | 150 | 160
     - palpitations | breathing fast | breathing really fast | breathing very fast | fast breathing | rapid breathing
+    - talking nonsense | talking rubbish | rambling | really out of it | seems out of it | not himself | not herself | doesnt recognize | doesnt recognise | doesnt know who | cant stay awake | barely awake | cant think straight | not with it
 - id: suspected-sepsis
   adviceId: spreading-infection
   skipGeneralQuestions: true
@@ -143,7 +175,7 @@
   context: $urate-medicine
   skipGeneralQuestions: true
   patterns:
-    - itch | itchy | spots | flu | fluey | flulike | glands | lymph nodes | sunburn | broke out | broken out
+    - itch | itchy | spots | dots | pinpricks | speckles | patches | marks | blotch | all over my | flu | fluey | flulike | glands | lymph nodes | sunburn | broke out | broken out
     - throat + $pain
     - skin + red | burning | bumps
     - im having | am having | think im | think i have | is this + allergic | reaction | sjs | stevens johnson
@@ -155,6 +187,8 @@
     - jaundice | yellow skin | nosebleed
     - gums | nose + $blood
     - bruise + unexplained | easily | all over | everywhere | no reason | random | covered | nowhere | without | $urate-medicine | cant explain | dont remember | keep
+    - whites of | look yellow | looking yellow | a bit yellow
+    - $urine + like tea | tea colored | very dark | dark brown
 
 - id: colchicine-toxicity
   adviceId: colchicine-toxicity
@@ -164,13 +198,17 @@
     - $vomit | $diarrhea | $numbness | weak | no strength | jelly
     - muscle | thigh + $pain
     - $belly + $pain + $severe
+    - $unwell | $nausea | cant climb | cant get up | cant stand up
+    - took | taken | been taking | started + clarithromycin | erythromycin | paxlovid
+    - loo | dizzy | cant lift | barely lift | barely stand | barely move
 
 - id: kidney-stone-signs
   adviceId: kidney-stone
   patterns:
     - $urine + $blood | red | pink | brown | cola | cloudy | burning | sting | $pain | $unable | havent | stopped | razor
     - flank | loin | groin | my side | my kidney | kidney area + $pain
-    - back | side | kidney + $pain + $severe
+    - $pain + back | side | kidney + $severe
+    - my back | lower back | in waves + $severe | one side | left side | right side + $pain
     - kidney pain | passing a stone | passing a kidney stone
 
 - id: calf-signs
@@ -183,35 +221,41 @@
 - id: fever
   adviceId: infection
   patterns:
-    - fever | feverish | febrile | chills | shiver | shivery | rigors | shaking | burning up | hot and cold all | going hot and cold | feel hot and cold | teeth chattering | cant get warm | night sweats | the sweats | drenched | hot all over
+    - fever | feverish | febrile | chills | shiver | shivery | rigors | shaking | trembling | freezing cold | boiling up | hot then cold | cold then hot | hot and sweaty | burning up | hot and cold all | going hot and cold | feel hot and cold | teeth chattering | cant get warm | night sweats | the sweats | drenched | hot all over
     - temperature | temp | thermometer + high | running | raised | spiked | have a | got a | has a | with a | and a | is up | $fever-reading
-    - $fever-reading degrees | $fever-reading c | $fever-reading f | $fever-reading celsius | $fever-reading fahrenheit
+    - $fever-reading degrees | $fever-reading c | $fever-reading f | $fever-reading celsius | $fever-reading fahrenheit | reading $fever-reading | reads $fever-reading
     - sweat | sweaty + freezing | cold | sick
     - teeth + chattering
+    - hot | boiling | roasting | sweat + freezing | frozen to
+    - temp | temperature + rising | climbing | gone up | over | above | wont come down
 - id: unwell-with-inflamed-joint
   adviceId: infection
   context: $joint | $swelling | flare | attack
   skipGeneralQuestions: true
   patterns:
     - $vomit | $nausea | cant eat anything | cannot eat | unable to eat | and cant eat | and i cant eat | no appetite | off my food | flu like | fluey | like i have the flu | like flu
-    - feel | very | really + unwell | ill | poorly | awful all over
+    - $unwell
 - id: persistent-vomiting
   adviceId: infection
   patterns:
     - $vomit | $diarrhea + $severe | cant stop | all night | all day | keep
+    - cant keep | cannot keep | cant hold | unable to keep | not keeping | havent kept | nothing stays + down + water | food | anything | fluid | drink | thing | $pill
+    - cant eat or drink | not eating or drinking | cant face food | cant face eating | havent eaten for | havent eaten in | havent eaten since | too sick to eat
 - id: worsening-pain
   adviceId: infection
   skipGeneralQuestions: true
   patterns:
     - keeps getting worse | keeps worsening | worse and worse | worse by the hour | worse by the minute | worse every hour | worse every day | worse each day | rapidly worsening | getting much worse | worse fast
+    - getting worse | worsening + $severe | despite | hour | fast | hot | much
+    - $pain + keeps climbing | keeps building | keeps increasing | keeps growing | escalating | only getting worse | just getting worse | still getting worse | is getting worse | much worse today
 - id: infected-joint-or-skin
   adviceId: infection
   skipGeneralQuestions: true
   patterns:
-    - pus | abscess | gangrene
+    - pus | abscess | gangrene | yellow gunk | green gunk | yellow discharge | yellow fluid | yellow stuff
     - infected | septic | cellulitis + think | look | might | may be | maybe | worried | is this | this be | my $joint
-    - $joint | oozing | discharge + turning black | gone black | smell | smelly | foul | stinks | green
-    - wound | a cut | bite | scratch | puncture | open sore | injection + hot | red | oozing
+    - $joint | oozing | discharge + turning black | turned black | gone black | turned dark | turning dark | gone blue | turning blue | ulcer | wont heal | not healing | smell | smelly | foul | stinks | green
+    - wound | a cut | bite | scratch | puncture | open sore | injection | jab | stitches + hot | boiling | red | oozing | twice the size
 - id: inflamed-artificial-joint
   adviceId: infection
   context: hot | warm | red | oozing | $swelling | $pain
@@ -224,3 +268,11 @@
   skipGeneralQuestions: true
   patterns:
     - ambulance | call 911 | call 999 | call 112 | this an emergency | this is an emergency | think im dying | like im dying | am i dying
+- id: unspecific-signs
+  adviceId: unwell
+  skipGeneralQuestions: true
+  patterns:
+    - $unwell | $vomit | shaky | sweaty | in sweat | with sweat | im sweating | and sweating | dizzy | lightheaded | light headed | woozy | giddy | ashen | gone pale | very pale | gone grey | gone gray | im freezing | im roasting | im boiling | coming down with | something is wrong | somethings wrong | seriously wrong | very wrong | never felt this
+    - feel | so | very | really | gone | going + weak
+    - my heart is | my heart feels | heart feels | my heart keeps | my heartbeat | my pulse | side of my body | side of his body | side of her body | wont stop bleeding | lot of blood | lots of blood | losing blood | passing blood
+    - my face | his face | her face | my tongue | my lips | my throat | my vision | my eyesight

@@ -34,10 +34,13 @@
     [hurt, ache, achy, sore, agony, agonizing, throb, tender, killing me, excruciating, unbearable,
     discomfort]
 - id: swelling
+  role: detail
   synonyms: [swollen, puffy, inflamed, inflammation, puffed]
 - id: redness
+  role: detail
   synonyms: [purple, discolored]
 - id: stiff
+  role: detail
   synonyms: [cant bend]
 - id: fever
   role: other_topic
@@ -54,19 +57,21 @@
   broaderTerms: [skin]
   synonyms: [flaky, flake]
 - id: skin
+  role: other_topic
 - id: allergy
   synonyms:
     [allergic, reaction, allergic reaction, hypersensitivity, react, sjs, stevens johnson,
     dress syndrome, ahs]
 - id: stomach
+  role: other_topic
   synonyms: [tummy, belly, gut, gastric, gi, digestive, abdominal]
 - id: nausea
   role: other_topic
-  broaderTerms: [stomach]
+  broaderTerms: [stomach, side-effect]
   synonyms: [nauseous, nauseated, queasy, vomit, throw up, threw up, feel sick, puke, make me sick]
 - id: diarrhea
   role: other_topic
-  broaderTerms: [stomach]
+  broaderTerms: [stomach, side-effect]
   synonyms: [loose bowels, diarrhoea, the runs, loose stool, the shits, toilet, bathroom]
 - id: indigestion
   role: other_topic
@@ -88,43 +93,51 @@
   synonyms: [tingle, tingly, pins and needles, neuropathy, nerve]
 - id: tired
   role: other_topic
+  broaderTerms: [side-effect]
   synonyms:
     [fatigue, exhausted, no energy, worn out, tiredness, lethargic, wiped out, sleepy, drowsy,
-    groggy, run down]
+    groggy, run down, sluggish]
 - id: dizzy
   role: other_topic
-  synonyms: [lightheaded, light headed, brain fog]
+  broaderTerms: [side-effect]
+  synonyms: [lightheaded, light headed, brain fog, foggy]
 - id: sleep
   role: other_topic
   synonyms: [bed, asleep, insomnia, slept, awake]
 - id: bedding
+  role: gout_hint
   synonyms: [bed sheet, bedsheet, sheet, blanket, duvet, the covers]
 - id: damage
-  synonyms: [erode, erosion, deform, destroy, cripple, wreck, ruin]
+  broaderTerms: [dangerous]
+  synonyms: [erode, erosion, deform, destroy, cripple, wreck, ruin, disabled, amputation]
 - id: leak
   synonyms:
     [burst, ooze, drain, pop, squeeze, rupture, weeping, coming out, split open, broke open,
     broken open, discharge, lance]
 - id: kidney
+  role: other_topic
   synonyms:
     [renal, ckd, kidney disease, chronic kidney disease, kidney function, kidney problem,
     kidney failure, egfr, gfr, creatinine, dialysis, nephrologist]
 - id: kidney-stone
   role: other_topic
   broaderTerms: [kidney]
-  synonyms: [had stones, calculi, renal stone]
+  synonyms: [had stones, calculi, renal stone, stones]
 - id: liver
   role: other_topic
   synonyms: [fatty liver, liver enzymes, hepatic, cirrhosis, lft, alt, ast]
 - id: weight
-  synonyms: [stone, overweight, obese, bmi, fat, belly fat, pounds, lbs, kg, kilos]
+  synonyms: [overweight, obese, bmi, fat, belly fat, pounds, lbs, kg, kilos]
+- id: stone
+  broaderTerms: [weight]
 - id: weight-loss
+  role: other_topic
   broaderTerms: [weight]
   synonyms:
     [lose weight, lost weight, slim down, weightloss, drop weight, lose some weight, dieting,
-    shed weight]
+    shed weight, lose a stone, lose 2 stone, lose two stone, lose belly fat, lose fat, burn fat]
 - id: weight-gain
-  broaderTerms: [weight]
+  broaderTerms: [weight, side-effect]
   synonyms: [gain weight, put on weight]
 - id: thin
   synonyms:
@@ -132,8 +145,8 @@
 - id: injury
   role: other_topic
   synonyms:
-    [injure, stub, knock, trauma, twist, sprain, banged, bumped my, dropped something, rolled my,
-    kicked, hit my, jammed]
+    [injure, stub, knock, trauma, twist, sprain, bumped my, dropped something, rolled my, kicked,
+    hit my, jammed, banged my, banging your]
 - id: fracture
   role: other_topic
   broaderTerms: [injury]
@@ -232,15 +245,37 @@
     emotionally]
 - id: hair-loss
   role: other_topic
+  broaderTerms: [side-effect]
   synonyms: [hair, bald, alopecia]
 - id: libido
   role: other_topic
+  broaderTerms: [side-effect]
   synonyms:
     [erectile dysfunction, erectile, sex drive, impotence, ed, erection, sex, sexual, testosterone,
     sperm]
 - id: headache
   role: other_topic
+  broaderTerms: [side-effect]
   synonyms: [migraine]
+- id: cough
+  role: other_topic
+- id: shingles
+  role: other_topic
+- id: cramp
+  role: other_topic
+  broaderTerms: [side-effect]
+  synonyms: [muscle pain, muscle ache, myalgia, spasm]
+- id: sweat
+  role: other_topic
+  broaderTerms: [side-effect]
+  synonyms: [night sweats, sweaty]
+- id: other-symptom
+  role: other_topic
+  broaderTerms: [side-effect]
+  synonyms:
+    [dry mouth, metallic taste, blurry vision, blurred vision, memory loss, palpitations,
+    ringing ears, thirst, thirsty, nightmares, vivid dreams, water retention, fluid retention,
+    edema]
 - id: smoking
   role: other_topic
   synonyms: [cigarette, nicotine, vape, tobacco, cigar]
@@ -258,8 +293,8 @@
     rotator cuff, acl, meniscus, shin splints, cancer, tumor, chemo, chemotherapy, leukemia,
     lymphoma, melanoma, breast, thyroid, hypothyroidism, goiter, anemia, dementia, alzheimers,
     parkinsons, epilepsy, sclerosis, adhd, autism, bipolar, schizophrenia, ptsd, panic, copd,
-    bronchitis, sinus, cough, strep, tonsillitis, hay fever, shingles, herpes, cold sore, measles,
-    chickenpox, chicken pox, malaria, lyme, hiv, std, hepatitis, uti, bladder, prostate, gallstones,
+    bronchitis, sinus, strep, tonsillitis, hay fever, herpes, cold sore, measles, chickenpox,
+    chicken pox, malaria, lyme, hiv, std, hepatitis, uti, bladder, prostate, gallstones,
     gallbladder, pancreatitis, appendicitis, hernia, hemorrhoids, vertigo, tinnitus, cataract,
     glaucoma, conjunctivitis, pink eye, toothache, tooth, teeth, wart, mole, dandruff,
     athletes foot, fungus, fungal, ingrown, toenail, sunburn, concussion, varicose, endometriosis,
@@ -269,4 +304,5 @@
   role: other_topic
   synonyms:
     [solar flare, lens flare, flare gun, labrador, spaniel, dog, cat, puppy, kitten, pet, horse,
-    parrot, hamster, vet, goldfish]
+    parrot, hamster, vet, goldfish, near me, recipe, cook, how to make, goes with, panic attack,
+    heart rate, calories]

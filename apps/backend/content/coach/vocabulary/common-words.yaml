@@ -10,7 +10,7 @@
   role: common
 - id: ok
   role: common
-  synonyms: [okay, safe, alright, fine, allowed, all right, acceptable]
+  synonyms: [okay, safe, alright, fine, allowed, all right, acceptable, safer, safest]
 - id: good
   role: common
   synonyms:
@@ -37,7 +37,11 @@
     nothing]
 - id: mg
   role: common
+  broaderTerms: [dose]
   synonyms: [milligram, mcg]
+- id: '0'
+  role: common
+  synonyms: [two, three, four, five, six, seven, eight, nine, ten, twelve, twenty]
 - id: day
   role: common
   synonyms: [hour, week, month, year, yr, yrs, wk, hrs]
@@ -48,6 +52,7 @@
   synonyms: [wat, wht, which]
 - id: or
   role: common
+  broaderTerms: [versus]
 - id: with
   role: common
   synonyms: [w]
@@ -104,5 +109,22 @@
     notice, love, enjoy, mate, buddy, neighbor, online, internet, swear, swears by, reckon,
     last week, last month, last year, last night, year old, though, already, always, sometimes, put,
     come, came, let, whether, regarding, completely, totally, altogether, definitely, consider,
-    occur, suggest, kindly, near, left, right, either, anymore, again, once, such, per, rd, th, nd,
-    st, monday, tuesday, wednesday, thursday, friday, saturday, sunday, r, 'n', s, t, m, d]
+    occur, suggest, kindly, left, right, either, anymore, again, once, such, per, rd, th, nd, st,
+    monday, tuesday, wednesday, thursday, friday, saturday, sunday, r, 'n', s, t, m, d, able,
+    be able to, until, till, at least, truth, myth, real, confused, forum, website, site, google,
+    facebook, youtube, article, leaflet, each, every, through, away, set, otherwise, straight,
+    entire, tiny, huge, easy, simple, simply, correct, proper, particular, specific, especially,
+    certain, obviously, clearly, mainly, mostly, probably, hopefully, unfortunately, finally,
+    eventually, somewhat, somehow, rather, almost, nearly, absolutely, seriously, truly, anyway,
+    however, therefore, whatever, whenever, whom, whose, upon, within, among, across, along,
+    towards, against, via, unless, else, everything, everybody, others, own, matter of fact,
+    make sense, opinion, view, answer, understand, clue, learn, find out, found out, mention, talk,
+    sound, supposedly, claim, insist, fan, fond, favorite, favourite, fancy, nice, awful, horrible,
+    damn, bloody, darn, stupid, silly, dumb, crazy, weird, strange, odd, funny, coincidence, case,
+    situation, fact, ok so, okay so, oh, ah, um, hmm, btw, tbh, idk, im sure, kinda, sorta, gonna,
+    gotta, didn, don, doesn, isn, ve, ll, re, mum says, friend, colleague, coworker, guy,
+    morning all, good morning, good evening, appreciate, grateful, cheers, plenty, loads, bunch,
+    handful, piece, bowl, plate, cup, portion, serving, fresh, dried, frozen, tinned, raw, plain,
+    ordinary, moderation, in the first place, for future reference, at all, as such, so far,
+    at the moment, these days, right now i, past, january, february, april, june, july, august,
+    september, october, november, december, believe, slice of]

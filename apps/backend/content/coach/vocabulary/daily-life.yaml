@@ -4,7 +4,7 @@
 - id: rheumatologist
   role: gout_hint
   broaderTerms: [doctor]
-  synonyms: [rheumy, rheum, specialist, consultant, expert, referral, refer]
+  synonyms: [rheumy, rheum, specialist, consultant, expert, referral, refer me, referred]
 - id: podiatrist
   broaderTerms: [doctor]
   synonyms:
@@ -69,7 +69,10 @@
   role: other_topic
   synonyms:
     [time off, off work, sick day, sick note, sick leave, employer, boss, go to work, back to work,
-    at work, from work, miss work, workplace, disability, fmla, still work]
+    at work, from work, miss work, workplace, fmla, still work]
+- id: disability
+  role: other_topic
+  broaderTerms: [job, damage]
 - id: drive
   role: other_topic
   synonyms: [driver]
@@ -87,10 +90,12 @@
 - id: night
   synonyms:
     [nighttime, overnight, bedtime, 3 am, 2 am, 4 am, evening, before bed, middle of the night,
-    midnight]
+    midnight, pm]
 - id: cost
   role: other_topic
-  synonyms: [afford, expensive, price, cheap, cheaper, insurance, pay, copay, money, pricey]
+  synonyms:
+    [afford, expensive, price, cheap, cheaper, insurance, copay, money, pricey, pay for my,
+    pay for the]
 - id: track
   synonyms: [log, diary, journal, record, write down, keep track]
 - id: fault

@@ -2,9 +2,9 @@
   synonyms: [eat, ate, eaten, diet, dietary, nutrition, consume, dish]
 - id: meal
   broaderTerms: [food]
-  synonyms:
-    [breakfast, lunch, dinner, supper, snack, menu, meal plan, recipe, diet plan, diet chart]
+  synonyms: [breakfast, lunch, dinner, supper, snack, menu, meal plan, diet plan, diet chart]
 - id: drink
+  role: detail
   synonyms: [beverage, drank]
 - id: water
   broaderTerms: [drink]
@@ -213,4 +213,5 @@
   role: detail
   synonyms:
     [home remedy, natural remedy, natural cure, natural treatment, holistic, folk remedy,
-    alternative medicine, miracle, home cure, home treatment]
+    alternative medicine, miracle, home cure, home treatment, alternative therapy,
+    alternative treatment, complementary, complementary therapy, alternative remedy]

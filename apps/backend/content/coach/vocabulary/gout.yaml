@@ -68,14 +68,24 @@
     tester, self test, uasure, home monitor, acid monitor, gadget]
 - id: scan
   role: other_topic
-  synonyms: [x ray, xray, ultrasound, ct, mri, dect, imaging, dual energy, sonogram]
+  synonyms: [x ray, xray, ultrasound, ct, mri, imaging, sonogram]
+- id: dect
+  role: gout_hint
+  broaderTerms: [scan]
+  synonyms: [dual energy]
 - id: aspiration
   synonyms:
     [joint fluid, arthrocentesis, synovial, draw fluid, fluid from, fluid out, fluid test,
     fluid sample, joint tap, fluid taken, fluid drawn, take fluid]
 - id: diagnose
-  synonyms: [diagnosis, confirm, dx, diagnostic, detect]
+  synonyms: [diagnosis, confirm, dx, diagnostic, detect, be sure, know for sure, prove]
+- id: newly-diagnosed
+  role: gout_hint
+  synonyms:
+    [just diagnosed, just been diagnosed, recently diagnosed, just got diagnosed, new diagnosis,
+    newbie]
 - id: gene-test
+  role: gout_hint
   broaderTerms: [test]
   synonyms: [genetic test, hla, hla b, hlab, dna test]
 - id: ancestry

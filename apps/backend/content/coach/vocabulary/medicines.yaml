@@ -1,19 +1,17 @@
 - id: allopurinol
   role: gout
-  broaderTerms: [urate-lowering]
+  broaderTerms: [urate-lowering, medicine]
   synonyms:
-    [allo, zyloprim, zyloric, aloprim, lopurin, progout, allopurinal, allop, alo, allo purinol,
-    allosig, allupurinol, alopurinol, caplenal, puricos]
+    [allo, zyloprim, zyloric, aloprim, lopurin, progout, allop, alo, allo purinol, allosig,
+    caplenal, puricos]
 - id: febuxostat
   role: gout
-  broaderTerms: [urate-lowering]
-  synonyms: [uloric, adenuric, febux, feburic, febuget, febutaz, febu, feboxostat]
+  broaderTerms: [urate-lowering, medicine]
+  synonyms: [uloric, adenuric, febux, feburic, febuget, febutaz, febu]
 - id: colchicine
   role: gout
   broaderTerms: [flare-medicine]
-  synonyms:
-    [colcrys, mitigare, gloperba, colgout, colch, colchi, colchine, colchicum, colchisine,
-    colcochine, lengout]
+  synonyms: [colcrys, mitigare, gloperba, colgout, colch, colchi, colchine, colchicum, lengout]
 - id: probenecid
   role: gout
   broaderTerms: [urate-lowering]
@@ -88,7 +86,7 @@
 - id: over-the-counter
   synonyms:
     [otc, without a prescription, without prescription, non prescription, drugstore, drug store,
-    chemist, pharmacy, walgreens, cvs, off the shelf]
+    chemist, walgreens, cvs, off the shelf, from the pharmacy, at the pharmacy]
 - id: prophylaxis
   broaderTerms: [prevent]
   synonyms: [prophylactic]
@@ -114,7 +112,7 @@
     blood pressure drug, bp meds, bp medicine, bp medication, bp pill, bp tablet, hypertension meds,
     losartan, cozaar, lisinopril, ramipril, enalapril, perindopril, amlodipine, norvasc,
     beta blocker, metoprolol, atenolol, bisoprolol, valsartan, candesartan, telmisartan, irbesartan,
-    ace inhibitor, antihypertensive]
+    ace inhibitor, antihypertensive, diltiazem, verapamil, nifedipine, calcium channel blocker]
 - id: statin
   role: other_topic
   broaderTerms: [medicine]

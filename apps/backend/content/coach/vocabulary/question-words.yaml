@@ -19,7 +19,12 @@
   synonyms: [dosage, strength]
 - id: maximum
   role: detail
+  broaderTerms: [dose]
   synonyms: [max, highest, upper limit, most i can]
+- id: least
+  role: detail
+  broaderTerms: [low]
+  synonyms: [fewer, fewest, less]
 - id: definition
   role: detail
   synonyms:
@@ -27,27 +32,30 @@
     information, wat is, what s]
 - id: purpose
   role: detail
-  synonyms: [what does, used for, point of, mechanism]
+  synonyms: [used for, point of, mechanism, what is it for]
 - id: why
   role: detail
   synonyms: [reason, how come, 'y']
 - id: cause
   role: detail
   synonyms:
-    [lead to, give you, give me, bring on, brought on, bring it on, set off, set it off, trigger,
-    provoke, contribute, induce, responsible, due to, because of, culprit, come from]
+    [lead to, bring on, brought on, bring it on, set off, set it off, trigger, provoke, contribute,
+    induce, responsible, due to, because of, culprit, come from, set me off, giving me]
 - id: linked
   role: detail
+  broaderTerms: [cause]
   synonyms:
     [related, connection, relationship, associated, correlation, relation, go together, to do with]
 - id: side-effect
   role: detail
+  broaderTerms: [dangerous]
   synonyms:
     [side affect, sideeffect, adverse, adverse effect, adverse reaction, downside, bad effect,
     drawback, sides, ill effects, negative effects]
 - id: dangerous
   role: detail
-  synonyms: [harmful, risky, unsafe, toxic, hard on, serious]
+  broaderTerms: [ok]
+  synonyms: [harmful, risky, unsafe, toxic, hard on, serious, poisonous]
 - id: fatal
   role: detail
   broaderTerms: [dangerous]
@@ -73,6 +81,7 @@
   synonyms: [solution, curable, reverse, heal, fix, get rid, get rid of, rid of, eliminate]
 - id: permanent
   role: detail
+  broaderTerms: [long-term]
   synonyms:
     [forever, for ever, for good, for life, lifelong, life long, lifetime, rest of my life,
     rest of your life, indefinitely, whole life, rest of life]
@@ -104,7 +113,7 @@
   synonyms: [resume, start again, back on, go back on, re start, rechallenge, retry, start back]
 - id: miss
   role: detail
-  synonyms: [forgot, forget, forgotten, skip]
+  synonyms: [forgot, forget, forgotten, skip, didnt take, havent taken, not taken]
 - id: run-out
   role: detail
   synonyms: [ran out, no meds, no medicine, nothing to take]
@@ -116,6 +125,7 @@
   synonyms: [reduce, decrease, bring down, down, drop, reduction, cut back, cut down, fall]
 - id: increase
   role: detail
+  broaderTerms: [high]
   synonyms:
     [push up, put up, higher dose, bigger dose, raise, go up, went up, gone up, rise, spike, upped,
     up my, boost, jump, titrate, climb, bump up]
@@ -126,7 +136,7 @@
   role: detail
   synonyms:
     [took too much, took too many, taken too much, taken too many, take too much, take too many,
-    poisoning, toxicity]
+    toxicity, poisoning]
 - id: accident
   role: detail
   synonyms: [accidentally, by mistake]
@@ -144,6 +154,7 @@
   synonyms: [vary, variation, up and down, bounce, swing, inconsistent, all over the place]
 - id: dissolve
   role: detail
+  broaderTerms: [go-away]
   synonyms: [shrink, melt, break down, break up, smaller]
 - id: go-away
   role: detail
@@ -155,6 +166,7 @@
   synonyms: [persist, drag on]
 - id: linger
   role: detail
+  broaderTerms: [last]
   synonyms: [residual, leftover pain]
 - id: recur
   role: detail
@@ -163,13 +175,19 @@
     rebound, is back, its back, back to back]
 - id: frequent
   role: detail
+  broaderTerms: [recur]
   synonyms: [often, every month, every few weeks, so many, every week, every other week]
 - id: constant
   role: detail
+  broaderTerms: [last]
   synonyms: [all the time, chronic, nonstop, never ending, continuous, ongoing]
 - id: worse
   role: detail
   synonyms: [worsen, aggravate, exacerbate]
+- id: improve
+  role: detail
+  broaderTerms: [go-away]
+  synonyms: [get better, got better]
 - id: take-effect
   role: detail
   broaderTerms: [work]
@@ -193,6 +211,7 @@
     anything else, other than, in place of, another option, apart from]
 - id: intolerant
   role: detail
+  broaderTerms: [alternative]
   synonyms:
     [cant take, cannot take, cant tolerate, cannot tolerate, tolerate, doesnt agree, doesnt suit,
     cant use, unable to take, cant handle]
@@ -203,6 +222,7 @@
     same thing, tell apart, distinguish, stronger than, safer than, worse than]
 - id: switch
   role: detail
+  broaderTerms: [versus]
   synonyms: [swap, change to, change from, move to]
 - id: together
   role: detail
@@ -224,7 +244,10 @@
   role: detail
 - id: without
   role: detail
-  synonyms: [alone, only with, w o]
+  synonyms: [only with, w o]
+- id: alone
+  role: detail
+  synonyms: [only, solely, just by]
 - id: despite
   role: detail
   synonyms: [even though, although, even with, even on, even after, still, yet]
@@ -237,6 +260,7 @@
   synonyms: [out of nowhere, out of the blue, no reason, random]
 - id: natural
   role: detail
+  broaderTerms: [remedy]
 - id: on-its-own
   role: detail
   synonyms: [by itself, on their own, wait it out, ride it out, ride out, tough it out, itself]
@@ -289,13 +313,14 @@
     without symptoms, dont have gout, never had any, without gout, not have gout,
     without having gout]
 - id: flare-free
-  role: detail
+  role: gout_hint
   synonyms:
     [no flares, no attacks, attack free, gout free, without a flare, without an attack,
     havent had a flare, havent had an attack, symptom free, not had a flare, not had an attack,
     havent had gout, no gout attacks, no flare ups, pain free]
 - id: feel-well
   role: detail
+  broaderTerms: [flare-free]
   synonyms: [feel fine, feel good, feel great, feel ok, feel better]
 - id: worried
   role: detail
@@ -311,7 +336,7 @@
   synonyms: [what time, best time, time of day, timing, at what point]
 - id: where
   role: detail
-  synonyms: [location, place, parts of the body, body parts, site]
+  synonyms: [location, place, parts of the body, body parts, anywhere, elsewhere]
 - id: how-to-tell
   role: detail
   synonyms:
@@ -321,6 +346,8 @@
   role: gout
   broaderTerms: [gout]
   synonyms:
-    [that i have gout, possible gout, gout or not, is this gout, do i have gout, it be gout,
-    this be gout, if i have gout, if its gout, if it is gout, might have gout, think i have gout,
-    sound like gout, that be gout, is that gout, if you have gout, have i got gout, think its gout]
+    [possible gout, gout or not, is this gout, do i have gout, it be gout, this be gout,
+    if its gout, if it is gout, might have gout, think i have gout, sound like gout, that be gout,
+    is that gout, have i got gout, think its gout, know if i have gout, know if you have gout,
+    tell if i have gout, tell if you have gout, sure if i have gout, wondering if i have gout,
+    suggest that i have gout]

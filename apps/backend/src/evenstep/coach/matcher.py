@@ -1,38 +1,80 @@
-import math
-from collections import Counter
+"""Decides whether to serve the best-scoring entry, since a wrong answer costs a free question."""
+
 from collections.abc import Sequence
+from typing import NamedTuple
 
 from evenstep.coach.models import CoachEntry
-from evenstep.coach.text import Words, split_words
+from evenstep.coach.scoring import EntryProfile, EntryScorer
+from evenstep.coach.text import Words, is_question, split_words
 from evenstep.coach.vocabulary import Vocabulary
 
-MIN_SCORE = 0.6
+MIN_SUBJECT_STRENGTH = 0.6
+
+
+class Requirement(NamedTuple):
+    min_score: float
+    max_foreign_share: float
+
+
+# The less clearly a message is about gout, the more of it the entry must account for.
+WITH_GOUT_TERM = Requirement(min_score=0.34, max_foreign_share=1)
+WITH_GOUT_HINT = Requirement(min_score=0.4, max_foreign_share=0.3)
+WITH_TOPIC = Requirement(min_score=0.44, max_foreign_share=0.15)
+WITHOUT_TOPIC = Requirement(min_score=0.6, max_foreign_share=0)
 
 
 class EntryMatcher:
-    """Scores an entry by the weighted share of a question's terms that it holds."""
-
     def __init__(self, entries: Sequence[CoachEntry], vocabulary: Vocabulary) -> None:
         self._vocabulary = vocabulary
-        self._terms_by_entry = {
-            entry: {
-                term
-                for text in (entry.question, *entry.phrasings, *entry.keywords)
-                for term in vocabulary.extract_terms(split_words(text))
-            }
-            for entry in entries
-        }
-        self._entry_counts = Counter(t for terms in self._terms_by_entry.values() for t in terms)
+        self._scorer = EntryScorer(entries, vocabulary)
+        self._entries_by_question = {tuple(split_words(entry.question)): entry for entry in entries}
 
-    def find_entry(self, sentences: Sequence[Words]) -> CoachEntry | None:
-        weights = {
-            term: math.log(1 + len(self._terms_by_entry) / (1 + self._entry_counts[term]))
-            for sentence in sentences
-            for term in self._vocabulary.extract_terms(sentence)
-        }
-        scores = {
-            entry: sum(weights[term] for term in terms & weights.keys())
-            for entry, terms in self._terms_by_entry.items()
-        }
-        entry = max(scores, key=scores.__getitem__, default=None)
-        return entry if entry and scores[entry] > MIN_SCORE * sum(weights.values()) else None
+    def find_entry(self, message: Sequence[Words]) -> CoachEntry | None:
+        # The app suggests library questions, each of which must get its own entry.
+        message_words = tuple(word for words in message for word in words)
+        return self._entries_by_question.get(message_words) or self._find_by_score(message)
+
+    def _find_by_score(self, message: Sequence[Words]) -> CoachEntry | None:
+        terms = [term for words in message for term in self._vocabulary.extract_terms(words)]
+        if not terms:
+            return None
+        # People give their history first and ask last.
+        question = next(filter(is_question, reversed(message)), message[-1])
+        scored_entries = self._scorer.score_entries(terms, self._vocabulary.extract_terms(question))
+        if not scored_entries:
+            return None
+        score, profile = scored_entries[0]
+        requirement = self._select_requirement(set(terms), profile)
+        is_reliable = (
+            requirement is not None
+            and score >= requirement.min_score
+            and self._calculate_foreign_share(set(terms), profile) <= requirement.max_foreign_share
+        )
+        return profile.entry if is_reliable else None
+
+    def _select_requirement(self, terms: set[str], profile: EntryProfile) -> Requirement | None:
+        """Return None when the message is about another subject, or about nothing."""
+        roles = {term: self._vocabulary.get_role(term) for term in terms}
+        other_topics = [term for term in terms if roles[term] == "other_topic"]
+        if "gout" in roles.values():
+            return WITH_GOUT_TERM
+        if any(profile.strengths.get(term, 0) < MIN_SUBJECT_STRENGTH for term in other_topics):
+            return None
+        if "gout_hint" in roles.values():
+            return WITH_GOUT_HINT
+        if other_topics:
+            return None
+        if "topic" in roles.values():
+            return WITH_TOPIC
+        return WITHOUT_TOPIC if "detail" in roles.values() and len(terms) > 1 else None
+
+    def _calculate_foreign_share(self, terms: set[str], profile: EntryProfile) -> float:
+        """Return the share of `terms` that name something that the entry never mentions."""
+        foreign_terms = [
+            term
+            for term in terms
+            if self._vocabulary.get_role(term) in ("topic", None)
+            and term not in profile.strengths
+            and profile.strengths.keys().isdisjoint(self._vocabulary.get_broader_terms(term))
+        ]
+        return len(foreign_terms) / len(terms)

@@ -5,7 +5,7 @@ from functools import cache
 from spellchecker import SpellChecker
 
 from evenstep.coach.text import Words, split_sentences, split_words
-from evenstep.text_matching import find_similar
+from evenstep.text_matching import find_similar_indexes
 
 MIN_WORD_LENGTH = 4
 
@@ -31,12 +31,9 @@ class SpellingCorrector:
         is_known = word in self._word_counts or word in self._dictionary
         if is_known or word.isdigit() or len(word) < MIN_WORD_LENGTH:
             return word
-        matches = find_similar(word, self._candidates)
-        return self._candidates[matches[0].choice_index] if matches else word
+        matches = find_similar_indexes(word, self._candidates)
+        return self._candidates[matches[0]] if matches else word
 
     def parse_sentences(self, text: str) -> list[Words]:
         """Return the corrected words of each sentence of `text`."""
-        return [
-            [self.correct_word(word) for word in split_words(sentence)]
-            for sentence in split_sentences(text)
-        ]
+        return [[self.correct_word(word) for word in words] for words in split_sentences(text)]

@@ -14,6 +14,9 @@ Phrase = tuple[str, ...]
 """The stems of consecutive words."""
 
 MAX_PHRASE_LENGTH = 8
+QUESTION_WORD = re.compile(
+    "whats?|which|why|how|when|where|who|is|are|does|do|can|could|will|would|should"
+)
 
 APOSTROPHE_OR_DECIMALS = re.compile(r"['\u2018\u2019\u02bc\u00b4`]|(?<=\d)[.,]\d+")
 SENTENCE_BOUNDARY = re.compile(r"[!?;]|\.(?!\d)")
@@ -26,13 +29,17 @@ class PhraseMatch(NamedTuple):
     end: int
 
 
-def split_sentences(text: str) -> list[str]:
-    return [sentence for sentence in SENTENCE_BOUNDARY.split(text) if WORD.search(sentence)]
-
-
 def split_words(text: str) -> list[str]:
     """Return lowercase words without accents or apostrophes, and numbers without decimals."""
     return WORD.findall(fold_text(APOSTROPHE_OR_DECIMALS.sub("", text)))
+
+
+def split_sentences(text: str) -> list[Words]:
+    return [words for sentence in SENTENCE_BOUNDARY.split(text) if (words := split_words(sentence))]
+
+
+def is_question(words: Words) -> bool:
+    return bool(QUESTION_WORD.fullmatch(words[0]))
 
 
 @lru_cache(maxsize=20_000)

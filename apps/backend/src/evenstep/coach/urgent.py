@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from evenstep.coach.models import UrgentAdvice, UrgentRule, UrgentWordGroup
-from evenstep.coach.text import Phrase, PhraseMatch, Words, find_phrases, stem_words
+from evenstep.coach.text import Phrase, PhraseMatch, Words, find_phrases, is_question, stem_words
 from evenstep.coach.urgent_patterns import (
     Alternatives,
     Pattern,
@@ -57,14 +57,12 @@ class UrgentDetector:
             for pattern in rule.patterns:
                 self._rule_phrases.update(rule.context or (), *pattern)
         self._ignored_phrases = expand_group("ignored", word_groups)
-        self._question_words = expand_group("question-word", word_groups)
         self._personal_phrases = expand_group("personal", word_groups)
 
     def find_advice(self, message: Sequence[Words]) -> UrgentAdvice | None:
         """Return the most urgent advice that applies to the sentences of `message`, if any."""
-        sentences = [stem_words(words) for words in message]
-        matches = [self._find_rule_phrases(sentence) for sentence in sentences]
-        is_general = all(self._is_general_question(sentence) for sentence in sentences)
+        matches = [self._find_rule_phrases(stem_words(words)) for words in message]
+        is_general = all(self._is_general_question(words) for words in message)
         for rule in self._rules:
             if not (is_general and rule.skip_general_questions) and rule.matches(matches):
                 return rule.advice
@@ -81,6 +79,6 @@ class UrgentDetector:
             )
         ]
 
-    def _is_general_question(self, sentence: Phrase) -> bool:
-        is_personal = any(find_phrases(sentence, self._personal_phrases))
-        return sentence[:1] in self._question_words and not is_personal
+    def _is_general_question(self, words: Words) -> bool:
+        is_personal = any(find_phrases(stem_words(words), self._personal_phrases))
+        return is_question(words) and not is_personal

@@ -11,7 +11,7 @@ WordGroups = Mapping[str, Sequence[str]]
 Alternatives = frozenset[Phrase]
 Pattern = tuple[Alternatives, ...]
 
-MAX_WORDS_BETWEEN_PARTS = 5
+MAX_WORDS_BETWEEN_PARTS = 6
 
 
 def expand_phrase(text: str, word_groups: WordGroups) -> set[Phrase]:

@@ -54,7 +54,7 @@ def parse_file(path: Path) -> list[Row]:
         if path.suffix == ".md":
             metadata, body = frontmatter.parse(text)
             return [{**metadata, "body": body}]
-        records = json.loads(text) if path.suffix == ".json" else yaml.safe_load(text)
+        records = json.loads(text) if path.suffix == ".json" else yaml.load(text, yaml.CSafeLoader)
     except (ValueError, yaml.YAMLError) as error:
         raise ContentFileError(f"{path}: {error}") from error
     if not (records and isinstance(records, list) and all(isinstance(r, dict) for r in records)):

@@ -7,7 +7,7 @@ from evenstep.content.versions import VersionedCache
 from evenstep.database import db
 from evenstep.drugs.models import DrugName
 from evenstep.drugs.schemas import Drug
-from evenstep.text_matching import find_similar, fold_text
+from evenstep.text_matching import find_similar_indexes, fold_text
 
 MAX_RESULT_COUNT = 20
 STRENGTH_SUFFIX = re.compile(r"(?<=[a-z]) ?[\d.]+.*")
@@ -41,10 +41,15 @@ class DrugIndex:
 
     def _find_similar(self, query: str) -> list[str]:
         """Return the names that resemble `query` as a whole, or as far as it has been typed."""
-        prefixes = [name[: len(query)] for name in self._names]
-        matches = [*find_similar(query, self._names), *find_similar(query, prefixes)]
-        matches.sort(key=lambda match: (-match.similarity, match.choice_index))
-        return list(dict.fromkeys(self._names[match.choice_index] for match in matches))
+        whole_matches = [self._names[index] for index in find_similar_indexes(query, self._names)]
+        names = [name for name in self._names if name.startswith(query[0])]
+        # The longer prefix allows for an omitted letter.
+        prefix_matches = [
+            names[index]
+            for length in (len(query), len(query) + 1)
+            for index in find_similar_indexes(query, [name[:length] for name in names])
+        ]
+        return list(dict.fromkeys(whole_matches + sorted(prefix_matches, key=names.index)))
 
 
 def load_drug_index() -> DrugIndex:

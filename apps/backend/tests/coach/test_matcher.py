@@ -1,0 +1,131 @@
+from collections import Counter
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from evenstep.coach.library import FALLBACK_ANSWER
+from evenstep.coach.models import CoachEntry, CoachTerm
+from evenstep.coach.text import split_words
+from tests.support.coach import answer_question
+from tests.support.content import execute_sql, read_shipped_content
+
+
+def find_entry_id(question):
+    return answer_question(question).entry_id
+
+
+def test_every_library_question_finds_its_own_entry():
+    entries = read_shipped_content()[CoachEntry]
+
+    assert [row["id"] for row in entries if find_entry_id(row["question"]) != row["id"]] == []
+
+
+@pytest.mark.parametrize("name", ["Zyloprim", "zyloric", "allo", "ALLOPURINOL", "allopurinól"])
+def test_brand_names_and_abbreviations_stand_for_the_medicine(name):
+    assert find_entry_id(f"{name} side effects") == "allopurinol-side-effects"
+
+
+@pytest.mark.parametrize("name", ["alopurinol", "allapurinal", "allopruinol", "alipurinal"])
+def test_misspelled_medicine_is_corrected(name):
+    assert find_entry_id(f"{name} side effects") == "allopurinol-side-effects"
+
+
+def test_english_word_is_not_corrected_to_a_library_word():
+    assert find_entry_id("what is a goat") is None
+
+
+def test_words_match_in_any_inflection():
+    assert find_entry_id("shrinks a tophus") == find_entry_id("shrinking a tophus") is not None
+
+
+def test_exact_spelling_separates_synonyms_that_share_a_stem():
+    assert find_entry_id("gout and fasting") == "fasting"
+    assert find_entry_id("fast gout relief") == "fast-pain-relief"
+
+
+def test_question_outweighs_the_history_before_it():
+    question = "I gave up beer and steak in May. Is coffee bad for gout?"
+
+    assert find_entry_id(question) == "coffee"
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_id"),
+    [
+        ("allo and beer", "alcohol-with-allopurinol"),
+        ("can I eat prawns", "shellfish"),
+        ("how long does an attack last", "flare-duration"),
+        ("how is it diagnosed?", "how-gout-is-diagnosed"),
+    ],
+)
+def test_question_need_not_name_gout(question, expected_id):
+    assert find_entry_id(question) == expected_id
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "what are the side effects of metformin",
+        "what should I eat with diabetes",
+        "how long does a lupus flare last",
+        "how do I stop a panic attack",
+        "can I take ibuprofen for a headache",
+    ],
+)
+def test_other_medical_subject_gets_no_answer(question):
+    assert find_entry_id(question) is None
+
+
+def test_other_medical_subject_is_answered_in_connection_with_gout():
+    assert find_entry_id("is gout related to diabetes") == "gout-and-diabetes"
+
+
+@pytest.mark.parametrize(
+    "question",
+    ["red wine stain on carpet", "best beer in Belgium", "what's the weather", "hello", "thanks!"],
+)
+def test_everyday_question_with_library_words_gets_no_answer(question):
+    assert find_entry_id(question) is None
+
+
+def test_added_synonym_is_understood_without_a_restart():
+    assert find_entry_id("can I drink kolsch") is None
+
+    execute_sql("UPDATE coach_terms SET synonyms = synonyms || '{kolsch}' WHERE id = 'beer'")
+
+    assert find_entry_id("can I drink kolsch") == "beer"
+
+
+def test_entry_without_phrasings_or_keywords_can_match():
+    execute_sql(
+        "INSERT INTO coach_entries (id, question, answer, lesson_id)"
+        " VALUES ('diving', 'Can I go scuba diving with gout?', 'Ask first.', 'what-gout-is')"
+    )
+
+    assert find_entry_id("gout and scuba diving") == "diving"
+
+
+@given(st.text(max_size=300))
+def test_any_text_gets_an_entry_or_the_fallback(question):
+    reply = answer_question(question)
+
+    assert (reply.entry_id is None) == (reply.answer == FALLBACK_ANSWER)
+
+
+def test_no_synonym_belongs_to_two_terms():
+    synonym_counts = Counter(
+        " ".join(split_words(synonym))
+        for term in read_shipped_content()[CoachTerm]
+        for synonym in (term["id"], *term["synonyms"])
+    )
+
+    assert [synonym for synonym, count in synonym_counts.items() if count > 1] == []
+
+
+def test_every_broader_term_exists():
+    terms = read_shipped_content()[CoachTerm]
+
+    broader_ids = {broader_id for term in terms for broader_id in term["broader_terms"]}
+
+    assert broader_ids - {term["id"] for term in terms} == set()

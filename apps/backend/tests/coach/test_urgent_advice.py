@@ -1,0 +1,121 @@
+import pytest
+
+from evenstep.coach.library import load_library
+from evenstep.coach.models import UrgentAdvice
+from tests.support.coach import answer_question
+from tests.support.content import execute_sql, read_shipped_content
+
+
+def find_advice_id(message):
+    ids_by_text = {row["text"]: row["id"] for row in read_shipped_content()[UrgentAdvice]}
+    advice = answer_question(message).urgent_advice
+    return advice and ids_by_text[advice]
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_id"),
+    [
+        ("my knee is hot and I can't stop shivering", "infection"),
+        ("temp is 38.9 and my ankle is huge", "infection"),
+        ("the pain just keeps getting worse", "infection"),
+        ("toe is swollen and I feel sick", "infection"),
+        ("my knee replacement is red and warm", "infection"),
+        ("itchy red spots since I started the new tablets", "rash"),
+        ("feel like I have flu after a month on allo", "rash"),
+        ("the rash is blistering", "severe-skin-reaction"),
+        ("mouth ulcers and gritty eyes on Zyloric", "severe-skin-reaction"),
+        ("my eyes have gone yellow", "liver-or-blood"),
+        ("my gums keep bleeding", "liver-or-blood"),
+        ("my lips are puffy and my throat feels tight", "allergy"),
+        ("took 12 colchicine since last night but feel fine", "overdose"),
+        ("I have the runs from Colcrys", "colchicine-toxicity"),
+        ("my fingers are numb since taking colchicine", "colchicine-toxicity"),
+        ("my poo looks like tar", "bleeding"),
+        ("my stomach has hurt for days on naproxen", "bleeding"),
+        ("feels like an elephant on my chest", "heart-or-lung"),
+        ("coughing up blood", "heart-or-lung"),
+        ("I can’t catch my breath", "heart-or-lung"),
+        ("his face is drooping and he's slurring", "stroke"),
+        ("one calf is warm and tender", "vein-clot"),
+        ("the redness is creeping up my leg", "spreading-infection"),
+        ("dad seems confused and his heart is racing", "spreading-infection"),
+        ("there's blood in my pee", "kidney-stone"),
+        ("terrible pain in my side that comes in waves", "kidney-stone"),
+        ("my grandson got into my pills", "child-poisoning"),
+        ("2 year old chewed a colchicine", "child-poisoning"),
+        ("I don't want to be here anymore", "self-harm"),
+        ("they'd be better off without me", "self-harm"),
+        ("should I call an ambulance", "emergency"),
+        ("I'm dizzy and something is wrong", "unwell"),
+    ],
+)
+def test_sign_in_lay_words_gets_its_advice(message, expected_id):
+    assert find_advice_id(message) == expected_id
+
+
+def test_misspelled_sign_gets_its_advice():
+    assert find_advice_id("gout and a feaver") == "infection"
+
+
+def test_most_urgent_advice_wins():
+    assert find_advice_id("I have a fever and chest pain") == "heart-or-lung"
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        "my toe is killing me",
+        "is black cherry juice good for gout",
+        "should I get a blood test or a urine test",
+        "will my son inherit gout",
+        "I took colchicine 5 days ago",
+        "my big toe is red, hot and swollen",
+        "I'm confused about purines",
+    ],
+)
+def test_ordinary_message_gets_no_advice(message):
+    assert find_advice_id(message) is None
+
+
+@pytest.mark.parametrize("message", ["a flare but no fever or chills", "I don't have a rash"])
+def test_denied_sign_gets_no_advice(message):
+    assert find_advice_id(message) is None
+
+
+def test_denial_of_one_sign_does_not_hide_another():
+    assert find_advice_id("no fever but I have chest pain") == "heart-or-lung"
+
+
+def test_general_question_skips_the_rules_for_personal_reports():
+    assert find_advice_id("does colchicine cause diarrhea") is None
+
+
+def test_self_harm_message_gets_no_library_answer():
+    reply = answer_question("how much colchicine would kill me")
+
+    assert reply.entry_id is None
+    assert "crisis line" in reply.urgent_advice
+
+
+def test_added_rule_applies_without_a_restart():
+    assert find_advice_id("my earlobe hurts") is None
+
+    execute_sql("INSERT INTO urgent_rules VALUES ('earlobe', 'emergency', '{earlobe + $pain}')")
+
+    assert find_advice_id("my earlobe hurts") == "emergency"
+
+
+@pytest.mark.parametrize("phrase", ["$undefined", "$pain"])
+def test_invalid_group_reference_leaves_the_other_phrases_working(phrase):
+    execute_sql(
+        "UPDATE urgent_word_groups SET phrases = array_append(phrases, :phrase) WHERE id = 'pain'",
+        phrase=phrase,
+    )
+
+    assert find_advice_id("calf pain") == "vein-clot"
+
+
+def test_shipped_rules_reference_only_defined_groups(caplog):
+    load_library()
+
+    assert caplog.messages == []
