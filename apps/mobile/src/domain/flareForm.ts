@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { type CalendarDate, MIN_DATE } from './dates';
+import type { Joint } from './joints';
+import type { Flare } from './records';
+import { MAX_LIST_LENGTH, noteSchema, shortTextSchema } from './text';
+import { addTypedTriggers } from './triggers';
+
+const DEFAULT_SEVERITY = 5;
+
+export const END_BEFORE_START_MESSAGE = 'The end date can’t be before the start date.';
+
+export function createFlareFormSchema(today: CalendarDate) {
+  return z
+    .object({
+      startDate: z
+        .string()
+        .refine((date) => date <= today, 'The start date can’t be in the future.')
+        .refine((date) => date >= MIN_DATE, 'The start date must be after 1900.'),
+      endDate: z.string().nullable(),
+      joints: z.array(z.custom<Joint>()).min(1, 'Choose at least one joint.'),
+      severity: z.number(),
+      triggers: z.array(z.string()),
+      /** Saved with the flare even when it was typed but not yet added as a chip. */
+      typedTrigger: shortTextSchema,
+      notes: noteSchema,
+    })
+    .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
+      path: ['endDate'],
+      error: END_BEFORE_START_MESSAGE,
+    })
+    .transform(({ typedTrigger, ...flare }) => ({
+      ...flare,
+      triggers: addTypedTriggers(flare.triggers, typedTrigger),
+    }))
+    .refine(({ triggers }) => triggers.length <= MAX_LIST_LENGTH, {
+      path: ['triggers'],
+      error: `Choose at most ${MAX_LIST_LENGTH} triggers.`,
+    });
+}
+
+export type FlareFormValues = z.input<ReturnType<typeof createFlareFormSchema>>;
+export type FlareFormOutput = z.output<ReturnType<typeof createFlareFormSchema>>;
+
+export function getFlareFormDefaults(
+  flare: Flare | undefined,
+  today: CalendarDate,
+): FlareFormValues {
+  return {
+    startDate: flare?.startDate ?? today,
+    endDate: flare?.endDate ?? null,
+    joints: flare?.joints ?? [],
+    severity: flare?.severity ?? DEFAULT_SEVERITY,
+    triggers: flare?.triggers ?? [],
+    typedTrigger: '',
+    notes: flare?.notes ?? '',
+  };
+}

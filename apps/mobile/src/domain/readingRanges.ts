@@ -1,0 +1,54 @@
+import { addDays, addMonths, type CalendarDate, getLocalMidnight } from './dates';
+import type { Reading } from './records';
+
+export const readingRanges = ['30days', '6months', 'all'] as const;
+
+export type ReadingRange = (typeof readingRanges)[number];
+
+/** A half-open interval of epoch milliseconds. */
+export interface TimeSpan {
+  startMs: number;
+  endMs: number;
+}
+
+/** Returns the span that the graph of `range` covers. `readings` is newest first. */
+export function getRangeSpan(
+  readings: readonly Reading[],
+  range: ReadingRange,
+  today: CalendarDate,
+): TimeSpan {
+  const startMs = getLocalMidnight(
+    range === '6months' ? addMonths(today, -6) : addDays(today, -30),
+  ).getTime();
+  const endMs = getLocalMidnight(addDays(today, 1)).getTime();
+  const newest = readings[0];
+  const oldest = readings[readings.length - 1];
+  if (!newest || !oldest) return { startMs, endMs };
+  return {
+    startMs: range === 'all' ? Math.min(startMs, Date.parse(oldest.measuredAt)) : startMs,
+    // A phone with a fast clock can store a reading dated after `today`.
+    endMs: Math.max(endMs, Date.parse(newest.measuredAt) + 1),
+  };
+}
+
+export function filterReadingsBySpan(
+  readings: readonly Reading[],
+  { startMs, endMs }: TimeSpan,
+): Reading[] {
+  return readings.filter((reading) => {
+    const timeMs = Date.parse(reading.measuredAt);
+    return timeMs >= startMs && timeMs < endMs;
+  });
+}
+
+/** Returns the shortest range that holds two readings, or the only one. `readings` is newest first. */
+export function chooseInitialRange(
+  readings: readonly Reading[],
+  today: CalendarDate,
+): ReadingRange {
+  const latestReadings = readings.slice(0, 2);
+  const holdsLatestReadings = (range: ReadingRange) =>
+    filterReadingsBySpan(latestReadings, getRangeSpan(latestReadings, range, today)).length ===
+    latestReadings.length;
+  return readingRanges.find(holdsLatestReadings) ?? 'all';
+}

@@ -1,0 +1,131 @@
+import { scaleLinear, type ScaleTime, scaleTime } from 'd3-scale';
+import dayjs from 'dayjs';
+import type { TimeSpan } from './readingRanges';
+import type { Reading } from './records';
+import { convertFromCanonical, type Unit } from './units';
+
+const VALUE_TICK_COUNT = 4;
+const TIME_TICK_SPACING = 55;
+/** The value axis extends past the data by at least this share of the highest value. */
+const VALUE_PADDING_RATIO = 0.03;
+/** Points within one bucket of this width are reduced to their lowest and highest. */
+const BUCKET_WIDTH = 3;
+
+export interface PlotArea {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export interface GraphPoint {
+  x: number;
+  y: number;
+  reading: Reading;
+}
+
+export interface TrendGraphInput {
+  /** The readings within `span`, newest first; at least one. */
+  readings: readonly Reading[];
+  span: TimeSpan;
+  unit: Unit;
+  /** In canonical units. */
+  goal: number | null;
+  area: PlotArea;
+}
+
+export interface TrendGraphLayout {
+  /** Oldest first, downsampled to what the width can show. */
+  points: GraphPoint[];
+  /** The `points` attribute of an SVG polyline. */
+  polyline: string;
+  goalY: number | null;
+  valueTicks: { y: number; label: string }[];
+  timeTicks: { x: number; label: string }[];
+  getX: (timeMs: number) => number;
+}
+
+/** Keeps both ends, and each bucket's lowest and highest point so that no peak is lost. */
+function downsamplePoints(points: GraphPoint[]): GraphPoint[] {
+  const buckets = new Map<number, { top: GraphPoint; bottom: GraphPoint }>();
+  for (const point of points) {
+    const bucketIndex = Math.floor(point.x / BUCKET_WIDTH);
+    const bucket = buckets.get(bucketIndex);
+    if (!bucket) buckets.set(bucketIndex, { top: point, bottom: point });
+    else if (point.y < bucket.top.y) bucket.top = point;
+    else if (point.y > bucket.bottom.y) bucket.bottom = point;
+  }
+  const extremes = new Set([...buckets.values()].flatMap(({ top, bottom }) => [top, bottom]));
+  return points.filter(
+    (point, index) => index === 0 || index === points.length - 1 || extremes.has(point),
+  );
+}
+
+function chooseTimeTickFormat(ticks: Date[]): string {
+  if (ticks.some((tick) => tick.getDate() !== 1)) return 'D MMM';
+  if (ticks.every((tick) => tick.getMonth() === 0)) return 'YYYY';
+  return dayjs(ticks[1]).diff(ticks[0], 'month') > 2 ? 'MMM ’YY' : 'MMM';
+}
+
+function layOutTimeTicks(
+  timeScale: ScaleTime<number, number>,
+  width: number,
+): TrendGraphLayout['timeTicks'] {
+  const maxTickCount = Math.max(3, Math.round(width / TIME_TICK_SPACING) + 1);
+  // d3 treats the count as a hint and can return twice as many ticks.
+  const candidates = timeScale.ticks(maxTickCount - 1);
+  const step = Math.ceil(candidates.length / maxTickCount);
+  const ticks = candidates.filter((_tick, index) => index % step === 0);
+  const format = chooseTimeTickFormat(ticks);
+  return ticks.map((tick) => ({ x: timeScale(tick), label: dayjs(tick).format(format) }));
+}
+
+/** Lays out readings on a true time axis and a value axis fitted to the data and the goal. */
+export function layOutTrendGraph({
+  readings,
+  span,
+  unit,
+  goal,
+  area,
+}: TrendGraphInput): TrendGraphLayout {
+  const lowest = readings.reduce(
+    (value, reading) => Math.min(value, reading.value),
+    goal ?? Infinity,
+  );
+  const highest = readings.reduce((value, reading) => Math.max(value, reading.value), goal ?? 0);
+  const padding = highest * VALUE_PADDING_RATIO;
+  const valueDomain = [lowest - padding, highest + padding].map((value) =>
+    convertFromCanonical(value, unit),
+  );
+  const valueScale = scaleLinear(valueDomain, [area.bottom, area.top]).nice(VALUE_TICK_COUNT);
+  const timeScale = scaleTime([span.startMs, span.endMs], [area.left, area.right]).clamp(true);
+  const formatValueTick = valueScale.tickFormat(VALUE_TICK_COUNT, 'f');
+  const getY = (canonicalValue: number) => valueScale(convertFromCanonical(canonicalValue, unit));
+
+  const points = downsamplePoints(
+    readings
+      .map((reading) => ({
+        x: timeScale(Date.parse(reading.measuredAt)),
+        y: getY(reading.value),
+        reading,
+      }))
+      .reverse(),
+  );
+
+  return {
+    points,
+    polyline: points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' '),
+    goalY: goal === null ? null : getY(goal),
+    valueTicks: valueScale
+      .ticks(VALUE_TICK_COUNT)
+      .map((tick) => ({ y: valueScale(tick), label: formatValueTick(tick) })),
+    timeTicks: layOutTimeTicks(timeScale, area.right - area.left),
+    getX: timeScale,
+  };
+}
+
+export function findNearestPoint(points: readonly GraphPoint[], x: number): GraphPoint {
+  return points.reduce((nearest, point) =>
+    Math.abs(point.x - x) < Math.abs(nearest.x - x) ? point : nearest,
+  );
+}

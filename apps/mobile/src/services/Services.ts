@@ -1,0 +1,17 @@
+import type { AxiosInstance } from 'axios';
+import type { Cipher } from './cipher';
+import type { DeviceEvents } from './deviceEvents';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { LiveUpdates } from './liveUpdates';
+
+/** Everything outside the JavaScript runtime. Each entry point builds one and passes it in. */
+export interface Services {
+  http: AxiosInstance;
+  liveUpdates: LiveUpdates;
+  diskStorage: KeyValueStorage;
+  secureStorage: KeyValueStorage;
+  cipher: Cipher;
+  deviceEvents: DeviceEvents;
+  generateId: () => string;
+  getCurrentTimeMs: () => number;
+}

@@ -1,0 +1,22 @@
+import { create as createAxios } from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { aesGcmCipher } from './cipher';
+import { nativeDeviceEvents } from './deviceEvents';
+import { keychainStorage, sqliteStorage } from './keyValueStorage';
+import { createSocketLiveUpdates } from './liveUpdates';
+import type { Services } from './Services';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    http: createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS }),
+    liveUpdates: createSocketLiveUpdates(apiUrl),
+    diskStorage: sqliteStorage,
+    secureStorage: keychainStorage,
+    cipher: aesGcmCipher,
+    deviceEvents: nativeDeviceEvents,
+    generateId: randomUUID,
+    getCurrentTimeMs: () => Date.now(),
+  };
+}

@@ -1,0 +1,34 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CarePlanItem } from '@/domain/carePlan';
+import type { MotivationMessage } from '@/domain/motivation';
+import type { Schemas } from '@/domain/records';
+import bundledCarePlan from '../../../backend/content/care-plan.json';
+import bundledMessages from '../../../backend/content/messages.json';
+import { accountCleared } from './accountCleared';
+import type { RootState } from './types';
+
+export type ContentLibrary = Schemas['ContentResponse'];
+
+const initialState: { library: ContentLibrary | null } = { library: null };
+
+export const contentSlice = createSlice({
+  name: 'content',
+  initialState,
+  reducers: {
+    libraryDownloaded(state, { payload: library }: PayloadAction<ContentLibrary>) {
+      state.library = library;
+    },
+  },
+  // The library can hold premium lessons, which the next user may not have access to.
+  extraReducers: (builder) => builder.addCase(accountCleared, () => initialState),
+});
+
+export const { libraryDownloaded } = contentSlice.actions;
+
+export function selectCarePlanItems(state: RootState): CarePlanItem[] {
+  return state.content.library?.carePlanItems ?? (bundledCarePlan as CarePlanItem[]);
+}
+
+export function selectMotivationMessages(state: RootState): MotivationMessage[] {
+  return state.content.library?.motivationMessages ?? (bundledMessages as MotivationMessage[]);
+}

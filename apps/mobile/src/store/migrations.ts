@@ -1,0 +1,29 @@
+import { createMigrate, type MigrationManifest, type PersistMigrate } from 'redux-persist';
+
+export type PersistKey = 'account' | 'device' | 'content';
+
+/**
+ * The stored format of each persist key. To change one, increment its `version` and add a function
+ * under that number to `migrations`. A new slice needs neither: it starts from its initial state.
+ */
+export const persistFormats: Record<
+  PersistKey,
+  { version: number; migrations: MigrationManifest }
+> = {
+  account: { version: 1, migrations: {} },
+  device: { version: 1, migrations: {} },
+  content: { version: 1, migrations: {} },
+};
+
+export function createMigration(key: PersistKey): PersistMigrate {
+  const migrate = createMigrate(persistFormats[key].migrations);
+  return async (state, version) => {
+    // redux-persist would load a newer format unchanged, and then save it as the older one.
+    if (state && state._persist.version > version) {
+      throw new Error(
+        `Entry "${key}" has version ${state._persist.version}; the newest supported version is ${version}.`,
+      );
+    }
+    return migrate(state, version);
+  };
+}

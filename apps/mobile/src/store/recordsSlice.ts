@@ -1,0 +1,66 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PullResponse, PushResult } from '@/api/sync';
+import { getRecordKey, type RecordType, type SyncChange } from '@/domain/records';
+import { applyChange, enqueueRevision, initialRecordsState, type Revision } from './recordsState';
+
+export const recordsSlice = createSlice({
+  name: 'records',
+  initialState: initialRecordsState,
+  reducers: {
+    changesSaved(state, { payload: changes }: PayloadAction<SyncChange[]>) {
+      for (const change of changes) {
+        applyChange(state, change);
+        enqueueRevision(state, change);
+      }
+    },
+
+    pagePulled(state, { payload: page }: PayloadAction<PullResponse>) {
+      for (const change of page.changes) {
+        const key = getRecordKey(change);
+        // A deletion wins over a queued edit. An attachment is never edited, so a pulled one
+        // differs from a queued one only by the mediaId that the server sets.
+        const isAttachmentEcho = change.recordType === 'attachment' && !state.tombstones[key];
+        if (change.deleted || isAttachmentEcho) delete state.queue[key];
+        if (!state.queue[key]) applyChange(state, change);
+      }
+      state.cursor = page.cursor;
+      if (!page.hasMore) state.hasCompletedPull = true;
+    },
+
+    /** `results` answers `revisions`, in the same order. */
+    pushAnswered(
+      state,
+      { payload }: PayloadAction<{ revisions: Revision[]; results: PushResult[] }>,
+    ) {
+      payload.revisions.forEach((revision, index) => {
+        const key = getRecordKey(revision);
+        const entry = state.queue[key];
+        const result = payload.results[index];
+        // A record edited during the push stays queued.
+        if (!result || entry?.updatedAt !== revision.updatedAt) return;
+
+        if (result.status === 'rejected') entry.isRejected = true;
+        else delete state.queue[key];
+        if (result.storedChange) applyChange(state, result.storedChange);
+      });
+    },
+
+    /** The server's database was restored, so it may lack any record or deletion. */
+    cursorExpired(state) {
+      for (const [recordType, records] of Object.entries(state.byType)) {
+        for (const { id, updatedAt } of Object.values(records)) {
+          enqueueRevision(state, { recordType: recordType as RecordType, id, updatedAt });
+        }
+      }
+      for (const tombstone of Object.values(state.tombstones)) enqueueRevision(state, tombstone);
+      state.cursor = null;
+    },
+
+    rejectionsCleared(state) {
+      for (const entry of Object.values(state.queue)) entry.isRejected = false;
+    },
+  },
+});
+
+export const { changesSaved, cursorExpired, pagePulled, pushAnswered, rejectionsCleared } =
+  recordsSlice.actions;

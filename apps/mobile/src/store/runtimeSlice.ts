@@ -1,0 +1,69 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { type CalendarDate, getLocalDate } from '@/domain/dates';
+import type { RootState } from './types';
+
+/** State that redux-persist never stores. */
+interface RuntimeState {
+  token: string | null;
+  /** The current time, updated every minute and on foreground. */
+  nowMs: number;
+  today: CalendarDate;
+  isOnline: boolean;
+  /** Incremented to make every background job run. */
+  refreshCount: number;
+  hasSyncFailed: boolean;
+  lastSyncedAtMs: number | null;
+}
+
+const initialState: RuntimeState = {
+  token: null,
+  nowMs: 0,
+  today: getLocalDate(0),
+  isOnline: true,
+  refreshCount: 0,
+  hasSyncFailed: false,
+  lastSyncedAtMs: null,
+};
+
+export const runtimeSlice = createSlice({
+  name: 'runtime',
+  initialState,
+  reducers: {
+    tokenChanged(state, { payload: token }: PayloadAction<string | null>) {
+      state.token = token;
+      state.hasSyncFailed = false;
+      state.lastSyncedAtMs = null;
+    },
+    clockTicked(state, { payload: nowMs }: PayloadAction<number>) {
+      state.nowMs = nowMs;
+      state.today = getLocalDate(nowMs);
+    },
+    connectionChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
+      state.isOnline = isOnline;
+    },
+    refreshRequested(state) {
+      state.refreshCount += 1;
+      state.hasSyncFailed = false;
+    },
+    syncSucceeded(state, { payload: nowMs }: PayloadAction<number>) {
+      state.hasSyncFailed = false;
+      state.lastSyncedAtMs = nowMs;
+    },
+    syncFailed(state) {
+      state.hasSyncFailed = true;
+    },
+  },
+});
+
+export const {
+  clockTicked,
+  connectionChanged,
+  refreshRequested,
+  syncFailed,
+  syncSucceeded,
+  tokenChanged,
+} = runtimeSlice.actions;
+
+export const selectToday = (state: RootState): CalendarDate => state.runtime.today;
+export const selectNowMs = (state: RootState): number => state.runtime.nowMs;
+export const selectIsOnline = (state: RootState): boolean => state.runtime.isOnline;

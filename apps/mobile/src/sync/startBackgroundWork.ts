@@ -1,0 +1,26 @@
+import { MS_PER_MINUTE } from '@/domain/dates';
+import type { Unsubscribe } from '@/services/deviceEvents';
+import type { Services } from '@/services/Services';
+import { clockTicked, connectionChanged, refreshRequested } from '@/store/runtimeSlice';
+import type { AppStore } from '@/store/types';
+import { startRecordSync } from './startRecordSync';
+
+/** Starts everything that runs without a screen. Returns a function that stops it all. */
+export function startBackgroundWork(store: AppStore, services: Services): Unsubscribe {
+  const updateClock = () => store.dispatch(clockTicked(services.getCurrentTimeMs()));
+  const clockTimer = setInterval(updateClock, MS_PER_MINUTE);
+
+  const stopFunctions = [
+    () => clearInterval(clockTimer),
+    services.deviceEvents.subscribeToConnection((isOnline) =>
+      store.dispatch(connectionChanged(isOnline)),
+    ),
+    services.deviceEvents.subscribeToForeground(() => {
+      updateClock();
+      store.dispatch(refreshRequested());
+    }),
+    startRecordSync(store, services.liveUpdates),
+  ];
+
+  return () => stopFunctions.forEach((stop) => stop());
+}
