@@ -1,0 +1,17 @@
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+/** The line under a field: its hint, until an error replaces it. */
+export function FieldMessage({ hint, error }: { hint?: string; error?: string }) {
+  useAnnouncement(error);
+  if (!error && !hint) return null;
+  return (
+    <Text
+      role={error ? 'alert' : undefined}
+      variant="caption"
+      color={error ? 'danger' : 'secondary'}
+    >
+      {error ?? hint}
+    </Text>
+  );
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** Leaves the current screen. A screen opened by a link may have no history to return to. */
+export function closeScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function HeaderBar({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
+      <View className="min-h-14 flex-row items-center gap-1 px-2 py-1">{children}</View>
+    </View>
+  );
+}
+
+interface HeaderProps {
+  title: string;
+  /** `close` on modal screens, `none` where there is nowhere to return to. */
+  navigation?: 'back' | 'close' | 'none';
+  action?: ReactNode;
+}
+
+export function Header({ title, navigation = 'back', action }: HeaderProps) {
+  return (
+    <HeaderBar>
+      {navigation === 'back' && (
+        <IconButton icon={ChevronLeft} label="Back" onPress={closeScreen} />
+      )}
+      {navigation === 'close' && <IconButton icon={X} label="Close" onPress={closeScreen} />}
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        className={`grow ${navigation === 'none' ? 'pl-2.5' : ''}`}
+      >
+        {title}
+      </Text>
+      {action}
+    </HeaderBar>
+  );
+}
+
+/** The large title at the top of a tab, with an optional action beside it. */
+export function TabTitle({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-gap">
+      <Text role="heading" variant="headline">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
