@@ -1,0 +1,1 @@
+export { FlaresScreen as default } from '@/features/flares/FlaresScreen';

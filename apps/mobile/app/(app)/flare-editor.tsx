@@ -1,0 +1,1 @@
+export { FlareEditorScreen as default } from '@/features/flareEditor/FlareEditorScreen';

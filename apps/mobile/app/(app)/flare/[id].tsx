@@ -1,0 +1,1 @@
+export { FlareDetailScreen as default } from '@/features/flares/FlareDetailScreen';

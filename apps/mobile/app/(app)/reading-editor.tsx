@@ -1,0 +1,1 @@
+export { ReadingEditorScreen as default } from '@/features/readingEditor/ReadingEditorScreen';

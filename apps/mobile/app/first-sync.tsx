@@ -1,0 +1,1 @@
+export { FirstSyncScreen as default } from '@/features/signIn/FirstSyncScreen';

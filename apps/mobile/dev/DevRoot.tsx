@@ -1,0 +1,22 @@
+import { Platform } from 'react-native';
+import { AppRoot } from '@/AppRoot';
+import { SignInShortcutsContext } from '@/features/signIn/SignInShortcutsContext';
+import { DateTimeDialogContext } from '@/ui/DateTimeDialog';
+import { BrowserDateTimeDialog } from './browser/BrowserDateTimeDialog';
+import { createDevServices } from './createDevServices';
+import { DemoAccounts } from './DemoAccounts';
+
+const services = createDevServices();
+
+export function DevRoot() {
+  const app = (
+    <SignInShortcutsContext value={(onVerified) => <DemoAccounts onVerified={onVerified} />}>
+      <AppRoot services={services} />
+    </SignInShortcutsContext>
+  );
+  return Platform.OS === 'web' ? (
+    <DateTimeDialogContext value={BrowserDateTimeDialog}>{app}</DateTimeDialogContext>
+  ) : (
+    app
+  );
+}

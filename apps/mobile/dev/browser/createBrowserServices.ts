@@ -1,0 +1,12 @@
+import type { Services } from '@/services/Services';
+import { browserDeviceEvents } from './browserDeviceEvents';
+import { createBrowserStorage } from './browserStorage';
+
+/** Stand-ins for the device services that a browser lacks. */
+export function createBrowserServices(): Partial<Services> {
+  return {
+    diskStorage: createBrowserStorage('disk'),
+    secureStorage: createBrowserStorage('secure'),
+    deviceEvents: browserDeviceEvents,
+  };
+}

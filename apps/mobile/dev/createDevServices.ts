@@ -1,0 +1,21 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createDeviceServices } from '@/services/createDeviceServices';
+import type { Services } from '@/services/Services';
+import { createBrowserServices } from './browser/createBrowserServices';
+
+const API_PORT = 5050;
+
+/** The API runs on the computer that serves the bundle. */
+function getApiUrl(): string {
+  const hostname =
+    Platform.OS === 'web' ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${API_PORT}`;
+}
+
+export function createDevServices(): Services {
+  return {
+    ...createDeviceServices(getApiUrl()),
+    ...(Platform.OS === 'web' && createBrowserServices()),
+  };
+}

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import {
+  createFlareFormSchema,
+  type FlareFormOutput,
+  getFlareFormDefaults,
+} from '@/domain/flareForm';
+import { EditorScreen } from '@/features/editor/EditorScreen';
+import { useEditedRecord } from '@/features/editor/useEditedRecord';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectFlares } from '@/store/recordSelectors';
+import { saveRecord } from '@/store/recordThunks';
+import { selectToday } from '@/store/runtimeSlice';
+import { Card } from '@/ui/Card';
+import { FormTextField } from '@/ui/FormTextField';
+import { DateFields } from './DateFields';
+import { JointsField } from './JointsField';
+import { SeverityField } from './SeverityField';
+import { TriggersField } from './TriggersField';
+
+export function FlareEditorScreen() {
+  const dispatch = useAppDispatch();
+  const { id, record: flare } = useEditedRecord('flare');
+  const today = useAppSelector(selectToday);
+  const previousFlare = useAppSelector((state) =>
+    flare ? undefined : selectFlares(state).find((other) => other.id !== id),
+  );
+  const form = useForm({
+    resolver: zodResolver(createFlareFormSchema(today)),
+    defaultValues: getFlareFormDefaults(flare, today),
+  });
+
+  function saveFlare(values: FlareFormOutput): Promise<void> {
+    const createdAt = flare?.createdAt ?? new Date().toISOString();
+    return dispatch(saveRecord({ recordType: 'flare', id, data: { ...values, createdAt } }));
+  }
+
+  return (
+    <EditorScreen
+      title={flare ? 'Edit flare' : 'Log a flare'}
+      noun="flare"
+      form={form}
+      onSave={saveFlare}
+    >
+      <DateFields control={form.control} />
+      <JointsField control={form.control} previousJoints={previousFlare?.joints} />
+      <SeverityField control={form.control} />
+      <TriggersField form={form} />
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="notes"
+          label="Notes"
+          isOptional
+          multiline
+          placeholder="What it felt like, what you took, what helped"
+        />
+      </Card>
+    </EditorScreen>
+  );
+}

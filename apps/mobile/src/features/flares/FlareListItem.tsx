@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+import type { Flare } from '@/domain/records';
+import { RejectedBadge } from '@/features/syncStatus/RejectedNotice';
+import { SwipeRow } from '@/ui/SwipeRow';
+import { FlareHeading } from './FlareHeading';
+import { SeverityCard } from './SeverityCard';
+import { TriggerBadges } from './TriggerBadges';
+
+const MAX_TRIGGER_COUNT = 3;
+
+interface Props {
+  flare: Flare;
+  onDelete: (flareId: string) => void;
+}
+
+export const FlareListItem = memo(function FlareListItem({ flare, onDelete }: Props) {
+  return (
+    <SwipeRow
+      itemId={flare.id}
+      onEdit={() => router.navigate(`/flare-editor?id=${flare.id}`)}
+      onDelete={() => onDelete(flare.id)}
+    >
+      <Pressable
+        role="button"
+        onPress={() => router.navigate(`/flare/${flare.id}`)}
+        className="active:opacity-70"
+      >
+        <SeverityCard severity={flare.severity}>
+          <FlareHeading flare={flare} />
+          <TriggerBadges triggers={flare.triggers} maxCount={MAX_TRIGGER_COUNT} />
+          <RejectedBadge reference={{ recordType: 'flare', id: flare.id }} />
+        </SeverityCard>
+      </Pressable>
+    </SwipeRow>
+  );
+});

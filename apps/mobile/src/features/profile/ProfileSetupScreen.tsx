@@ -1,0 +1,30 @@
+import { useAction } from '@/features/shell/useAction';
+import { useAppDispatch } from '@/store/hooks';
+import { saveProfile } from '@/store/profileThunks';
+import { Button } from '@/ui/Button';
+import { playErrorHaptic } from '@/ui/haptics';
+import { Header } from '@/ui/Header';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { ProfileFields } from './ProfileFields';
+import { useProfileForm } from './useProfileForm';
+
+export function ProfileSetupScreen() {
+  const dispatch = useAppDispatch();
+  const form = useProfileForm();
+  const submission = useAction(
+    form.handleSubmit((values) => dispatch(saveProfile(values)), playErrorHaptic),
+  );
+
+  return (
+    <Screen
+      header={<Header title="Set up your profile" navigation="none" />}
+      footer={<Button label="Get started" isBusy={submission.isRunning} onPress={submission.run} />}
+    >
+      <Text color="secondary">
+        Choose the units on your lab results. You can change all of this later in Settings.
+      </Text>
+      <ProfileFields form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { formatDate } from '@/domain/dateFormats';
+import { getLocalDate } from '@/domain/dates';
+import {
+  chooseInitialRange,
+  filterReadingsBySpan,
+  getRangeSpan,
+  type ReadingRange,
+  readingRanges,
+} from '@/domain/readingRanges';
+import type { Reading } from '@/domain/records';
+import { describeChange } from '@/domain/trendText';
+import { formatValue, type Unit, units } from '@/domain/units';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/runtimeSlice';
+import { Card } from '@/ui/Card';
+import { Chip, ChipGroup } from '@/ui/Chip';
+import { Measurement } from '@/ui/Measurement';
+import { Text } from '@/ui/Text';
+import { TrendGraph } from './TrendGraph';
+
+const rangeLabels: Record<ReadingRange, string> = {
+  '30days': '30 days',
+  '6months': '6 months',
+  all: 'All time',
+};
+
+interface Props {
+  /** Newest first. */
+  readings: Reading[];
+  unit: Unit;
+  goal: number | null;
+}
+
+export function TrendCard({ readings, unit, goal }: Props) {
+  const today = useAppSelector(selectToday);
+  const [chosenRange, setChosenRange] = useState<ReadingRange | null>(null);
+  const [touchedReadingId, setTouchedReadingId] = useState<string | null>(null);
+  const range = chosenRange ?? chooseInitialRange(readings, today);
+  const span = useMemo(() => getRangeSpan(readings, range, today), [readings, range, today]);
+  const visibleReadings = useMemo(() => filterReadingsBySpan(readings, span), [readings, span]);
+  const selectedReading =
+    visibleReadings.find((reading) => reading.id === touchedReadingId) ?? visibleReadings[0];
+
+  return (
+    <Card>
+      {selectedReading ? (
+        <>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-gap">
+            <Measurement
+              isLarge
+              value={formatValue(selectedReading.value, unit)}
+              suffix={`${units[unit].label} · ${formatDate(getLocalDate(selectedReading.measuredAt), today)}`}
+            />
+            <Text variant="caption" color="secondary">
+              {describeChange(visibleReadings, unit, today)}
+            </Text>
+          </View>
+          <TrendGraph
+            readings={visibleReadings}
+            span={span}
+            unit={unit}
+            goal={goal}
+            selectedReadingId={selectedReading.id}
+            onSelect={(reading) => setTouchedReadingId(reading.id)}
+          />
+        </>
+      ) : (
+        <Text
+          color="secondary"
+          className="py-24 text-center"
+        >{`No readings in the last ${rangeLabels[range]}.`}</Text>
+      )}
+      <ChipGroup role="radiogroup" label="Graph range">
+        {readingRanges.map((option) => (
+          <Chip
+            key={option}
+            className="grow"
+            role="radio"
+            label={rangeLabels[option]}
+            isSelected={option === range}
+            onPress={() => setChosenRange(option)}
+          />
+        ))}
+      </ChipGroup>
+    </Card>
+  );
+}
