@@ -2,7 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, select, update
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
 
 from evenstep.account.errors import AccountDeletedError
 from evenstep.account.models import User
@@ -22,17 +24,13 @@ from evenstep.errors import ApiError
 FREE_QUESTION_COUNT = 3
 MAX_HISTORY_LENGTH = 1000
 
-SELECT_USED_COUNT = select(User.coach_questions_used).where(User.id == bindparam("user_id"))
-LOCK_USED_COUNT = SELECT_USED_COUNT.with_for_update(key_share=True)
-INCREMENT_USED_COUNT = (
+ADD_TO_USED_COUNT = (
     update(User)
-    .where(User.id == bindparam("user_id"))
-    .values(coach_questions_used=User.coach_questions_used + 1)
+    .where(User.id == bindparam("user_id"), User.coach_questions_used < FREE_QUESTION_COUNT)
+    .values(coach_questions_used=User.coach_questions_used + bindparam("increment"))
+    .returning(User.coach_questions_used)
 )
-SELECT_EXCHANGE = select(CoachExchange).filter_by(
-    user_id=bindparam("user_id"), request_id=bindparam("request_id"), question=bindparam("question")
-)
-INSERT_EXCHANGE = insert(CoachExchange).returning(CoachExchange)
+INSERT_EXCHANGE = insert(CoachExchange).on_conflict_do_nothing().returning(CoachExchange)
 
 
 class QuestionLimitError(ApiError):
@@ -42,34 +40,42 @@ class QuestionLimitError(ApiError):
         self.body = CoachLimitResponse(code=code, message=message, urgent_advice=urgent_advice)
 
 
-def calculate_remaining(used_count: int, *, is_premium: bool) -> int | None:
-    return None if is_premium else max(FREE_QUESTION_COUNT - used_count, 0)
+def get_remaining(user_id: UUID) -> int | None:
+    if has_premium_access(user_id):
+        return None
+    used_count = db.session.scalar(select(User.coach_questions_used).filter_by(id=user_id)) or 0
+    return max(FREE_QUESTION_COUNT - used_count, 0)
+
+
+def count_free_question(user_id: UUID, reply: CoachReply) -> int:
+    """Check the limit and count `reply` in one atomic statement. Return the remaining count."""
+    parameters = {"user_id": user_id, "increment": 1 if reply.entry_id else 0}
+    used_count = db.session.connection().scalar(ADD_TO_USED_COUNT, parameters)
+    if used_count is None:
+        db.session.rollback()
+        raise QuestionLimitError(reply.urgent_advice)
+    return FREE_QUESTION_COUNT - used_count
 
 
 def record_exchange(user_id: UUID, request: CoachRequest, reply: CoachReply) -> CoachResponse:
     """Store and count the exchange once, or raise 402 if no free question is left."""
     connection = db.session.connection()
     is_premium = has_premium_access(user_id)
-    # The row lock serializes one user's questions, so neither a race nor a retry counts twice.
-    used_count = connection.scalar(LOCK_USED_COUNT, {"user_id": user_id})
-    if used_count is None:
-        raise AccountDeletedError
-
     key = {"user_id": user_id, "request_id": request.request_id, "question": request.question}
-    exchange = connection.execute(SELECT_EXCHANGE, key).mappings().first()
+    try:
+        exchange = connection.execute(INSERT_EXCHANGE, key | dict(reply)).mappings().first()
+    except IntegrityError:
+        raise AccountDeletedError from None
+
     if exchange is None:
-        if calculate_remaining(used_count, is_premium=is_premium) == 0:
-            raise QuestionLimitError(reply.urgent_advice)
-        exchange = connection.execute(INSERT_EXCHANGE, key | dict(reply)).mappings().one()
-        if reply.entry_id and not is_premium:
-            connection.execute(INCREMENT_USED_COUNT, {"user_id": user_id})
-            used_count += 1
+        # A retry: the first request has been stored and counted.
+        exchange = connection.execute(select(CoachExchange).filter_by(**key)).mappings().one()
+        remaining = get_remaining(user_id)
+    else:
+        remaining = None if is_premium else count_free_question(user_id, reply)
     db.session.commit()
-    return CoachResponse(
-        **exchange,
-        counted=exchange["entry_id"] is not None and not is_premium,
-        remaining=calculate_remaining(used_count, is_premium=is_premium),
-    )
+    counted = exchange["entry_id"] is not None and not is_premium
+    return CoachResponse(**exchange, counted=counted, remaining=remaining)
 
 
 def load_history(user_id: UUID) -> CoachHistoryResponse:
@@ -79,11 +85,10 @@ def load_history(user_id: UUID) -> CoachHistoryResponse:
         .order_by(CoachExchange.asked_at.desc())
         .limit(MAX_HISTORY_LENGTH)
     ).all()
-    used_count = db.session.scalar(SELECT_USED_COUNT, {"user_id": user_id}) or 0
     return CoachHistoryResponse(
         exchanges=[
             CoachExchangeResponse.model_validate(exchange, from_attributes=True)
             for exchange in reversed(newest_exchanges)
         ],
-        remaining=calculate_remaining(used_count, is_premium=has_premium_access(user_id)),
+        remaining=get_remaining(user_id),
     )

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func
+from sqlalchemy import CheckConstraint, ForeignKey, Text, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evenstep.database import Base
@@ -68,7 +68,7 @@ class CoachExchange(Base):
     """A question and a copy of its reply, which later edits of the library do not change."""
 
     __tablename__ = "coach_exchanges"
-    __table_args__ = (Index(None, "user_id", "request_id"),)
+    __table_args__ = (UniqueConstraint("user_id", "request_id", "question"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))

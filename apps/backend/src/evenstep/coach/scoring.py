@@ -31,7 +31,7 @@ BACKGROUND_STRENGTH = 0.55
 # A term that one phrasing in ten holds counts half as much as a term that all of them hold.
 FREQUENCY_EXPONENT = 0.3
 ANSWER_TERM_STRENGTH = 0.25
-CANDIDATE_COUNT = 15
+CANDIDATE_COUNT = 10
 
 
 @dataclass(frozen=True)

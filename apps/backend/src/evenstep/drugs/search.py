@@ -24,20 +24,20 @@ class DrugIndex:
         query = " ".join(fold_text(text).split())
         if not query:
             return []
-        query_without_strength = STRENGTH_SUFFIX.sub("", query)
-        names = (
-            self._find_containing(query)
-            or self._find_containing(query_without_strength)
-            or self._find_similar(query_without_strength)
-        )
+        names = self._find_containing(query)
+        if not names and STRENGTH_SUFFIX.search(query):
+            return self.find_drugs(STRENGTH_SUFFIX.sub("", query))
+        names = names or self._find_similar(query)
         return [self._drugs_by_name[name] for name in names[:MAX_RESULT_COUNT]]
 
     def _find_containing(self, query: str) -> list[str]:
-        return sorted(
-            [name for name in self._names if query in name],
-            key=lambda name: (name == query, name.startswith(query), f" {query}" in name),
-            reverse=True,
-        )
+        """Rank the exact name first, then prefixes, starts of words and other substrings."""
+        substrings = [name for name in self._names if query in name]
+        word_start = f" {query}"
+        word_starts = [name for name in substrings if word_start in name]
+        prefixes = [name for name in substrings if name.startswith(query)]
+        exact = [query] if query in self._drugs_by_name else []
+        return list(dict.fromkeys(exact + prefixes + word_starts + substrings))
 
     def _find_similar(self, query: str) -> list[str]:
         """Return the names that resemble `query` as a whole, or as far as it has been typed."""
