@@ -1,5 +1,6 @@
 import type { Services } from '@/services/Services';
 import { browserDeviceEvents } from './browserDeviceEvents';
+import { browserDocuments } from './browserDocuments';
 import { createBrowserStorage } from './browserStorage';
 
 /** Stand-ins for the device services that a browser lacks. */
@@ -7,6 +8,7 @@ export function createBrowserServices(): Partial<Services> {
   return {
     diskStorage: createBrowserStorage('disk'),
     secureStorage: createBrowserStorage('secure'),
+    documents: browserDocuments,
     deviceEvents: browserDeviceEvents,
   };
 }

@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import type { Cipher } from './cipher';
 import type { DeviceEvents } from './deviceEvents';
+import type { Documents } from './documents';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LiveUpdates } from './liveUpdates';
 
@@ -12,6 +13,7 @@ export interface Services {
   secureStorage: KeyValueStorage;
   cipher: Cipher;
   deviceEvents: DeviceEvents;
+  documents: Documents;
   generateId: () => string;
   getCurrentTimeMs: () => number;
 }

@@ -2,6 +2,7 @@ import { create as createAxios } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { aesGcmCipher } from './cipher';
 import { nativeDeviceEvents } from './deviceEvents';
+import { deviceDocuments } from './documents';
 import { keychainStorage, sqliteStorage } from './keyValueStorage';
 import { createSocketLiveUpdates } from './liveUpdates';
 import type { Services } from './Services';
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl: string): Services {
     secureStorage: keychainStorage,
     cipher: aesGcmCipher,
     deviceEvents: nativeDeviceEvents,
+    documents: deviceDocuments,
     generateId: randomUUID,
     getCurrentTimeMs: () => Date.now(),
   };

@@ -4,6 +4,7 @@ import { accountCleared } from './accountCleared';
 import { contentSlice } from './contentSlice';
 import { deviceSlice } from './deviceSlice';
 import type { EncryptedStorage } from './encryptedStorage';
+import { entitlementSlice } from './entitlementSlice';
 import { createMigration, persistFormats, type PersistKey } from './migrations';
 import { ownerSlice } from './ownerSlice';
 import { recordsSlice } from './recordsSlice';
@@ -12,6 +13,7 @@ import { runtimeSlice } from './runtimeSlice';
 // These slices share one persist key, so that they reach the disk in one write.
 const accountSlicesReducer = combineReducers({
   owner: ownerSlice.reducer,
+  entitlement: entitlementSlice.reducer,
   records: recordsSlice.reducer,
 });
 

@@ -3,6 +3,7 @@ import type { Unsubscribe } from '@/services/deviceEvents';
 import type { Services } from '@/services/Services';
 import { clockTicked, connectionChanged, refreshRequested } from '@/store/runtimeSlice';
 import type { AppStore } from '@/store/types';
+import { startDocumentCleanup } from './startDocumentCleanup';
 import { startRecordSync } from './startRecordSync';
 
 /** Starts everything that runs without a screen. Returns a function that stops it all. */
@@ -19,6 +20,7 @@ export function startBackgroundWork(store: AppStore, services: Services): Unsubs
       updateClock();
       store.dispatch(refreshRequested());
     }),
+    startDocumentCleanup(store),
     startRecordSync(store, services.liveUpdates),
   ];
 

@@ -4,6 +4,7 @@ import { create as createAxios } from 'axios';
 import AxiosMockAdapter from 'axios-mock-adapter';
 import type { Cipher } from '@/services/cipher';
 import type { Services } from '@/services/Services';
+import { createFakeDocuments } from './createFakeDocuments';
 
 const IV_LENGTH = 12;
 const TAG_LENGTH = 16;
@@ -68,6 +69,7 @@ export function createTestServices() {
       subscribeToConnection: (listener) => subscribe('connection', listener),
       subscribeToForeground: (listener) => subscribe('foreground', listener),
     },
+    documents: createFakeDocuments(),
     generateId: (): string => randomUUID(),
     getCurrentTimeMs: () => Date.now(),
   } satisfies Services;

@@ -41,6 +41,33 @@ export function createReadingData(
   return { type: 'uric', value: 6, measuredAt: CREATED_AT, note: null, ...overrides };
 }
 
+export function createMedicationData(
+  overrides: Partial<RecordData<'medication'>> = {},
+): RecordData<'medication'> {
+  return {
+    name: 'allopurinol',
+    rxcui: '519',
+    dose: '100 mg',
+    startDate: '2026-06-01',
+    endDate: null,
+    note: null,
+    ...overrides,
+  };
+}
+
+export function createAppointmentData(
+  overrides: Partial<RecordData<'appointment'>> = {},
+): RecordData<'appointment'> {
+  return {
+    date: '2027-01-20T10:00:00.000Z',
+    doctorLabel: 'Dr. Patel',
+    questions: [],
+    medications: [],
+    notes: null,
+    ...overrides,
+  };
+}
+
 /** Returns a change as the server sends it. Null `data` makes a deletion. */
 export function createChange(
   recordType: RecordType,
