@@ -1,8 +1,10 @@
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import type { Services } from '@/services/Services';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { FakePush } from './FakePush';
 
 const API_PORT = 5050;
 
@@ -14,8 +16,12 @@ function getApiUrl(): string {
 }
 
 export function createDevServices(): Services {
+  const fakePush = new FakePush(`fake-${randomUUID()}`);
+  // The debugger console and the end-to-end tests read its recorded calls.
+  Object.assign(globalThis, { fakePush });
   return {
     ...createDeviceServices(getApiUrl()),
+    push: fakePush,
     ...(Platform.OS === 'web' && createBrowserServices()),
   };
 }

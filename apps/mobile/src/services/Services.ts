@@ -4,6 +4,7 @@ import type { DeviceEvents } from './deviceEvents';
 import type { Documents } from './documents';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LiveUpdates } from './liveUpdates';
+import type { Push } from './push';
 
 /** Everything outside the JavaScript runtime. Each entry point builds one and passes it in. */
 export interface Services {
@@ -14,6 +15,7 @@ export interface Services {
   cipher: Cipher;
   deviceEvents: DeviceEvents;
   documents: Documents;
+  push: Push;
   generateId: () => string;
   getCurrentTimeMs: () => number;
 }

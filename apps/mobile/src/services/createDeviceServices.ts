@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { aesGcmCipher } from './cipher';
 import { nativeDeviceEvents } from './deviceEvents';
 import { deviceDocuments } from './documents';
+import { createExpoPush } from './expoPush';
 import { keychainStorage, sqliteStorage } from './keyValueStorage';
 import { createSocketLiveUpdates } from './liveUpdates';
 import type { Services } from './Services';
@@ -18,6 +19,7 @@ export function createDeviceServices(apiUrl: string): Services {
     cipher: aesGcmCipher,
     deviceEvents: nativeDeviceEvents,
     documents: deviceDocuments,
+    push: createExpoPush(),
     generateId: randomUUID,
     getCurrentTimeMs: () => Date.now(),
   };

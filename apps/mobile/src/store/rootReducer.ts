@@ -1,7 +1,9 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { accountCleared } from './accountCleared';
+import { coachSlice } from './coachSlice';
 import { contentSlice } from './contentSlice';
+import { dailyMessageSlice } from './dailyMessageSlice';
 import { deviceSlice } from './deviceSlice';
 import type { EncryptedStorage } from './encryptedStorage';
 import { entitlementSlice } from './entitlementSlice';
@@ -15,6 +17,8 @@ const accountSlicesReducer = combineReducers({
   owner: ownerSlice.reducer,
   entitlement: entitlementSlice.reducer,
   records: recordsSlice.reducer,
+  coach: coachSlice.reducer,
+  dailyMessage: dailyMessageSlice.reducer,
 });
 
 const accountReducer: Reducer<ReturnType<typeof accountSlicesReducer>> = (state, action) =>

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { type CalendarDate, getLocalDate } from '@/domain/dates';
+import type { NotificationPermission } from '@/services/push';
 import type { RootState } from './types';
 
 /** State that redux-persist never stores. */
@@ -13,6 +14,9 @@ interface RuntimeState {
   refreshCount: number;
   hasSyncFailed: boolean;
   lastSyncedAtMs: number | null;
+  hasContentDownloadFailed: boolean;
+  /** Assumed to be granted until it has been read, so that no notice flashes at launch. */
+  notificationPermission: NotificationPermission;
 }
 
 const initialState: RuntimeState = {
@@ -23,6 +27,8 @@ const initialState: RuntimeState = {
   refreshCount: 0,
   hasSyncFailed: false,
   lastSyncedAtMs: null,
+  hasContentDownloadFailed: false,
+  notificationPermission: 'granted',
 };
 
 export const runtimeSlice = createSlice({
@@ -43,11 +49,18 @@ export const runtimeSlice = createSlice({
     },
     refreshRequested(state) {
       state.refreshCount += 1;
+      state.hasContentDownloadFailed = false;
       state.hasSyncFailed = false;
     },
     syncSucceeded(state, { payload: nowMs }: PayloadAction<number>) {
       state.hasSyncFailed = false;
       state.lastSyncedAtMs = nowMs;
+    },
+    contentDownloadFinished(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
+      state.hasContentDownloadFailed = payload.hasFailed;
+    },
+    notificationPermissionChanged(state, { payload }: PayloadAction<NotificationPermission>) {
+      state.notificationPermission = payload;
     },
     syncFailed(state) {
       state.hasSyncFailed = true;
@@ -58,6 +71,8 @@ export const runtimeSlice = createSlice({
 export const {
   clockTicked,
   connectionChanged,
+  contentDownloadFinished,
+  notificationPermissionChanged,
   refreshRequested,
   syncFailed,
   syncSucceeded,

@@ -3,6 +3,8 @@ import type { Unsubscribe } from '@/services/deviceEvents';
 import type { Services } from '@/services/Services';
 import { clockTicked, connectionChanged, refreshRequested } from '@/store/runtimeSlice';
 import type { AppStore } from '@/store/types';
+import { startContentDownload } from './startContentDownload';
+import { startDailyMessages } from './startDailyMessages';
 import { startDocumentCleanup } from './startDocumentCleanup';
 import { startRecordSync } from './startRecordSync';
 
@@ -21,6 +23,8 @@ export function startBackgroundWork(store: AppStore, services: Services): Unsubs
       store.dispatch(refreshRequested());
     }),
     startDocumentCleanup(store),
+    startContentDownload(store),
+    startDailyMessages(store),
     startRecordSync(store, services.liveUpdates),
   ];
 

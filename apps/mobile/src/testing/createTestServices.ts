@@ -4,6 +4,7 @@ import { create as createAxios } from 'axios';
 import AxiosMockAdapter from 'axios-mock-adapter';
 import type { Cipher } from '@/services/cipher';
 import type { Services } from '@/services/Services';
+import { FakePush } from '../../dev/FakePush';
 import { createFakeDocuments } from './createFakeDocuments';
 
 const IV_LENGTH = 12;
@@ -70,6 +71,7 @@ export function createTestServices() {
       subscribeToForeground: (listener) => subscribe('foreground', listener),
     },
     documents: createFakeDocuments(),
+    push: new FakePush(),
     generateId: (): string => randomUUID(),
     getCurrentTimeMs: () => Date.now(),
   } satisfies Services;

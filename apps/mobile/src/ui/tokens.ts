@@ -67,6 +67,7 @@ export const palettes = { light: lightPalette, dark: darkPalette };
 
 export const fontFamilies = {
   sans: 'Inter_400Regular',
+  italic: 'Inter_400Regular_Italic',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
