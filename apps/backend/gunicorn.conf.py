@@ -1,5 +1,7 @@
 """Gunicorn reads this file from the working directory. Command-line options override it."""
 
+import gc
+
 from evenstep.sync.socket_limit import MAX_SOCKETS_PER_PROCESS
 
 HTTP_THREAD_COUNT = 50
@@ -11,3 +13,8 @@ keepalive = 75
 # Open sockets never finish, so a shutdown always waits this long.
 graceful_timeout = 10
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exclude the loaded modules from garbage collection, whose full passes pause requests."""
+    gc.freeze()

@@ -1,12 +1,13 @@
 """Reads stored records as `SyncChange` JSON.
 
-PostgreSQL fills a JSON template for each row, which is faster than `row_to_json` and several
+PostgreSQL concatenates the JSON of each row, which is faster than `row_to_json` and several
 times faster than a pydantic model. Text columns are always escaped by `to_json`.
 """
 
 import json
 from collections.abc import Sequence
 from functools import cache
+from itertools import groupby
 from typing import Any
 from uuid import UUID
 
@@ -23,43 +24,52 @@ from evenstep.sync.record_types import RECORD_TYPES, RecordType
 from evenstep.sync.schemas import Change, RecordKey, SyncChange
 
 # The format of JavaScript's toISOString. Connections use the UTC time zone.
-TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+TIMESTAMP_FORMAT = sa.literal('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+
+Fragment = str | sa.SQLColumnExpression[Any]
 
 change_adapter: TypeAdapter[SyncChange] = TypeAdapter(SyncChange)
 
 
-def build_placeholder(column: QueryableAttribute[Any]) -> tuple[str, Any]:
-    """Return a `format` placeholder and its argument, which together encode `column` as JSON."""
+def encode_column(column: QueryableAttribute[Any]) -> list[Fragment]:
     if column.nullable:
-        return "%s", sa.func.coalesce(sa.func.to_json(column), sa.text("'null'"))
+        return [sa.func.coalesce(sa.func.to_json(column), sa.text("'null'"))]
     if isinstance(column.type, sa.DateTime):
-        return '"%s"', sa.func.to_char(column, TIMESTAMP_FORMAT)
+        return ['"', sa.func.to_char(column, TIMESTAMP_FORMAT), '"']
     if isinstance(column.type, sa.Uuid):
-        return '"%s"', column
+        return ['"', column, '"']
     if isinstance(column.type, sa.Integer | sa.Float):
-        return "%s", column
-    return "%s", sa.func.to_json(column)
+        return [column]
+    return [sa.func.to_json(column)]
 
 
-def build_template(fields: dict[str, Any]) -> tuple[str, list[Any]]:
-    """Return a `format` template and its arguments for an object of columns and constants."""
-    members, arguments = [], []
-    for name, value in fields.items():
-        if isinstance(value, dict):
-            template, nested_arguments = build_template(value)
-            arguments += nested_arguments
-        elif isinstance(value, QueryableAttribute):
-            template, argument = build_placeholder(value)
-            arguments.append(argument)
+def encode_json(value: object) -> list[Fragment]:
+    """Return the fragments of the JSON for a column, a constant, or a dict of them."""
+    if isinstance(value, QueryableAttribute):
+        return encode_column(value)
+    if not isinstance(value, dict):
+        return [json.dumps(value)]
+    fragments: list[Fragment] = []
+    for name, member in value.items():
+        fragments += ["," if fragments else "{", f'"{to_camel(name)}":', *encode_json(member)]
+    return [*fragments, "}"]
+
+
+def concatenate_fragments(fragments: list[Fragment]) -> sa.ColumnElement[str]:
+    """Inline each run of constant text as one literal. The constants never hold user input."""
+    arguments: list[Fragment] = []
+    for is_constant, run in groupby(fragments, lambda fragment: isinstance(fragment, str)):
+        if is_constant:
+            constant = "".join(map(str, run))
+            arguments.append(sa.literal_column(f"'{constant}'"))
         else:
-            template = json.dumps(value)
-        members.append(f'"{to_camel(name)}":{template}')
-    return "{" + ",".join(members) + "}", arguments
+            arguments.extend(run)
+    return sa.func.concat(*arguments)
 
 
 def select_changes(model: type[SyncedRecord], **fields: Any) -> sa.Select[int, str]:
-    template, arguments = build_template({"id": model.id, "updated_at": model.updated_at, **fields})
-    change_json = sa.func.format(template, *arguments).label("json")
+    fragments = encode_json({"id": model.id, "updated_at": model.updated_at, **fields})
+    change_json = concatenate_fragments(fragments).label("json")
     return sa.select(model.version, change_json).where(model.user_id == sa.bindparam("user_id"))
 
 
