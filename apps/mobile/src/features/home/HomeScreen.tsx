@@ -3,6 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Flame from 'lucide-react-native/icons/flame';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
+import { DailyMessagePrompt } from '@/features/dailyMessage/DailyMessagePrompt';
 import { SyncStatusLine } from '@/features/syncStatus/SyncStatusLine';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveFlares } from '@/store/recordSelectors';
@@ -49,6 +50,7 @@ export function HomeScreen() {
           onPress={() => router.navigate('/reading-editor')}
         />
       </View>
+      <DailyMessagePrompt />
       <LatestUricCard />
       <SyncStatusLine />
     </Screen>
