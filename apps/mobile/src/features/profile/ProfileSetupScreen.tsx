@@ -1,4 +1,6 @@
+import type { ProfileFormOutput } from '@/domain/profileForm';
 import { useAction } from '@/features/shell/useAction';
+import { requestNotificationPermission } from '@/store/dailyMessageThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { saveProfile } from '@/store/profileThunks';
 import { Button } from '@/ui/Button';
@@ -12,9 +14,13 @@ import { useProfileForm } from './useProfileForm';
 export function ProfileSetupScreen() {
   const dispatch = useAppDispatch();
   const form = useProfileForm();
-  const submission = useAction(
-    form.handleSubmit((values) => dispatch(saveProfile(values)), playErrorHaptic),
-  );
+
+  async function completeSetup(values: ProfileFormOutput): Promise<void> {
+    if (values.messageEnabled) await dispatch(requestNotificationPermission());
+    await dispatch(saveProfile(values));
+  }
+
+  const submission = useAction(form.handleSubmit(completeSetup, playErrorHaptic));
 
   return (
     <Screen
