@@ -3,11 +3,13 @@ import type { Session } from '@/store/sessionThunks';
 import { useApi } from '@/store/useApi';
 import { Card } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
+import { fakeBilling } from './billing/fakeBilling';
 import { demoAccountLabels } from './demoAccountLabels';
 
 export function DemoAccounts({ onVerified }: { onVerified: (session: Session) => Promise<void> }) {
   const api = useApi();
   const signIn = useAction(async (account: string) => {
+    if (account === 'expired') await fakeBilling.markTrialUsed();
     await onVerified(
       await api.request<Session>({ method: 'post', url: '/dev/demo-sessions', data: { account } }),
     );

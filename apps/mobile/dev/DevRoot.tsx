@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { AppRoot } from '@/AppRoot';
 import { SignInShortcutsContext } from '@/features/signIn/SignInShortcutsContext';
 import { DateTimeDialogContext } from '@/ui/DateTimeDialog';
+import { FakeStoreSheet } from './billing/FakeStoreSheet';
 import { BrowserDateTimeDialog } from './browser/BrowserDateTimeDialog';
 import { createDevServices } from './createDevServices';
 import { DemoAccounts } from './DemoAccounts';
@@ -12,6 +13,7 @@ export function DevRoot() {
   const app = (
     <SignInShortcutsContext value={(onVerified) => <DemoAccounts onVerified={onVerified} />}>
       <AppRoot services={services} />
+      <FakeStoreSheet />
     </SignInShortcutsContext>
   );
   return Platform.OS === 'web' ? (

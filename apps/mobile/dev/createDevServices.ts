@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import type { Services } from '@/services/Services';
+import { fakeBilling } from './billing/fakeBilling';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { FakePush } from './FakePush';
 
@@ -21,6 +22,7 @@ export function createDevServices(): Services {
   Object.assign(globalThis, { fakePush });
   return {
     ...createDeviceServices(getApiUrl()),
+    billing: fakeBilling,
     push: fakePush,
     ...(Platform.OS === 'web' && createBrowserServices()),
   };

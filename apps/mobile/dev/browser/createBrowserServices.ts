@@ -1,6 +1,8 @@
 import type { Services } from '@/services/Services';
 import { browserDeviceEvents } from './browserDeviceEvents';
 import { browserDocuments } from './browserDocuments';
+import { createBrowserMediaFiles } from './browserMediaFiles';
+import { browserMediaPermissions } from './browserMediaPermissions';
 import { createBrowserStorage } from './browserStorage';
 
 /** Stand-ins for the device services that a browser lacks. */
@@ -10,5 +12,7 @@ export function createBrowserServices(): Partial<Services> {
     secureStorage: createBrowserStorage('secure'),
     documents: browserDocuments,
     deviceEvents: browserDeviceEvents,
+    mediaFiles: createBrowserMediaFiles(),
+    mediaPermissions: browserMediaPermissions,
   };
 }

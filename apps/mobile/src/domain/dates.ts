@@ -28,6 +28,11 @@ export function combineDateAndTime(date: CalendarDate, time: string): Date {
   return dayjs(`${date}T${time}`).toDate();
 }
 
+/** Returns an instant whose local time is `time`. On today's date a clock change could skip it. */
+export function getInstantOfTime(time: string): Date {
+  return combineDateAndTime('2020-01-15', time);
+}
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return getLocalDate(dayjs(date).add(dayCount, 'day'));
 }

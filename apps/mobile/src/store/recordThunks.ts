@@ -19,7 +19,10 @@ export class RecordDeletedError extends Error {}
 /** Applies `writes` together and queues them. Resolves once they are on disk. */
 export function writeRecords(writes: RecordWrite[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, confirmWrite }) => {
-    const { byType, tombstones } = getState().account.records;
+    const { owner, records } = getState().account;
+    // The next user to sign in would inherit a record saved after sign-out.
+    if (!owner) throw new Error('writeRecords requires a signed-in user; account.owner is null.');
+    const { byType, tombstones } = records;
     const changes = writes.map((write): SyncChange => {
       const key = getRecordKey(write);
       if (write.data !== null && tombstones[key])

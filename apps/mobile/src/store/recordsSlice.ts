@@ -56,11 +56,25 @@ export const recordsSlice = createSlice({
       state.cursor = null;
     },
 
+    attachmentUploaded(
+      state,
+      { payload }: PayloadAction<{ attachmentId: string; mediaId: string }>,
+    ) {
+      const attachment = state.byType.attachment[payload.attachmentId];
+      if (attachment) attachment.mediaId = payload.mediaId;
+    },
+
     rejectionsCleared(state) {
       for (const entry of Object.values(state.queue)) entry.isRejected = false;
     },
   },
 });
 
-export const { changesSaved, cursorExpired, pagePulled, pushAnswered, rejectionsCleared } =
-  recordsSlice.actions;
+export const {
+  attachmentUploaded,
+  changesSaved,
+  cursorExpired,
+  pagePulled,
+  pushAnswered,
+  rejectionsCleared,
+} = recordsSlice.actions;

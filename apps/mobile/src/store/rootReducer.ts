@@ -1,6 +1,7 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { accountCleared } from './accountCleared';
+import { attachmentDraftsSlice } from './attachmentDraftsSlice';
 import { coachSlice } from './coachSlice';
 import { contentSlice } from './contentSlice';
 import { dailyMessageSlice } from './dailyMessageSlice';
@@ -11,12 +12,14 @@ import { createMigration, persistFormats, type PersistKey } from './migrations';
 import { ownerSlice } from './ownerSlice';
 import { recordsSlice } from './recordsSlice';
 import { runtimeSlice } from './runtimeSlice';
+import { uploadsSlice } from './uploadsSlice';
 
 // These slices share one persist key, so that they reach the disk in one write.
 const accountSlicesReducer = combineReducers({
   owner: ownerSlice.reducer,
   entitlement: entitlementSlice.reducer,
   records: recordsSlice.reducer,
+  uploads: uploadsSlice.reducer,
   coach: coachSlice.reducer,
   dailyMessage: dailyMessageSlice.reducer,
 });
@@ -45,5 +48,6 @@ export function createRootReducer(storage: EncryptedStorage) {
     device: persistReducer(createPersistConfig('device', storage), deviceSlice.reducer),
     content: persistReducer(createPersistConfig('content', storage), contentSlice.reducer),
     runtime: runtimeSlice.reducer,
+    attachmentDrafts: attachmentDraftsSlice.reducer,
   });
 }

@@ -1,5 +1,6 @@
 import type { ApiError } from '@/api/ApiError';
 import { accountCleared } from './accountCleared';
+import { selectUploadableIds } from './attachmentSelectors';
 import { type Owner, ownerChanged } from './ownerSlice';
 import { selectQueueEntries } from './recordSelectors';
 import { tokenChanged } from './runtimeSlice';
@@ -12,9 +13,9 @@ export interface Session extends Owner {
   token: string;
 }
 
-/** Returns the number of changes that exist only on this phone. */
+/** Returns the number of changes and files that exist only on this phone. */
 export function selectUnsyncedCount(state: RootState): number {
-  return selectQueueEntries(state).length;
+  return selectQueueEntries(state).length + selectUploadableIds(state).length;
 }
 
 export function restoreSession(): AppThunk<Promise<void>> {
@@ -50,11 +51,15 @@ function endSession(): AppThunk<Promise<void>> {
 
 /** Removes the session, the user's data and its encryption key from this phone. */
 export function clearAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { removeEntry }) => {
+  return async (dispatch, _getState, { services, removeEntry }) => {
     // The token goes first, so that no response in flight can repopulate the store.
     dispatch(tokenChanged(null));
     dispatch(accountCleared());
-    await Promise.all([removeEntry('account'), dispatch(endSession())]);
+    await Promise.all([
+      removeEntry('account'),
+      services.mediaFiles.removeAllFiles(),
+      dispatch(endSession()),
+    ]);
   };
 }
 

@@ -6,7 +6,10 @@ import type { AppStore } from '@/store/types';
 import { startContentDownload } from './startContentDownload';
 import { startDailyMessages } from './startDailyMessages';
 import { startDocumentCleanup } from './startDocumentCleanup';
+import { startEntitlementSync } from './startEntitlementSync';
+import { startMediaSync } from './startMediaSync';
 import { startRecordSync } from './startRecordSync';
+import { startSessionRevocation } from './startSessionRevocation';
 
 /** Starts everything that runs without a screen. Returns a function that stops it all. */
 export function startBackgroundWork(store: AppStore, services: Services): Unsubscribe {
@@ -25,6 +28,9 @@ export function startBackgroundWork(store: AppStore, services: Services): Unsubs
     startDocumentCleanup(store),
     startContentDownload(store),
     startDailyMessages(store),
+    startEntitlementSync(store),
+    startMediaSync(store),
+    startSessionRevocation(store),
     startRecordSync(store, services.liveUpdates),
   ];
 

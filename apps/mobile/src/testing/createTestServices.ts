@@ -6,6 +6,7 @@ import type { Cipher } from '@/services/cipher';
 import type { Services } from '@/services/Services';
 import { FakePush } from '../../dev/FakePush';
 import { createFakeDocuments } from './createFakeDocuments';
+import { createPremiumFakes } from './createPremiumFakes';
 
 const IV_LENGTH = 12;
 const TAG_LENGTH = 16;
@@ -72,6 +73,7 @@ export function createTestServices() {
     },
     documents: createFakeDocuments(),
     push: new FakePush(),
+    ...createPremiumFakes(),
     generateId: (): string => randomUUID(),
     getCurrentTimeMs: () => Date.now(),
   } satisfies Services;

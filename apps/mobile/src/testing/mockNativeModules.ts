@@ -7,7 +7,7 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 // expo-audio throws on import without its native module.
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => jest.requireActual('./fakeExpoAudio'));
 
 // Jest performs no layout, and FlashList renders no row without one.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { formatTime } from '@/domain/dateFormats';
-import { combineDateAndTime, getLocalTime } from '@/domain/dates';
+import { getInstantOfTime, getLocalTime } from '@/domain/dates';
 import { DateTimeDialog } from './DateTimeDialog';
 import { ListRow } from './ListRow';
-
-/** The picker needs a Date. On today's date a clock change could skip the chosen time. */
-const REFERENCE_DATE = '2020-01-15';
 
 interface Props {
   title: string;
@@ -16,7 +13,7 @@ interface Props {
 
 export function TimeRow({ title, value, onChange }: Props) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const instant = combineDateAndTime(REFERENCE_DATE, value);
+  const instant = getInstantOfTime(value);
   return (
     <>
       <ListRow title={title} value={formatTime(instant)} onPress={() => setIsDialogOpen(true)} />

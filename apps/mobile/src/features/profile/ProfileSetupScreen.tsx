@@ -1,4 +1,5 @@
 import type { ProfileFormOutput } from '@/domain/profileForm';
+import { SignOutButton } from '@/features/account/SignOutSheet';
 import { useAction } from '@/features/shell/useAction';
 import { requestNotificationPermission } from '@/store/dailyMessageThunks';
 import { useAppDispatch } from '@/store/hooks';
@@ -31,6 +32,7 @@ export function ProfileSetupScreen() {
         Choose the units on your lab results. You can change all of this later in Settings.
       </Text>
       <ProfileFields form={form} />
+      <SignOutButton />
     </Screen>
   );
 }

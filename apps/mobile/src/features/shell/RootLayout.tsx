@@ -5,6 +5,7 @@ import { use, useEffect } from 'react';
 import { useAppSelector } from '@/store/hooks';
 import { fontAssets } from '@/ui/fonts';
 import { AppProviders } from './AppProviders';
+import { ErrorScreen } from './ErrorScreen';
 import { selectAppStage } from './selectAppStage';
 import { StorageRecoveryContext, StoreProvider } from './StoreProvider';
 import { useScreenOptions } from './useScreenOptions';
@@ -25,7 +26,7 @@ function RootStack() {
   useEffect(() => SplashScreen.hide(), []);
 
   return (
-    <Stack screenOptions={useScreenOptions()}>
+    <Stack screenOptions={useScreenOptions()} unstable_screenErrorBoundary={ErrorScreen}>
       {Object.entries(routeNamesByStage).map(([stage, routeName]) => (
         <Stack.Protected key={stage} guard={stage === currentStage}>
           <Stack.Screen name={routeName} />
