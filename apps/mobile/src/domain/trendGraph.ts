@@ -10,6 +10,7 @@ const TIME_TICK_SPACING = 55;
 const VALUE_PADDING_RATIO = 0.03;
 /** Points within one bucket of this width are reduced to their lowest and highest. */
 const BUCKET_WIDTH = 3;
+const MAX_SPARSE_READING_COUNT = 30;
 
 export interface PlotArea {
   left: number;
@@ -39,6 +40,8 @@ export interface TrendGraphLayout {
   points: GraphPoint[];
   /** The `points` attribute of an SVG polyline. */
   polyline: string;
+  /** A dot on each point would hide the line. */
+  isDense: boolean;
   goalY: number | null;
   valueTicks: { y: number; label: string }[];
   timeTicks: { x: number; label: string }[];
@@ -115,6 +118,7 @@ export function layOutTrendGraph({
   return {
     points,
     polyline: points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' '),
+    isDense: readings.length > MAX_SPARSE_READING_COUNT,
     goalY: goal === null ? null : getY(goal),
     valueTicks: valueScale
       .ticks(VALUE_TICK_COUNT)
@@ -124,7 +128,10 @@ export function layOutTrendGraph({
   };
 }
 
-export function findNearestPoint(points: readonly GraphPoint[], x: number): GraphPoint {
+export function findNearestPoint<Point extends { x: number }>(
+  points: readonly Point[],
+  x: number,
+): Point {
   return points.reduce((nearest, point) =>
     Math.abs(point.x - x) < Math.abs(nearest.x - x) ? point : nearest,
   );

@@ -1,5 +1,7 @@
 import { formatDate } from './dateFormats';
+import { countRangeDays } from './dateRanges';
 import { type CalendarDate, getLocalDate } from './dates';
+import type { GraphOverlays } from './graphOverlays';
 import type { Reading } from './records';
 import { formatCount } from './text';
 import { formatMeasurement, formatValue, type Unit, units } from './units';
@@ -36,4 +38,14 @@ export function describeTrend(
     `Latest ${formatMeasurement(newest.value, unit)}, lowest ${formatValue(lowest, unit)}, highest ${formatValue(highest, unit)}.`,
     ...(goal === null ? [] : [`Goal ${formatValue(goal, unit)}.`]),
   ].join(' ');
+}
+
+/** Returns one sentence for each kind of overlay that the graph shows. */
+export function describeOverlays({ flareRanges, medicationChanges }: GraphOverlays): string[] {
+  return [
+    { count: countRangeDays(flareRanges), noun: 'flare day' },
+    { count: medicationChanges.length, noun: 'medicine change' },
+  ]
+    .filter(({ count }) => count > 0)
+    .map(({ count, noun }) => `${formatCount(count, noun)}.`);
 }

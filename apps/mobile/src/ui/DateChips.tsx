@@ -1,25 +1,20 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { formatDate } from '@/domain/dateFormats';
-import {
-  addDays,
-  type CalendarDate,
-  combineDateAndTime,
-  getLocalDate,
-  getLocalMidnight,
-} from '@/domain/dates';
+import { addDays, type CalendarDate } from '@/domain/dates';
+import { CalendarDateDialog } from './CalendarDateDialog';
 import { Chip, ChipGroup } from './Chip';
-import { DateTimeDialog } from './DateTimeDialog';
 
 interface Props {
   label: string;
   value: CalendarDate | null;
   today: CalendarDate;
+  allowsFuture?: boolean;
   onChange: (date: CalendarDate) => void;
 }
 
-/** Chooses a date up to today: today, yesterday, or any other from the system's picker. */
-export function DateChips({ label, value, today, onChange }: Props) {
+/** Chooses today, yesterday, or any other date from the system's picker. */
+export function DateChips({ label, value, today, allowsFuture = false, onChange }: Props) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const yesterday = addDays(today, -1);
   const isOtherDate = value !== null && value !== today && value !== yesterday;
@@ -46,16 +41,12 @@ export function DateChips({ label, value, today, onChange }: Props) {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <DateTimeDialog
+        <CalendarDateDialog
           title={label}
-          mode="date"
-          initialValue={getLocalMidnight(value ?? today)}
-          maximumDate={combineDateAndTime(today, '23:59')}
-          onConfirm={(date) => {
-            setIsDialogOpen(false);
-            onChange(getLocalDate(date));
-          }}
-          onCancel={() => setIsDialogOpen(false)}
+          value={value ?? today}
+          maximumDate={allowsFuture ? undefined : today}
+          onChange={onChange}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </ChipGroup>

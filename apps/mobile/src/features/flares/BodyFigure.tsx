@@ -26,8 +26,17 @@ const leftJointPositions: Record<JointSite, { cx: number; cy: number }> = {
   other_toes: { cx: 31, cy: 202 },
 };
 
+const MARK_RADIUS = 5;
+
+interface Props {
+  joints: readonly Joint[];
+  width?: number;
+  /** Returns the factor by which a joint's mark is scaled. */
+  getMarkScale?: (joint: Joint) => number;
+}
+
 /** Marks `joints` on a body. It is decorative: text beside it names the same joints. */
-export function BodyFigure({ joints, width = 92 }: { joints: readonly Joint[]; width?: number }) {
+export function BodyFigure({ joints, width = 92, getMarkScale = () => 1 }: Props) {
   const palette = usePalette();
   const mirror = `translate(${VIEW_WIDTH} 0) scale(-1 1)`;
   const labelStyle = {
@@ -64,11 +73,11 @@ export function BodyFigure({ joints, width = 92 }: { joints: readonly Joint[]; w
                 <Circle
                   key={site}
                   {...leftJointPositions[site]}
-                  r={5}
+                  r={MARK_RADIUS * getMarkScale(getJoint(side, site))}
                   fill={palette.severe}
                   stroke={palette.severe}
                   strokeOpacity={0.25}
-                  strokeWidth={8}
+                  strokeWidth={8 * getMarkScale(getJoint(side, site))}
                 />
               ))}
           </G>

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DeleteRecordSheet } from '@/features/editor/DeleteRecordSheet';
+import { LastTwelveMonthsCard } from '@/features/patterns/LastTwelveMonthsCard';
 import { SyncStatusLine } from '@/features/syncStatus/SyncStatusLine';
 import { useAppSelector } from '@/store/hooks';
 import { selectFlares } from '@/store/recordSelectors';
@@ -47,6 +48,7 @@ export function FlaresScreen() {
             <TabTitle title="Flares">
               <Button size="small" icon={Plus} label="Log flare" onPress={openFlareEditor} />
             </TabTitle>
+            <LastTwelveMonthsCard />
             <SyncStatusLine />
           </View>
         }

@@ -28,7 +28,7 @@ export function GraphAxes({ layout, area }: { layout: TrendGraphLayout; area: Pl
           key={x}
           {...labelStyle}
           x={Math.min(x, area.right - LABEL_HALF_WIDTH)}
-          y={area.bottom + 24}
+          y={area.bottom + 28}
           textAnchor="middle"
         >
           {label}

@@ -61,6 +61,7 @@ export function ReadingsScreen() {
               readings={readings}
               unit={unit}
               goal={type === 'uric' ? preferences.uricGoal : null}
+              hasOverlays={type === 'uric'}
             />
           )}
           <SyncStatusLine />

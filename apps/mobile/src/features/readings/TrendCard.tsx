@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { formatDate } from '@/domain/dateFormats';
 import { getLocalDate } from '@/domain/dates';
+import { getGraphOverlays, NO_OVERLAYS } from '@/domain/graphOverlays';
 import {
   chooseInitialRange,
   filterReadingsBySpan,
@@ -13,12 +14,15 @@ import type { Reading } from '@/domain/records';
 import { describeChange } from '@/domain/trendText';
 import { formatValue, type Unit, units } from '@/domain/units';
 import { useAppSelector } from '@/store/hooks';
+import { selectFlares } from '@/store/recordSelectors';
 import { selectToday } from '@/store/runtimeSlice';
+import { selectMedicationChanges } from '@/store/visitSelectors';
 import { Card } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Measurement } from '@/ui/Measurement';
 import { Text } from '@/ui/Text';
-import { TrendGraph } from './TrendGraph';
+import { MedicationChangeList } from './MedicationChangeList';
+import { type GraphSelection, TrendGraph } from './TrendGraph';
 
 const rangeLabels: Record<ReadingRange, string> = {
   '30days': '30 days',
@@ -31,17 +35,32 @@ interface Props {
   readings: Reading[];
   unit: Unit;
   goal: number | null;
+  /** Adds flare bands and medicine markers. */
+  hasOverlays: boolean;
 }
 
-export function TrendCard({ readings, unit, goal }: Props) {
+export function TrendCard({ readings, unit, goal, hasOverlays }: Props) {
   const today = useAppSelector(selectToday);
+  const flares = useAppSelector(selectFlares);
+  const medicationChanges = useAppSelector(selectMedicationChanges);
   const [chosenRange, setChosenRange] = useState<ReadingRange | null>(null);
-  const [touchedReadingId, setTouchedReadingId] = useState<string | null>(null);
+  const [touched, setTouched] = useState<GraphSelection | null>(null);
   const range = chosenRange ?? chooseInitialRange(readings, today);
   const span = useMemo(() => getRangeSpan(readings, range, today), [readings, range, today]);
   const visibleReadings = useMemo(() => filterReadingsBySpan(readings, span), [readings, span]);
+  const overlays = useMemo(
+    () => (hasOverlays ? getGraphOverlays(flares, medicationChanges, span, today) : NO_OVERLAYS),
+    [hasOverlays, flares, medicationChanges, span, today],
+  );
+
+  // Until the graph is touched, the latest reading and medicine change are selected.
   const selectedReading =
-    visibleReadings.find((reading) => reading.id === touchedReadingId) ?? visibleReadings[0];
+    visibleReadings.find((reading) => reading.id === touched?.readingId) ?? visibleReadings[0];
+  const touchedChanges = overlays.medicationChanges.filter((change) =>
+    touched?.changes.includes(change),
+  );
+  const selectedChanges =
+    touchedChanges.length > 0 ? touchedChanges : overlays.medicationChanges.slice(-1);
 
   return (
     <Card>
@@ -62,8 +81,9 @@ export function TrendCard({ readings, unit, goal }: Props) {
             span={span}
             unit={unit}
             goal={goal}
-            selectedReadingId={selectedReading.id}
-            onSelect={(reading) => setTouchedReadingId(reading.id)}
+            overlays={overlays}
+            selection={{ readingId: selectedReading.id, changes: selectedChanges }}
+            onSelect={setTouched}
           />
         </>
       ) : (
@@ -84,6 +104,7 @@ export function TrendCard({ readings, unit, goal }: Props) {
           />
         ))}
       </ChipGroup>
+      {selectedReading && <MedicationChangeList changes={selectedChanges} />}
     </Card>
   );
 }

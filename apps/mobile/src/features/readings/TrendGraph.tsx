@@ -1,119 +1,102 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Line, Polyline, Text as SvgText } from 'react-native-svg';
-import type { Reading } from '@/domain/records';
+import Svg from 'react-native-svg';
 import {
-  findNearestPoint,
-  layOutTrendGraph,
-  type PlotArea,
-  type TrendGraphInput,
-} from '@/domain/trendGraph';
-import { describeTrend } from '@/domain/trendText';
-import { formatValue } from '@/domain/units';
+  type GraphOverlays,
+  layOutChangeMarkers,
+  layOutFlareBands,
+  MARKER_SIZE,
+} from '@/domain/graphOverlays';
+import type { MedicationChange } from '@/domain/medicationChanges';
+import { findNearestPoint, layOutTrendGraph, type TrendGraphInput } from '@/domain/trendGraph';
+import { describeOverlays, describeTrend } from '@/domain/trendText';
 import { createScrubGesture } from '@/ui/scrubGesture';
-import { usePalette } from '@/ui/theme';
-import { fontFamilies, fontSizes } from '@/ui/tokens';
 import { useLayoutWidth } from '@/ui/useLayoutWidth';
 import { GraphAxes } from './GraphAxes';
+import { GraphLegend } from './GraphLegend';
+import { GraphOverlayShapes } from './GraphOverlayShapes';
+import { GraphSeries } from './GraphSeries';
 
 const HEIGHT = 196;
-/** With more points than this, markers would hide the line. */
-const MAX_MARKER_COUNT = 30;
 
-function getPlotArea(width: number): PlotArea {
-  return { left: 38, right: width - 8, top: 10, bottom: HEIGHT - 30 };
+/** The reading and the medicine marker's changes that are nearest to a touch. */
+export interface GraphSelection {
+  readingId: string;
+  changes: MedicationChange[];
 }
 
-interface Props extends Omit<TrendGraphInput, 'area'> {
-  selectedReadingId: string | undefined;
-  onSelect: (reading: Reading) => void;
+interface GraphData extends Omit<TrendGraphInput, 'area'> {
+  overlays: GraphOverlays;
 }
 
-export function TrendGraph({ readings, span, unit, goal, selectedReadingId, onSelect }: Props) {
-  const palette = usePalette();
+interface Props extends GraphData {
+  selection?: GraphSelection;
+  onSelect?: (selection: GraphSelection) => void;
+}
+
+function layOutPlot({ overlays, ...input }: GraphData, width: number) {
+  const area = { left: 38, right: width - 8, top: 10, bottom: HEIGHT - 32 };
+  const layout = layOutTrendGraph({ ...input, area });
+  return {
+    area,
+    layout,
+    bands: layOutFlareBands(overlays.flareRanges, layout.getX),
+    markers: layOutChangeMarkers(overlays.medicationChanges, layout.getX, MARKER_SIZE),
+  };
+}
+
+export function TrendGraph({ readings, span, unit, goal, overlays, selection, onSelect }: Props) {
   const [width, measureWidth] = useLayoutWidth();
-  const area = useMemo(() => getPlotArea(width), [width]);
-  const layout = useMemo(
-    () => (width > 0 ? layOutTrendGraph({ readings, span, unit, goal, area }) : null),
-    [readings, span, unit, goal, area, width],
+  const plot = useMemo(
+    () => (width > 0 ? layOutPlot({ readings, span, unit, goal, overlays }, width) : null),
+    [readings, span, unit, goal, overlays, width],
   );
-  const description = useMemo(() => describeTrend(readings, unit, goal), [readings, unit, goal]);
-  const selectedPoint = layout?.points.find((point) => point.reading.id === selectedReadingId);
-  const hasMarkers = readings.length <= MAX_MARKER_COUNT;
-  const gesture = createScrubGesture((x) => {
-    if (layout) onSelect(findNearestPoint(layout.points, x).reading);
-  });
+  const description = useMemo(
+    () => [describeTrend(readings, unit, goal), ...describeOverlays(overlays)].join(' '),
+    [readings, unit, goal, overlays],
+  );
+  const selectedMarker = plot?.markers.find(({ changes }) =>
+    changes.some((change) => selection?.changes.includes(change)),
+  );
+
+  function selectNearest(x: number): void {
+    if (!plot) return;
+    onSelect?.({
+      readingId: findNearestPoint(plot.layout.points, x).reading.id,
+      changes: plot.markers.length > 0 ? findNearestPoint(plot.markers, x).changes : [],
+    });
+  }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={description}
-        onLayout={measureWidth}
-        style={{ height: HEIGHT }}
-      >
-        {layout && (
-          <Svg width={width} height={HEIGHT}>
-            <GraphAxes layout={layout} area={area} />
-            {selectedPoint && (
-              <Line
-                x1={selectedPoint.x}
-                x2={selectedPoint.x}
-                y1={area.top}
-                y2={area.bottom}
-                stroke={palette.border}
-                strokeWidth={2}
+    <>
+      <GestureDetector gesture={createScrubGesture(selectNearest)}>
+        <View
+          accessible
+          role="img"
+          aria-label={description}
+          onLayout={measureWidth}
+          style={{ height: HEIGHT }}
+        >
+          {plot && (
+            <Svg width={width} height={HEIGHT}>
+              <GraphOverlayShapes
+                bands={plot.bands}
+                markers={plot.markers}
+                selectedMarker={selectedMarker}
+                area={plot.area}
               />
-            )}
-            <Polyline
-              points={layout.polyline}
-              fill="none"
-              stroke={palette.primary}
-              strokeWidth={hasMarkers ? 3 : 1.5}
-              strokeLinejoin="round"
-            />
-            {hasMarkers &&
-              layout.points.map(({ x, y, reading }) => (
-                <Circle
-                  key={reading.id}
-                  cx={x}
-                  cy={y}
-                  r={4}
-                  fill={palette.surface}
-                  stroke={palette.primary}
-                  strokeWidth={2}
-                />
-              ))}
-            {goal !== null && layout.goalY !== null && (
-              <>
-                <Line
-                  x1={area.left}
-                  x2={area.right}
-                  y1={layout.goalY}
-                  y2={layout.goalY}
-                  stroke={palette.accent}
-                  strokeWidth={1.5}
-                  strokeDasharray="5 4"
-                />
-                <SvgText
-                  x={area.left + 2}
-                  y={layout.goalY + 14}
-                  fill={palette.accent}
-                  fontFamily={fontFamilies.semibold}
-                  fontSize={fontSizes.label[0]}
-                >
-                  {`Goal ${formatValue(goal, unit)}`}
-                </SvgText>
-              </>
-            )}
-            {selectedPoint && (
-              <Circle cx={selectedPoint.x} cy={selectedPoint.y} r={7} fill={palette.primary} />
-            )}
-          </Svg>
-        )}
-      </View>
-    </GestureDetector>
+              <GraphAxes layout={plot.layout} area={plot.area} />
+              <GraphSeries
+                layout={plot.layout}
+                area={plot.area}
+                selectedReadingId={selection?.readingId}
+              />
+            </Svg>
+          )}
+        </View>
+      </GestureDetector>
+      <GraphLegend goal={goal} unit={unit} overlays={overlays} />
+    </>
   );
 }

@@ -1,0 +1,1 @@
+export { DoseEditorScreen as default } from '@/features/medicines/DoseEditorScreen';

@@ -1,0 +1,39 @@
+import { Path, Rect } from 'react-native-svg';
+import { type ChangeMarker, getMarkerPath } from '@/domain/graphOverlays';
+import type { PlotArea } from '@/domain/trendGraph';
+import { usePalette } from '@/ui/theme';
+
+interface Props {
+  bands: { x: number; width: number }[];
+  markers: ChangeMarker[];
+  selectedMarker: ChangeMarker | undefined;
+  area: PlotArea;
+}
+
+export function GraphOverlayShapes({ bands, markers, selectedMarker, area }: Props) {
+  const palette = usePalette();
+  return (
+    <>
+      {bands.map((band, index) => (
+        <Rect
+          key={index}
+          {...band}
+          y={area.top}
+          height={area.bottom - area.top}
+          rx={2}
+          fill={palette['danger-tint']}
+        />
+      ))}
+      {markers.map(({ x }) => (
+        <Path key={x} d={getMarkerPath(x, area.bottom + 2)} fill={palette.info} />
+      ))}
+      {selectedMarker && (
+        <Path
+          d={`M${selectedMarker.x} ${area.top}V${area.bottom}`}
+          stroke={palette.info}
+          strokeDasharray="2 3"
+        />
+      )}
+    </>
+  );
+}
