@@ -1,0 +1,10 @@
+import { AppointmentDetailScreen } from '@/features/appointments/AppointmentDetailScreen';
+import { PremiumGate } from '@/features/premium/PremiumGate';
+
+export default function AppointmentDetailRoute() {
+  return (
+    <PremiumGate feature="appointments">
+      <AppointmentDetailScreen />
+    </PremiumGate>
+  );
+}
