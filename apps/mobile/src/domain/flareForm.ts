@@ -23,6 +23,13 @@ export function createFlareFormSchema(today: CalendarDate) {
       /** Saved with the flare even when it was typed but not yet added as a chip. */
       typedTrigger: shortTextSchema,
       notes: noteSchema,
+      attachmentEdits: z.object({ draftIds: z.array(z.string()), removedIds: z.array(z.string()) }),
+      isAddingAttachment: z
+        .boolean()
+        .refine(
+          (isAdding): boolean => !isAdding,
+          'A photo or memo is still being added. Try again in a moment.',
+        ),
     })
     .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
       path: ['endDate'],
@@ -53,5 +60,7 @@ export function getFlareFormDefaults(
     triggers: flare?.triggers ?? [],
     typedTrigger: '',
     notes: flare?.notes ?? '',
+    attachmentEdits: { draftIds: [], removedIds: [] },
+    isAddingAttachment: false,
   };
 }

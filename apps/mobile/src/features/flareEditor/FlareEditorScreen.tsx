@@ -9,10 +9,12 @@ import { EditorScreen } from '@/features/editor/EditorScreen';
 import { useEditedRecord } from '@/features/editor/useEditedRecord';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectFlares } from '@/store/recordSelectors';
-import { saveRecord } from '@/store/recordThunks';
+import { saveDrafts } from '@/store/attachmentThunks';
+import type { RecordWrite } from '@/store/recordThunks';
 import { selectToday } from '@/store/runtimeSlice';
 import { Card } from '@/ui/Card';
 import { FormTextField } from '@/ui/FormTextField';
+import { AttachmentsField } from './AttachmentsField';
 import { DateFields } from './DateFields';
 import { JointsField } from './JointsField';
 import { SeverityField } from './SeverityField';
@@ -30,9 +32,19 @@ export function FlareEditorScreen() {
     defaultValues: getFlareFormDefaults(flare, today),
   });
 
-  function saveFlare(values: FlareFormOutput): Promise<void> {
+  function saveFlare({
+    attachmentEdits,
+    isAddingAttachment,
+    ...values
+  }: FlareFormOutput): Promise<void> {
     const createdAt = flare?.createdAt ?? new Date().toISOString();
-    return dispatch(saveRecord({ recordType: 'flare', id, data: { ...values, createdAt } }));
+    const flareWrite: RecordWrite = { recordType: 'flare', id, data: { ...values, createdAt } };
+    const deletions = attachmentEdits.removedIds.map((removedId): RecordWrite => ({
+      recordType: 'attachment',
+      id: removedId,
+      data: null,
+    }));
+    return dispatch(saveDrafts(attachmentEdits.draftIds, [flareWrite, ...deletions]));
   }
 
   return (
@@ -56,6 +68,7 @@ export function FlareEditorScreen() {
           placeholder="What it felt like, what you took, what helped"
         />
       </Card>
+      <AttachmentsField flareId={id} form={form} />
     </EditorScreen>
   );
 }

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { formatFullDate } from '@/domain/dateFormats';
 import { formatJoints } from '@/domain/joints';
+import { FlareAttachments } from '@/features/attachments/FlareAttachments';
 import { DeleteRecordButton } from '@/features/editor/DeleteRecordButton';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { RejectedNotice } from '@/features/syncStatus/RejectedNotice';
@@ -58,6 +59,7 @@ export function FlareDetailScreen() {
         <FlareHeading flare={flare} />
         {flare.endDate === null && <EndFlareButton flare={flare} />}
       </SeverityCard>
+      <FlareAttachments flareId={id} />
       <Card>
         <View className="flex-row flex-wrap items-center gap-x-6 gap-y-2">
           <BodyFigure joints={flare.joints} />

@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { Flare } from '@/domain/records';
+import { AttachmentCounts } from '@/features/attachments/AttachmentCounts';
+import { selectFlareAttachments } from '@/store/attachmentSelectors';
+import { useAppSelector } from '@/store/hooks';
 import { RejectedBadge } from '@/features/syncStatus/RejectedNotice';
 import { SwipeRow } from '@/ui/SwipeRow';
 import { FlareHeading } from './FlareHeading';
@@ -16,6 +19,7 @@ interface Props {
 }
 
 export const FlareListItem = memo(function FlareListItem({ flare, onDelete }: Props) {
+  const attachments = useAppSelector((state) => selectFlareAttachments(state, flare.id));
   return (
     <SwipeRow
       itemId={flare.id}
@@ -29,7 +33,12 @@ export const FlareListItem = memo(function FlareListItem({ flare, onDelete }: Pr
       >
         <SeverityCard severity={flare.severity}>
           <FlareHeading flare={flare} />
-          <TriggerBadges triggers={flare.triggers} maxCount={MAX_TRIGGER_COUNT} />
+          {(flare.triggers.length > 0 || attachments.length > 0) && (
+            <View className="flex-row flex-wrap items-center gap-2">
+              <TriggerBadges triggers={flare.triggers} maxCount={MAX_TRIGGER_COUNT} />
+              <AttachmentCounts attachments={attachments} />
+            </View>
+          )}
           <RejectedBadge reference={{ recordType: 'flare', id: flare.id }} />
         </SeverityCard>
       </Pressable>

@@ -1,0 +1,1 @@
+export { PhotoComparisonScreen as default } from '@/features/attachments/PhotoComparisonScreen';

@@ -1,0 +1,1 @@
+export { RemissionScreen as default } from '@/features/remission/RemissionScreen';

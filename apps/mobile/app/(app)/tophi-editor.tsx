@@ -1,0 +1,1 @@
+export { TophiEditorScreen as default } from '@/features/remission/TophiEditorScreen';

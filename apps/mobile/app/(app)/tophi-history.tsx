@@ -1,0 +1,1 @@
+export { TophiHistoryScreen as default } from '@/features/remission/TophiHistoryScreen';

@@ -1,0 +1,36 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Mic from 'lucide-react-native/icons/mic';
+import { Pressable, View } from 'react-native';
+import { usePremiumAction } from '@/features/premium/usePremiumAction';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import type { AttachmentCapture } from './useAttachmentCapture';
+
+const sourceButtons = [
+  { source: 'camera', icon: Camera, label: 'Take photo' },
+  { source: 'library', icon: Images, label: 'Choose photo' },
+  { source: 'microphone', icon: Mic, label: 'Voice memo' },
+] as const;
+
+export function SourceButtons({ capture }: { capture: AttachmentCapture }) {
+  const runPremiumAction = usePremiumAction('attachments');
+  return (
+    <View className={`flex-row flex-wrap gap-2 ${capture.isBusy ? 'opacity-50' : ''}`}>
+      {sourceButtons.map(({ source, icon, label }) => (
+        <Pressable
+          key={source}
+          role="button"
+          disabled={capture.isBusy}
+          onPress={() => runPremiumAction(() => capture.openSource(source))}
+          className="grow items-center gap-1 rounded-field bg-primary-tint px-2 py-3 active:opacity-60"
+        >
+          <Icon source={icon} size={22} />
+          <Text variant="caption" color="primary">
+            {label}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  RecordingPresets,
+  type RecordingStatus,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { MAX_MEMO_DURATION_SEC } from '@/domain/attachments';
+
+const SPEECH_OPTIONS = { numberOfChannels: 1, bitRate: 64_000, isMeteringEnabled: true };
+const POLL_INTERVAL_MS = 100;
+const SILENCE_DECIBELS = -50;
+const LEVEL_COUNT = 32;
+
+export interface Recording {
+  /** A temporary file. */
+  uri: string;
+  durationSec: number;
+}
+
+type Phase = 'idle' | 'starting' | 'recording' | 'stopping' | 'finished' | 'failed';
+
+interface VoiceRecorder {
+  phase: Phase;
+  elapsedSec: number;
+  /** Recent loudness from 0 to 1, oldest first. */
+  levels: number[];
+  startRecording: () => Promise<void>;
+  stopRecording: () => void;
+}
+
+/**
+ * Records one memo. `onFinished` receives it however it ends: by `stopRecording`, at the time
+ * limit, by a phone call, or when the app moves to the background.
+ */
+export function useVoiceRecorder(onFinished: (recording: Recording) => void): VoiceRecorder {
+  const recorder = useAudioRecorder({ ...RecordingPresets.HIGH_QUALITY, ...SPEECH_OPTIONS });
+  const [phase, setPhase] = useState<Phase>('idle');
+  const [elapsedSec, setElapsedSec] = useState(0);
+  const [levels, setLevels] = useState(() => Array<number>(LEVEL_COUNT).fill(0));
+  // The automatic screen lock would end the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  async function startRecording(): Promise<void> {
+    setPhase('starting');
+    setElapsedSec(0);
+    try {
+      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      await recorder.prepareToRecordAsync();
+      recorder.record({ forDuration: MAX_MEMO_DURATION_SEC });
+      setPhase('recording');
+    } catch {
+      setPhase('failed');
+    }
+  }
+
+  function stopRecording(): void {
+    if (phase !== 'recording') return;
+    setPhase('stopping');
+    recorder.stop().catch(() => setPhase('failed'));
+  }
+
+  const pollStatus = useEffectEvent(() => {
+    const { canRecord, isRecording, durationMillis, metering } = recorder.getStatus();
+    if (isRecording) {
+      const level = 1 - (metering ?? SILENCE_DECIBELS) / SILENCE_DECIBELS;
+      setElapsedSec(Math.min(durationMillis / 1000, MAX_MEMO_DURATION_SEC));
+      setLevels([...levels.slice(1), Math.min(Math.max(level, 0), 1)]);
+    } else if (canRecord) {
+      // The system paused the recorder. iOS would resume it without the time limit.
+      stopRecording();
+    }
+  });
+
+  // An unfinished file is unplayable, and the system may terminate an app in the background.
+  const handleAppStateChange = useEffectEvent((appState: string) => {
+    if (appState === 'background') stopRecording();
+  });
+
+  const handleStatus = useEffectEvent(({ isFinished, url }: RecordingStatus) => {
+    if (!isFinished || phase === 'finished') return;
+    setPhase(url ? 'finished' : 'failed');
+    // A stopped recorder reports a duration of 0, so the last polled one is used.
+    if (url) onFinished({ uri: url, durationSec: Math.max(1, Math.round(elapsedSec)) });
+  });
+
+  useEffect(() => {
+    if (phase !== 'recording') return;
+    const timer = setInterval(() => pollStatus(), POLL_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', (appState) =>
+      handleAppStateChange(appState),
+    );
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [phase]);
+
+  useEffect(() => {
+    const subscription = recorder.addListener('recordingStatusUpdate', (status) =>
+      handleStatus(status),
+    );
+    return () => {
+      subscription.remove();
+      void setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    };
+  }, [recorder]);
+
+  return { phase, elapsedSec, levels, startRecording, stopRecording };
+}

@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { FlexibleColumn } from './FlexibleColumn';
+import { type IconSource, IconTile } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconSource;
+  title: string;
+  detail: string;
+}
+
+/** An icon tile with a title and a detail line. Its child is an optional action. */
+export function IconHeading({ icon, title, detail, children }: PropsWithChildren<Props>) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-gap gap-y-1">
+      <IconTile source={icon} />
+      <FlexibleColumn>
+        <View accessible>
+          <Text variant="rowStrong">{title}</Text>
+          <Text variant="caption" color="secondary">
+            {detail}
+          </Text>
+        </View>
+      </FlexibleColumn>
+      {children}
+    </View>
+  );
+}
