@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { SignOutButton } from '@/features/account/SignOutSheet';
 import { CarePlanLink } from '@/features/carePlan/CarePlanLink';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { refreshRequested } from '@/store/runtimeSlice';
@@ -25,6 +26,7 @@ export function FirstSyncScreen() {
         <Skeleton label="Downloading your records" heights={[150, 56, 48, 120]} />
       )}
       <CarePlanLink />
+      <SignOutButton />
     </Screen>
   );
 }

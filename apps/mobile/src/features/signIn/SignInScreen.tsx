@@ -2,6 +2,7 @@ import { use, useState } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '@/domain/text';
 import { CarePlanLink } from '@/features/carePlan/CarePlanLink';
+import { LegalLinks } from '@/features/legal/LegalLinks';
 import { useAction } from '@/features/shell/useAction';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUnsyncedCount, type Session, startSession } from '@/store/sessionThunks';
@@ -79,6 +80,13 @@ export function SignInScreen() {
         />
       )}
       <CarePlanLink />
+      <View className="pt-2">
+        <Text variant="caption" color="secondary" className="text-center">
+          By signing in you agree to our terms, and to Evenstep storing the health records you
+          enter.
+        </Text>
+        <LegalLinks />
+      </View>
       {!isCodeSent && renderShortcuts(handleVerified)}
       {unconfirmedSession && (
         <ConfirmSheet

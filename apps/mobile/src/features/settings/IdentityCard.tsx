@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import User from 'lucide-react-native/icons/user';
+import { Pressable, View } from 'react-native';
+import { useAppSelector } from '@/store/hooks';
+import { selectProfile } from '@/store/recordSelectors';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+
+export function IdentityCard() {
+  const displayName = useAppSelector((state) => selectProfile(state)?.displayName);
+  const email = useAppSelector((state) => state.account.owner?.email);
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Opens your profile"
+      onPress={() => router.navigate('/profile-editor')}
+      className="active:opacity-60"
+    >
+      <Card>
+        <View className="flex-row items-center gap-gap">
+          <View className="size-14 items-center justify-center rounded-full bg-primary-tint">
+            <Icon source={User} size={26} />
+          </View>
+          <View className="flex-1">
+            <Text variant="heading" numberOfLines={3}>
+              {displayName ?? 'Add your name'}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {email}
+            </Text>
+          </View>
+          <Icon source={ChevronRight} color="secondary" />
+        </View>
+      </Card>
+    </Pressable>
+  );
+}
