@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 import { ServicesContext } from '@/services/ServicesContext';
@@ -68,10 +68,12 @@ export function pressButton(name: string | RegExp) {
 }
 
 export async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 /** Completes an open date or time dialog with a local time, as `YYYY-MM-DDTHH:mm`. */
 export async function completePicker(localDateTime: string) {
-  await userEvent.paste(await screen.findByTestId('date-time-dialog'), localDateTime);
+  const dialog = await screen.findByTestId('date-time-dialog');
+  await act(async () => fireEvent.changeText(dialog, localDateTime));
 }
