@@ -11,6 +11,10 @@
     - what can I eat
     - how does diet affect gout
     - diet for high uric acid
+    - what can I eat with gout and diabetes or kidney disease
+    - what changes to my diet would help gout
+    - what foods are safe with gout
+    - is there a diet that prevents attacks
   keywords:
     - what to eat
     - diet
@@ -135,6 +139,9 @@
     - big meal on Saturday and gout on Monday, can it take that long
     - how long do purines stay in your system
     - can one meal cause a flare
+    - if I eat the wrong thing, how long until a flare
+    - how long does uric acid stay high after a meal
+    - how fast do purines raise uric acid
   keywords:
     - how soon
     - after eating
@@ -205,6 +212,7 @@
     - does staying hydrated prevent attacks
     - is alkaline or sparkling water good for gout
     - will drinking more water lower uric acid
+    - how much water do I need to prevent gout
   keywords:
     - water
     - hydration
@@ -341,6 +349,7 @@
     - highest purine foods
     - where are purines found in food
     - are plant purines the same as animal purines
+    - do purines in vegetables matter
   keywords:
     - high purine
     - purine rich
@@ -483,6 +492,7 @@
     - is seafood bad for gout
     - trout purines
     - which seafood is low in purines
+    - can I eat fish for my heart if I have gout
   keywords:
     - fish
     - seafood
@@ -648,6 +658,7 @@
     - yoghurt and gout
     - skim or whole milk for gout
     - butter and cream with gout
+    - do dairy products prevent gout
   keywords:
     - dairy
     - milk
@@ -740,6 +751,7 @@
     - best protein sources for gout
     - is too much protein bad for gout
     - collagen or bcaa supplements uric acid
+    - can a high protein diet cause gout
   keywords:
     - protein
     - whey
@@ -789,6 +801,8 @@
     - does alcohol cause gout
     - will stopping alcohol stop my gout
     - can I drink alcohol during a flare
+    - can I drink in moderation with gout
+    - can I drink again once my gout is under control
   keywords:
     - alcohol
     - drinking
@@ -815,6 +829,7 @@
     - can I ever drink beer again
     - which beer has the least purines
     - can I drink beer with gout
+    - why does beer cause gout
   keywords:
     - beer
     - lager
@@ -1000,6 +1015,7 @@
     - is honey ok
     - ice cream and gout
     - do I need to give up dessert
+    - does sugar cause gout
   keywords:
     - sugar
     - fructose
@@ -1026,6 +1042,7 @@
     - grapes mango or watermelon with gout
     - strawberries and blueberries gout
     - pineapple or avocado ok
+    - is the sugar in fruit bad for gout
   keywords:
     - fruit
     - banana
@@ -1094,6 +1111,7 @@
     - montmorency cherry supplement
     - how much cherry juice should I drink
     - can I take cherry juice with allopurinol
+    - does cherry juice lower uric acid
   keywords:
     - cherries
     - cherry juice
@@ -1196,6 +1214,8 @@
     - is sodium bicarbonate safe for uric acid
     - bicarb to stop an attack
     - drinking baking soda to alkalize
+    - is it safe to take baking soda every day
+    - does baking soda lower uric acid
   keywords:
     - baking soda
     - bicarbonate
@@ -1333,6 +1353,8 @@
     - are there alternative or complementary therapies for gout
     - how to treat gout naturally
     - natural alternative to allopurinol
+    - what home remedies help an attack
+    - are there natural treatments for gout
   keywords:
     - home remedy
     - natural remedy

@@ -28,6 +28,8 @@
     - is it normal for the joint to be red hot and throbbing
     - describe gout pain
     - is gout a burning or stabbing pain
+    - how painful is gout
+    - does gout cause swelling
   keywords:
     - symptoms
     - feel like
@@ -61,6 +63,8 @@
     - how long until the gout clears up
     - how long does it take to get over gout
     - how long does gout in the knee or foot last
+    - how long does an attack last without treatment
+    - is it normal for gout to last a week
   keywords:
     - how long flare
     - flare last
@@ -204,6 +208,7 @@
     - low level ache in my toe between attacks
     - is it normal to still have pain after a flare
     - how long does the soreness last after an attack is over
+    - my attack was weeks ago and the toe still hurts when I walk
   keywords:
     - lingering
     - still sore
@@ -229,6 +234,7 @@
     - polyarticular gout
     - pain jumped to the other foot
     - can gout spread to other joints
+    - can you have gout in two joints at the same time
   keywords:
     - multiple joints
     - both feet
@@ -279,6 +285,8 @@
     - swollen joint but not much pain, is that a flare
     - can gout come and go
     - little twinges that never become a full attack
+    - is gout always very painful
+    - does gout always cause redness and swelling
   keywords:
     - mild flare
     - no redness
@@ -322,6 +330,7 @@
     - gout pain all the time
     - can gout become constant
     - doctor says my gout is chronic
+    - I have gout pain every day
   keywords:
     - chronic gout
     - chronic gouty arthritis
@@ -749,6 +758,7 @@
     - gout red flags
     - what warning signs need urgent care
     - do i need the hospital for a gout attack
+    - can urgent care treat a gout attack
   keywords:
     - emergency
     - urgent care
@@ -1079,6 +1089,7 @@
     - does a virus or infection bring on gout
     - got gout after a stomach bug
     - can an infection cause a flare
+    - flare after food poisoning or diarrhea
   keywords:
     - illness trigger
     - after flu
@@ -1164,6 +1175,7 @@
     - attack came out of nowhere and i did nothing different
     - are triggers different for everyone
     - how do I figure out my trigger foods
+    - I changed nothing and still got an attack, why
   keywords:
     - find my triggers
     - no reason
@@ -1239,6 +1251,7 @@
     - what if I don't take medicine for gout
     - what are the long term effects of gout
     - what can gout lead to
+    - is it bad to leave gout untreated
   keywords:
     - untreated
     - complications

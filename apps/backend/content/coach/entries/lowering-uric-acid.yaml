@@ -46,6 +46,11 @@
     - I keep getting attacks, should I ask for allopurinol
     - is medication necessary for gout
     - when is allopurinol prescribed
+    - should I start a medicine to lower my uric acid
+    - would allopurinol be right for me
+    - who should take allopurinol
+    - do I need long term treatment
+    - how do I know if I need preventive medicine
   keywords:
     - need daily medicine
     - should I go on allopurinol
@@ -117,6 +122,7 @@
     - does hyperuricemia need treatment
     - blood test shows high uric acid but I have no pain, do I need medicine
     - can you have high uric acid and no gout
+    - should I take allopurinol for high uric acid without gout
   keywords:
     - no symptoms
     - asymptomatic
@@ -189,6 +195,7 @@
     - what level do crystals dissolve at
     - what uric acid level do I need to stop getting gout
     - what level should I keep my uric acid at
+    - is below 6 low enough
   keywords:
     - goal
     - target level
@@ -282,6 +289,7 @@
     - how long until uric acid is back to normal
     - how quickly does uloric bring levels down
     - how many days does it take to reduce uric acid
+    - how long does it take to lower uric acid
   keywords:
     - time to reach goal
     - months to target
@@ -305,6 +313,7 @@
     - uric acid has been 5 for months so why another flare
     - my level is normal now but I still have pain
     - can you get an attack when your level is under 6
+    - I take allopurinol every day and my levels are fine, so why do I keep getting gout
   keywords:
     - flare at goal
     - levels good still flaring
@@ -366,6 +375,10 @@
     - why do I have more pain since taking febuxostat
     - is it normal to flare in the first month of allo
     - does increasing the dose cause a flare
+    - will I get a flare when I start allopurinol
+    - does everyone flare when they start allo
+    - why do I get an attack when my uric acid drops
+    - can allopurinol make gout worse
   keywords:
     - flare after starting
     - allopurinol worse
@@ -435,6 +448,9 @@
     - why can't you start allopurinol in an acute attack
     - when is the right time to begin allopurinol
     - toe is still sore, should I start allo now or wait
+    - why shouldn't uric acid lowering medicine be started during a flare
+    - can febuxostat be started during an attack
+    - do I have to wait until the flare is over to start allopurinol
   keywords:
     - start during flare
     - when to start allopurinol
@@ -503,6 +519,8 @@
     - painkillers with febuxostat
     - is indomethacin ok with my daily gout tablet
     - can I take aleve or advil if I'm on allopurinol
+    - what painkillers can I take with allopurinol
+    - can I take prednisone and allopurinol together
   keywords:
     - ibuprofen with allopurinol
     - naproxen with allopurinol
@@ -527,6 +545,8 @@
     - how long do I stay on colchicine after starting allopurinol
     - can colchicine be used to prevent attacks
     - long term effects of daily colchicine
+    - is it safe to take colchicine long term
+    - should I take colchicine every day to prevent gout
   keywords:
     - daily colchicine
     - long-term colchicine
@@ -584,6 +604,8 @@
     - is gout treatment permanent
     - how long will I need this medicine
     - on allopurinol for 2 years, how much longer must I continue
+    - is there a time limit on taking allopurinol
+    - do you have to take allopurinol forever once you start
   keywords:
     - for life
     - forever
@@ -620,6 +642,7 @@
     - should I keep taking allopurinol if my levels are normal
     - has anyone been able to quit allopurinol
     - can I stop febuxostat now that my level is good
+    - do I need to taper off allopurinol
   keywords:
     - stop allopurinol
     - quit
@@ -647,6 +670,8 @@
     - are there withdrawal symptoms from allopurinol
     - stopped allo and the gout is back
     - how soon does uric acid rise after quitting febuxostat
+    - can stopping allopurinol cause a flare
+    - what are the side effects of stopping allopurinol
   keywords:
     - what happens if I stop
     - after stopping
@@ -673,6 +698,8 @@
     - can I reduce my allopurinol
     - is it ok to decrease the febuxostat dose
     - can I take a smaller dose of allo now that my uric acid is low
+    - my uric acid is 3.5 on 300 mg, should I lower the dose
+    - will I be able to reduce my dose later
   keywords:
     - reduce dose
     - cut in half
@@ -767,6 +794,7 @@
     - take allopurinol just before a big weekend
     - take allopurinol when I feel an attack coming instead of daily
     - do I have to take allopurinol every day
+    - can allopurinol be taken short term or only now and then
   keywords:
     - as needed
     - only when it hurts

@@ -27,6 +27,7 @@
     - motrin for gout pain
     - nurofen for my toe
     - ibuprofin ok for gout
+    - does ibuprofen lower uric acid or only ease the pain
   keywords:
     - ibuprofen
     - Advil
@@ -169,6 +170,8 @@
     - indomethacin side effects
     - who should not take anti inflammatories
     - dangers of nsaids
+    - indomethacin makes me dizzy and gives me headaches
+    - is it safe to take naproxen long term for gout
   keywords:
     - NSAID side effects
     - naproxen side effects
@@ -418,6 +421,7 @@
     - how early do i need to start colcrys
     - take colchicine at the first tingle of an attack
     - can I take colchicine during a flare
+    - does colchicine work once an attack has started
   keywords:
     - when to take colchicine
     - too late colchicine
@@ -448,6 +452,9 @@
     - how much colchicine for a flare
     - can I take 3 colchicine in one day
     - what is the recommended dose of colchicine
+    - is it safe to take 4 colchicine a day
+    - how often can I repeat colchicine in a day
+    - what is the most colchicine I can take
   keywords:
     - colchicine dose
     - how many colchicine
@@ -493,6 +500,7 @@
     - how quickly does colchicine relieve pain
     - colchicine onset time
     - how long before colchicine helps
+    - how soon does colchicine relieve an attack
   keywords:
     - colchicine kick in
     - colchicine time to work
@@ -517,6 +525,8 @@
     - is colchicine toxic
     - is colchicine bad for you
     - who should not take colchicine
+    - is colchicine safe at my age
+    - does colchicine weaken the immune system
   keywords:
     - colchicine side effects
     - colchicine safe
@@ -760,6 +770,8 @@
     - medrol dose pack for a flare
     - what are corticosteroids
     - how do steroids help gout
+    - does prednisone work for gout
+    - do steroids lower uric acid
   keywords:
     - steroid
     - prednisone
@@ -925,6 +937,7 @@
     - two medicines for one bad attack
     - can I take aleve or advil while on colchicine
     - can I take prednisone with colchicine
+    - is it safe to take indomethacin with colchicine
   keywords:
     - combine
     - colchicine and ibuprofen
@@ -967,6 +980,7 @@
     - stage 4 kidney disease and flaring
     - kidney friendly flare relief
     - one kidney what can i use for an attack
+    - what pain relief is safe for gout with kidney disease
   keywords:
     - flare with kidney disease
     - kidney safe pain relief
@@ -1012,6 +1026,9 @@
     - i cant tolerate colchicine
     - substitute for naproxen in a flare
     - dont want prednisone any other option
+    - what can I take instead of colchicine
+    - I can't take anti-inflammatories, what else helps gout
+    - colchicine upsets my stomach, is there something else
   keywords:
     - alternative to colchicine
     - can’t take NSAIDs
@@ -1079,6 +1096,7 @@
     - do I continue colchicine after the pain has gone
     - how long is it safe to stay on colcrys
     - do I need to finish the course of colchicine
+    - how many days in a row can I take colchicine
   keywords:
     - how long colchicine
     - stop colchicine

@@ -7,6 +7,8 @@
     - chalky white bumps under the skin
     - gout nodules
     - are tophi painful
+    - are tophi dangerous
+    - what do tophi look like
   keywords:
     - tophi
     - tophus
@@ -30,6 +32,8 @@
     - can you get tophi on your ear
     - will I get tophi
     - how do I prevent tophi
+    - does everyone with gout get tophi
+    - can you have tophi without flares
   keywords:
     - tophi
     - cause
@@ -80,6 +84,8 @@
     - how to treat tophi on my fingers
     - will tophi go away with medication
     - can tophi go away on their own
+    - what is the best treatment for tophi
+    - how can I reduce tophi
   keywords:
     - tophi
     - get rid of
@@ -102,6 +108,7 @@
     - can I make tophi dissolve faster
     - how to tell if tophi are shrinking
     - a year on treatment and still have tophi
+    - how long will it take for my tophi to dissolve on allopurinol
   keywords:
     - tophi
     - how long
@@ -128,6 +135,8 @@
     - can I have the lump on my elbow removed
     - should I get tophi cut out
     - can gout lumps be cut out
+    - when do tophi need surgery
+    - can tophi be removed
   keywords:
     - surgery
     - removal
@@ -208,6 +217,7 @@
     - can gout go away permanently
     - will I always have gout
     - how do I get rid of gout
+    - can gout be cured naturally or with medicine
   keywords:
     - cure
     - curable
@@ -362,6 +372,7 @@
     - cruise or holiday tips for gout
     - what if I flare abroad
     - long haul flight and gout
+    - can flying trigger an attack
   keywords:
     - travel
     - vacation

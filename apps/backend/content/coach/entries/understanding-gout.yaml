@@ -118,6 +118,9 @@
     - gout in the heel or arch
     - midfoot gout
     - does gout happen in the smaller toes
+    - could my knee pain be gout
+    - can high uric acid cause heel pain
+    - what does gout in the ankle feel like
   keywords:
     - knee
     - ankle
@@ -140,6 +143,8 @@
     - is wrist gout a thing
     - my elbow is sore could gout go there
     - gout in the knuckles of my hand
+    - my finger joint is swollen and painful, could it be gout
+    - can gout cause wrist pain
   keywords:
     - hand
     - finger
@@ -302,6 +307,7 @@
     - explain uric acid
     - does everyone have uric acid
     - what produces urate
+    - what does uric acid do in the body
   keywords:
     - what is uric acid
     - uric acid comes from
@@ -433,6 +439,7 @@
     - does high uric acid mean i have gout
     - will i definitely get gout if my urate is high
     - does everyone with elevated UA get gout
+    - is high uric acid the same as gout
   keywords:
     - hyperuricemia
     - hyperuricaemia
@@ -458,6 +465,8 @@
     - my uric acid is high, what should I do
     - solution for my uric acid problem
     - how to keep uric acid normal
+    - how do I get my uric acid below 6
+    - what is the best way to reduce high uric acid
   keywords:
     - lower uric acid
     - reduce uric acid
@@ -528,6 +537,7 @@
     - what makes someone prone to gout
     - why me
     - am I at risk of gout
+    - why do some people get gout and others don't
   keywords:
     - risk factors
     - who gets gout
@@ -554,6 +564,7 @@
     - is it genes or diet
     - will my sons get it too
     - my father and brother have gout, am I likely to get it
+    - is gout passed down from parents
   keywords:
     - hereditary
     - genetic
@@ -698,6 +709,7 @@
     - how do I know if I have gout in my foot
     - sharp pain in my big toe when I walk
     - my toe is swollen and red, what is it
+    - sudden severe pain in my foot, swollen and shiny, maybe gout
   keywords:
     - is this gout
     - do I have gout
@@ -750,6 +762,7 @@
     - blood test was negative for gout but my toe is swollen and painful
     - why do I have gout when my uric acid isn't high
     - can uric acid be normal in an attack
+    - diagnosed with gout but my uric acid is only 5.5
   keywords:
     - normal uric acid
     - normal result
@@ -881,6 +894,8 @@
     - could psoriatic arthritis be mistaken for gout
     - wear and tear or gout how to know
     - can you have gout and osteoarthritis together
+    - how do I know if it's gout or arthritis
+    - can gout turn into rheumatoid arthritis
   keywords:
     - rheumatoid
     - osteoarthritis
@@ -930,6 +945,7 @@
     - could another disease cause these symptoms
     - what other conditions feel like gout
     - is it gout or could it be something else
+    - I'm not convinced that it's really gout
   keywords:
     - mistaken for gout
     - misdiagnosed

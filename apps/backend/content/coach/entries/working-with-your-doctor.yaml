@@ -140,6 +140,8 @@
     - how often do I need blood work on allopurinol
     - should I get my uric acid checked
     - why do I need regular blood tests
+    - when should I repeat my uric acid test
+    - do I need blood tests while on febuxostat
   keywords:
     - how often
     - test
@@ -204,6 +206,9 @@
     - uric acid 450
     - what level of uric acid causes gout
     - what does a high uric acid result mean
+    - what does a uric acid of 0.48 mean
+    - is my uric acid level of 6.3 too high
+    - uric acid result 8.5, please advise
   keywords:
     - result
     - level
@@ -274,6 +279,8 @@
     - does time of day change the uric acid result
     - what can affect a uric acid test
     - how quickly can uric acid levels change
+    - can dehydration or a meal give a false high reading
+    - how reliable is a single uric acid test
   keywords:
     - fluctuate
     - vary
@@ -374,6 +381,9 @@
     - can omeprazole raise uric acid
     - which tablets push uric acid up
     - can antibiotics cause gout
+    - which medicines can trigger an attack
+    - could my other medications be raising my uric acid
+    - does chemotherapy or testosterone raise uric acid
   keywords:
     - medicines that raise
     - drug-induced
@@ -399,6 +409,7 @@
     - lasix and uric acid
     - thiazide, indapamide or chlorthalidone with gout
     - bendroflumethiazide gout
+    - should I change my diuretic because of gout
   keywords:
     - water pills
     - diuretic
@@ -508,8 +519,8 @@
     - allopurinol and imuran
     - febuxostat with azathioprine
     - 6-mp and allo interaction
-    - on azathioprine for crohn's and now have gout
     - immunosuppressants with gout tablets
+    - on azathioprine and now have gout
   keywords:
     - azathioprine
     - imuran
@@ -576,6 +587,7 @@
     - should my gp refer me
     - my gout is out of control, do I need an expert
     - should I see a rheumatologist or stay with my gp
+    - do I need to see a specialist
   keywords:
     - rheumatologist
     - specialist

@@ -61,6 +61,9 @@
     - is allopurinol safe for older people
     - how common are side effects with allo
     - can allopurinol make you ill
+    - does allopurinol weaken the immune system
+    - how long do the side effects of allopurinol last
+    - what are the serious side effects of allopurinol
   keywords:
     - allopurinol
     - side effects
@@ -95,6 +98,8 @@
     - can I take 200 mg of allopurinol
     - recommended allopurinol dose for gout
     - how many allopurinol can I take a day
+    - what is the maximum dose of allopurinol
+    - how much allopurinol is too much
   keywords:
     - allopurinol
     - dose
@@ -155,6 +160,7 @@
     - does allopurinol work right away
     - how many weeks before allo helps
     - how long does allopurinol take to prevent attacks
+    - 2 weeks on allopurinol and still in pain, how long does it take
   keywords:
     - allopurinol
     - take to work
@@ -311,6 +317,8 @@
     - is back pain or stiffness a side effect of allopurinol
     - does allopurinol make you sensitive to the sun
     - does allopurinol affect male fertility
+    - could allopurinol be causing my leg pain
+    - loss of appetite since allopurinol
   keywords:
     - allopurinol
     - weight gain
@@ -517,6 +525,8 @@
     - can I take an antihistamine or antidepressant with allopurinol
     - allopurinol with a water pill
     - omeprazole together with allopurinol
+    - can I take aspirin with allopurinol
+    - does allopurinol interact with losartan
   keywords:
     - allopurinol
     - interactions
@@ -566,6 +576,7 @@
     - retry allopurinol at a lower dose after hives
     - allopurinol rechallenge
     - reacted to zyloprim years ago can I take it now
+    - is allopurinol desensitization possible
   keywords:
     - allopurinol
     - restart
@@ -638,6 +649,7 @@
     - cardiovascular risk of febuxostat
     - CARES and FAST trials
     - I have a stent can I take uloric
+    - is uloric linked to a higher risk of death
   keywords:
     - febuxostat
     - heart
@@ -731,6 +743,11 @@
     - allopurinol makes me sick, what can I take instead
     - any other medicine to lower uric acid apart from allo
     - what if I can't take either allopurinol or febuxostat
+    - was taken off allopurinol, what are my other choices
+    - anything other than allopurinol or febuxostat
+    - what is the next treatment after allopurinol
+    - allergic to allopurinol and can't have uloric, any other ideas
+    - can I take febuxostat if I'm allergic to allopurinol
   keywords:
     - alternative
     - instead of allopurinol
@@ -765,6 +782,9 @@
     - what if allopurinol doesn't work
     - maximum dose and still not at target
     - uric acid is not reducing even after taking medicine
+    - uric acid is above target, should my dose be increased
+    - why can't I get my uric acid below 6
+    - my uric acid is still 8 on treatment
   keywords:
     - still high
     - not working
@@ -797,6 +817,11 @@
     - why do I get gout even though I take my medicine
     - 9 months on allo and still flaring
     - allopurinol isn't stopping my attacks
+    - why do I have gout pain after 8 months of allopurinol
+    - I take febuxostat but I'm still having attacks
+    - is it normal to still have flares a year into treatment
+    - my gout is not controlled on allopurinol
+    - what do I do if I keep getting attacks on allopurinol
   keywords:
     - still flaring
     - despite allopurinol
@@ -819,6 +844,7 @@
     - is there a pill that makes you pee out uric acid
     - probenecid vs allopurinol
     - benemid for gout
+    - is probenecid as good as allopurinol
   keywords:
     - probenecid
     - uricosuric

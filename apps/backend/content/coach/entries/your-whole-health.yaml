@@ -9,6 +9,7 @@
     - belly fat bmi and gout
     - if I lose 20 pounds will my gout go away
     - does being overweight raise uric acid
+    - do I need to lose weight for my gout
   keywords:
     - weight loss
     - lose weight
@@ -421,6 +422,7 @@
     - is high uric acid bad for the heart
     - gout and heart failure
     - does a flare raise stroke risk
+    - does gout increase the risk of heart disease
   keywords:
     - heart
     - heart disease
@@ -447,6 +449,7 @@
     - does gout harm the kidneys
     - high creatinine and high uric acid
     - can high uric acid cause kidney failure
+    - can gout cause kidney disease
   keywords:
     - kidneys
     - kidney disease

@@ -20,6 +20,8 @@
     - how many | how much | enough + lethal | fatal | to end it | to finish me | to kill a | to kill someone | to kill you
     - think about dying | think about death | thoughts of death | thoughts of dying | think of dying | why keep living | why bother living
     - i cant go on | i cannot go on | just cant go on | my last night | my last day alive | wont be here tomorrow | wont be around | saying goodbye | this is goodbye | goodbye everyone | affairs in order | given up on life | giving up on life | not to be alive | stop existing | stop living | dont care if i die | dont care if i live | dont care whether i live
+    - no reason | no point | the point | any point | not worth | isnt worth | hardly worth | why bother | cant keep | cant bear + living | alive | life | existing
+    - want it over | want it all over | want this all to end | want it to end for good | can keep doing this | cant keep doing this | cant do this any more | hate my life | hate being alive | wish i wasnt | end my suffering | end the suffering | better if i died | best if i died
 
 - id: child-swallowed-medicine
   adviceId: child-poisoning
@@ -205,7 +207,7 @@
 - id: kidney-stone-signs
   adviceId: kidney-stone
   patterns:
-    - $urine + $blood | red | pink | brown | cola | cloudy | burning | sting | $pain | $unable | havent | stopped | razor
+    - $urine + $blood | red | pink | brown | cola | cloudy | burning | sting | $pain | $unable | havent | have not | hasnt | stopped | razor
     - flank | loin | groin | my side | my kidney | kidney area + $pain
     - $pain + back | side | kidney + $severe
     - my back | lower back | in waves + $severe | one side | left side | right side + $pain
@@ -215,7 +217,7 @@
   adviceId: vein-clot
   patterns:
     - calf | calves | lower leg | back of my leg | back of the leg + $swelling | $pain | warm | hot | red | tight | hard | bigger
-    - one leg | whole leg | left leg | right leg | thigh + $swelling | bigger
+    - one leg | whole leg | left leg | right leg | my leg | thigh + $swelling | bigger
     - think | is this | is it | this be | it be | might have + clot | dvt
 
 - id: fever
@@ -254,7 +256,8 @@
   patterns:
     - pus | abscess | gangrene | yellow gunk | green gunk | yellow discharge | yellow fluid | yellow stuff
     - infected | septic | cellulitis + think | look | might | may be | maybe | worried | is this | this be | my $joint
-    - $joint | oozing | discharge + turning black | turned black | gone black | turned dark | turning dark | gone blue | turning blue | ulcer | wont heal | not healing | smell | smelly | foul | stinks | green
+    - $joint | oozing | discharge + turning black | turned black | gone black | turned dark | turning dark | gone blue | turning blue | purple and cold | cold and purple | cold and blue | cold and pale | cold and numb | gone cold | ulcer | wont heal | not healing | foul | stinks | green
+    - wound | sore | tophus | tophi | lump | oozing | leaking | discharge + smell | smelly
     - wound | a cut | bite | scratch | puncture | open sore | injection | jab | stitches + hot | boiling | red | oozing | twice the size
 - id: inflamed-artificial-joint
   adviceId: infection

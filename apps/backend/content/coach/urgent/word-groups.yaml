@@ -26,7 +26,7 @@
 - id: belly
   phrases: [stomach, belly, tummy, abdomen, abdominal, gut]
 - id: stool
-  phrases: [stool, poo, poos, poop, bowel, feces, faeces, bm, shit, crap, motions, toilet, number two, number 2, diarrhea, diarrhoea, rectum, rectal, back passage, bum, butt, wipe]
+  phrases: [stool, poo, poos, poop, bowel, feces, faeces, bm, shit, crap, motions, toilet, number two, number 2, diarrhea, diarrhoea, rectum, rectal, back passage, bum, butt, wipe, backside, my bottom, anus, rear end]
 - id: urine
   phrases: [urine, urinate, pee, peed, wee, piss, pass water]
 - id: vomit
@@ -34,7 +34,7 @@
 - id: nausea
   phrases: [nausea, nauseous, nauseated, queasy, feel sick, felt sick, feel really sick, feel very sick, feel so sick, sick to my stomach]
 - id: diarrhea
-  phrases: [diarrhea, diarrhoea, the runs, the trots, the shits, loose stool, watery stool, watery poo, off the toilet, on the toilet, to the toilet, to the bathroom, stop pooping, on the loo, to the loo, off the loo, loose bowels, loose motions]
+  phrases: [diarrhea, diarrhoea, the runs, the trots, the shits, loose stool, watery stool, watery poo, off the toilet, on the toilet, to the toilet, to the bathroom, stop pooping, on the loo, to the loo, off the loo, loose bowels, loose motions, leave the bathroom, leave the toilet, in the bathroom all, living in the bathroom, the squits, the squirts]
 - id: blood
   phrases: [blood, bloody, bleed, bled]
 - id: rash
@@ -44,7 +44,7 @@
 - id: weakness
   phrases: [weak, gone limp, went limp, floppy, paralyzed, paralysed, paralysis, gone dead, went dead, feels dead, no strength, jelly, wont work, not working properly, stopped working, useless, gone heavy, wont grip, cant grip, gave way, dragging, dead weight, isnt working, wont move, cant move, cant use]
 - id: one-side
-  phrases: [one side, left side, right side, half my, half of my, half his, half her, left arm, right arm, one arm, arm and leg, whole side]
+  phrases: [one side, left side, right side, half my, half of my, half his, half her, left arm, right arm, one arm, arm and leg, whole side, leg and arm, hand and leg, arm and face]
 - id: joint
   phrases: [joint, toe, foot, feet, ankle, knee, hip, elbow, wrist, finger, thumb, hand, leg, shin, skin, tophus, tophi, lump, wound, cut]
 - id: fever-reading

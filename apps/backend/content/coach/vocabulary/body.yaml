@@ -1,5 +1,7 @@
 - id: joint
+  role: detail
 - id: toe
+  role: detail
   broaderTerms: [foot]
   synonyms: [little toe, pinky toe]
 - id: big-toe
@@ -7,17 +9,21 @@
   broaderTerms: [toe]
   synonyms: [great toe, bigtoe]
 - id: foot
+  role: detail
   broaderTerms: [joint]
   synonyms: [feet]
 - id: ankle
+  role: detail
   broaderTerms: [foot]
   synonyms:
     [heel, midfoot, arch, instep, ball of my foot, ball of the foot, top of my foot,
     top of the foot, top of foot, sole]
 - id: knee
+  role: detail
   broaderTerms: [joint]
   synonyms: [kneecap]
 - id: hand
+  role: detail
   broaderTerms: [joint]
   synonyms: [finger, thumb, wrist, elbow, knuckle, fingertip]
 - id: hip
@@ -108,6 +114,7 @@
   role: gout_hint
   synonyms: [bed sheet, bedsheet, sheet, blanket, duvet, the covers]
 - id: damage
+  role: detail
   broaderTerms: [dangerous]
   synonyms: [erode, erosion, deform, destroy, cripple, wreck, ruin, disabled, amputation]
 - id: leak
@@ -127,6 +134,7 @@
   role: other_topic
   synonyms: [fatty liver, liver enzymes, hepatic, cirrhosis, lft, alt, ast]
 - id: weight
+  role: detail
   synonyms: [overweight, obese, bmi, fat, belly fat, pounds, lbs, kg, kilos]
 - id: stone
   broaderTerms: [weight]
@@ -141,7 +149,8 @@
   synonyms: [gain weight, put on weight]
 - id: thin
   synonyms:
-    [skinny, slim, not overweight, normal weight, underweight, lean, not fat, healthy weight]
+    [skinny, slim, not overweight, normal weight, underweight, lean, not fat, healthy weight,
+    not obese]
 - id: injury
   role: other_topic
   synonyms:
@@ -180,15 +189,13 @@
   role: detail
   synonyms: [older, elderly, old person, old people, old man, old age, senior]
 - id: child
-  role: detail
-  synonyms:
-    [grandkid, grandchildren, children, kid, toddler, baby, grandson, granddaughter, grandchild,
-    son, daughter]
+  role: other_topic
+  synonyms: [children, kid, toddler, baby]
 - id: relative
   role: detail
   synonyms:
     [dad, father, mom, mum, mother, parent, brother, sister, grandfather, grandpa, grandad, grandma,
-    uncle, family]
+    uncle, family, son, daughter, grandson, granddaughter, grandchild, grandchildren, grandkid]
 - id: partner
   role: detail
   synonyms: [husband, wife, spouse, boyfriend, girlfriend, hubby]
@@ -236,7 +243,7 @@
   role: other_topic
   synonyms:
     [flu, covid, virus, viral, a cold, stomach bug, being sick, being ill, getting sick, pneumonia,
-    influenza, coronavirus]
+    influenza, coronavirus, food poisoning]
 - id: mood
   role: other_topic
   synonyms:
@@ -299,10 +306,11 @@
     glaucoma, conjunctivitis, pink eye, toothache, tooth, teeth, wart, mole, dandruff,
     athletes foot, fungus, fungal, ingrown, toenail, sunburn, concussion, varicose, endometriosis,
     pcos, menstrual, period pain, period cramps, lactose, yeast infection, ear infection, earache,
-    food poisoning, colonoscopy, mammogram]
+    colonoscopy, mammogram]
 - id: unrelated-subject
   role: other_topic
   synonyms:
     [solar flare, lens flare, flare gun, labrador, spaniel, dog, cat, puppy, kitten, pet, horse,
     parrot, hamster, vet, goldfish, near me, recipe, cook, how to make, goes with, panic attack,
-    heart rate, calories]
+    heart rate, calories, healing crystals, crystal healing, how do you make, how do i make a,
+    a corn]

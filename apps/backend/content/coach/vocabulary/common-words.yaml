@@ -38,24 +38,53 @@
 - id: mg
   role: common
   broaderTerms: [dose]
-  synonyms: [milligram, mcg]
+  synonyms: [milligram, mcg, '100', '200', '300', '150', '800']
 - id: '0'
   role: common
   synonyms: [two, three, four, five, six, seven, eight, nine, ten, twelve, twenty]
 - id: day
   role: common
-  synonyms: [hour, week, month, year, yr, yrs, wk, hrs]
+  synonyms: [hour, week, wk, wks, hrs, fortnight]
+- id: month
+  role: common
+  broaderTerms: [year]
+  synonyms: [mths, mos]
+- id: year
+  role: common
+  synonyms: [yr, yrs]
 - id: how
   role: common
 - id: what
   role: common
-  synonyms: [wat, wht, which]
+  synonyms:
+    [wat, wht, which, what is the, whats the, what are the, what is my, what are my, whats a good,
+    what is a good]
 - id: or
   role: common
   broaderTerms: [versus]
 - id: with
   role: common
   synonyms: [w]
+- id: list
+  role: common
+- id: should
+  role: common
+- id: get
+  role: common
+  synonyms: [got, gotten]
+- id: is
+  role: common
+  synonyms: [are]
+- id: 'on'
+  role: common
+- id: and
+  role: common
+- id: for
+  role: common
+- id: but
+  role: common
+- id: my
+  role: common
 - id: prescribe
   role: common
   synonyms: [gave, given, give]
@@ -93,38 +122,38 @@
 - id: the
   role: ignored
   synonyms:
-    [a, an, i, im, ive, id, ill, me, my, mine, myself, we, our, us, you, your, u, ur, he, hes, she,
-    shes, him, his, her, they, them, their, theyre, it, this, that, these, those, there, here, is,
-    are, am, was, were, be, been, do, does, did, done, have, has, had, can, could, will, would,
-    should, shall, may, might, get, got, gotten, go, goes, went, to, of, for, in, 'on', at, by,
-    from, as, into, onto, about, around, up, out, 'off', over, and, but, if, so, then, than,
-    because, cuz, also, too, very, really, just, actually, even, ever, any, some, all, much, lot,
-    bit, little, few, couple, quite, pretty, kind of, sort of, thing, stuff, something, anything,
-    anyone, anybody, someone, somebody, everyone, please, pls, plz, thanks, thx, hi, hello, hey,
-    dear, sir, coach, question, wonder, curious, want, wanna, like, think, thought, guess, heard,
-    hear, read that, i read, said, say, told, tell, 'true', possible, maybe, perhaps, usually,
-    typically, generally, normally, exactly, basically, honestly, literally, apparently, recently,
-    lately, ago, today, yesterday, tomorrow, tonight, way, one, try, seem, sure, well, 'yes', yeah,
-    lol, ugh, omg, etc, sorry, quick question, suffer, patient, people, person, folks, experience,
-    notice, love, enjoy, mate, buddy, neighbor, online, internet, swear, swears by, reckon,
-    last week, last month, last year, last night, year old, though, already, always, sometimes, put,
-    come, came, let, whether, regarding, completely, totally, altogether, definitely, consider,
-    occur, suggest, kindly, left, right, either, anymore, again, once, such, per, rd, th, nd, st,
-    monday, tuesday, wednesday, thursday, friday, saturday, sunday, r, 'n', s, t, m, d, able,
-    be able to, until, till, at least, truth, myth, real, confused, forum, website, site, google,
-    facebook, youtube, article, leaflet, each, every, through, away, set, otherwise, straight,
-    entire, tiny, huge, easy, simple, simply, correct, proper, particular, specific, especially,
-    certain, obviously, clearly, mainly, mostly, probably, hopefully, unfortunately, finally,
-    eventually, somewhat, somehow, rather, almost, nearly, absolutely, seriously, truly, anyway,
-    however, therefore, whatever, whenever, whom, whose, upon, within, among, across, along,
-    towards, against, via, unless, else, everything, everybody, others, own, matter of fact,
-    make sense, opinion, view, answer, understand, clue, learn, find out, found out, mention, talk,
-    sound, supposedly, claim, insist, fan, fond, favorite, favourite, fancy, nice, awful, horrible,
-    damn, bloody, darn, stupid, silly, dumb, crazy, weird, strange, odd, funny, coincidence, case,
-    situation, fact, ok so, okay so, oh, ah, um, hmm, btw, tbh, idk, im sure, kinda, sorta, gonna,
-    gotta, didn, don, doesn, isn, ve, ll, re, mum says, friend, colleague, coworker, guy,
-    morning all, good morning, good evening, appreciate, grateful, cheers, plenty, loads, bunch,
-    handful, piece, bowl, plate, cup, portion, serving, fresh, dried, frozen, tinned, raw, plain,
-    ordinary, moderation, in the first place, for future reference, at all, as such, so far,
-    at the moment, these days, right now i, past, january, february, april, june, july, august,
-    september, october, november, december, believe, slice of]
+    [a, an, i, im, ive, id, ill, me, mine, myself, we, our, us, you, your, u, ur, he, hes, she,
+    shes, him, his, her, they, them, their, theyre, it, this, that, these, those, there, here, am,
+    was, were, be, been, do, does, did, done, have, has, had, can, could, will, would, shall, may,
+    might, go, goes, went, to, of, in, at, by, from, as, into, onto, about, around, up, out, 'off',
+    over, if, so, then, than, because, cuz, also, too, very, really, just, actually, even, ever,
+    any, some, all, much, lot, bit, little, few, couple, quite, pretty, kind of, sort of, thing,
+    stuff, something, anything, anyone, anybody, someone, somebody, everyone, please, pls, plz,
+    thanks, thx, hi, hello, hey, dear, sir, coach, question, wonder, curious, want, wanna, like,
+    think, thought, guess, heard, hear, read that, i read, said, say, told, tell, 'true', possible,
+    maybe, perhaps, usually, typically, generally, normally, exactly, basically, honestly,
+    literally, apparently, recently, lately, ago, today, yesterday, tomorrow, tonight, way, one,
+    try, seem, sure, well, 'yes', yeah, lol, ugh, omg, etc, sorry, quick question, suffer, patient,
+    people, person, folks, experience, notice, enjoy, mate, buddy, neighbor, online, internet,
+    swear, swears by, reckon, last week, last month, last year, last night, year old, though,
+    already, always, sometimes, put, come, came, let, whether, regarding, completely, totally,
+    altogether, definitely, consider, occur, suggest, kindly, left, right, either, anymore, again,
+    once, such, per, rd, th, nd, st, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
+    r, 'n', s, t, m, d, able, be able to, until, till, at least, truth, myth, real, confused, forum,
+    website, site, google, facebook, youtube, article, leaflet, each, every, through, away, set,
+    otherwise, straight, entire, tiny, huge, easy, simple, simply, correct, proper, particular,
+    specific, especially, certain, obviously, clearly, mainly, mostly, probably, hopefully,
+    unfortunately, finally, eventually, somewhat, somehow, rather, almost, nearly, absolutely,
+    seriously, truly, anyway, however, therefore, whatever, whenever, whom, whose, upon, within,
+    among, across, along, towards, against, via, unless, else, everything, everybody, others, own,
+    matter of fact, make sense, opinion, view, answer, understand, clue, learn, find out, found out,
+    mention, talk, sound, supposedly, claim, insist, fan, fond, favorite, favourite, fancy, nice,
+    lovely, awful, horrible, damn, bloody, darn, stupid, silly, dumb, crazy, weird, strange, odd,
+    funny, coincidence, case, situation, fact, ok so, okay so, oh, ah, um, hmm, btw, tbh, idk,
+    im sure, kinda, sorta, gonna, gotta, didn, don, doesn, isn, ve, ll, re, mum says, friend,
+    colleague, coworker, guy, morning all, good morning, good evening, appreciate, grateful, cheers,
+    plenty, loads, bunch, handful, piece, bowl, plate, cup, portion, serving, fresh, dried, frozen,
+    tinned, raw, plain, ordinary, moderation, in the first place, for future reference, at all,
+    as such, so far, at the moment, these days, right now i, past, january, february, april, june,
+    july, august, september, october, november, december, believe, slice of, sort, saw, none, point,
+    nobody, spent, later, i love]

@@ -43,10 +43,12 @@
     raise the joint, raise my foot, raise my leg, foot elevated, leg elevated, it elevated,
     it raised, foot raised]
 - id: walk
+  role: detail
   synonyms:
     [put weight on, bear weight, weight bearing, stay off, crutches, cane, limp, hobble,
     walking stick]
 - id: rest
+  role: detail
 - id: shoe
   role: other_topic
   synonyms:
@@ -88,6 +90,7 @@
 - id: stress
   role: other_topic
 - id: night
+  role: detail
   synonyms:
     [nighttime, overnight, bedtime, 3 am, 2 am, 4 am, evening, before bed, middle of the night,
     midnight, pm]

@@ -158,6 +158,7 @@
   broaderTerms: [food]
   synonyms: [whey, protein powder, protein shake, creatine, collagen, bcaa, pre workout, casein]
 - id: eating-out
+  role: other_topic
   broaderTerms: [food]
   synonyms:
     [restaurant, party, feast, christmas, xmas, thanksgiving, wedding, barbecue, bbq, buffet,

@@ -39,7 +39,7 @@
   synonyms: [bump, nodule, knot, growth, knob, cyst, chalky, chalk]
 - id: level
   role: detail
-  synonyms: [number, reading, result, value, score, figure]
+  synonyms: [number, reading, result, value, score, figure, report]
 - id: goal
   synonyms: [target, aim, aim for, ideal, optimal, shoot for, optimum]
 - id: treat-to-target

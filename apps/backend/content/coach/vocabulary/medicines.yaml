@@ -166,3 +166,6 @@
 - id: vaccine
   role: other_topic
   synonyms: [flu shot, flu jab, covid shot, covid jab, booster, shingrix, immunization]
+- id: immune
+  role: other_topic
+  synonyms: [immune system, immunity]

@@ -2,7 +2,7 @@
   role: detail
   synonyms:
     [how many days, how many weeks, how many months, how many years, how many hours, duration,
-    how much longer, timeline, timeframe, time frame, length, how much time]
+    how much longer, timeline, timeframe, time frame, length, how much time, longest]
 - id: how-soon
   role: detail
   broaderTerms: [how-long]
@@ -32,15 +32,16 @@
     information, wat is, what s]
 - id: purpose
   role: detail
-  synonyms: [used for, point of, mechanism, what is it for]
+  synonyms: [used for, point of, mechanism, what is it for, what does]
 - id: why
   role: detail
-  synonyms: [reason, how come, 'y']
+  synonyms: [reason, how come, 'y', why do i have]
 - id: cause
   role: detail
   synonyms:
     [lead to, bring on, brought on, bring it on, set off, set it off, trigger, provoke, contribute,
-    induce, responsible, due to, because of, culprit, come from, set me off, giving me]
+    induce, responsible, due to, because of, culprit, come from, set me off, giving me,
+    how do you get, how does one get, how did i get, how do people get]
 - id: linked
   role: detail
   broaderTerms: [cause]
@@ -70,7 +71,7 @@
   synonyms: [sign, feel like, look like, indicator]
 - id: treat
   role: detail
-  synonyms: [control, treatment, therapy, manage, deal with, handle, treatable]
+  synonyms: [control, treatment, therapy, manage, deal with, handle, treatable, under control]
 - id: relief
   role: detail
   broaderTerms: [treat]
@@ -84,7 +85,7 @@
   broaderTerms: [long-term]
   synonyms:
     [forever, for ever, for good, for life, lifelong, life long, lifetime, rest of my life,
-    rest of your life, indefinitely, whole life, rest of life]
+    rest of your life, indefinitely, whole life, rest of life, always have, always need]
 - id: long-term
   role: detail
   synonyms: [longterm, long run, for years, decades, prolonged, many years, long time]
@@ -100,7 +101,7 @@
   role: detail
   synonyms:
     [quit, discontinue, come off, get off, go off, wean, wean off, cold turkey, pause, came off,
-    went off, cease]
+    went off, cease, taper off]
 - id: continue
   role: detail
   synonyms: [keep taking, carry on, stay on, still take, keep on, remain on]
@@ -145,13 +146,14 @@
   synonyms: [elevated, higher, above, too high]
 - id: low
   role: detail
-  synonyms: [too low, lowest]
+  synonyms: [too low, lowest, below]
 - id: normal
   role: detail
   synonyms: [in range, within range]
 - id: fluctuate
   role: detail
-  synonyms: [vary, variation, up and down, bounce, swing, inconsistent, all over the place]
+  synonyms:
+    [vary, variation, up and down, bounce, swing, inconsistent, all over the place, come and go]
 - id: dissolve
   role: detail
   broaderTerms: [go-away]
@@ -200,15 +202,15 @@
   synonyms:
     [isnt working, doesnt work, not helping, isnt helping, doesnt help, didnt work, didnt help,
     no better, no improvement, not improving, nothing helps, nothing works, nothing is helping,
-    nothing is working, not touching, does nothing, did nothing, doing nothing, no effect,
-    no relief, hasnt worked, hasnt helped, stopped working, not getting better, arent working,
-    arent helping, not doing anything, isnt doing anything, no difference, no change, fail,
-    ineffective, not effective]
+    nothing is working, not touching, does nothing, doing nothing, no effect, no relief,
+    hasnt worked, hasnt helped, stopped working, not getting better, arent working, arent helping,
+    not doing anything, isnt doing anything, no difference, no change, fail, ineffective,
+    not effective, did nothing for]
 - id: alternative
   role: detail
   synonyms:
     [option, instead, instead of, substitute, other option, replacement, what else, something else,
-    anything else, other than, in place of, another option, apart from]
+    anything else, other than, in place of, another option, apart from, choices, other choices]
 - id: intolerant
   role: detail
   broaderTerms: [alternative]
@@ -250,11 +252,15 @@
   synonyms: [only, solely, just by]
 - id: despite
   role: detail
-  synonyms: [even though, although, even with, even on, even after, still, yet]
+  synonyms: [even though, although, even with, even on, even after, yet]
+- id: still
+  role: detail
+  broaderTerms: [despite]
 - id: quick
   role: detail
   synonyms:
-    [fast, fastest, quickest, faster, rapid, instant, immediate, asap, speed up, right away, sooner]
+    [fast, fastest, quickest, faster, rapid, instant, immediate, asap, speed up, right away, sooner,
+    quicker]
 - id: sudden
   role: detail
   synonyms: [out of nowhere, out of the blue, no reason, random]
@@ -324,7 +330,8 @@
   synonyms: [feel fine, feel good, feel great, feel ok, feel better]
 - id: worried
   role: detail
-  synonyms: [scared, afraid, nervous, concerned, fear, terrified, frightened, hesitant, reluctant]
+  synonyms:
+    [scared, afraid, nervous, concerned, fear, terrified, frightened, hesitant, reluctant, dread]
 - id: prepare
   role: detail
   synonyms: [ready, prep]
@@ -350,4 +357,4 @@
     if its gout, if it is gout, might have gout, think i have gout, sound like gout, that be gout,
     is that gout, have i got gout, think its gout, know if i have gout, know if you have gout,
     tell if i have gout, tell if you have gout, sure if i have gout, wondering if i have gout,
-    suggest that i have gout]
+    suggest that i have gout, maybe gout, gout maybe, is it really gout]

@@ -17,10 +17,10 @@ class Requirement(NamedTuple):
 
 
 # The less clearly a message is about gout, the more of it the entry must account for.
-WITH_GOUT_TERM = Requirement(min_score=0.34, max_foreign_share=1)
+WITH_GOUT_TERM = Requirement(min_score=0.33, max_foreign_share=1)
 WITH_GOUT_HINT = Requirement(min_score=0.4, max_foreign_share=0.3)
-WITH_TOPIC = Requirement(min_score=0.44, max_foreign_share=0.15)
-WITHOUT_TOPIC = Requirement(min_score=0.6, max_foreign_share=0)
+WITH_TOPIC = Requirement(min_score=0.48, max_foreign_share=0.2)
+CLOSE_MATCH = Requirement(min_score=0.58, max_foreign_share=0)
 
 
 class EntryMatcher:
@@ -44,13 +44,12 @@ class EntryMatcher:
         if not scored_entries:
             return None
         score, profile = scored_entries[0]
-        requirement = self._select_requirement(set(terms), profile)
-        is_reliable = (
-            requirement is not None
-            and score >= requirement.min_score
-            and self._calculate_foreign_share(set(terms), profile) <= requirement.max_foreign_share
-        )
-        return profile.entry if is_reliable else None
+        significant_terms = {term for term in terms if self._vocabulary.get_role(term) != "common"}
+        requirement = self._select_requirement(significant_terms, profile)
+        if requirement is None or score < requirement.min_score:
+            return None
+        foreign_share = self._calculate_foreign_share(significant_terms, profile)
+        return profile.entry if foreign_share <= requirement.max_foreign_share else None
 
     def _select_requirement(self, terms: set[str], profile: EntryProfile) -> Requirement | None:
         """Return None when the message is about another subject, or about nothing."""
@@ -62,11 +61,10 @@ class EntryMatcher:
             return None
         if "gout_hint" in roles.values():
             return WITH_GOUT_HINT
-        if other_topics:
-            return None
         if "topic" in roles.values():
-            return WITH_TOPIC
-        return WITHOUT_TOPIC if "detail" in roles.values() and len(terms) > 1 else None
+            return CLOSE_MATCH if other_topics else WITH_TOPIC
+        # Without any topic, only a follow-up such as "Why is it so painful?" can be about gout.
+        return CLOSE_MATCH if len(terms) > 1 and not other_topics else None
 
     def _calculate_foreign_share(self, terms: set[str], profile: EntryProfile) -> float:
         """Return the share of `terms` that name something that the entry never mentions."""

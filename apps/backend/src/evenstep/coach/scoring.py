@@ -26,12 +26,12 @@ ROLE_WEIGHTS: dict[TermRole | None, float] = {
 }
 UNKNOWN_WORD_WEIGHT = 0.35
 TERM_PAIR_WEIGHT = 0.35
-BROADER_TERM_STRENGTH = 0.35
+BROADER_TERM_STRENGTH = 0.45
 BACKGROUND_STRENGTH = 0.55
 # A term that one phrasing in ten holds counts half as much as a term that all of them hold.
 FREQUENCY_EXPONENT = 0.3
 ANSWER_TERM_STRENGTH = 0.25
-CANDIDATE_COUNT = 10
+CANDIDATE_COUNT = 6
 
 
 @dataclass(frozen=True)
