@@ -3,12 +3,16 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Flame from 'lucide-react-native/icons/flame';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
+import { AppointmentsRow } from '@/features/appointments/AppointmentsRow';
 import { DailyMessagePrompt } from '@/features/dailyMessage/DailyMessagePrompt';
+import { MedicinesRow } from '@/features/medicines/MedicinesRow';
+import { RemissionRow } from '@/features/remission/RemissionRow';
 import { SyncStatusLine } from '@/features/syncStatus/SyncStatusLine';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveFlares } from '@/store/recordSelectors';
 import { selectToday } from '@/store/runtimeSlice';
 import { Button } from '@/ui/Button';
+import { RowGroup } from '@/ui/Card';
 import { Screen } from '@/ui/Screen';
 import { ActiveFlareCard } from './ActiveFlareCard';
 import { LatestUricCard } from './LatestUricCard';
@@ -53,6 +57,11 @@ export function HomeScreen() {
       <DailyMessagePrompt />
       <LatestUricCard />
       <SyncStatusLine />
+      <RowGroup>
+        <RemissionRow />
+        <AppointmentsRow />
+        <MedicinesRow />
+      </RowGroup>
     </Screen>
   );
 }
