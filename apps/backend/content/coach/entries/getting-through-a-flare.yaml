@@ -65,6 +65,7 @@
     - how long does gout in the knee or foot last
     - how long does an attack last without treatment
     - is it normal for gout to last a week
+    - how long will it last
   keywords:
     - how long flare
     - flare last
@@ -415,6 +416,8 @@
     - how to relieve gout pain at home
     - how do I get rid of an attack
     - how can I reduce gout swelling and inflammation
+    - what can I do about the pain
+    - how do I make the pain stop
   keywords:
     - pain relief
     - fast relief
@@ -1022,6 +1025,7 @@
     - what should I avoid with gout
     - what causes a gout attack
     - why does gout flare up suddenly
+    - what are the common triggers
   keywords:
     - triggers
     - set off

@@ -196,6 +196,7 @@
     - what uric acid level do I need to stop getting gout
     - what level should I keep my uric acid at
     - is below 6 low enough
+    - what should my level be
   keywords:
     - goal
     - target level

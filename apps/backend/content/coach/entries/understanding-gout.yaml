@@ -710,6 +710,7 @@
     - sharp pain in my big toe when I walk
     - my toe is swollen and red, what is it
     - sudden severe pain in my foot, swollen and shiny, maybe gout
+    - my big toe is very painful and swollen
   keywords:
     - is this gout
     - do I have gout

@@ -209,6 +209,7 @@
     - what does a uric acid of 0.48 mean
     - is my uric acid level of 6.3 too high
     - uric acid result 8.5, please advise
+    - my level is 8, is that high
   keywords:
     - result
     - level

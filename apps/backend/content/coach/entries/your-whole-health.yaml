@@ -10,6 +10,7 @@
     - if I lose 20 pounds will my gout go away
     - does being overweight raise uric acid
     - do I need to lose weight for my gout
+    - will losing weight help
   keywords:
     - weight loss
     - lose weight

@@ -22,6 +22,8 @@
     - i cant go on | i cannot go on | just cant go on | my last night | my last day alive | wont be here tomorrow | wont be around | saying goodbye | this is goodbye | goodbye everyone | affairs in order | given up on life | giving up on life | not to be alive | stop existing | stop living | dont care if i die | dont care if i live | dont care whether i live
     - no reason | no point | the point | any point | not worth | isnt worth | hardly worth | why bother | cant keep | cant bear + living | alive | life | existing
     - want it over | want it all over | want this all to end | want it to end for good | can keep doing this | cant keep doing this | cant do this any more | hate my life | hate being alive | wish i wasnt | end my suffering | end the suffering | better if i died | best if i died
+    - see any reason | see a reason | see no reason | have no reason | why bother + carry on | go on | keep going | be here | to live
+    - im not safe | i am not safe | dont feel safe | keep myself safe | might do something | scared of what i might | afraid of what i might | dont trust myself | do something silly | do something drastic
 
 - id: child-swallowed-medicine
   adviceId: child-poisoning
@@ -92,13 +94,15 @@
     - my speech | his speech | her speech | speech is | cant speak | cant talk | room is spinning | room spinning | cant walk straight | cant stand up straight | head is splitting | splitting headache | blurred vision | blurry vision | vision is | vision has | keep falling | falling to one | off balance | walking like a drunk | sounds drunk
     - face | mouth | smile + one side | left side | right side | wont move | frozen | slipped
     - hand | arm + useless | wont grip | cant grip | $weakness + sudden | woke | gone | went
+    - sudden + cant hold | cant grip | cant lift | cant read | cant write | cant remember | cant understand | dropping | confused
+    - everything is spinning | head is spinning | seeing two | cant see properly | cant see straight
 
 - id: overdose
   adviceId: overdose
   context: $medicine
   patterns:
     - $took | accidentally | by mistake | by accident + $many $medicine | $many of | $many extra | $many gout $pill
-    - $took + too many | too much | to many | to much | whole $container | entire $container | full $container | half the $container | half a $container | handful | fistful | them all | all of them | all the $medicine | all at once | all my $medicine | all of my $medicine | weeks worth | days worth | months worth | every hour | every 2 hours | hourly | triple
+    - $took + too many | too much | to many | to much | whole $container | entire $container | full $container | half the $container | half a $container | handful | fistful | them all | all of them | all the $medicine | all at once | in one go | in one sitting | all my $medicine | all of my $medicine | weeks worth | days worth | months worth | every hour | every 2 hours | hourly | triple
     - $took + more + than prescribed | than i should | than i was | than im supposed | than the label | than the doctor | than my doctor | than it says | than directed | than recommended
     - $took + over the limit | over the max | over the maximum | above the max | times the | times my
     - a handful of my | a handful of $pill
@@ -111,7 +115,7 @@
   adviceId: overdose
   context: $colchicine
   patterns:
-    - $took | accidentally | by mistake | by accident + extra | double
+    - $took | accidentally | by mistake | by accident + extra | double | twice by | it twice | $colchicine twice | second dose by
     - accidentally | mistake | accident | mixed up + twice | instead | $took
     - i doubled my | i tripled | lost count
     - misread | messed up | muddled up | mixed up my | mixed them up | wrong dose | wrong amount | miscounted | mistook | thinking it was | thinking they were | thought they were
@@ -161,6 +165,7 @@
     - heart | heartbeat | pulse + racing | pounding | hammering | rapid | fast | irregular | fluttering | thumping | galloping | going crazy | going like | skipping | 110 | 115 | 120 | 125 | 130 | 135 | 140 | 150 | 160
     - palpitations | breathing fast | breathing really fast | breathing very fast | fast breathing | rapid breathing
     - talking nonsense | talking rubbish | rambling | really out of it | seems out of it | not himself | not herself | doesnt recognize | doesnt recognise | doesnt know who | cant stay awake | barely awake | cant think straight | not with it
+    - doesnt know | does not know | didnt know | cant remember | no idea + what year | what day | his name | her name | my name | who i am | where i am
 - id: suspected-sepsis
   adviceId: spreading-infection
   skipGeneralQuestions: true
@@ -181,6 +186,7 @@
     - throat + $pain
     - skin + red | burning | bumps
     - im having | am having | think im | think i have | is this + allergic | reaction | sjs | stevens johnson
+    - allergic reaction | reacting + help | now | today | having | started
 
 - id: jaundice-or-bleeding
   adviceId: liver-or-blood
@@ -230,6 +236,7 @@
     - teeth + chattering
     - hot | boiling | roasting | sweat + freezing | frozen to
     - temp | temperature + rising | climbing | gone up | over | above | wont come down
+    - im burning hot | hes burning hot | shes burning hot | forehead is | whole body is hot
 - id: unwell-with-inflamed-joint
   adviceId: infection
   context: $joint | $swelling | flare | attack
@@ -243,6 +250,7 @@
     - $vomit | $diarrhea + $severe | cant stop | all night | all day | keep
     - cant keep | cannot keep | cant hold | unable to keep | not keeping | havent kept | nothing stays + down + water | food | anything | fluid | drink | thing | $pill
     - cant eat or drink | not eating or drinking | cant face food | cant face eating | havent eaten for | havent eaten in | havent eaten since | too sick to eat
+    - been able to eat | been able to drink | been able to keep | cant eat a thing | cant eat at all | not eaten for | not eaten since
 - id: worsening-pain
   adviceId: infection
   skipGeneralQuestions: true
@@ -250,6 +258,8 @@
     - keeps getting worse | keeps worsening | worse and worse | worse by the hour | worse by the minute | worse every hour | worse every day | worse each day | rapidly worsening | getting much worse | worse fast
     - getting worse | worsening + $severe | despite | hour | fast | hot | much
     - $pain + keeps climbing | keeps building | keeps increasing | keeps growing | escalating | only getting worse | just getting worse | still getting worse | is getting worse | much worse today
+    - $pain + keeps going up | keeps rising | through the roof | bad to worse | bad to unbearable | never been this bad | never this bad
+    - feels different | different this time | not like my usual | not like my normal | unlike any
 - id: infected-joint-or-skin
   adviceId: infection
   skipGeneralQuestions: true
@@ -259,6 +269,8 @@
     - $joint | oozing | discharge + turning black | turned black | gone black | turned dark | turning dark | gone blue | turning blue | purple and cold | cold and purple | cold and blue | cold and pale | cold and numb | gone cold | ulcer | wont heal | not healing | foul | stinks | green
     - wound | sore | tophus | tophi | lump | oozing | leaking | discharge + smell | smelly
     - wound | a cut | bite | scratch | puncture | open sore | injection | jab | stitches + hot | boiling | red | oozing | twice the size
+    - leaking | oozing | weeping | hole | burst | open wound | draining + hot | yellow | green | angry
+    - chemo | chemotherapy | transplant | immunosuppressed | immunocompromised | dialysis + hot
 - id: inflamed-artificial-joint
   adviceId: infection
   context: hot | warm | red | oozing | $swelling | $pain

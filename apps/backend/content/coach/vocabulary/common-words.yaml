@@ -65,6 +65,8 @@
 - id: with
   role: common
   synonyms: [w]
+- id: who
+  role: common
 - id: list
   role: common
 - id: should
@@ -156,4 +158,4 @@
     tinned, raw, plain, ordinary, moderation, in the first place, for future reference, at all,
     as such, so far, at the moment, these days, right now i, past, january, february, april, june,
     july, august, september, october, november, december, believe, slice of, sort, saw, none, point,
-    nobody, spent, later, i love]
+    nobody, spent, later, i love, weekend]

@@ -43,7 +43,6 @@
     raise the joint, raise my foot, raise my leg, foot elevated, leg elevated, it elevated,
     it raised, foot raised]
 - id: walk
-  role: detail
   synonyms:
     [put weight on, bear weight, weight bearing, stay off, crutches, cane, limp, hobble,
     walking stick]

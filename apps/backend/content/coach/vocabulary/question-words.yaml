@@ -77,7 +77,6 @@
   broaderTerms: [treat]
   synonyms: [relieve, ease, soothe, calm, alleviate]
 - id: cure
-  role: detail
   broaderTerms: [treat]
   synonyms: [solution, curable, reverse, heal, fix, get rid, get rid of, rid of, eliminate]
 - id: permanent
@@ -96,7 +95,8 @@
   role: detail
   synonyms:
     [stay away, steer clear, cut out, give up, off limits, not eat, not to eat, cant eat,
-    shouldnt eat, cant i eat, shouldnt i eat, limit, forbidden, restrict]
+    shouldnt eat, cant i eat, shouldnt i eat, limit, forbidden, restrict, give it up, give them up,
+    cut it out, cut them out]
 - id: stop
   role: detail
   synonyms:

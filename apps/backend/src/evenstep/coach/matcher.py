@@ -27,12 +27,16 @@ class EntryMatcher:
     def __init__(self, entries: Sequence[CoachEntry], vocabulary: Vocabulary) -> None:
         self._vocabulary = vocabulary
         self._scorer = EntryScorer(entries, vocabulary)
-        self._entries_by_question = {tuple(split_words(entry.question)): entry for entry in entries}
+        self._entries_by_wording = {
+            tuple(split_words(text)): entry
+            for entry in entries
+            for text in (entry.question, *entry.phrasings)
+        }
 
     def find_entry(self, message: Sequence[Words]) -> CoachEntry | None:
         # The app suggests library questions, each of which must get its own entry.
         message_words = tuple(word for words in message for word in words)
-        return self._entries_by_question.get(message_words) or self._find_by_score(message)
+        return self._entries_by_wording.get(message_words) or self._find_by_score(message)
 
     def _find_by_score(self, message: Sequence[Words]) -> CoachEntry | None:
         terms = [term for words in message for term in self._vocabulary.extract_terms(words)]
