@@ -1,5 +1,15 @@
-const { name, slug, scheme, version, orientation, userInterfaceStyle } =
-  require('../app.json').expo;
+const releaseConfig = require('../app.json').expo;
 
-// Expo Go and the browser preview use no native configuration, icon or splash screen.
-module.exports = { name, slug, scheme, version, orientation, userInterfaceStyle };
+// Asset paths resolve against this directory.
+const config = JSON.parse(JSON.stringify(releaseConfig).replaceAll('./assets/', '../assets/'));
+
+module.exports = {
+  ...config,
+  platforms: [...config.platforms, 'web'],
+  android: { ...config.android, package: `${config.android.package}.dev` },
+  ios: {
+    bundleIdentifier: `${config.ios.bundleIdentifier}.dev`,
+    // The development API speaks HTTP.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
+};
