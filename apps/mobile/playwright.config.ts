@@ -20,6 +20,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: /e2e\/[^/]+\.spec\.ts/ },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      timeout: 900_000,
+      expect: { timeout: 120_000 },
+    },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
   ],
   webServer: [
