@@ -88,7 +88,9 @@ export function ZoomView({ onSwipe, children }: PropsWithChildren<Props>) {
     >
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
         <View collapsable={false} className="flex-1">
-          <Animated.View style={[{ flex: 1 }, zoomStyle]}>{children}</Animated.View>
+          <Animated.View pointerEvents="none" style={[{ flex: 1 }, zoomStyle]}>
+            {children}
+          </Animated.View>
         </View>
       </GestureDetector>
       <View className="absolute bottom-2 right-2">

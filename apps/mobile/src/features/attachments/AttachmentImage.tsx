@@ -47,7 +47,7 @@ export function AttachmentImage({ uri, label, contentFit }: Props) {
       cachePolicy="memory"
       // A whole photo can be zoomed, so it keeps its resolution.
       allowDownscaling={contentFit === 'cover'}
-      style={{ flex: 1, pointerEvents: 'none' }}
+      style={{ flex: 1 }}
     />
   );
 }

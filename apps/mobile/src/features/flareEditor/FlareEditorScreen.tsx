@@ -7,9 +7,9 @@ import {
 } from '@/domain/flareForm';
 import { EditorScreen } from '@/features/editor/EditorScreen';
 import { useEditedRecord } from '@/features/editor/useEditedRecord';
+import { saveDrafts } from '@/store/attachmentThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectFlares } from '@/store/recordSelectors';
-import { saveDrafts } from '@/store/attachmentThunks';
 import type { RecordWrite } from '@/store/recordThunks';
 import { selectToday } from '@/store/runtimeSlice';
 import { Card } from '@/ui/Card';

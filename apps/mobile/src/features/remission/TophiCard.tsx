@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
+import { View } from 'react-native';
 import { formatDate } from '@/domain/dateFormats';
 import { capitalizeText, formatCount } from '@/domain/text';
 import { useAppSelector } from '@/store/hooks';
@@ -10,7 +11,6 @@ import { Card, CardFooter } from '@/ui/Card';
 import { IconHeading } from '@/ui/IconHeading';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { View } from 'react-native';
 import { TOPHI_EXPLANATION } from './tophiText';
 
 export function TophiCard() {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
 import { calculateGoalShare, filterLastYearReadings, type GoalShare } from '@/domain/remission';
 import { formatCount } from '@/domain/text';
 import { formatMeasurement } from '@/domain/units';
@@ -13,7 +14,6 @@ import { IconHeading } from '@/ui/IconHeading';
 import { ListRow } from '@/ui/ListRow';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import { View } from 'react-native';
 
 function openGoalEditor(): void {
   router.navigate('/profile-editor');
