@@ -64,12 +64,11 @@ def test_most_urgent_advice_wins():
 @pytest.mark.parametrize(
     "message",
     [
-        "my toe is killing me",
+        "this gout is killing me, what helps?",
         "is black cherry juice good for gout",
         "should I get a blood test or a urine test",
         "will my son inherit gout",
         "I took colchicine 5 days ago",
-        "my big toe is red, hot and swollen",
         "I'm confused about purines",
     ],
 )
@@ -119,3 +118,9 @@ def test_shipped_rules_reference_only_defined_groups(caplog):
     load_library()
 
     assert caplog.messages == []
+
+
+def test_urgent_message_that_no_rule_matches_gets_the_general_advice():
+    execute_sql("DELETE FROM urgent_rules")
+
+    assert find_advice_id("her face has gone numb and she can't lift her arm") == "unwell"

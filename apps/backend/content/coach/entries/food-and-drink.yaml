@@ -142,6 +142,7 @@
     - if I eat the wrong thing, how long until a flare
     - how long does uric acid stay high after a meal
     - how fast do purines raise uric acid
+    - can a meal give you gout the same day or night
   keywords:
     - how soon
     - after eating
@@ -213,6 +214,7 @@
     - is alkaline or sparkling water good for gout
     - will drinking more water lower uric acid
     - how much water do I need to prevent gout
+    - does drinking more water prevent flares
   keywords:
     - water
     - hydration
@@ -945,6 +947,8 @@
     - can I drink again now I'm on gout tablets
     - should I skip allopurinol if I'm drinking
     - drinking on febuxostat
+    - allopurinol and wine
+    - allopurinol and alcohol
   keywords:
     - allopurinol
     - alcohol

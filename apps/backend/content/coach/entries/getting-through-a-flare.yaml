@@ -66,6 +66,8 @@
     - how long does an attack last without treatment
     - is it normal for gout to last a week
     - how long will it last
+    - flare began on Sunday, will it be over by next week
+    - how much longer will this flare go on
   keywords:
     - how long flare
     - flare last
@@ -358,6 +360,8 @@
     - how do I deal with a flare at home
     - I feel an attack coming on, what should I do
     - first ever flare, what do I do
+    - I can feel a flare starting in my toe, can I head it off
+    - gout just came on, what are the first steps
   keywords:
     - having a flare
     - flare right now
@@ -418,6 +422,7 @@
     - how can I reduce gout swelling and inflammation
     - what can I do about the pain
     - how do I make the pain stop
+    - how do I ease the pain in my toe
   keywords:
     - pain relief
     - fast relief
@@ -599,6 +604,8 @@
     - having a flare, should I stop my allopurinol
     - is it safe to take allo while I have gout pain
     - my doctor said to stop allopurinol until the attack is over
+    - foot is flaring, do I hold off the allo until it's over
+    - should I leave off allopurinol in an attack or not
   keywords:
     - allopurinol during flare
     - febuxostat during flare
@@ -1026,6 +1033,7 @@
     - what causes a gout attack
     - why does gout flare up suddenly
     - what are the common triggers
+    - what sets off my attacks
   keywords:
     - triggers
     - set off
@@ -1049,6 +1057,7 @@
     - emotional upset and gout
     - is worry making my gout flare
     - can lack of sleep trigger gout
+    - can being run down or tired bring on a flare
   keywords:
     - stress
     - stressful
@@ -1094,6 +1103,7 @@
     - got gout after a stomach bug
     - can an infection cause a flare
     - flare after food poisoning or diarrhea
+    - why did I get gout when I was ill in the hospital
   keywords:
     - illness trigger
     - after flu
@@ -1228,6 +1238,7 @@
     - are the crystals still there when it doesnt hurt
     - is gout doing harm when i feel fine
     - what happens in between attacks
+    - I have no pain now, so has the gout gone
   keywords:
     - between flares
     - intercritical
@@ -1256,6 +1267,7 @@
     - what are the long term effects of gout
     - what can gout lead to
     - is it bad to leave gout untreated
+    - is there long term harm if I just put up with the attacks
   keywords:
     - untreated
     - complications
@@ -1281,6 +1293,7 @@
     - is gout destroying my joints
     - do tophi damage the bone
     - can joint damage from gout be reversed
+    - my x-ray shows erosions, will they heal
   keywords:
     - joint damage
     - permanent

@@ -197,6 +197,7 @@
     - what level should I keep my uric acid at
     - is below 6 low enough
     - what should my level be
+    - my level is 6.4 on allopurinol, is that low enough
   keywords:
     - goal
     - target level
@@ -380,6 +381,9 @@
     - does everyone flare when they start allo
     - why do I get an attack when my uric acid drops
     - can allopurinol make gout worse
+    - why would medicine that lowers uric acid cause an attack
+    - two weeks into febuxostat and my toe has flared, do I give up
+    - since going on allo it's been one joint after another, are the tablets causing it
   keywords:
     - flare after starting
     - allopurinol worse
@@ -644,6 +648,7 @@
     - has anyone been able to quit allopurinol
     - can I stop febuxostat now that my level is good
     - do I need to taper off allopurinol
+    - no gout for 7 years on allopurinol, could I do without it now
   keywords:
     - stop allopurinol
     - quit
@@ -673,6 +678,8 @@
     - how soon does uric acid rise after quitting febuxostat
     - can stopping allopurinol cause a flare
     - what are the side effects of stopping allopurinol
+    - my husband quit his allopurinol because he feels cured, will the gout return
+    - is it bad that I gave up my gout tablets
   keywords:
     - what happens if I stop
     - after stopping
@@ -701,6 +708,7 @@
     - can I take a smaller dose of allo now that my uric acid is low
     - my uric acid is 3.5 on 300 mg, should I lower the dose
     - will I be able to reduce my dose later
+    - stable for years on allopurinol, could I manage on less
   keywords:
     - reduce dose
     - cut in half
@@ -729,6 +737,8 @@
     - ran out of allopurinol for a few days
     - I haven't taken my allo for a few days
     - what if I forget a dose
+    - just noticed I didn't take this morning's allo, is it too late
+    - late taking my allopurinol
   keywords:
     - missed dose
     - forgot allopurinol

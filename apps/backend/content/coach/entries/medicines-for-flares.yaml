@@ -72,6 +72,7 @@
     - is indometacin a painkiller
     - is indomethacin good for gout
     - can I take meloxicam for gout
+    - would diclofenac work on gout
   keywords:
     - indomethacin
     - Indocin
@@ -477,6 +478,7 @@
     - old advice was take it till you get the runs
     - how long between courses of colchicine
     - when can I have another course of colchicine
+    - why is it so important not to exceed the colchicine dose
   keywords:
     - extra colchicine
     - more colchicine
@@ -772,6 +774,7 @@
     - how do steroids help gout
     - does prednisone work for gout
     - do steroids lower uric acid
+    - was given steroids instead of an nsaid, is that usual
   keywords:
     - steroid
     - prednisone
@@ -913,6 +916,7 @@
     - is colchicine better than an nsaid
     - what is the best medicine for a gout attack
     - best medication for gout pain
+    - which medication ends a flare fastest
   keywords:
     - best flare medicine
     - colchicine or prednisone

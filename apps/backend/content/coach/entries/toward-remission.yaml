@@ -9,6 +9,7 @@
     - are tophi painful
     - are tophi dangerous
     - what do tophi look like
+    - what are these yellowish lumps on my finger joints after years of gout
   keywords:
     - tophi
     - tophus
@@ -86,6 +87,8 @@
     - can tophi go away on their own
     - what is the best treatment for tophi
     - how can I reduce tophi
+    - will febuxostat shrink the lump on my elbow
+    - can anything be done about big chalky lumps on the knuckles
   keywords:
     - tophi
     - get rid of

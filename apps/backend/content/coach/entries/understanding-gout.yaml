@@ -417,6 +417,7 @@
     - what is the saturation point
     - why does uric acid turn into crystals
     - what are the needles in my joint made of
+    - how do crystals get into the joint
   keywords:
     - crystals form
     - crystallize
@@ -735,6 +736,7 @@
     - how do i get checked for gout
     - how can I find out for sure that it's gout
     - which blood test is for gout
+    - can a doctor diagnose gout just by looking
   keywords:
     - diagnose
     - diagnosis

@@ -142,6 +142,7 @@
     - why do I need regular blood tests
     - when should I repeat my uric acid test
     - do I need blood tests while on febuxostat
+    - is once a year enough to check uric acid
   keywords:
     - how often
     - test
@@ -210,6 +211,7 @@
     - is my uric acid level of 6.3 too high
     - uric acid result 8.5, please advise
     - my level is 8, is that high
+    - uric acid 7.6 mg/dl, what does that mean
   keywords:
     - result
     - level
@@ -307,6 +309,7 @@
     - self testing device for UA
     - which uric acid meter is best
     - where can I buy a uric acid tester
+    - can I check my own uric acid at home like blood sugar
   keywords:
     - home meter
     - home test
@@ -411,6 +414,7 @@
     - thiazide, indapamide or chlorthalidone with gout
     - bendroflumethiazide gout
     - should I change my diuretic because of gout
+    - never had gout until I was put on a water pill, could that be why
   keywords:
     - water pills
     - diuretic
@@ -435,6 +439,7 @@
     - beta blockers and gout
     - should I change my hypertension meds because of gout
     - can blood pressure medication cause gout
+    - gout began after my blood pressure pills were changed
   keywords:
     - blood pressure medicine
     - losartan

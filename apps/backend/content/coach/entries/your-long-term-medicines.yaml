@@ -18,6 +18,7 @@
     - does allopurinol lower uric acid
     - is allo a steroid
     - is allo a diuretic
+    - does allopurinol stop you making uric acid or flush it out
   keywords:
     - allopurinol
     - zyloprim
@@ -100,6 +101,7 @@
     - how many allopurinol can I take a day
     - what is the maximum dose of allopurinol
     - how much allopurinol is too much
+    - is 300 mg the upper limit for allopurinol or can you take more
   keywords:
     - allopurinol
     - dose
@@ -368,6 +370,7 @@
     - what happens if you take allopurinol for a long time
     - can I take allopurinol every day safely
     - are there risks to staying on allo forever
+    - is 15 years of allopurinol doing me harm
   keywords:
     - allopurinol
     - long-term effects
@@ -748,6 +751,8 @@
     - what is the next treatment after allopurinol
     - allergic to allopurinol and can't have uloric, any other ideas
     - can I take febuxostat if I'm allergic to allopurinol
+    - can't tolerate allo, what's next
+    - what is prescribed when someone is allergic to allopurinol
   keywords:
     - alternative
     - instead of allopurinol
@@ -822,6 +827,7 @@
     - is it normal to still have flares a year into treatment
     - my gout is not controlled on allopurinol
     - what do I do if I keep getting attacks on allopurinol
+    - I never miss my allopurinol and I've had three attacks this year
   keywords:
     - still flaring
     - despite allopurinol

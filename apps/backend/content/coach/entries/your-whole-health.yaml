@@ -11,6 +11,7 @@
     - does being overweight raise uric acid
     - do I need to lose weight for my gout
     - will losing weight help
+    - how much difference would losing weight make to my uric acid
   keywords:
     - weight loss
     - lose weight
@@ -193,6 +194,8 @@
     - can I exercise if I have gout
     - is it ok to run with gout
     - is walking good for gout
+    - can I go to the gym between flares
+    - does keeping active help gout
   keywords:
     - exercise
     - workout
@@ -424,6 +427,7 @@
     - gout and heart failure
     - does a flare raise stroke risk
     - does gout increase the risk of heart disease
+    - is a stroke or heart attack more likely after a flare
   keywords:
     - heart
     - heart disease

@@ -94,6 +94,6 @@
 - id: unwell
   order: 17
   text: >-
-    If you feel unwell beyond the sore joint, or are getting worse, seek urgent care now. An
-    infection or a reaction to a medicine can start this way. For chest pain, trouble breathing,
-    fainting or sudden weakness, call your local emergency number.
+    If anyone feels unwell beyond a sore joint, is getting worse, or has taken too much medicine,
+    seek urgent care now. For chest pain, trouble breathing, fainting, sudden weakness, bleeding or
+    thoughts of self-harm, call your local emergency number.

@@ -30,7 +30,7 @@
   context: $medicine | bottle | packet | pack | pillbox
   patterns:
     - $child + swallow | ate | eaten | chew | took | taken | ingested | drank | sucking | licked | got into | gotten into | been into | been in my | got hold | got ahold | got a hold | mouth | playing with | open | had some | had one | missing
-    - $child + found | caught | holding | reached | grabbed | spilled | spat | candy | sweets | scattered | at my $pill | put a | gave him | gave her
+    - $child + had my | bottle | found | caught | holding | reached | grabbed | spilled | spat | candy | sweets | scattered | at my $pill | put a | gave him | gave her
 
 - id: airway-or-face-swelling
   adviceId: allergy
@@ -38,7 +38,7 @@
     - $face + $swelling
     - throat | airway + tight | tighten | closing | narrow | blocked | constricted
     - tongue | lip + thick | big | bigger | fat
-    - wheeze | wheezy | choking | anaphylactic
+    - wheeze | wheezy | choking | anaphylactic | going into anaphylaxis | having anaphylaxis | this anaphylaxis | epipen
     - $unable + swallow
     - throat + shutting | shut | lump | funny | strange | weird | thick
 - id: tongue-or-lips
@@ -70,12 +70,12 @@
 - id: collapse
   adviceId: heart-or-lung
   patterns:
-    - faint | pass out | black out | blackout | collapse | keeled over | unconscious | unresponsive | not responding to me | wont wake | cant wake | hard to wake | seizure | convulsion | having a fit
+    - faint | pass out | black out | blackout | collapse | keeled over | unconscious | unresponsive | not responding to me | him on the floor | her on the floor | wont wake | cant wake | hard to wake | seizure | convulsion | having a fit
 - id: suspected-heart-attack
   adviceId: heart-or-lung
   skipGeneralQuestions: true
   patterns:
-    - im having | am having | i having | hes having | shes having | is having | be having | feels like | is this | is it | this be | right now + heart attack | cardiac arrest | embolism
+    - im having | am having | i having | hes having | shes having | is having | he having | she having | be having | feels like | is this | is it | this be | right now + heart attack | cardiac arrest | embolism
 
 - id: stroke-signs
   adviceId: stroke
@@ -90,7 +90,7 @@
     - cant see | blind | blurry + eye | sudden
     - sudden + $numbness | $weakness | dizzy | cant talk | walk straight
     - sudden | worst | thunderclap + headache
-    - im having | am having | i having | hes having | shes having | is having | be having | feels like | is this | this be | think | right now + stroke
+    - im having | am having | i having | hes having | shes having | is having | he having | she having | be having | feels like | is this | this be | think | right now + stroke
     - my speech | his speech | her speech | speech is | cant speak | cant talk | room is spinning | room spinning | cant walk straight | cant stand up straight | head is splitting | splitting headache | blurred vision | blurry vision | vision is | vision has | keep falling | falling to one | off balance | walking like a drunk | sounds drunk
     - face | mouth | smile + one side | left side | right side | wont move | frozen | slipped
     - hand | arm + useless | wont grip | cant grip | $weakness + sudden | woke | gone | went
@@ -102,7 +102,7 @@
   context: $medicine
   patterns:
     - $took | accidentally | by mistake | by accident + $many $medicine | $many of | $many extra | $many gout $pill
-    - $took + too many | too much | to many | to much | whole $container | entire $container | full $container | half the $container | half a $container | handful | fistful | them all | all of them | all the $medicine | all at once | in one go | in one sitting | all my $medicine | all of my $medicine | weeks worth | days worth | months worth | every hour | every 2 hours | hourly | triple
+    - $took + too many | too much | to many | to much | whole $container | entire $container | full $container | half the $container | half a $container | handful | fistful | them all | all of them | all the $medicine | all at once | in one go | in one sitting | all my $medicine | all of my $medicine | weeks worth | days worth | months worth | weeks supply | months supply | every hour | every 2 hours | hourly | triple
     - $took + more + than prescribed | than i should | than i was | than im supposed | than the label | than the doctor | than my doctor | than it says | than directed | than recommended
     - $took + over the limit | over the max | over the maximum | above the max | times the | times my
     - a handful of my | a handful of $pill
@@ -156,7 +156,7 @@
   adviceId: spreading-infection
   patterns:
     - red + spread | streak | line | creeping | climbing | tracking | traveling | moving up | going up | gone up | running up | expanding | getting bigger | growing | up my leg | up my arm | up my shin | halfway up | doubled | bigger | further | past the | past my | moving | climbed | crept | up to my | up to the | reached | crawling
-    - streaks | spreading up | spread up | spreading fast | spreading quickly | creeping up
+    - streaks | halfway up | spreading up | spread up | spreading fast | spreading quickly | creeping up
 - id: confusion-or-racing-pulse
   adviceId: spreading-infection
   patterns:
@@ -222,7 +222,7 @@
 - id: calf-signs
   adviceId: vein-clot
   patterns:
-    - calf | calves | lower leg | back of my leg | back of the leg + $swelling | $pain | warm | hot | red | tight | hard | bigger
+    - calf | calves | lower leg | back of my leg | back of the leg + $swelling | $pain | warm | hot | red | tight | hard | bigger | fatter | larger | thicker
     - one leg | whole leg | left leg | right leg | my leg | thigh + $swelling | bigger
     - think | is this | is it | this be | it be | might have + clot | dvt
 
@@ -276,7 +276,7 @@
   context: hot | warm | red | oozing | $swelling | $pain
   patterns:
     - knee | hip | joint | shoulder + replacement | artificial | prosthetic | prosthesis | implant | titanium | metal
-    - new knee | new hip | fake knee | fake hip
+    - tkr | thr | new knee | new hip | fake knee | fake hip
 
 - id: emergency-named
   adviceId: emergency

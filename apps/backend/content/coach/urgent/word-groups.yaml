@@ -28,7 +28,7 @@
 - id: stool
   phrases: [stool, poo, poos, poop, bowel, feces, faeces, bm, shit, crap, motions, toilet, number two, number 2, diarrhea, diarrhoea, rectum, rectal, back passage, bum, butt, wipe, backside, my bottom, anus, rear end]
 - id: urine
-  phrases: [urine, urinate, pee, peed, wee, piss, pass water]
+  phrases: [urine, urinate, pee, peed, wee, piss, pass water, in my water, my water is, my waterworks]
 - id: vomit
   phrases: [vomit, throw up, threw up, thrown up, puke, barf, spew, retch, being sick, been sick, was sick, sicked up, bringing up, brought up, keep anything down, keep food down, keep water down, keep fluids down, keep nothing down, sick this morning, sick twice, sick all night, sick all day, chucking up, chucked up, hurling, heaving, keep things down, keeping anything down]
 - id: nausea
@@ -38,7 +38,7 @@
 - id: blood
   phrases: [blood, bloody, bleed, bled]
 - id: rash
-  phrases: [rash, hives, welts, weals, blotch, blotchy, splotches, red spots, red dots, red patches, red bumps, purple spots, purple patches, itchy spots, itchy bumps, out in spots, spots all over, pink spots, red marks, little spots, tiny spots, purple dots, purple marks, itchy patches, itchy lumps, covered in spots, covered in bumps, like measles, skin eruption]
+  phrases: [rash, hives, welts, weals, blotch, blotchy, splotches, red spots, red dots, red patches, red bumps, purple spots, purple patches, itchy spots, itchy bumps, out in spots, spots all over, pink spots, red marks, little spots, tiny spots, purple dots, purple marks, itchy patches, itchy lumps, covered in spots, covered in bumps, like measles, skin eruption, got measles]
 - id: numbness
   phrases: [numb, tingle, tingly, pins and needles, cant feel, no feeling, lost feeling, lost the feeling]
 - id: weakness
@@ -60,7 +60,7 @@
 - id: medicine
   phrases: [$pill, $colchicine, $urate-medicine, $nsaid, prednisone, prednisolone, steroid, tylenol, paracetamol, acetaminophen]
 - id: took
-  phrases: [took, taken, swallowed, popped, downed, necked, gave, given, been taking, kept taking, keep taking, ive had, have had, got through, gone through, went through, finished, used up, eaten, chugged, i had]
+  phrases: [took, taken, swallowed, popped, downed, necked, gave, given, been taking, kept taking, keep taking, ive had, have had, got through, gone through, went through, finished, used up, eaten, chugged, i had, been having]
 - id: many
   phrases: ["5", "6", "7", "8", "9", "10", "11", "12", "13", "14", "15", "16", "18", "20", "24", "25", "28", "30", five, six, seven, eight, nine, ten, eleven, twelve, fifteen, twenty, thirty, dozen, too many, too much, to many, to much, handful, bunch, load, lots]
 - id: child

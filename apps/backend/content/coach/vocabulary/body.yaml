@@ -38,7 +38,7 @@
   role: detail
   synonyms:
     [hurt, ache, achy, sore, agony, agonizing, throb, tender, killing me, excruciating, unbearable,
-    discomfort]
+    discomfort, grumbling, on fire]
 - id: swelling
   role: detail
   synonyms: [swollen, puffy, inflamed, inflammation, puffed]
@@ -143,7 +143,8 @@
   broaderTerms: [weight]
   synonyms:
     [lose weight, lost weight, slim down, weightloss, drop weight, lose some weight, dieting,
-    shed weight, lose a stone, lose 2 stone, lose two stone, lose belly fat, lose fat, burn fat]
+    shed weight, lose a stone, lose 2 stone, lose two stone, lose belly fat, lose fat, burn fat,
+    slimming]
 - id: weight-gain
   broaderTerms: [weight, side-effect]
   synonyms: [gain weight, put on weight]

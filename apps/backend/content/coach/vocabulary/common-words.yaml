@@ -158,4 +158,7 @@
     tinned, raw, plain, ordinary, moderation, in the first place, for future reference, at all,
     as such, so far, at the moment, these days, right now i, past, january, february, april, june,
     july, august, september, october, november, december, believe, slice of, sort, saw, none, point,
-    nobody, spent, later, i love, weekend]
+    nobody, spent, later, i love, weekend, old wives tale, group, seen, sensible, bother, fuss,
+    fair enough, to be honest, by the way, first timer, in laws, wife says, husband says,
+    wife thinks, husband thinks, daughter says, daughter thinks, son says, brother says,
+    sister says, friend says, asking for, yr old, yrs old]

@@ -1,6 +1,8 @@
 - id: doctor
   role: detail
-  synonyms: [doc, dr, gp, physician, pcp, provider, primary care, family doctor, clinician]
+  synonyms:
+    [doc, dr, gp, physician, pcp, provider, primary care, family doctor, clinician, urgent care,
+    walk in, clinic, out of hours]
 - id: rheumatologist
   role: gout_hint
   broaderTerms: [doctor]
@@ -17,7 +19,9 @@
   broaderTerms: [appointment]
   synonyms: [followup, aftercare]
 - id: emergency
-  synonyms: [er, a e, a and e, emergency room, urgent care, urgent, hospital, red flags, ambulance]
+  synonyms:
+    [er, a e, a and e, emergency room, urgent, hospital, red flags, ambulance, go to urgent care,
+    need urgent care]
 - id: surgery
   role: other_topic
   synonyms: [remove, operation, surgical, surgeon, excision, op, cut off]
@@ -80,7 +84,8 @@
 - id: travel
   role: other_topic
   synonyms:
-    [vacation, holiday, trip, fly, flight, plane, airplane, abroad, cruise, overseas, airport]
+    [vacation, holiday, trip, fly, flight, plane, airplane, abroad, cruise, overseas, airport,
+    getaway]
 - id: weather
   role: other_topic
   synonyms:

@@ -19,7 +19,8 @@
     few drinks, many drinks, tipple, sober, night out]
 - id: beer
   broaderTerms: [alcohol]
-  synonyms: [lager, ale, pint, stout, ipa, guinness, pilsner, heineken, budweiser, bud light, coors]
+  synonyms:
+    [lager, ale, pint, stout, ipa, guinness, pilsner, heineken, budweiser, bud light, coors, bitter]
 - id: wine
   broaderTerms: [alcohol]
   synonyms:

@@ -13,7 +13,8 @@
 - id: tophi
   role: gout
   broaderTerms: [lump]
-  synonyms: [tophus, tophaceous, tofi, tophu, tofus]
+  synonyms:
+    [tophus, tophaceous, tofi, tophu, tofus, gout lump, gout nodule, gout bump, uric acid lump]
 - id: purine
   role: gout
 - id: podagra
@@ -36,7 +37,7 @@
 - id: remission
   role: gout_hint
 - id: lump
-  synonyms: [bump, nodule, knot, growth, knob, cyst, chalky, chalk]
+  synonyms: [bump, nodule, knot, growth, knob, cyst, chalky, chalk, knobble, lumpy, nodes]
 - id: level
   role: detail
   synonyms: [number, reading, result, value, score, figure, report]

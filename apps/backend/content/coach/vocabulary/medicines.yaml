@@ -86,7 +86,7 @@
 - id: over-the-counter
   synonyms:
     [otc, without a prescription, without prescription, non prescription, drugstore, drug store,
-    chemist, walgreens, cvs, off the shelf, from the pharmacy, at the pharmacy]
+    chemist, walgreens, cvs, off the shelf, from the pharmacy, at the pharmacy, store bought]
 - id: prophylaxis
   broaderTerms: [prevent]
   synonyms: [prophylactic]

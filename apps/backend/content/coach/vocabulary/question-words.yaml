@@ -41,7 +41,8 @@
   synonyms:
     [lead to, bring on, brought on, bring it on, set off, set it off, trigger, provoke, contribute,
     induce, responsible, due to, because of, culprit, come from, set me off, giving me,
-    how do you get, how does one get, how did i get, how do people get]
+    how do you get, how does one get, how did i get, how do people get, sets them off,
+    brings them on, to blame, behind it, behind my, kick it off, spark]
 - id: linked
   role: detail
   broaderTerms: [cause]
@@ -52,7 +53,7 @@
   broaderTerms: [dangerous]
   synonyms:
     [side affect, sideeffect, adverse, adverse effect, adverse reaction, downside, bad effect,
-    drawback, sides, ill effects, negative effects]
+    drawback, sides, ill effects, negative effects, nasty]
 - id: dangerous
   role: detail
   broaderTerms: [ok]
@@ -75,7 +76,7 @@
 - id: relief
   role: detail
   broaderTerms: [treat]
-  synonyms: [relieve, ease, soothe, calm, alleviate]
+  synonyms: [relieve, ease, soothe, calm, alleviate, knock out, knocks it out, take the edge off]
 - id: cure
   broaderTerms: [treat]
   synonyms: [solution, curable, reverse, heal, fix, get rid, get rid of, rid of, eliminate]
@@ -90,7 +91,9 @@
   synonyms: [longterm, long run, for years, decades, prolonged, many years, long time]
 - id: prevent
   role: detail
-  synonyms: [prevention, preventive, ward off, keep away, at bay, stave off, head off]
+  synonyms:
+    [prevention, preventive, ward off, keep away, at bay, stave off, head off, head it off,
+    nip it in the bud, fend off]
 - id: avoid
   role: detail
   synonyms:
@@ -101,10 +104,13 @@
   role: detail
   synonyms:
     [quit, discontinue, come off, get off, go off, wean, wean off, cold turkey, pause, came off,
-    went off, cease, taper off]
+    went off, cease, taper off, packed in, leave off, hold off, do without, give up on, ditch,
+    drop the, took me off, taken off, take me off, break from]
 - id: continue
   role: detail
-  synonyms: [keep taking, carry on, stay on, still take, keep on, remain on]
+  synonyms:
+    [keep taking, carry on, stay on, still take, keep on, remain on, stick with, persevere,
+    never miss]
 - id: start
   role: detail
   synonyms: [begin, began, begun, initiate, go on, put me on, put on, commence, get on, went on]
@@ -210,7 +216,8 @@
   role: detail
   synonyms:
     [option, instead, instead of, substitute, other option, replacement, what else, something else,
-    anything else, other than, in place of, another option, apart from, choices, other choices]
+    anything else, other than, in place of, another option, apart from, choices, other choices,
+    plan b, fallback]
 - id: intolerant
   role: detail
   broaderTerms: [alternative]
@@ -263,7 +270,8 @@
     quicker]
 - id: sudden
   role: detail
-  synonyms: [out of nowhere, out of the blue, no reason, random]
+  synonyms:
+    [out of nowhere, out of the blue, no reason, random, come out of nowhere, came out of nowhere]
 - id: natural
   role: detail
   broaderTerms: [remedy]
@@ -274,7 +282,7 @@
   role: detail
   synonyms:
     [ignore, not treated, isnt treated, dont treat, left alone, never treat, without treatment,
-    no treatment]
+    no treatment, put up with, leave it, grin and bear]
 - id: complication
   role: detail
   synonyms: [consequence]

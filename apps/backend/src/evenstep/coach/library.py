@@ -5,10 +5,19 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from evenstep.coach.matcher import EntryMatcher
-from evenstep.coach.models import CoachEntry, CoachTerm, UrgentAdvice, UrgentRule, UrgentWordGroup
+from evenstep.coach.models import (
+    CoachEntry,
+    CoachTerm,
+    UrgentAdvice,
+    UrgentExampleSet,
+    UrgentRule,
+    UrgentWordGroup,
+)
 from evenstep.coach.schemas import CoachReply
 from evenstep.coach.spelling import SpellingCorrector
+from evenstep.coach.text import Words
 from evenstep.coach.urgent import UrgentDetector
+from evenstep.coach.urgent_classifier import UrgentClassifier
 from evenstep.coach.vocabulary import Vocabulary
 from evenstep.content.versions import VersionedCache
 from evenstep.database import db
@@ -25,22 +34,30 @@ class CoachLibrary:
         urgent_rules: Sequence[UrgentRule],
         urgent_advice: Sequence[UrgentAdvice],
         word_groups: Sequence[UrgentWordGroup],
+        example_sets: Sequence[UrgentExampleSet],
     ) -> None:
         self._matcher = EntryMatcher(entries, Vocabulary(terms))
         self._urgent_detector = UrgentDetector(urgent_rules, urgent_advice, word_groups)
+        advice_by_id = {advice.id: advice for advice in urgent_advice}
+        questions = [text for entry in entries for text in (entry.question, *entry.phrasings)]
+        self._urgent_classifiers = [
+            UrgentClassifier(advice_by_id[examples.advice_id], examples.messages, questions)
+            for examples in example_sets
+        ]
         self._spelling_corrector = SpellingCorrector(
             chain(
-                *([entry.question, entry.answer] for entry in entries),
-                *(entry.phrasings + entry.keywords for entry in entries),
+                questions,
+                *([entry.answer, *entry.keywords] for entry in entries),
                 *([term.id, *term.synonyms] for term in terms),
                 *(rule.patterns for rule in urgent_rules),
                 *(group.phrases for group in word_groups),
+                *(examples.messages for examples in example_sets),
             )
         )
 
     def answer_question(self, question: str) -> CoachReply:
         sentences = self._spelling_corrector.parse_sentences(question)
-        advice = self._urgent_detector.find_advice(sentences)
+        advice = self._find_urgent_advice(sentences)
         entry = None if advice and advice.withholds_answer else self._matcher.find_entry(sentences)
         return CoachReply(
             entry_id=entry.id if entry else None,
@@ -48,6 +65,13 @@ class CoachLibrary:
             answer=entry.answer if entry else FALLBACK_ANSWER,
             lesson_id=entry.lesson_id if entry else None,
             urgent_advice=advice.text if advice else None,
+        )
+
+    def _find_urgent_advice(self, message: Sequence[Words]) -> UrgentAdvice | None:
+        if advice := self._urgent_detector.find_advice(message):
+            return advice
+        return next(
+            (item.advice for item in self._urgent_classifiers if item.is_urgent(message)), None
         )
 
 
@@ -60,6 +84,7 @@ def load_library() -> CoachLibrary:
             urgent_rules=session.scalars(select(UrgentRule)).all(),
             urgent_advice=session.scalars(select(UrgentAdvice)).all(),
             word_groups=session.scalars(select(UrgentWordGroup)).all(),
+            example_sets=session.scalars(select(UrgentExampleSet)).all(),
         )
 
 

@@ -64,6 +64,14 @@ class UrgentRule(Base):
     skip_general_questions: Mapped[bool] = mapped_column(server_default="false")
 
 
+class UrgentExampleSet(Base):
+    __tablename__ = "urgent_example_sets"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    advice_id: Mapped[str] = mapped_column(ForeignKey("urgent_advice.id"))
+    messages: Mapped[list[str]]
+
+
 class CoachExchange(Base):
     """A question and a copy of its reply, which later edits of the library do not change."""
 

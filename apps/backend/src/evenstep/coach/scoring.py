@@ -1,43 +1,37 @@
-"""Weighted keyword scoring of a question against every library entry."""
+"""Weighted keyword scoring of a message against the library's entries."""
 
 import heapq
-import math
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import pairwise
+from statistics import fmean
 from typing import NamedTuple
 
-from evenstep.coach.models import CoachEntry, TermRole
+from evenstep.coach.models import CoachEntry
 from evenstep.coach.text import split_words
+from evenstep.coach.vectors import (
+    Features,
+    Vectorizer,
+    average_features,
+    build_features,
+    calculate_dot_product,
+)
 from evenstep.coach.vocabulary import Vocabulary
 
-Features = dict[str, float]
-"""Maps a term, or a pair of adjacent terms, to its strength."""
-
-ROLE_WEIGHTS: dict[TermRole | None, float] = {
-    "gout": 1.4,
-    "gout_hint": 1.2,
-    "topic": 1.0,
-    "other_topic": 1.0,
-    "detail": 0.8,
-    "common": 0.65,
-    None: 0.7,
-}
-UNKNOWN_WORD_WEIGHT = 0.35
-TERM_PAIR_WEIGHT = 0.35
-BROADER_TERM_STRENGTH = 0.45
-BACKGROUND_STRENGTH = 0.55
-# A term that one phrasing in ten holds counts half as much as a term that all of them hold.
-FREQUENCY_EXPONENT = 0.3
+CANDIDATE_COUNT = 8
+BACKGROUND_STRENGTH = 0.6
 ANSWER_TERM_STRENGTH = 0.25
-CANDIDATE_COUNT = 6
+MIN_KEY_TERM_STRENGTH = 0.8
+MISMATCH_FACTOR = 0.95
+# Editors write the most phrasings for the most common questions, so their count breaks near ties.
+PHRASING_COUNT_EXPONENT = 0.05
 
 
 @dataclass(frozen=True)
 class EntryProfile:
     entry: CoachEntry
     strengths: Features
+    key_terms: set[str]
     phrasing_vectors: list[Features]
 
 
@@ -46,65 +40,67 @@ class ScoredEntry(NamedTuple):
     profile: EntryProfile
 
 
-def calculate_dot_product(first: Features, second: Features) -> float:
-    return sum(first[feature] * second[feature] for feature in first.keys() & second.keys())
-
-
-def average_features(samples: Sequence[Features]) -> Features:
-    totals: Features = defaultdict(float)
-    for sample in samples:
-        for feature, strength in sample.items():
-            totals[feature] += strength / len(samples)
-    return {feature: total**FREQUENCY_EXPONENT for feature, total in totals.items()}
-
-
 class EntryScorer:
     def __init__(self, entries: Sequence[CoachEntry], vocabulary: Vocabulary) -> None:
         self._vocabulary = vocabulary
-        phrasings_by_entry = {
-            entry: [
-                self._build_features(vocabulary.extract_terms(split_words(text)))
-                for text in (entry.question, *entry.phrasings, " ".join(entry.keywords))
-            ]
-            for entry in entries
-        }
-        averages = {entry: average_features(phrasings_by_entry[entry]) for entry in entries}
-        self._entry_count = len(entries)
-        self._entry_counts = Counter(
-            feature for average in averages.values() for feature in average
-        )
-
-        self._profiles: list[EntryProfile] = []
+        phrasing_features = [self._extract_phrasing_features(entry) for entry in entries]
+        averages = [average_features(samples) for samples in phrasing_features]
+        self._vectorizer = Vectorizer(averages, vocabulary)
+        self._profiles = list(map(self._build_profile, entries, phrasing_features, averages))
         self._inverted_index: dict[str, list[tuple[int, float]]] = defaultdict(list)
-        for index, entry in enumerate(entries):
-            answer_terms = vocabulary.extract_terms(split_words(entry.answer))
-            strengths = dict.fromkeys(answer_terms, ANSWER_TERM_STRENGTH) | averages[entry]
-            vectors = [self._build_vector(phrasing) for phrasing in phrasings_by_entry[entry]]
-            self._profiles.append(EntryProfile(entry, strengths, vectors))
-            for feature, value in self._build_vector(averages[entry]).items():
+        for index, average in enumerate(averages):
+            for feature, value in self._vectorizer.build_vector(average).items():
                 self._inverted_index[feature].append((index, value))
 
     def score_entries(
         self, terms: Sequence[str], question_terms: Sequence[str]
     ) -> list[ScoredEntry]:
         """Rank the entries closest to a message's `terms`, of which `question_terms` count most."""
-        background = {
-            key: value * BACKGROUND_STRENGTH for key, value in self._build_features(terms).items()
-        }
-        vector = self._build_vector(background | self._build_features(question_terms))
-        term_weights = {term: vector[term] for term in terms}
+        features = build_features(terms, self._vocabulary)
+        background = {key: strength * BACKGROUND_STRENGTH for key, strength in features.items()}
+        question_features = build_features(question_terms, self._vocabulary)
+        vector = self._vectorizer.build_vector(background | question_features)
+        term_weights = [vector[term] for term in terms]
+        gout_terms = {term for term in terms if self._vocabulary.get_role(term) == "gout"}
 
         scored_entries = []
         for index, entry_similarity in self._find_candidates(vector):
             profile = self._profiles[index]
-            phrasing_similarity = max(
-                calculate_dot_product(vector, phrasing) for phrasing in profile.phrasing_vectors
+            measures = [
+                entry_similarity,
+                max(calculate_dot_product(vector, other) for other in profile.phrasing_vectors),
+                fmean([profile.strengths.get(term, 0) for term in terms], term_weights),
+                fmean([profile.strengths.get(term, 0) for term in (*terms, *question_terms)]),
+            ]
+            mismatches = (profile.key_terms - vector.keys()) | (
+                gout_terms - profile.strengths.keys()
             )
-            covered_weight = calculate_dot_product(term_weights, profile.strengths)
-            coverage = covered_weight / sum(term_weights.values())
-            score = (entry_similarity + phrasing_similarity + coverage) / 3
+            prior = len(profile.phrasing_vectors) ** PHRASING_COUNT_EXPONENT
+            score = fmean(measures) * prior * MISMATCH_FACTOR ** len(mismatches)
             scored_entries.append(ScoredEntry(score, profile))
         return sorted(scored_entries, key=lambda scored: scored.score, reverse=True)
+
+    def _extract_phrasing_features(self, entry: CoachEntry) -> list[Features]:
+        return [
+            build_features(self._vocabulary.extract_terms(split_words(text)), self._vocabulary)
+            for text in (entry.question, *entry.phrasings, " ".join(entry.keywords))
+        ]
+
+    def _build_profile(
+        self, entry: CoachEntry, phrasings: Sequence[Features], average: Features
+    ) -> EntryProfile:
+        answer_terms = self._vocabulary.extract_terms(split_words(entry.answer))
+        return EntryProfile(
+            entry=entry,
+            strengths=dict.fromkeys(answer_terms, ANSWER_TERM_STRENGTH) | average,
+            key_terms={
+                term
+                for term, strength in average.items()
+                if strength >= MIN_KEY_TERM_STRENGTH
+                and self._vocabulary.get_role(term) not in ("common", None)
+            },
+            phrasing_vectors=[self._vectorizer.build_vector(features) for features in phrasings],
+        )
 
     def _find_candidates(self, vector: Features) -> list[tuple[int, float]]:
         similarities: dict[int, float] = defaultdict(float)
@@ -112,25 +108,3 @@ class EntryScorer:
             for index, entry_value in self._inverted_index.get(feature, ()):
                 similarities[index] += value * entry_value
         return heapq.nlargest(CANDIDATE_COUNT, similarities.items(), key=lambda item: item[1])
-
-    def _build_features(self, terms: Sequence[str]) -> Features:
-        broader_terms = [
-            broader for term in terms for broader in self._vocabulary.get_broader_terms(term)
-        ]
-        pairs = [" ".join(pair) for pair in pairwise(terms)]
-        own_features = dict.fromkeys([*terms, *pairs], 1.0)
-        return dict.fromkeys(broader_terms, BROADER_TERM_STRENGTH) | own_features
-
-    def _build_vector(self, features: Features) -> Features:
-        """Weight `features` and scale them to unit length, so that a dot product is a cosine."""
-        weighted = {key: value * self._calculate_weight(key) for key, value in features.items()}
-        length = math.hypot(*weighted.values())
-        return {feature: value / length for feature, value in weighted.items()}
-
-    def _calculate_weight(self, feature: str) -> float:
-        entry_count = self._entry_counts[feature]
-        rarity = 1 + math.log((1 + self._entry_count) / (1 + entry_count))
-        if " " in feature:
-            return rarity * TERM_PAIR_WEIGHT if entry_count else 0
-        role = self._vocabulary.get_role(feature)
-        return rarity * (ROLE_WEIGHTS[role] if role or entry_count else UNKNOWN_WORD_WEIGHT)

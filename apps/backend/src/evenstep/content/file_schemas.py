@@ -86,6 +86,12 @@ class UrgentRuleRecord(FileRecord):
     skip_general_questions: StrictBool = False
 
 
+class UrgentExampleSetRecord(FileRecord):
+    id: Slug
+    advice_id: Slug
+    messages: list[str]
+
+
 class DrugNameRecord(FileRecord):
     name: str
     rxcui: Annotated[str, Field(pattern=r"^\d+$")] | None = None

@@ -9,7 +9,14 @@ import yaml
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 
-from evenstep.coach.models import CoachEntry, CoachTerm, UrgentAdvice, UrgentRule, UrgentWordGroup
+from evenstep.coach.models import (
+    CoachEntry,
+    CoachTerm,
+    UrgentAdvice,
+    UrgentExampleSet,
+    UrgentRule,
+    UrgentWordGroup,
+)
 from evenstep.content import file_schemas as schemas
 from evenstep.content.models import CarePlanItem, Chapter, Lesson, MotivationMessage
 from evenstep.database import Base
@@ -44,6 +51,7 @@ SOURCES = [
     ContentSource("coach/urgent/advice.yaml", schemas.UrgentAdviceRecord, UrgentAdvice),
     ContentSource("coach/urgent/word-groups.yaml", schemas.UrgentWordGroupRecord, UrgentWordGroup),
     ContentSource("coach/urgent/rules.yaml", schemas.UrgentRuleRecord, UrgentRule),
+    ContentSource("coach/urgent/examples.yaml", schemas.UrgentExampleSetRecord, UrgentExampleSet),
     ContentSource("drug-names.json", schemas.DrugNameRecord, DrugName, key_field="name"),
 ]
 

@@ -1,0 +1,367 @@
+# A message that matches no rule gets this advice if its words are more typical of these
+# model-written examples than of the library's questions.
+- id: urgent-messages
+  adviceId: unwell
+  messages:
+    - knee is boiling and I'm shaking like a leaf under 3 blankets
+    - feels like someone is standing on my chest
+    - I get puffed just walking to the kitchen since this morning and my leg is swollen
+    - my husband's mouth has gone funny on one side and he can't get his words out
+    - cant grip with my right hand and my speech is off
+    - room is spinning and I cant stand up straight all of a sudden
+    - lips and tongue feel huge after the new pill
+    - feels like my throat is shutting
+    - my skin is coming off in sheets
+    - broke out all over my chest and arms after 2 weeks of allopurinol
+    - whites of my eyes look like custard
+    - my wife says i look a bit yellow
+    - bruises appearing on my arms for no reason
+    - my poo looks like tar
+    - sick this morning and it looked like coffee
+    - been taking a colchicine every hour since last night
+    - I've had 9 colchicine today
+    - took way more colchicine than I was meant to
+    - think I messed up my colchicine dose, took the whole week at once
+    - my 3 year old was found with my pill organiser
+    - grandson might have had one of my tablets
+    - I can't take this anymore, I just want it all to stop for good
+    - whats the point of carrying on
+    - I have the pills lined up
+    - sometimes i think about not being here
+    - my family would be better off without me
+    - I don't see a way out
+    - how many colchicine would be lethal, asking for myself
+    - calf is rock hard and twice as big as the other
+    - red line going up from my toe
+    - the redness has doubled in size since lunch
+    - dad has gout and now he's talking nonsense and very drowsy
+    - agony under my ribs at the back going down to my groin
+    - peeing blood
+    - havent passed water since yesterday
+    - temp is 39.1 and ankle is huge
+    - thermometer reads 102
+    - I feel hot and cold and my toe is worse
+    - my new hip is hot and swollen
+    - yellow gunk coming out of my toe and it stinks
+    - can't stop being sick since the colchicine
+    - legs are like jelly and cant climb stairs, on colchicine and a statin
+    - my heart is going like the clappers and I feel faint
+    - crushing pain going down my arm
+    - coughed up some red stuff
+    - I keep nearly passing out
+    - pain is getting worse and worse despite the tablets
+    - mouth is full of sores and my eyes hurt, started allo last month
+    - stomach has been killing me for 3 days on indomethacin
+    - woke up and can't see out of my left eye
+    - I am freezing cold and cant stop trembling, foot is red hot
+    - feel like death, aching all over and knee is massive
+    - gout in elbow, now I feel really rough and keep throwing up
+    - cant get my breath
+    - it hurts when I breathe in
+    - sore throat and swollen glands on allopurinol
+    - my leg's gone red up to the knee and is hot
+    - pain is 10/10 and getting worse every hour nothing touches it
+    - Took 20 ibuprofen today
+    - accidentally took colchicine with clarithromycin and feel awful
+    - my toe has gone black
+    - I'm sweating buckets and there's a weight on my chest
+    - left side of my face feels dead
+    - stools have gone really dark and sticky
+    - I've been saving up my pills
+    - baby put a tablet in her mouth
+    - spots spreading on my stomach and back since febuxostat
+    - ankle is huge and I've been shivering under the duvet all night
+    - I've got a temperature and my toe is purple
+    - running a temp of 101.5 with this flare
+    - hot one minute freezing the next, knee like a football
+    - feel sick as anything and the joint is getting hotter
+    - the pain just keeps climbing and now I can't eat
+    - my replaced knee has gone red and warm
+    - started allopurinol 3 weeks ago, now little red pinpricks all over my legs
+    - skin on my back is burning and bubbling up
+    - eyes are pink and sore and I have ulcers on my tongue since the new tablets
+    - feel like I've got flu and my skin hurts, on allo for a month
+    - I'm covered in itchy lumps after taking febuxostat
+    - gums won't stop bleeding
+    - urine is really dark and my skin has a yellowish look
+    - face has puffed up and my voice is hoarse
+    - struggling for air after taking naproxen
+    - I think I took my colchicine three times by mistake
+    - took 2 colchicine every hour all day, is that bad
+    - swallowed about 15 of my gout pills
+    - have had diarrhea 10 times today from the colcrys
+    - my muscles ache so much I can barely lift my arms, taking colchicine
+    - fingers gone numb since colchicine
+    - toilet bowl was full of blood
+    - threw up something dark and grainy
+    - feel faint when I stand and my stomach burns, lots of ibuprofen this week
+    - tight band around my ribs and I'm clammy
+    - bad indigestion feeling with sweating and an ache in my jaw
+    - elephant on my chest
+    - my left arm has gone dead and I feel odd
+    - she's slurring and dropping things
+    - sudden double vision
+    - I can't walk straight and my head is splitting
+    - back of my knee and calf are swollen after a long flight
+    - one leg is way more swollen than the other and warm
+    - sharp pain when I take a deep breath
+    - blacked out in the bathroom
+    - redness is now past my ankle and moving fast
+    - he's confused and breathing quickly
+    - pulse is 130 and I feel weak
+    - worst pain ever in my lower back on one side, comes in waves
+    - pee is pink
+    - it burns when I wee and I have back ache
+    - I'm done. I don't want to be here any more
+    - thinking of taking everything in the cabinet
+    - I wish I could go to sleep and never wake up
+    - Life isn't worth it with this pain
+    - i want to end it
+    - thought about driving my car into a tree
+    - I'm going to hurt myself
+    - my little girl ate two of my allopurinol
+    - 2yo chewed on a colchicine tablet
+    - the grandkids got hold of my pill box and some are gone
+    - my tophus burst and now it's hot and smells
+    - open wound on toe with red streaks
+    - I'm diabetic and my foot has an ulcer that's turned dark
+    - Can't keep water down for two days
+    - my husband collapsed
+    - I think I'm having a heart attack
+    - tongue swelling
+    - I keep throwing up and my side is killing me
+    - I've had gout before but this time I feel really poorly and my knee is scorching
+    - teeth won't stop chattering and elbow is red
+    - woke up soaked in sweat and shaky with a huge wrist
+    - 38.7 and gout
+    - on allopurinol and my whole body is itching
+    - weird purple marks have appeared on my shins since uloric
+    - my lips have blisters
+    - throat's sore, neck glands up, 5 weeks into zyloric
+    - nose keeps bleeding and I'm covered in bruises
+    - can barely swallow and my mouth is tingling after ibuprofen
+    - I've lost track of how many colchicine I've had today
+    - doctor said 2 colchicine but I've had eight
+    - been on the loo all night with colchicine and now I'm dizzy
+    - arms and legs feel heavy and weak since colcrys
+    - my bowel movements are jet black
+    - there's red in my vomit
+    - heavy feeling in the middle of my chest
+    - I'm out of breath just sitting here
+    - heart feels like it's going to explode
+    - dad's speech is garbled and he dropped his cup
+    - right side of my body isn't working
+    - lost the sight in one eye for a few minutes
+    - back of my lower leg is hot and tender
+    - the red patch is twice as big as this morning
+    - mum isn't making any sense and her foot is very red
+    - stabbing pain in my right side and I can't pee
+    - urine looks like blood
+    - I just want to die
+    - what's the point anymore, nobody would care if I was gone
+    - I can't go on
+    - i've decided tonight is my last night
+    - I'm planning to overdose on my colchicine
+    - my son (4) swallowed one of my gout tablets
+    - found the baby sucking on a pill from the floor
+    - pus is leaking from my toe joint
+    - my toe is hot and I feel like I'm coming down with something
+    - ankle swollen, vomiting, headache
+    - swollen eyes and hives after first dose
+    - my skin is blistering
+    - she fainted twice today
+    - My foot is on fire and I've got the shakes
+    - Gout in knee and I feel like I've been hit by a train, sweating and cold
+    - been sick three times and my ankle is ballooning
+    - My temperature's 39 and the toe looks angry
+    - skin's come out in a mass of red lumps since starting allo
+    - there's sores inside my mouth and my face is blotchy
+    - I've started turning yellow
+    - I took the gout tablet and now my throat is scratchy and it's hard to swallow
+    - Mixed up my pills and took a load of colchicine
+    - On day 3 of colchicine and I can't leave the bathroom
+    - My thighs are so weak I can't get out of the chair, on colchicine
+    - poop is black and sticky and I'm lightheaded
+    - pain across my chest into my shoulder
+    - can't get a full breath
+    - husband can't lift his arm and is talking funny
+    - everything went blurry and my face feels numb
+    - calf hurts and is swollen after being laid up with gout
+    - red streak running up my shin
+    - my wife is delirious
+    - kidney area is agony and I'm vomiting
+    - I don't think I can keep doing this, I want it over
+    - feel like killing myself
+    - no reason to keep living with this
+    - my kid ate my medicine
+    - I think the baby swallowed a colcrys
+    - knee implant is oozing
+    - my whole foot has gone purple and cold
+    - I keep blacking out
+    - bleeding from my backside
+    - I took all my pills
+    - elbow is hot, red and now there's a lump in my armpit and I feel feverish
+    - weeing razor blades and shivering
+    - one side of mouth drooping
+    - im so tired of everything, thinking about not waking up
+    - lost feeling down my right leg and arm
+    - swollen tongue
+    - I have not urinated all day and my legs are swelling
+    - really bad stomach pain after a week of diclofenac
+    - Toe wound is weeping and the foot stinks
+    - Hard to breathe lying down
+    - My knee is twice its normal size and I can't stop shaking even with the heating on
+    - I'm roasting hot and my foot is throbbing
+    - Gout flare and I haven't been able to eat for two days
+    - Pain has gone from bad to unbearable over the last few hours and keeps going up
+    - I had my hip replaced last year and now it's hot and painful
+    - Started allopurinol last week and now have little bumps all over my arms
+    - My skin feels sunburnt and is starting to peel since the new medication
+    - Lips are cracked and bleeding and my eyes are streaming, new gout tablets
+    - My skin and eyes have a yellow tint
+    - I keep finding big purple bruises
+    - After taking the pill my face blew up
+    - My voice has gone hoarse and my throat is swelling shut
+    - I took 4 times the amount of colchicine I was supposed to
+    - I've taken 3 days of colchicine in one go
+    - Kept popping colchicine until the pain stopped, maybe 10 of them
+    - I gave my dad his colchicine twice
+    - Watery diarrhea nonstop since yesterday
+    - Can't feel my toes since I started colchicine
+    - My urine is the colour of cola and my muscles hurt
+    - Stool looks like black ink
+    - I vomited and it looked like it had blood clots
+    - Severe stomach ache and I'm pale and dizzy on naproxen
+    - Pressure in my chest that won't go away
+    - Feels like a belt tightening around me and I'm sweating
+    - My left arm and jaw ache
+    - I'm gasping just going up the stairs
+    - I coughed and there was blood on the tissue
+    - Half my face won't move
+    - My words are coming out wrong
+    - I suddenly can't hold a cup in my right hand
+    - Everything is spinning and I'm seeing two of everything
+    - One of my legs is swollen up to the knee and tender behind
+    - Redness is moving up my foot by the hour
+    - He doesn't know what year it is and he's burning hot
+    - Heart rate is 140 at rest
+    - Excruciating pain from my back round to my front
+    - My pee is the colour of red wine
+    - I've been thinking everyone would be happier if I wasn't around
+    - I can't see any reason to carry on
+    - I want to go to sleep and not wake up
+    - I've had enough, I'm going to take the whole bottle
+    - This pain makes me want to jump off a building
+    - I'd rather be dead than have another flare
+    - I'm not safe right now, I might do something
+    - My 18 month old got into my bag and the allopurinol bottle is open
+    - My daughter's little boy has eaten some pills off my nightstand
+    - Niece thought my colchicine was candy
+    - There's a hole in my toe leaking yellow liquid and the skin around is hot
+    - I'm on chemo and have a hot swollen joint
+    - I fell and hit my head after feeling dizzy
+    - allergic reaction to allopurinol help
+    - I think I have sepsis
+    - my joint is infected
+    - took too much ibuprofen
+    - is it dangerous that I took 6 colchicine
+    - what if a child swallows colchicine
+    - severe headache, stiff neck and a rash
+    - I can't stop shivering
+    - can't pee
+    - throat closing
+    - my total knee replacement has suddenly swollen up and feels hot to touch
+    - the scar on my replaced hip is red, warm and weeping
+    - I'm shivering, my head is pounding and my ankle is scarlet
+    - sheets were soaked with sweat and now I'm ice cold
+    - feel fluey and achy and my elbow is double the size
+    - the whole foot is hot, tight and shiny and I feel dreadful
+    - I can't hold anything down and my knee is getting redder
+    - he's been hot and drowsy all day and won't eat or drink
+    - she's gone grey and clammy and says she feels sick
+    - he's slumped in the chair and I can't rouse him
+    - found her lying on the floor and she isn't answering me
+    - my dad is floppy and barely responding
+    - he keeps drifting off and his breathing sounds odd
+    - mum is muddled and doesn't know where she is
+    - he went stiff and started jerking
+    - I nearly fell over, everything went black for a second
+    - her arm has gone floppy and one side of her mouth is hanging
+    - he can't raise both arms and he sounds drunk
+    - I think my wife is having a stroke right now
+    - my hand went dead and I couldn't find my words for ten minutes
+    - a curtain came down over one eye
+    - my leg keeps dragging since this morning and my face feels odd
+    - heart is thudding and jumping about and I feel like I'll pass out
+    - squeezing feeling behind my breastbone spreading to my neck
+    - ache in both arms and between my shoulders and I'm drenched
+    - I can only say a few words before I have to stop for air
+    - whistling when I breathe and my neck is swelling
+    - lips are going blue and I'm panting
+    - brought up some bright red phlegm
+    - my right calf is fatter than my left and it's warm
+    - hard tender cord down the back of my leg
+    - leg has swollen from ankle to thigh and gone a dusky colour
+    - I drew round the red area and it's already outside the line
+    - the redness started at the toe and has reached my knee
+    - hot red patch keeps growing and there's a tender lump in my groin
+    - pink line tracking from my wrist up to my armpit
+    - thick green stuff is coming out of the joint and it reeks
+    - skin over the toe has split and turned grey
+    - I look like I have chickenpox since starting the tablets
+    - covered head to toe in red blotches
+    - tiny red dots all over my belly and they're joining up
+    - my palms and soles are red and blistering
+    - my mouth is so raw I can't swallow
+    - eyelids are stuck together and my lips are crusted with blood
+    - skin slides off when I rub it
+    - sores down below and in my mouth since the new pills
+    - I'm scratching all over and my ears and eyelids are puffing up
+    - people keep saying I look yellow and my poo is pale
+    - black and blue all over and I haven't knocked myself
+    - my number twos have turned black and smell awful
+    - motions are like treacle
+    - passed dark red clots when I went to the toilet
+    - been sick and it was brown with bits like soil
+    - stomach is rigid and I'm doubled up
+    - gnawing pain under my ribs all night after all those painkillers
+    - there's blood in my water this morning
+    - urine has gone red and cloudy and my back is throbbing
+    - nothing comes out when I try to pee and my belly is swollen
+    - rolling on the floor with pain in my side
+    - knife like pain in my flank shooting into my testicle
+    - I've been having 6 colchicine a day all week instead of 2
+    - I swallowed a month's supply of my tablets
+    - finished the whole strip of colchicine since yesterday
+    - I read the label wrong and have been taking far too many
+    - chemist gave me the wrong strength and I've taken it for 3 days
+    - washed down a pile of painkillers with whisky
+    - I took someone else's tablets by accident on top of mine
+    - emptied the bottle last night, I just wanted the pain gone
+    - I've had way over the limit of paracetamol today
+    - it's pouring out of both ends since the colchicine
+    - muscles are so sore and weak I can't get off the sofa
+    - hands and feet have gone numb and my legs keep buckling
+    - my toddler has powder round his mouth and my pill bottle is empty
+    - little one was playing with my tablets and two are missing
+    - our 3 year old spat out half a pill
+    - grandchild has been in my handbag where I keep my medication
+    - my teenager has taken some of my gout pills
+    - I can't bear another day of this, I'm ready to go
+    - nobody would notice if I disappeared
+    - I've worked out how I would do it
+    - I have written letters to my family
+    - I keep looking at the pills and thinking how easy it would be
+    - there's nothing left for me any more
+    - I'm a waste of space and they'd all be relieved
+    - I hope I don't wake up tomorrow
+    - I've given my things away, I won't need them
+    - I feel like ending everything tonight
+    - I'm frightened of what I'll do if I'm left alone
+    - something is badly wrong and I'm scared
+    - I feel like I'm going to die
+    - please help he's getting worse by the minute
+    - I'm on immune suppressing drugs and my knee is hot and I feel ill
+    - stood on a nail last week and now the foot is hot and swollen
+    - haven't been to the toilet in 24 hours and I'm very sleepy
+    - I'm so thirsty and dizzy and can't stand after two days of diarrhea
