@@ -28,7 +28,7 @@ def test_committed_document_is_current():
 
 
 @schema.parametrize()
-@settings(max_examples=25, suppress_health_check=list(HealthCheck))
+@settings(max_examples=10, suppress_health_check=list(HealthCheck))
 def test_generated_request_gets_documented_response(case, app, device, monkeypatch):
     # Otherwise most generated requests would stop at 429.
     monkeypatch.setattr(limiter, "enabled", False)

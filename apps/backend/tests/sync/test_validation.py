@@ -145,6 +145,14 @@ def test_profile_with_another_id_is_rejected(device):
     assert list(result["error"]["fieldErrors"]) == ["id"]
 
 
+def test_lesson_progress_accepts_any_lesson_id(device):
+    progress = build_change("lessonProgress", 'Lesson 35: "café"')
+
+    device.push(progress)
+
+    assert device.pull()["changes"] == [progress]
+
+
 def test_pushed_media_id_is_ignored(device):
     device.push(build_change("attachment", mediaId=str(uuid4())))
 

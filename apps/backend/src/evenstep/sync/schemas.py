@@ -14,7 +14,7 @@ from pydantic.json_schema import SkipJsonSchema
 from typing_extensions import TypeAliasType
 
 from evenstep.errors import ErrorResponse
-from evenstep.fields import ApiModel, Text, Timestamp, omit_when_none
+from evenstep.fields import ApiModel, NonEmptyText, Text, Timestamp, omit_when_none
 from evenstep.sync import record_schemas
 
 MAX_PUSH_SIZE = 500
@@ -80,7 +80,7 @@ class TophiStatusChange(Change):
 
 class LessonProgressChange(Change):
     record_type: Literal["lessonProgress"]
-    id: str = Field(pattern=r"^[A-Za-z0-9_-]{1,100}$")
+    id: NonEmptyText
     data: record_schemas.LessonProgressData | None
 
 
