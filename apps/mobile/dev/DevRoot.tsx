@@ -4,6 +4,7 @@ import { SignInShortcutsContext } from '@/features/signIn/SignInShortcutsContext
 import { DateTimeDialogContext } from '@/ui/DateTimeDialog';
 import { FakeStoreSheet } from './billing/FakeStoreSheet';
 import { BrowserDateTimeDialog } from './browser/BrowserDateTimeDialog';
+import { BrowserInputStyles } from './browser/BrowserInputStyles';
 import { createDevServices } from './createDevServices';
 import { DemoAccounts } from './DemoAccounts';
 
@@ -17,7 +18,10 @@ export function DevRoot() {
     </SignInShortcutsContext>
   );
   return Platform.OS === 'web' ? (
-    <DateTimeDialogContext value={BrowserDateTimeDialog}>{app}</DateTimeDialogContext>
+    <DateTimeDialogContext value={BrowserDateTimeDialog}>
+      <BrowserInputStyles />
+      {app}
+    </DateTimeDialogContext>
   ) : (
     app
   );
