@@ -63,6 +63,16 @@ test('a long answer does not push urgent advice off a small screen', async ({ ph
   await expect(phone.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
+test('urgent advice stays in view when the space above the input shrinks', async ({ phone }) => {
+  await openCoach(phone, FREE_QUESTIONS);
+  await askQuestion(phone, 'I have chest pain');
+  await expect(phone.getByRole('alert')).toBeInViewport();
+
+  await phone.page.setViewportSize({ width: 390, height: 560 });
+
+  await expect(phone.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('a retry after a lost response uses one free question', async ({ phone }) => {
   await openCoach(phone);
   await phone.page.route('**/coach', (route) => route.fetch().then(() => route.abort()), {

@@ -10,6 +10,7 @@ test('learn', async ({ phone }) => {
 
   await phone.pressButton(/^Understanding gout/);
   await phone.pressButton(/^Getting through a flare/);
+  await phone.getByText('Getting through a flare').evaluate((title) => title.scrollIntoView());
   await captureScreen(phone, 'learn-locked');
 
   await phone.pressButton(/^The first hours/);

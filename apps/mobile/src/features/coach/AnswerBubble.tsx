@@ -32,14 +32,12 @@ export function AnswerBubble({ exchange }: { exchange: CoachExchange }) {
         {exchange.matchedQuestion}
       </Text>
       <Text>{exchange.answer}</Text>
-      {lesson && (
-        // The key closes the sheet when the list recycles this row for another answer.
-        <View key={exchange.id} className="mt-1 border-t border-border">
-          <LessonLink lesson={lesson} />
-          <SourcesChip lesson={lesson} />
-        </View>
-      )}
-      <DisclaimerLine />
+      <View className="mt-1 border-t border-border">
+        {lesson && <LessonLink lesson={lesson} />}
+        <DisclaimerLine />
+      </View>
+      {/* The key closes the sheet when the list recycles this row for another answer. */}
+      {lesson && <SourcesChip key={exchange.id} lesson={lesson} />}
     </CoachBubble>
   );
 }

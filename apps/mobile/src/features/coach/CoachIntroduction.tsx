@@ -1,5 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { EmptyState } from '@/ui/EmptyState';
 import { SuggestedQuestions } from './SuggestedQuestions';
 
@@ -10,11 +10,13 @@ export function CoachIntroduction({ onAsk }: { onAsk: (question: string) => void
       contentContainerClassName="grow px-screen pb-gap"
       keyboardShouldPersistTaps="handled"
     >
-      <EmptyState
-        icon={MessageCircle}
-        title="Ask at any hour"
-        message="Answers come only from Evenstep’s gout library. They don’t replace your doctor."
-      />
+      <View className="-mb-9 -mt-3 grow">
+        <EmptyState
+          icon={MessageCircle}
+          title="Ask at any hour"
+          message="Answers come only from Evenstep’s gout library. They don’t replace your doctor."
+        />
+      </View>
       <SuggestedQuestions turns={[]} onAsk={onAsk} />
     </ScrollView>
   );

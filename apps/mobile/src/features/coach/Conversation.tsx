@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { CoachTurn } from '@/domain/coach';
 import { formatDate } from '@/domain/dateFormats';
@@ -11,6 +11,7 @@ import { spacing } from '@/ui/tokens';
 import { QuestionBubble } from './Bubbles';
 import { CoachReply } from './CoachReply';
 import { SuggestedQuestions } from './SuggestedQuestions';
+import { useScrollAnchor } from './useScrollAnchor';
 
 interface Row {
   kind: 'question' | 'reply';
@@ -48,42 +49,36 @@ interface Props {
 }
 
 export function Conversation({ turns, isSending, onAsk }: Props) {
-  const listRef = useRef<FlashListRef<Row>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
   const rows = useMemo(() => listRows(turns), [turns]);
   const lastTurn = turns.at(-1);
 
   // A reply can be taller than the screen, so the list shows the start of the last turn and not
   // its end. Urgent advice goes to the very top, where a long question cannot push it out of view.
   const targetIndex = rows.length - (lastTurn?.urgentAdvice ? 1 : 2);
-  const [initialIndex] = useState(targetIndex);
-  useEffect(() => {
-    if (isLoaded) void listRef.current?.scrollToIndex({ index: targetIndex });
-  }, [isLoaded, targetIndex, lastTurn, isSending]);
+  const anchorProps = useScrollAnchor<Row>(targetIndex, lastTurn);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      keyExtractor={({ kind, turn }) => `${turn.id}/${kind}`}
-      getItemType={({ kind }) => kind}
-      initialScrollIndex={initialIndex}
-      onLoad={() => setIsLoaded(true)}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: spacing.gap }}
-      ListFooterComponent={<SuggestedQuestions turns={turns} onAsk={onAsk} />}
-      renderItem={({ item: { kind, turn }, index }) =>
-        kind === 'question' ? (
-          <QuestionRow turn={turn} previousTurn={rows[index - 1]?.turn} />
-        ) : (
-          <CoachReply
-            turn={turn}
-            isSending={isSending && turn === lastTurn}
-            onRetry={() => onAsk(turn.question)}
-          />
-        )
-      }
-    />
+    <View className="flex-1 border-y border-border">
+      <FlashList
+        {...anchorProps}
+        data={rows}
+        keyExtractor={({ kind, turn }) => `${turn.id}/${kind}`}
+        getItemType={({ kind }) => kind}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: spacing.gap }}
+        ListFooterComponent={<SuggestedQuestions turns={turns} onAsk={onAsk} />}
+        renderItem={({ item: { kind, turn }, index }) =>
+          kind === 'question' ? (
+            <QuestionRow turn={turn} previousTurn={rows[index - 1]?.turn} />
+          ) : (
+            <CoachReply
+              turn={turn}
+              isSending={isSending && turn === lastTurn}
+              onRetry={() => onAsk(turn.question)}
+            />
+          )
+        }
+      />
+    </View>
   );
 }

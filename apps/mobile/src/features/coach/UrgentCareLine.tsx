@@ -13,7 +13,7 @@ export function UrgentCareLine({ isOnline }: { isOnline: boolean }) {
         className="gap-0.5 px-screen py-2.5 active:opacity-60"
       >
         {!isOnline && (
-          <Text variant="badge" color="warning">
+          <Text variant="bodyStrong" color="warning">
             You’re offline. The coach needs a connection.
           </Text>
         )}

@@ -32,11 +32,11 @@ function LessonReader({ course, lesson }: { course: Course; lesson: Lesson }) {
   const nextLesson = course.lessons.find(({ number }) => number === lesson.number + 1);
 
   return (
-    <Screen header={<Header title={chapter?.title ?? 'Lesson'} />}>
+    <Screen header={<Header title={`Lesson ${lesson.number} of ${course.lessons.length}`} />}>
       <ChapterIllustration chapterId={lesson.chapterId} />
       <View className="gap-1.5 pt-2">
         <Text variant="label" color="accent">
-          {`Lesson ${lesson.number} of ${course.lessons.length} · ${lesson.readingMinutes} min read`}
+          {`${chapter?.title} · ${lesson.readingMinutes} min read`}
         </Text>
         <Text role="heading" variant="headline">
           {lesson.title}

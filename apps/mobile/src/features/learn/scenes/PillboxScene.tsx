@@ -1,4 +1,4 @@
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { usePalette } from '@/ui/theme';
 
 /** A medicine bottle beside a pill organizer with its first days ticked. */
@@ -14,8 +14,10 @@ export function PillboxScene() {
       <Rect x={126} y={94} width={160} height={42} rx={10} />
       <Path d="M166 94v42m40-42v42m40-42v42M138 115l6 6 11-12m23 6 6 6 11-12" fill="none" />
       <Circle cx={266} cy={115} r={8} fill={palette['brand-mint']} />
-      <Circle cx={226} cy={36} r={12} />
-      <Path d="m218 44 16-16" />
+      <G transform="rotate(-30 174 54)">
+        <Rect x={154} y={45} width={40} height={18} rx={9} />
+        <Path d="M174 45h11a9 9 0 0 1 0 18h-11z" fill={palette['brand-mint']} />
+      </G>
     </>
   );
 }
