@@ -20,6 +20,7 @@ test('acceptance check 12: account deletion', async ({ phone }) => {
   await phone.pressButton('Delete account');
   await expect(phone.getByText(/^1 flare, 1 reading/)).toBeVisible();
   await phone.pressButton('Delete my account');
+  await phone.getByRole('checkbox', /^I understand/).click();
   await phone.pressButton('Yes, delete everything');
   await phone.fillField('Six-digit code', await phone.requestCode(email));
   await phone.pressButton('Get started');

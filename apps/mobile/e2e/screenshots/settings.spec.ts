@@ -42,6 +42,7 @@ test('export and deletion', async ({ phone }) => {
   await captureScreen(phone, 'export-offline');
   await phone.pressButton('Back');
   await phone.pressButton('Delete my account');
+  await phone.getByRole('checkbox', /^I understand/).click();
   await phone.pressButton('Yes, delete everything');
   await captureScreen(phone, 'delete-account-offline');
 });

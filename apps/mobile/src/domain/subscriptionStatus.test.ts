@@ -3,7 +3,7 @@ import { describeSubscription } from './subscriptionStatus';
 const getJanuaryNoon = (day: number) => new Date(2027, 0, day, 12);
 
 test.each([
-  ['none', null, 'Free plan', 'Tracking, the care plan and export are free.'],
+  ['none', null, 'Free', 'Includes tracking, graphs and the care plan.'],
   ['trial', 20, 'Premium trial', 'Free until 20 Jan.'],
   ['trial', 14, 'Premium has ended', 'Everything you saved is still here.'],
   ['active', 20, 'Premium', 'Paid until 20 Jan.'],

@@ -23,7 +23,7 @@ export function describeSubscription(
 ): { title: string; detail: string } {
   const { status, expiresAt } = entitlement;
   if (status === 'none')
-    return { title: 'Free plan', detail: 'Tracking, the care plan and export are free.' };
+    return { title: 'Free', detail: 'Includes tracking, graphs and the care plan.' };
   if (!grantsPremium(entitlement, nowMs))
     return { title: 'Premium has ended', detail: 'Everything you saved is still here.' };
 

@@ -30,6 +30,15 @@ describe('signOut', () => {
     expect(readSecrets(services)).not.toContain(encryptionKey);
   });
 
+  test('removes the media files', async () => {
+    const { services, store } = await openStoreWithFlare();
+    await services.mediaFiles.writeFile('photo.jpg', new ArrayBuffer(1));
+
+    await store.dispatch(signOut());
+
+    expect(await services.mediaFiles.listFileNames()).toEqual([]);
+  });
+
   test('clears the care plan ticks', async () => {
     const { store } = await openStoreWithFlare();
     store.dispatch(carePlanItemTicked({ itemId: 'fever', tickedAt: '2027-01-15T12:00:00Z' }));

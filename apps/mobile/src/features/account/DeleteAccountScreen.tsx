@@ -67,6 +67,7 @@ export function DeleteAccountScreen() {
         <ServerActionSheet
           title="Delete everything?"
           message={`The account ${email} and all of its records will be deleted for good.`}
+          acknowledgment="I understand this can’t be undone"
           confirmLabel="Yes, delete everything"
           successMessage="Your account was deleted"
           onConfirm={() => dispatch(deleteAccount())}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { getErrorMessage } from '@/features/shell/errorMessages';
 import { useAction } from '@/features/shell/useAction';
 import { Button } from '@/ui/Button';
+import { CheckboxRow } from '@/ui/CheckboxRow';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -10,6 +11,8 @@ import { useShowToast } from '@/ui/Toast';
 interface Props {
   title: string;
   message: string;
+  /** A checkbox that must be ticked first, so that a stray second tap cannot confirm. */
+  acknowledgment?: string;
   confirmLabel: string;
   successMessage: string;
   onConfirm: () => Promise<void>;
@@ -20,12 +23,14 @@ interface Props {
 export function ServerActionSheet({
   title,
   message,
+  acknowledgment,
   confirmLabel,
   successMessage,
   onConfirm,
   onClose,
 }: Props) {
   const showToast = useShowToast();
+  const [isAcknowledged, setIsAcknowledged] = useState(acknowledgment === undefined);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const submission = useAction(
     async () => {
@@ -45,10 +50,18 @@ export function ServerActionSheet({
   return (
     <Sheet title={title} onClose={closeUnlessRunning}>
       <Text className="pb-1">{message}</Text>
+      {acknowledgment !== undefined && (
+        <CheckboxRow
+          label={acknowledgment}
+          isChecked={isAcknowledged}
+          onChange={setIsAcknowledged}
+        />
+      )}
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <Button
         variant="alert"
         label={confirmLabel}
+        isDisabled={!isAcknowledged}
         isBusy={submission.isRunning}
         onPress={submission.run}
       />

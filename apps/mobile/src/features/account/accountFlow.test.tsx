@@ -2,7 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { changesSaved } from '@/store/recordsSlice';
 import { selectUnsyncedCount } from '@/store/sessionThunks';
 import { createChange, createFlareData } from '@/testing/factories';
-import { fillField, pressButton, readStoredState, renderApp } from '@/testing/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  readStoredState,
+  renderApp,
+} from '@/testing/renderApp';
 import { OTHER_SESSION } from '@/testing/storeSupport';
 
 const queuedFlareActions = [changesSaved([createChange('flare', 'flare-1', createFlareData())])];
@@ -85,10 +91,11 @@ describe('delete account', () => {
     expect(screen.getByText(/billing continues until you cancel/)).toBeOnTheScreen();
   });
 
-  test('sends nothing before the confirmation', async () => {
+  test('sends nothing until the checkbox is ticked', async () => {
     const { server } = await renderApp('/delete-account');
 
     await pressButton('Delete my account');
+    await pressButton('Yes, delete everything');
 
     expect(server.history.delete).toEqual([]);
   });
@@ -96,6 +103,7 @@ describe('delete account', () => {
   test('can be retried after a failure', async () => {
     const { server } = await renderApp('/delete-account');
     await pressButton('Delete my account');
+    await pressControl('checkbox', /^I understand/);
     await pressButton('Yes, delete everything');
     await screen.findByText(/We can’t reach Evenstep/);
 

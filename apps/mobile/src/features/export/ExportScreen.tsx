@@ -87,7 +87,7 @@ export function ExportScreen() {
         />
       </RowSection>
       <RowSection
-        title="A complete copy"
+        title="For safekeeping"
         footnote="Your profile, flares, readings, medicines, appointments, tophi entries, lesson progress and coach questions. Photos and voice memos are listed, but their files aren’t included."
       >
         <ListRow

@@ -29,7 +29,7 @@ const sections: LegalSection[] = [
   {
     heading: 'How it is protected',
     paragraphs: [
-      'Your records are encrypted on your phone, and on their way to our server. Photos and voice memos are kept in the app’s private storage, and location details are removed from photos.',
+      'Your records are encrypted on your phone, and on their way to our server. Photos and voice memos are kept in the app’s private storage, which an iPhone includes in its own backups. Location details are removed from photos.',
       'Evenstep is not end-to-end encrypted, so the people who run our server are technically able to read what it holds. Anyone who can read your email can sign in as you, and anyone who can unlock your phone can open the app.',
     ],
   },
@@ -37,7 +37,7 @@ const sections: LegalSection[] = [
     heading: 'How long we keep it',
     paragraphs: [
       'Until you delete it. Nothing is removed when Premium ends.',
-      'Deleting your account removes your records from our server at once. Photo and voice memo files, and backups, are erased within 30 days. We keep only a random account number, so that your other signed-in phones learn of the deletion and clear themselves.',
+      'Deleting your account removes your records from our server at once. Photo and voice memo files, and backups, are erased within 30 days. We keep only a random account number, so that your other signed-in phones learn of the deletion and clear themselves. A phone that was signed out from elsewhere keeps its encrypted copy until you sign in on it or remove the app.',
     ],
   },
   {

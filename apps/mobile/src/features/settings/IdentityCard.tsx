@@ -20,14 +20,14 @@ export function IdentityCard() {
     >
       <Card>
         <View className="flex-row items-center gap-gap">
-          <View className="size-14 items-center justify-center rounded-full bg-primary-tint">
-            <Icon source={User} size={26} />
+          <View className="size-12 items-center justify-center rounded-full bg-primary-tint">
+            <Icon source={User} size={24} />
           </View>
           <View className="flex-1">
-            <Text variant="heading" numberOfLines={3}>
+            <Text variant="heading" numberOfLines={2}>
               {displayName ?? 'Add your name'}
             </Text>
-            <Text variant="caption" color="secondary">
+            <Text variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
               {email}
             </Text>
           </View>

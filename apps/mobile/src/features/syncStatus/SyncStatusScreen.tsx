@@ -1,57 +1,27 @@
 import { router } from 'expo-router';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { View } from 'react-native';
-import { formatDateTime } from '@/domain/dateFormats';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { rejectionsCleared } from '@/store/recordsSlice';
-import { refreshRequested, selectIsOnline, selectToday } from '@/store/runtimeSlice';
-import { uploadsQueued } from '@/store/uploadsSlice';
-import { Button } from '@/ui/Button';
+import { useAppSelector } from '@/store/hooks';
 import { RowGroupItem, SectionLabel } from '@/ui/Card';
-import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
 import { ListRow } from '@/ui/ListRow';
 import { ListScreen } from '@/ui/ListScreen';
-import { Text } from '@/ui/Text';
-import { selectSyncSummary } from './selectSyncSummary';
+import { Screen } from '@/ui/Screen';
 import { selectUnsyncedItems } from './selectUnsyncedItems';
-
-function SyncOverview({ hasBlockedItems }: { hasBlockedItems: boolean }) {
-  const dispatch = useAppDispatch();
-  const summary = useAppSelector(selectSyncSummary);
-  const isOnline = useAppSelector(selectIsOnline);
-  const today = useAppSelector(selectToday);
-  const lastSyncedAtMs = useAppSelector((state) => state.runtime.lastSyncedAtMs);
-  const uploads = useAppSelector((state) => state.account.uploads);
-
-  function retryEverything(): void {
-    dispatch(rejectionsCleared());
-    dispatch(uploadsQueued(Object.keys(uploads)));
-    dispatch(refreshRequested());
-  }
-
-  return (
-    <EmptyState {...summary}>
-      {isOnline && (
-        <Button
-          variant="secondary"
-          size="medium"
-          icon={RefreshCw}
-          label={hasBlockedItems ? 'Try again' : 'Sync now'}
-          onPress={retryEverything}
-        />
-      )}
-      {lastSyncedAtMs !== null && (
-        <Text variant="caption" color="secondary" className="text-center">
-          Last synced {formatDateTime(new Date(lastSyncedAtMs).toISOString(), today)}
-        </Text>
-      )}
-    </EmptyState>
-  );
-}
+import { SyncOverview } from './SyncOverview';
 
 export function SyncStatusScreen() {
   const items = useAppSelector(selectUnsyncedItems);
+  const header = <Header title="Sync" />;
+  if (items.length === 0) {
+    return (
+      <Screen header={header}>
+        <SyncOverview hasBlockedItems={false} />
+      </Screen>
+    );
+  }
+
   const blockedCount = items.filter((item) => item.isBlocked).length;
   const blockedSection = { title: 'Couldn’t sync', startIndex: 0, rowCount: blockedCount };
   const waitingSection = {
@@ -62,7 +32,7 @@ export function SyncStatusScreen() {
 
   return (
     <ListScreen
-      header={<Header title="Sync" />}
+      header={header}
       data={items}
       ListHeaderComponent={<SyncOverview hasBlockedItems={blockedCount > 0} />}
       renderItem={({ item: { title, subtitle, href, isBlocked }, index }) => {
@@ -76,6 +46,8 @@ export function SyncStatusScreen() {
             )}
             <RowGroupItem index={index - section.startIndex} rowCount={section.rowCount}>
               <ListRow
+                icon={isBlocked ? CloudAlert : Clock}
+                isDestructive={isBlocked}
                 title={title}
                 subtitle={subtitle}
                 onPress={href === undefined ? undefined : () => router.navigate(href)}
