@@ -12,7 +12,7 @@ export function SourceList({ sourceRefs }: { sourceRefs: readonly string[] }) {
       role="link"
       disabled={!url}
       onPress={() => url && Linking.openURL(url)}
-      className="min-h-touch flex-row items-center justify-between gap-gap active:opacity-60"
+      className="min-h-touch flex-row items-center justify-between gap-gap py-1 active:opacity-60"
     >
       <Text variant="caption" color="secondary">
         {citation}
