@@ -15,6 +15,8 @@
     - what changes to my diet would help gout
     - what foods are safe with gout
     - is there a diet that prevents attacks
+    - so confused about what I can and can't eat
+    - what does a sensible gout diet look like
   keywords:
     - what to eat
     - diet
@@ -42,6 +44,8 @@
     - which foods are off limits
     - which foods trigger gout
     - what food and drink should I avoid with high uric acid
+    - what are the main foods to stay away from
+    - which foods make gout worse
   keywords:
     - foods to avoid
     - worst foods
@@ -69,6 +73,10 @@
     - can gout be controlled by diet only
     - can I avoid taking allopurinol by changing my lifestyle
     - diet or medication for gout
+    - can I beat gout naturally instead of going on tablets
+    - could I try diet first before allopurinol
+    - is it realistic to manage gout with lifestyle changes only
+    - can diet get my uric acid from 9 to 6
   keywords:
     - diet alone
     - without medicine
@@ -143,6 +151,7 @@
     - how long does uric acid stay high after a meal
     - how fast do purines raise uric acid
     - can a meal give you gout the same day or night
+    - is it what I ate yesterday or days ago that causes a flare
   keywords:
     - how soon
     - after eating
@@ -215,6 +224,7 @@
     - will drinking more water lower uric acid
     - how much water do I need to prevent gout
     - does drinking more water prevent flares
+    - is it true that lots of water keeps gout away
   keywords:
     - water
     - hydration
@@ -376,6 +386,7 @@
     - how much meat is ok
     - which meat is best for gout
     - which meats are lowest in purines
+    - how often can I have red meat
   keywords:
     - red meat
     - meat
@@ -495,6 +506,7 @@
     - trout purines
     - which seafood is low in purines
     - can I eat fish for my heart if I have gout
+    - is any fish safe to eat with gout
   keywords:
     - fish
     - seafood
@@ -569,6 +581,7 @@
     - are salad greens ok
     - cabbage carrots onions gout
     - which vegetables are high in purines
+    - I was told to avoid asparagus and spinach, is that right
   keywords:
     - vegetables
     - spinach
@@ -805,6 +818,8 @@
     - can I drink alcohol during a flare
     - can I drink in moderation with gout
     - can I drink again once my gout is under control
+    - is any amount of alcohol ok with gout
+    - is my drinking the reason for my gout
   keywords:
     - alcohol
     - drinking
@@ -832,6 +847,7 @@
     - which beer has the least purines
     - can I drink beer with gout
     - why does beer cause gout
+    - is a couple of pints a week enough to cause gout
   keywords:
     - beer
     - lager
@@ -905,6 +921,7 @@
     - low purine alcohol
     - which alcohol can I drink
     - beer or wine or spirits, which is worse
+    - if I'm going to drink, what's the least bad for gout
   keywords:
     - safest alcohol
     - best alcohol
@@ -949,6 +966,8 @@
     - drinking on febuxostat
     - allopurinol and wine
     - allopurinol and alcohol
+    - will a few beers stop allopurinol from working
+    - is it safe to drink on allo
   keywords:
     - allopurinol
     - alcohol
@@ -1116,6 +1135,7 @@
     - how much cherry juice should I drink
     - can I take cherry juice with allopurinol
     - does cherry juice lower uric acid
+    - everyone tells me to take cherry juice, is there any proof
   keywords:
     - cherries
     - cherry juice

@@ -68,6 +68,9 @@
     - how long will it last
     - flare began on Sunday, will it be over by next week
     - how much longer will this flare go on
+    - it's been 5 days, when will the gout ease
+    - how long until I can walk normally after an attack
+    - do attacks usually last this long
   keywords:
     - how long flare
     - flare last
@@ -112,6 +115,7 @@
     - nighttime flare reason
     - why do attacks happen while I'm asleep
     - why does gout hurt more at night
+    - why does gout always start while I'm in bed
   keywords:
     - at night
     - nighttime
@@ -183,6 +187,8 @@
     - gout in my foot for 3 weeks and it's still swollen, what now
     - my gout is not going away
     - why won't this flare clear up
+    - this attack has dragged on for over a month
+    - flare seems to go and then comes back for weeks
   keywords:
     - lasted weeks
     - won’t go away
@@ -212,6 +218,9 @@
     - is it normal to still have pain after a flare
     - how long does the soreness last after an attack is over
     - my attack was weeks ago and the toe still hurts when I walk
+    - the worst is over but it still aches and feels stiff
+    - will my toe ever go back to normal after gout
+    - swelling hasn't gone down weeks after the flare
   keywords:
     - lingering
     - still sore
@@ -238,6 +247,8 @@
     - pain jumped to the other foot
     - can gout spread to other joints
     - can you have gout in two joints at the same time
+    - gout went from my toe to my knee
+    - now it's in the other foot as well
   keywords:
     - multiple joints
     - both feet
@@ -362,6 +373,8 @@
     - first ever flare, what do I do
     - I can feel a flare starting in my toe, can I head it off
     - gout just came on, what are the first steps
+    - woke up at 3 am with gout, what should I do
+    - best thing to do at the first sign of an attack
   keywords:
     - having a flare
     - flare right now
@@ -390,6 +403,8 @@
     - how do you treat a gout flare up
     - what is the first line treatment for a flare
     - what do I take when gout flares
+    - what's normally prescribed when you have an attack
+    - what are my options for treating a flare
   keywords:
     - flare treatment
     - treat attack
@@ -423,6 +438,8 @@
     - what can I do about the pain
     - how do I make the pain stop
     - how do I ease the pain in my toe
+    - nothing touches this gout pain, any tips
+    - is there a quick fix for a flare
   keywords:
     - pain relief
     - fast relief
@@ -606,6 +623,8 @@
     - my doctor said to stop allopurinol until the attack is over
     - foot is flaring, do I hold off the allo until it's over
     - should I leave off allopurinol in an attack or not
+    - got a flare today, do I take my usual allopurinol
+    - one doctor says stop allo in an attack and another says continue
   keywords:
     - allopurinol during flare
     - febuxostat during flare
@@ -680,6 +699,7 @@
     - tried colchicine and naproxen and it's still painful
     - what if steroids don't work for gout
     - why isn't my gout responding to medication
+    - day 3 of treatment and the flare is just as bad
   keywords:
     - not helping
     - no better
@@ -1034,6 +1054,8 @@
     - why does gout flare up suddenly
     - what are the common triggers
     - what sets off my attacks
+    - what usually brings on an attack
+    - why do flares happen
   keywords:
     - triggers
     - set off
@@ -1079,6 +1101,8 @@
     - does trauma to a joint bring on gout
     - bumped my foot and it flared
     - can an injury cause gout
+    - hurt my foot and a few days later got gout in it
+    - does gout go to previously injured joints
   keywords:
     - injury trigger
     - stubbed
@@ -1167,6 +1191,7 @@
     - can the shingles vaccine cause gout
     - having surgery soon worried about a flare
     - gout after covid jab
+    - why do people get gout after surgery
   keywords:
     - flare after surgery
     - operation
@@ -1217,6 +1242,7 @@
     - what can I do to stop gout coming back
     - how do I stop getting gout
     - how to reduce gout attacks
+    - what can I do so that this never happens again
   keywords:
     - prevent flares
     - prevention
@@ -1268,6 +1294,7 @@
     - what can gout lead to
     - is it bad to leave gout untreated
     - is there long term harm if I just put up with the attacks
+    - does it matter if I don't treat my gout
   keywords:
     - untreated
     - complications
@@ -1294,6 +1321,7 @@
     - do tophi damage the bone
     - can joint damage from gout be reversed
     - my x-ray shows erosions, will they heal
+    - do repeated attacks damage the joint
   keywords:
     - joint damage
     - permanent
@@ -1317,6 +1345,7 @@
     - recurring gout again and again
     - why am I getting so many attacks
     - another flare right after the last one
+    - attacks are getting closer together and worse
   keywords:
     - more frequent
     - keep getting flares

@@ -51,6 +51,10 @@
     - who should take allopurinol
     - do I need long term treatment
     - how do I know if I need preventive medicine
+    - is it time to go on something permanent for gout
+    - how bad does gout have to be before you take daily medicine
+    - doctor suggests allopurinol but I'm unsure that I need it
+    - two attacks in six months, should I start medication
   keywords:
     - need daily medicine
     - should I go on allopurinol
@@ -96,6 +100,8 @@
     - rather just take painkillers when it flares
     - one flare every few years should i bother with allopurinol
     - can i skip the daily pill and treat attacks only
+    - I get one attack a year, is a daily tablet overkill
+    - is it ok to just use naproxen or colchicine when it flares
   keywords:
     - rare flares
     - once a year
@@ -123,6 +129,8 @@
     - blood test shows high uric acid but I have no pain, do I need medicine
     - can you have high uric acid and no gout
     - should I take allopurinol for high uric acid without gout
+    - routine test found high urate but I feel fine
+    - never had an attack but my level is 9, what should I do
   keywords:
     - no symptoms
     - asymptomatic
@@ -145,6 +153,8 @@
     - benefits of lowering uric acid
     - i dont want to be on medication
     - reasons for and against urate lowering drugs
+    - can't decide whether to start allopurinol
+    - do the benefits of allopurinol outweigh the risks
   keywords:
     - pros and cons
     - worth it
@@ -198,6 +208,8 @@
     - is below 6 low enough
     - what should my level be
     - my level is 6.4 on allopurinol, is that low enough
+    - what number am I trying to get to
+    - what level is recommended for people with gout
   keywords:
     - goal
     - target level
@@ -266,6 +278,8 @@
     - my level is only 2 on febuxostat
     - what does low uric acid mean
     - what causes low uric acid
+    - my uric acid has gone below 3 on treatment, is that harmful
+    - result is under the normal range, does that matter
   keywords:
     - too low
     - very low uric acid
@@ -316,6 +330,9 @@
     - my level is normal now but I still have pain
     - can you get an attack when your level is under 6
     - I take allopurinol every day and my levels are fine, so why do I keep getting gout
+    - uric acid is down to 4.5 and I still get twinges
+    - blood results are great but the attacks continue
+    - how can I have a flare when I'm at target
   keywords:
     - flare at goal
     - levels good still flaring
@@ -384,6 +401,11 @@
     - why would medicine that lowers uric acid cause an attack
     - two weeks into febuxostat and my toe has flared, do I give up
     - since going on allo it's been one joint after another, are the tablets causing it
+    - gout has been worse since I went on the tablets
+    - first week of allopurinol and I have an attack already
+    - I read that allo gives you gout at first, is it true
+    - is it the allopurinol causing these flares
+    - getting gout in new joints since starting treatment
   keywords:
     - flare after starting
     - allopurinol worse
@@ -408,6 +430,9 @@
     - what to expect in the first year of treatment
     - how long do flares continue after starting allopurinol
     - when does it get better after starting allo
+    - how many months of flares should I expect on allo
+    - do the attacks eventually stop on allopurinol
+    - how long does the initial flare period last
   keywords:
     - when flares stop
     - first year
@@ -456,6 +481,9 @@
     - why shouldn't uric acid lowering medicine be started during a flare
     - can febuxostat be started during an attack
     - do I have to wait until the flare is over to start allopurinol
+    - prescribed allopurinol but the attack hasn't fully gone
+    - how many weeks after a flare should I begin allo
+    - will starting allopurinol now prolong this flare
   keywords:
     - start during flare
     - when to start allopurinol
@@ -479,6 +507,8 @@
     - naproxen as prophylaxis when starting febuxostat
     - what can prevent flares in the first months of allopurinol besides colchicine
     - how do I start allopurinol without getting an attack
+    - how can I reduce the chance of a flare when I begin allo
+    - should I have been given something to take alongside allopurinol at first
   keywords:
     - prophylaxis
     - prevent early flares
@@ -552,6 +582,8 @@
     - long term effects of daily colchicine
     - is it safe to take colchicine long term
     - should I take colchicine every day to prevent gout
+    - when can I stop the colchicine that I take with allopurinol
+    - been on allo and colchicine for 6 months, can I drop the colchicine
   keywords:
     - daily colchicine
     - long-term colchicine
@@ -611,6 +643,10 @@
     - on allopurinol for 2 years, how much longer must I continue
     - is there a time limit on taking allopurinol
     - do you have to take allopurinol forever once you start
+    - am I stuck on allopurinol for good
+    - is it true that you can never come off allo
+    - doctor says it's tablets for life, is that right
+    - how many years do you take gout medicine
   keywords:
     - for life
     - forever
@@ -649,6 +685,11 @@
     - can I stop febuxostat now that my level is good
     - do I need to taper off allopurinol
     - no gout for 7 years on allopurinol, could I do without it now
+    - levels have been good for a year, can I try stopping allo
+    - I'd like to get off allopurinol, is that realistic
+    - is it worth continuing allo when I never get gout now
+    - can I take a break from allopurinol
+    - do I stop the tablets once I hit my target
   keywords:
     - stop allopurinol
     - quit
@@ -680,6 +721,9 @@
     - what are the side effects of stopping allopurinol
     - my husband quit his allopurinol because he feels cured, will the gout return
     - is it bad that I gave up my gout tablets
+    - came off allopurinol and had a flare a few months later
+    - how long after stopping allo does gout return
+    - what's the risk of quitting my uric acid medicine
   keywords:
     - what happens if I stop
     - after stopping
@@ -709,6 +753,9 @@
     - my uric acid is 3.5 on 300 mg, should I lower the dose
     - will I be able to reduce my dose later
     - stable for years on allopurinol, could I manage on less
+    - can I halve my allopurinol
+    - doctor wants to lower my allo, is that ok
+    - is a smaller dose enough once the crystals have gone
   keywords:
     - reduce dose
     - cut in half
@@ -739,6 +786,9 @@
     - what if I forget a dose
     - just noticed I didn't take this morning's allo, is it too late
     - late taking my allopurinol
+    - left my allopurinol at home for the week
+    - does it matter if I miss the odd allo
+    - missed two days of febuxostat, do I double up
   keywords:
     - missed dose
     - forgot allopurinol
@@ -782,6 +832,8 @@
     - resume gout tablets after a gap
     - off allopurinol for 6 months, do I start at a low dose again
     - stopped my allo and want to start taking it again
+    - I stopped allo last year and gout is back, can I go straight back on it
+    - will restarting allopurinol cause a flare
   keywords:
     - restart
     - start again

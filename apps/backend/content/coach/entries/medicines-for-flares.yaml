@@ -263,6 +263,7 @@
     - anticoagulant and anti inflammatory
     - on apixaban and having an attack
     - plavix and aleve
+    - I'm on warfarin, what can I take for gout pain
   keywords:
     - blood thinner
     - warfarin
@@ -399,6 +400,8 @@
     - is colcrys the same as colchicine
     - is colchicine a steroid
     - can I use colchicine for gout
+    - pharmacy gave me colchicine, what's it meant to do
+    - how does colchicine stop gout
   keywords:
     - colchicine
     - Colcrys
@@ -423,6 +426,8 @@
     - take colchicine at the first tingle of an attack
     - can I take colchicine during a flare
     - does colchicine work once an attack has started
+    - do I take colchicine as soon as I feel it coming
+    - flare started two days ago, is colchicine still worth taking
   keywords:
     - when to take colchicine
     - too late colchicine
@@ -456,6 +461,8 @@
     - is it safe to take 4 colchicine a day
     - how often can I repeat colchicine in a day
     - what is the most colchicine I can take
+    - confused about how many colchicine to take
+    - do I take two colchicine and then one more
   keywords:
     - colchicine dose
     - how many colchicine
@@ -529,6 +536,7 @@
     - who should not take colchicine
     - is colchicine safe at my age
     - does colchicine weaken the immune system
+    - nervous about taking colchicine, is it really poisonous
   keywords:
     - colchicine side effects
     - colchicine safe
@@ -553,6 +561,7 @@
     - should i take imodium with colchicine
     - does colchicine cause diarrhea
     - how do I stop the diarrhea from colchicine
+    - colchicine really upsets my stomach
   keywords:
     - colchicine diarrhea
     - colchicine vomiting
@@ -775,6 +784,7 @@
     - does prednisone work for gout
     - do steroids lower uric acid
     - was given steroids instead of an nsaid, is that usual
+    - is it normal to be given prednisone for a flare
   keywords:
     - steroid
     - prednisone
@@ -798,6 +808,7 @@
     - is a week of prednisone safe
     - indigestion from steroid tablets
     - is prednisone bad for you
+    - are steroids for gout harmful
   keywords:
     - steroid side effects
     - prednisone side effects
@@ -942,6 +953,7 @@
     - can I take aleve or advil while on colchicine
     - can I take prednisone with colchicine
     - is it safe to take indomethacin with colchicine
+    - already taking naproxen, can I add colchicine
   keywords:
     - combine
     - colchicine and ibuprofen

@@ -35,6 +35,7 @@
     - how do I prevent tophi
     - does everyone with gout get tophi
     - can you have tophi without flares
+    - why have I developed tophi
   keywords:
     - tophi
     - cause
@@ -89,6 +90,7 @@
     - how can I reduce tophi
     - will febuxostat shrink the lump on my elbow
     - can anything be done about big chalky lumps on the knuckles
+    - do gout lumps go away or are they there for good
   keywords:
     - tophi
     - get rid of
@@ -140,6 +142,7 @@
     - can gout lumps be cut out
     - when do tophi need surgery
     - can tophi be removed
+    - would a surgeon remove a tophus
   keywords:
     - surgery
     - removal
@@ -189,6 +192,7 @@
     - how many years to clear the buildup
     - how long on allopurinol until the crystals are gone
     - what dissolves uric acid crystals
+    - once my level is low, how long until the crystals clear
   keywords:
     - crystals
     - dissolve
@@ -221,6 +225,8 @@
     - will I always have gout
     - how do I get rid of gout
     - can gout be cured naturally or with medicine
+    - is gout something you have for life
+    - can you get rid of gout for good
   keywords:
     - cure
     - curable
@@ -376,6 +382,7 @@
     - what if I flare abroad
     - long haul flight and gout
     - can flying trigger an attack
+    - going abroad soon and scared of a flare
   keywords:
     - travel
     - vacation

@@ -76,6 +76,7 @@
     - can you get gout anywhere other than the feet
     - does gout only affect the feet
     - can gout be all over the body
+    - does it always affect the big toe or can it be elsewhere
   keywords:
     - which joints
     - where
@@ -216,6 +217,8 @@
     - what is the best medicine for gout
     - what helps gout
     - what can I take for gout
+    - what's the usual treatment for gout
+    - how do I get my gout under control
   keywords:
     - gout treatment
     - treatment options
@@ -372,6 +375,8 @@
     - what is the main cause of gout
     - is gout caused by diet
     - does uric acid cause gout
+    - how does someone end up with gout
+    - what is the reason for gout
   keywords:
     - cause of gout
     - root cause
@@ -468,6 +473,7 @@
     - how to keep uric acid normal
     - how do I get my uric acid below 6
     - what is the best way to reduce high uric acid
+    - what's the most effective way to get uric acid down
   keywords:
     - lower uric acid
     - reduce uric acid
@@ -539,6 +545,7 @@
     - why me
     - am I at risk of gout
     - why do some people get gout and others don't
+    - why have I got gout all of a sudden
   keywords:
     - risk factors
     - who gets gout
@@ -566,6 +573,7 @@
     - will my sons get it too
     - my father and brother have gout, am I likely to get it
     - is gout passed down from parents
+    - it's in my family, is that why I have gout
   keywords:
     - hereditary
     - genetic
@@ -712,6 +720,9 @@
     - my toe is swollen and red, what is it
     - sudden severe pain in my foot, swollen and shiny, maybe gout
     - my big toe is very painful and swollen
+    - never had gout but my toe joint is suddenly agony
+    - foot is swollen and I can't put weight on it, could it be gout
+    - how can I tell whether this pain is gout
   keywords:
     - is this gout
     - do I have gout
@@ -737,6 +748,7 @@
     - how can I find out for sure that it's gout
     - which blood test is for gout
     - can a doctor diagnose gout just by looking
+    - what will the doctor do to confirm gout
   keywords:
     - diagnose
     - diagnosis
@@ -766,6 +778,8 @@
     - why do I have gout when my uric acid isn't high
     - can uric acid be normal in an attack
     - diagnosed with gout but my uric acid is only 5.5
+    - all the signs of gout but my blood test is fine
+    - doctor ruled out gout because my level was normal
   keywords:
     - normal uric acid
     - normal result
@@ -899,6 +913,7 @@
     - can you have gout and osteoarthritis together
     - how do I know if it's gout or arthritis
     - can gout turn into rheumatoid arthritis
+    - doctors can't decide if it's gout or arthritis
   keywords:
     - rheumatoid
     - osteoarthritis
@@ -923,6 +938,7 @@
     - stress fracture or gout
     - plantar fasciitis or gout
     - how can I tell a sprain from gout
+    - don't remember hurting it but it feels sprained, is it gout
   keywords:
     - sprain or gout
     - broken toe

@@ -143,6 +143,8 @@
     - when should I repeat my uric acid test
     - do I need blood tests while on febuxostat
     - is once a year enough to check uric acid
+    - how many months between uric acid checks
+    - nobody has checked my level in years, should they
   keywords:
     - how often
     - test
@@ -169,6 +171,7 @@
     - does the level go up or down in a flare
     - when is the best time to have a uric acid test
     - can I get my level checked during a flare
+    - blood was taken in the middle of an attack, is it reliable
   keywords:
     - when to test
     - after flare
@@ -212,6 +215,8 @@
     - uric acid result 8.5, please advise
     - my level is 8, is that high
     - uric acid 7.6 mg/dl, what does that mean
+    - just got my results and uric acid is 8.9, is that bad
+    - nurse said my urate is 420, is that high or normal
   keywords:
     - result
     - level
@@ -284,6 +289,7 @@
     - how quickly can uric acid levels change
     - can dehydration or a meal give a false high reading
     - how reliable is a single uric acid test
+    - my uric acid went from 5 to 7 with no changes, why
   keywords:
     - fluctuate
     - vary
@@ -310,6 +316,8 @@
     - which uric acid meter is best
     - where can I buy a uric acid tester
     - can I check my own uric acid at home like blood sugar
+    - are the uric acid monitors sold online any good
+    - can I monitor my level myself
   keywords:
     - home meter
     - home test
@@ -357,6 +365,7 @@
     - which blood tests besides uric acid
     - what blood tests are needed while on allopurinol
     - do I need liver and kidney tests while taking allopurinol
+    - what monitoring is needed on allopurinol or febuxostat
   keywords:
     - egfr
     - creatinine
@@ -415,6 +424,7 @@
     - bendroflumethiazide gout
     - should I change my diuretic because of gout
     - never had gout until I was put on a water pill, could that be why
+    - since starting a diuretic I keep getting gout
   keywords:
     - water pills
     - diuretic
@@ -594,6 +604,7 @@
     - my gout is out of control, do I need an expert
     - should I see a rheumatologist or stay with my gp
     - do I need to see a specialist
+    - is it worth asking for a referral to rheumatology
   keywords:
     - rheumatologist
     - specialist

@@ -65,6 +65,12 @@
     - does allopurinol weaken the immune system
     - how long do the side effects of allopurinol last
     - what are the serious side effects of allopurinol
+    - about to start allopurinol, what should I watch for
+    - the allopurinol leaflet is scary, how likely are those effects
+    - do most people do fine on allo
+    - any reason not to take allopurinol
+    - is allopurinol a strong or risky drug
+    - can side effects from allopurinol appear after years
   keywords:
     - allopurinol
     - side effects
@@ -102,6 +108,11 @@
     - what is the maximum dose of allopurinol
     - how much allopurinol is too much
     - is 300 mg the upper limit for allopurinol or can you take more
+    - how do they work out how much allopurinol I need
+    - why is my friend on more allopurinol than me
+    - what strength of allopurinol do most people take
+    - is 100 mg of allo doing anything
+    - am I on the right amount of allopurinol
   keywords:
     - allopurinol
     - dose
@@ -130,6 +141,9 @@
     - do I need a higher dose of allopurinol
     - should I increase my allopurinol from 100 to 300 mg
     - when should the dose of allo be raised
+    - doctor wants to double my allo, why
+    - how often do they step up allopurinol
+    - is it normal to need more allopurinol over time
   keywords:
     - allopurinol
     - increase
@@ -163,6 +177,9 @@
     - how many weeks before allo helps
     - how long does allopurinol take to prevent attacks
     - 2 weeks on allopurinol and still in pain, how long does it take
+    - a month on allo and nothing has changed yet
+    - when should I notice a difference on allopurinol
+    - how long until allopurinol makes the gout go away
   keywords:
     - allopurinol
     - take to work
@@ -197,6 +214,9 @@
     - can I crush or split allopurinol tablets
     - what is the best way to take allopurinol
     - can I take allopurinol twice a day
+    - does it matter when I take allo
+    - is it ok to take allopurinol before bed
+    - allopurinol with breakfast or dinner
   keywords:
     - allopurinol
     - morning
@@ -225,6 +245,8 @@
     - does allopurinol help or protect kidney function
     - creatinine is up since starting allo
     - can allopurinol cause kidney failure or stones
+    - my kidney function has dropped, could it be the allopurinol
+    - is it true that allo is bad for kidneys
   keywords:
     - allopurinol
     - kidneys
@@ -396,6 +418,7 @@
     - allopurinol itching
     - can allopurinol cause a rash
     - what does an allopurinol rash look like
+    - got an itchy rash two weeks after starting allo
   keywords:
     - allopurinol
     - rash
@@ -448,6 +471,7 @@
     - no rash after months on allo, am I in the clear
     - how soon would an allopurinol reaction show up
     - who is at risk of allopurinol hypersensitivity
+    - how worried should I be about a serious allopurinol reaction
   keywords:
     - allopurinol
     - severe reaction
@@ -530,6 +554,8 @@
     - omeprazole together with allopurinol
     - can I take aspirin with allopurinol
     - does allopurinol interact with losartan
+    - is allopurinol ok alongside my heart medicines
+    - any medicines to avoid on allo
   keywords:
     - allopurinol
     - interactions
@@ -628,6 +654,8 @@
     - why would I get febuxostat instead of allopurinol
     - is uloric more effective than allopurinol
     - changing from febuxostat to allopurinol
+    - allo isn't doing enough, would uloric be better
+    - how do febuxostat and allopurinol compare
   keywords:
     - febuxostat
     - allopurinol
@@ -653,6 +681,7 @@
     - CARES and FAST trials
     - I have a stent can I take uloric
     - is uloric linked to a higher risk of death
+    - worried about the heart warning on febuxostat
   keywords:
     - febuxostat
     - heart
@@ -683,6 +712,7 @@
     - side effects of febuxostat 40 mg
     - is febuxostat safe to take long term
     - can febuxostat cause weight gain or hair loss
+    - just been put on adenuric, what should I look out for
   keywords:
     - febuxostat
     - side effects
@@ -753,6 +783,13 @@
     - can I take febuxostat if I'm allergic to allopurinol
     - can't tolerate allo, what's next
     - what is prescribed when someone is allergic to allopurinol
+    - allo didn't suit me so what else can lower my level
+    - is there another tablet that does the same job as allopurinol
+    - reacted badly to zyloprim, what's the second choice
+    - doctor says no more allopurinol because of my kidneys or liver, what now
+    - is allopurinol the only option
+    - want to change from allopurinol to something else
+    - what are the options for people who can't have allo
   keywords:
     - alternative
     - instead of allopurinol
@@ -790,6 +827,9 @@
     - uric acid is above target, should my dose be increased
     - why can't I get my uric acid below 6
     - my uric acid is still 8 on treatment
+    - been on the tablets for months and the number has hardly moved
+    - allo only got me down to 6.8
+    - is there such a thing as allopurinol resistance
   keywords:
     - still high
     - not working
@@ -828,6 +868,10 @@
     - my gout is not controlled on allopurinol
     - what do I do if I keep getting attacks on allopurinol
     - I never miss my allopurinol and I've had three attacks this year
+    - years on allopurinol and the gout has come back
+    - why isn't my medication preventing attacks
+    - another attack even though I take allo every day
+    - has my allopurinol stopped working, I'm getting flares again
   keywords:
     - still flaring
     - despite allopurinol
@@ -851,6 +895,8 @@
     - probenecid vs allopurinol
     - benemid for gout
     - is probenecid as good as allopurinol
+    - doctor mentioned probenecid, what does it do
+    - who is probenecid for
   keywords:
     - probenecid
     - uricosuric
@@ -873,6 +919,7 @@
     - who shouldn't take probenecid
     - probenecid with methotrexate
     - is probenecid safe with ckd
+    - do I need to drink more water on probenecid
   keywords:
     - probenecid
     - precautions

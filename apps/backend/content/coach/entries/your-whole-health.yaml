@@ -12,6 +12,7 @@
     - do I need to lose weight for my gout
     - will losing weight help
     - how much difference would losing weight make to my uric acid
+    - doctor told me to lose weight for my gout, will it work
   keywords:
     - weight loss
     - lose weight
@@ -196,6 +197,7 @@
     - is walking good for gout
     - can I go to the gym between flares
     - does keeping active help gout
+    - what kind of exercise is safe when you have gout
   keywords:
     - exercise
     - workout
@@ -428,6 +430,7 @@
     - does a flare raise stroke risk
     - does gout increase the risk of heart disease
     - is a stroke or heart attack more likely after a flare
+    - should I be worried about my heart with gout
   keywords:
     - heart
     - heart disease
@@ -455,6 +458,7 @@
     - high creatinine and high uric acid
     - can high uric acid cause kidney failure
     - can gout cause kidney disease
+    - should I be worried about my kidneys with gout
   keywords:
     - kidneys
     - kidney disease
@@ -517,6 +521,7 @@
     - type 2 diabetes and uric acid
     - prediabetes insulin resistance and gout
     - does having gout mean I'll get diabetes
+    - I have diabetes as well as gout, are they connected
   keywords:
     - diabetes
     - diabetic

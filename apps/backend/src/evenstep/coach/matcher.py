@@ -19,8 +19,8 @@ class Requirement(NamedTuple):
 # The less clearly a message is about gout, the more of it the entry must account for.
 WITH_GOUT_TERM = Requirement(min_score=0.32, max_foreign_share=1)
 WITH_GOUT_HINT = Requirement(min_score=0.4, max_foreign_share=0.3)
-WITH_TOPIC = Requirement(min_score=0.5, max_foreign_share=0.2)
-CLOSE_MATCH = Requirement(min_score=0.62, max_foreign_share=0)
+WITH_TOPIC = Requirement(min_score=0.52, max_foreign_share=0.2)
+CLOSE_MATCH = Requirement(min_score=0.64, max_foreign_share=0)
 
 
 class EntryMatcher:

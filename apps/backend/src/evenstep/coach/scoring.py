@@ -18,13 +18,13 @@ from evenstep.coach.vectors import (
 )
 from evenstep.coach.vocabulary import Vocabulary
 
-CANDIDATE_COUNT = 8
+CANDIDATE_COUNT = 10
 BACKGROUND_STRENGTH = 0.6
 ANSWER_TERM_STRENGTH = 0.25
 MIN_KEY_TERM_STRENGTH = 0.8
-MISMATCH_FACTOR = 0.95
+MISMATCH_FACTOR = 0.96
 # Editors write the most phrasings for the most common questions, so their count breaks near ties.
-PHRASING_COUNT_EXPONENT = 0.05
+PHRASING_COUNT_EXPONENT = 0.06
 
 
 @dataclass(frozen=True)

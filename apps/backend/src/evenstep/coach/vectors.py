@@ -22,7 +22,7 @@ ROLE_WEIGHTS: dict[TermRole | None, float] = {
 }
 UNKNOWN_WORD_WEIGHT = 0.3
 TERM_PAIR_WEIGHT = 0.35
-BROADER_TERM_STRENGTH = 0.45
+BROADER_TERM_STRENGTH = 0.5
 # A term in one phrasing out of ten has half the strength of a term in all of them.
 FREQUENCY_EXPONENT = 0.3
 
