@@ -15,9 +15,10 @@ test('paywall', async ({ phone }) => {
   await phone.pressButton('Decline payment');
   await captureScreen(phone, 'paywall-failed');
 
-  await phone.setOffline(true);
   await phone.restart('/paywall?feature=coach');
   await phone.getByRole('button', 'Restore purchases').waitFor();
+  await phone.setOffline(true);
+  await phone.getByText('You’re offline.').waitFor();
   await captureScreen(phone, 'paywall-offline');
 });
 

@@ -18,9 +18,12 @@ test('an imported file moves from the cache to the documents directory', async (
   expect(temporaryFile.exists).toBe(false);
 });
 
-test('a repeated download replaces the file', async () => {
-  await mediaFiles.writeFile('a.jpg', Uint8Array.of(1).buffer);
-  await mediaFiles.writeFile('a.jpg', Uint8Array.of(2, 3).buffer);
+test('two simultaneous downloads leave one whole file', async () => {
+  const content = Uint8Array.of(2, 3).buffer;
+  await Promise.all([
+    mediaFiles.writeFile('a.jpg', content),
+    mediaFiles.writeFile('a.jpg', content),
+  ]);
 
   const uri = await mediaFiles.getUri('a.jpg');
 

@@ -29,7 +29,8 @@ function removeIfPresent(entry: File | Directory): void {
 
 async function importFile(temporaryUri: string, fileName: string): Promise<void> {
   getMediaDirectory().create({ idempotent: true });
-  await new File(temporaryUri).move(getFile(fileName), { overwrite: true });
+  // A synchronous rename keeps two downloads of one file from interleaving.
+  new File(temporaryUri).moveSync(getFile(fileName), { overwrite: true });
 }
 
 export const nativeMediaFiles: MediaFiles = {

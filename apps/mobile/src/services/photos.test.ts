@@ -66,12 +66,10 @@ test('a cancelled camera gives no photos', async () => {
 
 test('a chosen photo keeps its capture time and no other metadata', async () => {
   const exif = { DateTimeOriginal: '2027:01:13 08:00:00', GPSLatitude: 51.5 };
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///a.jpg', width: 0, height: 0, exif }],
-    });
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///a.jpg', width: 0, height: 0, exif }],
+  });
 
   expect(await expoPhotos.choosePhotos(3)).toEqual([
     { uri: 'file:///a.jpg', exifDateTime: '2027:01:13 08:00:00' },

@@ -5,7 +5,7 @@ import {
   useAudioRecorder,
 } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { MAX_MEMO_DURATION_SEC } from '@/domain/attachments';
 
@@ -40,10 +40,12 @@ export function useVoiceRecorder(onFinished: (recording: Recording) => void): Vo
   const [phase, setPhase] = useState<Phase>('idle');
   const [elapsedSec, setElapsedSec] = useState(0);
   const [levels, setLevels] = useState(() => Array<number>(LEVEL_COUNT).fill(0));
+  const isFinishedRef = useRef(false);
   // The automatic screen lock would end the recording.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   async function startRecording(): Promise<void> {
+    isFinishedRef.current = false;
     setPhase('starting');
     setElapsedSec(0);
     try {
@@ -56,10 +58,26 @@ export function useVoiceRecorder(onFinished: (recording: Recording) => void): Vo
     }
   }
 
+  /** The time limit is reported by an event alone; a stop may be reported by both it and a promise. */
+  function finishRecording(uri: string | null): void {
+    if (isFinishedRef.current) return;
+    isFinishedRef.current = true;
+    // A stopped recorder reports a duration of 0, so the last polled one is used.
+    const durationSec = Math.round(elapsedSec);
+    // Android leaves an invalid file after a stop that comes right after the start.
+    if (uri === null || durationSec === 0) return setPhase('failed');
+    setPhase('finished');
+    onFinished({ uri, durationSec });
+  }
+
   function stopRecording(): void {
     if (phase !== 'recording') return;
     setPhase('stopping');
-    recorder.stop().catch(() => setPhase('failed'));
+    void recorder
+      .stop()
+      .then(() => recorder.uri)
+      .catch(() => null)
+      .then(finishRecording);
   }
 
   const pollStatus = useEffectEvent(() => {
@@ -80,10 +98,7 @@ export function useVoiceRecorder(onFinished: (recording: Recording) => void): Vo
   });
 
   const handleStatus = useEffectEvent(({ isFinished, url }: RecordingStatus) => {
-    if (!isFinished || phase === 'finished') return;
-    setPhase(url ? 'finished' : 'failed');
-    // A stopped recorder reports a duration of 0, so the last polled one is used.
-    if (url) onFinished({ uri: url, durationSec: Math.max(1, Math.round(elapsedSec)) });
+    if (isFinished) finishRecording(url);
   });
 
   useEffect(() => {

@@ -14,7 +14,7 @@ class FakeSharedObject {
 export class FakeRecorder extends FakeSharedObject {
   state: 'idle' | 'prepared' | 'recording' | 'paused' = 'idle';
   metering = -160;
-  url: string | null = 'file:///cache/recording.m4a';
+  uri = 'file:///cache/recording.m4a';
   private startedAtMs = 0;
   private limitTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -33,7 +33,7 @@ export class FakeRecorder extends FakeSharedObject {
     clearTimeout(this.limitTimer);
     this.state = 'idle';
     await Promise.resolve();
-    this.events.emit('recordingStatusUpdate', { isFinished: true, url: this.url });
+    this.events.emit('recordingStatusUpdate', { isFinished: true, url: this.uri });
   }
 
   getStatus() {

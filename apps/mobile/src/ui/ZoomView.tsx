@@ -10,6 +10,7 @@ import { durationsMs } from './tokens';
 
 const STEP_SCALE = 2.5;
 const MAX_SCALE = 5;
+const PAN_ACTIVATION_DISTANCE = 10;
 const MIN_SWIPE_DISTANCE = 60;
 
 /** Limits `offset`, so that content of `length` at `scale` still covers its frame. */
@@ -74,6 +75,8 @@ export function ZoomView({ onSwipe, children }: PropsWithChildren<Props>) {
         isCompleted && scale.get() === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE;
       if (isSwipe && onSwipe) scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
     });
+  // Until the content is zoomed in, a vertical drag scrolls the screen.
+  if (!isZoomed) pan.activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE]);
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)

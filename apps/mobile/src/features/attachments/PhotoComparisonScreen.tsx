@@ -1,4 +1,5 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { formatPhotoInterval } from '@/domain/attachments';
 import { formatDate, formatTime } from '@/domain/dateFormats';
@@ -12,19 +13,12 @@ import { Header } from '@/ui/Header';
 import { IconHeading } from '@/ui/IconHeading';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { type PhotoCursor, PhotoPager, usePhotoCursor } from './PhotoPager';
+import { ThumbnailPicker } from './ThumbnailPicker';
+import { usePhotoCursor } from './usePhotoCursor';
 import { usePhotosParam } from './usePhotosParam';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
-function ComparisonPane({
-  photo,
-  cursor,
-  noun,
-}: {
-  photo: Attachment;
-  cursor: PhotoCursor;
-  noun: string;
-}) {
+function ComparisonPane({ photo, onSwipe }: ComponentProps<typeof ZoomablePhoto>) {
   const today = useAppSelector(selectToday);
   return (
     <View className="flex-1 gap-2">
@@ -37,9 +31,8 @@ function ComparisonPane({
         </Text>
       </View>
       <View className="aspect-[3/4] overflow-hidden rounded-field bg-primary-tint">
-        <ZoomablePhoto photo={photo} onSwipe={cursor.moveBy} />
+        <ZoomablePhoto photo={photo} onSwipe={onSwipe} />
       </View>
-      <PhotoPager cursor={cursor} noun={noun} />
     </View>
   );
 }
@@ -53,9 +46,9 @@ export function PhotoComparisonScreen() {
   if (!left.photo || !right.photo) return <NotFoundScreen noun="photo" />;
   return (
     <Screen header={<Header title="Compare photos" />}>
-      <View className="-mx-2 flex-row gap-2 py-1">
-        <ComparisonPane photo={left.photo} cursor={left} noun="left photo" />
-        <ComparisonPane photo={right.photo} cursor={right} noun="right photo" />
+      <View className="flex-row gap-2">
+        <ComparisonPane photo={left.photo} onSwipe={left.moveBy} />
+        <ComparisonPane photo={right.photo} onSwipe={right.moveBy} />
       </View>
       <Card>
         <IconHeading
@@ -64,6 +57,12 @@ export function PhotoComparisonScreen() {
           detail="Changes are easiest to see from the same angle and in the same light."
         />
       </Card>
+      {photos.length > 2 && (
+        <Card>
+          <ThumbnailPicker label="Left photo" photos={photos} cursor={left} />
+          <ThumbnailPicker label="Right photo" photos={photos} cursor={right} />
+        </Card>
+      )}
     </Screen>
   );
 }

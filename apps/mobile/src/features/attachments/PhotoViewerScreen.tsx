@@ -13,7 +13,8 @@ import { closeScreen, Header } from '@/ui/Header';
 import { IconButton } from '@/ui/IconButton';
 import { ScreenFrame } from '@/ui/Screen';
 import { spacing } from '@/ui/tokens';
-import { PhotoPager, usePhotoCursor } from './PhotoPager';
+import { PhotoPager } from './PhotoPager';
+import { usePhotoCursor } from './usePhotoCursor';
 import { usePhotosParam } from './usePhotosParam';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -51,7 +52,7 @@ export function PhotoViewerScreen() {
         className="border-t border-border bg-surface px-screen pt-gap"
         style={{ paddingBottom: insets.bottom + spacing.gap }}
       >
-        <PhotoPager cursor={cursor} noun="photo" />
+        <PhotoPager {...cursor} />
       </View>
       {idToDelete !== null && (
         <DeleteRecordSheet

@@ -64,7 +64,7 @@ export function VoiceRecorderSheet({ onRecorded, onClose }: Props) {
         <LevelMeter levels={levels} isRecording={isRecording} />
         <Text color="secondary" className="text-center">
           {isRecording
-            ? 'Recording. If you leave the app, we keep what you’ve said.'
+            ? 'Recording. It stops by itself after five minutes, or if you leave the app.'
             : 'Say how it feels, what you took and what you can’t do today.'}
         </Text>
       </View>
@@ -72,7 +72,7 @@ export function VoiceRecorderSheet({ onRecorded, onClose }: Props) {
         <Notice
           tone="danger"
           title="Nothing was recorded."
-          message="End any call that is using the microphone, then try again."
+          message="End any call, then record for at least a second."
         />
       )}
       {isRecording ? (

@@ -85,12 +85,13 @@ test('a save that is repeated after a full disk stores the photo once', async ()
   const services = await openNewFlare();
   await pressButton('Take photo');
   // redux-persist logs the failed write.
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const setItem = jest
     .spyOn(services.diskStorage, 'setItem')
     .mockRejectedValue(new Error('ENOSPC'));
   await pressButton('Save flare');
   setItem.mockRestore();
+  logError.mockRestore();
 
   await pressButton('Save flare');
 

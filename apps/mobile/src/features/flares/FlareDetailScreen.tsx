@@ -59,7 +59,6 @@ export function FlareDetailScreen() {
         <FlareHeading flare={flare} />
         {flare.endDate === null && <EndFlareButton flare={flare} />}
       </SeverityCard>
-      <FlareAttachments flareId={id} />
       <Card>
         <View className="flex-row flex-wrap items-center gap-x-6 gap-y-2">
           <BodyFigure joints={flare.joints} />
@@ -73,6 +72,7 @@ export function FlareDetailScreen() {
           </FlexibleColumn>
         </View>
       </Card>
+      <FlareAttachments flareId={id} />
       {flare.triggers.length > 0 && (
         <Card title="Possible triggers">
           <TriggerBadges triggers={flare.triggers} />

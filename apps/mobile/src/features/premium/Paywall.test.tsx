@@ -27,7 +27,7 @@ test.each(['/remission', '/tophi-editor', '/tophi-history'])(
   async (url) => {
     await openLockedScreen({}, url);
 
-    expect(await screen.findByText('See how far you have come')).toBeOnTheScreen();
+    expect(await screen.findByText(/^See your progress/)).toBeOnTheScreen();
   },
 );
 

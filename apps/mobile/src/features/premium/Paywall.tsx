@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { selectEntitlement } from '@/store/entitlementSlice';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/runtimeSlice';
@@ -19,6 +20,9 @@ import { PlanPicker } from './PlanPicker';
 import { useProducts } from './useProducts';
 import { usePurchase } from './usePurchase';
 
+/** With large text, actions taller than this share of the window scroll with the content. */
+const MAX_FOOTER_SHARE = 0.35;
+
 export function Paywall({
   feature,
   onUnlocked,
@@ -32,6 +36,8 @@ export function Paywall({
   const { purchase, restoration, notice } = usePurchase({ onUnlocked, onExpired: reloadProducts });
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const product = products?.find(({ id }) => id === selectedId) ?? products?.[0];
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const areActionsFixed = actionsHeight < useWindowDimensions().height * MAX_FOOTER_SHARE;
 
   // Notice announces only warnings and dangers by itself.
   useAnnouncement(notice?.tone === 'info' ? notice.message : undefined);
@@ -73,21 +79,26 @@ export function Paywall({
     );
   }
 
+  const actions = (
+    <View
+      className="gap-1"
+      onLayout={({ nativeEvent }) => setActionsHeight(nativeEvent.layout.height)}
+    >
+      {renderMainAction()}
+      <PaywallLinks
+        canRestore={isOnline && !purchase.isRunning}
+        isRestoring={restoration.isRunning}
+        onRestore={restoration.run}
+      />
+    </View>
+  );
+
   return (
     <Screen
       // A new key scrolls back to the top, where the notice is.
       key={notice?.message}
       header={<PaywallHeader />}
-      footer={
-        <>
-          {renderMainAction()}
-          <PaywallLinks
-            canRestore={isOnline && !purchase.isRunning}
-            isRestoring={restoration.isRunning}
-            onRestore={restoration.run}
-          />
-        </>
-      }
+      footer={areActionsFixed && actions}
     >
       {notice && <Notice {...notice} />}
       <Text role="heading" variant="headline">
@@ -103,6 +114,7 @@ export function Paywall({
       {products && product && (
         <PlanPicker products={products} selectedId={product.id} onChange={setSelectedId} />
       )}
+      {!areActionsFixed && actions}
     </Screen>
   );
 }

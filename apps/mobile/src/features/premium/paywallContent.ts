@@ -10,7 +10,7 @@ export const headlines: Record<PremiumFeature, string> = {
   attachments: 'Show your doctor what the flare looked like',
   lessons: 'Understand gout, from first flare to remission',
   coach: 'Ask the coach as often as you like',
-  remission: 'See how far you have come',
+  remission: 'See your progress, one milestone at a time',
   appointments: 'Walk into every appointment prepared',
   general: 'Get the full picture of your gout',
 };
