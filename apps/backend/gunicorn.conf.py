@@ -6,6 +6,8 @@ from evenstep.sync.socket_limit import MAX_SOCKETS_PER_PROCESS
 
 HTTP_THREAD_COUNT = 50
 
+# An invalid environment then stops gunicorn, which would otherwise restart workers forever.
+preload_app = True
 workers = 2
 threads = MAX_SOCKETS_PER_PROCESS + HTTP_THREAD_COUNT
 # Longer than a proxy's idle timeout, so that the proxy never reuses a closed connection.

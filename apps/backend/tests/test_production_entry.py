@@ -1,7 +1,10 @@
+import subprocess
+import sys
+
 import httpx
 import pytest
 
-from dev.production_server import build_environment, run_production_server
+from dev.production_server import BACKEND_DIRECTORY, build_environment, run_production_server
 from evenstep import create_app
 
 
@@ -59,6 +62,18 @@ def test_startup_names_invalid_variable_without_its_value(monkeypatch, name, val
         create_app()
 
     assert "hunter2" not in str(error.value)
+
+
+def test_gunicorn_exits_on_invalid_environment(settings):
+    command = [sys.executable, "-m", "gunicorn", "--bind=127.0.0.1:0", "evenstep:create_app()"]
+    environment = build_environment(settings) | {"SECRET_KEY": ""}
+
+    result = subprocess.run(
+        command, cwd=BACKEND_DIRECTORY, env=environment, capture_output=True, timeout=60
+    )
+
+    assert result.returncode == 1
+    assert b"SECRET_KEY" in result.stderr
 
 
 def test_production_has_no_demo_sign_in(proxied_client):
