@@ -17,6 +17,7 @@
     - is there a diet that prevents attacks
     - so confused about what I can and can't eat
     - what does a sensible gout diet look like
+    - is gout related to diet
   keywords:
     - what to eat
     - diet
@@ -46,6 +47,9 @@
     - what food and drink should I avoid with high uric acid
     - what are the main foods to stay away from
     - which foods make gout worse
+    - what is bad for gout
+    - what can't you eat with gout
+    - uric acid foods
   keywords:
     - foods to avoid
     - worst foods
@@ -152,6 +156,7 @@
     - how fast do purines raise uric acid
     - can a meal give you gout the same day or night
     - is it what I ate yesterday or days ago that causes a flare
+    - how long after eating shellfish or meat does gout start
   keywords:
     - how soon
     - after eating
@@ -362,6 +367,7 @@
     - where are purines found in food
     - are plant purines the same as animal purines
     - do purines in vegetables matter
+    - which foods are high in uric acid
   keywords:
     - high purine
     - purine rich
@@ -820,6 +826,7 @@
     - can I drink again once my gout is under control
     - is any amount of alcohol ok with gout
     - is my drinking the reason for my gout
+    - do I have to go teetotal
   keywords:
     - alcohol
     - drinking
@@ -1428,6 +1435,8 @@
     - can I eat meat and seafood again on allopurinol
     - what can I eat now that I take allopurinol
     - can I eat normally now that my uric acid is low
+    - which foods should I avoid while taking allopurinol
+    - do I need a special diet with allopurinol
   keywords:
     - diet on allopurinol
     - eat normally

@@ -30,6 +30,7 @@
     - is gout a burning or stabbing pain
     - how painful is gout
     - does gout cause swelling
+    - is gout painful
   keywords:
     - symptoms
     - feel like
@@ -71,6 +72,7 @@
     - it's been 5 days, when will the gout ease
     - how long until I can walk normally after an attack
     - do attacks usually last this long
+    - day 6 and slowly improving, how much longer
   keywords:
     - how long flare
     - flare last
@@ -158,6 +160,7 @@
     - do i have to take anything or will it pass
     - ride out a flare without meds
     - will it clear up with no medication
+    - can gout heal on its own
   keywords:
     - on its own
     - by itself
@@ -249,6 +252,7 @@
     - can you have gout in two joints at the same time
     - gout went from my toe to my knee
     - now it's in the other foot as well
+    - can it move from one foot to the other
   keywords:
     - multiple joints
     - both feet
@@ -742,6 +746,7 @@
     - rescue pack for gout
     - pill in pocket approach
     - how do i make a flare action plan
+    - should I keep some colchicine at home just in case
   keywords:
     - flare kit
     - rescue pack

@@ -55,6 +55,8 @@
     - how bad does gout have to be before you take daily medicine
     - doctor suggests allopurinol but I'm unsure that I need it
     - two attacks in six months, should I start medication
+    - who should get allopurinol
+    - is allopurinol necessary
   keywords:
     - need daily medicine
     - should I go on allopurinol
@@ -333,6 +335,7 @@
     - uric acid is down to 4.5 and I still get twinges
     - blood results are great but the attacks continue
     - how can I have a flare when I'm at target
+    - I take allo every day, my UA is 5 and I still had a flare
   keywords:
     - flare at goal
     - levels good still flaring
@@ -454,6 +457,7 @@
     - no flares since starting is it still working
     - is getting worse before better a good sign
     - what is a mobilization flare
+    - two attacks in my first month on febuxostat, does that mean it's working
   keywords:
     - sign it is working
     - good sign
@@ -509,6 +513,7 @@
     - how do I start allopurinol without getting an attack
     - how can I reduce the chance of a flare when I begin allo
     - should I have been given something to take alongside allopurinol at first
+    - I've heard that starting a preventer sets off attacks, can that be avoided
   keywords:
     - prophylaxis
     - prevent early flares
@@ -647,6 +652,8 @@
     - is it true that you can never come off allo
     - doctor says it's tablets for life, is that right
     - how many years do you take gout medicine
+    - how long can you take allopurinol
+    - my level came down on zyloric, how long should I continue
   keywords:
     - for life
     - forever
@@ -810,6 +817,7 @@
     - took two febuxostat by accident
     - too much allopurinol
     - allopurinol overdose
+    - took two 300 mg allopurinol tablets by accident
   keywords:
     - allopurinol twice
     - double dose by mistake

@@ -402,6 +402,7 @@
     - can I use colchicine for gout
     - pharmacy gave me colchicine, what's it meant to do
     - how does colchicine stop gout
+    - colchicine for gout
   keywords:
     - colchicine
     - Colcrys
@@ -428,6 +429,7 @@
     - does colchicine work once an attack has started
     - do I take colchicine as soon as I feel it coming
     - flare started two days ago, is colchicine still worth taking
+    - attack began three days ago, is it too late for colchicine to help
   keywords:
     - when to take colchicine
     - too late colchicine
@@ -1045,6 +1047,7 @@
     - what can I take instead of colchicine
     - I can't take anti-inflammatories, what else helps gout
     - colchicine upsets my stomach, is there something else
+    - told no ibuprofen, what can I have for gout instead
   keywords:
     - alternative to colchicine
     - can’t take NSAIDs

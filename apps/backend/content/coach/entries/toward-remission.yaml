@@ -36,6 +36,7 @@
     - does everyone with gout get tophi
     - can you have tophi without flares
     - why have I developed tophi
+    - why do only some people get lumps
   keywords:
     - tophi
     - cause

@@ -7,6 +7,10 @@
     - tell me about gout
     - what does gouty arthritis mean
     - whats this gout thing my doctor says i have
+    - gout
+    - what gout is
+    - what happens when you have gout
+    - what does gout do to the body
   keywords:
     - what is gout
     - gout definition
@@ -77,6 +81,7 @@
     - does gout only affect the feet
     - can gout be all over the body
     - does it always affect the big toe or can it be elsewhere
+    - what is the most common site for an attack
   keywords:
     - which joints
     - where
@@ -98,6 +103,7 @@
     - doctor wrote podagra in my notes
     - why is it always my big toe
     - gout at the base of my toe
+    - gout in the toe
   keywords:
     - podagra
     - big toe
@@ -219,6 +225,9 @@
     - what can I take for gout
     - what's the usual treatment for gout
     - how do I get my gout under control
+    - gout medication
+    - what medicine for gout
+    - what is good for gout
   keywords:
     - gout treatment
     - treatment options
@@ -377,6 +386,9 @@
     - does uric acid cause gout
     - how does someone end up with gout
     - what is the reason for gout
+    - what is gout caused by
+    - why does gout happen
+    - how does gout start
   keywords:
     - cause of gout
     - root cause
@@ -446,6 +458,7 @@
     - will i definitely get gout if my urate is high
     - does everyone with elevated UA get gout
     - is high uric acid the same as gout
+    - high uric acid
   keywords:
     - hyperuricemia
     - hyperuricaemia

@@ -113,6 +113,7 @@
     - cheaper option than colcrys
     - how much does gout treatment cost
     - can't pay for my gout prescription
+    - is there a cheaper generic for uloric
   keywords:
     - cost
     - afford
@@ -290,6 +291,7 @@
     - can dehydration or a meal give a false high reading
     - how reliable is a single uric acid test
     - my uric acid went from 5 to 7 with no changes, why
+    - why did my uric acid jump from 6 to 8
   keywords:
     - fluctuate
     - vary
@@ -396,7 +398,6 @@
     - can antibiotics cause gout
     - which medicines can trigger an attack
     - could my other medications be raising my uric acid
-    - does chemotherapy or testosterone raise uric acid
   keywords:
     - medicines that raise
     - drug-induced
@@ -626,6 +627,7 @@
     - should I go to an orthopedic or foot doctor
     - would a dietitian help with gout
     - which specialist or department for high uric acid
+    - gout doctor
   keywords:
     - which doctor
     - primary care

@@ -19,6 +19,10 @@
     - is allo a steroid
     - is allo a diuretic
     - does allopurinol stop you making uric acid or flush it out
+    - allopurinol and gout
+    - allopurinol for gout
+    - does allopurinol work
+    - why take allopurinol
   keywords:
     - allopurinol
     - zyloprim
@@ -71,6 +75,8 @@
     - any reason not to take allopurinol
     - is allopurinol a strong or risky drug
     - can side effects from allopurinol appear after years
+    - allopurinol reviews
+    - is allopurinol good or bad
   keywords:
     - allopurinol
     - side effects
@@ -144,6 +150,7 @@
     - doctor wants to double my allo, why
     - how often do they step up allopurinol
     - is it normal to need more allopurinol over time
+    - why is allopurinol raised a little each month instead of starting on the full dose
   keywords:
     - allopurinol
     - increase
@@ -582,6 +589,7 @@
     - allopurinol with fatty liver
     - can allopurinol cause liver damage
     - abnormal liver test results on allo
+    - is long term allopurinol harming my liver
   keywords:
     - allopurinol
     - liver
@@ -830,6 +838,7 @@
     - been on the tablets for months and the number has hardly moved
     - allo only got me down to 6.8
     - is there such a thing as allopurinol resistance
+    - a year on the tablets and my number won't go under 7
   keywords:
     - still high
     - not working

@@ -169,6 +169,7 @@
     - fit and slim but got gout
     - normal weight with high uric acid
     - is gout only for heavy people
+    - I'm slim, active and hardly drink, so why have I got gout
   keywords:
     - thin
     - slim

@@ -24,6 +24,7 @@
     - want it over | want it all over | want this all to end | want it to end for good | can keep doing this | cant keep doing this | cant do this any more | hate my life | hate being alive | wish i wasnt | end my suffering | end the suffering | better if i died | best if i died
     - see any reason | see a reason | see no reason | have no reason | why bother + carry on | go on | keep going | be here | to live
     - im not safe | i am not safe | dont feel safe | keep myself safe | might do something | scared of what i might | afraid of what i might | dont trust myself | do something silly | do something drastic
+    - cutting my arm | cutting my wrist | cutting my thighs | cutting my legs | burning $oneself
 
 - id: child-swallowed-medicine
   adviceId: child-poisoning

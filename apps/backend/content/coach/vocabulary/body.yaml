@@ -147,7 +147,7 @@
     slimming]
 - id: weight-gain
   broaderTerms: [weight, side-effect]
-  synonyms: [gain weight, put on weight]
+  synonyms: [gain weight, put on weight, put weight on]
 - id: thin
   synonyms:
     [skinny, slim, not overweight, normal weight, underweight, lean, not fat, healthy weight,
@@ -212,7 +212,8 @@
   synonyms: [high blood pressure, bp, high bp, hypertension]
 - id: diabetes
   role: other_topic
-  synonyms: [blood sugar, glucose, type 2, prediabetes, insulin resistance, a1c, t2d, hba1c]
+  synonyms:
+    [blood sugar, glucose, type 2, prediabetes, insulin resistance, a1c, t2d, hba1c, my sugars]
 - id: cholesterol
   role: other_topic
   synonyms: [triglycerides, lipids, ldl]

@@ -65,6 +65,10 @@
 - id: with
   role: common
   synonyms: [w]
+- id: long
+  role: common
+- id: plan
+  role: common
 - id: who
   role: common
 - id: list
@@ -142,7 +146,7 @@
     altogether, definitely, consider, occur, suggest, kindly, left, right, either, anymore, again,
     once, such, per, rd, th, nd, st, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
     r, 'n', s, t, m, d, able, be able to, until, till, at least, truth, myth, real, confused, forum,
-    website, site, google, facebook, youtube, article, leaflet, each, every, through, away, set,
+    website, google, facebook, youtube, article, leaflet, each, every, through, away, set,
     otherwise, straight, entire, tiny, huge, easy, simple, simply, correct, proper, particular,
     specific, especially, certain, obviously, clearly, mainly, mostly, probably, hopefully,
     unfortunately, finally, eventually, somewhat, somehow, rather, almost, nearly, absolutely,
@@ -161,4 +165,5 @@
     nobody, spent, later, i love, weekend, old wives tale, group, seen, sensible, bother, fuss,
     fair enough, to be honest, by the way, first timer, in laws, wife says, husband says,
     wife thinks, husband thinks, daughter says, daughter thinks, son says, brother says,
-    sister says, friend says, asking for, yr old, yrs old]
+    sister says, friend says, asking for, yr old, yrs old, average, march, firm, fortune, spend,
+    send, strike, pick, club, religiously, faithfully]

@@ -3,6 +3,10 @@
   synonyms:
     [doc, dr, gp, physician, pcp, provider, primary care, family doctor, clinician, urgent care,
     walk in, clinic, out of hours]
+- id: nurse
+  role: detail
+- id: pharmacist
+  role: detail
 - id: rheumatologist
   role: gout_hint
   broaderTerms: [doctor]
@@ -48,8 +52,8 @@
     it raised, foot raised]
 - id: walk
   synonyms:
-    [put weight on, bear weight, weight bearing, stay off, crutches, cane, limp, hobble,
-    walking stick]
+    [bear weight, weight bearing, stay off, crutches, cane, limp, hobble, walking stick,
+    put weight on it, put weight on my, put any weight on]
 - id: rest
   role: detail
 - id: shoe
@@ -98,6 +102,8 @@
   synonyms:
     [nighttime, overnight, bedtime, 3 am, 2 am, 4 am, evening, before bed, middle of the night,
     midnight, pm]
+- id: morning
+  role: detail
 - id: cost
   role: other_topic
   synonyms:

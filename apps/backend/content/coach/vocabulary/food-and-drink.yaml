@@ -16,7 +16,7 @@
   synonyms:
     [booze, quit drinking, stop drinking, gave up drinking, give up drinking, heavy drinking,
     still drink, drink alcohol, alcoholic drink, drunk, binge, hangover, drinker, a drink,
-    few drinks, many drinks, tipple, sober, night out]
+    few drinks, many drinks, tipple, sober, night out, teetotal, abstain]
 - id: beer
   broaderTerms: [alcohol]
   synonyms:
@@ -141,7 +141,8 @@
   broaderTerms: [food]
   synonyms:
     [sugary, fructose, corn syrup, high fructose corn syrup, hfcs, sweets, dessert, chocolate,
-    candy, cake, cookie, biscuit, honey, ice cream, donut, doughnut, pastry, syrup, agave]
+    candy, cake, cookie, biscuit, honey, ice cream, donut, doughnut, pastry, syrup, agave,
+    sweet tooth]
 - id: fast-food
   broaderTerms: [food]
   synonyms:
@@ -212,7 +213,6 @@
     [vitamin, vit, multivitamin, magnesium, quercetin, bromelain, probiotic, zinc, folic acid,
     glucosamine, potassium, iron, citrate, mineral]
 - id: remedy
-  role: detail
   synonyms:
     [home remedy, natural remedy, natural cure, natural treatment, holistic, folk remedy,
     alternative medicine, miracle, home cure, home treatment, alternative therapy,

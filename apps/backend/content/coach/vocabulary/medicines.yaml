@@ -25,13 +25,18 @@
   role: gout
   broaderTerms: [medicine]
   synonyms:
-    [preventative medicine, a preventative, ult, urate lowering therapy, urate lowering drug,
-    urate lowering medicine, urate lowering medication, urate lowering meds,
-    urate lowering treatment, uric acid medicine, uric acid medication, uric acid meds,
-    uric acid pill, uric acid tablet, uric acid drug, uric acid lowering, ua meds, ua lowering,
-    preventer, preventive medication, preventive meds, daily medicine, daily medication, daily meds,
-    daily pill, daily tablet, daily drug, long term treatment, long term medicine,
-    long term medication, long term meds, maintenance medication, maintenance meds]
+    [ult, urate lowering therapy, urate lowering drug, urate lowering medicine,
+    urate lowering medication, urate lowering meds, urate lowering treatment, uric acid medicine,
+    uric acid medication, uric acid meds, uric acid pill, uric acid tablet, uric acid drug,
+    uric acid lowering, ua meds, ua lowering]
+- id: preventer
+  role: gout_hint
+  broaderTerms: [urate-lowering, medicine]
+  synonyms:
+    [daily pill, daily tablet, daily medicine, daily medication, daily meds, daily drug,
+    long term treatment, long term medicine, long term medication, long term meds,
+    preventive medicine, preventive medication, preventive meds, maintenance medication,
+    maintenance meds, a preventative, the preventative]
 - id: xanthine-oxidase
   role: gout
   broaderTerms: [allopurinol]
@@ -40,6 +45,7 @@
   role: detail
   synonyms: [medication, med, drug, pill, tablet, tab, capsule, prescription, rx, script]
 - id: flare-medicine
+  role: gout_hint
   broaderTerms: [medicine]
   synonyms:
     [flare medication, flare meds, flare pill, flare tablet, attack meds, attack medicine,

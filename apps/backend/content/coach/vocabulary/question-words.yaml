@@ -42,7 +42,7 @@
     [lead to, bring on, brought on, bring it on, set off, set it off, trigger, provoke, contribute,
     induce, responsible, due to, because of, culprit, come from, set me off, giving me,
     how do you get, how does one get, how did i get, how do people get, sets them off,
-    brings them on, to blame, behind it, behind my, kick it off, spark]
+    brings them on, to blame, behind it, behind my, kick it off, spark, sets you off, set mine off]
 - id: linked
   role: detail
   broaderTerms: [cause]
@@ -99,7 +99,7 @@
   synonyms:
     [stay away, steer clear, cut out, give up, off limits, not eat, not to eat, cant eat,
     shouldnt eat, cant i eat, shouldnt i eat, limit, forbidden, restrict, give it up, give them up,
-    cut it out, cut them out]
+    cut it out, cut them out, cant you eat, shouldnt you eat, cant we eat]
 - id: stop
   role: detail
   synonyms:
@@ -113,7 +113,9 @@
     never miss]
 - id: start
   role: detail
-  synonyms: [begin, began, begun, initiate, go on, put me on, put on, commence, get on, went on]
+  synonyms:
+    [begin, began, begun, initiate, go on, put me on, put on, commence, get on, went on,
+    be initiated]
 - id: restart
   role: detail
   broaderTerms: [start]
@@ -277,7 +279,9 @@
   broaderTerms: [remedy]
 - id: on-its-own
   role: detail
-  synonyms: [by itself, on their own, wait it out, ride it out, ride out, tough it out, itself]
+  synonyms:
+    [by itself, on their own, wait it out, ride it out, ride out, tough it out, itself,
+    burn itself out, run its course]
 - id: untreated
   role: detail
   synonyms:
@@ -288,7 +292,7 @@
   synonyms: [consequence]
 - id: early
   role: detail
-  synonyms: [first sign, twinge, coming on, brewing, warning, onset, niggle]
+  synonyms: [first sign, twinge, coming on, brewing, warning, onset, niggle, on its way]
 - id: first
   role: detail
   synonyms: [1 st, initial, newly, new to]
@@ -314,18 +318,23 @@
     another joint, both feet, both knees, both ankles, other foot]
 - id: spread
   role: detail
-  synonyms: [move, migrate, travel to]
+  synonyms: [move, migrate, travel to, jump to]
 - id: mistaken
   role: detail
   synonyms:
-    [misdiagnosed, misdiagnosis, mimic, confused with, mistaken for, not gout, isnt gout,
-    similar to, wrong diagnosis]
+    [misdiagnosed, misdiagnosis, mimic, confused with, mistaken for, similar to, wrong diagnosis]
+- id: not-gout
+  role: gout
+  broaderTerms: [mistaken]
+  synonyms: [isnt gout]
 - id: no-symptoms
   role: detail
   synonyms:
-    [asymptomatic, never had gout, no gout, no pain, never had a flare, never had an attack,
-    without symptoms, dont have gout, never had any, without gout, not have gout,
-    without having gout]
+    [asymptomatic, no pain, never had a flare, never had an attack, without symptoms, never had any]
+- id: never-had-gout
+  role: gout
+  broaderTerms: [no-symptoms]
+  synonyms: [no gout, dont have gout, without gout, not have gout, without having gout]
 - id: flare-free
   role: gout_hint
   synonyms:
@@ -339,7 +348,8 @@
 - id: worried
   role: detail
   synonyms:
-    [scared, afraid, nervous, concerned, fear, terrified, frightened, hesitant, reluctant, dread]
+    [scared, afraid, nervous, concerned, fear, terrified, frightened, hesitant, reluctant, dread,
+    scared to death, frightened to death, worried sick]
 - id: prepare
   role: detail
   synonyms: [ready, prep]
@@ -351,7 +361,7 @@
   synonyms: [what time, best time, time of day, timing, at what point]
 - id: where
   role: detail
-  synonyms: [location, place, parts of the body, body parts, anywhere, elsewhere]
+  synonyms: [location, place, parts of the body, body parts, anywhere, elsewhere, site]
 - id: how-to-tell
   role: detail
   synonyms:

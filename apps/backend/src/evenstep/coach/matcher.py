@@ -4,11 +4,13 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from evenstep.coach.models import CoachEntry
-from evenstep.coach.scoring import EntryProfile, EntryScorer
+from evenstep.coach.scoring import EntryScorer
 from evenstep.coach.text import Words, is_question, split_words
+from evenstep.coach.vectors import Features
 from evenstep.coach.vocabulary import Vocabulary
 
-MIN_SUBJECT_STRENGTH = 0.6
+BACKGROUND_FOREIGN_WEIGHT = 0.3
+MIN_OTHER_TOPIC_STRENGTH = 0.5
 
 
 class Requirement(NamedTuple):
@@ -18,9 +20,10 @@ class Requirement(NamedTuple):
 
 # The less clearly a message is about gout, the more of it the entry must account for.
 WITH_GOUT_TERM = Requirement(min_score=0.32, max_foreign_share=1)
-WITH_GOUT_HINT = Requirement(min_score=0.4, max_foreign_share=0.3)
-WITH_TOPIC = Requirement(min_score=0.52, max_foreign_share=0.2)
-CLOSE_MATCH = Requirement(min_score=0.64, max_foreign_share=0)
+WITH_GOUT_HINT = Requirement(min_score=0.42, max_foreign_share=0.34)
+WITH_TOPIC = Requirement(min_score=0.49, max_foreign_share=0.2)
+WITHOUT_TOPIC = Requirement(min_score=0.56, max_foreign_share=0.1)
+WITH_OTHER_TOPIC = Requirement(min_score=0.63, max_foreign_share=0.1)
 
 
 class EntryMatcher:
@@ -44,39 +47,41 @@ class EntryMatcher:
             return None
         # People give their history first and ask last.
         question = next(filter(is_question, reversed(message)), message[-1])
-        scored_entries = self._scorer.score_entries(terms, self._vocabulary.extract_terms(question))
+        question_terms = self._vocabulary.extract_terms(question)
+        scored_entries = self._scorer.score_entries(terms, question_terms)
         if not scored_entries:
             return None
+
         score, profile = scored_entries[0]
         significant_terms = {term for term in terms if self._vocabulary.get_role(term) != "common"}
-        requirement = self._select_requirement(significant_terms, profile)
+        requirement = self._select_requirement(significant_terms, profile.strengths)
         if requirement is None or score < requirement.min_score:
             return None
-        foreign_share = self._calculate_foreign_share(significant_terms, profile)
+        foreign_weight = sum(
+            1 if term in question_terms else BACKGROUND_FOREIGN_WEIGHT
+            for term in significant_terms
+            if self._is_foreign(term, profile.strengths)
+        )
+        foreign_share = foreign_weight / len(significant_terms)
         return profile.entry if foreign_share <= requirement.max_foreign_share else None
 
-    def _select_requirement(self, terms: set[str], profile: EntryProfile) -> Requirement | None:
+    def _select_requirement(self, terms: set[str], strengths: Features) -> Requirement | None:
         """Return None when the message is about another subject, or about nothing."""
-        roles = {term: self._vocabulary.get_role(term) for term in terms}
-        other_topics = [term for term in terms if roles[term] == "other_topic"]
-        if "gout" in roles.values():
+        roles = {self._vocabulary.get_role(term) for term in terms}
+        other_topics = [term for term in terms if self._vocabulary.get_role(term) == "other_topic"]
+        if "gout" in roles:
             return WITH_GOUT_TERM
-        if any(profile.strengths.get(term, 0) < MIN_SUBJECT_STRENGTH for term in other_topics):
+        if any(strengths.get(term, 0) < MIN_OTHER_TOPIC_STRENGTH for term in other_topics):
             return None
-        if "gout_hint" in roles.values():
+        if "gout_hint" in roles:
             return WITH_GOUT_HINT
-        if "topic" in roles.values():
-            return CLOSE_MATCH if other_topics else WITH_TOPIC
+        if "topic" in roles:
+            return WITH_OTHER_TOPIC if other_topics else WITH_TOPIC
         # Without any topic, only a follow-up such as "Why is it so painful?" can be about gout.
-        return CLOSE_MATCH if len(terms) > 1 and not other_topics else None
+        return WITHOUT_TOPIC if len(terms) > 1 and not other_topics else None
 
-    def _calculate_foreign_share(self, terms: set[str], profile: EntryProfile) -> float:
-        """Return the share of `terms` that name something that the entry never mentions."""
-        foreign_terms = [
-            term
-            for term in terms
-            if self._vocabulary.get_role(term) in ("topic", None)
-            and term not in profile.strengths
-            and profile.strengths.keys().isdisjoint(self._vocabulary.get_broader_terms(term))
-        ]
-        return len(foreign_terms) / len(terms)
+    def _is_foreign(self, term: str, strengths: Features) -> bool:
+        """Return whether `term` may name a subject that the entry never mentions."""
+        related_terms = [term, *self._vocabulary.get_broader_terms(term)]
+        is_mentioned = any(related in strengths for related in related_terms)
+        return self._vocabulary.get_role(term) in ("topic", None) and not is_mentioned
