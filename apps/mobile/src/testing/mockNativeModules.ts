@@ -9,6 +9,13 @@ jest.mock('react-native-keyboard-controller', () =>
 // expo-audio throws on import without its native module.
 jest.mock('expo-audio', () => jest.requireActual('./fakeExpoAudio'));
 
+// On Android the picker requires its native modules on import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
 // Jest performs no layout, and FlashList renders no row without one.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
