@@ -6,6 +6,8 @@ import { convertFromCanonical, type Unit } from './units';
 
 const VALUE_TICK_COUNT = 4;
 const TIME_TICK_SPACING = 55;
+const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_GAP = 18;
 /** The value axis extends past the data by at least this share of the highest value. */
 const VALUE_PADDING_RATIO = 0.03;
 /** Points within one bucket of this width are reduced to their lowest and highest. */
@@ -74,13 +76,21 @@ function layOutTimeTicks(
   timeScale: ScaleTime<number, number>,
   width: number,
 ): TrendGraphLayout['timeTicks'] {
-  const maxTickCount = Math.max(3, Math.round(width / TIME_TICK_SPACING) + 1);
-  // d3 treats the count as a hint and can return twice as many ticks.
-  const candidates = timeScale.ticks(maxTickCount - 1);
-  const step = Math.ceil(candidates.length / maxTickCount);
-  const ticks = candidates.filter((_tick, index) => index % step === 0);
-  const format = chooseTimeTickFormat(ticks);
-  return ticks.map((tick) => ({ x: timeScale(tick), label: dayjs(tick).format(format) }));
+  // On a span of a few days, d3 also returns ticks between midnights.
+  const dates = timeScale
+    .ticks(Math.max(2, Math.round(width / TIME_TICK_SPACING)))
+    .filter((date) => date.getHours() === 0);
+  const format = chooseTimeTickFormat(dates);
+  const ticks: TrendGraphLayout['timeTicks'] = [];
+  // d3 treats the count as a hint, so a label that would touch the previous one is dropped.
+  let minX = -Infinity;
+  for (const date of dates) {
+    const tick = { x: timeScale(date), label: dayjs(date).format(format) };
+    if (tick.x < minX) continue;
+    ticks.push(tick);
+    minX = tick.x + format.length * LABEL_CHARACTER_WIDTH + LABEL_GAP;
+  }
+  return ticks;
 }
 
 /** Lays out readings on a true time axis and a value axis fitted to the data and the goal. */

@@ -1,4 +1,3 @@
-import { formatAppointmentTime } from '../appointments';
 import { convertRangeToSpan, formatDateWithYear, formatRangeWithYear } from '../dateRanges';
 import { getLocalDate } from '../dates';
 import { getGraphOverlays } from '../graphOverlays';
@@ -18,10 +17,14 @@ import { listTables } from './tables';
 import type { Summary, SummaryGraph, SummaryInput } from './types';
 
 /** An appointment's list is a copy, so it can name a medicine that has since been stopped. */
-function describeListedDrug(drug: Drug, { medications, nowMs }: SummaryInput): string {
+function formatListedDrug(drug: Drug, { medications, nowMs }: SummaryInput): string {
+  const name = capitalizeText(drug.name);
   const latestPeriod = medications.find((other) => getDrugKey(other) === getDrugKey(drug));
-  if (!latestPeriod) return 'Listed for this appointment';
-  return `Listed for this appointment, but not logged as current (${formatMedicationDates(latestPeriod, getLocalDate(nowMs))})`;
+  if (!latestPeriod) return name;
+  const { startDate, endDate } = latestPeriod;
+  return endDate !== null && endDate < getLocalDate(nowMs)
+    ? `${name} (stopped ${formatDateWithYear(endDate)})`
+    : `${name} (starts ${formatDateWithYear(startDate)})`;
 }
 
 function listMedicines(input: SummaryInput): Summary['medicines'] {
@@ -36,8 +39,8 @@ function listMedicines(input: SummaryInput): Summary['medicines'] {
       detail: formatMedicationDates(medication, today),
     })),
     ...excludeDrugs(appointment?.medications ?? [], currentMedications).map((drug) => ({
-      text: capitalizeText(drug.name),
-      detail: describeListedDrug(drug, input),
+      text: formatListedDrug(drug, input),
+      detail: 'Listed for this appointment',
     })),
   ];
 }
@@ -52,7 +55,10 @@ function buildGraph({
 }: SummaryInput): SummaryGraph {
   const span = convertRangeToSpan(period);
   return {
-    readings: filterReadingsBySpan(uricReadings, span),
+    readings: filterReadingsBySpan(uricReadings, span).map((reading) => ({
+      ...reading,
+      note: null,
+    })),
     span,
     unit: profile.uricUnit,
     goal: profile.uricGoal,
@@ -72,7 +78,7 @@ export function buildSummary(input: SummaryInput): Summary {
     title: profile.displayName ? `Gout summary for ${profile.displayName}` : 'Gout summary',
     periodText: formatRangeWithYear(period),
     appointmentText: appointment
-      ? `${appointment.doctorLabel} · ${formatAppointmentTime(appointment)}`
+      ? `${appointment.doctorLabel} · ${formatDateWithYear(getLocalDate(appointment.date))}`
       : null,
     disclaimer: `Self-reported in the Evenstep app and not verified. Prepared ${formatDateWithYear(today)}. It is not a diagnosis or a medical record.`,
     fileName: `Gout-summary-${today}.pdf`,

@@ -17,12 +17,13 @@ export const printStyles = html`<style>
   }
   body {
     font:
-      9.5pt/1.35 -apple-system,
+      10pt/1.35 -apple-system,
       Roboto,
       'Helvetica Neue',
       Arial,
       sans-serif;
     color: #111;
+    padding: 0 1pt;
     overflow-wrap: break-word;
     -webkit-text-size-adjust: 100%;
   }

@@ -14,11 +14,11 @@ import { emptyTexts } from './emptyTexts';
 import type { SummaryGraph } from './types';
 
 const WIDTH = 700;
-const HEIGHT = 232;
+const HEIGHT = 260;
 /** The right margin holds the goal's label, and the top one the markers, so the line crosses neither. */
 const AREA = { left: 36, right: WIDTH - 68, top: 28, bottom: HEIGHT - 46 };
 /** Wide enough for a label such as "10–12". */
-const MARKER_SPACING = 32;
+const LABEL_SPACING = 32;
 /** More would push the questions off the first page. */
 export const MAX_LISTED_CHANGE_COUNT = 6;
 
@@ -62,14 +62,17 @@ function renderBand({ x, width }: { x: number; width: number }): Markup {
   return html`<path class="band" d="M${x} ${AREA.top}h${width}V${AREA.bottom}H${x}z" />`;
 }
 
-function renderMarker({ x, firstIndex, changes }: ChangeMarker): Markup[] {
-  const lastNumber = firstIndex + changes.length;
-  const label = changes.length > 1 ? `${firstIndex + 1}–${lastNumber}` : lastNumber;
+function renderMarker({ x }: ChangeMarker): Markup[] {
   return [
     html`<path d="${getMarkerPath(x, AREA.top - 12)}" />`,
     html`<path class="change" d="M${x} ${AREA.top}V${AREA.bottom}" />`,
-    html`<text x="${x}" y="${AREA.top - 16}" text-anchor="middle">${label}</text>`,
   ];
+}
+
+function renderMarkerLabel({ x, firstIndex, changes }: ChangeMarker): Markup {
+  const lastNumber = firstIndex + changes.length;
+  const label = changes.length > 1 ? `${firstIndex + 1}–${lastNumber}` : lastNumber;
+  return html`<text x="${x}" dx="-3" y="${AREA.top - 16}">${label}</text>`;
 }
 
 function renderPlot(graph: SummaryGraph): Markup {
@@ -78,7 +81,8 @@ function renderPlot(graph: SummaryGraph): Markup {
   const layers = [
     layOutFlareBands(flareRanges, layout.getX).map(renderBand),
     renderAxes(layout),
-    layOutChangeMarkers(medicationChanges, layout.getX, MARKER_SPACING).map(renderMarker),
+    layOutChangeMarkers(medicationChanges, layout.getX, 1).map(renderMarker),
+    layOutChangeMarkers(medicationChanges, layout.getX, LABEL_SPACING).map(renderMarkerLabel),
     renderSeries(layout),
     renderGoal(graph, layout),
     legend,

@@ -12,6 +12,7 @@ import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { usePalette } from '@/ui/theme';
 import { type DrugSearch, useDrugSearch } from './useDrugSearch';
@@ -61,7 +62,6 @@ export function MedicationPicker({ chosenDrugs = [], onPick, onClose }: Props) {
         <TextField
           label="Medicine name"
           placeholder="Brand or ingredient"
-          hint="Names from RxNorm (U.S. National Library of Medicine)"
           error={error?.issues[0]?.message}
           value={text}
           onChangeText={setText}
@@ -94,6 +94,9 @@ export function MedicationPicker({ chosenDrugs = [], onPick, onClose }: Props) {
           ))}
         </View>
         {message !== null && <Notice tone="info" message={message} />}
+        <Text variant="caption" color="secondary">
+          Names from RxNorm (U.S. National Library of Medicine)
+        </Text>
       </View>
     </Sheet>
   );

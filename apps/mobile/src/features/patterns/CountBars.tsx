@@ -3,11 +3,12 @@ import { Text } from '@/ui/Text';
 
 interface Props {
   rows: { label: string; count: number; countText: string }[];
+  /** The count that fills a bar. Defaults to the highest one. */
+  fullCount?: number;
 }
 
-/** Labeled horizontal bars, scaled to the highest count. */
-export function CountBars({ rows }: Props) {
-  const maxCount = Math.max(1, ...rows.map(({ count }) => count));
+export function CountBars({ rows, fullCount }: Props) {
+  const maxCount = fullCount ?? Math.max(1, ...rows.map(({ count }) => count));
   return (
     <View className="gap-gap">
       {rows.map(({ label, count, countText }, index) => (

@@ -25,7 +25,7 @@ export function RecentFlareDaysCards() {
         <CountBars
           rows={[
             createTotalsRow('Last 12 months', totals),
-            createTotalsRow('The 12 before', previousTotals),
+            createTotalsRow('The year before', previousTotals),
           ]}
         />
       </Card>

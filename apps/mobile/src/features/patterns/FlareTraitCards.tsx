@@ -50,8 +50,10 @@ export function TypicalFlareCard({ flares }: Props) {
 
 export function JointsCard({ flares }: Props) {
   const frequencies = countFrequencies(flares.map((flare) => flare.joints));
+  const shares = new Map(frequencies.map(({ value, count }) => [value, count / flares.length]));
+  // The square root makes a mark's area proportional to its share.
   const getMarkScale = (joint: Joint) =>
-    MIN_MARK_SCALE + (frequencies.find(({ value }) => value === joint)?.count ?? 0) / flares.length;
+    Math.max(MIN_MARK_SCALE, Math.sqrt(shares.get(joint) ?? 0));
   return (
     <Card title="Where they happen">
       <View className="flex-row flex-wrap items-center gap-x-6 gap-y-2">
@@ -79,7 +81,7 @@ export function TriggersCard({ flares }: Props) {
   }));
   return (
     <Card title="Triggers you logged most">
-      {rows.length > 0 && <CountBars rows={rows} />}
+      {rows.length > 0 && <CountBars rows={rows} fullCount={flares.length} />}
       <Text variant="caption" color="secondary">
         {rows.length > 0
           ? 'These are counts of what you logged. They can’t show what caused a flare.'

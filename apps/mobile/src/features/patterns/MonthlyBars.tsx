@@ -10,7 +10,7 @@ import { useLayoutWidth } from '@/ui/useLayoutWidth';
 
 const MIN_BAR_HEIGHT = 4;
 /** The scale covers at least this many days, so that a single flare day is not a full bar. */
-const MIN_SCALE_DAYS = 7;
+const MIN_SCALE_DAYS = 5;
 const BAR_WIDTH_RATIO = 0.78;
 const LABEL_HEIGHT = 18;
 

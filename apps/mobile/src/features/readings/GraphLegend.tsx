@@ -5,6 +5,7 @@ import { getMarkerPath, type GraphOverlays } from '@/domain/graphOverlays';
 import { formatValue, type Unit } from '@/domain/units';
 import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/theme';
+import { BAND_OPACITY } from './GraphOverlayShapes';
 
 const SYMBOL_SIZE = 14;
 
@@ -45,7 +46,15 @@ export function GraphLegend({ goal, unit, overlays }: Props) {
       )}
       {hasFlares && (
         <LegendItem label="Flare">
-          <Rect x={2} y={1} width={10} height={12} rx={2} fill={palette['danger-tint']} />
+          <Rect
+            x={2}
+            y={1}
+            width={10}
+            height={12}
+            rx={2}
+            fill={palette.severe}
+            fillOpacity={BAND_OPACITY}
+          />
         </LegendItem>
       )}
       {hasChanges && (

@@ -3,6 +3,8 @@ import { type ChangeMarker, getMarkerPath } from '@/domain/graphOverlays';
 import type { PlotArea } from '@/domain/trendGraph';
 import { usePalette } from '@/ui/theme';
 
+export const BAND_OPACITY = 0.35;
+
 interface Props {
   bands: { x: number; width: number }[];
   markers: ChangeMarker[];
@@ -21,7 +23,8 @@ export function GraphOverlayShapes({ bands, markers, selectedMarker, area }: Pro
           y={area.top}
           height={area.bottom - area.top}
           rx={2}
-          fill={palette['danger-tint']}
+          fill={palette.severe}
+          fillOpacity={BAND_OPACITY}
         />
       ))}
       {markers.map(({ x }) => (
