@@ -15,6 +15,7 @@ test('gallery', async ({ phone }) => {
 
   await phone.setOffline(true);
   await phone.pressButton(/3 photos/);
+  await phone.getByRole('button', 'Delete flare').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'gallery-offline');
   await phone.setOffline(false);
   await phone
@@ -54,6 +55,7 @@ test('recording and uploading', async ({ phone }) => {
   await phone.pressButton('Save flare');
   await phone.pressButton(/^Right knee/);
   await phone.getByText('Flare saved').waitFor({ state: 'hidden' });
+  await phone.getByText('3 of 10 added').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'uploads-pending');
 
   await phone.page.route('**/media', (route) =>

@@ -24,14 +24,14 @@ test('paywall', async ({ phone }) => {
 
 test('paywall after expiry', async ({ phone }) => {
   await phone.signIn('expired');
-  await phone.restart('/remission');
+  await phone.pressButton(/^Remission journey/);
   await phone.getByRole('button', 'Subscribe').waitFor();
   await captureScreen(phone, 'paywall-expired');
 });
 
 test('remission without data', async ({ phone }) => {
   await phone.signIn('new');
-  await phone.restart('/remission');
+  await phone.pressButton(/^Remission journey/);
   await phone.pressButton('Start 7-day free trial');
   await phone.pressButton('Confirm purchase');
   await phone.getByRole('status').waitFor();
@@ -45,7 +45,7 @@ test('remission without data', async ({ phone }) => {
 
 test('remission', async ({ phone }) => {
   await phone.signIn('premium');
-  await phone.restart('/remission');
+  await phone.pressButton(/^Remission journey/);
   await phone.getByRole('heading', 'Remission journey').waitFor();
   await captureScreen(phone, 'remission');
 

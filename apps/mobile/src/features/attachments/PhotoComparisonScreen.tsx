@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { formatPhotoInterval } from '@/domain/attachments';
 import { formatDate, formatTime } from '@/domain/dateFormats';
 import { getLocalDate } from '@/domain/dates';
-import type { Attachment } from '@/domain/records';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/runtimeSlice';

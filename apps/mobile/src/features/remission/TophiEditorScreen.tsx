@@ -42,7 +42,7 @@ export function TophiEditorScreen() {
         onSave={(data) => dispatch(saveRecord({ ...reference, data }))}
         deletableRecord={entry && reference}
       >
-        <Card title="How are they now?">
+        <Card title="Any lumps under the skin?">
           <View role="radiogroup" aria-label="Tophi status" className="gap-2">
             {tophiStatusNames.map((name) => (
               <RadioCard
@@ -58,7 +58,7 @@ export function TophiEditorScreen() {
             ))}
           </View>
           <FieldMessage
-            hint="Not sure what a lump is? Ask your doctor to look at it."
+            hint="Not sure what a lump is? Ask your doctor."
             error={status.fieldState.error?.message}
           />
         </Card>
