@@ -73,6 +73,15 @@ test('urgent advice stays in view when the space above the input shrinks', async
   await expect(phone.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
+test('earlier answers are reached by scrolling up', async ({ phone }) => {
+  await openCoach(phone, FREE_QUESTIONS);
+  await phone.getByRole('heading', 'Is beer bad for gout?').hover();
+
+  await phone.page.mouse.wheel(0, -5000);
+
+  await expect(phone.getByRole('heading', 'What is gout?')).toBeInViewport();
+});
+
 test('a retry after a lost response uses one free question', async ({ phone }) => {
   await openCoach(phone);
   await phone.page.route('**/coach', (route) => route.fetch().then(() => route.abort()), {

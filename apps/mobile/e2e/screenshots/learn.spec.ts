@@ -24,6 +24,19 @@ test('learn', async ({ phone }) => {
   await captureScreen(phone, 'lesson-completed');
 });
 
+test('learn with every lesson complete', async ({ phone }) => {
+  // The demo account has completed the first two lessons.
+  await phone.page.route('**/content', async (route) => {
+    const response = await route.fetch();
+    const content = await response.json();
+    await route.fulfill({ response, json: { ...content, lessons: content.lessons.slice(0, 2) } });
+  });
+  await phone.signIn('history');
+  await phone.openTab('Learn');
+  await phone.getByText('Course complete').waitFor();
+  await captureScreen(phone, 'learn-complete');
+});
+
 test('learn before the first download', async ({ phone }) => {
   const pendingRoute = new Promise<Route>(
     (resolve) => void phone.page.route('**/content*', resolve),

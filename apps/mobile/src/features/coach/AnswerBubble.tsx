@@ -36,8 +36,7 @@ export function AnswerBubble({ exchange }: { exchange: CoachExchange }) {
         {lesson && <LessonLink lesson={lesson} />}
         <DisclaimerLine />
       </View>
-      {/* The key closes the sheet when the list recycles this row for another answer. */}
-      {lesson && <SourcesChip key={exchange.id} lesson={lesson} />}
+      {lesson && <SourcesChip lesson={lesson} />}
     </CoachBubble>
   );
 }

@@ -1,16 +1,28 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ActivityIndicator, View } from 'react-native';
 import { splitAdvice } from '@/domain/carePlan';
 import type { CoachTurn } from '@/domain/coach';
-import { Notice } from '@/ui/Notice';
+import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/theme';
 import { AnswerBubble } from './AnswerBubble';
 import { CoachBubble } from './Bubbles';
 import { UnansweredBubble } from './UnansweredBubble';
 
+/** Not a Notice, which would make screen readers announce old advice as the history scrolls. */
 function UrgentAdvice({ advice }: { advice: string }) {
   const { action, explanation } = splitAdvice(advice);
-  return <Notice tone="danger" title={action} message={explanation} />;
+  return (
+    <View accessible role="alert" className="gap-1.5 rounded-card bg-danger-tint p-3.5">
+      <View className="flex-row items-center gap-2">
+        <Icon source={TriangleAlert} color="danger" size={22} />
+        <Text variant="heading" color="danger">
+          {action}
+        </Text>
+      </View>
+      <Text color="danger">{explanation}</Text>
+    </View>
+  );
 }
 
 function SendingBubble() {
@@ -28,12 +40,13 @@ function SendingBubble() {
 interface Props {
   turn: CoachTurn;
   isSending: boolean;
-  onRetry: () => void;
+  onAsk: (question: string) => void;
 }
 
-function ReplyBubble({ turn, isSending, onRetry }: Props) {
+function ReplyBubble({ turn, isSending, onAsk }: Props) {
   if (turn.exchange) return <AnswerBubble exchange={turn.exchange} />;
-  return isSending ? <SendingBubble /> : <UnansweredBubble turn={turn} onRetry={onRetry} />;
+  if (isSending) return <SendingBubble />;
+  return <UnansweredBubble turn={turn} onRetry={() => onAsk(turn.question)} />;
 }
 
 export function CoachReply(props: Props) {

@@ -61,7 +61,12 @@ export function CoachScreen() {
           </TabTitle>
         </View>
         {lastTurn ? (
-          <Conversation turns={turns} isSending={isSending} onAsk={askQuestion} />
+          <Conversation
+            turns={turns}
+            lastTurn={lastTurn}
+            isSending={isSending}
+            onAsk={askQuestion}
+          />
         ) : (
           <CoachIntroduction onAsk={askQuestion} />
         )}

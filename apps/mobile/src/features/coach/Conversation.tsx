@@ -1,82 +1,76 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { FlatList, type LayoutChangeEvent, View } from 'react-native';
 import type { CoachTurn } from '@/domain/coach';
-import { formatDate } from '@/domain/dateFormats';
-import { getLocalDate } from '@/domain/dates';
-import { useAppSelector } from '@/store/hooks';
-import { selectToday } from '@/store/runtimeSlice';
-import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
-import { QuestionBubble } from './Bubbles';
 import { CoachReply } from './CoachReply';
+import { QuestionRow } from './QuestionRow';
 import { SuggestedQuestions } from './SuggestedQuestions';
-import { useScrollAnchor } from './useScrollAnchor';
-
-interface Row {
-  kind: 'question' | 'reply';
-  turn: CoachTurn;
-}
-
-function listRows(turns: CoachTurn[]): Row[] {
-  return turns.flatMap((turn): Row[] => [
-    { kind: 'question', turn },
-    { kind: 'reply', turn },
-  ]);
-}
-
-function QuestionRow({ turn, previousTurn }: { turn: CoachTurn; previousTurn?: CoachTurn }) {
-  const today = useAppSelector(selectToday);
-  const date = getLocalDate(turn.askedAt);
-  const isFirstOfDate = !previousTurn || getLocalDate(previousTurn.askedAt) !== date;
-  return (
-    <View className="gap-2 pt-gap">
-      {isFirstOfDate && (
-        <Text variant="label" color="secondary" className="text-center">
-          {date === today ? 'Today' : formatDate(date, today)}
-        </Text>
-      )}
-      <QuestionBubble question={turn.question} />
-    </View>
-  );
-}
 
 interface Props {
-  /** At least one. */
+  /** Oldest first, ending with `lastTurn`. */
   turns: CoachTurn[];
+  lastTurn: CoachTurn;
   isSending: boolean;
   onAsk: (question: string) => void;
 }
 
-export function Conversation({ turns, isSending, onAsk }: Props) {
-  const rows = useMemo(() => listRows(turns), [turns]);
-  const lastTurn = turns.at(-1);
+/**
+ * An inverted list whose header is the last turn. The position of that turn is then exact,
+ * whereas in an ordinary virtualized list it depends on the estimated heights of earlier rows.
+ */
+export function Conversation({ turns, lastTurn, isSending, onAsk }: Props) {
+  const listRef = useRef<FlatList<CoachTurn>>(null);
+  const heightsRef = useRef({ viewport: 0, question: 0, reply: 0 });
+  const earlierTurns = useMemo(() => turns.slice(0, -1).reverse(), [turns]);
 
-  // A reply can be taller than the screen, so the list shows the start of the last turn and not
-  // its end. Urgent advice goes to the very top, where a long question cannot push it out of view.
-  const targetIndex = rows.length - (lastTurn?.urgentAdvice ? 1 : 2);
-  const anchorProps = useScrollAnchor<Row>(targetIndex, lastTurn);
+  // A reply can be taller than the viewport, so its start is shown and not its end. Urgent advice
+  // takes priority over the question, which could otherwise push it out of view.
+  const scrollToLastTurn = useCallback(() => {
+    const { viewport, question, reply } = heightsRef.current;
+    const requiredHeight = lastTurn.urgentAdvice === null ? question + reply : reply;
+    listRef.current?.scrollToOffset({
+      offset: Math.max(0, requiredHeight - viewport),
+      animated: false,
+    });
+  }, [lastTurn]);
+  useEffect(scrollToLastTurn, [scrollToLastTurn]);
+
+  function updateHeight(name: keyof typeof heightsRef.current, event: LayoutChangeEvent): void {
+    heightsRef.current[name] = event.nativeEvent.layout.height;
+    scrollToLastTurn();
+  }
 
   return (
     <View className="flex-1 border-y border-border">
-      <FlashList
-        {...anchorProps}
-        data={rows}
-        keyExtractor={({ kind, turn }) => `${turn.id}/${kind}`}
-        getItemType={({ kind }) => kind}
+      <FlatList
+        ref={listRef}
+        inverted
+        data={earlierTurns}
+        initialNumToRender={3}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom: spacing.gap }}
-        ListFooterComponent={<SuggestedQuestions turns={turns} onAsk={onAsk} />}
-        renderItem={({ item: { kind, turn }, index }) =>
-          kind === 'question' ? (
-            <QuestionRow turn={turn} previousTurn={rows[index - 1]?.turn} />
-          ) : (
-            <CoachReply
-              turn={turn}
-              isSending={isSending && turn === lastTurn}
-              onRetry={() => onAsk(turn.question)}
-            />
-          )
+        contentContainerStyle={{
+          flexGrow: 1,
+          justifyContent: 'flex-end',
+          paddingHorizontal: spacing.screen,
+        }}
+        onLayout={(event) => updateHeight('viewport', event)}
+        renderItem={({ item: turn, index }) => (
+          <View>
+            <QuestionRow turn={turn} previousTurn={earlierTurns[index + 1]} />
+            <CoachReply turn={turn} isSending={false} onAsk={onAsk} />
+          </View>
+        )}
+        ListHeaderComponent={
+          <View>
+            <View onLayout={(event) => updateHeight('question', event)}>
+              <QuestionRow turn={lastTurn} previousTurn={earlierTurns[0]} />
+            </View>
+            <View className="pb-gap" onLayout={(event) => updateHeight('reply', event)}>
+              <CoachReply turn={lastTurn} isSending={isSending} onAsk={onAsk} />
+              <SuggestedQuestions turns={turns} onAsk={onAsk} />
+            </View>
+          </View>
         }
       />
     </View>

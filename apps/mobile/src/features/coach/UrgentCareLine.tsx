@@ -6,7 +6,7 @@ import { Text } from '@/ui/Text';
 export function UrgentCareLine({ isOnline }: { isOnline: boolean }) {
   return (
     // At large text sizes it scrolls, so that the conversation and the input keep their space.
-    <ScrollView className="max-h-[45%] grow-0 bg-warning-tint" keyboardShouldPersistTaps="handled">
+    <ScrollView className="max-h-[52%] grow-0 bg-warning-tint" keyboardShouldPersistTaps="handled">
       <Pressable
         role="link"
         onPress={() => router.navigate('/care-plan')}
@@ -14,12 +14,12 @@ export function UrgentCareLine({ isOnline }: { isOnline: boolean }) {
       >
         {!isOnline && (
           <Text variant="bodyStrong" color="warning">
-            You’re offline. The coach needs a connection.
+            Offline. The coach needs a connection.
           </Text>
         )}
         <Text variant="caption" color="warning">
           {
-            'For a fever or a new rash, seek urgent care. For chest pain, trouble breathing or too much medicine, call your local emergency number. '
+            'Fever or a new rash: seek urgent care. Chest pain, trouble breathing or an overdose: call your local emergency number. '
           }
           <Text variant="caption" color="warning" className="underline">
             Open the care plan

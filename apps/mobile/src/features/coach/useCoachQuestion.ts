@@ -1,13 +1,19 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
-import { shouldOpenPaywall } from '@/domain/coach';
+import { type CoachTurn, shouldOpenPaywall } from '@/domain/coach';
 import { openPaywall } from '@/features/premium/openPaywall';
 import { useAction } from '@/features/shell/useAction';
 import { selectCoachTurns } from '@/store/coachSlice';
 import { askCoach } from '@/store/coachThunks';
 import { selectHasPremium } from '@/store/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+function announceReply({ urgentAdvice, exchange }: CoachTurn): void {
+  AccessibilityInfo.announceForAccessibility(
+    urgentAdvice ?? exchange?.answer ?? 'Not answered yet',
+  );
+}
 
 /** Sends questions, opens the Paywall at the limit, and resends the blocked one after a purchase. */
 export function useCoachQuestion(): {
@@ -26,9 +32,7 @@ export function useCoachQuestion(): {
     // The user may have opened the care plan while waiting.
     if (!navigation.isFocused()) return;
     if (shouldOpenPaywall(turn)) openPaywall('coach');
-    // The notice of urgent advice announces itself, and must not be interrupted.
-    else if (turn.urgentAdvice === null)
-      AccessibilityInfo.announceForAccessibility(turn.exchange?.answer ?? 'Not answered yet');
+    else announceReply(turn);
   });
 
   const resendBlockedQuestion = useEffectEvent(() => {
