@@ -5,15 +5,8 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy import exc
 
-from evenstep.database import FairQueuePool
+from evenstep.connection_pool import FairQueuePool
 from tests.support.concurrency import wait_until
-
-
-def has_waiting_thread(pool):
-    if pool.checkout_lock.acquire(blocking=False):
-        pool.checkout_lock.release()
-        return False
-    return True
 
 
 def test_new_checkout_does_not_overtake_waiting_thread():
@@ -27,7 +20,7 @@ def test_new_checkout_does_not_overtake_waiting_thread():
 
     held_connection = pool.connect()
     Thread(target=use_connection, args=["waiting"]).start()
-    wait_until(lambda: has_waiting_thread(pool))
+    wait_until(lambda: pool.waiters)
 
     held_connection.close()
     use_connection("new")

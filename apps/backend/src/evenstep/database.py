@@ -1,14 +1,14 @@
 from datetime import datetime
 from pathlib import Path
-from threading import RLock
 
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Double, MetaData, Text, exc, make_url
+from sqlalchemy import URL, DateTime, Double, MetaData, Text, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, registry
-from sqlalchemy.pool import ConnectionPoolEntry, QueuePool
+
+from evenstep.connection_pool import FairQueuePool
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 
@@ -31,20 +31,6 @@ class Base(DeclarativeBase):
             list[str]: ARRAY(Text),
         },
     )
-
-
-class FairQueuePool(QueuePool):
-    """Serves waiting threads in turn. QueuePool lets new arrivals starve them under load."""
-
-    checkout_lock = RLock()
-
-    def _do_get(self) -> ConnectionPoolEntry:
-        if not self.checkout_lock.acquire(timeout=self.timeout()):
-            raise exc.TimeoutError(f"No pooled connection within {self.timeout()} seconds")
-        try:
-            return super()._do_get()
-        finally:
-            self.checkout_lock.release()
 
 
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
