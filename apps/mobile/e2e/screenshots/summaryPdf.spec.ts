@@ -93,6 +93,7 @@ test('the demo account’s questions are on page one', async ({ phone }) => {
 
 test('none of 300 readings is lost at a page break', async ({ phone }) => {
   await seedDenseYear(await signInWithTrial(phone));
+  await phone.getByText(/Dr\. Patel$/).waitFor();
   await phone.page.goto('/profile-editor');
   await phone.getByRole('radio', 'µmol/L').click();
   await phone.getByRole('textbox', /goal/i).fill('360');

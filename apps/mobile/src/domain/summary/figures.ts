@@ -29,7 +29,7 @@ function describeLatestUric({ uricReadings: [latest], profile }: SummaryInput): 
 
 function describeGoal({ profile: { uricGoal, uricUnit } }: SummaryInput): FigureContent {
   if (uricGoal === null) return { value: '—', detail: 'Not set yet' };
-  return { value: formatMeasurement(uricGoal, uricUnit), detail: 'Met at or below this value' };
+  return { value: formatMeasurement(uricGoal, uricUnit), detail: 'Aiming for this or lower' };
 }
 
 function describeFlares({ flares, period, nowMs }: SummaryInput): FigureContent {

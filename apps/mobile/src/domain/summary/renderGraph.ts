@@ -96,7 +96,7 @@ function renderChangeList(changes: MedicationChange[]): Markup {
   const omissionText = `For ${formatCount(omittedCount, 'earlier change')}, see “Medicines taken”.`;
   const items = changes
     .slice(omittedCount)
-    .map(({ date, description }) => html`<li>${formatDateWithYear(date)} · ${description}</li>`);
+    .map(({ date, description }) => html`<li>${description} · ${formatDateWithYear(date)}</li>`);
   return html`<ol class="changes" start="${omittedCount + 1}">
       ${items}
     </ol>

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pill from 'lucide-react-native/icons/pill';
+import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { capitalizeText } from '@/domain/text';
 import { DeleteRecordButton } from '@/features/editor/DeleteRecordButton';
@@ -13,6 +14,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { closeScreen, Header } from '@/ui/Header';
 import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
 import { NumberedList } from '@/ui/NumberedList';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -25,21 +27,14 @@ export function AppointmentDetailScreen() {
 
   if (!appointment) return <NotFoundScreen noun="appointment" />;
   const { questions, medications, notes } = appointment;
+  const openEditor = () => router.navigate(`/appointment-editor?id=${id}`);
 
   return (
     <Screen
       header={
         <Header
           title="Appointment"
-          action={
-            <Button
-              variant="plain"
-              size="small"
-              icon={Pencil}
-              label="Edit"
-              onPress={() => router.navigate(`/appointment-editor?id=${id}`)}
-            />
-          }
+          action={<IconButton variant="tinted" icon={Pencil} label="Edit" onPress={openEditor} />}
         />
       }
       footer={
@@ -55,7 +50,13 @@ export function AppointmentDetailScreen() {
       <Card title="My questions">
         <NumberedList items={questions} />
         {questions.length === 0 && (
-          <Text color="secondary">None yet. Tap Edit to add one when it comes to mind.</Text>
+          <Button
+            variant="secondary"
+            size="small"
+            icon={Plus}
+            label="Add questions"
+            onPress={openEditor}
+          />
         )}
       </Card>
       {medications.length > 0 && (

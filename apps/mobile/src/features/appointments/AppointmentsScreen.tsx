@@ -16,6 +16,7 @@ import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
+import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { SectionListScreen } from '@/ui/SectionListScreen';
@@ -75,14 +76,7 @@ export function AppointmentsScreen() {
         <Header
           title="Appointments"
           action={
-            <Button
-              variant="plain"
-              size="small"
-              icon={Plus}
-              label="Add"
-              accessibilityLabel="Add appointment"
-              onPress={openEditor}
-            />
+            <IconButton variant="tinted" icon={Plus} label="Add appointment" onPress={openEditor} />
           }
         />
       }

@@ -10,6 +10,7 @@ import { selectMedications } from '@/store/visitSelectors';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
+import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { SectionListScreen } from '@/ui/SectionListScreen';
 import { Text } from '@/ui/Text';
@@ -45,12 +46,10 @@ export function MedicinesScreen() {
         <Header
           title="Medicines"
           action={
-            <Button
-              variant="plain"
-              size="small"
+            <IconButton
+              variant="tinted"
               icon={Plus}
-              label="Add"
-              accessibilityLabel="Add medicine"
+              label="Add medicine"
               onPress={openMedicineEditor}
             />
           }
