@@ -29,8 +29,8 @@
     Aim for healthy, balanced meals. No special gout diet has been proven to work. Build most meals
     around vegetables, beans, grains and low-fat dairy, with some whole fruit. Keep servings of meat
     and seafood modest, and cut back on alcohol and sugary drinks. Make water your usual drink. You
-    don't need to eat perfectly. Food has only a small effect on uric acid, so it works alongside
-    medicine and often can't replace it.
+    don’t need to eat perfectly. Food has only a small effect on uric acid, so it works alongside
+    medicine and often can’t replace it.
   lessonId: what-diet-can-and-cannot-do
 
 - id: foods-to-limit
@@ -60,7 +60,7 @@
   answer: >-
     The main things to limit are alcohol, sugary drinks, heavy meals, and large amounts of meat or
     seafood. That list comes from European guidelines. US guidance is similar, and names alcohol,
-    purines and high-fructose corn syrup. You don't need a long list of banned foods, and you don't
+    purines and high-fructose corn syrup. You don’t need a long list of banned foods, and you don’t
     need to cut out vegetables or beans. Start with the one or two changes that you can keep up.
   lessonId: what-diet-can-and-cannot-do
 
@@ -89,9 +89,10 @@
     - drug free
   answer: >-
     For many people, diet alone is not enough. In one trial, eight weeks of a healthy diet lowered
-    uric acid by 0.25 mg/dL on average, and by about 0.7 in those who started highest. Someone who
-    starts at 9 would still be above 8, and crystals can form above about 6.8. Eating well is still
-    worth it. Ask your doctor how far you are from your goal. Needing medicine is no failure.
+    uric acid by 0.25 mg/dL on average, and by about 0.7 in those who started at 8 or above. A fall
+    of that size would leave a level of 9 above 8, and crystals can form above about 6.8. Eating
+    well is still worth it. Ask your doctor how far you are from your goal. Needing medicine is no
+    failure.
   lessonId: what-diet-can-and-cannot-do
 
 - id: lower-uric-acid-naturally
@@ -132,10 +133,11 @@
     - diet not working
     - careful
   answer: >-
-    Because food is only a small part of the picture. In a study of 16,760 adults, overall diet explained
-    less than 1% of the differences in uric acid between people. Common gene variants explained about
-    24%. Even a good diet lowers the level only a little, which may leave it high enough for crystals
-    to form. You have not failed. Ask your doctor for a uric acid test and a talk about treatment.
+    Food is only a small part of the picture. In a study of 16,760 adults without gout, overall diet
+    explained less than 1% of the differences in uric acid between people. Common gene variants
+    explained about 24%. Even a good diet lowers the level only a little, which may leave it high
+    enough for crystals to form. You have not failed. Ask your doctor for a uric acid test and a
+    talk about treatment.
   lessonId: what-diet-can-and-cannot-do
 
 - id: how-soon-food-acts
@@ -167,7 +169,7 @@
   answer: >-
     Studies point to the next day or two. In people with gout, flares were more likely within a day
     of drinking alcohol. They were also more likely after two days of eating a lot of purines. These
-    are links, and they can't prove that one meal caused your flare. When you log a flare, note what
+    are links, and they can’t prove that one meal caused your flare. When you log a flare, note what
     you ate and drank in the two days before, and look for patterns over time.
   lessonId: what-diet-can-and-cannot-do
 
@@ -186,11 +188,11 @@
     - alkaline diet
     - anti-inflammatory diet
   answer: >-
-    The DASH diet helps a little. It is rich in fruit, vegetables and low-fat dairy. In a trial of
-    327 adults, it lowered uric acid by 0.25 mg/dL on average, and by about 0.7 in those who started
-    highest. I don't have trial results for the Mediterranean diet or other named plans. NICE, the
-    guidance body for England, found too little evidence for any special gout diet, and advises healthy,
-    balanced eating.
+    The DASH diet, which is rich in fruit, vegetables and low-fat dairy, can lower uric acid a
+    little. In a blood pressure trial of 327 adults, it lowered the level by 0.25 mg/dL on average,
+    and by about 0.7 in those who started at 8 or above. I don’t have trial results for the
+    Mediterranean diet or other named plans. NICE, which writes UK guidelines, found too little
+    evidence for any special gout diet, and advises healthy, balanced eating.
   lessonId: what-diet-can-and-cannot-do
 
 - id: meal-ideas
@@ -238,11 +240,11 @@
     - liters
     - hydrated
   answer: >-
-    Drink enough to avoid getting dehydrated, which is a possible trigger for flares. I don't have
-    a set daily amount, so ask your doctor what is right for you. Make water your usual drink, and
+    Drink enough to avoid getting dehydrated, which is a possible trigger for flares. I don’t have a
+    set daily amount, so ask your doctor what is right for you. Make water your usual drink, and
     take extra care in hot weather or when you are ill. If a doctor has told you to limit fluids,
-    follow that advice. Water is a good habit, but it doesn't take the place of treatment that lowers
-    uric acid.
+    follow that advice. Water is a good habit, but it doesn’t take the place of treatment that
+    lowers uric acid.
   lessonId: what-diet-can-and-cannot-do
 
 - id: eating-out
@@ -266,7 +268,7 @@
     Go easy on the mix of a very large meal, lots of meat or seafood, and several drinks. Each of
     those is a possible trigger. You could choose the one treat that you would enjoy most, keep the
     serving modest, and fill the rest of your plate with vegetables. Have water with the meal. You
-    don't need to eat perfectly, and a flare afterward doesn't prove that the meal caused it.
+    don’t need to eat perfectly, and a flare afterward doesn’t prove that the meal caused it.
   lessonId: what-diet-can-and-cannot-do
 
 - id: fatty-and-fast-food
@@ -289,7 +291,7 @@
   answer: >-
     A very large, fatty meal is a possible trigger, and European guidelines advise avoiding heavy
     meals. Fast food also tends to come with a lot of meat and a sugary drink, which are both worth
-    limiting. You don't need to ban any one dish. Try a smaller serving, add some vegetables, and
+    limiting. You don’t need to ban any one dish. Try a smaller serving, add some vegetables, and
     have water with it. Balanced eating most of the time is what counts.
   lessonId: what-diet-can-and-cannot-do
 
@@ -307,11 +309,11 @@
     - purine limit
     - purine chart
   answer: >-
-    You don't need to count purines. The American College of Rheumatology suggests limiting them,
-    while NICE, in England, found too little evidence for any special diet. Flares are more likely
-    after two days of eating a lot of purines, so it makes sense to keep servings of meat and seafood
-    modest. Beyond that, balanced eating is enough. Diet lowers uric acid only a little, so it often
-    can't replace medicine.
+    You don’t need to count purines. The American College of Rheumatology suggests limiting them,
+    while NICE, in the UK, found too little evidence for any special diet. One study linked flares
+    to two days of eating a lot of purines, so it makes sense to keep servings of meat and seafood
+    modest. Beyond that, aim for balanced meals. Diet lowers uric acid only a little, so it often
+    can’t replace medicine.
   lessonId: what-diet-can-and-cannot-do
 
 - id: salt-and-spices
@@ -332,10 +334,10 @@
     - msg
     - seasoning
   answer: >-
-    The guideline advice in my library doesn't name salt, spices or seasonings as things to limit
-    for gout. It focuses on alcohol, sugary drinks, heavy meals, and large amounts of meat or seafood.
-    So with a dish like curry, look at the size of the meal and how much meat is in it. If you have
-    been told to cut salt for another condition, follow that advice.
+    Salt, spices and seasonings are not among the usual things to limit for gout. Standard advice
+    focuses on alcohol, sugary drinks, heavy meals, and large amounts of meat or seafood. So with a
+    dish like curry, look at the size of the meal and how much meat is in it. If you have been told
+    to cut salt for another condition, follow that advice.
   lessonId: what-diet-can-and-cannot-do
 
 - id: eating-during-flare
@@ -375,10 +377,11 @@
     - animal purines
     - plant purines
   answer: >-
-    Foods rich in purines include organ meats such as liver and kidney, game, gravy, sardines, herring,
-    anchovies, mackerel, mussels and scallops. Some plants have them too, such as spinach, asparagus,
-    mushrooms and beans. The source matters. Purines from animals have a much stronger link to gout
-    than those from plants. So keep meat and seafood to smaller servings, and keep eating your vegetables.
+    Foods rich in purines include organ meats such as liver and kidney, along with sardines, herring
+    and mussels. Anchovies, scallops, bacon and turkey are fairly high. Some plants have them too,
+    such as spinach, asparagus, mushrooms and beans. The source matters. Purines from animals have a
+    much stronger link to gout than those from plants. So keep meat and seafood to smaller servings,
+    and keep eating your vegetables.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: red-meat
@@ -402,10 +405,11 @@
     - lamb
     - mutton
   answer: >-
-    Yes, but smaller servings, less often, are wise. In a large study, men who ate the most meat were
-    about 40% more likely to get gout. In people who have gout, the odds of a flare more than doubled
-    after two days high in animal purines. European guidelines advise against large amounts, but don't
-    ask you to give it up. Try swapping some beef or lamb for beans, eggs or low-fat dairy.
+    Yes, but smaller servings, less often, are wise. In a large study, men who ate the most meat
+    were about 40% more likely to get gout. In people who have gout, the odds of a flare more than
+    doubled after two days high in animal purines. European guidelines advise against large amounts,
+    but don’t ask you to give it up. Try swapping some beef or lamb for beans, eggs or low-fat
+    dairy.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: pork-and-bacon
@@ -426,10 +430,10 @@
     - hot dog
     - salami
   answer: >-
-    Treat them like other red meat, and keep servings small. Pork is tied to gout, and bacon appears
-    on lists of foods rich in purines. Count ham, sausage and deli meats toward your meat for the
-    day too. European guidelines advise against large amounts of meat, but they don't ask you to give
-    it up. Eggs or beans make an easy swap at breakfast.
+    Treat them like other red meat, and keep servings small. Pork is tied to gout, and bacon is
+    fairly high in purines. Count ham, sausage and deli meats toward your meat for the day too.
+    European guidelines advise against large amounts of meat, but they don’t ask you to give it up.
+    Eggs or beans make an easy swap at breakfast.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: organ-meat-and-game
@@ -451,9 +455,10 @@
     - sweetbreads
   answer: >-
     They are a good place to start cutting back. Organ meats such as liver, kidney and sweetbreads
-    are rich in purines, and so are dishes made from them. Game, such as venison, is tied to gout
-    too. In people with gout, the odds of a flare more than doubled after two days high in purines
-    from animals. If you enjoy these foods, keep them to a small, rare treat.
+    are rich in purines, and so are dishes made from them. Game birds are fairly high in purines,
+    and venison counts as red meat. In people with gout, the odds of a flare more than doubled after
+    two days high in purines from animals. If you enjoy these foods, keep them to a small, rare
+    treat.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: chicken-and-turkey
@@ -473,9 +478,9 @@
     - duck
   answer: >-
     Yes, in modest servings, but poultry is not a free pass. In a large study in Singapore, people
-    who ate the most poultry had a 27% higher risk of gout. Turkey also appears on lists of foods
-    rich in purines. That shows a link, not proof of cause. Serving size counts with every kind of
-    meat, so get some of your protein from beans, eggs or low-fat dairy.
+    who ate the most poultry had a 27% higher risk of gout. That shows a link, not proof of cause.
+    Turkey is also fairly high in purines. Serving size counts with every kind of meat, so get some
+    of your protein from beans, eggs or low-fat dairy.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: gravy-and-broth
@@ -494,10 +499,10 @@
     - soup
     - bouillon
   answer: >-
-    Gravy appears on lists of foods rich in purines, so go easy on it. I don't have figures for bone
-    broth or stock. Since they are made from meat, it is sensible to count them with your other meat.
-    Purines from animals have a much stronger link to gout than those from plants. A soup made with
-    vegetables or beans is an easy swap.
+    It is sensible to count gravy, stock and bone broth with the rest of your meat, since that is
+    what they are made from. I don’t have separate figures for them, but purines from animals have a
+    much stronger link to gout than those from plants. Keep servings modest, or swap in a soup made
+    with vegetables or beans.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: fish
@@ -522,10 +527,10 @@
     - sushi
     - trout
   answer: >-
-    Yes, in modest servings. Sardines, herring, anchovies and mackerel are rich in purines, and salmon,
-    trout and haddock are fairly high. I don't have figures for every fish. In one large study, men
+    Yes, in modest servings. Sardines and herring are very high in purines, while anchovies, salmon,
+    trout and haddock are fairly high. I don’t have figures for every fish. In one large study, men
     who ate the most seafood had about a 50% higher risk of gout. European guidelines advise against
-    large amounts, but don't ask you to give it up. If you eat fish for your heart, ask your doctor
+    large amounts, but don’t ask you to give it up. If you eat fish for your heart, ask your doctor
     how to balance the two.
   lessonId: meat-seafood-vegetables-and-dairy
 
@@ -545,10 +550,10 @@
     - kippers
     - oily fish
   answer: >-
-    They are among the foods most worth limiting. Sardines, anchovies, herring and mackerel are all
-    rich in purines. In people with gout, the odds of a flare more than doubled after two days high
-    in purines from animals. That is a link, and it doesn't mean that one serving will cause a flare.
-    Smaller servings, less often, are a fair aim.
+    They are among the foods most worth limiting. Sardines and herring are very high in purines, and
+    anchovies are fairly high. In people with gout, the odds of a flare more than doubled after two
+    days high in purines from animals. That is a link, and it doesn’t mean that one serving will
+    cause a flare. Smaller servings, less often, are a fair aim.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: shellfish
@@ -570,10 +575,10 @@
     - mussels
     - scallops
   answer: >-
-    Keep shellfish to smaller servings, less often. As a group, shellfish such as shrimp, crab and
-    lobster is tied to gout. Mussels and scallops are rich in purines. In one large study, men who
-    ate the most seafood had about a 50% higher risk of gout. European guidelines advise against large
-    amounts, but they don't ask you to give it up.
+    Keep shellfish to smaller servings, less often. Shrimp, crab and lobster all count as seafood,
+    which is linked to gout. Mussels are very high in purines, and scallops are fairly high. In one
+    large study, men who ate the most seafood had about a 50% higher risk of gout. European
+    guidelines advise against large amounts, but they don’t ask you to give it up.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: vegetables
@@ -646,9 +651,9 @@
     - soy milk
   answer: >-
     Yes, there is no need to avoid them. In a large study in Singapore, people who ate the most soy
-    foods had a slightly lower risk of getting gout. That is a link, so it doesn't show that soy is
-    a treatment. Purines from plants have a much weaker tie to flares than those from meat and seafood.
-    Tofu is a reasonable swap for meat.
+    foods had a slightly lower risk of getting gout. That is a link, so it doesn’t show that soy is
+    a treatment. Purines from plants have a much weaker tie to flares than those from meat and
+    seafood. Tofu is a reasonable swap for meat.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: eggs
@@ -664,7 +669,7 @@
     - egg yolk
     - omelet
   answer: >-
-    Yes, you don't need to avoid eggs because of gout. In a large study in Singapore, protein from
+    Yes, you don’t need to avoid eggs because of gout. In a large study in Singapore, protein from
     eggs showed no link to getting gout, while poultry and seafood did. That makes eggs a handy swap
     for bacon or other meat. If you have been given advice about eggs for another health problem,
     follow that, or ask your doctor how to fit the two together.
@@ -690,8 +695,8 @@
   answer: >-
     Low-fat dairy is a good choice. In a study of 47,150 men, those who had the most dairy were 44%
     less likely to get gout. European guidelines encourage the low-fat kinds, such as skim milk and
-    low-fat yogurt. I don't have separate results for cheese, butter or cream. The study shows a link,
-    so think of dairy as part of a balanced diet and not as a treatment.
+    low-fat yogurt. I don’t have separate results for cheese, butter or cream. The study shows a
+    link, so think of dairy as part of a balanced diet and not as a treatment.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: nuts-and-seeds
@@ -711,10 +716,9 @@
     - cashews
     - seeds
   answer: >-
-    Yes, you don't need to avoid them. Nuts don't seem to raise the risk of getting gout. In a large
-    study in Singapore, protein from nuts and seeds showed no link to it. In general, purines from
-    plants have a much weaker tie to flares than those from meat and seafood. A handful of nuts can
-    be part of a balanced diet.
+    Yes, you don’t need to avoid them. In a large study in Singapore, protein from nuts and seeds
+    showed no link to getting gout. In general, purines from plants have a much weaker tie to flares
+    than those from meat and seafood. A handful of nuts can be part of a balanced diet.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: grains-and-starches
@@ -737,10 +741,10 @@
     - cereal
     - potatoes
   answer: >-
-    Yes, they can be part of balanced meals. Oats don't seem to raise the risk of gout. In a large
-    study in Singapore, protein from grains showed no link to it. I don't have results for every starchy
-    food, but plant foods in general have a much weaker tie to flares than meat and seafood. Look
-    first at the size of the meat serving that goes with them.
+    Yes, they can be part of balanced meals. In a large study in Singapore, protein from grains
+    showed no link to getting gout. I don’t have results for every starchy food, but purines from
+    plants have a much weaker tie to flares than those from meat and seafood. Look first at the size
+    of the meat serving that goes with them.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: tomatoes
@@ -757,7 +761,7 @@
     - ketchup
     - nightshades
   answer: >-
-    That hasn't been shown. Some people name tomatoes as a trigger, and one study linked them to a
+    That hasn’t been shown. Some people name tomatoes as a trigger, and one study linked them to a
     tiny rise in uric acid. But it could not show that they set off flares. There is no general need
     to cut out vegetables for gout. If you notice a pattern in your own flares, note it in your log
     and talk it over with your doctor.
@@ -781,11 +785,11 @@
     - creatine
     - collagen
   answer: >-
-    The source of protein seems to matter more than the amount. Meat and seafood are linked to gout,
-    while dairy, eggs, soy and beans are not. One large study found no link with total protein. Another
-    did, mainly through poultry and seafood. Those studies were about food, so they can't tell us
-    about protein powders, creatine or collagen. Show the label to your doctor or pharmacist first,
-    above all if you have kidney disease.
+    The source of protein seems to matter more than the amount. Meat and seafood are linked to a
+    higher risk of gout, while dairy, eggs, soy and beans are not. One large study found no link
+    with total protein. Another did, mainly through poultry and seafood. Those studies were about
+    food, so they can’t tell us about protein powders, creatine or collagen. Show the label to your
+    doctor or pharmacist first, above all if you have kidney disease.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: vegetarian-diet
@@ -802,10 +806,10 @@
     - plant-based
     - meat-free
   answer: >-
-    Eating less meat and seafood may help, but you don't have to give them up. Purines from animals
-    have a much stronger link to flares than those from plants. Beans, soy and dairy are linked to
-    a lower risk of getting gout. These are links, not proof, and no way of eating can promise an
-    end to flares. Ask your doctor whether you also need medicine to lower uric acid.
+    Eating less meat and seafood may help, but you don’t have to give them up. Purines from animals
+    have a much stronger link to flares than those from plants. Beans, soy and dairy are linked to a
+    lower risk of getting gout. These are links, not proof, and no way of eating can promise an end
+    to flares. Ask your doctor whether you also need medicine to lower uric acid.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: alcohol
@@ -887,9 +891,9 @@
     - port
   answer: >-
     Wine is not a risk-free choice once you have gout. One long study found no link between moderate
-    wine drinking and getting gout, which is where its good name comes from. But in a study of people
-    who already had gout, wine was linked to flares, just as beer and spirits were. The more people
-    drank in a day, the higher the risk. If you drink it, keep the amount small.
+    wine drinking and getting gout. However, in a study of people who already had gout, wine was
+    linked to flares, just as beer and spirits were. The more people drank in a day, the higher the
+    risk. If you drink it, keep the amount small.
   lessonId: alcohol-and-sweet-drinks
 
 - id: spirits
@@ -936,10 +940,10 @@
     - hard cider
     - hard seltzer
   answer: >-
-    No kind has been shown to be safe. Beer has the strongest link to getting gout in the first place.
-    But in people who already have it, wine, beer and spirits were all linked to flares. I don't have
-    separate results for hard cider or seltzer. The risk grew with the number of drinks in a day,
-    so drinking less is a better plan than switching drinks.
+    No kind has been shown to be safe. Beer has the strongest link to getting gout in the first
+    place. But in people who already have it, wine, beer and spirits were all linked to flares. I
+    don’t have separate results for hard cider or seltzer. The risk grew with the number of drinks
+    in a day, so drinking less is a better plan than switching drinks.
   lessonId: alcohol-and-sweet-drinks
 
 - id: alcohol-free-beer
@@ -956,10 +960,10 @@
     - zero alcohol
     - na beer
   answer: >-
-    I can't say for sure, because the study results in my library don't cover alcohol-free beer. They
-    do show that the more alcohol people drink in a day, the more likely a flare is, so cutting alcohol
-    is a useful step. Check the label for added sugar. Sparkling water is another easy swap. If you
-    try it, note any flares in your log and share them with your doctor.
+    I can’t say for sure, because the findings on beer and gout are about regular beer. More alcohol
+    in a day is linked to a higher chance of a flare, so cutting alcohol is a useful step. Check the
+    label for added sugar. Sparkling water is another easy swap. If you try it, note any flares in
+    your log and share them with your doctor.
   lessonId: alcohol-and-sweet-drinks
 
 - id: alcohol-with-allopurinol
@@ -982,11 +986,11 @@
     - drink on medicine
     - mix
   answer: >-
-    Ask your doctor what amount, if any, is okay for you. Don't count on allopurinol to cancel out
-    the risk from drinking, and know that it makes some people sleepy. Don't skip your daily medicine
-    in order to drink. A rash or signs of an allergy are different: stop it and get medical help at
-    once. If you also use ibuprofen or naproxen, three or more drinks a day raise the risk of stomach
-    bleeding.
+    Ask your doctor what amount, if any, is okay for you. Don’t count on allopurinol to cancel out
+    the risk from drinking, and know that it makes some people sleepy. A drink is no reason to skip
+    your daily medicine, but a rash or signs of an allergy are. In that case, stop it and get
+    medical help at once. If you also use ibuprofen or naproxen, three or more drinks a day raise
+    the risk of stomach bleeding.
   lessonId: alcohol-and-sweet-drinks
 
 - id: sugary-drinks
@@ -1031,8 +1035,8 @@
   answer: >-
     For gout, it looks like a better choice than regular soda. In a study of 46,393 men, sugary soft
     drinks were linked to getting gout, while diet soft drinks showed no link. That study looked at
-    drinks, so it can't tell us about each sweetener. Swapping regular soda for a diet version is
-    a reasonable step. Plain or sparkling water works too.
+    drinks, so it can’t tell us about each sweetener. Swapping regular soda for a diet version is a
+    reasonable step. Plain or sparkling water works too.
   lessonId: alcohol-and-sweet-drinks
 
 - id: sugar-and-sweets
@@ -1056,10 +1060,10 @@
     - honey
     - ice cream
   answer: >-
-    The clearest link is with sugary drinks, which often contain a sugar called fructose. US guidance
-    suggests limiting high-fructose corn syrup, so look for it on the labels of candy and desserts
-    too. I don't have separate results for chocolate, honey or ice cream. You don't need to ban every
-    treat. Cut back on sweet drinks first, and keep other sweets to small servings.
+    The clearest link is with sugary drinks, which often contain a sugar called fructose. US
+    guidance suggests limiting high-fructose corn syrup, so look for it on the labels of candy and
+    desserts too. I don’t have separate results for chocolate, honey or ice cream. You don’t need to
+    ban every treat. Cut back on sweet drinks first, and keep other sweets to small servings.
   lessonId: alcohol-and-sweet-drinks
 
 - id: fruit
@@ -1084,9 +1088,9 @@
     - pineapple
   answer: >-
     Yes, whole fruit can be part of balanced meals. The evidence is a little mixed. One large study
-    linked fruit juice and high-fructose fruit to getting gout. But in a trial, a diet rich in fruit,
-    vegetables and low-fat dairy lowered uric acid a little. I don't have results for each kind. A
-    fair middle path is to cut back on juice and keep eating whole fruit.
+    linked fruit juice and high-fructose fruit to getting gout. But in a trial, a diet rich in
+    fruit, vegetables and low-fat dairy lowered uric acid a little. I don’t have results for each
+    kind. A fair middle path is to cut back on juice and keep eating whole fruit.
   lessonId: alcohol-and-sweet-drinks
 
 - id: fruit-juice
@@ -1150,11 +1154,11 @@
     - cherry extract
     - montmorency
   answer: >-
-    They might, but it is unproven. In a study of 633 people with gout, eating cherries over two days
-    was linked to a 35% lower risk of a flare. But a later trial of tart cherry concentrate found
-    that it did not lower uric acid. So there is no proven amount to take. Enjoy cherries as food
-    if you like them, and check juices for added sugar. They can't replace medicine that lowers uric
-    acid.
+    They might, but it is unproven. In a study of 633 people with gout, eating cherries over two
+    days was linked to a 35% lower risk of a flare. But a later trial of tart cherry concentrate
+    found that it did not lower uric acid. So there is no proven amount to take. Enjoy cherries as
+    food if you like them, and check juices for added sugar. They can’t replace medicine that lowers
+    uric acid.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: vitamin-c
@@ -1170,9 +1174,9 @@
     - ascorbic acid
     - vit c
   answer: >-
-    Not enough to matter, based on one small trial. In 40 people with gout, eight weeks of vitamin
-    C lowered uric acid by about 0.2 mg/dL. People who started or raised allopurinol saw a fall of
-    1.9, about eight times as much. So vitamin C can't replace medicine that lowers uric acid. If
+    Not enough to matter, based on one small trial. In 40 people with gout, eight weeks of vitamin C
+    lowered uric acid by about 0.2 mg/dL. People who started or raised allopurinol saw a fall of
+    1.9, about eight times as much. So vitamin C can’t replace medicine that lowers uric acid. If
     you want to take it for another reason, check with your pharmacist first.
   lessonId: cherries-vitamin-c-and-coffee
 
@@ -1190,9 +1194,9 @@
     - decaf
     - espresso
   answer: >-
-    Gout is no reason to quit coffee. In a study of 45,869 men, those who drank four or five cups
-    a day were 40% less likely to get gout. Total caffeine showed no link either way. That study only
-    watched what people drank, and didn't test coffee as a treatment. So there is no reason to start
+    Gout is no reason to quit coffee. In a study of 45,869 men, those who drank four or five cups a
+    day were 40% less likely to get gout. Total caffeine showed no link either way. That study only
+    watched what people drank, and didn’t test coffee as a treatment. So there is no reason to start
     it, or to drink more, for your gout.
   lessonId: cherries-vitamin-c-and-coffee
 
@@ -1212,9 +1216,9 @@
     - matcha
   answer: >-
     Yes, ordinary tea seems to be neutral. In a study of 45,869 men, tea showed no link to getting
-    gout, either up or down. So you can enjoy it, but don't expect it to work as a treatment. The
-    guideline advice in my library doesn't cover herbal blends sold for gout. Show the label to a
-    pharmacist before you try one.
+    gout, either up or down. So you can enjoy it, but don’t expect it to work as a treatment. Herbal
+    blends sold for gout are not a standard treatment either, so show the label to a pharmacist
+    before you try one.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: fish-oil
@@ -1254,10 +1258,10 @@
     - sodium bicarbonate
     - alkalize
   answer: >-
-    Please don't drink baking soda for gout. Too much can upset the balance of salts and acid in your
-    blood. Doctors have reported on a man who used it for gout and ended up in the hospital, confused
-    and with injury to his kidneys and liver. If you have been taking it, tell your doctor, and get
-    urgent care if you feel unwell. Ask for a flare plan that is safe for you.
+    Please don’t drink baking soda for gout. Too much can upset the balance of salts and acid in
+    your blood. Doctors have reported on a man who used it for gout and ended up in the hospital,
+    confused and with injury to his kidneys and liver. If you have been taking it, tell your doctor,
+    and get urgent care if you feel unwell. Ask for a flare plan that is safe for you.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: cider-vinegar
@@ -1273,10 +1277,10 @@
     - acv
     - vinegar
   answer: >-
-    I have no evidence that it does. The guideline advice in my library doesn't cover cider vinegar,
-    so I can't tell you that it works or that it is safe for you. Be careful with success stories.
-    A flare tends to end by itself within about two weeks, and whatever was tried last can get the
-    credit. Check with a pharmacist first, and don't use it in place of your treatment.
+    Don’t count on it. Cider vinegar is not among the standard treatments for gout, and natural
+    doesn’t always mean safe. Success stories can mislead, because a flare tends to end by itself
+    within about two weeks, and whatever was tried last can get the credit. Check with a pharmacist
+    first, and don’t use it in place of your treatment.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: lemon-water
@@ -1293,10 +1297,10 @@
     - lemon juice
     - lime
   answer: >-
-    I can't tell you that the lemon does anything for gout, because the guideline advice in my library
-    doesn't cover it. If you like the taste, think of it as a way to enjoy water and not as a treatment.
-    It can't replace medicine that lowers uric acid. Your blood test results over time are the best
-    guide to whether your plan is working.
+    Don’t count on it, because lemon water is not among the standard treatments for gout. If you
+    like the taste, think of it as a way to enjoy water and not as a treatment. It can’t replace
+    medicine that lowers uric acid. Your blood test results over time are the best guide to whether
+    your plan is working.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: turmeric-and-ginger
@@ -1314,10 +1318,10 @@
     - garlic
     - cinnamon
   answer: >-
-    I have no evidence that they do. The guideline advice in my library doesn't cover turmeric, ginger
-    or other spices as gout treatments. So I can't tell you that they work, or that a supplement is
-    safe for you. Even a natural product can clash with a medicine. Show the label to a pharmacist
-    before you try one, and don't use it in place of your treatment.
+    Don’t count on them, because turmeric and ginger are not among the standard treatments for gout.
+    Success stories can mislead, since a flare tends to end by itself and the last thing tried gets
+    the credit. Even a natural product can interact with a medicine, so show the label to a
+    pharmacist before you try one, and don’t use it in place of your treatment.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: celery-seed-and-herbs
@@ -1340,10 +1344,10 @@
     - cleanse
     - homeopathy
   answer: >-
-    I can't tell you that they work. The guideline advice in my library doesn't cover celery seed,
-    herbal blends or products sold as a uric acid cleanse. Reviews can mislead, because a flare tends
-    to end by itself and the last thing tried gets the credit. Before you buy one, ask a pharmacist
-    whether it is safe with your medicines and kidneys. Don't use it in place of your treatment.
+    Don’t count on them. Celery seed, herbal blends and products sold as a uric acid cleanse are not
+    among the standard treatments for gout. Reviews can mislead, because a flare tends to end by
+    itself and the last thing tried gets the credit. Before you buy one, ask a pharmacist whether it
+    is safe with your medicines and kidneys. Don’t use it in place of your treatment.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: supplements
@@ -1366,8 +1370,8 @@
     - multivitamin
     - zinc
   answer: >-
-    None in my library has been shown to replace medicine that lowers uric acid. In small trials,
-    tart cherry concentrate, vitamin C and fish oil had little or no effect on uric acid. I don't
+    Don’t count on a supplement to do the work of medicine that lowers uric acid. In small trials,
+    tart cherry concentrate, vitamin C and fish oil had little or no effect on uric acid. I don’t
     have evidence on other supplements. If you take one, or want to, show the label to a pharmacist.
     Ask whether it is safe with your medicines and your kidneys.
   lessonId: cherries-vitamin-c-and-coffee
@@ -1394,9 +1398,9 @@
     - miracle
     - folk remedy
   answer: >-
-    None in my library has been proven to treat gout. Cherries are linked to fewer flares, but didn't
-    lower uric acid in a trial. Vitamin C had very little effect. Baking soda can do real harm. Remedies
-    often seem to work because a flare tends to end by itself within about two weeks. Check any product
+    The popular ones are unproven. Cherries are linked to fewer flares, but didn’t lower uric acid
+    in a trial. Vitamin C had very little effect, and baking soda can do real harm. Remedies often
+    seem to work because a flare tends to end by itself within about two weeks. Check any product
     with a pharmacist, and ask your doctor about treatment that lowers uric acid.
   lessonId: cherries-vitamin-c-and-coffee
 
@@ -1418,10 +1422,10 @@
     - patches
     - cannabis
   answer: >-
-    The guideline advice in my library doesn't cover soaks, creams, acupuncture or similar remedies.
-    So I can't tell you that they work, or that they are safe for you. A flare tends to end by itself
-    within about two weeks, which can make any remedy look good. Check with your doctor or pharmacist
-    before you try one, and don't let it delay the flare treatment that you agreed on.
+    Don’t count on them, because soaks, creams and acupuncture are not among the standard treatments
+    for gout. A flare tends to end by itself within about two weeks, which can make any remedy look
+    good. Check with your doctor or pharmacist before you try one, and don’t let it delay the flare
+    treatment that you agreed on.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: diet-on-treatment
@@ -1442,10 +1446,10 @@
     - eat normally
     - foods to avoid with allopurinol
   answer: >-
-    You don't need a strict diet, but balanced eating is still advised. Food has only a small effect
+    You don’t need a strict diet, but balanced eating is still advised. Food has only a small effect
     on uric acid, so your medicine does most of that work. Food and drink may still play a part in
-    when a flare comes. Go easy on alcohol, sugary drinks, heavy meals, and large servings of meat
-    or seafood. You don't need to count purines or eat perfectly.
+    when a flare comes, so go easy on alcohol, sugary drinks, heavy meals, and large servings of
+    meat or seafood. You don’t need to count purines or eat perfectly.
   lessonId: what-diet-can-and-cannot-do
 
 - id: low-purine-foods
@@ -1463,7 +1467,7 @@
   answer: >-
     Low-fat dairy, eggs, grains, nuts, beans and vegetables are all good choices. Some plants do
     contain purines, but the source matters. Purines from meat and seafood have a much stronger link
-    to gout than those from plants. So you don't need a chart of every food. Keep meat and seafood
+    to gout than those from plants. So you don’t need a chart of every food. Keep meat and seafood
     to smaller servings, and fill the rest of your plate with these.
   lessonId: meat-seafood-vegetables-and-dairy
 
@@ -1482,8 +1486,9 @@
     - mayonnaise
     - margarine
   answer: >-
-    I don't have results for every food, but one item is unlikely to decide your gout. In a study of
-    16,760 adults, no single food explained even 1% of the differences in uric acid. Guidelines
-    focus on alcohol, sugary drinks, heavy meals, and large amounts of meat or seafood. If one food
-    seems to come before your flares, note it in your log and tell your doctor.
+    I don’t have results for every food, but one item is unlikely to decide your gout. In a study of
+    16,760 adults without gout, no single food explained even 1% of the differences in uric acid
+    between people. Guidelines focus on alcohol, sugary drinks, heavy meals, and large amounts of
+    meat or seafood. If one food seems to come before your flares, note it in your log and tell your
+    doctor.
   lessonId: what-diet-can-and-cannot-do

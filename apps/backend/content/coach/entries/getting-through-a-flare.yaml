@@ -333,11 +333,10 @@
     - flaky
     - shiny skin
   answer: >-
-    Our sources don’t cover peeling or itching over a joint. They describe a flare as pain,
-    heat, swelling and redness that ease within about two weeks. Show any skin change to your
-    doctor or pharmacist. If it could be a rash and you take allopurinol or febuxostat, stop
-    that medicine and get help right away. Get urgent care if the pain keeps getting worse, or
-    if you have a fever or chills or feel sick.
+    Don’t assume that it is. If you take allopurinol or febuxostat, itching, peeling or a rash can
+    be the start of a serious reaction, so stop that medicine and get help right away. If you take
+    neither, show the skin change to your doctor or pharmacist. Get urgent care if the pain keeps
+    getting worse, or if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
 
 - id: chronic-gouty-arthritis
@@ -497,10 +496,10 @@
     - hot bath
     - warm water
   answer: >-
-    Guidelines advise cold for a flare, and we have no good evidence on heat or foot soaks. So a
-    cold pack is the better-supported choice. Wrap it in a towel and use it for up to 20 minutes
-    at a time, with the joint rested and raised. Use it along with the flare medicine you agreed
-    on with your doctor.
+    Cold is the better choice. US and UK guidelines support ice for a flare, and that advice doesn’t
+    extend to heat or foot soaks. Wrap a cold pack in a towel and use it for up to 20 minutes at a
+    time, with the joint rested and raised. Use it along with the flare medicine you agreed on with
+    your doctor.
   lessonId: the-first-hours-what-helps
 
 - id: elevating-the-joint
@@ -585,10 +584,10 @@
     - topical
     - ointment
   answer: >-
-    Flare advice is to keep pressure off the joint, so don’t rub or squeeze it. We have no good
-    evidence on creams or gels for gout, so check with a pharmacist before adding one to your
-    other medicines. What guidelines do support is starting your agreed flare medicine early,
-    and using a wrapped cold pack for up to 20 minutes at a time.
+    Flare advice is to keep pressure off the joint, so don’t rub or squeeze it. Creams and gels are
+    not among the usual flare treatments, so check with a pharmacist before adding one to your other
+    medicines. What guidelines do support is starting your agreed flare medicine early, and using a
+    wrapped cold pack for up to 20 minutes at a time.
   lessonId: the-first-hours-what-helps
 
 - id: fluids-during-flare
@@ -684,10 +683,10 @@
     - nothing to take
   answer: >-
     Call your doctor, an after-hours line or a pharmacist today, because a flare is best treated
-    early. Don’t borrow someone else’s pills. Ask before using store-bought ibuprofen or
-    naproxen, which can be unsafe with kidney, heart or stomach problems, blood thinners or
-    pregnancy. Meanwhile, rest and raise the joint, and use a wrapped cold pack for up to 20
-    minutes at a time.
+    early. Don’t borrow someone else’s pills. Ask before using store-bought ibuprofen or naproxen,
+    which can be unsafe with kidney, heart or stomach problems, blood thinners or pregnancy. Never
+    use them after an allergic reaction to a painkiller. Meanwhile, rest and raise the joint, and
+    use a wrapped cold pack for up to 20 minutes at a time.
   lessonId: the-first-hours-what-helps
 
 - id: flare-medicine-not-helping
@@ -1182,10 +1181,10 @@
     - humidity
     - barometric
   answer: >-
-    Our sources don’t settle whether weather sets off flares. They do list dehydration as a
-    possible trigger, which is worth remembering on hot days. If you think the seasons affect
-    you, log your flares and look for a pattern. Something that appears once may be chance, but
-    something that appears again and again is worth raising with your doctor.
+    Hot weather may play a part. In a study of 632 people with gout, flares were about 40% more
+    likely after hot weather than after mild weather. That is a link, not proof, but dehydration is
+    a possible trigger and is worth guarding against on hot days. If you think the seasons affect
+    you, log your flares and show your doctor any pattern.
   lessonId: triggers-and-the-quiet-time-between-flares
 
 - id: surgery-or-vaccine-as-trigger
@@ -1204,10 +1203,11 @@
     - jab
     - flu shot
   answer: >-
-    Our sources don’t settle whether surgery or vaccines set off flares. They do list feverish
-    illness, dehydration, stressful events and some medicines as possible triggers. If you have
-    an operation coming up, or you flared after a past operation or vaccine, tell your doctor
-    ahead of time. You can then agree on what to do about your gout and your medicines.
+    Both have been linked to flares. After an operation, a flare usually comes within about eight
+    days, so tell the surgical team about your gout beforehand. One study linked vaccines to flares
+    over the next two days, but its authors stressed that the added risk is small and the benefits
+    of vaccines are far greater. If you have flared after either before, agree on a plan with your
+    doctor.
   lessonId: triggers-and-the-quiet-time-between-flares
 
 - id: finding-triggers
@@ -1382,9 +1382,9 @@
   answer: >-
     It depends on the medicine. On allopurinol or febuxostat, stop and get urgent care at the first
     sign of a rash. On colchicine, do the same for vomiting, diarrhea, weak muscles or tingling. On
-    ibuprofen, naproxen or a similar painkiller, watch for faintness or stomach pain that won't go
-    away. Black stools are an emergency. Ask your pharmacist what to expect from each medicine that
-    you take.
+    ibuprofen, naproxen or a similar painkiller, stop and get urgent care for faintness or stomach
+    pain that won’t go away. Black stools or vomiting blood is an emergency. Ask your pharmacist
+    what to expect from each medicine that you take.
   lessonId: when-to-get-urgent-help
 
 - id: numbness-with-gout
@@ -1401,7 +1401,7 @@
     - gout tingling
     - gout nerve pain
   answer: >-
-    Don't assume that numbness or tingling is gout, and have a doctor check it. If you take
+    Don’t assume that numbness or tingling is gout, and have a doctor check it. If you take
     colchicine and your fingers or toes are numb or tingling, stop it and get urgent care. Sudden
     weakness or numbness on one side of the body can be a stroke, so call your local emergency
     number for that. Say when it began, and bring a list of your medicines.

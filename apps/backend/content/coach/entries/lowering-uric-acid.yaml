@@ -661,11 +661,10 @@
     - how long take allopurinol
     - rest of my life
   answer: >-
-    Most people need it for the long term. Uric acid medicine works only while you take it, and
-    it doesn’t change the reason your level was high. Guidelines say it normally continues after
-    you reach your goal, usually for life. When people stop, their level tends to climb again.
-    The exception is a rash or any sign of allergy. In that case, stop the medicine and get
-    medical help right away.
+    Most people need it for the long term. Uric acid medicine works only while you take it, and it
+    doesn’t change the reason your level was high. Guidelines say it normally continues after you
+    reach your goal, usually for life. When people stop, their level tends to climb again. If you
+    get a rash or any sign of allergy, however, stop the medicine and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
 
 - id: stopping-when-well
@@ -803,10 +802,10 @@
     - take two
     - forgot febuxostat
   answer: >-
-    Never take two doses to make up for one. Get back to your usual schedule, and check the
-    leaflet or ask a pharmacist if you are unsure about a late pill. It happens to everyone. If
-    you miss doses often, try a weekly pill box or a phone alarm, and let your doctor know. If
-    you have been off it for a while, call before you restart.
+    Take it when you remember, or skip it if your next dose is nearly due. Never take two doses to
+    make up for one. If you miss doses often, try a weekly pill box or a phone alarm, and let your
+    doctor know. If you have been off it for a while, call before you restart. If you have a rash or
+    allergy signs, take no more and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
 
 - id: extra-daily-dose
@@ -896,10 +895,11 @@
     - habit
     - stick with
   answer: >-
-    Tie it to something you already do every day, such as making breakfast. A weekly pill box,
-    kept away from children, shows at a glance whether you have taken it, and a phone alarm
-    helps too. Order refills before you run low, and pack spares for trips. If you do miss one,
-    never take two to make up for it. Tell your doctor if it happens often.
+    Tie it to something you already do every day, such as making breakfast. A weekly pill box, kept
+    away from children, shows at a glance whether you have taken it, and a phone alarm helps too.
+    Order refills before you run low, and pack spares for trips. If you do miss one, never take two
+    to make up for it. Tell your doctor if it happens often. For a rash or allergy signs, stop the
+    pill and get help right away.
   lessonId: keeping-going-when-you-feel-well
 
 - id: does-treatment-work

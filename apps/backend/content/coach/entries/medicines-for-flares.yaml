@@ -375,11 +375,10 @@
     - aspirin painkiller
     - Excedrin
   answer: >-
-    Ask a doctor or pharmacist first, because aspirin can push uric acid up and can cause
-    stomach bleeding. They can suggest a flare treatment that suits you. Low-dose aspirin for
-    your heart is a separate matter. If it was prescribed for a good reason, the US guideline
-    suggests staying on it. A rash, allergy signs or bleeding is the exception, and needs help
-    right away.
+    Ask a doctor or pharmacist first, because aspirin can push uric acid up and can cause stomach
+    bleeding. They can suggest a flare treatment that suits you. Low-dose aspirin for your heart is
+    a separate matter. If it was prescribed for a good reason, the US guideline suggests staying on
+    it. The exception is a rash, allergy signs or bleeding, which need medical help right away.
   lessonId: anti-inflammatory-painkillers-nsaids
 
 - id: what-is-colchicine
@@ -641,8 +640,8 @@
     - Paxlovid
   answer: >-
     Medicines that make colchicine dangerous include clarithromycin, erythromycin, verapamil,
-    cyclosporine, ketoconazole and ritonavir, which is part of Paxlovid. With a statin, there is
-    a risk of muscle or nerve harm. Avoid grapefruit and its juice too. This list isn’t
+    diltiazem, cyclosporine, ketoconazole and ritonavir, which is part of Paxlovid. With a statin,
+    there is a risk of muscle or nerve harm. Avoid grapefruit and its juice too. This list isn’t
     complete, so have a pharmacist check everything you take, and ask again before adding any
     medicine, even for a few days.
   lessonId: colchicine-why-more-is-not-better
@@ -685,10 +684,10 @@
     - Lipitor
     - Crestor
   answer: >-
-    Ask your doctor or pharmacist first. Taking colchicine with a statin carries a risk of
-    muscle or nerve harm, and kidney or liver problems add to the danger. Don’t change either
-    medicine on your own unless you have warning signs. If you get muscle pain or weakness, or
-    numb or tingling fingers or toes, stop colchicine and be seen at once.
+    Ask your doctor or pharmacist first. Taking colchicine with a statin carries a risk of muscle or
+    nerve harm, and kidney or liver problems add to the danger. If you get muscle pain or weakness,
+    or numb or tingling fingers or toes, stop colchicine and be seen at once. A rash or allergy
+    signs also need help right away.
   lessonId: colchicine-why-more-is-not-better
 
 - id: colchicine-and-grapefruit
@@ -818,11 +817,11 @@
     - appetite
     - prednisone safe
   answer: >-
-    A short course of steroids can cause indigestion, a bigger appetite, trouble sleeping and
-    higher blood sugar. Most side effects pass when the course ends. Taking the pills with
-    breakfast or soon after helps protect your stomach. Steroids can also make an infection
-    worse, so get urgent care for a fever or chills with a hot joint. Tell your doctor about any
-    effect that troubles you.
+    A short course of steroids can cause indigestion, a bigger appetite, trouble sleeping and higher
+    blood sugar. Most side effects pass when the course ends. Taking the pills with breakfast is
+    easier on your stomach and your sleep. Steroids can also make an infection worse, so get urgent
+    care for a fever or chills with a hot joint. Tell your doctor about any effect that troubles
+    you.
   lessonId: steroids-and-other-options
 
 - id: steroid-schedule
@@ -842,11 +841,10 @@
     - stop prednisone early
     - steroid with food
   answer: >-
-    I can’t give a dose, so follow the schedule you were given. For a flare, steroid pills
-    usually come as a short course of several days, best taken with breakfast or soon after.
-    Talk to your doctor before stopping early, and get help right away for a rash or allergy
-    signs. People who have taken steroids for more than a few weeks usually need to come off
-    them gradually.
+    I can’t give a dose, so follow the schedule you were given. For a flare, steroid pills usually
+    come as a short course of several days, best taken with breakfast. Talk to your doctor before
+    stopping early, and get help right away for a rash or allergy signs. People who have taken
+    steroids for more than a few weeks usually need to come off them gradually.
   lessonId: steroids-and-other-options
 
 - id: steroid-injection
@@ -1030,10 +1028,10 @@
     - IL-1
   answer: >-
     Ask to see a rheumatologist about interleukin-1 blockers. These medicines block one of the
-    signals that drive inflammation. One of them, canakinumab (Ilaris), is a shot that was
-    approved in the US for certain gout flares in 2023. The UK’s national guideline saves them
-    for people who can’t use, or aren’t helped by, all three usual treatments. They must not be
-    used during an infection.
+    signals that drive inflammation. One of them, canakinumab (Ilaris), is a shot that was approved
+    in the US for certain gout flares in 2023. The UK’s national guideline saves them for people who
+    can’t use, or aren’t helped by, all three usual treatments. The European guideline rules them
+    out during an infection.
   lessonId: steroids-and-other-options
 
 - id: flare-medicine-alternatives
@@ -1102,9 +1100,9 @@
     - shelf life
   answer: >-
     Store all gout medicine well out of the reach of children. This matters most with colchicine,
-    because children have died after swallowing it and there is no antidote. My library doesn't
-    cover pills that are past their date. Ask a pharmacist before you use them, and ask your doctor
-    whether the old directions still fit your health and your other medicines.
+    because children have died after swallowing it and there is no antidote. Ask a pharmacist before
+    you use pills that are past their date, and ask your doctor whether the old directions still fit
+    your health and your other medicines.
   lessonId: colchicine-why-more-is-not-better
 
 - id: colchicine-course-length

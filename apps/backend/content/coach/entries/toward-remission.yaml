@@ -18,10 +18,10 @@
     - nodules
     - chalky
   answer: >-
-    Tophi are lumps of packed uric acid crystals, along with the tissue that reacts to them. One lump
-    is called a tophus. They feel firm, may look white or yellow under the skin, and usually don't
-    hurt. Common places are the fingers, toes, elbows and ears. They generally take years to form.
-    The good news is that they shrink when uric acid is kept low.
+    Tophi are lumps of packed uric acid crystals, along with the tissue that reacts to them. One
+    lump is called a tophus. They feel firm, may look white or yellow under the skin, and usually
+    don’t hurt. Common places are the fingers, toes, elbows and ears. They generally take years to
+    form. The good news is that they shrink when uric acid is kept low.
   lessonId: tophi-and-how-crystals-clear
 
 - id: where-tophi-form
@@ -68,10 +68,10 @@
     - nodule
     - is it a tophus
   answer: >-
-    I can't tell, and you can't be sure by looking, so show it to your doctor. Tophi are firm, often
-    white or yellow, and usually painless. They are common on the fingers, toes, elbows and ears.
-    It is worth finding out, because even one is a strong reason for treatment that lowers uric acid.
-    Don't squeeze it. If the skin is hot, painful and swollen, get care promptly.
+    I can’t tell, and you can’t be sure by looking, so show it to your doctor. Tophi are firm, often
+    white or yellow, and usually painless. They are common on the fingers, toes, elbows and ears. It
+    is worth finding out, because even one is a strong reason for treatment that lowers uric acid.
+    Don’t squeeze it. If the skin is hot, painful and swollen, get care promptly.
   lessonId: tophi-and-how-crystals-clear
 
 - id: tophi-treatment
@@ -100,10 +100,10 @@
     - treatment
     - permanent
   answer: >-
-    Yes, tophi shrink when uric acid is kept low, though it takes months or years. The American College
-    of Rheumatology strongly advises medicine to lower uric acid for anyone with even one. In a study
-    of 63 people, tophi shrank faster the lower the level was kept. Agree on a goal with your doctor,
-    and take a photo every few months to see the change.
+    Yes, tophi shrink when uric acid is kept low, though the change is slow. The American College of
+    Rheumatology strongly advises medicine to lower uric acid for anyone with even one. In a study
+    of 63 people, tophi shrank faster the lower the level was kept. Agree on a goal with your
+    doctor, and take a photo every few months to see the change.
   lessonId: tophi-and-how-crystals-clear
 
 - id: tophi-shrink-time
@@ -123,10 +123,10 @@
     - shrinking
     - disappear
   answer: >-
-    Think in months and years. I can't give a date for your lump, but the speed depends on your uric
-    acid. In one study, tophi shrank faster the lower the level was kept. For people with tophi, NICE,
-    the guidance body for England, considers a goal below 5 mg/dL (300 µmol/L). Your own goal is one
-    to agree on with your doctor. Try a photo every few months, with a coin for scale.
+    Think in months and years. I can’t give a date for your lump, but the speed depends on your uric
+    acid. In one study, tophi shrank faster the lower the level was kept. For people with tophi,
+    NICE, which writes UK guidelines, considers a goal below 5 mg/dL (300 µmol/L). Your own goal is
+    one to agree on with your doctor. Try a photo every few months, with a coin for scale.
   lessonId: tophi-and-how-crystals-clear
 
 - id: tophi-surgery
@@ -152,10 +152,10 @@
     - excision
     - tophi
   answer: >-
-    Usually not. Medicine that lowers uric acid is the main treatment, and tophi shrink when the level
-    is kept low. Very large or painful ones are sometimes removed. Surgery takes away a lump, but
-    it doesn't lower your uric acid, so you would still need a plan for that. If a lump hurts or gets
-    in your way, ask your doctor about both options.
+    Usually not. Medicine that lowers uric acid is the main treatment, and tophi shrink when the
+    level is kept low. Very large or painful ones are sometimes removed. Surgery takes away a lump,
+    but it doesn’t lower your uric acid, so you would still need a plan for that. If a lump hurts or
+    gets in your way, ask your doctor about both options.
   lessonId: tophi-and-how-crystals-clear
 
 - id: leaking-tophus
@@ -178,7 +178,7 @@
     - paste
   answer: >-
     Cover any open spot with a clean dressing and call your doctor the same day. Tophi can become
-    inflamed or leak a thick paste. Don't squeeze, cut or drain one yourself. Hot, painful, swollen
+    inflamed or leak a thick paste. Don’t squeeze, cut or drain one yourself. Hot, painful, swollen
     skin may be infected and needs prompt care. Get emergency help if redness spreads fast, or if
     you have a fever or feel confused.
   lessonId: tophi-and-how-crystals-clear
@@ -236,10 +236,11 @@
     - for good
     - reversible
   answer: >-
-    Not quite, but it can be controlled so well that it feels like a cure. Many people who keep their
-    uric acid low stop having flares. The reasons for a high level, such as your genes and kidneys,
-    are usually still there. So treatment normally goes on, often for life. Experts use the word remission
-    for a year with no flares and low uric acid, and no tophi.
+    Not quite, but it can be controlled so well that it feels like a cure. Many people who keep
+    their uric acid low stop having flares. The reasons for a high level, such as your genes and
+    kidneys, are usually still there. Treatment normally goes on for life, unless a rash or allergy
+    signs mean stopping it and getting help at once. Experts use the word remission for a year with
+    no flares and low uric acid, and no tophi.
   lessonId: what-remission-means
 
 - id: remission-definition
@@ -261,7 +262,7 @@
     Remission means that gout has gone quiet and uric acid is under control. The expert group G-CAN
     names three parts: no flares for 12 months, no tophi under the skin, and uric acid below 6 mg/dL
     (0.36 mmol/L) across those months. Your own treatment goal is agreed with your doctor, and may
-    be lower. Remission doesn't prove that every crystal has gone, so treatment normally continues.
+    be lower. Remission doesn’t prove that every crystal has gone, so treatment normally continues.
   lessonId: what-remission-means
 
 - id: am-i-in-remission
@@ -280,9 +281,9 @@
     - gone
   answer: >-
     Only your doctor can judge that, after looking at your records and examining you. Feeling well
-    is one of three parts. The others are low uric acid across a full 12 months, and no tophi. Crystals
-    stay in the joints between flares, so a quiet year with a high level doesn't count. Take your
-    flare dates and test results to your next visit, and ask which parts you have met.
+    is one of three parts. The others are low uric acid across a full 12 months, and no tophi.
+    Crystals stay in the joints between flares, so a quiet year with a high level doesn’t count.
+    Take your flare dates and test results to your next visit, and ask which parts you have met.
   lessonId: what-remission-means
 
 - id: time-to-remission
@@ -303,7 +304,7 @@
     It often takes more than a year. A study in Norway followed people who were treated to a uric
     acid goal. After one year, about 8 in 100 were in remission. After two years, about 45 in 100
     were, and after five years about 59. The slow start makes sense, because flares are common early
-    in treatment and remission needs a full year without one. If you aren't there yet, you haven't
+    in treatment and remission needs a full year without one. If you aren’t there yet, you haven’t
     failed.
   lessonId: what-remission-means
 
@@ -322,11 +323,11 @@
     - evenstep
     - reset
   answer: >-
-    They track your days without a flare, your readings compared with your goal, and your tophi. These
-    echo the three parts that experts use to define remission. They aren't the same test, because
-    the app counts readings at or below your personal goal. So Evenstep can't tell you that you are
-    in remission. A flare restarts your count of days, but it doesn't erase the months that your level
-    was low.
+    They track your days without a flare, your readings compared with your goal, and your tophi.
+    These echo the three parts that experts use to define remission. They aren’t the same test,
+    because the app counts readings at or below your personal goal. So Evenstep can’t tell you that
+    you are in remission. A flare restarts your count of days, but it doesn’t erase the months that
+    your level was low.
   lessonId: what-remission-means
 
 - id: long-term-outlook
@@ -367,10 +368,11 @@
     - taper
     - after years
   answer: >-
-    Usually, yes. In a study of 211 people who stopped after at least five years of treatment, average
-    uric acid climbed from 4.9 to 8.5 mg/dL. Gout came back only in those averaging 7 or more, but
-    a rise that high was common. If you want to cut down or stop, talk with your doctor first. The
-    exception is a rash or signs of an allergy. Then stop and get medical help at once.
+    Usually, yes. In a study of 211 people who stopped after at least five years of treatment,
+    average uric acid climbed from 4.9 to 8.5 mg/dL. Confirmed gout came back only in those
+    averaging 7 or more, but the group’s average was well above that. If you want to cut down or
+    stop, talk with your doctor first. The exception is a rash or signs of an allergy. Then stop and
+    get medical help at once.
   lessonId: staying-well-for-the-long-run
 
 - id: travel
@@ -417,8 +419,8 @@
   answer: >-
     Something may have changed, so book a visit and a uric acid test. Think about whether you have
     missed doses, started a water pill or been ill. Your doctor may also want to check your kidneys.
-    For now, check the warning signs in the care plan and follow your flare plan. One flare after
-    a long quiet spell is a reason for a review. It doesn't mean that you are back at the start.
+    For now, check the warning signs in the care plan and follow your flare plan. One flare after a
+    long quiet spell is a reason for a review. It doesn’t mean that you are back at the start.
   lessonId: staying-well-for-the-long-run
 
 - id: staying-well

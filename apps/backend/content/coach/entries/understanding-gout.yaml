@@ -110,10 +110,10 @@
     - base of toe
     - why toe
   answer: >-
-    Podagra is the medical name for a gout flare at the base of the big toe, the best-known spot
-    for gout. Uric acid crystals collect there and inflame the joint, so it turns hot, swollen
-    and very painful. Our sources don’t settle why this joint is such a frequent target. It is
-    treated like any other flare, with an anti-inflammatory painkiller, colchicine or a steroid.
+    Podagra is the medical name for a gout flare at the base of the big toe, the best-known spot for
+    gout. Uric acid crystals collect there and inflame the joint, so it turns hot, swollen and very
+    painful. It is treated like any other flare, with an anti-inflammatory painkiller, colchicine or
+    a steroid. See a doctor the first time, because other problems can look the same.
   lessonId: what-gout-is
 
 - id: gout-in-knee-ankle-foot
@@ -520,10 +520,10 @@
     - leave the body
     - sweat out
   answer: >-
-    No. Our sources describe no quick way to flush crystals out. Uric acid travels in your blood
-    to your kidneys and leaves in your urine, but most people with gout clear too little of it.
-    Crystals dissolve gradually, over months to years, once the level is kept low. Daily
-    medicine, such as allopurinol, is the main tool for that, so talk it over with your doctor.
+    No, crystals can’t be flushed out in a few days. Uric acid travels in your blood to your kidneys
+    and leaves in your urine, but most people with gout clear too little of it. Crystals dissolve
+    gradually, over months to years, once the level is kept low. Daily medicine, such as
+    allopurinol, is the main tool for that, so talk it over with your doctor.
   lessonId: uric-acid-and-crystals
 
 - id: why-gout-hurts
@@ -1006,10 +1006,10 @@
     - urine ph
     - urine collection
   answer: >-
-    Uric acid is usually checked with a blood test, which shows how much is dissolved in your blood
-    that day. Your kidneys do pass uric acid out in your urine, and most people with gout clear too
-    little of it. My library doesn't cover urine tests or urine pH. If your doctor has ordered one,
-    ask what it is for and how the result would change your treatment.
+    Usually not. Uric acid is normally checked with a blood test, which shows how much is dissolved
+    in your blood that day. Your kidneys do pass uric acid out in your urine, and most people with
+    gout clear too little of it. If your doctor has ordered a urine test, ask what it is for and how
+    the result would change your treatment.
   lessonId: uric-acid-and-crystals
 
 - id: high-uric-acid-symptoms
@@ -1026,8 +1026,8 @@
     - signs of high uric acid
     - uric acid aches
   answer: >-
-    Not by itself. Many people with high uric acid never get gout, and it takes a blood test to know
-    your level. Symptoms come when crystals inflame a joint, making it painful, hot and swollen.
-    Crystals can also form a lump under the skin. If you have aches along with a high result, see
-    your doctor instead of assuming that uric acid is the cause.
+    Often it causes none. Many people with high uric acid never get gout, and it takes a blood test
+    to know your level. Symptoms come when crystals inflame a joint, making it painful, hot and
+    swollen. Crystals can also form a lump under the skin. If you have aches along with a high
+    result, see your doctor instead of assuming that uric acid is the cause.
   lessonId: uric-acid-and-crystals

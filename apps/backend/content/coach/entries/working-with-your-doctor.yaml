@@ -55,10 +55,10 @@
     - checkup
     - feel fine now
   answer: >-
-    Yes, it is worth going even if the joint looks normal. NICE, the guidance body for England, suggests
-    a visit after a flare has settled. It should include a uric acid test, a review of your medicines,
-    and a talk about your habits and other health problems. A calm day is the best time to plan how
-    to prevent the next flare. Bring a photo of the swelling if you have one.
+    Yes, it is worth going even if the joint looks normal. NICE, which writes UK guidelines,
+    suggests a visit after a flare has settled. It should include a uric acid test, a review of your
+    medicines, and a talk about your habits and other health problems. A calm day is the best time
+    to plan how to prevent the next flare. Bring a photo of the swelling if you have one.
   lessonId: preparing-for-an-appointment
 
 - id: doctor-not-listening
@@ -78,8 +78,8 @@
     - brushed off
   answer: >-
     Start with plain facts, such as how many flares you have had and what they cost you. Then ask,
-    "Would daily medicine to lower uric acid help me?" Long-term treatment often gets missed, and
-    doctors don't all follow the same guidance. Ask for the reasons behind your plan, since there
+    “Would daily medicine to lower uric acid help me?” Long-term treatment often gets missed, and
+    doctors don’t all follow the same guidance. Ask for the reasons behind your plan, since there
     may be a good one. If flares go on, it is fair to ask for a second opinion.
   lessonId: preparing-for-an-appointment
 
@@ -123,7 +123,7 @@
     - price
   answer: >-
     Tell your doctor or pharmacist, just as you would about a side effect. They can only plan around
-    what you share. I don't have prices or insurance details, but you can ask whether a lower-cost
+    what you share. I don’t have prices or insurance details, but you can ask whether a lower-cost
     choice would suit you. Bring your full medicine list. If cost has made you miss doses, say that
     too, so that your test results are read in the right light.
   lessonId: preparing-for-an-appointment
@@ -154,9 +154,9 @@
     - monthly
     - yearly
   answer: >-
-    It depends on your stage of treatment. While your dose is being adjusted, NICE, the guidance body
-    for England, uses monthly tests. Once you are at the goal that you agreed on with your doctor,
-    it suggests a test each year. It also suggests one at a follow-up visit after a flare. Your doctor
+    It depends on your stage of treatment. While your dose is being adjusted, NICE, which writes UK
+    guidelines, uses monthly tests. Once you are at the goal that you agreed on with your doctor, it
+    suggests a test each year. It also suggests one at a follow-up visit after a flare. Your doctor
     may want them more often, so ask when your next one is due.
   lessonId: making-sense-of-your-blood-tests
 
@@ -180,10 +180,10 @@
     - wait
     - two weeks
   answer: >-
-    A test is easier to trust once the flare has settled. During a flare, the result can mislead.
-    In one study, 14% of people in mid-flare had a level of 6 mg/dL or less. If your result is low
-    but gout still seems likely, NICE, the guidance body for England, advises a repeat at least two
-    weeks after the flare ends. Don't delay care for a painful joint just to wait for a test.
+    A test is easier to trust once the flare has settled. During a flare, the result can mislead. In
+    one study, 14% of people in mid-flare had a level of 6 mg/dL or less. If your result is low but
+    gout still seems likely, NICE, which writes UK guidelines, advises a repeat at least two weeks
+    after the flare ends. Don’t delay care for a painful joint just to wait for a test.
   lessonId: making-sense-of-your-blood-tests
 
 - id: reading-your-result
@@ -227,11 +227,11 @@
     - reading
     - mean
   answer: >-
-    Blood can keep about 6.8 mg/dL (400 µmol/L) of uric acid dissolved. Above that, crystals can form
-    over time, though a high result alone doesn't mean that you have gout. For people on treatment,
-    the American College of Rheumatology, EULAR and NICE set the usual goal below 6 mg/dL (360 µmol/L).
-    Your own goal is something to agree on with your doctor, who can tell you what your result means
-    for you.
+    Blood can keep about 6.8 mg/dL (400 µmol/L) of uric acid dissolved. Above that, crystals can
+    form over time, though a high result alone doesn’t mean that you have gout. For people on
+    treatment, the American College of Rheumatology, EULAR and NICE set the usual goal below 6 mg/dL
+    (360 µmol/L). Your own goal is something to agree on with your doctor, who can tell you what
+    your result means for you.
   lessonId: making-sense-of-your-blood-tests
 
 - id: lab-range-or-goal
@@ -330,9 +330,10 @@
     - device
   answer: >-
     Some may be close, but check yours against a lab. One study tested a single finger-prick model
-    in a clinic, and it agreed well with lab results in about 200 people. That doesn't show that every
-    meter works as well at home, and I can't recommend a brand. If you use one, compare it with a
-    lab test taken on the same day. Never change your dose based on a home reading.
+    in a clinic, in about 200 people with diabetes, and overall it agreed well with the lab. That
+    doesn’t show that every meter works as well at home, and I can’t recommend a brand. If you use
+    one, compare it with a lab test taken on the same day. Never change your dose based on a home
+    reading.
   lessonId: making-sense-of-your-blood-tests
 
 - id: preparing-for-blood-test
@@ -351,9 +352,9 @@
     - blood draw
     - eat before
   answer: >-
-    Ask the lab or your doctor's office, since other tests may be drawn at the same time and their
-    rules can differ. It is a blood test, and on the form it may be called uric acid, serum urate
-    or SUA. Tell your doctor if you are having a flare or have just had one, because a result taken
+    Ask the lab or your doctor’s office, since other tests may be drawn at the same time and their
+    rules can differ. It is a blood test, and on the form it may be called uric acid, serum urate or
+    SUA. Tell your doctor if you are having a flare or have just had one, because a result taken
     during a flare can mislead.
   lessonId: making-sense-of-your-blood-tests
 
@@ -376,10 +377,10 @@
     - blood count
     - labs
   answer: >-
-    These tests help your doctor choose safe treatment. Before allopurinol, the US label asks for
-    a blood count and tests of your liver and kidneys. Kidney results may be listed as creatinine
-    or eGFR. They guide your starting dose and the choice of a flare medicine. I can't judge your
-    own results, so ask your doctor what they show and how often they should be repeated.
+    These tests help your doctor choose safe treatment. Before allopurinol, the US label asks for a
+    blood count and tests of your liver and kidneys. Kidney results may be listed as creatinine or
+    eGFR. They guide your starting dose and the choice of a flare medicine. I can’t judge your own
+    results, so ask your doctor what they show and how often they should be repeated.
   lessonId: making-sense-of-your-blood-tests
 
 - id: medicines-that-raise-uric-acid
@@ -406,7 +407,7 @@
     - levodopa
     - medication cause
   answer: >-
-    Water pills, aspirin, niacin, cyclosporine and levodopa can all raise uric acid. Don't stop a
+    Water pills, aspirin, niacin, cyclosporine and levodopa can all raise uric acid. Don’t stop a
     prescribed medicine just because it is on this list, since it may be protecting your heart or
     kidneys. A rash or signs of an allergy are different, and need medical help at once. Take a full
     list of what you use, with vitamins and herbs included, to your doctor or pharmacist. Sometimes
@@ -435,10 +436,12 @@
     - lasix
     - thiazide
   answer: >-
-    They can raise uric acid, so they may play a part. Common ones include hydrochlorothiazide (HCTZ)
-    and furosemide (Lasix). US and European guidelines suggest a switch when that is practical. But
-    talk with the prescriber before you change anything, since the pill may be protecting your heart
-    or kidneys. If it has to stay, your gout can still be treated with medicine that lowers uric acid.
+    They can raise uric acid, so they may play a part. Common ones include hydrochlorothiazide
+    (HCTZ) and furosemide (Lasix). US and European guidelines suggest a switch when that is
+    practical. But talk with the prescriber before you change anything, since the pill may be
+    protecting your heart or kidneys. A rash or signs of an allergy are different, and need medical
+    help at once. If the pill has to stay, your gout can still be treated with medicine that lowers
+    uric acid.
   lessonId: reviewing-your-other-medicines
 
 - id: blood-pressure-medicines
@@ -461,7 +464,7 @@
   answer: >-
     The American College of Rheumatology favors losartan where it fits, and suggests replacing the
     water pill hydrochlorothiazide when that is practical. Water pills can raise uric acid, and one
-    may be hidden in a combined blood pressure pill. I don't have advice on every other kind. The
+    may be hidden in a combined blood pressure pill. I don’t have advice on every other kind. The
     best choice depends on your heart and kidneys too, so make any switch with your prescriber.
   lessonId: reviewing-your-other-medicines
 
@@ -480,10 +483,10 @@
     - aspirin
   answer: >-
     Not because of gout alone. Aspirin can raise uric acid, and one study linked low doses to more
-    flares, though not in people taking allopurinol. Still, the American College of Rheumatology suggests
-    staying on it if you take it for a sound reason. Ask your doctor if you aren't sure why you take
-    it. A rash, signs of an allergy or signs of bleeding are exceptions that need medical help at
-    once.
+    flares, though not in people taking allopurinol. Still, the American College of Rheumatology
+    suggests staying on it if you take it for a sound reason. Ask your doctor if you aren’t sure why
+    you take it. A rash, signs of an allergy or signs of bleeding are exceptions that need medical
+    help at once.
   lessonId: reviewing-your-other-medicines
 
 - id: diabetes-medicines
@@ -504,8 +507,8 @@
   answer: >-
     One group may help. SGLT2 inhibitors, such as Jardiance and Farxiga, lower uric acid. In a study
     of people with gout and type 2 diabetes, those who started one had about a third fewer flares
-    than those who started another kind of drug. That is a link, not proof. I don't have evidence
-    on metformin or insulin. Ask your doctor whether gout should play a part in choosing your diabetes
+    than those who started another kind of drug. That is a link, not proof. I don’t have evidence on
+    metformin or insulin. Ask your doctor whether gout should play a part in choosing your diabetes
     medicine.
   lessonId: reviewing-your-other-medicines
 
@@ -525,9 +528,10 @@
     - fenofibrate
   answer: >-
     It depends on the medicine, and two need a check. Niacin can raise uric acid. And statins taken
-    together with colchicine can harm muscles or nerves. If you take both and get muscle pain, weakness,
-    numbness or tingling, stop colchicine and get seen at once. I don't have advice on other cholesterol
-    drugs. Show your full list to a doctor or pharmacist, and make any change with the prescriber.
+    together with colchicine can harm muscles or nerves. If you take both and get muscle pain,
+    weakness, numbness or tingling, stop colchicine and get seen at once. I don’t have advice on
+    other cholesterol drugs. Show your full list to a doctor or pharmacist, and make any change with
+    the prescriber.
   lessonId: reviewing-your-other-medicines
 
 - id: azathioprine-interaction
@@ -612,10 +616,10 @@
     - referral
     - rheumatology
   answer: >-
-    Ask for a referral if it isn't clear that you have gout, if treatment hasn't worked, or if you
-    can't take the usual treatments. NICE, the guidance body for England, also suggests one for people
+    Ask for a referral if it isn’t clear that you have gout, if treatment hasn’t worked, or if you
+    can’t take the usual treatments. NICE, which writes UK guidelines, also suggests one for people
     with kidney disease at stage 3b, 4 or 5, and those who have had an organ transplant. You might
-    say, "I am still having flares after a year of treatment. Could I see a rheumatologist?"
+    say, “I am still having flares after a year of treatment. Could I see a rheumatologist?”
   lessonId: when-a-specialist-or-nurse-can-help
 
 - id: which-doctor
@@ -636,10 +640,11 @@
     - orthopedic
     - dietitian
   answer: >-
-    Start with your primary care doctor, who can often manage gout fully. A rheumatologist, or arthritis
-    specialist, helps when the diagnosis is unclear or treatment isn't working. A pharmacist can check
-    your medicines, a dietitian can help with food, and a podiatrist can help with shoes and sore
-    feet. Whoever you see, make sure that one person is in charge of your uric acid plan.
+    Start with your primary care doctor, who can often manage gout fully. A rheumatologist, or
+    arthritis specialist, helps when the diagnosis is unclear or treatment isn’t working. A
+    pharmacist can check your medicines, a dietitian can help with food, and a podiatrist can help
+    with shoes and sore feet. Whoever you see, make sure that one person is in charge of your uric
+    acid plan.
   lessonId: when-a-specialist-or-nurse-can-help
 
 - id: specialist-visit
@@ -697,10 +702,10 @@
     - tacrolimus
     - organ
   answer: >-
-    Ask for specialist help. NICE, the guidance body for England, suggests that people with gout who
+    Ask for specialist help. NICE, which writes UK guidelines, suggests that people with gout who
     have had an organ transplant be referred to a rheumatologist. Check with your transplant team
     before you take any gout medicine or store-bought painkiller, so that they can look for clashes.
-    A hot, swollen joint with fever, chills, nausea or worsening pain needs care right away. Don't
+    A hot, swollen joint with fever, chills, nausea or worsening pain needs care right away. Don’t
     wait for a referral.
   lessonId: when-a-specialist-or-nurse-can-help
 
@@ -717,7 +722,7 @@
     - allopurinol operation
     - hospital stay
   answer: >-
-    Ask your surgical team well ahead of the day, and don't stop a prescribed medicine on your own.
+    Ask your surgical team well ahead of the day, and don’t stop a prescribed medicine on your own.
     A rash or signs of an allergy are the exception, and need medical help at once. Show the team
     one list of all that you take, with vitamins and herbs included. Add your flare medicine, even
     if you rarely use it, because colchicine and painkillers can clash with other drugs.

@@ -84,11 +84,11 @@
     - risks
     - safe
   answer: >-
-    Side effects are uncommon. Those seen most often are a rash, nausea, an upset stomach, and feeling
-    sleepy or dizzy. Flares may also increase for a while after you start. The one to act on is a
-    rash, because rarely it is the start of a severe reaction. For any rash or sign of an allergy,
-    stop allopurinol and get medical help at once. Tell your doctor or pharmacist about any other
-    change that bothers you.
+    Most people have none. The most common on the US label are a rash, nausea, diarrhea and changes
+    in liver tests. Some people feel sleepy or dizzy, and flares may increase for a while after you
+    start. The one to act on is a rash, because rarely it is the start of a severe reaction. For any
+    rash or sign of an allergy, stop allopurinol and get medical help at once. Tell your doctor or
+    pharmacist about any other change that bothers you.
   lessonId: allopurinol
 
 - id: allopurinol-dose-steps
@@ -127,10 +127,11 @@
     - mg
     - maximum
   answer: >-
-    Your doctor finds your dose in steps, guided by blood tests, so I can't give you a number. It
+    Your doctor finds your dose in steps, guided by blood tests, so I can’t give you a number. It
     starts low, and lower still if your kidneys work less well. Your uric acid is then tested, often
-    monthly, and the dose is raised until you reach the goal that you and your doctor agreed on. Don't
-    change it yourself. Raising it too fast adds to the risk of a serious skin reaction.
+    monthly, and the dose is raised until you reach the goal that you and your doctor agreed on.
+    Don’t raise it yourself, because going too fast adds to the risk of a serious skin reaction. For
+    a rash or signs of an allergy, stop it and get medical help at once.
   lessonId: allopurinol
 
 - id: allopurinol-dose-increase
@@ -159,7 +160,7 @@
     - higher dose
     - start low
   answer: >-
-    Raising the dose in steps is the normal plan. It doesn't mean that your gout is getting worse.
+    Raising the dose in steps is the normal plan. It doesn’t mean that your gout is getting worse.
     Allopurinol starts low on purpose, and your doctor steps it up until blood tests show that you
     have reached your agreed goal. Leave the timing to your doctor, because raising it too fast adds
     to the risk of a serious skin reaction. If a rash appears, stop it and get medical help at once.
@@ -287,10 +288,10 @@
     - tired
     - drive
   answer: >-
-    Yes, some people feel sleepy or dizzy on allopurinol, though side effects are uncommon. Wait until
-    you know how it affects you before you drive. Tell your doctor or pharmacist if it continues or
-    bothers you. Feeling flu-like is different. If you have that, a fever, a rash or signs of an allergy,
-    stop allopurinol and get medical help at once.
+    Yes, some people feel sleepy or dizzy on allopurinol, although most have no side effects. Wait
+    until you know how it affects you before you drive. Tell your doctor or pharmacist if it
+    continues or bothers you. Feeling flu-like is different. If you have that, a fever, a rash or
+    signs of an allergy, stop allopurinol and get medical help at once.
   lessonId: allopurinol
 
 - id: allopurinol-upset-stomach
@@ -313,10 +314,10 @@
     - indigestion
     - queasy
   answer: >-
-    Yes, nausea and an upset stomach are among its more often reported side effects. Most people take
-    allopurinol after a meal, so try that if you don't already. Tell your doctor or pharmacist if
-    the problem lasts or is severe, and mention any flare medicine that you take too. If you also
-    have a rash, a fever or signs of an allergy, stop allopurinol and get medical help at once.
+    Yes, nausea and diarrhea are among its more common side effects. Most people take allopurinol
+    after a meal, so try that if you don’t already. Tell your doctor or pharmacist if the problem
+    lasts or is severe, and mention any flare medicine that you take too. If you also have a rash, a
+    fever or signs of an allergy, stop allopurinol and get medical help at once.
   lessonId: allopurinol
 
 - id: allopurinol-other-symptoms
@@ -358,10 +359,10 @@
     - libido
     - headache
   answer: >-
-    I can't tell whether allopurinol is behind a change like that, so ask your doctor or pharmacist.
-    The side effects seen most often are a rash, nausea, an upset stomach, and feeling sleepy or dizzy.
-    Note when your symptom began and when any of your medicines changed, and take those dates along.
-    A rash or any sign of an allergy can't wait. Stop allopurinol and get medical help at once.
+    I can’t tell whether allopurinol is behind a change like that, so ask your doctor or pharmacist.
+    Its most common side effects are a rash, nausea, diarrhea and changes in liver tests. Note when
+    your symptom began and when any of your medicines changed, and take those dates along. A rash or
+    any sign of an allergy can’t wait. Stop allopurinol and get medical help at once.
   lessonId: allopurinol
 
 - id: tests-before-allopurinol
@@ -407,11 +408,11 @@
     - decades
     - prolonged
   answer: >-
-    Allopurinol is meant for long-term use, and treatment usually goes on for life. Side effects are
-    uncommon, and keeping uric acid low prevents flares and protects your joints. Ask your doctor
-    how often you need blood tests, and mention any change that bothers you. One rule holds however
-    long you have taken it. If you get a rash or signs of an allergy, stop it and get medical help
-    at once.
+    Allopurinol is meant for long-term use, and treatment usually goes on for life. Most people have
+    no side effects, and keeping uric acid low prevents flares and protects your joints. Ask your
+    doctor how often you need blood tests, and mention any change that bothers you. One rule holds
+    however long you have taken it. If you get a rash or signs of an allergy, stop it and get
+    medical help at once.
   lessonId: allopurinol
 
 - id: allopurinol-rash-action
@@ -434,11 +435,11 @@
     - spots
     - skin
   answer: >-
-    Stop taking allopurinol and get medical help at once, even if the rash looks mild. Rarely, a rash
-    is the start of a severe reaction that can be fatal, and you can't tell at home. Call your local
-    emergency number if it is painful, spreading or blistering. Do the same for trouble breathing,
-    or a swollen face, lips or tongue. Say that you take allopurinol, and don't start it again on
-    your own.
+    Stop taking allopurinol and get medical help at once, even if the rash looks mild. Rarely, a
+    rash is the start of a severe reaction that can be fatal, and you can’t tell at home. Call your
+    local emergency number if it is painful, spreading or blistering. Do the same for trouble
+    breathing, or a swollen face, lips or tongue. Say that you take allopurinol, and don’t start it
+    again on your own.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
 
 - id: allopurinol-allergy-signs
@@ -514,11 +515,12 @@
     - african american
     - allopurinol
   answer: >-
-    It depends on your family background. The HLA-B*58:01 variant raises the risk of a severe reaction
-    to allopurinol. The American College of Rheumatology suggests testing first for African American
-    people and those of Southeast Asian descent, such as Han Chinese, Korean or Thai. It doesn't suggest
-    routine testing for others. The variant is also more common with Native Hawaiian or Pacific Islander
-    roots. Tell your doctor about your background, and ask whether the test fits you.
+    It depends on your family background. The HLA-B*58:01 variant raises the risk of a severe
+    reaction to allopurinol. The American College of Rheumatology suggests testing first for African
+    American people and those of Southeast Asian descent, such as Han Chinese, Korean or Thai. It
+    doesn’t suggest routine testing for others. The variant is also more common with Native Hawaiian
+    or Pacific Islander roots. Tell your doctor about your background, and ask whether the test fits
+    you.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
 
 - id: gene-test-result
@@ -598,10 +600,10 @@
     - bruising
     - liver enzymes
   answer: >-
-    It can, so a few signs need medical advice right away. They are yellow eyes or skin, bruises that
-    you can't explain, bleeding gums, and a fever with a sore throat or swollen glands. Say that you
-    take allopurinol and when you started it. If you have liver disease or an abnormal liver test,
-    talk it over with your doctor. For a rash or signs of an allergy, stop allopurinol and get medical
+    It can, so a few signs need medical advice right away. They are yellow eyes or skin, bruises
+    that you can’t explain, bleeding gums, and a fever with a sore throat or swollen glands. Take no
+    more until you have had that advice. If you have liver disease or an abnormal liver test, talk
+    it over with your doctor. For a rash or signs of an allergy, stop allopurinol and get medical
     help at once.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
 
@@ -621,10 +623,10 @@
     - try again
     - rechallenge
   answer: >-
-    Not on your own, even if the rash has faded. A rash can be the first sign of a severe reaction,
-    and you can't tell at home which kind you had. If no doctor has checked it yet, get medical help
-    now. Tell every prescriber about the reaction, even if it was years ago. There are other ways
-    to lower uric acid, and your doctor can help you choose one.
+    Not on your own, even if the rash has faded. The US label says to stop allopurinol for good
+    after a rash, which can be the first sign of a severe reaction. If no doctor has checked it yet,
+    get medical help now. Tell every prescriber about the reaction, even if it was years ago. There
+    are other ways to lower uric acid, and your doctor can help you choose one.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
 
 - id: what-febuxostat-does
@@ -642,10 +644,10 @@
     - adenuric
     - purpose
   answer: >-
-    Febuxostat is a daily pill that lowers uric acid. It is sold as Uloric and Adenuric. It blocks
-    the same enzyme as allopurinol, so your body makes less uric acid and flares become rarer over
-    time. It doesn't treat the pain of a flare. In the US, it is kept for people who can't use allopurinol
-    or didn't get enough benefit from it. Tell your doctor about any heart trouble before you start.
+    Febuxostat, sold as Uloric and Adenuric, is a daily pill that lowers uric acid. It blocks the
+    same enzyme as allopurinol, so your body makes less uric acid and flares become rarer over time.
+    It doesn’t treat the pain of a flare. In the US, it is kept for people who can’t use allopurinol
+    or didn’t get enough benefit from it. Tell your doctor about any heart trouble before you start.
   lessonId: febuxostat
 
 - id: febuxostat-or-allopurinol
@@ -673,8 +675,8 @@
     - switch
   answer: >-
     Neither is best for everyone, but allopurinol usually comes first. Both cut the amount of uric
-    acid that you make. In the US, febuxostat is kept for people who can't use allopurinol or don't
-    get enough benefit from it. In England, NICE allows either one first, but picks allopurinol for
+    acid that you make. In the US, febuxostat is kept for people who can’t use allopurinol or don’t
+    get enough benefit from it. In the UK, NICE allows either one first, but picks allopurinol for
     people with major heart or artery disease. One large trial found more heart-related deaths with
     febuxostat, and another did not. Weigh the choice with your doctor.
   lessonId: febuxostat
@@ -700,8 +702,9 @@
   answer: >-
     The evidence is mixed. In the CARES trial, in people with heart or artery disease, heart-related
     deaths were more common with febuxostat than allopurinol: about 43 versus 32 per 1,000. The US
-    label carries a boxed warning about this. A second large trial, FAST, found no extra deaths. Go
-    over your heart history with your doctor before changing anything. Call your local emergency number
+    label carries a boxed warning about this. A second large trial, FAST, found no extra deaths. The
+    American College of Rheumatology suggests switching medicine, where possible, if you have heart
+    or artery disease, so go over your history with your doctor. Call your local emergency number
     for chest pain, trouble breathing or signs of a stroke.
   lessonId: febuxostat
 
@@ -808,9 +811,10 @@
   answer: >-
     There are several options. Febuxostat also cuts the amount of uric acid that you make, though
     your heart history matters with it. Probenecid and benzbromarone help the kidneys clear more,
-    but aren't advised with kidney stones or more advanced kidney disease. Pegloticase is an infusion
-    kept for severe gout when other treatments have failed. Tell your doctor exactly what happened
-    with allopurinol. Being unable to use a treatment is a fair reason to ask for a rheumatologist.
+    but aren’t advised with kidney stones or more advanced kidney disease. Pegloticase is an
+    infusion kept for severe gout when other treatments have failed. Tell your doctor exactly what
+    happened with allopurinol. Being unable to use a treatment is a fair reason to ask for a
+    rheumatologist.
   lessonId: when-the-first-medicine-is-not-enough
 
 - id: uric-acid-still-high
@@ -847,10 +851,10 @@
     - stuck
     - above goal
   answer: >-
-    Often the dose just hasn't been stepped up yet. Treatment starts low on purpose, and reaching
-    a goal takes weeks to months. Missed doses can play a part, and so can medicines such as water
-    pills. Ask your doctor to go through these with you. The next step may be a higher dose, a different
-    pill or a second one. Don't add extra pills yourself.
+    Often the dose just hasn’t been stepped up yet. Treatment starts low on purpose, and reaching a
+    goal takes weeks to months. Missed doses can play a part, and so can medicines such as water
+    pills. Ask your doctor to go through these with you. The next step may be a higher dose, a
+    different pill or a second one. Don’t add extra pills yourself.
   lessonId: when-the-first-medicine-is-not-enough
 
 - id: flares-despite-treatment
@@ -912,11 +916,11 @@
     - benzbromarone
     - benemid
   answer: >-
-    Probenecid is a pill that helps your kidneys send more uric acid out in urine. Drugs of this kind
-    are called uricosurics, and benzbromarone is another. European guidelines use them, alone or with
-    allopurinol, when allopurinol is not enough. They don't suit everyone. US guidance advises against
-    them with kidney stones, or kidney disease at stage 3 or worse. People who take them need to stay
-    well hydrated.
+    Probenecid is a pill that helps your kidneys send more uric acid out in urine. Drugs of this
+    kind are called uricosurics, and benzbromarone is another. European guidelines use them, alone
+    or with allopurinol, when allopurinol is not enough. They don’t suit everyone. US guidance
+    advises against them with kidney stones, or kidney disease at stage 3 or worse. People who take
+    them need to stay well hydrated.
   lessonId: when-the-first-medicine-is-not-enough
 
 - id: probenecid-precautions
@@ -1005,10 +1009,10 @@
     - research
     - clinical trial
   answer: >-
-    My library doesn't follow new drugs or trials, so a rheumatologist is the best person to ask.
-    There are already several options beyond allopurinol. Febuxostat also cuts the amount of uric
-    acid that you make. Probenecid and benzbromarone help the kidneys clear more. Pegloticase is an
-    infusion that is kept for severe gout after other treatments have failed.
+    A rheumatologist is the best person to ask about new drugs or trials. There are already several
+    options beyond allopurinol. Febuxostat also cuts the amount of uric acid that you make.
+    Probenecid and benzbromarone help the kidneys clear more. Pegloticase is an infusion that is
+    kept for severe gout after other treatments have failed.
   lessonId: when-the-first-medicine-is-not-enough
 
 - id: allopurinol-and-heart
@@ -1026,7 +1030,7 @@
   answer: >-
     Often, yes. NICE, which writes UK guidelines, picks allopurinol over febuxostat for people with
     major heart or artery disease. One large trial found fewer heart-related deaths with allopurinol
-    than with febuxostat, and a second found no extra deaths with febuxostat. Those trials don't
+    than with febuxostat, and a second found no extra deaths with febuxostat. Those trials don’t
     show that allopurinol protects the heart. Tell your doctor about any heart trouble, and weigh
     the choice together.
   lessonId: febuxostat

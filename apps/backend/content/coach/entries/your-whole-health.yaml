@@ -46,11 +46,11 @@
     - too fast
     - low calorie
   answer: >-
-    Go steadily. The UK's health service advises reaching a healthy weight without crash dieting.
+    Go steadily. The UK’s health service advises reaching a healthy weight without crash dieting.
     Choose changes that you could still live with next year. Good ones to start with are swapping
     sugary drinks for water, drinking less alcohol, and serving less meat and more vegetables. No
-    method can promise that you won't flare, so talk with your doctor before a big change and have
-    a flare plan ready.
+    method can promise that you won’t flare, so talk with your doctor before a big change and have a
+    flare plan ready.
   lessonId: weight-crash-diets-and-fasting
 
 - id: keto-diet
@@ -70,9 +70,9 @@
     - paleo
     - ketosis
   answer: >-
-    The guideline advice in my library doesn't cover keto, low-carb or carnivore diets, so ask your
-    doctor before you start. NICE, the guidance body for England, found too little evidence to back
-    any special diet for gout. Do look at what the plan asks you to eat. Large amounts of meat and
+    Ask your doctor before you start, because keto, low-carb and carnivore diets are not standard
+    treatments for gout. NICE, which writes UK guidelines, found too little evidence to back any
+    special diet for gout. Do look at what the plan asks you to eat. Large amounts of meat and
     seafood are linked to flares, and crash dieting is not advised.
   lessonId: weight-crash-diets-and-fasting
 
@@ -91,10 +91,10 @@
     - omad
     - water fast
   answer: >-
-    It may be, but plan it with your doctor first. Experts warn that a fast can set off gout if it
-    leaves you dehydrated, since that raises uric acid. There is little research. One small study
-    of Ramadan found no clear rise in flares, but it can't speak for other kinds of fast. Agree on
-    when to take your medicines, and drink well when you can, unless you have a fluid limit.
+    It may be, but plan it with your doctor first. A fast may set off gout if it leaves you
+    dehydrated, although that warning rests mainly on expert opinion. One small study of Ramadan
+    found no clear rise in flares, but it can’t speak for other kinds of fast. Agree on when to take
+    your medicines, and drink well when you can, unless you have a fluid limit.
   lessonId: weight-crash-diets-and-fasting
 
 - id: religious-fasting
@@ -155,10 +155,10 @@
     - tirzepatide
     - glp-1
   answer: >-
-    The guideline advice in my library doesn't cover these medicines, so I can't say how one would
-    affect your gout. Weight loss itself may mean fewer flares if you are overweight, and steady change
-    is advised over crash dieting. If you are offered a weight-loss shot, tell the prescriber that
-    you have gout. Ask how it fits with your other medicines, and have a flare plan ready.
+    These medicines are not a standard treatment for gout, and I can’t say how one would affect your
+    gout. Weight loss itself may mean fewer flares if you are overweight, and steady change is
+    advised over crash dieting. If you are offered a weight-loss shot, tell the prescriber that you
+    have gout. Ask how it fits with your other medicines, and have a flare plan ready.
   lessonId: weight-crash-diets-and-fasting
 
 - id: gout-when-slim
@@ -278,10 +278,10 @@
     - hiking
     - sweating
   answer: >-
-    I don't have evidence on hard exercise itself. But two things that can come with it, dehydration
+    I don’t have evidence on hard exercise itself. But two things that can come with it, dehydration
     and joint injury, are both possible triggers. So take water with you, wear shoes that fit well,
-    and build up slowly. Regular exercise is still advised for everyone with gout. If flares seem
-    to follow your workouts, note that in your log and show your doctor.
+    and build up slowly. Regular exercise is still advised for everyone with gout. If flares seem to
+    follow your workouts, note that in your log and show your doctor.
   lessonId: movement-rest-and-mood
 
 - id: shoes
@@ -325,8 +325,8 @@
     - disability
   answer: >-
     It depends on the joint and the task. A flaring joint needs rest, so if your job keeps you on
-    your feet, ask about seated work or time off. Don't drive if pain would stop you from braking
-    hard or steering safely. Your doctor can advise on a note for work. I can't advise on disability
+    your feet, ask about seated work or time off. Don’t drive if pain would stop you from braking
+    hard or steering safely. Your doctor can advise on a note for work. I can’t advise on disability
     rules. If gout keeps costing you workdays, tell your doctor, because it can be controlled.
   lessonId: movement-rest-and-mood
 
@@ -349,9 +349,10 @@
     - frustrated
   answer: >-
     Yes, and you are far from alone. Gout is linked with depression and a poorer quality of life.
-    Tell your doctor, just as you would about a sore joint. You could say, "Gout is affecting my mood,
-    and I'd like to talk about it." There is reason for hope, since gout can be controlled with treatment.
-    If you ever think about harming yourself, call your local emergency number or a crisis line now.
+    Tell your doctor, just as you would about a sore joint. You could say, “Gout is affecting my
+    mood, and I’d like to talk about it.” There is reason for hope, since gout can be controlled
+    with treatment. If you ever think about harming yourself, call your local emergency number or a
+    crisis line now.
   lessonId: movement-rest-and-mood
 
 - id: tiredness
@@ -369,10 +370,10 @@
     - no energy
     - drained
   answer: >-
-    Flares can spoil your sleep, and steroids taken for a flare can disturb it too. Gout is also linked
-    with low mood, which can leave you worn out. But don't assume that gout is the cause. Tell your
-    doctor about tiredness that lasts, and bring a list of your medicines. If you have a fever or
-    feel ill along with a hot, swollen joint, get urgent care.
+    Flares can spoil your sleep, and steroids taken for a flare can disturb it too. Gout is also
+    linked with low mood, which can leave you worn out. But don’t assume that gout is the cause.
+    Tell your doctor about tiredness that lasts, and bring a list of your medicines. If you have a
+    fever or feel ill along with a hot, swollen joint, get urgent care.
   lessonId: movement-rest-and-mood
 
 - id: explaining-gout
@@ -392,10 +393,10 @@
     - friends
     - tease
   answer: >-
-    Try a short reply: "Gout is a kind of arthritis. My body doesn't clear enough uric acid, and genes
-    play a big part." The idea that people bring gout on themselves is mistaken, though it still turns
-    up in jokes and even in clinics. You have nothing to be ashamed of. It also helps to tell those
-    close to you what you need in a flare, such as a cold pack or help with a chore.
+    Try a short reply: “Gout is a kind of arthritis. My body doesn’t clear enough uric acid, and
+    genes play a big part.” The idea that people bring gout on themselves is mistaken, though it
+    still turns up in jokes and even in clinics. You have nothing to be ashamed of. It also helps to
+    tell those close to you what you need in a flare, such as a cold pack or help with a chore.
   lessonId: movement-rest-and-mood
 
 - id: supporting-someone
@@ -439,11 +440,11 @@
     - stroke
     - heart attack
   answer: >-
-    Gout and heart disease often go together, though that doesn't prove that one causes the other.
-    One large study also linked a recent flare to a higher chance of heart attack or stroke, for about
-    four months. European guidelines say that everyone with gout should have heart checks, including
-    blood pressure and cholesterol. Call your local emergency number for chest pain, trouble breathing,
-    sudden weakness on one side, or trouble speaking.
+    Gout and heart disease often go together, though that doesn’t prove that one causes the other.
+    One large study also linked a recent flare to a higher chance of heart attack or stroke, for
+    about four months. European guidelines say that everyone with gout should have heart checks,
+    including blood pressure and cholesterol. Call your local emergency number for chest pain,
+    trouble breathing, sudden weakness on one side, or trouble speaking.
   lessonId: your-heart-and-kidneys
 
 - id: gout-and-kidneys
@@ -467,11 +468,11 @@
     - renal
     - kidney damage
   answer: >-
-    Uric acid leaves the body in urine, so kidney disease raises the risk of gout. The two often go
-    together. In a US survey, 71 of every 100 adults with gout had at least mildly reduced kidney
-    function. Having gout doesn't mean that your kidneys are failing, but European guidelines say
-    that everyone with it should have them checked. The result also helps your doctor choose medicines
-    that are safe for you.
+    Uric acid leaves the body in urine, and kidney disease is a known risk factor for gout. In a US
+    survey, 71 of every 100 adults with gout had at least mildly reduced kidney function. Having
+    gout doesn’t mean that your kidneys are failing, but European guidelines say that everyone with
+    it should have them checked. The result also helps your doctor choose medicines that are safe
+    for you.
   lessonId: your-heart-and-kidneys
 
 - id: gout-and-kidney-stones
@@ -489,9 +490,9 @@
     - calculi
   answer: >-
     Yes. In a US survey, 24 of every 100 adults with gout had had kidney stones. Get medical care
-    right away for severe pain in your back or side that won't ease, or blood in your urine. The same
-    goes for fever with chills, vomiting, or urine that burns or looks cloudy. Tell your doctor about
-    any past stones when you discuss your gout treatment.
+    right away for severe pain in your back or side that won’t ease, or blood in your urine. The
+    same goes for fever with chills, vomiting, or urine that burns or looks cloudy. Tell your doctor
+    about any past stones when you discuss your gout treatment.
   lessonId: your-heart-and-kidneys
 
 - id: gout-and-blood-pressure
@@ -508,10 +509,11 @@
     - bp
     - linked
   answer: >-
-    Yes, they often go together. In a US survey, 74 of every 100 adults with gout had high blood pressure.
-    That doesn't prove that one causes the other. European guidelines say that everyone with gout
-    should have their blood pressure checked. If yours is high, ask before you take an anti-inflammatory
-    painkiller such as ibuprofen. It is also worth having your blood pressure medicines reviewed.
+    Yes, they often go together. In a US survey, 74 of every 100 adults with gout had high blood
+    pressure. That doesn’t prove that one causes the other. European guidelines say that everyone
+    with gout should have their blood pressure checked. If yours is high, ask before you take an
+    anti-inflammatory painkiller such as ibuprofen. It is also worth having your blood pressure
+    medicines reviewed.
   lessonId: your-heart-and-kidneys
 
 - id: gout-and-diabetes
@@ -531,9 +533,9 @@
     - insulin resistance
   answer: >-
     Yes, they often go together. In a US survey, 26 of every 100 adults with gout had diabetes. That
-    doesn't prove that one causes the other, but European guidelines say that everyone with gout should
-    be checked for it. If you have diabetes, remind whoever treats your flares, because steroids can
-    raise blood sugar. Agree on a flare medicine ahead of time.
+    doesn’t prove that one causes the other, but European guidelines say that everyone with gout
+    should be checked for it. If you have diabetes, remind whoever treats your flares, because
+    steroids can raise blood sugar. Agree on a flare medicine ahead of time.
   lessonId: your-heart-and-kidneys
 
 - id: gout-and-blood-clots
@@ -551,10 +553,10 @@
     - calf
     - circulation
   answer: >-
-    There may be a link. One small study found that clots in the veins were about twice as common
-    in the 30 days after a flare. That doesn't prove that flares cause them. One painful, warm, swollen
-    calf may be a clot, so get urgent advice and don't assume that it is gout. Call your local emergency
-    number for chest pain, trouble breathing, coughing blood or fainting.
+    There may be a link. One small study found that clots in the veins were about twice as common in
+    the 30 days after a flare. That doesn’t prove that flares cause them. One painful, warm, swollen
+    calf may be a clot, so get urgent advice and don’t assume that it is gout. Call your local
+    emergency number for chest pain, trouble breathing, coughing blood or fainting.
   lessonId: your-heart-and-kidneys
 
 - id: health-checks
@@ -582,7 +584,7 @@
   answer: >-
     European guidelines say that everyone with gout should be checked for kidney, heart and artery
     disease. The check should also cover blood pressure, cholesterol, diabetes, weight and smoking.
-    These problems often come with gout, though that doesn't prove that one causes another. Ask your
+    These problems often come with gout, though that doesn’t prove that one causes another. Ask your
     doctor which of your checks are up to date. The results can also change which gout medicines are
     safe for you.
   lessonId: your-heart-and-kidneys
@@ -602,7 +604,7 @@
     - osa
   answer: >-
     It may be, but studies disagree. One found more new gout in people with sleep apnea. In another,
-    the link faded once weight and other illnesses were counted. I don't have evidence on whether
+    the link faded once weight and other illnesses were counted. I don’t have evidence on whether
     treating sleep apnea changes gout. If you think that you may have it, tell your doctor, and ask
     about it as part of your wider checkup.
   lessonId: your-heart-and-kidneys
@@ -667,9 +669,9 @@
     - postmenopausal
   answer: >-
     Yes. Gout is rare before menopause, and the risk goes up afterward. It can still happen earlier,
-    so see a doctor at any age about a joint that suddenly turns hot, swollen and very painful. The
-    guideline advice in my library doesn't cover hormone therapy as a way to treat gout. If you use
-    it or are thinking about it, raise it when your medicines are reviewed.
+    so see a doctor at any age about a joint that suddenly turns hot, swollen and very painful.
+    Hormone therapy is not a standard treatment for gout. If you use it or are thinking about it,
+    raise it when your medicines are reviewed.
   lessonId: women-menopause-and-pregnancy
 
 - id: pregnancy
@@ -689,10 +691,10 @@
     - expecting
   answer: >-
     Ask your doctor before you take any, and call right away if you are pregnant and already on one.
-    Allopurinol is usually avoided, because there isn't enough evidence that it is safe. Febuxostat
-    has too little data to judge, and colchicine crosses the placenta. Ibuprofen can harm the baby
-    from 20 weeks on, so use it only if a doctor tells you to. For a flare, you can rest and raise
-    the joint and use a wrapped cold pack.
+    Allopurinol is usually avoided, because there isn’t enough evidence that it is safe. Febuxostat
+    hasn’t been studied enough to judge, and colchicine crosses the placenta. Ibuprofen can harm the
+    baby from 20 weeks on, so use it only if a doctor tells you to. For a flare, you can rest and
+    raise the joint and use a wrapped cold pack.
   lessonId: women-menopause-and-pregnancy
 
 - id: breastfeeding
