@@ -2,9 +2,18 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createExpoPush } from './expoPush';
 
-// The Jest preset poses as Expo Go, in which expo-notifications logs a warning on import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+// An automatic mock would import the package, which throws on Android without its native module.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Dublin' }] }));
 
 const notifications = jest.mocked(Notifications);
