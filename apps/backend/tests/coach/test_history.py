@@ -1,8 +1,18 @@
+import pytest
 from sqlalchemy import select
 
+from evenstep.account.errors import AccountDeletedError
+from evenstep.coach.exchanges import record_exchange
 from evenstep.coach.models import CoachExchange
+from evenstep.coach.schemas import CoachRequest
 from evenstep.database import db
-from tests.support.coach import UNMATCHED_QUESTION, ask_coach, get_history, use_free_questions
+from tests.support.coach import (
+    UNMATCHED_QUESTION,
+    answer_question,
+    ask_coach,
+    get_history,
+    use_free_questions,
+)
 from tests.support.content import execute_sql
 from tests.support.premium import grant_premium
 
@@ -61,3 +71,11 @@ def test_account_deletion_removes_the_history(device):
     device.delete("/account")
 
     assert db.session.scalars(select(CoachExchange)).all() == []
+
+
+def test_question_in_flight_during_account_deletion_is_refused(device):
+    reply = answer_question(UNMATCHED_QUESTION)
+    device.delete("/account")
+
+    with pytest.raises(AccountDeletedError):
+        record_exchange(device.user_id, CoachRequest(question=UNMATCHED_QUESTION), reply)

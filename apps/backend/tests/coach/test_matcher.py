@@ -50,6 +50,10 @@ def test_question_outweighs_the_history_before_it():
     assert find_entry_id(question) == "coffee"
 
 
+def test_unfamiliar_word_in_the_history_does_not_block_an_answer():
+    assert find_entry_id("My barber drinks cherry juice daily. Do cherries work?") == "cherries"
+
+
 @pytest.mark.parametrize(
     ("question", "expected_id"),
     [

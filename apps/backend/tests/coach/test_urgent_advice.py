@@ -70,6 +70,9 @@ def test_most_urgent_advice_wins():
         "will my son inherit gout",
         "I took colchicine 5 days ago",
         "I'm confused about purines",
+        "is there any point in taking allopurinol for life",
+        "I hurt myself playing golf and now have gout",
+        "my son has gout and took ibuprofen, is that ok",
     ],
 )
 def test_ordinary_message_gets_no_advice(message):

@@ -103,6 +103,13 @@ def test_invalid_file_changes_nothing(app, content_directory):
     assert get_versions() == versions
 
 
+def test_file_with_another_extension_is_not_skipped(content_directory):
+    path = content_directory / "coach/entries/food-and-drink.yaml"
+    path.rename(path.with_suffix(".yml"))
+
+    assert read_content(content_directory) == read_shipped_content()
+
+
 def test_files_saved_on_windows_give_the_same_rows(content_directory):
     for path in content_directory.rglob("*.*"):
         path.write_text(path.read_text(encoding="utf-8"), encoding="utf-8-sig", newline="\r\n")

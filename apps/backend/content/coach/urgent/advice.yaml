@@ -11,9 +11,9 @@
 - id: child-poisoning
   order: 2
   text: >-
-    Call your local emergency number or a poison center now, even if the child seems well. Gout
-    medicines, above all colchicine, can be deadly to a child, and signs can take hours to show.
-    Keep the medicine package with you.
+    Call your local emergency number or a poison center now, even if the child seems well.
+    Colchicine, a gout medicine, can be deadly to a child, and signs can take hours to show. Keep
+    the medicine package with you.
 - id: allergy
   order: 3
   text: >-
@@ -63,7 +63,8 @@
   order: 11
   text: >-
     Seek urgent care now. Yellow skin or eyes, unexplained bruising or bleeding gums can be a
-    serious side effect of a medicine such as allopurinol. Get medical advice before your next dose.
+    serious side effect of a medicine such as allopurinol. Take no more of it until you have been
+    seen.
 - id: colchicine-toxicity
   order: 12
   text: >-

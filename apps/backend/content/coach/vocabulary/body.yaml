@@ -313,6 +313,5 @@
   role: other_topic
   synonyms:
     [solar flare, lens flare, flare gun, labrador, spaniel, dog, cat, puppy, kitten, pet, horse,
-    parrot, hamster, vet, goldfish, near me, recipe, cook, how to make, goes with, panic attack,
-    heart rate, calories, healing crystals, crystal healing, how do you make, how do i make a,
-    a corn]
+    parrot, hamster, vet, goldfish, near me, goes with, panic attack, heart rate, healing crystals,
+    crystal healing, how do you make, a corn]

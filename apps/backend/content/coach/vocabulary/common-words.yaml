@@ -65,6 +65,12 @@
 - id: with
   role: common
   synonyms: [w]
+- id: enough
+  role: common
+- id: see
+  role: common
+- id: ask
+  role: common
 - id: long
   role: common
 - id: plan

@@ -62,7 +62,7 @@
   broaderTerms: [food]
   synonyms:
     [red meat, beef, steak, burger, hamburger, lamb, mutton, veal, goat meat, brisket, mince, jerky,
-    bison, meatball, ribeye, roast]
+    bison, meatball, ribeye]
 - id: pork
   broaderTerms: [meat]
   synonyms:
@@ -210,8 +210,8 @@
 - id: supplement
   broaderTerms: [remedy]
   synonyms:
-    [vitamin, vit, multivitamin, magnesium, quercetin, bromelain, probiotic, zinc, folic acid,
-    glucosamine, potassium, iron, citrate, mineral]
+    [vitamin, vit, multivitamin, magnesium, quercetin, bromelain, probiotic, zinc, glucosamine,
+    potassium, citrate, mineral]
 - id: remedy
   synonyms:
     [home remedy, natural remedy, natural cure, natural treatment, holistic, folk remedy,

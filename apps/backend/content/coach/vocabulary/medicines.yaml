@@ -172,6 +172,15 @@
 - id: vaccine
   role: other_topic
   synonyms: [flu shot, flu jab, covid shot, covid jab, booster, shingrix, immunization]
+- id: cooking
+  role: other_topic
+  synonyms: [recipe, how to make, how to cook]
+- id: calories
+  role: other_topic
+- id: folic-acid
+  role: other_topic
+  broaderTerms: [supplement]
+  synonyms: [iron, folate]
 - id: immune
   role: other_topic
   synonyms: [immune system, immunity]

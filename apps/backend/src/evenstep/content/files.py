@@ -40,14 +40,15 @@ class ContentSource(NamedTuple):
     key_field: str = "id"
 
 
-# A source comes after the sources that its foreign keys reference.
+# A source comes after the sources that its foreign keys reference. In a directory, every file
+# that is not hidden is read, so that another extension, such as .yml, is never skipped silently.
 SOURCES = [
     ContentSource("chapters.json", schemas.ChapterRecord, Chapter),
-    ContentSource("lessons/*.md", schemas.LessonRecord, Lesson),
+    ContentSource("lessons/[!.]*", schemas.LessonRecord, Lesson),
     ContentSource("care-plan.json", schemas.CarePlanItemRecord, CarePlanItem),
     ContentSource("messages.json", schemas.MotivationMessageRecord, MotivationMessage),
-    ContentSource("coach/entries/*.yaml", schemas.CoachEntryRecord, CoachEntry),
-    ContentSource("coach/vocabulary/*.yaml", schemas.CoachTermRecord, CoachTerm),
+    ContentSource("coach/entries/[!.]*", schemas.CoachEntryRecord, CoachEntry),
+    ContentSource("coach/vocabulary/[!.]*", schemas.CoachTermRecord, CoachTerm),
     ContentSource("coach/urgent/advice.yaml", schemas.UrgentAdviceRecord, UrgentAdvice),
     ContentSource("coach/urgent/word-groups.yaml", schemas.UrgentWordGroupRecord, UrgentWordGroup),
     ContentSource("coach/urgent/rules.yaml", schemas.UrgentRuleRecord, UrgentRule),
@@ -59,13 +60,13 @@ SOURCES = [
 def parse_file(path: Path) -> list[Row]:
     try:
         text = path.read_text(encoding="utf-8-sig")
-        if path.suffix == ".md":
+        if path.suffix.lower() == ".md":
             metadata, body = frontmatter.parse(text)
             return [{**metadata, "body": body}]
         records = json.loads(text) if path.suffix == ".json" else yaml.load(text, yaml.CSafeLoader)
     except (ValueError, yaml.YAMLError) as error:
         raise ContentFileError(f"{path}: {error}") from error
-    if not (records and isinstance(records, list) and all(isinstance(r, dict) for r in records)):
+    if not isinstance(records, list) or {type(record) for record in records} != {dict}:
         raise ContentFileError(f"{path}: expected a list of records")
     return records
 
