@@ -4,8 +4,20 @@ import { usePalette } from './theme';
 
 const HEIGHT = 8;
 
-/** `progress` ranges from 0 to 1. */
-export function ProgressBar({ label, progress }: { label: string; progress: number }) {
+const variants = {
+  onCard: { track: 'border', fill: 'primary' },
+  onHero: { track: 'white-faint', fill: 'brand-mint' },
+} as const;
+
+interface Props {
+  label: string;
+  /** From 0 to 1. */
+  progress: number;
+  variant?: keyof typeof variants;
+}
+
+export function ProgressBar({ label, progress, variant = 'onCard' }: Props) {
+  const { track, fill } = variants[variant];
   const palette = usePalette();
   return (
     <View
@@ -23,8 +35,8 @@ export function ProgressBar({ label, progress }: { label: string; progress: numb
         height={HEIGHT}
         borderRadius={HEIGHT / 2}
         borderWidth={0}
-        color={palette.primary}
-        unfilledColor={palette.border}
+        color={palette[fill]}
+        unfilledColor={palette[track]}
       />
     </View>
   );
