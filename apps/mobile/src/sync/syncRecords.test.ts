@@ -161,3 +161,14 @@ test('an expired cursor causes a push of every record and deletion', async () =>
     { id: 'flare-1', deleted: true },
   ]);
 });
+
+test('nothing is pushed before a pull has succeeded', async () => {
+  const { server, store } = await openStoreWithFlare();
+  await saveFlare(store, 'flare-0', 'queued');
+  mockSyncEndpoints(server);
+  server.onGet('/sync').timeout();
+
+  await expect(store.dispatch(syncRecords())).rejects.toMatchObject({ code: 'unreachable' });
+
+  expect(listPushedBatches(server)).toEqual([]);
+});
