@@ -5,6 +5,7 @@ import { countCompletedLessons, findUpNextLesson, type Lesson } from '@/domain/c
 import { Button } from '@/ui/Button';
 import { HeroCard } from '@/ui/Card';
 import { FlexibleColumn } from '@/ui/FlexibleColumn';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { getLessonHref } from './lessonRoute';
 
@@ -25,10 +26,11 @@ export function UpNextCard({ lessons }: { lessons: Lesson[] }) {
       </View>
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
         <FlexibleColumn>
-          <View className="mb-1 h-2 rounded-full bg-white-faint">
-            <View
-              className="h-2 rounded-full bg-brand-mint"
-              style={{ width: `${(100 * completedCount) / lessons.length}%` }}
+          <View className="mb-1">
+            <ProgressBar
+              variant="onHero"
+              label="Course progress"
+              progress={completedCount / lessons.length}
             />
           </View>
           <Text variant="caption" color="white-soft">
