@@ -89,7 +89,7 @@ SELECT_RECORDS = {name: select_records(record_type) for name, record_type in REC
 def select_version_range() -> sa.Select[str, int]:
     changes = sa.union_all(SELECT_TOMBSTONES, *SELECT_RECORDS.values()).subquery()
     items = sa.select(
-        sa.func.aggregate_strings(changes.c.json, ",").aggregate_order_by(changes.c.version)
+        sa.func.string_agg(changes.c.json, ",").aggregate_order_by(changes.c.version)
     ).where(changes.c.version.between(sa.bindparam("first"), sa.bindparam("last")))
     return sa.select(items.scalar_subquery(), User.sync_version).where(
         User.id == sa.bindparam("user_id")

@@ -7,7 +7,7 @@ from uuid import UUID
 
 import sqlalchemy as sa
 from pydantic_core import to_json
-from sqlalchemy.dialects.postgresql import distinct_on, insert
+from sqlalchemy.dialects.postgresql import insert
 
 from evenstep.database import db
 from evenstep.sync.models import Attachment, SyncedRecord, Tombstone
@@ -37,15 +37,9 @@ def build_upsert(
         .table_valued(*(sa.column(name, table.c[name].type) for name in names))
         .render_derived("pushed", with_types=True)
     )
-    # An upsert cannot write a row twice, so only a repeated record's latest revision is kept.
-    key = [pushed.c[column.name] for column in table.primary_key if column.name in names]
-    latest_revisions = (
-        sa.select(USER_ID, pushed)
-        .where(*conditions)
-        .ext(distinct_on(*key))
-        .order_by(*key, build_precedence(pushed.c, data_names).desc())
+    statement = insert(table).from_select(
+        ["user_id", *names], sa.select(USER_ID, pushed).where(*conditions)
     )
-    statement = insert(table).from_select(["user_id", *names], latest_revisions)
     return statement.on_conflict_do_update(
         constraint=table.primary_key,
         set_={name: statement.excluded[name] for name in names},
@@ -83,6 +77,13 @@ def execute_upsert(statement: sa.Executable, user_id: UUID, changes: ChangesByVe
     return set(db.session.connection().scalars(statement, parameters).all())
 
 
+def select_latest_revisions(changes: ChangesByVersion) -> ChangesByVersion:
+    """Keep one change per record id, because an upsert cannot write a row twice."""
+    oldest_first = sorted(changes, key=lambda version: changes[version].updated_at)
+    latest_versions = {changes[version].id: version for version in oldest_first}
+    return {version: changes[version] for version in sorted(latest_versions.values())}
+
+
 def write_changes(user_id: UUID, changes: ChangesByVersion) -> set[int]:
     """Store each change that beats the stored state, and return the versions of those that did."""
     batches: dict[tuple[bool, str], dict[int, Change]] = {}
@@ -98,7 +99,7 @@ def write_changes(user_id: UUID, changes: ChangesByVersion) -> set[int]:
             ids = [change.id for change in batch.values()]
             db.session.execute(sa.delete(model).where(model.user_id == user_id, model.id.in_(ids)))
         statement = UPSERT_TOMBSTONES if deleted else build_record_upsert(record_type)
-        written_versions |= execute_upsert(statement, user_id, batch)
+        written_versions |= execute_upsert(statement, user_id, select_latest_revisions(batch))
     return written_versions
 
 
