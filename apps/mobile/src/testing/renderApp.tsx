@@ -4,6 +4,7 @@ import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 import { ServicesContext } from '@/services/ServicesContext';
 import { openStore } from '@/store/openStore';
+import { TAB_ROLE } from '@/ui/BottomBar';
 import { DateTimeDialogContext, type DateTimeDialogProps } from '@/ui/DateTimeDialog';
 import { createTestServices, type TestServices } from './createTestServices';
 import { flushStore, openSignedInStore, type TestAccount } from './openSignedInStore';
@@ -60,7 +61,7 @@ export async function pressControl(
   role: 'button' | 'checkbox' | 'link' | 'radio' | 'tab',
   name: string | RegExp,
 ) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role === 'tab' ? TAB_ROLE : role, { name }));
 }
 
 export function pressButton(name: string | RegExp) {

@@ -1,7 +1,10 @@
-import { Pressable, Text, View } from 'react-native';
+import { Platform, Pressable, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconSource } from './Icon';
+
+/** iOS has no accessibility trait for a tab, and would read it as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface BottomBarItem {
   name: string;
@@ -48,7 +51,7 @@ export function BottomBar({ items, selectedName, onSelect }: Props) {
           return (
             <Pressable
               key={item.name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={item.label}

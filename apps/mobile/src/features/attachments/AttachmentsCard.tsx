@@ -46,7 +46,9 @@ export function AttachmentsCard({ attachments, capture, isInEditor, onRemove }: 
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <SectionLabel>Photos and voice memos</SectionLabel>
-        {capture.isBusy && <ActivityIndicator aria-label="Adding" color={palette.primary} />}
+        {capture.isBusy && (
+          <ActivityIndicator accessibilityLabel="Adding" color={palette.primary} />
+        )}
         <PremiumBadge />
       </View>
       <FailedUploadsNotice attachments={attachments} />

@@ -131,7 +131,7 @@ test('only one memo plays at a time', async () => {
 
 test('a screen reader seeks in steps of five seconds', async () => {
   await openFlare([memo]);
-  const slider = await screen.findByRole('slider', { name: 'Playback position' });
+  const slider = await screen.findByRole('adjustable', { name: 'Playback position' });
 
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -27,7 +27,8 @@ export function SeekBar({ positionSec, durationSec, onSeek }: Props) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" is not adjustable.
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuemin={0}
         aria-valuemax={durationSec}

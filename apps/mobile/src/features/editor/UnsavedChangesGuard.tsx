@@ -7,11 +7,17 @@ import { ConfirmSheet } from '@/ui/ConfirmSheet';
 export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  const [attemptCount, setAttemptCount] = useState(0);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    setBlockedAction(data.action);
+    setAttemptCount(attemptCount + 1);
+  });
 
   if (!blockedAction) return null;
   return (
     <ConfirmSheet
+      // iOS never presents a sheet that mounts while another is open, so each attempt remounts it.
+      key={attemptCount}
       title="Leave without saving?"
       message="Your changes haven’t been saved yet."
       confirmLabel="Discard changes"

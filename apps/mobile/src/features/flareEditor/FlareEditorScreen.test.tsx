@@ -72,11 +72,11 @@ test('"More joints" adds the joint chosen in the picker', async () => {
 test('a screen reader can adjust the severity', async () => {
   await renderApp('/flare-editor');
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '6 of 10, moderate' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '6 of 10, moderate' });
 });
 
 test('a trigger that was typed but not added is saved', async () => {

@@ -28,7 +28,8 @@ export function SeveritySlider({ value, onChange }: Props) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" is not adjustable.
+        accessibilityRole="adjustable"
         aria-label="Severity"
         aria-valuemin={0}
         aria-valuemax={MAX_SEVERITY}

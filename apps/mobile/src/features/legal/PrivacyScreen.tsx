@@ -29,7 +29,7 @@ const sections: LegalSection[] = [
   {
     heading: 'How it is protected',
     paragraphs: [
-      'Your records are encrypted on your phone, and on their way to our server. Photos and voice memos are kept in the app’s private storage, which an iPhone includes in its own backups. Location details are removed from photos.',
+      'Your records are encrypted on your phone, and on their way to our server. Photos and voice memos are kept in the app’s private storage, which is left out of your phone’s backups. Location details are removed from photos.',
       'Evenstep is not end-to-end encrypted, so the people who run our server are technically able to read what it holds. Anyone who can read your email can sign in as you, and anyone who can unlock your phone can open the app.',
     ],
   },

@@ -72,7 +72,7 @@ export function MedicationPicker({ chosenDrugs = [], onPick, onClose }: Props) {
           accessory={
             <View className="w-touch items-center">
               {search.status === 'loading' ? (
-                <ActivityIndicator aria-label="Searching" color={palette.primary} />
+                <ActivityIndicator accessibilityLabel="Searching" color={palette.primary} />
               ) : (
                 <Icon source={Search} color="secondary" />
               )}

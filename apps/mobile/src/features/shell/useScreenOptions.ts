@@ -17,6 +17,8 @@ export function useScreenOptions() {
       headerShown: false,
       contentStyle: { backgroundColor: palette.background },
       gestureEnabled: !isModal,
+      // From iOS 26 it is on by default, and competes with seeking a memo or swiping a photo.
+      fullScreenGestureEnabled: false,
       animation: isMotionReduced ? 'none' : animation,
     } as const;
   };
