@@ -38,9 +38,25 @@ def test_search_tolerates_misspellings(device, text):
     assert "allopurinol" in search_names(device, text)[:2]
 
 
-@pytest.mark.parametrize("text", ["allopurinol 300 mg", "allopurinol100mg", "alopurinol 100"])
-def test_search_ignores_a_typed_strength(device, text):
+@pytest.mark.parametrize(
+    "text",
+    [
+        "allopurinol 300 mg daily",
+        "allopurinol100mg",
+        "alopurinol 100",
+        "allopurinol, 100",
+        "allopurinol (0.3 g)",
+        "100mg allopurinol",
+        "allopurinol tablets",
+    ],
+)
+def test_search_ignores_a_typed_dosage(device, text):
     assert search_names(device, text)[0] == "allopurinol"
+
+
+@pytest.mark.parametrize("text", ["b12", "st. john"])
+def test_digit_or_period_in_an_unknown_name_is_not_a_dosage(device, text):
+    assert search_names(device, text) == []
 
 
 def test_exact_name_ranks_above_prefixes_word_starts_and_substrings(device):

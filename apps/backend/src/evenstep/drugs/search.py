@@ -10,7 +10,19 @@ from evenstep.drugs.schemas import Drug
 from evenstep.text_matching import find_similar_indexes, fold_text
 
 MAX_RESULT_COUNT = 20
-STRENGTH_SUFFIX = re.compile(r"(?<=[a-z]) ?[\d.]+.*")
+DOSAGE = re.compile(
+    r"""
+    (?<!\b[a-z]) (?<!\d) \d[\d.,]* \s? (?:(?:mg|mcg|g|ml|iu)\b)?  # A strength, unlike 12 in "b12"
+    | \b(?:tablet|tab|capsule|pill)s?\b
+    """,
+    re.VERBOSE,
+)
+
+
+def remove_dosage(query: str) -> str:
+    """Return the first part of `query` that is not a strength or a dose form, else `query`."""
+    parts = (part.strip(" .,(-") for part in DOSAGE.split(query))
+    return next(filter(None, parts), query)
 
 
 class DrugIndex:
@@ -25,9 +37,9 @@ class DrugIndex:
         if not query:
             return []
         names = self._find_containing(query)
-        if not names and STRENGTH_SUFFIX.search(query):
-            return self.find_drugs(STRENGTH_SUFFIX.sub("", query))
-        names = names or self._find_similar(query)
+        if not names:
+            query = remove_dosage(query)
+            names = self._find_containing(query) or self._find_similar(query)
         return [self._drugs_by_name[name] for name in names[:MAX_RESULT_COUNT]]
 
     def _find_containing(self, query: str) -> list[str]:
