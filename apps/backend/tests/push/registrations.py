@@ -1,11 +1,12 @@
 TOKEN = "device-token"
+REGISTRATION = {
+    "token": TOKEN,
+    "platform": "ios",
+    "timeZone": "UTC",
+    "lastScheduledDate": "2027-03-01",
+}
+DUE_AT = "2027-03-02T09:00Z"
 
 
 def register_token(device, **overrides):
-    registration = {
-        "token": TOKEN,
-        "platform": "ios",
-        "timeZone": "UTC",
-        "lastScheduledDate": "2027-03-01",
-    }
-    return device.post("/push-token", json=registration | overrides)
+    return device.post("/push-token", json=REGISTRATION | overrides)

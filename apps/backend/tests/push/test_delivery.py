@@ -7,10 +7,8 @@ from evenstep.database import db
 from evenstep.push.models import PushToken
 from evenstep.push.sender import PushOutcome
 from evenstep.push.tasks import send_daily_notifications
-from tests.push.registrations import TOKEN, register_token
+from tests.push.registrations import DUE_AT, TOKEN, register_token
 from tests.support.changes import build_change
-
-DUE_AT = "2027-03-02T09:00Z"
 
 
 @pytest.fixture(autouse=True)

@@ -2,9 +2,9 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.push.registrations import TOKEN, register_token
-
-DUE_AT = "2027-03-02T09:00Z"
+from evenstep.push.registration import save_registration
+from evenstep.push.schemas import PushTokenRequest
+from tests.push.registrations import DUE_AT, REGISTRATION, TOKEN, register_token
 
 
 def test_new_token_replaces_the_sessions_previous_token(device, run_job_at):
@@ -50,6 +50,14 @@ def test_deletion_removes_the_token(device, run_job_at, path):
     assert (response.status_code, run_job_at(DUE_AT)) == (204, [])
 
 
+def test_sign_out_during_registration_leaves_no_token(device, run_job_at):
+    device.delete("/auth/sessions/current")
+
+    save_registration(device.session_id, PushTokenRequest.model_validate(REGISTRATION))
+
+    assert run_job_at(DUE_AT) == []
+
+
 def test_deletion_without_a_token_succeeds(device):
     assert device.delete("/push-token").status_code == 204
 
@@ -68,6 +76,7 @@ def test_time_zone_alias_is_accepted(device, time_zone):
         ("platform", "web"),
         ("timeZone", "America/Springfield"),
         ("timeZone", "America"),
+        ("timeZone", "localtime"),
         ("lastScheduledDate", "03/01/2027"),
     ],
 )

@@ -7,7 +7,8 @@ from evenstep.fields import ApiModel, CalendarDate, Text
 from evenstep.push.sender import PushPlatform
 
 MAX_TOKEN_LENGTH = 1024
-TIME_ZONE_NAMES = available_timezones()
+# "localtime" is a file on some hosts only, so the worker that sends the push may not have it.
+TIME_ZONE_NAMES = available_timezones() - {"localtime"}
 
 
 def require_known_time_zone(name: str) -> str:
