@@ -7,7 +7,7 @@ from evenstep.entitlements.tasks import dispatch_store_checks
 from tests.entitlements.store_stubs import EXPIRES_AT, PURCHASE_TOKEN
 from tests.support.premium import get_premium_status, post_receipt
 
-RENEWED_EXPIRY = f"{EXPIRES_AT + timedelta(days=30):%Y-%m-%dT%H:%M:%SZ}"
+RENEWED_EXPIRY = f"{EXPIRES_AT + timedelta(days=30):%Y-%m-%dT%H:%M:%S.000Z}"
 UNACKNOWLEDGED = {"acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING"}
 
 
@@ -29,7 +29,7 @@ def run_checks_at(time_machine):
     return run_checks
 
 
-def test_renewal_is_learned_before_the_expiry(device, play_store, subscribe, run_checks_at):
+def test_renewal_is_detected_before_the_expiry(device, play_store, subscribe, run_checks_at):
     subscribe()
     run_checks_at(EXPIRES_AT - timedelta(hours=3))
     play_store.set_purchase(line_item={"expiryTime": RENEWED_EXPIRY})
@@ -49,7 +49,7 @@ def test_failed_renewal_ends_access_at_the_expiry(device, play_store, subscribe,
     assert get_premium_status(device) == "expired"
 
 
-def test_refund_is_learned_within_a_day(device, play_store, subscribe, run_checks_at):
+def test_refund_is_detected_within_a_day(device, play_store, subscribe, run_checks_at):
     subscribe()
     play_store.set_purchase(state="EXPIRED")
 
@@ -121,7 +121,7 @@ def test_failed_check_is_retried_after_15_minutes(device, play_store, subscribe,
 
 
 @pytest.mark.parametrize(("days_after_expiry", "expected_status"), [(-1, "active"), (4, "expired")])
-def test_subscription_unknown_to_its_store_runs_out(
+def test_subscription_unknown_to_its_store_expires_unrenewed(
     device, play_store, subscribe, run_checks_at, days_after_expiry, expected_status
 ):
     subscribe()

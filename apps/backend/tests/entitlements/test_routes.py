@@ -31,7 +31,7 @@ def test_app_store_receipt_returns_its_entitlement(device, app_store):
     assert response.json == {
         "status": "trial",
         "productId": PRODUCT_ID,
-        "expiresAt": f"{EXPIRES_AT:%Y-%m-%dT%H:%M:%SZ}",
+        "expiresAt": f"{EXPIRES_AT:%Y-%m-%dT%H:%M:%S.000Z}",
         "source": "appstore",
     }
 
@@ -90,7 +90,7 @@ def test_expiry_stays_in_the_future_while_a_renewal_is_unconfirmed(device, app_s
 
     time_machine.move_to(EXPIRES_AT + timedelta(minutes=1))
 
-    expected_expiry = f"{EXPIRES_AT + timedelta(days=3):%Y-%m-%dT%H:%M:%SZ}"
+    expected_expiry = f"{EXPIRES_AT + timedelta(days=3):%Y-%m-%dT%H:%M:%S.000Z}"
     assert device.get("/entitlements").json["expiresAt"] == expected_expiry
 
 
@@ -123,8 +123,14 @@ def test_invalid_request_names_the_field(device, source, receipt, invalid_field)
     assert list(post_receipt(device, receipt, source).json["fieldErrors"]) == [invalid_field]
 
 
-def test_verification_is_rate_limited_per_account(device, create_device):
+def test_verification_is_limited_to_20_per_minute(device):
     statuses = [post_receipt(device, "invalid").status_code for _ in range(21)]
 
     assert statuses == [422] * 20 + [429]
+
+
+def test_rate_limit_does_not_affect_another_account(device, create_device):
+    for _ in range(21):
+        post_receipt(device, "invalid")
+
     assert post_receipt(create_device(), "invalid").status_code == 422

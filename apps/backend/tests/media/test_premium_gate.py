@@ -36,7 +36,7 @@ def test_upload_after_expiry_depends_on_taken_at(
     assert post_file(device, attachment).status_code == expected_status_code
 
 
-def test_attachment_made_before_a_backdated_expiry_was_learned_uploads(device):
+def test_backdated_expiry_does_not_block_an_existing_attachment(device):
     attachment = push_attachment(device, takenAt=datetime.now(UTC).isoformat())
     grant_premium(device, "expired")
 

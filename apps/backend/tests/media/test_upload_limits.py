@@ -82,7 +82,7 @@ def test_another_accounts_attachment_is_not_found(device, create_device):
     assert get_error(response) == (404, "attachment_not_found")
 
 
-def test_deleted_attachment_is_gone(device, attachment, list_stored_files):
+def test_upload_to_a_deleted_attachment_is_refused(device, attachment, list_stored_files):
     device.push(build_deletion(attachment))
 
     assert get_error(post_file(device, attachment)) == (410, "attachment_deleted")

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from evenstep.entitlements.models import Subscription
 from evenstep.entitlements.verifier import SubscriptionState
 
-# Renewals are learned by polling, so a renewing subscription outlives its expiry by this margin.
+# Renewals are detected by polling, so a renewing subscription keeps access this long past expiry.
 RENEWAL_MARGIN = timedelta(days=3)
 CHECK_INTERVAL = timedelta(days=1)
 CHECK_BEFORE_EXPIRY = timedelta(hours=1)
@@ -37,13 +37,13 @@ def apply_replacement(subscription: Subscription, now: datetime) -> None:
 
 
 def apply_outage(subscription: Subscription, now: datetime) -> None:
-    """Keep a renewing subscription's access for as long as its store cannot be asked."""
+    """Keep a renewing subscription's access for as long as its store is unavailable."""
     if subscription.will_renew:
         subscription.access_ends_at = max(subscription.access_ends_at, now + RENEWAL_MARGIN)
 
 
 def apply_rejection(subscription: Subscription, now: datetime) -> None:
-    """Let access run out unrenewed. A wrong setting also causes rejections, so none revokes."""
+    """Stop renewal without revoking access, because a wrong setting also causes rejections."""
     subscription.will_renew = False
     subscription.next_check_at = calculate_recovery_check(subscription.expires_at, now)
 

@@ -1,10 +1,9 @@
-from datetime import datetime
 from typing import Annotated, Literal
 
 from pydantic import StringConstraints
 
 from evenstep.entitlements.verifier import Store
-from evenstep.fields import ApiModel, Sanitized
+from evenstep.fields import ApiModel, Sanitized, Timestamp
 
 MAX_RECEIPT_LENGTH = 20_000
 
@@ -23,5 +22,5 @@ class Entitlement(ApiModel):
 
     status: Literal["none", "trial", "active", "expired"]
     product_id: str | None
-    expires_at: datetime | None
+    expires_at: Timestamp | None
     source: Store | None
