@@ -1,4 +1,5 @@
-import { createRef, useImperativeHandle, useState } from 'react';
+import { createRef, use, useImperativeHandle, useState } from 'react';
+import { KeyboardContext } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
@@ -15,7 +16,7 @@ const alternativeOutcomes = [
   { outcome: 'declined', label: 'Decline payment' },
 ] as const;
 
-// The sheet is mounted beside the app, outside its safe area provider.
+// The sheet is mounted beside the app, outside its safe area and keyboard providers.
 const insets = initialWindowMetrics?.insets ?? { top: 0, right: 0, bottom: 0, left: 0 };
 const sheetRef = createRef<{ setRequest: (request: PurchaseRequest) => void }>();
 
@@ -26,6 +27,8 @@ export function requestPurchaseOutcome(): Promise<PurchaseOutcome> {
 /** Stands in for the app store's payment sheet. */
 export function FakeStoreSheet() {
   const [request, setRequest] = useState<PurchaseRequest | null>(null);
+  // The sheet has no text field, and the library warns when given the default value itself.
+  const inertKeyboardContext = { ...use(KeyboardContext) };
   useImperativeHandle(sheetRef, () => ({ setRequest }));
 
   function finishPurchase(outcome: PurchaseOutcome): void {
@@ -36,19 +39,21 @@ export function FakeStoreSheet() {
   if (!request) return null;
   return (
     <SafeAreaInsetsContext value={insets}>
-      <Sheet title="Test store" onClose={() => finishPurchase('cancelled')}>
-        <Text color="secondary">Nothing is charged. Choose how this purchase ends.</Text>
-        <Button label="Confirm purchase" onPress={() => finishPurchase('confirmed')} />
-        {alternativeOutcomes.map(({ outcome, label }) => (
-          <Button
-            key={outcome}
-            variant="secondary"
-            size="medium"
-            label={label}
-            onPress={() => finishPurchase(outcome)}
-          />
-        ))}
-      </Sheet>
+      <KeyboardContext value={inertKeyboardContext}>
+        <Sheet title="Test store" onClose={() => finishPurchase('cancelled')}>
+          <Text color="secondary">Nothing is charged. Choose how this purchase ends.</Text>
+          <Button label="Confirm purchase" onPress={() => finishPurchase('confirmed')} />
+          {alternativeOutcomes.map(({ outcome, label }) => (
+            <Button
+              key={outcome}
+              variant="secondary"
+              size="medium"
+              label={label}
+              onPress={() => finishPurchase(outcome)}
+            />
+          ))}
+        </Sheet>
+      </KeyboardContext>
     </SafeAreaInsetsContext>
   );
 }

@@ -20,26 +20,28 @@ export function DateChips({ label, value, today, allowsFuture = false, onChange 
   const isOtherDate = value !== null && value !== today && value !== yesterday;
 
   return (
-    <ChipGroup role="radiogroup" label={label}>
-      <Chip
-        role="radio"
-        label="Today"
-        isSelected={value === today}
-        onPress={() => onChange(today)}
-      />
-      <Chip
-        role="radio"
-        label="Yesterday"
-        isSelected={value === yesterday}
-        onPress={() => onChange(yesterday)}
-      />
-      <Chip
-        role="radio"
-        icon={Calendar}
-        label={isOtherDate ? formatDate(value, today) : 'Pick date'}
-        isSelected={isOtherDate}
-        onPress={() => setIsDialogOpen(true)}
-      />
+    <>
+      <ChipGroup role="radiogroup" label={label}>
+        <Chip
+          role="radio"
+          label="Today"
+          isSelected={value === today}
+          onPress={() => onChange(today)}
+        />
+        <Chip
+          role="radio"
+          label="Yesterday"
+          isSelected={value === yesterday}
+          onPress={() => onChange(yesterday)}
+        />
+        <Chip
+          role="radio"
+          icon={Calendar}
+          label={isOtherDate ? formatDate(value, today) : 'Pick date'}
+          isSelected={isOtherDate}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </ChipGroup>
       {isDialogOpen && (
         <CalendarDateDialog
           title={label}
@@ -49,6 +51,6 @@ export function DateChips({ label, value, today, allowsFuture = false, onChange 
           onClose={() => setIsDialogOpen(false)}
         />
       )}
-    </ChipGroup>
+    </>
   );
 }

@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { Platform, View } from 'react-native';
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { Sheet, useIsInSheet } from './Sheet';
 import { usePalette, useThemeName } from './theme';
 
 export interface DateTimeDialogProps {
@@ -33,8 +33,9 @@ function IosDateTimeDialog({
   const [value, setValue] = useState(initialValue);
   const palette = usePalette();
   const themeName = useThemeName();
-  return (
-    <Sheet title={title} onClose={onCancel}>
+  const isInSheet = useIsInSheet();
+  const picker = (
+    <>
       <View className="items-center">
         <DateTimePicker
           testID="date-time-picker"
@@ -48,6 +49,13 @@ function IosDateTimeDialog({
         />
       </View>
       <Button label="Done" onPress={() => onConfirm(value)} />
+    </>
+  );
+
+  if (isInSheet) return picker;
+  return (
+    <Sheet title={title} onClose={onCancel}>
+      {picker}
     </Sheet>
   );
 }
@@ -67,9 +75,13 @@ function AndroidDateTimeDialog({
       maximumDate,
       onValueChange: (_event, pickedValue) => onConfirm(pickedValue),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
   return null;
 }
 

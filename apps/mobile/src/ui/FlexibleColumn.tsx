@@ -7,7 +7,11 @@ const MIN_WIDTH = 120;
 export function FlexibleColumn({ children }: PropsWithChildren) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View className="min-w-[7.5rem] shrink grow gap-1" style={{ flexBasis: MIN_WIDTH * fontScale }}>
+    // Yoga ignores the flexBasis of a row's only flexible child if it can both grow and shrink.
+    <View
+      className="min-w-[7.5rem] max-w-full grow gap-1"
+      style={{ flexBasis: MIN_WIDTH * fontScale }}
+    >
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { createContext, type PropsWithChildren, use, useEffect } from 'react';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -9,6 +10,13 @@ import { ThemeScope } from './theme';
 import { durationsMs, spacing } from './tokens';
 
 const SLIDE_DISTANCE = 120;
+
+const IsInSheetContext = createContext(false);
+
+/** A sheet must not open another: when two close together, iOS can leave the first presented. */
+export function useIsInSheet(): boolean {
+  return use(IsInSheetContext);
+}
 
 interface Props {
   title: string;
@@ -55,7 +63,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<Props>) {
                   className="gap-gap px-screen pt-2"
                   style={{ paddingBottom: insets.bottom + spacing.card }}
                 >
-                  {children}
+                  <IsInSheetContext value>{children}</IsInSheetContext>
                 </View>
               </ScrollView>
             </View>
