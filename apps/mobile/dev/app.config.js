@@ -1,7 +1,7 @@
 const releaseConfig = require('../app.json').expo;
 
-// Asset paths resolve against this directory.
-const config = JSON.parse(JSON.stringify(releaseConfig).replaceAll('./assets/', '../assets/'));
+// Asset and plugin paths resolve against this directory.
+const config = JSON.parse(JSON.stringify(releaseConfig).replaceAll('"./', '"../'));
 
 module.exports = {
   ...config,
