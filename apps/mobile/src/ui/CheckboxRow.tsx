@@ -23,7 +23,7 @@ export function CheckboxRow({ label, detail, isChecked, onChange }: Props) {
       className="min-h-touch flex-row items-center gap-gap py-3.5 active:opacity-60"
     >
       <View
-        className={`size-7 items-center justify-center rounded-lg border-2 ${isChecked ? 'border-primary bg-primary' : 'border-secondary bg-transparent'}`}
+        className={`size-7 items-center justify-center rounded-[8px] border-2 ${isChecked ? 'border-primary bg-primary' : 'border-secondary bg-transparent'}`}
       >
         {isChecked && <Icon source={Check} color="on-primary" size={18} />}
       </View>

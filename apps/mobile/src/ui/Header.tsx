@@ -44,7 +44,7 @@ export function Header({ title, navigation = 'back', action }: HeaderProps) {
       >
         {title}
       </Text>
-      {action}
+      <View className="pr-2">{action}</View>
     </HeaderBar>
   );
 }

@@ -11,6 +11,8 @@ export interface TextFieldProps extends TextInputProps {
   isOptional?: boolean;
   /** Sets the text in the typeface of measured values. */
   isNumeric?: boolean;
+  /** A multiline field starts one line high, and grows with its text. */
+  isCompact?: boolean;
   /** A unit or button at the end of the field. */
   accessory?: ReactNode;
   ref?: Ref<TextInput>;
@@ -22,6 +24,7 @@ export function TextField({
   error,
   isOptional = false,
   isNumeric = false,
+  isCompact = false,
   accessory,
   onBlur,
   ...inputProps
@@ -46,7 +49,7 @@ export function TextField({
           // On iOS this also adds a Done button above number pads, which have no Return key.
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 rounded-field bg-surface-nested px-3.5 py-3 text-foreground outline-none ${isNumeric ? 'font-mono text-title' : 'font-sans text-row'} ${inputProps.multiline ? 'min-h-24' : 'min-h-touch'}`}
+          className={`min-w-0 flex-1 rounded-field bg-surface-nested px-3.5 py-3 text-foreground outline-none ${isNumeric ? 'font-mono text-title' : 'font-sans text-row'} ${inputProps.multiline && !isCompact ? 'min-h-24' : 'min-h-touch'}`}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
