@@ -3,7 +3,7 @@ import type { Services } from '@/services/Services';
 /** The storage engine of redux-persist. Each entry is JSON, encrypted under a key of its own. */
 export interface EncryptedStorage {
   getItem: (key: string) => Promise<unknown>;
-  setItem: (key: string, value: unknown) => Promise<void>;
+  setItem: (key: string, value: object) => Promise<void>;
   /** Removes the entry and its encryption key. */
   removeItem: (key: string) => Promise<void>;
   /** Writes are dropped until this call, because redux-persist overwrites what it failed to read. */
@@ -20,7 +20,7 @@ export function createEncryptedStorage({
   cipher,
 }: Pick<Services, 'diskStorage' | 'secureStorage' | 'cipher'>): EncryptedStorage {
   const encryptionKeys = new Map<string, string>();
-  const unwrittenValues = new Map<string, string>();
+  const unwrittenValues = new Map<string, object>();
   let areWritesEnabled = false;
   let lastOperation: Promise<unknown> = Promise.resolve();
 
@@ -42,13 +42,13 @@ export function createEncryptedStorage({
 
   function confirmWrite(key: string): Promise<void> {
     return enqueueOperation(async () => {
-      const json = unwrittenValues.get(key);
-      if (json === undefined) return;
+      const value = unwrittenValues.get(key);
+      if (value === undefined) return;
       await diskStorage.setItem(
         key,
-        await cipher.encrypt(json, await getOrCreateEncryptionKey(key)),
+        await cipher.encrypt(JSON.stringify(value), await getOrCreateEncryptionKey(key)),
       );
-      if (unwrittenValues.get(key) === json) unwrittenValues.delete(key);
+      if (unwrittenValues.get(key) === value) unwrittenValues.delete(key);
     });
   }
 
@@ -68,7 +68,8 @@ export function createEncryptedStorage({
 
     async setItem(key, value) {
       if (!areWritesEnabled) return;
-      unwrittenValues.set(key, JSON.stringify(value));
+      // redux-persist goes on mutating `value`. Values that wait for the disk replace each other.
+      unwrittenValues.set(key, { ...value });
       await confirmWrite(key);
     },
 

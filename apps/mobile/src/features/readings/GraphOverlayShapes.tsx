@@ -1,4 +1,4 @@
-import { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { type ChangeMarker, getMarkerPath } from '@/domain/graphOverlays';
 import type { PlotArea } from '@/domain/trendGraph';
 import { usePalette } from '@/ui/theme';
@@ -14,19 +14,13 @@ interface Props {
 
 export function GraphOverlayShapes({ bands, markers, selectedMarker, area }: Props) {
   const palette = usePalette();
+  // One path for all bands, because every SVG element is a native view.
+  const bandsPath = bands
+    .map(({ x, width }) => `M${x} ${area.top}h${width}V${area.bottom}H${x}z`)
+    .join('');
   return (
     <>
-      {bands.map((band, index) => (
-        <Rect
-          key={index}
-          {...band}
-          y={area.top}
-          height={area.bottom - area.top}
-          rx={2}
-          fill={palette.severe}
-          fillOpacity={BAND_OPACITY}
-        />
-      ))}
+      <Path d={bandsPath} fill={palette.severe} fillOpacity={BAND_OPACITY} />
       {markers.map(({ x }) => (
         <Path key={x} d={getMarkerPath(x, area.bottom + 2)} fill={palette.info} />
       ))}
