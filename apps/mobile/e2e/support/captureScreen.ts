@@ -1,10 +1,14 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { type CDPSession, expect, type Page } from '@playwright/test';
+import { spacing } from '@/ui/tokens';
 import type { Phone } from './Phone';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 250;
+const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab']
+  .map((role) => `[role="${role}"]`)
+  .join();
 
 /** The last display is the default one, which the test continues on. */
 const displays = [
@@ -42,8 +46,30 @@ async function findSeriousViolations(page: Page) {
     );
 }
 
-/** Saves the current screen for each display and theme, and checks both themes with axe. */
+/** Returns the controls that are smaller than a thumb. A link inside a sentence is exempt. */
+function findSmallTargets(page: Page) {
+  return page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter((control) => {
+            const { offsetWidth, offsetHeight } = control as HTMLElement;
+            return (
+              getComputedStyle(control).display !== 'inline' &&
+              !control.closest('[aria-hidden="true"]') &&
+              Math.min(offsetWidth, offsetHeight) < minSize
+            );
+          })
+          .map((control) => control.ariaLabel ?? control.textContent),
+      spacing.touch,
+    );
+}
+
+/** Saves the current screen for each display and theme, and checks its accessibility. */
 export async function captureScreen({ page }: Phone, name: string) {
+  expect.soft(await findSmallTargets(page), `${name}, touch targets`).toEqual([]);
   for (const display of displays) {
     await applyDisplay(page, display);
     for (const colorScheme of ['dark', 'light'] as const) {

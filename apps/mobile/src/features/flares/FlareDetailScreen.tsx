@@ -9,10 +9,10 @@ import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { RejectedNotice } from '@/features/syncStatus/RejectedNotice';
 import { useAppSelector } from '@/store/hooks';
 import { selectRecord } from '@/store/recordSelectors';
-import { Button } from '@/ui/Button';
 import { Card, SectionLabel } from '@/ui/Card';
 import { FlexibleColumn } from '@/ui/FlexibleColumn';
 import { closeScreen, Header } from '@/ui/Header';
+import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { BodyFigure } from './BodyFigure';
@@ -43,9 +43,8 @@ export function FlareDetailScreen() {
         <Header
           title="Flare"
           action={
-            <Button
-              variant="plain"
-              size="small"
+            <IconButton
+              variant="tinted"
               icon={Pencil}
               label="Edit"
               onPress={() => router.navigate(`/flare-editor?id=${id}`)}
