@@ -6,8 +6,8 @@ import {
   getLocalDate,
   getLocalTime,
 } from './dates';
+import { plannedDateSchema } from './fieldSchemas';
 import { type Drug, listDistinctDrugs } from './medications';
-import { plannedDateSchema } from './plannedDate';
 import type { Appointment } from './records';
 import { MAX_LIST_LENGTH, optionalNoteSchema, shortTextSchema } from './text';
 

@@ -23,12 +23,12 @@ export function sortAttachments(attachments: readonly Attachment[]): Attachment[
   );
 }
 
-/** Converts an EXIF local time, `YYYY:MM:DD HH:mm:ss`. A missing or impossible one gives `nowMs`. */
+/** Converts an EXIF local time, `YYYY:MM:DD HH:mm:ss`. A missing or invalid one gives `nowMs`. */
 export function resolveTakenAt(exifDateTime: string | undefined, nowMs: number): string {
   const localDateTime = exifDateTime?.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T') ?? '';
   const takenAtMs = dayjs(localDateTime).valueOf();
-  const isPossible = localDateTime >= MIN_DATE && takenAtMs <= nowMs;
-  return new Date(isPossible ? takenAtMs : nowMs).toISOString();
+  const isValid = localDateTime >= MIN_DATE && takenAtMs <= nowMs;
+  return new Date(isValid ? takenAtMs : nowMs).toISOString();
 }
 
 /** Returns "1:05". */

@@ -17,6 +17,10 @@ describe.each(['2027-01-09', '2026-03-07', '2026-10-31', '2026-04-04', '2026-09-
   },
 );
 
+test('a tick made while the clock was a year ahead is not current', () => {
+  expect(isTickCurrent('2028-01-09T12:00:00Z', Date.parse('2027-01-09T12:00:00Z'))).toBe(false);
+});
+
 test.each([
   ['Get help now. It can be serious.', 'Get help now.', 'It can be serious.'],
   ['Get help now.', 'Get help now.', ''],

@@ -5,7 +5,8 @@ export type CarePlanItem = Schemas['CarePlanItemContent'];
 
 /** A tick lasts 24 elapsed hours, whatever the time zone or its clock changes. */
 export function isTickCurrent(tickedAt: string | undefined, nowMs: number): boolean {
-  return tickedAt !== undefined && nowMs - Date.parse(tickedAt) < MS_PER_DAY;
+  // The absolute value expires a tick that was made while the clock was far ahead.
+  return tickedAt !== undefined && Math.abs(nowMs - Date.parse(tickedAt)) < MS_PER_DAY;
 }
 
 /** Splits advice into its first sentence, which is the action to take, and the remainder. */

@@ -27,11 +27,11 @@ function clipFlare(flare: FlareDates, range: DateRange, today: CalendarDate): Da
   return intersectRanges({ startDate: flare.startDate, endDate }, range);
 }
 
-export function filterFlaresByRange<Dated extends FlareDates>(
-  flares: readonly Dated[],
+export function filterFlaresByRange<Item extends FlareDates>(
+  flares: readonly Item[],
   range: DateRange,
   today: CalendarDate,
-): Dated[] {
+): Item[] {
   return flares.filter((flare) => clipFlare(flare, range, today) !== null);
 }
 

@@ -24,7 +24,7 @@ test.each(['-5', '6.1.2', '1e2', '6 1', '6.1 mg', '1,000.5', '.'])(
   },
 );
 
-test('a comma that could separate thousands is refused with both readings of it', () => {
+test('a comma that could separate thousands is refused with both interpretations', () => {
   expect(parseDecimal('1,100').error).toMatch('could mean 1100 or 1.100');
 });
 

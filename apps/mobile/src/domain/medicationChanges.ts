@@ -28,19 +28,19 @@ function describeDoseChange(previous: Period, next: Period): string {
 /** Returns every start, dose change and stop, oldest first. A dose change is not also a stop. */
 export function listMedicationChanges(periods: readonly Period[]): MedicationChange[] {
   const changes: MedicationChange[] = [];
-  const finalPeriods = new Set<Period>();
+  const latestPeriods = new Set<Period>();
 
   for (const period of [...periods].sort(compareStartDates)) {
     const date = period.startDate;
-    const previous = [...finalPeriods].find((candidate) => isContinuation(candidate, period));
+    const previous = [...latestPeriods].find((candidate) => isContinuation(candidate, period));
     if (!previous) changes.push({ date, description: `${formatMedication(period)}: started` });
     else if (previous.dose !== period.dose)
       changes.push({ date, description: describeDoseChange(previous, period) });
-    if (previous) finalPeriods.delete(previous);
-    finalPeriods.add(period);
+    if (previous) latestPeriods.delete(previous);
+    latestPeriods.add(period);
   }
 
-  for (const period of finalPeriods) {
+  for (const period of latestPeriods) {
     if (period.endDate !== null)
       changes.push({ date: period.endDate, description: `${formatMedication(period)}: stopped` });
   }

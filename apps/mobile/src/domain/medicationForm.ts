@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { formatDateWithYear } from './dateRanges';
 import { addDays, type CalendarDate } from './dates';
+import { plannedDateSchema } from './fieldSchemas';
 import { END_BEFORE_START_MESSAGE } from './flareForm';
 import type { Drug } from './medications';
-import { plannedDateSchema } from './plannedDate';
 import { getRecordData, type Medication, type RecordData } from './records';
 import { optionalNoteSchema, optionalShortTextSchema, shortTextSchema } from './text';
 

@@ -24,3 +24,12 @@ test('a goal out of range is refused with the range', () => {
     { message: 'Enter a value in the range 2–10 mg/dL.' },
   ]);
 });
+
+test.each([
+  ['360', 'µmol/L'],
+  ['0,36', 'mmol/L'],
+])('the error for the goal %s under mg/dL names %s', (goalText, expectedUnit) => {
+  const { error } = profileFormSchema.safeParse({ ...defaults, goalText });
+
+  expect(error?.issues[0]?.message).toContain(`If you mean ${expectedUnit},`);
+});

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { parseMeasurement, valueRanges } from './measurementInput';
+import { parseMeasurement, suggestUricUnit, valueRanges } from './measurementInput';
 import type { Profile } from './records';
 import { optionalShortTextSchema } from './text';
-import { formatValue, unitsByReadingType, type UricUnit, type WeightUnit } from './units';
+import { formatValue, units, unitsByReadingType, type UricUnit, type WeightUnit } from './units';
 
 const DEFAULT_MESSAGE_TIME = '09:00';
 
@@ -21,7 +21,12 @@ export function parseGoal({ uricUnit, goalText, exactGoalMgdl }: GoalInput): {
   if (goalText.trim() === '') return { value: null };
   if (exactGoalMgdl !== null && goalText === formatValue(exactGoalMgdl, uricUnit))
     return { value: exactGoalMgdl };
-  return parseMeasurement(goalText, uricUnit, valueRanges.uricGoal);
+  const result = parseMeasurement(goalText, uricUnit, valueRanges.uricGoal);
+  const suggestedUnit = suggestUricUnit(goalText, uricUnit);
+  if (result.error === undefined || suggestedUnit === undefined) return result;
+  return {
+    error: `${result.error} If you mean ${units[suggestedUnit].label}, choose that unit above.`,
+  };
 }
 
 export const profileFormSchema = z

@@ -3,7 +3,13 @@ import { MIN_DATE } from './dates';
 import { parseMeasurement, suggestUricUnit, valueRanges } from './measurementInput';
 import type { Reading } from './records';
 import { optionalNoteSchema } from './text';
-import { formatValue, type ReadingType, type Unit, units } from './units';
+import { convertFromCanonical, formatValue, type ReadingType, type Unit, units } from './units';
+
+/** Returns a value with the digits that were typed, or rounded if it was typed in another unit. */
+function formatValueText(canonicalValue: number, unit: Unit): string {
+  const exactText = String(Number(convertFromCanonical(canonicalValue, unit).toPrecision(12)));
+  return /\.\d{2,3}$/.test(exactText) ? exactText : formatValue(canonicalValue, unit);
+}
 
 /** `reading` is the record being edited, if any. */
 export function createReadingFormSchema(reading: Reading | undefined) {
@@ -24,16 +30,16 @@ export function createReadingFormSchema(reading: Reading | undefined) {
       note: optionalNoteSchema,
     })
     .transform(({ valueText, unit, confirmedValueText, ...fields }, context) => {
-      // An untouched field holds the rounded value, which must not replace the stored one.
-      if (reading && valueText === formatValue(reading.value, unit))
+      // An untouched field can hold a rounded value, which must not replace the stored one.
+      if (reading && valueText === formatValueText(reading.value, unit))
         return { ...fields, value: reading.value };
 
       const { value, error } = parseMeasurement(valueText, unit, valueRanges[fields.type]);
-      const isUnitUncertain =
+      const isUnitAmbiguous =
         fields.type === 'uric' &&
         valueText !== confirmedValueText &&
         suggestUricUnit(valueText, unit) !== undefined;
-      if (error === undefined && !isUnitUncertain) return { ...fields, value };
+      if (error === undefined && !isUnitAmbiguous) return { ...fields, value };
 
       const message =
         error ?? `${valueText.trim()} ${units[unit].label} is unusually low. Check the unit.`;
@@ -53,7 +59,7 @@ export function getReadingFormDefaults(
   return {
     type,
     unit,
-    valueText: reading ? formatValue(reading.value, unit) : '',
+    valueText: reading ? formatValueText(reading.value, unit) : '',
     confirmedValueText: null,
     measuredAt: reading?.measuredAt ?? new Date().toISOString(),
     note: reading?.note ?? '',

@@ -32,3 +32,16 @@ test('the period covers exactly 365 days', () => {
 
   expect(filterLastYearReadings(readings, nowMs)).toMatchObject([{ value: 5 }]);
 });
+
+test.each([
+  [0, 0],
+  [1, 1],
+  [299, 99],
+  [300, 100],
+])('%i of 300 readings at goal is %i percent', (atGoalCount, expected) => {
+  const readings = Array.from({ length: 300 }, (_, index) =>
+    createReading(index < atGoalCount ? 5 : 7),
+  );
+
+  expect(calculateGoalShare(readings, 6, 'mgdl').percent).toBe(expected);
+});

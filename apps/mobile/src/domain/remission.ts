@@ -15,6 +15,12 @@ export function filterLastYearReadings(readings: readonly Reading[], nowMs: numb
   return readings.filter((reading) => Date.parse(reading.measuredAt) >= startMs);
 }
 
+/** Rounds to a whole percent, but to 0 or 100 only when that is exact. */
+function calculatePercent(count: number, totalCount: number): number {
+  const percent = Math.round((100 * count) / totalCount);
+  return count > 0 && count < totalCount ? Math.min(Math.max(percent, 1), 99) : percent;
+}
+
 /** Returns the share of `readings` at or below the goal. `readings` must not be empty. */
 export function calculateGoalShare(
   readings: readonly Reading[],
@@ -23,5 +29,5 @@ export function calculateGoalShare(
 ): GoalShare {
   const readingCount = readings.length;
   const atGoalCount = readings.filter(({ value }) => isAtGoal(value, goalMgdl, unit)).length;
-  return { atGoalCount, readingCount, percent: Math.round((100 * atGoalCount) / readingCount) };
+  return { atGoalCount, readingCount, percent: calculatePercent(atGoalCount, readingCount) };
 }

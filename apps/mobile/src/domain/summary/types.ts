@@ -13,7 +13,7 @@ export interface SummaryRecords {
   tophiStatuses: readonly TophiStatus[];
 }
 
-export interface SummaryOptions {
+interface SummaryOptions {
   period: DateRange;
   appointment: Appointment | undefined;
   includesNotes: boolean;
