@@ -3,7 +3,7 @@ import { PremiumGate } from '@/features/premium/PremiumGate';
 
 export default function AppointmentEditorRoute() {
   return (
-    <PremiumGate feature="appointments">
+    <PremiumGate isEditor feature="appointments">
       <AppointmentEditorScreen />
     </PremiumGate>
   );

@@ -1,6 +1,6 @@
 import { selectHasPremium } from '@/store/entitlementSlice';
 import { refreshEntitlement } from '@/store/entitlementThunks';
-import { syncSucceeded } from '@/store/runtimeSlice';
+import { clockTicked, syncSucceeded } from '@/store/runtimeSlice';
 import { createTestServices } from '@/testing/createTestServices';
 import { openSignedInStore } from '@/testing/openSignedInStore';
 import { premiumActions } from '@/testing/premiumActions';
@@ -23,6 +23,22 @@ test('a record sync is followed by a refresh of the entitlement', async () => {
   server.onGet('/entitlements').reply(200, premiumAction.payload);
 
   store.dispatch(syncSucceeded(Date.now()));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(selectHasPremium(store.getState())).toBe(true);
+});
+
+test('a trial that converts to a subscription while the app is open keeps premium', async () => {
+  const { store, server } = await openAccount();
+  const expiresAt = new Date(Date.now() + 60_000).toISOString();
+  server
+    .onGet('/entitlements')
+    .reply(200, { ...premiumAction.payload, status: 'trial', expiresAt });
+  startEntitlementSync(store);
+  await jest.advanceTimersByTimeAsync(1000);
+  server.onGet('/entitlements').reply(200, premiumAction.payload);
+
+  store.dispatch(clockTicked(Date.parse(expiresAt)));
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(selectHasPremium(store.getState())).toBe(true);

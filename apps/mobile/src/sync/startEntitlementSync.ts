@@ -19,11 +19,15 @@ function redeemUnverifiedPurchase(): AppThunk<Promise<void>> {
   };
 }
 
+/** Both jobs also run when premium expires on this phone, because the store may have renewed it. */
 export function startEntitlementSync(store: AppStore): Unsubscribe {
   const jobs = [
     // The server announces a changed entitlement with the event that starts a record sync.
-    startServerJob(store, refreshEntitlement(), (state) => [state.runtime.lastSyncedAtMs]),
-    startServerJob(store, redeemUnverifiedPurchase()),
+    startServerJob(store, refreshEntitlement(), (state) => [
+      state.runtime.lastSyncedAtMs,
+      selectHasPremium(state),
+    ]),
+    startServerJob(store, redeemUnverifiedPurchase(), (state) => [selectHasPremium(state)]),
   ];
   return () => jobs.forEach((job) => job.stop());
 }

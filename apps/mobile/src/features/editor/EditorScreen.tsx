@@ -25,6 +25,8 @@ interface Props<Values extends FieldValues, Output> {
   onSave: (values: Output) => Promise<void>;
   /** The stored record being edited. Adds a delete button. */
   deletableRecord?: RecordReference;
+  /** Adds a button that saves, then calls this instead of closing the screen. */
+  onAddAnother?: () => void;
 }
 
 /** The frame of every editor: saving, its failure, deletion, and the unsaved-changes question. */
@@ -34,6 +36,7 @@ export function EditorScreen<Values extends FieldValues, Output>({
   form,
   onSave,
   deletableRecord,
+  onAddAnother,
   children,
 }: PropsWithChildren<Props<Values, Output>>) {
   const showToast = useShowToast();
@@ -45,10 +48,10 @@ export function EditorScreen<Values extends FieldValues, Output>({
     if (isFinished) closeScreen();
   }, [isFinished]);
 
-  async function saveValues(values: Output): Promise<void> {
+  async function saveValues(values: Output, onSaved: () => void): Promise<void> {
     await onSave(values);
     showToast('success', `${capitalizeText(noun)} saved`);
-    setIsFinished(true);
+    onSaved();
   }
 
   // The invalid field may be scrolled out of view.
@@ -59,7 +62,9 @@ export function EditorScreen<Values extends FieldValues, Output>({
     );
   }
 
-  const submission = useAction(form.handleSubmit(saveValues, showFirstError));
+  const submission = useAction((onSaved: () => void) =>
+    form.handleSubmit((values) => saveValues(values, onSaved), showFirstError)(),
+  );
 
   return (
     <Screen
@@ -68,12 +73,20 @@ export function EditorScreen<Values extends FieldValues, Output>({
         <Button
           label={`Save ${noun}`}
           isBusy={submission.isRunning || isFinished}
-          onPress={submission.run}
+          onPress={() => submission.run(() => setIsFinished(true))}
         />
       }
     >
       {deletableRecord && <RejectedNotice reference={deletableRecord} />}
       {children}
+      {onAddAnother && (
+        <Button
+          variant="secondary"
+          size="medium"
+          label="Save and add another"
+          onPress={() => submission.run(onAddAnother)}
+        />
+      )}
       {deletableRecord && (
         <DeleteRecordButton
           reference={deletableRecord}

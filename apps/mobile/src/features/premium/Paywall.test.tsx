@@ -3,7 +3,7 @@ import type { Billing, Product } from '@/services/billing';
 import { entitlementReceived } from '@/store/entitlementSlice';
 import { createTestServices } from '@/testing/createTestServices';
 import { premiumActions } from '@/testing/premiumActions';
-import { pressButton, pressControl, renderApp, TEST_NOW } from '@/testing/renderApp';
+import { fillField, pressButton, pressControl, renderApp, TEST_NOW } from '@/testing/renderApp';
 
 const TRIAL_LABEL = 'Start 7-day free trial';
 const activeEntitlement = premiumActions[0]!.payload;
@@ -142,14 +142,27 @@ test('an offline phone is asked to connect', async () => {
   expect(screen.getByText(/Connect to subscribe/)).toBeOnTheScreen();
 });
 
-test('a trial that ends without a connection locks the open screen', async () => {
+describe('a trial that ends without a connection', () => {
   const expiresAt = new Date(TEST_NOW.getTime() + 30_000).toISOString();
-  await renderApp('/remission', {
-    actions: [entitlementReceived({ ...activeEntitlement, status: 'trial', expiresAt })],
+  const actions = [entitlementReceived({ ...activeEntitlement, status: 'trial', expiresAt })];
+  const advancePastExpiry = () => act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  test('locks the open screen', async () => {
+    await renderApp('/remission', { actions });
+    await screen.findByText('Last 12 months');
+
+    await advancePastExpiry();
+
+    expect(screen.queryByText('Last 12 months')).toBeNull();
   });
-  await screen.findByText('Last 12 months');
 
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  test('lets an open editor be saved', async () => {
+    await renderApp('/appointment-editor', { actions });
+    await fillField('Doctor or clinic', 'Dr. Okafor');
 
-  expect(screen.queryByText('Last 12 months')).toBeNull();
+    await advancePastExpiry();
+    await pressButton('Save appointment');
+
+    expect(await screen.findByText('Appointment saved')).toBeOnTheScreen();
+  });
 });

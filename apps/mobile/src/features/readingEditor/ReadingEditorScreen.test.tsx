@@ -6,6 +6,7 @@ import {
   completePicker,
   fillField,
   pressButton,
+  pressControl,
   readStoredState,
   renderApp,
 } from '@/testing/renderApp';
@@ -41,6 +42,34 @@ test('declining the suggested unit keeps the value', async () => {
   await pressButton('Save reading');
 
   expect(await readStoredValues(services)).toEqual([0.52]);
+});
+
+describe('"Save and add another"', () => {
+  test('stores the next value as a second reading in the same unit', async () => {
+    const services = await submitValue('0.52');
+    await pressButton('Use mmol/L');
+
+    await pressButton('Save and add another');
+    await fillField('Uric acid', '0.36');
+    await pressButton('Save reading');
+
+    expect((await readStoredValues(services)).sort()).toEqual([
+      expect.closeTo(6.05, 2),
+      expect.closeTo(8.74, 2),
+    ]);
+  });
+
+  test('opens the next reading on the same date', async () => {
+    await renderApp('/reading-editor');
+    await fillField('Uric acid', '8');
+    await pressControl('radio', 'Pick date');
+    await completePicker('2025-03-10T00:00');
+
+    await pressButton('Save and add another');
+
+    expect(screen.getByLabelText('Uric acid')).toHaveDisplayValue('');
+    expect(screen.getByRole('radio', { name: '10 Mar 2025' })).toBeChecked();
+  });
 });
 
 test('a time later today is refused beside the field', async () => {

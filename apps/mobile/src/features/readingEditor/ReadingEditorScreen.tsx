@@ -1,7 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { createReadingFormSchema, getReadingFormDefaults } from '@/domain/readingForm';
+import {
+  createReadingFormSchema,
+  getReadingFormDefaults,
+  type ReadingFormValues,
+} from '@/domain/readingForm';
 import { getDisplayUnit, type ReadingType } from '@/domain/units';
 import { EditorScreen } from '@/features/editor/EditorScreen';
 import { useEditedRecord } from '@/features/editor/useEditedRecord';
@@ -15,15 +19,24 @@ import { FormTextField } from '@/ui/FormTextField';
 import { MeasuredAtField } from './MeasuredAtField';
 import { ValueField } from './ValueField';
 
-export function ReadingEditorScreen() {
+/** The values that the next reading of a series starts with. */
+type RetainedValues = Pick<ReadingFormValues, 'type' | 'unit' | 'measuredAt'>;
+
+interface Props {
+  retainedValues: RetainedValues | undefined;
+  onAddAnother: (values: RetainedValues) => void;
+}
+
+function ReadingEditor({ retainedValues, onAddAnother }: Props) {
   const dispatch = useAppDispatch();
   const { id, record: reading } = useEditedRecord('reading');
   const preferences = useAppSelector(selectPreferences);
   const requestedType = useReadingTypeParam();
   const initialType = reading?.type ?? requestedType;
-  const [defaultValues] = useState(() =>
-    getReadingFormDefaults(reading, initialType, getDisplayUnit(preferences, initialType)),
-  );
+  const [defaultValues] = useState(() => ({
+    ...getReadingFormDefaults(reading, initialType, getDisplayUnit(preferences, initialType)),
+    ...retainedValues,
+  }));
   const form = useForm({ resolver: zodResolver(createReadingFormSchema(reading)), defaultValues });
 
   function changeType(type: ReadingType): void {
@@ -38,6 +51,7 @@ export function ReadingEditorScreen() {
       noun="reading"
       form={form}
       onSave={(data) => dispatch(saveRecord({ recordType: 'reading', id, data }))}
+      onAddAnother={reading ? undefined : () => onAddAnother(form.getValues())}
       deletableRecord={reading && { recordType: 'reading', id }}
     >
       {!reading && (
@@ -60,5 +74,20 @@ export function ReadingEditorScreen() {
         />
       </Card>
     </EditorScreen>
+  );
+}
+
+export function ReadingEditorScreen() {
+  const [series, setSeries] = useState<RetainedValues[]>([]);
+
+  return (
+    <ReadingEditor
+      // A new key gives the next reading its own id and form.
+      key={series.length}
+      retainedValues={series.at(-1)}
+      onAddAnother={({ type, unit, measuredAt }) =>
+        setSeries([...series, { type, unit, measuredAt }])
+      }
+    />
   );
 }

@@ -34,7 +34,7 @@ export function TophiEditorScreen() {
   const date = useController({ control: form.control, name: 'recordedAt' });
 
   return (
-    <PremiumGate feature="remission">
+    <PremiumGate isEditor feature="remission">
       <EditorScreen
         title={entry ? 'Edit tophi status' : 'Record tophi status'}
         noun="status"
