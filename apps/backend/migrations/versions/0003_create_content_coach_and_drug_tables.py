@@ -18,6 +18,7 @@ TABLES_BY_DATASET = {
         "urgent_advice",
         "urgent_word_groups",
         "urgent_rules",
+        "urgent_example_sets",
     ],
     "drugs": ["drug_names"],
 }
@@ -140,12 +141,7 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_coach_exchanges_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_coach_exchanges")),
-    )
-    op.create_index(
-        op.f("ix_coach_exchanges_user_id_request_id"),
-        "coach_exchanges",
-        ["user_id", "request_id"],
-        unique=False,
+        sa.UniqueConstraint("user_id", "request_id", "question"),
     )
     op.create_table(
         "lessons",
@@ -174,6 +170,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_urgent_rules")),
     )
     op.create_table(
+        "urgent_example_sets",
+        sa.Column("id", sa.Text(), primary_key=True),
+        sa.Column("advice_id", sa.Text(), sa.ForeignKey("urgent_advice.id"), nullable=False),
+        sa.Column("messages", postgresql.ARRAY(sa.Text()), nullable=False),
+    )
+    op.create_table(
         "coach_entries",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("question", sa.Text(), nullable=False),
@@ -191,9 +193,9 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("coach_entries")
+    op.drop_table("urgent_example_sets")
     op.drop_table("urgent_rules")
     op.drop_table("lessons")
-    op.drop_index(op.f("ix_coach_exchanges_user_id_request_id"), table_name="coach_exchanges")
     op.drop_table("coach_exchanges")
     op.drop_table("urgent_word_groups")
     op.drop_table("urgent_advice")
