@@ -25,10 +25,13 @@ export const contentSlice = createSlice({
 
 export const { libraryDownloaded } = contentSlice.actions;
 
+/** A server without content sends an empty list, which must not replace the bundled one. */
 export function selectCarePlanItems(state: RootState): CarePlanItem[] {
-  return state.content.library?.carePlanItems ?? (bundledCarePlan as CarePlanItem[]);
+  const items = state.content.library?.carePlanItems;
+  return items?.length ? items : (bundledCarePlan as CarePlanItem[]);
 }
 
 export function selectMotivationMessages(state: RootState): MotivationMessage[] {
-  return state.content.library?.motivationMessages ?? (bundledMessages as MotivationMessage[]);
+  const messages = state.content.library?.motivationMessages;
+  return messages?.length ? messages : (bundledMessages as MotivationMessage[]);
 }

@@ -78,10 +78,6 @@ export const selectQueueEntries = createSelector(
   (queue): QueueEntry[] => Object.values(queue),
 );
 
-export const selectRejectedEntries = createSelector([selectQueueEntries], (entries) =>
-  entries.filter((entry) => entry.isRejected),
-);
-
 export const selectWaitingEntries = createSelector([selectQueueEntries], (entries) =>
   entries.filter((entry) => !entry.isRejected),
 );

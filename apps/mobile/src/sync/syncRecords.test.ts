@@ -1,4 +1,4 @@
-import { selectQueueEntries, selectRejectedEntries } from '@/store/recordSelectors';
+import { selectQueueEntries } from '@/store/recordSelectors';
 import { deleteRecord } from '@/store/recordThunks';
 import { createChange, createFlareData } from '@/testing/factories';
 import {
@@ -127,7 +127,7 @@ describe('push', () => {
     await store.dispatch(syncRecords());
 
     expect(listPushedBatches(server).at(-1)).toMatchObject([{ data: { notes: 'corrected' } }]);
-    expect(selectRejectedEntries(store.getState())).toEqual([]);
+    expect(selectQueueEntries(store.getState())).toEqual([]);
   });
 
   test('keeps the queue when the response lacks a result', async () => {

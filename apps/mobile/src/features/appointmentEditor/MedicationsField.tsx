@@ -32,7 +32,10 @@ export function MedicationsField({ control }: AppointmentFieldProps) {
           ))}
         </ChipGroup>
       )}
-      <FieldMessage error={fieldState.error?.message} />
+      <FieldMessage
+        hint="Your summary also lists everything you take now, from Medicines."
+        error={fieldState.error?.message}
+      />
       <Button
         variant="secondary"
         size="small"

@@ -76,7 +76,7 @@ test('a photo library that cannot be opened is explained', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t open your photos/);
 });
 
-test('a failed upload is retried from its notice', async () => {
+async function openFlareWithFailedUpload() {
   const { events, mediaFiles, server } = await openFlare([createAttachmentData({ mediaId: null })]);
   server
     .onPost('/media')
@@ -85,6 +85,18 @@ test('a failed upload is retried from its notice', async () => {
     .reply(200, { mediaId: 'media-1' });
   mediaFiles.fileNames.add('attachment-0.jpg');
   await act(async () => events.emit('foreground'));
+}
+
+test('Home reports a failed upload', async () => {
+  await openFlareWithFailedUpload();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('1 change couldn’t sync')).toBeOnTheScreen();
+});
+
+test('a failed upload is retried from its notice', async () => {
+  await openFlareWithFailedUpload();
 
   await pressButton('Retry upload');
 

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { MS_PER_DAY } from '@/domain/dates';
+import { libraryDownloaded } from '@/store/contentSlice';
+import { createLibrary } from '@/testing/contentFactories';
 import { pressControl, renderApp } from '@/testing/renderApp';
 
 const warningName = /^Fever or shivers/;
@@ -10,6 +12,14 @@ test('ticking a warning sign shows what to do', async () => {
   await pressControl('checkbox', warningName);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Get urgent care now\./);
+});
+
+test('a downloaded library without a care plan leaves the bundled one', async () => {
+  await renderApp('/care-plan', {
+    actions: [libraryDownloaded(createLibrary({ carePlanItems: [] }))],
+  });
+
+  expect(screen.getByRole('checkbox', { name: warningName })).toBeOnTheScreen();
 });
 
 test('a tick is gone when the app returns 24 hours later', async () => {

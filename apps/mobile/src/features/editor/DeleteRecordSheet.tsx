@@ -19,9 +19,11 @@ export function DeleteRecordSheet({ reference, noun, onClose, onDeleted }: Props
   const showToast = useShowToast();
   const deletion = useAction(async () => {
     onClose();
-    await dispatch(deleteRecord(reference));
-    showToast('success', `${capitalizeText(noun)} deleted`);
+    const diskWrite = dispatch(deleteRecord(reference));
+    // The record has left the store, so its screen must not stay open during the write.
     onDeleted?.();
+    await diskWrite;
+    showToast('success', `${capitalizeText(noun)} deleted`);
   });
   const scope = reference.recordType === 'flare' ? 'it, with any photos and voice memos,' : 'it';
 

@@ -33,6 +33,18 @@ test('a confirmed deletion returns to the list without the flare', async () => {
   expect(await screen.findByText('No flares logged yet.')).toBeOnTheScreen();
 });
 
+test('a deletion on a slow disk does not show the flare as missing', async () => {
+  const { diskStorage } = await renderApp('/flare/flare-0', {
+    records: { flare: [createFlareData()] },
+  });
+  diskStorage.setItem = () => new Promise(() => {});
+
+  await pressButton('Delete flare');
+  await pressButton('Yes, delete');
+
+  expect(screen.queryByText('This flare isn’t here')).toBeNull();
+});
+
 test('a cancelled deletion keeps the flare', async () => {
   await renderApp('/flare/flare-0', {
     records: { flare: [createFlareData({ notes: 'Woke me up' })] },
