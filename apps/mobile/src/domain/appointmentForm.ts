@@ -6,10 +6,14 @@ import {
   getLocalDate,
   getLocalTime,
 } from './dates';
-import { plannedDateSchema } from './fieldSchemas';
+import {
+  MAX_LIST_LENGTH,
+  optionalNoteSchema,
+  plannedDateSchema,
+  shortTextSchema,
+} from './fieldSchemas';
 import { type Drug, listDistinctDrugs } from './medications';
 import type { Appointment } from './records';
-import { MAX_LIST_LENGTH, optionalNoteSchema, shortTextSchema } from './text';
 
 const DEFAULT_TIME = '09:00';
 

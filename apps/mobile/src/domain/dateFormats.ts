@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import type { DateRange } from './dateRanges';
 import { type CalendarDate, getLocalDate } from './dates';
 
 /** Returns "4 Jan", with the year added when it differs from that of `today`. */
@@ -27,4 +28,15 @@ export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate):
   return start.isSame(endDate, 'month')
     ? `${start.date()}–${endText}`
     : `${start.format('D MMM')} – ${endText}`;
+}
+
+/** Returns "4 Jan 2027". */
+export function formatDateWithYear(date: CalendarDate): string {
+  return dayjs(date).format('D MMM YYYY');
+}
+
+/** Returns "30 Sep – 2 Oct 2026" or "30 Sep 2026 – 4 Jan 2027". */
+export function formatRangeWithYear({ startDate, endDate }: DateRange): string {
+  const endText = formatDateWithYear(endDate);
+  return startDate === endDate ? endText : `${formatDate(startDate, endDate)} – ${endText}`;
 }

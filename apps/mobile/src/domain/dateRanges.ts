@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { formatDate } from './dateFormats';
 import {
   addDays,
   addMonths,
@@ -73,15 +72,4 @@ export function convertRangeToSpan({ startDate, endDate }: DateRange): TimeSpan 
     startMs: getLocalMidnight(startDate).getTime(),
     endMs: getLocalMidnight(addDays(endDate, 1)).getTime(),
   };
-}
-
-/** Returns "4 Jan 2027". */
-export function formatDateWithYear(date: CalendarDate): string {
-  return dayjs(date).format('D MMM YYYY');
-}
-
-/** Returns "30 Sep – 2 Oct 2026" or "30 Sep 2026 – 4 Jan 2027". */
-export function formatRangeWithYear({ startDate, endDate }: DateRange): string {
-  const endText = formatDateWithYear(endDate);
-  return startDate === endDate ? endText : `${formatDate(startDate, endDate)} – ${endText}`;
 }

@@ -1,21 +1,23 @@
 import { z } from 'zod';
-import { type CalendarDate, MIN_DATE } from './dates';
+import type { CalendarDate } from './dates';
+import {
+  areDatesOrdered,
+  createPastDateSchema,
+  END_BEFORE_START_MESSAGE,
+  MAX_LIST_LENGTH,
+  noteSchema,
+  shortTextSchema,
+} from './fieldSchemas';
 import type { Joint } from './joints';
 import type { Flare } from './records';
-import { MAX_LIST_LENGTH, noteSchema, shortTextSchema } from './text';
 import { addTypedTriggers } from './triggers';
 
 const DEFAULT_SEVERITY = 5;
 
-export const END_BEFORE_START_MESSAGE = 'The end date can’t be before the start date.';
-
 export function createFlareFormSchema(today: CalendarDate) {
   return z
     .object({
-      startDate: z
-        .string()
-        .refine((date) => date <= today, 'The start date can’t be in the future.')
-        .refine((date) => date >= MIN_DATE, 'The start date must be after 1900.'),
+      startDate: createPastDateSchema(today, 'start date'),
       endDate: z.string().nullable(),
       joints: z.array(z.custom<Joint>()).min(1, 'Choose at least one joint.'),
       severity: z.number(),
@@ -31,7 +33,7 @@ export function createFlareFormSchema(today: CalendarDate) {
           'A photo or memo is still being added. Try again in a moment.',
         ),
     })
-    .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
+    .refine(areDatesOrdered, {
       path: ['endDate'],
       error: END_BEFORE_START_MESSAGE,
     })

@@ -1,11 +1,16 @@
 import { z } from 'zod';
-import { formatDateWithYear } from './dateRanges';
+import { formatDateWithYear } from './dateFormats';
 import { addDays, type CalendarDate } from './dates';
-import { plannedDateSchema } from './fieldSchemas';
-import { END_BEFORE_START_MESSAGE } from './flareForm';
+import {
+  areDatesOrdered,
+  END_BEFORE_START_MESSAGE,
+  optionalNoteSchema,
+  optionalShortTextSchema,
+  plannedDateSchema,
+  shortTextSchema,
+} from './fieldSchemas';
 import type { Drug } from './medications';
 import { getRecordData, type Medication, type RecordData } from './records';
-import { optionalNoteSchema, optionalShortTextSchema, shortTextSchema } from './text';
 
 export const medicationFormSchema = z
   .object({
@@ -15,7 +20,7 @@ export const medicationFormSchema = z
     endDate: plannedDateSchema.nullable(),
     note: optionalNoteSchema,
   })
-  .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
+  .refine(areDatesOrdered, {
     path: ['endDate'],
     error: END_BEFORE_START_MESSAGE,
   })

@@ -1,4 +1,4 @@
-import { formatDateWithYear, formatRangeWithYear } from './dateRanges';
+import { formatDateWithYear, formatRangeWithYear } from './dateFormats';
 import type { CalendarDate } from './dates';
 import type { Medication, Schemas } from './records';
 import { capitalizeText } from './text';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { optionalShortTextSchema } from './fieldSchemas';
 import { parseMeasurement, suggestUricUnit, valueRanges } from './measurementInput';
 import type { Profile } from './records';
-import { optionalShortTextSchema } from './text';
 import { formatValue, units, unitsByReadingType, type UricUnit, type WeightUnit } from './units';
 
 const DEFAULT_MESSAGE_TIME = '09:00';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { MIN_DATE } from './dates';
+import { optionalNoteSchema } from './fieldSchemas';
 import { parseMeasurement, suggestUricUnit, valueRanges } from './measurementInput';
 import type { Reading } from './records';
-import { optionalNoteSchema } from './text';
 import { convertFromCanonical, formatValue, type ReadingType, type Unit, units } from './units';
 
 /** Returns a value with the digits that were typed, or rounded if it was typed in another unit. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { type CalendarDate, MIN_DATE } from './dates';
+import type { CalendarDate } from './dates';
+import { createPastDateSchema, optionalNoteSchema } from './fieldSchemas';
 import type { TophiStatus } from './records';
-import { optionalNoteSchema } from './text';
 
 export const tophiStatusNames = ['none', 'present', 'reducing', 'resolved'] as const;
 
@@ -11,10 +11,7 @@ export function createTophiFormSchema(today: CalendarDate) {
       .enum(tophiStatusNames)
       .nullable()
       .pipe(z.enum(tophiStatusNames, 'Choose the one that fits best.')),
-    recordedAt: z
-      .string()
-      .refine((date) => date <= today, 'The date can’t be in the future.')
-      .refine((date) => date >= MIN_DATE, 'The date must be after 1900.'),
+    recordedAt: createPastDateSchema(today, 'date'),
     note: optionalNoteSchema,
   });
 }

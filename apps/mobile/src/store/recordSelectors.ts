@@ -78,7 +78,7 @@ export const selectQueueEntries = createSelector(
   (queue): QueueEntry[] => Object.values(queue),
 );
 
-export const selectWaitingEntries = createSelector([selectQueueEntries], (entries) =>
+export const selectPendingEntries = createSelector([selectQueueEntries], (entries) =>
   entries.filter((entry) => !entry.isRejected),
 );
 

@@ -19,8 +19,8 @@ export const recordsSlice = createSlice({
         const key = getRecordKey(change);
         // A deletion wins over a queued edit. An attachment is never edited, so a pulled one
         // differs from a queued one only by the mediaId that the server sets.
-        const isAttachmentEcho = change.recordType === 'attachment' && !state.tombstones[key];
-        if (change.deleted || isAttachmentEcho) delete state.queue[key];
+        const isStoredAttachment = change.recordType === 'attachment' && !state.tombstones[key];
+        if (change.deleted || isStoredAttachment) delete state.queue[key];
         if (!state.queue[key]) applyChange(state, change);
       }
       state.cursor = page.cursor;
@@ -28,7 +28,7 @@ export const recordsSlice = createSlice({
     },
 
     /** `results` answers `revisions`, in the same order. */
-    pushAnswered(
+    pushCompleted(
       state,
       { payload }: PayloadAction<{ revisions: Revision[]; results: PushResult[] }>,
     ) {
@@ -75,6 +75,6 @@ export const {
   changesSaved,
   cursorExpired,
   pagePulled,
-  pushAnswered,
+  pushCompleted,
   rejectionsCleared,
 } = recordsSlice.actions;

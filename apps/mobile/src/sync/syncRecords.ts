@@ -1,6 +1,6 @@
 import { getErrorCode } from '@/api/ApiError';
 import { pullChanges, pushChanges } from '@/api/sync';
-import { cursorExpired, pagePulled, pushAnswered } from '@/store/recordsSlice';
+import { cursorExpired, pagePulled, pushCompleted } from '@/store/recordsSlice';
 import { syncFailed, syncSucceeded } from '@/store/runtimeSlice';
 import type { AppThunk } from '@/store/types';
 import { selectNextBatch } from './selectNextBatch';
@@ -26,7 +26,7 @@ function pushAllBatches(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
     let batch = selectNextBatch(getState());
     while (batch.length > 0) {
-      dispatch(pushAnswered({ revisions: batch, results: await pushChanges(api, batch) }));
+      dispatch(pushCompleted({ revisions: batch, results: await pushChanges(api, batch) }));
       batch = selectNextBatch(getState());
     }
   };

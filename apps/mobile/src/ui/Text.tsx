@@ -18,7 +18,7 @@ const variantClasses = {
   valueLarge: 'font-mono text-display',
 };
 
-export type TextVariant = keyof typeof variantClasses;
+type TextVariant = keyof typeof variantClasses;
 
 export const MAX_FONT_SCALE = 2;
 

@@ -1,4 +1,5 @@
-import { convertRangeToSpan, formatDateWithYear, formatRangeWithYear } from '../dateRanges';
+import { formatDateWithYear, formatRangeWithYear } from '../dateFormats';
+import { convertRangeToSpan } from '../dateRanges';
 import { getLocalDate } from '../dates';
 import { getGraphOverlays } from '../graphOverlays';
 import { listMedicationChanges } from '../medicationChanges';

@@ -1,4 +1,4 @@
-import { formatDateWithYear } from '../dateRanges';
+import { formatDateWithYear } from '../dateFormats';
 import { addDays, getLocalDate } from '../dates';
 import { calculateFlareTotals, filterFlaresByRange, formatFlareTotals } from '../flarePatterns';
 import { MAX_SEVERITY } from '../flares';

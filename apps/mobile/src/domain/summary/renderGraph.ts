@@ -1,4 +1,4 @@
-import { formatDateWithYear } from '../dateRanges';
+import { formatDateWithYear } from '../dateFormats';
 import {
   type ChangeMarker,
   getMarkerPath,

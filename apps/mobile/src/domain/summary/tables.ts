@@ -1,11 +1,5 @@
-import { formatTime } from '../dateFormats';
-import {
-  convertRangeToSpan,
-  formatDateWithYear,
-  formatRangeWithYear,
-  intersectRanges,
-  isDateInRange,
-} from '../dateRanges';
+import { formatDateWithYear, formatRangeWithYear, formatTime } from '../dateFormats';
+import { convertRangeToSpan, intersectRanges, isDateInRange } from '../dateRanges';
 import { getLocalDate } from '../dates';
 import { calculateFlareTotals, filterFlaresByRange } from '../flarePatterns';
 import { calculateDurationDays, MAX_SEVERITY } from '../flares';

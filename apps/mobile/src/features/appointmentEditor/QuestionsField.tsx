@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useFieldArray } from 'react-hook-form';
-import { MAX_LIST_LENGTH } from '@/domain/text';
+import { MAX_LIST_LENGTH } from '@/domain/fieldSchemas';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FieldMessage } from '@/ui/FieldMessage';

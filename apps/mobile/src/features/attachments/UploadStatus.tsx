@@ -10,13 +10,13 @@ import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
-const DAMAGED_FILE_MESSAGE = 'The file seems damaged. Remove it, then add it again.';
+const CORRUPT_FILE_MESSAGE = 'The file seems damaged. Remove it, then add it again.';
 
 const failureMessages: Record<string, string> = {
   attachment_deleted: 'It was deleted on another phone.',
-  file_empty: DAMAGED_FILE_MESSAGE,
+  file_empty: CORRUPT_FILE_MESSAGE,
   file_too_large: 'The file is over the 15 MB limit, so it stays on this phone only.',
-  file_type_unsupported: DAMAGED_FILE_MESSAGE,
+  file_type_unsupported: CORRUPT_FILE_MESSAGE,
   media_quota_exceeded: 'Your 5 GB of storage is full. Delete older photos or memos, then retry.',
   premium_required: 'Premium had ended by then. Renew it, then retry.',
 };

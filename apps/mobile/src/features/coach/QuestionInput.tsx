@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { MAX_SHORT_TEXT_LENGTH, shortTextSchema } from '@/domain/text';
+import { MAX_SHORT_TEXT_LENGTH, shortTextSchema } from '@/domain/fieldSchemas';
 import { FieldMessage } from '@/ui/FieldMessage';
 import { IconButton } from '@/ui/IconButton';
 import { MAX_FONT_SCALE } from '@/ui/Text';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { formatDate } from '@/domain/dateFormats';
 import type { CalendarDate } from '@/domain/dates';
-import { END_BEFORE_START_MESSAGE } from '@/domain/flareForm';
+import { END_BEFORE_START_MESSAGE } from '@/domain/fieldSchemas';
 import { type Flare, getRecordData } from '@/domain/records';
 import { useAction } from '@/features/shell/useAction';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';

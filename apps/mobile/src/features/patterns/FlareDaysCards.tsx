@@ -1,4 +1,4 @@
-import { formatRangeWithYear } from '@/domain/dateRanges';
+import { formatRangeWithYear } from '@/domain/dateFormats';
 import { type FlareTotals, formatFlareTotals } from '@/domain/flarePatterns';
 import { useAppSelector } from '@/store/hooks';
 import { Card } from '@/ui/Card';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatDateWithYear } from '@/domain/dateRanges';
+import { formatDateWithYear } from '@/domain/dateFormats';
 import type { MedicationChange } from '@/domain/medicationChanges';
 import { Text } from '@/ui/Text';
 

@@ -1,13 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { SummaryRecords } from '@/domain/summary/types';
-import { sortTophiHistory } from '@/domain/tophi';
 import {
   selectFlares,
   selectPreferences,
   selectProfile,
   selectReadings,
-  selectRecordsById,
 } from '@/store/recordSelectors';
+import { selectTophiHistory } from '@/store/tophiSelectors';
 import type { RootState } from '@/store/types';
 import { selectMedications } from '@/store/visitSelectors';
 
@@ -19,7 +18,7 @@ export const selectSummaryRecords = createSelector(
     (state: RootState) => selectReadings(state, 'uric'),
     (state: RootState) => selectReadings(state, 'weight'),
     selectMedications,
-    (state: RootState) => selectRecordsById(state, 'tophiStatus'),
+    selectTophiHistory,
   ],
   (
     preferences,
@@ -28,13 +27,13 @@ export const selectSummaryRecords = createSelector(
     uricReadings,
     weightReadings,
     medications,
-    tophiById,
+    tophiStatuses,
   ): SummaryRecords => ({
     profile: { ...preferences, displayName },
     flares,
     uricReadings,
     weightReadings,
     medications,
-    tophiStatuses: sortTophiHistory(Object.values(tophiById)),
+    tophiStatuses,
   }),
 );

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { View } from 'react-native';
 import { useAppSelector } from '@/store/hooks';
-import { RowGroupItem, SectionLabel } from '@/ui/Card';
 import { Header } from '@/ui/Header';
 import { ListRow } from '@/ui/ListRow';
-import { ListScreen } from '@/ui/ListScreen';
 import { Screen } from '@/ui/Screen';
+import { SectionListScreen } from '@/ui/SectionListScreen';
 import { selectUnsyncedItems } from './selectUnsyncedItems';
 import { SyncOverview } from './SyncOverview';
 
@@ -22,40 +20,26 @@ export function SyncStatusScreen() {
     );
   }
 
-  const blockedCount = items.filter((item) => item.isBlocked).length;
-  const blockedSection = { title: 'Couldn’t sync', startIndex: 0, rowCount: blockedCount };
-  const waitingSection = {
-    title: 'Waiting',
-    startIndex: blockedCount,
-    rowCount: items.length - blockedCount,
-  };
+  const blockedItems = items.filter((item) => item.isBlocked);
+  const pendingItems = items.filter((item) => !item.isBlocked);
 
   return (
-    <ListScreen
+    <SectionListScreen
       header={header}
-      data={items}
-      ListHeaderComponent={<SyncOverview hasBlockedItems={blockedCount > 0} />}
-      renderItem={({ item: { title, subtitle, href, isBlocked }, index }) => {
-        const section = isBlocked ? blockedSection : waitingSection;
-        return (
-          <>
-            {index === section.startIndex && (
-              <View className={`pb-2 ${index > 0 ? 'pt-5' : ''}`}>
-                <SectionLabel>{`${section.title} · ${section.rowCount}`}</SectionLabel>
-              </View>
-            )}
-            <RowGroupItem index={index - section.startIndex} rowCount={section.rowCount}>
-              <ListRow
-                icon={isBlocked ? CloudAlert : Clock}
-                isDestructive={isBlocked}
-                title={title}
-                subtitle={subtitle}
-                onPress={href === undefined ? undefined : () => router.navigate(href)}
-              />
-            </RowGroupItem>
-          </>
-        );
-      }}
+      ListHeaderComponent={<SyncOverview hasBlockedItems={blockedItems.length > 0} />}
+      sections={[
+        { title: `Couldn’t sync · ${blockedItems.length}`, items: blockedItems },
+        { title: `Waiting · ${pendingItems.length}`, items: pendingItems },
+      ]}
+      renderItem={({ title, subtitle, href, isBlocked }) => (
+        <ListRow
+          icon={isBlocked ? CloudAlert : Clock}
+          isDestructive={isBlocked}
+          title={title}
+          subtitle={subtitle}
+          onPress={href === undefined ? undefined : () => router.navigate(href)}
+        />
+      )}
     />
   );
 }

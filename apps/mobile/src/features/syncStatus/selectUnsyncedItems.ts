@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { attachmentKinds } from '@/domain/attachments';
 import { formatFullDate } from '@/domain/dateFormats';
 import { getLocalDate } from '@/domain/dates';
 import { formatJoints } from '@/domain/joints';
@@ -48,7 +49,7 @@ const describers: { [Type in RecordType]: (record: StoredRecord<Type>) => Descri
     href: `/flare-editor?id=${id}`,
   }),
   attachment: ({ flareId, kind, takenAt }) => ({
-    subtitle: `${kind === 'photo' ? 'Photo' : 'Voice memo'} · ${formatDay(takenAt)}`,
+    subtitle: `${capitalizeText(attachmentKinds[kind].noun)} · ${formatDay(takenAt)}`,
     href: `/flare/${flareId}`,
   }),
   reading: ({ id, type, measuredAt }) => ({
@@ -77,7 +78,7 @@ function describeRecord<Type extends RecordType>(
   return { title: capitalizeText(nouns[recordType]), ...describers[recordType](record) };
 }
 
-/** Returns one item per queued record or unfinished upload, blocked items first. */
+/** Returns one item per queued record or unfinished upload. */
 export const selectUnsyncedItems = createSelector(
   [(state: RootState) => state.account.records, (state: RootState) => state.account.uploads],
   ({ byType, queue }, uploads): UnsyncedItem[] => {
@@ -89,12 +90,10 @@ export const selectUnsyncedItems = createSelector(
     for (const [key, entry] of Object.entries(queue))
       entries.set(key, { ...entry, isBlocked: entry.isRejected });
 
-    return [...entries]
-      .map(([key, { recordType, id, isBlocked }]) => ({
-        id: key,
-        isBlocked,
-        ...describeRecord(byType, recordType, id),
-      }))
-      .sort((left, right) => Number(right.isBlocked) - Number(left.isBlocked));
+    return [...entries].map(([key, { recordType, id, isBlocked }]) => ({
+      id: key,
+      isBlocked,
+      ...describeRecord(byType, recordType, id),
+    }));
   },
 );

@@ -21,14 +21,14 @@ const MIN_FULL_HEADER_HEIGHT = 700;
 function DisclaimerForm() {
   const dispatch = useAppDispatch();
   const [isChecked, setIsChecked] = useState(false);
-  const [wasRefused, setWasRefused] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
 
   function submitDisclaimer(): void {
     if (isChecked) {
       dispatch(disclaimerAccepted(new Date().toISOString()));
     } else {
       playErrorHaptic();
-      setWasRefused(true);
+      setHasSubmitted(true);
     }
   }
 
@@ -52,7 +52,7 @@ function DisclaimerForm() {
         <CheckboxRow label="I understand" isChecked={isChecked} onChange={setIsChecked} />
       </View>
       <FieldMessage
-        error={wasRefused && !isChecked ? 'Check “I understand” to continue.' : undefined}
+        error={hasSubmitted && !isChecked ? 'Check “I understand” to continue.' : undefined}
       />
       <Button label="Continue" onPress={submitDisclaimer} />
     </View>
