@@ -105,22 +105,29 @@ test('the history is readable after an offline restart', async ({ phone }) => {
   await expect(phone.getByText(MATCHED_COFFEE_QUESTION)).toBeVisible();
 });
 
-test('a history of 1,000 exchanges opens at the newest, and renders few others', async ({
-  phone,
-}) => {
-  await phone.page.route('**/coach/exchanges', async (route) => {
-    const response = await route.fetch();
-    const history = await response.json();
-    const exchanges = Array.from({ length: 1000 }, (_, index) => ({
-      ...history.exchanges[0],
-      id: `exchange-${index}`,
-      question: `Question ${index + 1}`,
-    }));
-    await route.fulfill({ response, json: { ...history, exchanges } });
+test.describe('a history of 1,000 exchanges', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.page.route('**/coach/exchanges', async (route) => {
+      const response = await route.fetch();
+      const history = await response.json();
+      const exchanges = Array.from({ length: 1000 }, (_, index) => ({
+        ...history.exchanges[0],
+        id: `exchange-${index}`,
+        question: `Question ${index + 1}`,
+      }));
+      await route.fulfill({ response, json: { ...history, exchanges } });
+    });
+
+    await openCoach(phone, ['What is gout?']);
   });
 
-  await openCoach(phone, ['What is gout?']);
+  test('opens at the newest', async ({ phone }) => {
+    await expect(phone.getByText('Question 1000')).toBeInViewport();
+  });
 
-  await expect(phone.getByText('Question 1000')).toBeInViewport();
-  expect(await phone.getByText(/^Question \d+$/).count()).toBeLessThan(30);
+  test('is virtualized', async ({ phone }) => {
+    await phone.getByText('Question 1000').waitFor();
+
+    expect(await phone.getByText(/^Question \d+$/).count()).toBeLessThan(30);
+  });
 });

@@ -58,9 +58,9 @@ test('a 401 from a proxy does not reject the session', async () => {
 
 test('a 401 to a request without a token does not reject a session', async () => {
   const { sendRequest, server, onSessionRejected } = createClient(null);
-  server.onPost().reply(401, { code: 'code_invalid' });
+  server.onPost().reply(401, { code: 'invalid_code' });
 
-  await expect(sendRequest()).rejects.toMatchObject({ code: 'code_invalid' });
+  await expect(sendRequest()).rejects.toMatchObject({ code: 'invalid_code' });
 
   expect(onSessionRejected).not.toHaveBeenCalled();
 });

@@ -60,15 +60,20 @@ test('the latest uric acid is shown with its date even when it precedes the peri
   expect(highlights[0]).toMatchObject({ value: '8.2 mg/dL', detail: 'Above goal · 1 Feb 2026' });
 });
 
-test('a flare that crosses the start of the period shows its length and its days within it', () => {
+describe('a flare that crosses the start of the period', () => {
   const flares = [
     createRecord(createFlareData({ startDate: '2026-10-12', endDate: '2026-10-17' })),
   ];
 
-  const { highlights, tables } = buildTestSummary({ flares });
+  test('adds only its days within the period to the total', () => {
+    expect(buildTestSummary({ flares }).highlights[2]?.value).toBe('1 flare · 2 days');
+  });
 
-  expect(highlights[2]?.value).toBe('1 flare · 2 days');
-  expect(tables[0]?.rows[0]?.cells).toContain('6 days (2 in period)');
+  test('is listed with its full length', () => {
+    expect(buildTestSummary({ flares }).tables[0]?.rows[0]?.cells).toContain(
+      '6 days (2 in period)',
+    );
+  });
 });
 
 test('the remission measures do not depend on the period', () => {

@@ -108,15 +108,22 @@ test('a double tap on Save makes one record', async () => {
   expect(await readStoredFlares(services)).toHaveLength(1);
 });
 
-test('a full disk is reported, and the editor stays open', async () => {
-  const services = await openEditorWithJoint();
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-  jest.spyOn(services.diskStorage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+describe('a save on a full disk', () => {
+  beforeEach(async () => {
+    const services = await openEditorWithJoint();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    jest.spyOn(services.diskStorage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
 
-  await pressButton('Save flare');
+    await pressButton('Save flare');
+  });
 
-  expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
-  expect(screen.getByRole('checkbox', { name: 'Right knee' })).toBeChecked();
+  test('is reported', async () => {
+    expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+  });
+
+  test('keeps the values in the editor', () => {
+    expect(screen.getByRole('checkbox', { name: 'Right knee' })).toBeChecked();
+  });
 });
 
 test('back navigation with unsaved changes asks first', async () => {
