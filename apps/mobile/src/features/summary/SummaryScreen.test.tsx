@@ -57,7 +57,7 @@ test('notes reach the PDF only after the switch is turned on', async () => {
   const { documents } = await openSummary();
 
   await pressButton('Share');
-  fireEvent(screen.getByLabelText('Include my personal notes'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: 'Include my personal notes' }));
   await pressButton('Share');
 
   expect(documents.sharedPdfs.map(({ html }) => html.includes('After the party'))).toEqual([
