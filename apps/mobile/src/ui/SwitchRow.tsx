@@ -1,6 +1,9 @@
-import { Pressable, Switch } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 import { ListRow } from './ListRow';
 import { usePalette } from './theme';
+
+/** The row is the control. `inert` takes the Switch out of a browser's tab order. */
+const decorativeProps = { 'aria-hidden': true, pointerEvents: 'none', inert: true } as const;
 
 interface Props {
   title: string;
@@ -12,10 +15,11 @@ interface Props {
 export function SwitchRow({ title, subtitle, value, onChange }: Props) {
   const palette = usePalette();
   return (
-    // The whole row is the touch target. Screen readers and keyboards use the Switch itself.
     <Pressable
-      accessible={false}
-      tabIndex={-1}
+      role="switch"
+      aria-label={title}
+      aria-checked={value}
+      accessibilityHint={subtitle}
       onPress={() => onChange(!value)}
       className="active:opacity-60"
     >
@@ -23,14 +27,13 @@ export function SwitchRow({ title, subtitle, value, onChange }: Props) {
         title={title}
         subtitle={subtitle}
         accessory={
-          <Switch
-            // The native Switch ignores aria-label.
-            accessibilityLabel={title}
-            value={value}
-            onValueChange={onChange}
-            thumbColor={palette.white}
-            trackColor={{ false: palette.secondary, true: palette.primary }}
-          />
+          <View {...decorativeProps}>
+            <Switch
+              value={value}
+              thumbColor={palette.white}
+              trackColor={{ false: palette.secondary, true: palette.primary }}
+            />
+          </View>
         }
       />
     </Pressable>
