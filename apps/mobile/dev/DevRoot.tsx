@@ -4,7 +4,7 @@ import { SignInShortcutsContext } from '@/features/signIn/SignInShortcutsContext
 import { DateTimeDialogContext } from '@/ui/DateTimeDialog';
 import { FakeStoreSheet } from './billing/FakeStoreSheet';
 import { BrowserDateTimeDialog } from './browser/BrowserDateTimeDialog';
-import { BrowserInputStyles } from './browser/BrowserInputStyles';
+import { BrowserStyles } from './browser/BrowserStyles';
 import { createDevServices } from './createDevServices';
 import { DemoAccounts } from './DemoAccounts';
 
@@ -19,7 +19,7 @@ export function DevRoot() {
   );
   return Platform.OS === 'web' ? (
     <DateTimeDialogContext value={BrowserDateTimeDialog}>
-      <BrowserInputStyles />
+      <BrowserStyles />
       {app}
     </DateTimeDialogContext>
   ) : (
