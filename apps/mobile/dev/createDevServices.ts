@@ -18,8 +18,8 @@ function getApiUrl(): string {
 
 export function createDevServices(): Services {
   const fakePush = new FakePush(`fake-${randomUUID()}`);
-  // The debugger console and the end-to-end tests read its recorded calls.
-  Object.assign(globalThis, { fakePush });
+  // The debugger console and the end-to-end tests inspect and control the fakes.
+  Object.assign(globalThis, { fakeBilling, fakePush });
   return {
     ...createDeviceServices(getApiUrl()),
     billing: fakeBilling,

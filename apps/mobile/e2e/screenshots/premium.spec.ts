@@ -15,11 +15,27 @@ test('paywall', async ({ phone }) => {
   await phone.pressButton('Decline payment');
   await captureScreen(phone, 'paywall-failed');
 
+  await phone.pressButton('Start 7-day free trial');
+  await phone.pressButton('Dismiss');
+  await captureScreen(phone, 'paywall-cancelled');
+
   await phone.restart('/paywall?feature=coach');
   await phone.getByRole('button', 'Restore purchases').waitFor();
   await phone.setOffline(true);
   await phone.getByText('You’re offline.').waitFor();
   await captureScreen(phone, 'paywall-offline');
+});
+
+test('paywall without products', async ({ phone }) => {
+  await phone.signIn('new');
+  await phone.page.evaluate(
+    'void (fakeBilling.getProducts = () => new Promise((resolve) => (window.resolveProducts = resolve)))',
+  );
+  await phone.pressButton(/^Remission journey/);
+  await captureScreen(phone, 'paywall-loading');
+
+  await phone.page.evaluate('resolveProducts([])');
+  await captureScreen(phone, 'paywall-unavailable');
 });
 
 test('paywall after expiry', async ({ phone }) => {

@@ -34,7 +34,7 @@ export function getInstantOfTime(time: string): Date {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return getLocalDate(dayjs(date).add(dayCount, 'day'));
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {

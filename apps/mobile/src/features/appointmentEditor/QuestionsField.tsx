@@ -21,6 +21,7 @@ export function QuestionsField({ control }: AppointmentFieldProps) {
           label={`Question ${index + 1}`}
           isOptional={index === 0}
           multiline
+          isCompact
           placeholder="What do you want to ask?"
           accessory={
             <IconButton

@@ -3,6 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import FileBraces from 'lucide-react-native/icons/file-braces';
 import Flame from 'lucide-react-native/icons/flame';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useEffect } from 'react';
 import {
   createAccountJson,
   createFlaresCsv,
@@ -15,7 +16,7 @@ import { useServices } from '@/services/ServicesContext';
 import { downloadCoachHistory } from '@/store/coachThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectPreferences } from '@/store/recordSelectors';
-import { selectToday } from '@/store/runtimeSlice';
+import { refreshRequested, selectToday } from '@/store/runtimeSlice';
 import type { AppThunk } from '@/store/types';
 import { Header } from '@/ui/Header';
 import { ListRow } from '@/ui/ListRow';
@@ -46,6 +47,8 @@ export function ExportScreen() {
   const preferences = useAppSelector(selectPreferences);
   const today = useAppSelector(selectToday);
   const mayBeStale = useAppSelector(({ runtime }) => !runtime.isOnline || runtime.hasSyncFailed);
+  // A sync now either brings the files up to date or reveals that it cannot.
+  useEffect(() => void dispatch(refreshRequested()), [dispatch]);
   const csvExport = useAction(documents.shareTextFile);
   const jsonExport = useAction(async () => {
     // Coach history is not part of sync, so this phone may never have downloaded it.

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, View } from 'react-native';
 import { createSession, requestSignInCode } from '@/api/auth';
 import { CODE_LENGTH, extractSignInCode } from '@/domain/signInForm';
 import { useAction } from '@/features/shell/useAction';
@@ -42,6 +43,17 @@ export function CodeStep({ email, onVerified, onChangeEmail }: Props) {
     const timer = setTimeout(() => setIsCoolingDown(false), RESEND_COOLDOWN_MS);
     return () => clearTimeout(timer);
   }, [isCoolingDown]);
+
+  // Both steps share one route, so Android's back button would otherwise leave the app.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onChangeEmail();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onChangeEmail]),
+  );
 
   function changeCode(text: string): void {
     const nextCode = extractSignInCode(text);
