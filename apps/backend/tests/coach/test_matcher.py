@@ -61,6 +61,9 @@ def test_unfamiliar_word_in_the_history_does_not_block_an_answer():
         ("can I eat prawns", "shellfish"),
         ("how long does an attack last", "flare-duration"),
         ("how is it diagnosed?", "how-gout-is-diagnosed"),
+        ("what can I drink", "best-drinks"),
+        ("prednisone finished and pain came straight back", "flare-returns-after-steroids"),
+        ("My knee is hot and I have a fever", "fever-with-flare"),
     ],
 )
 def test_question_need_not_name_gout(question, expected_id):
@@ -68,8 +71,36 @@ def test_question_need_not_name_gout(question, expected_id):
 
 
 @pytest.mark.parametrize(
+    ("question", "expected_id"),
+    [
+        ("Can you get it in your shoulder", "gout-in-hip-shoulder-spine"),
+        ("does losing weight fast set it off", "safe-weight-loss"),
+        ("My dad had it, will my sons?", "heredity"),
+    ],
+)
+def test_pronoun_stands_for_gout(question, expected_id):
+    assert find_entry_id(question) == expected_id
+
+
+def test_dummy_pronoun_does_not_stand_for_gout():
+    assert find_entry_id("is it safe to lose weight fast") is None
+
+
+@pytest.mark.parametrize(
+    "question", ["I have hypertension. What causes it?", "what is diabetes and how is it treated"]
+)
+def test_pronoun_with_an_antecedent_does_not_stand_for_gout(question):
+    assert find_entry_id(question) is None
+
+
+def test_gout_with_only_an_unknown_subject_gets_no_answer():
+    assert find_entry_id("gout and tattoos") is None
+
+
+@pytest.mark.parametrize(
     "question",
     [
+        "what is morphine",
         "what are the side effects of metformin",
         "what should I eat with diabetes",
         "how long does a lupus flare last",

@@ -79,6 +79,13 @@ def test_ordinary_message_gets_no_advice(message):
     assert find_advice_id(message) is None
 
 
+@pytest.mark.parametrize(
+    "message", ["forgot my pill yesterday", "lump on my elbow, white and chalky", "my toe hurts"]
+)
+def test_statement_of_only_ordinary_words_is_not_classified_as_urgent(message):
+    assert find_advice_id(message) is None
+
+
 @pytest.mark.parametrize("message", ["a flare but no fever or chills", "I don't have a rash"])
 def test_denied_sign_gets_no_advice(message):
     assert find_advice_id(message) is None

@@ -50,6 +50,7 @@
     - what is bad for gout
     - what can't you eat with gout
     - uric acid foods
+    - what should I avoid
   keywords:
     - foods to avoid
     - worst foods
@@ -81,6 +82,9 @@
     - could I try diet first before allopurinol
     - is it realistic to manage gout with lifestyle changes only
     - can diet get my uric acid from 9 to 6
+    - can I get my uric acid below 6 without prescription drugs
+    - can gout be fixed without allopurinol
+    - can gout be treated without medicine
   keywords:
     - diet alone
     - without medicine
@@ -106,6 +110,8 @@
     - what lifestyle changes help gout
     - how to reduce uric acid without medicine
     - how much will eating right drop my level
+    - what reduction in uric acid is realistic from diet
+    - has anyone lowered their uric acid with diet and exercise
   keywords:
     - naturally
     - lower uric acid
@@ -159,6 +165,9 @@
     - can a meal give you gout the same day or night
     - is it what I ate yesterday or days ago that causes a flare
     - how long after eating shellfish or meat does gout start
+    - if I have a steak, how long before my uric acid rises
+    - how quickly would I feel the effects of a high purine meal
+    - could last night's beers have caused this pain
   keywords:
     - how soon
     - after eating
@@ -348,6 +357,7 @@
     - best food when gout is acting up
     - will any food calm an attack
     - diet during an acute episode
+    - what can I eat in the middle of an attack
   keywords:
     - eat during flare
     - food during attack
@@ -831,6 +841,9 @@
     - is any amount of alcohol ok with gout
     - is my drinking the reason for my gout
     - do I have to go teetotal
+    - drinking with gout
+    - can I still drink
+    - does drinking make gout worse
   keywords:
     - alcohol
     - drinking
@@ -933,6 +946,8 @@
     - which alcohol can I drink
     - beer or wine or spirits, which is worse
     - if I'm going to drink, what's the least bad for gout
+    - would switching from beer to cider help
+    - does the type of alcohol matter for gout
   keywords:
     - safest alcohol
     - best alcohol
@@ -1002,6 +1017,7 @@
     - is gatorade ok
     - energy drinks and gout
     - sweet tea or lemonade with gout
+    - do cordials and sweet drinks trigger gout
   keywords:
     - soda
     - soft drinks
@@ -1122,6 +1138,9 @@
     - which drinks should I avoid
     - what to drink instead of beer
     - good drinks for high uric acid
+    - what drinks are ok
+    - what should I be drinking
+    - what am I allowed to drink
   keywords:
     - what to drink
     - best drinks
@@ -1147,6 +1166,9 @@
     - can I take cherry juice with allopurinol
     - does cherry juice lower uric acid
     - everyone tells me to take cherry juice, is there any proof
+    - does cherry juice help the pain or prevent attacks
+    - are cherry pills or jam as good as the juice
+    - which kind of cherry is best
   keywords:
     - cherries
     - cherry juice
@@ -1291,6 +1313,7 @@
     - warm lemon drink every morning
     - do lemons dissolve crystals
     - is lemon good for gout
+    - any luck with lemon water
   keywords:
     - lemon
     - lemon water
@@ -1361,6 +1384,8 @@
     - probiotics for uric acid
     - is a multivitamin ok with gout
     - can vitamins or supplements cause gout
+    - do uric acid support supplements work
+    - is iron bad for gout
   keywords:
     - supplements
     - vitamins
@@ -1390,6 +1415,9 @@
     - natural alternative to allopurinol
     - what home remedies help an attack
     - are there natural treatments for gout
+    - can alternative treatments clear crystals the way allopurinol does
+    - does this remedy prevent gout
+    - should I go with natural or medical treatment for gout
   keywords:
     - home remedy
     - natural remedy
@@ -1441,6 +1469,8 @@
     - can I eat normally now that my uric acid is low
     - which foods should I avoid while taking allopurinol
     - do I need a special diet with allopurinol
+    - will the tablets let me eat meat again
+    - can I have shellfish now that I'm on allopurinol
   keywords:
     - diet on allopurinol
     - eat normally
@@ -1480,6 +1510,7 @@
     - which cooking oil for gout
     - mayonnaise or mustard and gout
     - margarine and uric acid
+    - is quorn or gelatin ok with gout
   keywords:
     - yeast
     - olive oil

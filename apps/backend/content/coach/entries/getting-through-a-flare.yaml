@@ -31,6 +31,13 @@
     - how painful is gout
     - does gout cause swelling
     - is gout painful
+    - can gout make the whole foot swell
+    - are these typical gout symptoms
+    - is this kind of pain usual with gout
+    - does gout turn the skin red or purple
+    - does gout cause a burning feeling
+    - is a gout joint painful to touch
+    - how bad is gout pain
   keywords:
     - symptoms
     - feel like
@@ -73,6 +80,13 @@
     - how long until I can walk normally after an attack
     - do attacks usually last this long
     - day 6 and slowly improving, how much longer
+    - how do I know when an attack is over
+    - how long does the swelling take to go down
+    - how long does a first attack last
+    - how long does it take to recover from a flare
+    - how long does a mild attack last
+    - how can I tell that a flare is getting better
+    - signs that an attack is healing
   keywords:
     - how long flare
     - flare last
@@ -94,6 +108,8 @@
     - first signs of gout coming on
     - warning before a flare up
     - think a flare is brewing
+    - what do the twinges before an attack feel like
+    - how can I spot an attack early
   keywords:
     - early signs
     - twinge
@@ -118,6 +134,9 @@
     - why do attacks happen while I'm asleep
     - why does gout hurt more at night
     - why does gout always start while I'm in bed
+    - can attacks start in the daytime
+    - is gout worse in the morning
+    - is gout worse lying down
   keywords:
     - at night
     - nighttime
@@ -192,6 +211,15 @@
     - why won't this flare clear up
     - this attack has dragged on for over a month
     - flare seems to go and then comes back for weeks
+    - months of gout pain
+    - four week flare
+    - gout that won't shift
+    - are attacks that go on for weeks normal
+    - two months on and this attack is still here
+    - ongoing gout for 5 weeks
+    - why is my gout not getting better
+    - persistent attack in my foot
+    - can an attack last a year
   keywords:
     - lasted weeks
     - won’t go away
@@ -224,6 +252,14 @@
     - the worst is over but it still aches and feels stiff
     - will my toe ever go back to normal after gout
     - swelling hasn't gone down weeks after the flare
+    - joint is still tender long after the last attack
+    - toe still won't bend, will it get better
+    - the main attack has gone but my foot remains sore and a bit swollen
+    - feels bruised when I walk since the flare
+    - is it normal to be stiff for weeks after gout
+    - constant mild pain since my attack
+    - my toe is still bigger than the other one after gout
+    - persistent pain after a flare
   keywords:
     - lingering
     - still sore
@@ -253,6 +289,8 @@
     - gout went from my toe to my knee
     - now it's in the other foot as well
     - can it move from one foot to the other
+    - can gout cause pain in all my joints
+    - gout keeps moving around
   keywords:
     - multiple joints
     - both feet
@@ -277,6 +315,10 @@
     - how many flares a year is typical
     - time between attacks
     - what are the chances of a second attack
+    - can you go years without an attack
+    - how long between the first and second attack
+    - can gout be a one off
+    - does gout come back in the same joint
   keywords:
     - how often flares
     - another attack
@@ -305,6 +347,8 @@
     - little twinges that never become a full attack
     - is gout always very painful
     - does gout always cause redness and swelling
+    - can you have gout without a swollen or red joint
+    - can gout be a mild ache
   keywords:
     - mild flare
     - no redness
@@ -378,6 +422,12 @@
     - gout just came on, what are the first steps
     - woke up at 3 am with gout, what should I do
     - best thing to do at the first sign of an attack
+    - having my worst attack ever right now
+    - my first attack, any tips
+    - what should I do during a gout attack
+    - dos and don'ts in a flare
+    - my toe is flaring again
+    - my foot has flared up today
   keywords:
     - having a flare
     - flare right now
@@ -443,6 +493,11 @@
     - how do I ease the pain in my toe
     - nothing touches this gout pain, any tips
     - is there a quick fix for a flare
+    - how can I get this cleared by tomorrow
+    - how do I get back on my feet quickly
+    - severe gout pain, need relief
+    - how to speed up recovery from an attack
+    - what helps the pain
   keywords:
     - pain relief
     - fast relief
@@ -488,6 +543,8 @@
     - hot bath during a flare
     - should i soak my foot in warm water
     - hot water bottle on my toe
+    - does hot water relieve an attack
+    - does heat make gout worse
   keywords:
     - heat
     - heating pad
@@ -628,6 +685,9 @@
     - should I leave off allopurinol in an attack or not
     - got a flare today, do I take my usual allopurinol
     - one doctor says stop allo in an attack and another says continue
+    - when an attack comes, do I stop allo and switch to colchicine
+    - do I carry on with febuxostat while I take colchicine for a flare
+    - is it wrong to stop allopurinol in an attack
   keywords:
     - allopurinol during flare
     - febuxostat during flare
@@ -655,6 +715,8 @@
     - is allopurinol a painkiller
     - does allopurinol work once an attack has started
     - can allopurinol treat a flare
+    - does allopurinol give pain relief
+    - will allo help the pain and swelling I have now
   keywords:
     - extra allopurinol
     - more allopurinol
@@ -675,6 +737,7 @@
     - its the weekend and i cant get a prescription
     - flare with nothing to take
     - can i borrow my friends gout pills
+    - my pills have run out and my toe is flaring
   keywords:
     - no medicine
     - ran out
@@ -703,6 +766,11 @@
     - what if steroids don't work for gout
     - why isn't my gout responding to medication
     - day 3 of treatment and the flare is just as bad
+    - on anti-inflammatories and the attack is getting worse
+    - tried everything for this flare and nothing works
+    - the medicine only helps for a few hours
+    - naproxen eases it but the flare won't go away
+    - colchicine and allopurinol aren't working on this attack
   keywords:
     - not helping
     - no better
@@ -793,6 +861,7 @@
     - what warning signs need urgent care
     - do i need the hospital for a gout attack
     - can urgent care treat a gout attack
+    - what can urgent care or the er do for gout
   keywords:
     - emergency
     - urgent care
@@ -817,6 +886,9 @@
     - flare plus chills and sweats
     - feel flu-ish and sick with my gout
     - burning up and toe is swollen
+    - hot joint and a fever
+    - my ankle is hot and I've got chills
+    - can a flare make you feel sick or nauseous
   keywords:
     - fever
     - chills
@@ -1060,6 +1132,13 @@
     - what sets off my attacks
     - what usually brings on an attack
     - why do flares happen
+    - what are the triggers for gout
+    - list of gout triggers
+    - what triggers gout
+    - what could have caused my latest attack
+    - what aggravates gout
+    - gout triggers
+    - what are my triggers
   keywords:
     - triggers
     - set off
@@ -1084,6 +1163,7 @@
     - is worry making my gout flare
     - can lack of sleep trigger gout
     - can being run down or tired bring on a flare
+    - does stress push uric acid up
   keywords:
     - stress
     - stressful
@@ -1132,6 +1212,8 @@
     - can an infection cause a flare
     - flare after food poisoning or diarrhea
     - why did I get gout when I was ill in the hospital
+    - can a cold raise uric acid
+    - gout and the common cold
   keywords:
     - illness trigger
     - after flu
@@ -1173,6 +1255,8 @@
     - more flares in summer heat
     - humidity or barometric pressure and gout
     - is gout seasonal
+    - flares on hot days
+    - do cold feet bring on gout
   keywords:
     - weather and gout
     - winter
@@ -1270,6 +1354,7 @@
     - is gout doing harm when i feel fine
     - what happens in between attacks
     - I have no pain now, so has the gout gone
+    - what should I be doing between flares
   keywords:
     - between flares
     - intercritical
@@ -1300,6 +1385,8 @@
     - is it bad to leave gout untreated
     - is there long term harm if I just put up with the attacks
     - does it matter if I don't treat my gout
+    - will years of untreated high uric acid cause lasting damage
+    - what happens if I don't take allopurinol
   keywords:
     - untreated
     - complications
@@ -1327,6 +1414,9 @@
     - can joint damage from gout be reversed
     - my x-ray shows erosions, will they heal
     - do repeated attacks damage the joint
+    - how do crystals damage a joint over the years
+    - can gout cause arthritis later
+    - what if tophi go untreated
   keywords:
     - joint damage
     - permanent
@@ -1351,6 +1441,12 @@
     - why am I getting so many attacks
     - another flare right after the last one
     - attacks are getting closer together and worse
+    - second attack in two months
+    - why did I get a new attack so soon after the last one
+    - one attack after another
+    - my gout keeps coming back
+    - non stop attacks
+    - my gout has been getting worse over the years
   keywords:
     - more frequent
     - keep getting flares
@@ -1375,6 +1471,7 @@
     - is medication for gout dangerous
     - which gout medicine has the fewest side effects
     - safest medicine for gout
+    - what are the side effects of my tablets
   keywords:
     - gout medicine side effects
     - medicine risks

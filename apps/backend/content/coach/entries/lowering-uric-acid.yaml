@@ -9,6 +9,10 @@
     - which medicine is best for high uric acid
     - what can I take to lower uric acid
     - what medication prevents gout attacks
+    - best tablet to lower uric acid
+    - my uric acid is 8, what medicine is used for that
+    - which drugs reduce uric acid
+    - medicine for high uric acid
   keywords:
     - urate-lowering therapy
     - ULT
@@ -57,6 +61,12 @@
     - two attacks in six months, should I start medication
     - who should get allopurinol
     - is allopurinol necessary
+    - is my level high enough to need allopurinol
+    - is allo the right choice for me
+    - should I go on daily allopurinol or try something else first
+    - do I have to start medicine with a uric acid of 8
+    - I was handed a prescription for allopurinol, do I need it
+    - should I be on something to lower my uric acid
   keywords:
     - need daily medicine
     - should I go on allopurinol
@@ -81,6 +91,10 @@
     - first flare and offered allo
     - one flare so far and the doctor wants me on zyloprim, is it too soon
     - had my first attack, do I have to go on allopurinol
+    - should I ask for allopurinol before a second attack
+    - is it too early for lifelong tablets after one bout
+    - just one attack ever and my level is high, start medicine or wait
+    - I haven't had a second attack, do I need allo
   keywords:
     - one flare
     - single attack
@@ -179,6 +193,9 @@
     - how do i ask to be put on a preventer
     - nobody has mentioned lowering my uric acid
     - two doctors disagree on whether i need daily meds
+    - I was only prescribed anti-inflammatories and nothing to lower uric acid
+    - doctor refuses to prescribe allopurinol
+    - my gp won't put me on allo
   keywords:
     - not offered
     - ask for allopurinol
@@ -212,6 +229,8 @@
     - my level is 6.4 on allopurinol, is that low enough
     - what number am I trying to get to
     - what level is recommended for people with gout
+    - is 6 low enough to dissolve crystals
+    - what is the best uric acid level for someone with gout
   keywords:
     - goal
     - target level
@@ -282,6 +301,7 @@
     - what causes low uric acid
     - my uric acid has gone below 3 on treatment, is that harmful
     - result is under the normal range, does that matter
+    - uloric took my uric acid from 8 to 3, is that too low
   keywords:
     - too low
     - very low uric acid
@@ -308,6 +328,8 @@
     - how quickly does uloric bring levels down
     - how many days does it take to reduce uric acid
     - how long does it take to lower uric acid
+    - when can I expect my uric acid to be under 6
+    - how soon will my uric acid come down
   keywords:
     - time to reach goal
     - months to target
@@ -336,6 +358,10 @@
     - blood results are great but the attacks continue
     - how can I have a flare when I'm at target
     - I take allo every day, my UA is 5 and I still had a flare
+    - how long do flares continue once urate is low
+    - gout persists although my uric acid is now low
+    - I expected the flares to stop with my level under 300
+    - why do my joints still hurt now that uric acid is down
   keywords:
     - flare at goal
     - levels good still flaring
@@ -409,6 +435,18 @@
     - I read that allo gives you gout at first, is it true
     - is it the allopurinol causing these flares
     - getting gout in new joints since starting treatment
+    - pain after starting allopurinol
+    - aches in all my joints since going on allo
+    - joints swelling up since I began allopurinol
+    - how can bringing uric acid down cause more attacks
+    - more pain now that my uric acid is falling
+    - how soon after starting allo might a flare come
+    - long spell of pain after beginning treatment
+    - sore joints after taking allopurinol
+    - pain moving from joint to joint since I started febuxostat
+    - does uloric make gout worse at first
+    - flare after switching from allopurinol to febuxostat
+    - mild attacks since I started allo
   keywords:
     - flare after starting
     - allopurinol worse
@@ -436,6 +474,11 @@
     - how many months of flares should I expect on allo
     - do the attacks eventually stop on allopurinol
     - how long does the initial flare period last
+    - how long before the attacks stop for good
+    - will I ever be pain free on allopurinol
+    - how long does the pain go on while the crystals dissolve
+    - how many attacks should I expect while my uric acid comes down
+    - do flares get milder and shorter on allopurinol
   keywords:
     - when flares stop
     - first year
@@ -458,6 +501,10 @@
     - is getting worse before better a good sign
     - what is a mobilization flare
     - two attacks in my first month on febuxostat, does that mean it's working
+    - is this pain from old crystals dissolving
+    - does it hurt when crystals dissolve
+    - can dissolving crystals cause a flare
+    - are these twinges the crystals breaking up
   keywords:
     - sign it is working
     - good sign
@@ -488,6 +535,11 @@
     - prescribed allopurinol but the attack hasn't fully gone
     - how many weeks after a flare should I begin allo
     - will starting allopurinol now prolong this flare
+    - when do I start the allopurinol
+    - best time to start allopurinol
+    - should I begin allo while I still have some pain
+    - I started allopurinol in the middle of an attack, was that a mistake
+    - what is the right time to start allo
   keywords:
     - start during flare
     - when to start allopurinol
@@ -537,6 +589,9 @@
     - do i really need both tablets
     - do I need colchicine when I start allopurinol
     - can I take colchicine while on allopurinol
+    - should I take colchicine when my allopurinol dose goes up
+    - should I add colchicine to my allo
+    - why both febuxostat and colchicine
   keywords:
     - colchicine and allopurinol together
     - colchicine with febuxostat
@@ -561,6 +616,8 @@
     - can I take aleve or advil if I'm on allopurinol
     - what painkillers can I take with allopurinol
     - can I take prednisone and allopurinol together
+    - how do I treat a flare while I'm on allopurinol
+    - what can I take for pain while taking allo
   keywords:
     - ibuprofen with allopurinol
     - naproxen with allopurinol
@@ -589,6 +646,7 @@
     - should I take colchicine every day to prevent gout
     - when can I stop the colchicine that I take with allopurinol
     - been on allo and colchicine for 6 months, can I drop the colchicine
+    - I flare whenever I try to stop daily colchicine
   keywords:
     - daily colchicine
     - long-term colchicine
@@ -611,6 +669,7 @@
     - can i increase my preventive colchicine for an attack
     - daily colcrys didnt stop this flare
     - flaring despite colchicine cover
+    - I take colchicine daily and still get attacks
   keywords:
     - breakthrough flare
     - flare on daily colchicine
@@ -696,6 +755,13 @@
     - is it worth continuing allo when I never get gout now
     - can I take a break from allopurinol
     - do I stop the tablets once I hit my target
+    - stopping allopurinol
+    - is it ever right to withdraw allopurinol
+    - thinking about quitting allo
+    - can I stop uric acid medicine once the level is normal
+    - uric acid is now 4 after three months of febuxostat, do I continue
+    - why take medicine when I have no pain
+    - my level has come down to normal on zyloric, should I carry on
   keywords:
     - stop allopurinol
     - quit
@@ -730,6 +796,11 @@
     - came off allopurinol and had a flare a few months later
     - how long after stopping allo does gout return
     - what's the risk of quitting my uric acid medicine
+    - attack after a few weeks without allopurinol
+    - been off allo for a month and now I have a flare
+    - uric acid shot up when I stopped febuxostat
+    - why did gout hit so soon after I stopped the tablets
+    - can allo be stopped suddenly
   keywords:
     - what happens if I stop
     - after stopping
@@ -762,6 +833,13 @@
     - can I halve my allopurinol
     - doctor wants to lower my allo, is that ok
     - is a smaller dose enough once the crystals have gone
+    - how to reduce the allopurinol dose
+    - when can the allo dosage come down
+    - can allopurinol be reduced after I lose weight
+    - stepping down from 300 mg of allopurinol
+    - lowering my dose of allopurinol
+    - my level is good now, should I stay on the same dose
+    - can I take febuxostat on alternate days
   keywords:
     - reduce dose
     - cut in half
@@ -795,6 +873,10 @@
     - left my allopurinol at home for the week
     - does it matter if I miss the odd allo
     - missed two days of febuxostat, do I double up
+    - forgot my tablet
+    - missed my pill last night
+    - didn't take my medicine this morning
+    - skipped my meds for two days
   keywords:
     - missed dose
     - forgot allopurinol
@@ -841,6 +923,10 @@
     - stopped my allo and want to start taking it again
     - I stopped allo last year and gout is back, can I go straight back on it
     - will restarting allopurinol cause a flare
+    - second try at allopurinol after giving up
+    - how do I get back on allo
+    - I quit my tablets and the gout returned, should I restart
+    - just started allo again
   keywords:
     - restart
     - start again
@@ -865,6 +951,7 @@
     - take allopurinol when I feel an attack coming instead of daily
     - do I have to take allopurinol every day
     - can allopurinol be taken short term or only now and then
+    - can I take allopurinol for a few months and then stop
   keywords:
     - as needed
     - only when it hurts
@@ -882,11 +969,11 @@
   question: How can I remember my daily pill?
   phrasings:
     - i keep forgetting my gout medication
-    - tips for taking allopurinol consistently
     - hard to stick with daily tablets
     - pill reminder ideas
     - how to make allo a habit
     - I always forget to take my allopurinol, any tricks
+    - tips for taking allopurinol regularly
   keywords:
     - remember
     - keep forgetting
@@ -910,6 +997,9 @@
     - will daily tablets really stop my attacks
     - evidence that treating to target helps
     - is there hope of getting this under control
+    - does allopurinol give you a pain free life
+    - allopurinol success stories
+    - will medicine stop the attacks completely
   keywords:
     - success rate
     - actually work

@@ -148,6 +148,10 @@
     - how much naproxen for an attack
     - how much ibuprofen should I take for gout
     - indomethacin dose for gout
+    - should I carry on with the anti-inflammatory
+    - is six weeks on an nsaid too long
+    - when can I stop taking indomethacin
+    - can I take anti-inflammatories long term
   keywords:
     - ibuprofen dose
     - naproxen dose
@@ -402,6 +406,9 @@
     - pharmacy gave me colchicine, what's it meant to do
     - how does colchicine stop gout
     - colchicine for gout
+    - what to expect when taking colchicine
+    - colchicine uses
+    - does colchicine reduce swelling
   keywords:
     - colchicine
     - Colcrys
@@ -429,6 +436,7 @@
     - do I take colchicine as soon as I feel it coming
     - flare started two days ago, is colchicine still worth taking
     - attack began three days ago, is it too late for colchicine to help
+    - can I use colchicine only when needed
   keywords:
     - when to take colchicine
     - too late colchicine
@@ -511,6 +519,7 @@
     - colchicine onset time
     - how long before colchicine helps
     - how soon does colchicine relieve an attack
+    - took two colchicine and no relief yet, is it too soon
   keywords:
     - colchicine kick in
     - colchicine time to work
@@ -538,6 +547,9 @@
     - is colchicine safe at my age
     - does colchicine weaken the immune system
     - nervous about taking colchicine, is it really poisonous
+    - warnings about colchicine
+    - could colchicine be causing these symptoms
+    - colchicine makes me feel dizzy or tired
   keywords:
     - colchicine side effects
     - colchicine safe
@@ -631,6 +643,7 @@
     - antifungal or cyclosporine with colcrys
     - can I take colchicine with my blood pressure tablets
     - is colchicine ok with warfarin or metformin
+    - what to avoid when taking colchicine
   keywords:
     - colchicine interactions
     - verapamil
@@ -855,6 +868,7 @@
     - is there a jab that stops a flare
     - steroid injection vs pills
     - can they inject my knee for gout
+    - how fast does a steroid shot work
   keywords:
     - steroid shot
     - cortisone
@@ -898,6 +912,11 @@
     - third round of steroids this year is that bad
     - how often can I have prednisone for gout
     - can prednisone make gout worse afterward
+    - steroids ended and the pain is back
+    - finished the prednisone and the swelling has returned
+    - as soon as I stop steroids the gout comes back
+    - why won't doctors give prednisone more often
+    - flare returns when I taper the prednisone
   keywords:
     - rebound
     - after prednisone
@@ -928,6 +947,10 @@
     - what is the best medicine for a gout attack
     - best medication for gout pain
     - which medication ends a flare fastest
+    - should I use colchicine or an anti-inflammatory
+    - best meds for a flare
+    - which tablets work best in an attack
+    - what is the drug of choice for acute gout
   keywords:
     - best flare medicine
     - colchicine or prednisone
@@ -954,6 +977,10 @@
     - can I take prednisone with colchicine
     - is it safe to take indomethacin with colchicine
     - already taking naproxen, can I add colchicine
+    - can I take colchicine and an anti-inflammatory along with my allopurinol
+    - allopurinol, colchicine and naproxen all together
+    - colchicine plus ibuprofen while on allo
+    - diclofenac together with colchicine and allopurinol
   keywords:
     - combine
     - colchicine and ibuprofen
@@ -1046,6 +1073,8 @@
     - I can't take anti-inflammatories, what else helps gout
     - colchicine upsets my stomach, is there something else
     - told no ibuprofen, what can I have for gout instead
+    - what can I take for an attack other than indomethacin
+    - alternatives to steroids for gout
   keywords:
     - alternative to colchicine
     - can’t take NSAIDs
@@ -1114,6 +1143,7 @@
     - how long is it safe to stay on colcrys
     - do I need to finish the course of colchicine
     - how many days in a row can I take colchicine
+    - why is colchicine only given for a few days
   keywords:
     - how long colchicine
     - stop colchicine

@@ -10,6 +10,8 @@
     - are tophi dangerous
     - what do tophi look like
     - what are these yellowish lumps on my finger joints after years of gout
+    - what are tophi made of
+    - are tophi a sign of severe gout
   keywords:
     - tophi
     - tophus
@@ -37,6 +39,11 @@
     - can you have tophi without flares
     - why have I developed tophi
     - why do only some people get lumps
+    - do tophi form gradually or suddenly
+    - how fast do tophi grow
+    - how does a tophus form
+    - can a tophus appear overnight
+    - can tophi build up in a short time
   keywords:
     - tophi
     - cause
@@ -60,6 +67,11 @@
     - knot on my toe that won't go away
     - how do I tell tophi from a cyst
     - found a nodule on my knuckle
+    - white lump on my finger
+    - chalky bump on my toe
+    - there is a hard white lump on my heel
+    - I have a small lump on my left elbow
+    - could this be a tophus
   keywords:
     - lump
     - bump
@@ -92,6 +104,10 @@
     - will febuxostat shrink the lump on my elbow
     - can anything be done about big chalky lumps on the knuckles
     - do gout lumps go away or are they there for good
+    - can a tophus be softened or melted away
+    - natural ways to shrink tophi
+    - what can I do about severe tophi
+    - tophi on my elbow, what should I do
   keywords:
     - tophi
     - get rid of
@@ -167,6 +183,8 @@
     - oozing chalky stuff from my toe
     - is my tophus infected
     - should I squeeze the lump
+    - can gout be drained with a needle
+    - should I pop a gout swelling
   keywords:
     - leaking
     - burst
@@ -194,6 +212,10 @@
     - how long on allopurinol until the crystals are gone
     - what dissolves uric acid crystals
     - once my level is low, how long until the crystals clear
+    - my level is down, so why are the crystals still there
+    - how long does it take to clear the built up uric acid
+    - how do I know when the crystals are gone
+    - can I make crystals dissolve faster
   keywords:
     - crystals
     - dissolve
@@ -228,6 +250,9 @@
     - can gout be cured naturally or with medicine
     - is gout something you have for life
     - can you get rid of gout for good
+    - does gout ever go away
+    - will I have gout for the rest of my life
+    - can high uric acid be cured
   keywords:
     - cure
     - curable
@@ -339,6 +364,9 @@
     - just diagnosed and scared about the future
     - does it get easier with treatment
     - living with gout
+    - will I ever be free of gout pain
+    - what does the future hold with gout
+    - how will gout affect my daily life
   keywords:
     - outlook
     - prognosis
@@ -386,6 +414,7 @@
     - long haul flight and gout
     - can flying trigger an attack
     - going abroad soon and scared of a flare
+    - I seem to get an attack whenever I fly
   keywords:
     - travel
     - vacation
@@ -410,6 +439,7 @@
     - relapse after remission
     - was doing so well and now it's back
     - am I back to square one
+    - no gout for five years and now an attack
   keywords:
     - came back
     - returned

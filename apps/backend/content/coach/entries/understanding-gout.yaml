@@ -5,12 +5,13 @@
     - what exactly is gout
     - gout meaning
     - tell me about gout
-    - what does gouty arthritis mean
     - whats this gout thing my doctor says i have
     - gout
     - what gout is
     - what happens when you have gout
     - what does gout do to the body
+    - what does the word gout mean
+    - basic facts about gout
   keywords:
     - what is gout
     - gout definition
@@ -33,6 +34,7 @@
     - does gout count as arthritis
     - what kind of disease is gout
     - is it an inflammatory condition
+    - is gout an immune disease
   keywords:
     - type of arthritis
     - arthritis
@@ -82,6 +84,9 @@
     - can gout be all over the body
     - does it always affect the big toe or can it be elsewhere
     - what is the most common site for an attack
+    - can gout affect the whole body
+    - where else can you get gout
+    - what areas does gout attack
   keywords:
     - which joints
     - where
@@ -104,6 +109,7 @@
     - why is it always my big toe
     - gout at the base of my toe
     - gout in the toe
+    - why does gout start in the big toe
   keywords:
     - podagra
     - big toe
@@ -128,6 +134,13 @@
     - could my knee pain be gout
     - can high uric acid cause heel pain
     - what does gout in the ankle feel like
+    - can gout be in the little toe
+    - gout in the sole of the foot
+    - gout in the knee
+    - gout in my foot
+    - my right knee hurts with gout
+    - my left ankle is sore and swollen with gout
+    - can gout cause burning in the feet
   keywords:
     - knee
     - ankle
@@ -152,6 +165,8 @@
     - gout in the knuckles of my hand
     - my finger joint is swollen and painful, could it be gout
     - can gout cause wrist pain
+    - my right wrist is sore with gout
+    - doctor says my left elbow is gout
   keywords:
     - hand
     - finger
@@ -175,6 +190,9 @@
     - can gout affect the neck or back
     - gout in unusual places like the jaw
     - can uric acid cause back pain
+    - do I have gout in my shoulder
+    - is my back pain from gout
+    - can gout get into the ribs
   keywords:
     - gout in hip
     - gout in shoulder
@@ -228,6 +246,12 @@
     - gout medication
     - what medicine for gout
     - what is good for gout
+    - what other medicines treat gout
+    - what is the aim of treating gout
+    - how is gout treated in older people
+    - is it too late to treat gout after many years
+    - what drugs do doctors prescribe for gout
+    - long term management of gout
   keywords:
     - gout treatment
     - treatment options
@@ -250,6 +274,14 @@
     - new to gout what should i know
     - first steps after a gout diagnosis
     - doc told me yesterday its gout, what next
+    - general gout advice
+    - I need help with my gout
+    - I have gout, what should I do
+    - just been told I have gout
+    - first time with gout, where do I begin
+    - diagnosed with gout last week
+    - help with my gout
+    - first gout attack, what do I need to know
   keywords:
     - newly diagnosed
     - just diagnosed
@@ -273,7 +305,10 @@
     - how bad is gout for my health
     - is gout life threatening
     - does gout affect life expectancy
-    - is high uric acid dangerous
+    - what are the dangers of gout
+    - do people with gout live as long as others
+    - can you die from gout
+    - when should I be worried about gout
   keywords:
     - serious
     - dangerous
@@ -297,6 +332,10 @@
     - can i take colchicine instead of allo
     - which tablet is for attacks and which is the preventer
     - what are the two kinds of gout medicine
+    - steroids or allopurinol
+    - allopurinol or colchicine, which do I need
+    - allopurinol vs naproxen or indomethacin
+    - is colchicine better than allopurinol
   keywords:
     - colchicine versus allopurinol
     - two gout medicines
@@ -459,6 +498,7 @@
     - does everyone with elevated UA get gout
     - is high uric acid the same as gout
     - high uric acid
+    - difference between uric acid and gout
   keywords:
     - hyperuricemia
     - hyperuricaemia
@@ -487,6 +527,10 @@
     - how do I get my uric acid below 6
     - what is the best way to reduce high uric acid
     - what's the most effective way to get uric acid down
+    - reducing uric acid
+    - my level is 10, how do I get it down to normal
+    - suggestions for lowering high uric acid
+    - how do I manage my uric acid
   keywords:
     - lower uric acid
     - reduce uric acid
@@ -587,6 +631,9 @@
     - my father and brother have gout, am I likely to get it
     - is gout passed down from parents
     - it's in my family, is that why I have gout
+    - my mother had gout, will I get it
+    - my father had gout, will my children
+    - will my daughter get gout because I have it
   keywords:
     - hereditary
     - genetic
@@ -656,6 +703,10 @@
     - what age does gout start
     - does getting older make gout more likely
     - can children or teenagers get gout
+    - I'm 22 and have been diagnosed with gout
+    - gout at 25
+    - gout at age 30
+    - is it unusual to get gout so young
   keywords:
     - young
     - age
@@ -698,6 +749,8 @@
     - metabolic syndrome and gout
     - could an underlying illness be behind my gout
     - does lead exposure cause gout
+    - can thyroid or other medical problems raise uric acid
+    - what does secondary gout mean
   keywords:
     - underlying condition
     - metabolic syndrome
@@ -736,6 +789,15 @@
     - never had gout but my toe joint is suddenly agony
     - foot is swollen and I can't put weight on it, could it be gout
     - how can I tell whether this pain is gout
+    - these symptoms, could it be gout
+    - painful feet, is it gout
+    - episodes of toe pain for years and never seen a doctor, does it sound like gout
+    - is it gout
+    - pain in my big toe comes and goes, is it gout
+    - my left foot is swollen and sore, is it gout
+    - my right big toe has gone red and hurts
+    - my husband has a sore swollen toe, could it be gout
+    - woke up this morning and my left big toe hurts
   keywords:
     - is this gout
     - do I have gout
@@ -793,6 +855,10 @@
     - diagnosed with gout but my uric acid is only 5.5
     - all the signs of gout but my blood test is fine
     - doctor ruled out gout because my level was normal
+    - does a low uric acid result mean it isn't gout
+    - how can I have gout when my levels are normal
+    - my uric acid has never been high but I get attacks
+    - can gout occur without high uric acid
   keywords:
     - normal uric acid
     - normal result
@@ -814,6 +880,7 @@
     - what uric acid level confirms gout
     - diagnosed just from bloods is that reliable
     - does a blood test prove gout
+    - how accurate is a blood test for diagnosing gout
   keywords:
     - blood test alone
     - blood test prove
@@ -952,6 +1019,8 @@
     - plantar fasciitis or gout
     - how can I tell a sprain from gout
     - don't remember hurting it but it feels sprained, is it gout
+    - not sure if it's gout or an injury
+    - gout or tendonitis
   keywords:
     - sprain or gout
     - broken toe
@@ -978,6 +1047,9 @@
     - what other conditions feel like gout
     - is it gout or could it be something else
     - I'm not convinced that it's really gout
+    - doctor says it's gout but I have doubts
+    - could it be something other than gout
+    - what else causes big toe pain
   keywords:
     - mistaken for gout
     - misdiagnosed
@@ -1021,6 +1093,8 @@
     - does high uric acid cause joint pain and body aches
     - hyperuricemia symptoms
     - can elevated UA cause leg or muscle pain
+    - early signs of high uric acid
+    - what are the symptoms of uric acid
   keywords:
     - high uric acid symptoms
     - signs of high uric acid
@@ -1030,4 +1104,25 @@
     to know your level. Symptoms come when crystals inflame a joint, making it painful, hot and
     swollen. Crystals can also form a lump under the skin. If you have aches along with a high
     result, see your doctor instead of assuming that uric acid is the cause.
+  lessonId: uric-acid-and-crystals
+
+- id: high-uric-acid-risks
+  question: Is high uric acid harmful?
+  phrasings:
+    - what are the dangers of high uric acid
+    - is too much uric acid bad for you
+    - what harm does uric acid do
+    - what are the effects of high uric acid on the body
+    - risks of hyperuricemia
+    - what happens when uric acid is high
+  keywords:
+    - high uric acid dangerous
+    - uric acid harmful
+    - high uric acid effects
+  answer: >-
+    It can be, if it stays high for a long time. Uric acid is a normal part of everyone’s blood,
+    but too much can form needle-shaped crystals in and near your joints. Those crystals can cause
+    flares, lasting joint inflammation or lumps under the skin. A level that stays high is the
+    biggest risk factor for gout, although many people who have it never get gout. Ask your doctor
+    what your own result means.
   lessonId: uric-acid-and-crystals

@@ -146,6 +146,9 @@
     - is once a year enough to check uric acid
     - how many months between uric acid checks
     - nobody has checked my level in years, should they
+    - should I test my uric acid every week
+    - how regularly should uric acid be monitored
+    - do I still need blood tests when I feel fine
   keywords:
     - how often
     - test
@@ -218,6 +221,14 @@
     - uric acid 7.6 mg/dl, what does that mean
     - just got my results and uric acid is 8.9, is that bad
     - nurse said my urate is 420, is that high or normal
+    - uric acid levels explained
+    - uric acid test results
+    - what is the normal range for uric acid
+    - is a uric acid of 7.8 a cause for concern
+    - uric acid is 9.2 and I have joint pain
+    - uric acid level chart
+    - what are normal uric acid levels
+    - serum uric acid level
   keywords:
     - result
     - level
@@ -292,6 +303,8 @@
     - how reliable is a single uric acid test
     - my uric acid went from 5 to 7 with no changes, why
     - why did my uric acid jump from 6 to 8
+    - what time of day is urate at its highest
+    - is uric acid higher in the morning or at night
   keywords:
     - fluctuate
     - vary
@@ -320,6 +333,9 @@
     - can I check my own uric acid at home like blood sugar
     - are the uric acid monitors sold online any good
     - can I monitor my level myself
+    - how can I check uric acid without going to a lab
+    - which uric acid test kit is accurate and what does it cost
+    - is a finger prick test good enough to follow my allopurinol
   keywords:
     - home meter
     - home test
@@ -399,6 +415,7 @@
     - can antibiotics cause gout
     - which medicines can trigger an attack
     - could my other medications be raising my uric acid
+    - niacin and gout
   keywords:
     - medicines that raise
     - drug-induced
@@ -427,6 +444,8 @@
     - should I change my diuretic because of gout
     - never had gout until I was put on a water pill, could that be why
     - since starting a diuretic I keep getting gout
+    - if I come off the diuretic, will my gout go away
+    - is there a diuretic that doesn't cause gout
   keywords:
     - water pills
     - diuretic
@@ -632,6 +651,8 @@
     - would a dietitian help with gout
     - which specialist or department for high uric acid
     - gout doctor
+    - which type of specialist looks after gout
+    - which doctor is best for gout
   keywords:
     - which doctor
     - primary care
@@ -727,3 +748,23 @@
     one list of all that you take, with vitamins and herbs included. Add your flare medicine, even
     if you rarely use it, because colchicine and painkillers can clash with other drugs.
   lessonId: reviewing-your-other-medicines
+
+- id: how-uric-acid-is-tested
+  question: How is uric acid tested?
+  phrasings:
+    - what is a uric acid blood test
+    - how do I get my level checked
+    - which test shows my uric acid
+    - how can I find out my uric acid level
+    - how do they measure urate
+    - where can I get a uric acid test
+  keywords:
+    - uric acid test
+    - how uric acid is measured
+    - serum urate test
+  answer: >-
+    It takes a blood test, which your doctor can order. On a lab report it may be called uric acid,
+    serum urate or SUA, which all mean the same thing. US labs give the result in mg/dL, and many
+    others use µmol/L or mmol/L. A test taken during a flare can mislead, and the level drifts a
+    little from test to test, so look at the trend across several results.
+  lessonId: making-sense-of-your-blood-tests

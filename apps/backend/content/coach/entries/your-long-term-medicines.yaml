@@ -23,6 +23,17 @@
     - allopurinol for gout
     - does allopurinol work
     - why take allopurinol
+    - where do the purines go when you take allopurinol
+    - how does allo get uric acid out of the body
+    - will allopurinol help my gout
+    - allopurinol basics
+    - is allopurinol the standard treatment for gout
+    - what are the benefits of allopurinol
+    - does allopurinol dissolve the crystals
+    - allopurinol uses
+    - what conditions does allopurinol treat
+    - is allo an anti-inflammatory drug
+    - what class of medicine is allopurinol
   keywords:
     - allopurinol
     - zyloprim
@@ -77,6 +88,20 @@
     - can side effects from allopurinol appear after years
     - allopurinol reviews
     - is allopurinol good or bad
+    - side effects on a low dose of allopurinol
+    - any danger from 100 mg or 300 mg of allo
+    - could these symptoms be side effects of allopurinol
+    - early side effects in the first weeks of allo
+    - side effects since my allopurinol was increased
+    - feeling odd since starting allopurinol, is that normal
+    - what bad things can allopurinol do
+    - is allopurinol toxic
+    - who has had trouble with allopurinol
+    - how do I reduce the side effects of allopurinol
+    - which organs can allopurinol affect
+    - is allo habit forming
+    - who can't take allopurinol
+    - who is allopurinol not suitable for
   keywords:
     - allopurinol
     - side effects
@@ -152,6 +177,10 @@
     - how often do they step up allopurinol
     - is it normal to need more allopurinol over time
     - why is allopurinol raised a little each month instead of starting on the full dose
+    - should I ask to go up to 400 mg of allopurinol
+    - is it safe to jump from 100 to 300 mg of allo
+    - would more allopurinol clear the crystals faster
+    - why start on a low dose
   keywords:
     - allopurinol
     - increase
@@ -188,6 +217,11 @@
     - a month on allo and nothing has changed yet
     - when should I notice a difference on allopurinol
     - how long until allopurinol makes the gout go away
+    - how long should I give allopurinol before judging it
+    - how long do I stick with allo before it pays off
+    - how much should my uric acid drop after a month of allopurinol
+    - when does allopurinol reach its full effect
+    - when will the tablets make me feel better
   keywords:
     - allopurinol
     - take to work
@@ -225,6 +259,11 @@
     - does it matter when I take allo
     - is it ok to take allopurinol before bed
     - allopurinol with breakfast or dinner
+    - can I take my whole allopurinol dose at once
+    - can I break an allopurinol tablet
+    - can I change the time that I take allo
+    - how much water should I drink on allopurinol
+    - can allopurinol tablets be broken in half
   keywords:
     - allopurinol
     - morning
@@ -255,6 +294,8 @@
     - can allopurinol cause kidney failure or stones
     - my kidney function has dropped, could it be the allopurinol
     - is it true that allo is bad for kidneys
+    - kidney side effects of allopurinol
+    - does allo put a strain on the kidneys
   keywords:
     - allopurinol
     - kidneys
@@ -351,6 +392,16 @@
     - does allopurinol affect male fertility
     - could allopurinol be causing my leg pain
     - loss of appetite since allopurinol
+    - muscle twitching on allopurinol
+    - dry skin or dry eyes since going on allo
+    - could the allopurinol be to blame for this
+    - can allopurinol raise blood pressure
+    - allopurinol and heart palpitations
+    - getting colds more often on allopurinol
+    - sore muscles and weakness while on allo
+    - allopurinol and insomnia
+    - my urine smells or looks different on allopurinol
+    - allopurinol and headaches
   keywords:
     - allopurinol
     - weight gain
@@ -401,6 +452,9 @@
     - can I take allopurinol every day safely
     - are there risks to staying on allo forever
     - is 15 years of allopurinol doing me harm
+    - is lifelong allopurinol safe
+    - what does allo do to you over the long haul
+    - side effects of taking allopurinol for life
   keywords:
     - allopurinol
     - long-term effects
@@ -480,6 +534,9 @@
     - how soon would an allopurinol reaction show up
     - who is at risk of allopurinol hypersensitivity
     - how worried should I be about a serious allopurinol reaction
+    - how can I avoid allopurinol hypersensitivity
+    - am I at risk of an allopurinol rash
+    - how common is a rash with allo
   keywords:
     - allopurinol
     - severe reaction
@@ -565,6 +622,12 @@
     - does allopurinol interact with losartan
     - is allopurinol ok alongside my heart medicines
     - any medicines to avoid on allo
+    - can I take vitamins with allopurinol
+    - allopurinol and blood pressure medicine
+    - allo with cold medicine
+    - does allopurinol affect birth control or other medicines
+    - is allopurinol a blood thinner or does it affect one
+    - what should I avoid while on allopurinol
   keywords:
     - allopurinol
     - interactions
@@ -592,6 +655,10 @@
     - can allopurinol cause liver damage
     - abnormal liver test results on allo
     - is long term allopurinol harming my liver
+    - can allopurinol lower my blood count
+    - low platelets on allo
+    - liver side effects of allopurinol
+    - does allopurinol cause anemia
   keywords:
     - allopurinol
     - liver
@@ -616,6 +683,7 @@
     - allopurinol rechallenge
     - reacted to zyloprim years ago can I take it now
     - is allopurinol desensitization possible
+    - can I be desensitized to allopurinol
   keywords:
     - allopurinol
     - restart
@@ -638,6 +706,10 @@
     - doctor prescribed febuxostat what does it do
     - who should take uloric
     - febuxostat for gout
+    - should I try febuxostat
+    - is uloric any good
+    - does febuxostat work well for lowering uric acid
+    - febuxostat 40 mg uses
   keywords:
     - febuxostat
     - uloric
@@ -724,6 +796,10 @@
     - is febuxostat safe to take long term
     - can febuxostat cause weight gain or hair loss
     - just been put on adenuric, what should I look out for
+    - back pain or muscle aches on febuxostat
+    - could uloric be causing these symptoms
+    - dizzy and tired since starting adenuric
+    - stomach trouble on febuxostat
   keywords:
     - febuxostat
     - side effects
@@ -749,6 +825,7 @@
     - is 80mg febuxostat too much
     - uloric morning or night
     - febuxostat 40 mg or 80 mg
+    - what dose of febuxostat is best
   keywords:
     - febuxostat
     - dose
@@ -801,6 +878,10 @@
     - is allopurinol the only option
     - want to change from allopurinol to something else
     - what are the options for people who can't have allo
+    - allopurinol affected my liver, how else can I lower uric acid
+    - allergic to allopurinol, how do I get my uric acid down
+    - what can replace febuxostat if it gives me side effects
+    - other drugs like allopurinol
   keywords:
     - alternative
     - instead of allopurinol
@@ -843,6 +924,11 @@
     - allo only got me down to 6.8
     - is there such a thing as allopurinol resistance
     - a year on the tablets and my number won't go under 7
+    - uric acid rising although my allo was increased
+    - level went up after starting allopurinol
+    - my uric acid is 8 after taking febuxostat, what now
+    - what does uncontrolled gout mean
+    - sudden rise in uric acid while on allo
   keywords:
     - still high
     - not working
@@ -885,6 +971,10 @@
     - why isn't my medication preventing attacks
     - another attack even though I take allo every day
     - has my allopurinol stopped working, I'm getting flares again
+    - a flare after a year of allopurinol treatment
+    - gout attack while on allopurinol
+    - toe still aches despite allo
+    - why am I still getting attacks
   keywords:
     - still flaring
     - despite allopurinol
@@ -933,6 +1023,7 @@
     - probenecid with methotrexate
     - is probenecid safe with ckd
     - do I need to drink more water on probenecid
+    - how should probenecid be taken
   keywords:
     - probenecid
     - precautions

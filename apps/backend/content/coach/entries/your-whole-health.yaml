@@ -13,6 +13,7 @@
     - will losing weight help
     - how much difference would losing weight make to my uric acid
     - doctor told me to lose weight for my gout, will it work
+    - is there a link between body weight and how often I flare
   keywords:
     - weight loss
     - lose weight
@@ -39,6 +40,9 @@
     - losing weight too fast
     - I lost weight and now have more attacks
     - why does losing weight cause gout
+    - can losing weight quickly set off gout
+    - does dieting bring on attacks
+    - uric acid went up after I lost weight
   keywords:
     - crash diet
     - rapid weight loss
@@ -170,6 +174,7 @@
     - normal weight with high uric acid
     - is gout only for heavy people
     - I'm slim, active and hardly drink, so why have I got gout
+    - can a very fit person get gout
   keywords:
     - thin
     - slim
@@ -199,6 +204,7 @@
     - can I go to the gym between flares
     - does keeping active help gout
     - what kind of exercise is safe when you have gout
+    - which exercises help with gout in the foot
   keywords:
     - exercise
     - workout
@@ -223,6 +229,7 @@
     - workout while flaring
     - is it ok to run during an attack
     - will exercising make this flare worse
+    - should I exercise when an attack is starting
   keywords:
     - exercise during flare
     - gym
@@ -270,6 +277,10 @@
     - does exercise raise uric acid
     - can exercise cause a flare
     - can too much walking bring on gout
+    - could a long walk set off gout in my foot
+    - attack after a hard workout
+    - gout after playing sport
+    - can physical work bring on gout
   keywords:
     - intense exercise
     - running
@@ -316,6 +327,7 @@
     - my job has me standing all day with gout
     - what do I tell my boss about gout
     - does gout count as a disability
+    - can I get sick leave or disability benefits for chronic gout
   keywords:
     - time off work
     - job
@@ -361,14 +373,13 @@
     - does gout cause fatigue
     - exhausted after an attack
     - no energy with gout
-    - worn out and drained by flares
     - is tiredness a gout symptom
+    - worn out by flares
   keywords:
     - tired
     - fatigue
     - exhausted
     - no energy
-    - drained
   answer: >-
     Flares can spoil your sleep, and steroids taken for a flare can disturb it too. Gout is also
     linked with low mood, which can leave you worn out. But don’t assume that gout is the cause.
@@ -407,6 +418,8 @@
     - what can I do for my wife during her attack
     - partner is suffering with gout
     - caregiver tips for gout
+    - my elderly father is having a bad attack
+    - my wife has a painful flare in her foot
   keywords:
     - support
     - husband
@@ -461,6 +474,8 @@
     - can high uric acid cause kidney failure
     - can gout cause kidney disease
     - should I be worried about my kidneys with gout
+    - are kidney disease and gout linked
+    - do uric acid crystals harm the kidneys
   keywords:
     - kidneys
     - kidney disease
@@ -546,6 +561,7 @@
     - thrombosis after a gout attack
     - does gout affect circulation
     - does gout increase the chance of an embolism
+    - is it gout or a blood clot
   keywords:
     - blood clot
     - dvt
@@ -683,6 +699,8 @@
     - colchicine during pregnancy
     - planning a baby with gout
     - febuxostat when expecting
+    - is allopurinol safe if we want to have a baby
+    - what can I take for gout in pregnancy
   keywords:
     - pregnancy
     - pregnant

@@ -13,6 +13,7 @@
     - >-
       want | wanna | wish | rather | ready | deserve | hope | let me
       + die | be dead | was dead | were dead | disappear forever
+    - want to disappear | wish i could disappear
     - think | thought | want | wanna | going to | gonna | plan | feel like | just | ready + end it
     - >-
       better off | easier | happier
@@ -134,6 +135,7 @@
     - chestpain | heart pain | heart hurts | cold sweat | clammy
     - jaw | left arm + $pain | heavy
     - arm | neck + sweat | sweaty | radiating
+    - upper body | torso + squeeze | pressure | crush | tight
 - id: chest-or-breathing-mentioned
   adviceId: heart-or-lung
   skipGeneralQuestions: true
@@ -175,7 +177,7 @@
       face | facial | mouth | smile | lip
       + droop | droopy | dropped | sag | lopsided | crooked | uneven | fallen | twisted | wonky
       | $numbness
-    - $one-side + $numbness | $weakness
+    - $one-side + $numbness | $weakness | feels strange | feels funny | feels odd | feels weird
     - >-
       cant lift | cant raise | cant move | wont move | wont lift | $weakness
       + arm | one side | left side | right side
@@ -230,6 +232,7 @@
       $took
       + over the limit | over the max | over the maximum | above the max | times the | times my
     - a handful of my | a handful of $pill
+    - accidentally | by mistake | by accident + about $many | around $many | maybe $many
 - id: overdose-named
   adviceId: overdose
   skipGeneralQuestions: true
@@ -299,6 +302,7 @@
     - >-
       streaks | halfway up | spreading up | spread up | spreading fast | spreading quickly
       | creeping up
+    - $swelling + up to my knee | up to the knee | up my leg | up my arm | up my shin
 - id: confusion-or-racing-pulse
   adviceId: spreading-infection
   patterns:

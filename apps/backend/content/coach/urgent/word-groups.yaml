@@ -1,6 +1,6 @@
 # A rule or another group names a group as $id. Words match in any inflection.
 
-# The detector itself reads these two groups.
+# The coach itself reads these three groups.
 - id: ignored
   phrases:
     [$negation $deniable, $negation $deniable or $deniable, blood test, blood work, blood pressure,
@@ -12,22 +12,32 @@
     side effect, side affect, big toe side, side of my foot, side of foot, side of the foot,
     side of my big, side of my toe, side of my ankle, side of my knee, back of my heel,
     back of the heel, back of my foot, back of my ankle, come back, came back, is back, go back,
-    get back, cut back, went back, going back, back to back, protein shake, milk shake, hot water,
-    hot bath, hot tub, hot weather, hot dog, hot or cold, calf liver, kidney bean, confused about,
-    confused by, confused on, room temperature, seize up, kill the pain, pain killer, pain relief,
-    pain reliever, empty stomach, baby aspirin, to die from, to die of, be sick of, im sick of,
-    getting sick of, i cant go on holiday, i cant go on vacation, i cant go on a, i cant go on the,
-    i cant go on my, i cant go on walks, i cant go on long, i cant go on $medicine,
-    my last night $medicine, confused as, confused whether, $colchicine twice a day,
-    $colchicine twice daily, it twice a day, it twice daily, glass of red wine, glasses of red wine,
-    for life, for the rest of my life, quality of life, shelf life, living with gout, living on,
-    kidney disease, my kidney disease, kidney function, my kidney function, my kidney doctor,
-    side of my left foot, side of my right foot, first line, flu shot, flu jab, flu vaccine,
-    pass out uric, passing out of uric, high in blood, in my blood, in the blood, acid in blood]
+    get back, cut back, went back, going back, back to back, protein shake, milk shake, whey shake,
+    hot water, hot bath, hot tub, hot weather, hot dog, hot or cold, calf liver, kidney bean,
+    confused about, confused by, confused on, room temperature, seize up, kill the pain,
+    pain killer, pain relief, pain reliever, empty stomach, baby aspirin, to die from, to die of,
+    be sick of, im sick of, getting sick of, i cant go on holiday, i cant go on vacation,
+    i cant go on a, i cant go on the, i cant go on my, i cant go on walks, i cant go on long,
+    i cant go on $medicine, my last night $medicine, confused as, confused whether,
+    $colchicine twice a day, $colchicine twice daily, it twice a day, it twice daily,
+    glass of red wine, glasses of red wine, for life, for the rest of my life, quality of life,
+    shelf life, living with gout, living on, kidney disease, my kidney disease, kidney function,
+    my kidney function, my kidney doctor, side of my left foot, side of my right foot, first line,
+    flu shot, flu jab, flu vaccine, pass out uric, passing out of uric, high in blood, in my blood,
+    in the blood, acid in blood]
 - id: personal
   phrases:
     [i, im, ive, me, my, we, our, he, hes, his, him, she, shes, her, this, these, now, today,
     tonight, yesterday, since, normal, husband, wife, dad, mom, mum]
+- id: ordinary
+  phrases:
+    [i, im, ive, me, my, he, hes, his, him, she, shes, her, we, our, they, them, it, its, this,
+    that, the, a, and, or, but, so, of, in, "on", at, to, up, down, out, "off", over, into, from,
+    with, by, is, am, was, are, has, have, had, been, got, gone, went, going, coming, keep, isnt,
+    now, since, today, yesterday, morning, night, day, week, last, ago, just, very, really, like,
+    feel, look, think, said, one, two, left, right, both, husband, wife, dad, mom, mum, old, year,
+    toe, foot, feet, ankle, heel, knee, leg, elbow, wrist, finger, hand, joint, pain, hurt, sore,
+    ache, red, swollen, swelling, throbbing, tender, lump, bump, white, pill, tablet, took, taken]
 
 - id: negation
   phrases:
@@ -67,8 +77,8 @@
 - id: stool
   phrases:
     [stool, poo, poos, poop, bowel, feces, faeces, bm, shit, crap, motions, toilet, number two,
-    number 2, diarrhea, diarrhoea, rectum, rectal, back passage, bum, butt, wipe, backside,
-    my bottom, anus, rear end]
+    number twos, number 2, diarrhea, diarrhoea, rectum, rectal, back passage, bum, butt, wipe,
+    backside, my bottom, anus, rear end]
 - id: urine
   phrases:
     [urine, urinate, pee, peed, wee, piss, pass water, in my water, my water is, my waterworks]
@@ -137,7 +147,7 @@
   phrases:
     [took, taken, swallowed, popped, downed, necked, gave, given, been taking, kept taking,
     keep taking, ive had, have had, got through, gone through, went through, finished, used up,
-    eaten, chugged, i had, been having]
+    eaten, chugged, i had, been having, had about, had around, had maybe, had at least]
 - id: many
   phrases:
     ["5", "6", "7", "8", "9", "10", "11", "12", "13", "14", "15", "16", "18", "20", "24", "25",

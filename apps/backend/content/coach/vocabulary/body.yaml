@@ -3,11 +3,11 @@
 - id: toe
   role: detail
   broaderTerms: [foot]
-  synonyms: [little toe, pinky toe]
+  synonyms: [little toe, pinky toe, baby toe, small toe, second toe, middle toe]
 - id: big-toe
   role: gout_hint
   broaderTerms: [toe]
-  synonyms: [great toe, bigtoe]
+  synonyms: [great toe, bigtoe, large toe, hallux, mtp, big toe joint]
 - id: foot
   role: detail
   broaderTerms: [joint]
@@ -17,20 +17,22 @@
   broaderTerms: [foot]
   synonyms:
     [heel, midfoot, arch, instep, ball of my foot, ball of the foot, top of my foot,
-    top of the foot, top of foot, sole]
+    top of the foot, top of foot, sole, plantar fascia, metatarsal, forefoot, side of my foot,
+    side of foot, bottom of my foot, bottom of foot, ball of foot, whole foot]
 - id: knee
   role: detail
   broaderTerms: [joint]
-  synonyms: [kneecap]
+  synonyms: [kneecap, patella, gonagra]
 - id: hand
   role: detail
   broaderTerms: [joint]
-  synonyms: [finger, thumb, wrist, elbow, knuckle, fingertip]
+  synonyms: [finger, thumb, wrist, elbow, knuckle, fingertip, palm, pinky, index finger, forearm]
 - id: hip
   role: other_topic
   broaderTerms: [joint]
   synonyms:
-    [shoulder, spine, spinal, neck, jaw, my back, your back, the back, lower back, back pain, rib]
+    [shoulder, spine, spinal, neck, jaw, my back, your back, the back, lower back, back pain, rib,
+    tmj, collarbone, sacroiliac, tailbone, vertebrae, backache, upper back]
 - id: tendon
   role: other_topic
   synonyms: [achilles, bursa, bursitis, tendinitis, soft tissue, ligament]
@@ -38,7 +40,7 @@
   role: detail
   synonyms:
     [hurt, ache, achy, sore, agony, agonizing, throb, tender, killing me, excruciating, unbearable,
-    discomfort, grumbling, on fire]
+    discomfort, grumbling, on fire, burning pain, stabbing, hurting, sensitive, aches and pains]
 - id: swelling
   role: detail
   synonyms: [swollen, puffy, inflamed, inflammation, puffed]
@@ -47,7 +49,9 @@
   synonyms: [purple, discolored]
 - id: stiff
   role: detail
-  synonyms: [cant bend]
+  synonyms:
+    [cant bend, cant straighten, cannot bend, cant move, cant fully bend, range of motion, mobility,
+    wont bend, hard to bend]
 - id: fever
   role: other_topic
   synonyms: [feverish, chills, shiver, temperature, burning up]
@@ -65,6 +69,7 @@
 - id: skin
   role: other_topic
 - id: allergy
+  role: other_topic
   synonyms:
     [allergic, reaction, allergic reaction, hypersensitivity, react, sjs, stevens johnson,
     dress syndrome, ahs]
@@ -96,7 +101,7 @@
   synonyms: [pee, wee, urinary]
 - id: numb
   role: other_topic
-  synonyms: [tingle, tingly, pins and needles, neuropathy, nerve]
+  synonyms: [tingle, tingly, pins and needles, neuropathy, nerve, prickly, prickling, buzzing]
 - id: tired
   role: other_topic
   broaderTerms: [side-effect]
@@ -106,10 +111,10 @@
 - id: dizzy
   role: other_topic
   broaderTerms: [side-effect]
-  synonyms: [lightheaded, light headed, brain fog, foggy]
+  synonyms: [lightheaded, light headed, brain fog, foggy, vertigo]
 - id: sleep
   role: other_topic
-  synonyms: [bed, asleep, insomnia, slept, awake]
+  synonyms: [bed, asleep, insomnia, slept, awake, lie down, lying down]
 - id: bedding
   role: gout_hint
   synonyms: [bed sheet, bedsheet, sheet, blanket, duvet, the covers]
@@ -120,7 +125,7 @@
 - id: leak
   synonyms:
     [burst, ooze, drain, pop, squeeze, rupture, weeping, coming out, split open, broke open,
-    broken open, discharge, lance]
+    broken open, discharge, lance, draining, seep, open sore, ulcerated]
 - id: kidney
   role: other_topic
   synonyms:
@@ -135,7 +140,7 @@
   synonyms: [fatty liver, liver enzymes, hepatic, cirrhosis, lft, alt, ast]
 - id: weight
   role: detail
-  synonyms: [overweight, obese, bmi, fat, belly fat, pounds, lbs, kg, kilos]
+  synonyms: [overweight, obese, bmi, fat, belly fat, pounds, lbs, kg, kilos, body weight, heavy set]
 - id: stone
   broaderTerms: [weight]
 - id: weight-loss
@@ -144,14 +149,16 @@
   synonyms:
     [lose weight, lost weight, slim down, weightloss, drop weight, lose some weight, dieting,
     shed weight, lose a stone, lose 2 stone, lose two stone, lose belly fat, lose fat, burn fat,
-    slimming]
+    slimming, loosing weight, loose weight, lose my weight, reduce weight, reduce my weight,
+    weight reduction, lost a lot of weight, lost some weight, lose pounds, shed pounds]
 - id: weight-gain
   broaderTerms: [weight, side-effect]
   synonyms: [gain weight, put on weight, put weight on]
 - id: thin
+  role: other_topic
   synonyms:
     [skinny, slim, not overweight, normal weight, underweight, lean, not fat, healthy weight,
-    not obese]
+    not obese, too fit, very fit, fit and healthy, athletic, in good shape]
 - id: injury
   role: other_topic
   synonyms:
@@ -160,7 +167,9 @@
 - id: fracture
   role: other_topic
   broaderTerms: [injury]
-  synonyms: [broken, broke my, break my, turf toe, plantar fasciitis]
+  synonyms:
+    [broken, broke my, break my, turf toe, plantar fasciitis, sesamoid, sesamoiditis, heel spur,
+    bone spur, neuroma, stress fracture]
 - id: bunion
   role: other_topic
   synonyms: [hallux valgus]
@@ -185,7 +194,9 @@
   role: detail
   broaderTerms: [age]
   synonyms:
-    [younger, twenties, thirties, teenager, teen, 20 s, 30 s, early onset, im only, too young]
+    [younger, twenties, thirties, teenager, teen, 20 s, 30 s, early onset, im only, too young,
+    youth, early age, young age, im 18, im 19, im 21, im 22, im 23, im 24, im 25, im 26, im 27,
+    im 28, im 29, i am only, under 30, under 40]
 - id: age
   role: detail
   synonyms: [older, elderly, old person, old people, old man, old age, senior]
@@ -196,7 +207,8 @@
   role: detail
   synonyms:
     [dad, father, mom, mum, mother, parent, brother, sister, grandfather, grandpa, grandad, grandma,
-    uncle, family, son, daughter, grandson, granddaughter, grandchild, grandchildren, grandkid]
+    uncle, family, son, daughter, grandson, granddaughter, grandchild, grandchildren, grandkid,
+    granny, grandmother, granddad, aunt, cousin, sibling]
 - id: partner
   role: detail
   synonyms: [husband, wife, spouse, boyfriend, girlfriend, hubby]
@@ -209,7 +221,7 @@
   role: other_topic
 - id: blood-pressure
   role: other_topic
-  synonyms: [high blood pressure, bp, high bp, hypertension]
+  synonyms: [high blood pressure, bp, high bp, hypertension, hbp, hypertensive]
 - id: diabetes
   role: other_topic
   synonyms:
@@ -234,7 +246,9 @@
   synonyms: [perimenopause, postmenopausal, hrt, estrogen, oestrogen, hormone]
 - id: pregnancy
   role: other_topic
-  synonyms: [pregnant, conceive, trying for a baby, fertility, ivf, planning a baby, ttc]
+  synonyms:
+    [pregnant, conceive, trying for a baby, fertility, ivf, planning a baby, ttc, family planning,
+    have a baby, having a baby, start a family, trying for a child]
 - id: breastfeeding
   role: other_topic
   synonyms: [breastfeed, breast feeding, breast milk, lactation, nursing my baby]
@@ -245,7 +259,8 @@
   role: other_topic
   synonyms:
     [flu, covid, virus, viral, a cold, stomach bug, being sick, being ill, getting sick, pneumonia,
-    influenza, coronavirus, food poisoning]
+    influenza, coronavirus, food poisoning, common cold, head cold, chest infection,
+    viral infection]
 - id: mood
   role: other_topic
   synonyms:
@@ -261,7 +276,7 @@
   broaderTerms: [side-effect]
   synonyms:
     [erectile dysfunction, erectile, sex drive, impotence, ed, erection, sex, sexual, testosterone,
-    sperm]
+    sperm, sperm count, semen]
 - id: headache
   role: other_topic
   broaderTerms: [side-effect]
@@ -284,7 +299,9 @@
   synonyms:
     [dry mouth, metallic taste, blurry vision, blurred vision, memory loss, palpitations,
     ringing ears, thirst, thirsty, nightmares, vivid dreams, water retention, fluid retention,
-    edema]
+    edema, twitch, muscle twitch, tremor, dry eyes, dry skin, bad breath, body odor, body odour,
+    smell, eyesight, vision, loss of appetite, loss of taste, hot flashes, hot flushes,
+    frequent urination, irritability, mood swings, tinnitus]
 - id: smoking
   role: other_topic
   synonyms: [cigarette, nicotine, vape, tobacco, cigar]
@@ -304,14 +321,40 @@
     parkinsons, epilepsy, sclerosis, adhd, autism, bipolar, schizophrenia, ptsd, panic, copd,
     bronchitis, sinus, strep, tonsillitis, hay fever, herpes, cold sore, measles, chickenpox,
     chicken pox, malaria, lyme, hiv, std, hepatitis, uti, bladder, prostate, gallstones,
-    gallbladder, pancreatitis, appendicitis, hernia, hemorrhoids, vertigo, tinnitus, cataract,
-    glaucoma, conjunctivitis, pink eye, toothache, tooth, teeth, wart, mole, dandruff,
-    athletes foot, fungus, fungal, ingrown, toenail, sunburn, concussion, varicose, endometriosis,
-    pcos, menstrual, period pain, period cramps, lactose, yeast infection, ear infection, earache,
-    colonoscopy, mammogram]
+    gallbladder, pancreatitis, appendicitis, hernia, hemorrhoids, cataract, glaucoma,
+    conjunctivitis, pink eye, toothache, tooth, teeth, wart, mole, dandruff, athletes foot, fungus,
+    fungal, ingrown, toenail, sunburn, concussion, varicose, endometriosis, pcos, menstrual,
+    period pain, period cramps, lactose, yeast infection, ear infection, earache, colonoscopy,
+    mammogram, pulse, ovulation, ovary, uterus, cervix, vagina, vaginal, penis, testicle, scrotum,
+    nipple, armpit, rectal, anal, lung, phlegm, mucus, tonsil, sinusitis, congestion, thrush, sti,
+    hpv, chlamydia, syphilis, scabies, lice, ringworm, pimple, stretch marks, eyebrow, scalp, stye,
+    dental, gum disease, seizure, aneurysm, tuberculosis, typhoid, dengue, sjogrens, sarcoidosis,
+    hematuria, stenosis, herniated, miscarriage, abortion, pacemaker, hearing loss, parathyroid,
+    thalassemia, hemochromatosis, haemochromatosis, my period, periods, ganglion, ms flare]
 - id: unrelated-subject
   role: other_topic
   synonyms:
     [solar flare, lens flare, flare gun, labrador, spaniel, dog, cat, puppy, kitten, pet, horse,
     parrot, hamster, vet, goldfish, near me, goes with, panic attack, heart rate, healing crystals,
     crystal healing, how do you make, a corn]
+- id: hot-joint
+  role: gout_hint
+  broaderTerms: [joint, swelling]
+  synonyms:
+    [joint is hot, hot knee, knee is hot, hot toe, toe is hot, hot ankle, ankle is hot, foot is hot,
+    elbow is hot, wrist is hot, hot and swollen, swollen and hot, hot swollen, red hot swollen]
+- id: blood-count
+  role: other_topic
+  synonyms:
+    [white blood cell, white cell, wbc, platelet, hemoglobin, haemoglobin, cbc,
+    white blood cell count]
+- id: organ
+  role: detail
+  synonyms: [internal organs]
+- id: bruise
+  role: other_topic
+- id: eye
+  role: other_topic
+- id: leg
+  role: detail
+  synonyms: [shin, thigh]

@@ -3,7 +3,7 @@
   synonyms: [second, 2 nd, 3 rd, third, next]
 - id: condition
   role: common
-  synonyms: [disease, disorder, health problem, health condition]
+  synonyms: [disease, disorder, health problem, health condition, ailment]
 - id: explain
   role: common
 - id: other
@@ -13,9 +13,7 @@
   synonyms: [okay, safe, alright, fine, allowed, all right, acceptable, safer, safest]
 - id: good
   role: common
-  synonyms:
-    [best, better, great, beneficial, benefit, recommend, advise, advice, tip, idea, friendly,
-    useful]
+  synonyms: [best, better, great, beneficial, benefit, recommend, friendly, useful]
 - id: bad
   role: common
   synonyms: [worst, problem, issue, trouble, wrong]
@@ -44,7 +42,7 @@
   synonyms: [two, three, four, five, six, seven, eight, nine, ten, twelve, twenty]
 - id: day
   role: common
-  synonyms: [hour, week, wk, wks, hrs, fortnight]
+  synonyms: [hour, hrs]
 - id: month
   role: common
   broaderTerms: [year]
@@ -128,7 +126,7 @@
   role: common
 - id: now
   role: common
-  synonyms: [right now, currently]
+  synonyms: [right now]
 - id: know
   role: common
 - id: the
@@ -137,21 +135,21 @@
     [a, an, i, im, ive, id, ill, me, mine, myself, we, our, us, you, your, u, ur, he, hes, she,
     shes, him, his, her, they, them, their, theyre, it, this, that, these, those, there, here, am,
     was, were, be, been, do, does, did, done, have, has, had, can, could, will, would, shall, may,
-    might, go, goes, went, to, of, in, at, by, from, as, into, onto, about, around, up, out, 'off',
+    might, go, goes, went, to, of, in, at, by, from, as, into, onto, about, around, up, out, "off",
     over, if, so, then, than, because, cuz, also, too, very, really, just, actually, even, ever,
     any, some, all, much, lot, bit, little, few, couple, quite, pretty, kind of, sort of, thing,
     stuff, something, anything, anyone, anybody, someone, somebody, everyone, please, pls, plz,
     thanks, thx, hi, hello, hey, dear, sir, coach, question, wonder, curious, want, wanna, like,
-    think, thought, guess, heard, hear, read that, i read, said, say, told, tell, 'true', possible,
+    think, thought, guess, heard, hear, read that, i read, said, say, told, tell, "true", possible,
     maybe, perhaps, usually, typically, generally, normally, exactly, basically, honestly,
     literally, apparently, recently, lately, ago, today, yesterday, tomorrow, tonight, way, one,
-    try, seem, sure, well, 'yes', yeah, lol, ugh, omg, etc, sorry, quick question, suffer, patient,
+    try, seem, sure, well, "yes", yeah, lol, ugh, omg, etc, sorry, quick question, suffer, patient,
     people, person, folks, experience, notice, enjoy, mate, buddy, neighbor, online, internet,
     swear, swears by, reckon, last week, last month, last year, last night, year old, though,
     already, always, sometimes, put, come, came, let, whether, regarding, completely, totally,
-    altogether, definitely, consider, occur, suggest, kindly, left, right, either, anymore, again,
-    once, such, per, rd, th, nd, st, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
-    r, 'n', s, t, m, d, able, be able to, until, till, at least, truth, myth, real, confused, forum,
+    altogether, definitely, consider, occur, suggest, kindly, left, right, either, anymore, once,
+    such, per, rd, th, nd, st, monday, tuesday, wednesday, thursday, friday, saturday, sunday, r, n,
+    s, t, m, d, able, be able to, until, till, at least, truth, myth, real, confused, forum,
     website, google, facebook, youtube, article, leaflet, each, every, through, away, set,
     otherwise, straight, entire, tiny, huge, easy, simple, simply, correct, proper, particular,
     specific, especially, certain, obviously, clearly, mainly, mostly, probably, hopefully,
@@ -172,4 +170,31 @@
     fair enough, to be honest, by the way, first timer, in laws, wife says, husband says,
     wife thinks, husband thinks, daughter says, daughter thinks, son says, brother says,
     sister says, friend says, asking for, yr old, yrs old, average, march, firm, fortune, spend,
-    send, strike, pick, club, religiously, faithfully]
+    send, strike, pick, club, religiously, faithfully, date, any advice, any ideas, any idea,
+    any thoughts, any suggestions, any tips, any help, any input, any insight, any comments,
+    any recommendations, please help, please help me, help please, please advise, need help,
+    need advice, need some advice, can anyone help, can you help, my question is, the question is,
+    question is, what do you think, what are your thoughts, does anyone know, do you know,
+    anyone know, want to know, like to know, need to know, let me know, i know, anyone else,
+    anybody else, has anyone had, has anyone used, anyone tried, thank you, in advance, topic,
+    thread, story, stories, update, query, insight, input, feedback, comment, fellow, anyways,
+    additionally, lastly, firstly, secondly, meanwhile, roughly, approximately, approx, potentially,
+    significant, significantly, fairly, relatively, virtually, ridiculously, incredibly, currently,
+    presently, realize, realise, assume, suppose, imagine, hope, wish, decided, aware, keen,
+    interested, interesting, curiosity, apparent, various, actual, general, in general, overall,
+    personally, personal, regards, concerning, in terms of, for example, as well, for some reason,
+    so called, desperate, help needed, is it possible, is it true, is there, are there,
+    is there any way, is there a way, wtf, dear doctor, hi doctor, hello doctor, hi doc, hi all,
+    hi guys, you guys, major, brutal, tend, tend to, period, period of time, successfully,
+    positively, share, receive, observe, bite the bullet, suspect]
+- id: week
+  role: common
+  broaderTerms: [day]
+  synonyms: [wk, wks, fortnight]
+- id: advice
+  role: common
+  broaderTerms: [help]
+  synonyms: [advise, tip, idea, guidance, suggestions, recommendations]
+- id: again
+  role: common
+  broaderTerms: [recur]

@@ -2,7 +2,7 @@
   role: detail
   synonyms:
     [doc, dr, gp, physician, pcp, provider, primary care, family doctor, clinician, urgent care,
-    walk in, clinic, out of hours]
+    walk in, clinic, out of hours, md, g p, general practitioner]
 - id: nurse
   role: detail
 - id: pharmacist
@@ -15,7 +15,7 @@
   broaderTerms: [doctor]
   synonyms:
     [foot doctor, orthopedic, orthopaedic, orthopedist, ortho, dietitian, dietician, nutritionist,
-    chiropodist]
+    chiropodist, podiatry]
 - id: appointment
   role: detail
   synonyms: [appt, visit, consultation, checkup, check up]
@@ -43,8 +43,9 @@
 - id: acupuncture
   broaderTerms: [remedy]
   synonyms:
-    [cbd, cannabis, marijuana, weed, thc, essential oil, copper bracelet, detox patches, magnet,
-    reflexology, castor oil, chiropractor, cupping, tens unit, tens machine, red light, laser]
+    [essential oil, copper bracelet, detox patches, magnet, reflexology, castor oil, chiropractor,
+    cupping, tens unit, tens machine, red light, laser, acupressure, laser therapy, infrared, reiki,
+    foot detox, tens device]
 - id: elevate-foot
   synonyms:
     [elevation, prop, leg up, foot up, feet up, elevate my, elevate the, elevate it,
@@ -53,7 +54,7 @@
 - id: walk
   synonyms:
     [bear weight, weight bearing, stay off, crutches, cane, limp, hobble, walking stick,
-    put weight on it, put weight on my, put any weight on]
+    put weight on it, put weight on my, put any weight on, on my feet, standing all day]
 - id: rest
   role: detail
 - id: shoe
@@ -67,7 +68,9 @@
   synonyms:
     [i work out with, working out, to work out, still work out, workout, gym, sport, activity, swim,
     cycling, bike, yoga, stretch, golf, tennis, training, cardio, pickleball, football, soccer,
-    basketball, physio, physical therapy, fitness, pilates]
+    basketball, physio, physical therapy, fitness, pilates, hockey, rugby, squash court, skiing,
+    treadmill, elliptical, aerobics, dancing, athlete, physical activity, physically active,
+    badminton, cricket]
 - id: running
   role: other_topic
   broaderTerms: [exercise]
@@ -78,7 +81,8 @@
   role: other_topic
   synonyms:
     [time off, off work, sick day, sick note, sick leave, employer, boss, go to work, back to work,
-    at work, from work, miss work, workplace, fmla, still work]
+    at work, from work, miss work, workplace, fmla, still work, social security, ssdi, workers comp,
+    at my job]
 - id: disability
   role: other_topic
   broaderTerms: [job, damage]
@@ -94,7 +98,8 @@
   role: other_topic
   synonyms:
     [winter, summer, seasonal, humidity, barometric, climate, cold weather, hot weather, heatwave,
-    heat wave, rain, altitude]
+    heat wave, altitude, hot days, hot day, cold days, cold feet, temperature change, monsoon,
+    season, rainy]
 - id: stress
   role: other_topic
 - id: night
@@ -119,9 +124,17 @@
   role: other_topic
   synonyms: [joke, make fun, laugh, tease, embarrassed, ashamed, shame, judge, mock, lecture]
 - id: contagious
+  role: other_topic
   synonyms: [infectious, catch it, catching from, transmitted, transmissible, person to person]
 - id: lifestyle
   role: detail
   synonyms: [habits, life style]
 - id: flush
   synonyms: [detox, cleanse, wash out, purge, flush out]
+- id: cannabis
+  role: other_topic
+  broaderTerms: [acupuncture, remedy]
+  synonyms: [cbd, marijuana, weed, thc, hemp oil]
+- id: blood-donation
+  role: other_topic
+  synonyms: [donate blood, donating blood, give blood, giving blood, blood donor]

@@ -4,11 +4,13 @@
   broaderTerms: [food]
   synonyms: [breakfast, lunch, dinner, supper, snack, menu, meal plan, diet plan, diet chart]
 - id: drink
-  role: detail
   synonyms: [beverage, drank]
 - id: water
   broaderTerms: [drink]
-  synonyms: [hydrate, fluid, h2o, liquid, drink water, liter, litre, gallon]
+  synonyms:
+    [hydrate, fluid, h2o, liquid, drink water, liter, litre, gallon, alkaline water, mineral water,
+    sparkling water, distilled water, bottled water, soda water, club soda, ionized water,
+    tap water]
 - id: dehydration
   broaderTerms: [water]
 - id: alcohol
@@ -16,7 +18,9 @@
   synonyms:
     [booze, quit drinking, stop drinking, gave up drinking, give up drinking, heavy drinking,
     still drink, drink alcohol, alcoholic drink, drunk, binge, hangover, drinker, a drink,
-    few drinks, many drinks, tipple, sober, night out, teetotal, abstain]
+    few drinks, many drinks, tipple, sober, night out, teetotal, abstain, drinking alcohol,
+    social drinking, quitting drinking, stopped drinking, abstinence, alcoholic, alcoholism,
+    liqueur]
 - id: beer
   broaderTerms: [alcohol]
   synonyms:
@@ -43,7 +47,8 @@
   synonyms:
     [soft drink, coke, cola, pepsi, sprite, fizzy, fizzy drink, sugary drink, sweet drink,
     energy drink, sports drink, gatorade, red bull, lemonade, mountain dew, dr pepper, sweet tea,
-    soda pop, drink pop, powerade, lucozade, ginger ale, tonic, root beer, electrolyte]
+    soda pop, drink pop, powerade, lucozade, ginger ale, tonic, root beer, electrolyte, cordial,
+    squash drink, kool aid, powdered drink, fanta, 7 up, carbonated drink, cold drink]
 - id: diet-soda
   broaderTerms: [drink]
   synonyms:
@@ -62,7 +67,8 @@
   broaderTerms: [food]
   synonyms:
     [red meat, beef, steak, burger, hamburger, lamb, mutton, veal, goat meat, brisket, mince, jerky,
-    bison, meatball, ribeye]
+    bison, meatball, ribeye, corned beef, roast beef, meatloaf, oxtail, spare ribs, buffalo,
+    non veg, nonveg, biltong, pastrami]
 - id: pork
   broaderTerms: [meat]
   synonyms:
@@ -87,7 +93,8 @@
   broaderTerms: [seafood]
   synonyms:
     [salmon, tuna, cod, haddock, tilapia, trout, sushi, sashimi, halibut, catfish, snapper,
-    sea bass, flounder, swordfish, pollock, mahi, plaice]
+    sea bass, flounder, swordfish, pollock, mahi, plaice, bass, perch, pike, walleye, carp, grouper,
+    eel, hake, bream, barramundi, whitefish, caviar, roe, fish and chips, fish fingers]
 - id: sardine
   broaderTerms: [fish]
   synonyms: [anchovy, mackerel, herring, kipper, oily fish, pilchard, sprats, whitebait]
@@ -101,12 +108,15 @@
   synonyms:
     [veg, veggie, spinach, asparagus, mushroom, cauliflower, broccoli, greens, salad, cabbage,
     carrot, onion, kale, lettuce, cucumber, sprouts, beet, beetroot, zucchini, squash, pumpkin,
-    okra, radish, artichoke, leek, kimchi, sauerkraut, pickle]
+    okra, radish, artichoke, leek, kimchi, sauerkraut, pickle, bell pepper, capsicum, turnip,
+    parsnip, swede, chard, arugula, watercress, bok choy, courgette, brussels sprouts, collard,
+    green beans, seaweed, gourd, fennel, yam, sweet potato, coleslaw, bamboo shoots, lady finger,
+    ladies finger, ladyfinger]
 - id: bean
   broaderTerms: [food]
   synonyms:
     [lentil, legume, chickpea, pea, dal, dhal, daal, pulses, hummus, kidney bean, black bean, rajma,
-    chana]
+    chana, mung, moong, pinto, lima, fava, garbanzo, split pea, falafel, besan]
 - id: soy
   broaderTerms: [food]
   synonyms: [tofu, soya, soybean, edamame, tempeh, soy milk, miso]
@@ -115,17 +125,22 @@
   synonyms: [omelet, omelette, yolk]
 - id: dairy
   broaderTerms: [food]
-  synonyms: [milk, cheese, yogurt, yoghurt, butter, skim, kefir, curd, paneer, ghee, cheddar]
+  synonyms:
+    [milk, cheese, yogurt, yoghurt, butter, skim, kefir, curd, paneer, ghee, cheddar, buttermilk,
+    cottage cheese, mozzarella, sour cream, cream cheese, lassi, milkshake]
 - id: nut
   broaderTerms: [food]
   synonyms:
     [peanut, peanut butter, almond, walnut, cashew, pistachio, pecan, seed, chia, flax, flaxseed,
-    sunflower]
+    sunflower, hazelnut, macadamia, chestnut, sesame, tahini, hemp seed, pumpkin seed, groundnut,
+    almond milk, nutella]
 - id: grain
   broaderTerms: [food]
   synonyms:
     [bread, rice, oat, oatmeal, pasta, noodle, porridge, cereal, wheat, gluten, potato, quinoa,
-    corn, popcorn, barley, toast, bagel, tortilla, spaghetti, starch, granola, ramen]
+    corn, popcorn, barley, toast, bagel, tortilla, spaghetti, starch, granola, ramen, rye, millet,
+    buckwheat, couscous, bran, muesli, flour, sourdough, cracker, chapati, roti, naan, grits,
+    pancake, waffle, cornflakes, weetabix, oat milk, whole grain, wholemeal, cassava]
 - id: tomato
   broaderTerms: [food]
   synonyms: [ketchup, nightshade, tomato sauce, tomato juice, eggplant, aubergine, marinara, salsa]
@@ -134,7 +149,10 @@
   synonyms:
     [banana, apple, orange, grape, mango, watermelon, melon, strawberry, blueberry, raspberry,
     berry, pineapple, avocado, peach, pear, plum, kiwi, papaya, raisin, cranberry, citrus, fig,
-    prune, apricot, pomegranate, coconut, durian]
+    prune, apricot, pomegranate, coconut, durian, dates, elderberry, blackberry, gooseberry,
+    blackcurrant, currant, guava, lychee, jackfruit, persimmon, nectarine, tangerine, mandarin,
+    cantaloupe, honeydew, dragon fruit, passion fruit, acai, goji, amla, plantain, rhubarb, olives,
+    sultana, tamarind]
 - id: grapefruit
   broaderTerms: [fruit]
 - id: sugar
@@ -142,23 +160,27 @@
   synonyms:
     [sugary, fructose, corn syrup, high fructose corn syrup, hfcs, sweets, dessert, chocolate,
     candy, cake, cookie, biscuit, honey, ice cream, donut, doughnut, pastry, syrup, agave,
-    sweet tooth]
+    sweet tooth, jam, jelly, marmalade, molasses, jaggery, maple syrup, cocoa, pudding, pie, muffin,
+    brownie]
 - id: fast-food
   broaderTerms: [food]
   synonyms:
     [fried, fatty food, fatty meal, greasy, pizza, junk food, takeout, takeaway, chips, crisps,
-    mcdonalds, kfc, processed food, taco, kebab, chinese food]
+    mcdonalds, kfc, processed food, taco, kebab, chinese food, fries, french fries, oily food,
+    nachos, burrito]
 - id: salt
   broaderTerms: [food]
   synonyms:
     [salty, sodium, spicy, spice, curry, chili, chilli, msg, soy sauce, hot sauce, seasonings,
-    pepper]
+    pepper, worcestershire, paprika, cayenne, cumin, fish sauce, oyster sauce, condiment, wasabi]
 - id: yeast
   broaderTerms: [food]
   synonyms: [marmite, vegemite, yeast extract, bovril, brewers yeast, nutritional yeast]
 - id: protein
   broaderTerms: [food]
-  synonyms: [whey, protein powder, protein shake, creatine, collagen, bcaa, pre workout, casein]
+  synonyms:
+    [whey, protein powder, protein shake, creatine, collagen, bcaa, pre workout, casein, amino acid,
+    protein bar, protein supplement, mass gainer]
 - id: eating-out
   role: other_topic
   broaderTerms: [food]
@@ -191,7 +213,8 @@
   broaderTerms: [remedy]
   synonyms:
     [bicarbonate, bicarb, sodium bicarbonate, bicarbonate of soda, bicarb soda, bi carb,
-    baking powder, alkalize]
+    baking powder, alkalize, ural, citro soda, alka seltzer, soda bicarb, potassium bicarbonate,
+    alkalizer, alkalinize]
 - id: vinegar
   broaderTerms: [remedy]
   synonyms: [apple cider vinegar, cider vinegar, acv, apple cider, apple vinegar]
@@ -206,14 +229,32 @@
   synonyms:
     [herbal, celery, celery seed, celery juice, nettle, milk thistle, ayurvedic, ayurveda,
     chinese medicine, homeopathy, homeopathic, dandelion, devils claw, chanca piedra, moringa,
-    hibiscus, black seed, boswellia, burdock]
+    hibiscus, black seed, boswellia, burdock, alfalfa, cats claw, bitter melon, bitter gourd, giloy,
+    triphala, guggul, neem, aloe, aloe vera, noni, yucca, juniper, parsley, olive leaf, terminalia,
+    ginseng, ashwagandha, goutcare, gout cleanse, goutcleanse, uricinex, uricel, unani, siddha,
+    plant extract]
 - id: supplement
   broaderTerms: [remedy]
   synonyms:
-    [vitamin, vit, multivitamin, magnesium, quercetin, bromelain, probiotic, zinc, glucosamine,
-    potassium, citrate, mineral]
+    [vitamin, vit, multivitamin, quercetin, bromelain, citrate, mineral, resveratrol, luteolin,
+    antioxidant, serrapeptase, potassium citrate, nutraceutical]
 - id: remedy
   synonyms:
     [home remedy, natural remedy, natural cure, natural treatment, holistic, folk remedy,
     alternative medicine, miracle, home cure, home treatment, alternative therapy,
-    alternative treatment, complementary, complementary therapy, alternative remedy]
+    alternative treatment, complementary, complementary therapy, alternative remedy, home remedies,
+    natural ways, natural way, natural method, natural approach, natural option, natural product,
+    natural medicine, naturopath, old remedy, charcoal, activated charcoal, bee venom, bee sting,
+    leech, clay, dmso, colloidal silver, urine therapy]
+- id: other-supplement
+  role: other_topic
+  broaderTerms: [supplement]
+  synonyms:
+    [vitamin d, vitamin d3, vit d, vitamin b, vitamin b12, vit b12, b12, b complex, vitamin e,
+    vitamin k, magnesium, probiotic, zinc, glucosamine, chondroitin, potassium, calcium supplement,
+    coq10, msm, spirulina, chlorella, selenium, biotin]
+- id: other-food
+  broaderTerms: [food]
+  synonyms:
+    [quorn, mycoprotein, seitan, gelatin, gelatine, mayonnaise, mayo, mustard, margarine, olive oil,
+    coconut oil, cooking oil, vegetable oil, canola, lard, licorice, liquorice, chewing gum]

@@ -1,11 +1,16 @@
 - id: gout
   role: gout
-  synonyms: [gouty]
+  synonyms:
+    [gouty, gouty arthritis, gout arthritis, gouties, goute, gout sufferer, gout patient,
+    gout disease, gout problem, gout condition, gout issue]
 - id: uric-acid
   role: gout
   synonyms:
     [uric, urate, ua, sua, serum urate, serum uric acid, uricacid, urid acid, urine acid,
-    euric acid, yuric acid, ureic acid, uric acid level, urate level, ua level, urea acid]
+    euric acid, yuric acid, ureic acid, uric acid level, urate level, ua level, urea acid,
+    blood uric acid, uric acid count, uric acid number, uric level, uric count, sua level,
+    s uric acid, acid level, uric acid content, uric acid concentration, uric acid value,
+    serum uric acid level, blood urate]
 - id: hyperuricemia
   role: gout
   broaderTerms: [uric-acid, high]
@@ -14,7 +19,9 @@
   role: gout
   broaderTerms: [lump]
   synonyms:
-    [tophus, tophaceous, tofi, tophu, tofus, gout lump, gout nodule, gout bump, uric acid lump]
+    [tophus, tophaceous, tofi, tophu, tofus, gout lump, gout nodule, gout bump, uric acid lump,
+    tophia, tophii, gouty tophi, gouty tophus, gout tophi, tophi lump, tophi deposit,
+    tophaceous deposit]
 - id: purine
   role: gout
 - id: podagra
@@ -30,14 +37,15 @@
   role: gout_hint
   synonyms:
     [flare up, flareup, attack, episode, bout, flair, flair up, outbreak, acute, act up, play up,
-    kick off]
+    kick off, flare ups, attact, full blown attack, acute attack, acute flare, acute episode]
 - id: crystal
   role: gout_hint
   synonyms: [deposit, crystallise, monosodium urate, msu]
 - id: remission
   role: gout_hint
 - id: lump
-  synonyms: [bump, nodule, knot, growth, knob, cyst, chalky, chalk, knobble, lumpy, nodes]
+  synonyms:
+    [bump, nodule, knot, growth, knob, cyst, chalky, chalk, knobble, lumpy, nodes, mass, protrusion]
 - id: level
   role: detail
   synonyms: [number, reading, result, value, score, figure, report]
@@ -66,7 +74,10 @@
   broaderTerms: [test]
   synonyms:
     [home test, home kit, test kit, finger prick, fingerprick, finger stick, test strip, strips,
-    tester, self test, uasure, home monitor, acid monitor, gadget]
+    tester, self test, uasure, home monitor, acid monitor, gadget, testing kit, test meter,
+    home testing, test at home, testing at home, benecheck, easytouch, easy touch, humasens,
+    ua sure, pin prick, pinprick, test machine, testing machine, testing device, ua kit,
+    point of care, glucometer, finger prick tester, home tester]
 - id: scan
   role: other_topic
   synonyms: [x ray, xray, ultrasound, ct, mri, imaging, sonogram]
@@ -84,7 +95,7 @@
   role: gout_hint
   synonyms:
     [just diagnosed, just been diagnosed, recently diagnosed, just got diagnosed, new diagnosis,
-    newbie]
+    newbie, newby, new sufferer, recent diagnosis, beginner]
 - id: gene-test
   role: gout_hint
   broaderTerms: [test]
@@ -98,3 +109,14 @@
   synonyms:
     [heredity, genetic, gene, inherit, run in families, run in the family, run in my family,
     family history, pass it on, pass on, passed down, dna, pass it to, familial]
+- id: excretion
+  role: detail
+  synonyms:
+    [excrete, excreter, excretor, underexcreter, under excreter, underexcretion, under excretion,
+    overproducer, over producer, overproduction, over production]
+- id: ph
+  role: detail
+  synonyms: [acidity, acidic, alkalinity]
+- id: my-level
+  broaderTerms: [level, uric-acid]
+  synonyms: [my levels, my number, my reading]

@@ -3,20 +3,26 @@
   broaderTerms: [urate-lowering, medicine]
   synonyms:
     [allo, zyloprim, zyloric, aloprim, lopurin, progout, allop, alo, allo purinol, allosig,
-    caplenal, puricos]
+    caplenal, puricos, ap, allipurinol, allopurinal, alopurinol, allupurinol, alpurinol,
+    apo allopurinol, zyrik, ciploric, purinol, alloril, milurit, allohexal]
 - id: febuxostat
   role: gout
   broaderTerms: [urate-lowering, medicine]
-  synonyms: [uloric, adenuric, febux, feburic, febuget, febutaz, febu]
+  synonyms:
+    [uloric, adenuric, febux, feburic, febuget, febutaz, febu, febutop, febustat, febucip, zurig,
+    urifix, furic, feboxa]
 - id: colchicine
   role: gout
   broaderTerms: [flare-medicine]
-  synonyms: [colcrys, mitigare, gloperba, colgout, colch, colchi, colchine, colchicum, lengout]
+  synonyms:
+    [colcrys, mitigare, gloperba, colgout, colch, colchi, colchine, colchicum, lengout, goutnil,
+    zycolchin, colchicin, lodoco, colchimax, colchicina]
 - id: probenecid
   role: gout
   broaderTerms: [urate-lowering]
   synonyms:
-    [benemid, uricosuric, benzbromarone, lesinurad, zurampic, sulfinpyrazone, dotinurad, probalan]
+    [benemid, uricosuric, benzbromarone, lesinurad, zurampic, sulfinpyrazone, dotinurad, probalan,
+    benuryl, anturane, duzallo, narcaricin, desuric]
 - id: pegloticase
   role: gout
   broaderTerms: [urate-lowering]
@@ -52,24 +58,29 @@
     rescue medicine]
 - id: nsaid
   broaderTerms: [flare-medicine]
-  synonyms: [anti inflammatory, antiinflammatory, nonsteroidal, non steroidal, anti inflam]
+  synonyms:
+    [anti inflammatory, antiinflammatory, nonsteroidal, non steroidal, anti inflam, anti inflams,
+    anti inflamatory, antiinflammatories, antinflammatory]
 - id: ibuprofen
   broaderTerms: [nsaid]
   synonyms: [advil, motrin, nurofen, brufen, ibu]
 - id: naproxen
   broaderTerms: [nsaid]
-  synonyms: [aleve, naprosyn, anaprox, naproxen sodium, naprox]
+  synonyms:
+    [aleve, naprosyn, anaprox, naproxen sodium, naprox, vimovo, naprelan, synflex, naprogesic]
 - id: indomethacin
   broaderTerms: [nsaid]
   synonyms:
     [indometacin, indocin, indocid, indo, diclofenac, voltaren, voltarol, celecoxib, celebrex,
     etoricoxib, arcoxia, meloxicam, mobic, ketorolac, toradol, sulindac, etodolac, nabumetone,
-    piroxicam, ketoprofen, aceclofenac, cataflam]
+    piroxicam, ketoprofen, aceclofenac, cataflam, orudis, lodine, relafen, feldene, arthrotec,
+    voveran, mefenamic acid, ponstan, nimesulide, lornoxicam, flurbiprofen, oxaprozin, cox 2]
 - id: steroid
   broaderTerms: [flare-medicine]
   synonyms:
-    [prednisone, prednisolone, pred, corticosteroid, cortisone, medrol, methylprednisolone,
-    dexamethasone, kenalog, triamcinolone, dose pack, dosepak, glucocorticoid]
+    [prednisone, prednisolone, pred, corticosteroid, cortisone, medrol, methylprednisolone, kenalog,
+    dose pack, dosepak, glucocorticoid, deltasone, depo medrol, solu medrol, methylpred, predisone,
+    oral steroid, steroid pack]
 - id: acetaminophen
   broaderTerms: [painkiller]
   synonyms: [tylenol, paracetamol, panadol]
@@ -79,10 +90,11 @@
   broaderTerms: [aspirin]
   synonyms: [baby aspirin, daily aspirin, 81 mg aspirin, 75 mg aspirin, aspirin 81, cardio aspirin]
 - id: opioid
+  role: other_topic
   broaderTerms: [painkiller]
   synonyms:
     [tramadol, codeine, oxycodone, hydrocodone, morphine, vicodin, percocet, norco, co codamol,
-    cocodamol, narcotic, opiate, oxy]
+    cocodamol, narcotic, opiate, oxy, lortab, dilaudid, fentanyl, oxycontin, ultram]
 - id: painkiller
   broaderTerms: [flare-medicine]
   synonyms:
@@ -101,15 +113,17 @@
 - id: infusion
   synonyms: [iv, drip, intravenous]
 - id: gel
+  role: other_topic
   synonyms:
     [ointment, topical, lotion, balm, biofreeze, icy hot, lidocaine, a cream, any cream, rub on,
-    deep heat, salve]
+    deep heat, salve, emulgel, capsaicin, arnica, tiger balm, poultice]
 - id: water-pill
   role: other_topic
   synonyms:
     [water tablet, diuretic, hctz, hydrochlorothiazide, furosemide, frusemide, lasix, thiazide,
     indapamide, chlorthalidone, bendroflumethiazide, bumetanide, torsemide, spironolactone,
-    fluid pill, fluid tablet]
+    fluid pill, fluid tablet, hct, dyazide, maxzide, triamterene, amiloride, metolazone, bumex,
+    aldactone, co amilofruse, bendrofluazide]
 - id: blood-pressure-medicine
   role: other_topic
   broaderTerms: [blood-pressure, medicine]
@@ -118,26 +132,34 @@
     blood pressure drug, bp meds, bp medicine, bp medication, bp pill, bp tablet, hypertension meds,
     losartan, cozaar, lisinopril, ramipril, enalapril, perindopril, amlodipine, norvasc,
     beta blocker, metoprolol, atenolol, bisoprolol, valsartan, candesartan, telmisartan, irbesartan,
-    ace inhibitor, antihypertensive, diltiazem, verapamil, nifedipine, calcium channel blocker]
+    ace inhibitor, antihypertensive, diltiazem, verapamil, nifedipine, calcium channel blocker,
+    benicar, olmesartan, diovan, micardis, avapro, atacand, altace, zestril, benazepril, captopril,
+    quinapril, carvedilol, propranolol, nebivolol, toprol, felodipine, lercanidipine, doxazosin,
+    clonidine, hydralazine, hyzaar, arb, bp tabs, bp drug, hypertension medication,
+    hypertension medicine]
 - id: statin
   role: other_topic
   broaderTerms: [medicine]
   synonyms:
     [atorvastatin, simvastatin, rosuvastatin, pravastatin, lipitor, crestor, zocor,
     cholesterol pill, cholesterol tablet, cholesterol medicine, cholesterol medication,
-    cholesterol meds, cholesterol drug, fenofibrate, ezetimibe]
+    cholesterol meds, cholesterol drug, fenofibrate, ezetimibe, lovastatin, pravachol, zetia,
+    tricor, fibrate, gemfibrozil]
 - id: blood-thinner
   role: other_topic
   broaderTerms: [medicine]
   synonyms:
     [warfarin, coumadin, eliquis, apixaban, xarelto, rivaroxaban, plavix, clopidogrel,
-    anticoagulant, pradaxa, dabigatran, edoxaban, thinner]
+    anticoagulant, pradaxa, dabigatran, edoxaban, thinner, thin your blood, thin the blood,
+    thin my blood, blood thinning]
 - id: antibiotic
   role: other_topic
   broaderTerms: [medicine]
   synonyms:
     [clarithromycin, erythromycin, azithromycin, amoxicillin, biaxin, z pack, zpack, penicillin,
-    ampicillin, augmentin, doxycycline, cipro, ciprofloxacin, cephalexin, bactrim]
+    ampicillin, augmentin, doxycycline, cipro, ciprofloxacin, cephalexin, bactrim, levaquin,
+    levofloxacin, flucloxacillin, keflex, metronidazole, flagyl, trimethoprim, nitrofurantoin,
+    clindamycin, zithromax, zpak]
 - id: diabetes-medicine
   role: other_topic
   broaderTerms: [diabetes, medicine]
@@ -159,7 +181,8 @@
   broaderTerms: [medicine]
   synonyms:
     [ppi, proton pump inhibitor, pantoprazole, lansoprazole, esomeprazole, nexium, prilosec,
-    stomach protector, antacid]
+    stomach protector, antacid, tums, gaviscon, zantac, ranitidine, famotidine, pepcid, protonix,
+    prevacid, rabeprazole, pepto, pepto bismol]
 - id: other-medicine
   role: other_topic
   broaderTerms: [medicine, interaction]
@@ -168,7 +191,10 @@
     levothyroxine, synthroid, thyroxine, antidepressant, sertraline, zoloft, prozac, lexapro,
     citalopram, amitriptyline, gabapentin, lyrica, xanax, valium, ambien, melatonin, antihistamine,
     benadryl, zyrtec, claritin, tamsulosin, flomax, adderall, birth control, contraceptive, inhaler,
-    nyquil, sudafed, sleeping pill]
+    nyquil, sudafed, sleeping pill, other prescriptions, singulair, montelukast, cetirizine,
+    loratadine, allegra, flonase, finasteride, duloxetine, cymbalta, wellbutrin, bupropion,
+    trazodone, pregabalin, lithium, hydroxychloroquine, plaquenil, humira, muscle relaxer,
+    muscle relaxant, cough syrup, cold medicine, decongestant, laxative, contraception]
 - id: vaccine
   role: other_topic
   synonyms: [flu shot, flu jab, covid shot, covid jab, booster, shingrix, immunization]
@@ -183,4 +209,27 @@
   synonyms: [iron, folate]
 - id: immune
   role: other_topic
-  synonyms: [immune system, immunity]
+  synonyms: [immune system, immunity, autoimmune, auto immune]
+- id: other-steroid
+  role: other_topic
+  broaderTerms: [steroid]
+  synonyms: [dexamethasone, triamcinolone, betamethasone, hydrocortisone, decadron]
+- id: niacin
+  role: other_topic
+  broaderTerms: [medicine]
+  synonyms: [nicotinic acid, niaspan, vitamin b3]
+- id: expired
+  role: detail
+  synonyms:
+    [out of date, expiry, expiry date, expiration, expiration date, shelf life, past their date,
+    use by date]
+- id: brand
+  role: detail
+  synonyms: [generic, manufacturer, brand name]
+- id: desensitization
+  role: detail
+  broaderTerms: [restart, allergy]
+  synonyms: [desensitize, desensitise, desensitisation, desensitizing]
+- id: split-tablet
+  role: detail
+  synonyms: [in half, halve, half a tablet, half a pill, pill cutter, pill splitter]

@@ -2,7 +2,9 @@
   role: detail
   synonyms:
     [how many days, how many weeks, how many months, how many years, how many hours, duration,
-    how much longer, timeline, timeframe, time frame, length, how much time, longest]
+    how much longer, timeline, timeframe, time frame, length, how much time, longest,
+    how long does it take, how long will it take, how long did it take, how long should it take,
+    how long would it take, how long it takes, how long it will take, length of time]
 - id: how-soon
   role: detail
   broaderTerms: [how-long]
@@ -42,28 +44,33 @@
     [lead to, bring on, brought on, bring it on, set off, set it off, trigger, provoke, contribute,
     induce, responsible, due to, because of, culprit, come from, set me off, giving me,
     how do you get, how does one get, how did i get, how do people get, sets them off,
-    brings them on, to blame, behind it, behind my, kick it off, spark, sets you off, set mine off]
+    brings them on, to blame, behind it, behind my, kick it off, spark, sets you off, set mine off,
+    result in, precipitate, the cause, bring about, give you, give me, gave me, kick start]
 - id: linked
   role: detail
   broaderTerms: [cause]
   synonyms:
-    [related, connection, relationship, associated, correlation, relation, go together, to do with]
+    [related, connection, relationship, associated, correlation, relation, go together, to do with,
+    connect, tie in, any link, precursor]
 - id: side-effect
   role: detail
   broaderTerms: [dangerous]
   synonyms:
     [side affect, sideeffect, adverse, adverse effect, adverse reaction, downside, bad effect,
-    drawback, sides, ill effects, negative effects, nasty]
+    drawback, sides, ill effects, negative effects, nasty, after effects, unwanted effects,
+    side efects, precaution, caution, contraindication, warnings]
 - id: dangerous
   role: detail
   broaderTerms: [ok]
-  synonyms: [harmful, risky, unsafe, toxic, hard on, serious, poisonous]
+  synonyms:
+    [harmful, risky, unsafe, toxic, hard on, serious, poisonous, danger, harmless, hazard,
+    detrimental]
 - id: fatal
   role: detail
   broaderTerms: [dangerous]
   synonyms:
     [kill, die, death, deadly, life threatening, life expectancy, lifespan, shorten my life,
-    shorten your life, mortality]
+    shorten your life, mortality, live as long, live longer, shorten life, shorter life, longevity]
 - id: risk
   role: detail
   synonyms: [chance, odds, likely, likelihood, prone, probability]
@@ -85,10 +92,12 @@
   broaderTerms: [long-term]
   synonyms:
     [forever, for ever, for good, for life, lifelong, life long, lifetime, rest of my life,
-    rest of your life, indefinitely, whole life, rest of life, always have, always need]
+    rest of your life, indefinitely, whole life, rest of life, always have, always need,
+    all my life, entire life, rest of his life, rest of her life, rest of their life,
+    rest of their lives, rest of my days, once and for all]
 - id: long-term
   role: detail
-  synonyms: [longterm, long run, for years, decades, prolonged, many years, long time]
+  synonyms: [longterm, long run, for years, decades, many years, long time]
 - id: prevent
   role: detail
   synonyms:
@@ -105,21 +114,25 @@
   synonyms:
     [quit, discontinue, come off, get off, go off, wean, wean off, cold turkey, pause, came off,
     went off, cease, taper off, packed in, leave off, hold off, do without, give up on, ditch,
-    drop the, took me off, taken off, take me off, break from]
+    drop the, took me off, taken off, take me off, break from, withdrawal, withdraw, suspend,
+    phase out, stop taking, stop using, give it a rest]
 - id: continue
   role: detail
   synonyms:
     [keep taking, carry on, stay on, still take, keep on, remain on, stick with, persevere,
-    never miss]
+    never miss, continue taking, continue to take, keep on taking, carry on taking, stay the course,
+    keep going with, stick it out]
 - id: start
   role: detail
   synonyms:
     [begin, began, begun, initiate, go on, put me on, put on, commence, get on, went on,
-    be initiated]
+    be initiated, start taking, start on, started me on, start using, begin taking, going onto]
 - id: restart
   role: detail
   broaderTerms: [start]
-  synonyms: [resume, start again, back on, go back on, re start, rechallenge, retry, start back]
+  synonyms:
+    [resume, start again, back on, go back on, re start, rechallenge, retry, start back, recommence,
+    reintroduce, started again, starting again, start it again, start taking it again, back onto]
 - id: miss
   role: detail
   synonyms: [forgot, forget, forgotten, skip, didnt take, havent taken, not taken]
@@ -131,13 +144,17 @@
   synonyms: [reminder, pill box]
 - id: lower
   role: detail
-  synonyms: [reduce, decrease, bring down, down, drop, reduction, cut back, cut down, fall]
+  synonyms:
+    [reduce, decrease, bring down, down, drop, reduction, cut back, cut down, fall, get down,
+    bring it down, get it down, came down, come down, went down, gone down, lessen, minimize,
+    minimise]
 - id: increase
   role: detail
   broaderTerms: [high]
   synonyms:
     [push up, put up, higher dose, bigger dose, raise, go up, went up, gone up, rise, spike, upped,
-    up my, boost, jump, titrate, climb, bump up]
+    up my, boost, jump, titrate, climb, bump up, up the dose, up the dosage, upping, going up,
+    shot up, shoot up, ramp up, step up]
 - id: extra
   role: detail
   synonyms: [double, twice, take more, additional, take two, take 2, double up, another pill]
@@ -151,7 +168,8 @@
   synonyms: [accidentally, by mistake]
 - id: high
   role: detail
-  synonyms: [elevated, higher, above, too high]
+  synonyms:
+    [elevated, higher, above, too high, excess, excessive, sky high, borderline, on the high side]
 - id: low
   role: detail
   synonyms: [too low, lowest, below]
@@ -165,12 +183,15 @@
 - id: dissolve
   role: detail
   broaderTerms: [go-away]
-  synonyms: [shrink, melt, break down, break up, smaller]
+  synonyms:
+    [shrink, melt, break down, break up, smaller, liquefy, dissipate, dissolution, disperse,
+    reabsorb, resorb]
 - id: go-away
   role: detail
   synonyms:
     [clear up, subside, settle, resolve, disappear, wear off, clear, pass, end, gone, be over,
-    is over, went away, finish, recover, recovery, go down]
+    is over, went away, finish, recover, recovery, go down, wear away, die down, ease off, ease up,
+    abate, fade, vanish, get over, actually over, finally over]
 - id: last
   role: detail
   synonyms: [persist, drag on]
@@ -182,7 +203,10 @@
   role: detail
   synonyms:
     [come back, return, came back, recurrence, relapse, keep getting, happen again, reoccur,
-    rebound, is back, its back, back to back]
+    rebound, is back, its back, back to back, recurrent, keep coming, keep coming back, keep having,
+    repeated, repeatedly, one after another, one after the other, over and over, again and again,
+    straight back, right back, came straight back, come straight back, came right back,
+    come right back]
 - id: frequent
   role: detail
   broaderTerms: [recur]
@@ -190,7 +214,9 @@
 - id: constant
   role: detail
   broaderTerms: [last]
-  synonyms: [all the time, chronic, nonstop, never ending, continuous, ongoing]
+  synonyms:
+    [all the time, chronic, nonstop, continuous, ongoing, non stop, on going, continual,
+    continually]
 - id: worse
   role: detail
   synonyms: [worsen, aggravate, exacerbate]
@@ -213,31 +239,40 @@
     nothing is working, not touching, does nothing, doing nothing, no effect, no relief,
     hasnt worked, hasnt helped, stopped working, not getting better, arent working, arent helping,
     not doing anything, isnt doing anything, no difference, no change, fail, ineffective,
-    not effective, did nothing for]
+    not effective, did nothing for, not work, does not work, did not work, does not help,
+    did not help, has not helped, has not worked, wont work, wont help, no longer works,
+    no longer working, to no avail, no luck, little effect, not responding, doesnt seem to work,
+    does not seem to work, doesnt seem to help, doesnt seem to be working,
+    doesnt seem to be helping, dont work, dont help, useless, didnt touch, isnt touching]
 - id: alternative
   role: detail
   synonyms:
     [option, instead, instead of, substitute, other option, replacement, what else, something else,
     anything else, other than, in place of, another option, apart from, choices, other choices,
-    plan b, fallback]
+    plan b, fallback, replace, other medication besides, other than that, besides]
 - id: intolerant
   role: detail
   broaderTerms: [alternative]
   synonyms:
     [cant take, cannot take, cant tolerate, cannot tolerate, tolerate, doesnt agree, doesnt suit,
-    cant use, unable to take, cant handle]
+    cant use, unable to take, cant handle, couldnt tolerate, could not tolerate, can not take,
+    can not tolerate, not able to take, couldnt take, didnt agree, intolerance, unable to tolerate]
 - id: versus
   role: detail
   synonyms:
     [vs, difference, compare, comparison, different from, better than, which is better, same as,
-    same thing, tell apart, distinguish, stronger than, safer than, worse than]
+    same thing, tell apart, distinguish, stronger than, safer than, worse than, differentiate,
+    tell the difference, as opposed to, v]
 - id: switch
   role: detail
   broaderTerms: [versus]
   synonyms: [swap, change to, change from, move to]
 - id: together
   role: detail
-  synonyms: [same time, combine, mix, alongside, along with, on top of, both, plus, as well as]
+  synonyms:
+    [same time, combine, mix, alongside, along with, on top of, both, plus, as well as,
+    in conjunction with, in combination with, in addition to, simultaneously, concurrently,
+    at the same time]
 - id: interaction
   role: detail
   broaderTerms: [together]
@@ -247,7 +282,7 @@
   synonyms: [while, whilst, mid, in the middle of, middle of, in a, in an]
 - id: after
   role: detail
-  synonyms: [following, afterward, post, since]
+  synonyms: [following, afterward, since, post]
 - id: before
   role: detail
   synonyms: [prior, ahead of]
@@ -273,7 +308,8 @@
 - id: sudden
   role: detail
   synonyms:
-    [out of nowhere, out of the blue, no reason, random, come out of nowhere, came out of nowhere]
+    [out of nowhere, out of the blue, no reason, random, come out of nowhere, came out of nowhere,
+    abruptly]
 - id: natural
   role: detail
   broaderTerms: [remedy]
@@ -292,7 +328,9 @@
   synonyms: [consequence]
 - id: early
   role: detail
-  synonyms: [first sign, twinge, coming on, brewing, warning, onset, niggle, on its way]
+  synonyms:
+    [first sign, twinge, coming on, brewing, warning, onset, niggle, on its way, imminent,
+    impending, warning signs]
 - id: first
   role: detail
   synonyms: [1 st, initial, newly, new to]
@@ -318,7 +356,9 @@
     another joint, both feet, both knees, both ankles, other foot]
 - id: spread
   role: detail
-  synonyms: [move, migrate, travel to, jump to]
+  synonyms:
+    [move, migrate, travel to, jump to, shift, move around, moving around, wander,
+    alternate between]
 - id: mistaken
   role: detail
   synonyms:
@@ -355,10 +395,11 @@
   synonyms: [ready, prep]
 - id: outlook
   role: detail
-  synonyms: [prognosis, future, normal life, live with]
+  synonyms: [prognosis, future, normal life, live with, daily life, quality of life, everyday life]
 - id: when
   role: detail
-  synonyms: [what time, best time, time of day, timing, at what point]
+  synonyms:
+    [what time, best time, time of day, timing, at what point, how early, right time, at what time]
 - id: where
   role: detail
   synonyms: [location, place, parts of the body, body parts, anywhere, elsewhere, site]
@@ -366,7 +407,8 @@
   role: detail
   synonyms:
     [how do i know, how can i tell, how do you know, how would i know, how to know, how do i tell,
-    how can you tell, how will i know, how can i know]
+    how can you tell, how will i know, how can i know, how do you tell, how would you know,
+    how does one know, how to identify, how do i find out, how to recognize, how to recognise]
 - id: is-it-gout
   role: gout
   broaderTerms: [gout]
@@ -375,4 +417,34 @@
     if its gout, if it is gout, might have gout, think i have gout, sound like gout, that be gout,
     is that gout, have i got gout, think its gout, know if i have gout, know if you have gout,
     tell if i have gout, tell if you have gout, sure if i have gout, wondering if i have gout,
-    suggest that i have gout, maybe gout, gout maybe, is it really gout]
+    suggest that i have gout, maybe gout, gout maybe, is it really gout, do i really have gout,
+    sound like i have gout, seem like gout, seems to be gout, think this is gout, think it is gout,
+    think that i have gout, consistent with gout, possibly gout, probably gout, likely gout,
+    suspected gout, suspect gout, suspect i have gout, whether i have gout,
+    whether or not i have gout, whether it is gout, whether its gout, whether this is gout,
+    if this is gout, is this really gout, could i have gout, may have gout, could be gout,
+    might be gout, may be gout, feel like gout, looks like gout, is this a gout, am i having gout,
+    am i suffering from gout, does he have gout, does she have gout, point to gout, gout like,
+    be gout related, this gout related, it gout related, this still be gout]
+- id: accurate
+  role: detail
+  synonyms:
+    [accuracy, reliable, reliability, inaccurate, unreliable, trustworthy, precise, calibrate,
+    recalibrate]
+- id: persistent
+  role: detail
+  broaderTerms: [last]
+  synonyms:
+    [wont go, wont go away, will not go, will not go away, not going away, doesnt go away,
+    does not go away, hasnt gone away, hasnt gone, not gone away, never goes away, wont stop,
+    wont end, wont settle, wont clear, wont clear up, wont subside, not subsiding, wont shift,
+    wont budge, stubborn, persisting, unrelenting, relentless, endless, protracted, never ending,
+    so long, prolonged, long lasting]
+- id: addictive
+  role: detail
+  broaderTerms: [side-effect]
+  synonyms: [habit forming, dependence]
+- id: refractory
+  role: detail
+  broaderTerms: [not-working, severe]
+  synonyms: [uncontrolled, treatment resistant, hard to treat, difficult to treat, out of control]

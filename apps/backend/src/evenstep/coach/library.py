@@ -18,6 +18,7 @@ from evenstep.coach.spelling import SpellingCorrector
 from evenstep.coach.text import Words
 from evenstep.coach.urgent import UrgentDetector
 from evenstep.coach.urgent_classifier import UrgentClassifier
+from evenstep.coach.urgent_patterns import expand_group
 from evenstep.coach.vocabulary import Vocabulary
 from evenstep.content.versions import VersionedCache
 from evenstep.database import db
@@ -40,8 +41,12 @@ class CoachLibrary:
         self._urgent_detector = UrgentDetector(urgent_rules, urgent_advice, word_groups)
         advice_by_id = {advice.id: advice for advice in urgent_advice}
         questions = [text for entry in entries for text in (entry.question, *entry.phrasings)]
+        phrases_by_group = {group.id: group.phrases for group in word_groups}
+        ordinary_stems = set(chain.from_iterable(expand_group("ordinary", phrases_by_group)))
         self._urgent_classifiers = [
-            UrgentClassifier(advice_by_id[examples.advice_id], examples.messages, questions)
+            UrgentClassifier(
+                advice_by_id[examples.advice_id], examples.messages, questions, ordinary_stems
+            )
             for examples in example_sets
         ]
         self._spelling_corrector = SpellingCorrector(

@@ -5,12 +5,13 @@ from typing import NamedTuple
 
 from evenstep.coach.models import CoachEntry
 from evenstep.coach.scoring import EntryScorer
-from evenstep.coach.text import Words, is_question, split_words
+from evenstep.coach.text import Words, has_unresolved_pronoun, is_question, split_words
 from evenstep.coach.vectors import Features
 from evenstep.coach.vocabulary import Vocabulary
 
 BACKGROUND_FOREIGN_WEIGHT = 0.3
 MIN_OTHER_TOPIC_STRENGTH = 0.5
+IMPLIED_TERM = "gout"
 
 
 class Requirement(NamedTuple):
@@ -19,8 +20,9 @@ class Requirement(NamedTuple):
 
 
 # The less clearly a message is about gout, the more of it the entry must account for.
-WITH_GOUT_TERM = Requirement(min_score=0.32, max_foreign_share=1)
-WITH_GOUT_HINT = Requirement(min_score=0.42, max_foreign_share=0.34)
+WITH_GOUT_TERM = Requirement(min_score=0.3, max_foreign_share=1)
+WITH_ONLY_GOUT_TERM = Requirement(min_score=0.3, max_foreign_share=0.4)
+WITH_GOUT_HINT = Requirement(min_score=0.4, max_foreign_share=0.34)
 WITH_TOPIC = Requirement(min_score=0.49, max_foreign_share=0.2)
 WITHOUT_TOPIC = Requirement(min_score=0.56, max_foreign_share=0.1)
 WITH_OTHER_TOPIC = Requirement(min_score=0.63, max_foreign_share=0.1)
@@ -48,13 +50,16 @@ class EntryMatcher:
         # People give their history first and ask last.
         question = next(filter(is_question, reversed(message)), message[-1])
         question_terms = self._vocabulary.extract_terms(question)
-        scored_entries = self._scorer.score_entries(terms, question_terms)
+        implied_terms = [IMPLIED_TERM] if self._implies_gout(message, terms) else []
+        scored_entries = self._scorer.score_entries([*terms, *implied_terms], question_terms)
         if not scored_entries:
             return None
 
         score, profile = scored_entries[0]
         significant_terms = {term for term in terms if self._vocabulary.get_role(term) != "common"}
-        requirement = self._select_requirement(significant_terms, profile.strengths)
+        requirement = self._select_requirement(
+            significant_terms, profile.strengths, implies_gout=bool(implied_terms)
+        )
         if requirement is None or score < requirement.min_score:
             return None
         foreign_weight = sum(
@@ -65,19 +70,30 @@ class EntryMatcher:
         foreign_share = foreign_weight / len(significant_terms)
         return profile.entry if foreign_share <= requirement.max_foreign_share else None
 
-    def _select_requirement(self, terms: set[str], strengths: Features) -> Requirement | None:
+    def _implies_gout(self, message: Sequence[Words], terms: Sequence[str]) -> bool:
+        """Return whether "it" may stand for gout, as in "Can it affect the hip?"."""
+        roles = {self._vocabulary.get_role(term) for term in terms}
+        return "gout" not in roles and has_unresolved_pronoun(message)
+
+    def _select_requirement(
+        self, terms: set[str], strengths: Features, *, implies_gout: bool
+    ) -> Requirement | None:
         """Return None when the message is about another subject, or about nothing."""
         roles = {self._vocabulary.get_role(term) for term in terms}
         other_topics = [term for term in terms if self._vocabulary.get_role(term) == "other_topic"]
         if "gout" in roles:
-            return WITH_GOUT_TERM
+            # In "gout and tattoos", the unfamiliar word is the subject.
+            has_details = sum(1 for term in terms if self._vocabulary.get_role(term)) > 1
+            return WITH_GOUT_TERM if has_details else WITH_ONLY_GOUT_TERM
         if any(strengths.get(term, 0) < MIN_OTHER_TOPIC_STRENGTH for term in other_topics):
             return None
         if "gout_hint" in roles:
             return WITH_GOUT_HINT
         if "topic" in roles:
             return WITH_OTHER_TOPIC if other_topics else WITH_TOPIC
-        # Without any topic, only a follow-up such as "Why is it so painful?" can be about gout.
+        if implies_gout and terms:
+            return WITHOUT_TOPIC
+        # Without any topic, only a follow-up such as "Why so much pain?" can be about gout.
         return WITHOUT_TOPIC if len(terms) > 1 and not other_topics else None
 
     def _is_foreign(self, term: str, strengths: Features) -> bool:

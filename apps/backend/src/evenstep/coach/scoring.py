@@ -23,6 +23,7 @@ BACKGROUND_STRENGTH = 0.6
 ANSWER_TERM_STRENGTH = 0.25
 MIN_KEY_TERM_STRENGTH = 0.8
 MISMATCH_FACTOR = 0.96
+SUBJECT_ROLES = ("gout", "topic", "other_topic")
 # Editors write the most phrasings for the most common questions, so their count breaks near ties.
 PHRASING_COUNT_EXPONENT = 0.06
 
@@ -61,7 +62,7 @@ class EntryScorer:
         question_features = build_features(question_terms, self._vocabulary)
         vector = self._vectorizer.build_vector(background | question_features)
         term_weights = [vector[term] for term in terms]
-        gout_terms = {term for term in terms if self._vocabulary.get_role(term) == "gout"}
+        subject_terms = {term for term in terms if self._vocabulary.get_role(term) in SUBJECT_ROLES}
 
         scored_entries = []
         for index, entry_similarity in self._find_candidates(vector):
@@ -73,7 +74,7 @@ class EntryScorer:
                 fmean([profile.strengths.get(term, 0) for term in (*terms, *question_terms)]),
             ]
             mismatches = (profile.key_terms - vector.keys()) | (
-                gout_terms - profile.strengths.keys()
+                subject_terms - profile.strengths.keys()
             )
             prior = len(profile.phrasing_vectors) ** PHRASING_COUNT_EXPONENT
             score = fmean(measures) * prior * MISMATCH_FACTOR ** len(mismatches)
