@@ -6,13 +6,14 @@ from uuid import UUID
 
 from pydantic import (
     AfterValidator,
+    ConfigDict,
     Field,
     StrictBool,
     StrictFloat,
     StrictInt,
     ValidationInfo,
-    model_validator,
 )
+from pydantic.json_schema import JsonSchemaValue
 
 from evenstep.fields import (
     MAX_LIST_LENGTH,
@@ -75,20 +76,32 @@ PastOrPresentDate = Annotated[CalendarDate, AfterValidator(reject_future_date)]
 EndDate = Annotated[CalendarDate, AfterValidator(reject_end_before_start)]
 
 
-class UserData(ApiModel):
-    display_name: Text | None
+def require_all_properties(schema: JsonSchemaValue) -> None:
+    schema["required"] = list(schema["properties"])
+
+
+class RecordData(ApiModel):
+    """A push may omit a field that has a default, but a pull always has every field."""
+
+    model_config = ConfigDict(json_schema_extra=require_all_properties)
+
+
+class UserData(RecordData):
+    display_name: Text | None = None
     uric_unit: Literal["mgdl", "umol", "mmol"]
     weight_unit: Literal["kg", "lb"]
-    uric_goal: Annotated[StrictFloat, Field(ge=2, le=10)] | None = Field(description="In mg/dL.")
+    uric_goal: Annotated[StrictFloat, Field(ge=2, le=10)] | None = Field(
+        default=None, description="In mg/dL."
+    )
     message_time: str = Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")
-    message_enabled: StrictBool
+    message_enabled: StrictBool = True
     disclaimer_accepted_at: Timestamp
     created_at: Timestamp
 
 
-class FlareData(ApiModel):
+class FlareData(RecordData):
     start_date: PastOrPresentDate
-    end_date: EndDate | None
+    end_date: EndDate | None = None
     joints: list[Joint] = Field(min_length=1, max_length=MAX_LIST_LENGTH)
     severity: StrictInt = Field(ge=0, le=10)
     triggers: list[Text] = Field(max_length=MAX_LIST_LENGTH)
@@ -96,55 +109,52 @@ class FlareData(ApiModel):
     created_at: Timestamp
 
 
-class AttachmentData(ApiModel):
+class AttachmentData(RecordData):
     flare_id: UUID
     kind: Literal["photo", "audio"]
-    duration_sec: Annotated[StrictInt, Field(ge=0, le=MAX_AUDIO_DURATION_SECONDS)] | None
+    duration_sec: Annotated[StrictInt, Field(ge=0, le=MAX_AUDIO_DURATION_SECONDS)] | None = None
     taken_at: Timestamp
-    media_id: UUID | None = Field(description="Set by an upload. A pushed value is ignored.")
-
-    @model_validator(mode="before")
-    @classmethod
-    def allow_missing_media_id(cls, data: object) -> object:
-        return {"mediaId": None, **data} if isinstance(data, dict) else data
+    media_id: UUID | None = Field(
+        default=None, description="Set by an upload. A pushed value is ignored."
+    )
 
 
-class ReadingData(ApiModel):
+class ReadingData(RecordData):
     type: Literal["uric", "weight"]
     value: Annotated[StrictFloat, AfterValidator(require_reading_range)] = Field(
         description="In mg/dL or kg."
     )
     measured_at: Annotated[Timestamp, AfterValidator(reject_future_timestamp)]
-    note: Note | None
+    note: Note | None = None
 
 
-class AppointmentMedication(ApiModel):
+class AppointmentMedication(RecordData):
     name: NonEmptyText
-    rxcui: Text | None
+    rxcui: Text | None = None
 
 
-class AppointmentData(ApiModel):
+class AppointmentData(RecordData):
     date: Timestamp
     doctor_label: Text
     questions: list[Text] = Field(max_length=MAX_LIST_LENGTH)
     medications: list[AppointmentMedication] = Field(max_length=MAX_LIST_LENGTH)
-    notes: Note | None
+    notes: Note | None = None
 
 
-class TophiStatusData(ApiModel):
+class TophiStatusData(RecordData):
     status: Literal["none", "present", "reducing", "resolved"]
     recorded_at: PastOrPresentDate
-    note: Note | None
+    note: Note | None = None
 
 
-class LessonProgressData(ApiModel):
+class LessonProgressData(RecordData):
     completed_at: Timestamp
 
 
-class MedicationData(ApiModel):
+class MedicationData(RecordData):
     name: NonEmptyText
-    rxcui: Text | None
-    dose: Text | None
+    rxcui: Text | None = None
+    dose: Text | None = None
     start_date: CalendarDate
-    end_date: EndDate | None
-    note: Note | None
+    end_date: EndDate | None = None
+    note: Note | None = None
