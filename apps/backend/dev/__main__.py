@@ -1,6 +1,8 @@
 """The development entry point: `python -m dev prepare|api|worker`."""
 
 import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 import click
 from redis import Redis, RedisError
@@ -23,11 +25,10 @@ def require_redis(redis_url: str) -> None:
         ) from None
 
 
-def require_database(database_url: str, reset: bool = False) -> None:
+@contextmanager
+def report_database_errors() -> Iterator[None]:
     try:
-        if reset:
-            drop_database(database_url)
-        create_database_if_missing(database_url)
+        yield
     except DBAPIError as error:
         raise click.ClickException(
             "Cannot use PostgreSQL. Start it, or set DATABASE_URL"
@@ -40,6 +41,7 @@ def require_database(database_url: str, reset: bool = False) -> None:
 def cli(context: click.Context) -> None:
     context.obj = load_settings(DevSettings)
     require_redis(context.obj.redis_url)
+    context.with_resource(report_database_errors())
 
 
 @cli.command("prepare")
@@ -47,7 +49,9 @@ def cli(context: click.Context) -> None:
 @click.pass_obj
 def prepare_environment(settings: DevSettings, reset: bool) -> None:
     """Create the database if it is missing, migrate it and seed the content."""
-    require_database(settings.database_url, reset)
+    if reset:
+        drop_database(settings.database_url)
+    create_database_if_missing(settings.database_url)
     with create_app().app_context():
         prepare_database()
     if reset:
@@ -58,7 +62,7 @@ def prepare_environment(settings: DevSettings, reset: bool) -> None:
 @click.pass_obj
 def run_api(settings: DevSettings) -> None:
     """Serve HTTP and Socket.IO on every interface, so that a phone can connect."""
-    require_database(settings.database_url)
+    create_database_if_missing(settings.database_url)
     # Request lines would bury the sign-in codes.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     click.echo(f"API listening on http://localhost:{settings.port}")
@@ -69,7 +73,7 @@ def run_api(settings: DevSettings) -> None:
 @click.pass_obj
 def run_worker(settings: DevSettings) -> None:
     """Run a Celery worker and its scheduler."""
-    require_database(settings.database_url)
+    create_database_if_missing(settings.database_url)
     DATA_DIRECTORY.mkdir(exist_ok=True)
     schedule_path = DATA_DIRECTORY / "celerybeat-schedule"
     create_app().extensions["celery"].worker_main(

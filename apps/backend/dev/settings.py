@@ -1,5 +1,6 @@
 from pathlib import Path
 from typing import Self
+from urllib.parse import urlsplit
 
 from pydantic import Field, model_validator
 from sqlalchemy import make_url
@@ -7,12 +8,17 @@ from sqlalchemy import make_url
 from evenstep.settings import DatabaseUrl, RedisUrl, SecretKey, Settings
 
 DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
+DEFAULT_DATABASE_NAME = "evenstep_dev"
+REDIS_DATABASE_COUNT = 16
 
 
 class DevSettings(Settings):
-    """The production settings, with defaults for a development machine."""
+    """The production settings, with defaults for a development machine.
 
-    database_url: DatabaseUrl = "postgresql://localhost/evenstep_dev"
+    Tests and benchmarks set `database_name`, which isolates them from the development data.
+    """
+
+    database_url: DatabaseUrl = "postgresql://localhost"
     database_name: str | None = None
     redis_url: RedisUrl = "redis://localhost:6379/0"
     secret_key: SecretKey = "development-only-secret-key-0123456789"
@@ -20,10 +26,19 @@ class DevSettings(Settings):
     port: int = Field(default=5050, ge=1, le=65535)
 
     @model_validator(mode="after")
-    def apply_database_name(self) -> Self:
-        url = make_url(self.database_url).set(database=self.database_name)
-        self.database_url = url.render_as_string(hide_password=False)
+    def select_database(self) -> Self:
+        url = make_url(self.database_url)
+        name = self.database_name or url.database or DEFAULT_DATABASE_NAME
+        self.database_url = url.set(database=name).render_as_string(hide_password=False)
         if "media_directory" not in self.model_fields_set:
-            # Media clean-up removes files that its database does not know, so none are shared.
-            self.media_directory /= url.database or "default"
+            self.media_directory /= name
+        return self
+
+    @model_validator(mode="after")
+    def select_redis_database(self) -> Self:
+        """Use the Redis database after the development one if `database_name` is set."""
+        if self.database_name:
+            url = urlsplit(self.redis_url)
+            index = (int(url.path.strip("/") or 0) + 1) % REDIS_DATABASE_COUNT
+            self.redis_url = url._replace(path=f"/{index}").geturl()
         return self

@@ -17,6 +17,7 @@ from evenstep.auth.models import SignInCode
 from evenstep.auth.sessions import create_session_token, verify_session_token
 from evenstep.database import db
 from evenstep.limiter import limiter
+from evenstep.media.models import MediaFile
 from tests.support.clients import Device, IsolatedClient
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50)
@@ -27,7 +28,6 @@ hypothesis_settings.load_profile("seeded")
 def settings(tmp_path_factory):
     return DevSettings(
         database_name=os.environ.get("TEST_DATABASE_NAME", "evenstep_test"),
-        redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379/1"),
         media_directory=tmp_path_factory.mktemp("media"),
         trusted_proxy_count=0,
     )
@@ -59,7 +59,7 @@ def app_context(app, settings):
     with app.app_context():
         yield
     with app.app_context():
-        for model in (User, DeletedUser, SignInCode):
+        for model in (User, DeletedUser, SignInCode, MediaFile):
             db.session.execute(delete(model))
         db.session.commit()
     limiter.reset()
@@ -77,13 +77,13 @@ def client(app):
 def create_device(app):
     """Return a function that signs in to the account of `email`, or to a new account."""
 
-    def create(email=None):
+    def sign_in_device(email=None):
         email = email or f"{uuid4().hex}@example.com"
         with app.app_context():
             token = create_session_token(get_or_create_user_id(email))
             return Device(app, email=email, token=token, session=verify_session_token(token))
 
-    return create
+    return sign_in_device
 
 
 @pytest.fixture
