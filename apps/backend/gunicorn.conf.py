@@ -1,6 +1,7 @@
 """Gunicorn reads this file from the working directory. Command-line options override it."""
 
 import gc
+import logging
 
 from evenstep.sync.socket_limit import MAX_SOCKETS_PER_PROCESS
 
@@ -20,3 +21,14 @@ control_socket_disable = True
 def post_worker_init(_worker: object) -> None:
     """Exclude the loaded modules from garbage collection, whose full passes pause requests."""
     gc.freeze()
+
+
+def redact_request(record: logging.LogRecord) -> bool:
+    """Truncate the messages that quote a URL or a header, which can hold a search or a token."""
+    for prefix in ("Invalid request", "Error handling request"):
+        if str(record.msg).startswith(prefix):
+            record.msg, record.args = prefix, ()
+    return True
+
+
+logging.getLogger("gunicorn.error").addFilter(redact_request)

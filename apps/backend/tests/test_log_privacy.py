@@ -1,10 +1,13 @@
 import logging
+import socket
 from smtplib import SMTPRecipientsRefused
 from unittest.mock import Mock
+from urllib.parse import urlsplit
 
 import pytest
 from sqlalchemy import Integer, cast, literal, select
 
+from dev.production_server import run_production_server
 from evenstep.database import db
 from tests.support.changes import build_change
 from tests.support.sign_in import EMAIL, receive_code, request_code, submit_code
@@ -76,3 +79,16 @@ def test_database_error_in_task_logs_no_value(app, caplog):
 
     assert "InvalidTextRepresentation" in caplog.text
     assert PRIVATE_TEXT not in caplog.text
+
+
+def test_malformed_request_line_logs_no_search_term(settings, capfd):
+    with (
+        run_production_server(settings, "--workers=1") as server,
+        socket.create_connection(("127.0.0.1", urlsplit(server.url).port), 20) as connection,
+    ):
+        connection.sendall(f"GET /drugs?q= {PRIVATE_TEXT} HTTP/1.1\r\n\r\n".encode())
+        connection.recv(1)
+
+    log = capfd.readouterr().err
+    assert "Invalid request" in log
+    assert PRIVATE_TEXT not in log
