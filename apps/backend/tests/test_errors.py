@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.clients import get_error
+
 
 @pytest.mark.parametrize(
     "body",
@@ -9,20 +11,20 @@ import pytest
 def test_malformed_json_is_bad_request(device, body):
     response = device.post("/sync", data=body, content_type="application/json")
 
-    assert (response.status_code, response.json["code"]) == (400, "invalid_json")
+    assert get_error(response) == (400, "invalid_json")
 
 
 @pytest.mark.parametrize("body", ["null", "[1]", '"text"', '{"changes": {}}'])
 def test_json_of_wrong_shape_fails_validation(device, body):
     response = device.post("/sync", data=body, content_type="application/json")
 
-    assert (response.status_code, response.json["code"]) == (422, "validation_failed")
+    assert get_error(response) == (422, "validation_failed")
 
 
 def test_form_body_on_json_route_is_unsupported(client):
     response = client.post("/auth/codes", data={"email": "sam@example.com"})
 
-    assert (response.status_code, response.json["code"]) == (415, "unsupported_media_type")
+    assert get_error(response) == (415, "unsupported_media_type")
 
 
 def test_body_at_4_mb_is_accepted(device):

@@ -4,7 +4,7 @@ from pathlib import Path
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Double, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Double, MetaData, Text, func, make_url, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -34,6 +34,11 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
+
+
+def acquire_advisory_lock(key: str) -> None:
+    """Lock `key` until the transaction ends. Unlike a row lock, it needs no existing row."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
 def parse_database_url(database_url: str) -> URL:

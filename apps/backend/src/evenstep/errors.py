@@ -35,8 +35,11 @@ class ApiError(Exception):
 
 class InvalidInputError(ApiError):
     def __init__(self, field_errors: dict[str, str]) -> None:
-        message = "; ".join(f"{field}: {reason}" for field, reason in field_errors.items())
-        super().__init__(422, "validation_failed", message, field_errors)
+        super().__init__(422, "validation_failed", format_field_errors(field_errors), field_errors)
+
+
+def format_field_errors(field_errors: dict[str, str]) -> str:
+    return "; ".join(f"{field}: {reason}" for field, reason in field_errors.items())
 
 
 def collect_field_errors(error: ValidationError) -> dict[str, str]:

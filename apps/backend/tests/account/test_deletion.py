@@ -1,5 +1,6 @@
 from evenstep.media.tasks import remove_deleted_media
 from tests.support.changes import build_change
+from tests.support.clients import get_error
 from tests.support.operations import PopulatedAccount, dump_database, dump_files
 from tests.support.sign_in import sign_in
 
@@ -35,7 +36,7 @@ def test_other_device_learns_of_deletion(device, create_device):
 
     response = second_device.post("/sync", json={"changes": [build_change("flare")]})
 
-    assert (response.status_code, response.json["code"]) == (401, "account_deleted")
+    assert get_error(response) == (401, "account_deleted")
 
 
 def test_sign_in_after_deletion_creates_empty_account_with_new_id(client, device):

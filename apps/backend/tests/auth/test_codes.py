@@ -8,6 +8,7 @@ from evenstep.account.models import User
 from evenstep.auth.models import SignInCode
 from evenstep.auth.tasks import delete_expired_credentials
 from evenstep.database import db
+from tests.support.clients import get_error
 from tests.support.concurrency import run_concurrently
 from tests.support.sign_in import (
     EMAIL,
@@ -92,7 +93,7 @@ def test_code_is_stored_as_bcrypt_hash(client):
 def test_wrong_code_is_unauthorized(client):
     response = submit_code(client, get_wrong_code(receive_code(client)))
 
-    assert (response.status_code, response.json["code"]) == (401, "invalid_code")
+    assert get_error(response) == (401, "invalid_code")
 
 
 def test_code_is_bound_to_its_address(client):

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from evenstep.auth.models import UserSession
 from evenstep.auth.tasks import delete_expired_credentials
 from evenstep.database import db
+from tests.support.clients import get_error
 
 
 @pytest.fixture
@@ -18,7 +19,7 @@ def advance_days(time_machine):
 def test_malformed_authorization_is_unauthorized(client, header):
     response = client.get("/account", headers={"Authorization": header})
 
-    assert (response.status_code, response.json["code"]) == (401, "unauthorized")
+    assert get_error(response) == (401, "unauthorized")
 
 
 @pytest.mark.parametrize(

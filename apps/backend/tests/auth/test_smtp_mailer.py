@@ -10,6 +10,7 @@ from aiosmtpd.handlers import Message
 from aiosmtpd.smtp import AuthResult
 
 from evenstep.auth.mailer import MailSettings, SmtpMailer
+from tests.support.clients import get_error
 from tests.support.sign_in import EMAIL, receive_code, request_code, submit_code
 
 TRUSTED_AUTHORITY = trustme.CA()
@@ -50,7 +51,7 @@ def build_tls_options(use_ssl=False, authority=TRUSTED_AUTHORITY, hostname="127.
 def start_smtp_server(services, monkeypatch):
     """Return a function that points the app at a new SMTP server and returns its messages."""
 
-    def start(server_options, **mail_settings):
+    def start_server(server_options, **mail_settings):
         handler, port = RecordingHandler(), find_free_port()
         controller = Controller(handler, "127.0.0.1", port, **server_options)
         controller.start()
@@ -60,7 +61,7 @@ def start_smtp_server(services, monkeypatch):
 
     with ExitStack() as stack, TRUSTED_AUTHORITY.cert_pem.tempfile() as certificate_path:
         monkeypatch.setenv("SSL_CERT_FILE", certificate_path)
-        yield start
+        yield start_server
 
 
 @both_tls_modes
@@ -119,7 +120,7 @@ def test_smtp_outage_is_reported(client, services):
 
     response = request_code(client)
 
-    assert (response.status_code, response.json["code"]) == (503, "mail_unavailable")
+    assert get_error(response) == (503, "mail_unavailable")
 
 
 def test_smtp_outage_leaves_previous_code_valid(client, services):

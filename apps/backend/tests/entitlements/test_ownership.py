@@ -6,6 +6,7 @@ import pytest
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from evenstep.database import db
 from evenstep.entitlements.verifier import Store
+from tests.support.clients import get_error
 from tests.support.premium import build_fake_receipt, get_premium_status, post_receipt
 
 
@@ -22,7 +23,7 @@ def test_subscription_cannot_unlock_a_second_account(device, create_device):
 
     response = post_receipt(other_device, build_fake_receipt())
 
-    assert (response.status_code, response.json["code"]) == (409, "subscription_in_use")
+    assert get_error(response) == (409, "subscription_in_use")
     assert (get_premium_status(device), get_premium_status(other_device)) == ("active", "none")
 
 

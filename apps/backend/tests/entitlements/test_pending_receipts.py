@@ -7,6 +7,7 @@ from evenstep.database import db
 from evenstep.entitlements.models import PendingReceipt
 from evenstep.entitlements.tasks import dispatch_store_checks
 from tests.entitlements.store_stubs import PURCHASE_TOKEN
+from tests.support.clients import get_error
 from tests.support.premium import get_premium_status, post_receipt
 
 
@@ -22,7 +23,7 @@ def count_pending_receipts():
 
 
 def test_outage_is_reported_and_grants_nothing(device, outage_response):
-    assert (outage_response.status_code, outage_response.json["code"]) == (503, "store_unavailable")
+    assert get_error(outage_response) == (503, "store_unavailable")
     assert get_premium_status(device) == "none"
 
 

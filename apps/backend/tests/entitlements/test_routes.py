@@ -7,6 +7,7 @@ from dev.production_server import build_environment
 from evenstep.entitlements.access import has_premium_access
 from evenstep.services import create_production_services
 from tests.entitlements.store_stubs import EXPIRES_AT, PRODUCT_ID, PURCHASE_TOKEN
+from tests.support.clients import get_error
 from tests.support.premium import (
     build_fake_receipt,
     get_premium_status,
@@ -99,7 +100,7 @@ def test_expiry_stays_in_the_future_while_a_renewal_is_unconfirmed(device, app_s
 def test_real_verifier_refuses_a_fake_receipt(device, source):
     response = post_receipt(device, build_fake_receipt(), source)
 
-    assert (response.status_code, response.json["code"]) == (422, "receipt_invalid")
+    assert get_error(response) == (422, "receipt_invalid")
     assert get_premium_status(device) == "none"
 
 
@@ -110,7 +111,7 @@ def test_production_without_store_settings_names_the_store(app, device, settings
 
     response = post_receipt(device, build_fake_receipt(), "playstore")
 
-    assert (response.status_code, response.json["code"]) == (503, "store_not_configured")
+    assert get_error(response) == (503, "store_not_configured")
     assert "playstore" in response.json["message"]
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.media.uploads import post_file, push_attachment
+from tests.support.media import post_file, push_attachment
 from tests.support.premium import grant_premium
 
 

@@ -2,18 +2,18 @@ from uuid import uuid4
 
 import pytest
 
-from tests.media.uploads import (
+from tests.support.changes import build_deletion
+from tests.support.clients import get_error
+from tests.support.media import (
     JPEG,
     M4A,
     MP4,
     PNG,
     WEBM,
-    get_error,
     get_file,
     post_file,
     push_attachment,
 )
-from tests.support.changes import build_deletion
 
 
 @pytest.mark.parametrize(

@@ -2,7 +2,8 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.media.uploads import JPEG, get_error, get_file, post_file, push_attachment
+from tests.support.clients import get_error
+from tests.support.media import JPEG, get_file, post_file, push_attachment
 from tests.support.premium import grant_premium
 
 

@@ -6,9 +6,9 @@ import pytest
 
 from dev.production_server import run_production_server
 from evenstep.media.tasks import remove_deleted_media
-from tests.media.uploads import JPEG
 from tests.support.changes import build_deletion
 from tests.support.live_server import create_http_client
+from tests.support.media import JPEG
 
 
 @pytest.fixture(scope="module")

@@ -6,8 +6,8 @@ from sqlalchemy import select
 from evenstep.database import db
 from evenstep.media.models import MediaFile
 from evenstep.media.tasks import remove_deleted_media
-from tests.media.uploads import JPEG, get_file, post_file, push_attachment
 from tests.support.changes import build_change, build_deletion
+from tests.support.media import JPEG, get_file, post_file, push_attachment
 
 
 def test_file_of_a_deleted_attachment_is_removed(device, attachment, media_id, list_stored_files):

@@ -9,8 +9,8 @@ from werkzeug.datastructures import FileStorage
 from werkzeug.test import encode_multipart
 
 from evenstep.database import db
-from tests.media.uploads import JPEG, PNG, get_file, post_file, push_attachment
 from tests.support.changes import build_edit
+from tests.support.media import JPEG, PNG, get_file, post_file, push_attachment
 from tests.support.premium import grant_premium
 
 

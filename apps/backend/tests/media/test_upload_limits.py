@@ -3,8 +3,9 @@ from io import BytesIO
 
 import pytest
 
-from tests.media.uploads import JPEG, M4A, get_error, post_file, push_attachment
 from tests.support.changes import build_change, build_deletion
+from tests.support.clients import get_error
+from tests.support.media import JPEG, M4A, post_file, push_attachment
 
 FILE_LIMIT_BYTES = 15 * 1024 * 1024
 

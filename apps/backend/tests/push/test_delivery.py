@@ -7,8 +7,8 @@ from evenstep.database import db
 from evenstep.push.models import PushToken
 from evenstep.push.sender import PushOutcome
 from evenstep.push.tasks import send_daily_notifications
-from tests.push.registrations import DUE_AT, TOKEN, register_token
 from tests.support.changes import build_change
+from tests.support.push import DUE_AT, TOKEN, register_token
 
 
 @pytest.fixture(autouse=True)

@@ -4,7 +4,7 @@ import pytest
 
 from evenstep.push.registration import save_registration
 from evenstep.push.schemas import PushTokenRequest
-from tests.push.registrations import DUE_AT, REGISTRATION, TOKEN, register_token
+from tests.support.push import DUE_AT, REGISTRATION, TOKEN, register_token
 
 
 def test_new_token_replaces_the_sessions_previous_token(device, run_job_at):

@@ -3,8 +3,8 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from tests.push.registrations import TOKEN, register_token
 from tests.support.changes import LATER, build_change
+from tests.support.push import TOKEN, register_token
 
 
 def update_profile(device, **data):

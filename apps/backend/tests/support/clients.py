@@ -30,3 +30,7 @@ class Device(IsolatedClient):
         response = self.get("/sync", query_string={"since": since})
         assert response.status_code == 200, response.text
         return response.json
+
+
+def get_error(response):
+    return response.status_code, response.json["code"]

@@ -6,9 +6,10 @@ from sqlalchemy import inspect, text
 
 from evenstep.database import db
 from evenstep.openapi import build_document
-from tests.media.uploads import JPEG, post_file, push_attachment
 from tests.support.changes import build_change_of_each_type, build_deletion, build_edit
+from tests.support.media import JPEG, post_file, push_attachment
 from tests.support.premium import build_fake_receipt, grant_premium
+from tests.support.push import REGISTRATION, register_token
 from tests.support.sign_in import request_code
 
 DEFINITIONS = {
@@ -20,7 +21,6 @@ PUBLIC_OPERATIONS = {"GET /health", "POST /auth/codes", "POST /auth/sessions"}
 PRIVATE_OPERATIONS = sorted(DEFINITIONS.keys() - PUBLIC_OPERATIONS)
 
 PRIVATE_QUESTION = "What is gout? I got it at the wedding."
-PUSH_REGISTRATION = {"platform": "ios", "timeZone": "UTC", "lastScheduledDate": "2027-03-01"}
 
 
 class PopulatedAccount:
@@ -34,7 +34,7 @@ class PopulatedAccount:
         self.attachment = push_attachment(device)
         self.media_id = post_file(device, self.attachment).json["mediaId"]
         device.post("/coach", json={"question": PRIVATE_QUESTION, "requestId": "request-1"})
-        device.post("/push-token", json=PUSH_REGISTRATION | {"token": "private-push-token"})
+        register_token(device, token="private-push-token")
         request_code(device, device.email)
         self.private_values = [
             str(device.user_id),
@@ -58,7 +58,7 @@ class PopulatedAccount:
             "POST /media": {"data": upload},
             "POST /coach": {"json": {"question": "What is a flare?", "requestId": "request-1"}},
             "POST /entitlements/verify": {"json": {"source": "appstore", "receipt": receipt}},
-            "POST /push-token": {"json": PUSH_REGISTRATION | {"token": "other-push-token"}},
+            "POST /push-token": {"json": REGISTRATION | {"token": "other-push-token"}},
         }
         # A new operation with a body fails here until it has an entry above.
         body = bodies[operation] if "requestBody" in DEFINITIONS[operation] else {}

@@ -8,6 +8,7 @@ from tests.support.changes import (
     build_deletion,
     build_edit,
 )
+from tests.support.clients import get_error
 
 
 def test_second_device_pulls_each_record_type_as_pushed(device, create_device):
@@ -85,7 +86,7 @@ def test_page_emptied_by_later_edits_still_advances(device, stored_changes):
 def test_unknown_cursor_has_expired(device, cursor):
     response = device.get("/sync", query_string={"since": cursor})
 
-    assert (response.status_code, response.json["code"]) == (409, "cursor_expired")
+    assert get_error(response) == (409, "cursor_expired")
 
 
 def test_cursor_of_another_user_has_expired(device, create_device):

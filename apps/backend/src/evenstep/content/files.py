@@ -21,7 +21,7 @@ from evenstep.content import file_schemas as schemas
 from evenstep.content.models import CarePlanItem, Chapter, Lesson, MotivationMessage
 from evenstep.database import Base
 from evenstep.drugs.models import DrugName
-from evenstep.errors import collect_field_errors
+from evenstep.errors import collect_field_errors, format_field_errors
 
 CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
 
@@ -76,8 +76,7 @@ def validate_record(record: Row, source: ContentSource, keys_by_table: dict[str,
     try:
         row = source.schema.model_validate(record).model_dump(by_alias=False)
     except ValidationError as error:
-        reasons = [f"{field}: {reason}" for field, reason in collect_field_errors(error).items()]
-        raise ValueError("; ".join(reasons)) from error
+        raise ValueError(format_field_errors(collect_field_errors(error))) from error
     if row[source.key_field].lower() in keys_by_table[source.model.__tablename__]:
         raise ValueError(f"{source.key_field}: {row[source.key_field]!r} is used twice")
     for foreign_key in source.model.__table__.foreign_keys:

@@ -3,10 +3,10 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 
 from evenstep.account.service import lock_user
-from evenstep.database import db
+from evenstep.database import acquire_advisory_lock, db
 from evenstep.entitlements.lifecycle import apply_replacement, apply_state
 from evenstep.entitlements.models import Subscription
 from evenstep.entitlements.verifier import Store, SubscriptionState
@@ -49,9 +49,9 @@ def claim_subscription(user_id: UUID, source: Store, state: SubscriptionState) -
 
 
 def _lock_store_ids(state: SubscriptionState) -> None:
-    """Serialize claims on one purchase. The locks are advisory because no row may exist yet."""
+    """Serialize claims on one purchase. The fixed lock order prevents a deadlock."""
     for store_id in sorted(filter(None, [state.subscription_id, state.replaced_subscription_id])):
-        db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(store_id, 0))))
+        acquire_advisory_lock(store_id)
 
 
 def _is_replaced(source: Store, store_id: str) -> bool:

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from evenstep.auth.models import UserSession
-from evenstep.database import db
+from evenstep.database import acquire_advisory_lock, db
 from evenstep.push.models import PushToken
 from evenstep.push.schemas import PushTokenRequest
 
@@ -14,8 +14,7 @@ def save_registration(session_id: UUID, registration: PushTokenRequest) -> None:
     # Without this lock, a concurrent sign-out would make the insert violate its foreign key.
     if db.session.get(UserSession, session_id, with_for_update={"read": True}) is None:
         return
-    token_hash = func.hashtextextended(registration.token, 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(token_hash)))
+    acquire_advisory_lock(registration.token)
     # A device that signed out offline still has its token under the previous session.
     db.session.execute(
         delete(PushToken).where(

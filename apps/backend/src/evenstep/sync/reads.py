@@ -1,20 +1,12 @@
-"""Reads stored records as `SyncChange` JSON.
+"""Reads stored records as `SyncChange` JSON."""
 
-PostgreSQL concatenates the JSON of each row, which is faster than `row_to_json` and several
-times faster than a pydantic model. Text columns are always escaped by `to_json`.
-"""
-
-import json
 from collections.abc import Sequence
 from functools import cache
-from itertools import groupby
 from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
 from pydantic import TypeAdapter
-from pydantic.alias_generators import to_camel
-from sqlalchemy.orm import QueryableAttribute
 
 from evenstep.account.errors import AccountDeletedError
 from evenstep.account.models import User
@@ -22,49 +14,9 @@ from evenstep.database import db
 from evenstep.sync.models import SyncedRecord, Tombstone
 from evenstep.sync.record_types import RECORD_TYPES, RecordType
 from evenstep.sync.schemas import Change, RecordKey, SyncChange
-
-# The format of JavaScript's toISOString. Connections use the UTC time zone.
-TIMESTAMP_FORMAT = sa.literal('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-
-Fragment = str | sa.SQLColumnExpression[Any]
+from evenstep.sync.sql_json import concatenate_fragments, encode_json
 
 change_adapter: TypeAdapter[SyncChange] = TypeAdapter(SyncChange)
-
-
-def encode_column(column: QueryableAttribute[Any]) -> list[Fragment]:
-    if column.nullable:
-        return [sa.func.coalesce(sa.func.to_json(column), sa.text("'null'"))]
-    if isinstance(column.type, sa.DateTime):
-        return ['"', sa.func.to_char(column, TIMESTAMP_FORMAT), '"']
-    if isinstance(column.type, sa.Uuid):
-        return ['"', column, '"']
-    if isinstance(column.type, sa.Integer | sa.Float):
-        return [column]
-    return [sa.func.to_json(column)]
-
-
-def encode_json(value: object) -> list[Fragment]:
-    """Return the fragments of the JSON for a column, a constant, or a dict of them."""
-    if isinstance(value, QueryableAttribute):
-        return encode_column(value)
-    if not isinstance(value, dict):
-        return [json.dumps(value)]
-    fragments: list[Fragment] = []
-    for name, member in value.items():
-        fragments += ["," if fragments else "{", f'"{to_camel(name)}":', *encode_json(member)]
-    return [*fragments, "}"]
-
-
-def concatenate_fragments(fragments: list[Fragment]) -> sa.ColumnElement[str]:
-    """Inline each run of constant text as one literal. The constants never hold user input."""
-    arguments: list[Fragment] = []
-    for is_constant, run in groupby(fragments, lambda fragment: isinstance(fragment, str)):
-        if is_constant:
-            constant = "".join(map(str, run))
-            arguments.append(sa.literal_column(f"'{constant}'"))
-        else:
-            arguments.extend(run)
-    return sa.func.concat(*arguments)
 
 
 def select_changes(model: type[SyncedRecord], **fields: Any) -> sa.Select[int, str]:

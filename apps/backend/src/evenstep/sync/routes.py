@@ -1,15 +1,15 @@
-import click
 from flask import Blueprint, Response
 
 from evenstep.api import declare_operation
 from evenstep.auth.authentication import get_current_session, get_current_user_id
 from evenstep.errors import ErrorResponse
+from evenstep.sync.commands import reset_epoch
 from evenstep.sync.pull import build_pull_json
 from evenstep.sync.push import process_push
 from evenstep.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
-from evenstep.sync.versions import reset_epochs
 
 blueprint = Blueprint("sync", __name__)
+blueprint.cli.add_command(reset_epoch)
 
 
 @blueprint.post("/sync")
@@ -25,9 +25,3 @@ def pull_changes(query: PullQuery) -> Response:
     """Return one page of the changes after a cursor."""
     body = build_pull_json(get_current_session(), query.since)
     return Response(body, mimetype="application/json")
-
-
-@blueprint.cli.command("reset-epoch")
-def reset_epoch() -> None:
-    """Make every device upload and download its records again. Run it after a restore."""
-    click.echo(f"Reset the sync epoch of {reset_epochs()} accounts.")

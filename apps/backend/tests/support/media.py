@@ -1,4 +1,4 @@
-"""Sample files, and the requests that the media tests share."""
+"""Sample files, and the requests that upload and download them."""
 
 from io import BytesIO
 
@@ -25,7 +25,3 @@ def post_file(device, attachment, content=JPEG, file_name="photo.jpg"):
 
 def get_file(device, media_id, **headers):
     return device.get(f"/media/{media_id}", headers=headers, buffered=True)
-
-
-def get_error(response):
-    return response.status_code, response.json["code"]
