@@ -18,6 +18,8 @@
     - so confused about what I can and can't eat
     - what does a sensible gout diet look like
     - is gout related to diet
+    - what is in a healthy diet for gout
+    - I know what I can't eat, so what can I eat
   keywords:
     - what to eat
     - diet
@@ -168,6 +170,9 @@
     - if I have a steak, how long before my uric acid rises
     - how quickly would I feel the effects of a high purine meal
     - could last night's beers have caused this pain
+    - how soon does beer show up in my uric acid level
+    - do purines act within hours of a meal
+    - how long until the purines from a meal leave the body
   keywords:
     - how soon
     - after eating
@@ -994,6 +999,8 @@
     - allopurinol and alcohol
     - will a few beers stop allopurinol from working
     - is it safe to drink on allo
+    - once allo has lowered my uric acid, can I have a few beers
+    - can I have beer on 300 mg of allopurinol a day
   keywords:
     - allopurinol
     - alcohol
@@ -1169,6 +1176,7 @@
     - does cherry juice help the pain or prevent attacks
     - are cherry pills or jam as good as the juice
     - which kind of cherry is best
+    - is a glass of cherry juice a day enough
   keywords:
     - cherries
     - cherry juice
@@ -1511,6 +1519,7 @@
     - mayonnaise or mustard and gout
     - margarine and uric acid
     - is quorn or gelatin ok with gout
+    - is yeast or quorn high in purines
   keywords:
     - yeast
     - olive oil

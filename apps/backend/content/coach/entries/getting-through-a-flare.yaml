@@ -87,6 +87,10 @@
     - how long does a mild attack last
     - how can I tell that a flare is getting better
     - signs that an attack is healing
+    - how long should I expect gout in the knee to last
+    - early signs that a flare is ending
+    - is my gout improving
+    - how long before I am pain free after a first attack
   keywords:
     - how long flare
     - flare last
@@ -220,6 +224,7 @@
     - why is my gout not getting better
     - persistent attack in my foot
     - can an attack last a year
+    - stuck in bed for weeks with this flare
   keywords:
     - lasted weeks
     - won’t go away
@@ -260,6 +265,8 @@
     - constant mild pain since my attack
     - my toe is still bigger than the other one after gout
     - persistent pain after a flare
+    - will my foot ever feel normal again after these attacks
+    - long term pain in my knee or ankle after a flare
   keywords:
     - lingering
     - still sore
@@ -291,6 +298,7 @@
     - can it move from one foot to the other
     - can gout cause pain in all my joints
     - gout keeps moving around
+    - is it normal for gout to spread
   keywords:
     - multiple joints
     - both feet
@@ -319,6 +327,7 @@
     - how long between the first and second attack
     - can gout be a one off
     - does gout come back in the same joint
+    - why does gout come back
   keywords:
     - how often flares
     - another attack
@@ -392,6 +401,7 @@
     - can gout become constant
     - doctor says my gout is chronic
     - I have gout pain every day
+    - can gout cause a constant nagging ache without full attacks
   keywords:
     - chronic gout
     - chronic gouty arthritis
@@ -717,6 +727,7 @@
     - can allopurinol treat a flare
     - does allopurinol give pain relief
     - will allo help the pain and swelling I have now
+    - will a 300 mg allopurinol tablet ease the pain
   keywords:
     - extra allopurinol
     - more allopurinol
@@ -771,6 +782,7 @@
     - the medicine only helps for a few hours
     - naproxen eases it but the flare won't go away
     - colchicine and allopurinol aren't working on this attack
+    - what is stronger than ibuprofen for gout
   keywords:
     - not helping
     - no better
@@ -1187,6 +1199,7 @@
     - can an injury cause gout
     - hurt my foot and a few days later got gout in it
     - does gout go to previously injured joints
+    - does gout settle in old injuries
   keywords:
     - injury trigger
     - stubbed
@@ -1214,6 +1227,7 @@
     - why did I get gout when I was ill in the hospital
     - can a cold raise uric acid
     - gout and the common cold
+    - can a fever trigger an attack
   keywords:
     - illness trigger
     - after flu
@@ -1304,6 +1318,7 @@
     - are triggers different for everyone
     - how do I figure out my trigger foods
     - I changed nothing and still got an attack, why
+    - can you trace an attack to one food
   keywords:
     - find my triggers
     - no reason
@@ -1417,6 +1432,7 @@
     - how do crystals damage a joint over the years
     - can gout cause arthritis later
     - what if tophi go untreated
+    - will gout leave me with permanent damage and pain
   keywords:
     - joint damage
     - permanent
@@ -1447,6 +1463,9 @@
     - my gout keeps coming back
     - non stop attacks
     - my gout has been getting worse over the years
+    - attack started to settle and then came back within days
+    - why does the gout pain keep returning
+    - flares every other week
   keywords:
     - more frequent
     - keep getting flares
@@ -1472,6 +1491,8 @@
     - which gout medicine has the fewest side effects
     - safest medicine for gout
     - what are the side effects of my tablets
+    - do medicines that lower uric acid have serious side effects
+    - could my gout medication be causing this symptom
   keywords:
     - gout medicine side effects
     - medicine risks

@@ -67,6 +67,8 @@
     - do I have to start medicine with a uric acid of 8
     - I was handed a prescription for allopurinol, do I need it
     - should I be on something to lower my uric acid
+    - had my second attack and the doctor wants me on allopurinol
+    - at what stage is allopurinol indicated
   keywords:
     - need daily medicine
     - should I go on allopurinol
@@ -118,6 +120,7 @@
     - can i skip the daily pill and treat attacks only
     - I get one attack a year, is a daily tablet overkill
     - is it ok to just use naproxen or colchicine when it flares
+    - my gout is mild and infrequent, would allopurinol benefit me
   keywords:
     - rare flares
     - once a year
@@ -231,6 +234,8 @@
     - what level is recommended for people with gout
     - is 6 low enough to dissolve crystals
     - what is the best uric acid level for someone with gout
+    - what level do I need for crystals to start dissolving
+    - how far should uric acid be lowered
   keywords:
     - goal
     - target level
@@ -362,6 +367,8 @@
     - gout persists although my uric acid is now low
     - I expected the flares to stop with my level under 300
     - why do my joints still hurt now that uric acid is down
+    - can food still trigger a flare when my uric acid is low
+    - pain has come back although my uric acid is low
   keywords:
     - flare at goal
     - levels good still flaring
@@ -447,6 +454,9 @@
     - does uloric make gout worse at first
     - flare after switching from allopurinol to febuxostat
     - mild attacks since I started allo
+    - could my recent increase in allopurinol have caused this attack
+    - an attack two or three months into allopurinol
+    - does 100 mg of allopurinol cause flares
   keywords:
     - flare after starting
     - allopurinol worse
@@ -479,6 +489,7 @@
     - how long does the pain go on while the crystals dissolve
     - how many attacks should I expect while my uric acid comes down
     - do flares get milder and shorter on allopurinol
+    - are flares less severe once you're on uric acid medicine
   keywords:
     - when flares stop
     - first year
@@ -540,6 +551,9 @@
     - should I begin allo while I still have some pain
     - I started allopurinol in the middle of an attack, was that a mistake
     - what is the right time to start allo
+    - is now a good time to begin allo
+    - can I start allopurinol while still taking indomethacin for a flare
+    - should I delay starting allopurinol
   keywords:
     - start during flare
     - when to start allopurinol
@@ -592,6 +606,7 @@
     - should I take colchicine when my allopurinol dose goes up
     - should I add colchicine to my allo
     - why both febuxostat and colchicine
+    - does colchicine alongside allopurinol lower the risk of a flare
   keywords:
     - colchicine and allopurinol together
     - colchicine with febuxostat
@@ -647,6 +662,7 @@
     - when can I stop the colchicine that I take with allopurinol
     - been on allo and colchicine for 6 months, can I drop the colchicine
     - I flare whenever I try to stop daily colchicine
+    - do I stay on colchicine until my uric acid is down
   keywords:
     - daily colchicine
     - long-term colchicine
@@ -670,6 +686,7 @@
     - daily colcrys didnt stop this flare
     - flaring despite colchicine cover
     - I take colchicine daily and still get attacks
+    - constant pain despite daily colchicine
   keywords:
     - breakthrough flare
     - flare on daily colchicine
@@ -762,6 +779,8 @@
     - uric acid is now 4 after three months of febuxostat, do I continue
     - why take medicine when I have no pain
     - my level has come down to normal on zyloric, should I carry on
+    - can I use allopurinol to get my level down and then stop and rely on diet
+    - if my uric acid is lowered, can I ever come off the drug
   keywords:
     - stop allopurinol
     - quit
@@ -840,6 +859,7 @@
     - lowering my dose of allopurinol
     - my level is good now, should I stay on the same dose
     - can I take febuxostat on alternate days
+    - can I cut febuxostat down from 80 mg to 40 mg
   keywords:
     - reduce dose
     - cut in half
@@ -927,6 +947,7 @@
     - how do I get back on allo
     - I quit my tablets and the gout returned, should I restart
     - just started allo again
+    - trying allo again, do I start from 100 mg or go back to my old dose
   keywords:
     - restart
     - start again

@@ -97,6 +97,7 @@
     - is indomethacin stronger than naproxen
     - strongest anti inflammatory for an attack
     - best nsaid
+    - should I take indomethacin or ibuprofen
   keywords:
     - best NSAID
     - ibuprofen or naproxen
@@ -177,6 +178,9 @@
     - dangers of nsaids
     - indomethacin makes me dizzy and gives me headaches
     - is it safe to take naproxen long term for gout
+    - is indomethacin safe
+    - are anti-inflammatories safe for older people
+    - is indomethacin risky at my age
   keywords:
     - NSAID side effects
     - naproxen side effects
@@ -409,6 +413,8 @@
     - what to expect when taking colchicine
     - colchicine uses
     - does colchicine reduce swelling
+    - should I ask my doctor for colchicine
+    - should I take colchicine
   keywords:
     - colchicine
     - Colcrys
@@ -472,6 +478,7 @@
     - what is the most colchicine I can take
     - confused about how many colchicine to take
     - do I take two colchicine and then one more
+    - doctor prescribed colchicine for gout, how do I take it
   keywords:
     - colchicine dose
     - how many colchicine
@@ -495,6 +502,7 @@
     - how long between courses of colchicine
     - when can I have another course of colchicine
     - why is it so important not to exceed the colchicine dose
+    - how soon can I restart colchicine after a course
   keywords:
     - extra colchicine
     - more colchicine
@@ -1121,6 +1129,8 @@
     - how to store allopurinol
     - shelf life of indomethacin
     - do my tablets need to go in the fridge
+    - how long can colchicine be stored
+    - safe way to store spare colchicine pills
   keywords:
     - store
     - storage
@@ -1144,6 +1154,7 @@
     - do I need to finish the course of colchicine
     - how many days in a row can I take colchicine
     - why is colchicine only given for a few days
+    - attack is over, should I stop the colchicine now
   keywords:
     - how long colchicine
     - stop colchicine

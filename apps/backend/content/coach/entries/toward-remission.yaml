@@ -72,6 +72,7 @@
     - there is a hard white lump on my heel
     - I have a small lump on my left elbow
     - could this be a tophus
+    - how can I tell tophi from other lumps
   keywords:
     - lump
     - bump

@@ -55,6 +55,7 @@
     - what percentage of adults get gout
     - gout prevalence
     - gout statistics in the US
+    - how common is gout in the uk
   keywords:
     - common
     - prevalence
@@ -141,6 +142,7 @@
     - my right knee hurts with gout
     - my left ankle is sore and swollen with gout
     - can gout cause burning in the feet
+    - what helps gout in the knee
   keywords:
     - knee
     - ankle
@@ -193,6 +195,8 @@
     - do I have gout in my shoulder
     - is my back pain from gout
     - can gout get into the ribs
+    - can gout cause back pain
+    - is neck or hip pain caused by gout
   keywords:
     - gout in hip
     - gout in shoulder
@@ -359,6 +363,7 @@
     - does everyone have uric acid
     - what produces urate
     - what does uric acid do in the body
+    - does uric acid have a useful purpose
   keywords:
     - what is uric acid
     - uric acid comes from
@@ -451,6 +456,7 @@
     - why cant my body get rid of uric acid
     - do I produce too much uric acid or not clear it
     - reasons for increased uric acid
+    - what is the underlying reason for high uric acid
   keywords:
     - why high uric acid
     - build up
@@ -499,6 +505,7 @@
     - is high uric acid the same as gout
     - high uric acid
     - difference between uric acid and gout
+    - why do only some people with high uric acid get gout
   keywords:
     - hyperuricemia
     - hyperuricaemia
@@ -749,7 +756,6 @@
     - metabolic syndrome and gout
     - could an underlying illness be behind my gout
     - does lead exposure cause gout
-    - can thyroid or other medical problems raise uric acid
     - what does secondary gout mean
   keywords:
     - underlying condition
@@ -798,6 +804,8 @@
     - my right big toe has gone red and hurts
     - my husband has a sore swollen toe, could it be gout
     - woke up this morning and my left big toe hurts
+    - is this a gout attack
+    - could my joint pain be due to gout
   keywords:
     - is this gout
     - do I have gout
@@ -859,6 +867,7 @@
     - how can I have gout when my levels are normal
     - my uric acid has never been high but I get attacks
     - can gout occur without high uric acid
+    - what if my uric acid comes back normal
   keywords:
     - normal uric acid
     - normal result
@@ -1095,6 +1104,7 @@
     - can elevated UA cause leg or muscle pain
     - early signs of high uric acid
     - what are the symptoms of uric acid
+    - could high uric acid be the reason for my pain
   keywords:
     - high uric acid symptoms
     - signs of high uric acid

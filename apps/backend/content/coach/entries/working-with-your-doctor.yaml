@@ -114,6 +114,7 @@
     - how much does gout treatment cost
     - can't pay for my gout prescription
     - is there a cheaper generic for uloric
+    - how much does febuxostat or allopurinol cost
   keywords:
     - cost
     - afford
@@ -176,6 +177,7 @@
     - when is the best time to have a uric acid test
     - can I get my level checked during a flare
     - blood was taken in the middle of an attack, is it reliable
+    - will my uric acid be lower if I test after the flare has gone
   keywords:
     - when to test
     - after flare
@@ -229,6 +231,7 @@
     - uric acid level chart
     - what are normal uric acid levels
     - serum uric acid level
+    - help me understand my uric acid number
   keywords:
     - result
     - level
@@ -362,6 +365,7 @@
     - what does a uric acid test involve
     - is fasting needed for serum uric acid
     - does a uric acid test need an empty stomach
+    - how many hours of fasting for uric acid
   keywords:
     - fast before test
     - prepare for test
@@ -758,6 +762,8 @@
     - how can I find out my uric acid level
     - how do they measure urate
     - where can I get a uric acid test
+    - what is the uric acid test used for
+    - what does a urate test show
   keywords:
     - uric acid test
     - how uric acid is measured

@@ -34,6 +34,7 @@
     - what conditions does allopurinol treat
     - is allo an anti-inflammatory drug
     - what class of medicine is allopurinol
+    - what does allo do about old crystals
   keywords:
     - allopurinol
     - zyloprim
@@ -181,6 +182,7 @@
     - is it safe to jump from 100 to 300 mg of allo
     - would more allopurinol clear the crystals faster
     - why start on a low dose
+    - would a higher dose of allo bring my uric acid down faster
   keywords:
     - allopurinol
     - increase
@@ -222,6 +224,8 @@
     - how much should my uric acid drop after a month of allopurinol
     - when does allopurinol reach its full effect
     - when will the tablets make me feel better
+    - how long will 200 mg of allo take to get my level down
+    - is my allopurinol working yet
   keywords:
     - allopurinol
     - take to work
@@ -264,6 +268,7 @@
     - can I change the time that I take allo
     - how much water should I drink on allopurinol
     - can allopurinol tablets be broken in half
+    - tips on how to take allopurinol
   keywords:
     - allopurinol
     - morning
@@ -402,6 +407,7 @@
     - allopurinol and insomnia
     - my urine smells or looks different on allopurinol
     - allopurinol and headaches
+    - allopurinol and fertility
   keywords:
     - allopurinol
     - weight gain
@@ -628,6 +634,7 @@
     - does allopurinol affect birth control or other medicines
     - is allopurinol a blood thinner or does it affect one
     - what should I avoid while on allopurinol
+    - can I take a probiotic or magnesium with allo
   keywords:
     - allopurinol
     - interactions
@@ -658,7 +665,6 @@
     - can allopurinol lower my blood count
     - low platelets on allo
     - liver side effects of allopurinol
-    - does allopurinol cause anemia
   keywords:
     - allopurinol
     - liver
@@ -738,6 +744,7 @@
     - changing from febuxostat to allopurinol
     - allo isn't doing enough, would uloric be better
     - how do febuxostat and allopurinol compare
+    - febuxostat vs allopurinol for gout
   keywords:
     - febuxostat
     - allopurinol
@@ -826,6 +833,7 @@
     - uloric morning or night
     - febuxostat 40 mg or 80 mg
     - what dose of febuxostat is best
+    - how to take uloric to get the best result
   keywords:
     - febuxostat
     - dose
@@ -1072,6 +1080,7 @@
     - febuxostat and allopurinol at the same time
     - add on treatment when allopurinol alone isn't enough
     - can I take probenecid with allopurinol
+    - should probenecid be added
   keywords:
     - combination
     - add on

@@ -205,6 +205,8 @@
     - does keeping active help gout
     - what kind of exercise is safe when you have gout
     - which exercises help with gout in the foot
+    - can I go back to hard exercise once allopurinol has my level down
+    - how do I exercise safely without a flare
   keywords:
     - exercise
     - workout
@@ -328,6 +330,7 @@
     - what do I tell my boss about gout
     - does gout count as a disability
     - can I get sick leave or disability benefits for chronic gout
+    - can you claim disability for gout
   keywords:
     - time off work
     - job
@@ -701,6 +704,7 @@
     - febuxostat when expecting
     - is allopurinol safe if we want to have a baby
     - what can I take for gout in pregnancy
+    - should I hold off starting allopurinol until I conceive
   keywords:
     - pregnancy
     - pregnant

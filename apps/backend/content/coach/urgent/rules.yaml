@@ -264,7 +264,7 @@
 - id: digestive-bleeding
   adviceId: bleeding
   patterns:
-    - $stool + black | tar | tarry | dark | maroon | bright red | $blood
+    - $stool + black | tar | tarry | dark | maroon | bright red | clot | $blood
     - $vomit + $blood | coffee | black | brown | dark | grainy | gritty | red
     - coffee grounds | bleeding inside | bleeding internally
 - id: stomach-pain-on-nsaid
@@ -362,7 +362,7 @@
       + eye | my skin | his skin | her skin | skin is | skin has | skin looks | face | turning
       | gone | i look | tinge
     - jaundice | yellow skin | nosebleed
-    - gums | nose + $blood
+    - gums | teeth | nose + $blood
     - >-
       bruise
       + unexplained | easily | all over | everywhere | no reason | random | covered | nowhere
@@ -392,7 +392,7 @@
     - flank | loin | groin | my side | my kidney | kidney area + $pain
     - $pain + back | side | kidney + $severe
     - my back | lower back | in waves + $severe | one side | left side | right side + $pain
-    - kidney pain | passing a stone | passing a kidney stone
+    - kidney pain | passing a stone | passing a kidney stone | no urine
 
 - id: calf-signs
   adviceId: vein-clot

@@ -199,7 +199,9 @@
     im 28, im 29, i am only, under 30, under 40]
 - id: age
   role: detail
-  synonyms: [older, elderly, old person, old people, old man, old age, senior]
+  synonyms:
+    [older, elderly, old person, old people, old man, old age, senior, older people, over 65,
+    over 70]
 - id: child
   role: other_topic
   synonyms: [children, kid, toddler, baby]
@@ -301,7 +303,7 @@
     ringing ears, thirst, thirsty, nightmares, vivid dreams, water retention, fluid retention,
     edema, twitch, muscle twitch, tremor, dry eyes, dry skin, bad breath, body odor, body odour,
     smell, eyesight, vision, loss of appetite, loss of taste, hot flashes, hot flushes,
-    frequent urination, irritability, mood swings, tinnitus]
+    frequent urination, irritability, mood swings, tinnitus, halitosis]
 - id: smoking
   role: other_topic
   synonyms: [cigarette, nicotine, vape, tobacco, cigar]
@@ -330,7 +332,8 @@
     hpv, chlamydia, syphilis, scabies, lice, ringworm, pimple, stretch marks, eyebrow, scalp, stye,
     dental, gum disease, seizure, aneurysm, tuberculosis, typhoid, dengue, sjogrens, sarcoidosis,
     hematuria, stenosis, herniated, miscarriage, abortion, pacemaker, hearing loss, parathyroid,
-    thalassemia, hemochromatosis, haemochromatosis, my period, periods, ganglion, ms flare]
+    thalassemia, hemochromatosis, haemochromatosis, my period, periods, ganglion, ms flare,
+    rhinitis]
 - id: unrelated-subject
   role: other_topic
   synonyms:

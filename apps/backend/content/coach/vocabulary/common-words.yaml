@@ -10,7 +10,7 @@
   role: common
 - id: ok
   role: common
-  synonyms: [okay, safe, alright, fine, allowed, all right, acceptable, safer, safest]
+  synonyms: [okay, safe, alright, fine, allowed, all right, acceptable, safer, safest, safety]
 - id: good
   role: common
   synonyms: [best, better, great, beneficial, benefit, recommend, friendly, useful]
@@ -36,7 +36,9 @@
 - id: mg
   role: common
   broaderTerms: [dose]
-  synonyms: [milligram, mcg, '100', '200', '300', '150', '800']
+  synonyms:
+    [milligram, mcg, "100", "200", "300", "150", "800", 100 mg, 200 mg, 300 mg, 400 mg, 600 mg,
+    40 mg, 80 mg, 0 mg, 500 mg, 500 mcg, 50 mg]
 - id: '0'
   role: common
   synonyms: [two, three, four, five, six, seven, eight, nine, ten, twelve, twenty]
@@ -186,7 +188,8 @@
     so called, desperate, help needed, is it possible, is it true, is there, are there,
     is there any way, is there a way, wtf, dear doctor, hi doctor, hello doctor, hi doc, hi all,
     hi guys, you guys, major, brutal, tend, tend to, period, period of time, successfully,
-    positively, share, receive, observe, bite the bullet, suspect]
+    positively, share, receive, observe, bite the bullet, suspect, out there, by any chance,
+    in any way, on earth, the heck, at this time, at this point, for sure]
 - id: week
   role: common
   broaderTerms: [day]

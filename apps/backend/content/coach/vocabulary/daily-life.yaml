@@ -86,6 +86,7 @@
 - id: disability
   role: other_topic
   broaderTerms: [job, damage]
+  synonyms: [disabilities, disability benefits]
 - id: drive
   role: other_topic
   synonyms: [driver]
@@ -113,7 +114,7 @@
   role: other_topic
   synonyms:
     [afford, expensive, price, cheap, cheaper, insurance, copay, money, pricey, pay for my,
-    pay for the]
+    pay for the, pay for, do you pay]
 - id: track
   synonyms: [log, diary, journal, record, write down, keep track]
 - id: fault

@@ -143,7 +143,9 @@
     pancake, waffle, cornflakes, weetabix, oat milk, whole grain, wholemeal, cassava]
 - id: tomato
   broaderTerms: [food]
-  synonyms: [ketchup, nightshade, tomato sauce, tomato juice, eggplant, aubergine, marinara, salsa]
+  synonyms:
+    [ketchup, nightshade, tomato sauce, tomato juice, eggplant, aubergine, marinara, salsa,
+    cherry tomato]
 - id: fruit
   broaderTerms: [food]
   synonyms:
@@ -252,7 +254,7 @@
   synonyms:
     [vitamin d, vitamin d3, vit d, vitamin b, vitamin b12, vit b12, b12, b complex, vitamin e,
     vitamin k, magnesium, probiotic, zinc, glucosamine, chondroitin, potassium, calcium supplement,
-    coq10, msm, spirulina, chlorella, selenium, biotin]
+    coq10, msm, spirulina, chlorella, selenium, biotin, vitamin a]
 - id: other-food
   broaderTerms: [food]
   synonyms:

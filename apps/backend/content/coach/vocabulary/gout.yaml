@@ -48,7 +48,7 @@
     [bump, nodule, knot, growth, knob, cyst, chalky, chalk, knobble, lumpy, nodes, mass, protrusion]
 - id: level
   role: detail
-  synonyms: [number, reading, result, value, score, figure, report]
+  synonyms: [number, reading, result, value, score, figure, report, lvl]
 - id: goal
   synonyms: [target, aim, aim for, ideal, optimal, shoot for, optimum]
 - id: treat-to-target
@@ -90,7 +90,7 @@
     [joint fluid, arthrocentesis, synovial, draw fluid, fluid from, fluid out, fluid test,
     fluid sample, joint tap, fluid taken, fluid drawn, take fluid]
 - id: diagnose
-  synonyms: [diagnosis, confirm, dx, diagnostic, detect, be sure, know for sure, prove]
+  synonyms: [diagnosis, confirm, dx, diagnostic, detect, be sure, know for sure, prove, rule out]
 - id: newly-diagnosed
   role: gout_hint
   synonyms:
@@ -116,7 +116,7 @@
     overproducer, over producer, overproduction, over production]
 - id: ph
   role: detail
-  synonyms: [acidity, acidic, alkalinity]
+  synonyms: [alkalinity]
 - id: my-level
   broaderTerms: [level, uric-acid]
   synonyms: [my levels, my number, my reading]

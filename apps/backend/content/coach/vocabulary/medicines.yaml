@@ -194,7 +194,8 @@
     nyquil, sudafed, sleeping pill, other prescriptions, singulair, montelukast, cetirizine,
     loratadine, allegra, flonase, finasteride, duloxetine, cymbalta, wellbutrin, bupropion,
     trazodone, pregabalin, lithium, hydroxychloroquine, plaquenil, humira, muscle relaxer,
-    muscle relaxant, cough syrup, cold medicine, decongestant, laxative, contraception]
+    muscle relaxant, cough syrup, cold medicine, decongestant, laxative, contraception, spiriva,
+    symbicort, albuterol]
 - id: vaccine
   role: other_topic
   synonyms: [flu shot, flu jab, covid shot, covid jab, booster, shingrix, immunization]
@@ -233,3 +234,6 @@
 - id: split-tablet
   role: detail
   synonyms: [in half, halve, half a tablet, half a pill, pill cutter, pill splitter]
+- id: storage
+  role: detail
+  synonyms: [store, fridge, refrigerate]

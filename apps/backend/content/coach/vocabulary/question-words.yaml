@@ -169,7 +169,8 @@
 - id: high
   role: detail
   synonyms:
-    [elevated, higher, above, too high, excess, excessive, sky high, borderline, on the high side]
+    [elevated, higher, above, too high, excess, excessive, sky high, borderline, on the high side,
+    elevation of]
 - id: low
   role: detail
   synonyms: [too low, lowest, below]
@@ -198,7 +199,7 @@
 - id: linger
   role: detail
   broaderTerms: [last]
-  synonyms: [residual, leftover pain]
+  synonyms: [residual, leftover pain, hang around, stick around]
 - id: recur
   role: detail
   synonyms:
@@ -210,7 +211,9 @@
 - id: frequent
   role: detail
   broaderTerms: [recur]
-  synonyms: [often, every month, every few weeks, so many, every week, every other week]
+  synonyms:
+    [often, every month, every few weeks, so many, every week, every other week, fortnightly,
+    weekly, every couple of weeks]
 - id: constant
   role: detail
   broaderTerms: [last]
@@ -336,7 +339,7 @@
   synonyms: [1 st, initial, newly, new to]
 - id: mild
   role: detail
-  synonyms: [minor, slight, mini, small, low grade]
+  synonyms: [minor, slight, mini, small, low grade, micro, nagging]
 - id: severe
   role: detail
   synonyms: [intense, extreme, terrible]
@@ -358,7 +361,8 @@
   role: detail
   synonyms:
     [move, migrate, travel to, jump to, shift, move around, moving around, wander,
-    alternate between]
+    alternate between, bounce around, jump around, from foot to foot, from joint to joint,
+    from one joint to another]
 - id: mistaken
   role: detail
   synonyms:
@@ -425,7 +429,9 @@
     if this is gout, is this really gout, could i have gout, may have gout, could be gout,
     might be gout, may be gout, feel like gout, looks like gout, is this a gout, am i having gout,
     am i suffering from gout, does he have gout, does she have gout, point to gout, gout like,
-    be gout related, this gout related, it gout related, this still be gout]
+    be gout related, this gout related, it gout related, this still be gout, this be a gout,
+    it be a gout, this really be gout, do i even have gout, do i actually have gout,
+    do you have gout]
 - id: accurate
   role: detail
   synonyms:
@@ -439,7 +445,7 @@
     does not go away, hasnt gone away, hasnt gone, not gone away, never goes away, wont stop,
     wont end, wont settle, wont clear, wont clear up, wont subside, not subsiding, wont shift,
     wont budge, stubborn, persisting, unrelenting, relentless, endless, protracted, never ending,
-    so long, prolonged, long lasting]
+    so long, prolonged, long lasting, wont leave, so much time]
 - id: addictive
   role: detail
   broaderTerms: [side-effect]

@@ -11,7 +11,7 @@ from evenstep.coach.vocabulary import Vocabulary
 
 BACKGROUND_FOREIGN_WEIGHT = 0.3
 MIN_OTHER_TOPIC_STRENGTH = 0.5
-IMPLIED_TERM = "gout"
+GOUT_TERM = "gout"
 
 
 class Requirement(NamedTuple):
@@ -22,7 +22,7 @@ class Requirement(NamedTuple):
 # The less clearly a message is about gout, the more of it the entry must account for.
 WITH_GOUT_TERM = Requirement(min_score=0.3, max_foreign_share=1)
 WITH_ONLY_GOUT_TERM = Requirement(min_score=0.3, max_foreign_share=0.4)
-WITH_GOUT_HINT = Requirement(min_score=0.4, max_foreign_share=0.34)
+WITH_GOUT_HINT = Requirement(min_score=0.42, max_foreign_share=0.34)
 WITH_TOPIC = Requirement(min_score=0.49, max_foreign_share=0.2)
 WITHOUT_TOPIC = Requirement(min_score=0.56, max_foreign_share=0.1)
 WITH_OTHER_TOPIC = Requirement(min_score=0.63, max_foreign_share=0.1)
@@ -50,7 +50,7 @@ class EntryMatcher:
         # People give their history first and ask last.
         question = next(filter(is_question, reversed(message)), message[-1])
         question_terms = self._vocabulary.extract_terms(question)
-        implied_terms = [IMPLIED_TERM] if self._implies_gout(message, terms) else []
+        implied_terms = [GOUT_TERM] if self._implies_gout(message, terms) else []
         scored_entries = self._scorer.score_entries([*terms, *implied_terms], question_terms)
         if not scored_entries:
             return None
@@ -83,8 +83,8 @@ class EntryMatcher:
         other_topics = [term for term in terms if self._vocabulary.get_role(term) == "other_topic"]
         if "gout" in roles:
             # In "gout and tattoos", the unfamiliar word is the subject.
-            has_details = sum(1 for term in terms if self._vocabulary.get_role(term)) > 1
-            return WITH_GOUT_TERM if has_details else WITH_ONLY_GOUT_TERM
+            known_terms = set(filter(self._vocabulary.get_role, terms))
+            return WITH_ONLY_GOUT_TERM if known_terms == {GOUT_TERM} else WITH_GOUT_TERM
         if any(strengths.get(term, 0) < MIN_OTHER_TOPIC_STRENGTH for term in other_topics):
             return None
         if "gout_hint" in roles:
@@ -92,7 +92,7 @@ class EntryMatcher:
         if "topic" in roles:
             return WITH_OTHER_TOPIC if other_topics else WITH_TOPIC
         if implies_gout and terms:
-            return WITHOUT_TOPIC
+            return WITH_OTHER_TOPIC if other_topics else WITHOUT_TOPIC
         # Without any topic, only a follow-up such as "Why so much pain?" can be about gout.
         return WITHOUT_TOPIC if len(terms) > 1 and not other_topics else None
 
