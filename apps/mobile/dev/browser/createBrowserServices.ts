@@ -1,4 +1,5 @@
 import type { Services } from '@/services/Services';
+import { browserCipher } from './browserCipher';
 import { browserDeviceEvents } from './browserDeviceEvents';
 import { browserDocuments } from './browserDocuments';
 import { createBrowserMediaFiles } from './browserMediaFiles';
@@ -11,6 +12,7 @@ export function createBrowserServices(): Partial<Services> {
     diskStorage: createBrowserStorage('disk'),
     secureStorage: createBrowserStorage('secure'),
     documents: browserDocuments,
+    cipher: browserCipher,
     deviceEvents: browserDeviceEvents,
     mediaFiles: createBrowserMediaFiles(),
     mediaPermissions: browserMediaPermissions,

@@ -8,16 +8,20 @@ export interface Cipher {
   decrypt: (ciphertext: string, key: string) => Promise<string>;
 }
 
+export async function encryptText(plaintext: string, key: string): Promise<AESSealedData> {
+  return aesEncryptAsync(
+    new TextEncoder().encode(plaintext),
+    await AESEncryptionKey.import(key, 'base64'),
+  );
+}
+
 export const aesGcmCipher: Cipher = {
   async generateKey() {
     return (await AESEncryptionKey.generate()).encoded('base64');
   },
 
   async encrypt(plaintext, key) {
-    const sealedData = await aesEncryptAsync(
-      new TextEncoder().encode(plaintext),
-      await AESEncryptionKey.import(key, 'base64'),
-    );
+    const sealedData = await encryptText(plaintext, key);
     return sealedData.combined('base64');
   },
 

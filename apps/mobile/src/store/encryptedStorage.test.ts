@@ -18,7 +18,7 @@ async function startSlowWrite() {
     await new Promise<void>((resolve) => (finishWrite = resolve));
     return encrypt(plaintext, key);
   });
-  const slowWrite = storage.setItem('account', 'older');
+  const slowWrite = storage.setItem('account', { text: 'older' });
   await waitForNextTick();
   return {
     services,
@@ -42,9 +42,9 @@ test('the disk holds no plaintext', async () => {
 test('a slow write does not overwrite a later one', async () => {
   const { storage, finishWrite } = await startSlowWrite();
 
-  await Promise.all([storage.setItem('account', 'newer'), finishWrite()]);
+  await Promise.all([storage.setItem('account', { text: 'newer' }), finishWrite()]);
 
-  expect(await storage.getItem('account')).toBe('newer');
+  expect(await storage.getItem('account')).toEqual({ text: 'newer' });
 });
 
 test('a slow write does not bring a removed entry back', async () => {
@@ -57,7 +57,7 @@ test('a slow write does not bring a removed entry back', async () => {
 
 test('removing an entry removes its encryption key', async () => {
   const { services, storage } = createWritableStorage();
-  await storage.setItem('account', 'value');
+  await storage.setItem('account', { text: 'value' });
 
   await storage.removeItem('account');
 
@@ -68,7 +68,7 @@ test('nothing is written under an encryption key that could not be stored', asyn
   const { services, storage } = createWritableStorage();
   jest.spyOn(services.secureStorage, 'setItem').mockRejectedValue(new Error('keychain error'));
 
-  await expect(storage.setItem('account', 'value')).rejects.toThrow('keychain error');
+  await expect(storage.setItem('account', { text: 'value' })).rejects.toThrow('keychain error');
 
   expect(services.diskStorage.entries.size).toBe(0);
 });
@@ -76,9 +76,9 @@ test('nothing is written under an encryption key that could not be stored', asyn
 test('confirmWrite retries a failed write', async () => {
   const { services, storage } = createWritableStorage();
   jest.spyOn(services.diskStorage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
-  await expect(storage.setItem('account', 'value')).rejects.toThrow('disk full');
+  await expect(storage.setItem('account', { text: 'value' })).rejects.toThrow('disk full');
 
   await storage.confirmWrite('account');
 
-  expect(await storage.getItem('account')).toBe('value');
+  expect(await storage.getItem('account')).toEqual({ text: 'value' });
 });

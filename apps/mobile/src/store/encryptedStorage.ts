@@ -21,6 +21,7 @@ export function createEncryptedStorage({
 }: Pick<Services, 'diskStorage' | 'secureStorage' | 'cipher'>): EncryptedStorage {
   const encryptionKeys = new Map<string, string>();
   const unwrittenValues = new Map<string, object>();
+  const latestWrites = new Map<string, Promise<void>>();
   let areWritesEnabled = false;
   let lastOperation: Promise<unknown> = Promise.resolve();
 
@@ -40,7 +41,7 @@ export function createEncryptedStorage({
     return newKey;
   }
 
-  function confirmWrite(key: string): Promise<void> {
+  function writeLatestValue(key: string): Promise<void> {
     return enqueueOperation(async () => {
       const value = unwrittenValues.get(key);
       if (value === undefined) return;
@@ -53,7 +54,9 @@ export function createEncryptedStorage({
   }
 
   return {
-    confirmWrite,
+    async confirmWrite(key) {
+      await latestWrites.get(key)?.catch(() => writeLatestValue(key));
+    },
 
     async getItem(key) {
       const [ciphertext, encryptionKey] = await Promise.all([
@@ -70,7 +73,8 @@ export function createEncryptedStorage({
       if (!areWritesEnabled) return;
       // redux-persist goes on mutating `value`. Values that wait for the disk replace each other.
       unwrittenValues.set(key, { ...value });
-      await confirmWrite(key);
+      latestWrites.set(key, writeLatestValue(key));
+      await latestWrites.get(key);
     },
 
     removeItem(key) {

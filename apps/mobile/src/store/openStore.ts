@@ -39,8 +39,8 @@ export async function openStore(services: Services): Promise<OpenedStore> {
       onSessionRejected: (error) => store.dispatch(handleRejectedSession(error)),
     }),
     async confirmWrite(key) {
-      // flush() resolves even when the write fails.
-      await persistor.flush();
+      // flush() starts the write synchronously, and resolves even when that write fails.
+      void persistor.flush();
       await storage.confirmWrite(key);
     },
     removeEntry: storage.removeItem,

@@ -67,7 +67,8 @@ export function applyChange(
     delete records[id];
     state.tombstones[key] = { recordType, id, updatedAt };
   } else if (!state.tombstones[key]) {
-    records[id] = { ...data, id, updatedAt };
+    // Assigning equal values keeps the record's identity, so pulling back a save renders nothing.
+    records[id] = Object.assign(records[id] ?? {}, data, { id, updatedAt });
   }
 }
 

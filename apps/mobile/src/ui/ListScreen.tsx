@@ -2,6 +2,9 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { ScreenFrame, useContentPadding } from './Screen';
 
+/** How far beyond the viewport rows are rendered, in points. */
+const DRAW_DISTANCE = 150;
+
 /** A screen whose content is one virtualized list. */
 export function ListScreen<Item extends { id: string }>({
   header,
@@ -13,6 +16,7 @@ export function ListScreen<Item extends { id: string }>({
       <FlashList
         keyExtractor={(item) => item.id}
         contentContainerStyle={contentPadding}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         // By default an item added at the top is scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,11 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type PropsWithChildren, useEffect, useRef } from 'react';
-import { Pressable, View } from 'react-native';
+import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { tones } from './tones';
+
+const ACTIONS_WIDTH = 176;
+const MAX_WIDTH_SCALE = 1.3;
 
 interface Props {
   /** A recycled list row closes when it is given another item. */
@@ -19,6 +22,10 @@ export function SwipeRow({ itemId, onEdit, onDelete, children }: PropsWithChildr
   const swipeableRef = useRef<SwipeableMethods>(null);
   useEffect(() => swipeableRef.current?.reset(), [itemId]);
 
+  // Few rows are ever swiped, so a list mounts only the space that the actions take.
+  const [wasSwiped, setWasSwiped] = useState(false);
+  const { fontScale } = useWindowDimensions();
+
   const actions = [
     { label: 'Edit', icon: Pencil, ...tones.primary, onPress: onEdit },
     { label: 'Delete', icon: Trash, ...tones.danger, onPress: onDelete },
@@ -28,25 +35,31 @@ export function SwipeRow({ itemId, onEdit, onDelete, children }: PropsWithChildr
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setWasSwiped(true)}
       containerStyle={{ overflow: 'visible' }}
       renderRightActions={(_progress, _translation, swipeable) => (
-        <View aria-hidden className="flex-row gap-2 pl-2">
-          {actions.map(({ label, icon, background, color, onPress }) => (
-            <Pressable
-              key={label}
-              tabIndex={-1}
-              onPress={() => {
-                swipeable.close();
-                onPress();
-              }}
-              className={`min-w-20 items-center justify-center gap-1 rounded-card px-2 active:opacity-60 ${background}`}
-            >
-              <Icon source={icon} color={color} />
-              <Text variant="badge" color={color}>
-                {label}
-              </Text>
-            </Pressable>
-          ))}
+        <View
+          aria-hidden
+          className="flex-row gap-2 pl-2"
+          style={{ width: ACTIONS_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE) }}
+        >
+          {wasSwiped &&
+            actions.map(({ label, icon, background, color, onPress }) => (
+              <Pressable
+                key={label}
+                tabIndex={-1}
+                onPress={() => {
+                  swipeable.close();
+                  onPress();
+                }}
+                className={`flex-1 items-center justify-center gap-1 rounded-card px-2 active:opacity-60 ${background}`}
+              >
+                <Icon source={icon} color={color} />
+                <Text variant="badge" color={color}>
+                  {label}
+                </Text>
+              </Pressable>
+            ))}
         </View>
       )}
     >
