@@ -2,7 +2,9 @@
 
 import gc
 import logging
+from typing import Any
 
+from evenstep.sync.events import subscribe_to_events
 from evenstep.sync.socket_limit import MAX_SOCKETS_PER_PROCESS
 
 HTTP_THREAD_COUNT = 50
@@ -18,8 +20,9 @@ graceful_timeout = 10
 control_socket_disable = True
 
 
-def post_worker_init(_worker: object) -> None:
-    """Exclude the loaded modules from garbage collection, whose full passes pause requests."""
+def post_worker_init(worker: Any) -> None:
+    subscribe_to_events(worker.wsgi)
+    # Excludes the loaded modules from garbage collection, whose full passes pause requests.
     gc.freeze()
 
 

@@ -3,10 +3,11 @@
 from contextlib import suppress
 
 import pytest
+from redis import Redis
 from websocket import WebSocketBadStatusException, WebSocketConnectionClosedException
 
 from dev.production_server import run_production_server
-from evenstep.sync.events import notify_sessions
+from evenstep.sync.events import REDIS_CHANNEL, notify_sessions
 from evenstep.sync.socket_limit import MAX_RECEIVED_BYTES, MAX_SOCKETS_PER_PROCESS
 from tests.support.changes import build_change
 from tests.support.concurrency import wait_until
@@ -124,3 +125,16 @@ def test_http_is_served_while_sockets_are_at_limit(server, device, open_socket):
 
     with create_http_client(server, device) as http_client:
         assert http_client.get("/sync").status_code == 200
+
+
+def test_worker_subscribes_to_events_before_its_first_socket(app, settings):
+    def count_subscribers():
+        [(_channel, subscriber_count)] = redis.pubsub_numsub(REDIS_CHANNEL)
+        return subscriber_count
+
+    with Redis.from_url(settings.redis_url) as redis:
+        initial_count = count_subscribers()
+        with run_production_server(settings, "--workers=1"):
+            wait_until(lambda: count_subscribers() != initial_count)
+
+            assert count_subscribers() == initial_count + 1

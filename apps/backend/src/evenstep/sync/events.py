@@ -37,6 +37,13 @@ def init_events(app: Flask, redis_url: str) -> None:
     )
 
 
+def subscribe_to_events(app: Flask) -> None:
+    """Subscribe now. Socket.IO would wait for the first socket, which can then miss an event."""
+    server = app.extensions["socketio"].server
+    server.manager_initialized = True
+    server.manager.initialize()
+
+
 def authenticate_socket(auth: object) -> None:
     """Join the room of the session in `auth["token"]`, so that revoking it ends the events."""
     token = auth.get("token") if isinstance(auth, dict) else None
