@@ -25,6 +25,13 @@ async function openDemoPhotos(phone: Phone) {
   await phone.pressButton(/3 photos/);
 }
 
+async function openPhotoViewer(phone: Phone) {
+  await phone.signIn('premium');
+  await openDemoPhotos(phone);
+  await getPhotoTiles(phone).first().click();
+  await phone.getByRole('button', 'Zoom in').waitFor();
+}
+
 test('acceptance check 9: offline attachment', async ({ phone, secondPhone }) => {
   const email = await signInWithTrial(phone);
   await phone.setOffline(true);
@@ -134,10 +141,7 @@ test('a voice memo plays on a second device', async ({ phone, secondPhone }) => 
 });
 
 test('a swipe in the viewer shows the next photo', async ({ phone }) => {
-  await phone.signIn('premium');
-  await openDemoPhotos(phone);
-  await getPhotoTiles(phone).first().click();
-  await phone.getByRole('button', 'Zoom in').waitFor();
+  await openPhotoViewer(phone);
 
   await phone.swipeLeft(getPhoto(phone));
 
@@ -145,12 +149,20 @@ test('a swipe in the viewer shows the next photo', async ({ phone }) => {
 });
 
 test('a double tap in the viewer enlarges the photo', async ({ phone }) => {
-  await phone.signIn('premium');
-  await openDemoPhotos(phone);
-  await getPhotoTiles(phone).first().click();
-  await phone.getByRole('button', 'Zoom in').waitFor();
+  await openPhotoViewer(phone);
 
   await phone.page.mouse.dblclick(200, 400, { delay: 30 });
 
   await expect.poll(async () => (await getPhoto(phone).boundingBox())?.width).toBe(390 * 2.5);
+});
+
+test('a pinch in the viewer enlarges the photo', async ({ phone }) => {
+  await openPhotoViewer(phone);
+
+  await phone.performTouchGesture((step) => [
+    { x: 170 - step * 15, y: 400, id: 0 },
+    { x: 220 + step * 15, y: 400, id: 1 },
+  ]);
+
+  await expect.poll(async () => (await getPhoto(phone).boundingBox())?.width).toBeGreaterThan(600);
 });

@@ -37,17 +37,23 @@ export class Phone {
     await this.getByRole('textbox', label).fill(text);
   }
 
-  async swipeLeft(target: Locator) {
-    const { x, y, width, height } = (await target.boundingBox())!;
+  /** Moves fingers through eight steps, at the positions that `getTouchPoints` returns. */
+  async performTouchGesture(getTouchPoints: (step: number) => { x: number; y: number }[]) {
     const session = await this.page.context().newCDPSession(this.page);
     for (let step = 0; step < 8; step++) {
-      const touchPoints = [{ x: x + width * (0.9 - step / 10), y: y + height / 2 }];
       await session.send('Input.dispatchTouchEvent', {
         type: step === 0 ? 'touchStart' : 'touchMove',
-        touchPoints,
+        touchPoints: getTouchPoints(step),
       });
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  async swipeLeft(target: Locator) {
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await this.performTouchGesture((step) => [
+      { x: x + width * (0.9 - step / 10), y: y + height / 2 },
+    ]);
   }
 
   /** Completes an open date or time dialog with `YYYY-MM-DD` or `HH:mm`. */

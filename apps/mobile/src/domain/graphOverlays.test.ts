@@ -1,5 +1,5 @@
 import { convertRangeToSpan } from './dateRanges';
-import { MS_PER_DAY } from './dates';
+import { addDays, MS_PER_DAY } from './dates';
 import { getGraphOverlays, layOutChangeMarkers, layOutFlareBands } from './graphOverlays';
 
 const TODAY = '2027-01-15';
@@ -38,4 +38,15 @@ test('changes that would overlap share a marker', () => {
     { x: 0, firstIndex: 0, changes: changes.slice(0, 2) },
     { x: 90, firstIndex: 2, changes: changes.slice(2) },
   ]);
+});
+
+test('many short flares do not merge into one band', () => {
+  const ranges = Array.from({ length: 200 }, (_, index) => {
+    const date = addDays('2027-01-01', index * 18);
+    return { startDate: date, endDate: date };
+  });
+
+  const [first, second] = layOutFlareBands(ranges, createScale(0.08));
+
+  expect(first.x + first.width).toBeLessThan(second.x);
 });

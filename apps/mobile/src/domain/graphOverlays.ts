@@ -8,6 +8,8 @@ import type { TrendGraphLayout } from './trendGraph';
 
 /** A short flare stays visible on an axis of several years. */
 const MIN_BAND_WIDTH = 2;
+/** Bands are widened by at most this in total, so that many flares do not read as a constant one. */
+const MAX_TOTAL_WIDENING = 60;
 export const MARKER_SIZE = 10;
 
 /** The events drawn with the uric acid line, each oldest first. */
@@ -42,8 +44,9 @@ export function layOutFlareBands(
   flareRanges: readonly DateRange[],
   getX: TrendGraphLayout['getX'],
 ): { x: number; width: number }[] {
+  const minWidth = Math.min(MIN_BAND_WIDTH, MAX_TOTAL_WIDENING / flareRanges.length);
   return flareRanges.map(convertRangeToSpan).map(({ startMs, endMs }) => {
-    const width = Math.max(MIN_BAND_WIDTH, getX(endMs) - getX(startMs));
+    const width = Math.max(minWidth, getX(endMs) - getX(startMs));
     return { x: (getX(startMs) + getX(endMs) - width) / 2, width };
   });
 }

@@ -21,7 +21,7 @@ export interface PlotArea {
   bottom: number;
 }
 
-export interface GraphPoint {
+interface GraphPoint {
   x: number;
   y: number;
   reading: Reading;
@@ -76,10 +76,11 @@ function layOutTimeTicks(
   timeScale: ScaleTime<number, number>,
   width: number,
 ): TrendGraphLayout['timeTicks'] {
-  // On a span of a few days, d3 also returns ticks between midnights.
+  const endMs = Number(timeScale.domain()[1]);
+  // d3 can also return the span's excluded end and, on a span of a few days, ticks between midnights.
   const dates = timeScale
     .ticks(Math.max(2, Math.round(width / TIME_TICK_SPACING)))
-    .filter((date) => date.getHours() === 0);
+    .filter((date) => date.getHours() === 0 && date.getTime() < endMs);
   const format = chooseTimeTickFormat(dates);
   const ticks: TrendGraphLayout['timeTicks'] = [];
   // d3 treats the count as a hint, so a label that would touch the previous one is dropped.

@@ -19,7 +19,7 @@ export function AppointmentsRow() {
           ? `${formatDateTime(next.date, today)} · ${next.doctorLabel}`
           : 'Get ready for your doctor'
       }
-      accessory={<PremiumBadge />}
+      accessory={<PremiumBadge isIconOnly />}
       onPress={() => router.navigate('/appointments')}
     />
   );

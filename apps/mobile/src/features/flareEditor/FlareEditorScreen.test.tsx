@@ -96,6 +96,16 @@ test('a custom trigger of an earlier flare returns as a chip', async () => {
   expect(screen.getByRole('checkbox', { name: 'Long flight' })).not.toBeChecked();
 });
 
+test('typing a note does not re-render the other fields', async () => {
+  await openEditorWithJoint();
+  // A render gives an element a new props object.
+  const sliderProps = screen.getByRole('adjustable').props;
+
+  await fillField('Notes', 'Woke me up');
+
+  expect(screen.getByRole('adjustable').props === sliderProps).toBe(true);
+});
+
 test('a double tap on Save makes one record', async () => {
   const services = await openEditorWithJoint();
   const saveButton = screen.getByRole('button', { name: 'Save flare' });

@@ -28,7 +28,7 @@ export function LatestUricCard() {
         <ListRow
           icon={Droplet}
           title="No uric acid result yet"
-          subtitle="Add one from a lab test or home meter"
+          subtitle="Add a lab or home meter result"
           onPress={() => router.navigate('/reading-editor')}
         />
       </RowGroup>

@@ -9,7 +9,7 @@ export function RemissionRow() {
       icon={Target}
       title="Remission journey"
       subtitle="Streak, uric acid and tophi"
-      accessory={<PremiumBadge />}
+      accessory={<PremiumBadge isIconOnly />}
       onPress={() => router.navigate('/remission')}
     />
   );

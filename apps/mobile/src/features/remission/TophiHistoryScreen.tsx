@@ -11,6 +11,7 @@ import { Button } from '@/ui/Button';
 import { RowGroupItem } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Header } from '@/ui/Header';
+import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { ListScreen } from '@/ui/ListScreen';
 import { TOPHI_EXPLANATION } from './tophiText';
@@ -27,9 +28,7 @@ export function TophiHistoryScreen() {
         header={
           <Header
             title="Tophi history"
-            action={
-              <Button variant="plain" size="small" icon={Plus} label="Add" onPress={openNewEntry} />
-            }
+            action={<IconButton variant="tinted" icon={Plus} label="Add" onPress={openNewEntry} />}
           />
         }
         data={history}

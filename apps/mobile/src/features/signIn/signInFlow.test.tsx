@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createTestServices } from '@/testing/createTestServices';
 import { createChange, createProfileData } from '@/testing/factories';
 import { fillField, launchApp, pressButton, pressControl } from '@/testing/renderApp';
@@ -61,6 +62,16 @@ test('"Send a new code" requests another code for the same address', async () =>
   expect(server.history.post).toMatchObject([
     { url: '/auth/codes', data: '{"email":"pat@example.com"}' },
   ]);
+});
+
+test('the hardware back button returns from the code to the email address', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openCodeStep();
+  const [, pressBack] = addListener.mock.lastCall;
+
+  await act(async () => pressBack());
+
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue('pat@example.com');
 });
 
 test('a returning user skips profile setup', async () => {
