@@ -1,6 +1,7 @@
+from array import array
+from bisect import bisect_right
 from collections import Counter
 from collections.abc import Iterable
-from functools import cache
 
 from spellchecker import SpellChecker
 
@@ -9,10 +10,14 @@ from evenstep.text_matching import find_similar_indexes
 
 MIN_WORD_LENGTH = 4
 
+# Hashes need a tenth of the dictionary's memory. They are built at import, so that only gunicorn's
+# master process ever holds the dictionary itself.
+ENGLISH_WORD_HASHES = array("q", sorted(map(hash, SpellChecker(language="en"))))
 
-@cache
-def load_english_dictionary() -> SpellChecker:
-    return SpellChecker(language="en")
+
+def is_english_word(word: str) -> bool:
+    word_hash = hash(word)
+    return ENGLISH_WORD_HASHES[bisect_right(ENGLISH_WORD_HASHES, word_hash) - 1] == word_hash
 
 
 class SpellingCorrector:
@@ -25,10 +30,9 @@ class SpellingCorrector:
         self._word_counts = Counter(word for text in library_texts for word in split_words(text))
         # Of equally similar candidates, the most frequent one wins.
         self._candidates = [word for word, _ in self._word_counts.most_common()]
-        self._dictionary = load_english_dictionary()
 
     def correct_word(self, word: str) -> str:
-        is_known = word in self._word_counts or word in self._dictionary
+        is_known = word in self._word_counts or is_english_word(word)
         if is_known or word.isdigit() or len(word) < MIN_WORD_LENGTH:
             return word
         matches = find_similar_indexes(word, self._candidates)

@@ -1,6 +1,7 @@
 """Converts terms to features, and features to weighted vectors."""
 
 import math
+import sys
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from itertools import pairwise
@@ -29,7 +30,7 @@ FREQUENCY_EXPONENT = 0.3
 
 def build_features(terms: Sequence[str], vocabulary: Vocabulary) -> Features:
     broader_terms = [broader for term in terms for broader in vocabulary.get_broader_terms(term)]
-    pairs = [" ".join(pair) for pair in pairwise(terms)]
+    pairs = [sys.intern(" ".join(pair)) for pair in pairwise(terms)]
     return dict.fromkeys(broader_terms, BROADER_TERM_STRENGTH) | dict.fromkeys([*terms, *pairs], 1)
 
 
