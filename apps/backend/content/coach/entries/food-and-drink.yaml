@@ -20,6 +20,17 @@
     - is gout related to diet
     - what is in a healthy diet for gout
     - I know what I can't eat, so what can I eat
+    - I don't know what I can eat any more with gout
+    - diet advice for high uric acid
+    - what should a gout patient have for meals
+    - which foods help gout
+    - eating plan for gout
+    - food and gout
+    - how should I change my diet for gout
+    - what can I eat with gout
+    - what diet should I follow for uric acid
+    - recommended diet for gout sufferers
+    - nutrition advice for gout
   keywords:
     - what to eat
     - diet
@@ -53,6 +64,17 @@
     - what can't you eat with gout
     - uric acid foods
     - what should I avoid
+    - what must I give up with gout
+    - which foods raise uric acid
+    - foods that set off attacks
+    - what not to eat with high urate
+    - list of bad foods for gout
+    - what food causes gout
+    - what foods should be avoided with gout
+    - what can't I eat with gout
+    - foods that are bad for uric acid
+    - dietary restrictions for gout
+    - what should I cut out to stop gout
   keywords:
     - foods to avoid
     - worst foods
@@ -87,6 +109,18 @@
     - can I get my uric acid below 6 without prescription drugs
     - can gout be fixed without allopurinol
     - can gout be treated without medicine
+    - can I beat gout without drugs
+    - I would rather change my lifestyle than take allopurinol
+    - is diet enough to get from 9 to 6
+    - has anybody managed gout by food alone
+    - should I try eating better before going on allo
+    - how much can diet really lower uric acid
+    - gout control with no medication
+    - can gout be managed with diet only
+    - I don't want tablets, can eating right control my gout
+    - can I avoid allopurinol by losing weight and dieting
+    - diet versus medication for gout
+    - will lifestyle changes be enough for my gout
   keywords:
     - diet alone
     - without medicine
@@ -114,6 +148,15 @@
     - how much will eating right drop my level
     - what reduction in uric acid is realistic from diet
     - has anyone lowered their uric acid with diet and exercise
+    - natural ways to bring down urate
+    - are there foods that reduce uric acid
+    - lifestyle changes to lower uric acid
+    - drug free ways of cutting uric acid
+    - what can I eat to excrete more uric acid
+    - how to lower uric acid without medicine
+    - which foods bring uric acid down
+    - reduce urate naturally at home
+    - natural uric acid control
   keywords:
     - naturally
     - lower uric acid
@@ -134,6 +177,8 @@
     - I eat healthy so why is my uric acid high
     - changed my diet and nothing improved
     - don't drink and eat clean yet gout continues
+    - I don't drink or eat meat and still get gout
+    - strict diet and yet another attack
   keywords:
     - strict diet
     - eat healthy
@@ -173,6 +218,17 @@
     - how soon does beer show up in my uric acid level
     - do purines act within hours of a meal
     - how long until the purines from a meal leave the body
+    - can last night's dinner give me gout this morning
+    - delay between a trigger food and an attack
+    - how fast does a meal raise uric acid
+    - how many hours after beer does gout hit
+    - how long until diet changes show in my level
+    - how long do purines stay in the system
+    - how long after eating does gout flare
+    - how quickly can food trigger an attack
+    - had shellfish two days ago, could that be why I have gout today
+    - can gout come on within hours of a meal
+    - how long does it take for diet to lower uric acid
   keywords:
     - how soon
     - after eating
@@ -218,6 +274,9 @@
     - lunch ideas for high uric acid
     - sample menu for gout
     - snacks that are ok with gout
+    - breakfast ideas for gout
+    - gout friendly recipes
+    - what snacks are ok with gout
   keywords:
     - meal ideas
     - meal plan
@@ -246,6 +305,15 @@
     - how much water do I need to prevent gout
     - does drinking more water prevent flares
     - is it true that lots of water keeps gout away
+    - does drinking more water help gout
+    - how many litres a day for uric acid
+    - can staying hydrated prevent attacks
+    - will water lower my urate
+    - water intake with gout
+    - how much water should a gout patient drink
+    - is water good for gout
+    - does water flush out uric acid
+    - how much fluid do I need to keep gout away
   keywords:
     - water
     - hydration
@@ -317,6 +385,9 @@
     - does a low purine diet work
     - daily purine limit
     - do I need a purine chart
+    - does a low purine diet really work
+    - how many purines a day am I allowed
+    - is it worth counting purines
   keywords:
     - low-purine diet
     - count purines
@@ -363,6 +434,8 @@
     - will any food calm an attack
     - diet during an acute episode
     - what can I eat in the middle of an attack
+    - best foods while having an attack
+    - what not to eat when gout is flaring
   keywords:
     - eat during flare
     - food during attack
@@ -385,6 +458,8 @@
     - are plant purines the same as animal purines
     - do purines in vegetables matter
     - which foods are high in uric acid
+    - purine content of foods
+    - where can I find a purine table
   keywords:
     - high purine
     - purine rich
@@ -411,6 +486,10 @@
     - which meat is best for gout
     - which meats are lowest in purines
     - how often can I have red meat
+    - is beef bad for uric acid
+    - do I have to give up steak with gout
+    - how much meat can I have with gout
+    - lamb and gout
   keywords:
     - red meat
     - meat
@@ -436,6 +515,7 @@
     - ham or deli meat ok
     - hot dogs salami uric acid
     - pork chops gout
+    - can I have bacon or sausages with gout
   keywords:
     - pork
     - bacon
@@ -485,6 +565,8 @@
     - is white meat safer
     - chicken wings gout
     - duck with gout
+    - is chicken bad for uric acid
+    - does turkey trigger gout
   keywords:
     - chicken
     - turkey
@@ -533,6 +615,9 @@
     - which seafood is low in purines
     - can I eat fish for my heart if I have gout
     - is any fish safe to eat with gout
+    - which fish are low in purines
+    - is sushi safe with gout
+    - what seafood can I have with gout
   keywords:
     - fish
     - seafood
@@ -580,6 +665,9 @@
     - oysters clams mussels ok
     - do scallops trigger attacks
     - shrimp gout
+    - can I have crab or lobster with gout
+    - do mussels and oysters raise uric acid
+    - shellfish and gout
   keywords:
     - shellfish
     - shrimp
@@ -608,6 +696,16 @@
     - cabbage carrots onions gout
     - which vegetables are high in purines
     - I was told to avoid asparagus and spinach, is that right
+    - do plant purines count for gout
+    - are mushrooms and cauliflower a problem for gout
+    - are vegetable purines different from meat purines
+    - which veg are safe with high uric acid
+    - is spinach really bad for gout
+    - do high purine vegetables trigger gout
+    - why would purines from plants be harmless
+    - can I eat asparagus with gout
+    - which vegetables should I avoid for uric acid
+    - are mushrooms ok for gout
   keywords:
     - vegetables
     - spinach
@@ -634,6 +732,8 @@
     - peas and gout
     - baked beans kidney beans ok
     - pulses purines
+    - do pulses raise uric acid
+    - are chickpeas and peas safe for gout
   keywords:
     - beans
     - lentils
@@ -657,6 +757,8 @@
     - soya milk with gout
     - edamame purines
     - tempeh ok for gout
+    - is soy milk ok for gout
+    - does tofu raise uric acid
   keywords:
     - soy
     - tofu
@@ -679,6 +781,7 @@
     - are eggs high in purines
     - omelette with gout
     - egg yolk gout
+    - how many eggs can I eat with gout
   keywords:
     - eggs
     - egg yolk
@@ -700,6 +803,10 @@
     - skim or whole milk for gout
     - butter and cream with gout
     - do dairy products prevent gout
+    - does skim milk lower uric acid
+    - is cheese ok with gout
+    - yoghurt for gout
+    - full fat or low fat dairy for gout
   keywords:
     - dairy
     - milk
@@ -722,6 +829,8 @@
     - almonds walnuts cashews ok
     - do nuts have purines
     - sunflower or chia seeds with gout
+    - is peanut butter ok for gout
+    - do almonds or cashews have purines
   keywords:
     - nuts
     - peanuts
@@ -746,6 +855,7 @@
     - porridge and cereal ok
     - does wheat or gluten affect gout
     - potatoes and gout
+    - can I eat rice and pasta with high uric acid
   keywords:
     - bread
     - rice
@@ -770,6 +880,8 @@
     - can I have ketchup
     - nightshades and gout
     - tomato juice set off an attack
+    - are tomatoes bad for uric acid
+    - is tomato sauce ok with gout
   keywords:
     - tomatoes
     - tomato sauce
@@ -792,6 +904,16 @@
     - is too much protein bad for gout
     - collagen or bcaa supplements uric acid
     - can a high protein diet cause gout
+    - does whey raise uric acid
+    - creatine and gout
+    - which protein powder is safe with gout
+    - bodybuilding supplements with gout
+    - how do I get enough protein with gout
+    - can too much protein cause gout
+    - can protein shakes cause gout
+    - is whey protein safe with high uric acid
+    - is pea protein ok for gout
+    - high protein diet and gout
   keywords:
     - protein
     - whey
@@ -815,6 +937,8 @@
     - can vegetarians get gout
     - will quitting meat stop attacks
     - meat free diet for gout
+    - can vegans get gout
+    - does a plant based diet lower uric acid
   keywords:
     - vegetarian
     - vegan
@@ -849,6 +973,19 @@
     - drinking with gout
     - can I still drink
     - does drinking make gout worse
+    - do I have to give up drinking with gout
+    - how does alcohol affect uric acid
+    - is an occasional drink ok with gout
+    - how many drinks are safe for gout
+    - will quitting booze stop my gout
+    - alcohol and gout
+    - why does drinking trigger attacks
+    - gout after a heavy night out
+    - can I drink with gout
+    - how much alcohol is ok with gout
+    - must I be teetotal now I have gout
+    - is all alcohol bad for uric acid
+    - can I have a drink during an attack
   keywords:
     - alcohol
     - drinking
@@ -877,6 +1014,17 @@
     - can I drink beer with gout
     - why does beer cause gout
     - is a couple of pints a week enough to cause gout
+    - can I ever have a pint again with gout
+    - why is beer so bad for uric acid
+    - is there a low purine beer
+    - had a few beers and now my toe is flaring
+    - is light lager better for gout than ale
+    - how much beer can I get away with, with gout
+    - does beer cause gout
+    - which beer is best for gout
+    - beer and uric acid
+    - will one beer trigger an attack
+    - what is it in beer that raises uric acid
   keywords:
     - beer
     - lager
@@ -900,6 +1048,10 @@
     - champagne or prosecco gout
     - does wine trigger attacks
     - port and gout
+    - does red wine trigger gout
+    - is white wine better than red for gout
+    - can I have a glass of wine with high uric acid
+    - champagne and gout
   keywords:
     - wine
     - red wine
@@ -923,6 +1075,10 @@
     - tequila or rum gout
     - hard liquor and attacks
     - cocktails bourbon brandy with gout
+    - can I drink whisky with gout
+    - does vodka raise uric acid
+    - is gin ok for gout
+    - hard liquor and gout
   keywords:
     - spirits
     - liquor
@@ -953,6 +1109,15 @@
     - if I'm going to drink, what's the least bad for gout
     - would switching from beer to cider help
     - does the type of alcohol matter for gout
+    - wine or beer with gout
+    - least harmful alcoholic drink for gout
+    - is vodka better than beer for uric acid
+    - if I am going to drink, what is best for gout
+    - which booze is worst for gout
+    - what alcohol can I drink with gout
+    - is wine safer than beer for gout
+    - best alcoholic drink for high uric acid
+    - beer versus spirits for gout
   keywords:
     - safest alcohol
     - best alcohol
@@ -1001,6 +1166,12 @@
     - is it safe to drink on allo
     - once allo has lowered my uric acid, can I have a few beers
     - can I have beer on 300 mg of allopurinol a day
+    - can I have a few beers now I am on allo
+    - does drinking stop allopurinol working
+    - wine while taking febuxostat
+    - is it dangerous to mix booze and allopurinol
+    - once my urate is controlled on medication can I drink again
+    - can I go back to social drinking on gout tablets
   keywords:
     - allopurinol
     - alcohol
@@ -1025,6 +1196,9 @@
     - energy drinks and gout
     - sweet tea or lemonade with gout
     - do cordials and sweet drinks trigger gout
+    - does coke cause gout
+    - are energy drinks bad for gout
+    - can I drink soda with gout
   keywords:
     - soda
     - soft drinks
@@ -1073,6 +1247,11 @@
     - ice cream and gout
     - do I need to give up dessert
     - does sugar cause gout
+    - fructose and gout
+    - is chocolate bad for gout
+    - does honey raise uric acid
+    - can cake or ice cream trigger a flare
+    - is corn syrup a cause of gout
   keywords:
     - sugar
     - fructose
@@ -1100,6 +1279,15 @@
     - strawberries and blueberries gout
     - pineapple or avocado ok
     - is the sugar in fruit bad for gout
+    - does fructose in fruit raise uric acid
+    - are apples and bananas good for gout
+    - best fruits for gout
+    - pineapple for gout
+    - any fruit I should avoid with gout
+    - which fruits are good for uric acid
+    - is fruit sugar bad for gout
+    - can I eat oranges and grapes with gout
+    - are berries ok for gout
   keywords:
     - fruit
     - banana
@@ -1177,6 +1365,22 @@
     - are cherry pills or jam as good as the juice
     - which kind of cherry is best
     - is a glass of cherry juice a day enough
+    - does cherry juice really work for gout
+    - tart or sweet cherries for gout
+    - are cherry capsules as good as the fruit
+    - how many cherries a day for gout
+    - black cherry extract and uric acid
+    - can cherries stop an attack
+    - is the cherry thing a myth
+    - cherry concentrate for preventing flares
+    - could cherry juice make gout worse
+    - evidence for cherries in gout
+    - are cherries good for gout
+    - does tart cherry lower uric acid
+    - which kind of cherry juice is recommended
+    - do cherry pills work
+    - can I take cherry extract with allopurinol
+    - are dried or canned cherries as effective
   keywords:
     - cherries
     - cherry juice
@@ -1199,6 +1403,8 @@
     - ascorbic acid for gout
     - how much vitamin c helps
     - are vitamin c tablets worth it
+    - how much vitamin c for gout
+    - can vitamin c prevent attacks
   keywords:
     - vitamin c
     - ascorbic acid
@@ -1218,6 +1424,9 @@
     - should I give up coffee
     - decaf and gout
     - does espresso trigger attacks
+    - does coffee lower uric acid
+    - can caffeine trigger gout
+    - is decaf as good for gout
   keywords:
     - coffee
     - caffeine
@@ -1238,6 +1447,8 @@
     - can I drink tea
     - herbal tea for gout
     - matcha or chai with gout
+    - is green tea good for uric acid
+    - can I drink tea with gout
   keywords:
     - tea
     - green tea
@@ -1259,6 +1470,13 @@
     - can I take cod liver oil
     - krill oil with gout
     - does omega-3 prevent attacks
+    - do omega 3 capsules contain purines
+    - cod liver oil with gout
+    - can krill oil set off an attack
+    - should I take fish oil for gout inflammation
+    - is omega 3 safe with gout
+    - does fish oil raise uric acid
+    - can I take fish oil capsules if I have gout
   keywords:
     - fish oil
     - omega-3
@@ -1281,6 +1499,16 @@
     - drinking baking soda to alkalize
     - is it safe to take baking soda every day
     - does baking soda lower uric acid
+    - bicarbonate of soda for an attack
+    - is drinking baking soda safe for gout
+    - how much bicarb for gout
+    - does alkalizing the body lower uric acid
+    - alkaline water and gout
+    - does an alkaline diet help gout
+    - does baking soda in water cure gout
+    - sodium bicarbonate to lower uric acid
+    - is the baking soda remedy dangerous
+    - does body ph matter for gout
   keywords:
     - baking soda
     - bicarbonate
@@ -1302,6 +1530,14 @@
     - cider vinegar and honey remedy
     - apple cider vinegar gummies
     - does vinegar dissolve crystals
+    - does vinegar dissolve uric acid
+    - anybody had success with cider vinegar for attacks
+    - vinegar and honey gout remedy
+    - can acv make gout worse
+    - is apple cider vinegar good for uric acid
+    - does acv really work on attacks
+    - vinegar tablets for gout
+    - is drinking vinegar a gout cure
   keywords:
     - apple cider vinegar
     - acv
@@ -1322,6 +1558,8 @@
     - do lemons dissolve crystals
     - is lemon good for gout
     - any luck with lemon water
+    - does lemon juice reduce uric acid
+    - lime water for gout
   keywords:
     - lemon
     - lemon water
@@ -1365,6 +1603,8 @@
     - ayurvedic or chinese medicine for gout
     - uric acid cleanse pills
     - homeopathy for gout
+    - does celery seed extract work for gout
+    - which herbs lower uric acid
   keywords:
     - celery seed
     - celery
@@ -1394,6 +1634,16 @@
     - can vitamins or supplements cause gout
     - do uric acid support supplements work
     - is iron bad for gout
+    - do uric acid support pills work
+    - is magnesium or quercetin useful for gout
+    - could a supplement be aggravating my gout
+    - are multivitamins ok with gout
+    - glucosamine and gout
+    - supplements to avoid with high uric acid
+    - what supplements lower uric acid
+    - is there a vitamin for gout
+    - are gout supplements worth buying
+    - can vitamins cause gout
   keywords:
     - supplements
     - vitamins
@@ -1426,6 +1676,15 @@
     - can alternative treatments clear crystals the way allopurinol does
     - does this remedy prevent gout
     - should I go with natural or medical treatment for gout
+    - natural cures for gout
+    - any old fashioned remedies for gout
+    - does homeopathy or ayurveda help gout
+    - are the gout cures sold online a scam
+    - kitchen remedies for uric acid
+    - holistic gout treatment
+    - what home remedies help gout
+    - is there a natural treatment for gout pain
+    - do folk remedies for gout work
   keywords:
     - home remedy
     - natural remedy
@@ -1479,6 +1738,10 @@
     - do I need a special diet with allopurinol
     - will the tablets let me eat meat again
     - can I have shellfish now that I'm on allopurinol
+    - can I eat what I like on allopurinol
+    - are steak and shellfish ok again once on allo
+    - does diet matter when uric acid is controlled by tablets
+    - foods to avoid while on febuxostat
   keywords:
     - diet on allopurinol
     - eat normally

@@ -6,6 +6,8 @@
     - what does flare up mean
     - acute gout meaning
     - what happens during a gout episode
+    - what does acute gout mean
+    - what counts as a flare
   keywords:
     - what is a flare
     - flare meaning
@@ -38,6 +40,20 @@
     - does gout cause a burning feeling
     - is a gout joint painful to touch
     - how bad is gout pain
+    - what does a gout attack feel like
+    - how does gout present
+    - typical signs of gout in the foot
+    - does gout burn or throb
+    - what does a gouty joint look like
+    - is the skin hot and shiny with gout
+    - main features of gout
+    - does gout cause swelling and redness
+    - signs and symptoms of gout
+    - what happens during a gout attack
+    - what kind of pain is gout
+    - does gout hurt when touched
+    - is gout pain sharp or constant
+    - how does gout show itself
   keywords:
     - symptoms
     - feel like
@@ -91,6 +107,24 @@
     - early signs that a flare is ending
     - is my gout improving
     - how long before I am pain free after a first attack
+    - how many days until a gout attack clears
+    - day five of gout, how much longer
+    - typical length of an episode of gout
+    - when will this attack be over
+    - how do I know the flare is ending
+    - can an attack be over in one day
+    - average recovery time from gout
+    - how long does gout swelling take to go down
+    - is a week normal for a gout attack
+    - how long will my toe hurt with gout
+    - signs that gout is on the mend
+    - how long before I can walk normally after gout hits
+    - how long does it take for gout to go away
+    - my attack began four days ago, when should it ease
+    - how long does a flare last with treatment
+    - duration of acute gout
+    - can a gout attack last two weeks
+    - how long does gout in the ankle take to heal
   keywords:
     - how long flare
     - flare last
@@ -114,6 +148,12 @@
     - think a flare is brewing
     - what do the twinges before an attack feel like
     - how can I spot an attack early
+    - how can I tell an attack is on the way
+    - what are gout twinges
+    - tingling in the toe before gout
+    - is there any warning before a flare
+    - what does the very beginning of gout feel like
+    - how to spot a flare early
   keywords:
     - early signs
     - twinge
@@ -141,6 +181,15 @@
     - can attacks start in the daytime
     - is gout worse in the morning
     - is gout worse lying down
+    - why does gout wake me in the small hours
+    - gout hurts more in bed
+    - is gout worse in the morning or evening
+    - do attacks ever start in the daytime
+    - why does gout strike while asleep
+    - my attacks always start around 3 am
+    - why does gout pain ease in the day and come back in the evening
+    - gout at night
+    - how come I wake up with gout
   keywords:
     - at night
     - nighttime
@@ -162,6 +211,8 @@
     - how fast does gout come on
     - can it start this suddenly
     - what are the phases of a flare
+    - which day of a gout attack is the worst
+    - will this flare get worse before it eases
   keywords:
     - peak
     - worst day
@@ -184,6 +235,9 @@
     - ride out a flare without meds
     - will it clear up with no medication
     - can gout heal on its own
+    - does gout clear up by itself
+    - can I just wait an attack out
+    - will gout pass without medicine
   keywords:
     - on its own
     - by itself
@@ -225,6 +279,22 @@
     - persistent attack in my foot
     - can an attack last a year
     - stuck in bed for weeks with this flare
+    - six weeks of gout and no end in sight
+    - can one attack go on for months
+    - this flare just will not quit
+    - gout for over a month now, is that possible
+    - why is this bout dragging on so much longer than usual
+    - third week and my foot is as bad as ever with gout
+    - prolonged gout flare
+    - stubborn attack that won't clear
+    - had gout continuously since the spring
+    - longest attack I have ever had, what can I do
+    - I have had gout in my foot for five weeks, is that normal
+    - gout not going away
+    - can gout last for three months
+    - why won't my gout clear up
+    - two months in and the attack is still going
+    - what to do about a flare that never ends
   keywords:
     - lasted weeks
     - won’t go away
@@ -267,6 +337,27 @@
     - persistent pain after a flare
     - will my foot ever feel normal again after these attacks
     - long term pain in my knee or ankle after a flare
+    - attack is over but the toe still aches
+    - dull ache left behind after gout
+    - foot remains puffy weeks after the flare
+    - joint stiff ever since my last attack
+    - residual soreness following gout
+    - is it normal to be tender long after a flare
+    - can't fully bend my toe after gout
+    - low level pain between attacks
+    - the worst has passed but walking still hurts after gout
+    - will my joint go back to normal after the attack
+    - gout pain gone but swelling stays
+    - toe still discoloured after the flare
+    - the flare ended a month ago but my foot is not right
+    - how long does soreness last after gout
+    - why does my toe still hurt when the gout has gone
+    - no more attacks but the joint is still tender in shoes
+    - ankle stays swollen after gout
+    - constant mild discomfort since my attack
+    - stiffness after a flare
+    - no attack for months but the joint hurts every day
+    - why the ongoing pain when I no longer flare
   keywords:
     - lingering
     - still sore
@@ -299,6 +390,19 @@
     - can gout cause pain in all my joints
     - gout keeps moving around
     - is it normal for gout to spread
+    - gout jumped from one foot to the other
+    - attack in my knee and ankle together
+    - does gout travel around the body
+    - can you have gout in lots of places at once
+    - pain keeps moving from joint to joint, does gout do that
+    - gout in both big toes
+    - is my gout spreading
+    - as one joint clears another flares
+    - can gout affect both feet
+    - does gout spread
+    - it began in my toe and now the gout is in my knee as well
+    - gout in multiple joints
+    - can gout switch sides
   keywords:
     - multiple joints
     - both feet
@@ -328,6 +432,17 @@
     - can gout be a one off
     - does gout come back in the same joint
     - why does gout come back
+    - how many attacks a year is typical
+    - will I get gout again after the first time
+    - usual gap between gout attacks
+    - how likely is a second flare
+    - does gout keep returning
+    - can you go years between attacks
+    - how often does gout happen
+    - will gout come back
+    - how soon might I get my next attack
+    - what are the odds of gout recurring
+    - how long between flares is normal
   keywords:
     - how often flares
     - another attack
@@ -358,6 +473,21 @@
     - does gout always cause redness and swelling
     - can you have gout without a swollen or red joint
     - can gout be a mild ache
+    - can gout be mild
+    - gout with no swelling
+    - painful toe but not red or hot, can that be gout
+    - does gout always hurt badly
+    - are mini attacks a thing
+    - can gout be just a dull ache
+    - swelling without much pain, still gout
+    - my attacks are not as severe as people describe
+    - can you have gout without redness
+    - I can walk on it and it is only slightly sore, can gout be that mild
+    - low grade gout
+    - does gout always swell
+    - is there such a thing as a minor gout attack
+    - why is my gout less painful than other people's
+    - can gout be a moderate ache that fades after a few days
   keywords:
     - mild flare
     - no redness
@@ -380,6 +510,8 @@
     - flaky skin after a flare
     - shiny skin over the gout joint
     - why is my foot peeling where the swelling was
+    - why does my foot itch as the attack ends
+    - flaky skin following a flare
   keywords:
     - peeling after flare
     - itchy joint
@@ -402,6 +534,10 @@
     - doctor says my gout is chronic
     - I have gout pain every day
     - can gout cause a constant nagging ache without full attacks
+    - acute versus chronic gout
+    - gout pain every single day
+    - what is advanced gout
+    - when does gout count as chronic
   keywords:
     - chronic gout
     - chronic gouty arthritis
@@ -438,6 +574,20 @@
     - dos and don'ts in a flare
     - my toe is flaring again
     - my foot has flared up today
+    - gout attack right now, help
+    - I feel a flare coming, what do I do
+    - woke up with gout this morning, what now
+    - how to stop an attack in its tracks
+    - first thing to do when gout hits
+    - can I head off a flare at the first twinge
+    - having my first attack and need advice
+    - how to cope with an acute attack at home
+    - what to do during a gout attack
+    - my toe is starting to go, how do I stop the flare
+    - what can I do at home for a gout attack
+    - self care for a flare
+    - gout has just kicked off, what should I do
+    - can you abort a gout attack
   keywords:
     - having a flare
     - flare right now
@@ -468,6 +618,19 @@
     - what do I take when gout flares
     - what's normally prescribed when you have an attack
     - what are my options for treating a flare
+    - what do doctors give for a gout attack
+    - medicines used for acute gout
+    - what should I take for a flare
+    - standard therapy for a gout episode
+    - which drugs bring down gout inflammation
+    - what can be prescribed when gout flares
+    - options for treating an attack
+    - how do you treat a gout attack
+    - what medication is used for a flare
+    - treatment of acute gout
+    - what will the doctor prescribe for my attack
+    - which tablets stop a gout attack
+    - what do you take when gout strikes
   keywords:
     - flare treatment
     - treat attack
@@ -508,6 +671,23 @@
     - severe gout pain, need relief
     - how to speed up recovery from an attack
     - what helps the pain
+    - in agony with gout, what helps
+    - need this attack gone by tomorrow
+    - best thing for gout pain
+    - anything to calm a throbbing gouty toe
+    - how to bring gout swelling down
+    - how can I speed up recovery from a flare
+    - desperate for relief from gout
+    - what eases the pain of gout
+    - gout pain management
+    - how can I relieve gout pain
+    - what is good for the pain of gout
+    - quickest way to end a gout attack
+    - can't stand this gout pain, what can I do
+    - how to reduce swelling from gout
+    - immediate relief for gout
+    - what painkiller works for gout
+    - how to make gout stop hurting
   keywords:
     - pain relief
     - fast relief
@@ -531,6 +711,11 @@
     - ice pack on my toe good or bad
     - frozen peas on gout
     - cold compress for an attack
+    - is icing good or bad for gout
+    - does cold make more crystals form in the joint
+    - ice or heat on a gouty foot
+    - frozen peas on my gout
+    - how long to keep a cold pack on a flare
   keywords:
     - ice
     - icing
@@ -555,6 +740,11 @@
     - hot water bottle on my toe
     - does hot water relieve an attack
     - does heat make gout worse
+    - hot water seems to ease my gout
+    - is a warm bath ok in an attack
+    - does warming the joint help dissolve crystals
+    - sauna or hot tub with gout
+    - heating pad on a gouty toe
   keywords:
     - heat
     - heating pad
@@ -599,6 +789,12 @@
     - cant put weight on my foot from gout
     - do i need crutches or a cane for a flare
     - does walking make an attack worse
+    - does walking make a gout attack worse
+    - stay off my foot or keep moving with gout
+    - can I walk off a flare
+    - will using the joint during an attack damage it
+    - should I get crutches for gout
+    - can't put weight on my foot with gout
   keywords:
     - walk on it
     - rest the joint
@@ -620,6 +816,9 @@
     - how to get comfortable in bed with gout
     - blanket touching my foot is agony
     - tips for getting through the night with an attack
+    - can't sleep for the gout pain
+    - best sleeping position with gout
+    - even the sheet hurts my toe, how do I sleep
   keywords:
     - sleep with flare
     - bed sheet
@@ -698,6 +897,19 @@
     - when an attack comes, do I stop allo and switch to colchicine
     - do I carry on with febuxostat while I take colchicine for a flare
     - is it wrong to stop allopurinol in an attack
+    - attack has started, do I pause the allo
+    - stop or continue allopurinol while flaring
+    - gp told me to come off allopurinol until the attack passes
+    - do I stay on uloric through a flare
+    - is it ok to take my usual allopurinol with gout pain
+    - will carrying on with allo make this attack worse
+    - allopurinol during an acute attack
+    - should allopurinol be stopped during a gout attack
+    - I am on allo and having a flare, do I keep taking it
+    - can I take febuxostat during an attack
+    - will allopurinol make a flare last longer if I continue
+    - conflicting advice about staying on allo in an attack
+    - do I swap allo for colchicine when I flare
   keywords:
     - allopurinol during flare
     - febuxostat during flare
@@ -728,6 +940,10 @@
     - does allopurinol give pain relief
     - will allo help the pain and swelling I have now
     - will a 300 mg allopurinol tablet ease the pain
+    - does allopurinol relieve gout pain
+    - should I up my allo while having an attack
+    - will an additional allopurinol shift this flare
+    - is allopurinol any use for an acute attack
   keywords:
     - extra allopurinol
     - more allopurinol
@@ -783,6 +999,19 @@
     - naproxen eases it but the flare won't go away
     - colchicine and allopurinol aren't working on this attack
     - what is stronger than ibuprofen for gout
+    - colchicine has done nothing for this attack
+    - tried naproxen and ice and the gout is no better
+    - indomethacin no longer works for me
+    - nothing touches this gout pain
+    - finished the steroids and the flare is unchanged
+    - tried everything for this attack
+    - painkillers aren't shifting my gout, what next
+    - three days of colchicine and I am still in pain
+    - prednisone isn't working on my gout
+    - ibuprofen does nothing for my attack
+    - why is my flare not responding to treatment
+    - naproxen not helping gout, what else can I do
+    - gout pain no better after the tablets
   keywords:
     - not helping
     - no better
@@ -805,6 +1034,9 @@
     - can i manage a flare at home or go in
     - at what point do i phone the doctor
     - should I go to the doctor for gout
+    - do I need to go to the doctor for gout
+    - at what point should I call my gp about an attack
+    - should I be seen for my first flare
   keywords:
     - see a doctor
     - call the doctor
@@ -826,6 +1058,8 @@
     - pill in pocket approach
     - how do i make a flare action plan
     - should I keep some colchicine at home just in case
+    - should I keep colchicine at home just in case
+    - what should I have on hand for an attack
   keywords:
     - flare kit
     - rescue pack
@@ -874,6 +1108,8 @@
     - do i need the hospital for a gout attack
     - can urgent care treat a gout attack
     - what can urgent care or the er do for gout
+    - when does gout need hospital
+    - is urgent care right for a gout attack
   keywords:
     - emergency
     - urgent care
@@ -901,6 +1137,8 @@
     - hot joint and a fever
     - my ankle is hot and I've got chills
     - can a flare make you feel sick or nauseous
+    - is a temperature normal with an attack
+    - can gout make you feel fluey
   keywords:
     - fever
     - chills
@@ -1151,6 +1389,20 @@
     - what aggravates gout
     - gout triggers
     - what are my triggers
+    - what sets gout off
+    - common triggers of gout
+    - what brings on an attack
+    - why did I get a flare out of nowhere
+    - things that aggravate gout
+    - what makes gout flare up
+    - reasons for a sudden attack
+    - what causes gout attacks
+    - why does gout flare up
+    - what can make gout worse
+    - what could have caused this flare
+    - things that bring gout on
+    - are all attacks down to food or drink
+    - can a flare happen with no dietary cause
   keywords:
     - triggers
     - set off
@@ -1176,6 +1428,9 @@
     - can lack of sleep trigger gout
     - can being run down or tired bring on a flare
     - does stress push uric acid up
+    - does stress cause gout
+    - flare after a stressful week
+    - can anxiety or lack of sleep bring on an attack
   keywords:
     - stress
     - stressful
@@ -1200,6 +1455,17 @@
     - hurt my foot and a few days later got gout in it
     - does gout go to previously injured joints
     - does gout settle in old injuries
+    - stubbed my toe and gout followed
+    - can a knock set off gout
+    - does gout go for old injuries
+    - can trauma dislodge crystals
+    - can tight shoes or pressure start an attack
+    - gout after breaking a bone
+    - dropped something on my foot and two days later it is gout
+    - does a sprain lead to a flare
+    - can banging a joint trigger an attack
+    - gout in a joint I hurt years ago
+    - can physical trauma bring on gout
   keywords:
     - injury trigger
     - stubbed
@@ -1228,6 +1494,16 @@
     - can a cold raise uric acid
     - gout and the common cold
     - can a fever trigger an attack
+    - gout flared after a cold
+    - can an infection or fever set off gout
+    - attack following a stomach bug
+    - does covid bring on gout
+    - why do I get gout whenever I am ill
+    - can the flu trigger gout
+    - got an attack while sick with a virus
+    - does being unwell raise uric acid
+    - gout after food poisoning
+    - flare during a chest infection, related
   keywords:
     - illness trigger
     - after flu
@@ -1249,6 +1525,9 @@
     - sweating a lot then got gout
     - can lack of fluids set it off
     - dehydration and gout
+    - does not drinking enough cause gout
+    - attack after sweating all day
+    - can being dehydrated raise uric acid
   keywords:
     - dehydration
     - dehydrated
@@ -1271,6 +1550,8 @@
     - is gout seasonal
     - flares on hot days
     - do cold feet bring on gout
+    - do cold feet bring on attacks
+    - more flares in hot weather
   keywords:
     - weather and gout
     - winter
@@ -1294,6 +1575,9 @@
     - having surgery soon worried about a flare
     - gout after covid jab
     - why do people get gout after surgery
+    - gout attack after an operation
+    - can the covid jab set off gout
+    - why does surgery bring on a flare
   keywords:
     - flare after surgery
     - operation
@@ -1319,6 +1603,11 @@
     - how do I figure out my trigger foods
     - I changed nothing and still got an attack, why
     - can you trace an attack to one food
+    - how do I work out which food sets off my gout
+    - can't pin down what causes my attacks
+    - are gout triggers different for everybody
+    - should I do an elimination diet for gout
+    - no pattern to my flares
   keywords:
     - find my triggers
     - no reason
@@ -1347,6 +1636,17 @@
     - how do I stop getting gout
     - how to reduce gout attacks
     - what can I do so that this never happens again
+    - ways to avoid another attack
+    - gout prevention tips
+    - I never want this pain again, how do I keep gout away
+    - what can I take to prevent gout
+    - how to cut the risk of future flares
+    - how can I keep gout from flaring
+    - what can I do to avoid gout attacks
+    - best way to prevent gout
+    - how to stop recurrent attacks
+    - what prevents gout
+    - steps to reduce flares
   keywords:
     - prevent flares
     - prevention
@@ -1370,6 +1670,9 @@
     - what happens in between attacks
     - I have no pain now, so has the gout gone
     - what should I be doing between flares
+    - is gout still there when I have no pain
+    - what happens between attacks
+    - can crystals be present without symptoms
   keywords:
     - between flares
     - intercritical
@@ -1402,6 +1705,16 @@
     - does it matter if I don't treat my gout
     - will years of untreated high uric acid cause lasting damage
     - what happens if I don't take allopurinol
+    - what if I just live with gout and take nothing
+    - long term complications of gout
+    - how does gout progress over the years
+    - consequences of ignoring gout
+    - will gout get worse without medication
+    - is it dangerous to leave gout untreated
+    - long term effects of gout
+    - what does gout do to the body over time
+    - what happens if I never take gout medicine
+    - does gout get worse with age
   keywords:
     - untreated
     - complications
@@ -1433,6 +1746,19 @@
     - can gout cause arthritis later
     - what if tophi go untreated
     - will gout leave me with permanent damage and pain
+    - does gout eat away bone
+    - is joint damage from gout reversible
+    - is harm being done to my joints between attacks
+    - can gout leave a toe deformed
+    - does every flare damage cartilage
+    - x ray shows erosion from gout
+    - can gout cripple you
+    - can gout cause permanent damage
+    - has gout ruined my joint
+    - does gout lead to osteoarthritis
+    - will bone erosions heal when urate is low
+    - how quickly does gout harm joints
+    - is silent damage building up from crystals
   keywords:
     - joint damage
     - permanent
@@ -1466,6 +1792,20 @@
     - attack started to settle and then came back within days
     - why does the gout pain keep returning
     - flares every other week
+    - attacks used to be yearly and now they are monthly
+    - one flare after another
+    - my gout is getting worse with time
+    - back to back gout attacks
+    - third bout in two months
+    - why do I keep getting gout
+    - flares are closer together and last longer
+    - gout returns as soon as it clears
+    - I used to get one attack a year and now it is five
+    - why is my gout happening more often
+    - getting gout every few weeks
+    - recurring gout, what can I do
+    - as soon as one attack ends another starts
+    - repeated flares this year
   keywords:
     - more frequent
     - keep getting flares
@@ -1493,6 +1833,8 @@
     - what are the side effects of my tablets
     - do medicines that lower uric acid have serious side effects
     - could my gout medication be causing this symptom
+    - are gout medications safe
+    - what side effects do gout drugs have
   keywords:
     - gout medicine side effects
     - medicine risks
@@ -1514,6 +1856,10 @@
     - does gout affect the nerves
     - gout or neuropathy
     - can high uric acid make my feet tingle
+    - pins and needles in my foot with gout
+    - does gout affect nerves
+    - toe feels numb after an attack
+    - gout and neuropathy
   keywords:
     - gout numbness
     - gout tingling

@@ -13,6 +13,10 @@
     - my uric acid is 8, what medicine is used for that
     - which drugs reduce uric acid
     - medicine for high uric acid
+    - which drugs dissolve gout crystals
+    - what medicines lower uric acid
+    - what are the long term gout medications
+    - how do uric acid lowering drugs work
   keywords:
     - urate-lowering therapy
     - ULT
@@ -69,6 +73,27 @@
     - should I be on something to lower my uric acid
     - had my second attack and the doctor wants me on allopurinol
     - at what stage is allopurinol indicated
+    - is it time I went on allopurinol
+    - at what point do doctors prescribe allo
+    - three attacks this year, should I be on a preventive
+    - can't decide whether to begin allopurinol
+    - is my gout bad enough for daily tablets
+    - would I be a candidate for urate lowering drugs
+    - level is 8.5 with a few attacks, do I need medication
+    - should I give in and go on allo
+    - does everybody with gout need medication
+    - when is allopurinol recommended
+    - how many attacks before you go on long term medicine
+    - should I ask my gp for allopurinol
+    - is allo the right move for me
+    - who should take uric acid medicine
+    - doctor is offering allo and I am on the fence
+    - when should urate lowering therapy be considered
+    - I get two or three attacks a year, is it time for preventive tablets
+    - do I have to take medicine for gout
+    - what are the criteria for going on allopurinol
+    - is allopurinol necessary in my case
+    - at what uric acid level should medication begin
   keywords:
     - need daily medicine
     - should I go on allopurinol
@@ -97,6 +122,16 @@
     - is it too early for lifelong tablets after one bout
     - just one attack ever and my level is high, start medicine or wait
     - I haven't had a second attack, do I need allo
+    - only ever had one attack, is allopurinol overkill
+    - first bout of gout and the doctor wants me on pills for life
+    - wait for a second attack before starting allo
+    - is a single flare enough to need daily medicine
+    - too early for allopurinol after my first episode
+    - one gout attack so far, medicate or wait and see
+    - had my first attack last month, do I need allopurinol already
+    - is it normal to be prescribed allo after one episode
+    - one flare and a level of 8, should I take medicine
+    - do I need lifelong treatment after a first gout attack
   keywords:
     - one flare
     - single attack
@@ -121,6 +156,11 @@
     - I get one attack a year, is a daily tablet overkill
     - is it ok to just use naproxen or colchicine when it flares
     - my gout is mild and infrequent, would allopurinol benefit me
+    - I get gout once a year, can I skip the daily tablets
+    - is it ok to manage with just colchicine when it hits
+    - attacks are years apart so why take a preventive
+    - can I rely on painkillers and not go on allopurinol
+    - happy to treat each attack as it comes, any harm
   keywords:
     - rare flares
     - once a year
@@ -150,6 +190,17 @@
     - should I take allopurinol for high uric acid without gout
     - routine test found high urate but I feel fine
     - never had an attack but my level is 9, what should I do
+    - routine bloods showed raised urate but I have never had gout
+    - uric acid 8 and no pain, do I need tablets
+    - is asymptomatic hyperuricemia treated
+    - high reading but no attacks, should I worry
+    - will I get gout if my uric acid is high
+    - should I take allopurinol with no history of flares
+    - health check found uric acid of 7.9 but I feel perfectly well
+    - does everybody with high uric acid get gout
+    - can uric acid be high without gout
+    - no symptoms but elevated urate, what should I do
+    - is medicine needed for raised uric acid alone
   keywords:
     - no symptoms
     - asymptomatic
@@ -174,6 +225,10 @@
     - reasons for and against urate lowering drugs
     - can't decide whether to start allopurinol
     - do the benefits of allopurinol outweigh the risks
+    - I hate the idea of a daily gout pill
+    - benefits against risks of urate lowering
+    - arguments for and against allopurinol
+    - reluctant to take gout medication forever
   keywords:
     - pros and cons
     - worth it
@@ -199,6 +254,9 @@
     - I was only prescribed anti-inflammatories and nothing to lower uric acid
     - doctor refuses to prescribe allopurinol
     - my gp won't put me on allo
+    - my doctor only ever gives me painkillers for gout
+    - gp won't prescribe allopurinol
+    - why was I not given anything to lower uric acid
   keywords:
     - not offered
     - ask for allopurinol
@@ -236,6 +294,24 @@
     - what is the best uric acid level for someone with gout
     - what level do I need for crystals to start dissolving
     - how far should uric acid be lowered
+    - what number should my urate be under
+    - is below 6 low enough to stop gout
+    - ideal uric acid for somebody with gout
+    - should I aim for 5 or 6 uric acid
+    - what is a safe uric acid level
+    - how far down does uric acid need to come
+    - at what level do crystals begin to dissolve
+    - target sua on allopurinol
+    - what level keeps attacks away
+    - recommended urate range for gout patients
+    - how low must I get my ua
+    - what is the target uric acid for gout
+    - my doctor is happy with 6.5, should it be lower
+    - what is a good urate level on treatment
+    - is 360 the right goal for urate
+    - what uric acid level prevents gout
+    - optimal serum urate
+    - why is 6 the magic number for uric acid
   keywords:
     - goal
     - target level
@@ -279,6 +355,9 @@
     - stricter target for severe gout
     - how low should uric acid be with tophi
     - what level dissolves tophi
+    - what urate target with tophi
+    - should I aim below 300 or 360
+    - is under 5 better than under 6 for gout
   keywords:
     - lower goal
     - under 5
@@ -307,6 +386,20 @@
     - my uric acid has gone below 3 on treatment, is that harmful
     - result is under the normal range, does that matter
     - uloric took my uric acid from 8 to 3, is that too low
+    - urate is down to 2.5, is that harmful
+    - has my uric acid fallen too far
+    - dangers of very low uric acid
+    - is there a lower limit for urate
+    - what does a low uric acid result mean
+    - level of 3 on uloric, should I be concerned
+    - can allopurinol overdo it and lower urate too much
+    - what is hypouricemia
+    - is a uric acid of 2 too low
+    - can you lower urate too far
+    - side effects of low uric acid
+    - my level is under the lab range on allopurinol, is that a problem
+    - is very low urate bad for the brain
+    - how low is too low for uric acid
   keywords:
     - too low
     - very low uric acid
@@ -335,6 +428,11 @@
     - how long does it take to lower uric acid
     - when can I expect my uric acid to be under 6
     - how soon will my uric acid come down
+    - how many months to get urate under 6
+    - how quickly can uric acid be brought down to target
+    - how long before my level is back to normal
+    - how long to go from 9 to 5 uric acid
+    - how fast should urate drop
   keywords:
     - time to reach goal
     - months to target
@@ -369,6 +467,19 @@
     - why do my joints still hurt now that uric acid is down
     - can food still trigger a flare when my uric acid is low
     - pain has come back although my uric acid is low
+    - level is 4.5 and I am having an attack, how
+    - uric acid is under control but the gout continues
+    - good numbers on allo yet still sore joints
+    - why flare when my urate has been low for months
+    - can attacks happen below 5
+    - bloods are at target so why the pain
+    - urate is down but gout is not
+    - my uric acid has been under 5 for half a year so why another attack
+    - can you have a flare with urate at target
+    - level is perfect on allopurinol yet my toe flared
+    - still getting gout although my numbers are now normal
+    - why does it still hurt when my uric acid has come down
+    - attack with a urate of 3.9 on uloric
   keywords:
     - flare at goal
     - levels good still flaring
@@ -457,6 +568,30 @@
     - could my recent increase in allopurinol have caused this attack
     - an attack two or three months into allopurinol
     - does 100 mg of allopurinol cause flares
+    - began allo last week and now I have the worst attack
+    - can allopurinol bring on gout
+    - gout got worse since going on tablets
+    - why does lowering uric acid set off attacks
+    - aches in new joints since starting febuxostat
+    - flare after my allopurinol was increased
+    - does a quick fall in urate cause flares
+    - is more pain to be expected at the start of allopurinol
+    - do dissolving crystals cause attacks
+    - does it get worse before it gets better on allo
+    - one month into uloric and flaring constantly
+    - will I definitely flare when I begin allopurinol
+    - twinges all over since beginning treatment
+    - is this pain from old crystals breaking up on allo
+    - can a dose change trigger gout
+    - allopurinol induced attack
+    - is it normal to get gout after starting allopurinol
+    - why does allopurinol make gout worse at first
+    - I have had more attacks since the medicine than before it
+    - can falling uric acid levels trigger an attack
+    - two weeks on febuxostat and both feet hurt
+    - does raising the dose of allo cause flare ups
+    - my urate dropped fast and now I am flaring
+    - does uloric trigger attacks in the beginning
   keywords:
     - flare after starting
     - allopurinol worse
@@ -490,6 +625,21 @@
     - how many attacks should I expect while my uric acid comes down
     - do flares get milder and shorter on allopurinol
     - are flares less severe once you're on uric acid medicine
+    - how many months of attacks should I expect on allopurinol
+    - when does it settle down after starting allo
+    - four months into treatment, when do the flares finish
+    - do attacks get milder the longer you are on allopurinol
+    - how long until I am attack free on uloric
+    - how long does the bad patch at the start of allo go on
+    - will the flares ever end now that my urate is low
+    - when will allo stop my attacks
+    - how long will I keep getting gout on febuxostat
+    - does it take a year for attacks to stop on allopurinol
+    - how long until the start up flares pass
+    - at what point did your gout stop after going on allo
+    - will attacks become less frequent as treatment goes on
+    - will it keep hurting the whole time the crystals dissolve
+    - do flares get further apart on allopurinol
   keywords:
     - when flares stop
     - first year
@@ -554,6 +704,20 @@
     - is now a good time to begin allo
     - can I start allopurinol while still taking indomethacin for a flare
     - should I delay starting allopurinol
+    - must the attack be over before I begin allopurinol
+    - doctor says wait two weeks after the flare to start allo
+    - got my first allopurinol prescription but the toe still hurts, begin now
+    - when is the right moment to start allopurinol
+    - is it bad to begin uloric mid attack
+    - my flare never clears so how can I ever start allo
+    - how soon after an attack can allopurinol be started
+    - will beginning allo now prolong this attack
+    - is it ok to start allopurinol in the middle of a gout attack
+    - why are you told not to begin allo during a flare
+    - should I wait until the swelling has gone to start febuxostat
+    - how long do I wait after gout to start allopurinol
+    - still a bit sore from the attack, can I commence allo
+    - when should I begin taking my allopurinol
   keywords:
     - start during flare
     - when to start allopurinol
@@ -580,6 +744,17 @@
     - how can I reduce the chance of a flare when I begin allo
     - should I have been given something to take alongside allopurinol at first
     - I've heard that starting a preventer sets off attacks, can that be avoided
+    - how do I avoid attacks when I go on allopurinol
+    - what cover should I have while starting allo
+    - can naproxen be used as prophylaxis when beginning febuxostat
+    - can I start allopurinol without colchicine
+    - tips for getting through the first months of urate lowering
+    - does building the dose slowly reduce flares
+    - worried that starting allo will set off an attack, how do I prevent it
+    - should I take an anti inflammatory for the first months of allopurinol
+    - what can I use in place of colchicine while starting allo
+    - how to start urate lowering without flaring
+    - low dose prednisone as cover when starting uloric
   keywords:
     - prophylaxis
     - prevent early flares
@@ -607,6 +782,17 @@
     - should I add colchicine to my allo
     - why both febuxostat and colchicine
     - does colchicine alongside allopurinol lower the risk of a flare
+    - can colchicine and allopurinol be taken together
+    - do I need both allo and colcrys
+    - prescribed uloric plus colchicine, why two
+    - should I add colchicine when my allopurinol goes up
+    - is it safe to be on colchicine and allo at once
+    - allopurinol and colchicine combination
+    - should I be taking colchicine as well as allopurinol
+    - doctor started allo with no colchicine, do I need it
+    - what is the colchicine for if I have allopurinol
+    - any problem taking colchicine with febuxostat
+    - do allo and colchicine interact
   keywords:
     - colchicine and allopurinol together
     - colchicine with febuxostat
@@ -633,6 +819,14 @@
     - can I take prednisone and allopurinol together
     - how do I treat a flare while I'm on allopurinol
     - what can I take for pain while taking allo
+    - is ibuprofen ok with allopurinol
+    - can I have naproxen while on allo
+    - prednisone and allopurinol at the same time
+    - which painkillers go with allopurinol
+    - indomethacin alongside uloric
+    - can I take tylenol when on zyloprim
+    - what do I take if I get an attack while on allopurinol
+    - how are flares treated once you are on allo
   keywords:
     - ibuprofen with allopurinol
     - naproxen with allopurinol
@@ -663,6 +857,11 @@
     - been on allo and colchicine for 6 months, can I drop the colchicine
     - I flare whenever I try to stop daily colchicine
     - do I stay on colchicine until my uric acid is down
+    - when can I drop the colchicine and just take allo
+    - is six months of daily colchicine usual
+    - how many months of colchicine cover with allopurinol
+    - when to stop preventive colchicine
+    - is it ok to be on colchicine every day long term
   keywords:
     - daily colchicine
     - long-term colchicine
@@ -687,6 +886,9 @@
     - flaring despite colchicine cover
     - I take colchicine daily and still get attacks
     - constant pain despite daily colchicine
+    - on allo and a colchicine every day and now flaring, do I take more
+    - attack despite preventive colchicine
+    - can I raise my daily colchicine when a flare breaks through
   keywords:
     - breakthrough flare
     - flare on daily colchicine
@@ -730,6 +932,25 @@
     - how many years do you take gout medicine
     - how long can you take allopurinol
     - my level came down on zyloric, how long should I continue
+    - is allopurinol a forever drug
+    - once you start allo can you ever come off
+    - how many years do you stay on allopurinol
+    - is gout medication lifelong
+    - is allopurinol a short course or permanent
+    - for how long should febuxostat be continued
+    - will I always need uric acid tablets
+    - am I stuck with allo until I die
+    - can allopurinol be temporary
+    - how long do I need to be on gout treatment
+    - how long should I take allopurinol
+    - do I need to take uric acid medicine for life
+    - will I ever be able to stop allo
+    - is febuxostat for life
+    - why must gout tablets be taken forever
+    - how many months is a course of zyloric
+    - does gout need lifelong treatment
+    - is there no going back once you start allopurinol
+    - does starting allo commit me for life
   keywords:
     - for life
     - forever
@@ -781,6 +1002,21 @@
     - my level has come down to normal on zyloric, should I carry on
     - can I use allopurinol to get my level down and then stop and rely on diet
     - if my uric acid is lowered, can I ever come off the drug
+    - no attacks for three years, can I quit allo
+    - uric acid is normal now so do I still need the tablets
+    - I want to get off allopurinol
+    - lost weight and eat well, could I drop the allopurinol
+    - has anybody come off allo successfully
+    - can febuxostat be discontinued once crystals are gone
+    - how do I wean myself off zyloric
+    - level came down to 4, carry on with the medicine or not
+    - I have had no gout for five years, is it safe to come off allopurinol
+    - can I stop febuxostat now that my uric acid is 4.8
+    - should I continue allo if I have no symptoms
+    - thinking about quitting allo and using diet
+    - my tests are normal, may I discontinue zyloric
+    - after a few years on allo with the crystals dissolved, could I come off it
+    - my urate is fine now, should I keep taking feburic
   keywords:
     - stop allopurinol
     - quit
@@ -820,6 +1056,19 @@
     - uric acid shot up when I stopped febuxostat
     - why did gout hit so soon after I stopped the tablets
     - can allo be stopped suddenly
+    - quit allo a few months ago and gout is back
+    - how fast does urate climb after stopping allopurinol
+    - are there withdrawal effects from allopurinol
+    - will attacks return if I give up uloric
+    - danger of suddenly stopping allo
+    - went off my gout tablets and now I am flaring
+    - what to expect after coming off allopurinol
+    - what happens when you quit allopurinol
+    - stopped my febuxostat and uric acid shot up
+    - how long after stopping allo does gout come back
+    - can stopping allopurinol trigger an attack
+    - side effects of coming off allopurinol
+    - does allo need to be tapered
   keywords:
     - what happens if I stop
     - after stopping
@@ -860,6 +1109,19 @@
     - my level is good now, should I stay on the same dose
     - can I take febuxostat on alternate days
     - can I cut febuxostat down from 80 mg to 40 mg
+    - can I cut allopurinol from 300 to 100 now my level is good
+    - is a smaller maintenance dose possible later
+    - urate is 4, could I halve my allo
+    - when can the allopurinol dose be reduced
+    - would alternate days of allo do now I am stable
+    - doctor wants to decrease my febuxostat
+    - thinking of dropping my allopurinol to 200
+    - my level is well under target, do I need this much allo
+    - can I take less allopurinol after a few good years
+    - will lowering my allo dose bring attacks back
+    - is it ok to reduce uloric to 40 now
+    - how long must I stay on 300 allopurinol before stepping down
+    - when can I go to a lower dose of allo
   keywords:
     - reduce dose
     - cut in half
@@ -897,6 +1159,17 @@
     - missed my pill last night
     - didn't take my medicine this morning
     - skipped my meds for two days
+    - forgot my allo last night
+    - skipped allopurinol for a few days, does it matter
+    - should I double up after forgetting allopurinol
+    - left my uloric at home for the weekend
+    - can one missed allopurinol cause an attack
+    - not sure if I took my allo this morning
+    - late taking my febuxostat
+    - missed two days of febuxostat
+    - been without my allo for four days, is that a problem
+    - does skipping a dose of allopurinol matter
+    - remembered my allopurinol at night, take it or wait
   keywords:
     - missed dose
     - forgot allopurinol
@@ -919,6 +1192,9 @@
     - too much allopurinol
     - allopurinol overdose
     - took two 300 mg allopurinol tablets by accident
+    - what happens with an overdose of febuxostat
+    - took my uloric twice today
+    - accidentally doubled my allo
   keywords:
     - allopurinol twice
     - double dose by mistake
@@ -948,6 +1224,11 @@
     - I quit my tablets and the gout returned, should I restart
     - just started allo again
     - trying allo again, do I start from 100 mg or go back to my old dose
+    - going back on allopurinol after a year off
+    - do I resume allo at my old dose
+    - stopped my gout tablets and want to begin again
+    - is it safe to pick up allopurinol again after a gap
+    - second try at allopurinol
   keywords:
     - restart
     - start again
@@ -973,6 +1254,8 @@
     - do I have to take allopurinol every day
     - can allopurinol be taken short term or only now and then
     - can I take allopurinol for a few months and then stop
+    - can I use allo just when gout plays up
+    - is it ok to take allopurinol on and off
   keywords:
     - as needed
     - only when it hurts
@@ -1021,6 +1304,11 @@
     - does allopurinol give you a pain free life
     - allopurinol success stories
     - will medicine stop the attacks completely
+    - will allopurinol end my attacks for good
+    - success stories with allo
+    - does lowering uric acid really stop gout
+    - what is the success rate of urate lowering
+    - will life get better on allopurinol
   keywords:
     - success rate
     - actually work

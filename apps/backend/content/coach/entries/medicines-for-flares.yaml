@@ -28,6 +28,9 @@
     - nurofen for my toe
     - ibuprofin ok for gout
     - does ibuprofen lower uric acid or only ease the pain
+    - is nurofen any good in an attack
+    - ibuprofen and gout
+    - will motrin bring down gout swelling
   keywords:
     - ibuprofen
     - Advil
@@ -49,6 +52,10 @@
     - gp gave me naprosyn
     - is naproxin good for a flare up
     - aleve for toe pain from gout
+    - does aleve work on gout
+    - any luck with naproxen for gout swelling
+    - doctor gave me naprosyn for my toe
+    - is naproxen effective in an attack
   keywords:
     - naproxen
     - Aleve
@@ -73,6 +80,12 @@
     - is indomethacin good for gout
     - can I take meloxicam for gout
     - would diclofenac work on gout
+    - indomethacin for gout
+    - is diclofenac good for an attack
+    - anybody used arcoxia for gout
+    - does meloxicam help a flare
+    - was given indocin, what is it
+    - celebrex for gout pain
   keywords:
     - indomethacin
     - Indocin
@@ -98,6 +111,11 @@
     - strongest anti inflammatory for an attack
     - best nsaid
     - should I take indomethacin or ibuprofen
+    - is naproxen stronger than ibuprofen for gout
+    - advil or aleve for an attack
+    - best anti inflammatory for gout
+    - indomethacin compared with naproxen
+    - diclofenac versus ibuprofen in a flare
   keywords:
     - best NSAID
     - ibuprofen or naproxen
@@ -120,6 +138,10 @@
     - non prescription gout relief
     - which painkiller is best for gout
     - what pain reliever can I take for gout
+    - what can I get from the pharmacy for gout without a prescription
+    - best otc medicine for gout
+    - non prescription pain relief for an attack
+    - anything at the drugstore for gout
   keywords:
     - over the counter
     - OTC
@@ -153,6 +175,9 @@
     - is six weeks on an nsaid too long
     - when can I stop taking indomethacin
     - can I take anti-inflammatories long term
+    - how much naproxen for a gout attack
+    - how many days can I stay on indomethacin
+    - when should I stop the anti inflammatory after a flare
   keywords:
     - ibuprofen dose
     - naproxen dose
@@ -181,6 +206,9 @@
     - is indomethacin safe
     - are anti-inflammatories safe for older people
     - is indomethacin risky at my age
+    - side effects of indomethacin
+    - is it bad to take naproxen for gout every day
+    - are anti inflammatories safe long term for gout
   keywords:
     - NSAID side effects
     - naproxen side effects
@@ -357,6 +385,8 @@
     - tylenol or ibuprofen for gout
     - panadol with my gout tablets
     - can I take tylenol with colchicine or allopurinol
+    - is paracetamol any use for gout
+    - can I take tylenol for an attack
   keywords:
     - acetaminophen
     - Tylenol
@@ -377,6 +407,8 @@
     - only have aspirin in the house for the pain
     - excedrin for gout pain
     - bayer for a sore gouty toe
+    - does aspirin make gout worse
+    - why no aspirin in an attack
   keywords:
     - aspirin for pain
     - aspirin for flare
@@ -415,6 +447,19 @@
     - does colchicine reduce swelling
     - should I ask my doctor for colchicine
     - should I take colchicine
+    - is colchicine a painkiller or an anti inflammatory
+    - doctor gave me colcrys, what does it do
+    - does colchicine really help
+    - experiences with colchicine
+    - why is colchicine prescribed
+    - what kind of drug is colchicine
+    - what is colcrys used for
+    - is colchicine effective for gout pain
+    - is colchicine a steroid or an nsaid
+    - how does colchicine stop an attack
+    - does colchicine only work for gout
+    - which brands of colchicine are there
+    - is colchicine only for flares or for everyday use too
   keywords:
     - colchicine
     - Colcrys
@@ -443,6 +488,16 @@
     - flare started two days ago, is colchicine still worth taking
     - attack began three days ago, is it too late for colchicine to help
     - can I use colchicine only when needed
+    - is it too late for colchicine on day three
+    - take colchicine at the first twinge or wait
+    - does colchicine work once the attack is established
+    - how early must colcrys be taken
+    - can I use colchicine only when I feel gout coming
+    - best moment to take colchicine
+    - when should I take colchicine
+    - should I start colchicine as soon as it hurts
+    - will colchicine help a week into an attack
+    - is it worth taking colcrys for a slight twinge
   keywords:
     - when to take colchicine
     - too late colchicine
@@ -479,6 +534,21 @@
     - confused about how many colchicine to take
     - do I take two colchicine and then one more
     - doctor prescribed colchicine for gout, how do I take it
+    - colchicine dosage for an attack
+    - how many colchicine tablets in 24 hours
+    - how am I meant to take colchicine
+    - what is the most colcrys I can have in a day
+    - colchicine once or twice daily
+    - directions for colchicine in a flare
+    - is three colchicine a day ok
+    - correct colchicine regimen
+    - how do I take colchicine for a flare
+    - how many colchicine can I take
+    - what dose of colchicine for gout
+    - how often can colchicine be taken
+    - label on my colchicine just says as directed
+    - maximum colchicine per attack
+    - is 0.6 colchicine twice a day right
   keywords:
     - colchicine dose
     - how many colchicine
@@ -528,6 +598,10 @@
     - how long before colchicine helps
     - how soon does colchicine relieve an attack
     - took two colchicine and no relief yet, is it too soon
+    - how fast does colchicine act
+    - took colchicine this morning, when will the pain ease
+    - how many hours for colcrys to kick in
+    - when should colchicine start helping
   keywords:
     - colchicine kick in
     - colchicine time to work
@@ -558,6 +632,19 @@
     - warnings about colchicine
     - could colchicine be causing these symptoms
     - colchicine makes me feel dizzy or tired
+    - is colchicine a safe drug
+    - how toxic is colchicine
+    - problems from taking colcrys
+    - does colchicine make you tired or give headaches
+    - dangers of colchicine
+    - is colchicine bad for you over time
+    - worried about taking colchicine
+    - what are the risks of colchicine
+    - is colchicine dangerous
+    - side effects from colcrys
+    - how safe is colchicine
+    - can colchicine harm you
+    - feel strange after colchicine
   keywords:
     - colchicine side effects
     - colchicine safe
@@ -583,6 +670,10 @@
     - does colchicine cause diarrhea
     - how do I stop the diarrhea from colchicine
     - colchicine really upsets my stomach
+    - colchicine gives me the runs
+    - does colchicine always cause diarrhea
+    - stomach cramps from colcrys
+    - should I stop colchicine if I get diarrhoea
   keywords:
     - colchicine diarrhea
     - colchicine vomiting
@@ -652,6 +743,14 @@
     - can I take colchicine with my blood pressure tablets
     - is colchicine ok with warfarin or metformin
     - what to avoid when taking colchicine
+    - what can't be taken with colchicine
+    - is colcrys ok with my heart tablets
+    - does colchicine clash with other prescriptions
+    - which drugs interact with colchicine
+    - is colchicine safe with diltiazem or verapamil
+    - medicines to avoid when on colcrys
+    - can I take colchicine with my other tablets
+    - colchicine with blood pressure medicine
   keywords:
     - colchicine interactions
     - verapamil
@@ -697,6 +796,9 @@
     - simvastatin with colcrys
     - cholesterol pills and colchicine
     - rosuvastatin colchicine interaction
+    - I am on atorvastatin, is colchicine ok
+    - colcrys and simvastatin together
+    - should I pause my statin while taking colchicine
   keywords:
     - colchicine statin
     - atorvastatin
@@ -720,6 +822,9 @@
     - can i drink alcohol with colchicine
     - colchicine and beer
     - a glass of wine while on colchicine
+    - do I need a special diet on colchicine
+    - foods that interact with colcrys
+    - is grapefruit juice ok with colchicine
   keywords:
     - grapefruit
     - colchicine food
@@ -741,6 +846,8 @@
     - colchicine on dialysis
     - low kidney function and colchicine
     - can colchicine damage the liver or kidneys
+    - can colchicine damage the kidneys
+    - is colchicine bad for the liver
   keywords:
     - colchicine kidney
     - colchicine liver
@@ -781,6 +888,9 @@
     - is colchicine alone enough for gout
     - can colcrys fix gout long term
     - on colchicine but UA is still high
+    - will colcrys change my blood test for urate
+    - does colchicine get rid of uric acid or only the pain
+    - is colchicine alone enough to control gout
   keywords:
     - colchicine lower uric acid
     - colchicine dissolve crystals
@@ -807,6 +917,18 @@
     - do steroids lower uric acid
     - was given steroids instead of an nsaid, is that usual
     - is it normal to be given prednisone for a flare
+    - prednisone for a gout attack
+    - does prednisolone work well on gout
+    - given a medrol pack for my flare
+    - does prednisone do anything to uric acid or crystals
+    - should I ask for steroids for this attack
+    - why don't doctors use prednisone for gout more
+    - is prednisone good for gout
+    - can steroids treat a gout attack
+    - doctor prescribed prednisolone for my foot, is that usual for gout
+    - are corticosteroids an option for flares
+    - is prednisone just masking the gout
+    - methylprednisolone for gout
   keywords:
     - steroid
     - prednisone
@@ -855,6 +977,8 @@
     - should i take steroids in the morning with food
     - how long should I take prednisone for gout
     - is 20 mg of prednisone enough for a flare
+    - do I have to taper prednisolone after five days
+    - is 30 mg prednisone enough for a flare
   keywords:
     - prednisone dose
     - taper
@@ -877,6 +1001,9 @@
     - steroid injection vs pills
     - can they inject my knee for gout
     - how fast does a steroid shot work
+    - does a steroid injection into the toe work
+    - can they inject my knee during a flare
+    - is a jab quicker than tablets for an attack
   keywords:
     - steroid shot
     - cortisone
@@ -925,6 +1052,9 @@
     - as soon as I stop steroids the gout comes back
     - why won't doctors give prednisone more often
     - flare returns when I taper the prednisone
+    - gout rebounded when the prednisone ran out
+    - pain creeps back as I taper steroids
+    - can coming off prednisolone cause a flare
   keywords:
     - rebound
     - after prednisone
@@ -959,6 +1089,12 @@
     - best meds for a flare
     - which tablets work best in an attack
     - what is the drug of choice for acute gout
+    - colchicine or naproxen for an attack
+    - which is safer for gout, nsaids or colchicine
+    - prednisone versus indomethacin
+    - what is the most effective drug for acute gout
+    - are steroids better than colchicine
+    - which works faster on a flare
   keywords:
     - best flare medicine
     - colchicine or prednisone
@@ -989,6 +1125,17 @@
     - allopurinol, colchicine and naproxen all together
     - colchicine plus ibuprofen while on allo
     - diclofenac together with colchicine and allopurinol
+    - colchicine and ibuprofen together
+    - can I add naproxen to colchicine
+    - prednisone plus colchicine for a bad attack
+    - is indomethacin ok with colcrys
+    - can I take a painkiller on top of colchicine
+    - is it safe to take colchicine with naproxen
+    - can I use advil while on colchicine
+    - can prednisone and colchicine be taken at the same time
+    - mixing gout painkillers
+    - colchicine with diclofenac
+    - can I take two kinds of medicine for one attack
   keywords:
     - combine
     - colchicine and ibuprofen
@@ -1032,6 +1179,9 @@
     - kidney friendly flare relief
     - one kidney what can i use for an attack
     - what pain relief is safe for gout with kidney disease
+    - which gout painkiller is safest for bad kidneys
+    - ckd and a flare, what can I take
+    - colchicine or an nsaid with kidney damage
   keywords:
     - flare with kidney disease
     - kidney safe pain relief
@@ -1083,6 +1233,10 @@
     - told no ibuprofen, what can I have for gout instead
     - what can I take for an attack other than indomethacin
     - alternatives to steroids for gout
+    - I can't tolerate nsaids, what can I use for gout
+    - substitute for colchicine
+    - anti inflammatories upset me, other options for an attack
+    - something other than indomethacin for flares
   keywords:
     - alternative to colchicine
     - can’t take NSAIDs
@@ -1131,6 +1285,11 @@
     - do my tablets need to go in the fridge
     - how long can colchicine be stored
     - safe way to store spare colchicine pills
+    - how should febuxostat be stored
+    - does uloric expire
+    - is out of date colchicine still good
+    - how do I get rid of old gout tablets
+    - how long does allopurinol keep
   keywords:
     - store
     - storage
@@ -1155,6 +1314,13 @@
     - how many days in a row can I take colchicine
     - why is colchicine only given for a few days
     - attack is over, should I stop the colchicine now
+    - do I stop colchicine when the pain goes
+    - how many days should a colchicine course run
+    - keep taking colcrys until the swelling is gone
+    - how soon can I repeat a course of colchicine
+    - is two weeks of colchicine too long
+    - when do I come off the colchicine after an attack
+    - should colchicine be tapered or just stopped
   keywords:
     - how long colchicine
     - stop colchicine

@@ -12,6 +12,10 @@
     - what are these yellowish lumps on my finger joints after years of gout
     - what are tophi made of
     - are tophi a sign of severe gout
+    - what is a tophus made of
+    - gout lumps explained
+    - meaning of tophaceous
+    - are tophi hard or soft
   keywords:
     - tophi
     - tophus
@@ -44,6 +48,15 @@
     - how does a tophus form
     - can a tophus appear overnight
     - can tophi build up in a short time
+    - can tophi grow on the ear
+    - tophi on fingers and elbows
+    - how many years of gout before tophi appear
+    - does everybody with gout develop tophi
+    - why did I get a tophus
+    - how do tophi develop
+    - why do gout lumps form
+    - can you get tophi on the heel or knee
+    - can tophi appear without attacks
   keywords:
     - tophi
     - cause
@@ -73,6 +86,10 @@
     - I have a small lump on my left elbow
     - could this be a tophus
     - how can I tell tophi from other lumps
+    - is this a tophus
+    - hard bump on my finger, could it be gout
+    - white nodule on my ear, is it tophi
+    - how can I tell if a lump is gouty
   keywords:
     - lump
     - bump
@@ -109,6 +126,18 @@
     - natural ways to shrink tophi
     - what can I do about severe tophi
     - tophi on my elbow, what should I do
+    - will allopurinol shrink my tophus
+    - are gout lumps permanent
+    - best treatment for tophi
+    - can tophi dissolve without an operation
+    - what can be done about gouty nodules
+    - anything to reduce a tophus on my finger
+    - how are tophi treated
+    - do tophi disappear with medication
+    - can a tophus be dissolved
+    - will my tophi ever go
+    - how to shrink tophi
+    - is there a cure for tophi
   keywords:
     - tophi
     - get rid of
@@ -132,6 +161,10 @@
     - how to tell if tophi are shrinking
     - a year on treatment and still have tophi
     - how long will it take for my tophi to dissolve on allopurinol
+    - how many months for a tophus to disappear
+    - a year on allo and the tophi are the same size
+    - how fast do tophi dissolve
+    - how long will I have these tophi
   keywords:
     - tophi
     - how long
@@ -161,6 +194,15 @@
     - when do tophi need surgery
     - can tophi be removed
     - would a surgeon remove a tophus
+    - is surgical removal of tophi worthwhile
+    - can a doctor drain a tophus
+    - do tophi grow back after surgery
+    - can crystals be scraped from the joint
+    - should I have my tophus removed
+    - when is surgery needed for gout
+    - how are tophi taken out
+    - recovery after tophi surgery
+    - is there an operation for gout
   keywords:
     - surgery
     - removal
@@ -186,6 +228,10 @@
     - should I squeeze the lump
     - can gout be drained with a needle
     - should I pop a gout swelling
+    - my tophus has burst
+    - white paste coming out of a gout lump
+    - can I squeeze or pop a tophus
+    - painful inflamed tophus
   keywords:
     - leaking
     - burst
@@ -217,6 +263,14 @@
     - how long does it take to clear the built up uric acid
     - how do I know when the crystals are gone
     - can I make crystals dissolve faster
+    - how long to clear old urate deposits
+    - when will all my crystals be gone
+    - do gout crystals ever dissolve
+    - how many years to empty the uric acid stores
+    - do crystals go faster at a lower level
+    - are there still crystals after a year at target
+    - how fast do urate deposits clear
+    - can uric acid crystals be removed from joints
   keywords:
     - crystals
     - dissolve
@@ -254,6 +308,14 @@
     - does gout ever go away
     - will I have gout for the rest of my life
     - can high uric acid be cured
+    - does gout ever go away for good
+    - will I have gout all my life
+    - can gout be reversed
+    - has anybody beaten gout completely
+    - is there a permanent fix for uric acid
+    - once you have gout do you always have it
+    - is gout curable
+    - can you ever get rid of gout
   keywords:
     - cure
     - curable
@@ -368,6 +430,9 @@
     - will I ever be free of gout pain
     - what does the future hold with gout
     - how will gout affect my daily life
+    - what is the prognosis with gout
+    - can I get back to how I was before gout
+    - what is living with gout like
   keywords:
     - outlook
     - prognosis
@@ -416,6 +481,15 @@
     - can flying trigger an attack
     - going abroad soon and scared of a flare
     - I seem to get an attack whenever I fly
+    - gout flares whenever I fly
+    - going on holiday, how do I avoid an attack
+    - can a long flight trigger gout
+    - what to pack for gout on a trip
+    - gout attack while abroad
+    - tips for travelling with gout
+    - can I fly during a gout attack
+    - worried about a flare on vacation
+    - why do I get gout on trips
   keywords:
     - travel
     - vacation
@@ -441,6 +515,8 @@
     - was doing so well and now it's back
     - am I back to square one
     - no gout for five years and now an attack
+    - first attack in six years, why now
+    - thought my gout had gone but it has returned
   keywords:
     - came back
     - returned

@@ -12,6 +12,13 @@
     - what does gout do to the body
     - what does the word gout mean
     - basic facts about gout
+    - explain gout simply
+    - gout overview
+    - I want information on gout
+    - what sort of disease is gout
+    - what happens in the body with gout
+    - meaning of gouty arthritis
+    - help me understand gout
   keywords:
     - what is gout
     - gout definition
@@ -35,6 +42,8 @@
     - what kind of disease is gout
     - is it an inflammatory condition
     - is gout an immune disease
+    - is gout an inflammatory arthritis
+    - is gouty arthritis different from gout
   keywords:
     - type of arthritis
     - arthritis
@@ -56,6 +65,7 @@
     - gout prevalence
     - gout statistics in the US
     - how common is gout in the uk
+    - is gout becoming more common
   keywords:
     - common
     - prevalence
@@ -88,6 +98,20 @@
     - can gout affect the whole body
     - where else can you get gout
     - what areas does gout attack
+    - where can you get gout
+    - is gout only in the feet
+    - can gout strike any joint
+    - most common sites for gout
+    - does gout have to be in the big toe
+    - what parts of the body does gout attack
+    - unusual places for gout
+    - which joints does gout affect
+    - can gout occur anywhere other than the toe
+    - where does gout usually start
+    - does gout only affect one place
+    - where in the body does gout occur
+    - can you have gout without it ever being in the toe
+    - can uric acid hurt every joint or only the toe
   keywords:
     - which joints
     - where
@@ -111,6 +135,8 @@
     - gout at the base of my toe
     - gout in the toe
     - why does gout start in the big toe
+    - what does podagra mean
+    - why is the toe usually first with gout
   keywords:
     - podagra
     - big toe
@@ -143,6 +169,16 @@
     - my left ankle is sore and swollen with gout
     - can gout cause burning in the feet
     - what helps gout in the knee
+    - anybody had gout in the heel
+    - ankle gout
+    - can gout be on the top or side of the foot
+    - gout in the smaller toes
+    - swollen knee from gout
+    - gout in my arch
+    - can you get gout in your ankle
+    - does gout affect the knees
+    - is gout in the instep possible
+    - gout in the ball of the foot
   keywords:
     - knee
     - ankle
@@ -169,6 +205,15 @@
     - can gout cause wrist pain
     - my right wrist is sore with gout
     - doctor says my left elbow is gout
+    - gout in a finger
+    - can you get gout in the thumb
+    - elbow gout
+    - wrist pain from gout
+    - swollen knuckle, could gout do that
+    - does gout affect the hands
+    - can gout be in the wrist
+    - gout in my finger joints
+    - is it possible to have gout in an elbow
   keywords:
     - hand
     - finger
@@ -197,6 +242,12 @@
     - can gout get into the ribs
     - can gout cause back pain
     - is neck or hip pain caused by gout
+    - can gout give you a bad back
+    - gout in the neck
+    - shoulder gout
+    - does gout get into the hips
+    - is my lower back ache related to gout
+    - gout in the jaw or ribs
   keywords:
     - gout in hip
     - gout in shoulder
@@ -218,6 +269,9 @@
     - does gout affect muscles or only joints
     - tendonitis from gout
     - can crystals get into soft tissue
+    - gout in the achilles tendon
+    - can gout affect muscles
+    - can crystals form in soft tissue
   keywords:
     - tendon
     - achilles
@@ -256,6 +310,17 @@
     - is it too late to treat gout after many years
     - what drugs do doctors prescribe for gout
     - long term management of gout
+    - best way to manage gout
+    - which medications are there for gout
+    - what is a good gout treatment plan
+    - what works for gout
+    - what medicine should I be on for gout
+    - need help with my gout
+    - how do doctors deal with gout
+    - how is gout managed
+    - what is the best treatment for gout
+    - gout treatment options
+    - what should I do about my gout
   keywords:
     - gout treatment
     - treatment options
@@ -286,6 +351,11 @@
     - diagnosed with gout last week
     - help with my gout
     - first gout attack, what do I need to know
+    - just found out I have gout, any advice
+    - new to gout and overwhelmed
+    - told today that it's gout, what next
+    - beginner with gout looking for pointers
+    - first time gout sufferer with lots of questions
   keywords:
     - newly diagnosed
     - just diagnosed
@@ -313,6 +383,9 @@
     - do people with gout live as long as others
     - can you die from gout
     - when should I be worried about gout
+    - does gout reduce life expectancy
+    - how worried should I be about gout
+    - is gout a dangerous disease
   keywords:
     - serious
     - dangerous
@@ -340,6 +413,10 @@
     - allopurinol or colchicine, which do I need
     - allopurinol vs naproxen or indomethacin
     - is colchicine better than allopurinol
+    - allopurinol or colchicine, which is better
+    - how is colchicine different from allopurinol
+    - is colcrys the same as allo
+    - which gout drugs are for attacks and which are for prevention
   keywords:
     - colchicine versus allopurinol
     - two gout medicines
@@ -364,6 +441,7 @@
     - what produces urate
     - what does uric acid do in the body
     - does uric acid have a useful purpose
+    - how is uric acid made
   keywords:
     - what is uric acid
     - uric acid comes from
@@ -404,6 +482,9 @@
     - how are purines related to uric acid
     - does my body make purines
     - everyone talks about purines, explain
+    - what exactly is a purine
+    - how do purines turn into uric acid
+    - why do purines matter in gout
   keywords:
     - what are purines
     - purine meaning
@@ -433,6 +514,16 @@
     - what is gout caused by
     - why does gout happen
     - how does gout start
+    - how did I end up with gout
+    - root cause of gout
+    - main reason for gout
+    - is uric acid what causes gout
+    - how are uric acid and gout connected
+    - why me, why gout
+    - what is the cause of gout
+    - why have I got gout
+    - what leads to gout
+    - what has uric acid got to do with gout
   keywords:
     - cause of gout
     - root cause
@@ -457,6 +548,17 @@
     - do I produce too much uric acid or not clear it
     - reasons for increased uric acid
     - what is the underlying reason for high uric acid
+    - what makes uric acid build up
+    - reasons for raised urate
+    - do I overproduce or under excrete uric acid
+    - what causes hyperuricemia
+    - why can't my body clear uric acid
+    - what pushes uric acid levels up
+    - why does uric acid increase in the body
+    - how did my urate get so high
+    - reason for elevated uric acid in blood
+    - how can I find out what is behind my high urate
+    - what is the underlying reason for my raised uric acid
   keywords:
     - why high uric acid
     - build up
@@ -480,6 +582,11 @@
     - why does uric acid turn into crystals
     - what are the needles in my joint made of
     - how do crystals get into the joint
+    - why does uric acid crystallise in joints
+    - at what level does urate turn into crystals
+    - does temperature affect crystal formation
+    - how long do crystals take to build up
+    - do crystals build up slowly over years or all at once
   keywords:
     - crystals form
     - crystallize
@@ -506,6 +613,8 @@
     - high uric acid
     - difference between uric acid and gout
     - why do only some people with high uric acid get gout
+    - does a higher urate make gout more likely
+    - is high uric acid the same thing as gout
   keywords:
     - hyperuricemia
     - hyperuricaemia
@@ -538,6 +647,19 @@
     - my level is 10, how do I get it down to normal
     - suggestions for lowering high uric acid
     - how do I manage my uric acid
+    - ways to reduce uric acid
+    - what brings urate down
+    - my ua is high, what should I do about it
+    - best method of controlling uric acid
+    - how do I get my level under 6
+    - tips for decreasing uric acid
+    - which medicine reduces uric acid
+    - how to reduce uric acid
+    - how do I control my uric acid level
+    - what lowers uric acid
+    - uric acid is 8.6, how can I bring it down
+    - how to get rid of excess uric acid
+    - how to keep urate low
   keywords:
     - lower uric acid
     - reduce uric acid
@@ -585,6 +707,10 @@
     - what is happening inside my joint during an attack
     - why does the joint get hot and swollen
     - how can a toe be this agonizing
+    - what actually produces the pain in gout
+    - is it the crystals or the immune system that hurts
+    - why is gout so excruciating
+    - how do crystals cause inflammation
   keywords:
     - why painful
     - hurt so much
@@ -610,6 +736,10 @@
     - am I at risk of gout
     - why do some people get gout and others don't
     - why have I got gout all of a sudden
+    - what makes somebody prone to gout
+    - which people are most likely to develop gout
+    - what increases the chance of gout
+    - who is likely to suffer from gout
   keywords:
     - risk factors
     - who gets gout
@@ -641,6 +771,13 @@
     - my mother had gout, will I get it
     - my father had gout, will my children
     - will my daughter get gout because I have it
+    - my father and uncle had gout, will I
+    - can I pass gout to my kids
+    - is high uric acid inherited
+    - does gout run in the family
+    - my mother has gout, am I at risk
+    - will my children inherit gout
+    - is gout down to genes
   keywords:
     - hereditary
     - genetic
@@ -664,6 +801,8 @@
     - is it really the disease of kings
     - rich mans disease true or myth
     - i feel guilty about having gout
+    - did I bring gout on myself
+    - is gout really a rich man's disease
   keywords:
     - my fault
     - blame
@@ -714,6 +853,9 @@
     - gout at 25
     - gout at age 30
     - is it unusual to get gout so young
+    - can a teenager have gout
+    - diagnosed with gout in my twenties, is that unusual
+    - what age does gout usually begin
   keywords:
     - young
     - age
@@ -757,6 +899,14 @@
     - could an underlying illness be behind my gout
     - does lead exposure cause gout
     - what does secondary gout mean
+    - could an underlying illness be causing my gout
+    - thyroid problems and gout
+    - which diseases raise uric acid
+    - is gout a symptom of something else
+    - can liver disease cause gout
+    - does psoriasis lead to gout
+    - can a blood disorder raise uric acid
+    - what medical conditions are behind gout
   keywords:
     - underlying condition
     - metabolic syndrome
@@ -806,6 +956,26 @@
     - woke up this morning and my left big toe hurts
     - is this a gout attack
     - could my joint pain be due to gout
+    - sore swollen big toe since yesterday, might it be gout
+    - not sure whether what I have is gout
+    - woke with a painful foot and no injury, gout maybe
+    - could my ankle pain be gout
+    - I suspect I have gout
+    - undiagnosed but my toe is red and throbbing
+    - are these symptoms gout
+    - is what I am feeling a gout attack
+    - doctor thinks gout but I have doubts
+    - pain in the ball of my foot that comes and goes, is that gout
+    - how can I be certain it is gout
+    - my big toe is hot and swollen and I can't put a shoe on, is it gout
+    - could this be gout
+    - do I have gout or not
+    - how can you tell if it is gout
+    - sudden pain in my foot overnight, does that mean gout
+    - I think I might have gout
+    - is this a flare
+    - my knee swelled up for no reason, might that be gout
+    - wondering if my toe pain is gout
   keywords:
     - is this gout
     - do I have gout
@@ -832,6 +1002,19 @@
     - which blood test is for gout
     - can a doctor diagnose gout just by looking
     - what will the doctor do to confirm gout
+    - what test confirms gout
+    - how does a doctor check for gout
+    - getting a definite gout diagnosis
+    - can gout be diagnosed just by looking
+    - which investigations are done for suspected gout
+    - can they test for gout after the attack has gone
+    - best way to prove it is gout
+    - criteria for diagnosing gout
+    - how do you test for gout
+    - how will the doctor know it is gout
+    - what is the most accurate way to diagnose gout
+    - diagnosis of gout
+    - which tests should I ask for to confirm gout
   keywords:
     - diagnose
     - diagnosis
@@ -868,6 +1051,19 @@
     - my uric acid has never been high but I get attacks
     - can gout occur without high uric acid
     - what if my uric acid comes back normal
+    - blood test came back fine but it feels like gout
+    - urate was only 5.5 so doctor says not gout
+    - does a normal level rule gout out
+    - all the symptoms but bloods in range
+    - is uric acid always high in gout
+    - can the level read normal in the middle of an attack
+    - how can it be gout if my ua is not raised
+    - can you get gout with normal uric acid
+    - my uric acid is normal but my toe is swollen and painful
+    - tests say no gout but I have the symptoms
+    - is gout possible with a level of 5
+    - blood work negative for gout, could it still be
+    - why was my urate normal during the attack
   keywords:
     - normal uric acid
     - normal result
@@ -890,6 +1086,9 @@
     - diagnosed just from bloods is that reliable
     - does a blood test prove gout
     - how accurate is a blood test for diagnosing gout
+    - does high uric acid prove it is gout
+    - is a blood test enough to confirm gout
+    - can gout be detected in blood
   keywords:
     - blood test alone
     - blood test prove
@@ -912,6 +1111,10 @@
     - do they have to draw fluid to be sure
     - synovial fluid analysis
     - most accurate gout test
+    - how do they test a joint for crystals
+    - does joint aspiration hurt
+    - can fluid be drawn between attacks
+    - is a needle test needed to confirm gout
   keywords:
     - joint fluid
     - aspiration
@@ -935,6 +1138,9 @@
     - do i need imaging for gout
     - dual energy ct
     - would an mri show gout
+    - will gout show on an mri
+    - can ultrasound see urate crystals
+    - x ray was clear, can it still be gout
   keywords:
     - x-ray
     - ultrasound
@@ -958,6 +1164,17 @@
     - could it be pseudo gout
     - calcium crystals in my joint is that gout
     - how do they tell false gout from real gout
+    - could mine be pseudogout
+    - how do doctors tell cppd from gout
+    - calcium crystals or urate crystals
+    - can you have both gout and pseudogout
+    - what is pseudo gout
+    - does allopurinol help pseudogout
+    - gout versus pseudogout
+    - doctor mentioned pseudogout, how is it different
+    - is pseudogout treated like gout
+    - symptoms of pseudogout
+    - what causes pseudogout
   keywords:
     - pseudogout
     - pseudo gout
@@ -979,6 +1196,13 @@
     - how do i tell a bunion from gout
     - can gout be mistaken for a bunion
     - hallux valgus or gout
+    - bump beside my big toe, bunion or gout
+    - can gout cause bunions
+    - podiatrist says bunion but I suspect gout
+    - how does bunion pain differ from gout
+    - is a bunion the same as gout
+    - could my bunion really be gout
+    - gout and bunions
   keywords:
     - bunion
     - hallux valgus
@@ -1003,6 +1227,10 @@
     - how do I know if it's gout or arthritis
     - can gout turn into rheumatoid arthritis
     - doctors can't decide if it's gout or arthritis
+    - gout versus rheumatoid arthritis
+    - is this osteoarthritis or gout
+    - can you have gout and arthritis together
+    - how is gout different from psoriatic arthritis
   keywords:
     - rheumatoid
     - osteoarthritis
@@ -1030,6 +1258,11 @@
     - don't remember hurting it but it feels sprained, is it gout
     - not sure if it's gout or an injury
     - gout or tendonitis
+    - did I sprain it or is it gout
+    - gout or a broken toe
+    - can't tell if this is an injury or a flare
+    - tendonitis versus gout
+    - stress fracture mistaken for gout
   keywords:
     - sprain or gout
     - broken toe
@@ -1059,6 +1292,17 @@
     - doctor says it's gout but I have doubts
     - could it be something other than gout
     - what else causes big toe pain
+    - what conditions mimic gout
+    - if it is not gout what could it be
+    - could I have been misdiagnosed with gout
+    - other illnesses with symptoms like gout
+    - what else causes a hot swollen toe
+    - differential diagnosis of gout
+    - what gets confused with gout
+    - are there other diseases that feel like gout
+    - what else might explain my gout symptoms
+    - conditions similar to gout
+    - what if the gout diagnosis is wrong
   keywords:
     - mistaken for gout
     - misdiagnosed
@@ -1081,6 +1325,10 @@
     - uric acid in my urine sample
     - does urine ph matter for gout
     - urinalysis for gout
+    - what is a 24 hour urine collection for gout
+    - is there a test of how much uric acid I excrete
+    - how do I find out if I am an under excreter
+    - uric acid in urine
   keywords:
     - urine test
     - 24 hour urine
@@ -1105,6 +1353,9 @@
     - early signs of high uric acid
     - what are the symptoms of uric acid
     - could high uric acid be the reason for my pain
+    - what are the signs of high uric acid
+    - can you feel when urate is raised
+    - does high uric acid cause body aches
   keywords:
     - high uric acid symptoms
     - signs of high uric acid
@@ -1125,6 +1376,10 @@
     - what are the effects of high uric acid on the body
     - risks of hyperuricemia
     - what happens when uric acid is high
+    - what can high urate do to the body
+    - does raised uric acid damage organs
+    - dangers of hyperuricemia apart from gout
+    - what happens when uric acid stays high for years
   keywords:
     - high uric acid dangerous
     - uric acid harmful
@@ -1136,3 +1391,25 @@
     biggest risk factor for gout, although many people who have it never get gout. Ask your doctor
     what your own result means.
   lessonId: uric-acid-and-crystals
+
+- id: other-symptoms-with-gout
+  question: Could gout be causing my other symptoms?
+  phrasings:
+    - can gout cause headaches or dizziness
+    - is the ringing in my ears from gout
+    - does gout affect your eyesight
+    - can gout give you stomach trouble
+    - does gout cause hair loss
+    - could my cough be due to gout
+    - can gout cause symptoms away from the joints
+  keywords:
+    - gout
+    - other symptoms
+    - cause
+  answer: >-
+    I can’t tell whether gout is behind a symptom like that, so ask your doctor. Gout mainly shows
+    up as a hot, swollen and very painful joint. It can also affect the kidneys and the tissue
+    around tendons and joints, and form firm lumps under the skin. People with gout often have high
+    blood pressure, kidney disease or diabetes too, which is a good reason to get checked. A hot,
+    swollen joint with a fever or chills needs urgent care.
+  lessonId: what-gout-is

@@ -28,6 +28,8 @@
     - list of things to discuss at my consultation
     - how do I bring up long term treatment
     - what answers should I leave the visit with
+    - what should I ask at my gout review
+    - questions to take to the rheumatologist
   keywords:
     - questions to ask
     - ask my doctor
@@ -70,6 +72,11 @@
     - doc only gives me painkillers
     - my doctors disagree about treatment
     - I feel brushed off about my gout
+    - my gp won't raise my allopurinol
+    - doctor brushes off my gout
+    - how do I convince my doctor to treat gout properly
+    - my doctor seems to know little about gout
+    - should I get a second opinion on my gout care
   keywords:
     - second opinion
     - not listening
@@ -115,6 +122,9 @@
     - can't pay for my gout prescription
     - is there a cheaper generic for uloric
     - how much does febuxostat or allopurinol cost
+    - colchicine is so expensive
+    - cheaper option than uloric
+    - no insurance, how do I treat gout
   keywords:
     - cost
     - afford
@@ -150,6 +160,18 @@
     - should I test my uric acid every week
     - how regularly should uric acid be monitored
     - do I still need blood tests when I feel fine
+    - how regularly should urate be checked on allopurinol
+    - when is my next uric acid test due
+    - do I need yearly bloods for gout
+    - how soon to retest after a dose change
+    - is monthly uric acid testing enough
+    - monitoring schedule for gout
+    - should I keep checking my uric acid
+    - how often should uric acid be checked
+    - how frequently do I need blood tests on allo
+    - when should I repeat my urate test
+    - how many times a year should gout be monitored
+    - how long after starting allopurinol do I get retested
   keywords:
     - how often
     - test
@@ -178,6 +200,15 @@
     - can I get my level checked during a flare
     - blood was taken in the middle of an attack, is it reliable
     - will my uric acid be lower if I test after the flare has gone
+    - is a urate test reliable during an attack
+    - how many weeks after a flare should blood be drawn
+    - does uric acid drop while you are flaring
+    - should I wait for the gout to settle before the blood test
+    - test during the attack or afterwards
+    - when should uric acid be tested after an attack
+    - can I have my uric acid checked during a flare
+    - blood was taken mid attack, is the result valid
+    - does a flare change the urate reading
   keywords:
     - when to test
     - after flare
@@ -232,6 +263,23 @@
     - what are normal uric acid levels
     - serum uric acid level
     - help me understand my uric acid number
+    - my uric acid is 7.4, is that bad
+    - is 9 a high urate
+    - got a result of 480, what does it mean
+    - help me interpret my uric acid test
+    - understanding urate numbers
+    - what counts as high uric acid
+    - ua came back 6.3, thoughts
+    - how bad is a level of 11
+    - blood urate levels explained
+    - is 5.8 uric acid ok
+    - is a uric acid of 8.1 dangerous
+    - my urate is 0.52, is that high
+    - what level of uric acid means gout
+    - what do my uric acid numbers mean
+    - normal uric acid for men and women
+    - just got my bloods and ua is 10.2
+    - should I worry about a uric acid of 7
   keywords:
     - result
     - level
@@ -276,6 +324,10 @@
     - what is 360 in american units
     - uric acid unit conversion
     - why is my number 0.42 when others say 7
+    - why do countries report uric acid in different units
+    - how do I convert urate from umol to mg
+    - what is 0.36 mmol in american numbers for uric acid
+    - which scale is my urate result in
   keywords:
     - units
     - convert
@@ -308,6 +360,19 @@
     - why did my uric acid jump from 6 to 8
     - what time of day is urate at its highest
     - is uric acid higher in the morning or at night
+    - uric acid was 6 last week and 8 today
+    - how much does urate change from day to day
+    - does uric acid differ between morning and evening
+    - two labs gave different uric acid numbers
+    - why are my readings so erratic
+    - how much fluctuation in urate is normal
+    - sudden spike in my uric acid
+    - can uric acid levels change quickly
+    - why is my urate different every test
+    - does uric acid fluctuate during the day
+    - my level jumped a point with no change in anything, why does uric acid do that
+    - how much variation in uric acid should I expect
+    - can urate shoot up and then fall again
   keywords:
     - fluctuate
     - vary
@@ -339,6 +404,19 @@
     - how can I check uric acid without going to a lab
     - which uric acid test kit is accurate and what does it cost
     - is a finger prick test good enough to follow my allopurinol
+    - can I measure uric acid myself
+    - which uric acid test kit should I buy
+    - is a finger prick urate monitor worth it
+    - my meter disagrees with the lab
+    - is there a device like a glucose meter for gout
+    - self testing for uric acid
+    - are uric acid strips any good
+    - where to get a home urate tester
+    - is there a home test for uric acid
+    - how reliable are home urate meters
+    - can I check my uric acid at home
+    - best uric acid monitor
+    - should I buy a uric acid tester
   keywords:
     - home meter
     - home test
@@ -366,6 +444,10 @@
     - is fasting needed for serum uric acid
     - does a uric acid test need an empty stomach
     - how many hours of fasting for uric acid
+    - is a uric acid test done fasting
+    - should urate be measured in the morning
+    - can I eat or drink before my uric acid blood draw
+    - do I take allopurinol on the day of the test
   keywords:
     - fast before test
     - prepare for test
@@ -389,6 +471,14 @@
     - what blood tests are needed while on allopurinol
     - do I need liver and kidney tests while taking allopurinol
     - what monitoring is needed on allopurinol or febuxostat
+    - what bloods need monitoring on allopurinol
+    - which tests besides uric acid should I have
+    - why liver function tests with gout medicine
+    - do I need kidney tests while on febuxostat
+    - what monitoring is needed with allopurinol
+    - which blood tests should gout patients have regularly
+    - do I need liver checks on allo
+    - why does my doctor test creatinine for gout
   keywords:
     - egfr
     - creatinine
@@ -420,6 +510,11 @@
     - which medicines can trigger an attack
     - could my other medications be raising my uric acid
     - niacin and gout
+    - could one of my prescriptions be causing gout
+    - can antibiotics set off gout
+    - medication induced gout
+    - does omeprazole raise uric acid
+    - which tablets should gout patients avoid
   keywords:
     - medicines that raise
     - drug-induced
@@ -450,6 +545,16 @@
     - since starting a diuretic I keep getting gout
     - if I come off the diuretic, will my gout go away
     - is there a diuretic that doesn't cause gout
+    - gout started after I was put on a diuretic
+    - hydrochlorothiazide and gout
+    - will gout go if I come off furosemide
+    - is there a diuretic that doesn't raise uric acid
+    - do thiazides increase urate
+    - can diuretics cause gout
+    - I take a water tablet for blood pressure and keep getting gout
+    - should I stop my thiazide because of gout
+    - does lasix raise uric acid
+    - indapamide and gout
   keywords:
     - water pills
     - diuretic
@@ -477,6 +582,15 @@
     - should I change my hypertension meds because of gout
     - can blood pressure medication cause gout
     - gout began after my blood pressure pills were changed
+    - can my bp tablets give me gout
+    - does losartan lower uric acid
+    - amlodipine and gout
+    - do beta blockers raise urate
+    - gout friendly hypertension drugs
+    - which blood pressure drugs are safe with gout
+    - does lisinopril cause gout
+    - should my hypertension medicine be changed because of gout
+    - can blood pressure medication raise uric acid
   keywords:
     - blood pressure medicine
     - losartan
@@ -499,6 +613,8 @@
     - is 81mg aspirin causing attacks
     - cardiologist has me on aspirin, is that ok with gout
     - aspirin with allopurinol
+    - I take a baby aspirin for my heart, does it affect gout
+    - does daily aspirin raise uric acid
   keywords:
     - low-dose aspirin
     - baby aspirin
@@ -633,6 +749,13 @@
     - should I see a rheumatologist or stay with my gp
     - do I need to see a specialist
     - is it worth asking for a referral to rheumatology
+    - do I need a specialist for my gout
+    - is it worth asking for a rheumatology referral
+    - at what stage should gout go to a consultant
+    - should I see a rheumatologist
+    - when is a gout specialist needed
+    - my gp can't control my gout, should I be referred
+    - would a rheumatologist be better for my gout
   keywords:
     - rheumatologist
     - specialist
@@ -657,6 +780,15 @@
     - gout doctor
     - which type of specialist looks after gout
     - which doctor is best for gout
+    - who should I see about gout
+    - can my gp handle gout
+    - podiatrist or rheumatologist for gout
+    - which specialty deals with uric acid
+    - how do I find a good gout doctor
+    - what type of doctor should I go to for gout
+    - which specialist for high uric acid
+    - who treats gout
+    - should I see an orthopedic doctor for gout
   keywords:
     - which doctor
     - primary care
@@ -764,6 +896,10 @@
     - where can I get a uric acid test
     - what is the uric acid test used for
     - what does a urate test show
+    - uric acid blood test
+    - what does a serum urate test involve
+    - is uric acid part of routine blood work
+    - information on the blood test for uric acid
   keywords:
     - uric acid test
     - how uric acid is measured

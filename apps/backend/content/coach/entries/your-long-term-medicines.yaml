@@ -35,6 +35,27 @@
     - is allo an anti-inflammatory drug
     - what class of medicine is allopurinol
     - what does allo do about old crystals
+    - what is the job of allopurinol in the body
+    - just been handed a script for allopurinol and know nothing about it
+    - allopurinol information please
+    - how exactly does allopurinol help with gout
+    - does allo block production or increase excretion
+    - what is allopurinol prescribed for
+    - new to allopurinol, what should I know
+    - questions about allopurinol
+    - thoughts on allopurinol
+    - why is allopurinol the first choice drug
+    - what happens inside you when you take zyloprim
+    - need some advice on allopurinol
+    - what are allopurinol tablets meant to do
+    - my gp has put me on allopurinol but never said what it is for
+    - how does allopurinol stop gout
+    - what is zyloric 100 for
+    - what effect does allopurinol have on urate
+    - does allo treat the cause of gout or just the symptoms
+    - can somebody explain allopurinol to me
+    - what is the action of allopurinol
+    - does allopurinol remove uric acid already in the joints
   keywords:
     - allopurinol
     - zyloprim
@@ -103,6 +124,24 @@
     - is allo habit forming
     - who can't take allopurinol
     - who is allopurinol not suitable for
+    - has allopurinol given anybody problems
+    - feeling rough since going on allo, is it the tablets
+    - what unwanted effects can zyloric have
+    - are side effects more likely on a bigger dose of allopurinol
+    - bad experiences with allopurinol
+    - nervous about starting allo because of the horror stories
+    - what should I look out for on allopurinol
+    - how safe a drug is allopurinol
+    - allopurinol warnings and precautions
+    - what harm can allopurinol do
+    - about to start allopurinol, what side effects are likely
+    - what are the bad things about allopurinol
+    - is allopurinol harmful
+    - do many people get side effects from allo
+    - how soon would allopurinol side effects show up
+    - adverse reactions to allopurinol tablets
+    - I have felt off ever since my allo was increased, can it do that
+    - is it safe to take allopurinol
   keywords:
     - allopurinol
     - side effects
@@ -145,6 +184,28 @@
     - what strength of allopurinol do most people take
     - is 100 mg of allo doing anything
     - am I on the right amount of allopurinol
+    - what is the usual starting dose of allopurinol
+    - is 300 mg of allo too much to begin with
+    - is 100 mg allopurinol going to be enough for me
+    - what strength of allopurinol do most people end up on
+    - how quickly can allopurinol be titrated
+    - right amount of allopurinol for a level of 9
+    - should I go from 200 to 300 allopurinol
+    - does body weight decide the allopurinol dosage
+    - why begin allo low and build up slowly
+    - how many allopurinol tablets a day
+    - how do I know my allo dose is right
+    - am I on too little allopurinol
+    - how many weeks between allopurinol steps
+    - doc started me straight on 300 allo, is that usual
+    - allopurinol dosing guidelines
+    - what maintenance dose of allopurinol is typical
+    - how much allopurinol should I be taking
+    - I am on 100 mg allopurinol and my level is 7, does it need increasing
+    - what is a normal daily amount of allo
+    - which is better to begin on, 100 or 300 allopurinol
+    - how do doctors adjust allopurinol
+    - recommended dosage of zyloric for gout
   keywords:
     - allopurinol
     - dose
@@ -183,6 +244,23 @@
     - would more allopurinol clear the crystals faster
     - why start on a low dose
     - would a higher dose of allo bring my uric acid down faster
+    - doctor wants to up my allopurinol again, why
+    - is 600 mg of allopurinol a lot
+    - how high can the allopurinol dose go
+    - is it safe to go beyond 300 on allo
+    - does the body build a tolerance to allopurinol so you need more
+    - anybody on 800 mg allopurinol
+    - my allo has been doubled though I feel fine
+    - top dose of zyloric
+    - worried about taking a high dose of allopurinol
+    - will I need more allopurinol as I get older
+    - what is the maximum daily allopurinol
+    - now up to 500 mg allo and it seems a lot, is that normal
+    - why increase allopurinol when I have no attacks
+    - are large doses of allopurinol dangerous
+    - rheumatologist keeps stepping up my allo, is that right
+    - do some people need 900 mg allopurinol
+    - what happens when the allopurinol dose goes up
   keywords:
     - allopurinol
     - increase
@@ -226,6 +304,27 @@
     - when will the tablets make me feel better
     - how long will 200 mg of allo take to get my level down
     - is my allopurinol working yet
+    - when will I notice a difference from allopurinol
+    - how fast does uric acid fall once on allo
+    - three weeks on allopurinol, should it be doing something yet
+    - how can I tell that allopurinol is doing its job
+    - how many days for zyloric to have an effect
+    - does allopurinol act straight away
+    - when should I expect results from allo
+    - how long till allopurinol brings my numbers down
+    - is my allo working yet
+    - how soon does febuxostat start lowering urate
+    - does it take a while for allopurinol to build up
+    - time needed for allopurinol to reach full effect
+    - started allopurinol ten days ago and feel no different
+    - how long before allo kicks in
+    - when does allopurinol begin to lower uric acid
+    - how many weeks does zyloprim need to get into your system
+    - how quickly will uloric work
+    - how much will my level drop after a month of allopurinol
+    - how do I know allopurinol is working
+    - would four weeks of 300 mg allo show up in my blood test
+    - how long until 200 mg allopurinol lowers my ua
   keywords:
     - allopurinol
     - take to work
@@ -269,6 +368,24 @@
     - how much water should I drink on allopurinol
     - can allopurinol tablets be broken in half
     - tips on how to take allopurinol
+    - allopurinol morning or evening
+    - should allo be taken after a meal
+    - can I swallow allopurinol on an empty stomach
+    - split allopurinol into two doses or take it all at once
+    - what is the right way to take allopurinol
+    - does it matter if I take allo at a different hour each day
+    - can allopurinol tablets be crushed or cut
+    - is bedtime ok for zyloprim
+    - directions for taking allopurinol
+    - once or twice a day for allo
+    - before or after food for zyloric
+    - is it better to take allopurinol at night
+    - when in the day is best for allo
+    - should I drink lots of water with allopurinol
+    - can I take all three allopurinol tablets in one go
+    - which hour of the day does allopurinol work best
+    - is allo more effective spread over several smaller doses
+    - divided doses of allopurinol
   keywords:
     - allopurinol
     - morning
@@ -301,6 +418,21 @@
     - is it true that allo is bad for kidneys
     - kidney side effects of allopurinol
     - does allo put a strain on the kidneys
+    - will years of allopurinol wear out my kidneys
+    - creatinine went up since starting allo
+    - can allopurinol lead to kidney failure
+    - does allopurinol protect kidney function
+    - is allo ok with a low egfr
+    - allopurinol with stage 3 ckd
+    - is renal damage a risk of zyloric
+    - I have one kidney, is allopurinol ok
+    - is allopurinol bad for the kidneys
+    - my kidney function has dropped, should allopurinol be stopped
+    - can allo cause kidney stones
+    - does allopurinol raise creatinine
+    - doctor won't increase allo because of my kidneys
+    - effect of allopurinol on renal function
+    - can kidney patients take allopurinol
   keywords:
     - allopurinol
     - kidneys
@@ -326,6 +458,9 @@
     - lightheaded and groggy on allopurinol
     - brain fog and feeling sluggish on allo
     - is tiredness a side effect of allopurinol
+    - tired all the time since starting allo
+    - does allopurinol cause fatigue
+    - zyloric makes me drowsy
   keywords:
     - allopurinol
     - sleepy
@@ -352,6 +487,10 @@
     - loose stools on allopurinol
     - stomach pain from allo
     - is diarrhea or constipation a side effect of allopurinol
+    - allo gives me loose stools
+    - nausea after taking allopurinol
+    - can allopurinol cause heartburn or bloating
+    - gastric trouble with zyloric
   keywords:
     - allopurinol
     - upset stomach
@@ -408,6 +547,23 @@
     - my urine smells or looks different on allopurinol
     - allopurinol and headaches
     - allopurinol and fertility
+    - could allo be behind my headaches
+    - anybody get muscle aches from allopurinol
+    - odd taste in my mouth since allopurinol
+    - does allopurinol lower sex drive or testosterone
+    - can allo cause anxiety or low mood
+    - trouble sleeping since I began allopurinol
+    - does allopurinol affect sperm or male fertility
+    - ringing in ears on allopurinol
+    - peeing more since starting allo
+    - can allopurinol affect eyesight
+    - my hair is thinning since I went on allopurinol
+    - have put on weight with allo, is that the drug
+    - can allopurinol cause erection problems
+    - brain fog on allopurinol
+    - does allo give you cramps
+    - can allopurinol raise blood pressure or sugar
+    - dry mouth and thirst from allopurinol
   keywords:
     - allopurinol
     - weight gain
@@ -430,6 +586,10 @@
     - do they check kidneys and liver before zyloprim
     - what should be checked prior to allopurinol
     - screening needed before I begin allopurinol
+    - anything I should check before going on allo
+    - what needs doing before allopurinol is started
+    - do I need bloods before beginning allopurinol
+    - precautions before taking allopurinol
   keywords:
     - allopurinol
     - before starting
@@ -461,6 +621,20 @@
     - is lifelong allopurinol safe
     - what does allo do to you over the long haul
     - side effects of taking allopurinol for life
+    - any harm in being on allo for decades
+    - what does allopurinol do to you in the long run
+    - I'm 30 and worried about fifty years of allopurinol
+    - long term effects of zyloric
+    - is prolonged use of allopurinol bad for the body
+    - risks of staying on allopurinol indefinitely
+    - has anybody taken allo for 20 years without trouble
+    - is daily allopurinol harmful over time
+    - are there long term side effects from allopurinol
+    - will lifelong allo damage my organs
+    - been on allopurinol fifteen years, should I be concerned
+    - what is known about taking gout tablets for decades
+    - does allopurinol shorten your life
+    - is it ok to take allopurinol every day
   keywords:
     - allopurinol
     - long-term effects
@@ -487,6 +661,21 @@
     - can allopurinol cause a rash
     - what does an allopurinol rash look like
     - got an itchy rash two weeks after starting allo
+    - itchy skin since starting allopurinol
+    - red spots came up after two weeks on allo
+    - is this rash from my allopurinol
+    - should I quit allo over a mild rash
+    - broke out in hives on zyloprim
+    - allopurinol and skin rash
+    - can allopurinol give you a rash after a year
+    - allo making me itch, carry on or stop
+    - skin problems with allopurinol
+    - I have been on allopurinol three weeks and have itchy bumps on my arms
+    - does allopurinol cause itching
+    - slight rash after my allo dose went up
+    - will an allopurinol rash go away by itself
+    - can I take an antihistamine and stay on allo with a rash
+    - skin reaction to zyloric, what do I do
   keywords:
     - allopurinol
     - rash
@@ -512,6 +701,15 @@
     - flu like feeling after starting allopurinol
     - what is DRESS from allopurinol
     - can you be allergic to allopurinol
+    - what does the allopurinol rash look like
+    - how would I recognise allopurinol hypersensitivity
+    - symptoms of being allergic to allo
+    - what is allopurinol hypersensitivity syndrome
+    - where on the body does an allopurinol reaction begin
+    - could I be allergic to my allopurinol
+    - early warning of stevens johnson on allopurinol
+    - is there a typical look to an allo rash
+    - how would I tell an allopurinol rash from any other
   keywords:
     - allopurinol
     - allergic
@@ -543,6 +741,14 @@
     - how can I avoid allopurinol hypersensitivity
     - am I at risk of an allopurinol rash
     - how common is a rash with allo
+    - how common is allergy to allopurinol
+    - what percentage of people react badly to allo
+    - who is most at risk of allopurinol hypersensitivity
+    - after how many months is the danger of an allopurinol reaction over
+    - scared of getting sjs from allopurinol
+    - can an allopurinol allergy appear after years
+    - how do I lower the chance of a reaction to allo
+    - how rare is the serious allopurinol rash
   keywords:
     - allopurinol
     - severe reaction
@@ -569,6 +775,10 @@
     - asian ancestry and allopurinol risk
     - korean or thai and starting allopurinol
     - is there an allergy test for allopurinol
+    - can I be tested for allopurinol allergy beforehand
+    - is there a way to find out in advance if I will react to allo
+    - I am of Chinese descent, is allopurinol risky for me
+    - who should be screened for hla b5801
   keywords:
     - gene test
     - hla
@@ -635,6 +845,21 @@
     - is allopurinol a blood thinner or does it affect one
     - what should I avoid while on allopurinol
     - can I take a probiotic or magnesium with allo
+    - what drugs should not be mixed with allo
+    - is amoxicillin ok while on allopurinol
+    - can allopurinol be taken with my blood pressure tablets
+    - does allo clash with statins
+    - vitamins and supplements alongside allopurinol
+    - allopurinol with metformin
+    - anything I must avoid while on allopurinol
+    - is lisinopril safe with zyloprim
+    - is it safe to take other medicines with allopurinol
+    - I take warfarin and have been given allo, is that ok
+    - antibiotics with allopurinol
+    - does allopurinol interfere with thyroid tablets
+    - can I take allo together with my water pill
+    - what does allopurinol react with
+    - can I have antacids with allopurinol
   keywords:
     - allopurinol
     - interactions
@@ -665,6 +890,12 @@
     - can allopurinol lower my blood count
     - low platelets on allo
     - liver side effects of allopurinol
+    - liver enzymes up since allopurinol
+    - is allo hard on the liver
+    - raised alt on allopurinol
+    - can I have allopurinol with a fatty liver
+    - does allopurinol lower white cells or platelets
+    - can zyloric cause liver damage
   keywords:
     - allopurinol
     - liver
@@ -690,6 +921,9 @@
     - reacted to zyloprim years ago can I take it now
     - is allopurinol desensitization possible
     - can I be desensitized to allopurinol
+    - can I try allo again at a low dose after reacting
+    - does allopurinol desensitisation work
+    - is it safe to rechallenge after an allopurinol rash
   keywords:
     - allopurinol
     - restart
@@ -716,6 +950,18 @@
     - is uloric any good
     - does febuxostat work well for lowering uric acid
     - febuxostat 40 mg uses
+    - how does uloric work
+    - been prescribed adenuric, what is it
+    - anybody tried febuxostat
+    - uloric for gout
+    - does febuxostat cut production of uric acid or help excrete it
+    - experiences with adenuric
+    - information on febuxostat tablets
+    - what is feburic used for
+    - how effective is febuxostat
+    - what other names is febuxostat sold under
+    - febuxostat brands
+    - is adenuric the same as uloric
   keywords:
     - febuxostat
     - uloric
@@ -745,6 +991,23 @@
     - allo isn't doing enough, would uloric be better
     - how do febuxostat and allopurinol compare
     - febuxostat vs allopurinol for gout
+    - uloric versus allo
+    - thinking of swapping allopurinol for febuxostat
+    - is adenuric stronger than zyloric
+    - what advantage has uloric over allopurinol
+    - how do febuxostat and allopurinol differ
+    - changing from uloric back to allo
+    - which has fewer side effects, allopurinol or uloric
+    - why would a doctor choose febuxostat rather than allopurinol
+    - should I ask for uloric in place of allo
+    - is febuxostat more effective than allopurinol
+    - which is the safer of allo and adenuric
+    - my doctor wants to move me from allopurinol to febuxostat, is it a good idea
+    - is uloric worth it compared with allo
+    - allopurinol or febuxostat, which should I choose
+    - does febuxostat lower urate more than allopurinol
+    - are uloric and allopurinol the same kind of drug
+    - how do I switch from allo to adenuric
   keywords:
     - febuxostat
     - allopurinol
@@ -771,6 +1034,9 @@
     - I have a stent can I take uloric
     - is uloric linked to a higher risk of death
     - worried about the heart warning on febuxostat
+    - I have a stent, is adenuric safe
+    - cardiovascular risk with febuxostat
+    - read that uloric raises the risk of death, should I stop
   keywords:
     - febuxostat
     - heart
@@ -807,6 +1073,13 @@
     - could uloric be causing these symptoms
     - dizzy and tired since starting adenuric
     - stomach trouble on febuxostat
+    - problems since starting uloric
+    - does adenuric harm the liver
+    - feeling unwell on febuxostat
+    - what are the risks of uloric
+    - can febuxostat cause aches or tiredness
+    - bad reaction to adenuric
+    - what to watch for on uloric
   keywords:
     - febuxostat
     - side effects
@@ -834,6 +1107,13 @@
     - febuxostat 40 mg or 80 mg
     - what dose of febuxostat is best
     - how to take uloric to get the best result
+    - uloric 40 or 80
+    - usual dose of febuxostat
+    - can I halve my adenuric tablet
+    - febuxostat morning or night
+    - does uloric need to be taken with food
+    - is 120 mg febuxostat too much
+    - febuxostat every other day
   keywords:
     - febuxostat
     - dose
@@ -890,6 +1170,22 @@
     - allergic to allopurinol, how do I get my uric acid down
     - what can replace febuxostat if it gives me side effects
     - other drugs like allopurinol
+    - allergic to allopurinol, what now
+    - is there another drug that does the same as allo
+    - had to come off allopurinol, what are my choices
+    - anything besides allopurinol to bring down uric acid
+    - allo doesn't suit me, what next
+    - what replaces allopurinol if you react to it
+    - neither allopurinol nor uloric agrees with me
+    - second line drugs after allopurinol
+    - is there something better than allopurinol
+    - other preventive gout drugs apart from zyloprim
+    - allopurinol gave me a rash so what can I take instead
+    - substitutes for allopurinol
+    - I can't take allo because of side effects, is there another medicine
+    - what are the options if allopurinol is not possible
+    - alternative to zyloric for uric acid
+    - intolerant of allopurinol
   keywords:
     - alternative
     - instead of allopurinol
@@ -937,6 +1233,22 @@
     - my uric acid is 8 after taking febuxostat, what now
     - what does uncontrolled gout mean
     - sudden rise in uric acid while on allo
+    - six months of allopurinol and my level has hardly moved
+    - urate went up even though I take allo daily
+    - allopurinol is not bringing my numbers down
+    - stuck at 7 on 300 mg allopurinol
+    - can allopurinol stop working
+    - can't get under 6 on febuxostat
+    - why would uric acid rise on treatment
+    - does allo fail in some people
+    - taking my tablets but the blood test is no better
+    - not reaching target on allopurinol
+    - taking zyloric daily but uric acid is 8.2, why
+    - my level won't come down despite allopurinol and dieting
+    - what if allopurinol doesn't lower my uric acid enough
+    - allo doesn't seem to be working on my numbers
+    - uric acid higher now than before I began the medicine
+    - febuxostat 40 and urate remains above target, what next
   keywords:
     - still high
     - not working
@@ -983,6 +1295,20 @@
     - gout attack while on allopurinol
     - toe still aches despite allo
     - why am I still getting attacks
+    - two years on allo and attacks keep coming
+    - why am I having gout when I take allopurinol every day
+    - can you still have an attack while on allopurinol
+    - been on uloric for ages and just flared
+    - on medication yet I get gout every month
+    - allopurinol hasn't stopped my gout
+    - breakthrough attacks on allo
+    - gout came back although I never miss a tablet
+    - is it usual to flare after years of treatment
+    - I have taken allopurinol for ten years and suddenly had an attack
+    - why do I keep flaring even though I am on medication
+    - my husband takes allo religiously and still gets gout
+    - does anybody still get flares on febuxostat
+    - eighteen months of allopurinol and I still get bouts
   keywords:
     - still flaring
     - despite allopurinol
@@ -1008,6 +1334,15 @@
     - is probenecid as good as allopurinol
     - doctor mentioned probenecid, what does it do
     - who is probenecid for
+    - how do uricosuric drugs work
+    - anybody on probenecid
+    - is there a drug that makes you excrete more uric acid
+    - benzbromarone for gout
+    - probenecid compared with allopurinol
+    - would probenecid suit an under excreter
+    - who is probenecid meant for
+    - is probenecid as good as allo or uloric
+    - how is probenecid taken
   keywords:
     - probenecid
     - uricosuric
@@ -1032,6 +1367,8 @@
     - is probenecid safe with ckd
     - do I need to drink more water on probenecid
     - how should probenecid be taken
+    - who should not take probenecid
+    - what interacts with probenecid
   keywords:
     - probenecid
     - precautions
@@ -1103,6 +1440,12 @@
     - is there a breakthrough in gout research
     - clinical trials for gout
     - what new gout drugs are coming
+    - any new gout drugs in the pipeline
+    - latest gout research
+    - are there clinical trials for gout
+    - recent breakthroughs in treating gout
+    - what is coming next for gout medicine
+    - news on gout studies
   keywords:
     - new treatment
     - latest

@@ -14,6 +14,14 @@
     - how much difference would losing weight make to my uric acid
     - doctor told me to lose weight for my gout, will it work
     - is there a link between body weight and how often I flare
+    - will gout go if I slim down
+    - does being overweight cause gout
+    - does dropping weight lower uric acid
+    - how much weight must I lose to help gout
+    - does weight loss help gout
+    - will my uric acid fall if I lose weight
+    - is my gout because I am overweight
+    - can losing weight cure gout
   keywords:
     - weight loss
     - lose weight
@@ -43,6 +51,10 @@
     - can losing weight quickly set off gout
     - does dieting bring on attacks
     - uric acid went up after I lost weight
+    - dieting seems to bring on my gout
+    - can losing weight quickly raise uric acid
+    - lost 20 pounds and got an attack
+    - how to slim safely with gout
   keywords:
     - crash diet
     - rapid weight loss
@@ -66,6 +78,8 @@
     - ketosis and gout attacks
     - paleo diet ok for gout
     - should I cut carbs for gout
+    - can keto cause gout
+    - flare after going low carb
   keywords:
     - keto
     - low-carb
@@ -88,6 +102,8 @@
     - can a water fast trigger an attack
     - 16:8 or omad with gout
     - juice fast gout
+    - does intermittent fasting raise uric acid
+    - can skipping meals trigger gout
   keywords:
     - fasting
     - intermittent fasting
@@ -207,6 +223,19 @@
     - which exercises help with gout in the foot
     - can I go back to hard exercise once allopurinol has my level down
     - how do I exercise safely without a flare
+    - what sports can I do with gout
+    - is running ok for gout sufferers
+    - does working out lower uric acid
+    - best kind of exercise for gout
+    - can I lift weights with gout
+    - cycling or swimming with gout
+    - keeping fit with gout
+    - can I exercise with gout
+    - is jogging safe with gout
+    - does exercise help gout
+    - what exercises are good for high uric acid
+    - can I still go to the gym with gout
+    - can running bring uric acid down
   keywords:
     - exercise
     - workout
@@ -232,6 +261,8 @@
     - is it ok to run during an attack
     - will exercising make this flare worse
     - should I exercise when an attack is starting
+    - can I work out with an attack
+    - is swimming ok while flaring
   keywords:
     - exercise during flare
     - gym
@@ -253,6 +284,8 @@
     - return to sport after a flare
     - when can I resume training
     - easing back into walking after gout
+    - how soon after an attack can I run
+    - should I stretch the joint while recovering from a flare
   keywords:
     - back to exercise
     - resume
@@ -283,6 +316,15 @@
     - attack after a hard workout
     - gout after playing sport
     - can physical work bring on gout
+    - I get gout after long hikes
+    - does a heavy gym session raise uric acid
+    - flare the day after playing football
+    - why does exercise set off my gout
+    - can a lot of walking trigger an attack
+    - can exercise trigger gout
+    - does running cause attacks
+    - gout after a strenuous workout
+    - can overexertion raise uric acid
   keywords:
     - intense exercise
     - running
@@ -306,6 +348,8 @@
     - do tight shoes make gout worse
     - insoles or boots for gout
     - can tight shoes cause a flare
+    - best footwear for a gouty toe
+    - can't get a shoe on with gout, what can I wear
   keywords:
     - shoes
     - footwear
@@ -331,6 +375,8 @@
     - does gout count as a disability
     - can I get sick leave or disability benefits for chronic gout
     - can you claim disability for gout
+    - should I take time off for gout
+    - how do people hold down a job with gout
   keywords:
     - time off work
     - job
@@ -378,6 +424,7 @@
     - no energy with gout
     - is tiredness a gout symptom
     - worn out by flares
+    - exhausted during an attack
   keywords:
     - tired
     - fatigue
@@ -449,6 +496,13 @@
     - does gout increase the risk of heart disease
     - is a stroke or heart attack more likely after a flare
     - should I be worried about my heart with gout
+    - gout and cardiovascular risk
+    - does high uric acid cause heart disease
+    - are heart attacks more common with gout
+    - can urate build up in arteries
+    - is gout bad for the heart
+    - does gout raise the risk of stroke or heart attack
+    - uric acid and heart health
   keywords:
     - heart
     - heart disease
@@ -479,6 +533,16 @@
     - should I be worried about my kidneys with gout
     - are kidney disease and gout linked
     - do uric acid crystals harm the kidneys
+    - can gout harm the kidneys
+    - does gout mean my kidneys are bad
+    - high uric acid and creatinine
+    - is poor kidney function causing my gout
+    - does gout affect the kidneys
+    - link between gout and renal disease
+    - should I worry about my kidneys with gout
+    - can you have gout with healthy kidneys
+    - does having gout mean something is wrong with my kidneys
+    - could a kidney problem be behind my gout
   keywords:
     - kidneys
     - kidney disease
@@ -501,6 +565,8 @@
     - how would I know if I have a kidney stone
     - renal calculi with high uric acid
     - uric acid kidney stones
+    - does high uric acid cause kidney stones
+    - am I likely to get stones with gout
   keywords:
     - kidney stones
     - stones
@@ -543,6 +609,8 @@
     - prediabetes insulin resistance and gout
     - does having gout mean I'll get diabetes
     - I have diabetes as well as gout, are they connected
+    - does gout lead to diabetes
+    - blood sugar and uric acid
   keywords:
     - diabetes
     - diabetic
@@ -659,6 +727,8 @@
     - is gout different for women
     - how common is gout in ladies
     - I'm a woman, could I really have gout
+    - is gout different in women
+    - why would a young woman get gout
   keywords:
     - women
     - woman

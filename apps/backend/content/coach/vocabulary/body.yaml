@@ -32,7 +32,7 @@
   broaderTerms: [joint]
   synonyms:
     [shoulder, spine, spinal, neck, jaw, my back, your back, the back, lower back, back pain, rib,
-    tmj, collarbone, sacroiliac, tailbone, vertebrae, backache, upper back]
+    tmj, collarbone, sacroiliac, tailbone, vertebrae, backache, upper back, bad back, back ache]
 - id: tendon
   role: other_topic
   synonyms: [achilles, bursa, bursitis, tendinitis, soft tissue, ligament]
@@ -121,7 +121,9 @@
 - id: damage
   role: detail
   broaderTerms: [dangerous]
-  synonyms: [erode, erosion, deform, destroy, cripple, wreck, ruin, disabled, amputation]
+  synonyms:
+    [erode, erosion, deform, destroy, cripple, wreck, ruin, disabled, amputation, eat away,
+    eats into]
 - id: leak
   synonyms:
     [burst, ooze, drain, pop, squeeze, rupture, weeping, coming out, split open, broke open,
@@ -262,7 +264,7 @@
   synonyms:
     [flu, covid, virus, viral, a cold, stomach bug, being sick, being ill, getting sick, pneumonia,
     influenza, coronavirus, food poisoning, common cold, head cold, chest infection,
-    viral infection]
+    viral infection, am ill, been ill, get ill, was ill]
 - id: mood
   role: other_topic
   synonyms:

@@ -37,8 +37,8 @@
   role: common
   broaderTerms: [dose]
   synonyms:
-    [milligram, mcg, "100", "200", "300", "150", "800", 100 mg, 200 mg, 300 mg, 400 mg, 600 mg,
-    40 mg, 80 mg, 0 mg, 500 mg, 500 mcg, 50 mg]
+    [milligram, mcg, "100", "200", "300", "150", "800", 100 mg, 200 mg, 300 mg, 400 mg, 40 mg,
+    80 mg, 0 mg, 500 mg, 500 mcg, 50 mg]
 - id: '0'
   role: common
   synonyms: [two, three, four, five, six, seven, eight, nine, ten, twelve, twenty]
@@ -99,7 +99,7 @@
   role: common
 - id: prescribe
   role: common
-  synonyms: [gave, given, give]
+  synonyms: [gave, given, give, been handed]
 - id: make
   role: common
   synonyms: [made]
@@ -189,7 +189,11 @@
     is there any way, is there a way, wtf, dear doctor, hi doctor, hello doctor, hi doc, hi all,
     hi guys, you guys, major, brutal, tend, tend to, period, period of time, successfully,
     positively, share, receive, observe, bite the bullet, suspect, out there, by any chance,
-    in any way, on earth, the heck, at this time, at this point, for sure]
+    in any way, on earth, the heck, at this time, at this point, for sure, a while, thoughts on,
+    i agree, i believe, in addition, presumably, surely, on average, any luck, wondering if,
+    first question, second question, third question, another question, other question,
+    last question, final question, side note, in other words, under the impression,
+    out of curiosity, out of interest, rule of thumb]
 - id: week
   role: common
   broaderTerms: [day]

@@ -111,7 +111,7 @@
     okra, radish, artichoke, leek, kimchi, sauerkraut, pickle, bell pepper, capsicum, turnip,
     parsnip, swede, chard, arugula, watercress, bok choy, courgette, brussels sprouts, collard,
     green beans, seaweed, gourd, fennel, yam, sweet potato, coleslaw, bamboo shoots, lady finger,
-    ladies finger, ladyfinger]
+    ladies finger, ladyfinger, plant]
 - id: bean
   broaderTerms: [food]
   synonyms:

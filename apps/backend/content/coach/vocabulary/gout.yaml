@@ -40,7 +40,7 @@
     kick off, flare ups, attact, full blown attack, acute attack, acute flare, acute episode]
 - id: crystal
   role: gout_hint
-  synonyms: [deposit, crystallise, monosodium urate, msu]
+  synonyms: [deposit, crystallise, monosodium urate, msu, crystallisation, crystallization]
 - id: remission
   role: gout_hint
 - id: lump
@@ -77,7 +77,7 @@
     tester, self test, uasure, home monitor, acid monitor, gadget, testing kit, test meter,
     home testing, test at home, testing at home, benecheck, easytouch, easy touch, humasens,
     ua sure, pin prick, pinprick, test machine, testing machine, testing device, ua kit,
-    point of care, glucometer, finger prick tester, home tester]
+    point of care, glucometer, finger prick tester, home tester, test reader]
 - id: scan
   role: other_topic
   synonyms: [x ray, xray, ultrasound, ct, mri, imaging, sonogram]
@@ -120,3 +120,7 @@
 - id: my-level
   broaderTerms: [level, uric-acid]
   synonyms: [my levels, my number, my reading]
+- id: hypouricemia
+  role: gout
+  broaderTerms: [uric-acid, low]
+  synonyms: [hypouricaemia]

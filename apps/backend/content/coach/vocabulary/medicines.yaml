@@ -136,7 +136,7 @@
     benicar, olmesartan, diovan, micardis, avapro, atacand, altace, zestril, benazepril, captopril,
     quinapril, carvedilol, propranolol, nebivolol, toprol, felodipine, lercanidipine, doxazosin,
     clonidine, hydralazine, hyzaar, arb, bp tabs, bp drug, hypertension medication,
-    hypertension medicine]
+    hypertension medicine, betablocker]
 - id: statin
   role: other_topic
   broaderTerms: [medicine]
@@ -236,4 +236,8 @@
   synonyms: [in half, halve, half a tablet, half a pill, pill cutter, pill splitter]
 - id: storage
   role: detail
-  synonyms: [store, fridge, refrigerate]
+  synonyms: [store, fridge, refrigerate, disposal, dispose]
+- id: high-dose
+  role: detail
+  broaderTerms: [dose, mg]
+  synonyms: [large dose, big dose, high dosage, 600 mg, 700 mg, 800 mg, 900 mg]

@@ -22,7 +22,7 @@
 - id: maximum
   role: detail
   broaderTerms: [dose]
-  synonyms: [max, highest, upper limit, most i can]
+  synonyms: [max, highest, upper limit, most i can, top dose]
 - id: least
   role: detail
   broaderTerms: [low]
@@ -31,7 +31,7 @@
   role: detail
   synonyms:
     [what is, whats, what are, what exactly, define, meaning, tell me about, stand for, info,
-    information, wat is, what s]
+    information, wat is, what s, overview, basics, facts about]
 - id: purpose
   role: detail
   synonyms: [used for, point of, mechanism, what is it for, what does]
@@ -76,10 +76,11 @@
   synonyms: [chance, odds, likely, likelihood, prone, probability]
 - id: symptom
   role: detail
-  synonyms: [sign, feel like, look like, indicator]
+  synonyms: [sign, feel like, look like, indicator, features]
 - id: treat
   role: detail
-  synonyms: [control, treatment, therapy, manage, deal with, handle, treatable, under control]
+  synonyms:
+    [control, treatment, therapy, manage, deal with, handle, treatable, under control, cope with]
 - id: relief
   role: detail
   broaderTerms: [treat]
@@ -94,10 +95,10 @@
     [forever, for ever, for good, for life, lifelong, life long, lifetime, rest of my life,
     rest of your life, indefinitely, whole life, rest of life, always have, always need,
     all my life, entire life, rest of his life, rest of her life, rest of their life,
-    rest of their lives, rest of my days, once and for all]
+    rest of their lives, rest of my days, once and for all, until i die]
 - id: long-term
   role: detail
-  synonyms: [longterm, long run, for years, decades, many years, long time]
+  synonyms: [longterm, long run, for years, decades, many years, long time, for ages]
 - id: prevent
   role: detail
   synonyms:
@@ -147,7 +148,7 @@
   synonyms:
     [reduce, decrease, bring down, down, drop, reduction, cut back, cut down, fall, get down,
     bring it down, get it down, came down, come down, went down, gone down, lessen, minimize,
-    minimise]
+    minimise, fallen, brings down]
 - id: increase
   role: detail
   broaderTerms: [high]
@@ -180,7 +181,8 @@
 - id: fluctuate
   role: detail
   synonyms:
-    [vary, variation, up and down, bounce, swing, inconsistent, all over the place, come and go]
+    [vary, variation, up and down, bounce, swing, inconsistent, all over the place, come and go,
+    day to day, erratic, fluctuation]
 - id: dissolve
   role: detail
   broaderTerms: [go-away]
@@ -192,7 +194,7 @@
   synonyms:
     [clear up, subside, settle, resolve, disappear, wear off, clear, pass, end, gone, be over,
     is over, went away, finish, recover, recovery, go down, wear away, die down, ease off, ease up,
-    abate, fade, vanish, get over, actually over, finally over]
+    abate, fade, vanish, get over, actually over, finally over, settle down, calm down]
 - id: last
   role: detail
   synonyms: [persist, drag on]
@@ -219,7 +221,7 @@
   broaderTerms: [last]
   synonyms:
     [all the time, chronic, nonstop, continuous, ongoing, non stop, on going, continual,
-    continually]
+    continually, continuously]
 - id: worse
   role: detail
   synonyms: [worsen, aggravate, exacerbate]
@@ -230,10 +232,12 @@
 - id: take-effect
   role: detail
   broaderTerms: [work]
-  synonyms: [kick in, start working, take to work, start to work, to work]
+  synonyms:
+    [kick in, start working, take to work, start to work, to work, notice a difference,
+    see a difference, see results, expect results]
 - id: work
   role: detail
-  synonyms: [effective, efficacy]
+  synonyms: [effective, efficacy, its job]
 - id: not-working
   role: detail
   synonyms:
@@ -246,7 +250,8 @@
     did not help, has not helped, has not worked, wont work, wont help, no longer works,
     no longer working, to no avail, no luck, little effect, not responding, doesnt seem to work,
     does not seem to work, doesnt seem to help, doesnt seem to be working,
-    doesnt seem to be helping, dont work, dont help, useless, didnt touch, isnt touching]
+    doesnt seem to be helping, dont work, dont help, useless, didnt touch, isnt touching,
+    nothing touches, done nothing, did nothing, tried everything]
 - id: alternative
   role: detail
   synonyms:
@@ -356,13 +361,13 @@
   role: detail
   synonyms:
     [several, more than one, polyarticular, two joints, at once, different joints, other joints,
-    another joint, both feet, both knees, both ankles, other foot]
+    another joint, both feet, both knees, both ankles, other foot, both big toes, both toes]
 - id: spread
   role: detail
   synonyms:
     [move, migrate, travel to, jump to, shift, move around, moving around, wander,
     alternate between, bounce around, jump around, from foot to foot, from joint to joint,
-    from one joint to another]
+    from one joint to another, jumped from, jumps from, travel around, travels from, joint to joint]
 - id: mistaken
   role: detail
   synonyms:
@@ -454,3 +459,11 @@
   role: detail
   broaderTerms: [not-working, severe]
   synonyms: [uncontrolled, treatment resistant, hard to treat, difficult to treat, out of control]
+- id: build-up
+  role: detail
+  synonyms: [buildup, built up, accumulate, accumulation, collect]
+- id: directions
+  role: detail
+  synonyms:
+    [instructions, regimen, regime, protocol, how to take, way to take, how to use, how do i take,
+    how should i take, how do you take]

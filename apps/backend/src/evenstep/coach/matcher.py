@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from evenstep.coach.models import CoachEntry
 from evenstep.coach.scoring import EntryScorer
-from evenstep.coach.text import Words, has_unresolved_pronoun, is_question, split_words
+from evenstep.coach.text import Words, has_unresolved_pronoun, is_question, split_words, stem_words
 from evenstep.coach.vectors import Features
 from evenstep.coach.vocabulary import Vocabulary
 
@@ -20,12 +20,12 @@ class Requirement(NamedTuple):
 
 
 # The less clearly a message is about gout, the more of it the entry must account for.
-WITH_GOUT_TERM = Requirement(min_score=0.3, max_foreign_share=1)
-WITH_ONLY_GOUT_TERM = Requirement(min_score=0.3, max_foreign_share=0.4)
-WITH_GOUT_HINT = Requirement(min_score=0.42, max_foreign_share=0.34)
-WITH_TOPIC = Requirement(min_score=0.49, max_foreign_share=0.2)
-WITHOUT_TOPIC = Requirement(min_score=0.56, max_foreign_share=0.1)
-WITH_OTHER_TOPIC = Requirement(min_score=0.63, max_foreign_share=0.1)
+WITH_GOUT_TERM = Requirement(min_score=0.25, max_foreign_share=1)
+WITH_ONLY_GOUT_TERM = Requirement(min_score=0.25, max_foreign_share=0.4)
+WITH_GOUT_HINT = Requirement(min_score=0.32, max_foreign_share=0.34)
+WITH_TOPIC = Requirement(min_score=0.5, max_foreign_share=0.2)
+WITHOUT_TOPIC = Requirement(min_score=0.58, max_foreign_share=0.1)
+WITH_OTHER_TOPIC = Requirement(min_score=0.6, max_foreign_share=0.1)
 
 
 class EntryMatcher:
@@ -33,15 +33,15 @@ class EntryMatcher:
         self._vocabulary = vocabulary
         self._scorer = EntryScorer(entries, vocabulary)
         self._entries_by_wording = {
-            tuple(split_words(text)): entry
+            " ".join(split_words(text)): entry
             for entry in entries
             for text in (entry.question, *entry.phrasings)
         }
 
     def find_entry(self, message: Sequence[Words]) -> CoachEntry | None:
         # The app suggests library questions, each of which must get its own entry.
-        message_words = tuple(word for words in message for word in words)
-        return self._entries_by_wording.get(message_words) or self._find_by_score(message)
+        wording = " ".join(word for words in message for word in words)
+        return self._entries_by_wording.get(wording) or self._find_by_score(message)
 
     def _find_by_score(self, message: Sequence[Words]) -> CoachEntry | None:
         terms = [term for words in message for term in self._vocabulary.extract_terms(words)]
@@ -51,7 +51,8 @@ class EntryMatcher:
         question = next(filter(is_question, reversed(message)), message[-1])
         question_terms = self._vocabulary.extract_terms(question)
         implied_terms = [GOUT_TERM] if self._implies_gout(message, terms) else []
-        scored_entries = self._scorer.score_entries([*terms, *implied_terms], question_terms)
+        stems = {stem for words in message for stem in stem_words(words)}
+        scored_entries = self._scorer.score_entries([*terms, *implied_terms], question_terms, stems)
         if not scored_entries:
             return None
 

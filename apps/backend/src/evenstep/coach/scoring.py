@@ -2,12 +2,13 @@
 
 import heapq
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Sequence, Set
 from dataclasses import dataclass
 from statistics import fmean
 from typing import NamedTuple
 
 from evenstep.coach.models import CoachEntry
+from evenstep.coach.stem_coverage import StemCoverage
 from evenstep.coach.text import split_words
 from evenstep.coach.vectors import (
     Features,
@@ -24,8 +25,6 @@ ANSWER_TERM_STRENGTH = 0.25
 MIN_KEY_TERM_STRENGTH = 0.8
 MISMATCH_FACTOR = 0.96
 SUBJECT_ROLES = ("gout", "topic", "other_topic")
-# Editors write the most phrasings for the most common questions, so their count breaks near ties.
-PHRASING_COUNT_EXPONENT = 0.06
 
 
 @dataclass(frozen=True)
@@ -41,6 +40,10 @@ class ScoredEntry(NamedTuple):
     profile: EntryProfile
 
 
+def list_entry_texts(entry: CoachEntry) -> list[str]:
+    return [entry.question, *entry.phrasings, " ".join(entry.keywords)]
+
+
 class EntryScorer:
     def __init__(self, entries: Sequence[CoachEntry], vocabulary: Vocabulary) -> None:
         self._vocabulary = vocabulary
@@ -48,13 +51,14 @@ class EntryScorer:
         averages = [average_features(samples) for samples in phrasing_features]
         self._vectorizer = Vectorizer(averages, vocabulary)
         self._profiles = list(map(self._build_profile, entries, phrasing_features, averages))
+        self._stem_coverage = StemCoverage(" ".join(list_entry_texts(entry)) for entry in entries)
         self._inverted_index: dict[str, list[tuple[int, float]]] = defaultdict(list)
         for index, average in enumerate(averages):
             for feature, value in self._vectorizer.build_vector(average).items():
                 self._inverted_index[feature].append((index, value))
 
     def score_entries(
-        self, terms: Sequence[str], question_terms: Sequence[str]
+        self, terms: Sequence[str], question_terms: Sequence[str], stems: Set[str]
     ) -> list[ScoredEntry]:
         """Rank the entries closest to a message's `terms`, of which `question_terms` count most."""
         features = build_features(terms, self._vocabulary)
@@ -72,19 +76,19 @@ class EntryScorer:
                 max(calculate_dot_product(vector, other) for other in profile.phrasing_vectors),
                 fmean([profile.strengths.get(term, 0) for term in terms], term_weights),
                 fmean([profile.strengths.get(term, 0) for term in (*terms, *question_terms)]),
+                self._stem_coverage.calculate_share(stems, index),
             ]
             mismatches = (profile.key_terms - vector.keys()) | (
                 subject_terms - profile.strengths.keys()
             )
-            prior = len(profile.phrasing_vectors) ** PHRASING_COUNT_EXPONENT
-            score = fmean(measures) * prior * MISMATCH_FACTOR ** len(mismatches)
+            score = fmean(measures) * MISMATCH_FACTOR ** len(mismatches)
             scored_entries.append(ScoredEntry(score, profile))
         return sorted(scored_entries, key=lambda scored: scored.score, reverse=True)
 
     def _extract_phrasing_features(self, entry: CoachEntry) -> list[Features]:
         return [
             build_features(self._vocabulary.extract_terms(split_words(text)), self._vocabulary)
-            for text in (entry.question, *entry.phrasings, " ".join(entry.keywords))
+            for text in list_entry_texts(entry)
         ]
 
     def _build_profile(
