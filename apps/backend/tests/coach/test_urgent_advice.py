@@ -29,6 +29,7 @@ def find_advice_id(message):
         ("there's blood whenever I clean my teeth", "liver-or-blood"),
         ("my lips are puffy and my throat feels tight", "allergy"),
         ("took 12 colchicine since last night but feel fine", "overdose"),
+        ("took the whole bottle on purpose", "overdose"),
         ("I have the runs from Colcrys", "colchicine-toxicity"),
         ("my fingers are numb since taking colchicine", "colchicine-toxicity"),
         ("my poo looks like tar", "bleeding"),
@@ -73,6 +74,7 @@ def test_most_urgent_advice_wins():
         "will my son inherit gout",
         "I took colchicine 5 days ago",
         "I'm confused about purines",
+        "why is my uric acid creeping up",
         "is there any point in taking allopurinol for life",
         "I hurt myself playing golf and now have gout",
         "my son has gout and took ibuprofen, is that ok",
@@ -100,6 +102,19 @@ def test_denial_of_one_sign_does_not_hide_another():
 
 def test_general_question_skips_the_rules_for_personal_reports():
     assert find_advice_id("does colchicine cause diarrhea") is None
+
+
+@pytest.mark.parametrize("question", ["what is scarlet fever", "what causes a heat rash"])
+def test_general_question_about_a_sign_gets_no_advice(question):
+    assert find_advice_id(question) is None
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_id"),
+    [("can a flare cause fever", "infection"), ("is a rash on allopurinol serious", "rash")],
+)
+def test_general_question_about_a_sign_with_gout_or_its_medicine_gets_advice(question, expected_id):
+    assert find_advice_id(question) == expected_id
 
 
 def test_self_harm_message_gets_no_library_answer():

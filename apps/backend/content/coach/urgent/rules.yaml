@@ -113,7 +113,7 @@
   patterns:
     - $face + $swelling
     - throat | airway + tight | tighten | closing | narrow | blocked | constricted
-    - tongue | lip + thick | big | bigger | fat
+    - tongue | lip + thick | big | bigger | fat | like sausages | doesnt fit
     - >-
       wheeze | wheezy | choking | anaphylactic | going into anaphylaxis | having anaphylaxis
       | this anaphylaxis | epipen
@@ -160,7 +160,7 @@
     - >-
       faint | pass out | black out | blackout | collapse | keeled over | unconscious | unresponsive
       | not responding to me | him on the floor | her on the floor | wont wake | cant wake
-      | hard to wake | seizure | convulsion | having a fit
+      | hard to wake | hard to rouse | cant rouse | seizure | convulsion | having a fit
 - id: suspected-heart-attack
   adviceId: heart-or-lung
   skipGeneralQuestions: true
@@ -232,12 +232,14 @@
       $took
       + over the limit | over the max | over the maximum | above the max | times the | times my
     - a handful of my | a handful of $pill
+    - lost count of the $medicine | lost count of my $medicine
     - accidentally | by mistake | by accident + about $many | around $many | maybe $many
 - id: overdose-named
   adviceId: overdose
   skipGeneralQuestions: true
   patterns:
     - overdose | over dose | od | oded
+    - took the whole $container | swallowed the whole $container
 - id: extra-colchicine
   adviceId: overdose
   context: $colchicine
@@ -301,7 +303,7 @@
       | crept | up to my | up to the | reached | crawling
     - >-
       streaks | halfway up | spreading up | spread up | spreading fast | spreading quickly
-      | creeping up
+      | creeping up my | creeping up his | creeping up her | creeping up the | creeping up from
     - $swelling + up to my knee | up to the knee | up my leg | up my arm | up my shin
 - id: confusion-or-racing-pulse
   adviceId: spreading-infection
@@ -334,10 +336,19 @@
   patterns:
     - sepsis | blood poisoning
 
-- id: rash
+- id: rash-on-medicine
   adviceId: rash
+  context: $medicine
   patterns:
     - $rash
+- id: rash
+  adviceId: rash
+  skipGeneralQuestions: true
+  patterns:
+    - $rash
+- id: widespread-itching
+  adviceId: rash
+  patterns:
     - itch | itchy | spots + all over | everywhere | whole body | spreading
 - id: early-reaction-on-medicine
   adviceId: rash
@@ -403,11 +414,21 @@
     - one leg | whole leg | left leg | right leg | my leg | thigh + $swelling | bigger
     - think | is this | is it | this be | it be | might have + clot | dvt
 
+- id: fever-with-gout
+  adviceId: infection
+  context: $joint | $swelling | $medicine | gout | flare | attack
+  patterns:
+    - fever | shaking | trembling
 - id: fever
+  adviceId: infection
+  skipGeneralQuestions: true
+  patterns:
+    - fever | shaking | trembling
+- id: fever-signs
   adviceId: infection
   patterns:
     - >-
-      fever | feverish | febrile | chills | shiver | shivery | rigors | shaking | trembling
+      feverish | febrile | chills | shiver | shivery | rigors | high fever | fever of $fever-reading
       | freezing cold | boiling up | hot then cold | cold then hot | hot and sweaty | burning up
       | hot and cold all | going hot and cold | feel hot and cold | teeth chattering | cant get warm
       | night sweats | the sweats | drenched | hot all over
@@ -447,7 +468,7 @@
       | havent eaten for | havent eaten in | havent eaten since | too sick to eat
     - >-
       been able to eat | been able to drink | been able to keep | cant eat a thing | cant eat at all
-      | not eaten for | not eaten since
+      | not eaten for | not eaten since | nothing stays down | nothing will stay down
 - id: worsening-pain
   adviceId: infection
   skipGeneralQuestions: true
@@ -520,4 +541,7 @@
       my heart is | my heart feels | heart feels | my heart keeps | my heartbeat | my pulse
       | side of my body | side of his body | side of her body | wont stop bleeding | lot of blood
       | lots of blood | losing blood | passing blood
-    - my face | his face | her face | my tongue | my lips | my throat | my vision | my eyesight
+    - my vision | my eyesight
+    - >-
+      my face | his face | her face | my tongue | my lips | my throat
+      + is | are | has | have gone | went | feel | felt | look | seems | keeps | wont | $unable

@@ -24,11 +24,11 @@
     shelf life, living with gout, living on, kidney disease, my kidney disease, kidney function,
     my kidney function, my kidney doctor, side of my left foot, side of my right foot, first line,
     flu shot, flu jab, flu vaccine, pass out uric, passing out of uric, high in blood, in my blood,
-    in the blood, acid in blood]
+    in the blood, acid in blood, chest ct, chest scan, breath test, kidney test, cant shake]
 - id: personal
   phrases:
     [i, im, ive, me, my, we, our, he, hes, his, him, she, shes, her, this, these, now, today,
-    tonight, yesterday, since, normal, husband, wife, dad, mom, mum]
+    tonight, yesterday, since, normal, husband, wife, dad, mom, mum, to do]
 - id: ordinary
   phrases:
     [i, im, ive, me, my, he, hes, his, him, she, shes, her, we, our, they, them, it, its, this,
@@ -37,7 +37,9 @@
     now, since, today, yesterday, morning, night, day, week, last, ago, just, very, really, like,
     feel, look, think, said, one, two, left, right, both, husband, wife, dad, mom, mum, old, year,
     toe, foot, feet, ankle, heel, knee, leg, elbow, wrist, finger, hand, joint, pain, hurt, sore,
-    ache, red, swollen, swelling, throbbing, tender, lump, bump, white, pill, tablet, took, taken]
+    ache, red, swollen, swelling, throbbing, tender, lump, bump, white, pill, tablet, took, taken,
+    bad, gout, attack, flare, slightly, found, near, all, where, when, there, still, again,
+    straighten, bend, stiff, father, mother, month, time, because, be, some, wake, woke]
 
 - id: negation
   phrases:
@@ -131,7 +133,7 @@
 - id: urate-medicine
   phrases:
     [allopurinol, allo, allop, alo, aloprim, progout, zyloprim, zyloric, febuxostat, febux, uloric,
-    adenuric, probenecid, krystexxa, pegloticase, new $pill, gout $pill, acid $pill]
+    adenuric, probenecid, krystexxa, pegloticase, new $pill, gout $pill, acid $pill, preventer]
 - id: nsaid
   phrases:
     [nsaid, ibuprofen, advil, motrin, nurofen, brufen, naproxen, aleve, naprosyn, indomethacin,
