@@ -13,4 +13,6 @@ export const browserDeviceEvents: DeviceEvents = {
     return subscribeToWindowEvents(['online', 'offline'], () => listener(navigator.onLine));
   },
   subscribeToForeground: (listener) => subscribeToWindowEvents(['focus'], listener),
+  // The browser's back button belongs to its history.
+  subscribeToBackButton: () => () => {},
 };

@@ -2,7 +2,7 @@ import {
   addEventListener as addNetInfoListener,
   configure as configureNetInfo,
 } from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -10,6 +10,8 @@ export interface DeviceEvents {
   /** Calls `listener` with the current state, then on every change. */
   subscribeToConnection: (listener: (isOnline: boolean) => void) => Unsubscribe;
   subscribeToForeground: (listener: () => void) => Unsubscribe;
+  /** `listener` replaces the default action of Android's back button. */
+  subscribeToBackButton: (listener: () => void) => Unsubscribe;
 }
 
 export const nativeDeviceEvents: DeviceEvents = {
@@ -22,6 +24,14 @@ export const nativeDeviceEvents: DeviceEvents = {
   subscribeToForeground(listener) {
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+
+  subscribeToBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
     });
     return () => subscription.remove();
   },

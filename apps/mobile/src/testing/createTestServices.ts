@@ -51,7 +51,7 @@ function createMemoryStorage() {
 
 /**
  * Returns in-memory services. `server` is unreachable until a test adds replies to it, and
- * `events` emits `connection`, `foreground` and `recordsChanged`.
+ * `events` emits `connection`, `foreground`, `backButton` and `recordsChanged`.
  */
 export function createTestServices() {
   const http = createAxios();
@@ -70,6 +70,7 @@ export function createTestServices() {
     deviceEvents: {
       subscribeToConnection: (listener) => subscribe('connection', listener),
       subscribeToForeground: (listener) => subscribe('foreground', listener),
+      subscribeToBackButton: (listener) => subscribe('backButton', listener),
     },
     documents: createFakeDocuments(),
     push: new FakePush(),

@@ -1,9 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { createSession, requestSignInCode } from '@/api/auth';
 import { CODE_LENGTH, extractSignInCode } from '@/domain/signInForm';
 import { useAction } from '@/features/shell/useAction';
+import { useServices } from '@/services/ServicesContext';
 import type { Session } from '@/store/sessionThunks';
 import { useApi } from '@/store/useApi';
 import { Button } from '@/ui/Button';
@@ -22,6 +23,7 @@ interface Props {
 
 export function CodeStep({ email, onVerified, onChangeEmail }: Props) {
   const api = useApi();
+  const { deviceEvents } = useServices();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isCoolingDown, setIsCoolingDown] = useState(false);
@@ -46,13 +48,10 @@ export function CodeStep({ email, onVerified, onChangeEmail }: Props) {
 
   // Both steps share one route, so Android's back button would otherwise leave the app.
   useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onChangeEmail();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onChangeEmail]),
+    useCallback(
+      () => deviceEvents.subscribeToBackButton(onChangeEmail),
+      [deviceEvents, onChangeEmail],
+    ),
   );
 
   function changeCode(text: string): void {

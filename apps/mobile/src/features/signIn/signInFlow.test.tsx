@@ -1,11 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { createTestServices } from '@/testing/createTestServices';
 import { createChange, createProfileData } from '@/testing/factories';
 import { fillField, launchApp, pressButton, pressControl } from '@/testing/renderApp';
 
-async function openSignIn() {
-  const services = createTestServices();
+async function openSignIn(services = createTestServices()) {
   await launchApp(services);
   await pressControl('checkbox', 'I understand');
   await pressButton('Continue');
@@ -13,8 +11,8 @@ async function openSignIn() {
   return services.server;
 }
 
-async function openCodeStep() {
-  const server = await openSignIn();
+async function openCodeStep(services = createTestServices()) {
+  const server = await openSignIn(services);
   server.onPost('/auth/codes').reply(204);
   await pressButton('Email me a code');
   return server;
@@ -65,11 +63,10 @@ test('"Send a new code" requests another code for the same address', async () =>
 });
 
 test('the hardware back button returns from the code to the email address', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await openCodeStep();
-  const [, pressBack] = addListener.mock.lastCall;
+  const services = createTestServices();
+  await openCodeStep(services);
 
-  await act(async () => pressBack());
+  await act(async () => services.events.emit('backButton'));
 
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('pat@example.com');
 });
