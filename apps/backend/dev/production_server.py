@@ -27,6 +27,7 @@ def build_environment(settings: Settings) -> dict[str, str]:
         **os.environ,
         **{name.upper(): str(getattr(settings, name)) for name in Settings.model_fields},
         "DATABASE_NAME": "",
+        "MALLOC_ARENA_MAX": "2",
         "MAIL_SERVER": "127.0.0.1",
         "MAIL_DEFAULT_SENDER": "evenstep@example.com",
     }
