@@ -3,7 +3,7 @@ import type { Billing } from './billing';
 import type { Cipher } from './cipher';
 import type { DeviceEvents } from './deviceEvents';
 import type { Documents } from './documents';
-import type { KeyValueStorage } from './keyValueStorage';
+import type { KeyValueStorage, TransactionalStorage } from './keyValueStorage';
 import type { LiveUpdates } from './liveUpdates';
 import type { MediaFiles } from './mediaFiles';
 import type { MediaPermissions } from './mediaPermissions';
@@ -14,7 +14,7 @@ import type { Push } from './push';
 export interface Services {
   http: AxiosInstance;
   liveUpdates: LiveUpdates;
-  diskStorage: KeyValueStorage;
+  diskStorage: TransactionalStorage;
   secureStorage: KeyValueStorage;
   cipher: Cipher;
   deviceEvents: DeviceEvents;

@@ -7,7 +7,16 @@ export interface KeyValueStorage {
   removeItem: (key: string) => Promise<void>;
 }
 
-export const sqliteStorage: KeyValueStorage = Storage;
+/** `multiSet` and `multiRemove` each apply to all of their keys or to none. */
+export interface TransactionalStorage {
+  getItem: (key: string) => Promise<string | null>;
+  getAllKeys: () => Promise<string[]>;
+  multiSet: (keyValuePairs: [string, string][]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
+}
+
+/** Each transaction has its own connection, and fails as locked if another call overlaps it. */
+export const sqliteStorage: TransactionalStorage = Storage;
 
 // A device-only item never moves to another phone, so a backup cannot be decrypted there.
 const keychainOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -22,7 +22,7 @@ export const dailyMessageSlice = createSlice({
   initialState,
   reducers: {
     scheduleReplaced(state, { payload: schedule }: PayloadAction<DailySchedule>) {
-      // An equal schedule would still rewrite the whole account on disk, on every foreground.
+      // An equal schedule would still cause a disk write, on every foreground.
       if (JSON.stringify(schedule) !== JSON.stringify(state.schedule)) state.schedule = schedule;
     },
     pushTokenSent(state) {

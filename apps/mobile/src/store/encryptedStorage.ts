@@ -1,4 +1,4 @@
-import type { Services } from '@/services/Services';
+import { EncryptedEntry, type EntryLayout, type StorageServices } from './EncryptedEntry';
 
 /** The storage engine of redux-persist. Each entry is JSON, encrypted under a key of its own. */
 export interface EncryptedStorage {
@@ -12,18 +12,20 @@ export interface EncryptedStorage {
   confirmWrite: (key: string) => Promise<void>;
 }
 
-const getSecretName = (key: string) => `encryption-key.${key}`;
-
-export function createEncryptedStorage({
-  diskStorage,
-  secureStorage,
-  cipher,
-}: Pick<Services, 'diskStorage' | 'secureStorage' | 'cipher'>): EncryptedStorage {
-  const encryptionKeys = new Map<string, string>();
+/** An entry whose key is not in `layouts` is stored as one row. */
+export function createEncryptedStorage(
+  services: StorageServices,
+  layouts: Record<string, EntryLayout> = {},
+): EncryptedStorage {
+  const entries: Record<string, EncryptedEntry> = {};
   const unwrittenValues = new Map<string, object>();
   const latestWrites = new Map<string, Promise<void>>();
   let areWritesEnabled = false;
   let lastOperation: Promise<unknown> = Promise.resolve();
+
+  function getEntry(key: string): EncryptedEntry {
+    return (entries[key] ??= new EncryptedEntry(services, key, layouts[key]));
+  }
 
   /** Encryption is asynchronous, so without ordering an older value could be written last. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
@@ -32,23 +34,11 @@ export function createEncryptedStorage({
     return result;
   }
 
-  async function getOrCreateEncryptionKey(key: string): Promise<string> {
-    const existingKey = encryptionKeys.get(key);
-    if (existingKey) return existingKey;
-    const newKey = await cipher.generateKey();
-    await secureStorage.setItem(getSecretName(key), newKey);
-    encryptionKeys.set(key, newKey);
-    return newKey;
-  }
-
   function writeLatestValue(key: string): Promise<void> {
     return enqueueOperation(async () => {
       const value = unwrittenValues.get(key);
       if (value === undefined) return;
-      await diskStorage.setItem(
-        key,
-        await cipher.encrypt(JSON.stringify(value), await getOrCreateEncryptionKey(key)),
-      );
+      await getEntry(key).writeValue(value);
       if (unwrittenValues.get(key) === value) unwrittenValues.delete(key);
     });
   }
@@ -58,16 +48,7 @@ export function createEncryptedStorage({
       await latestWrites.get(key)?.catch(() => writeLatestValue(key));
     },
 
-    async getItem(key) {
-      const [ciphertext, encryptionKey] = await Promise.all([
-        diskStorage.getItem(key),
-        secureStorage.getItem(getSecretName(key)),
-      ]);
-      if (ciphertext === null) return null;
-      if (encryptionKey === null) throw new Error(`No encryption key exists for entry "${key}".`);
-      encryptionKeys.set(key, encryptionKey);
-      return JSON.parse(await cipher.decrypt(ciphertext, encryptionKey));
-    },
+    getItem: (key) => getEntry(key).readValue(),
 
     async setItem(key, value) {
       if (!areWritesEnabled) return;
@@ -79,11 +60,7 @@ export function createEncryptedStorage({
 
     removeItem(key) {
       unwrittenValues.delete(key);
-      return enqueueOperation(async () => {
-        await diskStorage.removeItem(key);
-        encryptionKeys.delete(key);
-        await secureStorage.removeItem(getSecretName(key));
-      });
+      return enqueueOperation(() => getEntry(key).removeValue());
     },
 
     enableWrites() {

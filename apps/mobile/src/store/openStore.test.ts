@@ -13,6 +13,10 @@ const readFaults: Record<string, (services: TestServices) => unknown> = {
     jest.spyOn(secureStorage, 'getItem').mockRejectedValue(new Error('The keychain is locked.')),
   'a truncated entry': ({ diskStorage: { entries } }) =>
     entries.set('account', entries.get('account')!.slice(0, -8)),
+  'a truncated partition': ({ diskStorage: { entries } }) =>
+    entries.set('account.1', entries.get('account.1')!.slice(0, -8)),
+  'a missing partition': ({ diskStorage }) => diskStorage.entries.delete('account.1'),
+  'a missing root row': ({ diskStorage }) => diskStorage.entries.delete('account'),
   'a missing encryption key': ({ secureStorage }) =>
     secureStorage.entries.delete('encryption-key.account'),
 };
@@ -60,7 +64,8 @@ describe('with a slow disk', () => {
       new Promise((resolve) => setTimeout(() => resolve(getItem(key)), readDelayMs));
 
     const pendingStore = reopenStore(services);
-    await jest.advanceTimersByTimeAsync(readDelayMs);
+    // The account's parts are read after its root.
+    await jest.advanceTimersByTimeAsync(2 * readDelayMs);
 
     expect(listFlareNotes(await pendingStore)).toEqual(['synced']);
   });

@@ -2,6 +2,7 @@ import { configureStore, isAction, type Middleware } from '@reduxjs/toolkit';
 import { type Persistor, persistStore, REHYDRATE, type RehydrateAction } from 'redux-persist';
 import { createApiClient } from '@/api/client';
 import type { Services } from '@/services/Services';
+import { accountLayout } from './accountLayout';
 import { createEncryptedStorage } from './encryptedStorage';
 import { createRootReducer } from './rootReducer';
 import { clockTicked } from './runtimeSlice';
@@ -28,7 +29,7 @@ function createReadFailureMiddleware(onFailure: (key: string) => void): Middlewa
 
 /** Creates the store and loads the persisted state and the session into it. */
 export async function openStore(services: Services): Promise<OpenedStore> {
-  const storage = createEncryptedStorage(services);
+  const storage = createEncryptedStorage(services, { account: accountLayout });
   const unreadableKeys: string[] = [];
 
   const context: ThunkContext = {

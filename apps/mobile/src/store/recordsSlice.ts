@@ -1,7 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PullResponse, PushResult } from '@/api/sync';
 import { getRecordKey, type RecordType, type SyncChange } from '@/domain/records';
-import { applyChange, enqueueRevision, initialRecordsState, type Revision } from './recordsState';
+import {
+  applyChange,
+  enqueueRevision,
+  initialRecordsState,
+  isKnownRecordType,
+  type Revision,
+} from './recordsState';
 
 export const recordsSlice = createSlice({
   name: 'records',
@@ -16,6 +22,11 @@ export const recordsSlice = createSlice({
 
     pagePulled(state, { payload: page }: PayloadAction<PullResponse>) {
       for (const change of page.changes) {
+        if (!isKnownRecordType(change.recordType)) {
+          if (!state.skippedTypes.includes(change.recordType))
+            state.skippedTypes.push(change.recordType);
+          continue;
+        }
         const key = getRecordKey(change);
         // A deletion wins over a queued edit. An attachment is never edited, so a pulled one
         // differs from a queued one only by the mediaId that the server sets.
@@ -45,7 +56,7 @@ export const recordsSlice = createSlice({
       });
     },
 
-    /** The server's database was restored, so it may lack any record or deletion. */
+    /** Starts a full exchange, because either side may lack any record or deletion. */
     cursorExpired(state) {
       for (const [recordType, records] of Object.entries(state.byType)) {
         for (const { id, updatedAt } of Object.values(records)) {
@@ -54,6 +65,7 @@ export const recordsSlice = createSlice({
       }
       for (const tombstone of Object.values(state.tombstones)) enqueueRevision(state, tombstone);
       state.cursor = null;
+      state.skippedTypes = [];
     },
 
     attachmentUploaded(

@@ -25,6 +25,8 @@ export interface RecordsState {
   queue: Record<string, QueueEntry>;
   cursor: string | null;
   hasCompletedPull: boolean;
+  /** Record types that a pull skipped, because only a newer app knows them. */
+  skippedTypes: string[];
 }
 
 export const initialRecordsState: RecordsState = {
@@ -43,7 +45,12 @@ export const initialRecordsState: RecordsState = {
   queue: {},
   cursor: null,
   hasCompletedPull: false,
+  skippedTypes: [],
 };
+
+export function isKnownRecordType(recordType: string): boolean {
+  return recordType in initialRecordsState.byType;
+}
 
 /** Returns the change that describes `revision`, which is the current one of its record. */
 export function buildChange(

@@ -14,7 +14,7 @@ import { recordsSlice } from './recordsSlice';
 import { runtimeSlice } from './runtimeSlice';
 import { uploadsSlice } from './uploadsSlice';
 
-// These slices share one persist key, so that they reach the disk in one write.
+// These slices share one persist key, so that they reach the disk in one transaction.
 const accountSlicesReducer = combineReducers({
   owner: ownerSlice.reducer,
   entitlement: entitlementSlice.reducer,

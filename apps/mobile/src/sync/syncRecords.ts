@@ -1,12 +1,17 @@
 import { getErrorCode } from '@/api/ApiError';
 import { pullChanges, pushChanges } from '@/api/sync';
 import { cursorExpired, pagePulled, pushCompleted } from '@/store/recordsSlice';
+import { isKnownRecordType } from '@/store/recordsState';
 import { syncFailed, syncSucceeded } from '@/store/runtimeSlice';
 import type { AppThunk } from '@/store/types';
 import { selectNextBatch } from './selectNextBatch';
 
 function pullAllPages(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
+    // After an app update, skipped records lie behind the cursor. Dropping the cursor also drops
+    // the epoch that reveals a restore, so this phone pushes everything as it would after one.
+    if (getState().account.records.skippedTypes.some(isKnownRecordType)) dispatch(cursorExpired());
+
     let hasMore = true;
     while (hasMore) {
       const { cursor } = getState().account.records;

@@ -6,6 +6,7 @@ import type { Cipher } from '@/services/cipher';
 import type { Services } from '@/services/Services';
 import { FakePush } from '../../dev/FakePush';
 import { createFakeDocuments } from './createFakeDocuments';
+import { createMemoryStorage } from './createMemoryStorage';
 import { createPremiumFakes } from './createPremiumFakes';
 
 const IV_LENGTH = 12;
@@ -39,19 +40,9 @@ const nodeCipher: Cipher = {
   },
 };
 
-function createMemoryStorage() {
-  const entries = new Map<string, string>();
-  return {
-    entries,
-    getItem: async (key: string) => entries.get(key) ?? null,
-    setItem: async (key: string, value: string) => void entries.set(key, value),
-    removeItem: async (key: string) => void entries.delete(key),
-  };
-}
-
 /**
  * Returns in-memory services. `server` is unreachable until a test adds replies to it, and
- * `events` emits `connection`, `foreground`, `backButton` and `recordsChanged`.
+ * `events` emits `connection`, `foreground`, `backButton`, `recordsChanged` and `entitlementChanged`.
  */
 export function createTestServices() {
   const http = createAxios();
@@ -63,7 +54,15 @@ export function createTestServices() {
 
   const services = {
     http,
-    liveUpdates: { subscribe: (_token, listener) => subscribe('recordsChanged', listener) },
+    liveUpdates: {
+      subscribe(_token, { onRecordsChanged, onEntitlementChanged }) {
+        const unsubscribeFunctions = [
+          subscribe('recordsChanged', onRecordsChanged),
+          subscribe('entitlementChanged', onEntitlementChanged),
+        ];
+        return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      },
+    },
     diskStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     cipher: { ...nodeCipher },

@@ -23,6 +23,14 @@ export async function reopenStore(services: TestServices) {
   return (await openStore(services)).store;
 }
 
+/** Fails each transaction that writes the row `rowKey`, until the returned function is called. */
+export function failWritesOfRow({ diskStorage }: TestServices, rowKey: string) {
+  const { setItem } = diskStorage;
+  diskStorage.setItem = (key, ...parameters) =>
+    key === rowKey ? Promise.reject(new Error('disk full')) : setItem(key, ...parameters);
+  return () => void (diskStorage.setItem = setItem);
+}
+
 export function saveFlare(store: AppStore, id: string, notes: string) {
   return store.dispatch(saveRecord({ recordType: 'flare', id, data: createFlareData({ notes }) }));
 }
