@@ -7,7 +7,7 @@ from redis import Redis
 from websocket import WebSocketBadStatusException, WebSocketConnectionClosedException
 
 from dev.production_server import run_production_server
-from evenstep.sync.events import REDIS_CHANNEL, notify_sessions
+from evenstep.sync.events import REDIS_CHANNEL, notify_entitlement_changed, notify_sessions
 from evenstep.sync.socket_limit import MAX_RECEIVED_BYTES, MAX_SOCKETS_PER_PROCESS
 from tests.support.changes import build_change
 from tests.support.concurrency import wait_until
@@ -59,6 +59,15 @@ def test_push_sends_data_free_event_across_processes(device, create_device, open
 
     device.push(build_change("flare"))
 
+    assert connection.recv() == RECORDS_CHANGED_PACKET
+
+
+def test_entitlement_change_sends_its_own_event_and_that_of_older_apps(device, open_socket):
+    connection = open_socket(device)
+
+    notify_entitlement_changed(device.user_id)
+
+    assert connection.recv() == '42["entitlement_changed"]'
     assert connection.recv() == RECORDS_CHANGED_PACKET
 
 

@@ -1,5 +1,8 @@
 import { signOut } from '@/store/accountThunks';
+import { selectEntitlement, selectHasPremium } from '@/store/entitlementSlice';
+import { rejectionsCleared } from '@/store/recordsSlice';
 import { createChange, createFlareData } from '@/testing/factories';
+import { premiumActions } from '@/testing/premiumActions';
 import {
   createPullPage,
   listFlareNotes,
@@ -19,6 +22,7 @@ const runPendingJobs = () => jest.advanceTimersByTimeAsync(10);
 async function startSyncedStore() {
   const { services, server, store } = await openStoreWithFlare();
   mockSyncEndpoints(server);
+  server.onGet('/entitlements').reply(200, selectEntitlement(store.getState()));
   startBackgroundWork(store, services);
   await runPendingJobs();
   server.resetHistory();
@@ -33,6 +37,47 @@ test('a save is pushed', async () => {
 
   expect(listPushedBatches(server)).toMatchObject([[{ id: 'flare-1' }]]);
 });
+
+test.each(['applied', 'rejected'])(
+  'a save that is %s costs one pull and one push',
+  async (status) => {
+    const { server, store } = await startSyncedStore();
+    mockSyncEndpoints(server, () => ({ status }));
+
+    await saveFlare(store, 'flare-1', 'new');
+    await runPendingJobs();
+
+    expect(server.history.map(({ method, url }) => `${method} ${url}`)).toEqual([
+      'get /sync',
+      'post /sync',
+    ]);
+  },
+);
+
+test('a rejected save is pushed again when the user retries', async () => {
+  const { server, store } = await startSyncedStore();
+  mockSyncEndpoints(server, () => ({ status: 'rejected' }));
+  await saveFlare(store, 'flare-1', 'new');
+  await runPendingJobs();
+
+  store.dispatch(rejectionsCleared());
+  await runPendingJobs();
+
+  expect(listPushedBatches(server)).toHaveLength(2);
+});
+
+test.each(['entitlementChanged', 'foreground'])(
+  'a %s event refreshes the entitlement',
+  async (eventName) => {
+    const { events, server, store } = await startSyncedStore();
+    server.onGet('/entitlements').reply(200, premiumActions[0]!.payload);
+
+    events.emit(eventName);
+    await runPendingJobs();
+
+    expect(selectHasPremium(store.getState())).toBe(true);
+  },
+);
 
 test.each(['recordsChanged', 'foreground'])('a %s event causes a pull', async (eventName) => {
   const { events, server, store } = await startSyncedStore();

@@ -7,6 +7,7 @@ import { startContentDownload } from './startContentDownload';
 import { startDailyMessages } from './startDailyMessages';
 import { startDocumentCleanup } from './startDocumentCleanup';
 import { startEntitlementSync } from './startEntitlementSync';
+import { startLiveUpdates } from './startLiveUpdates';
 import { startMediaSync } from './startMediaSync';
 import { startRecordSync } from './startRecordSync';
 import { startSessionRevocation } from './startSessionRevocation';
@@ -15,6 +16,8 @@ import { startSessionRevocation } from './startSessionRevocation';
 export function startBackgroundWork(store: AppStore, services: Services): Unsubscribe {
   const updateClock = () => store.dispatch(clockTicked(services.getCurrentTimeMs()));
   const clockTimer = setInterval(updateClock, MS_PER_MINUTE);
+  const recordSync = startRecordSync(store);
+  const entitlementSync = startEntitlementSync(store);
 
   const stopFunctions = [
     () => clearInterval(clockTimer),
@@ -28,10 +31,14 @@ export function startBackgroundWork(store: AppStore, services: Services): Unsubs
     startDocumentCleanup(store),
     startContentDownload(store),
     startDailyMessages(store),
-    startEntitlementSync(store),
     startMediaSync(store),
     startSessionRevocation(store),
-    startRecordSync(store, services.liveUpdates),
+    startLiveUpdates(store, services.liveUpdates, {
+      onRecordsChanged: recordSync.requestRun,
+      onEntitlementChanged: entitlementSync.requestRun,
+    }),
+    recordSync.stop,
+    entitlementSync.stop,
   ];
 
   return () => stopFunctions.forEach((stop) => stop());

@@ -1,9 +1,9 @@
 import { getErrorCode } from '@/api/ApiError';
-import type { Unsubscribe } from '@/services/deviceEvents';
 import { selectHasPremium } from '@/store/entitlementSlice';
 import { redeemReceipt, refreshEntitlement } from '@/store/entitlementThunks';
-import type { AppStore, AppThunk } from '@/store/types';
+import type { AppStore, AppThunk, RootState } from '@/store/types';
 import { startServerJob } from './jobs';
+import type { RetryingTask } from './retryingTask';
 
 /** Redeems a purchase that the store completed but that never reached the server. */
 function redeemUnverifiedPurchase(): AppThunk<Promise<void>> {
@@ -20,14 +20,15 @@ function redeemUnverifiedPurchase(): AppThunk<Promise<void>> {
 }
 
 /** Both jobs also run when premium expires on this phone, because the store may have renewed it. */
-export function startEntitlementSync(store: AppStore): Unsubscribe {
-  const jobs = [
-    // The server announces a changed entitlement with the event that starts a record sync.
-    startServerJob(store, refreshEntitlement(), (state) => [
-      state.runtime.lastSyncedAtMs,
-      selectHasPremium(state),
-    ]),
-    startServerJob(store, redeemUnverifiedPurchase(), (state) => [selectHasPremium(state)]),
-  ];
-  return () => jobs.forEach((job) => job.stop());
+export function startEntitlementSync(store: AppStore): RetryingTask {
+  const selectInputs = (state: RootState) => [selectHasPremium(state)];
+  const refreshJob = startServerJob(store, refreshEntitlement(), selectInputs);
+  const redemptionJob = startServerJob(store, redeemUnverifiedPurchase(), selectInputs);
+  return {
+    requestRun: refreshJob.requestRun,
+    stop() {
+      refreshJob.stop();
+      redemptionJob.stop();
+    },
+  };
 }

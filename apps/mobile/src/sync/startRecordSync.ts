@@ -1,28 +1,26 @@
-import type { Unsubscribe } from '@/services/deviceEvents';
-import type { LiveUpdates } from '@/services/liveUpdates';
+import { listChangedIds } from '@/store/listChangedIds';
 import type { AppStore } from '@/store/types';
-import { startServerJob, watchStore } from './jobs';
+import { startServerJob } from './jobs';
+import type { RetryingTask } from './retryingTask';
 import { syncRecords } from './syncRecords';
 
-/** Syncs when the queue changes, and when the server announces a change. */
-export function startRecordSync(store: AppStore, liveUpdates: LiveUpdates): Unsubscribe {
-  const job = startServerJob(store, syncRecords(), (state) => [state.account.records.queue]);
+/** Syncs when a revision becomes pending. A dequeue or a rejection leaves nothing new to send. */
+export function startRecordSync(store: AppStore): RetryingTask {
+  let { queue } = store.getState().account.records;
+  const job = startServerJob(store, syncRecords());
 
-  let closeSocket: Unsubscribe | undefined;
-  const unsubscribe = watchStore(
-    store,
-    (state) => [state.runtime.token, state.runtime.isOnline],
-    () => {
-      const { token, isOnline } = store.getState().runtime;
-      closeSocket?.();
-      closeSocket =
-        token !== null && isOnline ? liveUpdates.subscribe(token, job.requestRun) : undefined;
+  const unsubscribe = store.subscribe(() => {
+    const previousQueue = queue;
+    ({ queue } = store.getState().account.records);
+    if (listChangedIds(previousQueue, queue).some((key) => queue[key]?.isRejected === false))
+      job.requestRun();
+  });
+
+  return {
+    requestRun: job.requestRun,
+    stop() {
+      unsubscribe();
+      job.stop();
     },
-  );
-
-  return () => {
-    unsubscribe();
-    closeSocket?.();
-    job.stop();
   };
 }

@@ -16,7 +16,7 @@ from evenstep.entitlements.verifier import (
 from evenstep.errors import ApiError, ErrorResponse
 from evenstep.limiter import limiter
 from evenstep.services import get_services
-from evenstep.sync.events import notify_records_changed
+from evenstep.sync.events import notify_entitlement_changed
 
 logger = logging.getLogger(__name__)
 blueprint = Blueprint("entitlements", __name__)
@@ -58,5 +58,5 @@ def verify_receipt(json: VerifyReceiptRequest) -> Entitlement:
         message = f"The store is unavailable. {RETRY_NOTICE}"
         raise ApiError(503, "store_unavailable", message) from None
 
-    notify_records_changed(user_id)
+    notify_entitlement_changed(user_id)
     return load_entitlement(user_id)

@@ -21,7 +21,7 @@ from evenstep.entitlements.verifier import (
     SubscriptionState,
 )
 from evenstep.services import get_services
-from evenstep.sync.events import notify_records_changed
+from evenstep.sync.events import notify_entitlement_changed
 
 logger = logging.getLogger(__name__)
 
@@ -56,7 +56,7 @@ def retry_pending_receipt(row_id: UUID) -> None:
         logger.warning("Pending receipt %s is discarded: %r", row_id, error)
     db.session.execute(delete(PendingReceipt).filter_by(id=row_id))
     db.session.commit()
-    notify_records_changed(pending.user_id)
+    notify_entitlement_changed(pending.user_id)
 
 
 @shared_task
@@ -81,7 +81,7 @@ def refresh_subscription(row_id: UUID) -> None:
         send_acknowledgement(verifier, state)
     db.session.commit()
     if load_entitlement(subscription.user_id) != previous_entitlement:
-        notify_records_changed(subscription.user_id)
+        notify_entitlement_changed(subscription.user_id)
 
 
 def _claim_due_rows(

@@ -1,4 +1,4 @@
-"""Tells connected devices to pull, through Socket.IO over Redis. The event carries no data."""
+"""Tells connected devices to refresh, through Socket.IO over Redis. No event carries data."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -61,9 +61,22 @@ def notify_records_changed(user_id: UUID) -> None:
     notify_sessions(list_session_ids(user_id))
 
 
+def notify_entitlement_changed(user_id: UUID) -> None:
+    """Prompt the user's devices to fetch the entitlement. Call it after the commit."""
+    session_ids = list_session_ids(user_id)
+    _emit_event("entitlement_changed", session_ids)
+    # App version 1.0.0 knows only this event, and fetches the entitlement after each pull.
+    notify_sessions(session_ids)
+
+
 def notify_sessions(session_ids: Sequence[UUID]) -> None:
-    """Prompt `session_ids` to pull. A Redis failure is logged, not raised."""
+    """Prompt `session_ids` to pull."""
+    _emit_event("records_changed", session_ids)
+
+
+def _emit_event(event_name: str, session_ids: Sequence[UUID]) -> None:
+    """A Redis failure is logged, not raised."""
     # Socket.IO broadcasts to everyone when no room is given.
     if session_ids:
         rooms = [str(session_id) for session_id in session_ids]
-        current_app.extensions["event_publisher"].emit("records_changed", (), room=rooms)
+        current_app.extensions["event_publisher"].emit(event_name, (), room=rooms)
