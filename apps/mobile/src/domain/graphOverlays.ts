@@ -46,8 +46,10 @@ export function layOutFlareBands(
 ): { x: number; width: number }[] {
   const minWidth = Math.min(MIN_BAND_WIDTH, MAX_TOTAL_WIDENING / flareRanges.length);
   return flareRanges.map(convertRangeToSpan).map(({ startMs, endMs }) => {
-    const width = Math.max(minWidth, getX(endMs) - getX(startMs));
-    return { x: (getX(startMs) + getX(endMs) - width) / 2, width };
+    const left = getX(startMs);
+    const right = getX(endMs);
+    const width = Math.max(minWidth, right - left);
+    return { x: (left + right - width) / 2, width };
   });
 }
 

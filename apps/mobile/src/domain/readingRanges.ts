@@ -1,3 +1,4 @@
+import { findPartitionIndex } from './binarySearch';
 import { addDays, addMonths, type CalendarDate, getLocalMidnight } from './dates';
 import type { Reading } from './records';
 
@@ -31,14 +32,23 @@ export function getRangeSpan(
   };
 }
 
+/** The app and the server both write `toISOString`'s format, in which text order is time order. */
+export function compareNewestFirst(left: Reading, right: Reading): number {
+  if (left.measuredAt < right.measuredAt) return 1;
+  return left.measuredAt === right.measuredAt ? 0 : -1;
+}
+
+/** Returns the number of readings measured at or after `timeMs`. `readings` is newest first. */
+export function countReadingsSince(readings: readonly Reading[], timeMs: number): number {
+  return findPartitionIndex(readings, (reading) => Date.parse(reading.measuredAt) < timeMs);
+}
+
+/** `readings` is newest first. */
 export function filterReadingsBySpan(
   readings: readonly Reading[],
   { startMs, endMs }: TimeSpan,
 ): Reading[] {
-  return readings.filter((reading) => {
-    const timeMs = Date.parse(reading.measuredAt);
-    return timeMs >= startMs && timeMs < endMs;
-  });
+  return readings.slice(countReadingsSince(readings, endMs), countReadingsSince(readings, startMs));
 }
 
 /** Returns the shortest range that holds two readings, or the only one. `readings` is newest first. */

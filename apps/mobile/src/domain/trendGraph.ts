@@ -1,5 +1,6 @@
 import { scaleLinear, type ScaleTime, scaleTime } from 'd3-scale';
 import dayjs from 'dayjs';
+import { downsampleReadings, findExtremeReadings } from './readingExtremes';
 import type { TimeSpan } from './readingRanges';
 import type { Reading } from './records';
 import { convertFromCanonical, type Unit } from './units';
@@ -50,22 +51,6 @@ export interface TrendGraphLayout {
   getX: (timeMs: number) => number;
 }
 
-/** Keeps both ends, and each bucket's lowest and highest point so that no peak is lost. */
-function downsamplePoints(points: GraphPoint[]): GraphPoint[] {
-  const buckets = new Map<number, { top: GraphPoint; bottom: GraphPoint }>();
-  for (const point of points) {
-    const bucketIndex = Math.floor(point.x / BUCKET_WIDTH);
-    const bucket = buckets.get(bucketIndex);
-    if (!bucket) buckets.set(bucketIndex, { top: point, bottom: point });
-    else if (point.y < bucket.top.y) bucket.top = point;
-    else if (point.y > bucket.bottom.y) bucket.bottom = point;
-  }
-  const extremes = new Set([...buckets.values()].flatMap(({ top, bottom }) => [top, bottom]));
-  return points.filter(
-    (point, index) => index === 0 || index === points.length - 1 || extremes.has(point),
-  );
-}
-
 function chooseTimeTickFormat(ticks: Date[]): string {
   if (ticks.some((tick) => tick.getDate() !== 1)) return 'D MMM';
   if (ticks.every((tick) => tick.getMonth() === 0)) return 'YYYY';
@@ -102,11 +87,11 @@ export function layOutTrendGraph({
   goal,
   area,
 }: TrendGraphInput): TrendGraphLayout {
-  const lowest = readings.reduce(
-    (value, reading) => Math.min(value, reading.value),
-    goal ?? Infinity,
-  );
-  const highest = readings.reduce((value, reading) => Math.max(value, reading.value), goal ?? 0);
+  const bucketMs = ((span.endMs - span.startMs) * BUCKET_WIDTH) / (area.right - area.left);
+  const plottedReadings = downsampleReadings(readings, span.startMs, Math.max(1, bucketMs));
+  const extremes = findExtremeReadings(plottedReadings);
+  const lowest = Math.min(extremes.lowest.value, goal ?? Infinity);
+  const highest = Math.max(extremes.highest.value, goal ?? 0);
   const padding = highest * VALUE_PADDING_RATIO;
   const valueDomain = [lowest - padding, highest + padding].map((value) =>
     convertFromCanonical(value, unit),
@@ -116,15 +101,11 @@ export function layOutTrendGraph({
   const formatValueTick = valueScale.tickFormat(VALUE_TICK_COUNT, 'f');
   const getY = (canonicalValue: number) => valueScale(convertFromCanonical(canonicalValue, unit));
 
-  const points = downsamplePoints(
-    readings
-      .map((reading) => ({
-        x: timeScale(Date.parse(reading.measuredAt)),
-        y: getY(reading.value),
-        reading,
-      }))
-      .reverse(),
-  );
+  const points = plottedReadings.reverse().map((reading) => ({
+    x: timeScale(Date.parse(reading.measuredAt)),
+    y: getY(reading.value),
+    reading,
+  }));
 
   return {
     points,

@@ -2,6 +2,7 @@ import { formatDate } from './dateFormats';
 import { countRangeDays } from './dateRanges';
 import { type CalendarDate, getLocalDate } from './dates';
 import type { GraphOverlays } from './graphOverlays';
+import { findExtremeReadings } from './readingExtremes';
 import type { Reading } from './records';
 import { formatCount } from './text';
 import { formatMeasurement, formatValue, type Unit, units } from './units';
@@ -31,11 +32,10 @@ export function describeTrend(
 ): string {
   const [newest] = readings;
   if (!newest) return 'Graph with no readings.';
-  const lowest = readings.reduce((value, reading) => Math.min(value, reading.value), Infinity);
-  const highest = readings.reduce((value, reading) => Math.max(value, reading.value), 0);
+  const { lowest, highest } = findExtremeReadings(readings);
   return [
     `Graph of ${formatCount(readings.length, 'reading')}.`,
-    `Latest ${formatMeasurement(newest.value, unit)}, lowest ${formatValue(lowest, unit)}, highest ${formatValue(highest, unit)}.`,
+    `Latest ${formatMeasurement(newest.value, unit)}, lowest ${formatValue(lowest.value, unit)}, highest ${formatValue(highest.value, unit)}.`,
     ...(goal === null ? [] : [`Goal ${formatValue(goal, unit)}.`]),
   ].join(' ');
 }

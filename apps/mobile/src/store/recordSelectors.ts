@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isFlareActive } from '@/domain/flares';
+import { compareNewestFirst } from '@/domain/readingRanges';
 import {
   type Flare,
   getRecordKey,
@@ -10,6 +11,7 @@ import {
   type StoredRecord,
 } from '@/domain/records';
 import type { ReadingType } from '@/domain/units';
+import { createTableSorter } from './createTableSorter';
 import type { QueueEntry } from './recordsState';
 import { selectToday } from './runtimeSlice';
 import type { RootState } from './types';
@@ -59,19 +61,22 @@ export const selectActiveFlares = createSelector([selectFlares, selectToday], (f
   flares.filter((flare) => isFlareActive(flare, today)),
 );
 
+function createReadingsSelector(type: ReadingType): (state: RootState) => Reading[] {
+  return createSelector(
+    [(state: RootState) => selectRecordsById(state, 'reading')],
+    createTableSorter<Reading>((reading) => reading.type === type, compareNewestFirst),
+  );
+}
+
+const readingsSelectors = {
+  uric: createReadingsSelector('uric'),
+  weight: createReadingsSelector('weight'),
+};
+
 /** Newest first. */
-export const selectReadings = createSelector(
-  [
-    (state: RootState) => selectRecordsById(state, 'reading'),
-    (_state: RootState, type: ReadingType) => type,
-  ],
-  (readings, type): Reading[] =>
-    Object.values(readings)
-      .filter((reading) => reading.type === type)
-      .map((reading) => ({ reading, timeMs: Date.parse(reading.measuredAt) }))
-      .sort((left, right) => right.timeMs - left.timeMs)
-      .map(({ reading }) => reading),
-);
+export function selectReadings(state: RootState, type: ReadingType): Reading[] {
+  return readingsSelectors[type](state);
+}
 
 export const selectQueueEntries = createSelector(
   [(state: RootState) => state.account.records.queue],

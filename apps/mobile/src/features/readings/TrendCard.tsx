@@ -55,7 +55,7 @@ export function TrendCard({ readings, unit, goal, hasOverlays }: Props) {
 
   // Until the graph is touched, the latest reading and medicine change are selected.
   const selectedReading =
-    visibleReadings.find((reading) => reading.id === touched?.readingId) ?? visibleReadings[0];
+    (touched && visibleReadings.find(({ id }) => id === touched.readingId)) ?? visibleReadings[0];
   const touchedChanges = overlays.medicationChanges.filter((change) =>
     touched?.changes.includes(change),
   );
