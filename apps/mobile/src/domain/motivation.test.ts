@@ -1,5 +1,5 @@
 import { addDays } from './dates';
-import { getMotivationStatus, pickDailyMessage } from './motivation';
+import { getMotivationStatus, listDailyMessages, pickDailyMessage } from './motivation';
 
 const today = '2027-01-09';
 const messages = ['a', 'b', 'c'].map((id) => ({ id, status: 'noData' as const, text: id }));
@@ -37,4 +37,24 @@ test('the message does not depend on the order of the library', () => {
 
 test('a status without messages gives none', () => {
   expect(pickDailyMessage(messages, [{ startDate: today, endDate: null }], today)).toBeUndefined();
+});
+
+test.each([
+  ['2027-01-09', ['inFlare', 'recovering']],
+  [null, ['inFlare', 'inFlare']],
+])('messages follow an earlier flare that outlasts a later one until %s', (endDate, expected) => {
+  const statuses = ['inFlare', 'recovering'] as const;
+  const flares = [
+    { startDate: '2027-01-02', endDate: '2027-01-03' },
+    { startDate: '2027-01-01', endDate },
+    { startDate: '2026-01-01', endDate: '2026-01-02' },
+  ];
+
+  const dailyMessages = listDailyMessages(
+    statuses.map((status) => ({ id: status, status, text: status })),
+    flares,
+    [today, addDays(today, 1)],
+  );
+
+  expect(dailyMessages.map(({ text }) => text)).toEqual(expected);
 });

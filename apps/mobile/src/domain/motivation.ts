@@ -28,3 +28,22 @@ export function pickDailyMessage(
     .sort((left, right) => (left.id < right.id ? -1 : 1));
   return pool[countDaysBetween('1970-01-01', date) % pool.length]?.text;
 }
+
+/** Returns the message of each of `dates` that has one. */
+export function listDailyMessages(
+  messages: readonly MotivationMessage[],
+  flares: readonly FlareDates[],
+  dates: readonly CalendarDate[],
+): { date: CalendarDate; text: string }[] {
+  // The flare that ends last decides the status of every date.
+  const lastFlares = flares.length === 0 ? [] : [flares.reduce(pickLaterEndingFlare)];
+  return dates.flatMap((date) => {
+    const text = pickDailyMessage(messages, lastFlares, date);
+    return text === undefined ? [] : { date, text };
+  });
+}
+
+function pickLaterEndingFlare(left: FlareDates, right: FlareDates): FlareDates {
+  if (left.endDate === null) return left;
+  return right.endDate === null || right.endDate > left.endDate ? right : left;
+}

@@ -1,3 +1,4 @@
+import * as dates from '@/domain/dates';
 import type { RecordData } from '@/domain/records';
 import { libraryDownloaded } from '@/store/contentSlice';
 import { saveProfile } from '@/store/profileThunks';
@@ -69,8 +70,49 @@ test('edited content reschedules', async () => {
 test('a new time zone reschedules', async () => {
   push.schedule = null;
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(300);
+  jest
+    .spyOn(dates, 'combineDateAndTime')
+    .mockImplementation((date, time) => new Date(`${date}T${time}-05:00`));
 
   await dispatchAndWait(clockTicked(Date.now()));
+
+  expect(push.schedule).toMatchObject({ time: '09:00' });
+});
+
+test('a foreground with an unchanged schedule replaces no notification', async () => {
+  const scheduleDaily = jest.spyOn(push, 'scheduleDaily');
+
+  await dispatchAndWait(refreshRequested());
+
+  expect(scheduleDaily).not.toHaveBeenCalled();
+});
+
+test('a launch restores notifications that the system has dropped', async () => {
+  stopJobs();
+  push.schedule = null;
+
+  stopJobs = startDailyMessages(store);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(push.schedule).toMatchObject({ time: '09:00' });
+});
+
+test('the earlier schedule is set again after a failed attempt to replace it', async () => {
+  jest.spyOn(push, 'scheduleDaily').mockImplementationOnce(async () => {
+    push.schedule = null;
+    throw new Error('Scheduling failed.');
+  });
+  await changeProfile({ messageTime: '18:30' });
+
+  await changeProfile({ messageTime: '09:00' });
+
+  expect(push.schedule).toMatchObject({ time: '09:00' });
+});
+
+test('switching the message off and on again restores the schedule', async () => {
+  await changeProfile({ messageEnabled: false });
+
+  await changeProfile({ messageEnabled: true });
 
   expect(push.schedule).toMatchObject({ time: '09:00' });
 });

@@ -1,6 +1,6 @@
 import { deletePushToken, savePushToken } from '@/api/push';
 import { clearSchedule, createSchedule } from '@/domain/dailySchedule';
-import { pickDailyMessage } from '@/domain/motivation';
+import { listDailyMessages } from '@/domain/motivation';
 import type { Unsubscribe } from '@/services/deviceEvents';
 import { selectMotivationMessages } from '@/store/contentSlice';
 import {
@@ -21,6 +21,9 @@ function selectMessageTime(state: RootState): string | null {
 }
 
 function scheduleMessages(): AppThunk<Promise<void>> {
+  // Kept in memory only, so that each launch restores notifications that the system has dropped.
+  let scheduledJson: string | null = null;
+
   return async (dispatch, getState, { services: { push, getCurrentTimeMs } }) => {
     const permission = await push.getPermission();
     dispatch(notificationPermissionChanged(permission));
@@ -29,17 +32,25 @@ function scheduleMessages(): AppThunk<Promise<void>> {
     const time = selectMessageTime(state);
     const previousSchedule = state.account.dailyMessage.schedule;
     if (time === null || permission !== 'granted') {
+      scheduledJson = null;
       await push.cancelDaily();
       dispatch(scheduleReplaced(clearSchedule(previousSchedule, getCurrentTimeMs())));
       return;
     }
 
     const schedule = createSchedule(time, previousSchedule, getCurrentTimeMs());
-    const messages = schedule.deliveries.flatMap(({ date }) => {
-      const text = pickDailyMessage(selectMotivationMessages(state), selectFlares(state), date);
-      return text === undefined ? [] : { date, text };
-    });
-    await push.scheduleDaily(time, messages);
+    const messages = listDailyMessages(
+      selectMotivationMessages(state),
+      selectFlares(state),
+      schedule.deliveries.map(({ date }) => date),
+    );
+    const json = JSON.stringify([schedule.deliveries, messages]);
+    if (json !== scheduledJson) {
+      // A failure can leave any part of either schedule.
+      scheduledJson = null;
+      await push.scheduleDaily(time, messages);
+      scheduledJson = json;
+    }
     dispatch(scheduleReplaced(schedule));
   };
 }
