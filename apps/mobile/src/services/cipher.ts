@@ -1,5 +1,8 @@
-import { toByteArray } from 'base64-js';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+
+/** A ciphertext starts with a 12-byte IV, which is a whole number of base64 characters. */
+const IV_BASE64_LENGTH = 16;
+const TAG_BYTE_LENGTH = 16;
 
 /** Authenticated encryption. Keys and ciphertexts are base64. */
 export interface Cipher {
@@ -26,8 +29,12 @@ export const aesGcmCipher: Cipher = {
   },
 
   async decrypt(ciphertext, key) {
-    // On Android fromCombined accepts bytes only, although its type also allows base64.
-    const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
+    // fromParts decodes base64 natively. On Android, fromCombined accepts bytes only.
+    const sealedData = AESSealedData.fromParts(
+      ciphertext.slice(0, IV_BASE64_LENGTH),
+      ciphertext.slice(IV_BASE64_LENGTH),
+      TAG_BYTE_LENGTH,
+    );
     return new TextDecoder().decode(
       await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key, 'base64')),
     );
