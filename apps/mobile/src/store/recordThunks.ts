@@ -6,6 +6,7 @@ import {
   type RecordType,
   type SyncChange,
 } from '@/domain/records';
+import { selectFlareAttachments } from './attachmentSelectors';
 import { changesSaved } from './recordsSlice';
 import type { AppThunk } from './types';
 
@@ -45,13 +46,12 @@ export function saveRecord(write: RecordWrite): AppThunk<Promise<void>> {
 /** Deletes a record. A flare's attachments are deleted with it. */
 export function deleteRecord({ recordType, id }: RecordReference): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
-    const attachmentDeletions = Object.values(getState().account.records.byType.attachment)
-      .filter((attachment) => recordType === 'flare' && attachment.flareId === id)
-      .map((attachment): RecordWrite => ({
-        recordType: 'attachment',
-        id: attachment.id,
-        data: null,
-      }));
+    const attachments = recordType === 'flare' ? selectFlareAttachments(getState(), id) : [];
+    const attachmentDeletions = attachments.map((attachment): RecordWrite => ({
+      recordType: 'attachment',
+      id: attachment.id,
+      data: null,
+    }));
     return dispatch(writeRecords([{ recordType, id, data: null }, ...attachmentDeletions]));
   };
 }
