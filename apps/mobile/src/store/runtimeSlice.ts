@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { type CalendarDate, getLocalDate } from '@/domain/dates';
 import type { NotificationPermission } from '@/services/push';
+import { accountCleared } from './accountCleared';
 import type { RootState } from './types';
 
 /** State that redux-persist never stores. */
@@ -17,6 +18,8 @@ interface RuntimeState {
   hasContentDownloadFailed: boolean;
   /** Assumed to be granted until it has been read, so that no notice flashes at launch. */
   notificationPermission: NotificationPermission;
+  /** The unsent question to the coach. It outlives an expired session, but not its user. */
+  coachDraft: string;
 }
 
 const initialState: RuntimeState = {
@@ -29,6 +32,7 @@ const initialState: RuntimeState = {
   lastSyncedAtMs: null,
   hasContentDownloadFailed: false,
   notificationPermission: 'granted',
+  coachDraft: '',
 };
 
 export const runtimeSlice = createSlice({
@@ -65,11 +69,19 @@ export const runtimeSlice = createSlice({
     syncFailed(state) {
       state.hasSyncFailed = true;
     },
+    coachDraftChanged(state, { payload: text }: PayloadAction<string>) {
+      state.coachDraft = text;
+    },
   },
+  extraReducers: (builder) =>
+    builder.addCase(accountCleared, (state) => {
+      state.coachDraft = '';
+    }),
 });
 
 export const {
   clockTicked,
+  coachDraftChanged,
   connectionChanged,
   contentDownloadFinished,
   notificationPermissionChanged,

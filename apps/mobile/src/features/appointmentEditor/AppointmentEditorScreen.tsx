@@ -29,6 +29,7 @@ export function AppointmentEditorScreen() {
       title={appointment ? 'Edit appointment' : 'Add an appointment'}
       noun="appointment"
       form={form}
+      reference={{ recordType: 'appointment', id }}
       onSave={(data) => dispatch(saveRecord({ recordType: 'appointment', id, data }))}
     >
       <DoctorField control={form.control} />

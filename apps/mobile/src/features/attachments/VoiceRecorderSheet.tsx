@@ -3,6 +3,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { formatDuration, MAX_MEMO_DURATION_SEC } from '@/domain/attachments';
+import { useRegisterOpenEditor } from '@/features/editor/openEditors';
 import { useServices } from '@/services/ServicesContext';
 import { type Recording, useVoiceRecorder } from '@/services/useVoiceRecorder';
 import { Button } from '@/ui/Button';
@@ -33,6 +34,7 @@ interface Props {
 /** Dismissing the sheet keeps a recording in progress; only "Discard" drops it. */
 export function VoiceRecorderSheet({ onRecorded, onClose }: Props) {
   const { mediaFiles } = useServices();
+  useRegisterOpenEditor();
   const isDiscardedRef = useRef(false);
   const { phase, elapsedSec, levels, startRecording, stopRecording } = useVoiceRecorder(
     (recording) => {

@@ -2,6 +2,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { MAX_SHORT_TEXT_LENGTH, shortTextSchema } from '@/domain/fieldSchemas';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { coachDraftChanged } from '@/store/runtimeSlice';
 import { FieldMessage } from '@/ui/FieldMessage';
 import { IconButton } from '@/ui/IconButton';
 import { MAX_FONT_SCALE } from '@/ui/Text';
@@ -18,7 +20,9 @@ interface Props {
 /** It has no `maxLength`, which would silently cut the end, and any urgent words, off pasted text. */
 export function QuestionInput({ isSending, onAsk }: Props) {
   const palette = usePalette();
-  const [text, setText] = useState('');
+  const dispatch = useAppDispatch();
+  const text = useAppSelector((state) => state.runtime.coachDraft);
+  const setText = (nextText: string) => dispatch(coachDraftChanged(nextText));
   const [isFocused, setIsFocused] = useState(false);
   const { data: question, error } = shortTextSchema.safeParse(text);
   const validBorderClass = isFocused ? 'border-primary' : 'border-border';

@@ -10,11 +10,15 @@ import { capitalizeText } from '@/domain/text';
 import { useAction } from '@/features/shell/useAction';
 import { RejectedNotice } from '@/features/syncStatus/RejectedNotice';
 import { Button } from '@/ui/Button';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { closeScreen, Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { useShowToast } from '@/ui/Toast';
 import { DeleteRecordButton } from './DeleteRecordButton';
+import { useRegisterOpenEditor } from './openEditors';
+import { SignedOutNotice } from './SignedOutNotice';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import { useEditConflict } from './useEditConflict';
 
 interface Props<Values extends FieldValues, Output> {
   title: string;
@@ -23,25 +27,38 @@ interface Props<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   /** Resolves once the values are on disk. */
   onSave: (values: Output) => Promise<void>;
-  /** The stored record being edited. Adds a delete button. */
-  deletableRecord?: RecordReference;
+  /** The record that `onSave` writes. */
+  reference: RecordReference;
+  /** Adds a delete button. */
+  isDeletable?: boolean;
   /** Adds a button that saves, then calls this instead of closing the screen. */
   onAddAnother?: () => void;
 }
 
-/** The frame of every editor: saving, its failure, deletion, and the unsaved-changes question. */
+/** A field array's error is a list, with its messages further down. */
+function findErrorMessage(errors: object): string | undefined {
+  if ('message' in errors && typeof errors.message === 'string') return errors.message;
+  const firstError: object | undefined = Object.values(errors).find(Boolean);
+  return firstError && findErrorMessage(firstError);
+}
+
+/** The frame of every editor: saving, its failure, deletion, and the questions before data is lost. */
 export function EditorScreen<Values extends FieldValues, Output>({
   title,
   noun,
   form,
   onSave,
-  deletableRecord,
+  reference,
+  isDeletable = false,
   onAddAnother,
   children,
 }: PropsWithChildren<Props<Values, Output>>) {
   const showToast = useShowToast();
   const { isDirty } = useFormState({ control: form.control });
   const [isFinished, setIsFinished] = useState(false);
+  const [isConflictSheetOpen, setIsConflictSheetOpen] = useState(false);
+  const { hasConflict, acceptStoredRevision } = useEditConflict(reference);
+  useRegisterOpenEditor();
 
   // The screen closes in an effect, after the render that lifts the guard.
   useEffect(() => {
@@ -49,22 +66,25 @@ export function EditorScreen<Values extends FieldValues, Output>({
   }, [isFinished]);
 
   async function saveValues(values: Output, onSaved: () => void): Promise<void> {
-    await onSave(values);
+    // A failed disk write leaves this editor's revision in the store.
+    await onSave(values).finally(acceptStoredRevision);
     showToast('success', `${capitalizeText(noun)} saved`);
     onSaved();
   }
 
   // The invalid field may be scrolled out of view.
   function showFirstError(errors: FieldErrors<Values>): void {
-    showToast(
-      'error',
-      `Not saved. ${Object.values(errors)[0]?.message ?? 'Check the marked field.'}`,
-    );
+    showToast('error', `Not saved. ${findErrorMessage(errors) ?? 'Check the marked field.'}`);
   }
 
   const submission = useAction((onSaved: () => void) =>
     form.handleSubmit((values) => saveValues(values, onSaved), showFirstError)(),
   );
+
+  function saveAndClose(): void {
+    setIsConflictSheetOpen(false);
+    void submission.run(() => setIsFinished(true));
+  }
 
   return (
     <Screen
@@ -73,11 +93,12 @@ export function EditorScreen<Values extends FieldValues, Output>({
         <Button
           label={`Save ${noun}`}
           isBusy={submission.isRunning || isFinished}
-          onPress={() => submission.run(() => setIsFinished(true))}
+          onPress={() => (hasConflict() ? setIsConflictSheetOpen(true) : saveAndClose())}
         />
       }
     >
-      {deletableRecord && <RejectedNotice reference={deletableRecord} />}
+      <SignedOutNotice />
+      {isDeletable && <RejectedNotice reference={reference} />}
       {children}
       {onAddAnother && (
         <Button
@@ -87,11 +108,21 @@ export function EditorScreen<Values extends FieldValues, Output>({
           onPress={() => submission.run(onAddAnother)}
         />
       )}
-      {deletableRecord && (
+      {isDeletable && (
         <DeleteRecordButton
-          reference={deletableRecord}
+          reference={reference}
           noun={noun}
           onDeleted={() => setIsFinished(true)}
+        />
+      )}
+      {isConflictSheetOpen && (
+        <ConfirmSheet
+          title="Changed on another phone"
+          message="This was edited on another phone while you had it open. Saving here replaces that version."
+          confirmLabel="Save my version"
+          cancelLabel="Keep editing"
+          onConfirm={saveAndClose}
+          onCancel={() => setIsConflictSheetOpen(false)}
         />
       )}
       <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isFinished} />

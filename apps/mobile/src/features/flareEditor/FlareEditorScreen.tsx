@@ -52,6 +52,7 @@ export function FlareEditorScreen() {
       title={flare ? 'Edit flare' : 'Log a flare'}
       noun="flare"
       form={form}
+      reference={{ recordType: 'flare', id }}
       onSave={saveFlare}
     >
       <DateFields control={form.control} />

@@ -38,7 +38,13 @@ function DoseEditor({ medication }: { medication: Medication }) {
   }
 
   return (
-    <EditorScreen title="Change dose" noun="new dose" form={form} onSave={saveDoseChange}>
+    <EditorScreen
+      title="Change dose"
+      noun="new dose"
+      form={form}
+      reference={{ recordType: 'medication', id: medication.id }}
+      onSave={saveDoseChange}
+    >
       <RowGroup>
         <ListRow
           icon={Pill}

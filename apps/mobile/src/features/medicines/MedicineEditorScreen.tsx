@@ -38,7 +38,8 @@ export function MedicineEditorScreen() {
       noun="medicine"
       form={form}
       onSave={(data) => dispatch(saveRecord({ recordType: 'medication', id, data }))}
-      deletableRecord={medication && { recordType: 'medication', id }}
+      reference={{ recordType: 'medication', id }}
+      isDeletable={medication !== undefined}
     >
       <Card title="Medicine">
         <DrugField

@@ -1,5 +1,7 @@
 import type { ProfileFormOutput } from '@/domain/profileForm';
 import { SignOutButton } from '@/features/account/SignOutSheet';
+import { useRegisterOpenEditor } from '@/features/editor/openEditors';
+import { SignedOutNotice } from '@/features/editor/SignedOutNotice';
 import { useAction } from '@/features/shell/useAction';
 import { requestNotificationPermission } from '@/store/dailyMessageThunks';
 import { useAppDispatch } from '@/store/hooks';
@@ -15,6 +17,7 @@ import { useProfileForm } from './useProfileForm';
 export function ProfileSetupScreen() {
   const dispatch = useAppDispatch();
   const form = useProfileForm();
+  useRegisterOpenEditor();
 
   async function completeSetup(values: ProfileFormOutput): Promise<void> {
     if (values.messageEnabled) await dispatch(requestNotificationPermission());
@@ -28,6 +31,7 @@ export function ProfileSetupScreen() {
       header={<Header title="Set up your profile" navigation="none" />}
       footer={<Button label="Get started" isBusy={submission.isRunning} onPress={submission.run} />}
     >
+      <SignedOutNotice />
       <Text color="secondary">
         Choose the units on your lab results. You can change all of this later in Settings.
       </Text>

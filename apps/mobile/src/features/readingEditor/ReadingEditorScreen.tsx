@@ -52,7 +52,8 @@ function ReadingEditor({ retainedValues, onAddAnother }: Props) {
       form={form}
       onSave={(data) => dispatch(saveRecord({ recordType: 'reading', id, data }))}
       onAddAnother={reading ? undefined : () => onAddAnother(form.getValues())}
-      deletableRecord={reading && { recordType: 'reading', id }}
+      reference={{ recordType: 'reading', id }}
+      isDeletable={reading !== undefined}
     >
       {!reading && (
         <Controller

@@ -40,7 +40,8 @@ export function TophiEditorScreen() {
         noun="status"
         form={form}
         onSave={(data) => dispatch(saveRecord({ ...reference, data }))}
-        deletableRecord={entry && reference}
+        reference={reference}
+        isDeletable={entry !== undefined}
       >
         <Card title="Any lumps under the skin?">
           <View role="radiogroup" aria-label="Tophi status" className="gap-2">

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { use, useEffect } from 'react';
+import { useIsEditorOpen } from '@/features/editor/openEditors';
 import { useAppSelector } from '@/store/hooks';
 import { fontAssets } from '@/ui/fonts';
 import { AppProviders } from './AppProviders';
@@ -21,7 +22,8 @@ const routeNamesByStage = {
 };
 
 function RootStack() {
-  const appStage = useAppSelector(selectAppStage);
+  const isEditorOpen = useIsEditorOpen();
+  const appStage = useAppSelector((state) => selectAppStage(state, isEditorOpen));
   const currentStage = use(StorageRecoveryContext) ? 'recovery' : appStage;
   useEffect(() => SplashScreen.hide(), []);
 
