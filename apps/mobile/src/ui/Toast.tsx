@@ -8,13 +8,12 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { durationsMs } from './tokens';
-import { useAnnouncement } from './useAnnouncement';
 
 const kinds = {
   success: { icon: CircleCheck, durationMs: 2500, playHaptic: playSuccessHaptic },
@@ -37,12 +36,16 @@ export function useShowToast(): ShowToast {
   return showToast;
 }
 
+export function useIsErrorToastVisible(): boolean {
+  return use(CurrentToastContext)?.kind === 'error';
+}
+
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast | null>(null);
-  useAnnouncement(toast?.message);
 
   const showToast = useCallback<ShowToast>((kind, message) => {
     kinds[kind].playHaptic();
+    AccessibilityInfo.announceForAccessibility(message);
     setToast({ kind, message });
   }, []);
 

@@ -1,9 +1,12 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` when it appears or changes. */
-export function useAnnouncement(message: string | undefined): void {
+/** Has the screen reader speak `message` when it appears or changes, unless it does so while `isMuted`. */
+export function useAnnouncement(message: string | undefined, isMuted = false): void {
+  const announce = useEffectEvent((text: string) => {
+    if (!isMuted) AccessibilityInfo.announceForAccessibility(text);
+  });
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announce(message);
   }, [message]);
 }
