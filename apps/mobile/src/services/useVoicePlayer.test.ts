@@ -1,4 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { type FakePlayer, setAudioModeAsync, useAudioPlayer } from '@/testing/fakeExpoAudio';
 import { useVoicePlayer } from './useVoicePlayer';
 
@@ -32,6 +33,15 @@ test('a memo pauses when it stops being the active one', async () => {
   const { result, rerender } = await startPlayback();
 
   rerender(false);
+
+  expect(result.current.isPlaying).toBe(false);
+});
+
+test('a memo that the library resumes on foreground is paused', async () => {
+  const { result } = await startPlayback();
+  const [, notifyAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+  act(() => notifyAppState('active'));
 
   expect(result.current.isPlaying).toBe(false);
 });

@@ -1,5 +1,6 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 const UPDATE_INTERVAL_MS = 200;
 
@@ -10,13 +11,20 @@ interface VoicePlayer {
   seekTo: (positionSec: number) => void;
 }
 
-/** Plays the file at `uri`. Playback pauses when `isActive` becomes false. */
+/** Plays the file at `uri`. Playback pauses when `isActive` becomes false or the app is left. */
 export function useVoicePlayer(uri: string, isActive: boolean): VoicePlayer {
   const player = useAudioPlayer(uri, { updateInterval: UPDATE_INTERVAL_MS });
   const { playing, currentTime } = useAudioPlayerStatus(player);
 
   useEffect(() => {
     if (!isActive && player.playing) player.pause();
+  }, [isActive, player]);
+
+  // expo-audio resumes on foreground, which would play a memo aloud when the phone is unlocked.
+  useEffect(() => {
+    if (!isActive) return;
+    const subscription = AppState.addEventListener('change', () => player.pause());
+    return () => subscription.remove();
   }, [isActive, player]);
 
   useEffect(() => {

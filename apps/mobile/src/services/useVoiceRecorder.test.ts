@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { type FakeRecorder, setAudioModeAsync, useAudioRecorder } from '@/testing/fakeExpoAudio';
 import { useVoiceRecorder } from './useVoiceRecorder';
 
@@ -27,6 +27,7 @@ test('stopping delivers the file with its duration', async () => {
   const { result, onFinished } = await recordForSeconds(12);
 
   await act(async () => result.current.stopRecording());
+  await advanceSeconds(0.1);
 
   expect(onFinished.mock.calls).toEqual([
     [{ uri: 'file:///cache/recording.m4a', durationSec: 12 }],
@@ -46,6 +47,7 @@ test('moving to the background finishes the recording', async () => {
   const [, notifyAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
 
   await act(async () => notifyAppState('background'));
+  await advanceSeconds(0.1);
 
   expect(onFinished.mock.calls).toMatchObject([[{ durationSec: 7 }]]);
 });
@@ -54,7 +56,7 @@ test('a pause by the system, as for a phone call, finishes the recording', async
   const { recorder, onFinished } = await recordForSeconds(4);
 
   recorder.state = 'paused';
-  await advanceSeconds(0.1);
+  await advanceSeconds(0.2);
 
   expect(onFinished.mock.calls).toMatchObject([[{ durationSec: 4 }]]);
 });
@@ -85,9 +87,60 @@ test('a stop right after the start is a failure', async () => {
   const { result } = await recordForSeconds(0.2);
 
   await act(async () => result.current.stopRecording());
+  await advanceSeconds(0.1);
 
   expect(result.current.phase).toBe('failed');
 });
+
+test('an interruption that the status does not report finishes the recording', async () => {
+  const { recorder, onFinished } = await recordForSeconds(4);
+
+  recorder.isInterrupted = true;
+  await advanceSeconds(1);
+
+  expect(onFinished.mock.calls).toMatchObject([[{ durationSec: 4 }]]);
+});
+
+test('recording interrupts the audio of other apps', async () => {
+  await recordForSeconds(1);
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: true, interruptionMode: 'doNotMix' }),
+  );
+});
+
+test('a start can be retried after the microphone was busy', async () => {
+  const { result, recorder } = renderRecorder();
+  jest.spyOn(recorder, 'record').mockImplementationOnce(() => {
+    throw new Error('start failed');
+  });
+  await act(() => result.current.startRecording());
+  await advanceSeconds(1);
+
+  await act(() => result.current.startRecording());
+
+  expect(result.current.phase).toBe('recording');
+});
+
+test('a recorder error releases the microphone', async () => {
+  const { recorder } = await recordForSeconds(4);
+
+  await act(async () => recorder.emitFinished(null));
+
+  expect(recorder.isRecording).toBe(false);
+});
+
+if (Platform.OS === 'android') {
+  test('a failed stop delivers no file', async () => {
+    const { result, recorder, onFinished } = await recordForSeconds(4);
+    recorder.doesStopFail = true;
+
+    await act(async () => result.current.stopRecording());
+    await advanceSeconds(0.1);
+
+    expect(onFinished).not.toHaveBeenCalled();
+  });
+}
 
 test('closing the recorder returns the audio session to playback', async () => {
   const { unmount } = await recordForSeconds(1);

@@ -6,7 +6,7 @@ import {
 } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { MAX_MEMO_DURATION_SEC } from '@/domain/attachments';
 
 const SPEECH_OPTIONS = { numberOfChannels: 1, bitRate: 64_000, isMeteringEnabled: true };
@@ -49,13 +49,25 @@ export function useVoiceRecorder(onFinished: (recording: Recording) => void): Vo
     setPhase('starting');
     setElapsedSec(0);
     try {
-      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      // By default iOS keeps other apps' audio playing, into the microphone.
+      await setAudioModeAsync({
+        allowsRecording: true,
+        playsInSilentMode: true,
+        interruptionMode: 'doNotMix',
+      });
       await recorder.prepareToRecordAsync();
       recorder.record({ forDuration: MAX_MEMO_DURATION_SEC });
       setPhase('recording');
     } catch {
-      setPhase('failed');
+      failRecording();
     }
+  }
+
+  function failRecording(): void {
+    isFinishedRef.current = true;
+    setPhase('failed');
+    // Until it is stopped, Android's recorder holds the microphone and refuses to prepare again.
+    recorder.stop().catch(() => null);
   }
 
   /** The time limit is reported by an event alone; a stop may be reported by both it and a promise. */
@@ -65,7 +77,7 @@ export function useVoiceRecorder(onFinished: (recording: Recording) => void): Vo
     // A stopped recorder reports a duration of 0, so the last polled one is used.
     const durationSec = Math.round(elapsedSec);
     // Android leaves an invalid file after a stop that comes right after the start.
-    if (uri === null || durationSec === 0) return setPhase('failed');
+    if (uri === null || durationSec === 0) return failRecording();
     setPhase('finished');
     onFinished({ uri, durationSec });
   }
@@ -73,16 +85,19 @@ export function useVoiceRecorder(onFinished: (recording: Recording) => void): Vo
   function stopRecording(): void {
     if (phase !== 'recording') return;
     setPhase('stopping');
-    void recorder
-      .stop()
-      .then(() => recorder.uri)
-      .catch(() => null)
-      .then(finishRecording);
+    recorder.stop().then(
+      () => {
+        // Android also resolves after a failed stop. Only its event tells whether the file is valid.
+        if (Platform.OS !== 'android') finishRecording(recorder.uri);
+      },
+      () => finishRecording(null),
+    );
   }
 
   const pollStatus = useEffectEvent(() => {
-    const { canRecord, isRecording, durationMillis, metering } = recorder.getStatus();
-    if (isRecording) {
+    const { canRecord, durationMillis, metering } = recorder.getStatus();
+    // On iOS the status holds the module's own state, which can miss an interruption.
+    if (recorder.isRecording) {
       const level = 1 - (metering ?? SILENCE_DECIBELS) / SILENCE_DECIBELS;
       setElapsedSec(Math.min(durationMillis / 1000, MAX_MEMO_DURATION_SEC));
       setLevels([...levels.slice(1), Math.min(Math.max(level, 0), 1)]);

@@ -1,6 +1,7 @@
 /** Replaces expo-audio in Jest. The state changes follow its iOS and Android sources. */
 import { EventEmitter } from 'node:events';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 class FakeSharedObject {
   protected events = new EventEmitter();
@@ -14,11 +15,20 @@ class FakeSharedObject {
 export class FakeRecorder extends FakeSharedObject {
   state: 'idle' | 'prepared' | 'recording' | 'paused' = 'idle';
   metering = -160;
+  /** iOS can stop the recorder for an interruption without updating `state`. */
+  isInterrupted = false;
+  /** Android reports a failed stop in its event alone. */
+  doesStopFail = false;
   uri = 'file:///cache/recording.m4a';
   private startedAtMs = 0;
   private limitTimer: ReturnType<typeof setTimeout> | undefined;
 
+  get isRecording() {
+    return this.state === 'recording' && !this.isInterrupted;
+  }
+
   async prepareToRecordAsync() {
+    if (Platform.OS === 'android' && this.state !== 'idle') throw new Error('Already prepared');
     this.state = 'prepared';
   }
 
@@ -32,8 +42,12 @@ export class FakeRecorder extends FakeSharedObject {
   async stop() {
     clearTimeout(this.limitTimer);
     this.state = 'idle';
-    await Promise.resolve();
-    this.events.emit('recordingStatusUpdate', { isFinished: true, url: this.uri });
+    // The event comes from the main queue, so it can follow the promise.
+    setTimeout(() => this.emitFinished(this.doesStopFail ? null : this.uri));
+  }
+
+  emitFinished(url: string | null) {
+    this.events.emit('recordingStatusUpdate', { isFinished: true, url });
   }
 
   getStatus() {
