@@ -41,9 +41,10 @@
   answer: >-
     Aim for healthy, balanced meals. No special gout diet has been proven to work. Build most meals
     around vegetables, beans, grains and low-fat dairy, with some whole fruit. Keep servings of meat
-    and seafood modest, and cut back on alcohol and sugary drinks. Make water your usual drink. You
-    don’t need to eat perfectly. Food has only a small effect on uric acid, so it works alongside
-    medicine and often can’t replace it.
+    and seafood modest, and cut back on alcohol and sugary drinks. A day might look like oatmeal
+    with milk, lentil soup for lunch, and a vegetable stir-fry for dinner. Make water your usual
+    drink. You don’t need to eat perfectly. Food has only a small effect on uric acid, so it works
+    alongside medicine and often can’t replace it.
   lessonId: what-diet-can-and-cannot-do
 
 - id: foods-to-limit
@@ -87,6 +88,8 @@
     seafood. That list comes from European guidelines. US guidance is similar, and names alcohol,
     purines and high-fructose corn syrup. You don’t need a long list of banned foods, and you don’t
     need to cut out vegetables or beans. Start with the one or two changes that you can keep up.
+    Diet lowers uric acid only a little, so if you flare despite these changes, you haven’t failed,
+    and you may need medicine.
   lessonId: what-diet-can-and-cannot-do
 
 - id: diet-instead-of-medicine
@@ -130,8 +133,9 @@
   answer: >-
     For many people, diet alone is not enough. In one trial, eight weeks of a healthy diet lowered
     uric acid by 0.25 mg/dL on average, and by about 0.7 in those who started at 8 or above. A fall
-    of that size would leave a level of 9 above 8, and crystals can form above about 6.8. Eating
-    well is still worth it. Ask your doctor how far you are from your goal. Needing medicine is no
+    of that size would leave a level of 9 above 8, and crystals can form above about 6.8. Cutting
+    out alcohol or big meals may remove a trigger and still leave your level too high. Eating well
+    is still worth it. Ask your doctor how far you are from your goal. Needing medicine is no
     failure.
   lessonId: what-diet-can-and-cannot-do
 
@@ -240,7 +244,9 @@
     Studies point to the next day or two. In people with gout, flares were more likely within a day
     of drinking alcohol. They were also more likely after two days of eating a lot of purines. These
     are links, and they can’t prove that one meal caused your flare. When you log a flare, note what
-    you ate and drank in the two days before, and look for patterns over time.
+    you ate and drank in the two days before, and look for patterns over time. If you are changing
+    your diet for good, expect a modest result: one trial found a small fall in uric acid after
+    eight weeks.
   lessonId: what-diet-can-and-cannot-do
 
 - id: dash-diet
@@ -324,9 +330,9 @@
   answer: >-
     Drink enough to avoid getting dehydrated, which is a possible trigger for flares. I don’t have a
     set daily amount, so ask your doctor what is right for you. Make water your usual drink, and
-    take extra care in hot weather or when you are ill. If a doctor has told you to limit fluids,
-    follow that advice. Water is a good habit, but it doesn’t take the place of treatment that
-    lowers uric acid.
+    take extra care in hot weather or when you are ill. Plain and sparkling water both count. If a
+    doctor has told you to limit fluids, follow that advice. Water is a good habit, but it doesn’t
+    take the place of treatment that lowers uric acid.
   lessonId: what-diet-can-and-cannot-do
 
 - id: eating-out
@@ -395,10 +401,10 @@
     - purine chart
   answer: >-
     You don’t need to count purines. The American College of Rheumatology suggests limiting them,
-    while NICE, in the UK, found too little evidence for any special diet. One study linked flares
-    to two days of eating a lot of purines, so it makes sense to keep servings of meat and seafood
-    modest. Beyond that, aim for balanced meals. Diet lowers uric acid only a little, so it often
-    can’t replace medicine.
+    while NICE, in the UK, found too little evidence for any special diet. I have no daily purine
+    limit to give you. One study linked flares to two days of eating a lot of purines, so it makes
+    sense to keep servings of meat and seafood modest. Beyond that, aim for balanced meals. Diet
+    lowers uric acid only a little, so it often can’t replace medicine.
   lessonId: what-diet-can-and-cannot-do
 
 - id: salt-and-spices
@@ -553,7 +559,8 @@
     are rich in purines, and so are dishes made from them. Game birds are fairly high in purines,
     and venison counts as red meat. In people with gout, the odds of a flare more than doubled after
     two days high in purines from animals. If you enjoy these foods, keep them to a small, rare
-    treat.
+    treat. I have no results for liver or other organ supplements, so show the label to a
+    pharmacist.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: chicken-and-turkey
@@ -598,8 +605,8 @@
   answer: >-
     It is sensible to count gravy, stock and bone broth with the rest of your meat, since that is
     what they are made from. I don’t have separate figures for them, but purines from animals have a
-    much stronger link to gout than those from plants. Keep servings modest, or swap in a soup made
-    with vegetables or beans.
+    much stronger link to gout than those from plants. Boiling meat moves some of its purines into
+    the water. Keep servings modest, or swap in a soup made with vegetables or beans.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: fish
@@ -718,8 +725,8 @@
   answer: >-
     No, there is no need to cut out vegetables. Spinach, asparagus and mushrooms do contain purines,
     which is why old diet sheets warned against them. But in a study of 47,150 men, those who ate
-    more purine-rich vegetables were no more likely to get gout. In people who have gout, plant purines
-    had a much weaker link to flares than animal ones.
+    more purine-rich vegetables were no more likely to get gout. In people who have gout, plant
+    purines had a much weaker link to flares than animal ones. The same goes for beans and peas.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: beans-and-lentils
@@ -818,7 +825,8 @@
     Low-fat dairy is a good choice. In a study of 47,150 men, those who had the most dairy were 44%
     less likely to get gout. European guidelines encourage the low-fat kinds, such as skim milk and
     low-fat yogurt. I don’t have separate results for cheese, butter or cream. The study shows a
-    link, so think of dairy as part of a balanced diet and not as a treatment.
+    link, so think of dairy as part of a balanced diet and not as a treatment. If you can’t have
+    dairy, then eggs, soy, beans and nuts are other good choices.
   lessonId: meat-seafood-vegetables-and-dairy
 
 - id: nuts-and-seeds
@@ -995,9 +1003,10 @@
   answer: >-
     Less is better, and no safe amount has been set. In a study of 724 people with gout, the more
     they drank in a day, the more likely a flare was. With more than two and up to four drinks, the
-    risk was about 51% higher. US guidance suggests limiting alcohol, and European guidance advises
-    avoiding it. Try alcohol-free days, and set a limit before you go out. Ask your doctor what fits
-    your health and medicines.
+    risk was about 51% higher. Wine, beer and spirits were all linked to flares. US guidance
+    suggests limiting alcohol, and European guidance advises avoiding it. Try alcohol-free days, and
+    set a limit before you go out. Ask your doctor what fits your health and medicines. If you drink
+    heavily, talk to a doctor before you stop, because stopping suddenly can be dangerous.
   lessonId: alcohol-and-sweet-drinks
 
 - id: beer
@@ -1128,7 +1137,8 @@
     No kind has been shown to be safe. Beer has the strongest link to getting gout in the first
     place. But in people who already have it, wine, beer and spirits were all linked to flares. I
     don’t have separate results for hard cider or seltzer. The risk grew with the number of drinks
-    in a day, so drinking less is a better plan than switching drinks.
+    in a day, so drinking less is a better plan than switching drinks. These findings don’t cover
+    alcohol-free beer.
   lessonId: alcohol-and-sweet-drinks
 
 - id: alcohol-free-beer
@@ -1232,8 +1242,9 @@
   answer: >-
     For gout, it looks like a better choice than regular soda. In a study of 46,393 men, sugary soft
     drinks were linked to getting gout, while diet soft drinks showed no link. That study looked at
-    drinks, so it can’t tell us about each sweetener. Swapping regular soda for a diet version is a
-    reasonable step. Plain or sparkling water works too.
+    drinks, so it can’t tell us about each sweetener, such as stevia, or about sugar-free foods.
+    Swapping regular soda for a diet version is a reasonable step. Plain or sparkling water works
+    too.
   lessonId: alcohol-and-sweet-drinks
 
 - id: sugar-and-sweets
@@ -1342,10 +1353,11 @@
     - beverages
     - drinks to avoid
   answer: >-
-    Water, plain or sparkling, is the simplest choice. The drinks to cut back on are alcohol, sugary
-    drinks and fruit juice, since all three are linked to gout. Diet soft drinks showed no link in
-    a large study, so they can be a useful swap. If you do have alcohol, decide on a limit first and
-    have a glass of water between drinks.
+    Water, plain or sparkling, is the simplest choice. Unsweetened club soda and seltzer count,
+    though no kind of water is a treatment. The drinks to cut back on are alcohol, sugary drinks and
+    fruit juice, since all three are linked to gout. Diet soft drinks showed no link in a large
+    study, so they can be a useful swap. If you do have alcohol, decide on a limit first and have a
+    glass of water between drinks.
   lessonId: alcohol-and-sweet-drinks
 
 - id: cherries
@@ -1616,9 +1628,10 @@
     - homeopathy
   answer: >-
     Don’t count on them. Celery seed, herbal blends and products sold as a uric acid cleanse are not
-    among the standard treatments for gout. Reviews can mislead, because a flare tends to end by
-    itself and the last thing tried gets the credit. Before you buy one, ask a pharmacist whether it
-    is safe with your medicines and kidneys. Don’t use it in place of your treatment.
+    among the standard treatments for gout. The same goes for other herbs, such as oregano oil,
+    nettle or milk thistle. Reviews can mislead, because a flare tends to end by itself and the last
+    thing tried gets the credit. Before you buy one, ask a pharmacist whether it is safe with your
+    medicines and kidneys. Don’t use it in place of your treatment.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: supplements
@@ -1655,8 +1668,9 @@
   answer: >-
     Don’t count on a supplement to do the work of medicine that lowers uric acid. In small trials,
     tart cherry concentrate, vitamin C and fish oil had little or no effect on uric acid. I don’t
-    have evidence on other supplements. If you take one, or want to, show the label to a pharmacist.
-    Ask whether it is safe with your medicines and your kidneys.
+    have evidence on other supplements, such as vitamin D, magnesium or probiotics, either as a help
+    or as a trigger. If you take one, or want to, show the label to a pharmacist. Ask whether it is
+    safe with your medicines and your kidneys.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: home-remedies
@@ -1694,9 +1708,10 @@
     - folk remedy
   answer: >-
     The popular ones are unproven. Cherries are linked to fewer flares, but didn’t lower uric acid
-    in a trial. Vitamin C had very little effect, and baking soda can do real harm. Remedies often
-    seem to work because a flare tends to end by itself within about two weeks. Check any product
-    with a pharmacist, and ask your doctor about treatment that lowers uric acid.
+    in a trial. Vitamin C had very little effect, and baking soda can do real harm. None has been
+    shown to replace medicine that lowers uric acid. Remedies often seem to work because a flare
+    tends to end by itself within about two weeks. Check any product with a pharmacist, and ask your
+    doctor about treatment that lowers uric acid.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: soaks-and-acupuncture
@@ -1718,9 +1733,10 @@
     - cannabis
   answer: >-
     Don’t count on them, because soaks, creams and acupuncture are not among the standard treatments
-    for gout. A flare tends to end by itself within about two weeks, which can make any remedy look
-    good. Check with your doctor or pharmacist before you try one, and don’t let it delay the flare
-    treatment that you agreed on.
+    for gout. Neither are Epsom salts, cupping, TENS machines or bee venom, and natural doesn’t
+    always mean safe. A flare tends to end by itself within about two weeks, which can make any
+    remedy look good. Check with your doctor or pharmacist before you try one, and don’t let it
+    delay the flare treatment that you agreed on.
   lessonId: cherries-vitamin-c-and-coffee
 
 - id: diet-on-treatment
@@ -1750,7 +1766,8 @@
     You don’t need a strict diet, but balanced eating is still advised. Food has only a small effect
     on uric acid, so your medicine does most of that work. Food and drink may still play a part in
     when a flare comes, so go easy on alcohol, sugary drinks, heavy meals, and large servings of
-    meat or seafood. You don’t need to count purines or eat perfectly.
+    meat or seafood. You don’t need to count purines or eat perfectly. Your blood tests show whether
+    the plan as a whole is working, so leave any dose change to your doctor.
   lessonId: what-diet-can-and-cannot-do
 
 - id: low-purine-foods
@@ -1794,4 +1811,184 @@
     between people. Guidelines focus on alcohol, sugary drinks, heavy meals, and large amounts of
     meat or seafood. If one food seems to come before your flares, note it in your log and tell your
     doctor.
+  lessonId: what-diet-can-and-cannot-do
+
+- id: alkaline-diet
+  question: Do alkaline water or an alkaline diet help gout?
+  phrasings:
+    - alkaline water for gout
+    - does high ph water lower urate
+    - is a water ionizer worth buying for gout
+    - kangen water and uric acid
+    - alkalizing foods list
+    - should I avoid acid forming foods
+    - can I neutralize uric acid with alkaline drinks
+    - is my body too acidic
+    - acid alkaline balance and gout
+    - do ph drops help
+    - My neighbor swears by bottled alkaline water. Is it any better than tap for my flares?
+    - can going alkaline take the place of allopurinol
+    - does changing my body ph melt the crystals
+    - alkaline diet evidence
+    - are acidic foods bad for gout
+    - alkalising powder for uric acid
+    - how do I make my body less acidic
+    - does blood ph matter in gout
+    - I keep reading that gout can't exist in an alkaline body. Is there anything to it?
+    - is bicarbonate rich mineral water good for gout
+    - which water ph is best for gout
+    - green alkaline smoothies to stop attacks
+    - will an alkaline eating plan bring my level down
+    - pral diet and gout
+    - should I test my saliva ph
+    - can antacids neutralize uric acid
+    - is uric acid caused by too much acid in the diet
+  keywords:
+    - alkaline
+    - alkalize
+    - ph
+    - acidic
+    - ionized
+  answer: >-
+    Don’t count on them. Alkaline water and alkaline diets are not among the standard treatments for
+    gout, and I know of no trial showing that they clear crystals. Ordinary water and plenty of
+    vegetables are good choices, and you don’t need to sort foods into acid and alkaline. Please
+    don’t drink baking soda to change your pH, because too much can do real harm. Show any
+    alkalizing product to a pharmacist first, and don’t use it in place of medicine that lowers uric
+    acid.
+  lessonId: cherries-vitamin-c-and-coffee
+
+- id: cooking-and-purines
+  question: Does cooking change the purines in food?
+  phrasings:
+    - does boiling remove purines
+    - best way to cook meat with gout
+    - does heat destroy purines
+    - grilled or boiled chicken for gout
+    - should I throw away the cooking water
+    - raw versus cooked purine content
+    - is well done steak lower in purines
+    - does frying add purines
+    - poaching fish to cut purines
+    - can I soak or rinse purines out of meat
+    - I make a lot of stew in the slow cooker. Do the purines end up in the liquid?
+    - do potatoes cooked with a roast pick up purines
+    - blanching meat before stir frying for gout
+    - is steaming better than roasting for uric acid
+    - does barbecuing change the purine level
+    - pressure cooking and purines
+    - how can I prepare food to reduce purines
+    - air fryer and gout
+    - My wife parboils the pork and drains it for me. Does that really make it safer?
+    - does smoking or curing affect purines
+    - do purines leach into soup
+    - are purines water soluble
+    - does soaking beans overnight lower purines
+    - does freezing reduce purines
+    - does fish lose purines when it is cooked
+    - cooking methods for a low purine diet
+    - does charring meat get rid of the purines
+  keywords:
+    - cooking
+    - boiling
+    - grilling
+    - purines
+    - raw
+  answer: >-
+    Cooking can lower purines somewhat. Boiling moves some purines out of meat and into the water,
+    so they are still in the meal if you have the broth or make gravy from it. Grilling or
+    pan-frying seems to make only a small difference. Few foods have been tested, the results vary,
+    and I know of no study showing that a cooking method prevents flares. Serving size is the
+    simpler thing to change. Keep meat and seafood modest however you cook them, and don’t avoid
+    vegetables.
+  lessonId: meat-seafood-vegetables-and-dairy
+
+- id: flare-after-lifestyle-change
+  question: Why did I flare after quitting alcohol or changing my diet?
+  phrasings:
+    - gout attack after giving up beer
+    - flare during dry january
+    - went sober and my gout got worse
+    - does quitting booze bring on a flare
+    - alcohol withdrawal and gout
+    - more attacks since I cleaned up my diet
+    - flare two weeks into healthy eating
+    - can cutting out meat suddenly set off gout
+    - is it normal to get worse before better after a diet change
+    - I haven't had a drink in six weeks and just had my worst attack ever. How is that fair?
+    - gave up soda and got a flare
+    - does going teetotal shake crystals loose
+    - can a low purine diet trigger attacks at first
+    - detox flare
+    - first gout attack came after I quit drinking
+    - should I cut down alcohol slowly to avoid a flare
+    - I switched to salads and fish last month and now my toe is on fire. Did the new diet do this?
+    - sudden lifestyle change and gout flare
+    - is a flare after dieting a sign crystals are leaving
+    - why do I still flare now that I'm off alcohol
+    - went vegetarian and had an attack
+    - did giving up wine backfire
+    - rebound gout after stopping alcohol
+    - can eating better stir up old deposits
+    - I overhauled everything, no beer and no red meat, and the flares picked up. Should I go back?
+    - newly sober with gout pain
+    - can lowering urate through food provoke a flare
+  keywords:
+    - quit
+    - stopped
+    - drinking
+    - diet
+    - change
+    - flare
+  answer: >-
+    A flare doesn’t mean that the change was a mistake. Crystals stay in the joints between flares,
+    and a better diet lowers uric acid only a little, so flares can still come. I have no evidence
+    that quitting alcohol sets them off, or that a flare means crystals are clearing. Crash dieting
+    is not advised, and dehydration is a possible trigger. Treat the flare with your agreed plan,
+    and ask for a uric acid test. If you drink heavily, talk to a doctor before you stop, because
+    stopping suddenly can be dangerous.
+  lessonId: alcohol-and-sweet-drinks
+
+- id: eating-with-diabetes
+  question: How do I combine gout advice with a diabetes diet?
+  phrasings:
+    - diet for diabetes and gout
+    - meal plan for a diabetic with gout
+    - foods that are safe for both blood sugar and uric acid
+    - low carb for diabetes but low purine for gout, what is left
+    - type 2 and gout breakfast ideas
+    - the two diets contradict each other
+    - can a diabetic with gout eat beans
+    - snacks for gout and diabetes
+    - what protein can I have with diabetes and gout
+    - My diabetes nurse says fewer carbs and the gout sheet says less meat. What do I put on my plate?
+    - prediabetes and gout food advice
+    - is fruit okay with both gout and diabetes
+    - drinks for diabetics with gout
+    - how do I keep my a1c and urate down with food
+    - diabetic friendly gout recipes
+    - foods to avoid with gout and high blood sugar
+    - I cook for my dad, who has type 2 and gout. What can I make him?
+    - is oatmeal good for diabetes and gout
+    - combining a diabetic diet with a gout diet
+    - insulin resistance and gout eating plan
+    - grocery list for gout plus diabetes
+    - which diet comes first, diabetes or gout
+    - rice and bread when you have sugar and uric acid problems
+    - dinner ideas for someone diabetic with high uric acid
+    - Just found out I'm diabetic on top of the gout. How does my eating need to change?
+    - low sugar low purine meals
+    - should a dietitian plan for both my gout and diabetes
+  keywords:
+    - gout
+    - diabetes
+    - both
+    - combine
+    - carbs
+  answer: >-
+    Start from your diabetes eating plan, since there is no special gout diet to add to it. For
+    gout, build meals around vegetables, beans, grains and low-fat dairy, in the amounts that your
+    plan allows. Cut back on sugary drinks and alcohol, and make water your usual drink. If you eat
+    fewer carbohydrates, try not to replace them with large servings of meat or seafood. Ask for a
+    dietitian who can fit the two together, and talk with your diabetes team before any big change.
   lessonId: what-diet-can-and-cannot-do

@@ -61,11 +61,11 @@
     - signs of gout
     - throbbing
   answer: >-
-    A gout flare brings sudden, severe pain in a joint, often in the foot or ankle. The joint is
-    usually hot, swollen and red, although redness can be harder to see on brown or black skin.
-    Even bedding can be too much. It often starts at night and peaks within a day. Fever,
-    chills, feeling sick or pain that keeps getting worse needs urgent care, because the joint
-    could be infected.
+    A gout flare brings sudden, severe pain in a joint, often in the foot or ankle. It can also
+    strike a knee, hand, wrist or elbow. The joint is usually hot, swollen and red, although redness
+    can be harder to see on brown or black skin. Even bedding can be too much. It often starts at
+    night and peaks within a day. Fever, chills, feeling sick or pain that keeps getting worse needs
+    urgent care, because the joint could be infected.
   lessonId: a-flare-from-start-to-finish
 
 - id: flare-duration
@@ -133,9 +133,10 @@
     - recovery time
   answer: >-
     A flare lasts from a few days to about two weeks. Without treatment, one to two weeks is
-    typical. Prescribed flare medicine should begin to help within 2 days, so call your doctor
-    if it hasn’t, or if pain lingers beyond about two weeks. Get urgent care if the pain keeps
-    getting worse, or if you have a fever or chills or feel sick.
+    typical. Prescribed flare medicine should begin to help within 2 days, so call your doctor if it
+    hasn’t, or if pain lingers beyond about two weeks. Call too if it clears and then comes straight
+    back. Get urgent care if the pain keeps getting worse, or if you have a fever or chills or feel
+    sick.
   lessonId: a-flare-from-start-to-finish
 
 - id: early-flare-signs
@@ -198,9 +199,9 @@
     - wakes me
   answer: >-
     The reason isn’t proven, but the pattern is real. In a study of 724 people with gout, flares
-    were more than twice as likely to start between midnight and 8 a.m. as in the daytime. That
-    was true even when people had not been drinking. Researchers suspect a cooler body, loss of
-    fluid during sleep, or a nightly dip in the hormone cortisol.
+    were more than twice as likely to start between midnight and 8 a.m. as in the daytime. That was
+    true even when people had not been drinking. Researchers suspect a cooler body, loss of fluid
+    during sleep, or a nightly dip in the hormone cortisol. A flare can still start at any hour.
   lessonId: a-flare-from-start-to-finish
 
 - id: flare-peak
@@ -303,9 +304,10 @@
     - prolonged flare
   answer: >-
     Call your doctor. Most flares last from a few days to about two weeks, so a longer one needs
-    another look. Sometimes crystals cause inflammation that doesn’t settle, and sometimes the
-    pain comes from joint damage or a different condition. Get urgent care if the pain keeps
-    getting worse, or if you have a fever or chills, feel sick or can’t eat.
+    another look. Sometimes crystals cause inflammation that doesn’t settle, and sometimes the pain
+    comes from joint damage or a different condition. Say so if the pain comes straight back or has
+    moved to other joints, since that can affect the choice of treatment. Get urgent care if the
+    pain keeps getting worse, or if you have a fever or chills, feel sick or can’t eat.
   lessonId: a-flare-from-start-to-finish
 
 - id: lingering-pain
@@ -368,9 +370,10 @@
   answer: >-
     Flares ease more slowly than they start, and can take about two weeks to settle. If pain or
     swelling lingers beyond that, call your doctor. Sometimes crystals cause inflammation that
-    doesn’t settle, which is called chronic gouty arthritis. Lasting pain can also come from
-    joint damage or from another condition. It takes an exam to tell which, so note how long it
-    has lasted.
+    doesn’t settle, which is called chronic gouty arthritis. Lasting pain can also come from joint
+    damage or from another condition. It takes an exam to tell which, so note how long it has
+    lasted. Get urgent care if the pain keeps getting worse, or if you have a fever or chills or
+    feel sick.
   lessonId: a-flare-from-start-to-finish
 
 - id: several-joints
@@ -411,10 +414,10 @@
     - more than one joint
   answer: >-
     Yes. A flare often involves a single joint in the foot or ankle, but gout can also strike a
-    knee, hand, wrist or elbow. Tell your doctor promptly if several joints are inflamed at
-    once, since that can affect the choice of treatment. Note each joint when you log the flare.
-    Get urgent care if the pain keeps getting worse, or if you have a fever or chills or feel
-    sick.
+    knee, hand, wrist or elbow. Tell your doctor promptly if several joints are inflamed at once,
+    since that can affect the choice of treatment. The same goes for pain that moves from one joint
+    to the next. Note each joint when you log the flare. Get urgent care if the pain keeps getting
+    worse, or if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
 
 - id: flare-frequency
@@ -451,9 +454,10 @@
     - happen again
   answer: >-
     It varies, and nobody can predict the date. Early on, flares may be months or years apart.
-    Without treatment to lower uric acid, the gaps can shrink and the flares may last longer.
-    Keep a record of each one, including the mild ones, because how often you flare helps you
-    and your doctor decide about treatment.
+    Crystals stay in the joint, so a first flare may not be the last. Without treatment to lower
+    uric acid, the gaps can shrink and the flares may last longer. Flares can also increase for a
+    while when that treatment begins. Keep a record of each one, including the mild ones, because
+    how often you flare helps you and your doctor decide about treatment.
   lessonId: a-flare-from-start-to-finish
 
 - id: flare-without-redness
@@ -496,10 +500,11 @@
     - dark skin
     - niggle
   answer: >-
-    It can be. Redness can be harder to see on brown or black skin, and not every flare has
-    every sign. Researchers look for three of four things in someone with known gout: they
-    believe it is a flare, their resting pain is above 3 out of 10, a joint is swollen, and a
-    joint is warm. That isn’t a self-test, so log mild episodes and show your doctor.
+    It can be. Redness can be harder to see on brown or black skin, and not every flare has every
+    sign. Researchers look for three of four things in someone with known gout: they believe it is a
+    flare, their resting pain is above 3 out of 10, a joint is swollen, and a joint is warm. That
+    isn’t a self-test, so log mild episodes and show your doctor. A mild ache that lasts can also
+    come from joint damage or another condition, and it takes an exam to tell.
   lessonId: a-flare-from-start-to-finish
 
 - id: skin-changes-after-flare
@@ -595,11 +600,12 @@
     - first aid
     - stop a flare
   answer: >-
-    Start the flare medicine you agreed on with your doctor, exactly as prescribed. Rest and
-    raise the joint, and use a wrapped cold pack for up to 20 minutes at a time. Drink water
-    unless you were told to limit fluids. Keep taking any daily uric acid medicine, but stop it
-    and get help right away for a rash or allergy signs. Fever, chills, feeling sick or pain
-    that keeps getting worse needs urgent care first.
+    Start the flare medicine you agreed on with your doctor, exactly as prescribed. Rest and raise
+    the joint, and use a wrapped cold pack for up to 20 minutes at a time. Drink water unless you
+    were told to limit fluids. Keep taking any daily uric acid medicine, but stop it and get help
+    right away for a rash or allergy signs. Call your doctor if this is your first flare, or if the
+    medicine hasn’t started to help within 2 days. Fever, chills, feeling sick or pain that keeps
+    getting worse needs urgent care first.
   lessonId: the-first-hours-what-helps
 
 - id: flare-treatment
@@ -638,10 +644,11 @@
     - flare medicine
     - prescribe
   answer: >-
-    The usual choices are an anti-inflammatory painkiller (an NSAID), colchicine or a steroid.
-    Your doctor picks the one that is safe for you, and guidelines say to start it as early as
-    you can. Rest, raising the joint and a wrapped cold pack help alongside it. The medicine
-    should start to help within 2 days. If it doesn’t, call your doctor instead of taking extra.
+    The usual choices are an anti-inflammatory painkiller (an NSAID), colchicine or a steroid. Your
+    doctor picks the one that is safe for you, and guidelines say to start it as early as you can.
+    Rest, raising the joint and a wrapped cold pack help alongside it. The medicine should start to
+    help within 2 days. If it doesn’t, call your doctor instead of taking extra. Keep taking any
+    daily uric acid medicine, but stop it and get help right away for a rash or allergy signs.
   lessonId: the-first-hours-what-helps
 
 - id: fast-pain-relief
@@ -696,11 +703,12 @@
     - reduce swelling
     - shorten flare
   answer: >-
-    Take your agreed flare medicine as early as you can, exactly as prescribed and never extra.
-    Then rest the joint, raise it on pillows and hold a wrapped cold pack on it for up to 20
-    minutes at a time. If you have no medicine, call your doctor, an after-hours line or a
-    pharmacist today. Get urgent care for pain that keeps getting worse, a fever, chills or
-    feeling sick.
+    Take your agreed flare medicine as early as you can, exactly as prescribed and never extra. The
+    usual choices are an anti-inflammatory painkiller, colchicine or a steroid, and they should
+    start to help within 2 days. Meanwhile, rest the joint, raise it on pillows and hold a wrapped
+    cold pack on it for up to 20 minutes at a time. If you have no medicine, call your doctor, an
+    after-hours line or a pharmacist today. Get urgent care for pain that keeps getting worse, a
+    fever, chills or feeling sick.
   lessonId: the-first-hours-what-helps
 
 - id: ice-for-flare
@@ -918,10 +926,11 @@
     - continue
     - stop during attack
   answer: >-
-    If you already take allopurinol or another medicine to lower uric acid, keep taking it as
-    usual through the flare. There is one exception: if you have a rash or signs of an allergy,
-    stop that medicine and get medical help right away. Your daily medicine won’t ease today’s
-    pain, so use the flare medicine you agreed on with your doctor as well.
+    If you already take allopurinol or another medicine to lower uric acid, keep taking it as usual
+    through the flare. There is one exception: if you have a rash or signs of an allergy, stop that
+    medicine and get medical help right away. Your daily medicine won’t ease today’s pain, so use
+    the flare medicine you agreed on with your doctor as well. Don’t raise the daily amount to fight
+    the flare.
   lessonId: the-first-hours-what-helps
 
 - id: extra-allopurinol-for-flare
@@ -1411,10 +1420,10 @@
     - act up
   answer: >-
     Possible triggers include an illness with a fever, dehydration, an injury to a joint, heavy
-    drinking, a very big fatty meal, a stressful event and some medicines. Flares can also
-    increase just after you start medicine to lower uric acid. A trigger may set off a flare,
-    but the cause is crystals already in the joint. You won’t always find one, and that is not a
-    failure.
+    drinking, a very big fatty meal, a stressful event and some medicines. Flares can also increase
+    just after you start medicine to lower uric acid. Studies of food and drink point to the day or
+    two before a flare, so think back over that time. A trigger may set off a flare, but the cause
+    is crystals already in the joint. You won’t always find one, and that is not a failure.
   lessonId: triggers-and-the-quiet-time-between-flares
 
 - id: stress-as-trigger
@@ -1534,10 +1543,11 @@
     - not drinking enough
     - lack of fluids
   answer: >-
-    Yes. Dehydration, which means your body is short of fluid, is one of the possible triggers
-    for a flare. It isn’t the root cause, though. That is the crystals already in the joint,
-    which lowering uric acid slowly clears. When you log a flare, think back over the last two
-    days and note whether you were short on fluids, so you can spot a pattern.
+    Yes. Dehydration, which means your body is short of fluid, is one of the possible triggers for a
+    flare. It isn’t the root cause, though. That is the crystals already in the joint, which
+    lowering uric acid slowly clears. Dehydration can still matter while you take allopurinol, as
+    long as crystals remain. When you log a flare, think back over the last two days and note
+    whether you were short on fluids, so you can spot a pattern.
   lessonId: triggers-and-the-quiet-time-between-flares
 
 - id: weather-as-trigger
@@ -1680,11 +1690,11 @@
     - gout gone
     - quiet period
   answer: >-
-    Gout is still there between flares. The joint may feel completely normal, but crystals
-    remain in it after a flare ends. Doctors call this quiet stretch intercritical gout. Without
-    treatment, more crystals build up, and flares may come closer together. That makes the quiet
-    time a good moment to see your doctor, test your uric acid and discuss long-term treatment,
-    which clears crystals and protects the joints.
+    Gout is still there between flares. The joint may feel completely normal, but crystals remain in
+    it after a flare ends. Doctors call this quiet stretch intercritical gout. A trigger can set off
+    a new flare from those same crystals. Without treatment, more crystals build up, and flares may
+    come closer together. That makes the quiet time a good moment to see your doctor, test your uric
+    acid and discuss long-term treatment, which clears crystals and protects the joints.
   lessonId: triggers-and-the-quiet-time-between-flares
 
 - id: untreated-gout
@@ -1766,10 +1776,11 @@
     - deformity
     - disabled
   answer: >-
-    Yes, it can if it goes untreated. Crystals stay in a joint between flares and keep building
-    up. Over years, some people develop inflammation that never quite settles, or permanent
-    joint damage. Long-term treatment clears crystals and protects the joints, so this is not a
-    given. If a joint stays painful or has changed shape, ask your doctor to look at it.
+    Yes, it can if it goes untreated. Crystals stay in a joint between flares and keep building up.
+    Over years, some people develop inflammation that never quite settles, or permanent joint
+    damage. Long-term treatment clears crystals and protects the joints, so this is not a given. If
+    a joint stays painful or has changed shape, ask your doctor to look at it. It takes an exam to
+    judge how much is lasting damage and how much is inflammation that can be treated.
   lessonId: triggers-and-the-quiet-time-between-flares
 
 - id: flares-more-frequent
@@ -1869,4 +1880,49 @@
     colchicine and your fingers or toes are numb or tingling, stop it and get urgent care. Sudden
     weakness or numbness on one side of the body can be a stroke, so call your local emergency
     number for that. Say when it began, and bring a list of your medicines.
+  lessonId: when-to-get-urgent-help
+
+- id: blue-or-cold-foot
+  question: What if my foot or toe turns blue, black or cold?
+  phrasings:
+    - my toe has gone blue
+    - foot turning purple
+    - can gout make a toe go black
+    - dark discolored toe with gout
+    - one foot is cold and pale
+    - is a purple toe normal in a flare
+    - gout or gangrene
+    - could this be gangrene
+    - dusky toes
+    - foot looks bluish when I stand
+    - My father's sore toe was red on Monday and today it is nearly black. Is that part of gout?
+    - painful foot that feels icy instead of hot
+    - does gout cut off the blood to the toes
+    - mottled purple skin on my foot
+    - toe is white and numb
+    - can gout turn into gangrene
+    - why is my gouty foot so dark
+    - blackened tip of toe
+    - I'm diabetic and the toe they called gout is changing color to dark purple
+    - how do I tell a blocked artery from gout
+    - foot suddenly cold and very painful
+    - blue tinge to my toes during an attack
+    - should a flare look bruised and purple
+    - skin over the joint has gone gray
+    - one foot is a darker color and colder than the other
+    - is the tissue in my toe dying
+    - purplish blue big toe
+  keywords:
+    - blue
+    - black
+    - purple
+    - cold
+    - gangrene
+    - foot
+  answer: >-
+    Get urgent care now, and don’t put it down to gout. A flare usually makes a joint hot and red. A
+    foot or toe that turns blue, purple or black, or becomes cold and pale, may be losing its blood
+    supply. Without quick treatment, the tissue can die, which is called gangrene. This matters all
+    the more if you have diabetes or poor circulation. Call your local emergency number if the
+    change is sudden, or comes with severe pain, numbness, a fever or confusion.
   lessonId: when-to-get-urgent-help

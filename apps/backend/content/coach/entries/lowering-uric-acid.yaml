@@ -101,10 +101,11 @@
     - qualify
     - two flares a year
   answer: >-
-    The American College of Rheumatology strongly advises it if you have two or more flares a
-    year, a tophus (a lump of crystals) or joint damage from gout. The UK guideline also offers
-    it to people with gout who take a water pill or have kidney disease at stage 3 or beyond.
-    With rarer flares, the advice is less firm and your wishes count for more. Decide together
+    The American College of Rheumatology strongly advises it if you have two or more flares a year,
+    a tophus (a lump of crystals) or joint damage from gout. The UK guideline also offers it to
+    people with gout who take a water pill or have kidney disease at stage 3 or beyond. With rarer
+    flares, the advice is less firm and your wishes count for more. After a single flare, guidelines
+    differ, and a high level with no symptoms usually isn’t treated with medicine. Decide together
     with your doctor.
   lessonId: who-is-offered-long-term-treatment
 
@@ -139,10 +140,10 @@
     - wait for second attack
   answer: >-
     Guidelines differ, so this is a decision to make with your doctor. The American College of
-    Rheumatology usually advises waiting, unless you have kidney stones, kidney disease at stage
-    3 or beyond, or uric acid above 9 mg/dL. The European guideline says to consider it from the
-    first flare, and the British Society for Rheumatology would offer it to everyone. If you
-    wait, agree on what would change your mind.
+    Rheumatology usually advises waiting, unless you have kidney stones, kidney disease at stage 3
+    or beyond, or uric acid above 9 mg/dL. The European guideline says to consider it from the first
+    flare, and the British Society for Rheumatology would offer it to everyone. Waiting has a cost,
+    because crystals keep forming. If you wait, agree on what would change your mind.
   lessonId: who-is-offered-long-term-treatment
 
 - id: treatment-for-rare-flares
@@ -208,11 +209,11 @@
     - high uric acid no pain
     - routine blood work
   answer: >-
-    Usually not with medicine. If you have never had a flare or a tophus, the American College
-    of Rheumatology suggests not using medicine to lower uric acid, and the US allopurinol label
-    agrees. Many people with a high level never get gout. It is still worth going over the
-    result with your doctor, and telling them if a joint ever becomes suddenly painful and
-    swollen.
+    Usually not with medicine. If you have never had a flare or a tophus, the American College of
+    Rheumatology suggests not using medicine to lower uric acid, and the US allopurinol label
+    agrees. Many people with a high level never get gout. It is still worth going over the result
+    with your doctor, and telling them if a joint ever becomes suddenly painful and swollen. If you
+    have had even one flare, the advice is different, and long-term treatment is worth discussing.
   lessonId: who-is-offered-long-term-treatment
 
 - id: long-term-treatment-tradeoffs
@@ -320,9 +321,11 @@
     - how low
   answer: >-
     Your goal is one to agree on with your doctor. The American College of Rheumatology, the
-    European group EULAR and NICE in the UK all advise a level below 6 mg/dL (360 µmol/L) for
-    people on treatment. For severe gout, EULAR advises below 5 mg/dL (300 µmol/L). The aim is
-    to stay comfortably below the point where crystals form, so that old ones dissolve.
+    European group EULAR and NICE in the UK all advise a level below 6 mg/dL (360 µmol/L) for people
+    on treatment. For severe gout, EULAR advises below 5 mg/dL (300 µmol/L). The aim is to stay
+    comfortably below the point where crystals form, so that old ones dissolve. Lower is not always
+    better, and EULAR advises against staying below 3 mg/dL for the long term. If you are above your
+    goal, your doctor raises the dose in steps.
   lessonId: agreeing-on-a-goal-with-your-doctor
 
 - id: treat-to-target
@@ -407,10 +410,11 @@
     - lower limit
     - drop too far
   answer: >-
-    Lower is not always better. The European guideline advises against staying below 3 mg/dL for
-    the long term. If your results are that low, ask your doctor to review your treatment, and
-    leave any dose change to them. A single result can mislead, because uric acid drifts from
-    one test to the next. Your own goal is one to agree on with your doctor.
+    Lower is not always better. The European guideline advises against staying below 3 mg/dL for the
+    long term. If your results are that low, ask your doctor to review your treatment, and leave any
+    dose change to them. A single result can mislead, because uric acid drifts from one test to the
+    next. A low result also doesn’t mean that the crystals have gone, since they can take months or
+    years to clear. Your own goal is one to agree on with your doctor.
   lessonId: agreeing-on-a-goal-with-your-doctor
 
 - id: time-to-reach-goal
@@ -440,9 +444,10 @@
     - timeline
   answer: >-
     It often takes weeks to months. You start on a low dose, and your doctor raises it in steps
-    until blood tests show that you have reached the goal you agreed on. NICE in the UK suggests
-    a test each month at this stage. Your blood improves before your joints do, since crystals
-    can take months or even a few years to clear.
+    until blood tests show that you have reached the goal you agreed on. NICE in the UK suggests a
+    test each month at this stage. Your blood improves before your joints do, since crystals can
+    take months or even a few years to clear. You may still have flares in the meantime, even with a
+    good result.
   lessonId: agreeing-on-a-goal-with-your-doctor
 
 - id: flares-at-goal
@@ -600,10 +605,11 @@
     - worse at first
   answer: >-
     Flares can become more frequent just after you start allopurinol, febuxostat or a similar
-    medicine. This is well known, and it doesn’t mean that treatment has failed. Treat the flare
-    with your agreed plan and keep taking your uric acid medicine. The exception is a rash or
-    allergy signs: stop it and get medical help right away. Ask your doctor about a second
-    medicine to protect you in the first months.
+    medicine. This is well known, and it doesn’t mean that treatment has failed. In one study,
+    flares were most common in months 3 to 6, and much less common in the second year. Treat the
+    flare with your agreed plan and keep taking your uric acid medicine. The exception is a rash or
+    allergy signs: stop it and get medical help right away. Ask your doctor about a second medicine
+    to protect you in the first months.
   lessonId: the-first-months-expecting-early-flares
 
 - id: when-early-flares-end
@@ -647,10 +653,11 @@
     - settle down
     - startup flares
   answer: >-
-    It varies, but the second year tends to be much calmer than the first. In a Norwegian study
-    of 211 people treated to a goal, about 8 in 10 had a flare in the first year, most often in
-    months 3 to 6. In the second year, only about 1 in 4 did. While crystals remain, a flare is
-    possible. Tell your doctor if flares are frequent or wearing you down.
+    It varies, but the second year tends to be much calmer than the first. In a Norwegian study of
+    211 people treated to a goal, about 8 in 10 had a flare in the first year, most often in months
+    3 to 6. In the second year, only about 1 in 4 did. While crystals remain, a flare is possible.
+    In a small study, crystals took 3 to 33 months to leave the joint fluid. Tell your doctor if
+    flares are frequent or wearing you down.
   lessonId: the-first-months-expecting-early-flares
 
 - id: early-flare-meaning
@@ -672,10 +679,11 @@
     - mobilization flare
     - worse before better
   answer: >-
-    A flare can’t tell you either way. Early flares are a well-known part of lowering uric acid,
-    so having one doesn’t mean that treatment has failed. You also don’t need to have one for it
-    to be working. Blood tests are the better guide to early progress. Reaching your goal takes
-    weeks to months, and clearing the crystals takes longer still.
+    A flare can’t tell you either way. Early flares are a well-known part of lowering uric acid, so
+    having one doesn’t mean that treatment has failed. You also don’t need to have one for it to be
+    working. Blood tests are the better guide to early progress. Reaching your goal takes weeks to
+    months, and clearing the crystals takes longer still. Treat the flare with your agreed plan, and
+    tell your doctor if flares are frequent or wearing you down.
   lessonId: the-first-months-expecting-early-flares
 
 - id: starting-during-flare
@@ -726,9 +734,9 @@
   answer: >-
     Guidelines differ, so follow the plan your doctor gives you. NICE in the UK usually waits at
     least 2 to 4 weeks after a flare ends, unless flares are frequent. The American College of
-    Rheumatology leans toward starting during the flare. That debate is only about starting. If
-    you already take it, keep taking it, but stop and get help right away for a rash or allergy
-    signs.
+    Rheumatology leans toward starting during the flare. That debate is only about starting. If you
+    already take it, keep taking it, but stop and get help right away for a rash or allergy signs.
+    Whenever you start, ask about a second medicine to prevent early flares.
   lessonId: the-first-months-expecting-early-flares
 
 - id: preventing-early-flares
@@ -762,10 +770,11 @@
     - protection first months
   answer: >-
     Ask your doctor about a second medicine for the first several months. This is called
-    prophylaxis, and it is an anti-inflammatory medicine, often colchicine. The American College
-    of Rheumatology advises it for at least 3 to 6 months. If colchicine doesn’t suit you, ask
-    about another anti-inflammatory. Agree on a plan for any flare that breaks through, so you
-    can treat it early.
+    prophylaxis, and it is an anti-inflammatory medicine, often colchicine. The American College of
+    Rheumatology advises it for at least 3 to 6 months. If colchicine doesn’t suit you, ask about
+    another anti-inflammatory. Agree on a plan for any flare that breaks through, so you can treat
+    it early. If you take colchicine daily, don’t add more unless your doctor has told you exactly
+    how.
   lessonId: the-first-months-expecting-early-flares
 
 - id: colchicine-with-allopurinol
@@ -961,7 +970,9 @@
     Most people need it for the long term. Uric acid medicine works only while you take it, and it
     doesn’t change the reason your level was high. Guidelines say it normally continues after you
     reach your goal, usually for life. When people stop, their level tends to climb again. If you
-    get a rash or any sign of allergy, however, stop the medicine and get medical help right away.
+    hope to manage on lifestyle changes, talk with your doctor first and agree on how to check your
+    level. If you get a rash or any sign of allergy, however, stop the medicine and get medical help
+    right away.
   lessonId: keeping-going-when-you-feel-well
 
 - id: stopping-when-well
@@ -1025,11 +1036,11 @@
     - feel well
     - still need
   answer: >-
-    Talk with your doctor first, because feeling well is usually a sign that the medicine is
-    doing its job. It works only while you take it, and crystals can outlast the pain by months
-    or years. Guidelines say treatment normally continues after you reach your goal. The
-    exception is a rash or any sign of allergy. In that case, stop it and get medical help right
-    away.
+    Talk with your doctor first, because feeling well is usually a sign that the medicine is doing
+    its job. It works only while you take it, and crystals can outlast the pain by months or years.
+    In a study of people who stopped after at least five years, average uric acid rose from 4.9 to
+    8.5 mg/dL. Guidelines say treatment normally continues after you reach your goal. The exception
+    is a rash or any sign of allergy. In that case, stop it and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
 
 - id: after-stopping-treatment
@@ -1077,9 +1088,10 @@
     - go back up
   answer: >-
     Your uric acid is likely to climb again, and gout can return. In a study of 211 people who
-    stopped after at least five years, the average level rose from 4.9 to 8.5 mg/dL. You
-    wouldn’t feel that rise, so a few good months can be misleading. Talk with your doctor
-    before stopping, unless you have a rash or allergy signs. Then stop and get medical help
+    stopped after at least five years, the average level rose from 4.9 to 8.5 mg/dL. The medicine
+    doesn’t change the reason your level was high, so this can happen even after crystals have
+    cleared. You wouldn’t feel that rise, so a few good months can be misleading. Talk with your
+    doctor before stopping, unless you have a rash or allergy signs. Then stop and get medical help
     right away.
   lessonId: keeping-going-when-you-feel-well
 
@@ -1129,10 +1141,11 @@
     - maintenance dose
     - take less
   answer: >-
-    Don’t cut back on your own. A good result shows what your level is on your current dose, and
-    the medicine works only while you take it. If you want to take less, talk with your doctor
-    first and agree on how to check your level afterward. The exception is a rash or any sign of
-    allergy, which means stopping the medicine and getting medical help right away.
+    Don’t cut back on your own. A good result shows what your level is on your current dose, and the
+    medicine works only while you take it. If you want to take less, talk with your doctor first and
+    agree on how to check your level afterward. That also applies if you have lost weight, changed
+    your diet or stopped drinking. The exception is a rash or any sign of allergy, which means
+    stopping the medicine and getting medical help right away.
   lessonId: keeping-going-when-you-feel-well
 
 - id: missed-daily-dose
@@ -1322,3 +1335,139 @@
     more flares, compared with 24%. It takes patience, because crystals need months or years to
     dissolve.
   lessonId: keeping-going-when-you-feel-well
+
+- id: splitting-tablets
+  question: Can I split my gout tablets?
+  phrasings:
+    - cutting allopurinol in two
+    - can febuxostat be halved
+    - pill cutter for gout meds
+    - half a tablet of uloric
+    - my tablets have no score line, can I still cut them
+    - does a halved pill still work
+    - are both halves the same strength
+    - can I quarter my allopurinol
+    - splitting colchicine tablets
+    - can I crush allopurinol
+    - the pills are too big to swallow, may I snap them
+    - My doctor wants me on one and a half tablets. What is the right way to divide them?
+    - can I cut a month's supply in advance
+    - splitting bigger pills to save money
+    - my tablet crumbles when I cut it
+    - is the line on the pill meant for breaking it
+    - I have a box of the stronger ones left over. Can I just chop them up?
+    - uneven halves when I split my pill
+    - can coated febuxostat tablets be divided
+    - how should I store the other half
+    - is pill splitting safe with gout medicine
+    - can I open or chew my gout pills
+    - my dose falls between two tablet sizes
+    - can I alternate a whole tablet and a half every other day
+    - is the drug spread evenly through the tablet
+    - The pharmacy only had the larger strength. Is halving them okay?
+    - alternating a higher and a lower dose on different days
+  keywords:
+    - split
+    - cut
+    - half
+    - tablet
+    - scored
+    - crush
+  answer: >-
+    Ask your pharmacist first, because it depends on the product. A tablet that is approved for
+    splitting has a score line, and its leaflet says so. With other tablets, the pieces may not hold
+    equal amounts. If you are told to split them, do one at a time, and use both halves before you
+    split the next. Ask whether another strength would save you the trouble, and check before
+    crushing one too. Don’t split tablets, or alternate amounts from day to day, to change your dose
+    on your own.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: changing-brand
+  question: Does it matter if my gout medicine changes brand?
+  phrasings:
+    - is generic allopurinol as good as zyloric
+    - generic febuxostat versus uloric
+    - pharmacy gave me a different make this month
+    - my pills are a new color and shape
+    - does the manufacturer matter
+    - are all brands of allopurinol the same
+    - can a new generic bring on a flare
+    - My refill came from another company and a week later my toe flared. Could the new pills be weaker?
+    - brand name or generic for gout
+    - is colcrys better than plain colchicine
+    - switching from adenuric to a generic
+    - do I need a blood test after a brand switch
+    - which maker of allopurinol is best
+    - lactose in gout tablets
+    - I react to the dye in my pills, is there another version
+    - inactive ingredients in allopurinol
+    - can fillers in the tablets cause side effects
+    - should I insist on the same brand each time
+    - My insurer is moving me to generic febuxostat. Will it work as well?
+    - different looking tablets in my refill
+    - are cheaper versions less effective
+    - is zyloprim different from allopurinol
+    - I moved countries and the brand here is different, does that matter
+    - gout medicine without certain additives
+    - do generics have the same amount of drug
+    - new supplier for my tablets
+    - allergic to an excipient in my gout pills
+  keywords:
+    - brand
+    - generic
+    - manufacturer
+    - fillers
+    - switch
+  answer: >-
+    A change of brand shouldn’t affect how the medicine works. An approved generic has the same
+    active ingredient and strength as the brand, although the fillers can differ. If your pills look
+    different, check the name and strength on the label, and ask the pharmacist. Tell them if you
+    are allergic to a filler, since another version may suit you. A flare after a switch doesn’t
+    prove that the new pills failed, so ask for a uric acid test. For a rash or signs of an allergy,
+    stop the medicine and get medical help at once.
+  lessonId: keeping-going-when-you-feel-well
+
+- id: aches-while-crystals-dissolve
+  question: Are aches and twinges normal while crystals dissolve?
+  phrasings:
+    - little twinges since starting allopurinol
+    - niggles in different joints on treatment
+    - can you feel crystals dissolving
+    - dull ache in my feet now that my level is low
+    - wandering pains on urate lowering therapy
+    - does it hurt when the deposits break up
+    - mini flares that never become a full attack
+    - joints that never had gout are aching since allopurinol
+    - random stabs in my toes on febuxostat
+    - Two months into allopurinol I get a sore wrist one day and a sore knee the next. Is that expected?
+    - low grade soreness while the crystals clear
+    - do loosened crystals move to other joints
+    - achy all over since my uric acid came down
+    - are these niggles a sign of healing
+    - background gout pain during treatment
+    - how long do the twinges last on allopurinol
+    - My level has been 4.8 since spring, yet my big toe grumbles most mornings. Why?
+    - stiff tender joints as urate drops
+    - should I treat every twinge like a flare
+    - fleeting pains after a dose increase
+    - is mild discomfort part of clearing old deposits
+    - pain hops around since I started the daily pill
+    - grumbling joints on uloric
+    - does the dissolving process cause aches
+    - No real attacks anymore, just odd twinges here and there. Should I be worried?
+    - old gout spots feel sore again on treatment
+    - can crystals shift from one joint to another as they melt
+  keywords:
+    - twinges
+    - aches
+    - niggles
+    - dissolving
+    - moving
+  answer: >-
+    Flares are common in the first months of treatment, and they remain possible until the crystals
+    clear. I have no evidence on smaller twinges, or on aches that move between joints. They can’t
+    tell you whether crystals are dissolving, so judge progress by your blood tests. Log them, and
+    tell your doctor if they last, since a medicine or another problem could be the cause. If one
+    builds into a flare, use your agreed plan. If you take colchicine and have muscle pain, weakness
+    or tingling, stop it and be seen at once.
+  lessonId: the-first-months-expecting-early-flares

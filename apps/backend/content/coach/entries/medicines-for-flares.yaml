@@ -186,11 +186,11 @@
     - how many Aleve
     - NSAID every day
   answer: >-
-    I can’t give a dose, because the safe amount depends on the medicine and on your health.
-    Follow your prescription or the label, and ask your doctor or pharmacist how many days to
-    take it. Taking more than directed, or for longer, raises the chance of stomach bleeding. If
-    it isn’t enough for the pain, call your doctor instead of adding more or taking a second
-    NSAID.
+    I can’t give a dose, because the safe amount depends on the medicine and on your health. Follow
+    your prescription or the label, and ask your doctor or pharmacist how many days to take it.
+    Taking more than directed, or for longer, raises the chance of stomach bleeding. If it isn’t
+    enough for the pain, call your doctor instead of adding more or taking a second NSAID.
+    Acetaminophen (Tylenol) is not an NSAID, so you can ask a pharmacist whether it would suit you.
   lessonId: anti-inflammatory-painkillers-nsaids
 
 - id: nsaid-side-effects
@@ -466,11 +466,12 @@
     - Mitigare
     - colchicine purpose
   answer: >-
-    Colchicine calms the inflammation that crystals cause in a joint. It has two uses in gout. A
-    short course treats a flare, and regular use helps prevent flares during the first months of
-    uric acid treatment. It is not a general painkiller. It is generally safe when taken as
-    directed, but the gap between a helpful amount and a poisonous one is small, so never take
-    extra.
+    Colchicine calms the inflammation that crystals cause in a joint. Also sold as Colcrys and
+    Mitigare, it works partly by acting on white blood cells. It has two uses in gout. A short
+    course treats a flare, and regular use helps prevent flares during the first months of uric acid
+    treatment. It is not a general painkiller, and it doesn’t replace medicine that lowers uric
+    acid. It is generally safe when taken as directed, but the gap between a helpful amount and a
+    poisonous one is small, so never take extra.
   lessonId: colchicine-why-more-is-not-better
 
 - id: colchicine-timing
@@ -504,10 +505,11 @@
     - first sign
     - start colchicine early
   answer: >-
-    Start it at the first signs, if that is the plan you agreed on with your doctor. The
-    European guideline advises starting within 12 hours of a flare beginning. If you are later
-    than that, ask your doctor which treatment is best, and don’t take extra to catch up. Follow
-    your own prescription exactly, since directions and pill strengths vary between countries.
+    Start it at the first signs, if that is the plan you agreed on with your doctor. The European
+    guideline advises starting within 12 hours of a flare beginning. If you are later than that, ask
+    your doctor which treatment is best, and don’t take extra to catch up. Follow your own
+    prescription exactly, since directions and pill strengths vary between countries. If you already
+    take it daily to prevent flares, ask your doctor what to do before you add any.
   lessonId: colchicine-why-more-is-not-better
 
 - id: colchicine-amount
@@ -556,9 +558,10 @@
     - colchicine directions
   answer: >-
     Take only what your own prescription says. I can’t give a dose, because directions and pill
-    strengths vary, and kidney or liver problems and other medicines change what is safe. If
-    your label is unclear, ask a pharmacist before you take it. Never take extra. If you may
-    have taken too much, call your local emergency number now, even if you feel well.
+    strengths vary, and kidney or liver problems and other medicines change what is safe. The
+    directions for treating a flare and for preventing flares also differ. If your label is unclear,
+    ask a pharmacist before you take it. Never take extra. If you may have taken too much, call your
+    local emergency number now, even if you feel well.
   lessonId: colchicine-why-more-is-not-better
 
 - id: extra-colchicine
@@ -651,11 +654,12 @@
     - colchicine risks
     - colchicine dangerous
   answer: >-
-    The most common are diarrhea, nausea, vomiting and belly pain. These can also be the first
-    signs of poisoning, so for vomiting or diarrhea, stop and get medical advice right away.
-    Stop and be seen at once for muscle pain or weakness, or numb or tingling fingers or toes.
-    Colchicine is generally safe when taken as directed. Extra pills, kidney or liver problems
-    and certain medicines make it dangerous.
+    The most common are diarrhea, nausea, vomiting and belly pain. These can also be the first signs
+    of poisoning, so for vomiting or diarrhea, stop and get medical advice right away. Stop and be
+    seen at once for muscle pain or weakness, or numb or tingling fingers or toes. Colchicine can
+    also lower blood counts, so stop and get advice right away for a fever, sore throat, or unusual
+    bruising or bleeding. It is generally safe when taken as directed. Extra pills, kidney or liver
+    problems and certain medicines make it dangerous.
   lessonId: colchicine-why-more-is-not-better
 
 - id: colchicine-stomach-upset
@@ -937,10 +941,11 @@
     - Medrol
     - methylprednisolone
   answer: >-
-    Steroids such as prednisone and prednisolone reduce inflammation, and they are a
-    first-choice flare treatment in US, European and UK guidelines. They can be given as a short
-    course of pills, or as a shot into the joint or a muscle. Tell your doctor first if you have
-    diabetes or any sign of infection, or if you take an NSAID such as ibuprofen.
+    Steroids such as prednisone and prednisolone reduce inflammation, and they are a first-choice
+    flare treatment in US, European and UK guidelines. They can be given as a short course of pills,
+    or as a shot into the joint or a muscle. They don’t clear crystals, so if you need them again
+    and again, ask about lowering your uric acid. Tell your doctor first if you have diabetes or any
+    sign of infection, or if you take an NSAID such as ibuprofen.
   lessonId: steroids-and-other-options
 
 - id: steroid-side-effects
@@ -1330,4 +1335,138 @@
     says and ask before repeating it. Call your doctor if you are no better after two days. To
     prevent flares, it is taken regularly during the first months of uric acid treatment. Either
     way, stop and get medical advice right away for vomiting, diarrhea, weak muscles or tingling.
+  lessonId: colchicine-why-more-is-not-better
+
+- id: antibiotics-for-gout
+  question: Do antibiotics treat gout?
+  phrasings:
+    - antibiotics for a gout attack
+    - will amoxicillin clear up gout
+    - does penicillin help a flare
+    - is gout an infection that needs antibiotics
+    - why was I given antibiotics for my swollen toe
+    - keflex for gout
+    - doxycycline to treat gout
+    - can I use leftover antibiotics on a flare
+    - best antibiotic for gout
+    - Urgent care gave me cephalexin and naproxen for my foot. Do I need the antibiotic if it's gout?
+    - antibiotics did nothing for my toe
+    - is colchicine an antibiotic
+    - is allopurinol an antibiotic
+    - would a z pack get rid of gout
+    - does flucloxacillin work on gout
+    - my flare eased on antibiotics, so was it really gout
+    - do I need a course of antibiotics for high uric acid
+    - is gout bacterial
+    - antibiotic cream for a gouty toe
+    - They weren't sure if it was cellulitis or gout and put me on antibiotics. Will those cover both?
+    - can bactrim cure gout
+    - should I ask for antibiotics for this attack
+    - do doctors prescribe antibiotics for gout
+    - augmentin for gout swelling
+    - will antibiotics take down gout inflammation
+    - antibiotic injection for gout
+    - can a flare heal without antibiotics
+  keywords:
+    - antibiotics
+    - amoxicillin
+    - infection
+    - treat
+  answer: >-
+    Antibiotics don’t treat gout. It is caused by crystals and not by germs, so flares are treated
+    with an anti-inflammatory painkiller (an NSAID), colchicine or a steroid. A doctor may still
+    give you an antibiotic, because an infected joint or infected skin can look like gout. If so,
+    ask what it is for before you change anything. Tell the prescriber if you use colchicine, since
+    clarithromycin and erythromycin make it dangerous. Get urgent care for a hot, swollen joint with
+    a fever or chills.
+  lessonId: steroids-and-other-options
+
+- id: unlisted-medicine-as-treatment
+  question: Can a medicine for another condition treat gout?
+  phrasings:
+    - gabapentin for gout
+    - does lyrica work on gout pain
+    - methotrexate as a gout treatment
+    - will enbrel stop gout attacks
+    - can antihistamines ease a flare
+    - benadryl for gout
+    - muscle relaxer for a gout attack
+    - hydroxychloroquine for gout
+    - is amitriptyline given for gout
+    - would my rheumatoid biologic cover gout too
+    - I have some pregabalin left from my back trouble. Would it do anything for this flare?
+    - is this drug ever prescribed for gout
+    - off label medicines for gout
+    - does cymbalta help with gout
+    - sulfasalazine and gout relief
+    - flexeril for gout pain
+    - can nerve pain tablets treat gout
+    - do allergy pills lower uric acid
+    - My doctor gave me a drug I can't find on any gout list. Could it be meant for the gout?
+    - adalimumab for gouty arthritis
+    - can my asthma tablets help gout as well
+    - is metoprolol a gout medicine
+    - does ivermectin treat gout
+    - will my other prescriptions do anything for gout
+    - is omeprazole a treatment for gout
+    - can an antidepressant relieve gout
+    - does zyrtec calm gout inflammation
+  keywords:
+    - medicine
+    - treat
+    - gabapentin
+    - humira
+    - methotrexate
+  answer: >-
+    Don’t count on it. The standard flare treatments are anti-inflammatory painkillers (NSAIDs),
+    colchicine and steroids, with interleukin-1 blockers for a few people. Uric acid is lowered with
+    medicines such as allopurinol and febuxostat. Drugs for nerve pain, allergies or rheumatoid
+    arthritis, such as gabapentin, antihistamines or Humira, are not among the standard gout
+    treatments. I can’t judge every medicine, and yours may be a brand name for a standard one. Ask
+    a pharmacist what it contains and what it is for, and don’t try leftover or borrowed pills.
+  lessonId: steroids-and-other-options
+
+- id: colchicine-and-immune-system
+  question: Does colchicine weaken my immune system?
+  phrasings:
+    - is colchicine an immunosuppressant
+    - colchicine and white blood cells
+    - will I catch more bugs on colchicine
+    - low white count on colchicine
+    - does colchicine lower immunity
+    - can I take colchicine with a cold
+    - infection risk with daily colchicine
+    - colchicine and bone marrow
+    - does colchicine make vaccines less effective
+    - I have been on daily colchicine since March and keep getting colds. Is it the pills?
+    - am I immunocompromised on colchicine
+    - flu shot while taking colchicine
+    - colchicine neutropenia
+    - do I need blood counts on colchicine
+    - is it harmful to suppress white cells with colchicine
+    - can my body still fight germs on colcrys
+    - does colchicine slow healing
+    - colchicine when I have a virus
+    - My neutrophils came back low and I take colchicine every day. Could that be the cause?
+    - covid booster on colchicine
+    - does colchicine affect platelets
+    - should I avoid sick people while on colchicine
+    - what does colchicine do to immune cells
+    - long term colchicine and immunity
+    - will colchicine make an infection worse
+    - can colchicine cause anemia
+    - I work in a school. Does colchicine leave me more open to infections?
+  keywords:
+    - colchicine
+    - immune
+    - white
+    - cells
+    - infection
+  answer: >-
+    Colchicine calms the white blood cells that react to crystals, which helps explain how it eases
+    a flare. It can also lower blood cell counts, even at normal doses, so ask whether you need a
+    blood count if you take it regularly. For a fever, sore throat, mouth sores, or unusual bruising
+    or bleeding, stop it and get medical advice right away. I have no evidence on how it affects
+    colds or vaccines. If you get sick, check any new medicine with a pharmacist, because some
+    antibiotics and Paxlovid make colchicine dangerous.
   lessonId: colchicine-why-more-is-not-better

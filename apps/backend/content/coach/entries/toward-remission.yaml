@@ -65,10 +65,11 @@
     - develop
     - prevent
   answer: >-
-    Tophi form when uric acid stays high for years and crystals build up into lumps. They often appear
-    on the fingers, toes, elbows and ears. A tophus is a sign that crystals have been collecting for
-    a long time. Keeping uric acid low lets crystals dissolve instead of building up, and shrinks
-    lumps that are already there. Ask your doctor whether you need medicine to lower it.
+    Tophi form when uric acid stays high for years and crystals build up into lumps. They often
+    appear on the fingers, toes, elbows and ears. A tophus is a sign that crystals have been
+    collecting for a long time. Keeping uric acid low lets crystals dissolve instead of building up,
+    and shrinks lumps that are already there. Ask your doctor whether you need medicine to lower it.
+    Have any new lump checked too, since you can’t be sure what it is by looking.
   lessonId: tophi-and-how-crystals-clear
 
 - id: new-lump
@@ -279,10 +280,11 @@
     - how long
     - buildup
   answer: >-
-    It takes months to years, once uric acid is kept low. One small study tested joint fluid from
-    18 people whose treatment was working. The crystals left the fluid in all 18, after 3 to 33 months.
+    It takes months to years, once uric acid is kept low. One small study tested joint fluid from 18
+    people whose treatment was working. The crystals left the fluid in all 18, after 3 to 33 months.
     It took longer in those who had had gout longer. Crystals dissolve when your level stays down,
-    so work with your doctor to reach your goal and stay there.
+    so work with your doctor to reach your goal and stay there. Flares can go on in the meantime,
+    even with good blood results, because a blood test doesn’t count the crystals that are left.
   lessonId: tophi-and-how-crystals-clear
 
 - id: gout-cure
@@ -328,7 +330,7 @@
     their uric acid low stop having flares. The reasons for a high level, such as your genes and
     kidneys, are usually still there. Treatment normally goes on for life, unless a rash or allergy
     signs mean stopping it and getting help at once. Experts use the word remission for a year with
-    no flares and low uric acid, and no tophi.
+    no flares and low uric acid, and no tophi. Getting there often takes more than a year.
   lessonId: what-remission-means
 
 - id: remission-definition

@@ -468,10 +468,10 @@
     - SUA stand for
     - abbreviation
   answer: >-
-    Yes. On a lab report, urate, serum urate and uric acid all refer to the same blood test. You
-    may also see it shortened to UA or SUA. The test shows how much uric acid is dissolved in
-    your blood on that day. It doesn’t count any crystals in your joints, so a good result and a
-    sore joint can happen in the same week.
+    Yes. On a lab report, urate, serum urate and uric acid all refer to the same blood test. You may
+    also see it shortened to UA or SUA. Urea is a different waste product, with its own test. The
+    uric acid test shows how much uric acid is dissolved in your blood on that day. It doesn’t count
+    any crystals in your joints, so a good result and a sore joint can happen in the same week.
   lessonId: uric-acid-and-crystals
 
 - id: what-are-purines
@@ -530,10 +530,11 @@
     - get gout
     - gout develop
   answer: >-
-    Gout is caused by uric acid crystals. When uric acid in the blood stays high for a long
-    time, needle-shaped crystals can collect in and near your joints. A flare happens when they
-    inflame the joint. In more than 9 in 10 people with gout, the level is high because the body
-    clears too little uric acid, like a sink with a slow drain.
+    Gout is caused by uric acid crystals. When uric acid in the blood stays high for a long time,
+    needle-shaped crystals can collect in and near your joints. A flare happens when they inflame
+    the joint. In more than 9 in 10 people with gout, the level is high because the body clears too
+    little uric acid, like a sink with a slow drain. Genes, kidney disease, alcohol, extra weight
+    and some medicines can all add to the risk.
   lessonId: uric-acid-and-crystals
 
 - id: why-uric-acid-is-high
@@ -567,10 +568,11 @@
     - elevated
     - raises uric acid
   answer: >-
-    In gout, the usual reason is that the body clears too little of it. That is true for more
-    than 9 in 10 people with gout. Uric acid comes from your own tissues as well as from food,
-    and it leaves in your urine. If it drains away too slowly, the level rises even when you eat
-    with great care. Ask your doctor how well your kidneys are working.
+    In gout, the usual reason is that the body clears too little of it. That is true for more than 9
+    in 10 people with gout. Uric acid comes from your own tissues as well as from food, and it
+    leaves in your urine. If it drains away too slowly, the level rises even when you eat with great
+    care. Genes, kidney disease, alcohol, extra weight and medicines such as water pills can all
+    play a part. Ask your doctor how well your kidneys are working.
   lessonId: uric-acid-and-crystals
 
 - id: how-crystals-form
@@ -595,10 +597,11 @@
     - monosodium urate
   answer: >-
     Crystals can form when there is more uric acid than your blood can keep dissolved, much like
-    extra sugar settling in iced tea. That limit, called the saturation point, is roughly 6.8
-    mg/dL (about 400 µmol/L). When the level stays high for a long time, needle-shaped crystals
-    can collect in and near joints. The limit is not a treatment goal. You agree on that with
-    your doctor.
+    extra sugar settling in iced tea. That limit, called the saturation point, is roughly 6.8 mg/dL
+    (about 400 µmol/L). When the level stays high for a long time, needle-shaped crystals can
+    collect in and near joints. They may sit there without hurting, and they gradually dissolve
+    again when the level is kept low. The saturation point is not a treatment goal. You agree on
+    that with your doctor.
   lessonId: uric-acid-and-crystals
 
 - id: what-is-hyperuricemia
@@ -747,10 +750,11 @@
     - at risk
     - why me
   answer: >-
-    The main risk factors include your genes, older age, being male, menopause, kidney disease
-    and high blood pressure. Extra body weight and alcohol add to the risk, and so do some
-    medicines, such as water pills. Much of this comes from things you never chose. The UK’s
-    national guideline says each person should be told which risk factors apply to them, so ask
+    The main risk factors include your genes, older age, being male, menopause, kidney disease and
+    high blood pressure. Extra body weight and alcohol add to the risk, and so do some medicines,
+    such as water pills. Much of this comes from things you never chose. No one factor decides it: a
+    slim person who never drinks can get gout, and many people with high uric acid never get it. The
+    UK’s national guideline says each person should be told which risk factors apply to them, so ask
     your doctor about yours.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
 
@@ -913,11 +917,11 @@
     - lead exposure
     - secondary gout
   answer: >-
-    Yes, some conditions raise the risk. They include long-term kidney disease, high blood
-    pressure and metabolic syndrome, a group of problems that involve weight, blood pressure,
-    blood sugar and blood fats. Exposure to lead is another risk factor, and some medicines push
-    uric acid up. Having gout doesn’t mean that your kidneys are failing, but guidelines do
-    advise checking them.
+    Yes, some conditions raise the risk. They include long-term kidney disease, high blood pressure
+    and metabolic syndrome, a group of problems that involve weight, blood pressure, blood sugar and
+    blood fats. Psoriasis is linked to gout too. Exposure to lead is another risk factor, and some
+    medicines push uric acid up. Having gout doesn’t mean that your kidneys are failing, but
+    guidelines do advise checking them.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
 
 - id: is-this-gout
@@ -985,9 +989,10 @@
   answer: >-
     Only a doctor can tell for sure. Gout is suspected when a joint, often the big toe, quickly
     turns very painful, red and swollen, often overnight. Pain that peaks in less than a day and
-    similar past episodes are other clues. See a doctor the first time this happens, because
-    other problems look the same. Get urgent care if the pain keeps getting worse, or you have a
-    fever or chills or feel sick.
+    similar past episodes are other clues. See a doctor the first time this happens, because other
+    problems look the same. A blood test helps, and joint fluid or a scan can be used when there is
+    doubt. Even with known gout, have pain that feels different or lingers checked. Get urgent care
+    if the pain keeps getting worse, or you have a fever or chills or feel sick.
   lessonId: how-gout-is-diagnosed
 
 - id: how-gout-is-diagnosed
@@ -1071,10 +1076,11 @@
     - still gout
     - in range
   answer: >-
-    A normal result doesn’t rule gout out, especially if the blood was taken during a flare. In
-    one study of 339 people having a flare, about 1 in 7 had a level of 6 mg/dL or less. If gout
-    still seems likely, the UK guideline advises testing again at least 2 weeks after the flare
-    ends. A joint fluid test or a scan can also help.
+    A normal result doesn’t rule gout out, especially if the blood was taken during a flare. In one
+    study of 339 people having a flare, about 1 in 7 had a level of 6 mg/dL or less. If gout still
+    seems likely, the UK guideline advises testing again at least 2 weeks after the flare ends. A
+    joint fluid test or a scan can also help. If you take medicine to lower uric acid, you can also
+    flare with a good result, because crystals take months or years to clear.
   lessonId: how-gout-is-diagnosed
 
 - id: blood-test-alone
@@ -1182,10 +1188,11 @@
     - calcium pyrophosphate
     - calcium crystals
   answer: >-
-    They cause similar flares, but the crystals are different. Gout crystals are made of uric
-    acid. In pseudogout, which doctors also call CPPD, they are made of calcium pyrophosphate.
-    Pseudogout is more common in older people. Symptoms alone may not separate the two, but
-    looking at joint fluid under a microscope can show which crystal you have.
+    They cause similar flares, but the crystals are different. Gout crystals are made of uric acid.
+    In pseudogout, which doctors also call CPPD, they are made of calcium pyrophosphate. Pseudogout
+    is more common in older people. Symptoms alone may not separate the two, but looking at joint
+    fluid under a microscope can show which crystal you have. Flares of both are treated in similar
+    ways, but medicine that lowers uric acid doesn’t target calcium crystals.
   lessonId: how-gout-is-diagnosed
 
 - id: gout-or-bunion
@@ -1310,11 +1317,11 @@
     - not gout
     - what else
   answer: >-
-    Several problems can look like gout. They include joint infection, pseudogout, other kinds
-    of inflammatory arthritis, a skin infection called cellulitis, a bunion and an injury.
-    Infection is the one that can’t wait. Get urgent care if the pain keeps getting worse, or if
-    you have a fever or chills or feel sick. If you doubt your diagnosis, ask whether a joint
-    fluid test or scan would help.
+    Several problems can look like gout. They include joint infection, pseudogout, other kinds of
+    inflammatory arthritis, a skin infection called cellulitis, a bunion and an injury. Pain under
+    the heel or arch may be plantar fasciitis. Infection is the one that can’t wait. Get urgent care
+    if the pain keeps getting worse, or if you have a fever or chills or feel sick. If you doubt
+    your diagnosis, ask whether a joint fluid test or scan would help.
   lessonId: how-gout-is-diagnosed
 
 - id: urine-tests
@@ -1411,5 +1418,142 @@
     up as a hot, swollen and very painful joint. It can also affect the kidneys and the tissue
     around tendons and joints, and form firm lumps under the skin. People with gout often have high
     blood pressure, kidney disease or diabetes too, which is a good reason to get checked. A hot,
-    swollen joint with a fever or chills needs urgent care.
+    swollen joint with a fever or chills needs urgent care. If you take allopurinol or febuxostat, a
+    rash or mouth sores mean stopping it and getting help right away.
   lessonId: what-gout-is
+
+- id: pseudogout-treatment
+  question: How is pseudogout treated?
+  phrasings:
+    - pseudogout treatment
+    - what do doctors give for cppd
+    - medicine for calcium crystal arthritis
+    - does allopurinol work for pseudogout
+    - colchicine for pseudogout
+    - how do I ease a pseudogout attack
+    - is there a cure for cppd
+    - can calcium pyrophosphate crystals be dissolved
+    - preventing pseudogout flares
+    - The fluid from my knee showed calcium crystals. What happens next?
+    - steroid shot for pseudogout
+    - naproxen for cppd pain
+    - pseudo gout relief
+    - managing chondrocalcinosis
+    - My mother is 80 and has pseudogout in her wrist. What are her options?
+    - is pseudogout treated the same way as gout
+    - will a gout diet do anything for pseudogout
+    - long term treatment for cppd
+    - my pseudogout keeps coming back
+    - ice or heat for pseudogout
+    - does draining the knee help pseudogout
+    - best painkiller for false gout
+    - is there a daily pill for pseudogout
+    - I have both gout and cppd. Does one treatment cover both?
+    - how do you get rid of pseudogout
+    - prednisone for pseudogout
+    - living with cppd
+  keywords:
+    - pseudogout
+    - cppd
+    - treatment
+    - calcium
+    - pyrophosphate
+  answer: >-
+    A pseudogout flare is treated much like a gout flare. European advice includes rest, a cold
+    pack, drawing fluid from the joint and a steroid shot. An anti-inflammatory painkiller (an
+    NSAID), colchicine or steroid pills are other options, and your doctor picks what is safe for
+    you. Regular colchicine or an NSAID may be prescribed if flares are frequent. The crystals are
+    made of calcium pyrophosphate, so medicine that lowers uric acid doesn’t target them. Get urgent
+    care for a fever, chills, feeling sick or pain that keeps getting worse.
+  lessonId: how-gout-is-diagnosed
+
+- id: gout-or-plantar-fasciitis
+  question: Is it gout or plantar fasciitis?
+  phrasings:
+    - plantar fasciitis vs gout
+    - how do I tell heel pain from gout
+    - pain under my foot on the first steps in the morning
+    - sore arch, gout or something else
+    - heel spur or gout
+    - can gout be mistaken for plantar fasciitis
+    - can you have plantar fasciitis and gout together
+    - sole of my foot aches but nothing is swollen
+    - tendonitis or gout
+    - morton's neuroma or gout
+    - My podiatrist says fasciitis and my GP says gout. How would I know who is right?
+    - ball of foot pain, metatarsalgia or gout
+    - sesamoiditis versus gout
+    - is plantar fasciitis caused by uric acid
+    - heel hurts when I get out of bed and then loosens up
+    - does gout feel like plantar fasciitis
+    - I have had gout in my toe for years. Now the underside of my heel hurts after sitting. Is it the same thing?
+    - fallen arches or gout
+    - turf toe or gout
+    - will colchicine help if it is really fasciitis
+    - which foot problems get confused with gout
+    - underside of my heel hurts to stand on
+    - policeman's heel or gout
+    - is my foot pain mechanical or gout
+    - plantar fascia pain with high uric acid
+    - insoles have not helped my heel, might it be gout instead
+    - hallux rigidus or gout
+  keywords:
+    - plantar
+    - fasciitis
+    - heel
+    - arch
+    - sole
+  answer: >-
+    The pattern is a clue, but it takes an exam to be sure. Plantar fasciitis hurts under the foot,
+    around the heel and arch. It is worst on your first steps after sleep or rest, and often eases
+    as you move. A gout flare arrives within hours, often overnight, and makes a joint very painful,
+    red and swollen. Having gout doesn’t rule out another foot problem, so have new or lasting pain
+    checked. Get urgent care for a fever, chills, feeling sick or pain that keeps getting worse.
+  lessonId: how-gout-is-diagnosed
+
+- id: unlisted-condition
+  question: Is gout connected with my other condition?
+  phrasings:
+    - is there a link between gout and fatty liver
+    - hemochromatosis and uric acid
+    - can high ferritin go with gout
+    - does having no gallbladder affect urate
+    - acid reflux and gout
+    - ibs and gout connection
+    - crohn's disease and uric acid
+    - is psoriasis tied to gout
+    - anemia and gout
+    - I was diagnosed with hyperparathyroidism last spring. Could it have anything to do with my gout?
+    - fibromyalgia and gout together
+    - does gout lead to rheumatoid arthritis later
+    - lupus and high uric acid
+    - can gut problems raise urate
+    - is gout associated with cancer
+    - polycythemia and gout
+    - celiac disease and gout
+    - I have Gilbert's syndrome as well as gout. Is one behind the other?
+    - histamine intolerance and gout
+    - does liver disease make gout more likely
+    - is osteoporosis related to gout
+    - lyme disease and uric acid
+    - can a virus I had months ago leave me with high urate
+    - is high blood calcium connected to gout
+    - asthma and gout link
+    - what is secondary gout
+    - if my other illness is treated will the gout go too
+    - does low blood pressure have anything to do with gout
+    - prostate trouble and gout
+  keywords:
+    - condition
+    - connected
+    - linked
+    - related
+    - disease
+  answer: >-
+    I can’t say for every condition, so ask the doctor who treats yours. The well-known links are
+    with kidney disease, high blood pressure, extra weight and metabolic syndrome. Psoriasis is
+    linked to gout too. The connection can also be a medicine, since some, such as water pills, push
+    uric acid up. Two conditions can occur together without one causing the other. Make sure that
+    each of your doctors knows about both, and ask whether yours changes which gout medicines are
+    safe for you.
+  lessonId: why-me-genes-kidneys-and-the-blame-myth

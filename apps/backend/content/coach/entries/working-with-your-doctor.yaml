@@ -136,7 +136,8 @@
     Tell your doctor or pharmacist, just as you would about a side effect. They can only plan around
     what you share. I don’t have prices or insurance details, but you can ask whether a lower-cost
     choice would suit you. Bring your full medicine list. If cost has made you miss doses, say that
-    too, so that your test results are read in the right light.
+    too, so that your test results are read in the right light. If you order online, use only a
+    licensed pharmacy that asks for a prescription.
   lessonId: preparing-for-an-appointment
 
 - id: test-frequency
@@ -293,7 +294,8 @@
     form over time, though a high result alone doesn’t mean that you have gout. For people on
     treatment, the American College of Rheumatology, EULAR and NICE set the usual goal below 6 mg/dL
     (360 µmol/L). Your own goal is something to agree on with your doctor, who can tell you what
-    your result means for you.
+    your result means for you. One result can mislead, above all during a flare, so look at the
+    trend. EULAR also advises against staying below 3 mg/dL on treatment for the long term.
   lessonId: making-sense-of-your-blood-tests
 
 - id: lab-range-or-goal
@@ -383,8 +385,9 @@
   answer: >-
     Some drift is normal, even when nothing has changed. In a study of 85 young adults without gout,
     uric acid varied by 8.5% on average from test to test. At a level of 6 mg/dL, that is about half
-    a point. A test taken during a flare can also mislead. Look at the trend across several results.
-    If it keeps climbing, tell your doctor about any missed doses or new medicines.
+    a point. A purine-rich meal can raise it for some hours, and a test taken during a flare can
+    also mislead. Look at the trend across several results. If it keeps climbing, tell your doctor
+    about any missed doses or new medicines.
   lessonId: making-sense-of-your-blood-tests
 
 - id: home-meters
@@ -455,9 +458,10 @@
     - eat before
   answer: >-
     Ask the lab or your doctor’s office, since other tests may be drawn at the same time and their
-    rules can differ. It is a blood test, and on the form it may be called uric acid, serum urate or
-    SUA. Tell your doctor if you are having a flare or have just had one, because a result taken
-    during a flare can mislead.
+    rules can differ. A purine-rich meal can raise uric acid for some hours, so mention it if you
+    ate shortly before. On the form, this blood test may be called uric acid, serum urate or SUA.
+    Tell your doctor if you are having a flare or have just had one, because a result taken during a
+    flare can mislead.
   lessonId: making-sense-of-your-blood-tests
 
 - id: other-blood-tests
@@ -523,11 +527,12 @@
     - levodopa
     - medication cause
   answer: >-
-    Water pills, aspirin, niacin, cyclosporine and levodopa can all raise uric acid. Don’t stop a
-    prescribed medicine just because it is on this list, since it may be protecting your heart or
-    kidneys. A rash or signs of an allergy are different, and need medical help at once. Take a full
-    list of what you use, with vitamins and herbs included, to your doctor or pharmacist. Sometimes
-    a switch is possible. If a medicine has to stay, your gout can still be treated.
+    Water pills, aspirin, niacin, cyclosporine and levodopa can all raise uric acid. There may be
+    others, so ask about any new medicine that came before a flare. Don’t stop a prescribed medicine
+    just because it is on this list, since it may be protecting your heart or kidneys. A rash or
+    signs of an allergy are different, and need medical help at once. Take a full list of what you
+    use, with vitamins and herbs included, to your doctor or pharmacist. Sometimes a switch is
+    possible. If a medicine has to stay, your gout can still be treated.
   lessonId: reviewing-your-other-medicines
 
 - id: water-pills
@@ -908,5 +913,229 @@
     It takes a blood test, which your doctor can order. On a lab report it may be called uric acid,
     serum urate or SUA, which all mean the same thing. US labs give the result in mg/dL, and many
     others use µmol/L or mmol/L. A test taken during a flare can mislead, and the level drifts a
-    little from test to test, so look at the trend across several results.
+    little from test to test, so look at the trend across several results. Finger-prick meters exist
+    for home use, but check one against a lab test, and never change your dose based on a home
+    reading.
   lessonId: making-sense-of-your-blood-tests
+
+- id: level-while-crystals-dissolve
+  question: Does uric acid go up while crystals dissolve?
+  phrasings:
+    - can melting crystals raise my blood level
+    - higher reading from deposits breaking down
+    - urate released from joints back into the blood
+    - will shrinking tophi make my test come out high
+    - do old deposits stop my number from falling
+    - is a rising result a sign that the joints are emptying
+    - dissolving crystals and blood test results
+    - does the stored urate show up on a lab test as it clears
+    - Four months on allopurinol and my result crept from 5.6 to 6.4. Is that the deposits melting into my blood?
+    - My number has stalled. Could the crystal stores be topping it up?
+    - should I expect a bump in my readings as the tophi clear
+    - sua higher because of crystal breakdown
+    - does clearing crystals skew the blood test
+    - will my level only settle once all the deposits are gone
+    - can uric acid leaving the joints inflate my result
+    - temporary rise in urate while deposits melt
+    - I have had gout for twenty years. Will all that buildup hold my readings up as it comes out?
+    - does debulking affect lab numbers
+    - someone told me the level climbs before it falls because of the crystals, is that right
+    - can I blame a high test on crystals coming loose
+    - do my readings tell me whether crystals are dissolving
+    - does the blood level dip when urate settles into a joint
+    - does crystal formation take urate out of the blood and lower the result
+    - is my lab value counting the dissolved tophi
+    - why would my urate climb if the deposits are going away
+    - plateau in uric acid due to old crystals
+    - My tophus is smaller but my last test was higher. Are the two connected?
+  keywords:
+    - crystals
+    - dissolve
+    - level
+    - rise
+    - reading
+  answer: >-
+    I have no evidence that dissolving crystals push a result up, so don’t assume that they explain
+    a high one. Crystals dissolve when the level is kept low, and the test measures only what is
+    dissolved in your blood that day. Some drift from test to test is normal, and a result taken
+    during a flare can mislead. Look at the trend. If it keeps climbing, or stays above the goal
+    that you agreed on, tell your doctor about any missed doses or new medicines.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: food-and-test-timing
+  question: How quickly does food show in a uric acid test?
+  phrasings:
+    - will last night's dinner affect my blood test
+    - hours between eating and a rise in urate
+    - does urate jump after eating
+    - post meal uric acid spike
+    - how long does uric acid stay up after a big dinner
+    - when does the level peak after meat
+    - I had shrimp at lunch and my blood draw is at four. Will it show?
+    - can breakfast change my urate result
+    - how soon will a new diet show in my labs
+    - when should I retest after changing what I eat
+    - how many weeks of healthy eating before my number moves
+    - I cut out red meat a month ago. Is it too early to check my level?
+    - can I use my meter to see what each food does to me
+    - testing before and after a meal to find problem foods
+    - time for purines to turn into uric acid
+    - does a barbecue the day before throw off the reading
+    - how quickly does the level come back down after a feast
+    - will eating clean for a week improve my test
+    - does what I ate yesterday matter for today's reading
+    - how fast does diet lower urate
+    - We had a wedding at the weekend and my labs are on Tuesday. Could the food still be in the result?
+    - is my reading high because I had just eaten
+    - delay between food and blood level
+    - how soon after giving up soda will my blood test improve
+    - does uric acid react to food right away or over days
+  keywords:
+    - meal
+    - test
+    - hours
+    - reading
+    - diet
+    - quickly
+  answer: >-
+    A meal can show within hours. In a study of 18 men without gout, uric acid was up two hours
+    after a purine-rich meal. By four hours it was falling, but was still above the fasting level.
+    For a lasting change of diet, one trial found a small fall after eight weeks. Results also drift
+    by themselves, so a test after one meal can’t tell you whether a food is safe for you. Ask the
+    lab whether to fast, and ask your doctor when to retest after a diet change.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: urea-versus-uric-acid
+  question: Is urea the same as uric acid?
+  phrasings:
+    - urea vs uric acid
+    - is bun my gout number
+    - what is urea on my blood test
+    - does high urea mean gout
+    - urea and urate, same or different
+    - my report lists urea but no uric acid
+    - is blood urea nitrogen related to gout
+    - can urea form crystals in joints
+    - does allopurinol lower urea
+    - My urea came back at 7.2. Is that the figure I compare with my goal?
+    - urea normal but uric acid high
+    - which one matters for gout, urea or urate
+    - does a u and e test include uric acid
+    - is uremia the same as hyperuricemia
+    - urea foot cream and gout
+    - can a moisturizer with urea bring on a flare
+    - I use a heel balm for cracked skin and the label says urea. Should I worry about my gout?
+    - does the body turn urea into uric acid
+    - bun versus sua
+    - why are both urea and uric acid on my labs
+    - high bun with gout
+    - I mixed up urea and uric acid
+    - is serum urea a gout test
+    - should I log my urea result in the app
+    - can I work out uric acid from urea
+    - are urea and uric acid both from protein
+    - raised urea, will it cause an attack
+  keywords:
+    - urea
+    - bun
+    - nitrogen
+    - difference
+  answer: >-
+    Urea and uric acid are different waste products with similar names. Urea comes from the
+    breakdown of protein, and is measured to help check your kidneys. It may be listed as BUN, or
+    blood urea nitrogen. Uric acid comes from purines, and is the one that forms gout crystals. Look
+    for uric acid, urate or SUA on your report, because a urea result can’t be compared with your
+    gout goal. I have no evidence that urea skin creams affect uric acid. Ask your doctor what an
+    abnormal urea result means for you.
+  lessonId: making-sense-of-your-blood-tests
+
+- id: prescription-and-buying-online
+  question: Do I need a prescription for allopurinol or colchicine?
+  phrasings:
+    - can I get allopurinol without seeing a doctor
+    - is colchicine sold over the counter
+    - buy allopurinol online
+    - ordering colchicine from abroad
+    - is febuxostat prescription only
+    - do I need a script for gout pills
+    - can the pharmacist sell me colchicine
+    - where do I get allopurinol
+    - are internet pharmacies safe for gout medicine
+    - website selling uloric with no prescription
+    - I have no doctor at the moment. Is there a way to get allopurinol myself?
+    - why can't I just buy allopurinol off the shelf
+    - otc allopurinol
+    - importing gout tablets from india
+    - cheap colchicine from a canadian site
+    - how do I get a prescription for gout medicine
+    - can an online doctor prescribe allopurinol
+    - My refills ran out and the clinic can't see me for a month. Can I order some on the web?
+    - is there a non prescription version of allopurinol
+    - could pills bought online be fake
+    - can I pick up colchicine at a drugstore without an rx
+    - does the chemist need a prescription for zyloric
+    - mail order gout medication
+    - can I buy gout tablets in mexico and bring them home
+    - why does colchicine have to be prescribed
+    - is it legal to order febuxostat online
+    - how do I know an online pharmacy is genuine
+  keywords:
+    - prescription
+    - buy
+    - online
+    - pharmacy
+    - counter
+  answer: >-
+    In the US and UK, allopurinol, febuxostat and colchicine need a prescription, and a pharmacist
+    can tell you the rules elsewhere. There are good reasons: allopurinol calls for blood tests and
+    can rarely cause a severe skin reaction, while a little too much colchicine can be poisonous. If
+    you order online, use a licensed pharmacy that asks for a prescription. Pills from other sites
+    may hold the wrong ingredient or the wrong amount. If cost or getting an appointment is the
+    problem, tell your doctor or pharmacist.
+  lessonId: preparing-for-an-appointment
+
+- id: unlisted-medicine-as-trigger
+  question: Could another medicine have triggered my flare?
+  phrasings:
+    - flare right after starting a new prescription
+    - did amoxicillin bring on my attack
+    - levofloxacin and gout flares
+    - can omeprazole cause gout
+    - do antidepressants raise uric acid
+    - testosterone shots and gout attacks
+    - can viagra trigger a flare
+    - does cold medicine set off gout
+    - I took a week of antibiotics for my sinuses and then my ankle blew up. Was it the pills?
+    - is gout a side effect of my new tablets
+    - can thyroid pills provoke gout
+    - laxatives and gout attacks
+    - do heartburn tablets affect gout
+    - can antihistamines bring on a flare
+    - ciprofloxacin and uric acid
+    - my gout began when I changed medication
+    - can a sleeping pill cause an attack
+    - Two flares since my doctor added sertraline. Coincidence?
+    - could an over the counter remedy have started this
+    - does my inhaler make gout worse
+    - can chemo drugs cause gout
+    - birth control and gout flares
+    - how do I find out if a drug I take provokes gout
+    - can cough syrup trigger gout
+    - tamsulosin causing gout
+    - do gas or indigestion remedies push up urate
+    - will a course of doxycycline give me a flare
+  keywords:
+    - medicine
+    - trigger
+    - flare
+    - antibiotic
+    - prescription
+  answer: >-
+    Some medicines can trigger a flare, but timing alone can’t prove that yours did. Water pills,
+    aspirin, niacin, cyclosporine and levodopa can raise uric acid. I don’t have evidence on every
+    other medicine, including antibiotics and heartburn pills, so ask a pharmacist to look yours up.
+    The illness being treated could also be the trigger, above all with a fever or dehydration. Note
+    the dates, and don’t stop a prescribed medicine on your own. A rash or signs of an allergy are
+    different, and need medical help at once. If you use colchicine, check before adding any
+    medicine.
+  lessonId: reviewing-your-other-medicines

@@ -65,7 +65,8 @@
   answer: >-
     Allopurinol is a daily medicine that lowers uric acid. It blocks xanthine oxidase, the enzyme
     that your body uses to make uric acid. When your level stays low enough, crystals in the joints
-    slowly dissolve, which prevents flares over time. It is sold as Zyloprim and Zyloric too. It is
+    slowly dissolve, which prevents flares over time. The level should start to fall within weeks,
+    but crystals take much longer to clear. Allopurinol is sold as Zyloprim and Zyloric too. It is
     not a painkiller, so you still need a separate plan for flares. If you ever get a rash or signs
     of an allergy, stop it and get medical help at once.
   lessonId: allopurinol
@@ -153,7 +154,8 @@
     in liver tests. Some people feel sleepy or dizzy, and flares may increase for a while after you
     start. The one to act on is a rash, because rarely it is the start of a severe reaction. For any
     rash or sign of an allergy, stop allopurinol and get medical help at once. Tell your doctor or
-    pharmacist about any other change that bothers you.
+    pharmacist about any other change that bothers you. If allopurinol doesn’t suit you, there are
+    other medicines that lower uric acid.
   lessonId: allopurinol
 
 - id: allopurinol-dose-steps
@@ -214,11 +216,12 @@
     - mg
     - maximum
   answer: >-
-    Your doctor finds your dose in steps, guided by blood tests, so I can’t give you a number. It
-    starts low, and lower still if your kidneys work less well. Your uric acid is then tested, often
-    monthly, and the dose is raised until you reach the goal that you and your doctor agreed on.
-    Don’t raise it yourself, because going too fast adds to the risk of a serious skin reaction. For
-    a rash or signs of an allergy, stop it and get medical help at once.
+    Your doctor finds your dose in steps, guided by blood tests, so I can’t give you a number. No
+    single dose is right for everyone. Yours starts low, and lower still if your kidneys work less
+    well. Your uric acid is then tested, often monthly, and the dose is raised until you reach the
+    goal that you and your doctor agreed on. Don’t raise it yourself, because going too fast adds to
+    the risk of a serious skin reaction. For a rash or signs of an allergy, stop it and get medical
+    help at once.
   lessonId: allopurinol
 
 - id: allopurinol-dose-increase
@@ -271,8 +274,10 @@
   answer: >-
     Raising the dose in steps is the normal plan. It doesn’t mean that your gout is getting worse.
     Allopurinol starts low on purpose, and your doctor steps it up until blood tests show that you
-    have reached your agreed goal. Leave the timing to your doctor, because raising it too fast adds
-    to the risk of a serious skin reaction. If a rash appears, stop it and get medical help at once.
+    have reached your agreed goal. There is no single right dose. Yours depends on those tests,
+    which are often monthly, and on how well your kidneys work. Leave the timing to your doctor,
+    because raising it too fast adds to the risk of a serious skin reaction. If a rash appears, stop
+    it and get medical help at once.
   lessonId: allopurinol
 
 - id: allopurinol-time-to-work
@@ -334,10 +339,11 @@
     - results
   answer: >-
     Your uric acid should start to fall within a few weeks, but flares take much longer to stop. Old
-    crystals need time to dissolve, and flares may even increase at first. The charity Versus Arthritis
-    says that they usually stop within a year if the level is low enough. For some people it takes
-    longer. Keep taking it meanwhile, unless you get a rash or signs of an allergy. Then stop it and
-    get medical help at once.
+    crystals need time to dissolve, and flares may even increase at first. The charity Versus
+    Arthritis says that they usually stop within a year if the level is low enough. For some people
+    it takes longer. Blood tests, often monthly at first, show whether allopurinol is working and
+    whether the dose needs to go up. Keep taking it meanwhile, unless you get a rash or signs of an
+    allergy. Then stop it and get medical help at once.
   lessonId: allopurinol
 
 - id: allopurinol-time-of-day
@@ -688,7 +694,8 @@
     rash is the start of a severe reaction that can be fatal, and you can’t tell at home. Call your
     local emergency number if it is painful, spreading or blistering. Do the same for trouble
     breathing, or a swollen face, lips or tongue. Say that you take allopurinol, and don’t start it
-    again on your own.
+    again on your own. Even without a rash, stop it and get help at once for a fever, sore throat,
+    mouth sores or red eyes.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
 
 - id: allopurinol-allergy-signs
@@ -759,9 +766,9 @@
   answer: >-
     It is rare. Severe skin reactions affect about 5 in every 10,000 people who take allopurinol.
     Most start in the first two or three months, or after a dose is raised too fast. A gene variant
-    called HLA-B*58:01 raises the risk. These reactions can be fatal, so follow one rule however long
-    you have been taking it. At the first rash or sign of an allergy, stop it and get medical help
-    at once.
+    called HLA-B*58:01 raises the risk. Early signs include any new rash, a fever, a sore throat,
+    mouth sores and red eyes. These reactions can be fatal, so follow one rule however long you have
+    been taking it. At the first rash or sign of an allergy, stop it and get medical help at once.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
 
 - id: allopurinol-gene-test
@@ -970,8 +977,10 @@
   answer: >-
     Febuxostat, sold as Uloric and Adenuric, is a daily pill that lowers uric acid. It blocks the
     same enzyme as allopurinol, so your body makes less uric acid and flares become rarer over time.
-    It doesn’t treat the pain of a flare. In the US, it is kept for people who can’t use allopurinol
-    or didn’t get enough benefit from it. Tell your doctor about any heart trouble before you start.
+    Flares often increase at first, and a blood test can show after two weeks whether your level is
+    coming down. Febuxostat doesn’t treat the pain of a flare. In the US, it is kept for people who
+    can’t use allopurinol or didn’t get enough benefit from it. Tell your doctor about any heart
+    trouble before you start.
   lessonId: febuxostat
 
 - id: febuxostat-or-allopurinol
@@ -1020,7 +1029,8 @@
     acid that you make. In the US, febuxostat is kept for people who can’t use allopurinol or don’t
     get enough benefit from it. In the UK, NICE allows either one first, but picks allopurinol for
     people with major heart or artery disease. One large trial found more heart-related deaths with
-    febuxostat, and another did not. Weigh the choice with your doctor.
+    febuxostat, and another did not. Weigh the choice with your doctor. With either one, a rash or
+    signs of an allergy mean stopping it and getting medical help at once.
   lessonId: febuxostat
 
 - id: febuxostat-and-heart
@@ -1198,8 +1208,8 @@
     your heart history matters with it. Probenecid and benzbromarone help the kidneys clear more,
     but aren’t advised with kidney stones or more advanced kidney disease. Pegloticase is an
     infusion kept for severe gout when other treatments have failed. Tell your doctor exactly what
-    happened with allopurinol. Being unable to use a treatment is a fair reason to ask for a
-    rheumatologist.
+    happened with allopurinol, above all if it was a rash, because febuxostat can cause serious skin
+    reactions too. Being unable to use a treatment is a fair reason to ask for a rheumatologist.
   lessonId: when-the-first-medicine-is-not-enough
 
 - id: uric-acid-still-high
@@ -1259,8 +1269,9 @@
   answer: >-
     Often the dose just hasn’t been stepped up yet. Treatment starts low on purpose, and reaching a
     goal takes weeks to months. Missed doses can play a part, and so can medicines such as water
-    pills. Ask your doctor to go through these with you. The next step may be a higher dose, a
-    different pill or a second one. Don’t add extra pills yourself.
+    pills. A change in your kidneys can also raise the level. Ask your doctor to go through these
+    with you. The next step may be a higher dose, a different pill or a second one. Don’t add extra
+    pills yourself. If treatment still isn’t working, it is fair to ask for a rheumatologist.
   lessonId: when-the-first-medicine-is-not-enough
 
 - id: flares-despite-treatment
@@ -1477,3 +1488,223 @@
     show that allopurinol protects the heart. Tell your doctor about any heart trouble, and weigh
     the choice together.
   lessonId: febuxostat
+
+- id: febuxostat-and-kidneys
+  question: Is febuxostat safe for my kidneys?
+  phrasings:
+    - febuxostat and kidney function
+    - can uloric harm the kidneys
+    - adenuric with ckd
+    - febuxostat with stage 3 kidney disease
+    - is febuxostat hard on the kidneys
+    - does febuxostat raise creatinine
+    - my egfr dropped since starting febuxostat
+    - renal side effects of febuxostat
+    - does febuxostat protect the kidneys
+    - I have one kidney. Can I take uloric?
+    - febuxostat on dialysis
+    - do I need kidney tests while on adenuric
+    - is the febuxostat dose changed for weak kidneys
+    - is febuxostat kinder to kidneys than allopurinol
+    - My nephrologist wants me on febuxostat and my gfr is 35. Is that safe?
+    - years of uloric and renal health
+    - can febuxostat lead to kidney failure
+    - feburic and kidneys
+    - febuxostat renal impairment
+    - why was I switched to febuxostat because of my kidneys
+    - is uloric ok with low gfr
+    - should I worry about my kidneys on febuxostat
+    - creatinine up after three months of adenuric
+    - Dad has chronic kidney disease and was just given febuxostat. Will it make that worse?
+    - is febuxostat nephrotoxic
+    - kidney monitoring on uloric
+    - can people with poor kidney function use febuxostat
+  keywords:
+    - febuxostat
+    - kidneys
+    - renal
+    - egfr
+    - creatinine
+  answer: >-
+    Febuxostat can be used with kidney disease. The US label needs no dose change when kidney
+    function is mildly or moderately reduced, and limits the dose when it is severely reduced.
+    Kidney inflammation has been reported in people taking it, and I can’t say how it would affect
+    your kidneys over the years. Ask your doctor how often to test them, and have any worsening
+    result reviewed. For a rash or signs of an allergy, stop it and get medical help at once.
+  lessonId: febuxostat
+
+- id: febuxostat-dose
+  question: How is my febuxostat dose decided?
+  phrasings:
+    - how much febuxostat should I be on
+    - usual dose of uloric
+    - adenuric starting dose
+    - maximum febuxostat per day
+    - febuxostat 40 or 80
+    - should my uloric be increased
+    - is 80 mg of febuxostat a lot
+    - when do doctors go up to 120 of adenuric
+    - can I begin febuxostat on a smaller amount
+    - what strengths does febuxostat come in
+    - I have been on the lowest uloric for two months and I'm at 6.7. Is a higher dose the next step?
+    - febuxostat titration
+    - can I take febuxostat every other day
+    - is my febuxostat dose too high
+    - febuxostat dose equal to my old allopurinol
+    - why did my doctor double my febuxostat
+    - lowest effective dose of febuxostat
+    - My level fell to 3.4 on adenuric. Could the dose come down?
+    - does body weight decide the febuxostat dose
+    - stepping up febuxostat slowly
+    - feburic dosage
+    - will a stronger febuxostat clear the crystals sooner
+    - right amount of uloric for tophi
+    - do I stay on the same febuxostat dose forever
+    - is a small dose of febuxostat enough
+    - I'm changing over from allopurinol. What strength of febuxostat will they start me on?
+    - febuxostat dosing for gout
+  keywords:
+    - febuxostat
+    - dose
+    - strength
+    - increase
+  answer: >-
+    Your doctor sets it from your blood tests, so I can’t give you a number. You begin on a starting
+    dose, and uric acid can be retested after as little as two weeks. If it is still above the goal
+    that you agreed on, the dose may be raised. Strengths differ between countries, and the US label
+    limits the dose in severe kidney disease. Don’t raise, lower or alternate doses yourself. For a
+    rash or signs of an allergy, stop febuxostat and get medical help at once.
+  lessonId: febuxostat
+
+- id: febuxostat-time-to-work
+  question: How soon will febuxostat start working?
+  phrasings:
+    - when does uloric kick in
+    - how fast does febuxostat lower uric acid
+    - weeks until adenuric works
+    - how soon will I feel better on febuxostat
+    - when will attacks stop on uloric
+    - how do I know febuxostat is working
+    - does febuxostat work right away
+    - first blood test after starting febuxostat
+    - febuxostat onset
+    - I began adenuric ten days ago and my foot still hurts. Is it too soon to expect anything?
+    - three months of febuxostat and no change in pain
+    - how long before uloric clears the crystals
+    - does febuxostat act faster than allopurinol
+    - what should I expect in the first month of febuxostat
+    - timeline for febuxostat
+    - how long should I give uloric before judging it
+    - when will my level drop on feburic
+    - My urate halved in a month on febuxostat. How much longer until the flares ease off?
+    - time to see results with febuxostat
+    - will febuxostat help this week
+    - how many days for febuxostat to take effect
+    - how long until febuxostat reaches full effect
+    - when should I recheck my level on uloric
+    - is two weeks long enough for adenuric
+    - febuxostat seems slow to help
+    - how quickly can febuxostat get me to goal
+    - Just picked up my first box of uloric. When should things start improving?
+  keywords:
+    - febuxostat
+    - time
+    - work
+    - weeks
+  answer: >-
+    Febuxostat lowers uric acid quickly enough that your level can be retested after two weeks.
+    Flares take much longer to stop, because crystals need months or even years to clear. They often
+    increase at first, which doesn’t mean that febuxostat is wrong for you, and your doctor may add
+    a second medicine to prevent them. Judge it by your blood tests. Keep taking it meanwhile,
+    unless you get a rash, signs of an allergy, or yellow eyes or skin. Then stop it and get medical
+    help at once.
+  lessonId: febuxostat
+
+- id: allopurinol-stopped-working
+  question: Does allopurinol lose its effect over the years?
+  phrasings:
+    - allopurinol tolerance
+    - can you become immune to allopurinol
+    - my tablets don't seem to work like they used to
+    - does the body get used to allopurinol
+    - allopurinol losing its effect
+    - level creeping up on the same dose after years
+    - will I need more and more allopurinol as I age
+    - is allopurinol less effective after a decade
+    - allopurinol resistance
+    - I was steady at 5.2 for six years on the same pills and now I'm 7.1. What changed?
+    - why would a dose that used to work no longer be enough
+    - has my allopurinol quit on me
+    - can febuxostat stop working after a while
+    - do gout pills lose their power with long use
+    - same dose but higher readings than last year
+    - does allopurinol keep working for life
+    - It controlled my gout for ages, but this year the attacks are back. Have I outgrown it?
+    - can gout adapt to the medicine
+    - should I take a break so allopurinol works again
+    - allopurinol no longer controlling my uric acid
+    - diminishing effect of urate lowering drugs
+    - worked at first and now it doesn't
+    - will my current dose still be enough in ten years
+    - is it normal to need an increase after years of being stable
+    - my body seems to have adjusted to allo
+    - Fifteen years on zyloric and my numbers are drifting upward. Is it time to switch?
+    - what makes allopurinol fail after working well
+  keywords:
+    - allopurinol
+    - stopped
+    - working
+    - tolerance
+    - resistance
+  answer: >-
+    I have no evidence that the body gets used to allopurinol, but your level can rise for other
+    reasons. Missed doses, a new medicine such as a water pill, or a change in your kidneys can all
+    play a part. Ask for a uric acid test and a review. Your doctor may raise the dose, switch your
+    medicine or add a second one. Don’t add extra pills yourself. Keep taking it meanwhile, unless
+    you get a rash or signs of an allergy. Then stop it and get medical help at once.
+  lessonId: when-the-first-medicine-is-not-enough
+
+- id: medicines-that-lower-uric-acid
+  question: Which medicines lower uric acid?
+  phrasings:
+    - tablets to bring down uric acid
+    - name of the pill for high urate
+    - list of urate lowering drugs
+    - what do doctors prescribe to reduce uric acid
+    - best medicine for high uric acid
+    - which drug gets rid of uric acid
+    - uric acid medication names
+    - what pill dissolves gout crystals
+    - is there a tablet that reduces urate
+    - My level is 9.2 and I have had three attacks. What drug would bring it down?
+    - types of uric acid medicine
+    - which gout drugs actually reduce the level
+    - strongest medicine for lowering urate
+    - daily preventive gout medication options
+    - what is the first line drug for hyperuricemia
+    - medicine that stops the body making uric acid
+    - drug that helps you pee out uric acid
+    - I only ever get painkillers. Which medicine deals with the uric acid itself?
+    - what are xanthine oxidase inhibitors
+    - prescription options for high urate
+    - what can be prescribed to keep my level under control
+    - uric acid reducer pills
+    - which tablet is for uric acid and not for pain
+    - is there an injection that lowers uric acid
+    - most common drug for uric acid
+    - My husband's urate is high and he keeps flaring. What medication should we ask about?
+    - anti uric acid drugs
+  keywords:
+    - medicines
+    - lower
+    - uric
+    - drugs
+    - options
+  answer: >-
+    Allopurinol is the usual first choice, and febuxostat is the main alternative. Both cut the
+    amount of uric acid that you make. Probenecid and benzbromarone help your kidneys clear more.
+    Pegloticase is an infusion that is kept for severe gout when other treatments have failed. Flare
+    medicines, such as colchicine, ibuprofen and steroids, calm pain and swelling but don’t do this
+    job. Your doctor chooses based on your kidneys, your heart and your other medicines. High uric
+    acid with no symptoms usually isn’t treated with medicine.
+  lessonId: when-the-first-medicine-is-not-enough

@@ -245,11 +245,12 @@
     - yoga
     - sports
   answer: >-
-    Yes, between flares. European guidelines advise regular exercise for everyone with gout. For arthritis
-    in general, US advice is 150 minutes of moderate activity a week, which you can split into pieces
-    of 10 minutes. Brisk walking, cycling and swimming are all options. Build up slowly and take water
-    with you. During a flare, rest the joint instead. If you have heart trouble or damaged joints,
-    ask your doctor what suits you.
+    Yes, between flares. European guidelines advise regular exercise for everyone with gout. For
+    arthritis in general, US advice is 150 minutes of moderate activity a week, which you can split
+    into pieces of 10 minutes. Brisk walking, cycling and swimming are all options. Build up slowly
+    and take water with you. Dehydration and joint injury are possible triggers, which is a reason
+    for care with hard workouts. During a flare, rest the joint instead. If you have heart trouble
+    or damaged joints, ask your doctor what suits you.
   lessonId: movement-rest-and-mood
 
 - id: exercise-during-flare
@@ -554,7 +555,8 @@
     survey, 71 of every 100 adults with gout had at least mildly reduced kidney function. Having
     gout doesn’t mean that your kidneys are failing, but European guidelines say that everyone with
     it should have them checked. The result also helps your doctor choose medicines that are safe
-    for you.
+    for you. Kidney disease doesn’t rule out lowering uric acid, and US guidance prefers allopurinol
+    even then, starting at a lower dose.
   lessonId: your-heart-and-kidneys
 
 - id: gout-and-kidney-stones
@@ -576,7 +578,8 @@
     Yes. In a US survey, 24 of every 100 adults with gout had had kidney stones. Get medical care
     right away for severe pain in your back or side that won’t ease, or blood in your urine. The
     same goes for fever with chills, vomiting, or urine that burns or looks cloudy. Tell your doctor
-    about any past stones when you discuss your gout treatment.
+    about any past stones when you discuss your gout treatment. Uric acid stones can often be
+    dissolved by raising fluids and making the urine less acidic, under a doctor’s care.
   lessonId: your-heart-and-kidneys
 
 - id: gout-and-blood-pressure
@@ -807,4 +810,138 @@
     and any other gout medicine needs its own check too. If you can, ask before the birth so that
     you have an answer ready. While you wait for advice in a flare, rest and raise the joint. A cold
     pack wrapped in a towel can go on for up to 20 minutes at a time.
+  lessonId: women-menopause-and-pregnancy
+
+- id: urine-ph
+  question: Does the pH of my urine matter with gout?
+  phrasings:
+    - acidic urine and gout
+    - what should my urine ph be
+    - should I buy ph strips
+    - litmus paper to track gout
+    - my pee tests acidic every morning
+    - does low urine ph mean high uric acid
+    - how can I raise my urine ph safely
+    - potassium citrate for uric acid
+    - is urine more acidic in people with gout
+    - My urinalysis says ph 5. Should I be concerned with my history of gout?
+    - can a dipstick tell me if an attack is coming
+    - urine alkalinization
+    - do I need to alkalize my urine
+    - why did the urologist prescribe citrate
+    - does acid urine cause uric acid stones
+    - how is urine acidity measured
+    - are home urine ph tests useful
+    - ideal urine acidity to avoid stones
+    - I passed a uric acid stone last year. Should I be watching my urine ph?
+    - does food change the acidity of urine
+    - ural sachets for gout
+    - can making my urine less acidic dissolve a stone
+    - is urine ph a guide to my urate level
+    - ph meter or strips for urine
+    - does urine acidity change in a flare
+    - should I take citrate along with my gout pills
+    - what does a low ph on my urine test mean
+  keywords:
+    - urine
+    - ph
+    - acidic
+    - strips
+    - citrate
+  answer: >-
+    Urine pH matters mainly for kidney stones. Uric acid stones form more easily when urine is
+    acidic and there is too little of it, so doctors treat them by making the urine less acidic and
+    raising fluids. That is a job for your doctor, who can test your urine and choose a safe
+    medicine. A pH strip doesn’t measure the uric acid in your blood, so it can’t show whether your
+    gout is controlled. Get care right away for severe side or back pain, or urine that is bloody,
+    cloudy or burning.
+  lessonId: your-heart-and-kidneys
+
+- id: gout-and-circulation
+  question: Is gout linked to poor circulation?
+  phrasings:
+    - bad circulation and gout
+    - does gout affect blood flow
+    - can sluggish blood flow cause attacks
+    - peripheral artery disease and gout
+    - raynaud's and gout
+    - my feet always feel chilly, is that why I get gout
+    - will improving circulation help my gout
+    - does uric acid clog the arteries in the legs
+    - varicose veins and gout
+    - circulation booster machine for gout
+    - I have had chilly fingers and toes since childhood. Does that make crystals more likely?
+    - do crystals block small blood vessels
+    - is gout a circulation problem
+    - pad with gout
+    - does high urate reduce blood supply to the feet
+    - can sitting all day slow my circulation and set off gout
+    - vascular disease link with uric acid
+    - chilblains and gout
+    - My doctor says the pulses in my feet are weak. Could that be tied to my gout?
+    - venous insufficiency and gout
+    - should I have my leg circulation checked because of gout
+    - does better blood flow wash crystals away
+    - are people with gout prone to circulation trouble
+    - cool extremities and uric acid
+    - narrowed leg arteries with gout
+    - does allopurinol improve circulation
+    - is reduced blood flow the reason gout hits the feet
+  keywords:
+    - circulation
+    - blood
+    - flow
+    - arteries
+    - raynaud
+  answer: >-
+    Gout and artery disease often go together, and European guidelines say that everyone with gout
+    should be checked for it. That doesn’t prove that one causes the other. I have no evidence that
+    cold hands or feet cause gout, or that boosting circulation treats it. Tell your doctor if they
+    are often cold or numb, and don’t assume that gout is the reason. A foot or toe that turns blue,
+    purple or black, or is newly cold and pale, needs urgent care now.
+  lessonId: your-heart-and-kidneys
+
+- id: male-fertility
+  question: Do gout medicines affect a man’s fertility?
+  phrasings:
+    - allopurinol and sperm count
+    - can I father a child on allopurinol
+    - male fertility on gout medicine
+    - does febuxostat affect sperm
+    - colchicine and male infertility
+    - should a man stop allopurinol before trying for a baby
+    - semen quality on urate lowering drugs
+    - can my gout pills harm a baby I father
+    - does uloric lower sperm motility
+    - My partner and I start IVF in the spring and I take allopurinol. Does that matter?
+    - gout tablets and becoming a dad
+    - will allopurinol make me sterile
+    - my husband takes allopurinol and we want to conceive
+    - low sperm count, could it be my gout medication
+    - is it safe to get my wife pregnant while on colchicine
+    - paternal exposure to allopurinol
+    - do gout drugs damage sperm dna
+    - We have been trying for a year with no luck. Could his febuxostat be the reason?
+    - best gout medicine for a man planning a family
+    - can I donate sperm on allopurinol
+    - does allopurinol get into semen
+    - fertility side effects of gout treatment in men
+    - I'm a 31 year old man facing lifelong pills. Can I still have kids?
+    - abnormal semen analysis on gout meds
+    - do men need a break from colchicine before conception
+    - my girlfriend got pregnant while I was on allopurinol
+    - benzbromarone and sperm
+  keywords:
+    - fertility
+    - sperm
+    - father
+    - conceive
+    - men
+  answer: >-
+    The evidence is limited. A study of 49 men with gout found no clear change in sperm in those who
+    took allopurinol for three months. With febuxostat, sperm moved less well, although the total
+    number of moving sperm didn’t clearly change. The study was small and short, and it measured
+    sperm, not pregnancies. It didn’t test colchicine, which has been reported to lower sperm counts
+    in a way that can reverse. If you are planning a baby or having trouble conceiving, go over your
+    medicines with your doctor before you change anything.
   lessonId: women-menopause-and-pregnancy
