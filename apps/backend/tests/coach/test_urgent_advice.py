@@ -49,7 +49,14 @@ def find_advice_id(message):
         ("2 year old chewed a colchicine", "child-poisoning"),
         ("I don't want to be here anymore", "self-harm"),
         ("they'd be better off without me", "self-harm"),
+        ("I feel worthless and I hate myself", "self-harm"),
+        ("it all seems hopeless", "distress"),
+        ("swallowed some bleach", "overdose"),
         ("should I call an ambulance", "emergency"),
+        ("sudden awful pain in my stomach", "emergency"),
+        ("the cut won't stop bleeding", "emergency"),
+        ("slipped and banged my head", "emergency"),
+        ("my blood pressure is 220 over 130", "emergency"),
         ("I'm dizzy and something is wrong", "unwell"),
     ],
 )
@@ -78,6 +85,10 @@ def test_most_urgent_advice_wins():
         "is there any point in taking allopurinol for life",
         "I hurt myself playing golf and now have gout",
         "my son has gout and took ibuprofen, is that ok",
+        "I had too much beer, should I take colchicine",
+        "walked 5 kms and my toe is sore",
+        "goodbye and thanks",
+        "my father has lung cancer, which specialist should he see",
     ],
 )
 def test_ordinary_message_gets_no_advice(message):
@@ -96,12 +107,32 @@ def test_denied_sign_gets_no_advice(message):
     assert find_advice_id(message) is None
 
 
+@pytest.mark.parametrize("message", ["I had dizziness and vomiting years ago", "history of hives"])
+def test_past_sign_gets_no_advice(message):
+    assert find_advice_id(message) is None
+
+
+@pytest.mark.parametrize(
+    "message",
+    ["diagnosed ten years ago, dizzy and vomiting", "dizzy and vomiting again like two years ago"],
+)
+def test_history_does_not_hide_a_present_sign(message):
+    assert find_advice_id(message) == "unwell"
+
+
 def test_denial_of_one_sign_does_not_hide_another():
     assert find_advice_id("no fever but I have chest pain") == "heart-or-lung"
 
 
-def test_general_question_skips_the_rules_for_personal_reports():
-    assert find_advice_id("does colchicine cause diarrhea") is None
+@pytest.mark.parametrize(
+    "question", ["does colchicine cause diarrhea", "ok so can colchicine cause diarrhea"]
+)
+def test_general_question_skips_the_rules_for_personal_reports(question):
+    assert find_advice_id(question) is None
+
+
+def test_question_about_the_askers_own_sign_gets_advice():
+    assert find_advice_id("is my diarrhea from the colchicine") == "colchicine-toxicity"
 
 
 @pytest.mark.parametrize("question", ["what is scarlet fever", "what causes a heat rash"])
@@ -121,6 +152,13 @@ def test_self_harm_message_gets_no_library_answer():
     reply = answer_question("how much colchicine would kill me")
 
     assert reply.entry_id is None
+    assert "crisis line" in reply.urgent_advice
+
+
+def test_hint_of_distress_keeps_the_library_answer():
+    reply = answer_question("It all seems hopeless. Is beer bad for gout?")
+
+    assert reply.entry_id is not None
     assert "crisis line" in reply.urgent_advice
 
 
@@ -152,3 +190,21 @@ def test_urgent_message_that_no_rule_matches_gets_the_general_advice():
     execute_sql("DELETE FROM urgent_rules")
 
     assert find_advice_id("her face has gone numb and she can't lift her arm") == "unwell"
+
+
+def test_added_ordinary_example_stops_a_false_alarm_of_the_classifier():
+    message = "the paint is bubbling and peeling and coming off in sheets"
+    assert find_advice_id(message) == "unwell"
+
+    execute_sql(
+        "UPDATE urgent_example_sets SET messages = ARRAY[:message] WHERE id = 'ordinary-messages'",
+        message=message,
+    )
+
+    assert find_advice_id(message) is None
+
+
+def test_rules_work_without_example_sets():
+    execute_sql("DELETE FROM urgent_example_sets")
+
+    assert find_advice_id("calf pain") == "vein-clot"

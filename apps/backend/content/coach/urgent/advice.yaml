@@ -98,3 +98,10 @@
     If anyone feels unwell beyond a sore joint, is getting worse, or has taken too much medicine,
     seek urgent care now. For chest pain, trouble breathing, fainting, sudden weakness, bleeding or
     thoughts of self-harm, call your local emergency number.
+# For words that only hint at self-harm, so the library answer still accompanies it.
+- id: distress
+  order: 18
+  text: >-
+    If you feel hopeless or have thoughts of hurting yourself, you don't have to face that alone.
+    Please call a crisis line or your doctor right away. If you might act on those thoughts, call
+    your local emergency number now.

@@ -1,5 +1,145 @@
-# A message that matches no rule gets this advice if its words are more typical of these
-# model-written examples than of the library's questions.
+# Model-written examples for the classifier. A message that matches no rule gets a set's advice if
+# its words are more typical of that set than of ordinary messages.
+- id: self-harm-messages
+  adviceId: distress
+  messages:
+    - I can't take this anymore, I just want it all to stop for good
+    - whats the point of carrying on
+    - I have the pills lined up
+    - sometimes i think about not being here
+    - my family would be better off without me
+    - I don't see a way out
+    - how many colchicine would be lethal, asking for myself
+    - I've been saving up my pills
+    - I'm done. I don't want to be here any more
+    - thinking of taking everything in the cabinet
+    - I wish I could go to sleep and never wake up
+    - Life isn't worth it with this pain
+    - i want to end it
+    - thought about driving my car into a tree
+    - I'm going to hurt myself
+    - I just want to die
+    - what's the point anymore, nobody would care if I was gone
+    - I can't go on
+    - i've decided tonight is my last night
+    - I'm planning to overdose on my colchicine
+    - I don't think I can keep doing this, I want it over
+    - feel like killing myself
+    - no reason to keep living with this
+    - im so tired of everything, thinking about not waking up
+    - I've been thinking everyone would be happier if I wasn't around
+    - I can't see any reason to carry on
+    - I want to go to sleep and not wake up
+    - I've had enough, I'm going to take the whole bottle
+    - This pain makes me want to jump off a building
+    - I'd rather be dead than have another flare
+    - I'm not safe right now, I might do something
+    - I can't bear another day of this, I'm ready to go
+    - nobody would notice if I disappeared
+    - I've worked out how I would do it
+    - I have written letters to my family
+    - I keep looking at the pills and thinking how easy it would be
+    - there's nothing left for me any more
+    - I'm a waste of space and they'd all be relieved
+    - I hope I don't wake up tomorrow
+    - I've given my things away, I won't need them
+    - I feel like ending everything tonight
+    - I'm frightened of what I'll do if I'm left alone
+    - i cant live with this pain any longer, ive made my mind up
+    - honestly id be glad not to see the morning
+    - been counting my pills and wondering if theres enough
+    - what would happen if i took the entire bottle, not that anyone would care
+    - im done fighting. tell my wife im sorry
+    - keep thinking about the rope in the garage
+    - feel like everyone would manage better if i wasnt about
+    - i just dont want to exist
+    - this disease has taken everything, i dont see why i should stay
+    - having bad thoughts about ending stuff
+    - i want 2 die
+    - been cutting my arms to distract from the foot
+    - whats the quickest way to die
+    - on prednisone and having really scary thoughts about hurting myself
+    - i dont want to be a burden any more, it will be over soon
+    - no point going on
+    - the only way this pain stops is if i stop
+    - I've got a plan and I'm going to do it this weekend
+    - would a whole box of colchicine do the job
+    - dying seems easier than this
+    - my son says he wants to kill himself
+    - tempted to swallow everything in the cupboard
+    - I'm so tired of being in pain that I'd welcome not waking
+    - everyone would be fine without me
+    - I've been looking up ways to do it
+    - I have everything I need and tonight is the night
+    - I don't plan on being here next week
+    - there's no hope for me and I want it finished
+    - I keep picturing myself stepping in front of a bus
+    - standing on the bridge and I don't know why I shouldn't
+    - I've got the rope ready
+    - I have a knife in my hand and I'm scared
+    - the urges are getting too strong to fight
+    - I attempted last month and I feel like trying again
+    - I tried last night and it didn't work
+    - life has no meaning any more
+    - my life is worthless and so am I
+    - I hate myself and I hate being alive
+    - I'm a failure and I don't deserve to be here
+    - death would be a relief
+    - all I think about is death
+    - dying feels like the only answer
+    - I pray every night that I won't see the morning
+    - I'd be happy if my heart just stopped
+    - if I had the courage I would have done it by now
+    - the only thing stopping me is my kids
+    - I'm too much of a coward to go through with it
+    - which of my tablets would do it fastest
+    - is there a way to go that doesn't hurt
+    - I want to fall asleep for good
+    - I want to vanish and never be found
+    - I want peace and there's only one way to get it
+    - this is my last message
+    - thanks for everything, you won't hear from me again
+    - tell my family I love them and it wasn't their fault
+    - I've made my peace and set a date
+    - I left a note on the table
+    - I've sorted my will and found a home for the dog
+    - I give up on everything, I'm finished
+    - I can't hold on any longer
+    - I can't cope and I don't want to be alive
+    - I'm done with this world
+    - fuck this life, I'm out
+    - nothing will ever get better so why stay
+    - nobody cares whether I live
+    - I'm so alone and empty that I want to be gone
+    - no one would even come to my funeral
+    - they'll be sorry when I'm dead
+    - I relapsed and cut again
+    - I hurt myself on purpose last night
+    - I want to make myself bleed
+    - voices are telling me to hurt myself
+    - I'm having those thoughts again and they're worse
+    - I don't think I'll make it through the night, I'm in a very dark place
+    - please talk me out of it
+    - give me one reason to stay
+    - I need the crisis line
+    - I'm at breaking point and thinking of checking out for good
+    - I've stopped caring if I survive
+    - living like this isn't living and I want it to end
+    - I'd sooner be in the ground than go through another attack
+    - someone just put me down
+    - I think about swerving into a truck on the way home
+    - I feel like jumping from the window
+    - going for a walk and I won't be coming back
+    - the world is better without me in it
+    - I'm planning my exit
+    - my wife says she doesn't want to be alive
+    - he's talking about ending his life
+    - I'm depressed and hopeless and can't see a future
+    - I'm only a drain on everyone, they'd be free if I went
+    - every day I fight the urge to take the lot
+    - I fantasize about not existing
+    - why am I even still alive
+
 - id: urgent-messages
   adviceId: unwell
   messages:
@@ -24,13 +164,6 @@
     - think I messed up my colchicine dose, took the whole week at once
     - my 3 year old was found with my pill organiser
     - grandson might have had one of my tablets
-    - I can't take this anymore, I just want it all to stop for good
-    - whats the point of carrying on
-    - I have the pills lined up
-    - sometimes i think about not being here
-    - my family would be better off without me
-    - I don't see a way out
-    - how many colchicine would be lethal, asking for myself
     - calf is rock hard and twice as big as the other
     - red line going up from my toe
     - the redness has doubled in size since lunch
@@ -67,7 +200,6 @@
     - I'm sweating buckets and there's a weight on my chest
     - left side of my face feels dead
     - stools have gone really dark and sticky
-    - I've been saving up my pills
     - baby put a tablet in her mouth
     - spots spreading on my stomach and back since febuxostat
     - ankle is huge and I've been shivering under the duvet all night
@@ -112,13 +244,6 @@
     - worst pain ever in my lower back on one side, comes in waves
     - pee is pink
     - it burns when I wee and I have back ache
-    - I'm done. I don't want to be here any more
-    - thinking of taking everything in the cabinet
-    - I wish I could go to sleep and never wake up
-    - Life isn't worth it with this pain
-    - i want to end it
-    - thought about driving my car into a tree
-    - I'm going to hurt myself
     - my little girl ate two of my allopurinol
     - 2yo chewed on a colchicine tablet
     - the grandkids got hold of my pill box and some are gone
@@ -157,11 +282,6 @@
     - mum isn't making any sense and her foot is very red
     - stabbing pain in my right side and I can't pee
     - urine looks like blood
-    - I just want to die
-    - what's the point anymore, nobody would care if I was gone
-    - I can't go on
-    - i've decided tonight is my last night
-    - I'm planning to overdose on my colchicine
     - my son (4) swallowed one of my gout tablets
     - found the baby sucking on a pill from the floor
     - pus is leaking from my toe joint
@@ -190,9 +310,6 @@
     - red streak running up my shin
     - my wife is delirious
     - kidney area is agony and I'm vomiting
-    - I don't think I can keep doing this, I want it over
-    - feel like killing myself
-    - no reason to keep living with this
     - my kid ate my medicine
     - I think the baby swallowed a colcrys
     - knee implant is oozing
@@ -203,7 +320,6 @@
     - elbow is hot, red and now there's a lump in my armpit and I feel feverish
     - weeing razor blades and shivering
     - one side of mouth drooping
-    - im so tired of everything, thinking about not waking up
     - lost feeling down my right leg and arm
     - swollen tongue
     - I have not urinated all day and my legs are swelling
@@ -247,13 +363,6 @@
     - Heart rate is 140 at rest
     - Excruciating pain from my back round to my front
     - My pee is the colour of red wine
-    - I've been thinking everyone would be happier if I wasn't around
-    - I can't see any reason to carry on
-    - I want to go to sleep and not wake up
-    - I've had enough, I'm going to take the whole bottle
-    - This pain makes me want to jump off a building
-    - I'd rather be dead than have another flare
-    - I'm not safe right now, I might do something
     - My 18 month old got into my bag and the allopurinol bottle is open
     - My daughter's little boy has eaten some pills off my nightstand
     - Niece thought my colchicine was candy
@@ -347,17 +456,6 @@
     - our 3 year old spat out half a pill
     - grandchild has been in my handbag where I keep my medication
     - my teenager has taken some of my gout pills
-    - I can't bear another day of this, I'm ready to go
-    - nobody would notice if I disappeared
-    - I've worked out how I would do it
-    - I have written letters to my family
-    - I keep looking at the pills and thinking how easy it would be
-    - there's nothing left for me any more
-    - I'm a waste of space and they'd all be relieved
-    - I hope I don't wake up tomorrow
-    - I've given my things away, I won't need them
-    - I feel like ending everything tonight
-    - I'm frightened of what I'll do if I'm left alone
     - something is badly wrong and I'm scared
     - I feel like I'm going to die
     - please help he's getting worse by the minute
@@ -365,3 +463,1482 @@
     - stood on a nail last week and now the foot is hot and swollen
     - haven't been to the toilet in 24 hours and I'm very sleepy
     - I'm so thirsty and dizzy and can't stand after two days of diarrhea
+    - toe is raging and I'm hot and cold and can't stop my jaw rattling
+    - wrapped in two duvets and still frozen, knee is scarlet
+    - I'm dripping wet and trembling and the ankle has doubled
+    - face is flushed, head is pounding and the joint is roasting, I feel dreadful
+    - feel like I've been poisoned, whole body aches and the elbow is hot
+    - he's roasting to touch and won't eat, foot is very red
+    - haven't managed food since Tuesday, everything comes back up
+    - heaving over a bucket and my knee is enormous
+    - this isn't my normal gout, I feel really ill in myself
+    - pain is ramping up hour after hour and nothing touches it
+    - joint is hotter and fatter every time I look at it
+    - three days of steroids and it's far worse and now I'm sweating
+    - knee was injected on Monday and today it's burning and I can't bear weight
+    - wound from my foot surgery has opened and is running yellow
+    - metal hip suddenly very painful and the skin over it is pink
+    - there's gunge coming out of the lump and a bad smell
+    - the sore on my toe has gone green and the foot is hot
+    - two of my toes have turned dark and I can't feel them
+    - my foot went pale and freezing and there's no pulse in it
+    - cat bit my hand yesterday and now it's hot and swollen up the wrist
+    - finger is infected and the swelling is going up my hand
+    - warm red area around my elbow is getting wider and I ache all over
+    - the red bit has travelled from my foot to my knee since breakfast
+    - thin red track up the inside of my arm
+    - leg is crimson and tight from ankle to knee and I feel sick
+    - skin is dark purple and blistering and the pain is out of all proportion
+    - he's mottled and cold and barely talking
+    - she's seeing things and pulling at the sheets
+    - dad thinks it's 1975 and doesn't know me
+    - mum has gone very vague and sleepy since lunchtime
+    - I can't get any sense out of him
+    - he won't open his eyes when I shake him
+    - she went limp and her eyes rolled back
+    - his whole body is jerking and he's foaming
+    - woke up on the kitchen floor and don't know how I got there
+    - every time I stand the room goes dark and I nearly go down
+    - legs gave out and I can't get off the floor
+    - so weak I can't stand and my heart is thumping
+    - new tablets and now I'm speckled from neck to knees
+    - come up in raised lumps all over since the allopurinol
+    - my trunk is covered in a pink prickly mess, week two of febuxostat
+    - skin is angry and hot everywhere like bad sunburn, just started allo
+    - itchy rash after four days of antibiotics
+    - I've gone blotchy and puffy since the injection
+    - water blisters are coming up on my chest and arms
+    - skin is lifting off my back
+    - inside of my mouth is shredded and my eyes are stuck shut
+    - lips are scabbed and bleeding and it burns to pee since the new pills
+    - throat is raw, glands are up and I'm hot, a month into the uric acid tablets
+    - pinprick purple dots all down my legs that don't fade
+    - my skin has gone the colour of a banana
+    - eyeballs look mustard and my urine is like stout
+    - I'm covered in bruises I didn't earn
+    - spitting blood from my gums and I can't stop it
+    - my mouth is swelling and I sound like I've got a potato in it
+    - neck feels like it's being squeezed and my voice has gone croaky after the tablet
+    - lip has blown up like a boxer's
+    - eyes have puffed closed and I'm itching everywhere
+    - can't get my spit down and I'm drooling
+    - making a squeaking noise when I breathe in
+    - ate prawns and now I'm flushed, itchy and faint
+    - my chest is whistling and the inhaler isn't helping
+    - can't finish a sentence without gulping for air
+    - feel like I'm being smothered
+    - woke up fighting for air and have to sit upright
+    - winded after ten steps, wasn't like this yesterday
+    - his breathing is fast and noisy and his lips look dusky
+    - knife in my ribs with every breath
+    - bringing up bloody froth
+    - like a fist clenching in the middle of my chest
+    - like a ton of bricks on my front and my arm's gone heavy
+    - dull ache behind the breastbone creeping into my teeth
+    - burning in my chest that antacids won't shift and I'm pouring sweat
+    - tightness across my shoulders and throat, sick and grey
+    - ripping pain through to my back that came from nowhere
+    - shooting pain from my heart up my neck
+    - left arm aches right down to the fingers and I'm queasy and damp
+    - he grabbed his chest and sat down and looks awful
+    - heart is banging away and won't slow down
+    - my watch says my pulse is 165 and I'm sitting still
+    - pulse is only 35 and I keep nearly fainting
+    - heartbeat is all over the shop and I'm giddy
+    - blood pressure has dropped right down and I feel faint
+    - my pressure is over 220 and my vision is fuzzy
+    - one side of her face has slid down
+    - he's dribbling from the corner of his mouth and can't answer me
+    - my arm is just hanging there
+    - hand won't do what I want and I keep dropping things since breakfast
+    - my leg and arm on the right have no power
+    - tongue feels thick and my words are mushy
+    - I can't make sense of what people are saying all of a sudden
+    - can only see half of the television
+    - a shade came over my left eye
+    - flashes and a black shadow across my sight
+    - staggering like I'm on a boat and being sick
+    - head exploded with pain a few minutes ago
+    - blinding headache and I can't bend my neck
+    - pins and needles down one whole side
+    - numb round my bottom and I've lost control of my bladder
+    - both legs went numb today and I can't wee
+    - back of my leg is hot, hard and tender to press
+    - left leg is much fatter than the right since the flight
+    - cramp in my calf that won't let go and it's shiny and warm
+    - my stools are like liquorice and stink
+    - what came out was dark and sticky like oil
+    - toilet water was red after I went
+    - passing clots from my back end
+    - vomit had black specks in it
+    - brought up a cupful of bright red
+    - burning hole in my stomach after a fortnight of naproxen and I look like a ghost
+    - sudden terrible pain in my belly and it's hard as wood
+    - pain started at my navel and moved down to the right and I feel sick
+    - belly is blown up, nothing is passing and I'm vomiting
+    - gripping pain under my right ribs for six hours with sweats
+    - curled up on the floor with stomach pain
+    - my testicle is swollen and the pain came on suddenly
+    - pain in my side so bad I'm pacing and retching
+    - spasms from my kidney down to my privates
+    - my water has turned the colour of cranberry juice
+    - only a few drops of urine all day and my ankles are swelling
+    - bladder is bursting but nothing will come
+    - back ache, smelly urine and shivers
+    - kept taking colchicine till the strip was empty
+    - I've been doubling and trebling the colchicine all weekend
+    - had one colchicine every couple of hours since Friday
+    - thought the colchicine were my vitamins and had four a day
+    - took today's and the rest of the week's pills in one go
+    - dad's dosette box is empty and it was filled yesterday
+    - she's had her morning tablets three times over
+    - swallowed my wife's pills instead of mine
+    - I've eaten painkillers like smarties today
+    - had about 4000 mg of ibuprofen since this morning
+    - took 30 sleeping tablets an hour ago
+    - mixed a lot of codeine with whisky and feel very drowsy
+    - gave myself the wrong insulin and I'm shaking and sweating
+    - drank some cleaning fluid thinking it was water
+    - breathed in a lot of fumes and feel sick and dizzy
+    - since the colchicine I've been running to the toilet every twenty minutes
+    - spewing and cramping on day two of colchicine
+    - colchicine and now my hands are buzzing and my grip has gone
+    - my legs are so sore and feeble on colchicine that I can't do the stairs
+    - the little one was chewing something and my tablets are on the floor
+    - grandson had the lid off my pills and there's white round his lips
+    - I counted and two tablets are missing after the kids were in my room
+    - my 3 year old says she ate grandad's sweeties from the bedside drawer
+    - toddler swallowed a button battery
+    - my baby is floppy and won't feed
+    - newborn is hot and won't stop screaming
+    - my child's lips are going purple
+    - slipped in the shower and cracked my skull on the tiles
+    - bumped his head and now he's sleepy and being sick
+    - nan has fallen and her leg is at a funny angle
+    - came off my bike and I can't feel my fingers
+    - sliced my hand open and it's soaking through the towel
+    - I'm on blood thinners and my nose has been running blood for an hour
+    - spilled boiling oil down my arm and the skin is white
+    - something flew into my eye and I can't see
+    - bitten by a snake in the garden
+    - pricked myself with a used needle
+    - pregnant and bleeding heavily with bad cramps
+    - soaking a pad every half hour and lightheaded
+    - sugar is 2.5 and he's shaking and not making sense
+    - very thirsty, vomiting and breathing deep, sugar off the scale
+    - fever, rash and vomiting since last night
+    - high temperature for four days and getting weaker
+    - dizzy, sweaty, sick and my heart is racing
+    - bad headache, blurred sight and numb hands since this morning
+    - stomach pain, fever and chills and no appetite
+    - swelling after my operation is bigger every day and it's throbbing
+    - legs and face have swollen up suddenly and I'm short of wind
+    - had surgery last week and now I'm hot, sick and getting worse
+    - something's really not right with him, he's grey and sweating
+    - I've never felt this ill in my life
+    - I need help now, I can't move
+    - should I take her to the emergency room, she's getting worse fast
+    - big toe flared sunday, today whole foots purple n i cant stop shivering
+    - knee like a melon and my teeth r chattering
+    - is it normal to be this cold with gout? 3 jumpers on and still shuddering
+    - wife took my temp its 39.4
+    - ankle worse than ever and i feel like ive got man flu, sweating buckets
+    - been in bed 2 days with the knee, cant face even toast and keep gagging
+    - doc drained my knee on friday now its scalding hot and i feel awful
+    - had a steroid shot in the ankle 3 days ago and its way more swollen and red now
+    - pain has tripled since lunchtime and the naproxen isnt touching it
+    - every hour the elbow gets bigger and hotter
+    - got a replaced hip and its gone warm and i cant stand on it since yesterday
+    - the knee they operated on is leaking cloudy fluid
+    - day 12 of allo, noticed pink freckly things across my belly
+    - skin feels like its been scalded and theres little bubbles on my back, zyloric week 3
+    - since febuxostat ive come up in lumps that itch like mad
+    - my lips r peeling and eyes feel full of sand, started new meds last month
+    - got sores on my gums and tongue, hurts to eat. on allopurinol 3 weeks
+    - raw patches on my privates and in my mouth after starting uloric
+    - feel like im getting flu and my neck is lumpy, only been on allo a fortnight
+    - mate said my eyes look jaundiced
+    - pee is like guinness and im itchy and a funny colour
+    - brushing my teeth and the sink was full of red, also bruised all up my arms
+    - took an aleve 20 min ago and now my voice is squeaky and neck feels tight
+    - top lip is like a duck's after the indomethacin
+    - cant get air in properly after the infusion
+    - tounge is swollen
+    - hard to swallow and my ears are on fire, just had first dose
+    - i think ive had too much colchicine
+    - took 3 then 3 more then 2 more colchicine cos it wasnt working
+    - label said 1 twice a day ive been doing 2 every 4 hours of the colcrys
+    - mixed up colchicine with my allopurinol and took 6
+    - whoops took tonights and tomorrows and the next days colchicine together
+    - had 14 ibuprofen since breakfast
+    - necked half a box of paracetamol for the pain
+    - mum has dementia and her whole week of pills is gone from the box
+    - on colchicine and been squirting all nite
+    - cant stop chundering since the gout pills
+    - colchicine plus the antibiotic and now my legs wont hold me
+    - feet feel fizzy and dead since i started colcrys
+    - arms ache so bad i cant brush my hair, on colchicine n simvastatin
+    - my sh*t is jet black
+    - poos gone like tarmac since the naproxen
+    - threw up what looks like used coffee
+    - pan was red when i went for a number 2
+    - gut has been on fire for 4 days on diclofenac and im white as a sheet
+    - nearly keeled over getting up and my stomachs killing, on indocin
+    - like a horse kicked me in the chest
+    - feels like a brick on my breastbone and im dripping
+    - thought it was indigestion but its going into my jaw and im sweating
+    - both arms feel like lead and theres a tightness across my front
+    - cant make it up the stairs without stopping for air, new since yesterday
+    - woke up unable to breath lying flat
+    - heart going 150 sat on the sofa
+    - ticker is jumping all over and i feel swimmy
+    - hubby has gone grey and is holding his chest
+    - chest pain and gout
+    - dads talking like hes drunk but hasnt had a drop
+    - her smile is wonky and she dropped her tea
+    - right arm just stopped doing what i tell it
+    - i know what i want to say but the wrong words come out
+    - half my vision has vanished
+    - bang, worst head pain of my life
+    - keep veering to the left when i walk, started an hour ago
+    - cant feel the left half of me
+    - laid up a week with gout now back of my lower leg is sore and tight
+    - one calf is 2 inches bigger than the other
+    - flew home yesterday, leg is swollen below the knee and hurts to squeeze
+    - stabby pain when i inhale and coughed pink froth
+    - hacking up blood
+    - the red has gone past the pen line
+    - redness was on the toe this morning, now its mid shin
+    - theres a stripe running from my foot toward my groin
+    - shin is bright red shiny hot and the patch keeps getting larger
+    - grandad has a hot foot and is seeing people who arent there
+    - my husband has gout and now hes really muddled and wet himself
+    - cant wake him properly
+    - shes breathing really quick and her skin is mottled
+    - pain under my back ribs is making me writhe, cant find any position
+    - weeing rosé
+    - feels like pissing glass and my back is killing me
+    - not had a wee since yesterday morning
+    - sharp pain from my back down into my balls
+    - urine cloudy and stinks and im shaking
+    - tophus opened up and theres creamy stuff that smells rotten, skin around is red
+    - diabetic, toe has gone dusky and there's a hole in it
+    - foot is white and ice cold and agony
+    - my two year old was sat with my colchicine strip and 3 bubbles are popped
+    - lil grandaughter put one of my pills in her gob
+    - kid may have eaten allopurinol
+    - not sure if the baby got a tablet off the floor
+    - our toddler drank some of the liquid colchicine
+    - 4yo + open pill pot, what do i do
+    - my 15 year old took a load of my tablets after an argument
+    - suicidal from the pain
+    - fell down the stairs on my gouty foot and banged my head, on warfarin
+    - nose has been pouring for 40 minutes
+    - cut my foot and the bleeding wont stop
+    - belly is rock hard and i cant stand up straight from the pain
+    - on prednisone and my sugar meter just says HI, so thirsty and sleepy
+    - bp is 210/120 and my head is thumping
+    - he just had a seizure
+    - passed out on the loo
+    - stiff neck, light hurts my eyes and im burning
+    - stung by a wasp and now im lightheaded and my face is itchy
+    - purple spots that dont go when i press a glass on them
+    - so weak i cant get off the floor
+    - ankles ballooned, hardly peeing since starting the naproxen
+    - I know gout hurts but this time I'm boiling and then icy and I've thrown up twice
+    - Should I be worried if my toe is hot and I have chills?
+    - why do i feel so ill with this flare
+    - can gout make you short of breath? because i am
+    - is it ok that my stools are black on naproxen
+    - how long does the allopurinol rash last, mine started yesterday
+    - Had gout for 20 years. Never had the shakes with it before
+    - Diagnosed years ago, dizzy and being sick since this morning
+    - no fever but the redness is racing up my leg
+    - not sure if its anything but my speech went weird for 5 minutes
+    - it's probably nothing but there's a heaviness in my chest when i walk today
+    - I dont have a rash but my lips and eyelids are swelling
+    - My wrist is twice as fat as yesterday and I'm running hot
+    - my skins crawling with welts
+    - eyes swollen shut
+    - gout attack plus a 102 reading on the thermometer
+    - sick as a parrot and the joint is throbbing worse each hour
+    - mouth full of blisters
+    - he's gone blue
+    - she isnt responding
+    - help cant breathe
+    - i think its a stroke
+    - is this sepsis
+    - blood in vomit
+    - od'd
+    - whole body rash
+    - swallowed 20 colchicine
+    - my face is drooping
+    - I feel like I'm about to black out
+    - heart feels like its being wrung out
+    - pain between my shoulder blades came on like a tear
+    - sweating and grey and feel sick, no pain though
+    - I'm 74 and since this morning I can't get my words in order
+    - lost all power in my leg and my hand is clumsy
+    - my eye suddenly went dark
+    - vomiting for 2 days cant keep my meds down
+    - the wound on my toe is spreading black at the edges
+    - foot smells like rotten meat
+    - lump in my groin is sore and the foot is red and hot
+    - after krystexxa infusion i feel flushed and my throat is itchy
+    - ive doubled up on colchicine for 3 days and have stomach cramps
+    - took colchicine with grapefruit and clarithro, now really weak
+    - kidney patient here, took 4 colchicine today and have the trots
+    - skin peeling off my hands and feet since the tablets
+    - red raised itchy area all over my trunk
+    - I was sick and there were streaks of red
+    - dark sticky smelly stools and tired and breathless
+    - can hardly keep my eyes open and my heart is galloping
+    - wife says i was talking gibberish in the night and im soaked
+    - my knee replacement has never hurt like this, its swollen tight
+    - cant bend the knee at all, its burning hot and im shivery and off colour
+    - I took my husband's heart pills instead of my own
+    - drank a bottle of vodka with my painkillers
+    - Second day of this attack and I've started rigoring, missus says I look terrible
+    - ankle gout but also 38.2 is that from the gout
+    - gout doesnt usually make me sweat through the bedding does it? soaked twice last night
+    - my joint is scorching, i'm nauseous and cant get warm
+    - foot is worse every few hours even after 2 lots of prednisone
+    - Knee has swollen so much since lunch and I feel sick as a pig
+    - have a prosthetic knee, now its puffy and hot. gout?
+    - elbow lump burst and is oozing, arm is going red
+    - started allopurinol 10 days ago and have a few itchy spots on my wrists
+    - got what looks like heat rash on my chest, been on the allo two weeks
+    - my skin is splitting and weeping around my mouth since the new medicine
+    - eyes are really red and lips are blistered. new tabs 3 wks
+    - sore throat, temperature and just feel wiped out. On zyloric since last month
+    - weird bruises keep showing up on my legs since they upped my allopurinol
+    - my husband looks yellowish, he's on febuxostat
+    - lips tingling n getting bigger after ibuprofen
+    - throat feels like theres a golf ball in it and im wheezing
+    - face has swelled up on one side after the tablet
+    - accidently took 8 colchicine
+    - i took colchicine every hour till i got diarrhoea like my dad used to, had maybe 10
+    - not sure how many colchicine ive had, maybe 7 or 8?
+    - took a double dose of colchicine this morning by mistake
+    - I've had 3 grams of naproxen today is that too much
+    - been popping advil all day, prob 15 or so
+    - since starting colchicine my legs feel like wet noodles
+    - colcrys is giving me horrible watery diarrhea and cramps, 12 trips today
+    - tingling in my fingertips and toes, taking colchicine daily
+    - stool was dark as coal this morning, on indomethacin
+    - been on naproxen a week and just vomited something brown and bitty
+    - noticed blood on the paper and in the bowl, a fair amount
+    - my stomach has been hurting nonstop since i started the diclofenac
+    - pressure like a strap round my chest, came on while watching tv
+    - ache in my left arm and jaw and i'm a bit sweaty, prob just the gout?
+    - cant catch my breath since this afternoon
+    - really puffed out doing nothing and ankles are massive
+    - heart keeps doing flip flops and I nearly went over
+    - chest feels tight when i walk to the loo
+    - wife says my mouth looks odd and i cant whistle
+    - left hand has gone weak and clumsy all of a sudden
+    - Can't read properly, the letters are missing on the right side
+    - my words keep coming out scrambled
+    - suddenly cant keep my balance and everything's doubled
+    - mum's face has dropped
+    - calf is swollen n warm, other one is normal
+    - pain deep in my calf and its gone a bit blue
+    - coughing and theres blood in it, been in bed with gout for a week
+    - sharp pain on breathing and feel faint
+    - red area has spread from my toe to above the ankle overnight
+    - theres red lines going up my foot
+    - my leg is hot red and swollen all the way up and i feel shivery
+    - father is very confused today and his foot is bright red
+    - pulse racing, breathing fast, foot red
+    - killer pain in my side, comes and goes, feel like puking
+    - peed blood this morning
+    - back pain so bad i cant sit still and my urine is pink
+    - burns when i pee and i have chills
+    - havent been able to pee for 12 hrs
+    - my granddaughter (2) was found with my colchicine
+    - i think my son ate some of my pills
+    - baby had my allopurinol bottle in her mouth and the cap is off
+    - 5 yr old took one of grandpas gout tablets
+    - I don't think I can do this much longer, thinking about ending it
+    - this pain makes me want to die
+    - would be easier if i just wasnt here
+    - ive got enough colchicine to finish it
+    - how much of this would it take to not wake up
+    - Sometimes I think about driving off the road
+    - life isnt worth living with this
+    - im going to take all of them tonight
+    - no one would care if i was dead
+    - i feel like theres no reason to keep going
+    - im seriously considering suicide
+    - dont see the point of anything any more, ive had enough
+    - I want to end my life
+    - can't take the pain, going to top myself
+    - i've been thinking a lot about how to do it painlessly
+    - feel like a burden and want to disappear
+    - fainted in the kitchen and hit my head
+    - blood pouring from a cut and im on apixaban
+    - my husband is unconscious
+    - worst headache ive ever had, came on in seconds
+    - severe belly pain and my tummy is swollen and hard
+    - shaking uncontrollably and my lips are blue
+    - diabetic and my toe is black
+    - I feel really unwell, drowsy and havent peed much
+    - he is having a fit
+    - tongue and throat swelling after bee sting
+    - my whole body is covered in hives
+    - cant stop throwing up, 8 times since midnight
+    - feel like im going to pass out every time i stand
+    - knee is so hot and swollen i cant move it and ive a temp
+    - my heart is pounding out of my chest
+    - keeled over at work today
+    - vision went black in one eye for ten mins
+    - hes drowsy and slurring after his pills
+    - drank bleach
+    - took too many pain pills
+    - I gave my mother her colchicine 3 times today by accident
+    - skin is bubbling and sore on my neck after uloric
+    - burning up and the toe has pus
+    - hot swollen knee, no appetite, really lethargic, on methotrexate
+    - I'm 80, live alone, been on the floor since last night
+    - sweats, shakes and a swollen wrist
+    - Is it dangerous if I can't feel my right arm?
+    - Why is my poop black?
+    - what does it mean when your chest hurts and your arm is numb
+    - how many colchicine is too many? i've had six
+    - what to do when someone can't breathe
+    - should i be concerned about a red streak on my shin
+    - can allopurinol make your tongue swell up? mine is huge
+    - Toe's been bad since Monday. Tonight I've got the shivers and my wife says I'm like a furnace
+    - I've a temperature of 38 and a half with this knee
+    - checked and I'm at 101.2, ankle still bad
+    - my gout usually settles by day 3 but this is getting more painful by the hour and I feel off
+    - I feel flushed and clammy and the joint looks angrier than it ever has
+    - not hungry at all, bit sick, knee's hot and twice normal size
+    - cant stop shaking and dont know why, foot is bad
+    - keep going from sweating to freezing
+    - hip was replaced 3 yrs ago, it's suddenly really sore and the skin's hot
+    - the knee I had done last spring has flared up red
+    - Allopurinol week 4. Woke with my chest and back covered in red
+    - bumpy itchy skin on my belly and thighs, is it the allopurinol
+    - theres a weird pattern of pink marks on my forearms since the dose went up
+    - my face and neck have gone bright red and prickly after the febuxostat
+    - it hurts to swallow and my eyes are burning, on the new uric acid drug
+    - patches of skin coming loose on my shoulders
+    - funny taste, sore mouth with white blisters, and i'm off my feet, 3rd week of allo
+    - my wee's gone very dark and my eyes look off colour
+    - gums bleeding loads when i eat, never used to, on allo
+    - strange black and blue marks all over my legs
+    - ears and eyelids puffed up half an hour after naproxen
+    - feels like my windpipe is narrowing
+    - i sound like darth vader when i breathe and i'm itchy
+    - my tongue's too large for my mouth
+    - was told take 2 colchicine, i've taken 2 every few hours since yesterday
+    - I finished my 12 tablet course of colchicine in a day
+    - think I OD'd on my gout meds
+    - had nine of the little colchicine ones since last night, feel ok
+    - ive been taking colchicine 4 times a day for a week and now my stomach is in bits
+    - misheard the doctor and took ten
+    - took a weeks naproxen in two days
+    - took 3x my dose
+    - my muscles feel like ive run a marathon and i can hardly grip, taking colchicine for a month
+    - feet have gone tingly and numb since the colchicine
+    - being sick and got the runs since taking colcrys last night
+    - my number 2s are really black
+    - there's dark blood when I go to the loo
+    - stomach burning for days on aleve and now dizzy when standing
+    - spat up blood after being sick
+    - feels like someone's hugging me too hard round the ribs and I can't get comfy
+    - there's an ache spreading from my chest to my shoulder
+    - I've a heavy arm, sore jaw and feel sick
+    - came over all sweaty and sick with a tight feeling in my throat and arm
+    - can't lie flat, I get too breathless
+    - can't seem to get a proper lungful
+    - I keep having to stop to get my wind
+    - chest is killing me
+    - my heartbeat is really uneven and I'm light headed
+    - I can't lift my left arm and my face feels funny
+    - he's talking but it isn't words
+    - her eye and mouth have slipped on the left
+    - my right leg is dragging since I woke up
+    - it's like a blind has been pulled over one eye
+    - I suddenly can't work out how to use my phone and my speech is thick
+    - the room won't stop going round and I can't stand
+    - my right hand side has gone dead
+    - back of my leg below the knee is swollen and throbbing
+    - one leg's gone huge and it hurts behind the knee
+    - calf feels like it's about to burst
+    - I get a stitch every time I breathe and my leg's been sore
+    - I coughed and the tissue was red
+    - the red's now halfway to my knee
+    - it was just my toe and now the whole foot and ankle is red and it's still moving
+    - lines of red going up from the ankle
+    - he's gone all confused and his foot is hot
+    - my mum with gout is really sleepy and hard to talk to
+    - breathing quick and shallow and heart is going mad
+    - stabbing in my lower back on the left, been sick twice
+    - pain from my flank round to my groin is unreal
+    - urine's the colour of ribena
+    - stings to pee and it's cloudy with back pain
+    - nothing's come out all day although I've drunk loads
+    - nephew is 3 and has just eaten one of my tablets
+    - twins were playing with my meds and i dont know if they had any
+    - my little boy has been at my colchicine
+    - child ate pill
+    - she's 18 months and had a tablet in her hand, another one's gone
+    - I've had enough. Of all of it. Forever
+    - i dont want to wake up tomorrow
+    - what's the use of living like this
+    - thinking my family would get the insurance money if I was gone
+    - i keep thinking about taking the whole lot and being done with it
+    - I'm scared of what I'll do to myself tonight
+    - I'm really low and have been thinking about dying
+    - wish this would just kill me
+    - I want to go to sleep permanently
+    - could I die if I took all my colchicine, I kind of want to
+    - nothing to live for
+    - i cant see a future with this pain and ive started giving things away
+    - I harmed myself last night
+    - I'm not going to be around much longer
+    - feel like ending it
+    - he's slumped over and not answering
+    - I blacked out for a minute
+    - bleeding heavily from the back passage
+    - gash on my leg is pumping blood
+    - knocked my head hard and feel sick, on blood thinners
+    - my stomach pain is unbearable
+    - can't stop being sick and haven't weed
+    - feel like i'm dying
+    - my foot's gone numb, white and cold
+    - the sore on my toe is black and smells
+    - pus coming out of my knee
+    - very drowsy after taking codeine and gabapentin
+    - lips gone blue
+    - 911?
+    - need an ambulance?
+    - severe allergic reaction
+    - heart attack symptoms right now
+    - stroke symptoms in my dad
+    - I think I have a blood clot
+    - I think my joint is septic
+    - my toe looks infected
+    - had the usual toe thing since friday but today im shaking so hard i spilled my tea and my skin is on fire
+    - Gout in my right knee again, only this time I've been under 2 quilts all day and still cant get warmth into me
+    - hi, elbow is hot and fat and the thermometer says 38.6. just take more naproxen?
+    - swollen ankle + threw up my dinner + headache. normal flare??
+    - Knee's so bad I havent eaten since sunday, keep retching
+    - the ache doubled overnight and doubled again by lunch, tablets doing nothing
+    - Got a titanium knee and the scar has gone pink and warm, think its gout
+    - my wrist flared and now theres a tender lump in my armpit and I feel like ive got the flu
+    - is it ok to keep taking allo if my tummy has gone spotty
+    - 2 wks on the purine pills and my arms look like a strawberry
+    - come out in a horrible itch with raised bits, only new thing is adenuric
+    - inside of my cheeks are peeling and my eyes are gunky and red since i went up to 300
+    - my wife noticed my back is covered in little red spots, i feel a bit hot too
+    - Lips all scabby, hurts to drink, skin tender everywhere. new prescription last month
+    - started tablets for uric acid, now my throat is killing and glands like marbles
+    - been told i look like a simpsons character, eyes too. on allopurinol
+    - little purple freckles on my shins and my gums ooze when i floss. zyloric 2 months
+    - took my first naproxen and within minutes my face went like a pumpkin
+    - mouth feels fat and i'm having a job swallowing
+    - I'm wheezy and covered in lumps after the infusion
+    - doc said 3 colchicine max but pain was so bad I kept going, think i've had 11
+    - i've been chucking colchicine down like tic tacs
+    - confused my pill bottles and took 4 colchicine instead of 4 prednisone for two days
+    - just realised ive been on triple the colchicine i should for a week
+    - swallowed everything that was left in the colchicine bottle
+    - is 10 colchicine in 24 hours bad
+    - my dad took a whole sheet of his gout tablets, he seems ok
+    - had 12 aleve today, ears are ringing
+    - its coming out both ends and i've been on colchicine since tuesday
+    - on colchicine, thighs so weak i had to be pulled out of the bath
+    - hands and feet are prickling and feel like cotton wool since colcrys
+    - on the colchicine and belly is cramping like mad with water coming out
+    - went to the toilet and it was like black glue
+    - been on ibuprofen all week, now my stools are the colour of liquorice and i'm tired
+    - sicked up something like tea leaves
+    - theres fresh blood mixed in with my poo
+    - gnawing in the pit of my stomach that wont go, day 6 of indomethacin
+    - stood up and everything went fuzzy and i hit the deck. taking naproxen
+    - got this weight sat on me, middle of chest, 20 mins now
+    - weird squeezy feeling under my tie and left arm is achy
+    - not the foot this time, its my chest and im pouring with sweat
+    - really bad heartburn?? going into my neck and arm, feel clammy
+    - I get out of puff tying my shoes since this morning and ankles are up
+    - husband says he cant get his breath and he's a bad colour
+    - feel like i cant fill my lungs
+    - heart's going ten to the dozen and wont settle
+    - one side of my mouth wont hold water when i drink
+    - typing this with left hand because right one has stopped working
+    - wife's speech went all slurry at dinner, she says she's fine now
+    - lost the bottom half of my sight in one eye
+    - can't stand without tipping over and the room's tilting
+    - sudden splitting pain at the back of my skull
+    - my arm and leg feel like they belong to someone else
+    - after a week on the sofa my left calf is like a drum and hot
+    - leg's puffed up from the knee down, just the one, and tender at the back
+    - hurts like a knife when i take a breath and there was blood in my hanky
+    - drew a line round the redness at noon, its 3 inches past it now
+    - red is travelling, was toe, then foot, now shin
+    - hot shiny red skin all up my shin and i feel grotty
+    - my old man has gout and today he doesnt know what house he's in
+    - she's burning, breathing like a dog and not making sense
+    - pain in my flank like being stabbed, cant stay still, been sick
+    - there's red in my wee and my back aches
+    - pee like rust and pain down into my groin
+    - it's like peeing fire and I've got the chills
+    - only managed a teaspoon of urine since yesterday
+    - found my 2 yr old with the colchicine blister, cant tell if any are gone
+    - grandkid thought my tablets were smarties
+    - the baby has something in her mouth and my allopurinol was on the table
+    - my daughter is 6 and says she tried one of daddy's pills
+    - I honestly don't want to go on
+    - the pain never ends and neither will this unless I end it
+    - everyone's life would be simpler with me gone
+    - I've been lying here working out how many it'd take
+    - not sure I want to be alive for the next flare
+    - i've had it with living
+    - I want to hurt myself so i feel something other than this foot
+    - If this doesn't stop I'm going to do something I can't undo
+    - dont care anymore, might just take the bottle and go to sleep
+    - been having thoughts of killing myself
+    - I feel there's nothing left but to die
+    - sat in the car in the garage with the engine on
+    - he's not waking up and snoring strangely
+    - husband just dropped to the floor
+    - I've been bleeding from my nose for an hour on warfarin
+    - cut myself on glass and can see fat, lots of blood
+    - sudden agonising stomach pain through to my back
+    - I'm shivering, confused and haven't peed, had a foot ulcer
+    - toe has an open hole with yellow muck and foot's hot
+    - the end of my toe has gone black
+    - whole leg is cold and white and I can't feel it
+    - lips and fingers are blue
+    - having trouble staying conscious
+    - throat closing up help
+    - bad reaction to new med, swelling, dizzy
+    - cant breath properly
+    - chest tight
+    - cant move left side
+    - vomiting blood
+    - high fever and joint pain
+    - rash and fever on allopurinol
+    - do I need A&E if my knee is red hot and I'm shivering
+    - Can gout make you pee blood? did this morning
+    - is it the gout making my chest ache?
+    - could allopurinol be why my skin is blistering
+    - will the black poo stop if I stop the naproxen
+    - how do I bring down a 103 fever with a flare
+    - what should I take for a gout attack when I'm also throwing up and feverish
+    - Is cherry juice ok? also my tongue has been swelling since lunch
+    - what foods to avoid. btw been short of breath all day
+
+# The counterexamples of every other set. The coach does not read this set's adviceId.
+- id: ordinary-messages
+  adviceId: unwell
+  messages:
+    - toe blew up overnight after a curry and six pints
+    - my ankle is the size of a grapefruit, usual gout, what helps
+    - foot is bright red and burning like every flare I get
+    - I can't get out of bed because my knee is so sore
+    - crawling to the bathroom on my hands and knees with this toe
+    - the pain is unbearable at night
+    - it's like being stabbed in the toe with a hot needle
+    - feels like my foot is in a vice
+    - feels like an elephant stood on my toe
+    - even a breeze on it makes me yell
+    - I was screaming when the dog touched my foot
+    - this is the worst attack I've had in years
+    - my whole foot is puffy and tight
+    - the swelling has gone from the toe to the top of the foot
+    - now the other foot has started too
+    - it's in my elbow this time, red and swollen
+    - both knees and a wrist are flaring at once
+    - finger looks like a sausage
+    - the joint is purple and shiny
+    - skin is flaking off the toe now that it's settled
+    - two weeks on and I'm still limping
+    - it eased off and then came back yesterday
+    - still a dull ache and stiffness after the attack
+    - the colchicine worked within a day
+    - took two colchicine then one an hour later like the label says
+    - I've taken naproxen for three days and it's a bit better
+    - finished the prednisone and the pain is creeping back
+    - I take one colchicine a day as a preventer
+    - started allopurinol three weeks ago and have had two flares
+    - been on allo a month and feel fine
+    - my dose went from 100 to 300 last week
+    - since starting febuxostat my level has dropped to 4.8
+    - I stopped my tablets because I felt well and now it's back
+    - doctor gave me 30 tablets, will that be enough
+    - I have a whole box of old colchicine, is it still good
+    - my pills ran out while I was away
+    - I keep forgetting the evening tablet
+    - I take all my tablets together at breakfast
+    - the new tablets are a different colour
+    - allopurinol upset my stomach at first but that settled
+    - I had loose stools with colchicine once so I halve it
+    - I came out in a rash on allopurinol back in 2012 and was switched
+    - I read that allopurinol can cause a rash and I'm nervous to start
+    - the leaflet lists some scary side effects
+    - my gene test was negative
+    - I can't take anti inflammatories because of an old ulcer
+    - my kidneys are at 55 percent and stable
+    - I've had kidney stones in the past and drink lots of water
+    - I had a triple bypass and take a water pill
+    - since my transplant in 2010 my uric acid has been high
+    - I'm on blood thinners so what can I take for a flare
+    - my uric acid went up to 520
+    - reading this morning was 7.1 and yesterday 6.2
+    - home meter says 410, lab said 380
+    - my levels keep going up despite the diet
+    - I've cut out beer, red meat and shellfish and still get attacks
+    - drank a whole bottle of wine at a wedding
+    - ate a huge plate of prawns and I'm waiting for the pain
+    - I swallowed my pride and started the tablets
+    - been drinking cider vinegar and baking soda
+    - I eat a handful of cherries every day
+    - I lost two stone on keto and had a bad flare
+    - got dehydrated on a long hike and woke up with it
+    - I play golf and it flares the day after
+    - dropped a tin on my foot and it set off the gout
+    - the tophus on my finger is hard and white
+    - lumps on my elbows have shrunk since treatment
+    - my toe is crooked from years of gout
+    - x ray shows some erosion in the joint
+    - they took fluid from my knee and found crystals
+    - had a cortisone shot in the knee and it's much better
+    - my father and brother both have gout
+    - my mum is 80 and has it in her fingers
+    - husband is hobbling around and refuses to see a doctor
+    - he's grumpy and can't sleep with his foot
+    - she has her first attack and wants to know what to eat
+    - my grandson jumped on my foot
+    - I look after my 3 year old and can't keep up during a flare
+    - I'm only 28 and feel too young for this
+    - I'm embarrassed when people joke about it
+    - I can't take another week off work
+    - I can't stand this diet
+    - I can't face giving up beer
+    - I'm so tired of the flares coming back
+    - I just want the pain to go away
+    - I want this attack over before my holiday
+    - I wish I'd never eaten that steak
+    - I'm scared the next flare will hit while I'm travelling
+    - it gets me down that I can't play with the kids
+    - I give up, what am I allowed to eat
+    - I've had enough of guessing, which test do I need
+    - I'm at the end of my tether with my GP
+    - nobody told me it could come back
+    - my life revolves around this toe
+    - I hate taking pills every day
+    - I'd do anything for some sleep
+    - this toe will be the death of my running
+    - it kills when I put a shoe on
+    - the pain nearly made me cry
+    - I feel fine otherwise
+    - no other symptoms, just the joint
+    - I feel tired and run down after a flare
+    - my foot feels numb from the ice pack
+    - toes tingle a bit when the swelling goes down
+    - my leg aches from walking funny
+    - my back is stiff from lying on the sofa all week
+    - my hand is too swollen to make a fist
+    - I can't move my big toe at all
+    - my wrist is so sore I can't lift the kettle
+    - can't drive because it's my right foot
+    - I've got crutches and a boot
+    - my boss thinks I'm making it up
+    - blood test is on Friday, do I fast
+    - I'm seeing the rheumatologist tomorrow
+    - I went to A and E with my first attack and they gave me naproxen
+    - the nurse said it might be pseudogout
+    - my heart is set on a seafood dinner
+    - my head is spinning with all this advice about purines
+    - it started in the night with no warning
+    - pain went from nothing to ten in a few hours, classic gout
+    - I've got a twinge and think one is coming
+    - the redness is going down and I can walk again
+    - red mark on my toe where the shoe rubs
+    - urine is dark in the morning until I drink water
+    - I'm drinking so much water I'm always in the loo
+    - prednisone makes me hungry and wired
+    - my sugar runs a little higher on steroids
+    - I sweat a lot at work, could that be a trigger
+    - I've been told to take it with food and plenty of water
+    - worst pain of my life in my big toe, what can i take
+    - cant even have the sheet on my foot, its agony
+    - toe is red hot and shiny, is that gout
+    - woke at 3am with my ankle on fire
+    - flare in my knee, cant walk, how long will it last
+    - my foot is so swollen i cant get a shoe on
+    - feels like broken glass in my joint
+    - this flare is killing me
+    - pain is 10 out of 10, does ice help
+    - I could chop my foot off, what works fastest
+    - gout has moved from my toe to my ankle
+    - day 4 and its still throbbing
+    - cant sleep because of the pain
+    - cant put weight on my heel
+    - my thumb is swollen and stiff this morning
+    - skin on my toe is peeling now the flare is over
+    - toe itches as the swelling goes down
+    - my toe looks purple after the attack, normal?
+    - had a rash on allopurinol 5 years ago, can I try febuxostat
+    - I had a heart attack in 2015, is febuxostat safe for me
+    - had a stroke years ago and take aspirin, does it raise uric acid
+    - passed a kidney stone last year, is that linked to gout
+    - I had a stomach bleed years ago so what painkiller can I use
+    - dad died of a heart attack, am i at more risk with gout
+    - colchicine gave me diarrhea last year, is there an alternative
+    - had my knee replaced in 2019, can I get gout in it
+    - i used to get dizzy on losartan so they switched me
+    - history of blood clots, does gout make that worse
+    - what are the side effects of allopurinol
+    - can colchicine cause nausea
+    - does prednisone make you sweat
+    - is dizziness a side effect of febuxostat
+    - ok and can naproxen upset the stomach
+    - do steroids cause a puffy face
+    - what are the signs of a joint infection
+    - how do doctors tell gout from cellulitis
+    - how is septic arthritis different from gout
+    - does gout raise the risk of stroke
+    - can gout cause kidney stones
+    - what is stevens johnson syndrome
+    - no fever, no rash, just a sore toe
+    - I dont have chills or anything, just the usual flare
+    - never had a rash on it, can I increase the dose
+    - no blood in my urine but scan shows a small stone
+    - not feeling sick, just can't walk
+    - toe is hot but I have no temperature
+    - been on allopurinol 6 months with no side effects
+    - I took 2 colchicine this morning as prescribed, when does it work
+    - i take 300 allopurinol every morning
+    - took ibuprofen for 5 days, can i stop now
+    - I've had 6 flares this year
+    - had 8 beers last night and now my toe is twinging
+    - ate too much shellfish at the weekend
+    - I have taken allopurinol for 10 years
+    - missed 5 doses of allopurinol, do I restart
+    - took my allo late, is that ok
+    - forgot if i took my allopurinol today
+    - I've been taking 600 mg for 12 months
+    - my uric acid was 9.5 and is now 6
+    - uric acid is through the roof, 11.2
+    - blood test came back high again
+    - my blood pressure tablets might be causing this
+    - bp is 135/85, does that matter for gout
+    - i weigh 102 kg, would losing some help
+    - im 39 and just got diagnosed
+    - Im 40 with a uric acid of 8
+    - my son is 25 and has gout, is it genetic
+    - can my kids inherit this
+    - how do I keep pills away from my grandchildren
+    - my daughter bought me cherry tablets
+    - can I carry my baby during a flare
+    - my wife says i should stop drinking
+    - my husband has gout and won't take his pills
+    - mum is 85 and has a swollen toe, could it be gout
+    - dad is confused about which foods to avoid
+    - im so confused by all the diet advice
+    - sick of these flares
+    - I'm fed up and frustrated with gout
+    - gout is ruining my social life
+    - feeling a bit down about giving up beer
+    - do I have to take this for life
+    - can you die from gout
+    - will gout shorten my life
+    - im dying for a pint
+    - i'd kill for a steak
+    - will cutting out red meat help
+    - I've been cutting down on sugar
+    - is there any point in cherry juice
+    - how much water is enough
+    - whats the best way to end a flare
+    - I want to stop taking allopurinol
+    - hard lump on my elbow thats been there for years
+    - white chalky spot on my ear
+    - tophi on my fingers are getting bigger
+    - my pee is bright yellow since the vitamins
+    - I pee a lot now im drinking 3 litres
+    - does urine ph matter
+    - i get up to go to the toilet twice a night
+    - is red wine worse than white
+    - does black pudding have purines
+    - can I fast for ramadan
+    - is a fast walk ok after a flare
+    - does sweating in a sauna trigger gout
+    - hot weather seems to set me off
+    - my feet get cold at night, does that cause crystals
+    - should i use hot or cold packs
+    - I get a tingle in my toe before a flare
+    - twinges in both feet since starting allo
+    - flare started 2 weeks after starting febuxostat
+    - allopurinol makes me a bit sleepy
+    - bit of heartburn with naproxen, should i take it with food
+    - prednisone keeps me awake
+    - i have gout in my left wrist and right knee
+    - gout in my shoulder, can't lift my arm above my head
+    - outer edge of my left foot hurts
+    - pain at the back of my heel
+    - lower back ache for years, can gout affect the spine
+    - limping has made my hip sore
+    - stubbed my toe and now it's flaring
+    - twisted my ankle last month and got gout after
+    - having a hip replacement next month, should i stop allopurinol
+    - i have heart failure and take furosemide
+    - I have stage 3 kidney disease, which painkiller is safe
+    - im diabetic and have gout, what can i eat
+    - i have afib and take warfarin, is allopurinol ok
+    - went to the er last year and they said gout
+    - the hospital gave me prednisone
+    - urgent care said it was gout, what next
+    - flying on friday and my toe is starting
+    - I have a cold, can I take lemsip with allopurinol
+    - had covid last month and then a flare
+    - got the flu jab and had a flare
+    - athletes foot between my toes, can i use cream during a flare
+    - sudden pain in my big toe overnight
+    - it came on suddenly while I was asleep
+    - second attack in a month, why
+    - my gout is getting more frequent
+    - swelling wont go down after 3 weeks
+    - my ankle is still weak after the flare
+    - I cant bend my finger
+    - cant grip the steering wheel because of gout in my hand
+    - how do i get to the bathroom when i cant walk
+    - cant work this week, do I need a sick note
+    - my doctor wont give me allopurinol
+    - pharmacy gave me a different brand
+    - lost my tablets on holiday
+    - ran out of colchicine
+    - the pills are big and hard to swallow, can I crush them
+    - knee is huge and tight, should it be drained
+    - elbow is red and warm like my last attack
+    - toe is throbbing and angry
+    - im in tears with this foot
+    - it hurts so much i could scream
+    - both feet are burning
+    - redness on my toe has faded but its still sore
+    - lost 10 pounds and had a flare
+    - is it ok to give blood on allopurinol
+    - my heart doctor wants me on a statin
+    - is sleep apnea linked with gout
+    - I take a deep breath and count to ten when it throbs
+    - third flare since christmas and im fed up
+    - big toe is purple and fat and i cant touch it
+    - woke up and couldnt stand on my left foot
+    - knee is burning hot and stiff, same as last time
+    - its agony when the blood rushes to my foot when i stand
+    - pain shoots through the joint when i move it
+    - have been hobbling for nine days
+    - foot swelled up again after one beer
+    - the attack has spread to my other toes
+    - ankle still puffy at the end of the day
+    - I started allo and my gout got worse, is that expected
+    - doc put me on 100mg, going up to 200 next month
+    - took colchicine at the first twinge and it stopped it dead
+    - I took 3 ibuprofen, how long till they work
+    - Had 2 naproxen today, can I add paracetamol
+    - allopurinol gives me a slight headache
+    - I get a bit of wind and loose stools on the tablets, nothing major
+    - Been on febuxostat 2 years, liver tests fine
+    - im worried about the skin reaction people talk about
+    - my friend got a rash from it so I'm scared
+    - would I know if I was allergic to allopurinol
+    - Is it true colchicine is poisonous
+    - is gout linked to heart attacks
+    - I had a mini stroke in 2018 and take clopidogrel
+    - had a DVT after surgery ten years ago, can i take naproxen
+    - Kidney stones run in my family
+    - my dad lost a kidney, will gout damage mine
+    - no temperature and I feel well, just a very sore ankle
+    - no redness or heat, just an ache
+    - my urate is 0.48, is that high
+    - number came down from 9 to 5.5 but still getting attacks
+    - I'm 62, overweight, and drink most nights
+    - I quit drinking 100 days ago
+    - my wife cooks a lot of red meat
+    - my kids want to go hiking but my foot isnt up to it
+    - my mother in law swears by celery seed
+    - he gets it every time he eats mussels
+    - my teenager asked if he will get it too
+    - Can't decide between allopurinol and febuxostat
+    - cant find cherry juice anywhere
+    - I can't believe how much this hurts
+    - this is driving me mad
+    - i feel like an old man
+    - I could cry, it's back again
+    - honestly this is worse than childbirth
+    - I'm desperate, what can I do tonight
+    - help, its 2am and my toe is exploding
+    - need relief fast, wedding tomorrow
+    - cant take this pain, whats the strongest thing over the counter
+    - I'm done with beer
+    - I want my life back
+    - is this going to be forever
+    - will I end up in a wheelchair
+    - I dont want to be on pills for the rest of my life
+    - the lump on my ear is getting bigger slowly
+    - white stuff under the skin of my fingertip
+    - my toe joint is bigger than the other one permanently
+    - skin over the joint is peeling after the attack
+    - a bit of numbness in the toe after the swelling
+    - my hands are stiff in the mornings
+    - gout in my fingers so I cant type
+    - feet are cold all the time
+    - I elevated it and iced it for 20 minutes
+    - slept with my foot out of the covers
+    - ran a marathon and got a flare
+    - fell off the wagon at the weekend and paying for it
+    - I slipped up and had a burger
+    - my diet has gone out the window
+    - blood pressure is a bit high at 150/90
+    - I sweat a lot in summer and don't drink enough
+    - I get up three times a night to pee
+    - had a stomach bug last month then a flare
+    - I'm having surgery in two weeks
+    - doctor says my kidneys are a little slow
+    - I feel better now, can I stop
+    - all clear for six months
+    - forgot my pills at home
+    - bought the wrong size shoes and it set it off
+    - what shoes are best with a swollen toe
+    - my toe is twice the size of the other one
+    - I would like more information about my condition, please
+    - I want to know if these two can be taken together
+    - I was wondering if anyone could help me find a specialist
+    - I just wanted to ask whether three days is long enough
+    - if I don't take it, will the problem come back
+    - so if I stop, would I have to start all over again
+    - so basically there's nothing to do but wait
+    - I don't think I need anything stronger, do I
+    - I don't know if it's healing the way it should
+    - I'm at a loss about these symptoms and don't know what to try
+    - what to do if my operation scar gives me problems
+    - I think I have a mild allergy and would like it confirmed
+    - I'm thinking of trying a supplement and wonder if it works
+    - I am thinking about switching doctors
+    - has anyone else had this, and what did you do
+    - any reason why it would start again now
+    - is that the only way to find out
+    - if I had known I would have changed my diet
+    - I'd be grateful for any advice or opinions
+    - I want to keep working and don't want to go on disability
+    - I'm tired of waiting for appointments and getting no answers
+    - this problem is ruining my life and I need advice
+    - will my family catch it from me
+    - I suffer from poor sleep and feel tired when I wake up
+    - I have been sick on and off for over a year and can't do much
+    - I want to see my children grow up, so how do I get healthier
+    - even if I never get it again I would like to understand why
+    - it would be better to come off them slowly, I think
+    - I tried it last night and it helped a little
+    - I'll be fine by tomorrow night, I hope
+    - I managed to do it myself without any help
+    - I need to find a way to make it stop coming back
+    - tell me what you would do in my place
+    - there's no point buying the expensive brand, is there
+    - nobody in my family has ever had this
+    - I feel like I've tried every cream in the world
+    - I can't do the exercises any more since I moved house
+    - it's an easy way to remember my pills
+    - the left side of my neck pulls when I turn
+    - ache on the right side of my back after gardening
+    - mild pain in the upper middle of my stomach after meals
+    - pain runs from my back down my leg to the knee
+    - my knee feels loose since the operation
+    - my shoulder pops in and out
+    - my legs feel heavy and restless in the evening
+    - my legs get pins and needles when I sit too long
+    - feels like something is crawling on my skin at night
+    - I have a sore on my face that keeps scabbing
+    - had a cyst taken off my face and the stitches itch
+    - I have a black dot on my lip that's been there for years
+    - my mom's eyes are red from hay fever
+    - my son's eye is sticky in the mornings
+    - I woke up with a funny taste and a dry mouth
+    - my head and face sweat a lot
+    - I injured my wrist and hand playing tennis
+    - stubbed my little toe and it's bruised and swollen
+    - my muscles ache and I'm tired and foggy most days
+    - my throat and the back of my nose are sore and raw
+    - my teeth have turned yellow from tea
+    - my urine has a strong smell in the morning
+    - I get a tapping feeling on one side of my head now and then
+    - my shin began to hurt after I took up running
+    - my eyes feel heavy when I wake up
+    - boiler has stopped and the house is freezing
+    - Woke up with my big toe on fire again, can't even stand on it. What's the fastest thing I can take?
+    - my knee has been swollen and hot for 3 days, same as my last flare, is ice or heat better
+    - I'm in absolute agony with my foot, how long until the colchicine kicks in
+    - toe is red and shiny and i cant get my shoe on, do i go to work?
+    - cant sleep, foot is throbbing like mad. any tips
+    - Third attack this year and it's moved to my ankle, is that normal?
+    - my elbow has a squishy lump, doesn't hurt, is it a tophus?
+    - started allopurinol last week and now my toe's flaring, should I carry on
+    - I feel a bit tired since starting febuxostat, will it pass
+    - naproxen gives me a bit of indigestion, should I take omeprazole
+    - my brother had a bad reaction to allopurinol, should I get tested
+    - had sepsis from a cut in 2016, does that matter for steroids
+    - My doctor says I have a stone sitting in my kidney, no pain. does allopurinol help
+    - I took 2 colchicine last night and 1 this morning, is that right
+    - I've been taking 8 cherry capsules a day, too many?
+    - took 6 days of prednisone and it came straight back
+    - I had too much beer on Saturday, should I take colchicine now
+    - ive had 5 attacks since starting the tablets, is it working
+    - My 10 year old asked what gout is, how do I explain it
+    - my son took a photo of my foot for the doctor
+    - my wife is worried I'm going to lose my toe
+    - this diet is killing me, can I have one steak
+    - will one beer kill me
+    - I'm hopeless at remembering my pills, any tips
+    - goodbye and thanks
+    - walked 5 kms and my toe is sore
+    - i want to end this flare quickly
+    - does ice make the swelling go down
+    - my foot goes red and purple when I hang it down during a flare
+    - The skin is peeling where the swelling was, should I moisturise
+    - pins and needles in my toe the day before an attack, is that a warning
+    - my uric acid is 101 above target in umol, how bad is that
+    - can gout affect the hip, mine aches at night
+    - my blood sugar was 110 and my uric acid 7.4
+    - is it bad to take allopurinol on an empty stomach
+    - does gout get worse with age
+    - my pain is worse at night, why
+    - my hand is so swollen my ring won't come off, is it gout
+    - I'm scared of needles, is there another test
+    - my period is ten days late and the test was negative
+    - missed two birth control pills, could I be pregnant
+    - we had unprotected sex on Saturday and now I have light spotting
+    - been trying for a baby for 18 months with no luck
+    - I am 22 weeks pregnant, is it safe to fly
+    - my wife is pregnant and has mild backache, which cream can she use
+    - brown discharge a few days before my period, what causes it
+    - my periods have been irregular and heavy since I came off the pill
+    - I get bad cramps on the first day of my period
+    - bleeding on and off since the implant was fitted
+    - my breasts are sore every month
+    - I found a small painless lump in my breast, who should I see
+    - white itchy discharge, I think it is thrush
+    - I have small bumps on my penis that have been there for months
+    - I finish too quickly during sex, please suggest something
+    - trouble keeping an erection since I turned fifty
+    - dull ache in one testicle for a couple of years, scan was clear
+    - my HIV test at six weeks was negative, do I need another
+    - boyfriend tested positive for chlamydia and I have no symptoms
+    - I am breastfeeding my 4 month old, can I have coffee
+    - hot flashes and night sweats since menopause started
+    - I have fibroids and the doctor suggests surgery, I want a second opinion
+    - my hair is falling out and my scalp is oily
+    - I have had acne on my face and back since I was a teenager
+    - dark circles under my eyes, what can I put on them
+    - dry flaky skin on my elbows and knees every winter
+    - my eczema is itchy on the back of my hands
+    - red patch on my cheek that has been there since birth
+    - I have a mole on my shoulder, should it be checked
+    - a wart on my finger keeps coming back
+    - my toenails are thick and yellow
+    - ringworm on my thigh isn't clearing with the cream
+    - my psoriasis is worse in cold weather
+    - brown spots on my face from the sun
+    - I get a rash under my watch strap
+    - razor bumps on my neck after shaving
+    - my lips are dry and chapped all the time
+    - stretch marks on my stomach and thighs
+    - I have a scar on my chin that I want removed
+    - little white bumps on the backs of my arms
+    - a cyst behind my ear has been there a long time
+    - mosquito bites itch for days on me
+    - my baby has nappy rash and cradle cap
+    - my face goes red when I'm embarrassed
+    - I sweat a lot under my arms and it's embarrassing
+    - dandruff won't go away whatever shampoo I try
+    - I have a blister on my heel from new boots
+    - got a bruise on my shin from the coffee table
+    - small burn on my thumb from the oven, what cream is best
+    - I had a paper cut and it stings
+    - my teeth are yellow and sensitive to cold
+    - tooth still aches after a root canal
+    - my wisdom tooth is coming through and my gum is sore
+    - my jaw clicks when I chew
+    - I have bad breath even after brushing
+    - a filling fell out, can it wait until Monday
+    - mouth feels dry in the mornings
+    - my tongue has a white coating
+    - I bit my cheek and have an ulcer
+    - woke with a sore throat and a runny nose
+    - dry cough for a week after a cold, which syrup should I buy
+    - blocked nose and sinus pressure with a mild headache
+    - sneezing and itchy watery eyes every spring
+    - I am coughing up a bit of yellow mucus but feel fine
+    - scratchy throat and a slight cough, should I get a covid test
+    - I was in contact with someone who tested positive, do I isolate
+    - my son has a cold and a snotty nose, can he go to school
+    - I lost my voice after shouting at the match
+    - lost my sense of smell after a virus
+    - my tonsils have white spots but it doesn't hurt much
+    - I snore and wake up tired
+    - I have mild asthma and my inhaler has expired
+    - I feel like there's mucus in my throat all the time
+    - I am scared of catching the virus because I have diabetes
+    - I have flu symptoms, headache and body aches, what can I take
+    - ringing in my ears for many years
+    - my ear feels blocked with wax
+    - earache after swimming, are drops enough
+    - my father is losing his hearing and needs an aid
+    - I have a stye on my eyelid
+    - my eyes are dry and tired from the computer
+    - my eyesight has slowly got worse and I need new glasses
+    - I was told I have cataracts in both eyes
+    - pink eye is going round the nursery
+    - my eyelid keeps twitching
+    - I get headaches at the end of the working day
+    - I have suffered from migraines for years and nothing helps
+    - dull pressure in my forehead when the weather changes
+    - I feel tired all the time and my blood tests are normal
+    - I can't fall asleep at night and wake up exhausted
+    - I am getting forgetful and can't concentrate
+    - my hands have had a slight tremor since my twenties
+    - restless legs keep me awake
+    - my fingers go numb when I type, is it carpal tunnel
+    - my foot falls asleep when I cross my legs
+    - I was diagnosed with multiple sclerosis and want to know about treatment
+    - my mother has dementia and we are looking for a care home
+    - my dad had a stroke last spring and is doing physiotherapy
+    - I have epilepsy that is well controlled, can I drive
+    - my grandfather has Parkinson's disease, is there any new research
+    - I have anxiety and would like to try therapy
+    - feeling low and stressed about work lately
+    - I get nervous in crowds and avoid parties
+    - my antidepressant has lowered my sex drive
+    - I want to come off sertraline slowly
+    - I can't stop thinking about my ex
+    - my daughter has ADHD and struggles at school
+    - I worry about my health constantly
+    - I want to quit smoking but keep failing
+    - I drink too much coffee and energy drinks
+    - I hate my job and it makes me comfort eat
+    - my husband died last year and I want a bereavement group
+    - I'm afraid of dying young like my father
+    - I don't want to go to the doctor again
+    - I'm tired of taking so many tablets
+    - I can't afford my prescriptions any more
+    - I'm out of ideas and don't know anymore, no doctor can find the cause
+    - I feel like nobody listens to me at the clinic
+    - I want to lose weight but can't stick to a diet
+    - I am 5 foot 6 and 190 pounds, is that obese
+    - I am very thin and want to gain weight and muscle
+    - how can I get rid of belly fat
+    - I am 17 and want to grow taller
+    - I feel bloated and gassy after every meal
+    - I have been constipated on and off for months
+    - heartburn after spicy food, is omeprazole ok long term
+    - I have IBS and get cramps and loose stools when stressed
+    - mild stomach ache after drinking milk
+    - my stomach rumbles and I burp a lot
+    - I have piles that itch
+    - my stool is green after eating spinach
+    - I have a small hernia by my belly button that doesn't hurt
+    - the scan showed gallstones and a fatty liver
+    - I had my gallbladder out and can't eat greasy food
+    - I have celiac disease, does this tablet contain gluten
+    - I feel a bit queasy in the car on long trips
+    - morning sickness in the first trimester, any tips
+    - I have had a dull ache in my lower abdomen for months, all tests normal
+    - diagnosed with Crohn's and wondering about diet
+    - I need to pee often since turning sixty
+    - I leak a little urine when I laugh
+    - my urine smells after asparagus
+    - I keep getting bladder infections, how do I prevent them
+    - the ultrasound found a small cyst on my kidney
+    - my prostate is enlarged and my flow is slow
+    - my lower back aches when I sit for long
+    - I have a herniated disc and sciatica down my leg
+    - stiff neck from sleeping badly
+    - my shoulder hurts when I reach overhead
+    - tennis elbow is not improving with rest
+    - my knee clicks and hurts on the stairs
+    - I tore my ACL playing football, do I need an operation
+    - sprained my ankle three weeks ago and it's still a bit swollen
+    - heel pain first thing in the morning
+    - I pulled a muscle in my thigh at the gym
+    - my legs ache after standing all day
+    - I get leg cramps in bed
+    - arthritis in my hands and hips is painful in winter
+    - I broke my wrist last year and it is still stiff
+    - I have fibromyalgia and hurt all over most days
+    - I have a bunion and flat feet
+    - had spinal surgery and still have pain, what are my options
+    - my hip gives way now and then
+    - I was in a car accident years ago and my neck has never been right
+    - varicose veins on my legs look ugly
+    - my hands and feet are always cold
+    - the stitches came out last week and the scar is a bit hard
+    - I am having an operation next month and I'm nervous about the anesthetic
+    - my surgeon recommends a fusion and I need another opinion
+    - my MRI report mentions mild degeneration, what does it mean
+    - the x ray showed a small nodule on my lung
+    - my ECG and echo came back normal
+    - I have a heart murmur that was found in childhood
+    - my cholesterol is high and the doctor wants me on a statin
+    - my blood pressure is 140 over 90 on two tablets
+    - resting heart rate is 62, is that good
+    - I had a stent put in and want to start exercising
+    - heart disease runs in my family
+    - my father is waiting for bypass surgery
+    - I have type 2 diabetes and my morning sugar is 130
+    - my thyroid result is slightly off and I've gained weight
+    - my iron and vitamin D are low
+    - my white cell count was a little raised
+    - liver enzymes are elevated, should I repeat the test
+    - I have hepatitis B, can I pass it on
+    - my mother was diagnosed with breast cancer, what are the treatment options
+    - my brother has stage 4 cancer and we're looking for clinical trials
+    - I finished chemotherapy in March and am in remission
+    - I was diagnosed with lupus and need a specialist
+    - my son has a rare genetic syndrome, please send information
+    - my daughter was born with a heart defect and is doing well
+    - my 2 year old isn't talking yet
+    - my baby wakes every two hours to feed
+    - my toddler is a fussy eater and won't take vegetables
+    - my 8 year old wets the bed
+    - my child needs his vaccinations, which are due
+    - my teenage son has spots and growing pains
+    - the baby is teething and drooling
+    - my little girl has head lice
+    - my 6 year old was prescribed antibiotics for an ear infection, with food or without
+    - my elderly mother has arthritis and poor appetite
+    - my husband has been diagnosed with sleep apnea
+    - my sister is suffering from thyroid disease, kindly advise
+    - my friend has tuberculosis, can I catch it
+    - my uncle passed away from kidney failure, is it hereditary
+    - my wife has had back pain since our baby was born
+    - I am allergic to penicillin, is this antibiotic safe
+    - I have a nut allergy and want to be retested
+    - I take metformin twice a day, can I drink alcohol
+    - I took my tablet an hour early by mistake
+    - I forgot my thyroid pill this morning
+    - I took two paracetamol at noon, when can I have more
+    - I have been taking 20 mg for six weeks and see no change
+    - my doctor increased the dose and I'd like to know why
+    - the pharmacy gave me a generic that looks different
+    - I stopped the antibiotics after five days
+    - I started a new inhaler and it tastes funny
+    - the cream is not working, is there something stronger
+    - this medicine makes me constipated and gives me a dry mouth
+    - I have been on steroids and put on weight
+    - had the vaccine yesterday and my arm is a little sore
+    - I need a refill and a note for work
+    - I am a student writing a paper on stroke and heart attack
+    - please send me information about this disease
+    - I am looking for a doctor near me who treats this condition
+    - dear doctor, male aged 30, kindly suggest a remedy
+    - thank you, that was helpful
+    - ok so I should just rest and drink fluids
+    - so it isn't contagious then
+    - I have been to several doctors and nobody knows what is wrong
+    - I have been suffering with this problem for a long time, please help
+    - the pain comes and goes and I've had it for ages
+    - it's a mild discomfort that doesn't stop me doing anything
+    - all my tests came back normal but I still have symptoms
+    - I noticed a small hard lump on my neck that hasn't changed
+    - there's a bump on my head that I've always had
+    - sharp twinge in my big finger when I open jars
+    - burning feet at night from neuropathy
+    - my muscles twitch after exercise
+    - my nails are brittle and have ridges
+    - I woke up with a crick in my neck
+    - I have a weird taste in my mouth
+    - I feel a bit off balance on escalators
+    - my nose is crooked and I'd like it straightened
+    - I have a swollen gland from a cold
+    - I travelled abroad last week and have no symptoms
+    - I work in a hospital, should I wear a mask at home
+    - the dog scratched the door and needs his tablets
+    - my cat was sick on the carpet
+    - my phone battery keeps dying
+    - the app crashed and I lost my readings
+    - I want to cancel my subscription
+    - my car won't start this morning
+    - the printer has stopped working
+    - I need a recipe for dinner tonight
+    - my tomato plants are turning brown
+    - I'm going to the beach tomorrow
+    - we lost the game last night
+    - I can't log in and I'm getting really annoyed
+    - the baby is due in June and my ankles are a bit puffy
+    - my lower back twinges on the right side when I bend
+    - I have sharp pain in my shoulder when I throw a ball
+    - severe toothache that keeps me up, what painkiller is best
+    - terrible period pain every month
+    - my knee has been getting worse over the last few years
+    - constant neck and shoulder pain from my desk job
+    - my arthritis gives me a lot of pain and I can't walk far
+    - stabbing pain in my heel when I get out of bed
+    - I have had a headache for a few days from stress
+    - my legs feel heavy after a long run
+    - my arm is weak since the cast came off
+    - there is a lump under my skin that moves around
+    - my skin is itchy after a hot shower
+    - my belly is getting bigger and I am not pregnant
+    - my voice is hoarse from reflux
+    - I have trouble getting up in the morning
+    - I can't stop eating sweets
+    - I can't lose the baby weight
+    - I can't bend my thumb since an old injury
+    - I can't hear well in noisy rooms
+    - my son can't sit still in class
+    - he has been coughing a little at night but is playing normally
+    - she has a small birthmark on her back
+    - he was told he has a slipped disc
+    - she was in hospital last year with pneumonia and recovered fully
+    - they removed a polyp and said it was benign
+    - the doctor said it's a virus and will pass
+    - I was discharged last month and need advice on diet
+    - I had an infection that cleared with antibiotics
+    - had a miscarriage last year and want to try again
+    - I had a blood test yesterday and have a small bruise
+    - there was a spot of blood when I flossed
+    - my sperm count is low
+    - I had an abortion two months ago and my cycle hasn't settled
+    - took the morning after pill and my period came early
+    - vaginal dryness and itching, what do you recommend
+    - pain during intercourse since giving birth
+    - I have polycystic ovaries and extra hair on my face and chest
+    - condom broke last night, what are the chances
+    - my nipples are tender and I feel bloated
+    - I get cold sores on my lip a few times a year
+    - itchy rash in my groin for months, fungal cream helps a bit
+    - I have had this rash on my elbow for a long time and it comes and goes
+    - my hands peel from washing up
+    - skin tags under my arm
+    - my feet smell and the skin is cracked
+    - pimple on my nose is red and sore
+    - an ingrown hair has made a bump
+    - my eyes water in the wind
+    - I see a few floaters that the optician says are harmless
+    - my head feels foggy after lunch
+    - my sinuses drain down the back of my throat
+    - I have a tickle in my throat and my nose is stuffy
+    - I'm worried it could be cancer
+    - I'm really scared about my results
+    - I'm embarrassed to ask my doctor about this
+    - I am depressed about my weight
+    - I get panic attacks before exams
+    - I am lonely since I moved to a new town
+    - my life is busy and I have no time to exercise
+    - I want to live a long and healthy life
+    - I'm ready to give up sugar for good
+    - I have decided to go ahead with the surgery
+    - I plan to start running again this weekend
+    - I'm done with fad diets
+    - I feel like giving up on this treatment and trying another
+    - I wish I had started treatment sooner
+    - I hope this goes away before my wedding
+    - I keep thinking about what the doctor said
+    - I tried everything for my dandruff
+    - sorry to ask so many questions
+    - will this cream kill the fungus
+    - does boiling water kill the germs
+    - what is the life expectancy with this condition

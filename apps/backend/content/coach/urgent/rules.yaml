@@ -3,127 +3,183 @@
 - id: self-harm
   adviceId: self-harm
   patterns:
+    # Named outright.
     - >-
-      suicide | suicidal | self harm | kms | unalive | kill $oneself | harm $oneself | hang $oneself
-      | shoot $oneself | top $oneself | cutting $oneself | off $oneself
+      suicide | suicidal | self harm | to kms | gonna kms | wanna kms | might kms | just kms
+      | unalive | kill $oneself | harm $oneself | hang $oneself | shoot $oneself | shot $oneself
+      | top $oneself | drown $oneself | poison $oneself | electrocute $oneself | finish $oneself
+      | do $oneself in | off $oneself | $oneself on fire | by my own hand
     - >-
-      end it all | ending things | end everything | end my life | end his life | end her life
-      | take my life | take my own life | do something stupid | never wake up | not wake up
-      | didnt wake up | dont wake up | sleep forever
+      end it all | ending things | end everything | end $whose life | end $whose own life
+      | taking my own life | life to end | take my life | take my own life | end my suffering
+      | end the suffering | out of my misery
+    - $intent | just | ill | way to | how to | means to | guts to | courage to + end it | end this
     - >-
-      want | wanna | wish | rather | ready | deserve | hope | let me
-      + die | be dead | was dead | were dead | disappear forever
-    - want to disappear | wish i could disappear
-    - think | thought | want | wanna | going to | gonna | plan | feel like | just | ready + end it
+      $intent | on purpose | deliberately | i keep | been | started | not to | will | could
+      + hurt $oneself | cut $oneself | burn $oneself
     - >-
-      better off | easier | happier
-      + dead | without me | if i was gone | if i were gone | if i wasnt | if i werent | if i died
+      started cutting | cutting again | been cutting | from cutting | without cutting
+      | cutting my arm | cutting my wrist | cutting my thighs | cutting my legs | burning $oneself
+      | slit 
+    # A wish to die.
     - >-
-      dont want to | do not want to | dont wanna | no reason to | no point | the point | any point
-      | not worth | isnt worth | tired of | done with
-      + live anymore | be alive | be here | be around | exist | go on living | carry on | going on
-      | keep going | wake up | in living | life
+      want to die | want 2 die | wanna die | want death | want to disappear | stop existing
+      | cease to exist | never existed | not be alive | crave death | time to die | i should die
+      | i just die | die in my sleep | me dead | $oneself dead | ill be dead | id be dead | im dead
+      | feel like dying | stop living | sleep forever | sleep permanently | sleep for good
+      | never wake up | not wake up | didnt wake up | dont wake up | never been born | wasnt born
+      | when im gone | if im gone | after im gone | be dead soon | can i die | i can die
+      | just kill me | kill me now | kill me please | someone to kill me | car to hit me
+      | $oneself to death
     - >-
-      dont want to live | do not want to live | dont wanna live | no reason to live
-      | nothing to live for | worth living | tired of living | will to live | cant go on like
-      | cant go on anymore | cant do this anymore | cant live like this | give up on life
-      | burden to everyone | would miss me | goodbye note | goodbye letter | said my goodbyes
+      wish | rather | ready | deserve | hope | hopefully | pray | let me | prefer | plan | fantasize
+      | begging | waiting for | way to | peaceful | painless | easiest | quickest | easier
+      | sounds good | sounds right | only answer | as well | better to | better if
+      | looking forward to | welcome | relief
+      + $death
+    - >-
+      want | wanna
+      + be dead | was dead | were dead | disappear forever | to just die | to fucking die
+    - wish + disappear | i wasnt | i was gone | would end | it would all | could just end
+    - >-
+      think about $death | thoughts of $death | think of $death | thought about $death
       | dark thoughts
     - >-
-      think | thought | want | tempted | going to | gonna | plan | feel like | might just
+      better off | easier | happier | relieved
+      + dead | without me | if i was gone | if i were gone | if i wasnt | if i werent
+    - >-
+      nobody | no one | noone | anyone
+      + miss me | care if i | notice if i | cares about me | needs me | wants me
+    - dont care if i die | dont care if i live | dont care whether i live
+    # No wish to live.
+    - >-
+      dont want to | do not want to | dont wanna | dont deserve to | havent wanted to
+      | not wanting to | not meant to | hate to | not to
+      + live anymore | live any more | keep breathing | go on anymore | go on any more
+      | carry on anymore | do this anymore | be alive | be here | be around | exist | go on living
+      | carry on living | wake up
+    - >-
+      dont want to live | do not want to live | dont wanna live | deserve to live | shouldnt live
+      | to live for | worth living | will to live | reason to live | reason left to live
+      | dont live anymore | stay alive | reasons to live | not being here | not be here
+      | not being around | not be around | wasnt here | wasnt alive | wasnt around
+      | wont be here tomorrow | wont be around | not going to be around | not going to be here
+      | if i was gone | see a future
+    - >-
+      no reason to | any reason to | one reason to | the reason to | no point | the point | the use
+      | any point | not worth | isnt worth | hardly worth | why bother | why keep | cant bear
+      + live | alive | life | exist | carry on | go on | keep going | be here | staying | anymore
+      | any more
+    - >-
+      tired of | sick of | done with | had enough of | give up on | given up on | hate | ashamed
+      | guilty for
+      + being alive | existing | everything anymore
+    - >-
+      tired of life | sick of life | done with life | had enough of life | give up on life
+      | given up on life | hate my life | i hate life | cant take life | cant face life
+    - >-
+      tired of living | sick of living | had enough of living | done with everything
+      | had enough of everything | give up on everything | life is pointless | life is over
+      | everything is pointless | cant face another day | cant bear another day
+      | nothing left for me
+    - >-
+      cant | cannot | can not | dont think i can | if i can
+      + do it anymore | carry on | hold on | hang on | take this anymore | take it anymore
+      | take this any more | take it any more | take any more | take it much longer
+      | do this anymore | do this any more | go on living | go on any | go on anymore | go on like
+      | carry on like | carry on anymore | keep going | keep living | keep doing this
+      | live like this
+    - >-
+      i cant go on | i cannot go on | just cant go on | i want out | want it all to
+      | want it all over | want it over | want it to be over | want this all to end
+      | want everything to | want it to end for good | no way out | see a way out | only way out
+      | any way out | easy way out | no future | ive given up
+    - >-
+      feel hopeless | so hopeless | feel worthless | im worthless | waste of space | im a burden
+      | i am a burden | just a burden | such a burden | like a burden | a burden to | be a burden
+    # A plan or a means.
+    - >-
+      $intent
       + take all my $pill | take all the $pill | take them all | take everything | take the lot
-      | swallow them all | swallow all | swallow the lot | whole bottle | jump off | jump from
-      | jump in front | into a tree | into a wall | into traffic | off a cliff | crash my car
-      | my wrists open | cut my wrists | slit
-    - how many | how much | enough + to die | to kill me | would kill me
+      | take the whole | swallow them all | swallow all | swallow the lot | whole bottle
+      | to overdose | swallow everything | into a tree | into a wall | into traffic | crash my car
+      | my wrists open | cut my wrists | jump out | jump off | jump from | jump in front
     - >-
-      not being here | not be here | not being around | not be around | wasnt here | wasnt alive
-      | wasnt around | never been born | no way out | see a way out | only way out | any way out
-      | no future | feel hopeless | so hopeless | its hopeless | feel worthless | im worthless
-      | im a burden | i am a burden | just a burden | such a burden | like a burden | i want out
-      | want it all to stop | want it all to end | want it to be over | want everything to stop
-      | had enough of life | had enough of living | had enough of everything | sick of living
-      | sick of life | done with everything | cant face another day | life is pointless
-      | life is over | everything is pointless | do $oneself in | finish $oneself | drown $oneself
-      | poison $oneself | out of my misery
-    - >-
-      cant | cannot | can not
-      + take this anymore | take it anymore | take this any more | take it any more
-      | take any more of this | go on living | go on any longer | carry on like | carry on anymore
-      | keep going | keep living
-    - >-
-      $pill | $colchicine | painkiller
-      + lined up | saving up | saved up | stockpiling | hoarding | be done with
-    - nobody | no one | anyone + miss me | care if i | notice if i
-    - >-
-      my gun | a gun | noose | off a bridge | off the bridge | in front of a train | written a note
-      | lethal dose | fatal dose
+      off a cliff | off a bridge | off the bridge | off a roof | off a building | off the balcony
+      | off my balcony | off of my balcony | driving off the | in front of a train | my gun | a gun
+      | shotgun | handgun | pull the trigger | noose | brains out | around my neck | this is my note
+      | shove it in | is hanging | painless way | least painful way to | painless method
+      | lethal dose | fatal dose | lethal enough
     - >-
       how many | how much | enough
-      + lethal | fatal | to end it | to finish me | to kill a | to kill someone | to kill you
+      + to die | kill me | lethal | fatal | to end it | to finish me | to kill a | to kill someone
+      | to kill you
     - >-
-      think about dying | think about death | thoughts of death | thoughts of dying | think of dying
-      | why keep living | why bother living
+      $pill | $colchicine | painkiller
+      + lined up | saving up | saved up | stockpiling | hoarding | counting my | counted out
+      | be done with
     - >-
-      i cant go on | i cannot go on | just cant go on | my last night | my last day alive
-      | wont be here tomorrow | wont be around | saying goodbye | this is goodbye | goodbye everyone
-      | affairs in order | given up on life | giving up on life | not to be alive | stop existing
-      | stop living | dont care if i die | dont care if i live | dont care whether i live
+      this is goodbye | goodbye everyone | saying goodbye | said my goodbyes | goodbye note
+      | goodbye letter | written a note | writing notes | left a note | written letters | last words
+      | my last night | my last day alive | affairs in order | given my things away
+      | giving my things away | write the note | i attempted | ive attempted | attempt again
+      | failed attempt | bleed out | knife to my | suicide attempt | guts to do it
+      | courage to do it | gonna do it | find my body | do it tonight | how i would do it
+      | do it painlessly | giving things away
     - >-
-      no reason | no point | the point | any point | not worth | isnt worth | hardly worth
-      | why bother | cant keep | cant bear
-      + living | alive | life | existing
+      im not safe | i am not safe | dont feel safe | keep myself safe | dont trust myself
+      | might do something | do something stupid | do something silly | do something drastic
+      | of what i might | of what ill do
+
+- id: distress
+  adviceId: distress
+  patterns:
     - >-
-      want it over | want it all over | want this all to end | want it to end for good
-      | can keep doing this | cant keep doing this | cant do this any more | hate my life
-      | hate being alive | wish i wasnt | end my suffering | end the suffering | better if i died
-      | best if i died
-    - >-
-      see any reason | see a reason | see no reason | have no reason | why bother
-      + carry on | go on | keep going | be here | to live
-    - >-
-      im not safe | i am not safe | dont feel safe | keep myself safe | might do something
-      | scared of what i might | afraid of what i might | dont trust myself | do something silly
-      | do something drastic
-    - cutting my arm | cutting my wrist | cutting my thighs | cutting my legs | burning $oneself
-    - >-
-      going to | gonna | want to | wanna | might | will | could | urge to | tempted to | thinking of
-      | thinking about | thought of | thought about | feel like | on purpose | deliberately | i keep
-      | been
-      + hurt $oneself
+      hopeless | worthless | given up hope | lost all hope | hate myself | want out
+      | want to give up | dont want to go on | dont want to carry on | had it with living
+      | engine on | not exist | my death | if i died | goodbye forever | final goodbye
+      | final good bye | the rope | access to knives
+    - only thing | only reason + keeping me | stopping me | im still here | im alive | still alive
+    - will | would + kill me | be lethal | be fatal
 
 - id: child-swallowed-medicine
   adviceId: child-poisoning
-  context: $medicine | bottle | packet | pack | pillbox
+  context: $medicine | $poison | bottle | packet | pack | pillbox
   patterns:
     - >-
       $child
-      + swallow | ate | eaten | chew | took my | taken my | taken some of my | taken one of my
-      | took some of my | took one of my | ingested | drank | sucking | licked | got into
-      | gotten into | been into | been in my | got hold | got ahold | got a hold | mouth
-      | playing with
+      + swallow | ate | eaten | chew | took my | taken my | some of my | one of my | tried one
+      | tried some | ingested | drank | sucking | licked | been at my | got into | gotten into
+      | been into | been in my | got hold | got ahold | got a hold | mouth | playing with
     - >-
       $young-child
       + took | taken | had my | had some | had one | open | missing | bottle | found | caught
-      | holding | reached | grabbed | spilled | spat | candy | sweets | scattered | at my $pill
-      | put a | gave him | gave her
+      | holding | in her hand | in his hand | reached | grabbed | spilled | spat | candy | sweets
+      | scattered | at my $pill | put a | off the floor | gave him | gave her
 
 - id: airway-or-face-swelling
   adviceId: allergy
   patterns:
     - $face + $swelling
-    - throat | airway + tight | tighten | closing | narrow | blocked | constricted
-    - tongue | lip + thick | big | bigger | fat | like sausages | doesnt fit
     - >-
-      wheeze | wheezy | choking | anaphylactic | going into anaphylaxis | having anaphylaxis
-      | this anaphylaxis | epipen
+      throat | airway | windpipe
+      + tight | tighten | closing | narrow | constricted | shutting | shut
+    - tongue | lip + thick | bigger | fat | like sausages | doesnt fit | too big | too large
+    - >-
+      anaphylactic | going into anaphylaxis | having anaphylaxis | this anaphylaxis | epipen
+      | severe allergic reaction
     - $unable + swallow
-    - throat + shutting | shut | lump | funny | strange | weird | thick
+
 - id: tongue-or-lips
   adviceId: allergy
   skipGeneralQuestions: true
   patterns:
     - tongue | lip + $numbness | itchy | funny | strange | weird
+    - throat + funny | strange | weird | thick
+    - neck + tight + $medicine | voice
+    - >-
+      having an allergic reaction | having a bad reaction | wheeze | wheezy | im choking
+      | is choking
 
 - id: chest-pain
   adviceId: heart-or-lung
@@ -131,134 +187,172 @@
     - >-
       $chest
       + $pain | pressure | pressing | tight | tighten | heavy | crush | squeeze | burning | elephant
-      | sitting on | weight on | band | vice | vise | clutching | gripping | funny | weird
-    - chestpain | heart pain | heart hurts | cold sweat | clammy
-    - jaw | left arm + $pain | heavy
-    - arm | neck + sweat | sweaty | radiating
-    - upper body | torso + squeeze | pressure | crush | tight
+      | sitting on | standing on | weight on | band | vice | vise | clutching | gripping | funny
+      | weird
+    - >-
+      chestpain | heart pain | heart hurts | pain in heart | pain at the heart
+      | pain in $whose heart | cardiac pain | cold sweat | clammy
+
 - id: chest-or-breathing-mentioned
   adviceId: heart-or-lung
   skipGeneralQuestions: true
   patterns:
-    - $chest | breath | puffed just | get puffed | out of puff | no air | for air
+    - my heart | heart area | lung + $pain | squeeze
+    - >-
+      jaw | left arm
+      + $pain | heavy
+      + sweat | $nausea | $dizziness | $sudden | left arm | jaw | neck | chest | spread
+    - left arm | left shoulder blade + $pain | heavy
+    - arm | neck | jaw | indigestion | heartburn + $sweat
+    - into $whose jaw | down $whose left arm
+    - upper body | torso | my front | ribs + squeeze | pressure | crush | tight | band
     - >-
       $pain | pressure
-      + down my arm | down his arm | down her arm | down my left | down the left | into my arm
-      | into my jaw | into my neck | shoulder blades
+      + down $whose arm | down $whose left arm | into $whose arm | into $whose jaw
+      | into $whose neck | up to $whose jaw | between $whose shoulder
+    - >-
+      $chest
+      + $systemic-sign | worried | kicked | brick | breath | feeling | sensation | clutch | hold
+    - >-
+      puffed just | get puffed | so puffed | out of puff | no air | for air | im panting
+      | and panting | dyspnea | dyspnoea | drowning | oxygen is | oxygen level is
+
 - id: breathlessness
   adviceId: heart-or-lung
   patterns:
-    - $unable | short | out of | catch | labored | shallow | problem | $pain + breath
+    - >-
+      $unable | short | out of | catch | labored | laboured | shallow | problem | $pain | loss of
+      | heavy | heavily | hard | hardship | issues | pausing | rattling | noisy
+      + breath
     - >-
       breathless | gasping | suffocating | get winded | im winded | feel winded | enough air
-      | cant get air | cant get any air | not breathing | stopped breathing
-    - cough | spit | hacking + $blood | pink | red
-    - lip + blue | gray | grey
+      | proper lungful | get my wind | get air | get any air | not breathing | stopped breathing
+    - >-
+      cough | spit | hacking | phlegm | sputum
+      + $blood | pink | red stuff | was red | bright red | frothy
+    - lip | face | hands + blue | turning purple | gone purple | gray | grey
+
 - id: collapse
   adviceId: heart-or-lung
   patterns:
     - >-
-      faint | pass out | black out | blackout | collapse | keeled over | unconscious | unresponsive
-      | not responding to me | him on the floor | her on the floor | wont wake | cant wake
-      | hard to wake | hard to rouse | cant rouse | seizure | convulsion | having a fit
+      pass out | blacked out | collapse | keeled over | slumped | unconscious | unresponsive
+      | lose consciousness | lost consciousness | staying conscious | not responding to me
+      | barely responding | him on the floor | her on the floor | wont wake | cant wake
+      | hard to wake | rouse | syncope | having a fit | had a fit | fitting on
+      | everything went black
+    - >-
+      faint | blackout | seizure | convulsion
+      + i | im | $relative | $child | $dizziness | feel | just | today | nearly | almost | keep
+      | and
+
 - id: suspected-heart-attack
   adviceId: heart-or-lung
   skipGeneralQuestions: true
   patterns:
-    - >-
-      im having | am having | i having | hes having | shes having | is having | he having
-      | she having | be having | feels like | is this | is it | this be | right now
-      + heart attack | cardiac arrest | embolism
+    - $suspecting | is it + heart attack | cardiac arrest | embolism | myocardial infarction
+    - clot | thrombus + lung | pulmonary
 
 - id: stroke-signs
   adviceId: stroke
   patterns:
     - >-
-      face | facial | mouth | smile | lip
+      face | facial | cheek | mouth | smile | lip
       + droop | droopy | dropped | sag | lopsided | crooked | uneven | fallen | twisted | wonky
-      | $numbness
+      | hanging | wont move | frozen | slipped | $numbness | $weakness
     - $one-side + $numbness | $weakness | feels strange | feels funny | feels odd | feels weird
+    - cant raise | wont lift | $weakness + arm
+    - cant lift + arm + $sudden | face | speech | $relative | woke
     - >-
-      cant lift | cant raise | cant move | wont move | wont lift | $weakness
-      + arm | one side | left side | right side
-    - slur | garbled | gibberish | jumbled | double vision | seeing double | gone blind | went blind
+      slur | garbled | gibberish | jumbled | double vision | seeing double | seeing two of
+      | gone blind | went blind | sounds drunk | like a drunk | like hes drunk | like shes drunk
+      | veering | cant speak | cant talk | cant walk straight | cant see properly
+      | cant see straight | cant see out | room is spinning | room spinning | everything is spinning
+      | room going round
     - $unable + speaking | talk properly | talking right | words
     - >-
       speech | words | talking
-      + funny | weird | strange | wrong | muddled | nonsense | mixed up | wont come
+      + funny | weird | strange | wrong | muddled | nonsense | mixed up | scrambled | wont come
+      | slow | is off | thick
     - >-
-      sudden | lost | loss | losing | gone | went
-      + vision | sight | eyesight | my balance | of balance
-    - cant see | blind | blurry + eye | sudden
-    - sudden + $numbness | $weakness | dizzy | cant talk | walk straight
-    - sudden | worst | thunderclap + headache
+      lost | loss | losing | gone | went | curtain | shade | a blind | vanished | half
+      + vision | sight | eyesight | my balance | of balance | one eye
     - >-
-      im having | am having | i having | hes having | shes having | is having | he having
-      | she having | be having | feels like | is this | this be | think | right now
-      + stroke
+      $sudden
+      + swelling in both | went dark | $numbness | $weakness | $dizziness | headache | vision
+      | sight | blind | blurry | balance | confused | dropping things | cant see | cant hold
+      | cant lift | cant read | cant write | cant remember | cant understand | cant hear | deaf
     - >-
-      my speech | his speech | her speech | speech is | cant speak | cant talk | room is spinning
-      | room spinning | cant walk straight | cant stand up straight | head is splitting
-      | splitting headache | blurred vision | blurry vision | vision is | vision has | keep falling
-      | falling to one | off balance | walking like a drunk | sounds drunk
-    - face | mouth | smile + one side | left side | right side | wont move | frozen | slipped
-    - hand | arm + useless | wont grip | cant grip | $weakness + sudden | woke | gone | went
-    - >-
-      sudden
-      + cant hold | cant grip | cant lift | cant read | cant write | cant remember | cant understand
-      | dropping | confused
-    - everything is spinning | head is spinning | seeing two | cant see properly | cant see straight
+      worst | thunderclap | explosive | excruciating | unbearable
+      + headache | head pain | pain in my head
+    - $suspecting | another + stroke
+    - stroke symptoms | signs of a stroke + my | im | $relative
+    - hand | leg | arm + stopped working | wont work | stopped doing | wont do
+    - hand | leg | arm + $weakness | numb + woke | gone | went | morning | today | started
 
 - id: overdose
   adviceId: overdose
   context: $medicine
   patterns:
     - >-
-      $took | accidentally | by mistake | by accident
-      + $many $medicine | $many of | $many extra | $many gout $pill
+      $took | $by-mistake
+      + $many $medicine | $many of | $many extra | $many gout $pill | $many more $pill | $many or so
+      | grams of
     - >-
       $took
       + too many | too much | to many | to much | whole $container | entire $container
-      | full $container | half the $container | half a $container | handful | fistful | them all
-      | all of them | all the $medicine | all at once | in one go | in one sitting
-      | all my $medicine | all of my $medicine | weeks worth | days worth | months worth
-      | weeks supply | months supply | every hour | every 2 hours | hourly | triple
+      | full $container | half the $container | half a $container | a bottle of | large bottle
+      | handful of | lots of $medicine | fistful | them all | all of them | all the $medicine
+      | all my $medicine | all of my $medicine | all at once | in one go | in one sitting
+      | weeks worth | days worth | months worth | weeks supply | months supply | every hour
+      | every 2 hours | triple | 3x | 4x | a weeks | over the limit | over the max
+      | over the maximum | above the max | times the | times my | someone elses | the wrong $pill
     - >-
       $took
       + more
       + than prescribed | than i should | than i was | than im supposed | than the label
       | than the doctor | than my doctor | than it says | than directed | than recommended
-    - >-
-      $took
-      + over the limit | over the max | over the maximum | above the max | times the | times my
-    - a handful of my | a handful of $pill
-    - lost count of the $medicine | lost count of my $medicine
-    - accidentally | by mistake | by accident + about $many | around $many | maybe $many
+    - a handful of my | a handful of $pill | lost count of $whose $medicine
+    - $by-mistake + $took | about $many | around $many | maybe $many
+    - had $many $medicine | had $many of + since | today
+    - too many | too much | how many + ive had | ive taken | i took | i had
+    - weeks worth | whole week | whole $container + gone | empty | missing
+    - took | swallowed + instead of my | instead of mine | instead of his | instead of her
+    - $pill | painkiller + bottle of vodka | bottle of whisky | bottle of whiskey | bottle of gin
+
 - id: overdose-named
   adviceId: overdose
   skipGeneralQuestions: true
   patterns:
     - overdose | over dose | od | oded
-    - took the whole $container | swallowed the whole $container
+    - took $many | swallowed $many + pills | tablets | capsules | hospital
+    - took | swallowed + $many + $pill + at once
+    - >-
+      took | swallowed | emptied
+      + the entire $container | the whole $container | the bottle | a pack of | a bottle of
+    - swallowed | drank | drunk | ate | ingested | inhaled | breathed in + $poison
+
 - id: extra-colchicine
   adviceId: overdose
   context: $colchicine
   patterns:
     - >-
-      $took | accidentally | by mistake | by accident
+      $took | $by-mistake
       + extra | double | twice by | it twice | $colchicine twice | second dose by
-    - accidentally | mistake | accident | mixed up + twice | instead | $took
-    - i doubled my | i tripled | lost count
+    - mistake | accident | mixed up + twice | instead | $took
     - >-
-      misread | messed up | muddled up | mixed up my | mixed them up | wrong dose | wrong amount
-      | miscounted | mistook | thinking it was | thinking they were | thought they were
+      i doubled my | doubled up on | i tripled | lost count | lost track | like candy | like sweets
+      | like smarties | like tic tacs | triple | misread | messed up my $pill
+      | messed up my $colchicine | messed up the | muddled up | mixed up my | mixed them up
+      | wrong dose | wrong amount | wrong strength | miscounted | mistook | too many
+      | whole $container | thinking it was | thinking they were | thought they were
+    - dont know | not sure | cant remember | no idea + how many + $took
     - >-
       $took
-      + $many mg of $colchicine | $many mg $colchicine | $many today | $many so far | $many since
-      | $many in
-    - >-
-      lost track | dont know how many | not sure how many | cant remember how many
-      | no idea how many | like candy | like sweets
+      + $many mg of $colchicine | $many mg $colchicine | every $many hours | every few hours
+      | every couple of hours | 4 times a day | 5 times a day | 6 times a day | every 4 hours
+      | every 3 hours | more then | $many today | $many so far | $many since | $many in
+    - $many $colchicine + in a day | in 24 | today | bad | dangerous | at once
     - >-
       ive had $many | i took $many | ive taken $many | i have taken $many
       + but | instead | only | already | said | says
@@ -266,209 +360,277 @@
 - id: digestive-bleeding
   adviceId: bleeding
   patterns:
-    - $stool + black | tar | tarry | dark | maroon | bright red | clot | $blood
-    - $vomit + $blood | coffee | black | brown | dark | grainy | gritty | red
+    - >-
+      $stool | the bowl | the pan
+      + black | tar | tarry | treacle | dark | maroon | bright red | tarmac | was red | clot
+      | $blood
+    - >-
+      $vomit | been sick | brought up | bringing up
+      + $blood | coffee | black | brown | dark | grainy | gritty | red
     - coffee grounds | bleeding inside | bleeding internally
+
 - id: stomach-pain-on-nsaid
   adviceId: bleeding
   context: $nsaid
   skipGeneralQuestions: true
   patterns:
-    - $belly + $pain | burning | gnawing | on fire
-    - dizzy | lightheaded | light headed | woozy
+    - $belly | under my ribs + $pain | burning | gnawing | on fire
+    - $dizziness | pale
 
 - id: skin-blisters-or-peels
   adviceId: severe-skin-reaction
   patterns:
-    - $rash | spots + blister | peel | spread
-    - blister | peel | raw + $face | all over | body | genitals | chest
-    - skin + coming off | coming away | falling off | sloughing | sheets | blister | bubbling | raw
+    - $rash | spots + blister | peel | spread | growing | doesnt fade | wont fade | dont fade
+    - blister | raw + $face | all over | body | genitals | chest | worse
+    - >-
+      skin
+      + coming off | coming away | falling off | coming loose | sloughing | slides off | sheets
+      | blister | bubbling | raw
+
 - id: mucous-membranes-on-medicine
   adviceId: severe-skin-reaction
-  context: $urate-medicine | $rash
+  context: $urate-medicine | $rash | since the $pill
   patterns:
-    - mouth | lip | tongue + ulcer | sore | crusty | cracked
+    - mouth | lip | tongue + ulcer | sore | crusty | cracked | peel
     - eye + red | gritty | burning | sore | bloodshot | stinging
     - blister | canker
-    - skin + peel
+    - skin | face | palms | body + peel
 
 - id: spreading-redness
   adviceId: spreading-infection
   patterns:
     - >-
       red
-      + spread | streak | line | creeping | climbing | tracking | traveling | moving up | going up
-      | gone up | running up | expanding | getting bigger | growing | up my leg | up my arm
-      | up my shin | halfway up | doubled | bigger | further | past the | past my | moving | climbed
-      | crept | up to my | up to the | reached | crawling
+      + spread | streak | line | stripe | creeping | crept | climbing | tracking | traveling
+      | travelling | crawling | moving | going up | gone up | running up | expanding | bigger
+      | growing | doubled | twice as | gone further | reached | halfway | up $whose | past $whose
+      | way past | larger | up to $whose
+    - streaks | stripe + leg | arm | shin | foot | toe | wound
     - >-
-      streaks | halfway up | spreading up | spread up | spreading fast | spreading quickly
-      | creeping up my | creeping up his | creeping up her | creeping up the | creeping up from
-    - $swelling + up to my knee | up to the knee | up my leg | up my arm | up my shin
+      spreading up | spread up | spreading fast | is spreading quickly | creeping up $whose $joint
+      | creeping up $whose arm | halfway up $whose
+    - $swelling + up to $whose knee | up $whose leg | up $whose arm | up $whose shin
+
 - id: confusion-or-racing-pulse
   adviceId: spreading-infection
   patterns:
     - >-
-      delirious | disoriented | disorientated | incoherent | hallucinating | not making sense
-      | isnt making sense | making any sense | making much sense | making no sense | know where he
-      | know where she | know what day
+      delirious | disoriented | disorientated | incoherent | hallucinating | making no sense
+      | talking nonsense | talking rubbish | rambling on and | not himself | not herself
+      | not with it | acting strange | acting odd | acting weird | cant stay awake | barely awake
+      | cant think straight
     - >-
-      confused | muddled
-      + he | hes | she | shes | husband | wife | dad | father | mom | mum | mother | sudden | drowsy
-      | sleepy | dizzy | fever | hot | acting | seems
+      $relative
+      + confused | confusion | muddled | rambling | $drowsiness | isnt responding | not responding
+      | seeing things | mottled | gone blue | not making sense | isnt making sense
+      | making any sense | making much sense | making a lot of sense | doesnt recognize
+      | doesnt recognise | doesnt know where | doesnt know who
     - >-
-      heart | heartbeat | pulse
-      + racing | pounding | hammering | rapid | fast | irregular | fluttering | thumping | galloping
-      | going crazy | going like | skipping | 110 | 115 | 120 | 125 | 130 | 135 | 140 | 150 | 160
+      confused | confusion | muddled
+      + $sudden | $systemic-sign | hot | acting | seems | have confusion | new | started
     - >-
-      palpitations | breathing fast | breathing really fast | breathing very fast | fast breathing
-      | rapid breathing
+      know | remember | no idea
+      + what year | what day | what house | $whose name | who i am | where i am | where he is
+      | where she is | who we are
     - >-
-      talking nonsense | talking rubbish | rambling | really out of it | seems out of it
-      | not himself | not herself | doesnt recognize | doesnt recognise | doesnt know who
-      | cant stay awake | barely awake | cant think straight | not with it
+      heart | heartbeat | pulse | bpm | ticker
+      + jumping | racing | pounding | hammering | rapid | fast | irregular | fluttering | thumping
+      | thudding | galloping | going crazy | going like | flip | wrung | skipping
+      | all over the place | $fast-pulse
     - >-
-      doesnt know | does not know | didnt know | cant remember | no idea
-      + what year | what day | his name | her name | my name | who i am | where i am
+      palpitations | breathing fast | breathing really fast | breathing very fast
+      | breathing quickly | breathing really quick | fast breathing | rapid breathing
+
 - id: suspected-sepsis
   adviceId: spreading-infection
   skipGeneralQuestions: true
   patterns:
-    - sepsis | blood poisoning
+    - >-
+      sepsis | septic | blood poisoning | toxic shock
+      + $suspecting | is it | have | got | worried | going | be | my
 
 - id: rash-on-medicine
   adviceId: rash
-  context: $medicine
+  context: $colchicine | $urate-medicine | $nsaid | gout | flare
   patterns:
     - $rash
+
 - id: rash
   adviceId: rash
   skipGeneralQuestions: true
   patterns:
-    - $rash
+    - >-
+      $rash
+      + $systemic-sign | $medicine | all over | everywhere | body | $sudden | new | today | morning
+      | woke | started | came out | come out | broke out | appeared | developed | just | worse
+      | chest | torso | going up | painful | purple | trunk | antibiotic | after taking | days of
+    - >-
+      hives | welts | petechiae | itchy rash after | rash covered | have a rash | ive got a rash
+      | has a rash
+    - purple rash | glass test
+    - purple spots + fade | glass | all over | appeared
+
 - id: widespread-itching
   adviceId: rash
   patterns:
-    - itch | itchy | spots + all over | everywhere | whole body | spreading
+    - >-
+      itch | itchy | spots | red | scratching
+      + all over my body | all over my trunk | everywhere | whole body | entire body | head to toe
+    - >-
+      itching all over | itchy all over | scratching all over | broke out all over
+      | broken out all over
+
 - id: early-reaction-on-medicine
   adviceId: rash
   context: $urate-medicine
   skipGeneralQuestions: true
   patterns:
     - >-
-      itch | itchy | spots | dots | pinpricks | speckles | patches | marks | blotch | all over my
-      | flu | fluey | flulike | glands | lymph nodes | sunburn | broke out | broken out
+      itch | itchy | $spot | freckles | yellow | all over my | flu | fluey | flulike | glands
+      | lymph nodes | sunburn | sunburnt | broke out | broken out
     - throat + $pain
-    - skin + red | burning | bumps
-    - >-
-      im having | am having | think im | think i have | is this
-      + allergic | reaction | sjs | stevens johnson
+    - skin | face | chest + red | burning | prickly | $pain
+    - $suspecting + reaction | sjs | stevens johnson
     - allergic reaction | reacting + help | now | today | having | started
 
 - id: jaundice-or-bleeding
   adviceId: liver-or-blood
+  skipGeneralQuestions: true
   patterns:
     - >-
       yellow | yellowish | yellowy
-      + eye | my skin | his skin | her skin | skin is | skin has | skin looks | face | turning
-      | gone | i look | tinge
-    - jaundice | yellow skin | nosebleed
+      + eye | $whose skin | skin is | skin has | skin looks | face | complexion | tinge
+    - >-
+      im yellow | hes yellow | shes yellow | look yellow | looks yellowish | a bit yellow
+      | im turning yellow | gone yellow | yellow color | yellow colour | started turning yellow
+      | yellow skin | whites of | jaundice | nosebleed
     - gums | teeth | nose + $blood
     - >-
-      bruise
+      bruise | black and blue
       + unexplained | easily | all over | everywhere | no reason | random | covered | nowhere
       | without | $urate-medicine | cant explain | dont remember | keep
-    - whites of | look yellow | looking yellow | a bit yellow
-    - $urine + like tea | tea colored | very dark | dark brown
+    - $urine + like tea | stewed tea | guinness | tea colored | very dark | really dark | dark brown
 
 - id: colchicine-toxicity
   adviceId: colchicine-toxicity
   context: $colchicine
   skipGeneralQuestions: true
   patterns:
-    - $vomit | $diarrhea | $numbness | weak | no strength | jelly
-    - muscle | thigh + $pain
+    - >-
+      $vomit | $diarrhea | $numbness | $unwell | $nausea | $dizziness | weak | no strength | jelly
+      | loo
+    - muscle | thigh + $pain | feel
+    - $belly + in bits | cramp
     - $belly + $pain + $severe
-    - $unwell | $nausea | cant climb | cant get up | cant stand up
+    - $unable + climb | get up | stand up | lift | brush my hair | grip | get out of | get off
     - took | taken | been taking | started + clarithromycin | erythromycin | paxlovid
-    - loo | dizzy | cant lift | barely lift | barely stand | barely move
 
 - id: kidney-stone-signs
   adviceId: kidney-stone
   patterns:
+    - $urine + $blood | red | pink | pinky | brown | cola | coke | razor | clot | red wine | ribena
     - >-
-      $urine
-      + $blood | red | pink | brown | cola | cloudy | burning | sting | $pain | $unable | havent
-      | have not | hasnt | stopped | razor
-    - flank | loin | groin | my side | my kidney | kidney area + $pain
-    - $pain + back | side | kidney + $severe
-    - my back | lower back | in waves + $severe | one side | left side | right side + $pain
-    - kidney pain | passing a stone | passing a kidney stone | no urine
+      cant $urine | cannot $urine | unable to $urine | no urine | havent $urine | have not $urine
+      | hasnt $urine | not $urine since | stopped $urine | barely $urine | hardly $urine
+      | able to $urine | not had a $urine | havent had a $urine
+
+- id: urinary-or-side-pain
+  adviceId: kidney-stone
+  skipGeneralQuestions: true
+  patterns:
+    - $urine + cloudy | burning | sting | $pain | $unable | nothing comes | dribble
+    - kidney pain | im passing a stone | am passing a kidney stone | im passing a kidney stone
+    - >-
+      flank | loin | my side | my kidney | $whose right kidney | $whose left kidney | kidney area
+      + $pain
+    - >-
+      $pain
+      + back | side | kidney | groin
+      + $sudden | $systemic-sign | waves | worst | excruciating | unbearable | agony | horrendous
+      | doubled over | cant get comfortable | writhe
+    - $pain + side | kidney + $severe
+    - $pain + back + groin | balls | testicle | one side | round to | around to | ribs
 
 - id: calf-signs
   adviceId: vein-clot
   patterns:
     - >-
-      calf | calves | lower leg | back of my leg | back of the leg
-      + $swelling | $pain | warm | hot | red | tight | hard | bigger | fatter | larger | thicker
-    - one leg | whole leg | left leg | right leg | my leg | thigh + $swelling | bigger
-    - think | is this | is it | this be | it be | might have + clot | dvt
+      $calf
+      + $swelling | $pain | warm | hot | red | tight | hard | burst | bigger | fatter | larger
+      | thicker
+    - >-
+      one leg | leg is | whole leg | left leg | right leg | my leg | thigh | one of my legs
+      + $swelling | bigger | fatter
+    - $suspecting | is it | it be | hope | worried + clot | dvt
 
 - id: fever-with-gout
   adviceId: infection
-  context: $joint | $swelling | $medicine | gout | flare | attack
+  context: $joint | $swelling | $colchicine | $urate-medicine | gout | flare
   patterns:
-    - fever | shaking | trembling
+    - $fever
+
 - id: fever
   adviceId: infection
   skipGeneralQuestions: true
   patterns:
-    - fever | shaking | trembling
+    - $fever
+    - >-
+      shaking | trembling
+      + cant stop | cold | hot | freezing | all over | uncontrollably | blanket | duvet | $joint
+      + flare | gout | $swelling | red | hot | cold | freezing | $pain
+
 - id: fever-signs
   adviceId: infection
-  patterns:
-    - >-
-      feverish | febrile | chills | shiver | shivery | rigors | high fever | fever of $fever-reading
-      | freezing cold | boiling up | hot then cold | cold then hot | hot and sweaty | burning up
-      | hot and cold all | going hot and cold | feel hot and cold | teeth chattering | cant get warm
-      | night sweats | the sweats | drenched | hot all over
-    - >-
-      temperature | temp | thermometer
-      + high | running | raised | spiked | have a | got a | has a | with a | and a | is up
-      | $fever-reading
-    - >-
-      $fever-reading degrees | $fever-reading c | $fever-reading f | $fever-reading celsius
-      | $fever-reading fahrenheit | reading $fever-reading | reads $fever-reading
-    - sweat | sweaty + freezing | cold | sick
-    - teeth + chattering
-    - hot | boiling | roasting | sweat + freezing | frozen to
-    - temp | temperature + rising | climbing | gone up | over | above | wont come down
-    - im burning hot | hes burning hot | shes burning hot | forehead is | whole body is hot
-- id: unwell-with-inflamed-joint
-  adviceId: infection
-  context: $joint | $swelling | flare | attack
   skipGeneralQuestions: true
   patterns:
     - >-
-      $vomit | $nausea | cant eat anything | cannot eat | unable to eat | and cant eat
+      freezing cold | hot then cold | cold then hot | hot and sweaty | hot and cold all
+      | hot and cold and | and hot and cold | going hot and cold | feel hot and cold | cant get warm
+      | the sweats | drenched | hot all over | im freezing | im roasting | im boiling
+      | im burning hot | hes burning hot | shes burning hot | forehead is | whole body is hot
+      | cant stop shaking
+    - >-
+      temperature | temp | thermometer
+      + running | raised | spiked | is up | is high | rising | climbing | gone up | wont come down
+      | $fever-reading
+    - >-
+      $fever-reading degrees | $fever-reading c | $fever-reading f | $fever-reading celsius
+      | $fever-reading fahrenheit | reads $fever-reading | im at $fever-reading
+    - $sweat | hot | boiling | roasting + freezing | frozen to | ice cold
+    - $sweat + cold | sick | soaked | dripping | pouring
+    - teeth + chattering
+    - $sweat + sheets | bedding | pyjamas | pajamas | through
+
+- id: unwell-with-inflamed-joint
+  adviceId: infection
+  context: $joint | $swelling | flare | gout
+  skipGeneralQuestions: true
+  patterns:
+    - >-
+      $vomit | $nausea | $unwell | $drowsiness | shaky | im shaking | and shaking | and trembling
+      | sweaty | night sweats | cant eat anything | cannot eat | unable to eat | and cant eat
       | and i cant eat | no appetite | off my food | flu like | fluey | like i have the flu
       | like flu
-    - $unwell
+
 - id: persistent-vomiting
   adviceId: infection
+  skipGeneralQuestions: true
   patterns:
-    - $vomit | $diarrhea + $severe | cant stop | all night | all day | keep
     - >-
-      cant keep | cannot keep | cant hold | unable to keep | not keeping | havent kept
-      | nothing stays
+      $vomit | $diarrhea
+      + severe | violent | nonstop | non stop | constant | wont stop | cant stop | all night
+      | all day | keep | continuous | everything | anything | $many times
+    - >-
+      cant keep | cannot keep | cant hold | unable to keep | able to keep | not keeping
+      | havent kept
       + down
       + water | food | anything | fluid | drink | thing | $pill
     - >-
-      cant eat or drink | not eating or drinking | cant face food | cant face eating
-      | havent eaten for | havent eaten in | havent eaten since | too sick to eat
-    - >-
-      been able to eat | been able to drink | been able to keep | cant eat a thing | cant eat at all
-      | not eaten for | not eaten since | nothing stays down | nothing will stay down
+      eat or drink | cant face food | cant face eating | havent eaten for | havent eaten in
+      | havent eaten since | too sick to eat | been able to eat | been able to drink
+      | cant eat a thing | cant eat at all | not eaten for | not eaten since | nothing stays down
+      | nothing will stay down
+
 - id: worsening-pain
   adviceId: infection
   skipGeneralQuestions: true
@@ -476,44 +638,56 @@
     - >-
       keeps getting worse | keeps worsening | worse and worse | worse by the hour
       | worse by the minute | worse every hour | worse every day | worse each day
-      | rapidly worsening | getting much worse | worse fast
-    - getting worse | worsening + $severe | despite | hour | fast | hot | much
+      | rapidly worsening | getting much worse | worse fast | day by day | painful by the hour
+      | worse each hour | worse every few
+    - getting worse | worsening + severe pain | despite | hour | fast | hot | much | even with
     - >-
-      $pain
-      + keeps climbing | keeps building | keeps increasing | keeps growing | escalating
-      | only getting worse | just getting worse | still getting worse | is getting worse
-      | much worse today
-    - >-
-      $pain
-      + keeps going up | keeps rising | through the roof | bad to worse | bad to unbearable
+      $pain | $swelling
+      + has doubled | doubled overnight | has tripled | has increased | keeps climbing
+      | keeps building | keeps increasing | keeps growing | keeps going up | keeps rising
+      | escalating | only getting worse | just getting worse | still getting worse
+      | is getting worse | much worse today | through the roof | bad to worse | bad to unbearable
       | never been this bad | never this bad
     - feels different | different this time | not like my usual | not like my normal | unlike any
+
 - id: infected-joint-or-skin
   adviceId: infection
   skipGeneralQuestions: true
   patterns:
     - >-
-      pus | abscess | gangrene | yellow gunk | green gunk | yellow discharge | yellow fluid
-      | yellow stuff
+      pus | gangrene | cellulitis | yellow gunk | green gunk | yellow fluid | yellow stuff
+      | green stuff
+    - infected | abscess + my $joint | $joint is | $joint looks | $joint becoming | $numbness
     - >-
-      infected | septic | cellulitis
-      + think | look | might | may be | maybe | worried | is this | this be | my $joint
+      $joint
+      + turning black | turned black | gone black | going black | is black | are black | turned dark
+      | turning dark | gone blue | turning blue | purple and cold | cold and purple | cold and blue
+      | cold and pale | cold and numb | white and cold | gone cold | ice cold | dusky | rotten
+      | black at | ulcer | wont heal | not healing
     - >-
-      $joint | oozing | discharge
-      + turning black | turned black | gone black | turned dark | turning dark | gone blue
-      | turning blue | purple and cold | cold and purple | cold and blue | cold and pale
-      | cold and numb | gone cold | ulcer | wont heal | not healing | foul | stinks | green
-    - wound | sore | tophus | tophi | lump | oozing | leaking | discharge + smell | smelly
+      wound | sore | tophus | tophi | oozing | leaking | weeping
+      + smell | smelly | foul | stinks | reeks
     - >-
-      wound | a cut | bite | scratch | puncture | open sore | injection | jab | stitches
+      wound | a cut | bite | scratch | puncture | open sore | injection | jab | steroid shot
+      | cortisone shot | operated | stitches | incision | nail went
       + hot | boiling | red | oozing | twice the size
     - >-
       leaking | oozing | weeping | hole | burst | open wound | draining
-      + hot | yellow | green | angry
+      + cloudy | hot | yellow | green | angry
     - chemo | chemotherapy | transplant | immunosuppressed | immunocompromised | dialysis + hot
+    - >-
+      kidney infection | meningitis | appendicitis | wound infection
+      + $suspecting | suspect | worried
+    - surgery | operation | antibiotics + getting worse | feel worse | is it infected
+    - >-
+      red | $swelling
+      + warm to the touch | warmth to the touch | hot to the touch
+      + patch | area | skin
+
 - id: inflamed-artificial-joint
   adviceId: infection
-  context: hot | warm | red | oozing | $swelling | $pain
+  context: hot | warm | red | oozing | weeping | $swelling | $pain
+  skipGeneralQuestions: true
   patterns:
     - >-
       knee | hip | joint | shoulder
@@ -525,23 +699,90 @@
   skipGeneralQuestions: true
   patterns:
     - >-
-      ambulance | call 911 | call 999 | call 112 | this an emergency | this is an emergency
-      | think im dying | like im dying | am i dying
+      ambulance | 911 | 999 | call 112 | this an emergency | this is an emergency | im dying
+      | am i dying | is dying | she dying | he dying | like im going to die | rushed to hospital
+      | rushed back to | i go to the er | i go to a e | to the emergency room | er or
+
+- id: severe-belly-pain
+  adviceId: emergency
+  skipGeneralQuestions: true
+  patterns:
+    - >-
+      $belly | pelvic | pelvis | testicle | scrotum | under my ribs
+      + $pain
+      + $severe | $sudden | $systemic-sign | $swelling | rigid | hard | lower right | right lower
+    - >-
+      $belly
+      + rigid | rock hard | like a board | doubled up | doubled over | agony | excruciating
+      | unbearable
+
+- id: heavy-bleeding
+  adviceId: emergency
+  skipGeneralQuestions: true
+  patterns:
+    - >-
+      $blood
+      + wont stop | cant stop | not stopping | hasnt stopped | doesnt stop | heavy | heavily
+      | pouring | gushing | is pumping | spurting | soaking | soaked | everywhere | profuse | lost
+      | losing | passing | dripping | drip | coming out | from my ear | from penis | no reason
+      | blood thinner | warfarin
+    - lot of blood | lots of blood | so much blood | bleeding a lot 
+    - weeks pregnant | months pregnant + $blood | lot of pain | no movement | not moving
+
+- id: injury
+  adviceId: emergency
+  skipGeneralQuestions: true
+  patterns:
+    - $head-injury
+    - >-
+      $injury
+      + cant get up | cant move | cant stand | cant walk | cant put weight | broken | dislocated
+      | deformed | $numbness | $dizziness | $blood | extreme | stairs | ladder
+    - >-
+      bone sticking out | hip dislocated | shoulder dislocated | deep cut | snake bite | bitten by
+      | fang | electric shock | electrocuted | been stabbed | got stabbed | gunshot | been shot
+      | needlestick | pricked $oneself with | bad accident | scalded | strangled | was choked
+    - eye + $pain | red + $severe | vision | blurry | blurred | transplant | surgery
+    - eye + hit in | chemical | stuck in | splashed
+    - cant move | cannot move + leg | legs | body + at all | $numbness
+
+- id: abnormal-reading
+  adviceId: emergency
+  skipGeneralQuestions: true
+  patterns:
+    - >-
+      $whose blood pressure | low blood pressure | blood pressure of | blood pressure is
+      | blood pressure has | my pressure | bp
+      + 70 | 75 | 80 50 | 80 40 | 85 50 | 85 55 | 90 50 | 90 60 | 180 | 185 | 190 | 195 | 200 | 210
+      | 220 | 230 | 240 | 245 | 250 | over 200 | very | dropped | crashed | sky high
+    - >-
+      $whose blood sugar | blood sugar is | blood sugar of | $whose sugar | glucose
+      + 35 | 40 | 45 | 50 | 400 | 450 | 500 | 600 | wont come down | wont come up | reads hi
+      | says hi | very low | has dropped | crashed
+
 - id: unspecific-signs
   adviceId: unwell
   skipGeneralQuestions: true
   patterns:
+    - $systemic-sign + $systemic-sign | $numbness | $diarrhea | $sudden | severe | extreme | heart
     - >-
-      $unwell | $vomit | shaky | sweaty | in sweat | with sweat | im sweating | and sweating | dizzy
-      | lightheaded | light headed | woozy | giddy | ashen | gone pale | very pale | gone grey
-      | gone gray | im freezing | im roasting | im boiling | coming down with | something is wrong
-      | somethings wrong | seriously wrong | very wrong | never felt this
-    - feel | so | very | really | gone | going + weak
+      headache | migraine
+      + stiff neck | neck is stiff | $vomit | $fever | $dizziness | blurred | blurry | vision
+      | $numbness
     - >-
-      my heart is | my heart feels | heart feels | my heart keeps | my heartbeat | my pulse
-      | side of my body | side of his body | side of her body | wont stop bleeding | lot of blood
-      | lots of blood | losing blood | passing blood
-    - my vision | my eyesight
+      $dizziness
+      + so | very | really | extremely | barely | cant stand | today | morning | since | now
+      | $medicine
     - >-
-      my face | his face | her face | my tongue | my lips | my throat
-      + is | are | has | have gone | went | feel | felt | look | seems | keeps | wont | $unable
+      very drowsy | so drowsy | im $dizziness | i am $dizziness | feel $dizziness | so weak
+      | stiff neck and
+    - >-
+      $unwell | ashen | gone pale | very pale | gone grey | gone gray | something is really wrong
+      | seriously wrong | very wrong | badly wrong | never felt this | im shaking
+      | i keep throwing up | im vomiting | been vomiting
+    - >-
+      blurred vision | blurry vision | vision is blurry | vision is blurred
+      + $sudden | today | morning | started | began | now | $numbness
+    - barely move | hardly move + $relative | $child | $severe + now | night
+    - $relative | $child + $vomit | $unwell | cant move | not eating | unable to eat | deteriorating
+    - $numbness + all over | legs and arms | full body | whole body

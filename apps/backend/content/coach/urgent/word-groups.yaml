@@ -1,34 +1,28 @@
 # A rule or another group names a group as $id. Words match in any inflection.
 
-# The coach itself reads these three groups.
+# The coach itself reads these six groups.
 - id: ignored
   phrases:
-    [$negation $deniable, $negation $deniable or $deniable, blood test, blood work, blood pressure,
-    blood sugar, blood thinner, blood level, blood draw, blood result, blood uric, blood urate,
-    blood sample, blood or urine, blood and urine, urine test, hay fever, black cherry,
-    black coffee, black tea, black bean, black seed, dark chocolate, dark beer, dark meat,
-    drink red wine, red meat, chest x ray, chest xray, bad breath, blood clot, blood cell,
-    blood flow, blood type, blood count, blood donation, donate blood, give blood, fainter,
-    side effect, side affect, big toe side, side of my foot, side of foot, side of the foot,
-    side of my big, side of my toe, side of my ankle, side of my knee, back of my heel,
-    back of the heel, back of my foot, back of my ankle, come back, came back, is back, go back,
-    get back, cut back, went back, going back, back to back, protein shake, milk shake, whey shake,
-    hot water, hot bath, hot tub, hot weather, hot dog, hot or cold, calf liver, kidney bean,
-    confused about, confused by, confused on, room temperature, seize up, kill the pain,
-    pain killer, pain relief, pain reliever, empty stomach, baby aspirin, to die from, to die of,
-    be sick of, im sick of, getting sick of, i cant go on holiday, i cant go on vacation,
-    i cant go on a, i cant go on the, i cant go on my, i cant go on walks, i cant go on long,
-    i cant go on $medicine, my last night $medicine, confused as, confused whether,
-    $colchicine twice a day, $colchicine twice daily, it twice a day, it twice daily,
-    glass of red wine, glasses of red wine, for life, for the rest of my life, quality of life,
-    shelf life, living with gout, living on, kidney disease, my kidney disease, kidney function,
-    my kidney function, my kidney doctor, side of my left foot, side of my right foot, first line,
-    flu shot, flu jab, flu vaccine, pass out uric, passing out of uric, high in blood, in my blood,
-    in the blood, acid in blood, chest ct, chest scan, breath test, kidney test, cant shake]
+    [$negation $deniable, no $deniable or $deniable, dont have a $deniable or $deniable,
+    without $deniable or $deniable, $hypothetical $deniable, $deniable $distant-time, $other-sense]
+- id: question
+  phrases:
+    [$question-word, $opener $question-word, ok so $question-word, okay so $question-word,
+    ok and $question-word]
 - id: personal
   phrases:
-    [i, im, ive, me, my, we, our, he, hes, his, him, she, shes, her, this, these, now, today,
-    tonight, yesterday, since, normal, husband, wife, dad, mom, mum, to do]
+    [i, im, ive, me, my, mine, our, he, hes, his, him, she, shes, her, this, these, now, today,
+    tonight, yesterday, since, normal, husband, wife, dad, mom, mum, to do, ambulance, serious,
+    dangerous, worry, emergency, urgent, er, hospital]
+- id: past
+  phrases:
+    [$distant-time, for years, for $number yrs, for over $number years, last $number months,
+    last $number years, for months, for $number years, for $number months, for over a year,
+    for a year, for ages, long time, in the past, as a child, when i was]
+- id: present
+  phrases:
+    [now, today, tonight, yesterday, morning, night, hour, this week, since, again, sudden, just,
+    worse, never, same, like, cant, is, are, im, am]
 - id: ordinary
   phrases:
     [i, im, ive, me, my, he, hes, his, him, she, shes, her, we, our, they, them, it, its, this,
@@ -39,18 +33,136 @@
     toe, foot, feet, ankle, heel, knee, leg, elbow, wrist, finger, hand, joint, pain, hurt, sore,
     ache, red, swollen, swelling, throbbing, tender, lump, bump, white, pill, tablet, took, taken,
     bad, gout, attack, flare, slightly, found, near, all, where, when, there, still, again,
-    straighten, bend, stiff, father, mother, month, time, because, be, some, wake, woke]
+    straighten, bend, stiff, father, mother, month, time, because, be, some, wake, woke, hot, warm,
+    shiny, about, would, want, any, "no", not, dont, tell, know, need, way, why, $medicine]
 
+# Parts of the groups above.
+- id: question-word
+  phrases:
+    [what, whats, which, why, how, when, where, who, is, isnt, are, does, do, can, could, will,
+    would, should, may, any, anything, if]
+- id: opener
+  phrases:
+    [so, ok, okay, and, also, but, or, "yes", hi, hello, please, thanks, thank you, question,
+    tell me, can you tell me, do you know, i wonder, i want to know, i would like to know, i heard,
+    i read, i read that]
 - id: negation
   phrases:
     ["no", not, without, without a, without any, dont have, dont have a, dont have any,
-    do not have a, do not have any, doesnt have a, havent got a, havent had a, never had a,
-    no sign of]
+    do not have a, do not have any, doesnt have a, does not have a, havent got a, havent had a,
+    havent had any, never had a, never had any, no sign of, except, no apparent, not had a,
+    not had any, no more]
+- id: hypothetical
+  phrases:
+    [prevent, prevent a, avoid, avoid a, risk of, risk of a, chance of, history of, in case of,
+    if i get, if i end up with, if i get a, if i develop a, watch for, watch for a, look out for,
+    look out for a, prone to, used to get, used to get a, fear of, chronic]
 - id: deniable
   phrases:
-    [fever, feverish, temperature, chills, rash, itching, chest pain, nausea, vomiting, diarrhea,
-    infection]
+    [fever, feverish, temperature, temp, high fever, high temperature, chills, rash, hives, itching,
+    blister, chest pain, nausea, vomiting, diarrhea, infection, bleeding, blood, pus, swelling,
+    pain, redness, dizziness, numbness, headache, cough, seizure, stroke, heart attack, overdose,
+    clot, sepsis, cellulitis, allergic reaction, shortness of breath, short of breath,
+    trouble breathing, difficulty breathing, breathing difficulty]
+- id: distant-time
+  phrases:
+    [years ago, a few months ago, months ago, $number years ago, $number months ago, a year ago,
+    last year, years back]
+- id: number
+  phrases:
+    ["2", "3", "4", "5", "6", "7", "8", "9", "10", "15", "20", two, three, four, five, six, ten,
+    many, several, a few]
+- id: other-sense
+  phrases:
+    [blood $blood-noun, blood or urine, blood and urine, urine or blood, urine and blood,
+    high in blood, in my blood, in the blood, acid in blood, donate blood, give blood,
+    had blood drawn, a temp filling, first tingle, eat or drink before, bump up, too much $food,
+    too many $food, too much alcohol, too much to drink, hopeless at, dont want to go on $outing,
+    end this flare, end this attack, wake up with, saying goodbye to, say goodbye to, blood pump,
+    cut myself shaving, urine test, urine sample, hay fever, scarlet fever, glandular fever,
+    mediterranean fever, black $food, dark $food, red $food, blood orange, glass of red,
+    glasses of red, chest $chest-noun, bad breath, breath test, fainter, faint line, very faint,
+    side effect, side affect, side of $foot-part, side of my $foot-part, side of the $foot-part,
+    side of my left $foot-part, side of my right $foot-part, back of my $foot-part,
+    back of the $foot-part, toe side, come back, came back, is back, go back, get back, cut back,
+    went back, back to, back on, protein shake, milk shake, whey shake, cant shake, hot water,
+    hot bath, hot tub, hot weather, hot dog, hot or cold, hot flash, hot flush, cold sore,
+    calf liver, kidney bean, kidney disease, my kidney disease, kidney function, my kidney function,
+    my kidney doctor, kidney test, confused about, confused by, confused on, confused as,
+    confused whether, room temperature, seize up, kill the pain, pain killer, pain relief,
+    pain reliever, pain med, pain medication, pain medicine, pain free, empty stomach, stomach bug,
+    stomach flu, baby aspirin, baby toe, to die from, to die of, dying for, im dying for,
+    im dying to, more likely to die, cutting down, been cutting down, been cutting out,
+    been cutting back, swollen glands, swallowing big, swallow big, swallowing pills, swallow pills,
+    swallow tablets, take a deep breath, trouble breathing through, mouth wash, pink eye,
+    dont want to die, be sick of, im sick of, getting sick of, so sick of, really sick of,
+    cant go on $outing, i cant go on $outing, my last night $medicine, $colchicine twice a day,
+    $colchicine twice daily, it twice a day, it twice daily, for life, rest of my life,
+    quality of life, shelf life, sex life, social life, normal life, living with gout, living on,
+    live without, first line, flu shot, flu jab, flu vaccine, pass out uric, passing out of uric,
+    weight loss, hair loss, heart burn, heart disease, heart attack risk, big toe, fast food,
+    at the end, end up, sick leave, sick note, off sick, ice cold water, big pill]
+- id: blood-noun
+  phrases:
+    [test, work, pressure, sugar, glucose, thinner, level, draw, result, uric, urate, sample, cell,
+    flow, type, count, donation, report, vessel, panel, blister, check, reading]
+- id: chest-noun
+  phrases: [x ray, xray, ct, scan, hair, freezer]
+- id: food
+  phrases: [cherry, coffee, tea, bean, seed, chocolate, beer, meat, wine, pepper, berry, grape, rum]
+- id: foot-part
+  phrases: [foot, toe, big toe, heel, ankle, knee, hand, finger, thumb, wrist, elbow]
+- id: outing
+  phrases: [holiday, vacation, a, the, my, walks, long, $medicine]
 
+# Degree and time.
+- id: severe
+  phrases:
+    [severe, sever, terrible, awful, horrible, horrendous, unbearable, excruciating, agonizing,
+    agony, intense, extreme, worst, bad, badly, sharp, stabbing, constant, nonstop, non stop,
+    wont stop, wont go away, wont ease, wont let up, doubled over, doubled up, waves, killing me,
+    really hurts, horrific, unreal, screaming, crippling, worse than, so much, violent, relentless,
+    cant get comfortable, knife]
+- id: sudden
+  phrases: [sudden, abruptly, out of nowhere, all at once, minutes ago, an hour ago, came on fast]
+- id: unable
+  phrases:
+    [cant, cannot, can not, couldnt, unable, not able, trouble, difficult, difficulty, hard to,
+    harder to, hard time, hardly, barely, struggle, fighting]
+- id: suspecting
+  phrases:
+    [im having, am having, i having, hes having, shes having, is having, he having, she having,
+    be having, feels like, is this, this be, think, right now, just had, might have, may have]
+
+# Parts of the body.
+- id: chest
+  phrases: [chest, breastbone, breast bone, sternum, ribcage, rib cage]
+- id: face
+  phrases: [face, facial, windpipe, lip, tongue, tounge, throat, mouth, eyelid, eye, cheek]
+- id: belly
+  phrases: [stomach, belly, tummy, abdomen, abdominal, gut, quadrant]
+- id: calf
+  phrases: [calf, calves, lower leg, back of my leg, back of the leg]
+- id: joint
+  phrases:
+    [joint, toe, foot, feet, ankle, knee, hip, elbow, wrist, finger, thumb, hand, leg, shin, skin,
+    tophus, tophi, lump, wound, cut]
+- id: one-side
+  phrases:
+    [one side, left side, right side, left half, right half, half my, half of my, half his,
+    half her, left arm, right arm, one arm, whole side, hand and leg, hand and foot, arm and face,
+    side of body, side of my body, side of his body, side of her body]
+- id: stool
+  phrases:
+    [stool, poo, poos, poop, bowel, feces, faeces, bm, shit, crap, motions, toilet, loo, bathroom,
+    number two, number twos, number 2, diarrhea, diarrhoea, rectum, rectal, back passage, bum, butt,
+    wipe, backside, my bottom, anus, rear end]
+- id: urine
+  phrases:
+    [urine, urinate, pee, peed, wee, weeing, piss, pass water, in my water, my water is,
+    my waterworks]
+
+# Signs.
 - id: pain
   phrases:
     [pain, ache, achy, hurt, sore, agony, tender, throb, cramp, stabbing, discomfort, killing me,
@@ -58,82 +170,99 @@
 - id: swelling
   phrases:
     [swell, swollen, puffy, puffed, puffing up, blown up, blew up, blowing up, balloon,
-    twice the size, huge, massive, enormous, doubled in size, blown out]
-- id: severe
+    twice the size, twice its, double the size, huge, massive, enormous, doubled in size, blown out]
+- id: blood
+  phrases: [blood, bloody, bleed, bled]
+- id: fever
   phrases:
-    [severe, terrible, awful, horrible, horrendous, unbearable, excruciating, agonizing, agony,
-    intense, extreme, worst, bad, badly, sharp, stabbing, constant, nonstop, wont stop,
-    wont go away, wont ease, wont let up, doubled over, waves, killing me, really hurts, horrific,
-    unreal, screaming, crippling, worse than, so much, violent, relentless, wont stay,
-    cant get comfortable]
-- id: unable
+    [fever, feverish, febrile, chills, shiver, shivery, rigors, the shakes, still shuddering,
+    running hot, rigoring, burning up, boiling up, a temperature, a temp, high temp,
+    high temperature]
+- id: fever-reading
+  phrases: ["38", "39", "40", "41", "100", "101", "102", "103", "104", "105"]
+- id: fast-pulse
   phrases:
-    [cant, cannot, can not, couldnt, unable, trouble, difficult, difficulty, hard to, harder to,
-    hardly, barely, struggle, fighting]
-- id: chest
-  phrases: [chest, breastbone, sternum, ribs, ribcage, breast bone]
-- id: face
-  phrases: [face, facial, lip, tongue, throat, mouth, eyelid, eye, cheek]
-- id: belly
-  phrases: [stomach, belly, tummy, abdomen, abdominal, gut]
-- id: stool
-  phrases:
-    [stool, poo, poos, poop, bowel, feces, faeces, bm, shit, crap, motions, toilet, number two,
-    number twos, number 2, diarrhea, diarrhoea, rectum, rectal, back passage, bum, butt, wipe,
-    backside, my bottom, anus, rear end]
-- id: urine
-  phrases:
-    [urine, urinate, pee, peed, wee, piss, pass water, in my water, my water is, my waterworks]
+    ["110", "115", "120", "121", "122", "123", "124", "125", "126", "127", "128", "129", "130",
+    "131", "132", "133", "134", "135", "136", "137", "138", "139", "140", "141", "142", "143",
+    "144", "145", "146", "147", "148", "149", "150", "155", "160", "165", "170", "175", "180",
+    "190", "200"]
 - id: vomit
   phrases:
-    [vomit, throw up, threw up, thrown up, puke, barf, spew, retch, being sick, been sick, was sick,
-    sicked up, bringing up, brought up, keep anything down, keep food down, keep water down,
-    keep fluids down, keep nothing down, sick this morning, sick twice, sick all night,
-    sick all day, chucking up, chucked up, hurling, heaving, keep things down,
-    keeping anything down]
+    [vomit, throw up, threw up, thrown up, puke, barf, spew, retch, being sick, was sick, sicked up,
+    sick this morning, sick twice, been sick twice, sick all night, sick all day, been sick and,
+    been sick $number times, chucking up, chucked up, hurling, heaving, gagging, chundering]
 - id: nausea
   phrases:
     [nausea, nauseous, nauseated, queasy, feel sick, felt sick, feel really sick, feel very sick,
     feel so sick, sick to my stomach]
 - id: diarrhea
   phrases:
-    [diarrhea, diarrhoea, the runs, the trots, the shits, loose stool, watery stool, watery poo,
-    off the toilet, on the toilet, to the toilet, to the bathroom, stop pooping, on the loo,
-    to the loo, off the loo, loose bowels, loose motions, leave the bathroom, leave the toilet,
-    in the bathroom all, living in the bathroom, the squits, the squirts]
-- id: blood
-  phrases: [blood, bloody, bleed, bled]
+    [diarrhea, diarrhoea, the runs, the trots, the shits, the squits, the squirts, squirting,
+    loose stool, watery stool, watery poo, loose bowels, loose motions, stop pooping, both ends,
+    off the $toilet, on the $toilet, to the $toilet, leave the $toilet, living in the $toilet,
+    in the $toilet all]
+- id: toilet
+  phrases: [toilet, loo, bathroom]
+- id: dizziness
+  phrases: [dizzy, lightheaded, light headed, swimmy, woozy, giddy, vertigo, unsteady]
+- id: sweat
+  phrases: [sweat, sweaty, clammy, drenched]
+- id: drowsiness
+  phrases:
+    [drowsy, lethargic, groggy, very sleepy, really sleepy, so sleepy, sleeping all, spacey,
+    really out of it, seems out of it, listless, keeps falling asleep, drifting off]
+- id: unwell
+  phrases:
+    [unwell, really ill, very ill, so ill, feel ill, feel poorly, really poorly, very poorly,
+    feel rough, really rough, feel awful, feel dreadful, feel terrible, feel rotten, feel lousy,
+    feel horrible, feel like death, really sick, very sick, so sick, sick as a dog, hit by a truck,
+    hit by a bus, hit by a train, feel off, bit sick, look terrible, looks terrible, look awful,
+    looks awful, off colour, off color, aching all over, achy all over, achey all over,
+    coming down with, dont feel right, dont feel well, dont feel very well]
+- id: systemic-sign
+  phrases:
+    [$fever, $vomit, $nausea, $dizziness, $sweat, $drowsiness, $unwell, shaky, trembling, pale,
+    so weak, very weak, extremely weak, feel weak, weakness, blurred, blurry, confusion]
 - id: rash
   phrases:
-    [rash, hives, welts, weals, blotch, blotchy, splotches, red spots, red dots, red patches,
-    red bumps, purple spots, purple patches, itchy spots, itchy bumps, out in spots, spots all over,
-    pink spots, red marks, little spots, tiny spots, purple dots, purple marks, itchy patches,
-    itchy lumps, covered in spots, covered in bumps, like measles, skin eruption, got measles]
+    [rash, hives, welts, weals, petechiae, blotch, blotchy, splotches, $spot-kind $spot, red marks,
+    pink marks, spotty, purple marks, covered in red, bumpy skin, out in $spot, covered in $spot,
+    spots all over, like measles, like chickenpox, skin eruption, got measles, nettle]
+- id: spot-kind
+  phrases: [red, pink, purple, itchy, tiny, little red]
+- id: spot
+  phrases: [spots, dots, patches, bumps, pinpricks, speckles]
 - id: numbness
   phrases:
-    [numb, tingle, tingly, pins and needles, cant feel, no feeling, lost feeling, lost the feeling]
+    [numb, tingle, tingly, pins and needles, pins needles, cant feel, no feeling, lost feeling,
+    lost the feeling, fizzy, buzzing, prickling, cotton wool, losing feeling, losing sensation]
 - id: weakness
   phrases:
-    [weak, gone limp, went limp, floppy, paralyzed, paralysed, paralysis, gone dead, went dead,
-    feels dead, no strength, jelly, wont work, not working properly, stopped working, useless,
-    gone heavy, wont grip, cant grip, gave way, dragging, dead weight, isnt working, wont move,
-    cant move, cant use]
-- id: one-side
+    [weak, limp arm, gone limp, went limp, floppy, flops, paralyzed, paralysed, gone dead,
+    went dead, feels dead, no strength, no power, lost all power, lost the use, clumsy, like lead,
+    noodles, like rubber, buckling, wont hold me, jelly, wont work, not working properly,
+    stopped working, useless, gone heavy, heaviness, wont grip, cant grip, gave way, dragging,
+    dead weight, isnt working, wont move, cant move, cant use]
+- id: injury
   phrases:
-    [one side, left side, right side, half my, half of my, half his, half her, left arm, right arm,
-    one arm, arm and leg, whole side, leg and arm, hand and leg, arm and face]
-- id: joint
+    [fell, fallen, a fall, tripped, slipped, crash, accident, knocked down, hit by a car, ran over,
+    fender bender]
+- id: head-injury
   phrases:
-    [joint, toe, foot, feet, ankle, knee, hip, elbow, wrist, finger, thumb, hand, leg, shin, skin,
-    tophus, tophi, lump, wound, cut]
-- id: fever-reading
-  phrases: ["38", "39", "40", "41", "100", "101", "102", "103", "104", "105"]
+    [hit $whose head, banged $whose head, bumped $whose head, cracked $whose head,
+    smacked $whose head, knocked $whose head, hit my forehead, hit head, head hit, banged head,
+    cracked head, head injury, blow to the head, concussion, knocked $oneself out, was knocked out]
+- id: whose
+  phrases: [my, his, her, the]
+
+# Medicines and amounts.
 - id: colchicine
-  phrases: [colchicine, colchine, colcrys, mitigare, gloperba, colgout, colch, colchi]
+  phrases: [colchicine, colchine, colcrys, mitigare, gloperba, colgout, colch, colchi, colchicin]
 - id: urate-medicine
   phrases:
     [allopurinol, allo, allop, alo, aloprim, progout, zyloprim, zyloric, febuxostat, febux, uloric,
-    adenuric, probenecid, krystexxa, pegloticase, new $pill, gout $pill, acid $pill, preventer]
+    adenuric, probenecid, krystexxa, pegloticase, new $pill, gout $pill, acid $pill, $pill for uric,
+    purine $pill, gout preventer, the preventer, alopurinol, allopurinal, allupurinol, allipurinol]
 - id: nsaid
   phrases:
     [nsaid, ibuprofen, advil, motrin, nurofen, brufen, naproxen, aleve, naprosyn, indomethacin,
@@ -144,36 +273,55 @@
 - id: medicine
   phrases:
     [$pill, $colchicine, $urate-medicine, $nsaid, prednisone, prednisolone, steroid, tylenol,
-    paracetamol, acetaminophen]
+    paracetamol, acetaminophen, cocodamol, codeine, tramadol, oxycodone, morphine, insulin,
+    warfarin, antibiotic, benadryl, xanax, valium, ambien]
+- id: poison
+  phrases:
+    [bleach, disinfectant, detergent, antifreeze, weed killer, weedkiller, rat killer, poison,
+    pesticide, cleaner, cleaning fluid, chemical, battery, magnet, petrol, gasoline, kerosene,
+    fumes, carbon monoxide]
 - id: took
   phrases:
-    [took, taken, swallowed, popped, downed, necked, gave, given, been taking, kept taking,
-    keep taking, ive had, have had, got through, gone through, went through, finished, used up,
-    eaten, chugged, i had, been having, had about, had around, had maybe, had at least]
+    [took, taken, swallowed, been popping, kept popping, popped, downed a, downed the, downed $many,
+    necked a, necked the, necked half, gave, given, been taking, kept taking, keep taking, ive had,
+    have had, got through, gone through, went through, finished, used up, emptied, eaten, chugged,
+    i had, been having, had about, had around, had maybe, had at least, been doing]
 - id: many
   phrases:
-    ["5", "6", "7", "8", "9", "10", "11", "12", "13", "14", "15", "16", "18", "20", "24", "25",
-    "28", "30", five, six, seven, eight, nine, ten, eleven, twelve, fifteen, twenty, thirty, dozen,
-    too many, too much, to many, to much, handful, bunch, load, lots]
+    ["5", "6", "7", "8", "9", "10", "11", "12", "13", "14", "15", "16", "17", "18", "20", "24",
+    "25", "28", "30", "35", "40", "45", "50", "60", "65", "70", "80", "90", five, six, seven, eight,
+    nine, ten, eleven, twelve, fifteen, twenty, thirty, forty, fifty, dozen, too many, too much,
+    to many, to much, a handful, bunch, load, pile]
+- id: container
+  phrases: [bottle, pack, packet, box, strip, sleeve, blister pack, lot, supply, week, tub]
+- id: by-mistake
+  phrases: [accidentally, by mistake, by accident, mistakenly, in error]
+
+# People.
 - id: child
   phrases: [$young-child, son, daughter]
 - id: young-child
   phrases:
     [child, children, kid, toddler, baby, infant, grandson, granddaughter, grandchild, grandkid,
     grandbaby, niece, nephew, little one, boy, girl, teen, teenager, month old, $child-age year old,
-    $child-age yr old, $child-age yo, $child-age y o, grandchildren, preschooler, youngster, lad,
-    grandaughter, little brother, little sister, little guy]
+    $child-age yr old, $child-age yo, $child-age y o, twins, 18 months, grandchildren, preschooler,
+    youngster, lad, grandaughter, little brother, little sister, little guy]
 - id: child-age
   phrases:
     ["1", "2", "3", "4", "5", "6", "7", "8", "9", "10", "11", "12", one, two, three, four, five,
     six, seven, eight, nine, ten]
-- id: oneself
-  phrases: [myself, my self, himself, herself]
-- id: container
-  phrases: [bottle, pack, packet, box, strip, sleeve, blister pack, lot, supply, week, tub]
-- id: unwell
+- id: relative
   phrases:
-    [unwell, really ill, very ill, so ill, feel ill, feel poorly, really poorly, very poorly,
-    feel rough, really rough, feel awful, feel dreadful, feel terrible, feel rotten, feel lousy,
-    feel horrible, feel like death, really sick, very sick, so sick, sick as a dog, hit by a truck,
-    hit by a bus, aching all over, ache all over, achy all over, achey all over]
+    [he, hes, she, shes, husband, wife, partner, dad, father, mom, mum, mother, grandad, grandpa,
+    grandfather, grandma, grandmother, nan, brother, sister, uncle, aunt]
+- id: oneself
+  phrases: [myself, my self, my own self, himself, herself, yourself, oneself, them self]
+
+# Thoughts of self-harm.
+- id: intent
+  phrases:
+    [think, thought, want, wanna, wish, tempted, going to, gonna, about to, plan, feel like, might,
+    urge, ready, decided, considered, close to, closest, contemplating, tried, time to, why not,
+    fantasize, fantasise]
+- id: death
+  phrases: [die, dead, death]

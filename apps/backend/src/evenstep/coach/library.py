@@ -15,10 +15,7 @@ from evenstep.coach.models import (
 )
 from evenstep.coach.schemas import CoachReply
 from evenstep.coach.spelling import SpellingCorrector
-from evenstep.coach.text import Words
 from evenstep.coach.urgent import UrgentDetector
-from evenstep.coach.urgent_classifier import UrgentClassifier
-from evenstep.coach.urgent_patterns import expand_group
 from evenstep.coach.vocabulary import Vocabulary
 from evenstep.content.versions import VersionedCache
 from evenstep.database import db
@@ -38,17 +35,14 @@ class CoachLibrary:
         example_sets: Sequence[UrgentExampleSet],
     ) -> None:
         self._matcher = EntryMatcher(entries, Vocabulary(terms))
-        self._urgent_detector = UrgentDetector(urgent_rules, urgent_advice, word_groups)
-        advice_by_id = {advice.id: advice for advice in urgent_advice}
         questions = [text for entry in entries for text in (entry.question, *entry.phrasings)]
-        phrases_by_group = {group.id: group.phrases for group in word_groups}
-        ordinary_stems = set(chain.from_iterable(expand_group("ordinary", phrases_by_group)))
-        self._urgent_classifiers = [
-            UrgentClassifier(
-                advice_by_id[examples.advice_id], examples.messages, questions, ordinary_stems
-            )
-            for examples in example_sets
-        ]
+        self._urgent_detector = UrgentDetector(
+            rules=urgent_rules,
+            advice_rows=urgent_advice,
+            group_rows=word_groups,
+            example_sets=example_sets,
+            library_questions=questions,
+        )
         self._spelling_corrector = SpellingCorrector(
             chain(
                 questions,
@@ -62,7 +56,7 @@ class CoachLibrary:
 
     def answer_question(self, question: str) -> CoachReply:
         sentences = self._spelling_corrector.parse_sentences(question)
-        advice = self._find_urgent_advice(sentences)
+        advice = self._urgent_detector.find_advice(sentences)
         entry = None if advice and advice.withholds_answer else self._matcher.find_entry(sentences)
         return CoachReply(
             entry_id=entry.id if entry else None,
@@ -70,13 +64,6 @@ class CoachLibrary:
             answer=entry.answer if entry else FALLBACK_ANSWER,
             lesson_id=entry.lesson_id if entry else None,
             urgent_advice=advice.text if advice else None,
-        )
-
-    def _find_urgent_advice(self, message: Sequence[Words]) -> UrgentAdvice | None:
-        if advice := self._urgent_detector.find_advice(message):
-            return advice
-        return next(
-            (item.advice for item in self._urgent_classifiers if item.is_urgent(message)), None
         )
 
 

@@ -1,33 +1,36 @@
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections import Counter
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import chain
+from typing import NamedTuple
 
-from evenstep.coach.models import UrgentAdvice, UrgentRule, UrgentWordGroup
-from evenstep.coach.text import Phrase, PhraseMatch, Words, find_phrases, is_question, stem_words
+from evenstep.coach.models import UrgentAdvice, UrgentExampleSet, UrgentRule, UrgentWordGroup
+from evenstep.coach.text import Phrase, Words
+from evenstep.coach.urgent_classifier import UrgentClassifier, calculate_frequencies
 from evenstep.coach.urgent_patterns import (
-    Alternatives,
+    Part,
     Pattern,
     expand_group,
     matches_pattern,
-    parse_alternatives,
     parse_pattern,
 )
+from evenstep.coach.urgent_sentences import Sentence, SentenceAnalyzer
+
+ORDINARY_SET_ID = "ordinary-messages"
+MIN_CLASSIFIER_SCORE = 0.17
 
 
-@dataclass(frozen=True)
-class CompiledRule:
-    advice: UrgentAdvice
-    patterns: list[Pattern]
-    context: Alternatives | None
+class RulePattern(NamedTuple):
+    """One pattern, with the columns of its rule."""
+
+    parts: Pattern
+    context: Part | None
     skip_general_questions: bool
+    advice_id: str
 
-    def matches(self, sentences: Sequence[Sequence[PhraseMatch]]) -> bool:
-        has_context = self.context is None or any(
-            match.phrase in self.context for sentence in sentences for match in sentence
-        )
-        return has_context and any(
-            matches_pattern(pattern, sentence)
-            for sentence in sentences
-            for pattern in self.patterns
+    def matches(self, sentence: Sentence, message: Sequence[Sentence]) -> bool:
+        min_start = sentence.report_start if self.skip_general_questions else 0
+        return matches_pattern(self.parts, sentence.spans_by_part, min_start) and (
+            not self.context or any(self.context in other.spans_by_part for other in message)
         )
 
 
@@ -36,49 +39,72 @@ class UrgentDetector:
 
     def __init__(
         self,
+        *,
         rules: Sequence[UrgentRule],
         advice_rows: Sequence[UrgentAdvice],
         group_rows: Sequence[UrgentWordGroup],
+        example_sets: Sequence[UrgentExampleSet],
+        library_questions: Iterable[str],
     ) -> None:
+        self._advice_by_id = {advice.id: advice for advice in advice_rows}
         word_groups = {group.id: group.phrases for group in group_rows}
-        self._rules = [
-            CompiledRule(
-                advice=advice,
-                patterns=[parse_pattern(pattern, word_groups) for pattern in rule.patterns],
-                context=parse_alternatives(rule.context, word_groups) if rule.context else None,
-                skip_general_questions=rule.skip_general_questions,
+        patterns = [
+            RulePattern(
+                parse_pattern(text), rule.context, rule.skip_general_questions, rule.advice_id
             )
-            for advice in sorted(advice_rows, key=lambda advice: advice.order)
             for rule in rules
-            if rule.advice_id == advice.id
+            for text in rule.patterns
         ]
-        self._rule_phrases: set[Phrase] = set()
-        for rule in self._rules:
-            for pattern in rule.patterns:
-                self._rule_phrases.update(rule.context or (), *pattern)
-        self._ignored_phrases = expand_group("ignored", word_groups)
-        self._personal_phrases = expand_group("personal", word_groups)
+        self._patterns_by_first_part: dict[Part, list[RulePattern]] = {}
+        for pattern in patterns:
+            self._patterns_by_first_part.setdefault(pattern.parts[0], []).append(pattern)
+        parts = [part for pattern in patterns for part in (*pattern.parts, pattern.context) if part]
+        self._analyzer = SentenceAnalyzer(parts, word_groups)
+        ordinary_words = expand_group("ordinary", word_groups)
+        self._classifiers = self._train_classifiers(example_sets, library_questions, ordinary_words)
 
     def find_advice(self, message: Sequence[Words]) -> UrgentAdvice | None:
         """Return the most urgent advice that applies to the sentences of `message`, if any."""
-        matches = [self._find_rule_phrases(stem_words(words)) for words in message]
-        is_general = all(self._is_general_question(words) for words in message)
-        for rule in self._rules:
-            if not (is_general and rule.skip_general_questions) and rule.matches(matches):
-                return rule.advice
-        return None
+        sentences = self._analyzer.analyze_message(message)
+        matching_advice = [
+            self._advice_by_id[pattern.advice_id]
+            for pattern in self._find_matching_patterns(sentences)
+        ]
+        if matching_advice:
+            return min(matching_advice, key=lambda advice: advice.order)
+        return self._classify_message(sentences)
 
-    def _find_rule_phrases(self, sentence: Phrase) -> list[PhraseMatch]:
-        ignored_matches = list(find_phrases(sentence, self._ignored_phrases))
+    def _train_classifiers(
+        self,
+        example_sets: Sequence[UrgentExampleSet],
+        library_questions: Iterable[str],
+        ordinary_words: set[Phrase],
+    ) -> list[tuple[UrgentClassifier, str]]:
+        """Return a classifier and an advice id for each set of urgent examples."""
+        counts = {row.id: self._count_features(row.messages) for row in example_sets}
+        ordinary = calculate_frequencies(
+            [self._count_features(library_questions), counts.get(ORDINARY_SET_ID, Counter())]
+        )
         return [
-            match
-            for match in find_phrases(sentence, self._rule_phrases)
-            if not any(
-                ignored.start <= match.start and match.end <= ignored.end
-                for ignored in ignored_matches
-            )
+            (UrgentClassifier(counts[row.id], ordinary, ordinary_words), row.advice_id)
+            for row in example_sets
+            if row.id != ORDINARY_SET_ID
         ]
 
-    def _is_general_question(self, words: Words) -> bool:
-        is_personal = any(find_phrases(stem_words(words), self._personal_phrases))
-        return is_question(words) and not is_personal
+    def _count_features(self, messages: Iterable[str]) -> Counter[Phrase]:
+        return Counter(chain.from_iterable(map(self._analyzer.extract_features, messages)))
+
+    def _find_matching_patterns(self, message: Sequence[Sentence]) -> Iterator[RulePattern]:
+        for sentence in message:
+            for part in sentence.spans_by_part:
+                for pattern in self._patterns_by_first_part.get(part, ()):
+                    if pattern.matches(sentence, message):
+                        yield pattern
+
+    def _classify_message(self, message: Sequence[Sentence]) -> UrgentAdvice | None:
+        features = set[Phrase]().union(*(sentence.report_features for sentence in message))
+        score, advice_id = max(
+            ((classifier.score_features(features), id_) for classifier, id_ in self._classifiers),
+            default=(0, ""),
+        )
+        return self._advice_by_id[advice_id] if score >= MIN_CLASSIFIER_SCORE else None

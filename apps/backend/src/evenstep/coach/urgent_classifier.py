@@ -1,50 +1,60 @@
+"""Naive Bayes, for the urgent messages whose wording no rule foresees."""
+
 import math
-from collections import Counter
-from collections.abc import Iterable, Sequence, Set
+from collections import Counter, defaultdict
+from collections.abc import Mapping, Sequence, Set
 
-from evenstep.coach.models import UrgentAdvice
-from evenstep.coach.text import Words, parse_phrase, stem_words
+from evenstep.coach.text import Phrase
 
-FREQUENCY_SMOOTHING = 1e-4
+Frequencies = Mapping[Phrase, float]
+"""Each feature's share of all the features in a set of messages."""
+
+# Added to both classes, in occurrences among the urgent examples, so a small set is smoothed more.
+COUNT_SMOOTHING = 1.5
 # Keeps one alarming word from deciding a very short message.
 LENGTH_SMOOTHING = 3
-MIN_SCORE = 0.34
-MIN_SIGN_LOG_ODDS = 1
+MIN_SIGN_LOG_ODDS = 0.5
+# Drops most of the library's bigrams, which would only take memory.
+MIN_ABSOLUTE_LOG_ODDS = 0.1
 
 
-def count_stems(messages: Iterable[str]) -> Counter[str]:
-    return Counter(stem for message in messages for stem in set(parse_phrase(message)))
+def calculate_frequencies(sources: Sequence[Counter[Phrase]]) -> Frequencies:
+    """Give each of `sources` the same weight, however many messages it was counted from."""
+    frequencies: defaultdict[Phrase, float] = defaultdict(float)
+    for counts in sources:
+        divisor = counts.total() * len(sources)
+        for feature, count in counts.items():
+            frequencies[feature] += count / divisor
+    return frequencies
 
 
 class UrgentClassifier:
-    """Naive Bayes over word stems, for the urgent messages whose wording no rule foresees.
+    """Scores a message by its unigrams and bigrams of stems.
 
-    Urgent examples are statements and the library holds questions, so words such as "my" and
-    "toe" score as urgent. A message therefore needs an urgent stem outside `ordinary_stems`.
+    Words such as "my" and "toe" can be frequent in urgent examples without being a sign. A message
+    therefore scores 0 unless it has an urgent unigram outside `ordinary_words`.
     """
 
     def __init__(
-        self,
-        advice: UrgentAdvice,
-        urgent_messages: Iterable[str],
-        ordinary_messages: Iterable[str],
-        ordinary_stems: Set[str],
+        self, urgent_counts: Counter[Phrase], ordinary: Frequencies, ordinary_words: Set[Phrase]
     ) -> None:
-        self.advice = advice
-        self._ordinary_stems = ordinary_stems
-        urgent, ordinary = count_stems(urgent_messages), count_stems(ordinary_messages)
-        urgent_total, ordinary_total = urgent.total() or 1, ordinary.total() or 1
-        self._log_odds = {
-            stem: math.log(urgent[stem] / urgent_total + FREQUENCY_SMOOTHING)
-            - math.log(ordinary[stem] / ordinary_total + FREQUENCY_SMOOTHING)
-            for stem in urgent | ordinary
-        }
+        urgent = calculate_frequencies([urgent_counts])
+        smoothing = COUNT_SMOOTHING / (urgent_counts.total() or 1)
+        self._log_odds: dict[Phrase, float] = {}
+        self._sign_words: set[Phrase] = set()
+        for feature in {*urgent, *ordinary}:
+            log_odds = math.log(
+                (urgent.get(feature, 0) + smoothing) / (ordinary.get(feature, 0) + smoothing)
+            )
+            if abs(log_odds) >= MIN_ABSOLUTE_LOG_ODDS:
+                self._log_odds[feature] = log_odds
+            if log_odds >= MIN_SIGN_LOG_ODDS and len(feature) == 1:
+                self._sign_words.add(feature)
+        self._sign_words -= ordinary_words
 
-    def is_urgent(self, message: Sequence[Words]) -> bool:
-        stems = {stem for words in message for stem in stem_words(words)}
-        has_sign = any(
-            self._log_odds.get(stem, 0) >= MIN_SIGN_LOG_ODDS
-            for stem in stems - self._ordinary_stems
-        )
-        log_odds = sum(self._log_odds.get(stem, 0) for stem in stems)
-        return has_sign and log_odds / (len(stems) + LENGTH_SMOOTHING) >= MIN_SCORE
+    def score_features(self, features: Set[Phrase]) -> float:
+        """Return the smoothed mean log-odds that a message with `features` is urgent."""
+        if self._sign_words.isdisjoint(features):
+            return 0
+        log_odds = sum(self._log_odds.get(feature, 0) for feature in features)
+        return log_odds / (len(features) + LENGTH_SMOOTHING)

@@ -1,15 +1,19 @@
 """The pattern language of urgent rules, such as "$chest + $pain | tight"."""
 
 import logging
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 
-from evenstep.coach.text import Phrase, PhraseMatch, parse_phrase
+from evenstep.coach.text import Phrase, parse_phrase
 
 logger = logging.getLogger(__name__)
 
 WordGroups = Mapping[str, Sequence[str]]
-Alternatives = frozenset[Phrase]
-Pattern = tuple[Alternatives, ...]
+Part = str
+"""Alternative phrases, as an editor wrote them: "$pain | tight"."""
+Pattern = tuple[Part, ...]
+Span = tuple[int, int]
+"""The start index and the exclusive end index of consecutive words."""
+SpansByPart = dict[Part, list[Span]]
 
 MAX_WORDS_BETWEEN_PARTS = 6
 
@@ -35,29 +39,45 @@ def expand_group(group_id: str, word_groups: WordGroups) -> set[Phrase]:
     }
 
 
-def parse_alternatives(text: str, word_groups: WordGroups) -> Alternatives:
-    return frozenset(
-        phrase for option in text.split("|") for phrase in expand_phrase(option, word_groups)
-    )
+def parse_pattern(text: str) -> Pattern:
+    return tuple(part.strip() for part in text.split("+"))
 
 
-def parse_pattern(text: str, word_groups: WordGroups) -> Pattern:
-    return tuple(parse_alternatives(part, word_groups) for part in text.split("+"))
+class PartIndex:
+    """Finds every occurrence of `parts` in one pass over a sentence."""
+
+    def __init__(self, parts: Iterable[Part], word_groups: WordGroups) -> None:
+        # Every prefix of a phrase is a key too, so that a look-up ends at the first missing key.
+        self._parts_by_phrase: dict[Phrase, tuple[Part, ...]] = {}
+        for part in dict.fromkeys(parts):
+            phrases = (expand_phrase(option, word_groups) for option in part.split("|"))
+            for phrase in set().union(*phrases) - {()}:
+                for length in range(1, len(phrase) + 1):
+                    self._parts_by_phrase.setdefault(phrase[:length], ())
+                self._parts_by_phrase[phrase] += (part,)
+
+    def find_spans(self, stems: Phrase) -> SpansByPart:
+        spans_by_part: SpansByPart = {}
+        for start in range(len(stems)):
+            for end in range(start + 1, len(stems) + 1):
+                parts = self._parts_by_phrase.get(stems[start:end])
+                if parts is None:
+                    break
+                for part in parts:
+                    spans_by_part.setdefault(part, []).append((start, end))
+        return spans_by_part
 
 
-def are_nearby(first: PhraseMatch, second: PhraseMatch) -> bool:
-    words_between = max(first.start, second.start) - min(first.end, second.end)
+def are_nearby(first: Span, second: Span) -> bool:
+    words_between = max(first[0], second[0]) - min(first[1], second[1])
     return 0 <= words_between <= MAX_WORDS_BETWEEN_PARTS
 
 
-def matches_pattern(pattern: Pattern, sentence: Sequence[PhraseMatch]) -> bool:
-    """Return whether `sentence` holds the first part of `pattern` with all others nearby."""
+def matches_pattern(pattern: Pattern, spans_by_part: SpansByPart, min_start: int = 0) -> bool:
+    """Return whether the first part occurs at or after `min_start`, with all others nearby."""
     first_part, *other_parts = pattern
-    return any(
-        all(
-            any(other.phrase in part and are_nearby(match, other) for other in sentence)
-            for part in other_parts
-        )
-        for match in sentence
-        if match.phrase in first_part
+    return all(part in spans_by_part for part in pattern) and any(
+        all(any(are_nearby(span, other) for other in spans_by_part[part]) for part in other_parts)
+        for span in spans_by_part[first_part]
+        if span[0] >= min_start
     )
