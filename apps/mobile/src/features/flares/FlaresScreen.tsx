@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { DeleteRecordSheet } from '@/features/editor/DeleteRecordSheet';
 import { LastTwelveMonthsCard } from '@/features/patterns/LastTwelveMonthsCard';
+import { PagedListScreen } from '@/features/shell/PagedListScreen';
 import { SyncStatusLine } from '@/features/syncStatus/SyncStatusLine';
 import { useAppSelector } from '@/store/hooks';
 import { selectFlares } from '@/store/recordSelectors';
@@ -12,7 +13,6 @@ import { Button } from '@/ui/Button';
 import { SectionLabel } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { TabTitle } from '@/ui/Header';
-import { ListScreen } from '@/ui/ListScreen';
 import { Screen } from '@/ui/Screen';
 import { FlareListItem } from './FlareListItem';
 
@@ -41,7 +41,7 @@ export function FlaresScreen() {
 
   return (
     <>
-      <ListScreen
+      <PagedListScreen
         data={flares}
         ListHeaderComponent={
           <View className="gap-2">

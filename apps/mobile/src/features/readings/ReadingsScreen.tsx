@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Weight from 'lucide-react-native/icons/weight';
 import { View } from 'react-native';
 import { getDisplayUnit } from '@/domain/units';
+import { PagedListScreen } from '@/features/shell/PagedListScreen';
 import { SyncStatusLine } from '@/features/syncStatus/SyncStatusLine';
 import { useAppSelector } from '@/store/hooks';
 import { selectPreferences, selectReadings } from '@/store/recordSelectors';
@@ -11,7 +12,6 @@ import { Button } from '@/ui/Button';
 import { RowGroupItem } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { TabTitle } from '@/ui/Header';
-import { ListScreen } from '@/ui/ListScreen';
 import { ReadingRow } from './ReadingRow';
 import { ReadingTypeControl } from './ReadingTypeControl';
 import { TrendCard } from './TrendCard';
@@ -38,7 +38,7 @@ export function ReadingsScreen() {
   const openEditor = () => router.navigate(`/reading-editor?type=${type}`);
 
   return (
-    <ListScreen
+    <PagedListScreen
       data={readings}
       ListHeaderComponent={
         <View className="gap-gap pb-gap">
