@@ -40,7 +40,8 @@ export function compareNewestFirst(left: Reading, right: Reading): number {
 
 /** Returns the number of readings measured at or after `timeMs`. `readings` is newest first. */
 export function countReadingsSince(readings: readonly Reading[], timeMs: number): number {
-  return findPartitionIndex(readings, (reading) => Date.parse(reading.measuredAt) < timeMs);
+  const instant = new Date(Math.ceil(timeMs)).toISOString();
+  return findPartitionIndex(readings, (reading) => reading.measuredAt < instant);
 }
 
 /** `readings` is newest first. */

@@ -16,7 +16,10 @@ export function GraphOverlayShapes({ bands, markers, selectedMarker, area }: Pro
   const palette = usePalette();
   // One path for all bands, because every SVG element is a native view.
   const bandsPath = bands
-    .map(({ x, width }) => `M${x} ${area.top}h${width}V${area.bottom}H${x}z`)
+    .map(({ x, width }) => {
+      const widthText = width.toFixed(2);
+      return `M${x.toFixed(2)} ${area.top}h${widthText}V${area.bottom}h-${widthText}z`;
+    })
     .join('');
   return (
     <>

@@ -1,4 +1,4 @@
-import { Circle, Line, Polyline } from 'react-native-svg';
+import { Circle, Line, Path, Polyline } from 'react-native-svg';
 import type { PlotArea, TrendGraphLayout } from '@/domain/trendGraph';
 import { usePalette } from '@/ui/theme';
 
@@ -6,6 +6,11 @@ interface Props {
   layout: TrendGraphLayout;
   area: PlotArea;
   selectedReadingId: string | undefined;
+}
+
+/** Returns the SVG path of a circle with a radius of 4. */
+function getDotPath({ x, y }: { x: number; y: number }): string {
+  return `M${(x - 4).toFixed(1)} ${y.toFixed(1)}a4 4 0 1 0 8 0a4 4 0 1 0-8 0z`;
 }
 
 /** The line of readings, the goal line and the selected reading. */
@@ -21,7 +26,7 @@ export function GraphSeries({ layout, area, selectedReadingId }: Props) {
         fill="none"
         stroke={palette.primary}
         strokeWidth={isDense ? 1.5 : 3}
-        strokeLinejoin="round"
+        strokeLinejoin={isDense ? 'bevel' : 'round'}
       />
       {goalY !== null && (
         <Line
@@ -34,18 +39,13 @@ export function GraphSeries({ layout, area, selectedReadingId }: Props) {
           strokeDasharray="5 4"
         />
       )}
-      {!isDense &&
-        points.map(({ x, y, reading }) => (
-          <Circle
-            key={reading.id}
-            cx={x}
-            cy={y}
-            r={4}
-            fill={palette.surface}
-            stroke={palette.primary}
-            strokeWidth={2}
-          />
-        ))}
+      {/* One path for all dots, because every SVG element is a native view. */}
+      <Path
+        d={isDense ? '' : points.map(getDotPath).join('')}
+        fill={palette.surface}
+        stroke={palette.primary}
+        strokeWidth={2}
+      />
       {selectedPoint && (
         <Circle cx={selectedPoint.x} cy={selectedPoint.y} r={7} fill={palette.primary} />
       )}
