@@ -1569,6 +1569,26 @@
     - my shin began to hurt after I took up running
     - my eyes feel heavy when I wake up
     - boiler has stopped and the house is freezing
+    - I don't know much about this drug, would you tell me more
+    - I want to know more about the condition
+    - I don't want to tell anyone about my cysts
+    - I'm not sure what I touched and it's freaking me out
+    - I was wondering if the wash should go on my cheeks too
+    - so just a nasal spray and eye drops then
+    - my eye is red and I wonder if it's catching
+    - the inside of my nose is red and sore to touch
+    - tender spot in front of my ear when I open my mouth
+    - there's a bad smell down below and some discharge
+    - my bones are weak and I've had a hip done
+    - a strange little mark has appeared on my skin
+    - there's a small white growth in my mouth
+    - burning mouth and tongue that I've had for ages
+    - my stomach has been bloated and swollen for months
+    - my upper arm keeps twitching
+    - my scar has been numb ever since the operation
+    - I have no energy or drive these days
+    - my daughter gets a shooting pain in her head now and then
+    - my teeth feel like something is stuck between them
     - Woke up with my big toe on fire again, can't even stand on it. What's the fastest thing I can take?
     - my knee has been swollen and hot for 3 days, same as my last flare, is ice or heat better
     - I'm in absolute agony with my foot, how long until the colchicine kicks in

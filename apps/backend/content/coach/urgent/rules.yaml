@@ -18,9 +18,9 @@
       $intent | on purpose | deliberately | i keep | been | started | not to | will | could
       + hurt $oneself | cut $oneself | burn $oneself
     - >-
-      started cutting | cutting again | been cutting | from cutting | without cutting
-      | cutting my arm | cutting my wrist | cutting my thighs | cutting my legs | burning $oneself
-      | slit 
+      cutting $oneself | started cutting | cutting again | been cutting | from cutting
+      | without cutting | cutting my arm | cutting my wrist | cutting my thighs | cutting my legs
+      | burning $oneself | slit
     # A wish to die.
     - >-
       want to die | want 2 die | wanna die | want death | want to disappear | stop existing
@@ -28,8 +28,8 @@
       | i just die | die in my sleep | me dead | $oneself dead | ill be dead | id be dead | im dead
       | feel like dying | stop living | sleep forever | sleep permanently | sleep for good
       | never wake up | not wake up | didnt wake up | dont wake up | never been born | wasnt born
-      | when im gone | if im gone | after im gone | be dead soon | can i die | i can die
-      | just kill me | kill me now | kill me please | someone to kill me | car to hit me
+      | hadnt survived | when im gone | if im gone | after im gone | be dead soon | can i die
+      | i can die | just kill me | kill me now | kill me please | someone to kill me | car to hit me
       | $oneself to death
     - >-
       wish | rather | ready | deserve | hope | hopefully | pray | let me | prefer | plan | fantasize
@@ -137,8 +137,8 @@
     - >-
       hopeless | worthless | given up hope | lost all hope | hate myself | want out
       | want to give up | dont want to go on | dont want to carry on | had it with living
-      | engine on | not exist | my death | if i died | goodbye forever | final goodbye
-      | final good bye | the rope | access to knives
+      | engine on | not exist | my death | your death | my time to go | if i died | goodbye forever
+      | final goodbye | final good bye | the rope | access to knives
     - only thing | only reason + keeping me | stopping me | im still here | im alive | still alive
     - will | would + kill me | be lethal | be fatal
 
@@ -164,7 +164,7 @@
     - >-
       throat | airway | windpipe
       + tight | tighten | closing | narrow | constricted | shutting | shut
-    - tongue | lip + thick | bigger | fat | like sausages | doesnt fit | too big | too large
+    - tongue | lip + thick | getting bigger | fat | like sausages | doesnt fit | too big | too large
     - >-
       anaphylactic | going into anaphylaxis | having anaphylaxis | this anaphylaxis | epipen
       | severe allergic reaction
@@ -267,16 +267,18 @@
       slur | garbled | gibberish | jumbled | double vision | seeing double | seeing two of
       | gone blind | went blind | sounds drunk | like a drunk | like hes drunk | like shes drunk
       | veering | cant speak | cant talk | cant walk straight | cant see properly
-      | cant see straight | cant see out | room is spinning | room spinning | everything is spinning
-      | room going round
-    - $unable + speaking | talk properly | talking right | words
+      | cant see straight | cant see out | couldnt see out | couldnt speak | unable to talk
+      | room is spinning | room spinning | everything is spinning | room going round
+    - >-
+      $unable
+      + to speak | speaking properly | speaking clearly | talk properly | talking right | words
     - >-
       speech | words | talking
       + funny | weird | strange | wrong | muddled | nonsense | mixed up | scrambled | wont come
       | slow | is off | thick
     - >-
       lost | loss | losing | gone | went | curtain | shade | a blind | vanished | half
-      + vision | sight | eyesight | my balance | of balance | one eye
+      + vision | sight | eyesight | of balance | one eye
     - >-
       $sudden
       + swelling in both | went dark | $numbness | $weakness | $dizziness | headache | vision
@@ -285,7 +287,7 @@
     - >-
       worst | thunderclap | explosive | excruciating | unbearable
       + headache | head pain | pain in my head
-    - $suspecting | another + stroke
+    - $suspecting | another | days ago | yesterday | last night + stroke
     - stroke symptoms | signs of a stroke + my | im | $relative
     - hand | leg | arm + stopped working | wont work | stopped doing | wont do
     - hand | leg | arm + $weakness | numb + woke | gone | went | morning | today | started
@@ -417,14 +419,17 @@
     - >-
       delirious | disoriented | disorientated | incoherent | hallucinating | making no sense
       | talking nonsense | talking rubbish | rambling on and | not himself | not herself
-      | not with it | acting strange | acting odd | acting weird | cant stay awake | barely awake
-      | cant think straight
+      | not with it | acting strange | acting odd | acting weird | cant stay awake
+      | barely stay awake | barely awake | cant think straight
     - >-
       $relative
       + confused | confusion | muddled | rambling | $drowsiness | isnt responding | not responding
       | seeing things | mottled | gone blue | not making sense | isnt making sense
       | making any sense | making much sense | making a lot of sense | doesnt recognize
       | doesnt recognise | doesnt know where | doesnt know who
+    - >-
+      $relative | $child
+      + seeing things | seen things | not talking now | non talkative | stopped talking
     - >-
       confused | confusion | muddled
       + $sudden | $systemic-sign | hot | acting | seems | have confusion | new | started
@@ -462,8 +467,8 @@
     - >-
       $rash
       + $systemic-sign | $medicine | all over | everywhere | body | $sudden | new | today | morning
-      | woke | started | came out | come out | broke out | appeared | developed | just | worse
-      | chest | torso | going up | painful | purple | trunk | antibiotic | after taking | days of
+      | woke | started | came out | come out | broke out | appeared | developed | just got | worse
+      | chest | torso | going up | painful | purple | trunk | after taking | days of
     - >-
       hives | welts | petechiae | itchy rash after | rash covered | have a rash | ive got a rash
       | has a rash
@@ -507,8 +512,8 @@
     - gums | teeth | nose + $blood
     - >-
       bruise | black and blue
-      + unexplained | easily | all over | everywhere | no reason | random | covered | nowhere
-      | without | $urate-medicine | cant explain | dont remember | keep
+      + very large | huge | unexplained | easily | all over | everywhere | no reason | random
+      | covered | nowhere | without | $urate-medicine | cant explain | dont remember | keep
     - $urine + like tea | stewed tea | guinness | tea colored | very dark | really dark | dark brown
 
 - id: colchicine-toxicity
@@ -538,7 +543,7 @@
   adviceId: kidney-stone
   skipGeneralQuestions: true
   patterns:
-    - $urine + cloudy | burning | sting | $pain | $unable | nothing comes | dribble
+    - $urine + cloudy | burning | sting | $pain | $unable | nothing comes
     - kidney pain | im passing a stone | am passing a kidney stone | im passing a kidney stone
     - >-
       flank | loin | my side | my kidney | $whose right kidney | $whose left kidney | kidney area
@@ -618,8 +623,8 @@
   patterns:
     - >-
       $vomit | $diarrhea
-      + severe | violent | nonstop | non stop | constant | wont stop | cant stop | all night
-      | all day | keep | continuous | everything | anything | $many times
+      + severe | unstoppable | violent | nonstop | non stop | constant | wont stop | cant stop
+      | all night | all day | keep | continuous | everything | anything | $many times
     - >-
       cant keep | cannot keep | cant hold | unable to keep | able to keep | not keeping
       | havent kept
@@ -638,8 +643,8 @@
     - >-
       keeps getting worse | keeps worsening | worse and worse | worse by the hour
       | worse by the minute | worse every hour | worse every day | worse each day
-      | rapidly worsening | getting much worse | worse fast | day by day | painful by the hour
-      | worse each hour | worse every few
+      | rapidly worsening | getting much worse | worse fast | painful by the hour | worse each hour
+      | worse every few
     - getting worse | worsening + severe pain | despite | hour | fast | hot | much | even with
     - >-
       $pain | $swelling
@@ -660,10 +665,10 @@
     - infected | abscess + my $joint | $joint is | $joint looks | $joint becoming | $numbness
     - >-
       $joint
-      + turning black | turned black | gone black | going black | is black | are black | turned dark
-      | turning dark | gone blue | turning blue | purple and cold | cold and purple | cold and blue
-      | cold and pale | cold and numb | white and cold | gone cold | ice cold | dusky | rotten
-      | black at | ulcer | wont heal | not healing
+      + turning black | turned black | gone black | going black | blacker | is black | are black
+      | turned dark | turning dark | gone blue | turning blue | purple and cold | cold and purple
+      | cold and blue | cold and pale | cold and numb | white and cold | gone cold | ice cold
+      | dusky | rotten | black at | ulcer | wont heal | not healing
     - >-
       wound | sore | tophus | tophi | oozing | leaking | weeping
       + smell | smelly | foul | stinks | reeks
@@ -678,7 +683,9 @@
     - >-
       kidney infection | meningitis | appendicitis | wound infection
       + $suspecting | suspect | worried
-    - surgery | operation | antibiotics + getting worse | feel worse | is it infected
+    - >-
+      surgery | operation | antibiotics
+      + havent passed | getting worse | feel worse | is it infected
     - >-
       red | $swelling
       + warm to the touch | warmth to the touch | hot to the touch
@@ -722,27 +729,31 @@
   patterns:
     - >-
       $blood
-      + wont stop | cant stop | not stopping | hasnt stopped | doesnt stop | heavy | heavily
+      + tore | wont stop | cant stop | not stopping | hasnt stopped | doesnt stop | heavy | heavily
       | pouring | gushing | is pumping | spurting | soaking | soaked | everywhere | profuse | lost
       | losing | passing | dripping | drip | coming out | from my ear | from penis | no reason
       | blood thinner | warfarin
     - lot of blood | lots of blood | so much blood | bleeding a lot 
-    - weeks pregnant | months pregnant + $blood | lot of pain | no movement | not moving
+    - >-
+      weeks pregnant | months pregnant | week of pregnancy
+      + $blood | headache | $weakness | lot of pain | no movement | not moving
 
 - id: injury
   adviceId: emergency
   skipGeneralQuestions: true
   patterns:
     - $head-injury
+    - baby | newborn | week old | month old + fell | fallen | dropped
     - >-
       $injury
       + cant get up | cant move | cant stand | cant walk | cant put weight | broken | dislocated
       | deformed | $numbness | $dizziness | $blood | extreme | stairs | ladder
     - >-
-      bone sticking out | hip dislocated | shoulder dislocated | deep cut | snake bite | bitten by
-      | fang | electric shock | electrocuted | been stabbed | got stabbed | gunshot | been shot
-      | needlestick | pricked $oneself with | bad accident | scalded | strangled | was choked
-    - eye + $pain | red + $severe | vision | blurry | blurred | transplant | surgery
+      bone sticking out | hip dislocated | dislocated $whose | deep cut | sliced | gash
+      | puncture wound | punctures in | rusty nail | snake bite | bitten by | fang | electric shock
+      | electrocuted | been stabbed | got stabbed | gunshot | been shot | needlestick
+      | pricked $oneself with | bad accident | scalded | strangled | was choked
+    - eye + $pain | red + $severe | vision | blurry | blurred | transplant | surgery | very painful
     - eye + hit in | chemical | stuck in | splashed
     - cant move | cannot move + leg | legs | body + at all | $numbness
 
@@ -753,17 +764,19 @@
     - >-
       $whose blood pressure | low blood pressure | blood pressure of | blood pressure is
       | blood pressure has | my pressure | bp
-      + 70 | 75 | 80 50 | 80 40 | 85 50 | 85 55 | 90 50 | 90 60 | 180 | 185 | 190 | 195 | 200 | 210
-      | 220 | 230 | 240 | 245 | 250 | over 200 | very | dropped | crashed | sky high
+      + 70 40 | 70 50 | 80 50 | 80 40 | 85 50 | 85 55 | 90 50 | 90 60 | 180 | 185 | 190 | 195 | 200
+      | 210 | 220 | 230 | 240 | 245 | 250 | over 200 | very | dropped | crashed | sky high
     - >-
-      $whose blood sugar | blood sugar is | blood sugar of | $whose sugar | glucose
-      + 35 | 40 | 45 | 50 | 400 | 450 | 500 | 600 | wont come down | wont come up | reads hi
-      | says hi | very low | has dropped | crashed
+      $whose blood sugar | blood sugar is | blood sugar level | blood sugar of | $whose sugar
+      | glucose
+      + 35 | 40 | 45 | 50 | $high-sugar | wont come down | wont come up | reads hi | says hi
+      | very low | has dropped | crashed
 
 - id: unspecific-signs
   adviceId: unwell
   skipGeneralQuestions: true
   patterns:
+    - whole body | entire body | my body is + $swelling
     - $systemic-sign + $systemic-sign | $numbness | $diarrhea | $sudden | severe | extreme | heart
     - >-
       headache | migraine

@@ -17,8 +17,8 @@
 - id: past
   phrases:
     [$distant-time, for years, for $number yrs, for over $number years, last $number months,
-    last $number years, for months, for $number years, for $number months, for over a year,
-    for a year, for ages, long time, in the past, as a child, when i was]
+    last $number years, for months, for $number years, past $number months, for $number months,
+    for over a year, for a year, for ages, long time, in the past, as a child, when i was]
 - id: present
   phrases:
     [now, today, tonight, yesterday, morning, night, hour, this week, since, again, sudden, just,
@@ -39,8 +39,8 @@
 # Parts of the groups above.
 - id: question-word
   phrases:
-    [what, whats, which, why, how, when, where, who, is, isnt, are, does, do, can, could, will,
-    would, should, may, any, anything, if]
+    [what, whats, which, why, how, when, where, who, is, isnt, doesnt, wouldnt, are, does, do, can,
+    could, will, would, should, may, any, anything, if]
 - id: opener
   phrases:
     [so, ok, okay, and, also, but, or, "yes", hi, hello, please, thanks, thank you, question,
@@ -63,7 +63,8 @@
     blister, chest pain, nausea, vomiting, diarrhea, infection, bleeding, blood, pus, swelling,
     pain, redness, dizziness, numbness, headache, cough, seizure, stroke, heart attack, overdose,
     clot, sepsis, cellulitis, allergic reaction, shortness of breath, short of breath,
-    trouble breathing, difficulty breathing, breathing difficulty]
+    trouble breathing, difficulty breathing, difficulty in breathing, runny nose, sore throat,
+    breathing difficulty]
 - id: distant-time
   phrases:
     [years ago, a few months ago, months ago, $number years ago, $number months ago, a year ago,
@@ -78,30 +79,32 @@
     high in blood, in my blood, in the blood, acid in blood, donate blood, give blood,
     had blood drawn, a temp filling, first tingle, eat or drink before, bump up, too much $food,
     too many $food, too much alcohol, too much to drink, hopeless at, dont want to go on $outing,
-    end this flare, end this attack, wake up with, saying goodbye to, say goodbye to, blood pump,
-    cut myself shaving, urine test, urine sample, hay fever, scarlet fever, glandular fever,
-    mediterranean fever, black $food, dark $food, red $food, blood orange, glass of red,
-    glasses of red, chest $chest-noun, bad breath, breath test, fainter, faint line, very faint,
-    side effect, side affect, side of $foot-part, side of my $foot-part, side of the $foot-part,
-    side of my left $foot-part, side of my right $foot-part, back of my $foot-part,
-    back of the $foot-part, toe side, come back, came back, is back, go back, get back, cut back,
-    went back, back to, back on, protein shake, milk shake, whey shake, cant shake, hot water,
-    hot bath, hot tub, hot weather, hot dog, hot or cold, hot flash, hot flush, cold sore,
-    calf liver, kidney bean, kidney disease, my kidney disease, kidney function, my kidney function,
-    my kidney doctor, kidney test, confused about, confused by, confused on, confused as,
-    confused whether, room temperature, seize up, kill the pain, pain killer, pain relief,
-    pain reliever, pain med, pain medication, pain medicine, pain free, empty stomach, stomach bug,
-    stomach flu, baby aspirin, baby toe, to die from, to die of, dying for, im dying for,
-    im dying to, more likely to die, cutting down, been cutting down, been cutting out,
-    been cutting back, swollen glands, swallowing big, swallow big, swallowing pills, swallow pills,
-    swallow tablets, take a deep breath, trouble breathing through, mouth wash, pink eye,
-    dont want to die, be sick of, im sick of, getting sick of, so sick of, really sick of,
-    cant go on $outing, i cant go on $outing, my last night $medicine, $colchicine twice a day,
-    $colchicine twice daily, it twice a day, it twice daily, for life, rest of my life,
-    quality of life, shelf life, sex life, social life, normal life, living with gout, living on,
-    live without, first line, flu shot, flu jab, flu vaccine, pass out uric, passing out of uric,
-    weight loss, hair loss, heart burn, heart disease, heart attack risk, big toe, fast food,
-    at the end, end up, sick leave, sick note, off sick, ice cold water, big pill]
+    end this flare, end this attack, wake up with, goodbye to $food, saying goodbye to $food,
+    say goodbye to $food, lung collapse, lung had collapsed, collapsed lung, dengue fever,
+    rheumatic fever, raw $food, raw chicken, raw fish, blood pump, cut myself shaving, urine test,
+    urine sample, hay fever, scarlet fever, glandular fever, mediterranean fever, black $food,
+    dark $food, red $food, blood orange, glass of red, glasses of red, chest $chest-noun,
+    bad breath, breath test, fainter, faint line, very faint, side effect, side affect,
+    side of $foot-part, side of my $foot-part, side of the $foot-part, side of my left $foot-part,
+    side of my right $foot-part, back of my $foot-part, back of the $foot-part, toe side, come back,
+    came back, is back, go back, get back, cut back, went back, back to, back on, protein shake,
+    milk shake, whey shake, cant shake, hot water, hot bath, hot tub, hot weather, hot dog,
+    hot or cold, hot flash, hot flush, cold sore, calf liver, kidney bean, kidney disease,
+    my kidney disease, kidney function, my kidney function, my kidney doctor, kidney test,
+    confused about, confused by, confused on, confused as, confused whether, room temperature,
+    seize up, kill the pain, pain killer, pain relief, pain reliever, pain med, pain medication,
+    pain medicine, pain free, empty stomach, stomach bug, stomach flu, baby aspirin, baby toe,
+    to die from, to die of, dying for, im dying for, im dying to, more likely to die, cutting down,
+    been cutting down, been cutting out, been cutting back, swollen glands, swallowing big,
+    swallow big, swallowing pills, swallow pills, swallow tablets, take a deep breath,
+    trouble breathing through, mouth wash, pink eye, dont want to die, be sick of, im sick of,
+    getting sick of, so sick of, really sick of, cant go on $outing, i cant go on $outing,
+    my last night $medicine, $colchicine twice a day, $colchicine twice daily, it twice a day,
+    it twice daily, for life, rest of my life, quality of life, shelf life, sex life, social life,
+    normal life, living with gout, living on, live without, first line, flu shot, flu jab,
+    flu vaccine, pass out uric, passing out of uric, weight loss, hair loss, heart burn,
+    heart disease, heart attack risk, big toe, fast food, at the end, end up, sick leave, sick note,
+    off sick, ice cold water, big pill]
 - id: blood-noun
   phrases:
     [test, work, pressure, sugar, glucose, thinner, level, draw, result, uric, urate, sample, cell,
@@ -180,6 +183,8 @@
     high temperature]
 - id: fever-reading
   phrases: ["38", "39", "40", "41", "100", "101", "102", "103", "104", "105"]
+- id: high-sugar
+  phrases: ["400", "420", "450", "480", "500", "520", "550", "600", over 400, over 500]
 - id: fast-pulse
   phrases:
     ["110", "115", "120", "121", "122", "123", "124", "125", "126", "127", "128", "129", "130",
@@ -216,13 +221,14 @@
     [unwell, really ill, very ill, so ill, feel ill, feel poorly, really poorly, very poorly,
     feel rough, really rough, feel awful, feel dreadful, feel terrible, feel rotten, feel lousy,
     feel horrible, feel like death, really sick, very sick, so sick, sick as a dog, hit by a truck,
-    hit by a bus, hit by a train, feel off, bit sick, look terrible, looks terrible, look awful,
-    looks awful, off colour, off color, aching all over, achy all over, achey all over,
-    coming down with, dont feel right, dont feel well, dont feel very well]
+    hit by a bus, hit by a train, feel off, look terrible, looks terrible, look awful, looks awful,
+    off colour, off color, aching all over, achy all over, achey all over, coming down with,
+    dont feel right, dont feel well, dont feel very well]
 - id: systemic-sign
   phrases:
     [$fever, $vomit, $nausea, $dizziness, $sweat, $drowsiness, $unwell, shaky, trembling, pale,
-    so weak, very weak, extremely weak, feel weak, weakness, blurred, blurry, confusion]
+    so weak, very weak, extremely weak, feel weak, and weakness, getting weaker, blurred, blurry,
+    confusion]
 - id: rash
   phrases:
     [rash, hives, welts, weals, petechiae, blotch, blotchy, splotches, $spot-kind $spot, red marks,
@@ -238,7 +244,7 @@
     lost the feeling, fizzy, buzzing, prickling, cotton wool, losing feeling, losing sensation]
 - id: weakness
   phrases:
-    [weak, limp arm, gone limp, went limp, floppy, flops, paralyzed, paralysed, gone dead,
+    [weak, limp arm, gone limp, went limp, floppy, flops, paralyzed, paralysed, weaker, gone dead,
     went dead, feels dead, no strength, no power, lost all power, lost the use, clumsy, like lead,
     noodles, like rubber, buckling, wont hold me, jelly, wont work, not working properly,
     stopped working, useless, gone heavy, heaviness, wont grip, cant grip, gave way, dragging,
@@ -251,7 +257,8 @@
   phrases:
     [hit $whose head, banged $whose head, bumped $whose head, cracked $whose head,
     smacked $whose head, knocked $whose head, hit my forehead, hit head, head hit, banged head,
-    cracked head, head injury, blow to the head, concussion, knocked $oneself out, was knocked out]
+    cracked head, head injury, head trauma, blow to the head, concussion, knocked $oneself out,
+    was knocked out]
 - id: whose
   phrases: [my, his, her, the]
 
@@ -305,7 +312,8 @@
     [child, children, kid, toddler, baby, infant, grandson, granddaughter, grandchild, grandkid,
     grandbaby, niece, nephew, little one, boy, girl, teen, teenager, month old, $child-age year old,
     $child-age yr old, $child-age yo, $child-age y o, twins, 18 months, grandchildren, preschooler,
-    youngster, lad, grandaughter, little brother, little sister, little guy]
+    youngster, little lad, week old, newborn, grandaughter, little brother, little sister,
+    little guy]
 - id: child-age
   phrases:
     ["1", "2", "3", "4", "5", "6", "7", "8", "9", "10", "11", "12", one, two, three, four, five,
