@@ -4,6 +4,7 @@ import { SignInShortcutsContext } from '@/features/signIn/SignInShortcutsContext
 import { DateTimeDialogContext } from '@/ui/DateTimeDialog';
 import { FakeStoreSheet } from './billing/FakeStoreSheet';
 import { BrowserDateTimeDialog } from './browser/BrowserDateTimeDialog';
+import { BrowserFontScale } from './browser/BrowserFontScale';
 import { BrowserStyles } from './browser/BrowserStyles';
 import { createDevServices } from './createDevServices';
 import { DemoAccounts } from './DemoAccounts';
@@ -20,7 +21,7 @@ export function DevRoot() {
   return Platform.OS === 'web' ? (
     <DateTimeDialogContext value={BrowserDateTimeDialog}>
       <BrowserStyles />
-      {app}
+      <BrowserFontScale>{app}</BrowserFontScale>
     </DateTimeDialogContext>
   ) : (
     app

@@ -1,10 +1,17 @@
-import { Platform, Pressable, Text, View } from 'react-native';
+import { Platform, Pressable, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconSource } from './Icon';
+import { fontSizes } from './tokens';
+import { useFontScale } from './useFontScale';
 
 /** iOS has no accessibility trait for a tab, and would read it as plain text. */
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+/** The narrowest window in which labels at their default size keep a gap between them. */
+const MIN_BAR_WIDTH = 260;
+const MAX_LABEL_SCALE = 1.5;
+const LABEL_LINE_HEIGHT = 18;
 
 export interface BottomBarItem {
   name: string;
@@ -40,12 +47,18 @@ interface Props {
 
 export function BottomBar({ items, selectedName, onSelect }: Props) {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const labelScale = useFontScale(Math.min(width / MIN_BAR_WIDTH, MAX_LABEL_SCALE));
+  const labelStyle = {
+    fontSize: fontSizes.label[0] * labelScale,
+    lineHeight: LABEL_LINE_HEIGHT * labelScale,
+  };
   return (
     // Android delivers touches only inside a parent's bounds, so the bounds include the raised
     // item, and the negative margin lets the screen show behind it.
     <View pointerEvents="box-none" className="-mt-5" style={{ paddingBottom: insets.bottom }}>
       <View className="absolute inset-x-0 bottom-0 top-5 rounded-t-card bg-brand-bright" />
-      <View role="tablist" pointerEvents="box-none" className="h-[84px] flex-row items-end px-1">
+      <View role="tablist" pointerEvents="box-none" className="flex-row items-end px-1">
         {items.map((item) => {
           const isSelected = item.name === selectedName;
           return (
@@ -62,9 +75,11 @@ export function BottomBar({ items, selectedName, onSelect }: Props) {
               className="flex-1 items-center gap-0.5 pb-2 active:opacity-70"
             >
               <ItemIcon item={item} isSelected={isSelected} />
+              {/* The negative margin lets a long label use the space beside its shorter neighbors. */}
               <Text
                 allowFontScaling={false}
-                className={`font-semibold text-[12px] leading-[18px] ${isSelected ? 'text-white' : 'text-white-soft'}`}
+                style={labelStyle}
+                className={`-mx-2 font-semibold ${isSelected ? 'text-white' : 'text-white-soft'}`}
               >
                 {item.label}
               </Text>

@@ -5,7 +5,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_TITLE_SCALE, Text } from './Text';
+import { fontSizes } from './tokens';
+import { useFontScale } from './useFontScale';
 
 /** Leaves the current screen. A screen opened by a link may have no history to return to. */
 export function closeScreen(): void {
@@ -30,6 +32,9 @@ interface HeaderProps {
 }
 
 export function Header({ title, navigation = 'back', action }: HeaderProps) {
+  // The title shares a bar that never scrolls with two buttons.
+  const titleScale = useFontScale(MAX_TITLE_SCALE);
+  const [fontSize, lineHeight] = fontSizes.heading;
   return (
     <HeaderBar>
       {navigation === 'back' && (
@@ -40,6 +45,8 @@ export function Header({ title, navigation = 'back', action }: HeaderProps) {
         role="heading"
         variant="heading"
         numberOfLines={2}
+        allowFontScaling={false}
+        style={{ fontSize: fontSize * titleScale, lineHeight: lineHeight * titleScale }}
         className={`grow ${navigation === 'none' ? 'pl-2.5' : ''}`}
       >
         {title}
@@ -52,7 +59,7 @@ export function Header({ title, navigation = 'back', action }: HeaderProps) {
 /** The large title at the top of a tab, with an optional action beside it. */
 export function TabTitle({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
-    <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-gap">
+    <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-gap gap-y-1">
       <Text role="heading" variant="headline">
         {title}
       </Text>

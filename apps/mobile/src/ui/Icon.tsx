@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { usePalette } from './theme';
 import type { ColorName } from './tokens';
+import { useIsLargeText } from './useFontScale';
 
 export type IconSource = LucideIcon;
 
@@ -21,6 +22,7 @@ export function Icon({ source: Source, color = 'primary', size = 20 }: Props) {
   );
 }
 
+/** At large text sizes it yields its space to the text beside it. */
 export function IconTile({
   source,
   tone = 'primary',
@@ -28,6 +30,7 @@ export function IconTile({
   source: IconSource;
   tone?: 'primary' | 'danger';
 }) {
+  if (useIsLargeText()) return null;
   const background = tone === 'danger' ? 'bg-danger-tint' : 'bg-primary-tint';
   return (
     <View className={`size-10 items-center justify-center rounded-tile ${background}`}>

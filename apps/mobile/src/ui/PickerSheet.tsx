@@ -6,6 +6,10 @@ import type { Option } from './options';
 import { Sheet } from './Sheet';
 import { usePalette } from './theme';
 import { fontFamilies, fontSizes } from './tokens';
+import { useFontScale } from './useFontScale';
+
+/** iOS's wheel ignores the system's text size, and truncates a label that does not fit. */
+const MAX_ITEM_SCALE = 1.5;
 
 interface Props<Value extends string> {
   title: string;
@@ -26,11 +30,12 @@ export function PickerSheet<Value extends string>({
   onClose,
 }: Props<Value>) {
   const palette = usePalette();
+  const itemScale = useFontScale(MAX_ITEM_SCALE);
   const [value, setValue] = useState(initialValue);
   const textStyle = {
     color: palette.foreground,
     fontFamily: fontFamilies.medium,
-    fontSize: fontSizes.heading[0],
+    fontSize: fontSizes.heading[0] * itemScale,
   };
 
   return (

@@ -1,11 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { tones } from './tones';
+import { useFontScale } from './useFontScale';
 
 const ACTIONS_WIDTH = 176;
 const MAX_WIDTH_SCALE = 1.3;
@@ -24,7 +25,7 @@ export function SwipeRow({ itemId, onEdit, onDelete, children }: PropsWithChildr
 
   // Few rows are ever swiped, so a list mounts only the space that the actions take.
   const [wasSwiped, setWasSwiped] = useState(false);
-  const { fontScale } = useWindowDimensions();
+  const widthScale = useFontScale(MAX_WIDTH_SCALE);
 
   const actions = [
     { label: 'Edit', icon: Pencil, ...tones.primary, onPress: onEdit },
@@ -41,7 +42,7 @@ export function SwipeRow({ itemId, onEdit, onDelete, children }: PropsWithChildr
         <View
           aria-hidden
           className="flex-row gap-2 pl-2"
-          style={{ width: ACTIONS_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE) }}
+          style={{ width: ACTIONS_WIDTH * widthScale }}
         >
           {wasSwiped &&
             actions.map(({ label, icon, background, color, onPress }) => (

@@ -22,6 +22,10 @@ type TextVariant = keyof typeof variantClasses;
 
 export const MAX_FONT_SCALE = 2;
 
+/** Type that is already large grows less, as in both platforms' own text styles. */
+export const MAX_TITLE_SCALE = 1.5;
+const titleVariants: TextVariant[] = ['title', 'headline', 'value', 'valueLarge'];
+
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -37,7 +41,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={titleVariants.includes(variant) ? MAX_TITLE_SCALE : MAX_FONT_SCALE}
       // Without flexShrink, native text in a row overflows instead of wrapping.
       className={`shrink ${variantClasses[variant]} ${className}`}
       style={[{ color: palette[color] }, style]}

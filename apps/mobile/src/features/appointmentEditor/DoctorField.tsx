@@ -19,7 +19,7 @@ export function DoctorField({ control }: AppointmentFieldProps) {
         control={control}
         name="doctorLabel"
         label="Doctor or clinic"
-        placeholder="Who you’re seeing"
+        placeholder="Who you’ll see"
         autoCapitalize="words"
       />
       {field.value === '' && recentLabels.length > 0 && (

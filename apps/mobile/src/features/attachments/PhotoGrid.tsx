@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { formatDate, formatDateTime, formatTime } from '@/domain/dateFormats';
 import { getLocalDate } from '@/domain/dates';
 import type { Attachment } from '@/domain/records';
@@ -8,6 +8,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/runtimeSlice';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
+import { useFontScale } from '@/ui/useFontScale';
 import { AttachmentImage, ImagePlaceholder } from './AttachmentImage';
 import { UploadBadge } from './UploadStatus';
 import { useAttachmentFile } from './useAttachmentFile';
@@ -24,12 +25,12 @@ interface TileProps {
 function PhotoTile({ photo, onPress, onRemove }: TileProps) {
   const today = useAppSelector(selectToday);
   const file = useAttachmentFile(photo);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const dateTime = formatDateTime(photo.takenAt, today);
 
   return (
     <View
-      className={`min-w-[5rem] items-start gap-1 px-1 ${fontScale < TWO_COLUMN_FONT_SCALE ? 'w-1/3' : 'w-1/2'}`}
+      className={`items-start gap-1 px-1 ${fontScale < TWO_COLUMN_FONT_SCALE ? 'w-1/3' : 'w-1/2'}`}
     >
       <Pressable
         role="button"

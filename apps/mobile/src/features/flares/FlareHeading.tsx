@@ -7,12 +7,14 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/runtimeSlice';
 import { Measurement } from '@/ui/Measurement';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useFontScale';
 
 export function FlareHeading({ flare }: { flare: Flare }) {
   const today = useAppSelector(selectToday);
+  const isStacked = useIsLargeText();
   return (
-    <View className="flex-row items-center gap-x-gap">
-      <View className="flex-1 gap-0.5">
+    <View className={isStacked ? 'gap-1' : 'flex-row items-center gap-x-gap'}>
+      <View className={`gap-0.5 ${isStacked ? '' : 'flex-1'}`}>
         <Text variant="rowStrong" numberOfLines={3}>
           {formatJoints(flare.joints)}
         </Text>
@@ -20,7 +22,7 @@ export function FlareHeading({ flare }: { flare: Flare }) {
           {formatFlareDates(flare, today)}
         </Text>
       </View>
-      <View className="items-end">
+      <View className={isStacked ? 'flex-row flex-wrap items-baseline gap-x-gap' : 'items-end'}>
         <Measurement value={String(flare.severity)} suffix={`/ ${MAX_SEVERITY}`} />
         <Text variant="caption" color="secondary">
           {capitalizeText(getSeverityLevel(flare.severity))}

@@ -12,7 +12,7 @@ import { Text } from '@/ui/Text';
 export function ActiveFlareCard({ flare, today }: { flare: Flare; today: CalendarDate }) {
   return (
     <SeverityCard severity={flare.severity}>
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <FlexibleColumn>
           <Pressable
             role="button"

@@ -6,6 +6,7 @@ import type { FlareTotals } from '@/domain/flarePatterns';
 import { formatCount } from '@/domain/text';
 import { usePalette } from '@/ui/theme';
 import { fontFamilies, fontSizes } from '@/ui/tokens';
+import { useFontScale } from '@/ui/useFontScale';
 import { useLayoutWidth } from '@/ui/useLayoutWidth';
 
 const MIN_BAR_HEIGHT = 4;
@@ -13,6 +14,8 @@ const MIN_BAR_HEIGHT = 4;
 const MIN_SCALE_DAYS = 5;
 const BAR_WIDTH_RATIO = 0.78;
 const LABEL_HEIGHT = 18;
+/** The width of a two-digit count at the default text size. */
+const LABEL_WIDTH = 16;
 
 interface Props {
   months: (FlareTotals & DateRange)[];
@@ -35,12 +38,14 @@ export function MonthlyBars({ months, barHeight, showsCounts = false }: Props) {
   const [width, measureWidth] = useLayoutWidth();
   const scaleDays = Math.max(MIN_SCALE_DAYS, ...months.map(({ dayCount }) => dayCount));
   const columnWidth = width / months.length;
-  const baseline = barHeight + (showsCounts ? LABEL_HEIGHT : 0);
-  const height = baseline + LABEL_HEIGHT;
+  const labelScale = useFontScale(columnWidth / LABEL_WIDTH);
+  const labelHeight = LABEL_HEIGHT * labelScale;
+  const baseline = barHeight + (showsCounts ? labelHeight : 0);
+  const height = baseline + labelHeight;
   const labelStyle = {
     textAnchor: 'middle',
     fontFamily: fontFamilies.medium,
-    fontSize: fontSizes.label[0],
+    fontSize: fontSizes.label[0] * labelScale,
   } as const;
 
   return (
@@ -71,7 +76,12 @@ export function MonthlyBars({ months, barHeight, showsCounts = false }: Props) {
                   {String(dayCount)}
                 </SvgText>
               )}
-              <SvgText {...labelStyle} x={centerX} y={height - 3} fill={palette.secondary}>
+              <SvgText
+                {...labelStyle}
+                x={centerX}
+                y={height - 3 * labelScale}
+                fill={palette.secondary}
+              >
                 {dayjs(startDate).format('MMM').charAt(0)}
               </SvgText>
             </G>

@@ -12,13 +12,18 @@ import type { MedicationChange } from '@/domain/medicationChanges';
 import { findNearestPoint, layOutTrendGraph, type TrendGraphInput } from '@/domain/trendGraph';
 import { describeOverlays, describeTrend } from '@/domain/trendText';
 import { createScrubGesture } from '@/ui/scrubGesture';
+import { useFontScale } from '@/ui/useFontScale';
 import { useLayoutWidth } from '@/ui/useLayoutWidth';
 import { GraphAxes } from './GraphAxes';
 import { GraphLegend } from './GraphLegend';
 import { GraphOverlayShapes } from './GraphOverlayShapes';
 import { GraphSeries } from './GraphSeries';
 
+// Both are in viewBox units. At large text sizes the whole drawing is magnified.
 const HEIGHT = 196;
+/** A narrower drawing has room for only one time label. */
+const MIN_WIDTH = 190;
+const MAX_SCALE = 1.5;
 
 /** The reading and the medicine marker's changes that are nearest to a touch. */
 export interface GraphSelection {
@@ -47,7 +52,9 @@ function layOutPlot({ overlays, ...input }: GraphData, width: number) {
 }
 
 export function TrendGraph({ readings, span, unit, goal, overlays, selection, onSelect }: Props) {
-  const [width, measureWidth] = useLayoutWidth();
+  const [viewWidth, measureWidth] = useLayoutWidth();
+  const scale = useFontScale(Math.min(viewWidth / MIN_WIDTH, MAX_SCALE));
+  const width = viewWidth / scale;
   const plot = useMemo(
     () => (width > 0 ? layOutPlot({ readings, span, unit, goal, overlays }, width) : null),
     [readings, span, unit, goal, overlays, width],
@@ -70,16 +77,16 @@ export function TrendGraph({ readings, span, unit, goal, overlays, selection, on
 
   return (
     <>
-      <GestureDetector gesture={createScrubGesture(selectNearest)}>
+      <GestureDetector gesture={createScrubGesture((x) => selectNearest(x / scale))}>
         <View
           accessible
           role="img"
           aria-label={description}
           onLayout={measureWidth}
-          style={{ height: HEIGHT }}
+          style={{ height: HEIGHT * scale }}
         >
           {plot && (
-            <Svg width={width} height={HEIGHT}>
+            <Svg width={viewWidth} height={HEIGHT * scale} viewBox={`0 0 ${width} ${HEIGHT}`}>
               <GraphOverlayShapes
                 bands={plot.bands}
                 markers={plot.markers}

@@ -7,10 +7,12 @@ import { selectProfile } from '@/store/recordSelectors';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useFontScale';
 
 export function IdentityCard() {
   const displayName = useAppSelector((state) => selectProfile(state)?.displayName);
   const email = useAppSelector((state) => state.account.owner?.email);
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -20,14 +22,21 @@ export function IdentityCard() {
     >
       <Card>
         <View className="flex-row items-center gap-gap">
-          <View className="size-12 items-center justify-center rounded-full bg-primary-tint">
-            <Icon source={User} size={24} />
-          </View>
+          {!isLargeText && (
+            <View className="size-12 items-center justify-center rounded-full bg-primary-tint">
+              <Icon source={User} size={24} />
+            </View>
+          )}
           <View className="flex-1">
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="heading" numberOfLines={isLargeText ? undefined : 2}>
               {displayName ?? 'Add your name'}
             </Text>
-            <Text variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+            <Text
+              variant="caption"
+              color="secondary"
+              numberOfLines={isLargeText ? undefined : 1}
+              ellipsizeMode="middle"
+            >
               {email}
             </Text>
           </View>

@@ -10,8 +10,10 @@ import { selectUpcomingAppointments } from '@/store/visitSelectors';
 import { Button } from '@/ui/Button';
 import { Card, CardFooter, SectionLabel } from '@/ui/Card';
 import { Header } from '@/ui/Header';
+import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { SwitchRow } from '@/ui/SwitchRow';
+import { useIsLargeText } from '@/ui/useFontScale';
 import { PeriodField } from './PeriodField';
 import { selectSummaryRecords } from './selectSummaryRecords';
 import { SummaryPreview } from './SummaryPreview';
@@ -34,6 +36,8 @@ export function SummaryScreen() {
     [records, period.range, appointment, includesNotes, nowMs],
   );
   const { emailSummary, shareSummary, isRunning } = useSummaryDelivery(summary);
+  const isLargeText = useIsLargeText();
+  const shareProps = { icon: Share, label: 'Share', isDisabled: isRunning, onPress: shareSummary };
 
   return (
     <Screen
@@ -41,14 +45,11 @@ export function SummaryScreen() {
         <Header
           title="Summary"
           action={
-            <Button
-              variant="plain"
-              size="small"
-              icon={Share}
-              label="Share"
-              isDisabled={isRunning}
-              onPress={shareSummary}
-            />
+            isLargeText ? (
+              <IconButton variant="tinted" {...shareProps} />
+            ) : (
+              <Button variant="plain" size="small" {...shareProps} />
+            )
           }
         />
       }
