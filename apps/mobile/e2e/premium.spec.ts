@@ -68,3 +68,13 @@ test('a purchase whose verification was interrupted unlocks on the next launch',
 
   await expect(phone.getByRole('heading', 'Remission journey')).toBeVisible();
 });
+
+test('the test store follows the dark theme', async ({ phone }) => {
+  await phone.signIn('new');
+  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await phone.pressButton(/^Remission journey/);
+
+  await phone.pressButton('Start 7-day free trial');
+
+  await expect(phone.getByRole('heading', 'Test store')).toHaveCSS('color', 'rgb(226, 236, 231)');
+});

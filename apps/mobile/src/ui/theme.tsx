@@ -5,7 +5,7 @@ import { type Palette, palettes } from './tokens';
 
 type ThemeName = keyof typeof palettes;
 
-const ThemeContext = createContext<ThemeName>('light');
+export const ThemeContext = createContext<ThemeName>('light');
 
 const themeVariables = { light: vars(palettes.light), dark: vars(palettes.dark) };
 
