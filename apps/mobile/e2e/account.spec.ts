@@ -76,6 +76,25 @@ test('an offline phone that returns after account deletion uploads nothing and c
   expect(await fetchRecords(email, 'flare')).toEqual([]);
 });
 
+test('a flare that is being typed when the session is revoked syncs after sign-in', async ({
+  phone,
+  secondPhone,
+}) => {
+  const email = await secondPhone.signIn('new', await phone.signIn('new'));
+  await phone.pressButton('Log flare');
+  await phone.getByRole('checkbox', 'Left ankle').click();
+  await phone.fillField('Notes', 'Woke me at 3.');
+
+  await secondPhone.pressButton('Settings');
+  await secondPhone.pressButton('Sign out other phones');
+  await secondPhone.pressButton('Sign them out');
+  await phone.getByText('You were signed out.').waitFor();
+  await phone.pressButton('Save flare');
+  await phone.fillField('Six-digit code', await phone.requestCode(email));
+
+  await expect.poll(() => fetchRecords(email, 'flare')).toMatchObject([{ notes: 'Woke me at 3.' }]);
+});
+
 test('"Sign out other phones" signs out the other phone only', async ({ phone, secondPhone }) => {
   await secondPhone.signIn('new', await phone.signIn('new'));
 

@@ -59,6 +59,7 @@ test('a flare while offline', async ({ phone }) => {
   await captureScreen(phone, 'flare-editor-unsaved');
   await phone.pressButton('Keep editing');
   await phone.pressButton('Save flare');
+  await phone.getByRole('button', 'It has ended').waitFor();
   await captureScreen(phone, 'home-in-flare');
 });
 
