@@ -5,7 +5,7 @@ import { AppRegistry } from 'react-native';
 // The storage of a fresh install. jest-expo's own mocks return undefined in place of null.
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null, setItemAsync: jest.fn() }));
 jest.mock('expo-sqlite/kv-store', () => ({
-  Storage: { getItem: async () => null, setItem: jest.fn(), removeItem: jest.fn() },
+  Storage: { getItem: async () => null, getAllKeys: async () => [], multiSet: jest.fn() },
 }));
 
 // jest-expo's mock cannot generate a key.
