@@ -1,18 +1,29 @@
 import { countReadingsSince } from './readingRanges';
 import type { Reading } from './records';
 
-/** Returns the readings with the lowest and the highest value. `readings` holds at least one. */
-export function findExtremeReadings(readings: readonly Reading[]): {
-  lowest: Reading;
-  highest: Reading;
-} {
-  let lowest = readings[0]!;
-  let highest = lowest;
-  for (const reading of readings) {
-    if (reading.value < lowest.value) lowest = reading;
-    else if (reading.value > highest.value) highest = reading;
+/** Returns the lowest and highest value, and their indexes, from `startIndex` until `endIndex`. */
+export function findExtremes(
+  readings: readonly Reading[],
+  startIndex = 0,
+  endIndex = readings.length,
+) {
+  let lowest = Infinity;
+  let highest = -Infinity;
+  let lowestIndex = startIndex;
+  let highestIndex = startIndex;
+  // This visits every reading of a graph. Without a JIT, an iterator or a callback is much slower.
+  for (let index = startIndex; index < endIndex; index++) {
+    const { value } = readings[index]!;
+    if (value < lowest) {
+      lowest = value;
+      lowestIndex = index;
+    }
+    if (value > highest) {
+      highest = value;
+      highestIndex = index;
+    }
   }
-  return { lowest, highest };
+  return { lowest, highest, lowestIndex, highestIndex };
 }
 
 /**
@@ -24,16 +35,16 @@ export function downsampleReadings(
   startMs: number,
   bucketMs: number,
 ): Reading[] {
-  const keptReadings = new Set(readings.slice(0, 1));
+  const keptIndexes = new Set([0]);
   let startIndex = 0;
   while (startIndex < readings.length) {
     const newestMs = Date.parse(readings[startIndex]!.measuredAt);
-    const endIndex = countReadingsSince(readings, newestMs - ((newestMs - startMs) % bucketMs));
-    const bucket = readings.slice(startIndex, Math.max(endIndex, startIndex + 1));
-    const { lowest, highest } = findExtremeReadings(bucket);
-    const isLowestFirst = bucket.indexOf(lowest) < bucket.indexOf(highest);
-    keptReadings.add(isLowestFirst ? lowest : highest).add(isLowestFirst ? highest : lowest);
-    startIndex += bucket.length;
+    const bucketStartMs = newestMs - ((newestMs - startMs) % bucketMs);
+    const endIndex = Math.max(startIndex + 1, countReadingsSince(readings, bucketStartMs));
+    const { lowestIndex, highestIndex } = findExtremes(readings, startIndex, endIndex);
+    keptIndexes.add(Math.min(lowestIndex, highestIndex)).add(Math.max(lowestIndex, highestIndex));
+    startIndex = endIndex;
   }
-  return [...keptReadings.add(readings[readings.length - 1]!)];
+  keptIndexes.add(readings.length - 1);
+  return [...keptIndexes].map((index) => readings[index]!);
 }

@@ -1,6 +1,6 @@
 import { scaleLinear, type ScaleTime, scaleTime } from 'd3-scale';
 import dayjs from 'dayjs';
-import { downsampleReadings, findExtremeReadings } from './readingExtremes';
+import { downsampleReadings, findExtremes } from './readingExtremes';
 import type { TimeSpan } from './readingRanges';
 import type { Reading } from './records';
 import { convertFromCanonical, type Unit } from './units';
@@ -89,9 +89,9 @@ export function layOutTrendGraph({
 }: TrendGraphInput): TrendGraphLayout {
   const bucketMs = ((span.endMs - span.startMs) * BUCKET_WIDTH) / (area.right - area.left);
   const plottedReadings = downsampleReadings(readings, span.startMs, Math.max(1, bucketMs));
-  const extremes = findExtremeReadings(plottedReadings);
-  const lowest = Math.min(extremes.lowest.value, goal ?? Infinity);
-  const highest = Math.max(extremes.highest.value, goal ?? 0);
+  const extremes = findExtremes(plottedReadings);
+  const lowest = Math.min(extremes.lowest, goal ?? Infinity);
+  const highest = Math.max(extremes.highest, goal ?? 0);
   const padding = highest * VALUE_PADDING_RATIO;
   const valueDomain = [lowest - padding, highest + padding].map((value) =>
     convertFromCanonical(value, unit),

@@ -2,7 +2,7 @@ import { formatDate } from './dateFormats';
 import { countRangeDays } from './dateRanges';
 import { type CalendarDate, getLocalDate } from './dates';
 import type { GraphOverlays } from './graphOverlays';
-import { findExtremeReadings } from './readingExtremes';
+import { findExtremes } from './readingExtremes';
 import type { Reading } from './records';
 import { formatCount } from './text';
 import { formatMeasurement, formatValue, type Unit, units } from './units';
@@ -32,10 +32,10 @@ export function describeTrend(
 ): string {
   const [newest] = readings;
   if (!newest) return 'Graph with no readings.';
-  const { lowest, highest } = findExtremeReadings(readings);
+  const { lowest, highest } = findExtremes(readings);
   return [
     `Graph of ${formatCount(readings.length, 'reading')}.`,
-    `Latest ${formatMeasurement(newest.value, unit)}, lowest ${formatValue(lowest.value, unit)}, highest ${formatValue(highest.value, unit)}.`,
+    `Latest ${formatMeasurement(newest.value, unit)}, lowest ${formatValue(lowest, unit)}, highest ${formatValue(highest, unit)}.`,
     ...(goal === null ? [] : [`Goal ${formatValue(goal, unit)}.`]),
   ].join(' ');
 }
