@@ -4,8 +4,6 @@ import { ListScreen } from '@/ui/ListScreen';
 const PAGE_SIZE = 200;
 /** In screen heights, so that a fast scroll does not stop at the end of a page. */
 const END_THRESHOLD = 5;
-/** About one row is rendered below the screen until the user first scrolls. */
-const INITIAL_DRAW_DISTANCE = 40;
 
 type Props<Item extends { id: string }> = ComponentProps<typeof ListScreen<Item>> & {
   data: readonly Item[];
@@ -13,7 +11,8 @@ type Props<Item extends { id: string }> = ComponentProps<typeof ListScreen<Item>
 
 /**
  * A list screen whose opening cost does not grow with `data`. FlashList computes a layout for
- * every item that it is given, so it is given a page at a time.
+ * every item that it is given, so it is given a page at a time. Rows below the screen are not
+ * rendered until the first scroll.
  */
 export function PagedListScreen<Item extends { id: string }>({ data, ...listProps }: Props<Item>) {
   const [itemCount, setItemCount] = useState(PAGE_SIZE);
@@ -27,10 +26,7 @@ export function PagedListScreen<Item extends { id: string }>({ data, ...listProp
   return (
     <ListScreen
       {...listProps}
-      {...(!hasScrolled && {
-        drawDistance: INITIAL_DRAW_DISTANCE,
-        onScroll: () => setHasScrolled(true),
-      })}
+      {...(!hasScrolled && { drawDistance: 0, onScroll: () => setHasScrolled(true) })}
       data={pagedData}
       onEndReached={addPage}
       onEndReachedThreshold={END_THRESHOLD}
