@@ -10,7 +10,9 @@
   role: common
 - id: ok
   role: common
-  synonyms: [okay, safe, alright, fine, allowed, all right, acceptable, safer, safest, safety]
+  synonyms:
+    [okay, safe, alright, fine, allowed, all right, acceptable, safer, safest, safety, permitted,
+    suitable, permissible, advisable]
 - id: good
   role: common
   synonyms: [best, better, great, beneficial, benefit, recommend, friendly, useful]
@@ -27,19 +29,20 @@
   synonyms: [took, taken, use, using]
 - id: need
   role: common
-  synonyms: [necessary, have to, must, require, supposed to]
+  synonyms:
+    [necessary, have to, must, require, supposed to, compulsory, mandatory, essential, obligatory]
 - id: not
   role: common
   synonyms:
-    ['no', dont, doesnt, didnt, isnt, arent, wont, cant, cannot, never, havent, hasnt, wasnt,
+    ["no", dont, doesnt, didnt, isnt, arent, wont, cant, cannot, never, havent, hasnt, wasnt,
     nothing]
 - id: mg
   role: common
   broaderTerms: [dose]
   synonyms:
     [milligram, mcg, "100", "200", "300", "150", "800", 100 mg, 200 mg, 300 mg, 400 mg, 40 mg,
-    80 mg, 0 mg, 500 mg, 500 mcg, 50 mg]
-- id: '0'
+    80 mg, 0 mg, 500 mg, 500 mcg, 50 mg, mgs, micrograms]
+- id: "0"
   role: common
   synonyms: [two, three, four, five, six, seven, eight, nine, ten, twelve, twenty]
 - id: day
@@ -87,7 +90,7 @@
 - id: is
   role: common
   synonyms: [are]
-- id: 'on'
+- id: "on"
   role: common
 - id: and
   role: common
@@ -146,54 +149,61 @@
     maybe, perhaps, usually, typically, generally, normally, exactly, basically, honestly,
     literally, apparently, recently, lately, ago, today, yesterday, tomorrow, tonight, way, one,
     try, seem, sure, well, "yes", yeah, lol, ugh, omg, etc, sorry, quick question, suffer, patient,
-    people, person, folks, experience, notice, enjoy, mate, buddy, neighbor, online, internet,
-    swear, swears by, reckon, last week, last month, last year, last night, year old, though,
-    already, always, sometimes, put, come, came, let, whether, regarding, completely, totally,
-    altogether, definitely, consider, occur, suggest, kindly, left, right, either, anymore, once,
-    such, per, rd, th, nd, st, monday, tuesday, wednesday, thursday, friday, saturday, sunday, r, n,
-    s, t, m, d, able, be able to, until, till, at least, truth, myth, real, confused, forum,
-    website, google, facebook, youtube, article, leaflet, each, every, through, away, set,
-    otherwise, straight, entire, tiny, huge, easy, simple, simply, correct, proper, particular,
-    specific, especially, certain, obviously, clearly, mainly, mostly, probably, hopefully,
-    unfortunately, finally, eventually, somewhat, somehow, rather, almost, nearly, absolutely,
-    seriously, truly, anyway, however, therefore, whatever, whenever, whom, whose, upon, within,
-    among, across, along, towards, against, via, unless, else, everything, everybody, others, own,
-    matter of fact, make sense, opinion, view, answer, understand, clue, learn, find out, found out,
-    mention, talk, sound, supposedly, claim, insist, fan, fond, favorite, favourite, fancy, nice,
-    lovely, awful, horrible, damn, bloody, darn, stupid, silly, dumb, crazy, weird, strange, odd,
-    funny, coincidence, case, situation, fact, ok so, okay so, oh, ah, um, hmm, btw, tbh, idk,
-    im sure, kinda, sorta, gonna, gotta, didn, don, doesn, isn, ve, ll, re, mum says, friend,
-    colleague, coworker, guy, morning all, good morning, good evening, appreciate, grateful, cheers,
-    plenty, loads, bunch, handful, piece, bowl, plate, cup, portion, serving, fresh, dried, frozen,
-    tinned, raw, plain, ordinary, moderation, in the first place, for future reference, at all,
-    as such, so far, at the moment, these days, right now i, past, january, february, april, june,
-    july, august, september, october, november, december, believe, slice of, sort, saw, none, point,
-    nobody, spent, later, i love, weekend, old wives tale, group, seen, sensible, bother, fuss,
-    fair enough, to be honest, by the way, first timer, in laws, wife says, husband says,
-    wife thinks, husband thinks, daughter says, daughter thinks, son says, brother says,
-    sister says, friend says, asking for, yr old, yrs old, average, march, firm, fortune, spend,
-    send, strike, pick, club, religiously, faithfully, date, any advice, any ideas, any idea,
-    any thoughts, any suggestions, any tips, any help, any input, any insight, any comments,
-    any recommendations, please help, please help me, help please, please advise, need help,
-    need advice, need some advice, can anyone help, can you help, my question is, the question is,
-    question is, what do you think, what are your thoughts, does anyone know, do you know,
-    anyone know, want to know, like to know, need to know, let me know, i know, anyone else,
-    anybody else, has anyone had, has anyone used, anyone tried, thank you, in advance, topic,
-    thread, story, stories, update, query, insight, input, feedback, comment, fellow, anyways,
-    additionally, lastly, firstly, secondly, meanwhile, roughly, approximately, approx, potentially,
-    significant, significantly, fairly, relatively, virtually, ridiculously, incredibly, currently,
-    presently, realize, realise, assume, suppose, imagine, hope, wish, decided, aware, keen,
-    interested, interesting, curiosity, apparent, various, actual, general, in general, overall,
-    personally, personal, regards, concerning, in terms of, for example, as well, for some reason,
-    so called, desperate, help needed, is it possible, is it true, is there, are there,
-    is there any way, is there a way, wtf, dear doctor, hi doctor, hello doctor, hi doc, hi all,
-    hi guys, you guys, major, brutal, tend, tend to, period, period of time, successfully,
-    positively, share, receive, observe, bite the bullet, suspect, out there, by any chance,
-    in any way, on earth, the heck, at this time, at this point, for sure, a while, thoughts on,
-    i agree, i believe, in addition, presumably, surely, on average, any luck, wondering if,
-    first question, second question, third question, another question, other question,
-    last question, final question, side note, in other words, under the impression,
-    out of curiosity, out of interest, rule of thumb]
+    people, person, folks, experience, notice, enjoy, mate, buddy, neighbor, internet, swear,
+    swears by, reckon, last week, last month, last year, last night, year old, though, already,
+    always, sometimes, put, come, came, let, whether, regarding, completely, totally, altogether,
+    definitely, consider, occur, suggest, kindly, left, right, either, anymore, once, such, per, rd,
+    th, nd, st, monday, tuesday, wednesday, thursday, friday, saturday, sunday, r, n, s, t, m, d,
+    able, be able to, until, till, at least, truth, myth, real, confused, forum, website, google,
+    facebook, youtube, article, leaflet, each, every, through, away, set, otherwise, straight,
+    entire, easy, simple, simply, correct, proper, particular, specific, especially, certain,
+    obviously, clearly, mainly, mostly, probably, hopefully, unfortunately, finally, eventually,
+    somewhat, somehow, rather, almost, nearly, absolutely, seriously, truly, anyway, however,
+    therefore, whatever, whenever, whom, whose, upon, within, among, across, along, towards,
+    against, via, unless, else, everything, everybody, others, own, matter of fact, make sense,
+    opinion, view, answer, understand, clue, learn, find out, found out, mention, talk, sound,
+    supposedly, claim, insist, fan, fond, favorite, favourite, fancy, nice, lovely, damn, darn,
+    stupid, silly, dumb, crazy, weird, strange, odd, funny, coincidence, case, situation, fact,
+    ok so, okay so, oh, ah, um, hmm, btw, tbh, idk, im sure, kinda, sorta, gonna, gotta, didn, don,
+    doesn, isn, ve, ll, re, mum says, guy, morning all, good morning, good evening, appreciate,
+    grateful, cheers, plenty, loads, bunch, handful, piece, bowl, plate, cup, plain, ordinary,
+    in the first place, for future reference, at all, as such, so far, at the moment, these days,
+    right now i, past, january, february, april, june, july, august, september, october, november,
+    december, believe, slice of, sort, saw, none, point, nobody, spent, later, i love, weekend,
+    old wives tale, group, seen, sensible, bother, fuss, fair enough, to be honest, by the way,
+    first timer, in laws, wife says, husband says, wife thinks, husband thinks, daughter says,
+    daughter thinks, son says, brother says, sister says, friend says, asking for, yr old, yrs old,
+    march, spend, send, strike, pick, club, date, any advice, any ideas, any idea, any thoughts,
+    any suggestions, any tips, any help, any input, any insight, any comments, any recommendations,
+    please help, please help me, help please, please advise, need help, need advice,
+    need some advice, can anyone help, can you help, my question is, the question is, question is,
+    what do you think, what are your thoughts, does anyone know, do you know, anyone know,
+    want to know, like to know, need to know, let me know, i know, anyone else, anybody else,
+    has anyone had, has anyone used, anyone tried, thank you, in advance, topic, thread, story,
+    stories, update, query, insight, input, feedback, comment, fellow, anyways, additionally,
+    lastly, firstly, secondly, meanwhile, roughly, approximately, approx, potentially, significant,
+    significantly, fairly, relatively, virtually, ridiculously, incredibly, currently, presently,
+    realize, realise, assume, suppose, imagine, hope, wish, decided, aware, keen, interested,
+    interesting, curiosity, apparent, various, actual, general, in general, overall, personally,
+    personal, regards, concerning, in terms of, for example, as well, for some reason, so called,
+    desperate, help needed, is it possible, is it true, is there, are there, is there any way,
+    is there a way, wtf, dear doctor, hi doctor, hello doctor, hi doc, hi all, hi guys, you guys,
+    major, tend, tend to, period, period of time, successfully, share, receive, observe,
+    bite the bullet, suspect, out there, by any chance, in any way, on earth, the heck,
+    at this time, at this point, for sure, a while, thoughts on, i agree, i believe, in addition,
+    presumably, surely, on average, any luck, wondering if, first question, second question,
+    third question, another question, other question, last question, final question, side note,
+    in other words, under the impression, out of curiosity, out of interest, rule of thumb,
+    first hand, firsthand, on the other hand, on one hand, for the sake of, for gods sake,
+    for goodness sake, organic, figure out, kidding, no kidding, driving me nuts, driving me crazy,
+    driving me mad, driving me insane, cherry pick, piece of cake, in a nutshell, grain of salt,
+    pinch of salt, food for thought, pain in the neck, pain in the ass, pain in the butt,
+    rabbit hole, off the top of my head, bear in mind, keep in mind, touch wood, knock on wood,
+    fingers crossed, heads up, the rest of the, bottom line, gut feeling, long story short,
+    wrap my head around, hands down, long shot, give it a shot, worth a shot, indeed, thus, hence,
+    moreover, furthermore, nowadays, whatsoever, imo, fyi, youve, youd, weve, theyve, theyd, itll,
+    itd, thatll, yourself, themselves, herself, himself, amongst, merely, technically, facing,
+    boils down to, lets face it, tip of the iceberg, essentially, evidently, evident]
 - id: week
   role: common
   broaderTerms: [day]
@@ -205,3 +215,24 @@
 - id: again
   role: common
   broaderTerms: [recur]
+- id: position
+  role: common
+- id: active
+  role: common
+- id: average
+  role: common
+- id: online
+  role: common
+  synonyms: [amazon, ebay, mail order]
+- id: friend
+  role: common
+  synonyms: [colleague, coworker, roommate, flatmate, workmate]
+- id: country
+  role: common
+  synonyms:
+    [live in turkey, available in turkey, here in turkey, uk, usa, america, canada, australia,
+    new zealand, england, scotland, ireland, britain, india, pakistan, bangladesh, philippines,
+    malaysia, singapore, indonesia, thailand, japan, china, vietnam, spain, france, germany, italy,
+    greece, portugal, mexico, south africa, nigeria, kenya, dubai, europe, asia]
+- id: dry
+  role: common

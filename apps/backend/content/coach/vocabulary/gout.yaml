@@ -45,18 +45,23 @@
   role: gout_hint
 - id: lump
   synonyms:
-    [bump, nodule, knot, growth, knob, cyst, chalky, chalk, knobble, lumpy, nodes, mass, protrusion]
+    [bump, nodule, knot, growth, knob, cyst, chalky, chalk, knobble, lumpy, nodes, mass, protrusion,
+    bulge, pebble, bead, nodular, protuberance, knobby]
 - id: level
   role: detail
-  synonyms: [number, reading, result, value, score, figure, report, lvl]
+  synonyms: [number, reading, result, value, score, report, lvl]
 - id: goal
-  synonyms: [target, aim, aim for, ideal, optimal, shoot for, optimum]
+  synonyms:
+    [target, aim, aim for, ideal, optimal, shoot for, optimum, threshold, cutoff, sweet spot,
+    benchmark]
 - id: treat-to-target
   role: gout_hint
   synonyms: [t2t]
 - id: units
   broaderTerms: [level]
-  synonyms: [mg dl, mgdl, umol, mmol, umol l, mmol l, micromole, μmol, μmol l]
+  synonyms:
+    [mg dl, mgdl, umol, mmol, umol l, mmol l, micromole, μmol, μmol l, millimoles, si units, mg l,
+    mg per dl]
 - id: convert
   synonyms: [conversion, equivalent]
 - id: reference-range
@@ -66,7 +71,7 @@
   role: detail
   synonyms:
     [blood test, blood work, bloodwork, bloods, lab, blood draw, lab work, check, screen, measure,
-    panel, bloodtest]
+    panel, bloodtest, laboratory, labcorp, quest diagnostics, workup, blood sample, blood panel]
 - id: retest
   broaderTerms: [test]
   synonyms: [recheck, re test, monitor]
@@ -77,10 +82,13 @@
     tester, self test, uasure, home monitor, acid monitor, gadget, testing kit, test meter,
     home testing, test at home, testing at home, benecheck, easytouch, easy touch, humasens,
     ua sure, pin prick, pinprick, test machine, testing machine, testing device, ua kit,
-    point of care, glucometer, finger prick tester, home tester, test reader]
+    point of care, glucometer, finger prick tester, home tester, test reader, gcu, sinocare,
+    fingerstick, lancet, handheld, fora 6, multisure, accugence, wellion]
 - id: scan
   role: other_topic
-  synonyms: [x ray, xray, ultrasound, ct, mri, imaging, sonogram]
+  synonyms:
+    [x ray, xray, ultrasound, ct, mri, imaging, sonogram, cat scan, radiograph, radiologist,
+    sonography, usg, double contour, ultrasonography]
 - id: dect
   role: gout_hint
   broaderTerms: [scan]
@@ -88,27 +96,32 @@
 - id: aspiration
   synonyms:
     [joint fluid, arthrocentesis, synovial, draw fluid, fluid from, fluid out, fluid test,
-    fluid sample, joint tap, fluid taken, fluid drawn, take fluid]
+    fluid sample, joint tap, fluid taken, fluid drawn, take fluid, microscope, microscopy,
+    birefringent, polarized light, needle test]
 - id: diagnose
   synonyms: [diagnosis, confirm, dx, diagnostic, detect, be sure, know for sure, prove, rule out]
 - id: newly-diagnosed
   role: gout_hint
   synonyms:
     [just diagnosed, just been diagnosed, recently diagnosed, just got diagnosed, new diagnosis,
-    newbie, newby, new sufferer, recent diagnosis, beginner]
+    newbie, newby, new sufferer, recent diagnosis, beginner, rookie, newcomer, new to gout]
 - id: gene-test
   role: gout_hint
   broaderTerms: [test]
-  synonyms: [genetic test, hla, hla b, hlab, dna test]
+  synonyms:
+    [genetic test, hla, hla b, hlab, dna test, allele, genotype, pharmacogenetic, pharmacogenomic,
+    heterozygous, homozygous]
 - id: ancestry
   synonyms:
     [asian, chinese, korean, thai, african, african american, ethnicity, descent, filipino,
-    vietnamese, han, hawaiian, pacific islander, maori, samoan, race, im black, japanese, taiwanese,
-    polynesian]
+    vietnamese, han, hawaiian, pacific islander, maori, samoan, im black, japanese, taiwanese,
+    polynesian, my race, racial, hmong, tongan, fijian, micronesian, aboriginal, south asian,
+    east asian, southeast asian, caucasian, hispanic, latino]
 - id: hereditary
   synonyms:
     [heredity, genetic, gene, inherit, run in families, run in the family, run in my family,
-    family history, pass it on, pass on, passed down, dna, pass it to, familial]
+    family history, pass it on, pass on, passed down, dna, pass it to, familial, predisposition,
+    heritable, abcg2, slc2a9, bloodline]
 - id: excretion
   role: detail
   synonyms:
@@ -124,3 +137,9 @@
   role: gout
   broaderTerms: [uric-acid, low]
   synonyms: [hypouricaemia]
+- id: positive
+  role: detail
+  synonyms: [tested positive]
+- id: negative
+  role: detail
+  synonyms: [tested negative]

@@ -4,7 +4,8 @@
     [how many days, how many weeks, how many months, how many years, how many hours, duration,
     how much longer, timeline, timeframe, time frame, length, how much time, longest,
     how long does it take, how long will it take, how long did it take, how long should it take,
-    how long would it take, how long it takes, how long it will take, length of time]
+    how long would it take, how long it takes, how long it will take, length of time, timescale,
+    timetable, timewise]
 - id: how-soon
   role: detail
   broaderTerms: [how-long]
@@ -14,7 +15,7 @@
   synonyms: [how frequently, how regularly, frequency, how many times]
 - id: how-much
   role: detail
-  synonyms: [too much, too many, how many, amount, quantity]
+  synonyms: [too much, too many, how many, amount, quantity, like candy, like sweets, like smarties]
 - id: dose
   role: detail
   broaderTerms: [how-much]
@@ -37,7 +38,7 @@
   synonyms: [used for, point of, mechanism, what is it for, what does]
 - id: why
   role: detail
-  synonyms: [reason, how come, 'y', why do i have]
+  synonyms: [reason, how come, "y", why do i have]
 - id: cause
   role: detail
   synonyms:
@@ -45,13 +46,14 @@
     induce, responsible, due to, because of, culprit, come from, set me off, giving me,
     how do you get, how does one get, how did i get, how do people get, sets them off,
     brings them on, to blame, behind it, behind my, kick it off, spark, sets you off, set mine off,
-    result in, precipitate, the cause, bring about, give you, give me, gave me, kick start]
+    result in, precipitate, the cause, bring about, give you, give me, gave me, kick start,
+    etiology, aetiology, root cause]
 - id: linked
   role: detail
   broaderTerms: [cause]
   synonyms:
     [related, connection, relationship, associated, correlation, relation, go together, to do with,
-    connect, tie in, any link, precursor]
+    connect, tie in, any link, precursor, hand in hand]
 - id: side-effect
   role: detail
   broaderTerms: [dangerous]
@@ -70,10 +72,13 @@
   broaderTerms: [dangerous]
   synonyms:
     [kill, die, death, deadly, life threatening, life expectancy, lifespan, shorten my life,
-    shorten your life, mortality, live as long, live longer, shorten life, shorter life, longevity]
+    shorten your life, mortality, live as long, live longer, shorten life, shorter life, longevity,
+    lethal]
 - id: risk
   role: detail
-  synonyms: [chance, odds, likely, likelihood, prone, probability]
+  synonyms:
+    [chance, odds, likely, likelihood, prone, probability, susceptible, vulnerable, predispose,
+    risk factor]
 - id: symptom
   role: detail
   synonyms: [sign, feel like, look like, indicator, features]
@@ -84,10 +89,14 @@
 - id: relief
   role: detail
   broaderTerms: [treat]
-  synonyms: [relieve, ease, soothe, calm, alleviate, knock out, knocks it out, take the edge off]
+  synonyms:
+    [relieve, ease, soothe, calm, alleviate, knock out, knocks it out, take the edge off,
+    dull the pain, numb the pain, kill the pain, quell, assuage, ease the pain, respite, mitigate]
 - id: cure
   broaderTerms: [treat]
-  synonyms: [solution, curable, reverse, heal, fix, get rid, get rid of, rid of, eliminate]
+  synonyms:
+    [solution, curable, reverse, heal, fix, get rid, get rid of, rid of, eliminate, incurable,
+    eradicate, banish]
 - id: permanent
   role: detail
   broaderTerms: [long-term]
@@ -109,14 +118,15 @@
   synonyms:
     [stay away, steer clear, cut out, give up, off limits, not eat, not to eat, cant eat,
     shouldnt eat, cant i eat, shouldnt i eat, limit, forbidden, restrict, give it up, give them up,
-    cut it out, cut them out, cant you eat, shouldnt you eat, cant we eat]
+    cut it out, cut them out, cant you eat, shouldnt you eat, cant we eat, banned, prohibited,
+    blacklist, refrain, forbids]
 - id: stop
   role: detail
   synonyms:
-    [quit, discontinue, come off, get off, go off, wean, wean off, cold turkey, pause, came off,
-    went off, cease, taper off, packed in, leave off, hold off, do without, give up on, ditch,
-    drop the, took me off, taken off, take me off, break from, withdrawal, withdraw, suspend,
-    phase out, stop taking, stop using, give it a rest]
+    [quit, discontinue, come off, get off, go off, wean, wean off, pause, came off, went off, cease,
+    taper off, packed in, leave off, hold off, do without, give up on, ditch, drop the, took me off,
+    taken off, take me off, break from, withdrawal, withdraw, suspend, phase out, stop taking,
+    stop using, give it a rest, go cold turkey, went cold turkey, gone cold turkey]
 - id: continue
   role: detail
   synonyms:
@@ -139,10 +149,12 @@
   synonyms: [forgot, forget, forgotten, skip, didnt take, havent taken, not taken]
 - id: run-out
   role: detail
-  synonyms: [ran out, no meds, no medicine, nothing to take]
+  synonyms: [ran out, no meds, no medicine, nothing to take, out of stock, shortage, backorder]
 - id: remember
   role: detail
-  synonyms: [reminder, pill box]
+  synonyms:
+    [reminder, pill box, dosette, pill organizer, pill organiser, pillbox, set an alarm,
+    blister pack]
 - id: lower
   role: detail
   synonyms:
@@ -155,7 +167,8 @@
   synonyms:
     [push up, put up, higher dose, bigger dose, raise, go up, went up, gone up, rise, spike, upped,
     up my, boost, jump, titrate, climb, bump up, up the dose, up the dosage, upping, going up,
-    shot up, shoot up, ramp up, step up]
+    shot up, shoot up, step up, ramp up the dose, ramp up my dose, ramp up dose, elevates, drive up,
+    push it up, creep up, crept up]
 - id: extra
   role: detail
   synonyms: [double, twice, take more, additional, take two, take 2, double up, another pill]
@@ -182,13 +195,14 @@
   role: detail
   synonyms:
     [vary, variation, up and down, bounce, swing, inconsistent, all over the place, come and go,
-    day to day, erratic, fluctuation]
+    day to day, erratic, fluctuation, seesaw, zigzag, yo yo, wobble, variable, rollercoaster,
+    roller coaster]
 - id: dissolve
   role: detail
   broaderTerms: [go-away]
   synonyms:
     [shrink, melt, break down, break up, smaller, liquefy, dissipate, dissolution, disperse,
-    reabsorb, resorb]
+    reabsorb, resorb, shrinkage, shrunk, shrank]
 - id: go-away
   role: detail
   synonyms:
@@ -209,7 +223,7 @@
     rebound, is back, its back, back to back, recurrent, keep coming, keep coming back, keep having,
     repeated, repeatedly, one after another, one after the other, over and over, again and again,
     straight back, right back, came straight back, come straight back, came right back,
-    come right back]
+    come right back, reappear, comeback, reignite, resurface, reoccurrence]
 - id: frequent
   role: detail
   broaderTerms: [recur]
@@ -224,7 +238,7 @@
     continually, continuously]
 - id: worse
   role: detail
-  synonyms: [worsen, aggravate, exacerbate]
+  synonyms: [worsen, aggravate, exacerbate, deteriorate, escalate, downhill]
 - id: improve
   role: detail
   broaderTerms: [go-away]
@@ -312,12 +326,12 @@
   role: detail
   synonyms:
     [fast, fastest, quickest, faster, rapid, instant, immediate, asap, speed up, right away, sooner,
-    quicker]
+    quicker, speedy, speediest, soonest, in a hurry, swiftly]
 - id: sudden
   role: detail
   synonyms:
     [out of nowhere, out of the blue, no reason, random, come out of nowhere, came out of nowhere,
-    abruptly]
+    abruptly, cold turkey]
 - id: natural
   role: detail
   broaderTerms: [remedy]
@@ -338,7 +352,7 @@
   role: detail
   synonyms:
     [first sign, twinge, coming on, brewing, warning, onset, niggle, on its way, imminent,
-    impending, warning signs]
+    impending, warning signs, prodrome, premonition, oncoming, telltale]
 - id: first
   role: detail
   synonyms: [1 st, initial, newly, new to]
@@ -347,7 +361,9 @@
   synonyms: [minor, slight, mini, small, low grade, micro, nagging]
 - id: severe
   role: detail
-  synonyms: [intense, extreme, terrible]
+  synonyms:
+    [intense, extreme, terrible, awful, horrible, brutal, horrendous, horrific, raging,
+    debilitating, unbelievable pain]
 - id: daily
   role: detail
   synonyms: [every day, everyday, each day, a day, per day]
@@ -356,12 +372,15 @@
   synonyms: [when needed, only when, prn, on and off, now and then]
 - id: rare
   role: detail
-  synonyms: [occasional, infrequent, once a year, seldom, once in a while, every few years]
+  synonyms:
+    [occasional, infrequent, once a year, seldom, once in a while, every few years, sporadic,
+    intermittent, blue moon]
 - id: multiple
   role: detail
   synonyms:
     [several, more than one, polyarticular, two joints, at once, different joints, other joints,
-    another joint, both feet, both knees, both ankles, other foot, both big toes, both toes]
+    another joint, both feet, both knees, both ankles, other foot, both big toes, both toes,
+    bilateral, multijoint, oligoarticular, symmetrical]
 - id: spread
   role: detail
   synonyms:
@@ -371,7 +390,8 @@
 - id: mistaken
   role: detail
   synonyms:
-    [misdiagnosed, misdiagnosis, mimic, confused with, mistaken for, similar to, wrong diagnosis]
+    [misdiagnosed, misdiagnosis, mimic, confused with, mistaken for, similar to, wrong diagnosis,
+    lookalike, look alike, masquerade, resemble, mislabelled, mistook]
 - id: not-gout
   role: gout
   broaderTerms: [mistaken]
@@ -379,7 +399,8 @@
 - id: no-symptoms
   role: detail
   synonyms:
-    [asymptomatic, no pain, never had a flare, never had an attack, without symptoms, never had any]
+    [asymptomatic, no pain, never had a flare, never had an attack, without symptoms, never had any,
+    painless, symptomless]
 - id: never-had-gout
   role: gout
   broaderTerms: [no-symptoms]
@@ -398,10 +419,11 @@
   role: detail
   synonyms:
     [scared, afraid, nervous, concerned, fear, terrified, frightened, hesitant, reluctant, dread,
-    scared to death, frightened to death, worried sick]
+    scared to death, frightened to death, worried sick, panic, panicking, freaking out, paranoid,
+    scary, uneasy, wary, apprehensive]
 - id: prepare
   role: detail
-  synonyms: [ready, prep]
+  synonyms: [ready, prep, on hand, standby, stock up, stash, in reserve, just in case]
 - id: outlook
   role: detail
   synonyms: [prognosis, future, normal life, live with, daily life, quality of life, everyday life]
@@ -458,7 +480,9 @@
 - id: refractory
   role: detail
   broaderTerms: [not-working, severe]
-  synonyms: [uncontrolled, treatment resistant, hard to treat, difficult to treat, out of control]
+  synonyms:
+    [uncontrolled, treatment resistant, hard to treat, difficult to treat, out of control,
+    out of hand]
 - id: build-up
   role: detail
   synonyms: [buildup, built up, accumulate, accumulation, collect]
@@ -467,3 +491,29 @@
   synonyms:
     [instructions, regimen, regime, protocol, how to take, way to take, how to use, how do i take,
     how should i take, how do you take]
+- id: as-prescribed
+  role: detail
+  broaderTerms: [continue]
+  synonyms:
+    [as directed, compliant, adherence, like clockwork, without fail, take it religiously,
+    take it faithfully]
+- id: tradeoff
+  role: detail
+  synonyms:
+    [pros and cons, advantages, disadvantages, upsides, outweigh, merits, demerits, trade off,
+    worth it, worthwhile]
+- id: prevalence
+  role: detail
+  synonyms: [how common, statistics, widespread, percent of people, percentage of people]
+- id: wait
+  role: detail
+  synonyms: [delay, postpone]
+- id: gradual
+  role: detail
+  synonyms: [slowly, bit by bit, little by little, incrementally]
+- id: peak
+  role: detail
+  synonyms: [at its worst, worst point]
+- id: swallow
+  role: detail
+  synonyms: [ingest]
