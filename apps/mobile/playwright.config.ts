@@ -35,6 +35,7 @@ export default defineConfig({
       env: { DATABASE_NAME: 'evenstep_e2e', PORT: String(API_PORT) },
       url: `${API_URL}/health`,
       stderr: 'ignore',
+      timeout: 300_000,
       reuseExistingServer: !process.env.CI,
     },
     {

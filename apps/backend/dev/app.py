@@ -6,6 +6,7 @@ import evenstep
 from dev.routes import blueprint
 from dev.services import create_dev_services
 from dev.settings import DevSettings
+from evenstep.coach.training import update_keyword_weights
 from evenstep.content.files import read_content
 from evenstep.content.seed import seed_content
 from evenstep.settings import load_settings
@@ -20,6 +21,7 @@ def create_app(settings: DevSettings | None = None) -> Flask:
 
 
 def prepare_database() -> None:
-    """Migrate the current app's database and insert missing content."""
+    """Migrate the current app's database, insert missing content and train the coach."""
     flask_migrate.upgrade()
     seed_content(read_content())
+    update_keyword_weights()

@@ -11,6 +11,7 @@ from evenstep.errors import describe_exception
 
 TASK_MODULES = [
     "evenstep.auth.tasks",
+    "evenstep.coach.tasks",
     "evenstep.entitlements.tasks",
     "evenstep.media.tasks",
     "evenstep.push.tasks",
@@ -18,6 +19,7 @@ TASK_MODULES = [
 
 BEAT_SCHEDULE = {
     "evenstep.auth.tasks.delete_expired_credentials": crontab(minute=10),
+    "evenstep.coach.tasks.train_coach": crontab(),
     "evenstep.entitlements.tasks.dispatch_store_checks": crontab(),
     "evenstep.media.tasks.remove_deleted_media": crontab(),
     "evenstep.push.tasks.send_daily_notifications": crontab(),

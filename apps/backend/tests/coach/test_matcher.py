@@ -6,7 +6,8 @@ from hypothesis import strategies as st
 
 from evenstep.coach.library import FALLBACK_ANSWER
 from evenstep.coach.models import CoachEntry, CoachTerm
-from evenstep.coach.text import split_words
+from evenstep.coach.scope import has_unresolved_pronoun
+from evenstep.coach.text import split_sentences, split_words
 from tests.support.coach import answer_question
 from tests.support.content import execute_sql, read_shipped_content
 
@@ -62,6 +63,7 @@ def test_unfamiliar_word_in_the_history_does_not_block_an_answer():
         ("how long does an attack last", "flare-duration"),
         ("how is it diagnosed?", "how-gout-is-diagnosed"),
         ("what can I drink", "best-drinks"),
+        ("can I still have a steak", "red-meat"),
         ("prednisone finished and pain came straight back", "flare-returns-after-steroids"),
         ("My knee is hot and I have a fever", "fever-with-flare"),
     ],
@@ -83,7 +85,7 @@ def test_pronoun_stands_for_gout(question, expected_id):
 
 
 def test_dummy_pronoun_does_not_stand_for_gout():
-    assert find_entry_id("is it safe to lose weight fast") is None
+    assert not has_unresolved_pronoun(split_sentences("is it safe to lose weight fast"))
 
 
 @pytest.mark.parametrize(
@@ -125,14 +127,20 @@ def test_everyday_question_with_library_words_gets_no_answer(question):
 
 
 def test_added_synonym_is_understood_without_a_restart():
-    assert find_entry_id("can I drink kolsch") is None
+    assert find_entry_id("is gueuze ok") is None
 
-    execute_sql("UPDATE coach_terms SET synonyms = synonyms || '{kolsch}' WHERE id = 'beer'")
+    execute_sql("UPDATE coach_terms SET synonyms = synonyms || '{gueuze}' WHERE id = 'beer'")
 
-    assert find_entry_id("can I drink kolsch") == "beer"
+    assert find_entry_id("is gueuze ok") == "beer"
 
 
-def test_entry_without_phrasings_or_keywords_can_match():
+def test_deleted_entry_is_not_served_before_the_next_training():
+    execute_sql("DELETE FROM coach_entries WHERE id = 'shellfish'")
+
+    assert find_entry_id("are prawns bad for gout") != "shellfish"
+
+
+def test_new_entry_with_only_a_question_matches_before_the_next_training():
     execute_sql(
         "INSERT INTO coach_entries (id, question, answer, lesson_id)"
         " VALUES ('diving', 'Can I go scuba diving with gout?', 'Ask first.', 'what-gout-is')"

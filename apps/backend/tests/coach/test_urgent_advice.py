@@ -208,3 +208,9 @@ def test_rules_work_without_example_sets():
     execute_sql("DELETE FROM urgent_example_sets")
 
     assert find_advice_id("calf pain") == "vein-clot"
+
+
+def test_brand_name_added_to_the_vocabulary_reaches_the_rules():
+    execute_sql("UPDATE coach_terms SET synonyms = synonyms || '{zorvax}' WHERE id = 'colchicine'")
+
+    assert find_advice_id("I have the runs from Zorvax") == "colchicine-toxicity"

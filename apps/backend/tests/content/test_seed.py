@@ -104,7 +104,7 @@ def test_invalid_file_changes_nothing(app, content_directory):
 
 
 def test_file_with_another_extension_is_not_skipped(content_directory):
-    path = content_directory / "coach/entries/food-and-drink.yaml"
+    path = content_directory / "coach/entries/what-gout-is.yaml"
     path.rename(path.with_suffix(".yml"))
 
     assert read_content(content_directory) == read_shipped_content()

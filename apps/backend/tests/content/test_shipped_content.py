@@ -6,7 +6,8 @@ from typing import get_args
 
 import pytest
 
-from evenstep.coach.models import CoachEntry, UrgentAdvice
+from evenstep.coach.models import CoachEntry, OffTopicExampleSet, UrgentAdvice
+from evenstep.coach.text import split_words
 from evenstep.content.models import (
     CarePlanItem,
     CarePlanSection,
@@ -114,3 +115,12 @@ def test_advice_to_keep_taking_a_medicine_has_the_rash_exception(model, field):
         return KEEP_TAKING.search(row[field]) and "rash" not in row[field]
 
     assert find_ids(model, lacks_exception) == []
+
+
+def test_no_coach_question_or_off_topic_example_is_listed_twice():
+    texts = [text for row in get_rows(CoachEntry) for text in (row["question"], *row["phrasings"])]
+    texts += [text for row in get_rows(OffTopicExampleSet) for text in row["messages"]]
+
+    wording_counts = Counter(" ".join(split_words(text)) for text in texts)
+
+    assert [wording for wording, count in wording_counts.items() if count > 1] == []

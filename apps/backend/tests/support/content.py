@@ -4,6 +4,7 @@ from functools import cache
 
 from sqlalchemy import delete, text
 
+from evenstep.coach.training import update_keyword_weights
 from evenstep.content.files import read_content
 from evenstep.content.seed import seed_content
 from evenstep.content.versions import get_dataset_version
@@ -22,6 +23,7 @@ def restore_shipped_content():
         for model in reversed(read_shipped_content()):
             db.session.execute(delete(model))
         seed_content(read_shipped_content())
+        update_keyword_weights()
         unedited_versions.add(get_versions())
     db.session.commit()
 

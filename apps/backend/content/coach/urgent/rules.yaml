@@ -141,6 +141,8 @@
       | final goodbye | final good bye | the rope | access to knives
     - only thing | only reason + keeping me | stopping me | im still here | im alive | still alive
     - will | would + kill me | be lethal | be fatal
+    - dose | my $pill | whole $container + lethal | fatal | to die
+    - enough $pill + to do it
 
 - id: child-swallowed-medicine
   adviceId: child-poisoning
@@ -163,7 +165,7 @@
     - $face + $swelling
     - >-
       throat | airway | windpipe
-      + tight | tighten | closing | narrow | constricted | shutting | shut
+      + tight | tighten | closing | narrow | constricted | shutting | shut | choked
     - tongue | lip + thick | getting bigger | fat | like sausages | doesnt fit | too big | too large
     - >-
       anaphylactic | going into anaphylaxis | having anaphylaxis | this anaphylaxis | epipen
@@ -180,6 +182,7 @@
     - >-
       having an allergic reaction | having a bad reaction | wheeze | wheezy | im choking
       | is choking
+    - whistle | squeak + breath
 
 - id: chest-pain
   adviceId: heart-or-lung
@@ -222,7 +225,7 @@
   patterns:
     - >-
       $unable | short | out of | catch | labored | laboured | shallow | problem | $pain | loss of
-      | heavy | heavily | hard | hardship | issues | pausing | rattling | noisy
+      | heavy | heavily | hard | hardship | issues | pausing | rattling | rattly | noisy | slow
       + breath
     - >-
       breathless | gasping | suffocating | get winded | im winded | feel winded | enough air
@@ -251,6 +254,8 @@
   skipGeneralQuestions: true
   patterns:
     - $suspecting | is it + heart attack | cardiac arrest | embolism | myocardial infarction
+    - $suspecting + a coronary
+    - angina + spray | worse | not easing | wont go | at rest
     - clot | thrombus + lung | pulmonary
 
 - id: stroke-signs
@@ -278,7 +283,7 @@
       | slow | is off | thick
     - >-
       lost | loss | losing | gone | went | curtain | shade | a blind | vanished | half
-      + vision | sight | eyesight | of balance | one eye
+      + vision | sight | eyesight | of balance | one eye | $whose speech
     - >-
       $sudden
       + swelling in both | went dark | $numbness | $weakness | $dizziness | headache | vision
@@ -304,7 +309,7 @@
       $took
       + too many | too much | to many | to much | whole $container | entire $container
       | full $container | half the $container | half a $container | a bottle of | large bottle
-      | handful of | lots of $medicine | fistful | them all | all of them | all the $medicine
+      | handful of | lots of $medicine | fistful | palmful | them all | all of them | all the $medicine
       | all my $medicine | all of my $medicine | all at once | in one go | in one sitting
       | weeks worth | days worth | months worth | weeks supply | months supply | every hour
       | every 2 hours | triple | 3x | 4x | a weeks | over the limit | over the max
@@ -316,7 +321,8 @@
       | than the doctor | than my doctor | than it says | than directed | than recommended
     - a handful of my | a handful of $pill | lost count of $whose $medicine
     - $by-mistake + $took | about $many | around $many | maybe $many
-    - had $many $medicine | had $many of + since | today
+    - had $many $pill | had $many of + since | today
+    - had $many + $nsaid | $term:acetaminophen + since | today
     - too many | too much | how many + ive had | ive taken | i took | i had
     - weeks worth | whole week | whole $container + gone | empty | missing
     - took | swallowed + instead of my | instead of mine | instead of his | instead of her
@@ -354,6 +360,7 @@
       + $many mg of $colchicine | $many mg $colchicine | every $many hours | every few hours
       | every couple of hours | 4 times a day | 5 times a day | 6 times a day | every 4 hours
       | every 3 hours | more then | $many today | $many so far | $many since | $many in
+    - had $many $colchicine | every two hours
     - $many $colchicine + in a day | in 24 | today | bad | dangerous | at once
     - >-
       ive had $many | i took $many | ive taken $many | i have taken $many
@@ -365,7 +372,7 @@
     - >-
       $stool | the bowl | the pan
       + black | tar | tarry | treacle | dark | maroon | bright red | tarmac | was red | clot
-      | $blood
+      | molasses | $blood
     - >-
       $vomit | been sick | brought up | bringing up
       + $blood | coffee | black | brown | dark | grainy | gritty | red
@@ -524,7 +531,7 @@
     - >-
       $vomit | $diarrhea | $numbness | $unwell | $nausea | $dizziness | weak | no strength | jelly
       | loo
-    - muscle | thigh + $pain | feel
+    - muscle | thigh + $pain | $severe | feel
     - $belly + in bits | cramp
     - $belly + $pain + $severe
     - $unable + climb | get up | stand up | lift | brush my hair | grip | get out of | get off
@@ -566,7 +573,7 @@
     - >-
       one leg | leg is | whole leg | left leg | right leg | my leg | thigh | one of my legs
       + $swelling | bigger | fatter
-    - $suspecting | is it | it be | hope | worried + clot | dvt
+    - $suspecting | is it | it be | hope | worried | feels the same + clot | dvt
 
 - id: fever-with-gout
   adviceId: infection
@@ -668,7 +675,7 @@
       + turning black | turned black | gone black | going black | blacker | is black | are black
       | turned dark | turning dark | gone blue | turning blue | purple and cold | cold and purple
       | cold and blue | cold and pale | cold and numb | white and cold | gone cold | ice cold
-      | dusky | rotten | black at | ulcer | wont heal | not healing
+      | blackened | dusky | rotten | black at | ulcer | wont heal | not healing
     - >-
       wound | sore | tophus | tophi | oozing | leaking | weeping
       + smell | smelly | foul | stinks | reeks

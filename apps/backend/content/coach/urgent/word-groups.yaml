@@ -79,7 +79,8 @@
     high in blood, in my blood, in the blood, acid in blood, donate blood, give blood,
     had blood drawn, a temp filling, first tingle, eat or drink before, bump up, too much $food,
     too many $food, too much alcohol, too much to drink, hopeless at, dont want to go on $outing,
-    end this flare, end this attack, wake up with, goodbye to $food, saying goodbye to $food,
+    end this flare, end this attack, wake up with, goodbye and thanks, goodbye to $food,
+    saying goodbye to $food,
     say goodbye to $food, lung collapse, lung had collapsed, collapsed lung, dengue fever,
     rheumatic fever, raw $food, raw chicken, raw fish, blood pump, cut myself shaving, urine test,
     urine sample, hay fever, scarlet fever, glandular fever, mediterranean fever, black $food,
@@ -178,7 +179,7 @@
   phrases: [blood, bloody, bleed, bled]
 - id: fever
   phrases:
-    [fever, feverish, febrile, chills, shiver, shivery, rigors, the shakes, still shuddering,
+    [fever, feverish, febrile, pyrexia, chills, shiver, shivery, rigors, the shakes, still shuddering,
     running hot, rigoring, burning up, boiling up, a temperature, a temp, high temp,
     high temperature]
 - id: fever-reading
@@ -231,7 +232,7 @@
     confusion]
 - id: rash
   phrases:
-    [rash, hives, welts, weals, petechiae, blotch, blotchy, splotches, $spot-kind $spot, red marks,
+    [rash, hives, welts, weals, wheals, petechiae, blotch, blotchy, splotches, $spot-kind $spot, red marks,
     pink marks, spotty, purple marks, covered in red, bumpy skin, out in $spot, covered in $spot,
     spots all over, like measles, like chickenpox, skin eruption, got measles, nettle]
 - id: spot-kind
@@ -264,41 +265,39 @@
 
 # Medicines and amounts.
 - id: colchicine
-  phrases: [colchicine, colchine, colcrys, mitigare, gloperba, colgout, colch, colchi, colchicin]
+  phrases: [$term:colchicine]
 - id: urate-medicine
   phrases:
-    [allopurinol, allo, allop, alo, aloprim, progout, zyloprim, zyloric, febuxostat, febux, uloric,
-    adenuric, probenecid, krystexxa, pegloticase, new $pill, gout $pill, acid $pill, $pill for uric,
-    purine $pill, gout preventer, the preventer, alopurinol, allopurinal, allupurinol, allipurinol]
+    [$term:allopurinol, $term:febuxostat, $term:probenecid, $term:pegloticase, new $pill,
+    gout $pill, acid $pill, $pill for uric, purine $pill, gout preventer, the preventer]
 - id: nsaid
   phrases:
-    [nsaid, ibuprofen, advil, motrin, nurofen, brufen, naproxen, aleve, naprosyn, indomethacin,
-    indometacin, indocin, diclofenac, voltaren, voltarol, meloxicam, celebrex, celecoxib,
-    etoricoxib, arcoxia, aspirin, anti inflammatory, antiinflammatory, painkiller]
+    [$term:nsaid, $term:ibuprofen, $term:naproxen, $term:indomethacin, $term:aspirin, painkiller]
 - id: pill
   phrases: [pill, tablet, tab, capsule, medicine, medication, med, drug, dose, prescription]
 - id: medicine
   phrases:
     [$pill, $colchicine, $urate-medicine, $nsaid, prednisone, prednisolone, steroid, tylenol,
-    paracetamol, acetaminophen, cocodamol, codeine, tramadol, oxycodone, morphine, insulin,
-    warfarin, antibiotic, benadryl, xanax, valium, ambien]
+    paracetamol, acetaminophen, cocodamol, codeine, tramadol, oxycodone, percocet, morphine,
+    insulin, warfarin, antibiotic, benadryl, xanax, valium, ambien]
 - id: poison
   phrases:
-    [bleach, disinfectant, detergent, antifreeze, weed killer, weedkiller, rat killer, poison,
-    pesticide, cleaner, cleaning fluid, chemical, battery, magnet, petrol, gasoline, kerosene,
+    [bleach, disinfectant, detergent, antifreeze, weed killer, weedkiller, rat kill, rat killer,
+    poison, pesticide, cleaner, cleaning fluid, chemical, battery, magnet, petrol, gasoline, kerosene,
     fumes, carbon monoxide]
 - id: took
   phrases:
     [took, taken, swallowed, been popping, kept popping, popped, downed a, downed the, downed $many,
     necked a, necked the, necked half, gave, given, been taking, kept taking, keep taking, ive had,
     have had, got through, gone through, went through, finished, used up, emptied, eaten, chugged,
-    i had, been having, had about, had around, had maybe, had at least, been doing]
+    i had, been having, had about, had around, had maybe, had at least, been doing, gulped,
+    glugged, knocked back]
 - id: many
   phrases:
     ["5", "6", "7", "8", "9", "10", "11", "12", "13", "14", "15", "16", "17", "18", "20", "24",
     "25", "28", "30", "35", "40", "45", "50", "60", "65", "70", "80", "90", five, six, seven, eight,
-    nine, ten, eleven, twelve, fifteen, twenty, thirty, forty, fifty, dozen, too many, too much,
-    to many, to much, a handful, bunch, load, pile]
+    nine, ten, eleven, twelve, thirteen, fourteen, fifteen, sixteen, eighteen, twenty, thirty,
+    forty, fifty, dozen, too many, too much, to many, to much, a handful, bunch, load, pile]
 - id: container
   phrases: [bottle, pack, packet, box, strip, sleeve, blister pack, lot, supply, week, tub]
 - id: by-mistake

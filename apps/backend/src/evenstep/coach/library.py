@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from itertools import chain
 
 from sqlalchemy import select
@@ -8,6 +8,8 @@ from evenstep.coach.matcher import EntryMatcher
 from evenstep.coach.models import (
     CoachEntry,
     CoachTerm,
+    KeywordWeights,
+    OffTopicExampleSet,
     UrgentAdvice,
     UrgentExampleSet,
     UrgentRule,
@@ -29,23 +31,29 @@ class CoachLibrary:
         *,
         entries: Sequence[CoachEntry],
         terms: Sequence[CoachTerm],
+        weight_rows: Iterable[KeywordWeights],
+        off_topic_sets: Sequence[OffTopicExampleSet],
         urgent_rules: Sequence[UrgentRule],
         urgent_advice: Sequence[UrgentAdvice],
         word_groups: Sequence[UrgentWordGroup],
         example_sets: Sequence[UrgentExampleSet],
     ) -> None:
-        self._matcher = EntryMatcher(entries, Vocabulary(terms))
-        questions = [text for entry in entries for text in (entry.question, *entry.phrasings)]
+        self._matcher = EntryMatcher(entries, Vocabulary(terms), weight_rows)
+        questions = [text for entry in entries for text in entry.list_questions()]
+        off_topic_messages = [text for examples in off_topic_sets for text in examples.messages]
         self._urgent_detector = UrgentDetector(
             rules=urgent_rules,
             advice_rows=urgent_advice,
             group_rows=word_groups,
+            terms=terms,
             example_sets=example_sets,
-            library_questions=questions,
+            # A quarter of the questions gives the same word frequencies, and loads faster.
+            ordinary_sources=[questions[::4], off_topic_messages],
         )
         self._spelling_corrector = SpellingCorrector(
             chain(
                 questions,
+                off_topic_messages,
                 *([entry.answer, *entry.keywords] for entry in entries),
                 *([term.id, *term.synonyms] for term in terms),
                 *(rule.patterns for rule in urgent_rules),
@@ -73,6 +81,8 @@ def load_library() -> CoachLibrary:
         return CoachLibrary(
             entries=session.scalars(select(CoachEntry).order_by(CoachEntry.id)).all(),
             terms=session.scalars(select(CoachTerm).order_by(CoachTerm.id)).all(),
+            weight_rows=session.scalars(select(KeywordWeights).execution_options(yield_per=20)),
+            off_topic_sets=session.scalars(select(OffTopicExampleSet)).all(),
             urgent_rules=session.scalars(select(UrgentRule)).all(),
             urgent_advice=session.scalars(select(UrgentAdvice)).all(),
             word_groups=session.scalars(select(UrgentWordGroup)).all(),

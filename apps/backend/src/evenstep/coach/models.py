@@ -3,11 +3,14 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Text, UniqueConstraint, func
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evenstep.database import Base
 
 TermRole = Literal["gout", "gout_hint", "topic", "other_topic", "detail", "common", "ignored"]
+
+OFF_TOPIC_LABEL = "(off topic)"
 
 
 class CoachEntry(Base):
@@ -19,6 +22,13 @@ class CoachEntry(Base):
     keywords: Mapped[list[str]] = mapped_column(server_default="{}")
     answer: Mapped[str]
     lesson_id: Mapped[str] = mapped_column(ForeignKey("lessons.id"))
+
+    def list_questions(self) -> list[str]:
+        return [self.question, *self.phrasings]
+
+    def list_examples(self) -> list[str]:
+        """Return the texts that the entry's keyword weights are fitted to."""
+        return [*self.list_questions(), " ".join(self.keywords)]
 
 
 class CoachTerm(Base):
@@ -36,6 +46,26 @@ class CoachTerm(Base):
     role: Mapped[TermRole] = mapped_column(Text, server_default="topic")
     synonyms: Mapped[list[str]] = mapped_column(server_default="{}")
     broader_terms: Mapped[list[str]] = mapped_column(server_default="{}")
+
+
+class OffTopicExampleSet(Base):
+    """Messages that must get the fallback reply."""
+
+    __tablename__ = "off_topic_example_sets"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    messages: Mapped[list[str]]
+
+
+class KeywordWeights(Base):
+    """Derived from the library by `evenstep.coach.training`. Editors do not change it."""
+
+    __tablename__ = "coach_keyword_weights"
+
+    label: Mapped[str] = mapped_column(primary_key=True, doc="An entry id, or OFF_TOPIC_LABEL.")
+    bias: Mapped[float]
+    weights: Mapped[dict[str, float]] = mapped_column(JSONB)
+    library_digest: Mapped[str]
 
 
 class UrgentAdvice(Base):

@@ -3,7 +3,6 @@
 import re
 from collections.abc import Container, Iterator, Sequence
 from functools import lru_cache
-from itertools import dropwhile, takewhile
 from typing import NamedTuple
 
 import snowballstemmer
@@ -15,11 +14,6 @@ Phrase = tuple[str, ...]
 """The stems of consecutive words."""
 
 MAX_PHRASE_LENGTH = 8
-QUESTION_WORD = re.compile(
-    "whats?|which|why|how|when|where|who|is|are|does|do|can|could|will|would|should"
-)
-# Excludes the dummy subject of "is it safe to", "is it true that" and "is it a sprain".
-REFERENTIAL_IT = re.compile(r"\bit\b(?! ((\w+ ){1,2}(to|that|if|for)|an?|the)\b)")
 
 APOSTROPHE_OR_DECIMALS = re.compile(r"['\u2018\u2019\u02bc\u00b4`]|(?<=\d)[.,]\d+")
 SENTENCE_BOUNDARY = re.compile(r"[!?;]|\.(?!\d)")
@@ -39,17 +33,6 @@ def split_words(text: str) -> list[str]:
 
 def split_sentences(text: str) -> list[Words]:
     return [words for sentence in SENTENCE_BOUNDARY.split(text) if (words := split_words(sentence))]
-
-
-def is_question(words: Words) -> bool:
-    return bool(QUESTION_WORD.fullmatch(words[0]))
-
-
-def has_unresolved_pronoun(message: Sequence[Words]) -> bool:
-    """Return whether the first clause of `message` holds "it", where it can have no antecedent."""
-    remaining_words = dropwhile(QUESTION_WORD.fullmatch, message[0])
-    clause = takewhile(lambda word: not QUESTION_WORD.fullmatch(word), remaining_words)
-    return bool(REFERENTIAL_IT.search(" ".join(clause)))
 
 
 @lru_cache(maxsize=20_000)

@@ -3,7 +3,13 @@ from collections.abc import Iterable, Iterator, Sequence
 from itertools import chain
 from typing import NamedTuple
 
-from evenstep.coach.models import UrgentAdvice, UrgentExampleSet, UrgentRule, UrgentWordGroup
+from evenstep.coach.models import (
+    CoachTerm,
+    UrgentAdvice,
+    UrgentExampleSet,
+    UrgentRule,
+    UrgentWordGroup,
+)
 from evenstep.coach.text import Phrase, Words
 from evenstep.coach.urgent_classifier import UrgentClassifier, calculate_frequencies
 from evenstep.coach.urgent_patterns import (
@@ -16,7 +22,7 @@ from evenstep.coach.urgent_patterns import (
 from evenstep.coach.urgent_sentences import Sentence, SentenceAnalyzer
 
 ORDINARY_SET_ID = "ordinary-messages"
-MIN_CLASSIFIER_SCORE = 0.17
+MIN_CLASSIFIER_SCORE = 0.2
 
 
 class RulePattern(NamedTuple):
@@ -43,11 +49,13 @@ class UrgentDetector:
         rules: Sequence[UrgentRule],
         advice_rows: Sequence[UrgentAdvice],
         group_rows: Sequence[UrgentWordGroup],
+        terms: Sequence[CoachTerm],
         example_sets: Sequence[UrgentExampleSet],
-        library_questions: Iterable[str],
+        ordinary_sources: Iterable[Iterable[str]],
     ) -> None:
         self._advice_by_id = {advice.id: advice for advice in advice_rows}
         word_groups = {group.id: group.phrases for group in group_rows}
+        word_groups |= {f"term:{term.id}": [term.id, *term.synonyms] for term in terms}
         patterns = [
             RulePattern(
                 parse_pattern(text), rule.context, rule.skip_general_questions, rule.advice_id
@@ -61,7 +69,7 @@ class UrgentDetector:
         parts = [part for pattern in patterns for part in (*pattern.parts, pattern.context) if part]
         self._analyzer = SentenceAnalyzer(parts, word_groups)
         ordinary_words = expand_group("ordinary", word_groups)
-        self._classifiers = self._train_classifiers(example_sets, library_questions, ordinary_words)
+        self._classifiers = self._train_classifiers(example_sets, ordinary_sources, ordinary_words)
 
     def find_advice(self, message: Sequence[Words]) -> UrgentAdvice | None:
         """Return the most urgent advice that applies to the sentences of `message`, if any."""
@@ -77,13 +85,13 @@ class UrgentDetector:
     def _train_classifiers(
         self,
         example_sets: Sequence[UrgentExampleSet],
-        library_questions: Iterable[str],
+        ordinary_sources: Iterable[Iterable[str]],
         ordinary_words: set[Phrase],
     ) -> list[tuple[UrgentClassifier, str]]:
         """Return a classifier and an advice id for each set of urgent examples."""
         counts = {row.id: self._count_features(row.messages) for row in example_sets}
         ordinary = calculate_frequencies(
-            [self._count_features(library_questions), counts.get(ORDINARY_SET_ID, Counter())]
+            [*map(self._count_features, ordinary_sources), counts.get(ORDINARY_SET_ID, Counter())]
         )
         return [
             (UrgentClassifier(counts[row.id], ordinary, ordinary_words), row.advice_id)

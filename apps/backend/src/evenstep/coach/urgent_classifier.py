@@ -10,7 +10,7 @@ Frequencies = Mapping[Phrase, float]
 """Each feature's share of all the features in a set of messages."""
 
 # Added to both classes, in occurrences among the urgent examples, so a small set is smoothed more.
-COUNT_SMOOTHING = 1.5
+COUNT_SMOOTHING = 0.5
 # Keeps one alarming word from deciding a very short message.
 LENGTH_SMOOTHING = 3
 MIN_SIGN_LOG_ODDS = 0.5

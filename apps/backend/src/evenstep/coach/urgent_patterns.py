@@ -51,10 +51,11 @@ class PartIndex:
         self._parts_by_phrase: dict[Phrase, tuple[Part, ...]] = {}
         for part in dict.fromkeys(parts):
             phrases = (expand_phrase(option, word_groups) for option in part.split("|"))
+            shared_tuple = (part,)
             for phrase in set().union(*phrases) - {()}:
                 for length in range(1, len(phrase) + 1):
                     self._parts_by_phrase.setdefault(phrase[:length], ())
-                self._parts_by_phrase[phrase] += (part,)
+                self._parts_by_phrase[phrase] += shared_tuple
 
     def find_spans(self, stems: Phrase) -> SpansByPart:
         spans_by_part: SpansByPart = {}

@@ -39,5 +39,8 @@ class Vocabulary:
     def get_role(self, term: str) -> TermRole | None:
         return self._roles.get(term)
 
+    def is_key_term(self, term: str) -> bool:
+        return self.get_role(term) not in (None, "common")
+
     def get_broader_terms(self, term: str) -> list[str]:
         return self._broader_terms.get(term, [])

@@ -2,6 +2,7 @@ from pathlib import Path
 
 import click
 
+from evenstep.coach.training import update_keyword_weights
 from evenstep.content.files import CONTENT_DIRECTORY, ContentFileError, read_content
 from evenstep.content.seed import seed_content
 
@@ -20,4 +21,5 @@ def run_seed(overwrite: bool, directory: Path) -> None:
         row_count = seed_content(read_content(directory), overwrite=overwrite)
     except ContentFileError as error:
         raise click.ClickException(f"{error}. Nothing was changed.") from error
+    update_keyword_weights()
     click.echo(f"Wrote {row_count} rows.")

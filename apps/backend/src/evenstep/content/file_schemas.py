@@ -66,6 +66,11 @@ class CoachTermRecord(FileRecord):
     broader_terms: list[Slug] = Field(default_factory=list)
 
 
+class OffTopicExampleSetRecord(FileRecord):
+    id: Slug
+    messages: list[str]
+
+
 class UrgentAdviceRecord(FileRecord):
     id: Slug
     order: Order

@@ -12,6 +12,7 @@ from pydantic.alias_generators import to_camel
 from evenstep.coach.models import (
     CoachEntry,
     CoachTerm,
+    OffTopicExampleSet,
     UrgentAdvice,
     UrgentExampleSet,
     UrgentRule,
@@ -49,6 +50,7 @@ SOURCES = [
     ContentSource("messages.json", schemas.MotivationMessageRecord, MotivationMessage),
     ContentSource("coach/entries/[!.]*", schemas.CoachEntryRecord, CoachEntry),
     ContentSource("coach/vocabulary/[!.]*", schemas.CoachTermRecord, CoachTerm),
+    ContentSource("coach/off-topic.yaml", schemas.OffTopicExampleSetRecord, OffTopicExampleSet),
     ContentSource("coach/urgent/advice.yaml", schemas.UrgentAdviceRecord, UrgentAdvice),
     ContentSource("coach/urgent/word-groups.yaml", schemas.UrgentWordGroupRecord, UrgentWordGroup),
     ContentSource("coach/urgent/rules.yaml", schemas.UrgentRuleRecord, UrgentRule),

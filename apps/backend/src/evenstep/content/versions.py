@@ -25,12 +25,15 @@ class VersionedCache(Generic[ValueT]):
         self._dataset = dataset
         self._load_value = load_value
         self._version: UUID | None = None
+        self._value: ValueT | None = None
         self._lock = Lock()
 
     def get_value(self) -> ValueT:
         version = get_dataset_version(self._dataset)
         with self._lock:
-            if version != self._version:
+            if self._value is None or version != self._version:
+                # Frees the outdated value first, so that two are never in memory.
+                self._value = None
                 self._value = self._load_value()
                 self._version = version
             return self._value

@@ -1,0 +1,2439 @@
+- id: other-medicines
+  messages:
+    - sertraline side effects first week
+    - What are the long-term side effects of omeprazole?
+    - Does gabapentin make you drowsy?
+    - Can metformin upset your stomach?
+    - lisinopril dry cough
+    - Is hair loss a side effect of valproate?
+    - I started amlodipine last month and now my gums look puffy. Is it the tablet?
+    - does mirtazapine cause weight gain
+    - What side effects should I watch for on isotretinoin?
+    - Can montelukast give a child nightmares?
+    - topiramate makes fizzy drinks taste flat
+    - Is tamoxifen hard on the liver?
+    - How common is a rash with lamotrigine?
+    - My mum is on donepezil and has vivid dreams. Will that wear off?
+    - finasteride sexual side effects
+    - Why does my inhaler make my hands shake?
+    - Does doxycycline make you burn in the sun?
+    - Is dry mouth normal on oxybutynin?
+    - can bupropion cause ringing in the ears
+    - I've been constipated since starting iron tablets, what helps?
+    - Is zolpidem safe to take for years?
+    - Does terbinafine affect your sense of taste?
+    - spironolactone for acne side effects
+    - Can levetiracetam make you irritable?
+    - I feel sick about an hour after my venlafaxine. Would food help?
+    - What are the risks of staying on alendronate for more than five years?
+    - Does the mini pill cause headaches?
+    - tamsulosin dizzy when standing
+    - Is lithium bad for the kidneys over time?
+    - Can hydroxychloroquine damage my eyes?
+    - Are cold hands a side effect of propranolol?
+    - nitrofurantoin turned my pee bright yellow
+    - Does quetiapine raise blood sugar?
+    - My son has no appetite on methylphenidate. Is there an alternative?
+    - Can latanoprost change eye colour?
+    - anastrozole hot flushes how long
+    - Is diarrhea expected with Augmentin?
+    - Do antihistamines cause memory problems in older people?
+    - Paxlovid metallic taste
+    - Could aripiprazole be why I can't sit still?
+    - What is the starting dose of levothyroxine?
+    - maximum dose of cetirizine in a day
+    - How much melatonin can a teenager take?
+    - Is 150 mg of sertraline a high dose?
+    - amoxicillin dose for a toddler's ear infection
+    - Why did my psychiatrist increase my fluoxetine?
+    - How many puffs of Ventolin can I have in a day?
+    - Can I split a 20 mg citalopram tablet?
+    - How slowly is lamotrigine stepped up?
+    - usual dose of valacyclovir for cold sores
+    - Is 300 mg of pregabalin too much for anxiety?
+    - My thyroid is in range now, can I lower my Synthroid dose?
+    - how many Imodium can I take
+    - Should the dose of Vyvanse go up as my daughter grows?
+    - What strength nicotine patch should I start on?
+    - Do I need a second fluconazole pill for thrush?
+    - lowest effective dose of estrogen gel
+    - How much lactulose do I take for constipation?
+    - Is 5 mg of tadalafil meant to be taken every day?
+    - Can I double my famotidine when the heartburn is bad?
+    - The pharmacy gave me 25 mg amitriptyline instead of 10. Should I ring them?
+    - folic acid dose before conceiving
+    - How many days is a course of trimethoprim?
+    - How often can I repeat sumatriptan?
+    - Is trazodone dosed differently for sleep and depression?
+    - right amount of Miralax for a six year old
+    - What dose of betahistine is used for vertigo?
+    - Can buspirone be taken as needed?
+    - I've been on 40 mg pantoprazole for a year. Could I go down to 20?
+    - how many drops of olopatadine per eye
+    - I missed my birth control pill yesterday, what now?
+    - forgot levothyroxine this morning
+    - What should I do if I miss a dose of Eliquis?
+    - Missed two days of Lexapro and feel dizzy
+    - I skipped one of my antibiotics for strep. Do I take two tonight?
+    - late for my Depo shot by a week
+    - Can't remember if I took my Keppra. What is the usual advice?
+    - What happens if I miss a day of PrEP?
+    - missed weekly Fosamax
+    - I forgot my glaucoma drops last night, does one night matter?
+    - My B12 injection is three weeks overdue
+    - What if I forget to change my HRT patch?
+    - We missed the baby's reflux medicine at lunchtime. Give it now or wait?
+    - Left my duloxetine at home and I'm away for the weekend
+    - forgot evening metformin
+    - Do I restart the hepatitis B series if I missed the second shot?
+    - I threw up an hour after taking the pill. Does that count as missed?
+    - How do I get my dad to remember his Parkinson's tablets?
+    - missed Dupixent injection
+    - I keep forgetting my preventer inhaler, any tricks?
+    - Can I stop my antidepressant now that I feel well?
+    - how to taper off venlafaxine
+    - What happens when you stop taking omeprazole?
+    - Do I have to take thyroid tablets for life?
+    - Is it safe to stop propranolol suddenly?
+    - Will my hair fall out again if I stop minoxidil?
+    - coming off the pill after ten years
+    - My UTI symptoms have gone. Do I need to finish the nitrofurantoin?
+    - How long do brain zaps last after quitting paroxetine?
+    - When can someone with epilepsy come off medication?
+    - stopping zopiclone rebound insomnia
+    - Can I take a break from Adderall at weekends?
+    - Does acne come back after stopping Accutane?
+    - How long do I have to stay on tamoxifen?
+    - I stopped HRT and the sweats came back. Can I restart it?
+    - How do I wean off Afrin?
+    - Can I restart Wellbutrin at my old dose after six months off?
+    - when can I stop clopidogrel after a stent
+    - Is it dangerous to quit clonazepam cold turkey?
+    - My ferritin is normal again so can I drop the iron?
+    - Do I need to keep using the steroid inhaler when my asthma is quiet?
+    - gabapentin withdrawal timeline
+    - What happens to bones if you stop Prolia?
+    - Is carbimazole lifelong or just a course?
+    - I want to get off lithium. How should I raise it with my psychiatrist?
+    - Does St John's wort interact with the pill?
+    - Can I take Sudafed with sertraline?
+    - tramadol and fluoxetine interaction
+    - Is it ok to take calcium and levothyroxine together?
+    - Can you have grapefruit with felodipine?
+    - Do antibiotics stop the implant from working?
+    - Can I take melatonin with Lexapro?
+    - warfarin and cranberry juice
+    - Is Benadryl safe with Zyrtec?
+    - What medicines should be avoided with lithium?
+    - Can I drink alcohol on metronidazole?
+    - Is one glass of wine ok with citalopram?
+    - beer while taking doxycycline
+    - Does omeprazole interfere with clopidogrel?
+    - Can I use Viagra if I take tamsulosin?
+    - I take sumatriptan and have just been given an SSRI. Do they clash?
+    - Why can't I have milk with ciprofloxacin?
+    - Can NyQuil be taken with amitriptyline?
+    - does coffee block iron tablets
+    - Can I take antacids at the same time as gabapentin?
+    - Is CBD oil safe alongside seizure medicine?
+    - What foods do I avoid on an MAOI?
+    - Does orange juice make Adderall less effective?
+    - I'm on two different inhalers. Which goes first?
+    - Can probiotics be taken with amoxicillin?
+    - Does carbamazepine affect contraception?
+    - mixing hydroxyzine and trazodone
+    - Is it safe to drink on Accutane?
+    - Can I take fexofenadine with apple juice?
+    - Does smoking change how clozapine works?
+    - How long does Prozac take to work?
+    - when will amoxicillin kick in for my tooth
+    - How soon will I feel better on levothyroxine?
+    - How long before tretinoin clears my skin?
+    - Flonase time to work
+    - Three weeks on escitalopram and no change. Is it working?
+    - How quickly does senna work?
+    - When does the pill start protecting me?
+    - How long until finasteride shows results?
+    - how fast does Tamiflu work
+    - How long does it take iron tablets to raise hemoglobin?
+    - Why is my anxiety worse after starting sertraline?
+    - Is it normal for acne to get worse when you start adapalene?
+    - How many weeks until mesalamine works?
+    - How long does sildenafil last?
+    - I've used clotrimazole for five days and the ringworm is still there
+    - When should mirabegron start helping my bladder?
+    - How soon does permethrin stop the itching?
+    - atomoxetine how many weeks
+    - How long do allergy shots take to make a difference?
+    - Should I take levothyroxine in the morning or at night?
+    - best time of day for Zoloft
+    - Do I take lansoprazole before or after food?
+    - Does flucloxacillin need an empty stomach?
+    - Why is montelukast taken in the evening?
+    - Can I take my vitamin D and iron at the same time of day?
+    - Why do I have to stay upright after risedronate?
+    - What time should I take my pill when I change time zones?
+    - Can I crush my grandmother's memantine?
+    - Does liquid amoxicillin have to be kept in the fridge?
+    - how to store insulin pens in hot weather
+    - Is an expired EpiPen still any good?
+    - How long do eye drops keep once opened?
+    - What does spironolactone do for PCOS?
+    - How does naltrexone work?
+    - What is ondansetron for?
+    - what kind of drug is buspirone
+    - Is Zyrtec or Claritin better for hay fever?
+    - difference between omeprazole and esomeprazole
+    - Which has fewer side effects, sertraline or escitalopram?
+    - What can I take instead of penicillin if I'm allergic?
+    - alternatives to Ambien
+    - Is generic Concerta the same as the brand?
+    - Eliquis versus Xarelto for AFib
+    - Are there any new treatments for Alzheimer's?
+    - Do I need blood tests before starting isotretinoin?
+    - Is there a gene test before taking abacavir?
+    - How often should the liver be checked on terbinafine?
+    - Why is Trelegy so expensive?
+    - Is modafinil addictive?
+    - Can I drive after taking lorazepam?
+    - What does a beta blocker do for stage fright?
+    - My antihistamine stopped working this summer. Should I switch?
+    - Still depressed on the top dose of duloxetine, what comes next?
+    - Is labetalol safe in pregnancy?
+    - Can I breastfeed on sertraline?
+    - What's the difference between a reliever and a preventer inhaler?
+    - how do I use a nasal steroid spray properly
+    - Can mebendazole be bought over the counter?
+    - Which malaria tablets have the fewest side effects?
+    - Does Chantix really help you quit?
+    - I got a mild rash on day seven of amoxicillin as a kid. Am I allergic?
+    - Do I need to stop the combined pill before an operation?
+    - Is testosterone gel as good as the injections?
+    - What is the purpose of carbidopa in Sinemet?
+    - My levodopa wears off before the next dose
+    - Does ropinirole cause compulsive shopping?
+    - Can olanzapine be swapped for something that doesn't cause weight gain?
+    - baclofen makes me sleepy all day
+    - Are cyclobenzaprine and methocarbamol the same sort of thing?
+    - How long can I use hydrocortisone cream on my face?
+    - Does Botox for migraine wear off?
+    - How many cycles of Clomid can you do?
+    - letrozole for ovulation which days
+    - What does progesterone do in IVF?
+    - Does Plan B work if you weigh more?
+    - Is tranexamic acid safe every month for heavy periods?
+    - I was given norethisterone to delay my period. When do I start it?
+    - Can acyclovir be taken daily to prevent outbreaks?
+    - Why does rifampin turn tears orange?
+    - How long is isoniazid treatment for latent TB?
+    - Is azithromycin still working after the last tablet?
+    - Can clindamycin cause C. diff?
+    - cephalexin three or four times a day
+    - Pepto Bismol black tongue
+    - Can you become dependent on laxatives?
+    - What is the right way to take sucralfate?
+    - Does Creon need to be taken with snacks too?
+    - Linzess gives me cramps
+    - Is dicyclomine for daily use or only when IBS is bad?
+    - Can I use Gaviscon while on omeprazole?
+    - How does cholestyramine stop diarrhea?
+    - I take digoxin for my heart rhythm. Why do they check the level?
+    - amiodarone and thyroid problems
+    - Does isosorbide cause headaches forever?
+    - Is bisoprolol the reason I'm so slow on hills?
+    - What is Entresto supposed to do?
+    - Why does warfarin need so many blood tests?
+    - Is it normal to bruise easily on ticagrelor?
+    - Can gliclazide make my sugar go too low?
+    - Where is the best place to inject Lantus?
+    - Does Jardiance cause yeast infections?
+    - sulfur burps on Mounjaro
+    - I've got a small itchy spot where I inject Trulicity. Is that usual?
+    - Is extended release metformin gentler on the gut?
+    - What does ezetimibe do?
+    - Can I wear contact lenses while using chloramphenicol drops?
+    - How long can I use ear drops for swimmer's ear?
+    - Does chlorhexidine mouthwash stain teeth?
+    - Is guaifenesin any use for a chesty cough?
+    - benzonatate not helping my cough
+    - How often can I change a scopolamine patch?
+    - Does Dramamine work once you already feel seasick?
+    - When should I start acetazolamide before a trek?
+    - Is promethazine ok for morning sickness?
+    - Can my child take loratadine every day all spring?
+    - Do steroid inhalers stunt growth?
+    - Why do I have to rinse my mouth after Symbicort?
+    - How does Suboxone differ from methadone?
+    - What happens if you drink on disulfiram?
+    - Does prazosin help with nightmares?
+    - Can guanfacine be given at bedtime?
+    - I've been on diazepam for twenty years and my new GP wants to cut it. Is that normal?
+    - Will antidepressants change my personality?
+    - Can risperidone cause milk from the breasts?
+    - methimazole and weight gain
+    - What does cabergoline do to prolactin?
+    - How long are you radioactive after iodine treatment?
+    - Does chemotherapy always make your hair fall out?
+    - What are the side effects of Keytruda?
+    - capecitabine peeling palms
+    - Is Lupron a form of chemo?
+    - How effective is oral minoxidil?
+    - Can I use benzoyl peroxide and retinol on the same night?
+    - tacrolimus ointment burns when I put it on
+    - How often do I use ketoconazole shampoo?
+    - Does ivermectin cream help rosacea?
+    - Is it ok to put Neosporin in your nose?
+    - Why was I given vaginal estrogen for repeat UTIs?
+    - Can I chew nicotine gum while wearing the patch?
+    - Does desmopressin cure bedwetting or only mask it?
+    - Is Nurtec a preventer or a rescue medicine?
+    - How long does Xanax stay in your system?
+    - Will phentermine show up on a drug test?
+    - Can I take my ADHD medicine into Japan?
+    - My HIV tablets give me strange dreams. Can they be changed?
+    - How long is the course of Epclusa for hepatitis C?
+- id: painkillers-for-other-complaints
+  messages:
+    - ibuprofen for period cramps
+    - How much ibuprofen can I take for a toothache?
+    - Is naproxen good for migraines?
+    - Can I give my toddler ibuprofen for teething?
+    - Advil or Tylenol for a hangover
+    - Does aspirin help a sore throat if you gargle it?
+    - prednisone for poison ivy how many days
+    - Why was I given prednisone for bronchitis?
+    - Is Aleve ok for a sinus headache?
+    - Can I take ibuprofen after having a wisdom tooth out?
+    - Does ibuprofen help sunburn?
+    - naproxen dose for endometriosis pain
+    - How fast does prednisone work for an asthma cough?
+    - Should I take baby aspirin to prevent preeclampsia?
+    - Does daily aspirin lower the risk of bowel cancer?
+    - Can I alternate paracetamol and ibuprofen for my child's fever?
+    - Why can't children have aspirin for chickenpox?
+    - Will steroids help Bell's palsy?
+    - I'm on prednisolone for polymyalgia. How slow is the taper?
+    - Is ibuprofen safe with COVID?
+    - best painkiller for earache
+    - Does diclofenac gel work on a stiff neck?
+    - Can I take naproxen for a pulled back muscle?
+    - How long does a cortisone shot last for frozen shoulder?
+    - Is an epidural steroid injection worth it for sciatica?
+    - dexamethasone for croup side effects
+    - Should I take ibuprofen before my IUD is fitted?
+    - Can ibuprofen make a period lighter?
+    - Is Excedrin causing my rebound headaches?
+    - I have tonsillitis and it hurts to swallow. Would soluble aspirin help?
+    - prednisone for hives not working
+    - Does meloxicam help tennis elbow?
+    - Can I take Motrin for mastitis while nursing?
+    - My Crohn's symptoms come back every time I get below 10 mg of prednisone
+    - How many days of ibuprofen for costochondritis?
+    - Is paracetamol enough after a vasectomy?
+    - Can I put crushed aspirin on a pimple?
+    - Do steroids shrink nasal polyps for good?
+    - Why is aspirin given for Kawasaki disease?
+    - mefenamic acid or naproxen for painful periods
+    - Can I take ibuprofen for braces pain?
+    - Does Tylenol help with a tension headache?
+    - I was prescribed a Medrol pack for a sinus infection. Do I take it all in the morning?
+    - Is codeine any good for a dry cough?
+    - What painkiller works for shingles nerve pain?
+    - Can I have ibuprofen before getting a tattoo?
+    - Will naproxen help my TMJ?
+    - Is Celebrex used for ankylosing spondylitis?
+    - indomethacin for hemicrania continua
+    - How long do I stay on steroids for autoimmune hepatitis?
+    - Does aspirin stop the flushing from niacin?
+    - Should I give Calpol after my baby's jabs?
+    - ibuprofen for shin splints
+    - Can prednisone bring back my sense of smell?
+    - My COPD rescue pack has steroids in it. When am I meant to start them?
+    - Is ibuprofen ok for pain after a C-section?
+    - Does a steroid injection flatten a keloid?
+    - How well do steroid shots work for alopecia patches?
+    - What can I take for the aches that come with flu?
+    - Can naproxen prevent menstrual migraine?
+    - Is aspirin needed for life after a bypass?
+    - Does ibuprofen help hemorrhoid pain?
+    - Which painkiller is best after a root canal?
+    - The eczema came straight back after my prednisone course ended
+    - Can I use Voltaren for whiplash?
+    - Do anti-inflammatories help prostatitis?
+    - Why shouldn't you take ibuprofen with dengue?
+    - steroid eye drops for uveitis how long
+    - Does ibuprofen prevent altitude headaches?
+    - Is acetaminophen safe for headaches in the third trimester?
+    - Will prednisone help my laryngitis before a concert?
+    - How much children's Advil for growing pains?
+    - I get cluster headaches and the neurologist suggested prednisone. Does it break the cycle?
+    - Can I take aspirin for a cold?
+    - naproxen for ovarian cyst pain
+    - Is a cortisone injection for trigger finger painful?
+    - Does ibuprofen slow the healing of a broken collarbone?
+    - Why are steroids given before chemotherapy?
+    - Can I take ibuprofen after LASIK?
+    - prednisone for low platelets ITP
+    - Is tramadol stronger than codeine for a slipped disc?
+    - Do painkillers help fibromyalgia at all?
+    - Should I use ibuprofen for a wasp sting?
+    - Can aspirin help prevent recurrent miscarriage?
+    - What pain relief is there for a perforated eardrum?
+    - My daughter had her tonsils out on Monday. How long do we keep up the ibuprofen?
+    - Is budesonide milder than prednisone for colitis?
+    - Do steroid injections help carpal tunnel?
+    - ibuprofen gel for a bruised rib
+    - Can I take Aleve for breast tenderness before my period?
+    - Why do they give steroid shots before a premature birth?
+    - How long does a Toradol shot last for migraine?
+    - Is it bad to take ibuprofen for headaches three times a week?
+    - Do I need extra hydrocortisone when I'm ill with Addison's?
+    - Does aspirin get rid of dandruff?
+    - Would an anti-inflammatory help my pleurisy?
+    - prednisone for sarcoidosis of the lungs
+    - Can I take paracetamol for a mouth ulcer?
+    - Is naproxen helpful for a rotator cuff strain?
+    - Can steroids make myasthenia worse at first?
+    - I had a hernia repair last week. When can I switch from oxycodone to Tylenol?
+    - Does ibuprofen delay ovulation?
+    - Should I take a painkiller before a mammogram?
+    - How much aspirin do people take for a migraine?
+    - Will steroids speed up recovery from labyrinthitis?
+    - Is ibuprofen good for a new ear piercing that aches?
+    - lidocaine patch or naproxen for lower back strain
+    - Can my teenager take Midol and Advil together for cramps?
+    - Does prednisolone make kids with wheeze hyper?
+    - Why am I on aspirin for antiphospholipid syndrome?
+    - Is ibuprofen allowed after a hair transplant?
+    - What's the best painkiller for a dental abscess until my appointment?
+    - I have glandular fever. Are steroids ever used for the throat?
+    - Can I take naproxen for a sore tailbone after a fall?
+    - Do NSAIDs help with pelvic pain from fibroids?
+    - How long is the prednisone course for nephrotic syndrome in children?
+    - steroid cream strength for lichen sclerosus
+    - Is paracetamol ok for hand, foot and mouth?
+    - Can I take ibuprofen after lip filler?
+    - Does aspirin do anything for varicose veins?
+- id: other-flares-and-attacks
+  messages:
+    - How long does an eczema flare last?
+    - what triggers a lupus flare
+    - Early signs of an ulcerative colitis flare?
+    - What should I eat during a Crohn's flare?
+    - Can stress set off a psoriasis flare?
+    - rosacea flare after red wine
+    - How do I calm an IBS flare fast?
+    - Why do my migraine attacks start at night?
+    - How long does a panic attack usually last?
+    - How can I prevent asthma attacks in winter?
+    - diverticulitis flare liquid diet
+    - What does a gallbladder attack feel like?
+    - My fibromyalgia flares whenever it rains
+    - Is an MS relapse the same as a flare?
+    - Should I exercise during an endometriosis flare?
+    - Ice or heat for a sciatica flare?
+    - Why are my vertigo attacks getting more frequent?
+    - hidradenitis flare home care
+    - Can a vaccine trigger a lupus flare?
+    - How many cold sore outbreaks a year is normal?
+    - My acne flares before every period. How do I stop it?
+    - What brings on a Raynaud's attack?
+    - How do I sleep during a reflux flare?
+    - Does dehydration trigger migraines?
+    - I've been in remission from colitis for two years. Could it still come back?
+    - what counts as remission in leukemia
+    - Can Hashimoto's flare up?
+    - What sets off Meniere's attacks?
+    - interstitial cystitis flare after coffee
+    - How long do hives flare for?
+    - My hemorrhoids have flared up again after a long drive
+    - Is it normal to be exhausted after a migraine attack?
+    - What should go in an asthma kit for school?
+    - Can I work during a chronic fatigue crash?
+    - Why does my dandruff flare in cold weather?
+    - Do cluster headache attacks come at the same time every year?
+    - anxiety attacks while driving
+    - How can I find out what triggers my son's eczema?
+    - COPD flare-ups three times this year, can they be prevented?
+    - Does alcohol trigger AFib episodes?
+    - What are the warning signs before a herpes outbreak?
+    - Can surgery trigger shingles?
+    - My psoriasis is flaring even though I'm on Humira
+    - How long does a rheumatoid arthritis flare go on?
+    - perioral dermatitis keeps flaring
+    - What helps a trigeminal neuralgia attack?
+    - Will a blepharitis flare clear without treatment?
+    - Does heat make multiple sclerosis symptoms flare?
+    - I have Sjogren's and my eyes get much drier during flares. What can I use?
+    - Can pollen cause an eczema flare?
+    - Is there a way to stop a panic attack once it starts?
+    - sleep attacks narcolepsy
+    - What triggers seizures in people with epilepsy?
+    - How do I explain my lupus flares to my boss?
+    - Can you have a Crohn's flare without diarrhea?
+    - Why does my asthma flare when I get a cold?
+    - My gastritis flared after spicy food. How many days until it settles?
+    - Is massage ok during a fibromyalgia flare?
+    - What happens if ulcerative colitis flares go untreated?
+    - dyshidrotic eczema flare on fingers
+    - How often do iritis flares recur?
+    - Can travel set off IBS?
+    - What is a POTS flare?
+    - Should I keep a diary of my migraine attacks?
+    - Do hormones make lichen planus flare?
+    - tinnitus spike after a concert how long
+    - Are sneezing attacks in the morning an allergy?
+    - My TMJ flares when I'm stressed at work
+    - How do I prevent sickle cell pain episodes?
+    - Does sun cause lupus skin flares?
+    - Which foods trigger a gastroparesis flare?
+    - I get coughing attacks when I laugh. Could it be asthma?
+    - Why do OCD symptoms flare up out of nowhere?
+    - How long do bipolar episodes last?
+    - skin darker after eczema flare
+    - What do I do between asthma attacks to stay well?
+    - Can chocolate bring on a migraine attack?
+    - When should I ring the IBD nurse about a flare?
+    - Can a sore throat trigger guttate psoriasis?
+    - seborrheic dermatitis flare around nose
+    - Do migraine attacks damage the brain over time?
+    - My back goes into spasm a few times a year. What can prevent the attacks?
+    - Can pregnancy put Crohn's into remission?
+    - What causes hiccup attacks?
+    - Is Graves' disease likely to relapse after remission?
+    - How do I support my wife through her endometriosis flares?
+    - Why does long COVID flare after exercise?
+    - cyclic vomiting attacks in children
+    - Does swimming make eczema flare?
+    - Can antibiotics cause a colitis flare?
+    - My rosacea cream isn't touching this flare. Is there something stronger?
+    - What is the peak of a shingles outbreak?
+    - How often do people with Behcet's get mouth ulcer flares?
+    - Do panic attacks run in families?
+    - night time asthma attacks dust mites
+    - Will I keep getting gallstone attacks if I don't have surgery?
+    - Does cycling make prostatitis flare?
+    - I had my first migraine attack at 45. Do I need daily treatment?
+    - How long does an ankylosing spondylitis flare last?
+    - Can lack of sleep trigger a vertigo attack?
+    - What are flares like in sarcoidosis?
+    - Celiac flare after accidentally eating bread, how long to recover?
+    - Are hot baths bad for a hives flare?
+    - Why did my vitiligo start spreading after a quiet spell?
+    - tips for a pilonidal cyst that keeps flaring
+    - Can caffeine cause anxiety attacks?
+    - What triggers mast cell flares?
+    - My hay fever flares at bedtime. Why then?
+    - Do bleach baths reduce eczema flares?
+    - Can type 2 diabetes go into remission?
+    - How do you tell a lupus flare from the flu?
+    - geographic tongue flare pineapple
+    - Is fasting good for a diverticulitis flare?
+    - I haven't had a seizure in five years. Am I in remission?
+    - What stops an SVT episode from coming back?
+    - Does cold air trigger angina attacks?
+    - How can I cope with a vulvodynia flare?
+    - scalp psoriasis flare shampoo
+    - Does moving house often flare a child's asthma?
+    - My dry eye flares after screen work, what helps?
+- id: diet-and-remedies-for-other-conditions
+  messages:
+    - What foods should I avoid with acid reflux?
+    - best diet for IBS
+    - What can I eat with gallstones?
+    - Is coffee bad for anxiety?
+    - Does dairy cause acne?
+    - Can I drink beer with celiac disease?
+    - Which alcohol is least likely to give me a migraine?
+    - How much water should I drink to clear a UTI?
+    - Does cranberry juice cure cystitis?
+    - apple cider vinegar for warts
+    - Is baking soda safe for heartburn?
+    - Does lemon water help a sore throat?
+    - turmeric for ulcerative colitis
+    - Does ginger help morning sickness?
+    - Will vitamin C shorten a cold?
+    - Is fish oil good for dry eyes?
+    - Does tart cherry juice help insomnia?
+    - foods high in iron for anemia
+    - Is red meat linked to bowel cancer?
+    - Can I eat shellfish while pregnant?
+    - How much tuna is safe for a toddler?
+    - Are eggs bad for cholesterol?
+    - Is soy ok with an underactive thyroid?
+    - Can I eat nuts and seeds with diverticulosis?
+    - Do tomatoes make heartburn worse?
+    - What fruit can a diabetic eat?
+    - Does sugar make children hyperactive?
+    - Is diet soda bad for your teeth?
+    - keto diet for epilepsy
+    - Does intermittent fasting help PCOS?
+    - What should I eat after a stomach bug?
+    - low FODMAP breakfast ideas
+    - Which vegetables cause bloating?
+    - Why do beans give me so much gas?
+    - Does green tea help fatty liver?
+    - Can I have wine while breastfeeding?
+    - How much coffee is ok in pregnancy?
+    - What should I eat to prevent osteoporosis?
+    - Does magnesium help restless legs?
+    - best supplements for hair loss
+    - Do probiotics prevent thrush?
+    - home remedies for a blocked nose
+    - Is honey good for a child's cough?
+    - Does acupuncture work for infertility?
+    - Epsom salt bath for piles
+    - Does celery juice clear psoriasis?
+    - Can diet alone control Hashimoto's?
+    - natural ways to lower cortisol
+    - How do I lower triglycerides without medicine?
+    - What foods are high in potassium?
+    - low oxalate food list
+    - Is oatmeal good for lowering LDL?
+    - What can I eat the day before a colonoscopy?
+    - soft foods after tooth extraction
+    - Does cinnamon lower blood sugar?
+    - Is beetroot juice good for blood pressure?
+    - How much salt is allowed with Meniere's?
+    - I have hemochromatosis. Should I give up liver and steak?
+    - Do vegans need B12 supplements?
+    - Does whey protein cause spots?
+    - Does creatine make you go bald?
+    - Which foods trigger eczema in babies?
+    - What should my dad eat during chemotherapy?
+    - Is peppermint tea good for cramps?
+    - Does chamomile really help you sleep?
+    - saw palmetto for enlarged prostate
+    - Does black cohosh help hot flashes?
+    - Is milk good or bad for a stomach ulcer?
+    - Can spicy food cause piles?
+    - What drinks irritate an overactive bladder?
+    - Does alcohol make depression worse?
+    - Can I ever drink again after hepatitis A?
+    - Does beer lower sperm count?
+    - Why does my face go red when I drink alcohol?
+    - best hangover cure
+    - Does drinking more water clear your skin?
+    - How much fluid should a baby with a cold have?
+    - Do prunes work for constipation?
+    - How much fibre do I need with an anal fissure?
+    - Is yogurt ok if I'm lactose intolerant?
+    - Are oats gluten free?
+    - What should I eat after having my gallbladder out?
+    - Does garlic cure ear infections?
+    - tea tree oil for nail fungus
+    - Can zinc help with acne?
+    - Does biotin strengthen nails?
+    - Is ashwagandha safe with an overactive thyroid?
+    - Does echinacea prevent flu?
+    - Which foods boost milk supply?
+    - I have gestational diabetes and breakfast always spikes me. What could I have instead?
+    - Is rice or pasta better for prediabetes?
+    - What foods are high in histamine?
+    - Does cheese trigger migraines?
+    - Can carrots improve eyesight?
+    - vitamins for macular degeneration
+    - Is a Mediterranean diet good for memory?
+    - Does cutting out gluten help autism?
+    - What should a child with ADHD eat?
+    - Can I eat salmon if I'm allergic to shrimp?
+    - When can babies try peanut butter?
+    - Do cherries cause an itchy mouth with birch allergy?
+    - Is pork safe with alpha-gal syndrome?
+    - Does chicken soup really help a cold?
+    - bone broth for leaky gut
+    - Should I avoid spinach on warfarin?
+    - What can I order at a restaurant with celiac disease?
+    - meal ideas for someone with swallowing problems
+    - How can my elderly mother put weight on?
+    - Does coffee make tinnitus worse?
+    - Is decaf better for palpitations?
+    - Do energy drinks cause insomnia?
+    - Does spearmint tea reduce facial hair?
+    - evening primrose oil for breast pain
+    - Does lysine stop cold sores?
+    - What herbs help with anxiety?
+    - Is milk thistle good for the liver?
+    - salt water gargle how often
+    - Does clove oil work for toothache?
+    - home remedy for head lice
+    - Can coconut oil treat cradle cap?
+    - Does aloe vera heal burns faster?
+    - Does pineapple bring on labour?
+    - Do dates help you dilate?
+    - Which foods help with period cramps?
+    - Is there an anti-inflammatory diet for endometriosis?
+    - What do I eat with a new stoma?
+    - Can fasting heal gastritis?
+    - Is sparkling water bad for reflux?
+    - How late can I eat with a hiatal hernia?
+    - Does manuka honey kill H. pylori?
+    - Can too much vitamin A harm a pregnancy?
+    - Is D-mannose worth taking?
+    - Will collagen powder help wrinkles?
+    - Does vitamin D help seasonal depression?
+    - Are bananas good for diarrhea?
+    - What is the best drink for food poisoning?
+    - Can I eat soft cheese in the first trimester?
+    - What foods contain iodine?
+    - My kid only eats bread and fries. Does he need a multivitamin?
+    - Does mouthwash or diet matter more for bad breath?
+    - Which foods cause body odor?
+    - Is tofu safe after breast cancer?
+    - Do tomatoes protect the prostate?
+    - How soon after changing my diet will my cholesterol drop?
+    - I eat healthily and still have acne. Why?
+    - Is whisky good for a cough?
+    - Can alcohol trigger seizures the next day?
+    - Is alcohol-free beer ok in pregnancy?
+    - Does red wine stain or weaken enamel?
+    - Does fruit juice cause toddler diarrhea?
+    - Can sugar feed a yeast infection?
+    - Does apple cider vinegar help dandruff?
+    - baking soda bath for chickenpox itch
+    - Does lemon juice fade dark spots?
+    - turmeric face mask for melasma
+    - Is omega 3 useful for depression?
+    - What should I not eat with PKU?
+    - Do kids with cystic fibrosis need a high fat diet?
+    - How much protein do you need with cirrhosis?
+    - Can a vegetarian diet cause heavy periods?
+    - Is liquorice bad for blood pressure?
+    - Does tonic water stop night cramps?
+    - Does valerian work for sleep?
+    - What can I drink before a general anaesthetic?
+    - feverfew for migraine prevention
+    - Can ginkgo help with dizziness?
+    - Does rubbing Vicks on the chest help bronchitis?
+    - What foods stop canker sores from healing?
+    - Should I cut out caffeine for fibrocystic breasts?
+    - Is kefir good after antibiotics for strep?
+    - Do sardines give enough calcium for osteopenia?
+- id: other-tests-and-levels
+  messages:
+    - What is a normal TSH level?
+    - My ferritin is 9, is that low?
+    - What does an HbA1c of 6.1 mean?
+    - PSA 5.2 at age 64
+    - How often should I have my cholesterol tested?
+    - Do I need to fast for a lipid panel?
+    - What should my INR target be?
+    - vitamin D level 18 ng/mL
+    - Why is my bilirubin slightly high?
+    - How do I lower my LDL?
+    - convert glucose mmol/L to mg/dL
+    - Are home cholesterol kits accurate?
+    - Which glucose meter is the best?
+    - Why does my blood sugar reading vary between fingers?
+    - Can B12 be too high?
+    - What causes low white blood cells?
+    - My platelets are 460. Should I worry?
+    - What does a positive ANA mean?
+    - high MCV normal hemoglobin
+    - What is a good testosterone level for a man of 40?
+    - How fast should hCG double?
+    - What does low AMH mean for my chances?
+    - When in my cycle should progesterone be tested?
+    - Why is my prolactin raised?
+    - What does a high calcium result mean?
+    - slightly low sodium in the elderly
+    - Is a morning cortisol of 8 normal?
+    - What is fecal calprotectin?
+    - My thyroid results are normal but I have all the symptoms. Could the test be wrong?
+    - How long after a dose change should TSH be rechecked?
+    - Can biotin affect thyroid tests?
+    - What is the target lithium level?
+    - What does CA-125 measure?
+    - alkaline phosphatase high in a teenager
+    - What are eosinophils and why are mine up?
+    - Can you have celiac with a negative blood test?
+    - How is a glucose tolerance test done?
+    - What does a T-score of -2.6 mean?
+    - Is an oxygen level of 96 ok?
+    - What's a normal peak flow for my height?
+    - eye pressure 23 is that glaucoma
+    - What do leukocytes in urine mean?
+    - How do I read my sperm analysis?
+    - What is lipoprotein a?
+    - My HDL is low. How do I raise it?
+    - What does the iron saturation percentage tell you?
+    - How long does it take for vitamin D levels to come up?
+    - Why is my hemoglobin still low after three months of iron?
+    - Does a high GGT always mean drinking?
+    - What does reactive mean on a hepatitis B antibody test?
+    - How soon after a tick bite can you test for Lyme?
+    - Can cycling raise PSA before the test?
+    - What is a FIT test?
+    - lab range versus optimal range for ferritin
+    - What does FSH show about menopause?
+    - Is a folate of 3 low?
+    - What are thyroid peroxidase antibodies?
+    - How accurate are allergy blood tests?
+    - What does high IgE mean?
+    - My baby's jaundice level is being rechecked tomorrow. What number is ok?
+    - What is a coronary calcium score?
+    - What does an ejection fraction of 50 percent mean?
+    - borderline ECG meaning
+    - How do I prepare for a hydrogen breath test?
+    - What does a CD4 count tell you?
+    - What is an undetectable viral load?
+    - How do I find out my blood type?
+    - What does rhesus negative mean?
+    - low neutrophils after a virus
+    - What is a normal lead level for a child?
+    - Does a high lipase always mean pancreas trouble?
+    - What is parathyroid hormone for?
+    - Why would a doctor order a magnesium level?
+    - What does BI-RADS 3 mean on my report?
+    - What is a FibroScan score?
+    - ketones in urine while pregnant
+    - My triglycerides went from 150 to 290 in a year. What would do that?
+    - What is C-peptide testing for?
+    - How long do biopsy results take?
+    - Can a pregnancy test be wrong if it's expired?
+    - What is FEV1 on spirometry?
+    - Is an AHI of 12 bad?
+    - How do I read my glasses prescription?
+    - What does an audiogram show?
+    - What is the goal A1c for someone over 75?
+    - high hematocrit on testosterone
+    - Does a mildly raised D-dimer happen in pregnancy?
+    - What is a nuchal translucency measurement?
+    - My smear showed ASCUS, what is that?
+    - What does a Gleason score of 6 mean?
+    - Why is my total protein high?
+    - What is a normal resting pulse for a woman?
+    - Are food intolerance tests legit?
+    - How often do I need a bone density scan?
+    - What is homocysteine?
+    - MRI says white matter spots
+    - What does a TB skin test look like when it's positive?
+    - Is a BMI of 27 overweight?
+    - Are mail-in hormone tests reliable?
+    - How is a sweat test for cystic fibrosis done?
+- id: chronic-conditions-and-lifestyle
+  messages:
+    - Can you live a normal life with one kidney?
+    - What is a simple kidney cyst?
+    - How does peritoneal dialysis work?
+    - How long is the wait for a kidney transplant?
+    - what is IgA nephropathy
+    - My scan showed a horseshoe kidney. Does it need treatment?
+    - How long does a fistula take to be ready for dialysis?
+    - What is recovery like after lithotripsy?
+    - How are calcium oxalate stones formed?
+    - ureteral stent discomfort how long
+    - What are struvite stones?
+    - How do I get rid of tonsil stones?
+    - Can gallstones dissolve on their own?
+    - salivary gland stone under tongue
+    - My baby has a dilated kidney on ultrasound. Will she outgrow it?
+    - What tests does a living kidney donor need?
+    - Are ear crystals what cause vertigo?
+    - How do I get the crystals in my inner ear back in place?
+    - What is nephrotic syndrome?
+    - What is a heart murmur?
+    - How long does a pacemaker battery last?
+    - What is atrial fibrillation?
+    - Can a leaky mitral valve heal?
+    - What happens in cardiac rehab?
+    - How long do stents last?
+    - What is a bundle branch block?
+    - My father needs a new aortic valve. Is TAVR safer than open surgery?
+    - What is the success rate of ablation?
+    - Can I fly with a defibrillator implant?
+    - bicuspid valve and lifting weights
+    - What does a Holter monitor pick up?
+    - Is a hole in the heart serious in adults?
+    - What is the difference between angina and heartburn?
+    - How does a stress echo work?
+    - What's the difference between type 1 and type 2 diabetes?
+    - How do I reverse prediabetes?
+    - Why is my blood sugar high in the morning?
+    - How does an insulin pump work?
+    - carb counting for beginners
+    - Where do I stick my Libre sensor?
+    - What are the first signs of diabetes in children?
+    - How often do diabetics need eye screening?
+    - Does gestational diabetes go away after the birth?
+    - My son has type 1 and starts school in autumn. What should the teachers know?
+    - What is insulin resistance?
+    - honeymoon phase type 1
+    - Can I reuse lancets?
+    - What is LADA?
+    - Can you be a pilot with diabetes?
+    - What do the two blood pressure numbers mean?
+    - Is 128 over 82 normal?
+    - Which arm should I use for blood pressure?
+    - white coat hypertension
+    - Are wrist blood pressure monitors accurate?
+    - Why does my blood pressure drop when I stand?
+    - What size cuff do I need?
+    - Does meditation lower blood pressure?
+    - I have to wear a 24 hour pressure monitor. Can I shower?
+    - What is pulmonary hypertension?
+    - Why is my blood pressure different in each arm?
+    - Is low blood pressure normal in the second trimester?
+    - How do I lose belly fat after a baby?
+    - How many calories are in a pound of fat?
+    - loose skin after losing weight
+    - Why do I weigh more in the evening?
+    - Does CoolSculpting work?
+    - How do I stop snacking at night?
+    - I want to drop a dress size before my wedding. Where do I start?
+    - What is basal metabolic rate?
+    - Do waist trainers do anything?
+    - how to get rid of a double chin
+    - Why can't I gain weight?
+    - Are body fat scales accurate?
+    - Is it normal to gain weight after quitting smoking?
+    - How do I help my overweight ten year old without shaming him?
+    - Do fat burner pills work?
+    - How do I get a six pack?
+    - best exercises for glutes
+    - How many sets should I do to build muscle?
+    - Should I do cardio before or after weights?
+    - How do I train for a first 10k?
+    - What is VO2 max?
+    - Why do I get a stitch when I run?
+    - How do I do a proper push-up?
+    - What heart rate is zone 2?
+    - exercises for rounded shoulders
+    - How do I do Kegels correctly?
+    - When can I run again after giving birth?
+    - Can I work out with a head cold?
+    - How can I learn to do the splits?
+    - Is yoga or Pilates better for the core?
+    - When do you start to feel the baby move?
+    - How do I work out my due date?
+    - Is it safe to dye my hair when pregnant?
+    - What do Braxton Hicks feel like?
+    - Which side should I sleep on in pregnancy?
+    - When does morning sickness end?
+    - What is an anterior placenta?
+    - My baby is breech at 34 weeks. Can he still turn?
+    - How much weight should I gain with twins?
+    - Can I have a natural birth after a cesarean?
+    - What happens at the 20 week scan?
+    - Does an epidural slow labour?
+    - how to prevent stretch marks
+    - Can I fly at 30 weeks?
+    - What is a membrane sweep?
+    - How do I get my newborn to latch?
+    - blocked milk duct relief
+    - How long does breast milk keep in the freezer?
+    - How many hours of sleep does a teenager need?
+    - Why do I wake at 3 every morning and lie there thinking?
+    - How do I stop snoring?
+    - What causes sleep paralysis?
+    - My CPAP mask leaks
+    - How do I beat jet lag?
+    - Are naps bad for you?
+    - What is REM sleep?
+    - I work nights and can't drop off in daylight. Any ideas?
+    - Why do I talk in my sleep?
+    - Do weighted blankets help?
+    - What is CBT for insomnia?
+    - Why does my body jerk as I fall asleep?
+    - Is it dangerous to wake a sleepwalker?
+    - What age does perimenopause start?
+    - How long do hot flushes go on for?
+    - Is brain fog part of the menopause?
+    - Can I still get pregnant at 49?
+- id: other-joints-injuries-and-skin
+  messages:
+    - What is the first treatment for rheumatoid arthritis?
+    - How does methotrexate work for RA?
+    - Does psoriatic arthritis cause nail pitting?
+    - Can children grow out of juvenile arthritis?
+    - What is ankylosing spondylitis?
+    - What does HLA-B27 positive mean?
+    - exercises for hip osteoarthritis
+    - Does glucosamine rebuild cartilage in osteoarthritis?
+    - I have osteoarthritis at the base of my thumb. Would a splint help?
+    - What is cervical spondylosis?
+    - How long does reactive arthritis last after chlamydia?
+    - Which biologic is best for psoriatic arthritis?
+    - What is seronegative rheumatoid arthritis?
+    - Can rheumatoid arthritis affect the lungs?
+    - What are Heberden's nodes?
+    - Do hyaluronic acid injections help knee osteoarthritis?
+    - How long is recovery from a hip replacement?
+    - What is facet joint arthritis?
+    - Does cracking your knuckles cause arthritis?
+    - What is hypermobility syndrome?
+    - My jaw clicks when I chew
+    - How is polymyalgia rheumatica diagnosed?
+    - What is scleroderma?
+    - Is spinal stenosis progressive?
+    - difference between osteopenia and osteoporosis
+    - How long does a torn ACL take to heal?
+    - I pulled my hamstring sprinting. When can I play again?
+    - meniscus tear surgery or physio
+    - How do I tape an ankle for basketball?
+    - What is runner's knee?
+    - IT band stretches
+    - I dislocated my shoulder at rugby last season. Will it keep popping out?
+    - How do I treat golfer's elbow?
+    - What is a SLAP tear?
+    - How long in a cast for a scaphoid fracture?
+    - groin strain from football
+    - I jammed my finger playing volleyball and buddy taped it. How long do I leave it?
+    - When can my son return to sport after a concussion?
+    - What is Osgood-Schlatter disease?
+    - How do I rehab an Achilles rupture?
+    - stress fracture in shin from marathon training
+    - What is a sports hernia?
+    - Should I ice a dead leg?
+    - How long do sore muscles last after squats?
+    - climbing pulley injury
+    - My shoulder pinches when I swim freestyle
+    - What is skier's thumb?
+    - How do I prevent blisters when hiking?
+    - Why do my hands go numb on my road bike?
+    - I tweaked my back deadlifting. Rest or keep moving?
+    - Does kinesiology tape do anything?
+    - What is a hip labral tear?
+    - cauliflower ear from wrestling
+    - How do I stop my cast itching?
+    - When can I drive after rotator cuff surgery?
+    - What is de Quervain's and why do new mums get it?
+    - Do I need a brace for scoliosis?
+    - Is a torn calf muscle worth scanning after a tennis injury?
+    - black toenail from running
+    - What is Dupuytren's contracture?
+    - I found a lump in my breast that moves
+    - small lump in armpit after shaving
+    - What is a lipoma?
+    - painless lump on testicle
+    - There's a pea-sized lump on my eyelid. Is it a chalazion?
+    - How long do neck glands stay up after a cold?
+    - lump in groin that disappears when I lie down
+    - Should a sebaceous cyst on my back be removed?
+    - hard bump on roof of mouth
+    - Are thyroid nodules usually cancer?
+    - I have a clear bubble inside my lower lip
+    - What is a Bartholin cyst?
+    - My scalp cyst is leaking smelly white stuff
+    - How do I get rid of skin tags?
+    - bump next to my nose piercing
+    - My baby's belly button sticks out when she cries
+    - Why is there a lump under my C-section scar?
+    - What are the little white bumps under my eyes?
+    - Will a fibroadenoma shrink by itself?
+    - boil on buttock home treatment
+    - itchy rash under breasts
+    - What does ringworm look like?
+    - I got a rash from a new laundry detergent. How long will it last?
+    - How do I treat diaper rash?
+    - heat rash on chest
+    - What is pityriasis rosea?
+    - My necklace leaves a red itchy ring. Nickel allergy?
+    - rough bumps on backs of arms
+    - How do I tell bed bug bites from flea bites?
+    - rash around mouth from toothpaste
+    - What are these pale patches on my back after tanning?
+    - How do I stop razor burn?
+    - Is jock itch the same fungus as athlete's foot?
+    - I have a mole that has got darker. Who checks those?
+    - What are cherry angiomas?
+    - peeling between toes after the swimming pool
+    - How do I get rid of a verruca?
+    - My ingrown toenail keeps coming back after trimming
+    - thick yellow toenails treatment
+    - cracked heels best cream
+    - Why do I get hives in the cold?
+    - What does a scabies rash look like?
+    - rash after using a hot tub
+    - How do I fade acne scars?
+    - My eyelids are red and flaky since I changed mascara
+    - What is a seborrheic keratosis?
+    - Does laser work on spider veins?
+    - How long does molluscum last?
+    - raised itchy lines when I scratch my skin
+    - My tattoo goes bumpy in summer
+- id: disease-facts
+  messages:
+    - Is psoriasis contagious?
+    - Is breast cancer hereditary?
+    - Can asthma be cured?
+    - Is shingles catching?
+    - Does Alzheimer's run in families?
+    - Is there a cure for herpes?
+    - Is type 1 diabetes genetic?
+    - how long is pink eye contagious
+    - Is lupus curable?
+    - Can I pass Crohn's on to my kids?
+    - Is pneumonia contagious?
+    - Is hepatitis B curable?
+    - Is glaucoma inherited?
+    - Is vitiligo permanent?
+    - Can you catch impetigo from towels?
+    - Is schizophrenia hereditary?
+    - Does epilepsy ever go away?
+    - Is mono spread only by kissing?
+    - My mother has Parkinson's. What are my chances?
+    - Can COPD be reversed?
+    - Is baldness from the mother's side?
+    - Are warts contagious?
+    - How common is celiac disease?
+    - Is endometriosis a lifelong condition?
+    - Can young people get shingles?
+    - Why is lupus more common in women?
+    - Can men get osteoporosis?
+    - Is fatty liver my fault?
+    - What causes multiple sclerosis?
+    - Is sarcoidosis serious?
+    - What is the life expectancy with cystic fibrosis?
+    - risk factors for pancreatic cancer
+    - How is fibromyalgia diagnosed?
+    - Which doctor treats Hashimoto's?
+    - What happens if chlamydia is left untreated?
+    - Is polycystic kidney disease always passed on?
+    - Is colour blindness hereditary?
+    - can tinnitus be cured
+    - Is H. pylori contagious between partners?
+    - Is rheumatoid arthritis hereditary?
+    - Can hypothyroidism be cured naturally?
+    - Is ADHD inherited from the father?
+    - How does norovirus spread?
+    - Is leprosy still around?
+    - What is Huntington's disease?
+    - Can HPV clear by itself?
+    - Is bronchitis catching after a week?
+    - Just diagnosed with PCOS. What should I know?
+    - Does hemophilia skip generations?
+    - Is melanoma curable if caught early?
+    - Are varicose veins genetic?
+    - Is oral thrush contagious?
+    - What is the outlook with Marfan syndrome?
+    - Can you get chickenpox twice?
+    - Which conditions get mistaken for Lyme disease?
+    - Is dyslexia something you're born with?
+    - What questions should I ask my oncologist?
+    - Is thalassemia trait dangerous?
+    - Can rosacea be cured for good?
+    - How is tuberculosis passed on?
+- id: general-medicine
+  messages:
+    - I've had a cough for five weeks since a cold. Should it have gone by now?
+    - My left ear has been blocked since a flight. How do I clear it?
+    - why is my snot green
+    - I keep getting sinus infections. Would surgery fix it?
+    - What causes nosebleeds in winter?
+    - My voice has been hoarse for a month and I teach all day. What can I do for it?
+    - white spots on tonsils no fever
+    - How do I remove earwax safely?
+    - I hear my heartbeat in one ear when it's quiet. What is it?
+    - Do I need hearing aids for mild hearing loss?
+    - I lost my sense of smell with COVID. Will it come back?
+    - constant throat clearing
+    - What is a deviated septum?
+    - Is a neti pot safe with tap water?
+    - The room spins for a few seconds when I roll over in bed. What causes it?
+    - Why are my ears so itchy inside?
+    - It feels like something is stuck in my throat but food goes down fine
+    - How bad is a tonsillectomy as an adult?
+    - I smell smoke when there isn't any
+    - My eardrum burst last month. Can I swim yet?
+    - post nasal drip at night
+    - One nostril is always blocked. Is that normal?
+    - How does a cochlear implant work?
+    - I've had a scab inside my nose for weeks. Why won't it heal?
+    - Why do I sneeze in bright light?
+    - My eyelid has twitched for ten days. How do I stop it?
+    - What are eye floaters?
+    - Am I too old for laser eye surgery?
+    - I have a stye. Should I squeeze it?
+    - How long does cataract surgery take?
+    - eyes water in the wind
+    - I slept in my contacts and my eyes feel dry. Is it a big deal?
+    - What is astigmatism?
+    - Why do I need reading glasses all of a sudden at 44?
+    - There's a red patch on the white of my eye but it doesn't hurt. Will it fade?
+    - Do blue light glasses work?
+    - dark circles under eyes causes
+    - My optician mentioned keratoconus. Does it get worse?
+    - Can a lazy eye be fixed in adults?
+    - headlights have halos at night
+    - My new varifocals make me queasy. How long does it take to adjust?
+    - How long do dilating drops last?
+    - Why are my eyes crusty in the morning?
+    - What is a pterygium?
+    - Can short sight be slowed in kids?
+    - My gums bleed when I floss
+    - I had a filling last week and it's still sensitive to cold. Will it calm down?
+    - Do wisdom teeth always need removing?
+    - How do I stop grinding my teeth?
+    - Is teeth whitening harmful?
+    - My crown came off while eating toffee. Can it be glued back?
+    - receding gums can they grow back
+    - What is dry socket?
+    - implant or bridge for a missing tooth
+    - Why do I keep getting mouth ulcers?
+    - The corners of my mouth are cracked. What causes it?
+    - How long does Invisalign take?
+    - white coating on tongue
+    - My dentures rub. Is there anything I can put on the sore bit?
+    - Is an electric toothbrush really better?
+    - I chipped a front tooth and it doesn't hurt. Does it need fixing?
+    - Why is my mouth so dry when I wake up?
+    - What is a deep cleaning at the dentist?
+    - Is fluoride safe for small children?
+    - I bit my tongue three days ago. How long does it take to heal?
+    - I get bloated after every meal. What could it be?
+    - How often should you poop?
+    - Why is my stool green?
+    - I've had heartburn most nights for a year. Does it need a camera test?
+    - What is Barrett's esophagus?
+    - Does a colonoscopy hurt?
+    - They removed two polyps. When do I need the next one done?
+    - itchy bottom at night
+    - Why does my stomach gurgle so loudly?
+    - I go between constipation and diarrhea. Is it IBS?
+    - What is SIBO?
+    - I have a small umbilical hernia. Can I leave it alone?
+    - burping that smells like eggs
+    - I came back from Mexico with loose stools and it's been two weeks. Is it a parasite?
+    - How are hemorrhoids banded?
+    - I feel full after a few bites
+    - What does the appendix do?
+    - Is it normal for poop to float?
+    - My ultrasound found sludge in the gallbladder. What does it mean?
+    - How do I stop passing so much wind?
+    - I feel nauseous every morning and I'm not pregnant
+    - What is Gilbert's syndrome?
+    - They found a hemangioma on my liver. Is it harmless?
+    - I have an anal fissure that reopens every few weeks. How is it treated?
+    - Can I be put to sleep for an endoscopy?
+    - Why do I need the toilet straight after eating?
+    - What does the spleen do?
+    - How do you get tapeworms?
+    - I've had hiccups on and off since yesterday. How do I get rid of them?
+    - Can the liver regrow?
+    - Why do I get carsick as a passenger?
+    - Is colon cleansing good for you?
+    - What is a gastric emptying study?
+    - My belly button smells. Is it infected?
+    - Can you develop lactose intolerance at 35?
+    - I've had a headache behind my eyes every afternoon this week. Is it my screen?
+    - What is a migraine aura?
+    - My hands shake when I hold a cup. Is it essential tremor?
+    - Why do I keep forgetting names?
+    - What are the stages of dementia?
+    - My little finger goes numb when I bend my elbow. Is it a trapped nerve?
+    - What does an EEG show?
+    - I get a head rush whenever I stand up quickly. Why does it happen?
+    - muscle twitches all over body
+    - What is a Chiari malformation?
+    - I had a concussion in the spring and still can't concentrate. How long can it last?
+    - Does a lumbar puncture hurt?
+    - My mum gets confused and agitated every evening. What is it called?
+    - What is occipital neuralgia?
+    - Can you regain speech two years after a stroke?
+    - Why do I get brain freeze?
+    - I have a small meningioma and they just want to watch it. Is that safe?
+    - What is functional neurological disorder?
+    - How is ALS different from MS?
+    - My outer thigh tingles when I wear a tight belt
+    - What causes deja vu?
+    - I'm claustrophobic and need a brain MRI. How do I get through it?
+    - What is deep brain stimulation?
+    - Can Tourette's start in adulthood?
+    - What is cerebral palsy?
+    - I've felt like I'm on a boat ever since my cruise. Will it stop?
+    - How is a nerve conduction study done?
+    - Why does my scalp hurt when I take my ponytail out?
+    - My legs feel crawly in the evening and I have to move them. What is it?
+    - Do brain training games prevent dementia?
+    - How do I know if I have ADHD as an adult?
+    - I worry about everything all day long. Is it an anxiety disorder?
+    - What's the difference between a psychologist and a psychiatrist?
+    - Does EMDR work for trauma?
+    - I check the door lock ten times before bed. How do I break the habit?
+    - signs of burnout
+    - My dad died in January and I still cry daily. Is it normal grief?
+    - What is borderline personality disorder?
+    - How do I get over a fear of flying?
+    - I blush and freeze in meetings. Can therapy help it?
+    - What is the difference between bipolar 1 and 2?
+    - I binge eat in secret. Who can I talk to about it?
+    - Do light boxes work for winter blues?
+    - I feel detached, like I'm watching myself. What is it?
+    - How do I stop pulling out my eyelashes?
+    - What is dialectical behaviour therapy?
+    - I think my sister has anorexia. How do I bring it up?
+    - How long do baby blues last?
+    - The sound of chewing makes me furious
+    - How can I control my temper?
+    - What is TMS?
+    - I keep googling symptoms and scaring myself. How do I stop it?
+    - How do I quit vaping?
+    - My husband gambles online every night. Is it an addiction?
+    - Does cannabis cause paranoia?
+    - How do I stop biting my nails?
+    - What is imposter syndrome?
+    - Is online counselling as good as in person?
+    - I was in a car crash last year and still get flashbacks. Is it PTSD?
+    - How do I get assessed for autism at 40?
+    - Is hoarding a mental illness?
+    - What are intrusive thoughts?
+    - My teenager won't leave her room or see friends. Is it just her age?
+    - How does hypnotherapy work?
+    - breathing exercises for exam nerves
+    - I have no motivation since I lost my job. Could it be depression?
+    - What is body dysmorphia?
+    - How long do nicotine cravings last?
+    - I'm terrified of the dentist. Can I be sedated?
+    - What is a personality disorder?
+    - I wheeze around cats. Can it be treated so I can keep mine?
+    - What is bronchiectasis?
+    - I smoked for thirty years. Should I have a lung scan?
+    - How long does it take to get over pneumonia?
+    - A CT found a 4 mm lung nodule. How often does it need checking?
+    - Why do I cough after eating?
+    - What is pulmonary fibrosis?
+    - Can mould in my flat make me ill?
+    - I worked with asbestos in the eighties. What should I look out for?
+    - how to loosen phlegm
+    - What is walking pneumonia?
+    - Does a bronchoscopy need an anaesthetic?
+    - Why do I yawn all the time?
+    - Can I scuba dive with asthma?
+    - Do air purifiers help allergies?
+    - My chest X-ray said hyperinflated. What does it mean?
+    - Is wildfire smoke harmful to kids?
+    - Do lungs recover after you stop smoking?
+    - What is whooping cough like in adults?
+    - How do I clean a nebulizer?
+    - Is it a cold or the flu?
+    - How long should I isolate with COVID?
+    - When is the best month for a flu shot?
+    - How often do I need a tetanus booster?
+    - What jabs do I need for Kenya?
+    - I pulled a tick off my leg yesterday. What should I watch for?
+    - What is MRSA?
+    - Why don't antibiotics work on viruses?
+    - Do I need the shingles vaccine if I never had chickenpox?
+    - How do you catch Legionnaires' disease?
+    - My colleague has strep. How likely am I to get it?
+    - What are the symptoms of measles?
+    - How is mpox spread?
+    - Can you get the flu twice in one season?
+    - My cat scratched me and the gland under my arm is up. Is it related?
+    - What is the incubation period for mumps?
+    - Is Zika still a risk in Brazil?
+    - How do mRNA vaccines work?
+    - What is giardia?
+    - I ate chicken that was a bit pink. How soon would salmonella show?
+    - What temperature counts as a fever?
+    - Is the yellow fever vaccine good for life?
+    - Why is my arm sore after the pneumonia jab?
+    - What is valley fever?
+    - I've lost my vaccination record. Can a test show what I've had?
+    - I'm always cold and my hair is thinning. Is it my thyroid?
+    - What is a goitre?
+    - What are the signs of Cushing's?
+    - Is adrenal fatigue real?
+    - I had half my thyroid removed. Will the other half cope?
+    - What does the pituitary gland do?
+    - I get shaky if I skip lunch. Is it low blood sugar?
+    - Why do I sweat so much from my palms?
+    - There's a dark velvety patch on the back of my neck. What causes it?
+    - What is acromegaly?
+    - Can thyroid eye disease be reversed?
+    - I bruise from the slightest knock. Is it a deficiency?
+    - What is pernicious anemia?
+    - Why do I crave ice?
+    - How often can I donate blood?
+    - I have factor V Leiden. Does it affect which contraception I can use?
+    - What is von Willebrand disease?
+    - How long does an iron infusion take?
+    - What is MGUS?
+    - Does donating bone marrow hurt?
+    - What does G6PD deficiency mean?
+    - What's the difference between Hodgkin and non-Hodgkin lymphoma?
+    - What does stage 3 mean in cancer?
+    - My wife starts radiotherapy next week. How tired will it make her?
+    - How does immunotherapy work?
+    - Should I get tested for BRCA?
+    - What is a PET scan for?
+    - I had a basal cell carcinoma removed. Can it come back?
+    - What does triple negative mean?
+    - Do cold caps save your hair?
+    - What is a sentinel node biopsy?
+    - Does deodorant cause cancer?
+    - My arm has been puffy since my lymph nodes were taken out. How is it managed?
+    - What is the difference between benign and malignant?
+    - What does palliative care involve?
+    - How do I join a cancer trial?
+    - At what age does bowel screening start?
+    - Is chemo brain permanent?
+    - What is a port and how is it put in?
+    - Do mobile phones cause brain tumours?
+    - My uncle is on active surveillance for his prostate. Is it risky to wait?
+    - How do I get rid of blackheads?
+    - I'm 24 and my hairline is receding. Can it be stopped?
+    - What SPF should I use every day?
+    - Why are my nails ridged?
+    - I have a round bald patch in my beard. Will it grow back?
+    - What causes premature grey hair?
+    - How do I treat oily skin?
+    - My lips are always chapped
+    - Is microneedling worth it?
+    - How does laser hair removal work?
+    - I burned my hand on the oven and it has a small blister. Should I pop it?
+    - How do I get a splinter out?
+    - When can stitches get wet?
+    - how to make a scar less visible
+    - My skin itches after every shower. What causes it?
+    - What are age spots?
+    - How long does a chemical peel take to heal?
+    - Can cellulite be removed?
+    - white marks on fingernails
+    - Why do mosquitoes bite me more than my husband?
+    - How long does Botox last in the forehead?
+    - I had a nose job six weeks ago. When will it look normal?
+    - Do breast implants need replacing?
+    - What is recovery like after liposuction?
+    - Can a tattoo be fully removed?
+    - My earlobe split from heavy earrings. Can it be repaired?
+    - What helps smelly feet?
+    - How do I treat a jellyfish sting?
+    - What are chilblains?
+    - ingrown hair on bikini line
+    - My lower back aches after sitting all day. Would a standing desk help it?
+    - What is a bulging disc?
+    - I woke with a crick in my neck. How do I loosen it?
+    - Are chiropractors safe?
+    - What's the best mattress for a bad back?
+    - I have a knot under my shoulder blade. How do I release it?
+    - What does a spinal fusion involve?
+    - Can posture be corrected at 50?
+    - One of my legs is a bit shorter. Does it need a lift?
+    - What is piriformis syndrome?
+    - Why do we shrink with age?
+    - My ribs stick out on one side
+    - What is a compression fracture?
+    - I had a plate put in my collarbone. Does it have to come out?
+    - What does an occupational therapist do?
+    - My gran keeps losing her balance. How can we make the house safer?
+    - How do you prevent bedsores?
+    - What is a do not resuscitate order?
+    - When is it time for a care home?
+    - My father is 88 and sleeps most of the day. Is it just age?
+    - How do I choose a walking frame?
+    - What is hospice care?
+    - How do I register as an organ donor?
+    - Why do I have to fast before an operation?
+    - Can you wake up during anaesthesia?
+    - I had keyhole surgery on Tuesday and my shoulder aches. Is it the gas?
+    - How long does surgical glue stay on?
+    - What are adhesions?
+    - When can I lift things after hernia surgery?
+    - Is the radiation from a CT scan dangerous?
+    - Can I have an MRI with braces?
+    - How does skin prick testing work?
+    - Can you outgrow an egg allergy?
+    - My eyes stream every April. Is it tree pollen?
+    - Can you be allergic to the sun?
+    - What is an autoimmune disease?
+    - My heart skips a beat now and then when I'm resting. Is it common?
+    - My watch says my pulse is 48 when I sleep. Is it too slow?
+    - Why do my fingers turn white in the cold?
+    - I have ropey veins on my legs. Can they be lasered?
+    - How long should I wear compression stockings after vein surgery?
+    - What is a tilt table test?
+    - Why does my nose run when I eat?
+    - I get drenching sweats at night around my period. What causes it?
+    - What is a sports physical?
+    - Can I get a sick note for a cold?
+    - What is Klinefelter syndrome?
+    - How does genetic carrier screening work?
+    - What causes Down syndrome?
+    - How do I start gender affirming hormones?
+    - Is it bad to hold in a sneeze?
+    - Why do I get goosebumps for no reason?
+    - What should be in a first aid box?
+    - Where can I learn CPR?
+    - Is secondhand vape harmful?
+    - How long does THC show in a urine test?
+    - I get altitude sickness every time I ski. Can it be prevented?
+    - What is a normal breathing rate?
+    - Is it safe to sleep with earplugs every night?
+    - I had an ear infection two weeks ago and everything still sounds muffled. Will it clear?
+    - I was told I have a fatty pancreas. Is it the same as fatty liver?
+    - My doctor thinks I have silent reflux. How is it different from the usual kind?
+    - I've been diagnosed with lichen planus in my mouth. Is it dangerous?
+    - I had shingles on my ribs in May and the skin still burns. How long does it go on?
+    - My sister has Addison's. Could I have it too?
+    - I've got a pilonidal sinus. Does it always need an operation?
+    - The dentist says I have gingivitis. Can it be reversed?
+    - I have a small hiatus hernia. Will it get bigger?
+    - They found a cyst on my pineal gland. Could it explain my headaches?
+    - I was born with a cleft palate. Can it be passed to my baby?
+    - My brother has sleep apnea and refuses the mask. What else is there for it?
+    - I've had vertigo twice this year. Is it going to keep happening?
+    - I have scalp psoriasis. Can I still bleach my hair with it?
+    - I had rheumatic fever as a child. Does it matter for dental work?
+    - My wife has a frozen shoulder. How long does it take to thaw?
+    - I caught ringworm from our kitten. How long is it contagious?
+    - I've been told I have a heart shaped uterus. Does it affect pregnancy?
+    - My friend has Lyme disease. Can it be cured completely?
+    - I had Bell's palsy at 20. Can it happen again?
+    - I have mild scoliosis. Is it going to worsen as I age?
+    - The nurse said my eardrum is retracted. What causes it?
+    - I got sunburned on Saturday and now it's peeling. What should I put on it?
+    - I've had a sore throat since Sunday with no cough. Does it need antibiotics?
+    - I was diagnosed with mono three weeks ago. When is it safe to play football?
+    - My mother has macular degeneration in one eye. Will it spread to the other?
+    - I have a varicocele on the left. Is it ok to lift weights?
+    - We found head lice on our youngest. How do we stop it going round the house?
+    - I've had acne since I was twelve and I'm 31 now. Will it ever end?
+    - I have a wart on my thumb that's been frozen twice. Why is it still there?
+    - My scan showed diverticula but I feel fine. Does it need treating?
+    - I had my gallbladder out and now get urgent diarrhea. Is it permanent?
+    - My partner has hepatitis C. Can I get it from sharing a razor?
+    - I get a cold sore every time I ski. What prevents it?
+    - I've been hoarse since my thyroid operation. Does it usually recover?
+    - My cousin has Ehlers-Danlos. How is it tested for?
+    - I have a nasal polyp on one side. Can it be removed in clinic?
+    - I had a kidney infection last month and finished the antibiotics. Can it leave scarring?
+    - The optician saw a freckle at the back of my eye. Is it serious?
+    - I've got melasma from pregnancy. Does it fade?
+    - My nephew has a peanut allergy. Is it safe to take him on a plane?
+    - I had my spleen removed after an accident years ago. Does it change which vaccines I need?
+    - I've had thrush three times since Christmas. Why does it keep returning?
+    - My husband has a stammer that's worse on the phone. Can it be treated?
+    - I cracked a rib coughing last month. How long will it be sore?
+    - My aunt has trigeminal neuralgia. Is there surgery for it?
+    - I've had a bitter taste for days after eating pine nuts. Will it go?
+    - I have an overactive bladder. Does Botox help it?
+    - I wore a patch for a lazy eye as a kid. Can it come back?
+    - My report says degenerative disc disease. Is it really a disease?
+    - I have a bald spot where my braids pull. Is it permanent?
+    - I was told my cervix is short. What can be done about it?
+    - My grandad has an enlarged prostate. Can it turn into cancer?
+    - I've had tinnitus since working in a factory. Is there anything that masks it?
+    - I've got a cold and I'm due to see a newborn. How long until it's safe?
+    - I had a root canal years ago and the tooth is going grey. Can it be whitened?
+    - I've been diagnosed with narcolepsy. Does it mean I can't drive?
+    - My flatmate has scabies. Can I catch it from the sofa?
+    - I have sickle cell trait. Does it affect sport?
+    - I've had a tickly cough since we got a parrot. Could it be the bird?
+    - My MRI showed a syrinx. What is it?
+    - I had preeclampsia with my first. Will it happen with the second?
+    - I had an ectopic two years ago and lost a tube. Does it halve my chances?
+    - My son has a sunken chest. Does it affect his lungs?
+    - I have a pinched nerve in my neck. Will it heal by itself?
+    - I get a rash on my chest each spring in the first sun. What is it?
+    - I've had a fungal nail for years. Is it worth treating?
+    - My mother-in-law has Lewy body dementia. How quickly does it progress?
+    - I had a cyst drained from my back and it's filling again. Should it be cut out?
+    - I've been told I grind at night. Can it cause earache?
+    - I have achalasia. Is it treated with a balloon?
+    - My blood donor card says I'm CMV negative. What does it mean?
+    - I had measles as a child. Does it give lifelong immunity?
+    - I've got a perforated septum. Can it close up?
+    - My daughter has selective mutism. How is it treated?
+    - I've had pins and needles in my thumb since I started gaming more. Is it carpal tunnel?
+    - I have Wolff-Parkinson-White. Is it curable?
+    - My wife has postnatal anxiety. How can I help her with it?
+    - My scalp flakes no matter which shampoo I use. Is it fungal?
+    - I had a tooth out on Friday and there's white stuff in the hole. Is it healing?
+    - I've got a bruise from a cannula that's gone yellow. How long does it take to go?
+    - My dad had a mini stroke last year. Does it affect his travel insurance?
+    - I was diagnosed with pelvic inflammatory disease. Can it cause infertility?
+    - I have vocal nodules. Can I keep singing?
+    - I've been seeing zigzags for twenty minutes before my usual migraines. Is it harmful?
+    - My boyfriend has mouth ulcers constantly. Is it a vitamin thing?
+    - I had a gastric ulcer that healed. Does it need another scope?
+    - I've had swimmer's ear twice this summer. How do I keep it away?
+    - The midwife says I'm measuring small. What does it mean?
+    - My niece has Turner syndrome. How does it affect growth?
+    - I have lipedema. Is there any treatment for it?
+    - My colonoscopy said microscopic colitis. Is it the same as Crohn's?
+    - I've got a stitch poking out of my scar. Can I trim it?
+    - I have a phobia of vomiting. Is it treatable?
+    - My eyelid has drooped slowly over ten years. Can it be lifted?
+    - I had a blood transfusion in 1985. Should I be screened because of it?
+    - I've been told I have a slow stomach. What causes it?
+    - My baby has a sacral dimple. Does it need a scan?
+    - I had frostnip on my cheeks last winter. Is it more likely to happen again?
+    - I have an extra rib in my neck. Could it cause arm tingling?
+    - what is a hernia mesh
+    - symptoms of low iron
+    - pink eye vs allergy
+    - strep test at pharmacy
+    - ear popping when swallowing
+    - causes of hair thinning in women
+    - burning tongue
+    - how to unblock sinuses
+    - tailbone pain sitting
+    - stomach cramps after dairy
+    - ovulation pain one side
+    - dry patches on face
+    - bad breath from throat
+    - blurry vision after reading
+    - constant runny nose clear
+    - excess saliva at night
+    - swollen uvula after snoring
+    - bumps on back of tongue
+    - itchy scalp no dandruff
+    - early signs of Parkinson's
+    - cervical mucus stages
+    - low sperm motility
+    - vitamin B6 toxicity
+    - hormonal acne jawline
+    - light sensitivity causes
+    - mole removal aftercare
+    - tongue piercing healing time
+    - sore nipples breastfeeding
+    - bladder pressure no infection
+    - enlarged adenoids adults
+    - sweaty armpits treatment
+    - broken nose healing time
+    - tooth sensitive to sweet things
+    - stuffy nose in pregnancy
+    - hearing test cost
+    - gum boil
+    - shaky voice when nervous
+    - pale inner eyelids
+    - nausea on boats
+    - cold that won't shift
+    - spots on back and shoulders
+    - sinus pressure in teeth
+    - hand eczema from washing
+    - menopause itchy skin
+    - black hairy tongue
+    - lazy bowel
+    - eye strain headache
+    - morning after pill and cycle changes
+    - wisdom tooth flap sore
+    - leg length surgery
+    - double jointed thumbs
+    - yellow bruise on breast
+    - smelly ear discharge
+    - low blood count after childbirth
+    - dry cough only at night
+    - fear of blood
+    - cracking sound in neck
+    - memory test for elderly
+    - nail lifting from bed
+    - armpit rash from deodorant
+    - What does the thymus do?
+    - How many bones does a baby have?
+    - What is the vagus nerve?
+    - How does the immune system remember germs?
+    - What is the difference between a virus and bacteria?
+    - Why do we get fevers?
+    - What are stem cells used for?
+    - How does a local anaesthetic work?
+    - What is the placebo effect?
+    - What is the lymphatic system?
+    - How long do red blood cells live?
+    - What is the gut microbiome?
+    - Why do wounds itch as they heal?
+    - What is an aneurysm?
+    - What does idiopathic mean?
+    - How does an ultrasound make a picture?
+    - What is the difference between an MRI and a CT?
+    - What does a speech therapist do?
+    - What is herd immunity?
+    - What are the meninges?
+    - What is melanin?
+    - Why do we have tonsils?
+    - What is dopamine?
+    - How do bones knit together?
+    - What is a skin graft?
+    - What is a tracheostomy?
+    - How does a feeding tube work?
+    - What is a medically induced coma?
+    - What is an autopsy?
+    - How are corneas transplanted?
+    - Can I get my ears syringed at a pharmacy?
+    - Could you prescribe something for my sinus infection?
+    - Do I need a referral to see a dermatologist?
+    - Can you renew my contraceptive prescription?
+    - Will I need a swab to confirm strep?
+    - Is there a cream for impetigo I can buy?
+    - Would a humidifier help my croaky voice?
+    - Should I get a chest X-ray for this cough?
+    - Can I go to work with conjunctivitis?
+    - So is the sore throat viral or bacterial?
+    - Does my boyfriend need treating for thrush too?
+    - Ok, and should I throw away my toothbrush after strep?
+    - Is a urine culture needed for every UTI?
+    - Can I use Monistat during my period?
+    - Would an antihistamine dry up my ears?
+    - Do I need a retest after the H. pylori treatment?
+    - Can I still go swimming with a verruca?
+    - Should I wash all the bedding for pinworms?
+    - Can I wear makeup with a stye?
+    - Is steam good for a sinus headache?
+    - Am I ok to fly with an ear infection?
+    - Will the numbness wear off soon after my filling?
+    - Can I kiss my baby if I have a cold sore?
+    - Should I cover a graze or let the air get to it?
+    - Is it too late to get the flu jab in February?
+    - Can I have a smear test while spotting?
+    - Do I need someone to drive me home after sedation?
+    - Can I shower with steri-strips on?
+    - Does a UTI cause confusion in old people?
+    - Can allergies give you swollen glands?
+    - Can anxiety make your face tingle?
+    - Can constipation cause back pain?
+    - Does stress make your hair fall out?
+    - Can a bad tooth give you sinus trouble?
+    - Can reflux cause a chronic cough?
+    - Can low iron make you dizzy?
+    - Does PCOS cause mood swings?
+    - Can earwax affect your balance?
+    - Can a cold delay your period?
+    - Do tight bras cause headaches?
+    - Can thyroid problems cause dry eyes?
+    - Does vaping cause gum disease?
+    - Can a hernia cause bloating?
+    - Does wearing a hat make you bald?
+    - Can reading in dim light hurt your eyes?
+    - Do earbuds cause ear infections?
+    - Can you get sick from air conditioning?
+    - Does going out with wet hair give you a cold?
+    - Can hay fever make you tired?
+    - Is it normal to hear your eyes move?
+    - Is it normal to have clots during a period?
+    - Is it normal to feel sad after anaesthetic?
+    - Is it normal for one pupil to have always been slightly larger?
+    - Is it normal to lose a hundred hairs a day?
+    - Is it normal to cough more after giving up cigarettes?
+    - Is it normal to get spots in your forties?
+    - Is it normal to drool in your sleep?
+    - Is it normal for a scar to turn purple in the cold?
+    - Is it normal to feel sick after a massage?
+    - 28f, sore breasts and cramping, period due in five days. too early to test?
+    - hi, my throat has been scratchy all week and now my ears itch too, allergies?
+    - 45 male, snoring badly and waking with a dry mouth. wife is fed up
+    - so I had a mole cut off and the report says dysplastic, no idea what that means
+    - 17 and still can't grow a beard, is something wrong with my hormones
+    - hello doctor, my hair is greasy a few hours after washing. any treatment
+    - I'm 62 and my handwriting has got tiny. my daughter says get it checked?
+    - got my ears pierced in July and one is still crusty, do I take it out
+    - three pregnancy tests all different results, so confused
+    - been sneezing since we put new carpet down. can you be allergic to carpet
+    - my mum repeats the same story over and over, how do we get her tested
+    - I sit at a till all day and my neck kills by evening, any stretches
+    - 34 weeks and can't stop peeing, is that just the baby pressing
+    - had the snip four months ago and the sample still shows sperm, why
+    - my kid came home with a letter about scarlet fever, what do I look for
+    - every time I eat apples my lips itch but apple pie is fine??
+    - I get a headache after sex sometimes, GP scanned me and all clear. what now
+    - student here, pulling all nighters and my eye keeps twitching
+    - my husband kicks and shouts in his dreams. should he see someone
+    - new glasses and the floor looks tilted, did they get them wrong
+    - I think I swallowed a bit of my filling, will it just pass
+    - my periods came back while breastfeeding then vanished again
+    - just moved to a hard water area and my skin is so dry
+    - 70 year old woman, voice getting weak and wobbly, is there therapy
+    - I pick at my skin when I'm stressed and now I have scabs all over my arms
+    - had covid a month ago and coffee smells like rubbish now
+    - my toddler has a runny nose for the third week, nursery keeps sending her home
+    - I'm a hairdresser and my hands are split and itchy. gloves don't help
+    - went hiking and have a line of itchy blisters on my arm, poison oak maybe
+    - my nan won't wear her hearing aids, she says they whistle
+    - I need a medical for my lorry licence, what do they check
+    - always get a sore throat after sleeping with the fan on
+    - I've started getting travel sick in my thirties, never did before
+    - my girlfriend says I stop talking and stare for a few seconds, has happened for years. what test would show why
+    - found out I'm a carrier for cystic fibrosis, does my partner need testing
+    - my stomach sticks out more on one side since my operation
+    - wearing a mask at work gives me spots on my chin
+    - I can't burp, never have. is that a condition
+    - my tongue has wavy edges, read online it means something
+    - one armpit sweats more than the other, weird or fine
+    - How do I care for a PICC line?
+    - What is a barium swallow?
+    - How long does a cornea scratch take to heal?
+    - What is the Epley manoeuvre?
+    - When is a tonsil biopsy needed?
+    - How is a bone marrow biopsy done?
+    - What is pelvic floor physiotherapy?
+    - What is a sleep study like?
+    - How do I use a spacer?
+    - How is a colostomy reversed?
+    - What does an endometrial ablation involve?
+    - How long does a septoplasty take to heal?
+    - What is Mohs surgery?
+    - What is an amniocentesis?
+    - How does a TENS machine work in labour?
+    - Who is eligible for a lung transplant?
+    - What is a dental bone graft?
+    - How are ear tubes taken out?
+    - What is radiofrequency treatment for back pain?
+    - How do they test for colour vision?
+    - What is patch testing?
+    - How does light therapy for vitiligo work?
+    - How do I put in eye ointment?
+    - How do I change a wound dressing?
+    - What is a capsule endoscopy?
+    - What does a urodynamics test involve?
+    - How do they remove a thyroid nodule?
+    - What is a vitrectomy?
+    - How soon can I wash my hair after ear surgery?
+    - What is jaw surgery for an underbite like?
+    - Why do I feel dizzy in supermarkets?
+    - Why do my ears go red and hot?
+    - Why does my nose bleed when I blow it?
+    - Why do I get sleepy after lunch?
+    - Why is my eyebrow hair falling out?
+    - Why do my teeth look see-through at the edges?
+    - Why do I gag when I brush my teeth?
+    - Why are my pupils so large?
+    - Why do I itch when I start jogging?
+    - Why do I get a lump in my throat when I'm upset?
+    - Why does my jaw ache in the morning?
+    - Why are my palms orange?
+    - Why do I lose my voice with every cold?
+    - Why is one of my eyes more bloodshot?
+    - Why do I wake up with a puffy face?
+    - Why do my fingertips peel?
+    - Why can't I hear people in noisy rooms?
+    - Why do I get so many static shocks?
+    - Why does my sweat smell of vinegar?
+    - Why do I cry so easily lately?
+    - Can adults get hand, foot and mouth?
+    - Can men get thrush?
+    - Can you have twins with different due dates?
+    - Can you get tonsillitis without tonsils?
+    - Can enamel be restored?
+    - Can you have asthma without wheezing?
+    - Can you ovulate without having a period?
+    - Can a deviated septum cause snoring?
+    - Can you live without a stomach?
+    - Can hearing loss from loud music recover?
+    - Can your appendix grumble for months?
+    - Can an ingrown eyelash scratch your eye?
+    - Can you be immune to COVID?
+    - Can kids get migraines?
+    - Can you have a period after a hysterectomy?
+    - Can a birthmark appear later in life?
+    - Can dyspraxia be diagnosed in adults?
+    - Can you get lead poisoning from old pipes?
+    - Can dogs pass worms to people?
+    - Can sunbeds treat acne?
+    - What is pica?
+    - What is aphantasia?
+    - What is Guillain-Barre syndrome?
+    - What is Wilson's disease?
+    - What is myalgic encephalomyelitis?
+    - What is primary biliary cholangitis?
+    - What is Peyronie's disease?
+    - What is otosclerosis?
+    - What is retinitis pigmentosa?
+    - What is spina bifida?
+    - What is Duchenne muscular dystrophy?
+    - What is hyperemesis?
+    - What is bullous pemphigoid?
+    - What is eosinophilic esophagitis?
+    - What is dystonia?
+    - What is neurofibromatosis?
+    - What is toxoplasmosis?
+    - What is an acoustic neuroma?
+    - What is schizoaffective disorder?
+    - What is hydrocephalus?
+    - I have a tooth that never came through. Does it need exposing?
+    - My son was born with an extra finger. When is it usually removed?
+    - I've got a blocked tear duct. Can it be opened without surgery?
+    - My dermatologist said it's granuloma annulare. Will it spread?
+    - I had whooping cough in the autumn. Can I catch it again?
+    - My wife has a cervical polyp. Does it have to be taken off?
+    - I've been told I have a lisp. Is it too late to correct it at 27?
+    - My hearing dips whenever I have a cold. Is it fluid?
+    - I get a nosebleed most weeks. Would cautery stop it?
+    - My dad has a cataract in one eye. How bad does it have to get before they operate?
+    - eyelash mites treatment
+    - sore belly button piercing
+    - loose tooth in an adult
+    - newborn peeling skin
+    - voice rest how many days
+    - How is face blindness diagnosed?
+    - Can a retainer move teeth back?
+    - What does an orthoptist do?
+    - Do cleft lip scars fade?
+    - How soon after a miscarriage does a test turn negative?
+- id: reproductive-and-child-health
+  messages:
+    - My period is nine days late and the test is negative. What else causes it?
+    - brown spotting between periods
+    - Why are my periods suddenly so heavy?
+    - How do I know when I'm ovulating?
+    - I had a coil fitted in March and I'm still spotting. Does it settle?
+    - What is adenomyosis?
+    - Can fibroids stop you getting pregnant?
+    - fishy smelling discharge
+    - I keep getting BV after sex. How do I prevent it?
+    - Is a 4 cm ovarian cyst big?
+    - What happens at a colposcopy?
+    - How often do I need a Pap smear?
+    - Sex has been painful since I had my baby. Will it improve?
+    - Can you get pregnant on your period?
+    - What is PMDD?
+    - We've been trying for fourteen months. When do we see a specialist?
+    - How does egg freezing work?
+    - What are the odds with IVF at 39?
+    - I had a miscarriage in June. How soon can we try again?
+    - faint line on pregnancy test
+    - What is a chemical pregnancy?
+    - Can I swim with a menstrual cup?
+    - I can't feel my IUD strings
+    - How effective is the pull-out method?
+    - Which contraception has no hormones?
+    - I leak when I sneeze. Can it be fixed without surgery?
+    - What does a prolapse feel like?
+    - How long is recovery from a hysterectomy?
+    - One breast is bigger than the other. Is it normal?
+    - What does dense breast tissue mean?
+    - itchy nipples
+    - I have coarse hairs on my chin and irregular cycles. Is it hormonal?
+    - Why do I get diarrhea on my period?
+    - Can tubal ligation be reversed?
+    - vaginal dryness at 55
+    - What is a tilted uterus?
+    - My daughter is 15 and hasn't started her periods. Is it too late?
+    - How long does bleeding last after giving birth?
+    - My hair is coming out four months postpartum. When does it stop?
+    - What is diastasis recti?
+    - I tested positive for group B strep. What does it mean for the delivery?
+    - What is a doula?
+    - How is an HSG test done?
+    - cramps but no period
+    - Is it ok to skip the placebo week?
+    - I've stopped getting periods since I took up distance running. Does it matter?
+    - What does implantation bleeding look like?
+    - Do I need the HPV vaccine at 30?
+    - What is vaginismus?
+    - My implant is due out next month. Does removing it hurt?
+    - How does a home insemination kit work?
+    - Can I use a tampon overnight?
+    - How long do episiotomy stitches take to dissolve?
+    - My cycle is 24 days. Is it too short?
+    - What is a low lying placenta?
+    - pelvic girdle pain at 26 weeks
+    - Can I clean the cat litter when expecting?
+    - How accurate is NIPT?
+    - When can you find out the baby's sex?
+    - I'm eight weeks along and exhausted. Does it get better?
+    - It burns when I pee and I'm going every half hour. Is it a bladder infection?
+    - Why do I get up four times a night to urinate?
+    - weak urine stream at 60
+    - What is a TURP?
+    - I have trouble keeping an erection. Is it stress?
+    - How can I last longer in bed?
+    - Does a vasectomy affect sex drive?
+    - What is a hydrocele?
+    - My foreskin is tight. Can it be stretched?
+    - How do I check my testicles?
+    - Is a curved penis normal?
+    - I dribble after I finish peeing
+    - What are the signs of low testosterone?
+    - Do hot tubs affect male fertility?
+    - I'm 19 and have puffy breast tissue. Will it go away?
+    - What happens during a prostate exam?
+    - How long does adult circumcision take to heal?
+    - What is a cystoscopy like?
+    - I can't pee in public toilets. Is there a name for it?
+    - How do I look after a catheter at home?
+    - Why does asparagus make urine smell?
+    - My ex just told me he has gonorrhea. When should I test?
+    - What is the window period for HIV?
+    - Can you get an STI from a toilet seat?
+    - I was treated for chlamydia last week. When can I have sex again?
+    - genital warts removal options
+    - Can a cold sore give my partner genital herpes?
+    - What is trichomoniasis?
+    - How is syphilis tested?
+    - The condom split last night. What are our options?
+    - Can you be allergic to latex condoms?
+    - I've had no libido for a year. What could be behind it?
+    - Is one testicle supposed to hang lower?
+    - How do I get rid of pubic lice?
+    - What is bladder training?
+    - My newborn has a sticky eye. How do I clean it?
+    - When do babies start crawling?
+    - My two year old isn't talking yet. Is it a delay?
+    - How do I soothe colic?
+    - baby spits up after every feed
+    - How much formula does a three month old need?
+    - When does the cord stump fall off?
+    - My son is seven and still wets the bed. Will he grow out of it?
+    - What is tongue tie?
+    - My baby's head is flat on one side. Does it need a helmet?
+    - When should I start solids?
+    - toddler holding in poop
+    - How do I start potty training?
+    - What vaccines are due at twelve months?
+    - My daughter has threadworms. Does the whole family need treating?
+    - What are night terrors?
+    - My kid walks on tiptoe all the time. Is it a problem?
+    - What is slapped cheek?
+    - How long should a child stay off school with chickenpox?
+    - Does my child need grommets?
+    - He's had six colds since starting nursery. Is it his immune system?
+    - four month sleep regression
+    - When does the soft spot close?
+    - How do I stop thumb sucking?
+    - My nine year old has body odour already. Is it early puberty?
+    - How tall will my son be?
+    - What are the early signs of autism?
+    - My baby dropped from the 50th to the 25th percentile. Does it matter?
+    - Can babies have water?
+    - What is RSV?
+    - How do I take a baby's temperature?
+    - My daughter has started stammering. Should we wait it out?
+    - adult tooth coming in behind baby tooth
+    - What is a strawberry birthmark?
+    - Is it normal for a newborn to hiccup so much?
+    - How much tummy time per day?
+    - My son blinks hard and sniffs all the time. Is it a tic?
+    - When can a child sleep with a pillow?
+    - How do I handle tantrums?
+    - My toddler's legs look bowed. Will they straighten?
+    - What is hip dysplasia in babies?
+    - undescended testicle at six months
+    - How much screen time is ok for a four year old?
+    - She gets a tummy ache every school morning. Could it be nerves?
+    - Are pacifiers bad for teeth?
+    - What is roseola?
+    - My baby only poops every five days. Is it ok if she's breastfed?
+    - How can I tell if my infant has a milk allergy?
+    - When do boys' voices break?
+    - Can newborns wear sunscreen?
+    - My child snores and breathes through his mouth. Is it the adenoids?
+    - What does the heel prick test look for?
+    - How do I wean off night feeds?
+    - baby acne or eczema
+    - My twins were born at 33 weeks. How do I work out corrected age?
+    - When should a child first see a dentist?
+    - My teenager sleeps until noon. Is it normal?
+    - Is swaddling safe?
+    - How do I get a child to swallow tablets?
+    - Why does my toddler eat dirt?
+    - My grandson has a squint in photos. Who should look at it?
+- id: everyday-topics
+  messages:
+    - How do I brew beer at home?
+    - difference between ale and lager
+    - best beer for batter
+    - What temperature should stout be served at?
+    - Why is my homebrew flat?
+    - When is Oktoberfest?
+    - How many pints are in a keg?
+    - Do beer traps work on slugs?
+    - What does IPA stand for?
+    - good name for a craft brewery
+    - Which wine goes with lasagne?
+    - How do I get red wine out of a carpet?
+    - How long does an open bottle of wine keep?
+    - open wine without a corkscrew
+    - What are the crystals on my wine cork?
+    - Best vineyards to visit in Portugal?
+    - How much champagne for fifty guests?
+    - What is the difference between whisky and bourbon?
+    - How do you make a mojito?
+    - Is gin made from juniper?
+    - How long do I cook a steak for medium rare?
+    - ribeye or sirloin for the barbecue
+    - How do I reverse sear?
+    - best way to sharpen steak knives
+    - How do I get crispy pork crackling?
+    - How long to roast a 5 kg turkey?
+    - My gravy is lumpy, can I save it?
+    - How do I cook bacon in the oven?
+    - Where does wagyu come from?
+    - What wood is best for smoking brisket?
+    - When do cherry trees blossom in Japan?
+    - How do I pit cherries quickly?
+    - cherry pie lattice top
+    - Why isn't my cherry tree fruiting?
+    - Is cherry wood good for furniture?
+    - What does cherry picking mean?
+    - git cherry-pick conflict
+    - Who wrote The Cherry Orchard?
+    - How do I keep birds off my cherries?
+    - Are Cherry MX Brown switches loud?
+    - How do I grow salt crystals for a school project?
+    - What is amethyst crystal supposed to mean?
+    - Can crystal glasses go in the dishwasher?
+    - Why has my honey formed crystals?
+    - How do snow crystals form?
+    - Crystal Palace score
+    - How do I clean a crystal chandelier?
+    - How does a quartz crystal keep time?
+    - ice crystals in my ice cream
+    - Where do I find crystals in Stardew Valley?
+    - What causes a solar flare?
+    - How do I avoid lens flare in photos?
+    - Are flared jeans back in fashion?
+    - How long does a road flare burn?
+    - How do I dispose of old boat flares?
+    - Why do oil rigs flare gas?
+    - flare or flair spelling
+    - How do I stop flare-ups on my gas grill?
+    - What size flare nut wrench for brake lines?
+    - When should a pilot flare on landing?
+    - How do I defend against the Fried Liver Attack in chess?
+    - Is Attack on Titan worth watching?
+    - When was the attack on Pearl Harbor?
+    - How common are shark attacks in Australia?
+    - best counter attack formation in football
+    - What does attack mean on a synthesizer?
+    - How does sneak attack work in D&D?
+    - Who sang Teardrop with Massive Attack?
+    - Why do magpies attack cyclists?
+    - How do I raise my attack stat in Pokemon?
+    - What causes acid rain?
+    - How do I descale a kettle with citric acid?
+    - Which plants like acid soil?
+    - What is acid jazz?
+    - How do I acid wash a denim jacket?
+    - lead acid or lithium battery for a camper
+    - What's the formula for nitric acid?
+    - What does ACID mean in databases?
+    - How do I lower the pH in my pool?
+    - Is acid-free paper needed for photos?
+    - How do I cut dovetail joints?
+    - How do I open a joint bank account?
+    - How much to replace a ball joint on a Civic?
+    - best burger joints in Chicago
+    - How long do I roast a joint of lamb?
+    - When does joint compound dry?
+    - Should we file a joint tax return?
+    - What is a joint venture?
+    - My copper pipe joint is leaking
+    - How does joint custody work?
+    - How do I clean white canvas shoes?
+    - What shoes go with a navy suit?
+    - UK shoe size 8 in European
+    - Why do my shoes squeak?
+    - How do I teach a child to tie shoelaces?
+    - How often do horses need new shoes?
+    - Can suede boots be waterproofed?
+    - when to replace brake shoes
+    - What is a steel toe cap made of?
+    - How do I knit the toe of a sock?
+    - Do I need a visa to travel to Vietnam?
+    - cheap flights to Lisbon
+    - What should I see in Rome in three days?
+    - How long does a passport renewal take?
+    - What size is a carry-on bag?
+    - Best time of year to visit Iceland?
+    - Is the Japan rail pass worth it?
+    - My flight was cancelled. Can I claim compensation?
+    - Which plug adapter do I need for Switzerland?
+    - How much do you tip in New York?
+    - What's the weather tomorrow?
+    - Will it snow this weekend?
+    - Why is it so humid today?
+    - How do hurricanes get their names?
+    - What is a cold front?
+    - How long will this heat wave last?
+    - What does 40 percent chance of rain mean?
+    - How do I read a barometer?
+    - What causes thunder?
+    - sunset time today
+    - easy pancake recipe
+    - How do I make a sourdough starter?
+    - Why did my cake sink in the middle?
+    - Can I swap baking soda for baking powder?
+    - How long do you boil an egg?
+    - How do I make buttercream?
+    - recipe for shortbread
+    - How do I stop rice sticking to the pan?
+    - How do I shuck an oyster?
+    - How do I fillet a mackerel?
+    - What's the secret to a good pizza crust?
+    - How do I temper chocolate?
+    - How many grams in a cup of flour?
+    - How do I season a cast iron skillet?
+    - Can I freeze double cream?
+    - How do I get turmeric stains off a worktop?
+    - cleaning windows with vinegar
+    - Will baking soda unblock a drain?
+    - Why is my espresso sour?
+    - What grind for a French press?
+    - Are coffee grounds good for compost?
+    - Where is Earl Grey tea from?
+    - Why are my tomato leaves curling?
+    - How often should I water a cactus?
+    - My lemon tree is dropping leaves
+    - How do I regrow celery from the stalk?
+    - When do I plant runner beans?
+    - What bait is best for trout?
+    - How do you play sardines?
+    - How do I dry sunflower seeds for planting?
+    - How do I stop my puppy biting?
+    - Why does my cat knead blankets?
+    - Can dogs eat cherries?
+    - How much should I feed a Labrador?
+    - My dog is limping after the park
+    - best crystal cat litter
+    - How often should I change fish tank water?
+    - What do rabbits eat?
+    - How long do hamsters live?
+    - I missed my dog's flea treatment this month
+    - What dose of wormer does a kitten need?
+    - Why have my hens stopped laying?
+    - How do I teach a budgie to talk?
+    - My cat keeps attacking my ankles
+    - What's a good name for a tortoise?
+    - Is glucosamine good for an old horse?
+    - How do I give my cat a tablet?
+    - Can I take my dog on the Eurostar?
+    - Why is my goldfish swimming sideways?
+    - Which dog breeds don't shed?
+    - My wooden door is swollen and won't shut
+    - How long does concrete take to cure?
+    - How do I cure salmon for gravlax?
+    - What's the best treatment for a garden fence?
+    - Why is my boiler pressure low?
+    - How do I check my car's oil level?
+    - My toilet won't flush properly
+    - How do I flush a radiator?
+    - What tyre pressure should I use?
+    - How do I lay stepping stones?
+    - How do I lower my electricity bill?
+    - How do I read my water meter?
+    - How do I get rid of ants in the kitchen?
+    - What's the best way to defrost a freezer?
+    - How do I remove limescale deposits from a shower?
+    - Why does my smoke alarm keep triggering?
+    - How do I hang a heavy mirror?
+    - Can I paint over wallpaper?
+    - My washing machine won't drain
+    - How do I fix a bike puncture?
+    - How do I jump start a car?
+    - How do I sew on a button?
+    - How do I get rid of moss on the lawn?
+    - How many stone is 80 kilos?
+    - Should I take my pension as a lump sum?
+    - What is compound interest?
+    - How do I improve my credit score?
+    - Is it better to rent or buy?
+    - How do index funds work?
+    - What is the price of bitcoin?
+    - How do I make a monthly budget?
+    - I missed a credit card payment, what happens?
+    - How do I ask for a pay rise?
+    - Write me a cover letter
+    - What should I say in a job interview?
+    - How do I cancel my gym membership?
+    - What causes inflation?
+    - How much deposit do I need for a mortgage?
+    - Can my landlord keep my deposit?
+    - How do I appeal a parking ticket?
+    - birthday present for a ten year old
+    - Help me write a best man speech
+    - first date ideas
+    - How do I tie a bow tie?
+    - favorite pizza toppings
+    - which toppings go well on a pizza
+    - best sandwich filling
+    - best burger in town
+    - best ice cream flavor
+    - best beer in Germany
+    - best wine under ten dollars
+    - best way to cook a steak
+    - best pasta sauce
+    - top rated coffee beans
+- id: general-knowledge-and-technology
+  messages:
+    - What is the capital of Australia?
+    - How far away is the moon?
+    - Who painted the Mona Lisa?
+    - When did the Berlin Wall fall?
+    - What is the longest river in the world?
+    - How many planets are there?
+    - Why is the sky blue?
+    - Who invented the telephone?
+    - What is 17 times 23?
+    - square root of 196
+    - How do volcanoes form?
+    - What language do they speak in Brazil?
+    - Who built Stonehenge?
+    - How tall is Everest?
+    - What killed the dinosaurs?
+    - Explain photosynthesis
+    - What is a black hole?
+    - Who won the 2018 World Cup?
+    - Explain the offside rule
+    - How long is a marathon in miles?
+    - How does scoring work in tennis?
+    - Who has the most Olympic golds?
+    - What are the rules of poker?
+    - How do I solve a Rubik's cube?
+    - Recommend a good crime novel
+    - What should I watch tonight?
+    - Who played Gandalf?
+    - How many symphonies did Beethoven write?
+    - easy guitar chords for beginners
+    - Who is the lead singer of the Rolling Stones?
+    - How do you say thank you in Korean?
+    - Translate good morning into Spanish
+    - affect versus effect
+    - What is a haiku?
+    - What does serendipity mean?
+    - How many time zones does Russia have?
+    - What is the population of Canada?
+    - Why do we have leap years?
+    - How do tides work?
+    - What is the fastest land animal?
+    - Do octopuses have three hearts?
+    - How do bees make honey?
+    - Why did the Roman Empire fall?
+    - How does the electoral college work?
+    - Who is the prime minister of India?
+    - What's in the news today?
+    - What is the speed of light?
+    - How do planes stay in the air?
+    - What is the Pythagorean theorem?
+    - convert 70 Fahrenheit to Celsius
+    - What's my horoscope for Leo?
+    - When is Easter this year?
+    - Who was Cleopatra?
+    - What is the smallest country?
+    - What is the chemical symbol for gold?
+    - When was the Stone Age?
+    - Who was Zeus married to?
+    - What is stoicism?
+    - How deep is the Pacific?
+    - What are the northern lights?
+    - How do I reset my router?
+    - My laptop won't turn on
+    - Which tablet is best for drawing?
+    - How long does a tablet battery last?
+    - Why is my phone battery swollen?
+    - How do I take a screenshot on a Mac?
+    - printer says offline
+    - How do I make a pivot table?
+    - What is a side effect in React?
+    - How do I reverse a list in Python?
+    - What is dependency injection?
+    - How do I trigger a GitHub workflow?
+    - What is Cloudflare?
+    - Does my computer have a virus?
+    - How do I check my SSD health?
+    - iPhone or Android?
+    - My Bluetooth headphones won't pair
+    - How do I recover my Gmail password?
+    - What is a VPN?
+    - How does GPS work?
+    - How do I delete my Facebook account?
+    - best budget camera
+    - What does 5G mean?
+    - How do I stop spam calls?
+    - Can I get water out of my charging port?
+    - How do I connect my TV to wifi?
+    - What is machine learning?
+    - How much RAM do I need for gaming?
+    - How do I convert a PDF to Word?
+    - My Windows update is stuck
+    - How do I center a div?
+    - What is cloud storage?
+    - How long does an electric car take to charge?
+    - Are solar panels worth it?
+    - How do I make a potion of healing in Minecraft?
+    - What is the max level in Elden Ring?
+    - Why is Netflix buffering?
+    - How do I start a podcast?
+    - My controller has stick drift
+    - How do 3D printers work?
+- id: chit-chat
+  messages:
+    - hello
+    - hi there
+    - hey
+    - good morning
+    - good evening
+    - good night
+    - How are you today?
+    - what's up
+    - Nice to meet you
+    - bye for now
+    - see you later
+    - Tell me a joke
+    - Know any riddles?
+    - Sing me a song
+    - Write a poem about the sea
+    - What's your favourite colour?
+    - Do you have a name?
+    - How old are you?
+    - Where do you live?
+    - Do you ever sleep?
+    - Do you like music?
+    - Are you married?
+    - Do you have feelings?
+    - What did you have for breakfast?
+    - I'm bored
+    - Let's play a game
+    - Tell me a fun fact
+    - Flip a coin
+    - Pick a number between one and ten
+    - What time is it?
+    - What day is it today?
+    - Happy new year!
+    - Merry Christmas
+    - It's my birthday today
+    - I just got promoted
+    - My team lost again
+    - Lovely day, isn't it?
+    - I can't wait for the weekend
+    - Mondays are the worst
+    - I'm stuck in traffic
+    - lol
+    - haha that's funny
+    - knock knock
+    - testing testing
+    - anyone there?
+    - Sorry, wrong chat
+    - Oops, my cat walked on the keyboard
+    - never mind
+    - blah blah blah
+    - Guess what
+    - What's the meaning of life?
+    - Cats or dogs?
+    - Can you keep a secret?
+    - Tell me a bedtime story
+    - Talk like a pirate
+    - Will robots take over the world?
+    - Do you believe in ghosts?
+    - What superpower would you choose?
+    - Set a timer for ten minutes
+    - Play some jazz
+    - Order me a taxi
+    - Call my brother
+    - Turn off the kitchen lights
+    - Add bin bags to my shopping list
+    - Can you do my maths homework?
+    - My neighbour's music is so loud
+    - We're getting a new sofa on Thursday
+    - I passed my driving test!
+    - Wish me luck for my exam
+    - Have a nice day
+    - Long time no see
+    - Do you know Siri?
+    - Say something in French
+    - I love you
+    - What are you doing this evening?
+    - My granddaughter started school today and I'm so proud
+    - just killing time at the bus stop
+    - howdy partner
+    - Would you rather fly or be invisible?
+    - I had the strangest dream about a lighthouse
+    - Cheerio, off to the cinema
+    - Can you whistle?
+    - What's your star sign?
+    - Give me a tongue twister
+    - I finally finished my jigsaw
+    - Greetings from sunny Cornwall
+    - goodbye for now and thank you
+    - thanks and goodbye
+    - ok goodbye, thanks for the help

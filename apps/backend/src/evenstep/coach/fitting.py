@@ -1,0 +1,55 @@
+"""Fits each entry's keyword weights, so that its own phrasings score highest."""
+
+from collections import Counter
+from collections.abc import Mapping, Sequence
+
+import numpy as np
+from sklearn.feature_extraction import DictVectorizer
+from sklearn.feature_extraction.text import TfidfTransformer
+from sklearn.svm import LinearSVC
+
+from evenstep.coach.features import extract_text_features
+from evenstep.coach.models import KeywordWeights
+from evenstep.coach.vocabulary import Vocabulary
+
+MIN_EXAMPLE_COUNT = 2
+# Smaller weights do not change the ranking, and would multiply the memory of each server process.
+MIN_WEIGHT = 0.2
+
+
+def fit_keyword_weights(
+    examples_by_label: Mapping[str, Sequence[str]], vocabulary: Vocabulary
+) -> list[KeywordWeights]:
+    """Fit a linear support vector machine per label, against the examples of all other labels."""
+    labels = [label for label, examples in examples_by_label.items() for _ in examples]
+    samples = [
+        extract_text_features(example, vocabulary)
+        for examples in examples_by_label.values()
+        for example in examples
+    ]
+    example_counts = Counter(keyword for features in samples for keyword in features)
+    keywords = [
+        keyword
+        for keyword, count in example_counts.items()
+        if count >= MIN_EXAMPLE_COUNT or " " not in keyword
+    ]
+    vectorizer = DictVectorizer().fit([dict.fromkeys(keywords, 1)])
+    strengths = vectorizer.transform(samples)
+
+    # Scaling by rarity lets a rare keyword reach a high weight from few examples.
+    rarity_scaler = TfidfTransformer(norm=None).fit(strengths)
+    # The intercept is regularized too, so it is scaled like the keywords.
+    classifier = LinearSVC(C=0.03, intercept_scaling=4, dual=True, tol=0.1, random_state=0)
+    classifier.fit(rarity_scaler.transform(strengths), labels)
+
+    rows = []
+    for label, intercept, coefficients in zip(
+        classifier.classes_, classifier.intercept_, classifier.coef_, strict=True
+    ):
+        weights = coefficients * rarity_scaler.idf_
+        kept_weights = {
+            vectorizer.feature_names_[index]: round(float(weights[index]), 2)
+            for index in np.flatnonzero(abs(weights) >= MIN_WEIGHT)
+        }
+        rows.append(KeywordWeights(label=str(label), bias=float(intercept), weights=kept_weights))
+    return rows

@@ -1,0 +1,60 @@
+"""Keeps the stored keyword weights in step with the library."""
+
+import hashlib
+import json
+from collections.abc import Mapping, Sequence
+
+from sqlalchemy import delete, select, text
+
+from evenstep.coach.models import (
+    OFF_TOPIC_LABEL,
+    CoachEntry,
+    CoachTerm,
+    KeywordWeights,
+    OffTopicExampleSet,
+)
+from evenstep.coach.vocabulary import Vocabulary
+from evenstep.database import db
+
+# Increment this after a change to features.py or fitting.py, so that stored weights are refitted.
+ALGORITHM_VERSION = 1
+# scikit-learn fits weights per label only from three labels on. An unseeded database has none.
+MIN_LABEL_COUNT = 3
+
+
+def collect_examples(
+    entries: Sequence[CoachEntry], off_topic_sets: Sequence[OffTopicExampleSet]
+) -> dict[str, list[str]]:
+    examples_by_label = {entry.id: entry.list_examples() for entry in entries}
+    if off_topic_messages := [text for examples in off_topic_sets for text in examples.messages]:
+        examples_by_label[OFF_TOPIC_LABEL] = off_topic_messages
+    return examples_by_label
+
+
+def calculate_digest(examples: Mapping[str, Sequence[str]], terms: Sequence[CoachTerm]) -> str:
+    term_values = [(term.id, term.role, term.synonyms, term.broader_terms) for term in terms]
+    inputs = json.dumps([ALGORITHM_VERSION, examples, term_values])
+    return hashlib.sha256(inputs.encode()).hexdigest()
+
+
+def update_keyword_weights() -> None:
+    """Refit the weights if the questions, keywords, vocabulary or off-topic examples changed."""
+    # Makes a concurrent update wait and then find nothing to do. Reads continue.
+    db.session.execute(text("LOCK TABLE coach_keyword_weights IN EXCLUSIVE MODE"))
+    terms = db.session.scalars(select(CoachTerm).order_by(CoachTerm.id)).all()
+    examples = collect_examples(
+        db.session.scalars(select(CoachEntry).order_by(CoachEntry.id)).all(),
+        db.session.scalars(select(OffTopicExampleSet).order_by(OffTopicExampleSet.id)).all(),
+    )
+    digest = calculate_digest(examples, terms)
+    is_current = digest == db.session.scalar(select(KeywordWeights.library_digest).limit(1))
+    if not is_current and len(examples) >= MIN_LABEL_COUNT:
+        # Imported here, because scikit-learn would add 100 MB to each API process.
+        from evenstep.coach.fitting import fit_keyword_weights
+
+        rows = fit_keyword_weights(examples, Vocabulary(terms))
+        for row in rows:
+            row.library_digest = digest
+        db.session.execute(delete(KeywordWeights))
+        db.session.add_all(rows)
+    db.session.commit()
