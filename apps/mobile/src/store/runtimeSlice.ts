@@ -93,4 +93,5 @@ export const {
 
 export const selectToday = (state: RootState): CalendarDate => state.runtime.today;
 export const selectNowMs = (state: RootState): number => state.runtime.nowMs;
+export const selectHasSession = (state: RootState): boolean => state.runtime.token !== null;
 export const selectIsOnline = (state: RootState): boolean => state.runtime.isOnline;

@@ -1,9 +1,10 @@
 import { useAppSelector } from '@/store/hooks';
+import { selectHasSession } from '@/store/runtimeSlice';
 import { Notice } from '@/ui/Notice';
 
 /** Tells the user of an open editor that the session has ended. */
 export function SignedOutNotice() {
-  const hasSession = useAppSelector((state) => state.runtime.token !== null);
+  const hasSession = useAppSelector(selectHasSession);
   if (hasSession) return null;
   return (
     <Notice

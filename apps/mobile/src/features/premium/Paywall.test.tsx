@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { Billing, Product } from '@/services/billing';
 import { entitlementReceived } from '@/store/entitlementSlice';
 import { createTestServices } from '@/testing/createTestServices';
+import { rejectSession } from '@/testing/interruptions';
 import { premiumActions } from '@/testing/premiumActions';
 import { fillField, pressButton, pressControl, renderApp, TEST_NOW } from '@/testing/renderApp';
 
@@ -164,5 +165,21 @@ describe('a trial that ends without a connection', () => {
     await pressButton('Save appointment');
 
     expect(await screen.findByText('Appointment saved')).toBeOnTheScreen();
+  });
+});
+
+describe('above an editor whose session has ended', () => {
+  beforeEach(async () => {
+    await rejectSession(await openLockedScreen({}, '/flare-editor'));
+    await pressButton('Take photo');
+  });
+
+  test('a notice replaces the purchase button', async () => {
+    expect(await screen.findByText(/sign in again to subscribe/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: TRIAL_LABEL })).not.toBeOnTheScreen();
+  });
+
+  test('a purchase cannot be restored', async () => {
+    expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeDisabled();
   });
 });

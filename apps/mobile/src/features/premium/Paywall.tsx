@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { selectEntitlement } from '@/store/entitlementSlice';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsOnline } from '@/store/runtimeSlice';
+import { selectHasSession, selectIsOnline } from '@/store/runtimeSlice';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
@@ -31,6 +31,7 @@ export function Paywall({
   onUnlocked?: () => void;
 }) {
   const isOnline = useAppSelector(selectIsOnline);
+  const hasSession = useAppSelector(selectHasSession);
   const wasMember = useAppSelector((state) => selectEntitlement(state).status !== 'none');
   const { products, reloadProducts } = useProducts();
   const { purchase, restoration, notice } = usePurchase({ onUnlocked, onExpired: reloadProducts });
@@ -43,6 +44,15 @@ export function Paywall({
   useAnnouncement(notice?.tone === 'info' ? notice.message : undefined);
 
   function renderMainAction() {
+    // An open editor defers Sign in. The store would charge, and the server refuse the receipt.
+    if (!hasSession)
+      return (
+        <Notice
+          tone="warning"
+          title="You were signed out."
+          message="Go back and finish your entry, then sign in again to subscribe."
+        />
+      );
     if (!isOnline)
       return (
         <Notice
@@ -86,7 +96,7 @@ export function Paywall({
     >
       {renderMainAction()}
       <PaywallLinks
-        canRestore={isOnline && !purchase.isRunning}
+        canRestore={hasSession && isOnline && !purchase.isRunning}
         isRestoring={restoration.isRunning}
         onRestore={restoration.run}
       />
