@@ -1,5 +1,12 @@
 import dayjs from 'dayjs';
-import { addDays, addMonths, type CalendarDate, countDaysBetween, getLocalDate } from './dates';
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  countDaysBetween,
+  getLocalDate,
+  getLocalMidnight,
+} from './dates';
 import type { TimeSpan } from './readingRanges';
 
 /** Consecutive calendar dates, including both ends. */
@@ -61,12 +68,9 @@ export function compareStartDates(
   return left.startDate === right.startDate ? 0 : 1;
 }
 
-/** A graph converts every flare's range, for which dayjs is several times slower. */
-function getMidnightMs(date: CalendarDate, dayOffset: number): number {
-  const day = Number(date.slice(8)) + dayOffset;
-  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, day).getTime();
-}
-
 export function convertRangeToSpan({ startDate, endDate }: DateRange): TimeSpan {
-  return { startMs: getMidnightMs(startDate, 0), endMs: getMidnightMs(endDate, 1) };
+  return {
+    startMs: getLocalMidnight(startDate).getTime(),
+    endMs: getLocalMidnight(endDate, 1).getTime(),
+  };
 }

@@ -14,9 +14,13 @@ export function getLocalDate(instant: ConfigType): CalendarDate {
   return dayjs(instant).format('YYYY-MM-DD');
 }
 
-/** Returns local midnight of `date`. `new Date(date)` would return midnight UTC. */
-export function getLocalMidnight(date: CalendarDate): Date {
-  return dayjs(date).toDate();
+/**
+ * Returns local midnight of the date `dayOffset` days after `date`. `new Date(date)` would return
+ * midnight UTC, and dayjs is too slow for a graph that converts every flare's dates.
+ */
+export function getLocalMidnight(date: CalendarDate, dayOffset = 0): Date {
+  const day = Number(date.slice(8)) + dayOffset;
+  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, day);
 }
 
 /** Returns the time of `instant` in the phone's time zone, as `HH:mm`. */
