@@ -2,7 +2,7 @@
  * Returns the index of the first item that satisfies `predicate`, or `items.length`. Every item
  * after such an item must satisfy it too.
  */
-export function findPartitionIndex<Item>(
+export function findPartitionPoint<Item>(
   items: readonly Item[],
   predicate: (item: Item) => boolean,
 ): number {

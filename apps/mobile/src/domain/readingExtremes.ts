@@ -6,7 +6,7 @@ export function findExtremes(
   readings: readonly Reading[],
   startIndex = 0,
   endIndex = readings.length,
-) {
+): { lowest: number; highest: number; lowestIndex: number; highestIndex: number } {
   let lowest = Infinity;
   let highest = -Infinity;
   let lowestIndex = startIndex;

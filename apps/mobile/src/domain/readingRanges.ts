@@ -1,4 +1,4 @@
-import { findPartitionIndex } from './binarySearch';
+import { findPartitionPoint } from './binarySearch';
 import { addDays, addMonths, type CalendarDate, getLocalMidnight } from './dates';
 import type { Reading } from './records';
 
@@ -21,7 +21,7 @@ export function getRangeSpan(
   const startMs = getLocalMidnight(
     range === '6months' ? addMonths(today, -6) : addDays(today, -30),
   ).getTime();
-  const endMs = getLocalMidnight(addDays(today, 1)).getTime();
+  const endMs = getLocalMidnight(today, 1).getTime();
   const newest = readings[0];
   const oldest = readings[readings.length - 1];
   if (!newest || !oldest) return { startMs, endMs };
@@ -41,7 +41,7 @@ export function compareNewestFirst(left: Reading, right: Reading): number {
 /** Returns the number of readings measured at or after `timeMs`. `readings` is newest first. */
 export function countReadingsSince(readings: readonly Reading[], timeMs: number): number {
   const instant = new Date(Math.ceil(timeMs)).toISOString();
-  return findPartitionIndex(readings, (reading) => reading.measuredAt < instant);
+  return findPartitionPoint(readings, (reading) => reading.measuredAt < instant);
 }
 
 /** `readings` is newest first. */

@@ -1,4 +1,4 @@
-import { findPartitionIndex } from '@/domain/binarySearch';
+import { findPartitionPoint } from '@/domain/binarySearch';
 import { listChangedIds, type Table } from './listChangedIds';
 
 /** Each change copies the list, so beyond this many a full sort is cheaper. */
@@ -20,7 +20,7 @@ export function createTableSorter<Row extends object>(
       return rows.map((row) => (row === oldRow ? newRow : row));
     const otherRows = oldRow ? rows.filter((row) => row !== oldRow) : rows;
     if (!newRow) return otherRows;
-    const index = findPartitionIndex(otherRows, (row) => compareRows(row, newRow) > 0);
+    const index = findPartitionPoint(otherRows, (row) => compareRows(row, newRow) > 0);
     return otherRows.slice(0, index).concat(newRow, otherRows.slice(index));
   }
 
