@@ -126,6 +126,16 @@ def test_everyday_question_with_library_words_gets_no_answer(question):
     assert find_entry_id(question) is None
 
 
+def test_second_subject_is_offered_as_an_alternative():
+    reply = answer_question("are shrimp or bacon worse for gout")
+
+    assert {"shellfish", "pork-and-bacon"} <= {reply.entry_id, *reply.alternative_entry_ids}
+
+
+def test_off_topic_question_gets_no_alternatives():
+    assert answer_question("red wine stain on carpet").alternative_entry_ids == []
+
+
 def test_added_synonym_is_understood_without_a_restart():
     assert find_entry_id("is gueuze ok") is None
 

@@ -39,7 +39,10 @@ export function hasServerReply(turn: CoachTurn): boolean {
   return turn.exchange !== null || turn.errorCode === COACH_LIMIT_CODE;
 }
 
-/** Returns unasked questions from the lesson of the last answer, or else starter questions. */
+/**
+ * Returns the unasked questions closest to the last one, which may be what the user meant, then
+ * others from the lesson of its answer. With neither, returns starter questions.
+ */
 export function listSuggestedQuestions(
   entries: readonly CoachEntry[],
   turns: readonly CoachTurn[],
@@ -49,14 +52,19 @@ export function listSuggestedQuestions(
 
   const answeredIds = new Set(turns.map((turn) => turn.exchange?.entryId));
   const unaskedEntries = entries.filter((entry) => !answeredIds.has(entry.id));
-  const followUpQuestions = unaskedEntries
+  const findQuestions = (ids: readonly string[]) =>
+    ids.flatMap((id) => unaskedEntries.find((entry) => entry.id === id)?.question ?? []);
+
+  const lessonQuestions = unaskedEntries
     .filter((entry) => entry.lessonId === lastTurn?.exchange?.lessonId)
     .map((entry) => entry.question)
     // The shortest questions of a lesson are its most general ones.
     .sort((left, right) => left.length - right.length);
-  if (followUpQuestions.length > 0) return followUpQuestions.slice(0, FOLLOW_UP_COUNT);
-
-  return STARTER_ENTRY_IDS.flatMap(
-    (id) => unaskedEntries.find((entry) => entry.id === id)?.question ?? [],
-  );
+  const followUpQuestions = new Set([
+    ...findQuestions(lastTurn?.exchange?.alternativeEntryIds ?? []),
+    ...lessonQuestions,
+  ]);
+  return followUpQuestions.size > 0
+    ? [...followUpQuestions].slice(0, FOLLOW_UP_COUNT)
+    : findQuestions(STARTER_ENTRY_IDS);
 }

@@ -4,7 +4,7 @@ from itertools import chain
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from evenstep.coach.matcher import EntryMatcher
+from evenstep.coach.matcher import EntryMatcher, Match
 from evenstep.coach.models import (
     CoachEntry,
     CoachTerm,
@@ -23,6 +23,19 @@ from evenstep.content.versions import VersionedCache
 from evenstep.database import db
 
 FALLBACK_ANSWER = "I don't have an answer for that in my library — please ask your doctor."
+FALLBACK_REPLY = CoachReply(
+    entry_id=None, matched_question=None, answer=FALLBACK_ANSWER, lesson_id=None, urgent_advice=None
+)
+
+
+def build_reply(entry: CoachEntry) -> CoachReply:
+    return CoachReply(
+        entry_id=entry.id,
+        matched_question=entry.question,
+        answer=entry.answer,
+        lesson_id=entry.lesson_id,
+        urgent_advice=None,
+    )
 
 
 class CoachLibrary:
@@ -38,7 +51,6 @@ class CoachLibrary:
         word_groups: Sequence[UrgentWordGroup],
         example_sets: Sequence[UrgentExampleSet],
     ) -> None:
-        self._matcher = EntryMatcher(entries, Vocabulary(terms), weight_rows)
         questions = [text for entry in entries for text in entry.list_questions()]
         off_topic_messages = [text for examples in off_topic_sets for text in examples.messages]
         self._urgent_detector = UrgentDetector(
@@ -61,17 +73,20 @@ class CoachLibrary:
                 *(examples.messages for examples in example_sets),
             )
         )
+        self._replies_by_entry_id = {entry.id: build_reply(entry) for entry in entries}
+        self._matcher = EntryMatcher(entries, Vocabulary(terms), weight_rows)
 
     def answer_question(self, question: str) -> CoachReply:
         sentences = self._spelling_corrector.parse_sentences(question)
         advice = self._urgent_detector.find_advice(sentences)
-        entry = None if advice and advice.withholds_answer else self._matcher.find_entry(sentences)
-        return CoachReply(
-            entry_id=entry.id if entry else None,
-            matched_question=entry.question if entry else None,
-            answer=entry.answer if entry else FALLBACK_ANSWER,
-            lesson_id=entry.lesson_id if entry else None,
-            urgent_advice=advice.text if advice else None,
+        is_withheld = advice and advice.withholds_answer
+        match = Match() if is_withheld else self._matcher.match_message(sentences)
+        reply = self._replies_by_entry_id[match.entry_id] if match.entry_id else FALLBACK_REPLY
+        return reply.model_copy(
+            update={
+                "alternative_entry_ids": list(match.alternative_ids),
+                "urgent_advice": advice.text if advice else None,
+            }
         )
 
 

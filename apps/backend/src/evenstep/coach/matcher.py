@@ -1,6 +1,8 @@
 """Decides whether to serve the best-scoring entry, since a wrong answer costs a free question."""
 
+import heapq
 from collections.abc import Iterable, Sequence
+from typing import NamedTuple
 
 from evenstep.coach.features import extract_features, extract_text_features
 from evenstep.coach.models import OFF_TOPIC_LABEL, CoachEntry, KeywordWeights
@@ -11,6 +13,14 @@ from evenstep.coach.vocabulary import Vocabulary
 
 # Below this score, most best entries are irrelevant.
 MIN_SCORE = -0.7
+MIN_ALTERNATIVE_SCORE = -0.8
+MAX_ALTERNATIVE_COUNT = 3
+
+
+class Match(NamedTuple):
+    entry_id: str | None = None
+    alternative_ids: Sequence[str] = ()
+    """The next closest entries, the best first."""
 
 
 def estimate_weights(entry: CoachEntry, vocabulary: Vocabulary) -> KeywordWeights:
@@ -28,9 +38,9 @@ class EntryMatcher:
         weight_rows: Iterable[KeywordWeights],
     ) -> None:
         self._vocabulary = vocabulary
-        self._entries_by_id = {entry.id: entry for entry in entries}
-        self._entries_by_wording = {
-            " ".join(split_words(question)): entry
+        self._entry_ids = [entry.id for entry in entries]
+        self._entry_ids_by_wording = {
+            " ".join(split_words(question)): entry.id
             for entry in entries
             for question in entry.list_questions()
         }
@@ -39,21 +49,26 @@ class EntryMatcher:
             if entry.id not in self._scorer.labels:
                 self._scorer.add_label(estimate_weights(entry, vocabulary))
 
-    def find_entry(self, message: Sequence[Words]) -> CoachEntry | None:
+    def match_message(self, message: Sequence[Words]) -> Match:
         # The app suggests library questions, each of which must get its own entry.
         wording = " ".join(word for words in message for word in words)
-        return self._entries_by_wording.get(wording) or self._find_by_score(message)
+        if entry_id := self._entry_ids_by_wording.get(wording):
+            return Match(entry_id)
+        return self._match_by_score(message) if message and self._entry_ids else Match()
 
-    def _find_by_score(self, message: Sequence[Words]) -> CoachEntry | None:
+    def _match_by_score(self, message: Sequence[Words]) -> Match:
         scores = self._scorer.calculate_scores(extract_features(message, self._vocabulary))
-        best_id = max(self._entries_by_id, key=scores.__getitem__, default=None)
-        if best_id is None or scores[best_id] < MIN_SCORE:
-            return None
-        is_answerable = is_in_scope(
+        ranked_ids = heapq.nlargest(1 + MAX_ALTERNATIVE_COUNT, self._entry_ids, scores.__getitem__)
+        best_id = ranked_ids[0]
+        if not is_in_scope(
             message,
             self._vocabulary,
             entry_score=scores[best_id],
             off_topic_score=scores.get(OFF_TOPIC_LABEL, 0),
             is_entry_keyword=lambda keyword: self._scorer.get_weight(keyword, best_id) > 0,
-        )
-        return self._entries_by_id[best_id] if is_answerable else None
+        ):
+            return Match()
+        close_ids = [id_ for id_ in ranked_ids if scores[id_] >= MIN_ALTERNATIVE_SCORE]
+        if scores[best_id] < MIN_SCORE:
+            return Match(None, close_ids[:MAX_ALTERNATIVE_COUNT])
+        return Match(best_id, close_ids[1:])

@@ -116,5 +116,6 @@ class CoachExchange(Base):
     matched_question: Mapped[str | None]
     answer: Mapped[str]
     lesson_id: Mapped[str | None]
+    alternative_entry_ids: Mapped[list[str]] = mapped_column(server_default="{}")
     urgent_advice: Mapped[str | None]
     asked_at: Mapped[datetime] = mapped_column(server_default=func.now())

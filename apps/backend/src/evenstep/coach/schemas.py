@@ -23,6 +23,9 @@ class CoachReply(ApiModel):
     matched_question: str | None
     answer: str
     lesson_id: str | None
+    alternative_entry_ids: list[str] = Field(
+        default_factory=list, description="Up to three other close entries, the closest first."
+    )
     urgent_advice: str | None
 
 

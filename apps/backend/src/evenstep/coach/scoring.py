@@ -26,7 +26,7 @@ class KeywordScorer:
     def add_label(self, row: KeywordWeights) -> None:
         for keyword, weight in row.weights.items():
             if keyword not in self._postings:
-                self._postings[keyword] = Postings(array("I"), array("f"))
+                self._postings[keyword] = Postings(array("H"), array("f"))
             self._postings[keyword].label_indexes.append(len(self.labels))
             self._postings[keyword].weights.append(weight)
         self.labels.append(row.label)

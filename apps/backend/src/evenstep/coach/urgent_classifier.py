@@ -15,7 +15,7 @@ COUNT_SMOOTHING = 0.5
 LENGTH_SMOOTHING = 3
 MIN_SIGN_LOG_ODDS = 0.5
 # Drops most of the library's bigrams, which would only take memory.
-MIN_ABSOLUTE_LOG_ODDS = 0.1
+MIN_ABSOLUTE_LOG_ODDS = 0.5
 
 
 def calculate_frequencies(sources: Sequence[Counter[Phrase]]) -> Frequencies:
