@@ -7,15 +7,23 @@ from sqlalchemy.dialects import postgresql
 revision = "0004"
 down_revision = "0003"
 
-TABLES = ["off_topic_example_sets", "coach_keyword_weights"]
+TABLES = ["coach_example_sets", "coach_keyword_weights"]
 
 
 def upgrade() -> None:
     op.create_table(
-        "off_topic_example_sets",
+        "coach_example_sets",
         sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("entry_id", sa.Text(), nullable=True),
         sa.Column("messages", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_off_topic_example_sets")),
+        sa.ForeignKeyConstraint(
+            ["entry_id"],
+            ["coach_entries.id"],
+            name=op.f("fk_coach_example_sets_entry_id_coach_entries"),
+            onupdate="CASCADE",
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coach_example_sets")),
     )
     op.create_table(
         "coach_keyword_weights",

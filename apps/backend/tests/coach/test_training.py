@@ -20,7 +20,7 @@ def small_library(shipped_content):
     """Reduce the library to train quickly, then restore the shipped weights without training."""
     execute_sql("CREATE TABLE shipped_weights AS SELECT * FROM coach_keyword_weights")
     execute_sql("DELETE FROM coach_entries WHERE id NOT IN ('tea', 'beer', 'wine', 'what-is-gout')")
-    execute_sql("DELETE FROM off_topic_example_sets WHERE id <> 'chit-chat'")
+    execute_sql("DELETE FROM coach_example_sets WHERE entry_id IS NULL AND id NOT LIKE '%chat'")
     update_keyword_weights()
     yield
     execute_sql("DELETE FROM coach_keyword_weights")
@@ -45,10 +45,21 @@ def test_match_command_learns_from_added_phrasings(app):
     assert '"entryId": "tea"' in result.output
 
 
+def test_entry_with_only_a_question_matches_after_training():
+    execute_sql(
+        "INSERT INTO coach_entries (id, question, answer, lesson_id)"
+        " VALUES ('diving', 'Can I go scuba diving with gout?', 'Ask first.', 'what-gout-is')"
+    )
+
+    update_keyword_weights()
+
+    assert answer_question("gout and scuba diving").entry_id == "diving"
+
+
 def test_added_off_topic_examples_end_an_answer():
     assert answer_question("tea towel").entry_id == "tea"
     execute_sql(
-        "INSERT INTO off_topic_example_sets VALUES"
+        "INSERT INTO coach_example_sets (id, messages) VALUES"
         " ('laundry', '{washing a tea towel, folding a tea towel, tea towel stains}')"
     )
 
@@ -76,7 +87,7 @@ def test_training_removes_the_weights_of_a_deleted_entry():
 
 @pytest.mark.parametrize("entry_ids", [[], ["tea"], ["tea", "beer"]])
 def test_library_of_fewer_than_three_labels_is_not_trained(entry_ids):
-    execute_sql("DELETE FROM off_topic_example_sets")
+    execute_sql("DELETE FROM coach_example_sets")
     execute_sql("DELETE FROM coach_entries WHERE NOT id = ANY(:entry_ids)", entry_ids=entry_ids)
     version = get_dataset_version("content")
 

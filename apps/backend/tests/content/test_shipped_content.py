@@ -6,7 +6,7 @@ from typing import get_args
 
 import pytest
 
-from evenstep.coach.models import CoachEntry, OffTopicExampleSet, UrgentAdvice
+from evenstep.coach.models import CoachEntry, CoachExampleSet, UrgentAdvice
 from evenstep.coach.text import split_words
 from evenstep.content.models import (
     CarePlanItem,
@@ -117,9 +117,9 @@ def test_advice_to_keep_taking_a_medicine_has_the_rash_exception(model, field):
     assert find_ids(model, lacks_exception) == []
 
 
-def test_no_coach_question_or_off_topic_example_is_listed_twice():
+def test_no_coach_question_or_example_is_listed_twice():
     texts = [text for row in get_rows(CoachEntry) for text in (row["question"], *row["phrasings"])]
-    texts += [text for row in get_rows(OffTopicExampleSet) for text in row["messages"]]
+    texts += [text for row in get_rows(CoachExampleSet) for text in row["messages"]]
 
     wording_counts = Counter(" ".join(split_words(text)) for text in texts)
 

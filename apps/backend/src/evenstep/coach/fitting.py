@@ -12,7 +12,9 @@ from evenstep.coach.features import extract_text_features
 from evenstep.coach.models import KeywordWeights
 from evenstep.coach.vocabulary import Vocabulary
 
-MIN_EXAMPLE_COUNT = 2
+MIN_PAIR_EXAMPLE_COUNT = 2
+# The examples of a label with fewer than this are weighted up, so that a new entry can compete.
+MIN_LABEL_WEIGHT = 30
 # Smaller weights do not change the ranking, and would multiply the memory of each server process.
 MIN_WEIGHT = 0.2
 
@@ -31,15 +33,20 @@ def fit_keyword_weights(
     keywords = [
         keyword
         for keyword, count in example_counts.items()
-        if count >= MIN_EXAMPLE_COUNT or " " not in keyword
+        if count >= MIN_PAIR_EXAMPLE_COUNT or " " not in keyword
     ]
     vectorizer = DictVectorizer().fit([dict.fromkeys(keywords, 1)])
     strengths = vectorizer.transform(samples)
 
     # Scaling by rarity lets a rare keyword reach a high weight from few examples.
     rarity_scaler = TfidfTransformer(norm=None).fit(strengths)
+    label_weights = {
+        label: max(1, MIN_LABEL_WEIGHT / count) for label, count in Counter(labels).items()
+    }
     # The intercept is regularized too, so it is scaled like the keywords.
-    classifier = LinearSVC(C=0.03, intercept_scaling=4, dual=True, tol=0.1, random_state=0)
+    classifier = LinearSVC(
+        C=0.03, intercept_scaling=4, class_weight=label_weights, dual=True, tol=0.1, random_state=0
+    )
     classifier.fit(rarity_scaler.transform(strengths), labels)
 
     rows = []

@@ -6,10 +6,11 @@ from sqlalchemy.orm import Session
 
 from evenstep.coach.matcher import EntryMatcher, Match
 from evenstep.coach.models import (
+    OFF_TOPIC_LABEL,
     CoachEntry,
+    CoachExampleSet,
     CoachTerm,
     KeywordWeights,
-    OffTopicExampleSet,
     UrgentAdvice,
     UrgentExampleSet,
     UrgentRule,
@@ -17,6 +18,7 @@ from evenstep.coach.models import (
 )
 from evenstep.coach.schemas import CoachReply
 from evenstep.coach.spelling import SpellingCorrector
+from evenstep.coach.training import collect_examples
 from evenstep.coach.urgent import UrgentDetector
 from evenstep.coach.vocabulary import Vocabulary
 from evenstep.content.versions import VersionedCache
@@ -45,20 +47,21 @@ class CoachLibrary:
         entries: Sequence[CoachEntry],
         terms: Sequence[CoachTerm],
         weight_rows: Iterable[KeywordWeights],
-        off_topic_sets: Sequence[OffTopicExampleSet],
+        example_sets: Sequence[CoachExampleSet],
         urgent_rules: Sequence[UrgentRule],
         urgent_advice: Sequence[UrgentAdvice],
         word_groups: Sequence[UrgentWordGroup],
-        example_sets: Sequence[UrgentExampleSet],
+        urgent_example_sets: Sequence[UrgentExampleSet],
     ) -> None:
-        questions = [text for entry in entries for text in entry.list_questions()]
-        off_topic_messages = [text for examples in off_topic_sets for text in examples.messages]
+        examples_by_label = collect_examples(entries, example_sets)
+        off_topic_messages = examples_by_label.pop(OFF_TOPIC_LABEL, [])
+        questions = list(chain.from_iterable(examples_by_label.values()))
         self._urgent_detector = UrgentDetector(
             rules=urgent_rules,
             advice_rows=urgent_advice,
             group_rows=word_groups,
             terms=terms,
-            example_sets=example_sets,
+            example_sets=urgent_example_sets,
             # A quarter of the questions gives the same word frequencies, and loads faster.
             ordinary_sources=[questions[::4], off_topic_messages],
         )
@@ -66,11 +69,11 @@ class CoachLibrary:
             chain(
                 questions,
                 off_topic_messages,
-                *([entry.answer, *entry.keywords] for entry in entries),
+                (entry.answer for entry in entries),
                 *([term.id, *term.synonyms] for term in terms),
                 *(rule.patterns for rule in urgent_rules),
                 *(group.phrases for group in word_groups),
-                *(examples.messages for examples in example_sets),
+                *(examples.messages for examples in urgent_example_sets),
             )
         )
         self._replies_by_entry_id = {entry.id: build_reply(entry) for entry in entries}
@@ -97,11 +100,13 @@ def load_library() -> CoachLibrary:
             entries=session.scalars(select(CoachEntry).order_by(CoachEntry.id)).all(),
             terms=session.scalars(select(CoachTerm).order_by(CoachTerm.id)).all(),
             weight_rows=session.scalars(select(KeywordWeights).execution_options(yield_per=20)),
-            off_topic_sets=session.scalars(select(OffTopicExampleSet)).all(),
+            example_sets=session.scalars(
+                select(CoachExampleSet).order_by(CoachExampleSet.id)
+            ).all(),
             urgent_rules=session.scalars(select(UrgentRule)).all(),
             urgent_advice=session.scalars(select(UrgentAdvice)).all(),
             word_groups=session.scalars(select(UrgentWordGroup)).all(),
-            example_sets=session.scalars(select(UrgentExampleSet)).all(),
+            urgent_example_sets=session.scalars(select(UrgentExampleSet)).all(),
         )
 
 

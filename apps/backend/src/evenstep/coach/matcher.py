@@ -15,6 +15,8 @@ from evenstep.coach.vocabulary import Vocabulary
 MIN_SCORE = -0.7
 MIN_ALTERNATIVE_SCORE = -0.8
 MAX_ALTERNATIVE_COUNT = 3
+# A higher scale would let an unfitted entry take questions that only share its common words.
+ESTIMATE_SCALE = 1.2
 
 
 class Match(NamedTuple):
@@ -24,9 +26,9 @@ class Match(NamedTuple):
 
 
 def estimate_weights(entry: CoachEntry, vocabulary: Vocabulary) -> KeywordWeights:
-    """Score a new entry by its cosine similarity, scaled to -1..1, until it is fitted."""
+    """Score a new entry by its cosine similarity until it is fitted."""
     features = extract_text_features(". ".join(entry.list_examples()), vocabulary)
-    weights = {keyword: 2 * strength for keyword, strength in features.items()}
+    weights = {keyword: ESTIMATE_SCALE * strength for keyword, strength in features.items()}
     return KeywordWeights(label=entry.id, bias=-1, weights=weights)
 
 

@@ -27,7 +27,6 @@ class CoachEntry(Base):
         return [self.question, *self.phrasings]
 
     def list_examples(self) -> list[str]:
-        """Return the texts that the entry's keyword weights are fitted to."""
         return [*self.list_questions(), " ".join(self.keywords)]
 
 
@@ -48,12 +47,15 @@ class CoachTerm(Base):
     broader_terms: Mapped[list[str]] = mapped_column(server_default="{}")
 
 
-class OffTopicExampleSet(Base):
-    """Messages that must get the fallback reply."""
+class CoachExampleSet(Base):
+    """Messages that train the weights of an entry. Without `entry_id`, they are off topic."""
 
-    __tablename__ = "off_topic_example_sets"
+    __tablename__ = "coach_example_sets"
 
     id: Mapped[str] = mapped_column(primary_key=True)
+    entry_id: Mapped[str | None] = mapped_column(
+        ForeignKey("coach_entries.id", onupdate="CASCADE", ondelete="CASCADE")
+    )
     messages: Mapped[list[str]]
 
 

@@ -9,9 +9,9 @@ from sqlalchemy import delete, select, text
 from evenstep.coach.models import (
     OFF_TOPIC_LABEL,
     CoachEntry,
+    CoachExampleSet,
     CoachTerm,
     KeywordWeights,
-    OffTopicExampleSet,
 )
 from evenstep.coach.vocabulary import Vocabulary
 from evenstep.database import db
@@ -23,11 +23,12 @@ MIN_LABEL_COUNT = 3
 
 
 def collect_examples(
-    entries: Sequence[CoachEntry], off_topic_sets: Sequence[OffTopicExampleSet]
+    entries: Sequence[CoachEntry], example_sets: Sequence[CoachExampleSet]
 ) -> dict[str, list[str]]:
     examples_by_label = {entry.id: entry.list_examples() for entry in entries}
-    if off_topic_messages := [text for examples in off_topic_sets for text in examples.messages]:
-        examples_by_label[OFF_TOPIC_LABEL] = off_topic_messages
+    for examples in example_sets:
+        for message in examples.messages:
+            examples_by_label.setdefault(examples.entry_id or OFF_TOPIC_LABEL, []).append(message)
     return examples_by_label
 
 
@@ -38,13 +39,13 @@ def calculate_digest(examples: Mapping[str, Sequence[str]], terms: Sequence[Coac
 
 
 def update_keyword_weights() -> None:
-    """Refit the weights if the questions, keywords, vocabulary or off-topic examples changed."""
+    """Refit the weights if the questions, keywords, examples or vocabulary changed."""
     # Makes a concurrent update wait and then find nothing to do. Reads continue.
     db.session.execute(text("LOCK TABLE coach_keyword_weights IN EXCLUSIVE MODE"))
     terms = db.session.scalars(select(CoachTerm).order_by(CoachTerm.id)).all()
     examples = collect_examples(
         db.session.scalars(select(CoachEntry).order_by(CoachEntry.id)).all(),
-        db.session.scalars(select(OffTopicExampleSet).order_by(OffTopicExampleSet.id)).all(),
+        db.session.scalars(select(CoachExampleSet).order_by(CoachExampleSet.id)).all(),
     )
     digest = calculate_digest(examples, terms)
     is_current = digest == db.session.scalar(select(KeywordWeights.library_digest).limit(1))

@@ -66,8 +66,9 @@ class CoachTermRecord(FileRecord):
     broader_terms: list[Slug] = Field(default_factory=list)
 
 
-class OffTopicExampleSetRecord(FileRecord):
+class CoachExampleSetRecord(FileRecord):
     id: Slug
+    entry_id: Slug | None = None
     messages: list[str]
 
 

@@ -11,8 +11,8 @@ from pydantic.alias_generators import to_camel
 
 from evenstep.coach.models import (
     CoachEntry,
+    CoachExampleSet,
     CoachTerm,
-    OffTopicExampleSet,
     UrgentAdvice,
     UrgentExampleSet,
     UrgentRule,
@@ -50,7 +50,7 @@ SOURCES = [
     ContentSource("messages.json", schemas.MotivationMessageRecord, MotivationMessage),
     ContentSource("coach/entries/[!.]*", schemas.CoachEntryRecord, CoachEntry),
     ContentSource("coach/vocabulary/[!.]*", schemas.CoachTermRecord, CoachTerm),
-    ContentSource("coach/off-topic.yaml", schemas.OffTopicExampleSetRecord, OffTopicExampleSet),
+    ContentSource("coach/examples/[!.]*", schemas.CoachExampleSetRecord, CoachExampleSet),
     ContentSource("coach/urgent/advice.yaml", schemas.UrgentAdviceRecord, UrgentAdvice),
     ContentSource("coach/urgent/word-groups.yaml", schemas.UrgentWordGroupRecord, UrgentWordGroup),
     ContentSource("coach/urgent/rules.yaml", schemas.UrgentRuleRecord, UrgentRule),
@@ -83,7 +83,7 @@ def validate_record(record: Row, source: ContentSource, keys_by_table: dict[str,
         raise ValueError(f"{source.key_field}: {row[source.key_field]!r} is used twice")
     for foreign_key in source.model.__table__.foreign_keys:
         field, table_name = foreign_key.parent.name, foreign_key.column.table.name
-        if row[field] not in keys_by_table[table_name]:
+        if row[field] is not None and row[field] not in keys_by_table[table_name]:
             raise ValueError(f"{to_camel(field)}: {row[field]!r} is not an id in {table_name}")
     return row
 

@@ -1,7 +1,6 @@
 import math
 
 from sqlalchemy import select
-from sqlalchemy.orm import defer
 
 from evenstep.coach.models import CoachEntry
 from evenstep.content.models import CarePlanItem, Chapter, Lesson, MotivationMessage
@@ -34,9 +33,7 @@ def build_lesson_content(lesson: Lesson, *, is_premium: bool) -> LessonContent:
 def load_content(version: str, *, is_premium: bool) -> ContentResponse:
     chapters = db.session.scalars(select(Chapter).order_by(Chapter.order, Chapter.id))
     lessons = db.session.scalars(select(Lesson).order_by(Lesson.order, Lesson.id))
-    entries = db.session.scalars(
-        select(CoachEntry).options(defer(CoachEntry.phrasings)).order_by(CoachEntry.id)
-    )
+    entries = db.session.scalars(select(CoachEntry).order_by(CoachEntry.id))
     items = db.session.scalars(select(CarePlanItem).order_by(CarePlanItem.order, CarePlanItem.id))
     messages = db.session.scalars(select(MotivationMessage).order_by(MotivationMessage.id))
     content = {

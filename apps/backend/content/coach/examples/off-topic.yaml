@@ -1,4 +1,4 @@
-- id: other-medicines
+- id: off-topic-other-medicines
   messages:
     - sertraline side effects first week
     - What are the long-term side effects of omeprazole?
@@ -292,7 +292,7 @@
     - Can I take my ADHD medicine into Japan?
     - My HIV tablets give me strange dreams. Can they be changed?
     - How long is the course of Epclusa for hepatitis C?
-- id: painkillers-for-other-complaints
+- id: off-topic-painkillers-for-other-complaints
   messages:
     - ibuprofen for period cramps
     - How much ibuprofen can I take for a toothache?
@@ -414,7 +414,7 @@
     - Is paracetamol ok for hand, foot and mouth?
     - Can I take ibuprofen after lip filler?
     - Does aspirin do anything for varicose veins?
-- id: other-flares-and-attacks
+- id: off-topic-other-flares-and-attacks
   messages:
     - How long does an eczema flare last?
     - what triggers a lupus flare
@@ -536,7 +536,7 @@
     - scalp psoriasis flare shampoo
     - Does moving house often flare a child's asthma?
     - My dry eye flares after screen work, what helps?
-- id: diet-and-remedies-for-other-conditions
+- id: off-topic-diet-and-remedies-for-other-conditions
   messages:
     - What foods should I avoid with acid reflux?
     - best diet for IBS
@@ -709,7 +709,7 @@
     - Should I cut out caffeine for fibrocystic breasts?
     - Is kefir good after antibiotics for strep?
     - Do sardines give enough calcium for osteopenia?
-- id: other-tests-and-levels
+- id: off-topic-other-tests-and-levels
   messages:
     - What is a normal TSH level?
     - My ferritin is 9, is that low?
@@ -811,7 +811,7 @@
     - Is a BMI of 27 overweight?
     - Are mail-in hormone tests reliable?
     - How is a sweat test for cystic fibrosis done?
-- id: chronic-conditions-and-lifestyle
+- id: off-topic-chronic-conditions-and-lifestyle
   messages:
     - Can you live a normal life with one kidney?
     - What is a simple kidney cyst?
@@ -940,7 +940,7 @@
     - How long do hot flushes go on for?
     - Is brain fog part of the menopause?
     - Can I still get pregnant at 49?
-- id: other-joints-injuries-and-skin
+- id: off-topic-other-joints-injuries-and-skin
   messages:
     - What is the first treatment for rheumatoid arthritis?
     - How does methotrexate work for RA?
@@ -1052,7 +1052,7 @@
     - How long does molluscum last?
     - raised itchy lines when I scratch my skin
     - My tattoo goes bumpy in summer
-- id: disease-facts
+- id: off-topic-disease-facts
   messages:
     - Is psoriasis contagious?
     - Is breast cancer hereditary?
@@ -1114,7 +1114,7 @@
     - Is thalassemia trait dangerous?
     - Can rosacea be cured for good?
     - How is tuberculosis passed on?
-- id: general-medicine
+- id: off-topic-general-medicine
   messages:
     - I've had a cough for five weeks since a cold. Should it have gone by now?
     - My left ear has been blocked since a flight. How do I clear it?
@@ -1860,7 +1860,7 @@
     - What does an orthoptist do?
     - Do cleft lip scars fade?
     - How soon after a miscarriage does a test turn negative?
-- id: reproductive-and-child-health
+- id: off-topic-reproductive-and-child-health
   messages:
     - My period is nine days late and the test is negative. What else causes it?
     - brown spotting between periods
@@ -2018,7 +2018,7 @@
     - How do I get a child to swallow tablets?
     - Why does my toddler eat dirt?
     - My grandson has a squint in photos. Who should look at it?
-- id: everyday-topics
+- id: off-topic-everyday-topics
   messages:
     - How do I brew beer at home?
     - difference between ale and lager
@@ -2244,7 +2244,7 @@
     - best way to cook a steak
     - best pasta sauce
     - top rated coffee beans
-- id: general-knowledge-and-technology
+- id: off-topic-general-knowledge-and-technology
   messages:
     - What is the capital of Australia?
     - How far away is the moon?
@@ -2346,7 +2346,7 @@
     - How do I start a podcast?
     - My controller has stick drift
     - How do 3D printers work?
-- id: chit-chat
+- id: off-topic-chit-chat
   messages:
     - hello
     - hi there

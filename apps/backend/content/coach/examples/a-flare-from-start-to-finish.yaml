@@ -1,0 +1,1333 @@
+- id: what-is-a-flare
+  entryId: what-is-a-flare
+  messages:
+    - flare meaning
+    - define gout flare up
+    - flare vs attack
+    - Is a flare the same thing as an attack?
+    - What actually happens in the joint during an attack?
+    - What do people mean when they say they're flaring?
+    - Is there a difference between a bout, an episode and a flare up?
+    - Can you explain a gout flare in simple terms?
+    - What is going on in the body when gout flares?
+    - Where do you draw the line between calling it a flare and calling it an attack?
+    - What does acute gouty arthritis mean?
+    - Is a flare just a smaller attack?
+    - Why is it called a flare?
+    - What is meant by a gout episode?
+    - Is an attack the immune system reacting to crystals?
+    - Just wondering what exactly a flare up is
+    - How would you define an attack?
+    - My discharge note says acute gout flare. What is that?
+    - I'm new here and everyone talks about flares. What are they?
+    - My doctor says flare and my dad says attack. Are they talking about the same thing?
+    - The app asks me to log flares. What does that word cover?
+    - My husband was told he's having a gouty episode. What does it mean?
+    - I'm 33 and just diagnosed. Could you explain what an attack really is?
+    - what is acute gout
+    - gout attack meaning
+    - flare up definition gout
+    - what is a gouty flare
+    - What happens in the body during a gouty attack?
+    - What is meant by acute gout?
+    - What's a gout flare up exactly?
+    - What is the meaning of a gouty attack?
+    - What's going on inside the joint during an attack?
+    - Flare vs attack, any difference?
+    - When people say flare-up, what do they mean exactly?
+    - What exactly is an acute attack?
+    - what exactly is a flare
+    - is an attack the same as a flare
+    - what happens in the joint during an attack
+    - what do people mean by flare up
+- id: flare-symptoms
+  entryId: flare-symptoms
+  messages:
+    - what does a gouty toe look like
+    - typical flare symptoms
+    - hot red swollen joint
+    - throbbing burning toe pain
+    - symptoms of acute gout
+    - gout pain description
+    - even the sheet hurts
+    - shiny red skin on joint
+    - classic gout signs
+    - How would you describe the pain of an attack?
+    - What are the usual signs that you're having a flare?
+    - Is it normal for the joint to feel hot and look purple?
+    - Does gout feel like a broken bone?
+    - Is the pain sharp and stabbing or more of a dull ache?
+    - Are these typical gout symptoms, swelling, heat and tenderness?
+    - Does the whole foot swell up in an attack?
+    - Can gout make your feet feel bruised like you've walked for miles?
+    - Is it usual that the lightest touch is unbearable?
+    - Does it throb constantly or only when you move?
+    - What are the main symptoms I should look for?
+    - Does an attack make the joint stiff and hard to bend?
+    - Is walking on broken glass a fair description of gout?
+    - Just wondering if what I've got now is an attack
+    - What does a flare look like on dark skin?
+    - Do other people get a pulsing, on fire feeling in the toe?
+    - Please tell the symptoms of gout disease
+    - How do I recognise a flare when I'm having one?
+    - Does gout come with redness and warmth?
+    - Is soreness across both soles a gout symptom?
+    - What does a full blown attack feel like?
+    - Am I having a flare right now?
+    - Is tight, shiny skin part of an attack?
+    - I have known gout and today my toe is red, puffy and agony. Is this an attack?
+    - My husband says even a sock is too painful. Is that typical of gout?
+    - I'm 47 and my foot feels like it's been stamped on. Does gout feel like that?
+    - Diagnosed from a blood test last year but never had a flare. What will it feel like?
+    - My ankle is warm, swollen and pulsing. Are those the common signs?
+    - I take allopurinol and my feet ache as if I'd run a race. Does gout cause that kind of soreness?
+    - Mum has dementia and can't tell us much. What signs of an attack should we watch for?
+    - Woke with a burning joint I can't stand on. Are these normal flare symptoms?
+    - My level is 8.7. What symptoms would gout give me?
+    - The toe is bright red and twice the size. Is that how gout normally presents?
+    - I'm caring for my dad. What does a gout attack look like from outside?
+    - I get stabbing, electric pains during a bout. Do others feel it that way?
+    - signs of gout
+    - gout symptoms in women
+    - how does a gouty foot look
+    - does gout make skin red and shiny
+    - is gout hot to the touch
+    - does gout throb
+    - gouty arthritis signs and symptoms
+    - symptoms of gout in toes
+    - is gout pain sharp or dull
+    - male gout signs
+    - does gout come on suddenly
+    - gout so tender a sheet hurts
+    - symptoms of a gout flare up
+    - does gout burn
+    - what are the indications of gout
+    - pictures of gout swelling
+    - classic presentation of gout
+    - gout on dark skin looks like
+    - feet symptoms of gout
+    - does gout feel like broken glass
+    - characteristics of gout pain
+    - gout warning signs in adults
+    - can gout make whole toe swell
+    - does gout hurt when resting
+    - symptoms of gout other than pain
+    - how gout look like
+    - visible signs of gout attack
+    - What does a person feel when they have gout?
+    - Please list the signs of gouty arthritis
+    - Is burning and throbbing in the joint typical for gout?
+    - Does a gouty foot look shiny and red?
+    - Tell me how gout shows itself
+    - Is a gouty joint supposed to be this hot and tight?
+    - How does gout pain feel, sharp or dull?
+    - What are the usual complaints in gouty arthritis?
+    - Does gout make the joint warm and tender to touch?
+    - What does gout look like on the foot?
+    - Is swelling one of the features of gout?
+    - How does gout usually present?
+    - Is it normal for gout to hurt so bad that I can't touch it?
+    - What are symptoms of gout in the foot?
+    - Signs and symptoms of uric acid arthritis?
+    - How painful is gout and where do you feel it?
+    - Does gout come on suddenly with heat in the joint?
+    - What would I notice if I had gout?
+    - Is the pain of gout constant or does it throb?
+    - Clinical features of gout?
+    - Does gout feel like a broken bone or like burning?
+    - Are gout symptoms the same in the knee as in the toe, hot and swollen?
+    - What are the indications that a person has gout?
+    - Does gout cause redness and fever-like heat in the toe?
+    - How bad is the swelling and pain in typical gout?
+    - What does it actually feel like?
+    - Is throbbing and heat typical?
+    - Feels like broken glass in the joint, is that how yours is?
+    - Does it feel like the joint needs to crack but won't, with lots of pain and heat?
+    - What are the hallmark features of an attack?
+    - Is extreme tenderness to light touch part of it?
+    - Is it normal for the whole foot to be red, hot and tight?
+    - Is it a burning pain or more of a stabbing one?
+    - Does yours pulse with your heartbeat?
+    - What were your symptoms the first time?
+    - What are the telltale signs?
+    - Does the skin go shiny and stretched for you?
+    - Even a sock hurts. Is that classic?
+    - Is the pain constant or only when you move?
+    - Describe an attack to someone who has never had one
+    - Is the joint supposed to be warm to the touch?
+    - Is the pain meant to come in waves, with the joint hot and throbbing?
+    - What does gout look like?
+    - Is it normal that I can't wiggle my toes and it's all puffed up?
+    - Does it come on all at once? What should I expect it to feel like?
+    - Anyone else's toe look like a boiled sausage during one of these?
+    - Is it normal that even the breeze from a fan hurts?
+    - How would you rate gout pain, and what does it feel like compared to a break?
+    - Does the whole foot swell or only the one joint?
+    - What signs did you have with your knee attack?
+    - Is sharp shooting pain with swelling how it presents?
+    - Does gout always come with redness and heat, what's typical?
+    - Symptoms checklist?
+    - what does it feel like
+    - what are the signs of it
+    - does it make the joint hot and shiny
+    - what does it look like
+    - is swelling part of it
+    - how does an attack feel
+    - toe is red, hot and throbbing, typical?
+    - is it normal that even a sock hurts
+    - describe the symptoms of a flare
+    - should the joint feel like it's burning
+- id: flare-duration
+  entryId: flare-duration
+  messages:
+    - how long does gout last
+    - gout attack duration
+    - average length of a flare
+    - days for gout to clear
+    - typical recovery time from an attack
+    - when will this flare end
+    - how many days of pain
+    - can a flare last only a day
+    - gout flare timeline
+    - usual length of first attack
+    - shortest gout attack
+    - how long till I can walk again
+    - flare lasting a week normal?
+    - time for swelling to go down
+    - how long do bouts go on
+    - duration of knee gout
+    - attack over in 24 hours
+    - How many days should I expect this to go on for?
+    - What's the normal length of time for an attack to run?
+    - How do you know when a flare has officially finished?
+    - Can gout come and go within half a day?
+    - Is five days normal for a gout attack?
+    - How long do your flares usually last?
+    - Will this be gone by the weekend?
+    - Does an attack in the ankle take longer to clear than the toe?
+    - How much longer do I have to put up with this?
+    - In how many days will gout pain go?
+    - Is it still gout if it settled after just a few hours?
+    - Just wondering how long an episode typically takes from start to finish
+    - Do attacks last days or weeks?
+    - What's the longest a normal flare should take?
+    - How long does the pain last with treatment compared to without?
+    - Is ten days within the usual range?
+    - Roughly when can I expect to be back on my feet?
+    - Does a first attack last longer than later ones?
+    - At what point can I say the attack is over?
+    - How much time does acute gout take to subside?
+    - Can a flare be really short, like overnight?
+    - How long will my toe stay this painful?
+    - Is a two day attack unusual?
+    - How long is a flare supposed to last?
+    - Should it be taking this many days?
+    - What is the expected course of an attack in days?
+    - How long before I can get a shoe on again?
+    - Do mild attacks clear up quicker?
+    - How long does it take to get over a bout of gout?
+    - Is a week about average?
+    - When does gout pain normally stop?
+    - Anyone have attacks that only last 48 hours?
+    - How long am I going to be laid up?
+    - What's the usual healing time for gout in the foot?
+    - Does a quick recovery mean it wasn't gout?
+    - It started on Monday and I fly on Sunday. Is it likely to have cleared by then?
+    - This is day four of my first attack. How much longer does it usually go?
+    - I'm 44 and need to tell my boss when I'll be back. How long do these last?
+    - My husband's toe flared yesterday. How many days until he's better?
+    - Pain came on at 3 am and was nearly gone by teatime. Can an attack be that brief?
+    - I'm taking naproxen for a flare in the knee. What's the usual duration?
+    - My daughter's wedding is in nine days. Will the attack have run its course?
+    - Last time it was three days and now I'm on day six. Is that still normal?
+    - UA was 9 at urgent care. How long should I expect the attack to last?
+    - Father has gout pain since Tuesday. How many days will it take to settle?
+    - I have a golf trip in two weeks and feel one starting. What are the odds it's over in time?
+    - It's been eight days and is slowly improving. Is that a typical length?
+    - Never had this before. Does it go on for hours, days or what?
+    - I'm logging this flare in my diary. When do I count it as ended?
+    - My ankle calmed down in under a day. Does such a short episode rule out gout?
+    - The doctor said a few days. How long is it really for most people?
+    - I'm on crutches with my foot. How long does an attack normally keep you off it?
+    - I need some hope after three days with this ankle. How will I know it's about to let up?
+    - how many days does gout last
+    - average length of gout attack
+    - when will my gout pain end
+    - how long does gout in ankle last
+    - how long for gout swelling to go down
+    - can gout last only one day
+    - duration of gout in knee
+    - how long till i can walk after gout
+    - bout of gout how long
+    - gout lasts how long with treatment
+    - does gout go in a week
+    - healing time gout toe
+    - timeline of a gout flare
+    - how long does gout stay in hand
+    - is five days normal for gout
+    - how long will foot be red from gout
+    - days until gout subsides
+    - knee gout how many days
+    - gout how long recover
+    - how long is a gout spell
+    - when does gouty swelling settle
+    - How many days does gout pain take to go?
+    - Day 4 of gout attack. When can I expect to be normal?
+    - Does a gout attack go in 3 days?
+    - Usually how long does the swelling of gout stay?
+    - Can a gout episode go on for 10 days?
+    - How long until my husband can walk again after his gout started?
+    - What's the normal recovery time for gout?
+    - Does gout last hours, days or weeks?
+    - Knee gout since Tuesday, already on naproxen. How many more days will it take?
+    - In how much time will the gouty toe heal?
+    - First time gout, it's been 6 days. How long is it going to hurt?
+    - Average length of a gout attack?
+    - Is the swelling in my foot from gout going to take long to go down? It's day 3
+    - How many days will I be down with gout?
+    - Should my gout be over by now? It's the 8th day
+    - How many days does a typical bout run for you?
+    - First ever attack, when can I expect to walk normally?
+    - Wedding in nine days, will this be cleared up by then?
+    - Can an attack be over in just two or three days?
+    - How many days of hell should I budget for?
+    - Is five days a short attack or an average one?
+    - Midfoot flare, how long till it subsides?
+    - Ankle gout, how long were you out of action?
+    - Day 12. Getting a bit better but is this taking too long?
+    - On average how long are you down for?
+    - Is ten days normal?
+    - When does this let up? On day 5
+    - What's the usual timeline from start to finish?
+    - Do mild ones clear faster than big ones?
+    - How long until the swelling goes in a normal attack?
+    - Recovery time for a first episode?
+    - Does knee gout take longer to pass than toe gout?
+    - I don't want diet advice, I just want to know how long this will hurt
+    - The pain went after one day. Can a real attack be that short?
+    - I've heard anywhere from 3 days to 3 weeks. What's realistic?
+    - This is day 8, how much longer do I have?
+    - How long were you on crutches with your attack?
+    - About how long until I can get a shoe on again?
+    - How long does a big toe attack usually take to settle?
+    - Typical length with treatment vs without?
+    - Will I be okay by the weekend if it began Monday?
+    - Is a week long attack normal?
+    - How long am I going to be like this?
+    - Do they normally last a couple of days or a couple of weeks?
+    - My husband's on day six. How long do these go on?
+    - Wrist attack, expected healing time?
+    - What's the shortest and longest a normal bout can be?
+    - 'Poll: how many days do yours last?'
+    - On day 3 of my first. What am I in for timewise?
+    - When will the pain go away?
+    - How long do ankle ones tend to run?
+    - Do flares usually wrap up inside two weeks?
+    - How much time should I tell my boss this will take to clear?
+    - Only lasted 36 hours, is that too quick for gout?
+    - how long will this last
+    - when will it stop hurting
+    - how many days does it take to go
+    - how long do attacks last
+    - day four of this flare, how much longer
+    - is a week normal for an attack
+    - when will my toe calm down
+    - will I be better by the weekend
+    - how long till the swelling goes down
+    - can an attack be over in two days
+    - is ten days too long for a flare
+    - how long am I going to be limping
+    - Will this attack clear before my vacation next week?
+    - Will this pain ever stop?
+    - It calmed down after four days. Is that typical timing for gout?
+    - Waiting to start Zyloric. Does an attack normally take this long to ease?
+    - What are the odds the flare resolves by Saturday's wedding?
+- id: early-flare-signs
+  entryId: early-flare-signs
+  messages:
+    - warning signs of a gout attack
+    - first signs of a flare
+    - twinge in big toe
+    - how to tell a flare is coming
+    - early gout symptoms
+    - tingle before an attack
+    - gout prodrome
+    - feel one coming on
+    - What's the very first thing you notice before an attack?
+    - Do you get any warning or does it hit out of nowhere?
+    - Does a slight stiffness in the toe mean a flare is on its way?
+    - Can an attack creep up gradually over a day or two?
+    - How do I catch a flare in its earliest stage?
+    - Is a little niggle always the start of something?
+    - Has anyone learned to sense an attack before the pain arrives?
+    - What does the onset of gout feel like?
+    - Are twinges a sign that it's about to kick off?
+    - Just wondering if a warm, tight feeling is an early signal
+    - How much notice do you usually get?
+    - What are the initial symptoms before it gets bad?
+    - Can you predict an attack a few hours ahead?
+    - Does gout always start suddenly or can it build slowly?
+    - Is there a tell tale feeling just before the swelling?
+    - How do I know a twinge from the beginning of a real flare?
+    - I was told to take colchicine at the first sign. What is the first sign?
+    - My toe feels a bit odd tonight, like it needs to click. Is an attack starting?
+    - I'm 51 and have had two flares, both caught me off guard. What should I watch for?
+    - My husband gets grumpy and stiff the day before. Are there known early warnings?
+    - There's a faint ache in the ankle that had gout last year. Could one be brewing?
+    - Mine begin as a mild soreness that builds for days. Do others get a slow start?
+    - I'm on allo and felt a few pinpricks in the joint. Is that how a flare announces itself?
+    - I'd like to treat earlier next time. Which early clues can I rely on?
+    - warning signs before gout attack
+    - beginning stage of a flare feels like
+    - can you feel a flare coming
+    - slight twinge before gout hits
+    - onset of gout signs
+    - Are there warning signals before gout comes?
+    - How does gout begin? What is the first thing you notice?
+    - Slight twinge in my toe today. Is an attack on the way?
+    - How can I sense an attack before it becomes full blown?
+    - I feel a little tingle in the usual spot. Is one on the way?
+    - How do you know one's brewing?
+    - Do you get any heads up before it hits?
+    - Which sensations tell you tomorrow's going to be bad?
+    - Joint feels tight tonight. Incoming?
+    - Toe feels stiff and kind of off today. Is this how it starts?
+    - What's your tell that an attack is coming?
+    - Do you get a buzzing feeling the day before?
+    - Is there a prodrome?
+    - I get paranoid over every twinge. Which ones mean it's coming?
+    - Warning signs to watch for?
+    - Is this the start of one?
+    - I've had a twingy feeling for a couple of hours. Is that my cue to take something?
+    - Does a weird warmth in the joint come before yours?
+    - Can you catch the signs a day ahead?
+    - How much notice does your body give you?
+    - Slight pinch in the toe when I bend it. Early gout?
+    - What does the very beginning feel like?
+    - Is the twitchy tight feeling a sign I'm about to get one?
+    - How do you distinguish a random ache from an oncoming attack?
+    - Does anybody get a sort of premonition in the joint?
+    - how can I tell it's coming
+    - does it give any warning
+    - I can feel it brewing
+    - felt a twinge, is one coming
+    - first signs of an attack?
+    - my toe has that familiar niggle
+    - how do I spot a flare early
+    - any warning before an attack hits
+    - tight feeling in the toe, attack on the way?
+    - Does an attack creep up gradually?
+    - Can gout pain ramp up over a day or two?
+    - At what point does an attack start hurting?
+    - How does a flare begin?
+- id: flares-at-night
+  entryId: flares-at-night
+  messages:
+    - attacks start while sleeping
+    - gout at 3 am
+    - nighttime flares reason
+    - can gout start in the daytime
+    - early morning gout attacks
+    - Why does it always strike in the middle of the night?
+    - How can I go to bed fine and wake up in agony?
+    - Do attacks ever begin in the afternoon?
+    - Is it because feet get colder in bed that flares come overnight?
+    - What time of day do most attacks start?
+    - Does something happen during sleep that sets off gout?
+    - Has anyone else noticed theirs always begin before dawn?
+    - Why does the pain ramp up in the evening and ease by day?
+    - Does gout commonly wake people from their sleep?
+    - Just wondering why flares are nocturnal
+    - Does lying still let the crystals form at night?
+    - Why is uric acid pain more at night time?
+    - Is it only ever a night thing or can it come on while I'm up and about?
+    - Do hormones like cortisol explain the overnight attacks?
+    - Why do I mostly get it first thing in the morning?
+    - Is there a reason gout prefers the small hours?
+    - All three of my attacks began around 2 am. Why is that?
+    - I'm 58 and mine started at lunchtime at work. Isn't gout supposed to come at night?
+    - My husband wakes up screaming with his toe. Why does it happen in his sleep?
+    - I hadn't been drinking and it still hit overnight. What is it about nighttime?
+    - I work night shifts and sleep days. Are attacks tied to the clock or to sleep?
+    - The knee is bearable all day then awful after midnight. How come?
+    - My doctor asked if it started during the night. Why does that matter?
+    - Went to sleep with no pain at all and couldn't stand at five. Why so sudden at night?
+    - gout wakes me at 3am why
+    - do attacks usually begin in sleep
+    - nighttime gout attacks reason
+    - why gout come at night
+    - Why does my gout pain always start at night?
+    - Why is gout worse in the early morning hours?
+    - Why do I always wake at 2 am with gout?
+    - Why is it always the middle of the night?
+    - Fine all day, then agony after I go to bed. Why?
+    - Why do I wake up with it rather than get it in the daytime?
+    - Always around 4 in the morning. What's special about that time?
+    - Does it have to begin overnight or can it start in the afternoon?
+    - Had what felt like a cramp in the toe at bedtime and by 5am it was unbearable. Is the overnight thing typical?
+    - Is there a reason lying asleep brings it on?
+    - Why is it so much worse after dark?
+    - Anybody get woken by it at the same hour each time?
+    - Why do attacks love the small hours?
+    - why does it always strike at 3am
+    - it wakes me in the small hours, why
+    - why is it worse at night
+    - how come it starts while I'm asleep
+    - it always begins before dawn
+    - why do attacks come overnight
+    - went to bed fine, woke in agony, why
+    - my flares always start around 2am
+    - Why always at 3am?
+    - Naproxen knocks it out, but why does it hit at the same hour every night?
+    - Can a flare start in the daytime or only overnight?
+- id: flare-peak
+  entryId: flare-peak
+  messages:
+    - worst day of a flare
+    - is the worst over
+    - how fast does an attack reach its height
+    - stages of a gout attack
+    - signs a flare is turning the corner
+    - Which day of an attack hurts the most?
+    - Will it get any worse than this before it improves?
+    - How many hours until the pain maxes out?
+    - How can I tell the attack has peaked?
+    - What are the signs that a flare is starting to wind down?
+    - Is the second night usually the worst?
+    - How long does the really intense phase go on?
+    - Does the pain plateau and then fade?
+    - When should I start to feel it easing off?
+    - Just wondering if the first 24 hours are the hardest
+    - Any hints that the end of an attack is near?
+    - When is the swelling at its maximum?
+    - Does gout climb quickly and come down slowly?
+    - At what stage is the pain most severe?
+    - It began last night and I'm at 8 out of 10. Have I hit the peak?
+    - I'm twelve hours into my first attack. Is the worst still to come?
+    - My husband is on day two and miserable. When does it top out?
+    - The throbbing has dropped a little this morning. Does that mean I'm past the worst?
+    - Took naproxen at the start. When would the pain normally be at its height?
+    - worst day of gout attack
+    - gout flare peak 24 hours
+    - On which day is gout pain maximum?
+    - Second day is worse than the first. When does it peak?
+    - Is the first day of gout the worst?
+    - Is day two usually the worst?
+    - Day 4, should it have turned the corner by now?
+    - How many hours from first niggle to full blown?
+    - Does it get worse before it gets better?
+    - It's been 48 hours and it's still climbing. When does it top out?
+    - Is the first night the worst of it?
+    - Have I hit the peak yet?
+    - How fast does it go from zero to unbearable?
+    - Which day is the most painful?
+    - It's worse today than yesterday. When does it max out?
+    - when does it peak
+    - is this as bad as it gets
+    - which day of an attack is worst
+    - how fast does the pain max out
+    - am I past the worst after 24 hours
+    - How can I tell an attack is nearly over?
+    - My spirits are low. What are the signs that the worst has passed?
+    - Signs a flare is ending?
+- id: flare-without-treatment
+  entryId: flare-without-treatment
+  messages:
+    - will gout go away by itself
+    - flare without medication
+    - can I ride out an attack
+    - does gout clear on its own
+    - untreated attack length
+    - Do I have to take anything or will it just pass?
+    - Is it okay to tough out a flare with no pills?
+    - What happens if I simply wait for the attack to end?
+    - Has anyone let an attack run its course naturally?
+    - Will the swelling resolve without seeing anyone?
+    - Is a gout attack self limiting?
+    - Does gout pain subside automatically without medicine?
+    - Just wondering if ignoring this flare is an option
+    - How long would it take to settle if I do nothing?
+    - Can the body end an attack without help?
+    - Is there any harm in sitting this one out?
+    - Why does a flare stop by itself if the crystals are still there?
+    - I hate taking tablets and the toe is bearable. Will it clear up alone?
+    - My husband refuses anything for his attack. Will it go regardless?
+    - I'm 37 and my last one vanished without treatment. Can I count on that again?
+    - Day three with a sore ankle and I've taken nothing. Will it burn itself out?
+    - I'm working offshore for a week. If I leave the flare alone, does it heal?
+    - can you wait out a gout attack
+    - will gout pass with no medicine
+    - does gout heal on its own
+    - untreated attack how long to resolve
+    - gout will recover by itself
+    - If I take nothing will the gout subside by itself?
+    - Does gout heal without medicine?
+    - Will the attack pass if I just wait?
+    - Can I wait it out without any tablets?
+    - Will my toe get better by itself if I do nothing for gout?
+    - If I take nothing will it just burn itself out?
+    - Can I just tough it out with no drugs?
+    - Do attacks resolve by themselves eventually?
+    - What happens if I don't take anything for this attack?
+    - Did people just wait it out before there were drugs, does it pass?
+    - I'd rather not take anything. Will it clear naturally?
+    - Is it self limiting?
+    - Will it pass if I just rest and wait?
+    - will it clear up by itself
+    - can I just wait it out
+    - does it pass without medicine
+    - do flares end without treatment
+    - can I tough out an attack
+    - will the toe settle if I take nothing
+- id: flare-not-ending
+  entryId: flare-not-ending
+  messages:
+    - gout attack for 3 weeks
+    - gout lasting a month
+    - never ending attack
+    - two months of gout
+    - prolonged flare
+    - gout not clearing up
+    - week five and still flaring
+    - persistent gout attack
+    - attack dragging on
+    - longest flare ever
+    - gout for 25 days
+    - stubborn flare for weeks
+    - can gout last for months
+    - flare past two weeks
+    - ongoing attack no end in sight
+    - still in agony after a month
+    - gout that won't quit
+    - Is it possible for a single attack to go on for six weeks?
+    - Has anybody else had a flare that lasted over a month?
+    - I'm starting to think this attack is never going to stop
+    - Why is this bout taking so much longer than my usual ones?
+    - What should I do when an attack has gone on for weeks?
+    - Is it normal to be in week four of a flare?
+    - It eases for a day then comes straight back, and this has gone on for ages
+    - Could this be one continuous attack since Christmas?
+    - Everything says two weeks at most, so why am I on day 30?
+    - Gout pain is there since one month and not going
+    - How do I break a flare that just keeps going?
+    - Anyone experienced a really long, drawn out attack?
+    - Can gout really carry on this long or is it something else?
+    - Just wondering if eight weeks is unheard of
+    - What would keep an attack going for so many weeks?
+    - My flare has outlasted two courses of tablets, what now?
+    - Do some attacks simply refuse to settle?
+    - I've been hobbling with this same flare for seven weeks
+    - Should I be worried that it hasn't let up after 18 days?
+    - Is there something wrong if gout doesn't resolve in a fortnight?
+    - Will this ever end, it's been more than a month
+    - Why won't my foot calm down after all these weeks?
+    - Do I need different treatment for an attack that has lasted this long?
+    - What's the longest attack any of you have had?
+    - Three weeks in and no better than at the start
+    - Can a flare smoulder on for months on end?
+    - I can't shake this attack no matter how long I wait
+    - Is a month long gout episode common?
+    - The same attack has been going up and down since early spring
+    - Over twenty days now and the gout is still active
+    - Is it still a flare after ten weeks?
+    - My attacks used to last four days but this one is into its second month
+    - Does anybody get slow, persistent attacks that hang on for weeks?
+    - How can gout go on for forty days straight?
+    - Fed up, fifth week on crutches with this flare
+    - When does a long attack become a reason to go back to the doctor?
+    - It has been weeks and the joint is still hot and angry
+    - I'm 53 and this attack began five weeks ago. Is that normal?
+    - My husband has been off work a month with one flare. Why isn't it ending?
+    - Uric acid tested normal but the foot has hurt for 22 days now. Can gout last so long?
+    - It went from toe to ankle and back over the past four weeks. When does it stop?
+    - I've had naproxen and then prednisone, and six weeks on it's still flaring. What next?
+    - Started in January and it's now April. Could it all be the same attack?
+    - Father is having gout pain continuously for 45 days. Kindly advise.
+    - First ever attack and I'm on day 19. Should it have gone by now?
+    - I've cut out everything and drink water all day, yet this flare is a month old. What else can I do?
+    - My knee has been in a flare since the holidays. Has anyone had one go on like this?
+    - Usually colchicine ends it in days. This one is at three weeks, why?
+    - I'm a postman and have been limping for two months with this attack. Is that possible with gout?
+    - Mum is 81 and her wrist attack is into week four. Should we be concerned?
+    - The GP said it would pass in ten days. That was five weeks ago.
+    - UA is 7.9 and the attack hasn't broken in 26 days. Do I need another medicine?
+    - Each time I think it's ending it picks up again. That's been the story for six weeks.
+    - I'm losing hope after nine weeks of this. Do attacks ever become permanent?
+    - Got it in the midfoot after a trip a month ago. Why is it still going strong?
+    - I'm 35 and scared because the flare has passed the three week mark. What should I do?
+    - Sixth week and honestly no improvement. Anyone been through an attack this lengthy?
+    - Been resting and icing for 17 days. The attack still hasn't finished, is that a bad sign?
+    - gout going on for a month
+    - gout won't go away
+    - three weeks and still in a flare
+    - can a gout attack last for months
+    - never ending gout flare
+    - persistent gout attack six weeks
+    - why is my flare dragging on
+    - two months of gout pain
+    - gout not clearing after 20 days
+    - Gout pain is continuing since 5 weeks, earlier it went in 4 days. Why?
+    - My foot has been in a gout attack for over a month and not settling
+    - Never-ending gout flare, sixth week now
+    - It's the third week and gout is still not leaving my foot
+    - Two months of continuous gout pain in ankle. Is this possible?
+    - Attack just won't finish, 25 days now. What should I do?
+    - Gout since 40 days, took two rounds of medicine, still there
+    - Is it normal that one attack goes on for 6 weeks?
+    - Gout not resolving after one month of treatment
+    - My gout started before Diwali and it's still going after 7 weeks
+    - It eases a little and flares again, like this for a month and half. Why won't it clear?
+    - My husband's ankle gout has lasted through two prednisone packs, nearly 2 months
+    - My gout pain has not gone in 4 weeks
+    - Foot has been inflamed with gout for 3 months without a break
+    - Week five of this flare despite two rounds of meds
+    - Day 19 and still limping, is this ever going to end?
+    - Going on six weeks with this one. Is that even possible?
+    - It eases for a day then comes roaring back, over and over
+    - Longest flare you've had? Mine is at two months
+    - It's dragged into a second month. Who do I call?
+    - Nearly a month and it's as bad as day one
+    - On and off for ten weeks in the same toe
+    - I've had this same attack since October. What do I do?
+    - Two rounds of steroids and five weeks later it's still going
+    - Can a flare just never stop?
+    - Week three. Is this still the same attack?
+    - Mine has dragged on for 25 days with no sign of letting up
+    - Everything says a week or so but I'm well past a month
+    - Never ending flare, losing my mind
+    - Gets 80% better then relapses. Been doing this since New Year
+    - Anyone had one go on all summer?
+    - Why won't this attack clear?
+    - Flare from hell, day 30
+    - No fever, no chills, just a toe that's been swollen for five weeks
+    - Is 17 days too long for an attack?
+    - Two months of rolling pain, doctor's out of ideas
+    - Each time I think it's done it comes back in the same spot within days
+    - Can one attack smoulder for months?
+    - Fourth week off work with the same foot. Should I go back to the doctor?
+    - It's been a fortnight and a half. When do I start worrying?
+    - Anyone stuck in a flare for 3+ months? What finally ended it?
+    - This one just will not quit
+    - 40 days and counting
+    - My attacks used to last four days, this one is on week four
+    - Is it still gout if it's been hurting this badly for seven weeks?
+    - Stubborn flare that's outlasted three prescriptions
+    - Pain returns the moment I go back to normal activity, been a month of this
+    - When you all say you had a flare for months, is that really one continuous attack? Mine's at nine weeks
+    - "Update: still swollen at week five, still can't walk. Now what?"
+    - Why is this bout taking so much longer than the others? It's been 23 days
+    - Been flaring since Thanksgiving and it's now January
+    - Can't shake this one. A month of ups and downs
+    - What do you do about an attack that goes past the three week mark?
+    - Prolonged flare, is something else going on?
+    - Fifth week on crutches. This can't be normal
+    - it's been a month and it won't quit
+    - why is this dragging on for weeks
+    - three weeks and still flaring
+    - this attack just won't end
+    - is a six week flare possible
+    - day 20 and my foot is no better
+    - one flare rolls straight into another
+    - Each time I ease off the meds it returns. Is it one attack that never resolved?
+    - Same attack keeps rebounding
+    - Six weeks on and still swollen and painful. Does gout go on like this?
+    - Is it still gout after nine weeks?
+    - This flare began three months ago. I see my doctor on Friday, any ideas meanwhile?
+    - Two months and the flare is still here
+- id: lingering-pain
+  entryId: lingering-pain
+  messages:
+    - toe still sore after gout attack
+    - residual swelling after flare
+    - lingering ache
+    - stiff joint after gout
+    - pain gone but still swollen
+    - tender weeks after attack
+    - can't bend toe after flare
+    - leftover gout pain
+    - foot not back to normal
+    - post flare soreness
+    - joint still bigger after attack
+    - dull ache after gout
+    - ankle puffy after flare
+    - still limping after attack ended
+    - loss of movement after a flare
+    - after effects of a gout attack
+    - discoloured toe after gout
+    - knee weak after flare
+    - bruised feeling after gout
+    - residual inflammation
+    - sensitive joint long after attack
+    - The main attack is over, so why does it still hurt to push off when I walk?
+    - Is it normal for swelling to hang around after the pain has gone?
+    - How long does the leftover tenderness take to fade?
+    - Will my toe ever get its full range of motion back?
+    - Has anyone been left with a nagging ache once the flare settled?
+    - Why is my joint still fatter than the one on the other foot?
+    - Is the attack really finished if it's still a bit swollen?
+    - Is this remaining soreness from crystals or from tissue that got damaged?
+    - The worst passed weeks ago but it's never got to 100 percent
+    - Does the joint stay sensitive for a long time afterwards?
+    - Why can't I fit in my normal shoes when the flare has ended?
+    - Is mild pain after an attack just part of healing?
+    - Just wondering why my ankle is still stiff in the mornings since the gout
+    - Severe pain has reduced but slight pain and swelling is still there
+    - What will shift the last ten percent of the pain?
+    - Is it common to feel like the foot is sprained after a flare?
+    - The redness has gone but a dull throb remains
+    - When will the puffiness finally go down after an attack?
+    - Anyone else get twinges in the same joint for weeks following a flare?
+    - Why does it ache by evening even though the attack cleared?
+    - Could the discomfort that's left be permanent?
+    - My knee hasn't felt right since the last flare
+    - Is it usual for the toe to stay dark and tender afterwards?
+    - What causes the soreness that stays on after gout?
+    - I can walk again but the joint hurts when pressed
+    - Should there still be fluid in the knee after the attack has passed?
+    - Does stiffness after gout go away eventually?
+    - Is this ache left over from the last attack or the start of new crystals?
+    - Why is recovery so slow once the acute part is done?
+    - How long until my foot looks normal again after a flare?
+    - The flare is gone, but I still can't kneel or squat
+    - Is low level pain for a month after an attack to be expected?
+    - My finger stayed swollen after the gout calmed down
+    - Do you get a sort of hangover in the joint after an attack?
+    - It's mostly better but there's a stubborn sore spot on the side of the toe
+    - Why does my foot swell again after a day of standing, when the attack ended weeks ago?
+    - Is lingering inflammation normal when the sharp pain has stopped?
+    - Will the joint shrink back to its old size?
+    - Still can't go up on tiptoe since my flare
+    - What can be done about pain that remains after gout?
+    - Does the attack end when the pain stops or when the swelling does?
+    - Should I be concerned about tenderness two months on from a flare?
+    - It no longer throbs, it just aches when I bend it
+    - My attack ended six weeks ago and the toe is still slightly swollen and sore. Is that normal?
+    - Prednisone knocked out the bad pain. Why is there still an ache underneath?
+    - I'm 48 and had my first flare in May. The joint is still stiff, will it loosen?
+    - I've taken colchicine twice daily for two months. Why is the toe still tender to touch?
+    - My husband's ankle is no longer painful but remains puffy. How long does that last?
+    - Indomethacin dealt with the acute phase. Does the remaining knee pain just need time?
+    - UA is now 5.8 and the attack is long gone. Why does the spot still feel bruised?
+    - I had a big flare at Easter and still walk with a slight limp. Is it damage or gout?
+    - Mother's gout attack subsided last month but swelling on the foot persists. What is the reason?
+    - I'm a runner and the flare cleared three weeks ago. Why does the toe still hurt when it flexes?
+    - The joint sticks out more than before the attack though it barely hurts. Will it go back?
+    - I finished the naproxen and I'm about 80 percent better. Is it normal to stall here?
+    - My wrist flared in the autumn. It's been weak and achy ever since.
+    - Two months after the attack, shoes still rub that joint. Why is it so sensitive?
+    - I'm 67 and the gout in my knee has passed. Why can't I straighten it fully yet?
+    - The doctor says the flare is over. So how come my foot is still sore?
+    - After my last bout the pain dropped to a 2 and has stayed there. Is that residual?
+    - I had gout in the instep a while back. The swelling lingers, is it inflammation or injured tissue?
+    - Been through three flares and always recovered fully. This time an ache has stayed behind, why?
+    - Attack was in my second toe in June. It still looks like a sausage, is that to be expected?
+    - I'm back at work after the flare. The ankle is stiff and tender by lunchtime, how long will that go on?
+    - The heat and redness cleared in a week. Do I have to live with this leftover pain for good?
+    - My level was 8.8 during the attack. Now it's over, why do I have soreness on pressing the joint?
+    - pain gone but foot still swollen
+    - toe stiff after gout attack
+    - residual soreness after gout
+    - dull ache weeks after flare ended
+    - ankle still puffy after gout cleared
+    - can't bend toe since gout
+    - joint tender long after attack
+    - leftover swelling from gout
+    - Pain is gone but the toe is still swollen after 3 weeks. Normal?
+    - Joint remains stiff and a bit sore long after the gout attack finished
+    - A month after gout my shoe is still tight on that foot
+    - Main pain has subsided, but still can't bend the toe fully a month later
+    - Why is my foot puffy even after the gout is over?
+    - Dull ache remains in the joint after the attack. Will it go?
+    - Redness gone but it still hurts to push off when walking, 3 weeks after gout
+    - Swelling persists although gout pain has stopped. What to do?
+    - Attack was in March, but toe is still thick and tender in May
+    - Why is there residual pain after gout?
+    - My uric acid is normal now but pain is still there in the toe 3 weeks after attack
+    - Knee still feels tight weeks after the gout flare
+    - Attack's over and labs are good but the toe stays stiff and puffy
+    - Why am I still sore in the joint months after the last attack?
+    - The sharp pain is gone but my shoe still won't fit. Normal?
+    - One month in and the foot is still puffy
+    - Attack is over but it feels like a bruise when I push off
+    - How long did the stiffness hang around for you afterwards?
+    - Attack ended but my foot is still a size bigger
+    - Twinges in the same joint for weeks after it settled
+    - Why is my toe still stiff long after the agony stopped?
+    - My last flare was in March and the joint is still fatter than the one on the other foot. Does it go back down?
+    - Is it over when it stops hurting or when it stops being puffy?
+    - Residual soreness, how long does it stick around?
+    - The redness is gone and I can walk but bending the toe still hurts
+    - Stuck at 90% recovered for weeks. Does the last bit ever go?
+    - Ankle still swells up by evening three weeks after the attack
+    - Is it normal for the joint to feel weak and tender long afterwards?
+    - Post flare ache, is that leftover inflammation or something else?
+    - Pain's gone but swelling isn't. Should I care?
+    - Still walking funny a month after my first bout
+    - Foot feels like it's been run over even though the attack ended
+    - Knee won't fully straighten since the flare calmed down
+    - The flare has technically ended but stairs still hurt. Did you have this too?
+    - Post-attack stiffness
+    - Why does the toe stay red for weeks after it stops hurting?
+    - Little aftershocks since the big attack two weeks back
+    - Is a gout hangover in the joint a thing?
+    - Tender when I press it, otherwise fine, three weeks on
+    - When will my foot look like a foot again? Pain finished ages ago
+    - The worst is over but there's a nagging ache that won't leave
+    - Does your joint ever feel 100% again after one?
+    - I'm two weeks out from the attack and it's like walking on a pebble. Is that the tail end?
+    - How long should swelling last after the pain stops?
+    - My foot's been slightly puffy since an attack in the spring
+    - Toe is sore after exercise ever since my flare. Is it still healing?
+    - Dull ache for weeks after. Is that expected?
+    - Leftover swelling on top of the foot, how long did yours take?
+    - I'm over the attack but can't go on tiptoe yet
+    - Ankle feels tight and creaky since the episode
+    - Why does it still hurt if the flare is supposedly done?
+    - Finger is still fat two months later
+    - My foot went down after a week but the knuckle of the toe is still pink and sore a month on
+    - "Update: pain's gone, toe won't bend fully. Does that come back?"
+    - Gout ruined my holiday and I'm still hobbling three weeks after it eased. How long does the tail last?
+    - Should the joint still be warm weeks after the pain faded?
+    - Am I still in a flare if there's only mild soreness left?
+    - Mostly better, just sore first thing and after sitting. Normal recovery?
+    - How long before I stop noticing the toe with each step?
+    - Is it normal to have a tender spot left behind after each attack?
+    - Recovery has plateaued, still a 2 out of 10
+    - Could the leftover pain be damage or is it just slow healing?
+    - Swelling outlasting the pain by a month, anyone?
+    - why is it still tender weeks later
+    - pain's gone, swelling isn't
+    - joint is stiff since my last flare
+    - still limping after the attack cleared
+    - dull soreness left over, normal?
+    - Is the lingering ache in my toe gout or damage?
+    - Will I have this leftover toe pain for life?
+    - The attack was six weeks ago. Is this ache left over from it or from new crystals?
+    - Residual soreness, is this gout still?
+    - When will my toe bend fully again?
+    - Will I regain full range of motion after the attack?
+    - Indomethacin and colchicine took the worst away. When will the remaining knee pain go?
+    - Toe no longer hurts but stays swollen, and uric acid is 5.5. How do I get the swelling down?
+    - Painless swelling won't go
+    - Apart from my plantar fasciitis, my big toe still hurts when I push off, long after the gout
+- id: several-joints
+  entryId: several-joints
+  messages:
+    - both feet at once
+    - gout moving around
+    - flare jumped to other foot
+    - gout in both knees
+    - toe and ankle together
+    - migrating gout pain
+    - two joints at the same time
+    - gout spreading to other joints
+    - bilateral gout
+    - attack in several places
+    - Can an attack travel from one joint to another?
+    - Is it normal to have it in both big toes simultaneously?
+    - Has anyone had gout in the knee, ankle and wrist all at once?
+    - Why does it clear in one foot and start in the other?
+    - How many joints can be hit in a single flare?
+    - Does gout hop about like this?
+    - Can a first attack involve more than one joint?
+    - Is it still gout if several joints hurt together?
+    - Every time it shifts to a new spot it feels like a fresh attack
+    - Just wondering if gout can be on both sides of the body
+    - Does having many joints flare mean it's more serious?
+    - Can it spread from my big toe to the other toes?
+    - Why is the pain wandering around my foot from day to day?
+    - Uric acid pain is shifting from one joint to another, is it common?
+    - Can you get gout all over at the same time?
+    - Is gout usually just one joint or can it be lots?
+    - Anyone had both ankles go together?
+    - How do I stop it moving from joint to joint?
+    - Can a flare in one place set off another somewhere else?
+    - Is treatment different when multiple joints are inflamed?
+    - Could hands and feet flare in the same attack?
+    - Does it normally switch sides?
+    - How unusual is it to have three joints swollen at once?
+    - Can gout work its way up the leg from toe to ankle to knee?
+    - It began in my left toe on Sunday and now the right ankle has joined in. Is that gout too?
+    - I'm 61 and both knees have flared together. Can that happen?
+    - My husband has it in his elbow and foot at the same time. Is that common?
+    - I'm on naproxen and as one joint settles the next starts. Has anyone had this?
+    - First attack ever and it's in four joints. Is that strange?
+    - UA is 9.6 and I've pain in both feet and a finger. Can one flare do all that?
+    - I was limping on the bad foot and now the good one has gout. Does it migrate?
+    - Father has swelling in many joints together. Is it possible in gout?
+    - It always used to be one toe. Why is it now hitting two or three places per attack?
+    - Yesterday the heel, today the outside of the foot and the knee. Does gout roam like that?
+    - I can't use crutches because my wrist has flared along with my ankle. Is multi joint gout a thing?
+    - Colchicine helped the toe but it popped up in the other one. Can it jump across?
+    - Do both ankles ever get gout?
+    - can gout move from toe to knee
+    - gout switched to other foot
+    - gout jumping joint to joint
+    - both knees gout same time
+    - gout in all toes
+    - can gout be bilateral
+    - attack in three joints together
+    - Pain shifted from left toe to right ankle and now knee. Does gout move like this?
+    - Both feet are attacked at the same time, is it possible in gout?
+    - Gout came in left knee then right knee within a week
+    - Does gout travel from one joint to another?
+    - Wrist, knee and toe all swollen together. Can gout be in so many places at once?
+    - Pain keeps jumping between my feet. Is gout like that?
+    - Can gout attack both knees together?
+    - Is polyarticular gout possible? Five joints hurt
+    - Had gout in the foot, now it's better, but elbow has started. Does it shift?
+    - First ankle, next day the other ankle, now the hand. Is it all one gout attack?
+    - Is gout in many joints at once a bad sign?
+    - Pain is shifting from one leg to another leg. Is it gout nature?
+    - Can gout be in the hand and foot simultaneously?
+    - It jumped from my left foot to my right overnight, does it do that?
+    - Both ankles at the same time?!
+    - Toe, then ankle, now knee. Is it travelling?
+    - Does it always stick to the same side?
+    - It left my knee and showed up in my wrist
+    - Does one flare set off another elsewhere in the body?
+    - Can gout move while you're having an attack?
+    - Does anybody else find the pain wanders around the foot from day to day?
+    - As one foot heals the other starts. Is this common?
+    - I've got it in four places at once
+    - Polyarticular attacks, who else?
+    - Can it spread from the big toe to the other toes?
+    - Elbow and foot flaring together, is that possible?
+    - Why does it keep hopping around?
+    - Started in the heel and crept to the toe over a week
+    - Both knees and a wrist right now. Should I tell someone?
+    - Ankle or toe, can it be both at once?
+    - Big toe is fine now but the ankle has taken over
+    - The swelling has moved from the side of my foot to the top and now the ankle bone. One attack or three?
+    - Can it hit the same joint on both feet together?
+    - I favoured one leg and now the other foot is flaring too
+    - Is it worse if multiple joints go at the same time?
+    - Why has it spread to a new joint mid attack?
+    - Left toe last week, right knee this week
+    - Can gout be in your hands and feet simultaneously?
+    - It's like whack-a-mole, one joint settles and another starts
+    - Is migrating pain typical of gout?
+    - Two different toes on the same foot at once?
+    - My flare just changed feet
+    - Can it chain from joint to joint for weeks?
+    - Whole body attack, ankles, knees and fingers all at once. Possible?
+    - Now the other side's starting. Seriously?
+    - can it hit both feet at once
+    - it's jumped from my toe to my knee
+    - does it move around
+    - I've got it in three joints
+    - both knees, can it do that
+    - ankle and toe flaring together
+    - can an attack switch feet
+    - left foot cleared and now the right has started
+    - flare is spreading to other joints
+    - After football my knee hurt, then it moved to my ankle and then my wrist. Does gout do that?
+    - Pain hops from joint to joint
+    - First one knee, then the other, now an elbow, all since my game
+- id: flare-frequency
+  entryId: flare-frequency
+  messages:
+    - how often do gout attacks happen
+    - chance of a second attack
+    - time between flares
+    - average attacks per year
+    - gout recurrence rate
+    - when to expect the next flare
+    - how frequent are flares
+    - odds of another attack
+    - does gout always return
+    - Is it possible to have just one attack and never another?
+    - How long do people usually go between bouts?
+    - What proportion of people get a repeat attack?
+    - Am I likely to get another one this year?
+    - How often do you all get attacks?
+    - Can you go years without a flare after the first?
+    - Is there any way to predict when the next one will come?
+    - Will it return in the same toe?
+    - Does gout recur again and again?
+    - Just wondering how soon it tends to come back
+    - Is twice a year about normal?
+    - What's the usual gap between the first and second attack?
+    - Do attacks come in regular cycles?
+    - Should I expect this to be a regular thing now?
+    - What are the statistics on recurrence?
+    - Has anyone had a single episode and that was it?
+    - How frequently does gout flare in an average person?
+    - Could I get another attack within a few months?
+    - Is a second flare inevitable?
+    - How long was it before your gout returned?
+    - I've just got over my first attack. How likely is another?
+    - I'm 34 and had one flare in the ankle. How often should I expect them?
+    - My husband had gout once, five years ago. Will it come back?
+    - My level is 7.8 and the toe has settled. When might the next one hit?
+    - I get about one attack every eighteen months. Is that typical spacing?
+    - We're planning a long trip next spring. What are the chances of a recurrence by then?
+    - The doctor said it may never happen again. How often is that true?
+    - Father had gout swelling last month, now cured. Will it repeat?
+    - I'm not on any medicine. How many attacks a year do people like me get?
+    - That was the worst pain of my life. Please tell me how often it comes round.
+    - My brother flares monthly and I do yearly. What's the normal range?
+    - how many gout attacks per year is typical
+    - can gout be a one time thing
+    - time between gout attacks
+    - does gout come and go
+    - how often does gout flare
+    - chance of second gout attack
+    - will gout happen again
+    - Is my gout going to come back every year?
+    - Had my first attack last month. What are the chances of recurrence?
+    - Will gout come again after one time?
+    - How many attacks per year is usual in gout?
+    - How soon can gout come back after an attack?
+    - Is a second attack certain after the first?
+    - How many times in a year gout can come?
+    - Is gout likely to recur if I had it just once?
+    - Had one attack last spring and nothing since. Could that be it?
+    - How far apart were your first and second?
+    - How many a year is typical?
+    - Does it always come back?
+    - What's the gap between your flares usually?
+    - For those who've had it a long time, do the episodes spread out or bunch up?
+    - Is a second attack inevitable?
+    - Can I get another one just two weeks after the last?
+    - When should I expect round two?
+    - Anyone had just one and done?
+    - How long do you usually go between episodes?
+    - What are the chances of it coming back after the first?
+    - Is twice a year a lot?
+    - Is it going to be a regular thing now?
+    - What's the average time until the next one?
+    - Do most people relapse within a year?
+    - How often do you lot get flares?
+    - Could this be a one off?
+    - Is once every five years typical?
+    - Does everyone get repeat attacks?
+    - How soon could it strike again?
+    - What's a normal number of episodes in a year?
+    - will it happen again
+    - how often does it come back
+    - when should I expect the next one
+    - how far apart are flares usually
+    - Will it come back?
+    - My big toe has settled. Is it likely to swell up again?
+    - Can people go years between attacks?
+    - Does having one attack mean more are certain?
+    - Is a second flare a month after the last one possible?
+    - What's the longest gap people get with no attacks?
+- id: flare-without-redness
+  entryId: flare-without-redness
+  messages:
+    - gout without redness
+    - mild gout attack
+    - atypical gout symptoms
+    - gout pain but toe looks normal
+    - not hot or red, still gout?
+    - minor flare
+    - bearable gout pain
+    - swelling without much pain
+    - subtle gout
+    - gout with no visible signs
+    - small attacks that never develop
+    - Can you have an attack where the joint doesn't change colour?
+    - Does gout always have to be excruciating?
+    - Is there such a thing as a half attack?
+    - My toe hurts but looks completely ordinary, could it be a flare?
+    - Why isn't my foot red like the pictures online?
+    - Has anyone had gout that was only uncomfortable rather than agonising?
+    - Can it be gout if I can still walk and wear shoes?
+    - Is it a flare when there's pain but no heat or puffiness?
+    - Everyone says a sheet is unbearable but I can touch mine fine
+    - Do mild episodes count as real attacks?
+    - Can gout be a 3 out of 10?
+    - Just wondering whether little niggles without swelling are mini attacks
+    - Is redness necessary for it to be gout?
+    - Why is my pain so much milder than other people describe?
+    - Does anyone get aches in lots of small joints with no proper flare?
+    - Can gout present without the classic signs?
+    - Pain is there but no swelling or redness, is it gout attack?
+    - Do attacks vary in severity, with some very slight?
+    - Could a bit of stiffness and soreness be a low level flare?
+    - Is it possible to have inflammation from gout that you can't see?
+    - Should I log it as a flare if it was only mildly sore?
+    - Can the joint be swollen but not red or warm?
+    - Would gout show as red on brown skin?
+    - Anyone else get a grumbling toe that never turns into a full blown attack?
+    - My symptoms don't match the textbook, can it still be gout?
+    - Is a light ache for a day or two a gout flare?
+    - Can flares be gentler than the first one was?
+    - Does no inflammation on the outside rule out an attack?
+    - Are there different degrees of gout attack?
+    - I'm on allopurinol and get faint soreness with nothing to see. Are these mild flares?
+    - My first attack was horrendous but this is only an ache. Could it still be gout?
+    - UA is 8.2 and my toe is sore, yet there's no redness or heat. Is that possible?
+    - I'm Black and my joint never looks red. Can it be a flare anyway?
+    - The GP doubted gout because it wasn't swollen. Does it have to be?
+    - I'm 39 and was diagnosed last week, but my pain never went past a 4. Why so mild?
+    - My wife's foot hurts like her gout but looks fine. Can an attack be invisible?
+    - I can press on the joint and even jog. Would real gout allow that?
+    - I've had gout for years and now get small twingy episodes. Do those count as attacks?
+    - My ankle is a little puffy and barely hurts. Might that be a minor flare?
+    - Photos of gout show a huge scarlet toe. Mine is pale and normal sized, so is it the same thing?
+    - I take febuxostat and the flares, if that's what they are, are very weak. Can gout be this mild?
+    - Father has toe pain without any redness. Can uric acid attack be like this?
+    - There's discomfort in several fingers and toes but never a classic attack. Has anyone had gout like that?
+    - I slept through the night and only limp slightly. Is that too mild to be a flare?
+    - toe hurts but not red gout
+    - mini gout attacks
+    - is gout always excruciating
+    - gout with no redness or heat
+    - low grade gout pain
+    - can you have gout and still walk
+    - No redness and no swelling, just a mild ache in my usual toe. Is it an attack?
+    - Is it gout when there's pain but the foot looks normal?
+    - Can gout be present with only slight pain?
+    - Can gout happen without swelling?
+    - My toe hurts like gout but the colour is normal
+    - Does gout have to be severe, or can it be a mild one?
+    - No heat or redness, only pain on moving. Could it be a gout flare?
+    - Is it still gout if I can walk and it only aches a little?
+    - Can gout be painless or nearly so?
+    - Is mild soreness without swelling counted as gout?
+    - Pain but zero swelling, could it still be gout?
+    - Is a 3 out of 10 ache a flare or not?
+    - Do mini flares exist?
+    - I can walk on it and the blanket doesn't bother me. Can it be gout anyway?
+    - Swollen but normal skin colour, does that rule it out?
+    - Ache is a 2 at most and nothing to see. Is that a micro flare?
+    - Can you flare without the joint puffing up?
+    - Are all attacks severe, or can some be gentle?
+    - I only ever get a dull ache, never the screaming pain people describe
+    - Does it have to be excruciating to count?
+    - Dark skin here and I see no redness. Would it even show?
+    - Can you have low grade attacks that are just annoying?
+    - No heat, no colour, just hurts when I walk. Can that be an attack?
+    - Looks completely normal from outside but hurts like hell
+    - Are there different severities, like a baby flare?
+    - Mine's more discomfort than pain. Still gout?
+    - Gout without inflammation you can see?
+    - Mild gout, does it exist?
+    - Can you have an attack with only stiffness and a bit of soreness?
+    - It hurts but isn't hot. Does gout always get warm?
+    - People say you'd know if it was gout because of the agony. Mine's bearable. So not gout?
+    - I've got pain with no visible change at all. Doctor's doubtful. Can flares be invisible?
+    - Is a two day niggle that never takes off a flare?
+    - Do small ones count as attacks?
+    - Swelling with hardly any pain, can that be gout?
+    - Sore but I can still wear shoes and go to work. Too mild for gout?
+    - Can gout be subtle?
+    - No redness on my brown skin so the nurse said it isn't gout. Right?
+    - can you have it without redness
+    - can it be mild
+    - does it always swell
+    - toe hurts but isn't red, still a flare?
+    - only a slight ache, does that count as a flare
+    - no swelling, could I be flaring anyway
+    - I take allopurinol and have a slight ache with no swelling. Might it be a mild attack?
+    - Can an attack be mild?
+    - Everyone says gout hurts ten out of ten. Why is mine only a four?
+    - Can gout present atypically?
+    - My symptoms aren't the typical kind, no redness and bearable pain
+- id: skin-changes-after-flare
+  entryId: skin-changes-after-flare
+  messages:
+    - skin peeling after gout
+    - itchy toe after flare
+    - flaky skin over joint
+    - gout itching
+    - dry skin where the swelling was
+    - Is it normal for the skin to peel once an attack settles?
+    - Why does my foot itch so much as the flare fades?
+    - Has anyone had their toe shed skin like sunburn?
+    - Does itching mean the gout is healing?
+    - The skin over the joint has gone scaly and cracked
+    - Should I moisturise the peeling patch on my foot?
+    - Can gout make the skin come off?
+    - Just wondering if flaking is part of an attack
+    - Is the peeling caused by crystals coming through the skin?
+    - Skin is peeling near the big toe after swelling reduced
+    - How long does the itchiness last after a flare?
+    - My attack ended last week and now the top of my foot is peeling. Is that expected?
+    - I'm 56 and the ankle that flared is unbearably itchy. Why?
+    - My husband's toe looks like it's moulting after his gout. Should we worry?
+    - The swelling in my finger went down and left wrinkled, flaky skin. Is that from the gout?
+    - I used ice and naproxen for the flare. Now the skin there is dry and itches, is it related?
+    - does gout itch when healing
+    - flaky skin on gouty toe
+    - itchy foot after flare
+    - skin shedding where gout was
+    - Skin over the toe is peeling after gout. Is that normal?
+    - Itching over the joint as the gout goes down, why?
+    - Skin on the gouty foot is flaking off. Does gout do this?
+    - After the swelling went, the skin is shedding like sunburn
+    - Does the skin itch when gout is healing?
+    - Skin on my toe is flaking off now the swelling is down
+    - Toe is crazy itchy as the flare fades
+    - Is flaky skin after an attack a good sign?
+    - Foot's shedding like a snake after the attack
+    - Does itching mean it's healing?
+    - Dry cracked skin where the swelling was, normal?
+    - Peeling toe
+    - Why is my skin coming off like sunburn where the gout was?
+    - Itchy ankle after the attack, can't stop scratching
+    - Blistering and peeling over the joint after the swelling
+    - is it normal for the skin to peel after
+    - skin on my toe is peeling after the attack
+    - why is the joint itchy now
+    - flaky skin where the swelling was
+    - Can gout change your skin?
+    - Does a flare cause the skin to look different afterward?
+    - Skin over the joint has changed texture
+- id: chronic-gouty-arthritis
+  entryId: chronic-gouty-arthritis
+  messages:
+    - chronic gout meaning
+    - chronic gouty arthritis
+    - constant gout pain every day
+    - gout that never fully goes
+    - permanent low level gout
+    - advanced stage gout
+    - What makes gout chronic rather than acute?
+    - Can gout turn into pain that is there all the time?
+    - Does anyone else feel like they're permanently in an attack?
+    - I no longer get breaks between flares, just continuous aching
+    - When is gout classed as chronic?
+    - Is daily joint pain for years a form of gout?
+    - What are the symptoms of the chronic stage?
+    - Can chronic gouty arthritis be turned around?
+    - Just wondering if gout can become a constant background thing
+    - Is it possible to have gout inflammation all year round?
+    - What is chronic gouty arthropathy?
+    - Am I the only one whose gout never switches off?
+    - How is long standing persistent gout different from attacks?
+    - My notes say chronic gout without tophus. What does that mean?
+    - I've had gout twenty years and now my feet hurt every single day. Has it become chronic?
+    - The rheumatologist used the term chronic gouty arthritis. Is it different from ordinary gout?
+    - Dad's joints are always a bit swollen and never calm down. Is that the chronic type?
+    - I'm 68 and can't remember my last pain free day. Is constant gout a thing?
+    - It used to come and go. For the past two years it's just always there.
+    - My level has been around 9 for a decade. Is this nonstop ache what they call chronic gout?
+    - chronic gouty arthropathy meaning
+    - can gout hurt all the time
+    - constant gout inflammation
+    - what is chronic gout like
+    - Doctor says father has chronic gouty arthritis. What does chronic mean here?
+    - Is gout pain supposed to be there every single day for years?
+    - Acute and chronic gout, what is the difference?
+    - My joint never fully calms down and doctor calls it chronic gout. What is that?
+    - What is chronic tophaceous or chronic gouty arthropathy?
+    - Letter says chronic gouty arthropathy, what's that?
+    - I ache every single day now, no real attacks, just constant
+    - Is constant low level joint pain what chronic gout means?
+    - Is there a point where it stops coming in attacks and just hurts all the time?
+    - What does it mean when they say it's become chronic?
+    - Permanent background ache in both feet, never a pain free day
+    - Acute vs chronic gout, difference?
+    - My joints never fully calm down anymore. Is this a new stage?
+    - Can gout be a low simmer all year round?
+    - Does gout hurt every day for some people?
+    - Diagnosed with chronic gouty arthropathy, meaning?
+    - It never goes to zero anymore, always some pain and swelling. Chronic?
+    - can it become chronic
+    - it never fully settles anymore
+    - can it be constant rather than in attacks
+    - my joint aches constantly between attacks

@@ -1,0 +1,681 @@
+- id: uric-acid-goal
+  entryId: uric-acid-goal
+  messages:
+    - target uric acid for gout
+    - ideal UA number on allopurinol
+    - best urate level to prevent attacks
+    - SUA goal mg/dl
+    - urate target umol/L UK
+    - safe level of uric acid for a gout patient
+    - how low to dissolve crystals
+    - is under 6 good enough
+    - optimal serum urate on treatment
+    - What number am I shooting for?
+    - uric acid threshold to stop gout
+    - desired range while on febuxostat
+    - is 360 the cutoff
+    - recommended urate for gout sufferers
+    - Where should I keep my UA?
+    - maintenance uric acid range
+    - Is 5.8 low enough?
+    - magic number for gout
+    - what reading counts as controlled
+    - EULAR urate target
+    - good level to be at with gout
+    - How far down must it come?
+    - aim for 5 or 6
+    - uric acid kitna hona chahiye for gout patient target level
+    - ACR recommended SUA
+    - What figure should I set as my goal?
+    - Will old deposits melt at 6.3 or does it have to be under six?
+    - Just wondering what sort of number you all try to stay below
+    - Is 370 good enough to keep the attacks away, or must it come down further?
+    - Crystals only form over 6.8, so why am I told to get beneath 6?
+    - How much of a cushion below saturation do I need to allow for daily swings?
+    - Does anything at all dissolve while I'm hovering around 400?
+    - Am I right that somewhere from 4 to 5.5 is the sweet spot?
+    - What level do I have to hold if I never want another attack?
+    - Should we be pushing the number down hard, or is just under the line fine?
+    - Kindly tell me how much uric acid should be maintained for a gout patient
+    - Is the idea to get rid of all the uric acid or just reach a certain figure?
+    - Not sure what I'm meant to be aiming at with these blood tests
+    - What does the rheumatology guideline say my urate ought to be kept under?
+    - Has anyone been given an actual target by their GP, and what was it?
+    - Is being a hair under 6 sufficient or should I strive for better?
+    - What would you consider a safe zone for someone with a history of gout?
+    - How low does SUA need to go before debulking starts?
+    - Can I be satisfied with 0.35 mmol/L or should it be less?
+    - What is the highest my UA can sit and still have deposits shrinking?
+    - I keep seeing 5, 6 and 6.8 quoted and don't know which to go for
+    - Which value should my husband be trying to reach on his tablets?
+    - Do I need to get any lower than 5.2 to be protected?
+    - Is there a particular reading where gout basically switches off?
+    - What uric acid would you be happy with on Uloric?
+    - Would staying in the mid fives be adequate for the long haul?
+    - How low should allopurinol be taking my levels?
+    - Tell me the range I should stay within to keep gout under control
+    - Is 6.5 acceptable for someone being treated or is it still too high to clear anything?
+    - What's the benefit of going below 6 rather than stopping at 6.7?
+    - Doctor, up to what level should I bring down my serum uric acid?
+    - What result do I want to see at my next lab draw?
+    - Is there an agreed figure that people on urate lowering therapy should get under?
+    - Curious what UA everybody is targeting these days
+    - Does the goal stay at six for good or does it change later?
+    - I'd like to know the level at which I can consider myself out of danger
+    - Would 340 be considered on target?
+    - Is the target the same for a woman as for a man with gout?
+    - What should the blood level be kept at so the joints can clear?
+    - How close to the limit can I run without depositing more urate?
+    - Does a drop from 10 to 7 do any good or must I hit a specific number?
+    - What's a realistic uric acid goal to discuss with my PCP?
+    - Should I be content in the 5s or try for the 4s?
+    - How many mg/dL is considered therapeutic for gout?
+    - Am I low enough yet to be dissolving anything?
+    - Is it enough to be under 7, or is the bar stricter for gout people?
+    - Trying to work out what number means the medication has done its job
+    - What urate level does NICE want patients to achieve?
+    - At which point is uric acid considered well managed?
+    - How far under the crystallisation point should I try to stay?
+    - Do I need more allopurinol if I'm already sitting at 4.8, or is that the target met?
+    - Could someone explain why 6 was picked as the goal?
+    - What's the upper limit I should allow myself as a gout sufferer?
+    - Is there research showing which level is low enough to clear deposits?
+    - I started at 560 and I'm now at 375. Is that far enough down to dissolve what's there?
+    - On 200 mg allo and the latest test says 6.1. Good enough, or should I go lower?
+    - Diagnosed in March, ankle mostly. Nobody has told me what uric acid I should be working toward.
+    - My father is 68 and taking Febutaz 40. What level should we target for him?
+    - Bloods came back at 295 today. Is that where it ought to be or should it fall more?
+    - I've gone from 9.4 to 5.9 since spring. Can I call that the finish line?
+    - Three attacks last year and I'm sick of it. What number do I have to stay under to be rid of them?
+    - My GP is happy with 390 but I've read otherwise. What is the proper target?
+    - I'm 44 and a keen cyclist. Where does my urate need to be so I can forget about gout?
+    - Been on Zyloric four months, reading is 6.4. Will crystals clear at this level?
+    - I have a review on Friday. What goal should I be asking for?
+    - Just bought a meter. What range should I be trying to keep the readings in?
+    - Had it in both feet for a decade. How low do I need to get my UA?
+    - My kidneys limit how much I can take. If I can only get to 365, will that still slowly clear things?
+    - The nurse said we'd aim for a number and I forgot it. What is it usually?
+    - Wife has gout and her last two tests were 5.7 and 5.5. Is that within the goal range?
+    - I'm starting tablets next week with a level of 8.8. What should it end up at?
+    - Levels have settled around 5.3 on 300 mg. Is that a good place to stay?
+    - My old doctor said under 7 and the new one says under 6. What should I be aiming for?
+    - Lost 20 pounds and went on Uloric. How much further does my 6.6 have to fall?
+    - Vegetarian, 52, one bad knee. What is the ideal uric acid to maintain?
+    - I seem to plateau at 6.0 exactly. Does that leave enough margin?
+    - No attacks since Christmas and urate is 0.38. Should I be trying to get it lower?
+    - I take probenecid rather than allopurinol. Is my target level still the same?
+    - Feeling fine at 6.7. Any reason to chase a smaller number?
+    - The app asks me for a personal goal. What do most people with gout go for?
+    - I'm a numbers guy and want something to work towards. What SUA should that be?
+    - Mum's been on treatment a year. What should her urate be below?
+    - ideal urate level
+    - what should uric acid be on allopurinol
+    - what number prevents gout attacks
+    - What Number Am I Aiming For?
+    - safe uric acid level for gout sufferer
+    - goal urate on febuxostat
+    - For a gout patient what level should be maintained?
+    - Is uric acid 6.0 fine for someone with gout on treatment?
+    - On treatment for gout and now at 6.4. Is that low enough?
+    - How far down must the uric acid come to stop gout?
+    - What is the ideal urate target while taking Uloric?
+    - With allopurinol what number are we trying to reach?
+    - Dropped from 9 to 6.7 on tablets. Is that the target or lower?
+    - What is the safe target for someone who has had gout?
+    - What should my uric acid be kept below, being a gout patient?
+    - Is 5.9 on allopurinol a good place to be?
+    - What is the goal urate level as per guidelines?
+    - What number are we shooting for?
+    - Is 5.9 good enough or should I push lower?
+    - Where do you try to keep your UA?
+    - What's the sweet spot for urate on treatment?
+    - Under 6 or under 5, which is it?
+    - Below what level do deposits begin to melt?
+    - Ideal SUA for somebody with gout?
+    - What target does NICE give in umol?
+    - Doc is happy with 6.5 on allo. Should I be?
+    - How far down does it need to be to stop attacks?
+    - What should my bloods read once the tablets are right?
+    - Just so I know what to hope for at my next draw, what's the magic figure?
+    - Is hovering right at 6.0 sufficient?
+    - What do rheumatologists like to see it at?
+    - Target urate?
+    - Is the goal different for women on allo?
+    - What range keeps you attack free?
+    - Should I be content with 350 or aim for less?
+    - How low is low enough?
+    - What reading do I need to maintain for life?
+    - Under what number are you considered controlled?
+    - What's the recommended level per the rheumatology guidelines?
+    - Where should my UA be on allopurinol?
+    - Is the mid fives a good place to park it?
+    - What urate do you need for dissolving rather than just holding steady?
+    - Is 0.36 the cut off we're aiming at?
+    - What's a safe level to stay at?
+    - I've changed nothing except starting allo and I've dropped to 6.3. Is that enough or must it be under 6?
+    - Doctor never gave me a number to aim for. What's the usual one?
+    - Would you be satisfied with 5.8 long term?
+    - What's the goal in mmol?
+    - Target level on febuxostat?
+    - My results went 8.1, 6.9, 6.2, and the doctor seems ready to leave it there. Isn't the aim lower than that?
+    - Level 6.1 on treatment, close enough or not?
+    - What figure should I write on the fridge as my goal?
+    - How far under 7 do I need to get?
+    - What's considered a good number for someone on meds?
+    - What should my number be before they stop raising the dose?
+    - What number do I need to be under to stop the attacks?
+    - Is 6.4 low enough?
+    - What level should someone with gout stay under?
+    - How low do I have to get for the crystals to melt?
+    - What's the magic number?
+    - what number should I aim for
+    - what's a good level
+    - how low do I need to get
+    - is under 6 the target
+    - why is the goal 360
+    - where should my reading be
+    - what reading stops the attacks
+    - Is 340 low enough, or should I aim lower to debulk faster?
+    - Down from 600 to 430. Will crystals dissolve there or must I get lower?
+    - Is just under 6 low enough to stop crystals accumulating?
+    - How big a safety margin below saturation should I aim for, given that results vary?
+    - Could I get away with staying at 480 if that's as low as I can manage?
+    - Is 370 on febuxostat enough to slowly dissolve deposits?
+    - Should my UA be between 4 and 5?
+    - If crystals stop forming at 6.8, why aim lower than that?
+    - I'm at 4.8. Is that low enough or is more allopurinol needed?
+    - What number must I get under for no more attacks?
+    - How aggressively should urate be lowered?
+    - At what level does gout go quiet?
+- id: treat-to-target
+  entryId: treat-to-target
+  messages:
+    - treat to target meaning
+    - what is T2T in gout
+    - titrate to target explained
+    - target based gout treatment
+    - Why bother tracking the number?
+    - What does my rheumatologist mean by a treat-to-target approach?
+    - How do the blood results guide the next step in my treatment?
+    - Why does the uric acid number matter if I feel perfectly fine?
+    - What's the point of testing and adjusting over and over?
+    - Can't we just go by symptoms instead of chasing a lab value?
+    - How does knowing my UA change what the doctor actually does?
+    - Is the plan really test, raise the tablets, test again until I hit a number?
+    - Could you walk me through how dosing to a goal works?
+    - What is the thinking behind treating to a urate level?
+    - Someone on a forum mentioned treating to target and I have no idea what that involves
+    - How is goal directed therapy different from being put on a fixed dose?
+    - What decisions get made from each uric acid result?
+    - Why do I need a target at all?
+    - Does no pain for a month not prove the treatment is right without a number?
+    - My clinic letter says treat to target strategy. What does that mean for me?
+    - I've been on the same 100 mg for years with no tests. Is treatment supposed to be steered by blood levels?
+    - Saw the gout nurse today. She talked about titrating to target and lost me.
+    - I'm 60 and hate needles. Why is monitoring the level so central to all this?
+    - The leaflet keeps saying know your number. What do I do with it once I know?
+    - explain the test and adjust cycle
+    - treat to target gout
+    - Doctor said we will treat to target. What does he mean?
+    - Should the dose go by blood results or by how I feel?
+    - What's T2T?
+    - Why chase a number if I've no pain?
+    - Rheum said we'll titrate to target, meaning what?
+    - Why keep testing and adjusting rather than give everyone one dose?
+    - What does it mean to dose to a level?
+    - My GP only goes by whether I've had attacks and never tests. Shouldn't the dose be matched to a level?
+    - If I'm pain free at 7 on allo, why does the number matter?
+    - How does my doctor know the dose is right if I feel the same either way?
+    - How do I know if my treatment's on track? What do they adjust it against?
+    - Why test at all if the symptoms have gone on this dose?
+    - what's treat to target
+    - why chase a number if I feel fine
+    - Why does everyone insist on checking SUA regularly?
+    - Is monitoring my level about predicting an attack or something more?
+    - What use is knowing my number?
+    - How does my uric acid level guide the next step?
+- id: lower-goal-for-severe-gout
+  entryId: lower-goal-for-severe-gout
+  messages:
+    - uric acid target with tophi
+    - below 5 or below 6 for severe gout
+    - who needs under 300
+    - tophaceous gout urate goal
+    - stricter target for chronic gout
+    - does lower UA dissolve crystals faster
+    - aggressive debulking target
+    - Why 5 instead of 6?
+    - BSR 300 target
+    - Should people with lumps be aiming for a lower number than everyone else?
+    - Would getting down to 4 clear my deposits quicker than sitting at 5.7?
+    - Is it worth going extra low for a year to speed things up and then easing back?
+    - Is there any real advantage in 4.9 over 5.6?
+    - When do doctors use the tighter goal of 5 mg/dL?
+    - Does having joint erosions mean my target should be lower?
+    - Has anyone asked for a higher dose purely to get under 5?
+    - Why does my rheumatologist want 300 when my GP is content with 360?
+    - Is under six not enough when the gout is really bad?
+    - Should I push my doc for a sub 5 goal to stop tophi growing?
+    - Do long-standing cases need a more ambitious urate level?
+    - Just wondering whether frequent attacks qualify me for the lower target
+    - Is driving SUA way down a recognised way to debulk more rapidly?
+    - Which patients are told to keep uric acid less than 5?
+    - Does the severity of the disease change how low you go?
+    - For advanced gout in many joints, what level is advised?
+    - Will a deeper reduction shorten the clearing phase?
+    - Is the 0.30 goal only for people with visible deposits?
+    - Would it be sensible to have an intensive phase with a lower target first?
+    - I have tophi on both elbows and sit at 5.8. Should my goal be lower than that?
+    - Twenty years of gout and a lot of damage. Do I need to go beyond the standard target?
+    - On 300 mg with UA of 5.4. Would it be reasonable to ask for 400 so I'm under 5?
+    - My DECT showed heavy deposits. Does that call for a stricter number?
+    - Specialist changed my goal from 6 to 5 today. Why would she do that?
+    - Dad has chronic tophaceous gout at 74. What urate should someone like him be held at?
+    - I'm at 345 and impatient. Would 250 melt the crystals much faster?
+    - Consultant labelled mine severe. Is there a different target for that?
+    - I've a small lump on one finger. Does that alone put me in the below five group?
+    - Febuxostat has me at 5.5 but the nodules aren't budging. Should we aim lower?
+    - urate target with tophi
+    - under 5 or under 6 severe gout
+    - My urate fell nicely but the rheumatologist wants it lower because of tophi
+    - I have lumps and rheumatologist wants me under 5 instead of 6. Why stricter?
+    - With tophi how low should the urate be kept?
+    - I have lumps on my fingers, should my target be stricter?
+    - Why does my rheum want me under 5 when my friend was told 6?
+    - Is 300 rather than 360 the aim for tophaceous cases?
+    - Would going to 4 clear things faster than sitting at 5.8?
+    - Who is the tighter target meant for?
+    - With erosions and constant attacks is just under six enough?
+    - I've got visible deposits on both elbows and I'm at 5.7. Is that low enough for someone like me?
+    - Does chronic gout call for a more aggressive target?
+    - Why do the British guidelines say 300?
+    - When is under 5 recommended instead of under 6?
+    - With tophi, what number should I be asking for?
+    - I'm at 5.6 but attacks remain frequent. Would a tougher target be justified?
+    - Why do some people aim for the fours?
+    - Should severe long standing gout be pushed lower than the standard target?
+    - Does having tophi change the target?
+    - I've got tophi, should I be aiming below 5?
+    - should I be under 5 instead
+    - why did my specialist set 300 as my goal
+    - do lumps mean a lower target
+    - Is getting to 5 really better than 5.8?
+    - Does it make a difference if my SUA is under 5 rather than just under 6?
+    - What target do guidelines give for tophaceous gout?
+    - Aim for 4 with tophi?
+- id: uric-acid-too-low
+  entryId: uric-acid-too-low
+  messages:
+    - low uric acid dangers
+    - UA 2.4 too low?
+    - hypouricemia on allopurinol
+    - minimum safe uric acid
+    - urate below normal range
+    - lowest safe SUA
+    - side effects of very low uric acid
+    - uric acid under 3
+    - can you overshoot on febuxostat
+    - lab flagged urate low
+    - Is there a floor?
+    - urate 130 umol is that bad
+    - low uric acid and dementia risk
+    - Is lower always better?
+    - uric acid 1.8 meaning
+    - over-treating gout level too low
+    - what counts as low uric acid
+    - less than 2 mg/dl harmful
+    - Can the tablets push your uric acid down further than is healthy?
+    - At what point does a low reading become a problem in itself?
+    - Is it harmful to stay in the twos for years?
+    - Just wondering whether there's any downside to having hardly any urate in the blood
+    - Could allopurinol eventually take my level all the way to nothing?
+    - Would zero uric acid be a good thing or a bad thing?
+    - Has anyone had their result come back under the reference range?
+    - Should I worry that my number has dropped so much it's now marked L?
+    - Does the body need a certain minimum of uric acid?
+    - Is 3.2 still on the safe side or am I getting too low?
+    - How far can I drop before it starts doing harm?
+    - I've read very low urate is linked to Parkinson's, should I be concerned?
+    - Is a few months at 2.5 okay to hurry the crystals along?
+    - What happens to you if uric acid falls too much?
+    - My serum uric acid has become very less, is it a matter of concern?
+    - Is there such a thing as too little uric acid?
+    - Will the level keep on sinking the longer I take these pills?
+    - Are there risks in keeping SUA beneath 180?
+    - What is the lower limit that the guidelines warn about?
+    - Can being below range make you ill?
+    - Is it normal for Uloric to knock it down to 2?
+    - Anyone know if an abnormally low urate matters?
+    - Do I lose the antioxidant benefit if it's pushed really low?
+    - Am I being overmedicated if my UA is under the bottom of the lab range?
+    - Is it dangerous to lower uric acid excessively?
+    - Would a bit more allopurinol send me too low?
+    - How low can you safely go?
+    - Does a reading of 0.14 mmol/L need anything done about it?
+    - Not sure whether to be pleased or alarmed by such a low result
+    - Is it bad for the brain to have uric acid suppressed long term?
+    - Why would a doctor say my urate is now too low?
+    - Can you have a uric acid deficiency?
+    - Where is the line between nicely low and unsafe?
+    - Is it possible to overdo the lowering?
+    - What are the consequences of running at 2.7 permanently?
+    - Should a result beneath 3 be reported to my GP?
+    - Any harm in my levels being this far down?
+    - Is one very low test anything to fret over?
+    - I'm on 80 mg febuxostat and just tested at 2.1. Is that too low?
+    - Mum is 81 and her urate came back 120. Is her dose too strong?
+    - Went from 9.6 to 2.8 in two months. Have I gone too far?
+    - The portal shows my result in red as low. What does a below range value mean?
+    - On 600 mg allo for tophi with UA of 2.6. Is it safe to stay down here?
+    - I'm at 3.6 and the doc wants to add another 100. Won't that bottom me out?
+    - Lost a lot of weight and now my level is only 160. Can that hurt me?
+    - My husband's report says uric acid 1.9 mg/dl. Is such a low value dangerous?
+    - Toe has been great all year. But my last three readings were all under 3, is that a problem?
+    - I take Feburic daily and the value keeps falling. Could it reach nil?
+    - Home meter just reads LO. Is very low uric acid something to be scared of?
+    - Pharmacist raised an eyebrow at my 2.3. What's wrong with being that low?
+    - Since adding Jardiance my SUA is 2.9. Any danger in that?
+    - I'm 47, otherwise healthy. Is there a level I shouldn't go beneath?
+    - Lab range starts at 200 and I'm 155. Does being under it matter?
+    - I like seeing the number drop. Is there any reason not to get it as near zero as I can?
+    - Two years of treatment and I'm at 3.0 on the dot. Borderline too low?
+    - Rheumy doubled my dose in June. Now I'm worried my uric acid has dropped too much.
+    - Routine check showed decreased uric acid. Should I be concerned about low levels?
+    - uric acid 2.1 on febuxostat
+    - Can Urate Go Too Far Down?
+    - My uric acid is 2.1. Is low level a problem?
+    - After tablets the reading dropped to 2.6, is that too less?
+    - Uric acid is 2.9 without any medicine. Is something wrong?
+    - Uric acid 1.9 in my report. What does such a low value mean?
+    - Is 2.8 below normal for urate? Do I need to raise it?
+    - On febuxostat 80 the level fell to 2.2. Harmful?
+    - What happens if uric acid is less than normal?
+    - Hypouricemia 2.4, should I be concerned?
+    - Lab flagged my uric acid L at 2.3. Is low also bad?
+    - What causes concern with a very low uric acid like 1.5?
+    - My uric acid reduced to 3.0 with tablet. Is it too low?
+    - Can allopurinol push uric acid too far down? Mine is 2.5
+    - Came back at 2.4, is that dangerous?
+    - Can allo overshoot?
+    - Lab flagged my urate as below range
+    - Febuxostat dropped me to 140 umol. Problem?
+    - Don't we need some uric acid for the brain? Mine's 2.8
+    - Is there a floor I shouldn't go beneath?
+    - Any downside to driving it as close to zero as possible?
+    - From 9 to 1.9 in two months, too much?
+    - Never thought I'd ask this, but is 2.1 too good?
+    - Are there health risks from very little uric acid?
+    - My result has an L next to it now, 0.15
+    - Am I overmedicated at 2.6?
+    - Will it keep falling until there's none left? Is that harmful?
+    - Hypouricemia from treatment, should I care?
+    - Is under 3 bad for you?
+    - Doctor says my urate is now too low at 2.2, I thought lower was better
+    - 120 umol on Adenuric, should the dose be looked at?
+    - Can you have too little urate?
+    - My level is lower than the bottom of the chart
+    - Is my 2.9 something to mention to the doctor?
+    - Is 2.5 unhealthy?
+    - can my level go too low
+    - 2.4 now, is that too far
+    - Can urate go to zero?
+    - My level is only 130 umol on febuxostat. Is the dose overdoing it?
+    - Doctor offered to increase my allo, but can you push the level down too far?
+    - Holding at 2.5 to dissolve crystals faster. Is that okay?
+    - Is years of very low urate on Uloric or allopurinol harmful?
+- id: time-to-reach-goal
+  entryId: time-to-reach-goal
+  messages:
+    - how long to get uric acid under 6
+    - time for urate to normalise
+    - weeks or months to reach target
+    - how fast can UA come down
+    - how many days to reduce uric acid
+    - how long does titration take
+    - When will my levels be normal?
+    - timeline to hit urate goal
+    - how soon will I be at target
+    - months to find the right dose
+    - uric acid 9 to 6 how long
+    - time for levels to stabilise
+    - How quickly should the number drop?
+    - Roughly how many months does it take to get into the safe range?
+    - How long did it take everyone to land on the dose that got them to goal?
+    - Is it realistic to be below 360 within six weeks?
+    - In how much time will my uric acid come back to normal?
+    - When can I expect my blood test to finally show a good number?
+    - How many dose steps and retests before most people get there?
+    - Just wondering how long the getting-to-target stage usually lasts
+    - Is it normal for it to take half a year to get under six?
+    - How long before my readings level off and stay put?
+    - What's the typical time from first tablet to a therapeutic level?
+    - Can uric acid be brought to the goal in one month?
+    - How much longer until my SUA is where it should be?
+    - Does starting from a really high number mean it takes longer to reach goal?
+    - How long will I be above target while they slowly step me up?
+    - Has anyone got to their goal in under three months?
+    - What is a reasonable timeframe for bringing urate down by three points?
+    - How many weeks does it take for high uric acid to come under control?
+    - Why does reaching the target have to take so long?
+    - If I stick with everything, when should my level be in range?
+    - How long is the process of getting the dose and the level sorted?
+    - By when should I see 5 point something on my labs?
+    - I'd like a rough idea how soon the blood level gets to where the doctor wants it
+    - Doctor, how many days are required for uric acid to become normal?
+    - How long did you wait to see your UA settle at the right level?
+    - Does it take years to get urate down or is it quicker than that?
+    - What's the average time to achieve the goal?
+    - Will I be at target by my three month review?
+    - My level is 8.4 and I began 100 mg last week. How long until I'm under 6?
+    - Started at 540, now 450 after a month. When am I likely to reach 360?
+    - I'm 39 and getting married in June. Is four months enough to get my uric acid to goal?
+    - Doc raises my allo every four weeks. How long until we arrive at the right level?
+    - Taking Febustat 40 for uric acid of 9.2. In how many weeks will it be normal?
+    - I've given up beer and take my pill daily. How long for the number to come down?
+    - Husband's first result was 10.1. What sort of timescale are we looking at to get it in range?
+    - Every month over 6 feels like more damage. How soon can I get below it?
+    - Had my first retest and it's moving the right way. How much longer to the target?
+    - I need a normal reading for a job medical. How long does lowering it take?
+    - Knee is fine now and I'm on 200 mg. How long till my urate stabilises?
+    - Rheumatologist wants me at 5 and I'm at 7.9. How many months might that be?
+    - Been stepping up since January. Is this a usual length of time to reach goal?
+    - New to all this. How long from starting treatment to having good blood results?
+    - how many weeks to normalize uric acid
+    - From 10.5 how much time will it take to come under 6?
+    - Within how many weeks can uric acid be normalised with treatment?
+    - Uric acid was 9, after one month medicine it's 7. How much longer to reach normal?
+    - How soon can tablets get me from 11 to target?
+    - Starting at 10.2, how long to get under 6?
+    - How many months did it take you to hit target?
+    - Realistic timeline for getting from 540 to 360?
+    - Is three months too slow to get into range?
+    - When can I expect a normal reading with treatment?
+    - How many rounds of labs before most people are dialed in?
+    - I'm at 7.1 after two steps. Roughly how much longer until I'm where I should be?
+    - Is it normal for getting to target to take most of a year?
+    - From diagnosis to sub 6, how long was it for you?
+    - How long does the titration stage usually last?
+    - How long does getting the number down normally take?
+    - Will I be in range by summer if I begin now?
+    - From 11 to under 6, months or years?
+    - How many dose steps and months does it usually take to land under 360?
+    - Getting impatient, when should my level be normal?
+    - How come my friend got to target in a month and I'm still working on it after five?
+    - How long from first pill to goal on average?
+    - how long to get under 6
+    - when will I hit my target
+    - how many months until my number is right
+    - How long to get from 8.5 down to 6?
+    - What's the usual timeframe to hit target after starting allo, whatever the dosage?
+    - I worry about deposits forming meanwhile. How many months until I reach a safe level?
+- id: flares-at-goal
+  entryId: flares-at-goal
+  messages:
+    - Three good urate results in a row and then an attack, how is that fair?
+    - gout attack with UA 4.5
+    - still flaring under 6
+    - low uric acid but still getting attacks
+    - flare despite urate at target
+    - good numbers still in pain
+    - old crystals causing attack at low level
+    - attacks with urate below 300
+    - levels controlled gout continues
+    - Why a flare at 5.0?
+    - uric acid normal now but pain remains
+    - at goal and toe still hurts
+    - twinges even though SUA is low
+    - gout after levels came down
+    - bloods perfect joints not
+    - Can you flare at target?
+    - urate 250 still gout
+    - pain lags behind blood results
+    - How on earth am I having an attack when my uric acid is 4.2?
+    - I assumed getting under 360 meant no more attacks
+    - Is it normal to keep flaring for a year or two after the numbers are good?
+    - My levels have come down nicely so why does my foot still hurt?
+    - Has anyone else had gout with readings consistently in the fours?
+    - Could leftover crystals be behind attacks even though my blood is fine now?
+    - If I'm at goal and still get symptoms, does it mean it was never gout?
+    - Does the pain take longer to go than the uric acid does?
+    - What is the point of hitting the target if the attacks carry on?
+    - Uric acid has come to normal with tablets but joint pain is still there, why?
+    - Are these niggles with a low UA just old deposits clearing?
+    - Just wondering why a controlled level hasn't stopped my gout
+    - Can a joint still flare when there's no excess urate in the blood any more?
+    - My doctor says I shouldn't be getting attacks at this level but I am
+    - Why do I still get twinges when every test is below 5?
+    - Has treatment failed if I flare with a good result?
+    - Is it possible to have a full blown attack after months under target?
+    - The lab says I'm fixed and my ankle disagrees
+    - Shouldn't a level of 280 protect me from flares?
+    - What explains gout pain when SUA has been well controlled?
+    - Do other people still get hit despite textbook numbers?
+    - Why hasn't reaching my goal ended the attacks?
+    - Is stored urate in the joints the reason I flare with low blood levels?
+    - Can gout strike at 3.5 when you're on medication?
+    - Frustrated that my urate is finally low and I'm limping again
+    - How can crystals still bother me if I'm below the saturation point?
+    - Does being in range guarantee no more gout?
+    - Even after reducing uric acid to 5 I am getting swelling in the toe
+    - Is it common to have mini flares while sitting at target?
+    - Why is there a delay between good labs and feeling better?
+    - Am I doing something wrong if attacks continue with low readings?
+    - Could it really be gout again with my level lowered this much?
+    - Should I expect the odd attack even though I've reached the goal?
+    - Still sore with UA well within the target, anyone else?
+    - Nine months on 300 mg with readings around 4.7. Why did my knee just blow up?
+    - Got my urate down from 520 to 270. Yet I've had two attacks since, how come?
+    - I'm 58 and my last four tests were under 5. Woke with gout in the toe anyway.
+    - Febuxostat brought me to 3.9. I don't understand why I'm still flaring.
+    - Husband's levels are now excellent according to the GP. So why does he keep getting attacks?
+    - Celebrated hitting 5.4 last month. Now my wrist has flared, what gives?
+    - I eat well and my SUA is 4.1 on treatment. Is this ache old crystals?
+    - Rheumatologist says my numbers are ideal and the attacks come from deposits breaking down. Does that sound right?
+    - Report shows uric acid reduced to 4.8. But heel pain has not gone, what is the reason?
+    - Been below target since last summer. Is it strange to have an attack now?
+    - Tested the week before this attack and it was 290. How does that happen?
+    - I had gout for 15 years before treatment. Levels are great now but flares haven't stopped.
+    - Meter says 4.4 every morning. Why do my feet keep acting up?
+    - Dad is at goal on Uloric. Can he still get an attack?
+    - My uric acid is low these days and I blamed last night's dinner. Can flares just happen at a good level?
+    - Dose is sorted and the blood work is where they want it. Still getting grumbling joints though.
+    - uric acid 4.8 on treatment still flaring
+    - good numbers but attacks continue
+    - Urate 4.5 and Another Attack?
+    - Uric acid came down to 4.8 with tablets but toe pain came again. How?
+    - Level is 0.30 on treatment and I've had three attacks. What is the reason?
+    - Reports are good now, 5.0, so why is the pain still coming?
+    - Uric acid under 6 for five months, still flaring
+    - Why gout at 4.5 when I'm on medicine?
+    - Doctor says my level is perfect on allopurinol, yet I flared last week
+    - My numbers are in target since 4 months. Why does the joint still flare?
+    - UA is 4.6 and my toe is on fire. How?
+    - Numbers look perfect, foot disagrees
+    - Under 300 umol for five months and had two attacks anyway
+    - Doctor says I'm controlled so why does it keep hitting me?
+    - Can you have an attack at 3.8 on meds?
+    - Finally hit target and got rewarded with a flare
+    - Last three labs were in the fives but the ankle keeps going off
+    - I thought below six meant no more attacks
+    - Febuxostat got me to 0.24 yet I'm on crutches again
+    - Great bloodwork, terrible month. Is the treatment failing?
+    - Is it really gout if the allo has had me at 5.1 since spring and it still swells?
+    - Had blood taken last week, 4.1, best ever. This week I can't get a shoe on. Make it make sense
+    - If crystals can't form under 6, what is causing this attack at 5.0?
+    - My rheum is thrilled with my labs but I've flared three times since they came down
+    - Low urate on meds, still gouty
+    - Is it possible to be in range for a whole year and get one anyway?
+    - 270 umol on 400mg and my wrist has just gone. Do I need to be lower yet?
+    - Why doesn't the pain match the improved blood results?
+    - Treatment halved my level, so how come the attacks continue?
+    - Sitting at 0.29 and got a nasty one in the midfoot. Is that old stuff?
+    - I'm below target. Shouldn't I be immune now?
+    - Under six and suffering
+    - Is an attack with good levels a sign of something other than gout, or just leftovers? On allo
+    - Reached 5.3 two months ago and assumed I was safe. Wrong apparently
+    - Every test this year has been 4 point something and I've still had to use a cane twice
+    - What's triggering attacks if there's no excess urate in my blood anymore thanks to allo?
+    - Target reached, pain continues
+    - UA of 3.5 on Uloric and a swollen elbow. Anyone?
+    - GP says the tablets have normalised me so it can't be gout. Feels exactly like it
+    - Is it common to flare in the fives?
+    - In range since February, attack in August. Demoralised
+    - Checked my level during this attack and the one before, both about 4.5 on allo. Why am I flaring?
+    - Shouldn't a 290 mean I'm safe? Foot's up on a cushion again
+    - Well controlled on paper only
+    - I did everything asked, got the number down, and it still got me
+    - How can there be an attack when the meds have my urate lower than my wife's?
+    - My tophi are shrinking but I still get attacks at 4.3
+    - Flare at 4.0??
+    - Urate's a textbook 4.8 and I'm icing my foot
+    - Why would a properly treated level still allow attacks?
+    - Hit 0.30 on the tablets and had my biggest flare yet
+    - My tablets got me down to 5 but the toe didn't get the memo
+    - Been under 5 for eight months and just flared. Why?
+    - Level's 4.9 and my ankle just blew up. How?
+    - Levels great for a year, so why did my toe go again?
+    - numbers are good but I just flared
+    - at 4.8 and still having attacks
+    - on target, so why does my toe hurt
+    - How long will I keep flaring now my urate is low?
+    - Low urate, still attacks
+    - My uric acid has dropped right down, so I don't understand why my foot flared
+    - Numbers are good now. Are old crystals to blame for this?
+    - Does the pain lag behind the fall in uric acid?
+    - My level decreased fast, so why is relief taking time?
+    - UA is under 6 yet I get twinges the day after a rich dinner. How?
+    - With low levels and no new crystals forming, can I still have trouble?
+    - Am I less likely to flare now that my levels are low?
+- id: guidelines-on-goals
+  entryId: guidelines-on-goals
+  messages:
+    - ACP vs ACR gout guidelines
+    - treat to symptoms controversy
+    - do guidelines disagree on urate targets
+    - which guideline does Evenstep follow
+    - Is the 6 mg/dL target disputed?
+    - Why do some doctors not believe in a uric acid target?
+    - Do all the experts agree that you should treat to a number?
+    - How come GPs and rheumatologists differ about having a urate goal?
+    - What did the American College of Physicians say about gout targets?
+    - Is there solid evidence for using a goal or is it just opinion?
+    - Is treating to avoid symptoms an accepted alternative to a target?
+    - Is there a consensus among medical bodies on monitoring urate?
+    - Why is there a debate over treat to target?
+    - Are NICE, EULAR and the Americans on the same page about goals?
+    - Just wondering why advice on aiming for a level is so conflicting
+    - My internist says the number is irrelevant if I have no attacks. My specialist disagrees, who's right?
+    - I changed practices and the new GP doesn't use targets. Is that a legitimate approach?
+    - Read that a 2017 guideline rejected uric acid goals. Is that true?
+    - On allo for six years. One doctor wants a goal and another says go by how I feel.
+    - My PCP says chasing levels isn't evidence based. Do other physicians think that?
+    - My physician says numbers don't matter, only symptoms, but the specialist disagrees. Who's right?
+    - My internist says levels don't matter, only symptoms. Rheum says the opposite
+    - Why do ACP and ACR disagree?
+    - Is the under 6 thing controversial among doctors?
+    - My PCP doesn't believe in aiming for a number. Is that a legitimate school of thought?
+    - Why do different medical bodies give different advice about targets?
+    - Are targets evidence based or do some experts reject them?
+    - Some doctors treat the number and some the symptoms. Why the split?
+    - my doctors disagree about having a target
+    - GP says the number doesn't matter

@@ -1,0 +1,1092 @@
+- id: alcohol
+  entryId: alcohol
+  messages:
+    - does booze raise uric acid
+    - binge drinking gout
+    - units per week with gout
+    - social drinking okay?
+    - why does alcohol cause gout
+    - teetotal for gout
+    - moderate drinking and flares
+    - drinking with high uric acid
+    - Do I have to give up alcohol for good?
+    - Is the odd drink at the weekend really going to hurt?
+    - What are people's experiences of drinking since getting gout?
+    - How much can I drink without bringing on an attack?
+    - Is booze totally forbidden or okay in moderation?
+    - What does alcohol do to uric acid levels?
+    - Will my urate shoot back up if I start drinking again?
+    - Is it worse to have a little daily or a lot on one night?
+    - Has anyone stopped drinking and had fewer attacks?
+    - Can a gout patient consume alcohol occasionally?
+    - Is there a safe limit for alcohol?
+    - Just wondering if one or two drinks would matter
+    - Does drinking water between rounds protect me from a flare?
+    - Can I get drunk once in a while or is that asking for it?
+    - If I eat carefully, can I get away with drinking?
+    - Does alcohol stop the kidneys getting rid of urate?
+    - Any tips for cutting down on the drink for gout?
+    - Will I ever be able to enjoy a night at the pub again?
+    - Is heavy drinking the reason I got this?
+    - Would a dry month help my gout?
+    - How strongly is alcohol linked to attacks?
+    - Is alcohol as bad as everybody says?
+    - Do any of you still drink regularly?
+    - I've been sober three months since my attack. Can I have a drink now?
+    - My husband has four or five drinks every night. How much is that affecting his gout?
+    - Stag do next weekend and I'm not on any meds. How risky is a heavy session?
+    - I'm 36 and my whole social life involves drinking. Does it all have to stop?
+    - The doctor said no alcohol at all. Is that over the top?
+    - I take drinks twice a month only. Is it harmful for uric acid?
+    - Every time I go on a bender my toe goes. Why does drink do that?
+    - I work in a bar. What's a sensible amount of alcohol for someone with gout?
+    - Had it in the ankle at New Year. Is a drink on special occasions okay?
+    - I have about 20 units a week. Should I cut down or stop?
+    - Dad is 74 and likes a nightcap. Need he give up alcohol?
+    - how many drinks is safe with gout
+    - do i have to quit drinking gout
+    - booze and uric acid
+    - binge drinking gout attack
+    - social drinking with gout
+    - will quitting alcohol help gout
+    - does alcohol raise uric acid
+    - can gout sufferers ever drink again
+    - is gout from drinking too much
+    - weekend drinks and gout
+    - alcohol effects on gout
+    - gout and sake
+    - gout and mead
+    - I drink socially on weekends. Must I give up because of gout?
+    - Does booze make gout flare?
+    - Does alcohol really cause gout attacks?
+    - My father drinks daily and has gout. How much is permitted?
+    - Can I have a drink while my gout is acting up?
+    - Can a gout patient drink occasionally?
+    - Can my dad have his evening drink with gout?
+    - Is toddy or country liquor bad for uric acid?
+    - Is it necessary to quit drinking completely for gout?
+    - Is drinking bad for gout?
+    - How many drinks a week are safe with gout?
+    - Do I really have to give up booze completely?
+    - How many drinks can you get away with in a week?
+    - Can I still get hammered occasionally?
+    - How strict are you all with alcohol?
+    - Does the amount I drink matter more than how often?
+    - Did going teetotal stop your flares?
+    - Can I have a social life with a couple of drinks on weekends?
+    - Is one big night worse than a little every day?
+    - Why does drinking set it off?
+    - After a weekend in Vegas my ankle is huge. Is it the drinking?
+    - What's the consensus on booze around here?
+    - Do I have to be sober forever now?
+    - Is moderate drinking possible with this?
+    - I have two drinks a night. Is that enough to cause attacks?
+    - How long after a flare before you have a drink again, and how much is safe?
+    - Does matching each drink with water let you get away with it?
+    - Binge drinking and gout, how strong is the link?
+    - Wondering if I can have a few glasses at New Year if I've been good all year
+    - Does one night of heavy drinking guarantee a flare?
+    - Is it okay to drink between attacks?
+    - I'm 29 and can't imagine never drinking again. Do I have to?
+    - Does alcohol raise uric acid even when it's purine free?
+    - Drinkers of this sub, how much do you still drink?
+    - One drink a week, is that alright?
+    - Will cutting back on alcohol be enough or must it be zero?
+    - do I have to quit booze
+    - how many drinks can I get away with
+    - is one drink a week alright
+    - big night out coming, how risky is drinking
+    - must I go teetotal
+    - weekend drinking only, still bad?
+    - will cutting alcohol make a difference
+    - is alcohol what's causing this
+    - Would a few beers or a whiskey on Saturdays be all right?
+    - Occasional drink okay?
+    - I like a cigar and two or three drinks about once a fortnight. Can I carry on?
+- id: beer
+  entryId: beer
+  messages:
+    - beer and gout
+    - is lager bad for uric acid
+    - purines in beer
+    - Guinness gout
+    - light beer okay?
+    - IPA and gout attacks
+    - low purine beer
+    - can I have a pint
+    - craft beer trigger
+    - real ale with gout
+    - brewer's yeast in beer
+    - quit beer for gout
+    - What is it about beer that makes it so bad for gout?
+    - Is there any way to keep drinking beer and not flare?
+    - How many beers does it take to bring on an attack?
+    - Will my gout improve if I give up beer?
+    - How much does a daily beer push up uric acid?
+    - Are some beers better than others, like pilsner versus stout?
+    - Has anyone found a brand of beer they can tolerate?
+    - Is it the hops, the yeast or the alcohol in beer?
+    - Do I have to say goodbye to beer forever?
+    - Can I drink one bottle of beer weekly with uric acid?
+    - Is Bud Light or Coors safer than a heavy ale?
+    - Just wondering if a couple of pints on Friday would hurt
+    - Why does beer get blamed more than anything else?
+    - Is home brew worse than commercial beer?
+    - Does wheat beer have more purines?
+    - Would gluten free or low carb beer make a difference?
+    - Can beer alone cause gout?
+    - Is draught worse than bottled?
+    - Anyone else get a sore toe after only two beers?
+    - Is a shandy any better than a full pint?
+    - Does dark beer raise urate more?
+    - Is it true that beer flushes the kidneys and helps uric acid?
+    - How bad is a six pack at the weekend?
+    - I drink four cans of lager a night and just had my first attack. Is the beer the cause?
+    - I'm 42 and brew my own. Does the hobby have to end?
+    - My level is 8.5. How much lower would it be without beer?
+    - My husband won't give up his pints. How much harm are they doing his gout?
+    - No beer since my knee flared in May. Could I try one at the game?
+    - Went to a beer festival and couldn't walk by Monday. Why does ale do this?
+    - I only drink Corona, maybe three a week. Is that too many?
+    - The GP's first question was about beer. Is it really the main culprit?
+    - I like a cold one after mowing. Is a single beer risky?
+    - Switched from IPAs to Michelob Ultra. Will that help?
+    - I take Kingfisher strong on weekends. Does beer increase uric acid?
+    - is light beer ok for gout
+    - guinness and gout
+    - ipa vs lager gout
+    - one beer cause gout attack
+    - low purine beer brands
+    - how does beer raise uric acid
+    - craft ale gout
+    - gluten free beer gout
+    - bud light gout
+    - how many beers trigger gout
+    - stout bad for uric acid
+    - yeast in beer and gout
+    - uric acid patient can drink beer
+    - One beer sometimes is okay in gout?
+    - Why does beer give me gout?
+    - Is light beer less harmful, or is all beer bad for gout?
+    - How bad is beer for uric acid?
+    - Does Guinness or stout beer cause gout?
+    - Is it the beer? I only get gout after pub nights
+    - Is it okay to take beer once in a month with uric acid 7?
+    - Is Guinness any worse than lager?
+    - Is it the yeast in beer or the alcohol?
+    - Hazy IPAs destroy me. Is craft stuff worse?
+    - Is a shandy or half a lager okay?
+    - Work at a brewery, is tasting beer daily a problem?
+    - Does beer cause gout or only trigger it?
+    - Honest question, is one beer really going to do anything?
+    - Light beer any better than regular?
+    - Gluten free beer, does it make a difference?
+    - Why does lager get me when nothing else does?
+    - I homebrew. Do I have to give up my ale?
+    - Has anybody noticed a connection between Modelo and their flares?
+    - I miss pints so much. Is there any amount that's okay?
+    - Is stout the worst?
+    - Michelob Ultra or Coors Light, low enough to be safe?
+    - Wheat beer vs pilsner for gout?
+    - Oktoberfest in three weeks, how bad is a few steins?
+    - Is there a low purine beer and does it help?
+    - What's with the beer hate? Is it really worse than everything else?
+    - Can I have a couple of Coronas at the cookout?
+    - Is it true each daily beer ups your risk?
+    - Was it the six pack every night that gave me this?
+    - Three pints on a Friday is my only vice. Do I really have to pack it in?
+    - Does draft beer hit harder than bottled?
+    - beer ok?
+    - are IPAs the worst
+    - what about Guinness
+    - two lagers tonight, will I pay for it
+    - please tell me I can keep my beer
+    - why is beer so bad for me
+    - craft ale a trigger?
+    - is stout worse than lager
+    - does gluten-free beer count
+    - one cold beer after mowing?
+    - Can I ever have beer again?
+    - Any way to enjoy a pint and not flare?
+    - If I give up sugar, can I keep a few beers without crystals forming?
+    - Cleaned up my diet, so when is a cold beer okay again?
+- id: wine
+  entryId: wine
+  messages:
+    - wine and gout
+    - red wine okay?
+    - white wine uric acid
+    - champagne with gout
+    - prosecco trigger
+    - does wine have purines
+    - Can I have a glass of wine with dinner?
+    - Is red or white better for gout?
+    - Does wine set off attacks the way beer can?
+    - Has anyone flared after a bottle of red?
+    - I heard wine is the one drink that doesn't affect gout, true?
+    - How many glasses of wine a week would be alright?
+    - Is dry wine safer than sweet?
+    - Were the old warnings about port and sherry justified?
+    - Does rose or sparkling wine raise uric acid?
+    - Is red wine actually good for gout because of the antioxidants?
+    - Just wondering if a small merlot now and then is fine
+    - Do the tannins or sulphites in wine cause flares?
+    - Why were people with gout told to avoid white wine?
+    - Is cooking with wine a problem?
+    - Do I need to give up my evening chardonnay?
+    - Can I take wine occasionally with high uric acid?
+    - My wife and I share a bottle of wine most nights. Is that behind my attacks?
+    - We're touring vineyards in September. Will wine tasting trigger my toe?
+    - I'm 67 and have one glass of red for my heart. Is it bad for gout?
+    - Had champagne at a wedding and my ankle swelled. Can bubbly do that?
+    - I don't touch beer, only wine. Could it still be a factor?
+    - My level is 7. Is pinot noir okay in moderation?
+    - Mum has a sherry every evening. Does it matter for her gout?
+    - I collect wine and just got diagnosed. How bad is it really?
+    - red wine and gout
+    - is champagne bad for gout
+    - does port cause gout
+    - glass of prosecco with gout
+    - rose or sherry with gout
+    - merlot safe for gout
+    - what kind of wine with gout
+    - Is white wine safer than red for gout?
+    - Is a glass of red wine harmful in gout?
+    - Can my wife have champagne with her gout?
+    - Does wine count as bad for uric acid like other alcohol?
+    - Does a glass of merlot with dinner matter?
+    - Anybody find wine is their worst trigger?
+    - I know beer's bad, but what about prosecco?
+    - Red or white, which is less risky?
+    - Champagne toast at my sister's wedding okay?
+    - I was told wine doesn't affect gout. True?
+    - Half a bottle of pinot and I'm hobbling. Coincidence?
+    - Is port really the classic gout drink?
+    - Dry rosé in summer okay?
+    - Doctor said no beer, didn't mention wine. Loophole?
+    - Sangria or mulled wine?
+    - Does red wine's antioxidants make it okay for gout?
+    - Does a glass of white with lunch count as risky?
+    - glass of red with dinner?
+    - is white wine safe
+    - champagne at a wedding alright?
+    - can I have prosecco
+    - does wine set it off too
+    - merlot, yes or no
+    - a little port after dinner ok?
+    - sangria ok?
+    - is dry wine better than sweet
+- id: spirits
+  entryId: spirits
+  messages:
+    - whiskey and gout
+    - is vodka okay
+    - gin uric acid
+    - rum with gout
+    - tequila trigger
+    - Can I have a scotch now and then?
+    - Do spirits raise uric acid even though they have no purines?
+    - Has anyone had an attack from bourbon?
+    - Is a gin and tonic alright?
+    - Are clear spirits better than dark ones?
+    - Can I take two pegs of whisky with uric acid?
+    - Is brandy or cognac bad for gout?
+    - What about cocktails like margaritas or martinis?
+    - Does vodka and soda cause flares?
+    - Just wondering whether a few shots would set me off
+    - Are distilled drinks safe?
+    - I have a single malt most evenings. Could that be causing my attacks?
+    - My husband drinks rum and coke. How bad is the rum for his gout?
+    - I'm 58 with a reading of 7.5. Is a small whisky allowed?
+    - Did tequila shots on Saturday and now my toe hurts. Is liquor a trigger?
+    - Dad has brandy before bed and gout in his foot. Should he stop?
+    - tequila and uric acid
+    - is bourbon bad for gout
+    - gin and tonic gout
+    - does rum cause gout
+    - scotch or brandy with high uric acid
+    - hard liquor gout
+    - cocktails and uric acid
+    - whisky effect on uric acid
+    - tequila shots before gout attack
+    - Can I have two pegs of whisky with uric acid 7.5?
+    - Is vodka safe in high uric acid?
+    - Does liquor increase uric acid?
+    - Is brandy or gin okay with gout?
+    - Is tequila bad for gout?
+    - Rum in winter, okay for gout?
+    - Is scotch with soda bad for uric acid?
+    - Tequila seems to be fine for me, is that possible?
+    - Vodka soda is the gout friendly option, right?
+    - Does Irish whiskey bother anyone?
+    - Bourbon drinkers, how are you getting on?
+    - Gin and tonic, thoughts?
+    - Is clear liquor safer than dark?
+    - Rum and gout?
+    - Scotch neat has no purines so it's fine, yeah?
+    - Are cocktails like margaritas risky?
+    - Does hard liquor trigger you?
+    - Brandy or cognac after dinner?
+    - I've quit beer already. Is whiskey going to undo that?
+    - Jack and Coke, double trouble?
+    - Mezcal or vodka shots, okay?
+    - whiskey ok?
+    - can I drink vodka
+    - is tequila a trigger
+    - gin and tonic allowed?
+    - what about rum
+    - a nightcap of brandy, harmless?
+    - do I have to give up bourbon
+    - are cocktails with liquor bad
+    - can I have a single malt
+    - margaritas on holiday, risky?
+    - soju, yes or no
+- id: safest-alcohol
+  entryId: safest-alcohol
+  messages:
+    - best alcohol for gout
+    - least harmful drink at the bar
+    - hard cider and gout
+    - wine or beer, which is better
+    - hard seltzer okay?
+    - lowest purine alcohol
+    - vodka vs beer for gout
+    - worst type of booze for gout
+    - White Claw with gout
+    - gout friendly alcoholic drinks
+    - If I'm going to drink anyway, what should I choose?
+    - Which alcohol is least likely to cause an attack?
+    - Would switching from beer to spirits help?
+    - Is cider a safer pint than lager?
+    - Has anyone found an alcoholic drink that doesn't set them off?
+    - Is whisky better than beer for uric acid?
+    - Can you rank beer, wine and liquor from best to worst?
+    - What do you order at the pub instead of ale?
+    - Are all types of alcohol equally bad?
+    - Is there any booze that doesn't raise urate?
+    - Just wondering whether gin is kinder than bitter
+    - Which liquor is safe for a uric acid patient?
+    - Does the kind of drink matter or only the amount?
+    - Is Strongbow or Magners alright with gout?
+    - Would wine be a smarter pick than whiskey?
+    - What about sake, soju or mead?
+    - People say tequila is the safest option, is it?
+    - Anyone swapped to dry cider and had fewer attacks?
+    - What's the lesser evil when it comes to alcohol?
+    - The doctor told me to drop the lager. Would two pints of cider be any better?
+    - I'm best man next month and will have to drink something. What's the safest choice?
+    - Beer always gets my toe. Should I move to vodka or wine?
+    - I'm 39 and not ready to go dry. Which drink does the least damage?
+    - My husband changed from ale to red wine. Has he gained anything?
+    - I seem fine on cider but flare on beer. Is cider the answer?
+    - UA is 7.8. Between rum, wine and beer which one can I take?
+    - Off to an all inclusive in July. Which alcoholic drinks are most gout friendly?
+    - Been drinking seltzers instead of IPAs since my attack. Is that a real improvement?
+    - A friend with gout only drinks clear spirits. Is that truly safer than the rest?
+    - beer vs wine for gout
+    - hard cider gout
+    - white claw and gout
+    - what alcohol has no purines
+    - whiskey better than beer for gout
+    - what booze won't trigger gout
+    - least harmful liquor for gout
+    - vodka or wine which is worse gout
+    - Beer, rum or wine, which is least harmful for uric acid?
+    - If I must drink at a function, which alcohol should I choose?
+    - Is cider safer than beer for gout?
+    - Is there any drink at the bar that won't wreck me?
+    - Are White Claws a safer bet than beer?
+    - Switched from beer to cider, any better?
+    - Is cabernet safer than beer for someone who already has gout?
+    - Which alcoholic drinks do you tolerate best?
+    - If I'm going to drink anyway, what's the least bad?
+    - Wine vs beer vs whiskey, rank them for me
+    - Hard seltzer experiences?
+    - What's your drink of choice that doesn't flare you?
+    - Is sake or soju better than beer?
+    - Which booze is lowest risk?
+    - Strongbow instead of ale, smart swap?
+    - Beer alternatives that still have alcohol?
+    - Which is the lesser evil, a pint or a shot?
+    - Are Trulys and High Noons okay?
+    - Is bourbon better than beer or am I kidding myself?
+    - which booze is least bad
+    - wine or beer, which is safer
+    - is hard cider a better bet
+    - hard seltzer ok?
+    - if I must drink, what should I order
+    - would switching from beer to vodka help
+- id: alcohol-free-beer
+  entryId: alcohol-free-beer
+  messages:
+    - alcohol free lager okay?
+    - Heineken 0.0 gout
+    - NA beer purines
+    - zero alcohol beer uric acid
+    - Guinness Zero safe?
+    - low alcohol beer
+    - near beer with gout
+    - O'Doul's and gout
+    - 0% beer trigger
+    - dealcoholised beer
+    - alcohol free wine and beer
+    - Does beer without the alcohol still cause attacks?
+    - Is it the booze or the malt and yeast that matter, if I go alcohol free?
+    - How many non alcoholic beers can I safely have?
+    - Has anyone flared from drinking zero beers?
+    - Are there still purines in 0.0 lager?
+    - Would swapping to alcohol free pints help my gout?
+    - Simple answer please, can I drink NA beer?
+    - Is no alcohol beer just as bad as the real thing?
+    - Just wondering whether Becks Blue is a safe substitute
+    - Does non alcoholic beer raise uric acid?
+    - Is 0.5 percent beer alright?
+    - Can I have Athletic Brewing or other NA craft beers?
+    - Am I fooling myself by drinking alcohol free lager every night?
+    - Is there research on non alcoholic beer in people with gout?
+    - Which alcohol free beer is best for gout sufferers?
+    - Are malt drinks with no alcohol a problem?
+    - Would a couple of zero percent beers at the pub be risky?
+    - Is fake beer any better for urate than regular?
+    - Do alcohol free stouts and wheat beers count as triggers?
+    - Can uric acid patients take non alcoholic beer?
+    - Anyone switched to nonalcoholic brews and stayed flare free?
+    - Is Budweiser Zero gout friendly?
+    - If they take the alcohol out, is beer harmless?
+    - How much alcohol free beer would it take to cause trouble?
+    - What about no and low drinks like Peroni 0.0?
+    - I quit drinking after my second attack and miss the taste. Is NA beer okay?
+    - I've been having three alcohol free beers a night. Am I raising my chance of a flare?
+    - My husband moved to zero lager and his toe still went. Could it be that?
+    - I'm 55 with a level of 7.2. Can I drink 0.0 beer at weekends?
+    - Doing dry January on alcohol free IPA. Is it safe for gout?
+    - The GP said no beer. Does that include the non alcoholic kind?
+    - I'm usually the driver so I order Heineken Zero. Any gout risk?
+    - Bought Dad a case of alcohol free ale. Was that a mistake with his gout?
+    - I take febuxostat and have gone teetotal. Are zero beers fine?
+    - Had twinges after two Erdinger alkoholfrei. Can beer with no alcohol do that?
+    - I have a few NA beers weekly plus a rare glass of wine. Is the NA beer likely to be harmless?
+    - My ankle has been quiet for months. Would trying alcohol free beer spoil that?
+    - heineken zero gout
+    - does non alcoholic beer have purines
+    - near beer safe for uric acid
+    - alcohol free lager with gout
+    - Can I drink zero alcohol lager with gout?
+    - Non alcoholic beer and uric acid, safe?
+    - Heineken 0.0 safe for us?
+    - Is alcohol free IPA still risky?
+    - Athletic Brewing and other NA stuff, does it still have purines?
+    - Has zero percent beer ever flared you?
+    - Do near beers count?
+    - Guinness Zero, anyone tested it on themselves?
+    - If I swap to non-alcoholic lager will I be okay?
+    - Is 0.5% beer a safe replacement?
+    - O'Doul's or Bud Zero okay?
+    - Are alcohol-removed beers a trigger?
+    - is zero alcohol beer fine
+    - Heineken 0.0 ok?
+    - can non-alcoholic beer set it off
+    - what about alcohol-free lager
+    - near beer safe for me?
+- id: alcohol-with-allopurinol
+  entryId: alcohol-with-allopurinol
+  messages:
+    - can I drink on allo
+    - beer while taking allopurinol
+    - wine with Zyloric
+    - allopurinol alcohol liver
+    - Uloric and beer
+    - does alcohol cancel allopurinol
+    - booze on gout tablets
+    - skip allopurinol when drinking?
+    - AP and a few pints
+    - alcohol once uric acid is controlled
+    - Zyloprim alcohol interaction
+    - Is it safe to mix allopurinol with a few drinks?
+    - Will allo let me have beers at the weekend without an attack?
+    - Once the medication gets my level down, can I drink like I used to?
+    - Does drinking stop the daily tablet from working?
+    - Is alcohol plus allopurinol hard on the liver?
+    - Has anyone on AP gone back to regular drinking without flares?
+    - Should I leave a gap between my pill and a glass of wine?
+    - How much alcohol is okay when you take allopurinol every day?
+    - Can I take my tablet on a night I've been drinking?
+    - Is it realistic to be a social drinker again after reaching target on meds?
+    - Do you get drunk faster or sleepier on allopurinol?
+    - Just wondering if whisky is allowed while on Zyloric
+    - What's the point of taking pills daily if I still can't have a pint?
+    - Will I still get attacks from beer even though I'm medicated?
+    - Can I consume alcohol while on febuxostat 40?
+    - Does allopurinol protect you from a heavy night?
+    - Do I need to be teetotal while taking allo?
+    - When my urate is under 6 on treatment, is wine back on the menu?
+    - How long after starting allopurinol before I can have a drink?
+    - Is there any dangerous reaction between gout medication and alcohol?
+    - Would a higher dose cover me for drinking at weekends?
+    - Anyone on 300 mg who still enjoys their beer?
+    - The label doesn't mention alcohol, so can I drink with allopurinol?
+    - Should I miss my dose if I'm going out on the booze?
+    - Can people on long term gout meds drink normally?
+    - Is the occasional lager fine once you're stable on AP?
+    - Will a few drinks undo my progress on allopurinol?
+    - Started allopurinol 100 last week and have a wedding on Saturday. Can I drink?
+    - My UA is 4.8 after a year on allo. Am I safe to have beer again?
+    - I'm 45 and about to go on the tablets. Will I be able to have a few cold ones?
+    - My husband takes Zyloprim and drinks every night. Is that combination harmful?
+    - Been on Adenuric six months with no attacks. Can I reintroduce wine?
+    - I had four pints and then took my allopurinol. Is that a problem?
+    - I gave up drinking when I started treatment. Now my numbers are good, could I go back to weekends?
+    - Doctor is raising me to 300 mg. Does that mean I can drink without worrying?
+    - I take allo at bedtime and like a scotch in the evening. Do they clash?
+    - Holiday in Spain coming up. How careful must I be with drink on allopurinol?
+    - I'm 62 with slightly raised liver enzymes. Is a beer okay with my allopurinol?
+    - My mate says he drinks what he wants since going on AP. Is that true for most?
+    - Levels are finally in range thanks to medication. How much alcohol can I get away with now?
+    - I avoid seafood and red meat and take my pill. Would it be unwise to start on beer again?
+    - beer and allopurinol
+    - can you drink on zyloric
+    - wine with allopurinol safe
+    - A Few Pints on Allopurinol?
+    - Can I take few drinks at a party while on allopurinol?
+    - Can I take beer on my birthday, I'm on Zyloprim?
+    - Is beer okay if I am taking Zyloric?
+    - Is it safe to drink whisky on febuxostat or allopurinol?
+    - Zyloric and alcohol together, any danger?
+    - Can I have a few pints now that I'm on allo?
+    - Does booze cancel out the tablet?
+    - Bachelor party Saturday, skip the pill that day?
+    - Those of you who are medicated, do you still drink?
+    - Level is 4.5 on 300mg, is whiskey back on the menu?
+    - Wine with dinner and allopurinol after, safe?
+    - How long on allo before you risked a beer?
+    - I miss beer. With my urate controlled on tablets can I have a few at the weekend?
+    - Is there an actual interaction between allo and alcohol?
+    - Do I have to be teetotal on Zyloric?
+    - Got hammered last night, should I still take this morning's allopurinol?
+    - Will allo let me drink like I used to?
+    - Beers on allo, yay or nay?
+    - Does drinking make allopurinol less effective?
+    - Vodka and allopurinol?
+    - Drinking on allopurinol
+    - I'm off to Oktoberfest and well controlled on 300. How careful do I need to be with the steins?
+    - Can I have champagne at New Year on allo?
+    - Those of you on allo, do you still have a few pints?
+    - On 300mg and stable, can I get drunk now and then?
+    - Does allo let you go back to beer?
+    - Do beer and allopurinol mix?
+    - can I have a beer on my daily tablet
+    - is wine alright with my preventer pill
+- id: sugary-drinks
+  entryId: sugary-drinks
+  messages:
+    - soda and gout
+    - Coke uric acid
+    - energy drinks gout
+    - Gatorade okay?
+    - fizzy pop trigger
+    - sweet tea and gout
+    - soft drinks high fructose
+    - cold drinks uric acid
+    - Are sports drinks bad for gout?
+    - Can regular cola bring on an attack?
+    - Do I have to give up Mountain Dew and Pepsi?
+    - Has anyone flared from Red Bull or Monster?
+    - Are squash, cordial and powdered drink mixes a problem?
+    - Why would sugary soda raise uric acid when it has no purines?
+    - Is one can of pop a day too much?
+    - Is soda made with cane sugar better than corn syrup?
+    - Just wondering about lemonade and ginger ale
+    - Does Lucozade or Powerade affect gout?
+    - Are sweetened drinks as bad as beer?
+    - Can I take Sprite or Thums Up with high uric acid?
+    - What about bubble tea and sugary iced drinks?
+    - Is Kool-Aid or Tang a trigger?
+    - Would quitting soft drinks reduce my attacks?
+    - I gave up beer and now drink a lot of Coke. Have I swapped one problem for another?
+    - I'm 30 and get through two litres of soda daily. Could that be why I have gout?
+    - I use electrolyte sports drinks when cycling. Is the sugar in them an issue?
+    - My son lives on energy drinks and his UA is 8.6. Connected?
+    - Had a big Dr Pepper habit before my toe went. Should I stop completely?
+    - I work nights and rely on Monster. Will it set off my ankle?
+    - My husband drinks sweet iced tea all day. Is it hurting his gout?
+    - I read that fruit cordials can cause flares. Does anybody know more?
+    - mountain dew and gout
+    - is gatorade ok for gout
+    - red bull uric acid
+    - can pop make gout worse
+    - ginger ale with gout
+    - root beer bad for gout
+    - sweet tea gout flare
+    - fizzy drinks and uric acid
+    - energy drinks trigger gout
+    - dr pepper gout
+    - sprite ok with gout
+    - lemonade bad for gout
+    - monster drink gout attack
+    - cola raise uric acid
+    - powerade for gout
+    - soft drinks gout link
+    - Do cold drinks like Pepsi increase uric acid?
+    - Is Sprite or Gatorade a problem for uric acid?
+    - Can I drink cola with gouty arthritis?
+    - Monster and Red Bull, bad idea?
+    - Is Gatorade a good way to hydrate or is the sugar a problem?
+    - Did quitting soda help your gout?
+    - I had a six a day Mountain Dew habit. Is that what did it?
+    - Is regular pop as bad as beer?
+    - Sweet tea is my weakness, does it count?
+    - Can Coca-Cola cause an attack?
+    - Energy drinks every shift, could that be my problem?
+    - Is lemonade or Sprite an issue?
+    - Boba tea and frappuccinos, too much sugar for gout?
+    - Is Dr Pepper really worse than steak?
+    - Is ginger ale or root beer bad?
+    - Powerade after workouts, a problem?
+    - One can of full sugar cola a day, does it matter?
+    - 'PSA or myth: soda is worse than meat?'
+    - Are sodas really linked to gout?
+    - Slushies and Kool-Aid?
+    - can I drink Coke
+    - is soda really that bad
+    - Gatorade ok?
+    - do energy drinks bring it on
+    - sweet tea every day, problem?
+    - what about Red Bull
+    - should I quit fizzy drinks
+    - Mountain Dew a trigger?
+    - is regular ginger ale allowed
+    - is Sprite any better than cola
+    - bubble tea with syrup ok?
+    - can I drink sweet lemonade
+- id: diet-soda
+  entryId: diet-soda
+  messages:
+    - diet soda and gout
+    - Coke Zero okay?
+    - aspartame uric acid
+    - stevia and gout
+    - artificial sweeteners safe?
+    - sugar free drinks
+    - Splenda with gout
+    - Is Diet Coke a safe replacement for regular?
+    - Do sweeteners like sucralose or saccharin trigger attacks?
+    - Has anyone flared from Pepsi Max?
+    - Does stevia do anything to uric acid, good or bad?
+    - Are zero sugar energy drinks alright?
+    - Which sugar substitute is best for gout?
+    - Can I drink no added sugar squash?
+    - Just wondering if monk fruit or erythritol is fine
+    - Is diet pop as bad as the full sugar kind?
+    - How many cans of diet cola a day is okay?
+    - Does the phosphoric acid in diet soda matter for gout?
+    - Are Crystal Light and other zero calorie mixes safe?
+    - Is slimline tonic a problem?
+    - Can I use sugar free tablets in place of sugar with uric acid?
+    - Is a natural plant sweetener like Truvia any better?
+    - I switched to diet soda after my attack. Was that a good move?
+    - I'm diabetic and use sweetener in everything. Could it affect my gout?
+    - My wife thinks aspartame causes my flares. Is there anything in that?
+    - I drink four Diet Cokes a day and my level is 7.7. Need I stop?
+    - I'm 50 and baking with stevia leaf extract now. Any effect on urate?
+    - Gave up beer and have Sprite Zero instead. Is that gout safe?
+    - My toe twinged after sugar free lemonade. Can xylitol or sorbitol do that?
+    - coke zero and gout
+    - does aspartame raise uric acid
+    - diet pepsi safe for gout
+    - artificial sweeteners cause gout
+    - sugar free drinks with gout
+    - monk fruit sweetener uric acid
+    - sucralose and gout
+    - Diet Coke – Safe or Not?
+    - crystal light gout
+    - splenda in coffee with gout
+    - Is Coke Zero alright with gout?
+    - Are sugar free soft drinks okay in uric acid?
+    - Is stevia cola fine for a gout patient?
+    - Coke Zero, yay or nay?
+    - Are zero calorie sodas okay in place of water sometimes?
+    - Pepsi Max by the litre, any issue?
+    - Are artificial sweeteners a trigger?
+    - Is monk fruit or stevia the way to go?
+    - Are sugar free fizzy drinks safe?
+    - Crystal Light in my water okay?
+    - Is Diet Coke secretly bad for gout?
+    - Zero sugar energy drinks okay?
+    - Erythritol and other sugar substitutes?
+    - Would switching to diet pop help?
+    - Diet Coke ok?
+    - is Pepsi Max safe for me
+    - can I use stevia
+    - do artificial sweeteners matter
+    - sugar-free pop alright?
+    - is aspartame a trigger
+    - Coke Zero every day, fine?
+- id: sugar-and-sweets
+  entryId: sugar-and-sweets
+  messages:
+    - sugar and gout
+    - chocolate okay?
+    - honey uric acid
+    - high fructose corn syrup
+    - desserts with gout
+    - candy trigger
+    - Can I still eat cake and biscuits?
+    - Does too much sugar raise uric acid?
+    - Is dark chocolate good or bad for gout?
+    - Has anyone had an attack after bingeing on sweets?
+    - Is ice cream a problem?
+    - Are jaggery and mithai harmful in uric acid?
+    - Is maple syrup or agave better than white sugar?
+    - Do I need to cut out all added sugar?
+    - Why is fructose supposed to be so bad?
+    - Just wondering about doughnuts, cookies and pastries
+    - Should I be checking labels for corn syrup?
+    - I have a terrible sweet tooth and don't drink. Could sugar be behind my gout?
+    - Ate a lot of Easter chocolate and my toe is sore. Related?
+    - I put honey on my porridge every day. Is that okay with a level of 7?
+    - My husband has pudding every night. Should he stop for his gout?
+    - I'm 65 and it's my birthday. Will a slice of cake hurt?
+    - Since quitting beer I crave candy. Is that just as risky?
+    - is dark chocolate ok for gout
+    - honey raise uric acid
+    - can ice cream cause gout
+    - candy and gout attacks
+    - high fructose corn syrup gout
+    - desserts for gout sufferers
+    - cake and cookies with gout
+    - does too much sugar give you gout
+    - maple syrup or agave gout
+    - donuts bad for uric acid
+    - jaggery and uric acid
+    - milk chocolate gout attack
+    - jam and jelly gout
+    - fructose uric acid link
+    - are marshmallows a gout food
+    - Sweet Tooth and Gout?
+    - pie and pastries gout
+    - molasses for gout
+    - does sugar feed gout
+    - gout and hot cocoa
+    - Can I have sweets and jaggery in gout?
+    - Is honey or chocolate a problem for gout?
+    - Does sugar raise uric acid?
+    - Can I have ice cream and cake with uric acid?
+    - Is fructose the real villain here?
+    - Ice cream seems to do it for me, anyone else?
+    - Is sugar worse than purines?
+    - Has giving up sugar helped anybody more than giving up meat?
+    - Does chocolate set anyone off?
+    - Is honey any better than table sugar?
+    - Should I be checking labels for HFCS?
+    - Ate half a bag of Halloween candy and paid for it. Is that a known thing?
+    - I've a terrible sweet tooth. How much does it matter?
+    - Cake, cookies, donuts, all out?
+    - Is dark chocolate okay?
+    - Agave and maple syrup, as bad as corn syrup?
+    - Why would sugar matter when it has no purines?
+    - Do I have to give up dessert?
+    - Gummy bears and Skittles, could they trigger it?
+    - Two sugars in my tea, does that add up?
+    - Is corn syrup in sauces and snacks worth hunting down?
+    - Are pastries and biscuits a problem?
+    - Can a sugar binge cause an attack?
+    - chocolate ok?
+    - can I have ice cream
+    - is honey better than sugar for me
+    - birthday cake, yes or no
+    - does candy set it off
+    - what's wrong with corn syrup
+    - do I have to skip dessert
+    - cookies and donuts allowed?
+    - maple syrup a problem?
+    - I have a sweet tooth, does that matter
+    - jam on toast allowed?
+    - is dark chocolate a trigger
+    - should I be avoiding fructose
+    - does sugar feed it
+- id: fruit
+  entryId: fruit
+  messages:
+    - fruit and gout
+    - bananas uric acid
+    - are oranges okay
+    - strawberries with gout
+    - apples fructose gout
+    - mango in uric acid
+    - grapes trigger?
+    - watermelon and gout
+    - fruits to avoid
+    - dried fruit and dates
+    - Is the sugar in whole fruit bad for uric acid?
+    - Do bananas help with gout at all?
+    - Can citrus like tangerines or oranges set off an attack?
+    - How many pieces of fruit a day is safe?
+    - Are blueberries and raspberries good for lowering urate?
+    - Which fruits can a uric acid patient eat?
+    - Will strawberries make my gout better or worse?
+    - Has anyone flared after eating lots of grapes or melon?
+    - Should I stick to low fructose fruit?
+    - Is avocado alright?
+    - Are acidic fruits a problem for gout?
+    - Just wondering about pears, peaches and plums
+    - Can I take papaya, guava and pomegranate?
+    - Would eating nothing but bananas for a few days help?
+    - Are raisins, figs and prunes too sugary?
+    - Does an apple a day reduce uric acid?
+    - Is kiwi a good choice?
+    - Do I need to limit fruit because of the fructose?
+    - Can you eat too much fruit when you have gout?
+    - Is fresh fruit better than tinned?
+    - Do berries bring uric acid down?
+    - Is it true pineapple eases gout?
+    - Are satsumas helpful or harmful?
+    - Is a fruit salad for breakfast a good idea?
+    - I eat three clementines daily. One site says they help and another says too much sugar, which is it?
+    - It's mango season and my level is 7.5. Can I have one a day?
+    - I replaced snacks with fruit and then had an attack. Could the fruit be why?
+    - My husband eats two bananas every morning. Is that good for his gout?
+    - I'm 69 and have an apple tree. Are apples safe to eat freely?
+    - Picked a load of strawberries this week and my toe aches. Any link?
+    - I'm diabetic with gout in the ankle. Which fruit is okay?
+    - Mother loves chikoo and custard apple. Are sweet fruits allowed in gout?
+    - The dietitian said five a day but I've read fructose raises urate. Should I eat fruit or not?
+    - Had my first flare in July. Is watermelon good for it?
+    - I take allopurinol. Are oranges and other citrus fruit fine?
+    - I snack on grapes and dates at my desk. Is that too much natural sugar?
+    - are bananas good for gout
+    - strawberries and uric acid
+    - do apples make gout worse
+    - blueberries help gout
+    - can oranges trigger a gout attack
+    - papaya for uric acid patient
+    - what fruits to avoid for gout
+    - are peaches ok with gout
+    - kiwi lowers uric acid
+    - dates and raisins bad for gout
+    - is cantaloupe safe for gout
+    - best fruit for high uric acid
+    - does eating grapes raise uric acid
+    - pears plums gout
+    - avocado good for gout or not
+    - pomegranate effect on uric acid
+    - does pineapple stop gout pain
+    - too much fruit cause gout
+    - fruits for gout besides cherries
+    - guava and gout
+    - watermelon high uric acid ok
+    - dried figs with gout
+    - raspberries blackberries for gout
+    - does mango increase uric acid
+    - citrus fruit bad for gout
+    - prunes and gout
+    - jackfruit or durian gout
+    - apricots nectarines uric acid
+    - can tangerines cause gout
+    - is fructose in fruit a problem gout
+    - A Banana a Day for Gout?
+    - honeydew melon uric acid
+    - are cranberries good for gout
+    - persimmon high uric acid
+    - will berries lower uric acid
+    - what kind of fruit for gout
+    - do bananas stop gout pain
+    - gout and plantains
+    - can lychees aggravate gout
+    - Which fruits are good for uric acid patient?
+    - Is banana or mango harmful in gout?
+    - Can my father eat bananas daily with gout?
+    - Can I eat papaya, apple and grapes with gout?
+    - Are oranges and pineapple okay for gout?
+    - Is watermelon good for gout?
+    - Are dates and guava allowed in uric acid?
+    - Is pomegranate okay in gout?
+    - Is strawberry or kiwi okay for gout?
+    - Can I eat lychee and chikoo with high uric acid?
+    - Mango season is here, do I have to hold back?
+    - Is avocado a problem?
+    - Are bananas fine?
+    - Are grapes and plums okay to snack on?
+    - Fruit has fructose so should I stop eating apples and grapes?
+    - Is pineapple good for it?
+    - Watermelon, friend or foe?
+    - Blueberries and strawberries okay every day?
+    - Are oranges good or bad?
+    - How much fruit is too much?
+    - Dates and raisins?
+    - Peaches and pears alright?
+    - Grapefruit and kiwi good choices?
+    - Are berries okay despite the sugar?
+    - Which fruits are lowest risk?
+    - Does the fructose in whole fruit act the same as in soda?
+    - So fruit is bad now too?!
+    - Can I have melon and papaya?
+    - An apple a day, okay with gout?
+    - bananas ok?
+    - can I eat apples
+    - is watermelon safe
+    - are grapes too sugary for me
+    - what about mango
+    - does pineapple help
+    - strawberries and blueberries fine?
+    - how much fruit can I have
+    - dates and raisins, yes or no
+    - oranges good or bad
+    - are pears a trigger
+    - peaches and plums ok?
+    - can I eat durian
+    - is kiwi good for me
+    - papaya, yes or no
+- id: fruit-juice
+  entryId: fruit-juice
+  messages:
+    - apple juice uric acid
+    - cranberry juice okay?
+    - smoothies with gout
+    - is fruit juice bad
+    - Can I have a glass of OJ with breakfast?
+    - Is 100 percent juice with no added sugar safe?
+    - Does freshly squeezed make any difference compared with carton juice?
+    - Has anyone had an attack from drinking lots of juice?
+    - Is pineapple or grape juice good for gout?
+    - Is juice as bad as soda?
+    - Would juicing fruit every day help or harm?
+    - Can I take mosambi or sugarcane juice in uric acid?
+    - Just wondering if watering down my juice makes it alright
+    - Why is juice a problem when whole fruit isn't?
+    - I gave up pop and drink apple juice instead. Is that any better?
+    - My wife makes me a fruit smoothie each morning. Could it raise my urate?
+    - I'm 72 and have cranberry juice daily for my bladder. Does it affect gout?
+    - UA is 8 and I drink a litre of orange juice a day. Should I cut back?
+    - Bought a juicer after my attack. Are fruit juices a mistake?
+    - is orange juice bad for gout
+    - cranberry juice gout relief
+    - apple juice raise uric acid
+    - what juice is good for gout
+    - grape juice and gout flares
+    - can i drink smoothies with gout
+    - pineapple juice for gout pain
+    - juicing to cure gout
+    - prune juice gout
+    - pomegranate juice uric acid
+    - oj every morning with gout
+    - Fresh Squeezed Juice – Gout Risk?
+    - carrot and apple juice gout
+    - noni juice for gout
+    - Is orange juice good for uric acid?
+    - Is sugarcane or apple juice okay in high uric acid?
+    - Is packed fruit juice harmful for gout?
+    - I drink OJ every morning, could that be it?
+    - Does orange juice make gout worse?
+    - Are smoothies and apple juice a bad idea?
+    - Cranberry juice, help or harm?
+    - Is 100% juice with no added sugar still bad?
+    - Should I stop juicing?
+    - Grape juice gave me a flare I think. Possible?
+    - Stopped soda and switched to apple juice. Better?
+    - Fresh squeezed vs carton juice, any difference for us?
+    - Pineapple juice for gout?
+    - Is pomegranate juice a good idea?
+    - orange juice ok?
+    - can I drink apple juice
+    - does cranberry juice help
+    - are fruit smoothies a bad idea
+    - fresh squeezed juice any better?
+    - grape juice allowed?
+    - pineapple juice any use
+    - would pomegranate juice help
+- id: best-drinks
+  entryId: best-drinks
+  messages:
+    - best drinks for gout
+    - what can I drink
+    - sparkling water and gout
+    - club soda uric acid
+    - is carbonated water okay
+    - gout safe beverages
+    - coconut water for gout
+    - alkaline water
+    - drinks to avoid
+    - What is there to drink apart from plain water?
+    - Is soda water good or bad for gout?
+    - Which beverages are good for high uric acid?
+    - What soft option should I ask for at the pub?
+    - Has anyone found seltzer or mineral water helpful?
+    - I'm sick of water, what else is safe?
+    - Do the bubbles in carbonated water affect uric acid?
+    - What should a gout patient drink through the day?
+    - Are flavoured waters like LaCroix alright?
+    - Just wondering which drinks help and which harm
+    - Is Perrier or San Pellegrino any better than tap?
+    - What can I have in the evening instead of beer?
+    - Is barley water or tender coconut good for uric acid?
+    - What's the healthiest thing to sip on with gout?
+    - Is there a drink that's good for gout?
+    - Will plain seltzer do my gout any good?
+    - I've given up alcohol and cola. What does that leave me to drink?
+    - My husband hates plain water. What other drinks can I give him?
+    - I'm 43 and just bought a SodaStream. Is sparkling water fine?
+    - Level is 7.9. Which liquids should I take and which to avoid?
+    - Had an attack in the instep last month. What are good non alcoholic drinks for me?
+    - A colleague swears by club soda for his gout. Does it do anything?
+    - I'm on allo and it's a hot summer. What's the best thing to keep in the fridge to drink?
+    - drinks that help gout
+    - what beverages to avoid with gout
+    - sparkling water ok for gout
+    - what to drink to bring down uric acid
+    - tonic or seltzer for gout
+    - anything to drink besides water for gout
+    - morning drink for uric acid
+    - carbonated water cause gout
+    - what liquids are good for gout
+    - worst drinks for uric acid
+    - non alcoholic drinks for gout sufferers
+    - is mineral water good for gout
+    - soda water uric acid
+    - what should gout patient drink daily
+    - what kind of water is best gout
+    - drinks other than cherry juice for gout
+    - What drinks can a gout patient have?
+    - Is coconut water or barley water a good drink for uric acid?
+    - Other than water what can I drink with gout?
+    - Sick of plain water, what else can I have?
+    - What should be in my glass at dinner now?
+    - What do you sip on all day other than water?
+    - What non-alcoholic things can I order at the pub?
+    - Best beverages for gout?
+    - Is mineral water or club soda a good choice?
+    - Is there anything to drink that helps besides water?
+    - Mocktail or soft drink ideas that are safe?
+    - Which drinks are gout safe?
+    - is sparkling water fine
+    - anything to drink besides water
+    - club soda ok?
+    - best soft option at the pub
+    - which drinks are safe for me
+    - can I have flavored seltzer water
+    - Is carbonated water any good?
+    - I drink fizzy water daily, is it a good pick for gout?
+    - Would sparkling mineral water help?
+- id: flare-after-lifestyle-change
+  entryId: flare-after-lifestyle-change
+  messages:
+    - gout attack after quitting drinking
+    - started eating clean and got a flare
+    - Sober a Month and Flaring?
+    - Stopped drinking a month ago and gout got worse. How come?
+    - I quit alcohol and started eating clean, and got my worst attack
+    - Quit drinking to get my level down and immediately flared
+    - Quit drinking six weeks ago and having my worst attack ever. Why?
+    - Cleaned up my diet and the attacks got worse
+    - First week sober and my toe's gone off. Did stopping cause it?
+    - Dry January and I've flared twice. Is it withdrawal?
+    - Gave up soda and meat and got a flare a week later. Is it the crystals clearing out?
+    - Does anyone get a flare every time they start eating healthier?
+    - Stopped drinking and now I get more attacks than when I drank
+    - Is it normal to flare right after overhauling your lifestyle?
+    - Went cold turkey on alcohol and my foot blew up
+    - quit beer and got an attack anyway
+    - started eating clean and now I'm flaring
+    - gave up meat last week and my toe blew up
+    - Is my new diet stirring up crystals?
+    - Started eating clean and got an attack. Are old deposits being dislodged?
+    - Could changing what I eat shake crystals loose?

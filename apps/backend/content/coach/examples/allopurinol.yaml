@@ -1,0 +1,1193 @@
+- id: what-allopurinol-does
+  entryId: what-allopurinol-does
+  messages:
+    - Just wondering what a xanthine oxidase inhibitor is for
+    - what is allopurinol for
+    - how does allopurinol work
+    - allopurinol mechanism
+    - Zyloric tablet uses
+    - what is Zyloprim
+    - xanthine oxidase inhibitor
+    - does allopurinol dissolve crystals
+    - allopurinol explained
+    - purpose of allopurinol
+    - allopurinol experiences
+    - what does allo do
+    - what is AP
+    - benefits of allopurinol
+    - allopurinol drug class
+    - Does allopurinol break down the deposits or only stop new ones?
+    - If it just cuts production, how do the old crystals ever go away?
+    - What is this tablet actually doing inside my body?
+    - Why has my doctor put me on allopurinol?
+    - Does allo flush uric acid out or prevent it from being made?
+    - Can allopurinol melt away what's already built up in my joints?
+    - What's the point of taking it if it doesn't act on the crystals directly?
+    - Which enzyme does allopurinol block?
+    - Is allopurinol an anti-inflammatory or a steroid?
+    - What happens to the purines if they're no longer turned into uric acid?
+    - Can someone explain allopurinol in plain English?
+    - I'd love to hear how people have got on with allopurinol
+    - Does it work whether you overproduce or underexcrete?
+    - Is Zyloric the same thing as allopurinol?
+    - Just wondering how allopurinol brings the level down
+    - Does allopurinol reach crystals that are coated and walled off?
+    - What is oxypurinol and how does it relate to my tablets?
+    - For what purpose is allopurinol 100 given?
+    - Is allopurinol any good for gout?
+    - Does allopurinol treat the cause or only the symptoms?
+    - What should I know about allopurinol as a total beginner?
+    - How does lowering production make urate leave the joints?
+    - Does AP act on the kidneys or somewhere else to reduce uric acid?
+    - Is allopurinol a preventer rather than a reliever?
+    - What good will allopurinol do me?
+    - Why is allopurinol the standard gout drug?
+    - Does it neutralise the acid in the blood?
+    - Will allopurinol get rid of my existing crystal stores?
+    - What's the science behind allo?
+    - What kind of medicine is allopurinol exactly?
+    - How would allopurinol have any effect on deposits from years ago?
+    - Is the job of allopurinol just to reduce uric acid?
+    - Picked up my first box today. What is allopurinol supposed to do?
+    - I've been on 300 mg since autumn. Is it actually dissolving anything in there?
+    - Found allopurinol among Dad's pills. What's it prescribed for?
+    - GP handed me a script after my third attack with no explanation. How does this allopurinol stuff help?
+    - I'm 44 with a UA of 9. Doctor suggests allopurinol, what is it?
+    - Husband has started Zyloric. How does it control uric acid?
+    - I'm an engineer and like to understand things. By what mechanism does allo lower urate?
+    - Someone told me it does nothing to old crystals. So why do we all take it?
+    - Never taken a daily medicine before. Can you give me the basics on allopurinol?
+    - Ankle has settled at last. Now I'm to begin allopurinol, what does it achieve?
+    - My brother swears by allopurinol. What does it do for gout?
+    - Two attacks this year. Would like an overview of allopurinol before I see the GP.
+    - Does allopurinol remove urate from tissues?
+    - How does allopurinol prevent gout?
+    - Is allopurinol what clears the crystals, or does the body do that?
+    - allopurinol how it lowers uric acid
+    - What's the role of allopurinol in gout?
+    - is allopurinol a blood thinner
+    - is allopurinol a steroid
+    - xanthine oxidase inhibitor meaning
+    - zyloric tablet purpose
+    - brand name for allopurinol
+    - is allopurinol anti inflammatory
+    - how allopurinol prevents gout
+    - is allopurinol a statin
+    - why would someone take allopurinol
+    - what kind of drug is allopurinol
+    - allopurinol 100 mg used for
+    - is allopurinol a water pill
+    - is allopurinol for blood pressure
+    - is allopurinol an nsaid
+    - is zyloric same as allopurinol
+    - allopurinol is given for which disease
+    - how does zyloprim lower urate
+    - Doctor gave Zyloric 100. What does this tablet do?
+    - Need information on Zyloprim
+    - What class of drug is allopurinol?
+    - What does Zyloric treat?
+    - How does allopurinol act in the body?
+    - Is Zyloric a painkiller?
+    - I found allopurinol in my dad's medicines. What condition is it for?
+    - allopurinol 100 mg tablet uses
+    - Is Zyloprim the same as allopurinol?
+    - Why do they give Zyloric to patients?
+    - Please explain allopurinol to me
+    - Is Zyloric for uric acid?
+    - I've been handed a box of allopurinol. What will it do for me?
+    - What is Aloprim or Zyloric given for?
+    - After kidney stone surgery doctor gave allopurinol. What is this medicine for?
+    - What is the job of Zyloprim in gout?
+    - How does allo actually bring the number down?
+    - What's a xanthine oxidase inhibitor?
+    - Does allopurinol dissolve crystals or only stop new ones?
+    - Just prescribed Zyloprim, what is it?
+    - Does it make you pee out more or produce less?
+    - ELI5 allo
+    - Is Zyloric the same drug as allopurinol?
+    - What's this AP everyone keeps mentioning?
+    - What is this pill doing inside me, exactly? Allopurinol I mean
+    - If it only blocks production, how does allo clear what's already there?
+    - Mechanism of allopurinol?
+    - Is allo a steroid or painkiller or what?
+    - What's the purpose of the 100mg Zyloric I've been given?
+    - Can someone explain allo to a total newbie?
+    - How does blocking an enzyme help my toe? Re allo
+    - Does allopurinol stop purines turning into uric acid?
+    - I feel nothing from the allopurinol, good or bad. What's it meant to be doing?
+    - Does allo make the body stop making uric acid entirely? How does it act?
+    - What's allopurinol for?
+    - How does allo stop attacks?
+    - what does my daily pill actually do
+    - how does the preventer work
+    - Gout has me crippled. Would allopurinol help?
+    - Does allopurinol make you pee out uric acid or stop you making it?
+    - How do people get on with allopurinol?
+    - Is allopurinol a diuretic?
+    - What class of drug is allopurinol, a statin or beta blocker or what?
+- id: allopurinol-side-effects
+  entryId: allopurinol-side-effects
+  messages:
+    - allopurinol side effects
+    - Zyloric adverse effects
+    - common problems with allopurinol
+    - downsides of allo
+    - allopurinol 300 side effects
+    - Zyloprim reactions
+    - allopurinol warnings
+    - AP side effects
+    - side effects first week allopurinol
+    - allopurinol making me feel off
+    - negative effects of allopurinol
+    - allopurinol 100 mg any side effect
+    - what to watch for on allopurinol
+    - how common are allo side effects
+    - allopurinol risks
+    - What unwanted effects might I notice after starting allopurinol?
+    - Has anyone had trouble with allopurinol, or is it mostly fine?
+    - How do I tell a harmless side effect from one that matters?
+    - The leaflet lists dozens of scary things, which ones really happen?
+    - Do the side effects of allopurinol wear off as your body adjusts?
+    - I'm nervous to begin because of the side effect stories online
+    - What percentage of people get side effects on allo?
+    - Is feeling a bit strange normal in the first weeks of allopurinol?
+    - Could the way I've been feeling be down to the allopurinol or is it chance?
+    - Should I give up on allopurinol over minor side effects?
+    - Are side effects worse at higher doses of allopurinol?
+    - What are the most frequently reported complaints with Zyloric?
+    - Is allopurinol a harsh drug to take?
+    - Just wondering what side effects to expect from allopurinol
+    - Do most people take allopurinol with no issues?
+    - Can allopurinol make you feel unwell?
+    - Is there any harm in taking Zyloric tablet?
+    - Which allopurinol side effects should I report to my doctor?
+    - Are the horror stories about allo exaggerated?
+    - What did you notice, if anything, when you first took allopurinol?
+    - Does allopurinol come with nasty effects?
+    - I don't feel like myself since going on AP, is that a side effect?
+    - What are the mild and the serious effects of allopurinol?
+    - Any adverse reactions I should be aware of before my first pill?
+    - How will allopurinol make me feel?
+    - Anyone getting side effects on just 100 mg of allo?
+    - What's the worst that allopurinol commonly does?
+    - Can you run through the possible ill effects of allopurinol?
+    - Will I get side effects from allopurinol?
+    - Is allopurinol safe, or does it cause a lot of problems?
+    - Are side effects more likely in older people taking allopurinol?
+    - How do people cope with the side effects of allo?
+    - I'm sensitive to most drugs, is allopurinol likely to bother me?
+    - Does everybody get some side effect from this allopurinol?
+    - Day ten on 100 mg and I just feel rough. Side effect or coincidence?
+    - The box has sat in my drawer for a month. I'm too worried about allopurinol's side effects to open it.
+    - Husband starts allopurinol on Monday. What should I be looking out for?
+    - I'm 61 and otherwise healthy. What side effects did you get with allopurinol?
+    - Doctor prescribed Zyloric 100 twice daily. Kindly tell its side effects.
+    - Third attack convinced me to try allo. How bad are the side effects honestly?
+    - Two weeks in and a few odd things are happening. Might the allopurinol be causing side effects?
+    - Looked allopurinol up on Wikipedia and frightened myself. How many of those effects are common?
+    - Mum is 79 and was given allopurinol. Does it have many adverse effects?
+    - My UA is 8.7 and the GP recommends allopurinol. What are the drawbacks in terms of side effects?
+    - Started last Thursday. Is it too early for allopurinol side effects, and what are they?
+    - A friend quit allo because it disagreed with him. What does it do to people?
+    - Moving up to 300 next week. Should I expect more side effects?
+    - Toe is still a bit tender and I'm anxious about the new pills. Anyone suffer ill effects from allopurinol?
+    - A week on allo and not feeling great. Do I push on through the side effects?
+    - Pharmacist rattled off some warnings about allopurinol. Can you repeat the main ones?
+    - allopurinol tolerability
+    - list of Zyloric side effects
+    - zyloprim side effects
+    - allopurinol adverse reactions
+    - downsides of allopurinol
+    - allopurinol 300 mg side effects in men
+    - is zyloric harmful
+    - problems from taking allopurinol
+    - common reactions to zyloric
+    - how safe is allopurinol
+    - allopurinol negative effects
+    - allopurinol side effects elderly
+    - allopurinol effects on skin
+    - Any bad effects from Zyloric tablet?
+    - What adverse reactions should my father expect with allopurinol 300?
+    - Will allopurinol give me any trouble?
+    - Starting Zyloprim tomorrow. What should I look out for?
+    - Is allopurinol well tolerated by elderly people?
+    - Side effects Zyloric 300?
+    - Is allopurinol a risky medicine?
+    - What are the drawbacks or ill effects of Zyloprim?
+    - Are there any negative effects of the uric acid tablet allopurinol?
+    - Does Zyloric have any side effect?
+    - Is it common to have problems on allopurinol?
+    - Starting allo tomorrow, what should I look out for?
+    - Did you get any sides from 300mg?
+    - Is allopurinol well tolerated by most?
+    - The leaflet for Zyloric terrified me. What actually happens to people?
+    - Bad experiences with allo?
+    - Common adverse effects of the daily urate pill?
+    - Does allo make you feel off?
+    - Picking up my first bottle today and a bit anxious. How did you feel on it?
+    - Do most people get any problems from allopurinol?
+    - Allo horror stories, how typical are they?
+    - What unwanted effects come with AP?
+    - Is allopurinol a harsh drug?
+    - Anything bad I might notice going from 100 to 300?
+    - What kind of reactions do people get from Zyloprim?
+    - Is it common to have zero issues on allo?
+    - Risks of allopurinol?
+    - Anything I should know about how allo might make me feel?
+    - What problems made people give up on allopurinol?
+    - Does allo agree with most people?
+    - any side effects from the daily tablet
+    - Could how I'm feeling be a side effect of allo? I was on Uloric before
+    - Are these allo side effects?
+    - Which symptoms are known side effects of allopurinol or similar pills?
+- id: allopurinol-dose-steps
+  entryId: allopurinol-dose-steps
+  messages:
+    - allopurinol dosage
+    - starting dose of allopurinol
+    - maximum allopurinol dose
+    - allopurinol 100 or 300
+    - allopurinol titration
+    - how much allo should I take
+    - usual dose of Zyloric
+    - is 100 mg allopurinol enough
+    - allopurinol 600 mg
+    - allopurinol dose for uric acid 9
+    - right amount of AP
+    - allopurinol dosing schedule
+    - start low go slow allopurinol
+    - allopurinol dose by weight
+    - should I up my allopurinol
+    - average maintenance dose allo
+    - allopurinol 200 mg to 300 mg
+    - is 300 mg a high dose
+    - how fast to titrate allopurinol
+    - allopurinol 50 mg start
+    - can I double my allopurinol
+    - allopurinol mg per day
+    - highest safe dose allo
+    - best allopurinol strength
+    - going above 300 mg
+    - correct dose for gout allopurinol
+    - how many allopurinol tablets daily
+    - What dose of allopurinol do most people end up on?
+    - How does the doctor work out how many milligrams I need?
+    - Is it okay to begin straight at 300 rather than building up?
+    - Why was I started on such a tiny amount of allopurinol?
+    - Can I move myself up to two tablets without waiting for my appointment?
+    - Would a bigger dose clear the crystals more quickly?
+    - How many points does each extra 100 mg knock off?
+    - Is it common to need 500 or 600 mg a day?
+    - Ought I to ask my GP for a stronger dose?
+    - How long should I stay at each step before going higher?
+    - Is 200 mg a reasonable amount to remain on?
+    - What's the most allopurinol anyone here takes?
+    - Should the increases be in 50 or 100 mg steps?
+    - Is 300 mg too much for someone who has just been diagnosed?
+    - Is 100 mg a day even a therapeutic dose?
+    - I'm scared of starting, what's the gentlest amount to begin with?
+    - Does a heavy man need more allopurinol than a small one?
+    - Has anyone had their dose adjusted several times before finding the right one?
+    - My doctor says 300 is the limit, can it go higher?
+    - How do I know if I'm on the proper dose of allo?
+    - Is it better to take a large dose from the outset or a small one?
+    - Can I take three of my 100s until the new script arrives?
+    - What strength of Zyloric should be taken for uric acid 8.5?
+    - Does the dose depend on how high your uric acid is?
+    - Just wondering whether 400 mg is safe
+    - Would 150 do, or should I go to 200?
+    - What is the normal protocol for ramping up allopurinol?
+    - Should I go higher on the allo to speed things along?
+    - Is everybody just given 300 mg as standard?
+    - How much AP would it take to get me under 5?
+    - When is it time to step up to the next dose?
+    - Is 800 mg of allopurinol unheard of?
+    - Was it a mistake for my doctor not to start me lower?
+    - What would you suggest as an opening dose of allopurinol?
+    - Am I being underdosed at 100?
+    - Can I titrate allopurinol by myself?
+    - Is a temporary higher dose a good idea to get rid of deposits?
+    - Do I stay on this dose or ask for more?
+    - What dose worked for you?
+    - Could I begin with half a tablet and build up slowly?
+    - How quickly can I get from 100 to 300?
+    - Is there a formula or chart for allopurinol dosing?
+    - Will 300 bring me lower than 200 did?
+    - Should my dosage be reviewed sooner than three months?
+    - What decides whether you get 100, 200 or 300?
+    - Is raising it every two weeks too fast?
+    - How high can the allopurinol be pushed if needed?
+    - Does 300 mg sound right for a typical gout patient?
+    - Would it hurt to bump my daily allo by another hundred?
+    - What's the lowest effective amount of allopurinol?
+    - Why do some people take 100 and others 700?
+    - Thinking of increasing my AP, any advice on how much?
+    - Is the same dose used for women and older people?
+    - Been on 100 mg since February. Is it time to go up to 200?
+    - UA is 6.3 on 200 mg. Would you increase or leave it?
+    - GP put me directly on 300 after my first test. Isn't that a lot to start with?
+    - I weigh 120 kg and my level is 10. What sort of allopurinol dose will I need?
+    - Can't get an appointment for five weeks. May I raise the allo on my own meanwhile?
+    - Collecting my first prescription tomorrow. How many mg should it be?
+    - Age 42, uric acid 8.8. How much allopurinol to take per day?
+    - Husband has been left on the starter dose for two years. Should it have been stepped up?
+    - Sitting at 5.7 with 200 mg. Is that the dose to stick with?
+    - Dropped from 9 to 7.4 on 100. How much more would get me to target?
+    - I've cleaned up my diet and take 300. Do I need to go to 400?
+    - Rheumatologist mentioned going as far as 900 mg. Do people really take that much?
+    - I'm 70 and slight. What's a sensible first dose of allopurinol for me?
+    - Coming off febuxostat and onto allopurinol. What amount do I begin at?
+    - My mate takes 300 and I only get 100. Why the difference?
+    - Read on here that a higher dose is better than a small one. What's the reasoning?
+    - Had three attacks last year. Doc wrote 50 mg, is that too little to begin?
+    - I have spare tablets at home. Any harm in going from one to two a day?
+    - The plan is 100 for a month, then 200, then 300. Does that schedule look normal?
+    - I want this gone quickly. Can I jump to the full dose right away?
+    - Levels are 0.38 on 300 mg. Should I request an increase?
+    - Doctor and pharmacist disagree on my allopurinol amount. How is it meant to be set?
+    - Six weeks at 200 now. Long enough to decide on the next step up?
+    - Is taking 300 mg daily safe, or should it be less?
+    - allopurinol dose adjustment based on blood test
+    - How do I find my ideal allopurinol dose?
+    - Need a higher dosage of allopurinol?
+    - what mg of allo to begin on
+    - Should my allopurinol go up?
+    - allopurinol starting dose
+    - highest dose of allopurinol
+    - how many mg zyloric per day
+    - typical allopurinol dose for gout
+    - allopurinol titration schedule
+    - allopurinol dosage range
+    - is 600 mg allopurinol a lot
+    - how much zyloprim should i be on
+    - allopurinol 100 vs 300 mg
+    - What is the usual strength of allopurinol for an adult?
+    - Uric acid 9, is 100 mg allopurinol sufficient or do I need 300?
+    - What is the maximum allopurinol per day?
+    - Is 900 mg of allopurinol ever prescribed?
+    - How many milligrams of Zyloric for uric acid of 8?
+    - Is 600 mg allopurinol too high a dose?
+    - What dose does allopurinol start at?
+    - Can I raise my allopurinol from 100 to 200 myself?
+    - What is the correct allopurinol dosage for gout?
+    - I'm on 100 mg. Is that a low amount of allopurinol?
+    - Is 300 mg allopurinol right for a 90 kg man?
+    - I was put on Zyloric 100 thrice a day. Is this dosing okay?
+    - How does the doctor decide between 100, 200 and 300 of Zyloric?
+    - What strengths of allopurinol do people normally take?
+    - Allopurinol how many mg daily?
+    - My friend takes 300 and I take 100 of allopurinol. Why the difference?
+    - Been on 100mg since March and nobody has mentioned going up. Is that the whole plan?
+    - What does everyone take, 200 or 300 of allo?
+    - Is 300mg a lot to begin with?
+    - GP put me straight on the full strength tablet with no ramp up, is that usual?
+    - How many weeks between each bump in allo?
+    - Does body weight decide how much allopurinol you need?
+    - Can I just go from one allo tablet to two without waiting for my appointment?
+    - What's the ceiling for allo per day?
+    - Is 50mg even enough to do anything to my urate?
+    - Titration schedule for allo?
+    - My level was 9.4, how many milligrams will it take to fix that?
+    - Why begin at such a tiny amount when everyone ends up on 300 anyway?
+    - Thinking of doubling my Zyloprim to get this over with sooner. Bad idea?
+    - How did your doctor land on your maintenance dose?
+    - Would 450 be a sensible step between 300 and 600?
+    - I'm 6'4 and 280 lbs, is the standard allo amount going to cut it?
+    - Is it better to creep up slowly on allopurinol or jump?
+    - Anybody here on 800 a day?
+    - Sorry if this has been asked, but is there a standard amount of allopurinol or is it different for everyone?
+    - My mate takes 300 and I was only given 100, and my levels are worse than his. Why so little?
+    - The plan is 100 for a fortnight, then 200, then 300. Does that sound like the usual way of doing it?
+    - I have spare tablets, so what's stopping me from titrating myself?
+    - At 6.4 on 200mg. Would you go to 250 or all the way to 300?
+    - Is there a formula for working out allo from your starting urate?
+    - What strength of Zyloric do most men end up needing?
+    - I'm a small woman, 52kg, so is 300 too strong for me?
+    - Could I ask to be moved up faster? Waiting a month per step is agony
+    - What is the reasoning behind start low go slow?
+    - Pharmacist raised an eyebrow at 700mg. Is that beyond what's allowed?
+    - How do I know when I've got the right amount of allo?
+    - Allopurinol dosing question, 8.8 at baseline
+    - Would more allo clear me out sooner? Thinking of sneaking in another 100
+    - Who decides when I go up, me or the GP?
+    - Is 100mg a therapeutic dose or just a starter?
+    - Is 200 a weird in between dose or do people stay there?
+    - How high did you have to go with allo?
+    - Can allopurinol go above 300? My GP says that's the limit
+    - Prescribed 300 from day one with normal kidneys. Should I ask to begin lower?
+    - Is it too soon to increase after only ten days?
+    - Curious what milligrams everyone is on and how you got there
+    - Does a higher starting urate mean a higher starting dose?
+    - Three 100s or work up to it? The label and the doctor said different things
+    - What's the lowest amount of allo they ever start people on?
+    - Is going from 100 straight to 300 too big a leap?
+    - How fast can allopurinol be escalated safely?
+    - Do I need more than 100 if my last attack was in the knee and my level was 520?
+    - Is 900mg of allo unheard of?
+    - Should a 75 year old be started on less Zyloric?
+    - No follow up booked, just told take one a day. Isn't the allo supposed to be adjusted?
+    - The first one they tried was allopurinol, and I'm wondering if 100 will be the final dose
+    - I've been reading that most people are underdosed. How is the correct allopurinol amount supposed to be worked out?
+    - Ordered a private test and I'm 6.7 on 200. Can I put myself up to 300 and tell the GP later?
+    - Is the 100 just to see if I tolerate it before the real dose?
+    - Would 400 be excessive for somebody without tophi?
+    - How much Zyloprim is typical?
+    - Is one tablet of allo a day enough for a level of 580?
+    - Any benefit to 50mg increments?
+    - Is 100mg pointless?
+    - I'm a 62 year old woman on 100mg and the plan seems to be to leave it forever without testing. Is that how dosing works?
+    - Is there a rule of thumb for how much allo per point of urate?
+    - Why was I started on half a tablet of allopurinol?
+    - My doctor lets me go up every two weeks. Too quick?
+    - Does 200 suit most women?
+    - Can I bump myself to 400 before the holidays?
+    - What decides whether you stop at 200 or carry on to 500?
+    - Is 300 the standard or is it individual?
+    - how do they decide my dose
+    - is 100 mg a day enough
+    - why start me on such a low dose
+    - Is 300 mg the right amount of allopurinol for me?
+    - Is 300mg allo a safe dose?
+    - Should my dad stay on 200mg for several weeks and then retest before going up?
+    - Roughly how many points does each extra 100mg of allopurinol take off?
+    - 100mg got me down to 6.4. Would 150 do, or is 200mg the next step?
+    - Why not begin straight at 300mg when my liver and kidneys are fine?
+    - Can I double up my 100mg tablets while waiting for the stronger prescription?
+    - On 200mg I sit around 5.9, a bit more after the gym. Is this dosage enough?
+    - Are doses over 300mg common? I get regular blood tests
+    - I already live on vegetables. Do I need a bigger allopurinol dose?
+    - Why are doctors so unwilling to go above 300 mg?
+    - Switching from febuxostat, what dosage of allopurinol do people begin on?
+    - Went from 200 to 300mg, should that be enough to get me under 360?
+- id: allopurinol-dose-increase
+  entryId: allopurinol-dose-increase
+  messages:
+    - doctor upped my allo
+    - allopurinol dose raised again
+    - higher dose means worse gout?
+    - dose keeps going up
+    - allopurinol increased to 400
+    - GP doubled my allopurinol
+    - put on more allopurinol
+    - Why does every blood test end with a bigger dose?
+    - Does needing more allopurinol mean my gout is progressing?
+    - I feel fine, so why has the doctor raised my tablets?
+    - Is it normal to have the dose increased three times in four months?
+    - Am I becoming resistant to allopurinol, since they keep adding more?
+    - Should I be worried that I've been moved from 200 to 300?
+    - When will they stop putting my dose up?
+    - What's the reason for stepping me up when I've had no attacks?
+    - Has anyone else had their allo bumped up month after month?
+    - Doctor has increased Zyloric from 100 to 300, is my condition serious?
+    - Just wondering why the nurse rang to say take an extra tablet from now on
+    - I'm uneasy about my ever rising allopurinol prescription
+    - Did the first dose fail if they're now raising it?
+    - Why not give me the final dose at once instead of all these increases?
+    - My new prescription is stronger than the last, is that expected?
+    - The rheumatologist wants to increase it yet again, is that a bad sign?
+    - Is a dose increase routine or a sign of trouble?
+    - Why would they up my AP when my level already came down?
+    - Started on 100 in January and now I'm told 400. Why does it keep climbing?
+    - Husband's allopurinol has gone up twice. Does that mean he's getting worse?
+    - Result was 6.4 and I was pleased. Then the GP increased the dose, why?
+    - I'm 55 and hate pills. Why is the doctor pushing me higher and higher on allo?
+    - Ten years at 100 mg and the new doctor has raised it. What's her thinking?
+    - Got a text from the surgery upping my allopurinol. No explanation, should I be alarmed?
+    - No flares since summer. Do I really have to accept this increase?
+    - Pharmacy gave me 300s instead of 200s and says the doctor changed it. Is that usual?
+    - I feel like a failure for needing a bigger dose
+    - They've just raised my allopurinol, what does it mean?
+    - reason for allopurinol being stepped up
+    - allopurinol raised from 100 to 300
+    - why did doctor up my allopurinol
+    - Doctor increased from 100 to 200 and now 300. Is my gout getting worse?
+    - Why was my allopurinol dose doubled when I have no pain?
+    - Every visit the Zyloric gets increased. Is this normal?
+    - Third bump this year, now at 400. Does that mean my case is a bad one?
+    - Rheum wants me on 500 even though I feel fine, why?
+    - Every visit they add another hundred. When does it end?
+    - Just got moved from 100 to 200 and feel like I failed
+    - Is it normal to need more than the 300 I was told was standard?
+    - Doctor upped my allo after one blood test, should I be worried?
+    - Why would she raise it again when I came back at 6.3?
+    - My script got doubled with no explanation. Is the gout progressing?
+    - Nervous about being stepped up to 600
+    - I haven't had any pain since May and yet the nurse rang to say take an additional 100. Why fix what isn't broken?
+    - Feels like we're just throwing more and more allopurinol at it. Is that how it's meant to go?
+    - Upped again! 100, 200, 300 and now 400
+    - Does needing a bigger dose mean my body is deteriorating?
+    - My wife is alarmed that my prescription has tripled since January. What do I tell her?
+    - New rheumatologist immediately raised what my old GP had me on. Reason?
+    - The clinic messaged to say go up by another tablet. I thought I was doing well?
+    - Is it a bad sign that I needed to be moved to 450?
+    - Why do they keep increasing it in little increments every month?
+    - Dose hike number four. Is this common?
+    - Allopurinol being raised though I've had no attacks
+    - I was hoping to stay on the small one but the doctor says 300 now. Is that necessary?
+    - Why more allo when my level already fell two points?
+    - Embarrassed that I need twice what my dad takes, they've raised mine again
+    - Did anyone else's doctor keep stepping it up for half a year?
+    - New script says 400 where it used to say 300. Should that worry me?
+    - They've raised me twice in eight weeks, is something wrong?
+    - Going up again on Monday and I feel defeated
+    - why does my dose keep going up
+    - bumped from 100 to 300, am I getting worse
+    - I'm reluctant to go up to 500mg of allo, but is there no other way?
+    - Nervous about moving up to 400 of AP
+    - Doctor says I have no choice but a bigger allopurinol dose and I hate the idea
+- id: allopurinol-time-to-work
+  entryId: allopurinol-time-to-work
+  messages:
+    - how long for allopurinol to kick in
+    - when does allopurinol start working
+    - allopurinol onset
+    - how fast does allo lower uric acid
+    - allopurinol results timeline
+    - weeks for Zyloric to work
+    - allopurinol full effect time
+    - does allopurinol work immediately
+    - how soon will allo help
+    - allopurinol one month no change
+    - time for AP to take effect
+    - allopurinol how many days
+    - allopurinol build up in system
+    - uric acid drop after two weeks allopurinol
+    - allo not working yet
+    - allopurinol plateau
+    - how quickly does Zyloprim act
+    - allopurinol takes months?
+    - waiting for allopurinol to work
+    - allopurinol speed of action
+    - How long before I notice any benefit from allopurinol?
+    - Does uric acid fall on the first day or gradually over weeks?
+    - Will my level keep dropping on the same dose or has it bottomed out?
+    - Is four weeks enough for allopurinol to show in a blood test?
+    - How long did it take for allo to make a difference for you?
+    - Do I simply need to be more patient with the allopurinol?
+    - When can I expect the aches to fade now that I'm on allopurinol?
+    - How many days does Zyloric take to reduce uric acid?
+    - How soon after a dose increase does the new amount take hold?
+    - Is it too early to judge whether allopurinol is doing anything?
+    - At what point does allopurinol take over so that I don't need steroids?
+    - How will I know that the allo has started to work?
+    - Can allopurinol really cut my level by three points in a month?
+    - Just wondering how long until these tablets do their job
+    - Is it normal to feel no improvement after three weeks on allopurinol?
+    - Roughly when does allopurinol reach its peak effect?
+    - Should allopurinol have helped by now?
+    - How long until I'm protected after starting allo?
+    - Does it take six weeks or six months for allopurinol to work?
+    - Will the soreness go once the allopurinol has had time?
+    - Is allopurinol slow acting?
+    - What's a realistic timeframe to see results from AP?
+    - I'm getting impatient, when does this allopurinol pay off?
+    - How rapidly should my numbers come down on 300 mg?
+    - Does the level flatten out after the first few weeks at a given dose?
+    - Would a week of allopurinol already have changed my uric acid?
+    - How much time should I give allo before deciding it's useless?
+    - Can I expect relief within a fortnight of starting allopurinol?
+    - Is a quick fall in urate typical in the first month of allopurinol?
+    - How long does allopurinol need to get into your system?
+    - What should I expect at one, three and six months on allopurinol?
+    - Does allopurinol lower the blood level sooner than it helps the joints?
+    - Why is allopurinol taking so long?
+    - After how many weeks will the tablet show its result?
+    - Will allopurinol be working in time for my holiday next month?
+    - Is there a lag between starting allo and the level going down?
+    - Do the benefits of allopurinol keep growing over the first year?
+    - Has anyone felt better within days of going on allopurinol?
+    - How long till the allopurinol gets on top of this?
+    - When should the first drop in SUA show up?
+    - Does it take longer to work if you've had gout for years?
+    - Started 100 mg twelve days ago. Foot still niggles, when does it begin to help?
+    - I'm five weeks into allopurinol. Should I hang in there and expect it to improve?
+    - Went from 9.1 to 6.2 in a month on allo. Will it go lower still without a change?
+    - Husband began allopurinol at Easter and sees no difference. How long does it usually take?
+    - Mild gout, no lumps, diagnosed this year. How quickly should allopurinol sort me out?
+    - Taking Zyloric since 10 days. When will uric acid become normal?
+    - Just moved up to 300 mg. How long before that dose is fully effective?
+    - I'm 50 and swallowed my first pill this morning. When does it start lowering things?
+    - Two months in and my joints still ache. Does allo just need more time?
+    - Blood test is in three weeks. Will the allopurinol have had an effect by then?
+    - Been on prednisone on and off. How soon will the allopurinol be able to hold things alone?
+    - UA was 540 when I began. How fast will allopurinol bring that down?
+    - Doctor wants a six week trial of allopurinol. Is that long enough to see anything?
+    - Dad expects instant results from his new tablets. How long does allopurinol really need?
+    - Eight days on AP. Can't tell if it's doing a thing.
+    - I've suffered for a decade and finally started allo. How long until life gets easier?
+    - Toe is still pink a month after starting. When will allopurinol clear that up?
+    - Wedding is in ten weeks. If I begin allopurinol now will it have kicked in?
+    - Level only fell a little in week one. Does it carry on falling?
+    - Three weeks on the tablets now. Is allopurinol supposed to be this slow?
+    - how long until allopurinol is effective
+    - Does allo act within hours?
+    - allopurinol when to expect improvement
+    - How soon does allopurinol have an impact on urate?
+    - Has the allopurinol had long enough?
+    - how fast zyloric reduces uric acid
+    - weeks before allopurinol takes effect
+    - how to know allopurinol is helping
+    - In how many days will Zyloric bring my level to normal?
+    - How long till Zyloric prevents my attacks?
+    - Two weeks on allopurinol and no change yet. How long does it need?
+    - When does Zyloprim start showing effect?
+    - After how many weeks does allopurinol reduce attacks?
+    - Started allopurinol on the 1st. When should the number start dropping?
+    - A month on Zyloric, too early to expect benefit?
+    - How soon will allo show on my labs?
+    - Ten days in, should I notice anything yet?
+    - When does allopurinol kick in?
+    - How quickly did your number fall after the first pill?
+    - Does it have to build up in your system?
+    - How will I know the allo is doing its job?
+    - A month on 100mg and I don't feel any different
+    - How long before the new 300 dose has its full effect?
+    - Weeks or months for Zyloprim to make a difference?
+    - Took my first one today! How long until something happens?
+    - Would two weeks of allopurinol be enough to show a drop?
+    - Am I protected straight away on allo or is there a lag?
+    - How long should I give it before judging whether it helps?
+    - Allo onset time?
+    - When did you first notice improvement on Zyloric?
+    - Foot's been sore for ages, how many weeks of allopurinol till it feels normal?
+    - How rapidly does allopurinol reduce serum urate?
+    - Been on it five days, is my level already dropping?
+    - How long till allo starts preventing anything?
+    - Is three weeks enough for the 200 to be working?
+    - What's the lag between starting allo and seeing results?
+    - No side effects so far, only wondering when allo should show results
+    - Was at 9.2, three weeks of allo and the doctor already wants bloods. Would it have moved by now?
+    - How many days until allo is active?
+    - When does the benefit of allopurinol begin?
+    - When will allopurinol start making a difference?
+    - how long before the daily tablets work
+    - two weeks on the pills, should I notice anything
+    - How can I tell whether the allopurinol has kicked in?
+    - Back on 100mg, is two weeks long enough for it to show in my level?
+    - Would five weeks of allopurinol already be protecting me from attacks?
+    - When will allopurinol take over so I no longer need prednisone?
+    - Still aching. Does allopurinol simply need more time?
+    - Will my level keep falling on the same dose, or does it plateau after a few weeks?
+    - I fell from 9 to 6 in a month of allo. Is it likely to drop further at this dosage?
+    - How quickly does 300 mg of allo bring the numbers down?
+    - Now that I'm on 400 mg allopurinol, when should the soreness ease?
+- id: allopurinol-time-of-day
+  entryId: allopurinol-time-of-day
+  messages:
+    - best time to take allopurinol
+    - allopurinol with food
+    - allopurinol before bed
+    - allopurinol empty stomach
+    - split allopurinol dose
+    - same time every day allo
+    - allopurinol once or twice daily
+    - when to take my allo
+    - water with allopurinol
+    - Is there any advantage to taking allopurinol in the evening?
+    - Does it matter if my timing varies by a few hours each day?
+    - Can I switch from mornings to bedtime?
+    - Do I have to eat something when I swallow my allopurinol?
+    - Why does the label say to take it after food?
+    - Should I take all 300 mg at once or spread it through the day?
+    - What hour do you all take your allo?
+    - Would a night time dose work better since attacks start overnight?
+    - Is it okay to take it later at weekends when I sleep in?
+    - Does allopurinol need to be exactly 24 hours apart?
+    - Can I have it with just a coffee first thing?
+    - Just wondering whether lunchtime is fine for allopurinol
+    - Is there a reason that doctors say take it in the morning?
+    - At what time should Zyloric tablet be taken?
+    - Will changing the time I take it affect my levels?
+    - Is it absorbed better at a certain time of day?
+    - How long after a meal should allopurinol be taken?
+    - Has anyone noticed a difference between AM and PM dosing?
+    - Should I drink a full glass of water with the tablet?
+    - Can I take my allo with supper instead?
+    - Is it bad to take allopurinol right before lying down?
+    - Does timing make any difference so long as it's daily?
+    - How do I move my dose from evening to morning?
+    - Should I take it with my biggest meal?
+    - What's the proper way to take allopurinol, with or without food?
+    - Is dividing the tablets between morning and night more effective?
+    - I work rotating shifts. When should I take my allopurinol?
+    - Never eat breakfast. Can my allo wait until the evening meal?
+    - On 400 mg as two tablets. Together or at separate times?
+    - All my other pills are at night. Can allopurinol go with them then?
+    - I train early some days and take it after, other days at 7am. Is mixing the times alright?
+    - Starting tomorrow and the box only says once daily. Morning or evening?
+    - Dad's carer only comes at teatime. Is that an okay time for his allopurinol?
+    - My numbers are good at 5.0. Does the hour I take it even matter?
+    - Pharmacist said after breakfast, doctor said at night. Who's right about allopurinol?
+    - Been taking it at 6am for years. Any harm in shifting to dinner?
+    - allopurinol timing
+    - Is daytime or nighttime best for AP?
+    - Must allo be taken on a full stomach?
+    - take allopurinol with food
+    - zyloric empty stomach
+    - allopurinol at bedtime ok
+    - allopurinol after breakfast or dinner
+    - Should Zyloric be taken before food or after food?
+    - Is morning or bedtime better for my allopurinol?
+    - Do I take uric acid medicine in the morning or night? It is allopurinol
+    - How to take allopurinol, once or twice a day, with meals?
+    - Can I shift my Zyloric to night time?
+    - Can allopurinol be taken on an empty stomach?
+    - When in the day is allopurinol best taken?
+    - Does it matter if I take Zyloprim after dinner rather than breakfast?
+    - Should allopurinol be taken with plenty of water after a meal?
+    - Morning or night for allo?
+    - Does it need to be with food?
+    - Is allopurinol okay on an empty stomach?
+    - All 400 at once or half at breakfast and half at dinner?
+    - Can I move my pill to bedtime?
+    - Does it matter if it's not the same hour each day?
+    - When in the day do you all take yours?
+    - Is Zyloric before or after meals?
+    - Since attacks come overnight would an evening dose work better?
+    - I skip breakfast, so when should the allo go in?
+    - Is AM or PM more effective?
+    - Label says after food. Does a banana count for allopurinol?
+    - Working nights, how should I time my daily tablet?
+    - Do you wash your allo down with loads of water after dinner or take it first thing?
+    - Can allo be taken right before bed?
+    - With breakfast or with dinner, Zyloprim?
+    - Best hour for the allopurinol?
+    - Do you have to eat first with allo?
+    - Would switching allo from mornings to evenings cause any problem?
+    - Lunch is my only regular meal, can the allopurinol go then?
+    - The pharmacist said plenty of water with allo, but does it matter morning or evening?
+    - Been told to take allo with food but I do OMAD at 7pm. Fine to take it then?
+    - Allo at night?
+    - Does it matter that I've been taking allopurinol at wildly different times?
+    - Is there an ideal time for allo?
+    - Before or after eating, allopurinol?
+    - morning or night for my tablet
+    - best time to take the daily pill
+    - can I take my preventer at bedtime
+    - Can I vary the time I take allo?
+    - I keep mixing it up, allopurinol some mornings and some evenings. Does that matter?
+    - Allop at different times each day
+- id: allopurinol-and-kidneys
+  entryId: allopurinol-and-kidneys
+  messages:
+    - allopurinol kidney damage
+    - is allopurinol bad for kidneys
+    - allopurinol with CKD
+    - allopurinol and creatinine
+    - allopurinol low eGFR
+    - does allo protect kidneys
+    - Zyloric renal safety
+    - allopurinol kidney failure
+    - allopurinol with one kidney
+    - Will taking allopurinol wear out my kidneys?
+    - I've heard that allo causes renal failure, is there truth in that?
+    - Can I use allopurinol with stage 3 kidney disease?
+    - Is allopurinol hard on the kidneys or does it help them?
+    - Why risk my kidneys on a drug just to dodge a few attacks?
+    - Does reduced kidney function mean a smaller allopurinol dose?
+    - Could allopurinol be why my GFR has slipped?
+    - Has anyone's kidney function improved on allopurinol?
+    - Is allopurinol toxic to the kidneys at 300 mg?
+    - Does Zyloric have any bad effect on kidney?
+    - Just wondering whether AP causes any kidney issues
+    - Should allopurinol be stopped if creatinine rises?
+    - Can dialysis patients take allopurinol?
+    - My nephrologist is happy with allopurinol but my GP is wary, who's right?
+    - Do weak kidneys rule out allopurinol?
+    - Does allopurinol put a strain on renal function?
+    - Are there known kidney problems from allopurinol?
+    - How do they keep allopurinol safe for people with poor kidneys?
+    - I'm more afraid for my kidneys than of gout, is allo safe?
+    - eGFR is 48 and the doctor wants to begin allopurinol. Is that wise?
+    - Creatinine went from 1.1 to 1.4 this year. I take allopurinol, is it the cause?
+    - I donated a kidney to my sister. Can I safely go on allo?
+    - Mum is 83 with chronic kidney disease. Will allopurinol make it worse?
+    - A friend says these tablets ruined his kidneys. Should I be worried about allopurinol?
+    - Four attacks last year. Only thing holding me back from allopurinol is fear of kidney harm.
+    - Was told to stay at 100 mg because of my kidneys. Is allopurinol really that risky for them?
+    - Husband has polycystic kidneys. Is allopurinol okay for him?
+    - Is allopurinol nephrotoxic?
+    - renal dosing of allopurinol
+    - What does allopurinol do to your kidneys?
+    - allopurinol effects on kidneys
+    - zyloprim with low egfr
+    - can allopurinol cause renal damage
+    - is allopurinol hard on kidneys
+    - allopurinol stage 3 ckd
+    - Will allopurinol harm kidneys? My creatinine is 1.5
+    - Can my gout tablet Zyloric be harming my kidneys?
+    - Is Zyloric kidney safe?
+    - Does allopurinol dose need lowering when eGFR is 40?
+    - Does long use of allopurinol raise creatinine?
+    - Is allopurinol okay for someone with only one kidney?
+    - Friend says allo wrecks your kidneys
+    - eGFR is 52, can I still have allopurinol?
+    - Creatinine ticked up since I began 300mg
+    - Only have one kidney, is allo off the table?
+    - Is renal dosing of allopurinol different?
+    - CKD 3 and nervous about Zyloric
+    - Does allo help or hurt renal function?
+    - I keep reading that it's processed by the kidneys. Will allo wear mine out?
+    - GP won't go above 100 because of my eGFR. Is allopurinol that risky for renal patients?
+    - Can allo cause kidney failure?
+    - Is long term allopurinol nephrotoxic?
+    - Does allo lower your GFR?
+    - Polycystic kidneys, is allopurinol allowed?
+    - Kidney doctor and GP disagree about whether allo is safe for me
+    - Allo with CKD
+    - Does allo really put a strain on the kidneys?
+    - Is allo first choice even with bad kidneys?
+    - will the daily tablet harm my kidneys
+    - is my preventer ok with a low eGFR
+    - Does Zyloric raise creatinine?
+    - My urea and creatinine went up since starting allopurinol. Is the drug responsible?
+    - Over many years, is a daily urate pill positive or negative for kidney function?
+    - I'd sooner put up with a few attacks than have allo give me kidney failure. Is that a real risk?
+- id: allopurinol-drowsiness
+  entryId: allopurinol-drowsiness
+  messages:
+    - allopurinol tiredness
+    - allopurinol dizzy
+    - does allo make you sleepy
+    - driving on allopurinol
+    - allopurinol fatigue
+    - Zyloric drowsiness
+    - lightheaded on allopurinol
+    - Is anyone else exhausted since starting allopurinol?
+    - Will the grogginess from allo wear off or is it permanent?
+    - I keep nodding off in the afternoon on these allopurinol tablets
+    - Can I operate machinery while taking allopurinol?
+    - Does allopurinol cause vertigo or unsteadiness?
+    - Is it normal to feel foggy and sluggish on allo?
+    - Feeling giddiness after taking Zyloric, is it because of the tablet?
+    - Could allopurinol be draining my energy?
+    - Just wondering whether AP has a sedative effect
+    - How long does the lethargy last after beginning allopurinol?
+    - I get woozy an hour after my allopurinol
+    - Went up to 300 mg last week. Now I could sleep all day, is it the allo?
+    - I drive a bus for a living. Will allopurinol affect my alertness?
+    - Dad is 80 and has been wobbly and dozy since his allopurinol began. Related?
+    - Three weeks on 100 mg. Yawning constantly, does that pass?
+    - My head spins when I stand up since going on allopurinol
+    - Has allopurinol made anybody feel like a zombie?
+    - Toe is much better. But allopurinol leaves me wiped out, what can I do?
+    - Does being tired all the time come with allopurinol?
+    - spaced out feeling allopurinol
+    - does zyloric make you drowsy
+    - sleepy all day on zyloprim
+    - worn out since starting allopurinol
+    - I feel drowsy all day after my allopurinol
+    - Feeling giddy after taking Zyloric. Is it common?
+    - Can I drive after taking allopurinol?
+    - Light headed and sleepy on 300 mg Zyloprim
+    - Wiped out every afternoon since starting allo
+    - Lightheaded about an hour after my tablet
+    - Does the grogginess wear off?
+    - I drive trucks, will allopurinol affect my alertness?
+    - Fatigue on 300mg, anyone?
+    - Room spins a bit since the dose increase
+    - Can't keep my eyes open on Zyloric
+    - I could nap at my desk since starting. Is sedation an allopurinol thing?
+    - Woozy and off balance on allo
+    - Anyone else feel like a zombie the first weeks of 100mg?
+    - Yawning all day on allopurinol
+    - Dizzy spells, new to allo
+    - Is it safe to drive after allo? I feel dopey
+    - No rash or anything, just sleepy on allo
+    - Allo and fatigue
+    - The label on the allo mentions drowsiness and I operate a forklift
+    - Sluggish and drowsy on the 300s
+    - Can allo make you dizzy when you stand?
+    - my daily pill makes me sleepy
+    - dizzy since starting the preventer
+- id: allopurinol-upset-stomach
+  entryId: allopurinol-upset-stomach
+  messages:
+    - allopurinol nausea
+    - allopurinol diarrhea
+    - allo stomach ache
+    - Zyloric acidity
+    - allopurinol indigestion
+    - Does allopurinol give you the runs?
+    - I feel queasy every morning after my allopurinol
+    - Has anyone had loose stools since going on allo?
+    - Will eating first stop allopurinol from upsetting my tummy?
+    - Can allopurinol cause heartburn, gas or bloating?
+    - Do the gut problems from allopurinol settle with time?
+    - Having loose motions after starting Zyloric, what to do?
+    - Is allopurinol rough on the stomach?
+    - Just wondering whether my belly cramps are from the allopurinol
+    - How do I stop feeling sick on allopurinol?
+    - Increased to 300 mg on Sunday. My bowels have been loose ever since, is it the allo?
+    - Husband has gone off his food and feels nauseous on allopurinol. Is that common?
+    - I have IBS already. Will allopurinol aggravate it?
+    - Two weeks on AP. Stomach is churning most of the day.
+    - Is mild diarrhoea a reason to quit allopurinol?
+    - Took my allopurinol without breakfast and nearly threw up
+    - Does allopurinol irritate the digestive system?
+    - I'm 64 and get reflux since the allopurinol started. Any tips?
+    - loose stools since allopurinol
+    - allopurinol gas and bloating
+    - allopurinol stomach ache
+    - queasy after allopurinol pill
+    - Acidity and loose stomach from Zyloric, what to do?
+    - Feel like vomiting each time I take Zyloprim
+    - Gas and nausea since Zyloric was started
+    - Loose stools ever since allo
+    - Queasy every morning after the 300
+    - Is allopurinol hard on the gut?
+    - Finished colchicine weeks ago but still have the runs, could it be the allo?
+    - Bloating and cramps on the daily pill
+    - GI issues with Zyloprim, do they settle?
+    - My bowels haven't been right since the day I started allopurinol
+    - How do I stop allo making me feel sick?
+    - Tummy ache after each Zyloric
+    - Diarrhea after going up to 400
+    - Allo gives me the trots
+    - Does the nausea from allopurinol go away?
+    - Stomach's been churning since I started Zyloprim
+    - Does anybody feel worse in the gut on 300 than on 100?
+    - Upset belly from allo
+    - the daily tablet makes me queasy
+    - loose stools on my preventer, normal?
+    - Ulcer from allopurinol?
+    - Could allo irritate my stomach lining or give me an ulcer?
+    - No allergy signs, but allopurinol seems to cause gastritis
+- id: allopurinol-other-symptoms
+  entryId: allopurinol-other-symptoms
+  messages:
+    - allopurinol weight gain
+    - allopurinol hair loss
+    - allopurinol constipation
+    - allopurinol headaches
+    - allopurinol erectile dysfunction
+    - allopurinol insomnia
+    - metallic taste allopurinol
+    - allo and anxiety
+    - allopurinol libido
+    - allopurinol muscle aches
+    - allopurinol frequent urination
+    - Zyloric hair fall
+    - allopurinol dry mouth
+    - allopurinol vivid dreams
+    - allopurinol tinnitus
+    - Does allopurinol make you put on pounds?
+    - Has anybody's hair started thinning since going on allo?
+    - Are the stories of people getting fat on allopurinol true?
+    - Can allopurinol bung you up?
+    - Could allopurinol be making my hay fever worse?
+    - Is it possible that allo is affecting my mood or making me irritable?
+    - I can't sleep properly since beginning allopurinol, is that a known thing?
+    - Does allopurinol lower testosterone or sperm count?
+    - Food tastes different lately, might that be the allopurinol?
+    - Anyone get leg cramps from AP?
+    - Can allopurinol increase your appetite?
+    - Is my memory worse because of allopurinol?
+    - Just wondering whether allopurinol makes you sweat more
+    - Could this new symptom be from my higher allopurinol dose?
+    - Does Zyloric cause weakness in sexual life?
+    - Will my hair grow back if the gout tablets caused the shedding?
+    - Is weight loss ever caused by allopurinol?
+    - Do you pee more at night on allopurinol?
+    - Has anyone become depressed on allopurinol?
+    - Can allopurinol make you thirsty all the time?
+    - Is there a link between allopurinol and cataracts?
+    - My nails have gone brittle, is allo to blame?
+    - Does allopurinol cause water retention?
+    - I've had a nagging headache most days since starting allo
+    - Could allopurinol explain my runny nose and sneezing each spring?
+    - Does allopurinol change the smell or colour of urine?
+    - Is breast tenderness in men something that allopurinol does?
+    - Can allopurinol give you a dry cough?
+    - Will allopurinol make me go bald?
+    - Does allo slow your metabolism?
+    - Up 6 kg in the five months since I began allopurinol. Is it the tablets or me?
+    - Went to 400 mg in March. Now I've got odd aches in my back, could the increase be why?
+    - I'm a 57 year old woman on allopurinol. My hair is coming out in the shower, connected?
+    - Husband has lost interest in sex since his allopurinol started. Is that a side effect?
+    - Always been regular. Three weeks on allo and I can barely go.
+    - Gout is well controlled on 300. But I have ringing in my ears, can allopurinol do that?
+    - Taking Uloric and colchicine. My hair is getting thin, is it the gout medicine?
+    - Started AP in winter. Having strange nightmares, anyone else?
+    - I'm 46 and a keen lifter. Does allopurinol interfere with building muscle?
+    - Doctor says it's not the allopurinol. Still, I've felt jittery since day one, could it be?
+    - UA is down to 5.1. My belly has grown though, does allo cause that?
+    - Been on it a year. Could my allopurinol be behind these mood swings?
+    - Something odd that's not in the leaflet has started, can allopurinol be responsible?
+    - allopurinol and impotence
+    - does allopurinol make you fat
+    - thinning hair on allopurinol
+    - can allopurinol cause headaches
+    - allopurinol metallic taste
+    - does allopurinol cause insomnia
+    - allopurinol and memory loss
+    - allopurinol make you pee more
+    - allopurinol low libido
+    - leg cramps allopurinol
+    - Hair is falling since I began Zyloric
+    - Can allopurinol cause erection problem?
+    - Does allopurinol cause muscle cramps?
+    - Does allopurinol make you put on weight?
+    - Can Zyloric cause headaches or a metallic taste?
+    - Is my dad's memory loss from allopurinol?
+    - Ankles swell since allopurinol. Could it be the pill?
+    - Does allopurinol cause constipation?
+    - Does allopurinol lower testosterone or sex drive?
+    - Can allopurinol cause depression or mood changes?
+    - Can allopurinol give dry mouth or blurred vision?
+    - Can Zyloric cause breast swelling or weight change in men?
+    - Is my hair thinning because of allo?
+    - Put on 12 pounds since starting the tablets
+    - Libido has tanked on allopurinol
+    - ED and allo, any link?
+    - Headaches most days since I began 200mg
+    - Weird metallic taste on Zyloric
+    - Anxiety and vivid dreams from allo?
+    - Ringing in my ears, could the urate pill do that?
+    - Peeing constantly since going on it
+    - Can't sleep since allopurinol
+    - Does allo affect muscle gains or testosterone?
+    - Dry mouth and brain fog, is it the allo?
+    - Shower drain is full of hair since I began the gout tablets
+    - Does allo make you fat?
+    - Mood has been flat since allopurinol, anyone else?
+    - Constipated on allo?
+    - Sweating at night ever since the 300s
+    - Could Zyloric be behind my blurry vision?
+    - Always thirsty since starting allo
+    - Leg cramps, is allopurinol known for that?
+    - Heart palpitations since allo, could it be connected?
+    - Going bald faster on allo?
+    - Appetite has changed since Zyloric
+    - Can allopurinol affect performance in the bedroom?
+    - Gained a stone on allopurinol, is it the drug?
+    - Allo and hair
+    - Does allopurinol change your sense of taste or smell?
+    - is my daily pill thinning my hair
+    - do the preventer tablets cause weight gain
+    - Gained 20 pounds on allopurinol. Is it the pill or my eating habits?
+    - Hair thinning since starting my uric acid pills
+    - Has anyone had backache since going on allopurinol or Uloric?
+    - My pee smells odd on allopurinol. Is something flushing out?
+    - Tinnitus from allopurinol?
+    - I take allopurinol, a statin and amlodipine, and now my ears ring
+    - Body odor changed on allo even though I drink plenty of water
+- id: tests-before-allopurinol
+  entryId: tests-before-allopurinol
+  messages:
+    - baseline bloods before allopurinol
+    - tests needed to start allopurinol
+    - pre allopurinol screening
+    - labs before starting allo
+    - What should be checked before I take my first allopurinol?
+    - Do I need kidney and liver results before beginning?
+    - My GP prescribed allopurinol without any blood work, is that okay?
+    - Which investigations are required prior to starting Zyloric?
+    - Is a blood count necessary ahead of going on allopurinol?
+    - Can I begin allo before my lab results are back?
+    - Why does the doctor want bloods before she'll write the allopurinol script?
+    - Should I get a baseline uric acid before the first tablet?
+    - Just wondering what workup people had before starting AP
+    - Are six month old blood tests recent enough to start allopurinol?
+    - Is there a checklist to go through before allopurinol is started?
+    - I've agreed to go on allopurinol next month. What tests should I have first?
+    - An online doctor sent allopurinol with no labs. What should have been checked beforehand?
+    - Husband is 62 and about to start. Does he need any screening first?
+    - Third attack has settled. Which bloods come before the daily tablets?
+    - What do they need to know from my blood before putting me on allo?
+    - Do you have to be tested before being given allopurinol?
+    - Going for labs Friday ahead of allopurinol. What ought to be on the form?
+    - baseline labs to start zyloprim
+    - liver tests needed to begin allopurinol
+    - Any blood work needed before I begin Zyloric?
+    - Doctor put me on allopurinol without checking kidneys. Should tests be done first?
+    - What tests are mandatory prior to allopurinol?
+    - What baseline labs should be done before my first allo?
+    - Got prescribed it with no bloodwork at all. Normal?
+    - Anything to get checked before I go on Zyloric?
+    - GP won't begin the tablets until kidney and liver results are in, why?
+    - Is there a checklist of bloods to do ahead of allopurinol?
+    - Telehealth will prescribe allo but wants labs first. Which ones?
+    - Do I need a liver test prior to my first dose?
+    - What needs ruling out on labs before I'm cleared for allo?
+    - Pre-allopurinol bloodwork?
+    - Should my doctor have checked kidneys before writing the allo script?
+    - I've had the gene test and it's clear. What other labs come before allopurinol?
+    - Bloods needed before allopurinol?
+    - what bloods do I need before starting tablets
+    - any checks before I go on the daily pill
+    - Anything to check before allopurinol?
+    - What homework should be done before I go on allo?
+    - Are extra precautions or screening needed ahead of starting allopurinol?
+- id: allopurinol-long-term-safety
+  entryId: allopurinol-long-term-safety
+  messages:
+    - allopurinol long term effects
+    - allopurinol for 30 years
+    - long term use of Zyloric
+    - does allopurinol cause cancer
+    - allopurinol safety record
+    - dangers of taking allo for decades
+    - allopurinol life expectancy
+    - does allopurinol harm you over time
+    - Is it harmful to be on allopurinol every day for the rest of my life?
+    - Has anyone taken allo for twenty years or more without problems?
+    - What does decades of allopurinol do to your body?
+    - I'm uneasy about staying on a drug forever, is allopurinol really that safe?
+    - Are there studies on people who have used allopurinol for a very long time?
+    - Does allopurinol build up and become toxic after years?
+    - Can problems appear after ten trouble free years on allopurinol?
+    - Will allopurinol shorten my life?
+    - Is there any harm in continuing Zyloric for many years?
+    - Do the risks of allopurinol increase the longer you take it?
+    - Just wondering whether prolonged use of allo damages anything
+    - Is allopurinol addictive or habit forming in the long run?
+    - Does long term allopurinol raise the risk of dementia?
+    - Any regrets from those who've been on AP for ages?
+    - Is it safe to carry on with allopurinol into old age?
+    - What are the consequences of permanent allopurinol use?
+    - How safe is allopurinol as a lifetime medicine?
+    - I'm only 32. Can I really take allopurinol for fifty years without harm?
+    - Dad has been on 300 mg since the nineties. Should we worry about long term effects?
+    - The attacks are affecting my job. Still, I'm dubious about years of allopurinol, need I be?
+    - Fifteen years on allo and feeling fine. Is there hidden damage I should know about?
+    - My wife doesn't like me taking a chemical indefinitely. Is allopurinol safe long term?
+    - Level is 4.8 and no flares. Any downside to staying on allopurinol year after year?
+    - Doctor says it's for good. What's known about allopurinol's safety over a lifetime?
+    - I've been offered allopurinol at 45. Will I pay for it later with my health?
+    - Is chronic use of allopurinol bad for you?
+    - Does being on allo for years weaken your organs?
+    - extended allopurinol use risks
+    - Is allopurinol okay to take indefinitely?
+    - 20 years on allopurinol harmful
+    - is daily allopurinol safe for decades
+    - Lifelong Allopurinol – Any Harm?
+    - I have been on allopurinol 18 years. Is such long use harmful?
+    - My neighbour says taking Zyloprim for years damages the body. True?
+    - Is continuous allopurinol bad for the body over time?
+    - Any long term harm from daily allopurinol?
+    - Is it okay that mother is on Zyloric continuously since 2009?
+    - What does decades of allopurinol do to you?
+    - Is lifelong Zyloric safe?
+    - A friend warned me that staying on allopurinol for many years is poison. Is it?
+    - Is there any side effect if I take Zyloric for long period?
+    - Is there a danger in using allopurinol 25 years?
+    - What will 40 years of allo do to my body?
+    - Anyone been on it for decades without trouble?
+    - Is there cumulative harm from a daily allopurinol?
+    - Does taking allo forever shorten your life?
+    - Twenty years on Zyloprim, should I be concerned?
+    - Is 600 a day okay indefinitely?
+    - I'd be looking at fifty years on this. Is there data on people who've taken it that long?
+    - Does allo catch up with you eventually?
+    - Is lifelong use actually harmless?
+    - Grandad's been on it since the 80s. Is that okay?
+    - Is it really okay to take a drug every day for 30 years just for gout?
+    - Does allopurinol cause cancer or dementia if you're on it for life?
+    - Are there any hidden costs to your health from decades of Zyloric?
+    - Starting at 24 means 60 years of it. Safe?
+    - How safe is allopurinol over a lifetime?
+    - I'm on allo and my brother is on nothing. He says I'm poisoning myself for life. Is he right?
+    - Any organ damage from being on allo for years and years?
+    - is it safe to take these for decades
+    - twenty years on the daily tablet, any harm?

@@ -1,0 +1,490 @@
+- id: what-febuxostat-does
+  entryId: what-febuxostat-does
+  messages:
+    - what is Uloric
+    - febuxostat uses
+    - Adenuric tablets
+    - Febutaz 40 what for
+    - febuxostat reviews
+    - Uloric experiences
+    - is febuxostat effective
+    - Feburic
+    - febuxostat mechanism
+    - tell me about febuxostat
+    - what is Zurig used for
+    - Has anybody here tried Uloric, and how did it go?
+    - What does febuxostat do to uric acid?
+    - Is febuxostat a painkiller or a preventive?
+    - Who is febuxostat meant for?
+    - Would Uloric be a good medicine for me?
+    - How long has febuxostat been on the market and does it have a good record?
+    - Is Adenuric the same drug as Uloric?
+    - Does febuxostat stop the body from making urate?
+    - Will febuxostat dissolve my crystals?
+    - Just wondering what people think of febuxostat
+    - Do I need febuxostat to get my level under control?
+    - Is Febustat a good tablet for uric acid?
+    - What type of drug is febuxostat?
+    - Can somebody explain Uloric in simple terms?
+    - How well does febuxostat prevent attacks?
+    - Does febuxostat help with the pain of a flare?
+    - What should I know about Adenuric before I agree to it?
+    - Any success stories with febuxostat?
+    - Why would someone be prescribed febuxostat?
+    - How quickly and how well does Uloric bring levels down?
+    - I saw an advert for Uloric, what is it?
+    - Is febuxostat a xanthine oxidase inhibitor?
+    - What are the benefits of going on febuxostat?
+    - Does febuxostat really work?
+    - Doctor has written Febuget 40 for three months. What does this medicine do?
+    - My rheumatologist mentioned something called febuxostat. Never heard of it, what is it?
+    - I'm 59 with a UA of 9.3. Been offered Uloric, is it any good?
+    - Found Adenuric in Mum's pill organiser. What's it for?
+    - My tablets have a local brand name but the ingredient is febuxostat. Is that an effective one?
+    - Husband was given samples of Uloric. How is it supposed to help?
+    - Four attacks since January. Considering febuxostat and would like to hear from users.
+    - Just collected my first pack of febuxostat. What will it actually do?
+    - A colleague says Uloric changed his life. What's the story with it?
+    - Been taking febuxostat two months without knowing why. Can you explain its purpose?
+    - basic information on febuxostat
+    - Is Uloric worth trying?
+    - What's febuxostat's job in gout treatment?
+    - what is adenuric
+    - generic name for uloric
+    - feburic tablet used for
+    - how uloric works
+    - uloric tablets what for
+    - is uloric good for gout
+    - febuxostat drug class
+    - does uloric stop gout pain
+    - febutaz 40 uses
+    - febuxostat is taken for what
+    - What is the use of Febutaz 40?
+    - My doctor prescribed Uloric, can you tell me about it?
+    - What is febuxostat good for?
+    - Is febuxostat for gout or for kidney? What is its purpose?
+    - How does Uloric bring down uric acid?
+    - Febuxostat 40 mg is used for which problem?
+    - Information about febuxostat tablets please
+    - What is Zurig 40 (febuxostat) meant for?
+    - Uloric, what is it?
+    - Is Uloric a pain medicine or a uric acid medicine?
+    - What's Uloric?
+    - Being moved to Adenuric, know nothing about it
+    - How does febu work?
+    - Experiences with febuxostat?
+    - Is Feburic a painkiller or a preventer?
+    - Doctor mentioned a newer tablet beginning with F. What does it do?
+    - Is Uloric the same sort of thing as allo?
+    - Tell me about febuxostat, I start Monday
+    - What class of drug is Adenuric?
+    - Is febuxostat a daily thing that lowers urate?
+    - What's the deal with febu?
+    - My tablets contain febuxostat 40 mg as the active ingredient. Is it any good?
+    - I've been on a febuxostat brand for months for high uric acid. Has anyone tried it?
+    - How long has Uloric been on the market, and is it well regarded?
+    - Uloric reviews
+- id: febuxostat-or-allopurinol
+  entryId: febuxostat-or-allopurinol
+  messages:
+    - febuxostat vs allopurinol
+    - Uloric or allopurinol
+    - Zyloric vs Febutaz
+    - switching from allopurinol to febuxostat
+    - difference between allo and Uloric
+    - Adenuric compared to allopurinol
+    - which is safer allopurinol or febuxostat
+    - is Uloric stronger than allo
+    - first choice allopurinol or febuxostat
+    - change from febuxostat to allopurinol
+    - allo versus febux
+    - best uric acid lowering tablet of the two
+    - febuxostat 40 equals how much allopurinol
+    - pros and cons Uloric allopurinol
+    - is febuxostat better
+    - allopurinol febuxostat comparison
+    - why allopurinol first
+    - Which of the two brings uric acid down faster, allo or febuxostat?
+    - Does Uloric have fewer side effects than allopurinol?
+    - Why would my doctor move me off allopurinol and onto febuxostat?
+    - Has anyone used both and preferred one over the other?
+    - Can I swap between the two depending on what's in stock?
+    - Is there any reason to favour allopurinol other than the price?
+    - Which should a newly diagnosed person try first, Uloric or allo?
+    - Over many years, is febuxostat or allopurinol the safer bet?
+    - Is the newer drug really an improvement on allopurinol?
+    - Why do Indian doctors give febuxostat while the West uses allopurinol?
+    - Do febuxostat and allopurinol work in the same way?
+    - Should I ask to be changed to Uloric or stay with allopurinol?
+    - Which is gentler on the kidneys, allopurinol or febuxostat?
+    - Just wondering whether Adenuric is worth it over plain old allo
+    - Which one is best for uric acid, Zyloric or Feburic?
+    - How do the guidelines rank allopurinol and febuxostat?
+    - Is it a step up or a step sideways going from allo to Uloric?
+    - Will I get fewer flares with febuxostat than with allopurinol?
+    - What made you pick allopurinol rather than febuxostat?
+    - Is it straightforward to go back to allopurinol from Uloric?
+    - Why does my insurer make me try allopurinol before Uloric?
+    - Are they basically interchangeable, allo and febuxostat?
+    - Which is more potent milligram for milligram, febuxostat or AP?
+    - If cost were no object, would you take Uloric or allopurinol?
+    - How do I decide between the two main urate lowering pills?
+    - Does febuxostat shrink tophi better than allopurinol does?
+    - What advantages does febuxostat have over allopurinol?
+    - Is allopurinol outdated now that febuxostat exists?
+    - Did anyone notice a difference after changing over from allo to Adenuric?
+    - My GP prefers allopurinol and the specialist prefers febuxostat, who's right?
+    - Can a person alternate febuxostat and allopurinol?
+    - For an older patient, which of allopurinol and febuxostat is preferred?
+    - Is there a head to head trial of Uloric against allopurinol?
+    - Would I be better off on febuxostat instead of my allopurinol?
+    - I'm on 300 mg allo with a level of 6.4. Doc is floating Uloric, is it a better drug?
+    - Been given the choice of allopurinol or febuxostat. I'm 43 and healthy, which would you go for?
+    - Uloric has worked for five years but my plan dropped it. Will allopurinol do the same job?
+    - Hospital changed Dad from allopurinol to febuxostat without saying why. What's the difference?
+    - Taking Febutaz since one year. New doctor says shift to Zyloric, which is better?
+    - Seeing my GP on Wednesday to begin treatment. Should I request allopurinol or Adenuric?
+    - After my last attack the rheumatologist talked about replacing allo with Uloric. Good move?
+    - My brother takes febuxostat and I take allopurinol. Is his superior?
+    - UA is 10.2 and I want it down quickly. Febuxostat or allopurinol?
+    - Moving abroad where only allopurinol is sold. Can I switch from febuxostat?
+    - Did lots of reading and I'm more confused. Allo or Uloric for the long haul?
+    - Husband has done fine on allopurinol. Any benefit in upgrading to febuxostat?
+    - I want arguments to take to my doctor. Why choose allopurinol over febuxostat?
+    - Started on febuxostat straight away. Shouldn't allopurinol have been tried first?
+    - Uloric versus Zyloprim effectiveness
+    - Which has the better track record, AP or febuxostat?
+    - allopurinol to Uloric switch worth it
+    - Is febuxostat the same as allopurinol?
+    - is febuxostat stronger than zyloric
+    - switching allopurinol to febuxostat
+    - Adenuric or Allopurinol – Which Is Safer?
+    - difference between uloric and zyloprim
+    - One doctor wrote Zyloric and another wrote febuxostat. Which should I prefer?
+    - Is allopurinol or Uloric better for a heart patient?
+    - Is Uloric safer than allopurinol?
+    - Difference between Zyloric and Feburic?
+    - Should I change over from allopurinol to febuxostat?
+    - Which lowers uric acid better, allopurinol 300 or febuxostat 40?
+    - Why did my doctor choose febuxostat instead of allopurinol?
+    - Zyloric vs Febutaz, which has better results?
+    - Doctor changed my medicine from Zyloric to Febutaz. Is it better?
+    - Is febuxostat newer and stronger than allopurinol?
+    - Allo vs febu?
+    - Is Uloric stronger than what I'm on, 300 of allopurinol?
+    - Why is the older drug always tried first rather than febuxostat?
+    - Given a choice of the two urate pills, which would you pick?
+    - Worth swapping from Zyloric to Adenuric?
+    - Which of the two has the better safety record, allo or Uloric?
+    - My doctor in Asia went straight to febuxostat and skipped allo. Odd?
+    - What's the actual difference between febuxostat and allopurinol?
+    - People who've tried both, which did you prefer?
+    - If febuxostat is more potent why isn't everyone on it?
+    - Doing okay on allo but curious whether Uloric would be an upgrade
+    - Zyloprim or Uloric for a 40 year old with no other issues?
+    - Why did my specialist change me from allopurinol to Adenuric?
+    - Is febu gentler than allo?
+    - Febuxostat versus allopurinol for getting levels down
+    - Should I ask to change from allo to febu?
+    - Pros and cons, Uloric against allo?
+    - Insurance makes me fail allopurinol before Uloric. Is allo actually the inferior one?
+    - Switching from allo to Uloric, worth it?
+    - Why is febuxostat second choice in America?
+    - Adenuric or Zyloric, does it make much difference?
+    - Allo or Uloric?
+    - Adenuric vs allopurinol
+    - Offered Uloric or Zyloprim, which do I pick?
+- id: febuxostat-and-heart
+  entryId: febuxostat-and-heart
+  messages:
+    - febuxostat heart risk
+    - CARES trial
+    - FAST study febuxostat
+    - febuxostat cardiovascular death
+    - Adenuric and heart disease
+    - Does Uloric cause heart attacks?
+    - How worried should I be about the FDA warning on febuxostat?
+    - Is the increased cardiac mortality with febuxostat real?
+    - Can I take febuxostat if I have a stent?
+    - Does febuxostat raise the chance of stroke?
+    - Has the heart scare over Uloric been disproved?
+    - Is febuxostat risky for the heart in someone with no cardiac history?
+    - Is Febutaz safe for heart patient?
+    - Just wondering whether to have my heart checked before starting Adenuric
+    - Why do the two big febuxostat heart studies disagree?
+    - Should people with angina or AFib avoid Uloric?
+    - What does the boxed warning on my gout pills mean?
+    - I had a bypass in 2018. My doctor has prescribed febuxostat, is that wise?
+    - Dad has heart failure and takes Adenuric. Should it be changed?
+    - Four years on Uloric with great numbers. Just saw the lawsuits about heart deaths and I'm rattled.
+    - Heart disease runs in my family. Does that make febuxostat a bad idea?
+    - I'm 64 with high blood pressure and cholesterol. Is febuxostat dangerous for my heart?
+    - My cardiologist frowned when he saw febuxostat on my list
+    - Do you think the cardiovascular concerns about febuxostat are justified?
+    - Pharmacist asked about heart problems before handing over the febuxostat. Why?
+    - Is Uloric bad for your arteries?
+    - adenuric after stent
+    - uloric heart attack risk
+    - Heart patient with bypass. Is Uloric risky for me?
+    - I read Uloric has a black box warning. Should my husband be on it?
+    - Does febuxostat cause heart attack?
+    - I have angina. Can I take Adenuric?
+    - Is there a cardiac risk with Febuget?
+    - Family history of heart attacks. Should I avoid febuxostat?
+    - That black box warning has me spooked
+    - Had a bypass, should I be on Uloric?
+    - CARES vs FAST, which do I believe?
+    - Does febu cause cardiac deaths?
+    - Family history of heart attacks and just prescribed Adenuric
+    - Is the cardiovascular scare about febuxostat overblown?
+    - Should someone with a prior stroke be on febuxostat?
+    - Why did the FDA put a warning on Uloric?
+    - Healthy heart, 38. Do I need to worry about the febuxostat mortality study?
+    - Is Uloric going to give me a heart attack?
+    - Boxed warning on febuxostat, how real is it?
+    - Cardiologist wants me off Uloric
+    - My dad had a stroke on Uloric. Could it have been the drug?
+    - Uloric cardiac risk
+    - Febuxostat with angina?
+- id: febuxostat-side-effects
+  entryId: febuxostat-side-effects
+  messages:
+    - febuxostat side effects
+    - Uloric adverse effects
+    - febuxostat liver enzymes
+    - Adenuric nausea
+    - febuxostat joint pain
+    - Febutaz side effects
+    - febuxostat rash
+    - Uloric tiredness
+    - is febuxostat well tolerated
+    - What problems have people had on Uloric?
+    - Did febuxostat push up your liver tests?
+    - Are febuxostat's side effects similar to the ones from allopurinol?
+    - Can Adenuric cause diarrhoea or headaches?
+    - Is it normal to ache all over after starting febuxostat?
+    - What should I watch for when I go on febuxostat?
+    - Does febuxostat damage the liver?
+    - Is there any side effect of taking Feburic for long time?
+    - Do the unpleasant effects of Uloric fade after a few weeks?
+    - Can febuxostat make you dizzy or sleepy?
+    - Just wondering whether febuxostat causes weight gain
+    - Which febuxostat reactions are serious?
+    - Has anyone felt sick to the stomach on febuxostat?
+    - Are side effects more common on 80 mg than on 40?
+    - Can you be allergic to febuxostat?
+    - I feel lousy on febuxostat, is that typical?
+    - What are the risks and warnings for Adenuric?
+    - ALT doubled three months after I began Uloric. Is the drug responsible?
+    - Husband starts febuxostat next week. What side effects might he get?
+    - Ten days on Adenuric 80. Queasy and headachy, is that from the tablets?
+    - I'm 52 and sensitive to medicines. How rough is febuxostat?
+    - Taking Zurig 40 since a month. Having muscle pain and gas, is it side effect?
+    - Urate is down to 4 on febuxostat. But my skin is itchy, could that be the drug?
+    - The Uloric leaflet is frightening. Which of those effects are common?
+    - My urine has gone dark since starting febuxostat
+    - downsides of febuxostat
+    - Any bad experiences with febuxostat?
+    - febuxostat liver damage
+    - can adenuric cause joint pain
+    - febuxostat adverse effects
+    - uloric rash nausea
+    - uloric effects on liver
+    - Does Feburic have side effects?
+    - Feeling nausea since starting febuxostat 80. Is it from the tablet?
+    - Will Uloric upset my liver?
+    - Can febuxostat affect liver enzymes?
+    - What are the harms of taking Uloric?
+    - Rash on arms after Febuget 40. Is it a known effect of febuxostat?
+    - Joint aches and upset stomach on Adenuric. Are these side effects?
+    - Is febuxostat harmful?
+    - What should my mother watch for on Uloric, any adverse effects?
+    - Febuxostat side effects in elderly?
+    - Dark urine and nausea on febuxostat
+    - Nauseous since switching to Uloric
+    - Any downsides to febu?
+    - Liver numbers went up on Adenuric
+    - Dark pee on febuxostat 80
+    - Rash on Uloric as well, after the same with allo
+    - What should I watch for in the first weeks of febuxostat?
+    - Does febu itself cause achy joints?
+    - How do people feel on febuxostat day to day? Any problems?
+    - Is Uloric bad for the liver?
+    - Feeling rough since Adenuric, what is it known to cause?
+    - Febu side effects?
+    - Itchy and queasy on febuxostat
+    - Yellow tinge to my skin on Uloric
+    - What adverse effects does Uloric have?
+    - Feburic is giving me insomnia
+    - What can I do about poor sleep caused by febuxostat?
+    - Muscle aches began when I started febuxostat and eased on a smaller dose. Anybody else?
+    - My back has been stiff ever since Adenuric. Coincidence?
+    - I had side effects on allopurinol. Will febuxostat give me similar ones?
+    - Are Uloric's side effects like allo's?
+    - Can febuxostat raise blood sugar?
+    - My glucose went up on Uloric, is that a reason to stop it?
+- id: taking-febuxostat
+  entryId: taking-febuxostat
+  messages:
+    - Uloric with food
+    - how to take Febutaz
+    - febuxostat once daily?
+    - Can I take febuxostat on an empty stomach?
+    - How many times a day should I take febuxostat 40?
+    - What time of day works best for febuxostat?
+    - When would the dose go from 40 up to 80?
+    - How do I get the best results from my febuxostat?
+    - Should Feburic be taken before food or after food?
+    - Do I need to take febuxostat at the same hour daily?
+    - Are there any special instructions for taking Uloric?
+    - Is twice daily febuxostat ever used?
+    - Do I need extra water or a cover medicine when I begin febuxostat?
+    - Got my first box of Adenuric today. How am I meant to take it?
+    - Uric acid is 8.6. Which strength of febuxostat is suitable and how to take?
+    - Level is 6.5 after two months on 40 mg. Is 80 the next step for febuxostat?
+    - I work nights. When should I swallow my Uloric?
+    - The label just says as directed. What are the directions for febuxostat?
+    - I'm 48 and take my other pills at bedtime. Can febuxostat go then too?
+    - proper way to use febuxostat
+    - Does febuxostat have to be taken every single day?
+    - febuxostat before or after food
+    - best time to take uloric
+    - uloric with milk or meals
+    - Can febuxostat be taken on empty stomach?
+    - Does the gout tablet Feburic need to be taken with meals?
+    - Best time to take febuxostat, and with food or not?
+    - Do I take Uloric daily or only sometimes?
+    - Can I take Feburic at night after meals?
+    - Does Uloric need to go with a meal?
+    - Febuxostat at breakfast or bedtime?
+    - Any instructions for Adenuric? The box just says once daily
+    - Is febu okay on an empty stomach?
+    - What's the right way to take Uloric, and does food matter?
+    - Do I have febuxostat daily even when I'm fine?
+    - Any tips on when and how to swallow the febuxostat?
+    - Can Adenuric be taken without breakfast?
+    - Been given Uloric samples. How am I supposed to take them?
+    - Does febu have to be taken with meals?
+    - Is febuxostat okay with my other tablets?
+    - Febuxostat drug interactions
+    - I switched from allopurinol. Which medicines can't go with febuxostat?
+- id: allopurinol-and-heart
+  entryId: allopurinol-and-heart
+  messages:
+    - allopurinol heart disease
+    - is allopurinol safe for the heart
+    - allopurinol cardiovascular benefit
+    - allopurinol after heart attack
+    - Does allopurinol protect against heart attacks and strokes?
+    - Can a heart failure patient take allopurinol?
+    - Is allo okay with atrial fibrillation?
+    - Does allopurinol carry the same heart warning as Uloric?
+    - Is Zyloric safe for cardiac patient?
+    - I've read that allopurinol helps angina, is that true?
+    - Could allopurinol be bad for my arteries?
+    - Just wondering whether allo puts any strain on the heart
+    - Will allopurinol lower my cardiovascular risk?
+    - Had two stents fitted last year. Can I go on allopurinol?
+    - Dad had a triple bypass. His GP wants to start allopurinol, any danger?
+    - I'm 70 with coronary artery disease. Is allopurinol the right gout drug for me?
+    - Wife has a pacemaker and a leaky valve. Is allopurinol alright for her?
+    - Should my cardiologist approve before I begin allo?
+    - Does allopurinol cause heart problems?
+    - Had a mini stroke in 2021. Is it fine to stay on allopurinol?
+    - allopurinol with heart failure
+    - Is Zyloric okay after angioplasty?
+    - Had a heart attack last year. May I continue allopurinol?
+    - Is allopurinol safe in heart failure?
+    - Had a stent last year, is allopurinol okay?
+    - Does allo protect against heart attacks?
+    - Any cardiac risk with Zyloprim like the other one has?
+    - Dad has angina and was just given allo
+    - With coronary disease, is the older urate pill fine for me?
+    - Is allopurinol cardioprotective?
+    - Heart failure patient, okay to begin allo?
+    - Is allo okay after a triple bypass?
+    - I've got AF and a bad valve, is allopurinol fine for the heart?
+    - Is allo the safer urate drug for heart patients?
+    - is my daily tablet alright for my heart
+- id: febuxostat-and-kidneys
+  entryId: febuxostat-and-kidneys
+  messages:
+    - Does Uloric harm the kidneys?
+    - febuxostat and creatinine
+    - is uloric ok in renal disease
+    - febuxostat effects on kidneys
+    - Is febuxostat fine for a renal patient?
+    - Creatinine went up a bit after starting Uloric. Is it bad for kidneys?
+    - Can febuxostat be taken with creatinine 2?
+    - Is Uloric safe with kidney stage 3?
+    - Is Uloric okay at stage 3 CKD?
+    - GFR slipped since going on febu
+    - Nephrologist chose febuxostat, is it gentle on renal function?
+    - Will years of Adenuric harm my kidneys?
+    - Does febuxostat need adjusting for poor renal function?
+    - Creatinine is 1.6, is Uloric going to make it worse?
+    - Febu and renal safety?
+    - Can febuxostat be used with an eGFR of 25?
+    - Is febuxostat easier on the kidneys than people say, or should I get them checked often?
+    - Uloric with reduced GFR?
+- id: febuxostat-dose
+  entryId: febuxostat-dose
+  messages:
+    - alternate day febuxostat
+    - febuxostat 40 or 80 mg
+    - Adenuric 120 mg
+    - febuxostat starting dose
+    - maximum dose of Uloric
+    - What's the right amount of febuxostat for gout?
+    - Can Uloric be taken every other day?
+    - Is 80 mg too strong to start with?
+    - Just wondering whether 20 mg of febuxostat would be enough
+    - How does the doctor choose the febuxostat strength?
+    - What dose of Uloric are you all on?
+    - Doctor prescribed 120 mg. Is that a normal febuxostat dose?
+    - febuxostat 40 vs 80 mg
+    - adenuric 120 mg too much
+    - usual uloric starting dose
+    - Uric acid is 8.9, should febuxostat be 40 or 80 mg?
+    - Is 120 mg febuxostat a normal dose?
+    - What strength of Uloric is usually given at first?
+    - How much febuxostat per day?
+    - Should my Uloric go up to 80?
+    - Doctor wrote febuxostat 40 twice daily. Is this dose proper?
+    - What is the starting dose of Adenuric?
+    - 40 or 80 of febuxostat?
+    - Is 120mg Adenuric too much?
+    - What amount of Uloric equals 300 allo?
+    - Could I alternate 40 and 80 febu?
+    - Why does the UK start febuxostat higher than the US?
+    - When do they raise Uloric?
+    - Started on 80 of febu, isn't that high for a beginner?
+    - Would 20mg febuxostat be enough for me?
+    - What's the top dose of Adenuric?
+    - Still 6.5 on Uloric 40, do they go to 80?
+    - How is the febu strength chosen?
+    - Can I go from 80 to 120 febuxostat myself?
+    - Usual starting amount of febuxostat?
+    - Is alternating 80 and 120mg better than 120 every day?
+    - Go straight to 120mg?
+    - Would swapping between 40 and 80 mg on alternate days cause spikes and look like an attack?
+- id: febuxostat-time-to-work
+  entryId: febuxostat-time-to-work
+  messages:
+    - Can I judge whether febuxostat is effective by whether I flare?
+    - how quickly uloric lowers uric acid
+    - days for febuxostat to show results
+    - One week on Febustat, when should I see results?
+    - How fast does febuxostat lower the level?
+    - When can I retest to see if Uloric has worked?
+    - In how many days uric acid will be normal with febuxostat?
+    - How fast does febu drop your level?
+    - Two weeks on Uloric, too soon to retest?
+    - When will I feel the benefit of Adenuric?
+    - How long did febuxostat take to end your attacks?
+    - A month of febuxostat, should my labs have changed by now?
+    - How long for Uloric to take effect?
+    - Does febuxostat act within days?
+    - When should I recheck after starting Uloric to see if it's working?
+    - Three months on Adenuric and still having attacks, how long does it need?
+    - How speedy is Uloric?

@@ -1,0 +1,1169 @@
+- id: is-this-gout
+  entryId: is-this-gout
+  messages:
+    - how to tell if it's gout
+    - sore big toe is it gout
+    - gout self check
+    - is my foot pain gout
+    - maybe gout?
+    - suspected gout
+    - not sure if this is gout
+    - how do you know it's gout
+    - have I got gout in my toe
+    - is this my first gout attack
+    - sounds like gout?
+    - red swollen toe overnight gout?
+    - am I suffering from gout
+    - possible gout, need opinions
+    - Would you say this is gout?
+    - gout quiz
+    - is it really gout
+    - Unsure whether I've got gout
+    - Is what I'm feeling gouty arthritis?
+    - Woke up with a throbbing red big toe, does that sound like gout to you?
+    - My toe joint is hot and shiny and I can't bear the sheet on it, is that gout?
+    - Never been diagnosed but I'm beginning to suspect that I have gout
+    - How can I be sure that this pain in my foot is gout?
+    - Do these symptoms match what you all get with gout?
+    - Can anyone tell me if what I've described seems like a gout attack?
+    - Both feet hurt badly when I stand, might it be gouty arthritis?
+    - I'm seeing the doctor Friday but would like opinions on whether it's gout
+    - What are the chances that my swollen toe is gout?
+    - Is this what a proper gout attack feels like, or am I imagining it?
+    - Just wondering whether the sudden pain at the ball of my foot is gout
+    - My mate took one look at my foot and said gout, is he right?
+    - Google says gout but I'm not convinced, what do you think?
+    - At what point can you say a sore joint is actually gout?
+    - My husband is hobbling with a puffy red toe, has he got gout?
+    - Pain came from nowhere at 3am and now I can't get a shoe on. Gout?
+    - Is there a way to work out at home whether I have gout?
+    - I keep going back and forth over whether this is even gout
+    - Does a burning toe that comes and goes every few months mean I have gout?
+    - Doctor, I am having pain and swelling in toe since two days, is it gout?
+    - Kindly tell whether my symptoms are of gout or not
+    - Could the stabbing pain in my big toe be the start of gout?
+    - Am I right in thinking this is gout?
+    - What would make you suspect gout in someone who has never had it?
+    - First time posting, hoping someone can say if I've joined the gout club
+    - My foot feels like it's full of broken glass, is this the dreaded gout?
+    - Has anyone had symptoms like mine and found out it was gout?
+    - Is it likely to be gout if it started suddenly and only one joint hurts?
+    - I reckon I've got gout but nobody has confirmed it
+    - Would a tender, warm, swollen toe knuckle count as gout?
+    - How did you first realise that what you had was gout?
+    - Toe is purple and agony to touch, am I looking at gout here?
+    - I don't know if these aches in my joints are gout or nothing
+    - Worried I may be getting gout, how would I know?
+    - Does my story fit gout?
+    - Can you tell from my description whether it's a gout flare?
+    - My dad thinks he has gout, how can we tell?
+    - Is it gout when the side of the foot swells up for no reason?
+    - Anyone think this could be gout, or am I overreacting?
+    - Had a painful toe three times now, starting to think it's gout
+    - Are these the telltale signs that I have gout?
+    - Is it safe to assume this is gout?
+    - Have I been having gout all along without realising?
+    - New here and undiagnosed, does this seem gouty?
+    - So is it definitely gout if my big toe is killing me?
+    - I'm 44 and fairly fit. Went to bed fine and woke with a red hot toe joint. Is that gout?
+    - Came back from a stag weekend and my foot has ballooned. Have I got myself gout?
+    - Dad and uncle both have it. Now my toe is throbbing and I wonder if it's my turn.
+    - Ibuprofen took the edge off but the joint is still red. Do you think it is gout?
+    - Age 36, male, 82 kg. Sudden severe pain in right great toe since morning. Whether it is gout?
+    - This happened last spring too and cleared in a week. Does that pattern say gout?
+    - No insurance at the moment. Swollen, very tender toe since Sunday, would you guess gout?
+    - I take lisinopril and nothing else. My foot flared up out of the blue, could I have gout?
+    - Wife is 63 and woke crying with toe pain. Might she have gout?
+    - Long time lurker. Hot, stiff, swollen joint at the base of my toe, is this finally it, gout?
+    - The pharmacist said it looks like gout. How do I know for certain that's what I've got?
+    - I drive a truck and yesterday my left foot started burning and swelling. Is this gout or what?
+    - Had steak and wine Saturday, and by Monday I couldn't walk. Am I dealing with gout?
+    - Appointment isn't for ten days. Meanwhile does a red, angry toe sound gout related?
+    - I'm 50 and never had joint trouble. Now one toe is twice its size, so is it gout?
+    - Pain is about 8 out of 10 and came on in hours. Would that be gout?
+    - Been limping since the weekend. Really can't decide if I have gout or not.
+    - Twinges for months and now real pain. Is this an actual gout attack?
+    - Sorry for the long post. Basically, do you guys think I've got gout?
+    - My brother has gout and says mine looks identical. Could I have it as well?
+    - Just back from Spain with a toe like a tomato. Possibly my first gout?
+    - I have all the classic signs, so do I have it?
+    - big toe red and swollen overnight
+    - could my foot pain be gout
+    - gout self check quiz
+    - woke up with throbbing toe
+    - sudden ankle pain no injury gout
+    - am i getting gout
+    - sore toe joint maybe gout
+    - hot swollen knee is it gout
+    - how can you tell you have gout
+    - pain in big toe when walking gout
+    - foot suddenly red and painful
+    - recognize gout at home
+    - red shiny toe joint meaning
+    - is my swollen ankle gout
+    - Woke at 3 am with big toe red and throbbing, never happened before. Is it gout?
+    - Sudden swelling at base of thumb toe, very tender, I am 44. What can it be?
+    - My husband's foot became hot and puffy overnight and he can't wear his shoe. Could he have gout?
+    - Toe joint paining since 2 days and uric acid 7.5. Am I having gout?
+    - Even the bedsheet hurts my toe. No injury. Does this sound like gout to you?
+    - Sharp pain in the ball of my foot comes every few months and goes in a week. Gout?
+    - How would I know whether this foot pain is from gout or not?
+    - Friend says my swollen toe looks gouty. How to be sure?
+    - Is it gout if only one toe is red and I can't touch it?
+    - I'm having throbbing in the foot joint after eating lots of meat at a wedding. Is it gout?
+    - Could my dad's sudden limp and swollen toe mean gout?
+    - Retired teacher, 67, toe suddenly red and too sore for a slipper. Gout?
+    - Pain in right great toe for 3 days with redness, can't keep foot on floor. What is my problem?
+    - Male 50, after a party woke up with a fiery swollen foot. Is this the gout?
+    - I think I may have gout but not sure
+    - Big toe feels like glass inside when I bend it and it's pink. Might it be gout?
+    - Mom has swelling near the toe joint off and on, lasting some days. Uric acid 6.9. Is it gouty arthritis?
+    - Stabbing pain in side of foot that came from nowhere, warm to touch. Gout or what?
+    - Third time this year my toe has blown up overnight. Never been tested. Any idea what it is?
+    - Foot paining badly near the big toe since yesterday night, slight swelling. No fall. Please diagnose
+    - 62 year old man, red hot toe, can't bear a sock. Do you think it is gout?
+    - I get sudden toe pain after eating mutton, lasts 3 days. Is it uric acid related?
+    - Is a swollen painful joint in the foot necessarily gout?
+    - My boyfriend is limping, toe is double the size and he didn't hit it. Gout maybe?
+    - Uric acid 8.8 and pain in the first toe. Does that mean I have got gout?
+    - Can I check on my own whether it's gout?
+    - Pricking pain in toe joint at night and mild redness, could this be the start of gout?
+    - I have gout but this foot pain feels different from the usual. Is it still gout?
+    - Doctor, I am having pain in right leg thumb and swelling from 4 days, what is this?
+    - Pain in toe started suddenly after a night of drinking, red and shiny. Gout?
+    - I'm 38 F, foot joint is burning hot and swollen since morning. Could this be gout?
+    - Is my toe pain due to uric acid? It's worse at night and tender
+    - Am I a gout patient? Two episodes of foot swelling this year
+    - Father woke with an angry looking toe and says a breeze hurts it. What might it be?
+    - Swollen toe, no fever, no injury, dad had gout. Is that what I've got?
+    - Pain at the root of my big toe, swollen, came on within hours. Is it gout or something?
+    - How can you tell if someone has gout?
+    - Left foot swollen and red near the toes, ibuprofen helps a bit. Possible gout?
+    - Sudden knee swelling overnight, hot, no trauma, uric acid 8.1. Is it a gout attack?
+    - My mom's toe is inflamed for 2 days and she can't wear chappal. Can it be uric acid?
+    - I'm a 45 year old beer drinker with a throbbing toe. Have I got gout?
+    - On and off pain in the great toe when walking. Do I have gout or not?
+    - My husband had beer and steak on Saturday and now can't walk, toe is red. Never had this. What is it?
+    - Toe joint red, hot, swollen, excruciating. Thoughts?
+    - I have pain in foot with uric acid 7.3. Is this gout or normal pain?
+    - Could sudden ankle pain that woke me from sleep be a gout attack?
+    - Pain and puffiness behind the big toe after a seafood dinner. Am I getting gout?
+    - Not sure if my wife's sore foot is gout. What points to it?
+    - Recurring swelling of right foot every 3 to 4 months with severe pain. What disease is this?
+    - Went to bed fine, got up and couldn't put weight on left foot. Joint is pink and tight. What happened?
+    - My toe has been throbbing for two days and Google says gout. Is it?
+    - Swelling and severe tenderness over the foot bone, no cut or bite. Could uric acid be the culprit?
+    - I'm 57, on BP medicine, and my big toe suddenly swelled. Is it gout?
+    - Pain like needles in the toe joint, comes and goes, a bit red. Sign of gout?
+    - Husband thinks it's nothing but his toe is purple-red, hot and huge. Could it be gout?
+    - Doctor said possible gout, I'm not convinced. How do you know when it is?
+    - No fever, no injury, just a red hot toe since last night. What is it likely to be?
+    - Might I have gout? Toe is sore and swollen
+    - My father's foot swells and pains suddenly every few months. Is this gout?
+    - Severe pain in the joint of the big toe and difficulty walking, what could be the cause?
+    - Does it sound like gout if the pain came overnight and peaked by noon?
+    - Right foot is red near the toes and very sensitive. Uric acid not yet tested. Is it gout?
+    - My uric acid is 8.4 and I have pain in the foot. Is there any chance it is gout?
+    - Toe looks like a red sausage and I couldn't sleep. First time. Is this what gout is?
+    - Aunt has a hot swollen joint at the side of the foot since yesterday. Should we suspect gout?
+    - I had the same toe pain last year for a week and now again. Does that suggest gout?
+    - Does this sound like gout to you guys? Red shiny toe, came out of nowhere
+    - Not diagnosed yet but my big toe has been screaming since yesterday. Thoughts?
+    - Am I in denial or is this really gout?
+    - My toe has been red and angry since Sunday and I've no history of anything. Gout maybe?
+    - Could a swollen, burning ankle with no cause be gout?
+    - Are these gout symptoms or am I overthinking it?
+    - Husband woke up howling about his toe. Is that gout?
+    - I'm 50, overweight, love beer, and my foot suddenly hurts. It's gout, isn't it?
+    - Would I know for certain if it was gout?
+    - Is it possible to have an attack that builds slowly over several days instead of overnight?
+    - Sore toe for two days, a bit pink, hurts to bend. Gout?
+    - 42M, woke up unable to put weight on my foot, no injury. What do you think?
+    - Pic attached, is this what I think it is?
+    - Have I joined the club?
+    - Foot pain that comes for a week every few months then vanishes. Sound familiar?
+    - How did you first figure out that yours was gout?
+    - Not convinced by my diagnosis, my symptoms don't match what I read
+    - Is this a flare or something different? Doesn't feel like my usual
+    - My mom thinks it's gout, I think it's nothing. How can I tell?
+    - Long time lurker. My toe went from fine to purple-red and untouchable between dinner and dawn. Is that what gout does?
+    - 'Second opinion: does this look like podagra?'
+    - I didn't injure it and I don't drink, yet my big toe is red and swollen. Could it be gout anyway?
+    - My dad had gout. Now my toe hurts and it's swollen and hot. Is it the same?
+    - Sudden foot pain after a night out, swollen at the base of the toe. Is this gout or what?
+    - Never been diagnosed, but this is the third time this has happened to my toe. Should I suspect gout?
+    - What are the odds my mystery ankle swelling is gout?
+    - Dr Google says gout. How can I be sure?
+    - Is this gout? 35M, red bump at toe joint, hurts to touch
+    - Do I have gout? Toe joint pain on and off, UA not tested yet
+    - Friend took one look and said gout. Could he be right?
+    - Foot swelled for no reason and cleared in five days. Was that gout?
+    - Looking back, were all those mystery foot pains attacks?
+    - How do you know it's gout and not just a sore foot?
+    - Gout or am I being a hypochondriac?
+    - Pain came on over a few weeks rather than suddenly. Does that fit gout?
+    - how do I know if I have it
+    - is this it or something else
+    - not sure I really have it
+    - toe went red overnight, could this be it
+    - The doctor thinks it's gout but I have doubts
+    - GP said gout. Do you agree?
+    - Is this a real attack or something unrelated to gout?
+    - I'm not convinced that what I'm going through could be gout
+    - My blood results aren't back yet. Does it sound like gout?
+    - Gout likely or unlikely?
+    - I suspect the foot pains I've had for years were gout all along
+- id: how-gout-is-diagnosed
+  entryId: how-gout-is-diagnosed
+  messages:
+    - gout diagnosis
+    - tests for gout
+    - how do doctors confirm gout
+    - diagnostic criteria for gout
+    - What test shows gout?
+    - how to get checked for gout
+    - What will the GP do to find out whether it's gout?
+    - Which investigations are needed to confirm gouty arthritis?
+    - Can a doctor diagnose gout just by looking at the toe?
+    - Why is gout so tricky to diagnose?
+    - What steps are involved in getting properly diagnosed?
+    - Is there a definitive way of proving that someone has gout?
+    - How were you all diagnosed, exam, bloods or something more?
+    - What does a physician look for when examining a joint for gout?
+    - I was diagnosed in five minutes from my history, is that how it's done?
+    - Just wondering what the usual workup is for suspected gout
+    - Which tests should I get done to rule gout in or out?
+    - How do they test you for gout at urgent care?
+    - What is the most reliable method for detecting gout?
+    - Three doctors, three opinions. How does anyone reach a firm diagnosis?
+    - Toe has swollen twice since March. What would the clinic do to confirm the cause is gout?
+    - My husband has an appointment tomorrow. How will they check him for gout?
+    - I'm 47 and have been on naproxen a week. How do I get an official diagnosis?
+    - Can gout be diagnosed from symptoms only?
+    - What's the process for diagnosing gout on the NHS?
+    - Please suggest tests for confirmation of gout
+    - How do rheumatologists decide that it's gout?
+    - Is a physical exam enough to make the diagnosis?
+    - Ankle has calmed down now. Can they still diagnose gout, and how?
+    - What evidence does a doctor need before calling it gout?
+    - difficult to diagnose gout, what settles it
+    - gout diagnosis criteria
+    - lab work for gouty arthritis
+    - how is gout detected
+    - investigations for gout
+    - gold standard gout test
+    - doctor exam for gout what's done
+    - what kind of test finds gout
+    - tests besides blood work for gout
+    - how to check gout
+    - Which investigations should I do to confirm gout?
+    - How will the doctor check if it's gout?
+    - Which tests prove gout?
+    - Is there one definite test for gout?
+    - What lab work is done when gout is suspected?
+    - How do physicians confirm gouty arthritis?
+    - Clinic said probably gout but did no tests. How can I be certain?
+    - Which test should I ask for to know about gout?
+    - What is the procedure to detect gout?
+    - Can a doctor tell gout just by looking?
+    - What tests tell whether foot swelling is from gout?
+    - On what basis is gout diagnosed?
+    - Physician ordered uric acid, ESR and X-ray. Is this how gout is found?
+    - How is gouty arthritis confirmed?
+    - What all tests are to be done for gout?
+    - Do I need anything beyond a blood test to establish gout?
+    - What's the workup to confirm it properly?
+    - Which tests got you your diagnosis?
+    - Doctor glanced at my foot and said gout. Is that all there is to it?
+    - What's the proper way to get a definite diagnosis?
+    - Urgent care just looked at it and said gout. Is that how it's normally done?
+    - Is there one definitive test?
+    - What should I ask them to run to find out for sure?
+    - What's the process for confirming it?
+    - Can a GP diagnose gout in one visit, and what do they check?
+    - Doctor was 50/50 on whether it's gout. What would settle it?
+    - How were you all officially confirmed?
+    - Which tests did you have before they were sure?
+    - What's the gold standard for diagnosis?
+    - Can they diagnose it without drawing fluid?
+    - My level is 7.2, the podiatrist says gout and my PCP says no. Who can actually confirm it and how?
+    - How do doctors know it's gout?
+    - I want a proper diagnosis rather than a guess. What's involved?
+    - Can they diagnose me after the swelling has gone? What tests are there?
+    - The doc pressed on it, I yelled, he said gout. Shouldn't there be some sort of test?
+    - What criteria do they use to diagnose?
+    - Which test should I request to get a real answer?
+    - How long did it take you to get diagnosed and what did they do?
+    - how do they diagnose it
+    - is there a test for it
+    - how does a doctor confirm this
+    - what's the surest way to prove it
+    - I read online that responding to colchicine is how you diagnose gout
+    - Is a colchicine trial diagnostic?
+    - Are podagra plus high uric acid enough to confirm gout?
+    - They called it gout from one blood result and a look. Should there be further tests?
+    - More tests to confirm gout?
+- id: normal-result-with-gout
+  entryId: normal-result-with-gout
+  messages:
+    - gout but uric acid normal
+    - normal uric acid still gout?
+    - gout without high uric acid
+    - attack with low UA
+    - blood test negative for gout but toe hurts
+    - does normal urate rule out gout
+    - gout symptoms normal bloodwork
+    - false negative uric acid test
+    - low uric acid and gout pain
+    - normouricemic gout
+    - can you flare with normal levels
+    - gout with uric acid 5
+    - bloods fine but feels like gout
+    - UA not elevated, gout anyway?
+    - gout with no hyperuricemia
+    - normal labs swollen toe
+    - Is high uric acid required for gout?
+    - uric acid in range but joint pain
+    - Can gout be missed on a blood test?
+    - SUA normal during attack
+    - Levels okay, so not gout?
+    - gout diagnosis despite normal urate
+    - My uric acid came back normal so the doctor says it can't be gout, true?
+    - Has anyone had classic attacks while their blood tests always look fine?
+    - How can I be in this much pain when my uric acid isn't even high?
+    - Could a reading of 5.4 still go along with a genuine gout attack?
+    - Does a low number on the day exclude gout as the cause?
+    - They found crystals in my knee yet my blood level is normal, how does that work?
+    - Might the uric acid be hiding in my joints rather than showing in the blood?
+    - Was my level probably higher before the attack and dropped by the time they tested?
+    - Every time I'm tested in a flare it's within range, is it still gout?
+    - Is 5.8 too low to be causing an attack in someone not on any medicine?
+    - Just wondering whether gout can run in a family even with ordinary uric acid numbers
+    - I've never had a raised result but I get all the symptoms
+    - What percentage of people having an attack show normal uric acid?
+    - ER said my labs were normal and sent me home, could it be gout regardless?
+    - Why would the test be clear when my toe is obviously gouty?
+    - Can a person be diagnosed with gout though the serum urate is within limits?
+    - My report shows uric acid 4.8 only, but toe is paining and swollen. Can it be gout?
+    - Do some people simply get gout at lower levels than everyone else?
+    - GP ruled out gout on one normal blood result, should I accept that?
+    - Is it common for the bloodwork to show nothing during a first attack?
+    - Puzzled because my UA is low and yet the attacks keep coming, no meds
+    - Does a normal reading taken mid attack mean it wasn't gout after all?
+    - I was told I have gout although my numbers are perfectly normal, makes no sense
+    - Can you have crystals in a joint without an elevated blood level?
+    - Tested twice, both normal, so why does the podiatrist insist it's gout?
+    - Is it unheard of to have gouty arthritis with a urate of 300?
+    - Should I stop suspecting gout now that my uric acid is only 5.1?
+    - Could my diet changes have brought the number down and masked the gout before the test?
+    - The lab says I'm fine but my foot says otherwise
+    - Anyone else a gout sufferer with uric acid that's never been over 6?
+    - If urate dips in an attack, does my low result actually support gout?
+    - My gout test was negative, could it be wrong?
+    - Is it a mystery or is gout with good levels a known thing?
+    - Does uric acid have to be above range for it to be gout?
+    - Doctor is doubtful because the blood didn't show high uric acid
+    - How is it gout if my uric acid isn't raised?
+    - Would a borderline normal result be enough to cross gout off the list?
+    - All reports are normal including uric acid but gout like pain is there, why?
+    - Can an acute attack happen at 4.5 mg/dL in an untreated person?
+    - Wife has textbook gout but unremarkable bloods, is that possible?
+    - Why do my results never show gout when I clearly have it?
+    - Normal uric acid and still hurting, what gives?
+    - Has anybody been confirmed with gout after several normal blood tests?
+    - Can low readings fool doctors into missing gout?
+    - My level wasn't high at the hospital, so was that really an attack?
+    - Toe went red and huge on Tuesday. Blood drawn Wednesday was 5.2. Does that mean no gout?
+    - I'm 39 and not on any tablets. Four tests between 4.5 and 5.7, yet I get attacks. How?
+    - Dad had terrible gout. I have the same symptoms but a normal level, can I still have it?
+    - Urgent care gave me indomethacin and it worked. But UA came back normal, so was it gout?
+    - Ankle swelled for ten days. Urate was 0.32 and the GP said that's not gout territory. Is she right?
+    - Quit beer and started cherry juice right after the attack. Test was normal later, might it have been high before?
+    - Three bouts in two years. Each time the serum level is under 5, which confuses everyone.
+    - Ultrasound suggested gout. My blood uric acid is fine though, can both be true?
+    - Age 45, pain in great toe since a week. Uric acid is within normal range. Still gout possible?
+    - Colchicine cleared it in two days. Strange thing is the blood test showed no excess uric acid.
+    - Newly diagnosed and confused. My UA is on the low side, so why have I got gout?
+    - Had one sky high reading years back. Recent attacks all tested normal, is it still the same disease?
+    - Husband couldn't walk last week. His uric acid was okay so they said not gout. Could they be mistaken?
+    - I'm a 58 year old woman with a hot toe. Result was 5.0, does that clear me?
+    - Second attack this summer. Repeated the test two weeks on and it's still normal, what now?
+    - Knee was drained and had urate crystals. Blood said 5.5. Can gout exist at that level?
+    - Been limping for days. The nurse rang to say uric acid satisfactory, but I'm sure it's gout.
+    - I run a lot and eat well. Levels are always in the normal band, yet it behaves exactly like gout.
+    - Should I assume my level was normal when the attack hit, since it's normal now?
+    - A good blood result but a full blown attack, and I've never taken allopurinol. Explain?
+    - Is gout off the table if hyperuricemia isn't present?
+    - Doc says you can't get gout with numbers like mine, they're too low
+    - attack but test showed nothing
+    - uric acid normal but toe swollen
+    - negative blood test still gout
+    - gout with uric acid of 5
+    - gout without hyperuricemia
+    - labs fine but feels like gout
+    - can uric acid be low in gout attack
+    - Toe is red and swollen but uric acid only 5.2. Can it still be gout?
+    - All blood reports are normal yet doctor insists it is gout. Possible?
+    - Level was 4.9 during the pain. Does that rule gout out?
+    - Can gouty arthritis occur without hyperuricemia?
+    - Does a normal urate mean my swollen foot isn't gout?
+    - Classic gout signs, but serum urate came 5.6. Confused
+    - My uric acid is never high but I keep getting gouty attacks. How?
+    - Urgent care said gout, then the blood result was 4.7. Were they wrong?
+    - Is gout possible with low uric acid like 3.8?
+    - Ankle is swollen like before, but this time uric acid is within range. Gout again?
+    - Uric acid only 6 but doctor is treating me for gout. Is that sensible?
+    - Tested twice during pain, both times normal. So it isn't gout?
+    - Can you have a gout attack when levels are fine?
+    - Urate 310 and a swollen toe. Can gout be excluded?
+    - History of gout, now wrist is inflamed but blood level is okay. Can it be gout even so?
+    - Doctor said it can't be gout as my level is 5.8. Is that true?
+    - Swelling matched gout and colchicine cured it, but labs were normal. Was it gout?
+    - Why was my uric acid low when the pain was at its worst?
+    - Gout with uric acid of 4.2, how is that possible?
+    - If blood is normal can gout still be hiding?
+    - Lab is 5.0 yet the podiatrist is sure about gout. Can he be right?
+    - Tested 5.5 while my toe was huge and the doctor says it can't be gout
+    - Classic attacks but bloods always come back fine
+    - Anybody diagnosed despite never having a high reading?
+    - Does a 320 rule it out?
+    - Not on any meds, UA 5.8, podiatrist still insists it's gout
+    - Three attacks, three normal blood tests. Can it still be gout?
+    - Doctor took gout off the table since I was 5.1 on the day
+    - Crystals were found in my knee yet my serum level is fine. How?
+    - Is normouricemic gout real?
+    - Level is only 4.9 with no medication, so why do they think it's gout?
+    - Bloods said no but my toe says yes
+    - Never been above 6.5 in my life. Is gout even possible?
+    - Low UA but gout diagnosis
+    - Urate came back in range, so is the gout diagnosis wrong?
+    - Bloods came back at 5.4 but the doc still says gout. How?
+    - Level was fine in the ER while my foot was exploding. Does that clear me?
+    - Anyone diagnosed despite never testing high?
+    - Does UA dip during an attack and hide it?
+    - My results say normal but every symptom says gout
+    - Can you have attacks at 5.2 without ever having been treated?
+    - They refuse to call it gout as my urate's in range. Is that correct?
+    - The nurse said my level is normal so it can't be gout. Is she right?
+    - UA 6.1 and classic symptoms. Can it be gout with a number that low?
+    - Three blood tests all in range but the attacks keep coming, not on any meds
+    - Doctor ruled it out because my labs were okay. Should I push back?
+    - Tested at 4.8 mid attack. False negative?
+    - Does a low reading exclude it?
+    - My urate was 330 and my toe is huge. Confused
+    - Normal bloods, abnormal toe
+    - My labs have never been over 6.5, could I still be making crystals and having attacks?
+    - Why would the blood test be normal in the middle of an attack?
+    - Gout with low uric acid, anyone?
+    - ER said UA was fine so they sent me home with a sprain diagnosis. Could they be wrong?
+    - My bloodwork was perfect yet the foot doctor is sure. Can both be true?
+    - UA 5.9 and no meds. Is gout off the table?
+    - Tested twice during attacks, both times under 6. Why?
+    - Is it true that levels look normal while you're flaring?
+    - can I have it with normal bloods
+    - test was normal, does that rule it out
+    - labs look fine but it sure feels like it
+    - level was normal during the attack, how
+    - Can uric acid hide from a blood test?
+    - They found crystals in my knee fluid but my blood level is normal. Still gout?
+    - Does a low result rule out gout?
+    - My uric acid came back low, so it can't be gout, right?
+- id: blood-test-alone
+  entryId: blood-test-alone
+  messages:
+    - can a blood test prove gout
+    - does high uric acid confirm gout
+    - Is bloodwork enough to diagnose gout?
+    - gout diagnosed from blood test only
+    - Does one raised result automatically mean that I have gout?
+    - My GP labelled it gout purely on a lab number, is that reliable?
+    - How accurate is the uric acid test for diagnosing gout?
+    - Will a simple blood draw tell me for sure if it's gout?
+    - Is an elevated urate plus a sore toe sufficient for a diagnosis?
+    - Can they tell you have gout just from your blood?
+    - Routine physical showed 7.9 and the chart now says gout. Can they conclude that from blood alone?
+    - Is serum uric acid a confirmatory test for gout?
+    - Do I need anything besides bloods to be certain?
+    - Nobody examined my foot, they only went by the blood report. Is that conclusive?
+    - Does gout show up in a blood test?
+    - Just wondering whether a high reading is proof or only a clue
+    - Is there a yes or no blood test for gout?
+    - I'm 55 with an achy heel. Doctor saw high UA and said gout straight away, is the number by itself enough?
+    - Can the diagnosis rest solely on uric acid levels?
+    - If my result comes back high tomorrow, does that settle it?
+    - Can I self diagnose gout with a lab test?
+    - How much weight should a blood result carry in diagnosing this?
+    - is blood test enough to prove gout
+    - how accurate is gout blood test
+    - does elevated urate confirm gout
+    - Uric acid 7.6, does this confirm I have gout?
+    - Doctor labelled me gout only by seeing blood report. Is that enough?
+    - Will blood work show if I have gout?
+    - Does everyone with uric acid above 7 have gout?
+    - Is a high urate result proof that my knee pain is gout?
+    - Does a urate of 8 by itself make me a gout case?
+    - How reliable is the uric acid blood test for diagnosing gout?
+    - Is the blood test conclusive for gout?
+    - Level is 9 but no joint was ever swollen. Does the report mean gout?
+    - Can gout be diagnosed from uric acid value only?
+    - Diagnosed purely off a 7.9, is that enough?
+    - Does an elevated reading prove that my sore foot is gout?
+    - Can bloodwork confirm it without the needle in the joint?
+    - Is a high urate automatically a diagnosis?
+    - The only evidence is one raised blood test. Can they be certain from that?
+    - UA 8 and achy feet, does the number settle it?
+    - Can I be sure it's gout just because urate came back raised?
+    - Does high UA by itself equal gout, or do they need more proof?
+    - Level was 9 in the flare and 9 after. Does that reading mean I definitely have it?
+    - Can they diagnose from labs only?
+    - UA is 8.1, does that automatically mean I have it?
+    - Can I be diagnosed off one lab value?
+    - Is a high reading plus a sore foot enough to call it?
+    - Does bloodwork prove gout?
+    - Telehealth doc diagnosed me from my lab number only. Reliable?
+    - Does 7.5 with foot pain confirm it?
+    - Is the uric acid test enough or do I need more proof?
+    - Can they tell from blood only?
+    - The ER doc said gout without doing anything but a blood draw. Can bloods alone really tell?
+    - is a blood test enough to confirm it
+    - can they tell it from bloodwork alone
+    - Uric acid 7.4, does that mean gout?
+    - My blood came back at 8. Is that proof I have gout?
+    - What level do you need for a gout diagnosis? Mine was based only on the number
+    - Was I misdiagnosed if all they did was a uric acid level?
+- id: joint-fluid-test
+  entryId: joint-fluid-test
+  messages:
+    - joint aspiration for gout
+    - arthrocentesis gout
+    - needle test for gout crystals
+    - fluid drawn from knee gout
+    - crystal test under microscope
+    - joint tap
+    - gout biopsy
+    - negative aspiration still gout?
+    - do I need my joint aspirated
+    - polarized microscopy urate crystals
+    - What happens when they take fluid out of the joint?
+    - Is drawing fluid the only way to be one hundred percent sure?
+    - How can I get my knee checked for uric acid crystals?
+    - My GP says she can't aspirate a toe, is it a hard procedure?
+    - Does the fluid have to be taken during an attack, or can it be done afterwards?
+    - They saw no crystals in the sample, could I have gout anyway?
+    - Shouldn't somebody have analysed the joint fluid before diagnosing me?
+    - Has anyone had a needle stuck in their big toe to look for crystals?
+    - What are they looking for in the synovial fluid?
+    - Can crystals be absent on the day they draw the fluid?
+    - Is it worth pushing for an aspiration to confirm things?
+    - Why do UK doctors so rarely test the fluid?
+    - How accurate is a joint tap for gout?
+    - I'm scared of needles, can I skip the fluid test?
+    - Who performs the aspiration, a GP or a rheumatologist?
+    - Lab report says needle shaped negatively birefringent crystals seen, what does it mean?
+    - Doctor advised joint fluid examination, is it compulsory?
+    - Is aspirating the joint really the gold standard?
+    - Do they numb you before pulling fluid from the ankle?
+    - Should I wait for the next flare so they can get a sample from the joint?
+    - Just wondering whether a dry tap tells you anything
+    - Can the lab miss crystals in the fluid?
+    - If monosodium urate is found in the aspirate, is that final?
+    - Why does the doctor want to put a needle in my knee and send off the liquid?
+    - Is it normal to be diagnosed without ever having fluid drawn?
+    - What does a positive crystal analysis prove?
+    - Knee has been swollen a week and I'm on naproxen. Ortho wants to drain and test it, should I agree?
+    - Five years of attacks, never confirmed. Would sampling the joint fluid settle it?
+    - I'm 62 with UA of 7.1. The specialist suggested aspiration, what does that involve?
+    - They pulled 40 ml of yellow fluid off my knee yesterday. What will the test on it show?
+    - Husband is booked for a joint aspiration on Thursday. How painful is it?
+    - Started allo in May. Is there any point in having the fluid examined now?
+    - The aspirate was clear of crystals but my rheumy still says gout. How reliable is that test?
+    - Attack is nearly over. Is it too late to extract fluid for testing?
+    - Can such a small joint as a finger be aspirated?
+    - how do they check a joint for crystals
+    - Is a synovial fluid test necessary for everyone with suspected gout?
+    - Can I ask for a sample to be taken from the toe joint?
+    - Any risks in having fluid withdrawn to test for gout?
+    - needle in joint to test for crystals
+    - synovial fluid analysis gout
+    - knee aspiration for gout diagnosis
+    - fluid drawn from toe for gout
+    - Ortho wants to pull fluid from my knee to look for crystals. Is it needed?
+    - What is arthrocentesis for gout?
+    - Synovial fluid showed needle shaped urate crystals. Does it confirm gout?
+    - Is it compulsory to put a needle in the joint to diagnose gout?
+    - Is knee tapping required to prove gout?
+    - Is the joint aspiration for gout the surest test?
+    - They want to drain my ankle and send it to lab. What will that tell about gout?
+    - No crystals were found in the knee fluid. What is that test looking for?
+    - Should I insist on aspiration before committing to lifelong pills?
+    - They want to tap my knee, what does that show?
+    - Is arthrocentesis the only sure way?
+    - Nobody ever looked for crystals under a microscope. Does it matter?
+    - What happens in a synovial fluid analysis?
+    - Do they really need to stick a needle in my toe to be sure?
+    - What will they learn from the fluid they drained?
+    - Is aspiration the gold standard?
+    - Is a joint tap necessary or optional?
+    - They drew fluid off my ankle, how does that confirm things?
+    - Is it worth having fluid drawn to be certain?
+    - What's involved in having the joint aspirated?
+    - They want to stick a needle in my knee to confirm. Worth it?
+    - What happens during a joint tap?
+    - How painful is aspiration and do I really need it?
+    - They drew fluid and saw needle shaped crystals. Is that conclusive?
+    - Is arthrocentesis necessary if the symptoms are textbook?
+    - Should I ask them to tap the joint?
+    - What do they look for in synovial fluid?
+    - Has anyone had fluid pulled from the big toe for testing?
+    - Is the needle test the only way to be 100% sure?
+    - Do I need crystals confirmed under a microscope?
+    - Knee was drained and they're sending it to the lab. What will that tell them?
+    - Is it bad that my doctor never took a sample from the joint?
+    - do they have to draw fluid to confirm it
+    - they want to put a needle in to check for it
+    - what's a joint aspiration
+- id: scans-for-gout
+  entryId: scans-for-gout
+  messages:
+    - does gout show on x-ray
+    - DECT scan gout
+    - ultrasound for gout
+    - MRI for gout
+    - double contour sign
+    - best imaging for gout
+    - Can a scan see the crystals?
+    - Would an MRI confirm gout or pick up other problems?
+    - My x-ray was clear, does that rule it out?
+    - Is a DECT worth paying for privately?
+    - How good is MRI at showing erosions and tophi compared with CT?
+    - Has anyone had the scan where the urate deposits show up green?
+    - Should I insist on imaging before accepting the diagnosis?
+    - What can a sonogram of the toe reveal about gout?
+    - Can a radiologist tell gout damage apart from other arthritis on a scan?
+    - Why did the doctor send me for an x-ray of my foot?
+    - Is there a scan that measures how much crystal buildup I have?
+    - Just wondering whether ultrasound works between attacks
+    - Which is more accurate for gout, ultrasound or dual energy CT?
+    - Doctor has advised X-ray and USG of foot, is it needed for gout?
+    - Do I need any scans at all?
+    - Can a CT miss early gout?
+    - Ankle has been bad on and off for a year. Would an MRI give a definite answer?
+    - On 300 mg allo since 2021. Could a DECT show whether deposits are left?
+    - Podiatrist took films and saw punched out lesions. Is that how gout looks on x-ray?
+    - I'm 49 and bloods were inconclusive. Is imaging the next step?
+    - My rheumatologist ordered a dual energy scan. What will it tell us?
+    - will gout appear on an ultrasound
+    - How definitive are scans for diagnosing gouty arthritis?
+    - Can uric acid deposits be seen on radiographs?
+    - The MRI only reported inflammation, should I ask for a different type of scan?
+    - Is there a way to image the joint instead of using a needle?
+    - bone scan or xray to detect gout
+    - can mri detect gout
+    - ultrasound to see urate crystals
+    - gout x ray findings
+    - ct scan for gout crystals
+    - knee gout show on mri
+    - X-ray of foot was clear. Would gout have shown on it?
+    - Is sonography useful to find gout in the ankle?
+    - Can a plain X-ray tell arthritis from gout?
+    - What is a dual energy CT and will it find my gout?
+    - Ultrasound says double contour sign. Can a scan really diagnose gout?
+    - Should I get a foot X-ray for suspected gout?
+    - Which imaging is best to see gout?
+    - Can a radiologist see urate crystals on a scan?
+    - Does gout appear on a bone scan or X-ray?
+    - My X-ray is normal. Do I need ultrasound or CT to find gout?
+    - Can gout be seen in a foot scan?
+    - Will a CT pick up gout in my wrist?
+    - Is DECT worth paying for?
+    - Can imaging show how much urate is in my feet?
+    - X-ray was clean, would ultrasound pick up more?
+    - Which scan actually sees the crystals?
+    - Rheum ordered a dual energy CT, what's it for?
+    - Can ultrasound be used to confirm it when bloods are unclear?
+    - Do I need a DECT before going on lifelong meds?
+    - Would an X-ray show anything this early?
+    - Is there a scan that lights up the urate in green?
+    - Would imaging settle whether it's gout?
+    - Does an X-ray help diagnose it?
+    - DECT scan?
+    - Would an ultrasound of my toe show the double contour thing?
+    - Is CT any use for finding gout?
+    - Would a DECT settle whether I have it?
+    - Xray was clean, so not gout?
+    - What's a double contour on ultrasound, does it confirm gout?
+    - Is there imaging that shows how much has built up?
+    - Is a CT the way to see urate deposits?
+    - Does early gout appear on an X-ray?
+    - Would an MRI pick it up?
+    - Is dual energy CT worth paying out of pocket for?
+    - Can a sonogram see crystals between attacks?
+    - Do deposits show on plain films?
+    - My DECT was negative. Does that mean I don't have it?
+    - Ortho wants imaging of my foot, would that show gout?
+    - Ultrasound or CT, which is better at spotting it?
+    - Should I push for a scan?
+    - Can radiology see tophi inside the joint?
+    - Doctor said the xray shows nothing, so why send me for another kind of scan?
+    - What does a DECT scan show?
+    - Anybody get diagnosed through ultrasound?
+    - Can an xray tell gout from a fracture?
+    - Green spots on my dual energy scan, is that how gout shows?
+    - does it show on an X-ray
+    - can ultrasound pick it up
+    - do I need a scan for this
+    - would a CT see it
+    - what does the dual-energy scan show
+- id: pseudogout
+  entryId: pseudogout
+  messages:
+    - gout vs pseudogout
+    - CPPD
+    - pseudo gout symptoms
+    - calcium pyrophosphate crystals
+    - false gout
+    - chondrocalcinosis or gout
+    - calcium crystals in knee
+    - Might mine be pseudogout rather than the real thing?
+    - How do doctors distinguish CPPD from ordinary gout?
+    - Can you have both gout and pseudogout together?
+    - My uric acid is very low, so is pseudo gout more likely?
+    - I don't match the usual gout profile at all, should I be thinking pseudogout?
+    - Does uric acid have anything to do with pseudogout?
+    - Is pseudogout mainly something older people get?
+    - Has anyone been rediagnosed with CPPD after years of being told gout?
+    - Do the attacks feel different with pseudogout?
+    - What test separates urate crystals from calcium ones?
+    - Just wondering whether pseudo gout is set off by food in the same way
+    - Is pseudogout a milder form of gout or a separate disease?
+    - Why is it called pseudo gout?
+    - Mum is 81 with a swollen wrist. The hospital said pseudogout, is that the same as gout?
+    - Knee was drained and they found calcium rather than uric acid. What does that mean?
+    - I'm 40, teetotal and slim with a UA of 3.1. Any chance this is pseudogout?
+    - X-ray showed calcium in the cartilage. Is that the other kind of gout?
+    - Two years on febuxostat and the knee still flares. Could CPPD be the explanation?
+    - Doctor wrote query pseudogout on my notes, what's that?
+    - Are there two types of crystal that cause attacks?
+    - Does the gout diet apply to pseudogout?
+    - Which joints does pseudogout prefer compared with gout?
+    - Kindly explain difference of gout and pseudo gout
+    - Can pseudogout hit the big toe?
+    - Is CPP arthritis related to gout?
+    - How would I know if it's the calcium kind?
+    - Rheumatologist is torn between gout and CPPD
+    - pyrophosphate arthropathy versus gout
+    - what is false gout
+    - cppd vs gout
+    - chondrocalcinosis vs gout
+    - how does pseudogout feel different
+    - Knee fluid showed calcium pyrophosphate. Is that the same as gout?
+    - What does false gout mean?
+    - Does pseudogout mean fake gout?
+    - X-ray says chondrocalcinosis and doctor said pseudo gout. How is it different from the real one?
+    - How can they tell gout from CPPD?
+    - Is pseudogout also from uric acid?
+    - What is calcium pyrophosphate deposition disease?
+    - Doctor can't decide gout or pseudogout in my knee. What separates them?
+    - Pseudogout meaning?
+    - Is CPPD a kind of gout?
+    - Can a person have crystals that are not uric acid? Doctor said pseudo something
+    - Does pseudogout show high uric acid like gout does?
+    - Fluid showed calcium crystals rather than urate. What's the difference?
+    - Is CPPD the same thing?
+    - How is the pseudo version different from the real thing?
+    - They found calcium crystals, not urate. What does that mean?
+    - Would allopurinol do anything if it's actually pseudogout?
+    - Chondrocalcinosis on my knee xray. Is that gout?
+    - How do they tell false gout from true gout?
+    - Gran was told pseudogout. Is it related to my gout?
+    - Could mine be the calcium pyrophosphate type?
+- id: gout-or-bunion
+  entryId: gout-or-bunion
+  messages:
+    - gout or hallux valgus
+    - bump on side of big toe bunion or gout
+    - Is my bunion actually gout?
+    - inflamed bunion or attack
+    - difference between bunions and gout
+    - How can I tell a sore bunion from a gout flare?
+    - Is it possible to have a bunion and gout in the same toe?
+    - My big toe leans inward and the joint sticks out, is that gout?
+    - Podiatrist says bunion but my GP says gout, who is right?
+    - Do bunions turn red and hot overnight the way gout does?
+    - Has anyone mistaken gout for a bunion for years?
+    - The bony knob by my big toe has grown slowly and rubs on shoes, gout or not?
+    - Just wondering whether this is only a bunion playing up
+    - Does bunion pain come on suddenly?
+    - Could what I've been calling attacks just be a bunion?
+    - My toe is drifting toward the others, is uric acid doing that?
+    - What does a bunion look like compared to a gouty toe?
+    - Are bunions and gout the same thing?
+    - I'm booked for bunion surgery in June. What if it's really gout?
+    - Mum has bunions and Dad has gout. My toe joint hurts and I can't tell which I've got.
+    - I'm 56 and wore heels for decades. Is the painful bulge on my foot a bunion or gout?
+    - UA was 6.9 last month. The joint is enlarged but only aches in tight shoes, bunion maybe?
+    - Had a bunion for ten years. Last night it went bright red, could that be gout on top?
+    - Doctor mentioned hallux valgus, is it connected with my gout?
+    - Would an orthopaedic doctor be able to tell bunion from gout?
+    - tailor's bunion or gout
+    - Big toe is crooked with a hard bony bump, which one is it?
+    - Do I need a bunion splint or gout tablets?
+    - Is a bunion easily confused with gout?
+    - bunion, gout or both
+    - are bunions caused by gout
+    - bony bump big toe gout or not
+    - Bony bump beside big toe growing slowly and it aches. Hallux valgus or gout?
+    - Is a bunion caused by gout or are they separate?
+    - Big toe is bending toward the others with a red bump. Gout?
+    - How does bunion pain differ from gout pain?
+    - Lump at the side of the big toe rubs in shoes. Bunion or uric acid?
+    - Podiatrist says bunion, GP says gout. How can I tell?
+    - The knob on my big toe joint is always there and gets red in shoes. Is it gout?
+    - Podiatrist says bunion, GP says gout. Who's right?
+    - Bump on the side of my big toe has been growing for years and the toe points inward. Gout?
+    - Do bunions flare up red and hot like this?
+    - Hallux valgus or podagra?
+    - I have a bunion already so how would I know if it's gout too?
+    - Is it a bunion that's inflamed or an attack?
+    - Is a lump at the toe joint that came on slowly a bunion or gout?
+- id: gout-or-other-arthritis
+  entryId: gout-or-other-arthritis
+  messages:
+    - gout or osteoarthritis
+    - psoriatic arthritis or gout
+    - RA or gout
+    - is it arthritis or gout
+    - reactive arthritis versus gout
+    - gout or wear and tear
+    - How do I know whether it's gout or rheumatoid?
+    - Could this be an arthritis flare up instead of gout?
+    - What separates gout pain from ordinary arthritis pain?
+    - Can gout be mistaken for RA?
+    - I have psoriasis, so might my swollen toe be PsA rather than gout?
+    - Is it possible to have osteoarthritis and gout at once, and tell them apart?
+    - If it isn't gout, could it be some other inflammatory arthritis?
+    - Has anyone been treated for gout and it turned out to be rheumatoid arthritis?
+    - Both hands are stiff and swollen, does that lean toward RA or gout?
+    - Just wondering whether my knee is arthritic or gouty
+    - Which tests distinguish gout from autoimmune arthritis?
+    - My rheumatologist suspects seronegative arthritis and not gout, how can he tell?
+    - Is hallux rigidus different from gout in the toe?
+    - Could it be ankylosing spondylitis or lupus arthritis instead?
+    - RA factor is positive and uric acid is also high, which arthritis do I have?
+    - Six months on allo and my fingers still ache. Might it be a different form of arthritis?
+    - I'm 68 with creaky knees. How do I know when it's the osteoarthritis and when it's the gout?
+    - Mother had rheumatoid. My joints swell now and then, is it her disease or gout?
+    - X-ray showed degenerative changes in the toe. So is it OA rather than gout?
+    - One doctor says arthritis and another says gout
+    - Does rheumatism feel the same as gout?
+    - Sausage toe, is that psoriatic or gouty?
+    - Are the attacks of palindromic arthritis like gout attacks?
+    - Could I have been misdiagnosed and actually have RA?
+    - difference between gout and regular arthritis symptoms
+    - osteoarthritis or gout in toe
+    - difference between arthritis and gout
+    - psoriatic arthritis mistaken for gout
+    - rheumatism and gout same thing
+    - ra or gout in hands
+    - how is gout different from osteoarthritis
+    - reactive arthritis vs gout
+    - How does gout differ from rheumatoid arthritis?
+    - RA factor positive and uric acid 7.4 with finger pains. Which disease do I have?
+    - Mother 68 has knee pain, one doctor says osteoarthritis, another says gout. How to know?
+    - Is my swollen toe psoriatic or gouty? I have skin patches
+    - 'Osteoarthritis, rheumatoid, gout: how do I know which one is mine?'
+    - Gout versus osteoarthritis, how to tell which one is in my knee?
+    - Morning stiffness in both hands and uric acid 6.5. Rheumatoid or gout?
+    - Is rheumatism the same thing as gout?
+    - Could it be lupus arthritis rather than gout?
+    - I have had arthritis for years. How do I know this new pain is gout and not that?
+    - Can reactive arthritis be mistaken as gout?
+    - How are RA and gout told apart?
+    - Anti CCP negative, uric acid high, hands swollen. Is it gout or some other arthritis?
+    - Wear and tear or gout? My toe joint has been stiff for a year
+    - Can my mother's rheumatoid diagnosis actually be gout?
+    - Is it arthritis or is it gout in my fingers?
+    - Ankylosing spondylitis or gout, how would the doctor distinguish?
+    - I'm 64 with knobbly painful fingers. Is this osteo or gouty?
+    - CRP high, uric acid 7, wrists and ankles paining for months. RA or gout?
+    - How is a gout flare unlike a rheumatoid flare?
+    - Hallux rigidus arthritis or gout, which do I have?
+    - Difference between gouty and rheumatic joint pain?
+    - Is my knee pain age related arthritis or from uric acid crystals?
+    - Sjogren's arthritis or gout, how to separate the two?
+    - Could this be RA rather than gout? What test separates them?
+    - Could this be RA instead?
+    - Psoriatic arthritis vs gout, how did they tell with you?
+    - Is it just wear and tear or is it crystals?
+    - Aching in lots of small joints, symmetrical. Gout or some other arthritis?
+    - Osteoarthritis and gout in the same toe, how do I know which is hurting?
+    - Stiff fingers on both hands every morning. Rheumatoid or gout?
+    - Rheum thinks it may be reactive arthritis, not gout. How do they differ?
+    - Could it be autoimmune instead?
+    - Lupus runs in my family. Could my joint pain be inflammatory arthritis and not gout?
+    - How is gout pain different from ordinary arthritis pain?
+    - Can you have RA and gout and tell them apart?
+    - Could it be OA rather than gout at my age?
+    - Ankylosing spondylitis or gout causing my swollen ankle?
+    - Seronegative arthritis or gout, how would they know?
+    - Doctor now says osteoarthritis instead and took me off allopurinol. How can he tell?
+    - Are gout and rheumatoid arthritis related?
+    - Finger pain and tendonitis too. If not gout, could it be some inflammatory arthritis?
+- id: gout-or-injury
+  entryId: gout-or-injury
+  messages:
+    - gout or sprain
+    - broken toe or gout
+    - stress fracture vs gout
+    - sesamoiditis or gout
+    - did I hurt my foot or is it gout
+    - twisted ankle or attack
+    - gout feels like a broken bone
+    - trauma versus gout
+    - gout mistaken for sprain
+    - How can I tell a flare from a sprained ankle?
+    - It feels like I've fractured something but I don't remember any accident
+    - Can a cracked sesamoid bone mimic a gout attack?
+    - Has anyone thought they'd sprained something and it turned out to be gout?
+    - Could an old injury be masking gout, or the other way round?
+    - I stubbed my toe and now can't work out if it's bruised or gouty
+    - Is this a pulled ligament or am I flaring?
+    - My foot aches but isn't hot, so is it more likely a strain than an attack?
+    - Would an x-ray tell whether it's a break or gout?
+    - Just wondering whether I overdid the hike and injured it or it's the gout back
+    - Torn meniscus or gout in the knee, how do you know?
+    - Does a hairline fracture go red and swollen like gout?
+    - The ER said sprain but I never twisted it, might it be gout?
+    - How do you distinguish sports injury pain from crystal pain?
+    - Could what the doctor called gout really be a fracture?
+    - Is my wrist jarred from the fall or is this an attack?
+    - Physio is treating it as a soft tissue injury but I suspect gout
+    - I can't tell if I jammed my toe or if gout is starting
+    - Having ankle swelling after small twist, is it ligament injury or uric acid?
+    - Do sprains come on overnight with no cause?
+    - Played five a side on Sunday and woke Monday with a fat ankle. Injury or gout?
+    - I'm on 200 mg allopurinol. Dropped a can on my foot and it's swollen, how do I know which it is?
+    - Spent six weeks in a boot for a supposed stress fracture. Could it have been gout all along?
+    - Runner, 42, with pain under the big toe joint. Overuse injury or a first attack?
+    - My husband missed a step two days ago. Now his foot is red, did he break it or is it his gout?
+    - Last attack was in January. This time it feels more like I've rolled it, is there a way to tell?
+    - MRI found a sesamoid fracture. Does that explain my symptoms or do I have gout too?
+    - First ever episode, right after kicking a door. Is it just trauma?
+    - Was laying tiles on my knees all weekend. Did I damage the knee or is it a flare?
+    - Keep getting mystery sprains every few months, are they really gout?
+    - Should I treat this as an injury or as an attack?
+    - bruised foot or gout flare
+    - Maybe I slept on it funny and strained it, or is it gout?
+    - Is there a clue that says sprain rather than gout?
+    - can gout feel like a sprained ankle
+    - turf toe vs gout
+    - sprain vs gout
+    - jammed toe or gout attack
+    - I twisted my foot slightly last week and now it's red and swollen. Sprain or gout?
+    - How do I know if my toe is fractured or it is my gout?
+    - Pulled something or gout? Knee swelled a day after squats
+    - Ran 10k on Sunday and now toe joint is swollen. Turf toe or gout?
+    - Could a stress fracture feel like gout?
+    - I may have kicked something in my sleep. Ankle is puffy. Injury or uric acid?
+    - Ligament tear or gout in knee, how to find out?
+    - Dropped a box on my foot 2 weeks ago, now red and swollen again. Is it the injury or gout?
+    - Feels like I broke my toe but nothing happened. Fracture or gout?
+    - Ankle hurts after cricket, I also have high uric acid. Is it a sprain or an attack?
+    - Missed a step yesterday, today the foot is hot and red. Is it from the fall or is it gout?
+    - After long trek my toe swelled. Overuse strain or gout?
+    - Is this a sprained foot or a gout attack?
+    - My toe has hurt since I stubbed it, but uric acid is also 8. Which is it?
+    - Can't tell if I rolled my ankle or it's the gout again
+    - Thought I broke my foot but I don't remember hitting it
+    - Turf toe vs gout, how do you tell?
+    - Stress fracture or flare?
+    - Landed awkwardly off a curb, now it's hot and red. Sprain or flare?
+    - Physio thinks ligament, I think gout. How to tell?
+    - Gout or Lisfranc injury?
+    - Played basketball yesterday and the toe is swollen. Jammed or gout?
+    - For years I thought I kept spraining my ankle in my sleep. Could those have been flares?
+    - Torn meniscus or gout in the knee?
+    - How do you tell a pulled something from an attack?
+    - Feels exactly like a broken toe. How do I know which?
+    - Gout vs sprain
+    - I run a lot and my toe hurts. How do I know it's not just overuse?
+    - Sprain that won't heal, or undiagnosed gout?
+    - I did twist it slightly but the pain seems way over the top. Injury or gout?
+    - Hairline fracture and gout, do they feel the same?
+    - I assumed it was from the long walk but it's now red and I can't touch it. Overdid it or gout?
+    - Is it gout or tendon strain from the gym?
+    - Kicked a wall last week and it still throbs. Bruise or gout?
+    - is it this again or did I twist something
+    - can it feel like a broken toe
+    - how do I tell it from a knock
+    - flare or sprain
+    - did I break my toe or is this an attack
+    - Sprain or flare?
+    - My circulation is poor so my foot never feels warm. How do I tell a sprain from gout?
+    - No swelling or heat, so did I sprain it or is this an attack?
+- id: gout-look-alikes
+  entryId: gout-look-alikes
+  messages:
+    - what else could it be if not gout
+    - gout misdiagnosis
+    - things mistaken for gout
+    - gout differential diagnosis
+    - similar to gout but not gout
+    - other causes of a red swollen toe
+    - not gout then what
+    - diseases with gout like symptoms
+    - gout imitators
+    - wrongly diagnosed with gout
+    - metatarsalgia vs gout
+    - ingrown toenail or gout
+    - What other problems get confused with gout?
+    - Could my attacks be caused by something entirely different?
+    - The specialist doubts that it's gout, so what are the other possibilities?
+    - If uric acid isn't to blame, what else makes a joint swell like this?
+    - Has anyone been told gout and later found it was another condition?
+    - What if I never had gout in the first place?
+    - Are there illnesses that produce the same redness, heat and pain?
+    - Which conditions should be ruled out before settling on gout?
+    - I'm starting to question my diagnosis, what else fits?
+    - Pain is behind my smaller toes, could it be a neuroma instead?
+    - How often do doctors get a gout diagnosis wrong?
+    - Why would I have something that acts like gout but isn't?
+    - Is this still my gout or has something new started?
+    - Nothing I read online quite matches, what on earth have I got?
+    - Just wondering what else can feel exactly like an attack
+    - Can anything other than crystals cause these episodes?
+    - My doctor says it isn't gout but can't say what it is
+    - What are the alternative explanations for sudden big toe pain?
+    - Could some other health issue be masquerading as gout?
+    - Is there a list of lookalike conditions I should ask about?
+    - Might this be a trapped nerve or circulation problem instead of gout?
+    - Can Lyme disease be mistaken for gout?
+    - Could an insect bite look like a gout flare?
+    - Are chilblains ever confused with gout?
+    - This one feels different from my usual attacks, might it be something else?
+    - Besides gout, what gives you a hot painful foot?
+    - Does it have to be gout, or are there other candidates?
+    - Gout has been ruled out, so where do I look next?
+    - Has anybody's so called gout turned out to be capsulitis?
+    - If not uric acid then what can be the reason for this toe swelling?
+    - What resembles gout most closely?
+    - I think the doctors have got it wrong and it's not gout at all
+    - What other diagnoses present the same way?
+    - Podiatrist isn't sold on gout, what else might he be thinking?
+    - Could all this be down to a different problem altogether?
+    - Which foot complaints are commonly mislabelled as gout?
+    - Can something mimic gout so well that even doctors are fooled?
+    - Waited five months for rheumatology. She doesn't believe it's gout, so what could it be?
+    - Colchicine did nothing and my UA is 4.2. What other conditions should I consider?
+    - I'm 34, vegetarian and don't drink. Surely something other than gout could explain this?
+    - Been on allo for three years. Beginning to think I was misdiagnosed and it's another thing entirely.
+    - Fluid had no crystals and the scan was clean. What else causes attacks like these?
+    - Wife has burning in the ball of her foot. GP guessed gout, but what are the other options?
+    - Tried several symptom checkers and none agree. What could this be apart from gout?
+    - Two episodes since Easter, both in the midfoot. Anything else that behaves like this?
+    - Dad is 77 and they keep saying gout. Could they be overlooking a different cause?
+    - The pain is terrible and it's red and swollen. They say not gout, well then what is it?
+    - Diagnosed over the phone in two minutes. What else might it have been?
+    - Tests keep coming back clear. What gout-like disorders are there?
+    - My toe swells every winter. Are there other things it could be?
+    - Is it definitely an attack, couldn't it be anything else?
+    - what can pass for gout
+    - Any ideas what I have if it's not gout?
+    - Tendonitis, bursitis, neuroma, gout, how many things look alike?
+    - other reasons for gout type pain
+    - if not gout then what
+    - gout or ingrown toenail
+    - morton's neuroma vs gout
+    - what can be confused with gout
+    - diseases similar to gout
+    - toe pain that isn't gout
+    - spider bite or gout
+    - could my gout be misdiagnosed
+    - If not gout, what else gives a red painful toe?
+    - Gout tests all negative but foot still swells. What other conditions could it be?
+    - Can gout be misdiagnosed? I doubt what my doctor told
+    - Which diseases mimic gout?
+    - Ingrown nail, neuroma or gout, what else could hurt like this?
+    - What is the differential diagnosis of gout?
+    - Could it be an insect bite, or tendon problem, or something other than gout?
+    - Gout medicines never help me. Might it be some other illness that resembles gout?
+    - What else could be mistaken for gout in the foot?
+    - Meds haven't helped and I doubt the diagnosis. What else could it be?
+    - What else could it be if it isn't gout?
+    - Anyone been misdiagnosed, and what did it turn out to be?
+    - Could it be Morton's neuroma instead?
+    - What if it was never gout at all? What are the other possibilities?
+    - What mimics gout?
+    - Sesamoiditis vs gout?
+    - Could an ingrown nail or bug bite be confused with it?
+    - What other conditions should be ruled out?
+    - If it's not uric acid then what's swelling my toe?
+    - Could this be Lyme rather than gout?
+    - Three doctors, three diagnoses. What gets mistaken for gout?
+    - Chilblains or gout?
+    - Metatarsalgia, capsulitis, gout, how do you sort them out?
+    - Could my diagnosis be wrong? What else fits?
+    - Things that feel like gout but aren't?
+    - What are the differentials for a hot swollen toe?
+    - what else could it be
+    - does anything mimic this
+    - could it have been misdiagnosed
+    - what gets mistaken for it
+    - The specialist doubts it's gout. What else could it be?
+    - Which other conditions give similar symptoms?
+    - My symptoms don't fit gout or bursitis on any online checker, so what might I have?
+    - If the picture isn't typical of gout, what other diagnoses are there?
+- id: pseudogout-treatment
+  entryId: pseudogout-treatment
+  messages:
+    - Will allopurinol do anything for calcium crystal arthritis?
+    - medicine for pseudogout
+    - colchicine for cppd
+    - pseudogout knee relief
+    - how to treat calcium pyrophosphate arthritis
+    - My grandmother has CPPD in her wrist, what can be done for her?
+    - Will allopurinol do anything for pseudogout?
+    - Which medicine for pseudogout of knee in an 82 year old?
+    - Does colchicine work for calcium crystal arthritis?
+    - How to relieve a pseudogout attack?
+    - Any cure or prevention for repeated pseudogout?
+    - Mom gets pseudogout in her knee. Will a steroid shot or draining help?
+    - Is treatment for pseudogout the same as for gout?
+    - Does allopurinol help if it's actually CPPD?
+    - Is allopurinol any use for pseudogout?
+    - Mum has the calcium kind, what helps that?
+    - What do people take for CPPD attacks?
+    - Does colchicine work for the pseudo kind?
+    - Is there any treatment for pseudogout?
+- id: gout-or-plantar-fasciitis
+  entryId: gout-or-plantar-fasciitis
+  messages:
+    - Is heel pain related to uric acid?
+    - plantar fasciitis and gout
+    - I'm a runner with gout. Is my plantar fasciitis connected?
+    - Is heel spur pain easy to mix up with gout?
+    - I'm a postman, 51. Could the foot pain be fasciitis or something rather than gout?
+    - arch pain in morning gout or fasciitis
+    - plantar fasciitis related to uric acid
+    - heel pain first steps gout
+    - Heel pains on first steps in the morning, uric acid 6.8. Is it gout?
+    - Pain in the arch and sole after getting up, better on walking. Uric acid or fascia?
+    - Sole hurts on standing up in the morning but there's no swelling. Gout?
+    - Pain under both heels for 6 months, uric acid 6.4. Is uric acid the cause or heel spur?
+    - How to distinguish plantar fasciitis pain from gout?
+    - Bottom of my foot hurts when I get out of bed, eases later. Is this gout?
+    - Ortho said plantar fasciitis but my uric acid is 7.5. Which one is causing the heel pain?
+    - Had gout in toe in 2019, now heel pain on waking which fades after few steps. Same problem?
+    - Can gout be mistaken for heel fasciitis?
+    - Stabbing heel pain after sitting for long. No redness. Gout or fasciitis?
+    - Heel pain, is it uric acid or plantar fascia problem?
+    - Heel kills on the first few steps every morning. Gout?
+    - Arch pain for three months, worse out of bed. Fasciitis or urate?
+    - Treated for PF for a year, now wondering if it was gout all along
+    - Bottom of my heel hurts but loosens up when I walk. Is that gout?
+    - Heel spur, fasciitis or a flare?
+    - Sharp pain under my foot when I get up from a chair. Gout or the fascia?
+    - How do I tell fasciitis pain from a flare in the heel?
+    - I've had gout in my knee and toe, but now the underside of my heel hurts. Is this gout too?
+    - Pain under heel, gout?
+    - On allopurinol and the bottom of my heel is very sore

@@ -1,0 +1,839 @@
+- id: treatment-duration
+  entryId: treatment-duration
+  messages:
+    - Could I come off the tablets if I ate perfectly?
+    - allopurinol forever?
+    - how many years on febuxostat
+    - how long to take allopurinol
+    - is Uloric a lifetime drug
+    - allopurinol course length
+    - permanent or temporary uric acid tablets
+    - can you ever come off allo
+    - duration of urate lowering therapy
+    - Why lifelong treatment?
+    - Zyloric how many months
+    - is there an end date for allopurinol
+    - once on allopurinol always on it
+    - short term allopurinol possible
+    - febuxostat lifetime
+    - How long must I continue?
+    - Is this a pill I'll be swallowing until the day I die?
+    - Why can't allopurinol be a six month course like other medicines?
+    - For how long do I have to continue the uric acid tablet?
+    - Does anyone ever get off this stuff for good?
+    - If I start, am I committing to it permanently?
+    - Could I do a year or two to clear the crystals and then be finished?
+    - What's the reason gout medicine has to be taken indefinitely?
+    - Just wondering whether allopurinol is a long-term thing or only until my levels drop
+    - Will there come a day when I no longer need febuxostat?
+    - Is it true that once you begin allo you can never quit?
+    - How many years do people generally stay on urate lowering drugs?
+    - Is it necessary to take Feburic lifelong or can it be stopped after some months?
+    - I hate the thought of being tied to a daily tablet for decades
+    - Does treatment have a finish line?
+    - Can't I use the medicine temporarily while I sort out my weight and diet?
+    - Am I stuck with AP for good?
+    - Is probenecid also a for-life drug?
+    - Do I keep getting repeats of allopurinol or is it just the one box?
+    - How long is long-term when it comes to gout tablets?
+    - Will my body ever manage uric acid by itself so the pills can end?
+    - Is everybody on it for life or only the severe cases?
+    - Has anyone been told they'd only need allopurinol for a limited time?
+    - Does the drug fix the problem eventually or must it go on and on?
+    - What is the normal length of treatment with febuxostat?
+    - Should I think of this like blood pressure pills that you never stop?
+    - Why do doctors say allopurinol is permanent?
+    - Is there any hope of being medication free one day?
+    - Up to what age do I keep taking it?
+    - How long will my husband need to be on his gout preventer?
+    - Not keen on starting if it means forever, does it?
+    - Is a three month prescription the whole treatment or does it carry on?
+    - Do uric acid medicines have to be continued throughout life?
+    - When does allopurinol therapy end?
+    - Can it be a fixed course rather than open ended?
+    - I'm only 31 and just got prescribed allo. Does that mean fifty years of pills?
+    - Doctor gave febuxostat 40 for one month. Do I have to continue after that, and for how long?
+    - Started in the spring after two ankle attacks. Is this for the rest of my days?
+    - My GP said I'd be on it for life. Is that really so?
+    - Dad has taken Zyloprim since 1995. Will I need it as long as he has?
+    - UA is 8.7 and I've agreed to treatment. How long will I be taking it?
+    - I'm otherwise on no medication at 42. Is there any way this one is temporary?
+    - My wife was put on Adenuric last week. Nobody said how long for.
+    - I plan to lose 40 pounds. Will I still have to be on allopurinol forever?
+    - Just had my dose settled at 300. Is that it now, every day for good?
+    - Rheumatologist mentioned indefinite therapy. Why does it never end?
+    - I've been taking it for eight months. How much longer am I expected to?
+    - A colleague took uric acid tablets for only 90 days. Why is mine open ended?
+    - Got my first bottle of Uloric today. Will I ever get to quit?
+    - Gout runs in the family and they're all on allo permanently. Same for me?
+    - Had a kidney stone and three flares. What duration of allopurinol is needed?
+    - is allopurinol forever
+    - how long must i stay on febuxostat
+    - uric acid medicine lifelong or not
+    - how many years to take zyloric
+    - For how many months do I have to continue Zyloric?
+    - Once started, is uric acid medicine lifelong?
+    - Will I ever be able to come off Uloric?
+    - Is Zyloric a lifetime commitment?
+    - How long is the course of febuxostat?
+    - I am 31. Do I really have to swallow allopurinol till I die?
+    - Doctor gave uric acid tablet for one month only. Is it a short course or permanent?
+    - Till when should I take uric acid tablets?
+    - How many days should I take Febustat for uric acid 8?
+    - Is there an end date for taking allopurinol?
+    - Can uric acid medicine be stopped after 6 months or is it like BP tablet?
+    - Doctor gave febuxostat for 3 months. After that will I need it again or can it be ended?
+    - How long to continue allopurinol?
+    - I am taking Febuget since 2 years. How long more I have to take?
+    - Will mother need her gout tablet permanently?
+    - Is this really a forever pill?
+    - I'm 29 and the idea of a tablet every day until I die is depressing. Is there no end date?
+    - How many years do people stay on allo?
+    - Once you start, are you locked in?
+    - Is febuxostat a course or permanent?
+    - Could I do two years, clear the deposits and be finished?
+    - Has anybody got off the meds for good through lifestyle?
+    - Doctor only gave me 90 days of allopurinol. Is that all I need?
+    - Why does urate lowering have to be lifelong?
+    - If I get really fit will I still need the daily tablet in ten years?
+    - Is there an exit plan for allo?
+    - Doctor said I'll be on this until they bury me. Is that really true for everyone?
+    - Is allopurinol something you graduate from?
+    - How long is a typical run of urate lowering treatment?
+    - I don't like the thought of being dependent on a drug. Can it be temporary?
+    - Before I begin, will I ever be able to come off?
+    - Does the body relearn how to clear urate so the pills can end?
+    - Was told to take febuxostat for three months only. Everyone here says it's for good
+    - Lifer or not? 34 and just prescribed allo
+    - Allo forever?
+    - Is it true that once you begin you can never stop?
+    - How long am I meant to stay on this? Nobody said
+    - Why can't it be a one time clean out followed by diet?
+    - Is there ever a point where urate meds are finished?
+    - Will I be on Adenuric for the rest of my life?
+    - Does anybody ever get to stop these?
+    - Is allo a life sentence?
+    - My doctor says six months then review, the internet says forever
+    - I don't drink and I'm not overweight, so will I need tablets permanently?
+    - I'd like to try the no drug route once more after a year on tablets. Does anyone manage without them permanently?
+    - Does the prescription ever end?
+    - Am I stuck on these for good?
+    - Is a year of allo enough or is it open ended?
+    - Will allo be needed forever if my gout came from one bad year?
+    - Am I stuck on these tablets forever?
+    - If I lose the weight can I ever get off the medication?
+    - do I need to take something for it forever
+    - are these pills for life
+    - how long do I stay on the daily tablet
+    - will I ever come off medication
+    - Is starting allopurinol a one way street?
+    - Stuck on allo forever?
+    - Once I begin, is there no going back? Am I a lifer?
+- id: stopping-when-well
+  entryId: stopping-when-well
+  messages:
+    - stop allopurinol no attacks
+    - uric acid normal can I stop tablets
+    - quit allo feeling fine
+    - discontinue febuxostat after normal report
+    - no pain still need medicine?
+    - come off meds now levels are good
+    - Can I give up the pills now?
+    - gout gone stop Zyloric
+    - switch from allopurinol to diet now I'm better
+    - symptom free why keep taking it
+    - Now that the pain has disappeared, is there any need to carry on with allopurinol?
+    - My numbers are good so can I ditch the tablets and manage with food?
+    - Is it okay to stop since I haven't had an attack in months?
+    - Uric acid has come to normal, shall I discontinue the medicine?
+    - Why take a pill every day when nothing hurts?
+    - Has anyone come off allo once they felt better and just watched their diet?
+    - Just wondering if I've done enough to stop now that I'm at target
+    - I feel great and I'm tempted to pack in the febuxostat
+    - Does a good blood test mean I can finish the medication?
+    - Can I leave off the tablets as my toe is completely back to normal?
+    - Do I still need it if the gout seems to have gone away?
+    - Would it be reasonable to quit now I've lost weight and feel well?
+    - Is there any point renewing my prescription when I have no symptoms?
+    - Can lifestyle take over from the drug now that things are under control?
+    - Am I okay to stop Uloric as my last two results were fine?
+    - Seems silly to keep medicating a problem I no longer have
+    - Since I'm better, may I stop the uric acid tablet?
+    - Is it time to come off allopurinol if all is quiet?
+    - Should I keep going with the daily pill even though I'm pain free?
+    - My husband feels fine and wants to give up his gout tablets, can he?
+    - Can I take a break from treatment while I'm doing well?
+    - Now the level is down, has the medicine finished its job?
+    - Eight months without a twinge on 300 mg. Can I stop?
+    - Latest report is 4.9 after two months of Febutaz. Can I stop taking it now?
+    - I've quit drinking and feel like a new man. Do I still need the allo?
+    - I'm 53 and my feet haven't felt this good in years. Thinking of dropping the tablets.
+    - Ran out last week and feel no different. Any need to get more?
+    - Urate is 290 and no attacks since Easter. Okay to knock the allopurinol on the head?
+    - Mum says her gout is better so she won't take her pills. Is that alright?
+    - Went vegetarian and my bloods look great. Could I come off medication and rely on that?
+    - The swelling went months ago. Why does my doctor want me to continue?
+    - Labs were perfect at my physical. I'd like to quit the Zyloprim, thoughts?
+    - Knee has been calm since I began treatment. Is it safe to call it a day with the pills?
+    - uric acid normal now stop tablets
+    - no attacks two years quit allopurinol
+    - can you ever come off allopurinol
+    - Feeling Fine – Ditch the Tablets?
+    - After 2 months of febuxostat my uric acid is 4.6. Can I discontinue now?
+    - Reports are normal now and no pain. Shall I stop the tablet?
+    - Can I quit febuxostat as my last three tests were normal?
+    - Uric acid has come to 5.1 from 9. Do I still continue Febutaz?
+    - I feel completely cured. May I quit the allopurinol?
+    - My gout has been quiet for months. Okay to drop the daily pill?
+    - Latest test normal. Can mother stop her uric acid medicine?
+    - No gout for a year, so my husband wants to stop his tablets. Is that wise?
+    - Took Zyloric only 1 week. Can I stop as pain has gone?
+    - Can I stop medicine if uric acid comes below 6?
+    - My toe's been fine all year. Can I take a break from Uloric?
+    - No attacks in 2 years, tempted not to refill
+    - Level's 4.9 and I feel great. Can I ditch the pills?
+    - Thinking about a trial off allopurinol since everything's quiet
+    - My urate is normal now so am I done?
+    - Lost 60 lbs and want to see if I still need it
+    - Is it safe to wean off after a long stretch without pain?
+    - Husband says he's fixed and wants to quit his Uloric
+    - GP suggested discontinuing because my bloods are fine. Thoughts?
+    - Can I take a break from allo while things are good?
+    - Sober a year and flare free, time to drop the medication?
+    - Haven't had so much as a tingle since 2020. Do I really need to keep collecting this prescription?
+    - My last two tests were 4.5 and 4.7. Is that my cue to stop?
+    - I've overhauled my whole life and feel amazing, would you risk dropping the allo?
+    - Mum is 84 and hasn't had gout in years, could she come off it?
+    - The pain has gone, so why continue?
+    - Scan shows my deposits have cleared and I feel good. Okay to discontinue?
+    - How do I get off allopurinol now that I'm better?
+    - Feeling fine, can I quit?
+    - Thinking of experimenting without it for a few months as I've been symptom free
+    - Five years clear. Has anybody been told by their doctor they can stop?
+    - Bloods normal, no symptoms, sick of pills. Can I pack it in?
+    - I think I've beaten it. Safe to come off allo?
+    - Since my UA is under control is the medication still necessary?
+    - Not had an attack since I began, so I'm wondering whether I even need it anymore
+    - Level has been perfect for three years. What if I just didn't reorder?
+    - Can I come off now the tophus has gone and I feel fine?
+    - My knee has been great since allo, so can I stop?
+    - Stopping allo after weight loss?
+    - Since my numbers are good my doctor has offered to let me try without. Would you?
+    - I feel normal again, do I finish this bottle and leave it there?
+    - No gout since the first month, can the tablets stop?
+    - Do I keep taking it when my level is normal?
+    - No attacks in two years, can I come off it?
+    - feel great, can I stop the tablets
+    - no attacks in ages, do I still need pills
+    - my level's normal now so can I quit the meds
+    - sick of tablets, can I pack them in
+    - Can I take a drug holiday after a long spell of low uric acid?
+    - Could I use allo for two years then quit once attacks have ended?
+    - Levels normal, can I have a break from the pills?
+- id: after-stopping-treatment
+  entryId: after-stopping-treatment
+  messages:
+    - stopping allo cold turkey
+    - gout came back after stopping tablets
+    - uric acid rebound after febuxostat
+    - allopurinol withdrawal
+    - how fast does UA rise off meds
+    - risks of discontinuing Uloric
+    - relapse after coming off allopurinol
+    - effects of suddenly stopping Zyloric
+    - time until attack after quitting
+    - do crystals return off treatment
+    - stopped allo and flared
+    - consequences of giving up gout medicine
+    - Will it come back if I stop?
+    - levels after stopping urate lowering
+    - pausing allopurinol for a week effects
+    - How soon would the attacks return if I gave up the tablets?
+    - Has anyone quit allopurinol and stayed gout free?
+    - Does uric acid shoot straight back up once you stop?
+    - Is it dangerous to stop febuxostat abruptly?
+    - If it took decades to get gout, why would it return within months off the drug?
+    - Once all the deposits have gone, wouldn't it take years off medication to flare again?
+    - Are there withdrawal symptoms from coming off allo?
+    - What became of those of you who stopped your daily medicine?
+    - Will my level go higher than before if I discontinue?
+    - Just wondering what I'd be risking by stopping
+    - Why do some people get away with stopping while others flare quickly?
+    - Could I stop and simply test every few months to see if it climbs?
+    - If I leave the medicine will uric acid increase again?
+    - Would a few days off the tablets to see how I feel do any harm?
+    - Do I lose all my progress if I come off it?
+    - How long does the protection last after the final dose?
+    - Can quitting allopurinol bring on an attack?
+    - What does the research show about people who discontinue urate lowering therapy?
+    - Do the crystals start rebuilding as soon as treatment ends?
+    - Is a relapse certain after giving up Uloric?
+    - Will anything bad happen if I just don't take it any more?
+    - Does the gout come back worse after you stop treatment?
+    - How many months of grace do you get after stopping AP?
+    - What would my urate do without the pills?
+    - Is there a rebound effect from dropping the medication?
+    - Anyone regret coming off their gout preventer?
+    - Will tophi regrow if treatment is discontinued?
+    - What should I expect in the weeks after stopping?
+    - Do you need to wean off allopurinol or does nothing happen if you halt it?
+    - Are there side effects on stopping the uric acid tablet all of a sudden?
+    - If a scan shows I'm clear, would gout still recur without the drug?
+    - How likely is recurrence after ending treatment?
+    - I quit allo in January and now my toe is throbbing. Is that because I stopped?
+    - Took febuxostat for two months and left it. Now uric acid is 8.6 again, why?
+    - I've been off my tablets for half a year with no trouble. Have I got away with it?
+    - Husband threw his pills out three weeks ago. What's likely to happen?
+    - Five years on 300 mg. If I stopped tomorrow, how long before gout returned?
+    - My insurance lapses next month. What will going without allopurinol do to me?
+    - I was at 4.8 on treatment and 9 before. Where will it end up if I stop?
+    - I'm 70 and fed up with tablets. What's the worst that happens if I drop this one?
+    - Came off Adenuric last year and had two attacks since. Is that the usual story?
+    - Only took it for ten weeks. Any ill effects from quitting suddenly?
+    - My uncle stopped his and was in agony by Christmas. Does that happen to everyone?
+    - Doctor took me off allo as a trial. How quickly might the level creep up?
+    - I stopped without telling my GP and feel okay. Could it be building up silently?
+    - Two years of clearing crystals. Would stopping undo it all?
+    - Dad discontinued Zyloric on his own. Will his gout relapse?
+    - Thinking of an experiment without the pills. What have others found when they tried?
+    - effects of stopping uloric suddenly
+    - will gout return off allopurinol
+    - quitting allopurinol cold turkey
+    - Left my tablets 3 months back and uric acid is again 8.7. Why?
+    - Is there any harm if allopurinol is stopped suddenly?
+    - Stopped Zyloric and gout was back in 8 weeks. Is that expected?
+    - Will uric acid rise again once I leave the medicine?
+    - Whenever I discontinue febuxostat the pain returns within months
+    - What if I just quit Uloric?
+    - I took Zyloric for 15 days and uric acid fell to 5.5, then I stopped. Now it's 8 again
+    - Does gout return after stopping allopurinol?
+    - Ran out of allopurinol months ago and never refilled. What will happen?
+    - Is there rebound when you give up uric acid medicine?
+    - How fast does urate rebound once you quit allo?
+    - Came off the tablets in January and now it's back with a vengeance
+    - Anyone quit cold turkey? What happened?
+    - Will the crystals reform if I discontinue?
+    - Stopped febuxostat three months ago and feel fine. Did I get away with it?
+    - What should I expect if I let my prescription lapse?
+    - Went from 5 to 8.8 after going off it, is that typical?
+    - Do you end up back at square one without the pills?
+    - Consequences of giving up allopurinol?
+    - For those who quit, how long until it bit you?
+    - Is there withdrawal or a rebound when you drop allo?
+    - Gave up the tablets over summer and my level has shot to 520. Why so fast?
+    - If it took 20 years to build up, wouldn't I get 20 free years after stopping?
+    - Is relapse guaranteed off the meds?
+    - What became of your levels after ditching the medication?
+    - How many weeks does it take for the number to climb after your last pill?
+    - Quit allo, was fine for a year, now attacks again. Is that the usual story?
+    - What are the risks of discontinuing ULT?
+    - If the deposits are all gone and I stop, do they come back?
+    - Ran my own experiment and stopped. Level went 5.1 to 7.9 in a month. Expected?
+    - Will gout come back worse if I abandon the pills?
+    - How long does protection last after the final dose?
+    - What goes on in your body once the allo is withdrawn?
+    - Anyone regret quitting their urate meds?
+    - I quit my allo a year ago. Will the gout return?
+    - what happens if I stop taking them
+    - will my number rebound off the pills
+    - Why does gout return so soon once people quit allopurinol?
+    - Came off my tablets after three good years. How long before crystals build back up?
+    - My scan was clear, so if I quit febuxostat would the attacks return?
+    - Do attacks come back after stopping?
+    - If every crystal has dissolved and I discontinue the drug, will new ones form?
+    - Is a relapse likely off Uloric even when the DECT shows nothing left?
+- id: reducing-dose-at-goal
+  entryId: reducing-dose-at-goal
+  messages:
+    - lower allopurinol dose after reaching target
+    - 300 down to 100
+    - maintenance dose after crystals cleared
+    - allopurinol every other day
+    - taper febuxostat once normal
+    - step down urate lowering
+    - Can I take less now?
+    - reduce Uloric 80 to 40
+    - minimum dose to stay at goal
+    - wean down allopurinol slowly
+    - decrease dosage good results
+    - Now that I'm at target, could I get by on a smaller dose?
+    - Does the allopurinol ever get reduced or do you stay on the top dose?
+    - Has anyone halved their tablets and kept their level under 6?
+    - Would it be sensible to drop 100 mg and retest in a month?
+    - Can the dose come down if I keep losing weight?
+    - How do you know when it's time to scale back the medication?
+    - Is there a lower maintenance amount once the deposits have dissolved?
+    - Just wondering whether I could take it three times a week now my UA is good
+    - Uric acid is under control, can the dosage be reduced?
+    - Could I trim the dose and let my level drift up to just below the limit?
+    - Is gradually cutting down a safe way to find the least I need?
+    - Do I still need the full 400 mg when my results are this good?
+    - Can I split my pills now that things are stable?
+    - Will my doctor lower the strength after a year of good readings?
+    - What happens to my level if I go from 300 to 200?
+    - I'd like to be on as little allopurinol as possible now I've hit goal
+    - Is it okay to ease back on the febuxostat after two normal tests?
+    - Should the dose be dialled down once the attacks have ended?
+    - Does a better diet mean I can manage on fewer milligrams?
+    - Can I shift to half tablet since the report is normal?
+    - Is stepping down an option after the debulking phase?
+    - Any harm in skipping weekends now my urate is low?
+    - When is a dose reduction appropriate?
+    - Am I taking more than I need now that I'm in range?
+    - Has anybody successfully tapered to a lower dose of AP?
+    - Could I try a weaker tablet and keep an eye on it with my meter?
+    - Steady at 4.3 for eighteen months on 300 mg. Could I go to 200?
+    - I've dropped three stone and my urate is 260. Can my allopurinol be cut?
+    - Taking Feburic 80 and level is now 4. Can I come down to 40?
+    - No flares in two years. I'm thinking of halving the dose and monitoring, good plan?
+    - My husband's results are great. He wants to take his tablet on alternate days.
+    - I reckon my crystals must be gone by now. Time to reduce?
+    - I'm 64 and on 600 mg, which feels like a lot. Now I'm at goal can it be lowered?
+    - Gave up beer and UA went from 5.5 to 4.4. Would a smaller dose do?
+    - GP suggested dropping my dose as the bloods are fine. Is that wise?
+    - The tophus has vanished and I'm at 3.9. Do I move to a lighter dose?
+    - I've started breaking my tablets in two since the good result. Is that okay?
+    - Been at target since last winter. How would I go about cutting back?
+    - Came off my water pill and the level fell further. Could I take less allo?
+    - cut allopurinol from 300 to 100
+    - lower my dose now levels are good
+    - Halving Allopurinol After Good Results?
+    - Level is 4.2 now, can I take the tablet on alternate days?
+    - Can I come down from 80 to 40 now that my level is 4?
+    - Lost 15 kg and uric acid is good. Can my allopurinol be halved?
+    - Is a maintenance lower dose possible after uric acid normalises?
+    - Urate is 3.8 now. Can I cut my allopurinol to every other day?
+    - I'm at 4.2 on 300, could I get by on 200?
+    - Is there a lower maintenance amount once the deposits are gone?
+    - Anyone step down their allo after a few good years?
+    - Would every other day be enough now that I'm in range?
+    - Dropped a lot of weight, should my dose come down too?
+    - I want to find the least I can get away with now my labs are good
+    - Doing dry January, can I halve the allopurinol?
+    - Febuxostat 80 has me well under target, okay to go back to 40?
+    - Does the dose ever go down or only up?
+    - Tapering from 400 since I've been stable, sensible?
+    - Three years at around 4. Is it reasonable to ask about trimming the dose?
+    - Since going vegetarian my result is 3.9, so do I still need the whole 300?
+    - GP wants to cut me from 300 to 100 because I'm normal now. Won't it just climb?
+    - Can I scale back and keep an eye on it with labs?
+    - Has anyone maintained on half their original allo?
+    - Five days a week instead of seven now that I'm controlled?
+    - Can I go lower on the pills since my test was so good?
+    - Is it okay to cut to 150 as my level has been about 4 for ages?
+    - After the clearing phase do they put you on less?
+    - Cut out alcohol completely, can I take less allo now?
+    - Want to reduce, not stop. Labs are excellent
+    - Is 300 overkill now that I test at 3.8? I'd like to take less
+    - Stepping down from 600 after tophi cleared, is that done?
+    - Could I go to alternate days of febuxostat as I'm well under target?
+    - My result's well under target so could I manage on 100?
+    - Is dose reduction ever offered after good results?
+    - Did you taper your allo down once things were stable?
+    - Cut out drinking, can I lower my dose now?
+    - at goal, can I halve my dose
+    - every other day now that I'm at 4.5?
+    - can I cut back on the tablets
+    - Can I reduce my allopurinol now?
+    - Would it be sensible to drop to 100mg and monitor that my level doesn't climb?
+    - Will I be able to take less medication in future?
+    - After big weight loss, could my allopurinol be gradually decreased?
+- id: missed-daily-dose
+  entryId: missed-daily-dose
+  messages:
+    - forgot allopurinol today
+    - missed a dose of febuxostat
+    - skipped allo two days
+    - double up after missed allopurinol
+    - late taking Uloric
+    - Forgot my gout pill, what now?
+    - one missed Zyloric
+    - will missing a day cause an attack
+    - missed last night's tablet
+    - catch up on forgotten allopurinol
+    - Should I take this morning's allopurinol now that it's evening?
+    - Does it matter much if I forget the odd day?
+    - Do I take two tomorrow to make up for the one I missed?
+    - How much does uric acid go up after a couple of forgotten doses?
+    - Has anyone had a flare from skipping a single allo?
+    - What's the rule if you remember your tablet twelve hours late?
+    - I forgot to take my uric acid tablet yesterday, is there any problem?
+    - Is a weekend without my allopurinol a big deal?
+    - Just realised I didn't have my febuxostat this morning
+    - Should I skip it or take it if the next one is due soon?
+    - Have I set myself back by missing three days?
+    - What do I do when I can't remember whether I took today's allopurinol?
+    - Could one lapse undo my progress?
+    - How late is too late to take a forgotten dose of AP?
+    - Is it serious that I accidentally went 48 hours without it?
+    - What should my husband do about the Adenuric he forgot?
+    - Do I just carry on as normal after a missed pill?
+    - Will a forgotten tablet here and there affect my gout?
+    - Fell asleep without taking my allo, should I have it with breakfast?
+    - Is it okay to take yesterday's dose along with today's?
+    - Stayed at my daughter's overnight and left my pills at home. Is one missed dose a worry?
+    - I'm on 300 mg and found Tuesday's still in the box. What should I do?
+    - Pharmacy can't refill until Monday. Will two days without allopurinol hurt?
+    - Usually take it at 8 am and it's now 6 pm. Take it or leave it?
+    - Been perfect for a year, then forgot twice this week. Should I be concerned?
+    - Dad is 80 and missed his febuxostat yesterday. Does he need an extra today?
+    - Worked a double shift and skipped my tablet. Am I likely to flare?
+    - Blood test is tomorrow and I forgot my allo last night. Should I double up?
+    - Due to travel I missed Febutaz for one day. How to continue?
+    - My level has been 5.2. How bad is it that I forgot this morning's pill?
+    - forgot allopurinol yesterday
+    - skipped two days of zyloric
+    - Missed My Uloric Last Night
+    - Forgot last night's allopurinol. Take two today?
+    - Didn't take Zyloric for two days while travelling. Problem?
+    - Skipped one febuxostat. What to do?
+    - Missed three days of my uric acid tablet. Should I take them all now?
+    - Forgot to take Uloric this morning, can I take it at night?
+    - Forgot last night's allo, take both today?
+    - Left my pills at home for a long weekend. How screwed am I?
+    - Will one skipped day set me back?
+    - It's 4pm and I just realised I never had my morning tablet
+    - Pharmacy is out until Tuesday so I'll go two days without allo
+    - Can't remember whether I took it this morning
+    - Slept through my febuxostat, what now?
+    - Do I need to make up the three I didn't take?
+    - Had a stomach bug and didn't take my allo for two days. Just carry on?
+    - Realised at midnight I'd skipped it. Now or wait till morning?
+    - How forgiving is allopurinol if you forget now and then?
+    - Luggage is lost with my tablets in it, will be 48 hours late on my dose
+    - Oops, Wednesday's is still in the pill box
+    - Missed three days of allo, will I flare?
+    - I'm twelve hours late with my allopurinol
+    - Stayed at my girlfriend's and didn't have my tablet with me. Double tomorrow?
+    - Does skipping the odd allo matter?
+    - Forgot to pack allo for an overnight trip
+    - Didn't take yesterday's, what's the rule?
+    - After a weekend of beer I forgot Sunday's allo. Take it now?
+    - Missed febuxostat
+    - Is taking my allopurinol late by a few hours the same as missing it?
+    - No allo since Thursday because I forgot, it's now Saturday
+    - forgot my tablet last night
+    - missed a dose, take two?
+    - skipped my pill for two days
+    - just remembered my morning tablet, too late?
+    - does one missed pill matter
+    - left my pills at home for the weekend
+- id: extra-daily-dose
+  entryId: extra-daily-dose
+  messages:
+    - took allopurinol twice by accident
+    - double dose of febuxostat
+    - accidentally took 600 instead of 300
+    - two Uloric in one day mistake
+    - too many allo tablets
+    - I think I've had my allopurinol two times today, is that dangerous?
+    - What should I do after swallowing an extra uric acid pill by mistake?
+    - By mistake I have taken two Zyloric tablets, will anything happen?
+    - Should I skip tomorrow's allo since I doubled up today?
+    - Do I need to ring poison control over an accidental second allopurinol?
+    - Has anyone mixed up their pills and taken extra febuxostat?
+    - Is an accidental double dose of AP harmful?
+    - Took my morning gout preventer again at night without thinking
+    - How worried should I be about three allopurinol instead of one?
+    - Who do I call if I've taken too much allopurinol?
+    - The new tablets are 300s and I took three like the old 100s. What now?
+    - Mum has dementia and had two days' allopurinol at once. Is she at risk?
+    - Forgot I'd had it with breakfast and took another at lunch. It's Adenuric 80.
+    - My husband mistook his allopurinol for paracetamol and took two extra. What should we do?
+    - Misread the label and have been taking allo twice daily all week. Is that an overdose?
+    - I'm 57 with okay kidneys. Just accidentally repeated my febuxostat.
+    - accidentally took allopurinol twice
+    - Doubled My Allopurinol by Accident
+    - took three allopurinol by mistake
+    - My mother took her allopurinol twice by mistake
+    - Accidentally had 600 instead of 300 allopurinol today
+    - I took two Uloric by accident
+    - Not sure if I took my Zyloric so I took another. Now I think I had two
+    - Dad was given double allopurinol by the carer today
+    - Accidentally had my 300 twice today
+    - Mixed up bottles and swallowed three allopurinol
+    - Took my morning one and then another at bedtime without thinking
+    - Just noticed the new tablets are 300s and I've been having three like the old 100s
+    - Double dosed Uloric by accident, do I call someone?
+    - Mum took tomorrow's allo as well as today's
+    - Wife gave me my pill not knowing I'd already had it, so 600 today
+    - Thought they were my vitamins and took two more allo
+    - Is an accidental double of Zyloric dangerous?
+    - Took two days' worth from the organiser by mistake, both allopurinol
+    - I may have had my febuxostat twice this morning
+    - Took 900 instead of 300 by accident
+    - Swallowed a second allopurinol thinking I'd missed it
+    - took my daily tablet twice by accident
+    - think I double dosed my preventer
+- id: restarting-treatment
+  entryId: restarting-treatment
+  messages:
+    - Took the whole winter off my allo. What's the procedure for resuming?
+    - restart allopurinol after break
+    - going back on febuxostat
+    - resume allo same dose?
+    - off allopurinol for months start again
+    - re-titrate after stopping
+    - back on Uloric after a year
+    - How to get back on my gout tablets?
+    - restarting Zyloric after gap
+    - Do I have to build up from 100 again or can I jump back to my old dose?
+    - What's the safest way to resume allopurinol after a long lapse?
+    - Will I get the start-up flares all over again when I go back on it?
+    - Can I just pick up where I left off after six weeks without?
+    - Has anyone gone back on allo after quitting, and how did you do it?
+    - Should I give febuxostat another go at a smaller dose?
+    - Do I need to see the doctor before I begin taking them again?
+    - Does allopurinol work as well the second time round?
+    - I had left the medicine in between, can I start it again?
+    - How long a gap means starting from scratch?
+    - Just wondering whether to ease back in or go straight to 300
+    - Will I need colchicine cover again when restarting?
+    - Is it okay to begin again with the tablets I have left from last year?
+    - Want to get back on track with my preventer after letting it slide
+    - What dose do doctors usually resume you on after time off?
+    - Is it risky to recommence at full strength?
+    - How do I have a second attempt at urate lowering after giving up?
+    - I stopped two years ago and the gout is back. How do I restart?
+    - Was on 400 mg until I lost my insurance. Can I go right back to that?
+    - Hospital held my allopurinol for a month. How should it be reintroduced?
+    - Gave up on Uloric because of the flares. I'd like to try again, where do I begin?
+    - Husband quit his tablets in the summer and now regrets it. Can he simply start taking them?
+    - Ran out abroad and went five weeks without. Same dose as before?
+    - Discontinued Febuget after reports were normal, now 8.9 again. Shall I restart?
+    - I'm 49 and have been off allo since lockdown. Will my GP make me start low?
+    - Fell off the wagon with my meds. What's the right way to get going again?
+    - going back on allopurinol after months off
+    - resume febuxostat after gap
+    - Restart at 300mg After a Year Off?
+    - I left allopurinol 6 months ago. Can I start same 300 again?
+    - Stopped febuxostat on my own last year. How to resume?
+    - Was off allopurinol for a year, want to go back on. How?
+    - Can I restart my old Zyloric strip after a long gap?
+    - Off it for eight months, can I jump right back to 300?
+    - Lost insurance, had a gap, now have pills again. How do I resume?
+    - Stupidly quit last year and want back on
+    - Do I have to titrate all over after six weeks without?
+    - Will round two of allo bring the startup flares again?
+    - Found my old allopurinol and thinking of picking up where I left off
+    - Going back on febuxostat after a long pause, anything to know?
+    - I fell off the wagon with meds during lockdown. Where do I begin again?
+    - Hospital stopped my allopurinol a month ago and never said when to resume
+    - Was on 400 before my break. Same again or from the bottom?
+    - Quit because of the early flares and want to give it a second go
+    - Getting back on allo after two years away
+    - Resuming Zyloric after running out for a couple of months
+    - Haven't touched my allo since spring. Safe to simply start taking it again?
+    - Prescription lapsed while I moved house, three months off. Ease back in?
+    - Second attempt at allopurinol after giving up, advice?
+    - Back on the wagon after ignoring my prescription for a year. Full dose?
+    - If I've been off for a month does it count as starting over?
+    - Restarting allo
+    - I stopped for a few weeks when I had covid and never went back on. Do I call the doctor or just resume?
+    - How do you get back on after falling off for months?
+    - I skipped my allo for a few months and flared. How do I get back on?
+    - been off my tablets for months, just restart?
+    - how do I get back on my meds
+    - resume at my old dose?
+    - I quit febuxostat. Could I give it another go at a lower dose?
+    - Try Uloric again?
+    - After months off allopurinol, do I begin at 100 mg again or return to my old 300?
+    - Will I have to climb the dose steps all over again after my gap?
+- id: allopurinol-as-needed
+  entryId: allopurinol-as-needed
+  messages:
+    - allopurinol only during attacks
+    - take allo as needed
+    - on and off allopurinol
+    - PRN febuxostat
+    - allopurinol just before drinking
+    - intermittent Zyloric use
+    - Can I keep allopurinol for when I feel gout coming on rather than daily?
+    - Does it work if I only take it now and then?
+    - Is it okay to use febuxostat for a few days whenever the pain comes?
+    - Has anyone taken allo just around holidays and big meals?
+    - Why does it have to be every day instead of when I need it?
+    - Could I do a week of tablets each time my uric acid goes up?
+    - Is stop-start use of allopurinol doing any good?
+    - Can the uric acid tablet be taken SOS?
+    - Just wondering if occasional allopurinol is better than none
+    - Would popping one after a steak dinner protect me?
+    - I only get two attacks a year. Can I take allopurinol just at those times?
+    - My dad takes his allo when his toe hurts and stops after. Is that how it works?
+    - I've been using Uloric on and off for years as symptoms dictate. Is that wrong?
+    - Stag weekend coming up. Can I go on allopurinol for just those few days?
+    - I take Zyloric for ten days whenever there is swelling. Is this correct?
+    - Husband treats his preventer like a painkiller, only on bad days. Does that help at all?
+    - Should I take breaks from allopurinol to give my body a rest?
+    - allopurinol as needed
+    - does allopurinol have to be daily
+    - take zyloric only when it hurts
+    - I take Zyloric only when pain comes. Is this correct method?
+    - Can my husband use allopurinol for a few days whenever he feels gout?
+    - Is it okay to use febuxostat on and off?
+    - I keep allopurinol for emergencies only. Does it work that way?
+    - My uncle only pops allo when his toe hurts. Does that work?
+    - Could I take it just on weekends when I drink?
+    - Is cycling on and off allopurinol okay?
+    - Thinking of using allo only for the holidays
+    - Does it have to be every single day or can it be PRN?
+    - I do a two week course whenever I get twinges, then leave it
+    - One allopurinol before a steak dinner, any point?
+    - I've been pretty on and off with it, only when I feel gouty
+    - I only need it in summer when I get attacks. Can it be seasonal?
+    - Been treating allo like ibuprofen, taking it when sore. Just learned that may be wrong
+    - Can I load up on it for the week of a cruise and then stop?
+    - Is occasional use of febuxostat better than none?
+    - Does a couple of times a week when I remember or feel something do any good?
+    - Is allo a take when needed drug?
+    - My dad stops it as soon as the pain goes and restarts at the next attack
+    - One month on, one month off to give my body a rest from allopurinol?
+    - Could I keep allo just for bad patches?
+    - Why can't I only take the urate pill after heavy weekends?
+    - Is sporadic allopurinol a bad idea?
+    - I only take allopurinol when my toe acts up. Is that wrong?
+    - can I take the daily pill only for attacks
+    - I just use my preventer when the toe hurts
+    - Can I cycle on and off allopurinol?
+    - Could I take allo just on weekends when I binge on beer and high purine food?
+    - Is taking allopurinol one month on, one month off a way to avoid becoming dependent?
+    - Does it work to pop an allopurinol only on feast days?
+- id: remembering-daily-medicine
+  entryId: remembering-daily-medicine
+  messages:
+    - keep forgetting allopurinol
+    - tips to remember tablets
+    - weekly pill organiser for gout meds
+    - how to stick to daily medication
+    - How do you all make sure you take your allo every day?
+    - I'm hopeless at remembering pills, what can I do?
+    - Any tricks for turning the daily tablet into a habit?
+    - What's a good system so I know whether I've had it?
+    - How can I help my husband remember his febuxostat?
+    - Would a phone alarm or a dosette box work better?
+    - It slips my mind when nothing hurts, how do I stay consistent?
+    - How do I avoid running out and missing refills?
+    - What routine helps with taking uric acid medicine regularly?
+    - Struggling to be disciplined about my preventer
+    - I work rotating shifts. How do I keep from forgetting my allopurinol?
+    - Never taken a daily medicine before at 36. Any advice on remembering it?
+    - I miss two or three a week. How can I get better at this?
+    - Dad lives alone and is forgetful. What would prompt him to take his gout pill?
+    - Fine on weekdays but weekends throw me. Ideas for not forgetting?
+    - keep forgetting gout tablet
+    - pill reminder tips allopurinol
+    - Dad keeps forgetting his gout tablet. Any tips?
+    - Any way to not forget my daily gout medicine?
+    - I'm hopeless at taking a pill every day. Tips?
+    - ADHD and daily allo, how do you stay consistent?
+    - What's your system so you never skip?
+    - Shift work keeps making me forget my tablet
+    - Pill organiser or phone reminder?
+    - When nothing hurts I just forget it exists. How do I make it a habit?
+    - Any tricks for getting my husband to take his tablet every day?
+    - I manage about four days out of seven, need a better routine
+    - How do you stop forgetting the daily one?
+    - I always run out before ordering more and miss days. How do you stay on top of it?
+    - Any apps or hacks for pill adherence?
+    - I keep forgetting my tablets at weekends
+    - I keep forgetting my pills
+    - tips for remembering the daily tablet
+    - would a pill box help
+- id: does-treatment-work
+  entryId: does-treatment-work
+  messages:
+    - allopurinol success rate
+    - does urate lowering really work
+    - how effective is gout medication long term
+    - evidence daily treatment prevents attacks
+    - Is allo actually effective?
+    - What percentage of people stop having attacks on long-term treatment?
+    - Has the daily tablet genuinely made a difference for anyone here?
+    - Are there trials showing that lowering uric acid cuts flares?
+    - How good are the results if you stick with treatment properly?
+    - What are the odds that allopurinol will get my gout under control?
+    - Do most patients manage to reach goal on medication?
+    - Just wondering whether these preventers live up to the hype
+    - Will febuxostat really reduce my attacks?
+    - How much of an improvement can I expect from going on ULT?
+    - Is there proof that the pills do any good?
+    - Does the medicine give good results in most gout patients?
+    - I'm sceptical after years of failed remedies. Does allopurinol truly work?
+    - Six attacks last year. How well would daily medication cut that down?
+    - My husband doubts the tablets will help. What do the studies say?
+    - About to commit to treatment at 46. How often is it successful?
+    - Forums are full of people still suffering. Does long-term therapy work for the majority?
+    - GP says it's very effective. How effective, in numbers?
+    - how effective is gout preventive medicine
+    - does allopurinol really work
+    - If I take the tablets regularly what is the success rate?
+    - Does preventive gout medicine really stop attacks for most people?
+    - Did allo actually change your life?
+    - Need some success stories from people on meds
+    - What percent of people get under control with ULT?
+    - Is the daily pill really as effective as everyone claims?
+    - Is there solid evidence that lowering urate cuts attacks?
+    - Does it really get better on medication? I need some hope
+    - How many of you are totally flare free thanks to allo?
+    - What's the success rate if you stick with it?
+    - Is allopurinol really the game changer people say?
+    - Do the pills work for most folks?
+    - Does ULT deliver?
+    - Allo success stories please
+    - How effective are the preventers in trials?
+    - Does daily medication really stop the attacks?
+    - does treatment for it really work
+    - do the daily pills really stop attacks
+- id: splitting-tablets
+  entryId: splitting-tablets
+  messages:
+    - cut allo in half
+    - Is it okay to cut an 80 mg tablet in half?
+    - Can Adenuric tablets be crushed?
+    - Mum struggles with big tablets. Can her febuxostat be split or taken with yogurt?
+    - can allopurinol be cut in half
+    - crush febuxostat tablet
+    - splitting 80 mg uloric
+    - Can I cut a 300 mg allopurinol in half?
+    - My mother can't swallow pills. Can her gout tablet be crushed?
+    - Can I break febuxostat 80 into two?
+    - Can colchicine tablet be halved?
+    - Can I cut a 300 in two?
+    - No score line on my febuxostat, okay to halve?
+    - Trouble swallowing, can allo be crushed?
+    - Using a pill cutter on Uloric 80s to stretch them
+    - Can colchicine be snapped in half?
+    - I need 150 but only have 300s, can I break them?
+    - My allo crumbles when I halve it, does uneven matter?
+    - Quartering tablets to fine tune my dose?
+    - Is half a 300 the same as a 150? Can they be cut evenly?
+    - Is it fine to snap my allo along the line?
+    - can I cut my tablet in half
+    - ok to crush the pills?
+- id: changing-brand
+  entryId: changing-brand
+  messages:
+    - Does a different brand of allopurinol give fewer side effects?
+    - Is generic febuxostat just Uloric under another name?
+    - generic colchicine vs colcrys
+    - allopurinol pill different color this refill
+    - New Manufacturer, New Flare?
+    - Chemist gave allopurinol from a new maker, pills are orange now. Okay to use?
+    - Pharmacy gave a different looking allopurinol this time. Is it the same?
+    - Is generic febuxostat as good as Uloric?
+    - Switched from Zyloric to another company's allopurinol and got a flare. Due to brand?
+    - Is Zyloprim better than the generic?
+    - Refill is orange instead of white, same stuff?
+    - Flared right after the pharmacy changed manufacturer
+    - Is generic febuxostat as good as the name brand?
+    - Lactose in my tablets bothers me, are there other makers?
+    - Insurance swapped Colcrys for a generic, does it matter?
+    - New batch is a different shape and from a different company. Will it work the same?
+    - Is Zyloric better than the unbranded one?
+    - Generic switch and now I'm achy, could the pills be weaker?
+    - Pharmacy keeps giving me different manufacturers each month
+    - My mother's tablets were changed at the care home and they look nothing like before. Could a different make be an issue?
+    - Are all generic allopurinols equal?
+    - my tablets look different this month
+    - is the generic just as good
+    - pharmacy switched manufacturer, does it matter

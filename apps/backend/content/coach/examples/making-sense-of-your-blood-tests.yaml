@@ -1,0 +1,1113 @@
+- id: test-frequency
+  entryId: test-frequency
+  messages:
+    - how often to test uric acid
+    - uric acid monitoring schedule
+    - yearly urate check enough?
+    - when to recheck UA
+    - blood test interval on allopurinol
+    - how frequently should SUA be measured
+    - monthly uric acid tests
+    - repeat uric acid test after how many days
+    - routine gout bloodwork how often
+    - retest after dose change
+    - annual blood test gout
+    - When is my next level due?
+    - how many times a year to check urate
+    - uric acid follow up testing
+    - Do I need regular blood tests?
+    - test every 3 months or 6
+    - How regularly do you all get your levels checked?
+    - How many weeks after going up a dose should I have bloods redone?
+    - Is once a year sufficient now that I'm stable?
+    - Should I be testing daily, weekly or monthly?
+    - How long do I give the new tablets before rechecking my level?
+    - My doctor never mentioned repeat tests, ought I to request them and how often?
+    - What's a sensible gap between uric acid tests?
+    - Is six monthly monitoring of urate about right?
+    - Is there any benefit to frequent testing in the first months of treatment?
+    - Do I still need periodic checks once I've hit target?
+    - Am I overdoing it by getting labs every two weeks?
+    - Nobody has measured my uric acid in four years, is that too long?
+    - After how much time should I repeat the serum uric acid?
+    - What do the guidelines say about how often to monitor?
+    - Just wondering when the first blood test should be after starting allo
+    - Can I space out my tests now the numbers are good?
+    - How often should someone not on medication have their level looked at?
+    - Does the testing schedule change after the first year?
+    - Is every quarter too often for a urate test?
+    - Will I have to keep having blood drawn every month forever?
+    - What's the usual timetable for labs while the dose is being adjusted?
+    - My surgery only does bloods annually, is that normal for gout?
+    - How frequently does febuxostat need a level check?
+    - Should uric acid be part of my yearly physical from now on?
+    - When should I go back for another UA test?
+    - Is it necessary to check uric acid again and again?
+    - How long between blood draws when titrating?
+    - At what intervals should my husband have his urate measured?
+    - Would more frequent readings help me manage it better?
+    - Do you get tested on a schedule or only when something hurts?
+    - How many tests will I need in the first six months?
+    - Went from 200 to 300 mg on Monday. When should I get my level rechecked?
+    - Last result was 4.9 in April. How long can I leave it until the next one?
+    - Starting on 100 mg tomorrow. How often will I need blood work?
+    - No attacks for three years. Do I really need testing every year?
+    - I own a meter and tend to obsess. How many times a week is reasonable to test?
+    - GP said see you in twelve months. I've only just begun treatment, shouldn't I be tested sooner?
+    - I'm 66 and on Adenuric. How regularly should the surgery be calling me in for urate?
+    - Taking Zyloric since two months. When to do next uric acid test?
+    - Reading was 0.45 and I was given tablets with no follow up. How often should it be repeated?
+    - I pay for labs myself. What's the minimum number of checks a year?
+    - Had a test three weeks ago. Is it too soon for another?
+    - My level has been steady at 5.2 for ages. Can I drop to annual checks?
+    - Doctor wants bloods every four weeks. Is that frequency standard?
+    - Been on the same dose since 2018 with no labs. Am I overdue?
+    - I get liver and uric acid done twice a year. Is that often enough?
+    - recommended frequency of serum urate checks
+    - How often is too often for checking levels?
+    - how often to recheck urate
+    - yearly blood test for gout
+    - Monthly Urate Tests Necessary?
+    - After how many days should I repeat the uric acid test on medicine?
+    - Should a gout patient check uric acid monthly or yearly?
+    - How frequently must blood be checked on allopurinol?
+    - How often to repeat uric acid once it is stable?
+    - I'm stable on febuxostat. Is once a year testing enough?
+    - When should I recheck uric acid after dose change?
+    - How regularly do you get labs once stable?
+    - Haven't had my urate checked in four years on allo
+    - Is once a year enough monitoring?
+    - When should the first recheck be after beginning tablets?
+    - Doc said come back in six months, seems long while we're adjusting
+    - Monthly blood draws, overkill?
+    - How soon after a dose change do I retest?
+    - What's a sensible schedule for bloods?
+    - Do I still need labs if I feel fine on my dose?
+    - Been stable for ages. Do you go every six months or every twelve?
+    - My surgery never calls me in for urate checks. How often should they?
+    - How many times a year do you get stuck for UA?
+    - Is three months too long to wait for a follow up level on 100mg?
+    - Would weekly labs be useful or a waste?
+    - When's the next draw due after reaching target?
+    - What interval between tests while working up the dose?
+    - How often do you guys check levels?
+    - Do I need bloods every three months forever?
+    - Last urate test was before I started two years ago. Overdue?
+    - When do I get retested after starting 100mg?
+    - Rheum wants labs every four weeks until further notice. Is that how it's normally done?
+    - Annual or twice yearly labs on a stable dose?
+    - How closely should I be monitored in the first year?
+    - I don't mind the pills, I mind the blood tests. How few can I get away with?
+    - How frequently should urate be rechecked?
+    - Are yearly bloods standard on allo?
+    - When do labs need repeating after moving to 300?
+    - How regularly should I retest?
+    - How often do you all get bloodwork?
+    - how often should I get tested
+    - is yearly bloodwork enough
+    - do I really need monthly tests
+    - when should I recheck my level
+    - How soon after starting the drug should I recheck my level?
+    - Doctor called my result high normal and never mentioned retesting. How often should it be done?
+    - Test daily or weekly?
+    - I own a meter that seems accurate. How regularly should I check?
+- id: test-timing-after-flare
+  entryId: test-timing-after-flare
+  messages:
+    - uric acid test during attack
+    - how long after flare to test
+    - blood test during gout flare accurate?
+    - wait two weeks to test urate
+    - best time for blood test after attack
+    - does a flare lower uric acid reading
+    - testing UA mid attack
+    - when to get bloods after gout settles
+    - is a level taken in a flare reliable
+    - retest after attack ends
+    - uric acid drops during acute gout
+    - Should I postpone the test until the pain goes?
+    - Is it pointless having blood drawn while my toe is still inflamed?
+    - How many weeks should pass after an attack to get a true baseline?
+    - I've heard the numbers are misleading during a flare, is that correct?
+    - Does uric acid go up or down in the middle of an attack?
+    - Was one week after the attack too soon to be tested?
+    - Does the timing of the test relative to a flare change the result?
+    - Why did my GP tell me to come back in a month for bloods instead of doing them now?
+    - By how much does an acute attack shift the reading?
+    - Do I let the knee calm down first to get an accurate level?
+    - Is it better to test while it hurts or when it's over?
+    - Just wondering whether to count the two weeks from the start or the end of the flare
+    - Can I give blood sample for uric acid while pain is there?
+    - How long does it take for urate to return to its usual value after a bout?
+    - Should the test be repeated since it was done at the height of my attack?
+    - There's still slight swelling, will that skew my result?
+    - When will a blood test give the real picture after this flare?
+    - Would testing on day three of an attack be a waste?
+    - Can I trust a number taken when I was flaring?
+    - What's the ideal window for checking urate following an episode?
+    - Is it true doctors prefer to test between attacks?
+    - Has anyone had a very different result once the attack had passed?
+    - Do I need to be completely pain free before the lab visit?
+    - Should I rush to get tested while the attack is active?
+    - Does inflammation distort the uric acid result?
+    - Labs are booked for tomorrow and my ankle just flared. Should I reschedule?
+    - Attack finished last Friday. Is it okay to test this week or should I hold off?
+    - ER drew blood on the worst night and it was 6.1. When should I have it redone?
+    - I've got the form from the GP. Foot is still sore, so do I go now or wait?
+    - Finished prednisone four days ago and the toe is nearly normal. How long until a test is meaningful?
+    - My husband's bout lasted three weeks. When after that should he have his level checked?
+    - First attack at 46, just easing. When's the right moment for the blood test?
+    - I flare so often there's barely a gap. When am I supposed to get a reliable reading?
+    - Doctor asked to do uric acid after 15 days once swelling subsides. Why the delay?
+    - Tested ten days after the pain stopped. Was that long enough?
+    - On colchicine for a flare right now. Will today's urate be valid?
+    - how soon after gout attack can uric acid be checked
+    - Does it make any difference whether I test during or after a flare?
+    - test uric acid during or after attack
+    - how long after flare for blood draw
+    - Blood Test Mid-Flare Reliable?
+    - How long do I need to wait after the attack to check uric acid?
+    - They took my blood in the middle of the attack. Should it be redone later?
+    - Is it useful to test uric acid while the toe is inflamed?
+    - Blood was drawn when my foot was at its worst. Is that result valid?
+    - Gout settled on Sunday. When should I go for the urate test?
+    - Labs are tomorrow and I'm mid attack. Reschedule?
+    - How many weeks after the pain stops will I get a true baseline?
+    - Does a flare throw off the number?
+    - They drew blood while I was swollen, should it be repeated?
+    - Toe settled five days ago, too early for bloods?
+    - Why did the doctor say to come back for the test when it's calmed down?
+    - Does urate dip during an attack?
+    - ER level was 6.1 at the height of the pain. When should I redo it to get the real one?
+    - Is there any point having urate measured while I'm still limping?
+    - Two weeks or four after an attack for bloods?
+    - Do you test in a flare or between them?
+    - I keep flaring so I can never get a clean reading. How long clear do I need to be?
+    - Is a level taken on day three of an attack trustworthy?
+    - Should I put off my routine labs because I flared last week?
+    - GP booked bloods for six weeks after the attack, why so far off?
+    - Will being mid flare make my allo follow up test look better than it is?
+    - Not flaring at the moment, so is now the time to have my level checked?
+    - Bloods during a flare?
+    - Once the swelling's down, what gap should I leave before bloods?
+    - Should blood be taken during the attack or afterwards?
+    - How long after it settles should I get blood drawn?
+    - Is it pointless to test while I'm still flaring?
+    - Flare ended Friday. Test now or wait?
+    - Is the reading reliable during an attack or should I retest later?
+    - Would two weeks after be long enough to get a true baseline?
+    - Should I book the blood test now while it hurts or later?
+    - how long after an attack should I test
+    - is a level taken mid flare reliable
+    - postpone my bloods until the toe settles?
+- id: reading-your-result
+  entryId: reading-your-result
+  messages:
+    - uric acid 7.5 is it high
+    - what does urate 450 mean
+    - is 6.2 uric acid ok
+    - uric acid level 9
+    - understanding uric acid results
+    - SUA 8.1
+    - is 0.48 high for urate
+    - uric acid 5.3 good or bad
+    - interpret my uric acid report
+    - what counts as a high uric acid level
+    - UA of 11 how bad
+    - normal uric acid level
+    - uric acid chart
+    - serum urate 520
+    - is 7 borderline
+    - my uric acid is 6.8
+    - got my blood results back
+    - urate 0.29 good?
+    - what is a dangerous uric acid number
+    - uric acid 10.2 meaning
+    - My level came back at 8.6, how worried should I be?
+    - Can somebody explain what a reading of 7.2 says about me?
+    - The receptionist told me 0.44 and nothing else, is that good?
+    - Is 5.7 a decent number or do I have more to do?
+    - How high is 12 compared with what other people get?
+    - What's the highest uric acid anyone here has had?
+    - Just got 310 micromol, is that good news?
+    - Is 7.6 mg/dL a critical value?
+    - Doctor said I'm only a point over, is that a big deal?
+    - What should I make of a first ever result of 9.4?
+    - My report shows serum uric acid 8.3, kindly advise what it indicates
+    - Is a urate of 390 considered elevated?
+    - Where does 6.5 sit, safe or unsafe?
+    - I don't understand the number on my lab printout
+    - Would you be happy with 4.6?
+    - Is 13.8 off the charts?
+    - My result is flagged H at 7.9, what does that tell me?
+    - Does 6.9 mean that crystals are forming in me?
+    - Uric acid is 7.1, is it slightly high or very high?
+    - Got a 5.5 this morning, so where do I stand?
+    - Just wondering whether 480 is bad
+    - How do I read a uric acid blood test?
+    - Is my level something to panic about at 8.8?
+    - Test says 6.0 exactly, what does that mean for me?
+    - Can you tell me if 0.52 mmol/L is a lot?
+    - The doctor wasn't pleased with my 9.1, how bad is it really?
+    - What does it mean if uric acid is 7.3 in a man of 40?
+    - Is 6.4 alright for a woman?
+    - My UA result is in, 8.0, thoughts?
+    - At what number is uric acid regarded as too high?
+    - Is 350 a healthy urate reading?
+    - Portal shows uric acid 7.7 with no comment, should I be concerned?
+    - Are these numbers any good, 6.6 last week?
+    - Would 8.5 be classed as mild, moderate or severe?
+    - Please explain my husband's uric acid value of 9.8
+    - Is four point nine a good score?
+    - So my level is 565, what now?
+    - I was told my uric acid is a bit raised at 7, meaning what?
+    - Does a result of 10 put me in the danger zone?
+    - Has anyone else had a reading as high as 14?
+    - Saw an ortho for knee pain and he ordered bloods. Uric acid is 7.8, is this serious?
+    - I'm 52 and had one attack in June. Today's result is 6.7, how does that look?
+    - On 100 mg allo. The nurse read out 0.39 over the phone, is that about right?
+    - Annual physical last week. Everything fine except UA 8.2, what does that number mean?
+    - Three months of eating better. Came in at 5.9 today, is that good?
+    - Age 29, weight 76 kg. Uric acid 7.0 mg/dl in report. Is it normal?
+    - Had bloods on Thursday. Serum urate is 295, should I be pleased?
+    - Mum is 70 and her test says 430. Is that high?
+    - First lab since diagnosis. It says 9.6 and I have no idea what to think.
+    - Did a full body checkup through work. Uric acid showing 8.9, how much high is this?
+    - My doctor is away until next month. Can you help me make sense of a 7.4?
+    - Taking Uloric since January. Latest SUA is 5.1, what's the verdict?
+    - Toe is quiet at the moment. Level was 0.50 though, is that terrible?
+    - Just opened the NHS app. Urate 412 umol/L, good or not?
+    - Dad had gout so I asked for the test. Mine is 6.3, what does it show?
+    - Finger prick at the pharmacy gave 8.7. Is that a worrying figure?
+    - Results arrived today and I'm anxious. Is 11.5 extremely high?
+    - Is 5 a safe reading?
+    - How bad is a uric acid of 600?
+    - uric acid 6.1 is that fine
+    - is 7.2 uric acid high
+    - uric acid 9.4 meaning
+    - urate 480 is that bad
+    - what uric acid number indicates gout
+    - uric acid levels chart
+    - 6.5 mg/dl uric acid in female
+    - uric acid 11 dangerous
+    - Uric Acid 8.3 – Should I Worry?
+    - Help Me Read My Urate Result
+    - is 5.9 a good uric acid
+    - uric acid normal range men
+    - borderline uric acid 6.9
+    - serum uric acid 10
+    - what level of uric acid is too high
+    - urate 0.51 mmol meaning
+    - uric acid came back 7.8
+    - is urate of 550 high
+    - healthy uric acid range women
+    - My report shows uric acid 7.9, age 36 male. Is this very high?
+    - Sir my serum uric acid came 8.4 mg/dl kindly explain
+    - Is 6.3 uric acid okay for a lady of 45?
+    - Urate 512 umol/L on my blood work. Good or bad?
+    - Father's uric acid is 11.2, should we be worried about this number?
+    - Got 7.1 in uric acid test. Is it borderline?
+    - What does a uric acid of 9.6 indicate in a 52 year old?
+    - Hello doctor, wife uric acid 5.8. Normal or not?
+    - S. uric acid 6.9, please interpret
+    - How much uric acid should be there in a healthy adult body?
+    - My level is 0.51, nurse said it's raised. By how much?
+    - Is 13 a dangerous number for uric acid?
+    - Hi doc, 29 M, routine labs fine except uric acid 7.4. What does it signify?
+    - My value is 6.1 and I'm female. Is that on the higher side?
+    - What is the normal range of uric acid for men?
+    - URIC ACID 10.3 IS IT SERIOUS PLEASE REPLY
+    - Result says urate 388. Anything to be concerned about?
+    - Got two numbers, urea 30 and uric acid 7.9. Is the second one okay?
+    - Uric acid reading for my 90 year old granny is 8. Is it high?
+    - What counts as a normal gout level?
+    - 6.72 uric acid, borderline or normal?
+    - I want to know if 545 urate is very elevated
+    - My neighbour's report has uric acid 8.45, she asked me if it is high
+    - I am 47, got tested for knee pain and uric acid is 7.25. Is that abnormal?
+    - Sister's uric acid level 6.6 mg%. Is it within limit?
+    - Can you tell me if 8.0 counts as mild or severe for uric acid?
+    - At what number is uric acid considered high?
+    - My mother in law, 72, has uric acid of 9.8. What does that tell us?
+    - Blood test came back with urate 0.46 mmol. Should I be bothered?
+    - Uric acid 5.4 good?
+    - Cholesterol normal, sugar normal, only uric acid flagged H at 7.7. Meaning?
+    - Respected doctor, my age is 55 and uric acid is 8.76. Please give your opinion
+    - Just checked, uric acid 7. Is 7 bad?
+    - "Husband's report: uric acid 9.1, ESR 22. How high is that uric acid really?"
+    - What should a woman's uric acid be at age 60?
+    - My uric acid reads 455. I don't understand these numbers
+    - Is 12.4 uric acid too much for a 30 year old?
+    - Is 4.4 a healthy uric acid value?
+    - Uric acid is showing 6.85 in today's report, do I need to worry?
+    - Papa's urate is just above the limit at 7.3. How concerning?
+    - What level of uric acid is the danger zone?
+    - Dear sir, uric acid 7.62 in fasting sample, weight 80 kg. Is it alarming?
+    - I got my uric acid as 5.9. Am I safe?
+    - Mother aged 58 has 6.7, lab marks it in bold. What is the significance?
+    - What is a gout level of 9?
+    - Urate of 610, GP called me in. How bad is that figure?
+    - My uric acid is 14. Have you seen it so high?
+    - Reference value for serum uric acid?
+    - Hi, I am 28 years old and my uric acid count is 7.15. Is it a big issue?
+    - Uric acid 8.3 mg/dl means what?
+    - My wife's test shows 5.2 uric acid, is this perfect?
+    - Is 9 very far above normal for uric acid?
+    - Grandfather 84, uric acid 7.5. Is that acceptable for his age?
+    - 'Please read my result: serum urate 0.55'
+    - Uric acid 6.5, high or normal? Different websites say different
+    - Full body checkup shows uric acid at 8.05. What can you make of it?
+    - Is it bad that uric acid crossed 10?
+    - Uric acid 7.8, vitamin D 12, thyroid normal. Only want to know if the uric acid is high
+    - Good evening doctor. Uric acid value 7.45, female, 51. Is it more?
+    - How do I understand a uric acid result of 6.0?
+    - Is 480 a high urate for a man?
+    - My brother's uric acid touched 11.8. What does this show?
+    - Uric acid is 3.9, is this fine?
+    - What is the upper limit of uric acid?
+    - Slightly elevated uric acid, 7.05. Anything in it?
+    - I had a master health check. Everything fine but they circled uric acid 7.8. Should I take it seriously?
+    - Age 66, female, on thyroid tablet, uric acid 6.4. Is that figure okay?
+    - My son is 24 and his level shows 8.6. Is that a lot?
+    - Blood uric acid 9.25, what grade is this?
+    - The nurse phoned to say my urate is 495. What am I to make of that?
+    - Is 7.0 the cutoff? Mine is exactly 7.0
+    - UA 8.8 on my blood panel, explain please
+    - Sugar patient, uric acid 7.9. Is that level high?
+    - Uric acid 7.35. Thoughts?
+    - Kindly comment on uric acid 8.12 for male 46 years
+    - Is my level of 5.6 in the safe zone?
+    - Mum's gout test came back at 430. Is that raised?
+    - My uric acid is 10 point something. Is it an abnormal amount?
+    - What does elevated uric acid on a blood test mean?
+    - Normal uric acid for a 35 year old lady?
+    - Uric acid has come 9.45 and the lab put a star on it. How far off is it?
+    - I'm a 19 year old girl with uric acid 6.3. Is this above what it should be?
+    - My doctor frowned at 8.7 but said nothing. What does that uric acid mean?
+    - Gout count is 12, is it the highest?
+    - Does 0.33 urate count as a good result?
+    - Just got 7.6 back. How bad is that?
+    - Urate 0.48, can somebody interpret?
+    - Is 11.3 crazy high?
+    - Portal shows 512 and my appointment isn't for weeks
+    - 'First labs since starting: 5.4. Good?'
+    - What do you make of a 6.7?
+    - SUA 388, thoughts?
+    - Help me understand my bloodwork, uric acid says 8.2
+    - Is 0.31 decent?
+    - Got a 9 on the dot, should I panic?
+    - Went from 8.9 to 6.1, how am I doing?
+    - Finally got hold of my actual figure and it's 467. Where does that put me?
+    - Is 6.2 high?
+    - Nurse said my uric acid was ten point something. Meaning?
+    - 'New labs: UA 7.0. Borderline?'
+    - Anyone else seen a 13? What does that say about me?
+    - Is 4.4 a good place to be?
+    - Result is 0.55 mmol/L and I have no idea if that's mild or awful
+    - What counts as a high reading?
+    - 'Rate my number: 5.6 after three months'
+    - Is a result of 360 exactly a pass or fail?
+    - Down to 297 from 530! Is that where it should be?
+    - Got a text saying urate 603. Translation?
+    - Is 8 considered very high or just a bit?
+    - How worried should I be about 7.1?
+    - UA 5.0 even. Happy with that?
+    - What does 0.38 tell you?
+    - My labs are in and uric acid is 9.7 with an H beside it
+    - Is 450 bad?
+    - Doctor's note just says UA 8.8, discuss. What am I looking at?
+    - Is 5.7 okay?
+    - 410, is that much over?
+    - Scored a 12.4. Is that a record or fairly common?
+    - Six weeks on allo and I went from 8.4 to 5.9. Is that a good result?
+    - Just seen 535 on the NHS app, is that terrible?
+    - What does a 6.5 mean for me?
+    - Uric acid 7.8, how far off am I?
+    - Is 0.43 high?
+    - Is urate of 6.0 on the nose a success?
+    - Came back at 9.3. How bad is that?
+    - 520 umol, is that very high?
+    - My result was 7.0. What does that tell me?
+    - Got 8.7 today. Should I be concerned?
+    - Just got 610 back. How far off am I?
+    - Is 6.9 borderline?
+    - Uric acid 12.4 at age 38, how should I read that?
+    - my level came back 8.2, bad?
+    - is 7.1 high
+    - got 540 on my blood test
+    - result says 5.4, is that good
+    - what does 9.6 mg/dL mean
+    - 0.48 mmol, should I worry
+    - I'm at 11, how bad is that
+    - help me understand my number
+    - bloods showed 6.5, ok or not
+    - down from 9 to 6.2, good enough?
+    - just got a 7.4, thoughts?
+    - nurse said 480, what does that mean
+    - Got 340 umol on 300mg allopurinol. Thoughts?
+    - My first SUA result is back and the doctor frowned. What does it mean?
+    - The nurse said mine was 6.3, just slightly over. Is that bad?
+    - On 100mg and the clinic only told me 0.44. Is that good?
+    - Is 6.9 normal?
+    - Tested yesterday at noon and got 5.4. What now?
+    - Is drifting up to 7.5 high enough to bring on an attack?
+- id: lab-range-or-goal
+  entryId: lab-range-or-goal
+  messages:
+    - normal range vs target uric acid
+    - lab reference range gout
+    - is in range good enough for gout
+    - normal versus optimal urate
+    - why do labs have different normal ranges
+    - within normal limits but above 6
+    - The lab calls anything up to 7.2 normal, so why am I told to get under 6?
+    - My GP says 410 is in range and needs no action, is that right for someone with gout?
+    - What does it really mean when uric acid is reported as within the reference interval?
+    - Why treat with allopurinol when the result already sits inside the normal band?
+    - Is high normal safe for a gout patient?
+    - Should I go by the range printed on the report or by my target?
+    - My result wasn't flagged, does that mean I'm at goal?
+    - Can crystals still form at a level the laboratory says is normal?
+    - One lab's upper limit is 7 and another's is 8.5, which do I believe?
+    - Is the normal range the same thing as the safe range?
+    - Just wondering why the reference values go higher than the gout target
+    - Receptionist said my bloods were normal. Turns out it was 6.9, is normal enough?
+    - I'm on 100 mg and the report shows 3.5 to 7.2 as the range. I'm 7.0, so am I done?
+    - Rheumatologist wants it lower though the lab marks it green. Why the disagreement?
+    - Are lab ranges just population averages?
+    - Report says biological reference 3.4 to 7.0 and mine is 6.7, then why medicine?
+    - Does satisfactory, no further action mean I've reached my target?
+    - Had gout ten years. Doctor is content with top end of normal, should I be?
+    - Do gout sufferers need to be below the standard range limit?
+    - Why isn't being in the normal range sufficient?
+    - The printout says up to 430 is fine but the app says 360
+    - Should I ignore the lab's normal values?
+    - upper limit of normal or treatment goal, which matters
+    - lab says 7 is normal but gout
+    - reference range vs gout target
+    - Within Range But Not at Target?
+    - Lab says up to 7.2 is normal and mine is 6.9, but my doctor wants it lower. Why?
+    - The report says normal at 6.8, so why am I told it's not good enough for gout?
+    - Is being inside the lab range enough for a gout patient?
+    - My lab's range goes to 8.5 and I'm 7.8 with gout. So am I fine?
+    - Report says anything to 8.0 is fine but this sub says 6
+    - Receptionist said bloods normal, no action, but it was 415 and I have gout
+    - Why does the reference interval go up to 7.2 if crystals form lower?
+    - My 6.9 isn't flagged. Does that mean I'm okay on this dose?
+    - Is within range the same as safe for us?
+    - Quest and Labcorp list different normals, which do I go by?
+    - GP won't adjust because I'm inside the green band at 0.41
+    - High end of normal, is that good enough for a gout patient?
+    - The printout gives 200 to 430 as normal and I'm 425, so the doctor's satisfied. Should I be?
+    - How can 7.0 be normal on the lab sheet and too high according to my rheum?
+    - Normal vs optimal uric acid
+    - MyChart shows me in the normal zone at 7.4. Can I ignore the under 6 advice?
+    - Why don't labs print the gout target on the report?
+    - They say satisfactory because it's under the lab's 420 limit. Is that the right yardstick?
+    - The reference range at my hospital goes to 8.5. That can't be the target, can it?
+    - Told I'm normal at 6.8 but I keep hearing that normal isn't good enough
+    - Lab says I'm fine, forum says I'm not. 7.2 with a range to 7.6
+    - Should I go by the lab's upper limit or the gout guidelines?
+    - My level came back at the top of the range and the doctor said no further action, but I get attacks. Is top of range okay?
+    - Why is the lab's normal higher than what my rheum wants?
+    - Marked as within limits at 400. Good enough with gout?
+    - Lab says 7.6 is in range, so why do I have attacks?
+    - The lab flagged nothing at 7.1. Is that really fine for gout?
+    - The reference range goes to 8.0, so is 7.8 okay for me?
+    - lab says normal but the app says above goal
+    - 6.9 is in range, so am I fine
+    - is the reference range my target
+    - Why am I given allopurinol when my result is within the normal range?
+    - In range already, why treat?
+    - The lab marks me as normal, so what's the point of lowering it?
+- id: uric-acid-units
+  entryId: uric-acid-units
+  messages:
+    - convert mg/dL to umol/L
+    - mmol to mg/dl urate
+    - what is 360 in mg/dL
+    - 6 mg/dl in mmol/l
+    - uric acid converter
+    - micromoles vs milligrams
+    - What is 0.42 in American numbers?
+    - How do the UK and US scales for uric acid compare?
+    - My result is in the hundreds while everyone here quotes single digits, why?
+    - I was told point five two, which unit would that be?
+    - What do I multiply by to turn mg/dL into micromoles per litre?
+    - Is 0.36 the same as 360?
+    - Can someone translate 7.5 into the measurement used in Australia?
+    - What does µmol/L stand for on my report?
+    - Why are there different units for the same test?
+    - Just wondering what 500 works out to on the US scale
+    - Is mg% the same as mg/dL?
+    - Which unit should I choose when entering my reading?
+    - My meter shows mmol/L but the lab uses mg/dL, how do I compare them?
+    - Moved from Texas to Canada. My old results were around 6 and now it says 380, how do they relate?
+    - GP gave me 0.47 with no units. I assume that's millimoles?
+    - Reading American forums from England. What's their 5 in our money?
+    - Had one test in India and one in London. The figures look nothing alike, how to convert?
+    - Is there a formula for switching between the two measurement systems?
+    - How many umol equal one mg/dL of uric acid?
+    - French lab reported 68 mg/L, what's that in the usual units?
+    - I'm confused by the decimal figures versus the big numbers
+    - What's the equivalent of 8 mg/dL in SI units?
+    - conversion table for serum urate
+    - Are mmol/L and umol/L different?
+    - convert uric acid umol to mg
+    - 0.42 mmol in mg/dl urate
+    - 360 umol equals what mg
+    - My lab gives 420 µmol. How much is that in mg?
+    - How do I convert 0.38 mmol/L urate to the American unit?
+    - Is 350 micromol same as 6 mg?
+    - Report is in mmol, 0.47. What is it in mg/dl?
+    - What's 420 in American numbers?
+    - Everyone here talks in 5s and 6s but mine says 0.39
+    - How do I convert micromoles?
+    - 7.5 mg/dL is what in UK terms?
+    - Moved to Canada and my result is suddenly in the hundreds
+    - My meter reads mmol and the lab uses mg, how to compare?
+    - Aussie here, what's 0.42 on the scale you lot use?
+    - Do I divide by 60 to get mg/dL?
+    - Why are there three different scales for this test?
+    - What does umol/L mean next to my urate?
+    - Old results were like 8.1, new lab says 480. Better or worse?
+    - My level's 6.0 mg/dL, what would my Irish GP call that?
+    - Conversion between the European and US urate figures?
+    - Is 300 the same as 5?
+    - Why is my result a decimal when everyone else has whole numbers?
+    - 0.47 mmol in mg please
+    - How do I compare my Spanish result with my British one? Different units
+    - What's 9 mg/dL in micromoles?
+    - UK units confuse me, what's 6 mg/dL over here?
+    - Mine says 0.48, what's that in American numbers?
+    - How do I convert 450 to mg/dL?
+    - what's 420 in mg/dL
+    - how do I convert my result
+    - my lab uses different units
+    - is 0.36 the same as 6
+    - My result was 0.48, is that mmol/L?
+    - Blood test during my last bout said .52. What unit would that be?
+    - Is .6 in mmol?
+- id: result-variation
+  entryId: result-variation
+  messages:
+    - uric acid fluctuates
+    - why did my uric acid go up
+    - urate levels up and down
+    - daily variation in uric acid
+    - two tests different results
+    - sudden spike in UA
+    - uric acid higher in morning or evening
+    - lab error uric acid
+    - inconsistent uric acid readings
+    - how much does SUA vary
+    - uric acid jumped in a week
+    - level bouncing around
+    - is one reading reliable
+    - uric acid changes hour to hour
+    - unexpected drop in uric acid
+    - second test higher than first
+    - yo-yo urate numbers
+    - normal swing between tests
+    - Is it normal for my level to move a whole point with nothing changed?
+    - Why would my result be worse this time when I've been so careful?
+    - Could my latest number just be a fluke?
+    - How many points can uric acid swing within a single day?
+    - Would one seafood dinner send my reading soaring for a few hours?
+    - Could drinks a few days before the test explain the jump?
+    - If it varies so much, what use is a single blood test?
+    - Did the lab mix something up, as I've never been this low before?
+    - Will my readings settle down and become steadier after some months?
+    - What time of day is uric acid at its highest?
+    - I went from 5.4 to 6.3 and back to 5.6, what's going on?
+    - Has anyone had a random high result in between good ones?
+    - Two labs gave me different values in the same week, why?
+    - Should I worry about a small rise since my last test?
+    - Why can't I get the same number twice?
+    - My uric acid is sometimes increasing and sometimes decreasing, what is the reason?
+    - Is a change of 0.4 meaningful or just noise?
+    - Just wondering how stable urate is from one day to the next
+    - What makes the reading differ from month to month on the same dose?
+    - Can a workout or poor sleep nudge the number on test day?
+    - Do levels drift with the seasons?
+    - My graph is a zigzag, is that to be expected?
+    - Should I look at the average rather than each individual result?
+    - How quickly can serum uric acid change?
+    - It rose when the pain came and fell as it eased, does that make sense?
+    - Is it odd to see a sudden increase after a year of steady results?
+    - What margin of error should I allow between tests?
+    - Could being a bit dehydrated that morning have bumped up my result?
+    - Why is my UA all over the place?
+    - The number crept up slightly for no reason that I can see
+    - Morning reading was 7 and the evening one 5.8, which is the true level?
+    - Does everybody's uric acid wander like this?
+    - How did it fall two points in a fortnight without any treatment?
+    - Are ups and downs in the results a bad sign?
+    - Is a one off blip anything to act on?
+    - What could account for such a big gap between my last two results?
+    - I expected it to go down and instead it's gone up a little
+    - Steady on 300 mg for two years at about 5. Today it's 6.1, why the sudden rise?
+    - Cut out meat for six weeks. Retest went from 7.2 to 7.6, is the test just variable?
+    - I check every Sunday. Results range between 320 and 410, is that much fluctuation typical?
+    - Usually run near 5.8. This time it says 3.9, could that be a mistake at the lab?
+    - Was at a wedding four days before the blood draw. Might that be why it spiked?
+    - Report in January was 6.5, March 7.8, May 6.9. Why so much variation?
+    - Husband's urate was 340 and now it's 375. Nothing's different, should we be concerned?
+    - I'm 48 and about to start monitoring. How much day to day movement should I expect?
+    - Tested at the hospital Monday and at the GP Wednesday. They're 50 apart, how?
+    - On febuxostat and never miss it. Still my level wobbles from test to test.
+    - Got 4.2 which is great. But how far might it climb over the course of a normal day?
+    - Same diet, same pills, same lab. Different answer every time.
+    - Had my bloods in the afternoon rather than first thing. Would that change the figure?
+    - Three tests in three months and no pattern at all. Is that usual?
+    - does uric acid have a daily rhythm
+    - Why the rebound in my reading?
+    - Can results differ that much by chance?
+    - My levels keep seesawing
+    - does uric acid fluctuate daily
+    - two uric acid tests different results
+    - Urate Jumped Two Points in a Week?
+    - One lab showed 6.2 and after a week another showed 7.3. Why different?
+    - My readings are 6, then 8, then 6.5. Why does it keep fluctuating?
+    - Can uric acid change by one point from morning to next day?
+    - It was 7.4 last month, 8.1 now, with no change in food. Why?
+    - My uric acid was 6.1 in January, 7.6 in March and 6.6 in April. Is such up and down normal?
+    - Two labs on the same week gave different uric acid. Which to believe?
+    - Why does uric acid rise and fall on its own?
+    - 5.2 last month, 6.0 now, nothing changed. Why?
+    - How much does urate swing day to day?
+    - Two draws a week apart were almost a point different
+    - Could my reading just be a one off?
+    - Is it higher in the morning than the evening?
+    - My numbers are all over the place
+    - Should I care about a 0.4 rise between tests?
+    - Is one result a reliable snapshot?
+    - Lab error or real jump? 330 to 375 on the same dose
+    - Same pills, same food, and I've had 4.9, 5.7 and 5.2. Is that wobble normal?
+    - Does uric acid bounce around like blood sugar?
+    - Why would two labs on consecutive days disagree?
+    - It went up a bit even though I was extra good this month
+    - How stable is a person's level over a week?
+    - Seeing spikes and dips on my chart, what causes them?
+    - How big a change between tests is real and not noise?
+    - Tested twice in one week, 6.9 then 7.7. Which is right?
+    - Does urate fluctuate much?
+    - Tiny uptick from 4.8 to 5.3, reason to worry?
+    - Why is no two tests ever the same?
+    - Up half a point for no reason
+    - My results zigzag from test to test
+    - Went from 6.2 to 7.4 in a week with no changes
+    - Does the level bounce around day to day?
+    - Why did my number jump a whole point overnight?
+    - Will dehydration or time of day change my reading from one test to the next?
+    - 'Readings all over the place: 5.8, 7.1, 6.3. Normal?'
+    - why does my level bounce around
+    - 5.8 last month and 6.4 now, why
+    - my readings are all over the place
+    - does the number change day to day
+    - my number jumped a point for no reason
+    - Does urate change much from morning to evening?
+    - Second test came out higher though I only ate vegetables. Why?
+    - Why did my number jump temporarily? My knees are a bit sore too
+    - Does my level shoot up after every meal?
+    - What makes uric acid spike?
+    - How much do levels swing within one day?
+- id: home-meters
+  entryId: home-meters
+  messages:
+    - home uric acid test kit
+    - best uric acid meter
+    - finger prick uric acid accuracy
+    - UASure review
+    - Easy Touch GCU meter
+    - HumaSens uric acid monitor
+    - test uric acid at home
+    - uric acid test strips
+    - where to buy urate meter UK
+    - BeneCheck reliable?
+    - self testing uric acid device
+    - glucometer for uric acid
+    - home monitor vs lab
+    - cheap uric acid tester
+    - DIY uric acid blood test
+    - calibrating uric acid meter
+    - portable UA analyser
+    - uric acid machine for home use
+    - Fora 6 uric acid
+    - Are home kits worth it?
+    - Is there a gadget like diabetics use, but for gout?
+    - Which brand of home tester would you recommend?
+    - Can I rely on a pin prick device to see if my tablets are working?
+    - How close do the handheld meters come to a proper lab result?
+    - Has anyone bought one of the testers on Amazon and found it any good?
+    - My meter gave three different numbers from the same finger, is it faulty?
+    - Is there any way to check my level myself without visiting a lab?
+    - My doctor told me not to bother buying a monitor, do you agree?
+    - What level of precision can I expect from a home device?
+    - Which kit is both affordable and dependable?
+    - Can a home tester replace going to the surgery for bloods?
+    - Do people who self test see their readings line up with attacks?
+    - Why does my home kit read a point higher than the hospital?
+    - Do the strips go off after the expiry date?
+    - How do I check that my machine is giving correct readings?
+    - Can I adjust my allopurinol going by my own meter?
+    - Is home uric acid checking machine accurate or not?
+    - Just wondering whether those three in one cholesterol, glucose and urate meters work
+    - Any tips for getting consistent results from a fingerstick?
+    - Does squeezing the finger throw off the meter?
+    - What do the testers cost and where do you order them?
+    - Are the cheap Chinese monitors trustworthy?
+    - Is there an FDA approved uric acid meter for home use?
+    - Would owning a tester help me stay on track?
+    - Do pharmacies sell a self test for uric acid?
+    - Is capillary blood from the fingertip as good as a vein sample?
+    - What do you all use to measure UA at home?
+    - Is there a wearable or continuous monitor for urate?
+    - Should I believe my meter or the laboratory?
+    - Are postal finger prick kits accurate?
+    - How big an error is acceptable in a home reading?
+    - Has any study validated these little testing devices?
+    - My new box of strips reads differently from the last one
+    - Would a home kit be good enough for spotting trends?
+    - Can my blood sugar meter measure uric acid with different strips?
+    - Do I need control solution for my tester?
+    - Is self monitoring with a meter a waste of money?
+    - Looking for the most accurate kit that ships to Canada
+    - Does anyone actually trust their home readings?
+    - Is saliva testing at home any good for uric acid?
+    - It takes a month to get a lab slot here. Would a home meter do instead?
+    - Starting allopurinol next week. Is it worth buying a finger prick tester to follow along?
+    - Meter said 5.2 and the lab said 6.6 on the same morning. Is mine junk?
+    - Want to get my husband a monitor for his birthday. Which model is reliable?
+    - Bought a UASure three years ago. Will it still be accurate?
+    - We live two hours from the clinic. Can I do the uric acid test in my kitchen?
+    - I'm 57, on 300 mg. My Easy Touch readings seem too good to be true, are they?
+    - Father is bedridden. Is any device available to check his uric acid at home?
+    - Tired of paying for lab draws. Are the over the counter testers decent?
+    - Got a kit off eBay. First try said 12 and second said 7, what am I doing wrong?
+    - The nurse was sniffy about my home results. Are they really that unreliable?
+    - Had two attacks this year. Thinking of self testing weekly with a meter, good idea?
+    - My VA appointments are months apart. Which tester gives the best value?
+    - I travel for work a lot. Is there a pocket sized urate checker?
+    - Changed my diet in March. Can a home device show whether it's helping?
+    - My monitor keeps showing Lo or an error. Are they usually this fiddly?
+    - Sinocare uric acid meter any good
+    - home gout test
+    - lancet and strip test for urate, accurate?
+    - pros and cons of owning a uric acid meter
+    - Can I measure my own levels?
+    - gout test kit for home
+    - finger prick uric acid monitor
+    - easytouch meter accuracy
+    - Home Tester Disagrees With Lab
+    - check uric acid at home
+    - Is there a machine like glucometer to check uric acid at home?
+    - Finger prick at the pharmacy showed 8.3. Are those devices reliable?
+    - Should I buy a uric acid strip meter for my father?
+    - Are the finger stick gadgets worth buying?
+    - UASure says 4.8 and the lab says 6.2
+    - Which monitor do you use at home?
+    - Can I trust a cheap Amazon tester?
+    - Is there something like a glucometer for gout?
+    - Three pricks, three different numbers. Is my device junk?
+    - Can I tweak my allo based on my EasyTouch readings?
+    - Self testing strips, any good?
+    - Want to check my own urate weekly without going to the lab
+    - Anyone compared the Benecheck with a venous draw?
+    - Thinking of getting one of those kits with the lancets. Are they close enough to be useful?
+    - My home device always reads about a point under the hospital
+    - Is DIY testing reliable for tracking allo?
+    - Bought a 3 in 1 tester and the urate figures look random
+    - Tired of begging for blood forms, can I monitor it myself with a gadget?
+    - Does HumaSens give lab quality results?
+    - How far off are the home kits?
+    - Do any of you own a urate monitor and was it worth it?
+    - Fingertip reading vs lab, which should I believe?
+    - Is there a decent at home tester in Australia?
+    - Are the meters accurate enough to skip lab visits?
+    - My strip tester gave 3.9 then 5.5 from the same finger
+    - Home meter says 4.4, can I drop to a smaller dose on that basis?
+    - Home UA testing
+    - We're rural and the nearest lab is two hours away. Would a home tester do for keeping an eye on things?
+    - Would you recommend a prick test kit?
+    - Is home monitoring of urate trustworthy?
+    - Are the finger prick gadgets any good?
+    - Can I check it myself at home like diabetics do?
+    - Thinking of buying a test kit for home. Reliable?
+    - Is my home monitor lying to me? It's a point off the lab
+    - are home meters accurate
+    - can I test my level myself
+    - finger prick kit worth buying?
+    - my meter and the lab don't match
+    - are those home test strips reliable
+    - Which monitor is most accurate?
+    - Has anyone compared the different blood monitors?
+    - Can I trust the readings from a test kit I bought online?
+    - Is there a way to check my level without going to a lab?
+    - Must it be a lab blood test or can I measure it myself?
+- id: preparing-for-blood-test
+  entryId: preparing-for-blood-test
+  messages:
+    - fasting for uric acid test
+    - uric acid test empty stomach
+    - can I eat before urate blood test
+    - how to prepare for uric acid test
+    - fasting or non fasting SUA
+    - coffee before blood test
+    - How many hours should I go without food before the draw?
+    - Is it okay to have breakfast on the morning of my gout bloods?
+    - Can I drink water beforehand?
+    - Should I take my allopurinol on the day of the test or after?
+    - Why would an empty stomach matter for measuring uric acid?
+    - Do I need to avoid alcohol and meat the night before the lab?
+    - Is there anything I shouldn't do the day before my blood work?
+    - I forgot and ate toast, will the test still be valid?
+    - The form doesn't say whether to fast
+    - Is fasting sample required for serum uric acid or random is fine?
+    - Should I skip the gym the day before giving blood for urate?
+    - Just wondering if tea with milk counts as breaking the fast for the test
+    - Do I stop any supplements ahead of a uric acid check?
+    - Should I eat normally in the run up so the result is honest?
+    - Blood draw is at 2pm tomorrow. Do I have to starve all day?
+    - They're doing cholesterol and uric acid together. Any special instructions?
+    - My husband has his first urate test Monday. What does he need to do beforehand?
+    - One lab told me nil by mouth and another said it doesn't matter. Which is it?
+    - I'm diabetic and don't like missing meals. Is fasting essential for this test?
+    - precautions before uric acid blood test
+    - Can the test be done after lunch?
+    - Anything to tell the lab before they take my sample?
+    - uric acid test fasting or not
+    - can i eat before gout blood test
+    - coffee before uric acid blood draw
+    - Is empty stomach required for uric acid sample?
+    - I had tea and biscuits before giving blood for uric acid. Is fasting a must?
+    - Can I eat breakfast before my urate test?
+    - Do I need to stop food for 12 hours before uric acid test?
+    - Does uric acid need a fasting sample or random?
+    - Is uric acid test done with empty stomach?
+    - Can I eat breakfast before my urate draw?
+    - Is it a fasting test?
+    - Anything I should do the night before labs?
+    - Had coffee and toast before the blood test, did I ruin it?
+    - How do I prep so the uric acid result is accurate?
+    - Appointment's at 2pm, do I really have to go without food all day for uric acid?
+    - Form doesn't say fasting or non fasting for the urate
+    - Should I eat normally before the draw?
+    - Any rules for the morning of the test?
+    - Nothing by mouth before the gout blood test?
+    - Can I have my morning coffee before getting urate drawn?
+    - Do I need an empty stomach for serum urate?
+    - Is it a problem that I took my urate test unfasted?
+    - Water only before the urate test?
+    - Do I have to skip breakfast before the draw?
+    - Do I need an empty stomach for the UA test?
+    - do I fast before the blood test
+    - can I eat breakfast before my labs
+    - blood draw tomorrow, any prep
+    - Why test on an empty stomach when crystals can form at any hour?
+    - Empty stomach for the reading?
+    - What's the point of a fasting urate reading?
+- id: other-blood-tests
+  entryId: other-blood-tests
+  messages:
+    - creatinine and eGFR gout
+    - why liver function test for gout
+    - what other bloods for gout
+    - CBC and LFT with uric acid
+    - what is eGFR
+    - CRP and ESR in gout
+    - KFT LFT why needed
+    - Besides urate, which labs should I request?
+    - Why did my doctor tick kidney and liver on the form as well?
+    - What are they watching for in my bloodwork while I'm on treatment?
+    - What does creatinine have to do with my gout medicine?
+    - Is a full blood count a routine part of gout monitoring?
+    - Can you explain the U&E and ALT on my results?
+    - Which blood values might make them change my tablets?
+    - Why is a metabolic panel ordered every time along with uric acid?
+    - Should renal function be checked at the same time as my level?
+    - They took four tubes of blood, what's the rest for?
+    - Just wondering what else ought to be on the lab slip
+    - Do liver enzymes need repeating at each gout review?
+    - Is uric acid the only number I need to have measured?
+    - What additional blood tests go with a urate test?
+    - I only went in about my toe. Why are they testing my kidneys?
+    - On 300 mg for a year. Which labs other than UA should be monitored?
+    - My eGFR came back 68 with the gout bloods. Why did they measure that?
+    - Doctor has written RFT, LFT and CBC with uric acid. Are all these necessary?
+    - Husband's form lists a hepatic panel. Does the doctor suspect something or is it standard?
+    - Getting private labs next week. What should I add to the uric acid?
+    - Switching tablets soon. What should we keep an eye on in my blood results?
+    - Why do they care about my liver numbers for a joint problem?
+    - What's the purpose of the kidney panel in gout care?
+    - My inflammatory markers were tested too, what for?
+    - safety bloods for gout medication
+    - why check creatinine for gout
+    - liver panel ordered with uric acid
+    - egfr on gout blood panel why
+    - Doctor advised LFT and KFT for my gout. Why these?
+    - Why does my blood need monitoring for liver and creatinine on gout treatment?
+    - Why did the gout doctor order eGFR and blood count?
+    - Why did they order creatinine and ALT with my urate?
+    - What has eGFR got to do with my gout prescription?
+    - Doctor wants a CBC and metabolic panel, is that routine for gout?
+    - What else gets monitored apart from UA?
+    - Why the LFTs every time?
+    - I only asked for uric acid and they took four tubes. What's the rest for?
+    - Why does my gout doctor care about my kidney numbers?
+    - Renal panel and liver panel with each gout check, necessary?
+    - What are the kidney tests for when it's my toe that hurts?
+    - Should liver function be rechecked along with my urate?
+    - What's creatinine and why is it on my gout labs?
+    - Is it weird that my gout doctor is more interested in my kidney results than my foot?
+    - Why's there a liver test on my gout form?
+    - Why did they check my liver and creatinine for a toe problem?
+    - why are they checking my kidneys too
+    - what's the eGFR on my labs for
+    - why liver tests before starting the pills
+    - What should my bloodwork monitor on allopurinol?
+    - If I switch to allopurinol, which lab results would mean coming off it?
+    - Which labs besides urate?
+- id: how-uric-acid-is-tested
+  entryId: how-uric-acid-is-tested
+  messages:
+    - how to check uric acid
+    - uric acid test name
+    - what test measures urate
+    - serum uric acid test
+    - getting uric acid levels checked
+    - uric acid blood test procedure
+    - where to get UA tested
+    - How can I find out what my level is?
+    - Is uric acid measured in blood?
+    - What do I ask for at the lab to get my uric acid?
+    - Is urate included in routine bloodwork or must it be requested?
+    - Do I need a doctor's order to have my level measured?
+    - What's the simplest, least costly way to get my uric acid measured?
+    - What does the test involve, just a needle in the arm?
+    - Which test should I do to know my uric acid?
+    - How do they measure the amount of uric acid in your body?
+    - Can I walk into a lab and ask for a urate test?
+    - How long do uric acid results take to come back?
+    - Just wondering how you all get your numbers
+    - Will my GP do a uric acid test if I ask?
+    - What will it be called on the request form?
+    - Does a standard metabolic panel show uric acid?
+    - Everyone here quotes their level and I've never had mine done. How do I go about it?
+    - I'm 38 and Dad has gout. How do I get my uric acid looked at?
+    - Had a full blood count last month. Would uric acid have been on it?
+    - Want to get my husband's level measured. What kind of test is that?
+    - Is it a vein sample they use for urate?
+    - Can Quest or Labcorp run a uric acid?
+    - Had one attack last year. Where do I go to learn my UA?
+    - how is SUA measured
+    - What is the method of checking uric acid in the body?
+    - Is testing uric acid quick and easy?
+    - name of uric acid blood test
+    - how to find out my urate level
+    - how is uric acid measured
+    - what is serum uric acid test
+    - What is the name of the test to see uric acid?
+    - Does a CBC include uric acid or is it a separate blood test?
+    - Where do I go to get uric acid checked and what sample do they take?
+    - What do I ask the lab for to find out my level?
+    - How do you all know your numbers?
+    - Is it a vein draw or a finger prick?
+    - Where do I go to get my urate measured?
+    - Do I need a referral for a uric acid test or can any doctor order it?
+    - What's the name of the lab test for gout levels?
+    - Is uric acid part of a standard blood test or do I have to request it?
+    - How is the level actually measured?
+    - Can I just ask for a uric acid test, and what does it involve?
+    - which blood test do I ask for
+    - Which lab test shows if I'm prone to gout?
+    - Is there a test for urate?
+    - Gout is a risk for me. What blood test should I request?
+- id: level-while-crystals-dissolve
+  entryId: level-while-crystals-dissolve
+  messages:
+    - Do dissolving crystals push the blood level up temporarily?
+    - Knees have been a bit achy. Could old deposits breaking up be lifting my numbers for a while?
+    - dissolving tophi raise blood urate
+    - Can dissolving crystals make my blood level go higher?
+    - Could melting deposits be why my reading went up?
+    - Does urate from shrinking tophi end up in the blood result?
+    - Will my level stay inflated until the stores are emptied?
+    - Read that a rise on allo just means old crystals are releasing
+    - Are labs meaningless early on because of everything dissolving?
+    - Went from 5.5 to 6.4 and someone said it's the joints unloading. Plausible?
+    - Does dissolving put urate back in circulation and raise the reading?
+    - Will my number drop further once there are no deposits feeding it?
+    - Is my 7 on allo just the old stuff coming out of the joints?
+    - Do levels rise before they fall because of crystal breakdown?
+    - Can breaking down tophi keep the blood level high?
+    - Is a higher reading expected while deposits break up?
+    - Will melting tophi make my blood level read higher?
+    - do dissolving crystals raise my number
+    - Can allo push blood urate up at first as deposits dissolve?
+    - Had a high reading soon after starting allopurinol, then it fell. Was that crystals releasing?
+    - Do melting crystals raise readings?
+- id: food-and-test-timing
+  entryId: food-and-test-timing
+  messages:
+    - how long for diet to bring uric acid down
+    - How many weeks after cutting out the bad foods should my blood test improve?
+    - How quickly does uric acid rise in the blood after a heavy dinner?
+    - My level normally sits around 7. How fast would it spike after a big steak?
+    - Could I use a home meter to see which meals affect me?
+    - How soon can I retest to see if my diet changes did anything?
+    - Does the level shoot up right after every meal?
+    - I'm thinking of getting a meter to see how foods affect me
+    - steak night before uric acid test
+    - how long uric acid stays up after meal
+    - Ate heavy non veg the night before the test. Could that be why it's 7.8?
+    - Changed my diet last week. When will it reflect in the uric acid report?
+    - Had mutton biryani two hours before the sample. Will it affect uric acid value?
+    - Had ribs the evening before my draw, would that inflate it?
+    - How many hours after a meal does urate peak?
+    - Can I test after each food to learn which are safe?
+    - Changed my diet two weeks ago, too soon to see it in bloodwork?
+    - How long does a seafood binge stay in your numbers?
+    - If I have a burger at lunch will it be visible in a 3pm test?
+    - How fast does a purine heavy dinner hit the bloodstream?
+    - How many weeks of clean eating before a retest would reflect it?
+    - Would Sunday's barbecue affect Monday's result?
+    - Can one meal spike the reading, and for how long?
+    - Ate sardines two hours before the draw, oops. Would that show?
+    - Blood test in the morning and I've just had a huge steak. Should I rebook?
+    - How soon after a diet overhaul would labs change?
+    - Would a weekend of feasting show in Monday's bloods?
+    - Can one steak dinner skew my blood test?
+    - How long after a big meal does uric acid spike?
+    - How many weeks of dieting before a retest shows it?
+    - will last night's steak skew my test
+    - how fast does a meal change my reading
+    - Could I test before and after meals to see which foods raise my reading?
+    - When after eating or drinking will a reading show the effect?
+    - How many hours until purines stop affecting my reading?
+    - How long does a high purine meal stay in my blood test?
+    - How soon does uric acid spike after food?
+    - If I have a big steak, how quickly will my uric acid rise?
+    - When does urate peak after a burger?
+- id: urea-versus-uric-acid
+  entryId: urea-versus-uric-acid
+  messages:
+    - Is uric acid the same as stomach acid or urea?
+    - What do BUN and GFR mean on my report?
+    - bun and uric acid difference
+    - urea foot cream safe with gout
+    - blood urea vs serum urate
+    - Blood urea is 48. Is that the gout one?
+    - Are BUN and uric acid different things?
+    - Is high urea the same problem as high uric acid?
+    - Blood urea nitrogen is 24. Does this mean gout?
+    - Urea is normal but uric acid is high. Aren't they the same?
+    - Is BUN the gout number?
+    - My panel lists urea 6.1 but no urate. Same thing?
+    - Will a urea heel balm raise my level?
+    - High blood urea nitrogen, does that mean gout?
+    - On allo and my lab shows urea is high. Is that the number it's meant to lower?
+    - Blood urea is normal, so is my uric acid fine too?
+    - My BUN is normal so my uric acid is fine, right?
+    - is BUN the number I should track
+    - report shows urea, is that the one

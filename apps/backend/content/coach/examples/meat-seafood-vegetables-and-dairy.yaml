@@ -1,0 +1,1603 @@
+- id: high-purine-foods
+  entryId: high-purine-foods
+  messages:
+    - high purine foods list
+    - foods rich in purines
+    - which foods have the most purines
+    - purine content chart
+    - foods high in uric acid
+    - top sources of purine
+    - What are the very highest purine things people commonly eat?
+    - Could you rank foods from most purines to least?
+    - Which meats and seafood contain the most purine?
+    - Where do dietary purines mainly come from?
+    - What counts as a purine rich food?
+    - Is there a table showing which items are loaded with purines?
+    - Are yeast extract and Marmite high in purines?
+    - Please give examples of food containing high purine
+    - Just wondering which everyday foods are secretly full of purines
+    - What falls in the high and moderately high purine groups?
+    - Which food has maximum uric acid content?
+    - The doctor said stay off high purine foods. Which ones are those?
+    - My result was 8.1 and the lab note mentions purine rich items. What are they?
+    - I do the cooking for my dad who has gout. What has a lot of purines in it?
+    - First attack was two weeks ago. Can you name the foods with the heaviest purine load?
+    - I'm 40 and had never heard the word till now. What foods are purines highest in?
+    - plant purines vs animal purines
+    - purine rich food list
+    - what foods contain uric acid
+    - highest purine foods chart
+    - foods loaded with purines
+    - plant vs animal purines
+    - examples of purine foods
+    - which meats have most purines
+    - purine content table
+    - moderate and high purine groups
+    - what has lots of purine
+    - List of high purine items please
+    - What are purine rich foods?
+    - Which meats and fishes have the most purines?
+    - Which things top the purine charts?
+    - Which everyday foods are richest in purines?
+    - What has the most purines per serving?
+    - Any surprisingly purine heavy foods?
+    - Where are purines found the most?
+    - Rank the worst purine bombs for me
+    - Which meats and fish carry the most purines?
+    - What's loaded with purines that I might not know about?
+    - Are there good and bad purines?
+    - Are some purines more harmful than others?
+    - I'm not counting them, but do all kinds of purine matter equally?
+- id: red-meat
+  entryId: red-meat
+  messages:
+    - red meat and gout
+    - can I eat steak
+    - is beef high in purines
+    - lamb with gout
+    - mutton uric acid
+    - ground beef okay?
+    - How often can I have a steak without asking for trouble?
+    - Do I have to give up red meat completely?
+    - Is lean or grass fed beef any safer?
+    - What size portion of meat is reasonable with gout?
+    - Has anyone had an attack after roast beef or brisket?
+    - Can a uric acid patient take goat meat?
+    - Are homemade hamburgers and mince dishes alright?
+    - Is lamb worse than beef for gout?
+    - Why is red meat supposed to be so bad for us?
+    - Just wondering about beef jerky and veal
+    - Does eating meat every day raise uric acid?
+    - I'm a cattle farmer and we eat beef most nights. How much do I need to cut back?
+    - Had a big ribeye and my toe is twinging. Is steak a known trigger?
+    - My husband loves his Sunday roast lamb. Can he still have it?
+    - My level is 7.2. Is mutton biryani once a week okay?
+    - I haven't touched red meat since my attack in April. Could I bring a little back?
+    - I'm 57 and low on iron. Is some red meat allowed with gout?
+    - ground beef and uric acid
+    - can gout patient eat mutton
+    - lamb chops gout
+    - what kind of meat for gout
+    - goat meat increases uric acid
+    - does beef jerky cause gout
+    - how much meat per week with gout
+    - veal ok for gout
+    - brisket gave me gout
+    - bison safer than beef for gout
+    - meats to stay away from gout
+    - corned beef gout trigger
+    - roast beef sandwich gout
+    - meatloaf and meatballs gout
+    - is lean beef ok for uric acid
+    - barbecue meat gout flare
+    - oxtail and gout
+    - Can I Ever Eat Ribeye Again?
+    - hamburger meat purines
+    - why does red meat cause gout
+    - beef or lamb for uric acid
+    - gout and pastrami
+    - Can I have mutton once a week with gout?
+    - Can I have lamb chops with gout?
+    - Is beef the reason for my uric acid? Can I still have some?
+    - Is goat meat worse than lamb for uric acid?
+    - Can I eat steak sometimes with gout?
+    - Is buffalo meat bad in gouty arthritis?
+    - Is hamburger meat a problem for gout?
+    - Do you guys still eat steak?
+    - Is lamb worse than beef?
+    - Can I eat hamburgers if I skip the beer?
+    - Lamb chops at the weekend, okay?
+    - Is a burger once a week too much?
+    - Grass fed beef any different?
+    - How big a portion of meat can you handle?
+    - Brisket is my life. Tell me I don't have to stop
+    - Does jerky count as bad?
+    - I'm fine with giving up liver, but does ground beef have to go too?
+    - Ribeye for my birthday, will I regret it?
+    - Is bison or goat any safer?
+    - How often do you allow yourself beef?
+    - Is meat really the cause or is that overblown?
+    - 'Mince, meatballs, bolognese: how much is okay?'
+    - Is a Sunday roast beef dinner off limits?
+    - Kebabs and mutton curry, too much red meat?
+    - Do lean cuts have less effect than fatty steak?
+    - Veal?
+    - Is a 4 oz portion of sirloin reasonable?
+    - Is pot roast okay?
+    - 'Tacos: carne asada a bad call?'
+    - can I still have a steak
+    - is ribeye off the menu now
+    - lamb chops tonight, bad idea?
+    - how often can I eat beef
+    - do I have to give up brisket
+    - Sunday roast still allowed?
+    - what about veal
+    - is lean mince any safer
+    - goat meat ok for me?
+    - I really miss red meat
+    - would a small sirloin set me off
+    - meatballs, yes or no
+    - is beef jerky a trigger
+    - mutton safe to eat?
+    - T-bone on date night, can I
+    - is grass-fed beef any different
+    - how big a portion of lamb is alright
+    - corned beef, avoid?
+    - bison instead of beef, any better
+    - is beef stew going to hurt me
+    - oxtail ok?
+    - No red meat ever again?
+    - With high uric acid, is beef off the menu for life?
+    - Does gout mean a lifelong ban on red meat?
+- id: pork-and-bacon
+  entryId: pork-and-bacon
+  messages:
+    - pork and gout
+    - ham with gout
+    - sausages uric acid
+    - deli meat okay?
+    - Can I still have a bacon sandwich at the weekend?
+    - Does pork count as white meat or is it as bad as beef?
+    - Are salami, pepperoni and other cured meats a trigger?
+    - Has anyone flared after pulled pork or ribs?
+    - Is a lean pork chop or tenderloin safe to eat?
+    - What about hot dogs and bratwurst?
+    - Should I stop having gammon and ham?
+    - Are processed meats and cold cuts bad for uric acid?
+    - Just wondering whether pork rinds are a problem
+    - How many rashers can I get away with?
+    - Is chorizo or prosciutto off limits?
+    - I have sausage and bacon every morning. Could that be behind my gout?
+    - We had roast pork on Sunday and my ankle is sore. Is pork known for that?
+    - My husband takes ham sandwiches to work daily. Should he switch?
+    - I'm 61 with a UA of 7. Can I eat pork belly occasionally?
+    - Diagnosed last month. Is Spam or luncheon meat alright?
+    - can ham cause a gout flare
+    - hot dogs and gout
+    - is sausage high in uric acid
+    - salami pepperoni gout
+    - lunch meat with gout
+    - pork chops allowed on gout diet
+    - does bacon raise uric acid
+    - spare ribs bad for gout
+    - processed meats gout risk
+    - pork rinds and gout
+    - bologna or spam with gout
+    - is pork tenderloin low purine
+    - chorizo uric acid
+    - pulled pork gout
+    - deli ham purine
+    - gammon and gout
+    - gout and prosciutto
+    - is bratwurst off limits with gout
+    - Can my husband have ham and sausages with his gout?
+    - Can I eat pork with gouty arthritis?
+    - Is bacon a trigger for gouty arthritis?
+    - Can I eat salami with gout?
+    - Bacon sandwich once a week, too risky?
+    - Is pork really the other white meat as far as gout goes?
+    - Is bacon really that high?
+    - Salami, pepperoni and cold cuts?
+    - Hot dogs and brats, how bad?
+    - Pulled pork got me I think. Is that common?
+    - Can I have a full English with sausages and rashers?
+    - Ham at Easter, yes or no?
+    - Are processed meats worse than fresh?
+    - Pork chops in moderation?
+    - A guy at work says pork is worse than beef for this. True?
+    - Chorizo and prosciutto on a charcuterie board?
+    - Spam and deli ham?
+    - Baby back ribs, how risky?
+    - Breakfast sausage links, how often?
+    - bacon ok?
+    - can I have a ham sandwich
+    - are sausages out
+    - is pork as bad as beef
+    - salami and pepperoni, avoid?
+    - hot dogs at the game alright?
+    - should I stop buying deli meat
+    - will pulled pork bring it on
+    - thoughts on chorizo
+    - pork belly a no-go?
+    - can I eat Spam
+    - prosciutto safe in small amounts?
+    - are spare ribs a mistake
+    - bratwurst, yes or no
+    - is gammon allowed
+    - is pastrami a bad choice
+- id: organ-meat-and-game
+  entryId: organ-meat-and-game
+  messages:
+    - offal purines
+    - is venison bad for gout
+    - organ meats uric acid
+    - pate with gout
+    - Can I ever have liver and onions again?
+    - Is steak and kidney pie a definite no?
+    - Are pheasant, partridge and other game birds high in purines?
+    - Has anyone had an attack from eating deer or elk?
+    - What about chicken livers, hearts and gizzards?
+    - Are haggis and black pudding risky?
+    - Should tripe, tongue and sweetbreads be avoided?
+    - Is wild game any better than farmed meat for gout?
+    - Can I eat rabbit or wild boar?
+    - Is goat brain or kaleji harmful for uric acid?
+    - I hunt and have a freezer full of venison. Do I have to give it away?
+    - My nan swears by lamb's liver for iron. Is it safe with her gout?
+    - Had foie gras in France and the toe went. Is it that high in purines?
+    - I'm 66 and love liverwurst. How often could I have it?
+    - We shoot duck and grouse all winter. Is game a problem with a urate of 480?
+    - chicken liver and gout
+    - does deer meat cause gout
+    - is liver pate bad for uric acid
+    - tripe and gizzards purines
+    - can i eat venison with gout
+    - pheasant or quail with gout
+    - liverwurst trigger gout
+    - elk or moose meat gout
+    - beef liver capsules uric acid
+    - wild game and gout
+    - foie gras gout
+    - gout and rabbit meat
+    - why is offal bad for urate
+    - Is liver curry bad for uric acid?
+    - Can gout patient eat chicken gizzard and intestines?
+    - Is brain fry or kidney fry bad for gout?
+    - Can I eat deer meat with gout?
+    - Is liver pate bad for gout?
+    - 'Hunting season: is deer meat bad for us?'
+    - Love pâté. Is it gone forever?
+    - Is kidney or liver okay once in a blue moon?
+    - Liver and onions, worst meal possible?
+    - Desiccated beef organ capsules, safe?
+    - Elk and pheasant, can I still eat what I shoot?
+    - Is offal really that bad?
+    - Steak and kidney pie, haggis, that kind of thing?
+    - Tripe and gizzards are big in my culture. Avoid?
+    - Had foie gras and regretted it. Known culprit?
+    - Chicken livers and hearts?
+    - Venison is lean, so is it better?
+    - Liverwurst or sweetbreads?
+    - I hunt and my freezer's full of wild boar and deer. Now what?
+    - liver and onions, am I allowed
+    - is pate really that bad
+    - can I eat venison
+    - do I need to avoid offal
+    - steak and kidney pie ok?
+    - what about tripe
+    - got a freezer full of pheasant, can I eat any
+    - chicken gizzards safe?
+    - sweetbreads off limits?
+    - foie gras just once?
+    - is haggis out
+    - can I take beef liver capsules
+    - elk and rabbit, are they risky
+    - Are beef liver capsules bad for gout?
+    - Organ supplements okay?
+    - Would desiccated liver pills raise my uric acid?
+- id: chicken-and-turkey
+  entryId: chicken-and-turkey
+  messages:
+    - chicken and gout
+    - is turkey high in purines
+    - poultry uric acid
+    - can I eat chicken breast
+    - white meat okay for gout?
+    - chicken thighs vs breast purines
+    - ground turkey safe?
+    - Is chicken a safe swap for red meat?
+    - How much chicken can I have in a week?
+    - Has anyone had an attack after eating turkey?
+    - Does taking the skin off make chicken better for gout?
+    - Can uric acid patients eat chicken daily?
+    - I thought poultry was harmless, is that wrong?
+    - Which is lower in purines, chicken or turkey?
+    - Could a chicken noodle stir fry have set my foot off?
+    - Is dark meat worse than white on a bird?
+    - Anyone else find that chicken gives them gout?
+    - Are turkey slices and turkey burgers a good choice?
+    - Just wondering if a small piece of roast chicken would hurt
+    - Does broiler chicken increase uric acid?
+    - Is rotisserie chicken alright a couple of times a week?
+    - What portion of poultry is sensible?
+    - Should I give up chicken as well as beef?
+    - Can I have tandoori chicken or chicken tikka?
+    - What about goose or farmed duck?
+    - I replaced all my red meat with chicken and still flared. Is chicken to blame?
+    - Ate turkey leftovers for four days and now my toe hurts. Is turkey a trigger?
+    - My uric acid is 7.3. May I take chicken twice a week?
+    - I eat chicken breast at nearly every meal for the gym. Is that too much with gout?
+    - My husband had chow mein with chicken and woke up limping. Could chicken do that?
+    - I'm 50 and on febuxostat. Is chicken fine for me?
+    - I had a few bites of chicken yesterday after weeks of none. Was that permitted?
+    - Mum only likes chicken, no other meat. Does it matter for her gout?
+    - The diet sheet lists turkey as bad and chicken as moderate. Is there really a difference?
+    - chicken breast purine content
+    - does turkey flare gout
+    - white meat better for gout
+    - can chicken wings give you gout
+    - duck meat and uric acid
+    - poultry on gout diet
+    - ground turkey for gout sufferers
+    - does eating chicken daily raise uric acid
+    - rotisserie chicken with gout
+    - chicken or beef which is safer gout
+    - dark meat thighs purines
+    - Thanksgiving Turkey and Purines?
+    - grilled chicken for high uric acid
+    - uric acid patient can eat chicken
+    - gout and goose
+    - Is chicken okay or should I leave it completely for uric acid?
+    - Can gout patients eat chicken soup with the meat?
+    - Can I have turkey at Christmas with gout?
+    - Is white meat safe in gout?
+    - Is duck or chicken bad for gouty arthritis?
+    - Is grilled chicken breast fine for uric acid 8?
+    - Is country chicken okay in gout?
+    - Is chicken breast safe or not?
+    - Turkey at Christmas always gets me. Is it high?
+    - Is chicken high in purines?
+    - Swapped all my beef for chicken. Is that any better?
+    - Wings or thighs, are they worse than white meat?
+    - Is duck okay?
+    - Is poultry a free food?
+    - Rotisserie chicken three times a week too much?
+    - Ground turkey instead of beef, good swap?
+    - Can I live on chicken?
+    - I flared after chicken, I thought it was the safe one
+    - Turkey sandwiches for lunch every day okay?
+    - Is turkey bacon any better than the real thing?
+    - Grilled chicken salad a safe order?
+    - is chicken fine
+    - turkey at Thanksgiving, risky?
+    - can I eat chicken breast every day
+    - is white meat safer for me
+    - wings ok?
+    - how about duck
+    - should I switch to ground turkey
+    - does poultry set it off
+    - rotisserie chicken allowed?
+    - chicken thighs or breast, does it matter
+    - turkey sandwich for lunch fine?
+    - Could chicken stir fry have caused this serious foot pain?
+    - Gout from chicken?
+    - Toe blew up after a chicken noodle takeout. Is poultry to blame?
+- id: gravy-and-broth
+  entryId: gravy-and-broth
+  messages:
+    - gravy and gout
+    - bone broth uric acid
+    - is chicken stock high in purines
+    - stock cubes okay?
+    - meat soup with gout
+    - Can I have gravy on my roast dinner?
+    - Are Oxo, Bovril and bouillon bad for gout?
+    - Has anyone flared after pho or ramen broth?
+    - Is chicken soup alright or should I stick to vegetable?
+    - Should I throw out the pan drippings instead of making sauce?
+    - Is instant gravy like Bisto any safer than homemade?
+    - What can I use in place of beef stock?
+    - Are meat extracts and consomme a problem?
+    - Is paya or mutton bone soup harmful for uric acid?
+    - I started drinking bone broth daily for my joints. Could it be making gout worse?
+    - My wife cooks everything in chicken stock. Does that count as meat?
+    - I skip the meat but have the curry gravy. Is that still bad with a level of 8?
+    - I'm 68 and love biscuits and gravy. Need I give it up?
+    - Had hot pot and drank the soup, then my ankle went. Is broth that strong?
+    - bone broth gout flare
+    - are bouillon cubes high in purines
+    - why no gravy with gout
+    - chicken stock and uric acid
+    - is pho broth bad for gout
+    - beef soup base gout
+    - oxo and meat extracts gout
+    - Is bone soup good for a gout patient?
+    - Can I have chicken stock or beef bulalo broth with gout?
+    - Is paya soup bad for uric acid?
+    - Is pho off the menu because of the broth?
+    - Does drinking bone broth daily raise uric acid?
+    - Bone broth is supposed to be great for joints, but for gout?
+    - Do stock cubes count?
+    - Ramen soup base, is it loaded with purines?
+    - Gravy on a Sunday roast?
+    - Is homemade chicken stock a hidden source?
+    - Hot pot broth, is drinking it a bad idea?
+    - Bovril and beef bouillon?
+    - Is meat stock in soup enough to cause trouble?
+    - do I have to skip the gravy
+    - bone broth good or bad
+    - are stock cubes a problem
+    - can I have pho broth
+    - is chicken stock alright to cook with
+    - beef bouillon, yes or no
+    - ramen broth safe to drink?
+- id: fish
+  entryId: fish
+  messages:
+    - fish and gout
+    - is salmon okay
+    - tuna purines
+    - best fish for gout
+    - cod and haddock with gout
+    - sushi uric acid
+    - low purine fish
+    - can I eat tilapia
+    - Which kinds of fish are safest to eat?
+    - Is white fish better than oily fish for uric acid?
+    - Does it matter whether salmon is raw, smoked or cooked?
+    - How many times a week can I have fish?
+    - Has anyone had an attack from canned tuna?
+    - Do I need to give up fish altogether?
+    - Is trout or sea bass high in purines?
+    - Can a uric acid patient eat rohu or pomfret?
+    - Is freshwater fish any different from sea fish?
+    - Any good ways of cooking salmon that suit gout?
+    - Are sashimi and poke bowls a risk?
+    - Just wondering if fish is a better choice than meat
+    - What about halibut, catfish or snapper?
+    - Does eating fish increase uric acid?
+    - Is a tuna sandwich for lunch alright?
+    - Are fish fingers okay?
+    - My cardiologist wants me eating salmon twice a week. How does that fit with gout?
+    - I fish most weekends and eat what I catch. Is walleye or perch a problem?
+    - We are Bengali and have fish daily. My level is 7.7, must I stop?
+    - Swapped steak for tuna and my toe flared. Is fish just as bad?
+    - I'm 59 and pescatarian. Which fish can stay on the menu?
+    - My wife has gout in her fingers. Can she have baked cod?
+    - Had smoked salmon at brunch and now I'm nervous. Is it high in purines?
+    - Last attack was in February. Is a small fillet of fish safe now?
+    - is seafood off limits
+    - canned tuna and uric acid
+    - what kind of fish for gout
+    - tilapia purine level
+    - can you eat cod with gout
+    - does catfish cause gout
+    - mackerel bad for gout
+    - sushi with gout
+    - low purine fish list
+    - trout haddock gout
+    - is all seafood off limits with gout
+    - halibut or flounder for gout patient
+    - smoked salmon gout trigger
+    - sea bass snapper uric acid
+    - tuna sandwich with gout
+    - freshwater fish for uric acid patient
+    - swordfish and mahi gout
+    - Oily Fish – Heart Versus Gout?
+    - pollock fish fingers gout
+    - walleye or perch gout
+    - fish to avoid with uric acid
+    - what kind of seafood can gout patients have
+    - uric acid patient can eat fish
+    - gout and eel
+    - Is fish allowed? I am Bengali and have gout
+    - Is catfish okay for gouty arthritis?
+    - Is tuna or salmon safe for gout?
+    - Which fish should a gout patient avoid?
+    - Is tilapia or mackerel okay with high uric acid?
+    - Can river fish be eaten in gout?
+    - Can gout patient take fish twice in a week?
+    - Can a gouty person eat milkfish or cod?
+    - Sushi night on Friday, am I asking for trouble?
+    - Salmon twice a week okay?
+    - Canned tuna is my go-to lunch. Problem?
+    - Is salmon a trigger for you?
+    - Is cod or tilapia safer than oily stuff?
+    - Cardiologist says more fish, gout says less. Who wins?
+    - Mackerel?
+    - Is all seafood out?
+    - Which fish are the safest?
+    - I'm pescatarian, what do I do now?
+    - Trout I caught myself, okay to eat?
+    - Poke bowls and sashimi?
+    - Smoked salmon bagel a bad idea?
+    - Haddock from the chippy, is the fish itself a problem?
+    - Gave up red meat, now eating a lot of salmon. Did I swap one problem for another?
+    - I know shrimp is out but what about white fish?
+    - I eat a can of tuna and two eggs most days. Is the tuna something I should drop?
+    - Is halibut or sea bass okay?
+    - How many servings of fish a week can I have?
+    - Does tuna steak flare anyone?
+    - Catfish fry on Friday?
+    - Is freshwater fish lower risk than ocean fish?
+    - Fish fingers okay?
+    - salmon ok?
+    - can I eat canned tuna
+    - which fish is safest for me
+    - is cod alright
+    - do I have to quit sushi
+    - what about mackerel
+    - caught some trout, can I eat them
+    - tilapia a trigger?
+    - is fish twice a week too much
+    - smoked haddock allowed?
+    - is white fish better than oily
+    - sashimi tonight, will I regret it
+    - is halibut a safe choice
+    - catfish ok?
+    - may I have sea bass
+    - tuna sandwich most days, too much?
+    - lox on a bagel alright?
+- id: sardines-and-anchovies
+  entryId: sardines-and-anchovies
+  messages:
+    - sardines and gout
+    - anchovies purines
+    - is herring bad for gout
+    - mackerel uric acid
+    - kippers okay?
+    - Can I have tinned sardines on toast once in a while?
+    - Would a few anchovies on a pizza be enough to cause an attack?
+    - Why are sardines always top of the avoid list?
+    - Does the anchovy in Caesar dressing matter?
+    - Has anyone flared after pickled herring or rollmops?
+    - Are pilchards, sprats and whitebait as bad as sardines?
+    - Is anchovy paste or fish sauce a problem?
+    - Should small oily fish be avoided completely?
+    - Are fresh sardines any better than canned?
+    - Is dried anchovy harmful for uric acid?
+    - I eat a can of sardines daily for omega 3. Could that be why my toe went?
+    - My dad has kippers every morning and has gout. Should he stop?
+    - I'm 54 and love smoked mackerel and herring. How often is safe?
+    - UA was 8.3 last test. Do sardines have to go for good?
+    - Cooked puttanesca with anchovies last night. Should I expect trouble?
+    - do sardines cause gout attacks
+    - anchovy paste gout
+    - pickled herring uric acid
+    - kippers and gout
+    - dried anchovies uric acid
+    - tinned sardines urate
+    - Are canned sardines a cause of gouty attacks?
+    - Are dried anchovies high in uric acid?
+    - Can I have herring or sardine with uric acid?
+    - Is the anchovy in Caesar dressing enough to matter?
+    - Sardines on toast, how risky?
+    - Tinned sardines are so healthy otherwise. Really that bad?
+    - Pickled herring at Christmas, risk it?
+    - Anchovies on pizza?
+    - Are the little oily fish like sprats and sardines the worst?
+    - Kippers and herring for breakfast?
+    - I ate sardines daily for the omega 3 and got gout. Was that it?
+    - Does fish sauce made from anchovies count?
+    - are sardines a definite no
+    - anchovies on pizza ok?
+    - I love pickled herring, must I stop
+    - kippers for breakfast?
+    - would one tin of sardines hurt
+    - are pilchards as bad as sardines
+    - dried anchovies allowed?
+- id: shellfish
+  entryId: shellfish
+  messages:
+    - shrimp and gout
+    - can I eat prawns
+    - lobster purines
+    - crab uric acid
+    - oysters with gout
+    - Are mussels and clams really that high in purines?
+    - Which shellfish is the least risky?
+    - Has anybody had an attack after a crawfish boil?
+    - Can I have a few scallops as a treat?
+    - Do squid, calamari and octopus count as bad seafood?
+    - How many shrimp can I eat safely?
+    - Is a prawn cocktail going to set me off?
+    - Why does shellfish trigger gout?
+    - Just wondering if crab cakes or clam chowder are okay
+    - Must I give up all shellfish for life?
+    - Are scampi and langoustines a problem?
+    - We're off to Maine next month. Can I risk one lobster?
+    - Ate a pile of crab legs and my foot blew up. Is shellfish a common culprit?
+    - My uric acid is 6.9. Can I take prawn curry occasionally?
+    - My husband shucks oysters every weekend. Is that bad for his gout?
+    - I'm 47 and live on the coast. How often can I have a seafood platter?
+    - can shrimp bring on gout
+    - crab legs and gout
+    - are oysters high in purine
+    - prawns uric acid
+    - crawfish gout flare
+    - clams and mussels bad for gout
+    - scallops ok on gout diet
+    - clam chowder gout
+    - which shellfish is lowest in purines
+    - Shrimp Cocktail Then Flare?
+    - octopus squid purines
+    - gout and abalone
+    - will fried calamari set off gout
+    - Had prawns yesterday, are they bad for gouty people?
+    - Is it okay to eat prawns once in a while with uric acid 7?
+    - Are oysters and squid bad for uric acid?
+    - Is lobster a gout trigger?
+    - Is all seafood like shrimp and clams off limits?
+    - Can mussels bring on gout?
+    - Prawns got me last time. Is crab the same?
+    - Oysters on my birthday, dare I?
+    - Any seafood that's okay in small amounts, like shrimp?
+    - Could the half pound of shrimp I had on Tuesday be the culprit?
+    - Crawfish boil this weekend. Am I doomed?
+    - Lobster as a once a year treat?
+    - 'Scallops, clams, mussels: which is worst?'
+    - Shrimp cocktail, how many can I get away with?
+    - I live in Maryland. Please don't say no crabs
+    - Are calamari and clams in the same boat as prawns?
+    - When you say you avoid seafood, does that include shrimp?
+    - Seafood boil with crab legs and shrimp, survivable?
+    - Moules frites on holiday, terrible idea?
+    - Is shellfish worse than regular fish?
+    - I've been good for months and had one plate of scallops. Now look at me. Are they that potent?
+    - Clam chowder or lobster bisque?
+    - Tempura prawns a trigger for anyone?
+    - can I have shrimp
+    - lobster for my birthday, too risky?
+    - are prawns bad for me
+    - oysters, yes or no
+    - is crab off the table
+    - will mussels set it off
+    - what about scallops
+    - going to a crawfish boil, should I worry
+    - clams alright?
+    - is calamari a trigger
+    - must I avoid all shellfish
+    - octopus, yes or no
+    - will clam chowder get me
+    - just a few shrimp, surely fine?
+    - crab legs on vacation, can I risk them
+    - Can eating crabs give you gout?
+    - Crab legs okay?
+    - Will I develop gout from eating lots of crab?
+- id: vegetables
+  entryId: vegetables
+  messages:
+    - spinach and gout
+    - is asparagus bad for uric acid
+    - mushrooms purines
+    - cauliflower with gout
+    - vegetables to avoid
+    - broccoli okay?
+    - best veggies for gout
+    - kale and uric acid
+    - can I eat cabbage
+    - brinjal and lady finger uric acid
+    - leafy greens safe?
+    - sweetcorn purine level
+    - onions and garlic with gout
+    - brussels sprouts gout
+    - Do purines in vegetables act the same way as the ones in meat?
+    - Why do some lists ban spinach while others say eat it freely?
+    - Has anyone had an attack after a plate of asparagus?
+    - Are there any vegetables I really need to stay away from?
+    - Is it safe to put mushrooms in my stir fry?
+    - Can a uric acid patient eat palak and gobi?
+    - Does cooking greens change how they affect gout?
+    - Which vegetables do you find best for keeping gout quiet?
+    - Are carrots, cucumber and lettuce all fine?
+    - I was told cauliflower is loaded with purines, is that right?
+    - What is it in asparagus that gives it a bad name for gout?
+    - Just wondering whether beetroot and zucchini are okay
+    - Are high purine vegetables actually harmful?
+    - Can I eat as much salad as I like?
+    - Do bell peppers or eggplant cause flares?
+    - How come a gout recipe includes mushrooms when they're supposed to be purine rich?
+    - Should I limit green leafy vegetables?
+    - Is corn on the cob alright?
+    - Would a daily spinach and kale smoothie raise my urate?
+    - Does the body handle vegetable purines differently?
+    - Are shiitake or dried mushrooms worse than button ones?
+    - Is bottle gourd or bitter gourd good in uric acid?
+    - What about pumpkin, squash and green beans?
+    - Is raw veg better than cooked for gout?
+    - Are cruciferous vegetables a trigger?
+    - Can I have artichokes, leeks and radishes?
+    - Is it a myth that certain veg cause gout?
+    - Are okra and collard greens allowed?
+    - Which vegetables increase uric acid?
+    - Do I have to weigh out my broccoli portions?
+    - Is rocket or watercress high in purine?
+    - I ate loads of cauliflower cheese the day before my toe went. Could the cauliflower have done it?
+    - My old diet sheet forbids spinach, mushrooms and asparagus. Is that still the advice?
+    - I grow my own veg and the asparagus is just coming in. Can I eat it?
+    - Uric acid is 7.1 and the doctor said no palak or cabbage. Is it necessary?
+    - I'm 64 and eat mushrooms most days. Should I be worried?
+    - My wife has stopped serving me broccoli since my diagnosis. Does she need to?
+    - Had corn chowder and felt a twinge after. I thought corn was fairly low in purines?
+    - I take allopurinol 100. Are spinach salads fine?
+    - Trying to lose weight with lots of greens. Will that upset my gout?
+    - My ankle flared after mushroom risotto. Are mushrooms a real trigger?
+    - We have saag twice a week at home. Is it bad for my father's gout?
+    - I've been roasting kale and sprouts a lot lately. Are they purine heavy?
+    - Second attack this year. Which veggies can I trust?
+    - I read plant purines don't count. Why would that be, if a purine is a purine?
+    - I'm new to all this. Are all vegetables okay or only some?
+    - is cauliflower high in uric acid
+    - can gout patients have okra
+    - eggplant and gout attacks
+    - kale safe with high uric acid
+    - are brussels sprouts a gout trigger
+    - does zucchini bother gout
+    - cucumber benefits for gout
+    - do carrots raise uric acid
+    - onions good or bad for gout
+    - will asparagus give me a flare
+    - mushroom allowed for uric acid patient
+    - what vegetables not to eat with gout
+    - collard greens and gout
+    - is lettuce salad fine for gout
+    - bell peppers on gout diet
+    - can artichokes aggravate gout
+    - pumpkin for high uric acid
+    - raw spinach gout risk
+    - are beets ok if you have gout
+    - does radish increase uric acid
+    - bok choy purine level
+    - leafy greens make gout worse
+    - which veggies are high in purine
+    - turnips and squash with gout
+    - can i eat coleslaw with gout
+    - does cabbage lower uric acid
+    - green beans on a gout diet
+    - is garlic ok for uric acid
+    - celery sticks good for gout
+    - broccoli purine amount
+    - bitter gourd for high uric acid
+    - are leeks and shallots fine with gout
+    - swiss chard gout
+    - lady finger vegetable uric acid
+    - what salad greens for gout
+    - Cauliflower, Spinach and Purines – Still Off the Menu?
+    - Flare After Asparagus – Coincidence?
+    - Are Mushrooms Really a Problem?
+    - Which Greens Are Gout Safe?
+    - watercress or arugula uric acid
+    - drumstick vegetable in high uric acid
+    - is bottle gourd good for uric acid
+    - parsnips rutabaga gout
+    - gout and rhubarb
+    - gout and fennel
+    - Should palak and cauliflower be avoided in high uric acid?
+    - Can gout patient eat brinjal and lady finger?
+    - Is beetroot or radish bad for uric acid?
+    - Are mushrooms forbidden in gout?
+    - Which vegetables should not be eaten with uric acid?
+    - Is cabbage, cucumber and carrot fine for uric acid?
+    - Can I eat spinach with uric acid 7?
+    - On allopurinol and warfarin both. Can I eat spinach with gout?
+    - Are broccoli and asparagus a problem in gout?
+    - Is bottle gourd or bitter gourd okay for uric acid?
+    - Can I eat onion and capsicum in uric acid?
+    - Are leafy greens bad for uric acid?
+    - Asparagus gave me a scare, do veggies count?
+    - Do plant purines count the same as meat ones?
+    - 'Mushrooms: avoid or not?'
+    - Spinach in my smoothie, should I take it out?
+    - I keep seeing conflicting info on spinach and cauliflower. What's the actual science?
+    - Broccoli is on my avoid sheet. Seriously?
+    - Are kale and leafy greens a problem?
+    - Do I need to worry about peas and green beans?
+    - I eat a big spinach salad daily. Stop?
+    - Brussels sprouts and cabbage?
+    - Which veg should I avoid?
+    - Are onions, peppers and carrots all fine?
+    - Has anybody flared from cauliflower?
+    - Is cucumber good for gout?
+    - Beets and eggplant?
+    - Why does my diet sheet ban asparagus when Reddit says it's fine?
+    - Are high purine veggies harmless?
+    - Portobello burgers instead of beef, or are mushrooms just as bad?
+    - Zucchini and squash?
+    - Can I eat as many vegetables as I want?
+    - is spinach a problem
+    - heard asparagus is bad, true?
+    - mushrooms ok?
+    - can I eat cauliflower
+    - any vegetables I should avoid
+    - broccoli safe?
+    - what about kale
+    - are Brussels sprouts allowed
+    - is salad always fine
+    - cabbage, good or bad
+    - do onions and peppers matter
+    - is eggplant a trigger
+    - carrots and cucumber alright?
+    - zucchini ok?
+    - can I eat beets
+    - is okra a trigger
+    - my old diet sheet bans leafy greens
+    - pumpkin and squash fine?
+    - artichokes ok?
+    - Why are plant purines different?
+    - A purine is a purine, so why would those in plants be safer?
+    - Does the body really handle purines from veg differently than from meat?
+- id: beans-and-lentils
+  entryId: beans-and-lentils
+  messages:
+    - beans and gout
+    - lentils purines
+    - can I eat dal with high uric acid
+    - chickpeas okay?
+    - are legumes bad for gout
+    - hummus with gout
+    - baked beans uric acid
+    - green peas and gout
+    - rajma and chana allowed?
+    - pulses to avoid
+    - black beans safe?
+    - Which beans are the lowest risk for someone with gout?
+    - Do I really have to give up lentil soup?
+    - One list says legumes are forbidden and another recommends them, which is right?
+    - Has anybody had a flare from kidney beans or chili made with them?
+    - Is moong dal better than toor or urad for uric acid?
+    - Is the liquid from a tin of chickpeas high in purines too?
+    - Can beans on toast set off an attack?
+    - Are split peas and mushy peas a problem?
+    - Should pulses be stopped completely in gout?
+    - Could some people be sensitive to the purines in peas and lentils?
+    - Just wondering if falafel and hummus are safe lunches
+    - Are beans a good replacement for meat or just as bad?
+    - How many servings of legumes a week is okay?
+    - Can I take sprouted moong and besan?
+    - Is the cooking water from beans alright to drink?
+    - What about pinto, navy or refried beans?
+    - Beans are meant to be alkaline but also have purines, so are they good or bad?
+    - Do dried beans raise uric acid?
+    - Are broad beans and butter beans fine?
+    - Does masoor dal increase uric acid?
+    - Is it true that black eyed peas cause gout?
+    - Would lentil pasta be an issue?
+    - I'm vegetarian and dal is my main protein. Doctor told me to stop it, must I?
+    - My level is 8 and we eat rice and beans daily. Are the beans hurting me?
+    - Made a big pot of lentil stew and my toe is twinging. Coincidence?
+    - My husband has gout and I've cooked bean soup. Is it safe to give him?
+    - I'm on allopurinol with a reading of 5.5. Need I still be careful with chickpeas and beans?
+    - I'm 46 and swapped mince for lentils. Was that a mistake?
+    - The hospital leaflet puts peas and beans in the moderate column. Should I ration them?
+    - Mother has pain in the knee from uric acid. Can she have chole or rajma?
+    - I eat hummus nearly every day. Too many purines?
+    - Had my first attack in August. Are legumes on the no list?
+    - I need more fibre for my cholesterol. Can I add beans without upsetting the gout?
+    - do chickpeas cause gout
+    - is hummus alright for gout sufferers
+    - kidney beans and uric acid
+    - black eyed peas gout
+    - are baked beans a no for gout
+    - split pea soup gout trigger
+    - should gout patients stop eating pulses
+    - mung beans bad for uric acid
+    - pinto beans purine content
+    - legumes and gout myth
+    - refried beans flare up gout
+    - do green peas trigger gout
+    - rajma in uric acid
+    - lima beans bad for gout
+    - lentil soup raise urate
+    - black beans instead of beef for gout
+    - Lentils – Friend or Foe for Gout?
+    - navy beans cause gout attacks
+    - falafel with gout
+    - bean sprouts uric acid
+    - what kind of beans for gout
+    - uric acid patient which dal
+    - Can I take dal if my uric acid is 7.8?
+    - Are rajma and chana harmful for gout patient?
+    - Doctor said stop all pulses. Is it really needed?
+    - Is mung bean soup bad for my gouty father?
+    - Are chickpeas and hummus okay with gout?
+    - Is it okay to have sprouted moong at breakfast with gout?
+    - Is moong dal better than toor dal for uric acid?
+    - Can I eat green peas and sprouts in gout?
+    - Is besan or chickpea bad for uric acid?
+    - Are lentils high in uric acid?
+    - Can I eat sambar and rasam with dal if I have gout?
+    - I have gout and I'm confused about dal, some say eat some say don't
+    - Are kidney beans bad for gout?
+    - Which dal is having less uric acid?
+    - Are black eyed peas and horse gram okay with uric acid?
+    - I thought lentils were healthy, now I read they're bad for us?
+    - Hummus and chickpeas okay?
+    - Are beans safe or not? I get a different answer everywhere
+    - Black beans and pintos are my staple. Do I need to change?
+    - Is daal bad for uric acid?
+    - Baked beans on toast alright?
+    - Do legumes cause attacks?
+    - Kidney beans in chili okay?
+    - Split pea soup, safe?
+    - Replaced meat with beans and now I'm told beans are high too?
+    - Falafel okay?
+    - Refried beans, any issue?
+    - Lentil soup three times a week, overdoing it?
+    - Are peas a trigger for anyone?
+    - Is chana or rajma okay?
+    - can I have lentils
+    - baked beans ok?
+    - is hummus safe for me
+    - my mother says no dal, is she right
+    - chickpeas, yes or no
+    - do peas bring it on
+    - are kidney beans bad
+    - should I cut out legumes
+    - black bean soup alright?
+    - are mung beans off limits
+    - falafel ok?
+    - can I have refried beans
+    - is split pea soup alright
+- id: soy-and-tofu
+  entryId: soy-and-tofu
+  messages:
+    - tofu and gout
+    - soy milk uric acid
+    - is soya high in purines
+    - edamame okay?
+    - tempeh with gout
+    - Can I use tofu in place of meat?
+    - Do soybeans raise uric acid?
+    - Are soya chunks safe for a gout patient?
+    - Has anyone had an attack after eating a lot of soy?
+    - Is miso or natto a problem?
+    - Should I avoid bean curd?
+    - Are soy based veggie burgers and TVP alright?
+    - Just wondering whether a soy latte every day matters
+    - Is it a myth that soy products cause gout?
+    - How much tofu can I have in a week?
+    - Is soya yoghurt fine?
+    - My Chinese mother says tofu is terrible for gout. Is she right?
+    - I'm lactose intolerant and drink soy milk. Will it affect my attacks?
+    - Uric acid is 7.4. Can I continue soyabean in my diet?
+    - We've started meatless Mondays with tofu stir fry. Is that okay for my husband?
+    - I'm 53 and snack on edamame. Are they too purine rich?
+    - is edamame safe for gout
+    - soy milk raise uric acid
+    - tempeh for gout sufferers
+    - does bean curd cause gout
+    - soya chunks and uric acid
+    - tofu instead of meat gout
+    - miso and natto gout
+    - soybeans purine problem
+    - Soy Protein and Urate Levels?
+    - Is soya milk harmful in hyperuricemia?
+    - Is tofu safe for a gouty person?
+    - Do soya chunks increase uric acid?
+    - Is tempeh or edamame okay for uric acid?
+    - Is soy milk bad for gout?
+    - Can I have soy yogurt and tofu scramble?
+    - Edamame and tempeh?
+    - Is tofu a good stand-in for meat or is it just as high?
+    - Are soy burgers okay?
+    - My family says no tofu with gout. True?
+    - Miso and soybeans?
+    - Does soy raise uric acid?
+    - Bean curd and soy protein foods, evidence?
+    - tofu ok?
+    - can I drink soy milk
+    - is edamame a trigger
+    - what about tempeh
+    - do I need to avoid soy
+    - miso safe for me?
+    - is bean curd risky
+- id: eggs
+  entryId: eggs
+  messages:
+    - eggs and gout
+    - egg yolk uric acid
+    - boiled eggs okay?
+    - egg whites only?
+    - How many eggs a day can I have?
+    - Is it fine to eat scrambled eggs every morning?
+    - Do eggs increase uric acid?
+    - Can a gout patient take egg daily?
+    - Has anyone found that eggs bring on an attack?
+    - Are eggs a safe protein now that I'm eating less meat?
+    - Should I leave out the yolks?
+    - I know milk is fine, but are eggs as well?
+    - Just wondering about quiche and egg mayonnaise
+    - Do duck or quail eggs differ from hen eggs for gout?
+    - Are poached or fried eggs allowed?
+    - Does an egg count as meat as far as purines go?
+    - Is there any reason to limit eggs?
+    - We keep chickens and have eggs coming out of our ears. Can I eat them freely?
+    - My level is 8.2. Is two boiled eggs at breakfast alright?
+    - I've given up bacon since the attack. Can the eggs stay?
+    - My dad has gout and high cholesterol. Are eggs okay for him?
+    - I'm 35 and eat six egg whites after the gym. Any problem?
+    - Toe flared after an egg heavy week. Could eggs be the reason?
+    - do eggs have purines
+    - boiled egg good for uric acid
+    - egg yolk and gout
+    - how many eggs can gout patient eat
+    - omelette ok with gout
+    - scrambled eggs raise uric acid
+    - egg whites for gout
+    - can eggs trigger gout
+    - uric acid patient can eat egg
+    - Uric acid 7.2, can I eat boiled egg in morning?
+    - Are boiled eggs high in purine?
+    - Is egg yolk bad in gout?
+    - How many eggs can a gout patient eat?
+    - Is an omelette okay for gout patient?
+    - Should egg be stopped when uric acid is high?
+    - Uric acid patient can eat egg or not?
+    - Are eggs fair game?
+    - Are omelettes a safe bet?
+    - Three egg omelette daily, fine?
+    - Are yolks a problem or just eat whites?
+    - Is there a limit on boiled eggs?
+    - Can someone tell me whether the protein in eggs turns into uric acid?
+    - Scrambled eggs in place of bacon, good idea?
+    - Could eggs be my trigger?
+    - Quiche and egg salad fine?
+    - are eggs fine
+    - omelette every morning, any problem
+    - how many eggs am I allowed
+    - should I skip the yolks
+    - boiled eggs ok?
+    - could scrambled eggs set me off
+    - poached eggs on toast alright?
+- id: dairy
+  entryId: dairy
+  messages:
+    - milk and gout
+    - is cheese okay
+    - yogurt uric acid
+    - skim vs whole milk for gout
+    - curd and paneer in uric acid
+    - cottage cheese purines
+    - does dairy help gout
+    - Is Greek yoghurt a good thing to have every day?
+    - Does it have to be low fat dairy or is full fat fine?
+    - Can drinking milk lower my uric acid?
+    - Which cheeses are best for someone with gout?
+    - Has anyone had an attack from blue cheese or strong cheddar?
+    - Is frozen yogurt or no added sugar ice cream alright?
+    - Can I take buttermilk and lassi?
+    - How many glasses of skimmed milk should I drink?
+    - Are dairy products high in purines?
+    - Just wondering whether kefir does any good
+    - Should I avoid ghee and butter?
+    - Why is milk supposed to protect against gout?
+    - Any nice ways to use plain yogurt for gout?
+    - Is goat's milk as good as cow's?
+    - Can cheese be my main protein?
+    - Is sugar free yoghurt a safe dessert?
+    - I've replaced meat with a lot of cheese. Is that going to backfire?
+    - My uric acid is 7.8. Someone said not to eat curd at night, is it true?
+    - I'm 62 and have a glass of milk at bedtime. Good or bad for gout?
+    - My wife buys semi skimmed. Does it give the same benefit as skim?
+    - Had a flare in my heel last month. Should I be eating more dairy?
+    - I take febuxostat and love mozzarella. Any need to cut down?
+    - My trainer says dairy is inflammatory. Should I drop it because of gout?
+    - is cheese a gout trigger
+    - greek yogurt for gout
+    - skim milk lowers uric acid
+    - curd good for uric acid
+    - cottage cheese gout
+    - can i have butter with gout
+    - paneer in high uric acid
+    - whole milk or low fat for gout
+    - kefir and buttermilk gout
+    - lactose intolerant with gout what instead of milk
+    - sour cream bad for gout
+    - cheddar mozzarella purines
+    - does milk stop gout
+    - cream cheese ok gout
+    - ghee and uric acid
+    - Yogurt Every Day for Gout?
+    - best cheese for gout
+    - milk at night for uric acid
+    - does milk ease a gout attack
+    - what kind of cheese with gout
+    - what kind of milk for uric acid
+    - gout and frozen yogurt
+    - Is curd allowed in uric acid?
+    - I eat paneer daily, will it increase uric acid?
+    - Is lassi good for a gout patient?
+    - Can I drink milk at night with uric acid 8?
+    - Is buttermilk or cheese harmful for gout?
+    - Is yogurt good in gout?
+    - Can I have ghee and butter with uric acid?
+    - Is toned milk better than full cream for gout?
+    - Whether curd can be taken at night by gout patient?
+    - Does cheese cause gout?
+    - Greek yogurt every day, good move?
+    - Cheese lovers, are we safe?
+    - Is yogurt a good daily habit for gout?
+    - Does skim milk really lower it?
+    - Full fat or low fat, does it matter for yogurt?
+    - Is cottage cheese a good protein for us?
+    - Is a glass of milk a day worth adding?
+    - Butter and cream, do they matter?
+    - Kefir for gout?
+    - Is cheddar fine?
+    - I'm lactose intolerant, am I missing out on the dairy benefit?
+    - Whole milk in my cereal okay?
+    - Is mozzarella or feta okay?
+    - Does dairy help prevent attacks?
+    - is cheese alright
+    - does milk help
+    - Greek yogurt good for me?
+    - skim or whole milk
+    - can I still have butter
+    - cottage cheese ok?
+    - is kefir worth drinking
+    - should I eat more dairy
+    - cheddar a trigger?
+    - cream in my cooking, does that matter
+    - mozzarella, yes or no
+    - would a glass of milk at night help
+    - is blue cheese a trigger
+    - Sugar free yogurt okay?
+    - Can I have no added sugar frozen yogurt for dessert?
+    - I've swapped soda for sugar free yogurt and milk, is that fine?
+- id: nuts-and-seeds
+  entryId: nuts-and-seeds
+  messages:
+    - nuts and gout
+    - peanut butter okay?
+    - almonds uric acid
+    - are cashews high in purines
+    - chia and pumpkin seeds with gout
+    - Can I snack on walnuts and pistachios?
+    - Do peanuts bring on attacks?
+    - Which nuts are best for gout sufferers?
+    - Are sunflower seeds a problem?
+    - Is groundnut harmful for uric acid?
+    - How many almonds a day can I have?
+    - Has anyone flared after eating a lot of mixed nuts?
+    - Are sesame seeds and tahini safe?
+    - Just wondering about sprinkling flax seeds on my breakfast
+    - Should pecans, hazelnuts and Brazil nuts be limited?
+    - Is almond milk or nut butter fine?
+    - I have peanut butter on toast each morning. Does it need to go?
+    - My level is 7.6. Can I take soaked badam and walnuts?
+    - Swapped crisps for trail mix after my attack. Are the nuts okay?
+    - My husband eats cashews by the bag. Could that affect his gout?
+    - I'm 51 and eat seeds for my heart. Any purine worry?
+    - peanut butter ok for gout
+    - walnuts help or hurt gout
+    - pistachios and uric acid levels
+    - can sunflower seeds trigger gout
+    - chia seeds gout
+    - is flaxseed good for uric acid
+    - what nuts can gout patients eat
+    - do peanuts make gout flare
+    - pumpkin seeds with gout
+    - pecans on a gout diet
+    - hazelnuts macadamias gout
+    - soaked almonds for uric acid
+    - sesame tahini gout
+    - trail mix with gout
+    - almond butter gout
+    - brazil nuts uric acid
+    - hemp hearts for gout
+    - groundnut good for uric acid patient
+    - uric acid patient dry fruits
+    - gout and chestnuts
+    - Are almonds and walnuts safe when urate is high?
+    - Are groundnuts to be avoided in uric acid?
+    - Are peanuts bad for gouty arthritis?
+    - Can I eat cashews and flax seeds with uric acid?
+    - Can I eat dry fruits like pistachio and almond in gout?
+    - Is peanut butter okay with gout?
+    - Are pumpkin and chia seeds okay for uric acid?
+    - Macadamias and hazelnuts?
+    - Almonds and cashews as a snack?
+    - Chia and flax okay?
+    - Walnuts and pistachios, any risk?
+    - Do peanuts have purines I should care about?
+    - Sunflower seeds all day, okay?
+    - Trail mix with mixed nuts alright?
+    - Pumpkin seeds and pecans?
+    - Is almond butter safe?
+    - Are nuts high in purines?
+    - peanuts ok?
+    - can I have peanut butter
+    - are almonds safe to snack on
+    - what about cashews
+    - chia and flax, any issue
+    - walnuts good or bad
+    - do sunflower seeds set it off
+    - pistachios allowed?
+    - pumpkin seeds fine?
+    - can I have tahini
+    - hazelnuts and pecans safe?
+- id: grains-and-starches
+  entryId: grains-and-starches
+  messages:
+    - oatmeal and gout
+    - is rice okay
+    - bread uric acid
+    - pasta with gout
+    - potatoes purines
+    - Are oats too high in purines for daily porridge?
+    - Is white bread or wholemeal better for gout?
+    - Can I eat chapati and rice with high uric acid?
+    - Does the yeast in bread matter?
+    - Has anyone found wheat or gluten sets off attacks?
+    - Are quinoa, barley and millet safe?
+    - Which breakfast cereals can I have?
+    - Do starchy carbs like noodles raise urate?
+    - Is brown rice better than white?
+    - Just wondering about sweet potatoes and popcorn
+    - Should whole grains and bran be limited?
+    - I eat porridge for my cholesterol and saw oats on a purine list. Must I stop?
+    - We have rice at every meal. Is that a concern with a level of 7.9?
+    - I bake sourdough every week. Is it alright for my husband's gout?
+    - I'm 48 and filling up on pasta and potatoes instead of meat. Is that fine?
+    - Toe flared in June. Can I still have cornflakes and toast?
+    - I searched everywhere for the purine content of cassava and found nothing. Can I have it?
+    - is oatmeal a gout trigger
+    - white rice and uric acid
+    - can you have pasta with gout
+    - what kind of bread for gout
+    - sweet potato ok for gout
+    - does corn aggravate gout
+    - best breakfast cereal for gout
+    - is popcorn alright with gout
+    - whole wheat bad for uric acid
+    - noodles for gout patient
+    - can i eat chapati in high uric acid
+    - do bagels cause gout
+    - mashed potatoes and gout
+    - grits or porridge with gout
+    - barley and millet for uric acid
+    - brown rice or white for gout
+    - sourdough bread gout
+    - are crackers ok for gout
+    - cheerios and uric acid
+    - tortillas on gout diet
+    - pancakes waffles with gout
+    - do yams raise uric acid
+    - Porridge Oats – Too Many Purines?
+    - rye bread and gout
+    - idli dosa for uric acid
+    - baked potato gout diet
+    - granola ok for gout
+    - does gluten or wheat affect gout
+    - rice paper or tapioca gout
+    - uric acid patient can eat rice
+    - gout and sweet corn
+    - gout and pretzels
+    - is quinoa alright for gout sufferers
+    - Can my mother eat rice and chapati with raised uric acid?
+    - Are noodles and white bread bad in gout?
+    - Are oats okay for high uric acid?
+    - Are potatoes okay in gout?
+    - Is wheat bread bad for gouty arthritis?
+    - Are idli, dosa and poha fine for uric acid?
+    - Are millets and ragi good in uric acid?
+    - Is corn or pasta a problem for uric acid?
+    - Is brown rice better for gout?
+    - Oatmeal is on one list as good and another as bad. Which is it?
+    - White rice every day, is that an issue?
+    - Are pasta and potatoes safe?
+    - Is porridge high in purines?
+    - What's the deal with oats?
+    - Whole wheat or white bread?
+    - Is quinoa alright?
+    - Is breakfast cereal okay?
+    - Noodles and tortillas, any problem?
+    - Been told to avoid anything with yeast, does that mean no toast?
+    - Is gluten a gout trigger, should I drop wheat?
+    - Sweet potatoes and corn, okay as sides?
+    - I'm Filipino and rice is every meal. Problem?
+    - Sourdough any different?
+    - Overnight oats every morning, could that be hurting me?
+    - Wait, oatmeal has purines?
+    - Brown rice vs white for gout?
+    - Are carbs like bagels and crackers okay?
+    - is oatmeal fine
+    - white rice or brown for me
+    - pasta ok?
+    - are potatoes safe
+    - someone said porridge is a trigger
+    - what about quinoa
+    - noodles, yes or no
+    - do I need to give up wheat
+    - breakfast cereal alright?
+    - corn tortillas allowed?
+    - sourdough ok?
+    - are sweet potatoes good for me
+    - is barley a problem
+    - couscous allowed?
+- id: tomatoes
+  entryId: tomatoes
+  messages:
+    - tomatoes and gout
+    - does tomato raise uric acid
+    - ketchup okay?
+    - tomato sauce trigger
+    - Has anyone else had attacks after eating tomatoes?
+    - Are cooked tomatoes worse than raw?
+    - Do I need to give up marinara and salsa?
+    - Is it true tomato seeds increase uric acid?
+    - Can I drink tomato juice or V8?
+    - Are tomatoes too acidic for someone with gout?
+    - Should tomato be avoided in curries for a uric acid patient?
+    - Just wondering if cherry tomatoes in a salad are safe
+    - Is tomato soup a bad idea?
+    - Why do so many people blame tomatoes?
+    - Are tinned tomatoes and puree high in purines?
+    - My greenhouse is full of ripe tomatoes and my toe is grumbling. Any connection?
+    - I read a New Zealand study linking tomatoes with gout. Should I cut them out?
+    - Every time I have spaghetti sauce my foot aches. Could it be the tomato?
+    - My level is 7.3 and my mother has banned tomatoes. Is there any need?
+    - I'm 60 and eat a tomato sandwich most days. Is that a risk?
+    - are tomatoes high in uric acid
+    - ketchup and gout
+    - does spaghetti sauce cause gout
+    - tomato soup gout flare
+    - salsa bad for gout
+    - raw tomato seeds uric acid
+    - marinara and gout
+    - Tomatoes – Real Trigger or Myth?
+    - v8 tomato juice gout
+    - uric acid patient can eat tomato
+    - Does tomato in curry raise uric acid?
+    - Should I remove tomato seeds for uric acid or avoid tomato fully?
+    - Is ketchup or tomato soup bad for gout?
+    - Whether tomato and spinach both are to be avoided, mainly tomato?
+    - Is the whole tomato thing real?
+    - Marinara sauce and ketchup, do you avoid them?
+    - Is there proof tomatoes raise urate?
+    - Salsa seems to get me every time. Is it the tomato?
+    - Do nightshades matter for gout?
+    - Do cherry tomatoes set off gout?
+    - Does tomato soup or V8 bother you?
+    - Spaghetti sauce flare, is that possible?
+    - Are sun dried tomatoes or passata triggers?
+    - are tomatoes a trigger
+    - ketchup ok?
+    - I swear tomato sauce sets me off
+    - can I have marinara
+    - should I stop eating salsa
+    - tomato soup safe?
+    - could raw tomatoes be my problem
+- id: protein-supplements
+  entryId: protein-supplements
+  messages:
+    - whey protein and gout
+    - protein shakes uric acid
+    - creatine with gout
+    - collagen powder safe?
+    - best protein powder for gout
+    - high protein diet and uric acid
+    - how much protein per day
+    - BCAA and gout
+    - pea protein purines
+    - casein okay?
+    - protein bars with gout
+    - mass gainer uric acid
+    - Does whey contain a lot of purines?
+    - Is there a protein supplement that won't stir up my gout?
+    - How many grams of protein can I safely eat daily?
+    - Has anyone had an attack after starting protein shakes?
+    - Which source of protein is best for someone with gout?
+    - Is plant based powder safer than whey isolate?
+    - Can I build muscle and hit my protein target without flaring?
+    - Does too much protein raise uric acid?
+    - Do I need to go on a low protein diet?
+    - Are protein and purine the same thing as far as diet goes?
+    - Will creatine monohydrate push my levels up?
+    - Just wondering whether collagen peptides are a trigger
+    - Can gym supplements cause high uric acid?
+    - Should I stop my post workout shake?
+    - Are amino acid or pre workout drinks alright?
+    - Is hemp or rice protein a good option?
+    - Are meal replacement shakes like Huel or Ensure okay?
+    - Is there an upper limit on protein intake for gout patients?
+    - Do bodybuilders with gout have to give up whey?
+    - What about soy protein isolate powder?
+    - Is one scoop a day too much?
+    - Does the type of protein matter more than the quantity?
+    - Can I take protein powder if my uric acid is on the higher side?
+    - Anyone tried vegan protein blends and been fine?
+    - I'm 28 and lift five days a week. UA came back 8.1, is my whey responsible?
+    - Started creatine a month ago and just had my first attack. Related?
+    - My trainer wants me on 180 g of protein. Is that safe with gout?
+    - I take allopurinol 300. Can I use a protein shake for breakfast?
+    - My wife adds marine collagen to her coffee and has gout in her thumb. Should she stop?
+    - Dad is 80 and losing muscle. Which protein drink can he have with gout?
+    - I'm dieting on high protein to lose 20 kilos. Will it bring on attacks?
+    - Cut out meat after my ankle flared and now I'm short of protein. Is a powder okay?
+    - My son takes mass gainer and his report shows 7.9. Should he discontinue?
+    - I've had gout for five years and want to get back to lifting. What protein should I buy?
+    - The doctor said reduce protein. Does that mean all protein or only some kinds?
+    - I eat two Quest bars a day. Could they affect my urate?
+    - whey protein uric acid
+    - does creatine cause gout
+    - collagen powder and gout
+    - too much protein gout
+    - pea protein shake safe for gout
+    - best protein source with gout
+    - bcaa amino acids gout
+    - protein bars and gout
+    - casein shake uric acid
+    - protein besides meat for gout
+    - I go to gym and take whey, uric acid came 7.9. Should I stop the powder?
+    - Which sources of protein can a gout patient have?
+    - Is whey isolate okay for uric acid 7.5?
+    - Does creatine raise uric acid?
+    - Is a high protein diet the reason for my uric acid?
+    - Can I take Ensure or protein shake having gout?
+    - Are BCAA and mass gainer safe with high uric acid?
+    - I am a bodybuilder, 25, eating 200 g protein. Is that bad for gout?
+    - Is there any problem to take protein powder in gout?
+    - Is creatine okay now I'm on allo?
+    - Is whey okay after the gym?
+    - Is creatine going to set me off?
+    - How do I hit 150g protein without flaring?
+    - Is isolate powder lower risk than eating more meat?
+    - Pea protein vs whey for someone with gout?
+    - Collagen peptides, trigger or not?
+    - Bodybuilders with gout, how do you get your macros in?
+    - Could the protein bars I've been living on be causing this?
+    - Is a high protein diet out of the question?
+    - BCAAs and pre-workout, safe?
+    - Casein shake at night okay?
+    - Mass gainer shakes and gout
+    - Which protein powder do you use?
+    - Is too much protein what caused this?
+    - 5g creatine a day, has it raised anyone's UA?
+    - Lifters, what do you do for protein?
+    - whey shakes alright?
+    - can I keep taking creatine
+    - is collagen powder a problem
+    - am I eating too much protein
+    - protein bars ok?
+    - pea protein or whey, which is safer
+    - are BCAAs safe for me
+- id: vegetarian-diet
+  entryId: vegetarian-diet
+  messages:
+    - vegetarian diet for gout
+    - does going vegan help gout
+    - plant based and uric acid
+    - giving up meat for gout
+    - is veganism good or bad for gout
+    - meat free diet results
+    - should I become vegetarian
+    - Would cutting out all animal products stop my attacks?
+    - Has anyone gone plant based and seen their gout improve?
+    - Do I have to turn vegetarian now?
+    - Could a vegan diet actually be making things worse?
+    - Is it necessary to leave non veg completely for uric acid?
+    - Do vegetarians have fewer flares than meat eaters?
+    - Is lacto vegetarian better than vegan for gout?
+    - Just wondering if a whole food plant based diet is worth trying
+    - How much difference would dropping meat and fish entirely make?
+    - Would being flexitarian be enough?
+    - Is a starch based vegan way of eating helpful?
+    - Will my urate fall if I stop eating animals?
+    - Are there downsides to going meatless when you have gout?
+    - Anyone tried Veganuary for their gout?
+    - Is a raw vegan diet any use?
+    - I've had three attacks and I'm thinking of going veggie. Will it help?
+    - Started allopurinol this week. Is moving to mostly plants worthwhile as well?
+    - My daughter is vegan and says it would fix my gout. Is she right?
+    - I went vegan in January and my level is 7.4. Is the diet helping me or not?
+    - I'm 56 and love meat. Would becoming vegetarian really be worth it?
+    - My husband's knee keeps flaring. Should we switch the household to plant based?
+    - I take non veg twice a week. If I become pure veg will gout improve?
+    - Watched a documentary on plant diets. Do they work for gout?
+    - plant based diet cure gout
+    - will giving up meat stop gout
+    - going vegan for uric acid
+    - meatless diet for gout
+    - Will leaving non veg completely solve my gout?
+    - Will a vegan diet get rid of gout?
+    - Should I turn vegetarian for my uric acid?
+    - Anyone gone plant based and seen the attacks stop?
+    - Is a meat free diet protective?
+    - Would cutting out meat entirely fix it?
+    - Is veganism the answer?
+    - Thinking of going meatless for six months. Will it help?
+    - Is plant based eating worth it for gout alone?
+    - Did going veggie lower your attacks?
+    - Vegetarians, did dropping meat help at all?
+    - would going vegan help
+    - should I give up meat completely
+    - is plant-based the answer
+    - thinking of turning vegetarian, worth it?
+    - Should I turn vegetarian?
+    - Is gout a good reason to become vegetarian, or are there other ways?
+    - Do people go veggie because of gout?
+- id: low-purine-foods
+  entryId: low-purine-foods
+  messages:
+    - low purine foods list
+    - foods with no purines
+    - purine free snacks
+    - lowest purine protein
+    - what is low in purines
+    - safe swaps for meat and seafood
+    - dairy free gout foods
+    - alternatives to high purine foods
+    - Which foods have the least purine in them?
+    - What can I eat instead of meat and fish?
+    - Are there any foods I can eat in unlimited amounts without purine worries?
+    - What are good low purine options if I can't have dairy?
+    - Please give a list of food items low in uric acid
+    - What should replace the purine rich things I've cut out?
+    - I'm lactose intolerant, so which gout safe foods are left?
+    - Which staples are naturally low in purines?
+    - Just wondering what filling foods are very low purine
+    - Is there a green list of safe low purine choices?
+    - What are better substitutes for sardines, liver and steak?
+    - Which foods don't produce uric acid?
+    - What do you eat for protein when meat, seafood and milk are all out?
+    - Can you name some zero purine foods?
+    - What low purine items should I keep in the cupboard?
+    - Are there gout foods for somebody with a milk allergy?
+    - We used to live on fish and my husband can't digest dairy. What can we have in its place?
+    - I've dropped red meat and shellfish and I'm always hungry. What low purine foods fill the gap?
+    - UA is 8.1. Which foods are lowest in purine?
+    - I'm 62 and have the high purine list already. Is there a low one?
+    - Everything recommends milk and yogurt but I can't tolerate them. What else is low in purines?
+    - My dad was told to choose low purine alternatives. Such as what?
+    - Had an attack in the wrist. What can I swap my usual meat for?
+    - I'm coeliac and dairy free with gout. Which low purine foods suit me?
+    - I cook for a care home resident with gout. What ingredients are low purine?
+    - foods with no uric acid
+    - purine free foods
+    - what proteins are low in purine
+    - safe foods printable list gout
+    - least purine foods
+    - low uric acid food options
+    - swaps for high purine food
+    - Which foods have the least purine?
+    - Which foods are safe to eat freely with gout?
+    - Give me a list of low purine items
+    - Need a list of safe foods that are low in the bad stuff
+    - Is there a purine free food list?
+    - Which proteins are lowest in purine?
+    - What has basically zero purines?
+    - What can I replace meat with that's low purine?
+    - Low purine staples to stock up on?
+    - Foods with hardly any purine that are still filling?
+    - which foods are safe bets
+    - what can I eat freely
+    - what should I have instead of meat
+    - safest things to put in my cart
+    - Safe protein sources?
+    - Besides eggs, where can I get protein without flaring?
+    - No meat, no fish, and I can't have dairy. What's left to eat?
+    - Which foods won't affect my gout?
+    - Foods that don't raise uric acid
+- id: cooking-and-purines
+  entryId: cooking-and-purines
+  messages:
+    - Is grilled or boiled chicken allowed?
+    - Do the purines leach into the broth when you boil meat?
+    - Does soaking or rinsing beans get rid of the purines?
+    - does boiling meat remove purines
+    - grilled vs boiled for gout
+    - fried or baked fish purines
+    - does soaking and boiling reduce purine
+    - Does boiling the meat remove its purine?
+    - Does soaking or cooking reduce purines?
+    - Does boiling meat first get the purines out?
+    - Is steaming better than frying for purines?
+    - Grilled vs boiled, does the method matter?
+    - Does air frying or slow cooking change purine content?
+    - If I throw away the cooking water is the meat safer?
+    - Does soaking or blanching cut the purines?
+    - Is smoked or barbecued meat higher than stewed?
+    - does boiling meat make it safer
+    - grilled or boiled, which is better for me
+    - does the way I cook matter

@@ -1,0 +1,1290 @@
+- id: flare-first-steps
+  entryId: flare-first-steps
+  messages:
+    - woke up with gout
+    - gout attack what to do
+    - flare starting now
+    - first aid for gout
+    - having an attack, help
+    - steps at onset of a flare
+    - it's back again
+    - my gout is flaring
+    - what now, toe is going
+    - immediate action for gout attack
+    - managing an attack at home
+    - I think an attack is starting, what should I do first?
+    - What's the first thing you do when you feel it kick off?
+    - How do I nip this flare in the bud?
+    - Here we go again, another one, what do I do?
+    - Can you walk me through what to do in the first few hours?
+    - What can I do at home now that it has started?
+    - Is there a checklist for when gout strikes?
+    - Gout attack has come suddenly, what to do now?
+    - What's your routine when a flare begins?
+    - How do I head off an attack that's just beginning?
+    - Assuming this is gout, what should I be doing today?
+    - What are the dos and don'ts at the start of an attack?
+    - Just woke up with a flare and need to know what to do
+    - How should I look after my foot during this attack?
+    - What can he do to keep this attack from getting bad?
+    - I'm flaring, where do I start?
+    - What should be done immediately when gout pain begins?
+    - Any advice for someone in the first day of a flare?
+    - How do I stop a twinge turning into a full attack?
+    - What's the best way to handle the onset?
+    - My toe has just started up
+    - Oh no, I've got gout again
+    - What action should I take right now for a flare?
+    - I felt the familiar twinge an hour ago. What should I do straight away?
+    - My husband's foot flared this morning. What do we do first?
+    - I'm 46 and this is only my second attack. What are the steps?
+    - Ankle started throbbing at work. What should I do when I get home?
+    - I have naproxen from last time and the toe is warming up. What's the drill?
+    - Dad is having a gout attack since morning. What should we do at home?
+    - It's Saturday and my knee is beginning to go. How do I manage it?
+    - I was fine for a year and now one is coming on. Remind me what to do.
+    - UA was 8 last month and today the toe is red. What now?
+    - Last time I waited too long. What should I do differently as this one starts?
+    - I'm in a hotel and an attack has just begun. What can I do?
+    - what to do for gout attack
+    - feel gout coming on what now
+    - stop a flare at first twinge
+    - gout just started in my foot help
+    - self care steps gout attack
+    - how to head off an attack that's starting
+    - comfort measures for gouty toe
+    - having a flare right now
+    - gout acting up what should i do
+    - woke up with gout again next steps
+    - nip gout attack in the bud
+    - handling a gout episode at home
+    - knee flaring from gout what to do
+    - dos and don'ts during gout attack
+    - Gout attack began this morning. What should I do first?
+    - I can feel my gout coming on tonight, what steps to take?
+    - How to look after a gouty foot at home during the attack?
+    - What do I do in the first hour of a gout attack?
+    - Gout has flared in my ankle an hour ago. What do I do?
+    - Woke up with gout again. What should I do right away?
+    - Dad's gout just started, how do we handle it till morning?
+    - My gout is flaring. What now?
+    - It has just started in my toe, I know the feeling. What's the plan?
+    - I am having a gout attack, please guide
+    - What should one do when gout hits?
+    - Toe started tingling with gout like last time. What should I start doing?
+    - What's the protocol when you feel an attack beginning?
+    - Woke up at 3am and my toe is on fire. What now?
+    - Feel it coming on, how do I nip it in the bud?
+    - What's your routine in the first hour of an attack?
+    - Just woke up to the dreaded throb. What first?
+    - Caught it early this time. How do I keep it small?
+    - Emergency routine for when it kicks off?
+    - Felt the twinge an hour ago. Can I still head it off?
+    - Think I'm having one right now. Help
+    - It's starting again. Step by step, what should I be doing?
+    - First time flaring, no idea what to do
+    - Toe started grumbling at lunch. What do I do before bed to stop it blowing up?
+    - Can you abort an attack if you catch it early?
+    - Help, can't walk, what do I do
+    - At work and can feel it building. What should I do right now?
+    - Just got that familiar ache. What's my move?
+    - Attack began an hour ago, checklist please
+    - What should I do and not do on day one?
+    - Ankle flared overnight and I have meds from last time. What's the right first step?
+    - Here we go again. Remind me what to do?
+    - I feel one coming and I have a big day tomorrow. How do I stop it in its tracks?
+    - attack starting, what do I do
+    - help, my toe just went off
+    - woke up with a flare
+    - here we go again, foot is on fire
+    - first thing to do when one hits?
+    - I'm flaring right now
+    - can I nip an attack in the bud
+    - big toe is blowing up, now what
+    - toe's starting up, should I take something now
+    - toe is twice its size, what should I do
+    - attack hit on vacation, what now
+    - My husband's attack has just begun. What can he do to lessen it?
+    - How do I reduce this attack?
+    - Too late to prevent it, so what else should I be doing for the one I have now?
+- id: flare-treatment
+  entryId: flare-treatment
+  messages:
+    - acute gout treatment
+    - how to treat a gout attack
+    - medicine for gout flare
+    - what do doctors give for an attack
+    - flare treatment options
+    - tablets for gout pain and swelling
+    - standard therapy for acute gout
+    - drugs used in a flare
+    - gout attack management
+    - prescription for a flare up
+    - What is the usual treatment when gout flares?
+    - What will the doctor prescribe for this attack?
+    - What's the proper medical way to deal with an acute episode?
+    - Which medicines bring down gout inflammation?
+    - How are attacks normally treated these days?
+    - What do you take when you get a flare?
+    - Please suggest treatment for acute gout in the ankle
+    - What do the guidelines recommend for treating an attack?
+    - Is there an effective treatment for the flare itself?
+    - I've been told different things, so how should an attack really be treated?
+    - What are my options for getting this bout under control?
+    - What would urgent care do for a gout attack?
+    - Just wondering what the first line treatment is for flares
+    - How do you treat a bad attack in the knee?
+    - What medication clears up an attack?
+    - Are we doing everything that can be done for this flare?
+    - What is given to settle gouty swelling?
+    - What works for an acute attack?
+    - Is treatment for a flare just painkillers or is there more?
+    - How do hospitals manage a severe gout attack?
+    - What's the recommended approach to an active flare?
+    - I've tried cherry juice and vinegar and my knee is still bad. What actually treats an attack?
+    - I'm seeing the GP tomorrow about this flare. What treatment should I expect?
+    - My mother is 72 with an attack in her foot. What is the treatment?
+    - Two doctors gave us opposite advice about flares. What's the accepted method?
+    - UA is 7.5 and the toe is swollen. Which medicine is used for the attack?
+    - I'm resting, icing and taking what the clinic gave me. Is that the full treatment for a bout?
+    - My attacks last two weeks with only home stuff. What would you suggest to treat them properly?
+    - I'm 40 and have only ever used paracetamol. How is a flare meant to be treated?
+    - Long term tablets can wait. How do I get this current attack treated?
+    - My husband's elbow has flared. What kind of drugs do they use for that?
+    - acute gout management
+    - what do doctors give for gout attack
+    - medicine for gout swelling
+    - treating gout in the knee
+    - what is prescribed for a flare up
+    - tablets for gout pain
+    - treatment for gout in wrist
+    - what to take for gouty inflammation
+    - what will urgent care give for gout
+    - meds for swollen gout foot
+    - how is acute gouty arthritis treated
+    - medication for gout in finger
+    - rx for gout flare
+    - what do hospitals do for gout
+    - ankle gout treatment
+    - drugs for inflamed gout joint
+    - what pill takes gout swelling away
+    - treat gout in toe
+    - first line therapy gout flare
+    - what can doctor prescribe for gout pain
+    - foot gout medicine
+    - gout in wrist what medicine
+    - what stops gout inflammation
+    - arthritis gout swelling medicine
+    - prescription for toe gout attack
+    - What is given for an acute episode of gouty arthritis?
+    - Male 58, diagnosed acute gout in left foot. What is the line of treatment?
+    - Which medicine for pain and swelling because of uric acid?
+    - How do doctors settle a gout attack in the wrist?
+    - What is prescribed when gout flares in the ankle?
+    - Uric acid 9.3 with swollen painful ankle, diagnosed gout. Which tablets to take for the attack?
+    - What brings down the inflammation of gout?
+    - How to treat sudden gout in the second toe?
+    - Recommended therapy for acute gout flare in a 60 year old?
+    - What is the management of gout attack in the knee?
+    - I'm on allopurinol and BP tablets and have an acute attack. How should it be treated?
+    - What do hospitals give for gout flare up?
+    - What to take for gout pain?
+    - Medicine to reduce joint swelling from gouty arthritis?
+    - How is an attack of podagra treated in a 50 year old?
+    - Sir, I am 42 years, from last one week ankle pain, tested uric acid 8.9, doctor told gout. Which medicine will settle it?
+    - Tried cherry juice and vinegar, nothing worked. What proper medicine is there for the attack?
+    - Gout in the finger, it is huge and red. What treatment is needed?
+    - Treatment for gout attack in left big toe?
+    - Which drugs stop a flare of gout?
+    - Acute gout both feet, no other illness. What should be prescribed?
+    - What anti-gout medicine is taken when the joint is red and painful?
+    - How to cure a gout attack?
+    - I am on Lasix and allopurinol and my toe is very painful today. What can be given for the attack?
+    - Which tablet for gout swelling?
+    - How to treat inflamed joint due to uric acid?
+    - My mother is having swelling in feet due to gout. Please suggest medicine
+    - Emergency medicine for a gout episode, what is normally used?
+    - What does the doctor usually prescribe for an attack?
+    - Which meds get rid of an active flare?
+    - What do doctors normally give you for an attack?
+    - What's the standard way to knock out an acute episode?
+    - Which anti-inflammatory options do doctors use on an attack?
+    - What's the medical fix for a flare in the foot?
+    - What meds knock down the inflammation from an attack?
+    - How do you guys treat yours when it happens?
+    - Is a knee attack handled the same way as a toe one?
+    - What will urgent care do for me if I go in with a flare?
+    - Forget cherries and vinegar. What does a doctor prescribe that ends an attack?
+    - What medication is used for the swelling in an attack?
+    - What's the proper protocol for an acute flare?
+    - What are the treatment choices for an attack?
+    - Which drugs stop a gout episode?
+    - What can I take for gout pain?
+    - What's usually prescribed when you turn up with a hot toe?
+    - how are attacks treated
+    - what do you take for a flare
+    - standard treatment for a flare up?
+    - what will the doctor give me for the toe
+    - what brings the swelling down
+    - I keep hearing different advice. What's the most effective way to manage an acute attack?
+    - Managing acute gout
+    - My uric acid is 8 and I'll tackle that later. Are we treating this bout properly with Colcrys and rest?
+    - Is there more we should be doing to get through the current bout?
+    - What is there besides ibuprofen for an attack?
+    - Anything beyond ibuprofen?
+- id: fast-pain-relief
+  entryId: fast-pain-relief
+  messages:
+    - fast gout relief
+    - stop gout pain now
+    - quickest way to end an attack
+    - instant relief for gout
+    - get rid of gout overnight
+    - gout pain relief in 10 minutes
+    - kill the pain quickly
+    - immediate relief from uric acid pain
+    - rapid cure for a flare
+    - speed up recovery from attack
+    - ease gout pain
+    - need relief asap
+    - how to calm a flare fast
+    - What's the fastest thing to take the edge off this pain?
+    - How can I make this go away by tomorrow morning?
+    - I'm in agony, what will help right now?
+    - Is there any trick to shut down an attack in hours?
+    - What gives the quickest relief when it's really bad?
+    - Please, anything to stop this throbbing
+    - How do I get the swelling down in a hurry?
+    - Can I clear a flare in 24 hours?
+    - What is the speediest way to get back on my feet?
+    - I can't stand this pain, how do I calm it quickly?
+    - Kindly tell how to get instant relief from gout pain
+    - Is there a quick fix for an attack?
+    - What can I do tonight so I can walk tomorrow?
+    - How do you get rid of it as fast as possible?
+    - Desperate for some pain relief, any ideas?
+    - What works within the hour?
+    - How do I shorten this attack?
+    - Just want the pain gone, what's quickest?
+    - Anything that numbs gout pain fast?
+    - What's your go to for rapid relief?
+    - How can I soothe my toe straight away?
+    - Is there a way to knock out a flare in a day?
+    - My foot is killing me, how do I ease it?
+    - I have a job interview tomorrow and can't get my shoe on. What will work fastest?
+    - We fly in two days and my toe has flared. What clears it quickly?
+    - My husband is in tears with his ankle. What gives fast relief?
+    - I'm 43 and have to work a double shift in the morning. How can I kill this pain by then?
+    - It's my son's wedding on Saturday. What's the quickest way to clear an attack?
+    - Pain is 9 out of 10 in the big toe. What can I do this minute to ease it?
+    - I'm self employed and can't afford days off. How do I end a flare fast?
+    - Father is unable to bear the gout pain. How to reduce it immediately?
+    - I've got a match at the weekend. Any way to speed this attack along?
+    - Knee went this afternoon and I need to drive tomorrow. What helps in a hurry?
+    - Third attack and the worst yet. I need something that relieves it quickly.
+    - instant gout relief
+    - how to stop gout pain now
+    - ease gout in big toe
+    - gout knee pain relief
+    - quickest fix for gout attack
+    - how to soothe gouty foot
+    - unbearable gout what helps
+    - bring down gout swelling fast
+    - relieve gout in ankle
+    - cure gout in 24 hours
+    - what takes the edge off gout
+    - gout in thumb hurts need relief
+    - how to calm a gout flare
+    - make gout stop hurting
+    - what shrinks a swollen gouty ankle
+    - gout pain killing me any tips
+    - something for gout pain tonight
+    - how to get gout out of your foot
+    - elbow gout how to ease it
+    - reduce redness and throbbing from gout
+    - best way to shorten an attack
+    - heel gout pain what works
+    - need gout gone by tomorrow
+    - alleviate gouty arthritis pain
+    - gout hand swollen how to relieve
+    - what is good for gout pain
+    - speed up gout healing
+    - uric acid joint pain quick solution
+    - how to make gout bearable
+    - gout how to cure fast
+    - swollen foot from gout any relief
+    - how to numb gout pain
+    - take the sting out of gout
+    - gout in knee can't bear it
+    - I have bad gout in my ankle right now, what will give quick relief?
+    - Dad is crying with gout pain, how can we reduce it immediately?
+    - Unbearable pain in toe due to uric acid, please help
+    - My knee is like a balloon from gout. How do I get the swelling down fast?
+    - Daughter's wedding is in two days and my gout has come. Need instant relief
+    - My gout is so painful I can't think. What can I do to get relief?
+    - How to reduce redness and swelling of gout in a day?
+    - Papa's knee is swollen with gout and he can't climb stairs. What eases it soonest?
+    - Gout in my thumb is killing me. What can I do for the pain?
+    - Can't walk because of gouty foot, need something that works fast
+    - How to stop gout pain in one night?
+    - Grandma's hand is very painful with gout. How can we ease it?
+    - Best remedy to get relief from severe gouty pain in heel?
+    - Severe gout pain at this moment, can't even stand. What helps?
+    - How do I calm down a throbbing gouty toe tonight?
+    - Elbow is on fire from gout. Quickest way to ease it?
+    - Need pain relief for my dad's gout urgently
+    - My husband's gout is very painful and he's begging for something. What works quickest?
+    - How can I relieve the pain of gout in my foot?
+    - Gout swelling in the hand, how to reduce it?
+    - I have a flight tomorrow and my toe is flaring. How to get rid of it fast?
+    - What gives relief from gout?
+    - Pain 10 out of 10 from gout in knee. Help
+    - How to make the uric acid swelling in foot go down quickly?
+    - Foot is so swollen from gout that shoe won't go on. How do I bring it down today?
+    - My mother is screaming from gout pain in the wrist. What can ease it now?
+    - Any trick for immediate comfort in gout?
+    - I have exams and terrible gout in my ankle. Fastest relief please
+    - Apart from allopurinol, what will stop the pain right now?
+    - How to ease gout?
+    - Suffering badly from gout in foot since morning. Need relief
+    - What reduces gout pain the most quickly?
+    - My husband is not able to walk due to gout. How to give him relief?
+    - Gout in my foot is unbearable and I have to stand at a function tonight. Help
+    - How can I take the edge off gout pain?
+    - What do you all do for the pain when it's a 10 out of 10?
+    - Knee is the size of a grapefruit from gout, how do I get relief?
+    - Desperate. Need this to stop hurting tonight
+    - Anything that brings the swelling down quickly?
+    - My daughter's graduation is Thursday and I can't stand. What gives the quickest relief?
+    - Diet talk can wait, how do I get this pain under control?
+    - Gouty heel is unbearable, what soothes it?
+    - What do you reach for when the pain is off the charts?
+    - Finger joint is pounding, how do I settle it?
+    - Does anything really work on the pain or do we just suffer?
+    - So I had a few beers at the game and now I can't put my foot down. Anything I can do right now to calm it?
+    - Worst pain of my life. Worse than childbirth. How do I get through today?
+    - Gout in the ankle, can't get to the bathroom, what eases it?
+    - Wrist is flaring and I can't even hold my phone. Best relief?
+    - Need to be on my feet for an interview in two days, quickest fix?
+    - What's your go-to for taking the edge off?
+    - Any hacks to make the throbbing bearable?
+    - Elbow attack, what helps the most with pain?
+    - How can I shorten this thing?
+    - Other than ice, what gives you relief?
+    - I'm lying on the bathroom floor because I couldn't make it back to bed. Please, what works for the pain?
+    - Not on allopurinol yet. What can I do about the pain in the meantime?
+    - Relief ideas for a swollen gouty hand?
+    - I would cut my foot off right now. What stops it?
+    - What got rid of your attack the fastest?
+    - How do you all handle the pain?
+    - How do I get the inflammation down by tomorrow?
+    - Pain management tips for a really bad one
+    - It took me 20 minutes to get down the stairs this morning. Is there anything that works faster than waiting?
+    - Anything that numbs it for a few hours so I can function?
+    - In tears here. Ideas?
+    - How to calm an angry toe?
+    - My foot is a balloon. How do I make it go down?
+    - Best thing you've found for acute pain?
+    - Flying tomorrow and need this flare gone ASAP
+    - I've tried ice, water, cherries and elevation and I'm still climbing the walls. What else is there for the pain?
+    - Foot's killing me. Is there a trick nobody tells you about for fast relief?
+    - How do I make it stop?
+    - make the pain stop
+    - quickest relief please
+    - my toe is killing me
+    - need to be on my feet tomorrow, what works fast
+    - I'm in agony, anything I can do
+    - how do I take the edge off
+    - any trick to end an attack quickly
+    - can't bear the throbbing
+    - ten out of ten pain, what helps
+    - any way to calm the burning tonight
+    - I need this gone by tomorrow. What can I try tonight?
+    - What gives me the best chance of walking by morning?
+    - Cure for the pain?
+    - How do I make these painful symptoms stop?
+- id: ice-for-flare
+  entryId: ice-for-flare
+  messages:
+    - ice for gout
+    - cold pack on toe
+    - how long to ice a flare
+    - cold compress gout
+    - frozen peas on joint
+    - Does icing help an attack or make it worse?
+    - How many times a day should I ice it?
+    - Can cold cause more crystals to form in the joint?
+    - Is it okay to put my foot in a bucket of ice water?
+    - Has anyone found ice packs useful for the swelling?
+    - Should ice go straight on the skin or in a towel?
+    - Is cold fomentation good for gout pain?
+    - Just wondering if a gel pack from the freezer is safe to use
+    - What's the right way to cool the joint?
+    - Ice feels good but is it prolonging the flare?
+    - Can I leave a cold pack on for an hour?
+    - Will icing bring down the inflammation?
+    - My ankle is burning hot with gout. Should I put ice on it?
+    - I read never to ice gout because urate crystallises in the cold. Is that true?
+    - I'm taking naproxen for my knee. Can I use an ice pack as well?
+    - My husband can't bear the weight of the ice bag. Is cooling still worth it?
+    - The nurse said to ice the toe. For how many minutes?
+    - ice pack on gout
+    - does icing make crystals worse
+    - cold compress for gouty toe
+    - how many minutes to ice gout
+    - frozen peas on swollen toe
+    - cold therapy for gout
+    - ice bath gout foot
+    - does ice stop gout swelling
+    - gout in ankle ice or not
+    - Can I apply ice on the swollen gout toe?
+    - How long should the cold compress be kept on gout?
+    - Does ice make gout better or worse?
+    - Should I ice my father's gouty knee?
+    - Should I apply a frozen peas pack on the gout?
+    - Doesn't ice make more crystals form?
+    - How long do you leave the frozen peas on?
+    - Does freezing the joint help or backfire?
+    - Been icing for two days. Is it helping or am I wasting my time?
+    - Anybody find ice unbearable? Is it really needed?
+    - Cold plunge or ice bucket for the foot?
+    - Half this sub says never ice. What do the guidelines say?
+    - Does a cold compress bring the swelling down?
+    - Should I ice for 20 minutes or longer?
+    - Dumb question, do I ice the toe directly or wrap the pack?
+    - Is a gel ice pack better than nothing?
+    - should I ice it
+    - how long do I leave the cold pack on
+    - frozen peas on the toe ok?
+    - does icing make an attack worse
+    - ice straight on the skin?
+    - would a cold compress help
+    - ice bucket for my foot, good idea?
+    - how often can I ice the joint
+    - is a gel pack good for the swelling
+- id: heat-for-flare
+  entryId: heat-for-flare
+  messages:
+    - heat for gout
+    - heating pad on gout
+    - hot or cold for a flare
+    - warm foot soak
+    - hot water bottle on toe
+    - hot bath during attack
+    - heat vs ice
+    - warm compress gout
+    - Does warmth help dissolve the crystals during an attack?
+    - Is it bad to put heat on a gouty joint?
+    - Should I soak my foot in hot water?
+    - Has anyone stopped a flare by running hot water over it?
+    - Which is better for the pain, a heat pack or an ice pack?
+    - Can I use a hot tub or jacuzzi while flaring?
+    - Is hot fomentation advisable for gout swelling?
+    - Would alternating hot and cold baths help?
+    - Just wondering if a warm shower will make it worse
+    - Does heat increase the inflammation?
+    - Since urate is more soluble when warm, shouldn't I heat the joint rather than chill it?
+    - Is a foot spa a good idea in an attack?
+    - Should I wrap my foot up to keep it warm during a flare?
+    - Will an electric blanket or wheat bag soothe it?
+    - Heat feels nicer than ice, is it okay to use?
+    - Can a basin of warm water ease the pain?
+    - I put a heating pad on my ankle and it swelled more. Was heat a mistake?
+    - My mother applies a hot water bag to her gout. Is that right?
+    - I'm 59 and a long hot soak seems to help my toe. Is there anything to it?
+    - One doctor said ice and a forum said heat. Which should I use?
+    - My knee flared last night. Would a warm bath do it good?
+    - I use heat for my back arthritis. Does it work for a gout attack too?
+    - A friend dunks his foot in very hot water at the first twinge. Should I copy him?
+    - Ice is too painful on my instep. Can I try warmth instead?
+    - hot or cold for gout
+    - soak gout foot in warm water
+    - hot tub with gout flare
+    - hot water bottle on gout
+    - does heat make gout attack worse
+    - warm compress gouty knee
+    - electric heat pad on gouty ankle
+    - hot shower help gout
+    - hot wrap or cold wrap gout
+    - Hot water bag or cold pack, which for gout swelling?
+    - Is a sauna or hot bath good during gout pain?
+    - Is hot fomentation advisable in gout?
+    - Is a heating pad okay on gouty knee?
+    - Can I dip my foot in warm water for gout pain?
+    - Is warm compress recommended for gouty swelling?
+    - Cold water or hot water for gout foot?
+    - Is hot water dipping good for uric acid swelling?
+    - Hot or cold, which do you use on the joint?
+    - Soaking in a hot bath feels great but am I making it worse?
+    - Heating pad on a gouty knee?
+    - I used to take a bath to soothe it. Is hot water making it angrier?
+    - Wouldn't warmth help the crystals dissolve?
+    - Hot tub during an attack, yes or no?
+    - Warm water feels so much better to me than cold. Is that wrong?
+    - Hot water bottle on the ankle overnight?
+    - Should I alternate heat and ice?
+    - Foot spa during a flare?
+    - Is a sauna or warm compress good mid flare?
+    - Hang on, I'm not supposed to use heat?
+    - heat or ice
+    - can I use a heating pad
+    - hot bath during an attack?
+    - hot water bottle on the joint alright?
+    - is the hot tub a bad idea mid flare
+    - warm towel on the toe, yes or no
+    - cold or warm for a swollen toe
+    - Holding my foot under a really hot tap seems to head off flares. Is that a thing?
+    - Drinking water hasn't helped this flare. Would heat?
+- id: elevating-the-joint
+  entryId: elevating-the-joint
+  messages:
+    - elevate foot for gout
+    - raising leg during flare
+    - foot above heart level
+    - prop up on pillows
+    - keep gouty hand raised
+    - Does putting my foot up really help the swelling?
+    - How high should I raise my leg?
+    - How many hours a day should I keep it elevated?
+    - Why does it throb more when I lower my foot to the floor?
+    - What's the best position to rest the joint in during an attack?
+    - Is a footstool enough or do I need to lie down with it raised?
+    - Has anyone found elevation makes a difference?
+    - Should I keep a pillow under the leg for gout pain?
+    - Just wondering if a sling would help my wrist flare
+    - Is it better to keep the foot up or let it hang down?
+    - My ankle is very puffy with this attack. Should I be elevating it?
+    - I work at a desk and have a flare. Is it worth propping my foot on a chair?
+    - My husband sits with his gouty foot on the floor all day. Should he raise it?
+    - The nurse said rest and elevate. How do I do that properly for a knee?
+    - I'm 71 and use a recliner. Does that lift the foot enough?
+    - should you elevate gout foot
+    - keep leg up for gout
+    - propping foot above heart gout
+    - raise foot on pillow gout
+    - Should I keep the leg raised on pillows?
+    - Does elevation reduce gout swelling?
+    - Is it better to keep the foot up or hanging in gout?
+    - Should it be above heart level?
+    - Do you put the foot on pillows during a flare?
+    - Does propping it up actually do anything?
+    - Blood rushes to my foot when I stand and it's agony. Keep it raised?
+    - Should I keep the leg up on the recliner all day?
+    - How high do I raise it and for how long?
+    - Compression and pillows, does elevation speed things up?
+    - Does the swelling pool if I sit at a desk, should my foot be up?
+    - should I put my foot up
+    - does elevating help
+    - how high do I prop my leg
+    - pillows under the ankle, any use
+    - foot throbs when I lower it, keep it raised?
+- id: walking-during-flare
+  entryId: walking-during-flare
+  messages:
+    - walking with gout attack
+    - rest or keep moving
+    - walk it off?
+    - weight bearing during flare
+    - crutches for gout
+    - bed rest for gout
+    - does walking prolong a flare
+    - standing on gouty foot
+    - limping around with gout
+    - using the joint during attack
+    - Will walking on it make the attack last longer?
+    - Am I damaging the joint by hobbling about during a flare?
+    - Is it better to push through the pain or put my feet up?
+    - Does moving around help the circulation clear the crystals?
+    - Has anyone found gentle walking eases an attack?
+    - Should I avoid putting any weight on it?
+    - Can I walk during gout pain or take complete rest?
+    - Would a cane or walking boot help while it's flaring?
+    - Is it harmful to walk on a swollen toe, or only painful?
+    - Just wondering how much I should be on my feet
+    - Does using the limb make the gout hurt more afterwards?
+    - It loosens up when I walk, so should I keep going?
+    - Do I need to stay in bed until it passes?
+    - How do you get around the house in an attack?
+    - Is it okay to take the dog out with a flare?
+    - Should I keep flexing the toe or hold it still?
+    - Can too much walking turn a mild flare into a bad one?
+    - How many days should I rest the foot?
+    - Is climbing stairs bad during an attack?
+    - Does pressure on the joint slow the healing?
+    - Am I right to keep off it completely?
+    - Should I use my hand normally while the wrist is flaring?
+    - I can't tell if walking is helping or hurting
+    - Is it safe to walk short distances with gout?
+    - I walked round the shops yesterday and the toe is angrier today. Should I have rested?
+    - My husband insists on walking off his attacks. Is that wise?
+    - I'm 52 and on day three with my ankle. Can I start walking on it?
+    - The painkillers let me get about. Am I doing harm by walking while it's inflamed?
+    - We're sightseeing and my foot has flared. Will all this walking make it worse?
+    - I've been on the sofa for four days. Would moving a bit be better?
+    - Father has gout in the knee right now. Should he walk or rest?
+    - I borrowed crutches for this attack. Is staying non weight bearing the right idea?
+    - My doctor said keep mobile but it's agony. Should I really walk on it?
+    - I usually do 10,000 steps. Do I stop while my toe is sore?
+    - I live alone and have to get to the kitchen and loo. Does that much walking matter in a flare?
+    - can you walk off gout
+    - can't put weight on gout foot
+    - bed rest or keep moving gout
+    - is standing bad during a flare
+    - should i stay off gouty foot
+    - limping with gout use cane
+    - knee gout keep walking
+    - sitting out a flare or walking
+    - Is walking good or bad while the toe is swollen with gout?
+    - Should I rest in bed or go about with gouty foot?
+    - Is bed rest required in gout attack?
+    - Will walking on it make the gout worse?
+    - Should I use crutches and stay off my gouty foot?
+    - Should I keep moving the joint or rest it during gout?
+    - Is it harmful to walk long distance during a gout attack?
+    - Does hobbling around on it make it last longer?
+    - Push through or stay on the couch?
+    - Should I get crutches and keep weight off it?
+    - Should I stay off my feet completely?
+    - Is it bad that I keep walking the dog on it?
+    - Does movement help the blood flow or should I be totally still?
+    - Is limping around doing harm?
+    - Can you walk it off?
+    - Bed rest or keep moving?
+    - Cane or knee scooter to stay off it?
+    - Is it okay to go for a short stroll while it's sore?
+    - Does putting weight on it cause damage during the attack?
+    - I walked a lot yesterday and the flare got worse. Should I have rested?
+    - Not sure if I should be resting completely or if gentle steps keep it from seizing up
+    - Would you go to a concert and stand for hours on a flaring foot, or stay off it?
+    - Do I make it worse each time I get up and use it?
+    - Is a walking boot a good idea to take the load off while flaring?
+    - I force myself to walk so it doesn't stiffen. Mistake?
+    - can I walk on it
+    - should I use crutches
+    - will hobbling around prolong the attack
+    - can I walk it off
+    - do I need to stay off my foot
+    - can't put any weight on my foot
+    - would a cane help during attacks
+    - should I stay in bed during an attack
+    - Will putting weight on it prolong the attack?
+    - Does using the joint make it hurt more?
+    - Should I keep pressure off my ankle so the flare doesn't drag on?
+- id: sleeping-during-flare
+  entryId: sleeping-during-flare
+  messages:
+    - can't sleep with gout pain
+    - sleeping position for gout
+    - sheets hurt my toe
+    - bed cradle for gout
+    - getting through the night with a flare
+    - How do you get any sleep during an attack?
+    - What can I do to keep the duvet off my foot?
+    - The throbbing keeps me awake, any tips?
+    - What's the most comfortable way to lie with gout in the knee?
+    - Has anyone tried sleeping in a recliner while flaring?
+    - Can I take a sleeping pill to get some rest with this pain?
+    - How do I stop knocking my toe when I turn over in bed?
+    - Unable to sleep due to gout pain, what to do?
+    - Just wondering if I should wear a sock in bed or leave the foot out
+    - Any bedtime routine that helps during a flare?
+    - How can I get comfortable at night with this ankle?
+    - It's 3 am and I haven't slept a wink with my toe. How do I get some rest?
+    - Third sleepless night of this attack. What helps you drop off?
+    - My husband can't bear the blanket on his foot. How can we set up the bed?
+    - I'm a side sleeper and my elbow has flared. How should I lie?
+    - I took my naproxen but the pain wakes me hourly. Tips for sleeping?
+    - best sleeping position gout
+    - can't sleep from gout pain
+    - keep blanket off gouty toe
+    - getting through the night with gout
+    - Gout pain not letting me sleep. Any position that helps?
+    - Blanket touching the toe wakes me. How to sleep with gout?
+    - Wife has gout and is crying at night with pain, can't get any rest. How can she sleep?
+    - Any tricks for getting some shut-eye when the sheet feels like sandpaper?
+    - Haven't slept in three nights from the throbbing
+    - Pain keeps waking me every hour. How do I get any rest?
+    - How do you keep the duvet off your foot?
+    - Best position to lie in with a flaring knee?
+    - 'Not asking about meds, just comfort: how do you arrange pillows and covers at night?'
+    - Sleep tips needed mid flare
+    - It's 2am and I can't sleep from the pain, any position that helps?
+    - What do you do to get comfortable enough to sleep?
+    - Is a bed cradle or box under the blanket worth it?
+    - Anybody use a frame to hold the covers up?
+    - How do you sleep when it's in your elbow?
+    - can't sleep with this toe
+    - best sleeping position in a flare
+    - how do I get through the night
+    - how do I keep the duvet off my foot
+    - pain has kept me up two nights
+    - blanket touching my toe is unbearable
+- id: massage-and-creams
+  entryId: massage-and-creams
+  messages:
+    - massage for gout
+    - Voltaren gel on gout
+    - cream for gout pain
+    - rubbing the joint
+    - topical ointment for flare
+    - Biofreeze or Icy Hot
+    - Can I massage the crystals out of my toe?
+    - Does ibuprofen gel work on an attack?
+    - Is it bad to rub a gouty joint?
+    - Has anyone tried a massage gun on their foot?
+    - Which balm or spray is good for gout swelling?
+    - Would Tiger Balm or Deep Heat help?
+    - Can oil massage be done for uric acid pain?
+    - Do lidocaine patches or capsaicin cream do anything?
+    - Just wondering if kneading the area breaks up deposits
+    - Is there something I can rub on for relief?
+    - Will a foot massage make the flare worse?
+    - Is CBD or arnica cream worth putting on it?
+    - Should I use a compression bandage or squeeze the swelling out?
+    - My wife offered to massage my foot during this attack. Good idea?
+    - I have diclofenac gel in the cupboard. Can I put it on my toe?
+    - I'm 64 and tablets upset my stomach. Is a topical cream enough for a flare?
+    - Mother applies Volini and Moov on her gout. Does it help?
+    - I've a deep tissue massage booked and my ankle is flaring. Should they work on it?
+    - I rolled my foot on a ball to loosen the crystals. Was that sensible?
+    - should you rub gout
+    - biofreeze for gout
+    - icy hot help gout
+    - ointment for gout pain
+    - lidocaine patch gout
+    - tiger balm on gouty toe
+    - massage gun on gout
+    - foot massage good for gout
+    - cbd cream on gout
+    - capsaicin rub gout
+    - vicks on gouty toe
+    - topical gel for gout
+    - bengay or aspercreme gout
+    - what kind of cream for gout
+    - gout can massage or not
+    - Can massage with oil be done on the gouty joint?
+    - Can I put Volini gel on gout swelling?
+    - Is there any ointment for gout?
+    - Should I rub the joint to break the crystals?
+    - Is diclofenac gel useful on gout?
+    - Can pain balm or spray be applied for gout?
+    - Does Moov or Bengay cream help gout?
+    - Is physiotherapy massage good during gout attack?
+    - Please tell which oil massage is good for gout pain
+    - Does Voltaren Emulgel work on gouty toe?
+    - Does Voltaren gel do anything for you?
+    - Massage gun on the joint to break up the crystals?
+    - Which rub do you put on it?
+    - Should I rub it out or leave it alone?
+    - Biofreeze, Tiger Balm, any of those help?
+    - Does CBD cream work on a flare?
+    - Is a deep tissue massage a bad idea right now?
+    - Lidocaine patch or Icy Hot on the toe?
+    - Any topical that actually works?
+    - Would rolling my foot on a ball help move things along?
+    - Arnica gel on the joint?
+    - Does rubbing the joint spread the crystals or help?
+    - should I massage it
+    - does Voltaren gel help
+    - anything I can rub on the toe
+    - Biofreeze worth trying?
+    - would Tiger Balm ease an attack
+    - lidocaine cream on the toe?
+    - massage gun on a flaring joint ok?
+    - is it ok to stretch and squeeze the sore toe
+    - Do pain patches work on gout?
+    - Best lidocaine patch to relieve my toe?
+    - Is it okay to squeeze a gouty elbow hard?
+    - My physio pressed and kneaded my flaring wrist. Is that safe?
+- id: fluids-during-flare
+  entryId: fluids-during-flare
+  messages:
+    - water during a gout attack
+    - drink more while flaring
+    - fluids for acute gout
+    - hydrating mid flare
+    - how much water in an attack
+    - Will drinking lots of water end this attack sooner?
+    - Should I increase my fluids while the joint is inflamed?
+    - How many litres should I get down during a flare?
+    - Does chugging water at the first twinge help?
+    - Has anyone shortened an attack just by hydrating?
+    - Can I overdo the water when I'm flaring?
+    - Is extra water needed at the time of gout pain?
+    - Just wondering whether electrolytes or plain water are best during a bout
+    - Does water help wash out an active flare?
+    - Should I keep drinking through the night in an attack?
+    - My toe flared this morning. Should I be downing water all day?
+    - I'm drinking less because walking to the toilet hurts. Is that bad during a flare?
+    - Dad has a fluid limit for his heart and is having an attack. Should he drink extra?
+    - Day two with my ankle and I've had five litres. Is that helping?
+    - I'm on naproxen for a flare. How much should I be drinking till it settles?
+    - does water help during gout attack
+    - extra fluids while flaring
+    - drink lots of water during flare
+    - Will drinking lots of water shorten this attack?
+    - Should I push fluids during the attack?
+    - How much should I drink while the gout attack is on?
+    - Does chugging water shorten an attack?
+    - Is more water the answer once an attack's begun?
+    - Should I double my water while it's flaring?
+    - How much should I be drinking while the attack's on?
+    - Will extra fluids help this flare pass?
+    - Is pounding fluids during a flare actually useful?
+    - drink extra water during an attack?
+    - will chugging water shorten a flare
+    - how much fluid while I'm flaring
+- id: daily-medicine-during-flare
+  entryId: daily-medicine-during-flare
+  messages:
+    - keep taking allopurinol during attack?
+    - stop allo in a flare
+    - continue febuxostat during gout attack
+    - pause allopurinol while flaring
+    - daily tablet during flare
+    - hold Uloric in an attack
+    - Zyloric during acute gout, continue?
+    - stay on AP through a flare
+    - should I skip my daily pill mid attack
+    - allopurinol on or off during flare
+    - interrupt urate medicine for attack
+    - carry on with Adenuric in a flare
+    - Do I stop my allopurinol until the attack is over?
+    - Will staying on allo make this flare worse or last longer?
+    - Is it right to come off the daily tablet whenever gout strikes?
+    - Should I carry on with my usual dose while my toe is inflamed?
+    - Does everyone keep taking their allopurinol through an attack?
+    - When I start colchicine for a flare, do I drop the allopurinol?
+    - Is the old advice to stop allopurinol in an attack still valid?
+    - Should febuxostat be discontinued during acute pain?
+    - Just wondering if I should take tonight's allo with a flare going on
+    - Do I swap my preventer for the painkiller during an episode or take both?
+    - Is it harmful to continue urate lowering tablets mid flare?
+    - Has anyone stayed on AP through a really bad attack?
+    - Should I take a break from my regular gout medicine until the swelling goes?
+    - Would stopping allopurinol for a few days help the attack settle?
+    - Do I lower my daily dose while I'm flaring?
+    - I'm confused about going on and off allopurinol around attacks
+    - What do I do about my maintenance pill when gout flares?
+    - Can I continue my uric acid tablet when there is pain and swelling?
+    - Is it a mistake to pause the allo every time I flare?
+    - If an attack comes, does the long term medicine carry on as normal?
+    - Why do some doctors say stop allopurinol in a flare and others say never stop?
+    - Do I keep up probenecid during an attack?
+    - Am I meant to suspend the daily one while on prednisone for a flare?
+    - Should my regular gout pill be withheld during a bout?
+    - Is it okay to still take allopurinol when the joint is red and hot?
+    - I've been on 300 mg for two years and have a flare today. Do I take it as usual?
+    - The ER doctor told me to stop allopurinol until this clears. My rheumatologist says don't, who is right?
+    - My husband quits his tablets each time he has an attack. Should he?
+    - I take Febutaz daily and switch to colchicine only when pain comes. Is stopping it the correct method?
+    - I'm 66 and my ankle flared overnight. Should I leave out this morning's allopurinol?
+    - The pharmacist gave me naproxen for the attack. Do I continue the allo too or hold it?
+    - I skipped my allopurinol the last two days because of a flare. Was that wrong?
+    - Been on Uloric since spring and my knee has gone. Stay on it or stop?
+    - My old GP always said never take allopurinol during gout. I'm already on it, so what do I do?
+    - I just picked up both prescriptions. If I flare later, does the allopurinol continue?
+    - Mum's carers want to know whether to give her daily gout tablet while she has an attack.
+    - UA was 6.1 and now I've a flare. Is it best to keep going with the same tablets?
+    - I'm worried the pill is feeding this attack. Should I come off it until I'm better?
+    - stop allopurinol during attack
+    - continue uloric while flaring
+    - Pause Febuxostat for This Attack?
+    - Attack is going on. Should I pause my allopurinol till it's over?
+    - Should febuxostat be continued during acute pain?
+    - Have an attack now and I'm on Uloric. Stop or carry on?
+    - My toe is flaring. Do I still take the morning allopurinol?
+    - Should I continue the uric acid tablet when there is an attack?
+    - Mid attack. Does staying on allopurinol make it worse?
+    - Attack started last night, do I pause my daily tablet?
+    - Nurse told me to come off allo until the swelling goes. Is that right?
+    - Stay the course with febuxostat while flaring?
+    - Will continuing my 300 make this attack last longer?
+    - I skipped allo the past two days because of the flare, was that wrong?
+    - Do you guys carry on with the preventer through an attack?
+    - Already three weeks on it and now flaring. Stop or push through?
+    - ER said hold the allopurinol, rheum says never hold it
+    - Does colchicine replace my allo on attack days?
+    - I've taken it daily for two years. Now that I'm having an attack do I leave it off for a bit?
+    - The out of hours doctor told Dad to suspend his Zyloric until the foot is better
+    - Is it true allopurinol feeds an attack if you keep swallowing it?
+    - Flaring. Continue ULT yes or no?
+    - While I'm on the prednisone for this bout, does my regular 200 stay as is?
+    - Should I lower my allo until this calms down?
+    - Do I interrupt Uloric for an acute episode?
+    - Keep on with allo in an attack?
+    - Pharmacist said never take allopurinol during gout. I've been on it a year. Do I stop today?
+    - Do I take my normal pill this morning? Toe went off overnight
+    - Came off my allo because of an attack, should I have stayed on?
+    - Is pausing the preventer during a bout old advice?
+    - Mid flare, leave the daily tablet alone?
+    - When I get an attack I always stop my allo for a week. Someone here said that's backwards
+    - Hospital withheld Mum's allopurinol because her gout flared on the ward. Correct?
+    - Febuxostat during an attack, carry on or not?
+    - Already established on allo, does an attack change anything about taking it?
+    - Hold or continue Zyloprim while it's swollen?
+    - Do I pause the allo while this attack is going?
+    - Flaring now. Keep up the febuxostat or hold it?
+    - keep taking my daily pill during an attack?
+    - should I pause the preventer while flaring
+    - toe's flared, do I stop my usual tablet
+    - I pause my febuxostat in an attack and use colchicine instead. Is that right?
+    - Stop the daily tablet when I flare?
+    - Whenever an attack hits I drop allopurinol until it clears. Correct or not?
+- id: extra-allopurinol-for-flare
+  entryId: extra-allopurinol-for-flare
+  messages:
+    - double allopurinol during attack
+    - extra allo for a flare
+    - does allopurinol help gout pain
+    - increase dose while flaring
+    - allopurinol as painkiller
+    - take two febuxostat for attack
+    - more Zyloric for pain
+    - Will taking an additional allopurinol clear this attack faster?
+    - Can I bump up my dose for a few days until the flare goes?
+    - Does allopurinol do anything for the pain of an attack?
+    - Has anyone doubled their allo at the first twinge?
+    - Would a big one off dose knock the uric acid down and end the flare?
+    - Why isn't my allopurinol easing this attack?
+    - How many allopurinol should I take when it flares?
+    - Is it okay to take 600 instead of 300 just for this week?
+    - Can I take Zyloric twice a day during pain?
+    - Just wondering if a temporary boost of AP would help my toe
+    - Will allopurinol bring the swelling down?
+    - Should I top up my Uloric when I feel an attack?
+    - Is there any harm in an extra tablet during a bad bout?
+    - Can allopurinol stop a flare that's already started?
+    - Does a loading dose of allo shorten an attack?
+    - I'm on 100 mg and my foot is agony. Can I take three tonight?
+    - My husband pops extra allopurinol whenever his toe hurts. Does that work?
+    - I have plenty of spare allo and no painkillers. Will more of it help the flare?
+    - Ankle flared after a heavy weekend. Should I double up for a few days to get my level down?
+    - I'm 57 and take febuxostat 40. Can I make it 80 until this attack ends?
+    - Took my usual allopurinol two hours ago and the pain is the same. Should I have another?
+    - UA must be high since I'm flaring. Would raising my dose briefly sort it?
+    - Dad thinks allopurinol is his pain pill and wants more of it. Will it relieve the attack?
+    - does allopurinol stop gout pain
+    - double allopurinol during flare
+    - will zyloric help an acute attack
+    - Can I double my Zyloric today since the pain is severe?
+    - Can allopurinol be used for the pain when gout starts?
+    - Will allopurinol take away the pain I have now?
+    - Toe flared, should I take an additional allopurinol?
+    - Is Zyloric supposed to relieve an acute attack?
+    - Will three allopurinol instead of one kill this flare?
+    - Feel one coming, would a second allo tonight head it off?
+    - Took allopurinol this morning and the pain is no different
+    - Will bumping to 600 for the week shorten this attack?
+    - Does allo do anything for swelling that's already there?
+    - Can Uloric knock out an active attack?
+    - Is it worth doubling up my urate pill while it hurts?
+    - Only thing in the cupboard is Zyloric, will it take the edge off?
+    - If one tablet prevents it, would three get rid of the one I've got?
+    - Friend gave me some of his allopurinol for the pain, will it help tonight?
+    - Is a temporary boost of allo any use when the toe starts?
+    - Why isn't allopurinol touching this pain?
+    - Can I use my allo as a rescue by taking a handful?
+    - Does allopurinol relieve pain at all?
+    - Overate and feel a twinge, extra 100 of allo tonight?
+    - Would taking tomorrow's allo early help with tonight's pain?
+    - I assumed allopurinol was for the attack itself. It's not helping
+    - Should I up my allo just until the toe settles?
+    - Would doubling my allo get rid of this attack?
+    - Will allopurinol help with the pain I've got right now?
+    - can I double my daily tablet for an attack
+    - will an extra preventer pill ease the pain
+    - Could I double my allo for a couple of days to knock the UA down?
+    - Bump to 600 just this week?
+    - Would going from 300 to 600 until the attack passes lower my level faster?
+- id: no-flare-medicine
+  entryId: no-flare-medicine
+  messages:
+    - gout attack and no medication
+    - ran out of colchicine mid flare
+    - no pills at home
+    - flare with no prescription
+    - attack on a weekend, nothing to take
+    - What can I do for an attack when I have no medicine at all?
+    - The surgery is closed and I've nothing for this flare
+    - Can I borrow my friend's gout tablets since I have none?
+    - How do I get something prescribed quickly when I'm flaring and out of pills?
+    - I can't get an appointment for a week and have no meds for this attack
+    - No tablets available with me and gout pain has started
+    - Has anyone got through a flare with an empty medicine cabinet?
+    - My refill has run out and the toe is going, who do I call?
+    - Can a pharmacist give me an emergency supply for an attack?
+    - Stuck without my flare medication, what are my options?
+    - It's Sunday night, my ankle has flared and the naproxen box is empty. What do I do?
+    - I'm away from home and left my colchicine behind. Now I have an attack.
+    - My husband has a flare and we have nothing in the house. Can he use my pills?
+    - I'm 38 with no doctor since moving. How do I handle this attack without a prescription?
+    - Used the last indomethacin in March and never refilled. It's back and I've got nothing.
+    - gout attack and out of pills
+    - flare on weekend no prescription
+    - no gout pills at home help
+    - Gout started at midnight, no tablets with me and clinic is closed
+    - Away from home with a gout attack and nothing to take
+    - My gout tablets are finished and the attack has begun. What can I do till Monday?
+    - Can I take my wife's prednisone? I have gout and no prescription
+    - It's Sunday, gout has struck, and I have no prescription. Options?
+    - Out of colchicine and it's Saturday night
+    - Flaring on holiday weekend with no prescription
+    - Can I use my neighbour's indomethacin? I've got nothing
+    - Prescription's run out and I feel one coming
+    - No colch, no pred, doctor shut. Options?
+    - It's Saturday night, I have nothing in the house and it's starting
+    - Out of pills and the surgery is shut until Monday
+    - I'm abroad with no meds and my toe just kicked off
+    - No insurance, no prescription and it's flaring. What can I do today?
+    - Can I borrow my dad's colchicine? I've got nothing
+    - On holiday in Spain, toe's gone, left my tablets at home
+    - Pharmacy's closed and my refill ran out, attack underway
+    - Can't get an appointment for ten days and have no tablets. How do I manage this attack?
+    - Stuck at a cabin with a flare and no medication
+    - flaring and nothing in the house
+    - attack on a Sunday and no pills
+    - ran out of flare meds, what now
+    - can I borrow my friend's pills for the toe
+    - pharmacy is shut and I'm flaring
+- id: flare-medicine-not-helping
+  entryId: flare-medicine-not-helping
+  messages:
+    - gout medicine not working
+    - colchicine did nothing
+    - no relief after three days of tablets
+    - prednisone not helping flare
+    - indomethacin stopped working
+    - painkillers useless for this attack
+    - What do I do if the tablets aren't making any difference?
+    - I've taken everything as prescribed and the attack hasn't budged
+    - Why isn't my usual flare medicine working this time?
+    - Has anyone had an attack that didn't respond to steroids?
+    - Four days of anti inflammatories and no improvement
+    - Taking medicine but no relief in gout pain
+    - Should I go back to the doctor if the pills haven't helped?
+    - Can you become immune to colchicine?
+    - Nothing I take is shifting this flare
+    - What's the next step when ibuprofen fails?
+    - Does it mean it's not gout if the medication has no effect?
+    - Just wondering why diclofenac isn't doing anything for my toe
+    - The meds barely take the edge off, what else can be done?
+    - I finished the course and it still hurts just as much
+    - Is it normal for an attack to resist treatment?
+    - Urgent care gave me indomethacin on Monday. It's Friday and I'm no better.
+    - I'm 60 and colchicine always worked before. Why not now?
+    - My husband is on day five of prednisolone with no change in his knee. What should we do?
+    - Been on Arcoxia for three days and the ankle is the same. Do I need something different?
+    - I started naproxen right at the first twinge and it hasn't helped at all. Now what?
+    - Father is taking the prescribed tablets since 4 days but swelling is not reducing.
+    - UA is 8.9 and the steroid pack did nothing. Who should I talk to?
+    - I've had both colchicine and Aleve and still can't walk. Why is nothing working?
+    - colchicine not working
+    - naproxen not touching gout pain
+    - prednisone day 4 no relief
+    - gout not responding to indomethacin
+    - Nothing Is Working on This Flare
+    - ibuprofen not helping gout
+    - Three days of indomethacin and no relief at all. What next?
+    - Taking the tablets doctor gave for attack but pain is same
+    - Took everything the doctor gave and gout is still raging after 3 days
+    - Used colchicine and naproxen both for 4 days, no improvement
+    - Painkillers are not touching my gout this time
+    - Fifth day on steroids and the foot is just as swollen
+    - No response to gout medicine after 72 hours. Should it be changed?
+    - Aleve used to work for my gout but this time nothing
+    - Injection and tablets both taken, attack is not reducing
+    - Finished the whole strip of etoricoxib and the toe is no better
+    - Colchicine isn't working this time. What should I do?
+    - Ice and rest have not helped and I've had the tablets 3 days. What else?
+    - Gout tablets are giving no relief
+    - Two days of maximum naproxen and the gout is unchanged
+    - Four days of pred and colch with zero improvement
+    - Indomethacin used to work and this time it's doing nothing
+    - Finished the whole pack and my foot is no better. Next step?
+    - Colchicine isn't working this time, day 5
+    - Nothing I've been prescribed is touching it
+    - Day three on indomethacin and it's no better at all
+    - Two courses of steroids and a week of colch and it's still raging
+    - My usual rescue pills have done nothing for three days
+    - Took naproxen for four days and nothing's changed
+    - Day five of prednisone and no relief at all
+    - Colchicine did nothing this time. What's next?
+    - Indomethacin for three days and I'm no better off
+    - Nothing is touching this one, not even the steroids
+    - Pills usually work in a day but this time it's getting worse
+    - Maxed out on ibuprofen and still in agony
+    - Had a steroid pack and it barely dented it
+    - What do you do when the usual meds fail?
+    - Been taking what the doctor gave me since Tuesday, zero improvement
+    - Why isn't the colchicine working like it used to for this attack?
+    - Took the tablets as told and on day four it's no different. Call them back?
+    - meds aren't touching the pain
+    - three days of tablets and no better
+    - naproxen is doing nothing
+    - took everything prescribed and I'm still flaring
+    - prednisone day three and no change
+    - Meloxicam worked at first then quit, and colchicine hasn't touched my fingers
+    - A week of colchicine fixed my foot but not my hand
+    - Flare pills only half worked
+- id: when-to-call-doctor
+  entryId: when-to-call-doctor
+  messages:
+    - when to see a doctor for gout
+    - do I need the GP for a flare
+    - should I call the doctor
+    - is an attack worth an appointment
+    - doctor or manage at home
+    - At what point should I get medical advice about an attack?
+    - Do I need to be seen every time it flares?
+    - How long should I wait before ringing the surgery?
+    - Is it necessary to consult a doctor for gout pain?
+    - Should I go in while it's swollen or wait it out?
+    - Would I be wasting the doctor's time with this flare?
+    - Does a first attack need checking by a professional?
+    - Just wondering whether to book a visit for my toe
+    - When is home care not enough for a flare?
+    - Can I just phone about an attack or must I be examined?
+    - Do you bother telling your doctor about each flare?
+    - How bad should it be before I make an appointment?
+    - My toe has been sore for two days and I think it's gout. Should I see someone?
+    - My husband won't go to the GP about his attack. When should I insist?
+    - I'm 45 and usually handle flares myself. When ought I to call the clinic?
+    - This is my first one and it's bearable. Do I still need a doctor?
+    - Ankle flared on Friday. Is it worth contacting my primary care office on Monday?
+    - do you need a doctor for gout
+    - when to call gp about gout
+    - first attack should i be seen
+    - urgent care or wait gout
+    - At what point should I go to the doctor with this gout pain?
+    - Does a gout attack need a doctor visit or can I handle it myself?
+    - I believe I have gout. How soon should I get seen?
+    - Is it necessary to show a doctor for every gout attack?
+    - My toe has been bad for 3 days. Is it time to see someone?
+    - Need to see doctor urgently or can gout wait for a week?
+    - Would you go to the ER for this or wait it out?
+    - Is it worth seeing the GP for a first attack?
+    - Should I go to urgent care for a first time swollen toe?
+    - How bad does it need to be before urgent care?
+    - Do I need a doctor for every flare?
+    - Is it worth driving to the out of hours clinic or do I just suffer until Monday? First time this has happened
+    - When is a flare bad enough to need medical attention?
+    - Should I phone my doctor or handle this at home?
+    - Do I need to be seen for this or is it a wait it out thing?
+    - does this need a doctor
+    - should I call the doctor about this attack
+    - does every flare need an appointment
+    - first ever attack, do I get seen
+    - how long do I wait before ringing the GP
+- id: flare-kit
+  entryId: flare-kit
+  messages:
+    - gout emergency kit
+    - be prepared for next attack
+    - what to keep at home for flares
+    - standby medication
+    - flare action plan
+    - pill in the pocket
+    - gout go bag
+    - What should I have on hand in case it strikes again?
+    - Is it sensible to keep a spare supply of colchicine?
+    - Can I ask for a prescription in advance for future attacks?
+    - How do I avoid being caught out by the next flare?
+    - What do you keep in your drawer for gout emergencies?
+    - Should I carry tablets with me just in case?
+    - What's my plan if another attack comes?
+    - Has anyone put together a flare box?
+    - Which medicines should be kept ready for sudden gout pain?
+    - Just wondering what gear is worth buying before the next one
+    - Should I save my leftover pills for a surprise attack?
+    - How can I get ready now while I'm feeling fine?
+    - Do doctors give you a backup course to keep at home?
+    - What should a written plan for flares include?
+    - Is it worth having ice packs and crutches standing by?
+    - I'm dreading the next attack and want to be prepared
+    - Should I stash some naproxen at work and in the car?
+    - My last attack hit on a bank holiday with nothing in the house. How do I prepare better?
+    - I'm going on a week long hike far from any pharmacy. What should I carry in case of a flare?
+    - I have ten colchicine left from this bout. Is holding them in reserve a good idea?
+    - I'm 63 and live alone. What should I set up before another attack?
+    - My husband flares without warning. What supplies should we keep ready?
+    - The toe is better and I see the GP on Thursday. What should I ask to have on standby?
+    - I work on a ship for months at a time. What belongs in my gout kit?
+    - First attack is over. What do I do to be ready if there's a second?
+    - We live two hours from a clinic. What should I stock for flares?
+    - what to keep at home for gout attacks
+    - plan ahead for next attack
+    - What should I keep at home in case gout comes again?
+    - Can I keep a standby course of tablets for the next attack?
+    - Can I get a standby prescription so I'm not waiting days each time?
+    - What do you keep on hand for emergencies?
+    - By the time I get an appointment the attack is over. How do people have meds ready?
+    - Is it reasonable to ask for a just in case supply?
+    - Pill in pocket approach, how do I set that up with my doctor?
+    - Is there any reason to keep colchicine at home once allo has things settled?
+    - Should I keep a steroid pack in the cupboard just in case?
+    - What do you keep in the drawer for emergencies?
+    - I want to be prepared next time. What should I have on hand?
+    - Should I ask for a rescue pack to keep at home?
+    - How do you get meds in time when appointments take a week? Can I have some ready?
+    - What's in your gout go bag?
+    - How do I plan ahead so the next one doesn't catch me out?
+    - Is it smart to keep prednisone in the cabinet just in case?
+    - What should a home flare plan include?
+    - what should I keep at home for attacks
+    - how do I prepare for the next one
+    - what goes in a flare kit
+    - should I have rescue pills on hand
+    - Should I keep a stash of colchicine for a surprise attack?
+    - Is it sensible to hold some spare tablets in reserve for next time?
+    - I'm off hiking and don't want to be caught unprepared by an attack
+    - What should I have with me in case gout hits on a trek?
+    - What if it strikes again?
+    - How can I treat at the first sign when it takes days to get a prescription?
+    - Can the doc prescribe something in advance so it's ready for early signs?
+- id: flare-medicine-time-to-work
+  entryId: flare-medicine-time-to-work
+  messages:
+    - how long for prednisone to work on gout
+    - naproxen onset time
+    - when does indomethacin kick in
+    - steroid shot how fast
+    - ibuprofen time to relief
+    - Medrol pack how soon
+    - How quickly should anti inflammatories start easing an attack?
+    - When will I notice the steroids doing something?
+    - How many doses of naproxen before the pain drops?
+    - Does prednisolone work within hours or days?
+    - How soon does the swelling go down after starting tablets?
+    - In how much time will etoricoxib give relief?
+    - Just wondering when diclofenac should begin to help
+    - How long did it take for your flare meds to work?
+    - Should I feel better after the first day on indo?
+    - How long do I give the medicine before deciding it has failed?
+    - Is it too early to expect results after two pills?
+    - How fast does a cortisone injection relieve gout?
+    - What's the usual wait for an NSAID to take effect?
+    - I took my first 40 mg of prednisone this morning. When should it kick in?
+    - Started naproxen last night for my toe. How soon will I be able to walk?
+    - I was given a steroid pack, indomethacin and Colcrys together. When do I see improvement?
+    - My husband had a Toradol shot an hour ago. How long till it helps?
+    - I'm 55 and six hours into Aleve. When does it start working?
+    - The doctor prescribed Celebrex for my knee flare. How many days before relief?
+    - Dad began steroids yesterday. By when should the pain reduce?
+    - naproxen how long to help gout
+    - how soon do steroids ease gout
+    - Since Tuesday I take indomethacin. By when should the toe improve?
+    - Began prednisone last night. How soon will my foot feel better?
+    - How long does indomethacin take to kick in?
+    - How long before naproxen eases gout?
+    - How quickly should prednisone bring the swelling down?
+    - First naproxen three hours ago, when's relief?
+    - How many doses of indo before it eases?
+    - How long for steroids to kick in?
+    - Is it normal for naproxen to need a day or two?
+    - Prednisolone went in at noon, how soon might it ease?
+    - Started the Medrol pack this morning, when will I feel it?
+    - How fast does naproxen usually work on an attack?
+    - how fast does prednisone kick in
+    - when will the naproxen start working
+    - took my flare pills, how long until relief

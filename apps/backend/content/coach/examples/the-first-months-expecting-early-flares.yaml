@@ -1,0 +1,939 @@
+- id: flares-after-starting
+  entryId: flares-after-starting
+  messages:
+    - gout spike after going on Zurig
+    - Is a cluster of attacks to be expected just after the preventer is introduced?
+    - Mum began her urate tablets a fortnight ago. Her thumb and toe have both flared since.
+    - allopurinol made my gout worse
+    - attack after starting allo
+    - flare after dose increase
+    - febuxostat triggered gout
+    - mobilisation flare
+    - why does allopurinol cause flares
+    - more pain since starting Uloric
+    - first week on AP gout attack
+    - joint aches after beginning allopurinol
+    - rapid drop in uric acid attack
+    - worse before better on urate lowering
+    - new joints hurting on allopurinol
+    - Can Zyloric bring on gout?
+    - probenecid set off a flare
+    - upped to 300 and toe flared
+    - toe throbbing on new tablets
+    - migrating pain since starting treatment
+    - back to back attacks on allo
+    - dissolving crystals cause pain
+    - Adenuric flare first month
+    - paradoxical flare
+    - sore feet after starting gout pills
+    - Does lowering urate provoke attacks?
+    - gout flare two weeks into medication
+    - initial flare ups with ULT
+    - allopurinol kicked off an attack
+    - Why would a drug meant to prevent gout give me an attack?
+    - Is it normal to get more attacks right after going on allopurinol?
+    - Can stepping up the dose set off a flare the same way starting does?
+    - Has anyone had pain hop from joint to joint in the first weeks of treatment?
+    - I've had nothing but trouble with my feet since beginning these tablets
+    - Could a sudden fall in my UA be what sparked this attack?
+    - Are the pills stirring up old deposits and making everything ache?
+    - Should I expect things to get rougher once I begin lowering my uric acid?
+    - Just wondering whether febuxostat is known for causing attacks at the beginning
+    - Why are joints that never had gout hurting now that I'm on allo?
+    - Will my attacks be stronger and closer together when the crystals start breaking up?
+    - After starting the uric acid tablet my pain has increased, why is it so?
+    - How does bringing the level down end up inflaming a joint?
+    - Do I have to put up with a bad patch when first on treatment?
+    - Is it a coincidence that I flared days after my first dose?
+    - Anyone else get a nagging big toe shortly after starting AP?
+    - My gout has gone haywire since the doctor put me on a preventer
+    - Can crystals coming loose on medication trigger attacks in several places?
+    - Is it true that allopurinol can actually give you gout at first?
+    - Why do I get a flare each time they raise my tablets?
+    - Could switching to Uloric have brought on this attack?
+    - I feel worse on the medicine than I ever did off it
+    - What's the mechanism behind start-up flares?
+    - Is the treatment backfiring if I've had three attacks in the first month?
+    - Does dropping the level too quickly make flares more likely?
+    - Is it common for the ankle to blow up soon after commencing Feburic?
+    - Nobody warned me the tablets could cause an attack, is this expected?
+    - Why is the pain somewhere different every day since I began allopurinol?
+    - Can even a tiny starter dose trigger gout?
+    - Am I flaring because my uric acid is on the way down?
+    - Is the medication to blame for this run of attacks?
+    - Started the daily pill and now both feet are on fire
+    - I hear starting allo can be a bumpy ride, why is that?
+    - What should I do about an attack that came on right after beginning allopurinol?
+    - Does the gout getting worse at the outset mean this drug doesn't suit me?
+    - How come I had one attack a year before and now it's weekly on the new medicine?
+    - Is it usual to be hit with a flare a few days after a dosage bump?
+    - Why does falling urate upset the joints as much as rising urate?
+    - Will taking allopurinol trigger an attack?
+    - Is this what people mean by the allopurinol flare?
+    - Can urate lowering drugs aggravate gout in the short term?
+    - I began 100 mg ten days ago. Now my knee and ankle are both swollen, is the drug doing this?
+    - Doctor moved me from 200 to 300 on Monday. By Thursday I had a raging attack, related?
+    - I'm 63 and new to febuxostat. Why am I having more gout than before?
+    - Husband started allopurinol last month. He's had attack after attack since and wants to know why.
+    - UA fell from 9.8 to 5.5 in three weeks. Could that plunge be causing these flares?
+    - Only ever had it in one toe. Since going on allo my elbows and fingers hurt too.
+    - Taking Febutaz since 15 days. Pain and swelling have become more, is it because of the tablet?
+    - I was pain free for months before the prescription. Five days in and I can't get a shoe on.
+    - Had gout for 25 years and finally began treatment. Is it normal to ache all over as it clears?
+    - Week three of Zyloprim here. Why has my foot flared up again?
+    - My GP put me on a preventer in April. It seems to have woken the gout up.
+    - Went on probenecid six weeks ago. Could it be why I keep flaring?
+    - I'm about to take my first tablet. Is it right that it can set off gout?
+    - Dad is 77 and just had his dose doubled. Now his wrist has gout, is that expected?
+    - No beer, no red meat, new prescription for allo. So why the sudden string of attacks?
+    - Swapped allopurinol for Adenuric a fortnight ago. Got a nasty attack straight away.
+    - I took the first three pills and my toe lit up. Did they cause it?
+    - Level was 510 when I began. Is it the lowering that's giving me these rolling flares?
+    - My wife recently went on uric acid tablets. Her attacks have doubled and we're worried.
+    - I run most days and never had heel pain. It appeared right after starting allopurinol.
+    - Increased to 400 mg last week. Has that loosened more crystals and caused this flare?
+    - Rheumy started me on 40 mg Uloric. Been hobbling ever since, is this typical?
+    - I did everything the doctor said and began the meds. Why am I being punished with another attack?
+    - Just one month on AP. Shoulder one day, knuckle the next, what's going on?
+    - First attack cleared, then I started the daily tablet. Now it's back worse.
+    - Been on 50 mg for a few days only. Can so little stir up a flare?
+    - I'm a postman and can't keep taking time off. Why has starting treatment made the attacks more frequent?
+    - My brother said allo gave him gout at the beginning. Is that a real thing?
+    - Bloods are improving fast on the new drug. Meanwhile my joints have got worse, why?
+    - Started medication after Diwali. From then on I am having repeated gout attacks.
+    - I'm three weeks in and regretting it. Did allopurinol cause this attack?
+    - gout attack first week of uloric
+    - why does allopurinol trigger flares
+    - more pain since starting febuxostat
+    - Started Allopurinol, Now Worse!
+    - can febuxostat cause a gout attack
+    - Started Zyloric 10 days ago and pain has increased. Why so?
+    - Since beginning febuxostat I got two attacks. Is the medicine wrong for me?
+    - New on Feburic and both feet flared. Carry on?
+    - Can allopurinol itself trigger gout? Got a bad one in week two
+    - Never had so much pain until I started Uloric
+    - Uric acid tablet started last month and now new joints are paining. Why?
+    - Is it normal to have more gout in the first month of Zyloprim?
+    - Dose was just begun and foot swelled up. Did febuxostat cause this attack?
+    - Gout became worse after allopurinol. Should I stop it?
+    - My father was fine until the doctor put him on Zyloric, now he has gout every week
+    - Is it expected for uric acid medicine to cause pain in the beginning?
+    - Got a flare five days after my first allopurinol
+    - After taking febuxostat my pain is increased. Is it normal?
+    - Why would a gout preventing drug give me gout in the first weeks?
+    - Day 9 of allo and both feet are killing me
+    - I had one attack a year before the pills, now it's one a month
+    - Does it get worse before it gets better on allopurinol?
+    - Went up to 300 last week and boom, flare
+    - Why would lowering urate set off an attack?
+    - Two weeks into febuxostat and I can't walk. Should I quit?
+    - New to allo and getting hit in joints that never hurt before
+    - The cure feels worse than the disease, month two and constant attacks
+    - Can each dose change kick off another round?
+    - Started the preventer and immediately got the worst one of my life
+    - Did the tablets cause this attack? Only began them Monday
+    - Should I brace for a flare when I begin next week?
+    - Switched to Adenuric a month ago and it has stirred everything up
+    - Month four is rougher than month one, is that normal on allo?
+    - Tempted to bin the allopurinol, I've had three attacks in the six weeks since I got it
+    - I was fine for months, took my fifth ever allopurinol, and woke up unable to stand. Related?
+    - Nobody warned me the medicine could bring gout on. Is this a known thing?
+    - Ever since going from 200 to 300 my ankle has been grumbling and today it's full blown
+    - Allo is giving me gout??
+    - Six weeks into treatment and I've had more pain than in the previous six years
+    - Is it paradoxical flaring or is the drug wrong for me? Started 3 weeks ago
+    - My number fell fast on Uloric and now everything is flaring
+    - First month on the tablets has been hell. Did others go through this?
+    - How likely is it that beginning allopurinol sets one off?
+    - Mum's just been started on it and her knee has swollen right up. Should she carry on?
+    - Attack moved from left foot to right foot, all since I began urate lowering in October
+    - Titrating up and each step hurts. Expected?
+    - Newly on allo, third flare in a row, is this the purge people talk about?
+    - Is it safe to push through the attacks that started with the pills?
+    - Why does a falling level irritate the joints? I only began last month
+    - Three doses of allo and my big toe is glowing
+    - Can probenecid cause attacks at the beginning too?
+    - Gout worse on medication
+    - Literally the morning after my first allo my toe went. Can it happen that fast?
+    - Was it a mistake to start? I hadn't had an attack in a year and now two in a month
+    - Why do they say the preventer can provoke attacks?
+    - Got bumped to febuxostat 80 and my knee ballooned
+    - Eight weeks on allopurinol with a near continuous flare
+    - Allo induced flare, what do I do?
+    - Do crystals shedding after you begin meds cause attacks?
+    - My first ever hand attack came a fortnight into Zyloric
+    - Is it normal to go downhill right after beginning treatment?
+    - Is it the new prescription or just bad luck that I've flared twice since beginning it?
+    - I began the 100s on the 1st and by the 10th I was on crutches
+    - Adjusting my allo upward always costs me a week of limping. Why?
+    - Scared to begin because of the attacks people get at first. How bad is it?
+    - Uloric week one, ouch
+    - Both ankles at once, never had that before the allopurinol
+    - Should I stop the new tablets since they've clearly set it off?
+    - First week of allo, first attack in a year
+    - I was told the first tablets might give me gout, which seems mad. Why would they?
+    - Got moved to febuxostat and had an attack within days. Is it the wrong drug for me?
+    - Fresh on the meds and my midfoot has gone berserk
+    - Did raising to 200 bring this on?
+    - Is the first month on allo always this rough?
+    - Attacks have doubled since I went on prevention in September
+    - Is an attack three days after a dose bump to be expected?
+    - Three weeks into allo and flaring like mad
+    - More attacks since starting meds than before. Is that expected?
+    - Is it true the medicine causes attacks at first?
+    - Began febuxostat and got the worst attack yet
+    - started the daily pills and got an attack
+    - more flares since going on medication
+    - the new tablets set my toe off
+    - Would a higher allopurinol dosage stir up more joint pain for a while?
+    - Do attacks get more frequent before they get better on treatment?
+    - Haven't found my stable dose yet and my joints keep flaring. Is it crystals dissolving?
+    - My level is dropping fast and my ankle flared. Old crystals dissolving or new ones forming?
+    - Sore toe since starting allopurinol
+    - Could beginning allopurinol just before a trip abroad give me a flare there?
+    - Did I bring this attack on by starting Uloric and probenecid two months ago?
+    - Weeks of pain ever since I began urate treatment. Should I carry on?
+    - Three quiet months into allopurinol and now an attack. Does that happen?
+    - Is allo loosening years of built-up crystals and causing this flare?
+    - He lowered his level quickly and now flares nonstop. Is the lowering itself to blame?
+    - Can going on allopurinol kick off a storm of attacks?
+    - Will flares be fiercer once the crystals begin to dissolve?
+    - Are flares caused by starting allo any different from ordinary ones?
+    - Dose got upped last week and I feel fine. Might it still set off a flare?
+    - Does everybody flare initially on allo?
+- id: when-early-flares-end
+  entryId: when-early-flares-end
+  messages:
+    - How long can attacks go on once you're in the safe range?
+    - when do allopurinol flares stop
+    - how long do start-up flares go on
+    - odds of flaring when starting allo
+    - how many attacks in the first year of treatment
+    - does everyone flare on allopurinol
+    - worst months after starting ULT
+    - When does it get better?
+    - flare risk period on febuxostat
+    - second year fewer attacks
+    - how long is the rough patch
+    - percentage who flare on starting
+    - do attacks get milder on treatment
+    - light at the end of the tunnel allopurinol
+    - when will I be out of the woods
+    - how long until attacks taper off
+    - Is an early flare inevitable?
+    - average time until last flare
+    - How many months of attacks should I brace for after going on the tablets?
+    - Will the gaps between flares get longer as treatment goes on?
+    - Do the attacks become less painful month by month or stay brutal until the end?
+    - Did anybody start allopurinol and get no attacks at all?
+    - At what stage of treatment is a flare most likely to hit?
+    - Is there an end to these flares or is this my life now?
+    - How often did you flare while your levels were being brought down?
+    - Just wondering when the danger period after starting is over
+    - What are my chances of getting through the first six months without an attack?
+    - How long before the aches that came with starting AP die down?
+    - When did you have your final attack after beginning medication?
+    - Is year two really calmer than year one?
+    - Am I bound to get bad attacks on starting, or might they be mild?
+    - For how many months will the attacks keep coming after starting febuxostat?
+    - Is there a typical point where the flare ups fizzle out?
+    - How far into treatment do people usually get their first attack?
+    - Does this phase of constant niggles pass eventually?
+    - What proportion of people get attacks when they begin lowering urate?
+    - Please tell me these treatment flares don't last forever
+    - How long does the worse-before-better stage last?
+    - Should the attacks be getting shorter and weaker by now?
+    - Can I expect to be done with flares by the one year mark?
+    - How many more of these am I likely to go through?
+    - When can I stop worrying that the medicine will set one off?
+    - Has anyone found the flares eased after month six?
+    - Do the episodes tail off gradually or stop suddenly?
+    - Till when will I keep getting pain after beginning the tablets?
+    - How long were you in the flare zone once you got on allo?
+    - Is it possible to sail through the start without any fallout?
+    - When do things typically settle down on urate lowering therapy?
+    - What's the usual pattern of attacks over the first couple of years on meds?
+    - Will the soreness that came with treatment fade in time?
+    - How common is it to have an attack in the first months on Uloric?
+    - I need to know roughly when the flaring is going to quit
+    - Are months three to six the worst for attacks?
+    - Four months on allopurinol and five attacks so far. When does this end?
+    - I start next week and I'm dreading it. How likely am I to flare, and how soon?
+    - Husband is worn out by flares since going on Adenuric. How much longer will they continue?
+    - I'm 50 and eight weeks in. When should I expect the attacks to thin out?
+    - Got through the first month with nothing. Am I in the clear or could it still come?
+    - We have a cruise booked ten months from now. Will the early flares be over by then?
+    - Been on 300 mg since February and the attacks are a bit milder. Will they keep easing?
+    - My knees have ached on and off since I began. Does that go away with time?
+    - I understand why the tablets cause flares. What I want to know is for how long.
+    - Half a year into treatment and losing heart. Do the attacks ever stop?
+    - I work on ladders. How many flares should I plan for in year one?
+    - Taking febuxostat for three months. When will I be free from these attacks?
+    - My friend had no flares at all when he started. Is that rare?
+    - UA is heading down and I've had two attacks. How many do most people get before it calms?
+    - Dad began allo in the autumn. When do the flare ups normally die away?
+    - Third flare since starting. Will each one be less severe than the last?
+    - Just picked up the prescription. How long is the window when attacks are more likely?
+    - When did you turn the corner after beginning allopurinol?
+    - how many months of attacks on uloric
+    - Month Five on Allopurinol – When Does It End?
+    - Four months on febuxostat. Till when will these attacks keep coming?
+    - How many months on allopurinol before I am attack free?
+    - When do gout attacks finally stop after starting treatment?
+    - When did you have your last attack after going on meds?
+    - Seven months in, tell me there's light at the end of the tunnel
+    - How long does the rough patch last after beginning ULT?
+    - Is year two really easier?
+    - At what point on allo did you stop getting hit?
+    - How many more of these startup attacks should I expect?
+    - Will the flares taper off by Christmas if I began in June?
+    - Do attacks get milder and further apart as treatment goes on?
+    - How long until I can book a hiking trip without fearing a flare? On allo 3 months
+    - When am I out of the woods on these tablets?
+    - For those further along, how many months of misery before it went quiet?
+    - I'm at month five with a flare every three weeks. Does this ease off soon?
+    - Is it usual to still be getting them at nine months, and when should they finish?
+    - How long is the adjustment period on allopurinol?
+    - How many attacks did you get in your first year on treatment, and the second?
+    - Will there come a day on these pills when I just don't get them?
+    - When does the worse before better phase finish?
+    - Which months are the worst after starting?
+    - Do they ever fully stop on allo, and when?
+    - Eleven months in and fed up. How much longer will I keep flaring?
+    - How long did the allo flares go on for you?
+    - When does it turn the corner? Half a year medicated
+    - Can I expect to be attack free by the 12 month mark?
+    - What's the typical timeline for flares dying out on febuxostat or allo?
+    - Tell me this settles down. Month three, fourth attack
+    - How long before I can trust my feet again? Four months on allo
+    - Do the startup attacks have an end date?
+    - After how long on ULT do flares become rare?
+    - When was your final flare, counting from your first pill?
+    - Had a rough first two months, then nothing, and now in month six it's kicked off again. When is it truly over?
+    - How long do I have to grit my teeth before the allo attacks stop?
+    - Do flares peter out gradually on treatment or stop suddenly, and when?
+    - How long on allo until the attacks stopped for you?
+    - Month nine on allo and still flaring. When does it end?
+    - Does it calm down in year two of treatment?
+    - when do attacks stop once you're on treatment
+    - four months on pills, when do the flares ease
+    - How long on treatment until I'm out of the danger zone for attacks?
+    - If I stay on allopurinol with naproxen as needed, will the mini flares eventually stop?
+    - Seven months into treatment and still getting mild attacks. Normal at this stage?
+    - How long does the painful phase of lowering urate go on?
+    - Sore on and off since starting allo, even my bunion. Will it settle eventually?
+    - Are these clearing-out flares temporary or is this my future?
+    - How many attacks should I expect while my level comes down on allopurinol?
+    - What share of people flare in their first year on allopurinol?
+- id: early-flare-meaning
+  entryId: early-flare-meaning
+  messages:
+    - is a flare a sign allopurinol is working
+    - good sign to flare on allo
+    - no flare means not working?
+    - healing flare
+    - attack means crystals dissolving?
+    - Is this pain progress?
+    - flare proof treatment works
+    - de-gouting attack
+    - Does pain mean it's clearing?
+    - tingling a sign of crystals melting
+    - Should I take this attack as evidence the tablets are doing their job?
+    - Is flaring early on actually a positive thing?
+    - If I haven't had any attacks since starting, is the medicine doing anything?
+    - Does each attack on treatment mean fewer crystals are left?
+    - Just wondering if a flare is good news or bad news at this stage
+    - Do you have to go through flares for the drug to be effective?
+    - Is it true that the worse the early attacks, the better it's working?
+    - Am I right to think this is the gout on its way out?
+    - Does an attack in the first month show the allopurinol has failed or succeeded?
+    - People say no pain no gain with allo, is that so?
+    - Would a shorter, milder attack suggest the pills have kicked in?
+    - Is my body purging the old urate when it flares like this?
+    - Should I be encouraged by these little attacks?
+    - Are these the good kind of flares that mean I'm healing?
+    - Does increased pain indicate that the tablet is removing uric acid?
+    - Is it wishful thinking to see this attack as part of getting better?
+    - What does a flare tell me about how treatment is going?
+    - Could this ache be a signal that things are finally shifting?
+    - Six weeks on 200 mg and not a single twinge. Does that mean nothing is dissolving?
+    - My toe flared on day nine. A mate says that proves it's working, is he right?
+    - I'm oddly cheerful about this attack. Does it mean the crystals are breaking up?
+    - Started Uloric in May and my knuckles prickle. Is that a sign of it working?
+    - Husband is having a flare on his new pills. Can I tell him it's a good sign?
+    - This one only lasted two days instead of ten. Is that the allopurinol doing its thing?
+    - Everyone warned me about flares and I've had none. Should I be worried the dose is useless?
+    - I've 20 years of build-up. Are these attacks the clear-out process?
+    - Ankle is aching a month into treatment. Is that recovery happening?
+    - Haven't had a retest yet. Can I assume from the flare that my levels are falling?
+    - I'm 45 and on my second attack since starting. Am I being un-gouted?
+    - flare on allopurinol a good sign
+    - Do Flares Mean Crystals Are Leaving?
+    - Does more pain after starting the tablet mean crystals are melting and it's working?
+    - People say flare after allopurinol is a good sign. Is it?
+    - People say pain means the crystals are breaking up. True?
+    - No flare at all since starting, does that mean it isn't doing anything?
+    - Is an attack in week three a good sign?
+    - Does everybody get the initial flare or can you skip it?
+    - How do I tell a healing flare from a regular one?
+    - Should I be glad my toe is acting up on the new meds?
+    - Is this attack proof the allo is clearing things out?
+    - Do you have to suffer for the deposits to go?
+    - Doctor said this attack shows the tablets are doing their thing. Was he only being nice?
+    - Three months in and not a single twinge. Should I be suspicious?
+    - Does flaring on a new dose mean progress or failure?
+    - Is more pain early on a sign I'll clear faster?
+    - Can I read anything into having an attack right after starting?
+    - Is no pain no gain true for allopurinol?
+    - I sailed through the start with nothing. Does that mean I had few crystals or that it's not working?
+    - Is this new attack the medicine succeeding or my gout advancing?
+    - Should I celebrate a dissolving flare?
+    - Is flaring a requirement for the drug to be effective?
+    - Got an attack a month in and my friend said congratulations, it's working. Really?
+    - Zero drama starting allo, is that a bad thing?
+    - Does an attack now mean the deposits are finally shifting?
+    - Is getting flares on allo a sign the crystals are breaking down?
+    - does flaring mean the tablets are working
+    - is an attack on new meds a good sign
+    - My lab test dropped a lot and then I flared. Does that prove old crystals are dissolving?
+    - Is this attack a sign that allopurinol is cleaning out the stored crystals?
+    - Am I flaring because the medicine is purging my body?
+    - Does this flare mean they're dissolving?
+    - This attack didn't last as long as usual. Is that a sign the tablets are working?
+    - Shorter flare, so the pills work?
+- id: starting-during-flare
+  entryId: starting-during-flare
+  messages:
+    - start allopurinol during attack
+    - how long after a flare to begin allo
+    - wait two weeks before allopurinol?
+    - begin febuxostat mid flare
+    - initiating ULT in acute gout
+    - best time to start allopurinol after gout
+    - Start now or wait?
+    - first dose while toe still sore
+    - must attack be over before starting
+    - allopurinol start with residual pain
+    - commence Zyloric during acute attack
+    - gap between flare and starting preventer
+    - When can I begin the daily tablets?
+    - starting Uloric while swollen
+    - delay allopurinol until flare settles
+    - never flare free how to start allo
+    - Too soon to start AP?
+    - will starting now prolong the attack
+    - hold off on new allopurinol prescription
+    - pain free days needed before starting
+    - Do I need to be completely pain free before taking my first allopurinol?
+    - Is it okay to begin the preventer while my foot is still a bit tender?
+    - How many weeks should I leave between the attack ending and the first tablet?
+    - How am I supposed to start if the attacks never let up long enough?
+    - Will beginning allopurinol in the thick of a flare make it drag on?
+    - Is the old rule about waiting for the gout to settle still followed?
+    - Has anyone started allo right in the middle of an attack, and how did it go?
+    - Just wondering if mostly better is good enough to get going on the tablets
+    - Can febuxostat be started when there is still swelling and pain?
+    - Why do some doctors make you wait and others start you straight away?
+    - Should I sit on this prescription until the toe calms down?
+    - Is there any harm in kicking off urate lowering before the inflammation has gone?
+    - At what point after an attack is it safe to go on allopurinol?
+    - Do I wait for the redness to disappear before I begin?
+    - Is a lingering ache a reason to put off starting?
+    - Not sure whether to take the first pill today or let this flare finish
+    - Can I get started on AP during a mild grumbling attack?
+    - Whether uric acid tablet can be started during acute pain or only afterwards?
+    - What do the guidelines say about beginning treatment mid attack?
+    - Is a week after the flare too early to start?
+    - Why won't my GP let me begin allopurinol until this clears?
+    - Does it matter if I start the daily medicine before the attack has fully resolved?
+    - When is the right moment to introduce allopurinol after a bout?
+    - I've never taken allopurinol, is during an attack a bad time to begin?
+    - Should the flare be treated first and the long-term drug started later?
+    - Would you start now with a slight limp or give it another fortnight?
+    - Is it a myth that you can't initiate allo during a flare?
+    - How settled does the joint have to be before starting Adenuric?
+    - Can I go ahead with the new tablets though the gout is still rumbling?
+    - Do I have to postpone my start date if another attack has come on?
+    - Is waiting a month after the pain stops really necessary?
+    - What if I can't get two clear weeks to begin the medication?
+    - Am I better off beginning right away while I'm already hurting?
+    - How soon after gout subsides can one start on febuxostat?
+    - Scared that starting the pills now will reignite the attack that's just fading
+    - Are you meant to be symptom free before going on it?
+    - Should I finish my steroids and let the foot recover before my first allo?
+    - Could I begin allopurinol at the tail end of a flare?
+    - When should my husband start his allopurinol, now or once he can walk?
+    - Is it standard to hold off on the preventer until the episode passes?
+    - Picked up 100 mg allopurinol today but my ankle is still puffy. Start or wait?
+    - This attack has run seven weeks. Do I really have to keep waiting to begin treatment?
+    - ER doc said start immediately, my PCP said wait a month. Which is it?
+    - I'm about 80 percent recovered. Can I take the first dose tonight?
+    - Was due to begin on Monday and then my knee flared. Should I delay?
+    - Uric acid is 9.3 and toe is paining badly. Doctor has given Febuget, shall I start now itself?
+    - The box has been in my drawer since spring. Every time I go to start I get another attack, so when?
+    - I'm 55 and the pain went four days ago. Is it long enough to start allo?
+    - Pharmacist told me not to begin during an attack. The rheumatologist said go ahead.
+    - Finished naproxen yesterday, just some stiffness left. Okay to start allopurinol now?
+    - My wife has her first script for it and is mid flare. Should she hold off?
+    - Second attack this year and I'm keen to get on with prevention. Must I let it end first?
+    - Foot is still a little swollen after three weeks. Would starting now set me back?
+    - I get one flare straight after another. Can the daily drug be started anyway?
+    - Hospital wants to put Dad on allopurinol while his wrist is still inflamed. Is that usual?
+    - The leaflet says not to begin until an acute attack has subsided. How long after is that?
+    - I have twinges most days. Does that count as a flare for the purpose of waiting to start?
+    - Doc said begin when it's calmed down. How calm does he mean?
+    - I haven't taken any yet as I'm in agony. Is it wise to start the allopurinol in this state?
+    - Colchicine has taken the edge off. Is now a good time for my first Uloric?
+    - begin allopurinol in acute attack
+    - how long after flare to start febuxostat
+    - Still Flaring – Begin Allopurinol Anyway?
+    - I've been given allopurinol but my toe is still inflamed. Begin now or later?
+    - Should the uric acid tablet be started only after the pain settles?
+    - Doctor started febuxostat in the middle of my attack. Is that right?
+    - Can I begin Zyloric while the joint is still swollen?
+    - Pharmacist said not to start allopurinol until the flare is finished, doctor said start. Confused
+    - Doctor told me to hold off Uloric until the attack ends. Why wait?
+    - Got the bottle today but my toe is still angry. Begin now or hold off?
+    - One doctor says wait a month after the attack, the other says go ahead
+    - Do I need to be totally pain free before my first allo?
+    - I'm 90% recovered, close enough to begin the daily pill?
+    - Will beginning urate lowering mid attack drag it out?
+    - My flares run back to back so there's never a gap to get on allopurinol
+    - Is the two week waiting rule outdated?
+    - Urgent care handed me allo while I'm still swollen, was that a mistake?
+    - Finishing prednisone Friday, when can the allopurinol begin?
+    - Okay to take my first febuxostat with a sore ankle?
+    - How soon after things calm down can I go on the preventative?
+    - The script has been sitting there since August because I'm never fully clear of pain. Could I just begin?
+    - Is there any harm in initiating allopurinol while the joint is still hot?
+    - US sites say start straight away, NHS says let it settle. Who's right?
+    - Still a little tender when I bend the toe, does that count as flaring for the purpose of starting allo?
+    - Was due to begin the tablets today and of course an attack has turned up
+    - How long a gap did you leave between your last attack and your first pill?
+    - Rheum wants me to begin allo right now along with the steroid. I thought that was a no-no
+    - Never taken it before, in the thick of a flare, go or no go?
+    - Wait or start? Toe is about 80% better and the allo is in my hand
+    - Got diagnosed Tuesday, foot still purple-red and fat. Doctor says no allo for a month. Why the delay?
+    - Does the attack have to be over before urate lowering is introduced?
+    - Has anyone begun their allopurinol mid flare and been fine?
+    - Lingering soreness for two months, do I keep postponing the first dose?
+    - Best moment to begin allo after an attack?
+    - Tail end of an attack, can the first Zyloric go in tonight?
+    - Why can't you start allo in a flare if you can continue it in one?
+    - I'm on day 4 of steroids and impatient to get going with urate lowering
+    - Is it still the rule to hold off starting until two weeks pain free?
+    - Starting ULT with an active attack
+    - Do I wait out this bout before opening the allopurinol?
+    - Is day ten of an attack too early for my first urate pill?
+    - Is it too late to start allo if I'm already limping today?
+    - Doc wants me to begin allo but I'm still sore. Wait?
+    - Is it a mistake to begin the daily med while my foot's still swollen?
+    - can I begin the daily pill mid attack
+    - wait for the flare to end before starting the preventer?
+    - Is it true allopurinol mustn't be started until an attack ends?
+    - I began allopurinol mid attack two weeks ago. Was that a mistake?
+    - I get that allo keeps uric acid down, but must the flare be over first?
+- id: preventing-early-flares
+  entryId: preventing-early-flares
+  messages:
+    - avoid flares when starting allopurinol
+    - gout prophylaxis meaning
+    - cover while starting febuxostat
+    - prevent attack on dose increase
+    - naproxen as cover for allo
+    - what to take alongside to stop start-up flares
+    - flare protection first months
+    - How to start allo without flaring?
+    - low dose prednisone prophylaxis
+    - Is there anything I can take to head off the attacks that come with starting treatment?
+    - Should I ask for a preventive anti-inflammatory before I begin allopurinol?
+    - Do I need colchicine cover each time my dose goes up?
+    - How can I soften the flares in the early weeks on Uloric?
+    - What can be used for prophylaxis if colchicine doesn't agree with me?
+    - Should the protective medicine begin ahead of the first allopurinol tablet?
+    - Has anyone used a daily NSAID to get through the start of urate lowering?
+    - Any tips for easing onto allo with the least chance of an attack?
+    - Is it a mistake to begin allopurinol with no cover at all?
+    - How do doctors stop the tablets from triggering gout at the beginning?
+    - Just wondering whether start-up attacks can be prevented or only endured
+    - What precautions reduce the risk of a flare when commencing febuxostat?
+    - Can ibuprofen keep the mobilisation flares at bay?
+    - Is some kind of bridging medicine recommended during titration?
+    - How do I protect myself while my uric acid is being brought down?
+    - Would a small daily anti-inflammatory dampen the early attacks?
+    - Do I really need prophylaxis when I start?
+    - What should I have in place so that beginning treatment doesn't floor me?
+    - Is there a way to lower urate without provoking a flare?
+    - Which tablet is given to avoid attacks in the initial period?
+    - I start 100 mg next week and can't miss work. How do I keep it from setting off an attack?
+    - My GP gave me allopurinol and nothing else. Should I have something to guard against flares?
+    - Last time I tried allo I flared and quit. How can I avoid that this time?
+    - Going up to 300 soon. Should I take something preventive for the step up?
+    - Dad is 72 and about to begin febuxostat. What can shield him from early attacks?
+    - I can't take colchicine. What else covers you during the first months?
+    - I've read horror stories about the first weeks. Can those flares be minimised?
+    - UA is 9.5 and treatment begins Friday. Ought I to start an anti-inflammatory beforehand?
+    - Wedding in two months and I've just been prescribed allo. How do I stop it causing a flare?
+    - The nurse mentioned prophylactic cover. What is that and should I ask for it?
+    - gout prophylaxis when starting allopurinol
+    - avoid attacks while beginning uloric
+    - Colchicine Cover for Starting Uloric?
+    - About to start allopurinol and scared of an attack. How to avoid it?
+    - Is a cover medicine needed when beginning febuxostat?
+    - How to prevent the initial flare when starting Zyloric?
+    - How do I avoid the startup attacks?
+    - Got allo with no cover, should I ask for something?
+    - What is prophylaxis in gout?
+    - Can't stomach colchicine, what else can shield me while I titrate?
+    - Low dose naproxen as a bridge for the first months?
+    - Any way to make the first months of ULT smoother?
+    - Beginning febuxostat before my wedding, how do I keep it from setting one off?
+    - Can I start allo without the colchicine?
+    - About to begin allo and I can't afford time off work. How do I keep attacks away while my level drops?
+    - Is it negligent to start someone on allopurinol with no anti-inflammatory?
+    - What did you take alongside to get through the first six months?
+    - Going up to 300 next week, should I have some cover for it?
+    - Does daily colchicine really stop the initiation flares?
+    - Can a small steroid dose be used as protection when starting ULT?
+    - How to ease into allopurinol without triggering anything?
+    - What protects you from attacks in the early weeks of allo?
+    - Is there a way round the initial flare ups?
+    - Should I request prophylaxis before my first dose?
+    - Going on a cruise and my allo starts the same week. How do I avoid the early attack?
+    - Colchicine gave me diarrhea so I stopped. What can cover me for the rest of the allo ramp up?
+    - Does lowering urate slowly mean fewer attacks at the start? What else helps?
+    - How can I blunt the flares that come with starting?
+    - What can I do to avoid attacks when I first go on allo?
+    - how do I avoid attacks when starting treatment
+    - do I need cover for the first few months
+    - Should I have a colchicine each night for my first weeks on allo, even with low numbers?
+    - How do I avoid pain while my uric acid is being lowered?
+    - Can colchicine or anti-inflammatories ward off the attacks that come with starting treatment?
+    - Do I need colchicine cover when my dose goes up to 300 mg?
+    - Colchicine with each allo increase?
+    - So if it has given me no side effects, I take colchicine preemptively?
+    - Would one dose a day of something head off flares caused by allopurinol?
+    - 'Beginning allopurinol: daily preventive colchicine, or only when a flare hits?'
+- id: colchicine-with-allopurinol
+  entryId: colchicine-with-allopurinol
+  messages:
+    - colchicine and allopurinol together
+    - why two gout tablets
+    - allo plus colchicine safe
+    - Colcrys with Uloric why
+    - febuxostat and colchicine same time
+    - Do I need both colchicine and allopurinol?
+    - Zyloric with Zycolchin
+    - allopurinol colchicine combination
+    - Mitigare prescribed with allopurinol
+    - What's the reason for being put on colchicine as well as allopurinol?
+    - Is it okay to swallow my allo and my daily colchicine at the same time?
+    - Do allopurinol and colchicine clash with each other?
+    - Why has the doctor added colchicine to my new uric acid tablets?
+    - Just wondering what the colchicine is for when I'm already getting allopurinol
+    - Has anyone been prescribed the two together from day one?
+    - Isn't taking colchicine with allopurinol doubling up?
+    - Why would I need daily colchicine with febuxostat when I have no pain?
+    - Can I skip the colchicine and only take the allopurinol I was given with it?
+    - Is there any problem with being on allopurinol and colchicine every day?
+    - What does each one do when they're prescribed as a pair?
+    - Doctor has written Goutnil along with Febutaz, why both?
+    - How do colchicine and allo work together?
+    - Is pairing Colcrys with allopurinol standard practice?
+    - Should the two be spaced apart or taken together in the morning?
+    - I don't get why my prescription has allopurinol and colchicine on it
+    - Are they meant to be used side by side?
+    - Came home from the pharmacy with allopurinol 100 and colchicine 0.6. Why two?
+    - I'm 66 and dislike pills. Is the colchicine really needed on top of the allopurinol?
+    - Husband was given both drugs after his third attack. Is that combination alright?
+    - Rheumatologist started Uloric and added a small daily colchicine. What's the logic?
+    - I thought colchicine was only for attacks. Why am I to take it daily with my allo?
+    - UA was 520 and the GP prescribed the pair of them. Are allopurinol and colchicine compatible?
+    - My brother only got allopurinol. How come I got colchicine too?
+    - Toe is fine at the moment. Not sure why colchicine comes with the Adenuric.
+    - New to this and a bit nervous. Safe to begin allopurinol and colchicine on the same day?
+    - why prescribed both colcrys and zyloprim
+    - febuxostat with colchicine why both
+    - Doctor has written both febuxostat and colchicine. Why two medicines?
+    - Can allopurinol and Colcrys be taken together?
+    - Been given Zyloric plus Goutnil. Do I need both?
+    - Why was colchicine added when I was started on Uloric?
+    - Is it necessary to take both Colcrys and Uloric?
+    - What's the point of colchicine when I'm already given allopurinol?
+    - Came home with two bottles, colchicine and allo. Why both?
+    - Safe to swallow colch and allopurinol at the same time?
+    - What's the little 0.6 pill for if the allo does the work?
+    - Is the allo and colchicine combo standard?
+    - Doctor added Mitigare when starting my Uloric, what for?
+    - Do colchicine and Zyloric interact?
+    - I'm not in any pain right now, so why has the doctor got me on colchicine as well as the allopurinol?
+    - Is it okay that I take 100 allo and 0.6 colch together each morning?
+    - Two new gout meds at once seems like a lot. Do they need each other?
+    - What's the logic of pairing colchicine with a urate lowerer?
+    - Colchicine + allopurinol?
+    - Should I space my colch and my allo apart or are they meant to go together?
+    - Why colchicine too? I only asked for allo
+    - Do most people get colch when they start allo, and why?
+    - Should the preventer be started on the same day as the colchicine, and why the pair?
+    - Colch and allo side by side, normal?
+- id: flare-medicine-with-allopurinol
+  entryId: flare-medicine-with-allopurinol
+  messages:
+    - ibuprofen with allopurinol
+    - indomethacin with febuxostat
+    - painkillers safe with allopurinol
+    - Aleve on Uloric
+    - what to take for an attack when on allo
+    - diclofenac plus Zyloric
+    - Can I add Advil to my allopurinol?
+    - NSAID with urate lowering tablet
+    - steroid pack and allopurinol
+    - If I get an attack while on allopurinol, can I still use my usual anti-inflammatory?
+    - Is it alright to take indomethacin on top of my daily uric acid pill?
+    - What am I allowed to use for a flare now that I'm on AP?
+    - Do I add the flare tablets to the allopurinol or swap one for the other?
+    - Has anyone taken naproxen and febuxostat on the same day?
+    - Can I reach for colchicine during an attack even though I take allo daily?
+    - Will prednisolone interfere with my allopurinol?
+    - Just wondering whether pain relief can be taken alongside the preventer
+    - Can etoricoxib be taken along with febuxostat for the pain?
+    - Does being on Uloric change what I take when gout hits?
+    - Is it safe to use rescue medicine without pausing allopurinol?
+    - Should I carry on with the Indocin once the allopurinol begins?
+    - Are anti-inflammatories and allopurinol okay in combination?
+    - How do people on daily allo treat a breakthrough attack?
+    - Can I have Voltaren, colchicine and my allopurinol all in one day during a flare?
+    - Do I need a gap between ibuprofen and my Zyloprim?
+    - Will taking an NSAID stop the allopurinol from working?
+    - Is Tylenol fine with allopurinol when my toe acts up?
+    - Can my old attack medicine still be used after going on long-term treatment?
+    - Which painkiller goes with febuxostat?
+    - Is it usual to take both the daily tablet and naproxen through an attack?
+    - Worried that going on allo means I can't use indomethacin any more
+    - Could I take meloxicam for this flare with my regular allopurinol?
+    - On 300 mg daily and my ankle has just gone. Can I take naproxen as well?
+    - Urgent care gave me a Medrol pack. Is it okay with the allopurinol I'm on?
+    - I'm 59 and take Adenuric. What can I use for pain if I flare?
+    - Husband has an attack and already had his allo this morning. Can he have ibuprofen too?
+    - I always used diclofenac for attacks. Now I'm on allopurinol, is that still allowed?
+    - Been on febuxostat a year, first flare today. May I add my colchicine course?
+    - Pharmacy's closed and my knee is sore. Do Aleve and allopurinol mix?
+    - My GP said to replace allopurinol with colchicine during attacks. Wouldn't adding it be more logical?
+    - Taking Zyloric 100 regularly. Can I take a painkiller along with it for swelling?
+    - I have prednisone in the cupboard for flares. Any conflict with Uloric?
+    - Three weeks into allo and hurting. Is indomethacin okay at the same time?
+    - prednisone and allopurinol same time
+    - naproxen while on febuxostat
+    - indomethacin and allopurinol together
+    - aleve safe with zyloprim
+    - Is it alright to take naproxen for the attack when I am on allopurinol?
+    - Can I have Advil with my Zyloprim when it flares?
+    - Is prednisone okay along with my febuxostat during a flare?
+    - Can I take indomethacin and allopurinol together?
+    - Can etoricoxib be taken with febuxostat?
+    - I take Zyloric daily. Can I use diclofenac when pain comes?
+    - Is Advil okay while on allo?
+    - Can prednisone and allopurinol overlap?
+    - Indomethacin on top of my daily 300?
+    - What can I use for an attack when I'm on febuxostat?
+    - Naproxen with Zyloric, any clash?
+    - Does a Medrol pack interfere with my urate pill?
+    - I'm on 300 allo and my toe has started. Am I allowed my usual naproxen?
+    - Which painkillers go with allopurinol in an attack?
+    - Diclofenac and Adenuric on the same day?
+    - Will ibuprofen stop my allo from working?
+    - Can I still use the rescue tablets now that I've begun the daily one?
+    - Is Aleve compatible with allopurinol?
+    - Steroid course while on febuxostat okay?
+    - Can I take my emergency naproxen in the first weeks of Zyloric if it kicks off?
+    - Is indo fine with allo?
+    - Can I take my flare pills without stopping allo?
+    - naproxen ok alongside my daily tablet?
+    - can I take flare meds with the preventer
+    - Once I'm on allopurinol, what do I use if gout flares up?
+    - In an attack, do I add colchicine on top of allopurinol rather than swap them?
+    - On allo, what can I take for attacks?
+- id: prophylaxis-duration
+  entryId: prophylaxis-duration
+  messages:
+    - how long colchicine with allopurinol
+    - prophylaxis 3 or 6 months
+    - when to stop daily colchicine cover
+    - duration of gout prophylaxis
+    - coming off preventive colchicine
+    - six months of colchicine normal?
+    - how long to keep flare cover
+    - Is daily colchicine temporary?
+    - end date for prophylactic Colcrys
+    - stop colchicine once at target
+    - For how many months do people stay on the preventive colchicine after beginning allo?
+    - When can I drop the colchicine and carry on with just allopurinol?
+    - Is one month of cover long enough when starting febuxostat?
+    - Should the daily colchicine continue until my urate reaches goal?
+    - Has anyone stayed on prophylactic colchicine for over a year?
+    - Do I keep up the low dose colchicine for as long as I'm on allopurinol?
+    - How will I know it's safe to finish my prophylaxis?
+    - Should I go back on the daily cover if attacks returned after it ended?
+    - Just wondering how long the two drugs overlap
+    - Can the preventive period be extended if I'm still getting twinges?
+    - What do guidelines recommend for length of anti-inflammatory cover?
+    - Till when should colchicine be continued along with febuxostat?
+    - Is it too early to quit the protective colchicine at eight weeks?
+    - How long do I need daily naproxen as cover for the allopurinol?
+    - Will I flare when the prophylaxis is withdrawn?
+    - At what point does the doctor take you off the once a day colchicine?
+    - Does the cover clock restart with each allopurinol increase?
+    - Am I supposed to refill the preventive colchicine or was it just for the start?
+    - What's the usual length of time on both before going allo only?
+    - Is maintenance colchicine meant to be lifelong like the allopurinol?
+    - How long after my last attack should prophylaxis carry on?
+    - Been on allo and a daily colchicine since March. When does the colchicine end?
+    - My GP only gave 14 days of cover with the allopurinol. Isn't that too short?
+    - UA is now 5.1 and no attacks for three months. Can the daily colchicine go?
+    - The doctor wants me to finish the preventive colchicine next week. I'm nervous, is it too soon?
+    - Dad has taken 0.5 mg daily for two years alongside Zyloric. Should he still be on it?
+    - I stopped my prophylaxis at three months and flared. Should I resume it?
+    - Started Uloric with Mitigare in January. How long do most people keep the Mitigare going?
+    - I've got tophi and I'm six months in. Do I need cover for longer than usual?
+    - My preventive colchicine runs out soon and my dose is still going up. Should it continue?
+    - I'm 48, on 300 mg AP. How many more months of colchicine alongside it?
+    - Rheumy said the colchicine was just for the beginning. How long is the beginning?
+    - daily colchicine for how many months
+    - when to end colchicine prophylaxis
+    - Six Months Colchicine Cover Enough?
+    - It's been 8 months of daily colchicine with allopurinol. When can it be stopped?
+    - Doctor says take colchicine for 6 months with the allopurinol. So long?
+    - How many months of colchicine cover with febuxostat?
+    - Can I stop the preventive colchicine after 3 months?
+    - When did you drop the daily colch?
+    - Only given 14 days of cover with my allo, is that enough?
+    - Nine months on 0.6 a day, is that too long?
+    - Is preventive colchicine meant to be permanent?
+    - At target now, do I still need the colchicine every morning?
+    - Three months or six for prophylaxis?
+    - Nervous about coming off the colchicine safety net
+    - Can you stay on a daily colchicine for years?
+    - My colchicine runs out next week and there's no refill. I've only been on allo two months. Is it meant to end now?
+    - How do you know when it's safe to stop the preventive colch?
+    - Rheum has kept me on colchicine for over a year with my febuxostat. Usual?
+    - How many months of cover do guidelines recommend?
+    - When do the training wheels come off? Talking about the daily 0.6
+    - Do I take colchicine for as long as I take allopurinol?
+    - No flares for four months on both pills. Time to lose the colchicine?
+    - Daily colch, how long did you stay on?
+    - Told to stop the colchicine after one month of allopurinol, feels early
+    - Is six months of colchicine normal when starting?
+    - Stopped colchicine last week as planned and wonder if three months was long enough
+    - Colch prophylaxis length
+    - Will I have to take the colchicine every day too, or is that only at the beginning?
+    - When's the colchicine cover supposed to finish?
+    - How long did you stay on colch after reaching target?
+    - Is colchicine okay daily?
+    - I didn't know people stay on colchicine every day. Is that allowed?
+    - Can colchicine be taken day after day for months?
+- id: flare-on-daily-colchicine
+  entryId: flare-on-daily-colchicine
+  messages:
+    - breakthrough attack on colchicine prophylaxis
+    - flare despite daily colchicine
+    - gout while on preventive Colcrys
+    - prophylaxis not preventing attacks
+    - already on colchicine every day and flaring
+    - What do I do for an attack when I'm already taking colchicine each morning?
+    - Can I switch from my preventive dose to the flare dose if gout breaks through?
+    - Why did I get an attack even though I take colchicine daily?
+    - Has anyone flared straight through their colchicine cover?
+    - Should I double my maintenance colchicine now that an attack has started?
+    - Is the low dose colchicine failing if my toe has gone again?
+    - How is a flare treated in someone on regular colchicine?
+    - Getting an attack in spite of taking Zycolchin daily, what to do?
+    - Do I carry on with my once a day colchicine during a breakthrough flare?
+    - Just wondering what the plan is if the prophylactic tablet doesn't hold it off
+    - My everyday colchicine hasn't stopped this one
+    - I take 0.6 every day with my allo. Woke with a swollen ankle, now what?
+    - Two months of preventive colchicine and this is my second attack. Does the cover need changing?
+    - Husband is on a daily colchicine and his knee has flared. Can he take additional ones?
+    - I'm 61 and never miss my nightly colchicine. Gout came anyway, what should I take?
+    - On febuxostat with colchicine as protection. An attack has broken through this weekend.
+    - Was told one tablet a day would stop flares. It hasn't, so how do I handle this one?
+    - breakthrough attack on daily colcrys
+    - Already take one colchicine every day and still got an attack. What now?
+    - On preventive Colcrys and my toe has flared anyway. Take more?
+    - Already on one colchicine a day and an attack is starting anyway
+    - Breakthrough flare on prophylaxis, do I load on top?
+    - The preventive 0.5 isn't holding it back
+    - Toe blew up despite my morning colch
+    - Do I switch to the attack dose if I take it daily already?
+    - I take colch every day precisely so this wouldn't happen and here we are. What do I do for this attack?
+    - On maintenance Mitigare and feel one brewing. Add another capsule?
+    - What's the rescue plan when you already use colchicine as a preventive?
+    - Flaring right through twice daily Colcrys
+    - Attack while on preventive colch, help
+    - Daily colchicine and I flared anyway, can I take the two tablet dose too?
+    - Preventive colchicine failed me last night, now what?
+    - Got an attack even though I take colchicine every day
+    - Still hurting despite daily colchicine
+    - I take a colchicine dose every day yet the joint pain is constant. Normal?
+    - Why is my toe always sore even on preventive colchicine?
+- id: aches-while-crystals-dissolve
+  entryId: aches-while-crystals-dissolve
+  messages:
+    - twinges everywhere on allopurinol
+    - Is my whole body aching because years of urate are being shifted?
+    - Are low grade aches in the knees and fingers usual early in urate lowering?
+    - Could these new pains be deposits shifting while my dose is still being worked out?
+    - Are stiff sore joints part of the early months on febuxostat?
+    - Getting little stabs in my toes and hands ever since I went on AP
+    - Two months into treatment and still being titrated. Random joints keep twinging, is that the medicine?
+    - Since the latest step up my midfoot has been grumbling. Do increases do that?
+    - Can I read these twinges as my body cleaning itself out?
+    - Is this soreness the feeling of deposits dissolving?
+    - twinges in joints since allopurinol
+    - do dissolving crystals ache
+    - Wandering Aches on Urate Treatment
+    - Small moving pains in different joints after starting allopurinol. Normal?
+    - I get twinges here and there since my urate dropped. Is it crystals dissolving?
+    - Little zaps in random joints since going on allo
+    - Not a full attack, just a dull niggle that wanders around. Five months into treatment
+    - Anyone get a fizzy feeling in the toe as levels drop?
+    - Knee one day, thumb the next, never swelling. Is that the deposits melting?
+    - Feel creaky all over since my urate came down
+    - Are mini twinges part of the process?
+    - Brief stabbing pains that last seconds, 10 weeks on 300mg
+    - Low grade soreness in both feet ever since ULT, does it pass?
+    - Can you feel the crystals leaving?
+    - Phantom gout feelings that never turn into anything now that I'm medicated
+    - It's like a 2 out of 10 ache that hops between toes, ankles and knuckles. Began when my level came down
+    - Anyone else notice old injury spots getting achy on allo?
+    - Little flickers of pain that fade in an hour, is that the clean up?
+    - Stiff in places I never had gout, four months into urate lowering. Hidden deposits going?
+    - What are these micro pains since I got under 6?
+    - My toe sort of hums now and then since starting febuxostat, never swells
+    - Roaming soreness during treatment
+    - Random one minute pangs in my feet since allo, what are they?
+    - Keep getting that pre-attack feeling on treatment but it fizzles out
+    - General achiness while urate is coming down, anyone relate?
+    - Niggles in every joint I've ever flared in, like a farewell tour
+    - Are the odd pinches in my heel the allopurinol at work?
+    - Tender spots that come and go by the day, five months on Uloric, no redness
+    - Is background grumbling in the joints usual in year one of treatment?
+    - Prickly feeling in my old gout joint now my level's low
+    - Twinges on allo
+    - Dull throbs here and there since the level fell, nothing like a real attack
+    - Little zaps in different joints since my level dropped, is that the crystals going?
+    - My toe has been twinging on and off since I started treatment but never goes full blown. Normal?
+    - Random aches in my fingers and knees since my urate came down
+    - Constant little niggles since starting allo. Is that the clean out?
+    - little twinges since starting treatment
+    - are these wandering aches the crystals dissolving
+    - What does it feel like as the urate dissolves?
+    - Odd prickly sensations now that my high uric acid is coming down. Is that the deposits breaking up?
+    - Should dissolving feel achy?
+    - Since going on allopurinol nearly every joint has a constant dull ache. Anyone else?
+    - Achy all over on allo
+    - Nagging pains in lots of joints began with allopurinol and they linger all day
+    - My level is lower now, so might these niggles come from existing deposits starting to dissolve?
+    - If I carry on, will the soreness from dissolving crystals fade?
+    - The big attacks ended with allopurinol, but will the little twinges stay forever?
+    - Do small twinges ever stop on treatment?
+    - Not expecting a cure, I'd only like to be rid of these minor twinges on allo

@@ -1,0 +1,674 @@
+- id: what-tophi-are
+  entryId: what-tophi-are
+  messages:
+    - tophi meaning
+    - tophaceous gout definition
+    - what are gout lumps made of
+    - tophus vs tophi
+    - chalky gout deposits explained
+    - Can someone explain tophi in simple terms?
+    - Are tophi hard or soft to the touch?
+    - What's actually inside a tophus?
+    - Are tophi basically a store of uric acid in the body?
+    - How many years does a tophus take to develop?
+    - Is a tophus the same thing as the crystals in the joint?
+    - I keep seeing the word tophi and don't know what it means
+    - Are the nodules in gout bone or crystal?
+    - Do tophi hurt or just sit there?
+    - What colour are tophi usually?
+    - Just wondering what people mean by gouty deposits under the skin
+    - Are tophi harmful in themselves?
+    - What is meant by tophi in uric acid patients?
+    - Do tophi act as a reservoir that feeds urate back into the blood?
+    - How big can a tophus get?
+    - Are tophi a kind of tumour?
+    - How would you describe the feel of a tophus?
+    - My clinic letter says tophaceous. What does that mean?
+    - Doctor asked if I had any tophi and I had no idea. What are they?
+    - The ultrasound report mentions a small tophus. What is that?
+    - I'm 40 and newly reading about gout. What are these tophi everyone fears?
+    - Dad's specialist called his bumps tophi. What are they made from?
+    - Saw some alarming photos online. What exactly are tophi?
+    - The app asks about tophi. Can you explain the term?
+    - Had gout five years and only just heard this word. Tophus?
+    - tophaceous gout meaning
+    - chalky deposits under skin gout
+    - do tophi hurt
+    - what is inside gout lumps
+    - uric acid deposits under skin called
+    - name for nodules from gout
+    - what does tophi mean
+    - Hard white knots on my father's fingers, he has gout for 15 years. What are they?
+    - What is meant by tophaceous deposit?
+    - Knots have come on my wife's knuckles from gout. What do you call these?
+    - What is tophaceous gout?
+    - Are gout nodules painful, and what is inside them?
+    - What are these chalky bumps gout people get?
+    - What does tophi mean in my report?
+    - Do tophi hurt, and are they dangerous lumps?
+    - What exactly is inside those bumps?
+    - Are tophi supposed to be painful?
+    - Is tophi hard like bone or squishy?
+    - Keep seeing the word tophaceous. Meaning?
+    - Tophus vs tophi, what are they?
+    - What do gout nodules look like?
+    - What are the chalk deposits people talk about?
+    - Rheum said I have a tophus and moved on. What is that?
+    - Are tophi the same as crystals?
+    - What do tophi feel like to the touch?
+    - How do you even pronounce tophi and what are they?
+    - does it cause lumps
+    - what are the chalky bumps people get with it
+- id: where-tophi-form
+  entryId: where-tophi-form
+  messages:
+    - why do tophi form
+    - common tophi locations
+    - tophi on ears
+    - what causes gout lumps
+    - tophi without attacks
+    - can tophi come early
+    - tophi sites on body
+    - who gets tophi
+    - tophi after only one flare
+    - Which parts of the body should I check for tophi?
+    - Why do some people with gout get lumps and others don't?
+    - Can you develop a tophus without ever having a bad attack?
+    - Isn't it too soon for tophi when I was only diagnosed last year?
+    - How could a deposit that size build up so quickly?
+    - Why do tophi favour the fingers and elbows?
+    - Can tophi grow on the heel or kneecap?
+    - Does having a tophus mean my uric acid was high for years?
+    - What makes crystals clump into a lump?
+    - Just wondering why gout would show up on the rim of the ear
+    - Do tophi only form in joints that have flared?
+    - Is it only neglected gout that leads to tophi?
+    - Why am I getting new tophi?
+    - What is the reason for tophi formation?
+    - Will I end up with tophi eventually?
+    - Can tophi turn up anywhere or just near joints?
+    - How do I keep tophi from forming in the first place?
+    - Do cooler parts of the body attract tophi?
+    - Is it possible to have tophi as the first sign of gout?
+    - Where do they usually show up first?
+    - I thought tophi took decades, so why have I got one already?
+    - I'm 34 and have had two mild attacks. How can I have a tophus so soon?
+    - Scan found tophi though my gout only began in spring. How is that possible?
+    - Mum has them on her fingertips but never had a flare. Why did they form?
+    - My level has been around 9 for years. Where would tophi be likely to appear?
+    - All my attacks were in the foot. Why is the tophus on my elbow?
+    - Dad's hands are covered in them. What caused that?
+    - The lump seemed to come within months. Can tophi really be laid down that fast?
+    - I'm checking myself over after reading about them. Which spots are typical?
+    - Never ignored my gout, always treated the attacks. So why tophi?
+    - common sites for tophi
+    - why do tophi develop
+    - can tophi grow on fingers
+    - What causes the big swellings on gout patients' hands?
+    - Why do gout patients get lumps on elbows and ears?
+    - Why are deposits forming on my dad's fingers and toes from gout?
+    - How many years until people start getting the lumps?
+    - Why would crystals collect on the ears of all places?
+    - Do tophi mean I'm at an advanced stage?
+    - Where on the body should I check for deposits?
+    - Does everyone eventually grow tophi, and why do they form?
+    - Can you get lumps after only a few attacks or does it take years?
+    - How do I avoid ever getting tophi?
+    - What causes the lumps to grow?
+    - Why did I get tophi when I've hardly had flares?
+    - Which spots do the deposits usually turn up in?
+    - Do tophi develop quickly or only after many years?
+    - Why fingers and elbows for the lumps?
+    - why does it make lumps on elbows
+    - Can tophi appear before any severe attack?
+    - My flares have only been mild, so isn't it too early for a tophus?
+    - Can ears get gout?
+    - Do gout deposits show up on the ear?
+- id: new-lump
+  entryId: new-lump
+  messages:
+    - is this bump a tophus
+    - white spot on finger gout
+    - hard lump on toe after attack
+    - nodule on elbow gout or not
+    - small bump on ear rim
+    - tophus or cyst
+    - how to identify tophi
+    - yellow dots under skin fingertip
+    - knot on knuckle
+    - tophus or Heberden's node
+    - Could this be tophi?
+    - How can I tell whether a lump is from gout or something else?
+    - I've found a firm pea-sized thing on my finger joint
+    - Is a bump that stays after the flare has gone likely to be a tophus?
+    - Are these little white specks under my skin urate deposits?
+    - How does a doctor confirm that a nodule is gouty?
+    - Just noticed a painless swelling on the point of my elbow
+    - How would I know if I'm starting to get tophi?
+    - Has anyone had a hard knob appear on their heel with gout?
+    - One small hard swelling has come on my toe, is it due to uric acid?
+    - Is the bony looking growth by my big toe a tophus?
+    - Should I get a new lump checked or assume it's the gout?
+    - Could a movable lump on my wrist be a ganglion rather than tophi?
+    - There's a chalky looking pimple on my ear that won't go
+    - Can I be sure this is a tophus without a biopsy?
+    - What's this rubbery bump on my Achilles?
+    - Not sure if the bulge on my foot is crystals or bone
+    - Do these pale bumps on my finger pads sound like tophi?
+    - Is a lump near the joint a sign tophi are beginning?
+    - Would a tophus feel like a marble under the skin?
+    - Is my nodule rheumatoid or gout?
+    - Something hard is growing on the side of my toe
+    - Does a whitish patch over the knuckle mean a deposit?
+    - Attack cleared a month ago but left a firm bump on the joint. Is it a tophus?
+    - I've had gout eight years. Today I spotted a white bead on my ear, what is it?
+    - Husband has a golf ball on his elbow that doesn't hurt. Could it be tophi?
+    - UA is 8.8 and there's a new knot on my thumb. Related?
+    - I'm 66 with knobbly fingers. How do I know if they're tophi or just arthritis?
+    - On allo for six months and just found a small lump on my toe. Should I worry?
+    - GP glanced at it and said maybe a tophus. How can I find out for certain?
+    - Only had one flare. Could the spots on my fingers really be tophi?
+    - My shoe has started rubbing on a lump that wasn't there before. Gout?
+    - Mum has a yellowish nodule on her finger. Does that sound like a gout deposit?
+    - Felt a little pebble under the skin of my kneecap. Is that what tophi are like?
+    - white bump on finger joint gout
+    - hard knot on elbow is it gout
+    - cyst or tophus
+    - yellow nodule on ear rim
+    - painless lump on toe with gout
+    - Small firm nodule came on my ear rim. Could it be from uric acid?
+    - Painless swelling like a marble on elbow, I am a gout patient. Is it tophus?
+    - Bumps on my husband's ears, he's had gout for years. Are they gout?
+    - Yellowish hard bump under the skin of my fingertip. Uric acid deposit?
+    - There's a lump on my heel that doesn't hurt. I've had gout 10 years. What is it?
+    - A hard pea sized thing has come on my toe joint. Is it from gout?
+    - Swelling like a golf ball at my elbow tip, not painful. Is it gout deposit?
+    - I noticed a little stony bump on my knuckle. Should I show it? I have gout
+    - One small ball like swelling has come near ankle of my father who is gout patient. What is it?
+    - Firm whitish spots on my finger pads. Could these be urate?
+    - New hard bump on my finger since starting allo, tophus?
+    - Hard white bump on the rim of my ear, should I be worried?
+    - Pea sized knot on my finger joint that doesn't hurt
+    - Golf ball on my elbow, is that a tophus?
+    - Pearl-like bump on my toe, is it gout related?
+    - Little yellow dots under the skin on my fingertips. Crystals?
+    - Noticed a firm nodule on my Achilles, no pain. What is it?
+    - Ganglion cyst or tophus?
+    - Bony feeling lump appeared after my last attack. Tophi already?
+    - How can I tell if I have tophi?
+    - Weird pimple-like thing on my ear that won't go away, I have gout
+    - Is this a Heberden's node or a gout deposit?
+    - There's a growth on top of my foot. Could it be urate?
+    - Lump on finger, pic inside
+    - I have a hard swelling on my elbow that's been there for months, painless
+    - Whitish spots showing through the skin of my toe joint
+    - Is a squishy bump on the knee likely to be tophi?
+    - Should I get this knob on my thumb looked at?
+    - How do you tell the difference between tophi and plain swelling?
+    - Tiny hard beads on my ear cartilage
+    - Is this a callus or a tophus on the side of my toe?
+    - Rheumatoid nodule or gout lump?
+    - A bump came up on my wrist and doesn't go away between attacks
+    - Found a gritty little nodule near my fingernail. Gout?
+    - Elbow has a lump that moves around under the skin
+    - Do these look like tophi to you?
+    - Swelling went but left a hard bump behind. What is it?
+    - hard bump on my ear, is it from this
+    - is the white knob on my finger part of it
+    - found a firm yellow bump on my toe
+    - How can I confirm it's a tophus?
+    - The attack faded but a bump stayed on my toe joint. Have I developed tophi?
+    - Is this bump tophi or not?
+- id: tophi-treatment
+  entryId: tophi-treatment
+  messages:
+    - how to get rid of tophi
+    - dissolve tophi
+    - does allopurinol shrink tophi
+    - tophi treatment without surgery
+    - febuxostat for tophi
+    - reverse gout lumps
+    - best medicine for tophus
+    - tophi natural removal
+    - can a tophus disappear
+    - reduce gout nodules
+    - tophaceous gout treatment
+    - Will the lumps go?
+    - melt uric acid deposits on fingers
+    - cure for tophi
+    - Can tablets alone make a tophus go away?
+    - Will lowering my uric acid get rid of the bumps on my hands?
+    - Has anyone seen their tophi vanish completely on allo?
+    - Can a large tophus be dissolved or only small ones?
+    - What can I do about the gout lump on my toe?
+    - Do tophi ever clear up by themselves?
+    - How does the body reabsorb a tophus once urate is low?
+    - Are old hard tophi beyond the reach of medication?
+    - Just wondering whether my fingers will ever look normal again
+    - Is there a cream or soak that breaks down tophi?
+    - Which medicine is used to dissolve uric acid lumps?
+    - Can diet alone shrink a tophus?
+    - Will Uloric work on the deposits in my elbow?
+    - Am I stuck with these nodules for life?
+    - Is a scalpel the only way or can drugs remove tophi?
+    - What's the standard treatment for a tophus?
+    - Can tophi inside the joint and on the bone be dissolved too?
+    - Does a tophus getting softer and smaller mean the allopurinol is clearing it?
+    - How do I stop my tophi growing and get them to go down?
+    - Is it realistic to expect total resolution of a tophus?
+    - Do I need medication for just one small tophus?
+    - Anyone had luck reducing tophi?
+    - What helps gouty lumps go down?
+    - Can tophi be treated at all?
+    - Will the white deposits on my ear fade with treatment?
+    - How to remove tophi without operation?
+    - Does probenecid do anything for tophi?
+    - Is the swelling from a tophus reversible?
+    - Looking for ways to break up a tophus
+    - Could the bump have shrunk because of my gout tablets?
+    - I've got a grape-sized tophus on my big toe. How can I get it to dissolve?
+    - Two years on 300 mg and one lump remains. Can it ever go entirely?
+    - Dad's hands are badly lumpy at 76. Is it too late for medicine to shrink them?
+    - Just started febuxostat. Will it do anything for the nodules on my knuckles?
+    - My level is now 4.5. Should the tophi go away at that?
+    - I'm embarrassed by the bumps on my fingers. What gets rid of them?
+    - Rheumatologist confirmed a tophus on my heel. What's the treatment?
+    - The knot on my elbow has halved since going on allo. Can they really dissolve?
+    - Husband can't get shoes on because of his tophi. Can tablets reduce them?
+    - I'm 45 and don't fancy an operation. Will medication clear a tophus?
+    - Having tophi on both feet since five years. Is there any treatment?
+    - I've had stones and now a tophus. Does allopurinol deal with the lump?
+    - Cherry juice has done nothing for the lumps. What actually works on tophi?
+    - Was told the deposits are there for good. Is that true?
+    - Gout on and off for a decade and now a growth on my thumb. Any way of shrinking it?
+    - dissolve tophi without surgery
+    - treatment of tophaceous gout
+    - reduce gout knots on hands
+    - medicine for tophi
+    - making gouty bumps smaller
+    - How to get rid of gout bumps on the toes?
+    - Will the nodules on mom's hands melt with medicine?
+    - Can gout lumps be dissolved by lowering uric acid?
+    - Any medicine to dissolve gouty nodules?
+    - How to shrink uric acid lumps without surgery?
+    - Treatment for tophaceous gout of hands?
+    - Father's hands are full of hard white swellings from gout. Can they be made smaller?
+    - How to treat gout lumps?
+    - Can allopurinol make the gout bumps disappear?
+    - Will allo shrink the lump on my elbow?
+    - Can meds reverse knobbly fingers from urate?
+    - Has anyone's tophi disappeared on tablets alone?
+    - Does febuxostat get rid of the chalky nodules?
+    - Is the bump on my ear permanent or will lowering urate take it away?
+    - Will the knots on my knuckles go down with Uloric?
+    - Tophi on allo, do they really melt?
+    - Will the pills get rid of the golf ball on my elbow?
+    - Can nodules dissolve with treatment?
+    - Are the lumps on my knuckles there for good?
+    - Will allo shrink the bump on my toe?
+    - Any way to get rid of tophi without going under the knife?
+    - Do tophi ever vanish on medication?
+    - Has anyone's lump actually disappeared?
+    - What shrinks these things on my elbows?
+    - Do tophi dissolve or am I stuck with ugly fingers?
+    - Is tophaceous gout reversible?
+    - Best way to deal with visible deposits?
+    - Will big ones go with medication or only the small ones?
+    - Tophi progress, do they really shrink?
+    - Can the body reabsorb a tophus?
+    - Does diet get rid of tophi or do I need the drug?
+    - Will my knuckles ever look normal once the urate is low?
+    - I'm told these lumps are solid crystal. How does a pill get rid of that?
+    - Is there hope for my lumpy hands?
+    - How do you treat tophi?
+    - Did febuxostat make your lumps disappear?
+    - Those with tophi, did they go away?
+    - Can I shrink a tophus?
+    - Will the deposit on my foot ever go so I can wear normal shoes?
+    - Once you have tophi is it too late?
+    - will the lumps from it go away
+    - will tablets shrink the bump on my elbow
+    - Can a tophus disappear completely?
+    - Two years on this dosage and one tophus remains. Can it be eliminated?
+    - New here, with a big tophi growth on my toe. How do I dissolve it?
+- id: tophi-shrink-time
+  entryId: tophi-shrink-time
+  messages:
+    - how long for tophi to dissolve
+    - tophi shrinking timeline
+    - months to clear a tophus
+    - how fast do gout lumps go down
+    - speed of tophus reduction
+    - When will my tophi be gone?
+    - How many months on allopurinol before the lumps look smaller?
+    - How long did it take for your tophi to disappear?
+    - Is it normal to see no change in a tophus after six months?
+    - Do big tophi take years to resolve?
+    - In how much time will the tophi reduce with febuxostat?
+    - Just wondering how quickly a small ear tophus should go
+    - At what rate do tophi shrink once urate is under 5?
+    - How soon should I notice the nodules softening?
+    - Why is my tophus taking so long to go?
+    - What's a realistic timescale for clearing finger tophi?
+    - UA has been 4.2 since March and the lump looks the same. How long does it take?
+    - I have a walnut-sized one on my elbow. How many years to dissolve?
+    - Daughter's wedding is next summer. Will the tophi on my hands have shrunk by then?
+    - Dad began Uloric three months ago. When should his lumps start going down?
+    - A year in and my tophus is about half the size. How much longer?
+    - I'm 59 and impatient. How long until the bump on my toe flattens?
+    - how many months for tophus to disappear
+    - how fast do gout nodules shrink
+    - On febuxostat 6 months, by when will the tophus disappear?
+    - How many months for tophi to reduce on allopurinol?
+    - Allopurinol brought me to 5.2 but my elbow lump is still there. How long will it take?
+    - A year at 5 and my tophus looks the same
+    - How many months till the bumps flatten on febuxostat?
+    - How long before I see my finger lumps getting smaller?
+    - Would a level of 4 speed up the tophus going?
+    - Two years for a pea sized lump to go, is that normal speed?
+    - My rheum photographs my tophi each visit. When should I expect a visible change?
+    - How slow is tophus shrinkage?
+    - A year on meds and my tophus looks the same. How much longer?
+    - How many months until your nodules flattened?
+    - When should I expect my tophus to start getting smaller?
+    - At 4.5, how fast should I see the bumps go down?
+    - Timeline for a marble sized tophus to vanish?
+    - Can I make the lumps go down any faster?
+    - Six months in and no change in the size of my lumps. Too early?
+    - Are we talking weeks or years for tophi to go?
+    - How long did your ear tophi take to clear?
+    - At what rate do deposits get smaller?
+    - How many years did it take your big tophi to melt?
+    - Does a lower level speed up how quickly lumps go?
+    - how long until my lumps shrink
+- id: tophi-surgery
+  entryId: tophi-surgery
+  messages:
+    - tophi removal surgery
+    - operation for gout lump
+    - cut out tophus
+    - tophus excision recovery
+    - surgeon for tophi
+    - gout surgery big toe
+    - laser removal of tophi
+    - elbow tophus operation
+    - debridement of gout deposits
+    - Can tophi be surgically removed?
+    - When is an operation needed for a tophus?
+    - Has anyone had a gout lump cut off their toe?
+    - Why not just have the deposits scooped out rather than wait years?
+    - Is it worth having tophi taken off my fingers by a hand surgeon?
+    - What are the risks of operating on a tophus?
+    - Would removing the lumps surgically lower my uric acid?
+    - Will I still need tablets if the tophi are excised?
+    - Should I see an orthopaedic surgeon about this nodule?
+    - Is surgery compulsory for tophi or can it be avoided?
+    - Just wondering if a podiatrist can remove a tophus
+    - Can I get them removed for cosmetic reasons?
+    - How big does a tophus have to be before they operate?
+    - Is surgery better than medication for large tophi?
+    - Can a surgeon clean the crystals out of a joint?
+    - Does the wound heal well after tophus removal?
+    - Would the NHS operate on a gout lump?
+    - Are there advantages to having tophi taken out?
+    - Thinking about going under the knife for my elbow lump
+    - What's involved in a procedure to remove tophi?
+    - Do doctors recommend excision or leaving them to the medicine?
+    - Is tophi surgery a permanent fix?
+    - Anybody regret having a tophus operated on?
+    - In which situations do they cut tophi out?
+    - Could an operation speed up getting rid of my urate load?
+    - The tophus on my foot means no shoes fit. Should I have it removed?
+    - Ortho wants to operate and my rheumatologist says wait. Do I need surgery for the tophus?
+    - I'm 54 and can't bend my finger for the lump. Is an operation the answer?
+    - Husband is booked to have his elbow tophus excised. Is that usually necessary?
+    - Doctor has advised surgery for the uric acid swelling on my ankle. Should I go ahead?
+    - Three years of allo and the big one remains. Time to get it cut out?
+    - I play guitar and the knuckle lump gets in the way. Could a surgeon take it off?
+    - Had one removed in 2019 and it's back. Is repeat surgery worthwhile?
+    - Mum is 80 with large tophi. Would they operate at her age?
+    - I hate how my hands look. Can the bumps be surgically taken away?
+    - The lump presses on a tendon. Does that call for surgery?
+    - can gout crystals be cut out
+    - tophus removal operation
+    - surgery for gout in big toe
+    - excision of gouty tophi
+    - can a surgeon scrape out gout
+    - Can a surgeon cut out the gout lump from my foot?
+    - Is operation the only way for big tophi?
+    - Dad's gout lumps are so big he can't wear shoes. Can they be operated?
+    - Should the tophus on my elbow be excised?
+    - Is there an operation to scrape out gout crystals?
+    - Do gout knots have to be cut off?
+    - Is laser or surgery advised for a large tophus?
+    - Cut it out or let the pills handle it?
+    - Surgeon offered to excise the one on my toe. Needed if I'm on allo?
+    - Is an operation faster than waiting for meds to shrink the tophus?
+    - Do tophi grow back after being cut out if I'm not on meds?
+    - Can a tophus be taken off surgically if pills are too slow?
+    - Has anyone had theirs cut out?
+    - Surgeon wants to scrape the deposits out of my foot. Should I let him?
+    - Is surgery for tophi common?
+    - Can a doctor drain or remove the lump so my shoe fits?
+    - If they excise it will it grow back?
+    - Is an operation the only answer for a really large one?
+    - Debridement vs waiting for meds to work on my tophi?
+    - Tophi removal experiences
+    - When is a tophus big enough to operate on?
+    - Hand surgeon offered to take the deposits out. Necessary?
+    - My rheum doesn't want to cut them out. Why not?
+    - Can tophi be lanced or sucked out by a doctor?
+    - Is cosmetic removal of a gout lump an option?
+    - Has anybody's doctor mentioned that the lumps can be left alone rather than operated on?
+    - Thinking about getting my elbow tophus removed. Worth it?
+    - Do they ever have to operate for gout?
+    - can the bumps it left be cut out
+    - should I have the lump removed
+    - Can a tophus be drained?
+    - Could a doctor aspirate my tophi with a needle, like joint fluid?
+    - I was told tophi can't be sucked out. Is that right?
+- id: leaking-tophus
+  entryId: leaking-tophus
+  messages:
+    - tophus burst
+    - white paste coming out of toe
+    - draining tophi at home
+    - pop a gout lump
+    - tophi oozing
+    - open tophus wound care
+    - chalky discharge from finger
+    - ulcerated tophus
+    - Can I squeeze it?
+    - What should I do when a tophus breaks through the skin?
+    - Is it okay to stick a needle in a tophus and empty it?
+    - Stuff like toothpaste is leaking from the lump on my knuckle
+    - Should I lance my gout bump or leave it be?
+    - How do I dress a weeping tophus?
+    - Has anyone drained their own tophi?
+    - White chalk-like material is coming from the swelling, what to do?
+    - Can an open tophus get infected?
+    - Is the gritty white gunk I squeezed out uric acid?
+    - Why has my tophus suddenly become sore and tender?
+    - Just wondering if picking the crystals out does any harm
+    - How long will a ruptured tophus keep seeping?
+    - Do I need a doctor for a tophus that has split?
+    - Would cutting it open myself relieve the pressure?
+    - The skin over my tophus is thin and looks ready to pop
+    - Should I push the rest out now that it's opened?
+    - My gout lump won't heal and keeps discharging
+    - Is it safe to soak or drain a tophus?
+    - What do I put on a leaking gout nodule?
+    - Knocked my elbow and the tophus split open. What now?
+    - I pricked the lump with a sterilised pin and thick white stuff came out. Was that a mistake?
+    - Dad's toe tophus is oozing into his sock. How should we look after it?
+    - I'm 62 and the bump on my finger has come to a white head. Can I pop it?
+    - Since starting febuxostat one tophus has begun leaking. Is that a problem?
+    - My shoe rubbed the tophus raw and now it's draining. Should I cover it?
+    - Husband digs the chalk out with tweezers. Is that dangerous?
+    - The lump was painless for years. Now it hurts and there's a little hole in it.
+    - Saw videos of people squeezing tophi. Should I try it on mine?
+    - Woke to find creamy fluid on the sheet from my heel lump. What should I do?
+    - can i pop a tophus
+    - gout lump burst open
+    - oozing gout sore
+    - tophus ulcer wound care
+    - Chalky white stuff is oozing from the lump on his toe
+    - Gout nodule has burst and there is a wound. How to care for it?
+    - Can I prick the gout bump and press out the white paste?
+    - The gout lump is now red, painful and discharging
+    - Toothpaste like material is coming out of a gout swelling
+    - His gout lump has opened and won't heal
+    - A lump burst and white paste is coming out, I'm on allopurinol
+    - Chalky stuff is coming out of my finger
+    - Can I pop it with a needle myself?
+    - The lump split open and it looks like toothpaste
+    - My lump is seeping and smells
+    - My tophus is red and weeping
+    - White grit coming through the skin on my toe, what do I do?
+    - Knocked my elbow lump and it burst
+    - Open sore over the deposit that won't close
+    - Tempted to squeeze the white stuff out. Bad idea?
+    - Lump on my heel is oozing paste, how do I look after it?
+    - Tophus suddenly sore and angry looking
+    - Something like cottage cheese is draining from my toe
+    - The skin over my tophus broke. Do I need to be seen?
+    - Picked at a white spot and powdery paste came out
+    - Ulcerated tophus care?
+    - white paste is oozing from my lump
+- id: crystal-clearing-time
+  entryId: crystal-clearing-time
+  messages:
+    - how long to dissolve urate crystals
+    - time to clear gout deposits
+    - crystal dissolution timeline
+    - debulking how many months
+    - when will crystals be gone
+    - years to deplete urate stores
+    - do old crystals dissolve
+    - how long to de-gout
+    - rate crystals dissolve under 6
+    - clearing joints of uric acid time
+    - Are my crystals gone yet?
+    - how long crystals stay in joints
+    - urate burden clearance
+    - crystal free after how long
+    - dissolving 20 years of deposits
+    - can existing crystals be removed
+    - MSU crystals disappear time
+    - Six months enough to clear?
+    - how slowly do crystals melt
+    - Once my level is down, how many months until the joints are clear?
+    - Does having had gout for longer mean the crystals take longer to go?
+    - Is a year on treatment enough to get rid of all the deposits?
+    - Why are there still crystals after half a year of good readings?
+    - How will I know when the last of the crystals has dissolved?
+    - Am I expecting too much for the build-up to be gone already?
+    - What happens to the urate that's already deposited, does it ever leave?
+    - Is it true that emptying the old stores can take two or three years?
+    - Just wondering how long the clearing-out phase lasts
+    - How much time is required for uric acid crystals to dissolve completely?
+    - Do the deposits go back into the bloodstream when the level is low, and how fast?
+    - Is there a rule of thumb for years of gout versus months to clear?
+    - How long does allopurinol need to empty the joints of crystals?
+    - Can every last crystal be dissolved given enough time?
+    - When does the dissolving stage end and maintenance begin?
+    - Has anyone had a scan showing how long their crystals took to vanish?
+    - Why does it take so long for crystals to break down?
+    - How long must I stay under target before I'm crystal free?
+    - If the tablets only stop new uric acid, what gets rid of the old crystals?
+    - Could I still be clearing deposits after eighteen months?
+    - What's the average time for a joint to be rid of urate?
+    - Do crystals start dissolving straight away once you're below 360?
+    - Is it weeks, months or years for the crystals to go?
+    - How long before the stuff packed in my joints is used up?
+    - Any studies on how quickly crystals leave joint fluid?
+    - Will the accumulated uric acid in my tissues clear eventually?
+    - Roughly when should my body have worked through its backlog of urate?
+    - At a level of 5, what sort of dissolving time am I looking at?
+    - How long do old crystals hang around after treatment starts?
+    - Does it take as long to remove crystals as it did to form them?
+    - I'd love an estimate of when my deposits will be history
+    - How long till the gout crystals are out of my system?
+    - Are crystals in the knee slower to clear than in the toe?
+    - Can years of build-up really be undone, and over what period?
+    - Is three months at target too short to have dissolved much?
+    - How long does it take febuxostat to melt the crystals?
+    - What determines how quickly someone's crystals dissolve?
+    - Will there be a point when no crystals are left?
+    - I've been at 4.8 for seven months. How much longer until the crystals are gone?
+    - Gout for 15 years, treated for one. When will it all have cleared?
+    - Urate has been 270 since June. Should the deposits have dissolved by now?
+    - I'm 37 and only had two attacks. Would my crystals clear faster than most?
+    - Husband has been on allo for ten weeks. When will his joints be free of crystals?
+    - DECT showed lots of green in both feet. What's the timescale for dissolving that?
+    - My level was probably high for decades before diagnosis. Does that stretch out the clearing time?
+    - Taking Febutaz and uric acid is 4.4 now. How long for the deposited crystals to go?
+    - Rheumatologist said it could be two years to clear. Does that sound right?
+    - Still get a crunchy ache in the toe at nine months. How long do crystals take to shift?
+    - I'm finally under 6. Does the countdown to being crystal free start now, and how long is it?
+    - On 400 mg with great bloods. Am I done dissolving or is there more to go?
+    - Dad's had gout since the eighties. Can his crystals still be cleared, and how long would it take?
+    - The meter reads about 5 every week. Is urate coming out of my joints, and for how long will it?
+    - Someone told me one month of clearing per year of gout. Is that accurate?
+    - Been patient for a year on Uloric. Could getting rid of the stored urate really take this long?
+    - I want to get back to running. When might the ankle be clear of crystals?
+    - Level dropped quickly on the tablets. Do the crystals go just as fast?
+    - Five months in and wondering about progress. What share of the crystals would be dissolved by now?
+    - how long until urate deposits clear
+    - how long crystals stay in joint
+    - years to clear urate buildup
+    - How much time for deposited crystals to clear from joints?
+    - Will the crystals in my joints ever dissolve, and how soon?
+    - If I keep urate low, how many years to get all the crystals out?
+    - Fifteen years of buildup, how long to clear it?
+    - If I stay at 5 when will my joints be empty?
+    - How long does debulking take?
+    - Is a year below target enough to get rid of the old deposits?
+    - Do the crystals ever fully go?
+    - Only had gout two years, will mine melt quicker?
+    - Can a blood test tell me how much is left in the joint?
+    - Rough timeframe for depleting urate stores?
+    - Eight months under 6, are there likely still needles in there?
+    - How slowly does MSU dissolve?
+    - I've had gout since my twenties and I'm 55. Will I live to see the deposits gone?
+    - Does the clock on dissolving start from the first pill or from when you get below 6? How long from there?
+    - Is it months or years to be crystal free?
+    - How long till the gunk in my joints is washed out?
+    - People quote two years to clear everything. Where does that come from?
+    - At 320 umol, what sort of rate do old deposits go at?
+    - When can I assume the backlog is gone?
+    - How long must I hold a low level before the joints are clean?
+    - Do older deposits take longer to go?
+    - How long for allo to eat through ten years of crystals?
+    - Blood's been fine for six months. Are the crystals gone yet?
+    - When will the urate burden be cleared?
+    - Any studies on how many months until joint fluid is crystal free?
+    - Do deposits dissolve in weeks once you're under the threshold?
+    - What happens to the crystals when the level drops, and how long does it go on?
+    - The consultant used the phrase urate burden and said it'd take a long while to shift. How long is a long while?
+    - Roughly when is the urate tank empty, so to speak?
+    - How many years to undo the accumulation?
+    - Is dissolving the old stuff a slow process?
+    - How long before the deposits are all melted away?
+    - How long to dissolve a decade of build-up?
+    - If the deposits took ten years to build will they take ten to go?
+    - How will I know when the last crystals are gone?
+    - Roughly how many months under 6 to clear the old stores?
+    - Do the crystals ever actually leave the joint?
+    - I've had gout 20 years, will debulking take longer for me?
+    - 'Emptying the tank of old urate: months or years?'
+    - Is two years enough for everything to dissolve?
+    - What's the timeline for joints to be crystal free?
+    - Now that I'm at 5, how long until the old stuff is gone?
+    - How slowly do crystals dissolve?
+    - When can I say my joints are clean of urate?
+    - how long do crystals take to dissolve
+    - under 6 now, when are the crystals gone
+    - If my UA was high for decades, will the crystals need longer to clear?
+    - Does clearing time depend on how long I've had gout?
+    - How do I get rid of urate that's already deposited?
+    - Febuxostat stops new uric acid, but what destroys the old buildup?
+    - Nine months into allopurinol, would there be crystals left to melt?
+    - Crystals still melting after a year?
+    - How many months does allopurinol need to rid me of crystals?
+    - Have I understood right that emptying the body of crystals takes many months?

@@ -1,0 +1,942 @@
+- id: flare-triggers
+  entryId: flare-triggers
+  messages:
+    - what sets off an attack
+    - common causes of a flare up
+    - why did I get this attack
+    - things that bring on gout
+    - flare out of nowhere
+    - non food triggers
+    - can medication trigger a flare
+    - what provokes gout
+    - reasons for sudden flare
+    - What kinds of things can kick off an attack?
+    - Why would it flare now when nothing has changed?
+    - Apart from diet, what else triggers gout?
+    - What makes crystals that were sitting quietly suddenly cause an attack?
+    - Can several small things add up to start a flare?
+    - What are the most frequent triggers people report?
+    - Why has it come back this week of all weeks?
+    - Can an attack happen with no trigger at all?
+    - What factors precipitate acute gout?
+    - Just wondering what could have caused this latest flare
+    - What is the reason for sudden gout attack?
+    - Is there a list of known things that spark flares?
+    - What decides when an attack happens?
+    - Why is gout going for me again?
+    - Could a course of tablets for something else have started this?
+    - What tips a joint over into a flare?
+    - Are triggers the same for everybody?
+    - What wakes gout up?
+    - Do attacks just strike at random?
+    - What usually causes a flare besides beer?
+    - What's the difference between a trigger and the cause?
+    - Which everyday things can aggravate gout into an attack?
+    - I was fine for a month and woke up with it today. What might have brought it on?
+    - I'm 50 and can't think of anything I did wrong. Why this attack?
+    - My husband's ankle flared out of the blue. What are the possible reasons?
+    - It was a week of travel, late nights and big dinners. Do those combine to set it off?
+    - My level has been 8 for years. Why does it only flare on certain days?
+    - Newly diagnosed and want to know what to watch out for. What triggers attacks?
+    - Mother got gout pain again suddenly. What can be the cause this time?
+    - I had just recovered from the last one. Any idea what set it off again?
+    - The doctor asked about triggers and I went blank. What are they?
+    - Knee blew up on holiday. What sort of things typically cause that?
+    - what sets off gout
+    - what brings on a gout attack
+    - non food causes of flare ups
+    - what activates gout
+    - causes of gout flare ups
+    - precipitating factors acute gout
+    - attack out of nowhere why
+    - what provokes gout besides food
+    - unusual gout triggers
+    - triggers other than alcohol and meat
+    - what reignites gout
+    - What sets off a gout attack all of a sudden?
+    - What commonly precipitates acute gout?
+    - What makes my gout act up?
+    - Got an attack without eating anything wrong. What else brings it on?
+    - What triggers gouty arthritis?
+    - What things provoke gout?
+    - Why does gout flare for no reason? What are the triggers?
+    - What sets it off for most people?
+    - This one came from nowhere. What could have brought it on?
+    - What tends to provoke an attack?
+    - What were your surprising triggers?
+    - Can an attack happen for no reason?
+    - Besides food, what kicks off attacks?
+    - Why did it flare today of all days?
+    - I haven't had a drop of alcohol in years, so what else could be setting these off?
+    - Top triggers, go
+    - What brings on an attack when the crystals have been there all along?
+    - What other than diet can set it off?
+    - Can poor sleep or jet lag be a trigger?
+    - Trying to understand why this attack happened
+    - What are the usual suspects for setting off an attack?
+    - Ate nothing unusual, so what set this one off?
+    - what sets it off
+    - what brings it on
+    - why did it kick off today
+    - what makes it act up
+    - usual triggers for this?
+    - what aggravates it
+    - what triggers attacks
+    - why am I flaring out of nowhere
+    - most common causes of a flare up
+    - why did I flare after the party
+    - What makes old crystals suddenly act up in a joint?
+    - Does it take a combination of factors to set off an attack?
+    - What sets crystals off?
+- id: stress-as-trigger
+  entryId: stress-as-trigger
+  messages:
+    - stress and gout
+    - can anxiety cause a flare
+    - emotional stress uric acid
+    - work pressure gout attack
+    - lack of sleep and stress trigger
+    - Does being stressed bring on attacks?
+    - Has anyone noticed flares during really tense times?
+    - Can worry raise uric acid?
+    - Is mental tension a reason for gout?
+    - Could grief or a shock set off gout?
+    - Why do I always flare before a big deadline?
+    - Would meditation or relaxing more cut my attacks?
+    - Just wondering if burnout has anything to do with it
+    - Is there a proven link between stress and flares?
+    - Can being run down and overworked trigger it?
+    - Do stress hormones affect gout?
+    - I'm going through a divorce and have had two attacks. Is stress to blame?
+    - My toe went the day after my mother's funeral. Could the upset have done it?
+    - I lost my job last month and now my ankle has flared. Connected?
+    - My husband gets gout whenever things are bad at work. Is that real?
+    - I'm 29 and in the middle of exams. Can the pressure cause an attack?
+    - We're moving house and I'm frazzled. Might that be why it's back?
+    - work pressure and gout attacks
+    - can worry cause a flare
+    - gout and grief or divorce stress
+    - Can tension and overwork bring gout?
+    - Gout flared after my mother's funeral. Can emotional stress do it?
+    - Can work pressure and worry raise gout attacks?
+    - Can lack of peace and stress be a cause for my attacks?
+    - Work has been brutal and now my foot's going. Can anxiety do it?
+    - Going through a divorce and flaring nonstop, can emotions do this?
+    - Do flares follow emotional upset for you?
+    - Exams always bring one on for me. Is that in my head?
+    - Flared the week of my mum's funeral. Can grief do it?
+    - Do deadlines and pressure bring yours on?
+    - Stress flares, real?
+    - Lost my job and got three attacks. Is cortisol a factor?
+    - Can worrying about a flare cause a flare?
+    - Moving house and my gout has gone mad. Is it the strain?
+    - Does mental stress really matter?
+    - Anybody get a flare from pure anxiety?
+    - Can a rough week at the office do it?
+    - can stress bring it on
+    - it shows up whenever work gets hectic
+    - does worrying make it worse
+    - could grief have set this off
+    - stressful week and now my toe's gone
+- id: injury-as-trigger
+  entryId: injury-as-trigger
+  messages:
+    - stubbed toe then gout
+    - can injury trigger gout
+    - trauma and gout flare
+    - gout after sprained ankle
+    - gout in old injury site
+    - knock to the joint
+    - tight shoes set off gout
+    - gout after a fracture
+    - Can banging your foot bring on an attack?
+    - Why does gout go for joints I've hurt in the past?
+    - Has anyone flared after twisting a knee?
+    - Does a bump shake crystals loose?
+    - Could a minor knock really start a full attack?
+    - Is an old break more prone to gout?
+    - Can a fall cause uric acid pain to start?
+    - Just wondering if jamming my finger triggered this flare
+    - How soon after an injury does gout tend to show up?
+    - Do old sports injuries attract crystals?
+    - Every time I tweak my ankle it turns into gout
+    - Can pressure from new boots injure the toe enough to cause a flare?
+    - Does physical damage to a joint set off gout?
+    - Would kneeling on a hard floor all day trigger it?
+    - Is it common to get an attack after dropping something on your foot?
+    - I kicked the bed frame on Monday and by Wednesday had a classic attack. Did that cause it?
+    - I broke this toe twenty years ago and it's the only place I get gout. Why?
+    - My husband rolled his ankle and now it's flaring. Can a sprain do that?
+    - I'm 54 and bashed my elbow on a door. Could that have started the gout there?
+    - I tore my meniscus playing football years back. Is that why gout picks this knee?
+    - Someone stood on my foot at a concert and it flared. Is trauma a known trigger?
+    - Father slipped in the bathroom and then got gout in the same wrist. Is it linked?
+    - My level is 7.5 and I'm clumsy. Will every little injury cause an attack?
+    - stubbed toe turned into gout
+    - can trauma cause gout
+    - gout after twisting ankle
+    - dropped something on foot now gout
+    - Banged my toe on the table and next day full gout. Can a knock start it?
+    - Sprained my ankle and it turned into gout. Possible?
+    - Someone stepped on my foot and gout followed. Does trauma trigger it?
+    - Stubbed my toe on the bed frame and two days later a full attack. Coincidence?
+    - Can tight boots bring one on?
+    - Why does it go for the ankle I sprained last month?
+    - Tripped on the stairs and now a full blown attack in that foot
+    - Dropped a dumbbell on my foot and it turned into gout. Does trauma do that?
+    - Can banging your knee wake up the gout?
+    - Kid stepped on my toe and it's turning into a full flare
+    - Can twisting an ankle knock crystals loose?
+    - I got a flare after kicking a football wrong
+    - Is physical trauma a known trigger?
+    - It started after I wore new hiking boots that bruised the joint. Could that set it off?
+    - Broke my toe last year, now gout keeps going there. Does injury attract it?
+    - A small knock and I get a full attack. Why?
+    - Might be silly but could new shoes rubbing the joint have started it?
+    - Bumped my elbow on a door and it flared. Does that happen?
+    - stubbed my toe and now it's back
+    - can a bump set it off
+    - it came on after I rolled my ankle
+    - dropped a box on my foot and it flared
+    - Can trauma activate crystals?
+    - Banged my cold foot and three days later it flared. Connected?
+    - Could the blood rushing to a knock wake up gout there?
+- id: illness-as-trigger
+  entryId: illness-as-trigger
+  messages:
+    - gout after flu
+    - covid and gout flare
+    - can a cold trigger gout
+    - infection raises uric acid?
+    - gout after stomach bug
+    - flare when sick
+    - virus set off gout
+    - Can being ill bring on an attack?
+    - Why do I get gout every time I catch something?
+    - Has anyone flared after having covid?
+    - Does fighting off an infection push urate up?
+    - Could a chest infection have triggered my toe?
+    - Is it common to get an attack while recovering from a virus?
+    - Can food poisoning lead to a flare?
+    - Does a urine or tooth infection set off gout?
+    - Gout pain started after viral fever got cured, is it connected?
+    - Just wondering if a busy immune system makes attacks more likely
+    - Can pneumonia cause gout to flare?
+    - How do I avoid an attack when I come down with something?
+    - Does having a sore throat or sinus infection affect gout?
+    - Why would gout follow an unrelated illness?
+    - Are flares more likely when you're under the weather?
+    - Can shingles or dengue trigger it?
+    - I had the flu last week and just as I got better my ankle went. Coincidence?
+    - My husband was sick with norovirus and now has gout. Did the bug cause it?
+    - I'm 65 and got over bronchitis ten days ago. Could that explain this attack?
+    - No flares for a year until I caught a bad cold. Can illness do that?
+    - I tested positive for covid last month and have had two attacks since. Related?
+    - Mum had a UTI and then her wrist flared. Do infections trigger gout?
+    - My UA was higher than usual when I was unwell. Does sickness raise it and cause flares?
+    - The kids keep bringing colds home. Is that why my toe keeps acting up?
+    - gout after the flu
+    - can covid trigger gout
+    - stomach bug then gout attack
+    - can a cold bring on gout
+    - Got gout right after viral fever. Can illness bring it?
+    - Can covid infection set off gout?
+    - Whenever I get a cold or infection, gout follows
+    - Got gout after a bad pneumonia. Does sickness trigger it?
+    - Anybody get one right after a bad cold?
+    - Covid gave me the worst flare of my life, anyone else?
+    - Stomach bug then gout. Is that a known thing?
+    - Why do I only get it when I'm run down with a virus?
+    - Every time I get the flu I get gout too
+    - Food poisoning followed by an attack, why?
+    - Sinus infection and now my toe. Does being ill do it?
+    - Is there a reason my attacks always follow a chest infection?
+    - Is it common to flare while fighting off a bug?
+    - Can a fever from something else trigger gout?
+    - Had strep and then gout the next week
+    - can being ill bring it on
+    - it turns up every time I get sick
+    - attack right after being sick, linked?
+    - Can a fever set off gout?
+    - I had flu with a fever last month and gout followed. Was that the trigger?
+    - Are fevers a known trigger?
+- id: dehydration-as-trigger
+  entryId: dehydration-as-trigger
+  messages:
+    - not drinking enough water flare
+    - can being dehydrated cause an attack
+    - sweating and gout
+    - sauna trigger
+    - low fluids uric acid spike
+    - dried out then gout
+    - Does getting dehydrated set off gout?
+    - Has anyone flared after a day of forgetting to drink?
+    - Why does lack of water bring on attacks?
+    - Can heavy sweating concentrate uric acid enough to cause a flare?
+    - Is dehydration still a risk when you take allopurinol?
+    - Is it the drying out from alcohol that really causes the attack?
+    - Can less water intake cause gout pain?
+    - Just wondering if one dehydrated day is enough to do it
+    - Do crystals form when you're short of fluid?
+    - How big a trigger is dehydration compared with food?
+    - Could losing fluid overnight start a flare?
+    - Are steam rooms risky because of the fluid loss?
+    - My attacks always seem to follow being parched
+    - Can dehydration alone be the cause of my gout?
+    - Does dark urine mean I'm heading for a flare?
+    - I barely drank on a long drive and woke with gout. Was it dehydration?
+    - I'm a roofer and sweat buckets. Could being dehydrated explain my attacks?
+    - My husband only drinks coffee all day. Might too little water be triggering his toe?
+    - I'm on 300 mg of allo with good numbers. Can getting dried out still cause a flare?
+    - Had a colonoscopy prep and then an attack. Did the fluid loss do it?
+    - I'm 74 and rarely feel thirsty. Is that bringing on my gout?
+    - After a hangover I'm bone dry and then the ankle goes. Is dehydration the link?
+    - The doctor blamed dehydration for my first attack. Is that plausible?
+    - not drinking enough water cause gout
+    - sauna trigger gout
+    - heavy sweating and gout attacks
+    - gout from being dehydrated
+    - I drink very little water. Can that bring an attack?
+    - Had loose motions and vomiting, got dried out, then gout. Is lack of fluid the reason?
+    - I work outdoors and sweat a lot. Can fluid loss cause my attacks?
+    - Does not drinking enough water cause gout to flare?
+    - Can getting dried out still cause one when I'm medicated?
+    - Forgot to drink all day on a job site and woke up with a flare. Connected?
+    - Do saunas set you off from all the sweating?
+    - Could one dry day undo me? I barely had any fluids
+    - Does not drinking enough really bring it on or is that a myth?
+    - Hangover dryness, is that what triggers it more than the booze itself?
+    - Sweated buckets mowing the lawn and flared that night
+    - Everybody talks about food but what about lack of water as the trigger?
+    - Had diarrhea for two days, got dried out, now flaring
+    - Why does being low on fluids bring it on?
+    - Hot yoga left me parched and then I flared
+    - One day of barely drinking water, is that enough to cause it?
+    - I work outdoors in Texas and sweat all day. Could fluid loss be why I keep flaring?
+    - Is dehydration a bigger trigger than food?
+    - does being dehydrated set it off
+    - barely drank water yesterday, is that why it's here
+    - can sweating in a sauna bring it on
+    - can too little water cause an attack
+    - Why do I flare when I don't drink enough water?
+    - Is too little water linked to attacks?
+    - I see a correlation between days I forget my water bottle and gout pain
+- id: weather-as-trigger
+  entryId: weather-as-trigger
+  messages:
+    - weather and gout
+    - gout worse in winter
+    - summer flares
+    - humidity and gout
+    - barometric pressure
+    - seasonal gout attacks
+    - Does cold weather bring on attacks?
+    - Has anyone noticed more flares in a heatwave?
+    - Can rain or damp make gout act up?
+    - Is there a time of year when gout is most common?
+    - Why do I get it every spring?
+    - Does a sudden change in temperature set it off?
+    - Does uric acid pain increase in monsoon or winter season?
+    - Just wondering if a warmer climate would help my gout
+    - Can air conditioning or chilly floors cause a flare?
+    - Do storms affect gouty joints?
+    - Is hot, humid weather a trigger?
+    - Would keeping my feet warm in winter prevent attacks?
+    - Do the seasons make any difference?
+    - My toe starts aching each November when it turns cold. Is the temperature to blame?
+    - We moved to Arizona and I've had three attacks. Could it be the heat?
+    - I'm 60 with poor circulation and my joint twinges on frosty days. Is that weather related?
+    - My husband says he can forecast rain with his gout. Is there anything in it?
+    - Went skiing and my foot got freezing, then flared. Can cold do that?
+    - Both my attacks were in August. Is summer a bad time?
+    - I work in a cold store. Might the low temperature trigger my ankle?
+    - does rain or cold affect gout
+    - summer heat gout flares
+    - barometric pressure gout
+    - gout and hot climates
+    - My gout comes mostly in summer. Does climate matter?
+    - Does cold weather or AC increase gout pain?
+    - Is gout more in rainy season?
+    - Why does gout increase in winter?
+    - Every summer I get hit. Is the heat doing it?
+    - Winter seems worse for me. Is it seasonal?
+    - Is it the heat or the sweating that gets me every July?
+    - Cold snap this week and my toe is grumbling. Anyone notice this?
+    - Does humidity or barometric pressure affect yours?
+    - Moved to Arizona and the attacks doubled in the hot months
+    - Heatwave flare
+    - Are attacks more common at certain times of year?
+    - Rainy days make my gout joint ache. Anyone else?
+    - It's my first summer with gout. Anything to watch for in hot weather?
+    - Does climate make a difference?
+    - Spring and autumn always get me, is that a pattern others see?
+    - Does freezing weather make it more likely?
+    - is it worse in summer
+    - does cold weather affect it
+    - can a heatwave bring this on
+    - is it seasonal
+    - does humidity make it worse
+    - more flares in winter, why
+    - Several flares and a sore foot since it turned cold. Is the weather involved?
+    - Can outdoor heat bring on flares?
+    - Would a warmer climate keep urate from settling in my joints?
+- id: surgery-or-vaccine-as-trigger
+  entryId: surgery-or-vaccine-as-trigger
+  messages:
+    - gout after surgery
+    - flu shot triggered gout
+    - covid vaccine gout flare
+    - shingles jab and gout
+    - post operative gout attack
+    - anaesthetic and gout
+    - Can an operation bring on an attack?
+    - Has anyone flared after a vaccination?
+    - Why is gout common in hospital after a procedure?
+    - Is it safe to get my booster if I have gout?
+    - How soon after surgery might a flare come?
+    - Can Shingrix set off gout?
+    - Does immunisation raise the risk of an attack?
+    - Just wondering if dental surgery could trigger it
+    - Should I skip the flu jab in case it causes a flare?
+    - Gout pain started after operation, what is the reason?
+    - Am I likely to flare after my upcoming op?
+    - I had hernia surgery on Monday and now my toe is on fire. Is that related?
+    - Got the pneumonia vaccine and two days later my ankle went. Coincidence?
+    - My husband had a bypass and then his first gout attack. Why?
+    - I'm 68 and flared after my last covid shot. Will it happen again?
+    - My gallbladder is coming out next month. Could the surgery trigger gout?
+    - gout after operation
+    - flu shot cause gout
+    - shingrix gout flare
+    - anesthesia and gout attack
+    - covid booster gout attack
+    - gout and pneumonia vaccine
+    - Gout came 3 days after my hernia operation. Is there a link?
+    - Gout flared two days after my flu shot
+    - Mom is in hospital after bypass and her toe has flared. Does surgery bring gout?
+    - Is the shingles vaccine known to cause gout?
+    - Can covid vaccine cause a gout flare?
+    - Is it normal to get gout after anaesthesia and operation?
+    - My father had gout attack after his angiography and operation. Why?
+    - Can a covid booster set off an attack even on allo?
+    - Got my flu jab and flared the next day
+    - Flared three days after my hernia op
+    - Shingles shot then gout, anyone?
+    - Having my gallbladder out. Should I expect a flare after?
+    - Can a booster set it off?
+    - Woke up from knee surgery and got gout in my foot days later
+    - Post-op gout
+    - Should I skip the covid shot because of gout?
+    - Is it common to get gout in hospital after an operation?
+    - Tetanus shot yesterday, toe today
+    - Can anesthesia and an operation bring on gout?
+    - Anybody's first flare come after a stay in hospital for surgery?
+    - Pneumonia vaccine and gout flare, connected?
+    - it came on after my operation
+    - can a vaccine set it off
+    - had a booster and now it's back
+    - flare three days after surgery
+- id: finding-triggers
+  entryId: finding-triggers
+  messages:
+    - identify my gout triggers
+    - trigger diary
+    - how to work out what causes my flares
+    - food journal for gout
+    - elimination diet to find triggers
+    - can't find my trigger
+    - personal triggers
+    - spot patterns in attacks
+    - track what sets me off
+    - How do I figure out which thing is setting off my gout?
+    - Is keeping a diary of everything I eat worthwhile?
+    - How did you all discover your own triggers?
+    - Was it the wine or the long walk that did it?
+    - How can I tell a real trigger from a coincidence?
+    - Is there a test that shows what my triggers are?
+    - I've looked for a pattern and can't see one
+    - Should I cut out foods one at a time to find the culprit?
+    - How many times must something happen before I call it a trigger?
+    - How to know which item is causing my gout attack?
+    - Just wondering what to write down to pin down the cause of each flare
+    - Does everyone have an identifiable trigger?
+    - How do I narrow it down when several things happened before the attack?
+    - What's the best method for tracing the cause of my flares?
+    - I'm going mad playing detective over every attack
+    - How can I tell whether it was food or something else?
+    - I had prawns, beer and a hard workout the same day. How do I know which caused the flare?
+    - Two years of small attacks and I've tried everything to find the cause. How do I track it down?
+    - I'm 42 and starting a spreadsheet of meals and symptoms. Will it reveal my triggers?
+    - My husband blames a different food every time. How can we find the real one?
+    - The GP told me to avoid my triggers. How am I supposed to learn what they are?
+    - I've logged five flares in the app. How do I look for what they have in common?
+    - I ate the same thing twice and flared only once. Is it my trigger or not?
+    - Ankle went again and I'm stumped. How should I go about working out why?
+    - I bought a test kit and plan to record all I consume. Is that a good way to find what sets me off?
+    - how to figure out what triggers my gout
+    - identify personal gout triggers
+    - track down my flare triggers
+    - How do I find out which thing is causing my attacks?
+    - I can't work out what food or habit starts my gout
+    - How did you work out what sets yours off?
+    - Is a food diary worth it to spot the culprit?
+    - Is everyone's trigger different, and how do I pin mine down?
+    - I can't see any pattern to my attacks at all
+    - Should I do an elimination diet to identify what gets me?
+    - How can I tell which thing from the weekend did it?
+    - Ten years in and I still don't know my triggers. Do you?
+    - Is there a test that tells you your personal trigger foods?
+    - I keep a spreadsheet of meals and can't find a single thing in common before my attacks. Am I doing this wrong?
+    - Best way to narrow down what I react to?
+    - Do you keep a trigger journal?
+    - How long did it take you to learn your triggers, and how?
+    - I can't work out what triggers it for me
+    - it seems random, how do I find a pattern
+    - how do I pin down what's setting mine off
+    - how do I identify my triggers
+    - Years of mild attacks and a limp, and I still can't work out my trigger
+    - Tried everything to find what sets it off
+    - How do I pin down the trigger behind my recurring stiff, painful toe?
+- id: preventing-flares
+  entryId: preventing-flares
+  messages:
+    - prevent gout attacks
+    - how to avoid flare ups
+    - stop attacks happening
+    - ways to reduce flares
+    - precautions for gout
+    - keep gout at bay
+    - avoid another attack
+    - What can I do so I never go through this again?
+    - What's the most effective way of preventing flares?
+    - How do you stop gout before it starts?
+    - Any suggestions for warding off future attacks?
+    - Is it possible to prevent attacks completely?
+    - What precautions should be taken to avoid gout pain in future?
+    - Is avoiding triggers enough to prevent flares?
+    - What has worked for you in keeping attacks away?
+    - How can I cut down the number of flares I get?
+    - Just wondering what preventive steps really matter
+    - What should I do day to day to lower my risk of an attack?
+    - Is there anything that stops flares for good?
+    - How do I protect myself from the next one?
+    - What is the best prevention strategy?
+    - Can attacks be avoided or are they inevitable?
+    - How do I make sure my toe doesn't flare again?
+    - I've just got over my first attack. How do I prevent a second?
+    - I'm 55 and get three a year. What can I do to stop them?
+    - My husband dreads another flare. How can we prevent it?
+    - Big trip coming in the autumn. How do I minimise the chance of an attack?
+    - UA is 7.9 and the pain has gone. What should I do to avoid it recurring?
+    - I'm tired of treating attacks after they start. How do I stop them occurring?
+    - Father had gout twice this year. Kindly advise on prevention.
+    - That knee flare was unbearable. Give me your best advice for avoiding another.
+    - how to avoid gout attacks
+    - ways to stop getting gout
+    - precautions for gout patients
+    - reduce chance of flare ups
+    - how not to get gout
+    - is gout preventable
+    - ward off gout
+    - habits that prevent flares
+    - never have another gout attack
+    - stay free of gout flares
+    - What precautions to take so that the attack doesn't repeat?
+    - How can I stop getting gout every winter and summer, any prevention?
+    - What can I do to stop gout recurring?
+    - How to avoid future gout episodes?
+    - Prevention tips for my husband who gets gout twice a year?
+    - How can gout be prevented?
+    - Is there any way to keep these attacks away?
+    - How to protect myself from another attack?
+    - What is the best way to ward off gout?
+    - Had a heavy attack, took colchicine, now fine. How to make sure it does not happen again?
+    - What precautions should I take so gout pain will not come again?
+    - How do I keep my husband from getting gout attacks?
+    - What actually stops attacks from happening in the first place?
+    - What's the long game for stopping attacks altogether?
+    - How do I make sure I never go through that again?
+    - How do I stop it recurring?
+    - Tips to keep attacks away?
+    - What's worked best for you at stopping them coming?
+    - How do I stop having these every few months?
+    - Anything I can do daily to ward off attacks?
+    - Prevention tips from the veterans?
+    - I never want another one. What's the most reliable prevention?
+    - Can future attacks be avoided completely?
+    - What's your strategy for staying attack free?
+    - Is there any way to stop them happening in the first place?
+    - how can I prevent it
+    - I never want this again, what do I do
+    - any way to head it off
+    - how do I avoid another attack
+    - best way to have fewer flares
+    - what stops attacks from happening
+    - Beyond controlling it with diet and exercise, how is gout prevented?
+    - I do things in moderation already. What more would prevent attacks?
+- id: between-flares
+  entryId: between-flares
+  messages:
+    - intercritical gout
+    - do I still have gout with no pain
+    - crystals between attacks
+    - is gout gone when the flare ends
+    - dormant gout
+    - gout with no symptoms right now
+    - quiet period between flares
+    - do crystals stay after an attack
+    - silent phase of gout
+    - Does gout go away between attacks or is it just hiding?
+    - Where do the crystals go when the pain stops?
+    - Are the crystals still in my joint when I feel fine?
+    - Is anything happening in my toe during the good spells?
+    - Does an attack use up or dissolve the crystals?
+    - Is each flare caused by new crystals or the same old ones?
+    - Why don't the crystals hurt all the time if they're still there?
+    - Am I cured now that the attack has passed?
+    - Is gout always lurking in the background?
+    - Do deposits keep building when there are no symptoms?
+    - Just wondering if I count as having gout when I'm not flaring
+    - No pain now, does it mean uric acid problem is finished?
+    - How can another attack come so fast if the last one cleared everything?
+    - What should I be doing in the pain free stretches?
+    - Is the disease active between episodes?
+    - Do old crystals sit somewhere waiting to cause trouble?
+    - Once you've had an attack, is it always with you?
+    - Does feeling normal mean the joint is clear?
+    - Can I forget about gout until the next flare?
+    - My toe has felt perfect for eight months. Do I still have gout?
+    - I'm 41 and the attack vanished completely. Have the crystals gone too?
+    - My husband says he only has gout twice a year. Isn't it there all the time?
+    - The doctor wrote intercritical on my notes. What does it mean?
+    - I'm not on tablets and have no pain at present. Is anything going on under the surface?
+    - I have a feeling it's only sleeping and will be back. Does it ever truly leave?
+    - UA is still 8.4 but I feel great. Is the gout still there?
+    - Second flare came three weeks after the first. Were those leftover crystals?
+    - The ankle looks normal again. What happens inside it between attacks?
+    - I assumed the swelling flushed the urate out. Do crystals remain afterwards?
+    - are crystals still there when pain stops
+    - is gout gone if no pain
+    - gout dormant period
+    - There is no pain at present. Does it mean the gout is gone?
+    - Does gout stay in the body when there is no attack?
+    - I feel fine now. Am I still a gout patient?
+    - Is it true gout crystals remain even when pain is gone?
+    - No pain for a year unmedicated. Is it still doing something in there?
+    - Do crystals keep building when I feel fine?
+    - If I have no symptoms right now is the gout gone or just hiding?
+    - Why treat it when I'm not in pain, isn't it gone in between?
+    - No pain for months, so are the crystals gone?
+    - Do crystals stay put after the flare is gone?
+    - Is damage happening even when I feel fine?
+    - Do I only have gout during an attack or all the time?
+    - If nothing hurts is it dormant?
+    - What's the intercritical phase?
+    - Feeling great since the attack. Do I even need to think about it?
+    - Are crystals still piling up while I've no symptoms?
+    - I've seen people say they can feel the crystals crunching. Do they really sit in the joint all the time?
+    - Is the disease active when I'm symptom free?
+    - Toe feels perfect now. Does that mean it's cleared out?
+    - So the attack ending doesn't mean the gout is gone?
+    - What's happening in my joints during the good months?
+    - Is it okay to forget about gout until the next attack, or is it still there?
+    - is it still there when nothing hurts
+    - no pain now, so is it gone
+    - what is it doing between attacks
+    - does it just lie dormant
+    - are crystals still there after a flare ends
+    - It seems gout is only ever sleeping and will be back at some point
+    - Is it really gone when the pain goes?
+    - When an attack ends, does that mean the crystals have dissolved?
+    - Why does it stop hurting if the crystals are still in there?
+    - The ache has gone, so have the crystals gone too?
+    - Does each attack come from the same crystals, or do fresh ones form?
+    - Same crystals as last time?
+    - Where do crystals hide while I feel fine?
+    - Do old crystals just lie dormant until the next attack?
+    - If the last flare is over and cleared, how can one night of eating and drinking start another so fast?
+    - What happens to the crystals after an attack is finished?
+- id: untreated-gout
+  entryId: untreated-gout
+  messages:
+    - untreated gout
+    - what if I ignore gout
+    - long term effects of not treating
+    - complications of leaving gout
+    - gout progression without medicine
+    - consequences of no treatment
+    - years of uncontrolled gout
+    - neglected gout
+    - What will happen if I never take anything for it?
+    - Is it dangerous to leave gout untreated for years?
+    - How does gout progress if you do nothing?
+    - What am I risking by refusing long term medication?
+    - Can years of high urate do harm beyond the feet?
+    - Has anyone left it for a decade and regretted it?
+    - What does end stage untreated gout look like?
+    - What happens if uric acid is not controlled for long time?
+    - Just wondering where I'll be in twenty years without treatment
+    - Will it spread and worsen if I keep putting off the doctor?
+    - What are the dangers of just living with it?
+    - Is there a price to pay later for not treating now?
+    - Do you end up with lumps and constant pain if it's ignored?
+    - What's the worst case if I don't deal with this?
+    - Can I get by for life without a prescription, or will it catch up with me?
+    - How quickly does it deteriorate without treatment?
+    - Does everyone who goes untreated get complications?
+    - What stages does gout go through when left alone?
+    - I've had gout fifteen years and never been treated. Is that a problem?
+    - My husband won't see anyone about his gout. What could happen in the long run?
+    - I'm 36 and my level is 9. What if I just leave it?
+    - I was prescribed allopurinol ten years ago and never took it. What might that have done?
+    - Dad has ignored his attacks since his forties. What are the consequences?
+    - I have no insurance so I've let it slide. How bad can untreated gout get?
+    - I can put up with the pain. Is there any other reason not to leave it be?
+    - The GP warned me it would get worse without tablets. In what way?
+    - I've gone without medication since 2015. Should I be worried about what's built up?
+    - Mother is not taking any treatment for gout. What complications can come?
+    - what if you ignore gout
+    - does gout get worse with time
+    - stages of gout progression
+    - gout left alone for years
+    - consequences of not treating gout
+    - end stage gout
+    - My father refuses any treatment for his gout. What can happen to him?
+    - What are the complications if gout is neglected?
+    - I've ignored my gout for 8 years. What are the consequences?
+    - Does gout get worse with time if no medicine is taken?
+    - What if I never take treatment for gout?
+    - What are the long term effects of leaving gout alone?
+    - Dad only bears the pain and avoids doctors. Will his gout progress?
+    - Will a gout patient's condition worsen year by year without medicine?
+    - What happens if I keep refusing the meds?
+    - If I ignore a 9 and just put up with attacks, where am I in ten years?
+    - What's the worst case without ULT?
+    - I've been putting off treatment for eight years. What am I risking?
+    - What does years of unmedicated gout lead to?
+    - What's the worst that happens if I just ignore it?
+    - Does it get worse as you age if you do nothing?
+    - What am I risking by doing nothing?
+    - My father had huge deformed hands from it. Is that my future if I stay off medication?
+    - I've been ignoring this for 12 years. How much trouble am I in?
+    - What are the long term consequences of not medicating?
+    - Will attacks get more severe each time if I leave it?
+    - How does the disease progress over the years?
+    - My uncle refuses all treatment. What's ahead for him?
+    - Could I end up in a wheelchair if I never treat it?
+    - What are the stages if it's left alone?
+    - Are there complications from letting it go for years?
+    - My attacks are mild so far. Will they stay that way without medication?
+    - My grandfather lost the use of his hands to this. Does it have to go that way without treatment?
+    - What if I just live with the attacks and never lower my level? What happens down the road?
+    - Scare me into taking this seriously. What does neglected gout do?
+    - Where does this end up if I keep putting off treatment?
+    - What does 20 years of uncontrolled gout do to a person?
+    - Will it spread to more joints over the years if I don't get on medication?
+    - does it get worse if left alone
+    - what happens if I never treat this
+    - how does it progress without treatment
+    - I've gone ten years with gout and no allopurinol. Has that done harm?
+    - If I skip allo and just use colchicine, will the attacks get worse each time?
+    - Does gout worsen with age?
+    - My attacks are mild for now. Will they become more painful over the years?
+- id: joint-damage
+  entryId: joint-damage
+  messages:
+    - gout joint damage
+    - permanent damage from gout
+    - bone erosion
+    - can gout destroy a joint
+    - deformed toe from gout
+    - is gout damage reversible
+    - cartilage loss gout
+    - gout crippling
+    - erosions on x-ray
+    - amputation from gout
+    - crooked fingers gout
+    - does each attack harm the joint
+    - Can gout ruin my joints permanently?
+    - Does every flare leave some lasting damage?
+    - Will bone that's been eaten away grow back?
+    - How many attacks does it take before the joint is harmed?
+    - Can crystals damage a joint even when it doesn't hurt?
+    - Has anyone needed a fusion or replacement because of gout?
+    - Could I end up losing a toe or finger?
+    - Will my feet ever be the same after all these attacks?
+    - Does gout wear away cartilage and lead to osteoarthritis?
+    - How do I know if my joint has been damaged?
+    - Can uric acid cause permanent deformity?
+    - Just wondering if one attack is enough to do lasting harm
+    - Does everybody with gout get joint damage eventually?
+    - Could gout put me in a wheelchair?
+    - Can the damage be repaired once urate is lowered?
+    - How do I protect my joints from being destroyed?
+    - Is the grinding in my toe from gout damage?
+    - Do the crystals eat into the bone?
+    - Can a joint fuse solid from gout?
+    - Will my joints be harmed if I don't take the tablets?
+    - How long does it take for gout to erode a joint?
+    - Is it too late once the toe has changed shape?
+    - Could attacks from years ago have left permanent harm?
+    - Does gout cause irreversible loss of movement?
+    - My x-ray shows punched out erosions in the big toe. Is that permanent?
+    - I'm 45 and have had a dozen attacks in one ankle. Have I wrecked it?
+    - My grandfather's hands were twisted by gout. Will that happen to me?
+    - I went untreated for eight years and the toe barely bends. Is the joint damaged for good?
+    - The podiatrist says gout has chewed up the joint. Can it heal?
+    - My level is 8.5 but attacks are rare. Could my joints be getting damaged anyway?
+    - My husband's finger is bent and knobbly after repeated flares. Will it straighten?
+    - I play guitar and it's started in my hands. Can gout permanently cripple fingers?
+    - I'm on allo now but had bad attacks early on. Might those have damaged the knee?
+    - Mother's foot has become deformed with gout. Is it reversible?
+    - I read about someone who had fingers removed due to gout. Can it get that destructive?
+    - I'm scared my feet are ruined. Do joints recover from years of gout?
+    - bone erosion from gout
+    - does gout deform toes
+    - gout destroy cartilage
+    - crooked fingers from gout
+    - does gout eat bone
+    - permanent stiffness from gout
+    - can gout wear out a knee
+    - gout effects on bones
+    - Fingers have become crooked from gout. Is the deformity permanent?
+    - My toe joint is enlarged and stiff for good. Did gout do that?
+    - X-ray shows erosion in toe bone from gout. Can it recover?
+    - Will gout cripple me later?
+    - Can gout destroy cartilage in the knee?
+    - Big toe has become rigid after many attacks. Is the joint ruined?
+    - Can gout leave permanent deformity?
+    - Will repeated attacks wear out my ankle joint?
+    - Does gout eat into the bone?
+    - My grandfather's gout has twisted his toes. Can the damage be undone?
+    - Can gout lead to needing a joint replacement?
+    - Did waiting so long to start allo ruin my toe for good?
+    - Can treatment undo erosions?
+    - X-ray shows punched out bone. Will allo stop it getting worse?
+    - If I start allo now will it stop the joint getting more deformed?
+    - Does lowering urate protect against permanent joint harm?
+    - Two years on and my big toe still doesn't bend like the other. Permanent?
+    - Does every attack chew up the joint a bit more?
+    - Scan shows bone erosion. Can that heal?
+    - My toe looks crooked after years of flares
+    - Should I be concerned about lasting harm to my toe?
+    - Can a single bad attack wreck a joint?
+    - Lost range of motion in my ankle. Will I get it back?
+    - Will I end up needing the toe fused?
+    - Is cartilage loss from gout reversible?
+    - Toe clicks and grinds now. Have I ruined it?
+    - How many attacks before there's lasting harm?
+    - Does gout lead to regular arthritis in that joint later?
+    - Can gout eat into bone?
+    - Since my knee flare I've been unable to kneel, three months now. Is something damaged?
+    - Joint looks permanently bigger now. Is that bone?
+    - X-ray says punched out lesions. How bad?
+    - Can I undo the harm from years of attacks?
+    - Has anyone needed a knee replacement because of gout?
+    - Will my fingers end up deformed?
+    - Anyone had the joint go so stiff that it never moved right again?
+    - Are my joints being destroyed?
+    - Do bone spurs and erosions from gout go away?
+    - Does gout cause permanent stiffness?
+    - Is the damage already done after five years of attacks?
+    - My big toe is basically frozen now. Is that from gout?
+    - Can joints recover once the crystals are gone?
+    - Does gout wear away the joint even when attacks are rare?
+    - Is my toe permanently misshapen?
+    - will it wreck my joints
+    - can it cause permanent damage
+    - does it eat away at bone
+    - could this deform my foot
+    - has it already damaged my toe
+    - could it put me in a wheelchair
+    - does each attack damage the joint
+    - toe won't bend after years of flares
+    - Does prolonged inflammation harm the joint?
+    - X-rays show my toe joint has deteriorated. Did repeated attacks do that?
+    - Can gout destroy your fingers?
+    - Will my feet ever get back to how they were after so many attacks?
+    - My knee won't bend all the way after years of gouty arthritis
+    - Have my flares left a permanent injury?
+    - Can you lose a toe from years of gout?
+- id: flares-more-frequent
+  entryId: flares-more-frequent
+  messages:
+    - attacks getting more frequent
+    - gout every month now
+    - flares closer together
+    - recurring attacks
+    - gout getting worse each year
+    - repeated gout attacks reason
+    - frequent flare ups
+    - It used to be once a year and now it's every few weeks
+    - Why are my attacks coming so much more often?
+    - As soon as one clears up another starts
+    - What does it mean when the gaps between flares shrink?
+    - Do attacks tend to come faster as you get older?
+    - Has anyone gone from rare attacks to constant ones?
+    - Why does it keep coming back again and again?
+    - Is something wrong with my immune system that I flare so often?
+    - Gout pain is recurring frequently nowadays, why?
+    - Three attacks in two months, what's going on?
+    - Why are my flares both more regular and more severe?
+    - Just wondering why I've suddenly had a run of attacks
+    - Does more frequent gout mean the disease is progressing?
+    - I can't go a fortnight without a flare anymore
+    - What would make attacks increase all of a sudden?
+    - Why am I getting so many this year?
+    - Is it a bad sign that they're happening more?
+    - How come the smallest thing sets it off these days?
+    - My gout seems to be escalating
+    - I had one attack in five years and now four since January. Why the change?
+    - I'm 58 and not on any daily tablet. Why are the flares piling up?
+    - My husband used to get it at Christmas only. Now it's monthly, what's happening?
+    - I treat each one with naproxen but they return sooner every time. Why?
+    - UA is 9.1 and this is my sixth attack this year. Why so many?
+    - Father is getting gout every 15 days. What is the reason?
+    - Nothing in my life has changed. So why has the frequency doubled?
+    - The toe barely recovers before it goes again. Why does this keep happening?
+    - Since turning fifty the bouts are closer and last longer. Is that expected?
+    - My log shows the gaps going from a year to six months to six weeks. What does that suggest?
+    - attacks getting closer together
+    - frequent gout flare ups reason
+    - recurrent gout why
+    - gout keeps coming back
+    - flares every two weeks lately
+    - ankle gout keeps returning
+    - Earlier once a year, now gout comes every month. Why?
+    - Had 5 episodes since January. What could be making it so frequent?
+    - Getting gout nearly every fortnight now
+    - Gout is coming back to back these days, every few weeks
+    - Why are the gaps between my attacks getting shorter?
+    - Four attacks within ten weeks, never had that before. What's going on?
+    - Why do I keep getting gout again and again lately?
+    - Gout used to be rare for me. This year already six times
+    - Frequent gout attacks, what is the reason?
+    - Attacks now come closer together and last longer. What does it mean?
+    - Not on anything and they've gone from yearly to monthly
+    - Three attacks since Christmas when it used to be one a year
+    - They're coming back to back now
+    - Why am I suddenly getting one every month?
+    - I can't get more than three weeks clear these days
+    - Used to be yearly, now it's every few weeks and lasting longer
+    - Fourth one in three months, what is going on?
+    - The gaps keep shrinking. Why?
+    - Barely recover before the next one lands
+    - Six this year already. Last year I had one
+    - Why is my gout ramping up?
+    - It feels like I'm flaring more often than not lately
+    - Attacks are speeding up even though nothing in my life changed
+    - Three separate flares in six weeks. What's happening to me?
+    - Is it normal for them to get closer together over time?
+    - Why have I gone from rare attacks to nearly constant ones?
+    - Monthly flares now, is my gout progressing?
+    - Second attack this month. Why so soon when they used to be years apart?
+    - why is it happening more often
+    - it used to be yearly, now it's monthly
+    - it keeps coming back sooner each time
+    - third attack in two months
+    - flares are getting closer together
+    - why so many attacks lately
+    - Why another attack right after the last one?
+    - Is something wrong with my immune system that I get attacks so often now?
+    - Back to back attacks, why?

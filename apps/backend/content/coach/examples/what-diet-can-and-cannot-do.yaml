@@ -1,0 +1,1311 @@
+- id: what-to-eat
+  entryId: what-to-eat
+  messages:
+    - gout friendly diet
+    - best foods for gout patients
+    - diet chart for high uric acid
+    - good things to eat when you have gout
+    - what can a gout sufferer eat
+    - uric acid patient food plan
+    - recommended diet for gouty arthritis
+    - basic gout eating guidelines
+    - healthy eating with gout
+    - is there a proper gout diet
+    - dietary advice please
+    - gout nutrition tips
+    - what food is safe for me
+    - I keep reading lists of forbidden stuff, so what is actually left for me to eat?
+    - Happy to overhaul my whole diet but I have no clue where to begin
+    - Could someone point me to a sensible way of eating for this condition?
+    - Kindly suggest a suitable diet for my father who has gout
+    - What sort of food should I be buying at the supermarket now?
+    - I feel like I can't eat anything anymore, what do you all live on?
+    - Is there one diet that covers gout, fatty liver and getting my weight down?
+    - Every website contradicts the next one about food and I am totally confused
+    - What does a well balanced diet look like for a person with gout?
+    - Just wondering which foods are beneficial for gout rather than harmful
+    - How should I change my eating habits now that I have this?
+    - Tell me what I should be eating more of
+    - What kind of diet do doctors recommend these days for gout?
+    - Please advise what food items can be taken by a uric acid patient
+    - Am I stuck with rabbit food forever or is there a decent way to eat?
+    - Has anyone found an eating plan that is easy to follow and gout friendly?
+    - What are the general dos and don'ts on food?
+    - Which food groups should make up most of my plate?
+    - Are there any superfoods that are really good for gout?
+    - What should I feed my husband now he has gout?
+    - Looking for simple diet rules I can stick with long term
+    - What is the right diet to follow for gout in the big toe?
+    - Not sure what to do about my diet, any pointers for a beginner?
+    - Can you give me a grocery list of things that are good for gout?
+    - What am I allowed to eat?
+    - Is there such a thing as an anti gout diet and what does it consist of?
+    - Got diagnosed on Monday and the GP just said watch your diet. What does that mean I should eat?
+    - I'm 52 and had my first attack last month. What diet should I be on?
+    - My uric acid is 7.9. Please tell me which diet I have to follow.
+    - Mum is 78 and has it in her wrist. I do her shopping, so what foods are good for her?
+    - I have high cholesterol as well as gout and the diet sheets clash. What on earth do I eat?
+    - Still waiting on the blood test but I assume it's gout. What should my diet be meanwhile?
+    - The ER sent me home with naproxen and no food advice. What is okay to eat going forward?
+    - I've lived on takeaways for twenty years. Where do I start with eating right for gout?
+    - Two bad attacks have left me scared of food. What can I safely eat?
+    - My wife wants to clear out the pantry. What should we stock up on for gout?
+    - I drive a truck and my ankle has gone twice this year. Any guidance on the best diet?
+    - Sir I am 34 years male with gout problem. What to eat daily?
+    - I know all the things to give up. Now I would like to hear which foods are good.
+    - foods that fight gout
+    - gout diet plan
+    - what can a person with gout eat
+    - best foods for gout sufferers
+    - diet chart for uric acid patient
+    - good things to eat for gouty arthritis
+    - besides cherries what food is good for gout
+    - proper nutrition for gout
+    - what to feed husband with gout
+    - recommended diet hyperuricemia
+    - grocery list for gout
+    - eating right to keep gout away
+    - gout food do's and don'ts
+    - what foods are ok with gout
+    - healthy eating for gout
+    - anti gout diet
+    - what do gout patients eat
+    - food for gout in knee
+    - which diet suits gouty arthritis
+    - superfoods for gout
+    - is there a special diet for gout
+    - foods to keep flares away
+    - nothing left to eat with gout
+    - indian diet for uric acid
+    - diet sheet for gout
+    - what is safe to eat gout
+    - helpful foods apart from celery and cherries
+    - dietitian advice on gout
+    - what kind of diet prevents gout
+    - hand gout diet
+    - gout can eat what
+    - nourishing foods for gout
+    - foods beneficial to gouty joints
+    - what can mom eat with gout
+    - Please give diet chart for gout patient
+    - Uric acid is 8.3, what food should I take daily?
+    - Vegetarian diet list for uric acid patient, what to have?
+    - What is the proper diet for gouty arthritis?
+    - My mom has gout, what foods are good for her?
+    - Indian diet plan for high uric acid please
+    - What kind of eating is advised after gout diagnosis?
+    - Uric acid 8, what to eat and drink in daily routine?
+    - Is there a special diet for gout sufferers?
+    - Everything seems banned. What is left for a gout patient to eat?
+    - Nutrition advice for 65 year old with gouty arthritis?
+    - Need a food plan, uric acid 7.7 and toe pain
+    - Food advice for gout please
+    - What are the best things to eat when you suffer from gout?
+    - What does a healthy plate look like for uric acid patients?
+    - I am from Kerala and have gout. What should my regular food be?
+    - Just tell me what is safe to cook, my husband was told he has gout
+    - Recommended foods for gouty arthritis patient aged 70?
+    - Dos and don'ts in diet for uric acid?
+    - Gout diet?
+    - Please suggest suitable food for my mother, she has uric acid problem
+    - How should a gout patient change his eating?
+    - My age 37, weight 92, uric acid 7.8. Please tell diet and what I can eat
+    - What sort of diet suits a person after a gout attack?
+    - So what CAN I eat?
+    - Apart from cherries what foods are worth adding?
+    - What on earth am I supposed to live on?
+    - What does a gout friendly plate look like?
+    - Which foods should I be eating more of?
+    - Dos and don'ts of eating with gout?
+    - I'm scared to eat anything at this point. What's safe?
+    - Heading to the supermarket, what goes in the cart?
+    - Which foods are actually good for it?
+    - Simple eating rules for a newbie?
+    - Safe foods list?
+    - So I've been living off salad since the diagnosis and I'm starving. What else is allowed?
+    - How should my diet change now?
+    - Best way of eating for someone with gout?
+    - So lost on food. Can someone simplify it?
+    - Is it normal to be this scared of food after an attack? What do you actually eat?
+    - what can I even eat
+    - what diet should I follow
+    - how should I be eating now
+    - give me the basics on food
+    - is there a special diet for me
+    - what should I eat to help it
+    - Not sure it's gout yet, but how should I change my diet in case?
+    - Tired of lists of what to avoid. What CAN I eat?
+    - Cherries aside, which foods are helpful?
+    - Any foods that help gout?
+- id: foods-to-limit
+  entryId: foods-to-limit
+  messages:
+    - foods to avoid with gout
+    - what not to eat with high uric acid
+    - gout food blacklist
+    - trigger foods list
+    - things to cut out of my diet
+    - which foods cause gout
+    - What are the main things I need to give up eating and drinking?
+    - Is there a list of banned foods for gout sufferers?
+    - Which food items should be strictly avoided by a uric acid patient?
+    - What are the biggest no-nos on the menu for us?
+    - Just wondering what foods I ought to stay away from
+    - If I could only drop two or three things from my diet, what should they be?
+    - What foods are most likely to set off an attack?
+    - Can anybody tell me which foods make gout worse?
+    - What should I stop eating so this doesn't happen again?
+    - Which foods and drinks aggravate gout the most?
+    - Are any foods completely off limits?
+    - What are the usual dietary culprits I should steer clear of?
+    - Please list the food restrictions for gout
+    - What kinds of food push uric acid up and need limiting?
+    - My dad was diagnosed last week. What shouldn't he eat?
+    - UA came back at 8.4 and my toe is sore. Which foods do I have to avoid?
+    - I'm cooking for a guest who has gout. What ingredients are bad for him?
+    - The nurse told me to cut back on certain foods but I forgot which. What were they?
+    - I am 45 with pain in the ankle. Kindly tell what all to avoid in food.
+    - Had it in my knee at Easter. What are the top offenders food wise?
+    - My handout has about sixty forbidden foods on it. Which ones really need to go?
+    - foods that cause gout
+    - gout no no list
+    - what food makes gout act up
+    - which foods aggravate gouty arthritis
+    - food prohibited in high uric acid
+    - what to cut out for gout
+    - top ten gout trigger foods
+    - things gout patients cannot eat
+    - other than red meat what food causes gout
+    - what foods bring on an attack
+    - bad foods for uric acid
+    - gout foods to skip
+    - what foods irritate gout
+    - forbidden foods gout
+    - what should gout sufferers give up
+    - which foods increase uric acid
+    - can food give you gout
+    - food and drink to limit for gout
+    - gout in foot foods to avoid
+    - number one food that causes gout
+    - what can't you eat with high urate
+    - culprit foods gout besides beer
+    - foods that worsen gout swelling
+    - what to steer clear of with gout
+    - diet that leads to gout
+    - unsafe foods for hyperuricemia
+    - gout in toe what not to eat
+    - gout cannot eat what
+    - what grub is bad for gout
+    - eating habits that trigger gout
+    - gout patient must not eat
+    - Which items are to be stopped in food when uric acid is more?
+    - What not to eat in gout?
+    - Mother has gouty arthritis, any food restrictions for her?
+    - Tell me the worst things to eat for somebody with high urate
+    - Which foodstuffs are harmful for my gouty husband?
+    - Foods that a uric acid patient must avoid?
+    - What eatables make gout worse?
+    - Uric acid is 9, what should I cut from my diet?
+    - Besides red meat what else is prohibited in gout?
+    - Which food increases uric acid in body?
+    - What should my husband stop eating for his gout?
+    - List of foods to stay away from in hyperuricemia?
+    - What diet precautions for uric acid? What to avoid?
+    - Mother has BP, sugar and now uric acid 7.6. Which foods should she leave for the uric acid?
+    - What are the no-no foods for gout?
+    - I have gouty arthritis. Which dishes and drinks should I give up?
+    - Doctor told to do parhez for uric acid. What all to avoid in food?
+    - Which meals are likely to bring on my dad's gout so we can skip them?
+    - I already quit beer. Anything else I shouldn't consume with gout?
+    - Mother has arthritis and gout. Which foods must she avoid for the gout?
+    - What food is bad for gouty arthritis?
+    - Things to avoid eating in uric acid problem?
+    - What do I have to sacrifice from my diet for gout?
+    - Top foods that flare up gout?
+    - What are the absolute no-go foods?
+    - What are the worst things I could put in my mouth?
+    - Already dropped alcohol. Which foods go next?
+    - What are the common trigger foods?
+    - Is there anything I must never eat again?
+    - If you had to cut just three things, what would they be?
+    - Which foods do you never touch anymore?
+    - What should come out of my fridge today?
+    - Biggest dietary offenders?
+    - Besides beer and red meat what else should I stay away from?
+    - Every website has a different banned list. What really needs to go?
+    - If tomatoes and spinach are fine then what should I actually cut?
+    - What did you cut out that made the biggest difference?
+    - Give me the short list of stuff to stay off
+    - What's bad for gout food-wise?
+    - Do I really have to give up all of the things on this handout?
+    - "Asking for my dad, who doesn't do internet: what foods should he be staying away from?"
+    - what should I stay away from
+    - worst foods for me?
+    - what do I need to cut out
+    - list of things not to eat please
+    - which foods are banned
+    - what foods make it worse
+    - What dietary restrictions do you recommend?
+    - Steroids sorted the attack. Now which foods do I eliminate?
+    - Foods to cut out
+    - What should I remove from my diet?
+- id: diet-instead-of-medicine
+  entryId: diet-instead-of-medicine
+  messages:
+    - control gout with diet only
+    - can diet replace allopurinol
+    - manage gout without medication
+    - is changing my diet enough
+    - diet vs pills for gout
+    - how much does diet lower uric acid
+    - beat gout through food alone
+    - lifestyle changes instead of tablets
+    - gout without drugs possible
+    - can gout be reversed by diet
+    - diet or medicine, which works better
+    - no meds, just eating right
+    - Has anybody really kept their gout away purely by watching what they eat?
+    - How big a drop in UA can I realistically expect from food changes?
+    - I would rather fix this with diet than go on a pill for life, is that realistic?
+    - If I am very strict with my food, can I avoid allopurinol altogether?
+    - Will giving up meat and booze be sufficient to get me under 6?
+    - How many points will my level fall if I clean up my diet?
+    - Is it worth trying six months of healthy eating before agreeing to medication?
+    - Can crystals dissolve through diet changes alone?
+    - Why take drugs at all when I could simply quit the beer that causes it?
+    - Would a strict low purine diet get my number down far enough without tablets?
+    - Is diet control sufficient or is medicine compulsory for uric acid?
+    - Just wondering whether more water and a few diet tweaks would do instead of treatment
+    - Does diet really make that much difference to urate levels?
+    - Am I kidding myself thinking I can handle this with lifestyle alone?
+    - What percentage of people succeed in controlling gout by diet?
+    - My friend says he cured his gout by eating clean and never needed meds
+    - I want to go the diet route first, what are my chances?
+    - Do I have to take medicine or can food and exercise sort it?
+    - How much of my uric acid reading is down to what I eat?
+    - Is it a failure if I can't get there with diet and need a drug?
+    - Can quitting alcohol by itself bring my levels back to normal?
+    - Surely if food caused it then food can fix it with no prescription
+    - Is a fall from 9 to 5 achievable on diet alone?
+    - Should I hold off on the prescription and see what diet does?
+    - Anyone here medication free and managing only by careful eating?
+    - My level is 9.2 and the doctor wants me on allo. Can I get it down with diet instead?
+    - I'm only 31 and hate the idea of daily pills. Will changing how I eat be enough?
+    - Three months of strict dieting took me from 8.6 to 8.1. Is that all diet can do?
+    - My husband refuses tablets and says he'll just eat better. Can that work?
+    - I've had two attacks in the left foot. Could I skip the meds if I overhaul my lifestyle?
+    - Urate was 510 last week. How far would it come down if I stuck to the diet sheet?
+    - The Zyloric is still in the box. I want to know if diet control alone will do.
+    - I gave up beer and red meat a fortnight ago. When will that show in my uric acid?
+    - GP has given me three months to try diet before medication. Is it likely to succeed?
+    - I have lost a stone and stopped drinking. Does that mean I can get by without drugs?
+    - Dad had gout and never took anything, he just watched his food. Can I do the same?
+    - Kidney doctor thinks dehydration started it. Can I just adjust food and fluids and leave medication out of it?
+    - I've been eating really well since spring. Might that alone be clearing the old crystals?
+    - is changing diet enough for gout
+    - how much can diet lower uric acid
+    - Diet Only – Realistic for Gout?
+    - beat gout with food no pills
+    - Uric acid 7.9, can I manage by food control only without tablets?
+    - Will diet alone be enough for mild gout?
+    - Can eating right replace allopurinol in my case? I've had four attacks
+    - If I stop meat and beer is that enough, or will I need pills as well?
+    - How many points can uric acid drop by diet only?
+    - Doctor wants to start Uloric but I would like to try dieting first. Will it be sufficient?
+    - Is gout manageable with only exercise and diet?
+    - My dad won't take pills and says he'll fix gout by food. Can he?
+    - Will cutting non veg take me from 9 to below 6 without drugs?
+    - Can I throw away my Zyloric if I follow the diet strictly?
+    - Is medicine a must for gout or can food changes do the job?
+    - Can gout be treated without drugs, only by food?
+    - I'd rather change my food than start a drug. Is that realistic with a level of 9.5?
+    - Can I get from 9 to 6 without pills?
+    - Want to give lifestyle six months before accepting allo. Realistic?
+    - Has anyone beaten this unmedicated just by eating right?
+    - My level's only 7.3, surely food changes could cover that without allo?
+    - How much can diet realistically take off compared with medication?
+    - Doctor says pills, I say no beer and no meat. Who wins?
+    - Is it possible to stay off allopurinol with strict eating and water?
+    - Six months of perfect eating and I only went from 8.9 to 8.5. Should I give up on the no meds route?
+    - I gave up beer, red meat and soda for a year and I'm still at 8.2. Is medication inevitable?
+    - A YouTuber says he reversed gout without drugs. Could I do the same rather than take allo?
+    - Pills or diet?
+    - Is it worth trying lifestyle first with a UA of 10?
+    - Vegan for years and they still want me on allopurinol. Can't food fix it?
+    - Is it realistic to avoid meds by eating clean?
+    - Can I reach target with food changes only?
+    - Has anybody actually beaten this without pills?
+    - How much can food alone realistically knock off my number?
+    - I'm at 9.5 and want to try lifestyle first. Realistic?
+    - Does food even make much difference to the number?
+    - Has anyone gone years on diet only with no attacks?
+    - My family says I don't need drugs, just discipline at the table. True?
+    - So is diet really only a small piece of the puzzle?
+    - I really don't want to take a pill forever. Can clean eating be enough?
+    - Anyone managing long term on food changes only?
+    - If I quit beer and meat can I skip the allopurinol?
+    - Could I get from 8.8 to under 6 by eating right?
+    - I read that gout is only 10% diet. So why does my doctor go on about food, can it control things or not?
+    - Has anyone avoided allopurinol through diet and kept their level under 6?
+    - My doctor gave me three months to fix it with food. What are my odds?
+    - Is managing it by avoiding triggers a real alternative to medication?
+    - Doctor wants me on tablets but I'd like to give diet a proper go first. Does that ever work?
+    - Can gout be kept in check with only water and careful eating?
+    - can diet alone control it
+    - can I beat this without pills
+    - I'd rather fix it with food than drugs
+    - is eating right enough to stop it
+    - Will cleaning up my diet and dropping beer bring my level down enough, and by when?
+    - If diet can't get me under 7, why bother with it?
+    - Can diet get me to goal?
+    - My attacks come from booze and not from heredity, so can't I just quit drinking and skip the pills?
+    - Why lower urate with drugs when I could simply give up alcohol?
+    - Would eating differently make flares less frequent or stop them altogether?
+    - Zero flares through diet changes?
+    - I know beer and steak set me off. If I avoid them do I still need lifelong meds?
+    - Are pills the only option, or is cutting my trigger foods enough?
+- id: lower-uric-acid-naturally
+  entryId: lower-uric-acid-naturally
+  messages:
+    - reduce uric acid naturally
+    - foods that lower uric acid
+    - natural ways to bring urate down
+    - how to decrease uric acid without medicine
+    - diet plan to reduce uric acid
+    - drug free ways to cut UA
+    - uric acid lowering foods
+    - control uric acid at home
+    - get uric acid down by eating
+    - natural uric acid reducer
+    - what to eat to reduce uric acid level
+    - What can I do myself, apart from tablets, to bring my level down?
+    - Are there particular foods that help pull uric acid out of the blood?
+    - Looking for natural methods of knocking a point off my reading
+    - How do I keep my uric acid low the natural way?
+    - Which everyday habits help to reduce serum urate?
+    - Please suggest how to control uric acid through food and lifestyle
+    - Has anyone lowered their UA naturally and what did you do?
+    - Is there any non drug approach to getting the number down?
+    - What should I add to my meals to help my uric acid drop?
+    - Tips for decreasing uric acid without going to the pharmacy
+    - What diet changes give the biggest reduction in uric acid?
+    - Just wondering what else I can do naturally to help my levels
+    - Is there a way of eating that brings SUA down?
+    - I want to normalise my uric acid by natural means
+    - Which fruits, vegetables or other foods reduce uric acid in the body?
+    - What are some holistic ways to keep urate in check?
+    - Other than medication, what lowers uric acid?
+    - How can I help my body get its uric acid down on its own?
+    - Could you share a good eating plan for bringing down high UA?
+    - What simple changes at home will improve my next uric acid test?
+    - I'd like some chemical free ideas for reducing my level
+    - Can uric acid be brought down naturally, and how?
+    - What lifestyle modification is advised for raised uric acid?
+    - Any food tricks for shaving a bit off my urate?
+    - My report shows 7.4. How can I reduce it naturally?
+    - I can't tolerate allopurinol. What can I eat to get uric acid down?
+    - I'm 27 and borderline high. What natural steps would lower it?
+    - Retest is in eight weeks. What can I do with food and drink to get a lower number?
+    - My wife's uric acid is slightly raised. Please suggest natural ways to control it.
+    - Stuck at 6.3 on my current dose. Anything natural I can do to nudge it lower?
+    - The toe has finally settled. Now how do I get my uric acid down by diet and habits?
+    - Work medical flagged my urate at 450. What are the natural options for reducing it?
+    - Father is 66 and already on many tablets. How to lower his uric acid without more medicines?
+    - I came out in hives on the pills years ago. Has anyone got diet ideas that lower UA?
+    - I just started treatment but want to do my part too. What do people eat to help the level fall?
+    - Had one attack in the ankle. What's the best natural way of keeping uric acid low?
+    - I am a vegetarian from Pune with a reading of 8. Which foods will decrease it?
+    - reduce uric acid without tablets
+    - how to control uric acid at home
+    - what to eat to decrease uric acid
+    - lifestyle changes for high uric acid
+    - home remedy to lower uric acid
+    - which food removes uric acid
+    - drug free way to cut urate
+    - foods that neutralize uric acid
+    - meals to get uric acid down
+    - groceries that help lower urate
+    - I don't want tablets, uric acid is 7.6. Any natural way to get it lower?
+    - What lifestyle changes will decrease uric acid of 8?
+    - Which foods bring uric acid down? Mine is 7.3
+    - Can I lower uric acid with home food and water?
+    - How to control uric acid at home without medicine?
+    - Is there a diet that reduces urate in the blood?
+    - Drug free methods to get uric acid from 7.5 to normal?
+    - What should I eat to make uric acid less?
+    - Natural tips for lowering a level of 7.2?
+    - What foods help to decrease uric acid other than cherries?
+    - Can I decrease uric acid with some changes in routine and meals? How?
+    - Before trying drugs, what habits can lower my 7.4?
+    - Which vegetables and grains help in bringing uric acid down?
+    - Can uric acid be reduced naturally at age 50?
+    - What diet brings a high urate reading lower?
+    - Without any English medicine how can I reduce uric acid?
+    - Ways to drop a point or two without drugs?
+    - Non pharmaceutical ways to get my number down?
+    - What lifestyle changes gave you the biggest drop in UA?
+    - What can I do besides the allo to help the number along?
+    - Drug free tips for a lower reading?
+    - Can I get my number down without meds, and how?
+    - Can I lower it with habits rather than tablets, what works?
+    - What non drug things bring the level down?
+    - Lifestyle tweaks that really dropped your UA?
+    - What daily habits lower urate without a prescription?
+    - Any foods that actively bring it down?
+    - How can I drop a point or two the natural way?
+    - Drug free methods for lowering urate?
+    - Natural ways to get from 7.4 to 6?
+    - can I lower my level naturally
+    - which foods bring the number down
+    - Ways to reduce urate other than pills?
+    - I reluctantly started allopurinol. What else can I do or eat to bring the level down?
+    - Apart from taking medicine, what brings uric acid down?
+- id: flare-despite-healthy-diet
+  entryId: flare-despite-healthy-diet
+  messages:
+    - gout even though I eat healthy
+    - still getting attacks on a strict diet
+    - vegan and still have gout
+    - don't drink but have gout
+    - why gout with a clean diet
+    - teetotal vegetarian with gout, how
+    - diet not stopping my attacks
+    - doing everything right and still flaring
+    - I have cut out every bad food and the attacks just carry on
+    - How can I have gout when I never touch alcohol or red meat?
+    - Why does my mate eat and drink whatever he likes while I suffer on salad?
+    - I follow the diet sheet to the letter, so why another flare?
+    - How come people who eat no meat end up with gout?
+    - Is food really the reason some people get gout and others don't?
+    - It makes no sense, I eat better than anyone I know
+    - What am I doing wrong if I avoid all the purines and it keeps coming?
+    - Has anyone else had attack after attack despite eating really carefully?
+    - I am pure vegetarian and non drinker, then why this uric acid problem?
+    - Gave up beer, seafood and steak and it made no difference whatsoever
+    - Why did I flare when I haven't cheated on my diet once?
+    - Is it normal to get gout with a very healthy lifestyle?
+    - No trigger foods for months yet my toe has blown up again
+    - So frustrated, all that sacrifice with food and still in pain
+    - How much is diet to blame compared with genes?
+    - I'm 38, run marathons and cook everything from scratch. Why have I got gout?
+    - I've been plant based for six years. How is it possible that my ankle has gout?
+    - My husband has been so good with his food since January. Why is he having another attack?
+    - I quit drinking a year ago and barely eat meat. The flares haven't stopped, why?
+    - UA is 8.8 after half a year of salads and water. Why hasn't eating well protected me?
+    - I even dropped chicken and fish last summer. What could explain attacks with nothing bad in my diet?
+    - Mother eats only simple home food. We can't understand how she got gout.
+    - Third bout in the knee this year. I eat like a monk, so what gives?
+    - The doctor assumed I live on port and steak. I don't, my diet is excellent, so why me?
+    - Lost 30 pounds and eat clean. Why would gout hit me anyway?
+    - eat healthy but still get gout
+    - no meat no beer still gout
+    - vegetarian and have gout why
+    - Strict Diet, Yet Another Flare?
+    - I follow strict diet and still got an attack. Why?
+    - I gave up everything, no meat no liquor, but gout continues
+    - Eating only salads and boiled food, yet gout came. What am I doing wrong?
+    - I left non veg and drinks also but uric acid attacks are not stopping
+    - Eating perfectly and I still got an attack. Not on any meds
+    - I cut out everything fun and STILL got hit. What gives?
+    - Vegan for ten years and I have gout. How?!
+    - Eating like a rabbit and still limping. What's the point?
+    - How can my urate rise when my diet's improved?
+    - I've been sober for a year, lost 40 lbs, eat salads and here I am on crutches again. What am I missing?
+    - Followed the sheet to the letter and my UA hasn't budged
+    - Nothing but rice and vegetables for a month and I got another attack
+    - I did everything right. Why is it back?
+    - I lost 60 pounds and still get attacks. Wasn't healthy living supposed to fix it?
+    - I drink four litres a day and eat clean and my level is still 8.5
+    - Six months of strict dieting only took me from 8.9 to 8.4. Why so little?
+    - I haven't eaten a single trigger food. Why am I flaring?
+    - So frustrated, healthiest I've ever eaten and the gout is worse than ever
+    - No meat, no booze, no sugar, no joy, and yet another flare. Why?
+    - I eat well and still get it
+    - I don't drink or eat meat, why do I have this
+    - doing everything right and it still comes
+    - Is diet really what decides why some people get gout and others don't?
+    - I gave up chicken, fish and all meat and the attacks keep coming. Why?
+    - No bad foods for a year, still flaring
+    - Can flares still happen with a healthy lifestyle?
+    - I exercise, cook at home and avoid purines. Is it common to flare anyway?
+- id: how-soon-food-acts
+  entryId: how-soon-food-acts
+  messages:
+    - time between trigger food and attack
+    - gout next morning after drinking
+    - delay from meal to flare
+    - how fast do purines act
+    - hours or days after a bad meal
+    - attack two days after steak
+    - how quickly can food set off gout
+    - lag time after alcohol
+    - instant gout pain after eating
+    - when would a binge catch up with me
+    - Can something I ate at lunch give me an attack by the evening?
+    - How many hours after a few pints does the toe usually start?
+    - Is it possible to feel twinges within minutes of eating the wrong thing?
+    - Could a meal from last week be behind today's flare?
+    - How far back should I look for the food that did it?
+    - Does a trigger food hit straight away or is there a delayed reaction?
+    - What is the typical gap between drinking and the pain starting?
+    - How long do I have to wait after indulging before I know I got away with it?
+    - Just wondering how rapidly purines turn into an attack
+    - Do you lot get symptoms the same night or a couple of days later?
+    - After how much time does gout pain come after taking non veg?
+    - Is 48 hours too long for the shrimp to be the cause?
+    - How long does it take for a beer to show up in my urate reading?
+    - Would an attack come on that fast, only three hours after the meal?
+    - What's the window for a flare following a night out?
+    - How long do purines from a meal stay in your system?
+    - Can Saturday's drinking cause gout on Tuesday?
+    - Does food affect gout immediately or build up over a few days?
+    - How soon would I know if something I ate disagrees with my gout?
+    - Is it usual for the reaction to a food to take a day or more?
+    - What sort of time frame is there from eating to swelling?
+    - I had mussels last night and feel fine so far. When am I in the clear?
+    - Went to a wedding on Friday and my foot went on Sunday. Does that timing fit?
+    - I'm 60 and new to this. How soon after the wrong food does it strike?
+    - My husband swears he feels it half an hour after bacon. Can it act so quickly?
+    - Slipped up and had four whiskies. If an attack is coming, when will it arrive?
+    - I'm reintroducing foods one at a time. How many days should I allow for a reaction?
+    - Ate mutton yesterday afternoon and the ankle hurt by midnight. Is it that quick?
+    - We had a barbecue five days ago. Is that too long ago to explain this attack?
+    - I take colchicine when needed. How long after a blowout should I expect trouble?
+    - First flare was in my instep. Do these come hours or days after the offending drink?
+    - how long after eating shrimp does gout start
+    - how quickly can food trigger gout
+    - hours between meal and gout attack
+    - Ate crab at lunch and toe hurt by night. Can it act so fast?
+    - How many hours after drinking does gout appear?
+    - Could a barbecue three days ago have caused today's attack?
+    - If I eat something bad tonight when would I feel it?
+    - Had ribs last night and it's twinging this morning. Can it be that fast?
+    - Could something I ate last week be behind this?
+    - What's the delay from pint to pain?
+    - How far back should I look for the meal that did it?
+    - Is there a lag between the bad meal and the pain?
+    - Can a flare hit within an hour of eating?
+    - How many hours after drinking does it usually hit?
+    - Had a blowout on Saturday. When am I in the clear?
+    - Is the reaction to a trigger food same day or delayed?
+    - I ate mussels three days ago. Too long ago to blame?
+    - Does it take a day or two for a bad meal to catch up with you?
+    - Flared the morning after a barbecue. Is overnight the usual delay?
+    - had shrimp last night, when would it hit
+    - how soon after a beer would I feel it
+    - could lunch have set it off already
+    - can a steak from two days ago be to blame
+    - How fast can something like beer trigger an attack?
+    - Woke with gout. Was it last night's dinner or something days earlier?
+    - Could tonight's meal hurt already?
+    - Toe started two hours after a low purine supper. Can food act that quickly?
+- id: dash-diet
+  entryId: dash-diet
+  messages:
+    - DASH diet for gout
+    - Mediterranean diet and uric acid
+    - does DASH lower urate
+    - anti inflammatory diet plan gout
+    - alkaline diet for gout
+    - Has anyone tried eating Mediterranean style and did the attacks ease?
+    - How much would the DASH eating plan bring my uric acid down?
+    - Which is better for gout, DASH or Mediterranean?
+    - Is there any research behind the Med diet for people like us?
+    - Would the blood pressure diet work for gout too?
+    - Is an olive oil and vegetables Greek type diet good for uric acid?
+    - Do any of the named diets have evidence for gout?
+    - Just wondering whether the DASH approach is worth the effort
+    - Is the MIND or Nordic diet suitable with gout?
+    - My cardiologist put me on DASH. Will it help my gout as well?
+    - I'm 58 with a UA of 8.2. Would switching to a Mediterranean diet make a dent?
+    - My wife bought a Mediterranean cookbook. Is that way of eating right for gout?
+    - Read about a trial of the DASH diet on uric acid. What did it find?
+    - The dietitian mentioned something called dash after my ankle flared. Is it any good?
+    - dash eating plan for gout
+    - anti inflammatory diet gout
+    - dash diet results uric acid
+    - eating mediterranean style for gout
+    - Is DASH diet suitable for gout with BP?
+    - Is Mediterranean diet good for gouty arthritis?
+    - How many points can DASH take off?
+    - Mediterranean eating, has it moved your numbers?
+    - Does the DASH plan lower urate enough to notice?
+    - Has anybody tried DASH for this?
+    - Is an anti-inflammatory Mediterranean plan the best one for gout?
+    - is the Mediterranean diet good for me
+    - should I try DASH
+    - does the DASH plan work
+- id: meal-ideas
+  entryId: meal-ideas
+  messages:
+    - easy dinners for gout sufferers
+    - sample menu for a week
+    - snacks for gout
+    - what to pack for lunch
+    - 7 day gout meal plan
+    - vegan recipes for gout
+    - What do you actually cook on a normal weeknight?
+    - Can you give me an example of a full day of meals?
+    - I need real dishes rather than a list of ingredients
+    - What's a good thing to have for breakfast instead of a fry up?
+    - Anyone have a favourite meat free supper that suits gout?
+    - Running out of ideas for tea, what does everyone make?
+    - What can I put in my sandwiches for work?
+    - Please suggest a menu for morning, afternoon and night for uric acid
+    - Are there any quick, cheap meals that are kind to gout?
+    - What could I nibble on between meals?
+    - Is there a cookbook or some tasty recipes you'd recommend?
+    - What should I make for dinner tonight?
+    - Looking for meal prep suggestions I can batch cook and freeze
+    - What does a typical lunch look like for someone with gout?
+    - Any good soups or salads to try?
+    - My husband has gout and is bored of plain food. What meals can I cook him?
+    - I work twelve hour shifts. What are some portable lunches and snacks?
+    - Diagnosed in May and I've eaten the same three dinners since. Give me some new ideas.
+    - I have two fussy kids. What family meals would also work for my gout?
+    - I'm 70, live alone and am not much of a cook. What simple dishes could I manage?
+    - Father-in-law is visiting and he has it in his knee. What can I serve for Sunday lunch?
+    - We eat South Indian at home. What tiffin or breakfast options are good?
+    - Started febuxostat and want to eat better too. Could you lay out a few days of menus?
+    - what to cook for dinner gout
+    - snacks for people with gout
+    - 7 day gout menu
+    - packed lunch for gout sufferer
+    - sample meals low uric acid
+    - easy suppers for gout
+    - gout cookbook dishes
+    - what to have for breakfast with uric acid
+    - gout safe sandwich and soup ideas
+    - weekly meal prep gout
+    - late night snack gout friendly
+    - what kind of soup for gout
+    - simple recipes for gout patients
+    - What can I cook for my husband who has gout?
+    - Suggest breakfast and dinner options for a uric acid patient
+    - What snacks can a gout patient have in the evening?
+    - Give a sample one day menu for my gouty father
+    - What can I pack for office lunch with gout?
+    - Good breakfast for high uric acid?
+    - Simple dinner recipes for a person with gout?
+    - My uncle is coming to stay and he has gout. What meals can I serve?
+    - What's everyone having for dinner these days? I'm out of ideas
+    - Quick breakfast suggestions?
+    - Which snacks do you keep around?
+    - Family friendly dinners that won't upset my gout?
+    - Late night snack that's safe?
+    - What does your typical day of eating look like?
+    - Gout friendly recipes please
+    - What can I pack for work lunches?
+    - Cooking for a husband with gout, need a weekly menu
+    - Meal prep for gout
+    - What do I make for tea tonight? Nothing seems allowed
+    - Cheap easy dinners for gout?
+    - Sample meal plan anyone?
+    - What do you have in the mornings instead of a fry up?
+    - Ideas for a packed lunch without cold cuts?
+    - what's for dinner that won't set me off
+    - safe breakfast ideas
+    - what can I pack for lunch
+    - any snacks I can have
+    - need a simple meal plan
+    - got any recipes that suit me
+- id: daily-water
+  entryId: daily-water
+  messages:
+    - how much water per day for gout
+    - litres of water for uric acid
+    - daily fluid intake
+    - glasses of water a day
+    - is a gallon a day necessary
+    - can you drink too much water
+    - hydration target for gout
+    - water and uric acid levels
+    - Is two litres enough or should I be aiming higher?
+    - How many ounces should someone with gout get through each day?
+    - Do I really need to keep drinking loads of water every day?
+    - Will upping my water intake bring my urate down?
+    - What's the recommended amount of fluid for a gout patient?
+    - Does tea and coffee count toward my daily water total?
+    - I struggle to drink much, what's the minimum I can get away with?
+    - How much water should be taken daily for high uric acid?
+    - Just wondering whether five litres a day is overdoing it
+    - Should I go by body weight when working out how much to drink?
+    - Does staying well hydrated all the time make a real difference?
+    - How much water do you all drink on an ordinary day?
+    - Is eight glasses the right number?
+    - Do you still have to guzzle water once you're on tablets?
+    - Can plenty of water alone keep gout under control?
+    - Is it better to sip all day or have a big glass before bed?
+    - What happens if I only manage about a litre daily?
+    - I'm on Uloric 40. Is a high water intake still needed?
+    - I weigh 95 kg and work outdoors. How much should I be drinking a day?
+    - Since diagnosis I drink four litres and am up all night peeing. Is that much required?
+    - My heart doctor restricts my fluids. How much water should I have for the gout?
+    - Mum is 82 and hardly drinks. What daily amount of water should we aim for?
+    - The GP only said drink plenty. How much is plenty?
+    - My level is 7.6 and I have 3 bottles of water a day. Should I increase it?
+    - No attack since March. Do I have to keep up the three litres?
+    - I know urate leaves in urine. So how much water a day is ideal?
+    - Does fizzy water count the same as still?
+    - how many liters of water for uric acid
+    - does drinking water prevent gout
+    - glasses of water per day gout
+    - gallon of water a day gout
+    - water intake for gout
+    - will more water lower uric acid
+    - staying hydrated gout how much
+    - does water flush gout
+    - How many litres of water per day for uric acid patient?
+    - How many glasses of water should a gout patient have?
+    - Will more water reduce my uric acid? How much should I take?
+    - Is 3 litres water enough for uric acid?
+    - How much water intake is recommended for gout?
+    - How much water I should drink to control uric acid?
+    - How much water should I be getting on allopurinol?
+    - Is a gallon of water a day needed with the tablets?
+    - Is a gallon a day overkill?
+    - How many litres do you aim for?
+    - Does fizzy water count toward hydration?
+    - How many glasses should I get through each day?
+    - How much H2O is enough for a 220 lb guy?
+    - I'm peeing every hour, do I really need this much fluid?
+    - Is drinking loads of water enough to keep it away?
+    - Does staying hydrated really matter that much?
+    - Is LaCroix as good as still water?
+    - Is 2 litres enough or do I need 4?
+    - How many ounces a day do you drink?
+    - Water intake question
+    - I hate water. How little can I get away with?
+    - Can you drink too much water trying to manage gout?
+    - What's the right amount of water per day?
+    - how much water should I drink
+    - is two liters a day enough
+    - does drinking lots of water help
+    - how many glasses do I need
+    - does water help wash it away
+- id: eating-out
+  entryId: eating-out
+  messages:
+    - restaurant choices with gout
+    - gout at Christmas dinner
+    - what to order when dining out
+    - surviving a wedding buffet
+    - barbecue and party tips
+    - How do you handle meals out with friends without paying for it later?
+    - What's the safest thing on the menu at a steakhouse?
+    - Any advice for getting through Thanksgiving without an attack?
+    - What can I pick at a Chinese or Italian restaurant?
+    - Is one blowout at a birthday party going to do much harm?
+    - How do I cope with all the festive food over the holidays?
+    - What should I do when I'm a guest and have no say in the menu?
+    - Do I have to turn down dinner invitations now?
+    - Tips for an all you can eat place please
+    - How to manage food at Diwali and family functions with uric acid?
+    - I entertain clients three nights a week. How do I order sensibly?
+    - My daughter's wedding is on Saturday and I had an attack in June. How do I enjoy the feast safely?
+    - We're going on a cruise with endless buffets. How should I approach the meals?
+    - It's our anniversary and we've booked a tasting menu. Any strategy for someone with gout?
+    - I'm 44 and the office party is coming up. What should I eat and skip there?
+    - surviving thanksgiving dinner with gout
+    - buffet tips gout
+    - wedding food and drinks with gout
+    - christmas feast without a flare
+    - dining out tips high uric acid
+    - going to a bbq party with gout
+    - gout sufferer what to order steakhouse
+    - Marriage season is coming, how to manage feasts with gout?
+    - What can I order at a restaurant with gout?
+    - Thanksgiving is coming. How do you all survive it?
+    - Stag do this weekend. Damage control tips?
+    - What do you order at restaurants?
+    - Potluck at church, how do I choose?
+    - All inclusive buffet for a week, how do I pace myself at meals?
+    - BBQ at the in-laws, what goes on my plate?
+    - Christmas party season is here. How do you enjoy it without paying?
+    - I have client dinners three nights a week. Strategies?
+    - Going to a steakhouse with friends, how do I play it?
+    - Wedding reception with an open bar and a carvery. Game plan?
+    - Korean BBQ with friends, how do I join in sensibly?
+    - Cheat meal on my birthday, how do I do it safely?
+    - Tailgate food and drinks, how do I get through football season?
+    - what do I order at a restaurant
+    - barbecue this weekend, any tips
+    - how do I survive Christmas dinner
+    - all you can eat buffet, bad idea?
+    - wedding feast tomorrow, what should I skip
+    - steakhouse with clients, how do I handle it
+- id: fatty-and-fast-food
+  entryId: fatty-and-fast-food
+  messages:
+    - fried food and gout
+    - is pizza bad for gout
+    - McDonald's with gout
+    - junk food uric acid
+    - oily food and uric acid
+    - Can I still have a burger and fries now and again?
+    - Does greasy food bring on attacks?
+    - Are takeaways a problem for gout?
+    - Is it the fat in a meal that sets it off?
+    - Has anyone flared after KFC or other deep fried stuff?
+    - Should I avoid samosa, pakora and other fried snacks?
+    - Are crisps and chips okay or too fatty?
+    - What's the least bad option at a drive through?
+    - Does saturated fat or highly processed food make gout worse?
+    - Just wondering if a high fat diet matters for uric acid
+    - I'm on the road all week and live on fast food. Is that feeding my gout?
+    - Had a huge greasy kebab and now my toe is grumbling. Are fatty meals a trigger?
+    - My son is 26 with a UA of 8 and orders Domino's constantly. Does he need to stop?
+    - We have a chippy tea every Friday. Do I have to give up the fried stuff?
+    - I take 200 mg allopurinol. Is Taco Bell or Burger King really that bad?
+    - french fries and gout
+    - can greasy food cause gout
+    - what to order at mcdonalds with gout
+    - cheeseburger gout attack
+    - junk food raises uric acid
+    - deep fried food gout
+    - does high fat food affect gout
+    - takeaway food and gout
+    - kfc and gout
+    - potato chips oily snacks gout
+    - fried rice and spring rolls gout
+    - taco bell gout
+    - Are samosa and other oily snacks bad for uric acid?
+    - Can I have pizza and burgers with gout?
+    - Is deep fried food harmful in high uric acid?
+    - Does junk food cause gout?
+    - Could a Big Mac and fries have done this?
+    - Wendy's twice a week, is that hurting me?
+    - Is KFC bad because of the grease?
+    - Pizza and gout?
+    - Takeaways, do you avoid them altogether?
+    - Deep fried stuff, trigger?
+    - Taco Bell run then a flare, related?
+    - Does fat content matter or just purines?
+    - Is junk food the reason?
+    - I'm on the road and only have drive-thrus. How bad is that?
+    - Greasy fry up the morning after, does that add to it?
+    - Are chips and fried chicken triggers?
+    - Could a huge greasy dinner set it off?
+    - pizza ok?
+    - can I eat McDonald's
+    - are fries bad for me
+    - fried chicken a trigger?
+    - does greasy food bring it on
+    - cheeseburger and fries, how bad
+    - is a takeaway off limits
+    - fish and chips on Friday?
+    - what can I get at the drive-through
+    - KFC once a month ok?
+    - late night kebab, asking for trouble?
+    - is a full fry-up too much
+- id: counting-purines
+  entryId: counting-purines
+  messages:
+    - low purine diet necessary?
+    - daily purine limit in mg
+    - how many purines per day
+    - do purines really matter
+    - purine counter app
+    - should I track purine intake
+    - purine allowance for gout
+    - evidence for purine restriction
+    - zero purine diet
+    - purine calculator
+    - is the low purine diet outdated
+    - Do I have to add up the purines in everything I eat?
+    - Is 400 mg of purines a day the right ceiling?
+    - What's the maximum amount of purine I can have without risking an attack?
+    - Is there any proof that restricting purines does any good?
+    - It seems impossible to get rid of purines completely, how strict must I be?
+    - Why does every leaflet push a low purine diet when others say it's pointless?
+    - If counting milligrams is a waste of time, what rule should I use?
+    - Should a gout patient be eating low or high purine?
+    - Are purine rich foods truly as dangerous as they're made out to be?
+    - Just wondering whether weighing food and logging purines is worthwhile
+    - The purine tables all give different numbers, so how can anyone keep count?
+    - Do rheumatologists still recommend going low purine?
+    - Is it compulsory to follow a purine free diet for life?
+    - Am I being obsessive checking the purine content of every mouthful?
+    - How much uric acid from food is allowed in one day?
+    - Can I save up my purine budget for one big meal?
+    - Does anybody here actually bother tracking their purines?
+    - Is cutting purines the best strategy or is that a myth?
+    - I hate this low purine regime, is there an easier way?
+    - Should I go by purines per serving or per 100 grams when totting up?
+    - Do I need to eliminate moderate purine foods as well as the high ones?
+    - What total should I stay under for purines each day?
+    - Can this app count purines for me?
+    - How low does a low purine diet have to be?
+    - Is avoiding purines overrated?
+    - What do the guidelines say about purine restriction?
+    - I built a spreadsheet of purine values after my second attack. What daily figure should I aim for?
+    - My GP gave me a low purine sheet but the specialist said ignore it. Who is right?
+    - I'm 63 and shopping takes hours with these charts. Must I really count purines?
+    - UA is 7.8. Do I need to go on a strict purine restricted diet?
+    - My wife calculates the purines in all my dinners. Is that necessary?
+    - Been keeping under 200 mg a day for a month and I'm miserable. Is it worth continuing?
+    - I downloaded a table listing uric acid per food. How much can I take in daily?
+    - Newly diagnosed, left big toe. Is low purine the diet I'm supposed to follow?
+    - I already count carbs for diabetes. Do I have to count purines too?
+    - This site says don't fuss over purines and everywhere else says avoid them. Why the disagreement?
+    - I've had gout ten years and never watched purines. Are there studies showing I should?
+    - The ankle is better now. Does the purine counting have to go on forever?
+    - how many mg purines per day
+    - what is a low purine diet
+    - daily purine allowance
+    - is purine counting necessary
+    - should i restrict purines
+    - 400 mg purine limit
+    - does low purine eating work
+    - How many mg purine is allowed daily?
+    - Should I be on a low purine diet for 7.4?
+    - Is a strict purine free diet needed?
+    - How many mg of purines am I allowed a day?
+    - Is a strict low purine regime still recommended?
+    - Does anybody actually add up purines or is it pointless?
+    - Is the low purine thing outdated?
+    - Is there an app to count purines, and do I need to?
+    - How strict do I need to be about purines?
+    - I'm a bit confused, is the goal to eat no purines at all?
+    - Purine tables all disagree. Do I even need one?
+    - Is 400mg purines a day the right cap?
+    - Is tracking every purine necessary or can I relax?
+    - Is cutting purines backed by evidence?
+    - How many mg of purines am I allowed daily?
+    - My food spreadsheet lists uric acid per serving. What daily total should I stay under?
+    - Every website says to avoid high purine foods. Is that really the best approach?
+- id: salt-and-spices
+  entryId: salt-and-spices
+  messages:
+    - salt and gout
+    - spicy food uric acid
+    - is curry bad for gout
+    - hot sauce and gout
+    - MSG gout trigger
+    - black pepper and uric acid
+    - sodium intake with gout
+    - Can chillies bring on an attack?
+    - Do I need to cut down on salt because of my uric acid?
+    - Are condiments like mustard, soy sauce and Worcestershire okay?
+    - Which seasonings and marinades am I allowed to use?
+    - Has anyone noticed flares after really hot, spicy meals?
+    - Should masala and pickle be avoided by gout patients?
+    - Is cayenne or paprika a problem?
+    - Does salty food make the crystals worse?
+    - Just wondering whether jalapenos and sriracha are safe
+    - Is Himalayan or sea salt any better than table salt for gout?
+    - Can I cook with cumin, coriander and garam masala as usual?
+    - Do I have to eat bland food from now on?
+    - Are spice rubs and seasoning mixes bad for us?
+    - Would a low sodium diet help with gout?
+    - I had a vindaloo on Friday and my toe is sore. Could the spices be responsible?
+    - We use a lot of green chilli in our cooking. My level is 7.5, should I stop?
+    - My husband puts salt on everything. Is that affecting his gout?
+    - I'm Filipino and cook with soy sauce and adobo seasoning daily. Are those sauces a problem?
+    - I've cut down on meat and food tastes dull. Can I add herbs and spices freely?
+    - Diagnosed at 49. Is Tabasco off the table now?
+    - I love Thai and Mexican heat. Does spiciness raise uric acid?
+    - My mother says hot peppers cause my ankle swelling. Is she right?
+    - do jalapenos cause gout
+    - sodium effect on uric acid
+    - black pepper gout
+    - chili powder uric acid
+    - can salty food bring on gout
+    - what seasonings are safe for gout
+    - does spicy food raise uric acid
+    - cinnamon and cumin with gout
+    - soy sauce seasoning gout
+    - cayenne pepper gout trigger
+    - does table salt affect gout
+    - paprika oregano seasoning uric acid
+    - Does spicy masala food aggravate gout?
+    - Should salt be reduced in gout?
+    - Are chillies and pepper to be avoided in gout?
+    - Hot sauce a trigger for anyone?
+    - Does soy sauce or salt set off gout?
+    - Does sodium play any role?
+    - Can I still have a vindaloo?
+    - Is MSG something to watch?
+    - Jalapeños and chili flakes okay?
+    - Should I go low salt?
+    - Garlic, cumin, paprika, any seasonings to avoid?
+    - My partner cooks a lot of Indian food, are the spices something to worry about?
+    - Do salty snacks matter?
+    - Sriracha on everything, okay?
+    - Is spicy food a trigger?
+    - is spicy food a problem
+    - do I need to cut salt
+    - curry ok?
+    - can I use hot sauce
+    - does MSG set it off
+    - chili peppers allowed?
+    - is black pepper fine
+    - is garlic alright to cook with
+    - Are hot peppers bad for gout?
+    - Can spicy tamales or hot sauce on rice cause a flare?
+    - Does hot food cause gout?
+- id: eating-during-flare
+  entryId: eating-during-flare
+  messages:
+    - what to eat during a gout attack
+    - foods to avoid while flaring
+    - diet for acute gout
+    - alcohol during a flare
+    - best meals mid attack
+    - can I have a beer while my gout is active
+    - food that ends a flare
+    - Is there anything I can eat to calm this attack down?
+    - Should I stop all meat until the swelling goes?
+    - Will a glass of wine prolong the attack I'm having?
+    - Does anybody carry on drinking booze in the middle of a flare up?
+    - What is safe to have for dinner while my foot is this bad?
+    - Do I need a stricter diet when an attack is on?
+    - Which food should be taken during gout pain?
+    - Is it better to eat very lightly while the joint is inflamed?
+    - Can I eat chicken while I'm having an episode?
+    - Will eating the wrong thing now make this bout last longer?
+    - Should I live on fruit and vegetables until the flare passes?
+    - What do you eat on the days you're laid up with it?
+    - Is it okay to eat normally during an attack?
+    - Would a whisky to dull the pain make the current flare worse?
+    - Are there foods to stay off just while it's flaring?
+    - Day two of an attack in my knee. What should I be eating right now?
+    - My husband is on the sofa with his toe throbbing. What can I make him to eat?
+    - I'm on naproxen for a flare and there's a party tonight. Can I have a couple of drinks with it still swollen?
+    - Woke up with gout this morning. What should I have and not have for the next few days?
+    - Ankle is up like a balloon and I'm afraid to eat. Which foods won't add to it?
+    - I'm 55 and mid flare. Is fish okay or should I wait until it's over?
+    - Dad has acute gout since yesterday. What diet to give him till the pain reduces?
+    - This attack is nearly a week old. Could my meals be keeping it going?
+    - what to eat during gout attack
+    - foods that stop a flare fast
+    - food to ease gout swelling
+    - what to avoid eating while gout is active
+    - can i drink beer while having an attack
+    - diet while in a flare
+    - foods to calm an active gout attack
+    - chicken ok in middle of attack
+    - what meals when gout is flaring
+    - What food to give him while the attack is on?
+    - Toe is inflamed now. What should I eat these few days?
+    - Foods to take during acute gout?
+    - In a flare now. Is khichdi and soup the right food?
+    - What can I eat today with active gout?
+    - What do you eat while you're laid up with one?
+    - Is it okay to have chicken while I'm mid attack?
+    - What meals are safe while I'm flaring?
+    - No appetite and in agony. What's gentle to have until it passes?
+    - Any foods that will end an attack quicker?
+    - Should I avoid all meat until this attack passes?
+    - What's your flare week diet?
+    - What should I not eat in the middle of an attack?
+    - Soup and toast until the flare ends, or can I eat normally?
+    - I'm in agony and can't cook. What's okay to order in during a flare?
+    - Is dairy and fruit the best thing to live on until the attack's over?
+    - what should I eat while my toe is flaring
+    - any foods that calm an attack
+    - can I eat normally mid flare
+    - I can't have naproxen, so would anti-inflammatory foods help during an attack?
+    - Will soup, seeds or juice calm a flare?
+    - Does black bean broth ease the pain of an attack?
+    - Are onions, beans or other foods able to reduce flare pain?
+    - Foods that relieve swelling?
+    - Which foods give fast relief when gout hurts?
+- id: diet-on-treatment
+  entryId: diet-on-treatment
+  messages:
+    - diet while on allopurinol
+    - can I eat normally on allo
+    - food restrictions with febuxostat
+    - eat anything on gout medication?
+    - steak on allopurinol
+    - still need low purine diet on meds
+    - does diet matter once at target
+    - seafood while taking Uloric
+    - cheat meals on AP
+    - foods to avoid with allopurinol
+    - relax diet after uric acid is normal
+    - Zyloric and diet control
+    - normal diet on treatment
+    - Once the tablets are working, can I go back to my old way of eating?
+    - Does allopurinol mean I can have red meat and shellfish again?
+    - How strict do you all stay with food now you're medicated?
+    - Will eating badly stop allopurinol from working?
+    - Is the diet for life even if I take the pills?
+    - Has anyone on allo returned to a completely normal diet?
+    - Can an occasional feast cause an attack when my level is under 6?
+    - Should my dose be set while I'm dieting or while eating as I normally would?
+    - If the drug handles the purines, why bother watching what I eat?
+    - When can I start reintroducing the forbidden foods after starting treatment?
+    - Do I need to continue diet restrictions along with febuxostat?
+    - Just wondering how much leeway medication gives you with food
+    - Is it okay to rely on the pill and eat what I like?
+    - Will I need a higher dose if I stop being careful with meals?
+    - How can I tell if my diet is contributing anything now I'm on AP?
+    - Are trigger foods still triggers when you're on urate lowering drugs?
+    - Can I take non veg now that I am on medicine?
+    - Do people on long term treatment still avoid purines?
+    - What should my eating and drinking look like while taking allopurinol?
+    - Is there any point in the gout diet once you're on 300 mg?
+    - Does being on medication let me enjoy prawns now and then?
+    - Can I loosen up on food after a year without attacks on treatment?
+    - Do the tablets cover a big holiday meal?
+    - How important is food compared with the daily pill, once you take it?
+    - Must I give up my favourite foods even with allopurinol?
+    - Is moderation enough when you're on meds, or total avoidance?
+    - Will I ever eat a normal dinner again after the drugs get my number down?
+    - My UA is 4.9 on allopurinol. Can I eat steak again?
+    - I've been on Uloric for eight months and eat like a saint. Can I ease off?
+    - The rheumatologist said eat whatever I want now I'm treated. Is that right?
+    - I'm 50 and starting allo next week. Do I still have to follow the diet sheet?
+    - My husband thinks his tablet lets him eat anything. Does it?
+    - I take colchicine and allopurinol daily. Is meat back on the menu?
+    - Level has been below target for a year. Would one night of lobster and wine undo it?
+    - I got to 5.2 with pills plus a very strict diet. What happens if I eat normally?
+    - Taking Febutaz 40 since March. Is dal and chicken restriction still needed?
+    - I hate this diet and that's why I agreed to medication. When can I drop it?
+    - No flares in two years on AP. Do I need to think about food at all?
+    - Mum is 77 and on Zyloric. Do we still have to cook separately for her?
+    - I know not to go mad, but others say they live normally on allo. What's the consensus on diet?
+    - Dose went up to 400 last month. Does what I eat still make a difference?
+    - can i eat anything on allopurinol
+    - foods to avoid while taking allopurinol
+    - steak ok once on febuxostat
+    - Allopurinol Means No More Dieting?
+    - seafood allowed on uloric
+    - Can I eat everything now that I'm on uric acid tablets?
+    - Do I have to continue food restrictions while on febuxostat?
+    - I'm taking febuxostat and pain has gone. Can I have chicken now?
+    - With allopurinol can I go back to steak and shrimp?
+    - Does taking Zyloric mean I needn't diet?
+    - Can I eat whatever I like once medicated?
+    - Is steak okay again now that allo has me at 5?
+    - Do you still avoid shrimp on 300mg?
+    - How strict do I have to be with food while on febuxostat?
+    - Whole point of the pill is not dieting, right?
+    - Does purine counting matter anymore with ULT?
+    - Would a cheat meal hurt if my level is controlled by tablets?
+    - A year on allo with good labs. Can I bring back red meat and shellfish?
+    - Do medicated people still have trigger foods to avoid?
+    - What does your diet look like now you're on allopurinol?
+    - Am I wasting effort eating like a rabbit when I take 300 a day?
+    - Any food restrictions on allo?
+    - Can I relax about purines now the tablets have me at target?
+    - Crab boil this weekend, I'm on allo. Go for it?
+    - Do I still have to give up bacon if I take the pill?
+    - Food freedom on allo?
+    - If the medicine is doing the heavy lifting, does it matter that I had pizza and wings all week?
+    - Does diet matter once you're on the pills?
+    - Now that I'm on allo can I eat like a normal person?
+    - Medicated now. Is the food list still relevant?
+    - Once my level's controlled can I have steak and shrimp again?
+    - Do trigger foods stop mattering after you're medicated?
+    - Two years on allo, level 4.6. Do I still need to be careful with food?
+    - Does anybody here eat whatever they want now that they're medicated?
+    - Can I have a cheat day on allopurinol?
+    - can I have steak now I'm on the tablets
+    - do the pills mean I can eat anything
+    - still need to watch food on medication?
+    - With allopurinol working, does my diet even make a difference?
+    - Once my dosage is settled can I go back to eating normally?
+    - I'm under 6 on medication. Is an occasional blowout of seafood and alcohol okay?
+    - Normal diet okay on allo?
+- id: unlisted-foods
+  entryId: unlisted-foods
+  messages:
+    - is this food okay for gout
+    - olives and gout
+    - coconut uric acid
+    - kimchi or sauerkraut
+    - seaweed with gout
+    - What about foods that don't appear on any purine chart?
+    - How do I judge something I can't find listed anywhere?
+    - Is mayonnaise alright?
+    - Can I eat Quorn?
+    - Are pickles and gherkins a problem?
+    - Is olive oil or coconut oil okay to cook with?
+    - Does gelatin or jelly affect gout?
+    - Just wondering about kombucha
+    - Is sabudana or makhana safe in uric acid?
+    - Could one unusual food be causing my gout?
+    - Has anyone had trouble with liquorice or chewing gum?
+    - I eat a lot of traditional dishes that aren't in the Western lists. How do I know if they're safe?
+    - My toe twinged after eating something that's on nobody's avoid list. Should I cut it out?
+    - I'm 45 and love bamboo shoots and lotus root. No chart mentions them, are they fine?
+    - My wife uses nutritional yeast and margarine. Do odd items like those matter?
+    - are olives ok for gout
+    - pickles and gout
+    - does mayonnaise cause gout
+    - coconut good for uric acid
+    - is mustard bad for gout
+    - jello and gout
+    - kimchi raise uric acid
+    - seaweed for gout patients
+    - olive oil and gout
+    - can licorice cause gout
+    - margarine uric acid
+    - does chewing gum affect gout
+    - kombucha and gout
+    - which cooking oil for uric acid
+    - ranch dressing gout
+    - horseradish and gout
+    - Is Vegemite OK for Gout?
+    - capers and relish gout
+    - gelatin uric acid
+    - canola oil gout
+    - gout and oat milk
+    - gout and guacamole
+    - fermented sauerkraut ok for gout
+    - can tamarind raise uric acid
+    - Can a gout patient have coconut?
+    - Is jackfruit or tamarind bad for gout?
+    - Is avocado or olive bad for gout?
+    - Is sushi seaweed or bamboo shoot a problem for gout?
+    - Does anyone know about artichoke dip or pesto? Can't find them on any chart
+    - Gout and Marmite?
+    - Sauerkraut and kimchi, any issues?
+    - I swear popcorn does it to me, but it's not on any list
+    - Olives alright?
+    - Is mayo okay?
+    - Nutritional yeast, anyone know?
+    - Can't find anything about seaweed. Safe?
+    - Coconut and gout?
+    - Are pickles a trigger?
+    - Has guacamole ever got anyone?
+    - What about mustard?
+    - One specific food that nobody else mentions seems to get me. Is that possible?
+    - Kombucha, anybody know?
+    - Is marzipan or licorice known to do anything?
+    - avocado ok?
+    - can I have popcorn
+    - what about olives
+    - is kimchi safe for me
+    - pickles, yes or no
+    - mayonnaise alright?
+    - is coconut a trigger
+    - does olive oil matter
+    - seaweed snacks allowed?
+    - is mustard fine
+    - can I have kombucha
+    - sauerkraut ok?
+    - Is salty liquorice a gout trigger?
+    - Does an additive like ammonium chloride in a snack matter?
+    - Garlic and gout
+    - Is eating garlic helpful or harmful?
+- id: eating-with-diabetes
+  entryId: eating-with-diabetes
+  messages:
+    - I need a diet that suits both diabetes and gout
+    - diet for diabetic with gout
+    - foods ok for both gout and diabetes
+    - high sugar and uric acid meal plan
+    - type 2 diabetes gout food list
+    - Diabetic with gout, confused about food. What can I eat for both?
+    - My dad has sugar and gout both. What diet should he follow?
+    - Meal advice for type 2 diabetes plus high uric acid?
+    - Mother is diabetic and has gout. What can she have for meals?
+    - I have both diabetes and gouty arthritis. What food fits both?
+    - Type 2 and gout, the two diets contradict each other. Help?
+    - I've got diabetes too and don't know what to eat anymore
+    - Diabetic diet says protein, gout diet says carbs. What's left?
+    - How do I eat for both blood sugar and uric acid?

@@ -1,0 +1,1121 @@
+- id: what-is-gout
+  entryId: what-is-gout
+  messages:
+    - gout definition
+    - gout explained
+    - what does gout mean
+    - gout basics
+    - about gout
+    - gout in simple words
+    - Can you explain what gout actually is?
+    - What is going on in the body when someone has gout?
+    - I've heard of gout but have no idea what it is
+    - Is gout a disease or just a sore toe?
+    - What exactly is this condition called gout?
+    - Give me a beginner's explanation of gout
+    - What is meant by gouty arthritis?
+    - How would you describe gout to someone who knows nothing?
+    - Is gout a joint problem or a blood problem?
+    - Just wondering what gout really is
+    - Please explain gout disease in detail
+    - What's the short version of what gout is?
+    - Is gout that old illness kings used to get?
+    - I'd like some general information on gout
+    - What is gout and what does it do to you?
+    - Is gout a metabolic disorder?
+    - What does having gout mean?
+    - The doctor said the word gout and moved on. What is it?
+    - My dad has been told he has gout. What is that exactly?
+    - I'm 24 and thought it was a medieval thing. What's gout?
+    - Report says suggestive of gout. What is this disease?
+    - A colleague is off work with gout. What sort of illness is it?
+    - I care for a lady who has it. Could you tell me what gout is?
+    - English is my second language. What is gout, simply?
+    - Never came across it until this week. So what is gout, really?
+    - define gouty arthritis
+    - what exactly is the gout
+    - gout disease explained simply
+    - information about gout
+    - what kind of illness is gout
+    - what does gout do to your body
+    - overview of gout causes and symptoms
+    - what is the disease of kings
+    - what is gout in the foot
+    - gout in plain english
+    - what type of disorder is gout
+    - gout medical definition
+    - what is gouty
+    - uric acid disease name
+    - gout effects on the body
+    - what gout means
+    - meaning of the word gout
+    - basic facts on gout
+    - Can you explain gout in simple language?
+    - What type of illness is gout actually?
+    - Doctor wrote gouty arthritis on my paper. What is the meaning?
+    - gout definition please
+    - What is this illness called gout that my mother has?
+    - What do you mean by gout?
+    - I never heard of gout until today. What sort of disease is this?
+    - My grandpa has something called gout. Please explain it
+    - Is gout a bone disease or blood disease?
+    - General information about gout needed
+    - Please tell me about gout disease
+    - Meaning of gouty?
+    - Is gathiya the same as gout? What is gout?
+    - Can you describe what gout is so I can understand my father's illness?
+    - What kind of condition is gouty arthritis?
+    - Someone said I have the gout. What is that?
+    - My doctor said gout and rushed off. What does that word mean?
+    - Brief note on gout please
+    - Is gout a disease? What does it do?
+    - Help me understand this gout business
+    - Gout, never understood it. Simple explanation?
+    - ELI5 what this disease even is
+    - What actually is this thing I've been diagnosed with?
+    - Can someone explain gout in plain English?
+    - I thought this was a medieval thing. What is it really?
+    - Gout 101 please
+    - what actually is it
+    - explain this condition to me simply
+    - I don't really understand what this is
+    - what's going on inside my joint with this
+    - tell me the basics about it
+    - what exactly is this disease
+    - What sort of illness is gout?
+    - Explain this sickness called gout
+    - Gout disease meaning
+- id: gout-as-arthritis
+  entryId: gout-as-arthritis
+  messages:
+    - is gout arthritis
+    - gout inflammatory arthritis
+    - gout a form of rheumatism
+    - why called gouty arthritis
+    - crystal arthritis
+    - Is gout classed as a kind of arthritis or something separate?
+    - If I have gout, does that mean I have arthritis?
+    - Are gout and arthritis the same thing?
+    - Which family of arthritis does gout belong to?
+    - What sets gout apart from the other types of arthritis?
+    - Is gout an autoimmune arthritis?
+    - Just wondering why gout is listed on arthritis websites
+    - Is uric acid problem a type of arthritis?
+    - Is gout considered a rheumatic disease?
+    - Does gout technically come under arthritis?
+    - A form asks whether I have arthritis. Do I tick yes for gout?
+    - My notes say inflammatory arthritis but I was told gout. Is gout one of those?
+    - I'm only 35 and the GP called it arthritis. Is gout really that?
+    - My wife says gout isn't real arthritis. Who's right?
+    - Always thought arthritis was wear and tear. How can gout be a type of it?
+    - is gout considered arthritis
+    - gouty arthritis same as gout
+    - is gout an inflammatory disease
+    - which arthritis is caused by uric acid
+    - is gout autoimmune
+    - what kind of arthritis is gout
+    - Are gout and arthritis one and the same?
+    - Is gouty arthritis something different from plain gout?
+    - Does gout count as an inflammatory arthritis?
+    - Why is gout called arthritis?
+    - If I have gout does it mean I have arthritis?
+    - In what way is gout different from arthritis in general?
+    - Is gout one form of arthritis or a separate illness?
+    - Gout and gouty arthritis, any difference?
+    - Does gout come under arthritis?
+    - One paper says arthritis, the other says gout. Are both meaning the same?
+    - Is gout an arthritic condition?
+    - Is it technically arthritis?
+    - Is gout an inflammatory arthritis like the others?
+    - Is gouty arthritis different from plain gout?
+    - Why do they call it arthritis when it comes and goes?
+    - does it count as arthritis
+    - is this a form of arthritis
+    - is it classed as inflammatory arthritis
+- id: how-common-is-gout
+  entryId: how-common-is-gout
+  messages:
+    - gout statistics
+    - percentage of adults with gout
+    - gout numbers in the US
+    - Is gout common?
+    - What proportion of the population gets gout?
+    - Am I unusual in having gout or is it widespread?
+    - Do lots of people suffer from this?
+    - Is gout becoming more common these days?
+    - How many millions are affected by gout?
+    - What are the odds of an average person having gout?
+    - Seems like half the people I know have gout, is it that frequent?
+    - Is gout a common problem in India?
+    - Just wondering how many others are in the same boat
+    - Do people still get gout nowadays?
+    - How does gout rank among types of arthritis for numbers?
+    - One in how many has gout?
+    - How prevalent is gout worldwide?
+    - I don't know anyone else with it. Am I alone?
+    - Four guys on my crew have gout. Is it really so widespread?
+    - I'm 55 and keep meeting fellow sufferers. How common is it?
+    - My GP said she sees it every day. Are there that many of us?
+    - Thought it died out with the Victorians. How many people get it now?
+    - Writing a piece for our club newsletter. What share of adults have gout?
+    - gout prevalence united states
+    - percent of adults with gout
+    - how widespread is gout
+    - Is gout a rare disease?
+    - How many people suffer from gout?
+    - Is gout common nowadays?
+    - Feel like the only one. How many people have this?
+    - Thought gout was for kings. How many ordinary people get it?
+    - Is it rare? I don't know anyone else with it
+    - What proportion of adults get gout?
+    - how common is it
+    - do lots of people get this
+    - am I the only one with this
+    - is it rare
+    - how many people have it
+    - Is gout on the rise?
+    - Do more people have gout than in past decades?
+    - An article last week said gout is getting more common. True?
+- id: joints-affected
+  entryId: joints-affected
+  messages:
+    - which joints does gout attack
+    - gout locations
+    - gout other than big toe
+    - most common gout sites
+    - body parts affected by gout
+    - Is it only the toe?
+    - Does gout always stay in the foot or can it turn up elsewhere?
+    - What are the usual places for an attack?
+    - Can you have gout without it ever touching the big toe?
+    - Which joints are affected by high uric acid?
+    - Where else might gout show up in future?
+    - Are there joints that gout never affects?
+    - What's the strangest place you've had gout?
+    - Just wondering which joints are most at risk
+    - Does gout go for small joints or large ones?
+    - Can gout spread to other joints over the years?
+    - Is the upper body ever involved or just the legs?
+    - List the joints where gout occurs
+    - Where does gout usually begin?
+    - Can gout appear in a different joint next time?
+    - After the toe, which joint is most often hit?
+    - So far it's only been my left toe. Where else can it go?
+    - My doctor said it can't be gout as it's not in the toe. Can it affect other joints?
+    - I'm 48 and newly diagnosed. Which joints should I keep an eye on?
+    - Dad gets it all over the place. Can gout really strike anywhere?
+    - UA is 8.3. In which joints would gout pain come?
+    - I always pictured a bandaged foot. What other areas does gout affect?
+    - Two attacks, two different spots. How many joints can gout involve?
+    - what body parts get gout
+    - most common site of gout
+    - can you get gout anywhere
+    - places gout shows up
+    - where else besides feet can gout be
+    - gout locations in body
+    - can gout be in little toe
+    - which toe does gout affect
+    - is gout just in feet
+    - where do you feel gout
+    - gout in second toe
+    - typical joints for gouty arthritis
+    - gout somewhere other than toe
+    - uric acid pain in which part of body
+    - In which parts of the body does gout happen?
+    - Does gout only come in the big toe or other toes too?
+    - Where in the foot and body is gout usually felt?
+    - Can gout occur in the jaw or ribs?
+    - Little toe is paining. Can gout hit any joint?
+    - Where all can gout spread in the body?
+    - Which joint is most commonly involved in gout?
+    - Can it be gout if my big toe is not involved?
+    - What areas does gout normally attack?
+    - Is gout possible in the third and fourth toes?
+    - Where does gout hurt?
+    - Can gout show up anywhere besides the foot?
+    - Which body parts are affected by uric acid crystals?
+    - Can gout be in two different places from the toe, which joints are usual?
+    - Little toe instead of the big one, still gout?
+    - Where's the weirdest place you can get it?
+    - Can you get it somewhere other than feet?
+    - Can it happen in the second toe?
+    - Is it only a foot thing?
+    - Which joints have you had it in?
+    - Never had it in the big toe, is that unusual?
+    - Can it strike any joint in the body?
+    - Where else besides the toe should I expect it?
+    - Does it have to start in the big toe?
+    - Can the smaller toes get it?
+    - What body parts are fair game?
+    - 'Poll: what joint was your first?'
+    - where can you get it
+    - which joints does it hit
+    - is it only ever the toe
+    - can it show up anywhere
+    - where does it usually strike
+    - what parts of the body does it affect
+    - Where can gout pain occur?
+    - Which places in the body can gout cause pain in?
+    - Why toes and knees more than shoulders or hands?
+    - How come gout favours some joints over others?
+- id: gout-in-big-toe
+  entryId: gout-in-big-toe
+  messages:
+    - podagra
+    - gout in big toe
+    - why the big toe
+    - first MTP joint gout
+    - great toe gout
+    - Why does gout go for the big toe so often?
+    - What is special about the toe joint that attracts crystals?
+    - Is podagra just another word for gout?
+    - Is the base of the big toe the classic spot?
+    - Which part of the big toe does gout affect?
+    - What happens inside the toe during an attack?
+    - Just wondering why it's always my big toe
+    - Why does uric acid collect in the thumb of the foot?
+    - Tell me about gout at the ball of the big toe
+    - Is gout in the hallux treated differently from elsewhere?
+    - My notes say acute podagra. What is that?
+    - Four attacks and every one in the right big toe. Why there?
+    - I'm 42 and the GP said textbook toe gout. What makes the toe so typical?
+    - Husband's gout is at the joint where the big toe meets the foot. Is that the usual place?
+    - The podiatrist wrote first metatarsophalangeal gout. Is that the big toe kind?
+    - Everyone jokes about the toe. How come gout starts there?
+    - why gout hits the big toe
+    - gout at base of big toe
+    - gout of the hallux
+    - big toe joint gout explained
+    - doctor wrote podagra what is it
+    - Discharge summary says podagra. What is it?
+    - Why does gout choose the big toe?
+    - Report mentions gout of first MTP joint. Please explain
+    - Why is gout in the great toe so typical?
+    - I have been told I have gout in the hallux. What does that involve?
+    - Does gout in the big toe have a special name?
+    - Why does it love the big toe so much?
+    - My notes say podagra. What's that?
+    - Is the first MTP joint the classic place?
+    - Classic big toe attack, what's going on in that joint?
+    - Is the joint at the bottom of the hallux the usual site?
+    - why does it pick the big toe
+    - it's at the base of my big toe
+    - is the big toe the classic spot for it
+    - what's it called when it's in the toe
+    - why always the big toe
+    - attack in my big toe joint
+- id: gout-in-knee-ankle-foot
+  entryId: gout-in-knee-ankle-foot
+  messages:
+    - gout in knee
+    - gout top of foot
+    - heel gout possible
+    - gout in arch
+    - whole foot swollen gout
+    - gout on side of foot
+    - knee swelling uric acid
+    - gout in little toe
+    - instep pain gout
+    - Can gout settle in the ankle rather than the toe?
+    - Does anyone get their attacks mainly in the knees?
+    - Is it possible for gout to puff up the entire foot?
+    - Could the pain across the top of my foot be gout?
+    - Can high uric acid cause knee pain?
+    - Is ankle pain a common way for gout to show itself?
+    - Has anybody had gout in the outer edge of the foot?
+    - What does gout in the knee feel like?
+    - Can gout cause fluid on the knee?
+    - Just wondering if the ball of the foot can get gout
+    - Do the smaller toes ever get attacks?
+    - Can gout move from the toe up to the ankle?
+    - My ankle is stiff and sore and I suspect the gout
+    - Does gout affect the sole or the middle of the foot?
+    - Is it unusual to have a first attack in the knee?
+    - Can gout make it hard to bend the knee?
+    - Could my sore ankle bone be gout related?
+    - Anyone else get gout behind the kneecap?
+    - Can you have gout in the foot but not the toes?
+    - How common is gout in the ankle joint?
+    - Is an aching knee part of gout?
+    - Always had it in the toe. Now my ankle is swollen, can gout go there?
+    - I'm 51 with UA of 8.4 and a puffy knee. Could it be gout?
+    - Woke up with pain through the arch of my foot. Does gout do that?
+    - Husband's knee ballooned after a barbecue weekend. Can gout hit the knee?
+    - Uric acid is 7.9 and I have pain in both heels. Is it connected?
+    - My toes are fine but the top of the foot is tender. Is that a gout spot?
+    - On allo for a year. Is this ankle ache likely to be my gout?
+    - GP thinks my knee trouble is gout. I didn't know you could get it there.
+    - Foot is swollen from the toes to the ankle. Can gout cover that much?
+    - Mum gets pain on the outside of her ankle every few months. Might that be gout?
+    - I kneel a lot laying floors and have gout. Can it get into the knees?
+    - can you get gout in your heel
+    - gout on top of foot
+    - ankle gout symptoms
+    - gout in kneecap
+    - can gout be in the instep
+    - side of foot gout
+    - ball of foot gout possible
+    - does gout cause water on the knee
+    - can uric acid cause knee pain
+    - gout in legs
+    - gout behind the knee
+    - does gout affect ankles
+    - gout on bottom of foot
+    - symptoms of knee gout
+    - heel pain due to uric acid
+    - outer edge of foot gout
+    - can gout swell entire foot
+    - can gout start in midfoot
+    - Does gout come in the knees also?
+    - Ankle swelling with uric acid 8.2, can gout be in the ankle and not the toe?
+    - Can the top of the foot be affected by gout?
+    - Is pain on the outer edge of the foot possible with gout?
+    - Can gout affect the midfoot and make walking painful?
+    - Left knee has fluid and is very painful, uric acid 9. Can gout attack a knee?
+    - Do people get gout in the instep?
+    - Both ankles pain and puff up. Could gout do that to ankles?
+    - Can gouty arthritis be only in one knee and nowhere else?
+    - Is it common to have gout in the middle of the foot?
+    - Knee is stiff, can't squat, and I have gout in the toe. Has it come to the knee?
+    - Does uric acid affect the ankle bone area?
+    - Can gout cause pain in the heel?
+    - Does gout affect the arch of the foot?
+    - Is gout in knees a real thing?
+    - Pain just under the ankle bone, can gout be located there?
+    - Can uric acid give knee joint swelling?
+    - Is gout possible in the sole or ball of the foot?
+    - I always had it in the toe. This time it's the knee. Can gout do that?
+    - Swelling around the outer ankle, is that a place for gout?
+    - Can the whole foot swell with gout?
+    - I don't have pain in the big toe, only in the ankle. Can that be gout?
+    - Can there be gout behind the kneecap?
+    - Does gout strike ankles?
+    - Can gout hit the side of the knee?
+    - Anyone else get it in the top of the foot rather than the toe?
+    - Anyone get it only in the knee?
+    - Outside edge of my foot is hot and tender, does gout go there?
+    - Can gout show up in the foot without the toe hurting?
+    - Could gout be why my knee keeps filling with fluid?
+    - Ball of the foot feels like I'm standing on a marble. Can it hit there?
+    - Midfoot gout, anyone?
+    - Can your very first attack be in the ankle?
+    - Does it go to the heel?
+    - Kneecap is hot and I can't bend it. Can gout go that high?
+    - Instep pain and swelling, is that a gout location?
+    - Gout in the arch?
+    - Came home from a fishing trip with a knee like a melon. Never had it anywhere but the toe. Does it move up to bigger joints?
+    - Gout behind the knee, possible?
+    - All my attacks have been ankle only. Is that still gout?
+    - Pain on the pinky side of the foot, can gout be there?
+    - Does anybody get it in the sole?
+    - Can it land in the ankle bone area and skip the toe?
+    - Is knee gout a real thing?
+    - can it go to the knee
+    - I think it's in my ankle now
+    - can you get it on top of the foot
+    - does it ever hit the midfoot
+    - got it in my knee, is that normal
+    - do people get this in their ankles
+    - it's in the side of my foot this time
+    - can it start in the instep
+    - knee is flaring for the first time
+    - can you have an attack in the ankle
+    - Bad pain along my foot near the ankle and I can barely walk. I'm on allopurinol, could it be gout there?
+    - Symptoms of gout in a knee
+    - What is knee gout like and what's the treatment?
+- id: gout-in-hand-wrist-elbow
+  entryId: gout-in-hand-wrist-elbow
+  messages:
+    - wrist gout
+    - gout in elbow
+    - thumb gout
+    - knuckle swelling uric acid
+    - can gout affect hands
+    - gout in pinky finger
+    - hand pain gout
+    - elbow attack
+    - Is it possible to get a gout attack in the wrist?
+    - Does anyone else have gout in their finger joints?
+    - Could my stiff, sore hands be down to uric acid crystals?
+    - Can gout cause a really painful elbow?
+    - What does gout in the hand feel like?
+    - Can high uric acid give pain in fingers?
+    - Is the base of the thumb a place gout goes?
+    - Has anyone had a flare so bad they couldn't make a fist?
+    - Just wondering whether gout can travel up to the arms and hands
+    - Can crystals collect in the knuckles?
+    - Is wrist pain ever gout related?
+    - My index finger has swollen like a sausage, could that be gout?
+    - How common is gout in the upper limbs?
+    - Can gout start in the hands before the feet?
+    - Does gout weaken your grip?
+    - Can't straighten my elbow and wondering if it's gout
+    - Do women get gout in the fingers more?
+    - Can the back of the hand puff up with gout?
+    - Are aching finger joints a gout thing?
+    - I've had it in both feet. Now my wrist is throbbing, can it be gout?
+    - UA 8.1 and my middle knuckle is red. Does gout go there?
+    - I type all day and have gout. Could it be what's hurting my hands?
+    - Husband's elbow is tender and puffy. Is that somewhere gout strikes?
+    - Mum is 74 and her finger joint flared overnight. Can you get gout in a finger?
+    - Six months on allo and my thumbs ache. Might there be crystals in my hands?
+    - I thought gout was a foot disease. The doctor says it's in my wrist.
+    - Having pain in wrist and fingers, uric acid 7.6. Is it gout?
+    - I'm a mechanic and my hand has swollen up twice this year. Could gout do that?
+    - Toe attack ended last week. Now the elbow hurts, is that gout too?
+    - gout in thumb
+    - can fingers get gout
+    - elbow gout signs
+    - wrist swelling from uric acid
+    - does gout attack the hands
+    - index finger joint gout
+    - can you have gout in your arm
+    - pinky knuckle gout
+    - hand gout symptoms
+    - gout in fingertips
+    - swollen knuckles uric acid
+    - does gout go to elbows
+    - can a wrist flare with gout
+    - Index finger is swollen and red, I have uric acid history. Can it go to fingers?
+    - Could my wrist pain be gout? Previously had it in the foot
+    - Is it possible to have gout in the elbow?
+    - Both my elbows swell sometimes. Is gout known in elbows?
+    - Knuckles swollen and I can't make a fist. Does gout happen in hands?
+    - Thumb base of my hand is hot and sore, urate 8.4. Can gout be there?
+    - Back of the hand swollen overnight in my 75 year old mother. Can gout do that?
+    - Elbow is hot and I can't extend it. Does gout go to the arm?
+    - Ring finger middle joint inflamed, is gout seen in finger joints?
+    - Can uric acid deposit in the wrist and cause pain?
+    - Do hands get gout or only feet?
+    - Can the little finger get gout?
+    - Tennis elbow like pain with swelling, can gout occur at that spot?
+    - Doctor says the pain in my thumb is gout. I thought it's only in feet?
+    - Wrist puffed up and can't hold a cup. Is the wrist a gout site?
+    - Finger joints swelling in a uric acid patient, can it be gout there?
+    - My wife has uric acid 6.5 and pain in the wrist. Can gout come in wrist for ladies?
+    - Does gout cause swollen knuckles?
+    - My thumb has blown up. Never had it above the waist before, possible?
+    - Can't grip a cup, wrist is swollen. Does gout do wrists?
+    - Both wrists ache and swell, does gout reach the arms?
+    - Middle finger is like a sausage. Gout in fingers?
+    - Who else gets it in their knuckles?
+    - Can't straighten my arm, elbow is red. Can gout do that?
+    - I'm a guitarist and terrified of it reaching my hands. Does it?
+    - Gout in the pinky finger?
+    - Back of my hand is puffy and red. Could the gout have gone there?
+    - Is elbow gout common?
+    - First time in my index finger. Does that happen?
+    - Wait, you can get this in your hands?
+    - Base of the thumb, can gout go there?
+    - can you get it in your elbow
+    - does it affect fingers
+    - could it be in my wrist
+    - I seem to have it in my thumb
+    - can it reach the hands
+    - knuckles, can it go there
+    - it has moved into my pinky finger
+    - wrist flare, is that a thing
+    - elbow swelled up just like my toe does
+- id: gout-in-hip-shoulder-spine
+  entryId: gout-in-hip-shoulder-spine
+  messages:
+    - gout in shoulder
+    - hip gout
+    - gout and lower back pain
+    - gout in neck
+    - uric acid back ache
+    - can gout cause sciatica
+    - gout in jaw
+    - sacroiliac gout
+    - frozen shoulder uric acid
+    - Is it possible to have a gout attack in the hip?
+    - Could my shoulder pain be caused by crystals?
+    - Does gout ever get into the spine?
+    - Has anyone been diagnosed with gout in their back?
+    - Can high uric acid cause neck stiffness?
+    - Is there a link between gout and worn hips?
+    - How would a doctor detect gout in a shoulder?
+    - Can gout weaken the hip bone?
+    - Should I be concerned about backache as a gout sufferer?
+    - Just wondering if gout can affect the ribs or collarbone
+    - Is groin pain ever gout?
+    - Can urate deposits press on the discs?
+    - How rare is gout in the big joints like hip and shoulder?
+    - Is lower back pain due to uric acid?
+    - What does gout in the shoulder feel like?
+    - Can gout mimic a rotator cuff problem?
+    - My hip aches and I'm wondering if the gout has spread there
+    - Do crystals form in the vertebrae?
+    - Could gout be behind the pain between my shoulder blades?
+    - Anyone had a flare in the tailbone or pelvis?
+    - Can gout reach as high as the shoulders?
+    - I've had foot gout for years and now can't lift my arm. Could it be in the shoulder?
+    - X-ray shows arthritis in both hips. Might my gout have something to do with it?
+    - Uric acid is 8.2 and I have a nagging lower back. Are they related?
+    - My GP says you don't get gout in the hip. Is that true?
+    - Husband has gout and a stiff neck. Could it be the same thing?
+    - I'm 63, on allopurinol, with a shoulder that aches at night. Gout?
+    - Physio can't explain my back trouble. Could it be spinal gout?
+    - Read that gout in the spine is often missed. Should I ask about it?
+    - Toe flared last month and now it's my hip. Does gout go there?
+    - Dad needs a hip replacement. Did gout cause that?
+    - can gout get in your hip
+    - lower back pain from uric acid
+    - does gout cause neck pain
+    - sciatica or gout
+    - gout in tailbone or sacroiliac
+    - hip pain gout related
+    - can gout be in your back
+    - gout in jaw or collarbone
+    - crystals in the spine possible
+    - Lower back pain for months and uric acid 7.3. Is it gout of the spine?
+    - Frozen type pain in shoulder, I am gout patient. Same thing?
+    - Can uric acid cause neck stiffness and pain?
+    - Could my slipped disc pain really be gout?
+    - Groin and hip hurting while walking, known case of gout. Has it reached the hip?
+    - Is sciatica type pain from my back due to gout?
+    - Does gout cause backache?
+    - Both shoulders aching for months, uric acid 7.9. Gouty shoulder?
+    - Pain in buttock and hip joint, is it likely to be from gout?
+    - Can gout settle in the neck or spine?
+    - Upper arm and shoulder pain on lifting. Could uric acid be doing it?
+    - Is hip gout common?
+    - My lower back is stiff and painful. Since I have gout, is it from that?
+    - Pain between shoulder blades with high uric acid, can it be gout?
+    - Can gout be in the shoulder joint?
+    - Due to uric acid can back pain come?
+    - Tailbone and hip ache, any chance of gout?
+    - Could my sore lower back be crystals too?
+    - Shoulder flare, is that a thing?
+    - Is it true that gout can be in the spine?
+    - Anyone had it in the neck or jaw?
+    - Deep hip pain for a week, could it be a flare?
+    - Is spinal gout real?
+    - Sciatica or urate in my back?
+    - Frozen shoulder and high UA, might it be gout up there?
+    - Gout in the tailbone or ribs?
+    - Can't lift my arm, rotator cuff or gout in the shoulder?
+    - SI joint pain and gout?
+    - Groin and hip ache, I have gout in my feet. Could it have reached there?
+    - Stiff neck every time my levels are high, gout in the vertebrae?
+    - Upper back and shoulder blade pain, gout?
+    - can it get into your hip
+    - does it ever affect the spine
+    - could this be in my shoulder
+    - can you have it in your neck
+    - is it possible in the lower back
+- id: gout-outside-joints
+  entryId: gout-outside-joints
+  messages:
+    - gout in tendons
+    - Achilles gout
+    - gout bursitis
+    - uric acid tendonitis
+    - gout in soft tissue
+    - crystals in ligaments
+    - is gout only in joints
+    - gout in organs
+    - olecranon bursitis uric acid
+    - patellar tendon gout
+    - systemic gout
+    - gout tenosynovitis
+    - urate deposits outside joints
+    - Can gout inflame a tendon instead of a joint?
+    - Has anyone had an attack in the Achilles?
+    - Could my recurring tendinitis really be gout?
+    - Do crystals deposit anywhere besides the joints?
+    - Is bursitis more common in people with gout?
+    - Can uric acid get into the plantar fascia?
+    - Does gout affect the whole body or just the joints?
+    - Can a flare happen entirely in the soft tissue around a joint?
+    - Are damaged tendons more likely to collect crystals?
+    - Just wondering whether gout can be mistaken for Achilles tendonitis
+    - Can high uric acid cause ligament pain?
+    - Why do crystals pick joints, and can they land in other tissue?
+    - Can gout weaken or rupture a tendon?
+    - Is the fluid sac on my elbow something gout can inflame?
+    - Does urate build up in muscles?
+    - Anyone get gout pain along the tendons on top of the foot?
+    - How do I know if it's tendonitis or gout in the tendon?
+    - Can gout settle in the bursa in front of the knee?
+    - Do gout crystals end up in the skin, eyes or internal organs?
+    - Is tennis elbow ever caused by urate?
+    - Can gout cause trigger finger by getting in the tendon sheath?
+    - What tissues other than joints does gout involve?
+    - Is pain at the back of the heel cord typical of gout?
+    - Are there atypical attacks that hit tendons and bursae?
+    - Could crystals be irritating my peroneal tendon?
+    - Is gout a body-wide condition?
+    - The pain seems to be between the joints rather than in one, can gout do that?
+    - Does lowering uric acid help tendon problems caused by gout?
+    - Can you get gout in cartilage and connective tissue?
+    - Do other gout sufferers get lots of tendon trouble?
+    - Is hip bursitis linked with gout?
+    - Can gout attack the fascia under the foot?
+    - Where else in the body do the crystals go?
+    - I've been treated for Achilles tendinopathy for a year. Could it have been gout all along?
+    - UA is 8.7 and the tendon below my kneecap keeps flaring. Is that gout?
+    - Ultrasound showed crystals in a tendon. I thought gout was only a joint thing?
+    - My elbow bursa has swollen three times. Can my gout be responsible?
+    - Physio says tendonitis and the rheumatologist says gout. Can it be gout in the tendon?
+    - Husband's attacks are always in the cord behind his ankle. Is that possible?
+    - Tore a tendon years back and now gout seems to target it. Does that happen?
+    - The joint itself moves fine but the tissue around it is inflamed. Can that be gout?
+    - On febuxostat and my tendons ache. Can deposits sit in them?
+    - I'm 56 with gout and now bursitis of the knee. Do they go together?
+    - Having pain in the Achilles tendon with uric acid 7.8. Is there a relation?
+    - MRI found inflammation of the tendon sheath in my wrist. Could urate cause it?
+    - Had gout in nearly every joint. Does it spread to other tissues as well?
+    - My calf and thigh muscles feel sore during attacks. Can crystals get into muscle?
+    - bursitis or gout
+    - does gout affect ligaments
+    - uric acid in soft tissue
+    - can gout be outside a joint
+    - olecranon bursa gout
+    - gout or tendonitis how to tell
+    - Achilles is thick and painful, can uric acid settle in a tendon?
+    - Can gout be the reason for bursitis?
+    - Does gout affect muscles and ligaments or only the joints?
+    - Tendonitis keeps returning in my foot and I have gout. Can crystals inflame tendons?
+    - Fluid sac on the kneecap, can gout get into a bursa?
+    - Can gout affect the back of the heel tendon?
+    - Can gout go to organs or soft tissue?
+    - Can gout cause tenosynovitis?
+    - Pain is not in a joint but along the tendon behind ankle. Can gout be there?
+    - Does gout inflame the Achilles?
+    - Can you get it in your Achilles?
+    - Keep getting tendonitis, could urate be behind it?
+    - Is bursitis part of gout?
+    - Does gout go for the Achilles often?
+    - Does urate get into ligaments and soft tissue too?
+    - Pain is along the tendon on the outside of my ankle, not in the joint. Gout?
+    - Can crystals deposit in muscles or organs?
+    - Patellar tendon flares, anyone?
+    - Fluid sac on my elbow, doc says bursa. Can gout get in there?
+    - Achilles flare, anyone?
+    - Is gouty tendinitis a real thing?
+    - Back of the heel cord is swollen, does gout attack tendons?
+    - Does it only affect joints?
+    - Prepatellar bursitis keeps returning, could be urate?
+    - Can it inflame the tendons on top of the foot?
+    - can it affect the Achilles
+    - does it get into tendons
+    - is it just joints or soft tissue too
+    - can it settle in a bursa
+    - Do crystals only collect in joints?
+    - I've had it in knees, wrists and toes. Does it deposit anywhere besides joints?
+    - Where else in the body can crystals form?
+    - Can urate deposit in the fascia or Achilles tendon?
+    - Could what was diagnosed as Achilles tendonitis be gout in the tendon?
+    - Can an attack strike soft tissue like the plantar fascia?
+- id: gout-treatment-overview
+  entryId: gout-treatment-overview
+  messages:
+    - gout treatment
+    - gout medication options
+    - how to treat gout
+    - medicines for gout list
+    - gout management
+    - what do doctors prescribe for gout
+    - standard gout therapy
+    - treatment for uric acid and gout
+    - types of gout drugs
+    - gout treatment plan
+    - What are my options for treating this, short term and long term?
+    - Which medications are used for gout in general?
+    - How do doctors normally manage gout?
+    - What's the overall approach, both for attacks and in between?
+    - Can you give me a rundown of the available treatments?
+    - Which gout meds should someone like me be on?
+    - Just wondering what proper gout treatment looks like
+    - What is the line of treatment for gouty arthritis?
+    - What do you all take for your gout?
+    - Is there effective medical treatment for gout?
+    - What are the main steps in getting gout under control?
+    - How is gout handled these days?
+    - What kinds of tablets are there for this condition?
+    - Please suggest treatment for gout
+    - What regimen do people follow before, during and after an attack?
+    - I'd like the big picture on treating gout
+    - What medicine does a person with gout need?
+    - What does a complete gout plan include?
+    - How do you deal with gout medically?
+    - Is gout treatable, and with what?
+    - What therapies exist for gout sufferers?
+    - I've changed my diet and it keeps coming. What medical treatments are there?
+    - My father has gout and takes nothing. What is the usual treatment?
+    - I'm a carpenter and can't afford more attacks. What meds are out there?
+    - Seeing the GP next week. What treatments might be offered for gout?
+    - UA 9.0 with pain in the toes on and off. What treatment is required?
+    - Had gout for years and only ever used ice. How should it be treated properly?
+    - I'm 47 and confused by all the drug names. Can you outline how gout is treated?
+    - Wife was told it's gout. What are the treatment choices?
+    - Tried every home remedy going. What does conventional medicine do for gout?
+    - Moved countries and need to sort my gout out. What's the standard care?
+    - Three attacks in, I'm ready to take this on. How is gout best treated?
+    - gout drug names
+    - list of gout medications
+    - how do you treat gouty arthritis
+    - what medicine is used for gout
+    - common prescriptions for gout
+    - therapy for gout
+    - how to manage gout
+    - what pills do people take for gout
+    - standard of care for gout
+    - what helps with gout
+    - medical remedies for gout
+    - types of gout medicine
+    - is there a pill for gout
+    - how do doctors fix gout
+    - what to take if you have gout
+    - anti gout agents
+    - treating gout in older adults
+    - how to deal with gout
+    - chronic gout treatment plan
+    - medication for gouty arthritis
+    - gout take what medicine
+    - names of pills for gout
+    - My uncle is a gout patient, what treatment is available for him?
+    - Suffering from gouty arthritis since 6 years. Please suggest proper treatment
+    - What medications are normally prescribed for gout?
+    - How is gout managed in an elderly person?
+    - What is the usual medical care for gout?
+    - What can be done for gout?
+    - Best treatment for gouty arthritis in feet and knees?
+    - What are the therapy options for a 70 year old lady with gout?
+    - My friend has gout. What should he take for it?
+    - Medicine for gout please
+    - How do you treat gout both short term and long term?
+    - Is gout treatable with tablets?
+    - Standard treatment protocol for gout?
+    - My mother has gout in her hands since long. Kindly suggest treatment
+    - Dad is 88 and frail. How is gout treated at that age?
+    - What is the approach to treating gout?
+    - Uncle has gout problem, what medicines will he need?
+    - What are the ways to treat gout arthritis?
+    - My sister in law has gout. Can you suggest how to manage her condition?
+    - What kind of drugs are there for gout?
+    - Treatment of gout?
+    - What help is there for someone with gouty arthritis?
+    - How do you control gout?
+    - Can someone lay out the whole treatment picture, short and long term?
+    - What's the standard of care for gout?
+    - What does a full gout treatment plan look like?
+    - What meds do people take for gout?
+    - What are the treatment options overall?
+    - What are my options overall for managing this?
+    - What's the overall treatment plan supposed to look like?
+    - What's the long game for treating gout, beyond painkillers?
+    - How is this normally managed?
+    - how is it treated
+    - what can be done about this
+    - what are my options for treating it
+    - is there medicine for it
+    - what do doctors give for this
+    - how do people manage it
+    - My doctor's plan is to settle the flare, then control things with allo. Is that the usual treatment?
+    - What's the best approach to dealing with gouty arthritis?
+    - Common gout drugs
+    - Which medicines are most often prescribed for gout?
+    - What helps to beat gout overall?
+- id: newly-diagnosed
+  entryId: newly-diagnosed
+  messages:
+    - just diagnosed with gout
+    - new to gout advice
+    - first steps after diagnosis
+    - gout newbie
+    - told I have gout now what
+    - beginner tips for gout
+    - Where do I begin?
+    - I've just found out I have gout and don't know what to do next
+    - What do you wish you'd known when you were first diagnosed?
+    - Any advice for someone who's brand new to this?
+    - Recently diagnosed and feeling overwhelmed by all the information
+    - What should be my priorities in the first weeks after diagnosis?
+    - Newly detected with gout, please guide me
+    - Hello all, new member with a fresh gout diagnosis, any pointers?
+    - What are the first things a new gout patient should sort out?
+    - Just joined the gout club, what now?
+    - Is there a starter checklist for people who've just been told?
+    - How do I get started managing this?
+    - First timer here looking for some guidance
+    - Got the diagnosis today and my head is spinning
+    - What's the next move after the doctor confirms gout?
+    - Rookie at gout, what do I need to know?
+    - Urgent care said gout yesterday and sent me off. Where do I start?
+    - I'm 36 and was diagnosed on Monday. Any tips?
+    - My husband has just been told he has gout. What should we do first?
+    - Bloods confirmed it this week at 8.6. What happens from here?
+    - First attack is over and now I have the label. What next?
+    - Never been ill before and now this. Advice for a newcomer?
+    - GP gave me a leaflet and nothing else. I'm new to gout and lost.
+    - Downloaded this app right after my diagnosis. What should I do first?
+    - just found out i have gout
+    - gout advice for beginners
+    - Diagnosed Yesterday – Where to Begin?
+    - New Gout Sufferer Needs Pointers
+    - got gout what now
+    - I was told yesterday that I have gout. What now?
+    - New gout patient here, 39 years. Any advice for a beginner?
+    - Just diagnosed with gouty arthritis at 45 and I am worried. How do I proceed?
+    - My husband came home with a gout diagnosis. Where do we begin?
+    - Diagnosed with gout last week, feeling lost. What are the first things to do?
+    - Gout diagnosed today at the walk-in. What should I know to start with?
+    - Diagnosed yesterday, head spinning, what are the first steps?
+    - New here, just got the diagnosis and a bag of pills. Where do I begin?
+    - Just diagnosed and totally overwhelmed, any pointers?
+    - Just found out I have gout and I'm freaking out. Advice?
+    - New here. Diagnosed Monday. What do you wish you'd known at the start?
+    - So I have gout. Now what?
+    - Left the clinic with a leaflet and no clue. Where do I begin?
+    - Beginner advice?
+    - Officially a member as of today. Next steps?
+    - Brand new to this, what are the first things to sort out?
+    - Got the news yesterday. What should I know?
+    - Veterans, what would you tell someone in their first week with this?
+    - just found out I have it, now what
+    - I'm new to all this
+    - diagnosed with it yesterday, where do I begin
+    - doctor says I've got it, first steps?
+    - what should a beginner know about this
+    - First time with gout, help
+    - Top three tips for someone with gout?
+    - Just had my first ever gout. What matters most now?
+- id: is-gout-serious
+  entryId: is-gout-serious
+  messages:
+    - how serious is gout
+    - gout life threatening
+    - should I worry about gout
+    - gout life expectancy
+    - Is gout just a painful nuisance or something more?
+    - Do I need to take this seriously if I only get the odd attack?
+    - Can gout shorten your life?
+    - How worried should I be about having gout?
+    - Is gout a major illness or a minor one?
+    - Is uric acid disease a serious problem?
+    - Are people exaggerating when they say gout harms your organs?
+    - Just wondering how bad a diagnosis this is
+    - Why all the fuss over a sore toe?
+    - Is gout harmful to my overall health?
+    - Does mild gout really matter?
+    - Is it something to be frightened of?
+    - Is gout a warning sign of something worse?
+    - Am I overreacting about having gout?
+    - I've had two small attacks in three years. Why should I be concerned?
+    - My husband laughs it off. Is gout actually serious?
+    - The forums have scared me silly. Is it really that dangerous?
+    - I'm 44 and the GP seemed unbothered. Should I be?
+    - Mother has been diagnosed at 70. Is it a grave condition?
+    - Mine only came after I stubbed my toe. Is it still a threat to my health?
+    - It goes away in a week each time. How serious can it be?
+    - gout life threatening or not
+    - how bad is having gout
+    - is gout fatal in elderly
+    - should i be worried about gout
+    - is gout bad
+    - Is gout a life threatening disease?
+    - Is gout worse than ordinary arthritis, how serious is it?
+    - Can someone die from gout?
+    - How bad is it to have gout? Should I be scared?
+    - Is gout fatal in old age?
+    - Is gouty arthritis a major illness?
+    - Should I be very worried that dad has gout?
+    - Can gout shorten my life? Is it that serious?
+    - Is gout bad enough to warrant all these tests and pills?
+    - Is this actually dangerous or just painful?
+    - Should I be scared by this diagnosis?
+    - How serious is it if you have gout?
+    - Is it really a big deal? My doctor seemed relaxed
+    - How worried should I be, honestly?
+    - Everyone treats it like a joke. Is it a serious illness?
+    - Is it more than just a sore foot?
+    - How big a deal is this diagnosis?
+    - Is gout a minor thing or a major health problem?
+    - Is gout something to lose sleep over?
+    - How bad is having gout in the grand scheme of things?
+    - is it serious
+    - can it kill you
+    - how worried should I be about this
+    - is this dangerous or just painful
+    - is it a big deal
+    - will it shorten my life
+- id: flare-medicine-versus-daily-medicine
+  entryId: flare-medicine-versus-daily-medicine
+  messages:
+    - allopurinol vs colchicine
+    - preventer versus reliever gout
+    - difference between allopurinol and naproxen
+    - acute vs maintenance gout drugs
+    - do painkillers remove crystals
+    - febuxostat or painkiller difference
+    - Which pill does what?
+    - How is the daily tablet different from the one I take for attacks?
+    - Do anti-inflammatories do anything about the uric acid itself?
+    - Are steroids only covering the pain while the crystals stay put?
+    - Which of my medicines treats the cause and which the symptoms?
+    - Why do I need two kinds of gout medication?
+    - Is allopurinol the same sort of drug as indomethacin?
+    - Can my flare tablets do the job of the long-term one?
+    - Just wondering which one is the preventer and which is for pain
+    - What is the difference between Zyloric and Zycolchin?
+    - Does naproxen break down the deposits or just ease things?
+    - Are colchicine and allopurinol interchangeable?
+    - How do I tell whether it's the steroid or the allopurinol making me feel better?
+    - I get muddled between rescue medicine and urate lowering medicine
+    - Is prednisolone fixing anything or simply calming the inflammation?
+    - What separates treating an attack from treating the gout?
+    - Which tablet is for every day and which only when it hurts?
+    - I have three boxes, allopurinol, naproxen and colchicine. What's each one's role?
+    - Prednisone cleared my foot in two days. Has it dealt with the uric acid too?
+    - Dad mixes up his gout pills. How do I explain the two types?
+    - Indomethacin works great for me. What would allopurinol do that it doesn't?
+    - I'm 50 and on both Uloric and a steroid. Which is actually helping the pain?
+    - Doctor gave one tablet for pain and one for uric acid. How are they different?
+    - The pharmacist said one mops up and one prevents. Which is which?
+    - difference between indomethacin and allopurinol
+    - preventive vs rescue gout medicine
+    - is uloric the same as colcrys
+    - Colchicine or Allopurinol – Which Does What?
+    - What is the difference between allopurinol and colchicine?
+    - I have two gout medicines. Which one is for pain and which is for every day?
+    - Is indomethacin doing the same job as allopurinol?
+    - My doctor gave allopurinol and indomethacin. Which of these is the long term one?
+    - Do I need allopurinol if I already have colchicine? Don't they do the same?
+    - Is colchicine or allopurinol the one I should take during pain?
+    - How is allo different from colchicine?
+    - Which one's the rescue pill and which is the maintenance one?
+    - Indomethacin or allopurinol, do I really need both kinds?
+    - Confused by my meds, one for attacks and one for always?
+    - Could prednisone do the same job as febuxostat?
+    - I've got three gout prescriptions and no clue which does what
+    - If naproxen makes the pain go, what is allopurinol adding?
+    - Colchicine vs allopurinol, which is better?
+    - Acute meds versus preventive meds, explain?
+    - Are Colcrys and Uloric interchangeable?
+    - What's the difference between the pill that stops the pain and the pill that stops the gout?
+    - Why do I need a separate drug for attacks if I take allo?
+    - Naproxen for the pain, allo for the level. Have I got that right?
+    - Doc prescribed 300 allo, 0.6 colch and naproxen. What's each one for?
+    - Allo and colch, aren't they for the same thing?
+    - Why do I need two kinds of pills, one for attacks and one every day?
+    - how are attack pills different from the daily ones
+    - which tablet is for pain and which prevents
+    - I'm on prednisone and allopurinol. Which one is making me feel better?
+    - Is it the steroid or the allo helping?
+    - Do these meds only mask the inflammation and leave the gout itself?
+    - The pills helped the swelling, but are they just hiding the real problem?
+- id: other-symptoms-with-gout
+  entryId: other-symptoms-with-gout
+  messages:
+    - can gout cause headaches
+    - gout and migraines
+    - gout bad breath
+    - does gout affect the eyes
+    - gout muscle cramps
+    - gout brain fog
+    - ringing in ears gout
+    - gout and erectile dysfunction
+    - Could urate crystals get into the brain and give me headaches?
+    - Is my dizziness anything to do with the gout?
+    - Has anyone noticed a strange taste or halitosis along with their gout?
+    - Can gout make the muscles in my thighs and hamstrings sore?
+    - Does gout cause night sweats or hot flushes?
+    - Are my dry eyes connected to uric acid?
+    - Just wondering whether gout can upset your digestion
+    - I get odd symptoms all over, can gout be behind them all?
+    - Is frequent urination part of having gout?
+    - Could gout be why my teeth and jaw ache?
+    - Do other gout sufferers get twitching or restless legs?
+    - Can uric acid give you body odour?
+    - Is there a link between my gout and the tinnitus?
+    - Would gout account for poor memory and concentration?
+    - Does gout have anything to do with acid reflux and bloating?
+    - Can gout make your nails brittle?
+    - Had gout six years, no medication. Lately I get migraines weekly, related?
+    - My husband's breath has smelled odd since his attacks began. Is gout the reason?
+    - I'm 59 and my last flare was in May. Could the vertigo I have now be from gout?
+    - Level is coming down slowly. Might urate leaving the muscles be making my legs crampy?
+    - Toe is better now. But I've had a dull headache all week, does gout do that?
+    - Diagnosed in 2019. Can it be blamed for my low sex drive?
+    - Is gas and constipation due to uric acid problem?
+    - Can gout cause weird symptoms that have nothing to do with joints?
+    - Does gout affect hearing?
+    - Is my hair thinning because of the gout itself?
+    - Could this unrelated seeming symptom actually be my gout?
+    - gout and dry mouth
+    - gout in the eyes
+    - does gout make you dizzy
+    - gout and muscle cramps
+    - can gout affect teeth and gums
+    - ringing ears from gout
+    - does gout cause constipation
+    - gout and hair loss
+    - night sweats gout
+    - does gout cause body odor
+    - can gout affect toenails
+    - does gout cause frequent urination
+    - gout on tongue
+    - does gout cause impotence
+    - does gout cause bad breath
+    - gout and blurry vision
+    - can gout cause weight gain
+    - does gout upset your stomach
+    - restless legs from gout
+    - swollen lymph nodes gout
+    - can gout cause sore throat
+    - does gout give you a rash
+    - gout and vertigo
+    - Can gout give headache and giddiness?
+    - I have gout and now ringing in ears. Any connection?
+    - Is constipation and gas due to my gout?
+    - Father with gout is losing weight without trying. Is the gout doing it?
+    - Can gout be the reason for my insomnia and itchy scalp?
+    - Can gout affect the eyes? Vision is blurry
+    - Is frequent urination a symptom of gout?
+    - Does gout cause night sweats or loss of appetite?
+    - Can gout cause dizziness?
+    - Little red spots on my legs and I have gout. Are these from gout?
+    - Is stomach pain related to gout?
+    - Does gout lead to hair fall or bad breath?
+    - My husband has gout and poor erection. Is the gout causing it?
+    - Nails are becoming brittle, is this a gout symptom?
+    - Does gout cause swelling of the face or puffy eyes?
+    - Can gout make you sweat a lot?
+    - I have gout and a dry cough. Related?
+    - Is nausea or bloating a part of gout disease?
+    - Can gout cause pain in testicles?
+    - Can gout be behind my palpitations and poor appetite?
+    - Dark patches on my legs, does gout cause that?
+    - Can gout cause mouth dryness or thirst?
+    - Can gout give you a sore throat or earache?
+    - Brain fog with gout, is that a thing?
+    - Could gout be causing my itchy scalp and bad skin?
+    - Does gout cause headaches?
+    - Night sweats and dry eyes, could they be from gout?
+    - Can gout cause ED?
+    - Can gout make you dizzy?
+    - Ringing ears since my diagnosis, related?
+    - Does gout give you muscle cramps?
+    - Can it affect your eyes or teeth?
+    - Does gout cause bloating or stomach trouble?
+    - My hair's thinning and I'm not on meds. Gout?
+    - Can gout give you palpitations?
+    - Migraines around the time of attacks, anyone?
+    - Does gout affect the whole body, like causing nausea or rashes elsewhere?
+    - Frequent urination, anything to do with gout?
+    - can it cause headaches
+    - does it affect your eyes
+    - could this be behind my brain fog
+    - I'm otherwise in good health. Is uric acid behind all these odd problems?
+    - Migraines from gout?
+    - Could my high UA explain my headaches?
+    - I'm losing weight without trying since I got gout
+    - Does gout cause unexplained weight loss?
+    - Gout is making me thin and I don't want that
+    - I take no medicine. Are the tiny dots on my feet related to high uric acid?
+    - My toenail came loose after a flare. Was that gout or something else?
+    - Can gout damage nails?
+    - Can gout give you symptoms in the gums or tongue?
+    - Gout in the mouth?

@@ -1,0 +1,697 @@
+- id: allopurinol-alternatives
+  entryId: allopurinol-alternatives
+  messages:
+    - allergic to allopurinol what else
+    - can't take allopurinol
+    - substitute for Zyloric
+    - allopurinol intolerance options
+    - instead of allopurinol
+    - second line gout medicine
+    - allergic to allopurinol and febuxostat
+    - replacement for allo
+    - non allopurinol gout prevention
+    - options after allopurinol reaction
+    - allo doesn't agree with me
+    - plan B after allopurinol
+    - can't tolerate Uloric or allo
+    - what else besides allopurinol
+    - other urate lowering tablets
+    - gout medication for allopurinol allergy
+    - different preventive than AP
+    - no allopurinol no febuxostat what now
+    - anything other than allopurinol
+    - allopurinol not suitable
+    - What do people take when allopurinol is off the table?
+    - Is there another daily pill if allo gives me side effects?
+    - Am I out of luck if I can't have allopurinol?
+    - I've reacted to both of the main drugs, what remains?
+    - Has anyone found something that works after failing on allo and Uloric?
+    - How is gout controlled in those who are allergic to allopurinol?
+    - Could benzbromarone be the answer when everything else has caused reactions?
+    - If I have to come off AP, what would they give me instead?
+    - Should I look for a different medicine since allopurinol makes me feel awful?
+    - I refuse febuxostat over the heart warning and can't take allo, so what's left?
+    - Zyloric is not suiting me, kindly suggest another medicine
+    - Just wondering what the fallback is if allopurinol doesn't suit
+    - What did you move to after allopurinol made you ill?
+    - Is there a gentler drug that does the same job as allo?
+    - Do I have any choices apart from allopurinol?
+    - What can replace allopurinol for someone with hypersensitivity?
+    - Is there hope for those of us who can't use xanthine oxidase inhibitors?
+    - My doctor says there's nothing else after allopurinol, is that right?
+    - I don't want allopurinol, which other medicines could I ask for?
+    - What's next when allopurinol has to be stopped?
+    - Which preventive can I use with an allopurinol allergy on my record?
+    - Anyone else unable to stomach allo, and what do you take now?
+    - Are there drugs unrelated to allopurinol that reduce uric acid?
+    - What are the remaining treatments for a person intolerant of the usual tablets?
+    - I've run through allopurinol, febuxostat and probenecid, is there anything more?
+    - Can something else keep my level down without the allopurinol side effects?
+    - Where do I go from here now that allo is ruled out?
+    - Do I just have to live with attacks if I'm allergic to allopurinol?
+    - Which medicine is given in place of allopurinol?
+    - If these symptoms turn out to be from the AP, what could I switch to?
+    - What would a specialist offer someone who can't take allopurinol?
+    - Is there a backup drug for allopurinol?
+    - How else can uric acid production be cut if I react to allo?
+    - Looking for a different long term gout med, allopurinol was a disaster
+    - Does anybody manage gout on something other than allopurinol?
+    - Are there alternatives for people who get headaches and nausea from allo?
+    - What happens to patients who are allergic to every standard urate drug?
+    - My body won't accept allopurinol at any dose, suggestions?
+    - Can you list the other uric acid medicines I could try?
+    - Is there a way to lower urate with medication but avoid allopurinol?
+    - Came out in hives on allopurinol and was told never again. What can I take now?
+    - Allo upset my liver and Uloric did the same. Any other medication out there?
+    - I've had gout for 25 years and can't tolerate either of the common pills. What are my choices?
+    - Husband was in hospital with an allopurinol reaction last year. How do we treat his gout going forward?
+    - UA is 9.5 and climbing since I had to quit allo. What else is available?
+    - I'm 68 and allopurinol left me too dizzy to function. Is there a substitute?
+    - Tested positive for the risk gene so allopurinol is out. Which drugs can I use?
+    - Tried it three times and felt terrible each time. Time for an alternative to allopurinol?
+    - GP stopped my allopurinol and offered nothing in its place. What should I ask for?
+    - Mother got allergy with Zyloric. Which other tablet can control her uric acid?
+    - Switched to febuxostat after a reaction and now I'm reacting to that. What next?
+    - I have lumps on two fingers and can't take allo. Is there any other treatment?
+    - Allergic to allopurinol and to anti-inflammatories as well. Anyone in the same boat with ideas?
+    - Diet alone isn't cutting it. Allopurinol is not an option for me, so what is?
+    - Specialist says I've nearly exhausted the list after three bad reactions. What might still be tried?
+    - Two months of diarrhoea on allo and I've had enough. What other preventers exist?
+    - I'm 37 with five attacks a year. Can't take the standard tablet, am I stuck?
+    - Dad can't handle allopurinol. What do doctors normally try after it?
+    - Gave allopurinol a fair go but the side effects won. Other routes?
+    - something similar to allopurinol
+    - Any other meds for those allergic to allo?
+    - what to use when allopurinol is contraindicated
+    - Must it be allopurinol?
+    - allopurinol failed me due to side effects, other options
+    - allergic to allopurinol other options
+    - gout preventive other than allopurinol
+    - drugs similar to zyloprim
+    - Allopurinol Failed Me – Other Choices?
+    - can't tolerate zyloric what next
+    - I am allergic to allopurinol. What is the substitute?
+    - Is there an alternative to Zyloprim?
+    - Zyloric is not agreeing with me. Another drug for same purpose?
+    - Reacted badly to both Zyloric and its generic. What other uric acid medicine is there?
+    - Is there something instead of allopurinol? It upsets me too much
+    - What to use if allopurinol can't be taken?
+    - Zyloric gave my dad a rash so it was stopped. What can replace it?
+    - Is febuxostat an option if Zyloric caused allergy?
+    - Which uric acid drug for those sensitive to allopurinol?
+    - Allergic to allo, am I out of options?
+    - What's plan B when allopurinol doesn't agree with you?
+    - Reacted to both of the main urate drugs. What's left?
+    - Had to come off Zyloric, what did you switch to?
+    - Anything besides allo? It makes me feel awful
+    - Substitute for allopurinol?
+    - Can't take xanthine oxidase inhibitors, what else lowers it?
+    - The first choice drug landed me in hospital. How else can my urate be controlled?
+    - Intolerant to allopurinol, what do doctors go to next?
+    - Is there a non allo option?
+    - What do people with the bad gene take instead?
+    - Side effects made me quit allo and my level's 9 again. Other choices?
+    - Allopurinol is a no for me. What are the second line drugs?
+    - Any urate pill for people who can't handle allo?
+    - What did you move to when allopurinol made you ill?
+    - Besides allopurinol and febuxostat, what else exists for people who react to them?
+    - Allo gave me a rash, is febuxostat likely to be an option?
+    - Are there people who can't take any of the urate pills? What happens to them?
+    - Other options if allo is ruled out?
+    - can't tolerate my daily pill, other options?
+    - I'm allergic to allopurinol as well as NSAIDs. What's left?
+    - Apparently it's rare, but I have an allopurinol allergy. What do others like me use?
+    - I reacted badly to allopurinol and probenecid. Might benzbromarone suit me?
+    - The specialist suggests benzbromarone since allo disagreed with me
+    - Is allo the only choice?
+    - Please tell me allopurinol isn't the only hope I have
+    - Am I stuck with allopurinol or does something else do the same job?
+- id: uric-acid-still-high
+  entryId: uric-acid-still-high
+  messages:
+    - uric acid still high on allopurinol
+    - allopurinol not lowering uric acid
+    - level won't come down on medication
+    - febuxostat not reducing uric acid
+    - UA stuck at 7 on allo
+    - not reaching target on tablets
+    - high urate despite treatment
+    - uric acid not decreasing after medicine
+    - allo doing nothing for my numbers
+    - still above 6 on 300 mg
+    - urate barely moved
+    - Why is my level still elevated when I take my pill every day?
+    - Is allopurinol useless for me if the blood result hardly changed?
+    - My uric acid came down a bit and then stalled above goal
+    - Do some people just not respond to allopurinol?
+    - What's the point of the tablets if my number stays high?
+    - Has anyone been unable to get under 6 even with medication?
+    - What could be stopping the medicine from lowering my urate?
+    - Taking tablets regularly but uric acid is not coming in control, why?
+    - Could my other medicines be keeping the level up despite allo?
+    - Just wondering why I'm still at 420 after months of treatment
+    - What's the next step when the drug isn't getting me to target?
+    - I'm doing everything right and taking the meds but my UA refuses to budge
+    - Would a few missed pills explain why it's still high?
+    - How can my result be 8 while on Uloric?
+    - Is my allopurinol failing if the level has only dropped half a point?
+    - Why haven't I hit my goal after all this time on medicine?
+    - My reading is higher now than before I began the tablets
+    - Does allopurinol stop lowering uric acid after some years?
+    - Another blood test, another result over target, and I'm on treatment
+    - Are generic tablets weaker, since my urate isn't falling?
+    - Medication plus diet and still hyperuricemic, what am I missing?
+    - Why does my level stay in the sevens on AP?
+    - It's lower than it was but nowhere near low enough, is the drug not working?
+    - What do doctors do about stubborn uric acid on treatment?
+    - Can anything block allopurinol from bringing the number down?
+    - Six months on 100 mg. Went from 8.9 to 7.8 and no further, why?
+    - I take 300 mg faithfully. Latest test is 6.9 and I'm so disappointed.
+    - On Febutaz 40 since four months. Uric acid still 7.6, what is the reason?
+    - Husband has been on allopurinol a year. His urate is 460, shouldn't it be lower?
+    - Kidney and liver results were fine. But uric acid remains 7.1 on the tablets.
+    - I'm 61 and take a water pill too. Allopurinol hasn't got me to goal, why not?
+    - Already at 500 mg. Still can't get below 6.5.
+    - Gave up beer and take my allo daily. The level is no better, what gives?
+    - Three tests since starting treatment, all over 0.40. Is the medicine not strong enough?
+    - I tolerate allopurinol fine. It just doesn't seem to shift my uric acid.
+    - Mum takes her gout tablet each morning. Why would her blood level still be flagged high?
+    - Switched to Adenuric in spring. Urate is still over target.
+    - refractory high uric acid on therapy
+    - Why isn't treatment bringing my SUA down?
+    - urate still 8 on febuxostat
+    - 300mg and Urate Won't Budge
+    - Taking febuxostat 3 months but level is still 8.2
+    - Uric acid not reducing in spite of regular medicine, what is the reason?
+    - Why hasn't 80 mg Uloric got me under 6?
+    - On 300 mg allopurinol and uric acid remains 7.9. What to do?
+    - Uric acid increased from 7 to 8.5 even after taking tablets
+    - Why is febuxostat 40 not bringing my uric acid below 7?
+    - Six months of Zyloric 100 and the level has barely moved
+    - Never miss a tablet, follow diet, still urate is 470
+    - I take febuxostat 40. Test shows 7.4 still. Should the dose or drug be changed?
+    - Medicine is not lowering my uric acid
+    - Dad's uric acid is 9 though he takes allopurinol daily
+    - Four months of 300 and I'm sitting at 7.4. What gives?
+    - Allo barely moved my number
+    - Went from 9.1 to 8.6 on the pills, expected a lot more
+    - Can't get under 6 no matter what, already on 400
+    - Are some people just non responders to allopurinol?
+    - Labs came back higher than before I started treatment?!
+    - Stuck at 430 umol on 200mg, what is the next move?
+    - Taking it every day, eating clean, urate won't budge
+    - My UA has plateaued in the high sixes on allo
+    - Febuxostat 40 only got me to 7. Now what?
+    - Half a year medicated and still above target
+    - What happens if the max dose doesn't bring it down?
+    - Why is my husband's reading still 8 when he takes his tablet religiously?
+    - Quit beer, dropped 20 lbs, on 100 of allo and still 7.8
+    - Could my water pill be the reason allo isn't getting me to target?
+    - Just had my eight week bloods and I've only dropped from 560 to 505. Is the drug a dud for me?
+    - I was sure 300 would do it but today's result is 6.8. Gutted. What would you do next?
+    - What could be keeping my urate elevated despite allopurinol?
+    - Level dropped at first and then stalled at 7
+    - 600mg and not at goal. Am I refractory?
+    - Meds aren't lowering my uric acid
+    - Two dose increases later and I'm exactly where I began
+    - On Adenuric 80 and my last test was 0.44, shouldn't it be lower?
+    - I do miss maybe two pills a week, would that explain a 7.2?
+    - No attacks lately but my SUA on treatment is 7.5. Is that a problem with the dose?
+    - Allo not working, numbers the same after 10 weeks
+    - How can I be at 8.1 when I'm medicated?
+    - Should I ask for more allo? Last result 6.6
+    - Been taking 100 for a year and just learned I'm at 8.3
+    - Why did allo work for everyone but me? My level is the same
+    - UA rose from 6.1 to 7.0 while on 200mg
+    - Just shy of target on 300 and can't close the gap
+    - Baseline 9.8, 100mg got 8.7, 200mg got 8.5. Why has it stopped falling?
+    - I take it without fail and my doctor thinks I'm lying because the level is so high
+    - Which is next when allo alone isn't getting there, more of it or a different drug?
+    - Urate stubbornly over 400 on treatment
+    - Switched to Uloric and I'm higher than I was on the old one
+    - Disappointing labs after 12 weeks of pills
+    - Could weak kidneys be why the tablets aren't bringing me into range?
+    - Medicated and hydrated and still 0.46
+    - Everything I read says 300 sorts most people out, yet here I am at 7.9
+    - Tablets taken, water drunk, beer gone, result unchanged. I'm out of ideas
+    - Why would urate increase on allopurinol?
+    - Only a 40 point drop after two months of Zyloric
+    - My retest was no better. Does that mean the drug has failed?
+    - Not reaching target on max febuxostat
+    - Kidneys and liver are fine, urate is 7.7 on 300. Why?
+    - Are there people whose number never comes down on allo?
+    - Allo 300 and UA 6.9
+    - The drug took me from 10 to 7.5 and no further
+    - Five months, three tests, never once below 380 on the tablets
+    - What do doctors try when the level refuses to come down?
+    - Compliant but uncontrolled, what are the usual reasons?
+    - Been dieting and on allo and my level's still 7.5
+    - on tablets and still at 7.8
+    - my number won't budge on medication
+    - why aren't the pills lowering my level
+    - If my level has risen despite allopurinol and diet, do I ask for a higher dose?
+    - Blood work after four months of allopurinol only went from 8.4 to 8.1
+    - Level barely moved on 100mg
+    - I tolerate allopurinol fine but it isn't lowering anything, so why take it?
+- id: flares-despite-treatment
+  entryId: flares-despite-treatment
+  messages:
+    - still getting gout on allopurinol
+    - attacks after two years on allo
+    - breakthrough flares long term treatment
+    - allopurinol stopped preventing attacks
+    - gout despite daily medication
+    - years on febuxostat still flaring
+    - recurring attacks while on Zyloric
+    - allopurinol not stopping my gout
+    - Why am I having attacks when I've taken allopurinol for three years?
+    - Shouldn't the flares have ended after eighteen months of tablets?
+    - Has anyone been on allo for ages and still gets hit regularly?
+    - Are these attacks from fresh crystals forming or old deposits shifting?
+    - I never miss a pill yet the gout keeps coming back
+    - Is it normal to flare in the third year of treatment?
+    - Taking medicine since five years but attacks are still coming, why?
+    - What's the use of a daily tablet if I still get gout every few months?
+    - Just wondering why long term allopurinol hasn't ended my attacks
+    - Could there be leftover crystals after this many years on medication?
+    - Do continuing flares mean that my treatment needs reviewing?
+    - How can I still be getting gout a decade into allopurinol?
+    - Well past the early phase and the attacks haven't let up
+    - Is my dose wrong if I keep flaring year after year?
+    - Why does gout break through even though I'm on a preventer?
+    - Does anybody else get two or three bouts a year in spite of allo?
+    - I thought I'd be attack free by now after so long on AP
+    - Can you have a flare while established on allopurinol?
+    - Been on 100 mg since 2017 and nobody checks my bloods. Had four attacks this year, why?
+    - Husband has taken allopurinol for six years. He's laid up with his ankle again, how come?
+    - Two years on Uloric. Knee flared again last week and I'm losing faith.
+    - I'm 63 and on 300 mg for longer than I can remember. Still get gout each winter.
+    - Fourteen months of treatment and yet another attack. Is something wrong?
+    - Dad takes his tablets religiously, has for years. Why does he keep getting gout?
+    - Started allo in 2021. Flares are milder but they haven't stopped.
+    - Don't know my current level. I've been medicated for years and the toe still blows up.
+    - On Zyloric for a long time now. Pain episodes repeat every two months.
+    - Fifth attack since my second anniversary on allopurinol. What's going on?
+    - persistent attacks on long term urate lowering therapy
+    - After all these years on the pills, why another flare?
+    - years on allopurinol still get attacks
+    - can you get gout while on allopurinol
+    - Three Years Treated, Still Flaring
+    - On allopurinol for 4 years and still getting attacks
+    - Why do attacks persist after years of daily gout medicine?
+    - Father takes Zyloric daily for years but gout keeps returning
+    - Why am I having gout when I've been faithful with my allopurinol since 2020?
+    - I take allopurinol every day, why did I get a gout attack again?
+    - Two years of Uloric and I still get gout several times a year
+    - Been on gout preventer for ages and now have a swollen ankle. Why isn't it preventing?
+    - Regular on Zyloric for three years but gout attacks continue. Why?
+    - After a decade on Zyloprim I've had two attacks this spring. Why?
+    - Three years on allo and just got flattened by another attack
+    - Why am I on this stuff if I still limp every couple of months? It's been two years
+    - 18 months medicated, attacks haven't let up
+    - Dad has taken 100mg for a decade and still gets it in his ankle twice a year
+    - Anyone still flaring well past the one year mark?
+    - Never miss a pill, five years now, and my knee blew up again
+    - Long time allo user with breakthrough attacks, haven't had labs in ages
+    - Shouldn't I be done with attacks after 14 months of daily tablets?
+    - Been on Uloric since 2021 and the gout keeps returning
+    - I was put on 100mg in 2018, never retested, and I get three or four attacks a year. Is that as good as it gets?
+    - Coming up on my second anniversary of allopurinol and I'm typing this with my foot on ice
+    - Why does my father keep getting gout when he's been medicated for ages?
+    - Years of tablets and it still comes every winter
+    - Allo for 20 months, flares every six weeks like clockwork. What am I missing?
+    - Does anyone else get attacks even though they've been compliant forever?
+    - I'm losing faith. Four years of daily pills and it never really stopped
+    - Six years of Zyloric and I've had four attacks since January
+    - I thought the tablets were supposed to prevent this. I've been on them since my forties and still get it
+    - Two and a half years in, why am I not one of the success stories? Flared again today
+    - Regular attacks on long term allo, is my dose wrong?
+    - Still gouty after 16 months of 200mg
+    - My partner has been on preventers for years but gets laid up every few months
+    - People said give it a year. It's been two and I'm still getting attacks
+    - On allopurinol since 2016 and this is my worst year yet for flares
+    - What's the point of a preventer that hasn't prevented anything in three years?
+    - Long term Zyloric, recurring gout, GP shrugs. What should be checked?
+    - I've been religious with the pills for 30 months and was floored again this week. Should my dose be reviewed?
+    - Nine years medicated and limping into another Christmas
+    - Still having gout on allo after all this time
+    - Three years on 300mg and I still get hit twice a year
+    - On meds for five years and still getting attacks. What's wrong?
+    - three years on tablets and still getting attacks
+    - never miss a pill, so why do I still flare
+    - On medication and still flaring every month for over a week
+    - Who else has regular flare ups despite their tablets?
+    - Attacks have started up again even though I take 300 mg of allopurinol
+    - Gout is back despite allo
+    - Do long term allopurinol users still have the occasional attack?
+    - Ten months on 400mg allopurinol and it's still happening. Is that expected?
+    - A year on allo and another flare. New crystals or old ones shifting?
+- id: what-probenecid-does
+  entryId: what-probenecid-does
+  messages:
+    - probenecid for gout
+    - uricosuric drugs
+    - benzbromarone
+    - Benemid
+    - medicine to excrete more uric acid
+    - sulfinpyrazone
+    - probenecid experiences
+    - Is there a pill that makes the kidneys pass out more urate?
+    - What does uricosuric mean?
+    - How is probenecid different from allopurinol and Uloric?
+    - Is probenecid as effective as allo at lowering levels?
+    - Who is a good candidate for probenecid?
+    - Does probenecid work for overproducers as well as underexcreters?
+    - When would a doctor choose a uricosuric?
+    - Why is probenecid so rarely prescribed these days?
+    - Has anybody had good results with benzbromarone?
+    - If most of us underexcrete, wouldn't probenecid make more sense?
+    - Just wondering whether probenecid is a better or safer choice than AP
+    - Does probenecid prevent attacks or treat them?
+    - Can someone explain the two classes, the blockers and the excretion boosters?
+    - Is benzbromarone the same type of drug as probenecid?
+    - For what is probenecid tablet used?
+    - How much does probenecid lower uric acid?
+    - Is probenecid still available for gout?
+    - Will probenecid clear crystals too?
+    - Should a uricosuric be used instead of a production blocker in my case?
+    - What are the benefits of probenecid?
+    - Does probenecid flush urate through the urine?
+    - My urine test shows I underexcrete. Would probenecid be the logical drug?
+    - Rheumatologist has suggested probenecid. I've never heard of it, what does it do?
+    - Grandad took Benemid in the seventies. Is that still a gout treatment?
+    - I'm 49 with healthy kidneys and a UA of 8.4. Is a uricosuric an option?
+    - Living in New Zealand and was offered benzbromarone. What kind of medicine is it?
+    - Husband's new prescription says probenecid 500 mg. What's it for?
+    - Been reading about drugs that increase excretion. How do they compare with the usual ones?
+    - Started probenecid last week. How is it meant to help?
+    - tell me about uricosurics
+    - Is probenecid any good?
+    - how does benzbromarone work
+    - pill that makes you pee out uric acid
+    - Benzbromarone – Who Is It For?
+    - what is a uricosuric agent
+    - why take probenecid for gout
+    - What is probenecid used to treat?
+    - How does Benemid work?
+    - What is benzbromarone?
+    - What is a uricosuric drug?
+    - What's a uricosuric?
+    - Anyone on benzbromarone?
+    - Is there a pill that makes you excrete more instead of making less?
+    - I'm an underexcreter so wouldn't probenecid make more sense?
+    - Why is probenecid hardly ever mentioned?
+    - How does probenecid differ in the way it works?
+    - Offered benz in New Zealand, what kind of drug is it?
+    - Anyone use probenecid as their only drug?
+    - How do the excretion drugs work?
+    - Is probenecid an old drug, and what does it do?
+    - Is probenecid just another name for allopurinol?
+    - Probenecid same as allo?
+    - Is probenecid a generic brand of allopurinol or a different drug?
+- id: probenecid-precautions
+  entryId: probenecid-precautions
+  messages:
+    - probenecid kidney stones
+    - probenecid interactions
+    - water intake on probenecid
+    - Is probenecid safe if I've had a stone before?
+    - How much do I need to drink while on probenecid?
+    - Does probenecid clash with methotrexate or antibiotics?
+    - Can I use probenecid with reduced kidney function?
+    - What should I avoid when taking a uricosuric?
+    - Has anyone had problems on probenecid?
+    - Do I need to alkalinise my urine on probenecid?
+    - Just wondering what the risks of probenecid are
+    - Is probenecid hard on the stomach or kidneys?
+    - Starting probenecid on Monday. Any warnings I should know?
+    - I take a baby aspirin daily. Will it cancel out my probenecid?
+    - eGFR is 52 and the doctor mentioned probenecid. Is that safe?
+    - Husband works outdoors and sweats heavily. Is that a concern with probenecid?
+    - Two weeks on probenecid and I feel nauseous with headaches. Is that the drug?
+    - What monitoring is needed with probenecid?
+    - precautions with benzbromarone or probenecid
+    - probenecid with kidney stones
+    - aspirin and probenecid interaction
+    - how much water on probenecid
+    - What precautions are there with probenecid? I had a stone once
+    - Can I take aspirin while on probenecid?
+    - Side effects and cautions of probenecid?
+    - Had a stone once, is probenecid a bad idea?
+    - How much do I need to hydrate on probenecid?
+    - Does baby aspirin interfere with probenecid?
+    - Risks of Benemid?
+    - On methotrexate and offered probenecid
+    - Can probenecid give you stones?
+    - Starting probenecid, dos and don'ts?
+    - Probenecid with stage 3 kidneys?
+- id: pegloticase-infusion
+  entryId: pegloticase-infusion
+  messages:
+    - Krystexxa
+    - what is pegloticase
+    - gout infusion treatment
+    - IV therapy for severe gout
+    - uricase drip
+    - Has anyone had Krystexxa infusions, and what were they like?
+    - How risky are the infusion reactions with Krystexxa?
+    - Why do I need a G6PD test before the infusion?
+    - Is there an intravenous drug that melts tophi quickly?
+    - How does pegloticase get rid of uric acid?
+    - Can I go straight to Krystexxa instead of pills?
+    - Why is methotrexate given with the gout infusions?
+    - Just wondering what that gout drip advertised on TV is
+    - How often are pegloticase treatments given and for how long?
+    - Pills have failed and my hands are full of lumps. Is Krystexxa the answer?
+    - Rheumatologist wants to start infusions every two weeks. What should I expect?
+    - My husband has been approved for pegloticase. Is it safe?
+    - I'm 58 with uncontrolled gout. Does the enzyme infusion really work?
+    - Is pegloticase a last resort?
+    - iv treatment for gout
+    - krystexxa for tophi
+    - who qualifies for krystexxa
+    - allergic reaction risk with pegloticase
+    - What is the IV drip given for very severe gout?
+    - Specialist suggests Krystexxa for my father. What is it?
+    - Who is eligible for pegloticase?
+    - Rheum brought up infusions, what am I in for?
+    - What's the IV drug that melts tophi?
+    - Why a G6PD test before the drip?
+    - How risky is pegloticase?
+    - Is there a uricase treatment for refractory cases?
+    - Is the every two weeks infusion a last resort?
+    - Saw a TV ad for an IV for uncontrolled gout. Is it for someone like me?
+    - Krystexxa experiences?
+    - Are allergic reactions common with the gout infusion?
+    - Failed every pill and covered in tophi. Is the infusion my next step?
+    - Can my GP prescribe the IV treatment or is it only for extreme cases?
+    - What is the infusion treatment like?
+    - Is Krystexxa the answer for bad tophi?
+    - is there an infusion for it
+- id: combining-uric-acid-medicines
+  entryId: combining-uric-acid-medicines
+  messages:
+    - allopurinol and probenecid together
+    - febuxostat plus allopurinol
+    - combination therapy for uric acid
+    - two urate lowering drugs at once
+    - adding benzbromarone to allopurinol
+    - Uloric with probenecid
+    - dual therapy gout
+    - add on uricosuric
+    - Can I take both allopurinol and febuxostat on the same day?
+    - Would low doses of two drugs be better than a high dose of one?
+    - Why add a uricosuric when allopurinol already blocks production?
+    - If I drop the probenecid, will my allo need to go up?
+    - Has anyone used a blocker and an excretion drug in combination?
+    - Is it safe to pair febuxostat with a uricosuric?
+    - Does adding a second uric acid pill lower the level much more?
+    - Can Zyloric and Febutaz be taken together?
+    - My doctors say that one medicine is enough, but wouldn't two work faster?
+    - Is there a tablet that combines allopurinol with another urate drug?
+    - When do specialists put you on two urate lowering medicines?
+    - Do probenecid and allopurinol interfere with each other?
+    - Should I overlap allopurinol and Uloric while changing over?
+    - Could I top up my allo with leftover febuxostat?
+    - Is doubling up on different uric acid meds dangerous?
+    - What can be added to allopurinol to get the level lower?
+    - Is it usual to be on probenecid as well as AP?
+    - At 600 mg allo and still 6.6. Rheumy wants to add probenecid, is that a normal combo?
+    - Two doctors gave me two prescriptions, febuxostat and allopurinol. Do I take both?
+    - I have big tophi and want them gone. Would stacking two urate drugs help?
+    - Dad came out of hospital with Adenuric but still has his allopurinol. Is he meant to use the pair?
+    - Been on the combination for a year. Do I still need both uric acid medicines?
+    - I'm 55 and only tolerate small doses. Could I mix a bit of febuxostat with a bit of probenecid?
+    - lesinurad with allopurinol
+    - Can two preventers be prescribed side by side?
+    - allopurinol and uloric together
+    - adding probenecid to allopurinol
+    - Can I take Zyloric and febuxostat both for faster result?
+    - Doctor added probenecid on top of allopurinol. Is that normal?
+    - Can febuxostat and probenecid be used together?
+    - Can we take allopurinol and febuxostat on the same day?
+    - Can you stack allo and febuxostat?
+    - Doctor wants to add probenecid on top of my 600
+    - Is dual therapy a thing for stubborn urate?
+    - I've ended up with scripts for both Uloric and Zyloprim
+    - Benzbromarone plus allopurinol?
+    - Would taking a blocker and an excretion drug together work better?
+    - Do I keep the allo going when I begin febuxostat or is that doubling up?
+    - Two urate drugs at the same time, ever done?
+    - Can a uricosuric be added to febuxostat?
+    - They've added a second urate tablet rather than swapping. Is that intended?
+    - Allo plus probenecid, anyone?
+    - can I take two level-lowering pills together
+    - Anyone on dual therapy for uric acid?
+    - For tophi in several joints my specialist suggests two urate drugs at once. Is that done?
+    - Could a uricosuric be added on top of my allopurinol dose to speed things up?
+    - I take both probenecid and allopurinol. What changes if one is dropped?
+- id: new-treatments
+  entryId: new-treatments
+  messages:
+    - new gout drugs
+    - latest gout treatment
+    - gout clinical trials
+    - gout research breakthroughs
+    - dotinurad approval
+    - Is anything new in the pipeline for gout?
+    - Are there more modern medicines than these decades old pills?
+    - How can I join a study of an experimental gout drug?
+    - Is gene therapy for gout on the horizon?
+    - Has anyone heard about tigulixostat or SEL-212?
+    - What advances have there been in treating gout lately?
+    - Just wondering whether scientists are working on something better
+    - Any recently approved medication for uric acid?
+    - Is any advanced treatment available for gout nowadays?
+    - Will there be a once a month jab or vaccine for gout one day?
+    - I've had gout since 1990. Has treatment moved on since allopurinol?
+    - Saw a headline about a promising new urate drug. When will it be available?
+    - My husband is fed up with the current options. Is anything coming soon?
+    - What does the future of gout therapy look like?
+    - Are there next generation URAT1 inhibitors yet?
+    - Was invited to a trial for a new gout tablet. Who should I ask about it?
+    - cutting edge gout therapies
+    - latest gout drugs
+    - any breakthrough for gout
+    - new gout medicine this year
+    - Any latest medicine come for gout?
+    - Any new research or drugs for gout patients?
+    - Is there any modern treatment other than the old gout pills?
+    - Anything promising in the pipeline?
+    - Why no breakthroughs since the sixties?
+    - How do I get into a clinical trial for gout?
+    - Heard about dotinurad, is it coming?
+    - Will gene therapy ever fix this?
+    - Is anybody researching better drugs for this?
+    - What's the latest in gout medication?
+    - Any new drugs due out soon?
+    - Is there anything more modern than allopurinol on the horizon?
+    - Any trials of new gout drugs recruiting?
+    - Is anything new coming down the pipeline for gout?
+    - any new drugs for it
+    - is there a breakthrough coming for this
+    - What other gout medicines exist?
+    - Are there more drugs out there for gout than the usual ones?
+    - Any other treatments available now?
+- id: allopurinol-stopped-working
+  entryId: allopurinol-stopped-working
+  messages:
+    - Is my body building a tolerance to the drug?
+    - Was 5.5 for years on the same pills. Now it's been above 7 three times running.
+    - Does allopurinol lose its effect on attacks over time?
+    - allopurinol no longer working
+    - can you build tolerance to allopurinol
+    - allopurinol quit working after ten years
+    - Allopurinol controlled me for 12 years, now level is rising. Has my body got used to it?
+    - Does the body become resistant to Zyloric?
+    - Same dose worked for 15 years but not now. Does allopurinol wear off?
+    - Ten good years on the same dose and now my numbers are creeping up
+    - Can you build a tolerance to allo?
+    - Do you become immune to these tablets eventually?
+    - 300 used to hold me at 5 and now I'm 6.9, has it quit on me?
+    - If I begin at 28 will it still be effective when I'm 60?
+    - Does the body adapt so you need more and more?
+    - Zyloric doesn't seem as strong as it once was
+    - Is resistance to allopurinol a real thing?
+    - After fifteen years of the same tablet my annual test jumped a point and a half. Do these drugs fade?
+    - One reason I'm delaying is I don't want it to stop being effective when I'm older. Valid?
+    - It controlled things beautifully until this year. Has my system got used to it?
+    - Does allo have diminishing returns the longer you take it?
+    - Do veterans here find they need a top up in dose every few years?
+    - Does your liver learn to break allo down faster with time?
+    - Worked for seven years, now it doesn't. Same pill, same dose
+    - Is there such a thing as allopurinol poop out?
+    - Will I have to keep upping it as I age because it gets weaker?
+    - Can allopurinol just stop working one day?
+    - Slow upward drift over five years on an unchanged dose. Tolerance?
+    - Does it stay just as potent after decades?
+    - Over the last four annual tests I've gone 4.9, 5.4, 5.9, 6.5 on the same dose. Is it wearing off?
+    - My allo seems to have lost its punch
+    - have my tablets stopped working after ten years
+    - can you get used to the daily pill
+- id: medicines-that-lower-uric-acid
+  entryId: medicines-that-lower-uric-acid
+  messages:
+    - uric acid lowering drugs
+    - What are the daily medicines that reduce uric acid called?
+    - Which drugs count as urate lowering?
+    - does prednisone lower uric acid
+    - Does ibuprofen bring urate levels down?
+    - My UA is still 9 after a course of diclofenac. Isn't it meant to lower it?
+    - other drugs to lower uric acid
+    - Is allopurinol the only thing that lowers uric acid?
+    - Are there any other prescription options for bringing urate down?
+    - Is it allopurinol or nothing?
+    - Pharmacy can't get allopurinol at the moment. Is there an equivalent?
+    - uric acid tablets names
+    - gout maintenance medication list
+    - what drug reduces urate
+    - preventive pills for gout
+    - daily tablet to keep gout away
+    - prescription to dissolve gout crystals
+    - which tablet for uric acid
+    - long term gout medicine names
+    - what medication stops gout recurring
+    - uric acid reducer prescription
+    - does ibuprofen lower uric acid
+    - uric acid medicine besides febuxostat
+    - drugs used in hyperuricemia
+    - Mummy is 63 and her uric acid is 7.7. Suggest some tablet for it
+    - Which drug is given to decrease serum urate?
+    - Uric acid 9.4, please prescribe medicine
+    - Name of best allopathic tablet for high uric acid?
+    - Which English medicine is there for uric acid?
+    - Is there a pill that takes uric acid out of the blood?
+    - My grandmother has 8.1 uric acid after her hip surgery. What medicine is used for that?
+    - What are the names of anti uric acid drugs?
+    - Which tablet is best for controlling uric acid in a 48 year old?
+    - What can the doctor prescribe to keep my urate low?
+    - Painkiller only helps for a while. Which medicine actually reduces the uric acid?
+    - Uric acid 10.1 and gout. Which daily drug is first choice?
+    - After colchicine the pain went but uric acid is still 9. What lowers it?
+    - Tablets for uric acid?
+    - What medication would suit for a urate of 560?
+    - Is there any syrup or capsule from the doctor that reduces uric acid?
+    - What are xanthine oxidase inhibitors and other urate reducing drugs?
+    - Wife, 44, uric acid 7.1 with gout. Write some medicine to lower it
+    - What is the safest medicine to reduce uric acid?
+    - Need a prescription name for high uric acid
+    - Which prescription drugs cut uric acid production?
+    - What are all the drug options for bringing urate down?
+    - Which prescription actually reduces the level and not just the pain?
+    - What preventatives exist?
+    - What's first line for high urate with gout?
+    - Names of the maintenance tablets?
+    - Does naproxen or prednisone bring UA down at all?
+    - Is allopurinol the only thing that lowers it?
+    - Which tablets treat the cause?
+    - What meds are there to keep levels down for good?
+    - What drugs are used to treat the high level itself?
+    - I'm not asking about diet, I just want to know which tablet gets uric acid down
+    - Cherry juice and water haven't worked, what prescription should I ask for to lower it?
+    - Which medications are urate lowering?
+    - What drugs bring urate down?
+    - which drugs bring the level down
+    - Is there a pill for uric acid?
+    - Which uric acid tablets actually help?
+    - Any urate lowering pill worth trying?

@@ -1,0 +1,494 @@
+- id: what-is-urate-lowering-therapy
+  entryId: what-is-urate-lowering-therapy
+  messages:
+    - what is ULT
+    - urate lowering therapy meaning
+    - long term gout treatment explained
+    - preventive gout medication
+    - maintenance therapy for gout
+    - What does ULT stand for?
+    - How does urate lowering treatment work?
+    - What is meant by preventer tablets for gout?
+    - Can you explain what long term therapy involves?
+    - What is the purpose of lowering urate with medicine?
+    - What is hypouricemic therapy?
+    - Is there a type of medicine that treats the root cause?
+    - What do people mean by going on uric acid meds?
+    - What does urate lowering actually do to the crystals?
+    - My clinic letter says consider ULT. What is that?
+    - The rheumatologist talked about urate lowering therapy and I nodded along. What is it?
+    - I'm 51 and only know about painkillers. What's this long term treatment people mention?
+    - My dad has been advised maintenance medicine for uric acid. What does it involve?
+    - I keep seeing ULT on the forum. Could someone explain it?
+    - The nurse said there's a therapy to bring urate down permanently. What kind of treatment is it?
+    - How does a daily pill stop attacks from happening?
+    - ult meaning gout
+    - what does urate lowering treatment do
+    - What is meant by urate lowering therapy in my letter?
+    - Letter says commence urate lowering therapy. In plain English?
+    - What's the idea behind the maintenance meds?
+    - What does long term gout therapy consist of?
+    - Keep seeing the term urate lowering, what's that about?
+    - Is maintenance medication just another name for ULT? What is it?
+    - What does my doctor mean by starting ULT?
+    - are there pills that stop it returning
+    - what is preventive treatment
+- id: who-needs-long-term-treatment
+  entryId: who-needs-long-term-treatment
+  messages:
+    - do I need allopurinol
+    - should I start daily gout medicine
+    - when to start allopurinol
+    - criteria for urate lowering therapy
+    - how many attacks before medication
+    - is it time for long term treatment
+    - indications for allopurinol
+    - do I need a preventer
+    - threshold for starting gout meds
+    - am I a candidate for allo
+    - should I go on febuxostat
+    - is daily medication necessary for gout
+    - at what level is allopurinol prescribed
+    - does everyone with gout need tablets
+    - start allo or not
+    - when is ULT recommended
+    - qualify for allopurinol
+    - How do I know whether my gout is bad enough for a daily pill?
+    - At what stage do doctors put you on allopurinol?
+    - Is it time I gave in and went on the tablets?
+    - How high does uric acid have to be before they prescribe something long term?
+    - Do two attacks in a year mean I should be on medication?
+    - What made you decide to start allo?
+    - Should someone like me be taking a urate lowering drug?
+    - Is there a tipping point where lifelong treatment makes sense?
+    - I can't decide whether to begin allopurinol
+    - Is regular medicine required for my gout?
+    - Do guidelines say who ought to be on preventive treatment?
+    - Just wondering if I really need to be on something every day
+    - Am I going to end up on allopurinol anyway, so should I start now?
+    - Is it true they only give allopurinol above a certain number?
+    - Does having a tophus mean I must go on daily medicine?
+    - When does gout need more than treating the attacks?
+    - Would you start allopurinol in my situation?
+    - Should I ask my doctor to put me on allo?
+    - Which patients are advised to take long term gout drugs?
+    - Is allopurinol only for severe cases?
+    - How frequent do flares need to be to justify daily treatment?
+    - Do I need to start Zyloric?
+    - Should I take the plunge with AP?
+    - Is it too soon for me to go on a daily dose?
+    - What are the reasons for starting uric acid tablets?
+    - Does kidney disease plus gout mean I should be on a preventer?
+    - Am I right to think I need proper long term medication now?
+    - Is my level high enough to warrant allopurinol, given I get attacks?
+    - When should a gout patient begin permanent medicine?
+    - Should I be on something to lower my urate?
+    - Is everyone with repeat attacks supposed to go on allo?
+    - How do you decide between carrying on as you are and starting the pills?
+    - Have I reached the point of needing daily meds?
+    - Do I really have to go on allopurinol?
+    - Is going on a daily tablet the right move for me?
+    - What's the rule for when preventive medicine is started?
+    - Does joint damage on an x-ray mean I need long term treatment?
+    - I've had three attacks this year and my UA is 8.7. Should I start allopurinol?
+    - I'm 38 and the GP has offered allo. Do I actually need it?
+    - My husband flares every few months. Should he be on a daily medicine?
+    - A friend was told they don't prescribe it unless you're above 500. Is that the cutoff?
+    - Second attack in six months, this time the knee. Is it time for a preventer?
+    - My uric acid is 7.4 with recurrent toe pain. Do I need to take febuxostat?
+    - I've managed with colchicine for ten years but it's more often now. Should I go on long term treatment?
+    - The prescription has been sitting in my drawer for weeks. Should I just start it?
+    - I take a water pill and have had two flares. Would I be advised to take allopurinol?
+    - I'm 72 with stage 3 kidneys and gout. Is daily treatment recommended?
+    - One doctor says start allopurinol and another says not yet. Who needs it?
+    - Urate is 0.47 and I've had four bouts. Is that enough to go on medication?
+    - I found a small lump on my ear and get attacks yearly. Does that mean I need the daily tablets?
+    - Dad gets gout five or six times a year. Should he be taking something regularly?
+    - I've tried diet for a year and had two more flares. Is allopurinol the next step for me?
+    - I'm nervous about becoming a lifer on pills. How do I know it's really needed?
+    - Diagnosed three years ago, never medicated. At what point should that change?
+    - My levels hover near 7 and I get the odd attack. I'm wondering if I need allo after all.
+    - I have gout and have passed a kidney stone. Should I be on urate lowering medicine?
+    - indications for urate lowering drugs
+    - three attacks a year need preventive
+    - when is daily gout medication needed
+    - Time for Allopurinol? Four Flares This Year
+    - does everyone with gout need medication
+    - Is it time for long term medicine after my third attack?
+    - I get 3 or 4 attacks a year. Should I be on regular medicine?
+    - When is it necessary to start allopurinol in gout?
+    - Had two attacks in six months, uric acid 8.6. Time for daily tablets?
+    - Does every gout patient require preventive medicine?
+    - Should I be on allopurinol? I have gout and stage 3 CKD
+    - I get gout every few months. Do I need something regular?
+    - I am 49, uric acid 9.0, gout thrice this year, only ever given painkillers. Do I need a preventive tablet?
+    - Joint damage seen on X-ray and a tophus. Is daily medicine needed for me?
+    - Is there any need of regular tablets when gout comes 2 to 3 times a year?
+    - Who should be put on uric acid lowering tablets?
+    - Three attacks this year. Time for allo?
+    - At what point did you give in and go on meds?
+    - What are the criteria for being put on ULT?
+    - UA 8.4 and a flare every few months, do I qualify for the daily pill?
+    - Is my gout bad enough to medicate?
+    - Does everyone with gout end up on allopurinol?
+    - Second one since Easter, should I ask for a preventative?
+    - How many attacks before doctors prescribe something permanent?
+    - X-ray shows an erosion, does that mean I need urate lowering now?
+    - Should I just get on allo already?
+    - I've been white knuckling four or five attacks a year. Is it daft not to be on something?
+    - What tipped you into accepting a daily tablet?
+    - Is there a threshold where medication becomes a must?
+    - Gout plus stage 3 kidneys, should I be on a urate lowerer?
+    - Two flares six months apart and a level of 7.8. Allo or not?
+    - Do I actually need allopurinol?
+    - Found a small tophus, does that change whether I should be medicated?
+    - Am I a candidate for preventive treatment?
+    - When is it time for the daily meds?
+    - What level did you have when they put you on meds, and is that what decides it?
+    - Four bouts in 12 months, doctor is suggesting tablets. Is she right?
+    - I'm on a diuretic and have gout. Does that mean I should be offered allo?
+    - How frequent is frequent enough for ULT?
+    - Everyone on here says get on allo. Does that apply to every case?
+    - Medicate or not? Attacks are about twice a year
+    - Attacks are getting in the way of work, three since spring. Should I go on the daily tablets?
+    - Who is supposed to be on allopurinol according to guidelines?
+    - Prednisone is finished and I feel fine. Do I need something daily now? It was my third attack
+    - Attack number one was in May, number two this week. Is this where I'm meant to start allo?
+    - Have I reached the stage of needing daily treatment?
+    - Attacks every quarter, should I be on something permanent?
+    - Two attacks this year. Time for the daily pill?
+    - How many attacks before you went on daily meds?
+    - I've been putting off allo for years. Is it time?
+    - Are three flares a year enough to justify allopurinol?
+    - Should I bite the bullet and go on meds?
+    - do I need daily pills for it
+    - when is it bad enough for long-term medicine
+    - two attacks this year, time for medication?
+    - should I be on a preventer
+    - A friend says allopurinol is only prescribed above a certain level. Is that so?
+    - What steps decide whether urate lowering medication is right for me?
+    - My results came with an allopurinol prescription. Do I really need it?
+    - If the repeat blood test is above 9, should I go on allo?
+    - Does mild gout warrant allopurinol?
+    - Is AP recommended for me?
+- id: treatment-after-first-flare
+  entryId: treatment-after-first-flare
+  messages:
+    - allopurinol after first attack
+    - one gout attack, start medication?
+    - wait for a second flare
+    - first episode long term treatment
+    - daily pills after a single flare
+    - too early for allo after one attack
+    - treat after first bout or wait
+    - Is one attack enough reason to go on lifelong tablets?
+    - Should I wait and see if it happens again before starting allopurinol?
+    - Do doctors usually prescribe a preventer after the very first flare?
+    - Has anyone started allo after only one episode?
+    - Is damage building up while I wait for attack number two?
+    - Is it overkill to medicate after a single bout?
+    - What do guidelines say about treatment following a first attack?
+    - First time gout, is long term medicine needed?
+    - Just wondering why they make you have two attacks before treating
+    - Would starting early, right after my first, save trouble later?
+    - Can I hold off on daily medicine since it's only happened once?
+    - Does a very high level change the advice after one flare?
+    - Is watchful waiting sensible after an initial attack?
+    - I've only ever had one flare, do I need urate lowering drugs?
+    - Is there any harm in delaying until it recurs?
+    - I had my first attack last month and the GP wants me on allopurinol for life. Isn't that hasty?
+    - One flare, UA 9.4. Should I start treatment now or wait?
+    - My doctor says come back if I get a second one. Is waiting wise?
+    - I'm 32 and just had my first. Do I go straight on daily pills?
+    - My husband had a single attack in his toe. Does he need a preventer already?
+    - It could be years until another flare. Should I really do nothing after this first one?
+    - I got gout once and the level is 7.2. Doctor gave febuxostat, is it required so soon?
+    - That one attack was enough for me. Can I ask for allopurinol without waiting for another?
+    - allopurinol after only one attack
+    - first gout episode lifelong pills already
+    - One Flare – Pills for Life?
+    - Only one episode so far and level 7.8. Must I start daily medicine?
+    - First gout attack has settled. Doctor wants lifelong tablets. Isn't it too early?
+    - Single attack of gout last year, nothing since. Do I need to lower my uric acid?
+    - Is allopurinol justified after the very first episode?
+    - I've had kidney stones and one gout attack. Is that enough reason to start allopurinol?
+    - After one bout of gout, is waiting and watching okay?
+    - Uric acid 9.6, first attack just ended. Start allopurinol now or see if it returns?
+    - One attack ever and he's already pushing lifelong pills
+    - First flare, UA 9.6. Medicate now or wait for another?
+    - Is it premature to go on allo after a single episode?
+    - GP says see if it happens again before treating. Agree?
+    - Only had it once but never want it again, can I ask for allopurinol now?
+    - Did anyone begin daily meds right after their very first bout?
+    - Had my first ever attack three weeks ago and left with a repeat prescription. Isn't that hasty?
+    - Is one bout enough to justify a pill for the rest of my days?
+    - Just the one flare so far, plus a kidney stone years back. Start ULT?
+    - Should I wait for attack number two before agreeing to allo?
+    - First timer, level 8.1, doctor left the allopurinol decision to me
+    - Is it normal to be put on a preventer after your first go round?
+    - A single attack and a 10.1. Would you start?
+    - It's only happened the once. Can I hold off on allopurinol?
+    - Is it overkill to medicate following one episode at 55?
+    - One flare, lifetime meds?
+    - Allo straight after a debut attack, too soon?
+    - Only had the one. Is lifelong medication jumping the gun?
+    - One flare, UA 7.8. Start meds or wait and see?
+    - Is it overkill to medicate after my first ever attack?
+    - only had it once, do I need tablets
+    - one attack and they want me on pills
+    - Only one attack so far. Does my high uric acid need treating?
+    - Single flare, high level, medicate?
+    - No symptoms since my one and only attack. Should I lower my urate with pills?
+- id: treatment-for-rare-flares
+  entryId: treatment-for-rare-flares
+  messages:
+    - just treat attacks as they come
+    - one flare a year, need meds?
+    - occasional gout treatment
+    - infrequent attacks allopurinol
+    - painkillers only instead of daily pills
+    - very mild gout what to do
+    - gout every few years
+    - colchicine as needed instead of allo
+    - Can I simply take naproxen when it flares and skip the daily tablet?
+    - Is a pill every day worth it for one attack every couple of years?
+    - Would you put up with the occasional bout rather than take allopurinol?
+    - Is it okay to manage rare flares without a preventer?
+    - Does anyone just deal with each attack and leave it at that?
+    - My gout is mild and seldom, does it need long term treatment?
+    - Is there a downside to only treating the flares?
+    - Pain comes once in a year only, can I take tablet at that time only?
+    - Just wondering if as needed treatment is a reasonable plan
+    - Why take 365 pills a year to avoid three bad days?
+    - Should I take allopurinol as a precaution when attacks are so far apart?
+    - Is reacting to flares good enough if they're short and rare?
+    - Can I stick with a steroid pack now and then?
+    - Do infrequent attacks still justify urate lowering?
+    - I'd rather accept an attack now and again than be on medication
+    - How should light, occasional gout be handled?
+    - I've had three attacks in ten years. Can I carry on just treating them when they happen?
+    - I'm 60 and get one mild flare each winter. Is daily medicine overkill?
+    - Colchicine clears mine in two days, about once a year. Do I need anything more?
+    - My husband flares every other year and takes ibuprofen. Is that approach alright?
+    - UA is 7.6 but attacks are years apart. Can I keep to painkillers only?
+    - My second bout came five years after the first. Is it fine to wait and treat as needed?
+    - The GP left it up to me as my flares are rare. Is treating each one a fair choice?
+    - I only get a slightly sore toe now and then. What should be done about such mild gout?
+    - gout every few years worth medicating
+    - only treat attacks and skip preventive
+    - Rare Attacks – Skip the Daily Pill?
+    - Gout comes once in two years only. Can I simply take painkiller at that time?
+    - I prefer to take colchicine when needed rather than a daily drug. Is that acceptable?
+    - Attacks are mild and years apart. Can I avoid regular medication?
+    - I get one every two years or so, can't I just keep naproxen handy?
+    - Colchicine kills it in a day so why bother with a daily pill?
+    - Is managing attack by attack a legit strategy?
+    - Mine are mild and infrequent, is allo overkill?
+    - Would rather take prednisone once a year than a tablet 365 times
+    - Three flares in ten years, worth medicating?
+    - It costs me about three days a year. Is it so wrong to just deal with it as it comes?
+    - What's the harm in relying on rescue meds only?
+    - My attacks are 18 months apart, do I have to go on a preventer?
+    - Can I skip allo and simply hit each one with indomethacin?
+    - Is 7.5 with yearly attacks worth a daily pill?
+    - If I can nip every attack with colchicine is there any need to lower urate?
+    - Very occasional gout, reactive treatment only, any downside?
+    - I'd rather suffer once a year than take pills. Is that stupid?
+    - If I only have attacks after big blowouts, about once every couple of years, do I need prevention?
+    - Can infrequent gout be left to painkillers?
+    - I only get one every couple of years, can't I just ride them out with pills?
+    - Is there anything wrong with just popping naproxen twice a year when it comes and otherwise forgetting about it?
+    - I get one mild attack every 18 months. Okay to just deal with it as it comes?
+    - I get it once a year, can I just treat it then
+    - can I just take painkillers when flares come
+- id: high-uric-acid-without-symptoms
+  entryId: high-uric-acid-without-symptoms
+  messages:
+    - high uric acid no symptoms
+    - raised urate but never had gout
+    - high UA no pain need medicine?
+    - elevated uric acid on routine test
+    - allopurinol without gout
+    - Should I take tablets for high uric acid if I feel fine?
+    - Does a high reading need treating when I've never had an attack?
+    - Can I ignore raised urate if nothing hurts?
+    - At what number do they medicate someone with no symptoms?
+    - Would starting allopurinol now stop me ever getting gout?
+    - Uric acid is high but no joint pain, is medicine required?
+    - Has anyone been put on febuxostat just for a blood result?
+    - Is it worth treating hyperuricemia before any flare happens?
+    - Just wondering what to do about a high level with zero complaints
+    - Why won't doctors treat high uric acid until you get gout?
+    - Is silent high uric acid something to medicate?
+    - Do I need treatment for a borderline result without any problems?
+    - Should symptom free people lower their urate with drugs?
+    - Is monitoring enough if I've never flared?
+    - My annual checkup showed 8.3 but I've never had gout. Do I need medication?
+    - I'm 35 and the company medical flagged uric acid. No pain at all, should it be treated?
+    - My wife's level is 7.5 with no symptoms. The doctor gave Zyloric, is it necessary?
+    - Dad had gout and my urate is 480, though I feel fine. Should I take something preventively?
+    - It has been around 9 for years without a single attack. Leave it or treat it?
+    - Full body checkup shows uric acid 7.9. I have no complaints, what should I do?
+    - The GP noticed high urate by chance and said do nothing. Is that right when I have no symptoms?
+    - uric acid high but no pain
+    - urate 8 never had gout need tablets
+    - High Urate, Never a Flare – Treat?
+    - Uric acid 8.1 in company checkup, no pain at all. Do I need tablets?
+    - I feel perfectly fine but urate is 7.8. Should I begin medicine or wait?
+    - Never had joint trouble, doctor wrote febuxostat for 7.4 reading. Is it necessary?
+    - Does asymptomatic hyperuricemia require any treatment?
+    - Insurance medical found raised uric acid, I have no complaints. Can I ignore?
+    - My doctor wants to medicate a uric acid of 7.5 but I have zero pain. Second opinion?
+    - Reading of 8.2 found by chance, joints are all fine. Is treatment compulsory?
+    - My son's uric acid is 7.6 but he has no problem. Should he take Zyloric?
+    - High urate for ten years, never a gout attack. Leave it alone?
+    - No swelling, no pain, only number is high (8.9). Any need of medication?
+    - Must a level of 7.3 be medicated if nothing hurts?
+    - Doctor says no tablets needed for my 8.0 since I never had gout. Is he correct?
+    - Should I take allopurinol as a precaution? Urate is raised but no attacks ever
+    - Pre-employment test showed hyperuricemia, I've no symptoms. Treat or watch?
+    - At what level does silent high uric acid need drugs?
+    - After bypass my father's uric acid shows 9. He has no joint complaint. Does it need a tablet?
+    - Physician started Febuget just for a number, 7.2. I have never had pain. Can I skip it?
+    - We found 8.4 during IVF workup of my husband. He feels normal. Is any treatment called for?
+    - My 78 year old father has uric acid 8.6 and no complaints, doctor is not giving medicine. Is it okay?
+    - Is it fine to leave 7.7 untreated as I have no gout?
+    - Are tablets recommended for uric acid found accidentally?
+    - Never had an attack, but with 9.1 should I start something to be safe?
+    - Diabetes clinic noticed high urate. No sore joints. Is a pill required?
+    - Physical showed 8.7 but I've never had a sore joint. Pills?
+    - Do they treat asymptomatic hyperuricemia?
+    - My brother has high numbers and no attacks, should he be on allo?
+    - Can I take allopurinol preemptively so I never get a first one?
+    - Urate 490 found by chance, zero pain, doctor says leave it
+    - Work medical flagged my uric acid. No gout, ever. Does it need a drug?
+    - Level of 9 for years with no attack, should I medicate to be safe?
+    - Why won't my doctor treat a high number unless it hurts?
+    - Was given febuxostat for a lab result alone, never had any pain
+    - Routine bloods show 0.50, I feel perfectly well and have never had gout. Treat?
+    - Should my son take allo for a high level before it ever causes trouble?
+    - High reading, no history of attacks, is watchful waiting okay?
+    - They've found my level is high while testing for something else. Never had a bad toe. Do I need allopurinol?
+    - Elevated urate only, no joint trouble, is a prescription warranted?
+    - My brother's UA is high but he's never had an attack. Should he be treated?
+    - Routine physical showed 8.4 but I've never had pain. Need meds?
+    - level's high but I've never had pain
+    - 8.0 with no attacks ever, do I need pills
+    - Why not treat high urate before the first flare ever happens?
+    - Mum's routine test showed uric acid 8.2 and she has no pain. Which medicine does she need?
+    - High level, never flared. Treat or wait?
+- id: long-term-treatment-tradeoffs
+  entryId: long-term-treatment-tradeoffs
+  messages:
+    - pros and cons of allopurinol
+    - is daily gout medicine worth it
+    - benefits vs risks of long term treatment
+    - downsides of going on allo
+    - advantages of urate lowering therapy
+    - reluctant to take lifelong pills
+    - Why are so many people against taking allopurinol?
+    - What do I gain and what do I give up by starting daily treatment?
+    - Do the benefits outweigh the drawbacks?
+    - Has anyone regretted going on long term medication?
+    - What's the catch with preventive gout tablets?
+    - Help me weigh up whether lifelong treatment is worthwhile
+    - What are the merits and demerits of regular uric acid medicine?
+    - Why do people resist the daily pill if it works so well?
+    - Just wondering what the arguments are for and against
+    - Is the commitment of tablets and blood tests worth the payoff?
+    - Which is riskier, the drug or the gout?
+    - What should I consider before signing up for treatment for life?
+    - Are there good reasons to avoid allopurinol?
+    - What are the upsides and downsides of a preventer?
+    - I'm 40 and uneasy about decades of pills. What are the pros and cons?
+    - My doctor recommends allo but my brother says stay off it. How do I weigh it up?
+    - I get three attacks a year. Is the trade off of daily medicine a good one?
+    - My husband is hesitant about long term drugs. What would he gain and risk?
+    - I see people online doing anything to dodge allopurinol. What puts them off?
+    - UA is 8.8 and I'm on the fence. Lay out the good and bad of starting.
+    - I'm making a for and against list before my appointment. What belongs on it?
+    - allopurinol pros and cons
+    - Nervous About Starting Allopurinol – Worth It?
+    - What are advantages and disadvantages of going on daily gout medicine?
+    - Is it worth taking a pill every day for gout? I'm undecided
+    - Benefits versus risks of lifelong gout tablets?
+    - On the fence about allo, talk me through both sides
+    - Any regrets about going on daily meds?
+    - What's the catch with urate lowering?
+    - Bottle has been on my counter a month, scared to commit
+    - Do the benefits really outweigh the risks?
+    - Why are people so reluctant to go on it?
+    - Which is worse for me, the drug or the disease?
+    - Convince me to take it, or not to
+    - What am I signing up for with allopurinol, good and bad?
+    - I hate taking pills. Is the payoff big enough?
+    - Upsides and downsides of going the medication route?
+    - Is there any good reason not to go on ULT?
+    - Weighing up allopurinol. What did you gain and what did it cost you?
+    - Hesitant about daily meds, help me decide
+    - What do I lose by starting allo, and what do I lose by not?
+    - To allo or not to allo
+    - I've done a lot of reading and I'm still unsure whether a daily drug is worth it for me. What should I weigh up?
+    - Is going on allo worth it?
+    - Scared of being on a drug for decades. Is it worth it?
+    - Upsides and downsides of going on the daily pill?
+    - pros and cons of going on daily pills
+    - nervous about lifelong tablets, worth it?
+- id: treatment-not-offered
+  entryId: treatment-not-offered
+  messages:
+    - doctor won't prescribe allopurinol
+    - never offered a preventer
+    - GP only gives painkillers
+    - why no long term treatment
+    - how to ask for allopurinol
+    - gout undertreated
+    - refused urate lowering medicine
+    - Why has nobody ever suggested allopurinol to me?
+    - My doctor just treats each attack and never mentions prevention
+    - Why are GPs so slow to start long term gout medicine?
+    - How do I bring up daily treatment when my doctor hasn't?
+    - Is it normal to be sent away with only naproxen every time?
+    - Have doctors forgotten about gout because the drugs are old?
+    - Has anyone had to push to be put on allo?
+    - Doctor gave only pain tablets and nothing for uric acid, why?
+    - Just wondering why I was told diet only and no medication
+    - Is there a reason my physician is holding back on a preventer?
+    - Why do so few gout patients get offered proper treatment?
+    - Should my doctor have started me on something by now?
+    - What do I say to get a prescription for urate lowering tablets?
+    - Are doctors out of date on preventive gout therapy?
+    - Why would a GP be reluctant to give allopurinol?
+    - I only learned from this app that daily medicine exists, why wasn't I told?
+    - I've had five attacks and all I ever get is colchicine. Why no allopurinol?
+    - My level is 9 and the GP says just watch my diet. Why won't she prescribe anything?
+    - My husband has had gout for ten years and no one has offered him a preventer. Is that right?
+    - I asked about allo and was told I don't need it yet. What might the reasoning be?
+    - I'm 57 and urgent care keeps handing me steroids. Why does nobody discuss long term treatment?
+    - My friend was put on tablets straight away. Why hasn't my doctor done the same?
+    - Mum flares every couple of months. How do we get her surgery to consider daily medicine?
+    - Three different doctors have seen my toe. None mentioned lowering uric acid, how come?
+    - gp only gives painkillers for gout
+    - Every time my GP gives only painkillers, never anything to prevent. Why?
+    - Five attacks and no doctor has mentioned allopurinol. Should I ask?
+    - Six years of attacks and no GP ever mentioned a preventer
+    - All I ever get is indomethacin and a diet sheet. Why no allo?
+    - How do I bring up allopurinol when my PCP hasn't?
+    - Why are doctors so slow to prescribe urate lowering?
+    - Only learned from this forum that a daily pill exists. Why wasn't I told?
+    - Each time I go in I get steroids and get sent home. Shouldn't someone have suggested prevention by now?
+    - Is it odd that my doctor hasn't put me on anything daily?
+    - Why would a GP hold back on allopurinol after four attacks?
+    - Ten years of gout and this is the first I'm hearing of preventive tablets
+    - My doc only ever treats the attack. Should I be the one to raise long term meds?
+    - Why did nobody put me on this years ago?
+    - Doctor says lose weight first and then we'll talk about tablets. I've had five attacks
+    - How come my GP has never suggested urate lowering?
+    - Five attacks and nobody has mentioned preventive meds. Why?
+    - My doc only ever gives me painkillers. Shouldn't I be on something preventive?
+    - why has nobody offered me anything to prevent it
+    - my doctor only ever gives painkillers
+    - Have doctors forgotten about allopurinol because it's been around for years?
+    - Why is gout treatment so overlooked by GPs?
+    - What if my doctor says no to allopurinol because I've had no more attacks?
+    - GP says I don't need daily tablets
