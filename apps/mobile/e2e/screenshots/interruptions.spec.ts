@@ -1,22 +1,37 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 
-test('a session that ends in an editor', async ({ phone }) => {
-  await phone.signIn('new');
-  await phone.pressButton('Add reading');
-  await phone.fillField('Uric acid', '6.1');
+async function rejectSession(phone: Phone): Promise<void> {
   await phone.page.route('**/sync*', (route) =>
     route.fulfill({ status: 401, json: { code: 'unauthorized' } }),
   );
   await phone.setOffline(true);
   await phone.setOffline(false);
   await phone.getByText('You were signed out.').waitFor();
+}
+
+test('a session that ends in an editor', async ({ phone }) => {
+  await phone.signIn('new');
+  await phone.pressButton('Add reading');
+  await phone.fillField('Uric acid', '6.1');
+  await rejectSession(phone);
   await captureScreen(phone, 'editor-signed-out');
 
   await phone.pressButton('Save reading');
   await phone.getByRole('heading', 'Sign in').waitFor();
   await phone.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'sign-in-again');
+});
+
+test('the Paywall above an editor whose session has ended', async ({ phone }) => {
+  await phone.signIn('new');
+  await phone.pressButton('Log flare');
+  await rejectSession(phone);
+
+  await phone.pressButton('Take photo');
+  await phone.getByText(/sign in again to subscribe/).waitFor();
+  await captureScreen(phone, 'paywall-signed-out');
 });
 
 test('a record that another phone edits', async ({ phone, secondPhone }) => {
