@@ -4,7 +4,17 @@ from pathlib import Path
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Double, MetaData, Text, func, make_url, select
+from sqlalchemy import (
+    URL,
+    CheckConstraint,
+    DateTime,
+    Double,
+    MetaData,
+    Text,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -34,6 +44,14 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
+
+
+def build_list_check(column_name: str) -> CheckConstraint:
+    """Refuse an editor's NULL, empty or nested item in a text array."""
+    return CheckConstraint(
+        f"array_position({column_name}, NULL) IS NULL AND '' <> ALL({column_name})",
+        f"{column_name}_has_no_empty_item",
+    )
 
 
 def acquire_advisory_lock(key: str) -> None:

@@ -84,7 +84,7 @@ def test_pronoun_stands_for_gout(question, expected_id):
     assert find_entry_id(question) == expected_id
 
 
-def test_dummy_pronoun_does_not_stand_for_gout():
+def test_dummy_pronoun_is_not_an_unresolved_pronoun():
     assert not has_unresolved_pronoun(split_sentences("is it safe to lose weight fast"))
 
 
@@ -123,6 +123,11 @@ def test_other_medical_subject_is_answered_in_connection_with_gout():
     ["red wine stain on carpet", "best beer in Belgium", "what's the weather", "hello", "thanks!"],
 )
 def test_everyday_question_with_library_words_gets_no_answer(question):
+    assert find_entry_id(question) is None
+
+
+@pytest.mark.parametrize("question", ["2+2", "1 2 3", "🙂"])
+def test_message_without_letters_gets_no_answer(question):
     assert find_entry_id(question) is None
 
 

@@ -214,3 +214,9 @@ def test_brand_name_added_to_the_vocabulary_reaches_the_rules():
     execute_sql("UPDATE coach_terms SET synonyms = synonyms || '{zorvax}' WHERE id = 'colchicine'")
 
     assert find_advice_id("I have the runs from Zorvax") == "colchicine-toxicity"
+
+
+def test_group_member_without_words_does_not_silence_advice():
+    execute_sql("UPDATE urgent_word_groups SET phrases = phrases || '{-}' WHERE id = 'negation'")
+
+    assert find_advice_id("I have chest pain") == "heart-or-lung"

@@ -18,7 +18,7 @@ from evenstep.coach.models import (
 )
 from evenstep.coach.schemas import CoachReply
 from evenstep.coach.spelling import SpellingCorrector
-from evenstep.coach.training import collect_examples
+from evenstep.coach.training import collect_examples, load_training_rows
 from evenstep.coach.urgent import UrgentDetector
 from evenstep.coach.vocabulary import Vocabulary
 from evenstep.content.versions import VersionedCache
@@ -96,13 +96,12 @@ class CoachLibrary:
 def load_library() -> CoachLibrary:
     # The rows outlive the request, so they must not belong to its session: a rollback expires them.
     with Session(db.session.connection()) as session:
+        entries, terms, example_sets = load_training_rows(session)
         return CoachLibrary(
-            entries=session.scalars(select(CoachEntry).order_by(CoachEntry.id)).all(),
-            terms=session.scalars(select(CoachTerm).order_by(CoachTerm.id)).all(),
+            entries=entries,
+            terms=terms,
             weight_rows=session.scalars(select(KeywordWeights).execution_options(yield_per=20)),
-            example_sets=session.scalars(
-                select(CoachExampleSet).order_by(CoachExampleSet.id)
-            ).all(),
+            example_sets=example_sets,
             urgent_rules=session.scalars(select(UrgentRule)).all(),
             urgent_advice=session.scalars(select(UrgentAdvice)).all(),
             word_groups=session.scalars(select(UrgentWordGroup)).all(),

@@ -52,11 +52,13 @@ class EntryMatcher:
                 self._scorer.add_label(estimate_weights(entry, vocabulary))
 
     def match_message(self, message: Sequence[Words]) -> Match:
-        # The app suggests library questions, each of which must get its own entry.
         wording = " ".join(word for words in message for word in words)
+        if not self._entry_ids or not any(map(str.isalpha, wording)):
+            return Match()
+        # The app suggests library questions, each of which must get its own entry.
         if entry_id := self._entry_ids_by_wording.get(wording):
             return Match(entry_id)
-        return self._match_by_score(message) if message and self._entry_ids else Match()
+        return self._match_by_score(message)
 
     def _match_by_score(self, message: Sequence[Words]) -> Match:
         scores = self._scorer.calculate_scores(extract_features(message, self._vocabulary))

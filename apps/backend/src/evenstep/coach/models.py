@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Text, UniqueConstraint, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evenstep.database import Base
+from evenstep.database import Base, build_list_check
 
 TermRole = Literal["gout", "gout_hint", "topic", "other_topic", "detail", "common", "ignored"]
 
@@ -18,8 +18,8 @@ class CoachEntry(Base):
 
     id: Mapped[str] = mapped_column(primary_key=True)
     question: Mapped[str]
-    phrasings: Mapped[list[str]] = mapped_column(server_default="{}")
-    keywords: Mapped[list[str]] = mapped_column(server_default="{}")
+    phrasings: Mapped[list[str]] = mapped_column(build_list_check("phrasings"), server_default="{}")
+    keywords: Mapped[list[str]] = mapped_column(build_list_check("keywords"), server_default="{}")
     answer: Mapped[str]
     lesson_id: Mapped[str] = mapped_column(ForeignKey("lessons.id"))
 
@@ -43,8 +43,10 @@ class CoachTerm(Base):
 
     id: Mapped[str] = mapped_column(primary_key=True)
     role: Mapped[TermRole] = mapped_column(Text, server_default="topic")
-    synonyms: Mapped[list[str]] = mapped_column(server_default="{}")
-    broader_terms: Mapped[list[str]] = mapped_column(server_default="{}")
+    synonyms: Mapped[list[str]] = mapped_column(build_list_check("synonyms"), server_default="{}")
+    broader_terms: Mapped[list[str]] = mapped_column(
+        build_list_check("broader_terms"), server_default="{}"
+    )
 
 
 class CoachExampleSet(Base):
@@ -56,7 +58,7 @@ class CoachExampleSet(Base):
     entry_id: Mapped[str | None] = mapped_column(
         ForeignKey("coach_entries.id", onupdate="CASCADE", ondelete="CASCADE")
     )
-    messages: Mapped[list[str]]
+    messages: Mapped[list[str]] = mapped_column(build_list_check("messages"))
 
 
 class KeywordWeights(Base):
@@ -83,7 +85,7 @@ class UrgentWordGroup(Base):
     __tablename__ = "urgent_word_groups"
 
     id: Mapped[str] = mapped_column(primary_key=True)
-    phrases: Mapped[list[str]]
+    phrases: Mapped[list[str]] = mapped_column(build_list_check("phrases"))
 
 
 class UrgentRule(Base):
@@ -91,7 +93,7 @@ class UrgentRule(Base):
 
     id: Mapped[str] = mapped_column(primary_key=True)
     advice_id: Mapped[str] = mapped_column(ForeignKey("urgent_advice.id"))
-    patterns: Mapped[list[str]]
+    patterns: Mapped[list[str]] = mapped_column(build_list_check("patterns"))
     context: Mapped[str | None]
     skip_general_questions: Mapped[bool] = mapped_column(server_default="false")
 
@@ -101,7 +103,7 @@ class UrgentExampleSet(Base):
 
     id: Mapped[str] = mapped_column(primary_key=True)
     advice_id: Mapped[str] = mapped_column(ForeignKey("urgent_advice.id"))
-    messages: Mapped[list[str]]
+    messages: Mapped[list[str]] = mapped_column(build_list_check("messages"))
 
 
 class CoachExchange(Base):

@@ -4,7 +4,8 @@ import hashlib
 import json
 from collections.abc import Mapping, Sequence
 
-from sqlalchemy import delete, select, text
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
 
 from evenstep.coach.models import (
     OFF_TOPIC_LABEL,
@@ -14,12 +15,22 @@ from evenstep.coach.models import (
     KeywordWeights,
 )
 from evenstep.coach.vocabulary import Vocabulary
-from evenstep.database import db
+from evenstep.database import acquire_advisory_lock, db
 
 # Increment this after a change to features.py or fitting.py, so that stored weights are refitted.
 ALGORITHM_VERSION = 1
 # scikit-learn fits weights per label only from three labels on. An unseeded database has none.
 MIN_LABEL_COUNT = 3
+
+
+def load_training_rows(
+    session: Session,
+) -> tuple[Sequence[CoachEntry], Sequence[CoachTerm], Sequence[CoachExampleSet]]:
+    return (
+        session.scalars(select(CoachEntry).order_by(CoachEntry.id)).all(),
+        session.scalars(select(CoachTerm).order_by(CoachTerm.id)).all(),
+        session.scalars(select(CoachExampleSet).order_by(CoachExampleSet.id)).all(),
+    )
 
 
 def collect_examples(
@@ -40,13 +51,11 @@ def calculate_digest(examples: Mapping[str, Sequence[str]], terms: Sequence[Coac
 
 def update_keyword_weights() -> None:
     """Refit the weights if the questions, keywords, examples or vocabulary changed."""
-    # Makes a concurrent update wait and then find nothing to do. Reads continue.
-    db.session.execute(text("LOCK TABLE coach_keyword_weights IN EXCLUSIVE MODE"))
-    terms = db.session.scalars(select(CoachTerm).order_by(CoachTerm.id)).all()
-    examples = collect_examples(
-        db.session.scalars(select(CoachEntry).order_by(CoachEntry.id)).all(),
-        db.session.scalars(select(CoachExampleSet).order_by(CoachExampleSet.id)).all(),
-    )
+    acquire_advisory_lock("coach training")
+    # A session of its own releases its table locks before the slow fit.
+    with Session(db.engine) as session:
+        entries, terms, example_sets = load_training_rows(session)
+    examples = collect_examples(entries, example_sets)
     digest = calculate_digest(examples, terms)
     is_current = digest == db.session.scalar(select(KeywordWeights.library_digest).limit(1))
     if not is_current and len(examples) >= MIN_LABEL_COUNT:

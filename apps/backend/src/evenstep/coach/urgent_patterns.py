@@ -34,9 +34,9 @@ def expand_group(group_id: str, word_groups: WordGroups) -> set[Phrase]:
         logger.error("Urgent word group $%s is undefined or includes itself", group_id)
         return set()
     other_groups = {key: members for key, members in word_groups.items() if key != group_id}
-    return {
-        phrase for member in word_groups[group_id] for phrase in expand_phrase(member, other_groups)
-    }
+    phrases = (expand_phrase(member, other_groups) for member in word_groups[group_id])
+    # A member without words, such as "-", would make the group optional.
+    return set[Phrase]().union(*phrases) - {()}
 
 
 def parse_pattern(text: str) -> Pattern:

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from evenstep.database import Base
+from evenstep.database import Base, build_list_check
 
 CarePlanSection = Literal["immediate", "warning", "call"]
 MotivationStatus = Literal["inFlare", "recovering", "flareFree30", "flareFree90", "noData"]
@@ -40,7 +40,9 @@ class Lesson(Base):
     title: Mapped[str]
     body: Mapped[str]
     free: Mapped[bool] = mapped_column(server_default="false")
-    source_refs: Mapped[list[str]] = mapped_column(server_default="{}")
+    source_refs: Mapped[list[str]] = mapped_column(
+        build_list_check("source_refs"), server_default="{}"
+    )
 
 
 class CarePlanItem(Base):
@@ -53,7 +55,9 @@ class CarePlanItem(Base):
     text: Mapped[str]
     detail: Mapped[str | None]
     advice: Mapped[str | None]
-    source_refs: Mapped[list[str]] = mapped_column(server_default="{}")
+    source_refs: Mapped[list[str]] = mapped_column(
+        build_list_check("source_refs"), server_default="{}"
+    )
 
 
 class MotivationMessage(Base):
