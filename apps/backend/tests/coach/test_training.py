@@ -37,6 +37,14 @@ def test_job_learns_from_added_phrasings():
     assert answer_question("moonshine with gout").entry_id == "tea"
 
 
+def test_added_keyword_finds_its_entry_after_training():
+    execute_sql("UPDATE coach_entries SET keywords = keywords || '{samovar}' WHERE id = 'tea'")
+
+    update_keyword_weights()
+
+    assert answer_question("is a samovar ok with gout").entry_id == "tea"
+
+
 def test_match_command_learns_from_added_phrasings(app):
     execute_sql(ADD_PHRASINGS)
 

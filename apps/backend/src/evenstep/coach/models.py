@@ -27,7 +27,8 @@ class CoachEntry(Base):
         return [self.question, *self.phrasings]
 
     def list_examples(self) -> list[str]:
-        return [*self.list_questions(), " ".join(self.keywords)]
+        # A keyword needs an example of its own to get a weight, and is in scope only with gout.
+        return [*self.list_questions(), *(f"{keyword} with gout" for keyword in self.keywords)]
 
 
 class CoachTerm(Base):
