@@ -28,7 +28,11 @@ async function openDemoPhotos(phone: Phone) {
 async function openPhotoViewer(phone: Phone) {
   await phone.signIn('premium');
   await openDemoPhotos(phone);
-  await getPhotoTiles(phone).first().click();
+  // A browser drops a click whose target, the tile's placeholder, is replaced during the press.
+  await getPhotoTiles(phone)
+    .first()
+    .getByRole('img', { name: /^Photo from/ })
+    .click();
   await phone.getByRole('button', 'Zoom in').waitFor();
 }
 
