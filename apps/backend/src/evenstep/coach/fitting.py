@@ -3,7 +3,6 @@
 from collections import Counter
 from collections.abc import Mapping, Sequence
 
-import numpy as np
 from sklearn.feature_extraction import DictVectorizer
 from sklearn.feature_extraction.text import TfidfTransformer
 from sklearn.svm import LinearSVC
@@ -15,7 +14,7 @@ from evenstep.coach.vocabulary import Vocabulary
 MIN_PAIR_EXAMPLE_COUNT = 2
 # The examples of a label with fewer than this are weighted up, so that a new entry can compete.
 MIN_LABEL_WEIGHT = 30
-# Smaller weights do not change the ranking, and would multiply the memory of each server process.
+# Smaller weights rarely change the ranking, and would multiply the scorer's memory.
 MIN_WEIGHT = 0.2
 
 
@@ -56,7 +55,7 @@ def fit_keyword_weights(
         weights = coefficients * rarity_scaler.idf_
         kept_weights = {
             vectorizer.feature_names_[index]: round(float(weights[index]), 2)
-            for index in np.flatnonzero(abs(weights) >= MIN_WEIGHT)
+            for index in (abs(weights) >= MIN_WEIGHT).nonzero()[0]
         }
         rows.append(KeywordWeights(label=str(label), bias=float(intercept), weights=kept_weights))
     return rows

@@ -62,7 +62,7 @@ class CoachLibrary:
             group_rows=word_groups,
             terms=terms,
             example_sets=urgent_example_sets,
-            # A quarter of the questions gives the same word frequencies, and loads faster.
+            # A quarter of the questions is enough for word frequencies, and loads faster.
             ordinary_sources=[questions[::4], off_topic_messages],
         )
         self._spelling_corrector = SpellingCorrector(

@@ -27,7 +27,8 @@ class CoachEntry(Base):
         return [self.question, *self.phrasings]
 
     def list_examples(self) -> list[str]:
-        # A keyword needs an example of its own to get a weight, and is in scope only with gout.
+        # A keyword needs an example of its own to get a weight. The suffix keeps a generic keyword
+        # from making off-topic messages score high.
         return [*self.list_questions(), *(f"{keyword} with gout" for keyword in self.keywords)]
 
 

@@ -65,7 +65,7 @@ def notify_entitlement_changed(user_id: UUID) -> None:
     """Prompt the user's devices to fetch the entitlement. Call it after the commit."""
     session_ids = list_session_ids(user_id)
     _emit_event("entitlement_changed", session_ids)
-    # App version 1.0.0 knows only this event, and fetches the entitlement after each pull.
+    # Apps with stored format 1 know only this event, and fetch the entitlement after each pull.
     notify_sessions(session_ids)
 
 
