@@ -153,7 +153,7 @@ def test_failed_acknowledgement_is_retried(play_store, subscribe, run_checks_at)
 
 @pytest.mark.parametrize(
     ("state", "expected_events"),
-    [("EXPIRED", ["entitlement_changed", "records_changed"]), ("ACTIVE", [])],
+    [("EXPIRED", ["entitlement_changed"]), ("ACTIVE", [])],
 )
 def test_devices_are_notified_only_of_a_change(
     app, monkeypatch, play_store, subscribe, run_checks_at, state, expected_events

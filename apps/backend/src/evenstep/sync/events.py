@@ -63,10 +63,7 @@ def notify_records_changed(user_id: UUID) -> None:
 
 def notify_entitlement_changed(user_id: UUID) -> None:
     """Prompt the user's devices to fetch the entitlement. Call it after the commit."""
-    session_ids = list_session_ids(user_id)
-    _emit_event("entitlement_changed", session_ids)
-    # Apps with stored format 1 know only this event, and fetch the entitlement after each pull.
-    notify_sessions(session_ids)
+    _emit_event("entitlement_changed", list_session_ids(user_id))
 
 
 def notify_sessions(session_ids: Sequence[UUID]) -> None:
