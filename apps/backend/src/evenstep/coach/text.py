@@ -1,9 +1,8 @@
-"""Tokenization, stemming and phrase look-up, shared by the matcher and the urgent detector."""
+"""Tokenization and stemming, shared by the matcher and the urgent detector."""
 
 import re
-from collections.abc import Container, Iterator, Sequence
+from collections.abc import Sequence
 from functools import lru_cache
-from typing import NamedTuple
 
 import snowballstemmer
 
@@ -13,17 +12,9 @@ Words = Sequence[str]
 Phrase = tuple[str, ...]
 """The stems of consecutive words."""
 
-MAX_PHRASE_LENGTH = 8
-
 APOSTROPHE_OR_DECIMALS = re.compile(r"['\u2018\u2019\u02bc\u00b4`]|(?<=\d)[.,]\d+")
 SENTENCE_BOUNDARY = re.compile(r"[!?;]|\.(?!\d)")
 WORD = re.compile(r"[^\W\d_]+|\d+")
-
-
-class PhraseMatch(NamedTuple):
-    phrase: Phrase
-    start: int
-    end: int
 
 
 def split_words(text: str) -> list[str]:
@@ -47,12 +38,3 @@ def stem_words(words: Words) -> Phrase:
 
 def parse_phrase(text: str) -> Phrase:
     return stem_words(split_words(text))
-
-
-def find_phrases(stems: Phrase, phrases: Container[Phrase]) -> Iterator[PhraseMatch]:
-    """Yield every occurrence in `stems`, from left to right and the longest first."""
-    for start in range(len(stems)):
-        for end in range(min(start + MAX_PHRASE_LENGTH, len(stems)), start, -1):
-            phrase = tuple(stems[start:end])
-            if phrase in phrases:
-                yield PhraseMatch(phrase, start, end)

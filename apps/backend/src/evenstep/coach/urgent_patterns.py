@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Iterable, Mapping, Sequence
 
+from evenstep.coach.phrase_index import PhraseIndex
 from evenstep.coach.text import Phrase, parse_phrase
 
 logger = logging.getLogger(__name__)
@@ -44,28 +45,18 @@ def parse_pattern(text: str) -> Pattern:
 
 
 class PartIndex:
-    """Finds every occurrence of `parts` in one pass over a sentence."""
+    """Finds every occurrence of `parts` in a sentence."""
 
     def __init__(self, parts: Iterable[Part], word_groups: WordGroups) -> None:
-        # Every prefix of a phrase is a key too, so that a look-up ends at the first missing key.
-        self._parts_by_phrase: dict[Phrase, tuple[Part, ...]] = {}
+        self._index = PhraseIndex[Part]()
         for part in dict.fromkeys(parts):
             phrases = (expand_phrase(option, word_groups) for option in part.split("|"))
-            shared_tuple = (part,)
-            for phrase in set().union(*phrases) - {()}:
-                for length in range(1, len(phrase) + 1):
-                    self._parts_by_phrase.setdefault(phrase[:length], ())
-                self._parts_by_phrase[phrase] += shared_tuple
+            self._index.add_phrases(set().union(*phrases), part)
 
     def find_spans(self, stems: Phrase) -> SpansByPart:
         spans_by_part: SpansByPart = {}
-        for start in range(len(stems)):
-            for end in range(start + 1, len(stems) + 1):
-                parts = self._parts_by_phrase.get(stems[start:end])
-                if parts is None:
-                    break
-                for part in parts:
-                    spans_by_part.setdefault(part, []).append((start, end))
+        for start, end, part in self._index.find_matches(stems):
+            spans_by_part.setdefault(part, []).append((start, end))
         return spans_by_part
 
 

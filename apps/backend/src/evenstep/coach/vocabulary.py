@@ -1,7 +1,8 @@
 from collections.abc import Sequence
 
 from evenstep.coach.models import CoachTerm, TermRole
-from evenstep.coach.text import Words, find_phrases, split_words, stem_words
+from evenstep.coach.phrase_index import PhraseIndex
+from evenstep.coach.text import Words, split_words, stem_words
 
 
 class Vocabulary:
@@ -17,21 +18,21 @@ class Vocabulary:
         }
         # Synonyms can share a stem, as "fast" and "fasting" do. The shorter one takes the stem.
         longest_first = sorted(self._terms_by_words, key=lambda words: -len("".join(words)))
-        self._terms_by_stems = {
-            stem_words(words): self._terms_by_words[words] for words in longest_first
-        }
+        self._index = PhraseIndex[str]()
+        for words in longest_first:
+            self._index.add_phrases({stem_words(words)}, self._terms_by_words[words])
 
     def extract_terms(self, words: Words) -> list[str]:
         """Replace the longest synonym at each position by its term, and drop ignored terms."""
         stems = stem_words(words)
+        # Of the matches at one start index, the last one is kept.
+        longest_matches = {start: (end, id_) for start, end, id_ in self._index.find_matches(stems)}
         terms: list[str] = []
-        position = 0
-        for phrase, start, end in find_phrases(stems, self._terms_by_stems):
-            if start >= position:
-                exact_term = self._terms_by_words.get(tuple(words[start:end]))
-                terms += [*stems[position:start], exact_term or self._terms_by_stems[phrase]]
-                position = end
-        terms += stems[position:]
+        start = 0
+        while start < len(stems):
+            end, term = longest_matches.get(start, (start + 1, stems[start]))
+            terms.append(self._terms_by_words.get(tuple(words[start:end]), term))
+            start = end
         return [
             "0" if term.isdigit() else term for term in terms if self.get_role(term) != "ignored"
         ]
