@@ -1,11 +1,13 @@
 - id: what-are-nsaids
   question: What are NSAIDs, and how do they help gout?
   answer: >-
-    NSAIDs, or nonsteroidal anti-inflammatory drugs, ease pain and reduce inflammation. They include
-    ibuprofen, naproxen, indomethacin, diclofenac and celecoxib. US, European and UK guidelines all
-    list them as a first choice for a flare, although they don’t clear crystals. They aren’t safe
-    for everyone. Ask first if you have kidney, heart or stomach problems, take a blood thinner or
-    are pregnant.
+    NSAIDs, or nonsteroidal anti-inflammatory drugs, ease pain and reduce inflammation, and they are
+    a first choice for a flare. They include ibuprofen, naproxen, indomethacin, diclofenac,
+    meloxicam and celecoxib, which work about equally well. Started early, one should begin to help
+    within two days, and it is often continued until just after the flare settles. They don’t clear
+    crystals, so they can’t replace a medicine such as allopurinol. Use only one at a time, because
+    they can cause stomach bleeding and harm the kidneys or heart. Ask first if you have kidney,
+    heart or stomach problems, take a blood thinner or are pregnant.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID
@@ -21,11 +23,13 @@
 - id: ibuprofen-for-flare
   question: Can I take ibuprofen for a flare?
   answer: >-
-    Ibuprofen (Advil, Motrin) is an NSAID, a first-choice flare treatment, but it isn’t safe for
-    everyone. Ask a doctor or pharmacist first if you have kidney, liver or heart disease, high
-    blood pressure, asthma or a past ulcer. Ask too if you are pregnant or take a blood thinner,
-    water pill, steroid or aspirin. Never take it with another NSAID or after an allergic reaction
-    to a painkiller.
+    Many people can. Ibuprofen (Advil, Motrin) is an NSAID, a first-choice flare treatment that
+    eases pain and swelling but doesn’t clear crystals. Start early, follow the label, and take it
+    with food if it upsets your stomach. Call your doctor if it isn’t helping within two days, and
+    don’t go beyond 10 days without advice. Ask first if you have kidney, liver or heart disease,
+    high blood pressure, asthma or a past ulcer. Ask too if you are pregnant or take a blood
+    thinner, water pill, steroid or aspirin. Never take it with another NSAID or after an allergic
+    reaction to a painkiller.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - ibuprofen
@@ -44,11 +48,13 @@
 - id: naproxen-for-flare
   question: Can I take naproxen for a flare?
   answer: >-
-    Naproxen (Aleve, Naprosyn) is an NSAID, a first-choice flare treatment, but it isn’t safe for
-    everyone. Start it early, as your doctor directs, and don’t add ibuprofen or another NSAID.
-    Check first if you have kidney, liver, heart or stomach problems, high blood pressure or asthma,
-    are pregnant, or take a blood thinner or other medicines. Never take it after an allergic
-    reaction to a painkiller.
+    Many people can. Naproxen (Aleve, Naprosyn) is an NSAID, a first-choice flare treatment that
+    eases pain and swelling but doesn’t clear crystals. Started early, it should begin to help
+    within two days, so call your doctor if it doesn’t. Doctors often continue it until a day or two
+    after the flare settles. Don’t add ibuprofen or another NSAID, and ask before pairing it with
+    colchicine or a steroid. Check first if you have kidney, liver, heart or stomach problems, high
+    blood pressure or asthma, are pregnant, or take a blood thinner or other medicines. Never take
+    it after an allergic reaction to a painkiller.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - naproxen
@@ -67,10 +73,13 @@
 - id: prescription-nsaids
   question: What about indomethacin, diclofenac or celecoxib?
   answer: >-
-    Indomethacin, diclofenac, celecoxib and etoricoxib are all NSAIDs, the same family as ibuprofen
-    and naproxen. They ease the pain and inflammation of a flare, but they don’t clear crystals.
-    Take yours early and as directed, and never with a second NSAID. They can cause stomach bleeding
-    and raise heart risks, so make sure your doctor knows about your other conditions and medicines.
+    Indomethacin, diclofenac, meloxicam, celecoxib and etoricoxib are NSAIDs, like ibuprofen, and
+    work about equally well. They ease a flare but don’t clear crystals. Take yours early, as
+    directed, and never with a second NSAID. It should start helping within two days, and is often
+    continued until a day or two after the flare settles. They can cause indigestion, dizziness and
+    stomach bleeding, and raise heart and kidney risks, so mention your other conditions and
+    medicines. Don’t take one after any painkiller allergy. Stop and get urgent care for faintness,
+    lasting stomach pain or a rash. Black stools or chest pain is an emergency.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - indomethacin
@@ -99,10 +108,12 @@
 - id: best-nsaid
   question: Which NSAID works best for gout?
   answer: >-
-    In general, NSAIDs work about equally well, although one may suit you better than another. It
-    matters more to start early in a flare and to be sure that an NSAID is safe for you. Ask a
-    doctor or pharmacist to help you choose, especially if you have kidney, heart or stomach
-    problems. Use only one at a time, because taking two adds to the risk of stomach bleeding.
+    None is clearly best. Ibuprofen, naproxen, indomethacin, diclofenac, meloxicam and celecoxib
+    work about equally well in general, although one may suit you better than another. It matters
+    more to start early and to be sure that an NSAID is safe for you. All of them carry stomach,
+    kidney and heart risks, so have a doctor or pharmacist help you choose if you have any such
+    problem. If yours isn’t helping within two days, ask about switching, or about colchicine or a
+    steroid. Use only one NSAID at a time, because taking two adds to the risk of stomach bleeding.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - best NSAID
@@ -124,11 +135,13 @@
 - id: over-the-counter-options
   question: What can I buy over the counter for a flare?
   answer: >-
-    Some NSAIDs, such as ibuprofen, are sold without a prescription, and NSAIDs are a first-choice
-    flare treatment. That doesn’t make them safe for everyone. Ask the pharmacist first if you have
-    kidney, liver, heart or stomach problems, high blood pressure or asthma, are pregnant, or take
-    other medicines. Use only one NSAID, follow the directions, and never take one after an allergic
-    reaction to a painkiller.
+    The main option is an NSAID, such as ibuprofen, which is a first-choice flare treatment.
+    Acetaminophen (Tylenol, paracetamol) can add pain relief, while aspirin can push uric acid up.
+    Colchicine and allopurinol need a prescription. Ask the pharmacist first if you have kidney,
+    liver, heart or stomach problems, high blood pressure or asthma, are pregnant, or take other
+    medicines. Use only one NSAID, follow the directions, and never take one after an allergic
+    reaction to a painkiller. Call your doctor if it isn’t helping within two days, and get urgent
+    care for a fever or worsening pain.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - over the counter
@@ -152,11 +165,13 @@
 - id: nsaid-amount
   question: How much ibuprofen or naproxen can I take, and for how long?
   answer: >-
-    I can’t give a dose, because the safe amount depends on the medicine and on your health. Follow
-    your prescription or the label, and ask your doctor or pharmacist how many days to take it.
-    Taking more than directed, or for longer, raises the chance of stomach bleeding. If it isn’t
-    enough for the pain, call your doctor instead of adding more or taking a second NSAID.
-    Acetaminophen (Tylenol) is not an NSAID, so you can ask a pharmacist whether it would suit you.
+    I can’t give a dose, so follow your prescription or the label. An NSAID should start helping
+    within two days. Doctors often continue it until a day or two after the flare settles, but don’t
+    use store-bought ibuprofen beyond 10 days without advice. Taking more than directed, or for
+    longer, raises the chance of stomach bleeding and heart or kidney harm, so daily use needs a
+    doctor’s supervision. If it isn’t enough, call your doctor instead of adding more or taking a
+    second NSAID. Acetaminophen (Tylenol) is not an NSAID, so ask a pharmacist about adding that.
+    Food helps if the pills upset your stomach.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - ibuprofen dose
@@ -187,11 +202,13 @@
 - id: nsaid-side-effects
   question: What are the risks of NSAIDs?
   answer: >-
-    NSAIDs can cause stomach bleeding and allergic reactions. Apart from aspirin, they also raise
-    the chance of heart attack, heart failure and stroke, and they may be unsafe with kidney
-    disease. Stop and get urgent care if you feel faint or have lasting stomach pain. Call your
-    local emergency number for black or bloody stools, vomiting blood, chest pain, trouble
-    breathing, stroke signs or a swollen face.
+    Indigestion is common, and taking the pills with food can help. Headaches, dizziness and
+    drowsiness are possible too, so don’t drive if you feel dizzy or sleepy. The serious risks are
+    stomach bleeding, allergic reactions, kidney harm and higher blood pressure. Apart from aspirin,
+    NSAIDs also raise the chance of heart attack, heart failure and stroke. Risks grow with longer
+    use, higher doses, older age and kidney disease. Stop and get urgent care for faintness, lasting
+    stomach pain or a rash. Call your local emergency number for black or bloody stools, vomiting
+    blood, chest pain, trouble breathing, stroke signs or a swollen face.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID side effects
@@ -216,10 +233,13 @@
 - id: nsaids-and-stomach
   question: Can NSAIDs harm my stomach?
   answer: >-
-    NSAIDs can cause stomach bleeding. The chance is higher if you are 60 or older, have had an
-    ulcer, or take a blood thinner or steroid, so ask first. Your doctor may add a stomach
-    protector, such as omeprazole. Stop and get urgent care for faintness or lasting stomach pain.
-    Black or bloody stools, or vomiting blood, means calling your local emergency number.
+    Yes. NSAIDs often cause indigestion, and they can cause ulcers and stomach bleeding. Bleeding is
+    more likely if you are 60 or older, have had an ulcer, or take a blood thinner or steroid, so
+    ask first. Taking the pills with food can ease an upset stomach, and your doctor may add a
+    stomach protector, such as omeprazole. If heartburn or discomfort continues, have it checked,
+    and ask whether colchicine or a steroid would suit you better. Stop and get urgent care for
+    faintness or lasting stomach pain. Black or bloody stools, or vomiting blood, means calling your
+    local emergency number.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID stomach
@@ -239,11 +259,13 @@
 - id: nsaids-and-kidneys
   question: Can I take an NSAID if I have kidney disease?
   answer: >-
-    Not without asking your doctor first. NSAID labels tell people with kidney disease to check
-    before use, and the European guideline advises against NSAIDs when kidney function is severely
-    reduced. That includes store-bought ibuprofen and naproxen. Mention it too if you take a water
-    pill. NSAIDs are only one of three first-choice flare treatments, so ask which is safest for
-    your kidneys.
+    Not without asking your doctor first, and that includes store-bought ibuprofen and naproxen.
+    NSAIDs can harm the kidneys, and the European guideline advises against them when kidney
+    function is severely reduced. Even without kidney disease, the risk rises with long use, older
+    age, water pills, and the blood pressure medicines called ACE inhibitors and ARBs. Kidney
+    function usually recovers after stopping, but if you use NSAIDs often or a result has dropped,
+    ask your doctor to check it. For a flare, ask whether a steroid or colchicine is safer for your
+    kidneys, and whether you can use acetaminophen for the pain.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID kidney
@@ -259,11 +281,13 @@
 - id: nsaids-and-heart
   question: Are NSAIDs safe with heart disease or high blood pressure?
   answer: >-
-    Ask your doctor or pharmacist before taking one. Apart from aspirin, NSAIDs raise the chance of
-    heart attack, heart failure and stroke. Their labels tell people with heart disease or high
-    blood pressure, and those on water pills, to check first. Ibuprofen can also weaken the
-    protection that daily aspirin gives your heart. Chest pain, trouble breathing or stroke signs
-    means calling your local emergency number.
+    They may not be, so ask your doctor or pharmacist before taking one. Apart from aspirin, NSAIDs
+    raise the chance of heart attack, heart failure and stroke, especially with higher doses or
+    longer use. That includes naproxen. They can also raise blood pressure, and they can harm the
+    kidneys when taken with water pills, ACE inhibitors or ARBs. Ibuprofen can weaken the protection
+    that daily aspirin gives your heart. Your doctor may prefer colchicine or a steroid, after
+    checking it against your heart medicines. Chest pain, trouble breathing or stroke signs means
+    calling your local emergency number.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID heart
@@ -280,10 +304,13 @@
 - id: nsaids-and-blood-thinners
   question: Can I take an NSAID with a blood thinner?
   answer: >-
-    Ask your doctor or pharmacist before you take anything. NSAIDs such as ibuprofen and naproxen
-    can cause stomach bleeding, and a blood thinner makes that more likely. Your doctor may choose
-    colchicine or a steroid instead, after checking it against all your medicines. Call your local
-    emergency number if you have black or bloody stools or vomit blood.
+    Not unless your doctor says so. NSAIDs such as ibuprofen and naproxen can cause stomach
+    bleeding, and a blood thinner, such as warfarin, Eliquis or Xarelto, makes that more likely.
+    Your doctor may choose colchicine or a steroid instead, after checking it against all your
+    medicines. Acetaminophen (Tylenol) is not an NSAID and may be an option for pain, but ask first
+    if you take warfarin. If you have already taken an NSAID, take no more until you have spoken to
+    a pharmacist or doctor. Call your local emergency number if you have black or bloody stools or
+    vomit blood.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - blood thinner
@@ -302,10 +329,12 @@
 - id: two-nsaids-together
   question: Can I take two NSAIDs together?
   answer: >-
-    No. Use only one NSAID at a time, because taking two adds to the risk of stomach bleeding.
-    Ibuprofen, naproxen, indomethacin, diclofenac and celecoxib all belong to this family. Check
-    cold and flu products too, since some contain an NSAID. If one isn’t controlling your flare, ask
-    your doctor about colchicine or a steroid instead of adding another.
+    No. Use only one NSAID at a time, because taking or alternating two adds to the risk of stomach
+    bleeding. Ibuprofen, naproxen, indomethacin, diclofenac, meloxicam and celecoxib all belong to
+    this family, and some cold and flu products contain one. To switch, or if you already took two,
+    ask a pharmacist how long to wait. Acetaminophen (Tylenol) is not an NSAID, so it can usually be
+    added for pain. Colchicine and steroids aren’t NSAIDs either, but add one only if your doctor
+    tells you to. Black stools or vomiting blood means calling your local emergency number.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - two NSAIDs
@@ -322,10 +351,12 @@
 - id: nsaids-and-alcohol
   question: Can I drink alcohol while taking an NSAID?
   answer: >-
-    Alcohol can add to the risk. NSAIDs can cause stomach bleeding, and the label warns that the
-    chance rises with three or more alcoholic drinks a day. It is also higher if you are 60 or
-    older, have had an ulcer, or take a blood thinner or steroid. Ask your pharmacist what is safe
-    for you. Black stools or vomiting blood is an emergency.
+    It is safest to drink little or nothing until you finish. NSAIDs such as ibuprofen, naproxen and
+    indomethacin can cause stomach bleeding, and the label warns that the chance rises with three or
+    more alcoholic drinks a day. It gives no safe amount or waiting time. The risk is also higher if
+    you are 60 or older, have had an ulcer, or take a blood thinner or steroid, so ask your
+    pharmacist. Heavy drinking makes acetaminophen (Tylenol) riskier too. Stop and get urgent care
+    for faintness or lasting stomach pain. Black stools or vomiting blood is an emergency.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID alcohol
@@ -341,10 +372,13 @@
 - id: nsaids-with-asthma-or-allergy
   question: Can I take an NSAID if I have asthma or a painkiller allergy?
   answer: >-
-    Never take an NSAID if you have had an allergic reaction to a painkiller. If you have asthma,
-    talk to a doctor or pharmacist before taking one. You still have options, because colchicine and
-    steroids also treat flares. If you ever have trouble breathing or a swollen face after a
-    painkiller, call your local emergency number.
+    Never take an NSAID if you have had an allergic reaction to a painkiller, even if it was aspirin
+    or a different NSAID. If you are prescribed one anyway, tell the prescriber about the reaction
+    before you take any. With asthma, talk to a doctor or pharmacist first. You still have options,
+    because colchicine and steroids also treat flares and are not NSAIDs. Ask whether acetaminophen
+    is safe for you too. Stop and get urgent care for hives, a rash or blisters. If you have
+    wheezing, trouble breathing or a swollen face after a painkiller, call your local emergency
+    number.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID asthma
@@ -360,10 +394,13 @@
 - id: acetaminophen-for-flare
   question: Does acetaminophen (Tylenol, paracetamol) help gout?
   answer: >-
-    Acetaminophen isn’t one of the three first-choice flare treatments, which are NSAIDs, colchicine
-    and steroids. It is not an NSAID, so a pharmacist may suggest it for pain if NSAIDs don’t suit
-    you. Follow the label, and check that it fits with your other medicines. Ask your doctor about
-    colchicine or a steroid to treat the flare itself.
+    It can ease the pain, but it isn’t one of the three first-choice flare treatments, which are
+    NSAIDs, colchicine and steroids. Since it is not an NSAID, it can usually be added to one of
+    those, such as ibuprofen, naproxen or colchicine, for extra relief. If NSAIDs don’t suit you,
+    ask your doctor about colchicine or a steroid for the flare itself. Follow the label, and never
+    take two products that contain acetaminophen, because too much damages the liver. Ask first if
+    you have liver disease, drink heavily or take warfarin, and check that it fits with your other
+    medicines.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - acetaminophen
@@ -382,10 +419,13 @@
 - id: aspirin-for-flare-pain
   question: Can I take aspirin for gout pain?
   answer: >-
-    Ask a doctor or pharmacist first, because aspirin can push uric acid up and can cause stomach
-    bleeding. They can suggest a flare treatment that suits you. Low-dose aspirin for your heart is
-    a separate matter. If it was prescribed for a good reason, the US guideline suggests staying on
-    it. The exception is a rash, allergy signs or bleeding, which need medical help right away.
+    It isn’t a good choice without advice, because aspirin can push uric acid up and can cause
+    stomach bleeding. Check the label of any combined painkiller for it. A doctor or pharmacist can
+    suggest something else, such as naproxen, ibuprofen or acetaminophen. Low-dose aspirin for your
+    heart is a separate matter. If it was prescribed for a good reason, the US guideline suggests
+    staying on it. The exception is a rash, allergy signs or bleeding, which need medical help right
+    away. If you take it daily, ask before adding an NSAID, since bleeding is more likely and
+    ibuprofen can weaken aspirin’s protection.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - aspirin for pain

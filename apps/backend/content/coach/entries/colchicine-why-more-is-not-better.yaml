@@ -1,12 +1,13 @@
 - id: what-is-colchicine
   question: What is colchicine for?
   answer: >-
-    Colchicine calms the inflammation that crystals cause in a joint. Also sold as Colcrys and
-    Mitigare, it works partly by acting on white blood cells. It has two uses in gout. A short
-    course treats a flare, and regular use helps prevent flares during the first months of uric acid
-    treatment. It is not a general painkiller, and it doesn’t replace medicine that lowers uric
-    acid. It is generally safe when taken as directed, but the gap between a helpful amount and a
-    poisonous one is small, so never take extra.
+    Colchicine (Colcrys, Mitigare) calms the white blood cells that react to crystals and inflame a
+    joint. A short course treats a flare, best started within 12 hours, and relief may take a day or
+    two. Taken daily, it helps prevent flares during the first months of uric acid treatment. It is
+    not a general painkiller, and it doesn’t lower uric acid. It also treats pseudogout and familial
+    Mediterranean fever, so relief doesn’t prove gout. It is generally safe as prescribed, but a
+    little too much can be poisonous, so never take extra. Call your doctor if you are no better
+    after two days.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine
@@ -55,11 +56,12 @@
 - id: colchicine-timing
   question: When should I start colchicine for a flare?
   answer: >-
-    Start it at the first signs, if that is the plan you agreed on with your doctor. The European
-    guideline advises starting within 12 hours of a flare beginning. If you are later than that, ask
-    your doctor which treatment is best, and don’t take extra to catch up. Follow your own
-    prescription exactly, since directions and pill strengths vary between countries. If you already
-    take it daily to prevent flares, ask your doctor what to do before you add any.
+    Start at the first signs, such as a familiar twinge, if that is the plan you agreed on with your
+    doctor. The European guideline advises starting within 12 hours, and relief may then take a day
+    or two. If you are later, or only a leftover ache remains, ask whether an NSAID or steroid would
+    be better, and don’t take extra to catch up. Use only your own prescription, exactly as written.
+    Colchicine can also be prescribed daily, to prevent flares during the first months of uric acid
+    treatment. If you already take it that way, ask your doctor what to do before you add any.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - when to take colchicine
@@ -92,11 +94,13 @@
 - id: colchicine-amount
   question: How much colchicine should I take?
   answer: >-
-    Take only what your own prescription says. I can’t give a dose, because directions and pill
-    strengths vary, and kidney or liver problems and other medicines change what is safe. The
-    directions for treating a flare and for preventing flares also differ. If your label is unclear,
-    ask a pharmacist before you take it. Never take extra. If you may have taken too much, call your
-    local emergency number now, even if you feel well.
+    Take only what your own prescription says, with or without food. I can’t give a dose, because
+    directions vary, and age, kidney or liver problems and other medicines change what is safe. A
+    flare course lasts a few days, and relief may take a day or two, so don’t take extra while you
+    wait. Daily use to prevent flares has different directions, and only your doctor should raise it
+    or space it out. Ask a pharmacist if your label is unclear. Stop and get advice right away for
+    vomiting or diarrhea. If you may have taken too much, call your local emergency number now, even
+    if you feel well.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine dose
@@ -143,10 +147,12 @@
 - id: extra-colchicine
   question: Can I take more colchicine if it still hurts?
   answer: >-
-    No. Don’t take more than prescribed, and ask before repeating a course. Low doses work about as
+    No. Don’t take more than prescribed, even if you have had no diarrhea. Low doses work about as
     well as high ones with fewer side effects, and extra pills spread over a few days have been
-    fatal. It may be a day or two before you feel better, so call your doctor if you need more help.
-    If you already took extra, call your local emergency number now, even if you feel well.
+    fatal. Colchicine stays in your body for days, so courses need a break between them, and you
+    should ask before repeating one. Relief may take a day or two. If you are no better by then, or
+    the course has ended and it still hurts, call your doctor about an NSAID or steroid. If you
+    already took extra, call your local emergency number now, even if you feel well.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - extra colchicine
@@ -167,10 +173,12 @@
 - id: colchicine-time-to-work
   question: How long does colchicine take to work?
   answer: >-
-    It may be a day or two before you feel better. Colchicine is meant to be started early, and the
-    European guideline advises within 12 hours of the first signs. Don’t take more while you wait,
-    because the gap between a helpful amount and a poisonous one is small. If you are no better
-    after two days, call your doctor to ask which treatment is best.
+    Colchicine starts acting within about two hours, but it may be a day or two before the pain and
+    swelling ease. Timing matters, and the European guideline advises starting within 12 hours of
+    the first signs. Don’t take more while you wait, because the gap between a helpful amount and a
+    poisonous one is small. If you started late or are no better after two days, call your doctor,
+    who may suggest an NSAID or steroid instead. A flare course lasts only a few days and doesn’t
+    lower uric acid, so pain can come back. If it keeps returning, ask about long-term treatment.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine kick in
@@ -193,12 +201,13 @@
 - id: colchicine-side-effects
   question: What are the side effects of colchicine?
   answer: >-
-    The most common are diarrhea, nausea, vomiting and belly pain. These can also be the first signs
-    of poisoning, so for vomiting or diarrhea, stop and get medical advice right away. Stop and be
-    seen at once for muscle pain or weakness, or numb or tingling fingers or toes. Colchicine can
-    also lower blood counts, so stop and get advice right away for a fever, sore throat, or unusual
-    bruising or bleeding. It is generally safe when taken as directed. Extra pills, kidney or liver
-    problems and certain medicines make it dangerous.
+    The most common are diarrhea, nausea, vomiting and belly pain, and hair loss is possible. Side
+    effects generally fade after stopping. Stomach upset can also signal poisoning, so for vomiting
+    or diarrhea, stop and get medical advice right away. Stop and be seen at once for muscle pain or
+    weakness, or numb or tingling fingers or toes. Colchicine can lower blood counts, so stop and
+    get urgent advice for a rash, fever, sore throat, or unusual bruising or bleeding. Ask a
+    pharmacist about any other new symptom. It is generally safe as directed, but extra pills, older
+    age, kidney or liver problems and certain medicines add danger.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine side effects
@@ -238,8 +247,11 @@
   answer: >-
     For vomiting or diarrhea, stop colchicine and get medical advice right away. If you have nausea
     or belly pain, ask before your next dose. These are its most common side effects, but they can
-    also be the first signs of poisoning, so don’t push through them. If you may have taken more
-    than prescribed, call your local emergency number now.
+    also be the first signs of poisoning, so don’t push through them or just cover them with a
+    diarrhea remedy. They generally fade after stopping. How soon varies, and colchicine stays in
+    your body for days. You don’t need to reach diarrhea for it to work, and your doctor may lower
+    the dose or switch to an NSAID or steroid. If you may have taken more than prescribed, call your
+    local emergency number now.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine diarrhea
@@ -265,9 +277,12 @@
   question: What if I have weak muscles or tingling on colchicine?
   answer: >-
     Stop colchicine and be seen at once. Muscle pain or weakness, and numb or tingling fingers or
-    toes, can mean that it is harming your muscles or nerves. Tell the doctor how much you have
-    taken and about all your other medicines, especially a statin or an antibiotic. Mention any
-    kidney or liver problems too, because they add to the danger.
+    toes, can mean that it is harming your muscles or nerves. Only a doctor can tell whether the
+    medicine or something else is the cause. Say how much you have taken and for how long, and list
+    all your other medicines, especially a statin or an antibiotic. Older age and kidney or liver
+    problems add to the danger. These symptoms generally fade after stopping, although that can take
+    from a week to several months. Don’t restart it on your own, and ask what to use for flares
+    instead.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine muscle pain
@@ -285,10 +300,13 @@
 - id: colchicine-overdose
   question: What if I took too much colchicine?
   answer: >-
-    Call your local emergency number now, even if you feel well. Signs of colchicine poisoning can
-    take up to 6 hours to appear, and some take a week or more. Stomach upset comes first, and organ
-    failure can follow. Extra pills spread over a few days count as an overdose too. Take no more,
-    and tell the staff how much you took and when.
+    Call your local emergency number now, even if you feel well. Take no more, and tell the staff
+    how much you took and when, along with any other medicines. Signs of colchicine poisoning can
+    take up to 6 hours to appear, and some take a week or more. Nausea, vomiting, belly pain and
+    diarrhea come first, and organ failure can follow. Anything beyond your prescription counts,
+    including extra pills spread over a few days. If you took only what was prescribed but have
+    vomiting, diarrhea or weak muscles, stop and get medical advice right away, since kidney
+    problems and other medicines add to the danger.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - too much colchicine
@@ -306,11 +324,13 @@
 - id: colchicine-interactions
   question: Which medicines are unsafe with colchicine?
   answer: >-
-    Medicines that make colchicine dangerous include clarithromycin, erythromycin, verapamil,
-    diltiazem, cyclosporine, ketoconazole and ritonavir, which is part of Paxlovid. With a statin,
-    there is a risk of muscle or nerve harm. Avoid grapefruit and its juice too. This list isn’t
-    complete, so have a pharmacist check everything you take, and ask again before adding any
-    medicine, even for a few days.
+    Clarithromycin, erythromycin, cyclosporine, ketoconazole and ritonavir (in Paxlovid) make
+    colchicine dangerous. So do verapamil and diltiazem, so have your heart or blood pressure pills
+    checked. If you have already combined it with one of these, get medical advice right away. With
+    a statin, there is a risk of muscle or nerve harm. Avoid grapefruit and its juice too.
+    Allopurinol, on the other hand, is often prescribed with it. This list isn’t complete, so have a
+    pharmacist check everything you take, even for a few days. Mention medicines that you recently
+    finished, and ask how long to wait, since colchicine itself stays in your body for days.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine interactions
@@ -340,11 +360,13 @@
 - id: colchicine-and-antibiotics
   question: Can I take colchicine with an antibiotic?
   answer: >-
-    Check with a doctor or pharmacist before you take them together, even for a short course. The
-    antibiotics clarithromycin and erythromycin make colchicine dangerous, and people have died
-    after taking it with clarithromycin. Make sure whoever prescribes an antibiotic knows that you
-    use colchicine. If you have already taken it with either of those two, get medical advice right
-    away.
+    It depends on the antibiotic, so check with a doctor or pharmacist first, even for a short
+    course. Clarithromycin and erythromycin make colchicine dangerous, and people have died after
+    taking it with clarithromycin. If you have already taken it with either one, get medical advice
+    right away. I can’t confirm that another, such as amoxicillin or azithromycin, is safe for you,
+    or that an antibiotic allergy rules colchicine out. Tell the prescriber that you use colchicine,
+    even if you just stopped, because it stays in your body for days. Ask whether to pause it, when
+    to restart, and whether an NSAID or steroid could cover a flare.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine antibiotic
@@ -361,9 +383,12 @@
 - id: colchicine-and-statins
   question: Can I take colchicine with a statin?
   answer: >-
-    Ask your doctor or pharmacist first. Taking colchicine with a statin carries a risk of muscle or
-    nerve harm, and kidney or liver problems add to the danger. If you get muscle pain or weakness,
-    or numb or tingling fingers or toes, stop colchicine and be seen at once. A rash or allergy
+    It may be possible, but ask your doctor or pharmacist first. Taking colchicine with a statin,
+    such as atorvastatin or simvastatin, carries a risk of muscle or nerve harm. Older age and
+    kidney or liver problems add to the danger. Only your prescriber can decide whether to pause or
+    change either one, so say whether your colchicine is a short course or daily. If you get muscle
+    pain or weakness, or numb or tingling fingers or toes, stop colchicine and be seen at once.
+    These problems generally fade after stopping, within a week to several months. A rash or allergy
     signs also need help right away.
   lessonId: colchicine-why-more-is-not-better
   keywords:
@@ -385,10 +410,13 @@
 - id: colchicine-and-grapefruit
   question: Is there any food or drink to avoid with colchicine?
   answer: >-
-    Avoid grapefruit and grapefruit juice while you take colchicine. The gap between a helpful
-    amount of this medicine and a poisonous one is small, so that warning matters. If you drink
-    alcohol, ask your pharmacist what is safe for you, especially if you have liver or kidney
-    problems. Stop colchicine and get medical advice right away for vomiting or diarrhea.
+    Avoid grapefruit and grapefruit juice while you take colchicine. They raise its level in your
+    blood, and the gap between a helpful amount and a poisonous one is small. If you have already
+    had some, ask a pharmacist before your next dose. Otherwise, you need no special diet for it,
+    and you can take it with or without food. Alcohol doesn’t change how colchicine works, but it
+    can make gout worse. If you drink, ask your pharmacist what is safe for you, especially if you
+    have liver or kidney problems. Stop colchicine and get medical advice right away for vomiting or
+    diarrhea.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - grapefruit
@@ -408,10 +436,13 @@
 - id: colchicine-and-kidneys
   question: Is colchicine safe with kidney or liver disease?
   answer: >-
-    It needs extra care, so ask your doctor before taking it. Kidney or liver problems add to the
-    danger of colchicine poisoning. The European guideline advises against it when kidney function
-    is severely reduced. Your other medicines matter too, so have them checked. If you do take it,
-    stop and get help right away for vomiting, diarrhea, weak muscles or numbness.
+    It needs extra care, so ask your doctor first. Kidney or liver problems add to the danger of
+    poisoning, and may call for a lower dose and blood tests. The European guideline advises against
+    it in severe kidney disease, so ask whether a steroid fits better. Have your other medicines
+    checked too. With healthy kidneys and liver, colchicine is generally safe as directed, although
+    high doses over a long time carry a small risk of harming them. If you take it daily, ask which
+    blood tests you need. Stop and get help right away for vomiting, diarrhea, weak muscles or
+    numbness.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine kidney
@@ -430,10 +461,12 @@
 - id: colchicine-missed-dose
   question: What if I miss a dose of colchicine?
   answer: >-
-    Never double up after a missed dose of colchicine. The gap between a helpful amount and a
-    poisonous one is small. Follow your own prescription, and ask a pharmacist if you aren’t sure
-    when to take the next pill. If you have already taken more than prescribed, call your local
-    emergency number now, even if you feel well.
+    Take it when you remember, unless your next dose is nearly due. In that case, skip the missed
+    one and take the next at the usual time. Never double up, because the gap between a helpful
+    amount and a poisonous one is small. If you can’t remember whether you took it, don’t take
+    another just in case. If you have missed several days, or a flare has started, ask a pharmacist
+    or doctor what to do instead of trying to catch up. If you have already taken more than
+    prescribed, call your local emergency number now, even if you feel well.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - missed colchicine
@@ -449,10 +482,13 @@
 - id: colchicine-and-uric-acid
   question: Does colchicine lower uric acid?
   answer: >-
-    No, that isn’t its job. Colchicine calms the inflammation that crystals cause, so it can treat a
-    flare or help prevent one. It doesn’t replace medicine that lowers uric acid. The two are often
-    prescribed together during the first months of uric acid treatment. If colchicine is your only
-    gout medicine and you need it often, ask your doctor about lowering your uric acid.
+    No. Colchicine calms the white blood cells that react to crystals, so it can treat a flare or
+    help prevent one. It doesn’t lower uric acid, so the crystals remain and pain can return when
+    you stop. Lowering it takes a medicine such as allopurinol, and the two are often prescribed
+    together for the first months. If you use allopurinol, keep taking it through a flare and
+    alongside colchicine, but stop it and get help right away for a rash or allergy signs. If
+    colchicine is your only gout medicine and you need it often, ask your doctor about lowering your
+    uric acid.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine lower uric acid
@@ -471,10 +507,13 @@
 - id: storing-medicines
   question: How should I store my gout medicine, and can I use old pills?
   answer: >-
-    Store all gout medicine well out of the reach of children. This matters most with colchicine,
-    because children have died after swallowing it and there is no antidote. Ask a pharmacist before
-    you use pills that are past their date, and ask your doctor whether the old directions still fit
-    your health and your other medicines.
+    Keep gout pills somewhere cool, dry and dark, such as a drawer rather than a bathroom, unless
+    the label says otherwise. Store them well out of the reach of children. This matters most with
+    colchicine, because children have died after swallowing it and there is no antidote. Check the
+    date on the pack and replace expired pills, and never take extra to make up for their age. If
+    old pills are all you have, ask a pharmacist before you use them, and ask how to dispose of the
+    rest. Check with your doctor that the old directions still fit your health and your other
+    medicines.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - store
@@ -499,10 +538,13 @@
 - id: colchicine-course-length
   question: How long should I take colchicine?
   answer: >-
-    It depends on why you take it. For a flare, it is a short course, so stop when your prescription
-    says and ask before repeating it. Call your doctor if you are no better after two days. To
-    prevent flares, it is taken regularly during the first months of uric acid treatment. Either
-    way, stop and get medical advice right away for vomiting, diarrhea, weak muscles or tingling.
+    For a flare, it is usually just a few days, so stop when your prescription says, and ask if the
+    pain goes sooner. Call your doctor if you are no better after two days. Colchicine stays in your
+    body for days, so don’t take it more often than prescribed, and ask before repeating a course.
+    To prevent flares, it is taken daily during the first months of uric acid treatment, and your
+    doctor sets the end date. If you get sick or start a new medicine, ask whether to pause it. Stop
+    and get medical advice right away for vomiting, diarrhea, weak muscles, tingling, fever or a
+    rash.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - how long colchicine
@@ -527,12 +569,13 @@
 - id: colchicine-and-immune-system
   question: Does colchicine weaken my immune system?
   answer: >-
-    Colchicine calms the white blood cells that react to crystals, which helps explain how it eases
-    a flare. It can also lower blood cell counts, even at normal doses, so ask whether you need a
-    blood count if you take it regularly. For a fever, sore throat, mouth sores, or unusual bruising
-    or bleeding, stop it and get medical advice right away. I have no evidence on how it affects
-    colds or vaccines. If you get sick, check any new medicine with a pharmacist, because some
-    antibiotics and Paxlovid make colchicine dangerous.
+    It can. Colchicine calms the white blood cells that react to crystals. It can also lower blood
+    cell counts, even at normal doses, although side effects generally fade after stopping. Ask
+    whether you need a blood count if you take it regularly. For a fever, sore throat, mouth sores,
+    or unusual bruising or bleeding, stop it and get medical advice right away, even if it seems
+    like a cold or flu. I have no evidence on whether it changes your risk of colds or COVID, or how
+    vaccines work. Check any new medicine with a pharmacist, because some antibiotics and Paxlovid
+    make colchicine dangerous.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine

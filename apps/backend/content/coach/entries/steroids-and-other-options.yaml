@@ -1,11 +1,13 @@
 - id: steroids-for-flare
   question: Are steroids such as prednisone used for gout?
   answer: >-
-    Steroids such as prednisone and prednisolone reduce inflammation, and they are a first-choice
-    flare treatment in US, European and UK guidelines. They can be given as a short course of pills,
-    or as a shot into the joint or a muscle. They don’t clear crystals, so if you need them again
-    and again, ask about lowering your uric acid. Tell your doctor first if you have diabetes or any
-    sign of infection, or if you take an NSAID such as ibuprofen.
+    Yes. Steroids such as prednisone are a first-choice flare treatment, not a last resort. They
+    reduce inflammation, and in one trial prednisolone eased pain as well as naproxen. They come as
+    several days of pills, which should start helping within two days, or as a shot. A short course
+    can affect sleep, mood, appetite and blood sugar, and long or frequent use can thin your bones.
+    Steroids don’t clear crystals, so if you keep needing them, ask about lowering your uric acid.
+    Tell your doctor first if you have diabetes or any sign of infection, or if you take an NSAID
+    such as ibuprofen.
   lessonId: steroids-and-other-options
   keywords:
     - steroid
@@ -40,11 +42,13 @@
 - id: steroid-side-effects
   question: What are the side effects of a short steroid course?
   answer: >-
-    A short course of steroids can cause indigestion, a bigger appetite, trouble sleeping and higher
-    blood sugar. Most side effects pass when the course ends. Taking the pills with breakfast is
-    easier on your stomach and your sleep. Steroids can also make an infection worse, so get urgent
-    care for a fever or chills with a hot joint. Tell your doctor about any effect that troubles
-    you.
+    A short course can cause indigestion, a bigger appetite, poor sleep, mood changes and higher
+    blood sugar. Most of these pass when it ends, and taking the pills with breakfast is easier on
+    your stomach and sleep. Long or frequent courses carry more risk, including weight gain, thin
+    bones and cataracts, so ask about lowering your uric acid if you keep needing them. Tell your
+    doctor about any effect that troubles you, and ask before stopping early. Get help right away
+    for a rash, depression or thoughts of self-harm. Steroids can make an infection worse, so get
+    urgent care for fever or chills with a hot joint.
   lessonId: steroids-and-other-options
   keywords:
     - steroid side effects
@@ -63,10 +67,13 @@
 - id: steroid-schedule
   question: How much prednisone do I take, and do I need to taper?
   answer: >-
-    I can’t give a dose, so follow the schedule you were given. For a flare, steroid pills usually
-    come as a short course of several days, best taken with breakfast. Talk to your doctor before
-    stopping early, and get help right away for a rash or allergy signs. People who have taken
-    steroids for more than a few weeks usually need to come off them gradually.
+    I can’t give a dose, so follow your own schedule. A flare course usually lasts several days and
+    is best taken with breakfast. Call your doctor if it isn’t helping within two days, and never
+    double a missed dose. Talk to your doctor before stopping early, and get help right away for a
+    rash or allergy signs. Tapering, or reducing gradually, is usually needed after more than a few
+    weeks, and your prescriber decides for shorter courses. Taking steroids daily for a long time
+    can bring weight gain, thin bones and cataracts, so ask about lowering your uric acid, but don’t
+    stop suddenly.
   lessonId: steroids-and-other-options
   keywords:
     - prednisone dose
@@ -87,10 +94,13 @@
 - id: steroid-injection
   question: Can I get a steroid shot for a flare?
   answer: >-
-    Yes. A steroid can be given as a shot into the joint or into a muscle, as well as in pills. A
-    shot into the joint can work well when only one joint is inflamed. Tell your doctor first if you
-    have diabetes, since steroids can raise blood sugar. They can also make an infection worse, so a
-    fever or chills with a hot joint needs urgent care first.
+    Yes. A steroid can be injected into a muscle, or into the joint, which can work well when only
+    one is inflamed. A joint shot usually includes a numbing medicine and helps within a few days,
+    although it can hurt more at first. Rest the joint for a day or two. Shots don’t clear crystals,
+    so they can’t replace lowering your uric acid, and your doctor decides how often they are safe.
+    Mention diabetes first, since steroids can raise blood sugar. They can also make an infection
+    worse, so a hot joint with fever, chills or worsening pain needs urgent care, before or after a
+    shot.
   lessonId: steroids-and-other-options
   keywords:
     - steroid shot
@@ -110,9 +120,12 @@
   question: Can I take steroids for a flare if I have diabetes?
   answer: >-
     It may be possible, but make sure the prescriber knows about your diabetes. Even a short course
-    of steroids can raise blood sugar. Ask how often to check your sugar and what to do if it
-    climbs, and call if it is already running high. Your doctor may prefer an NSAID or colchicine
-    instead, depending on your kidneys and your other medicines.
+    of steroids can raise blood sugar, and so can a shot. The rise usually passes once treatment
+    ends. Ask how often to check your sugar and what to do if it climbs, and don’t change your
+    diabetes medicine without that advice. Call if it is already running high, or if you notice
+    thirst, frequent urination or blurry vision. Your doctor may prefer an NSAID or colchicine
+    instead, depending on your kidneys and your other medicines. A hot joint with fever or chills
+    needs urgent care first.
   lessonId: steroids-and-other-options
   keywords:
     - steroid diabetes
@@ -129,11 +142,13 @@
 - id: flare-returns-after-steroids
   question: What if the flare comes back after steroids?
   answer: >-
-    Call your doctor if the pain returns after a course ends, instead of starting on leftover pills.
-    Steroids reduce inflammation, but they don’t clear crystals, and problems are more likely with
-    long or frequent courses. If you need them again and again, ask about lowering your uric acid. A
-    fever or chills with a hot joint needs urgent care, because steroids can make an infection
-    worse.
+    Call your doctor instead of starting on leftover pills. This can happen because a flare may last
+    one to two weeks, longer than a short course, and steroids calm inflammation without clearing
+    crystals. Your doctor may change the schedule, or switch to colchicine or an NSAID. Don’t add an
+    NSAID yourself while tapering, since the pair raises the risk of stomach bleeding. Long or
+    frequent courses can bring weight gain, thin bones and cataracts, so if you keep needing them,
+    ask about lowering your uric acid. A hot joint with fever, chills or worsening pain needs urgent
+    care, because steroids can make an infection worse.
   lessonId: steroids-and-other-options
   keywords:
     - rebound
@@ -160,11 +175,13 @@
 - id: choosing-flare-medicine
   question: Which flare medicine is best?
   answer: >-
-    No single one is best for everyone. NSAIDs, colchicine and steroids are all first-choice
-    treatments in US, European and UK guidelines. The choice depends on your other conditions, your
-    other medicines and what has worked before. It also depends on when the flare began, which
-    joints hurt and what you prefer. Ask your doctor which fits your health, ideally before the next
-    flare.
+    No single one is best, and in trials naproxen eased pain about as well as colchicine or a
+    steroid. So your health and past experience decide. NSAIDs, such as naproxen and indomethacin,
+    can be risky with ulcers, blood thinners, kidney or heart disease, or high blood pressure.
+    Colchicine calms white blood cells and is best started within 12 hours, but it causes more
+    diarrhea and clashes with some medicines. Steroids can suit people with kidney disease, but they
+    raise blood sugar. None clears crystals, so if flares keep coming, ask about lowering uric acid.
+    Choose with your doctor, ideally before the next flare.
   lessonId: steroids-and-other-options
   keywords:
     - best flare medicine
@@ -200,10 +217,13 @@
 - id: combining-flare-medicines
   question: Can I combine flare medicines?
   answer: >-
-    Only if your doctor tells you to. The British Society for Rheumatology says that flare
-    treatments can be combined when one alone isn’t enough, but some pairs add risk. For example, a
-    steroid taken with an NSAID raises the risk of stomach bleeding. The safe choice depends on your
-    kidneys, your other conditions and your other medicines, so call before you add anything.
+    Only if your doctor tells you to. When one isn’t enough, doctors can pair colchicine with a
+    steroid or with an NSAID, such as naproxen or indomethacin. Whether that is safe depends on your
+    kidneys, other conditions and other medicines, so call before you add anything. A steroid with
+    an NSAID raises the risk of stomach bleeding, and you should never take two NSAIDs.
+    Acetaminophen (Tylenol) can usually be added for pain. Allopurinol does a different job, so keep
+    taking it alongside your flare medicine, but stop and get help right away for a rash or allergy
+    signs. Call if nothing has helped within two days.
   lessonId: steroids-and-other-options
   keywords:
     - combine
@@ -240,9 +260,12 @@
   question: Can I take ibuprofen or naproxen with prednisone?
   answer: >-
     Not unless your doctor tells you to. A steroid such as prednisone taken with an NSAID, such as
-    ibuprofen or naproxen, raises the risk of stomach bleeding. Doctors do sometimes combine flare
-    treatments when one alone isn’t enough, but that decision is theirs to make. If the steroid
-    isn’t controlling your pain, call and ask what you can safely add.
+    ibuprofen, naproxen or diclofenac, raises the risk of stomach bleeding. That applies while you
+    taper too, so ask when you can switch. Doctors do sometimes combine flare treatments, and if you
+    are prescribed both, ask about a stomach protector. For extra relief, acetaminophen (Tylenol)
+    and a wrapped cold pack are usually options. Call your doctor if the steroid isn’t helping
+    within two days, or if you have already taken both. Black stools or vomiting blood means calling
+    your local emergency number.
   lessonId: steroids-and-other-options
   keywords:
     - ibuprofen with prednisone
@@ -258,11 +281,13 @@
 - id: flare-medicine-with-kidney-disease
   question: What can I take for a flare if I have kidney disease?
   answer: >-
-    Ask your doctor before taking anything, including store-bought painkillers. The European
-    guideline advises against both NSAIDs and colchicine in severe kidney disease. That can make a
-    steroid the better fit, either as pills or as a shot. Steroids are a first-choice flare
-    treatment in their own right. The best option also depends on your other conditions, such as
-    diabetes, and on your other medicines.
+    A steroid, as pills or a shot, is often the better fit, but ask your doctor before taking
+    anything, including store-bought painkillers. The European guideline advises against both
+    colchicine and NSAIDs, such as ibuprofen and naproxen, in severe kidney disease. With milder
+    disease, only your doctor can judge them against your kidney results and other medicines.
+    Mention diabetes, since steroids raise blood sugar. Meanwhile, a wrapped cold pack can help, and
+    you can ask about acetaminophen (Tylenol). Ask about lowering your uric acid too, so that you
+    need flare medicine less often. A hot joint with fever or worsening pain needs urgent care.
   lessonId: steroids-and-other-options
   keywords:
     - flare with kidney disease
@@ -282,11 +307,13 @@
 - id: interleukin-1-blockers
   question: What if I can’t take NSAIDs, colchicine or steroids?
   answer: >-
-    Ask to see a rheumatologist about interleukin-1 blockers. These medicines block one of the
-    signals that drive inflammation. One of them, canakinumab (Ilaris), is a shot that was approved
-    in the US for certain gout flares in 2023. The UK’s national guideline saves them for people who
-    can’t use, or aren’t helped by, all three usual treatments. The European guideline rules them
-    out during an infection.
+    Ask to see a rheumatologist about interleukin-1 blockers, which are injections that block a
+    signal that drives inflammation. Canakinumab (Ilaris) was approved in the US for certain gout
+    flares in 2023, and anakinra eased pain about as well as the usual treatments in one small
+    trial. The UK guideline saves them for people who can’t use, or aren’t helped by, all three
+    usual treatments. The European guideline rules them out during an infection. They treat the
+    flare, so you still need a plan to lower uric acid. Until you are seen, use a wrapped cold pack,
+    and ask about acetaminophen or a steroid shot into the joint.
   lessonId: steroids-and-other-options
   keywords:
     - interleukin-1
@@ -305,10 +332,13 @@
 - id: flare-medicine-alternatives
   question: What else can I use if one flare medicine doesn’t suit me?
   answer: >-
-    You still have good options. There are three first-choice flare treatments: NSAIDs, colchicine
-    and steroids. If one doesn’t suit you, your doctor can consider the other two. A steroid can
-    also be given as a shot instead of pills. Tell your doctor what happened with the last medicine.
-    For people who can’t use any of the three, a specialist may consider an interleukin-1 blocker.
+    If one of the three first choices doesn’t suit you, your doctor can consider the other two. They
+    are NSAIDs, colchicine and steroids, and trials suggest that they ease pain about equally. If
+    ulcers, blood thinners or heart disease rule out NSAIDs, colchicine or a steroid may fit. If
+    colchicine gives you diarrhea, an NSAID or steroid may. With severe kidney disease, a steroid is
+    often preferred, as pills or a shot. Ask whether you can add acetaminophen for pain. If none
+    suits, a specialist may consider an interleukin-1 blocker. Ask about lowering uric acid too, so
+    that you need flare medicine less.
   lessonId: steroids-and-other-options
   keywords:
     - alternative to colchicine
@@ -335,10 +365,13 @@
 - id: stronger-painkillers
   question: Do I need a stronger painkiller, such as an opioid?
   answer: >-
-    Opioids such as codeine or tramadol are not among the first-choice flare treatments. Guidelines
-    name NSAIDs, colchicine and steroids, which work on the inflammation behind the pain. If one of
-    those isn’t enough, call your doctor instead of starting on leftover pills. Your doctor may
-    switch your treatment, combine two of them, or give a steroid shot into the joint.
+    Usually not. Opioids, such as codeine, tramadol or oxycodone, are not a first choice for a
+    flare. NSAIDs, colchicine and steroids are, because they work on the inflammation behind the
+    pain. If yours isn’t helping within two days, or the pain is more than you can bear, call your
+    doctor instead of starting on leftover pills. Your doctor may switch treatment, combine two, or
+    give a steroid shot. A wrapped cold pack can add relief. If you were prescribed an opioid, ask a
+    pharmacist before adding acetaminophen or anything else. Get urgent care for a hot joint with
+    fever, chills or worsening pain.
   lessonId: steroids-and-other-options
   keywords:
     - opioid
@@ -356,12 +389,13 @@
 - id: antibiotics-for-gout
   question: Do antibiotics treat gout?
   answer: >-
-    Antibiotics don’t treat gout. It is caused by crystals and not by germs, so flares are treated
-    with an anti-inflammatory painkiller (an NSAID), colchicine or a steroid. A doctor may still
-    give you an antibiotic, because an infected joint or infected skin can look like gout. If so,
-    ask what it is for before you change anything. Tell the prescriber if you use colchicine, since
+    No. Gout comes from crystals and not from germs, so flares are treated with an anti-inflammatory
+    painkiller (an NSAID), colchicine or a steroid. A doctor may still give you an antibiotic,
+    because an infection can look like gout. If so, ask what it is for before you change anything.
+    Getting better on one doesn’t settle which you had, since a flare ends by itself in one to two
+    weeks. Don’t try leftover antibiotics. Tell the prescriber if you use colchicine, since
     clarithromycin and erythromycin make it dangerous. Get urgent care for a hot, swollen joint with
-    a fever or chills.
+    fever, chills or worsening pain.
   lessonId: steroids-and-other-options
   keywords:
     - antibiotics
@@ -397,12 +431,13 @@
 - id: unlisted-medicine-as-treatment
   question: Can a medicine for another condition treat gout?
   answer: >-
-    Don’t count on it. The standard flare treatments are anti-inflammatory painkillers (NSAIDs),
-    colchicine and steroids, with interleukin-1 blockers for a few people. Uric acid is lowered with
-    medicines such as allopurinol and febuxostat. Drugs for nerve pain, allergies or rheumatoid
-    arthritis, such as gabapentin, antihistamines or Humira, are not among the standard gout
-    treatments. I can’t judge every medicine, and yours may be a brand name for a standard one. Ask
-    a pharmacist what it contains and what it is for, and don’t try leftover or borrowed pills.
+    Don’t count on it. Drugs for nerve pain, allergies or rheumatoid arthritis, such as gabapentin,
+    antihistamines or Humira, are not standard gout treatments. Flares are treated with
+    anti-inflammatory painkillers (NSAIDs), colchicine or steroids, and uric acid is lowered with
+    medicines such as allopurinol and febuxostat. I can’t judge every medicine, and yours may be a
+    brand name for a standard one. Ask a pharmacist what it contains, whether it affects uric acid,
+    and whether it is safe with your gout medicines. If flares have changed since you started it,
+    tell the prescriber. Don’t try leftover or borrowed pills.
   lessonId: steroids-and-other-options
   keywords:
     - medicine

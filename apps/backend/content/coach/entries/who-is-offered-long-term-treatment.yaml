@@ -1,11 +1,13 @@
 - id: what-is-urate-lowering-therapy
   question: What is urate-lowering therapy?
   answer: >-
-    Urate-lowering therapy, or ULT, is long-term treatment that lowers the uric acid in your blood.
-    It usually means a daily pill, such as allopurinol or febuxostat. When the level stays low,
-    crystals dissolve. Over time, that prevents flares, shrinks the lumps called tophi and protects
-    your joints. Flare medicine gets you through a bad week, while this aims to stop those weeks
-    from coming.
+    Urate-lowering therapy, or ULT, is long-term treatment that lowers uric acid. It usually means
+    allopurinol or febuxostat, which cut the amount that you make. You take it every day, not just
+    during flares, and usually for life. It starts low and rises in steps, guided by blood tests, to
+    a goal agreed with your doctor. Crystals then dissolve over months or years, which prevents
+    flares, shrinks the lumps called tophi and protects your joints. Flares can increase at first,
+    so a second medicine is usually offered. It is strongly advised for two or more flares a year.
+    For any rash, stop and get help right away.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - urate-lowering therapy
@@ -25,12 +27,12 @@
 - id: who-needs-long-term-treatment
   question: Do I need daily medicine for gout?
   answer: >-
-    The American College of Rheumatology strongly advises it if you have two or more flares a year,
-    a tophus (a lump of crystals) or joint damage from gout. The UK guideline also offers it to
-    people with gout who take a water pill or have kidney disease at stage 3 or beyond. With rarer
-    flares, the advice is less firm and your wishes count for more. After a single flare, guidelines
-    differ, and a high level with no symptoms usually isn’t treated with medicine. Decide together
-    with your doctor.
+    It is strongly advised for two or more flares a year, a tophus (a lump of crystals) or joint
+    damage, with no set blood level required. The UK guideline also offers it for gout with water
+    pills or kidney disease from stage 3. With rarer flares your wishes count for more, and after
+    just one, guidelines differ. A high level with no symptoms usually isn’t treated. Diet alone
+    lowers uric acid only a little. Treatment is daily and usually lifelong, starting low and rising
+    in steps. Some doctors start during a flare, while others wait a few weeks, so decide together.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - need daily medicine
@@ -102,11 +104,13 @@
 - id: treatment-after-first-flare
   question: Should I start long-term treatment after just one flare?
   answer: >-
-    Guidelines differ, so this is a decision to make with your doctor. The American College of
-    Rheumatology usually advises waiting, unless you have kidney stones, kidney disease at stage 3
-    or beyond, or uric acid above 9 mg/dL. The European guideline says to consider it from the first
-    flare, and the British Society for Rheumatology would offer it to everyone. Waiting has a cost,
-    because crystals keep forming. If you wait, agree on what would change your mind.
+    Guidelines differ, so decide with your doctor. The American College of Rheumatology usually
+    advises waiting, unless you have kidney stones, kidney disease at stage 3 or beyond, or uric
+    acid above 9 mg/dL. Your goal is agreed separately with your doctor. The European guideline
+    favors an early start if you are under 40 or have heart disease or high blood pressure.
+    Treatment is usually lifelong and can bring early flares, which a second medicine guards
+    against. Starting a few weeks after a flare is routine, but crystals keep forming while you
+    wait. After a second flare, the advice leans toward treating.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - one flare
@@ -138,10 +142,13 @@
 - id: treatment-for-rare-flares
   question: Can I just treat flares when they happen?
   answer: >-
-    You can choose that with your doctor, but waiting has a cost, because crystals keep forming. If
-    you have had more than one flare and they are rare, the American College of Rheumatology still
-    leans toward long-term treatment, although less firmly. With two or more flares a year, tophi or
-    joint damage, it strongly advises it. If you wait, agree on what would change your mind.
+    You can choose that with your doctor, but flare medicines don’t clear crystals. They keep
+    forming while you feel well, so flares can get longer and closer together, and joints can be
+    harmed for good. If you have had more than one flare, even years apart, the American College of
+    Rheumatology leans toward daily treatment, although your wishes count for a lot. With two or
+    more flares a year, tophi or joint damage, it strongly advises it. If you wait, ask which flare
+    medicine is safest for your health, and agree on what would change your mind, such as another
+    flare or a lump.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - rare flares
@@ -166,11 +173,13 @@
 - id: high-uric-acid-without-symptoms
   question: Should high uric acid be treated if I have no symptoms?
   answer: >-
-    Usually not with medicine. If you have never had a flare or a tophus, the American College of
-    Rheumatology suggests not using medicine to lower uric acid, and the US allopurinol label
-    agrees. Many people with a high level never get gout. It is still worth going over the result
-    with your doctor, and telling them if a joint ever becomes suddenly painful and swollen. If you
-    have had even one flare, the advice is different, and long-term treatment is worth discussing.
+    Usually not with medicine. If you have never had a flare or a tophus, doctors call it
+    asymptomatic hyperuricemia rather than gout, and the US guideline suggests not using medicine to
+    lower it. Many people with a high level never get gout. It is still worth going over the result
+    with your doctor, since kidney disease, extra weight, alcohol and water pills can all play a
+    part. Ask whether to repeat the test, and report any joint that becomes suddenly painful and
+    swollen. If you have had even one flare, the advice is different, even if you feel well now, and
+    long-term treatment is worth discussing.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - no symptoms
@@ -204,11 +213,13 @@
 - id: long-term-treatment-tradeoffs
   question: What are the pros and cons of long-term treatment?
   answer: >-
-    The benefit is that crystals dissolve, which prevents flares, shrinks tophi and protects your
-    joints. In return, treatment usually continues for life, you need regular blood tests at first,
-    and flares can increase in the early months. Rarely, allopurinol causes a severe skin reaction,
-    so any rash means stopping it and getting help right away. Weigh that with your doctor against
-    what flares take from your sleep, work and plans.
+    The benefit is that crystals dissolve over months or years, which prevents flares, shrinks tophi
+    and protects your joints. In return, you take a daily pill, usually for life, and need regular
+    blood tests at first. Flares can increase early on, so a second medicine is usually offered.
+    Most people have no side effects from allopurinol. Rarely, it causes a severe skin reaction, so
+    any rash means stopping it and getting help right away. Going without has risks too, since
+    flares can become more frequent and joints can be harmed for good, and diet alone lowers uric
+    acid only a little. Weigh both sides with your doctor.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - pros and cons
@@ -231,10 +242,13 @@
 - id: treatment-not-offered
   question: Why hasn’t my doctor offered long-term treatment?
   answer: >-
-    There may be a good reason, since guidelines differ after a single flare. But this treatment is
-    also underused. The authors of the UK guideline reported that only about one in three people
-    with gout is given it. You can raise the subject yourself: “Would you advise long-term treatment
-    for me, and why?” It is strongly advised for two or more flares a year, tophi or joint damage.
+    There may be a good reason. Guidelines differ after a single flare, and some doctors wait a few
+    weeks after one ends. But this treatment is also underused, so it is fine to ask, even after one
+    flare: “Would you advise long-term treatment for me, and why?” It is strongly advised for two or
+    more flares a year, tophi or joint damage, and your blood result doesn’t have to pass a certain
+    level first. Painkillers alone don’t clear crystals. The drawbacks are a lifelong daily pill,
+    blood tests, early flares and, rarely, a severe rash. If the answer is no, ask what would change
+    it.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - not offered
