@@ -1,12 +1,13 @@
 - id: exercise
   question: Is exercise good for gout?
   answer: >-
-    Yes, between flares. European guidelines advise regular exercise for everyone with gout. For
-    arthritis in general, US advice is 150 minutes of moderate activity a week, which you can split
-    into pieces of 10 minutes. Brisk walking, cycling and swimming are all options. Build up slowly
-    and take water with you. Dehydration and joint injury are possible triggers, which is a reason
-    for care with hard workouts. During a flare, rest the joint instead. If you have heart trouble
-    or damaged joints, ask your doctor what suits you.
+    Yes, between flares. Aim to build up to 150 minutes of moderate activity a week, such as brisk
+    walking, cycling or swimming. Running, weights and sports can fit too if you build up slowly.
+    All-out effort may raise uric acid for a while, and dehydration and joint injury are possible
+    triggers, so take water and wear cushioned shoes. Exercise works alongside medicine that lowers
+    uric acid, but can’t replace it. During a flare, rest the joint, then restart gently once the
+    pain and swelling have settled. If you have heart trouble or damaged joints, ask your doctor
+    what suits you.
   lessonId: movement-rest-and-mood
   keywords:
     - exercise
@@ -49,10 +50,12 @@
 - id: exercise-during-flare
   question: Should I exercise during a flare?
   answer: >-
-    No, a flare is the time to rest. Put workouts on hold, prop the limb up and keep pressure off
-    the joint. Walk only as much as you need to. Once the pain and swelling have settled, start
-    again with a short, easy session, and add a little more as the joint allows. Regular exercise
-    between flares is advised for everyone with gout.
+    No, a flare is the time to rest, so don’t try to walk or train through it. Prop the limb up, use
+    a wrapped cold pack and start your agreed flare medicine early. If you want to keep moving other
+    parts of your body, ask your doctor what would spare the sore joint. Flares last from a few days
+    to about two weeks. Once the pain and swelling have settled, restart with a short, easy session.
+    Build up slowly, since dehydration and joint injury are possible triggers. Call your doctor if
+    medicine hasn’t helped within two days, and get urgent care for a fever or worsening pain.
   lessonId: movement-rest-and-mood
   keywords:
     - exercise during flare
@@ -72,10 +75,13 @@
 - id: returning-to-exercise
   question: When can I exercise again after a flare?
   answer: >-
-    Wait until the pain and swelling have settled. There is no fixed number of days. Then start with
-    a short, easy session, such as a 10-minute walk, and add a little more as the joint allows. Wear
-    shoes that fit well and take water with you. If the joint stays sore between flares, have your
-    doctor check it before you build up further.
+    Wait until the pain and swelling have settled. There is no fixed number of days, but most flares
+    pass within about two weeks. Start with a short, easy session, such as 10 minutes of walking,
+    cycling or swimming. Add a little more as the joint allows, working up slowly to running,
+    weights or sports, and ease off if pain returns. Wear cushioned shoes that fit well, and take
+    water. I know of no stretches or toe-strengthening exercises that are proven for gout. If the
+    joint stays sore, stiff or weak, have your doctor check it and ask which exercises would suit
+    it.
   lessonId: movement-rest-and-mood
   keywords:
     - back to exercise
@@ -94,10 +100,13 @@
 - id: hard-exercise
   question: Can hard exercise bring on a flare?
   answer: >-
-    I don’t have evidence on hard exercise itself. But two things that can come with it, dehydration
-    and joint injury, are both possible triggers. So take water with you, wear shoes that fit well,
-    and build up slowly. Regular exercise is still advised for everyone with gout. If flares seem to
-    follow your workouts, note that in your log and show your doctor.
+    It may play a part. Dehydration and joint injury are possible triggers, and both can come with a
+    long walk, a run or heavy lifting. In a very small study, all-out cycling also raised uric acid
+    into the next day, while moderate cycling did not. So mention hard training before a blood test,
+    but don’t assume that it explains a high result. I have no evidence that exercise weakens
+    allopurinol. Regular exercise is still advised, and brisk walking, cycling or swimming are good
+    options. Take water, build up slowly and rest during flares. If flares follow workouts, log them
+    and ask your doctor about your uric acid.
   lessonId: movement-rest-and-mood
   keywords:
     - intense exercise
@@ -133,10 +142,12 @@
 - id: shoes
   question: What shoes should I wear with gout?
   answer: >-
-    During a flare, choose whatever keeps pressure off the sore joint, such as a loose, open shoe.
-    Walk only as much as you need to, and prop the foot up when you can. Between flares, wear shoes
-    that fit well, above all for exercise, since joint injury is a possible trigger. If your foot
-    stays sore between flares, ask your doctor to check it.
+    During a flare, choose whatever keeps pressure off the sore joint, such as a loose, open shoe or
+    sandal. If nothing fits, don’t force it. Walk only as much as you need to, and prop the foot up.
+    Between flares, choose shoes that fit well, with room for your toes, good cushioning and firm
+    support. These may ease pain, though in one trial the benefit faded. I have no evidence that
+    tight shoes set off flares, but joint injury is a possible trigger. A foot doctor can help with
+    insoles or work boots. Have a foot that stays sore or stiff between flares checked.
   lessonId: movement-rest-and-mood
   keywords:
     - shoes
@@ -157,10 +168,12 @@
 - id: work-and-driving
   question: Can I work or drive during a flare?
   answer: >-
-    It depends on the joint and the task. A flaring joint needs rest, so if your job keeps you on
-    your feet, ask about seated work or time off. Don’t drive if pain would stop you from braking
-    hard or steering safely. Your doctor can advise on a note for work. I can’t advise on disability
-    rules. If gout keeps costing you workdays, tell your doctor, because it can be controlled.
+    It depends on the joint and the task. A flare needs rest and lasts from a few days to about two
+    weeks, so ask about seated work or time off. Your doctor can advise on a note. Don’t drive if
+    pain would stop you from braking hard or steering safely, or if a medicine makes you sleepy or
+    dizzy. Rules on disability benefits, the military and jobs with medical checks vary, so ask that
+    organization how it treats gout and your medicines. If gout keeps costing you workdays, ask
+    about treatment to lower uric acid, which makes flares much less common over time.
   lessonId: movement-rest-and-mood
   keywords:
     - time off work
@@ -183,11 +196,12 @@
 - id: low-mood
   question: Can gout affect my mood?
   answer: >-
-    Yes, and you are far from alone. Gout is linked with depression and a poorer quality of life.
-    Tell your doctor, just as you would about a sore joint. You could say, “Gout is affecting my
-    mood, and I’d like to talk about it.” There is reason for hope, since gout can be controlled
-    with treatment. If you ever think about harming yourself, call your local emergency number or a
-    crisis line now.
+    Yes, and you are far from alone. Gout is linked with depression, and it is understandable to
+    feel fed up or to dread the next flare. Tell your doctor, and say so if the change began with a
+    new medicine, since there may be another option. Call too if flare medicine hasn’t helped within
+    two days. There is good reason for hope. Flares are common in the first year of uric acid
+    treatment, but in one study only about one in four people had one in the second. If you ever
+    think about harming yourself, call your local emergency number or a crisis line now.
   lessonId: movement-rest-and-mood
   keywords:
     - mood
@@ -207,10 +221,13 @@
 - id: tiredness
   question: Why am I so tired with gout?
   answer: >-
-    Flares can spoil your sleep, and steroids taken for a flare can disturb it too. Gout is also
-    linked with low mood, which can leave you worn out. But don’t assume that gout is the cause.
-    Tell your doctor about tiredness that lasts, and bring a list of your medicines. If you have a
-    fever or feel ill along with a hot, swollen joint, get urgent care.
+    Pain, lost sleep and medicines can all play a part. A flare can spoil your sleep for days,
+    steroids can disturb it too, and allopurinol makes some people sleepy. Gout is also linked with
+    low mood, which can leave you worn out. Rest during a flare, return to activity gently, and
+    don’t drive while drowsy. Don’t assume that gout or high uric acid is the cause, though. If
+    tiredness outlasts the flare or began with a new medicine, see your doctor and bring your
+    medicine list. If you have a fever or chills, or feel ill along with a hot, swollen joint, get
+    urgent care.
   lessonId: movement-rest-and-mood
   keywords:
     - tired
@@ -228,9 +245,11 @@
   question: How do I explain gout to family and friends?
   answer: >-
     Try a short reply: “Gout is a kind of arthritis. My body doesn’t clear enough uric acid, and
-    genes play a big part.” The idea that people bring gout on themselves is mistaken, though it
-    still turns up in jokes and even in clinics. You have nothing to be ashamed of. It also helps to
-    tell those close to you what you need in a flare, such as a cold pack or help with a chore.
+    genes play a big part.” To explain a flare, you could add, “It can last up to two weeks, and
+    even the bedcovers hurt.” The idea that people bring gout on themselves is mistaken, though it
+    still turns up in jokes and even in clinics. You have nothing to be ashamed of, so don’t let it
+    keep you from care. Tell those close to you what would help, such as a cold pack or taking over
+    a chore. At work, ask about seated tasks or time off.
   lessonId: movement-rest-and-mood
   keywords:
     - explain
@@ -249,10 +268,13 @@
 - id: supporting-someone
   question: How can I support someone who has gout?
   answer: >-
-    In a flare, help them rest. Bring a cold pack, prop up the limb, keep the covers off the joint
-    and take over a chore. Between flares, you could join them for walks. Leave out the blame, since
-    the idea that people bring gout on themselves is mistaken and puts them off getting care. If
-    they seem low or keep having flares, encourage a visit to the doctor.
+    In a flare, help them start their agreed medicine early, exactly as prescribed. Prop up the
+    limb, keep the covers off it, and bring a wrapped cold pack for up to 20 minutes. Take over
+    chores and driving, since a flare can last about two weeks. Call their doctor if they have no
+    medicine or it hasn’t helped within two days. Get urgent care for a fever, chills, feeling sick
+    or pain that keeps getting worse. Between flares, leave out the blame, which puts people off
+    getting care. If they seem low or keep having flares, offer to go along and ask about treatment
+    that lowers uric acid.
   lessonId: movement-rest-and-mood
   keywords:
     - support

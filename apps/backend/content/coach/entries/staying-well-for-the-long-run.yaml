@@ -1,11 +1,13 @@
 - id: long-term-outlook
   question: Can I live a normal life with gout?
   answer: >-
-    Many people do. Found early and treated, gout is among the easiest kinds of arthritis to
-    control, and the gains grow with time. In a Norwegian study of people treated to a uric acid
-    goal, 81% had a flare in the first year. In the second year, only 26% did. By year five, more
-    than half were in remission. It takes steady treatment, regular blood tests and a plan for
-    flares.
+    Many people do, including work, exercise and travel. Treated early, gout is among the easiest
+    kinds of arthritis to control. In one study, 81% had a flare in the first year of treatment, but
+    only 26% in the second. It usually takes daily medicine, blood tests and a flare plan, since
+    crystals keep building without treatment. As for life span, people with gout have a somewhat
+    higher risk of early death, partly from other illnesses. That risk was lower in those who
+    reached their uric acid goal, though this is a link and not proof. Heart and kidney checks are
+    part of staying well.
   lessonId: staying-well-for-the-long-run
   keywords:
     - outlook
@@ -30,11 +32,13 @@
 - id: medicine-in-remission
   question: Do I still need medicine once I am in remission?
   answer: >-
-    Usually, yes. In a study of 211 people who stopped after at least five years of treatment,
-    average uric acid climbed from 4.9 to 8.5 mg/dL. Confirmed gout came back only in those
-    averaging 7 or more, but the group’s average was well above that. If you want to cut down or
-    stop, talk with your doctor first. The exception is a rash or signs of an allergy. Then stop and
-    get medical help at once.
+    Usually, yes. Good results show that the medicine is working, not that you no longer need it.
+    When people stopped after at least five years of treatment, their uric acid generally climbed
+    again, and gout came back in some of those whose level rose highest. A return typically takes
+    one to five years, though it can come within months, so a quiet spell after stopping proves
+    little. If you want to cut down or take a break, talk with your doctor first and agree on blood
+    tests to watch your level. The exception is a rash or signs of an allergy. Then stop and get
+    medical help at once.
   lessonId: staying-well-for-the-long-run
   keywords:
     - remission
@@ -49,11 +53,13 @@
 - id: travel
   question: How do I travel with gout?
   answer: >-
-    Pack your daily medicine in your carry-on bag, in its labeled package, with extra for delays.
-    Bring your flare medicine and the directions for it too. Trips can bring several possible
-    triggers at once, such as big meals, more alcohol and too little water. So drink water through
-    the day, unless you have a fluid limit. The Evenstep care plan works without a signal, so you
-    can open it anywhere.
+    Pack your daily and flare medicines in your carry-on, labeled, with directions and extra for
+    delays. Trips can bring possible triggers such as big meals, alcohol and dehydration, so drink
+    water unless you have a fluid limit. Starting allopurinol can bring early flares and needs blood
+    tests, so ask your doctor whether to begin after the trip. Ask about preventive colchicine too,
+    and don’t add it yourself. If you flare, start your flare medicine early, then rest, raise and
+    cool the joint. Evenstep’s care plan works offline. Get urgent care wherever you are for a
+    fever, worsening pain or one painful, swollen calf.
   lessonId: staying-well-for-the-long-run
   keywords:
     - travel
@@ -85,10 +91,13 @@
 - id: flare-after-quiet-spell
   question: Why did gout come back after years without a flare?
   answer: >-
-    Something may have changed, so book a visit and a uric acid test. Think about whether you have
-    missed doses, started a water pill or been ill. Your doctor may also want to check your kidneys.
-    For now, check the warning signs in the care plan and follow your flare plan. One flare after a
-    long quiet spell is a reason for a review. It doesn’t mean that you are back at the start.
+    Crystals can sit quietly in a joint for years, and a trigger may set off a flare while any
+    remain. Without treatment, they keep building between flares. On treatment, they take months or
+    years to clear, and gout can return if your level climbs again. Book a uric acid test and a
+    kidney check, and mention missed doses, a new water pill or an illness. For now, start your
+    flare medicine, and call your doctor if the flare lingers or comes straight back. Get urgent
+    care for a fever, chills, feeling sick or worsening pain. One flare doesn’t mean that you are
+    back at the start.
   lessonId: staying-well-for-the-long-run
   keywords:
     - came back
@@ -108,11 +117,13 @@
 - id: staying-well
   question: How do I keep gout from coming back?
   answer: >-
-    Keep your uric acid at the goal that you agreed on with your doctor. For most people on
-    treatment, that means a daily medicine for life, plus a blood test each year. If you get a rash
-    or signs of an allergy, stop the medicine and get medical help at once. It also helps to go easy
-    on alcohol and very big meals, and to avoid getting dehydrated. Keep your flare medicine in
-    date, just in case.
+    Keep your uric acid at the goal that you agreed on with your doctor, so that crystals clear and
+    flares become rare. For most people on treatment, that means a daily medicine for life, plus a
+    blood test each year. If you get a rash or signs of an allergy, stop the medicine and get
+    medical help at once. If you aren’t on one, ask about it, because crystals keep building without
+    treatment. It also helps to go easy on alcohol and very big meals, avoid dehydration, and have
+    new medicines checked. Before a trip or big event, make sure that your flare medicine is in
+    date.
   lessonId: staying-well-for-the-long-run
   keywords:
     - prevent

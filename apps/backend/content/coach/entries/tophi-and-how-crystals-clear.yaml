@@ -1,10 +1,12 @@
 - id: what-tophi-are
   question: What are tophi?
   answer: >-
-    Tophi are lumps of packed uric acid crystals, along with the tissue that reacts to them. One
-    lump is called a tophus. They feel firm, may look white or yellow under the skin, and usually
-    don’t hurt. Common places are the fingers, toes, elbows and ears. They generally take years to
-    form. The good news is that they shrink when uric acid is kept low.
+    Tophi are lumps of packed uric acid crystals, along with the tissue that reacts to them. One is
+    called a tophus. They feel firm, may look white or yellow, and usually don’t hurt, though they
+    can become inflamed or leak a thick paste. They take years to form, often on the fingers, toes,
+    elbows or ears, and some lie hidden inside joints. Untreated, they can damage a joint, so even
+    one is a strong reason for medicine that lowers uric acid. Think of a tophus as stored uric
+    acid. When your blood level stays low, its crystals slowly dissolve and the lump shrinks.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -31,11 +33,12 @@
 - id: where-tophi-form
   question: Why and where do tophi form?
   answer: >-
-    Tophi form when uric acid stays high for years and crystals build up into lumps. They often
-    appear on the fingers, toes, elbows and ears. A tophus is a sign that crystals have been
-    collecting for a long time. Keeping uric acid low lets crystals dissolve instead of building up,
-    and shrinks lumps that are already there. Ask your doctor whether you need medicine to lower it.
-    Have any new lump checked too, since you can’t be sure what it is by looking.
+    Tophi form when uric acid stays high for years and crystals build into lumps. They often appear
+    on the fingers, toes, elbows and ears, and can also hide in and around joints such as the knee.
+    Because crystals gather silently, a tophus can seem sudden, or turn up after few flares or none.
+    Keeping uric acid low prevents tophi and slowly shrinks them. If one appears or grows on
+    treatment, your level may not be low enough yet, even if it is falling, so ask for a blood test.
+    Have any new lump checked too, since a cyst or bony bump can look similar.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -72,10 +75,13 @@
 - id: new-lump
   question: Is this lump a tophus?
   answer: >-
-    I can’t tell, and you can’t be sure by looking, so show it to your doctor. Tophi are firm, often
-    white or yellow, and usually painless. They are common on the fingers, toes, elbows and ears. It
-    is worth finding out, because even one is a strong reason for treatment that lowers uric acid.
-    Don’t squeeze it. If the skin is hot, painful and swollen, get care promptly.
+    I can’t tell, so show it to your doctor. Tophi are firm, often white or yellow, and usually
+    painless. They grow slowly, often on the fingers, toes, elbows or ears, and one inside a joint
+    can limit movement or, rarely, lock a knee. A cyst, bony bump or rheumatoid nodule can look
+    similar, and a scan or needle sample helps tell them apart. Even one tophus is a strong reason
+    for medicine that lowers uric acid, which slowly shrinks it. If you already take that, have your
+    level tested. Don’t squeeze the lump. If the skin is hot, painful and swollen, get care
+    promptly.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - lump
@@ -105,10 +111,13 @@
 - id: tophi-treatment
   question: Can tophi go away?
   answer: >-
-    Yes, tophi shrink when uric acid is kept low, though the change is slow. The American College of
-    Rheumatology strongly advises medicine to lower uric acid for anyone with even one. In a study
-    of 63 people, tophi shrank faster the lower the level was kept. Agree on a goal with your
-    doctor, and take a photo every few months to see the change.
+    Yes. Tophi shrink over months to years when uric acid is kept low, and faster at lower levels.
+    They are unlikely to go without treatment, so guidelines advise medicine such as allopurinol or
+    febuxostat for even one. Agree on a goal with your doctor. Infusions or surgery are kept for
+    severe cases. Flares can go on while crystals clear, but I have no evidence that a shrinking
+    tophus spreads them to other joints or the kidneys. If a lump grows or appears on treatment,
+    your level may not be low enough yet, so ask for an exam and a blood test. Never squeeze or
+    drain one yourself.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -152,10 +161,12 @@
 - id: tophi-shrink-time
   question: How long do tophi take to shrink?
   answer: >-
-    Think in months and years. I can’t give a date for your lump, but the speed depends on your uric
-    acid. In one study, tophi shrank faster the lower the level was kept. For people with tophi,
-    NICE, which writes UK guidelines, considers a goal below 5 mg/dL (300 µmol/L). Your own goal is
-    one to agree on with your doctor. Try a photo every few months, with a coin for scale.
+    Think in months and years. I can’t give a date for your lump, but tophi shrink faster the lower
+    uric acid is kept, so the way to speed things up is through your level. For people with tophi,
+    the UK’s NICE guideline considers a goal below 5 mg/dL (300 µmol/L). Your own goal is one to
+    agree on with your doctor. Flares can go on in the meantime. Slow change is hard to see, so take
+    a photo every few months, with a coin for scale. If the lump grows or isn’t shrinking, ask for a
+    blood test and whether a lower goal or another medicine would help.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -178,10 +189,13 @@
 - id: tophi-surgery
   question: Do tophi need to be removed by surgery?
   answer: >-
-    Usually not. Medicine that lowers uric acid is the main treatment, and tophi shrink when the
-    level is kept low. Very large or painful ones are sometimes removed. Surgery takes away a lump,
-    but it doesn’t lower your uric acid, so you would still need a plan for that. If a lump hurts or
-    gets in your way, ask your doctor about both options.
+    Usually not. Medicine that keeps uric acid low is the main treatment, and it shrinks tophi over
+    months to years. A surgeon may remove one that is very large or painful, limits movement or
+    keeps leaking. Small studies report good results for pain and function, but the wound can heal
+    slowly or become infected. Recovery varies, so ask the surgeon what to expect for your hand,
+    foot or elbow. Surgery doesn’t treat the cause, so crystals can build up again unless your level
+    stays low. Ask first whether a lower goal or another medicine could do the job, and never cut or
+    drain one yourself.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - surgery
@@ -216,9 +230,11 @@
   question: What should I do if a tophus leaks or hurts?
   answer: >-
     Cover any open spot with a clean dressing and call your doctor the same day. Tophi can become
-    inflamed or leak a thick paste. Don’t squeeze, cut or drain one yourself. Hot, painful, swollen
-    skin may be infected and needs prompt care. Get emergency help if redness spreads fast, or if
-    you have a fever or feel confused.
+    inflamed or leak a thick, white paste of uric acid crystals, and you can’t rule out infection by
+    looking. Don’t squeeze, cut or drain one yourself. Hot, painful, swollen skin may be infected
+    and needs prompt care. Get emergency help if redness spreads fast, or if you have a fever or
+    feel confused. Draining doesn’t treat the cause, so ask about keeping your uric acid low, which
+    slowly shrinks the lump. A surgeon can remove one that keeps leaking or stays painful.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - leaking
@@ -245,11 +261,13 @@
 - id: crystal-clearing-time
   question: How long does it take for crystals to dissolve?
   answer: >-
-    It takes months to years, once uric acid is kept low. One small study tested joint fluid from 18
-    people whose treatment was working. The crystals left the fluid in all 18, after 3 to 33 months.
-    It took longer in those who had had gout longer. Crystals dissolve when your level stays down,
-    so work with your doctor to reach your goal and stay there. Flares can go on in the meantime,
-    even with good blood results, because a blood test doesn’t count the crystals that are left.
+    It takes months to years, once uric acid is kept low. In one small study, crystals left the
+    joint fluid after 3 to 33 months, taking longest in long-standing gout. They dissolve faster at
+    lower levels, so there is nothing to gain by keeping yours high. For severe gout, the European
+    guideline sets a goal below 5 mg/dL (300 µmol/L), and you agree on your own with your doctor.
+    That usually takes daily medicine, since crystals keep forming without treatment. Flares can go
+    on meanwhile, even with good results. A blood test doesn’t count the crystals that are left,
+    although a scan can show deposits.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - crystals

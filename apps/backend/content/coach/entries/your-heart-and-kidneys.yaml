@@ -1,10 +1,12 @@
 - id: gout-and-heart
   question: Does gout affect my heart?
   answer: >-
-    Gout and heart disease often go together, though that doesn’t prove that one causes the other.
-    One large study also linked a recent flare to a higher chance of heart attack or stroke, for
-    about four months. European guidelines say that everyone with gout should have heart checks,
-    including blood pressure and cholesterol. Call your local emergency number for chest pain,
+    Gout and heart disease often go together, though that doesn’t prove that uric acid harms the
+    heart. One large study linked a flare to a higher chance of heart attack or stroke for about
+    four months. Yet in heart patients without gout, allopurinol didn’t prevent those events. The
+    link can also run the other way, since water pills for heart failure can raise uric acid. Have
+    your blood pressure, cholesterol and any heart symptoms checked. With heart disease, ask before
+    taking ibuprofen or similar painkillers. Call your local emergency number for chest pain,
     trouble breathing, sudden weakness on one side, or trouble speaking.
   lessonId: your-heart-and-kidneys
   keywords:
@@ -33,12 +35,13 @@
 - id: gout-and-kidneys
   question: How are gout and kidney disease connected?
   answer: >-
-    Uric acid leaves the body in urine, and kidney disease is a known risk factor for gout. In a US
-    survey, 71 of every 100 adults with gout had at least mildly reduced kidney function. Having
-    gout doesn’t mean that your kidneys are failing, but European guidelines say that everyone with
-    it should have them checked. The result also helps your doctor choose medicines that are safe
-    for you. Kidney disease doesn’t rule out lowering uric acid, and US guidance prefers allopurinol
-    even then, starting at a lower dose.
+    Uric acid leaves in urine, so kidney disease raises the risk of gout, and uric acid can form
+    kidney stones. You can also have gout with normal kidney results. Early kidney disease is
+    silent, so ask for regular blood (creatinine, eGFR) and urine tests, even when your gout is
+    controlled. Protect your kidneys by controlling blood pressure and blood sugar. Painkillers such
+    as ibuprofen can injure them, so if results worsen around a flare, say what you took and ask
+    about retesting. Allopurinol is still preferred with kidney disease, starting at a lower dose.
+    Severe side or back pain, or bloody urine, needs care right away.
   lessonId: your-heart-and-kidneys
   keywords:
     - kidneys
@@ -73,11 +76,12 @@
 - id: gout-and-kidney-stones
   question: Is gout linked to kidney stones?
   answer: >-
-    Yes. In a US survey, 24 of every 100 adults with gout had had kidney stones. Get medical care
-    right away for severe pain in your back or side that won’t ease, or blood in your urine. The
-    same goes for fever with chills, vomiting, or urine that burns or looks cloudy. Tell your doctor
-    about any past stones when you discuss your gout treatment. Uric acid stones can often be
-    dissolved by raising fluids and making the urine less acidic, under a doctor’s care.
+    Yes, about one in four people with gout has had a stone. Uric acid stones form more easily in
+    scant, acidic urine. Doctors can often dissolve them by raising fluids and making the urine less
+    acidic, and allopurinol can help prevent new ones. Tell your doctor about any past stone and ask
+    what kind it was. It affects your gout treatment, and probenecid is not advised after stones.
+    Get medical care right away for severe pain in your back or side that won’t ease, or blood in
+    your urine. The same goes for fever with chills, vomiting, or urine that burns or looks cloudy.
   lessonId: your-heart-and-kidneys
   keywords:
     - kidney stones
@@ -95,11 +99,13 @@
 - id: gout-and-blood-pressure
   question: Is gout linked to high blood pressure?
   answer: >-
-    Yes, they often go together. In a US survey, 74 of every 100 adults with gout had high blood
-    pressure. That doesn’t prove that one causes the other. European guidelines say that everyone
-    with gout should have their blood pressure checked. If yours is high, ask before you take an
-    anti-inflammatory painkiller such as ibuprofen. It is also worth having your blood pressure
-    medicines reviewed.
+    Yes, about three in four people with gout have high blood pressure. It is linked to clearing
+    less uric acid, though that doesn’t prove that either causes the other. Medicines matter too.
+    Water pills such as hydrochlorothiazide can raise uric acid, and US guidance favors losartan
+    where it fits, so ask your prescriber whether a switch would suit you. Don’t count on gout
+    treatment to bring your pressure down. Have it checked regularly, since controlling it also
+    protects your kidneys. If it is high, ask before you take an anti-inflammatory painkiller such
+    as ibuprofen or naproxen, since these raise heart risks.
   lessonId: your-heart-and-kidneys
   keywords:
     - high blood pressure
@@ -115,10 +121,13 @@
 - id: gout-and-diabetes
   question: Is gout linked to diabetes?
   answer: >-
-    Yes, they often go together. In a US survey, 26 of every 100 adults with gout had diabetes. That
-    doesn’t prove that one causes the other, but European guidelines say that everyone with gout
-    should be checked for it. If you have diabetes, remind whoever treats your flares, because
-    steroids can raise blood sugar. Agree on a flare medicine ahead of time.
+    Yes, about one in four people with gout also has diabetes. One possible connection is insulin
+    resistance, which is linked to clearing less uric acid. That doesn’t mean that you will get
+    diabetes, or that a high sugar reading explains a high uric acid result. Each needs its own
+    test, and guidelines advise a diabetes check for everyone with gout. If you have both, agree on
+    a flare medicine ahead of time, because steroids can raise blood sugar. Ask about your diabetes
+    medicines too, since the kind called SGLT2 inhibitors also lower uric acid. Regular kidney
+    checks matter with both conditions.
   lessonId: your-heart-and-kidneys
   keywords:
     - diabetes
@@ -139,9 +148,11 @@
   question: Can a gout flare raise the risk of blood clots?
   answer: >-
     There may be a link. One small study found that clots in the veins were about twice as common in
-    the 30 days after a flare. That doesn’t prove that flares cause them. One painful, warm, swollen
-    calf may be a clot, so get urgent advice and don’t assume that it is gout. Call your local
-    emergency number for chest pain, trouble breathing, coughing blood or fainting.
+    the 30 days after a flare, though that doesn’t prove that flares cause them. You can’t safely
+    tell a clot from gout at home. One painful, warm, swollen calf may be a clot (DVT), so get
+    urgent advice, even if you also have a flare. Call your local emergency number for chest pain,
+    trouble breathing, coughing blood or fainting. Tell your doctor about any past clot. If you take
+    a blood thinner, ask before using ibuprofen, naproxen or a similar painkiller.
   lessonId: your-heart-and-kidneys
   keywords:
     - blood clot
@@ -158,11 +169,13 @@
 - id: health-checks
   question: Which other health checks do I need with gout?
   answer: >-
-    European guidelines say that everyone with gout should be checked for kidney, heart and artery
-    disease. The check should also cover blood pressure, cholesterol, diabetes, weight and smoking.
-    These problems often come with gout, though that doesn’t prove that one causes another. Ask your
-    doctor which of your checks are up to date. The results can also change which gout medicines are
-    safe for you.
+    Everyone with gout should be checked for kidney, heart and artery disease, European guidelines
+    say. That includes blood pressure, blood sugar, weight, smoking, and blood fats such as
+    cholesterol and triglycerides. Kidney checks use a blood test (creatinine, or eGFR) and a urine
+    test. A uric acid test alone covers none of these, so ask which were done and when to repeat
+    them. These problems often come with gout, but that doesn’t prove that gout causes them or mean
+    that you will get them. Finding one early lets you treat it, and the results can change which
+    gout medicines are safe for you.
   lessonId: your-heart-and-kidneys
   keywords:
     - health checks
@@ -187,10 +200,12 @@
 - id: gout-and-sleep-apnea
   question: Is sleep apnea linked to gout?
   answer: >-
-    It may be, but studies disagree. One found more new gout in people with sleep apnea. In another,
-    the link faded once weight and other illnesses were counted. I don’t have evidence on whether
-    treating sleep apnea changes gout. If you think that you may have it, tell your doctor, and ask
-    about it as part of your wider checkup.
+    It may be, but studies disagree, and the link faded in one that allowed for weight and other
+    illnesses. I don’t have evidence that sleep apnea explains flares at night, or that treating it
+    with a CPAP machine lowers uric acid or prevents flares. CPAP can’t replace your gout treatment,
+    but sleep apnea is worth finding and treating for its own sake. Ask your doctor about a sleep
+    test if you snore loudly, gasp at night or are always tired. Have your blood pressure, blood
+    sugar and weight checked at the same visit.
   lessonId: your-heart-and-kidneys
   keywords:
     - sleep apnea
@@ -207,10 +222,12 @@
   question: How is gout treated if I have kidney disease?
   answer: >-
     Gout can still be treated, but your doctor needs to choose with care. To lower uric acid, US
-    guidance prefers allopurinol even with kidney disease, starting at a lower dose. For flares,
-    European guidelines advise against colchicine and anti-inflammatory painkillers when kidney
-    function is severely reduced. With any kidney disease, ask before you take a painkiller such as
-    ibuprofen. Agree on a flare medicine ahead of time.
+    guidance prefers allopurinol even with kidney disease, starting at a lower dose and stepping up.
+    For flares, a steroid can be the better choice, because European guidelines advise against
+    colchicine and anti-inflammatory painkillers when kidney disease is severe. Painkillers such as
+    ibuprofen and naproxen can injure the kidneys, so ask first at any stage. With advanced disease,
+    dialysis or a transplant, a specialist should guide the plan. Agree on a flare medicine ahead of
+    time, or call your kidney team today if you are flaring now.
   lessonId: your-heart-and-kidneys
   keywords:
     - kidney disease
@@ -227,12 +244,13 @@
 - id: urine-ph
   question: Does the pH of my urine matter with gout?
   answer: >-
-    Urine pH matters mainly for kidney stones. Uric acid stones form more easily when urine is
-    acidic and there is too little of it, so doctors treat them by making the urine less acidic and
-    raising fluids. That is a job for your doctor, who can test your urine and choose a safe
-    medicine. A pH strip doesn’t measure the uric acid in your blood, so it can’t show whether your
-    gout is controlled. Get care right away for severe side or back pain, or urine that is bloody,
-    cloudy or burning.
+    Urine pH matters mainly for kidney stones. Uric acid stones form more easily in scant urine with
+    a pH below about 5.5, so doctors treat them by raising fluids and making urine less acidic.
+    Leave the target, and any medicine such as citrate, to your doctor. Urine strips give only a
+    rough reading, and a pH meter is more accurate. I can’t vouch for pool strips or saliva tests.
+    No pH test measures the uric acid in your blood, so it can’t show whether your gout is
+    controlled. Get care right away for severe side or back pain, or urine that is bloody, cloudy or
+    burning.
   lessonId: your-heart-and-kidneys
   keywords:
     - urine
@@ -272,11 +290,12 @@
 - id: gout-and-circulation
   question: Is gout linked to poor circulation?
   answer: >-
-    Gout and artery disease often go together, and European guidelines say that everyone with gout
-    should be checked for it. That doesn’t prove that one causes the other. I have no evidence that
-    cold hands or feet cause gout, or that boosting circulation treats it. Tell your doctor if they
-    are often cold or numb, and don’t assume that gout is the reason. A foot or toe that turns blue,
-    purple or black, or is newly cold and pale, needs urgent care now.
+    Gout and artery disease often go together, and guidelines say that everyone with gout should be
+    checked for it. That doesn’t prove that one causes the other. I have no evidence that poor blood
+    flow or varicose veins cause gout, or that boosting circulation treats it. Tell your doctor
+    about cold or numb hands or feet, or legs that ache when you walk, which can mean narrowed
+    arteries. One painful, warm, swollen calf may be a clot, so get urgent advice. A foot or toe
+    that turns blue, purple or black, or is newly cold and pale, needs urgent care now.
   lessonId: your-heart-and-kidneys
   keywords:
     - circulation
