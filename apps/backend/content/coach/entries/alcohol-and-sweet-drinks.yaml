@@ -1,12 +1,13 @@
 - id: alcohol
   question: Can I drink alcohol with gout?
   answer: >-
-    Less is better, and no safe amount has been set. In a study of 724 people with gout, the more
-    they drank in a day, the more likely a flare was. With more than two and up to four drinks, the
-    risk was about 51% higher. Wine, beer and spirits were all linked to flares. US guidance
-    suggests limiting alcohol, and European guidance advises avoiding it. Try alcohol-free days, and
-    set a limit before you go out. Ask your doctor what fits your health and medicines. If you drink
-    heavily, talk to a doctor before you stop, because stopping suddenly can be dangerous.
+    Less is better, and no safe amount has been set. Alcohol makes your body produce more uric acid
+    and slows its removal, so the level can rise within hours, even without purine-rich food. Beer,
+    wine and spirits are all linked to flares within a day, with more risk after more drinks. It is
+    sensible to skip alcohol during a flare or while flares are frequent. At other times, set a
+    small limit and have water between drinks. Genes matter too, so quitting may not end gout
+    without medicine. If you drink heavily, talk to a doctor before you stop, because stopping
+    suddenly can be dangerous.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - alcohol
@@ -50,10 +51,12 @@
 - id: beer
   question: Is beer bad for gout?
   answer: >-
-    Beer has one of the clearest links to gout. In a long study of men, each daily beer went with a
-    49% higher risk of getting it, more than for spirits or wine. In people who already have gout,
-    beer is linked to flares, and the risk grows with the amount. European guidelines advise
-    avoiding it. Drinking less is a better plan than switching to another kind of alcohol.
+    Yes, beer has the clearest link to gout of any alcohol, because it contains purines as well as
+    alcohol that raises uric acid. Each daily beer went with a 49% higher risk of getting gout, and
+    flares are more likely within a day of drinking. No amount or style, including light beer, has
+    been shown to be safe, and even alcohol-free beer raised uric acid a little. Allopurinol seems
+    to lessen the risk without removing it. If you do drink, keep it small and occasional, and skip
+    it while you are flaring. Genes matter too, so giving up beer may not be enough by itself.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - beer
@@ -89,9 +92,11 @@
   question: Is wine okay with gout?
   answer: >-
     Wine is not a risk-free choice once you have gout. One long study found no link between moderate
-    wine drinking and getting gout. However, in a study of people who already had gout, wine was
-    linked to flares, just as beer and spirits were. The more people drank in a day, the higher the
-    risk. If you drink it, keep the amount small.
+    wine drinking and getting gout, although a later one linked white wine and champagne to it. In
+    people who already had gout, wine was linked to flares within a day, just as beer and spirits
+    were. Neither red nor white has been shown to be safe, and the risk grows with the amount.
+    Allopurinol seems to lessen that risk without removing it. If you drink wine, keep to a small
+    glass now and then, and skip it while you are flaring. Sparkling water is an easy swap.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - wine
@@ -114,10 +119,12 @@
 - id: spirits
   question: Are spirits like whiskey or vodka bad for gout?
   answer: >-
-    Spirits are linked to gout too. In a long study of men, each daily shot went with a 15% higher
-    risk of getting it. In people who already have gout, spirits were linked to flares, as were beer
-    and wine. European guidelines name beer and spirits as the drinks to avoid most. Watch the mixer
-    as well, since sugary drinks have their own link to gout.
+    Yes, spirits are linked to gout too, because alcohol itself raises uric acid even without
+    purines. Each daily shot went with a 15% higher risk of getting gout, compared with 49% for
+    beer. In people who already have gout, both were linked to flares within a day. I have no
+    evidence that vodka, gin or tequila is safer than whiskey or rum. If you drink, keep it small,
+    and choose soda water or a diet mixer over a sugary one. Take special care with painkillers such
+    as ibuprofen or naproxen, since three or more drinks a day raise the risk of stomach bleeding.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - spirits
@@ -142,11 +149,13 @@
 - id: safest-alcohol
   question: Which kind of alcohol is safest for gout?
   answer: >-
-    No kind has been shown to be safe. Beer has the strongest link to getting gout in the first
-    place. But in people who already have it, wine, beer and spirits were all linked to flares. I
-    don’t have separate results for hard cider or seltzer. The risk grew with the number of drinks
-    in a day, so drinking less is a better plan than switching drinks. These findings don’t cover
-    alcohol-free beer.
+    No kind has been shown to be safe, because alcohol itself raises uric acid. For getting gout in
+    the first place, beer has the strongest link, then spirits, while results for wine are mixed.
+    Hard cider was counted with beer in one large study, and I have no results for hard seltzer. In
+    people who already have gout, wine, beer and spirits were all linked to flares, so drinking less
+    is a better plan than switching. If you drink, keep it small, skip sugary mixers, and have water
+    too. At a bar, sparkling water or diet soda is a safer order. Even alcohol-free beer raises uric
+    acid a little.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - safest alcohol
@@ -178,10 +187,12 @@
 - id: alcohol-free-beer
   question: Is alcohol-free beer okay with gout?
   answer: >-
-    I can’t say for sure, because the findings on beer and gout are about regular beer. More alcohol
-    in a day is linked to a higher chance of a flare, so cutting alcohol is a useful step. Check the
-    label for added sugar. Sparkling water is another easy swap. If you try it, note any flares in
-    your log and share them with your doctor.
+    It is probably a better choice than regular beer, but it isn’t risk-free. Beer contains purines
+    as well as alcohol, and taking out the alcohol deals with only one of the two. In one study,
+    alcohol-free beer raised uric acid by about 4%, compared with 6.5% for regular beer. I know of
+    no study showing whether it sets off flares, and I have no safe amount or best brand. An
+    occasional one is a reasonable swap, and you can note any flares in your log. With alcohol-free
+    wine, cider or cocktails, check the label for sugar. Sparkling water avoids both problems.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - alcohol-free beer
@@ -197,11 +208,12 @@
 - id: alcohol-with-allopurinol
   question: Can I drink alcohol while taking allopurinol?
   answer: >-
-    Ask your doctor what amount, if any, is okay for you. Don’t count on allopurinol to cancel out
-    the risk from drinking, and know that it makes some people sleepy. A drink is no reason to skip
-    your daily medicine, but a rash or signs of an allergy are. In that case, stop it and get
-    medical help at once. If you also use ibuprofen or naproxen, three or more drinks a day raise
-    the risk of stomach bleeding.
+    Moderate drinking isn’t ruled out, but ask your doctor what is okay for you, and ask separately
+    about febuxostat. Alcohol raises uric acid, which works against your medicine. Allopurinol seems
+    to lessen the flare risk from drinking without removing it, so go lightest while you still
+    flare. It also makes some people sleepy. A drink is no reason to skip your daily medicine, but a
+    rash or signs of an allergy are. In that case, stop it and get medical help at once. If you also
+    use ibuprofen or naproxen, three or more drinks a day raise the risk of stomach bleeding.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - allopurinol
@@ -231,10 +243,12 @@
 - id: sugary-drinks
   question: Are soda and other sugary drinks bad for gout?
   answer: >-
-    Yes, they are worth cutting back. In a study of 46,393 men, one sugary soft drink a day went
-    with a 45% higher risk of getting gout. With two or more a day, the risk was 85% higher.
-    European guidelines advise avoiding sugary drinks. Check the labels of sports drinks, energy
-    drinks and sweet tea too. Water, sparkling water or a diet version is an easy swap.
+    Yes, they are worth cutting back, because your body makes uric acid as it breaks down their
+    fructose. In a large study, one sugary soft drink a day went with a 45% higher risk of getting
+    gout, and two or more with 85%. Drinks made with cane sugar contain fructose too, as do those
+    with corn syrup. So check sports drinks, energy drinks, lemonade and sweet tea, and go easy on
+    juice. Diet soft drinks showed no link, which points to the sugar rather than the fizz. Water,
+    sparkling water, diet soda, and unsweetened tea or coffee are all good swaps.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - soda
@@ -259,10 +273,11 @@
   question: Is diet soda okay with gout?
   answer: >-
     For gout, it looks like a better choice than regular soda. In a study of 46,393 men, sugary soft
-    drinks were linked to getting gout, while diet soft drinks showed no link. That study looked at
-    drinks, so it can’t tell us about each sweetener, such as stevia, or about sugar-free foods.
-    Swapping regular soda for a diet version is a reasonable step. Plain or sparkling water works
-    too.
+    drinks were linked to getting gout, while diet soft drinks showed no link. The concern with
+    regular soda is fructose, a sugar that raises uric acid. I know of no good evidence that the
+    fizz, caffeine or acid in diet cola causes gout. That study can’t tell us about each sweetener,
+    such as aspartame, sucralose or stevia, and it sets no daily limit. Swapping to a zero-sugar
+    version is a reasonable step, with plain or sparkling water as your main drink.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - diet soda
@@ -280,10 +295,13 @@
 - id: sugar-and-sweets
   question: Do sugar and sweets make gout worse?
   answer: >-
-    The clearest link is with sugary drinks, which often contain a sugar called fructose. US
-    guidance suggests limiting high-fructose corn syrup, so look for it on the labels of candy and
-    desserts too. I don’t have separate results for chocolate, honey or ice cream. You don’t need to
-    ban every treat. Cut back on sweet drinks first, and keep other sweets to small servings.
+    They can, mainly through a sugar called fructose, because your body makes uric acid while
+    breaking it down. US guidance singles out high-fructose corn syrup, but table (cane) sugar and
+    honey contain fructose too, so switching between them is unlikely to help much. The clearest
+    link to gout is with sugary drinks. I don’t have separate results for chocolate, cake or ice
+    cream, and one dessert before a flare doesn’t show that it was the cause. You don’t need to ban
+    every treat. Cut back on soda and juice first, keep sweets to small servings, and keep eating
+    whole fruit.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - sugar
@@ -311,10 +329,13 @@
 - id: fruit
   question: Can I eat fruit with gout?
   answer: >-
-    Yes, whole fruit can be part of balanced meals. The evidence is a little mixed. One large study
-    linked fruit juice and high-fructose fruit to getting gout. But in a trial, a diet rich in
-    fruit, vegetables and low-fat dairy lowered uric acid a little. I don’t have results for each
-    kind. A fair middle path is to cut back on juice and keep eating whole fruit.
+    Yes, ordinary servings of whole fruit are fine. Fruit contains fructose, a sugar that makes your
+    body produce uric acid even without purines. Eating five apples at once briefly raised the
+    level, and I know of no proven benefit from that rise. One study linked juice and high-fructose
+    fruit to gout, but a diet rich in fruit, vegetables and low-fat dairy lowered uric acid a
+    little. I can’t rank bananas, berries, citrus or pineapple, and no fruit replaces treatment. Eat
+    a variety, spread it through the day, and cut back on juice. Avoid grapefruit if you take
+    colchicine.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - fruit
@@ -346,10 +367,12 @@
 - id: fruit-juice
   question: Is fruit juice okay with gout?
   answer: >-
-    It is best to cut back on juice. In a study of 46,393 men, fruit juice was linked to a higher
-    risk of getting gout, as were sugary soft drinks. Both can contain a lot of a sugar called
-    fructose. That is a link, not proof of cause. Try whole fruit as part of a meal instead, and
-    have water or sparkling water when you are thirsty.
+    It is best to keep juice to a small glass now and then. Even pure orange or apple juice contains
+    fructose, a sugar that makes your body produce uric acid. In a large study, juice was linked to
+    getting gout, as were sugary soft drinks. I have no separate results for smoothies or for
+    cranberry, pineapple or homemade juices, so treat sweet ones the same way and don’t count on any
+    as a remedy. Whole fruit is a better choice, with water or sparkling water when you are thirsty.
+    Avoid grapefruit juice completely if you take colchicine.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - juice
@@ -366,11 +389,12 @@
 - id: best-drinks
   question: What is best to drink with gout?
   answer: >-
-    Water, plain or sparkling, is the simplest choice. Unsweetened club soda and seltzer count,
-    though no kind of water is a treatment. The drinks to cut back on are alcohol, sugary drinks and
-    fruit juice, since all three are linked to gout. Diet soft drinks showed no link in a large
-    study, so they can be a useful swap. If you do have alcohol, decide on a limit first and have a
-    glass of water between drinks.
+    Water, plain or sparkling, is the simplest choice, and club soda or seltzer counts. For variety,
+    try low-fat milk or unsweetened coffee, which are linked to a lower risk of gout, or tea and
+    diet soda, which showed no link. At a bar or in the evening, sparkling water with lime is an
+    easy swap. No drink is a treatment, though. The ones to cut back on are alcohol, sugary drinks
+    and fruit juice, and even alcohol-free beer raises uric acid a little. If you do have alcohol,
+    decide on a limit first and have a glass of water between drinks.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - what to drink
@@ -389,12 +413,13 @@
 - id: flare-after-lifestyle-change
   question: Why did I flare after quitting alcohol or changing my diet?
   answer: >-
-    A flare doesn’t mean that the change was a mistake. Crystals stay in the joints between flares,
-    and a better diet lowers uric acid only a little, so flares can still come. I have no evidence
-    that quitting alcohol sets them off, or that a flare means crystals are clearing. Crash dieting
-    is not advised, and dehydration is a possible trigger. Treat the flare with your agreed plan,
-    and ask for a uric acid test. If you drink heavily, talk to a doctor before you stop, because
-    stopping suddenly can be dangerous.
+    A flare doesn’t mean that the change was a mistake, so there is no need to go back. Crystals
+    stay in the joints between flares, and a better diet lowers uric acid only a little, so flares
+    can still come. I have no evidence that quitting alcohol or meat sets them off, or that a flare
+    means crystals are clearing. Avoid crash dieting and dehydration, and check that juice or soda
+    hasn’t replaced the alcohol. Follow your flare plan, and ask about a uric acid test and
+    long-term medicine. If you drink heavily, talk to a doctor before you stop, because stopping
+    suddenly can be dangerous.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - quit

@@ -1,11 +1,13 @@
 - id: high-purine-foods
   question: Which foods are high in purines?
   answer: >-
-    Foods rich in purines include organ meats such as liver and kidney, along with sardines, herring
-    and mussels. Anchovies, scallops, bacon and turkey are fairly high. Some plants have them too,
-    such as spinach, asparagus, mushrooms and beans. The source matters. Purines from animals have a
-    much stronger link to gout than those from plants. So keep meat and seafood to smaller servings,
-    and keep eating your vegetables.
+    The richest include organ meats, game, sardines, herring, mackerel, mussels, gravy, and meat or
+    yeast extracts. Anchovies, scallops, bacon and turkey are fairly high, while beef, pork and
+    chicken are moderate, although charts disagree. Your body turns purines into uric acid, and the
+    odds of a flare more than doubled after two days high in animal purines. Spinach, asparagus,
+    mushrooms and beans contain purines too, but their link to gout is much weaker, so keep eating
+    them. Dairy, eggs, fruit and pasta are low. Smaller servings of meat and seafood help, but even
+    a careful eater may need medicine.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - high purine
@@ -25,11 +27,13 @@
 - id: red-meat
   question: Can I eat red meat with gout?
   answer: >-
-    Yes, but smaller servings, less often, are wise. In a large study, men who ate the most meat
-    were about 40% more likely to get gout. In people who have gout, the odds of a flare more than
-    doubled after two days high in animal purines. European guidelines advise against large amounts,
-    but don’t ask you to give it up. Try swapping some beef or lamb for beans, eggs or low-fat
-    dairy.
+    Yes, in smaller servings. Diet sheets often suggest at most 4 to 6 ounces a day of meat and
+    seafood combined, as a rough guide. Beef, lamb and pork have moderate amounts of purines, much
+    like chicken, so the amount that you eat matters more than switching meats. Organ meats and game
+    are higher. In one large study, men who ate the most meat were about 40% more likely to get
+    gout, and flares are more likely after two days high in animal purines. Try swapping some meat
+    for beans, eggs or low-fat dairy. Even giving it up may not lower uric acid enough without
+    medicine.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - red meat
@@ -56,10 +60,13 @@
 - id: pork-and-bacon
   question: Are pork, bacon and ham bad for gout?
   answer: >-
-    Treat them like other red meat, and keep servings small. Pork is tied to gout, and bacon is
-    fairly high in purines. Count ham, sausage and deli meats toward your meat for the day too.
-    European guidelines advise against large amounts of meat, but they don’t ask you to give it up.
-    Eggs or beans make an easy swap at breakfast.
+    You can have them, but treat them like other red meat and keep servings small. Pork has a
+    moderate amount of purines, much like beef or chicken, while bacon is fairly high. Turkey is
+    fairly high too, so turkey bacon is no clear gain. Count ham, sausage, hot dogs and deli meats
+    toward your total, and go lightest on any made with liver. Diet sheets often suggest at most 4
+    to 6 ounces of meat and seafood a day. Flares are more likely after two days high in animal
+    purines, but that can’t show that one meal caused yours. Eggs or beans make an easy breakfast
+    swap.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - pork
@@ -80,12 +87,12 @@
 - id: organ-meat-and-game
   question: Should I avoid organ meats and game?
   answer: >-
-    They are a good place to start cutting back. Organ meats such as liver, kidney and sweetbreads
-    are rich in purines, and so are dishes made from them. Game birds are fairly high in purines,
-    and venison counts as red meat. In people with gout, the odds of a flare more than doubled after
-    two days high in purines from animals. If you enjoy these foods, keep them to a small, rare
-    treat. I have no results for liver or other organ supplements, so show the label to a
-    pharmacist.
+    They are the best place to start cutting back. Liver, kidney, heart and sweetbreads are rich in
+    purines, and so are dishes made from them, such as pâté. Game, such as venison, rabbit and
+    pheasant, is high too, as are gravy and meat or yeast extracts. The odds of a flare more than
+    doubled after two days high in animal purines. No safe amount is proven, so keep these to a
+    small, rare treat, and choose a modest serving of chicken, beef or eggs instead. I have no
+    results for liver or other organ supplements, so show the label to a pharmacist.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - organ meat
@@ -105,10 +112,13 @@
 - id: chicken-and-turkey
   question: Can I eat chicken or turkey with gout?
   answer: >-
-    Yes, in modest servings, but poultry is not a free pass. In a large study in Singapore, people
-    who ate the most poultry had a 27% higher risk of gout. That shows a link, not proof of cause.
-    Turkey is also fairly high in purines. Serving size counts with every kind of meat, so get some
-    of your protein from beans, eggs or low-fat dairy.
+    Yes, in modest servings. Chicken and duck have moderate amounts of purines, much like beef,
+    while turkey and goose are fairly high and chicken liver is higher still. So white meat is no
+    free pass: in one large study, people who ate the most poultry had a 27% higher risk of gout.
+    Diet sheets often suggest at most 4 to 6 ounces of meat and seafood a day in total, and you
+    don’t have to go meat-free. Boiling moves some purines into the broth. If flares continue
+    although you eat little meat, ask about medicine, because most people with gout clear too little
+    uric acid.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - chicken
@@ -128,10 +138,12 @@
 - id: gravy-and-broth
   question: Are gravy and meat broth bad for gout?
   answer: >-
-    It is sensible to count gravy, stock and bone broth with the rest of your meat, since that is
-    what they are made from. I don’t have separate figures for them, but purines from animals have a
-    much stronger link to gout than those from plants. Boiling meat moves some of its purines into
-    the water. Keep servings modest, or swap in a soup made with vegetables or beans.
+    They are worth limiting. Boiling meat moves some of its purines into the water, and gravy and
+    meat extracts such as Bovril are rich in them. So are yeast extracts such as Marmite. I have no
+    separate figures for bone broth, chicken soup or stock cubes, so count them with the rest of
+    your meat. The amount matters: a spoonful of gravy adds less than a daily mug of broth. Soups
+    made with vegetables, beans or low-fat milk are a good swap, since purines from plants have a
+    much weaker link to flares. If you boil meat to cut purines, pour the water away.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - gravy
@@ -149,11 +161,12 @@
 - id: fish
   question: Can I eat fish with gout?
   answer: >-
-    Yes, in modest servings. Sardines and herring are very high in purines, while anchovies, salmon,
-    trout and haddock are fairly high. I don’t have figures for every fish. In one large study, men
-    who ate the most seafood had about a 50% higher risk of gout. European guidelines advise against
-    large amounts, but don’t ask you to give it up. If you eat fish for your heart, ask your doctor
-    how to balance the two.
+    Yes, in modest servings. Sardines, herring and mackerel are among the richest in purines.
+    Salmon, trout, tuna, cod and haddock are fairly high, and I don’t have figures for every fish.
+    Charts disagree on the details, so watch the amount, whether it is fresh, canned or in sushi.
+    Diet sheets often suggest at most 4 to 6 ounces of meat and seafood a day in total. Flares are
+    more likely after two days high in animal purines, but European guidelines only advise against
+    large amounts. If you eat fish for your heart, ask your doctor how to balance the two.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - fish
@@ -180,10 +193,12 @@
 - id: sardines-and-anchovies
   question: Are sardines and anchovies bad for gout?
   answer: >-
-    They are among the foods most worth limiting. Sardines and herring are very high in purines, and
-    anchovies are fairly high. In people with gout, the odds of a flare more than doubled after two
-    days high in purines from animals. That is a link, and it doesn’t mean that one serving will
-    cause a flare. Smaller servings, less often, are a fair aim.
+    They are among the foods most worth limiting. Sardines, herring (including kippers) and mackerel
+    are among the richest in purines, and anchovies are fairly high. Count the canned kinds too. The
+    odds of a flare more than doubled after two days high in animal purines, but that doesn’t mean
+    that one serving will cause one. The amount matters, so a little anchovy in a sauce adds less
+    than a whole can of sardines. Salmon and trout are somewhat lower, though still fairly high. If
+    you eat oily fish for your heart, ask your doctor how often to have it.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - sardines
@@ -201,10 +216,13 @@
 - id: shellfish
   question: Can I eat shrimp and other shellfish?
   answer: >-
-    Keep shellfish to smaller servings, less often. Shrimp, crab and lobster all count as seafood,
-    which is linked to gout. Mussels are very high in purines, and scallops are fairly high. In one
-    large study, men who ate the most seafood had about a 50% higher risk of gout. European
-    guidelines advise against large amounts, but they don’t ask you to give it up.
+    Yes, but keep to smaller servings, less often. Mussels are among the richest in purines, and
+    scallops are fairly high. Lists rate shrimp (prawns), crab, lobster and oysters from moderate to
+    high, and I have no figures for clams or squid. Diet sheets often suggest at most 4 to 6 ounces
+    of meat and seafood a day in total. Flares are more likely after two days high in animal
+    purines, so a seafood feast is riskier than a few shrimp. That link can’t show that one meal
+    caused your flare. Guidelines don’t ban shellfish, and even giving it up may not be enough
+    without medicine.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - shellfish
@@ -228,10 +246,13 @@
 - id: vegetables
   question: Do I need to avoid vegetables like spinach or asparagus?
   answer: >-
-    No, there is no need to cut out vegetables. Spinach, asparagus and mushrooms do contain purines,
-    which is why old diet sheets warned against them. But in a study of 47,150 men, those who ate
-    more purine-rich vegetables were no more likely to get gout. In people who have gout, plant
-    purines had a much weaker link to flares than animal ones. The same goes for beans and peas.
+    No, there is no need to cut out or ration vegetables. Spinach, asparagus, cauliflower,
+    mushrooms, peas and beans contain moderate amounts of purines, which is why old diet sheets
+    warned against them. But in a large study, men who ate more purine-rich vegetables were no more
+    likely to get gout. In people who have gout, plant purines had a much weaker link to flares than
+    animal ones. Most others, such as carrots, cabbage, onions and lettuce, are low in purines
+    anyway. Eat them raw or cooked. Vegetables aren’t a treatment, though, so if your uric acid
+    stays high, ask your doctor about medicine.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - vegetables
@@ -266,10 +287,12 @@
 - id: beans-and-lentils
   question: Are beans and lentils okay with gout?
   answer: >-
-    Yes. Beans, peas and lentils contain purines, but studies have not tied them to a higher risk of
-    getting gout. In a large study in Singapore, they went with a slightly lower risk. In people who
-    have gout, plant purines had a much weaker link to flares than animal ones. That makes beans a
-    good swap for some of the meat in a meal.
+    Yes. Beans, peas, chickpeas and lentils contain moderate amounts of purines, which is why older
+    lists warn against them. But studies have not tied them to getting gout, and in a large
+    Singapore study they went with a slightly lower risk. In people who have gout, plant purines had
+    a much weaker link to flares than animal ones. Ordinary servings of dal, hummus or baked beans
+    are fine, and they are a good source of protein in place of meat. If you seem to flare after
+    them again and again, note it in your log and ask your doctor about your uric acid level.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - beans
@@ -292,10 +315,12 @@
 - id: soy-and-tofu
   question: Can I eat tofu and other soy foods?
   answer: >-
-    Yes, there is no need to avoid them. In a large study in Singapore, people who ate the most soy
-    foods had a slightly lower risk of getting gout. That is a link, so it doesn’t show that soy is
-    a treatment. Purines from plants have a much weaker tie to flares than those from meat and
-    seafood. Tofu is a reasonable swap for meat.
+    Yes, ordinary servings of tofu, soy milk, edamame or tempeh are fine, and they make a good swap
+    for meat. Soybeans contain some purines, which is why you may see mixed advice. In a small
+    trial, a very large serving of soy raised uric acid by about 10% over three hours. Yet in a
+    large Singapore study, people who ate the most soy had a slightly lower risk of gout. Plant
+    purines also have a much weaker link to flares than animal ones. These findings can’t tell us
+    about daily soy powders or supplements, so check those with a pharmacist.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - soy
@@ -315,10 +340,12 @@
 - id: eggs
   question: Are eggs okay with gout?
   answer: >-
-    Yes, you don’t need to avoid eggs because of gout. In a large study in Singapore, protein from
-    eggs showed no link to getting gout, while poultry and seafood did. That makes eggs a handy swap
-    for bacon or other meat. If you have been given advice about eggs for another health problem,
-    follow that, or ask your doctor how to fit the two together.
+    Yes, eggs are low in purines, so you don’t need to avoid them or leave out the yolk because of
+    gout. In a large Singapore study, protein from eggs showed no link to getting gout, and in a US
+    study eggs went with slightly lower uric acid. That makes them a good swap for bacon or other
+    meat. I know of no daily limit for gout, so if you have been given one for another health
+    problem, follow that. These findings are about food, so check egg white powders with a
+    pharmacist, especially if you have kidney disease.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - eggs
@@ -334,11 +361,12 @@
 - id: dairy
   question: Are milk, cheese and yogurt good for gout?
   answer: >-
-    Low-fat dairy is a good choice. In a study of 47,150 men, those who had the most dairy were 44%
-    less likely to get gout. European guidelines encourage the low-fat kinds, such as skim milk and
-    low-fat yogurt. I don’t have separate results for cheese, butter or cream. The study shows a
-    link, so think of dairy as part of a balanced diet and not as a treatment. If you can’t have
-    dairy, then eggs, soy, beans and nuts are other good choices.
+    Yes, especially the low-fat kinds, which European guidelines encourage. Milk, yogurt, cheese and
+    butter are all low in purines, so full-fat dairy isn’t a purine problem either. In a large
+    study, men who had the most dairy were 44% less likely to get gout, and in another, cheese went
+    with slightly lower uric acid. A very large serving of skim milk lowered the level for a few
+    hours in a small trial. Still, dairy is not a treatment, and I have no proven daily amount. If
+    you can’t have it, eggs, soy, beans and nuts are other good sources of protein.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - dairy
@@ -362,9 +390,13 @@
 - id: nuts-and-seeds
   question: Can I eat nuts and seeds with gout?
   answer: >-
-    Yes, you don’t need to avoid them. In a large study in Singapore, protein from nuts and seeds
-    showed no link to getting gout. In general, purines from plants have a much weaker tie to flares
-    than those from meat and seafood. A handful of nuts can be part of a balanced diet.
+    Yes, you don’t need to avoid them. Nuts are generally low in purines, and in a large Singapore
+    study, protein from nuts and seeds showed no link to getting gout. In a US study, peanuts went
+    with slightly lower uric acid, so peanut butter is a reasonable choice too. I don’t have
+    separate results for almonds, cashews, walnuts, chia or flax, but plant purines have a much
+    weaker link to flares than those from meat and seafood. A handful makes a good snack, though
+    nuts aren’t a treatment. If you have been told to limit them for another condition, follow that
+    advice.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - nuts
@@ -385,10 +417,13 @@
 - id: grains-and-starches
   question: Are bread, rice and oats okay with gout?
   answer: >-
-    Yes, they can be part of balanced meals. In a large study in Singapore, protein from grains
-    showed no link to getting gout. I don’t have results for every starchy food, but purines from
-    plants have a much weaker tie to flares than those from meat and seafood. Look first at the size
-    of the meat serving that goes with them.
+    Yes, bread, rice, oats, pasta and cereal can all be part of balanced meals. White bread and
+    pasta are low in purines. Oats and other whole grains have a moderate amount, which is why some
+    lists flag them, but protein from grains showed no link to gout in a large study. In another,
+    cereal and brown bread went with slightly lower uric acid, and potatoes with slightly higher,
+    though no single food matters much. I know of no good evidence that going gluten-free helps
+    gout. With dishes like noodles, dumplings or sandwiches, look first at how much meat or seafood
+    is in them.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - bread
@@ -412,9 +447,11 @@
   question: Do tomatoes trigger gout?
   answer: >-
     That hasn’t been shown. Some people name tomatoes as a trigger, and one study linked them to a
-    tiny rise in uric acid. But it could not show that they set off flares. There is no general need
-    to cut out vegetables for gout. If you notice a pattern in your own flares, note it in your log
-    and talk it over with your doctor.
+    tiny rise in uric acid, but it could not show that they set off flares. Tomatoes are low in
+    purines, so most people don’t need to cut them out. I have no separate results for sauce, juice
+    or ketchup, or for other nightshades such as peppers and eggplant. With a pasta sauce or pizza,
+    the meat may matter more. If tomatoes come before your flares again and again, note it in your
+    log, try a break from them, and ask your doctor about your uric acid level.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - tomatoes
@@ -432,11 +469,12 @@
 - id: protein-supplements
   question: Are protein shakes and high-protein diets okay with gout?
   answer: >-
-    The source of protein seems to matter more than the amount. Meat and seafood are linked to a
-    higher risk of gout, while dairy, eggs, soy and beans are not. One large study found no link
-    with total protein. Another did, mainly through poultry and seafood. Those studies were about
-    food, so they can’t tell us about protein powders, creatine or collagen. Show the label to your
-    doctor or pharmacist first, above all if you have kidney disease.
+    The source of protein seems to matter more than the amount. Meat and seafood are linked to gout,
+    while dairy, eggs, soy, beans and nuts are not, so those are good ways to get enough. Whey and
+    casein come from milk, which is low in purines and briefly lowered uric acid in a small trial.
+    Food studies can’t prove that powders, creatine, collagen or workout blends are safe, though.
+    Show the label to your doctor or pharmacist first, above all if you have kidney disease. You
+    don’t need a low-protein diet for gout itself, but follow any limit that your doctor has set.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - protein
@@ -466,10 +504,13 @@
 - id: vegetarian-diet
   question: Would going vegetarian help my gout?
   answer: >-
-    Eating less meat and seafood may help, but you don’t have to give them up. Purines from animals
-    have a much stronger link to flares than those from plants. Beans, soy and dairy are linked to a
-    lower risk of getting gout. These are links, not proof, and no way of eating can promise an end
-    to flares. Ask your doctor whether you also need medicine to lower uric acid.
+    It may help, but you don’t have to give up meat, and it isn’t a cure. Animal purines have a much
+    stronger link to flares than plant ones, and vegetarians in Taiwan had less gout. Yet vegans in
+    a UK study had slightly higher uric acid than meat eaters, so stricter isn’t always better.
+    Beans, soy, nuts, eggs and low-fat dairy are good sources of protein. Vegetarians and vegans can
+    still get gout, because most people with it clear too little uric acid, and genes matter more
+    than any one food. That is not your fault. If your level stays high, ask your doctor about
+    medicine.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - vegetarian
@@ -487,10 +528,13 @@
 - id: low-purine-foods
   question: Which foods are a better choice than purine-rich ones?
   answer: >-
-    Low-fat dairy, eggs, grains, nuts, beans and vegetables are all good choices. Some plants do
-    contain purines, but the source matters. Purines from meat and seafood have a much stronger link
-    to gout than those from plants. So you don’t need a chart of every food. Keep meat and seafood
-    to smaller servings, and fill the rest of your plate with these.
+    Milk, yogurt, cheese, eggs, nuts, fruit, white bread, pasta and most vegetables are low in
+    purines, and they make good everyday meals and snacks. Beans, whole grains, spinach and
+    mushrooms have more, but are fine too, because plant purines have a much weaker link to gout.
+    Among meats, chicken, beef and pork are all moderate, and lower than organ meats or sardines.
+    Charts disagree, so the size of the serving is a better guide than small differences between
+    meats. Even a very low-purine diet may not replace medicine, because your body makes purines too
+    and may clear too little uric acid.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - low purine foods
@@ -505,12 +549,13 @@
 - id: cooking-and-purines
   question: Does cooking change the purines in food?
   answer: >-
-    Cooking can lower purines somewhat. Boiling moves some purines out of meat and into the water,
-    so they are still in the meal if you have the broth or make gravy from it. Grilling or
-    pan-frying seems to make only a small difference. Few foods have been tested, the results vary,
-    and I know of no study showing that a cooking method prevents flares. Serving size is the
-    simpler thing to change. Keep meat and seafood modest however you cook them, and don’t avoid
-    vegetables.
+    Cooking can lower purines somewhat. Boiling moves some out of the food and into the water, so it
+    only helps if you pour that water away. In a soup, stew, slow cooker or gravy, they stay in the
+    meal. Grilling or frying seems to make little difference. Few foods have been tested, and I have
+    no results for soaking, freezing, smoking or air frying. I also know of no study showing that a
+    cooking method lowers uric acid or prevents flares. Serving size is the simpler thing to change,
+    so keep meat and seafood modest however you cook them. Vegetables and beans need no special
+    treatment.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - cooking

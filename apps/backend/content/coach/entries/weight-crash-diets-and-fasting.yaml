@@ -1,11 +1,12 @@
 - id: weight-loss
   question: Will losing weight help my gout?
   answer: >-
-    It may, if you are overweight. The American College of Rheumatology suggests weight loss in that
-    case, without favoring any one program. In a review of the research, six of eight studies found
-    a benefit for flares, though the evidence was of low quality. No set number of pounds is sure to
-    stop flares. Go steadily, avoid crash diets, and think of weight loss as a partner to your
-    treatment.
+    It may, if you are overweight. Most studies found fewer flares after weight loss, though the
+    evidence is of low quality. In one diet trial, high uric acid fell by about 2 mg/dL in six
+    months, and just over half of that fall remained at two years. No set number of pounds is sure
+    to stop flares, and it isn’t a cure, since genes and kidneys matter too. Aim for about 1 to 2
+    pounds a week, because crash dieting can raise uric acid. Start with fewer sugary drinks, less
+    alcohol and more vegetables. You may still need medicine, so leave any change to your doctor.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - weight loss
@@ -39,11 +40,12 @@
 - id: safe-weight-loss
   question: How can I lose weight without setting off a flare?
   answer: >-
-    Go steadily. The UK’s health service advises reaching a healthy weight without crash dieting.
-    Choose changes that you could still live with next year. Good ones to start with are swapping
-    sugary drinks for water, drinking less alcohol, and serving less meat and more vegetables. No
-    method can promise that you won’t flare, so talk with your doctor before a big change and have a
-    flare plan ready.
+    Go steadily, at about 1 to 2 pounds (half a kilo to a kilo) a week. That is general health
+    advice, since I know of no exact cutoff for gout. Faster loss, crash diets and long fasts can
+    raise uric acid and may trigger a flare. Eat regular meals, swap sugary drinks for water, drink
+    less alcohol, and serve less meat and more vegetables. If you do flare, follow your flare plan
+    and avoid cutting calories hard until it settles. It doesn’t mean that you should give up, since
+    weight loss tends to help over time. If flares keep coming, ask your doctor about medicine.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - crash diet
@@ -70,10 +72,13 @@
 - id: keto-diet
   question: Is a keto or low-carb diet okay with gout?
   answer: >-
-    Ask your doctor before you start, because keto, low-carb and carnivore diets are not standard
-    treatments for gout. NICE, which writes UK guidelines, found too little evidence to back any
-    special diet for gout. Do look at what the plan asks you to eat. Large amounts of meat and
-    seafood are linked to flares, and crash dieting is not advised.
+    Ask your doctor first, because strict keto may raise uric acid, especially early on. It makes
+    ketones, which slow the kidneys’ removal of uric acid. Rapid weight loss and large amounts of
+    meat or seafood may also trigger flares, which is a concern with carnivore diets too. Over the
+    longer run, a low-carb diet lowered uric acid about as well as low-fat and Mediterranean diets
+    in one weight-loss trial. None is a proven gout treatment. If you try it, go gradually, keep
+    meat modest, drink water unless you have a fluid limit, and have a flare plan ready. Ask when to
+    retest your uric acid.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - keto
@@ -94,10 +99,12 @@
 - id: fasting
   question: Is fasting safe with gout?
   answer: >-
-    It may be, but plan it with your doctor first. A fast may set off gout if it leaves you
-    dehydrated, although that warning rests mainly on expert opinion. One small study of Ramadan
-    found no clear rise in flares, but it can’t speak for other kinds of fast. Agree on when to take
-    your medicines, and drink well when you can, unless you have a fluid limit.
+    It depends on the fast, so plan it with your doctor. Going without food for days makes ketones,
+    which slow the removal of uric acid. In one study of total fasting, the level doubled within a
+    week, so long water fasts are risky with gout. Shorter fasts may be gentler: a small Ramadan
+    study found no clear rise in uric acid or flares. I have no direct results for 16:8, one meal a
+    day or juice fasts. Agree on when to take your medicines, and drink well unless you have a fluid
+    limit. Avoid ending with a very large meal, and don’t fast during a flare.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - fasting
@@ -116,10 +123,12 @@
 - id: religious-fasting
   question: Can I fast for Ramadan or another holy day?
   answer: >-
-    It may be possible, but see your doctor first. One small study compared 21 people with gout who
-    fasted for Ramadan with 22 who did not. It found no clear rise in uric acid or flares. The main
-    concern is getting dehydrated. Drink well in the hours when you can, unless you have a fluid
-    limit. Agree ahead of time on when to take your medicines.
+    It may be possible, but see your doctor first. A small study of people with gout who fasted for
+    Ramadan found no clear rise in uric acid or flares. It can’t speak for everyone, or for longer
+    fasts, and going days without food can raise uric acid sharply. The main concern in a short fast
+    is dehydration, so drink well when you can, unless you have a fluid limit. Break the fast with a
+    modest meal, going easy on meat and sweet drinks. Agree ahead of time on when to take your
+    medicines, and on what to do if a flare starts while you are fasting.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - ramadan
@@ -136,10 +145,12 @@
 - id: weight-loss-surgery
   question: How does weight-loss surgery affect gout?
   answer: >-
-    Uric acid and flares tend to rise for a short time after weight-loss surgery. Over the longer
-    run, most studies of weight loss found a benefit for flares, though the evidence is of low
-    quality. Tell the surgical team that you have gout and which medicines you take for it. Ask for
-    a flare plan before the day, including which pain medicines will be safe afterward.
+    Flares tend to rise for a short time after surgery, then become less common. In one study, about
+    one in six people with gout flared in the first month. Over the next year, they had fewer flares
+    than before and much lower uric acid. That isn’t a sure cure, so leave any change in your gout
+    medicine to your doctor. Tell the surgical team that you have gout, and ask for a flare plan
+    before the day. Check with them before taking ibuprofen, naproxen or another anti-inflammatory
+    painkiller, because these can cause ulcers, especially after a gastric bypass.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - bariatric
@@ -155,10 +166,13 @@
 - id: weight-loss-injections
   question: Do weight-loss shots like Ozempic affect gout?
   answer: >-
-    These medicines are not a standard treatment for gout, and I can’t say how one would affect your
-    gout. Weight loss itself may mean fewer flares if you are overweight, and steady change is
-    advised over crash dieting. If you are offered a weight-loss shot, tell the prescriber that you
-    have gout. Ask how it fits with your other medicines, and have a flare plan ready.
+    They may affect it either way, and they are not a standard gout treatment. Over time, losing
+    extra weight can mean lower uric acid and fewer flares. The level fell slightly in a study of
+    semaglutide pills, but I have no results for each brand. Early on, rapid weight loss or
+    dehydration may trigger a flare. Eat regular meals, drink well unless you have a fluid limit,
+    and call the prescriber about severe vomiting or diarrhea. Tell them that you have gout, ask how
+    the shot fits with your other medicines, and have a flare plan ready. Leave any change of gout
+    medicine to your doctor.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - ozempic
@@ -177,10 +191,12 @@
 - id: gout-when-slim
   question: Can you have gout if you are not overweight?
   answer: >-
-    Yes, people of any size can have gout. Weight is only one of many things that affect it, along
-    with your genes, your kidneys and some medicines. Advice to lose weight is meant for people who
-    are overweight, so it may not apply to you. Ask your doctor which risk factors fit your case,
-    and whether treatment to lower uric acid would help.
+    Yes, people of any size can have gout, even if they are fit and eat well. Most people with gout
+    clear too little uric acid, and weight is only one influence on that. Genes, kidney disease,
+    high blood pressure and medicines such as water pills can all play a part. Advice to lose weight
+    is meant for people who are overweight, and crash dieting or long fasts can raise uric acid
+    instead. You haven’t done anything wrong. Ask your doctor to check your uric acid and kidneys,
+    review your medicines, and discuss whether long-term treatment would help.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - thin

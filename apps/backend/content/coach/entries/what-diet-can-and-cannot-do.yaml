@@ -1,12 +1,13 @@
 - id: what-to-eat
   question: What should I eat with gout?
   answer: >-
-    Aim for healthy, balanced meals. No special gout diet has been proven to work. Build most meals
-    around vegetables, beans, grains and low-fat dairy, with some whole fruit. Keep servings of meat
-    and seafood modest, and cut back on alcohol and sugary drinks. A day might look like oatmeal
-    with milk, lentil soup for lunch, and a vegetable stir-fry for dinner. Make water your usual
-    drink. You don’t need to eat perfectly. Food has only a small effect on uric acid, so it works
-    alongside medicine and often can’t replace it.
+    Aim for healthy, balanced meals, since no special gout diet has been proven to work. Good
+    staples are vegetables, beans, oats, rice, bread, eggs, nuts, low-fat dairy and whole fruit,
+    with water to drink. Keep meat and seafood modest, and cut back on organ meats, alcohol and
+    sugary drinks. Eat the same way during a flare, but skip alcohol. If another condition or a food
+    intolerance rules out these staples, ask a dietitian for a plan that fits both. Food has only a
+    small effect on uric acid, so you don’t need to eat perfectly. It works alongside medicine such
+    as allopurinol and often can’t replace it.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - what to eat
@@ -46,12 +47,13 @@
 - id: foods-to-limit
   question: Which foods should I avoid with gout?
   answer: >-
-    The main things to limit are alcohol, sugary drinks, heavy meals, and large amounts of meat or
-    seafood. That list comes from European guidelines. US guidance is similar, and names alcohol,
-    purines and high-fructose corn syrup. You don’t need a long list of banned foods, and you don’t
-    need to cut out vegetables or beans. Start with the one or two changes that you can keep up.
-    Diet lowers uric acid only a little, so if you flare despite these changes, you haven’t failed,
-    and you may need medicine.
+    The main things to limit are alcohol (especially beer and spirits), sugary drinks, high-fructose
+    corn syrup, heavy meals, and large amounts of meat or seafood. Organ meats, sardines, mussels
+    and yeast extract are rich in purines, which become uric acid, so go lightest on those. Smaller
+    servings are usually the aim, rather than a ban. That leaves plenty to enjoy: vegetables, beans,
+    grains, eggs, nuts, low-fat dairy and whole fruit. Start with one or two changes that you can
+    keep up. Diet lowers uric acid only a little, so if you still flare, you haven’t failed, and you
+    may need medicine.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - foods to avoid
@@ -91,12 +93,13 @@
 - id: diet-instead-of-medicine
   question: Can I control gout with diet alone?
   answer: >-
-    For many people, diet alone is not enough. In one trial, eight weeks of a healthy diet lowered
-    uric acid by 0.25 mg/dL on average, and by about 0.7 in those who started at 8 or above. A fall
-    of that size would leave a level of 9 above 8, and crystals can form above about 6.8. Cutting
-    out alcohol or big meals may remove a trigger and still leave your level too high. Eating well
-    is still worth it. Ask your doctor how far you are from your goal. Needing medicine is no
-    failure.
+    For many people, diet alone is not enough. In one trial, eight weeks of healthy eating lowered
+    high uric acid by about 0.7 mg/dL, though losing extra weight can do more. What counts is the
+    level: crystals slowly dissolve when it stays low, and they form again when it is high. So diet
+    has a better chance if you are already near the goal agreed with your doctor. If you want to
+    try, limit alcohol, sugary drinks and meat, and agree on a date to retest. If your level stays
+    high or flares return, needing medicine is no failure. Don’t stop a prescribed medicine to test
+    this on your own.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - diet alone
@@ -139,11 +142,13 @@
 - id: lower-uric-acid-naturally
   question: How can I lower my uric acid naturally?
   answer: >-
-    Healthy eating can lower it a little. Build meals around vegetables, beans, grains and low-fat
-    dairy. Cut back on alcohol, sugary drinks, and large servings of meat or seafood. Expect a small
-    change: in one trial, a healthy diet lowered uric acid by 0.25 mg/dL on average over eight
-    weeks. If your level is well above the goal that you agreed on with your doctor, ask about
-    medicine too.
+    Lose extra weight steadily, cut back on alcohol and sugary drinks, and keep meat and seafood
+    modest. Build meals around vegetables, beans, grains and low-fat dairy, and drink water. No
+    single food makes much difference. In one trial, eight weeks of healthy eating lowered high uric
+    acid by about 0.7 mg/dL. In another, weight-loss diets lowered it by about 2 in six months,
+    though some of that faded. These steps may not be enough to dissolve crystals, so retest. If you
+    are still above the goal agreed with your doctor, ask about medicine. If you already take it,
+    leave any change to your doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - naturally
@@ -172,11 +177,13 @@
 - id: flare-despite-healthy-diet
   question: Why do I get gout when I eat so carefully?
   answer: >-
-    Food is only a small part of the picture. In a study of 16,760 adults without gout, overall diet
-    explained less than 1% of the differences in uric acid between people. Common gene variants
-    explained about 24%. Even a good diet lowers the level only a little, which may leave it high
-    enough for crystals to form. You have not failed. Ask your doctor for a uric acid test and a
-    talk about treatment.
+    Food is only a small part of the picture, and you have not failed. Your own tissues make uric
+    acid too, and most people with gout clear too little of it. In one large study, genes explained
+    far more of the differences between people than diet did. Even a strict diet may leave your
+    level high enough for crystals to form. Old crystals also take months to years to clear, so
+    flares can continue after you change your habits, and illness, injury or dehydration may play a
+    part. Rather than cutting out more foods, ask your doctor for a uric acid test and a talk about
+    long-term medicine.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - strict diet
@@ -195,12 +202,12 @@
 - id: how-soon-food-acts
   question: How soon after eating or drinking can a flare start?
   answer: >-
-    Studies point to the next day or two. In people with gout, flares were more likely within a day
-    of drinking alcohol. They were also more likely after two days of eating a lot of purines. These
-    are links, and they can’t prove that one meal caused your flare. When you log a flare, note what
-    you ate and drank in the two days before, and look for patterns over time. If you are changing
-    your diet for good, expect a modest result: one trial found a small fall in uric acid after
-    eight weeks.
+    Studies point to the next day or two. Flares were more likely within a day of drinking alcohol,
+    and after two days high in purines. Uric acid itself can rise within two hours of a rich meal,
+    and is falling again by four. So when you log a flare, look back about two days, and note
+    illness, injury, stress or dehydration too. These links can’t prove that one meal caused your
+    flare. Flares remain possible until old crystals clear, even with a good uric acid level. A
+    lasting change of diet works more slowly: one trial found a small fall after eight weeks.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - how soon
@@ -242,11 +249,13 @@
 - id: dash-diet
   question: Does the DASH or Mediterranean diet help gout?
   answer: >-
-    The DASH diet, which is rich in fruit, vegetables and low-fat dairy, can lower uric acid a
-    little. In a blood pressure trial of 327 adults, it lowered the level by 0.25 mg/dL on average,
-    and by about 0.7 in those who started at 8 or above. I don’t have trial results for the
-    Mediterranean diet or other named plans. NICE, which writes UK guidelines, found too little
-    evidence for any special gout diet, and advises healthy, balanced eating.
+    Either is a reasonable way to eat, though neither replaces medicine. The DASH diet is rich in
+    fruit, vegetables and low-fat dairy. In eight weeks, it lowered uric acid by 0.25 mg/dL on
+    average, and by about 0.7 in people with high levels. In a weight-loss trial, Mediterranean,
+    low-fat and low-carb diets each lowered high levels by about 2 in six months, though some of
+    that faded. No special diet has been proven to stop flares, and that includes alkaline and
+    anti-inflammatory plans. Choose one that you can keep up, and go easy on alcohol and large
+    servings of seafood.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - dash
@@ -263,10 +272,12 @@
 - id: meal-ideas
   question: What are some meal ideas for gout?
   answer: >-
-    A simple day might be oatmeal with milk for breakfast, lentil soup for lunch, and a vegetable
-    stir-fry for dinner. Low-fat yogurt or a piece of fruit makes an easy snack. The pattern matters
-    more than the recipe. Build meals around vegetables, beans, grains and low-fat dairy, and keep
-    meat and seafood to modest servings. Have water as your usual drink.
+    For breakfast, try oatmeal with milk, or eggs on toast. Lunch could be lentil soup, a bean salad
+    or an egg sandwich. For dinner, try a vegetable stir-fry with rice, pasta with vegetables, or a
+    bean chili. A modest serving of chicken or fish can fit too. Good snacks include low-fat yogurt,
+    whole fruit, nuts and raw vegetables, with water as your usual drink. The same staples make a
+    simple shopping list, and they are fine during a flare. The pattern matters more than the
+    recipe, so you don’t need to count purines or cook separate meals for the family.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - meal ideas
@@ -290,11 +301,13 @@
 - id: daily-water
   question: How much water should I drink with gout?
   answer: >-
-    Drink enough to avoid getting dehydrated, which is a possible trigger for flares. I don’t have a
-    set daily amount, so ask your doctor what is right for you. Make water your usual drink, and
-    take extra care in hot weather or when you are ill. Plain and sparkling water both count. If a
-    doctor has told you to limit fluids, follow that advice. Water is a good habit, but it doesn’t
-    take the place of treatment that lowers uric acid.
+    The Arthritis Foundation suggests at least eight glasses of fluid a day, ideally water, plain or
+    sparkling. Take extra care in hot weather, illness or a flare. If a doctor has told you to limit
+    fluids, follow that advice instead. Drinking enough matters because dehydration is a possible
+    trigger, and passing more urine helps prevent kidney stones. I have no good figure for how much
+    extra water lowers uric acid, so don’t count on it to flush out crystals. Most people with gout
+    clear too little uric acid, and their level can stay high even when they drink plenty. Water
+    doesn’t replace treatment.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - water
@@ -325,10 +338,12 @@
 - id: eating-out
   question: How do I handle parties and eating out with gout?
   answer: >-
-    Go easy on the mix of a very large meal, lots of meat or seafood, and several drinks. Each of
-    those is a possible trigger. You could choose the one treat that you would enjoy most, keep the
-    serving modest, and fill the rest of your plate with vegetables. Have water with the meal. You
-    don’t need to eat perfectly, and a flare afterward doesn’t prove that the meal caused it.
+    Go easy on the mix of a very large meal, lots of meat or seafood, and several drinks, since each
+    is a possible trigger. Choose the one treat that you would enjoy most, and keep the serving
+    modest. Pasta, rice, egg, bean and vegetable dishes are easy things to order, with sparkling
+    water in place of beer or soda. Don’t take extra medicine to cover a feast unless your doctor
+    has planned that. If you overdo it, drink water and go back to your usual meals. Any added risk
+    falls mainly in the next day or two, and a flare then doesn’t prove that the meal caused it.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - restaurant
@@ -348,10 +363,12 @@
 - id: fatty-and-fast-food
   question: Are fried foods and fast food bad for gout?
   answer: >-
-    A very large, fatty meal is a possible trigger, and European guidelines advise avoiding heavy
-    meals. Fast food also tends to come with a lot of meat and a sugary drink, which are both worth
-    limiting. You don’t need to ban any one dish. Try a smaller serving, add some vegetables, and
-    have water with it. Balanced eating most of the time is what counts.
+    They are fine now and then, but a very large, fatty meal is a possible trigger, and European
+    guidelines advise avoiding heavy meals. With fast food, look mostly at the serving size, the
+    meat, and the soda or beer that comes with it. A couple of slices of vegetable pizza with water
+    is a better choice than a double burger, fries and a cola. Cooking oils are not on the usual
+    lists of foods to limit. Losing extra weight can lower uric acid, which is another reason to
+    keep these meals occasional. If you flare afterward, that doesn’t prove that the meal caused it.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - fried
@@ -371,11 +388,13 @@
 - id: counting-purines
   question: Do I need to follow a low-purine diet?
   answer: >-
-    You don’t need to count purines. The American College of Rheumatology suggests limiting them,
-    while NICE, in the UK, found too little evidence for any special diet. I have no daily purine
-    limit to give you. One study linked flares to two days of eating a lot of purines, so it makes
-    sense to keep servings of meat and seafood modest. Beyond that, aim for balanced meals. Diet
-    lowers uric acid only a little, so it often can’t replace medicine.
+    You don’t need to count purines, and I have no proven daily limit to give you. US guidance
+    suggests limiting them, while UK guidance found too little evidence for any special diet. Eating
+    a lot does matter somewhat: uric acid rises within hours, and flares are more likely after two
+    days high in purines, especially from animals. So keep meat and seafood modest, and eat
+    vegetables, beans, grains, eggs and low-fat dairy freely. Your body makes purines too, so even a
+    strict diet often can’t replace medicine. Oxalates are a separate issue, which matters for
+    certain kidney stones rather than for gout.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - low-purine diet
@@ -394,10 +413,12 @@
 - id: salt-and-spices
   question: Do salt or spicy foods affect gout?
   answer: >-
-    Salt, spices and seasonings are not among the usual things to limit for gout. Standard advice
-    focuses on alcohol, sugary drinks, heavy meals, and large amounts of meat or seafood. So with a
-    dish like curry, look at the size of the meal and how much meat is in it. If you have been told
-    to cut salt for another condition, follow that advice.
+    Spices are not on the usual lists of things to limit for gout, and I know of no good evidence
+    that chili or hot sauce sets off flares. Salt did not raise uric acid in one trial, although
+    older US guidance suggests limiting it. If you have been told to cut salt for your blood
+    pressure, heart or kidneys, follow that advice. I have no results for MSG or soy sauce, but
+    seasonings made from yeast extract are rich in purines. With a curry or another spicy dish, look
+    first at the size of the meal, the meat in it, and any beer alongside.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - salt
@@ -417,10 +438,12 @@
 - id: eating-during-flare
   question: What should I eat during a flare?
   answer: >-
-    Eat ordinary, balanced meals, and drink water unless you have a fluid limit. I know of no food
-    that has been shown to end a flare. It makes sense to skip alcohol, very large meals, and big
-    servings of meat or seafood, since these are linked to flares. Something simple, like oatmeal or
-    lentil soup, is fine. For the pain, follow the flare plan that you agreed on with your doctor.
+    Eat ordinary, balanced meals, and drink plenty of water unless you have a fluid limit. Oatmeal,
+    eggs, low-fat yogurt, rice, fruit, vegetables and lentil soup are all fine. Skip alcohol, sugary
+    drinks, very large meals and big servings of meat or seafood. You don’t have to go meat-free, so
+    a little chicken is okay. This is not the time to fast or crash diet. Avoid grapefruit and its
+    juice if you take colchicine. I know of no food that has been shown to end a flare, so follow
+    the flare plan that you agreed on with your doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - eat during flare
@@ -439,11 +462,13 @@
 - id: diet-on-treatment
   question: Do I still need to watch my diet on allopurinol?
   answer: >-
-    You don’t need a strict diet, but balanced eating is still advised. Food has only a small effect
-    on uric acid, so your medicine does most of that work. Food and drink may still play a part in
-    when a flare comes, so go easy on alcohol, sugary drinks, heavy meals, and large servings of
-    meat or seafood. You don’t need to count purines or eat perfectly. Your blood tests show whether
-    the plan as a whole is working, so leave any dose change to your doctor.
+    You don’t need a strict diet on allopurinol or febuxostat, because the medicine does most of the
+    work of lowering uric acid. It doesn’t depend on perfect eating, and modest servings of meat or
+    seafood can fit. Until old crystals clear, which takes months to years, a feast or heavy
+    drinking may still trigger a flare, even with a good level. So go easy on alcohol, sugary drinks
+    and very large meals, most of all early on. Avoid grapefruit if you also take colchicine. Diet
+    alone often can’t do the medicine’s job, so let blood tests guide you and leave any dose change
+    to your doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - diet on allopurinol
@@ -469,11 +494,13 @@
 - id: unlisted-foods
   question: What about a food that isn't on the usual lists?
   answer: >-
-    I don’t have results for every food, but one item is unlikely to decide your gout. In a study of
-    16,760 adults without gout, no single food explained even 1% of the differences in uric acid
-    between people. Guidelines focus on alcohol, sugary drinks, heavy meals, and large amounts of
-    meat or seafood. If one food seems to come before your flares, note it in your log and tell your
-    doctor.
+    I don’t have results for every food, but one item is unlikely to decide your gout. As a rule,
+    foods made from vegetables, beans, grains, eggs, nuts or dairy are fine, and so are cooking
+    oils. Go easier on anything that is mostly meat, seafood, alcohol or sugar. Yeast extracts such
+    as Marmite are rich in purines, so use them lightly. Oxalates matter for certain kidney stones
+    rather than for gout. In one large study, no single food explained even 1% of the differences in
+    uric acid between people. If one food keeps coming before your flares, note it in your log and
+    tell your doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - yeast
@@ -492,11 +519,13 @@
 - id: eating-with-diabetes
   question: How do I combine gout advice with a diabetes diet?
   answer: >-
-    Start from your diabetes eating plan, since there is no special gout diet to add to it. For
-    gout, build meals around vegetables, beans, grains and low-fat dairy, in the amounts that your
-    plan allows. Cut back on sugary drinks and alcohol, and make water your usual drink. If you eat
-    fewer carbohydrates, try not to replace them with large servings of meat or seafood. Ask for a
-    dietitian who can fit the two together, and talk with your diabetes team before any big change.
+    Start from your diabetes eating plan, since there is no special gout diet to add to it.
+    Vegetables, beans, eggs, nuts and low-fat dairy suit gout, as do grains and whole fruit in the
+    amounts that your plan allows. Cut back on sugary drinks and alcohol, and make water your usual
+    drink. If you eat fewer carbohydrates, try not to replace them with large servings of meat or
+    seafood. Losing extra weight steadily can lower uric acid too. If you have kidney disease, that
+    eating plan and any fluid limit come first. A dietitian can fit it all together, and your care
+    team should hear about any big change.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - gout
