@@ -1,12 +1,13 @@
 - id: uric-acid-goal
   question: What uric acid level should I aim for?
   answer: >-
-    Your goal is one to agree on with your doctor. The American College of Rheumatology, the
-    European group EULAR and NICE in the UK all advise a level below 6 mg/dL (360 µmol/L) for people
-    on treatment. For severe gout, EULAR advises below 5 mg/dL (300 µmol/L). The aim is to stay
-    comfortably below the point where crystals form, so that old ones dissolve. Lower is not always
-    better, and EULAR advises against staying below 3 mg/dL for the long term. If you are above your
-    goal, your doctor raises the dose in steps.
+    Your goal is one to agree on with your doctor. The American College of Rheumatology, Europe’s
+    EULAR and the UK’s NICE all advise below 6 mg/dL (360 µmol/L, or 0.36 mmol/L). With tophi or
+    frequent flares, EULAR advises below 5 (300 µmol/L), where crystals dissolve faster, but not
+    below 3 long term. Getting partway may mean fewer flares, but crystals can keep forming above
+    about 6.8 (400 µmol/L). Even at goal, flares can continue until old crystals clear. Diet moves
+    the level only a little, so reaching a goal usually takes medicine, raised in steps. If one
+    medicine can’t get you there, ask about another.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - goal
@@ -58,9 +59,11 @@
   question: What does “treat to target” mean?
   answer: >-
     It means adjusting your medicine until your uric acid reaches a goal that you agree on with your
-    doctor. You start on a low dose and have a blood test. If you are above your goal, your doctor
-    raises the dose a step, and you test again. The number matters because you can’t feel your
-    level, so a quiet month doesn’t tell you whether treatment is working.
+    doctor. You start on a low dose and have a blood test, often monthly. If you are above your
+    goal, your doctor raises the dose a step, which doesn’t mean that your gout is worse. This often
+    takes weeks to months. The number matters because crystals dissolve only when the level stays
+    low. You can’t feel your level, so a quiet month doesn’t tell you whether treatment is working.
+    Once you reach the goal, a yearly test checks that you are staying there.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - treat to target
@@ -76,10 +79,13 @@
 - id: lower-goal-for-severe-gout
   question: Who needs a lower uric acid goal?
   answer: >-
-    The European guideline advises below 5 mg/dL (300 µmol/L) for severe gout. NICE in the UK
-    considers that goal for people with tophi, lasting joint inflammation or flares that stay
-    frequent. The British Society for Rheumatology uses 300 µmol/L in general. In one study, tophi
-    shrank faster when the level was kept lower. Your own goal is one to agree on with your doctor.
+    A lower goal is mainly for people with tophi, lasting joint inflammation or frequent flares. For
+    them, the European guideline advises below 5 mg/dL (300 µmol/L, or 0.30 mmol/L) until the
+    crystals have cleared, because crystals and tophi dissolve faster there. Clearing can still take
+    months or years. For other people, US and European guidelines and the UK’s NICE advise below 6
+    mg/dL (360 µmol/L, or 0.36 mmol/L), although the British Society for Rheumatology uses 300 in
+    general. The European guideline advises against staying below 3 mg/dL long term. Your own goal
+    is one to agree on with your doctor.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - lower goal
@@ -101,11 +107,13 @@
 - id: uric-acid-too-low
   question: Can uric acid be too low?
   answer: >-
-    Lower is not always better. The European guideline advises against staying below 3 mg/dL for the
-    long term. If your results are that low, ask your doctor to review your treatment, and leave any
-    dose change to them. A single result can mislead, because uric acid drifts from one test to the
-    next. A low result also doesn’t mean that the crystals have gone, since they can take months or
-    years to clear. Your own goal is one to agree on with your doctor.
+    Possibly. The European guideline advises against staying below 3 mg/dL for the long term. Uric
+    acid is an antioxidant, and low levels have been linked with Parkinson’s disease, although a
+    link doesn’t prove harm. If your results are that low, ask your doctor for a review, and leave
+    any dose change to them. Levels a little above that are within guideline goals and help crystals
+    dissolve faster, but agree on your own goal with your doctor. One low result doesn’t rule out
+    gout, since the level drifts and can read low during a flare. Nor does it mean that crystals
+    have gone, which takes months or years.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - too low
@@ -142,11 +150,12 @@
 - id: time-to-reach-goal
   question: How long does it take to reach my uric acid goal?
   answer: >-
-    It often takes weeks to months. You start on a low dose, and your doctor raises it in steps
-    until blood tests show that you have reached the goal you agreed on. NICE in the UK suggests a
-    test each month at this stage. Your blood improves before your joints do, since crystals can
-    take months or even a few years to clear. You may still have flares in the meantime, even with a
-    good result.
+    It often takes weeks to months, depending on how many dose steps you need. Each step of
+    allopurinol takes effect in about two weeks. Your doctor then tests your blood, often monthly,
+    and raises the dose until you reach the goal you agreed on. Diet alone usually moves the level
+    only a little. If one medicine can’t get you there, ask about another. Your blood improves
+    before your joints do, since crystals take months or even a few years to clear. Flares are
+    common in the first year and much less so in the second.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - time to reach goal
@@ -171,10 +180,13 @@
 - id: flares-at-goal
   question: Why do I still get flares when my uric acid is at goal?
   answer: >-
-    Your blood improves before your joints do. Crystals can take months or even a few years to
-    clear, so you may still have flares with a good result. It doesn’t mean that treatment has
-    failed. Look at several results, since a single one can mislead. If flares stay frequent, ask
-    your doctor whether a lower goal would suit you.
+    Your blood improves before your joints do. Old crystals take months or even a few years to
+    clear, so no number can promise zero flares, and having one doesn’t mean that treatment has
+    failed. It usually gets better: in one study, about 8 in 10 people flared in the first year of
+    treatment, but only 1 in 4 in the second. Look at several results, since a test during a flare
+    can read low. If flares stay frequent, ask your doctor whether a lower goal would suit you. Have
+    lasting aches examined, because they may be joint damage or another condition. A hot joint with
+    a fever needs urgent care.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - flare at goal
@@ -218,10 +230,12 @@
   question: Do all doctors agree on using a uric acid goal?
   answer: >-
     Not all of them. The American College of Rheumatology, the European group EULAR and NICE in the
-    UK advise treating to a uric acid goal. In 2017, the American College of Physicians found too
-    little evidence for that, and offered treating by symptoms as an option. Evenstep’s lessons
-    follow the rheumatology guidelines. Ask your doctor which approach they advise for you, and
-    agree on any goal together.
+    UK advise treating to a uric acid goal, so that crystals dissolve. In 2017, the American College
+    of Physicians found too little evidence for that, and offered treating by symptoms as an option.
+    In a later trial, people treated to a goal by nurses had fewer flares in the second year.
+    Evenstep follows the rheumatology guidelines. If your doctor calls a result normal, remember
+    that a lab’s range is not a treatment goal. Ask for your exact number, and agree on any goal
+    together.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - guidelines disagree

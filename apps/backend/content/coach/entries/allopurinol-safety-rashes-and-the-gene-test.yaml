@@ -1,12 +1,13 @@
 - id: allopurinol-rash-action
   question: What should I do if I get a rash on allopurinol?
   answer: >-
-    Stop taking allopurinol and get medical help at once, even if the rash looks mild. Rarely, a
-    rash is the start of a severe reaction that can be fatal, and you can’t tell at home. Call your
-    local emergency number if it is painful, spreading or blistering. Do the same for trouble
-    breathing, or a swollen face, lips or tongue. Say that you take allopurinol, and don’t start it
-    again on your own. Even without a rash, stop it and get help at once for a fever, sore throat,
-    mouth sores or red eyes.
+    Stop taking allopurinol and get medical help at once, even for a mild rash, hives or itching,
+    and however long you have taken it. Most rashes aren’t severe, but rarely one starts a reaction
+    that can be fatal, and you can’t tell at home. Call your local emergency number if it is
+    painful, spreading or blistering. Do the same for trouble breathing, or a swollen face, lips or
+    tongue. Say that you take allopurinol, and don’t restart it yourself, even if the rash fades.
+    Other medicines can lower uric acid. Even without a rash, stop and get help at once for a fever,
+    sore throat, mouth sores or red eyes.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -43,11 +44,13 @@
 - id: allopurinol-allergy-signs
   question: What are the signs of an allergic reaction to allopurinol?
   answer: >-
-    Watch for a new rash, fever, sore throat, a flu-like feeling, mouth sores, or red or gritty
-    eyes. They may not all come together. If you notice any of them, stop allopurinol and get
-    medical help at once. They can be the start of a rare, severe reaction such as Stevens-Johnson
-    syndrome or DRESS. Call your local emergency number for a painful, spreading or blistering rash,
-    trouble breathing, a tight throat, or a swollen face, lips or tongue.
+    Watch for a new rash, hives, itching, fever, sore throat, a flu-like feeling, mouth sores, or
+    red or gritty eyes. For any one of them, stop allopurinol and get medical help at once. They can
+    be the start of a rare, severe reaction such as Stevens-Johnson syndrome or DRESS, mostly in the
+    first three months. The rash may be flat or raised, and you can’t judge it at home. Call your
+    local emergency number for a painful, spreading or blistering rash, trouble breathing, a tight
+    throat, or a swollen face, lips or tongue. A gene test beforehand shows higher risk in some
+    people, but can’t predict every reaction.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -76,11 +79,13 @@
 - id: allopurinol-reaction-risk
   question: How likely is a severe reaction to allopurinol?
   answer: >-
-    It is rare. Severe skin reactions affect about 5 in every 10,000 people who take allopurinol.
-    Most start in the first two or three months, or after a dose is raised too fast. A gene variant
-    called HLA-B*58:01 raises the risk. Early signs include any new rash, a fever, a sore throat,
-    mouth sores and red eyes. These reactions can be fatal, so follow one rule however long you have
-    been taking it. At the first rash or sign of an allergy, stop it and get medical help at once.
+    It is rare. Severe skin reactions affect about 5 in every 10,000 people who take allopurinol,
+    and milder rashes up to about 3 in 100. Most severe ones start in the first two or three months,
+    or after a dose is raised too fast, so starting low helps. The risk is higher with kidney
+    disease or the HLA-B*58:01 gene variant, which is more common with some Asian and African
+    ancestry. Early signs include a rash, fever, sore throat, mouth sores and red eyes. These
+    reactions can be fatal. However long you have taken it, stop at the first rash or sign of an
+    allergy and get medical help at once.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -114,12 +119,13 @@
 - id: allopurinol-gene-test
   question: Do I need the gene test before taking allopurinol?
   answer: >-
-    It depends on your family background. The HLA-B*58:01 variant raises the risk of a severe
-    reaction to allopurinol. The American College of Rheumatology suggests testing first for African
-    American people and those of Southeast Asian descent, such as Han Chinese, Korean or Thai. It
-    doesn’t suggest routine testing for others. The variant is also more common with Native Hawaiian
-    or Pacific Islander roots. Tell your doctor about your background, and ask whether the test fits
-    you.
+    It depends on your family background. This blood test looks for HLA-B*58:01, a variant that
+    raises the risk of a severe reaction to allopurinol. US guidance suggests it for African
+    American people and those of Southeast Asian descent, such as Han Chinese, Korean or Thai, but
+    not routinely for others. The variant is also more common with Native Hawaiian or Pacific
+    Islander roots. If you carry it, discuss other medicines first, or call your doctor today if you
+    have already started. A negative result means lower risk, but not zero. Either way, stop
+    allopurinol and get medical help at once for a rash or allergy signs.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - gene test
@@ -146,10 +152,12 @@
   question: What does my HLA-B*58:01 result mean?
   answer: >-
     A positive result means that you have a higher risk of a severe reaction to allopurinol. Talk
-    with your doctor about other options before you take it, or call today if you already do. A
-    negative result means that your risk is lower, but not zero. People without the variant can
-    still react. Whatever your result, stop allopurinol and get medical help at once for a rash or
-    signs of an allergy.
+    with your doctor about other options before you take it, or call today if you already do. Other
+    medicines, such as febuxostat, also lower uric acid, although febuxostat can cause skin
+    reactions too. A negative result means that your risk is lower, but not zero. People without the
+    variant can still react, mostly in the first three months, so you should still start low and
+    watch your skin. Whatever your result, stop allopurinol and get medical help at once for a rash
+    or signs of an allergy.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - hla
@@ -166,11 +174,14 @@
 - id: allopurinol-interactions
   question: Which medicines interact with allopurinol?
   answer: >-
-    The most serious clashes are with azathioprine and mercaptopurine. Allopurinol sharply increases
-    the harm that they can do to blood cells. Other medicines that can interact include warfarin,
-    water pills, blood pressure pills called ACE inhibitors, and antibiotics such as amoxicillin.
-    This is not a full list. Ask a pharmacist to check all that you take, and check again whenever
-    something is added.
+    The most serious clashes are with azathioprine and mercaptopurine, because allopurinol sharply
+    increases the harm that they can do to blood cells. If you take either, check with both
+    prescribers today. Others that need a check include warfarin, water pills, blood pressure pills
+    called ACE inhibitors, and antibiotics such as amoxicillin. Leave three hours between
+    allopurinol and an antacid that contains aluminum. It doesn’t clash with acetaminophen
+    (paracetamol), ibuprofen, naproxen or colchicine, although each has its own risks. Little is
+    known about supplements. This is not a full list, so ask a pharmacist to check all that you
+    take, and again whenever something is added.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -222,11 +233,12 @@
 - id: allopurinol-and-liver
   question: Can allopurinol affect my liver or blood?
   answer: >-
-    It can, so a few signs need medical advice right away. They are yellow eyes or skin, bruises
-    that you can’t explain, bleeding gums, and a fever with a sore throat or swollen glands. Take no
-    more until you have had that advice. If you have liver disease or an abnormal liver test, talk
-    it over with your doctor. For a rash or signs of an allergy, stop allopurinol and get medical
-    help at once.
+    It can change liver tests and, rarely, injure the liver or lower blood counts. Both are checked
+    before you start. If a result is abnormal, call your doctor, who can look for the cause and
+    decide whether to change medicine. With liver disease, ask first and expect repeat tests. Get
+    medical advice right away for yellow eyes or skin, dark urine, bruises that you can’t explain,
+    bleeding gums, or a fever with a sore throat or swollen glands. Take no more until you have had
+    that advice. For a rash or signs of an allergy, stop allopurinol and get medical help at once.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -257,10 +269,12 @@
 - id: allopurinol-after-rash
   question: Can I go back on allopurinol after a rash?
   answer: >-
-    Not on your own, even if the rash has faded. The US label says to stop allopurinol for good
-    after a rash, which can be the first sign of a severe reaction. If no doctor has checked it yet,
-    get medical help now. Tell every prescriber about the reaction, even if it was years ago. There
-    are other ways to lower uric acid, and your doctor can help you choose one.
+    Not on your own, even at a lower dose or years later. The US label says to stop allopurinol for
+    good after a rash, which can be the first sign of a severe reaction. If no doctor has checked it
+    yet, get medical help now, and tell every prescriber about it. Other medicines lower uric acid,
+    including febuxostat, although it can cause skin reactions too. If no other pill can be used, a
+    specialist may consider desensitization, which builds up from tiny amounts under supervision.
+    That is never something to try at home, and it is not for people who had a severe reaction.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol

@@ -1,12 +1,13 @@
 - id: what-allopurinol-does
   question: What is allopurinol and how does it work?
   answer: >-
-    Allopurinol is a daily medicine that lowers uric acid. It blocks xanthine oxidase, the enzyme
-    that your body uses to make uric acid. When your level stays low enough, crystals in the joints
-    slowly dissolve, which prevents flares over time. The level should start to fall within weeks,
-    but crystals take much longer to clear. Allopurinol is sold as Zyloprim and Zyloric too. It is
-    not a painkiller, so you still need a separate plan for flares. If you ever get a rash or signs
-    of an allergy, stop it and get medical help at once.
+    Allopurinol (Zyloprim, Zyloric) is a daily medicine that lowers uric acid. Like febuxostat, it
+    blocks xanthine oxidase, the enzyme that turns purines into uric acid. The leftover purines are
+    reused or passed in urine. Your level starts to fall within days, and once it stays low, old
+    crystals slowly dissolve. Flares may increase at first, then usually stop within a year or so.
+    It is also used for some kidney stones and during cancer treatment. It is not a painkiller, so
+    you still need a separate plan for flares. If you ever get a rash or signs of an allergy, stop
+    it and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -76,12 +77,13 @@
 - id: allopurinol-side-effects
   question: What are the side effects of allopurinol?
   answer: >-
-    Most people have none. The most common on the US label are a rash, nausea, diarrhea and changes
-    in liver tests. Some people feel sleepy or dizzy, and flares may increase for a while after you
-    start. The one to act on is a rash, because rarely it is the start of a severe reaction. For any
-    rash or sign of an allergy, stop allopurinol and get medical help at once. Tell your doctor or
-    pharmacist about any other change that bothers you. If allopurinol doesn’t suit you, there are
-    other medicines that lower uric acid.
+    Most people have none. The most common are a rash, nausea, diarrhea and changes in liver tests.
+    Some people feel sleepy or dizzy, and flares may increase at first. Mild stomach upset or
+    sleepiness may fade with time. In a trial, gradually raising the dose didn’t add serious side
+    effects. Rarely, a rash starts a severe reaction, so for any rash or sign of an allergy, stop
+    allopurinol and get medical help at once. Yellow skin or eyes, unusual bruising or reduced urine
+    need advice right away too. Tell your doctor about anything else that lasts or bothers you,
+    since other medicines also lower uric acid.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -161,12 +163,12 @@
 - id: allopurinol-dose-steps
   question: How is my allopurinol dose decided?
   answer: >-
-    Your doctor finds your dose in steps, guided by blood tests, so I can’t give you a number. No
-    single dose is right for everyone. Yours starts low, and lower still if your kidneys work less
-    well. Your uric acid is then tested, often monthly, and the dose is raised until you reach the
-    goal that you and your doctor agreed on. Don’t raise it yourself, because going too fast adds to
-    the risk of a serious skin reaction. For a rash or signs of an allergy, stop it and get medical
-    help at once.
+    Your doctor finds your dose by blood tests, so I can’t give a number or predict how far each
+    step will lower your level. Some people need several times as much as others, and gradual
+    increases were well tolerated in a trial. You start low, and lower still with kidney disease, to
+    reduce early flares and skin reactions. The dose then rises, often monthly, until you reach your
+    agreed goal. Don’t change it yourself, because going too fast adds to the risk of a serious skin
+    reaction. For a rash or signs of an allergy, stop it and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -233,12 +235,13 @@
 - id: allopurinol-dose-increase
   question: Why does my doctor keep raising my allopurinol?
   answer: >-
-    Raising the dose in steps is the normal plan. It doesn’t mean that your gout is getting worse.
-    Allopurinol starts low on purpose, and your doctor steps it up until blood tests show that you
-    have reached your agreed goal. There is no single right dose. Yours depends on those tests,
-    which are often monthly, and on how well your kidneys work. Leave the timing to your doctor,
-    because raising it too fast adds to the risk of a serious skin reaction. If a rash appears, stop
-    it and get medical help at once.
+    Raising the dose in steps is the normal plan, and it doesn’t mean that your gout is getting
+    worse. Starting low makes early flares and serious skin reactions less likely. Your doctor then
+    steps it up, often monthly, until blood tests reach your agreed goal, even if you feel fine.
+    Some people need several times as much as others. In a trial, gradual increases didn’t add
+    serious side effects or kidney harm. You may still flare after a step, so ask about protection.
+    Leave the timing to your doctor, because going too fast risks a serious skin reaction. If a rash
+    appears, stop it and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -279,12 +282,13 @@
 - id: allopurinol-time-to-work
   question: How long does allopurinol take to work?
   answer: >-
-    Your uric acid should start to fall within a few weeks, but flares take much longer to stop. Old
-    crystals need time to dissolve, and flares may even increase at first. The charity Versus
-    Arthritis says that they usually stop within a year if the level is low enough. For some people
-    it takes longer. Blood tests, often monthly at first, show whether allopurinol is working and
-    whether the dose needs to go up. Keep taking it meanwhile, unless you get a rash or signs of an
-    allergy. Then stop it and get medical help at once.
+    Uric acid starts to fall within days, and each dose step reaches its full effect in about two
+    weeks. It then levels off, so if a test shows you are above your goal, your doctor may raise the
+    dose. How far it falls varies, and a big drop is worth reviewing together. Flares take much
+    longer to stop, because old crystals dissolve slowly. They may even increase at first, then
+    usually stop within a year if your level is low enough, although some people wait longer. Keep
+    taking it meanwhile, unless you get a rash or signs of an allergy. Then stop it and get medical
+    help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -342,10 +346,13 @@
 - id: allopurinol-time-of-day
   question: What time of day should I take allopurinol?
   answer: >-
-    Choose a time that you can stick to every day. Most people take allopurinol once a day after a
-    meal, so after breakfast or after dinner can both work. Follow your own label if it says
-    something different. Drink plenty of fluids through the day, unless you have been told to limit
-    them. If you forget a dose, never take two to catch up.
+    Morning or evening can both work, because allopurinol’s effect lasts all day. Choose a time that
+    you can stick to, ideally after a meal, which helps with nausea. Once a day is enough for most
+    people, although your doctor may split a high dose, so follow your own label. Take it with
+    water. I know of no rule against having milk or coffee too. Drink plenty of fluids through the
+    day, unless you have been told to limit them. If it seems to make you sleepy or disturb your
+    sleep, ask a pharmacist about changing the time. If you forget a dose, never take two to catch
+    up.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -399,11 +406,13 @@
 - id: allopurinol-and-kidneys
   question: Is allopurinol safe for my kidneys?
   answer: >-
-    Allopurinol can be used with kidney disease. In fact, the American College of Rheumatology
-    strongly prefers it as the first choice, even when kidney disease is moderate or severe. Your
-    kidneys are tested before you start. If they work less well, your doctor begins with a smaller
-    dose and raises it in steps, guided by blood tests. Ask what your own kidney results mean for
-    the plan.
+    Usually, yes. US guidance prefers allopurinol even with moderate or severe kidney disease, and
+    in a trial, gradually raising the dose didn’t worsen kidney function. Your kidneys are tested
+    first. If they work less well, you start lower, because serious skin reactions are more likely,
+    but the dose can still be stepped up. Rarely, allopurinol harms the kidneys, so get advice right
+    away for swollen legs, or bloody or reduced urine. If your creatinine or eGFR results change,
+    have your doctor look for the cause. Drink plenty unless you have a fluid limit. For a rash or
+    allergy signs, stop it and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -445,10 +454,13 @@
 - id: allopurinol-drowsiness
   question: Can allopurinol make me sleepy or dizzy?
   answer: >-
-    Yes, some people feel sleepy or dizzy on allopurinol, although most have no side effects. Wait
-    until you know how it affects you before you drive. Tell your doctor or pharmacist if it
-    continues or bothers you. Feeling flu-like is different. If you have that, a fever, a rash or
-    signs of an allergy, stop allopurinol and get medical help at once.
+    Yes, some people feel sleepy or dizzy on allopurinol, although most have no side effects. A mild
+    effect may fade as your body adjusts. Don’t drive until you know how it affects you, or while
+    you feel that way. Tell your doctor if it continues, and ask about taking it after dinner or
+    trying another medicine. Unusual tiredness needs advice right away, especially with yellow skin,
+    bruising or reduced urine, since allopurinol can rarely affect the liver, blood or kidneys.
+    Feeling flu-like is urgent too. If you have that, a fever, a rash or signs of an allergy, stop
+    allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -472,10 +484,12 @@
 - id: allopurinol-upset-stomach
   question: Can allopurinol upset my stomach?
   answer: >-
-    Yes, nausea and diarrhea are among its more common side effects. Most people take allopurinol
-    after a meal, so try that if you don’t already. Tell your doctor or pharmacist if the problem
-    lasts or is severe, and mention any flare medicine that you take too. If you also have a rash, a
-    fever or signs of an allergy, stop allopurinol and get medical help at once.
+    Yes, nausea and diarrhea are among its more common side effects, and mild upset may fade as your
+    body adjusts. It helps to take allopurinol after food, eat small, plain meals and sip water
+    often. Tell your doctor or pharmacist if the problem lasts or is severe, since another medicine
+    may suit you better. If you take colchicine too, stop that and get advice right away for
+    vomiting or diarrhea. Yellow skin or eyes, or reduced urine, are also urgent. If you also have a
+    rash, a fever or signs of an allergy, stop allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -501,10 +515,13 @@
 - id: allopurinol-other-symptoms
   question: Could allopurinol cause weight gain, hair loss or other changes?
   answer: >-
-    I can’t tell whether allopurinol is behind a change like that, so ask your doctor or pharmacist.
-    Its most common side effects are a rash, nausea, diarrhea and changes in liver tests. Note when
-    your symptom began and when any of your medicines changed, and take those dates along. A rash or
-    any sign of an allergy can’t wait. Stop allopurinol and get medical help at once.
+    It is possible, but uncommon. Rare reports include hair loss, weight change, headache, poor
+    sleep, muscle aches, tingling, changed taste and sexual problems. I can’t tell whether
+    allopurinol is behind your symptom, so note when it began and when any medicine changed, and
+    show your doctor or pharmacist. Mild effects may fade, and there are other medicines if they
+    don’t. Get advice right away for yellow skin or eyes, unusual bruising or tiredness, rapid
+    weight change, swollen legs, or bloody or reduced urine. A rash or any sign of an allergy can’t
+    wait. Stop allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -572,9 +589,12 @@
   question: Which tests do I need before starting allopurinol?
   answer: >-
     The US label asks for a uric acid test, a blood count, and liver and kidney tests. These give
-    your doctor a starting point and help set your first dose. After that, uric acid is tested
-    again, often monthly, while the dose is stepped up. Also ask whether the gene test for severe
-    skin reactions fits your family background, and have your other medicines checked.
+    your doctor a starting point, and weaker kidneys mean a smaller first dose. If you are of
+    Southeast Asian or African descent, ask about the gene test for severe skin reactions too.
+    Before you start, mention any pregnancy, past reaction or other medicines, especially
+    azathioprine or mercaptopurine. After that, uric acid is often tested monthly to guide each dose
+    step, then yearly once you are at your goal. Ask how often your liver and kidney tests should be
+    repeated.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -595,10 +615,12 @@
 - id: allopurinol-long-term-safety
   question: Is it safe to take allopurinol for years?
   answer: >-
-    Allopurinol is meant for long-term use, and treatment usually goes on for life. Most people have
-    no side effects, and keeping uric acid low prevents flares and protects your joints. Ask your
-    doctor how often you need blood tests, and mention any change that bothers you. One rule holds
-    however long you have taken it. If you get a rash or signs of an allergy, stop it and get
+    For most people, yes. Allopurinol is meant for long-term use, usually for life, and most people
+    have no side effects. Keeping uric acid low prevents flares and protects your joints, and the
+    benefit lasts only while you take it. Harm to the liver, kidneys or blood cells is rare. Have
+    uric acid tested yearly, and ask how often to check those too. Get advice right away for yellow
+    skin or eyes, unusual bruising or reduced urine, and mention other changes that bother you. One
+    rule holds however long you have taken it: for a rash or signs of an allergy, stop it and get
     medical help at once.
   lessonId: allopurinol
   keywords:

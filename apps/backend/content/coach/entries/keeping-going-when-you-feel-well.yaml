@@ -1,12 +1,13 @@
 - id: treatment-duration
   question: Do I have to take allopurinol for life?
   answer: >-
-    Most people need it for the long term. Uric acid medicine works only while you take it, and it
-    doesn’t change the reason your level was high. Guidelines say it normally continues after you
-    reach your goal, usually for life. When people stop, their level tends to climb again. If you
-    hope to manage on lifestyle changes, talk with your doctor first and agree on how to check your
-    level. If you get a rash or any sign of allergy, however, stop the medicine and get medical help
-    right away.
+    Usually, yes, and the same goes for febuxostat. These medicines work only while you take them,
+    because they don’t change the reason your level was high. Crystals take months or years to
+    dissolve, and even after that, gout often returns when people stop. Allopurinol is meant for
+    long-term use, and most people have no side effects. If it doesn’t suit you, there are other
+    medicines. Diet moves the level only a little, so if you hope to stop or take less, talk with
+    your doctor first and agree on when to retest. For a rash or any sign of allergy, stop the
+    medicine and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - for life
@@ -67,9 +68,10 @@
   answer: >-
     Talk with your doctor first, because feeling well is usually a sign that the medicine is doing
     its job. It works only while you take it, and crystals can outlast the pain by months or years.
-    In a study of people who stopped after at least five years, average uric acid rose from 4.9 to
-    8.5 mg/dL. Guidelines say treatment normally continues after you reach your goal. The exception
-    is a rash or any sign of allergy. In that case, stop it and get medical help right away.
+    In studies, gout came back in up to 8 in 10 people who stopped, often more than a year later. So
+    guidelines say treatment normally continues, even with good results or a better diet. If you and
+    your doctor do try a break, agree on when to retest, since you won’t feel your level rise. The
+    exception is a rash or any sign of allergy: stop it and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - stop allopurinol
@@ -132,12 +134,13 @@
 - id: after-stopping-treatment
   question: What happens if I stop taking uric acid medicine?
   answer: >-
-    Your uric acid is likely to climb again, and gout can return. In a study of 211 people who
-    stopped after at least five years, the average level rose from 4.9 to 8.5 mg/dL. The medicine
-    doesn’t change the reason your level was high, so this can happen even after crystals have
-    cleared. You wouldn’t feel that rise, so a few good months can be misleading. Talk with your
-    doctor before stopping, unless you have a rash or allergy signs. Then stop and get medical help
-    right away.
+    Your uric acid is likely to climb again, and gout often returns. Allopurinol wears off within
+    one to three weeks, although you wouldn’t feel the rise. In studies, flares came back in up to 8
+    in 10 people, sometimes within months but typically after one to five years. That can happen
+    even after crystals have cleared, because the reason for your high level is still there. I have
+    no evidence that stopping suddenly pushes it higher than before. Talk with your doctor before
+    stopping or restarting, and ask about other medicines if yours doesn’t suit you. For a rash or
+    allergy signs, stop and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - what happens if I stop
@@ -185,11 +188,13 @@
 - id: reducing-dose-at-goal
   question: Can I take less once I reach my goal?
   answer: >-
-    Don’t cut back on your own. A good result shows what your level is on your current dose, and the
-    medicine works only while you take it. If you want to take less, talk with your doctor first and
-    agree on how to check your level afterward. That also applies if you have lost weight, changed
-    your diet or stopped drinking. The exception is a rash or any sign of allergy, which means
-    stopping the medicine and getting medical help right away.
+    Sometimes, but don’t cut back or skip days on your own. A good result shows that your current
+    dose is working, and a smaller one may let your level rise unnoticed. I know of no set time for
+    stepping down. Crystals take months or years to clear, and the European guideline allows an
+    extra-low goal to be relaxed after that. If you have lost weight, changed your diet or stopped
+    drinking, ask your doctor for a test first. Agree on any smaller dose together, and on when to
+    retest. The exception is a rash or any sign of allergy, which means stopping the medicine and
+    getting medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - reduce dose
@@ -237,9 +242,11 @@
   question: What if I miss a dose of allopurinol?
   answer: >-
     Take it when you remember, or skip it if your next dose is nearly due. Never take two doses to
-    make up for one. If you miss doses often, try a weekly pill box or a phone alarm, and let your
-    doctor know. If you have been off it for a while, call before you restart. If you have a rash or
-    allergy signs, take no more and get medical help right away.
+    make up for one. Allopurinol’s effect fades over one to three weeks, so one missed day is
+    unlikely to undo your progress. Longer gaps let uric acid climb. If you have run out or missed
+    several days, ask a pharmacist or your doctor how to restart. Ask too if you can’t recall taking
+    it, or took it twice. For febuxostat, check the leaflet. A pill box or phone alarm helps prevent
+    slips. If you have a rash or allergy signs, take no more and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - missed dose
@@ -283,10 +290,12 @@
 - id: extra-daily-dose
   question: What if I took extra allopurinol by mistake?
   answer: >-
-    Call a pharmacist, doctor or poison center for advice right away. Tell them which medicine it
-    was, how much you took and when, and ask what to do about your next dose. A rash or any sign of
-    allergy needs medical help at once. If the extra pills were colchicine, call your local
-    emergency number, even if you feel well. A weekly pill box can help prevent mix-ups.
+    Call a pharmacist, doctor or poison center for advice right away, even if it was one extra dose
+    and you feel fine. The same goes for febuxostat. They can judge the risk from which medicine it
+    was, how much you took and when, so have the package with you. Ask whether to take or skip your
+    next dose. A rash or any sign of allergy needs medical help at once. If the extra pills were
+    colchicine, call your local emergency number, even if you feel well. A weekly pill box can help
+    prevent mix-ups.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - allopurinol twice
@@ -306,10 +315,13 @@
 - id: restarting-treatment
   question: How do I restart after a break from my medicine?
   answer: >-
-    Call your doctor before you restart. Treatment normally begins low and builds up, so your old
-    dose may not be the place to start. Flares can also increase just after starting, so ask how to
-    prepare for that. If you stopped because of a rash or allergy signs, never restart on your own.
-    Tell your doctor what led to the break, so the new plan fits your life.
+    Call your doctor before you restart allopurinol or febuxostat. Treatment normally begins low and
+    builds up, so after weeks or months away, your old dose may not be the place to start.
+    Allopurinol wears off within one to three weeks, so your level has probably climbed again.
+    Flares can increase just after restarting, so ask about a second medicine to prevent them.
+    Restarting won’t relieve a flare that you have now. If you stopped because of a rash or allergy
+    signs, never restart on your own. If it was another side effect or the cost, say so, since a
+    different medicine may suit you better.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - restart
@@ -340,10 +352,12 @@
 - id: allopurinol-as-needed
   question: Can I take allopurinol only when I have a flare?
   answer: >-
-    Allopurinol doesn’t work as an on-and-off remedy. It won’t relieve a flare, and flares can
-    increase just after you start it. It lowers uric acid only while you take it, and crystals need
-    months or years to dissolve. If you have been taking it now and then, tell your doctor and agree
-    on a steady plan. For a rash or allergy signs, stop it and get help right away.
+    No, allopurinol needs to be taken every day, and so does febuxostat. It won’t relieve a flare,
+    and flares can increase just after you start it, so a few pills around a twinge or a big weekend
+    may backfire. A short course lowers uric acid only while you take it, and crystals need months
+    or years to dissolve. So a few weeks can’t show whether it will end your pain. If you have been
+    taking it now and then, tell your doctor, and agree on a steady plan and a separate flare
+    medicine. For a rash or allergy signs, stop it and get help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - as needed
@@ -368,9 +382,10 @@
   answer: >-
     Tie it to something you already do every day, such as making breakfast. A weekly pill box, kept
     away from children, shows at a glance whether you have taken it, and a phone alarm helps too.
-    Order refills before you run low, and pack spares for trips. If you do miss one, never take two
-    to make up for it. Tell your doctor if it happens often. For a rash or allergy signs, stop the
-    pill and get help right away.
+    Order refills before you run low, and pack spares for trips. If you miss allopurinol, take it
+    when you remember unless the next dose is nearly due, and never take two. Tell your doctor if it
+    happens often, or a high result could lead to an increase you don’t need. For a rash or allergy
+    signs, stop the pill and get help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - remember
@@ -389,10 +404,13 @@
 - id: does-treatment-work
   question: How well does long-term treatment work?
   answer: >-
-    It works well when it is adjusted to a goal and followed through. In a UK trial of 517 adults,
-    nurses explained gout and adjusted each person’s medicine. After two years, 95% of that group
-    were at goal, compared with 30% in usual care. In the second year, 8% had two or more flares,
-    compared with 24%. It takes patience, because crystals need months or years to dissolve.
+    Very well, and many people stop having flares. It means taking a daily medicine, such as
+    allopurinol or febuxostat, with the dose adjusted until uric acid reaches your agreed goal. In a
+    UK trial, 95% of people given that care by nurses were at goal after two years, compared with
+    30% in usual care. In the second year, only 8% had two or more flares, compared with 24%. Flares
+    are still common in the first year, because crystals need months or years to dissolve. The
+    benefit depends on staying on treatment. The exception is a rash or allergy signs: stop it and
+    get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - success rate
@@ -467,12 +485,13 @@
 - id: changing-brand
   question: Does it matter if my gout medicine changes brand?
   answer: >-
-    A change of brand shouldn’t affect how the medicine works. An approved generic has the same
-    active ingredient and strength as the brand, although the fillers can differ. If your pills look
-    different, check the name and strength on the label, and ask the pharmacist. Tell them if you
-    are allergic to a filler, since another version may suit you. A flare after a switch doesn’t
-    prove that the new pills failed, so ask for a uric acid test. For a rash or signs of an allergy,
-    stop the medicine and get medical help at once.
+    A change of brand shouldn’t affect how the medicine works. Allopurinol, febuxostat and
+    colchicine are all generic names, and generic versions are available. An approved generic has
+    the same active ingredient and strength as the brand, although the fillers can differ. If your
+    pills look different, check the name and strength on the label. Tell the pharmacist if you are
+    allergic to a filler, since another version may suit you. A flare after a switch doesn’t prove
+    that the new pills failed, so ask for a uric acid test. For a rash or signs of an allergy, stop
+    the medicine and get medical help at once.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - brand

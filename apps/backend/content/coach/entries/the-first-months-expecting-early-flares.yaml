@@ -1,12 +1,13 @@
 - id: flares-after-starting
   question: Why am I getting flares after starting allopurinol?
   answer: >-
-    Flares can become more frequent just after you start allopurinol, febuxostat or a similar
-    medicine. This is well known, and it doesn’t mean that treatment has failed. In one study,
-    flares were most common in months 3 to 6, and much less common in the second year. Treat the
-    flare with your agreed plan and keep taking your uric acid medicine. The exception is a rash or
-    allergy signs: stop it and get medical help right away. Ask your doctor about a second medicine
-    to protect you in the first months.
+    The likely reason is that falling uric acid disturbs old crystals as they begin to dissolve. It
+    can happen as you start or step up allopurinol, febuxostat or a similar medicine, and it doesn’t
+    mean that treatment has failed. Not everyone flares, but most do at some point. In one study,
+    flares peaked in months 3 to 6 and were much rarer in year two. Slow dose steps and a second
+    medicine, such as colchicine, lower the risk. Treat the flare with your agreed plan and keep
+    taking your uric acid medicine. The exception is a rash or allergy signs: stop it and get
+    medical help right away.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - flare after starting
@@ -92,11 +93,12 @@
 - id: when-early-flares-end
   question: When will flares stop once I’m on treatment?
   answer: >-
-    It varies, but the second year tends to be much calmer than the first. In a Norwegian study of
-    211 people treated to a goal, about 8 in 10 had a flare in the first year, most often in months
-    3 to 6. In the second year, only about 1 in 4 did. While crystals remain, a flare is possible.
-    In a small study, crystals took 3 to 33 months to leave the joint fluid. Tell your doctor if
-    flares are frequent or wearing you down.
+    It varies, but the second year tends to be much calmer than the first. In one study of people
+    treated to a goal, about 8 in 10 flared in the first year, most often in months 3 to 6. In the
+    second year, only about 1 in 4 did. Flares remain possible until the crystals clear, even with
+    good blood results. In a small study, that took 3 to 33 months, and was quicker in people who
+    hadn’t had gout as long. If flares are frequent or aches linger, ask your doctor to check your
+    level. A second medicine, such as colchicine, can protect you meanwhile.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - when flares stop
@@ -137,11 +139,13 @@
 - id: early-flare-meaning
   question: Does an early flare mean the medicine is working?
   answer: >-
-    A flare can’t tell you either way. Early flares are a well-known part of lowering uric acid, so
-    having one doesn’t mean that treatment has failed. You also don’t need to have one for it to be
-    working. Blood tests are the better guide to early progress. Reaching your goal takes weeks to
-    months, and clearing the crystals takes longer still. Treat the flare with your agreed plan, and
-    tell your doctor if flares are frequent or wearing you down.
+    A flare can’t tell you either way. Early flares probably happen because old crystals are
+    disturbed as they begin to dissolve, so having one doesn’t mean that treatment has failed. But
+    you don’t need one for it to be working, and blood tests are the better guide. Reaching your
+    goal takes weeks to months. Flares remain possible after that until the crystals clear, which
+    took 3 to 33 months in one small study. They are usually much less common by the second year.
+    Treat the flare with your agreed plan, and tell your doctor if flares are frequent or wearing
+    you down.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - sign it is working
@@ -157,11 +161,13 @@
 - id: starting-during-flare
   question: Can I start allopurinol during a flare, or should I wait?
   answer: >-
-    Guidelines differ, so follow the plan your doctor gives you. NICE in the UK usually waits at
-    least 2 to 4 weeks after a flare ends, unless flares are frequent. The American College of
-    Rheumatology leans toward starting during the flare. That debate is only about starting. If you
-    already take it, keep taking it, but stop and get help right away for a rash or allergy signs.
-    Whenever you start, ask about a second medicine to prevent early flares.
+    Either can be right, so follow your doctor’s plan. UK guidance usually waits 2 to 4 weeks after
+    a flare ends, unless flares are frequent. US guidance leans toward starting during it, and in
+    small trials that didn’t make the flare last longer. The same applies to febuxostat. Neither
+    eases the pain, so you still need flare medicine. Whenever you start, flares may increase for
+    some months, so ask about a low first dose and a second medicine to prevent them. If you already
+    take it, keep taking your usual dose through a flare, but stop and get help right away for a
+    rash or allergy signs.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - start during flare
@@ -209,12 +215,13 @@
 - id: preventing-early-flares
   question: How can I prevent flares when starting long-term treatment?
   answer: >-
-    Ask your doctor about a second medicine for the first several months. This is called
-    prophylaxis, and it is an anti-inflammatory medicine, often colchicine. The American College of
-    Rheumatology advises it for at least 3 to 6 months. If colchicine doesn’t suit you, ask about
-    another anti-inflammatory. Agree on a plan for any flare that breaks through, so you can treat
-    it early. If you take colchicine daily, don’t add more unless your doctor has told you exactly
-    how.
+    Two things lower the risk: building the dose up slowly, and a second medicine for at least 3 to
+    6 months, called prophylaxis. This is often colchicine, or else naproxen or a steroid. Which is
+    safest depends on your kidneys, stomach, heart and other medicines, so your doctor chooses the
+    kind and amount. Not everyone flares, but many do, even with protection. Agree on a plan so that
+    you can treat one early. Don’t add extra colchicine unless your doctor has told you exactly how.
+    Keep taking your uric acid medicine through a flare, but stop and get help right away for a rash
+    or allergy signs.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - prophylaxis
@@ -246,11 +253,13 @@
 - id: colchicine-with-allopurinol
   question: Why was I given colchicine along with allopurinol?
   answer: >-
-    They are often prescribed together because they do different jobs. Allopurinol lowers uric acid
-    and is for the long term. Flares can increase when you first start it, so colchicine guards
-    against them for the first several months. Take each as prescribed, and don’t add extra
-    colchicine for a flare unless your doctor has told you exactly how. For a rash or allergy signs,
-    stop allopurinol and get help right away.
+    They can be taken together, and they do different jobs. Allopurinol, like febuxostat, lowers
+    uric acid for the long term, but flares can increase as you start or raise it. Colchicine guards
+    against those, usually for at least 3 to 6 months. In one trial, it cut flares by about 40%, so
+    some still happen. If you have none, or too little to last, ask your doctor. Don’t add extra for
+    a flare unless your doctor has told you exactly how. Stop colchicine and get advice right away
+    for vomiting, diarrhea, muscle weakness or tingling. For a rash or allergy signs, stop
+    allopurinol and get help right away.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - colchicine and allopurinol together
@@ -283,10 +292,13 @@
 - id: flare-medicine-with-allopurinol
   question: Can I use my flare medicine while I’m on allopurinol?
   answer: >-
-    The usual plan is to treat a flare with your agreed medicine while you keep taking allopurinol
-    or febuxostat. The exception is a rash or allergy signs: stop the uric acid medicine and get
-    medical help right away. Which flare medicine is safe depends on your health and your other
-    medicines. If you have no agreed plan, ask a doctor or pharmacist before taking one.
+    Yes. Allopurinol can be taken with ibuprofen, naproxen, colchicine, a steroid or acetaminophen
+    (paracetamol). It lowers uric acid but won’t ease the pain, so you need both kinds of medicine.
+    Treat the flare early with your agreed one, and keep taking allopurinol or febuxostat as usual.
+    The exception is a rash or allergy signs: stop the uric acid medicine and get medical help right
+    away. Which flare medicine is safe depends on your kidneys, stomach, heart and other medicines,
+    so ask a doctor or pharmacist first if you have no plan. Daily use to prevent flares is usually
+    only for the first several months.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - ibuprofen with allopurinol
@@ -315,10 +327,13 @@
 - id: prophylaxis-duration
   question: How long do I take daily colchicine to prevent flares?
   answer: >-
-    Usually for the first several months of uric acid treatment. The American College of
-    Rheumatology advises at least 3 to 6 months, and the European guideline 6 months. NICE in the UK
-    offers it until you reach your goal. It is meant to be temporary, but your doctor sets the end
-    date. Ask for a review before it ends, especially if you are still having flares.
+    Usually for the first several months of uric acid treatment. US guidance advises at least 3 to 6
+    months, and longer if flares continue, while UK guidance offers it until you reach your goal.
+    The same timing applies if you use naproxen instead. Your doctor sets the end date. Flares can
+    rise after you stop, so ask for a review first, or if you were given only a few weeks’ supply.
+    Colchicine doesn’t lower uric acid, so it can’t replace that treatment. While you take it, check
+    any new medicine with a pharmacist. Stop it and get help right away for vomiting, diarrhea,
+    muscle pain, weakness or tingling.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - daily colchicine
@@ -348,10 +363,13 @@
 - id: flare-on-daily-colchicine
   question: What if I flare while already taking daily colchicine?
   answer: >-
-    Don’t add more colchicine unless your doctor has told you exactly how. Use the flare plan you
-    agreed on, or call your doctor today if you have none. Keep taking your uric acid medicine as
-    usual, but stop it and get help right away for a rash or allergy signs. Log the flare, and call
-    if it isn’t easing within 2 days. Your protection may need adjusting.
+    Don’t add more colchicine unless your doctor has told you exactly how. Daily colchicine prevents
+    some flares but not all, so this doesn’t mean that treatment has failed. Use your agreed flare
+    plan, or call your doctor today if you have none. They may choose naproxen or a steroid, and can
+    say what to do with your daily colchicine meanwhile. Keep taking your uric acid medicine, but
+    stop it and get help right away for a rash or allergy signs. Call if the flare isn’t easing
+    within 2 days, or if flares keep coming. Get urgent care for a fever or pain that keeps getting
+    worse.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - breakthrough flare
@@ -372,12 +390,13 @@
 - id: aches-while-crystals-dissolve
   question: Are aches and twinges normal while crystals dissolve?
   answer: >-
-    Flares are common in the first months of treatment, and they remain possible until the crystals
-    clear. I have no evidence on smaller twinges, or on aches that move between joints. They can’t
-    tell you whether crystals are dissolving, so judge progress by your blood tests. Log them, and
-    tell your doctor if they last, since a medicine or another problem could be the cause. If one
-    builds into a flare, use your agreed plan. If you take colchicine and have muscle pain, weakness
-    or tingling, stop it and be seen at once.
+    They may be, but I have no evidence on small twinges or aches that move between joints. Flares
+    are common early in treatment, probably because dissolving crystals are disturbed, and they
+    usually ease by the second year. Aches can’t show whether crystals are clearing, so judge
+    progress by blood tests. Tell your doctor if they last, since a medicine, joint damage or
+    another problem could be the cause. If one builds into a flare, use your agreed plan. On
+    colchicine, muscle pain, weakness or tingling means stop it and be seen at once. For a rash or
+    allergy signs, stop your uric acid medicine and get help right away.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - twinges
