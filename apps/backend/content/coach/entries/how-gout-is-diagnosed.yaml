@@ -1,12 +1,12 @@
 - id: is-this-gout
   question: How do I know if I have gout?
   answer: >-
-    Only a doctor can tell for sure. Gout is suspected when a joint, often the big toe, quickly
-    turns very painful, red and swollen, often overnight. Pain that peaks in less than a day and
-    similar past episodes are other clues. See a doctor the first time this happens, because other
-    problems look the same. A blood test helps, and joint fluid or a scan can be used when there is
-    doubt. Even with known gout, have pain that feels different or lingers checked. Get urgent care
-    if the pain keeps getting worse, or you have a fever or chills or feel sick.
+    Only a doctor can tell for sure. Gout is likelier if a joint, often the big toe, ankle or knee,
+    turns very painful, red and swollen overnight, peaks within a day, and has done so before. Not
+    every flare has every sign, but a gradual or constant ache may be something else, such as other
+    arthritis or an injury. Take a photo and see a doctor, even if it has settled. A uric acid test
+    helps, but can’t prove or rule out gout alone. Even with known gout, have different or lingering
+    pain checked. Get urgent care for worsening pain, fever, chills or feeling sick.
   lessonId: how-gout-is-diagnosed
   keywords:
     - is this gout
@@ -68,10 +68,13 @@
 - id: how-gout-is-diagnosed
   question: How is gout diagnosed?
   answer: >-
-    A doctor works it out from your story, an exam and a uric acid blood test. Typical symptoms
-    together with a raised result are often enough. The surest test is to draw a little fluid from
-    the joint and look for crystals under a microscope. If the answer is still unclear, your doctor
-    may order an X-ray, an ultrasound or a dual-energy CT scan.
+    A doctor works it out from your story, an exam and a uric acid blood test. Typical symptoms,
+    such as a suddenly red, swollen, very painful toe, plus a raised result are often enough. The
+    level can read normal in a flare, so it may need repeating at least 2 weeks afterward. The
+    surest test is to draw fluid from the joint and look for crystals. If doubt remains, an
+    ultrasound or dual-energy CT scan can show deposits, while X-rays tend to look normal early on.
+    Gout can still be diagnosed after the swelling has gone, so bring a photo and the dates of past
+    episodes.
   lessonId: how-gout-is-diagnosed
   keywords:
     - diagnose
@@ -105,11 +108,13 @@
 - id: normal-result-with-gout
   question: Can I have gout with a normal uric acid result?
   answer: >-
-    A normal result doesn’t rule gout out, especially if the blood was taken during a flare. In one
-    study of 339 people having a flare, about 1 in 7 had a level of 6 mg/dL or less. If gout still
-    seems likely, the UK guideline advises testing again at least 2 weeks after the flare ends. A
-    joint fluid test or a scan can also help. If you take medicine to lower uric acid, you can also
-    flare with a good result, because crystals take months or years to clear.
+    Yes. A normal result doesn’t rule gout out, especially during a flare, when about 1 in 7 people
+    don’t test high. The UK guideline advises retesting at least 2 weeks after it ends. Ask for your
+    actual number too: with typical symptoms, that guideline counts 6 mg/dL (360 µmol/L) or more as
+    confirming gout. Your treatment goal is agreed separately with your doctor. On medicine, you can
+    flare with a good result, because crystals take months or years to clear. If untreated results
+    stay low, ask about a joint fluid test or scan, since pseudogout and other arthritis can look
+    the same.
   lessonId: how-gout-is-diagnosed
   keywords:
     - normal uric acid
@@ -154,10 +159,13 @@
 - id: blood-test-alone
   question: Can a blood test alone diagnose gout?
   answer: >-
-    No. A high result isn’t enough by itself, because many people have high uric acid and never get
-    gout. A normal result doesn’t rule it out either. Doctors read the test alongside your symptoms.
-    NICE, which writes UK guidelines, says that typical symptoms plus a result of 6 mg/dL (360
-    µmol/L) or more confirm gout. When there is doubt, testing joint fluid can settle it.
+    No. A high result isn’t enough by itself, because many people with one never get gout, and your
+    pain could have another cause. A normal result doesn’t rule it out either, especially during a
+    flare. NICE, which writes UK guidelines, says that 6 mg/dL (360 µmol/L) or more confirms gout
+    when symptoms are typical, such as a suddenly red, swollen, very painful toe. Your treatment
+    goal is agreed separately with your doctor. If your result was lower, NICE advises retesting at
+    least 2 weeks after the flare. If it stays borderline, or your symptoms don’t fit, a joint fluid
+    test or scan can help.
   lessonId: how-gout-is-diagnosed
   keywords:
     - blood test alone
@@ -177,10 +185,13 @@
 - id: joint-fluid-test
   question: What is a joint fluid test, and do I need one?
   answer: >-
-    In a joint fluid test, or aspiration, a doctor draws a little fluid from the joint with a needle
-    and looks at it under a microscope. Finding uric acid crystals confirms gout, so it is the
-    surest test. The European guideline advises it whenever gout is suspected, while the UK
-    guideline saves it for cases that are in doubt. Either route is normal care.
+    In a joint fluid test, or aspiration, a doctor draws a little fluid with a needle to check for
+    crystals and infection. The skin can be numbed first. Finding uric acid crystals confirms gout,
+    while calcium crystals point to pseudogout. You don’t have to wait for a flare, because crystals
+    can usually be found between flares too. A clear sample doesn’t fully rule gout out, especially
+    after treatment to lower uric acid, and a scan may then help. Not everyone needs the test. The
+    European guideline advises it whenever gout is suspected, while the UK guideline saves it for
+    doubtful cases.
   lessonId: how-gout-is-diagnosed
   keywords:
     - joint fluid
@@ -203,10 +214,13 @@
 - id: scans-for-gout
   question: Can an X-ray, ultrasound or CT scan show gout?
   answer: >-
-    Scans can help when the diagnosis is still unclear. The UK guideline names three: an X-ray, an
-    ultrasound and a special scan called dual-energy CT. Many people never need one, because their
-    symptoms and a blood test give the answer. Finding crystals in joint fluid remains the surest
-    test. Ask your doctor whether a scan would change your care.
+    Yes, but a clear scan doesn’t rule gout out. X-rays tend to look normal early on, and show
+    damage only after years. Ultrasound and dual-energy CT (DECT) can show the crystal deposits
+    themselves, although DECT can miss recent gout. An MRI shows inflammation, damage and the lumps
+    called tophi, but other conditions can look the same. If a lump or shadow is unclear, ask
+    whether ultrasound or DECT could check it for crystals. Many people never need a scan, because
+    their symptoms and a blood test give the answer. Finding crystals in joint fluid remains the
+    surest test.
   lessonId: how-gout-is-diagnosed
   keywords:
     - x-ray
@@ -229,11 +243,13 @@
 - id: pseudogout
   question: What is the difference between gout and pseudogout?
   answer: >-
-    They cause similar flares, but the crystals are different. Gout crystals are made of uric acid.
-    In pseudogout, which doctors also call CPPD, they are made of calcium pyrophosphate. Pseudogout
-    is more common in older people. Symptoms alone may not separate the two, but looking at joint
-    fluid under a microscope can show which crystal you have. Flares of both are treated in similar
-    ways, but medicine that lowers uric acid doesn’t target calcium crystals.
+    They cause similar flares, but the crystals differ: uric acid in gout, and calcium pyrophosphate
+    in pseudogout, or CPPD. Gout favors the big toe, while pseudogout most often affects an older
+    person’s knee or wrist. It is linked to worn joints, too much iron and low magnesium. Symptoms
+    alone may not separate the two, and you can have both. Joint fluid shows which crystal you have,
+    and an X-ray may show calcium. Both kinds of flare are treated with an anti-inflammatory
+    painkiller, colchicine or a steroid. Medicine that lowers uric acid doesn’t dissolve calcium
+    crystals. If your diagnosis changes, ask for a review of your treatment.
   lessonId: how-gout-is-diagnosed
   keywords:
     - pseudogout
@@ -259,10 +275,12 @@
 - id: gout-or-bunion
   question: Is it gout or a bunion?
   answer: >-
-    Timing is a useful clue. A bunion is a bony bump at the base of the big toe, with the toe
-    leaning toward the others, and it develops gradually. A gout flare arrives within hours, often
-    overnight, and makes the joint very painful, red and swollen. Both affect the same joint, so ask
-    a doctor to look. A photo of any swelling can help.
+    Timing is the best clue. A bunion is a bony bump at the base of the big toe that develops
+    gradually, with the toe leaning toward the others. A gout flare arrives within hours, often
+    overnight, and makes the same joint very painful, red and swollen. You can have both. They often
+    occur together, but that doesn’t prove that a bunion brings on flares, or that gout causes
+    bunions. Gout can also form a firm lump, called a tophus. Ask a doctor to look, and bring a
+    photo of any swelling. A blood test, scan or joint fluid test can help sort them out.
   lessonId: how-gout-is-diagnosed
   keywords:
     - bunion
@@ -285,10 +303,13 @@
 - id: gout-or-other-arthritis
   question: Is it gout or another kind of arthritis?
   answer: >-
-    It takes a doctor to tell them apart. Clues that point toward gout include pain in one joint of
-    the foot or ankle, pain that peaks in less than a day, and similar episodes in the past. But
-    other kinds of arthritis, such as rheumatoid and psoriatic arthritis, can look similar. Finding
-    uric acid crystals in joint fluid confirms gout, and a scan can help when there is doubt.
+    The pattern is a clue, but it takes a doctor to tell. Gout tends to strike suddenly, often in
+    the foot, and peak within a day. Rheumatoid arthritis usually builds over weeks, with long
+    morning stiffness. Psoriatic arthritis, osteoarthritis and pseudogout can look like gout too.
+    They are separate diseases, and you can have any of them alongside gout. So if pain lingers or
+    feels different, even with good uric acid results, have it checked. A high blood result alone
+    doesn’t settle the question. Finding uric acid crystals in joint fluid confirms gout, and an
+    ultrasound or dual-energy CT scan can help when there is doubt.
   lessonId: how-gout-is-diagnosed
   keywords:
     - rheumatoid
@@ -314,10 +335,12 @@
 - id: gout-or-injury
   question: Is it gout or an injury?
   answer: >-
-    It can be hard to tell, so have it examined. Gout is suspected when a joint quickly turns very
-    painful, red and swollen, often overnight, and especially if it has happened before. Tell your
-    doctor about any recent knock or twist. An injury can hurt by itself, and it can also set off a
-    flare. A blood test, joint fluid test or X-ray may help sort it out.
+    It can be hard to tell, so have it examined. Gout is likelier if the joint turned very painful,
+    red and swollen overnight with no knock or twist, especially if that has happened before. Pain
+    that began with a fall or twist points more toward an injury. It can also be both, because an
+    injury can set off a flare. An X-ray can look for a break, but a normal one doesn’t rule out
+    gout. A blood test, ultrasound or joint fluid test can help. Get urgent care if the pain keeps
+    getting worse, or if you have a fever or chills or feel sick.
   lessonId: how-gout-is-diagnosed
   keywords:
     - sprain or gout
@@ -343,11 +366,13 @@
 - id: gout-look-alikes
   question: What else can look like gout?
   answer: >-
-    Several problems can look like gout. They include joint infection, pseudogout, other kinds of
-    inflammatory arthritis, a skin infection called cellulitis, a bunion and an injury. Pain under
-    the heel or arch may be plantar fasciitis. Infection is the one that can’t wait. Get urgent care
-    if the pain keeps getting worse, or if you have a fever or chills or feel sick. If you doubt
-    your diagnosis, ask whether a joint fluid test or scan would help.
+    Look-alikes include joint or skin infection, pseudogout, rheumatoid or psoriatic arthritis,
+    osteoarthritis, a bunion and an injury. Pain under the heel may be plantar fasciitis, and
+    burning near the smaller toes may be Morton’s neuroma. You can also have one of these alongside
+    gout. If treatment isn’t helping or you doubt your diagnosis, ask about a joint fluid test or
+    scan. Infection can’t wait, so get urgent care for worsening pain, fever, chills or feeling
+    sick. With diabetes, a hot, swollen foot could be Charcot foot, which can collapse its bones.
+    Stay off it and be seen today.
   lessonId: how-gout-is-diagnosed
   keywords:
     - mistaken for gout
@@ -386,12 +411,13 @@
 - id: pseudogout-treatment
   question: How is pseudogout treated?
   answer: >-
-    A pseudogout flare is treated much like a gout flare. European advice includes rest, a cold
-    pack, drawing fluid from the joint and a steroid shot. An anti-inflammatory painkiller (an
-    NSAID), colchicine or steroid pills are other options, and your doctor picks what is safe for
-    you. Regular colchicine or an NSAID may be prescribed if flares are frequent. The crystals are
-    made of calcium pyrophosphate, so medicine that lowers uric acid doesn’t target them. Get urgent
-    care for a fever, chills, feeling sick or pain that keeps getting worse.
+    A pseudogout flare is treated much like a gout flare. Options include rest, a cold pack, drawing
+    fluid from the joint and a steroid shot. Your doctor may also choose an anti-inflammatory
+    painkiller (an NSAID), colchicine or steroid pills. Regular colchicine or an NSAID may prevent
+    frequent flares. No medicine dissolves the calcium crystals, so allopurinol and febuxostat help
+    only if you have gout too. Ask whether you need tests for linked problems, such as overactive
+    parathyroid glands, iron overload or low magnesium. Get urgent care for a fever, chills, feeling
+    sick or pain that keeps getting worse.
   lessonId: how-gout-is-diagnosed
   keywords:
     - pseudogout
@@ -432,11 +458,13 @@
 - id: gout-or-plantar-fasciitis
   question: Is it gout or plantar fasciitis?
   answer: >-
-    The pattern is a clue, but it takes an exam to be sure. Plantar fasciitis hurts under the foot,
-    around the heel and arch. It is worst on your first steps after sleep or rest, and often eases
-    as you move. A gout flare arrives within hours, often overnight, and makes a joint very painful,
-    red and swollen. Having gout doesn’t rule out another foot problem, so have new or lasting pain
-    checked. Get urgent care for a fever, chills, feeling sick or pain that keeps getting worse.
+    The pattern is a clue, but it takes an exam to be sure. Plantar fasciitis hurts under the heel
+    and arch, is worst on your first steps after rest, and often eases as you move. A gout flare
+    arrives within hours, often overnight, and makes a joint very painful, red and swollen. Burning
+    or tingling in the ball of the foot may instead be a thickened nerve, called Morton’s neuroma.
+    High uric acid doesn’t prove that foot pain is gout, and you can have both, so have new or
+    lasting pain checked. Get urgent care for a fever, chills, feeling sick or pain that keeps
+    getting worse.
   lessonId: how-gout-is-diagnosed
   keywords:
     - plantar

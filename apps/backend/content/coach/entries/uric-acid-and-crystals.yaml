@@ -1,10 +1,12 @@
 - id: what-is-uric-acid
   question: What is uric acid?
   answer: >-
-    Uric acid is what is left when your body breaks down purines, natural substances found in your
-    own tissues and in food. Everyone has some. It dissolves in your blood, travels to your kidneys
-    and leaves in your urine. It becomes a problem only when there is too much of it for too long,
-    because it can then form crystals in your joints.
+    Uric acid, or urate, is what is left when your body breaks down purines, natural substances in
+    your own tissues and in food. Everyone has some. It travels in your blood to your kidneys and
+    leaves in your urine, and a blood test shows your level. It usually runs high because the body
+    clears too little, which can come from genes, kidney disease or some medicines. You can’t
+    usually feel a high level, and most people who have one never get gout. But if it stays high for
+    a long time, it can form crystals in your joints or lead to kidney stones.
   lessonId: uric-acid-and-crystals
   keywords:
     - what is uric acid
@@ -23,10 +25,12 @@
 - id: urate-versus-uric-acid
   question: Are urate and uric acid the same thing?
   answer: >-
-    Yes. On a lab report, urate, serum urate and uric acid all refer to the same blood test. You may
-    also see it shortened to UA or SUA. Urea is a different waste product, with its own test. The
-    uric acid test shows how much uric acid is dissolved in your blood on that day. It doesn’t count
-    any crystals in your joints, so a good result and a sore joint can happen in the same week.
+    Yes. On a lab report, urate, serum urate and uric acid all refer to the same blood test,
+    sometimes shortened to UA or SUA. The result may be in mg/dL or µmol/L, so check the unit before
+    comparing numbers. Urate crystals and uric acid crystals also mean the same thing when people
+    talk about gout. Urea is a different waste product, with its own test. The uric acid test shows
+    only what is dissolved in your blood that day. It doesn’t count the crystals stored in your
+    joints, so a good result and a sore joint can happen in the same week.
   lessonId: uric-acid-and-crystals
   keywords:
     - serum urate
@@ -43,9 +47,11 @@
   question: What are purines?
   answer: >-
     Purines are natural substances found in your body’s own tissues, and also in food. When your
-    body breaks them down, uric acid is what’s left. Food is only part of the story, though. More
-    than 9 in 10 people with gout have high uric acid because their body clears too little of it. So
-    you can eat with great care and still have a high level.
+    body breaks them down, uric acid is what’s left. Organ meat, red meat and seafood are rich
+    sources that are linked to gout, so keep those servings modest. Purine-rich vegetables don’t
+    show that link. You can’t avoid purines altogether, since your body has its own, and diet moves
+    uric acid only a little. More than 9 in 10 people with gout have a high level because they clear
+    too little of it. So you can eat with great care and still need medicine.
   lessonId: uric-acid-and-crystals
   keywords:
     - what are purines
@@ -64,11 +70,13 @@
 - id: cause-of-gout
   question: What causes gout?
   answer: >-
-    Gout is caused by uric acid crystals. When uric acid in the blood stays high for a long time,
-    needle-shaped crystals can collect in and near your joints. A flare happens when they inflame
-    the joint. In more than 9 in 10 people with gout, the level is high because the body clears too
-    little uric acid, like a sink with a slow drain. Genes, kidney disease, alcohol, extra weight
-    and some medicines can all add to the risk.
+    Gout is caused by uric acid crystals, which grow in joints when the level in your blood stays
+    high for a long time. A flare happens when white blood cells attack them. More than 9 in 10
+    people with gout clear too little uric acid, and fewer make too much. Genes, kidney disease,
+    extra weight, alcohol, sugary drinks and medicines such as water pills all add to the risk, so
+    diet is only one part. Doctors call gout secondary when another illness is behind it, and
+    primary or idiopathic when none is found. Either way, keeping uric acid low lets the crystals
+    dissolve.
   lessonId: uric-acid-and-crystals
   keywords:
     - cause of gout
@@ -105,11 +113,12 @@
 - id: why-uric-acid-is-high
   question: Why is my uric acid high?
   answer: >-
-    In gout, the usual reason is that the body clears too little of it. That is true for more than 9
-    in 10 people with gout. Uric acid comes from your own tissues as well as from food, and it
-    leaves in your urine. If it drains away too slowly, the level rises even when you eat with great
-    care. Genes, kidney disease, alcohol, extra weight and medicines such as water pills can all
-    play a part. Ask your doctor how well your kidneys are working.
+    The usual reason is that the body clears too little of it, which is true for more than 9 in 10
+    people with gout. Fewer make too much. Uric acid comes from your own tissues as well as food, so
+    it can be high even when you eat carefully. Genes, kidney disease, extra weight, alcohol, sugary
+    drinks and water pills can all play a part. If your level has jumped, ask for a repeat test and
+    a review of your kidneys and medicines. Losing extra weight can help, but diet and water alone
+    often aren’t enough. With gout, daily medicine can bring it down over weeks to months.
   lessonId: uric-acid-and-crystals
   keywords:
     - why high uric acid
@@ -142,12 +151,13 @@
 - id: how-crystals-form
   question: How do gout crystals form?
   answer: >-
-    Crystals can form when there is more uric acid than your blood can keep dissolved, much like
-    extra sugar settling in iced tea. That limit, called the saturation point, is roughly 6.8 mg/dL
-    (about 400 µmol/L). When the level stays high for a long time, needle-shaped crystals can
-    collect in and near joints. They may sit there without hurting, and they gradually dissolve
-    again when the level is kept low. The saturation point is not a treatment goal. You agree on
-    that with your doctor.
+    Crystals can form when there is more uric acid than your blood can keep dissolved. That limit is
+    roughly 6.8 mg/dL (400 µmol/L), and lower in cooler places. They grow slowly, probably over
+    years, so the long-term level matters more than one high day. The pace varies, and many people
+    with a high level never get gout. Crystals can sit in a joint without hurting. A flare is
+    thought to begin when some come loose and white blood cells attack them. They dissolve over
+    months to years when the level is kept low. That is why your goal, agreed with your doctor, sits
+    below the limit.
   lessonId: uric-acid-and-crystals
   keywords:
     - crystals form
@@ -170,10 +180,12 @@
 - id: what-is-hyperuricemia
   question: What is hyperuricemia, and is it the same as gout?
   answer: >-
-    Hyperuricemia is the medical word for high uric acid in the blood, and it is not the same as
-    gout. A level that stays high is the biggest risk factor for gout, yet many people who have it
-    never get gout. Doctors use the word gout only once crystals have caused a problem, such as a
-    flare, lasting joint inflammation or a lump under the skin.
+    Hyperuricemia means high uric acid in the blood, and it is not the same as gout. It usually
+    causes no symptoms, and most people who have it never get gout. The risk grows with the level:
+    in one study, 3 in 100 people with a mildly raised level got gout within five years, against 22
+    in 100 with the highest levels. Doctors call it gout only once crystals cause a flare, lasting
+    joint inflammation or a lump. Until then, the US guideline suggests not using medicine. Ask
+    about your kidneys, blood pressure and medicines, and cut back on alcohol and sugary drinks.
   lessonId: uric-acid-and-crystals
   keywords:
     - hyperuricemia
@@ -196,11 +208,13 @@
 - id: how-to-lower-uric-acid
   question: How can I lower my uric acid?
   answer: >-
-    For people with gout, daily medicine such as allopurinol is the main way to lower uric acid.
-    Changes to food tend to move the level only a little, because most people with gout clear too
-    little uric acid, whatever they eat. When treatment keeps the level low, crystals gradually
-    dissolve and flares become less likely. Ask your doctor whether it is right for you, and agree
-    on a goal together.
+    If you have gout, daily medicine such as allopurinol or febuxostat is the main way. Your doctor
+    raises it in steps over weeks to months, until blood tests reach a goal that you agree on
+    together. It also helps to lose extra weight, cut back on alcohol, sugary drinks, meat and
+    seafood, and have medicines such as water pills reviewed. Diet alone moves the level only a
+    little. Drink enough water, unless you have a fluid limit. Other methods, such as cleanses or
+    giving blood, aren’t standard treatments. If you have never had gout symptoms, the US guideline
+    suggests not using medicine, so start with those habits.
   lessonId: uric-acid-and-crystals
   keywords:
     - lower uric acid
@@ -241,10 +255,12 @@
 - id: flush-uric-acid
   question: Can I flush uric acid out quickly?
   answer: >-
-    No, crystals can’t be flushed out in a few days. Uric acid travels in your blood to your kidneys
-    and leaves in your urine, but most people with gout clear too little of it. Crystals dissolve
-    gradually, over months to years, once the level is kept low. Daily medicine, such as
-    allopurinol, is the main tool for that, so talk it over with your doctor.
+    No. Your kidneys pass uric acid out in urine, but most people with gout clear too little, and
+    crystals can’t be flushed out in a few days. Drink enough water to avoid dehydration, unless you
+    have a fluid limit, but don’t count on extra water, sweating or a detox product. Daily medicine
+    such as allopurinol lowers the level over weeks to months, and crystals then dissolve over
+    months to years. For pain right now, flare medicine is what helps. Severe side pain or bloody
+    urine isn’t a sign of crystals flushing out. It may be a kidney stone, so get care right away.
   lessonId: uric-acid-and-crystals
   keywords:
     - flush
@@ -265,10 +281,13 @@
 - id: why-gout-hurts
   question: Why does gout hurt so much?
   answer: >-
-    The pain comes from inflammation. Needle-shaped crystals of uric acid collect in and near a
-    joint, where they may sit without hurting. A flare begins when they inflame the joint, making it
-    hot, swollen and tender. The long-term answer is to keep uric acid low so that the crystals
-    gradually dissolve. As they clear, flares become less likely.
+    The pain comes from your immune system’s reaction to uric acid crystals, which can otherwise sit
+    in a joint without hurting. A flare is thought to begin when some come loose and white blood
+    cells attack them, releasing chemicals that make the joint hot, swollen and very tender. Flares
+    can also increase at first when treatment lowers uric acid. How bad it feels varies, but the
+    pain can be severe, and you aren’t overreacting. It usually peaks within a day and eases within
+    two weeks, or sooner with flare medicine. Pain that keeps getting worse, fever or chills needs
+    urgent care.
   lessonId: uric-acid-and-crystals
   keywords:
     - why painful
@@ -289,10 +308,12 @@
 - id: urine-tests
   question: Do I need a urine test for uric acid?
   answer: >-
-    Usually not. Uric acid is normally checked with a blood test, which shows how much is dissolved
-    in your blood that day. Your kidneys do pass uric acid out in your urine, and most people with
-    gout clear too little of it. If your doctor has ordered a urine test, ask what it is for and how
-    the result would change your treatment.
+    Usually not, since uric acid is normally checked with a blood test. A 24-hour urine test is
+    mainly used for kidney stones, or to learn why your level is high. You collect all your urine
+    for a full day, and the lab measures the uric acid in it. A high amount suggests that you make
+    too much or eat many purines. A low amount suggests that your kidneys clear too little. Food and
+    medicines affect the result, and lab ranges vary, so have your doctor read it beside your blood
+    test. It doesn’t diagnose gout. Bloody urine or severe side pain needs care right away.
   lessonId: uric-acid-and-crystals
   keywords:
     - urine test
@@ -311,10 +332,12 @@
 - id: high-uric-acid-symptoms
   question: Does high uric acid cause symptoms?
   answer: >-
-    Often it causes none. Many people with high uric acid never get gout, and it takes a blood test
-    to know your level. Symptoms come when crystals inflame a joint, making it painful, hot and
-    swollen. Crystals can also form a lump under the skin. If you have aches along with a high
-    result, see your doctor instead of assuming that uric acid is the cause.
+    Usually it causes none, so it takes a blood test to know your level. Symptoms come from
+    crystals: a joint that suddenly turns hot, swollen and very painful, a firm lump under the skin,
+    or a kidney stone. General aches, tiredness, tingling and hives aren’t typical signs, so see
+    your doctor instead of assuming that uric acid is the cause. Most people with a high level never
+    get gout. Get urgent care for a hot joint with a fever or chills, or for severe side pain or
+    bloody urine. For a rash on allopurinol or febuxostat, stop it and get help right away.
   lessonId: uric-acid-and-crystals
   keywords:
     - high uric acid symptoms
@@ -336,11 +359,13 @@
 - id: high-uric-acid-risks
   question: Is high uric acid harmful?
   answer: >-
-    It can be, if it stays high for a long time. Uric acid is a normal part of everyone’s blood, but
-    too much can form needle-shaped crystals in and near your joints. Those crystals can cause
-    flares, lasting joint inflammation or lumps under the skin. A level that stays high is the
-    biggest risk factor for gout, although many people who have it never get gout. Ask your doctor
-    what your own result means.
+    It can be, if it stays high for a long time. Crystals can cause gout flares, lasting joint
+    inflammation, lumps under the skin and kidney stones. The risk grows with the level. In one
+    study, 3 in 100 people with a mildly raised level got gout within five years, against 22 in 100
+    with the highest levels. High uric acid also often comes with high blood pressure, kidney
+    disease and heart disease, although that doesn’t prove it causes them. Ask to be checked for
+    those. If you have never had symptoms, the US guideline suggests not using medicine. If you have
+    gout, lowering the level dissolves the crystals.
   lessonId: uric-acid-and-crystals
   keywords:
     - high uric acid dangerous

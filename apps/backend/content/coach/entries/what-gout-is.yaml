@@ -1,11 +1,13 @@
 - id: what-is-gout
   question: What is gout?
   answer: >-
-    Gout is a kind of arthritis caused by uric acid crystals in and around a joint. When uric acid
-    in the blood stays high for a long time, crystals can form. They can inflame the joint and make
-    it hot, swollen and very painful, which is called a flare. Gout is a long-term condition, but it
-    is also one of the easiest kinds of arthritis to control. With treatment, many people stop
-    having flares.
+    Gout, also called gouty arthritis, is a kind of arthritis caused by uric acid crystals in and
+    around a joint. They form when uric acid stays high for a long time, usually because the body
+    clears too little. Your immune system reacts to them with a flare: a hot, swollen, very painful
+    joint, often the big toe, where it is called podagra. A flare lasts from a few days to about two
+    weeks, but the crystals stay behind. Medicines such as naproxen or colchicine calm a flare,
+    while daily medicine such as allopurinol slowly clears the crystals. With treatment, many people
+    stop having flares.
   lessonId: what-gout-is
   keywords:
     - what is gout
@@ -35,10 +37,13 @@
 - id: gout-as-arthritis
   question: Is gout a type of arthritis?
   answer: >-
-    Gout is a type of arthritis, and the most common form of inflammatory arthritis. What sets it
-    apart from other kinds is its cause: needle-shaped crystals of uric acid that collect in and
-    around a joint. That matters for treatment. Medicine that lowers uric acid lets those crystals
-    slowly dissolve, which makes gout one of the easiest kinds of arthritis to control.
+    Yes. Gout is the most common form of inflammatory arthritis, and gouty arthritis is just another
+    name for it. What sets it apart is its cause: the immune system is reacting to uric acid
+    crystals in the joint. It is not the same as osteoarthritis, although crystals favor joints that
+    are already worn, so you can have both. Gout usually comes and goes in flares. Without
+    treatment, the inflammation may never quite settle, and joints can be damaged for good. Medicine
+    that lowers uric acid lets the crystals slowly dissolve, which makes gout one of the easiest
+    kinds of arthritis to control.
   lessonId: what-gout-is
   keywords:
     - type of arthritis
@@ -57,10 +62,12 @@
 - id: how-common-is-gout
   question: How common is gout?
   answer: >-
-    Gout is very common. It is the most common form of inflammatory arthritis. A US survey from 2007
-    and 2008 found it in about 4 of every 100 adults, which was more than 8 million people. It
-    affects more men than women, but roughly a quarter of those people were women. You are far from
-    alone.
+    Gout is very common, and it is becoming more so. It is the most common form of inflammatory
+    arthritis. In the US, a survey from 2007 and 2008 found it in about 4 of every 100 adults, or
+    more than 8 million people. In the UK, the figure was about 1 in 40 in 2012, based on family
+    doctors’ records. The risk rises with age. Gout affects more men than women, but roughly a
+    quarter of Americans with it are women. You are far from alone, and with treatment many people
+    stop having flares.
   lessonId: what-gout-is
   keywords:
     - common
@@ -79,10 +86,12 @@
 - id: joints-affected
   question: Which joints can gout affect?
   answer: >-
-    The base of the big toe is the best-known spot, but gout is not limited to it. It can also start
-    in the middle of the foot, or in an ankle, knee, hand, wrist or elbow. Beyond joints, it can
-    affect the small cushions near a joint, the sleeves around tendons and the kidneys. Other
-    problems can look like gout, so have pain in a new place checked.
+    The base of the big toe is the best-known spot, but gout can also start in the middle of the
+    foot, or in a heel, ankle, knee, finger, wrist or elbow. It is uncommon in the shoulder, hip or
+    spine. It usually begins in one joint, and may stay there or later involve others, even several
+    at once. Crystals can also collect around tendons and in the cushions near a joint, or form
+    lumps on fingers, toes, elbows or ears. Daily medicine that lowers uric acid treats all of these
+    places together. Other problems can look like gout, so have pain in a new place checked.
   lessonId: what-gout-is
   keywords:
     - which joints
@@ -125,9 +134,12 @@
   question: What is podagra, or gout in the big toe?
   answer: >-
     Podagra is the medical name for a gout flare at the base of the big toe, the best-known spot for
-    gout. Uric acid crystals collect there and inflame the joint, so it turns hot, swollen and very
-    painful. It is treated like any other flare, with an anti-inflammatory painkiller, colchicine or
-    a steroid. See a doctor the first time, because other problems can look the same.
+    gout. The toe may be a target because uric acid dissolves less well in cooler places, and
+    crystals favor worn joints. They stay after a flare, so the same toe can flare again, and other
+    joints may follow. A flare lasts from a few days to about two weeks. It is treated with an
+    anti-inflammatory painkiller, colchicine or a steroid, plus rest and a wrapped cold pack. See a
+    doctor the first time, because other problems can look the same. Fever or chills needs urgent
+    care.
   lessonId: what-gout-is
   keywords:
     - podagra
@@ -147,10 +159,12 @@
 - id: gout-in-knee-ankle-foot
   question: Can gout affect my knee, ankle or foot?
   answer: >-
-    Yes. Gout can start in the middle of the foot, an ankle or a knee, as well as the big toe. It
-    can also affect the cushions and tendon sleeves near those joints. Other problems can cause pain
-    in the same places, so see a doctor to confirm it. A hot, swollen joint with a fever or chills
-    needs urgent care.
+    Yes. Gout can affect a knee, ankle, heel or the middle of the foot, even if your big toe has
+    never hurt. It feels much the same as in the toe: sudden, severe pain with heat and swelling,
+    for a few days to about two weeks. It can also inflame the Achilles tendon or the cushion over
+    the kneecap. Treatment is the same too: early flare medicine, rest, raising the leg and a
+    wrapped cold pack. Injury, infection and other arthritis can look alike, so have a doctor
+    confirm it. A hot, swollen joint with a fever or chills needs urgent care.
   lessonId: what-gout-is
   keywords:
     - knee
@@ -190,10 +204,13 @@
 - id: gout-in-hand-wrist-elbow
   question: Can gout affect my hands, wrists or elbows?
   answer: >-
-    Yes. Although the big toe is the best-known spot, gout can also start in a hand, wrist or elbow.
-    After some years, crystals may gather into firm lumps under the skin, called tophi. Other
-    problems can look like gout, so ask a doctor to confirm the cause. A hot, swollen joint with a
-    fever or chills needs urgent care.
+    Yes. Gout can affect a finger, knuckle, wrist or elbow, and can even start there. The joint
+    suddenly turns hot, swollen and very painful, for a few days to about two weeks. At the elbow,
+    gout can also swell the cushion over the bone, which is called bursitis. Firm lumps on fingers
+    or elbows may be tophi, which are built-up crystals. Treatment is the same as for the foot:
+    early flare medicine, rest, raising the arm and a wrapped cold pack. Injury, infection and other
+    arthritis can look alike, so have a doctor confirm it. A hot, swollen joint with a fever or
+    chills needs urgent care.
   lessonId: what-gout-is
   keywords:
     - hand
@@ -224,10 +241,12 @@
 - id: gout-in-hip-shoulder-spine
   question: Could pain in my hip, shoulder or spine be gout?
   answer: >-
-    Those are not among the usual starting places, so don’t assume that pain there is gout.
-    Guidelines point to the big toe, the middle of the foot, and the ankle, knee, hand, wrist or
-    elbow. Having gout doesn’t stop you from having another problem too, so ask a doctor to examine
-    you. A hot, swollen joint with a fever or chills needs urgent care.
+    It is possible, but uncommon. Gout can reach the shoulder, hip, neck or lower back, and rarely
+    the joints where the ribs meet the breastbone. It much prefers the foot, ankle, knee, hand,
+    wrist and elbow, so don’t assume that pain elsewhere is gout, even if you have it. An injury, an
+    infection or another kind of arthritis can feel similar, so ask a doctor to examine you, and
+    mention any new medicine. If it is gout, the usual treatments apply. A hot, swollen joint with a
+    fever or chills needs urgent care. For chest pain, call your local emergency number.
   lessonId: what-gout-is
   keywords:
     - gout in hip
@@ -256,10 +275,12 @@
 - id: gout-outside-joints
   question: Can gout affect tendons or other tissue?
   answer: >-
-    Gout is not limited to joints. It can affect the sleeves around tendons and the small cushions
-    near a joint, which are called bursae. It can affect the kidneys too, and after some years
-    crystals may form firm lumps under the skin. Pain around a tendon can have other causes, so ask
-    a doctor to check before you treat it as gout.
+    Yes. Crystals can collect around tendons, such as the Achilles, and in the small cushions near a
+    joint. That can cause tendon pain, or a swelling called bursitis at the elbow or kneecap. After
+    some years, they may also form firm lumps under the skin, and gout is linked to kidney stones.
+    If it is gout, flare medicine and rest calm it, and lowering uric acid slowly clears the
+    crystals. Injury and infection can cause the same pain, so ask a doctor to check before you
+    treat it as gout. A hot swelling with a fever or chills needs urgent care.
   lessonId: what-gout-is
   keywords:
     - tendon
@@ -282,11 +303,13 @@
 - id: gout-treatment-overview
   question: How is gout treated?
   answer: >-
-    Treatment has two jobs. The first is to calm a flare, using an anti-inflammatory painkiller,
-    colchicine or a steroid. The second is to clear the crystals behind it. A daily medicine, such
-    as allopurinol, lowers uric acid so that crystals slowly dissolve. Over time, that prevents
-    flares, shrinks lumps and protects your joints. Many people need both kinds, and your doctor can
-    help you decide.
+    Treatment has two jobs. The first is to calm a flare with an anti-inflammatory painkiller such
+    as naproxen, colchicine or a steroid, started early, plus rest and a wrapped cold pack. The
+    second is to clear the crystals with a daily medicine, such as allopurinol or febuxostat,
+    usually for life. That is strongly advised if you have two or more flares a year, crystal lumps
+    or joint damage. It prevents flares and protects joints, though past damage may last. If you get
+    a rash, stop it and get help right away. Diet helps only a little. Your kidneys, heart and other
+    medicines guide the choice.
   lessonId: what-gout-is
   keywords:
     - gout treatment
@@ -329,10 +352,12 @@
 - id: newly-diagnosed
   question: I was just diagnosed with gout. Where do I start?
   answer: >-
-    Start with three things. Agree with your doctor on a plan for your next flare. Ask for your
-    latest uric acid result. And begin keeping a record of your flares, which will help you both
-    decide about long-term treatment. There is good reason for hope: gout is one of the easiest
-    kinds of arthritis to control, and many people who are treated stop having flares.
+    Start by agreeing on a flare plan with your doctor, so that you can treat one early. If it hurts
+    now, rest and raise the joint and use a wrapped cold pack. A flare usually ends within two
+    weeks, but fever or chills needs urgent care. Once it settles, ask for a uric acid test and
+    checks of your kidneys, blood pressure and blood sugar. Keep a record of your flares, and ask
+    whether you need daily medicine such as allopurinol. Cut back on alcohol and sugary drinks, but
+    expect only a small effect from diet. With treatment, many people stop having flares.
   lessonId: what-gout-is
   keywords:
     - newly diagnosed
@@ -362,10 +387,13 @@
 - id: is-gout-serious
   question: Is gout serious?
   answer: >-
-    Gout deserves to be taken seriously, but it is very treatable. Without treatment, new crystals
-    keep forming, flares may last longer, and joints can be damaged for good. People with gout also
-    often have high blood pressure, kidney disease or diabetes, so it is worth being checked for
-    those. When gout is found early and treated, many people stop having flares.
+    Gout deserves to be taken seriously, but it is very treatable. Without treatment, crystals keep
+    forming, flares may last longer, lumps can grow, and joints can be damaged for good. It often
+    comes with high blood pressure, heart disease, diabetes, kidney disease or kidney stones.
+    Studies also link it to a higher risk of early death, including from heart disease, though that
+    doesn’t prove gout is the cause. So ask to be checked for those, and mention any new symptom. A
+    hot, swollen joint with a fever or chills needs urgent care. When gout is found early and
+    treated, many people stop having flares.
   lessonId: what-gout-is
   keywords:
     - serious
@@ -391,11 +419,13 @@
 - id: flare-medicine-versus-daily-medicine
   question: What is the difference between flare medicine and daily uric acid medicine?
   answer: >-
-    They do separate jobs. Flare medicines, such as colchicine, anti-inflammatory painkillers and
-    steroids, treat the pain and swelling you have today. Daily medicines, such as allopurinol,
-    lower uric acid so that crystals slowly dissolve. Think of a leaking pipe: flare medicine mops
-    the floor, and lowering uric acid fixes the leak. Many people need both, and one can’t do the
-    work of the other.
+    They do separate jobs, so one can’t replace the other. Flare medicines, such as colchicine,
+    naproxen and steroids, calm the pain and swelling you have today, but they leave the crystals in
+    place. Daily medicines, such as allopurinol and febuxostat, don’t ease pain. They lower uric
+    acid so that crystals slowly dissolve, which prevents flares and joint damage, and they are
+    usually lifelong. Many people need both. Flares can increase when daily medicine begins, so a
+    flare medicine is often prescribed alongside it for some months. That isn’t doubling up. With
+    allopurinol or febuxostat, a rash or mouth sores mean stopping it and getting help right away.
   lessonId: what-gout-is
   keywords:
     - colchicine versus allopurinol
@@ -421,12 +451,13 @@
 - id: other-symptoms-with-gout
   question: Could gout be causing my other symptoms?
   answer: >-
-    I can’t tell whether gout is behind a symptom like that, so ask your doctor. Gout mainly shows
-    up as a hot, swollen and very painful joint. It can also affect the kidneys and the tissue
-    around tendons and joints, and form firm lumps under the skin. People with gout often have high
-    blood pressure, kidney disease or diabetes too, which is a good reason to get checked. A hot,
-    swollen joint with a fever or chills needs urgent care. If you take allopurinol or febuxostat, a
-    rash or mouth sores mean stopping it and getting help right away.
+    Gout mainly causes hot, swollen, very painful joints, and sometimes tendon pain, firm lumps or
+    kidney stones. Symptoms such as headaches, dizziness, ringing ears or stomach trouble aren’t
+    typical, so don’t put them down to gout. A medicine could be behind them, or a condition that
+    often comes with gout, such as high blood pressure, kidney disease or diabetes. Note when the
+    symptom began and any medicine changes, and ask your doctor. A hot, swollen joint with a fever
+    or chills needs urgent care. If you take allopurinol or febuxostat, a rash or mouth sores mean
+    stopping it and getting help right away.
   lessonId: what-gout-is
   keywords:
     - gout

@@ -1,12 +1,12 @@
 - id: risk-factors
   question: What raises the risk of getting gout?
   answer: >-
-    The main risk factors include your genes, older age, being male, menopause, kidney disease and
-    high blood pressure. Extra body weight and alcohol add to the risk, and so do some medicines,
-    such as water pills. Much of this comes from things you never chose. No one factor decides it: a
-    slim person who never drinks can get gout, and many people with high uric acid never get it. The
-    UK’s national guideline says each person should be told which risk factors apply to them, so ask
-    your doctor about yours.
+    The main risk factors are your genes, older age, being male, menopause, kidney disease and high
+    blood pressure. Having a parent or sibling with gout roughly doubles the risk. Extra weight,
+    alcohol, sugary drinks and large amounts of meat or seafood add to it, and so do medicines such
+    as water pills. No one factor decides it: a slim person who never drinks can get gout, and many
+    people with high uric acid never do. You can’t change your genes or age, but you can work on
+    weight and drinks. Ask your doctor which factors apply to you, and have your medicines reviewed.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - risk factors
@@ -30,10 +30,12 @@
 - id: heredity
   question: Does gout run in families?
   answer: >-
-    A tendency toward gout can run in a family. In a study of 16,760 US adults without gout, common
-    gene differences explained about 24% of the variation in uric acid levels. Overall eating
-    patterns explained less than 1%. That doesn’t mean your children are sure to get gout, since
-    many people with high uric acid never have a flare.
+    Yes. In one large study, people whose parent, sibling or child had gout were about twice as
+    likely to have it, and that held for both women and men. In another, genes explained far more of
+    the differences in uric acid than diet did. Still, your children aren’t sure to get it, you can
+    have it with no family history, and it isn’t catching. Relatives can mention it to their doctor,
+    keep a healthy weight, and go easy on alcohol and sugary drinks. A high level without symptoms
+    usually isn’t treated. If your gout is inherited, medicine can still control it.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - hereditary
@@ -67,10 +69,12 @@
 - id: is-gout-my-fault
   question: Is gout my fault?
   answer: >-
-    No. The idea that people bring gout on themselves is a myth. Much of the risk comes from things
-    you never chose, such as your genes, your age and how well your body clears uric acid. Weight
-    and alcohol play a part, but they are only part of the picture. If you have changed your habits
-    and still have flares, you haven’t failed. Your body may need help from medicine.
+    No. The idea that gout is a rich person’s disease, or that people bring it on themselves, is a
+    myth. Much of the risk comes from things you never chose, such as your genes, your age and how
+    well your kidneys clear uric acid. In one large study, genes explained far more than diet did.
+    Weight, alcohol and food play a part, but slim people who never drink get gout too. If you have
+    changed your habits and still flare, you haven’t failed, and your body may need help from
+    medicine. Flares can also increase when that medicine begins, through no fault of yours.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - my fault
@@ -91,10 +95,12 @@
 - id: is-gout-contagious
   question: Is gout contagious?
   answer: >-
-    No. Gout comes from uric acid crystals rather than germs, so nobody can catch it from you. It
-    can show up in several members of one family, but a big reason for that is shared genes, which
-    affect uric acid levels. Other risk factors include older age, kidney disease, high blood
-    pressure, extra weight, alcohol and some medicines.
+    No. Gout comes from uric acid crystals rather than germs, so nobody can catch it from you, even
+    during a flare. It doesn’t spread through touch, sex, or sharing shoes or a bath, and you can’t
+    give it to a baby by holding them. It can show up in several members of one family, and a big
+    reason for that is shared genes. Having a parent or sibling with gout roughly doubles the risk,
+    but your children aren’t sure to get it. Other risk factors include older age, kidney disease,
+    extra weight, alcohol and some medicines.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - contagious
@@ -111,10 +117,12 @@
 - id: gout-at-young-age
   question: Can younger people get gout?
   answer: >-
-    Younger adults can get gout too, although the risk rises with age. Genes play a big part in uric
-    acid levels, and kidney disease and some medicines can raise the risk. When gout begins before
-    age 40, the European guideline advises starting long-term treatment early. Ask your doctor which
-    risk factors apply to you and whether that advice fits.
+    Yes. Gout most often begins in middle age or later, but people get it in their 20s and 30s too.
+    Young adults with gout often have a family history or extra weight, although slim, active people
+    can get it as well. Ask for a check of your kidneys, blood pressure and medicines. In children
+    it is rare and usually points to an inherited condition, so it needs a closer look. When gout
+    begins before age 40, the European guideline advises starting long-term treatment early. Ask
+    your doctor whether that fits you. Needing medicine at a young age is not your fault.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - young
@@ -140,10 +148,12 @@
 - id: gout-in-men
   question: Is gout more common in men?
   answer: >-
-    The risk of gout is higher in men, and it rises with age. But gout is not only a men’s
-    condition. Women rarely get it before menopause, and their risk goes up afterward. For anyone,
-    other things matter too, including genes, kidney disease, high blood pressure, body weight,
-    alcohol and medicines such as water pills.
+    Yes. Gout is more common in men, and it most often begins in middle age, although younger men
+    can get it. Hormones are one reason for the gap: estrogen helps women’s kidneys clear uric acid.
+    So women rarely get gout before menopause, but their risk goes up afterward, and it is not only
+    a men’s condition. For anyone, other things matter too, including genes, kidney disease, high
+    blood pressure, body weight, alcohol and medicines such as water pills. Having a parent or
+    sibling with gout roughly doubles the risk in both sexes.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - men
@@ -160,11 +170,13 @@
 - id: conditions-that-raise-risk
   question: Can another health condition lead to gout?
   answer: >-
-    Yes, some conditions raise the risk. They include long-term kidney disease, high blood pressure
-    and metabolic syndrome, a group of problems that involve weight, blood pressure, blood sugar and
-    blood fats. Psoriasis is linked to gout too. Exposure to lead is another risk factor, and some
-    medicines push uric acid up. Having gout doesn’t mean that your kidneys are failing, but
-    guidelines do advise checking them.
+    Yes. Long-term kidney disease, high blood pressure and metabolic syndrome, which involves
+    weight, blood sugar and blood fats, all raise the risk. Psoriasis and lead exposure are linked
+    to gout, and some studies link an underactive or overactive thyroid. Blood disorders such as
+    leukemia and polycythemia can make the body produce extra uric acid, and medicines such as water
+    pills push it up. When another illness is behind it, gout is called secondary. Having gout
+    doesn’t mean that your kidneys are failing or that you have one of these. Guidelines do advise a
+    kidney check, so ask for that and a review of your medicines.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - underlying condition
@@ -188,12 +200,13 @@
 - id: unlisted-condition
   question: Is gout connected with my other condition?
   answer: >-
-    I can’t say for every condition, so ask the doctor who treats yours. The well-known links are
-    with kidney disease, high blood pressure, extra weight and metabolic syndrome. Psoriasis is
-    linked to gout too. The connection can also be a medicine, since some, such as water pills, push
-    uric acid up. Two conditions can occur together without one causing the other. Make sure that
-    each of your doctors knows about both, and ask whether yours changes which gout medicines are
-    safe for you.
+    It depends on the condition. The well-known links are with kidney disease, high blood pressure,
+    extra weight and metabolic syndrome. Psoriasis and some blood disorders are linked too, and some
+    studies link thyroid disease. I have no evidence either way for most others, so ask the doctor
+    who treats yours. Two conditions can occur together without one causing the other. The
+    connection can also be a medicine, since water pills, aspirin and some others push uric acid up,
+    but ask before you change anything. Make sure that each doctor knows about both conditions, and
+    ask whether yours changes which gout medicines are safe for you.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - condition

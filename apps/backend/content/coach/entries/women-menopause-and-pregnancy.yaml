@@ -1,10 +1,13 @@
 - id: gout-in-women
   question: Can women get gout?
   answer: >-
-    Yes. In one US estimate, more than one in four people with gout was a woman. It is rare before
-    menopause and more common afterward. In one study, women with gout were older than men, had more
-    other health problems, and more often took water pills. They had food triggers less often. So a
-    review of your medicines, blood pressure and kidneys may be of more use than diet advice.
+    Yes. More than one in four Americans with gout is a woman. It is rare before menopause, because
+    estrogen helps the kidneys clear uric acid. Younger women can still get it, so ask your doctor
+    to confirm the diagnosis and look for a cause. The sign to watch for is a joint that suddenly
+    turns hot, swollen and very painful. In one study, women with gout took water pills more often
+    than men and had fewer food triggers. So a review of your medicines, blood pressure and kidneys
+    may help more than diet advice. Treatment has the same aim, but ask first if you might become
+    pregnant.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - women
@@ -21,10 +24,13 @@
 - id: menopause
   question: Does menopause affect gout?
   answer: >-
-    Yes. Gout is rare before menopause, and the risk goes up afterward. It can still happen earlier,
-    so see a doctor at any age about a joint that suddenly turns hot, swollen and very painful.
-    Hormone therapy is not a standard treatment for gout. If you use it or are thinking about it,
-    raise it when your medicines are reviewed.
+    Yes. Estrogen helps the kidneys clear uric acid, so the level and the risk of gout rise after
+    menopause, whether it is natural or follows surgery. Early menopause is linked to a higher risk.
+    Gout can still happen before then, so see a doctor at any age about a joint that suddenly turns
+    hot, swollen and very painful. In one large study, women on hormone therapy (HRT) were a little
+    less likely to get gout, but it is not a standard gout treatment. I have no evidence on periods
+    or birth control as flare triggers. Mention any hormones that you use when your medicines are
+    reviewed.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - menopause
@@ -42,11 +48,13 @@
 - id: pregnancy
   question: Are gout medicines safe in pregnancy?
   answer: >-
-    Ask your doctor before you take any, and call right away if you are pregnant and already on one.
-    Allopurinol is usually avoided, because there isn’t enough evidence that it is safe. Febuxostat
-    hasn’t been studied enough to judge, and colchicine crosses the placenta. Ibuprofen can harm the
-    baby from 20 weeks on, so use it only if a doctor tells you to. For a flare, you can rest and
-    raise the joint and use a wrapped cold pack.
+    Ask your doctor before you take any, ideally before trying for a baby, and call right away if
+    you are pregnant and already on one. Allopurinol is usually avoided: most of the few reports are
+    reassuring, but rare birth defects haven’t been ruled out. Febuxostat hasn’t been studied enough
+    to judge. Colchicine crosses the placenta but is sometimes used. Ibuprofen can harm the baby
+    from 20 weeks on, so use it or similar painkillers only if a doctor tells you to. For a flare,
+    rest, raise the joint and use a wrapped cold pack. For fathers, one small study found no clear
+    change in sperm with allopurinol.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - pregnancy
@@ -67,10 +75,13 @@
 - id: breastfeeding
   question: Can I take gout medicine while breastfeeding?
   answer: >-
-    Check with your doctor or pharmacist first. Both allopurinol and colchicine pass into breast
-    milk, and any other gout medicine needs its own check too. If you can, ask before the birth so
-    that you have an answer ready. While you wait for advice in a flare, rest and raise the joint. A
-    cold pack wrapped in a towel can go on for up to 20 minutes at a time.
+    Often there is an option, but check with your doctor or pharmacist first, ideally before the
+    birth. Allopurinol passes into breast milk, although limited evidence suggests that it is likely
+    safe. Colchicine passes into milk too and isn’t usually chosen, so your doctor may suggest
+    ibuprofen for a flare instead. Febuxostat, steroids and any other gout medicine need their own
+    check. Get advice promptly if your baby has a rash, vomiting or diarrhea, or feeds poorly. While
+    you wait for advice in a flare, rest and raise the joint, and use a wrapped cold pack for up to
+    20 minutes at a time.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - breastfeeding
@@ -86,12 +97,13 @@
 - id: male-fertility
   question: Do gout medicines affect a man’s fertility?
   answer: >-
-    The evidence is limited. A study of 49 men with gout found no clear change in sperm in those who
-    took allopurinol for three months. With febuxostat, sperm moved less well, although the total
-    number of moving sperm didn’t clearly change. The study was small and short, and it measured
-    sperm, not pregnancies. It didn’t test colchicine, which has been reported to lower sperm counts
-    in a way that can reverse. If you are planning a baby or having trouble conceiving, go over your
-    medicines with your doctor before you change anything.
+    The evidence is limited. A small study found no clear change in sperm in men who took
+    allopurinol for three months. With febuxostat, sperm moved less well, although the total number
+    of moving sperm didn’t clearly change. Long-term colchicine has been reported to lower sperm
+    counts, which usually recover after it is stopped. The study measured sperm, not pregnancies, so
+    it can’t say whether a father’s medicine affects a baby. If you are planning a baby, starting
+    IVF or having trouble conceiving, or your partner is already pregnant, go over your medicines
+    with your doctor before you change anything.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - fertility
