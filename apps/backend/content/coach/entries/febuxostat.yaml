@@ -1,12 +1,13 @@
 - id: what-febuxostat-does
   question: What is febuxostat?
   answer: >-
-    Febuxostat, sold as Uloric and Adenuric, is a daily pill that lowers uric acid. It blocks the
-    same enzyme as allopurinol, so your body makes less uric acid and flares become rarer over time.
-    Flares often increase at first, and a blood test can show after two weeks whether your level is
-    coming down. Febuxostat doesn’t treat the pain of a flare. In the US, it is kept for people who
-    can’t use allopurinol or didn’t get enough benefit from it. Tell your doctor about any heart
-    trouble before you start.
+    Febuxostat (Uloric, Adenuric or Feburic) is a long-term daily pill that lowers uric acid. Like
+    allopurinol, it cuts how much you make, rather than flushing more out. It works well: in one
+    trial, about 8 in 10 people reached their goal. Flares often increase at first, then become
+    rarer, and it doesn’t treat their pain. In the US, it is kept for people who can’t use
+    allopurinol or didn’t get enough benefit. Side effects include nausea and liver test changes. It
+    carries a heart warning, so tell your doctor about any heart trouble. For a rash, stop it and
+    get medical help at once.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -39,12 +40,13 @@
 - id: febuxostat-or-allopurinol
   question: Which is better, febuxostat or allopurinol?
   answer: >-
-    Neither is best for everyone, but allopurinol usually comes first. Both cut the amount of uric
-    acid that you make. In the US, febuxostat is kept for people who can’t use allopurinol or don’t
-    get enough benefit from it. In the UK, NICE allows either one first, but picks allopurinol for
-    people with major heart or artery disease. One large trial found more heart-related deaths with
-    febuxostat, and another did not. Weigh the choice with your doctor. With either one, a rash or
-    signs of an allergy mean stopping it and getting medical help at once.
+    Neither is best for everyone, but allopurinol usually comes first, above all with heart or
+    artery disease. Febuxostat can be retested after two weeks, but with doses stepped up, about 8
+    in 10 people reached their goal on either in one trial. One large trial found more heart-related
+    deaths with febuxostat, and another did not. They do the same job, so febuxostat is a
+    replacement if allopurinol fails or doesn’t suit you. Their doses don’t match, so let your
+    doctor plan any switch, and ask about flare protection. With either, a rash or signs of an
+    allergy mean stopping it and getting medical help at once.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -88,12 +90,13 @@
 - id: febuxostat-and-heart
   question: Is febuxostat safe for my heart?
   answer: >-
-    The evidence is mixed. In the CARES trial, in people with heart or artery disease, heart-related
-    deaths were more common with febuxostat than allopurinol: about 43 versus 32 per 1,000. The US
-    label carries a boxed warning about this. A second large trial, FAST, found no extra deaths. The
-    American College of Rheumatology suggests switching medicine, where possible, if you have heart
-    or artery disease, so go over your history with your doctor. Call your local emergency number
-    for chest pain, trouble breathing or signs of a stroke.
+    The evidence is mixed. In the CARES trial, heart-related deaths were more common with febuxostat
+    than allopurinol: about 43 versus 32 per 1,000. That led to the US boxed warning. Everyone in it
+    already had heart or artery disease, so it can’t tell you the risk without that history. A
+    second large trial, FAST, found no extra deaths. US guidance suggests switching, where possible,
+    if you have heart or artery disease, while the UK advises caution. Ask your doctor for a review
+    before you change anything, and mention blood pressure problems or palpitations. Call your local
+    emergency number for chest pain, trouble breathing or signs of a stroke.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -117,11 +120,13 @@
 - id: febuxostat-side-effects
   question: What are the side effects of febuxostat?
   answer: >-
-    The most common ones on the US label are nausea, joint pain, a rash and changes in liver tests.
-    Flares often increase at first. It also carries warnings about heart-related death, liver injury
-    and serious skin reactions. For a rash or signs of an allergy, stop it and get medical help at
-    once. Yellow eyes or skin, or dark urine, need advice right away. For chest pain or signs of a
-    stroke, call your local emergency number.
+    Most are mild or moderate. The most common are nausea, joint pain, rash and liver test changes,
+    and flares often increase at first. Headache, diarrhea, dizziness, tiredness, muscle pain, poor
+    sleep, dry mouth and anemia are also reported. Tell your doctor about any new symptom, since
+    only they can judge the cause and whether to change treatment. Febuxostat carries warnings about
+    heart-related death, liver injury and serious skin reactions. For a rash or signs of an allergy,
+    stop it and get medical help at once. Yellow eyes or skin, or dark urine, need advice right
+    away. For chest pain or signs of a stroke, call your local emergency number.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -158,10 +163,13 @@
 - id: taking-febuxostat
   question: How should I take febuxostat?
   answer: >-
-    Take it each day as your prescription says, with or without food. Your doctor sets the dose, and
-    blood tests show whether it is bringing your uric acid down. Flares often increase at first, so
-    you may get a second medicine for a while. Never take febuxostat with azathioprine or
-    mercaptopurine. If you get a rash or signs of an allergy, stop it and get medical help at once.
+    Take it once a day as prescribed, with or without food or antacids. Morning or evening, pick a
+    time that you will remember, and never double up after a missed dose. It is a long-term
+    medicine, and blood tests show whether it is working. Flares often increase at first, so you may
+    get colchicine or an anti-inflammatory painkiller alongside it for several months. Keep taking
+    it through a flare, unless you get a rash or signs of an allergy. Then stop it and get medical
+    help at once. Never take febuxostat with azathioprine or mercaptopurine, and ask a pharmacist
+    before you split tablets or add a medicine.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -180,11 +188,14 @@
 - id: allopurinol-and-heart
   question: Can I take allopurinol if I have heart disease?
   answer: >-
-    Often, yes. NICE, which writes UK guidelines, picks allopurinol over febuxostat for people with
-    major heart or artery disease. One large trial found fewer heart-related deaths with allopurinol
-    than with febuxostat, and a second found no extra deaths with febuxostat. Those trials don’t
-    show that allopurinol protects the heart. Tell your doctor about any heart trouble, and weigh
-    the choice together.
+    Often, yes. UK guidance picks allopurinol over febuxostat for people with major heart or artery
+    disease. One large trial found fewer heart-related deaths with allopurinol than with febuxostat,
+    and another found no extra deaths with febuxostat. It isn’t shown to protect the heart, though.
+    In people with heart disease but no gout, it made no difference to heart attacks, strokes or
+    deaths. It can interact with warfarin, water pills and ACE inhibitors, so have your heart
+    medicines checked. Tell your doctor about any heart trouble, including palpitations or blood
+    pressure changes. For chest pain, trouble breathing or signs of a stroke, call your local
+    emergency number.
   lessonId: febuxostat
   keywords:
     - allopurinol heart
@@ -199,11 +210,13 @@
 - id: febuxostat-and-kidneys
   question: Is febuxostat safe for my kidneys?
   answer: >-
-    Febuxostat can be used with kidney disease. The US label needs no dose change when kidney
-    function is mildly or moderately reduced, and limits the dose when it is severely reduced.
-    Kidney inflammation has been reported in people taking it, and I can’t say how it would affect
-    your kidneys over the years. Ask your doctor how often to test them, and have any worsening
-    result reviewed. For a rash or signs of an allergy, stop it and get medical help at once.
+    Febuxostat can be used with kidney disease. It cuts how much uric acid you make, rather than
+    pushing more through your kidneys. The US label needs no dose change when kidney function is
+    mildly or moderately reduced, and limits the dose when it is severely reduced. In a trial, it
+    got people with stage 3 disease to their goal about as often as allopurinol did. Rarely, a
+    serious allergic reaction inflames the kidneys. Ask how often to test yours, and have any
+    worsening creatinine or eGFR result reviewed. For a rash or signs of an allergy, stop it and get
+    medical help at once.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -244,11 +257,13 @@
 - id: febuxostat-dose
   question: How is my febuxostat dose decided?
   answer: >-
-    Your doctor sets it from your blood tests, so I can’t give you a number. You begin on a starting
-    dose, and uric acid can be retested after as little as two weeks. If it is still above the goal
-    that you agreed on, the dose may be raised. Strengths differ between countries, and the US label
-    limits the dose in severe kidney disease. Don’t raise, lower or alternate doses yourself. For a
-    rash or signs of an allergy, stop febuxostat and get medical help at once.
+    Your doctor sets it from your blood tests, so I can’t give a number. Uric acid can be retested
+    after two weeks, and the dose may go up if you are above your agreed goal. Strengths differ
+    between countries, and the US label limits the dose in severe kidney disease. Febuxostat and
+    allopurinol doses don’t match, so a switch is guided by fresh tests. If your level is very low,
+    stays high, or side effects follow an increase, ask for a review. Don’t raise, lower or
+    alternate doses yourself. For a rash or signs of an allergy, stop febuxostat and get medical
+    help at once.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -294,10 +309,11 @@
 - id: febuxostat-time-to-work
   question: How soon will febuxostat start working?
   answer: >-
-    Febuxostat lowers uric acid quickly enough that your level can be retested after two weeks.
-    Flares take much longer to stop, because crystals need months or even years to clear. They often
-    increase at first, which doesn’t mean that febuxostat is wrong for you, and your doctor may add
-    a second medicine to prevent them. Judge it by your blood tests. Keep taking it meanwhile,
+    Febuxostat lowers uric acid quickly enough that your level can be retested after two weeks. If
+    it is still above your agreed goal, your doctor may raise the dose. It doesn’t ease pain, and
+    flares take much longer to stop, because crystals need months or even years to clear. They often
+    increase at first, which doesn’t mean that it has failed, and colchicine or an anti-inflammatory
+    painkiller can help prevent them. Treatment continues once your level is good. Keep taking it,
     unless you get a rash, signs of an allergy, or yellow eyes or skin. Then stop it and get medical
     help at once.
   lessonId: febuxostat

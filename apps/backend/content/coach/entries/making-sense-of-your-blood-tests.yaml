@@ -1,10 +1,13 @@
 - id: test-frequency
   question: How often should I have my uric acid tested?
   answer: >-
-    It depends on your stage of treatment. While your dose is being adjusted, NICE, which writes UK
-    guidelines, uses monthly tests. Once you are at the goal that you agreed on with your doctor, it
-    suggests a test each year. It also suggests one at a follow-up visit after a flare. Your doctor
-    may want them more often, so ask when your next one is due.
+    It depends on your stage of treatment. While your dose is being adjusted, UK guidance uses
+    monthly tests. A test within days of starting or changing a dose may be too early to show the
+    full effect. Once you are at the goal that you agreed on with your doctor, it suggests one each
+    year, and also one after a flare has settled. Daily testing adds little, because results drift
+    by themselves. Ask for an earlier test if flares return, and ask how often your kidneys and
+    liver need checking. If you have to delay a review, call the clinic rather than changing your
+    dose.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - how often
@@ -47,10 +50,12 @@
 - id: test-timing-after-flare
   question: When is the best time to test uric acid after a flare?
   answer: >-
-    A test is easier to trust once the flare has settled. During a flare, the result can mislead. In
-    one study, 14% of people in mid-flare had a level of 6 mg/dL or less. If your result is low but
-    gout still seems likely, NICE, which writes UK guidelines, advises a repeat at least two weeks
-    after the flare ends. Don’t delay care for a painful joint just to wait for a test.
+    At least two weeks after the flare ends is the time that UK guidance gives for a repeat test. A
+    result taken during a flare can mislead: in one study, about 1 in 7 people in mid-flare had a
+    normal-looking level. So a low result then doesn’t rule out gout, and the later one is the
+    better guide. If that is also low, ask your doctor to take another look at the diagnosis. After
+    a change of dose, tests are usually about a month apart, so mention any recent change or missed
+    doses. Don’t delay care for a painful joint just to wait for a test.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - when to test
@@ -82,12 +87,12 @@
 - id: reading-your-result
   question: What does my uric acid result mean?
   answer: >-
-    Blood can keep about 6.8 mg/dL (400 µmol/L) of uric acid dissolved. Above that, crystals can
-    form over time, though a high result alone doesn’t mean that you have gout. For people on
-    treatment, the American College of Rheumatology, EULAR and NICE set the usual goal below 6 mg/dL
-    (360 µmol/L). Your own goal is something to agree on with your doctor, who can tell you what
-    your result means for you. One result can mislead, above all during a flare, so look at the
-    trend. EULAR also advises against staying below 3 mg/dL on treatment for the long term.
+    Above about 6.8 mg/dL (400 µmol/L), crystals can form over time. The higher the level, the
+    likelier gout is, but even a very high result doesn’t prove it, and many people feel nothing.
+    See your doctor about a high result, soon if it is far above that, and ask about a repeat and a
+    kidney test. On treatment, the American College of Rheumatology, EULAR and NICE aim below 6
+    mg/dL (360 µmol/L), and EULAR advises against staying below 3 mg/dL long term. Agree on your own
+    goal with your doctor. One result can mislead, above all during a flare, so look at the trend.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - result
@@ -156,10 +161,12 @@
 - id: lab-range-or-goal
   question: Is the lab's normal range the same as my goal?
   answer: >-
-    No. The normal range printed by a lab is not a treatment goal. Crystals can form above about 6.8
-    mg/dL, and treatment aims to stay safely under that. The American College of Rheumatology, EULAR
-    and NICE set the usual goal below 6 mg/dL (360 µmol/L). Your own goal is something to agree on
-    with your doctor. Compare each result with that goal, in the same unit.
+    No. The normal range printed by a lab is not a treatment goal, so a result marked normal can
+    still be too high for someone with gout. Crystals can form above about 6.8 mg/dL, and treatment
+    aims to stay safely under that so that they dissolve. The American College of Rheumatology,
+    EULAR and NICE set the usual goal below 6 mg/dL (360 µmol/L). Agree on your own goal with your
+    doctor. If you are told that a result is fine, ask for the exact number and compare it with that
+    goal, in the same unit. A normal result during a flare doesn’t rule out gout, either.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - reference range
@@ -176,9 +183,11 @@
   question: How do mg/dL, µmol/L and mmol/L compare?
   answer: >-
     They are three ways to report the same thing. US labs use mg/dL, and many others use µmol/L or
-    mmol/L. Guidelines treat 6 mg/dL, 360 µmol/L and 0.36 mmol/L as the same level. So 1 mg/dL is
-    roughly 60 µmol/L, or 0.06 mmol/L. Always check the unit on your report before you log a reading
-    or compare it with your goal.
+    mmol/L. To turn mg/dL into µmol/L, multiply by roughly 60, and divide by 60 to go back. To turn
+    mmol/L into µmol/L, multiply by 1,000. So 5 mg/dL is about 300 µmol/L, or 0.30 mmol/L. The
+    American College of Rheumatology’s usual goal, below 6 mg/dL, matches 360 µmol/L or 0.36 mmol/L,
+    though your own goal is one to agree on with your doctor. Always check the unit on your report
+    or meter before you log a reading or compare it with your goal.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - units
@@ -200,11 +209,13 @@
 - id: result-variation
   question: Why does my uric acid go up and down?
   answer: >-
-    Some drift is normal, even when nothing has changed. In a study of 85 young adults without gout,
-    uric acid varied by 8.5% on average from test to test. At a level of 6 mg/dL, that is about half
-    a point. A purine-rich meal can raise it for some hours, and a test taken during a flare can
-    also mislead. Look at the trend across several results. If it keeps climbing, tell your doctor
-    about any missed doses or new medicines.
+    Some drift up or down is normal, even on an unchanged dose. In one study, results varied by 8.5%
+    on average from test to test. Uric acid also tends to be higher in the morning than in the late
+    afternoon. Alcohol, dehydration, water pills or a purine-rich meal can raise it, and a result
+    during a flare can look misleadingly low. For a fair comparison, use the same lab or meter at a
+    similar time of day, and repeat a surprising result. The trend matters most. If it keeps
+    climbing, tell your doctor about missed doses or new medicines, and ask for a review if it keeps
+    falling.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - fluctuate
@@ -245,11 +256,13 @@
 - id: home-meters
   question: Are home uric acid meters accurate?
   answer: >-
-    Some may be close, but check yours against a lab. One study tested a single finger-prick model
-    in a clinic, in about 200 people with diabetes, and overall it agreed well with the lab. That
-    doesn’t show that every meter works as well at home, and I can’t recommend a brand. If you use
-    one, compare it with a lab test taken on the same day. Never change your dose based on a home
-    reading.
+    Some may be close, but check yours against a lab test taken on the same day. One finger-prick
+    model agreed well with the lab in a clinic, but I can’t vouch for every meter or recommend a
+    brand. Follow the strip instructions, test at a similar time of day, and repeat an odd reading.
+    For errors or replacement strips, contact the maker or seller. Daily testing adds little,
+    because levels drift, and guidelines use monthly tests while a dose is being adjusted. A meter
+    can’t diagnose or predict a flare, since you can have one with a good reading. Never change your
+    dose based on a home reading.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - home meter
@@ -290,11 +303,13 @@
 - id: preparing-for-blood-test
   question: Do I need to fast before a uric acid test?
   answer: >-
-    Ask the lab or your doctor’s office, since other tests may be drawn at the same time and their
-    rules can differ. A purine-rich meal can raise uric acid for some hours, so mention it if you
-    ate shortly before. On the form, this blood test may be called uric acid, serum urate or SUA.
-    Tell your doctor if you are having a flare or have just had one, because a result taken during a
-    flare can mislead.
+    Ask the lab, since rules differ and other tests drawn at the same time may need a fast. Drink
+    water as usual unless told otherwise, because dehydration can raise uric acid. So can alcohol or
+    a purine-rich meal, so mention either if it came shortly before. Levels tend to be higher in the
+    morning, so book a similar time for each test. Don’t skip a medicine just for the test unless
+    your doctor tells you to, though a rash or signs of an allergy need medical help at once.
+    Mention a current or recent flare, because the result is easier to trust two weeks after it
+    ends.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - fast before test
@@ -316,10 +331,13 @@
 - id: other-blood-tests
   question: Why are my kidneys and liver being tested too?
   answer: >-
-    These tests help your doctor choose safe treatment. Before allopurinol, the US label asks for a
-    blood count and tests of your liver and kidneys. Kidney results may be listed as creatinine or
-    eGFR. They guide your starting dose and the choice of a flare medicine. I can’t judge your own
-    results, so ask your doctor what they show and how often they should be repeated.
+    These tests help your doctor choose safe treatment. Kidney results, listed as creatinine or
+    eGFR, guide your starting dose and flare medicine, and kidney disease can itself raise uric
+    acid. Allopurinol calls for a blood count and liver and kidney tests first. Febuxostat calls for
+    liver tests, including ALT and AST, at the start and if you have symptoms. Both drugs can change
+    liver results. I can’t tell whether a medicine, a flare or something else explains yours, so ask
+    your doctor what an abnormal result means and when to repeat it. Yellow eyes or skin need
+    medical advice right away.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - egfr
@@ -347,12 +365,12 @@
 - id: how-uric-acid-is-tested
   question: How is uric acid tested?
   answer: >-
-    It takes a blood test, which your doctor can order. On a lab report it may be called uric acid,
-    serum urate or SUA, which all mean the same thing. US labs give the result in mg/dL, and many
-    others use µmol/L or mmol/L. A test taken during a flare can mislead, and the level drifts a
-    little from test to test, so look at the trend across several results. Finger-prick meters exist
-    for home use, but check one against a lab test, and never change your dose based on a home
-    reading.
+    It takes a simple blood test, listed as uric acid, serum urate or SUA. It isn’t part of a
+    standard US metabolic panel, so routine blood work may not include it. Check your report, or ask
+    your doctor to order it. It is used to help diagnose gout and follow treatment, and a high
+    result alone doesn’t mean that you have gout. A test during a flare can mislead, so it may need
+    repeating two weeks after the flare ends. Ask the lab whether to fast. Finger-prick meters
+    exist, but check one against a lab test, and never change your dose based on a home reading.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - uric acid test
@@ -375,11 +393,13 @@
 - id: level-while-crystals-dissolve
   question: Does uric acid go up while crystals dissolve?
   answer: >-
-    I have no evidence that dissolving crystals push a result up, so don’t assume that they explain
-    a high one. Crystals dissolve when the level is kept low, and the test measures only what is
-    dissolved in your blood that day. Some drift from test to test is normal, and a result taken
-    during a flare can mislead. Look at the trend. If it keeps climbing, or stays above the goal
-    that you agreed on, tell your doctor about any missed doses or new medicines.
+    I have no evidence that crystals dissolving or forming shift a result, so don’t assume that they
+    explain yours. Crystals dissolve over months or years when your level is kept low. They turn
+    back into dissolved uric acid, which your blood carries away to leave in urine. The test doesn’t
+    count the crystals that remain, so you can still flare with a good result, and twinges can’t
+    show that they are clearing. Some drift between tests is normal, so look at the trend. If it
+    keeps climbing, or stays above the goal that you agreed on, tell your doctor about any missed
+    doses or new medicines.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - crystals
@@ -418,11 +438,12 @@
 - id: food-and-test-timing
   question: How quickly does food show in a uric acid test?
   answer: >-
-    A meal can show within hours. In a study of 18 men without gout, uric acid was up two hours
-    after a purine-rich meal. By four hours it was falling, but was still above the fasting level.
-    For a lasting change of diet, one trial found a small fall after eight weeks. Results also drift
-    by themselves, so a test after one meal can’t tell you whether a food is safe for you. Ask the
-    lab whether to fast, and ask your doctor when to retest after a diet change.
+    A meal can show within hours. In a small study, uric acid was up two hours after a purine-rich
+    meal, and by four hours it was falling but still raised. Alcohol and dehydration can raise it
+    too, so recent drinking or feasting may affect a result, though I can’t say by how much. If
+    yours followed an unusual week, ask about repeating it once you are back to your routine. A
+    lasting diet change lowered it only a little after eight weeks in one trial. Results also drift
+    by themselves, so one test can’t tell you whether a food is safe. Ask the lab whether to fast.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - meal
@@ -464,12 +485,12 @@
 - id: urea-versus-uric-acid
   question: Is urea the same as uric acid?
   answer: >-
-    Urea and uric acid are different waste products with similar names. Urea comes from the
-    breakdown of protein, and is measured to help check your kidneys. It may be listed as BUN, or
-    blood urea nitrogen. Uric acid comes from purines, and is the one that forms gout crystals. Look
-    for uric acid, urate or SUA on your report, because a urea result can’t be compared with your
-    gout goal. I have no evidence that urea skin creams affect uric acid. Ask your doctor what an
-    abnormal urea result means for you.
+    No, they are different waste products. Urea, also listed as BUN or blood urea nitrogen, comes
+    from protein and helps check your kidneys, as creatinine does. Uric acid, also called urate or
+    SUA, comes from purines and forms gout crystals. So a urea result can’t diagnose gout or be
+    compared with your goal. Kidney disease can raise both. If both are high, or urea or creatinine
+    rises after you start a medicine, have your doctor review your kidneys rather than trying home
+    remedies. I have no evidence that urea skin creams affect uric acid.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - urea

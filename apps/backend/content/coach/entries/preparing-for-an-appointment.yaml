@@ -1,11 +1,13 @@
 - id: appointment-preparation
   question: How should I prepare for a gout appointment?
   answer: >-
-    Bring the dates of your flares, the joints involved and what you took. Add your past uric acid
-    results, a list of all your medicines and supplements, and any photos of swelling or lumps.
-    Mention kidney stones, heart trouble, ulcers and drug allergies. Then pick your top three
-    questions and ask the biggest one first. If you keep records in Evenstep, the appointment
-    summary can gather them for you.
+    Bring the dates of your flares, the joints involved and what you took. Add past uric acid
+    results, a list of your medicines and supplements, and photos of any swelling or lumps. Go even
+    if the flare has passed. Mention kidney stones, heart trouble, ulcers and drug allergies, and be
+    open about alcohol and missed doses. Expect a medicine review and perhaps a blood test. Pick
+    your top three questions, such as whether you need daily medicine, and ask the biggest first.
+    Aim to leave with a flare plan and a test date. The Evenstep appointment summary can gather your
+    records for you.
   lessonId: preparing-for-an-appointment
   keywords:
     - appointment
@@ -22,10 +24,13 @@
 - id: questions-for-doctor
   question: What should I ask my doctor about gout?
   answer: >-
-    Four questions cover the most ground. What should I take at the first sign of a flare, and what
-    should I avoid? Do I need a daily medicine to lower uric acid? What uric acid goal should we
-    agree on? When is my next blood test? Ask the one that matters most to you first. Write the
-    answers down, then say the plan back in your own words.
+    Four questions cover the most ground. What should I take when a flare starts, and what should I
+    avoid? Do I need daily medicine to lower uric acid? What goal should we agree on? When is my
+    next blood test? Ask for heart and kidney checks too, and whether your other medicines play a
+    part. If daily medicine is offered, allopurinol usually comes first, so ask about side effects
+    and whether febuxostat or probenecid would suit you better. If you still flare on treatment, ask
+    whether your dose needs a review or it is time for a rheumatologist. Start with what matters
+    most, and write the answers down.
   lessonId: preparing-for-an-appointment
   keywords:
     - questions to ask
@@ -43,10 +48,12 @@
 - id: follow-up-after-flare
   question: Do I need to see a doctor once the flare is over?
   answer: >-
-    Yes, it is worth going even if the joint looks normal. NICE, which writes UK guidelines,
-    suggests a visit after a flare has settled. It should include a uric acid test, a review of your
-    medicines, and a talk about your habits and other health problems. A calm day is the best time
-    to plan how to prevent the next flare. Bring a photo of the swelling if you have one.
+    Yes, it is worth going even if the joint looks normal, because crystals stay there between
+    flares. UK guidance suggests a visit once a flare has settled, with a uric acid test and a
+    review of your medicines. The test is easier to trust at least two weeks after the flare ends.
+    Ask about heart and kidney checks, flare medicine to keep at home, and whether you need daily
+    treatment. Bring a photo of the swelling if you have one. Don’t wait for that visit if a hot,
+    swollen joint comes with fever, chills, nausea or worsening pain, which needs care right away.
   lessonId: preparing-for-an-appointment
   keywords:
     - follow-up
@@ -63,10 +70,12 @@
 - id: doctor-not-listening
   question: What if my doctor doesn't take my gout seriously?
   answer: >-
-    Start with plain facts, such as how many flares you have had and what they cost you. Then ask,
-    “Would daily medicine to lower uric acid help me?” Long-term treatment often gets missed, and
-    doctors don’t all follow the same guidance. Ask for the reasons behind your plan, since there
-    may be a good one. If flares go on, it is fair to ask for a second opinion.
+    Start with plain facts, such as how many flares you have had and what they cost you, and bring
+    photos and results. Then ask directly for a uric acid test, daily medicine or a dose review. US
+    guidance strongly advises daily medicine for two or more flares a year, tophi or joint damage,
+    yet it often gets missed. Doctors don’t all follow the same guidance, so ask for the reasons
+    behind your plan, since there may be a good one. If you doubt the diagnosis, get conflicting
+    advice or keep having flares, it is fair to ask for a second opinion or a rheumatologist.
   lessonId: preparing-for-an-appointment
   keywords:
     - second opinion
@@ -89,8 +98,10 @@
   question: What should I keep track of for my gout?
   answer: >-
     Track your flares, your uric acid results and your medicines. For each flare, note the dates,
-    the joints, how bad it was and what you took. A photo of a swollen joint or a lump helps, since
-    it may look normal by the time of your visit. These records let your doctor see the pattern. The
+    the joints, how bad it was and what you took. Rather than logging every meal, jot down anything
+    unusual in the two days before. Keep each result with its date and unit, and note dose changes,
+    missed doses and side effects. A photo of a swollen joint or a lump helps, since it may look
+    normal by your visit. These records let your doctor see whether treatment is working. The
     Evenstep appointment summary can gather your flares, readings and medicines for you.
   lessonId: preparing-for-an-appointment
   keywords:
@@ -109,11 +120,12 @@
 - id: treatment-cost
   question: What if I can't afford my gout treatment?
   answer: >-
-    Tell your doctor or pharmacist, just as you would about a side effect. They can only plan around
-    what you share. I don’t have prices or insurance details, but you can ask whether a lower-cost
-    choice would suit you. Bring your full medicine list. If cost has made you miss doses, say that
-    too, so that your test results are read in the right light. If you order online, use only a
-    licensed pharmacy that asks for a prescription.
+    Tell your doctor or pharmacist, because they can only plan around what you share. Ask about a
+    generic, which has the same active ingredient and usually costs less, or about a cheaper
+    medicine that does the same job. I don’t have prices or insurance details, so compare pharmacies
+    and ask about discount or assistance programs. If your insurer refuses a drug, ask your doctor
+    about an appeal. If cost has made you miss doses, say so, so that your results are read in the
+    right light. If you order online, use only a licensed pharmacy that asks for a prescription.
   lessonId: preparing-for-an-appointment
   keywords:
     - cost
@@ -136,12 +148,13 @@
 - id: prescription-and-buying-online
   question: Do I need a prescription for allopurinol or colchicine?
   answer: >-
-    In the US and UK, allopurinol, febuxostat and colchicine need a prescription, and a pharmacist
-    can tell you the rules elsewhere. There are good reasons: allopurinol calls for blood tests and
-    can rarely cause a severe skin reaction, while a little too much colchicine can be poisonous. If
-    you order online, use a licensed pharmacy that asks for a prescription. Pills from other sites
-    may hold the wrong ingredient or the wrong amount. If cost or getting an appointment is the
-    problem, tell your doctor or pharmacist.
+    In the US, allopurinol, febuxostat and colchicine need a prescription, and a pharmacist can tell
+    you the rules elsewhere. Allopurinol calls for blood tests and can rarely cause a severe skin
+    reaction, while a little too much colchicine can be poisonous. Ibuprofen and naproxen are sold
+    without one, but ask first if you have kidney, heart or stomach trouble or take a blood thinner.
+    If you order online, use a licensed pharmacy that asks for a prescription. Pills from other
+    sites may hold the wrong ingredient or amount. If you have run out or can’t get an appointment,
+    ask a pharmacist today about your options.
   lessonId: preparing-for-an-appointment
   keywords:
     - prescription

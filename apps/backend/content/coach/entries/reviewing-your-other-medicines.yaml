@@ -1,12 +1,13 @@
 - id: medicines-that-raise-uric-acid
   question: Which medicines can raise uric acid?
   answer: >-
-    Water pills, aspirin, niacin, cyclosporine and levodopa can all raise uric acid. There may be
-    others, so ask about any new medicine that came before a flare. Don’t stop a prescribed medicine
-    just because it is on this list, since it may be protecting your heart or kidneys. A rash or
-    signs of an allergy are different, and need medical help at once. Take a full list of what you
-    use, with vitamins and herbs included, to your doctor or pharmacist. Sometimes a switch is
-    possible. If a medicine has to stay, your gout can still be treated.
+    Water pills, aspirin, niacin, cyclosporine, levodopa and some tuberculosis and cancer drugs can
+    all raise uric acid. Beta blockers and ACE inhibitors have been linked to somewhat more gout,
+    and losartan to less. The list isn’t complete, so have a pharmacist check everything that you
+    use, including vitamins and herbs. Don’t stop a prescribed medicine just because it is listed,
+    since it may be protecting your heart or kidneys. A rash or signs of an allergy are different,
+    and need medical help at once. Sometimes a switch is possible, followed by a retest. If a
+    medicine has to stay, your gout can still be treated.
   lessonId: reviewing-your-other-medicines
   keywords:
     - medicines that raise
@@ -35,12 +36,13 @@
 - id: water-pills
   question: Do water pills cause gout?
   answer: >-
-    They can raise uric acid, so they may play a part. Common ones include hydrochlorothiazide
-    (HCTZ) and furosemide (Lasix). US and European guidelines suggest a switch when that is
-    practical. But talk with the prescriber before you change anything, since the pill may be
-    protecting your heart or kidneys. A rash or signs of an allergy are different, and need medical
-    help at once. If the pill has to stay, your gout can still be treated with medicine that lowers
-    uric acid.
+    They can play a part, because they make the kidneys hold on to uric acid rather than flush it
+    out. Examples are hydrochlorothiazide (HCTZ), chlorthalidone, indapamide and furosemide (Lasix).
+    Guidelines suggest a switch when practical, such as to losartan for blood pressure. Talk with
+    the prescriber first, since the pill may be protecting your heart or kidneys. A rash or signs of
+    an allergy are different, and need medical help at once. Crystals can remain after a switch, so
+    flares may not stop right away, and it is worth a retest. If the pill has to stay, medicine that
+    lowers uric acid can still treat your gout.
   lessonId: reviewing-your-other-medicines
   keywords:
     - water pills
@@ -76,10 +78,14 @@
 - id: blood-pressure-medicines
   question: Which blood pressure medicine is best with gout?
   answer: >-
-    The American College of Rheumatology favors losartan where it fits, and suggests replacing the
-    water pill hydrochlorothiazide when that is practical. Water pills can raise uric acid, and one
-    may be hidden in a combined blood pressure pill. I don’t have advice on every other kind. The
-    best choice depends on your heart and kidneys too, so make any switch with your prescriber.
+    US guidance favors losartan where it fits, and suggests replacing the water pill
+    hydrochlorothiazide when practical. One large study linked losartan and calcium channel
+    blockers, such as amlodipine, to less gout. Beta blockers, ACE inhibitors such as lisinopril,
+    and other drugs in losartan’s class were linked to somewhat more. A link doesn’t prove a cause.
+    Water pills can raise uric acid, and one may be hidden in a combined pill, so check the label.
+    The best choice depends on your heart and kidneys too, so make any switch with your prescriber,
+    and have it checked against your gout medicines. Verapamil and diltiazem are risky with
+    colchicine.
   lessonId: reviewing-your-other-medicines
   keywords:
     - blood pressure medicine
@@ -109,10 +115,12 @@
   question: Should I stop my low-dose aspirin because of gout?
   answer: >-
     Not because of gout alone. Aspirin can raise uric acid, and one study linked low doses to more
-    flares, though not in people taking allopurinol. Still, the American College of Rheumatology
-    suggests staying on it if you take it for a sound reason. Ask your doctor if you aren’t sure why
-    you take it. A rash, signs of an allergy or signs of bleeding are exceptions that need medical
-    help at once.
+    flares, though not in people taking allopurinol. US guidance suggests staying on it if you take
+    it for a sound reason, such as protecting your heart, and your gout can still be treated. Ask
+    your doctor if you aren’t sure why you take it. Check before using ibuprofen for a flare,
+    because it can blunt aspirin’s protection and add to the bleeding risk. Colchicine or a steroid
+    may be chosen instead. A rash, signs of an allergy or signs of bleeding are exceptions that need
+    medical help at once.
   lessonId: reviewing-your-other-medicines
   keywords:
     - low-dose aspirin
@@ -130,11 +138,13 @@
 - id: diabetes-medicines
   question: Do diabetes medicines affect gout?
   answer: >-
-    One group may help. SGLT2 inhibitors, such as Jardiance and Farxiga, lower uric acid. In a study
-    of people with gout and type 2 diabetes, those who started one had about a third fewer flares
-    than those who started another kind of drug. That is a link, not proof. I don’t have evidence on
-    metformin or insulin. Ask your doctor whether gout should play a part in choosing your diabetes
-    medicine.
+    One group may help. SGLT2 inhibitors, such as Jardiance and Farxiga, lower uric acid, and one
+    study linked them to about a third fewer flares. That is a link, not proof, and they don’t
+    replace gout treatment. Metformin made no clear difference to flares or uric acid in a study of
+    people starting gout medicine. I can’t say how insulin or shots such as Ozempic would affect
+    your gout. It works the other way too: steroids for a flare can raise blood sugar, so mention
+    your diabetes first. Ask a pharmacist to check both sets of medicines together, and make any
+    change with your prescriber.
   lessonId: reviewing-your-other-medicines
   keywords:
     - sglt2
@@ -152,11 +162,13 @@
 - id: cholesterol-medicines
   question: Are cholesterol medicines okay with gout?
   answer: >-
-    It depends on the medicine, and two need a check. Niacin can raise uric acid. And statins taken
-    together with colchicine can harm muscles or nerves. If you take both and get muscle pain,
-    weakness, numbness or tingling, stop colchicine and get seen at once. I don’t have advice on
-    other cholesterol drugs. Show your full list to a doctor or pharmacist, and make any change with
-    the prescriber.
+    Often, yes, but two need a check. Niacin can raise uric acid. Statins, such as atorvastatin,
+    don’t appear to raise it, and some lower it slightly, though they don’t replace gout treatment.
+    The concern is taking a statin with colchicine, which can harm muscles or nerves. If you take
+    both and get muscle pain, weakness, numbness or tingling, stop colchicine and get seen at once.
+    Report new aches on a statin alone too, rather than assuming that they are gout. For other
+    drugs, such as fenofibrate or ezetimibe, ask a pharmacist to check your full list, and make any
+    change with the prescriber.
   lessonId: reviewing-your-other-medicines
   keywords:
     - statins
@@ -174,10 +186,12 @@
   question: Can I take gout medicine with azathioprine or mercaptopurine?
   answer: >-
     This can be dangerous, so speak to your prescriber first. Febuxostat must not be taken with
-    azathioprine or mercaptopurine. With allopurinol, these two drugs can badly harm your blood
-    cells. If you already take one of these pairs, contact your doctor or pharmacist today to check
-    that every prescriber knows. Cyclosporine, another drug that calms the immune system, is risky
-    with colchicine.
+    azathioprine (Imuran) or mercaptopurine. With allopurinol, they can badly harm your blood cells,
+    so that pair needs a plan agreed by both prescribers. If you already take either pair, contact
+    your doctor or pharmacist today. Fever with a sore throat, or unexplained bruising, needs advice
+    right away. Your gout can still be treated, so ask which flare and daily medicines are safe for
+    you. Other drugs that calm the immune system need a check too, and cyclosporine is risky with
+    colchicine.
   lessonId: reviewing-your-other-medicines
   keywords:
     - azathioprine
@@ -195,9 +209,12 @@
   question: What should I know about gout if I take a blood thinner?
   answer: >-
     Ask your doctor or pharmacist before you take anything for gout, even from a store shelf.
-    Ibuprofen and naproxen raise the risk of stomach bleeding when taken with a blood thinner.
-    Warfarin can also interact with allopurinol, so tell whoever manages it about any change. The
-    best step is to agree on a safe flare medicine ahead of time, and add it to your medicine list.
+    Ibuprofen and naproxen raise the risk of stomach bleeding with blood thinners such as warfarin,
+    Eliquis or Xarelto. Your doctor may choose colchicine or a steroid instead, so agree on a flare
+    plan ahead of time. Warfarin can interact with allopurinol, so tell whoever manages it about any
+    change. Aspirin can raise uric acid, but I have no evidence that other blood thinners trigger
+    flares, so raise that worry with the prescriber before changing anything. For black stools or
+    vomiting blood, call your local emergency number.
   lessonId: reviewing-your-other-medicines
   keywords:
     - blood thinner
@@ -217,10 +234,14 @@
 - id: medicine-review
   question: How do I check that all my medicines are safe together?
   answer: >-
-    Keep one list of all that you take, and ask a pharmacist or doctor to go through it. Include
-    vitamins, herbs and your flare medicine, even if you rarely use it. Show the list each time you
-    get a new prescription, and before any surgery or hospital stay. This matters most with
-    colchicine, which has serious clashes even with a short course of some antibiotics.
+    Keep one list of all that you take, including vitamins, herbs and flare medicine, and ask a
+    pharmacist to go through it. I can’t clear a combination for you, but some pairs matter most.
+    Colchicine has serious clashes with clarithromycin and some heart, antifungal and antiviral
+    drugs, and needs care with statins. Azathioprine and mercaptopurine are dangerous with
+    allopurinol or febuxostat. Ibuprofen and naproxen add to bleeding risk with blood thinners or
+    steroids. Allopurinol can be taken with common painkillers, but can interact with warfarin. Show
+    your list with each new prescription, even a short course of antibiotics, and before any surgery
+    or hospital stay.
   lessonId: reviewing-your-other-medicines
   keywords:
     - medicine review
@@ -237,10 +258,13 @@
 - id: medicines-around-surgery
   question: What do I do about my gout medicine before surgery?
   answer: >-
-    Ask your surgical team well ahead of the day, and don’t stop a prescribed medicine on your own.
-    A rash or signs of an allergy are the exception, and need medical help at once. Show the team
-    one list of all that you take, with vitamins and herbs included. Add your flare medicine, even
-    if you rarely use it, because colchicine and painkillers can clash with other drugs.
+    Ask your surgical team well ahead which medicines to take, which to pause and when to restart.
+    Don’t stop a prescribed medicine on your own. A rash or signs of an allergy are the exception,
+    and need medical help at once. Flares can follow an operation, usually within about eight days,
+    and were less likely in people taking allopurinol in one small study. So ask for a flare plan,
+    and tell the team if you flare beforehand. Show them everything that you take, including herbs
+    and flare medicine. Ibuprofen and naproxen add to bleeding risk with blood thinners, and
+    colchicine clashes with some antibiotics.
   lessonId: reviewing-your-other-medicines
   keywords:
     - medicine before surgery
@@ -256,13 +280,13 @@
 - id: unlisted-medicine-as-trigger
   question: Could another medicine have triggered my flare?
   answer: >-
-    Some medicines can trigger a flare, but timing alone can’t prove that yours did. Water pills,
-    aspirin, niacin, cyclosporine and levodopa can raise uric acid. I don’t have evidence on every
-    other medicine, including antibiotics and heartburn pills, so ask a pharmacist to look yours up.
-    The illness being treated could also be the trigger, above all with a fever or dehydration. Note
-    the dates, and don’t stop a prescribed medicine on your own. A rash or signs of an allergy are
-    different, and need medical help at once. If you use colchicine, check before adding any
-    medicine.
+    Some medicines can, but timing alone can’t prove it. Water pills, aspirin, niacin, cyclosporine
+    and levodopa can raise uric acid. I don’t have evidence on every other one, including
+    antibiotics, heartburn pills and sleep aids, so note the dates and ask a pharmacist. The illness
+    being treated could also be a trigger, above all with fever or dehydration. Don’t stop a
+    prescribed medicine on your own, though a rash or signs of an allergy need medical help at once.
+    Antacids with aluminum hydroxide need a three-hour gap from allopurinol. If you use colchicine,
+    check before adding any medicine, because some antibiotics are dangerous with it.
   lessonId: reviewing-your-other-medicines
   keywords:
     - medicine

@@ -1,12 +1,14 @@
 - id: allopurinol-alternatives
   question: What can I take if I can't tolerate allopurinol?
   answer: >-
-    There are several options. Febuxostat also cuts the amount of uric acid that you make, though
-    your heart history matters with it. Probenecid and benzbromarone help the kidneys clear more,
-    but aren’t advised with kidney stones or more advanced kidney disease. Pegloticase is an
-    infusion kept for severe gout when other treatments have failed. Tell your doctor exactly what
-    happened with allopurinol, above all if it was a rash, because febuxostat can cause serious skin
-    reactions too. Being unable to use a treatment is a fair reason to ask for a rheumatologist.
+    Febuxostat is the main alternative. It also cuts how much uric acid you make, though your heart
+    history matters. Probenecid and benzbromarone help the kidneys clear more, but aren’t advised
+    with kidney stones or more advanced kidney disease. Pegloticase is an infusion for severe gout
+    when other treatments fail. Flares can increase when you start any of them, so ask about
+    protection. Tell your doctor exactly what happened with allopurinol, whether nausea, diarrhea or
+    above all a rash, because febuxostat can cause serious skin reactions too. Colchicine and
+    painkillers can’t replace it, since they don’t lower uric acid. If nothing suits you, ask for a
+    rheumatologist.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - alternative
@@ -74,10 +76,12 @@
   question: Why is my uric acid still high on medicine?
   answer: >-
     Often the dose just hasn’t been stepped up yet. Treatment starts low on purpose, and reaching a
-    goal takes weeks to months. Missed doses can play a part, and so can medicines such as water
-    pills. A change in your kidneys can also raise the level. Ask your doctor to go through these
-    with you. The next step may be a higher dose, a different pill or a second one. Don’t add extra
-    pills yourself. If treatment still isn’t working, it is fair to ask for a rheumatologist.
+    goal takes weeks to months. In a trial that raised doses in steps, about 8 in 10 people got
+    there, on allopurinol or febuxostat. Missed doses, water pills or a change in your kidneys can
+    also keep the level up, while colchicine and painkillers don’t lower it. If your result has
+    stalled or risen, ask for a repeat test and a review. The next step may be a higher dose, a
+    different pill or a second one. Don’t add extra pills yourself. If that fails, ask for a
+    rheumatologist.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - still high
@@ -133,11 +137,13 @@
 - id: flares-despite-treatment
   question: Why do I still get flares after a long time on allopurinol?
   answer: >-
-    There are two likely reasons, and a blood test helps tell them apart. Your uric acid may still
-    be too high, perhaps because the dose was never stepped up. Or your level may be fine, and old
-    crystals need more time. They can stay in a joint for months or years. Ask your doctor for a
-    review. Keep taking your medicine meanwhile, unless you get a rash or signs of an allergy. Then
-    stop it and get medical help at once.
+    There are two likely reasons, on allopurinol or febuxostat, and a blood test helps tell them
+    apart. Your uric acid may still be too high, because the dose was never stepped up, doses were
+    missed or a water pill is raising it. Or your level is fine, and old crystals need more time,
+    which can mean months or years. Ask whether you are at your agreed goal. If you are and flares
+    stay frequent, ask about a lower goal, rechecking the diagnosis or a rheumatologist. Keep taking
+    your medicine, unless you get a rash or signs of an allergy. Then stop it and get medical help
+    at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - still flaring
@@ -191,11 +197,13 @@
 - id: what-probenecid-does
   question: What is probenecid?
   answer: >-
-    Probenecid is a pill that helps your kidneys send more uric acid out in urine. Drugs of this
-    kind are called uricosurics, and benzbromarone is another. European guidelines use them, alone
-    or with allopurinol, when allopurinol is not enough. They don’t suit everyone. US guidance
-    advises against them with kidney stones, or kidney disease at stage 3 or worse. People who take
-    them need to stay well hydrated.
+    Probenecid is a pill that helps your kidneys pass more uric acid, whereas allopurinol cuts how
+    much you make. Drugs of this kind are called uricosurics, and benzbromarone is another.
+    Allopurinol usually comes first, and European guidelines use them, alone or added, when it isn’t
+    enough. Which is safer depends on your kidneys and other medicines. Probenecid can cause
+    headache, nausea and kidney stones, so you need to stay well hydrated. US guidance advises
+    against it with stones, or kidney disease at stage 3 or worse. It is for preventing flares
+    rather than easing one, and they can increase at first.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - probenecid
@@ -224,11 +232,13 @@
 - id: probenecid-precautions
   question: What should I watch out for with probenecid?
   answer: >-
-    The main concerns are your kidneys and your other medicines. The American College of
-    Rheumatology advises against probenecid if you have kidney stones, or kidney disease at stage 3
-    or worse. You need to stay well hydrated on it. It raises methotrexate levels, and aspirin works
-    against it. Ask a pharmacist to check your list and go over side effects. For a rash or signs of
-    an allergy, stop it and get medical help at once.
+    The main concerns are your kidneys and your other medicines. US guidance advises against
+    probenecid with kidney stones, or kidney disease at stage 3 or worse. It can cause stones, so
+    stay well hydrated, and get care right away for severe side pain or bloody urine. Headache and
+    nausea can occur, and flares may increase at first. It raises the levels of methotrexate,
+    indomethacin and naproxen, so check with your prescriber before combining them, and aspirin
+    works against it. Ask a pharmacist to go through your list. For a rash or signs of an allergy,
+    stop it and get medical help at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - probenecid
@@ -251,11 +261,13 @@
 - id: pegloticase-infusion
   question: What is pegloticase (Krystexxa)?
   answer: >-
-    Pegloticase is a treatment for severe gout that is given through a vein. The American College of
-    Rheumatology keeps it for people who still have frequent flares or lasting tophi after other
-    treatments have failed. It is not a first choice. It can cause a severe allergic reaction, so it
-    is given in a clinic where staff can watch you. People with an enzyme problem called G6PD
-    deficiency must not have it.
+    Pegloticase is an enzyme that quickly breaks down uric acid, given through a vein every two
+    weeks in place of uric acid pills. It is not a first choice. US guidance keeps it for frequent
+    flares or lasting tophi after other treatments have failed. It doesn’t work for everyone, but
+    helps more people when paired with methotrexate. Flares can increase at first. It can cause a
+    severe allergic reaction, so it is given in a clinic where staff watch you. People with an
+    enzyme problem called G6PD deficiency must not have it. Ask a rheumatologist how long you would
+    need it and what your insurance covers.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - pegloticase
@@ -275,10 +287,12 @@
   question: Can two uric acid medicines be used together?
   answer: >-
     Sometimes, if your doctor prescribes it. When allopurinol is not enough, European guidelines
-    allow adding a drug such as probenecid. The two work in different ways: one cuts how much uric
-    acid you make, and the other helps you pass more. Febuxostat is an option to switch to, since it
-    does the same job as allopurinol. Never combine them yourself. If you have been given both,
-    check with your pharmacist.
+    allow adding probenecid or benzbromarone. They work in different ways: allopurinol cuts how much
+    uric acid you make, and the second drug helps you pass more. That isn’t advised with kidney
+    stones or more advanced kidney disease. Allopurinol and febuxostat do the same job, so one
+    replaces the other. If you have been given both, check with your pharmacist. A dose review
+    usually comes before adding a drug. If one of a pair is stopped, your level may rise, so ask for
+    a retest. Never combine or adjust them yourself.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - combination
@@ -297,10 +311,13 @@
 - id: new-treatments
   question: Are there newer treatments for gout?
   answer: >-
-    A rheumatologist is the best person to ask about new drugs or trials. There are already several
-    options beyond allopurinol. Febuxostat also cuts the amount of uric acid that you make.
-    Probenecid and benzbromarone help the kidneys clear more. Pegloticase is an infusion that is
-    kept for severe gout after other treatments have failed.
+    Yes, though allopurinol is still the usual first choice, and a dose review is often all that is
+    needed. Febuxostat is the main alternative. Pegloticase, an infusion for severe gout, works for
+    more people when paired with methotrexate. Dotinurad, which helps the kidneys clear uric acid,
+    is approved in Japan. More drugs of that kind are being tested, along with enzymes that break
+    uric acid down, but they are unproven until trials finish. I have no evidence that gut bacteria
+    treatments or gene therapy can control gout. A rheumatologist can tell you what is available
+    where you live, and whether a trial would suit you.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - new treatment
@@ -324,9 +341,10 @@
   answer: >-
     I have no evidence that the body gets used to allopurinol, but your level can rise for other
     reasons. Missed doses, a new medicine such as a water pill, or a change in your kidneys can all
-    play a part. Ask for a uric acid test and a review. Your doctor may raise the dose, switch your
-    medicine or add a second one. Don’t add extra pills yourself. Keep taking it meanwhile, unless
-    you get a rash or signs of an allergy. Then stop it and get medical help at once.
+    play a part. A flare alone doesn’t prove that it has failed, so ask for a uric acid test and a
+    kidney check. Your doctor may raise the dose, switch you to febuxostat or add a second medicine.
+    Don’t add extra pills yourself. Keep taking it meanwhile, unless you get a rash or signs of an
+    allergy. Then stop it and get medical help at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - allopurinol
@@ -368,12 +386,13 @@
 - id: medicines-that-lower-uric-acid
   question: Which medicines lower uric acid?
   answer: >-
-    Allopurinol is the usual first choice, and febuxostat is the main alternative. Both cut the
-    amount of uric acid that you make. Probenecid and benzbromarone help your kidneys clear more.
-    Pegloticase is an infusion that is kept for severe gout when other treatments have failed. Flare
-    medicines, such as colchicine, ibuprofen and steroids, calm pain and swelling but don’t do this
-    job. Your doctor chooses based on your kidneys, your heart and your other medicines. High uric
-    acid with no symptoms usually isn’t treated with medicine.
+    Allopurinol is the usual first choice, and febuxostat is the main alternative. Both cut how much
+    uric acid you make. Probenecid and benzbromarone help your kidneys pass more, and are used when
+    allopurinol isn’t enough. Pegloticase breaks uric acid down directly, but it can cause severe
+    allergic reactions and is an infusion kept for severe gout. Colchicine, ibuprofen and steroids
+    calm a flare without lowering your level. Reaching a goal takes weeks to months, and flares can
+    increase at first. Your doctor chooses based on your kidneys, heart and other medicines. High
+    uric acid with no symptoms usually isn’t treated with medicine.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - medicines
