@@ -1,10 +1,13 @@
 - id: what-is-a-flare
   question: What is a gout flare?
   answer: >-
-    A flare, also called an attack, is a bout of inflammation caused by your body’s reaction to uric
-    acid crystals. The joint becomes severely painful, hot, swollen and often red. Flares often
-    start at night, reach their worst within a day, and last from a few days to about two weeks. The
-    first twinge is the time to begin the plan you agreed on with your doctor.
+    A flare is a bout of inflammation caused by your body’s reaction to uric acid crystals. “Attack”
+    and “acute gout” mean the same thing, while gout is the long-term condition behind them. The
+    joint becomes severely painful, hot, swollen and often red. Flares often start at night, reach
+    their worst within a day, and last from a few days to about two weeks. The first twinge is the
+    time to begin the plan you agreed on with your doctor. The crystals stay after the pain ends, so
+    flares tend to return unless uric acid is lowered. Inflammation that never settles is called
+    chronic gouty arthritis.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - what is a flare
@@ -23,11 +26,13 @@
 - id: flare-symptoms
   question: What are the symptoms of gout?
   answer: >-
-    A gout flare brings sudden, severe pain in a joint, often in the foot or ankle. It can also
-    strike a knee, hand, wrist or elbow. The joint is usually hot, swollen and red, although redness
-    can be harder to see on brown or black skin. Even bedding can be too much. It often starts at
-    night and peaks within a day. Fever, chills, feeling sick or pain that keeps getting worse needs
-    urgent care, because the joint could be infected.
+    A gout flare brings sudden, severe pain, often in the big toe, foot or ankle, and sometimes in a
+    knee, hand, wrist or elbow. The joint is usually hot, swollen, stiff and hard to move or walk
+    on, and even bedding can be too much. Swelling can spread across the foot. The skin may be red
+    and shiny, although redness is harder to see on brown or black skin. It often starts at night
+    and peaks within a day. Pain that doesn’t fit this pattern may be another condition, so have it
+    examined. Fever, chills, feeling sick or worsening pain needs urgent care, because the joint
+    could be infected.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - symptoms
@@ -71,10 +76,11 @@
   question: How long does a flare last?
   answer: >-
     A flare lasts from a few days to about two weeks. Without treatment, one to two weeks is
-    typical. Prescribed flare medicine should begin to help within 2 days, so call your doctor if it
-    hasn’t, or if pain lingers beyond about two weeks. Call too if it clears and then comes straight
-    back. Get urgent care if the pain keeps getting worse, or if you have a fever or chills or feel
-    sick.
+    typical, and early treatment tends to shorten it. The worst usually comes in the first day, and
+    you are on the mend when the pain, heat and swelling are fading. Milder soreness can linger for
+    days or weeks, so return to activity gradually. Call your doctor if flare medicine hasn’t begun
+    to help within 2 days, or if pain or swelling lasts beyond two weeks or comes straight back. Get
+    urgent care if the pain keeps getting worse, or if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - how long flare
@@ -139,10 +145,12 @@
 - id: early-flare-signs
   question: What are the early signs of a flare?
   answer: >-
-    Flares come on fast, often at night, so there may be little warning. If you have had them
-    before, you may recognize the first twinge in the joint. Pain, heat and swelling then build,
-    usually peaking in less than 24 hours. That first twinge is the time to begin the plan you
-    agreed on with your doctor. Ask which early signs should tell you to start treatment.
+    The first sign may be a twinge in the joint, although flares often come at night with little
+    warning. Pain, heat, stiffness and swelling then build, usually peaking in less than 24 hours.
+    If you recognize that twinge, begin the plan you agreed on with your doctor, because early
+    treatment tends to end a flare sooner. Rest and raise the joint, and use a wrapped cold pack.
+    Twinges that come and go, or pain that builds over days, are less typical, so log them and show
+    your doctor. Get urgent care for pain that keeps getting worse, a fever, chills or feeling sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - early signs
@@ -167,10 +175,12 @@
 - id: flares-at-night
   question: Why do flares start at night?
   answer: >-
-    The reason isn’t proven, but the pattern is real. In a study of 724 people with gout, flares
-    were more than twice as likely to start between midnight and 8 a.m. as in the daytime. That was
-    true even when people had not been drinking. Researchers suspect a cooler body, loss of fluid
-    during sleep, or a nightly dip in the hormone cortisol. A flare can still start at any hour.
+    The reason isn’t proven, but researchers suspect a cooler body, loss of fluid during sleep, or a
+    nightly dip in the hormone cortisol. In one study, flares were more than twice as likely to
+    start between midnight and 8 a.m. as in the daytime, even without alcohol. They can still start
+    at any hour. That study was about when flares begin, so it doesn’t explain pain that is worse
+    each evening or morning. Log that pattern and show your doctor. If a flare wakes you, begin your
+    agreed plan then, raise the joint, keep bedding off it and use a wrapped cold pack.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - at night
@@ -202,10 +212,13 @@
 - id: flare-peak
   question: When is a flare at its worst?
   answer: >-
-    Gout pain usually reaches its worst in less than 24 hours. You may go to bed feeling fine and
-    wake with a throbbing joint. After the peak, a flare eases more slowly, over a few days to about
-    two weeks. Pain that keeps getting worse doesn’t fit that pattern and needs urgent care, as does
-    a fever, chills or feeling sick. The joint could be infected.
+    Gout pain usually reaches its worst in less than 24 hours, and then eases more slowly, over a
+    few days to about two weeks. You can tell that it is ending when the pain, heat and swelling are
+    fading, although milder soreness may linger. The skin may itch or peel, but on allopurinol or
+    febuxostat, stop that medicine and get help right away if it does. Call your doctor if flare
+    medicine hasn’t begun to help within 2 days. Pain that keeps getting worse doesn’t fit the
+    pattern and needs urgent care, as does a fever, chills or feeling sick. The joint could be
+    infected.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - peak
@@ -224,10 +237,13 @@
 - id: flare-without-treatment
   question: Will a flare go away on its own?
   answer: >-
-    A flare usually does settle by itself, but without treatment that typically takes one to two
-    weeks. Prescribed flare medicine should begin to help within 2 days, so there is no need to
-    tough it out. The end of a flare is not the end of gout, either. Without treatment to lower uric
-    acid, the gaps between flares can shrink and the flares may last longer.
+    A flare usually does settle by itself, typically in one to two weeks. Flare medicine tends to
+    end it sooner and should begin to help within 2 days, so there is no need to tough it out.
+    Resting, raising and cooling the joint can ease the wait. The gout itself doesn’t go away,
+    because crystals stay in the joint. Most people flare again within two years, and without
+    treatment to lower uric acid, flares can come closer together and last longer. Call your doctor
+    if it goes beyond two weeks. Get urgent care for worsening pain, a fever, chills or feeling
+    sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - on its own
@@ -248,11 +264,13 @@
 - id: flare-not-ending
   question: What if my flare has lasted for weeks?
   answer: >-
-    Call your doctor. Most flares last from a few days to about two weeks, so a longer one needs
-    another look. Sometimes crystals cause inflammation that doesn’t settle, and sometimes the pain
-    comes from joint damage or a different condition. Say so if the pain comes straight back or has
-    moved to other joints, since that can affect the choice of treatment. Get urgent care if the
-    pain keeps getting worse, or if you have a fever or chills, feel sick or can’t eat.
+    Call your doctor, because most flares end within about two weeks. A flare can drag on when
+    treatment starts late, or rebound when it ends too soon, so yours may need extending or
+    changing. Flares also increase for a while after starting uric acid medicine. Sometimes crystals
+    cause inflammation that doesn’t settle, and the long-term answer is lowering uric acid. The pain
+    could also be joint damage or a different condition, which takes an exam to tell. Mention any
+    pain that returns or moves between joints. Get urgent care if the pain keeps getting worse, or
+    if you have a fever or chills, feel sick or can’t eat.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - lasted weeks
@@ -304,12 +322,13 @@
 - id: lingering-pain
   question: Why is my joint still sore or swollen after a flare?
   answer: >-
-    Flares ease more slowly than they start, and can take about two weeks to settle. If pain or
-    swelling lingers beyond that, call your doctor. Sometimes crystals cause inflammation that
-    doesn’t settle, which is called chronic gouty arthritis. Lasting pain can also come from joint
-    damage or from another condition. It takes an exam to tell which, so note how long it has
-    lasted. Get urgent care if the pain keeps getting worse, or if you have a fever or chills or
-    feel sick.
+    Flares ease more slowly than they start, and milder soreness can linger for days or weeks before
+    the joint feels normal. Return to activity gradually. If pain, swelling or stiffness lasts
+    beyond about two weeks, or keeps returning, call your doctor. Crystals stay in the joint and
+    sometimes cause inflammation that doesn’t settle, which is treated over time by lowering uric
+    acid. A joint that still aches, looks bigger or won’t bend could also have damage or another
+    condition. It takes an exam to tell which, and how much can recover. Get urgent care for pain
+    that keeps getting worse, a fever, chills or feeling sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - lingering
@@ -369,11 +388,13 @@
 - id: several-joints
   question: Can a flare affect more than one joint?
   answer: >-
-    Yes. A flare often involves a single joint in the foot or ankle, but gout can also strike a
-    knee, hand, wrist or elbow. Tell your doctor promptly if several joints are inflamed at once,
-    since that can affect the choice of treatment. The same goes for pain that moves from one joint
-    to the next. Note each joint when you log the flare. Get urgent care if the pain keeps getting
-    worse, or if you have a fever or chills or feel sick.
+    Yes. A flare often involves a single joint in the big toe, foot or ankle, but it can strike two
+    or more, including a knee, hand, wrist or elbow. Flares tend to involve more joints when gout
+    goes untreated, so ask about lowering your uric acid. Tell your doctor promptly if several
+    joints are inflamed at once, or if pain moves between joints or from one foot to the other. That
+    can affect the choice of treatment, and lasting pain may be another condition. Note each joint
+    in your log. Get urgent care if the pain keeps getting worse, or if you have a fever or chills
+    or feel sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - multiple joints
@@ -412,11 +433,13 @@
 - id: flare-frequency
   question: How often do flares come back?
   answer: >-
-    It varies, and nobody can predict the date. Early on, flares may be months or years apart.
-    Crystals stay in the joint, so a first flare may not be the last. Without treatment to lower
-    uric acid, the gaps can shrink and the flares may last longer. Flares can also increase for a
-    while when that treatment begins. Keep a record of each one, including the mild ones, because
-    how often you flare helps you and your doctor decide about treatment.
+    It varies, and nobody can predict the date. Most people have another flare within two years,
+    although some have only a few in a lifetime. Early on, flares may be months or years apart.
+    Crystals stay in the joint, so without treatment to lower uric acid, flares can come closer
+    together, last longer and involve more joints. That treatment can increase flares for a while
+    before it prevents them. US guidance strongly advises it if you have two or more flares a year.
+    Log each one, including the mild ones, and agree on a plan with your doctor so that you can
+    treat the next one early.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - how often flares
@@ -452,11 +475,12 @@
 - id: flare-without-redness
   question: Can it be a flare if the joint isn’t red or the pain is mild?
   answer: >-
-    It can be. Redness can be harder to see on brown or black skin, and not every flare has every
-    sign. Researchers look for three of four things in someone with known gout: they believe it is a
-    flare, their resting pain is above 3 out of 10, a joint is swollen, and a joint is warm. That
-    isn’t a self-test, so log mild episodes and show your doctor. A mild ache that lasts can also
-    come from joint damage or another condition, and it takes an exam to tell.
+    It can be, because not every flare has every sign, and redness is harder to see on brown or
+    black skin. Heat, swelling and pain at rest are useful clues, especially when they come on
+    within a day and feel like your past flares. If you recognize the start of one, begin your
+    agreed plan. Those clues aren’t a self-test, so log mild episodes and show your doctor. A steady
+    ache, or a joint that stays enlarged with little pain, could be lasting inflammation, a lump of
+    crystals, joint damage or another condition. It takes an exam to tell which.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - mild flare
@@ -497,9 +521,11 @@
 - id: skin-changes-after-flare
   question: Is peeling or itchy skin over the joint part of a flare?
   answer: >-
-    Don’t assume that it is. If you take allopurinol or febuxostat, itching, peeling or a rash can
-    be the start of a serious reaction, so stop that medicine and get help right away. If you take
-    neither, show the skin change to your doctor or pharmacist. Get urgent care if the pain keeps
+    It can be, but don’t assume so. If you take allopurinol or febuxostat, itching, peeling or a
+    rash can be the start of a serious reaction, so stop that medicine and get help right away.
+    Otherwise, skin over the joint can look red and shiny during a flare, and may itch or peel as
+    the swelling goes down. That doesn’t explain a rash or skin changes elsewhere on your body. Show
+    those, or any change that lasts, to your doctor or pharmacist. Get urgent care if the pain keeps
     getting worse, or if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
@@ -518,10 +544,13 @@
 - id: chronic-gouty-arthritis
   question: What is chronic gout?
   answer: >-
-    People often use that term for joint inflammation from crystals that doesn’t settle. Doctors
-    call it chronic gouty arthritis. It differs from a flare, which comes on fast and lasts from a
-    few days to about two weeks. Lasting pain can also come from joint damage or from another
-    condition. It takes an exam to tell, so see your doctor if a joint never fully calms down.
+    People often use that term for joint inflammation from crystals that doesn’t settle, which
+    doctors call chronic gouty arthritis. It differs from acute gout, meaning a flare that comes on
+    fast and ends within about two weeks. When there are lumps of crystals, it is called tophaceous
+    gout. These are forms of one long-term condition, since crystals stay in the joint even between
+    flares. The chronic forms can be treated too, by lowering uric acid. Lasting pain or stiffness
+    can also come from joint damage or another condition, so see your doctor for an exam if a joint
+    never fully calms down.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - chronic gout

@@ -1,12 +1,13 @@
 - id: flare-first-steps
   question: What should I do when a flare starts?
   answer: >-
-    Start the flare medicine you agreed on with your doctor, exactly as prescribed. Rest and raise
-    the joint, and use a wrapped cold pack for up to 20 minutes at a time. Drink water unless you
-    were told to limit fluids. Keep taking any daily uric acid medicine, but stop it and get help
-    right away for a rash or allergy signs. Call your doctor if this is your first flare, or if the
-    medicine hasn’t started to help within 2 days. Fever, chills, feeling sick or pain that keeps
-    getting worse needs urgent care first.
+    Check for warning signs first. Fever, chills, feeling sick or worsening pain needs urgent care.
+    Otherwise, start your agreed flare medicine now, exactly as prescribed. If you have none, call a
+    doctor or pharmacist today. Rest and raise the joint. Use a wrapped cold pack for up to 20
+    minutes at a time. Drink water unless you have a fluid limit, and skip alcohol. Keep taking any
+    daily uric acid medicine, but stop it and get help right away for a rash or allergy signs. Call
+    your doctor if this is your first flare, or if the medicine hasn’t started to help within 2
+    days.
   lessonId: the-first-hours-what-helps
   keywords:
     - having a flare
@@ -53,11 +54,13 @@
 - id: flare-treatment
   question: How is a flare treated?
   answer: >-
-    The usual choices are an anti-inflammatory painkiller (an NSAID), colchicine or a steroid. Your
-    doctor picks the one that is safe for you, and guidelines say to start it as early as you can.
-    Rest, raising the joint and a wrapped cold pack help alongside it. The medicine should start to
-    help within 2 days. If it doesn’t, call your doctor instead of taking extra. Keep taking any
-    daily uric acid medicine, but stop it and get help right away for a rash or allergy signs.
+    Start your agreed medicine early: an anti-inflammatory painkiller (such as naproxen), colchicine
+    or a steroid. Get urgent care for fever, chills, feeling sick or worsening pain. Rest, raise and
+    cool the joint. Keep taking any daily uric acid medicine, but stop it and get help right away
+    for a rash or allergy signs. Ask a pharmacist before reusing an old prescription. If flare
+    medicine hasn’t helped within 2 days, call your doctor instead of taking extra. They may switch
+    or combine medicines, or give a steroid shot. No flare medicine is best for everyone, so the
+    choice depends on your health. Afterward, book a visit about prevention.
   lessonId: the-first-hours-what-helps
   keywords:
     - flare treatment
@@ -95,12 +98,13 @@
 - id: fast-pain-relief
   question: What is the fastest way to ease gout pain?
   answer: >-
-    Take your agreed flare medicine as early as you can, exactly as prescribed and never extra. The
-    usual choices are an anti-inflammatory painkiller, colchicine or a steroid, and they should
-    start to help within 2 days. Meanwhile, rest the joint, raise it on pillows and hold a wrapped
-    cold pack on it for up to 20 minutes at a time. If you have no medicine, call your doctor, an
-    after-hours line or a pharmacist today. Get urgent care for pain that keeps getting worse, a
-    fever, chills or feeling sick.
+    Take your agreed flare medicine now, exactly as prescribed and never extra. Get urgent care for
+    worsening pain, fever, chills or feeling sick. Rest and raise the joint, and keep bedding off
+    it. Use a wrapped cold pack for up to 20 minutes at a time. No medicine? Call your doctor, an
+    after-hours line or a pharmacist today. Ask before using ibuprofen or naproxen, which aren’t
+    safe for everyone. The usual choices are an anti-inflammatory painkiller, colchicine or a
+    steroid, and they should start to help within 2 days. If yours isn’t enough, ask about
+    acetaminophen (Tylenol) or a steroid shot.
   lessonId: the-first-hours-what-helps
   keywords:
     - pain relief
@@ -152,9 +156,12 @@
 - id: ice-for-flare
   question: Should I put ice on a flare?
   answer: >-
-    Ice can help with the pain. Wrap a cold pack or a bag of frozen peas in a towel, and hold it on
-    the joint for up to 20 minutes at a time. US and UK guidelines support ice as an extra way to
-    ease a flare. Use it along with your flare medicine, and rest and raise the joint too.
+    Yes, ice can ease the pain. Wrap a cold pack or frozen peas in a towel. Hold it on for up to 20
+    minutes at a time. Use it along with your flare medicine, and rest and raise the joint. You may
+    have heard that cold makes more crystals. They do form more easily at low temperatures in the
+    lab, but in a small trial, people who added ice to their medicine had more pain relief. US and
+    UK guidelines support ice, and that advice doesn’t extend to heat or foot soaks. It is a comfort
+    measure, so it won’t clear the crystals.
   lessonId: the-first-hours-what-helps
   keywords:
     - ice
@@ -175,10 +182,12 @@
 - id: heat-for-flare
   question: Is heat or a foot soak good for a flare?
   answer: >-
-    Cold is the better choice. US and UK guidelines support ice for a flare, and that advice doesn’t
-    extend to heat or foot soaks. Wrap a cold pack in a towel and use it for up to 20 minutes at a
-    time, with the joint rested and raised. Use it along with the flare medicine you agreed on with
-    your doctor.
+    Choose cold over heat during a flare. Wrap a cold pack in a towel, and use it for up to 20
+    minutes at a time. Take your agreed flare medicine too. Ask a pharmacist before trying heat or a
+    soak. US and UK guidelines support ice, which eased pain in a small trial. That advice doesn’t
+    extend to heating pads, hot baths or Epsom salts. I have no good evidence that they help or harm
+    a flare, or that warming a joint dissolves its crystals. If you use a sauna or hot tub between
+    flares, remember that dehydration is a possible trigger.
   lessonId: the-first-hours-what-helps
   keywords:
     - heat
@@ -205,10 +214,12 @@
 - id: elevating-the-joint
   question: Does raising the joint help during a flare?
   answer: >-
-    Yes, resting and raising the joint is standard advice for a flare. Prop the leg or arm on
-    pillows, keep pressure off it, and don’t let bedding touch it. You can add a wrapped cold pack
-    for up to 20 minutes at a time. These steps are for comfort, so use them along with the flare
-    medicine you agreed on with your doctor.
+    Yes, raising the joint is standard flare advice. Get urgent care if the pain keeps getting
+    worse, or for fever, chills or feeling sick. Prop the leg or arm on pillows when you sit or lie
+    down. Keep bedding and tight socks off it. Add a wrapped cold pack for up to 20 minutes at a
+    time. I have no set height or number of hours, so go by comfort. Raising it doesn’t replace your
+    flare medicine. Call your doctor if that hasn’t started to help within 2 days, or if the flare
+    lasts beyond about two weeks.
   lessonId: the-first-hours-what-helps
   keywords:
     - elevate
@@ -225,10 +236,12 @@
 - id: walking-during-flare
   question: Should I walk on it or rest during a flare?
   answer: >-
-    Rest the joint. Stay off a sore foot as much as you can, prop it on pillows and keep pressure
-    away from the joint. Exercise can wait until the flare settles. Your flare medicine should start
-    to help within 2 days, so call your doctor if it doesn’t. Get urgent care if the pain keeps
-    getting worse, or if you have a fever or chills or feel sick.
+    Rest the joint, and walk only as much as you need to. Get urgent care for worsening pain, fever,
+    chills or feeling sick. Don’t try to walk it off. Prop the foot on pillows, and skip tight
+    shoes. If you can’t put weight on it, call your doctor and ask about a cane or crutches. Call
+    too if your medicine hasn’t started to help within 2 days, or if walking still hurts after about
+    two weeks. I have no evidence on whether walking prolongs a flare or harms the joint. Once the
+    pain and swelling settle, build up slowly.
   lessonId: the-first-hours-what-helps
   keywords:
     - walk on it
@@ -252,10 +265,13 @@
 - id: sleeping-during-flare
   question: How can I sleep during a flare?
   answer: >-
-    Keep bedding off the joint. Leave it outside the covers or lift them with a pillow, and prop the
-    leg or arm up. Before you settle down, try a wrapped cold pack for up to 20 minutes. Take your
-    flare medicine exactly as prescribed, and don’t take extra to get through the night. Pain that
-    keeps getting worse, a fever, chills or feeling sick needs urgent care, whatever the hour.
+    Keep bedding off the joint, and prop the leg or arm on pillows. Worsening pain, fever, chills or
+    feeling sick needs urgent care, whatever the hour. Leave the joint outside the covers, or lift
+    them with a pillow. Skip tight socks. Before bed, use a wrapped cold pack for up to 20 minutes,
+    and take it off before you sleep. Take your flare medicine exactly as prescribed, with no extra
+    for the night. Don’t use alcohol to get to sleep, since it is a possible trigger. If pain still
+    keeps you awake, ask a pharmacist or after-hours line whether you can add acetaminophen
+    (Tylenol).
   lessonId: the-first-hours-what-helps
   keywords:
     - sleep with flare
@@ -275,10 +291,13 @@
 - id: massage-and-creams
   question: Do massage or creams help a flare?
   answer: >-
-    Flare advice is to keep pressure off the joint, so don’t rub or squeeze it. Creams and gels are
-    not among the usual flare treatments, so check with a pharmacist before adding one to your other
-    medicines. What guidelines do support is starting your agreed flare medicine early, and using a
-    wrapped cold pack for up to 20 minutes at a time.
+    Don’t rub or squeeze a flaring joint, because it needs rest and no pressure. Check with a
+    pharmacist before using a cream or gel. Diclofenac (Voltaren) gel is an anti-inflammatory
+    painkiller, so say if you also take ibuprofen or naproxen. Start your agreed flare medicine
+    early. Use a wrapped cold pack for up to 20 minutes at a time. Creams, gels and cooling rubs are
+    not among the usual flare treatments. I have no evidence that massage, cracking the joint or
+    anything rubbed on the skin breaks up crystals. They clear slowly, with medicine that lowers
+    uric acid.
   lessonId: the-first-hours-what-helps
   keywords:
     - massage
@@ -297,10 +316,12 @@
 - id: fluids-during-flare
   question: Should I drink more water during a flare?
   answer: >-
-    Drink plenty of water through the day, unless your doctor has told you to limit fluids. In that
-    case, stick to your limit. Keeping a glass within reach saves you trips on a sore foot. Water is
-    one part of flare care, along with starting your agreed medicine early and resting, raising and
-    cooling the joint.
+    Yes, drink plenty of water through the day. If your doctor has told you to limit fluids, stick
+    to that limit. Skip alcohol. Start your agreed flare medicine too, and rest, raise and cool the
+    joint. I have no set amount of water to give you, so keep a glass within reach and drink
+    steadily. Water matters because dehydration is a possible trigger. But I have no evidence that
+    extra water eases pain right away, shortens a flare or flushes out crystals, so it can’t replace
+    your medicine. Call your doctor if that hasn’t started to help within 2 days.
   lessonId: the-first-hours-what-helps
   keywords:
     - water during flare
@@ -316,11 +337,13 @@
 - id: daily-medicine-during-flare
   question: Should I keep taking allopurinol during a flare?
   answer: >-
-    If you already take allopurinol or another medicine to lower uric acid, keep taking it as usual
-    through the flare. There is one exception: if you have a rash or signs of an allergy, stop that
-    medicine and get medical help right away. Your daily medicine won’t ease today’s pain, so use
-    the flare medicine you agreed on with your doctor as well. Don’t raise the daily amount to fight
-    the flare.
+    Yes, keep taking allopurinol, febuxostat or another uric acid medicine through the flare. There
+    is one exception. For a rash or allergy signs, stop it and get medical help right away. Don’t
+    raise the amount. Take your agreed flare medicine alongside it, whether that is colchicine, an
+    anti-inflammatory painkiller or a steroid. The daily medicine won’t ease today’s pain, but it
+    prevents future flares by slowly clearing crystals. Advice can seem to conflict because
+    guidelines differ on whether to start it during a flare, which is a separate question. If you
+    were told to pause it, or have already stopped, ask your doctor what to do next.
   lessonId: the-first-hours-what-helps
   keywords:
     - allopurinol during flare
@@ -364,10 +387,12 @@
 - id: extra-allopurinol-for-flare
   question: Will allopurinol ease a flare, or should I take extra?
   answer: >-
-    No. Allopurinol won’t ease today’s pain, so don’t raise the amount. Its job is to prevent flares
-    in the future. If you already take it, keep taking your usual amount, unless you have a rash or
-    allergy signs. Then stop it and get medical help right away. For the flare itself, use the
-    medicine you agreed on with your doctor, or call if you have none.
+    No. Allopurinol or febuxostat won’t ease a flare, so don’t take extra. Keep taking your usual
+    amount, unless you have a rash or allergy signs. Then stop it and get medical help right away.
+    Already took extra? Call a pharmacist or doctor now. For the pain, use your agreed flare
+    medicine, or call today if you have none. It should start to help within 2 days. Allopurinol is
+    not a painkiller. It prevents future flares by slowly clearing crystals, and raising it too fast
+    risks a serious skin reaction. After the flare, ask for a uric acid test and a review.
   lessonId: the-first-hours-what-helps
   keywords:
     - extra allopurinol
@@ -395,11 +420,13 @@
 - id: no-flare-medicine
   question: What if I have a flare and no medicine at home?
   answer: >-
-    Call your doctor, an after-hours line or a pharmacist today, because a flare is best treated
-    early. Don’t borrow someone else’s pills. Ask before using store-bought ibuprofen or naproxen,
-    which can be unsafe with kidney, heart or stomach problems, blood thinners or pregnancy. Never
-    use them after an allergic reaction to a painkiller. Meanwhile, rest and raise the joint, and
-    use a wrapped cold pack for up to 20 minutes at a time.
+    Call your doctor, an after-hours line or a pharmacist today. Get urgent care for fever, chills,
+    feeling sick or worsening pain. Don’t borrow pills or take extra allopurinol. Ask before reusing
+    an old prescription. Ask too before using store-bought ibuprofen or naproxen. They can be unsafe
+    with kidney, heart or stomach problems, blood thinners or pregnancy. Never use them after an
+    allergic reaction to a painkiller. A pharmacist may suggest acetaminophen (Tylenol) instead.
+    Meanwhile, rest and raise the joint, and use a wrapped cold pack for up to 20 minutes at a time.
+    Ask for medicine to keep at home for next time.
   lessonId: the-first-hours-what-helps
   keywords:
     - no medicine
@@ -417,10 +444,13 @@
 - id: flare-medicine-not-helping
   question: What if my flare medicine isn’t helping?
   answer: >-
-    Call your doctor if your flare medicine hasn’t started to help within 2 days. Don’t take extra
-    or add someone else’s pills while you wait. Keep resting, raising and cooling the joint. Get
-    urgent care now if the pain keeps getting worse, or if you have a fever or chills or feel sick.
-    An infected joint can look just like gout.
+    Call your doctor if it hasn’t started to help within 2 days. Get urgent care now for worsening
+    pain, fever, chills or feeling sick. An infected joint can look just like gout. Don’t take
+    extra, combine medicines yourself or borrow pills. Keep resting, raising and cooling the joint.
+    There are other options, because anti-inflammatory painkillers, colchicine and steroids all
+    treat the inflammation itself. Your doctor may switch between them, combine two, give a steroid
+    shot or check the diagnosis. Allopurinol won’t ease today’s pain. Call too if the flare comes
+    straight back after a course ends, or lasts beyond about two weeks.
   lessonId: the-first-hours-what-helps
   keywords:
     - not helping
@@ -464,10 +494,13 @@
 - id: when-to-call-doctor
   question: When should I see a doctor about a flare?
   answer: >-
-    See a doctor if this is your first flare, if you have no flare medicine, or if your medicine
-    hasn’t started to help within 2 days. Some signs can’t wait for an appointment. Get urgent care
-    now if you have a fever or chills, feel sick, or have pain that keeps getting worse. An infected
-    joint can look just like gout, and home care won’t treat it.
+    Get urgent care now for fever, chills, feeling sick or pain that keeps getting worse. An
+    infected joint can look just like gout. Call your doctor today if this is your first flare, or
+    if you have no flare medicine. Call if your medicine hasn’t started to help within 2 days. Call
+    too if the flare lasts beyond about two weeks or comes straight back. An after-hours line or
+    pharmacist can advise on weekends. Otherwise, you can treat a familiar flare at home with your
+    agreed plan. Even if it clears, book a visit afterward to test your uric acid and discuss
+    prevention.
   lessonId: the-first-hours-what-helps
   keywords:
     - see a doctor
@@ -487,10 +520,12 @@
 - id: flare-kit
   question: How can I be ready for the next flare?
   answer: >-
-    Agree on a plan with your doctor, and put together a small kit. Include your flare medicine,
-    stored away from children, and written instructions on when to start and stop it. Add a number
-    to call after hours, and keep a cold pack in the freezer. The American College of Rheumatology
-    supports keeping flare medicine at home, so that you can start it at the first signs.
+    Agree on a plan with your doctor, and keep flare medicine at home so that you can start it at
+    the first signs. Store it away from children, and check its date. Add written instructions on
+    when to start and stop, an after-hours number and a cold pack. Take the medicine on trips. Check
+    with a pharmacist whenever you add another medicine, even an antibiotic. The usual choices are
+    an anti-inflammatory painkiller, colchicine or a steroid, depending on your health and other
+    medicines. A kit only treats flares, so ask about preventing them by lowering uric acid too.
   lessonId: the-first-hours-what-helps
   keywords:
     - flare kit
@@ -511,10 +546,12 @@
 - id: flare-medicine-time-to-work
   question: How soon should prednisone or an NSAID start to help?
   answer: >-
-    Prescribed flare medicine should start to help within 2 days, whether it is a steroid, an NSAID
-    or colchicine. Take it exactly as prescribed, and don’t take extra to speed it up. Rest, raise
-    and cool the joint while you wait. Call your doctor if it hasn’t helped by then. Get urgent care
-    for a fever, chills, feeling sick or pain that keeps getting worse.
+    It should start to help within 2 days, whether it is prednisone, colchicine, or an NSAID such as
+    naproxen or indomethacin. Get urgent care for fever, chills, feeling sick or worsening pain.
+    Take your medicine exactly as prescribed. Don’t take extra or add a second medicine to speed it
+    up. Rest, raise and cool the joint while you wait. Call your doctor if it hasn’t helped by then,
+    since they may switch it or give a steroid shot. The whole flare can take from a few days to
+    about two weeks to settle. Call too if the pain comes straight back when the course ends.
   lessonId: the-first-hours-what-helps
   keywords:
     - prednisone kick in

@@ -1,11 +1,13 @@
 - id: flare-triggers
   question: What can trigger a flare?
   answer: >-
-    Possible triggers include an illness with a fever, dehydration, an injury to a joint, heavy
-    drinking, a very big fatty meal, a stressful event and some medicines. Flares can also increase
-    just after you start medicine to lower uric acid. Studies of food and drink point to the day or
-    two before a flare, so think back over that time. A trigger may set off a flare, but the cause
-    is crystals already in the joint. You won’t always find one, and that is not a failure.
+    Possible triggers include heavy drinking, a big fatty meal, lots of meat or seafood,
+    dehydration, a feverish illness, joint injury, surgery, stress, hot weather and medicines such
+    as water pills. Flares can also increase just after you start lowering uric acid. Food and drink
+    seem to act within a day or two. I have no good evidence on other suspects, such as showers,
+    poor sleep or giving blood, so log them and see whether they repeat. Triggers differ between
+    people, and most can’t name one. The cause is crystals already in the joint, so lowering uric
+    acid is the lasting way to prevent flares.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - triggers
@@ -51,10 +53,12 @@
 - id: stress-as-trigger
   question: Can stress trigger a flare?
   answer: >-
-    It may. A stressful event is on the list of possible flare triggers, although nobody can prove
-    that it set off any one flare. The underlying cause is still crystals in the joint. Note
-    stressful times when you log a flare, and see whether a pattern appears. You can’t avoid every
-    hard week, which is one reason to ask your doctor about lowering uric acid.
+    It may. A stressful event is a possible trigger, although nobody can prove that it set off any
+    one flare. The underlying cause is crystals in the joint, so a flare in a hard week is not your
+    fault. I have no good evidence on whether worry or poor sleep raises uric acid, or whether
+    relaxing prevents flares. When you log a flare, note stress in the last two days, along with any
+    change in drinking, meals, water or medicines. You can’t avoid every hard week, so ask your
+    doctor about lowering uric acid, which slowly clears the crystals.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - stress
@@ -76,10 +80,12 @@
 - id: injury-as-trigger
   question: Can an injury trigger a flare?
   answer: >-
-    Yes, an injury to a joint, such as a stubbed toe or a twisted ankle, is a possible trigger. It
-    may set off a flare when crystals are already there. That doesn’t mean pain after a knock is
-    always gout, so have it checked if you are unsure. Note the injury when you log the flare, and
-    mention it at your follow-up visit.
+    Yes, an injury to a joint, such as a stubbed toe or a twisted ankle, may set off a flare when
+    crystals are already there. It doesn’t give you gout by itself. I have no good evidence on
+    whether tight shoes, long walks or ordinary movement shake crystals loose, so log them and look
+    for a pattern. A sprain or another injury can also resemble a flare, so have the joint examined
+    if you are unsure, can’t put weight on it or aren’t improving. For a familiar flare, use your
+    agreed plan. A hot, swollen joint with a fever needs urgent care.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - injury trigger
@@ -112,10 +118,13 @@
 - id: illness-as-trigger
   question: Can being sick trigger a flare?
   answer: >-
-    Yes, an illness with a fever is a possible trigger, and so is being short of fluid. Either may
-    set off a flare when crystals are already in the joint. Ask your doctor what to do about your
-    gout when you are sick. If you have a fever and a hot, swollen joint at the same time, don’t
-    assume it is gout. Get urgent care.
+    Yes, an illness with a fever, such as flu or COVID, is a possible trigger. So is losing fluid
+    through vomiting or diarrhea. If you have a fever and a hot, swollen joint at the same time, get
+    urgent care, because the joint could be infected. While you are ill, drink enough water unless
+    you have a fluid limit, and ask your doctor how to handle your gout medicines. If you use
+    colchicine, check any new medicine with a pharmacist, because some antibiotics and Paxlovid make
+    it dangerous. Illness can only set off crystals that are already there, and lowering uric acid
+    slowly clears them.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - illness trigger
@@ -148,11 +157,12 @@
 - id: dehydration-as-trigger
   question: Can dehydration trigger a flare?
   answer: >-
-    Yes. Dehydration, which means your body is short of fluid, is one of the possible triggers for a
-    flare. It isn’t the root cause, though. That is the crystals already in the joint, which
-    lowering uric acid slowly clears. Dehydration can still matter while you take allopurinol, as
-    long as crystals remain. When you log a flare, think back over the last two days and note
-    whether you were short on fluids, so you can spot a pattern.
+    Yes, being short of fluid is a possible trigger. Drink enough water when you are hot, exercising
+    or ill, unless your doctor has told you to limit fluids. I have no set daily amount to give you.
+    Alcohol and water pills are possible triggers too, so ask your doctor about those. Water alone
+    won’t prevent every flare, because the cause is crystals already in the joint. Lowering uric
+    acid clears them over months to years, and until then dehydration can matter even on
+    allopurinol. When you log a flare, note whether you were short on fluids in the last two days.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - dehydration
@@ -171,10 +181,12 @@
 - id: weather-as-trigger
   question: Does the weather affect gout?
   answer: >-
-    Hot weather may play a part. In a study of 632 people with gout, flares were about 40% more
-    likely after hot weather than after mild weather. That is a link, not proof, but dehydration is
-    a possible trigger and is worth guarding against on hot days. If you think the seasons affect
-    you, log your flares and show your doctor any pattern.
+    It may. In one study, flares were about 40% more likely after hot weather than after mild
+    weather, and likeliest when it was also dry. That is a link, not proof, but drink enough water
+    on hot days unless you have a fluid limit. Cold is less clear. Crystals form more easily at low
+    temperatures in the lab, and some people name cold as a trigger, yet that study found no rise
+    after cold days. I have no evidence that warm socks or a new climate prevent flares, so go by
+    comfort. Log any seasonal pattern. Lowering uric acid clears crystals in any weather.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - weather and gout
@@ -196,10 +208,12 @@
   question: Can surgery or a vaccine trigger a flare?
   answer: >-
     Both have been linked to flares. After an operation, a flare usually comes within about eight
-    days, so tell the surgical team about your gout beforehand. One study linked vaccines to flares
-    over the next two days, but its authors stressed that the added risk is small and the benefits
-    of vaccines are far greater. If you have flared after either before, agree on a plan with your
-    doctor.
+    days. Tell the surgical team about your gout and medicines beforehand, and ask which flare
+    medicine will be safe afterward. Get urgent care for a hot, swollen joint with a fever, because
+    it could be infected. One study linked vaccines to flares over the next two days, but the added
+    risk was small and the benefits are far greater, so gout is no reason to skip one. I can’t rank
+    flu, COVID or shingles shots by risk. If you have flared after one, agree on a plan before the
+    next.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - flare after surgery
@@ -220,10 +234,13 @@
 - id: finding-triggers
   question: How can I find my own triggers?
   answer: >-
-    When you log a flare, think back over the last two days. Were you sick, short on fluids or under
-    strain? Did a medicine change? Something that appears once may be chance, while something that
-    appears again and again is worth raising with your doctor. You won’t always find a trigger, and
-    that is not a failure. The real cause is the crystals in the joint.
+    When you log a flare, think back over the last two days. Note alcohol, big meals, meat or
+    seafood, dehydration, illness, injury, stress and medicine changes. Something that appears once
+    may be chance, while something that keeps appearing is worth raising with your doctor. There is
+    no need to give up a food after every flare. Triggers differ between people, and in one survey
+    about 6 in 10 could name none, so a flare out of nowhere is common and is not a failure. The
+    cause is crystals in the joint. If flares continue however careful you are, ask about lowering
+    your uric acid.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - find my triggers
@@ -248,10 +265,13 @@
 - id: preventing-flares
   question: How can I prevent flares?
   answer: >-
-    The lasting way is to clear the crystals by lowering uric acid, so ask your doctor about
-    long-term treatment. Think of crystals as dry firewood and triggers as sparks. It makes sense to
-    avoid sparks such as dehydration, heavy drinking and very big fatty meals. But you can’t avoid
-    every illness or stressful week, and lowering uric acid slowly takes away the wood.
+    The lasting way is to lower uric acid with a daily medicine such as allopurinol, which clears
+    the crystals over months to years. US guidance strongly advises it if you have two or more
+    flares a year, and it is worth discussing after even one. Flares can increase at first.
+    Meanwhile, go easy on alcohol, very big fatty meals, meat and seafood. Drink enough water unless
+    you have a fluid limit, and have medicines such as water pills reviewed. These steps avoid some
+    triggers, but you can’t avoid them all, and the crystals remain. Start by booking a uric acid
+    test.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - prevent flares
@@ -288,11 +308,13 @@
 - id: between-flares
   question: Do I still have gout between flares?
   answer: >-
-    Gout is still there between flares. The joint may feel completely normal, but crystals remain in
-    it after a flare ends. Doctors call this quiet stretch intercritical gout. A trigger can set off
-    a new flare from those same crystals. Without treatment, more crystals build up, and flares may
-    come closer together. That makes the quiet time a good moment to see your doctor, test your uric
-    acid and discuss long-term treatment, which clears crystals and protects the joints.
+    Yes. The joint may feel completely normal, but crystals remain in it, often with low-level
+    inflammation. Doctors call this quiet stretch intercritical gout. Flare medicine doesn’t remove
+    the crystals, so a new flare can start from the same ones, even after a long gap. Without
+    treatment, more build up, flares may come closer together, and over years the joint can be
+    damaged. Lowering uric acid clears them over months to years. That makes the quiet time a good
+    moment to see your doctor, test your uric acid, review your medicines and discuss long-term
+    treatment.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - between flares
@@ -314,11 +336,13 @@
 - id: untreated-gout
   question: What happens if gout isn’t treated?
   answer: >-
-    Without treatment, crystals keep building up. Flares may come closer together and last longer.
-    Over years, some people develop lumps called tophi, inflammation that never quite settles, or
-    permanent joint damage. This path is not a given. Long-term treatment that lowers uric acid
-    clears crystals and protects the joints, so it is worth discussing even if your flares are still
-    far apart.
+    Without treatment, crystals keep building up, and flares may come closer together and last
+    longer. Gout is often described in four stages: high uric acid without symptoms, flares, the
+    quiet gaps between them, and chronic gout. Over years, that last stage can bring lumps called
+    tophi, constant inflammation and permanent joint damage. Not everyone gets there, and I can’t
+    predict your pace. Treating only the flares calms the pain but leaves the crystals. Daily
+    medicine that lowers uric acid clears them and protects the joints, so it is worth discussing
+    whether your flares are still far apart or you have had gout for years.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - untreated
@@ -356,11 +380,13 @@
 - id: joint-damage
   question: Can gout damage my joints for good?
   answer: >-
-    Yes, it can if it goes untreated. Crystals stay in a joint between flares and keep building up.
-    Over years, some people develop inflammation that never quite settles, or permanent joint
-    damage. Long-term treatment clears crystals and protects the joints, so this is not a given. If
-    a joint stays painful or has changed shape, ask your doctor to look at it. It takes an exam to
-    judge how much is lasting damage and how much is inflammation that can be treated.
+    Yes, it can, usually over years without treatment. Crystals and low-level inflammation can
+    remain between flares, even when flare medicine has calmed the pain, and may wear away bone
+    (erosions). A big toe with gout may also be stiff or have osteoarthritis. Lowering uric acid
+    clears crystals and slows erosions, although it may not repair those already there. Pain and
+    stiffness from inflammation can improve with treatment, while damage may be lasting. If a joint
+    stays painful, won’t bend or has changed shape, see your doctor. It takes an exam, and sometimes
+    a scan, to tell how much can recover.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - joint damage
@@ -398,9 +424,12 @@
   question: Why are my flares coming more often?
   answer: >-
     Without treatment to lower uric acid, crystals keep building up, so flares may come closer
-    together and last longer. Flares can also increase just after you start uric acid medicine, and
-    some other medicines are possible triggers. Either way, book a visit and bring your flare log.
-    Your doctor can test your uric acid, review your medicines and discuss long-term treatment.
+    together and last longer, even with a careful diet. Flare medicine calms each one but leaves the
+    crystals, so another can follow quickly. Flares can also increase just after you start
+    allopurinol or a similar medicine, and crystals take months to years to clear. A new medicine,
+    such as a water pill, may play a part too. Book a visit and bring your flare log. Your doctor
+    can test your uric acid and review your medicines. US guidance strongly advises long-term
+    treatment for two or more flares a year.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - more frequent

@@ -1,11 +1,13 @@
 - id: when-to-get-urgent-help
   question: When is gout an emergency?
   answer: >-
-    Get urgent care for a painful, swollen joint with a fever, chills, feeling sick or pain that
-    keeps getting worse. For a rash on allopurinol or febuxostat, stop it and get help right away.
-    Call your local emergency number for chest pain, trouble breathing, stroke signs, a swollen face
-    or a blistering rash. Do the same for black stools, vomiting blood, fast-spreading redness or
-    too much colchicine.
+    Get urgent care for a painful, swollen joint with a fever, chills, feeling sick or worsening
+    pain. For a rash on allopurinol or febuxostat, stop it and get help right away. Call your local
+    emergency number for chest pain, trouble breathing, stroke signs, a swollen face or a blistering
+    rash. Do the same for black stools, vomiting blood, fast-spreading redness or too much
+    colchicine. A swollen calf, severe side pain, or a blue or cold foot also needs care now. Staff
+    may test blood and joint fluid for infection. Without these signs, most flares can be handled at
+    home with your doctor’s plan.
   lessonId: when-to-get-urgent-help
   keywords:
     - emergency
@@ -28,9 +30,11 @@
   question: What if I have a fever or chills with a flare?
   answer: >-
     Get urgent care now. A painful, swollen joint with a fever, chills or shivering could be
-    infected, and so could one that leaves you feeling sick or unable to eat. Infection can be hard
-    to tell from gout, even for a doctor, and it can damage a joint within days. If redness is
-    spreading fast, or you are confused or your pulse is racing, call your local emergency number.
+    infected. The same goes if you feel sick or can’t eat. Call your local emergency number for
+    fast-spreading redness, confusion or a racing pulse. On allopurinol or febuxostat, a fever or
+    flu-like feeling can be a severe reaction, so stop it and tell the staff. Gout itself can cause
+    a fever, but you can’t tell the difference at home, even if the fever is mild. Doctors may need
+    to test your blood and joint fluid. Infection can damage a joint within days.
   lessonId: when-to-get-urgent-help
   keywords:
     - fever
@@ -53,10 +57,13 @@
 - id: gout-or-joint-infection
   question: How can I tell gout from a joint infection?
   answer: >-
-    You can’t tell safely at home. An infected joint, called septic arthritis, can be hard to tell
-    from gout even for a doctor. Be seen now if you have a fever or chills, feel sick, or have pain
-    that keeps getting worse. A normal temperature doesn’t rule it out, since only about half of
-    people with an infected joint have a fever. If you suspect infection, get urgent care.
+    You can’t tell safely at home, so get urgent care if you suspect infection. Be seen now for a
+    fever, chills, feeling sick or worsening pain. Say so if this feels different from your usual
+    flares. Mention any recent wound, injection or surgery, or an artificial joint. A normal
+    temperature doesn’t rule it out, since only about half of people with an infected joint have a
+    fever. Both problems make a joint painful and swollen, so doctors may need blood and joint fluid
+    tests. An infected joint, called septic arthritis, can be damaged within days and needs
+    antibiotics in a hospital.
   lessonId: when-to-get-urgent-help
   keywords:
     - septic arthritis
@@ -74,9 +81,11 @@
   question: What if an artificial joint is hot or swollen?
   answer: >-
     Get urgent care now, and don’t assume it is gout. New heat, redness or swelling at an artificial
-    hip or knee can be a sign of joint infection. Only about half of people with an infected joint
-    have a fever, so a normal temperature is no reason to wait. Tell the staff about the artificial
-    joint and your gout, and bring a list of your medicines.
+    hip or knee can mean infection. Don’t wait for a fever, or to see whether flare medicine helps.
+    Tell the staff about the artificial joint, your gout and any recent wound or surgery. Bring a
+    list of your medicines. Only about half of people with an infected joint have a fever, so
+    doctors may need blood and joint fluid tests to tell it from gout. Infection can do damage
+    within days, and it needs antibiotics in a hospital.
   lessonId: when-to-get-urgent-help
   keywords:
     - knee replacement
@@ -93,10 +102,12 @@
 - id: gout-or-cellulitis
   question: Could spreading redness be a skin infection?
   answer: >-
-    Yes. Hot, painful, swollen skin may be cellulitis, an infection that needs antibiotics, so get
-    care now. Call your local emergency number if the redness is spreading fast, or if you also have
-    a fever, confusion or a racing pulse. Cellulitis can look like gout, and it isn’t safe to wait
-    and see whether flare medicine helps.
+    Yes, so get care now. Hot, painful, swollen skin may be cellulitis, an infection that needs
+    antibiotics. Call your local emergency number if the redness spreads fast. Do the same for a
+    fever, confusion, or a racing pulse or breathing. Don’t wait to see whether flare medicine
+    helps. Tell the staff when it began, how far it has spread and about any wound. Bring your
+    medicines or a list. Cellulitis and gout can look alike, so you can’t safely tell them apart at
+    home. If you were already treated for one and are getting worse, be seen again now.
   lessonId: when-to-get-urgent-help
   keywords:
     - cellulitis
@@ -112,10 +123,12 @@
 - id: chest-pain
   question: What if I have chest pain or trouble breathing?
   answer: >-
-    Call your local emergency number now. Chest pain or pressure and trouble breathing can mean a
-    heart attack or a blood clot in the lung. Other signs include sweating, nausea, fainting,
-    coughing up blood, or discomfort in the arms, neck or back. Never write these off as gout. Tell
-    the staff when it began and which medicines you take.
+    Call your local emergency number now. Don’t drive yourself. Chest pain or pressure and trouble
+    breathing can mean a heart attack or a blood clot in the lung. Other signs are sweating, nausea,
+    fainting, coughing up blood, or discomfort in the arms, neck or back. Wheezing or a tight throat
+    after a medicine can be a serious allergy, so take no more. Tell the staff when it began, which
+    medicines you take and about any recent flare. Never write these signs off as gout. Research
+    links recent flares with heart attacks and clots, although it doesn’t prove a cause.
   lessonId: when-to-get-urgent-help
   keywords:
     - chest pain
@@ -133,10 +146,11 @@
 - id: stroke-signs
   question: What are the signs of a stroke?
   answer: >-
-    Sudden weakness or numbness on one side of the body can be a stroke. So can sudden trouble with
-    speech, sight or balance. If you or someone with you has any of these signs, call your local
-    emergency number now. Don’t put them down to gout or a medicine. Tell the staff what changed and
-    when it began, and bring your medicines or a list.
+    Call your local emergency number now for any of these signs. Look for a drooping face, or sudden
+    weakness or numbness on one side. Sudden trouble with speech, sight or balance counts too. Call
+    even if it passes. Don’t drive yourself. Don’t put it down to gout or a medicine. Tell the staff
+    what changed and when it began, and bring your medicines or a list. Mention any recent flare,
+    because research links flares with strokes, although it doesn’t prove a cause.
   lessonId: when-to-get-urgent-help
   keywords:
     - stroke signs
@@ -153,10 +167,12 @@
 - id: swollen-calf
   question: What if my calf is painful and swollen?
   answer: >-
-    Get urgent care now. One painful, warm, swollen calf may be a blood clot, so don’t assume it is
-    part of a flare. Call your local emergency number if you also have trouble breathing or chest
-    pain, cough up blood or faint. Those signs can mean that a clot has reached a lung. Mention any
-    recent flare, and bring a list of your medicines.
+    Get urgent care now. One painful, warm, swollen calf may be a blood clot, called deep vein
+    thrombosis (DVT). Call your local emergency number if you have trouble breathing or chest pain,
+    cough up blood or faint. A clot may have reached a lung. Don’t assume that it is swelling from a
+    flare. Mention any recent flare, and bring a list of your medicines. Research links recent
+    flares with clots, although it doesn’t prove a cause. Hot, swollen skin on the leg could also be
+    cellulitis, an infection that needs care just as quickly.
   lessonId: when-to-get-urgent-help
   keywords:
     - calf
@@ -174,9 +190,11 @@
   question: What if I have severe side or back pain, or blood in my urine?
   answer: >-
     Get urgent care now. Severe pain in your side or back may be a kidney stone. Other signs are
-    bloody, cloudy or burning urine, vomiting and fever. These need a doctor, and they are not
-    something to treat as a flare at home. Tell the staff that you have gout and when the symptoms
-    began, and bring your medicines or a list of them.
+    bloody, cloudy or burning urine, vomiting and fever. Have blood in your urine checked even if
+    nothing hurts. Don’t treat this as a flare at home, or assume that you are just passing gout
+    crystals. Tell the staff that you have gout and when the symptoms began. Bring your medicines or
+    a list, including any painkillers. Only a doctor can tell whether it is a stone or another
+    problem.
   lessonId: when-to-get-urgent-help
   keywords:
     - blood in urine
@@ -193,10 +211,12 @@
 - id: serious-allergic-reaction
   question: What are the signs of a serious medicine allergy?
   answer: >-
-    A swollen face, lips or tongue, wheezing, a tight throat or trouble breathing can mean a serious
-    allergy. A rash that spreads or blisters may be a severe reaction too. For any of these, call
-    your local emergency number now and take no more of the medicine. Tell the staff what you took
-    and when, and bring your medicines or a list of them.
+    Call your local emergency number now for a swollen face, lips or tongue. Do the same for
+    wheezing, a tight throat, trouble breathing, or a rash that spreads or blisters. Take no more of
+    the medicine. Don’t drive yourself. On allopurinol or febuxostat, stop and get urgent care for
+    any rash, even a mild one. Do the same for a fever, flu-like feeling, sore throat, mouth sores
+    or red eyes. These can be early clues to a severe reaction. Tell the staff what you took and
+    when, and bring your medicines or a list.
   lessonId: when-to-get-urgent-help
   keywords:
     - swollen lips
@@ -214,10 +234,12 @@
 - id: stomach-bleeding-signs
   question: What if I have black stools or vomit blood?
   answer: >-
-    Call your local emergency number now. Black or bloody stools and vomiting blood suggest bleeding
-    in the stomach or gut. Take no more ibuprofen, naproxen or similar painkillers. Feeling faint,
-    or stomach pain that won’t go away, on one of those medicines also means stopping it and getting
-    urgent care. Bring your medicines or a list, so the staff know what you took.
+    Call your local emergency number now. Don’t drive yourself. Black or bloody stools and vomiting
+    blood suggest bleeding in the stomach or gut. Vomit that looks like coffee grounds counts too.
+    Take no more ibuprofen, naproxen, indomethacin or similar painkillers. Do you feel faint on one
+    of them, or have stomach pain that won’t go away? Stop it and get urgent care, even if you see
+    no blood. Bring all your medicines or a list, including store-bought ones, so the staff know
+    what you took.
   lessonId: when-to-get-urgent-help
   keywords:
     - black stools
@@ -234,10 +256,11 @@
 - id: child-swallowed-medicine
   question: What if a child has swallowed my gout medicine?
   answer: >-
-    Call your local emergency number now, even if the child seems well and even if you aren’t sure
-    that any was swallowed. This matters most with colchicine, where too much is an emergency
-    whether or not there are symptoms. Tell the staff which medicine it was, when it happened and
-    how much may be missing. Take the container with you.
+    Call your local emergency number now. Call even if the child seems well, or you aren’t sure that
+    any was swallowed. Don’t make the child vomit. Don’t wait for symptoms. Tell the staff which
+    medicine it was, when it happened and how much may be missing. Take the container with you. This
+    applies to any gout medicine, but it matters most with colchicine. Any amount of that is an
+    emergency in a child, and signs of poisoning can take hours to appear.
   lessonId: when-to-get-urgent-help
   keywords:
     - child swallowed
@@ -253,11 +276,13 @@
 - id: gout-medicine-side-effects
   question: Which side effects of gout medicines should I watch for?
   answer: >-
-    It depends on the medicine. On allopurinol or febuxostat, stop and get urgent care at the first
-    sign of a rash. On colchicine, do the same for vomiting, diarrhea, weak muscles or tingling. On
-    ibuprofen, naproxen or a similar painkiller, stop and get urgent care for faintness or stomach
-    pain that won’t go away. Black stools or vomiting blood is an emergency. Ask your pharmacist
-    what to expect from each medicine that you take.
+    It depends on the medicine. On allopurinol or febuxostat, stop and get urgent care for a rash,
+    fever, mouth sores, or yellow skin or eyes. On colchicine, do the same for vomiting, diarrhea,
+    muscle pain, weakness or tingling. On ibuprofen, naproxen or a similar painkiller, do so for
+    faintness or lasting stomach pain. Call your local emergency number for black stools, vomiting
+    blood, a swollen face, trouble breathing or a blistering rash. I can’t name one safest medicine,
+    or tell whether yours is behind another symptom. Ask your pharmacist, and bring the dates and a
+    list of all that you take.
   lessonId: when-to-get-urgent-help
   keywords:
     - gout medicine side effects
@@ -279,10 +304,12 @@
 - id: numbness-with-gout
   question: Can gout cause numbness or tingling?
   answer: >-
-    Don’t assume that numbness or tingling is gout, and have a doctor check it. If you take
-    colchicine and your fingers or toes are numb or tingling, stop it and get urgent care. Sudden
-    weakness or numbness on one side of the body can be a stroke, so call your local emergency
-    number for that. Say when it began, and bring a list of your medicines.
+    Don’t assume that it is gout. Sudden numbness or weakness on one side can be a stroke, so call
+    your local emergency number. Do the same for a numb foot that is blue, black, or cold and pale.
+    On colchicine, stop it and get urgent care for numb or tingling fingers or toes. Otherwise, book
+    a visit, even if it began with a flare. Say when it started, and bring a list of your medicines.
+    Numbness or pins and needles can be nerve damage (neuropathy), which often comes from diabetes.
+    It takes a doctor to find the cause.
   lessonId: when-to-get-urgent-help
   keywords:
     - gout numbness
@@ -302,11 +329,12 @@
 - id: blue-or-cold-foot
   question: What if my foot or toe turns blue, black or cold?
   answer: >-
-    Get urgent care now, and don’t put it down to gout. A flare usually makes a joint hot and red. A
-    foot or toe that turns blue, purple or black, or becomes cold and pale, may be losing its blood
-    supply. Without quick treatment, the tissue can die, which is called gangrene. This matters all
-    the more if you have diabetes or poor circulation. Call your local emergency number if the
-    change is sudden, or comes with severe pain, numbness, a fever or confusion.
+    Get urgent care now, and don’t put it down to gout. Call your local emergency number if the
+    change is sudden. Do the same for severe pain, numbness, a fever or confusion. A foot or toe
+    that turns blue, purple or black, or cold and pale, may be losing its blood supply. Without
+    quick treatment, the tissue can die, which is called gangrene. This matters all the more with
+    diabetes or poor circulation. A flare usually makes a joint hot and red. Have a darker color
+    checked even if it came with a flare, or changes when you raise the foot.
   lessonId: when-to-get-urgent-help
   keywords:
     - blue
