@@ -2,12 +2,11 @@
   question: How often should I have my uric acid tested?
   answer: >-
     It depends on your stage of treatment. While your dose is being adjusted, UK guidance uses
-    monthly tests. A test within days of starting or changing a dose may be too early to show the
-    full effect. Once you are at the goal that you agreed on with your doctor, it suggests one each
-    year, and also one after a flare has settled. Daily testing adds little, because results drift
-    by themselves. Ask for an earlier test if flares return, and ask how often your kidneys and
-    liver need checking. If you have to delay a review, call the clinic rather than changing your
-    dose.
+    monthly tests. After starting or changing a dose, ask when to retest. Once you are at the goal
+    that you agreed on with your doctor, the guidance suggests a test each year. It also suggests
+    one after a flare has settled. Results drift by themselves, so the trend matters more than any
+    one test. Ask for an earlier test if flares return, and ask how often your kidneys and liver
+    need checking. If you have to delay a review, call the clinic rather than changing your dose.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - how often
@@ -50,12 +49,12 @@
 - id: test-timing-after-flare
   question: When is the best time to test uric acid after a flare?
   answer: >-
-    At least two weeks after the flare ends is the time that UK guidance gives for a repeat test. A
-    result taken during a flare can mislead: in one study, about 1 in 7 people in mid-flare had a
+    For a repeat test, UK guidance says to wait at least two weeks after the flare ends. A result
+    taken during a flare can mislead: in one study, about 1 in 7 people in mid-flare had a
     normal-looking level. So a low result then doesn’t rule out gout, and the later one is the
-    better guide. If that is also low, ask your doctor to take another look at the diagnosis. After
-    a change of dose, tests are usually about a month apart, so mention any recent change or missed
-    doses. Don’t delay care for a painful joint just to wait for a test.
+    better guide. If that is also low, ask your doctor to take another look at the diagnosis.
+    Mention any missed doses or recent change of medicine too. Don’t delay care for a painful joint
+    just to wait for a test.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - when to test
@@ -209,13 +208,12 @@
 - id: result-variation
   question: Why does my uric acid go up and down?
   answer: >-
-    Some drift up or down is normal, even on an unchanged dose. In one study, results varied by 8.5%
-    on average from test to test. Uric acid also tends to be higher in the morning than in the late
-    afternoon. Alcohol, dehydration, water pills or a purine-rich meal can raise it, and a result
-    during a flare can look misleadingly low. For a fair comparison, use the same lab or meter at a
-    similar time of day, and repeat a surprising result. The trend matters most. If it keeps
-    climbing, tell your doctor about missed doses or new medicines, and ask for a review if it keeps
-    falling.
+    Some drift up or down is normal, even on an unchanged dose. In a study of adults without gout,
+    results varied by 8.5% on average from test to test. Uric acid also tends to be higher in the
+    morning than in the late afternoon. Alcohol, dehydration, water pills or a purine-rich meal can
+    raise it, and a result during a flare can look misleadingly low. For a fair comparison, use the
+    same lab or meter at a similar time of day, and repeat a surprising result. The trend matters
+    most. If it keeps climbing, tell your doctor about missed doses or new medicines.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - fluctuate
@@ -257,12 +255,11 @@
   question: Are home uric acid meters accurate?
   answer: >-
     Some may be close, but check yours against a lab test taken on the same day. One finger-prick
-    model agreed well with the lab in a clinic, but I can’t vouch for every meter or recommend a
-    brand. Follow the strip instructions, test at a similar time of day, and repeat an odd reading.
-    For errors or replacement strips, contact the maker or seller. Daily testing adds little,
-    because levels drift, and guidelines use monthly tests while a dose is being adjusted. A meter
-    can’t diagnose or predict a flare, since you can have one with a good reading. Never change your
-    dose based on a home reading.
+    model agreed well with the lab in people with diabetes, but I can’t vouch for every meter or
+    recommend a brand. Follow the strip instructions, test at a similar time of day, and repeat an
+    odd reading. For errors or replacement strips, contact the maker or seller. UK guidance uses
+    monthly tests while a dose is being adjusted. A meter can’t rule out a flare, since you can have
+    one with a good reading. Never change your dose based on a home reading.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - home meter
@@ -307,7 +304,7 @@
     water as usual unless told otherwise, because dehydration can raise uric acid. So can alcohol or
     a purine-rich meal, so mention either if it came shortly before. Levels tend to be higher in the
     morning, so book a similar time for each test. Don’t skip a medicine just for the test unless
-    your doctor tells you to, though a rash or signs of an allergy need medical help at once.
+    your doctor says so. A rash or allergy signs are the exception, and need medical help at once.
     Mention a current or recent flare, because the result is easier to trust two weeks after it
     ends.
   lessonId: making-sense-of-your-blood-tests
@@ -393,13 +390,12 @@
 - id: level-while-crystals-dissolve
   question: Does uric acid go up while crystals dissolve?
   answer: >-
-    I have no evidence that crystals dissolving or forming shift a result, so don’t assume that they
-    explain yours. Crystals dissolve over months or years when your level is kept low. They turn
-    back into dissolved uric acid, which your blood carries away to leave in urine. The test doesn’t
-    count the crystals that remain, so you can still flare with a good result, and twinges can’t
-    show that they are clearing. Some drift between tests is normal, so look at the trend. If it
-    keeps climbing, or stays above the goal that you agreed on, tell your doctor about any missed
-    doses or new medicines.
+    I have no evidence that dissolving crystals push a result up, so don’t assume that they explain
+    a high one. Crystals dissolve over months or years when your level is kept low. They turn back
+    into dissolved uric acid, which your blood carries away to leave in urine. The test doesn’t
+    count the crystals that remain, so you can still flare with a good result. Some drift between
+    tests is normal, so look at the trend. If it keeps climbing, or stays above the goal that you
+    agreed on, tell your doctor about any missed doses or new medicines.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - crystals
@@ -438,12 +434,12 @@
 - id: food-and-test-timing
   question: How quickly does food show in a uric acid test?
   answer: >-
-    A meal can show within hours. In a small study, uric acid was up two hours after a purine-rich
-    meal, and by four hours it was falling but still raised. Alcohol and dehydration can raise it
-    too, so recent drinking or feasting may affect a result, though I can’t say by how much. If
-    yours followed an unusual week, ask about repeating it once you are back to your routine. A
-    lasting diet change lowered it only a little after eight weeks in one trial. Results also drift
-    by themselves, so one test can’t tell you whether a food is safe. Ask the lab whether to fast.
+    A meal can show within hours. In a small study of men without gout, uric acid was up two hours
+    after a purine-rich meal, and by four hours it was falling but still raised. Alcohol and
+    dehydration can raise it too, so recent drinking or feasting may affect a result. If yours
+    followed an unusual week, ask about repeating it once you are back to your routine. In a blood
+    pressure trial, eight weeks of a healthier diet lowered it only a little. Results also drift by
+    themselves, so one test can’t tell you whether a food is safe. Ask the lab whether to fast.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - meal

@@ -121,11 +121,11 @@
   question: What if I can't afford my gout treatment?
   answer: >-
     Tell your doctor or pharmacist, because they can only plan around what you share. Ask about a
-    generic, which has the same active ingredient and usually costs less, or about a cheaper
-    medicine that does the same job. I don’t have prices or insurance details, so compare pharmacies
-    and ask about discount or assistance programs. If your insurer refuses a drug, ask your doctor
-    about an appeal. If cost has made you miss doses, say so, so that your results are read in the
-    right light. If you order online, use only a licensed pharmacy that asks for a prescription.
+    generic, which has the same active ingredient and may cost less, or about a cheaper medicine
+    that does the same job. I don’t have prices or insurance details, so compare pharmacies and ask
+    about discount or assistance programs. If your insurer refuses a drug, ask your doctor about an
+    appeal. If cost has made you miss doses, say so, so that your results are read in the right
+    light. If you order online, use only a licensed pharmacy that asks for a prescription.
   lessonId: preparing-for-an-appointment
   keywords:
     - cost
@@ -150,11 +150,11 @@
   answer: >-
     In the US, allopurinol, febuxostat and colchicine need a prescription, and a pharmacist can tell
     you the rules elsewhere. Allopurinol calls for blood tests and can rarely cause a severe skin
-    reaction, while a little too much colchicine can be poisonous. Ibuprofen and naproxen are sold
-    without one, but ask first if you have kidney, heart or stomach trouble or take a blood thinner.
-    If you order online, use a licensed pharmacy that asks for a prescription. Pills from other
-    sites may hold the wrong ingredient or amount. If you have run out or can’t get an appointment,
-    ask a pharmacist today about your options.
+    reaction, while a little too much colchicine can be poisonous. Ibuprofen and naproxen need no US
+    prescription, but ask first if you are pregnant, take a blood thinner, or have kidney, heart or
+    stomach trouble. If you order online, use a licensed pharmacy that asks for a prescription.
+    Pills from other sites may hold the wrong ingredient or amount. If you have run out or can’t get
+    an appointment, ask a pharmacist today about your options.
   lessonId: preparing-for-an-appointment
   keywords:
     - prescription

@@ -118,9 +118,8 @@
     flares, though not in people taking allopurinol. US guidance suggests staying on it if you take
     it for a sound reason, such as protecting your heart, and your gout can still be treated. Ask
     your doctor if you aren’t sure why you take it. Check before using ibuprofen for a flare,
-    because it can blunt aspirin’s protection and add to the bleeding risk. Colchicine or a steroid
-    may be chosen instead. A rash, signs of an allergy or signs of bleeding are exceptions that need
-    medical help at once.
+    because it can blunt aspirin’s protection and add to the bleeding risk. A rash, signs of an
+    allergy or signs of bleeding are reasons to get medical help at once.
   lessonId: reviewing-your-other-medicines
   keywords:
     - low-dose aspirin
@@ -139,12 +138,12 @@
   question: Do diabetes medicines affect gout?
   answer: >-
     One group may help. SGLT2 inhibitors, such as Jardiance and Farxiga, lower uric acid, and one
-    study linked them to about a third fewer flares. That is a link, not proof, and they don’t
-    replace gout treatment. Metformin made no clear difference to flares or uric acid in a study of
-    people starting gout medicine. I can’t say how insulin or shots such as Ozempic would affect
-    your gout. It works the other way too: steroids for a flare can raise blood sugar, so mention
-    your diabetes first. Ask a pharmacist to check both sets of medicines together, and make any
-    change with your prescriber.
+    study linked them to about a third fewer flares than another kind of diabetes drug. That is a
+    link, not proof, and they don’t replace gout treatment. Metformin made no clear difference in a
+    study of people starting gout medicine. I can’t say how insulin or shots such as Ozempic would
+    affect your gout. It works the other way too: steroids for a flare can raise blood sugar, so
+    mention your diabetes first. Ask a pharmacist to check both sets of medicines together, and make
+    any change with your prescriber.
   lessonId: reviewing-your-other-medicines
   keywords:
     - sglt2
@@ -162,13 +161,13 @@
 - id: cholesterol-medicines
   question: Are cholesterol medicines okay with gout?
   answer: >-
-    Often, yes, but two need a check. Niacin can raise uric acid. Statins, such as atorvastatin,
-    don’t appear to raise it, and some lower it slightly, though they don’t replace gout treatment.
-    The concern is taking a statin with colchicine, which can harm muscles or nerves. If you take
-    both and get muscle pain, weakness, numbness or tingling, stop colchicine and get seen at once.
-    Report new aches on a statin alone too, rather than assuming that they are gout. For other
-    drugs, such as fenofibrate or ezetimibe, ask a pharmacist to check your full list, and make any
-    change with the prescriber.
+    Often, yes, but two need a check. Niacin can raise uric acid. Some statins, such as
+    atorvastatin, lowered it slightly in trials that were not about gout, but they don’t replace
+    gout treatment. The concern is taking a statin with colchicine, which can harm muscles or
+    nerves. If you take both and get muscle pain, weakness, numbness or tingling, stop colchicine
+    and get seen at once. Report new aches on a statin alone too, rather than assuming that they are
+    gout. For other drugs, such as fenofibrate or ezetimibe, ask a pharmacist to check your full
+    list, and make any change with the prescriber.
   lessonId: reviewing-your-other-medicines
   keywords:
     - statins
@@ -210,11 +209,11 @@
   answer: >-
     Ask your doctor or pharmacist before you take anything for gout, even from a store shelf.
     Ibuprofen and naproxen raise the risk of stomach bleeding with blood thinners such as warfarin,
-    Eliquis or Xarelto. Your doctor may choose colchicine or a steroid instead, so agree on a flare
-    plan ahead of time. Warfarin can interact with allopurinol, so tell whoever manages it about any
-    change. Aspirin can raise uric acid, but I have no evidence that other blood thinners trigger
-    flares, so raise that worry with the prescriber before changing anything. For black stools or
-    vomiting blood, call your local emergency number.
+    Eliquis or Xarelto. Your doctor may choose another flare medicine, so agree on a plan ahead of
+    time. Warfarin can interact with allopurinol, so tell whoever manages it about any change.
+    Aspirin can raise uric acid. If you suspect that it or another blood thinner is behind your
+    flares, talk with the prescriber before changing anything. For black stools or vomiting blood,
+    call your local emergency number.
   lessonId: reviewing-your-other-medicines
   keywords:
     - blood thinner
@@ -239,9 +238,8 @@
     Colchicine has serious clashes with clarithromycin and some heart, antifungal and antiviral
     drugs, and needs care with statins. Azathioprine and mercaptopurine are dangerous with
     allopurinol or febuxostat. Ibuprofen and naproxen add to bleeding risk with blood thinners or
-    steroids. Allopurinol can be taken with common painkillers, but can interact with warfarin. Show
-    your list with each new prescription, even a short course of antibiotics, and before any surgery
-    or hospital stay.
+    steroids. Allopurinol can interact with warfarin. Show your list with each new prescription,
+    even a short course of antibiotics, and before any surgery or hospital stay.
   lessonId: reviewing-your-other-medicines
   keywords:
     - medicine review
@@ -261,10 +259,9 @@
     Ask your surgical team well ahead which medicines to take, which to pause and when to restart.
     Don’t stop a prescribed medicine on your own. A rash or signs of an allergy are the exception,
     and need medical help at once. Flares can follow an operation, usually within about eight days,
-    and were less likely in people taking allopurinol in one small study. So ask for a flare plan,
-    and tell the team if you flare beforehand. Show them everything that you take, including herbs
-    and flare medicine. Ibuprofen and naproxen add to bleeding risk with blood thinners, and
-    colchicine clashes with some antibiotics.
+    so ask for a flare plan, and tell the team if you flare beforehand. Show them everything that
+    you take, including herbs and flare medicine. Ibuprofen and naproxen add to bleeding risk with
+    blood thinners, and colchicine clashes with some antibiotics.
   lessonId: reviewing-your-other-medicines
   keywords:
     - medicine before surgery

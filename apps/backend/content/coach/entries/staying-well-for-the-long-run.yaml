@@ -1,13 +1,12 @@
 - id: long-term-outlook
   question: Can I live a normal life with gout?
   answer: >-
-    Many people do, including work, exercise and travel. Treated early, gout is among the easiest
-    kinds of arthritis to control. In one study, 81% had a flare in the first year of treatment, but
-    only 26% in the second. It usually takes daily medicine, blood tests and a flare plan, since
-    crystals keep building without treatment. As for life span, people with gout have a somewhat
-    higher risk of early death, partly from other illnesses. That risk was lower in those who
-    reached their uric acid goal, though this is a link and not proof. Heart and kidney checks are
-    part of staying well.
+    Many people do. Treated early, gout is among the easiest kinds of arthritis to control. In one
+    study, 81% had a flare in the first year of treatment, but only 26% in the second. It usually
+    takes daily medicine, blood tests and a flare plan, since crystals keep building without
+    treatment. Gout often comes with heart and kidney problems that can affect life span, so checks
+    matter. In another study, people who reached their uric acid goal tended to live longer than
+    those who didn’t, though that is a link and not proof.
   lessonId: staying-well-for-the-long-run
   keywords:
     - outlook
@@ -34,11 +33,10 @@
   answer: >-
     Usually, yes. Good results show that the medicine is working, not that you no longer need it.
     When people stopped after at least five years of treatment, their uric acid generally climbed
-    again, and gout came back in some of those whose level rose highest. A return typically takes
-    one to five years, though it can come within months, so a quiet spell after stopping proves
-    little. If you want to cut down or take a break, talk with your doctor first and agree on blood
-    tests to watch your level. The exception is a rash or signs of an allergy. Then stop and get
-    medical help at once.
+    again. In small studies, gout often came back, sometimes within months and sometimes years
+    later, so a quiet spell after stopping proves little. If you want to cut down or take a break,
+    talk with your doctor first and agree on blood tests to watch your level. The exception is a
+    rash or signs of an allergy. Then stop and get medical help at once.
   lessonId: staying-well-for-the-long-run
   keywords:
     - remission
@@ -56,10 +54,10 @@
     Pack your daily and flare medicines in your carry-on, labeled, with directions and extra for
     delays. Trips can bring possible triggers such as big meals, alcohol and dehydration, so drink
     water unless you have a fluid limit. Starting allopurinol can bring early flares and needs blood
-    tests, so ask your doctor whether to begin after the trip. Ask about preventive colchicine too,
-    and don’t add it yourself. If you flare, start your flare medicine early, then rest, raise and
-    cool the joint. Evenstep’s care plan works offline. Get urgent care wherever you are for a
-    fever, worsening pain or one painful, swollen calf.
+    tests, so ask your doctor how to time it. Don’t add preventive colchicine on your own. If you
+    flare, start your flare medicine as prescribed, then rest, raise and cool the joint. Evenstep’s
+    care plan works offline. Get urgent care wherever you are for a fever, chills, worsening pain or
+    one painful, swollen calf.
   lessonId: staying-well-for-the-long-run
   keywords:
     - travel
@@ -94,10 +92,10 @@
     Crystals can sit quietly in a joint for years, and a trigger may set off a flare while any
     remain. Without treatment, they keep building between flares. On treatment, they take months or
     years to clear, and gout can return if your level climbs again. Book a uric acid test and a
-    kidney check, and mention missed doses, a new water pill or an illness. For now, start your
-    flare medicine, and call your doctor if the flare lingers or comes straight back. Get urgent
-    care for a fever, chills, feeling sick or worsening pain. One flare doesn’t mean that you are
-    back at the start.
+    kidney check, and mention missed doses, a new water pill or an illness. For now, get urgent care
+    for a fever, chills, feeling sick or worsening pain. Otherwise, follow your flare plan, and call
+    your doctor if the flare lingers or returns. One flare doesn’t mean that you are back at the
+    start.
   lessonId: staying-well-for-the-long-run
   keywords:
     - came back
@@ -120,10 +118,10 @@
     Keep your uric acid at the goal that you agreed on with your doctor, so that crystals clear and
     flares become rare. For most people on treatment, that means a daily medicine for life, plus a
     blood test each year. If you get a rash or signs of an allergy, stop the medicine and get
-    medical help at once. If you aren’t on one, ask about it, because crystals keep building without
-    treatment. It also helps to go easy on alcohol and very big meals, avoid dehydration, and have
-    new medicines checked. Before a trip or big event, make sure that your flare medicine is in
-    date.
+    medical help at once. If you take no daily medicine, ask about one, because crystals keep
+    building without treatment. It also helps to go easy on alcohol and very big meals, avoid
+    dehydration, and have new medicines checked. Before a trip or big event, make sure that your
+    flare medicine is in date.
   lessonId: staying-well-for-the-long-run
   keywords:
     - prevent

@@ -34,11 +34,11 @@
   question: Why and where do tophi form?
   answer: >-
     Tophi form when uric acid stays high for years and crystals build into lumps. They often appear
-    on the fingers, toes, elbows and ears, and can also hide in and around joints such as the knee.
-    Because crystals gather silently, a tophus can seem sudden, or turn up after few flares or none.
-    Keeping uric acid low prevents tophi and slowly shrinks them. If one appears or grows on
-    treatment, your level may not be low enough yet, even if it is falling, so ask for a blood test.
-    Have any new lump checked too, since a cyst or bony bump can look similar.
+    on the fingers, toes, elbows and ears, and can also hide in and around joints. Because crystals
+    gather silently, a tophus can turn up after few flares or none. Keeping uric acid low prevents
+    tophi and slowly shrinks them. If one appears or grows on treatment, your level may not be low
+    enough yet, so ask for a blood test. Have any new lump checked too, since a cyst or bony bump
+    can look similar.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -77,11 +77,10 @@
   answer: >-
     I can’t tell, so show it to your doctor. Tophi are firm, often white or yellow, and usually
     painless. They grow slowly, often on the fingers, toes, elbows or ears, and one inside a joint
-    can limit movement or, rarely, lock a knee. A cyst, bony bump or rheumatoid nodule can look
-    similar, and a scan or needle sample helps tell them apart. Even one tophus is a strong reason
-    for medicine that lowers uric acid, which slowly shrinks it. If you already take that, have your
-    level tested. Don’t squeeze the lump. If the skin is hot, painful and swollen, get care
-    promptly.
+    can limit movement. A cyst, bony bump or rheumatoid nodule can look similar, and a scan or
+    needle sample helps tell them apart. Even one tophus is a strong reason for medicine that lowers
+    uric acid, which slowly shrinks it. If you already take that, have your level tested. Don’t
+    squeeze the lump. If the skin is hot, painful and swollen, get care promptly.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - lump
@@ -114,8 +113,7 @@
     Yes. Tophi shrink over months to years when uric acid is kept low, and faster at lower levels.
     They are unlikely to go without treatment, so guidelines advise medicine such as allopurinol or
     febuxostat for even one. Agree on a goal with your doctor. Infusions or surgery are kept for
-    severe cases. Flares can go on while crystals clear, but I have no evidence that a shrinking
-    tophus spreads them to other joints or the kidneys. If a lump grows or appears on treatment,
+    severe cases. Flares can go on while crystals clear. If a lump grows or appears on treatment,
     your level may not be low enough yet, so ask for an exam and a blood test. Never squeeze or
     drain one yourself.
   lessonId: tophi-and-how-crystals-clear
@@ -162,11 +160,11 @@
   question: How long do tophi take to shrink?
   answer: >-
     Think in months and years. I can’t give a date for your lump, but tophi shrink faster the lower
-    uric acid is kept, so the way to speed things up is through your level. For people with tophi,
-    the UK’s NICE guideline considers a goal below 5 mg/dL (300 µmol/L). Your own goal is one to
-    agree on with your doctor. Flares can go on in the meantime. Slow change is hard to see, so take
-    a photo every few months, with a coin for scale. If the lump grows or isn’t shrinking, ask for a
-    blood test and whether a lower goal or another medicine would help.
+    uric acid is kept. For people with tophi, the UK’s NICE guideline considers a goal below 5 mg/dL
+    (300 µmol/L). Your own goal is one to agree on with your doctor. Flares can go on in the
+    meantime. Slow change is hard to see, so take a photo every few months, with a coin for scale.
+    If the lump grows or isn’t shrinking, ask for a blood test and whether a lower goal or another
+    medicine would help.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -191,11 +189,11 @@
   answer: >-
     Usually not. Medicine that keeps uric acid low is the main treatment, and it shrinks tophi over
     months to years. A surgeon may remove one that is very large or painful, limits movement or
-    keeps leaking. Small studies report good results for pain and function, but the wound can heal
-    slowly or become infected. Recovery varies, so ask the surgeon what to expect for your hand,
-    foot or elbow. Surgery doesn’t treat the cause, so crystals can build up again unless your level
-    stays low. Ask first whether a lower goal or another medicine could do the job, and never cut or
-    drain one yourself.
+    keeps leaking. One small study reported good results for pain and function, but the wound can
+    heal slowly or become infected. Recovery varies, so ask the surgeon what to expect for your
+    hand, foot or elbow. Surgery doesn’t treat the cause, so crystals can build up again unless your
+    level stays low. Ask first whether a lower goal or another medicine could do the job, and never
+    cut or drain one yourself.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - surgery
@@ -262,12 +260,12 @@
   question: How long does it take for crystals to dissolve?
   answer: >-
     It takes months to years, once uric acid is kept low. In one small study, crystals left the
-    joint fluid after 3 to 33 months, taking longest in long-standing gout. They dissolve faster at
-    lower levels, so there is nothing to gain by keeping yours high. For severe gout, the European
-    guideline sets a goal below 5 mg/dL (300 µmol/L), and you agree on your own with your doctor.
-    That usually takes daily medicine, since crystals keep forming without treatment. Flares can go
-    on meanwhile, even with good results. A blood test doesn’t count the crystals that are left,
-    although a scan can show deposits.
+    joint fluid after 3 to 33 months, taking longest in long-standing gout. In another, tophi shrank
+    faster at lower levels. For severe gout, the European guideline sets a goal below 5 mg/dL (300
+    µmol/L), though your own goal is agreed with your doctor. Reaching it usually takes daily
+    medicine, since crystals keep forming without treatment. Flares can go on meanwhile, even with
+    good results. A blood test doesn’t count the crystals that are left, although a scan can show
+    deposits.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - crystals

@@ -6,8 +6,7 @@
     having flares. Diet alone tends to lower the level only a little. The reasons for a high level,
     such as your genes and kidneys, usually remain, so gout can return if you stop. Treatment
     normally goes on for life, unless a rash or allergy signs mean stopping it and getting help at
-    once. A long gap between flares isn’t a cure, because crystals may still be building. A blood
-    test is a better guide.
+    once. A long gap between flares isn’t a cure, because crystals may still be building.
   lessonId: what-remission-means
   keywords:
     - cure
@@ -76,9 +75,8 @@
     takes three things: 12 months without a flare, low uric acid across that time, and no tophi
     (lumps of crystals). A quiet spell alone, even a long one, doesn’t mean that gout has gone,
     because crystals can keep building while your level is high. If you haven’t had a recent test,
-    that is the next step. If you take medicine, good results show that it is working, and it
-    normally continues in remission. The exception is a rash or allergy signs, which mean stopping
-    it and getting help at once.
+    that is the next step. If you take medicine, it normally continues in remission. The exception
+    is a rash or allergy signs, which mean stopping it and getting help at once.
   lessonId: what-remission-means
   keywords:
     - am i in remission

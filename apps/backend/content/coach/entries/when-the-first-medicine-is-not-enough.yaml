@@ -5,10 +5,10 @@
     history matters. Probenecid and benzbromarone help the kidneys clear more, but aren’t advised
     with kidney stones or more advanced kidney disease. Pegloticase is an infusion for severe gout
     when other treatments fail. Flares can increase when you start any of them, so ask about
-    protection. Tell your doctor exactly what happened with allopurinol, whether nausea, diarrhea or
-    above all a rash, because febuxostat can cause serious skin reactions too. Colchicine and
-    painkillers can’t replace it, since they don’t lower uric acid. If nothing suits you, ask for a
-    rheumatologist.
+    protection. Tell your doctor exactly what happened with allopurinol, such as nausea or diarrhea.
+    A rash matters most, because febuxostat can cause serious skin reactions too. Colchicine and
+    painkillers can’t replace allopurinol, as they don’t lower uric acid. If nothing suits you, ask
+    for a rheumatologist.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - alternative
@@ -80,8 +80,8 @@
     there, on allopurinol or febuxostat. Missed doses, water pills or a change in your kidneys can
     also keep the level up, while colchicine and painkillers don’t lower it. If your result has
     stalled or risen, ask for a repeat test and a review. The next step may be a higher dose, a
-    different pill or a second one. Don’t add extra pills yourself. If that fails, ask for a
-    rheumatologist.
+    different pill or a second one. Don’t add extra pills yourself. If treatment still isn’t
+    working, ask for a rheumatologist.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - still high
@@ -141,9 +141,9 @@
     apart. Your uric acid may still be too high, because the dose was never stepped up, doses were
     missed or a water pill is raising it. Or your level is fine, and old crystals need more time,
     which can mean months or years. Ask whether you are at your agreed goal. If you are and flares
-    stay frequent, ask about a lower goal, rechecking the diagnosis or a rheumatologist. Keep taking
-    your medicine, unless you get a rash or signs of an allergy. Then stop it and get medical help
-    at once.
+    stay frequent, ask about a lower goal or another look at the diagnosis. Keep taking your
+    medicine, unless you get a rash or signs of an allergy. Then stop it and get medical help at
+    once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - still flaring
@@ -198,12 +198,11 @@
   question: What is probenecid?
   answer: >-
     Probenecid is a pill that helps your kidneys pass more uric acid, whereas allopurinol cuts how
-    much you make. Drugs of this kind are called uricosurics, and benzbromarone is another.
-    Allopurinol usually comes first, and European guidelines use them, alone or added, when it isn’t
-    enough. Which is safer depends on your kidneys and other medicines. Probenecid can cause
-    headache, nausea and kidney stones, so you need to stay well hydrated. US guidance advises
-    against it with stones, or kidney disease at stage 3 or worse. It is for preventing flares
-    rather than easing one, and they can increase at first.
+    much you make. Drugs of this kind are called uricosurics, and benzbromarone is another. European
+    guidelines use them, alone or with allopurinol, when allopurinol isn’t enough. Benzbromarone can
+    rarely harm the liver. Probenecid can upset the stomach and cause kidney stones, so you need to
+    stay well hydrated. US guidance advises against it with stones, or kidney disease at stage 3 or
+    worse. It prevents flares rather than easing them, though you may have more at first.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - probenecid
@@ -234,11 +233,11 @@
   answer: >-
     The main concerns are your kidneys and your other medicines. US guidance advises against
     probenecid with kidney stones, or kidney disease at stage 3 or worse. It can cause stones, so
-    stay well hydrated, and get care right away for severe side pain or bloody urine. Headache and
-    nausea can occur, and flares may increase at first. It raises the levels of methotrexate,
-    indomethacin and naproxen, so check with your prescriber before combining them, and aspirin
-    works against it. Ask a pharmacist to go through your list. For a rash or signs of an allergy,
-    stop it and get medical help at once.
+    stay well hydrated, and get care right away for severe side pain or bloody urine. It can also
+    upset your stomach, and flares may increase at first. It can raise the levels of methotrexate,
+    indomethacin and naproxen, and aspirin works against it, so have a pharmacist check your list
+    before you combine anything. For a rash or signs of an allergy, stop it and get medical help at
+    once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - probenecid
@@ -291,8 +290,8 @@
     uric acid you make, and the second drug helps you pass more. That isn’t advised with kidney
     stones or more advanced kidney disease. Allopurinol and febuxostat do the same job, so one
     replaces the other. If you have been given both, check with your pharmacist. A dose review
-    usually comes before adding a drug. If one of a pair is stopped, your level may rise, so ask for
-    a retest. Never combine or adjust them yourself.
+    usually comes before adding a drug. Never combine or adjust them yourself. For a rash or allergy
+    signs, stop and get medical help at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - combination
@@ -315,9 +314,9 @@
     needed. Febuxostat is the main alternative. Pegloticase, an infusion for severe gout, works for
     more people when paired with methotrexate. Dotinurad, which helps the kidneys clear uric acid,
     is approved in Japan. More drugs of that kind are being tested, along with enzymes that break
-    uric acid down, but they are unproven until trials finish. I have no evidence that gut bacteria
-    treatments or gene therapy can control gout. A rheumatologist can tell you what is available
-    where you live, and whether a trial would suit you.
+    uric acid down. I don’t have information on gut bacteria treatments or gene therapy. A
+    rheumatologist can tell you what is available where you live, and whether a trial would suit
+    you.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - new treatment
