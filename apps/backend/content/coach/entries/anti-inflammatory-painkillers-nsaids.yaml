@@ -3,11 +3,11 @@
   answer: >-
     NSAIDs, or nonsteroidal anti-inflammatory drugs, ease pain and reduce inflammation, and they are
     a first choice for a flare. They include ibuprofen, naproxen, indomethacin, diclofenac,
-    meloxicam and celecoxib, which work about equally well. Started early, one should begin to help
-    within two days, and it is often continued until just after the flare settles. They don’t clear
-    crystals, so they can’t replace a medicine such as allopurinol. Use only one at a time, because
-    they can cause stomach bleeding and harm the kidneys or heart. Ask first if you have kidney,
-    heart or stomach problems, take a blood thinner or are pregnant.
+    meloxicam and celecoxib, and in general they work about equally well. Start yours early, and
+    call your doctor if it isn’t helping within two days. NSAIDs don’t clear crystals, so they can’t
+    replace a medicine such as allopurinol. Use only one at a time, because they can cause stomach
+    bleeding and harm the kidneys or heart. Ask first if you have kidney, heart or stomach problems,
+    take a blood thinner or are pregnant.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID
@@ -49,12 +49,12 @@
   question: Can I take naproxen for a flare?
   answer: >-
     Many people can. Naproxen (Aleve, Naprosyn) is an NSAID, a first-choice flare treatment that
-    eases pain and swelling but doesn’t clear crystals. Started early, it should begin to help
-    within two days, so call your doctor if it doesn’t. Doctors often continue it until a day or two
-    after the flare settles. Don’t add ibuprofen or another NSAID, and ask before pairing it with
-    colchicine or a steroid. Check first if you have kidney, liver, heart or stomach problems, high
-    blood pressure or asthma, are pregnant, or take a blood thinner or other medicines. Never take
-    it after an allergic reaction to a painkiller.
+    eases pain and swelling but doesn’t clear crystals. Start it early, as directed, and ask how
+    many days to take it. Call your doctor if it isn’t helping within two days. Don’t add ibuprofen
+    or another NSAID, and ask before pairing it with colchicine or a steroid. Check first if you
+    have kidney, liver, heart or stomach problems, high blood pressure or asthma, are pregnant, or
+    take a blood thinner or other medicines. Never take it after an allergic reaction to a
+    painkiller.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - naproxen
@@ -73,13 +73,13 @@
 - id: prescription-nsaids
   question: What about indomethacin, diclofenac or celecoxib?
   answer: >-
-    Indomethacin, diclofenac, meloxicam, celecoxib and etoricoxib are NSAIDs, like ibuprofen, and
-    work about equally well. They ease a flare but don’t clear crystals. Take yours early, as
-    directed, and never with a second NSAID. It should start helping within two days, and is often
-    continued until a day or two after the flare settles. They can cause indigestion, dizziness and
-    stomach bleeding, and raise heart and kidney risks, so mention your other conditions and
-    medicines. Don’t take one after any painkiller allergy. Stop and get urgent care for faintness,
-    lasting stomach pain or a rash. Black stools or chest pain is an emergency.
+    Indomethacin, diclofenac, meloxicam, celecoxib and etoricoxib are NSAIDs, like ibuprofen, and in
+    general NSAIDs work about equally well. They ease a flare but don’t clear crystals. Take yours
+    early, as directed, and never with a second NSAID. Ask how many days to take it, and call if it
+    isn’t helping within two days. NSAIDs can cause indigestion, dizziness and stomach bleeding, and
+    raise heart and kidney risks, so mention your other conditions and medicines. Don’t take one
+    after any painkiller allergy. Stop and get urgent care for faintness, lasting stomach pain or a
+    rash. Black stools or chest pain is an emergency.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - indomethacin
@@ -135,13 +135,13 @@
 - id: over-the-counter-options
   question: What can I buy over the counter for a flare?
   answer: >-
-    The main option is an NSAID, such as ibuprofen, which is a first-choice flare treatment.
-    Acetaminophen (Tylenol, paracetamol) can add pain relief, while aspirin can push uric acid up.
-    Colchicine and allopurinol need a prescription. Ask the pharmacist first if you have kidney,
-    liver, heart or stomach problems, high blood pressure or asthma, are pregnant, or take other
-    medicines. Use only one NSAID, follow the directions, and never take one after an allergic
-    reaction to a painkiller. Call your doctor if it isn’t helping within two days, and get urgent
-    care for a fever or worsening pain.
+    The main option is an NSAID, such as ibuprofen, which is a first-choice flare treatment. You can
+    also ask about acetaminophen (Tylenol, paracetamol) for pain. Aspirin can push uric acid up, so
+    ask before using it. Colchicine and allopurinol need a prescription. Ask the pharmacist first if
+    you have kidney, liver, heart or stomach problems, high blood pressure or asthma, are pregnant,
+    or take other medicines. Use only one NSAID, follow the directions, and never take one after an
+    allergic reaction to a painkiller. Call your doctor if it isn’t helping within two days, and get
+    urgent care for a fever or worsening pain.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - over the counter
@@ -165,13 +165,13 @@
 - id: nsaid-amount
   question: How much ibuprofen or naproxen can I take, and for how long?
   answer: >-
-    I can’t give a dose, so follow your prescription or the label. An NSAID should start helping
-    within two days. Doctors often continue it until a day or two after the flare settles, but don’t
-    use store-bought ibuprofen beyond 10 days without advice. Taking more than directed, or for
-    longer, raises the chance of stomach bleeding and heart or kidney harm, so daily use needs a
-    doctor’s supervision. If it isn’t enough, call your doctor instead of adding more or taking a
-    second NSAID. Acetaminophen (Tylenol) is not an NSAID, so ask a pharmacist about adding that.
-    Food helps if the pills upset your stomach.
+    I can’t give a dose, so follow your prescription or the label. Ask your doctor or pharmacist how
+    many days to take it, and don’t use store-bought ibuprofen beyond 10 days without advice. Taking
+    more than directed, or for longer, raises the chance of stomach bleeding and heart or kidney
+    harm, so daily use needs a doctor’s supervision. If it isn’t enough, or isn’t helping within two
+    days, call your doctor instead of adding more or taking a second NSAID. Acetaminophen (Tylenol)
+    is not an NSAID, so ask a pharmacist about adding that. Food helps if the pills upset your
+    stomach.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - ibuprofen dose
@@ -262,10 +262,10 @@
     Not without asking your doctor first, and that includes store-bought ibuprofen and naproxen.
     NSAIDs can harm the kidneys, and the European guideline advises against them when kidney
     function is severely reduced. Even without kidney disease, the risk rises with long use, older
-    age, water pills, and the blood pressure medicines called ACE inhibitors and ARBs. Kidney
-    function usually recovers after stopping, but if you use NSAIDs often or a result has dropped,
-    ask your doctor to check it. For a flare, ask whether a steroid or colchicine is safer for your
-    kidneys, and whether you can use acetaminophen for the pain.
+    age, water pills, and the blood pressure medicines called ACE inhibitors and ARBs. If you use
+    NSAIDs often, ask for a kidney check. The same guideline advises against colchicine in severe
+    kidney disease, so for a flare, ask whether a steroid fits better, and whether you can use
+    acetaminophen for the pain.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID kidney
@@ -332,9 +332,9 @@
     No. Use only one NSAID at a time, because taking or alternating two adds to the risk of stomach
     bleeding. Ibuprofen, naproxen, indomethacin, diclofenac, meloxicam and celecoxib all belong to
     this family, and some cold and flu products contain one. To switch, or if you already took two,
-    ask a pharmacist how long to wait. Acetaminophen (Tylenol) is not an NSAID, so it can usually be
-    added for pain. Colchicine and steroids aren’t NSAIDs either, but add one only if your doctor
-    tells you to. Black stools or vomiting blood means calling your local emergency number.
+    ask a pharmacist how long to wait. Acetaminophen (Tylenol) is not an NSAID, so ask whether you
+    can add it for pain. Colchicine and steroids aren’t NSAIDs either, but add one only if your
+    doctor tells you to. Black stools or vomiting blood means calling your local emergency number.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - two NSAIDs
@@ -353,8 +353,8 @@
   answer: >-
     It is safest to drink little or nothing until you finish. NSAIDs such as ibuprofen, naproxen and
     indomethacin can cause stomach bleeding, and the label warns that the chance rises with three or
-    more alcoholic drinks a day. It gives no safe amount or waiting time. The risk is also higher if
-    you are 60 or older, have had an ulcer, or take a blood thinner or steroid, so ask your
+    more alcoholic drinks a day. I can’t give a safe amount or waiting time. The risk is also higher
+    if you are 60 or older, have had an ulcer, or take a blood thinner or steroid, so ask your
     pharmacist. Heavy drinking makes acetaminophen (Tylenol) riskier too. Stop and get urgent care
     for faintness or lasting stomach pain. Black stools or vomiting blood is an emergency.
   lessonId: anti-inflammatory-painkillers-nsaids
@@ -394,13 +394,12 @@
 - id: acetaminophen-for-flare
   question: Does acetaminophen (Tylenol, paracetamol) help gout?
   answer: >-
-    It can ease the pain, but it isn’t one of the three first-choice flare treatments, which are
-    NSAIDs, colchicine and steroids. Since it is not an NSAID, it can usually be added to one of
-    those, such as ibuprofen, naproxen or colchicine, for extra relief. If NSAIDs don’t suit you,
-    ask your doctor about colchicine or a steroid for the flare itself. Follow the label, and never
-    take two products that contain acetaminophen, because too much damages the liver. Ask first if
-    you have liver disease, drink heavily or take warfarin, and check that it fits with your other
-    medicines.
+    It may ease the pain, but it isn’t one of the three first-choice flare treatments, which are
+    NSAIDs, colchicine and steroids. It is not an NSAID, so ask a pharmacist whether you can add it
+    to ibuprofen, naproxen or colchicine for extra relief. If NSAIDs don’t suit you, ask your doctor
+    about colchicine or a steroid for the flare itself. Follow the label, and never take two
+    products that contain acetaminophen, because too much damages the liver. Ask first if you have
+    liver disease, drink heavily or take warfarin, and check that it fits with your other medicines.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - acetaminophen
@@ -419,13 +418,13 @@
 - id: aspirin-for-flare-pain
   question: Can I take aspirin for gout pain?
   answer: >-
-    It isn’t a good choice without advice, because aspirin can push uric acid up and can cause
-    stomach bleeding. Check the label of any combined painkiller for it. A doctor or pharmacist can
-    suggest something else, such as naproxen, ibuprofen or acetaminophen. Low-dose aspirin for your
-    heart is a separate matter. If it was prescribed for a good reason, the US guideline suggests
-    staying on it. The exception is a rash, allergy signs or bleeding, which need medical help right
-    away. If you take it daily, ask before adding an NSAID, since bleeding is more likely and
-    ibuprofen can weaken aspirin’s protection.
+    Not without asking first, because aspirin can push uric acid up and can cause stomach bleeding.
+    Check the label of any combined painkiller for it. A doctor or pharmacist can suggest something
+    else, such as naproxen, ibuprofen or acetaminophen. Low-dose aspirin for your heart is a
+    separate matter. If it was prescribed for a good reason, the US guideline suggests staying on
+    it. The exception is a rash, allergy signs or bleeding, which need medical help right away. If
+    you take it daily, ask before adding an NSAID, since bleeding is more likely and ibuprofen can
+    weaken aspirin’s protection.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - aspirin for pain

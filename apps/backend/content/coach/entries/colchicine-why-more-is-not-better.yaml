@@ -96,11 +96,11 @@
   answer: >-
     Take only what your own prescription says, with or without food. I can’t give a dose, because
     directions vary, and age, kidney or liver problems and other medicines change what is safe. A
-    flare course lasts a few days, and relief may take a day or two, so don’t take extra while you
-    wait. Daily use to prevent flares has different directions, and only your doctor should raise it
-    or space it out. Ask a pharmacist if your label is unclear. Stop and get advice right away for
-    vomiting or diarrhea. If you may have taken too much, call your local emergency number now, even
-    if you feel well.
+    flare course may last just one day. Relief can take longer, so don’t take extra while you wait.
+    Daily use to prevent flares has different directions, and only your doctor should change them.
+    Ask a pharmacist if your label is unclear. Stop and get advice right away for vomiting or
+    diarrhea. If you may have taken too much, call your local emergency number now, even if you feel
+    well.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine dose
@@ -177,8 +177,8 @@
     swelling ease. Timing matters, and the European guideline advises starting within 12 hours of
     the first signs. Don’t take more while you wait, because the gap between a helpful amount and a
     poisonous one is small. If you started late or are no better after two days, call your doctor,
-    who may suggest an NSAID or steroid instead. A flare course lasts only a few days and doesn’t
-    lower uric acid, so pain can come back. If it keeps returning, ask about long-term treatment.
+    who may suggest an NSAID or steroid instead. A flare course is short and doesn’t lower uric
+    acid, so pain can come back. If it keeps returning, ask about long-term treatment.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine kick in
@@ -201,13 +201,13 @@
 - id: colchicine-side-effects
   question: What are the side effects of colchicine?
   answer: >-
-    The most common are diarrhea, nausea, vomiting and belly pain, and hair loss is possible. Side
-    effects generally fade after stopping. Stomach upset can also signal poisoning, so for vomiting
-    or diarrhea, stop and get medical advice right away. Stop and be seen at once for muscle pain or
-    weakness, or numb or tingling fingers or toes. Colchicine can lower blood counts, so stop and
-    get urgent advice for a rash, fever, sore throat, or unusual bruising or bleeding. Ask a
-    pharmacist about any other new symptom. It is generally safe as directed, but extra pills, older
-    age, kidney or liver problems and certain medicines add danger.
+    The most common are diarrhea, nausea, vomiting and belly pain. These can also be the first signs
+    of poisoning, so for vomiting or diarrhea, stop and get medical advice right away. Stop and be
+    seen at once for muscle pain or weakness, or numb or tingling fingers or toes. Colchicine can
+    lower blood counts, so stop and get urgent advice for a fever, sore throat, or unusual bruising
+    or bleeding, and for any rash. Ask a pharmacist about hair loss or any other new symptom. It is
+    generally safe as directed, but extra pills, older age, kidney or liver problems and certain
+    medicines add danger.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine side effects
@@ -248,10 +248,10 @@
     For vomiting or diarrhea, stop colchicine and get medical advice right away. If you have nausea
     or belly pain, ask before your next dose. These are its most common side effects, but they can
     also be the first signs of poisoning, so don’t push through them or just cover them with a
-    diarrhea remedy. They generally fade after stopping. How soon varies, and colchicine stays in
-    your body for days. You don’t need to reach diarrhea for it to work, and your doctor may lower
-    the dose or switch to an NSAID or steroid. If you may have taken more than prescribed, call your
-    local emergency number now.
+    diarrhea remedy. They generally fade after stopping, but don’t wait for that before you call.
+    You don’t need to reach diarrhea for it to work, and your doctor may lower the dose or switch to
+    an NSAID or steroid. If you may have taken more than prescribed, call your local emergency
+    number now.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine diarrhea
@@ -363,10 +363,10 @@
     It depends on the antibiotic, so check with a doctor or pharmacist first, even for a short
     course. Clarithromycin and erythromycin make colchicine dangerous, and people have died after
     taking it with clarithromycin. If you have already taken it with either one, get medical advice
-    right away. I can’t confirm that another, such as amoxicillin or azithromycin, is safe for you,
-    or that an antibiotic allergy rules colchicine out. Tell the prescriber that you use colchicine,
-    even if you just stopped, because it stays in your body for days. Ask whether to pause it, when
-    to restart, and whether an NSAID or steroid could cover a flare.
+    right away. I can’t confirm that another, such as amoxicillin or azithromycin, is safe for you.
+    Tell the prescriber that you use colchicine, even if you just stopped, because it stays in your
+    body for days. Ask whether to pause it, when to restart, and whether an NSAID or steroid could
+    cover a flare.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine antibiotic
@@ -410,13 +410,12 @@
 - id: colchicine-and-grapefruit
   question: Is there any food or drink to avoid with colchicine?
   answer: >-
-    Avoid grapefruit and grapefruit juice while you take colchicine. They raise its level in your
-    blood, and the gap between a helpful amount and a poisonous one is small. If you have already
-    had some, ask a pharmacist before your next dose. Otherwise, you need no special diet for it,
-    and you can take it with or without food. Alcohol doesn’t change how colchicine works, but it
-    can make gout worse. If you drink, ask your pharmacist what is safe for you, especially if you
-    have liver or kidney problems. Stop colchicine and get medical advice right away for vomiting or
-    diarrhea.
+    Avoid grapefruit and grapefruit juice while you take colchicine. They can raise its level in
+    your blood, and the gap between a helpful amount and a poisonous one is small. If you have
+    already had some, ask a pharmacist before your next dose. You can take colchicine with or
+    without food. Alcohol can make gout worse, so if you drink, ask your pharmacist what is safe for
+    you, especially if you have liver or kidney problems. Stop colchicine and get medical advice
+    right away for vomiting or diarrhea.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - grapefruit
@@ -486,9 +485,9 @@
     help prevent one. It doesn’t lower uric acid, so the crystals remain and pain can return when
     you stop. Lowering it takes a medicine such as allopurinol, and the two are often prescribed
     together for the first months. If you use allopurinol, keep taking it through a flare and
-    alongside colchicine, but stop it and get help right away for a rash or allergy signs. If
-    colchicine is your only gout medicine and you need it often, ask your doctor about lowering your
-    uric acid.
+    alongside colchicine, but stop allopurinol and get help right away for a rash or allergy signs.
+    If colchicine is your only gout medicine and you need it often, ask your doctor about lowering
+    your uric acid.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine lower uric acid
@@ -538,13 +537,12 @@
 - id: colchicine-course-length
   question: How long should I take colchicine?
   answer: >-
-    For a flare, it is usually just a few days, so stop when your prescription says, and ask if the
-    pain goes sooner. Call your doctor if you are no better after two days. Colchicine stays in your
-    body for days, so don’t take it more often than prescribed, and ask before repeating a course.
-    To prevent flares, it is taken daily during the first months of uric acid treatment, and your
-    doctor sets the end date. If you get sick or start a new medicine, ask whether to pause it. Stop
-    and get medical advice right away for vomiting, diarrhea, weak muscles, tingling, fever or a
-    rash.
+    For a flare, it may be just one day or a few days, so stop when your prescription says, and ask
+    if the pain goes sooner. Call your doctor if you are no better after two days. Colchicine stays
+    in your body for days, so don’t take it more often than prescribed, and ask before repeating a
+    course. To prevent flares, it is taken daily during the first months of uric acid treatment, and
+    your doctor sets the end date. Check before you add any new medicine. Stop and get medical
+    advice right away for vomiting, diarrhea, weak muscles, tingling, fever or a rash.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - how long colchicine
@@ -570,12 +568,11 @@
   question: Does colchicine weaken my immune system?
   answer: >-
     It can. Colchicine calms the white blood cells that react to crystals. It can also lower blood
-    cell counts, even at normal doses, although side effects generally fade after stopping. Ask
-    whether you need a blood count if you take it regularly. For a fever, sore throat, mouth sores,
-    or unusual bruising or bleeding, stop it and get medical advice right away, even if it seems
-    like a cold or flu. I have no evidence on whether it changes your risk of colds or COVID, or how
-    vaccines work. Check any new medicine with a pharmacist, because some antibiotics and Paxlovid
-    make colchicine dangerous.
+    cell counts, even at normal doses. Ask whether you need a blood count if you take it regularly.
+    For a fever, sore throat, mouth sores, or unusual bruising or bleeding, stop it and get medical
+    advice right away, even if it seems like a cold or flu. I have no evidence on whether it changes
+    your risk of colds or COVID, or how vaccines work. Check any new medicine with a pharmacist,
+    because some antibiotics and Paxlovid make colchicine dangerous.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine

@@ -108,13 +108,13 @@
 - id: normal-result-with-gout
   question: Can I have gout with a normal uric acid result?
   answer: >-
-    Yes. A normal result doesn’t rule gout out, especially during a flare, when about 1 in 7 people
-    don’t test high. The UK guideline advises retesting at least 2 weeks after it ends. Ask for your
-    actual number too: with typical symptoms, that guideline counts 6 mg/dL (360 µmol/L) or more as
-    confirming gout. Your treatment goal is agreed separately with your doctor. On medicine, you can
-    flare with a good result, because crystals take months or years to clear. If untreated results
-    stay low, ask about a joint fluid test or scan, since pseudogout and other arthritis can look
-    the same.
+    Yes. A normal result doesn’t rule gout out, and in one study, about 1 in 7 people didn’t test
+    high during a flare. The UK guideline advises retesting at least 2 weeks after it ends. Ask for
+    your actual number too: with typical symptoms, that guideline counts 6 mg/dL (360 µmol/L) or
+    more as confirming gout. Your treatment goal is agreed separately with your doctor. On medicine,
+    you can flare with a good result, because crystals take months or years to clear. If untreated
+    results stay low, ask about a joint fluid test or scan, since pseudogout and other arthritis can
+    look the same.
   lessonId: how-gout-is-diagnosed
   keywords:
     - normal uric acid
@@ -188,7 +188,7 @@
     In a joint fluid test, or aspiration, a doctor draws a little fluid with a needle to check for
     crystals and infection. The skin can be numbed first. Finding uric acid crystals confirms gout,
     while calcium crystals point to pseudogout. You don’t have to wait for a flare, because crystals
-    can usually be found between flares too. A clear sample doesn’t fully rule gout out, especially
+    can often be found between flares too. A clear sample doesn’t fully rule gout out, especially
     after treatment to lower uric acid, and a scan may then help. Not everyone needs the test. The
     European guideline advises it whenever gout is suspected, while the UK guideline saves it for
     doubtful cases.
@@ -277,10 +277,10 @@
   answer: >-
     Timing is the best clue. A bunion is a bony bump at the base of the big toe that develops
     gradually, with the toe leaning toward the others. A gout flare arrives within hours, often
-    overnight, and makes the same joint very painful, red and swollen. You can have both. They often
-    occur together, but that doesn’t prove that a bunion brings on flares, or that gout causes
-    bunions. Gout can also form a firm lump, called a tophus. Ask a doctor to look, and bring a
-    photo of any swelling. A blood test, scan or joint fluid test can help sort them out.
+    overnight, and makes the same joint very painful, red and swollen. You can have both, but I have
+    no evidence that a bunion brings on flares, or that gout causes bunions. Gout can also form a
+    firm lump, called a tophus. Ask a doctor to look, and bring a photo of any swelling. A blood
+    test, scan or joint fluid test can help sort them out.
   lessonId: how-gout-is-diagnosed
   keywords:
     - bunion
@@ -371,8 +371,8 @@
     burning near the smaller toes may be Morton’s neuroma. You can also have one of these alongside
     gout. If treatment isn’t helping or you doubt your diagnosis, ask about a joint fluid test or
     scan. Infection can’t wait, so get urgent care for worsening pain, fever, chills or feeling
-    sick. With diabetes, a hot, swollen foot could be Charcot foot, which can collapse its bones.
-    Stay off it and be seen today.
+    sick. If you have diabetes and a hot, swollen foot, stay off it and be seen today. It could be
+    Charcot foot, in which the bones can collapse.
   lessonId: how-gout-is-diagnosed
   keywords:
     - mistaken for gout

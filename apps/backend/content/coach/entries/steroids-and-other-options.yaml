@@ -95,12 +95,12 @@
   question: Can I get a steroid shot for a flare?
   answer: >-
     Yes. A steroid can be injected into a muscle, or into the joint, which can work well when only
-    one is inflamed. A joint shot usually includes a numbing medicine and helps within a few days,
-    although it can hurt more at first. Rest the joint for a day or two. Shots don’t clear crystals,
-    so they can’t replace lowering your uric acid, and your doctor decides how often they are safe.
-    Mention diabetes first, since steroids can raise blood sugar. They can also make an infection
-    worse, so a hot joint with fever, chills or worsening pain needs urgent care, before or after a
-    shot.
+    one is inflamed. A joint shot often includes a numbing medicine. Ask how long to rest afterward,
+    and how often shots are safe. They don’t clear crystals, so they can’t replace lowering your
+    uric acid. Mention diabetes first, since steroids can raise blood sugar. They can also make an
+    infection worse, so a hot joint with fever or chills needs urgent care first. Rarely, a shot
+    causes an infection, so get urgent care if the joint then gets hotter, more swollen or more
+    painful.
   lessonId: steroids-and-other-options
   keywords:
     - steroid shot
@@ -122,10 +122,10 @@
     It may be possible, but make sure the prescriber knows about your diabetes. Even a short course
     of steroids can raise blood sugar, and so can a shot. The rise usually passes once treatment
     ends. Ask how often to check your sugar and what to do if it climbs, and don’t change your
-    diabetes medicine without that advice. Call if it is already running high, or if you notice
-    thirst, frequent urination or blurry vision. Your doctor may prefer an NSAID or colchicine
-    instead, depending on your kidneys and your other medicines. A hot joint with fever or chills
-    needs urgent care first.
+    diabetes medicine without that advice. Call right away if it is already running high, or if you
+    notice thirst, frequent urination or blurry vision. Your doctor may prefer an NSAID or
+    colchicine instead, depending on your kidneys and your other medicines. A hot joint with fever
+    or chills needs urgent care first.
   lessonId: steroids-and-other-options
   keywords:
     - steroid diabetes
@@ -142,13 +142,13 @@
 - id: flare-returns-after-steroids
   question: What if the flare comes back after steroids?
   answer: >-
-    Call your doctor instead of starting on leftover pills. This can happen because a flare may last
-    one to two weeks, longer than a short course, and steroids calm inflammation without clearing
-    crystals. Your doctor may change the schedule, or switch to colchicine or an NSAID. Don’t add an
-    NSAID yourself while tapering, since the pair raises the risk of stomach bleeding. Long or
-    frequent courses can bring weight gain, thin bones and cataracts, so if you keep needing them,
-    ask about lowering your uric acid. A hot joint with fever, chills or worsening pain needs urgent
-    care, because steroids can make an infection worse.
+    Call your doctor instead of starting on leftover pills. Steroids calm inflammation without
+    clearing crystals, and an untreated flare can last one to two weeks. Your doctor may change the
+    schedule, or switch to colchicine or an NSAID. Don’t add an NSAID yourself while on a steroid,
+    since the pair raises the risk of stomach bleeding. Long or frequent courses can bring weight
+    gain, thin bones and cataracts, so if you keep needing them, ask about lowering your uric acid.
+    A hot joint with fever, chills or worsening pain needs urgent care, because steroids can make an
+    infection worse.
   lessonId: steroids-and-other-options
   keywords:
     - rebound
@@ -220,10 +220,10 @@
     Only if your doctor tells you to. When one isn’t enough, doctors can pair colchicine with a
     steroid or with an NSAID, such as naproxen or indomethacin. Whether that is safe depends on your
     kidneys, other conditions and other medicines, so call before you add anything. A steroid with
-    an NSAID raises the risk of stomach bleeding, and you should never take two NSAIDs.
-    Acetaminophen (Tylenol) can usually be added for pain. Allopurinol does a different job, so keep
-    taking it alongside your flare medicine, but stop and get help right away for a rash or allergy
-    signs. Call if nothing has helped within two days.
+    an NSAID raises the risk of stomach bleeding, and you should never take two NSAIDs. Ask whether
+    you can add acetaminophen (Tylenol). Allopurinol does a different job, so keep taking it
+    alongside your flare medicine, but stop allopurinol and get help right away for a rash or
+    allergy signs. Call if nothing has helped within two days.
   lessonId: steroids-and-other-options
   keywords:
     - combine
@@ -262,10 +262,10 @@
     Not unless your doctor tells you to. A steroid such as prednisone taken with an NSAID, such as
     ibuprofen, naproxen or diclofenac, raises the risk of stomach bleeding. That applies while you
     taper too, so ask when you can switch. Doctors do sometimes combine flare treatments, and if you
-    are prescribed both, ask about a stomach protector. For extra relief, acetaminophen (Tylenol)
-    and a wrapped cold pack are usually options. Call your doctor if the steroid isn’t helping
-    within two days, or if you have already taken both. Black stools or vomiting blood means calling
-    your local emergency number.
+    are prescribed both, ask about a stomach protector. For extra relief, use a wrapped cold pack
+    and ask about acetaminophen (Tylenol). Call your doctor if the steroid isn’t helping within two
+    days, or if you have already taken both. Black stools or vomiting blood means calling your local
+    emergency number.
   lessonId: steroids-and-other-options
   keywords:
     - ibuprofen with prednisone
@@ -281,13 +281,13 @@
 - id: flare-medicine-with-kidney-disease
   question: What can I take for a flare if I have kidney disease?
   answer: >-
-    A steroid, as pills or a shot, is often the better fit, but ask your doctor before taking
-    anything, including store-bought painkillers. The European guideline advises against both
-    colchicine and NSAIDs, such as ibuprofen and naproxen, in severe kidney disease. With milder
-    disease, only your doctor can judge them against your kidney results and other medicines.
-    Mention diabetes, since steroids raise blood sugar. Meanwhile, a wrapped cold pack can help, and
-    you can ask about acetaminophen (Tylenol). Ask about lowering your uric acid too, so that you
-    need flare medicine less often. A hot joint with fever or worsening pain needs urgent care.
+    Ask your doctor before taking anything, including store-bought painkillers. The European
+    guideline advises against both colchicine and NSAIDs, such as ibuprofen and naproxen, in severe
+    kidney disease. That can make a steroid, as pills or a shot, the better fit. With milder
+    disease, your kidney results and other medicines guide the choice. Mention diabetes, since
+    steroids raise blood sugar. Meanwhile, a wrapped cold pack can help, and you can ask about
+    acetaminophen (Tylenol). Ask about lowering your uric acid too, so that you need flare medicine
+    less often. A hot joint with fever or worsening pain needs urgent care.
   lessonId: steroids-and-other-options
   keywords:
     - flare with kidney disease
@@ -313,7 +313,7 @@
     trial. The UK guideline saves them for people who can’t use, or aren’t helped by, all three
     usual treatments. The European guideline rules them out during an infection. They treat the
     flare, so you still need a plan to lower uric acid. Until you are seen, use a wrapped cold pack,
-    and ask about acetaminophen or a steroid shot into the joint.
+    and ask whether you can take acetaminophen.
   lessonId: steroids-and-other-options
   keywords:
     - interleukin-1
@@ -332,13 +332,13 @@
 - id: flare-medicine-alternatives
   question: What else can I use if one flare medicine doesn’t suit me?
   answer: >-
-    If one of the three first choices doesn’t suit you, your doctor can consider the other two. They
-    are NSAIDs, colchicine and steroids, and trials suggest that they ease pain about equally. If
-    ulcers, blood thinners or heart disease rule out NSAIDs, colchicine or a steroid may fit. If
-    colchicine gives you diarrhea, an NSAID or steroid may. With severe kidney disease, a steroid is
-    often preferred, as pills or a shot. Ask whether you can add acetaminophen for pain. If none
-    suits, a specialist may consider an interleukin-1 blocker. Ask about lowering uric acid too, so
-    that you need flare medicine less.
+    Your doctor can consider another of the three first choices: NSAIDs, colchicine and steroids.
+    Trials suggest that they ease pain about equally. If ulcers, blood thinners or heart disease
+    rule out NSAIDs, colchicine or a steroid may fit, once checked against your health and other
+    medicines. If colchicine gives you diarrhea, stop it and get advice right away. With severe
+    kidney disease, a steroid can be the better fit, as pills or a shot. If none suits, a specialist
+    may consider an interleukin-1 blocker. Ask about acetaminophen for pain, and about lowering uric
+    acid so that you need flare medicine less often.
   lessonId: steroids-and-other-options
   keywords:
     - alternative to colchicine

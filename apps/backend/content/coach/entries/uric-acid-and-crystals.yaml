@@ -117,8 +117,8 @@
     people with gout. Fewer make too much. Uric acid comes from your own tissues as well as food, so
     it can be high even when you eat carefully. Genes, kidney disease, extra weight, alcohol, sugary
     drinks and water pills can all play a part. If your level has jumped, ask for a repeat test and
-    a review of your kidneys and medicines. Losing extra weight can help, but diet and water alone
-    often aren’t enough. With gout, daily medicine can bring it down over weeks to months.
+    a review of your kidneys and medicines. Losing extra weight may help, but diet moves the level
+    only a little. With gout, daily medicine can bring it down over weeks to months.
   lessonId: uric-acid-and-crystals
   keywords:
     - why high uric acid
@@ -152,10 +152,9 @@
   question: How do gout crystals form?
   answer: >-
     Crystals can form when there is more uric acid than your blood can keep dissolved. That limit is
-    roughly 6.8 mg/dL (400 µmol/L), and lower in cooler places. They grow slowly, probably over
-    years, so the long-term level matters more than one high day. The pace varies, and many people
-    with a high level never get gout. Crystals can sit in a joint without hurting. A flare is
-    thought to begin when some come loose and white blood cells attack them. They dissolve over
+    roughly 6.8 mg/dL (400 µmol/L), and lower in cooler places. They collect when the level stays
+    high for a long time, although many people with a high level never get gout. Crystals can sit in
+    a joint without hurting. A flare begins when white blood cells attack them. They dissolve over
     months to years when the level is kept low. That is why your goal, agreed with your doctor, sits
     below the limit.
   lessonId: uric-acid-and-crystals
@@ -182,10 +181,11 @@
   answer: >-
     Hyperuricemia means high uric acid in the blood, and it is not the same as gout. It usually
     causes no symptoms, and most people who have it never get gout. The risk grows with the level:
-    in one study, 3 in 100 people with a mildly raised level got gout within five years, against 22
-    in 100 with the highest levels. Doctors call it gout only once crystals cause a flare, lasting
-    joint inflammation or a lump. Until then, the US guideline suggests not using medicine. Ask
-    about your kidneys, blood pressure and medicines, and cut back on alcohol and sugary drinks.
+    in one study of men, about 3 in 100 with a mildly raised level got gout within five years,
+    against 22 in 100 with the highest levels. Doctors call it gout only once crystals cause a
+    flare, lasting joint inflammation or a lump. Until then, the US guideline suggests not lowering
+    it with medicine. Ask about your kidneys, blood pressure and medicines, and cut back on alcohol
+    and sugary drinks.
   lessonId: uric-acid-and-crystals
   keywords:
     - hyperuricemia
@@ -209,12 +209,12 @@
   question: How can I lower my uric acid?
   answer: >-
     If you have gout, daily medicine such as allopurinol or febuxostat is the main way. Your doctor
-    raises it in steps over weeks to months, until blood tests reach a goal that you agree on
-    together. It also helps to lose extra weight, cut back on alcohol, sugary drinks, meat and
+    raises the dose in steps over weeks to months, until blood tests reach a goal that you agree on
+    together. It may also help to lose extra weight, cut back on alcohol, sugary drinks, meat and
     seafood, and have medicines such as water pills reviewed. Diet alone moves the level only a
-    little. Drink enough water, unless you have a fluid limit. Other methods, such as cleanses or
-    giving blood, aren’t standard treatments. If you have never had gout symptoms, the US guideline
-    suggests not using medicine, so start with those habits.
+    little. Drink enough water, unless you have a fluid limit. I have no evidence on cleanses or
+    giving blood. If you have never had gout symptoms, the US guideline suggests not using medicine,
+    so start with those habits.
   lessonId: uric-acid-and-crystals
   keywords:
     - lower uric acid
@@ -257,10 +257,10 @@
   answer: >-
     No. Your kidneys pass uric acid out in urine, but most people with gout clear too little, and
     crystals can’t be flushed out in a few days. Drink enough water to avoid dehydration, unless you
-    have a fluid limit, but don’t count on extra water, sweating or a detox product. Daily medicine
-    such as allopurinol lowers the level over weeks to months, and crystals then dissolve over
-    months to years. For pain right now, flare medicine is what helps. Severe side pain or bloody
-    urine isn’t a sign of crystals flushing out. It may be a kidney stone, so get care right away.
+    have a fluid limit. I have no evidence that extra water, sweating or a detox product clears
+    crystals. Daily medicine such as allopurinol lowers the level over weeks to months, and crystals
+    then dissolve over months to years. For pain right now, flare medicine is what helps. Severe
+    side pain or bloody urine may mean a kidney stone, so get care right away.
   lessonId: uric-acid-and-crystals
   keywords:
     - flush
@@ -282,11 +282,11 @@
   question: Why does gout hurt so much?
   answer: >-
     The pain comes from your immune system’s reaction to uric acid crystals, which can otherwise sit
-    in a joint without hurting. A flare is thought to begin when some come loose and white blood
-    cells attack them, releasing chemicals that make the joint hot, swollen and very tender. Flares
-    can also increase at first when treatment lowers uric acid. How bad it feels varies, but the
+    in a joint without hurting. A flare begins when white blood cells attack them, releasing
+    chemicals that make the joint hot, swollen and very tender. How bad it feels varies, but the
     pain can be severe, and you aren’t overreacting. It usually peaks within a day and eases within
-    two weeks, or sooner with flare medicine. Pain that keeps getting worse, fever or chills needs
+    two weeks, or sooner with flare medicine. Lowering uric acid clears the crystals over time,
+    although flares can increase at first. Pain that keeps getting worse, fever or chills needs
     urgent care.
   lessonId: uric-acid-and-crystals
   keywords:
@@ -313,7 +313,7 @@
     for a full day, and the lab measures the uric acid in it. A high amount suggests that you make
     too much or eat many purines. A low amount suggests that your kidneys clear too little. Food and
     medicines affect the result, and lab ranges vary, so have your doctor read it beside your blood
-    test. It doesn’t diagnose gout. Bloody urine or severe side pain needs care right away.
+    test. Bloody urine or severe side pain needs care right away.
   lessonId: uric-acid-and-crystals
   keywords:
     - urine test
@@ -334,10 +334,10 @@
   answer: >-
     Usually it causes none, so it takes a blood test to know your level. Symptoms come from
     crystals: a joint that suddenly turns hot, swollen and very painful, a firm lump under the skin,
-    or a kidney stone. General aches, tiredness, tingling and hives aren’t typical signs, so see
-    your doctor instead of assuming that uric acid is the cause. Most people with a high level never
-    get gout. Get urgent care for a hot joint with a fever or chills, or for severe side pain or
-    bloody urine. For a rash on allopurinol or febuxostat, stop it and get help right away.
+    or a kidney stone. If you have general aches, tiredness, tingling or hives, see your doctor
+    instead of assuming that uric acid is the cause. Most people with a high level never get gout.
+    Get urgent care for a hot joint with a fever or chills, or for severe side pain or bloody urine.
+    For a rash on allopurinol or febuxostat, stop it and get help right away.
   lessonId: uric-acid-and-crystals
   keywords:
     - high uric acid symptoms
@@ -361,8 +361,8 @@
   answer: >-
     It can be, if it stays high for a long time. Crystals can cause gout flares, lasting joint
     inflammation, lumps under the skin and kidney stones. The risk grows with the level. In one
-    study, 3 in 100 people with a mildly raised level got gout within five years, against 22 in 100
-    with the highest levels. High uric acid also often comes with high blood pressure, kidney
+    study of men, about 3 in 100 with a mildly raised level got gout within five years, against 22
+    in 100 with the highest levels. High uric acid also often comes with high blood pressure, kidney
     disease and heart disease, although that doesn’t prove it causes them. Ask to be checked for
     those. If you have never had symptoms, the US guideline suggests not using medicine. If you have
     gout, lowering the level dissolves the crystals.

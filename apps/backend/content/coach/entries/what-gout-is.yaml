@@ -87,11 +87,11 @@
   question: Which joints can gout affect?
   answer: >-
     The base of the big toe is the best-known spot, but gout can also start in the middle of the
-    foot, or in a heel, ankle, knee, finger, wrist or elbow. It is uncommon in the shoulder, hip or
-    spine. It usually begins in one joint, and may stay there or later involve others, even several
-    at once. Crystals can also collect around tendons and in the cushions near a joint, or form
-    lumps on fingers, toes, elbows or ears. Daily medicine that lowers uric acid treats all of these
-    places together. Other problems can look like gout, so have pain in a new place checked.
+    foot, or in a heel, ankle, knee, finger, wrist or elbow. The shoulder, hip and spine are not
+    usual starting places. Gout usually begins in one joint, and may stay there or later involve
+    others, even several at once. Crystals can also collect around tendons and in the cushions near
+    a joint, or form lumps on fingers, toes, elbows or ears. Lowering uric acid lets the crystals
+    slowly dissolve. Other problems can look like gout, so have pain in a new place checked.
   lessonId: what-gout-is
   keywords:
     - which joints
@@ -241,12 +241,12 @@
 - id: gout-in-hip-shoulder-spine
   question: Could pain in my hip, shoulder or spine be gout?
   answer: >-
-    It is possible, but uncommon. Gout can reach the shoulder, hip, neck or lower back, and rarely
-    the joints where the ribs meet the breastbone. It much prefers the foot, ankle, knee, hand,
-    wrist and elbow, so don’t assume that pain elsewhere is gout, even if you have it. An injury, an
-    infection or another kind of arthritis can feel similar, so ask a doctor to examine you, and
-    mention any new medicine. If it is gout, the usual treatments apply. A hot, swollen joint with a
-    fever or chills needs urgent care. For chest pain, call your local emergency number.
+    It is possible, but don’t assume so, even if you have gout. Gout can spread to other joints over
+    time, and can even reach the spine. But it usually starts in the foot, ankle, knee, hand, wrist
+    or elbow, and not in the hip, shoulder, neck or back. An injury, an infection or another kind of
+    arthritis can feel similar, so ask a doctor to examine you, and mention any new medicine. A hot,
+    swollen joint with a fever or chills needs urgent care. For chest pain, call your local
+    emergency number.
   lessonId: what-gout-is
   keywords:
     - gout in hip
@@ -303,13 +303,13 @@
 - id: gout-treatment-overview
   question: How is gout treated?
   answer: >-
-    Treatment has two jobs. The first is to calm a flare with an anti-inflammatory painkiller such
-    as naproxen, colchicine or a steroid, started early, plus rest and a wrapped cold pack. The
-    second is to clear the crystals with a daily medicine, such as allopurinol or febuxostat,
-    usually for life. That is strongly advised if you have two or more flares a year, crystal lumps
-    or joint damage. It prevents flares and protects joints, though past damage may last. If you get
-    a rash, stop it and get help right away. Diet helps only a little. Your kidneys, heart and other
-    medicines guide the choice.
+    Treatment has two jobs. The first is to calm a flare early with colchicine, a steroid or an
+    anti-inflammatory painkiller such as naproxen, plus rest and a wrapped cold pack. Your kidneys,
+    heart and other medicines guide the choice. The second is to clear the crystals with daily
+    allopurinol or febuxostat, usually for life, since diet helps only a little. That prevents
+    flares and protects joints, and it is strongly advised for two or more flares a year, crystal
+    lumps or joint damage. If you get a rash on either daily medicine, stop it and get help right
+    away.
   lessonId: what-gout-is
   keywords:
     - gout treatment
@@ -424,8 +424,8 @@
     place. Daily medicines, such as allopurinol and febuxostat, don’t ease pain. They lower uric
     acid so that crystals slowly dissolve, which prevents flares and joint damage, and they are
     usually lifelong. Many people need both. Flares can increase when daily medicine begins, so a
-    flare medicine is often prescribed alongside it for some months. That isn’t doubling up. With
-    allopurinol or febuxostat, a rash or mouth sores mean stopping it and getting help right away.
+    flare medicine is often prescribed alongside it for some months. With allopurinol or febuxostat,
+    a rash or mouth sores mean stopping it and getting help right away.
   lessonId: what-gout-is
   keywords:
     - colchicine versus allopurinol
@@ -451,13 +451,13 @@
 - id: other-symptoms-with-gout
   question: Could gout be causing my other symptoms?
   answer: >-
-    Gout mainly causes hot, swollen, very painful joints, and sometimes tendon pain, firm lumps or
-    kidney stones. Symptoms such as headaches, dizziness, ringing ears or stomach trouble aren’t
-    typical, so don’t put them down to gout. A medicine could be behind them, or a condition that
-    often comes with gout, such as high blood pressure, kidney disease or diabetes. Note when the
-    symptom began and any medicine changes, and ask your doctor. A hot, swollen joint with a fever
-    or chills needs urgent care. If you take allopurinol or febuxostat, a rash or mouth sores mean
-    stopping it and getting help right away.
+    I can’t tell, so ask your doctor. Gout mainly causes hot, swollen, very painful joints, and
+    sometimes tendon pain, firm lumps or kidney stones. Don’t assume that it explains headaches,
+    dizziness, ringing ears or stomach trouble. The cause could be a medicine or another condition,
+    and people with gout often have high blood pressure, kidney disease or diabetes. Note when the
+    symptom began and any medicine changes. A hot, swollen joint with a fever or chills needs urgent
+    care. If you take allopurinol or febuxostat, a rash or mouth sores mean stopping it and getting
+    help right away.
   lessonId: what-gout-is
   keywords:
     - gout

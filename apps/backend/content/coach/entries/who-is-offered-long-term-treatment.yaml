@@ -3,11 +3,11 @@
   answer: >-
     Urate-lowering therapy, or ULT, is long-term treatment that lowers uric acid. It usually means
     allopurinol or febuxostat, which cut the amount that you make. You take it every day, not just
-    during flares, and usually for life. It starts low and rises in steps, guided by blood tests, to
-    a goal agreed with your doctor. Crystals then dissolve over months or years, which prevents
-    flares, shrinks the lumps called tophi and protects your joints. Flares can increase at first,
-    so a second medicine is usually offered. It is strongly advised for two or more flares a year.
-    For any rash, stop and get help right away.
+    during flares, and usually for life. The dose starts low and rises in steps, guided by blood
+    tests, to a goal agreed with your doctor. Crystals then dissolve over months or years, which
+    prevents flares, shrinks the lumps called tophi and protects your joints. Flares can increase at
+    first, so a second medicine is usually offered. ULT is strongly advised for two or more flares a
+    year. For any rash, stop and get help right away.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - urate-lowering therapy
@@ -27,12 +27,12 @@
 - id: who-needs-long-term-treatment
   question: Do I need daily medicine for gout?
   answer: >-
-    It is strongly advised for two or more flares a year, a tophus (a lump of crystals) or joint
-    damage, with no set blood level required. The UK guideline also offers it for gout with water
-    pills or kidney disease from stage 3. With rarer flares your wishes count for more, and after
-    just one, guidelines differ. A high level with no symptoms usually isn’t treated. Diet alone
-    lowers uric acid only a little. Treatment is daily and usually lifelong, starting low and rising
-    in steps. Some doctors start during a flare, while others wait a few weeks, so decide together.
+    It is strongly advised if you have two or more flares a year, a tophus (a lump of crystals) or
+    joint damage from gout. The UK guideline also offers it to people with gout who take a water
+    pill or have kidney disease at stage 3 or beyond. With rarer flares your wishes count for more,
+    and after just one, guidelines differ. A high level with no symptoms usually isn’t treated.
+    Treatment is usually lifelong, and diet alone lowers uric acid only a little. Some doctors start
+    it during a flare, while others wait a few weeks, so decide together.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - need daily medicine
@@ -108,9 +108,9 @@
     advises waiting, unless you have kidney stones, kidney disease at stage 3 or beyond, or uric
     acid above 9 mg/dL. Your goal is agreed separately with your doctor. The European guideline
     favors an early start if you are under 40 or have heart disease or high blood pressure.
-    Treatment is usually lifelong and can bring early flares, which a second medicine guards
-    against. Starting a few weeks after a flare is routine, but crystals keep forming while you
-    wait. After a second flare, the advice leans toward treating.
+    Treatment is usually lifelong and can bring early flares, which a second medicine helps prevent.
+    Waiting has a cost too, because crystals keep forming. After a second flare, the advice leans
+    toward treating.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - one flare
@@ -245,10 +245,10 @@
     There may be a good reason. Guidelines differ after a single flare, and some doctors wait a few
     weeks after one ends. But this treatment is also underused, so it is fine to ask, even after one
     flare: “Would you advise long-term treatment for me, and why?” It is strongly advised for two or
-    more flares a year, tophi or joint damage, and your blood result doesn’t have to pass a certain
-    level first. Painkillers alone don’t clear crystals. The drawbacks are a lifelong daily pill,
-    blood tests, early flares and, rarely, a severe rash. If the answer is no, ask what would change
-    it.
+    more flares a year, tophi or joint damage, and that advice names no minimum blood level.
+    Painkillers alone don’t clear crystals. The drawbacks are a lifelong daily pill, blood tests,
+    early flares and, rarely, a severe rash that needs urgent care. If the answer is no, ask what
+    would change it.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - not offered

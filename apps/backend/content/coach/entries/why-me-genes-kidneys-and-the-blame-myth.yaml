@@ -2,11 +2,11 @@
   question: What raises the risk of getting gout?
   answer: >-
     The main risk factors are your genes, older age, being male, menopause, kidney disease and high
-    blood pressure. Having a parent or sibling with gout roughly doubles the risk. Extra weight,
-    alcohol, sugary drinks and large amounts of meat or seafood add to it, and so do medicines such
-    as water pills. No one factor decides it: a slim person who never drinks can get gout, and many
-    people with high uric acid never do. You can’t change your genes or age, but you can work on
-    weight and drinks. Ask your doctor which factors apply to you, and have your medicines reviewed.
+    blood pressure. In one study, gout was about twice as likely in people whose close relative had
+    it. Extra weight, alcohol, sugary drinks and large amounts of meat or seafood add to the risk,
+    and so do medicines such as water pills. No one factor decides it: a slim person who never
+    drinks can get gout, and many people with high uric acid never do. Ask your doctor which factors
+    apply to you, and have your medicines reviewed.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - risk factors
@@ -35,7 +35,7 @@
     the differences in uric acid than diet did. Still, your children aren’t sure to get it, you can
     have it with no family history, and it isn’t catching. Relatives can mention it to their doctor,
     keep a healthy weight, and go easy on alcohol and sugary drinks. A high level without symptoms
-    usually isn’t treated. If your gout is inherited, medicine can still control it.
+    usually isn’t treated.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - hereditary
@@ -98,9 +98,9 @@
     No. Gout comes from uric acid crystals rather than germs, so nobody can catch it from you, even
     during a flare. It doesn’t spread through touch, sex, or sharing shoes or a bath, and you can’t
     give it to a baby by holding them. It can show up in several members of one family, and a big
-    reason for that is shared genes. Having a parent or sibling with gout roughly doubles the risk,
-    but your children aren’t sure to get it. Other risk factors include older age, kidney disease,
-    extra weight, alcohol and some medicines.
+    reason for that is shared genes. In one study, gout was about twice as likely in people whose
+    close relative had it, but your children aren’t sure to get it. Other risk factors include older
+    age, kidney disease, extra weight, alcohol and some medicines.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - contagious
@@ -149,11 +149,11 @@
   question: Is gout more common in men?
   answer: >-
     Yes. Gout is more common in men, and it most often begins in middle age, although younger men
-    can get it. Hormones are one reason for the gap: estrogen helps women’s kidneys clear uric acid.
-    So women rarely get gout before menopause, but their risk goes up afterward, and it is not only
-    a men’s condition. For anyone, other things matter too, including genes, kidney disease, high
-    blood pressure, body weight, alcohol and medicines such as water pills. Having a parent or
-    sibling with gout roughly doubles the risk in both sexes.
+    can get it. Hormones are probably one reason for the gap, since estrogen helps the kidneys clear
+    uric acid. Women rarely get gout before menopause, but their risk goes up afterward, and it is
+    not only a men’s condition. For anyone, other things matter too, including genes, kidney
+    disease, high blood pressure, body weight, alcohol and medicines such as water pills. In one
+    study, gout was about twice as likely in both men and women whose close relative had it.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - men

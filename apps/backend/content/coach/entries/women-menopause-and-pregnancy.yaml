@@ -1,13 +1,13 @@
 - id: gout-in-women
   question: Can women get gout?
   answer: >-
-    Yes. More than one in four Americans with gout is a woman. It is rare before menopause, because
-    estrogen helps the kidneys clear uric acid. Younger women can still get it, so ask your doctor
-    to confirm the diagnosis and look for a cause. The sign to watch for is a joint that suddenly
-    turns hot, swollen and very painful. In one study, women with gout took water pills more often
-    than men and had fewer food triggers. So a review of your medicines, blood pressure and kidneys
-    may help more than diet advice. Treatment has the same aim, but ask first if you might become
-    pregnant.
+    Yes. More than one in four Americans with gout is a woman. It is rare before menopause, probably
+    because estrogen helps the kidneys clear uric acid. Younger women can still get it, so ask your
+    doctor to confirm the diagnosis and look for a cause. The sign to watch for is a joint that
+    suddenly turns hot, swollen and very painful. In one study, women with gout took water pills
+    more often than men and had fewer food triggers. So a review of your medicines, blood pressure
+    and kidneys may help more than diet advice. If you might become pregnant, ask before taking any
+    gout medicine.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - women
@@ -24,12 +24,12 @@
 - id: menopause
   question: Does menopause affect gout?
   answer: >-
-    Yes. Estrogen helps the kidneys clear uric acid, so the level and the risk of gout rise after
-    menopause, whether it is natural or follows surgery. Early menopause is linked to a higher risk.
-    Gout can still happen before then, so see a doctor at any age about a joint that suddenly turns
-    hot, swollen and very painful. In one large study, women on hormone therapy (HRT) were a little
-    less likely to get gout, but it is not a standard gout treatment. I have no evidence on periods
-    or birth control as flare triggers. Mention any hormones that you use when your medicines are
+    Yes. Uric acid and the risk of gout rise after menopause, whether natural or surgical, probably
+    because estrogen helps the kidneys clear it. Early menopause is linked to a higher risk. Gout
+    can still happen before then, so see a doctor at any age about a joint that suddenly turns hot,
+    swollen and very painful. In one large study, women on hormone therapy (HRT) were a little less
+    likely to get gout, but it is not a standard gout treatment. I have no evidence on periods or
+    birth control as flare triggers. Mention any hormones that you use when your medicines are
     reviewed.
   lessonId: women-menopause-and-pregnancy
   keywords:
@@ -49,12 +49,11 @@
   question: Are gout medicines safe in pregnancy?
   answer: >-
     Ask your doctor before you take any, ideally before trying for a baby, and call right away if
-    you are pregnant and already on one. Allopurinol is usually avoided: most of the few reports are
-    reassuring, but rare birth defects haven’t been ruled out. Febuxostat hasn’t been studied enough
-    to judge. Colchicine crosses the placenta but is sometimes used. Ibuprofen can harm the baby
-    from 20 weeks on, so use it or similar painkillers only if a doctor tells you to. For a flare,
-    rest, raise the joint and use a wrapped cold pack. For fathers, one small study found no clear
-    change in sperm with allopurinol.
+    you are pregnant and already on one. Allopurinol is usually avoided, because there isn’t enough
+    evidence that it is safe. Febuxostat hasn’t been studied enough to judge, and colchicine crosses
+    the placenta. Ibuprofen can harm the baby from 20 weeks on, so use it or similar painkillers
+    only if a doctor tells you to. For a flare, rest, raise the joint and use a wrapped cold pack.
+    For fathers, one small study found no clear change in sperm with allopurinol.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - pregnancy
@@ -75,13 +74,11 @@
 - id: breastfeeding
   question: Can I take gout medicine while breastfeeding?
   answer: >-
-    Often there is an option, but check with your doctor or pharmacist first, ideally before the
-    birth. Allopurinol passes into breast milk, although limited evidence suggests that it is likely
-    safe. Colchicine passes into milk too and isn’t usually chosen, so your doctor may suggest
-    ibuprofen for a flare instead. Febuxostat, steroids and any other gout medicine need their own
-    check. Get advice promptly if your baby has a rash, vomiting or diarrhea, or feeds poorly. While
-    you wait for advice in a flare, rest and raise the joint, and use a wrapped cold pack for up to
-    20 minutes at a time.
+    Check with your doctor or pharmacist first, ideally before the birth, so that you have an answer
+    ready. Both allopurinol and colchicine pass into breast milk. Ibuprofen, febuxostat, steroids
+    and any other gout medicine need their own check too. If you do take one, get advice promptly if
+    your baby has a rash, vomiting or diarrhea, or feeds poorly. While you wait for advice in a
+    flare, rest and raise the joint, and use a wrapped cold pack for up to 20 minutes at a time.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - breastfeeding
