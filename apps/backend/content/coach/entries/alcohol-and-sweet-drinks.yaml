@@ -2,12 +2,11 @@
   question: Can I drink alcohol with gout?
   answer: >-
     Less is better, and no safe amount has been set. Alcohol makes your body produce more uric acid
-    and slows its removal, so the level can rise within hours, even without purine-rich food. Beer,
-    wine and spirits are all linked to flares within a day, with more risk after more drinks. It is
-    sensible to skip alcohol during a flare or while flares are frequent. At other times, set a
-    small limit and have water between drinks. Genes matter too, so quitting may not end gout
-    without medicine. If you drink heavily, talk to a doctor before you stop, because stopping
-    suddenly can be dangerous.
+    and can slow its removal. Beer, wine and spirits are all linked to flares within a day, with
+    more risk after more drinks. It is sensible to skip alcohol during a flare or while flares are
+    frequent. Ask your doctor what fits your health and medicines, and set a limit before you go
+    out. Genes matter too, so quitting may not end gout without medicine. If you drink heavily, talk
+    to a doctor before you stop, because stopping suddenly can be dangerous.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - alcohol
@@ -51,12 +50,13 @@
 - id: beer
   question: Is beer bad for gout?
   answer: >-
-    Yes, beer has the clearest link to gout of any alcohol, because it contains purines as well as
-    alcohol that raises uric acid. Each daily beer went with a 49% higher risk of getting gout, and
-    flares are more likely within a day of drinking. No amount or style, including light beer, has
-    been shown to be safe, and even alcohol-free beer raised uric acid a little. Allopurinol seems
-    to lessen the risk without removing it. If you do drink, keep it small and occasional, and skip
-    it while you are flaring. Genes matter too, so giving up beer may not be enough by itself.
+    Yes, beer has the clearest link to gout of any alcohol, and it contains purines as well as
+    alcohol. In a study of men, each daily beer went with a 49% higher risk of getting gout. Flares
+    are also more likely within a day of drinking. No amount or style, including light beer, has
+    been shown to be safe, and even alcohol-free beer may raise uric acid. Don’t count on
+    allopurinol to cancel out the risk. If you do drink, keep it small and occasional, and skip it
+    during a flare. If you drink heavily, talk to a doctor first, because stopping suddenly can be
+    dangerous.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - beer
@@ -94,9 +94,9 @@
     Wine is not a risk-free choice once you have gout. One long study found no link between moderate
     wine drinking and getting gout, although a later one linked white wine and champagne to it. In
     people who already had gout, wine was linked to flares within a day, just as beer and spirits
-    were. Neither red nor white has been shown to be safe, and the risk grows with the amount.
-    Allopurinol seems to lessen that risk without removing it. If you drink wine, keep to a small
-    glass now and then, and skip it while you are flaring. Sparkling water is an easy swap.
+    were. Neither red nor white has been shown to be safe, and the risk grows with the amount. Don’t
+    count on allopurinol to cancel that out. If you drink wine, keep to a small glass now and then,
+    and skip it while you are flaring. Sparkling water is an easy swap.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - wine
@@ -120,8 +120,8 @@
   question: Are spirits like whiskey or vodka bad for gout?
   answer: >-
     Yes, spirits are linked to gout too, because alcohol itself raises uric acid even without
-    purines. Each daily shot went with a 15% higher risk of getting gout, compared with 49% for
-    beer. In people who already have gout, both were linked to flares within a day. I have no
+    purines. In men, each daily shot went with a 15% higher risk of getting gout, compared with 49%
+    for beer. In people who already have gout, both were linked to flares within a day. I have no
     evidence that vodka, gin or tequila is safer than whiskey or rum. If you drink, keep it small,
     and choose soda water or a diet mixer over a sugary one. Take special care with painkillers such
     as ibuprofen or naproxen, since three or more drinks a day raise the risk of stomach bleeding.
@@ -154,8 +154,8 @@
     Hard cider was counted with beer in one large study, and I have no results for hard seltzer. In
     people who already have gout, wine, beer and spirits were all linked to flares, so drinking less
     is a better plan than switching. If you drink, keep it small, skip sugary mixers, and have water
-    too. At a bar, sparkling water or diet soda is a safer order. Even alcohol-free beer raises uric
-    acid a little.
+    too. At a bar, sparkling water or diet soda is a safer order. Even alcohol-free beer may raise
+    uric acid.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - safest alcohol
@@ -187,12 +187,12 @@
 - id: alcohol-free-beer
   question: Is alcohol-free beer okay with gout?
   answer: >-
-    It is probably a better choice than regular beer, but it isn’t risk-free. Beer contains purines
-    as well as alcohol, and taking out the alcohol deals with only one of the two. In one study,
-    alcohol-free beer raised uric acid by about 4%, compared with 6.5% for regular beer. I know of
-    no study showing whether it sets off flares, and I have no safe amount or best brand. An
-    occasional one is a reasonable swap, and you can note any flares in your log. With alcohol-free
-    wine, cider or cocktails, check the label for sugar. Sparkling water avoids both problems.
+    It may be a better choice than regular beer, but it isn’t risk-free. Beer contains purines as
+    well as alcohol, and taking out the alcohol deals with only one of the two. The Arthritis
+    Foundation reports that alcohol-free beer raised uric acid in one study, though less than
+    regular beer did. I know of no study showing whether it sets off flares, and I have no safe
+    amount or best brand. If you try it, note any flares in your log. With alcohol-free wine, cider
+    or cocktails, check the label for sugar. Sparkling water avoids both problems.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - alcohol-free beer
@@ -208,12 +208,12 @@
 - id: alcohol-with-allopurinol
   question: Can I drink alcohol while taking allopurinol?
   answer: >-
-    Moderate drinking isn’t ruled out, but ask your doctor what is okay for you, and ask separately
-    about febuxostat. Alcohol raises uric acid, which works against your medicine. Allopurinol seems
-    to lessen the flare risk from drinking without removing it, so go lightest while you still
-    flare. It also makes some people sleepy. A drink is no reason to skip your daily medicine, but a
-    rash or signs of an allergy are. In that case, stop it and get medical help at once. If you also
-    use ibuprofen or naproxen, three or more drinks a day raise the risk of stomach bleeding.
+    Ask your doctor what amount, if any, is okay for you, whether you take allopurinol or
+    febuxostat. Alcohol raises uric acid, which works against your medicine. Don’t count on
+    allopurinol to cancel out the flare risk from drinking, and know that it makes some people
+    sleepy. A drink is no reason to skip your daily medicine, but a rash or signs of an allergy are.
+    In that case, stop it and get medical help at once. If you also use ibuprofen or naproxen, three
+    or more drinks a day raise the risk of stomach bleeding.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - allopurinol
@@ -330,12 +330,11 @@
   question: Can I eat fruit with gout?
   answer: >-
     Yes, ordinary servings of whole fruit are fine. Fruit contains fructose, a sugar that makes your
-    body produce uric acid even without purines. Eating five apples at once briefly raised the
-    level, and I know of no proven benefit from that rise. One study linked juice and high-fructose
-    fruit to gout, but a diet rich in fruit, vegetables and low-fat dairy lowered uric acid a
-    little. I can’t rank bananas, berries, citrus or pineapple, and no fruit replaces treatment. Eat
-    a variety, spread it through the day, and cut back on juice. Avoid grapefruit if you take
-    colchicine.
+    body produce uric acid even without purines. In a small experiment, eating five apples at once
+    briefly raised the level. One study linked juice and high-fructose fruit to gout, but a diet
+    rich in fruit, vegetables and low-fat dairy lowered uric acid a little. I can’t rank bananas,
+    berries, citrus or pineapple, and no fruit replaces treatment. Eat a variety, spread it through
+    the day, and cut back on juice. Avoid grapefruit if you take colchicine.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - fruit
@@ -393,8 +392,8 @@
     try low-fat milk or unsweetened coffee, which are linked to a lower risk of gout, or tea and
     diet soda, which showed no link. At a bar or in the evening, sparkling water with lime is an
     easy swap. No drink is a treatment, though. The ones to cut back on are alcohol, sugary drinks
-    and fruit juice, and even alcohol-free beer raises uric acid a little. If you do have alcohol,
-    decide on a limit first and have a glass of water between drinks.
+    and fruit juice, and even alcohol-free beer may raise uric acid. If you do have alcohol, decide
+    on a limit first and have a glass of water between drinks.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - what to drink

@@ -5,9 +5,9 @@
     but in a later trial, tart cherry concentrate did not lower uric acid. So there is no proven
     kind or amount, whether fruit, juice or capsules, and they can’t replace medicine that lowers
     uric acid. Enjoy the fruit, go easy on sweet juice, and have a pharmacist check extracts against
-    your medicines. Don’t rely on cherries to end a flare. Start your agreed flare medicine early,
-    rest and raise the joint, and use a wrapped cold pack. Call your doctor if you are no better in
-    two days.
+    your medicines. Don’t rely on cherries to end a flare. Start your agreed medicine early, and
+    call your doctor if you are no better in two days. Get urgent care for a fever or worsening
+    pain.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - cherries
@@ -51,11 +51,10 @@
   answer: >-
     Not enough to matter, based on one small trial in people with gout. Allopurinol lowered uric
     acid about eight times as much, so vitamin C can’t replace it, and no amount is proven to
-    prevent or ease flares. More is not better, either. High-dose vitamin C pills are linked to
-    kidney stones in men, and medicine leaflets advise against large doses while you take
-    allopurinol. That warning is about large doses, so it is no reason to give up fruit and
+    prevent or ease flares. More is not better, either, since high-dose vitamin C pills are linked
+    to kidney stones in men. That finding is about pills, so it is no reason to give up fruit and
     vegetables. If you want a supplement for another reason, check with your pharmacist first, above
-    all if you have had stones or kidney trouble.
+    all if you take allopurinol or have had stones or kidney trouble.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - vitamin c
@@ -152,9 +151,9 @@
     Please don’t drink baking soda for gout. It is not a standard treatment for flares or high uric
     acid, and I can’t give you a safe amount. Too much can upset the salts and acid in your blood.
     One man who used it ended up in the hospital, confused and with kidney and liver injury.
-    “Alkalizing” your body is not a proven way to lower uric acid, and your body already controls
-    its blood pH tightly. If you have been taking it, tell your doctor, and get urgent care if you
-    feel unwell. For a flare, use your agreed medicine, rest and a wrapped cold pack.
+    “Alkalizing” your body is not a proven way to treat gout. If you have been taking it, tell your
+    doctor, and get urgent care if you feel unwell. For a flare, use your agreed medicine, rest and
+    a wrapped cold pack.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - baking soda
@@ -183,10 +182,9 @@
     Don’t count on it. Cider vinegar is not a standard gout treatment, and I know of no trial
     showing that it lowers uric acid, dissolves crystals or ends a flare. The same goes for vinegar
     pills, gummies, malic acid and mixes with honey, so there is no proven amount. Success stories
-    can mislead, because a flare tends to end by itself within about two weeks. Vinegar can also
-    wear down teeth, above all when undiluted, and can lower potassium. Check with a pharmacist
-    before you take it regularly. Don’t use it in place of your flare medicine or medicine that
-    lowers uric acid.
+    can mislead, because a flare tends to end by itself within about two weeks. Drinking vinegar can
+    also wear down your teeth. Check with a pharmacist before you take it regularly. Don’t use it in
+    place of your flare medicine or medicine that lowers uric acid.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - apple cider vinegar
@@ -209,12 +207,13 @@
 - id: lemon-water
   question: Does lemon water help gout?
   answer: >-
-    It might help a little, but it is unproven. In one small study, uric acid fell after six weeks
-    of lemon water. But everyone drank it, along with plenty of water and any usual gout medicine,
-    so the lemon may not deserve the credit. There is no proven amount, and I know of no trial
-    showing that lemon or lime ends a flare or dissolves crystals. You don’t need to avoid them for
-    being acidic, either. Enjoy lemon water unsweetened, since sugary drinks are linked to gout, and
-    skip grapefruit if you take colchicine. It can’t replace medicine that lowers uric acid.
+    Don’t count on it, because it is unproven. In one small pilot study, uric acid fell after six
+    weeks of lemon water. But everyone drank it, along with plenty of water and any usual gout
+    medicine, so the lemon may not deserve the credit. There is no proven amount, and I know of no
+    trial showing that lemon or lime ends a flare or dissolves crystals. You don’t need to avoid
+    them for being acidic, either. Enjoy lemon water unsweetened, since sugary drinks are linked to
+    gout, and skip grapefruit if you take colchicine. It can’t replace medicine that lowers uric
+    acid.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - lemon
@@ -289,10 +288,10 @@
     No supplement has been shown to replace medicine that lowers uric acid. In small trials, tart
     cherry, vitamin C and fish oil had little or no effect on it. Vitamin D, magnesium and “uric
     acid support” blends are not standard treatments. Gut bacteria may affect uric acid, but
-    probiotics are still being studied. CBD and cannabis, including gummies, are unproven for gout
-    pain, and CBD can affect the liver. Some supplements may work against you. Niacin (vitamin B3)
-    can raise uric acid, and high iron stores are linked to gout, though that doesn’t show that iron
-    pills cause it. Have a pharmacist check yours against your medicines and kidneys.
+    probiotics are still being studied. Cannabis and CBD are not standard either, and CBD can affect
+    the liver. Some supplements may work against you. Niacin (vitamin B3) can raise uric acid, and
+    high iron stores are linked to gout, though that doesn’t show that iron pills cause it. Have a
+    pharmacist check yours against your medicines and kidneys.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - supplements
@@ -370,11 +369,11 @@
   answer: >-
     Don’t count on them. Epsom salt soaks, creams, oils, patches and acupuncture are not standard
     gout treatments, and neither are cupping or TENS machines. I have no evidence that a soak draws
-    out uric acid or sets off flares. CBD and cannabis are unproven for gout in any form, and CBD
-    can affect the liver and interact with medicines. A flare tends to end by itself within about
-    two weeks, which can make any remedy look good. For pain, a wrapped cold pack and raising the
-    joint are better choices. Check with a pharmacist before you try a remedy, and don’t let it
-    delay your agreed flare treatment.
+    out uric acid or sets off flares. Cannabis and CBD are not standard either, and CBD can affect
+    the liver and interact with medicines. A flare tends to end by itself within about two weeks,
+    which can make any remedy look good. For pain, a wrapped cold pack and raising the joint are
+    better choices. Check with a pharmacist before you try a remedy, and don’t let it delay your
+    agreed flare treatment.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - epsom salt

@@ -1,8 +1,8 @@
 - id: high-purine-foods
   question: Which foods are high in purines?
   answer: >-
-    The richest include organ meats, game, sardines, herring, mackerel, mussels, gravy, and meat or
-    yeast extracts. Anchovies, scallops, bacon and turkey are fairly high, while beef, pork and
+    The richest include organ meats, game, sardines, anchovies, herring, mackerel, mussels, gravy,
+    and meat or yeast extracts. Scallops, bacon and turkey are fairly high, while beef, pork and
     chicken are moderate, although charts disagree. Your body turns purines into uric acid, and the
     odds of a flare more than doubled after two days high in animal purines. Spinach, asparagus,
     mushrooms and beans contain purines too, but their link to gout is much weaker, so keep eating
@@ -27,13 +27,12 @@
 - id: red-meat
   question: Can I eat red meat with gout?
   answer: >-
-    Yes, in smaller servings. Diet sheets often suggest at most 4 to 6 ounces a day of meat and
-    seafood combined, as a rough guide. Beef, lamb and pork have moderate amounts of purines, much
-    like chicken, so the amount that you eat matters more than switching meats. Organ meats and game
-    are higher. In one large study, men who ate the most meat were about 40% more likely to get
-    gout, and flares are more likely after two days high in animal purines. Try swapping some meat
-    for beans, eggs or low-fat dairy. Even giving it up may not lower uric acid enough without
-    medicine.
+    Yes, in smaller servings, less often. Beef, lamb and pork have moderate amounts of purines on
+    most charts, while organ meats and game are higher. In one large study, men who ate the most
+    meat were about 40% more likely to get gout, and flares are more likely after two days high in
+    animal purines. No safe amount is proven, but some diet sheets suggest at most 4 to 6 ounces a
+    day of meat and seafood combined. Try swapping some meat for beans, eggs or low-fat dairy. Even
+    giving it up may not lower uric acid enough without medicine.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - red meat
@@ -61,12 +60,11 @@
   question: Are pork, bacon and ham bad for gout?
   answer: >-
     You can have them, but treat them like other red meat and keep servings small. Pork has a
-    moderate amount of purines, much like beef or chicken, while bacon is fairly high. Turkey is
-    fairly high too, so turkey bacon is no clear gain. Count ham, sausage, hot dogs and deli meats
-    toward your total, and go lightest on any made with liver. Diet sheets often suggest at most 4
-    to 6 ounces of meat and seafood a day. Flares are more likely after two days high in animal
-    purines, but that can’t show that one meal caused yours. Eggs or beans make an easy breakfast
-    swap.
+    moderate amount of purines, much like beef or chicken, while bacon and turkey are fairly high.
+    Count ham, sausage, hot dogs and deli meats toward your total, and go lightest on any made with
+    liver. As a rough guide, some diet sheets suggest at most 4 to 6 ounces of meat and seafood a
+    day. Flares are more likely after two days high in animal purines, but that can’t show that one
+    meal caused yours. Eggs or beans make an easy breakfast swap.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - pork
@@ -91,7 +89,7 @@
     purines, and so are dishes made from them, such as pâté. Game, such as venison, rabbit and
     pheasant, is high too, as are gravy and meat or yeast extracts. The odds of a flare more than
     doubled after two days high in animal purines. No safe amount is proven, so keep these to a
-    small, rare treat, and choose a modest serving of chicken, beef or eggs instead. I have no
+    small, rare treat, and choose a modest serving of chicken, eggs or beans instead. I have no
     results for liver or other organ supplements, so show the label to a pharmacist.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
@@ -114,11 +112,10 @@
   answer: >-
     Yes, in modest servings. Chicken and duck have moderate amounts of purines, much like beef,
     while turkey and goose are fairly high and chicken liver is higher still. So white meat is no
-    free pass: in one large study, people who ate the most poultry had a 27% higher risk of gout.
-    Diet sheets often suggest at most 4 to 6 ounces of meat and seafood a day in total, and you
-    don’t have to go meat-free. Boiling moves some purines into the broth. If flares continue
-    although you eat little meat, ask about medicine, because most people with gout clear too little
-    uric acid.
+    free pass: in one large study, people who ate the most poultry had a 27% higher risk of gout. As
+    a rough guide, some diet sheets suggest at most 4 to 6 ounces of meat and seafood a day. Boiling
+    moves some purines into the broth. If flares continue although you eat little meat, ask about
+    medicine, because most people with gout clear too little uric acid.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - chicken
@@ -161,12 +158,12 @@
 - id: fish
   question: Can I eat fish with gout?
   answer: >-
-    Yes, in modest servings. Sardines, herring and mackerel are among the richest in purines.
-    Salmon, trout, tuna, cod and haddock are fairly high, and I don’t have figures for every fish.
-    Charts disagree on the details, so watch the amount, whether it is fresh, canned or in sushi.
-    Diet sheets often suggest at most 4 to 6 ounces of meat and seafood a day in total. Flares are
-    more likely after two days high in animal purines, but European guidelines only advise against
-    large amounts. If you eat fish for your heart, ask your doctor how to balance the two.
+    Yes, in modest servings. Sardines, anchovies, herring and mackerel are among the richest in
+    purines, so go lightest on those. Salmon, trout and haddock are fairly high, and lists rate tuna
+    and cod from moderate to high. I don’t have figures for every fish, so watch the amount, whether
+    it is fresh, canned or in sushi. Flares are more likely after two days high in animal purines.
+    European guidelines advise against large amounts, but don’t ask you to give up fish. If you eat
+    it for your heart, ask your doctor how to balance the two.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - fish
@@ -193,12 +190,12 @@
 - id: sardines-and-anchovies
   question: Are sardines and anchovies bad for gout?
   answer: >-
-    They are among the foods most worth limiting. Sardines, herring (including kippers) and mackerel
-    are among the richest in purines, and anchovies are fairly high. Count the canned kinds too. The
-    odds of a flare more than doubled after two days high in animal purines, but that doesn’t mean
-    that one serving will cause one. The amount matters, so a little anchovy in a sauce adds less
-    than a whole can of sardines. Salmon and trout are somewhat lower, though still fairly high. If
-    you eat oily fish for your heart, ask your doctor how often to have it.
+    They are among the foods most worth limiting. Sardines, anchovies, herring (including kippers)
+    and mackerel are among the richest in purines. Count the canned kinds too. The odds of a flare
+    more than doubled after two days high in animal purines, but that doesn’t mean that one serving
+    will cause one. The amount matters, so a little anchovy in a sauce adds less than a whole can of
+    sardines. Salmon and trout are fairly high too. If you eat oily fish for your heart, ask your
+    doctor how often to have it.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - sardines
@@ -218,8 +215,8 @@
   answer: >-
     Yes, but keep to smaller servings, less often. Mussels are among the richest in purines, and
     scallops are fairly high. Lists rate shrimp (prawns), crab, lobster and oysters from moderate to
-    high, and I have no figures for clams or squid. Diet sheets often suggest at most 4 to 6 ounces
-    of meat and seafood a day in total. Flares are more likely after two days high in animal
+    high, and I have no figures for clams or squid. In one large study, men who ate the most seafood
+    had about a 50% higher risk of gout. Flares are more likely after two days high in animal
     purines, so a seafood feast is riskier than a few shrimp. That link can’t show that one meal
     caused your flare. Guidelines don’t ban shellfish, and even giving it up may not be enough
     without medicine.
@@ -316,9 +313,9 @@
   question: Can I eat tofu and other soy foods?
   answer: >-
     Yes, ordinary servings of tofu, soy milk, edamame or tempeh are fine, and they make a good swap
-    for meat. Soybeans contain some purines, which is why you may see mixed advice. In a small
-    trial, a very large serving of soy raised uric acid by about 10% over three hours. Yet in a
-    large Singapore study, people who ate the most soy had a slightly lower risk of gout. Plant
+    for meat. Soybeans contain some purines, which is why you may see mixed advice. In a small trial
+    in healthy men, a very large serving of soy raised uric acid by about 10% over three hours. Yet
+    in a large Singapore study, people who ate the most soy had a slightly lower risk of gout. Plant
     purines also have a much weaker link to flares than animal ones. These findings can’t tell us
     about daily soy powders or supplements, so check those with a pharmacist.
   lessonId: meat-seafood-vegetables-and-dairy
@@ -365,8 +362,8 @@
     butter are all low in purines, so full-fat dairy isn’t a purine problem either. In a large
     study, men who had the most dairy were 44% less likely to get gout, and in another, cheese went
     with slightly lower uric acid. A very large serving of skim milk lowered the level for a few
-    hours in a small trial. Still, dairy is not a treatment, and I have no proven daily amount. If
-    you can’t have it, eggs, soy, beans and nuts are other good sources of protein.
+    hours in healthy men. Still, dairy is not a treatment, and I have no proven daily amount. If you
+    can’t have it, eggs, soy, beans and nuts are other good sources of protein.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - dairy
@@ -470,11 +467,11 @@
   question: Are protein shakes and high-protein diets okay with gout?
   answer: >-
     The source of protein seems to matter more than the amount. Meat and seafood are linked to gout,
-    while dairy, eggs, soy, beans and nuts are not, so those are good ways to get enough. Whey and
-    casein come from milk, which is low in purines and briefly lowered uric acid in a small trial.
-    Food studies can’t prove that powders, creatine, collagen or workout blends are safe, though.
-    Show the label to your doctor or pharmacist first, above all if you have kidney disease. You
-    don’t need a low-protein diet for gout itself, but follow any limit that your doctor has set.
+    while dairy, eggs, soy, beans and nuts are not, so those are good ways to get enough. Those
+    findings are about food, so they can’t tell us about powders, even milk-based ones such as whey
+    and casein, or about creatine, collagen or workout blends. Show the label to your doctor or
+    pharmacist first, above all if you have kidney disease. You don’t need a low-protein diet for
+    gout itself, but follow any limit that your doctor has set.
   lessonId: meat-seafood-vegetables-and-dairy
   keywords:
     - protein

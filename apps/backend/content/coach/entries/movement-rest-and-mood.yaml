@@ -101,12 +101,11 @@
   question: Can hard exercise bring on a flare?
   answer: >-
     It may play a part. Dehydration and joint injury are possible triggers, and both can come with a
-    long walk, a run or heavy lifting. In a very small study, all-out cycling also raised uric acid
-    into the next day, while moderate cycling did not. So mention hard training before a blood test,
-    but don’t assume that it explains a high result. I have no evidence that exercise weakens
-    allopurinol. Regular exercise is still advised, and brisk walking, cycling or swimming are good
-    options. Take water, build up slowly and rest during flares. If flares follow workouts, log them
-    and ask your doctor about your uric acid.
+    long walk, a run or heavy lifting. In 13 young men, all-out cycling also raised uric acid into
+    the next day, while moderate cycling did not. That study was not about gout, so don’t assume
+    that training explains a high result. Regular exercise is still advised, and brisk walking,
+    cycling or swimming are good options. Take water, build up slowly and rest during flares. If
+    flares follow workouts, log them and ask your doctor about your uric acid.
   lessonId: movement-rest-and-mood
   keywords:
     - intense exercise
@@ -145,8 +144,8 @@
     During a flare, choose whatever keeps pressure off the sore joint, such as a loose, open shoe or
     sandal. If nothing fits, don’t force it. Walk only as much as you need to, and prop the foot up.
     Between flares, choose shoes that fit well, with room for your toes, good cushioning and firm
-    support. These may ease pain, though in one trial the benefit faded. I have no evidence that
-    tight shoes set off flares, but joint injury is a possible trigger. A foot doctor can help with
+    support. In one trial, these improved comfort, but not foot pain. I have no evidence that tight
+    shoes set off flares, but joint injury is a possible trigger. A foot doctor can help with
     insoles or work boots. Have a foot that stays sore or stiff between flares checked.
   lessonId: movement-rest-and-mood
   keywords:
@@ -198,10 +197,10 @@
   answer: >-
     Yes, and you are far from alone. Gout is linked with depression, and it is understandable to
     feel fed up or to dread the next flare. Tell your doctor, and say so if the change began with a
-    new medicine, since there may be another option. Call too if flare medicine hasn’t helped within
-    two days. There is good reason for hope. Flares are common in the first year of uric acid
-    treatment, but in one study only about one in four people had one in the second. If you ever
-    think about harming yourself, call your local emergency number or a crisis line now.
+    new medicine, or if you are sleeping badly. There is good reason for hope. Flares are common in
+    the first year of uric acid treatment, but in one study only about one in four people had one in
+    the second. If you ever think about harming yourself, call your local emergency number or a
+    crisis line now.
   lessonId: movement-rest-and-mood
   keywords:
     - mood

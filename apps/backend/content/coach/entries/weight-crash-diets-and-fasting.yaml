@@ -2,11 +2,11 @@
   question: Will losing weight help my gout?
   answer: >-
     It may, if you are overweight. Most studies found fewer flares after weight loss, though the
-    evidence is of low quality. In one diet trial, high uric acid fell by about 2 mg/dL in six
-    months, and just over half of that fall remained at two years. No set number of pounds is sure
-    to stop flares, and it isn’t a cure, since genes and kidneys matter too. Aim for about 1 to 2
-    pounds a week, because crash dieting can raise uric acid. Start with fewer sugary drinks, less
-    alcohol and more vegetables. You may still need medicine, so leave any change to your doctor.
+    evidence is of low quality. In a trial about obesity rather than gout, high uric acid fell by
+    about 2 mg/dL, though much of that later faded. No set number of pounds is sure to stop flares,
+    and it isn’t a cure, since genes and kidneys matter too. Aim for about 1 to 2 pounds a week,
+    because crash dieting can raise uric acid. Start with fewer sugary drinks, less alcohol and more
+    vegetables. You may still need medicine, so leave any change to your doctor.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - weight loss
@@ -41,7 +41,7 @@
   question: How can I lose weight without setting off a flare?
   answer: >-
     Go steadily, at about 1 to 2 pounds (half a kilo to a kilo) a week. That is general health
-    advice, since I know of no exact cutoff for gout. Faster loss, crash diets and long fasts can
+    advice, since I know of no exact cutoff for gout. Rapid loss, crash diets and long fasts can
     raise uric acid and may trigger a flare. Eat regular meals, swap sugary drinks for water, drink
     less alcohol, and serve less meat and more vegetables. If you do flare, follow your flare plan
     and avoid cutting calories hard until it settles. It doesn’t mean that you should give up, since
@@ -72,13 +72,13 @@
 - id: keto-diet
   question: Is a keto or low-carb diet okay with gout?
   answer: >-
-    Ask your doctor first, because strict keto may raise uric acid, especially early on. It makes
-    ketones, which slow the kidneys’ removal of uric acid. Rapid weight loss and large amounts of
-    meat or seafood may also trigger flares, which is a concern with carnivore diets too. Over the
-    longer run, a low-carb diet lowered uric acid about as well as low-fat and Mediterranean diets
-    in one weight-loss trial. None is a proven gout treatment. If you try it, go gradually, keep
-    meat modest, drink water unless you have a fluid limit, and have a flare plan ready. Ask when to
-    retest your uric acid.
+    Ask your doctor before you start, because keto, low-carb and carnivore diets are not standard
+    gout treatments. Keto makes ketones, which can slow the removal of uric acid, though trials
+    found no clear change overall. Rapid weight loss and large amounts of meat or seafood may
+    trigger flares. In a trial about obesity, a low-carb diet lowered uric acid about as well as
+    low-fat and Mediterranean diets. With diabetes drugs called SGLT2 inhibitors, keto can cause a
+    dangerous buildup of acid. If your doctor agrees to a plan, go gradually, keep meat modest and
+    have a flare plan ready.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - keto
@@ -99,12 +99,12 @@
 - id: fasting
   question: Is fasting safe with gout?
   answer: >-
-    It depends on the fast, so plan it with your doctor. Going without food for days makes ketones,
-    which slow the removal of uric acid. In one study of total fasting, the level doubled within a
-    week, so long water fasts are risky with gout. Shorter fasts may be gentler: a small Ramadan
+    It depends on the fast, so plan it with your doctor, above all if you take diabetes medicine.
+    Going without food for days makes ketones, which slow the removal of uric acid. In one study of
+    total fasting, the level doubled within a week. Shorter fasts may be gentler: a small Ramadan
     study found no clear rise in uric acid or flares. I have no direct results for 16:8, one meal a
     day or juice fasts. Agree on when to take your medicines, and drink well unless you have a fluid
-    limit. Avoid ending with a very large meal, and don’t fast during a flare.
+    limit. Avoid ending with a huge meal, and don’t fast during a flare.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - fasting
@@ -148,9 +148,9 @@
     Flares tend to rise for a short time after surgery, then become less common. In one study, about
     one in six people with gout flared in the first month. Over the next year, they had fewer flares
     than before and much lower uric acid. That isn’t a sure cure, so leave any change in your gout
-    medicine to your doctor. Tell the surgical team that you have gout, and ask for a flare plan
-    before the day. Check with them before taking ibuprofen, naproxen or another anti-inflammatory
-    painkiller, because these can cause ulcers, especially after a gastric bypass.
+    medicine to your doctor. Tell the surgical team about your gout and medicines, and ask for a
+    flare plan before the day. Check with them before taking ibuprofen, naproxen or another
+    anti-inflammatory painkiller, because these can cause stomach bleeding.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - bariatric
@@ -166,13 +166,12 @@
 - id: weight-loss-injections
   question: Do weight-loss shots like Ozempic affect gout?
   answer: >-
-    They may affect it either way, and they are not a standard gout treatment. Over time, losing
-    extra weight can mean lower uric acid and fewer flares. The level fell slightly in a study of
-    semaglutide pills, but I have no results for each brand. Early on, rapid weight loss or
-    dehydration may trigger a flare. Eat regular meals, drink well unless you have a fluid limit,
-    and call the prescriber about severe vomiting or diarrhea. Tell them that you have gout, ask how
-    the shot fits with your other medicines, and have a flare plan ready. Leave any change of gout
-    medicine to your doctor.
+    I can’t say how they would affect your gout, and they aren’t a standard treatment for it. Over
+    time, losing extra weight may mean lower uric acid and fewer flares. Rapid weight loss or
+    dehydration may trigger a flare, though. So eat regular meals, drink well unless you have a
+    fluid limit, and call the prescriber about severe vomiting or diarrhea. Tell them that you have
+    gout, ask how the shot fits with your other medicines, and have a flare plan ready. Leave any
+    change of gout medicine to your doctor.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - ozempic

@@ -93,13 +93,12 @@
 - id: diet-instead-of-medicine
   question: Can I control gout with diet alone?
   answer: >-
-    For many people, diet alone is not enough. In one trial, eight weeks of healthy eating lowered
-    high uric acid by about 0.7 mg/dL, though losing extra weight can do more. What counts is the
-    level: crystals slowly dissolve when it stays low, and they form again when it is high. So diet
-    has a better chance if you are already near the goal agreed with your doctor. If you want to
-    try, limit alcohol, sugary drinks and meat, and agree on a date to retest. If your level stays
-    high or flares return, needing medicine is no failure. Don’t stop a prescribed medicine to test
-    this on your own.
+    For many people, diet alone is not enough. In a blood pressure trial, eight weeks of healthy
+    eating lowered high uric acid by about 0.7 mg/dL. That would leave a level of 9 above 8, and
+    crystals can form above about 6.8. Losing extra weight may do more, but crystals dissolve only
+    when the level stays low. It is still worth limiting alcohol, sugary drinks and meat. Ask your
+    doctor how far you are from your agreed goal, and whether you need medicine now. Needing it is
+    no failure. If you already take it, leave any change to your doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - diet alone
@@ -144,11 +143,11 @@
   answer: >-
     Lose extra weight steadily, cut back on alcohol and sugary drinks, and keep meat and seafood
     modest. Build meals around vegetables, beans, grains and low-fat dairy, and drink water. No
-    single food makes much difference. In one trial, eight weeks of healthy eating lowered high uric
-    acid by about 0.7 mg/dL. In another, weight-loss diets lowered it by about 2 in six months,
-    though some of that faded. These steps may not be enough to dissolve crystals, so retest. If you
-    are still above the goal agreed with your doctor, ask about medicine. If you already take it,
-    leave any change to your doctor.
+    single food makes much difference. In a blood pressure trial, healthy eating lowered high uric
+    acid by about 0.7 mg/dL. Weight loss did more in people with obesity, though much of that faded.
+    These steps may not be enough to dissolve crystals, so retest. If you are still above the goal
+    agreed with your doctor, ask about medicine. If you already take it, leave any change to your
+    doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - naturally
@@ -203,11 +202,11 @@
   question: How soon after eating or drinking can a flare start?
   answer: >-
     Studies point to the next day or two. Flares were more likely within a day of drinking alcohol,
-    and after two days high in purines. Uric acid itself can rise within two hours of a rich meal,
-    and is falling again by four. So when you log a flare, look back about two days, and note
-    illness, injury, stress or dehydration too. These links can’t prove that one meal caused your
-    flare. Flares remain possible until old crystals clear, even with a good uric acid level. A
-    lasting change of diet works more slowly: one trial found a small fall after eight weeks.
+    and after two days high in purines. Uric acid itself can rise within two hours of a rich meal.
+    When you log a flare, look back about two days, and note illness, injury, stress or dehydration
+    too. These links can’t prove that one meal caused your flare. Flares remain possible until old
+    crystals clear, even with a good uric acid level. A lasting change of diet works more slowly:
+    one trial found a small fall after eight weeks.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - how soon
@@ -250,12 +249,12 @@
   question: Does the DASH or Mediterranean diet help gout?
   answer: >-
     Either is a reasonable way to eat, though neither replaces medicine. The DASH diet is rich in
-    fruit, vegetables and low-fat dairy. In eight weeks, it lowered uric acid by 0.25 mg/dL on
-    average, and by about 0.7 in people with high levels. In a weight-loss trial, Mediterranean,
-    low-fat and low-carb diets each lowered high levels by about 2 in six months, though some of
-    that faded. No special diet has been proven to stop flares, and that includes alkaline and
-    anti-inflammatory plans. Choose one that you can keep up, and go easy on alcohol and large
-    servings of seafood.
+    fruit, vegetables and low-fat dairy. In a blood pressure trial, it lowered uric acid by 0.25
+    mg/dL on average, and by about 0.7 in people with high levels. Mediterranean, low-fat and
+    low-carb weight-loss diets also lowered it in people with obesity, though much of that faded.
+    Neither was a gout trial. No special diet has been proven to stop flares, and that includes
+    alkaline and anti-inflammatory plans. Choose one that you can keep up, and go easy on alcohol
+    and large servings of seafood.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - dash
@@ -302,8 +301,8 @@
   question: How much water should I drink with gout?
   answer: >-
     The Arthritis Foundation suggests at least eight glasses of fluid a day, ideally water, plain or
-    sparkling. Take extra care in hot weather, illness or a flare. If a doctor has told you to limit
-    fluids, follow that advice instead. Drinking enough matters because dehydration is a possible
+    sparkling. Take extra care in hot weather, illness or a flare. Ask your doctor what suits you,
+    and follow any fluid limit instead. Drinking enough matters because dehydration is a possible
     trigger, and passing more urine helps prevent kidney stones. I have no good figure for how much
     extra water lowers uric acid, so don’t count on it to flush out crystals. Most people with gout
     clear too little uric acid, and their level can stay high even when they drink plenty. Water
@@ -342,8 +341,8 @@
     is a possible trigger. Choose the one treat that you would enjoy most, and keep the serving
     modest. Pasta, rice, egg, bean and vegetable dishes are easy things to order, with sparkling
     water in place of beer or soda. Don’t take extra medicine to cover a feast unless your doctor
-    has planned that. If you overdo it, drink water and go back to your usual meals. Any added risk
-    falls mainly in the next day or two, and a flare then doesn’t prove that the meal caused it.
+    has planned that. If you overdo it, go back to your usual meals. Flares are more likely for a
+    day or two, but having one doesn’t prove that the meal caused it.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - restaurant
@@ -363,7 +362,7 @@
 - id: fatty-and-fast-food
   question: Are fried foods and fast food bad for gout?
   answer: >-
-    They are fine now and then, but a very large, fatty meal is a possible trigger, and European
+    You don’t need to ban them, but a very large, fatty meal is a possible trigger, and European
     guidelines advise avoiding heavy meals. With fast food, look mostly at the serving size, the
     meat, and the soda or beer that comes with it. A couple of slices of vegetable pizza with water
     is a better choice than a double burger, fries and a cola. Cooking oils are not on the usual
@@ -389,12 +388,12 @@
   question: Do I need to follow a low-purine diet?
   answer: >-
     You don’t need to count purines, and I have no proven daily limit to give you. US guidance
-    suggests limiting them, while UK guidance found too little evidence for any special diet. Eating
-    a lot does matter somewhat: uric acid rises within hours, and flares are more likely after two
-    days high in purines, especially from animals. So keep meat and seafood modest, and eat
-    vegetables, beans, grains, eggs and low-fat dairy freely. Your body makes purines too, so even a
-    strict diet often can’t replace medicine. Oxalates are a separate issue, which matters for
-    certain kidney stones rather than for gout.
+    suggests limiting them, while UK guidance found too little evidence for any special diet. Large
+    amounts do matter: uric acid rises within hours, and flares are more likely after two days high
+    in purines, especially from animals. So keep meat and seafood modest, and eat vegetables, beans,
+    grains, eggs and low-fat dairy freely. Your body makes purines too, so even a strict diet often
+    can’t replace medicine. Oxalates are a separate issue, which matters for certain kidney stones
+    rather than for gout.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - low-purine diet

@@ -3,8 +3,7 @@
   answer: >-
     Gout and heart disease often go together, though that doesn’t prove that uric acid harms the
     heart. One large study linked a flare to a higher chance of heart attack or stroke for about
-    four months. Yet in heart patients without gout, allopurinol didn’t prevent those events. The
-    link can also run the other way, since water pills for heart failure can raise uric acid. Have
+    four months. Heart treatment can affect gout too, since water pills can raise uric acid. Have
     your blood pressure, cholesterol and any heart symptoms checked. With heart disease, ask before
     taking ibuprofen or similar painkillers. Call your local emergency number for chest pain,
     trouble breathing, sudden weakness on one side, or trouble speaking.
@@ -36,12 +35,12 @@
   question: How are gout and kidney disease connected?
   answer: >-
     Uric acid leaves in urine, so kidney disease raises the risk of gout, and uric acid can form
-    kidney stones. You can also have gout with normal kidney results. Early kidney disease is
-    silent, so ask for regular blood (creatinine, eGFR) and urine tests, even when your gout is
-    controlled. Protect your kidneys by controlling blood pressure and blood sugar. Painkillers such
-    as ibuprofen can injure them, so if results worsen around a flare, say what you took and ask
-    about retesting. Allopurinol is still preferred with kidney disease, starting at a lower dose.
-    Severe side or back pain, or bloody urine, needs care right away.
+    kidney stones. You can also have gout with normal kidney results. Early kidney disease is often
+    silent, so ask for blood (creatinine, eGFR) and urine tests. Controlling blood pressure and
+    blood sugar helps protect your kidneys. Painkillers such as ibuprofen can injure them, so ask
+    first if you have any kidney disease. You can still lower your uric acid, and US guidance
+    prefers allopurinol even then, starting at a lower dose. Severe side or back pain, or bloody
+    urine, needs care right away.
   lessonId: your-heart-and-kidneys
   keywords:
     - kidneys
@@ -78,7 +77,7 @@
   answer: >-
     Yes, about one in four people with gout has had a stone. Uric acid stones form more easily in
     scant, acidic urine. Doctors can often dissolve them by raising fluids and making the urine less
-    acidic, and allopurinol can help prevent new ones. Tell your doctor about any past stone and ask
+    acidic, and allopurinol is sometimes used too. Tell your doctor about any past stone and ask
     what kind it was. It affects your gout treatment, and probenecid is not advised after stones.
     Get medical care right away for severe pain in your back or side that won’t ease, or blood in
     your urine. The same goes for fever with chills, vomiting, or urine that burns or looks cloudy.
@@ -102,10 +101,9 @@
     Yes, about three in four people with gout have high blood pressure. It is linked to clearing
     less uric acid, though that doesn’t prove that either causes the other. Medicines matter too.
     Water pills such as hydrochlorothiazide can raise uric acid, and US guidance favors losartan
-    where it fits, so ask your prescriber whether a switch would suit you. Don’t count on gout
-    treatment to bring your pressure down. Have it checked regularly, since controlling it also
-    protects your kidneys. If it is high, ask before you take an anti-inflammatory painkiller such
-    as ibuprofen or naproxen, since these raise heart risks.
+    where it fits, but leave any switch to your prescriber. Have your pressure checked regularly,
+    since controlling it also protects your kidneys. If it is high, ask before you take an
+    anti-inflammatory painkiller such as ibuprofen or naproxen, since these raise heart risks.
   lessonId: your-heart-and-kidneys
   keywords:
     - high blood pressure
@@ -223,7 +221,7 @@
   answer: >-
     Gout can still be treated, but your doctor needs to choose with care. To lower uric acid, US
     guidance prefers allopurinol even with kidney disease, starting at a lower dose and stepping up.
-    For flares, a steroid can be the better choice, because European guidelines advise against
+    For flares, a steroid may be the better choice, because European guidelines advise against
     colchicine and anti-inflammatory painkillers when kidney disease is severe. Painkillers such as
     ibuprofen and naproxen can injure the kidneys, so ask first at any stage. With advanced disease,
     dialysis or a transplant, a specialist should guide the plan. Agree on a flare medicine ahead of
@@ -247,10 +245,9 @@
     Urine pH matters mainly for kidney stones. Uric acid stones form more easily in scant urine with
     a pH below about 5.5, so doctors treat them by raising fluids and making urine less acidic.
     Leave the target, and any medicine such as citrate, to your doctor. Urine strips give only a
-    rough reading, and a pH meter is more accurate. I can’t vouch for pool strips or saliva tests.
-    No pH test measures the uric acid in your blood, so it can’t show whether your gout is
-    controlled. Get care right away for severe side or back pain, or urine that is bloody, cloudy or
-    burning.
+    rough reading, and a pH meter is more accurate. No pH test measures the uric acid in your blood,
+    so it can’t show whether your gout is controlled. Get care right away for severe side or back
+    pain, or urine that is bloody, cloudy or burning.
   lessonId: your-heart-and-kidneys
   keywords:
     - urine
