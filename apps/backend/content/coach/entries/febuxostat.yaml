@@ -121,12 +121,11 @@
   question: What are the side effects of febuxostat?
   answer: >-
     The most common are nausea, joint pain, a rash and liver test changes, and flares often increase
-    at first. Headache, diarrhea, tiredness and muscle pain are also reported. These are mostly mild
-    or moderate, but tell your doctor about any new symptom. Febuxostat also carries warnings about
-    heart-related death, liver injury and serious skin reactions. For a rash or signs of an allergy,
-    stop it and get medical help at once. Yellow eyes or skin, dark urine, dizziness or an irregular
-    heartbeat need help right away. For chest pain or signs of a stroke, call your local emergency
-    number.
+    at first. Headache, diarrhea, tiredness and muscle pain are also reported. Tell your doctor
+    about any new symptom. Febuxostat also carries warnings about heart-related death, liver injury
+    and serious skin reactions. For a rash or signs of an allergy, stop it and get medical help at
+    once. Yellow eyes or skin, dark urine, dizziness or an irregular heartbeat need help right away.
+    For chest pain or signs of a stroke, call your local emergency number.
   lessonId: febuxostat
   keywords:
     - febuxostat

@@ -119,7 +119,7 @@
     it for a sound reason, such as protecting your heart, and your gout can still be treated. Ask
     your doctor if you aren’t sure why you take it. Check before using ibuprofen for a flare,
     because it can blunt aspirin’s protection and add to the bleeding risk. A rash, signs of an
-    allergy or signs of bleeding are reasons to get medical help at once.
+    allergy or signs of bleeding are exceptions that need medical help at once.
   lessonId: reviewing-your-other-medicines
   keywords:
     - low-dose aspirin
