@@ -28,9 +28,9 @@
   answer: >-
     A gout flare brings sudden, severe pain, often in the big toe, foot or ankle, and sometimes in a
     knee, hand, wrist or elbow. The joint is usually hot, swollen, stiff and hard to move or walk
-    on, and even bedding can be too much. Swelling can spread across the foot. The skin may be red
-    and shiny, although redness is harder to see on brown or black skin. It often starts at night
-    and peaks within a day. Pain that doesn’t fit this pattern may be another condition, so have it
+    on, and even bedding can be too much. The area around it can swell too. The skin may be red and
+    shiny, although redness is harder to see on brown or black skin. It often starts at night and
+    peaks within a day. Pain that doesn’t fit this pattern may be another condition, so have it
     examined. Fever, chills, feeling sick or worsening pain needs urgent care, because the joint
     could be infected.
   lessonId: a-flare-from-start-to-finish
@@ -76,11 +76,11 @@
   question: How long does a flare last?
   answer: >-
     A flare lasts from a few days to about two weeks. Without treatment, one to two weeks is
-    typical, and early treatment tends to shorten it. The worst usually comes in the first day, and
-    you are on the mend when the pain, heat and swelling are fading. Milder soreness can linger for
-    days or weeks, so return to activity gradually. Call your doctor if flare medicine hasn’t begun
-    to help within 2 days, or if pain or swelling lasts beyond two weeks or comes straight back. Get
-    urgent care if the pain keeps getting worse, or if you have a fever or chills or feel sick.
+    typical, so start your agreed plan early. The worst usually comes in the first day, and you are
+    on the mend when the pain, heat and swelling are fading. Milder soreness can linger for days or
+    weeks, so return to activity gradually. Call your doctor if flare medicine hasn’t begun to help
+    within 2 days, or if pain or swelling lasts beyond two weeks or comes straight back. Get urgent
+    care if the pain keeps getting worse, or if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - how long flare
@@ -147,10 +147,10 @@
   answer: >-
     The first sign may be a twinge in the joint, although flares often come at night with little
     warning. Pain, heat, stiffness and swelling then build, usually peaking in less than 24 hours.
-    If you recognize that twinge, begin the plan you agreed on with your doctor, because early
-    treatment tends to end a flare sooner. Rest and raise the joint, and use a wrapped cold pack.
-    Twinges that come and go, or pain that builds over days, are less typical, so log them and show
-    your doctor. Get urgent care for pain that keeps getting worse, a fever, chills or feeling sick.
+    If you recognize that twinge, begin the plan you agreed on with your doctor, because guidelines
+    advise treating a flare as early as possible. Rest and raise the joint, and use a wrapped cold
+    pack. If twinges come and go without building, log them and show your doctor. Get urgent care
+    for pain that keeps getting worse, a fever, chills or feeling sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - early signs
@@ -237,13 +237,12 @@
 - id: flare-without-treatment
   question: Will a flare go away on its own?
   answer: >-
-    A flare usually does settle by itself, typically in one to two weeks. Flare medicine tends to
-    end it sooner and should begin to help within 2 days, so there is no need to tough it out.
-    Resting, raising and cooling the joint can ease the wait. The gout itself doesn’t go away,
-    because crystals stay in the joint. Most people flare again within two years, and without
-    treatment to lower uric acid, flares can come closer together and last longer. Call your doctor
-    if it goes beyond two weeks. Get urgent care for worsening pain, a fever, chills or feeling
-    sick.
+    A flare usually does settle by itself, typically in one to two weeks. Flare medicine should
+    begin to help within 2 days, so there is no need to tough it out. Resting, raising and cooling
+    the joint can ease the wait. The gout itself doesn’t go away, because crystals stay in the
+    joint. Over half of people flare again within a year, and without treatment to lower uric acid,
+    flares can come closer together and last longer. Call your doctor if it goes beyond two weeks.
+    Get urgent care for worsening pain, a fever, chills or feeling sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - on its own
@@ -264,13 +263,12 @@
 - id: flare-not-ending
   question: What if my flare has lasted for weeks?
   answer: >-
-    Call your doctor, because most flares end within about two weeks. A flare can drag on when
-    treatment starts late, or rebound when it ends too soon, so yours may need extending or
-    changing. Flares also increase for a while after starting uric acid medicine. Sometimes crystals
-    cause inflammation that doesn’t settle, and the long-term answer is lowering uric acid. The pain
-    could also be joint damage or a different condition, which takes an exam to tell. Mention any
-    pain that returns or moves between joints. Get urgent care if the pain keeps getting worse, or
-    if you have a fever or chills, feel sick or can’t eat.
+    Call your doctor, because most flares end within about two weeks. Your treatment may need
+    changing, but don’t extend it yourself. Flares also increase for a while after starting uric
+    acid medicine. Sometimes crystals cause inflammation that doesn’t settle, and the long-term
+    answer is lowering uric acid. The pain could also be joint damage or a different condition,
+    which takes an exam to tell. Mention any pain that returns or moves between joints. Get urgent
+    care if the pain keeps getting worse, or if you have a fever or chills, feel sick or can’t eat.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - lasted weeks
@@ -433,7 +431,7 @@
 - id: flare-frequency
   question: How often do flares come back?
   answer: >-
-    It varies, and nobody can predict the date. Most people have another flare within two years,
+    It varies, and nobody can predict the date. Over half of people flare again within a year,
     although some have only a few in a lifetime. Early on, flares may be months or years apart.
     Crystals stay in the joint, so without treatment to lower uric acid, flares can come closer
     together, last longer and involve more joints. That treatment can increase flares for a while
@@ -522,11 +520,11 @@
   question: Is peeling or itchy skin over the joint part of a flare?
   answer: >-
     It can be, but don’t assume so. If you take allopurinol or febuxostat, itching, peeling or a
-    rash can be the start of a serious reaction, so stop that medicine and get help right away.
-    Otherwise, skin over the joint can look red and shiny during a flare, and may itch or peel as
-    the swelling goes down. That doesn’t explain a rash or skin changes elsewhere on your body. Show
-    those, or any change that lasts, to your doctor or pharmacist. Get urgent care if the pain keeps
-    getting worse, or if you have a fever or chills or feel sick.
+    rash can be the start of a serious reaction, so stop that medicine and get help right away. Skin
+    over the joint can look red and shiny during a flare, and may itch or peel as the swelling goes
+    down. That doesn’t explain a rash or skin changes elsewhere on your body. Even if you take
+    neither medicine, show the change to your doctor or pharmacist. Get urgent care if the pain
+    keeps getting worse, or if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - peeling after flare

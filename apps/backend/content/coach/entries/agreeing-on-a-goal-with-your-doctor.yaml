@@ -2,12 +2,12 @@
   question: What uric acid level should I aim for?
   answer: >-
     Your goal is one to agree on with your doctor. The American College of Rheumatology, Europe’s
-    EULAR and the UK’s NICE all advise below 6 mg/dL (360 µmol/L, or 0.36 mmol/L). With tophi or
-    frequent flares, EULAR advises below 5 (300 µmol/L), where crystals dissolve faster, but not
-    below 3 long term. Getting partway may mean fewer flares, but crystals can keep forming above
-    about 6.8 (400 µmol/L). Even at goal, flares can continue until old crystals clear. Diet moves
-    the level only a little, so reaching a goal usually takes medicine, raised in steps. If one
-    medicine can’t get you there, ask about another.
+    EULAR and the UK’s NICE all advise below 6 mg/dL (360 µmol/L, or 0.36 mmol/L). That is
+    comfortably under the point where crystals form, so old ones dissolve. With tophi or frequent
+    flares, EULAR advises below 5 mg/dL (300 µmol/L), but not below 3 mg/dL long term. Diet moves
+    the level only a little, so reaching a goal usually takes medicine, which your doctor raises in
+    steps. If one medicine can’t get you there, ask about another. Even at goal, flares can continue
+    until old crystals clear.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - goal
@@ -81,11 +81,11 @@
   answer: >-
     A lower goal is mainly for people with tophi, lasting joint inflammation or frequent flares. For
     them, the European guideline advises below 5 mg/dL (300 µmol/L, or 0.30 mmol/L) until the
-    crystals have cleared, because crystals and tophi dissolve faster there. Clearing can still take
-    months or years. For other people, US and European guidelines and the UK’s NICE advise below 6
-    mg/dL (360 µmol/L, or 0.36 mmol/L), although the British Society for Rheumatology uses 300 in
-    general. The European guideline advises against staying below 3 mg/dL long term. Your own goal
-    is one to agree on with your doctor.
+    crystals have cleared, because crystals and tophi dissolve faster at that level. Clearing can
+    still take months or years. For other people, US and European guidelines and the UK’s NICE
+    advise below 6 mg/dL (360 µmol/L, or 0.36 mmol/L), although the British Society for Rheumatology
+    uses 300 µmol/L in general. The European guideline advises against staying below 3 mg/dL long
+    term. Your own goal is one to agree on with your doctor.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - lower goal
@@ -107,13 +107,12 @@
 - id: uric-acid-too-low
   question: Can uric acid be too low?
   answer: >-
-    Possibly. The European guideline advises against staying below 3 mg/dL for the long term. Uric
-    acid is an antioxidant, and low levels have been linked with Parkinson’s disease, although a
-    link doesn’t prove harm. If your results are that low, ask your doctor for a review, and leave
-    any dose change to them. Levels a little above that are within guideline goals and help crystals
-    dissolve faster, but agree on your own goal with your doctor. One low result doesn’t rule out
-    gout, since the level drifts and can read low during a flare. Nor does it mean that crystals
-    have gone, which takes months or years.
+    Possibly, because lower is not always better. The European guideline advises against staying
+    below 3 mg/dL for the long term. If your results are that low, ask your doctor for a review, and
+    leave any dose change to them. The same guideline advises below 5 mg/dL for severe gout, to
+    dissolve crystals faster, but your own goal is one to agree on with your doctor. One low result
+    doesn’t rule out gout, since the level drifts and can read low during a flare. Nor does it mean
+    that the crystals have gone, which takes months or years.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - too low
@@ -150,12 +149,12 @@
 - id: time-to-reach-goal
   question: How long does it take to reach my uric acid goal?
   answer: >-
-    It often takes weeks to months, depending on how many dose steps you need. Each step of
-    allopurinol takes effect in about two weeks. Your doctor then tests your blood, often monthly,
-    and raises the dose until you reach the goal you agreed on. Diet alone usually moves the level
-    only a little. If one medicine can’t get you there, ask about another. Your blood improves
-    before your joints do, since crystals take months or even a few years to clear. Flares are
-    common in the first year and much less so in the second.
+    It often takes weeks to months, depending on how many dose steps you need. You start on a low
+    dose. Your doctor then tests your blood, often monthly, and raises the dose until you reach the
+    goal you agreed on. Diet alone usually moves the level only a little. If one medicine can’t get
+    you there, ask about another. Your blood improves before your joints do, since crystals take
+    months or even a few years to clear. Flares are common in the first year and much less so in the
+    second.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - time to reach goal
@@ -185,8 +184,8 @@
     failed. It usually gets better: in one study, about 8 in 10 people flared in the first year of
     treatment, but only 1 in 4 in the second. Look at several results, since a test during a flare
     can read low. If flares stay frequent, ask your doctor whether a lower goal would suit you. Have
-    lasting aches examined, because they may be joint damage or another condition. A hot joint with
-    a fever needs urgent care.
+    lasting aches checked for joint damage or another condition. A hot joint with fever or worsening
+    pain needs urgent care.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - flare at goal

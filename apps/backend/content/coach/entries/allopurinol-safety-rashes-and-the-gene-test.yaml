@@ -2,12 +2,12 @@
   question: What should I do if I get a rash on allopurinol?
   answer: >-
     Stop taking allopurinol and get medical help at once, even for a mild rash, hives or itching,
-    and however long you have taken it. Most rashes aren’t severe, but rarely one starts a reaction
-    that can be fatal, and you can’t tell at home. Call your local emergency number if it is
-    painful, spreading or blistering. Do the same for trouble breathing, or a swollen face, lips or
-    tongue. Say that you take allopurinol, and don’t restart it yourself, even if the rash fades.
-    Other medicines can lower uric acid. Even without a rash, stop and get help at once for a fever,
-    sore throat, mouth sores or red eyes.
+    and however long you have taken it. Rarely, a rash starts a severe reaction that can be fatal,
+    and you can’t tell at home. Call your local emergency number if it is painful, spreading or
+    blistering. Do the same for trouble breathing, or a swollen face, lips or tongue. Say that you
+    take allopurinol, and don’t restart it yourself, even if the rash fades. Other medicines can
+    lower uric acid. Even without a rash, stop and get help at once for a fever, sore throat, mouth
+    sores or red eyes.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -176,12 +176,12 @@
   answer: >-
     The most serious clashes are with azathioprine and mercaptopurine, because allopurinol sharply
     increases the harm that they can do to blood cells. If you take either, check with both
-    prescribers today. Others that need a check include warfarin, water pills, blood pressure pills
-    called ACE inhibitors, and antibiotics such as amoxicillin. Leave three hours between
-    allopurinol and an antacid that contains aluminum. It doesn’t clash with acetaminophen
-    (paracetamol), ibuprofen, naproxen or colchicine, although each has its own risks. Little is
-    known about supplements. This is not a full list, so ask a pharmacist to check all that you
-    take, and again whenever something is added.
+    prescribers today. Others that need a check include warfarin, aspirin, water pills, blood
+    pressure pills called ACE inhibitors, and antibiotics such as amoxicillin. Leave three hours
+    between allopurinol and an antacid that contains aluminum. Allopurinol can be taken with
+    acetaminophen (paracetamol), ibuprofen, naproxen or colchicine, but those aren’t safe for
+    everyone. Little is known about supplements. This is not a full list, so ask a pharmacist to
+    check all that you take, and again whenever something is added.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -233,12 +233,13 @@
 - id: allopurinol-and-liver
   question: Can allopurinol affect my liver or blood?
   answer: >-
-    It can change liver tests and, rarely, injure the liver or lower blood counts. Both are checked
-    before you start. If a result is abnormal, call your doctor, who can look for the cause and
-    decide whether to change medicine. With liver disease, ask first and expect repeat tests. Get
-    medical advice right away for yellow eyes or skin, dark urine, bruises that you can’t explain,
-    bleeding gums, or a fever with a sore throat or swollen glands. Take no more until you have had
-    that advice. For a rash or signs of an allergy, stop allopurinol and get medical help at once.
+    It can change liver tests and, rarely, injure the liver or lower blood counts. Your liver and
+    blood count are checked before you start. If a result is abnormal, call your doctor, who can
+    look for the cause and decide whether to change medicine. With liver disease, ask first and
+    expect repeat tests. Get medical advice right away for yellow eyes or skin, dark urine, bruises
+    that you can’t explain, bleeding gums, or a fever with a sore throat or swollen glands. Take no
+    more until you have had that advice. For a rash or signs of an allergy, stop allopurinol and get
+    medical help at once.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol

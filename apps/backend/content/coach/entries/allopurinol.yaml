@@ -3,7 +3,7 @@
   answer: >-
     Allopurinol (Zyloprim, Zyloric) is a daily medicine that lowers uric acid. Like febuxostat, it
     blocks xanthine oxidase, the enzyme that turns purines into uric acid. The leftover purines are
-    reused or passed in urine. Your level starts to fall within days, and once it stays low, old
+    reused or passed in urine. Your level falls within days to weeks, and once it stays low, old
     crystals slowly dissolve. Flares may increase at first, then usually stop within a year or so.
     It is also used for some kidney stones and during cancer treatment. It is not a painkiller, so
     you still need a separate plan for flares. If you ever get a rash or signs of an allergy, stop
@@ -78,12 +78,12 @@
   question: What are the side effects of allopurinol?
   answer: >-
     Most people have none. The most common are a rash, nausea, diarrhea and changes in liver tests.
-    Some people feel sleepy or dizzy, and flares may increase at first. Mild stomach upset or
-    sleepiness may fade with time. In a trial, gradually raising the dose didn’t add serious side
-    effects. Rarely, a rash starts a severe reaction, so for any rash or sign of an allergy, stop
-    allopurinol and get medical help at once. Yellow skin or eyes, unusual bruising or reduced urine
-    need advice right away too. Tell your doctor about anything else that lasts or bothers you,
-    since other medicines also lower uric acid.
+    Some people feel sleepy or dizzy, and flares may increase at first. Headaches and changed taste
+    are possible too. Taking it after food helps with nausea. Rarely, a rash starts a severe
+    reaction, so for any rash or sign of an allergy, stop allopurinol and get medical help at once.
+    Yellow skin or eyes, unusual bruising or reduced urine need advice right away too. Tell your
+    doctor about anything else that lasts or bothers you, since other medicines also lower uric
+    acid.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -238,7 +238,7 @@
     Raising the dose in steps is the normal plan, and it doesn’t mean that your gout is getting
     worse. Starting low makes early flares and serious skin reactions less likely. Your doctor then
     steps it up, often monthly, until blood tests reach your agreed goal, even if you feel fine.
-    Some people need several times as much as others. In a trial, gradual increases didn’t add
+    Some people need several times as much as others. In one trial, gradual increases didn’t add
     serious side effects or kidney harm. You may still flare after a step, so ask about protection.
     Leave the timing to your doctor, because going too fast risks a serious skin reaction. If a rash
     appears, stop it and get medical help at once.
@@ -282,13 +282,12 @@
 - id: allopurinol-time-to-work
   question: How long does allopurinol take to work?
   answer: >-
-    Uric acid starts to fall within days, and each dose step reaches its full effect in about two
-    weeks. It then levels off, so if a test shows you are above your goal, your doctor may raise the
-    dose. How far it falls varies, and a big drop is worth reviewing together. Flares take much
-    longer to stop, because old crystals dissolve slowly. They may even increase at first, then
-    usually stop within a year if your level is low enough, although some people wait longer. Keep
-    taking it meanwhile, unless you get a rash or signs of an allergy. Then stop it and get medical
-    help at once.
+    Uric acid falls within days to a few weeks. How far it falls varies, so blood tests, often
+    monthly at first, show whether your doctor needs to raise the dose to reach your agreed goal.
+    Flares take much longer to stop, because old crystals dissolve slowly. They may even increase at
+    first, then usually stop within a year if your level is low enough, although some people wait
+    longer. Keep taking it meanwhile, unless you get a rash or signs of an allergy. Then stop it and
+    get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -346,13 +345,11 @@
 - id: allopurinol-time-of-day
   question: What time of day should I take allopurinol?
   answer: >-
-    Morning or evening can both work, because allopurinol’s effect lasts all day. Choose a time that
-    you can stick to, ideally after a meal, which helps with nausea. Once a day is enough for most
-    people, although your doctor may split a high dose, so follow your own label. Take it with
-    water. I know of no rule against having milk or coffee too. Drink plenty of fluids through the
-    day, unless you have been told to limit them. If it seems to make you sleepy or disturb your
-    sleep, ask a pharmacist about changing the time. If you forget a dose, never take two to catch
-    up.
+    After breakfast or after dinner can both work. Choose a time that you can stick to, and take it
+    after food, which helps with nausea. Once a day is enough for most people, although your doctor
+    may split a high dose, so follow your own label. Take it with water. Drink plenty of fluids
+    through the day, unless you have been told to limit them. If it makes you sleepy or dizzy, don’t
+    drive, and see your doctor soon. If you forget a dose, never take two to catch up.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -407,7 +404,7 @@
   question: Is allopurinol safe for my kidneys?
   answer: >-
     Usually, yes. US guidance prefers allopurinol even with moderate or severe kidney disease, and
-    in a trial, gradually raising the dose didn’t worsen kidney function. Your kidneys are tested
+    in one trial, gradually raising the dose didn’t worsen kidney function. Your kidneys are tested
     first. If they work less well, you start lower, because serious skin reactions are more likely,
     but the dose can still be stepped up. Rarely, allopurinol harms the kidneys, so get advice right
     away for swollen legs, or bloody or reduced urine. If your creatinine or eGFR results change,
@@ -454,13 +451,12 @@
 - id: allopurinol-drowsiness
   question: Can allopurinol make me sleepy or dizzy?
   answer: >-
-    Yes, some people feel sleepy or dizzy on allopurinol, although most have no side effects. A mild
-    effect may fade as your body adjusts. Don’t drive until you know how it affects you, or while
-    you feel that way. Tell your doctor if it continues, and ask about taking it after dinner or
-    trying another medicine. Unusual tiredness needs advice right away, especially with yellow skin,
-    bruising or reduced urine, since allopurinol can rarely affect the liver, blood or kidneys.
-    Feeling flu-like is urgent too. If you have that, a fever, a rash or signs of an allergy, stop
-    allopurinol and get medical help at once.
+    Yes, some people feel sleepy or dizzy on allopurinol, although most have no side effects. Don’t
+    drive until you know how it affects you, or while you feel that way. If it happens, see your
+    doctor soon, since another medicine may suit you better. Unusual tiredness needs advice right
+    away, especially with yellow skin, bruising or reduced urine, since allopurinol can rarely
+    affect the liver, blood or kidneys. Feeling flu-like is urgent too. If you have that, a fever, a
+    rash or signs of an allergy, stop allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -484,12 +480,12 @@
 - id: allopurinol-upset-stomach
   question: Can allopurinol upset my stomach?
   answer: >-
-    Yes, nausea and diarrhea are among its more common side effects, and mild upset may fade as your
-    body adjusts. It helps to take allopurinol after food, eat small, plain meals and sip water
-    often. Tell your doctor or pharmacist if the problem lasts or is severe, since another medicine
-    may suit you better. If you take colchicine too, stop that and get advice right away for
-    vomiting or diarrhea. Yellow skin or eyes, or reduced urine, are also urgent. If you also have a
-    rash, a fever or signs of an allergy, stop allopurinol and get medical help at once.
+    Yes, nausea and diarrhea are among its more common side effects. For nausea, it helps to take
+    allopurinol after food, eat small, plain meals and sip water often. Tell your doctor or
+    pharmacist if the problem lasts or is severe, since another medicine may suit you better. If you
+    take colchicine too, stop that and get advice right away for vomiting or diarrhea. Yellow skin
+    or eyes, or reduced urine, are also urgent. If you also have a rash, a fever or signs of an
+    allergy, stop allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -515,13 +511,13 @@
 - id: allopurinol-other-symptoms
   question: Could allopurinol cause weight gain, hair loss or other changes?
   answer: >-
-    It is possible, but uncommon. Rare reports include hair loss, weight change, headache, poor
-    sleep, muscle aches, tingling, changed taste and sexual problems. I can’t tell whether
-    allopurinol is behind your symptom, so note when it began and when any medicine changed, and
-    show your doctor or pharmacist. Mild effects may fade, and there are other medicines if they
-    don’t. Get advice right away for yellow skin or eyes, unusual bruising or tiredness, rapid
-    weight change, swollen legs, or bloody or reduced urine. A rash or any sign of an allergy can’t
-    wait. Stop allopurinol and get medical help at once.
+    I can’t tell whether allopurinol is behind a change like that, so ask your doctor or pharmacist.
+    Its side effects include nausea, diarrhea, sleepiness, headaches and changed taste, but that is
+    not a full list. Note when your symptom began and when any medicine changed. If allopurinol is
+    the cause, there are other medicines. Get advice right away for unplanned weight loss, unusual
+    thirst or tiredness, or blurred vision. Do the same for yellow skin or eyes, unusual bruising,
+    swollen legs, or bloody or reduced urine. A rash or any sign of an allergy can’t wait. Stop
+    allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol

@@ -68,10 +68,10 @@
   answer: >-
     Talk with your doctor first, because feeling well is usually a sign that the medicine is doing
     its job. It works only while you take it, and crystals can outlast the pain by months or years.
-    In studies, gout came back in up to 8 in 10 people who stopped, often more than a year later. So
-    guidelines say treatment normally continues, even with good results or a better diet. If you and
-    your doctor do try a break, agree on when to retest, since you won’t feel your level rise. The
-    exception is a rash or any sign of allergy: stop it and get medical help right away.
+    In small studies, gout came back in up to 8 in 10 people who stopped, often more than a year
+    later. So guidelines say treatment normally continues, even with good results or a better diet.
+    If you and your doctor do try a break, agree on when to retest, since you won’t feel your level
+    rise. The exception is a rash or any sign of allergy: stop it and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - stop allopurinol
@@ -134,13 +134,12 @@
 - id: after-stopping-treatment
   question: What happens if I stop taking uric acid medicine?
   answer: >-
-    Your uric acid is likely to climb again, and gout often returns. Allopurinol wears off within
-    one to three weeks, although you wouldn’t feel the rise. In studies, flares came back in up to 8
-    in 10 people, sometimes within months but typically after one to five years. That can happen
-    even after crystals have cleared, because the reason for your high level is still there. I have
-    no evidence that stopping suddenly pushes it higher than before. Talk with your doctor before
-    stopping or restarting, and ask about other medicines if yours doesn’t suit you. For a rash or
-    allergy signs, stop and get medical help right away.
+    Your uric acid is likely to climb again, and gout often returns. You wouldn’t feel the rise, so
+    a few good months can be misleading. In small studies, gout came back in up to 8 in 10 people,
+    sometimes within months but often over a year later. That can happen even after crystals have
+    cleared, because the reason for your high level is still there. Talk with your doctor before
+    stopping or restarting, and ask about other medicines if yours doesn’t suit you. The exception
+    is a rash or allergy signs: stop and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - what happens if I stop
@@ -188,13 +187,12 @@
 - id: reducing-dose-at-goal
   question: Can I take less once I reach my goal?
   answer: >-
-    Sometimes, but don’t cut back or skip days on your own. A good result shows that your current
-    dose is working, and a smaller one may let your level rise unnoticed. I know of no set time for
-    stepping down. Crystals take months or years to clear, and the European guideline allows an
-    extra-low goal to be relaxed after that. If you have lost weight, changed your diet or stopped
-    drinking, ask your doctor for a test first. Agree on any smaller dose together, and on when to
-    retest. The exception is a rash or any sign of allergy, which means stopping the medicine and
-    getting medical help right away.
+    Don’t cut back or skip days on your own. A good result shows that your current dose is working,
+    and a smaller one may let your level rise unnoticed. Crystals take months or years to clear. If
+    you were given a lower goal for severe gout, your doctor may review it after that, but treatment
+    normally continues. If you have lost weight, changed your diet or stopped drinking, ask for a
+    test first. Agree on any smaller dose together, and on when to retest. The exception is a rash
+    or any sign of allergy, which means stopping the medicine and getting medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - reduce dose
@@ -242,11 +240,11 @@
   question: What if I miss a dose of allopurinol?
   answer: >-
     Take it when you remember, or skip it if your next dose is nearly due. Never take two doses to
-    make up for one. Allopurinol’s effect fades over one to three weeks, so one missed day is
-    unlikely to undo your progress. Longer gaps let uric acid climb. If you have run out or missed
-    several days, ask a pharmacist or your doctor how to restart. Ask too if you can’t recall taking
-    it, or took it twice. For febuxostat, check the leaflet. A pill box or phone alarm helps prevent
-    slips. If you have a rash or allergy signs, take no more and get medical help right away.
+    make up for one. If you did take extra, call a pharmacist, doctor or poison center right away.
+    If you have run out or missed several days, ask your doctor how to restart, because uric acid
+    climbs during a gap. Can’t recall whether you took it, or missed febuxostat instead? Check with
+    a pharmacist. A pill box or phone alarm helps prevent slips, and your doctor should know if they
+    happen often. If you have a rash or allergy signs, take no more and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - missed dose
@@ -316,12 +314,12 @@
   question: How do I restart after a break from my medicine?
   answer: >-
     Call your doctor before you restart allopurinol or febuxostat. Treatment normally begins low and
-    builds up, so after weeks or months away, your old dose may not be the place to start.
-    Allopurinol wears off within one to three weeks, so your level has probably climbed again.
-    Flares can increase just after restarting, so ask about a second medicine to prevent them.
-    Restarting won’t relieve a flare that you have now. If you stopped because of a rash or allergy
-    signs, never restart on your own. If it was another side effect or the cost, say so, since a
-    different medicine may suit you better.
+    builds up, so after weeks or months away, your old dose may not be the place to start. These
+    medicines work only while you take them, so your level has probably climbed again. Flares can
+    increase just after restarting, so ask about a second medicine to prevent them. Restarting won’t
+    relieve a flare that you have now. If you stopped because of a rash or allergy signs, never
+    restart on your own. If it was another side effect or the cost, say so, since a different
+    medicine may suit you better.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - restart
@@ -355,9 +353,9 @@
     No, allopurinol needs to be taken every day, and so does febuxostat. It won’t relieve a flare,
     and flares can increase just after you start it, so a few pills around a twinge or a big weekend
     may backfire. A short course lowers uric acid only while you take it, and crystals need months
-    or years to dissolve. So a few weeks can’t show whether it will end your pain. If you have been
-    taking it now and then, tell your doctor, and agree on a steady plan and a separate flare
-    medicine. For a rash or allergy signs, stop it and get help right away.
+    or years to dissolve. If you have been taking it now and then, tell your doctor, and agree on a
+    steady plan and a separate flare medicine. For a rash or allergy signs, stop it and get help
+    right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - as needed
@@ -404,7 +402,7 @@
 - id: does-treatment-work
   question: How well does long-term treatment work?
   answer: >-
-    Very well, and many people stop having flares. It means taking a daily medicine, such as
+    It works well, and many people stop having flares. It means taking a daily medicine, such as
     allopurinol or febuxostat, with the dose adjusted until uric acid reaches your agreed goal. In a
     UK trial, 95% of people given that care by nurses were at goal after two years, compared with
     30% in usual care. In the second year, only 8% had two or more flares, compared with 24%. Flares

@@ -55,12 +55,12 @@
   question: How is a flare treated?
   answer: >-
     Start your agreed medicine early: an anti-inflammatory painkiller (such as naproxen), colchicine
-    or a steroid. Get urgent care for fever, chills, feeling sick or worsening pain. Rest, raise and
-    cool the joint. Keep taking any daily uric acid medicine, but stop it and get help right away
-    for a rash or allergy signs. Ask a pharmacist before reusing an old prescription. If flare
-    medicine hasn’t helped within 2 days, call your doctor instead of taking extra. They may switch
-    or combine medicines, or give a steroid shot. No flare medicine is best for everyone, so the
-    choice depends on your health. Afterward, book a visit about prevention.
+    or a steroid. None is best for everyone, so the choice depends on your health. Ask a pharmacist
+    before reusing an old prescription. Rest, raise and cool the joint. If the medicine hasn’t
+    helped within 2 days, call your doctor instead of taking extra. They may switch or combine
+    medicines, or give a steroid shot. Keep taking any daily uric acid medicine, but stop it and get
+    help right away for a rash or allergy signs. Get urgent care for fever, chills, feeling sick or
+    worsening pain. Afterward, book a visit about prevention.
   lessonId: the-first-hours-what-helps
   keywords:
     - flare treatment
@@ -98,13 +98,13 @@
 - id: fast-pain-relief
   question: What is the fastest way to ease gout pain?
   answer: >-
-    Take your agreed flare medicine now, exactly as prescribed and never extra. Get urgent care for
-    worsening pain, fever, chills or feeling sick. Rest and raise the joint, and keep bedding off
-    it. Use a wrapped cold pack for up to 20 minutes at a time. No medicine? Call your doctor, an
-    after-hours line or a pharmacist today. Ask before using ibuprofen or naproxen, which aren’t
-    safe for everyone. The usual choices are an anti-inflammatory painkiller, colchicine or a
-    steroid, and they should start to help within 2 days. If yours isn’t enough, ask about
-    acetaminophen (Tylenol) or a steroid shot.
+    Take your agreed flare medicine now, exactly as prescribed and never extra. That is usually an
+    anti-inflammatory painkiller, colchicine or a steroid, and it should start to help within 2
+    days. Meanwhile, rest and raise the joint, and keep bedding off it. Use a wrapped cold pack for
+    up to 20 minutes at a time. If you have no medicine, or yours isn’t enough, call your doctor, an
+    after-hours line or a pharmacist today. They may suggest acetaminophen (Tylenol) or a steroid
+    shot. Ask before using ibuprofen or naproxen, which aren’t safe for everyone. Get urgent care
+    for fever, chills, feeling sick or worsening pain.
   lessonId: the-first-hours-what-helps
   keywords:
     - pain relief
@@ -214,12 +214,12 @@
 - id: elevating-the-joint
   question: Does raising the joint help during a flare?
   answer: >-
-    Yes, raising the joint is standard flare advice. Get urgent care if the pain keeps getting
-    worse, or for fever, chills or feeling sick. Prop the leg or arm on pillows when you sit or lie
-    down. Keep bedding and tight socks off it. Add a wrapped cold pack for up to 20 minutes at a
+    Yes, raising the joint is standard flare advice. Prop the leg or arm on pillows when you sit or
+    lie down. Keep bedding and tight socks off it. Add a wrapped cold pack for up to 20 minutes at a
     time. I have no set height or number of hours, so go by comfort. Raising it doesn’t replace your
     flare medicine. Call your doctor if that hasn’t started to help within 2 days, or if the flare
-    lasts beyond about two weeks.
+    lasts beyond about two weeks. Get urgent care if the pain keeps getting worse, or for fever,
+    chills or feeling sick.
   lessonId: the-first-hours-what-helps
   keywords:
     - elevate
@@ -236,12 +236,11 @@
 - id: walking-during-flare
   question: Should I walk on it or rest during a flare?
   answer: >-
-    Rest the joint, and walk only as much as you need to. Get urgent care for worsening pain, fever,
-    chills or feeling sick. Don’t try to walk it off. Prop the foot on pillows, and skip tight
-    shoes. If you can’t put weight on it, call your doctor and ask about a cane or crutches. Call
-    too if your medicine hasn’t started to help within 2 days, or if walking still hurts after about
-    two weeks. I have no evidence on whether walking prolongs a flare or harms the joint. Once the
-    pain and swelling settle, build up slowly.
+    Rest the joint, and walk only as much as you need to. Don’t try to walk it off. Prop the foot on
+    pillows, and skip tight shoes. Once the pain and swelling settle, build up slowly. If you can’t
+    put weight on it, call your doctor today. Call too if your medicine hasn’t started to help
+    within 2 days, or if walking still hurts after about two weeks. Get urgent care for fever,
+    chills, feeling sick or worsening pain.
   lessonId: the-first-hours-what-helps
   keywords:
     - walk on it
@@ -265,13 +264,13 @@
 - id: sleeping-during-flare
   question: How can I sleep during a flare?
   answer: >-
-    Keep bedding off the joint, and prop the leg or arm on pillows. Worsening pain, fever, chills or
-    feeling sick needs urgent care, whatever the hour. Leave the joint outside the covers, or lift
-    them with a pillow. Skip tight socks. Before bed, use a wrapped cold pack for up to 20 minutes,
-    and take it off before you sleep. Take your flare medicine exactly as prescribed, with no extra
-    for the night. Don’t use alcohol to get to sleep, since it is a possible trigger. If pain still
-    keeps you awake, ask a pharmacist or after-hours line whether you can add acetaminophen
-    (Tylenol).
+    Keep bedding off the joint, and prop the leg or arm on pillows. Leave the joint outside the
+    covers, or lift them with a pillow. Skip tight socks. Before bed, use a wrapped cold pack for up
+    to 20 minutes, and take it off before you sleep. Take your flare medicine exactly as prescribed,
+    with no extra for the night. Don’t use alcohol to get to sleep, since it is a possible trigger.
+    If pain still keeps you awake, ask a pharmacist or after-hours line whether you can add
+    acetaminophen (Tylenol). Worsening pain, fever, chills or feeling sick needs urgent care,
+    whatever the hour.
   lessonId: the-first-hours-what-helps
   keywords:
     - sleep with flare
@@ -387,12 +386,13 @@
 - id: extra-allopurinol-for-flare
   question: Will allopurinol ease a flare, or should I take extra?
   answer: >-
-    No. Allopurinol or febuxostat won’t ease a flare, so don’t take extra. Keep taking your usual
-    amount, unless you have a rash or allergy signs. Then stop it and get medical help right away.
-    Already took extra? Call a pharmacist or doctor now. For the pain, use your agreed flare
-    medicine, or call today if you have none. It should start to help within 2 days. Allopurinol is
-    not a painkiller. It prevents future flares by slowly clearing crystals, and raising it too fast
-    risks a serious skin reaction. After the flare, ask for a uric acid test and a review.
+    No. Allopurinol or febuxostat won’t ease a flare, so don’t take extra. If you already take one,
+    keep taking your usual amount, unless you have a rash or allergy signs. Then stop it and get
+    medical help right away. Already took extra? Call a pharmacist or doctor now. For the pain, use
+    your agreed flare medicine, or call today if you have none. It should start to help within 2
+    days. Allopurinol is not a painkiller. It prevents future flares by slowly clearing crystals,
+    and raising it too fast risks a serious skin reaction. After the flare, ask for a uric acid test
+    and a review.
   lessonId: the-first-hours-what-helps
   keywords:
     - extra allopurinol
@@ -547,11 +547,11 @@
   question: How soon should prednisone or an NSAID start to help?
   answer: >-
     It should start to help within 2 days, whether it is prednisone, colchicine, or an NSAID such as
-    naproxen or indomethacin. Get urgent care for fever, chills, feeling sick or worsening pain.
-    Take your medicine exactly as prescribed. Don’t take extra or add a second medicine to speed it
-    up. Rest, raise and cool the joint while you wait. Call your doctor if it hasn’t helped by then,
-    since they may switch it or give a steroid shot. The whole flare can take from a few days to
-    about two weeks to settle. Call too if the pain comes straight back when the course ends.
+    naproxen or indomethacin. Take your medicine exactly as prescribed. Don’t take extra or add a
+    second medicine to speed it up. Rest, raise and cool the joint while you wait. Call your doctor
+    if it hasn’t helped within 2 days, since they may switch it or give a steroid shot. The whole
+    flare can take from a few days to about two weeks to settle. Call too if the pain comes straight
+    back when the course ends. Get urgent care for fever, chills, feeling sick or worsening pain.
   lessonId: the-first-hours-what-helps
   keywords:
     - prednisone kick in

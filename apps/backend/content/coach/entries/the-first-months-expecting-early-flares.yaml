@@ -1,13 +1,12 @@
 - id: flares-after-starting
   question: Why am I getting flares after starting allopurinol?
   answer: >-
-    The likely reason is that falling uric acid disturbs old crystals as they begin to dissolve. It
-    can happen as you start or step up allopurinol, febuxostat or a similar medicine, and it doesn’t
-    mean that treatment has failed. Not everyone flares, but most do at some point. In one study,
-    flares peaked in months 3 to 6 and were much rarer in year two. Slow dose steps and a second
-    medicine, such as colchicine, lower the risk. Treat the flare with your agreed plan and keep
-    taking your uric acid medicine. The exception is a rash or allergy signs: stop it and get
-    medical help right away.
+    The likely reason is that old crystals can set off a flare as they begin to dissolve. It can
+    happen as you start or step up allopurinol, febuxostat or a similar medicine, and it doesn’t
+    mean that treatment has failed. In one study, most people flared in the first year, often in
+    months 3 to 6, and far fewer in the second. Slow dose steps and a second medicine, such as
+    colchicine, lower the risk. Treat the flare with your agreed plan and keep taking your uric acid
+    medicine. The exception is a rash or allergy signs: stop it and get medical help right away.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - flare after starting
@@ -140,12 +139,11 @@
   question: Does an early flare mean the medicine is working?
   answer: >-
     A flare can’t tell you either way. Early flares probably happen because old crystals are
-    disturbed as they begin to dissolve, so having one doesn’t mean that treatment has failed. But
-    you don’t need one for it to be working, and blood tests are the better guide. Reaching your
-    goal takes weeks to months. Flares remain possible after that until the crystals clear, which
-    took 3 to 33 months in one small study. They are usually much less common by the second year.
-    Treat the flare with your agreed plan, and tell your doctor if flares are frequent or wearing
-    you down.
+    beginning to dissolve, so having one doesn’t mean that treatment has failed. But you don’t need
+    one for it to be working, and blood tests are the better guide. Reaching your goal takes weeks
+    to months. Flares remain possible after that until the crystals clear, which took 3 to 33 months
+    in one small study. They are usually much less common by the second year. Treat the flare with
+    your agreed plan, and tell your doctor if flares are frequent or wearing you down.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - sign it is working
@@ -161,12 +159,12 @@
 - id: starting-during-flare
   question: Can I start allopurinol during a flare, or should I wait?
   answer: >-
-    Either can be right, so follow your doctor’s plan. UK guidance usually waits 2 to 4 weeks after
-    a flare ends, unless flares are frequent. US guidance leans toward starting during it, and in
-    small trials that didn’t make the flare last longer. The same applies to febuxostat. Neither
-    eases the pain, so you still need flare medicine. Whenever you start, flares may increase for
-    some months, so ask about a low first dose and a second medicine to prevent them. If you already
-    take it, keep taking your usual dose through a flare, but stop and get help right away for a
+    Either can be right, so follow your doctor’s plan. UK guidance usually waits at least 2 to 4
+    weeks after a flare ends, unless flares are frequent. US guidance leans toward starting during
+    it, and in small trials that didn’t make the flare last longer. Neither allopurinol nor
+    febuxostat eases the pain, so you still need flare medicine. Whenever you start, flares may
+    increase for some months, so ask about a low first dose and a second medicine to prevent them.
+    If you already take one, keep taking it through a flare, but stop and get help right away for a
     rash or allergy signs.
   lessonId: the-first-months-expecting-early-flares
   keywords:
@@ -253,13 +251,13 @@
 - id: colchicine-with-allopurinol
   question: Why was I given colchicine along with allopurinol?
   answer: >-
-    They can be taken together, and they do different jobs. Allopurinol, like febuxostat, lowers
-    uric acid for the long term, but flares can increase as you start or raise it. Colchicine guards
-    against those, usually for at least 3 to 6 months. In one trial, it cut flares by about 40%, so
-    some still happen. If you have none, or too little to last, ask your doctor. Don’t add extra for
-    a flare unless your doctor has told you exactly how. Stop colchicine and get advice right away
-    for vomiting, diarrhea, muscle weakness or tingling. For a rash or allergy signs, stop
-    allopurinol and get help right away.
+    They do different jobs, and are often prescribed together. Allopurinol, like febuxostat, lowers
+    uric acid for the long term, but flares can increase as you start or raise it. Colchicine
+    prevents some of those flares, and is usually taken for at least 3 to 6 months. If you weren’t
+    given any, or your supply is shorter, ask your doctor. Don’t add extra for a flare unless your
+    doctor has told you exactly how. Stop colchicine and get advice right away for vomiting,
+    diarrhea, muscle pain, weakness or tingling. For a rash or allergy signs, stop allopurinol and
+    get help right away.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - colchicine and allopurinol together
@@ -292,13 +290,13 @@
 - id: flare-medicine-with-allopurinol
   question: Can I use my flare medicine while I’m on allopurinol?
   answer: >-
-    Yes. Allopurinol can be taken with ibuprofen, naproxen, colchicine, a steroid or acetaminophen
-    (paracetamol). It lowers uric acid but won’t ease the pain, so you need both kinds of medicine.
-    Treat the flare early with your agreed one, and keep taking allopurinol or febuxostat as usual.
-    The exception is a rash or allergy signs: stop the uric acid medicine and get medical help right
-    away. Which flare medicine is safe depends on your kidneys, stomach, heart and other medicines,
-    so ask a doctor or pharmacist first if you have no plan. Daily use to prevent flares is usually
-    only for the first several months.
+    Yes, if that flare medicine is safe for you. Allopurinol won’t ease the pain, and it can be
+    taken with ibuprofen, naproxen, colchicine, a steroid or acetaminophen (paracetamol). But each
+    has its own risks, depending on your kidneys, stomach, heart and other medicines. If you have no
+    agreed plan, ask a doctor or pharmacist before taking one. Otherwise, treat the flare early, and
+    keep taking allopurinol or febuxostat as usual. The exception is a rash or allergy signs: stop
+    the uric acid medicine and get medical help right away. Taking flare medicine daily as
+    prevention is usually only for the first several months.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - ibuprofen with allopurinol
@@ -329,11 +327,10 @@
   answer: >-
     Usually for the first several months of uric acid treatment. US guidance advises at least 3 to 6
     months, and longer if flares continue, while UK guidance offers it until you reach your goal.
-    The same timing applies if you use naproxen instead. Your doctor sets the end date. Flares can
-    rise after you stop, so ask for a review first, or if you were given only a few weeks’ supply.
-    Colchicine doesn’t lower uric acid, so it can’t replace that treatment. While you take it, check
-    any new medicine with a pharmacist. Stop it and get help right away for vomiting, diarrhea,
-    muscle pain, weakness or tingling.
+    The US timing also applies to naproxen. Your doctor sets the end date. Flares can rise after you
+    stop, so ask for a review before your supply runs out. Colchicine doesn’t lower uric acid, so it
+    can’t replace that treatment. While you take it, check any new medicine with a pharmacist. Stop
+    it and get help right away for vomiting, diarrhea, muscle pain, weakness or tingling.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - daily colchicine
@@ -390,13 +387,13 @@
 - id: aches-while-crystals-dissolve
   question: Are aches and twinges normal while crystals dissolve?
   answer: >-
-    They may be, but I have no evidence on small twinges or aches that move between joints. Flares
-    are common early in treatment, probably because dissolving crystals are disturbed, and they
-    usually ease by the second year. Aches can’t show whether crystals are clearing, so judge
-    progress by blood tests. Tell your doctor if they last, since a medicine, joint damage or
-    another problem could be the cause. If one builds into a flare, use your agreed plan. On
-    colchicine, muscle pain, weakness or tingling means stop it and be seen at once. For a rash or
-    allergy signs, stop your uric acid medicine and get help right away.
+    I can’t say, because I have no evidence on small twinges or aches that move between joints. Full
+    flares are common early in treatment, probably because crystals are dissolving, and become rarer
+    by the second year. Aches can’t show whether crystals are clearing, so judge progress by blood
+    tests. Tell your doctor if they last, since a medicine, joint damage or another problem could be
+    the cause. If one builds into a flare, use your agreed plan. On colchicine, muscle pain,
+    weakness or tingling means stop it and be seen at once. For a rash or allergy signs, stop your
+    uric acid medicine and get help right away.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - twinges

@@ -6,7 +6,7 @@
     as water pills. Flares can also increase just after you start lowering uric acid. Food and drink
     seem to act within a day or two. I have no good evidence on other suspects, such as showers,
     poor sleep or giving blood, so log them and see whether they repeat. Triggers differ between
-    people, and most can’t name one. The cause is crystals already in the joint, so lowering uric
+    people, and many can’t name one. The cause is crystals already in the joint, so lowering uric
     acid is the lasting way to prevent flares.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
@@ -159,10 +159,11 @@
   answer: >-
     Yes, being short of fluid is a possible trigger. Drink enough water when you are hot, exercising
     or ill, unless your doctor has told you to limit fluids. I have no set daily amount to give you.
-    Alcohol and water pills are possible triggers too, so ask your doctor about those. Water alone
-    won’t prevent every flare, because the cause is crystals already in the joint. Lowering uric
-    acid clears them over months to years, and until then dehydration can matter even on
-    allopurinol. When you log a flare, note whether you were short on fluids in the last two days.
+    Alcohol and water pills are possible triggers too, but don’t stop a water pill on your own.
+    Water alone won’t prevent every flare, because the cause is crystals already in the joint.
+    Lowering uric acid clears them over months to years, and until then dehydration can matter even
+    on allopurinol. When you log a flare, note whether you were short on fluids in the last two
+    days.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - dehydration
@@ -338,11 +339,11 @@
   answer: >-
     Without treatment, crystals keep building up, and flares may come closer together and last
     longer. Gout is often described in four stages: high uric acid without symptoms, flares, the
-    quiet gaps between them, and chronic gout. Over years, that last stage can bring lumps called
-    tophi, constant inflammation and permanent joint damage. Not everyone gets there, and I can’t
-    predict your pace. Treating only the flares calms the pain but leaves the crystals. Daily
-    medicine that lowers uric acid clears them and protects the joints, so it is worth discussing
-    whether your flares are still far apart or you have had gout for years.
+    quiet gaps between them, and advanced (chronic) gout. Over years, that last stage can bring
+    lumps called tophi, constant inflammation and permanent joint damage. Not everyone gets there,
+    and I can’t predict your pace. Treating only the flares calms the pain but leaves the crystals.
+    Daily medicine that lowers uric acid clears them and protects the joints, so it is worth
+    discussing whether your flares are still far apart or you have had gout for years.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - untreated
@@ -383,7 +384,7 @@
     Yes, it can, usually over years without treatment. Crystals and low-level inflammation can
     remain between flares, even when flare medicine has calmed the pain, and may wear away bone
     (erosions). A big toe with gout may also be stiff or have osteoarthritis. Lowering uric acid
-    clears crystals and slows erosions, although it may not repair those already there. Pain and
+    clears crystals and can slow erosions, although it may not repair those already there. Pain and
     stiffness from inflammation can improve with treatment, while damage may be lasting. If a joint
     stays painful, won’t bend or has changed shape, see your doctor. It takes an exam, and sometimes
     a scan, to tell how much can recover.

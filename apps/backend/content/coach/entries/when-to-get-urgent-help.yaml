@@ -5,9 +5,9 @@
     pain. For a rash on allopurinol or febuxostat, stop it and get help right away. Call your local
     emergency number for chest pain, trouble breathing, stroke signs, a swollen face or a blistering
     rash. Do the same for black stools, vomiting blood, fast-spreading redness or too much
-    colchicine. A swollen calf, severe side pain, or a blue or cold foot also needs care now. Staff
-    may test blood and joint fluid for infection. Without these signs, most flares can be handled at
-    home with your doctor’s plan.
+    colchicine. A swollen calf, severe side pain, or a blue or cold foot also needs care now. So
+    does vomiting or diarrhea on colchicine. A joint can be infected without a fever, so get checked
+    if you are unsure.
   lessonId: when-to-get-urgent-help
   keywords:
     - emergency
