@@ -31,3 +31,21 @@ def test_features_have_unit_length():
     features = extract_text_features("one lager or two with allopurinol", VOCABULARY)
 
     assert math.hypot(*features.values()) == pytest.approx(1)
+
+
+def test_question_outweighs_a_statement():
+    features = extract_text_features("I take allopurinol. Beer?", VOCABULARY)
+
+    assert features["beer"] > features["allopurinol"]
+
+
+def test_statements_weigh_the_same_without_a_question():
+    features = extract_text_features("I take allopurinol. Beer", VOCABULARY)
+
+    assert features["beer"] == features["allopurinol"]
+
+
+def test_statement_does_not_weaken_a_term_of_the_question():
+    features = extract_text_features("Beer with allopurinol? I like beer.", VOCABULARY)
+
+    assert features["beer"] == features["allopurinol"]

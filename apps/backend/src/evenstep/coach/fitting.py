@@ -11,11 +11,11 @@ from evenstep.coach.features import extract_text_features
 from evenstep.coach.models import KeywordWeights
 from evenstep.coach.vocabulary import Vocabulary
 
-MIN_PAIR_EXAMPLE_COUNT = 2
+MIN_PAIR_EXAMPLE_COUNT = 3
 # The examples of a label with fewer than this are weighted up, so that a new entry can compete.
 MIN_LABEL_WEIGHT = 30
 # Smaller weights rarely change the ranking, and would multiply the scorer's memory.
-MIN_WEIGHT = 0.2
+MIN_WEIGHT = 0.15
 
 
 def fit_keyword_weights(
@@ -23,19 +23,20 @@ def fit_keyword_weights(
 ) -> list[KeywordWeights]:
     """Fit a linear support vector machine per label, against the examples of all other labels."""
     labels = [label for label, examples in examples_by_label.items() for _ in examples]
-    samples = [
+    vectorizer = DictVectorizer()
+    all_strengths = vectorizer.fit_transform(
         extract_text_features(example, vocabulary)
         for examples in examples_by_label.values()
         for example in examples
+    )
+    example_counts = zip(
+        vectorizer.feature_names_, all_strengths.count_nonzero(axis=0), strict=True
+    )
+    is_kept = [
+        count >= MIN_PAIR_EXAMPLE_COUNT or " " not in keyword for keyword, count in example_counts
     ]
-    example_counts = Counter(keyword for features in samples for keyword in features)
-    keywords = [
-        keyword
-        for keyword, count in example_counts.items()
-        if count >= MIN_PAIR_EXAMPLE_COUNT or " " not in keyword
-    ]
-    vectorizer = DictVectorizer().fit([dict.fromkeys(keywords, 1)])
-    strengths = vectorizer.transform(samples)
+    vectorizer.restrict(is_kept)
+    strengths = all_strengths[:, is_kept]
 
     # Scaling by rarity lets a rare keyword reach a high weight from few examples.
     rarity_scaler = TfidfTransformer(norm=None).fit(strengths)
@@ -44,7 +45,7 @@ def fit_keyword_weights(
     }
     # The intercept is regularized too, so it is scaled like the keywords.
     classifier = LinearSVC(
-        C=0.03, intercept_scaling=4, class_weight=label_weights, dual=True, tol=0.1, random_state=0
+        C=0.03, intercept_scaling=4, class_weight=label_weights, dual=True, tol=0.7, random_state=0
     )
     classifier.fit(rarity_scaler.transform(strengths), labels)
 

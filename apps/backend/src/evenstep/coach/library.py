@@ -62,8 +62,8 @@ class CoachLibrary:
             group_rows=word_groups,
             terms=terms,
             example_sets=urgent_example_sets,
-            # A quarter of the questions is enough for word frequencies, and loads faster.
-            ordinary_sources=[questions[::4], off_topic_messages],
+            # A tenth of the questions is enough for word frequencies, and loads faster.
+            ordinary_sources=[questions[::10], off_topic_messages],
         )
         self._spelling_corrector = SpellingCorrector(
             chain(
@@ -81,7 +81,7 @@ class CoachLibrary:
 
     def answer_question(self, question: str) -> CoachReply:
         sentences = self._spelling_corrector.parse_sentences(question)
-        advice = self._urgent_detector.find_advice(sentences)
+        advice = self._urgent_detector.find_advice([sentence.words for sentence in sentences])
         is_withheld = advice and advice.withholds_answer
         match = Match() if is_withheld else self._matcher.match_message(sentences)
         reply = self._replies_by_entry_id[match.entry_id] if match.entry_id else FALLBACK_REPLY

@@ -4,11 +4,11 @@ import heapq
 from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
-from evenstep.coach.features import extract_features, extract_text_features
+from evenstep.coach.features import extract_keywords, extract_text_features
 from evenstep.coach.models import OFF_TOPIC_LABEL, CoachEntry, KeywordWeights
 from evenstep.coach.scope import is_in_scope
 from evenstep.coach.scoring import KeywordScorer
-from evenstep.coach.text import Words, split_words
+from evenstep.coach.text import Sentence, split_words
 from evenstep.coach.vocabulary import Vocabulary
 
 # Below this score, most best entries are irrelevant.
@@ -51,8 +51,8 @@ class EntryMatcher:
             if entry.id not in self._scorer.labels:
                 self._scorer.add_label(estimate_weights(entry, vocabulary))
 
-    def match_message(self, message: Sequence[Words]) -> Match:
-        wording = " ".join(word for words in message for word in words)
+    def match_message(self, message: Sequence[Sentence]) -> Match:
+        wording = " ".join(word for sentence in message for word in sentence.words)
         if not self._entry_ids or not any(map(str.isalpha, wording)):
             return Match()
         # The app suggests library questions, each of which must get its own entry.
@@ -60,12 +60,14 @@ class EntryMatcher:
             return Match(entry_id)
         return self._match_by_score(message)
 
-    def _match_by_score(self, message: Sequence[Words]) -> Match:
-        scores = self._scorer.calculate_scores(extract_features(message, self._vocabulary))
+    def _match_by_score(self, message: Sequence[Sentence]) -> Match:
+        terms, features = extract_keywords(message, self._vocabulary)
+        scores = self._scorer.calculate_scores(features)
         ranked_ids = heapq.nlargest(1 + MAX_ALTERNATIVE_COUNT, self._entry_ids, scores.__getitem__)
         best_id = ranked_ids[0]
         if not is_in_scope(
             message,
+            terms,
             self._vocabulary,
             entry_score=scores[best_id],
             off_topic_score=scores.get(OFF_TOPIC_LABEL, 0),

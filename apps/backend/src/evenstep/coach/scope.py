@@ -6,7 +6,7 @@ from itertools import dropwhile, takewhile
 from statistics import fmean
 
 from evenstep.coach.models import TermRole
-from evenstep.coach.text import Words
+from evenstep.coach.text import Sentence
 from evenstep.coach.vocabulary import Vocabulary
 
 QUESTION_WORD = re.compile(
@@ -16,17 +16,17 @@ QUESTION_WORD = re.compile(
 REFERENTIAL_IT = re.compile(r"\bit\b(?! ((\w+ ){1,2}(to|that|if|for)|an?|the)\b)")
 
 # The weights come from a logistic regression on messages without a gout term.
-OFF_TOPIC_WEIGHT = -0.6
-FOREIGN_SHARE_WEIGHT = -1.2
-PRONOUN_WEIGHT = 0.7
-ROLE_WEIGHTS: dict[TermRole | None, float] = {"gout_hint": 0.95, "topic": 0.3, "other_topic": -0.65}
-MIN_EVIDENCE = 0.5
+OFF_TOPIC_WEIGHT = -1.45
+FOREIGN_SHARE_WEIGHT = -1.6
+PRONOUN_WEIGHT = 0.6
+ROLE_WEIGHTS: dict[TermRole | None, float] = {"gout_hint": 1.9, "topic": 0.7, "other_topic": -0.5}
+MIN_EVIDENCE = 1.45
 MIN_SCORE_WITH_UNFAMILIAR_SUBJECT = -0.5
 
 
-def has_unresolved_pronoun(message: Sequence[Words]) -> bool:
+def has_unresolved_pronoun(message: Sequence[Sentence]) -> bool:
     """Return whether the first clause of `message` holds "it", where it can have no antecedent."""
-    remaining_words = dropwhile(QUESTION_WORD.fullmatch, message[0])
+    remaining_words = dropwhile(QUESTION_WORD.fullmatch, message[0].words)
     clause = takewhile(lambda word: not QUESTION_WORD.fullmatch(word), remaining_words)
     return bool(REFERENTIAL_IT.search(" ".join(clause)))
 
@@ -44,14 +44,14 @@ def calculate_foreign_share(
 
 
 def is_in_scope(
-    message: Sequence[Words],
+    message: Sequence[Sentence],
+    terms: Set[str],
     vocabulary: Vocabulary,
     *,
     entry_score: float,
     off_topic_score: float,
     is_entry_keyword: Callable[[str], bool],
 ) -> bool:
-    terms = {term for words in message for term in vocabulary.extract_terms(words)}
     roles = set(map(vocabulary.get_role, terms))
     foreign_share = calculate_foreign_share(terms, vocabulary, is_entry_keyword)
     if "gout" in roles:

@@ -2,10 +2,11 @@ from array import array
 from bisect import bisect_right
 from collections import Counter
 from collections.abc import Iterable
+from itertools import chain
 
 from spellchecker import SpellChecker
 
-from evenstep.coach.text import Words, split_sentences, split_words
+from evenstep.coach.text import Sentence, split_sentences, split_words
 from evenstep.text_matching import find_similar_indexes
 
 MIN_WORD_LENGTH = 4
@@ -27,7 +28,12 @@ class SpellingCorrector:
     """
 
     def __init__(self, library_texts: Iterable[str]) -> None:
-        self._word_counts = Counter(word for text in library_texts for word in split_words(text))
+        # Tokens repeat, so splitting each distinct one is several times faster than each text.
+        token_counts = Counter(chain.from_iterable(map(str.split, library_texts)))
+        self._word_counts: Counter[str] = Counter()
+        for token, count in token_counts.items():
+            for word in split_words(token):
+                self._word_counts[word] += count
         # Of equally similar candidates, the most frequent one wins.
         self._candidates = [word for word, _ in self._word_counts.most_common()]
 
@@ -38,6 +44,9 @@ class SpellingCorrector:
         matches = find_similar_indexes(word, self._candidates)
         return self._candidates[matches[0]] if matches else word
 
-    def parse_sentences(self, text: str) -> list[Words]:
-        """Return the corrected words of each sentence of `text`."""
-        return [[self.correct_word(word) for word in words] for words in split_sentences(text)]
+    def parse_sentences(self, text: str) -> list[Sentence]:
+        """Return the sentences of `text`, with their words corrected."""
+        return [
+            sentence._replace(words=[self.correct_word(word) for word in sentence.words])
+            for sentence in split_sentences(text)
+        ]

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from functools import lru_cache
+from typing import NamedTuple
 
 import snowballstemmer
 
@@ -13,8 +14,13 @@ Phrase = tuple[str, ...]
 """The stems of consecutive words."""
 
 APOSTROPHE_OR_DECIMALS = re.compile(r"['\u2018\u2019\u02bc\u00b4`]|(?<=\d)[.,]\d+")
-SENTENCE_BOUNDARY = re.compile(r"[!?;]|\.(?!\d)")
+SENTENCE_END = re.compile(r"((?:[!?;]|\.(?!\d))+|\Z)")
 WORD = re.compile(r"[^\W\d_]+|\d+")
+
+
+class Sentence(NamedTuple):
+    words: Words
+    has_question_mark: bool
 
 
 def split_words(text: str) -> list[str]:
@@ -22,8 +28,13 @@ def split_words(text: str) -> list[str]:
     return WORD.findall(fold_text(APOSTROPHE_OR_DECIMALS.sub("", text)))
 
 
-def split_sentences(text: str) -> list[Words]:
-    return [words for sentence in SENTENCE_BOUNDARY.split(text) if (words := split_words(sentence))]
+def split_sentences(text: str) -> list[Sentence]:
+    parts = SENTENCE_END.split(text)
+    return [
+        Sentence(words, "?" in punctuation)
+        for body, punctuation in zip(parts[::2], parts[1::2], strict=False)
+        if (words := split_words(body))
+    ]
 
 
 @lru_cache(maxsize=20_000)

@@ -18,7 +18,7 @@ from evenstep.coach.vocabulary import Vocabulary
 from evenstep.database import acquire_advisory_lock, db
 
 # Increment this after a change to features.py or fitting.py, so that stored weights are refitted.
-ALGORITHM_VERSION = 1
+ALGORITHM_VERSION = 2
 # scikit-learn fits weights per label only from three labels on. An unseeded database has none.
 MIN_LABEL_COUNT = 3
 

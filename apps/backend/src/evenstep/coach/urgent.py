@@ -19,7 +19,7 @@ from evenstep.coach.urgent_patterns import (
     matches_pattern,
     parse_pattern,
 )
-from evenstep.coach.urgent_sentences import Sentence, SentenceAnalyzer
+from evenstep.coach.urgent_sentences import AnalyzedSentence, SentenceAnalyzer
 
 ORDINARY_SET_ID = "ordinary-messages"
 MIN_CLASSIFIER_SCORE = 0.2
@@ -33,7 +33,7 @@ class RulePattern(NamedTuple):
     skip_general_questions: bool
     advice_id: str
 
-    def matches(self, sentence: Sentence, message: Sequence[Sentence]) -> bool:
+    def matches(self, sentence: AnalyzedSentence, message: Sequence[AnalyzedSentence]) -> bool:
         min_start = sentence.report_start if self.skip_general_questions else 0
         return matches_pattern(self.parts, sentence.spans_by_part, min_start) and (
             not self.context or any(self.context in other.spans_by_part for other in message)
@@ -102,14 +102,14 @@ class UrgentDetector:
     def _count_features(self, messages: Iterable[str]) -> Counter[Phrase]:
         return Counter(chain.from_iterable(map(self._analyzer.extract_features, messages)))
 
-    def _find_matching_patterns(self, message: Sequence[Sentence]) -> Iterator[RulePattern]:
+    def _find_matching_patterns(self, message: Sequence[AnalyzedSentence]) -> Iterator[RulePattern]:
         for sentence in message:
             for part in sentence.spans_by_part:
                 for pattern in self._patterns_by_first_part.get(part, ()):
                     if pattern.matches(sentence, message):
                         yield pattern
 
-    def _classify_message(self, message: Sequence[Sentence]) -> UrgentAdvice | None:
+    def _classify_message(self, message: Sequence[AnalyzedSentence]) -> UrgentAdvice | None:
         features = set[Phrase]().union(*(sentence.report_features for sentence in message))
         score, advice_id = max(
             ((classifier.score_features(features), id_) for classifier, id_ in self._classifiers),

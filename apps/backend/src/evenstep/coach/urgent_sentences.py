@@ -10,7 +10,7 @@ from evenstep.coach.urgent_patterns import Part, PartIndex, SpansByPart, WordGro
 CUE_PARTS = ("$ignored", "$question", "$personal", "$past", "$present")
 
 
-class Sentence(NamedTuple):
+class AnalyzedSentence(NamedTuple):
     spans_by_part: SpansByPart
     """The matches that lie outside $ignored phrases."""
     report_start: int
@@ -57,14 +57,16 @@ class SentenceAnalyzer:
     def __init__(self, parts: Iterable[Part], word_groups: WordGroups) -> None:
         self._index = PartIndex([*parts, *CUE_PARTS], word_groups)
 
-    def analyze_message(self, message: Sequence[Words]) -> list[Sentence]:
+    def analyze_message(self, message: Sequence[Words]) -> list[AnalyzedSentence]:
         located = [(stems, self._index.find_spans(stems)) for stems in map(stem_words, message)]
         is_general = all(is_general_question(spans_by_part) for _, spans_by_part in located)
         sentences = []
         for stems, spans_by_part in located:
             report_start = len(stems) if is_general else find_history_end(spans_by_part)
             features = collect_features(stems, spans_by_part, report_start)
-            sentences.append(Sentence(drop_ignored_spans(spans_by_part), report_start, features))
+            sentences.append(
+                AnalyzedSentence(drop_ignored_spans(spans_by_part), report_start, features)
+            )
         return sentences
 
     def extract_features(self, text: str) -> set[Phrase]:

@@ -1,0 +1,1814 @@
+- id: what-is-a-flare-posts
+  entryId: what-is-a-flare
+  messages:
+    - People keep saying flare and attack, are those the same thing with gout?
+    - My doctor wrote acute gout flare on the discharge sheet and gave me naproxen, but nobody explained what that actually means.
+    - I'm new to all this and a bit lost with the terms. When someone says they are flaring, what exactly is going on in the joint?
+    - Husband was told he is having a gouty episode. Is an episode just a bout of inflammation that comes and goes, or is it the disease itself moving to a new stage? He has only ever had blood pressure problems before.
+    - Could somebody describe what a gout attack actually is, start to finish?
+    - The rheumy asked how many flares I had last year and I realised I don't really know the definition of one. What is meant by it?
+    - What is the difference between having gout and having a gout attack? I was diagnosed in March with a UA of 8.4 and I keep seeing the two used as if they were separate things.
+    - The leaflet with my tablets says for use in acute attacks. What do they mean by an acute attack?
+    - Trying to explain to my boss what a flare up is and why it comes out of nowhere, can you put it simply?
+    - So is a flare basically the body reacting to the crystals for a week or so and then calming down? I want to be sure I have the basic idea right before I see the nurse on Thursday.
+    - The app keeps asking whether I'm having a flare today and I honestly don't know what the word covers. I was diagnosed from a swollen knee in hospital and nobody used that term. What is one?
+    - My discharge note says acute gout flare, right first toe. What is actually going on inside the joint when that happens?
+    - I was told I have gout after a blood test and one sore ankle, and everybody talks about flare ups like I should know what they are. What exactly counts as one?
+    - When gout people say they had an episode, what are they describing and what does the joint do?
+    - Sorry for the basic question but when you say someone is flaring, is that the swelling, the pain or the uric acid going up?
+    - The pharmacist said to keep these tablets for when I get a flare. English is my second language and I don't understand this word for gout.
+    - Am I right that an attack is really the body reacting to the crystals, and not the crystals themselves cutting into the joint?
+    - Dad has just been put on allo and the leaflet mentions gouty attacks several times without ever explaining them. Could you describe what one is so I know what we are dealing with?
+    - Is a bout of gout the same as a flare up or is a flare something milder?
+    - Trying to get the terms straight before I see the rheumy. I understand gout is the disease, so what is the flare part, just the days when it's hot and swollen?
+    - Is a gout attack the same thing as a flare?
+    - My discharge papers say acute gout, what does that mean?
+    - What's the difference between having gout and having a flare?
+    - People say attack, flare and episode, are those all one thing?
+    - Is acute gout just the medical name for an attack?
+    - When an attack finishes, does whatever caused it stay in the joint?
+    - I'm confused whether gout means the painful bout or the condition behind it
+    - What exactly counts as a flare up and why does it tend to return?
+    - The nurse kept calling it an acute episode, is that different from a flare?
+    - Can you explain the term gout attack in plain words?
+    - Does flare mean something milder than attack?
+    - What do people mean when they say their gout is flaring?
+    - Hello, the nurse keeps talking about flares and the doctor says acute attacks. I am new to gout. Are they the same, and what is happening during one?
+    - Flare vs attack, same thing?
+    - New here, what do you all actually mean when you say you're having a flare?
+    - What's physically going on in there during an attack?
+    - When people say acute gout is that the same as a flare up or a worse kind?
+- id: flare-symptoms-posts
+  entryId: flare-symptoms
+  messages:
+    - I've been warned my blood results put me in line for gout, so what does it actually feel like when it hits?
+    - My dad had it and I'm 48 now with borderline uric acid, so I'd like to know what signs to look out for.
+    - Do you all get the shiny red skin and the heat coming off the joint, or is it mainly just pain?
+    - I hear people say they can't stand a sheet on their toe. Is that an exaggeration or is that level of tenderness really a typical part of an attack? Mine was more like a hot throbbing.
+    - The nurse asked me to describe the pain and I struggled. Is gout usually more burning, stabbing or throbbing?
+    - During my attacks the whole top of the foot puffs up like a balloon and feels hot to the touch. Is that much swelling usual?
+    - I have dark skin and every picture online shows a bright red toe. What would a gout attack look like on someone like me?
+    - Diagnosed last month from bloods and given colchicine to keep in the drawer. I only half remember the first episode as I'd also had a fall, so can you run through the classic symptoms so I know one when I get it?
+    - Curious how others would describe an attack. For me it is like broken glass in the joint with a pulse in it.
+    - I coach a veterans' football team and a couple of the lads have been out with gout this season. For my own knowledge, what are the telltale signs of it in the foot?
+    - Is stiffness and not being able to bend the toe part of a normal flare, along with the redness and swelling?
+    - I care for my mother who has dementia and can't tell me where it hurts. She has a history of gout and takes furosemide. What would I see or feel on her joints if she was having an attack?
+    - Does a typical attack come on all at once with heat and swelling, and do the symptoms look the same in a knee as in a toe?
+    - Wondering if the feeling that the joint is on fire and about to burst is what everybody gets with this.
+    - Are the symptoms of gout any different in the wrist? I know how it presents in the big toe from my brother, red and swollen and so on, but I've no idea what I'd be looking for higher up.
+    - Apart from pain, what else do you notice in a gout attack?
+    - My toe goes tight, glossy and so sensitive that even the draft from the fan hurts. Are those the standard gout symptoms?
+    - Never had a flare but my GP says with a level of 520 I may well get one. How bad is the pain really, and what would the joint look like?
+    - I'd like a list of the usual symptoms of an acute attack so I can tick them off in my diary.
+    - Is it typical for gout to feel like the bone is broken? Both times I've had it, confirmed by the doctor, it was hot, puffy and I would have sworn something had snapped in there.
+    - I keep seeing the phrase classic gout presentation in my notes and the doc never explained it. What would the classic signs be?
+    - When you get it in the knee rather than the toe, is it the same picture of heat and redness and not being able to touch it? I've only ever read descriptions of the toe.
+    - I've had kidney stones and a broken ankle, and people keep telling me gout is worse than either. With my level at 520 I suppose I'll find out, but what sort of pain is it and what happens to the joint?
+    - My dad and both uncles have gout and my UA just came back 7.9. I've had nothing so far but what should I be looking out for?
+    - I was put on a thiazide in the spring and my uric acid has gone up to 8.2, so the doctor says gout is a possibility at some point. I've never had it, so what would I actually see and feel if it happened?
+    - what are the main tell tale signs of acute gout, I want to compare with the leaflet my GP gave me which is very vague
+    - Is it usual for the joint to be too stiff and swollen to bend during an attack, as well as being painful to touch?
+    - My husband was diagnosed while working away and I've never seen him have an attack. He's home for good next month and I'd like to know what one looks like and how it affects a person so I don't panic.
+    - I look after my mother who has dementia and a history of gout, and she can't tell me when something hurts. What visible signs does an attack give that I could spot when dressing her?
+    - I have dark skin and all the photos online show a bright red toe on a white foot, so what would an attack look like on someone like me?
+    - Do women get the same sort of gout symptoms, the hot red swollen joint, or does it feel different?
+    - How bad is the pain of a typical gout flare out of ten?
+    - With my last two attacks the whole top of the foot puffed up like a balloon and you could feel the heat coming off it through my sock. Is that much swelling part and parcel of gout?
+    - For those of you who have had it confirmed, what does an attack actually feel like, burning, stabbing or more like a broken bone?
+    - Been on a water tablet for a year and the pharmacist warned me it might give me gout. How would it show itself if it did, and where would I feel it first?
+    - I always assumed gout was just a sore toe until a workmate was off for ten days with it. What does it really do to you when it hits?
+    - When mine goes the toe turns a dark shiny red, swells so the creases disappear, and even someone walking past on the floorboards makes me wince. Is all that standard for gout or am I getting an unusually dramatic version?
+    - The two doctors I've seen both asked whether it was hot, whether it came on suddenly and whether I could bear a sock. I take it those are the hallmarks of a gout attack, but are there others they look for?
+    - Apart from the obvious pain, what else do you normally get in the joint with a flare, stiffness, heat, colour change?
+    - People say they can't even bear a sheet on the toe. Is that an exaggeration or is it really that tender for most sufferers?
+    - Is stiffness one of the usual symptoms of an attack?
+    - Does gout make the skin look tight and shiny?
+    - Can the whole top of the foot puff up around the bad joint?
+    - Is it typical to barely be able to bend the toe during an attack?
+    - Does the swelling normally extend past the joint itself?
+    - What does an attack look and feel like, is it hard to walk?
+    - Do most people find the joint locks up and won't move while it's inflamed?
+    - Is glossy red skin a classic sign of gout?
+    - What signs would I see on dark skin during an attack?
+    - Describe the typical pattern of pain, stiffness and swelling with gout
+    - Is it usual for even a sheet touching the toe to be unbearable?
+    - Are puffiness around the area and limping both normal gout symptoms?
+    - Dear library, could you describe the usual signs of gout? I would like to know what the pain is like and how the joint looks.
+    - What are the symptoms in a gout attack?
+    - Doctor, I have high uric acid and want to be alert. If gout comes, how will it feel, and what changes will I see in the foot? I am 37.
+    - How does gout pain feel and what does it look like?
+    - Is a pulsing heartbeat feeling in the joint, with skin too sore to touch, typical for an attack?
+    - What does yours feel like?
+    - Describe the pain to me
+    - Is it supposed to feel like broken glass in the joint, with the skin all tight and shiny?
+    - Throbbing, hot, can't stand a sock on it. Are those the classic signs everyone gets?
+    - Is it usual for the entire foot to balloon when it's only the toe that's flaring?
+    - Burning or stabbing for you?
+    - For those who've had it confirmed, what did an attack look and feel like exactly?
+    - ok so how can u tell when ur having an attack?
+    - what does a flare actually feel like?
+    - can i ask what are the signs that its a gout flare up?
+    - how would i recognise one if it happened?
+    - oh right, and what tells you it's flaring?
+    - gout symptoms list
+    - how does gout feel
+    - what are indications you have gout
+    - symptoms of a gout attack?
+    - signs of gout in big toe
+    - what does toe gout feel like
+    - gout toe red swollen signs
+    - how does gout look in toes
+    - gout warning signs list
+    - typical gout symptoms
+    - what gout looks and feels like
+    - what does a gout flare feel like
+    - how to tell gout is flaring
+    - gout episode symptoms
+    - what does foot gout feel like
+    - signs of gout in feet
+    - how to know if foot pain is gout symptoms
+    - gout symptoms toes and foot
+    - what does gout look like on a foot
+    - gout signs in foot
+    - symptoms gout feet
+    - toe gout symptoms
+    - gouty foot feels like
+    - foot gout pain description
+    - signs of gouty arthritis
+    - gout arthritis symptoms list
+    - Can't move my toes at all in an attack, normal?
+    - Do your toes lock up or curl when flaring?
+    - Toe stuck at a weird angle during gout, anyone?
+    - Is stiffness part of a flare?
+    - Whole foot goes rigid when it hits. Same for you?
+    - signs of gout in males
+    - male gout symptoms
+    - what does gout feel like for a man
+    - gout signs men over 50
+    - symptoms of gout in guys
+    - how does a gouty joint look
+    - appearance of gout in toe
+    - gout swelling and redness what it looks like
+    - what gout looks like on a foot
+    - visible signs of gout in a joint
+    - Is your flaring joint really stiff first thing in the morning?
+    - Who else wakes up mid attack and can hardly bend it?
+    - After a rough night with gout my ankle is locked solid, same for you?
+    - Does the joint seize up for anyone after lying still during a flare?
+    - Is major stiffness on getting up part of an attack?
+    - Mine have never been that bad. So in a real one even a light touch is painful?
+    - Wait, people can't stand a sheet on it? I've only had mild ones
+    - Ok but is it truly so tender you can't brush against it?
+    - I haven't had a big flare yet, does just stroking the skin hurt?
+    - Really, a proper attack means you can't even put a finger on the joint?
+- id: flare-duration-posts
+  entryId: flare-duration
+  messages:
+    - Sitting here with my foot on a cushion since Wednesday and wondering how many days a gout attack normally goes on for.
+    - Day 5 of my first ever attack in the big toe. Roughly how much longer should I expect to be hobbling?
+    - I have a wedding to go to in nine days and my ankle kicked off on Sunday. I'm on naproxen and drinking lots of water. What are the chances it will be over by then?
+    - Mine usually clear in three days but my brother says his take a fortnight. What is the average?
+    - Is ten days a normal length for a flare or am I just unlucky?
+    - Can an attack really be over in a day and a half? Mine came Friday night and was gone by Sunday lunchtime.
+    - Do attacks in the knee tend to run longer than ones in the toe? My toe ones were always about four days but this is my first in the knee and I'm at day seven now.
+    - Need to tell my employer when I'll be back. What's a realistic time frame for a bout of gout?
+    - When does this end? Four days in and I'm losing my mind.
+    - What is the shortest and the longest a typical flare would be, with treatment and without?
+    - Urgent care gave me indomethacin on Monday and said it was gout. It's definitely improving, I can get a slipper on now, but I would like some idea of the total time from start to being back to normal.
+    - My husband's on his sixth day and keeps asking me how long these things last, I have no idea what to tell him.
+    - Is about a week the usual run for gout in the foot?
+    - I read that gout goes in 3 to 10 days. Is that counted from the first twinge or from the worst point?
+    - Second attack ever, the first was back in 2019 and I honestly can't remember how long I was laid up. UA was 7.9 then. What sort of duration do most people get from a single episode?
+    - Could something that only lasted 48 hours have been a true flare, or do they always go on longer than that?
+    - How long were you off your feet with your first attack? I'm on day three and borrowed crutches.
+    - Just wondering about the usual timeline, as in how many days of bad pain and how many until the swelling is down.
+    - I've been taking ibuprofen and cherry juice and icing twice a day, and I'm on day eight. It's slowly going the right way. Is that within the normal span for a gout attack or slower than most?
+    - Does a flare last hours, days or weeks? I'm seeing all three answers online and it's confusing.
+    - At 71 should I expect my attacks to take more days to clear than they did in my fifties?
+    - Golf trip booked for the 20th and gout arrived this morning. How long do these usually take to pass?
+    - First timer here. The doctor said it would settle in a few days, the pharmacist said two weeks, and a guy at work said he is fine after a weekend. Who is closest to the truth on how long it sticks around?
+    - I deliver post on foot and my manager needs to arrange cover for my round. The doctor confirmed gout in the ankle yesterday and gave me naproxen. What's the typical recovery time?
+    - I'm coming up to the one week mark with this flare, should it be wrapping up about now?
+    - I always assumed an attack was a two or three day thing, but this one has been nine days and is only now fading. Is there really that much range in how long they go on for?
+    - Reading other people's stories, some seem to be back to normal by the weekend while mine always take about twelve days start to finish, even with indomethacin. Am I unusually slow or is that about par for an attack?
+    - My daughter gets married a week on Saturday and my toe blew up last night. Started the naproxen straight away, what are the odds I'll be in proper shoes by then?
+    - Exams start in nine days and I have to walk across campus to sit them. The gout began yesterday in my right toe and I've started the steroids. Going by how long flares normally run, do I need to arrange a lift?
+    - Mine usually clear in 3 or 4 days but my brother says his go on for a fortnight. Which of us is more typical?
+    - The urgent care doc said it was gout, handed me indomethacin and sent me home without saying when it would be over. I drive a delivery van and my boss wants a date, so roughly what should I tell him?
+    - This is my first go with gout and it started last Wednesday after a fishing trip. The clinic gave me naproxen and it's down from unbearable to just bad. I have no idea whether a week is short, average or long for these things.
+    - I'm wondering if attacks in the knee run longer than the ones in the toe, this one is on day 8 and the toe ones were always gone inside a week.
+    - I can't take anti inflammatories and didn't get to the doctor in time for anything else, so I'm sitting this one out with ice and water. It's day six. What's the usual number of days for an episode in the ankle?
+    - Woke up Monday with a red hot toe, by Wednesday lunchtime it had pretty much vanished. UA was 7.4. Would real gout go that quickly?
+    - What's the average time you lot are laid up with a flare?
+    - Husband has been on the couch since last Thursday with his ankle, taking colchicine twice a day and icing it. It is slowly improving but we had no idea it could go on a whole week. Is that the usual course?
+    - I always thought gout was a 48 hour thing and then you were fine. I'm now at six days, was I misinformed?
+    - Are we talking days or weeks before this thing burns itself out?
+    - Second attack ever. The first was gone in four days with ibuprofen, this one has reached day ten although it's a bit better each morning. Still within the normal range?
+    - I'm a self employed plasterer and can't get up a ladder with this foot. It came on three days ago and I'm on colchicine. I need to rebook customers, so should I be telling them next week or the week after?
+    - Have a hiking trip booked in 12 days and gout just hit my left foot. Trying to work out if it will have passed or if I should cancel.
+    - how long do your bouts go on for, mine seem to be about 10 days every time no matter what I take
+    - Newly diagnosed, 52, uric acid 510. The pain has dropped from a 9 to about a 5 after four days. I'd just like some idea of when I can expect it to be finished.
+    - What sort of time span does an acute gout episode cover? I keep reading anything from 3 days to 14 and that's a huge spread.
+    - When does it end? Day four of gout and I'm going mad.
+    - The pain came on at breakfast, was pretty fierce all day, and had almost gone by the following night with just two ibuprofen. My dad says real gout lasts at least a week. Is there a minimum length for an attack?
+    - My GP signed me off for five days with gout in the midfoot. Is that realistically long enough for it to clear up?
+    - I had shrimp and a few beers on the 4th, attack began on the 5th, and it's now the 12th. How long does one of these normally hang around?
+    - My wife had her first bout in her thumb joint starting on the 2nd, and the doctor confirmed gout with a level of 430. She keeps asking me when it will be over and I'd like to give her an honest answer.
+    - Has anyone had short ones that only go a day or so? My last three were all gone by the next evening, whereas years ago they took a good week.
+    - Dad is 78 and has gout in his wrist for the first time. I'm staying over to help him dress and cook and need to know about how many days he'll be like this.
+    - Day 5 of my first ever attack in the big toe and I'm on naproxen. Roughly how many more days of this am I looking at? I'm a postman so I can't go back until I can walk properly.
+    - How many days does a bout of gout usually go on for?
+    - My daughter gets married a week on Saturday and my ankle blew up last night. What are the odds it will have run its course by then? I'm supposed to walk her down the aisle, preferably without a stick.
+    - Mine always seem to be over in three days but my brother is laid up for a fortnight with his. Is there such a thing as a normal length?
+    - The urgent care doc said it was gout, gave me indomethacin and sent me home, but never told me how long I should expect to be hobbling. Is it days or weeks?
+    - Is nine days unusually long for a gout attack?
+    - I woke up Tuesday with the classic red toe and by Thursday morning it was totally gone. Can a real attack be that short?
+    - Do attacks in the knee tend to go on longer than the ones in the foot? My toe ones were done in about 4 days and this is now day 7.
+    - I need to give my boss some idea of when this will be over, it started Sunday night and I've been taking colchicine since Monday. What's typical? He's asking every day and I don't know what to say.
+    - For those who've had a lot of these, what was your shortest attack and what is the average from first twinge to feeling normal?
+    - Everything I read says 3 to 10 days. Is that counted from when the pain starts or from when you begin the tablets? I didn't get any colchicine until the third day, so it makes a difference.
+    - Husband is on day six with gout in his instep, he's icing it and drinking water like a fish. When does it normally let up? He's never had it before and is getting very down about it.
+    - First timer here, UA came back 8.4. Please tell me this doesn't last much more than a week.
+    - Typical length of a flare, treated versus untreated?
+    - I'm wondering if a mild attack blows over sooner than a severe one or whether they all take about the same amount of time to clear. This one is only about half as bad as the one I had in February.
+    - It's been a week today and I'd say the foot is about 60% better. Is that on schedule for gout or am I slow to heal? I had five days of naproxen and haven't touched a beer.
+    - Could an episode last only a few hours? I had a hot throbbing toe after a steak dinner and it had vanished by lunchtime the next day. My uric acid was 7.6 at my last physical.
+    - My last one was two years ago and I honestly can't remember how long it took to go. This one began on the 3rd, so when should I be expecting the end of it?
+    - At what point does an attack count as going on too long, ten days, two weeks? I'm at day 8 and still limping a bit. The redness went a couple of days ago and I'm off the indomethacin.
+    - How long am I going to be stuck on this couch with gout?
+    - Started allo in March and just got my first flare since. Do these run the usual week or so like my old ones did? It's in the left ankle and today is day three.
+    - The GP reckoned I would be right as rain in 72 hours but it is now day four and the toe is only a little improved. Was he being optimistic about the timescale?
+    - I've got a hiking trip booked in 12 days and the gout kicked off this morning, trying to work out if it'll be finished or if I should cancel.
+    - What sort of time frame should I expect for an attack in the wrist to pass, it's my first one outside the foot? It came on Friday night after a wedding and I'm right handed.
+    - Is two weeks start to finish about par for the course with this disease?
+    - My dad says his gout always lasted exactly a week no matter what he took for it. Is there really a set number of days that it has to run?
+    - How many days until I'm on the mend from a typical attack?
+    - How long does the whole thing take, including the mild soreness at the end?
+    - Day four here, roughly how much longer should I expect?
+    - How long does an attack run if treated early versus not treated?
+    - Is the first day the worst and how many days follow after that?
+    - What's the usual recovery time before I'm back to normal activities?
+    - Is nine days a normal length for an attack?
+    - After how many days does an attack count as too long?
+    - I have a wedding next weekend, will this bout be finished by then?
+    - How long before the heat and swelling usually fade away?
+    - Can an attack be over in only three days?
+    - Give me a timeline from first pain to feeling normal again
+    - Hello, this is my first gout attack and I am on day four. I am 35 and need to tell my manager when I will be back. How many days does it take?
+    - Doctor, my mother's foot has been swollen with gout since Saturday. She has started the tablets. In how much time will she be all right?
+    - Hi, I am 50, and we have a holiday booked in nine days. My toe flared yesterday. Is it likely to be over by then?
+    - Sir, normally how long the pain and swelling stays in one episode of gout? Mine is running sixth day and slowly reducing.
+    - How many days will this gout attack continue?
+    - What is the usual recovery time from an acute gout episode?
+    - Dear doctor, I am 41 and got gout in the toe on Monday. I started tablets the same day and it is slightly better. When will I be able to walk normally again?
+    - Hello, my father is impatient and keeps asking how long he will be stuck in his chair with this gout. It has been five days. What should I tell him?
+    - Hi, I am 46 and on the fifth day of gout in my ankle. I coach football and want to know how long these bouts typically run from start to finish.
+    - How long will my toe stay swollen from this gout?
+    - Doctor, this is my second attack and it has been going for a week, slowly improving. I am 39. How many more days should I expect?
+    - My attacks seem to run about five days. Is that short, long or average compared to yours?
+    - How many days of this?
+    - Day 5, when does it end?
+    - Average length of your attacks
+    - First timer here, got a wedding in nine days. Any chance I'll be back in real shoes by then?
+    - Mine used to clear in three days and this one's at eight. Is that still in the normal range?
+    - Boss wants to know when I'll be back on my feet. What do I tell him?
+    - How long do yours usually hang around with meds versus without?
+    - Is it possible for one to come and go in just 24 hours or was that something else?
+    - Do knee attacks take longer to clear than toe ones? On day six here
+    - Ten days and counting for my first one. I'd read three to five. What's realistic?
+    - Flying out next Friday and it started last night. What are my chances it's over?
+    - Longest and shortest attack?
+    - How much longer am I going to be stuck on this sofa? It began on Tuesday
+    - Do they always last a full week or can you get over one in a couple of days?
+    - Is two weeks of this normal or should it have cleared off by now? It's slowly easing
+    - What's the usual timeline from first pain to walking like a human again?
+    - Typical recovery time?
+    - Day five and it's no better, still can't get my boot on. Is that to be expected?
+    - This flare hasn't let up since the weekend and I'm stuck in slippers. Usual?
+    - Should it still be this swollen and sore after nearly a week?
+    - Woke up and the attack is as bad as ever, hobbling about in one sock. Do they normally go on like this?
+    - Four days in and my foot is still raging, is that typical?
+    - My toe was agony last night and nearly fine by lunch. Can gout be over that fast?
+    - Is a flare that only lasts one day still a flare?
+    - It came and went in under 24 hours, does that rule gout out?
+    - What's the shortest an attack can be? Mine eased the same afternoon.
+    - Would real gout settle overnight or does that suggest something different?
+    - how many days does a gout attack go on
+    - gout flare length
+    - when will gout pain go away
+    - average duration of gout episode
+    - how long till gout stops hurting
+    - Started the colch yesterday and it's loads better this morning, think I'll be back to normal by the weekend?
+    - Pain has halved overnight after my tablets. Does that mean it'll be gone in another day or so?
+    - Already improving on day two of meds, how much longer till it's fully cleared?
+    - Got on top of it early and can nearly walk today, so should be over soon right?
+    - Foot's much less angry since last night's dose, fingers crossed it's finished by Thursday?
+    - What I'd like to know is how many days a flare can run?
+    - How long might this go on for?
+    - What sort of time does a bout need to clear?
+    - Are attacks a matter of days or weeks?
+    - So when does a flare up normally end?
+    - Can a flare be over in half a day?
+    - Is it possible for gout to come and go the same day?
+    - Do attacks ever last only a few hours?
+    - Could it have settled overnight if it was gout?
+    - How short can a flare up be?
+    - when will my gout stop hurting
+    - gout flare recovery time
+    - average length of gout episode
+    - how long till gout goes away in toe
+    - Do attacks take longer to get over as you get older?
+    - Is recovery from a flare slower at 60 than at 35?
+    - Does being younger mean you bounce back from gout quicker?
+    - Is my age why this bout is taking more days to heal?
+    - Do seniors have longer lasting flares?
+    - typical gout attack duration
+    - gout flare how many days
+    - usual length of gout episode
+    - how long gout lasts on average
+    - how many days till this attack heals?
+    - when will my flare be over
+    - how long to get better from a gout episode?
+    - time to recover from a flare with meds?
+    - how soon does the gout go away once it starts
+    - We fly to Spain in nine days and my toe has just gone. Will it be over by then??
+    - Flare began Monday, cruise is a week on Saturday. Odds I'll be walking?
+    - Is two weeks enough for an attack to come and go before my vacation?
+    - Got a hiking trip on the 18th and I can feel one starting. Am I likely to be clear?
+    - Will this have blown over in time for Christmas, ten days off?
+    - duration of gout flare
+    - how many days is a gout attack
+    - gout flare up time length
+    - when does a gout attack end
+    - how long until gout goes away
+    - length of a gout flare?
+    - gout bout how many weeks
+    - how long will my gout hurt?
+    - days for gout to clear up
+    - gout episode lasts how long
+    - What would you call a normal length for an attack?
+    - How many days does a flare usually run for you?
+    - In your experience how long does a bout go on?
+    - Average flare length, would you say?
+    - What's a standard gout attack, a week?
+    - What's the usual length of a bout for everyone?
+    - How many days do flares tend to go?
+    - Typically how long till an attack is over?
+    - For the average person how long does gout hang around?
+    - How long are yours normally?
+    - Can a gout flare ease off and then come back? How many days can one go on? Is that a new attack?
+    - gout improved then got bad again same flare or second one and how long will it be
+    - What is the longest a flare lasts? Does it go up and down?
+    - does gout pain come in waves during one attack and when does it end
+    - Felt better day 4, worse day 6. Is it one episode? How long overall?
+    - After a big ten day flare, when will I be 100% again?
+    - What's the recovery time following a proper attack?
+    - How long until the foot is completely normal once a bad bout ends?
+    - Just had a brutal week of gout, how many more till I'm fully healed?
+    - When do you feel totally back to yourself after a major flare?
+- id: early-flare-signs-posts
+  entryId: early-flare-signs
+  messages:
+    - Is a bit of tightness in the ankle usually the start of something? Last time I ignored it and was on crutches by the next evening.
+    - How can you tell an attack is on its way?
+    - Anyone notice the joint going slightly warm before there is any pain, and is that a reliable signal a flare is brewing?
+    - Sitting at my desk and there's a faint warm tightness in the same joint that went in February, no swelling and I can walk fine. For those who've had lots of attacks, is this what the opening stage is like?
+    - The day before each of my last three attacks I felt oddly tired and the toe was a bit stiff going downstairs, nothing you'd call pain. I only noticed looking back. Do other people get a run up like that?
+    - Does gout always come out of the blue or do you learn to sense it coming after a few years?
+    - Started allopurinol last week and was told to expect flares and jump on them quickly. My previous two both began while I was asleep so I've no idea what the lead up feels like. What are the giveaways?
+    - I carry naproxen everywhere because the rheumy said the earlier the better, but by the time I'm sure it's gout I'm already limping. What's the very first sensation you notice, the one that makes you reach for the pills?
+    - Just a slight prickle in the usual joint this afternoon, could that be a flare starting?
+    - Three times now I've had a stiff toe in the evening and a raging flare by morning, so should I be treating the stiffness as my alarm bell?
+    - Is it possible to feel an attack building before anything shows on the outside? Mine looks totally normal but something feels off in there.
+    - Does a flare begin gently with a dull ache and then ramp up, or is the first you know of it the severe pain?
+    - Doc gave me colchicine and said take it at the very first hint, but I've only had two attacks and both woke me up already in agony. What is the first hint supposed to feel like?
+    - I get a sort of fizzing in my toe about half a day before it blows up. Do others get a warning like that?
+    - Newly diagnosed, UA 8.8, not on anything yet. Everybody says nip it in the bud but nobody says how to recognise the bud. What should I be feeling for?
+    - My husband swears he knows a day ahead when his gout is coming because the toe feels like it needs cracking. Is that a real thing?
+    - I drive long distance and would love to know before I set off whether the foot is going to kick off that day. Are there any little clues that come ahead of the swelling?
+    - I'm paranoid about every little niggle in my foot since the big one in March. How do you old hands tell a real warning from an ordinary ache so you aren't popping naproxen for nothing?
+    - My dad has had gout for thirty years and claims he can always tell one is coming, though he can't describe how. I've just had my first, and it blindsided me. Is there something specific I should learn to notice?
+    - Woke up with that faint bruised feeling at the base of the toe, no swelling yet. Had ribs and a few beers Saturday. Is this how the beginning of an attack tends to announce itself?
+    - I get a sort of buzzing in my big toe about a day before it all kicks off. Do other people get a warning like that?
+    - I've had three attacks now and looking back, each time the joint felt oddly warm and a bit stiff the afternoon before. I didn't think anything of it at the time. Is that the sort of thing I should learn to recognise as the beginning?
+    - Doc gave me colchicine and said take it at the first hint, but I've only had one attack and it woke me from sleep, so I've no idea what the first hint is supposed to feel like.
+    - Slight stiffness and warmth in the same joint as last time, no real pain yet. Had a curry and three pints yesterday. Is this how it begins?
+    - Is there any way to sense a flare coming before the swelling shows up?
+    - Every little niggle in my foot now sends me into a panic. How do you distinguish the real start of gout from a false alarm?
+    - My toe feels like it needs to crack and won't, and the last two times that happened I was on crutches by morning. Is that a known tell?
+    - I look after a gentleman with learning difficulties who gets gout and can't describe pain well. We have naproxen written up for him to start early. What might we notice right at the outset, before the foot is obviously swollen?
+    - Those of you who've had this for years, what tips you off? I'd like to catch the next one in time since the naproxen did very little when I started it on day three.
+    - Felt a quick stab in my ankle walking down the stairs tonight and now it's a bit tight. Could that be one brewing?
+    - My rheumatologist says the trick is to catch it in the first few hours, but I have arthritis in that foot too and it aches most days anyway. What sets the opening stage of a gout flare apart from an everyday ache?
+    - I've heard people talk about a prodrome or aura with gout. Is that a real thing and what should I be looking out for?
+    - My wife swears she can predict my flares because I start walking funny the evening before. Are there subtle signs ahead of the pain that I'm missing?
+    - On 200mg allo, UA 6.3. This afternoon there's a faint prickly feeling at the base of the toe and my shoe feels snug. I can't decide if something is starting or I'm imagining it.
+    - Sitting watching TV and I've had three or four little electric jabs in the toe that had gout in May. It isn't red and I can walk on it fine. We had lamb and red wine last night. Is this how one announces itself?
+    - Some people in my support group say they feel tired or out of sorts, or get a tingle, a day or two ahead of an attack. I get nothing at all and then wham. Is there normally a heads up?
+    - I feel like I've slightly sprained my foot the day before each episode even though I haven't done anything to it. Should I be treating that as the onset?
+    - Going on a cruise next month and want to be able to nip it in the bud. Which first symptoms mean a flare is about to happen?
+    - Is a dull throb that comes and goes through the evening a sign that gout is gearing up? That's how I remember my first one starting.
+    - I never seem to spot it until it's too late, I go from fine to agony in a few hours. Is there something I should be noticing earlier on?
+    - I get little twinges that come and go but never turn into anything
+    - Is a stiff toe a warning that an attack is on the way?
+    - Should I act at the first twinge or wait to be sure?
+    - I feel that familiar niggle starting, should I ice it and put it up?
+    - Do the guidelines say to treat at the very first warning?
+    - What should I do about false alarms that fizzle out?
+    - How can I tell one is brewing before it gets bad?
+    - Are brief stabs in my toe worth logging if no attack follows?
+    - Does warmth and tightness come before the real pain?
+    - My toe keeps threatening to flare and then settles, should I tell my doctor?
+    - What warning signals mean I should start my plan?
+    - Is there any advance notice before gout hits?
+    - Hello, I would like to catch my attacks sooner. I am 53. Are there any warning feelings in the joint before the real pain arrives?
+    - Is tingling in the toe a warning that gout is coming?
+    - Twinge, false alarm or not?
+    - I get cranky and my foot feels warm the day before. Do others have a pre attack phase like that?
+    - That familiar tingle
+    - Can you feel one coming?
+    - What's your tell that an attack is on the way? Mine seems to be a stiff toe the night before
+    - Got that weird tight feeling in the joint, not pain yet. Is this how it begins?
+    - How do you tell a real warning twinge from plain paranoia?
+    - Anyone get a sort of itch or buzz deep in the joint a day before it goes off?
+    - What are the very first hints, so I can catch the next one before it takes hold?
+    - Warning signs before an attack
+    - Does anybody get a heads up, like warmth or stiffness, or does it always just ambush you?
+    - Flare that builds slowly?
+    - Can gout creep up over several days?
+    - Slow onset attacks, anyone?
+    - Does it always hit suddenly or can it ramp up?
+    - Gout coming on bit by bit?
+    - Now and then in bed I get a prickle in my toe and lie there terrified it's about to kick off. What's the best move?
+    - Whenever there's a faint throb in the joint I panic that a flare's coming. Is there something I ought to do right then?
+    - Woke at 2 with that buzzing feeling in my foot again. Warning sign? How do I head it off?
+    - I get little twinges some evenings and dread what I'll wake up to. How should I handle them?
+    - Slight niggle in the usual spot and I'm petrified an attack is brewing, what now?
+    - first signs of gout photos
+    - beginning of gout what it looks like
+    - early stage gout images
+    - gout warning signs
+    - how does gout start symptoms
+    - Can a flare build gradually?
+    - Does gout creep up or hit all at once?
+    - Do attacks come on over several days?
+    - Is the onset ever slow with gout?
+    - Does it start small and get worse?
+    - What's the first thing you notice when one's coming?
+    - How do you know an attack is on its way?
+    - Any tell tale warnings before a flare?
+    - What does the very start of a bout feel like for you?
+    - What tips you off that gout is brewing?
+- id: flares-at-night-posts
+  entryId: flares-at-night
+  messages:
+    - I read cortisol is at its lowest in the small hours and that's our natural anti inflammatory. Would that explain why I always flare then?
+    - I've kept notes on all seven attacks since 2020 and six of them began between 1 and 5 in the morning, regardless of what I'd eaten or whether I'd had a drink. What is the body doing at that hour that gout likes so much?
+    - Is it a myth that gout strikes mostly overnight or has somebody actually studied it?
+    - I work night shifts and sleep from 9 til 4 in the afternoon, and my attacks seem to start during that sleep. So is it the clock or the sleeping that matters with gout?
+    - Only had gout twice but both times I went to bed with nothing wrong and woke before the alarm unable to stand. Now I lie there every night waiting for it. Is it known why that's when it strikes?
+    - During this flare I've been almost comfortable by mid afternoon each day and think it's over, then around bedtime it comes roaring back and I'm up until dawn. I take the naproxen morning and evening. Why the nightly pattern?
+    - I assumed my overnight attacks were from evening drinking but I've been dry since New Year and they still start while I'm asleep. What else about nighttime could it be?
+    - Does lying still for hours let the uric acid settle in the toe, and that's the reason you wake up with it?
+    - I can hobble about fairly well in the daytime but as soon as I lie down the toe starts hammering. Is there a reason for that?
+    - Could it be that going eight hours without water while asleep is what makes gout hit before dawn?
+    - My wife is a nurse and says the gout patients on her ward always ring the bell at about four in the morning, same as me at home. Neither of us knows the reason. Has anyone seen a proper explanation?
+    - why do i only ever get gout first thing on waking and never in the afternoon
+    - I sleep with the window open and my feet sticking out of the duvet, and I never drink anything after 8pm because of my prostate. Could either of those explain why my gout only ever starts in the small hours?
+    - Has anyone else noticed their gout pain ramps up in the evening and eases by lunchtime?
+    - Went to bed totally fine, no alcohol for a month, and woke at 4 feeling like someone had parked on my foot. How does that happen while I'm doing nothing at all?
+    - It seems backwards to me that a joint should flare when it's been resting for hours with no weight on it, and not during the day when I'm stomping round a building site. Why does gout wait until I'm asleep?
+    - Dad is 81 and rings me at 5am whenever his gout goes off, never at a civilised hour. Coincidence or is it the nature of the thing?
+    - Does anyone know the science behind night time gout pain being so much more intense than daytime?
+    - Had a steak at lunchtime, felt fine all afternoon and evening, then got woken at half past two by the toe as usual. Whatever time I misbehave the attack still comes overnight. Is there some body clock thing involved?
+    - The ankle is bearable at work, then about 10pm it swells and burns again, three nights running now even with the naproxen. Is a daily rhythm like that known with gout?
+    - My latest one started at 11am sitting at my desk, which threw me because all the earlier ones were in the night. Does it have to come on at night to count?
+    - My wife wants to know why I'm fine all through dinner and then groaning by the middle of the night whenever the gout comes.
+    - Around the clock, which hours are gout flares most likely to kick off in?
+    - Gout seems to come alive after dark, anyone know why?
+    - Every single one of my attacks has woken me around 3am. Is there something about sleeping that brings gout on?
+    - My theory is that feet cool down overnight and that's when the crystals drop out, hence the early morning attacks. Am I on the right track?
+    - Body temperature drops when we sleep, right? Is that connected to the timing of gout attacks?
+    - All four of my attacks have woken me between 2 and 4 in the morning. Is there a reason it picks that time?
+    - I've kept a note of my last six attacks and five of them began between one and five in the morning. It doesn't seem to matter what I had for dinner or whether I'd been drinking. What is the body doing at that hour?
+    - I can get around okay during the day but as soon as I'm in bed the toe starts throbbing like mad. What changes at night?
+    - Went to bed completely fine, no alcohol, had a salad for dinner, and woke at 3am feeling like my foot was in a vice. I don't understand how it can start when I'm lying there doing nothing.
+    - Is it because your feet get colder overnight that attacks begin then?
+    - Mine started at two in the afternoon at my desk. Everything I read says gout comes on overnight, so can it begin in the daytime too?
+    - I take my allo with my evening meal and have a glass of water by the bed, and still the only flares I get are ones that wake me before dawn. Is night just a more vulnerable time for gout whatever you do?
+    - My theory is that I dry out over eight hours of sleep with no water and that's why flares hit before dawn. Is there anything to that?
+    - I work night shifts and my flares seem to start while I'm sleeping in the day. Is it the clock or the sleep itself that matters?
+    - What is it about the small hours and gout?
+    - Read somewhere that cortisol drops after midnight and that lets the inflammation get going. Does that explain why I always wake up with it?
+    - Three nights running my ankle has been much worse after about 10pm, even though I take the naproxen morning and evening. Is it typical for gout to be nocturnal like this?
+    - We keep the bedroom really cold and I sleep with my feet sticking out of the duvet. My wife thinks that's the reason the gout always arrives overnight and never in the day. Is she on to something or does it happen to everybody?
+    - I'm getting scared to go to bed because that's when it always gets me. Are attacks really more common overnight or is it just my luck?
+    - gout pain worse at night than daytime, is that normal
+    - The rheumy asked what time of day my episodes start and nodded when I said they wake me up. Why is that significant?
+    - I assumed the 4am attacks were from my evening whisky, but I've been dry since March and they still come at the same hour. What else would account for the timing?
+    - Is it lying flat that does it? Seems like every flare I get is there when I wake up in the morning.
+    - My husband's gout only ever comes on in the middle of the night and we end up sat in the kitchen with frozen peas. Why never at a civilised hour?
+    - My level is 7.9 and I'm waiting to start allopurinol. What puzzles me is that I can be on my feet for a twelve hour shift with no trouble, and it's only once I'm resting in bed that an attack begins. Why then?
+    - On allopurinol six months and the few small flares I've had were all first thing, before the alarm. Curious what the body does overnight to cause that.
+    - I'm a nurse and I've noticed the gout patients nearly all come into the department in the early hours, and now I have it myself mine does the same. Has anyone worked out the cause of the night time onset?
+    - Could body temperature falling during sleep be the reason my toe goes off at 3am?
+    - I'm on day four of a flare and on prednisone, and I keep thinking I've turned the corner because afternoons are so good. Then around eleven at night it comes roaring back. Is there a reason gout gets worse after dark?
+    - Is it just me or does the gout monster only visit after dark?
+    - Maybe I simply notice it more when the house is quiet, but my gouty knee seems ten times worse from midnight to about six. Is there an actual physical explanation?
+    - Both my attacks have had me up at three in the morning convinced I'd broken my toe in my sleep. The doctor laughed and said that's textbook. He didn't say why it's textbook though, and I'm the type who likes to know.
+    - Why is my gout pain worse every evening?
+    - It hurts most first thing in the morning, is there a reason?
+    - What should I do when an attack wakes me at 3 am?
+    - Can attacks begin in the afternoon or only overnight?
+    - Does the night time thing happen even if you haven't been drinking?
+    - Fine during the day then throbbing by bedtime, why is that?
+    - Is cortisol the reason it strikes in the small hours?
+    - If it starts in the middle of the night, do I wait until morning to treat it?
+    - Does the time of day change how much my toe aches?
+    - Mine always kicks off around dawn, how come?
+    - Should I mention to my doctor that the pain ramps up after dark?
+    - Does cooling down during sleep bring on attacks?
+    - Doctor, my attacks always wake me at two or three in the morning. Why does it choose that time?
+    - Hello, I go to bed perfectly well and wake before dawn in agony. It has happened that way all three times. What is it about sleeping that starts gout?
+    - Is it just me or does it always begin in the small hours before dawn?
+    - Why always 3am?
+    - Fine at bedtime, crippled by morning
+    - Every single attack I've had has woken me from a dead sleep. What is it about nighttime?
+    - Bearable all day and then it ramps up as soon as I lie down in the evening. Why?
+    - What happens while you sleep that makes it strike then? It never starts at lunchtime for me
+    - Middle of the night again
+    - Is there a reason it waits until I'm asleep to strike, like body temperature or something?
+    - Went to sleep with a tiny niggle and woke at four in agony. Why does it always blow up overnight?
+    - My foot is bearable all morning but by the evening it's throbbing. Why is that?
+    - Funny thing, the toe always ramps up once I get into bed!?
+    - Does anybody else find it hurts much more after dark than in the daytime?
+    - Every night around ten the ankle gets really bad, then eases by breakfast.
+    - Seems like my gout pain builds as the day goes on and late evening is awful??
+    - Another thing, the pain always picks up in the evenings.
+    - Why would my foot be sorer at night than when I wake?
+    - It's fine until about suppertime and then the throbbing starts?
+    - Is gout known for getting worse late in the day?
+    - Mine seems to run on a clock, ok by day and bad overnight.
+    - quick one folks, why does my pain ramp up at about 3 every morning like clockwork, been like it for ten days now and daytime is bearable, is that a thing?
+    - Is it usual for a flare to keep to a schedule? mine eases all afternoon then wakes me in the small hours every single night
+    - another question sorry, this bout always comes back just after midnight and fades by breakfast, do others get it at a set time
+    - for the past week and a half I can set my watch by it, 1am and the toe starts throbbing, why always then?
+    - does anyone else find their attack gets worse at the same hour each night, around 4 or 5, for no reason I can see?
+    - Can a flare kick off in the afternoon or is it only overnight?
+    - Mine started at lunchtime at my desk. I thought gout always hit while asleep?
+    - Does it always begin in the middle of the night?
+    - Anyone get daytime attacks?
+    - Is there a particular time of day gout tends to strike?
+    - Three nights running it's woken me at 2am on the dot. Why always then?
+    - Pain arrives at the same hour every night, I take a naproxen and it goes. What's with the clockwork?
+    - Any reason my toe always starts up around 4 in the morning?
+    - Why does it keep to such a regular schedule, fine all day and then bang, just after midnight?
+    - You could set a watch by my attacks, always the small hours. How come?
+- id: flare-peak-posts
+  entryId: flare-peak
+  messages:
+    - Started Sunday night, horrendous Monday, today it's maybe a 6 instead of a 9 but still very swollen. Does that mean I'm over the hump?
+    - With my toe attacks I always knew the first night was the summit and it'd be downhill after. This one's in the knee and I can't read it. Does a flare reach its maximum on the same timetable whatever the joint?
+    - My son is having his first attack and is frightened because it went from nothing to agony between dinner and breakfast. I'd like to tell him when it should level off and how quickly it comes down after. What's usual?
+    - I'm about 12 hours into this one, ankle this time, and trying to brace myself. Should I expect it to go up another notch before it starts easing?
+    - Gout came on in hours, why is the climb down so much slower?
+    - Mine went from a slight ache to unbearable in about six hours. Is it normal for gout to climb that quickly?
+    - Second flare ever and I can't remember how the first one went as I was so out of it. Roughly how long is the can't-think-straight stage before it drops to merely sore?
+    - Does the swelling hit its maximum at the same time as the pain, or does it lag a day behind?
+    - My brother says his gout builds for four days before it breaks, mine is at full strength by the first morning. Which is the more usual course?
+    - Trying to decide whether to cancel a meeting on Wednesday. The ankle began twinging Monday lunchtime and is properly bad now, Monday night. At what stage does a gout attack normally hit its height and start to back off?
+    - Does a flare switch off suddenly once it's done its worst or does it tail off bit by bit?
+    - I'm trying to work out which days to book off when an attack starts. At what point in a flare are people usually at their most crippled?
+    - How do you know when a gout attack has turned the corner?
+    - Is it true that if you get through the first 24 hours of gout the rest is easier?
+    - This started about 9 last night and by 6 this morning I couldn't put the foot down. I've had two colchicine and it seems to be holding steady. Going on your experience is this the top or does day two get worse still?
+    - Which day of an attack do you all find the hardest, first, second or third?
+    - I'm on day three and the pain has changed from a constant throb to only hurting when I step on it, although the foot looks fatter than ever. Would you say the worst is over even with the swelling like that?
+    - Can someone walk me through the usual arc of an attack, how fast it builds, how long it sits at maximum and how it comes down?
+    - I've got a presentation on Thursday and the toe started this morning. Took my colchicine. Going by the usual pattern, will the most painful part be behind me by then?
+    - Day two of my first attack and it's about the same as last night. Is this as bad as it gets?
+    - How many hours until gout pain tops out?
+    - Second ever attack. Yesterday was a 9 out of 10 and today is maybe a 7, still very swollen. Took naproxen both days. Would you say I'm over the hump now?
+    - How do you know when an attack has turned the corner?
+    - My husband went to bed fine and by breakfast couldn't put a sock on. Is it typical for gout to go from nothing to maximum that fast?
+    - I've got a wedding on Saturday and the ankle kicked off Wednesday night. Trying to work out whether I'll be at the height of it or on the way down by then.
+    - How many hours from first twinge to full blown agony, roughly?
+    - Is there a typical curve to these attacks? I'd like to know whether the pain climbs, sits on a plateau for a while and then fades, because mine seems to have levelled off since this morning.
+    - I'm about 18 hours in, colchicine taken, ice on. Please tell me it doesn't get much more intense than this.
+    - When the gout finally lets go is it like a switch flipping or more of a slow fade over the week?
+    - Doctor asked how quickly the pain reached its maximum and when I said about ten hours she said that sounds like gout. Why does the time to the worst point matter?
+    - Can't tell if my flare is on its way up or down.
+    - With my last two attacks the really savage part was only the first day or so and the rest was just hobbling. Is that the usual shape of it or have I been lucky?
+    - I can finally wiggle my big toe a little after two awful nights, is the worst behind me?
+    - New to this, UA was 8.4 at urgent care. They said it would get worse before it gets better but didn't say for how long. When does it normally top out?
+    - Is it normal that gout comes on in a few hours yet takes so much longer to wind down from its high point?
+    - Trying to plan shifts around my flares, is it the first 24 hours or later on that most people find unbearable?
+    - This started around ten last night after a curry and a few beers, and by five this morning I was biting the pillow. It's held steady since then. Going by how gout normally behaves, have I seen the top of it?
+    - I'm trying to decide whether to ask my sister to take the kids tomorrow. The toe went off this afternoon and it's only my second flare, so I don't know whether tomorrow will be the really bad day or tonight.
+    - When I had a kidney stone the pain came in waves, but this gout just shot up overnight and has sat there. Does it usually hit its high point that early and then come down a little each day?
+    - On 100mg allo and in the middle of an ankle attack. Slept three hours last night which is three more than the night before, and I can just about rest it on the floor. Would you call that past the peak?
+    - My father described his gout as a mountain, straight up one side and a long walk down the other. I'm on the first morning of my first one and would like to know how near the summit I am.
+    - The urgent care doc gave me indomethacin and said I had come in right at the worst point, about twenty hours after it began. How could he know that, do flares all max out at about the same time?
+    - How can I tell that an attack is ending?
+    - What are the signs that I'm past the worst?
+    - The heat is going down, does that mean I've turned the corner?
+    - How do I know it's wrapping up and not just pausing?
+    - Does the pain fade as fast as it came on?
+    - Which day is usually the most painful?
+    - Should it still be building on the third day or should it have peaked?
+    - What does the tail end of an attack feel like?
+    - Swelling is shrinking and it's less tender, is it nearly over?
+    - How many hours until the pain tops out?
+    - What tells you a flare is resolving?
+    - Once it hits maximum, does it get steadily better from there?
+    - Hi, it is the second day of my first attack and I cannot imagine it being worse. On which day does gout normally reach its maximum and turn around?
+    - Does it normally hit full force in the first night or keep climbing for a few days?
+    - Which day is the worst?
+    - About 20 hours in, please tell me this is as bad as it gets
+    - How can you tell when you've turned the corner and it's on the way out?
+    - Day two is way worse than day one was. When does it normally top out?
+    - Does it get worse than this?
+    - Pain dropped from a 9 to a 6 overnight. Does that mean the worst is behind me?
+    - Sore foot, is the flare on its way out or building?
+    - Knee pain (getting better or worse?)
+    - How to tell if an attack has turned the corner
+    - Toe less red but still hurts, improving?
+    - Is my ankle past the worst yet?
+    - Seems to me every attack must hit its worst point before it'll turn, whatever I take. True?
+    - Does a flare have to run up to a climax and only then fade?
+    - Mine last different lengths but always build, top out, then ease. Is that just how it goes?
+    - I've a theory you can't improve until the pain has maxed out?
+    - Is there always a worst day you have to get through before recovery begins?
+    - A guy at work says his gout vanishes overnight just like it came. Is that how mine will end or is it a slow fade?
+    - First attack here. Does it switch off suddenly one morning, or do you improve a little each day?
+    - My neighbour reckons hers goes in a snap. Should I expect to get up and be fine, or weeks of it tailing off?
+    - How does a flare finish? Uncle told me it just disappears but mine seems to be creeping down very gradually.
+    - It arrived in a couple of hours, so will it leave as fast? Or does the pain wind down over days?
+    - Day five and I need some good news. How can you tell when it's on its way out?
+    - Are there any signs that a flare is nearly done?
+    - What does it feel like when gout starts to turn the corner?
+    - Slightly less throbbing this morning, dare I hope the worst is over?
+    - Fed up on the sofa here. What should I look for that says this bout is winding down?
+- id: flare-without-treatment-posts
+  entryId: flare-without-treatment
+  messages:
+    - Before there were drugs for it people must have got over gout somehow, so does an untreated attack always stop eventually?
+    - Day 3 of a swollen big toe and I really hate taking pills. Is there any harm in riding it out and letting nature take its course?
+    - I'm working offshore with no doctor for another ten days and only have an ice pack. Do attacks eventually clear up by themselves or will it stay like this until I get some meds?
+    - Has anyone just toughed out an attack with no drugs, and did it go in the end?
+    - My grandfather never took a thing for his gout, he put his foot up and waited. Does that really work?
+    - Does the body shut down an attack by itself or does it need colchicine to stop it?
+    - I have a prescription for indomethacin sitting at the pharmacy but the ankle is a touch better today. Would it resolve anyway if I didn't bother picking it up?
+    - We're on a sailing trip and I left all my gout medicine on the kitchen table. The toe started yesterday and we won't be in port for a week. Will it die down without anything?
+    - Naproxen wrecks my stomach so this time I am thinking of going without and just resting with lots of water. Will it still pass, and roughly how much longer would it take unmedicated?
+    - I'm wondering if the tablets do anything or whether the attack would have ended in a week regardless.
+    - Can I wait this one out? Second attack ever, left foot, bearable if I stay on the sofa.
+    - First attack went away after nine days with no treatment whatsoever. Is that what normally happens or was I lucky?
+    - Husband refuses to see anyone about his toe and says gout always goes when it's ready. He has been hobbling since Sunday. Is he right that it will settle without any medicine?
+    - I'm already on so many tablets for my heart that I don't want to add more for a sore foot. If I just grit my teeth, does a gout attack come to an end naturally?
+    - No insurance right now so I'm hoping this knee will calm down without a prescription. Is that realistic with gout?
+    - Do I have to treat every attack or can I let the smaller ones run their course?
+    - Somebody at work told me it's better to let the inflammation do its job and finish naturally than to suppress it with ibuprofen. Would the attack even end if I did that?
+    - How long would I be looking at if I let this gout attack fade naturally, no NSAIDs, no steroids?
+    - If I take nothing at all for this attack, will it eventually burn itself out?
+    - I'm working offshore with no access to a doctor for ten days and my toe has kicked off. Does gout clear up by itself if you just leave it?
+    - My dad never took a pill for his gout, he just sat in a chair until it passed. Is riding it out a reasonable thing to do? Mine is in the instep and started on Wednesday.
+    - Do attacks resolve naturally or do you need drugs to end them?
+    - Naproxen wrecks my stomach and I don't like the sound of colchicine, so this time I plan to grit my teeth and wait. It will go in the end anyway, won't it?
+    - Has anyone let a flare run its course with no meds, and how many days were you limping for?
+    - Day 4 in my ankle and it seems a touch better although I haven't taken anything. I have a prescription waiting at the chemist but I'm wondering if it's even worth collecting or if the body sorts this out unaided.
+    - I read that gout attacks are self limiting. Does that mean I'd get better just the same without the indomethacin?
+    - First attack, never saw a doctor. The swelling went down after nine days without me doing a thing, so is that normal for gout, to just pack up and leave?
+    - Is there any benefit to toughing out an attack, like letting the immune system finish its job instead of suppressing it with pills? I've got Aleve here but haven't opened it.
+    - No insurance at the moment and my foot has been throbbing since Sunday. I can put up with the pain if I know it will stop without me seeing anybody, will it?
+    - Untreated, roughly how many days before a gouty toe calms down?
+    - My husband refuses tablets of any kind and says the attack will pass when it's ready. Is he right or will it just carry on until he takes something?
+    - what happens if you simply wait out a gout attack, does the inflammation switch off by itself at some point
+    - I always assumed the ibuprofen was what ended my flares but last time I had none in the house and it went in about the same time. Would they all have gone regardless?
+    - This one is only a 4 out of 10, so I'm tempted to save my last few colchicine and let nature take its course. Will it fade without them?
+    - Before modern medicine people must have got over their gout attacks somehow, so can I expect mine to heal without any help?
+    - Can I just sit this flare out with no medication?
+    - If I just ride it out, will it come back?
+    - Can I tough it out with rest and ice and no pills?
+    - It cleared up without any medicine, does that mean the gout is gone?
+    - What happens if I take nothing for this attack?
+    - Will the crystals leave by themselves if I wait it out?
+    - Is there any point in suffering through without tablets?
+    - How can I make the wait easier if I let it run its course?
+    - Does gout burn itself out eventually?
+    - Do attacks settle by themselves, and when should I give up waiting?
+    - I'd rather let this one pass naturally, is that realistic?
+    - Does letting it resolve on its own mean another within the year?
+    - Will my toe heal by itself if I leave it alone?
+    - Hi, I am 38 and have a mild attack in my toe. I would rather not take any pills. If I just rest it, will it clear up by itself?
+    - Sir, there is no doctor near my place. Does gout swelling subside automatically after some days or is medicine a must? I am 55.
+    - Will this gout attack settle without taking any tablet?
+    - Didn't know what it was and never treated it, and it went in ten days. Do they always clear on their own?
+    - Toughing it out with no meds
+    - If I do absolutely nothing, will it burn itself out eventually?
+    - Hate taking pills. Does an attack clear by itself if you just wait?
+    - Let it run its course?
+    - What happens if I just grit my teeth and take nothing for this attack?
+    - If I take nothing how many days will an attack go on?
+    - How long to ride one out with no meds?
+    - Without pills when does gout clear by itself?
+    - What's the natural length of a flare left alone?
+    - No treatment, how long till it passes?
+    - If I take nothing at all, does the swelling still go down in the end?
+    - Can you just ride out an attack with no meds?
+    - Out of interest, would it clear by itself if I skipped the tablets?
+    - Don't fancy the colchicine. Will it burn itself out anyway?
+    - Does a flare ever resolve untreated or do you need drugs to stop it?
+    - Picked up the naproxen and colchicine but the leaflets scared me so they're unopened. Is toughing it out doing damage?
+    - I'm frightened of the flare meds and have just been waiting it out. Does that hurt me in the long run?
+    - Haven't touched the prednisone they gave me, too nervous. Is it bad to let an attack run its course?
+    - If I refuse the anti inflammatories and simply rest, will it clear anyway or am I making things worse?
+    - Pill phobic here, prescription still in the bag on day five. Any harm in going without?
+- id: flare-not-ending-posts
+  entryId: flare-not-ending
+  messages:
+    - Five weeks now and this attack just will not quit, even though I've done everything the doctor told me to.
+    - I've had two rounds of prednisone and a box of colchicine and my foot is still flaring after a month and a half. What now?
+    - It started in the left toe in early October, moved to the ankle, then over to the right foot, and it's now nearly December. I haven't had one clear day. Can a single attack really drag on like this?
+    - Is it possible for a gout flare to go on for three months?
+    - Every time I think it's finally over it comes roaring back two days later. This has been the pattern since Easter.
+    - My attacks always used to be done in five days. This one is on day 26 and I'm getting worried something else is going on.
+    - Dad is 78 and has been stuck in his chair with gout for seven weeks. The GP just keeps repeating the naproxen. Is there something we should be asking for, because it doesn't seem to be clearing at all?
+    - Week four of the same flare in my midfoot and no end in sight, is this my life now?
+    - Has anybody had one that simply refused to clear? I've cut out beer and meat, I drink three litres a day, and a month on it's still angry.
+    - Back to back attacks for ten weeks with barely a day between. Is that one long flare or several, and how do I break the cycle?
+    - I'm a roofer and I've been off work since the 3rd of last month with gout in my ankle. It eases, I go back for a day, and it's full on again. I can't afford for this to continue, why won't it go?
+    - Everything I read says two weeks at most, so why am I still in the thick of it after 40 days?
+    - Never ending gout attack, what can I do to finally shift it?
+    - The flare goes down to about a 3 and then climbs back to a 7, over and over, for the past six weeks. Should I go back to the doctor?
+    - UA came back 8.8. I've been in a rolling attack since Thanksgiving, toe then heel then toe again, and indomethacin only takes the edge off. At what point is it no longer normal for it to be going this long?
+    - What would make a bout of gout hang on for over a month when all my previous ones cleared quickly?
+    - Three weeks in and the knee is as swollen as it was on day two. Do I keep waiting it out?
+    - My gout has been going nonstop since the summer. It shifts around a bit and some days are better than others, but I've not had a proper shoe on in three months. Any advice?
+    - I finished the tablets, had one good day, and it came straight back in the same joint. That's the third time in this same episode and we are into the second month. I don't know what else to try.
+    - Is a flare that has gone on for eight weeks a sign that it's something other than gout?
+    - Wife thinks I should be seen again as this attack is now in its fifth week. I say it'll burn out. Who's right?
+    - Longest attack I ever had was 12 days until this one, which began on holiday in Spain and is still going strong 35 days later. Not on allopurinol. Has anyone been through one this stubborn and what ended it?
+    - Can't shake this flare, it's been nearly a month of limping and now my hip hurts from walking funny.
+    - It keeps hopping from one foot to the other and has done for two months straight with no real break. Is that something gout does?
+    - I'm at the end of my rope with this attack. Day 31, tried ice, cherries, Aleve, rest, and it's still there every morning.
+    - How do you get rid of a prolonged attack? Mine has outlasted a steroid pack and a two week sick note, and while it's no worse it's no better either. The redness and heat have never left since January.
+    - The doctor said give it a fortnight and that was three fortnights ago. Still flaring.
+    - Two steroid courses, a walking boot and seven weeks later the gout in my ankle is still active. The doctor seems as puzzled as I am. What makes an attack go on and on like this?
+    - My attacks used to be over in four or five days but this one began at Easter and is still going. I've had two rounds of naproxen and one of colchicine. What is different this time?
+    - Is it unheard of for gout to stay inflamed for a couple of months, or do others get these marathon ones?
+    - It eases for a day or two, I think I'm through it, then it's back just as bad. This has been the pattern for six weeks now.
+    - Started in the toe, went to the ankle, now it's in the top of the foot, and I haven't had a pain free day since the start of October. How do I break the cycle?
+    - Day 24 and still on crutches. Everything I read says gout lasts a week or so, so why won't mine quit?
+    - Has anybody had a flare that simply refuses to clear no matter what you throw at it?
+    - I've cut out beer and meat, I drink three litres a day, I've finished the tablets from the GP and my foot is still hot and fat after a month. I don't know what else to try.
+    - Been in a flare for 33 days and counting, and I'm starting to think this is just how my foot is now.
+    - Back to back flares in the same foot since January with barely a gap. Is that one long attack or lots of separate ones?
+    - My wife has had gout in her wrist for seven weeks straight. Urgent care gave her indomethacin at the start and nobody has looked since. Should it really be going on this long?
+    - What's the longest an attack can go on before you should suspect something else? I'm at 40 days.
+    - I seem to be stuck in a never ending flare, UA was 8.4 when it kicked off in the summer.
+    - Every time I come off the anti inflammatories it roars back within 48 hours, and we're now into the second month of this.
+    - Nearly a month in and the knee is as swollen as it was on day two. Do I keep waiting or go back to the doctor?
+    - This attack began the week the kids went back to school and it's now half term. The colchicine takes the edge off but the joint has stayed hot and swollen the entire time. Why isn't it clearing?
+    - I've been off work for five weeks with this ankle and my boss is asking when I'll be back. Previous bouts never went past ten days. Is there a reason one would hang on like this?
+    - This flare has outlasted two prescriptions and a whole holiday. What would a doctor do next for one that won't break?
+    - Fourth week of gout, some days a 3 and some days a 7, but never gone. Is that normal?
+    - I thought attacks were meant to be short and sharp. Mine has been rumbling on since Christmas and keeps flaring up again before it's finished.
+    - Could walking on it be the reason my attack is still active after 30 days? I can't get time off.
+    - At 71 this is my first really prolonged episode, eight weeks so far in the midfoot, red and puffy throughout. No temperature and I feel fine otherwise. Does it ever just not stop?
+    - I'm 62, never had gout last more than a week before, and I've now been sleeping downstairs for a month and a half because I can't manage the stairs. Is something keeping it going?
+    - I get about 80 percent better and then relapse, three times now in a month and a half. How do I get this attack to finish for good?
+    - Is a persistent flare of several weeks a sign that my gout has moved to a worse stage?
+    - Took colchicine late on this one and now it's been going 19 days with no real let up. Anything to be done about a stubborn attack?
+    - My toe flared on the 2nd of last month and I still can't get a shoe on. The cherry juice and Aleve that normally sort it haven't shifted it. Where do I go from here?
+    - I'm into week five of the same attack in my left foot. Two rounds of naproxen took the edge off but it has never actually gone, what do I do now?
+    - Seven weeks and counting, why won't this gout attack quit?
+    - Everything I read says 3 to 10 days, well mine started at Easter and it's now June and I still can't get a shoe on. Is that even possible with gout?
+    - It began in the toe, moved to the ankle, then the other foot, and I haven't had a pain free day in over a month. Is this all one long flare?
+    - Every time I think it's over it comes roaring back two days later. This has been the pattern for about 6 weeks and I'm at my wits' end. I'm 51 and only take lisinopril.
+    - My previous attacks were done in a week but this one is on day 26 with no sign of letting up. Should I be worried that something else is going on?
+    - Has anybody had a flare drag on for three months? UA was 8.1 and I've cut out all beer and meat but the knee is still hot and puffy.
+    - How do you break the cycle when an attack just keeps rolling on week after week?
+    - I've had colchicine, a Medrol pack and gallons of cherry juice since the start of October and the foot is still angry. It's nearly December. Where do I go from here?
+    - Is a month too long for one gout flare?
+    - My wife has been on crutches for 40 days with gout in her midfoot, it eases a bit then ramps up again. The GP just says give it time, does that sound right?
+    - never ending flare here, right ankle since mid January, some days a 3 some days an 8 but never zero. anyone been through this and come out the other side
+    - First ever attack and it's been going almost four weeks. I was told it would be a few days, so does the length mean they got the diagnosis wrong?
+    - Could going back to work too soon be the reason this bout has dragged into its second month?
+    - I seem to be stuck in a permanent attack since the holidays, as soon as I come off the diclofenac it's back in the same spot within 48 hours.
+    - What's the longest a single attack can go on? I'm at 9 weeks with my wrist and beginning to think this is just my life now. Two lots of steroids so far.
+    - Still red, still swollen, still limping after 23 days. Back to the doctor or keep waiting?
+    - My gout has been going for weeks and will not shift.
+    - I can't tell if I've had five attacks back to back or one that never finished, but either way I've been hobbling since the middle of August and need it to end.
+    - Colchicine, ice, no beer, the works. Why would a flare that usually responds in 3 days hang around for six weeks this time when I'm doing all the same things?
+    - Off work for a month now with gout in both feet and my boss is losing patience. It improves to about 70 percent then relapses. What should my next step be?
+    - Is it possible for an attack to get stuck so the inflammation never shuts off? Mine has been smoldering and reigniting for 10 weeks. UA was 7.7 when they last checked.
+    - Urgent care gave me indomethacin on the 2nd, it's now the 30th and the big toe is as bad as ever. No fever, I feel fine otherwise, it just won't end.
+    - I'd love to hear from anyone whose attack went on for over a month, what finally stopped it?
+    - The doc wants this flare gone before we do anything else but it's been eight weeks already and it shows no interest in going. I've had diclofenac and a week off work.
+    - Week 3 of this attack and no improvement, is that unusual?
+    - My 78 year old father's gout came on in his hand five weeks ago and hasn't let up since. He thinks it isn't worth bothering the surgery again. Should I push him?
+    - This flare started before Christmas and it's now February, what do I do?
+    - My attacks used to clear in four or five days with indomethacin. This one has dragged on for 26 days, easing a bit then roaring back. Why won't it go?
+    - It began in the big toe, moved to the ankle, now it's in the other foot and I have not had a clear day in seven weeks. Has anyone had it go on like this?
+    - Two courses of naproxen and one of colchicine and I'm still limping a month later, where do I go from here?
+    - Every time I think the attack is finished it starts up again two days later. Is this one long flare or lots of small ones?
+    - Three weeks and counting, gout just will not shift.
+    - Dad is 78 and has been stuck in his chair with gout since the start of last month. The GP just says give it time. Surely it should have burnt out by now?
+    - Everything online says 7 to 10 days, so why am I on day 32 with a hot swollen ankle?
+    - I've cut out beer and red meat, I drink three litres of water a day and take cherry capsules, and the same flare is still going after six weeks. Getting desperate, any suggestions?
+    - Can a single gout episode really last three months?
+    - Been off work nearly a month with this knee and it's no better than the second week. Is there a point where you stop waiting for a flare to pass and go back in?
+    - I seem to be stuck in a never ending attack, a good day then two bad ones, since about mid August. UA was 510 last time it was checked.
+    - Longest attack I've ever had, going into week four, should I be worried?
+    - The gout has been bouncing between my left ankle and right knee nonstop since I got back from vacation eight weeks ago. Ibuprofen takes the edge off but it never actually ends. What would you do?
+    - Anyone had a bout that simply refused to clear up, and what finally stopped it?
+    - I was told to wait till the attack is over before my blood test but it's been nine weeks and it has never been over. Is that normal for gout?
+    - Still on crutches a month after this started. Toe calms down for an afternoon and by night it's flaring again.
+    - I've had gout on and off for twelve years and know the routine, but this one is different, it has hung on since Easter and nothing I usually do finishes it off. Why would that be?
+    - Pain went for a day after three weeks of hell and now it's straight back in the same joint, I feel like this attack is permanent.
+    - I'm a self employed plasterer and I've now lost five weeks of work to one attack in my left foot. Had naproxen, then colchicine, then naproxen again. It dips for a day and returns. I can't go on like this, what next?
+    - This all began with a sore toe on the 3rd of last month. Since then it has gone to the instep, then the heel, then back to the toe, without one normal day in between. Can gout really keep going this long?
+    - UA was 8.9 when they checked in week two, and I'm now in week seven with the joint still red and angry. The doctor won't begin allopurinol until it settles but it never settles. Has anyone been stuck like this?
+    - My partner has had gout before and it always went inside a week with some Advil. This time we're on day 29 and he's still sleeping with his foot out of the bed. At what point is it no longer a normal flare?
+    - I have done everything by the book, ice, water, no booze, feet up, and yet this attack has lasted from Thanksgiving into the new year. I'm beginning to think something else is keeping it going. Is that possible?
+    - Thought I'd beaten it after a fortnight so I went back to work, and within two days it was as bad as ever. That has now happened three times in a row. Why can't I get this one flare to finish?
+    - I'm 66, diabetic, and this bout in my wrist has been hot and swollen for a month and a half. An x ray showed nothing broken. Is there any reason an attack would go on so much longer than the usual week or two?
+    - Sorry for the moan but it's been ten weeks. Some days are a four and some are an eight, but the gout has never once switched off since it started in July. Does a flare like this ever end by itself?
+    - Three weeks in, should I just keep taking my flare pills longer?
+    - This attack has dragged on for a month, does my treatment need changing?
+    - Could the new uric acid tablets be why this has gone on five weeks?
+    - What's the long term answer for an attack that never ends?
+    - Six weeks of this, might it be something other than gout?
+    - It eases then returns and has been going since last month
+    - Could joint damage be the reason my attack won't quit?
+    - Week four and still flaring, do I need an exam?
+    - Can I extend my course myself since it's been going for twenty days?
+    - Why won't this bout clear after so many weeks?
+    - My flare has been rumbling on for two months, hopping between toes
+    - Is it possible for one attack to last all summer?
+    - Hello doctor, my gout started five weeks ago and has never fully gone. It eases then returns. I am 54 and earlier attacks lasted only days. Is this normal?
+    - Sir, since two months I have continuous pain and swelling in the foot due to uric acid. Took two courses of tablets. Why it is not going?
+    - My father has been laid up with the same attack since Christmas, and it is now February. He is 77. What should we be asking for?
+    - Hi, I am in week three of a flare in my knee. I have been resting and eating carefully. I am losing hope that it will end. Please advise.
+    - Doctor, 25 days over and my gout attack is still going on. Age 41, uric acid now 7.2. What to do?
+    - Can one gout attack really go on for six weeks?
+    - A month of gout in my ankle and no end. Help please.
+    - Doctor, I am 49 and this gout has been with me since the first week of August. It is now October. Some days better, some days worse, but never gone. Please advise.
+    - Hello sir, my husband's ankle is swollen from uric acid for last 40 days. He took three different prescriptions. It reduces and again increases. We are very worried.
+    - Hi, everything I read says that a flare lasts ten days, but mine is entering its second month. I am 66 and on allopurinol. Why would it drag on like this?
+    - Hello, my wife is 63 and her gouty foot has been swollen since before Thanksgiving, seven weeks now. Is it supposed to take this long, and what can be done?
+    - Gout pain continuing for three weeks without break. Why?
+    - Sir, I am 53 and my toe has been inflamed with gout for one and half months continuously. I have never had it so long. Is something else wrong?
+    - The whole summer has been one long attack in this ankle. Who else has had it drag on like that?
+    - Week six and still going
+    - The never ending flare
+    - Month long attack, losing my mind
+    - This thing started at Thanksgiving and it's now January. Can one attack seriously go this long?
+    - Gets a bit better, then comes roaring back, over and over for five weeks. Is it ever going to quit?
+    - Has anybody had one go on for two or three months? What finally broke it?
+    - I've been limping for seven weeks now through two rounds of meds. Is this just my life now?
+    - Coming up on a month and it's still red and angry. Everything online says two weeks tops
+    - Is this one really long attack or a bunch of them strung together? Been since early August
+    - Day 40, send help
+    - It calms to a 3 then shoots back to an 8, and that's been the pattern since last month
+    - Has anyone had one that simply would not die no matter how many weeks went by?
+    - I haven't had a pain free day in nine weeks. Can it really be the same attack?
+    - Fourth week and every time I think it's finished it perks back up. What's keeping it going?
+    - Can a flare really drag on for two months, coming and going?
+    - Has anyone known an attack to grumble along for this many weeks?
+    - Is it unusual for gout to hang around since Easter with only short breaks?
+    - Do bouts ever go on and on like mine, easing then returning?
+    - Seven weeks of stop-start gout, does that happen to people?
+    - My foot hasn't been right since October. Can a single flare really last all that time?
+    - Anyone had gout that crept up slowly and then just never left? Going on four months here.
+    - Is this lots of little attacks or the same one that won't finish? It's been there all spring.
+    - Has somebody else had a flare smoulder for half a year?
+    - It eases and builds but never fully goes, eleven weeks now. Could it all be one continuous bout?
+    - What's the longest a flare can go? Anyone else been at it for over a month?
+    - I'm in week six. Have others had one last like this?
+    - Just how long can this carry on for? Feels like no one else's drags on so much.
+    - Is there an upper limit on an attack, because mine's been going since August?
+    - Has anybody had a bout run for five weeks or more?
+    - I have had gout in my ankles for five weeks with no let up. Lots of water, cherry pills, no red meat. Could my kidneys or my fibromyalgia be the reason it won't go?
+    - My attack is now in its second month in spite of lemon water and a strict diet. Is something else wrong with me that keeps it going?
+    - Both big toes have been inflamed for over 3 weeks. I am doing all the home remedies. I also have neuropathy, might that be why it is not clearing?
+    - Severe flare since the start of last month and nothing natural is helping. Should I be worried it's a sign of a renal problem?
+    - Going on 40 days of gout pain. I avoid purines and take vinegar daily. Why is it lasting so long, could my thyroid condition matter?
+    - Two months and my gout's no better?
+    - Five weeks in and it's only got worse?
+    - Why is this flare still going after a month and a half?
+    - Gout for seven weeks now?
+    - Attack has dragged on since last month and isn't easing?
+    - Why this flare is not going down even after so many days?
+    - What is making my attack so slow to settle this time?
+    - How come the swelling is taking forever to go?
+    - Why my gout pain is lasting much longer than before?
+    - Any reason this bout refuses to clear up?
+    - Anybody had a flare that went on for weeks and weeks?
+    - Do any of you get bouts that just drag on?
+    - Who else has had one last over a month?
+    - Are really prolonged attacks a thing for others?
+    - Ever had gout that simply wouldn't finish?
+    - think its one long flare that never clears, i always drop the tablets the minute the throbbing stops even tho its still puffy and then a few days later its back ?
+    - am i quitting the pills too early, pain goes so i stop, swelling stays, then it all kicks off again and its been like this for weeks
+    - bad habit of only taking meds for a day or two til i can walk, never gets fully right and keeps rebounding, is that why ?
+    - reckon this is the same bout from last month, i never finish the course and the toe stays fat then flares back up
+    - every time it eases i leave off the anti inflammatories and it creeps back, maybe the first attack never really ended?
+    - Since summer it has gone ankle, toe, other ankle and back again, and lately there's no break at all.
+    - It keeps bouncing from one leg to the other and for five weeks I haven't had a pain free day.
+    - Three months of flares taking turns in my knees and heel, now it's basically continuous.
+    - As soon as one foot clears the other starts, and recently it just never stops hurting.
+    - Been in a rolling attack since January, wrist then foot then knee, pretty much nonstop now.
+    - Starting to fear this flare is permanent, like it melts and reforms over and over! What can I do?
+    - It eases then comes right back and I'm scared it'll go on forever. Help?
+    - Feels like an endless loop of crystals going and returning, I'm at my wits' end!
+    - What if this bout just doesn't stop? I don't know where to turn.
+    - I'm panicking that I'll never be out of this attack, every time it fades it builds again. Any ideas?
+    - Can one flare really drag on for six weeks?
+    - Anybody else had gout that just won't quit for months?
+    - Is it heard of for an attack to go on and on like this? Week five now.
+    - Do some people get really long bouts, like all summer?
+    - Curious whether others have flares lasting way past the two weeks they quote.
+    - Ten weeks of nonstop gout and I'm still on crutches. What do I do?
+    - This flare has been going since October, limping the whole time. Any advice?
+    - Anyone had one attack last three months straight? I'm at my wits' end.
+    - Haven't had a shoe on in seven weeks, it just never lets up. Help?
+    - How do I break a bout that's dragged on for over a month and a half?
+    - Seven bloody weeks now. Is that normal or do I need a scan?
+    - Does gout usually hang on this long? Thinking of asking for imaging.
+    - Sick of this never ending flare. Time for an X-ray or something?
+    - Should they be looking deeper when an attack goes on forever?
+    - Is a month plus typical?! Wondering if I should get it scanned.
+    - Been flaring since the 2nd of last month with no let up. Is that usual?
+    - It began before New Year and it's still here. Should it take this long?
+    - Over three weeks now and zero improvement, normal?
+    - My attack doesn't look like ending, day 26. Anyone?
+    - Is it typical for gout to just keep going with no end in sight?
+    - Wait, that's scary! Can a flare really drag on for a whole month?
+    - You're kidding, people have attacks lasting six weeks??
+    - Oh no, don't say that. Do some bouts honestly not stop for weeks on end?
+    - Yikes. Is it actually possible for one attack to run past 20 days?
+    - That's got me nervous, I thought two weeks tops. They can go longer?
+    - First ever gout, 16 days now, began in ankle and moved to toe and elbow. Uric 8.1. Naproxen eases it but why won't it clear?
+    - 3 weeks foot pain now other foot too. Urate 510. Ibuprofen works few hours then back. Never had before, why not ending?
+    - New to this. Toe since the 2nd, now knee as well, blood test high. Painkiller helps only while I take it. Why still here?
+    - Over a fortnight of first attack, spreading to heel. On Arcoxia with some relief but doesn't finish. Reason?
+    - Gout 18 days and hopping joints, UA 7.9, indomethacin dulls it, why is it hanging on so long
+    - Know you can't diagnose me, but should my very first flare still be going after three weeks?
+    - Not after medical advice, just wondering if first attacks usually take forever to go
+    - Is it typical for the first bout to hang around this long?
+    - New to gout and it's day 19, do they normally last like this?
+    - Just want a sanity check, does an initial flare often go on and on?
+    - Week three and still swollen and sore despite the colchicine, is that to be expected? It's making me a bit queasy too
+    - Should the inflammation be hanging on like this when I've been on Colcrys throughout? And is it hard on the gut?
+    - Why am I still hurting after so many days of treatment? Also my tummy's been off, could be the colch
+    - Been on the flare tablets since the start and a month later the foot is still puffy and painful. Normal?
+    - Does pain usually persist for weeks even with colchicine? Side note, does it cause indigestion?
+    - This one started in the heel, went to the midfoot, then the knee and now the heel again, a month so far. Stuck on the sofa. Just have to ride it out?
+    - Nearly four weeks of it hopping round my foot, and I've dug out the cane again. Is this simply how it goes?
+    - Flare has toured left ankle, right ankle and both toes since the start of the month. Miserable. Nothing to be done I guess?
+    - Every time one joint calms down the next lights up, 25 days now and I'm in a walking boot. Normal?
+    - Toe, arch, toe again, going on five weeks with my leg on a pillow. Do I just put up with it?
+    - Beginning to think they've got it wrong. It's been months nonstop, outer edge of the foot and round the ankle bone. Does gout really go on and on like that??
+    - Not convinced any more... swelling across the top of my foot that wanders a bit but never leaves, since July. Can gout be that constant?
+    - Ten weeks without a single good day, pain near the small toes and instep. Is it even gout if it never lets up?
+    - I thought attacks came and went. Mine has sat in the arch and ankle continuously for ages, could the diagnosis be off?
+    - Seriously questioning this now, would gout keep a foot puffed up and sore for three months straight???
+    - Do anyone's flares go on for a month or more?
+    - Who else gets bouts that never wrap up in a fortnight?
+    - My attacks always run three to five weeks, anybody the same?
+    - Are really long drawn out flares common?
+    - Any of you have gout that just won't end for weeks?
+- id: lingering-pain-posts
+  entryId: lingering-pain
+  messages:
+    - I'm over the gout but the joint feels rusty and clicks and aches after a walk, which it never did before.
+    - The really bad pain went after a week on naproxen, but a month later I still get a dull ache when I push off that foot. Is that leftover inflammation or have I done some damage?
+    - How long does the puffiness take to go down once the gout pain itself has gone?
+    - My ankle has never quite gone back to its old size since the flare in March, though it hardly hurts.
+    - I can walk again and the redness has faded, but I can't bend my big toe as far as the other one. It's been five weeks. Will the movement come back?
+    - The attack itself was over by the end of September, but I still walk on the outside of my foot because the toe joint complains if I roll through it. Should it still be touchy after this long?
+    - Has anyone else been left with a sort of walking on a pebble feeling weeks after their gout cleared up?
+    - I'd say I'm 90 percent recovered from my first attack but that last 10 percent of soreness just won't shift.
+    - Finished the prednisone three weeks ago and the knee is no longer hot, it just aches on stairs and feels tight by evening. UA is 7.1. Is this the tail end or something I should get seen?
+    - My elbow flared six weeks ago and the heat and the awful pain have long gone, yet there's a squishy swelling left and it's tender when I lean on the desk. Does that eventually go?
+    - The flare ended ages ago yet my work boots still pinch on that side and the joint throbs after a shift.
+    - Is it usual for the joint to be sore first thing in the morning for weeks after an attack has passed?
+    - My finger calmed down about a month back but it's still thicker than the rest and I can't get my ring on or make a full fist. Does gout leave it like that?
+    - I keep waiting to feel completely normal again. The acute part was six weeks ago, now it's just a niggle at 1 or 2 out of 10 that never leaves.
+    - Previous attacks vanished without a trace but this last one has left a tender spot on the side of the joint. Why would that be?
+    - Why is there still a deep ache in my heel weeks after the flare supposedly finished?
+    - Could the ache I have now be an aftershock from the big attack I had in the spring? No heat, no redness, just sore when pressed.
+    - Doc says the flare has resolved and my bloods are fine, so why does my foot still swell up by the end of every day?
+    - Colchicine knocked out the worst of it in two days. What I'm left with is stiffness and a bit of swelling across the top of the foot that hasn't changed for three weeks. Is recovery always this slow?
+    - Does a joint stay weak and achy for a while after a severe bout?
+    - My toe is still pinkish and slightly enlarged two months post attack, and twinges if I crouch. Will it ever be like it was?
+    - After the gout in my wrist settled I expected to be fine, but opening jars still hurts a month on.
+    - Is post flare soreness a thing or does it mean the attack never really finished?
+    - I'm back in normal shoes and off all the painkillers but there's this background discomfort in the ball of the foot ever since the episode in August. It doesn't get worse, it doesn't get better.
+    - Everyone talks about the attack but no one mentions the aftermath. I'm a month out from mine, off the indomethacin, and the foot is still a bit fat and sore by teatime. How long does this bit last?
+    - How long did it take for your foot to feel like yours again once the main attack had died down?
+    - Mum's gout cleared with steroids but she says the ankle remains tender to touch and she's nervous putting weight on it. That was about five weeks ago. Is some leftover pain expected at her age?
+    - I'm wondering if the tightness that's hanging around after my flare is scar tissue or crystals still irritating things.
+    - The bad part of the attack ended three weeks ago but the toe is still stiff and a bit puffy. Does it take this long to get back to normal?
+    - Doctor says the flare is over because my CRP is back to normal and there's no redness. All the same, my midfoot aches when I first stand up and feels bruised by the end of the day, five weeks later. What's causing that?
+    - Finished the prednisone, redness and heat have gone, yet I can't get my usual shoe on that foot a month later. Why hasn't the swelling gone down?
+    - I had a really bad one in my big toe at the end of August and took naproxen for ten days. The fierce pain is long gone but I still can't go up on tiptoe without wincing and it's now October. Is this the usual aftermath?
+    - Had gout in my knee in April. I'd say it's 90% better but that last 10% won't shift, and kneeling is still uncomfortable. UA is 6.1 on 200mg allo. Is this just slow healing?
+    - My ankle is fine in the morning and swells by evening ever since the attack in January. No sharp pain any more, just a dull ache.
+    - I'd describe it as the ghost of the flare, not enough to take anything for but I'm aware of the joint with every step. It's been like this for about a month since the redness went. Do other people get left with that?
+    - I can't bend my big toe as far as the other one since my flare five weeks back, and it aches after a day on my feet. Will that ease up?
+    - The colchicine knocked out the worst of it in two days, but I've been stuck at a 2 out of 10 ever since. Is that still the attack or the aftermath?
+    - Every previous episode has vanished without trace, but since the one at Christmas my thumb joint has stayed a little enlarged and hurts when I grip a jar. There's no heat in it now. Why hasn't it gone back to how it was?
+    - First attack was six weeks ago. I'm back at work and off the naproxen, but the joint remains tender if I press it and looks slightly pink after a shower. Should it not have settled completely by now?
+    - Finger is still fatter than the others two months on from the flare, and my ring won't go back on. Doesn't really hurt much.
+    - Why would the ball of my foot still feel like I'm stepping on a pebble when the attack finished a fortnight ago?
+    - My son had gout in his knee six weeks ago and had it drained. He's back at work but still takes the stairs one at a time and says it feels stiff and sore. Shouldn't he be completely recovered by now?
+    - I thought once an episode passed you were back to 100%. Mine passed in early June and I've had a low grumble in that toe every day since. What is going on in there?
+    - Pain has gone but the top of my foot is still swollen like a pillow. Is leftover fluid after gout something to get checked?
+    - Is it possible the joint is just sore from having been so inflamed? It's been 20 days since the peak and stairs still bother me.
+    - The doctor says my attack is finished and my bloods are fine, so why does my wrist still twinge each time I turn a door handle?
+    - After my last bout I was left with a nagging ache that ibuprofen takes the edge off but never removes. Previous ones cleared totally. Is this one different somehow?
+    - Tried a short walk with the dog today, a month after gout, and the toe was throbbing afterwards. It has never quite recovered. Normal?
+    - I want to get back to golf, but although the gout cleared up nearly four weeks ago the ball of my foot is still tender after nine holes. I've finished the colchicine. Is leftover soreness like this something to mention to the doctor?
+    - My mum's flare calmed down with steroids about three weeks ago but her foot has stayed a bit swollen and she says it feels tight. She's 74. Do we just give it more time?
+    - The agony is over, thank god, but I'm left with a stiff, thick feeling joint and some purple colour. How long is the tail end meant to be?
+    - I've cut out beer and red meat, drink 3 litres a day, and the acute stage ended ages ago. Still there's this mild soreness in the same spot every morning. Why won't the last bit go?
+    - Does the swelling normally outlast the pain by this much? Ten days with no real pain and the ankle is still twice the size.
+    - The attack itself only lasted five days, which I was pleased about, but three weeks on I've still got a puffy ankle and a sock mark every evening. Bloods show 6.8 and I've just begun 100mg allo. When does the swelling finally leave?
+    - Is the discomfort that hangs on after an attack from crystals still sitting there or from tissue healing? Mine is going into week four.
+    - Recovered from my second flare, or so I thought, but my knee still won't straighten fully and feels achy and full behind the kneecap.
+    - The bad part of the attack ended three weeks ago but the toe is still stiff and aches when I push off on it. Does that go eventually? I'm not taking anything for it now apart from the odd paracetamol.
+    - Pain has gone but my foot is still too puffy for my work boots a month later. Is leftover swelling a normal thing with gout?
+    - Why is my toe still tender when the attack finished ages ago?
+    - Finished the prednisone ten days back and the redness and heat are gone, but it feels like I'm walking on a bruise. Is this just the joint healing?
+    - I can't bend my big toe as far as the other one since my flare in October. No real pain unless I force it. Will the movement come back?
+    - Has anyone been left with a dull soreness for weeks after the main event? It's a 2 out of 10, nothing like the attack, but it won't clear off.
+    - My ankle is 90% better after gout but that last 10% has been hanging around for five weeks now and it swells a bit by evening.
+    - Is it possible the attack strained something, because the gout itself cleared with colchicine in four days yet the ball of my foot has been sore ever since?
+    - Residual ache six weeks post flare, should I be worried?
+    - I had my first attack in January, UA was 7.9, and I cut out beer and red meat straight away. The joint still looks bigger than the other side and twinges on stairs. How long does full recovery take?
+    - After the flare in my knee settled I've been left with tightness and a bit of fluid, can't quite kneel or squat. Is that the tail end or something new?
+    - Previous attacks always cleared completely but this time there's a nagging tenderness left behind on the side of the joint. What's different? It's been about five weeks and I've been good with food and drink the whole time.
+    - Every morning since the attack passed my foot is stiff for the first half hour and then loosens up. Is that a usual aftermath?
+    - The finger is no longer red or throbbing but I still can't get my ring on and it's been a month since the gout. Does the swelling take this long to go down?
+    - Is it normal to still limp a little after gout has cleared?
+    - I thought I was over it so I went back to wearing normal shoes, and now by the end of each day the same spot is sore again, not an attack, just sore. The flare was about 4 weeks ago.
+    - Doctor says the flare is over and to stop the naproxen, but it still hurts when I press on the joint. If it's over why does it hurt? This was my first gout so I've nothing to compare it with.
+    - My theory is the inflammation has gone but the tissue around the toe is still bruised from being so swollen, and that's why it aches three weeks on. Sound plausible?
+    - Two months since my one and only attack and I get a sharp little pain whenever I go up on tiptoe. Did yours take this long to feel 100%?
+    - What is this gout hangover in my foot that never quite leaves after the attack?
+    - Wife's wrist flared at Easter and although the worst passed in a week she still has a weak achy grip and slight puffiness. Should she go back to the GP or give it more time?
+    - Swelling remains but no pain, three weeks after gout. Normal?
+    - I'm on 200mg allo and had a nasty one in the midfoot last month. The acute stage is well behind me but there's a low grade burning left over when I stand for long. Any idea why?
+    - How long did it take for your toe to go back to its normal size once the attack had ended? Mine is still like a sausage.
+    - The joint feels sort of thick and creaky ever since the flare died down, and it complains after a walk around the block. Is it still recovering? The attack itself was back in early September and lasted ten days.
+    - I'm left with soreness in the heel after an attack that otherwise resolved weeks ago, and ibuprofen doesn't make much difference to it. Do I just wait it out?
+    - Should there be any discomfort at all once a flare has passed? I assumed it would switch off and I'd be back to normal but it's been grumbling for 20 days.
+    - Had the steroid shot, which killed the attack, but a month on the ankle is still slightly swollen and sore to rotate. I'd hoped to be back playing tennis by now, is this usual after gout?
+    - The attack itself ended three weeks ago but my big toe still aches when I push off it. Is that normal?
+    - Why is my toe still stiff a month after gout?
+    - I'd say I'm 90 percent better since the flare in March but that last bit of soreness in the ankle just won't go, especially on stairs. Does it ever get back to 100?
+    - Finished the prednisone and the bad pain has gone, but the joint feels bruised, like I've been walking on a pebble. Is this just the aftermath?
+    - Has anyone been left with a dull ache for weeks once the main gout attack was over?
+    - My knee flare settled a while back but I still can't bend it fully and there's a bit of fluid there by evening. Should I get it looked at or be patient?
+    - Had my first attack in June, took colchicine, fine within a week. Since then there's a 2 out of 10 tenderness at the same spot whenever I press it. Is that still gout?
+    - I can walk again but after a day on my feet the old gout joint swells slightly and throbs. The actual flare was nearly two months ago.
+    - How long should the tail end soreness last after the acute part has passed?
+    - My finger has stayed swollen and a bit tender since the gout in it calmed down, and I still can't get my ring back on. Will it go down?
+    - Not sure whether to keep taking ibuprofen for this niggle that's left over from last month's attack. It isn't a flare any more, just never quite comfortable. Why hasn't it gone?
+    - The GP says the flare is over because it isn't hot, but it hurts to bend the toe upward and I can't do a lunge. It's been five weeks. Is this expected?
+    - Could it be that the attack strained the ligaments and that's why my ankle is still sore long after the gout has quietened down?
+    - My uric acid is 7.4 and the big flare was in October. Ever since there's been mild discomfort in the ball of the foot that never becomes an attack and never disappears either.
+    - Is it common for swelling to outlast the pain by several weeks?
+    - After the worst passed I expected to be back to normal, instead I've got this nagging tightness across the top of my foot. Anyone else get a gout hangover like this?
+    - Will the soreness that stayed behind after my flare clear up by itself?
+    - I'm a postman and went back to my round once the gout died down, but the toe has never felt right since and it's mildly swollen most nights. How long does full recovery take?
+    - Been a fortnight since the agony stopped and my instep still feels like it's been stamped on.
+    - The proper attack was over in about six days thanks to colchicine, and that was back in early May. But the joint is still thicker than the other side and aches if I stand for long. Should it have recovered by now?
+    - I can get my shoes on and I'm back at work, so I wouldn't call it a flare, but there's a constant low grumble in the toe that wasn't there before my first attack last month. Is this just how it is now?
+    - Had a big one in the knee over New Year, got it drained and had a week of prednisone. The heat and the sharp pain went, yet I still can't kneel and it feels tight at the back. How long does that part take?
+    - My GP says the gout has resolved and my CRP is back to normal, but I still wince going downstairs and the ankle puffs up by teatime. It's been about a month. What would cause it to stay sore after the attack?
+    - I play bowls and haven't been able to since my flare five weeks ago, not because of real pain but because the big toe stays stiff and tender when I bend it. Do others find the after effects drag on like this?
+    - It's no longer red and the sheet doesn't bother me any more, but there is a deep bruised feeling under the ball of my foot that has stayed exactly the same for three weeks since the gout eased. Will that go?
+    - Wife had her first gout in the spring and got over the worst quickly, but her foot is still half a size bigger than it was and a bit achy in the mornings. Is leftover swelling like that anything to chase up?
+    - I stopped the naproxen when the attack died down and I've been left at about a one or two out of ten ever since. It doesn't build into anything, it just never reaches zero. Is the joint still inflamed from that flare?
+    - After my first two attacks the toe went back to feeling brand new. After this third one, which ended around a month ago, it has stayed slightly swollen and sore to squeeze. I'm wondering why I haven't bounced back this time.
+    - The attack ended but my toe still won't bend
+    - My joint looks bigger than the other one since the flare
+    - Is a dull ache for a few weeks afterward normal?
+    - Still stiff even though the redness has gone, will it loosen up?
+    - Will I get full movement back after this last attack?
+    - The worst is over but it feels bruised when I push off
+    - How long does the leftover tenderness hang around?
+    - Could the ache that stayed behind mean the joint is damaged?
+    - My ankle stays a bit puffy ever since the attack passed
+    - Soreness keeps creeping back after the flare settled, should I get examined?
+    - I'm ninety percent better but that last bit won't go
+    - Does residual stiffness mean the crystals are still irritating it?
+    - Hi doctor, my attack finished about ten days ago and the bad pain is gone, but the toe is still puffy and stiff when I push off. Will it become normal?
+    - Sir, after gout treatment 90 percent pain is relieved but slight swelling remains on the foot. I am 39. How long will this take to go?
+    - I am 63. The redness and heat left my ankle last week, yet it aches by evening and my shoe is still tight. Is that expected after a flare?
+    - My husband recovered from his first episode but he still limps a little and cannot bend the toe fully. Should we be concerned?
+    - Hello, uric acid came down to 5.9 and acute phase is over. Still a dull soreness is there in the same joint while climbing stairs. Please advise.
+    - Attack is over but my toe remains swollen. Why?
+    - Mild tenderness left two weeks after gout settled, is it okay?
+    - Good morning, my gout episode was three weeks ago. I can walk now, but the joint is still bigger than on the other foot and twinges on stairs. I am 52. Is that permanent?
+    - Doctor, after the attack subsided there is still stiffness and light pain when I fold my toes for prayer. Age 44. No redness now. What should I do for this remaining pain?
+    - Hello, the worst of my wife's flare passed after the steroid, yet her foot swells a bit by the end of each day. How long does the tail end usually last?
+    - Doctor, the acute gout was treated last month, but when I wear formal shoes the joint still pains a little and looks thick. I am 37. Will it settle?
+    - Flare has gone but the foot still aches when walking.
+    - Hello, it is twelve days since my flare calmed down, but there is still puffiness around the ankle bone and a dull ache. Is that leftover swelling normal?
+    - Toe joint is still a bit tender to press a month on from the attack. Does it ever feel normal again?
+    - Stuck at 90% healed
+    - Flare's gone but toe still stiff
+    - Leftover swelling after attack
+    - The screaming pain left a while ago but it feels bruised whenever I push off. How long does that tail last?
+    - Foot is still puffy and won't fit my shoe even though it barely hurts now. Normal?
+    - Can't bend my big toe all the way since the last one. Does the movement come back?
+    - Anyone get a sort of hangover in the joint, just a dull 2 out of 10 after the main event?
+    - Three weeks after the attack I can walk but can't go up on tiptoe without wincing. How long till normal?
+    - Redness and heat are gone but the joint still looks fatter than the other side. Will it go down?
+    - Feels like I'm walking on a pebble ever since the flare ended. Anyone get that?
+    - Fine in the morning but the foot swells up again by evening, and the attack was supposedly over a fortnight ago
+    - The last 10 percent of the pain just will not leave. Any tips for that stubborn bit?
+    - Residual soreness, how long?
+    - Attack ended but the toe clicks and aches after a day on my feet. Is it still healing?
+    - Ankle feels weak and tight a month after the flare cleared. Did yours get back to 100 percent?
+    - It's not really pain any more, just tightness and a little puffiness that's hung around for weeks since the attack
+    - How long did it take before you could wear normal shoes and walk without a limp after the worst passed?
+    - Post flare ache
+    - Anyone's toe not bend as far as it used to after an attack?
+    - Flare is over but my ankle is still really stiff, did you get your mobility back?
+    - Is reduced ROM common once the gout settles?
+    - Can't fully straighten my knee since the last flare up, anybody else?
+    - Did your joint stay less flexible after the pain went?
+    - Meds cost me a fortune but the worst is over. How long until your toe stopped being sore to touch?
+    - Back from vacation and off the pills now. For those who've been through it, when did the last bit of tenderness go?
+    - The big pain left a week ago, still feels bruised when I press it. How long did that take to fade for you all?
+    - Finally in normal shoes again lol. When does the joint quit feeling sensitive?
+    - Urgent care sorted the swelling out. Curious how many weeks your foot stayed achy afterwards?
+    - Three weeks on and still some swelling and ache even though I'm on colchicine. Is that usual?
+    - Should there be this much leftover soreness when I've been taking the colch every day?
+    - The main attack passed but it's still inflamed a bit despite the tablets, normal?
+    - I'm doing everything I was told and the joint remains tender a month later. Why is it hanging on?
+    - Is it common for discomfort to drag on after a flare while you're still medicated?
+    - This slight puffiness has hung about for months now with no sign of leaving. Did I cause it by not taking anything early, or is it here to stay?
+    - Toe has been a little inflamed for so long I've lost track. Does that eventually clear or do some people keep it?
+    - Forever since the actual attack and the joint is still a bit warm and thick. Would colchicine have prevented this, and will it ever settle?
+    - Low level swelling just won't shift, it's been since Easter. Is yours permanent or did it go in the end?
+    - I never treated the last flare properly and have had mild soreness ever since. Any idea when or if that ends?
+    - The big question is, if it still aches after a long day on my feet or when I miss the naproxen, is the flare technically not over?
+    - So am I still in the attack? It's fine resting but sore after the shops or once the pills wear off.
+    - Here's what I can't work out, toe only hurts when I do a lot of steps now. Leftover tenderness or ongoing gout?
+    - Does some pain on stairs and without ibuprofen count as the bout continuing, or is it just healing?
+    - Million dollar question, mostly better but it twinges after a mile or so, has it ended or not?
+    - It's been a month since the flare and the toe is still tender when I push off. Is that usual?
+    - Six weeks on and I've a slight limp yet. Should it take this long?
+    - The attack ended ages ago but walking remains a bit uncomfortable, do others get that?
+    - Week 4 after gout, still sore in shoes. Normal?
+    - Main pain went three weeks back, yet every step aches a little. Anything to worry about?
+    - The hurt went after four days but the foot is still puffy. Does the swelling normally take longer to go?
+    - When they say an attack is over in a week, should the toe look normal by then too?
+    - Pain's gone, still can't get my shoe on. Does that count as cleared up?
+    - Does the puffiness go down along with the pain or hang around after?
+    - Is a flare finished once it stops hurting, even if the ankle's visibly bigger than the other?
+    - Flare's over but the joint's still stiff and a bit achy. How long does that go on?
+    - Is leftover soreness normal once the main attack has passed?
+    - Three weeks since the worst of it and my toe is still tight in the mornings. Usual?
+    - Do you get a dull ache for a while afterwards? When does it go?
+    - How many weeks until the ankle feels loose again after a bout?
+    - A month after the attack my big toe only flexes about halfway. Does the movement come back?
+    - Can't curl the gouty toe like the good one. Is that crystals in the way, and is it forever?
+    - Pain's gone but the knee won't straighten all the way yet. Will it loosen?
+    - Lost some range of motion since my last flare. Does that improve on its own?
+    - My finger still won't close into a fist properly after the gout. Temporary?
+    - The big flare was in June and it's now August, but the foot never fully went down and still hurts.
+    - Six weeks on from the attack, I'm left with a puffy tender ankle. Why?
+    - Worst of it passed ages ago yet my toe is still fat and sore to walk on?
+    - Two months since the bout ended and it's not back to normal. Is that expected?
+    - The acute bit's finished but there's this leftover swelling and ache that won't shift.
+    - Months after the flare that toe is still tender if anything touches it. Usual?
+    - Does the spot stay touchy for ages afterwards?
+    - My last attack was in spring and the joint still feels delicate in shoes.
+    - Anyone else find the area remains sore to press well after it's over?
+    - Why's my ankle so sensitive still when I haven't flared for weeks?
+    - Been on colchicine morning and night for six weeks, so why is the joint still tender?
+    - Can someone tell me why my foot aches on and on despite Colcrys every day since January?
+    - The flare died down but the toe stays sore to touch, and that's with daily colchicine. What gives?
+    - Two months of these tablets and the knuckle is still not right. Shouldn't the ache be gone?
+    - Why won't this leftover soreness clear when I've never missed a colchicine?
+    - The attack finished weeks back but that toe is still fatter than the one on the other foot. Only hurts if I knock it. Does it ever shrink back down, and when?
+    - Side by side my left ankle looks puffier than the right even though the flare is over and I walk fine. Is it going to stay that way?
+    - Pain has pretty much gone yet the knuckle of my big toe still sticks out and is tender to press. How many weeks till it looks like it used to?
+    - A month on from my first bout and my shoe is still tight on that side, no real pain. Will the size return to how it was?
+    - My joint never quite went down after the last one, slightly bigger and a bit pink. Anyone's get back to normal eventually?
+    - My last attack was about five weeks back. The worst is long over but it still smarts when I pull on work boots or bump it
+    - Flare ended ages ago, like two months, yet the toe twinges whenever I bend it on stairs or the dog steps on it
+    - Had my third bout in early March. Swelling's gone, but dress shoes still make the joint ache and it's nearly May
+    - The proper gout pain cleared up after ten days, however there's a tender spot that won't quit if anything presses on it
+    - Six weeks since the flare up and I'm mostly ok except kneeling or tight trainers still hurt that joint
+    - Is the dull soreness in my toe still the tail of February's flare or is fresh stuff building up in there???
+    - Five weeks after the attack it still nags. Hangover from that one, or new crystals?
+    - Can't work out if this ache is the joint healing from last time or more urate settling in??
+    - My ankle has grumbled ever since the bout two months back, is that residual or the start of new deposits
+    - Would leftover inflammation last this long or does the throb mean crystals are forming again????
+    - The toe that had the attack still looks chunkier than its twin, though it only hurts when knocked
+    - Since the flare that joint sticks out more than on my good foot, painless unless I press it
+    - I can see my bad ankle is still thicker than the other one even now the pain has gone
+    - Compared with the left, the right big toe knuckle has stayed enlarged and a little tender to bump
+    - No real pain any more but the gout side remains noticeably puffier
+    - The fire has gone out of it but it still feels like a bruise whenever I step down properly
+    - No more pulsing pain like in the flare, just tender and achy if I put my weight through it
+    - It isn't hot any more, more like I stubbed it, and I'm still limping a bit
+    - Attack's over I think, yet pushing off that toe feels sore and beaten up
+    - Fine sitting still now, but standing on it gives a dull bruised ache
+    - Am I still in the flare or is this just soreness left behind?
+    - Is this one endless attack, or the joint being bruised from limping on it?
+    - How do you tell ongoing gout from after effects?
+    - Could the ache be the fallout from the bout rather than the bout itself?
+    - Still active or simply healing from having crystals grinding in there?
+- id: several-joints-posts
+  entryId: several-joints
+  messages:
+    - After a week of gout in one knee the other has started as well, so I have no good leg to stand on. No fever or anything. Does it often go for a pair of joints like this?
+    - It began in my left big toe on Monday and by Thursday the ankle and knee on that side had joined in. Does one attack spread like that?
+    - I always thought gout stuck to a single joint, but right now my wrist and my foot are both swollen.
+    - Has anyone had it jump from one foot to the other just as the first was getting better?
+    - Three toes and the instep all at once this time. Is that still gout or does it point to something else?
+    - What is polyarticular gout? It's written on my clinic letter after I came in with both knees and an elbow up.
+    - For ten years it was only ever the right toe. This week I have it in the toe, the heel and two knuckles together, and the usual naproxen isn't covering it. Is it common to have so many going?
+    - My attack seems to be spreading across the foot from the big toe into the smaller ones, is that usual?
+    - My GP says it can't be gout because it's in both ankles and gout is never symmetrical. Is that true? UA is 9.1.
+    - The textbooks all say one joint at a time, so I'm confused that my flare is in a wrist and an ankle together.
+    - The pain seems to migrate, one day the outside of the foot, next day the big toe, then the ankle. Can a single flare move about?
+    - I'm 68 and lately each attack seems to recruit more joints than the last one did, two in the spring and now four. Is having so many involved at once something gout does, and should the doctor know?
+    - I've been limping on a gouty left foot for a week and now the right knee is hot and swollen too. Could the attack have spread or is that a second one on top of the first?
+    - Both hands flared together after a wedding weekend, is that even possible with gout?
+    - Would the treatment be any different if I've got it in multiple joints instead of just the toe?
+    - I went to bed with a sore left ankle and got up with that, the right big toe and one thumb all swollen. I've had gout for years but only ever in one place. Can it really hit three?
+    - My father is 78 and his attacks now seem to take in the whole lower half, both feet and a knee, so he can't stand at all. He has no fever. Can gout really do all that at once?
+    - As soon as one joint quiets down the neighbouring one lights up, like it's working its way along my foot.
+    - I'm wondering if crystals can break loose from my toe and set off my elbow, because they've both gone in the same week.
+    - When I log this attack do I count it as one or two, since it's in my left toe and right ankle?
+    - Is it only ever one side at a time or can it be bilateral?
+    - Woke up with the usual podagra, then by evening the little toe and the Achilles area were throbbing as well. Never had more than one spot before. Should I let my doctor know it's in several?
+    - Can a flare be all over, like feet, knees and fingers in the same week?
+    - I had assumed having lots of sore joints at once ruled gout out, but the rheumy thinks otherwise. Does it really present that way?
+    - Could the pain that has popped up in my hand be part of the same flare that's in my foot?
+    - I was just about to give the crutches back when the other big toe started up, so now I haven't got a good foot to stand on. Is that the same flare crossing over, and should I let the doctor know it's in both?
+    - Both feet at the same time, is that even possible with gout?
+    - Always had it in one big toe only, but this time I've got the toe, the knee and my wrist all going together. UA was 9.8 last check and I'm not on anything daily. Does it do that?
+    - My doctor says it can't be gout because it's in three places at once and gout only hits one joint. Is she right?
+    - Has anyone had an attack travel from the toe to the midfoot and then up to the ankle within a week?
+    - Came out of hospital after pneumonia and within days had both feet, one wrist and two knuckles red and swollen. They say it's all gout, my urate was 610. I'd always understood it picks one joint, so is that believable?
+    - I've been limping on the good foot for five days and now that one is red and hot too. Can the flare spread to the other side?
+    - I've had gout for about six years and it's always stuck to my left big toe. This week it began there as usual, then went into the ankle, and this morning my right knee is swollen too. Can a single attack really involve all of them?
+    - Two fingers on my left hand and my right heel all flared over the weekend. Is that one attack or three separate ones?
+    - The pain seems to migrate, Monday it was the instep, Wednesday the outside of the ankle, today the knee. I'm taking naproxen 500 twice a day. Is moving about like this typical for gout?
+    - Is it a worse sign when more than one joint is involved? For ten years it was only ever one at a time.
+    - It's like it goes on tour, three days in one foot, then that clears and it's in the other foot, then an elbow. I'm on colchicine twice a day and not on allopurinol yet. Do other people's flares wander from joint to joint?
+    - Husband has it in both ankles and a knee and can't even use crutches. We've never seen it hit so many places together, should his GP be told?
+    - I feel like I've got gout everywhere at the moment, feet, knees, hands. Can it really go all over the body in one go?
+    - Why would a flare hop from one foot to the other?
+    - Thought I was getting over the one in my ankle and woke up with the toe next to the big toe swollen as well. Do neighbouring joints set each other off?
+    - After a stag weekend I have it in my elbow and my foot simultaneously. I didn't know that could happen. Does it need treating differently?
+    - How many joints can be affected at a time? I counted five yesterday.
+    - Is it possible that crystals move through the blood from one joint to another during an attack? Mine went left knee then right knee two days apart.
+    - All the leaflets describe a single hot joint, but my episodes always involve two or three toes plus the ankle. Does that still fit with gout?
+    - My mother has it in three fingers and her wrist on the same hand, and it all came up over one weekend. The GP is treating it as gout with prednisolone. Is it unusual for so many to go at the same moment?
+    - Gout has spread from my toe across the whole foot and into the ankle.
+    - I'm 66, on furosemide, and this latest attack has taken in both wrists and a thumb, where earlier ones stayed put in one place. Is that something that happens as it goes on?
+    - For the first time ever I have two joints going together, ankle and knee on the same leg. The naproxen that usually does the job is struggling. Does having it in more than one place change what the doctor would give me?
+    - When I record this flare should I count the second joint as part of it? The ankle joined in three days after the toe.
+    - It left my right foot and went straight to the left
+    - Why does it hit more joints now than it used to?
+    - Can both big toes flare at the same time?
+    - Does going untreated make attacks involve multiple joints?
+    - The pain hops from ankle to knee during one attack, is that gout?
+    - Is the treatment different when three joints are inflamed at once?
+    - Should I log each joint separately when two go together?
+    - Can gout jump from one foot to the other?
+    - Knee and toe together this time, should I tell my doctor?
+    - Would lowering my uric acid stop it striking several places at once?
+    - Is it unusual to have it in both ankles?
+    - My attack seems to be migrating around my foot and into my wrist
+    - Hi, this time both my feet and one knee have flared together. I am 62. It was always a single toe before. Can gout do that?
+    - Pain is shifting from one foot to the other. Is that gout?
+    - Sir, my father has swelling in both ankles, left knee and right wrist at the same time. Uric acid is 11. No fever. Can gout involve so many joints together?
+    - Hi, my attack started in the left toe, and as that eased it jumped to the right ankle. I am 50. Is it normal for gout to move around?
+    - Left foot last week and right foot this week. Is it normal for it to swap sides like that?
+    - It's hopping between joints
+    - Started in the left toe, moved to the ankle, and now the right knee is joining in. Is that a thing?
+    - Just as one foot calmed down the other one kicked off. Does it migrate?
+    - Never had more than one spot at a time and now it's three. Who else gets that?
+    - Ankle, both big toes and a wrist all in the same week. Is it normal to get them together?
+    - Pain has shifted from my big toe across to the middle of my foot. Same attack or new one?
+    - Favoring my bad foot and now the good one's flaring too. Does it usually spread like that?
+    - Polyarticular attack, anyone?
+    - It used to stick to one toe but now it tours my whole body, knee then ankle then elbow
+    - Is it a bad sign that this attack has taken both my ankles and a knee at the same time?
+    - The toe got better and the very next morning it was in my heel. Does it travel?
+    - Is it normal for a flare to hop from toe to ankle to knee?
+    - Anyone else have gout that migrates around?
+    - As soon as one foot calms down the other starts, do others get this?
+    - Can an attack travel to a different joint every few days?
+    - Mine keeps moving, wrist then elbow then foot. Is that a thing?
+    - Worst bout of my life. Began in the right toe, eased, then took the ankle, then the other foot, and this morning my elbow has joined in.
+    - This one keeps spreading. First one heel, now both feet and a knee, never had that before.
+    - I'm stuck in a chair with gout in three places at once, it started in just one last week??
+    - Thought it was over and then it crossed to my other leg and climbed to the knee. What is happening?
+    - Always only had it in a toe, but this attack has gone through both ankles and into my wrist.
+    - I play a lot of squash (not ideal, I know). Yesterday my left ankle started, then it eased and the right one went, and this morning it's my elbow. Does yours hop about like that?
+    - After five a side on Sunday the pain was in my toe, by evening it had jumped to the knee and now both wrists are at it. Anyone else get this?
+    - Weird one, was out golfing and one foot ached, then that cleared and the other began, now a finger too. Can gout travel round in a day?
+    - I'm a roofer so on my feet all day. This week it has gone heel, then knee, then other knee, then hand. Is moving around like this common?
+    - Mid basketball my ankle twinged, then settled, then both knees and a thumb lit up overnight. Have any of you had it wander from joint to joint?
+    - Do you ever get it in several joints at once?
+    - Anybody flare in knee, ankle and toe together?
+    - Polyarticular gout, who else?
+    - Is it common for an attack to hit more than one place?
+    - Others get both feet and a wrist at the same time?
+    - does gout affect both feet at once
+    - is gout one sided
+    - gout in both big toes same time
+    - is gout symmetrical
+    - unilateral or bilateral gout
+    - Big toe has calmed down and now the ankle's started. Does it move around like that?
+    - Can a flare hop from one joint to the next?
+    - Left foot cleared up, right foot kicked off the day after. Is that typical?
+    - It seems to have travelled from my toes to the top of the foot. Does gout wander?
+    - The original spot is nearly fine but the pain has shifted to my heel. Same attack?
+    - I'm pretty fit, play football twice a week, and out of nowhere both my feet have gone at once. Day five now and I don't get it
+    - Always been just the one toe for me but this time it hit left and right knee together, no clue what I did. Going on 9 days
+    - Warehouse job so I'm active all day, yet here I am with an attack in two ankles at the same time?? Since last Sunday
+    - Never had it on both sides before. Woke up Tuesday with each big toe throbbing and I look after myself, what gives
+    - I lift and eat clean and somehow got hit in the wrist and the ankle simultaneously... been like this most of the week
+    - Do you often get it in more than one place at once?
+    - How common is a flare in two or three joints together?
+    - Are multi joint attacks a regular thing for you?
+    - Is it rare to have toe and knee go at the same time?
+    - How frequently does gout hit several spots?
+- id: flare-frequency-posts
+  entryId: flare-frequency
+  messages:
+    - I've had my first attack, how soon is the next one likely?
+    - Is three flares a year a lot compared with other people who have gout?
+    - Had one in 2018, one in 2022, and now two in the last six months. Not on any daily meds, UA about 8. Is it usual for the gaps to get shorter and shorter like that?
+    - Does anyone have just the one attack and then never get it again?
+    - How many attacks a year does the average gout sufferer get? I've had five and can't tell if that's bad.
+    - I seem to get a flare about every six weeks like clockwork. Is there some sort of cycle to this?
+    - My toe has just settled after ten days of misery and now I'm living in fear of the next one. Realistically am I looking at weeks, months or years before it returns? I'm 44 and otherwise healthy.
+    - Left toe at the start of March, totally cleared, then the right one on the 25th. Can you get two separate attacks in the same month?
+    - What are the odds of a recurrence within a year of the first episode if I don't take anything?
+    - It used to be once every couple of years and now it's every few months. Does gout just get more frequent with age?
+    - Neighbour says he only gets it once every five years or so, while I've had four since Christmas. We are about the same age and weight. Is that much difference in how often it strikes normal?
+    - Is there any way to predict when my next flare is due?
+    - How often do you all get hit? Trying to work out if I'm a mild case or not.
+    - Will it definitely come back now that I've had it once, or do some people get lucky?
+    - I've been keeping a diary and the intervals were 14 months, 9 months, 5 months and now 11 weeks. I only take naproxen when it happens. What should I expect going forward in terms of how regularly they come?
+    - Are monthly attacks unusual? They only last three or four days but they keep turning up.
+    - My son had a bout at 31 and wants to know if this will be a regular thing or a once in a blue moon thing.
+    - My grandad claimed he had gout in 1975 and then not again until the nineties. I've just had my first and am hoping I take after him. What's the longest people go between attacks?
+    - It's been eight months since my one and only flare, and I've lost a bit of weight since. How long does it typically take for the second to show up, or might I have got away with it?
+    - I get roughly two a year, is that about par for the course?
+    - Should I be counting the little one day episodes when I tell the doctor how often I get attacks? It'd take me from two a year to about eight.
+    - The gap between my attacks was a year and is now more like four months. How often can I expect them from here on?
+    - Planning a long hike next autumn and trying to judge the risk. I've had three attacks in four years, the last in May. Is there a usual rate at which they repeat that I could go by?
+    - After the second flare do they tend to start coming thick and fast?
+    - Just curious what a normal spacing between flares is in the early years of gout.
+    - My doc asked me to come back if it became frequent, but I don't know how often gout normally recurs so I've nothing to compare against. I've had it in February and again in September.
+    - Just got over my first attack at 44. How soon am I likely to get hit with a second one?
+    - How many attacks a year does the average gout sufferer get?
+    - Is it possible to have one attack and then never get another, or does it always come back sooner or later?
+    - I seem to get one every spring and one around Christmas, so about twice a year. Is that a lot compared with other people? I'm 56, a bit overweight, and only ever take ibuprofen for the gout.
+    - My UA is 8.1 and I'm not on anything yet. What kind of gap should I expect before the next flare, months or years? The first one was in my right toe and cleared up about a month ago.
+    - How long did you all go between your first and second bouts?
+    - I had gout in 2016, again in 2020 and now this week. Is it usual for them to be spaced so far apart?
+    - The doc said I might not see it again for years but my coworker says he gets it monthly. Which is closer to the truth for most people?
+    - My first gout attack ruined our holiday in Portugal. Is there any way of predicting when the next one is due? I'm living in dread of it and scared to book anything.
+    - Does gout run on some kind of cycle? Looking at my calendar mine turn up almost exactly every four months regardless of what I eat. I've kept a diary since 2022 and it's almost spooky.
+    - What are the chances of a repeat within twelve months of the first flare?
+    - Three episodes in 18 months, all in the left big toe, each cleared with naproxen. Would you call that frequent or about average?
+    - Now that I've had it once is this going to be a regular thing?
+    - My husband was diagnosed last week and we are trying to understand what life will look like. Do people get these attacks weekly, monthly, once a year?
+    - Can you get two separate attacks in one month or is there normally a decent break between them?
+    - I'm curious what the longest anyone has gone between flares without being on medication is. I'm at 14 months and wondering if I'm overdue. Last uric acid was 7.5 and I still have the occasional beer.
+    - Gave up beer after my first attack in June and nothing since. Statistically when does number two tend to show up?
+    - How regularly should I expect this to recur?
+    - I drive a truck and can't afford to be off much, so I'm trying to get a realistic picture of how many times a year gout is likely to put me out of action.
+    - Do the attacks come at random or at fairly even intervals? I've only had two so there's not much of a pattern to go on. They were eleven months apart, both in the same foot, both gout according to the GP.
+    - If the first one was pretty mild does that mean it will be a long while before I get another?
+    - My mother is 78 and has just had gout for the first time in her thumb. The nurse said it may well return, but how often does it usually?
+    - Is one flare every couple of years a typical rate for someone in his fifties with uric acid around 450?
+    - I get a small one about every six weeks and a big one yearly. How does that stack up against everyone else's count? I'm 61 and have had gout since my late forties.
+    - Once an attack has cleared do you get a grace period before the next?
+    - Had my first gout attack on New Year's Day. The ER doctor told me see you again soon as I was leaving, which wasn't encouraging. Is recurrence really that certain, and how quickly?
+    - What are the odds of a second attack within a year?
+    - Do some people only get it once or twice in their life?
+    - Is three attacks a year a lot?
+    - I had my first one, how soon should I expect another?
+    - What percentage of people get a repeat?
+    - How many attacks per year is typical?
+    - Could this be a one off that never happens again?
+    - Can anyone predict when my next one is due?
+    - Do the mild ones count when working out how often I flare?
+    - What's the usual gap between the first and second episode?
+    - How likely is it to recur in the next twelve months?
+    - Is every few months about average for gout sufferers?
+    - Hi, I had my first gout attack at 44 and it has gone. How likely am I to get another, and how soon do they usually return?
+    - On average how many attacks does a gout patient get per year?
+    - Now that I've had one, how soon should I be bracing for the next?
+    - How often do you get hit?
+    - Odds of a second attack?
+    - Just got through my first. How long did you have before number two showed up?
+    - Is three or four a year about typical for people on here?
+    - Is it guaranteed to come back or do some lucky people only ever get one?
+    - What's the longest you've gone between attacks without being on anything?
+    - My first two were three years apart. Can I expect that kind of gap going forward?
+    - How long did your flares last and how far apart were they?
+    - What sort of gap do people normally get from one attack to the next?
+    - On average how often does it come back, and for how many days?
+    - Were your bouts months apart or years?
+    - What's the usual interval between flare ups?
+    - How come I get one huge flare roughly every other year?
+    - Mine comes round about once a year like clockwork, why?
+    - Why does it vanish for eighteen months and then floor me again?
+    - What makes gout keep returning every couple of years?
+    - Is there a reason my big attacks are spaced so far apart but never stop?
+    - Gout keeps coming back, is that usual?
+    - Repeat attacks - common?
+    - Normal to get it again and again?
+    - Recurring flares, typical or not?
+    - Does everyone's gout return like this?
+    - what's the longest you've gone between flares?
+    - do some people get years with nothing?
+    - Can gout stay away for a decade?
+    - anybody had a really big gap between bouts?
+    - Is it possible to go ages flare free?
+    - UA was 7.1. Could this be a one and done?
+    - Does anyone have a single attack and then never another?
+    - First flare ever, level only a bit high. Any chance that's the last of it?
+    - Is a second one guaranteed?
+    - Just got my result, 420. Can gout be a one time thing ?
+    - What percent of people get a second attack?
+    - How many only ever have the one flare?
+    - Odds of it recurring after a first bout?
+    - Any stats on one off gout versus repeat gout?
+    - Do most people have it again?
+- id: flare-without-redness-posts
+  entryId: flare-without-redness
+  messages:
+    - The pain is in my usual spot but both feet are exactly the same size. Can you have a gout attack with no swelling at all?
+    - My toe aches at about a 3 out of 10 but looks completely normal. I've had proper attacks before. Could this be a small one?
+    - Everyone describes agony and not being able to bear a sheet, but I can walk on mine and even get a shoe on. It's just sore and a bit stiff. UA is 7.6. Does gout come in a mild version?
+    - Is there such a thing as a mini flare? I get a sore toe for an afternoon and then nothing.
+    - Ankle is puffy and painful but it's not red and it's not hot. Does that rule out a flare?
+    - I get these low grade episodes that never blow up, just a dull throb in the usual joint for two or three days. Do they count as attacks?
+    - The GP said it can't be gout because the skin wasn't red, but I'm Black and my skin doesn't really go red. The joint was swollen and warm and my level was 480. Does there have to be redness?
+    - My podiatrist reckons the soreness I get every few months is gout, and my uric acid is 7.7, but I've never needed so much as a day off. Does it always have to be excruciating?
+    - Had a few beers Saturday and now there's a slight tenderness in my big toe when I bend it, nothing to see. Would you call that a flare?
+    - I've never once had the tomato coloured toe, only pain and stiffness. Do other people with diagnosed gout present like this?
+    - My knee hurts the same way my foot did during last year's confirmed attack, but there's no heat, no colour change and hardly any swelling. I took a colchicine just in case. Can a flare be that invisible from the outside?
+    - Pain in the joint where I always get it but no visible inflammation, can that still be a gout flare?
+    - Wondering if attacks can be subtle. Mine are more annoying than crippling and I'm starting to feel like a fraud.
+    - It only hurts when I push off walking and not at rest, and there's no redness. Is a flare ever that gentle?
+    - My rheumatologist wants a count of flares but most of what I get is a grumbling soreness for a day with a joint that looks fine. I'm not sure whether those are real gout or too minor to qualify.
+    - Swollen toe, a bit warm, but barely any pain. Can gout do that?
+    - Is it possible to have a half attack that sort of simmers and never comes to the boil?
+    - No redness, no heat, just a deep ache in the ball of the foot. Do all the classic signs need to be there?
+    - I was diagnosed from a high uric acid and a sore foot, but reading the horror stories here mine was nothing like as bad. I carried on working and only took two Advil. Can genuine gout be that tolerable?
+    - Anyone get flares where the foot looks perfectly normal? I tried taking a photo for the doctor and there's nothing to show.
+    - My wife doesn't believe I'm having an attack because it isn't red this time. It feels exactly like one to me, only weaker.
+    - Are there degrees of gout attack, like a light one that's just some tightness and discomfort in the joint?
+    - For the past three days my left toe has felt bruised, like I stubbed it, but I didn't. Same colour and size as the right one. I have a history of gout and normally it's unmistakable. Could this be a very mild flare?
+    - Does a gouty joint always feel hot? Mine is cool to the touch but sore.
+    - I keep reading about the worst pain known to man and mine tops out around a 4. Is atypical, low level gout a recognised thing?
+    - Should I log a niggle as a flare if there's no swelling?
+    - Woman, 62, uric acid 7.1. I get spells of moderate aching in the midfoot with maybe the faintest puffiness and never any discolouration. The podiatrist thinks gout. I thought it had to be dramatic and bright red to be that?
+    - Can a flare in a deeper joint like the knee show nothing on the skin and still be a flare?
+    - Lots of pain in my instep, same spot as always, yet zero swelling or colour this time around. Is that possible with gout?
+    - Since I lost weight my episodes are so slight I hardly notice, a bit of stiffness and a twinge on the stairs, gone by the weekend. Are these still technically attacks even without the redness and the swelling?
+    - Do some people only ever get the mild achy kind of gout and never the big screaming attack?
+    - Do some people only ever get the gentle version of gout, sore but not agonising and nothing much to see?
+    - I get a 3 out of 10 ache in the same joint as my big attacks, no swelling, and it's gone in two days. Are these mini flares?
+    - Is there such a thing as a mild gout attack? I can still walk and wear shoes, it's just sore.
+    - I have dark skin and I never see the redness everyone describes, only a bit of shine and warmth. The nurse doubted it was gout because of that. Does it have to go red?
+    - Everyone says you can't bear a bedsheet on it, but mine has never been anywhere near that bad.
+    - My first two attacks had me crawling to the bathroom, but what I have this week is only a mild soreness in the same toe, with normal looking skin. I'd hate to waste colchicine on it. Can a real flare be this tame?
+    - My ankle is painful and stiff but it's not hot and the colour is the same as the other one. UA was 7.8 last month and I've had two proper attacks before. Would you count this as a flare?
+    - I took a photo for the doctor and there was nothing to show, even though the joint was really tender for four days. Now I feel like a fraud. Can gout flare without any outward signs?
+    - The foot is puffy and warm yet barely hurts. Can you have a flare with hardly any pain?
+    - Doctor took one look, said no redness so not gout, and sent me off. Is that a reliable way to rule it out?
+    - I'm wondering if gout comes in degrees, because what I get is more of a nagging soreness for a few days after beer than agony.
+    - I'm Black and the pictures online all show bright pink toes, which mine never are. The joint is swollen and very tender though. Could it be an attack even with no change in colour?
+    - Since being on allo my episodes, if that's what they are, consist of slight tenderness and no colour change or heat. I don't know whether to record them as flares or ignore them.
+    - Knee is swollen and hurts to bend but the skin isn't red at all. Is that possible with a gout flare in a bigger joint?
+    - Is it still classed as gout flaring if the joint aches for a few days but never gets hot or changes colour?
+    - Mine feels like a stubbed toe for about three days and then goes, nothing to see. My brother has gout and says if it was real gout I'd be crying. Can it be this gentle?
+    - What's the minimum for something to be called a flare? I have a little warmth and a little ache and that's all.
+    - No heat, no shine, no swelling, just that familiar deep pain in the big toe joint. Gout or not?
+    - Is it possible to have a subtle attack that only hurts when you walk on it and is fine at rest?
+    - I was diagnosed from fluid so I know I have gout, but this time there's none of the classic signs apart from soreness. Can flares differ that much from one to the next?
+    - Slight burning in the toe, not red, pain maybe a 2. Is this a baby flare?
+    - I keep reading worst pain of your life, and I played a round of golf on mine. Does that mean it wasn't a gout attack?
+    - After a heavy weekend I get a bit of tightness and discomfort in the ankle, perhaps a 2 out of 10, and no one could tell by looking. My UA is about 8. Are those small attacks?
+    - My husband's foot aches in the usual gout spot but I can't see any difference between his two feet. He's sure it's an attack, I think it would be bright red if it was. Who is right?
+    - Are there atypical flares where the joint is only stiff and a bit uncomfortable?
+    - I get what I call half attacks, a bit tender and tight for a day or so but never red or fat. Do those count?
+    - On brown skin what should I be looking for, since my flares don't seem to show any red?
+    - Uric acid is 480 and my midfoot has been mildly sore since Tuesday, though it's cool to the touch and not discoloured. Could a flare be as quiet as that or am I imagining things?
+    - The pain is every bit as bad as usual but this time the foot looks perfectly ordinary, no red and no puffiness.
+    - The first one was a textbook tomato of a toe. This one is pale, only slightly swollen and tolerable, so I'm unsure it's the same thing.
+    - Does a lack of warmth in the joint mean it isn't a real flare?
+    - My toe joint hurts like mad but it looks completely normal, no color change and hardly any puffiness. Can gout do that? I've had one confirmed attack before and that time it was bright red.
+    - Is there such a thing as a mini attack?
+    - Everyone says you can't even bear a sheet on it, but I can walk and get a shoe on, it's just a 3 or 4 out of 10. UA is 7.8. Could it still be gout?
+    - I have dark skin and the doctor said it can't be gout because the joint isn't red, although it's warm and swollen. Is she right to dismiss it? My uric acid was 8.3 and my father has it too.
+    - Does gout always come with swelling or can it be pain only?
+    - I get these little episodes where the big toe is stiff and a bit sore for two days and then it fades without ever blowing up. Do those count as flares?
+    - Had two textbook attacks years ago. This week the same joint is achy and slightly warm but nowhere near that level. Is a low grade flare a thing?
+    - Ankle is swollen and tender but the skin is its usual color and not hot. Would you still suspect gout given my history?
+    - Is it possible to have a really gentle version of gout? Mine has never been the worst pain of my life like people describe, more an annoying throb.
+    - All the photos online show a shiny bright red foot and mine looks nothing like that, though it hurts in exactly that spot. Does it have to look like the pictures?
+    - No heat, no redness, just a sore toe. Still a flare?
+    - Since going on 300mg allo I get what I'd call baby flares, a bit of tenderness with nothing to see. Should I be logging these as attacks or not?
+    - My GP took one look and said gout is always excruciating so mine can't be, as I walked into the surgery. Does it really have to be agony?
+    - Can an attack be so slight that you barely notice it? Looking back I think I've had several that I put down to tight shoes. I was only diagnosed in June after a really big one.
+    - I had shrimp and a few beers Saturday and now there's a faint soreness in the usual joint, but it hasn't gone pink or swelled. Is this gout lite?
+    - Has anyone had a flare in the knee with nothing visible from outside? It's painful to bend but the two knees look identical. My gout is usually in the toe where it's obvious to anyone.
+    - What about swelling with very little pain? My foot puffed up around the big toe and it's a bit warm but only mildly uncomfortable.
+    - I'm wondering if I have a high pain threshold or if some attacks are just milder, because I was diagnosed on Monday and I've been at work all week.
+    - Do you need all the classic signs for it to be an attack?
+    - My wife's uric acid is 6.9 and she has a tender finger joint that comes on for a few days at a time, but it never goes red or shiny like mine does. Can gout be that subtle?
+    - The joint is cool to the touch and normal colored, yet the pain is the same stabbing I know from gout. Can you flare without the inflammation showing?
+    - Is a slight pinkness and a niggle enough to call it a flare, or am I being paranoid after the monster I had in May?
+    - Atypical gout, moderate pain and no swelling at all, has anyone been diagnosed like that?
+    - I can wiggle the toe and press on it without screaming, it only hurts when I walk. Does that rule out an attack? I have known gout and had a fairly boozy weekend, which is why I'm suspicious.
+    - On brown skin what would a flare even look like? I don't see any red, maybe a little darker over the joint.
+    - Sometimes it feels like an attack is there but stuck at 20% strength, lasts three or four days and goes. I take nothing for it. Are these real attacks?
+    - Podiatrist thinks gout, I'm doubtful because there has never been any redness and the pain didn't wake me up. How often does it present that quietly? It's the joint at the bottom of the big toe and it's been sore about a week.
+    - Can flares vary in strength, some terrible and some just a mild ache?
+    - I took a colchicine at the first twinge and it never got red or big, just sore for a couple of days. Was that an actual flare or a false alarm?
+    - My foot only feels tight and a little bruised, nothing dramatic, and I wouldn't think twice except my last blood test was 520. Can gout be this tame?
+    - Painful instep for three days with zero outward signs, my family think I'm making it up. Is invisible gout possible?
+    - It's warm and puffy but not red, could it still be a flare?
+    - Should I start my plan for a mild one that feels like past attacks?
+    - Can you get a mini flare that only aches a little?
+    - My joint is enlarged but hardly hurts, is that an attack?
+    - Does pain at rest count even with no color change?
+    - Is a steady low ache a flare or something else?
+    - Can gout hurt without any visible swelling?
+    - It's only a three out of ten and I can walk, does that count?
+    - No redness on my brown skin, what other clues show it's a flare?
+    - Do all the signs have to be there for it to be an attack?
+    - Swollen but basically painless, would you call that flaring?
+    - Is there such a thing as a low grade attack?
+    - Doctor, I have known gout. Today the same joint is aching mildly but there is no redness and hardly any swelling. Can this be a small attack? I am 48.
+    - Can a gout attack happen with no swelling or redness?
+    - Mini flares, are they real?
+    - Pain but no swelling or redness
+    - Sore in the usual joint but it looks completely normal and I can walk. Can it be a baby attack?
+    - Do you ever get low grade ones, like 3 out of 10, that never go red?
+    - Hurts like gout in the same old spot but there's nothing to see. Doc thinks I'm making it up
+    - Is there such a thing as a half flare? Tender and stiff for two days then nothing
+    - Gout without the swelling?
+    - Joint is tender and a bit warm but nowhere near my usual agony. Can attacks be this mild?
+    - Can you have a flare that's just an ache, no heat, no color change, and you can still wear shoes?
+    - Can gout just be a dull ache for a week that you can still walk on, and then disappear?
+    - Mine's only about a 3 out of 10 and hangs around a few days. Could that still be gout?
+    - Does it always have to be excruciating or are there low grade attacks too?
+    - Is there such a thing as a gentle flare, annoying but bearable, that clears by itself?
+    - I get a nagging soreness in the toe, never enough to stop me working. Would that count as an attack?
+    - Does anyone get low level soreness in lots of fingers and toes but never a proper attack?
+    - My small joints all feel gritty and achy though nothing ever swells up. Can crystals do that?
+    - Is it possible to have gout as a general background discomfort without the classic red hot flare?
+    - So who else has mild niggles everywhere rather than one big blow up?
+    - I've never had the textbook episode, only stiff tender knuckles and toes. Similar experiences?
+    - Everyone describes agony but mine's only a 4. How come?
+    - I can stand a bedsheet on it just fine, so why is my gout so mild?
+    - Is it odd that my attacks never get unbearable?
+    - Why don't I have the screaming pain other sufferers talk about?
+    - Mine is sore but nothing like the horror stories, is it still a flare?
+    - Hey everyone, do you ever get a sort of half flare, foot's sore for ages but never blows up?
+    - Anyone have vague heel and ankle aching that goes on a month without turning into the real thing?
+    - Is a low simmering pain with no redness still gout? Had it three weeks.
+    - I get these in between spells, not agony, just a nagging midfoot that won't clear. Others?
+    - Morning all, who else has mild grumbling symptoms that hang about rather than a proper attack?
+    - Spent years chasing odd aches and now they say it's gout, but I've never had the classic agonising attack. Anyone else diagnosed that way?
+    - Is it weird to have gout with only dull vague pains and no sudden red swollen joint?
+    - After loads of tests for unexplained soreness the answer was gout. Can it really show up without proper flares?
+    - Did anybody else have a non typical presentation, just stiffness and niggles, before finding out?
+    - I never woke up screaming like the textbooks say, only ongoing mild pain in my feet. Does that happen with gout?
+    - Can it be gout if the joint looks completely normal?
+    - Ever had a flare with pain only, not hot or red?
+    - Is gout possible with barely any swelling and no colour change?
+    - Does anybody get attacks where there's nothing to see?
+    - Sore toe but not puffy, pink or warm, still gout?
+    - Is a mini flare a real thing?
+    - Can you get a low level attack that never goes full blown?
+    - Does gout ever come as just a dull soreness instead of agony?
+    - Anyone have baby flares, like 3 out of 10?
+    - Are there lighter attacks where you can still walk fine?
+    - Same toe as always and a bit warm, but nothing like the agony I usually get. Would that still be gout?
+    - Normally I can't bear a sheet on it. This time it's only sort of sore. Is it a flare or not?
+    - It has that gouty feel but I can walk and sleep, which never happened in my other attacks. Could it be a weak one?
+    - My past three bouts had me in tears and this is just an annoying ache in the joint, so I'm wondering whether it's even the same thing.
+    - Not the screaming pain I'm used to, just tender and a little puffy. Does gout do that?
+    - Just a slight burning in the toe, not red or swollen. Gouty?
+    - Can a prickly feeling with normal looking skin be gout?
+    - Joint looks fine but sort of smarts. Does that count?
+    - No colour, no real pain, only a hot tingle. Is that how gout can be?
+    - Would a mild sting and nothing to see be a flare?
+    - Does it have to be 10/10 agony to be gout?
+    - Are flares always excruciating or can they be bearable?
+    - Mine hurts a fair bit but I can work. Is moderate pain common with gout?
+    - Everyone says worst pain ever, and mine's more like a 5. Normal?
+    - Can attacks vary from annoying to unbearable?
+    - Does gout have to be excruciating? Mine is a bearable ache that hangs around most of a week and goes, though once it slowly built into something awful
+    - Can an attack be only moderately sore, the sort you can walk on, and then just peter out? Or grumble for days before exploding?
+    - Everyone describes screaming pain but I get a 4 out of 10 that lasts several days. Could that still be gout?
+    - Is there such a thing as a low grade flare which nags but never gets severe?
+    - What about episodes that are annoying rather than crippling and fade on their own, do those count as gout attacks?
+    - Can gout be mild? What's that like?
+    - Mini flare? How would I recognise one?
+    - Signs of a minor gout attack?
+    - What does a light flare up feel like?
+    - Low grade gout, is that a thing and how does it show?
+    - 1) How come mine isn't the can't-bear-a-bedsheet agony others describe?
+    - Why can I touch and move my toe when gout is supposed to be unbearable?
+    - b) My attacks are only moderately sore, unlike most people's. Why?
+    - If it's gout shouldn't it hurt way more than this?
+    - Is it odd that my pain is nowhere near as brutal as the classic description?
+    - Might allo be hiding the usual redness and swelling of an attack?
+    - Do flares look different, more muted, once you're on allopurinol?
+    - Could this be gout toned down by the tablets?
+    - Can being on allo make a flare too mild to recognise?
+    - Is the medication disguising my normal attack signs?
+- id: skin-changes-after-flare-posts
+  entryId: skin-changes-after-flare
+  messages:
+    - The skin on my toe is peeling like sunburn now the attack's over.
+    - Flare is finally calming down but the joint itches like crazy. Is that a sign of healing?
+    - After every bout of gout the skin over my ankle goes dry and flaky and comes off in sheets. I only take naproxen. Do other people shed like this once the swelling goes down or should I get it looked at?
+    - Is it normal for the skin to stay dark and scaly where the gout was?
+    - My husband's foot swelled hugely last week and now it has gone down the top is all wrinkled and flaking. Is that part of gout?
+    - Why does my big toe get itchy at the tail end of an attack?
+    - Two weeks after my first flare there's a patch of cracked, peeling skin right over the knuckle that was red. I've been putting moisturiser on it. Did the inflammation cause that or is it something separate?
+    - Now the swelling is going down, the skin on my big toe is flaking off like sunburn. Is that part of gout?
+    - Toe itches like crazy as the attack fades, anyone else?
+    - A week after my flare a whole layer of skin came away from the side of my foot where it had been red and shiny. I only took naproxen. Is shedding like that expected?
+    - The skin over the knuckle that had gout has gone dry, scaly and a bit darker than the rest. Should I just moisturise it?
+    - My husband's foot was so swollen with gout last week that the skin looked ready to split. It's gone down now but the top is all flaky and he can't stop scratching it. Do other people get that afterwards?
+    - Every time my ankle recovers from a bout it gets itchy and then the skin cracks and peels for a few days. Is that from being stretched so tight?
+    - The attack in my toe finished about five days ago and now the skin there has gone papery and is coming off in strips, and it's quite itchy. I take allopurinol 100 and used colchicine for the flare. Is peeling just part of healing?
+    - Why is my toe peeling now the swelling has gone down?
+    - The skin over the joint itches as the attack fades
+    - Is flaking like sunburn normal after gout?
+    - Could an attack in my foot explain a rash on my arms?
+    - My skin went shiny and now it's shedding
+    - I'm on no tablets and the skin on my toe is coming off
+    - Should a pharmacist look at the dry flaky patch where I flared?
+    - Does itching over the joint mean it's healing?
+    - Is it ordinary for skin to crack and peel once it deflates?
+    - Can a flare cause skin changes elsewhere on the body?
+    - Top of my foot is scaly after last week's attack
+    - How do I know if peeling is from the swelling or my medicine?
+    - Hi, the swelling from my attack is going down and now the skin over the toe is flaking and itchy. I take no daily medicine. Is that part of healing?
+    - Toe peeling like a sunburn
+    - Swelling is going down and now the skin over it is flaking and itches like mad. Anyone else shed?
+    - Itchy joint as it heals
+    - Skin on my foot is coming off in sheets now the attack's done. Is that a normal ending?
+    - itchy foot after gout
+    - does gout make skin itch
+    - big toe itching gout flare
+    - gout itchy ankle
+    - itching around gout joint
+    - can gout be itchy
+    - uric acid crystals itchy skin
+    - why does my gout itch
+    - is itching a sign of gout healing
+    - gout joint itchy and peeling
+    - skin flaking after gout attack
+    - does gout make your toe peel
+    - itchy peeling foot gout
+    - why is skin shedding over gout joint
+    - dry scaly skin after flare
+- id: chronic-gouty-arthritis-posts
+  entryId: chronic-gouty-arthritis
+  messages:
+    - Nagging, never ending, low level toe pain. Gout can do that?
+    - The consultant told my mother her gout is now chronic rather than acute and we both nodded without understanding. She's 79, on a water tablet, and her hands are sore all the time. What does that change actually mean?
+    - I always understood gout comes and goes. Mine came and stayed. Is there a form that does that?
+    - My GP insists gout is only ever sudden attacks and so my daily aching can't be from it, despite a level of 540. Is he right that there's no continuous type?
+    - I've seen people on here say they have chronic gout when they get two attacks a year, and others use it for daily pain. I get the daily sort, mostly knees and toes. Which of us is using the term properly?
+    - At what point do they stop calling it acute and start calling it chronic?
+    - My CRP is always slightly raised, urate is 560, and several joints stay puffy whether I'm having an attack or not. The registrar said something about persistent gouty synovitis. Is that what's meant by chronic gout and how does it differ from flares?
+    - There used to be clear gaps between my attacks but now it all blurs into one grumbling ache that ibuprofen only takes the edge off. Has it become a different kind of gout?
+    - I saw the code for idiopathic chronic gout on my insurance statement, though I only get two flares a year. What are they meaning by chronic?
+    - Rheumy used the words chronic gout today and it scared me a bit. Does it just mean I've had it a long time or is it something more specific?
+    - The podiatrist says I have long standing synovitis from urate in the midfoot. Is that what people mean by chronic gout?
+    - Every morning for about eight months the same foot has been achy and a bit thick looking, and it's never bad enough to stop me working. Would ongoing gout behave that way?
+    - I don't really get flares any more, just a permanent low grade soreness and puffiness in both feet. Twenty years of gout, never treated properly. Is this a stage it goes into?
+    - Can the immune system keep reacting to crystals at a low level so you're always a bit sore?
+    - If the joint is always mildly swollen and tender, is that one endless flare or is it classed as something else?
+    - I never took the allopurinol I was offered in 2012 and I'm paying for it now, with a midfoot that's permanently warm and tender at about a 3 out of 10. Can gout inflammation just become the normal state of a joint?
+    - For the first ten years I had a clean attack, then nothing, then another. For the last two there hasn't been a day when my feet didn't ache and look a bit swollen, yet no proper flares. Has it turned into the chronic kind?
+    - My husband is 66 and says he can't remember the last time his feet didn't hurt, but because it isn't the screaming pain of his old attacks he doesn't think it's gout any more. Can it settle into a continuous version?
+    - Prednisone takes the everyday stiffness and swelling away completely, and it drifts back over a month, never as a real attack, just always there. It's been this way for three years. Can gout be an ongoing arthritis like that?
+    - Everything I read describes gout as a week of hell and then back to normal, but mine is more like a toothache in the ankle that has hummed along for years. Crystals were confirmed. Is there a recognised slow constant form?
+    - My big toe hasn't felt normal for over a year. Some days a 2, some days a 4, never zero. Can gout just be on all the time like that?
+    - Can gout turn into an everyday ache instead of attacks?
+    - acute vs chronic gout, what's the actual difference
+    - Is it possible for a joint to be stuck in a mild state of gout inflammation indefinitely?
+    - What is chronic polyarticular gout? It's written on my referral and no one has explained.
+    - Is gouty arthritis the same as gout or is it what you get when the inflammation no longer goes away?
+    - UA has been around 9 for a decade and these days my ankles and knees are stiff and slightly warm every single day. Could the crystals be keeping them irritated permanently?
+    - Had gout since my thirties, now 61, and the wrist simply never calms down completely any more whatever I eat. Is there a name for this?
+    - My father is 78 and his hands are always swollen and tender. The doctor says it's his gout but he isn't having an attack as such. How can it be gout if it never stops?
+    - I'd almost prefer the old attacks as at least they ended. Now it's a steady burn in the joint month in month out. Is this what gout becomes for some of us?
+    - Can uric acid cause a dull persistent joint pain for years without the dramatic red hot toe coming back?
+    - I seem to have gout lite permanently, is that a recognised thing?
+    - I don't really get attacks any more, my feet just hurt all the time. Has my gout turned into the chronic kind?
+    - What's the difference between acute and chronic gout?
+    - The rheumatologist wrote chronic gouty arthropathy on my letter and didn't explain it. Is that something worse than the ordinary gout I thought I had?
+    - Can gout be a constant everyday ache instead of something that comes and goes? I've had it 15 years and never took anything but indomethacin. These days both feet hurt from when I get up until I go to bed.
+    - At what stage do doctors start calling it chronic? Is it the number of attacks or the joint never settling?
+    - My ankle has been a little warm and puffy for the best part of a year with no real peaks. UA hovers around 9. Can crystals keep a joint simmering like that?
+    - Is gouty arthritis a separate condition from gout or a later phase of it? My chart lists both.
+    - There used to be clear good spells but now there's always some background pain and stiffness in both feet and one knee. Is this what long standing gout becomes?
+    - Does anyone else have gout pain every single day?
+    - I'm wondering if there's a smoldering form of this disease, where you never get the big explosion but the joint is permanently inflamed.
+    - Dad is 81 and his hands are always swollen and sore, the doctor says it's chronic gout rather than flare ups. What does that actually mean for him? He's never been on anything for it besides paracetamol.
+    - Is it possible for the inflammation to just become permanent? My toe hasn't had a pain free day since about 2021.
+    - My portal says idiopathic chronic gout without tophus. I've only had four attacks so why chronic?
+    - I always thought gout was a week of hell and then nothing, but mine is more like a toothache in the foot that's there month in month out. Is that a recognized type?
+    - How would I know if I've moved on from the intermittent stage to the chronic stage?
+    - Persistent low level joint pain year round, can uric acid do that?
+    - After 20 years of ignoring it I now wake up stiff and sore in the same three joints every morning, with the odd proper attack on top. Is the daily part gout too?
+    - The specialist said my ultrasound shows ongoing inflammation from crystals even though I'm not flaring and called it chronic synovitis from gout. Can you put that in plain English?
+    - Are there two kinds of gout, one sudden and one that's continuous?
+    - Can you go straight to chronic gout without having years of acute attacks first? My pain crept up slowly and has just stayed. It's both ankles mainly, and my urate has been over 500 for a decade.
+    - My wrist never fully calms down, it goes from a 2 to a 5 and back but never zero, and it's been this way for eighteen months. Is that what they mean by chronic?
+    - What does chronic gout feel like day to day compared with an attack?
+    - Been told I have chronic polyarticular gout. I know poly means many joints but does the chronic bit mean it will always hurt? It's in my feet, one knee and a couple of fingers, and I'm 59.
+    - I take Aleve most days just to get my shoes on and can't remember when my feet last felt normal. I didn't think gout was supposed to be nonstop.
+    - Is it true that if you leave it long enough the attacks merge together into one continuous arthritis? I think that's where I am. I've had gout since my thirties and can't recall a fully good week this year.
+    - Could a steady grinding ache in my midfoot that has lasted all year be gouty arthritis, or does gout only ever come in episodes?
+    - Someone on my ward said his gout had gone chronic. What is that?
+    - My brother gets a flare and then he's fine, whereas I've got stiffness and mild swelling permanently. Same diagnosis, both on no meds. Why is mine constant? We both got gout in our forties and drink about the same.
+    - Does chronic just mean you have gout for life, or is it a specific thing where the joints stay inflamed?
+    - I've been labeled with chronic gouty arthritis of the right knee for my insurance claim and I'd like to understand how that differs from simply having flares in that knee.
+    - Ongoing dull pain in both big toes for years, never severe, never gone, urate 0.52. Is there an always on version of gout?
+    - Gout that never switches off, is there a name for it?
+    - What does tophaceous gout mean on my chart?
+    - Can chronic gout still be treated?
+    - Are acute and chronic gout two separate diseases?
+    - My notes say chronic tophaceous gout, please explain
+    - Is it too late for treatment once it's become chronic?
+    - My joint never fully calms down, is that the chronic form?
+    - Is chronic gouty arthritis the same as tophaceous?
+    - Does lowering uric acid help the constant kind of gout?
+    - How do I know whether mine is acute or chronic?
+    - What do doctors call gout where the inflammation never settles?
+    - Is all gout chronic since the crystals stay around?
+    - Sir, my father's file says chronic gouty arthritis. His joints are never fully pain free nowadays. He is 69. How is it different from the normal gout he had before?
+    - Can gout become chronic with pain every single day?
+    - My chart now says chronic gouty arthropathy. Is that a different thing from what I had before?
+    - I don't really get attacks any more, it just simmers all the time. Is that the chronic stage?
+    - At what point does it go from occasional to officially chronic, and can you come back from that?
+    - Could the aching I have all the time in my hands, knees and feet be from gout?
+    - Is never ending pain in lots of joints something gout does?
+    - I hurt in several places every single day, no breaks. Might uric acid be behind it?
+    - So is it possible my permanent all over joint soreness is really gout?
+    - Can gout be constant and widespread instead of coming in attacks?
+    - Is gout always a massive attack or can it be a dull ache that just hangs around?
+    - Can it grumble away in the background all the time instead of proper flares?
+    - Does gout ever show up as a niggle that never quits, or is it all or nothing?
+    - Is there a low grade ongoing kind of gout as well as the screaming kind?
+    - Could a persistent annoying soreness be gout even with no big episodes?
+    - different kinds of gout
+    - how many forms of gout are there
+    - gout categories
+    - is there more than one type of gout
+    - 1. Is acute gout something different from ordinary gout?
+    - My chart says "acute gout", is that a separate kind?
+    - Are there two versions, acute and regular?
+    - What's the distinction between gout and acute gouty arthritis?
+    - Q2 - does "acute" mean a worse sort of gout than normal?
+    - Wondering if others get low grade aches more often than actual flares?
+    - Is your gout mostly niggles with only the rare big one?
+    - Do you guys spend more time mildly sore than in a real attack?
+    - Anyone else have lots of half flares and hardly any proper ones?
+    - Out of interest, is background pain more common for you than the full on kind?
+    - I always understood gout to be brief and brutal, not this endless mild ache and puffiness?
+    - Isn't it supposed to come in bursts? Mine is just slightly swollen and sore all the time.
+    - My picture of gout was a few days of agony then nothing, so can it be this steady dull thing?
+    - Thought it flared and cleared. What I have is a permanent low grumble with a bit of swelling?
+    - Does gout really present as continuous minor inflammation instead of sudden episodes?
+    - Anybody get the slow burning kind that never really leaves?
+    - Mine creeps in and then just stays at a simmer. Others?
+    - Who else has constant low grade gout rather than sharp attacks?
+    - Can gout be an ongoing grumble instead of coming and going?
+    - Experiences with gout that builds slowly and hangs around permanently?

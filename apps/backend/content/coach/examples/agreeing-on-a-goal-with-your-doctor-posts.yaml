@@ -1,0 +1,801 @@
+- id: uric-acid-goal-posts
+  entryId: uric-acid-goal
+  messages:
+    - Finally getting serious about this after six years of attacks. What number should I be shooting for on my uric acid?
+    - I'm down from 9.1 to 6.4 on 200mg allo. Is that low enough or do I need to get it further down?
+    - My GP is happy with 380 but I keep seeing people say you need to be under 360 or even 300 for the crystals to go. I've had four attacks and no lumps. What should the target really be?
+    - Under 6 or under 5, which is the right target for an ordinary case of gout like mine?
+    - How low does UA have to go before the attacks stop and the old deposits start dissolving?
+    - Starting febuxostat next week and I'd like to know what level we're trying to reach, since the doctor didn't mention one.
+    - I hover between 5.8 and 6.1 on my current dose. Is sitting right on the line good enough, or is it better to have a bit of a safety margin below it? No flares since spring.
+    - I'm having bloods done next week, the first since going on the tablets, and I'd like to know what would count as success. What's the ideal urate level for someone with gout?
+    - Is there a magic number where you are safe from gout? I've seen 6.8, 6.0 and 5.5 all quoted.
+    - In mmol/L what should I be aiming to stay beneath once I'm on the tablets?
+    - The nurse said to get it as low as possible, the doctor said anything below 7 will do, and the internet says 4. I'm 58, on 300mg allopurinol, currently 6.6. I just want one figure to work towards.
+    - Is the uric acid target the same for women as for men?
+    - What level do you all try to keep your SUA at for the long term?
+    - If I can only get down to about 400 on the dose I tolerate, would that be enough to keep me out of trouble?
+    - Trying to set the goal in my tracker and not sure what to enter. I've had gout six years, two or three flares a year, started treatment in January at 8.7. What do the guidelines recommend getting to?
+    - I don't just want to stop new ones forming, so where does my uric acid need to be to dissolve the crystals?
+    - Would I gain anything by pushing from 5.6 down to the 4s, or is below six all that matters?
+    - My husband's level was 610 and he has started medication. What are we hoping to see it come down to?
+    - I understand crystals form around 6.8, so why isn't 6.5 an acceptable place to stop? My rheumy wants me lower and I'd like to understand what the proper target is before agreeing to more pills.
+    - Three years in and things are quiet. What's a safe maintenance level of UA for a gout patient to sit at?
+    - Doc says we will keep going until I hit target, but never said what the target is.
+    - Is 350 a sensible thing to aim for, or should I be more ambitious than that?
+    - I've got a home meter now and am getting readings from 5.2 to 6.7. Before I obsess over every one, what range should a person with gout be trying to stay within to be properly controlled?
+    - Result came back at 10.2 and the doctor whistled when he saw it. He's starting me on allopurinol and I've already binned the beer. How far down do I need to bring it?
+    - Which figure do rheumatologists like to see for uric acid in people on treatment?
+    - I'm thinking below 5.5 as my personal goal, to allow for the odd steak and beer. Does that sound about right?
+    - Moved from the States to the UK and my old doctor always wanted me below 6. The new surgery hasn't given me any goal at all. What is the recommended level to be kept at over here for gout?
+    - Is there a sweet spot for uric acid, not too high or low?
+    - What does my blood level have to stay under for me to be done with these attacks for good?
+    - I'd like to set myself a uric acid target for the year, so what's a sensible one for an average gout sufferer?
+    - Came down from 9.4 to 6.5 on 200mg allo and my GP seems happy to leave it there. Is that low enough or should I be pushing for under 6?
+    - How low does it have to be for the crystals to start going?
+    - I see 6 on some sites and 5 on others and my doctor says anything under 7. Which target is right for ordinary gout?
+    - What's the magic number in umol for not getting attacks any more?
+    - I've had three attacks, no lumps, kidneys fine, and I'm about to start treatment. I'd like to go in knowing what level we should be shooting for so I can tell when the dose is right.
+    - Is just scraping under 360 good enough or do you want a bit of a safety margin?
+    - I've been on allopurinol since the summer and each time the surgery just texts satisfactory, without saying what they're comparing it with. I'd like to know for myself what level a person with gout should be under.
+    - Is the target the same for women as for men? I'm 64 and on febuxostat.
+    - Nobody has ever given me a figure to aim at, they just say keep taking the tablets. Where should my blood level be?
+    - Could I get away with sitting around 7 if I'm not having many attacks, or does it really need to go lower?
+    - My plan is to get to about 5.5 and hold it there for good. Does that sound like a sensible target?
+    - What do the guidelines say uric acid should be kept below once you're on allopurinol?
+    - The app is asking me to enter a goal and I have no idea what to put. My last test was 0.47 and I've been on 100mg for a month. What do most people with gout use?
+    - Is lower always better or is there a sweet spot to aim for?
+    - What reading should I be hoping for at my next blood test if I want the gout to stop for good?
+    - I'm wondering why the target is 6 when crystals supposedly don't form until 6.8.
+    - What range should I be maintaining long term to keep the attacks away?
+    - Dropped 25 pounds and started Uloric, and I'm now at 6.2. Part of me says close enough. How strict is the cut off that we are supposed to be under?
+    - Two attacks, no other health problems, and a starting level of 8.3. Where does it need to end up for the treatment to count as a success, and does it have to stay there permanently?
+    - My mate's doctor wants him under 300 and mine says under 400 is fine. We both just get the odd toe attack. What should the aim be?
+    - How far do I need to bring it down from 10.2 before it makes a difference to the gout?
+    - How far under the crystal forming point do you need to keep your urate to be on the safe side?
+    - If I can only get to 400 on the dose I tolerate, is that a worthwhile place to stop or is the real goal further down?
+    - Is there an agreed target level or does each patient get their own?
+    - Seeing the nurse on Friday about my allopurinol and want to be clued up. She mentioned getting me to therapeutic level but didn't say what that was. What figure should I have in mind?
+    - My cardiologist, my GP and the internet have each given me a different uric acid figure to get below, namely 7, 6.5 and 6. Is there an official one that the gout specialists agree on?
+    - What uric acid level do people need to stay at to be gout free?
+    - I like having a number to work toward, as I do with my blood pressure and A1c. What's the equivalent for gout?
+    - Down from 9.1 to 6.4 on 200mg of allo. Is that low enough or do I need to keep pushing?
+    - What number am I actually trying to get to?
+    - My GP is happy with anything under 400 but I keep seeing 360 and 300 mentioned. Which figure should I be working towards to stop the attacks?
+    - The practice nurse and I are supposed to agree a target at my review on Friday. I'm currently 455 on 200mg, with a history of attacks in both feet and a bit of blood pressure. What number should I suggest?
+    - Started febuxostat last month and have bloods next week. Nobody has told me what result would count as success, so what should I hope to see?
+    - I've had three attacks in two years and I'm now sitting at 0.38. Could I get away with staying there, or does it have to come down further to be safe from more?
+    - I've been reading for hours and have seen under 7, under 6, under 5 and even under 4 recommended for gout. I have no tophi and get about two attacks a year. Could someone just tell me which one applies to an ordinary case?
+    - The app is asking me to enter a target for my uric acid and I don't know what to put.
+    - How far down does UA have to go before the crystals start to go away?
+    - If I can hold it around 6.5 with the dose I'm on and no side effects, is there much to gain from getting into the 5s?
+    - Rheumatologist wants me at 5, primary care says 7 is fine, and the internet says 4. I'm 58 with a flare or two a year. Where should I really be?
+    - I began at 0.58 and after five months of allopurinol and giving up beer I'm at 0.39. The doctor says that's a great improvement, which it is, but I still had a flare last month. What figure do I need to reach before I can relax?
+    - What level do you all try to keep yours at to stay attack free?
+    - Higher doses make me feel rough, so I'd like to stay on the smallest amount that does the job. What is the highest uric acid I can sit at and still expect the gout to go away in the end?
+    - Been hovering at 5.9, 6.1, 5.8 for the last three tests. That seems to be right on the line. Should I be aiming for more of a margin?
+    - I'm in Australia and results come in mmol/L. What do the guidelines say I should be getting under now that I'm on Progout?
+    - My level was 620 at diagnosis and the nurse said we need to bring it down a lot. Down to what, exactly?
+    - Is it a case of the lower the better, or is there a sweet spot to shoot for with allopurinol?
+    - I've lost 20 lbs, quit beer and take 100mg daily, which got me from 8.8 to 7.0. I feel fine. Is a big drop enough in itself or is there a specific figure I have to hit?
+    - My dad is 72 and has just gone on 100mg allopurinol, with his first follow up bloods due next week. I go to appointments with him and want to be able to tell if the result is where it should be. What are we looking for?
+    - Why is 6 the number everybody chases? Would 6.2 really be so different?
+    - I'd like to go into my appointment knowing what urate level to ask for, as my doctor just says we'll get it down a bit.
+    - I understand that I need to get my uric acid down and keep it down, and I've started the tablets. What nobody at the clinic has given me is an actual finish line to aim for, in mg/dL.
+    - What do the rheumatology people officially recommend as a safe level for gout patients on medication?
+    - Had a kidney stone scare and two toe attacks, now on 300mg and waiting on labs. What range should I be happy with, and at what point would you say it's not there yet?
+    - Trying to set myself a realistic UA goal for this year, currently 8.2. Suggestions?
+    - Would getting to 420 be sufficient to prevent flares? It's the best I've managed so far and I'm not keen on more tablets.
+    - Some people online boast about being at 3.5 while I was feeling proud of my 5.7 on febuxostat. Now I'm wondering if I've set my sights too low, or rather too high. What level is actually recommended for staying clear of flares?
+    - My brother and I both have gout and his doctor set him 5.5 while mine said 6. What's the right level to be aiming at?
+    - I'm down from 9.4 to 6.3 on 200mg allo. Is that low enough or should I be shooting for a better number? The doctor's note only said much improved, continue.
+    - What number do I need to get under to stop the attacks?
+    - My GP is happy with anything below 420 but I keep reading 360 or even 300. Which figure should I really be working towards? I've had gout for four years and my latest on allopurinol was 405.
+    - Under 6 or under 5, what's the right target?
+    - Just started febuxostat and nobody has told me what we're trying to get my urate down to. What's the magic number?
+    - Is there an ideal SUA for someone with gout, like a sweet spot that's not too high and not too low?
+    - If I can only get to about 6.5 would that be good enough to keep me out of trouble, seeing as I started at 10? I've had no attack for three months and I'm not keen on more pills.
+    - How far does my UA have to drop before the old crystals start going away? I'm at 410 at present and taking 100mg.
+    - I'd like to go into my appointment on Thursday with a figure in mind. What level do the guidelines say a gout patient should be kept at? Last time he just said it was a bit high and I left none the wiser.
+    - Where do you all try to keep your uric acid? Mine sits at 5.8 and I'm not sure whether to be satisfied with that. I take 300mg and have had gout about six years, no tophi.
+    - What's a safe level to maintain long term with gout?
+    - Is the target the same for women as for men? I'm 63, had three attacks, and currently 6.4 on a low dose. I ask because the lab prints a different range for females.
+    - Rheumy wants me at 5, family doc says 7 is fine, and I'm stuck in the middle not knowing what to aim at. My last uric acid was 6.2 after five months of allopurinol.
+    - I've had two flares, no lumps, kidneys fine. For a fairly ordinary case like mine what should the blood level be brought down to?
+    - Is scraping in at 5.9 okay or do you want a bit of margin below the line?
+    - My plan is to get it to 350 µmol and hold it there. Does that sound like a sensible goal?
+    - In mmol/L what should I be trying to reach? I'm in New Zealand and my last was 0.44 after two months of tablets.
+    - How low is low enough for uric acid?
+    - The app is asking me to enter a personal goal and my doctor never gave me one. What do most people on allopurinol use?
+    - I've got a home meter now and I'm getting readings between 6 and 7. What should I be hoping to see on it once treatment is right? I've been on febuxostat 40 since the start of the month.
+    - Since crystals form at 6.8, wouldn't 6.7 do as a target? Why does everyone say to go lower than that?
+    - Husband's level has come down from 580 to 390 and he thinks the job is done. What does it need to be?
+    - Is it a case of the lower the better, or is there a particular level I should settle at and be content?
+    - What urate level do the UK guidelines recommend for people on treatment, and is it different from the American one?
+    - I lost 30 lbs and got from 8.8 to 7.1, and now I'm adding medication. Where do I need to end up to be gout free? The doctor has started me on 100mg but never mentioned a number.
+    - Does the level you should aim for change with age? I'm 76 and my doctor doesn't seem bothered about getting it under 7.
+    - At what uric acid can I consider my gout controlled?
+    - I see people here celebrating 4.5 and others happy at 6. I'd just like to know what I'm supposed to be going for. Diagnosed in April, two attacks so far, and my uric acid is presently 6.9.
+    - Would keeping it around 380 be sufficient? I really don't want to take more tablets than I have to and I haven't flared since August. That's on 100mg of allopurinol, down from 490 originally.
+    - What's the target in mmol/L for someone with gout?
+    - Is 0.36 the number I should be under?
+    - Can I hit the target level with food or will it take pills?
+    - Why is the goal six and not just under the crystal point?
+    - What number do I need to get to so old crystals dissolve?
+    - What level should I shoot for, and what if my medicine can't get there?
+    - Is below 360 the official target?
+    - What's the ideal range for a gout patient, top and bottom?
+    - How low does it have to go to be considered controlled?
+    - What target does NICE recommend for urate?
+    - Do most people need medication to get under the target?
+    - What figure should my doctor and I be working toward?
+    - Hello, I am a gout patient on Zyloric and my latest value is 6.6. Age 51. Up to what level should I bring it to be safe?
+    - Doctor, what number should my father maintain so that attacks do not come? He is 68 and on treatment.
+    - Hi, I am starting medication at 540 umol/L. What figure are we trying to get to?
+    - What is the ideal uric acid for someone with gout?
+    - How low must my level go to dissolve crystals?
+    - Hello, I am 62 and have had gout for ten years. With tablets I am at 6.4 now. Is that low enough to keep me out of trouble, or should I push further?
+    - Doctor, with Feburic my level has come to 6.2 from 9. I am 45 with gout. What is the target value that I must achieve?
+    - What uric acid number prevents further gout attacks?
+    - Hello, I am on allopurinol and get my blood checked next week. What result should I be hoping for to know that my gout is controlled?
+    - Is 5.9 good enough?
+    - Target UA on allo
+    - How low do I need to get before the crystals start going away?
+    - UK here, is it under 360 or under 300 I'm meant to be aiming at?
+    - Doc is happy with 6.4 but I'm not sure I am. What should I be pushing for?
+    - Is just under 6 fine or do you want a bit of a cushion below that?
+    - What's the magic number where you stop making new crystals and start losing old ones?
+    - What level did you have to get down to before you and your doc called it good?
+    - Sitting right at 6.0 on meds. Is that a pass or do I need to go lower?
+    - What number do I need to be under for crystals to melt?
+    - At what urate level do the deposits begin breaking down?
+    - Is 6.3 low enough to dissolve anything?
+    - Below what SUA do you start clearing crystals?
+    - how far down must uric acid go before old buildup goes away
+    - So for the long haul, after everything's cleared, anything under 6 is fine?
+    - What range should I be holding at for maintenance?
+    - Checking I've understood, the aim from here on is to keep it around 300 to 360?
+    - When the deposits are gone is mid 5s a good place to sit?
+    - Am I right that my lifelong target is just below 0.36?
+    - Any drop is welcome I suppose, but what number should I actually be shooting for?
+    - Starting from 9.4, where can I reasonably expect to end up and what's good enough?
+    - Lower is better obviously, though what's a sensible target for my urate?
+    - What sort of UA figure would count as success?
+    - I'd be glad just to see it move, but how far down does it need to get?
+    - Ramped up to 400 allo and I've gone from 11 to 4.6 since spring. It probably swings a couple of points either side though. That's good enough yeah?
+    - Doc stepped my tablets up fast and my urate fell from 640 to 280. Am I where I need to be now?
+    - Started at 10.8, now testing anywhere from 4 to 6.5 on meds. Happy with that range or not?
+    - Big drop after three dose increases, latest is 3.9. So I'm in the safe zone, right?
+    - With allopurinol and daily colch I'm averaging about 5 but sometimes touch 7. Does that count as on target?
+    - Suppose I can only tolerate a tiny dose and get from 9.8 to 8. Would that partial drop stop the flares?
+    - If the best I ever manage is 450, is that any protection against attacks?
+    - Hypothetically, does coming down a bit but staying above target still do some good?
+    - Say the tablets only take me to 7.2. Might that be low enough to stay out of trouble?
+    - Is some reduction better than none or do you have to get under 360 for it to count?
+    - Once I'm on it, what number are we trying to get my urate to?
+    - How far down is the medicine supposed to take my UA?
+    - What should my level end up at after treatment?
+    - These tablets will drop my uric acid, but to what ideally?
+    - Where do I want my readings to land?
+    - If my kidney doc won't allow more than 200 allo, is sitting at 370 low enough to slowly clear things and stop attacks?
+    - Supposing I can't go higher on the Adenuric, would 0.37 still do the job over time?
+    - Stuck at 6.2 on the most they'll give me. Good enough to melt crystals, or just treading water?
+    - Is 355umol going to keep flares away long term, given the consultant has capped my dose?
+    - Say I level off around 6.1 with febuxostat 40, will that be sufficient eventually?
+    - Just wondering, what number should I hold during the clearing stage? Is 340 ok for now or must it be under 300?
+    - While I'm still dissolving crystals, is below 6 good enough or do you suggest below 5?
+    - What target range would you pick for the first year of treatment, before relaxing it?
+    - Would sitting at about 5.5 for half a year be alright, or aim lower until the deposits are gone?
+    - Curious what urate you'd shoot for early on versus later, 0.30 or 0.35?
+    - I'm at 350 umol on my current tablets. Is that good enough or is it worth more medication to get near 300?
+    - Suppose next week's result is 5.8 again. Settle for that, or take extra febux for the sake of half a point?
+    - Is there much real difference between sitting at 0.35 and 0.31? Don't want more drugs than I need.
+    - Just scraping under the line at 355. Would you stay put or chase a lower figure?
+    - Weighing up a higher dose against a slightly higher urate. What number is low enough?
+    - Just tested 4.9 on 200mg. Is that low enough or go higher on the allo?
+    - With urate at 280 is there any reason to up my dose?
+    - Is 5.1 where I should be, or should I push it further?
+    - New result is 4.4. Stay on the same tablets?
+    - Am I at target with 0.29 or do I need more allopurinol?
+    - Some say aim under 6, others under 5. Who's right?
+    - Is 360 low enough or should the target be 300?
+    - 'Q: what do you consider the ideal urate to shoot for?'
+    - Seems experts disagree on the goal number. Your view?
+    - Is just below six really sufficient?
+    - At 6.0 am I clearing deposits or adding to them?
+    - Is 355 low enough for anything to dissolve?
+    - Sitting right on 0.36, which way are the crystals going?
+    - What level tips you from building crystals to losing them?
+    - Does urate melt away at 365 or just hold steady?
+    - Is 6.4 low enough to clear any deposits?
+    - At 375 are my crystals going or staying?
+    - Will anything dissolve if I'm just over six?
+    - Stuck at 6.3, am I making progress?
+    - Does a level of 0.38 shrink the build up at all?
+    - What UA number counts as safe?
+    - Is there a level I should be aiming at?
+    - What's a good urate figure to stay under?
+    - Got a recommended target for uric acid?
+    - Where does my level need to be to be in the clear?
+    - Some folk walk around at 10 with no gout at all. If the best I can manage on a dose I tolerate is 7.5, might that be enough to stop attacks?
+    - Suppose side effects mean I can only get down to about 450. Any chance of staying flare free there?
+    - I can't go higher on the meds and I'm stuck at 7. Is partway good enough or is it under 6 or nothing?
+    - Given plenty of people have high urate and never suffer, could dropping from 620 to 480 do the trick for me?
+    - Realistically I'll never reach the official target. Would 8 instead of 11 still keep the gout off?
+    - How low does UA have to be before deposits begin melting?
+    - Anyone know the number I need to be under for the crystals to break down?
+    - At what urate reading do you start clearing the old stuff out?
+    - What level am I aiming for so that things actually dissolve?
+    - Could someone tell me the cutoff where crystals go back into solution?
+    - What number do I need to be under to never flare?
+    - Is there a UA level where attacks stop completely?
+    - How low for no more gout at all?
+    - Magic figure to stay beneath to be flare free?
+    - Below what reading do the bouts end for good?
+    - Sitting at 5.8, is that good enough or do I push further?
+    - What's the ideal number to aim for? I'm at 340 and not sure if that'll do
+    - Doc is happy with 5.9 but I've read under 5 is better. Which should be my goal?
+    - Is just below 6 sufficient or should I go for the 4s?
+    - Trying to settle on a target. Would 0.33 be ok or is lower needed?
+    - How will the tablets change my number and where should it end up? Anybody in the same boat?
+    - What sort of drop will I see, and what's the level I want?
+    - Where is my UA supposed to get to on this? Others had similar?
+    - So it lowers urate, but down to what ideally?
+    - How far down ought my level to come once I'm taking it?
+- id: treat-to-target-posts
+  entryId: treat-to-target
+  messages:
+    - My rheumatologist's letter says we will follow a treat to target approach. What does that involve for me in practice?
+    - My clinic letter lists allopurinol 100, repeat urate in four weeks and then just says "T2T", and the receptionist had no idea either. What is T2T in gout care?
+    - The new doctor says she treats the number and not the symptoms. I feel fine at the moment so why does hitting a number matter so much? I'm at 7.4 apparently.
+    - So if I understand it, the idea is test, bump the pill, test again and keep repeating until the urate is under a set figure. Have I got the method right?
+    - For years I was just handed a repeat script and never tested. Now the nurse is talking about titrating to a target and I don't really know what she means.
+    - Why do we chase a blood level instead of just going by whether I'm getting attacks?
+    - Can someone explain target based urate management in plain English, I keep seeing it in the guidelines?
+    - Just moved to a new practice. How is treating to a uric acid goal different from being put on one fixed dose and left there, which is what happened to my brother?
+    - I haven't had a twinge in three months but the clinic still wants monthly bloods until I'm "at target". What's the thinking behind that strategy? I'm on 200mg now.
+    - Is treat to target a particular drug or a way of managing gout?
+    - My notes say "titrate ULT to target SUA" and nobody explained it. I know ULT is the allopurinol, but what is the rest of that plan? Diagnosed in May after two attacks.
+    - My new rheumatologist says she uses a treat to target approach. What does that involve from my end?
+    - What is T2T in gout care? It's scribbled on my clinic notes.
+    - Why is the clinic so fixated on my blood number when I haven't had an attack in months? I thought we'd go by how I feel. They keep saying I'm not at target yet, whatever that approach is about.
+    - The nurse described a cycle of test, adjust the tablets, test again until I hit a number. Is that a standard method and what's the thinking behind it?
+    - I keep seeing the phrase titrate to target in gout articles and I'm not sure I understand it. Is it different from just being put on 300mg and left there?
+    - Letter from the hospital asks my GP to follow a treat to target strategy with urate lowering. Can someone translate?
+    - Is the idea that you dose according to the uric acid result and not according to symptoms? Trying to get my head round how this is managed. I was only diagnosed with gout in the autumn and it's all new.
+    - My old doctor just handed me pills and never checked anything, the new one wants bloods every month and talks about a target. What's the point of doing it that way?
+    - Can you explain target based gout treatment in simple terms?
+    - If my toe feels fine, why does it matter whether we chase a particular lab value? Doc says that's how gout is treated nowadays.
+    - I've been invited to a pharmacist run treat to target gout clinic and would like to know what the term means before I turn up. Up to now I've only had naproxen from the GP when it flares.
+    - How does the test and adjust approach work month by month?
+    - Does treat to target mean monthly blood draws?
+    - What happens in treat to target once I reach the number?
+    - Why chase a number when I feel fine?
+    - My clinic says they will titrate to target, what does that involve?
+    - Why does the blood level matter more than my symptoms?
+    - With treating to a goal, does each step up mean I'm worse?
+    - Is there a yearly check after the treat to target phase?
+    - Explain the strategy of adjusting pills until a blood goal is met
+    - Isn't a month without pain enough proof, why treat by the numbers?
+    - What's the point of having a target at all?
+    - How long does the treat to target process go on?
+    - Sir, my rheumatologist says she will follow a treat to target approach and call me monthly for blood test. What is the meaning of this method?
+    - Clinic letter says they're using a treat to target approach. What does that look like for me?
+    - Why do they keep chasing a lab number with more tests when I already feel okay on this dose?
+- id: lower-goal-for-severe-gout-posts
+  entryId: lower-goal-for-severe-gout
+  messages:
+    - I have tophi, so should my target be 5 instead of 6?
+    - Rheumy wants me below 300 but my GP said 360 was fine. I have lumps on both elbows and had eight attacks last year. Why is the specialist being stricter?
+    - Would driving my UA down to 4 clear the deposits faster than sitting at 5.8?
+    - Twenty years of untreated gout with erosions on the X-ray. Is the standard under 6 enough for someone like me?
+    - I have deposits on both hands and one Achilles, and I've been sitting at 5.8 for a year with very little change. My GP regards that as job done. Would a specialist want me further down given the tophi?
+    - I'm holding at 5.7 on 300mg but the nodules on my fingers aren't budging. Thinking of asking to go lower, is there a case for that with tophaceous gout?
+    - Does chronic gout need a more aggressive uric acid target than the occasional attack kind?
+    - Has anyone been told to go really low for a year or two to debulk and then relax the target?
+    - My letter says severe gout, aim for urate less than 0.30. Is that different from what everyone else is given?
+    - With a heavy crystal load, is it worth pushing well beneath the normal goal?
+    - I'm at 340 and still flaring most months, and I read that people with frequent attacks should be under 300. Would I fall into that group, and how do I put it to my doctor?
+    - My gout is the chronic kind, in five or six joints and never completely quiet. I keep reading that the ordinary goal isn't strict enough for cases like mine. What should it be instead?
+    - Is the 300 target only for people with lumps and damaged joints, or should anyone with really bad gout go for it?
+    - The DECT showed deposits all through both feet. Does that change what number I should be going for?
+    - How bad does gout have to be before they set the goal at 5 mg/dL?
+    - My doctor won't raise the febuxostat because I'm technically at target, 5.9, but I have a tophus on my heel and constant joint swelling. Shouldn't the target be tighter in my situation?
+    - I'm wondering if there's any benefit in under 5 over under 6, or if that's only for advanced cases.
+    - The clinic letter says target under 5 in view of disease burden, and I don't understand why mine is tougher than the usual.
+    - One small tophus on my ear, otherwise well. Does that alone put me in the stricter target category?
+    - I've heard the lower you go the quicker tophi melt. So should I be asking for a goal in the 4s?
+    - Dad has had gout for thirty years and his hands are badly deformed with it. His level is 355 and the surgery says that's a pass. For a case that serious shouldn't they want it a good bit lower?
+    - Stricter urate target for long standing gout in many joints, yes or no?
+    - The new rheumatologist moved my goal from 6 to 5 after seeing the ultrasound. What's the reasoning?
+    - If the joint inflammation never fully settles, do the guidelines call for a lower number?
+    - Is it overkill to aim below 300 umol, or is that the right thing when attacks keep coming?
+    - I have joint damage already and want to be as aggressive as is sensible. Currently 5.6 on allo 400. Do people with advanced disease get told to go further down than that?
+    - A friend with the odd toe attack has been told 6 is fine, but I've been told to get to 5 or less because of the lump on my elbow. Does one lump make that much difference to the goal?
+    - I have lumps on both elbows and my UA is sitting at 5.8. GP says that's job done, but shouldn't someone with tophi be aiming lower? I take 300 allo.
+    - Is under 5 better than under 6 if you have tophi?
+    - My rheumy wants me below 300 while my GP is happy with anything below 360. Why would the specialist set a stricter number for me? I do have a few lumps on my knuckles.
+    - After 20 years of untreated gout I must have a huge crystal load. Would it make sense to push down to 4 for a year or two to clear it?
+    - Who is the 5 mg/dL target meant for, everyone or just the bad cases?
+    - I've been at 0.34 for a year on 300mg and the nodule on my finger hasn't budged. Is it worth asking to go for a tougher target? No side effects so far.
+    - The DECT showed deposits all through both feet and now the doctor says 6 isn't low enough for me. Is that standard with advanced gout? I'm on Uloric 40 and 5.6.
+    - Does tophaceous gout have a different urate target from the ordinary kind?
+    - I see the British rheumatologists say 300 and the Americans say 360. With chronic gout in several joints, which should I be going by? Currently 335 on allopurinol.
+    - Would driving my level down harder, say 3.5 to 4 rather than 5.5, be the right goal for someone with as many tophi as me? Both hands and one heel.
+    - Thinking of asking my doc for a more aggressive goal because I have erosions on x-ray and had eight attacks last year. Is that a reasonable request? I'm 5.9 now.
+    - what counts as severe enough gout to need the lower target
+    - People talk about a debulking phase where you keep uric acid extra low until the deposits are gone. Does that apply to me with one tophus on my ear?
+    - My husband's hands are covered in gouty lumps and he's at 350 on febuxostat. The consultant says he needs to be well under 300, why lower than other people?
+    - Is 5.9 really good enough when the joints are inflamed nearly all the time, or do long standing cases need more margin?
+    - I'm just scraping under 6 and I'd like to get to the 4s since my gout was so bad before. How do I make the case to a doctor who thinks I'm fine?
+    - What SUA should I shoot for to shrink visible deposits?
+    - The nurse changed my goal from 6 to 5 after she found a bump on my Achilles. Does one lump really change the target? I've had gout for nine years.
+    - Has anyone with really stubborn gout been told to stay beneath 0.30 rather than 0.36, and was it worth the extra tablets?
+    - I have polyarticular gout, knees, wrists and feet, going back 15 years. Should my target be stricter than for my friend who has had two attacks in a toe?
+    - Just read that EULAR has a second, lower threshold for some patients. Which patients are those?
+    - I'm 66 and on 400mg. If I want these tophi gone before I'm 70, is sitting at 5.5 going to do it or should the goal be more like 4?
+    - Do frequent flares qualify me for the below 5 goal?
+    - My level came down from 11.2 to 5.7 and I was pleased, but the specialist said with my amount of deposits she wants it lower yet. Is she being overzealous?
+    - Is there a point in going below the usual 360 cutoff for those of us with chronic gouty arthritis?
+    - Diagnosed with severe tophaceous gout last week. The leaflet says get under 6 but online everybody says under 5 for my type, so which is it? Starting level was 10.8.
+    - I'm wondering if the standard target is only for mild cases and people with lumps and constant swelling need to go a good bit further down. I'm at 350 with both.
+    - Why did my rheumatologist set my goal under 5 instead of 6?
+    - Do I stay under 300 forever or just until the crystals clear?
+    - Do crystals dissolve faster below 5?
+    - Is 0.30 the right target if I have lumps?
+    - Should frequent attacks mean a stricter target?
+    - Why do some say 300 and others 360?
+    - Who should aim for five rather than six?
+    - Is under six enough for someone with severe gout?
+    - Would a tighter goal speed up clearing my deposits?
+    - Does the British rheumatology society use a lower target for everyone?
+    - How long do people keep the stricter goal?
+    - With constant inflammation, should my target be lower than usual?
+    - Doctor, my level is 5.7, which I thought was good, but because I have tophi the specialist wants it under 5. Why is my target stricter than for others?
+    - Under 5 with tophi?
+    - My rheumatologist wants me below 5 when everybody else says 6. Why the stricter number for me?
+    - Would pushing it down to 4 clear out twenty years of buildup faster?
+    - Is there any benefit to going under 5 rather than just under 6 if you have lots of deposits?
+    - I've got lumps and flare monthly. Should someone like me be aiming lower than the usual 6?
+    - Genuinely curious about the logic, what do I gain by getting to 4.8 when I'm at 5.7?
+    - Is it worth more tablets just to go from 340 to under 300?
+    - Not arguing, but does half a point lower on the urate really matter?
+    - Why push below 5 if I'm already under 6?
+    - Would 0.29 be noticeably better for me than 0.33 or is that splitting hairs?
+    - My doctor says under 6 but the forums all say under 5. Why the difference?
+    - Side question, how come some aim for 300 when the guideline is 360?
+    - What's the reason people go for a target of 5 instead of the usual 6?
+    - Is the right goal 0.30 or 0.36? I keep seeing both and don't get why.
+    - Could someone tell me who the stricter below five urate target is meant for?
+    - With tophi, does any official body advise aiming under 4?
+    - What urate target do the guidelines give for people who have lumps?
+    - My rheumy wants me at 3.5 because of tophi. Is that in the recommendations anywhere?
+    - Is the goal officially stricter for severe tophaceous disease?
+    - '- Do ACR or EULAR say to go below 240 if you have visible deposits?'
+    - Going to ask about allo. Should I tell the GP I want to be under 5 because of the lumps?
+    - Is it reasonable to request a target of 300 to stop my tophi getting bigger?
+    - Hoping the tablets sort it. Do I bring up aiming lower than 6 since I have a tophus?
+    - Would my doctor be offended if I said people with tophi need a stricter number?
+    - What level should I ask for to keep these deposits from growing?
+    - I'm 5.7 on 300mg. Worth pressing the GP for more so I get into the 4s?
+    - Should I lobby for a higher allo dose to go below 300 umol?
+    - Doc is content with 5.9 but I'd like to be under five. Argue the point?
+    - Is there a case for asking for another 100mg to reach a stricter target?
+    - Who actually needs to be lower than 5? Deciding whether to ask for an increase.
+    - How far down do we need to push it, and is that different for someone who's had gout twenty years?
+    - Does the target depend on how bad your gout has been or is it one number for everybody?
+    - What I'd like to know is whether long time sufferers should aim lower than newcomers
+    - Is the level to shoot for stricter if you have a history of lots of attacks?
+    - So who needs to be under 5 rather than 6, does severity decide it?
+- id: uric-acid-too-low-posts
+  entryId: uric-acid-too-low
+  messages:
+    - Is there any danger in getting urate down really far?
+    - What happens to the body if it has hardly any uric acid?
+    - I was moved from allopurinol to 120mg febuxostat in March and my urate has gone from 440 to 130. The lab has put an asterisk next to it and nobody from the surgery has rung. Is it unhealthy to be down that far?
+    - One reading of 2.0 when I'm normally around 4.5. Nothing changed with my tablets. Is a dip that deep risky?
+    - I was planning to push my number as near zero as I can for a year to clear everything out. Any downside to that?
+    - Home meter just says LO, which the manual says means under 3. Been on 300mg allo plus losartan. Should that bother me?
+    - Between the allopurinol, the losartan and the fenofibrate, all of which apparently reduce urate, I've ended up at 1.8. No gout for two years, which is wonderful. Could staying at that level do me some other kind of harm?
+    - Doc wanted me below 5 and I've landed at 2.8. He hasn't called about it. Do I flag it or just be pleased?
+    - Everyone here is battling to get under 6 and I've got the opposite, 2.5 on just 40mg. Is that a problem of its own?
+    - Three home readings this week have been 2.6, 2.4 and 2.8, and the lab agreed with the meter last time I compared. I'm on 400mg and feel perfectly well. Is there a point where I should be worried rather than proud?
+    - Could feeling run down be because my UA is only 2.3 now? It was over 8 most of my life.
+    - Since adding Jardiance to my allopurinol the level has fallen to 2.6 and stayed there three tests running. Is it harmful to be under the bottom of the range long term?
+    - My rheumy is delighted with 0.15 mmol but my GP thinks it's too low and wants to look at the dose. Who is right?
+    - Benzbromarone has taken me down to 0.12. No attacks. Is there such a thing as too much of a good thing here?
+    - My wife is 72 and was given the same 300mg as me though her level was never very high to begin with. Her latest is 2.3 while mine is 5.4. Is hers lower than it's safe to be?
+    - Three years at roughly 2.5 and the lumps have all gone. Is it wise to keep it suppressed this hard forever?
+    - I see people boasting about levels of 2 point something. Isn't that going too far the other way?
+    - I spent years trying to get the number down and it never occurred to me that it could go too far, but the new GP took one look at my 0.14 and said that's not good either. What's the problem with it being low?
+    - My result is beneath the normal range now, should I be eating more purines to bring it back up a bit?
+    - Are there side effects from low uric acid itself, separate from the drug?
+    - After the infusions my uric acid reads under 1. The nurse says that's expected but it sounds unnatural to me, is it ok to be that low?
+    - My rheumatologist wants me as low as possible for two years to shift the lumps on my hands, and I'm now at 2.2. My mother had Alzheimer's and I've read uric acid protects the brain, so I'm uneasy. Is there a real risk?
+    - The reference range on my report goes from 3.5 to 7.2 and I've fallen off the bottom at 2.7 after six months on Uloric. Does the lower end of that range matter for somebody being treated for gout?
+    - Is it true the European guidelines warn about keeping urate under 180 for years? What's the concern?
+    - Can hypouricemia be caused by gout tablets and does it matter?
+    - How long is it safe to stay in the 2s? I want to shift these tophi fast but not cause some other problem.
+    - Went from 8.9 to 2.1 in six weeks on febuxostat. I expected a drop but not that. Can the stuff work too well?
+    - Has anyone had problems from their levels being driven very low by medication?
+    - I read that people born with almost no uric acid can have kidney trouble after hard exercise. I cycle a lot and my tablets have me at about 150 umol. Does a drug induced low level carry dangers too?
+    - Do we actually need some uric acid for anything? Seems odd to try and wipe it out.
+    - Does a very low uric acid harm the brain or nerves?
+    - Is there a floor we shouldn't go beneath, or is it simply the lower the better for dissolving crystals?
+    - I've read uric acid is an antioxidant and that people with very little get more Parkinson's and dementia. Mine sits at 2.7 on treatment so now I'm nervous.
+    - Latest labs came back at 2.4 on 80mg Uloric and it's flagged with an L. Have I overshot?
+    - My doctor put me on 450mg to be aggressive about it, and together with losing 30 lbs that has taken me to 2.5. He says the lower the better. I've read otherwise and would like to know if there's a risk in staying there.
+    - I went from 560 to 160 in three months on febuxostat. The GP hasn't commented but that seems like a massive drop to below the bottom of the range. Should I be worried about it being down there?
+    - I read that urate protects the brain and very low levels are tied to Parkinson's and dementia. Mine is 2.8 on allopurinol, is that a risk?
+    - Can allopurinol work too well? My SUA is 2.6.
+    - I've tested at 2.6 twice in a row at the hospital lab, so it isn't a meter error. I'm on Uloric and Farxiga. Does the body need a certain minimum of uric acid to work properly, and am I under it?
+    - Home meter has shown 2.9, 2.5 and 2.7 this week on 400mg. I feel fine, no attacks since the autumn. Is it okay to sit under 3 like this?
+    - I only started 300mg allo eight weeks ago at 7.6, and today's lab says 2.8, which seems an enormous response. I'm a fairly small woman. Is there such a thing as bringing it down too far?
+    - My result says 0.14 mmol/L, below reference. Is that bad?
+    - Since adding Jardiance to my 300mg of allo my urate has sunk to 2.2. Is there a floor I shouldn't go beneath?
+    - Rheumy is deliberately keeping me around 2 to shift the tophi on my fingers. Is it safe to stay that far down for a couple of years?
+    - Got my annual bloods and for the first time uric acid is marked abnormal in the other direction, 0.15. I've been on the same Zyloric for years but started losartan in the winter. Can it be harmful to have so little?
+    - Mum is 83, weighs next to nothing and has been on the same allopurinol for 20 years. Her urate just came back at 130. Is she being overtreated?
+    - Are there symptoms of having too little uric acid? I'm at 2.3 and have been feeling a bit flat.
+    - Never thought I'd be asking this after years at 10 plus, but is 3.1 getting into unhealthy territory?
+    - My level is only 1.9 now so surely all the crystals must be gone, or is a number that low a problem in its own right?
+    - They moved me off allopurinol and onto febuxostat 80 in the spring and my urate has gone from 440 to 140. No flares and I feel well, but the result has a red flag beside it for being under range. Is that something I need to act on?
+    - Lost four stone and stopped drinking, still on Adenuric 120, and the last two tests were 155 and 148. The lab put an asterisk next to both. Does that need looking at?
+    - The nurse rang to say my uric acid is now too low. I didn't know there was such a thing. What harm can it do?
+    - Is there a downside to pushing it down to 2 or so?
+    - On probenecid and allopurinol together and I've hit 2.5. Part of me is delighted and part of me wonders if that's overdoing it.
+    - The tophi on my hands have finally gone after two years with my level held at about 2.2. Nobody has suggested easing off. Is it okay to remain this far below normal for good, or was that only meant to be temporary?
+    - One reading of 2.7 when I'm usually about 4.5, same dose, nothing changed. Is a dip that low anything to act on?
+    - What's the minimum healthy urate level for a man?
+    - I keep hearing lower is better but there must be a limit. My doctor seems unbothered by 170 µmol/L and I'd like a second view.
+    - After just six weeks of 40mg febuxostat I'm at 2.9 from 8.7. Is it possible I'm on more than I need if it's gone that far down?
+    - Could very low uric acid be harmful to the heart or nerves over time? I've been in the 2s since last year.
+    - My grandmother had Alzheimer's, so it caught my eye that low urate might be linked to it. Treatment has had mine between 2 and 3 for about three years now. Am I trading gout for something worse by keeping it that low?
+    - My wife saw my blood results and is worried because urate is under the lower limit, 0.16 where the range starts at 0.20. I take 300mg Zyloric. Does it matter?
+    - Husband is thrilled that his uric acid is 150 and thinks it means he's extra cured. I noticed the normal range starts at 200 and I'm not so sure it's good news. Should we query it with the GP?
+    - Can you end up deficient in uric acid from gout tablets?
+    - Saw a study about a U shaped curve where people with the lowest urate died sooner. Mine's been driven right down by treatment and now I'm uneasy.
+    - Bloods show my UA has bottomed out at 120. No gout for two years. Is it alright to leave it like that indefinitely?
+    - My level came back 2.4, is that overdoing it?
+    - Is there a floor I shouldn't go below?
+    - Does a really low reading mean the crystals have all gone?
+    - Is it harmful to sit under 3 for years?
+    - Should my dose be reviewed if my urate is very low?
+    - Is lower always better with uric acid?
+    - They want me under five but how low is too low?
+    - Can treatment push the level down too far?
+    - One very low result, is that just drift or a problem?
+    - Is 150 micromoles dangerously low for someone on treatment?
+    - Do we need some uric acid, mine has dropped to almost nothing
+    - Should I worry that my number is below the bottom of the range?
+    - Sir, after febuxostat 80 my uric acid has become 2.1. I am 44 and feeling fine. Is such a low value harmful?
+    - My mother's result is 1.9, marked below range. She takes allopurinol 300. Should we be concerned about it being so little?
+    - Uric acid dropped to 2.6, is that a problem?
+    - Hello, my father's uric acid is now 2.4 on tablets, down from 9. He is 74. Has it been brought down too much?
+    - UA of 2.4, too low?
+    - Overshot on febuxostat
+    - Lab flagged me LOW for the first time in my life. Is there any danger in that?
+    - Read that uric acid is an antioxidant, so can driving it way down hurt your brain?
+    - Febuxostat has me at 150 umol and my GP looked alarmed. Can you go too far down?
+    - Allo took me all the way to 2.9. Is that great news or did we overdo it?
+    - Is lower always better, or is there a floor you shouldn't go under?
+    - Kidneys are fine as far as I know. So do you mean the lower the better, right down to nothing?
+    - Should I be trying to get rid of every last bit of uric acid?
+    - I'm otherwise healthy. Is a UA of 0 or 1 the ideal then?
+    - Hang on, are we supposed to have no urate in the blood at all?
+    - No other health issues here. Is there a floor or do I push it as near nil as I can?
+    - Labs just came in and UA is 2.8. CAN THAT BE RIGHT?
+    - got my bloods back, urate 170, is that even a real number?
+    - My uric acid says 2.5 today, surely that's a mistake??
+    - Result this morning was 3.1, HOW is it that low?
+    - is a level of 0.17 actually possible or did the lab mess up?
+    - What does very low urate do to the body?
+    - Are there effects on your system from having little uric acid?
+    - Does a low UA mess with anything else?
+    - Is it unhealthy for uric acid to be really low?
+    - What happens metabolically when urate is below normal?
+    - Running my UA at about 2.8 on purpose for a while to clear things faster. Sensible?
+    - I've pushed my level down to 180 to hurry the deposits along. Any downside?
+    - Is it ok to sit really low, like 3, for half a year to debulk?
+    - Going aggressive, urate around 2.5, and I believe the lumps are softer. Too low?
+    - Anyone else keeping it super low temporarily to melt crystals quicker?
+    - Is 2.4 too low for UA?
+    - Have I overshot with my uric acid?
+    - 2) can urate go down too far?
+    - Mine's 150 now, is that a problem?
+    - Should I worry my level is under the range?
+    - Meter said 2.6 this morning. I'll check again when I get new strips, but is that dangerously low?
+    - Will redo the test Friday. Meanwhile is an SUA of 160 anything to fret about?
+    - My home reading has fallen below 3. Cause for concern?
+    - Could be a dud strip, but if my urate really is this low does it matter?
+    - Waiting on a lab to confirm. Is there harm in uric acid being way down?
+    - Results show urate 2.4 with an L next to it...should I worry?
+    - My UA came back under the reference range at 150, what's that about?
+    - Lab marked my uric acid as below normal, 2.7. Is that bad?
+    - Portal says 0.16 LOW for urate, meaning?
+    - Never expected a low flag on uric acid but I got 2.2, what does it tell me?
+    - On the whole 120 could my urate drop further than is healthy?
+    - Is there a risk of overshooting and going too low if I stop halving the tablet?
+    - Would the full dose take my UA down to a dangerous level?
+    - Already at 3.8 on half, any harm if it falls more?
+    - Can you have too little uric acid from a strong dose?
+- id: time-to-reach-goal-posts
+  entryId: time-to-reach-goal
+  messages:
+    - I'm going abroad for work in four months and would like to have my urate at goal and the dose settled before I leave. I'm starting next week from 520. Is that enough time?
+    - I've been on treatment for ten weeks and have gone from 560 to 430. Is it normal for it to take this long to hit target?
+    - From the day you start treatment, what's the average wait until the blood test finally says you're on target?
+    - My doctor only raises the dose every six weeks after a blood test. At this rate when can I expect to be in range? I started at 10.5 and have just had my first increase.
+    - Is three months a realistic time frame to get my urate to goal?
+    - I was hoping to have my numbers where they should be by my daughter's wedding in June. It's February and I've just begun. Doable?
+    - How long did it take others to get down to the target level?
+    - Six months in and only now approaching 360. Am I slow or about average?
+    - I'm impatient. Why does getting to the right uric acid level take so many rounds of tests and waiting?
+    - Roughly how many blood tests and dose changes before people land at their goal?
+    - Should I be discouraged that I'm not under 360 yet after twelve weeks, or does it usually take longer than that?
+    - Second test came back 7.2, down from 8.9, and I feel deflated because I thought I'd be there by now. What's a typical timeline for reaching the number my rheumy set?
+    - When should I expect to see a 5 on my lab report if I've only just started on the lowest dose?
+    - Does it take longer to get to target if you begin from a really high level like 12?
+    - What's a reasonable deadline to give my GP for getting me below 6?
+    - I want to know what the road ahead looks like, from first tablet to being at goal, in terms of time.
+    - They said we'd go low and slow because of my kidneys. Fair enough, but how long are we talking until I reach the target, half a year, more?
+    - I began at 11 and after two months and one dose increase I'm at 8.2. My wife asks every week when I'll be at the level the doctor wants. What should I tell her, another month or another year?
+    - Starting from 9.6, realistically how many months before I'm under 6?
+    - I've been on treatment ten weeks and gone from 540 to 430. Is it normal for getting to target to be this slow?
+    - How long did it take you all to get your numbers where the doctor wanted them? I'm three dose changes in and getting impatient.
+    - If they only go up 100mg at a time with a blood test each month, am I looking at half a year before I hit my target?
+    - I was hoping to be below 360 by my holiday in August, and it's May now and I've only just begun. Is that a realistic timeline?
+    - Should I have reached my goal level by the three month mark?
+    - My rheumy says we'll get there eventually, but I'd like a rough idea of how long the whole process of getting down to 5 takes for most people.
+    - Does it take longer to get into range if you start really high? I was 11.2 at diagnosis and my friend who was 7.5 got there in a month.
+    - Weeks, months or years to get uric acid down to target?
+    - Four months in, 8.9 then 7.6 then 6.8. At this rate when would you expect me to cross the line?
+    - How many rounds of blood tests and adjustments does it usually take before the level is finally where it should be?
+    - I'm a bit disheartened that my first retest wasn't at goal. Do most people get there first go or is it a long haul?
+    - Wife has been told it could be next spring before her urate is at the right level. Does it truly take that long? She started at 560 and they're raising her allopurinol every six weeks.
+    - What's the usual time from the first prescription to a stable SUA under 6, assuming I take it every day and lay off the beer?
+    - Is there a timetable for reaching the target number?
+    - The surgeon wants my uric acid under 6 before he'll do my foot and I'm at 8.3, just starting meds. How far out should I tell them to schedule?
+    - Took me seven months to get to 0.35. Is that about the average time or was my GP dragging his feet?
+    - I understand the crystals take ages, but just for the blood level itself, how soon can I expect to be in the target zone? I was 8.7 when I began treatment three weeks ago.
+    - How many dose steps does it usually take to get to target?
+    - How many months to go from 9 to under 6?
+    - Would I reach my goal as quickly with diet only?
+    - When should I expect to hit my target number?
+    - Three months in and not at goal yet, is that slow?
+    - Will my blood reach target before my joints feel better?
+    - Is half a year a normal time to get down to goal?
+    - How many monthly tests before I'm likely to be in range?
+    - What decides how quickly someone gets to their target?
+    - Could I be at goal by spring if I start now?
+    - What's a realistic timeline to get my level where it should be?
+    - How long do they try one drug to reach goal before considering another?
+    - Doctor, my uric acid is 10.5 and I have begun treatment and diet both. I am 36. How much time will it take to come under 6?
+    - Hello, roughly how many months does a person need to get from 9 down to the target? I like to have a timeline.
+    - In how many days can uric acid become normal?
+    - Hi, I have just started treatment with a urate of 600. I am 50. Realistically, how long will it be before I am in the safe zone?
+    - Starting from 10.5, realistically how many months until I'm in the target zone?
+    - Is it normal for it to take six months of adjusting before you land in range?
+    - With all these slow dose steps it feels like it'll take a year to reach target. How long did yours take?
+    - Stiffness is less now with the tablets. But how many months for my uric acid problem to become normal?
+    - Joint sounds have reduced. My doubt is, how much time body needs to correct this high uric acid?
+    - Medicine gave some relief. Kindly tell in how many days the level will come down fully?
+    - Feeling a little better. How long till whatever is making my urate high gets sorted?
+    - The pain improved, but when will my metabolism recover and uric acid be in range?
+    - How long till my numbers settle down?
+    - Roughly when should the UA level out, weeks? months?
+    - So do I just sit and wait for it to come down... for how long?
+    - When can I expect my urate to be steady and where it should be?
+    - What's a realistic wait before levels are under control?
+    - How quickly does UA drop?
+    - When will I see lower numbers?
+    - How many weeks to get urate back to normal?
+    - How long did it take you guys to get under 6?
+    - Time it takes for levels to fall?
+    - I might feel fine meanwhile but every week above target is more crystal being laid down. How quickly can I get from 8.5 to under 6?
+    - It bothers me that harm is going on silently while we creep the dose up. What's a realistic time to drop from 480 to 360?
+    - Even with no attacks I know I'm still depositing at this level. How many weeks till I'm in the safe zone starting at 9?
+    - Don't love sitting at 7.4 knowing what it does to joints. When should I expect to reach target?
+    - The research says anything over saturation keeps building up, so how long am I looking at to come down two points?
+- id: flares-at-goal-posts
+  entryId: flares-at-goal
+  messages:
+    - UA is 4.6, the lowest it has ever been, and I'm flaring again. How is that even possible?
+    - Three tests in a row under 5 and I still woke up with a swollen toe today. I thought hitting target meant no more attacks.
+    - I did everything right, got from 540 down to 290 on allopurinol, gave up beer, and last weekend I had one of the worst attacks of my life. The blood test says I'm fine so why is this still happening?
+    - Does anyone else keep getting gout with good numbers? I've been under 300 on treatment since Easter.
+    - My doctor says my levels are perfect now and can't explain the flare in my ankle. Can you?
+    - If crystals can't form below 6, what's causing my attacks at 5.1?
+    - Been at target for about five months on febuxostat 80, latest was 0.27. Had two flares in that time, both milder than before. Does that mean the goal isn't low enough for me or is it just old deposits?
+    - Reached my goal in June, still had an attack in September. Has the treatment failed?
+    - So frustrating to see 4.9 on the lab report while I'm sitting here with my foot up on ice.
+    - Is it normal to have breakthrough attacks even after the urate is well controlled?
+    - My husband's uric acid has been in the low 4s since they put him on 400mg, but he's had gout in the wrist twice since. We assumed low uric acid equals no gout. What are we missing here?
+    - What's the point of getting under 360 if the attacks carry on regardless?
+    - Bloods great, joints terrible. Seven months of allopurinol has me sitting at 5.0, and I've still had attacks in the toe, the heel and the knee. Why don't the two match up?
+    - Home meter has shown 5.0 to 5.5 every week for four months and yet here comes another flare. Is the meter lying or can this really happen?
+    - I had gout untreated for fifteen years and finally got my SUA to 4.2 this year. Still getting hit every couple of months. Is it because there's a backlog of crystals even though the blood is clean now?
+    - Can you still get attacks once the medication has your level below six, or should that be the end of it?
+    - The rheumy congratulated me on my result and the very next week my knee blew up. I don't get it.
+    - I'm within target and I've not missed a pill, so where is the uric acid for this flare coming from?
+    - Level came down nicely to 310 and I stopped the daily colchicine as instructed, then bang, big toe. I really believed that being in range would protect me. Should I be worried that it's flaring at such a good reading?
+    - Why would a flare happen when my treated uric acid is 3.9?
+    - Starting to doubt the whole uric acid theory as I've been sub 5 for half a year and still get gout.
+    - Numbers are where they should be but the attacks haven't got the memo. Is there a lag?
+    - Had my first flare in ages and went for a test expecting it to be sky high, but it was 5.3, the same as my last four on allo. How can I be having an attack when I've been controlled the whole time?
+    - My mum's urate is on target now according to the surgery but she has had another bad toe. Does that mean it isn't working for her?
+    - Is it a bad sign to flare at 280 after eight months at that level?
+    - I thought getting to goal was the finish line. I got there in the spring, 5.4 then 5.2, and have had three attacks since, so clearly not. Can someone explain why low blood levels haven't stopped them?
+    - Even with my UA nice and low on Uloric I get the odd attack, what gives?
+    - UA is 4.8 and I'm having an attack. How is that possible?
+    - I've been under 6 on every test since April, take my allo religiously, and yet I woke up with a throbbing toe. What's the point of a good number?
+    - How can there be enough uric acid around to cause gout when my tablets have brought it down to 4?
+    - My doctor says with a urate of 290 I shouldn't be flaring, but I've had two in two months. Is he right or can it still happen once you're at target?
+    - Finally hit my goal last month and celebrated with the worst ankle flare of the year.
+    - The nurse said congratulations, you're at target, and three days later my knee flared, so what was the target for?
+    - Febuxostat took me from 10 to 4.1 and it's stayed there for seven months. I honestly thought that would be the end of it, but the knee went again on Saturday. Is this expected?
+    - Has anyone kept flaring even with their numbers well inside the target?
+    - My last four tests have all been between 4.4 and 5.0, and I've just spent the weekend on the sofa with my worst ankle attack in a year. I feel cheated. Why doesn't a good level stop them?
+    - If crystals can't form below 6.8, what is causing my attacks at 5.0?
+    - I'm wondering if the lab is wrong, because it says 0.28 and I'm still getting gout every few weeks on 300mg.
+    - How long can you go on having flares after your uric acid is controlled?
+    - My husband has done everything asked of him and his last three results were 5.4, 5.1 and 5.3. He's now laid up again and wants to throw the pills away. How do I explain why it's still happening?
+    - Level is in range thanks to the tablets but attacks continue, what gives?
+    - Is it old crystals that cause a flare when your blood level is already low?
+    - I was promised that below 360 the gout would stop. I'm 310 and it hasn't.
+    - Nine months at target and just had a breakthrough attack. Should I be worried that something is being missed?
+    - People in my family think I must be cheating on my diet because I still get attacks, but my urate on allo is a steady 5.3. What's the explanation for flaring with a number like that?
+    - Home meter says 4.5, lab says 4.7, toe says otherwise. I'm on 400mg of allopurinol and haven't touched a drink. Why does it keep coming when the level is so good?
+    - The rheumy is delighted with my results, but I've had three attacks since reaching goal and I don't share his joy.
+    - Do I need to get even lower, or is it normal to flare for a while at 5.6?
+    - Got my SUA down where it should be, so why does the gout not know that?
+    - I don't understand how my uric acid can be better than my wife's now and I'm the one still getting attacks.
+    - Started treatment last winter, reached 320 by May and have stayed about there. Attacks are milder but I still get them. Does the joint lag behind the blood test?
+    - Is a flare at goal a sign my diagnosis is wrong, or does gout do this?
+    - Good numbers for half a year and another flare today. So discouraged.
+    - I got down to 310 on febuxostat five months ago and I've had an attack roughly every six weeks since. My diet is decent and I don't miss doses. Is this what's meant to happen at that level?
+    - Last three tests were 4.9, 5.1 and 4.7 and I woke up with my toe on fire anyway. How is that possible?
+    - UA is 4.2 and I'm having an attack, what gives?
+    - I finally got under 6 in March and thought that was the end of it, but I've had two flares since. Did I misunderstand what reaching target means? Both in the left ankle.
+    - My doctor says my numbers are perfect so it can't be gout any more, but this feels exactly like it. Can you still get attacks with a controlled level?
+    - Febuxostat has had me at 240 for five months, I don't drink, I've lost a stone, and here I am on the sofa with a swollen ankle again. Why?
+    - If crystals can't form below 6.8 and I'm at 5, where is this attack coming from?
+    - Has anyone else kept flaring even after their bloods came into range? Starting to feel like the number means nothing.
+    - Feeling cheated. I did everything asked, got from 9.6 down to 5.2, and my knee has just blown up worse than before.
+    - Is it old deposits causing trouble when you get gout at a urate of 0.28?
+    - Good blood results but still getting gout attacks, has treatment failed?
+    - My home meter and the lab both agree I've been in the 4s since summer. So should I be concerned that I had a proper attack last weekend?
+    - Husband is on 400 allo and his level is well within target, yet he's had three flares this winter. We can't understand why the pain doesn't match the results.
+    - why am I hurting when my uric acid is the lowest it's ever been
+    - The rheumatologist was delighted with my 270 on Tuesday and on Friday I couldn't put my foot down. Is this a known thing? I hadn't missed a single tablet.
+    - I was told get below 360 and the gout goes away. I've been below for eight months. It has not gone away.
+    - Seven months on allo. Could it be that 5.4 is fine on paper but the joints haven't caught up, and that's why I'm still getting the odd attack?
+    - Six months at target and another one in the wrist. Does that mean the allopurinol is only fixing the blood test and not the gout? Last result was 0.29.
+    - Are breakthrough attacks expected even once SUA is under 5?
+    - I had bloods drawn a week before this flare and they were 4.6, same as the time before, so it's not just a falsely low reading. What's setting it off if not high uric acid?
+    - My levels have been textbook since going up to 300mg, so I was shocked to need the colchicine twice last month. Am I the only one? Never above 5.2.
+    - Trying to explain to my wife why I'm limping when the doctor said my uric acid is now normal on the tablets, and I realise I don't understand it myself.
+    - Does a flare at 5.0 mean new crystals are forming or is it leftovers?
+    - Hit my goal, celebrated with nothing stronger than a lemonade, and got an attack four days later. I thought being in the safe zone protected you? The reading was 5.3.
+    - The app shows all my readings under the goal line yet I've logged four flares in the same period. How do those two things go together? Mostly right big toe.
+    - I'm 59, no alcohol, normal kidneys. Uloric took me to 3.8 and it's stayed there, but I still get a mild attack every couple of months. Is there an explanation?
+    - I'm wondering if something else is wrong with me since the gout keeps coming even though my urate has been bang on target all year. Thyroid and sugar were fine.
+    - Level is controlled, diet is clean, toe is red again. Make it make sense.
+    - My level is 5.1 and I just flared, has treatment failed?
+    - Is there a number that guarantees no more attacks?
+    - Good blood results but still flaring, will year two be better?
+    - Could my on target result be falsely low since it was taken mid attack?
+    - Under six for months and my joints still ache, why?
+    - Should I ask for a lower goal since I keep flaring at 5.8?
+    - How can I have an attack with perfect numbers on treatment?
+    - I hit target in March, why did my toe go off again?
+    - Are old crystals why I flare even though my urate is controlled?
+    - How common is it to flare after reaching goal?
+    - At target yet always sore, could it be joint damage?
+    - So frustrating, labs are great and I still get attacks
+    - Dear doctor, my uric acid is 4.9 on medicine for the past six months, yet I got a full attack this week. I am 55. How is this possible?
+    - Sir, reports are normal with Feburic, 5.2, but toe pain and swelling still comes sometimes. Why pain when the level is controlled?
+    - My husband's numbers are finally on target and he has flared again. He is very discouraged. Has the treatment failed?
+    - Urate is 280 on allopurinol, so why another attack?
+    - Hi doctor, three tests in a row have been under 5.5 since I went on allopurinol last year, and still my ankle flared on Sunday. I am 53. What explains this?
+    - Sir, my uric acid has been below 5 for four months with tablets. Then why did I get swelling in the toe again yesterday? I am 50.
+    - UA 4.5 and flaring. Why??
+    - Perfect labs, angry toe
+    - Been under 5 for eight months and just had a nasty one. I thought low numbers meant no attacks
+    - Finally hit target and got rewarded with a flare the same week. How is that possible?
+    - My uric acid has been spot on for half a year but I'm still getting small attacks. Old crystals or what?
+    - Doc says my levels are beautiful, so why am I lying here with an ice pack?
+    - Home meter says 4.9 and my toe says otherwise. Can you have an attack while you're in range on meds?
+    - Three good tests in a row and still getting hit. Does that mean it isn't gout after all?
+    - Been in the 4s since March and just got my third attack. How long can this keep happening with good numbers?
+    - My numbers are good now so I tell myself it can't be gout, and then wham, unmistakable attack. Thoughts?
+    - Every time the foot aches I think no, my UA is only 5, then it turns into the real thing. What's going on?
+    - Levels have come right down yet I still end up with proper flares, and it fools me each time. Can anyone help?
+    - I keep dismissing the pain because my urate is low these days, until I can't walk. Why is it still happening?
+    - Readings under target for months so I assumed it was a strain, but nope, classic gout again. Any advice?
+    - Now my UA is down and nothing new is being laid down, am I less likely to get hit?
+    - With readings in the 4s should I expect fewer problems from here, or can old stuff still bite?
+    - Am I mostly in the clear given I'm under target and not making fresh crystals?
+    - Would you say my odds of a flare are small now that the number's nice and low?
+    - Since I'm below saturation these days, is the risk of trouble a lot lower?
+    - And why on earth am I flaring when my UA is 4.1?
+    - How is an attack even possible at 230?
+    - Level is only 3.9 so what's with the gout?
+    - Urate 4.4 and toe on fire, how?
+    - Plus my reading was just 0.25, shouldn't that mean no flares?
+    - GP is happy with my number and doesn't want to see me till next year. So any flares from here are just old crystals leaving, right?
+    - Hit target and was told to keep going. Can I assume an attack now is the clearing out kind and not new gout?
+    - Rheumy says levels are perfect, recheck in the autumn. If I get another bout is that simply part of getting better?
+    - Now that the bloods are good, is it safe to treat future flare ups as leftovers dissolving?
+    - Nurse said 4.7 is great. Does that mean whatever attacks I still get are the good sort?
+    - any suggestions? And how come it feels like gout now that my urate has dropped?
+    - What should I do, my number is low but the gouty ache has begun?
+    - Why would the pain show up just when my UA is finally good?
+    - Levels are down and yet I'm getting that same old soreness, what would you advise?
+    - How can it hurt like gout with such a low reading, and what do I do?
+    - Got my UA from 9.1 down to 4.8 and figured I was done with attacks, but here's another. How?
+    - My last three tests were all under 5. Shouldn't that make me flare proof?
+    - Urate is 270 now, used to be over 500, and my ankle still blew up this week. I don't get it.
+    - What's the point of perfect numbers if the gout keeps turning up anyway?
+    - Doc is thrilled with my 4.1 yet I'm limping again. Any idea what's going on?
+    - UA under 5, still flaring. For how much longer?
+    - At target but attacks continue, when do they quit?
+    - How many months of good numbers before no more gout?
+    - Low uric acid and still getting hit, how long does this phase last?
+    - Attacks with urate at 280, until when?
+    - My urate has come right down and I'd been pain free for ages, so how on earth am I having gout now?
+    - Doesn't make sense. Level is half what it was, yet the foot has flared. Can someone explain?
+    - Numbers massively improved and then out of the blue an attack. Why?
+    - I'm baffled that it's back when my bloods are the best they've ever been.
+    - How is this possible with UA at 4.7 after being so high before?
+    - So flares below target are from old crystals melting, is that what you're saying??
+    - You can get gout at 5? Because the deposits are breaking down?
+    - Why would attacks happen under 360, is it the dissolving?
+    - Just checking, a flare with a good level means leftovers coming loose rather than new ones?
+    - How can it still strike below six?
+    - So if my level comes down and it still hurts, does that mean it was never gout?
+    - Would carrying on with attacks at a UA of 4.5 suggest a different diagnosis?
+    - If the pain continues once I'm at target then it must be something else, right?
+    - Say allo gets my number low but the symptoms stay. Is that proof it isn't gout?
+    - Still sore with good urate would rule gout out, wouldn't it?
+    - I'm at 4.4, shouldn't the attacks be over?
+    - Wasn't getting below 360 supposed to end this?
+    - Level's been great for months so why another flare?
+    - I assumed hitting target meant no more gout?
+    - UA is 0.27 and I'm still flaring, how?
+    - How come we still get attacks with good urate numbers?
+    - What makes it flare when the level is way down?
+    - Serum uric acid is low, so why the gout?
+    - Why am I having a bout at 4.0?
+    - If the blood's under control what's causing these flare ups?
+- id: guidelines-on-goals-posts
+  entryId: guidelines-on-goals
+  messages:
+    - Why do doctors disagree about whether to chase a uric acid number?
+    - My primary says there's no need to test or aim for a level as long as I feel fine, but the rheumatologist insists on under 6. Why two schools of thought?
+    - I read that the American College of Physicians doesn't back treating to a target and says to just go by symptoms, while the rheumatology college says the opposite. Which set of guidelines is a patient supposed to believe?
+    - Is the under 6 rule universally accepted or is it controversial among the experts?
+    - GP told me urate targets are not evidence based and he only treats symptoms. Is that a legitimate medical position?
+    - Do the UK, European and US guidelines all agree about having a target for gout?
+    - I've seen three doctors in two years. One wanted 300, one said numbers don't matter and we treat the patient not the blood test, and one had no view. Is there really no consensus in the profession on using a goal?
+    - Is treating to a uric acid target actually controversial among doctors?
+    - I read that the American College of Physicians doesn't back a urate target while the rheumatologists do. Who am I supposed to believe?
+    - New GP won't retest my levels on allopurinol, says current thinking is to go by symptoms only. My old one tested constantly and aimed for 360. Are there really two schools of thought?
+    - Do the US, UK and European gout guidelines all say the same about aiming for a level?
+    - How solid is the agreement behind the below 6 rule? A doctor friend told me some professional bodies think the evidence for it is weak.
+    - I changed practices last year and the new doctor says he follows the physicians' college advice, so no target and no routine urate tests. My previous one was obsessed with getting me under 6. Is there a real split in the profession?
+    - I took a printout about aiming for 360 to my appointment and the GP said not all the expert bodies accept that and he prefers to go on how I feel. Is he out of date or is it genuinely disputed?
+    - My GP doesn't believe in targets, who is right?
+    - Is there trial evidence that treating to a number beats treating symptoms?
+    - Why does the American College of Physicians disagree with rheumatologists?
+    - One doctor says the number doesn't matter and another says it does
+    - Has any later study settled the argument over uric acid targets?
+    - Do family doctors and specialists use different rules about goals?
+    - Is treating by symptoms alone an accepted approach?
+    - Is the under six target controversial among experts?
+    - Do US and European groups agree on having a goal?
+    - My internist says levels needn't be chased, is that outdated?
+    - Why would a medical society say the evidence for targets is weak?
+    - My PCP says he treats symptoms not numbers, and the rheumatologist says the opposite. Why don't they agree?
+    - ACP vs ACR on targets
+    - Old doc never cared about my level and the new one is obsessed with getting under 6. Is there a real debate?

@@ -1,0 +1,1049 @@
+- id: alcohol-posts
+  entryId: alcohol
+  messages:
+    - Do I have to give up drinking completely now I have gout?
+    - I have maybe six drinks a week, mostly on Friday and Saturday. Is that enough to be causing my attacks?
+    - Just diagnosed at 39, not on any meds yet, and my whole social life revolves around the pub. Is there an amount of booze that's considered safe or is any at all asking for trouble?
+    - How much does alcohol really matter for uric acid? I'd rather know the truth before I give up my one vice.
+    - Has anyone managed to keep drinking in moderation without setting off flares?
+    - Is a binge once a month worse for gout than one drink every evening?
+    - My husband has had three attacks this year and still has four or five drinks a night. He says it's the tomatoes. Can you tell me how strong the link with alcohol is so that I can show him?
+    - Stag do coming up and I've been flare free for five months. How risky is one heavy night?
+    - I'm considering doing a dry year. I drink about twenty units a week at the moment and get three or four attacks annually. If I went teetotal would my gout get noticeably better?
+    - I've been dry since my attack in January and I miss it. Would the occasional drink at a birthday or Christmas be all right?
+    - Why is alcohol supposed to be so bad for gout, is it the purines or the dehydration or something to do with the kidneys? I've cleaned up my food but the drink is the bit I'm finding hard.
+    - How many units a week can a gout sufferer get away with?
+    - Every time I have more than three drinks my toe lets me know about it. Is there a known threshold?
+    - My toe is nearly better, when would it be okay to have a drink again?
+    - I'm a fairly heavy daily drinker, have been for twenty years, and the doctor says the gout won't improve unless I deal with it. Should I cut down gradually or stop dead, and will it make much difference?
+    - Can I still go out for a few with the lads if I match every drink with a glass of water?
+    - Is light social drinking really a problem with a UA of 7.4?
+    - I work in hospitality and tasting is part of the job. What's the honest picture on booze and gout flares?
+    - One doctor said never touch alcohol again and another said everything in moderation. I've had two attacks, both in the ankle, and I'm otherwise fit. What do the studies actually say about drinking when you have this?
+    - I never get drunk but I do have a nightcap every single evening. Does that raise my chance of an attack?
+    - Thinking of doing weekends only with alcohol to help the gout, is that worth it or does it need to be zero?
+    - Just diagnosed at 41. Does this mean I can never have a drink again?
+    - How many drinks a week can a person with gout get away with?
+    - I have two or three most evenings and more at weekends. Had my third attack last month and UA is 8.6. Do I really need to go teetotal or would cutting down do?
+    - Is one big night out worse for gout than the same amount spread over the week?
+    - Been dry for four months with no flares, and my best mate's 50th is coming up. How risky is it to have a few?
+    - What is it about booze that sets gout off?
+    - Those who quit drinking altogether, did your attacks actually get fewer? I'm trying to decide if the sacrifice is worth it.
+    - My job involves a lot of client dinners with drinks and I can't really dodge all of them. Is there a safe limit I could stick to without waking up with a throbbing toe?
+    - Does moderate social drinking matter that much for uric acid, or is it only heavy drinkers who suffer?
+    - I'm 38 and most of my social life revolves around the rugby club bar. After two attacks and a level of 520 the GP just said cut down on the drink. Realistically, how much can I still have without it costing me a week off my feet?
+    - My husband insists his drinking has nothing to do with his flares, it's always the tomatoes or the weather according to him. He has five or six a night. How strong is the link really?
+    - I've been a heavy daily drinker for twenty years and the gout has finally scared me. Should I stop dead or taper off?
+    - We have a two week holiday in Spain coming up and I'd normally have a few drinks each day. I had my first gout attack in April and I'm not on any tablets. Am I asking for trouble if I drink as usual?
+    - Planning to stay off it Monday to Friday and allow myself three on a Saturday. Does that sound reasonable for someone who gets two flares a year?
+    - I've noticed I can have one or two with a meal and nothing happens, but any night that gets to five or six I'm limping within a couple of days. Does the risk really go up with the amount like that, or am I imagining a pattern?
+    - Attack cleared up two weeks ago and I haven't touched a drop since. When is it okay to start having the odd drink again, if ever?
+    - Doctor told me to limit alcohol but didn't say what limit means. One a day? One a month?
+    - I've already given up liver, shellfish and soda. Please tell me I don't have to give up alcohol as well.
+    - My partner has gout and eats very carefully, no shellfish, hardly any red meat, but he won't discuss the drinking, which is every night. I suspect that's the bigger problem. How much does alcohol actually matter for attacks?
+    - Any tips for cutting back on the drink for gout when all your friends are big drinkers?
+    - I haven't had a drop since my flare in February and I've been fine, but I don't want to live like a monk for ever. Is there a sensible way to reintroduce a few drinks, or is any amount a gamble with gout?
+    - How does alcohol actually raise uric acid?
+    - Should I stay off booze completely while I'm flaring?
+    - If I quit drinking will my gout go away?
+    - Does drinking stop the body getting rid of urate?
+    - How many drinks a week is safe with gout?
+    - I keep having attacks, should I go dry for a while?
+    - Is it dangerous for a heavy drinker to stop cold for gout?
+    - Would going teetotal mean I never need tablets?
+    - Does a binge carry more risk than one or two drinks?
+    - Can I have a drink while my toe is still inflamed?
+    - Why is booze bad for gout in the first place?
+    - Should I set myself a drink limit before a night out?
+    - Hello doctor, I am 44 with uric acid 8.0 and one attack last year. I take drinks socially, two times a month. Do I have to give it up totally?
+    - My husband has gout and still has his evening drinks. He says there is no connection. Does liquor really make it worse?
+    - Sir, my job involves client dinners and I cannot refuse a glass. How much alcohol per week is permitted for a gout patient?
+    - I am 67 and my flare has just settled. How soon can I have a drink again, if at all?
+    - Does drinking increase uric acid level in blood?
+    - Hello, I am 51 and have had three or four drinks most nights for years. Now I have gout. If I quit drinking, will the gout leave me as well?
+    - Doctor, I am 38 and have uric acid 7.8. I drink only on Saturdays, about four drinks. Is that amount enough to cause gout attacks?
+    - Must I stop alcohol completely because of gout?
+    - Sir, I am 45 and had gout two times. I take liquor only at functions. Please tell frankly if I can continue in small quantity.
+    - Hangover I can handle, it's the foot two days later. Does all alcohol do this to everybody with gout?
+    - Is my drinking life over?
+    - Booze and flares
+    - How much can you get away with?
+    - Be honest, did you all quit drinking completely or just cut down?
+    - Would two drinks on a Friday really matter if I'm good the rest of the week?
+    - How long after an attack do you wait before having a drink again?
+    - If I match every drink with a pint of water does that cancel it out?
+    - My whole social life is the pub. Is there a way to keep some of it without crippling myself?
+    - If it's mostly genetic then why does everybody bang on about giving up the drink?
+    - Did anyone go fully sober and have the attacks stop altogether?
+    - Is one big night a month worse than a single drink every evening?
+    - What does alcohol actually do that causes it, is it just drying you out?
+    - Sober forever now?
+    - Is moderate drinking really off limits or are doctors just covering themselves?
+    - Do I have to be teetotal or can I have a couple on special occasions without disaster?
+    - I only flare after a real bender, never after two or three. Is there a safe limit?
+    - Drinking during a flare?
+    - People say booze stops you excreting urate and also that lifestyle hardly matters. How can both be true?
+    - If drinking blocks the kidneys from clearing UA, why does everyone claim it's nearly all genetic?
+    - How much does alcohol really contribute? I hear it's huge and I hear it's trivial.
+    - Seems contradictory to say liquor raises uric acid but quitting won't fix gout, explain?
+    - Does drink actually have a big effect on gout or is that overblown?
+    - Say I go back to drinking but keep my food clean, does UA shoot up anyway? How soon?
+    - Will booze alone push my urate back up even on a strict low purine diet, and is it hours or weeks?
+    - Been dry three months. If I have a few again how quickly do the numbers climb, assuming no meat or shellfish?
+    - Does alcohol raise levels by itself, with no purines involved? How rapidly?
+    - If the only thing I bring back is weekend drinks, would my uric acid jump straight away?
+    - Does how well your body processes booze have anything to do with getting gout?
+    - I go red after one drink, does that make gout more likely?
+    - Are lightweights more prone to gout from alcohol than people with a high tolerance?
+    - Is there a link between breaking down alcohol slowly and high uric acid?
+    - Why does drinking give some folks gout and not others, is it metabolism?
+    - Do any of you still drink, and how does it go?
+    - What's booze been like for you since getting gout?
+    - Would love to hear how people get on with a few drinks.
+    - Gout and a night out, what happens?
+    - Anyone manage to have alcohol without paying for it?
+    - Or was it just the booze that did it?
+    - Would the weekend's drinking have caused this flare regardless?
+    - Maybe I brought it on myself with the alcohol?
+    - Could a heavy night alone explain the attack?
+    - Then again I had been drinking a fair bit, is that enough to do it?
+    - If I keep the diet strict but start drinking, will my UA shoot back up?
+    - Does booze alone raise urate fast even when you eat low purine?
+    - Say I stay off meat and seafood, would a few drinks still push my level up?
+    - Been dry three months. How soon would alcohol undo my numbers if food stays clean?
+    - Can good eating offset going back to drink, or does the uric acid climb regardless?
+- id: beer-posts
+  entryId: beer
+  messages:
+    - First thing anyone says when they hear I've got gout is no more beer then. Is it really as bad as all that?
+    - I only drink two or three pints on a Friday, could that be what's behind my attacks?
+    - I brew my own ale and it's unfiltered with a fair bit of yeast left in the bottle. Had my first gout attack in August and my level is 470. Is the homebrew likely to be the culprit?
+    - Are light lagers any easier on gout than IPAs and stouts, or is all beer the same?
+    - Every flare I've had has come after a night on the Guinness. What is it about beer in particular?
+    - Can I have one cold beer after mowing the lawn without paying for it in my toe?
+    - I've cut out shellfish and red meat and I'm down ten pounds, but I still have a couple of Coors most evenings. The doc says the beer has to go. Is it truly that big a factor for uric acid?
+    - A colleague came back from Japan saying they sell low purine beer over there for people with gout. I'd happily pay to import it. Is there such a thing and would it be any safer?
+    - Craft beer lover, newly diagnosed, please tell me I don't have to give it up altogether.
+    - Is it the yeast, the hops or the alcohol in beer that sets gout off?
+    - Going to Oktoberfest with my brothers and I've had two flares in the past year, no daily medication. How much does a few days of steady beer drinking put up the odds of another?
+    - Would switching from real ale to a gluten free lager make any difference to my attacks?
+    - My dad insists a daily pint has nothing to do with his gout.
+    - How many beers does it take to trigger an attack? I seem to be OK on two but not on five.
+    - I drank a six pack most nights through my thirties and now at 42 I have gout. No family history that I know of. Is there real evidence that beer causes it or is that just the stereotype?
+    - If I quit just the beer and left everything else as it is, should I see fewer flares?
+    - Does wheat beer or shandy count as being as bad as normal bitter for uric acid?
+    - I only have two pints on a Friday after work. Is that really enough to be bringing on my gout?
+    - Do I have to give up beer completely now?
+    - Is lager any easier on gout than real ale or stout? I seem to get away with Coors Light but an IPA does me in. Always the same toe.
+    - I brew my own and it's unfiltered, so lots of yeast in the bottle. Since the diagnosis I'm wondering if my hobby is the problem. UA is 8.2 and I'm not medicated.
+    - Why does everyone single out beer, is it the alcohol or the purines from the brewing?
+    - Had six or seven cans at the football on Saturday and by Monday my toe was like a tomato. I ate nothing unusual so I'm guessing it was the beer?
+    - Has anyone found a low purine beer that doesn't set them off?
+    - Two attacks since Christmas, both in the ankle. My UA is 7.9 and the doctor's first question was how much Guinness I drink. How strong is the evidence against it really?
+    - Does a daily beer raise uric acid much?
+    - Going to Oktoberfest with the lads, last attack was in May and I'm not on any tablets. How much of a risk am I running with a few steins?
+    - I switched to light beer thinking fewer calories would mean less gout. Am I kidding myself?
+    - My husband swears his nightly three bottles of Bud have nothing to do with his attacks and blames tomatoes instead. Who's right?
+    - Would gluten free or wheat beer be any safer for a gout sufferer than the barley stuff?
+    - I can live without steak and prawns but a cold one after mowing the lawn is my one pleasure. Is even that off the table with gout? Last flare was in April.
+    - craft beer and gout, how bad is it honestly
+    - Is it true that beer is the number one cause of attacks, even in small amounts?
+    - I went dry for 3 months with no flares, had four pints at a wedding and got one straight away. Can beer really be that potent? I had the vegetarian meal too.
+    - Is light beer any better for gout?
+    - Is lager safer than ale or stout?
+    - Does beer have purines on top of the alcohol?
+    - Are craft IPAs worse than ordinary beer?
+    - Can I get away with one pint now and then?
+    - Is there a style of beer that won't set me off?
+    - Should I skip beer until this attack is over?
+    - Could last night's beers cause an attack today?
+    - What about low carb beer, is that safe?
+    - Why is beer singled out as the worst?
+    - How many cans can I have without risking it?
+    - I have six beers every night, should I just stop for my gout?
+    - Hi doctor, I am 33 and enjoy three or four beers on weekends. My uric acid came 7.9. Is the beer responsible?
+    - Sir, I heard beer flushes the kidneys and so is good for uric acid. Is it true or opposite?
+    - My father has had gout twice. He wants to know if switching to light lager would let him keep his daily pint.
+    - Is one bottle of beer harmful with gout?
+    - Why does my toe hurt every time after beer?
+    - Doctor, I am 40, uric acid 8.2, with one attack six months back. I have not touched beer since. Can I have one or two pints during a cricket match?
+    - Is beer worse than other drinks for uric acid?
+    - Hello doctor, I am 58 and brew my own ale. Since the gout began my wife says that the beer has to go. Is she right?
+    - Work at a brewery and tasting is part of the job. Do small sips of beer all day add up?
+    - RIP my IPAs
+    - Light beer any safer?
+    - I homebrew and this diagnosis is breaking my heart. Is beer really the worst offender?
+    - Are lagers easier on you than the hazy craft stuff?
+    - Two pints and my toe lets me know the next day. What is it about beer?
+    - It's football season and I can't imagine it without a few cold ones. How many is too many?
+    - Is there such a thing as a low purine beer? Heard they sell one in Japan
+    - Wheat beers get me every time but Coors Light doesn't seem to. Does the type really matter?
+    - Just one beer?
+    - Been good for three months and dying for a pint. What are the odds one sets me off?
+    - Is it the yeast, the hops or the alcohol in beer that gets us? I'd love a loophole
+    - Is there a way to drink beer that's easier on gout?
+    - Which beer is least likely to cause a flare?
+    - What I really want to know is how to keep my pint without the attacks?
+    - Would light beer or shandy be kinder to my toe?
+    - Any trick for making lager gout friendly?
+    - I love my pints and I know they set me off. Really torn about what to do?
+    - Lager gives me gout every time but it's my whole social life. Stuck, any advice?
+    - I realise ale is a trigger for me, just can't figure out the way forward.
+    - Beer equals flares, I get that. So do I have to give it up altogether? Feeling lost.
+    - No idea what's best, a few cold ones is my one pleasure and it keeps crippling me.
+    - light beer and gout
+    - is bud light ok for gout?
+    - low carb beer uric acid
+    - best beer for gout sufferers
+    - is lager safer than ale for gout
+- id: wine-posts
+  entryId: wine
+  messages:
+    - I gave up beer and moved to a couple of glasses of red with dinner because I heard it doesn't affect gout. Is that true? My last urate was 440.
+    - Red or white, which wine is kinder to gout?
+    - It's our anniversary on Saturday and I'd like some champagne, but I only got over an attack two weeks ago. Would bubbly be asking for trouble? I've just finished the naproxen.
+    - One study says wine has no effect on gout and another says it triggers attacks. Which do I believe?
+    - Has anyone noticed their toe twinging the morning after Merlot? I never touch beer or spirits.
+    - My wife and I share a bottle most evenings and my uric acid is 460. The rest of my diet is pretty good so could the wine be to blame?
+    - Is the old story about port and claret giving you gout based on anything?
+    - Can I have a small glass of prosecco with gout?
+    - We're booked on a vineyard tour in France with tastings every day. Wine has hardly any purines, so I should be all right, yes? I've had three gout attacks, all after beer.
+    - I thought the antioxidants in red wine might actually be good for gout, or is that wishful thinking?
+    - Does dry wine cause fewer flares than sweet? I usually have a Sauvignon Blanc three or four nights a week.
+    - I gave up beer completely but I do like a glass of red with dinner. Is that going to set my gout off? I've had two attacks, the last one in March, and I'm not on medication.
+    - Red or white, does either matter for uric acid?
+    - I read that wine doesn't raise the risk like beer does, yet both my attacks came after a night on the Merlot. Coincidence?
+    - We're touring vineyards in France next month and I've had two flares this year. How much trouble am I in if I do the tastings?
+    - Is champagne or prosecco a problem? I'd like to have a couple at our anniversary without paying for it in my toe. My last gout attack was about four months ago and followed a night on the ale.
+    - Doesn't the resveratrol in red wine make it good for gout?
+    - My wife has gout and drinks two glasses of Chardonnay most evenings, she insists wine has no purines so it doesn't count. Is she right?
+    - Is the old story about port and sherry causing gout true? I only have a small one on Sundays.
+    - Has anyone found they can get away with dry wine? UA is 7.2 and it's the one pleasure I'm reluctant to lose.
+    - I make my own wine and get through about three bottles a week. Could that be what keeps the attacks coming even though my diet is good? It's mostly elderberry and a dry red, and I never touch beer or spirits.
+    - Would one small glass of Pinot a week really hurt a gout sufferer?
+    - Can I have champagne at a wedding?
+    - Is prosecco linked to gout like other wine?
+    - Would one small glass of wine with dinner be all right?
+    - Should I give up wine during an attack?
+    - I read wine doesn't cause gout, so why do I flare after it?
+    - Is dry white wine a safe option?
+    - Does half a bottle of merlot matter more than a glass?
+    - Can wine bring on an attack the next day?
+    - What could I sip instead of my evening wine?
+    - Is rosé any gentler than red?
+    - Do my tablets make wine risk free?
+    - Hello, I am a 64 year old woman with gout and I like a glass of red with dinner. Must I give that up too?
+    - Doctor, I stopped beer and took up white wine as I read it does not affect uric acid. Is that correct?
+    - Is red wine allowed for uric acid patients?
+    - Hello, we are going to France and I would hate to miss the wine. I am 62 with gout. Will a glass or two each day set it off?
+    - I don't drink beer at all, only white wine. Could that be enough to cause my attacks?
+    - Red or white?
+    - Prosecco a trigger?
+    - Gave up beer and moved to a glass of cabernet with dinner. Am I kidding myself?
+    - Heard wine doesn't count for gout. Please let that be true
+    - Off to Italy for ten days. Will a couple of glasses of red a night do me in?
+    - Champagne at New Year seemed to set me off. Is bubbly worse than still wine?
+    - Rosé season, am I doomed?
+    - Is dry wine better than sweet for gout, or is it all just alcohol?
+    - Is a glass of merlot as bad as a pint?
+    - If I switch from lager to wine will I still get flares?
+    - Does red set you off the same way beer can?
+    - Beer always gets me. Any better luck with cabernet?
+    - Can wine bring on an attack too?
+    - does sherry give you gout
+    - port wine and gout
+    - can red wine bring on gout
+    - is fortified wine bad for uric acid
+    - does drinking port trigger gout attacks
+- id: spirits-posts
+  entryId: spirits
+  messages:
+    - I don't touch beer or wine, but I do have two or three large scotches most evenings and have done for years. Now I've got gout. Are distilled drinks a problem too or only the brewed ones?
+    - I gave up beer after my first attack and have a couple of whiskies at night instead. Does hard liquor still raise the risk?
+    - Vodka has no purines as far as I can tell, so is it fine with high uric acid?
+    - Going to Mexico next month and there will be tequila. Are shots likely to set my toe off?
+    - Has anyone found that rum or brandy brings on their gout? I had three rum and cokes on Friday and was limping by Sunday, though I suppose it could have been the coke.
+    - If I stick to vodka and soda water at the party, is that still likely to upset my gout?
+    - I collect Scotch and would hate to give it up. My uric acid is 7.4 and I've had one flare, in the ankle, last winter. How much of a risk is a dram or two a few nights a week?
+    - I gave up beer completely after being diagnosed and now just have two or three bourbons on a Friday and Saturday. I was told liquor has next to no purines, but I've had another attack. Can the hard stuff still do it?
+    - Had four rum and cokes on Friday and my toe was on fire by Sunday. Would that be the rum or the mixer?
+    - Is gin and tonic okay for gout sufferers?
+    - A guy at work says tequila never bothers his gout because it's made from agave. I'm at 7.9 and had an attack in May, can I trust hard liquor like that?
+    - My father has a couple of brandies every night and keeps getting flares in his ankle. Could the shots be behind it?
+    - Is vodka safer than whiskey for gout?
+    - Spirits have no purines so why would they matter?
+    - I heard tequila doesn't trigger attacks, true?
+    - Are clear liquors better than dark ones?
+    - What mixer should I use with gin?
+    - Is rum and coke a bad idea?
+    - How does a daily shot compare with a daily beer for risk?
+    - Would vodka with soda water be okay?
+    - Can bourbon cause a flare the next morning?
+    - Is a nightly scotch raising my uric acid?
+    - Does a diet mixer make hard liquor okay?
+    - Is brandy or cognac any different from other spirits?
+    - Sir, I take two pegs of whisky at night, no beer. Age 52, uric acid 8.3. Is whisky also bad for gout?
+    - Hi, vodka has no purines as far as I know. So can I have it with soda without getting an attack?
+    - Can I drink brandy or rum having high uric acid?
+    - Is gin and tonic all right for someone with gout?
+    - Is a margarita or a rum and coke worse than drinking the liquor straight?
+    - Tequila safe?
+    - Vodka soda for the win?
+    - Bourbon has no purines so I should be fine, right?
+    - Are clear liquors really better than the brown ones for us?
+    - Switched from pints to gin and slimline. Is that actually any better for my toe?
+    - Will the odd neat scotch be a problem or is it mainly beer to worry about?
+    - Whiskey and flares
+    - Rum seems to wreck me but vodka doesn't. Is there any logic to that?
+- id: safest-alcohol-posts
+  entryId: safest-alcohol
+  messages:
+    - If I'm going to drink at the wedding anyway, what's the least bad option for gout, wine, cider or vodka?
+    - I know none is best, but I've got a stag do in Prague and I'm not going to sit there with a lemonade all weekend. With a history of toe attacks, which drinks would do the least damage and which should I definitely skip?
+    - Gave up lager after my second attack and moved on to hard cider. Have I actually gained anything or is it just as likely to set me off?
+    - Are White Claws and other hard seltzers any safer for gout than beer?
+    - Can someone rank drinks from worst to best for flares? I know ale is bad but I don't know where prosecco, gin and sake fall.
+    - Beer gets me every time, so I'm looking for something else to order at the bar that won't. What do other gout people switch to?
+    - Is it true clear liquor is better than red wine or dark beer when you have gout?
+    - My brother says dry white wine never troubles his gout, my neighbour swears by vodka, and a guy at work says cider is fine because it's apples. They can't all be right. Is one kind really safer than the rest?
+    - All inclusive holiday next month and I know I won't stay dry. UA is around 7. Would I be better sticking to white wine spritzers or spirits with soda?
+    - Does the type of alcohol make a difference to attacks or is it only the amount?
+    - If I'm going to drink at the bachelor party anyway, what's the least bad option for gout, vodka, wine or light beer?
+    - Which booze is lowest risk for a flare?
+    - I've switched from lager to cider because I heard it has no purines. Have I actually gained anything?
+    - Are hard seltzers like White Claw any kinder to uric acid than beer is?
+    - Can someone rank drinks from worst to best for gout? I'm not going teetotal so I might as well choose wisely.
+    - Beer definitely gets me every time. Is there any type of alcohol you've found you can have without an attack following?
+    - My mate swears gin and tonic is the gout friendly drink and my dad says stick to white wine. Who's right, if either?
+    - I entertain clients twice a week and need something to order at the bar that won't wreck my foot. What's the best of a bad bunch?
+    - Is it the kind of drink that matters or only the amount? Wondering whether swapping my pints for something else is worth it. I've had three gout attacks and all of them came after the pub.
+    - Clear liquor versus wine versus cider, which would you pick with gout?
+    - Is hard cider better than beer for gout?
+    - What about hard seltzer like White Claw?
+    - Rank beer, wine and liquor from worst to least bad
+    - If I'm going to drink anyway, what's the least harmful choice?
+    - Is changing my drink as good as cutting down?
+    - Which alcoholic drink is the most gout friendly?
+    - Does cider count the same as beer in the studies?
+    - What's the smartest boozy order at the bar?
+    - Are canned alcoholic seltzers a safe loophole?
+    - Is there any type of booze that doesn't raise uric acid?
+    - Wine or vodka, which is the lesser evil?
+    - Doctor, my daughter's wedding is coming and I will surely drink something. I have gout. Among beer, wine and scotch, which is least harmful?
+    - Which alcoholic drink is best for someone with uric acid?
+    - Least bad booze?
+    - Hard cider instead of beer?
+    - Going to drink at the wedding regardless, so what's the smartest thing to order?
+    - Rank them for me, beer, wine, liquor, seltzers, from worst to least awful
+    - For those who still drink, what have you found you can have without paying for it?
+    - Is sake or soju any kinder than beer? What's the gout friendly option?
+    - Are hard seltzers a decent swap for beer or will they get me just the same?
+    - Is hard cider any safer than beer for you guys?
+    - Switched from lager to Strongbow. Does cider set anybody off?
+    - What's the verdict on hard seltzers? I know booze is booze but do they cause flares?
+    - Thoughts on a pint of scrumpy, trigger or okay?
+    - I realise all alcohol raises UA, but do people get on better with cider?
+    - Is there any booze you lot can drink without flaring?
+    - Which drink is kindest to your gout, cider, gin, wine?
+    - Anybody discovered a gout friendly alcoholic drink?
+    - What type of alcohol do you get away with?
+    - Any kind of liquor that leaves your toe alone?
+- id: alcohol-free-beer-posts
+  entryId: alcohol-free-beer
+  messages:
+    - Switched to Heineken 0.0 after my last attack. Am I kidding myself that it's any better for gout?
+    - My level is 6.9 and I'm trying to avoid going on tablets. The pub has started doing a 0.0 lager on draught, which would let me keep up with quiz night. Does anyone know what it does to uric acid?
+    - I miss the taste of a pint more than the buzz. If I had a couple of Guinness Zero on a Friday, would my toe know the difference?
+    - Is it the alcohol or the yeast in beer that's the problem? Wondering whether the zero versions are safe.
+    - Did dry January on alcohol free lager, three or four cans a night, and got a flare in week three. Could those have done it?
+    - I've had two flares this summer and all that's different is I've been drinking a lot of non alcoholic beer in the garden. No real alcohol since last year. Is it possible for the zero stuff to bring on gout?
+    - Are 0.5% beers okay with high uric acid?
+    - My wife bought me a case of O'Doul's thinking it would help my gout, then her sister told her it's worse than the real thing. Who's right?
+    - On 300mg allopurinol with UA at 5.4, and I'm the designated driver most weekends. Any reason not to drink the no alcohol beers all evening?
+    - Beer was my one clear trigger so I stopped in January, and I've got quite fond of the alcohol free ones, usually two with dinner. Now someone tells me they've got just as much purine as the real thing. Have I been undoing all my good work?
+    - I read that dealcoholised beer raises urate almost as much as normal beer because of the malt. Is there good evidence for that?
+    - My husband has agreed to swap his six cans a night for the alcohol free version after his last attack put him in A&E. I'm pleased, but is it actually going to help his gout or is it the same problem in a different tin?
+    - Some of the zero beers taste really sweet. Could the sugar in them be bad for my uric acid even with the alcohol taken out?
+    - Trying to find something to hold at barbecues that isn't water. Would a non alcoholic IPA risk setting off an attack?
+    - If I replace my nightly four Buds with Bud Zero, should I expect fewer flares?
+    - Is low alcohol beer a sensible compromise for a gout sufferer?
+    - Quit drinking in March after gout in both feet. I've been having Becks Blue most days and my level has barely moved from 480. Should that go too?
+    - Can I have a zero percent lager while I'm getting over a flare, or is it still beer as far as my foot is concerned?
+    - I'm in recovery, four years sober, and NA beer has been a real help to me. I've just been diagnosed with gout and started on allopurinol. I'd be sorry to lose it, so is there any evidence I have to?
+    - Going to Oktoberfest with friends and planning to stick to the alkoholfrei for the whole three days, probably several litres a day. Last flare was in June. Would that quantity be a risk even without the alcohol?
+    - All the gout advice says beer is the worst, but it never says whether that's still true when the alcohol has been removed. I like Lucky Saint and Brewdog AF. Can I treat those as a soft drink or not?
+    - Does taking the alcohol out of beer make it gout safe?
+    - I homebrew and have been experimenting with no alcohol batches since my diagnosis. They still have barley, hops and yeast, so is there any point from a uric acid perspective?
+    - Would I be better off with a Corona Cero or just sparkling water at the pub, given I've had three attacks this year?
+    - How many fake beers can I have without risking gout?
+    - Dad has gout and is 70 next week. He loves his bitter, so I was thinking of a hamper of alcohol free ales. Is that a bad present for him?
+    - Lots of conflicting stuff online about booze free beer, some say fine and some say it triggers attacks just the same. What's actually known?
+    - I've swapped my usual pints for Heineken 0.0 since the last attack. Am I safe or is it the beer itself and not the alcohol that does it?
+    - Does NA beer still have purines in it?
+    - Has anyone had a flare from Guinness Zero? I had four at the weekend and my toe is grumbling today.
+    - I miss the taste of a cold one after mowing the lawn. Would O'Doul's or similar be alright with a uric acid of 7.5?
+    - Since zero beers are still made with barley and yeast, I'm wondering if they're just as bad for gout as the real thing.
+    - Is 0.5% lager ok for gout sufferers? I'd only have two.
+    - Doing dry January to help my gout and I'm getting through a lot of alcohol free IPA instead. Am I defeating the purpose?
+    - My husband has been told no more beer, so I bought him a case of the non alcoholic kind. Now his sister says that's worse. Is it? He's had two gout attacks this year and I was only trying to help.
+    - What's the verdict on near beer? I'm on 300mg allopurinol and haven't had a proper drink in six months.
+    - I'm the designated driver at the pub these days and the choice is cola or a no alcohol beer. Is the beer a reasonable pick for someone with gout?
+    - Will Athletic Brewing type craft beers push up my UA? I have one or two most nights.
+    - Is it possible that dealcoholized wheat beer is behind my latest attack? It's the only new thing I've had and I've been sober since March. I've been having a couple of bottles of Erdinger Alkoholfrei most evenings.
+    - Can I drink zero alcohol beer every day with gout?
+    - If you take the alcohol out of beer does that remove the gout risk or only some of it?
+    - Any studies on alcohol free beer and uric acid levels? I can only find stuff about the regular sort.
+    - Going to a barbecue and planning to bring a six pack of Bud Zero so I don't feel left out. Good idea or asking for a flare?
+    - Real ale was my trigger without fail. Dare I try the alcohol free versions or will the malt get me anyway?
+    - Are non alcoholic malt drinks and beers in the same boat when it comes to gout? They're very popular where I live. I don't drink alcohol at all but my uric acid is 8.2.
+    - My doctor said to quit beer but didn't know about the 0% ones when I asked. Does anyone have a clear answer? I've been on allopurinol since my second attack and would love one with a pizza.
+    - Fake beer and gout, yes or no? I mean the alcohol free stuff.
+    - I've been flare free for eight months and would love a Becks Blue with my curry on Fridays. Would you risk it?
+    - Is low alcohol or no alcohol lager a fair compromise? I was on 20 pints a week before the diagnosis and can't face only water. My urate was 530 and the nurse read me the riot act.
+    - Someone told me the brewer's yeast is the real culprit, so even booze free beer would set off an attack. Any truth to that?
+    - My level went from 6.1 to 6.7 and the only change is that I started drinking nonalcoholic beer after golf. Could it be that? I'm on the same 200mg of allo and my weight is unchanged.
+    - Which is better for gout, one normal beer or three alcohol free ones?
+    - Toe is just recovering and the football is on tonight, would a couple of Peroni zeros do any harm?
+    - Do the people here who quit drinking get on ok with NA beers, or did they bring the attacks back?
+    - Will non alcoholic beer raise my uric acid?
+    - Is Heineken 0.0 safe for gout?
+    - Which brand of NA beer is best?
+    - What about alcohol free wine with dinner?
+    - Are mocktails okay or too sugary?
+    - How many zero percent beers can I have?
+    - Can near beer set off an attack?
+    - Is alcohol free cider a good swap?
+    - Is Guinness zero better than the real thing for my toe?
+    - Has anyone studied nonalcoholic lager and urate?
+    - I switched to no alcohol beer, is that risk free?
+    - Hi, I have given up drinking because of gout and moved to zero percent beer. I am 55. Is that harmless?
+    - Is non alcoholic beer a safe way to get my fix at the pub, or just as bad?
+    - Heineken 0.0 okay?
+    - NA beers still trigger?
+    - Switched to the zero percent stuff and still got a twinge. Is it the yeast?
+    - Been living on Athletic and Guinness Zero since diagnosis. Do they still have the purines?
+    - Can I have 0% lager with gout?
+    - Will NA beer still cause flares?
+    - Is Heineken Zero okay for uric acid?
+    - Does alcohol free Guinness have purines?
+    - Is near beer any better for gouty people?
+    - I've swapped to three or four 0.0 lagers a night. Am I still asking for trouble? And an occasional prosecco?
+    - Is my Heineken Zero habit likely to bring on a flare, or can I relax?
+    - How risky are a few NA beers at the weekend compared with the real thing?
+    - Gave up proper ale for the alcohol free stuff, plus one red on Sundays. Safe enough?
+    - Will near beer every day push me toward another attack?
+    - Is zero percent beer ok, or is it the yeast and malt that do the harm rather than the booze?
+    - If you take the alcohol out of lager is it still bad for gout?
+    - Can I drink Guinness 0.0 freely? Not sure which bit of beer is the culprit.
+    - Does NA beer still have the purines?
+    - Are alcohol free brews harmless for us or just as risky?
+    - Lots of people ask this, but does zero alcohol lager trigger attacks?
+    - Can 0% beer give you gout?
+    - Do NA beers raise uric acid?
+    - Common question I'm sure, is near beer a gout risk?
+    - Flare from alcohol free beer, possible?
+    - Are a few zero percent lagers a night asking for a flare?
+    - Is my NA beer habit risky for gout or basically fine?
+    - Switched to Heineken 0.0, could that still bring on an attack?
+    - How much am I tempting fate with alcohol free Guinness?
+    - Does near beer raise the chance of another bout?
+- id: alcohol-with-allopurinol-posts
+  entryId: alcohol-with-allopurinol
+  messages:
+    - Collected the tablets today and forgot to ask the pharmacist, is it OK to have a drink while on allopurinol?
+    - Started 100mg last week and have a work party Friday. Will a few glasses of wine react badly with it?
+    - I've been on 300mg for a year, UA is 4.8 and no attacks since last winter. Does that mean I can go back to having some pints at the weekend, or would that undo what the tablets are doing?
+    - Should I skip my allo on days when I know I'll be drinking?
+    - My level has stalled at 6.5 on 300mg and I do drink most weekends. The doctor raised an eyebrow but didn't say much. Does booze stop allopurinol from working properly?
+    - Those of you who are stable on AP, do you drink normally now or still avoid it?
+    - The pharmacy label on my Zyloric doesn't mention alcohol but the leaflet says it can cause drowsiness. I take it at night and usually have a whisky before bed. Is that combination a problem?
+    - Is mixing allopurinol and alcohol hard on the liver? I have about ten drinks a week.
+    - Honestly the main reason I agreed to the daily pill was so I could have beer again. Is that realistic?
+    - How many hours should I leave between my allopurinol and a drink?
+    - Going on an all inclusive for a week and will no doubt be drinking every day. I'm four months into allopurinol, 200mg. Will the medication cover me or am I still likely to flare from the alcohol?
+    - My husband thinks that being on allo means he can drink whatever he likes. Is he right?
+    - Two beers hit me much harder since starting allopurinol, is that a known thing when you combine them?
+    - Can I have a few glasses of champagne at my daughter's wedding if I'm taking allopurinol every day?
+    - Doctor said no alcohol for the first three months of allopurinol while we get the dose sorted. Friends on the same drug say they never stopped. Do I really need to be dry while taking it?
+    - Would an extra allopurinol tablet cancel out a big night of drinking?
+    - I'm 27 and facing this pill for life. Does that mean never drinking again, or can the two coexist?
+    - Red wine with dinner and 300 allo in the morning, any issue?
+    - Had six or seven vodkas last night and then took my allopurinol as usual this morning without thinking. I feel fine apart from the hangover. Is it unsafe to have both in your system?
+    - Now that the allopurinol has me under 300, how much alcohol can I reasonably get away with?
+    - Putting off starting the allopurinol until after Christmas because I assume you can't drink on it. Is that true?
+    - Is moderate drinking allowed on Zyloprim or is it like those antibiotics where you mustn't?
+    - I've had no flares in 18 months thanks to allo and have been teetotal the entire time. I'd like to try reintroducing the odd cider. Has anyone gone back to drinking on the medication and how did it go?
+    - Will my weekend beers interfere with the allopurinol getting my level down?
+    - On nights I go out I've been leaving off my allo because I didn't want my liver dealing with both, which works out at about two missed doses a week. Is that sensible or should I take it regardless of the beer?
+    - could i take an extra allo before a big night out to cover the beer
+    - If I know I'm having wine with dinner should I skip that night's allopurinol so the two don't mix?
+    - Is it best to stay dry for the first few months of allopurinol and then ease back in, or does it make no difference?
+    - I had four or five vodkas last night and forgot I'd just begun the gout pills, allopurinol 100. Should I still take this morning's one as usual?
+    - Doctor wants me on allopurinol for life but I work in the wine trade and tasting is my job. Do I have to be teetotal on it?
+    - My doctor says the medicine will let me live normally, while my wife says even one beer will undo the whole month's allopurinol. I'm at 5.3 on 200mg. What's the truth about having an occasional drink on it?
+    - My husband takes his allopurinol faithfully but still has half a bottle of wine most evenings. Is the medicine protecting him or is he undoing it?
+    - On 400mg with urate steady at 290. Would one champagne toast at my daughter's wedding be a risk?
+    - Been on 300mg since last June, urate is 310 and no attacks for five months. We've got a week in Portugal coming and I'd really like wine with dinner each night. Is that asking for trouble while I'm on the tablets?
+    - I gave up beer completely when diagnosed. Been on AP 14 months, no flares for 8. When is it reasonable to try having one again?
+    - I've noticed two beers hit me much harder since going on allopurinol, really drowsy. Is that an interaction?
+    - Honest answers please, how many of you still drink while on allo and get away with it?
+    - My mate says the whole point of the tablets is that you can drink what you like. He's on 300 and has six cans a night. Is he kidding himself?
+    - Will moderate drinking plus daily allopurinol be too much for my liver?
+    - Now that 300mg has me at 4.9, can I go back to a couple of pints on a Friday without paying for it?
+    - I'm not going to pretend I'll give up whisky, I have two most evenings and have done for forty years. Given that, is it still safe and worthwhile for me to take the allopurinol the GP has prescribed?
+    - I've been delaying starting allopurinol because I play darts twice a week and have three or four pints each time, and I assumed you can't mix the two. Is drinking actually forbidden on it or only discouraged?
+    - How many hours should I leave between my allopurinol and a drink? I take it at 6pm with food, which is also when I'd have a gin.
+    - Christmas is coming, first one on allopurinol. What's a sensible number of drinks for someone on this medication?
+    - Started allo two weeks ago and my brother's stag do is this weekend. Is it dangerous to drink on it?
+    - Had two glasses of prosecco at a christening, my first alcohol since starting allopurinol, and felt so sleepy I had to lie down. I used to manage a bottle. Do the two react together, and should I avoid it altogether?
+    - Pharmacy sticker says avoid alcohol but my rheumatologist said a beer with allopurinol is fine. Which do I believe?
+    - I'm 29 and don't want to give up my social life. If I go on allo, is weekend drinking back on the table?
+    - Can I drink on febuxostat at the weekend?
+    - Does alcohol work against my allopurinol?
+    - Should I skip my pill on nights I go drinking?
+    - Will allopurinol plus a few drinks make me drowsy?
+    - Is it okay to have wine while on Uloric?
+    - Does booze cancel out my daily gout tablet?
+    - Now that I'm on allopurinol can I drink like before?
+    - Does febuxostat protect me if I have a heavy weekend?
+    - Is mixing Adenuric and alcohol a problem?
+    - I had three pints, do I still take tonight's allopurinol?
+    - How much alcohol is allowed on urate lowering pills?
+    - Hello, I am 48 and on Zyloric 300 for six months. There is a party on Friday. Is it safe to drink while on this tablet?
+    - Should I skip my febuxostat on the night I have liquor?
+    - Can I have a few beers while on allopurinol?
+    - Now that I'm medicated and under 6, can I go back to weekend beers?
+    - Should I skip my allopurinol on nights I'm going out drinking?
+    - Does booze stop the allo from working or hurt your liver with it?
+    - Only three weeks into allo and there's a bachelor party coming. Can I have a few or is it too early?
+    - Does the pill give you a free pass with booze or do you still get punished?
+    - Seem to get tipsy quicker since starting allopurinol. Is it okay to mix the two?
+    - Wine with allopurinol okay?
+    - Medicated folks, how much do you drink these days and do you get away with it?
+    - Does anyone still enjoy a proper night out while on allo, or does it bring the flares back?
+    - Once the allo has me under 6, is a pint with my mates back on the table or is that over for good?
+    - Will I ever be able to drink again after the tablets get my UA sorted?
+    - Those of you stable on allopurinol, can you have a few IPAs without paying for it?
+    - If the meds do their job do I still have to be teetotal forever?
+    - Hoping that when my numbers come right on AP I can enjoy a couple of drinks at a barbecue. Realistic?
+    - On allo can I get away with a six pack on Saturdays?
+    - Does taking allopurinol give me enough headroom for a few pints at the football?
+    - Will the tablets cover me if I have some drinks on Friday nights?
+    - With AP keeping my urate down is the odd lager alright?
+    - Is the medication strong enough that I could still crack a couple of brews after work?
+    - When the tablets have my UA in range am I free to drink socially again?
+    - After I hit target on allo, are Saturday nights out okay?
+    - Do I get to have booze like before once my urate is under control with meds?
+    - Level is finally 5.1 on treatment. Can I return to my usual few drinks a week?
+    - Is alcohol still off limits after the medication brings your numbers to normal?
+    - My GP never mentioned booze when she prescribed allo, but online it says don't combine them. Who's right?
+    - Nothing on the label about drinking with allopurinol. Is it actually a problem?
+    - Pharmacist said a drink is fine on these tablets and a website says the opposite. Advice?
+    - Is it dangerous to have wine while on AP? Wasn't warned either way.
+    - Surprised nobody told me to avoid alcohol on Zyloric. Should I be?
+    - Leaning toward going on it. Can you have a big night out on allo and not pay for it?
+    - Sounds like the answer. Do you still get attacks from a session now you're on allopurinol?
+    - For those on allo, does getting properly drunk still set you off?
+    - Good to hear. If you sink ten beers while on the meds, does gout follow?
+    - Does allopurinol cover you for the odd binge or do you flare anyway?
+    - If I agree to the allo, is a couple of pints on a Friday still allowed?
+    - Does being on 300mg mean I can have the odd lager without a flare?
+    - Will I have to go teetotal on allopurinol, whatever the dose?
+    - Starting the tablets next week. What about beers at the game?
+    - Do you lot on daily allo get away with a drink or three?
+    - Now I'm on allo and off the red meat, can I have my pints again?
+    - If I behave with food, is a few lagers at the weekend alright with allopurinol?
+    - Is it safe to mix these tablets with beer? I'd happily give up the shellfish in exchange
+    - Been dry since diagnosis. With the medication doing its job would it be daft to start drinking again?
+    - On 300mg daily and eating well, so could I bring back the odd IPA without trouble?
+- id: sugary-drinks-posts
+  entryId: sugary-drinks
+  messages:
+    - I don't drink alcohol at all but I get through about a litre of Coke a day. Could that be where my gout came from? I'm 33 and the doctor was surprised.
+    - Are energy drinks like Monster bad for uric acid?
+    - I've been chugging Gatorade to stay hydrated on the job site and just noticed how much sugar is in it. Am I making my gout worse? Had two flares this summer.
+    - Swapped my evening beers for ginger ale and lemonade and the attacks haven't slowed at all. Is regular pop just as bad?
+    - Is it the corn syrup in soft drinks that's the problem, and would a cane sugar cola be any better for gout?
+    - Sweet tea is practically a food group where I live. Does it need to go now that my UA is 8.4?
+    - Would one can of Mountain Dew with lunch really make a difference to my flares?
+    - My son is 26, has had two gout attacks and lives on Red Bull and Pepsi. I keep telling him they're connected, are they? His uric acid was 8.9 last month.
+    - I've stopped the cider and I hardly touch red meat, but I still have a big bottle of Fanta or Sprite most evenings. Do full sugar fizzy drinks trigger gout?
+    - The doctor told me to cut out sodas, which surprised me because there are no purines in them. What do they have to do with gout? My level is 7.8.
+    - I don't touch alcohol but I drink about a liter of Coke a day. Could that be where my gout is coming from?
+    - Is regular pop really as bad as beer for uric acid?
+    - I've been downing Gatorade to stay hydrated on the job site, then noticed how much sugar is in it. Am I making my gout worse?
+    - My son is 26, just diagnosed, and lives on Monster and Red Bull. Do energy drinks have anything to do with it?
+    - Down here we have sweet tea with every meal. Do I need to give it up now that my UA is 8.6? I probably get through half a gallon a day in summer, and I don't drink alcohol.
+    - Would one can of Sprite a day make a difference to my attacks?
+    - When I quit beer I replaced it with ginger ale and lemonade, the full sugar kind, and I'm still flaring. Did I swap one problem for another?
+    - Is soda made with cane sugar any safer for gout than the corn syrup stuff, or should all fizzy sweet drinks go?
+    - Has anyone seen their flares drop after cutting out Mountain Dew or other soft drinks? It's my one vice.
+    - The dietitian was more worried about my Pepsi habit than the steak. Why would a soft drink with no purines matter?
+    - Is soda made with real cane sugar any better?
+    - Why would pop raise uric acid when it has no purines?
+    - Is it the bubbles or the sugar in soft drinks?
+    - Is lemonade bad for gout if it's homemade?
+    - Can Gatorade make my gout worse?
+    - Are energy drinks like Red Bull a problem?
+    - Is Mexican Coke safer since there's no corn syrup?
+    - What can I swap my daily cola for?
+    - How much does two sodas a day raise the risk?
+    - Does the fructose in fizzy drinks turn into uric acid?
+    - Do sports drinks count as sugary drinks?
+    - Is regular ginger ale as bad as cola?
+    - Doctor, my son is 24 and drinks a liter of cola every day. His uric acid is 8.5. Can soft drinks be the reason?
+    - Sir, I work outdoors and take energy drinks and sports drinks. Are they okay for gout?
+    - Do cold drinks like Pepsi raise uric acid?
+    - Hello, my husband does not drink alcohol but gets through six cans of Mountain Dew a day. He has gout. Could the soda be doing it?
+    - Is Coke worse than beer?
+    - Gatorade during the summer?
+    - Energy drinks and attacks
+    - I don't touch alcohol but I put away four Mountain Dews a day. Could that be it?
+    - Is the cane sugar soda any better than the corn syrup kind?
+    - Cut out beer and replaced it with sweet tea and lemonade. Did I make it worse?
+    - Is high fructose corn syrup in pop really as bad as people on here claim?
+    - Red Bull a trigger?
+    - I drink Powerade all day on the job site to stay hydrated. Is the sugar undoing that?
+    - Quitting soda is harder than quitting beer. Would one can a day really make a difference?
+    - Read that squash and fruit punch mixes can set off gout. Anyone know more?
+    - Is Kool-Aid or Tang a trigger? Came across an article saying so.
+    - I get through a lot of Ribena and iced tea powder, is that bad for attacks?
+    - Are sweet drink mixes and syrups really as bad as soda for us?
+    - Great app btw. Is it right that lemonade and Gatorade cause flares?
+- id: diet-soda-posts
+  entryId: diet-soda
+  messages:
+    - Is Coke Zero all right for someone with gout?
+    - I've dropped regular pop since my diagnosis and now have 3 or 4 Diet Pepsis a day. Have I just traded one trigger for another? Only had the one attack so far.
+    - Does aspartame do anything to uric acid levels?
+    - Had a flare last week and the only new thing was sugar free Red Bull. Can the artificial sweeteners in drinks set off gout? No booze, no seafood, and I took my allo.
+    - Plain water bores me to tears, so I add no added sugar squash with sucralose. Is that okay with my UA at 7.5? I get through about two litres a day.
+    - I know fructose is the problem in soft drinks, so logically the zero calorie versions should be harmless for gout, right?
+    - Someone at work told me the phosphoric acid in diet cola causes gout even though there's no sugar. Any truth to it?
+    - Gout put me off work twice last year. When I go to the pub now I order slimline tonic or diet lemonade rather than a pint. Is that a safe choice?
+    - Has anyone had trouble with stevia sweetened sodas like Zevia? I'm on allopurinol and trying not to undo the good work.
+    - My wife wants me off Diet Dr Pepper as well as the beer. Is there any research linking diet drinks to attacks or can I keep this one thing?
+    - Can I put Splenda in my drinks instead of sugar without upsetting the gout?
+    - Diet versus regular soda, does it matter for gout?
+    - I gave up beer and now get through four cans of Coke Zero a day, am I just swapping one gout problem for another?
+    - Is Pepsi Max alright for someone with gout, seeing as there's no sugar in it?
+    - Has anyone noticed flares from artificial sweeteners? I use sucralose in my coffee and drink sugar free lemonade most evenings.
+    - Diet Coke or regular, does it make any difference to gout?
+    - I've had two attacks this year and the only habit I haven't changed is my Diet Dr Pepper at lunch. Wife thinks that's the culprit. Could she be right?
+    - Are stevia sweetened fizzy drinks a safe swap when you have high uric acid?
+    - I know fructose is the problem in soft drinks, so logically zero calorie versions should be fine for my gout, yes?
+    - Can't stand plain water. Would no added sugar squash and diet ginger ale be ok while I'm getting my levels down on allo?
+    - Thinking of switching from Mountain Dew to the zero sugar one after my toe blew up last month. Worth doing or pointless?
+    - I used to drink two litres of full sugar cola a day and after my first attack I moved over to the diet version. My brother says it's just as bad for uric acid because of the chemicals. Have I gained anything?
+    - I work nights and get by on sugar free Monster and Diet Pepsi. My level is 7.7 and I've had one flare in the ankle. Since there's no actual sugar in them, can I leave those alone and concentrate on other things?
+    - When we go out I order slimline tonic or a Sprite Zero now instead of lager, and I'm on 200mg allopurinol. Just want to check the sweeteners in those aren't quietly doing my gout harm as well.
+    - Does aspartame raise uric acid like sugar does?
+    - Is Coke Zero fine for gout?
+    - Could the acid in diet cola cause attacks?
+    - How many diet sodas a day can I have?
+    - Is sucralose safe with gout in soft drinks?
+    - Does the caffeine in Diet Coke matter?
+    - Is the carbonation in sugar free pop a trigger?
+    - Are stevia sweetened drinks okay for me?
+    - Is switching to Pepsi Max a good move?
+    - Do artificial sweeteners bring on flares?
+    - Can zero sugar soda be my main drink?
+    - Is phosphoric acid in diet drinks bad for my toe?
+    - Hello, I am diabetic with gout and drink two cans of Diet Coke daily. Does the sugar free kind matter?
+    - Coke Zero alright?
+    - Aspartame and uric acid
+    - Swapped to Pepsi Max, am I safe or do sweeteners set it off too?
+    - I get through a two litre of Diet Coke a day. Anything in it that matters for us?
+    - Are the sugar free energy drinks and zero sodas fair game, or is sucralose a problem too?
+    - Any idea whether monk fruit sweetener, the natural zero calorie one, does anything to gout?
+    - I use Truvia in my tea instead of sugar, it's made from a leaf apparently. Is that ok for uric acid?
+    - Do sugar substitutes such as stevia or erythritol affect flares, does anybody know?
+    - Is sucralose (Splenda) a problem for gout sufferers?
+    - Switched to a plant based sweetener, stevia drops. Could it have an impact on my urate?
+- id: sugar-and-sweets-posts
+  entryId: sugar-and-sweets
+  messages:
+    - The diet sheet from my GP is all about liver and sardines, which I never eat, and says nothing about sugar. I'm a baker and taste icing and pastries all day long. Could that be what's driving my gout?
+    - Maple syrup, agave or brown sugar, which is the least bad for someone with gout?
+    - Has anyone cut out added sugar completely and seen fewer flares? I'm on 200 allo and wondering if it's worth the misery.
+    - I don't drink and barely eat meat but I have a terrible sweet tooth. Could cake and biscuits be behind my gout?
+    - Swapped the sugar in my porridge for honey thinking it was healthier, then read honey is full of fructose. Have I made things worse for my gout?
+    - Do doughnuts and pastries matter for gout, given they have no purines to speak of?
+    - Mum has gout and gets through a bag of boiled sweets a day plus jam on everything. Should we be trying to wean her off them?
+    - I watched a doctor on YouTube saying sugar and not purines is the real driver of gout. Is there anything in that?
+    - Is table sugar as bad as corn syrup for gout?
+    - I use jelly babies and energy gels on long bike rides, which are basically pure glucose and fructose. Is that likely to push my urate up?
+    - I keep bees and get through a jar of honey a week, on toast and in tea. My uric acid is 7.8 and I've had two attacks. Does natural honey count the same as processed sugar where gout is concerned?
+    - I've cut out the cola already and that was hard enough. Do I also have to give up biscuits, jam and the odd ice cream for the sake of my uric acid, or is it mainly the drinks that matter?
+    - Since quitting beer I've been having a big bowl of ice cream every night instead and my UA has gone from 7.2 to 7.8. Related?
+    - Would a couple of squares of dark chocolate after dinner do any harm to my gout?
+    - When I stopped drinking after my diagnosis I developed a huge craving for sweet things and now have chocolate or cake every single evening. My level hasn't improved at all. Have I just swapped one gout problem for another?
+    - I don't drink and hardly eat meat but I have a terrible sweet tooth, cake or biscuits every day. Could that be what's driving my gout?
+    - Would honey or maple syrup be any better than white sugar on my porridge, gout wise?
+    - Ate most of my kids' Halloween candy over the weekend and by Tuesday my toe was on fire. Is sugar a known trigger?
+    - How strict do I need to be about high fructose corn syrup in things like ketchup and cereal bars?
+    - Since quitting alcohol for my gout I've been having a bowl of ice cream every night instead. UA has barely moved from 7.9. Is dessert undoing my good work?
+    - Do I have to give up puddings now I have gout?
+    - I keep reading that sugar is worse than purines for us. Should I be cutting it out completely or is the odd donut fine?
+    - Two teaspoons of sugar in my tea, five cups a day, is that enough to matter for uric acid?
+    - It's my birthday on Friday and I'm three weeks clear of a flare, on 200mg allo. Is a slice of chocolate cake asking for trouble?
+    - I use jelly babies and gummy sweets on long bike rides, and I'm wondering if all that glucose syrup is pushing my urate up.
+    - Why would sugar affect gout when there are no purines in cookies?
+    - I bake for a living so I'm tasting icing, fudge and cake all day long. I don't touch alcohol and rarely eat red meat, yet my urate is 490. Could the sugar alone be enough to give me gout?
+    - After the last flare I went through the cupboards and found corn syrup in nearly everything, from the cookies to the barbecue sauce. Do I need to bin the lot or is a small amount of sweet stuff alright?
+    - My dad has given up his beer and his bacon for the gout but gets through a family bar of milk chocolate most evenings and says the doctor never mentioned that. Should I be nagging him about it?
+    - I've been told to take a spoon of manuka honey daily for my throat, and I also have a couple of biscuits with my tea. With two attacks behind me this year, is that amount of sugar anything to worry about?
+    - Is honey better than sugar for gout?
+    - Does table sugar contain fructose too?
+    - I had cake the night before my attack, was that it?
+    - Can I still eat chocolate after dinner?
+    - Is cane sugar safer than high fructose corn syrup in snacks?
+    - How does sugar turn into uric acid?
+    - Is ice cream a trigger for attacks?
+    - Do I have to give up desserts entirely?
+    - Would swapping syrup for honey help at all?
+    - Are cookies and candy as bad as soda?
+    - I have a sweet tooth, what should I cut first?
+    - Could a doughnut binge set off gout?
+    - Sir, I am fond of sweets, chocolate and ice cream. Uric acid is 7.6, sugar level normal. Do I need to cut them also?
+    - Is honey or jaggery okay for a gout patient?
+    - Hello, my mother has gout and a sweet tooth, with cake or biscuits every afternoon. Does sugar have anything to do with her attacks?
+    - Did cutting out added sugar make a noticeable difference to anyone's attacks?
+    - Is sugar the real villain?
+    - Chocolate a trigger?
+    - Honey instead of sugar?
+    - Demolished my kid's Halloween candy and flared two days later. Connected?
+    - Gave up booze and now I crave ice cream every night. Have I just swapped problems?
+    - Pretty sure donuts and cake get me more than meat ever did. Can sweet stuff do that with no purines?
+    - Is maple syrup or agave any safer than regular sugar, or is it all fructose in the end?
+    - Is regular table sugar any safer than corn syrup for UA?
+    - Does sucrose raise urate as much as HFCS?
+    - Honey, white sugar, fructose, are they all equally bad for gout?
+    - Would switching to real sugar from high fructose stuff matter for my levels?
+    - Which pushes uric acid up more, fructose or plain sugar?
+- id: fruit-posts
+  entryId: fruit
+  messages:
+    - I eat two bananas and an apple every day and just read that fructose raises uric acid. Do I need to cut down? Level was 6.9 and I've had one attack.
+    - I keep a bowl of fruit by the TV instead of crisps now, and I've had two twinges in my toe since. Are grapes bad for gout?
+    - Mango season has started and I can easily eat three a day. Last year I had an attack around the same time, coincidence? I don't eat much meat and rarely drink.
+    - One site says pineapple is great for gout and the next says it's full of sugar and to avoid it. I'm so confused about what's allowed. Diagnosed three weeks ago.
+    - Is the sugar in whole fruit handled differently from the sugar in soda as far as urate goes?
+    - Since giving up meat and beer I've been snacking on dates, raisins and dried apricots, and my UA went from 7.4 to 7.8. Could they be the reason?
+    - Which fruits are lowest risk for a gout sufferer?
+    - Has anyone had a flare after a lot of watermelon? I ate half of one at a barbecue and didn't touch the burgers. Toe was throbbing by the next night.
+    - I have blueberries and raspberries on my porridge each morning. Fine to carry on with gout?
+    - My mother says oranges and grapefruit are too acidic for someone with uric acid problems and has taken them out of the house. Is she right? Mine was 480.
+    - How many portions of fruit a day is sensible when you have gout? The diabetes nurse says two, the heart leaflet says five, and nobody has mentioned my toe.
+    - We have a pear tree and a plum tree both dropping at once and I hate waste. Will eating loads of them bring on an attack? I'm not on allopurinol yet.
+    - Do apples help gout or make it worse?
+    - I'm thinking of cutting out fruit altogether to get my fructose to zero. Is that overkill for a level of 430?
+    - Is avocado okay, and what about papaya and melon? Newly diagnosed and scared to eat anything.
+    - Someone told me a banana a day keeps gout away because of the potassium, is there anything in that?
+    - I started a health kick with a big fruit salad for lunch every day and three weeks in my ankle flared. Surely fruit can't be bad for you? The doctor confirmed it's gout.
+    - are peaches and nectarines safe with high uric acid
+    - My father has gout and loves persimmons, lychees and durian. Should we be limiting how much he has?
+    - Does fresh pomegranate have any effect on uric acid, good or bad?
+    - I take 200mg allopurinol and eat pretty well, but I have a real weakness for figs and prunes. Are they too high in fructose for me? Usually a handful a day.
+    - Fruit is low in purines but high in sugar, so which matters more for gout?
+    - Can I have a bowl of strawberries in the evening instead of dessert, or are they a trigger like some people claim?
+    - The dietitian said eat more fruit and the gout book says fruit sugar turns into uric acid. They can't both be right.
+    - Is a ripe banana worse than a green one for gout?
+    - I keep a bag of satsumas in the truck and get through five or six on a shift. With two attacks this year I'm wondering if that's too many.
+    - Would tinned or frozen fruit be any different from fresh for my gout, assuming there's no syrup?
+    - Trying to work out if there are low fructose fruits that are better for gout, like berries or apricots, or if I'm overthinking it and any fruit is fine in normal amounts. Last test was 440.
+    - We spent a month in Thailand where I lived on pineapple, mango and rambutan, hardly any meat or beer, and I came home with gout in my ankle. Is it possible tropical fruit in that quantity set it off?
+    - Mango season here and I've been having two or three a day. Got a flare in my ankle this week, first in a year. Could it be all that fruit sugar?
+    - Our fig and apple trees have gone mad this year and I hate waste, so I've been eating them all day long. I had gout once, two years ago. Do I need to ration myself or is whole fruit harmless?
+    - Is watermelon good or bad for gout? One site says it flushes you out and the next says it's full of fructose.
+    - I replaced biscuits with dates and raisins to be healthier after my diagnosis. Have I made things worse?
+    - Does the sugar in whole fruit act the same as the sugar in soda as far as urate goes?
+    - My uric acid is 7.8 and the diet sheet from the clinic says eat plenty of fruit, while a podcast I follow says fruit is nature's candy and gout patients should avoid it. I have a banana and some melon most days. Who's right?
+    - My breakfast is oats with blueberries, raspberries and a chopped pear. I'm on 100mg allopurinol and UA is still 7.1. Is the fruit holding me back?
+    - How many portions of fruit a day is okay for somebody who gets gout?
+    - My mother says oranges are too acidic for my gout and keeps taking them away from me. Is there anything in that?
+    - Cardiologist wants me eating lots of fruit and the gout leaflet warns about fructose. I'm stuck in the middle, who do I listen to?
+    - Has anyone had an attack from eating too many peaches or plums? We have trees and I've been overdoing it.
+    - Since the diagnosis I've swapped crisps and chocolate for fruit and I'm probably on five pieces a day, mostly apples, pears and grapes. Then I read that fructose is as bad as beer for uric acid. Have I jumped out of the frying pan?
+    - I've gone almost completely off fruit for three months out of fear of flares and I really miss it. Was that even necessary?
+    - What about dried apricots, figs and prunes? I snack on them at work and have just been told my urate is 470.
+    - I'm putting together lunches for my husband, who has had two attacks, and I usually add an orange or a couple of kiwis. His mother says citrus is acid and will turn into uric acid. Is there any fruit he really shouldn't have?
+    - Apples are high in fructose but I also see them recommended for gout. Confused as to whether one a day is helping or harming.
+    - Is it possible that a big bowl of melon and grapes every night is why my level went up from 6.8 to 7.5? I don't drink and hardly eat meat.
+    - Durian and lychees, a problem for gout or not?
+    - I take 200mg allopurinol and things are fairly settled. My one weakness is dried fruit, a good couple of handfuls of dates and sultanas each evening. Given how concentrated the sugar is, should I switch to fresh or is it all the same?
+    - Should a gout patient avoid sweet fruit altogether?
+    - I have a pomegranate or a couple of satsumas after dinner rather than pudding. Is that a decent swap for my uric acid?
+    - Does it matter whether fruit is fresh, frozen or tinned? I've had two toe attacks and I'm trying to sort my diet out.
+    - Ate a whole punnet of strawberries yesterday and my toe is niggling today, related?
+    - Since going on a health kick I'm having seven or eight pieces of fruit daily. Can you have too much of it with gout?
+    - Is avocado alright, and what about pears? Trying to put together a shopping list for my husband who has just had his first gout attack.
+    - Are bananas good for gout or too sugary?
+    - Is pineapple helpful or harmful for uric acid?
+    - Can eating lots of apples raise uric acid?
+    - Which fruits are best and worst?
+    - Should I worry about the fructose in whole fruit?
+    - Are oranges and other citrus okay to eat?
+    - Is it better to spread fruit through the day?
+    - Can I have strawberries and blueberries?
+    - Fruit has no purines so how could it matter?
+    - How many servings of fruit are fine?
+    - Are grapes and mango too sugary for me?
+    - Is a big bowl of watermelon all right?
+    - Doctor, my father has high uric acid. Which fruits can he eat? He likes mango, banana and grapes very much.
+    - Hi, I read that fructose is bad for gout, and I eat four or five pieces of fruit a day. Should I cut back?
+    - Are apples and oranges good in uric acid problem?
+    - Can I eat papaya and pineapple with gout?
+    - Doctor, I take watermelon, guava and dates as evening snack. My uric acid is 7.8. Are all fruits safe, or are the sweet ones to be avoided?
+    - Berries and melon safe?
+    - Fructose in fruit, problem?
+    - Bananas and watermelon okay?
+    - I eat a ton of mangoes and grapes. Do I need to cut back since fructose is bad?
+    - Is pineapple actually helpful or is it just more sugar?
+    - Apples are high fructose apparently, so is my apple a day hurting me?
+    - Are oranges and strawberries okay or too acidic and sugary?
+    - I've been avoiding all fruit since I heard about fructose. Is that going overboard?
+    - are blueberries ok or do they make gout worse?
+    - what about mango, bad for gout?
+    - can grapes set off an attack?
+    - and raspberries, safe to eat?
+    - will watermelon raise my uric acid?
+    - do blueberries trigger gout
+    - are grapes bad for uric acid
+    - can eating mango give you gout
+    - raspberries and gout flare
+    - will watermelon set off gout
+    - Can't get seen until the end of the month, so while I wait, assuming it is gout, do I need to drop the raisins and dates? They're the only fructose heavy thing I really snack on.
+    - Appointment is three weeks off. I don't drink or eat much meat but I get through loads of apples and grapes, could the fruit sugar be behind this toe and should I ease up for now?
+    - Surgery is fully booked so I'm guessing for the moment. If this is gout, are my daily prunes and apricots a problem, given the fructose thing?
+    - Still waiting on a referral. Went through my diet and all I can find is four or five pieces of fruit a day. Worth reducing until I know?
+    - My doc is away till next month. Meanwhile I read fructose is a culprit and I practically live on figs and bananas, cut down or carry on?
+    - Read a study where eating pears pushed up urate, yet pears have no purines to speak of. How does that happen?
+    - If fruit is purine free, why would blood uric acid go up after a few apples? What's making it?
+    - Odd result in this paper, volunteers ate fruit and their UA rose within the hour. Where is it coming from with no precursors in the food?
+    - I don't understand how grapes can raise uric acid when there's nothing in them that turns into it?
+    - My meter jumped after a big bowl of fruit, which surprised me as the tables list it near zero. What's the source?
+    - are berries ok with gout?
+    - do blueberries help gout
+    - is pineapple good for uric acid?
+    - strawberries for gout sufferers
+    - are bananas good to eat with gout?
+    - raisins and gout
+    - can i eat dates with high uric acid
+    - are prunes ok for gout?
+    - dried apricots gout
+    - is dried fruit bad for uric acid
+    - is melon bad for gout
+    - watermelon uric acid
+    - does mango trigger gout
+    - can grapes cause a gout attack
+    - cantaloupe and gout
+    - I eat an orange or two daily thinking it's good for gout, but now I read the fructose is bad?
+    - Are mandarins helping me with vit C or hurting me with sugar?
+    - One site says citrus lowers urate, another says fruit sugar raises it. Keep eating my satsumas?
+    - Three kiwis a day for the vitamins, too much sugar for gout?
+    - Is my daily tangerine habit a plus or a minus?
+    - Heard oranges and other acidic fruit set off gout, is that a myth?
+    - Do satsumas, pineapple, peaches and the like really bring on attacks?
+    - My neighbour swears citrus gives him flares. Anything to it?
+    - Is it right that sweet fruits such as mango and grapes can trigger gout?
+    - Some sites say avoid mandarins and others say eat them, do they cause gout or not?
+    - Which raises the point, is the brief urate bump you get from eating fruit actually good for you?
+    - Could the short lived rise in UA after apples be an antioxidant benefit?
+    - So fruit nudges uric acid up for an hour or two. Is that helpful or harmful overall?
+    - That study makes me ask whether the temporary spike from fruit sugar serves some healthy purpose?
+    - Does the passing increase in urate from a bowl of fruit matter, or even do some good?
+- id: fruit-juice-posts
+  entryId: fruit-juice
+  messages:
+    - Mum has gout and won't drink plain water, so the care home gives her apple juice all day to keep her fluids up. Is that a bad choice for her uric acid, and would watering it down help?
+    - Is 100% apple juice with no added sugar still a problem for uric acid?
+    - Gave up Coke after my attack and have been drinking about a litre of cranberry and grape juice instead. My level has gone up if anything. Did I pick the wrong replacement?
+    - Bought a juicer to get healthy, mostly oranges, pineapple and apples. Is freshly squeezed any better for gout than the carton stuff?
+    - I don't drink alcohol or fizzy pop, but I do get through a carton of orange juice every day or two because I thought the vitamin C was good for gout. My level is still 8.2. Could the juice be working against me?
+    - My dad thinks pineapple juice is curing his gout and gets through three glasses a day. Should I be telling him to cut down?
+    - I have a big glass of orange juice every morning for the vitamin C, is that helping or hurting my gout?
+    - Is 100% apple juice as bad as soda for uric acid?
+    - Bought a juicer after my diagnosis and have been doing pineapple, grape and orange daily. Now I've had another flare. Could freshly squeezed juice be a problem even with nothing added?
+    - My husband swapped his evening beers for cartons of mango juice and his UA is still 520. Should he be cutting the juice as well?
+    - Since my toe flared I've been trying to be healthy, so I replaced my lunchtime Coke with a pint of fresh orange juice. Then someone told me the fructose is just the same. Have I swapped one bad drink for another?
+    - The care home gives my mother apple juice with every meal to keep her fluids up, and she has had gout twice since moving in. Should I ask them to give her something else or is juice harmless?
+    - Is pure orange juice with no added sugar okay?
+    - Are smoothies bad for gout even without added sugar?
+    - Does cranberry juice help with uric acid?
+    - I heard pineapple juice is a remedy, is it?
+    - Is freshly squeezed juice better than store bought?
+    - How much apple juice can I have?
+    - Is a small glass of OJ at breakfast a problem?
+    - Would eating the fruit be better than juicing it?
+    - Does homemade juice still raise urate?
+    - Is my morning fruit smoothie making things worse?
+    - Why is 100 percent juice on the avoid list?
+    - Can I drink grape or pomegranate juice?
+    - Hello, I am 58 and drink a big glass of orange juice each morning. Could it be feeding my gout?
+    - Will cranberry juice help to clear uric acid?
+    - Sir, I take fresh sugarcane or pomegranate juice daily for health. My uric acid is 8.0. Are these juices good for me or not?
+    - OJ every morning, bad?
+    - Cranberry juice help at all?
+    - Been making big fruit smoothies thinking I was being healthy. Backfiring?
+    - It's 100 percent juice with no added sugar, so surely apple juice is fine?
+    - Got a juicer for Christmas. Are fresh pressed juices okay or as bad as soda?
+- id: best-drinks-posts
+  entryId: best-drinks
+  messages:
+    - No beer, no cola, no orange juice, so what can I actually drink with gout apart from plain water?
+    - Given up beer and Coke and I'm bored stiff. Any ideas for something gout friendly to have in the evening?
+    - Is sparkling mineral water as good as still for someone with high uric acid? I get through about two litres of Perrier a day and someone at work told me the bubbles make it acidic and bad for my toe.
+    - What should I order at the bar that won't set off my gout?
+    - Are flavoured seltzers like LaCroix fine for gout sufferers? I go through about six cans a day.
+    - My husband hates water and lives on orange juice and lemonade. He's just had his second attack, what should I be buying him instead?
+    - I drive a truck and used to get through energy drinks and sweet tea all day. The doctor said those have to stop now my UA is 9. Which beverages are the good ones to keep in the cab?
+    - I've sorted my meals out since the diagnosis, but I'm thirsty all the time in this job and never know what to grab from the machine. What's the best thing to drink with high uric acid?
+    - Is soda water with a slice of lime a safe choice, or is carbonation an issue with gout?
+    - Does it matter whether I drink tap, filtered or bottled mineral water for my gout?
+    - Could you give me a rundown of which drinks are good and which are bad? I've found loads about food since my diagnosis but very little about what to put in my glass other than no beer.
+    - I got a SodaStream to help me drink more. Is homemade carbonated water OK for gout?
+    - Looking for non alcoholic drinks that are safe for a gouty person at Christmas.
+    - Is there any beverage that's actually beneficial for gout, or is it all just about avoiding the bad ones?
+    - On allopurinol and told to keep my fluids up but I find plain water makes me gag after a few glasses. What other drinks would be a sensible way to stay hydrated without raising my uric acid?
+    - Is tonic or club soda the better pick when you have gout?
+    - What do you all sip on through the day? I need a replacement for my fruit juice habit since the flare.
+    - Coconut water, squash or just water, which is the best everyday drink with gout?
+    - We're hosting my father in law who has bad gout, and I know he can't have beer or regular pop. What drinks should I get in so that he has something nice to have with dinner?
+    - Someone said a high bicarbonate mineral water like San Pellegrino is the best kind for gout. Is one water better than another?
+    - No beer, no cola, no juice. What on earth is left for me to drink with gout?
+    - Going to the pub with mates on Friday and staying off the booze because of my toe. What should I order that won't set it off?
+    - I get through a lot of LaCroix and plain seltzer, does the carbonation matter for gout at all?
+    - I work outside in the heat and used to live on Gatorade and sweet tea. After two attacks I want to change. What's the best thing to fill my cooler with?
+    - Bored stiff of plain water after a month of being good. Any ideas for something to have with dinner that won't raise my uric acid?
+    - My father has just come home after a bad flare in his knee and I'm doing his shopping. What drinks should I stock up on and which should I leave on the shelf?
+    - Is coconut water a good thing to drink when you have gout?
+    - What do you all sip in the evening instead of wine now that you've got gout?
+    - Does distilled or filtered water do more for uric acid than ordinary water? A neighbour is trying to sell me a machine.
+    - If you had to rank drinks from safest to worst for gout, what would come top?
+    - I started allopurinol last week and was told to keep my fluids up. Does it have to be water or are there other good choices like flavoured seltzer?
+    - Perrier and San Pellegrino, fine with gout or not?
+    - Looking for a non alcoholic drink for Christmas day that's safe for my gout, everything festive seems to be loaded with sugar.
+    - Is there anything I can drink daily that's actually good for gout?
+    - I've been told to drop the lager and the lemonade after a urate of 530, and honestly those were the only two things I ever drank. I find tap water really dull. What do other people with gout have instead?
+    - We've got a week at an all inclusive coming up and I've promised my wife no cocktails after last year's flare. Looking at the soft options at the bar, what would be the best thing to keep ordering all day?
+    - I've been buying expensive bottled spring water because a forum said it was better for gout than what comes out of the tap, and I also like fizzy water with meals. Does the type of water matter at all?
+    - My husband takes allopurinol and is supposed to drink more, but he'll only have things with bubbles in. Would club soda or unsweetened seltzer be a good choice for his gout, or is there something better I could get?
+    - I entertain clients three nights a week and need something in my hand that isn't wine or a sugary mixer, as I've had two attacks since the summer. What's the safest thing to ask the barman for?
+    - Now that the flare has gone I'm sorting out my habits one by one, starting with what I drink through the day. Could you tell me which drinks are the good ones for uric acid and which to keep for rare occasions?
+    - What can I drink besides plain water?
+    - What's a good evening drink instead of alcohol?
+    - Which beverages are linked to lower gout risk?
+    - What soft option should I order at the pub?
+    - Is sparkling water with lime a good choice?
+    - I'm bored of water, give me some alternatives
+    - Are milk, coffee and tea all on the safe drinks list?
+    - Does club soda count as a good drink?
+    - Is there a beverage that actually treats gout?
+    - List the drinks to choose and the drinks to cut
+    - What should I keep in the fridge to drink?
+    - Is fizzy water as good as still?
+    - Doctor, I have left beer and soda because of gout and I am bored of plain water. What else may I safely drink?
+    - Which beverages are suitable for a uric acid patient?
+    - Is coconut water or flavored sparkling water a decent thing to sip all day?
+    - So sick of plain water
+    - No beer, no soda, no juice. What on earth do you guys drink?
+    - Is fizzy water like LaCroix fine?
+    - What can I order at the bar that isn't booze or sugar and isn't depressing?
+    - Is sparkling water good for gout?
+    - Does seltzer do anything for uric acid?
+    - Would soda water ease my gout at all?
+    - Is fizzy mineral water helpful or harmful for flares?
+    - Can I drink La Croix with gout?
+    - Is sparkling water any good for gout?
+    - Does soda water do anything for uric acid?
+    - Will drinking seltzer benefit my gout?
+    - Is carbonated mineral water helpful or harmful?
+    - Bubbly water ok for gouty people?
+    - drinks that are ok with gout
+    - gout safe drinks?
+    - what should gout sufferers drink
+    - good things to drink for uric acid
+    - What should I be drinking with gout?
+    - Top beverage for high uric acid?
+    - Any drinks that are good for gout?
+    - Besides water what's safe to sip?
+    - Most gout friendly thing to drink?
+- id: flare-after-lifestyle-change-posts
+  entryId: flare-after-lifestyle-change
+  messages:
+    - Quit drinking three weeks ago and got the worst attack of my life. Why?
+    - I cleaned up my diet completely in January, no red meat, no soda, loads of veg, and I've had more gout since than in the whole of last year. Is this some kind of detox effect?
+    - After my blood test scared me I stopped the beer, the fizzy drinks and the red meat all on the same day. Two weeks on I've got my first attack in ages. Did I shock my system?
+    - It seems so unfair that the moment I start living healthily my toe blows up.
+    - Is it possible that cutting out purines dropped my uric acid too fast and shook some crystals loose? I'm not on any medication.
+    - Is it common to get a rebound attack when you first cut out all the bad stuff?
+    - Has anyone had an attack right after switching to healthy eating, and did it settle if you stuck with it?
+    - I was a six pack a night man for twenty years with one attack. Sober for two months and I've had three. My wife jokes I should start again. What is going on?
+    - Does gout get worse before it gets better when you change your diet?
+    - Stopped all sugar and takeaways a fortnight ago and now my ankle's gone. Did I do it too suddenly?
+    - I'm wondering if this flare is a good sign, meaning my new way of eating is clearing out the old deposits.
+    - Went on a health kick after my diagnosis, salads, water, no wine, and promptly had a second attack. Was changing everything a mistake?
+    - I've been off alcohol for a month and my gout is more active than when I was drinking, which makes no sense to me.
+    - My doctor told me to drop the seafood and the booze, which I did to the letter, and ten days later I can't walk. I feel like I'm being punished for doing the right thing.
+    - Is there such a thing as alcohol withdrawal gout?
+    - Since I overhauled what I eat I've been getting little attacks in places I never had them. Could the change itself be stirring things up?
+    - Gave up meat for Lent and got gout in week two, how does that work?
+    - I thought stopping drinking would be the end of it. Instead, 45 days sober, here's another flare. Should I expect more while my body adjusts?
+    - My wife and I started eating properly in the new year, with home cooking and no snacks, and my reward has been two flares. I'm close to giving up. Could the healthier food be causing them?
+    - My partner started a low purine plan from the hospital sheet last month and has been in pain almost ever since he began it. Can a sudden improvement in diet bring attacks on?
+    - Swapped my nightly wine for herbal tea and within a week had a gout attack, first in a year. Is my body reacting to the change?
+    - I stopped drinking three weeks ago to help my gout and I've just been rewarded with the worst attack of my life. How is that fair? I was a four cans a night man and honestly I'm tempted to start again.
+    - Can going sober actually bring on a gout attack?
+    - Cut out red meat, seafood and sugar on January 1st and have had two flares since, more than all of last year. Is my body adjusting or am I doing it wrong?
+    - Is it possible that cleaning up my diet has lowered my uric acid enough to shake crystals loose? I'm not on any meds and the toe went off ten days in.
+    - Every time I go on a health kick I get gout, and when I go back to beer and burgers it leaves me alone. What is going on? This is the third January in a row that it has happened.
+    - Went vegetarian a month ago and now my ankle has flared for the first time. Should I stick with it?
+    - I drank daily for 25 years with never a twinge, quit in the spring, and got my first gout attack six weeks later. Are the two connected?
+    - Has anyone else found things got worse before they got better after overhauling what they eat?
+    - Did Dry January cause my flare? First week off booze and boom.
+    - My husband finally gave up his nightly six pack and started eating salads and now he's on crutches. He says it proves the beer was harmless and wants to go back to it.
+    - Since the diagnosis I've switched to a strict low purine menu and lots of water, and two weeks later here's another attack. Is this some kind of detox reaction?
+    - Is there such a thing as a withdrawal flare when you come off alcohol suddenly?
+    - I gave up soda and fast food, started walking every day, and bang, gout in the other foot. Can a sudden change in habits shock the system?
+    - A friend says the attack I got after changing my eating is a good sign and means the old deposits are clearing out. I'd love to believe that, is it true?
+    - Forty days without a drink and my feet have never been so bad. How long does this rebound go on after quitting? I'm not on allopurinol or anything, I just gave up the booze for my gout.
+    - Why would gout strike right after I started eating healthy?
+    - Maybe I changed too much at once. No booze, no meat, smaller portions, all in the same week, and now my knee is swollen. Should I have eased into it?
+    - I gave up whiskey for Lent and had a flare in week two, same thing happened last year. Is stopping a trigger in itself? The rest of the year I have a couple every night and hardly get any gout.
+    - Started the diet sheet the nurse gave me and within days the toe lit up again. I feel like the changes backfired.
+    - I'm wondering if dropping from 30 beers a week to none made my levels swing and that's what set this one off. Does that happen?
+    - New year, new diet, new gout attack. Was it a mistake to change anything?
+    - I gave up meat and got an attack, why?
+    - Should I go back to drinking since quitting gave me a flare?
+    - I swapped beer for juice and now my gout is worse
+    - Does flaring after cleaning up my diet mean crystals are clearing?
+    - Two weeks sober and my toe blew up
+    - Can going vegetarian suddenly set off an attack?
+    - Was changing my eating a mistake, I flared right after?
+    - Dry January gave me gout, how is that fair?
+    - Is it a detox reaction when you flare after stopping alcohol?
+    - I started eating healthy last month and had my worst attack yet
+    - Could the soda I drink instead of beer explain flaring since I quit?
+    - Do people get a rebound attack after cutting out booze?
+    - Hi, I gave up alcohol and meat on New Year's Day and have had two attacks since, more than when I was drinking. I am 49. How can that be?
+    - Quit drinking and got a flare?!
+    - Three weeks sober, eating salads, and rewarded with my worst attack ever. Is this some detox thing?
+    - Why does it hit every time I clean up my act?
+    - Doing dry January and I've had two attacks already. Should I just go back to drinking?
+    - Gave up meat a fortnight ago and my foot exploded. Can a sudden diet change shock your system?
+    - Every time I give up the booze my gout goes mad! How does that make sense?
+    - Did dry January and got my worst attack ever, why?
+    - Weird but I only seem to flare after quitting beer. Anyone know the reason?
+    - Three weeks sober and my foot has exploded. Was I better off drinking?
+    - No joke, cutting out wine brought on a flare. What gives?
+    - Since cleaning up my eating I've had new twinges, might hidden deposits be breaking up?
+    - Could cutting out meat and beer have started melting crystals in joints that never hurt before?
+    - Is my new healthy diet loosening old urate I wasn't aware of?
+    - I changed how I eat and now other spots ache, is that buildup clearing out?
+    - Would better food alone be enough to disturb silent crystals and cause this?
+    - Might my new healthy eating be shaking old crystals loose?
+    - Is cutting out meat and beer what's stirring up the deposits?
+    - Could the diet change itself be making crystals shift and hurt?
+    - Since eating clean I ache more, is it breaking up the urate?
+    - Can going low purine knock crystals free and cause a flare?

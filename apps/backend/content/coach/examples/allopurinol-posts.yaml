@@ -1,0 +1,1770 @@
+- id: what-allopurinol-does-posts
+  entryId: what-allopurinol-does
+  messages:
+    - I like to know what I'm putting in my mouth every morning. How does allopurinol actually work in the body?
+    - Does allo stop you making uric acid or does it help you pee more of it out?
+    - Picked up my first prescription for allopurinol today and the doctor didn't say much other than take it every day. I've only ever used naproxen for attacks. What is this one supposed to do for me?
+    - Is allopurinol a painkiller or an anti-inflammatory or something else? It was just added to my repeat list.
+    - Will allopurinol get rid of the crystals I already have or only prevent new ones?
+    - What's a xanthine oxidase inhibitor in plain English? That's what it says on my allopurinol leaflet.
+    - If allopurinol blocks purines being turned into uric acid, then where do the purines go instead? I'm the kind of person who needs to understand a drug before I swallow it every day for years.
+    - Sorting out my aunt's pills into her weekly box and there's a new one labelled Zyloric 100. She had a bad foot last month. Is that the same thing as allopurinol, and what's it for?
+    - My dad's been given something called Zyloprim for his gout. What kind of medicine is it?
+    - I'm told I'm an under excreter, so how would a drug like allopurinol that works on production help me?
+    - Am I right that allopurinol doesn't touch the crystals directly, it just lowers the blood level and then they dissolve by themselves? A friend says it breaks them up like a descaler and I think he's wrong.
+    - My toe doesn't hurt any more, so help me understand what purpose the allopurinol is serving in there.
+    - Does AP act on the liver, the kidneys or the joints themselves?
+    - Can someone explain simply how a little 100mg pill is meant to prevent gout attacks?
+    - After my fourth attack the GP wants me on allopurinol. UA is 530. Before I say yes I'd like to understand whether it treats the actual cause or only masks the symptoms like the ibuprofen does.
+    - Does allopurinol work on uric acid from food or just what the body makes itself?
+    - Everybody on here talks about allo like it's a miracle. What is it exactly?
+    - Tell me about allopurinol please, I start it on Monday and know nothing beyond the name.
+    - I have been taking allopurinol for six years and, embarrassingly, I've never known what it does. My daughter asked me and all I could say was it's for the gout. What is the mechanism?
+    - Is allopurinol a kind of steroid or diuretic? I'm trying to figure out what class of drug I've been put on.
+    - I picture it as being like an antacid for the bloodstream, though my wife says that's nonsense. Does allopurinol neutralise the acid that's already in your blood, or does it go about it some other way?
+    - How is it that allopurinol prevents flares if it has no effect on inflammation?
+    - The nurse said allopurinol turns off the tap, and I nodded along but didn't follow. I've got a level of 8.9 and a history of toe and ankle attacks. What tap, and what happens to my joints once it's off?
+    - What benefit am I supposed to be getting from these allopurinol tablets?
+    - Does allopurinol pull uric acid out of the joints and tissues, or does it only deal with what's circulating?
+    - I keep seeing the word oxypurinol. Is that how allopurinol does its job of lowering urate?
+    - Wife has been prescribed allopurinol and thinks it is to cure the sore toe she has now, whereas I thought it was more of a preventer. Could you explain what it's designed to do so we both understand?
+    - I did a bit of biology at school, so which enzyme does allopurinol block and why does that help gout?
+    - Just been handed a prescription for allopurinol with no explanation. What is it actually doing inside me?
+    - Does allo stop you making uric acid or help you pee it out?
+    - Is allopurinol a painkiller or an anti inflammatory or something else?
+    - I understand it lowers the number on my blood test, but how does that translate into fewer attacks in my foot?
+    - What's a xanthine oxidase inhibitor in layman's terms? That's how the leaflet describes my Zyloprim.
+    - Does the drug attack the crystals directly, or does it only lower the blood level so they dissolve by themselves?
+    - If allopurinol blocks purines from turning into uric acid, what happens to them, do they just build up somewhere else?
+    - My GP says I'm an under excreter, so I don't follow why a pill that cuts production would work for me. Can you explain the mechanism? The pill is allopurinol.
+    - Is Zyloric the same thing as allopurinol and what's it for?
+    - I've had naproxen for attacks for years and now the doctor wants to add something called allopurinol every day. What's the purpose of it? My last blood test was 510.
+    - Does allopurinol only deal with purines from food or also the ones my own body makes?
+    - My mother came home from hospital with allopurinol 100 on her list and none of us know why. She had a swollen toe while she was in. What does it treat?
+    - Will allo get rid of the deposits I already have or just stop new ones being laid down?
+    - Been prescribed allopurinol after my third attack. Trying to understand this medicine before I commit to it. Does it work in the liver, the kidneys or in the joint itself?
+    - I've been swallowing this thing every morning for a year and went from 9 to 5.5, and it struck me that I have no clue why. How exactly does AP bring urate down
+    - A friend calls allopurinol a miracle and says it dissolves gout. Is that really what it does or is it just masking things? I've only ever used colchicine and cherry juice.
+    - I'm an engineer and like to know how things work. Which step in the purine pathway does allopurinol interrupt?
+    - What should I expect allopurinol to do for me, and what won't it do? UA is 9.1 and I've had four attacks.
+    - Is it right that the tablet doesn't touch the inflammation at all and only changes the chemistry of the blood?
+    - Does allopurinol neutralise the acid, like an antacid does in the stomach?
+    - Just started allopurinol and fell down a rabbit hole. I read that it turns into oxypurinol and that's the part that does the work. What is that doing to my uric acid?
+    - Why is allopurinol called a preventer? I don't get how swallowing it when nothing hurts stops an attack months later.
+    - Can somebody give me the basics on allopurinol, I'm totally new to this.
+    - So the allo lowers the concentration, then the crystals leach back into the blood and get flushed out. Is my picture of it about right? I'm trying to explain it to my wife.
+    - Is allopurinol some sort of diuretic? My husband thinks it works by making him wee more.
+    - The pharmacist said it blocks an enzyme. Which enzyme, and why does blocking it help gout?
+    - Does taking allopurinol deal with the root of gout or only the symptoms?
+    - I was expecting pain pills for my toe and got allopurinol instead. What kind of drug is it?
+    - Doc handed me a script for allopurinol and I was out the door in five minutes. What is this stuff actually doing inside me?
+    - If allopurinol only blocks new uric acid, how do the crystals already sitting in my toe ever go away?
+    - What's a xanthine oxidase inhibitor in plain English?
+    - I've been given Zyloric 100mg after my third attack. Is it a painkiller, an anti inflammatory or something else entirely?
+    - Am I right in thinking AP doesn't attack the crystals directly, it just lowers the blood level so they dissolve by themselves?
+    - My father has taken a little white tablet called allopurinol for years and has no idea what it's for. Can you explain it simply so I can tell him?
+    - I understand naproxen, it kills the inflammation. I don't understand the point of the allopurinol when I can't feel it doing anything. How does it help?
+    - Does allopurinol work on the liver, the kidneys or the joints?
+    - Can someone explain the mechanism behind allopurinol? I'm an engineer and I take things more reliably when I know how they work.
+    - So does it neutralise the acid from the food I eat or cut down what my own body produces?
+    - Is allopurinol just masking the gout or does it deal with the underlying problem?
+    - My UA is 9.6 and the rheumy says allo will sort it. Before I commit I'd like to know what exactly it changes in the body and how that stops attacks.
+    - What is oxypurinol and how is it related to the tablet I take?
+    - I was told I'm an under excreter, so why would a drug like allopurinol that reduces production do me any good?
+    - Everyone in my gout group talks about being on allo like it's magic. I've only ever had colchicine. What is it and what's it supposed to achieve?
+    - I always assumed the tablets flushed crystals out through the kidneys, but the leaflet talks about an enzyme. Have I had allopurinol wrong all this time?
+    - The hospital discharged my mother with allopurinol added to her heart tablets and nobody explained. What kind of medicine is it and why would she need it?
+    - 'Trying to get my head round this: allopurinol lowers the level, the low level pulls urate out of the joint, and eventually there''s nothing left to flare. Have I got that right?'
+    - What's the purpose of allopurinol if it does nothing for pain?
+    - Does allo break down uric acid that's already in my blood, or is it more like turning down the tap?
+    - I've had three attacks and always just used ibuprofen, and now the doctor wants me on allopurinol. She said it works on the cause but didn't go into it. What does it actually do once you've swallowed it?
+    - My wife is a chemist by training and asked me how my gout tablet works, and I realised after four years on 300mg of allo that I have no idea. Does it stop uric acid being made or does it remove it?
+    - I'm trying to understand how a pill that acts on an enzyme somewhere in my liver can do anything about crystals down in my big toe. What's the chain of events with allopurinol that ends up with no more attacks?
+    - The pharmacist said allopurinol isn't for pain and I wouldn't feel any different on it, which left me wondering why I've been given it at all. My urate is 540. Can you tell me what it's for?
+    - I pictured allopurinol as a sort of descaler that goes round the joints dissolving the deposits, but a friend says it never touches the crystals and only changes the blood. Which of us has the right idea of how it works?
+    - We've just found a box labelled Zyloric among my late mother in law's things, and now my husband has been prescribed the very same for his foot. What sort of drug is it, and what does it do for gout?
+    - If my body needs to get rid of purines somehow and allopurinol blocks the last step, I don't see where all that stuff ends up. Can someone explain what the drug is doing without too much biochemistry?
+    - Picked up my first month of allopurinol today along with some naproxen. I know what the naproxen is. I'd like a plain explanation of the other one, what it is and how it's supposed to help, before I start on it.
+    - Where do the purines go if allopurinol blocks them becoming uric acid?
+    - Is allopurinol used for anything besides gout?
+    - Why do cancer patients get allopurinol?
+    - Do purines build up in the body on allopurinol?
+    - Is Zyloric the same as allopurinol?
+    - Does allopurinol dissolve crystals directly or just lower the level?
+    - Is allopurinol prescribed for kidney stones as well?
+    - Does allopurinol stop production or flush it out?
+    - Explain the mechanism of allopurinol simply
+    - What exactly is this Zyloprim doing in my body?
+    - What happens to the leftovers once the enzyme is blocked?
+    - Hello, my doctor wrote Zyloric 100 after seeing my reports but had no time to explain. I am 40. What is this tablet for?
+    - I found allopurinol among my elderly aunt's medicines and she cannot recall why she has it. What does it do in the body?
+    - Sir, is allopurinol a painkiller or does it remove the uric acid? I want to understand how it acts before taking.
+    - What is the use of Zyloprim 300 tablet?
+    - How exactly does allopurinol help a gout patient?
+    - Hi, I have been given a repeat prescription for allopurinol but was never told why. I had gout last year. What is its purpose?
+    - Why has my doctor prescribed Zyloric to me?
+    - ELI5 allopurinol
+    - What does allo actually do?
+    - Does allo dissolve the crystals itself or just stop you making more acid?
+    - If the pill blocks purines turning into uric acid, where do all those purines end up?
+    - Just got handed Zyloprim and zero explanation. What am I taking here?
+    - Is allo fixing the underlying problem or only keeping a lid on it? What's it doing in there?
+    - Is allo making my kidneys dump more acid or is it doing something else entirely?
+    - Everyone's answer to everything here is get on allo. What is it and why the worship?
+    - Is allo a painkiller, an anti inflammatory or what? I take it but couldn't tell you why
+    - If most urate comes from our own cells and not from meals, what exactly is the allopurinol acting on? I'm struggling to see how it brings the number down.
+    - You say diet is a small part and the body makes the rest, so does allo block both sources or only the food one? Where does the benefit come from?
+    - I don't follow the mechanism. Purines come from meat and from tissue turnover, and the tablet somehow stops them becoming uric acid? How does it manage that?
+    - Reading that cell death produces the bulk of UA has confused me about AP. Does it cut production, or help you get rid of it, or what?
+    - Can someone explain in simple terms what allopurinol is doing inside me, given that what I eat apparently accounts for so little of the acid?
+    - If allo stops purines converting to uric acid, where do they end up instead?
+    - Something I've always wondered, do the unconverted purines pile up in you when you're on febuxostat or allopurinol?
+    - Since the tablets block that enzyme, how does the body get rid of what would have become urate?
+    - 'Meant to ask the doc this: what becomes of all the purine I eat now that it isn''t made into UA?'
+    - Is there a downside to leftover purines floating about because of a xanthine oxidase inhibitor?
+    - zyloprim
+    - zyloric
+    - allopurinol info
+    - allopurinol 300 mg
+    - is zyloprim an anti inflammatory
+    - does allopurinol work by making you pee
+    - I ask because I have polycythemia, so my urate comes from too many blood cells dying and not from food. Would allo even touch that?
+    - My high UA is down to a blood disorder with fast cell turnover. Does allopurinol only work on dietary purines or on the body's own as well?
+    - With sickle cell my red cells break down early and that's where the uric acid is from, so I'm unsure the tablets can do much?
+    - Bit confused, if psoriasis has me shedding cells and overproducing, how would Zyloric help with that source?
+    - Since mine is made internally (haemolytic anaemia), is a drug like allopurinol going to make any difference?
+    - What's the point of being on allo, in your own words?
+    - 'Allopurinol: what is it meant to achieve?'
+    - Why are you on Zyloric and what are you expecting from it?
+    - What am I supposed to get out of taking allopurinol?
+    - What's your goal with allo, what does it do for you?
+    - If allo stops them turning into uric acid, don't the purines just pile up?
+    - So where do all the unconverted purines go?
+    - Wouldn't blocking that enzyme leave you overloaded with purines?
+    - But then is there a buildup of purine in my system instead?
+    - Doesn't that mean excess purines floating around in the bloodstream?
+    - is allopurinol a steroid or nsaid
+    - is zyloprim a blood pressure pill
+    - allopurinol what type of medication
+    - allopurinol pills
+    - allopurinol 100mg tablet
+    - allopurinol medication
+    - zyloric tablets
+    - allopurinol drug info
+    - what does allopurinol treat
+    - why is allopurinol prescribed
+    - allopurinol is for what condition
+    - zyloprim uses
+    - what does zyloprim treat
+    - zyloric 100 is for what
+    - why would a doctor give zyloprim
+    - zyloprim medication purpose
+    - Starting allopurinol tomorrow, advice?
+    - New to allo, what should I know?
+    - Picked up my first box of allopurinol. Pointers?
+    - Day one on allo, what to expect?
+    - Doc finally put me on allopurinol, any words of wisdom?
+    - how allopurinol works
+    - allopurinol effect on the body
+    - what is the job of allopurinol
+    - allopurinol mechanism simple
+    - what will allopurinol do for me
+- id: allopurinol-side-effects-posts
+  entryId: allopurinol-side-effects
+  messages:
+    - Doctor's finally talked me into it after attack number five. What side effects should I expect from allopurinol?
+    - I've had the box of allo for a month and I'm too scared to start after reading the leaflet. How many people really get problems?
+    - About to begin 100mg after three flares this year. I'm usually sensitive to medication, statins gave me aches and metformin wrecked my stomach. What are the common downsides with allopurinol and do they wear off?
+    - You only ever hear from the people who had a bad time on a drug, and I've read far too many of those posts this week. Do most people tolerate allopurinol OK, and what goes wrong when they don't?
+    - Are side effects more likely on 300mg than on 100mg? I've been fine so far but I'm going up next week.
+    - Feeling a bit off since starting allopurinol, slightly queasy, a bit foggy, nothing dramatic. Are these known effects?
+    - My brother swears allopurinol made him feel awful and quit after two weeks, and my neighbour has taken it for years and notices nothing. I'm next in line. What bad reactions do people typically report?
+    - Any negatives to taking allo that I should know about before I pick up the prescription tomorrow?
+    - What did you notice in your first few weeks on allopurinol, in the way of unwanted effects?
+    - Is allopurinol a harsh drug? I don't like putting chemicals in my body and want to know what it could do to me.
+    - The GP said it's one of the safest drugs there is, but the online reviews of allopurinol are full of horror stories. I'd like a balanced list of what can go wrong and how common each thing is.
+    - The Zyloric leaflet has tiny print and I can't read it. Which adverse effects are the common ones?
+    - My husband starts allopurinol tomorrow. What should I be keeping an eye out for as far as side effects go?
+    - Do the side effects of AP settle after your body adjusts or are you stuck with them?
+    - Two weeks on 200mg and I've had loose stools, some tiredness and a slightly raised liver number on my bloods. I'm also on amlodipine. Are those all on the list for allopurinol or am I blaming it unfairly?
+    - Has anyone had no side effects at all on allopurinol? I could do with some encouragement.
+    - I operate machinery for a living and can't afford to feel rough. Is allopurinol likely to cause me any trouble?
+    - I know to look out for a rash because the doctor, the pharmacist and the leaflet all went on about it. Besides that, what else can allopurinol cause that I might not think to connect with it?
+    - I'm a 68 year old woman, quite small, and have been prescribed allopurinol for gout in my fingers. Are older people more prone to its side effects, and what sort of thing would they be?
+    - Is the cure worse than the disease with allopurinol? The list of possible reactions is as long as my arm.
+    - How safe is allopurinol, side effect wise, for a healthy 40 year old who takes nothing else?
+    - Pharmacist rattled off a load of possible effects from the allo and I didn't take any in. Could you go over the main ones?
+    - Went from 300 to 500mg to get my UA under 5 and I just don't feel quite myself. Hard to pin down. What sort of side effects do people get at the higher allopurinol doses?
+    - Would splitting my allopurinol into morning and evening cut down on side effects, and what are the usual ones anyway?
+    - What percentage of people have to come off allopurinol because it doesn't agree with them?
+    - Nervous about my first allopurinol pill tonight, what might it do to me?
+    - I have managed with cherry extract and diet for years precisely because I fear the side effects of allopurinol. Now my level's 9.6 and I'm out of options. Are my fears about the drug overblown?
+    - Starting right before a busy spell at work. Are there any nasty surprises with allo in the first month?
+    - I'd like to hear the good, bad and ugly on allopurinol reactions before I fill this prescription.
+    - Does even a low dose like 50mg of allopurinol come with side effects?
+    - Since my dad went on allopurinol he complains about something different every day, sick one day and woozy the next. He's convinced it's poisoning him. What is it actually known to cause?
+    - Which allopurinol side effects are harmless and which need a doctor? I don't want to be ringing up over nothing.
+    - My doctor never mentioned any risks when he put me on allopurinol. Are there some I ought to be aware of?
+    - I've been fine on allopurinol for the first ten days, no tummy trouble or anything. Does that mean I've escaped the side effects, or are there others that people commonly run into?
+    - Picked up my first box of allopurinol today and the leaflet has scared me to death. What do people actually experience on it?
+    - What should I watch out for when I start allo?
+    - I've had three attacks this year and the doc wants me on 100mg, but I'm someone who reacts to everything. How well is allopurinol tolerated in general? Statins gave me cramps and I couldn't get on with metformin either.
+    - Do most people get side effects from allopurinol or is it just the unlucky ones who post about it online?
+    - Are the side effects worse at 300mg than at 100? I'm about to go up and I've been fine so far.
+    - Two weeks on Zyloprim and I just feel a bit off, slightly queasy, headachy and not myself. Are these known effects of the drug? I'm on 100mg and take it after my evening meal.
+    - My brother in law says allopurinol is nasty stuff and made him feel dreadful. Is it really that bad?
+    - Starting 100mg on Monday. Common adverse effects of allopurinol?
+    - If I do get side effects from AP, do they tend to wear off after the first few weeks or are you stuck with them? I start on Saturday and would like to know what sort of thing to expect.
+    - I'd like to hear the downsides of this drug before I agree to it. My UA is 8.8 and I know allopurinol works, but what can it do to you?
+    - Dad is 79 and has just been started on allopurinol on top of his heart tablets. What sort of unwanted effects should the family keep an eye out for?
+    - Has anyone taken allopurinol and had no problems at all? I need some reassurance as the bottle has been sitting unopened for a month. Every review I read seems to be about some side effect or other.
+    - Which allopurinol side effects are just a nuisance and which are the ones to take seriously?
+    - Is it normal to feel rough in the first week of allo? Nothing I can put my finger on, just generally lousy. I'm on 100mg and the gout itself has been behaving.
+    - What percentage of people have to give up allopurinol because it doesn't agree with them?
+    - The pharmacist rattled off a list of possible reactions to the allopurinol and I didn't take any of it in. Could you run through the main ones? I had a toddler with me and a throbbing foot at the time.
+    - I had an awful time with colchicine, so I'm nervous. Is allopurinol likely to give me trouble as well or is it gentler? The doctor wants me to start once this attack has settled down.
+    - Does allo have any bad effects I should know about?
+    - Going on 100mg tomorrow, and I have a busy fortnight at work. How am I likely to feel on it, any unpleasant surprises?
+    - I've noticed a few odd things since beginning allopurinol and I'd like to know what's on the official list so I can compare. Nothing major, but I'm five weeks in and see the GP on the 12th.
+    - Do women get different side effects from allopurinol than men? Most of the stories I find are from guys.
+    - My doctor said it's a very clean drug with hardly any side effects, but the printout that came with the allopurinol is four pages long. Who do I believe?
+    - How did your body react when you first went on allopurinol, apart from the flares?
+    - At 600mg a day should I be expecting more in the way of adverse reactions? The rheumy doesn't seem concerned but it sounds like a lot of allo.
+    - Is a low dose like 50 or 100mg of allopurinol pretty much free of side effects?
+    - My husband won't take his allopurinol because of things he read on Facebook about what it does to you. What are the real risks so I can talk him round?
+    - Worried about allopurinol side effects, are they common?
+    - I'm 31 and otherwise healthy, never taken a daily pill. What kind of negative effects could I be signing up for with allopurinol? My uric acid is 9.3 so I accept I probably need it.
+    - Could the allopurinol be why I've felt generally unwell this month, a bit of nausea, a bit of headache? What does it typically cause? I've been taking 200mg since the end of August and nothing else is new.
+    - Besides the famous rash, what other problems can allopurinol give you?
+    - Uric acid has come down nicely to 5.2 but I suspect the allo doesn't suit me. What are the usual complaints people have on it?
+    - I'm putting together questions for my GP and want to understand the side effect profile of allopurinol first, the frequent ones more than the one in a million ones.
+    - Any ill effects from Zyloric 300? Just been switched up to it.
+    - Everyone tells me the benefits of allopurinol and nobody mentions what it might do to me in the first few months. Give it to me straight. I've had gout for three years and the prescription is waiting at the chemist.
+    - Can allopurinol give you headaches most days?
+    - Is a metallic taste a known allopurinol side effect?
+    - Which allopurinol side effects need urgent advice?
+    - Food tastes odd since starting allopurinol
+    - What are the common and the rare downsides of allopurinol?
+    - Do most people tolerate allopurinol fine?
+    - What should I expect to feel when I begin allopurinol?
+    - If allopurinol side effects don't settle, should I tell my doctor?
+    - Are headaches listed on the allopurinol leaflet?
+    - What unwanted effects does Zyloric have?
+    - Which allopurinol problems are just annoying and which are serious?
+    - Does allopurinol come with many adverse effects?
+    - Hello doctor, I am 48 and have been prescribed Zyloric 100 mg for uric acid 8.7. Before starting I want to know whether it has any bad effects.
+    - My husband was put on allopurinol 300 last week. He never reads the leaflet. What reactions should I be looking out for?
+    - Hi, since beginning allopurinol I have a metallic taste and mild headaches. I am 56. Are those known effects of this drug?
+    - Sir, is Zyloric a safe tablet? My mother is 67 and very sensitive to medicines. What problems do people commonly get with it?
+    - I am 39 and nervous about the allopurinol my GP ordered. How many people actually have trouble on it, and what kind?
+    - Any side effects of taking Zyloric 300 daily?
+    - What adverse effects can Zyloprim have in a 60 year old?
+    - Does allopurinol cause headache or bitter mouth?
+    - Respected sir, my physician started allopurinol 100 mg twice daily for uric acid 9.1. I am 55 with BP. My relatives are frightening me about this drug. What are its drawbacks?
+    - Hello, I have been on Zyloprim for a month and just do not feel like myself, slightly off food with a dull head. I am 62. What does this medicine commonly do to people?
+    - Doctor, my mother has begun Ciploric for her gout. She is 70 and lives alone. Please list the common and the serious side effects so that I can tell her.
+    - Hi, I have had the allopurinol in my cupboard for two months because the leaflet scared me. I am 45. Are the side effects as bad as they sound?
+    - Sir, is there any problem in taking Zyloric for a 35 year old? I have got it today and the internet shows many reactions. Please tell which are real.
+    - Doctor, my father is 69 and started Zyloric 100 three times a day. Can it produce any ill effects at his age? Please tell what we should observe.
+    - Hello, I am a 58 year old woman beginning allopurinol next week. I react to many drugs. Is it generally well tolerated, and what do people complain of?
+    - What harm can allopurinol 100 mg do to me?
+    - Are there side effects with Zyloric for elderly people?
+    - Hello, I am 44 and about to take my first allopurinol tonight. Could you tell me what unpleasant effects I might notice in the first weeks?
+    - Allo sides, what did you get?
+    - Headaches since going on allo
+    - Metallic taste from allopurinol?
+    - Zyloric downsides?
+    - Bottle has been on my counter for a month because the leaflet freaked me out. How rough is allo really?
+    - Picking up my first allo script tomorrow, give me the good, the bad and the ugly on how it makes you feel
+    - Do most of you feel totally normal on allopurinol or is everyone quietly putting up with something?
+    - Week two on 100mg and I have this dull headache every afternoon. Is that an allo thing?
+    - Coffee and food taste weird ever since they put me on Zyloprim, anybody else get that?
+    - Do the side effects get worse at 300 than they were at 100 of allo?
+    - My brother says allo made him feel like garbage. Am I likely to feel that way too or is he unlucky?
+    - People only post when things go wrong, so how common is it really to have problems on allopurinol?
+    - If you were going to get side effects from allo, would they show up in the first few days or later?
+    - Felt a bit blah and headachy my first week on allopurinol. Did that fade for you once your body adjusted?
+    - What makes some folks have to quit allo? Like what does it actually do to them?
+    - Any catch with allopurinol?
+    - Allo not agreeing with me
+    - Just curious what percent of you noticed anything at all from taking allopurinol, good or bad
+    - I'm really sensitive to medications in general. How well tolerated is allo by most people?
+    - Migraines have picked up since I went on allopurinol, has that happened to anybody else?
+    - My dad's about to start Zyloprim. What reactions should we be expecting in the first month?
+    - Kept putting off the allo because of all the scary reviews online. Did you feel any different on it?
+    - Everything has tasted like pennies since the pharmacy filled my allopurinol, will that go away?
+    - Is it the kind of drug you notice you're on, or is allo more like taking a vitamin?
+    - Allopurinol, any bad experiences?
+    - allopurinol uses and side effects
+    - zyloprim adverse effects
+    - what are the downsides of allopurinol tablets
+    - allopurinol 100 mg side effects list
+    - about zyloric and its bad effects
+    - What's it been like for you on allo?
+    - Did you feel any different once you were on allopurinol?
+    - How does allo make you feel day to day?
+    - Those on Zyloric, do you feel ok on it?
+    - Notice anything after going on allopurinol?
+    - What side effects did allo give you?
+    - Any bad effects from allopurinol, folks?
+    - Downsides you've noticed on Zyloric?
+    - Allo users, any adverse reactions?
+    - Your allopurinol side effect stories?
+    - 'Q2: The allo leaflet lists dozens of side effects. Which are the harmless ones and which mean trouble?'
+    - I looked up allopurinol online and the list is scary. How would I tell a minor reaction from a dangerous one?
+    - 4) Of all the things Zyloric can supposedly do to you, what can I ignore and what needs a doctor?
+    - Read the insert for my new allopurinol. Where's the line between a nuisance effect and a serious one?
+    - Third question, if I feel odd on allo how do I judge whether it's nothing or something major?
+    - What I want to know is, might all this be from the allo?
+    - Is the allopurinol to blame for how I've been feeling?
+    - So are these things side effects of Zyloric?
+    - Can allopurinol do this to a person?
+    - Would you put these symptoms down to the allo tablets?
+    - Is that likely? Or has going up to 300 of allo brought this on?
+    - Could it be chance, or is the higher allopurinol dose giving me side effects?
+    - It began right after my allo was raised to 500mg, so is the increase to blame?
+    - Might the jump from 100 to 200 Zyloric explain feeling like this?
+    - Do new side effects show up when you take more allopurinol?
+    - Lastly, I'm a bit wary of what else allo might do to me?
+    - The other potential effects of allopurinol are on my mind too, what are they?
+    - Final thing, I'm aware Zyloric has further side effects, should I be concerned?
+    - I suppose my last worry is the rest of the allopurinol side effect list?
+    - And then there's whatever other problems allo can cause, anything I should know?
+    - Does your body get used to allo in the end? I really want to stay on it but feeling this rough every day is wearing thin.
+    - Will I build a tolerance if I persevere? The side effects aren't crippling, only unpleasant, and I'd hate to give up on allopurinol.
+    - How long until the Zyloric stops making me feel off? Keen for it to succeed, not keen on this forever.
+    - Is it just a matter of adjusting slowly? I can function, but I'm not sure I can put up with allopurinol's effects for life.
+    - Do the annoying effects of allo fade with months, or is this how it'll be?
+    - What worries me is whether the allo is behind it.
+    - Might this be down to my allopurinol?
+    - Is the Zyloric to blame, do you think?
+    - Can't help wondering if it's a reaction to the allopurinol?
+    - Could allo be making me feel like this?
+    - Ever since going on allo I keep feeling like I have a bladder infection but the cultures come back clean. Only now wondering if it's the pills?
+    - Peeing constantly and it stings a bit, started a few weeks after allopurinol. Two rounds of antibiotics did nothing. Could the med do that?
+    - Never had waterworks trouble in my life until Zyloric, now I'm up three times a night. Is that one of its effects?
+    - It just clicked that my urinary urgency began the same month as the allo. Has anyone had that from it?
+    - Doctor keeps treating me for cystitis, but I'm starting to suspect my gout tablet, the allopurinol. Plausible?
+    - My legs have been sore since I went from 200 to 300 allo. I golf every week so it's not that. Is the higher dose disagreeing with me?
+    - Don't think it's the gardening, I do that all the time. Could raising my allopurinol be causing these new pains as a side effect?
+    - Felt rough and achy ever since the step up to 500mg. Do you get more adverse effects on more allo?
+    - Nothing's changed but the dose, and now my shins hurt. A reaction to the extra allopurinol?
+    - Was fine on 100, not so fine on 200. Are side effects likelier after an increase of Zyloric?
+    - Feeling off all week and it doesn't seem like a bug. Might it be the allo?
+    - No cough or cold, nobody else at home is ill. Does allopurinol make you feel rubbish?
+    - I can't think what else it could be, so is this something Zyloric does?
+    - Covid test negative, just generally not right since the new tablets. Allo side effect maybe?
+    - Don't believe I've caught anything. Could allopurinol explain it?
+    - What did allopurinol do to you, bad stuff wise?
+    - Any nasty effects from allo for you guys?
+    - Tell me your allo side effect stories.
+    - What problems have people had taking Zyloric?
+    - How rough is allopurinol on the body?
+    - What does it mean when someone can't handle allo?
+    - I see folks saying allopurinol didn't agree with them, what happens to them?
+    - Why do some have to come off allopurinol?
+    - What sort of problems make a person intolerant to allo?
+    - People mention not getting on with allopurinol, in what way?
+    - More side effects on a bigger allo dose?
+    - Did going up to 400 allo cause you problems?
+    - Does high dose allopurinol feel any worse?
+    - Any issues after increasing Allo?
+    - Are bad effects likelier with more allopurinol?
+    - 800 of allo sounds massive, do you get problems at that amount?
+    - Never heard of anyone on 500mg before. Any ill effects?
+    - Wow that's a big allopurinol dose, does it make you feel rough?
+    - Is being on 700 a day harder on you side effect wise than 300?
+    - That's double what I take. Any downsides to so much allo?
+- id: allopurinol-dose-steps-posts
+  entryId: allopurinol-dose-steps
+  messages:
+    - I was started on 100mg in March and my level went from 540 to 470. The surgery has just reissued the same prescription. Shouldn't it be going up, and if so by how much and how often?
+    - UA was 9.6 and after six weeks on 100 it's 7.9. Should the next step be 200 or straight to 300?
+    - How does the doctor work out how much allo I need? Is it by weight or by the blood level?
+    - I've been given 300mg from day one with no build up and everything I read says begin low. Should I query it?
+    - What's the maximum dose of allopurinol? I'm on 400 and still at 6.7.
+    - My plan is 100 for two weeks, 200 for two weeks, then 300 and retest. Does that seem a reasonable ramp?
+    - I have plenty of spare tablets and my next appointment isn't until May. Would it be OK to put myself up from 200 to 300 since my home meter still shows 7?
+    - How long should I stay at each dose before going up?
+    - What's a typical maintenance dose of allo for a big guy, 260 lbs?
+    - My eGFR is 52 and they've started me on just 50mg. Is that a normal starting amount?
+    - GP says 300 is the most she's allowed to prescribe, yet I see people on 600. Who is right?
+    - Been left on the same 100mg for three years and no one has ever rechecked it. Last week's urate was 445. Shouldn't the dose have been adjusted at some point, and by how much?
+    - How many mg would it take to get me from 8.5 to under 6?
+    - I'm at 6.4 on 300mg with good kidneys and no side effects. Would you go to 350 or 400 from here, or is that something only the doctor can work out from the labs?
+    - I'm wondering if I should ask for more, as 200mg has me hovering right on 6.1.
+    - Is there a standard dose of allo for gout or does it have to be worked out for each person?
+    - My brother and I have almost the same uric acid but he's on 100 and I've been prescribed 300. How do they decide, and is one of us on the wrong amount?
+    - Is it safe to jump from 100 to 400 in one go to speed things up?
+    - Thinking of taking a second 100mg tablet each day without waiting for my review, as one obviously isn't enough. Any reason not to?
+    - Doctor wrote increase as directed on the label but never directed me. I've done a month at one tablet. When and how am I meant to step it up?
+    - Would 150mg be a sensible in between dose for me?
+    - I'm a small woman of 74 and 300mg of allopurinol sounds like a lot. Is the dose meant to be tailored?
+    - Had my bloods back at 380 after two months of 200mg, no side effects and one small flare. The nurse says stay put, the pharmacist says go up. What normally decides the dose?
+    - What dose of allopurinol does it normally take to get someone with a UA around 9 into range?
+    - Should dose changes be based on how I feel or on the lab number? I feel fine on 100 but test at 7.4.
+    - My doctor wrote 100 for a week, then 200 for a week, then 300, with no blood tests in between. I'd understood that each step was meant to be checked. Is that schedule too quick?
+    - I'd like to take the smallest amount of allopurinol that will do the job. How do we go about finding what that is?
+    - Rheumatologist wants to add 100mg every month until I'm at goal whereas my GP was going to review in six months. Which schedule is the usual one for building up the dose?
+    - Does a higher starting uric acid mean a higher starting dose of allo?
+    - Just got a script for allopurinol 100mg, level 11.3. Surely I need more than that?
+    - My uric acid is 9.4 and I weigh 240 lbs. How many mg of allopurinol am I likely to need?
+    - Is 100mg of allo enough to do anything?
+    - Been on 200 for six weeks and I've come down from 520 to 410. Would the next step be 300 or straight to 400? Kidneys are fine and no rash.
+    - The doctor started me at just 50mg because my eGFR is 48. That seems tiny, is it a normal place to begin?
+    - How quickly can you go up, 100 every two weeks or should it be monthly?
+    - What's the most allopurinol a person can be prescribed? My GP thinks 300 is the ceiling but I see people on 600 and 800. I'm still 6.9 and have a tophus.
+    - I have plenty of spare tablets and my next appointment isn't until April. Any reason I shouldn't bump myself from 100 to 200 now? It's allopurinol and my UA is 7.5.
+    - We both have gout and both use allopurinol. My brother takes 100mg and I'm on 400mg and we had about the same levels to begin with. How do they work out who gets what?
+    - New to allopurinol. Plan is 100 for a month, blood test, 200 for a month, blood test and so on. Does that sound like the proper way to do it?
+    - Urgent care put me right on 300mg from day one with no build up. Should I ask to begin lower?
+    - Is there a formula, like each 100mg knocks one point off your uric acid?
+    - What is the usual maintenance dose of allopurinol for gout?
+    - Sitting at 6.3 on 300mg. Worth going to 350 or 400, or is that close enough to leave the dose alone?
+    - Does body weight come into the allopurinol dose or is it purely down to blood results? I'm a small woman, 52kg.
+    - Has anyone needed more than 500 a day to get to target, and how long did you spend on each step?
+    - I've been left on the starter dose for a year and nobody has mentioned changing it. Wasn't it supposed to be increased at some point? It's 100mg allopurinol and I've had two flares.
+    - I'm wondering if going from 100 to 300 in one jump is too big a leap, the locum seemed relaxed about it.
+    - what strength of allopurinol should a newly diagnosed person be on
+    - Starting allo with a UA of 9. Rheumy says titrate by 100 every 4 weeks, GP says just take 300 and forget about it. Whose dosing schedule do I follow?
+    - I'd rather creep up by 50mg at a time since I'm sensitive to medicines. Is a slower ramp an accepted way to find the dose? This is for allopurinol, urate 490.
+    - How will I know when I've reached the right amount of AP for me?
+    - My dad is 84 with so-so kidneys and they've prescribed 200mg allopurinol. Is that an appropriate amount at his age?
+    - Allopurinol question from a newbie. Bloods back today, 0.41 after two months on 100mg, no side effects. I see the nurse Friday, what dose should I be asking for?
+    - Is 600mg a day considered a high dose of allopurinol?
+    - I'm impatient to get rid of this gout. Why can't I just take the full dose now rather than spend six months working up to it? They've given me 100 of allopurinol.
+    - Working up slowly on allo from a start of 8. If 150mg gets me to 5.9, is that my dose or would most doctors round it up to 200 for a bit of headroom?
+    - Should the amount of allopurinol be based on how bad the attacks are or on the uric acid number?
+    - Two weeks on 100 and all fine so far. The label says increase as directed but I was never directed. When do I go up and by how much?
+    - Moving over from Uloric because of the cost. What allopurinol dose would they begin me on?
+    - My level was only 7.2 before treatment so I'm hoping a low dose will do. Do some people manage on 100mg for good? I mean allopurinol, I pick it up tomorrow.
+    - I have plenty of spare tablets and my next appointment isn't until May. Could I just move myself from 200 to 300 as I'm still reading 410?
+    - Do I need a blood test before every rise in allopurinol or can I just follow the calendar?
+    - Been on 100mg for two months and UA has only gone from 9.1 to 7.8. What would the next step normally be?
+    - How long should I stay at each level before going up, two weeks or four?
+    - I'm seeing the doctor on Thursday and want to suggest a schedule as she admits she doesn't treat much gout. Currently on 100mg with a UA of 7.9. What would a textbook plan for working up the allopurinol look like?
+    - I've just had a flare on 100mg and the nurse says stay put for another three months before any increase, but my level is still 8. Is it usual to leave such long gaps between allopurinol dose changes?
+    - Wondering what dose most people with fairly mild gout settle on. My UA was 7.6 before treatment and I've had three attacks.
+    - My brother and I both started at about 520. He got to target on 200mg and I'm still over on 400, though we're the same size and eat much the same. Why would the amount needed be so different, and how high might I go?
+    - Is there a rule of thumb for how many points each extra 100mg knocks off, so I can work out what I need to reach 5?
+    - I'm 6 foot 4 and 270 lbs. Does a bigger person need more allopurinol or isn't it done by weight?
+    - Had no side effects at all in my first ten days on 100mg and I'm impatient to get on with it, since my level was 10.5. Is there any reason I can't move to 200 now instead of waiting the full month?
+    - Rheumy started me on just 50mg which seems a tiny amount for a level of 10.2. Is that normal?
+    - I've been on 200mg for a year and my results bounce between 350 and 390, with one mild flare in that time. The GP says that's good enough but I feel I should be on more. How is the final dose supposed to be settled?
+    - My GP put me straight on 300 with no build up, while everyone here seems to have begun at 100. Should I query it?
+    - Can I jump from 100 to 300 in one go to save time or is the 200 stage important?
+    - New doctor wants to add 100 every week until I hit 400. That feels quick to me, what is the recommended pace?
+    - What is the most allopurinol a person can take in a day? I'm on 500 and still at 6.4.
+    - I've been left on the same 100mg for six years and nobody has ever adjusted it. Still get a couple of attacks a year. Shouldn't it have been matched to my blood results?
+    - The locum gave me 300mg tablets to start on after my second attack, with no mention of building up or retesting. I'm 58 with normal kidneys as far as I know. Is it all right to begin that high?
+    - My rheumy has written 100mg for four weeks then increase by 100 monthly to a maximum of 900, which made my eyes water. Do people really end up on that much allopurinol, and how will they know where to stop?
+    - Got to 300mg and my result is 5.8. Is this where I stop climbing or do they usually add a bit more for margin?
+    - I'm 74 and the hospital suggested beginning lower than the standard amount. Does age come into how the allopurinol dose is chosen?
+    - I began at 9.8, got to 8.3 on 100mg and 7.1 on 200mg, with a test every month. By my maths 300 won't quite get me under 6. Would a doctor go straight to 400 or always one step at a time?
+    - With a starting urate of 620, roughly what dose am I likely to end up on?
+    - Due to step up to 200 on Monday but the toe is grumbling a bit. Go ahead with the increase or hold at 100 another couple of weeks?
+    - My level is 6.1 on 200mg, so just a whisker over. Would you go up or leave it there?
+    - Would it be reasonable to ask for 400, since 300 has had me stuck at 380 for two tests?
+    - Plan is 100 for a month, 200 for a month, then 300 and retest. Does that sound like a sensible schedule?
+    - Been on 100mg for two months and UA has only gone from 9.0 to 7.8. Should I be asking for 200 or go straight to 300?
+    - I started on 100mg in April at 9.8, went to 200 in June and got 7.9, and I'm now due another test. My doctor seems to be making it up as he goes. What does a proper dosing schedule look like and where am I likely to finish?
+    - I weigh 120kg and my mate who's 75kg is on the same 300mg. Shouldn't a bigger person need more, or isn't it worked out by weight?
+    - My plan is 100 for two weeks, 200 for two weeks, then 300 and a blood test. Does that sound like a sensible way to ramp up?
+    - Is 600mg a lot? What's the most allo anyone can be prescribed?
+    - My mother is 84 and weighs about 50kg, and has been told to take 100mg of allopurinol with no plan for changing it. Her urate was 490. How is the amount supposed to be chosen for someone elderly like her?
+    - I have plenty of spare tablets and my next appointment isn't until March. Level is 410 on 200mg. Could I just put myself up to 300?
+    - How do doctors work out how much allopurinol you need?
+    - My uric acid was 11.2, so surely 100mg a day is nowhere near enough. Should a higher level mean a higher starting dose?
+    - How long should I stay at each step before going up another 100?
+    - I'm working overseas with no doctor nearby but I can buy allopurinol and get lab tests. I was thinking 100mg for a month, test, then add 100 each month until I'm under 6. Is that how a specialist would do it?
+    - What dose did you end up on to get under 6? I'm starting from 8.5 and trying to guess where I'll land.
+    - Is 150mg a real dose? I'm just over target on 100 and 200 feels like more than I need.
+    - The hospital gave me 300mg from day one and the pharmacist raised her eyebrows. Was I supposed to begin lower and build up?
+    - Ten years on 100mg, never been adjusted or retested. How do I know it's the right strength for me?
+    - I've been on 300 for a year and my results bounce between 6.1 and 6.6, with one small flare in that time. My PCP is reluctant to go any higher as he's never prescribed more. Is 400mg a reasonable thing to ask for?
+    - I'm a small 70 year old woman with a urate of 450 and two attacks so far. What sort of daily amount would be typical for someone like me?
+    - After six weeks on 100mg I've only dropped from 8.4 to 7.6 and the surgery says carry on the same and come back in six months. That doesn't seem enough to me. Shouldn't the dose be going up at this stage?
+    - Rheumy wants monthly increases, but I'm impatient and would like to do weekly so I get there quicker. Any reason not to titrate faster?
+    - Is there a standard maintenance dose of AP or is everyone different?
+    - Got my results today, 6.3 after eight weeks of 300mg. Doc is leaving it up to me whether to try 400. What would you do?
+    - Is there a rule for how much each extra 100mg of allopurinol takes off your uric acid? I'm at 7.3 on 200 and trying to figure out whether 300 will do it or if I'll need 400.
+    - Feeling no side effects at all on 100mg after ten days. Am I okay to move up now or do I need bloods first?
+    - My father takes 100, my uncle 300 and I've been put on 500. Why such a difference when we all have gout?
+    - Would it be better to hit it hard with a big dose of allo for a few months rather than creeping up slowly?
+    - Prescription says take one 100mg daily and review in 3 months. From what I've read that's a very cautious schedule. Is it too slow?
+    - The locum has prescribed 300mg from the off, but everything I've read says begin at 100 or less. My kidneys are fine and my level is 540. I'm tempted to cut them into thirds for the first few weeks. What is the right starting dose?
+    - I had one flare this month on 200mg and the level was 0.40. I'm thinking the dose is too low for me and want to know what the next step up would be.
+    - Is 800mg of allopurinol safe if that's what it takes?
+    - New doctor, new opinion. The old one had me on 200 and this one says everyone should be on 300 regardless of blood results. How is it meant to be decided?
+    - My UA is 9.1 and I weigh 240 lbs. How much allopurinol is someone like me going to need?
+    - GP has put me straight onto 300mg with no build up, and everyone else seems to begin at 100. Should I query it? It's my first time on allopurinol, I'm 48 and my kidneys are fine as far as I know.
+    - I've been on 200mg for six weeks and my level is 6.7. Would the next step be 250 or 300?
+    - What's the maximum daily amount of allopurinol? I'm on 400 and my doctor acts like we've hit the ceiling.
+    - How long should I stay at each dose before moving up, two weeks or a month? The prescription just says increase as directed.
+    - I have plenty of 100mg tablets, so I'm thinking of bumping myself to 200 rather than waiting until March for the appointment. Any reason not to? I've been on the allo for seven weeks and my home meter says 7.3.
+    - Is the allopurinol dose based on body weight, on the blood result or on how bad your attacks are?
+    - My plan is 50mg for two weeks, then 100, then 200 after a retest. Does that look like a reasonable way to ramp up?
+    - Why am I on just 100mg when my neighbor with milder gout takes 300? How do they work out who gets what?
+    - With an eGFR of 55 the doctor has started me on half a tablet of allopurinol. Is that a proper starting dose and how will he know when to go higher?
+    - Been left on the starter dose for a year with no follow up bloods. Shouldn't somebody have adjusted my allopurinol by now?
+    - Is jumping from 100 straight to 300mg too big a step? Latest urate was 470.
+    - Roughly how many points does each extra 100mg of allo knock off? I'm trying to estimate what I'll need to get from 8 to under 6. I've only just begun and the doctor hasn't said where we'll end up.
+    - Rheumatologist wants 500mg and my primary says nobody needs more than 300. Which of them has it right on allopurinol dosing?
+    - What's the normal starting amount for allopurinol? I've never taken it before.
+    - I'm a small woman, 52kg, and have been given the same allopurinol strength as my husband. Should it not be tailored to the person? He's nearly twice my weight and his uric acid was a lot higher than mine.
+    - Can I speed up the titration? Going up 100mg a month feels painfully slow when I'm tolerating it fine.
+    - Sitting at 6.1 on 300mg. Is it worth asking for 400 or would you leave the dose alone?
+    - Does anyone take 150mg? 100 isn't quite doing it and I'd rather find the smallest amount of allopurinol that works.
+    - Finally agreed to go on AP. What's the recommended schedule for working up to a full dose, and where do the blood tests fit in?
+    - I'm wondering if 600mg of allopurinol is an unusually high dose or if lots of people need that much.
+    - The label says one daily for 14 days then two daily, but no blood test has been booked in between. Is that how the allo dose is normally set?
+    - Should I ask for a stronger allopurinol tablet?
+    - How will I know when I've arrived at the right dose of allopurinol for me? Currently 200mg and feeling fine.
+    - Switching over from febuxostat because of cost. What amount of allopurinol would they begin me on and how is it built up from there? I've been on 80mg for two years and my level is about 5.
+    - My doc said to pick between staying at 200 and going to 300, which I didn't expect to be my decision. What is it supposed to be based on?
+    - Is it better to creep up in 50mg increments than 100s? I'm in no rush and want to do the allopurinol properly. Currently on 100 with a urate of 440 and a review in a fortnight.
+    - Level was 10.5 at diagnosis, so 100mg seems like spitting on a bonfire. Why not give me the amount I'll need from day one?
+    - Been on 100mg for eight months and my UA is 7.3. Is that dose too small for me?
+    - I weigh 120 kilos and my brother who is half my size takes the same 300mg. Shouldn't the amount go by body weight?
+    - Is 600mg a day a lot? I've never met anyone on more than 300.
+    - I've got spare tablets and my level is stuck at 410, could I just go from 200 to 300 myself rather than wait six weeks for an appointment?
+    - What is the maximum allopurinol a person can be prescribed for gout?
+    - My doctor says 300 is the ceiling and won't go further even though I'm at 6.9 and still having the odd flare. Is that correct?
+    - How long should I stay on each step before moving up to the next strength of allopurinol?
+    - Plan is 100mg for two weeks, 200mg for two weeks, then 300mg and bloods, with colchicine alongside. Does that sound like a sensible schedule?
+    - Last test was 0.38 on 200mg. Stay put or ask for 300?
+    - Should allopurinol go up in 50s or 100s?
+    - What dose did most people end up on to get their uric acid in range? I began at 560 and am wondering where I'll land.
+    - I'd rather get this over with quickly, is there any reason not to jump straight to a full dose of allo instead of creeping up?
+    - Went from 8.8 to 7.1 on the first 100mg. Can I assume another 100 will knock off the same again and be enough?
+    - Is there a chart that matches your uric acid level to the right allopurinol strength?
+    - The nurse left a message saying carry on with the same dose, but I'm on 150mg and my result was 6.4. Would you ask for a bit more?
+    - My husband has taken the same 100mg since 2015 with no blood test and still gets two attacks a year. How would we find out what he ought to be on?
+    - I have tophi on both elbows, does that mean I need a bigger allopurinol dose than the standard?
+    - Pharmacist looked surprised at my 500mg prescription and double checked it. Is that within the normal range for gout?
+    - Two doctors, two answers. One says 200mg is plenty, the other wants 400mg. UA is 5.9 and I had a mild flare in May. How is the right amount decided?
+    - I've just finished my first box of 100s with no side effects. Do I move up automatically now or wait for a blood test?
+    - Would 250mg be a reasonable in between dose if 200 leaves me just over target?
+    - I started at 9.7, and after six weeks on 100mg I'm at 8.4. The doctor's office just said continue and recheck in six months. That seems awfully slow to me. Shouldn't the allopurinol be going up sooner than that?
+    - I've read that most people need more than 300mg to get to target, yet my GP acts as though 300 is a huge dose. I'm a big man with a urate of 430 on it. What do people typically end up needing?
+    - The locum has started me on 200mg of allopurinol from day one, with naproxen for cover. Everything I read says begin with 100 or less. My kidneys are fine as far as I know. Is that starting amount ok?
+    - I have a three month supply of 100mg tablets and can't get seen until April. I was thinking of adding one more tablet every two weeks until I reach 400. Is that roughly how a doctor would do it?
+    - Dad is 79 and has been on 100mg since the hospital started it two years ago. His last level was 7.8 and he had gout again at Christmas. How do they decide whether someone his age should be on more?
+    - On 300 I got down to 6.1, which is so close. My doctor is happy to leave it there but offered 400 if I want. I have no side effects so far. How would you go about choosing between the two doses?
+    - My friend got to 5.0 on just 100mg of allo while I'm on three times that and still at 6.5. We're about the same age and weight. What determines how much one person needs compared with another?
+    - I'm about to begin and want to know what the road looks like. With a UA of 10.3, what dose of allopurinol would I start on, how big are the jumps, and how long between each one?
+    - The rheumatologist has written that I can go as high as 800mg if needed, and my family doctor nearly fell off his chair. I'm on 450 now. Are doses like that really used for ordinary gout?
+    - How much will each 100 mg of allopurinol lower my level?
+    - Why does my friend need three times my allopurinol dose?
+    - Why start so low on allopurinol?
+    - What's the maximum allopurinol dose anyone takes?
+    - Can I bump my own allopurinol up to get there faster?
+    - What dose of allopurinol would I need for a level of 9?
+    - Is the allopurinol amount based on weight or blood tests?
+    - Are high doses of allopurinol well tolerated?
+    - Can you predict how far 300 mg will bring me down?
+    - What's a normal starting amount of allopurinol?
+    - Why not go straight to the full allopurinol dose?
+    - Hello doctor, I am 50, weight 85 kg, uric acid 9.8, creatinine 1.0. How many mg of allopurinol is right for me?
+    - Sir, I am taking Zyloric 100 once daily and my friend with the same problem takes 300. Which dose is correct? My level is 7.9.
+    - Hi, my GP started me on only 50 mg of allopurinol. That seems tiny for a man of 240 pounds. How do they work out the amount?
+    - My father is on 300 mg allopurinol. What is the highest that can be given in a day, and on what basis is it decided?
+    - Doctor, for uric acid 8.5 should Zyloric be taken 100 mg one time, two times or three times? Please tell the dosage.
+    - What strength of allopurinol is needed for uric acid 10?
+    - Is 100 mg Zyloric enough for me? Age 45.
+    - Doctor, I am 58, gout for three years, uric acid 8.3, kidney test normal. I have allopurinol 100 and 300 both available at the pharmacy. Which one should I be taking?
+    - Hello, my husband takes 600 mg of allopurinol while I take 100 for the same illness. Why is there such a gap, and how does a doctor pick the number?
+    - Sir, my weight is 92 kg and uric acid 10.1. Doctor has given only Zyloric 100 once daily. I feel it is too low. What should be the dosage?
+    - Is 300 mg of allopurinol a high dose?
+    - How much allopurinol should a gout patient take daily?
+    - Hello, my uric acid is 8.9 and I have mild kidney impairment. I am 70. How will my doctor work out how much allopurinol to give me?
+    - What dose is everyone on?
+    - Is 100mg even doing anything?
+    - Started straight on 300, normal?
+    - Max dose of allo?
+    - I'm 6'4 and 270, does a bigger guy need more allopurinol or is it not by weight?
+    - UA is 9.8, roughly how much allo will it take to get me under 6?
+    - How many points does each extra 100mg usually knock off your number?
+    - How quickly did your doc titrate you? Mine wants six weeks between steps and I'm impatient
+    - Anyone on 600 or more? Seems like a horse dose next to what I see on here
+    - Doc has me beginning at 50mg of allo, which seems tiny. What's the logic?
+    - Small woman here and I'm on the same allo dose as my huge brother. How do they pick the amount?
+    - Been on 100 for six weeks. Can I bump myself to 200 since I've got plenty of pills?
+    - Why not just give me the full strength of allo from day one and get it over with?
+    - My mate is fine on 100 and I need 500. Why such a huge difference between people?
+    - Is 300 the standard amount everybody ends up on or is it individual?
+    - How does the doc know how much allopurinol is right for me?
+    - Allo titration schedule?
+    - Doc jumped me from 100 straight to 300, skipping 200. Is that too big a leap?
+    - What milligram of allo finally did it for you and what was your starting number?
+    - Is there a ceiling on allopurinol? I'm at 700 and wondering how much room is left
+    - Been left on the starter dose of allo for a year. Wasn't it supposed to go up?
+    - Does 200 of allo sound right for a level of 8.5, or is my doctor being too timid?
+    - How long do you sit at each allopurinol dose before they move you up to the next?
+    - Is 300mg of allo a lot?
+    - My GP put me straight on 300mg allo, shouldn't it have been less to begin with?
+    - How come I wasn't eased in on 100 of allopurinol like everybody else?
+    - Is it odd that my first AP prescription is such a high strength?
+    - Doc went right to a full dose of allopurinol with no build up. Why would he do that?
+    - I thought you were meant to begin allo small, so why was I given 200 from day one?
+    - 2) Keep the allo at 200 or move to 300?
+    - I'm on 300 a day of allopurinol, would 400 be better?
+    - Is it time to step my AP up from 100 morning and night?
+    - Stick with my current Zyloric dose or add another 100mg?
+    - 5. Would you hold at 250 mg allopurinol or increase?
+    - Is there a rough formula, like each extra 100 of allo knocks a point off your urate? Or does it depend on the person?
+    - If 100mg took me from 9 to 8, can I assume 300 gets me to 6?
+    - How big a drop do people typically see per step of allopurinol ?
+    - Can you predict what dose of AP you'll need from your starting UA, or does everyone respond differently?
+    - Why does my brother get to target on one small tablet when mine barely budges on three? Is there an average effect per mg?
+    - 300 allo holds me at about 5.8, with the odd blip higher. Is that dose enough?
+    - My readings hover just under 6 on 100mg. Leave the allopurinol where it is?
+    - On two tablets a day I'm mostly 340 to 360, bit more after football. Do I need to go up?
+    - If my current AP dose keeps me borderline, would you stay put or increase?
+    - Sitting at 5.6 most weeks on 200. Is this the right amount for me?
+    - so the idea is you begin at 100 and creep up until your urate is low enough for crystals to go?
+    - Do most people work their way up to 300 or 400 allo over a few months to get under target?
+    - if i understand it, the dose gets raised bit by bit until bloods show under 360?
+    - Is gradually titrating AP the standard way to reach the dissolving range?
+    - so nobody starts on the full amount, you step up to whatever gets you below 6?
+    - Been prescribed 300 allo right off, but I read you should begin low. Ring the doctor or just break them in two?
+    - Isn't it safer to ease in on a small dose of allopurinol? Tempted to quarter my tablets for the first weeks.
+    - My script is for 200 from day one and everyone else seems to start on 100. Do I query it?
+    - Should I ask for a lower starting strength of AP to see how I react, or take half on my own?
+    - GP went straight in at full dose Zyloric. Would you go back to him or build up yourself??
+    - Do I need more allo?
+    - Time to increase my allopurinol?
+    - Would a higher AP dose be the answer?
+    - Can I bump my Zyloric up a notch?
+    - What's the proper way to begin allo?
+    - Is my doctor starting me on allopurinol correctly?
+    - How should AP be introduced?
+    - Does this sound like the normal approach for going on Zyloric?
+    - Am I beginning allopurinol the way you're supposed to?
+    - 3) Is 600mg of allo an unusual amount?
+    - How common is it to need more than 300 of allopurinol?
+    - Anybody on 500 or higher?
+    - What's the most AP that doctors will prescribe?
+    - Are big doses like 700 a day normal with Zyloric?
+    - Would bumping my allo from 200 to 300 for a few months get this over with sooner?
+    - If more allopurinol melts them quicker, can I just go up to 600 for a bit?
+    - Thinking of adding an extra 100mg myself to hurry along the clear out, good idea?
+    - Does a bigger dose of allo for a spell mean I'm through the bad phase faster?
+    - Tempted to double my Zyloric temporarily so the deposits shift quicker, would that work?
+    - Typing this with my foot up, naproxen is slowly winning (touch wood). Just been reading that lots of GPs won't go above 300 of allo, is that right?
+    - Flare is easing thanks to the steroids, fingers crossed. Meanwhile I keep seeing that doctors are scared of higher allopurinol doses, why would that be?
+    - Stuck on the sofa with a bad ankle so doing some research. Is it true physicians tend to cap you at 300mg even when you need more?
+    - Nearly over this bout I think. Came across a thread saying it's hard to get 400 or 600 a day prescribed, is there a ceiling?
+    - While the colchicine does its thing I've been browsing, and it seems many docs stop at a low dose and won't budge. How do they decide how high to go?
+    - Should I be thinking about more allo? Is 200 too little?
+    - Do some people need to go higher than 300mg?
+    - Maybe my allopurinol wants putting up, is 100mg too weak?
+    - Would 400 be the next move if 300 isn't cutting it?
+    - How do I know if my current allo dose is sufficient?
+    - Plan is to stay on 100 of allo until this flare dies down and then jump to 300, sensible?
+    - I'll hold at 200mg while the foot is bad and go to 400 after, any problem with that?
+    - Thinking I'd stick with the half tablet for now and triple it once I'm pain free, sound alright?
+    - Is it ok to delay my step up in allopurinol until the attack is over, then go straight to the full amount?
+    - Going to keep to the starter dose this week and move up to 300 when the swelling's gone, good plan?
+    - GP's idea is 100 of allo for a month, then 200, then see. Is that a reasonable way to go?
+    - She wants to build me gradually to 400mg allopurinol and recheck. Sound sensible?
+    - Doc plans to start low and creep up to 300 depending how I get on, is that the usual approach?
+    - The plan is to inch the Zyloric upward over a few months. Good strategy?
+    - My rheumy said we'll titrate to about 300 and review. Would you be happy with that?
+    - Doc has me beginning at 100 again though 200 never controlled it last time. Why not go straight in higher? And roughly how long until I'm at target?
+    - Is the slow build standard even when we know I'll need a lot? UA is 10, any idea how many months to get below 6?
+    - Seems silly to titrate from the bottom when I flared plenty on 300 before. Can you start big? I know it varies but when might I hit 360?
+    - Does everybody have to step up allopurinol gradually? Mine's severe and I'd like a ballpark for reaching a safe level.
+    - Should my starting dose be larger given how bad my gout is, or is creeping up the norm? How long does the whole thing usually take?
+    - Would Zyloric 300 get my level down quicker than 100?
+    - If I went to two Puricos a day would urate fall sooner?
+    - Will 400mg of Progout speed up the drop in UA?
+    - Is a stronger allopurinol tablet going to lower it more rapidly?
+    - Could moving to 200 of Zyloprim hurry my numbers along?
+    - How many mg of allopurinol is everyone on?
+    - What's your daily allo?
+    - 100, 300, 600, what do you all take of allo?
+    - Typical allopurinol dose around here?
+    - How much Zyloric did you end up needing?
+    - Do I need more allo than I'm on?
+    - Is it time to go up from 100mg?
+    - Would bumping my allopurinol be a good idea?
+    - Is 200 of allo enough or should I take more?
+    - Ought I to up the Zyloric?
+    - As the Adenuric hasn't agreed with me I am to try allopurinol instead. Would you kindly explain what strength one begins on and how it is built up?
+    - Switching over to allo next week. What's the proper way to get going, how many mg, how fast to increase, with meals?
+    - Could I have the ins and outs of beginning allopurinol please, i.e. starting amount and when it goes up?
+    - Giving up on Uloric. For someone new to allo, what does the dosing usually look like?
+    - I have the Zyloric in hand at last but little guidance from the surgery. How is the right dosage arrived at?
+    - You're supposed to begin allo low and work up, right??
+    - Isn't a small starter dose safer, to see if you react?
+    - I gather most people kick off on 50 or 100 rather than the full amount?
+    - Best to ease into allopurinol gradually, correct?
+    - Should the first few weeks be a low trial dose of AP?
+    - Roughly how many points does each extra 100 of allo knock off?
+    - Is there a formula for mg of allopurinol versus drop in UA?
+    - I'm at 8.5 on 100mg. Where would 300 likely put me?
+    - Ballpark, what reduction in urate do you get per step up?
+    - If I double my allo will the fall in uric acid double too?
+    - highest allopurinol dosage
+    - allopurinol maximum mg per day
+    - how high can allo dose go
+    - zyloric upper limit
+    - most allopurinol you can take
+    - Cheers.. my GP put me straight on 300 from day one, is that unusual?
+    - Is it odd to begin allopurinol at full strength with no build up?
+    - Everyone else seems to start at 100. Why did I get triple that?
+    - Ok so is 200mg a high first dose of allo?
+    - My very first script says Zyloric 300. Does that seem right?
+    - Has anybody had their allo dose moved up and down over the years?
+    - Do people stay on one strength of allopurinol or does it get adjusted as you go?
+    - Curious whether others have been through several different allopurinol doses?
+    - Is it usual for the amount of allo to change a few times during treatment?
+    - What doses have you all been on along the way and how were they picked?
+    - My GP put me straight on 300 of allo, shouldn't it have been less to begin with? Or is that not even enough?
+    - Everyone else seems to begin at 100 and I got 200 from day one. Is my dose right?
+    - How did the doc pick this amount of allopurinol? Can't tell if it's high or low
+    - Was it a mistake to skip the small starter dose? And will 300mg do the job?
+    - I'm on 100mg, is that a sensible amount or too weak to matter?
+    - Thanks, what's the smallest amount of allo anyone's on?
+    - Helpful, ta. Does allopurinol go lower than 100?
+    - Good to know. Is 50mg of allo even a thing?
+    - Makes sense, what's the minimum allopurinol dose that works?
+    - Nice one, how little allo can a person get by on?
+    - 200 took me from 9 to 7, so by my maths 250 should land me near 6. Why does the doc want to go all the way to 300?
+    - If each 100 of allo knocks off about 60 umol then I only need a tiny bit more. What's the case for a full step?
+    - Is the drop proportional to the dose? I worked out 350 would be enough but was prescribed 400
+    - On paper another half tablet gets me to 5.8. Any reason to jump by a whole one?
+    - First step gave me a 2 point fall, can I assume the next gives the same and pick my amount that way?
+    - saw a thread once saying low dose allo is pointless and you want a proper amount, cant find it now, what was the reasoning?
+    - someone told me 100mg does more harm than good and its better to go big, can anybody explain why
+    - i recall reading that a stronger allopurinol dose beats a weak one.. whats the thinking behind it?
+    - why do people on here push for 300 or more rather than staying on a little dose, looked for the article with no luck
+    - is more allop actually better than less? would like to understand how the right amount is chosen
+    - Don't get the go slow logic. Ramp up fast, dissolve fast, finish sooner, no?
+    - Why creep the dose up over months when a quick climb would clear the crystals earlier?
+    - Surely raising allo rapidly just gets the painful phase over with?
+    - I can't see the benefit of tiny steps, doesn't it only drag out the debulking?
+    - Wouldn't jumping to the full amount shorten the whole ordeal?
+    - As Uloric doesn't seem to suit me, could you outline how one goes about beginning allopurinol, amount, when in the day and so forth?
+    - Changing over from Adenuric. What are the ins and outs of getting started on allo, ie strength, with food or not?
+    - Given my trouble with the other drug, I'd welcome guidance on the right way to commence allopurinol and build it up
+    - Please advise on the practicalities of allo for a beginner, how much, how often, morning or night
+    - Febuxostat is being stopped so I need the details on starting Zyloric properly, dosing schedule etc?
+- id: allopurinol-dose-increase-posts
+  entryId: allopurinol-dose-increase
+  messages:
+    - Every time I have bloods done they put my allopurinol up again, 100, 200, now 300. Does that mean my gout is getting worse?
+    - I came away from the clinic a bit shaken because they've put my allopurinol up for the third time, to 400 now. I've not had an attack since May and thought I was doing well. Does all this raising mean things are worse than they're telling me?
+    - Haven't had an attack since I started, yet the GP has just texted to say double the tablets. I don't see the point of more if it's already working.
+    - I've just had a message through the patient portal, uric acid 6.8, increase to 300mg, recheck in four weeks. That's the same message I had last month with different numbers. What is she trying to achieve by putting it up each time?
+    - What's the thinking behind starting on 100mg and stepping it up, rather than giving the full amount from the start?
+    - The rheumatologist raised me to 400 today even though my uric acid fell from 9.4 to 6.6. I thought she'd be pleased. Why the increase?
+    - My husband's allo keeps being increased and I'm worried it means the drug isn't working for him.
+    - Will they just keep upping it forever or does it stop at some point?
+    - Pharmacy gave me 300s this month instead of 200s, and apparently the doctor changed it after my blood test. Nobody explained. Is that routine?
+    - I was told at the start it would be one small tablet a day. Six months on I'm taking four. What went wrong?
+    - Does needing a higher dose mean I've got a severe case?
+    - A man at my bowls club has been on the same small dose for twenty years, whereas mine has been raised at every visit since I started in the autumn. Is constant increasing the modern way, or is my gout just more stubborn?
+    - I've cleaned up my diet and lost a stone and they've still increased my allopurinol. Feels like a punishment. Why would they do that?
+    - My dad rang me upset because the nurse has doubled his gout tablets after one blood test. He thinks it means he's going downhill. I said it's probably just how they do it, but I'd like to be able to explain why.
+    - Doc wants to take me from 300 to 400 and I'm a bit uneasy, as everybody I know with gout stayed on 300. Should I be alarmed that he's raising it again?
+    - With my blood pressure pill I was given one strength and that was the end of it. With allopurinol it's been 50, then 100, then 150, with a needle in between each. Why does this one have to be inched up?
+    - Got a letter saying my urate is 395 and to go up to 200mg. I've had no pain for months, so what's the reason for changing anything?
+    - The rheumatologist's letter says to uptitrate allopurinol by 100mg monthly and my GP has been doing just that. I'm now on five tablets and getting nervous. Is it expected to keep climbing like this, and what makes them stop?
+    - I thought once you were on allopurinol that was that. Why all the adjustments and repeat blood tests?
+    - I was quite happy on 100mg, no side effects and no gout for three months, and now the pharmacist at the practice wants to step me up to 200 and then maybe 300. If it isn't broken why are they fixing it?
+    - Feeling discouraged, I was hoping to be told I could take less and instead was moved up to 500mg. Can someone explain why it only ever goes upward?
+    - Mum is 79 and her surgery keeps raising her gout tablets a bit at a time. Is this a deliberate plan or are they guessing?
+    - What's the purpose of the stepped schedule on my allopurinol label?
+    - The specialist said I'd probably need several more increases and didn't seem bothered. Is it really no big deal to keep going higher?
+    - Why did they bother with 100mg at all if they knew they'd be tripling it?
+    - Had my review and the dose went up again despite no flares. Is the doctor treating me or just treating a number?
+    - Should I be worried that my allopurinol has been increased twice already?
+    - My level dropped to 370 and the GP still added another 100mg. I'd have thought that was near enough, so why push on?
+    - Each rise in my allo makes me think my kidneys or my gout must be deteriorating. Is that what it signals?
+    - Third time in three months they've bumped my allopurinol up. Does that mean my gout is getting worse?
+    - Why put my dose up when I haven't had an attack?
+    - I feel perfectly fine on 200mg but the surgery rang to say go to 300 after my blood test. What's the reasoning?
+    - Started at 100, now 400, and the rheumy is talking about 500. I'm getting nervous that it just keeps climbing. Is this normal?
+    - Why didn't the doctor simply give me the full amount of allo from day one rather than raising it every month?
+    - My UA dropped from 9.1 to 6.6, which I thought was great, and yet the doc has increased the tablets again. Have I done something wrong?
+    - Is it a bad sign that I need more allopurinol than I started on?
+    - Mum is 81 and her GP has doubled her gout tablet twice since spring. She thinks they must have found something serious. What can I tell her?
+    - I've been really strict with food and off beer for ten weeks and they still upped my allo. Feeling a bit defeated, why is that needed?
+    - Does having my dose raised mean the first one failed?
+    - Just been moved from 300 to 400 and I'm a bit worried about being on more and more medication. Do other people get raised this many times?
+    - My mate has stayed on 100mg for years while mine has gone up at every appointment. Is my gout more severe than his?
+    - Nurse says I'll be going up again after the next test if I'm above 360. Is all this upping really part of the plan or are they guessing?
+    - Should I be alarmed that my allopurinol has tripled since January?
+    - I thought you got one dose and that was it, like my thyroid pill. How come the gout one keeps changing upward?
+    - Went in expecting a pat on the back for no attacks in three months and came out with a stronger allopurinol prescription. I don't get it.
+    - Is the reason for building up in stages so that my body gets used to the allo?
+    - My husband is refusing the higher strength because he says needing more proves it doesn't work. Can you explain why his doctor keeps stepping it up?
+    - Why has my GP booked monthly bloods and warned me the allopurinol will probably go up each time?
+    - Rheumatologist took one look at my 300mg and raised it, after my family doctor left it alone for six years. What is she trying to achieve?
+    - I went in for my results feeling great, no gout since February, and came out with the allopurinol raised from 200 to 300. The nurse only said my number wasn't quite there. Why treat me harder when I'm already well?
+    - This is my third increase since I started in the autumn and my wife is getting worried that something is being kept from us. Is it usual for them to keep adding more allopurinol after every blood test?
+    - When I was first given 100mg I assumed that was my dose. Now I've had a text telling me to take two a day and book more bloods, with no explanation. Does this mean the gout has got worse since I started?
+    - I've always been told to take as little medicine as possible, so it goes against the grain that my rheumy keeps pushing the allo upward, now 400. My level is falling each time. What's the thinking behind carrying on raising it?
+    - It has taken five months and four appointments to creep from 50mg to 300mg, and I've paid for each visit. If they knew I'd probably need this much, why did they keep nudging it up bit by bit?
+    - My mother was upset after her review because the doctor put her gout tablets up again and she thinks she's being punished for not sticking to the diet. Is the increase just a normal part of being on allopurinol?
+    - I had no flare, my kidney tests were fine and my urate dropped by over a hundred, and still the pharmacist at the surgery has stepped my allopurinol up. I'm puzzled. What are they looking for before they'll leave it alone?
+    - Just had the call that I'm going from 300 to 400, the fourth change this year. Part of me feels like I must be a really bad case to need so many increases. Should I be reading anything into it?
+    - A guy I work with says his doctor keeps raising his allo too and reckons it's a racket to sell more pills. Mine has gone up twice now. Is there a proper medical reason for doing it this way?
+    - I feel fine so why is my allopurinol going up?
+    - Will going from 200 to 300 set off an attack?
+    - Does a higher allopurinol dose bring more side effects?
+    - Should I have flare cover each time the dose is raised?
+    - Could these increases hurt my kidneys?
+    - Third increase in three months, is my gout getting worse?
+    - I'm nervous about stepping up my allopurinol again
+    - The doctor doubled my allopurinol though I've had no attacks
+    - Is it normal to have it upped every month?
+    - When will they stop increasing my allopurinol?
+    - Is moving up to 400 riskier than staying where I am?
+    - My GP wants to up the dose again, should I agree?
+    - Hello, I feel fine and have had no attack, but my doctor has moved my allopurinol from 200 to 300 and now 400. I am 57. Does it mean I am getting worse?
+    - Sir, every visit the doctor increases my Zyloric. Uric acid has come from 10 to 6.8. Why more is needed? I am afraid of high dose.
+    - My wife was told to double her allopurinol after the last blood test. She is 64. Is it normal for them to keep putting it up?
+    - Why did my doctor go up to 300 mg when I have no pain?
+    - Allopurinol raised for the third time, should I be worried?
+    - Hello, my urate fell to 390 on 200 mg and I thought that was the end of it, but now they want me on 300. Why go higher when I am improving?
+    - Bumped up again, bad sign?
+    - Doc upping my allo though I feel fine
+    - Third increase in four months and I'm starting to worry my case is really bad
+    - No attacks on 200 but the rheumatologist wants me on 300 anyway. Why mess with it?
+    - Nervous about going up to 400 next week. Is it normal for them to keep raising it?
+    - Going up on allo again
+    - Hit 5.9 and the specialist still wants to add another 100 of allo. Is that overdoing it?
+    - Came back at 6.3 and he wants to raise the allo again. Seems close enough, is it really necessary?
+    - Every blood test ends with more milligrams. Does that mean I'm deteriorating?
+    - Feels like a defeat being moved from 300 to 450. Is needing more a bad thing?
+    - Another month, another allo increase
+    - Was fine with one pill but now they want two. Why keep going up if the attacks have stopped?
+    - Is the slow step up meant to stop me getting a huge attack?
+    - Are they building the dose bit by bit so it doesn't set the gout off?
+    - Is that why it goes 100 then 200 then 300, to avoid a nasty flare?
+    - What's the thinking behind titrating up so gradually, fewer attacks?
+    - So the staged increases are there to keep things from kicking off again?
+    - My husband's knee is already grumbling, will going up on the allo make it hurt more?
+    - Dad has achy wrists as it is. If they raise his allopurinol is that going to get worse?
+    - She's sore in the elbow now on 100mg, so would 200 stir it up further?
+    - With his foot still tender, could the bigger dose they want add to the pain?
+    - I've a niggling hip already, does stepping the Zyloric up aggravate that sort of thing?
+    - GP wants fresh bloods and then might bump me from 300 to 500 of allo. Anyone else been put up that high?
+    - Waiting on labs, doc says next step is probably 400mg a day. Have others gone through this?
+    - Looks like my allopurinol is getting raised again depending on Friday's test. How did that go for you?
+    - Rheumy is talking about 700mg if my UA hasn't budged. Is needing that much something people here have had?
+    - Booked in for a level check with a view to doubling my dose. Similar stories?
+- id: allopurinol-time-to-work-posts
+  entryId: allopurinol-time-to-work
+  messages:
+    - Day 5 of allopurinol, am I covered yet?
+    - My daughter's wedding is in four months and I've finally agreed to go on allopurinol so I can walk her down the aisle. Is that enough time for it to be working properly or have I left it too late?
+    - Six weeks on Zyloprim and my foot is as sore as ever. Am I being impatient?
+    - I took my first tablet on the 3rd and the doctor has booked bloods for the 24th. Starting level was 9.4 and I'm on 100mg. Is three weeks enough for allopurinol to have made whatever difference it's going to make?
+    - I test at home and saw a drop from 8.6 to 7.2 within four days of starting allo, then nothing more for the next fortnight. Does it do all its work in the first week or is there a slower second phase?
+    - Is three months long enough to judge whether allopurinol is going to work for me?
+    - Does it need to build up in your system like antidepressants do, or does it act from the first tablet?
+    - If I retest after three weeks on 100mg will that show the full effect or is it still falling at that point?
+    - After going up from 200 to 300, how many days until the level settles at its new value?
+    - Mum was started on allopurinol a month ago and rings me every few days to say it isn't working. She's 81 and expects pills to act like aspirin. What's a realistic length of time to tell her to wait?
+    - I start tomorrow and have a walking holiday in two months. Will the allopurinol have kicked in enough to protect me by then?
+    - Does allopurinol act more slowly if you've had gout for a long time? I went fifteen years untreated.
+    - I went up to 300mg nine days ago and have a chance of a free blood test at work tomorrow. Will the higher dose of allopurinol have taken full effect by now or would the result be misleading?
+    - Took my first 100mg this morning. Is my uric acid already lower tonight?
+    - The pharmacist said I might not feel the benefit for several months, which seems strange for a drug you take daily. Does allopurinol take that long to lower the uric acid, or does the level fall sooner and the rest follows?
+    - Just picked up the prescription after my fourth attack this year and I'm desperate for some light at the end of the tunnel. How soon do people see results from allopurinol?
+    - Ten days into allopurinol and I feel no different. When should I notice something?
+    - Looking for a rough timeline of the first year on allopurinol, when the levels drop and when you feel the benefit.
+    - I understand the blood level drops first and the symptoms follow later. How big is the lag between the two with allo?
+    - Two weeks in and the test has barely moved, 8.4 to 8.0. I'm drinking loads of water and off the beer. Is it too early to expect more from the allopurinol?
+    - Five weeks on the tablets, no beer, three litres of water a day, and I honestly can't tell that anything has changed as the toe is still tender. How long was it before allopurinol did anything noticeable for you?
+    - Went from 9.3 to 7.1 in the first month on 200mg. Is it likely to keep dropping on the same dose if I give it longer?
+    - How will I know the allopurinol has begun working if I can't feel my uric acid?
+    - GP said give it time but didn't say how much. Are we talking weeks, months or years before AP pays off?
+    - Been on it a month with no attacks, where before I had one every few weeks. Could it be working already or is that luck?
+    - what's the onset time for allopurinol, and when does it reach peak effect on SUA
+    - I've got an insurance medical in 20 days and my urate is 520. Would starting allopurinol now get it down by then?
+    - My husband expected the tablets to fix him within days and is ready to bin them after a fortnight. What timescale should I tell him is normal for allopurinol?
+    - The dose was put up to 300mg nine days ago and the lab can fit me in tomorrow or in a month. Will the change have had time to work by tomorrow, or does allopurinol need longer to settle at a new level?
+    - How soon will allo show up in my blood results?
+    - I've got a retest three weeks after beginning 100mg. Is that long enough for my uric acid to have come down, or will it be too early to tell?
+    - Been taking it faithfully for a month and my foot feels no different. Does it take a while to kick in?
+    - Going to Vegas in six weeks. If I start the allopurinol today will I be protected by then?
+    - Does allopurinol have to build up in your system before it does anything?
+    - Went from 200 to 300mg on Monday. How many days until the new dose has its full effect on my level?
+    - Coming up to two months on the tablets, no side effects, diet much better too. I'd just like to know when people generally reach the stage of thinking yes, this allopurinol has kicked in.
+    - UA was 9.6 and after two weeks of tablets it's 8.1. Will it carry on dropping on the same dose or is that all I'm going to get?
+    - I finally started allopurinol on the first of the month after years of putting it off, 100mg for now with a level of 8.9. I'm not expecting miracles, but how many weeks before it shows in the blood and how long before I feel the benefit?
+    - My husband expected the pills to sort his gout within a week and is already talking about giving up. What's a realistic time frame I can tell him?
+    - GP said give it time but not how much time. Are we talking weeks, months or a year for allopurinol to do its job?
+    - I read one post saying allopurinol lowers uric acid within 48 hours and another saying it takes six months to work. I've just collected my first box and I'm confused. Which is it, or are they talking about different things?
+    - How will I know when the allopurinol has started working, and when is that likely to be?
+    - Seven weeks in, 200mg, still getting the odd twinge and no blood test yet. Is it too soon to judge the drug?
+    - At what point does Zyloric reach full strength?
+    - I've had gout for 15 years and finally gave in and began AP last week. I know it's not instant, but roughly when does the benefit begin?
+    - Does the level fall steadily over months on allopurinol or mostly in the first couple of weeks?
+    - My wife has been on Zyloric for six weeks and says it's useless because her toe still niggles. I think she's expecting it to act like a painkiller. How long should she give it before deciding whether it's doing anything?
+    - Football season starts in September and I began allo in June. Is three months enough for it to have taken hold?
+    - Three months on allopurinol and I can't say I feel any better. How long did you give it before you saw results?
+    - What's the lag between starting allo and it actually preventing attacks?
+    - Doctor is rechecking in 12 weeks, which seems ages. Wouldn't the allopurinol have done whatever it's going to do well before then?
+    - I've taken it every day for three weeks and did a finger prick test this morning, 7.4 compared with 8.0 before. I was hoping for more. Does allopurinol take longer than that to get going, or is this its full effect?
+    - I had a work medical moved up to the end of the month and want my number to look better. I've been on allopurinol for four days. Will it have taken effect?
+    - Is two months without an attack down to the allopurinol already, or is it too early for it to be responsible?
+    - We're walking the Camino in May and I've just been prescribed allo in January. I get an attack roughly every two months at present. Is four months long enough for it to be working properly by the time we set off?
+    - Began 100mg along with colchicine at New Year. I'd like a rough timeline for the allopurinol, when the bloods improve and when I improve.
+    - Took my first allopurinol nine days ago. When does it actually kick in?
+    - I've got labs booked two weeks after starting 100mg. Is that long enough for the allopurinol to have made a dent?
+    - Been on it for a month and honestly feel no different, toe still niggles. How long do you have to give allopurinol before judging it? I haven't had a repeat blood test yet, that's in three weeks.
+    - Does allopurinol start lowering uric acid from the first pill or does it have to build up in your system?
+    - After going from 200 to 300mg, how many days until the new dose has its full effect?
+    - My GP said the tablets take a while, but didn't say if that means weeks or months. When should I notice the allopurinol doing some good? I've been taking 100mg each morning for just under three weeks.
+    - Going on a cruise in five weeks. If I begin allopurinol today will it be protecting me by then?
+    - When did you first feel a real benefit from allopurinol? I'm at week seven and could do with some encouragement.
+    - Is it possible for UA to fall from 8.9 to 6.2 in just ten days of allo, or is that too fast to be real?
+    - How quickly does Zyloric bring urate down? I began last Thursday.
+    - Three weeks on 300mg and I'm at 6.4. Will it keep falling on this dose or have I already had all the drop I'm going to get?
+    - My husband expected the allopurinol to fix him within a week and he's ready to bin it. What's a realistic time for it to start working? He's had gout on and off for eight years and isn't a patient man.
+    - I understand it's not a painkiller, but how long before allopurinol begins to make a difference to the gout itself?
+    - Is allopurinol a slow acting drug? I had assumed it would be like an antibiotic and I'd be sorted by the end of the first box. I'm on day 24 and there are only four tablets left.
+    - At what point can I say the allo is up and running, I've done 20 days without missing one?
+    - What's the lag between starting AP and the uric acid leveling off at its new number?
+    - I bought a meter and have been testing each morning since starting allopurinol on Monday, no movement yet. Too early?
+    - Started 100mg in mid September alongside giving up beer. By when should I expect to see results from the medication?
+    - How many weeks until allopurinol takes effect? Getting a bit impatient here.
+    - The pharmacist told me two to three months for allopurinol to work but online it says levels drop within days. Can both be true? I took my first 100mg on the 5th and my uric acid was 8.4 beforehand.
+    - I'm wondering if six weeks is a fair trial of allopurinol or whether the improvement comes much later than that.
+    - Does it take longer for allo to start helping if you've had gout for decades? I went untreated for 22 years and began last month. I'm 64 now and my starting level was just over 10.
+    - Just collected the prescription. Give me a rough timeline of what allopurinol will have done by one month, six months and a year. I like to know what to expect so I don't give up too early.
+    - Am I covered yet after a fortnight of allopurinol, or is it still getting going?
+    - Feet already feel better after five days on allo. Can it work that quickly or is it placebo?
+    - How long has allopurinol got to be in you before it's doing its job properly? I'm on colchicine too until it does. Today makes 16 days and I haven't missed a tablet yet.
+    - Mum started allopurinol just before Christmas and keeps asking me when it's going to start helping. What do I tell her?
+    - Does allopurinol lower the level within days?
+    - How soon will allopurinol show up in my blood results?
+    - One week on allopurinol, is it doing anything yet?
+    - When does allopurinol kick in after you start?
+    - Would a test after two weeks of allopurinol show a drop?
+    - Why does allopurinol fix the number so much sooner than the attacks?
+    - Can allopurinol take over a year to give the full benefit?
+    - How quickly does urate fall after the first allopurinol tablets?
+    - How long before I notice a difference from allopurinol?
+    - How will I know the allopurinol has started working?
+    - Is a month enough time to judge allopurinol?
+    - Does allopurinol need to build up before it acts?
+    - Hi doctor, I started allopurinol 100 mg ten days ago with uric acid 9.2. I am 41. When can I expect to see some result?
+    - Sir, in how many days Zyloric will bring the level to normal? I have a medical test for job next month.
+    - My husband has been on allopurinol three weeks and says he notices nothing. How long before it kicks in properly?
+    - Hello, 63 year old woman, just collected my first box of Zyloprim. How soon does it start lowering the acid and protecting me?
+    - How fast does allopurinol reduce uric acid in blood?
+    - After how many weeks will Zyloric show its effect?
+    - Sir, I have completed two weeks of Zyloric 100. Before starting my value was 8.8. I am 36. Would it have come down by now or does it need more time?
+    - Hello, I am 67 and began allopurinol at the start of the month. Roughly how long does it take to get into the system and do its job?
+    - Doctor, my mother has taken allopurinol for six days and is asking why she is no better. She is 72. After what period does this medicine start acting?
+    - When will the allopurinol start making a difference?
+    - Hi, I am 54 and have been taking allopurinol for a fortnight. How long does it need before my level drops and the attacks ease off?
+    - When does allo kick in?
+    - Three weeks on allo, no difference
+    - How fast does allopurinol drop UA?
+    - Went from 9.4 to 5.6 in a month on allo. Is it supposed to work that quick?
+    - How long were you on allopurinol before you could tell it was actually doing something?
+    - Day 10 of allo, would a blood test show anything yet or is it too soon?
+    - Took my very first allo this morning. When can I expect to be protected?
+    - Does allopurinol need to build up in your system or does it begin lowering things on day one?
+    - Holiday in six weeks, will the allo have done its job by then?
+    - Only dropped a point after two weeks of allopurinol. Does it keep falling on the same dose?
+    - Allo results timeline
+    - One week in, is it too soon to expect the allopurinol to have lowered anything?
+    - How big a drop did you see at your first blood test after going on allo?
+    - Been taking allo for a whole month and my foot still hurts. When does it start earning its keep?
+    - How soon after going on allopurinol did your bloodwork come back in the good zone?
+    - Does my urate drop as soon as I swallow the first allo or take a while?
+    - How quickly does AP start bringing the number down, hours or weeks?
+    - Is the effect of allopurinol on UA instant or does it build up?
+    - Started Zyloric Monday, would my level be lower already?
+    - Will a blood test after three days of tablets show any fall?
+    - On allo is there a big fall at first and then a plateau, or does it bounce around?
+    - Will my urate keep going down month after month or flatten out quickly?
+    - What does the curve look like after starting tablets, steep then steady?
+    - Is most of the drop in SUA in the first couple of weeks of medication?
+    - Should I expect my numbers to settle soon after beginning AP or go up and down?
+    - If I stay on the same dose does allo keep lowering my urate, or is that it?
+    - Does AP build up and work better the longer you take it?
+    - Will 200mg do more after six months than it has after one, or have I plateaued?
+    - And does your UA bottom out at a certain point for each strength of allopurinol?
+    - Is there further benefit to come from this dose with time or has it peaked?
+    - Only been on allo nine days, could it be working already?
+    - Would the tablets have kicked in by week two?
+    - Am I expecting results from allopurinol too soon?
+    - Feeling better after a few doses of AP, is that even possible yet?
+    - Has Zyloric had time to do anything after a week?
+    - Same boat here, gout runs in my family and I put off treatment for ages. Six weeks on allo now, when did you start feeling the benefit?
+    - Glad it's not just me. After years of flares I finally went on allopurinol in January, how soon did things improve for you?
+    - My mum had it too. I'm three months into the tablets and can't tell any change yet, how long did yours take?
+    - Totally relate, I've had a rough couple of years with my feet. New on AP, at what point does it begin to help?
+    - Been on and off crutches since 2019 and just started Zyloric, how many weeks until you could tell it was working?
+    - Foot is still puffy and sore despite a week of steroids. When is the allopurinol going to kick in?
+    - Finished the pred and I'm limping yet. How many weeks before allo makes a difference?
+    - Knee hasn't gone down even with naproxen. How soon should the daily tablets start helping?
+    - Still hurting after every walk, on AP for 12 days plus a Medrol pack. When does it begin working?
+    - Swelling won't shift. Is there a set time for Zyloric to take effect?
+    - Went from 10.2 to 5.1 in five weeks on allo and no beer! Maybe a dumb question but can it drop too quickly?
+    - Wow, 560 down to 290 after one month of allopurinol! Cut out sweets too. Is such a big fall normal or should I be concerned?
+    - Just got labs, 4.5!! It was 9 at the start of summer. 200mg plus giving up energy drinks. Is that suspiciously fast?
+    - Three weeks of Zyloric and my urate has halved! Thrilled but is it meant to work that rapidly?
+    - 8.8 to 4.9 between two tests 30 days apart, on allo and eating way cleaner. Is a plunge like that ok?
+    - How many weeks on one dose before UA has fallen as far as it's going to?
+    - When does the level plateau after an allo increase?
+    - At what point can you say 200mg has done all it will do?
+    - Is there a standard wait to see the full effect of a given strength?
+    - Will my urate keep dropping on the same amount or does it bottom out, and how soon?
+    - Two months on allo and no improvement yet. I hear it's slow, do I just hang in there?
+    - They say allopurinol needs time to kick in. It's been five weeks, keep going and trust it?
+    - About a month into Zyloric, foot still bad. Is it too early to expect results?
+    - I know it isn't instant but after 8 weeks shouldn't the allo be helping? Stick with it?
+    - Week seven of allopurinol and still hurting, is patience the answer?
+    - Two months on allo and the GP just says give it longer. Is it normally this slow to lower urate?
+    - Week five, level has hardly shifted, told to keep going and retest. Shouldn't it have worked by now?
+    - How soon ought allopurinol to show in the bloods? I've been waiting since Easter.
+    - Nurse says be patient but it's been 7 weeks of tablets. What's the usual time for UA to fall?
+    - Is a month and a half too early to expect results from Zyloric?
+    - Went from 9.4 to 6.1 in three weeks on allo. Will it keep falling on the same dose or is that it?
+    - GP was surprised how fast my urate came down, 520 to 350 in a month, and expects more. Does it carry on dropping?
+    - Does allopurinol plateau after the first few weeks or keep lowering you?
+    - Nurse says no need to increase as my 6.3 will drift down further by itself. Is she right?
+    - Three points off in 25 days, is that unusually quick, and is there more to come at 200mg?
+    - Skipped my allo for three days and restarted Monday. Will a test next week give a true picture?
+    - How long back on the tablets before my level is steady enough to measure?
+    - Dropped to 100mg after a short pause. Is eight days sufficient for UA to settle before bloods?
+    - After a gap in allopurinol, when does it reach full effect again? Labs are in a fortnight.
+    - Changed my dose last Thursday, is it too soon for an accurate reading?
+    - How fast does allo start lowering levels?
+    - When does Zyloric kick in?
+    - Days or weeks before allopurinol changes my UA?
+    - How soon would bloods show the allo working?
+    - Any idea when the allopurinol begins to bring urate down?
+    - Will four weeks of allo be enough to see a drop?
+    - PS would my bloods show a change after just three weeks on 200mg?
+    - Is it realistic to expect lower urate one month into Zyloric?
+    - Test is 30 days after starting allopurinol, should it have moved by then?
+    - Can allo make a real difference to UA in a few weeks?
+    - On 100 of allo daily, when will my UA be down in the 5s?
+    - If I stick with 300mg, how many weeks until the level gets to normal?
+    - Started allopurinol on the 1st at 8.9. Roughly when should it be under target??
+    - How soon will these tablets have my urate below 360 at my current dose?
+    - What's the timeline for allo to bring my number into range if I take it every day?
+    - How quickly does allo show up in your numbers?
+    - When does allopurinol begin lowering urate?
+    - Days or weeks before the tablets change my UA?
+    - What's the usual wait for allo to kick in on bloods?
+    - How soon after starting Zyloric does the level move?
+- id: allopurinol-time-of-day-posts
+  entryId: allopurinol-time-of-day
+  messages:
+    - I'm a baker and get up at 3am, and my main meal is at about eleven in the morning. The box says take daily after food. Which point in my odd day would be best for the allo?
+    - Since attacks come on at night, would it make sense to take my allopurinol in the evening so it's strongest then?
+    - Does it have to be taken with food? I don't eat breakfast and that's when I do my other pills.
+    - I work rotating shifts, days one week and nights the next, so my mornings are all over the place. When should I be taking my 300mg and does it matter if the hour moves around?
+    - Now that I'm up to 500mg of allo, should it all go down with one meal or be shared between two?
+    - I've been taking it at 8am for a year and want to move it to dinner time with my statin. Is it OK to just switch?
+    - Is it better to have all 400mg at once or half in the morning and half at night?
+    - The label only says once daily. Before or after a meal?
+    - Does allopurinol need to be at exactly the same time each day or is a couple of hours either way fine?
+    - Does allopurinol absorb better with a meal, or can I take it when I brush my teeth before bed?
+    - I'm wondering if taking it last thing at night is a bad idea since I won't be drinking any water for eight hours afterwards.
+    - Just collected my first box of Zyloric. I already take thyroxine on waking and ramipril at night, and I'd like to slot this in wherever it works best. Which part of the day is ideal?
+    - My friend takes his Zyloric at night and I take mine at breakfast, and we each think the other is wrong.
+    - My biggest meal is dinner, so should the tablet go then to catch the purines?
+    - The pharmacist said mornings, the doctor said evenings. Does the timing change how well it lowers uric acid?
+    - At weekends I sleep in and take it about noon instead of six. Is that a problem for my gout?
+    - I take a handful of pills at breakfast and nothing at night, so it would be simplest to put the new allopurinol in with the morning lot. Is there any advantage to evenings that I'd be missing?
+    - I only eat between 1pm and 8pm these days. Should my allopurinol go with the first meal or can I keep having it when I get up?
+    - Has anyone noticed better UA numbers from dosing at night compared with daytime?
+    - Do I need a full meal with it or is a banana and a glass of water enough?
+    - Mum's carers only come at lunchtime, so that's the one point in the day when someone can hand her the allopurinol. Is midday as good as any other time?
+    - Does it matter when I take my daily gout pill?
+    - I've been prescribed two 100mg tablets a day. Do I take them together after breakfast or space them out?
+    - Some days I have my allopurinol before my toast and some days after, and occasionally it's with nothing but a cup of tea. Am I making it less effective by being so casual about when I take it?
+    - I read that the body makes more uric acid while you sleep, so is a night dose more effective?
+    - Starting allo tomorrow, is there a right time of day to begin?
+    - I go to the gym at 6am and sweat a lot. Would it be smarter to have the allopurinol after the workout with breakfast or leave it until the evening meal?
+    - Can I take it with juice or tea, or must it be a big glass of water?
+    - For two years I've had my 300mg with supper, and now a new pharmacist has stuck a take in the morning label on the box. My levels are good. Do I need to change?
+    - I find evenings easier to stick to but I was told it's a morning tablet. Is there any real reason for that?
+    - If I'm having a blood test at 9, does it matter that I normally take my allo at night rather than with breakfast?
+    - Right now I take my 300 whenever I think of it, sometimes 7am and sometimes 10pm, but I never miss a day. Would I get more out of it by picking a fixed hour?
+    - Is there a best hour to take my uric acid tablet or is being consistent all that matters?
+    - Is bedtime OK for allopurinol if I ate three hours earlier?
+    - My husband takes his gout tablet before he's even out of bed. Should he wait until he's had something to eat?
+    - What's the proper way to take allo, time wise and food wise?
+    - Allopurinol with breakfast or at bedtime, which is better?
+    - Since attacks tend to hit in the small hours, would taking my allo last thing at night give me more cover?
+    - Just been put on allopurinol for my gout. I don't eat until noon most days. Is it okay to swallow the 300mg on an empty stomach with black coffee at 6am?
+    - I work rotating shifts so my mornings are all over the place. Does the gout pill have to be at the same hour each day? It's allopurinol, 200mg.
+    - The label just says one daily. I take my statin at night and my blood pressure pill in the morning, which lot should the allopurinol go in with?
+    - Does it have to be taken with food?  Allopurinol I mean.
+    - Now I'm on 400mg, should I have it all in one go or 200 in the morning and 200 with dinner?
+    - I'd like to move my allopurinol from evenings to mornings because I keep nodding off before I take it. Any problem with changing the time? I missed three last week that way.
+    - Is it smarter to take AP right before my biggest meal so it's there to block the purines?
+    - Pharmacist said after food, the doctor said whenever. How long after eating should I take my Zyloric?
+    - Has anyone got better uric acid numbers by switching their dose to the evening?
+    - On 300 allo for about a year. Some days I take it at 7 and on weekends it's more like 11. Will those few hours make a difference to my levels?
+    - Do I need a full glass of water with the allopurinol tablet or is a sip of tea enough?
+    - I'm up twice a night to pee as it is, and you're meant to drink a lot with allo. Would morning be the more sensible time? I'm 68 with prostate trouble.
+    - When in the day do most people take their allopurinol?
+    - Starting my first 100mg tomorrow and want to get the routine right from the off. Before breakfast, after breakfast or with supper?
+    - I read that the body makes most of its uric acid overnight. Does that mean an evening dose of allopurinol works harder?
+    - My thyroid pill has to be on an empty stomach at 6am. Can the allopurinol go down at that time too or should it wait for a meal?
+    - Is a banana enough food to take allopurinol with or does it need to be a proper meal?
+    - The half life of allopurinol is only a couple of hours, so shouldn't it be spread through the day rather than taken once? I'm on 300mg and currently have it with breakfast.
+    - Mum's carers only come at lunchtime. Is midday an acceptable time for her gout tablet?
+    - best time to take allo, am or pm
+    - I go to the gym at 5am and sweat buckets. Better to have my allopurinol before the workout, after it, or leave it till evening? I don't eat until about 8.
+    - My pharmacist looked horrified when we talked about my allopurinol. For two years I've taken it just before bed with no food and a mouthful of water. Have I been doing it wrong?
+    - Can I wash my allopurinol down with orange juice or a yogurt drink at breakfast?
+    - I only eat one meal a day, around 6pm. Should the allo be tied to that meal?
+    - Does timing affect how well allopurinol is absorbed, or is it only about remembering?
+    - My old doctor had me take it in the morning and the new bottle says take in the evening. Same 300mg. Is there a reason for one over the other?
+    - I'm on nights for the next month. Do I keep taking allopurinol at 8am, which is now my bedtime, or shift it to when I get up? I'm a nurse.
+    - Would it matter if I took my gout preventer at lunch on workdays and with dinner on days off?
+    - Why does the box say to take allopurinol after meals?
+    - I have two 100mg tablets a day. Together or twelve hours apart?
+    - I'm wondering if there's an ideal hour for allopurinol, like there is with simvastatin, or whether I'm overthinking it.
+    - My wife takes hers with her cereal and I take mine with my evening meal and we each think the other has it wrong. Settle an allopurinol argument for us?
+    - Is it bad to lie down straight after taking allopurinol at night?
+    - Third month of allopurinol, UA down to 6.6. Just got bumped to 300 and thought I'd take it after dinner as that's when I drink the most water. Does that sound sensible?
+    - Should I take allopurinol with food or on an empty stomach?
+    - Can a big allopurinol dose be divided between morning and evening?
+    - Is once a day enough for allopurinol?
+    - Do I need a full glass of water with allopurinol?
+    - Is bedtime okay for my allopurinol?
+    - Breakfast or dinner, which is better for allopurinol?
+    - Why does my allopurinol label say twice daily?
+    - Can I take all my allopurinol tablets in one go?
+    - Should I drink extra fluids through the day on allopurinol?
+    - Does it matter if I take allopurinol before eating?
+    - Does allopurinol have to be at the same hour each day?
+    - Why does the box say take allopurinol after meals?
+    - Sir, I am given Zyloric 100 once a day but timing is not written. Should it be before food or after food, morning or night?
+    - Hello, I work rotating shifts and take allopurinol 300. Does it matter which hour I swallow it?
+    - My mother takes all her other pills at bedtime. Can the allopurinol go with them, or is it better with breakfast?
+    - Which is the best time for my Zyloric tablet?
+    - Hello, I have been prescribed 300 mg of allopurinol as three small tablets. Should I take them all at once after a meal or spread through the day?
+    - Should allopurinol be taken in the morning or at night?
+    - 'Allo: morning or bedtime?'
+    - I skip breakfast, so is it cool to have my allo with dinner instead?
+    - Do you take your whole dose in one go or split it AM and PM?
+    - Does it matter if I'm not taking the allo at exactly the same hour each day?
+    - Is it fine to take allo with my evening meal one day and lunch the next, or should it be fixed?
+    - Since attacks come at night, would it be smarter to have my allo before bed?
+    - Want to move my allopurinol from evenings to mornings. Any issue with switching?
+    - Bottle says take with food and lots of water. Does a coffee and a banana count for allo?
+    - Best time for allopurinol?
+    - I work nights, so when in my upside down day should the allo go?
+    - Does allo work better taken morning or night?
+    - Q3 - When in the day should I have my allopurinol, or makes no odds?
+    - Is there an ideal hour for the AP tablet to get the most out of it?
+    - Breakfast or bedtime for Zyloric?
+    - Following on from that, would taking it in the evening lower my UA more?
+    - Allo has a short half life, so would spreading it through the day work better?
+    - Is three 100s at intervals more effective than one 300?
+    - Would I get steadier levels dividing my allopurinol into morning and evening?
+    - As the body converts AP so fast, does once daily really cover 24 hours?
+    - Any benefit in little and often dosing with Zyloric?
+    - I've got two 100s of allo a day. Both at once or spread out?
+    - People on 400, do you split it morning and night?
+    - Do you swallow all your allopurinol tablets in one go?
+    - Just went up to two pills of AP, should they be taken separately?
+    - Is it one with breakfast and one with dinner, or the whole dose at a time?
+    - Second thing, does allo work better taken at night?
+    - When in the day do you get the most out of allopurinol?
+    - Given that UA peaks in the morning, should I time my pill around it?
+    - Breakfast or bedtime for Zyloric, does it matter?
+    - Is there an ideal hour to have the tablet?
+    - Quick one, I wash my allo down with tea at breakfast. Does it have to be water?
+    - Will swallowing allopurinol with a cappuccino stop it working?
+    - I usually take the pill along with my cereal and milk, is dairy a problem for absorption?
+    - Forgot to ask, is it fine to have Zyloric with my morning coffee or should I leave a gap?
+    - Does it matter what drink the allopurinol goes down with? Mine's normally a milky one.
+    - Keen to know when everyone has their allo. Is AM better than PM?
+    - Did switching your allopurinol to bedtime make any difference?
+    - I've always had mine after breakfast, but is there an advantage to night time?
+    - What time do others take Zyloric, and why?
+    - Also wondering if it matters whether the allo goes in with lunch or supper ?
+    - I work shifts so my allo is sometimes 6am and sometimes 8pm. Levels are fine, is that a problem?
+    - Usually have it with breakfast but on days off I lie in and take it at lunch. Does the hour matter?
+    - So long as I never miss a day, can the timing of allopurinol move around?
+    - My tablet time drifts by several hours depending on plans, UA is 4.9. Do I need to be stricter?
+    - Weekdays morning, Saturdays bedtime. Is it important to take allo at the same time?
+- id: allopurinol-and-kidneys-posts
+  entryId: allopurinol-and-kidneys
+  messages:
+    - Creatinine has crept up to 1.4 and my PCP wants to halve my allopurinol even though the gout is finally under control. Is that necessary?
+    - My father died of kidney failure so I'm very protective of mine, and they test fine at the moment. Before I agree to take allopurinol every day for decades I need to know whether it puts any strain on them.
+    - Since allopurinol leaves the body through the kidneys, does it build up if they're only working at 45 percent?
+    - Had an acute kidney injury last winter from dehydration and they stopped several of my drugs. Function is back to 60 now and gout has returned. Is allopurinol considered safe for somebody whose kidneys have had a knock like that?
+    - Is there a kidney function cutoff below which you can't have allopurinol?
+    - I have stage 3 CKD and one doctor says allopurinol is fine while another says it's toxic to kidneys. Who do I listen to?
+    - Dad is 84 with weak kidneys and heart failure, and they've just added allopurinol to his long list. Is that wise with his renal function?
+    - My eGFR was 72 before allopurinol and it's 64 now. Could the tablets be the cause?
+    - The leaflet says drink plenty and use with caution in renal impairment, and that has made me think the drug must be rough on the kidneys. I'm stage 2, on 200mg allopurinol. Am I reading too much into it?
+    - If I don't manage the 2 to 3 litres of water a day, is the allopurinol going to hurt my kidneys?
+    - Anyone seen their kidney numbers improve after going on AP?
+    - Borderline kidney results, GP still wants me on Zyloric. Safe?
+    - Will taking allo for decades wear out my kidneys?
+    - My eGFR has been sliding for a few years and is now 48, and the gout is getting worse with it. The renal team want me on allopurinol but my GP always said it was risky for kidneys. Has the thinking changed?
+    - My neighbour told me her husband ended up on dialysis because of his gout pills and now I'm scared to start the allopurinol I was given. Is there any truth in it?
+    - I've been on 300mg for eleven years and at this year's check my creatinine was above the range for the first time. I also take ramipril and the odd ibuprofen. How likely is it that the allopurinol is the cause?
+    - A bit of protein showed in my urine at my annual check. I've taken 300mg allopurinol for five years. Could that be drug related renal damage?
+    - I came off naproxen because it was affecting my kidneys. Is allopurinol going to do the same thing?
+    - I have polycystic kidneys and a urate of 560 with two attacks so far. Would allopurinol speed up the decline?
+    - Which is worse for my kidneys in the long run, the high uric acid or the allopurinol?
+    - Why does the leaflet say to tell your doctor about kidney problems before taking allopurinol?
+    - I only have one kidney after donating to my sister. Is allopurinol still an option for my gout?
+    - My eGFR is 48 and I've been offered allopurinol. Will it make my kidneys worse?
+    - I only have one kidney after donating to my sister. Is allopurinol still an option for me?
+    - One doctor stopped my allopurinol because of stage 3 CKD and the nephrologist wants it restarted. I'm stuck in the middle. Is it safe for weak kidneys or not?
+    - The leaflet says to tell your doctor about kidney problems, which has scared me off starting. Is this drug tough on them?
+    - Does allopurinol protect the kidneys or harm them? I've read both.
+    - My uncle swears gout pills put him on dialysis and now my whole family is telling me not to take the allopurinol. Is there anything to it?
+    - Has anyone with chronic kidney disease taken allo for years without their numbers dropping?
+    - I'm going up to 400mg next week, will a higher dose put more strain on my kidneys?
+    - With a GFR of 35 is there a limit on how much allopurinol I can have?
+    - I'm diabetic with a bit of protein in my urine and UA of 8.7. The GP wants me on allopurinol but I'm worried about giving my kidneys one more thing to process.
+    - Do I need my renal function watched more closely now that I take allopurinol every day?
+    - I have polycystic kidneys and gout. Is allopurinol the right first choice in that situation or should it be avoided?
+    - Kidney results slightly down at my annual review, been on Zyloric nine years. Should I be blaming the tablets?
+    - Can you take allopurinol with stage 4 kidney disease?
+    - I'm 34 and facing maybe fifty years of this pill. My main fear is wearing my kidneys out. Is that a realistic worry?
+    - Pharmacist asked about my kidney function before she would hand over the allopurinol, why does it matter for this one?
+    - I've had stage 3a kidney disease for five years and have been so careful to avoid ibuprofen and anything else that might harm them. Now I'm told to take allopurinol daily for gout. How can I be sure it won't speed up the decline?
+    - My annual bloods show eGFR down from 78 to 69, and the only new thing this year is 300mg of allopurinol. The GP isn't bothered but I am. Is this medicine known to be bad for the kidneys?
+    - Husband's renal consultant is keen for him to start allopurinol, but the pharmacist printed a warning about kidney impairment and now he won't touch it. His function is about 30 percent. Can it be used safely at that level?
+    - I lost a kidney to cancer in 2018 and the remaining one works well. After three gout attacks they've suggested allo. I'm very protective of that kidney, so is there any risk to it from taking this long term?
+    - I keep seeing comments online that allopurinol destroys your kidneys and that doctors don't tell you. I've been on it eight months and my gout is finally quiet. Is there any truth in that or can I stop worrying?
+    - They checked my creatinine and then said I'd have to begin on half the normal amount of allopurinol because it was a bit high. If my kidneys are already struggling, is it wise for me to be taking it at all?
+    - My eGFR dropped since starting allopurinol, is it the cause?
+    - Can allopurinol damage healthy kidneys over time?
+    - Can the allopurinol dose still be raised with stage 3 CKD?
+    - Creatinine is up a bit on allopurinol, what should I do?
+    - What signs of kidney trouble should I watch for on allopurinol?
+    - Why do weak kidneys mean a smaller allopurinol starting dose?
+    - Did trials show allopurinol worsens kidney function?
+    - Is allopurinol toxic to the kidneys?
+    - Does drinking lots of water protect my kidneys on allopurinol?
+    - My nephrologist is fine with allopurinol but I'm worried
+    - Would swollen legs on allopurinol point to my kidneys?
+    - Is allopurinol okay with a GFR of 40?
+    - Doctor, my creatinine is 1.5 and I have been prescribed allopurinol 100. I am 63. I heard it spoils the kidney. Is it safe?
+    - Hello, since I went on Zyloric my eGFR has dropped from 72 to 61. Could the tablet be responsible? I am 58, male.
+    - My husband has only one kidney after donating. He needs allopurinol for gout. Will it put strain on the remaining one?
+    - Sir, relatives are telling that Zyloric causes renal failure if taken daily. My kidney function is normal now. Please clear my doubt.
+    - Does allopurinol raise creatinine or damage the kidneys?
+    - Can a stage 3 CKD patient take Zyloric?
+    - Hello sir, my father has mild kidney disease, creatinine 1.7, and the doctor has continued Zyloric 100. Another doctor said it is bad for kidneys. We are confused. Please advise.
+    - Hello, I am 66 with a GFR of 45. My doctor wants to raise my allopurinol but I worry about my kidneys. Can they cope with it?
+    - Will daily Zyloric affect my kidney function?
+    - Allo hard on the kidneys?
+    - Creatinine crept up since allopurinol
+    - My buddy says allo wrecks your kidneys and my doc says it protects them. Who's right?
+    - eGFR slid from 88 to 74 in my first six months on allo. Related?
+    - Only got one kidney, is allopurinol still on the table for me?
+    - My nephrologist is fine with allopurinol but the leaflet warns about kidneys. Which do I trust?
+    - Doc is scared to raise my allo because my kidney numbers are borderline. Is that outdated thinking?
+    - Did anybody's kidney function actually improve after getting on allopurinol?
+    - Family history of kidney failure, so I'm nervous allo will put extra strain on them
+    - Allo with low eGFR?
+    - Is it true that allopurinol can cause kidney failure? My aunt keeps sending me articles
+    - Q2 - In practice, does allo wear your kidneys out over the years?
+    - Will taking allopurinol every day gradually harm my renal function?
+    - Honestly, how hard is AP on the kidneys?
+    - Have long term users seen their eGFR go down from Zyloric?
+    - Is the kidney damage thing with allopurinol real or a scare story?
+    - Is allo only hard on the kidneys if you don't drink enough?
+    - Will my kidneys suffer on allopurinol even when I stay well hydrated?
+    - Do I have to down litres of water to stop AP harming my renal function?
+    - Does the tablet wear your kidneys down regardless or can fluids prevent that?
+    - I'm bad at drinking water, am I risking kidney damage on Zyloric?
+    - Is allo rough on your kidneys, anybody?
+    - Can Zyloric damage renal function?
+    - Heard allopurinol wrecks the kidneys, true?
+    - Do I need to worry about my kidneys taking allo?
+    - Does allopurinol put a strain on kidney health?
+    - can allopurinol raise creatinine
+    - zyloric effect on kidney function tests
+    - bun and creatinine high after allopurinol
+    - does zyloprim lower egfr
+    - allopurinol kidney numbers going up
+    - Anybody taking allo with raised creatinine?
+    - Who's on allopurinol with a low eGFR?
+    - Creatinine is 1.6 and I'm on allo, others in this spot?
+    - Experiences of allopurinol when kidney numbers are off?
+    - Has your creatinine been up while using Zyloric?
+- id: allopurinol-drowsiness-posts
+  entryId: allopurinol-drowsiness
+  messages:
+    - Ever since starting allopurinol I could fall asleep at my desk by 2pm. Is that the tablets?
+    - I've been on 200mg for three weeks, my toe has been great, but I keep having to grab the counter when I turn round quickly. Does allo make anyone else lightheaded?
+    - I drive a lorry for a living and the box says may cause drowsiness. How likely is that and should I stay off the road for the first few days?
+    - Went from 100 to 300mg last week and I've felt groggy and spaced out each morning since. Will it wear off?
+    - About an hour after my dose I get a woozy feeling, like being on a boat. BP is normal. Could allopurinol do that? It lasts until about lunchtime and there's no rash.
+    - My husband has been napping every afternoon since he went on the gout pills, which isn't like him at all. Is sleepiness a known effect of allopurinol? He started three weeks ago.
+    - Is brain fog and heavy eyelids normal in the first weeks of AP?
+    - I get dizzy when I stand up quickly, and it began the same week as the allopurinol. I'm also on amlodipine but have been for years. Could the new one be doing it?
+    - Can allopurinol make you feel drugged and sluggish?
+    - I work on roofs so I can't afford to be unsteady. Does this uric acid medicine, allopurinol, affect balance or alertness?
+    - Two months into allopurinol. UA is down to 5.5 which is great but I'm sleeping ten hours and still yawning all day. Has anyone had this on 200mg?
+    - Had a couple of vertigo spells since beginning Zyloric and I'm wondering whether to mention it or if it's unrelated.
+    - Is allopurinol sedating? I'd like to know before I take the first one, as I have a long drive on Thursday.
+    - Day 5 on allo and I feel like I've taken a sleeping pill, no rash or anything else. Common?
+    - My mother is 81 and has been wobbly and dozy since allopurinol was added. I worry about her falling, could it be the cause? She's on 100mg after gout in her wrist.
+    - Tired and a bit dizzy on allopurinol, does it pass?
+    - Ever since I started allopurinol I could fall asleep at my desk by 2pm. Is it the tablets?
+    - Does allo make anyone else lightheaded? Mostly mid morning for me.
+    - I operate a forklift and the label on my allopurinol says may cause drowsiness. How real is that and should I tell my supervisor? I'm due to start it on Sunday and I'm on early shifts all week.
+    - About an hour after my 300mg I get a woozy, spaced out feeling that lasts until lunch. Is that a known thing with allopurinol? I didn't get it on the 100s, only since the increase.
+    - Went up to 200mg last week and I've been groggy every morning, like I took a sleeping pill. Will it wear off?
+    - Is it okay to drive when you've just begun allopurinol? I have a five hour trip on Friday and felt a bit dozy today.
+    - My mother has been unsteady and giddy since the GP added allopurinol, and I'm worried about her falling. Could it be responsible? She's 83, lives on her own and has been taking it for three weeks.
+    - Can allopurinol cause vertigo? The room spun when I got out of bed twice this week and it's the only new med.
+    - Sleeping ten hours a night and still yawning all day since going on AP. UA is great at 5.1 but I feel like a zombie.
+    - Brain fog and sleepiness on allopurinol, anyone? Began in my second week.
+    - I'm wondering if the dizzy spells when I stand up are from the allopurinol or my lisinopril. They only began after I added the gout one.
+    - Is allopurinol sedating? I nodded off in front of the TV three nights running, which isn't like me, and I'm on day four.
+    - Has anyone had heavy fatigue in the first weeks of allopurinol, the kind where you need a nap after work?
+    - I'm a pilot so I need to know whether allopurinol can affect alertness or balance before I agree to start it.
+    - Feel slightly drunk and wobbly after taking my Zyloric even though I haven't had a drop. Normal?
+    - Husband is so lethargic and sleepy since starting his allopurinol that he's stopped going out. No rash or temperature. Does it do that to people? He's 72 and was out in the garden every day before this.
+    - Can I drive if allopurinol makes me groggy?
+    - I'm exhausted all the time since starting allopurinol
+    - Should I switch drugs if allopurinol leaves me lightheaded?
+    - Is unusual fatigue on allopurinol something to report quickly?
+    - Could tiredness on allopurinol mean a liver or blood problem?
+    - I feel woozy an hour after my allopurinol
+    - Is it safe to operate machinery when new to allopurinol?
+    - Allopurinol makes me want to nap all afternoon
+    - Should I see the doctor about dizzy spells on allopurinol?
+    - Does allopurinol sap your energy during the day?
+    - Foggy and sluggish on allopurinol, do I just put up with it?
+    - Is feeling drained a reason to try something other than allopurinol?
+    - Doctor, I drive a school bus and have felt very sleepy since starting allopurinol two weeks ago. I am 54. Is it the medicine?
+    - My father gets giddy and wants to lie down after his Zyloric. He is 75. Does this tablet cause such a thing?
+    - Can allopurinol make me lightheaded and groggy all day?
+    - Sir, after taking Zyloric in the morning I feel drowsy in the office and my head spins a little. Is it a known effect? I am 42.
+    - Allo making me a zombie
+    - Brain fog and sleepy on allopurinol
+    - Since starting allo I could nap at my desk by 2pm. Does that wear off?
+    - Bit lightheaded about an hour after my allopurinol each day, anyone else get the spins?
+    - I drive a forklift, is allo going to make me groggy?
+    - Anybody feel wiped out and woozy in their first week of allopurinol, and did it lift?
+    - Absolutely knackered all day since the allo went to 300. Anybody else dragging?
+    - Feel kind of stoned and slow on allopurinol, like my head is full of cotton
+    - Fatigue from allo?
+    - Dizzy spells on allo
+    - Yawning my head off since starting allopurinol. Did moving it to evening fix the sleepiness for anyone?
+    - Just got put on allo for my levels and I'm completely wiped out. Anyone else?
+    - Started allopurinol last week on GP's orders, is it normal to be this exhausted?
+    - Since the doc gave me Zyloric I can hardly keep my eyes open. Did that happen to you?
+    - Has allopurinol left anybody with zero energy? Mine was prescribed for a UA of 9.
+    - New to allo and the fatigue is crushing, is it the pill?
+    - Can allopurinol wear you out?
+    - Is being sleepy an allo thing?
+    - Does Zyloric make you lethargic?
+    - Low energy from allopurinol?
+    - Will the sleepiness from allo wear off? Better to have it at night?
+    - How long does the groggy feeling last on allopurinol, and should I move it to bedtime?
+    - Do you get used to the tiredness? Thinking of switching my allo to evenings.
+    - Allo has me yawning all day, does that pass or do I just take it last thing?
+    - Did your allopurinol fog lift eventually? Would a night dose help?
+    - Allo knocks me out. Move it to bedtime?
+    - I get dozy after my morning allopurinol, would evening be better?
+    - Zyloric leaves me sleepy at work, ok to have it after dinner?
+    - Feeling groggy on allo, is last thing at night the answer?
+    - Since allopurinol tires me, can I switch to a pm dose?
+    - Day five of allo and I'm exhausted. Does this wear off or is it my life now?
+    - Only a week on 100mg allopurinol and dragging myself around, will the tiredness ease?
+    - Just started Zyloric, so sleepy. Temporary or permanent?
+    - Four doses in and no energy at all. Do you adapt to allo?
+    - Is the wiped out feeling only at the beginning of allopurinol or does it stay?
+    - Hello, the box warns allo may make you sleepy. Does it really?
+    - There's a do not drive sticker on my allopurinol, is it that sedating?
+    - Leaflet lists sleepiness for Zyloric, do people actually get that?
+    - Hi, pharmacist said these could make me dozy, right or not?
+    - Just noticed somnolence in the allo side effects. Will it knock me out?
+- id: allopurinol-upset-stomach-posts
+  entryId: allopurinol-upset-stomach
+  messages:
+    - My bowels have been unpredictable since the doctor put me on allo, could the tablet be responsible?
+    - I feel queasy for about two hours after my 300mg each morning. Does the nausea wear off as you get used to it?
+    - Has anyone had bloating and stomach cramps on allo? I'm not taking colchicine or naproxen so I can't blame those.
+    - Was fine on 100 but since going to 200 last week I'm running to the toilet three or four times a day. No rash or anything else. Can the higher dose do that to your gut?
+    - Within an hour of my allopurinol I get a churning, sickly feeling that lasts until lunch. I've been on it nine days and take nothing else. Is that a usual side effect and can I do anything about it?
+    - My tummy has been off for the whole three weeks I've been on Zyloric. Would having it with dinner help?
+    - Is allopurinol hard on the stomach? I've got IBS and I'm nervous about starting.
+    - The gout tablets, allopurinol, are making my wife feel sick and putting her off her food. She takes them first thing with just tea. Is there a way to make them easier on her?
+    - Gassy and gurgling since beginning allo, is that a known thing?
+    - I'm wondering if my diarrhea is from the allopurinol or the metformin, it only began once the allopurinol was added.
+    - Does anyone get stomach pains from allopurinol, and did having it after a proper meal make a difference?
+    - Two months on allo and my UA is down nicely, but I have a dull stomach ache and urgent bowels most mornings. I don't want to give it up. Is this one of its side effects?
+    - I've felt queasy every morning since starting allopurinol. Does that wear off?
+    - Ever since I began allopurinol three weeks ago I've had a sloshy, sick feeling and need the toilet urgently about an hour after taking it. I have it first thing with a glass of water. No rash or anything. Will my stomach get used to it?
+    - Loose stools three or four times a day since going up to 300mg. I'm not on colchicine or anything else, so is it the allopurinol?
+    - Taking my tablet with just a coffee and getting stomach cramps an hour later. Would having it after a proper meal help?
+    - Has anyone had bloating, wind and indigestion from allopurinol? My gut has been off for the whole three weeks I've been on it.
+    - My mum has a delicate stomach at the best of times and says the allopurinol makes her feel bilious and puts her off her tea. She's threatening to stop. Is tummy upset a recognised side effect and what helps?
+    - I have IBS and I'm about to start allopurinol. Is it likely to play havoc with my bowels?
+    - I was fine on 100 and 200, but 300mg has given me nausea and loose bowels most days. I finished the colchicine back in June so it can't be that. Is there a way of taking it that's easier on the gut?
+    - Stopped the naproxen a fortnight ago thinking that was the cause, but my stomach is still churning. The only thing left is 200mg allopurinol. Could it be that?
+    - Dad has gone off his food and says the new uric acid pills, allopurinol 100, upset his tummy. Should he stick with it?
+    - Threw up once after taking allopurinol on an empty stomach. Is it known for being rough on digestion?
+    - How long did the diarrhea last for you when you first went on allopurinol?
+    - How do I stop allopurinol making me queasy?
+    - What should I eat when allopurinol gives me nausea?
+    - Loose stools since starting allopurinol, will it pass?
+    - Would smaller meals help with the sick feeling from allopurinol?
+    - Should I change medicine if allopurinol keeps upsetting my gut?
+    - Does sipping water help allopurinol nausea?
+    - My tummy has been off for weeks on allopurinol
+    - Can allopurinol cause the runs every morning?
+    - Any tips for stomach cramps after my allopurinol?
+    - When is diarrhea on allopurinol worth calling about?
+    - Allopurinol turns my stomach every morning
+    - Is digestive trouble common with allopurinol?
+    - Hello doctor, from the time I began Zyloric I have loose motions and gas daily. I am 51. How to manage this?
+    - I feel queasy for about an hour after my morning allopurinol. I am a 67 year old woman. Will this pass or should I do something?
+    - Sir, allopurinol is giving me acidity and stomach cramps. I take it with tea only. Please advise.
+    - Nausea after each allopurinol tablet, is that common?
+    - Hello, my husband has had loose bowels most mornings since he went on allopurinol in March. He takes nothing else. Could that be the reason?
+    - Allo giving me the runs
+    - Queasy after allopurinol
+    - Guts have been a mess since week one of allo, gassy and loose. Does it settle down?
+    - Any tricks for the nausea? I feel carsick for a couple of hours after every allo tablet
+    - Stomach cramps about an hour after allo, every day without fail. Anyone found a fix?
+    - Bloated and burpy with a sour stomach every time I take the allo. Would food help?
+    - TMI but I've been going four times a day since starting allopurinol. Is that the pill?
+    - Allo tummy troubles
+    - Nearly threw up on the bus twice this week, only change is the allopurinol. Does the sick feeling pass?
+    - Anyone get stomach cramps from allo?
+    - Does allopurinol give any of you a griping belly?
+    - Have other people on Zyloric had colicky gut ache?
+    - Is this crampy tummy pain common with allopurinol?
+    - Who else has had churning guts on allo?
+- id: allopurinol-other-symptoms-posts
+  entryId: allopurinol-other-symptoms
+  messages:
+    - Noticed the occasional skipped heartbeat when lying down, ECG was fine. It started around the same time as allopurinol, so could there be a connection?
+    - Everything tastes metallic lately, even water. The only new tablet is allopurinol, I've been on ramipril for years. Could it be that?
+    - I've got a twitch in my eyelid and slightly shaky hands and I'm blaming the allopurinol, am I being unfair to it?
+    - I've been ravenously hungry since going on the stuff and can't stop snacking. Does allopurinol affect appetite?
+    - I've lost about 4 kilos without trying since beginning allo in the spring. Not complaining, but is that the tablets?
+    - My periods have gone irregular since I was put on allopurinol at 41. Could the two be connected?
+    - Fasting glucose has crept into the prediabetic range since I started gout treatment. Can allopurinol push blood sugar up?
+    - Since week three on allo I seem to feel the cold more, hands especially. It's not on the list in the box. Do people get odd effects that aren't listed?
+    - I've had a low grade headache and a sort of pressure in my ears for the three weeks I've been on 100mg. No rash or temperature, and otherwise I feel well. Would you put that down to allopurinol or look elsewhere?
+    - Has anyone had really vivid dreams or trouble getting to sleep on AP?
+    - Does allopurinol make you retain water? My rings are tight and the scales are up.
+    - Urine is a paler, slightly foamy colour since allopurinol. Is that the medicine coming out?
+    - Can allopurinol cause memory problems? Dad seems more forgetful since they started him on it.
+    - Cholesterol and triglycerides have both jumped on my first bloods since starting allo, even though I'm eating better than ever because of the gout. Is it possible for allopurinol to affect those, or is it just a coincidence?
+    - Coffee and food have lost their flavour and I can't smell much either, covid tests negative. Three months on 300mg. Has allopurinol done this to anybody else?
+    - Could allopurinol be why my mouth is so dry all the time?
+    - My wife says I've been snappy and anxious ever since I began Zyloric. Can it change your mood?
+    - I've been on 300mg since February and the gout is much better, but my barber has commented twice on how much thinner I am on top. No baldness in the family and I'm 39. Has anyone else lost hair on allopurinol?
+    - Has anybody become constipated on allopurinol? The leaflet only talks about the opposite.
+    - Same food, same walking, and yet I've gone up a trouser size in the six months I've been taking allopurinol. My thyroid was checked and is fine. The doctor says it's not the tablets, but have others gained weight on them?
+    - There's a constant bitter taste at the back of my mouth and my dentist can find nothing wrong. It began around the time I started gout treatment, first colchicine and now only allopurinol. Could the allo be doing it?
+    - Is brain fog something people get from allopurinol? I keep losing words mid sentence.
+    - I've put on 9 lbs in the four months since starting allo without eating any differently. Anyone else?
+    - I'm finding loads of hair in the shower drain, I'm a 58 year old woman, six months on allopurinol and thyroid tests were normal. Would it grow back if that's the cause?
+    - I'm getting a dull headache most afternoons, which began about a week after the allopurinol did. Coincidence?
+    - Ringing in my ears for the past month. I'm wondering if the gout tablets could be behind it, 200mg allopurinol.
+    - Belly has grown and my beard has gone patchy in the year I've taken allo. Age or the pills?
+    - My partner has been flat and irritable since about a month into allopurinol, which isn't like him at all, especially as he's finally out of pain. I can't see mood on the list of side effects. Has anybody noticed a personality change?
+    - Bit embarrassing but things haven't been working in the bedroom since I went up to 300mg. Is ED a known thing with allopurinol?
+    - My blood pressure readings have gone up about 10 points since I started on 100mg. Can allopurinol do that?
+    - My running pace has fallen off and my legs feel heavy since I started AP, with the same training. Does it affect stamina?
+    - I'm sweating far more than I used to, mostly hands and feet during the day, and it dates from when I went on Zyloric in the autumn. I'm not ill and my urate is down to 320. Is this an odd side effect?
+    - Fingernails have gone brittle and ridged over the last year. I take allopurinol and a statin. Could the allo be responsible?
+    - This is awkward to raise with my GP, who is a family friend, but my sex drive has vanished over the last few months and the only change has been starting allopurinol. Is that something it's been known to do?
+    - Ever since the increase to 400mg I wake at three every night with my mind racing and can't get back off. I take it after dinner with my statin. Could allopurinol be messing with my sleep?
+    - Leg cramps at night ever since the dose increase. UA is a lovely 4.8 now. Has anyone linked cramps to their allopurinol?
+    - Bit embarrassing but I've had trouble keeping an erection since going up to 300mg. Could allopurinol do that?
+    - Everything tastes metallic lately and the only new thing is the gout medication, allopurinol 200mg. Related?
+    - Three weeks into allopurinol and I'm having the strangest vivid dreams and waking at 4am. Does it mess with sleep?
+    - I've noticed ringing in my ears over the last two months. I take ramipril, which I've had for years, and allopurinol, which is new. Could it be the allo?
+    - My wife says I've been snappy and irritable ever since I went on allopurinol, is mood change a thing with it?
+    - Is constipation something other people get from allopurinol?
+    - I'm getting cramps in my calves at night that I never had before the allopurinol. UA is down to 5.2 so I don't want to stop. Could they be connected?
+    - Could allo be the reason my sex drive has disappeared?
+    - My blood pressure readings have crept up ten points since I began allopurinol. Coincidence or can it do that?
+    - I feel foggy and keep forgetting words at work. Started allopurinol in September. I'm only 46 so I'm wondering if the pills are to blame.
+    - Finding a lot of hair in the shower drain, I'm a woman of 61 and four months into Zyloric. Will it grow back if that's the cause?
+    - My appetite has gone through the roof on allopurinol and I'm hungry an hour after meals, is that a known effect?
+    - Nails have gone brittle and ridged this year, would my gout tablets cause that? I'm on 300 allo.
+    - I've lost half a stone without trying since being put on allopurinol. Pleased, but should I be? Can it cause weight loss?
+    - Is it possible that allopurinol is making me anxious and jittery?
+    - Occasional fluttery heartbeat in the evenings, ECG was normal. The GP doesn't think it's the allopurinol but it began the same month. What do you think?
+    - Husband has noticed his chest is a bit tender and enlarged after a year on allopurinol, can it affect hormones?
+    - My urine looks foamier and has a different odour since I began the tablets, is that the allopurinol?
+    - Fasting glucose went from 95 to 108 in the year I've been taking allo. Nothing else is different apart from giving up beer. Can it raise blood sugar?
+    - I seem to feel the cold much more since going on allopurinol, odd question but is that a side effect?
+    - The gout is brilliantly controlled but I can't smell my coffee properly any more and food is bland. Is it far fetched to suspect the allopurinol?
+    - Started 100mg ten days ago along with cherry extract and I've had hiccups on and off ever since, could allopurinol cause something that weird?
+    - My periods have become irregular since starting allopurinol, is there any connection?
+    - Is insomnia from allopurinol a real thing or am I imagining it?
+    - My cholesterol jumped at the last check and the only change in twelve months is allopurinol. Can it do that to some people?
+    - I'm five months into allopurinol and my gout is much better, but my barber commented that I've thinned a lot on top since he last saw me. No baldness in the family. Could the tablets be making my hair fall out?
+    - Since going on allo I've given up beer and I walk every day, so I expected to lose weight, and instead I'm up four kilos. I take nothing else apart from vitamin D. Has anybody else gained on it?
+    - This is awkward to ask my doctor, who is a family friend. Things haven't been working in the bedroom since about a month after I started 300mg allopurinol. I'm 49 and it was never an issue before. Is that a possible side effect?
+    - I've had a dull headache behind the eyes most days since my dose went from 100 to 200. Blood pressure is normal and I've had my eyes tested. I'm wondering if the allopurinol is behind it and whether it will pass.
+    - My wife has noticed that I'm sweating through the pillow and having odd dreams, and she dates it to when I began the allopurinol in March. I feel well otherwise and have no temperature. Could there be a link?
+    - Coffee and toothpaste have both tasted bitter for weeks and the dentist says my mouth is perfectly healthy. I take atorvastatin, which is nothing new, and allopurinol since the summer. Can the gout one alter your sense of taste?
+    - I used to sleep like a log and now I lie awake until two. It started in the same week as the allo, though I also had a stressful time at work. How would I tell if the drug is responsible?
+    - Mum has been on allopurinol for three months and we've all noticed she's more forgetful and a bit flat. She's 77 so it could be anything, but it's the only change to her tablets. Can it affect memory in older people?
+    - I know the usual side effects are rash and tummy trouble and I've had neither. What I do have since starting allopurinol is a constant high pitched whistle in my left ear. Is it crazy to think they're related?
+    - UA is down from 9 to 5.3 on 400mg, which is great, but I get muscle twitches in my eyelids and thighs that I never had before. I'm not on colchicine. Has anyone had odd little things like that from allo?
+    - Ever since the allopurinol I've been bunged up, going every three days when I was regular as clockwork. The leaflet only talks about the opposite problem. I drink plenty of water. Could it still be the tablets?
+    - Could allopurinol be making me so thirsty?
+    - I'm losing weight without trying since starting allopurinol
+    - Can allopurinol blur your vision a little?
+    - Is my thinning hair down to allopurinol?
+    - Does allopurinol cause erectile problems in some men?
+    - I've put on ten pounds since allopurinol, is it related?
+    - How can I work out whether a new symptom is from allopurinol?
+    - Could allopurinol be behind my anxiety and strange dreams?
+    - My ears ring since going on allopurinol
+    - Can allopurinol cause things that aren't on the leaflet?
+    - My eyesight seems fuzzy lately, might it be the allopurinol?
+    - Does allopurinol affect sex drive at all?
+    - Hi doctor, I am 43 and have noticed a lot of hair fall since starting allopurinol five months ago. Is the drug doing this?
+    - Sir, after Zyloric I am facing weak erection and less desire. Age 46, no diabetes. Is there any connection?
+    - I have put on nine pounds since going on allopurinol and my eating has not changed. Female, 62. Could it be the pills?
+    - My husband has dry mouth and ringing ears lately. The only new thing is his allopurinol. Might that be the cause?
+    - Can allopurinol cause constipation and weight gain?
+    - Is erectile problem a result of my Zyloric?
+    - Doctor, since Zyloric was started my father has vivid dreams, dry skin and seems forgetful. He is 72. Could the tablet be responsible for such changes?
+    - Sir, I am 48 and my eyesight seems blurry and my nails brittle after one year of allopurinol. Can this drug cause such things?
+    - Does Zyloric cause hair loss or sexual weakness?
+    - Allo and hair thinning
+    - Low libido since allopurinol?
+    - Weird dreams on allo
+    - Put on ten pounds since I started allo with no change in eating. Coincidence?
+    - Bit embarrassing but has anyone had trouble in the bedroom after going on allopurinol?
+    - Been way more anxious and snappy since the allo. Can it mess with your head?
+    - Peeing constantly and dry mouth since I began Zyloric, is that a known thing?
+    - Can't sleep properly since starting allo, wide awake at 3 every night
+    - Heart feels fluttery now and then since I began allo, could be anxiety though. Anyone had that?
+    - Shower drain is full of hair three months into allopurinol. Please tell me it's not the pill
+    - Does allo lower testosterone or hurt your gains in the gym?
+    - Ears have been ringing since around when I started allopurinol. Is that on the list?
+    - Constipated ever since going on allo, which seems the opposite of everyone else
+    - Allopurinol and ED
+    - Has anyone noticed they sweat more or get night sweats on allo? Can't find it mentioned anywhere
+    - Getting leg cramps at night since going on allopurinol. Could it be that or am I just old?
+    - My vision's been a bit blurry lately and I started allo in the spring. Anyone had eye stuff with it?
+    - Can allopurinol make you gain weight or feel hungrier? My trousers say yes
+    - Mood changes on allo?
+    - Can allo give you a sore lower back?
+    - Backache since starting allopurinol, related?
+    - Are my aching muscles from the Zyloric?
+    - Could AP be why my neck and back are stiff?
+    - Anyone get body aches on allopurinol?
+    - Did anyone get puffy ankles from allopurinol? Considering giving it another go.
+    - Quit allo because my legs swelled up. Is fluid retention a known thing with it?
+    - Anybody hold water on AP? Want to retry but that put me off.
+    - My feet and shins ballooned last time I took Zyloric, has that happened to others?
+    - Is oedema something allopurinol can do? Might go back on it.
+    - Could allo be making my hay fever worse?
+    - I've been sneezing a lot more since starting allopurinol, can it do that?
+    - Does AP make you more sensitive to dust and cats?
+    - Never had sinus trouble until these gout tablets. Related?
+    - Is it possible Zyloric has brought on seasonal allergies?
+    - does allopurinol raise blood sugar
+    - allopurinol and high a1c
+    - can zyloric make you diabetic
+    - is high glucose a side effect of allopurinol
+    - does allopurinol increase cholesterol
+    - I gave allo a go a couple of years back but my whole body ached nonstop on it so I packed it in. Has that happened to anybody else?
+    - Last time I was on allopurinol I got this irritating soreness in muscles and joints all over, which went when I quit. Is that a known thing?
+    - Came off Zyloric after six weeks because I felt achy everywhere like an old man. Anyone had the same from it?
+    - Did anyone get all over body aches from allopurinol? Not gout pain, just a steady nagging everywhere, it's why I gave it up.
+    - Later on they put me on allo, and I recall my arms, legs and back all hurting day in day out until I dropped it. Was it the drug?
+    - Achy muscles since starting allo?
+    - Allopurinol making my legs weak?
+    - Anyone get cramps and sore muscles on Zyloric?
+    - Can allo cause body aches?
+    - Weak arms, muscle soreness, is it the allopurinol?
+    - Does allo really make you fat or do people just start eating badly again?
+    - Reading reviews about piling on weight with allopurinol. Scaremongering?
+    - Put on a stone since Zyloric. The drug or me?
+    - Is weight gain a true allo side effect?
+    - Those horror stories of ballooning on allopurinol, anything to them?
+    - Hard to describe but my sweat has had a sharp ammonia whiff since going on allo. Is that the acid coming out of me?
+    - Wife says I smell different, sort of sour, ever since the tablets. I'm well hydrated so is it the allopurinol clearing junk out?
+    - Odd one, my pee has a strong chemical odour now I'm on 300mg. Would the drug cause that?
+    - There's a funny stale scent on my skin that began a few weeks into Zyloric. Side effect or toxins leaving?
+    - Anyone notice body odor changes on allopurinol? I shower daily and drink loads but it's there
+    - Six months on allopurinol and my UA is great, but lately my calves and eyelids keep flickering when I sit still. Harmless or not?
+    - Allo has halved my level. Only thing is I've developed random muscle jumps in bed. Could it be the drug and should I worry?
+    - Been on 200mg since spring with good results, now getting little spasms in my arms and legs. Side effect?
+    - Numbers are finally down thanks to Zyloric but the past month my muscles ache and quiver. Is that a concern?
+    - Anyone get fasciculations on allo? Started about week twelve, otherwise it's working well
+    - Anybody get groin ache or peeing more on allopurinol?
+    - Bladder discomfort since starting allo, anyone?
+    - Can allo cause sore balls?
+    - Feels like a water infection but tests are clear, could it be the allopurinol?
+    - Pelvic pain and urgency on allo, just me?
+- id: tests-before-allopurinol-posts
+  entryId: tests-before-allopurinol
+  messages:
+    - An online clinic is willing to send it out straight away, but do I need any blood work done before going on allopurinol?
+    - The doctor prescribed allo over the phone without checking anything. Shouldn't I have had baseline labs first?
+    - I'm seeing my GP on Friday to ask for allopurinol after my third attack. To save a second trip, which tests should I get done beforehand? I had uric acid measured last year but nothing else.
+    - What should be checked prior to starting allopurinol, just uric acid or kidneys and liver as well?
+    - Why won't they give me the allopurinol until I've had a full blood count and some other bloods?
+    - I'm changing surgeries and want to make sure that nothing gets skipped, as my notes haven't come across yet and they've already written the prescription. What screening is normal ahead of the first dose of allo?
+    - My last kidney and liver panel was 18 months ago and was fine. Is that recent enough to begin allopurinol on, or do they need to take fresh baseline readings before I take the first tablet?
+    - Paying privately for labs, so what's the minimum I need tested in order to start allopurinol safely?
+    - My last bloods were 18 months ago, urate 510 and everything else fine. Are those recent enough to begin allopurinol or do I need fresh ones?
+    - After my third attack the doctor has agreed to allopurinol and says I can start tonight, but the only blood I've had taken was the uric acid itself. Aren't they meant to look at a few other things before you begin?
+    - I'm using an online clinic and they've asked me to upload recent lab results before they'll prescribe allopurinol, without saying which. I'd like to get it right first time. What does a prescriber need to see beforehand?
+    - I'm paying privately for labs so I don't want to order more than necessary. Which ones are essential prior to starting Zyloprim?
+    - GP wrote me a script for allopurinol over the phone without taking any blood. Shouldn't something be checked first?
+    - The surgery won't release my allopurinol until I've had a full blood count and liver and kidney panel. Is that standard or are they stalling?
+    - I'm seeing the doc Friday to finally start allopurinol and want to get all the bloodwork done in one visit. Besides uric acid, what should be on the form?
+    - Do they need an ECG or urine sample or scan before putting you on allopurinol, or only bloods?
+    - What should I tell my doctor before starting allopurinol?
+    - Which baseline labs come before the first allopurinol tablet?
+    - Why check kidney function before prescribing allopurinol?
+    - I was given allopurinol with no blood work, is that right?
+    - What monitoring follows once I begin allopurinol?
+    - Do I need a full blood count ahead of allopurinol?
+    - Is there a checklist to go through before allopurinol?
+    - Should I mention past drug reactions before going on allopurinol?
+    - What screening is done up front for allopurinol, and what gets repeated?
+    - Can I start allopurinol before my lab results are back?
+    - Do my initial blood results decide the first allopurinol dose?
+    - What needs checking prior to beginning allopurinol?
+    - Sir, I am advised to begin allopurinol but only uric acid was checked, nothing else. I am 53. Should any other investigation be done before the first tablet?
+    - Baseline labs before allo?
+    - Telehealth doc prescribed allopurinol without drawing any blood. Shouldn't they check something first?
+    - What bloodwork did you all get done prior to going on allo?
+    - Doc wants kidney and liver labs back before he'll write the allo. Is that normal or is he stalling?
+    - An online doc sent in a script for allo with no labs. Shouldn't I have bloodwork first? And then how regularly? Figured I'd ask here before calling my PCP.
+    - Urgent care started me on allopurinol but never drew blood. What tests are you supposed to get beforehand and once you're on it?
+    - Video appointment, five minutes, now I own a bottle of allo. Any labs needed before pill one, and what's the follow up schedule?
+    - About to begin Zyloric. Do they need to look at kidneys and liver first? Haven't managed to speak to my own GP.
+    - Got allopurinol through an app. Is baseline blood work a must, and do I repeat it every few months or what?
+- id: allopurinol-long-term-safety-posts
+  entryId: allopurinol-long-term-safety
+  messages:
+    - I'm 31. Is fifty years of allopurinol going to harm me?
+    - The idea of a pill every day forever bothers me. What does it do to your body over decades?
+    - Has anyone been on allo for 20 plus years without problems?
+    - I've taken 300mg since 2009 and feel fine, no attacks at all. A friend says these drugs catch up with you in the end. Is there any cumulative damage I should know about?
+    - I've been on Zyloric since 1998 and never questioned it until a locum raised an eyebrow at how long that was. Should I be concerned about having taken it for so many years?
+    - Does allopurinol build up in your system if you take it year after year?
+    - Which is worse for you in the long run, the tablets or the gout?
+    - My doctor calls it one of the safest drugs around, but he would say that. Before I commit for life I'd like to know if people run into trouble after ten or fifteen years on it.
+    - Do the risks of allopurinol go up the longer you're on it, or is it as safe in year twenty as year two?
+    - Should I give my body a break from allo now and then, or is continuous use harmless?
+    - The allopurinol has given me my life back, but I'm only 42 and I do lie awake thinking about another forty years of it. Is anything known about people who've taken it for that long?
+    - Dad is 84 and has been on allopurinol since his forties. Is it still OK for him to keep taking it after all this time?
+    - I'm wondering if blocking an enzyme permanently can really have no consequences. Is lifelong allopurinol truly safe?
+    - Can new problems show up after five years on the same dose?
+    - My son is only 24 and has been told he'll be on this gout medicine indefinitely. As his mother I worry about what so many years of allopurinol will do to him. Is that worry justified?
+    - My wife doesn't like me being on a drug indefinitely and keeps asking what allopurinol will have done to me by the time I'm 70. I had no answer for her. Is there a long term risk?
+    - I'm on 600mg, which works well. Is a dose that high safe to stay on for the long haul?
+    - Is it harmful to stay on 300mg of allo year in, year out, if all my blood tests stay normal?
+    - Coming up to my tenth year on allopurinol. Is there anything that should be monitored because of the length of time?
+    - I've avoided daily medication my whole life and I'm scared of slowly poisoning myself with this stuff. Reassure me about taking allopurinol for decades, or don't.
+    - Is allo a drug you can safely stay on into old age?
+    - The attacks have stopped and I'm grateful, but every time I refill the prescription I wonder what price I'll pay later on. Does prolonged use of allopurinol wear out your organs?
+    - How good is the safety record for people who've used allopurinol most of their adult life?
+    - Is there a limit to how many years you can be on allopurinol?
+    - I'm only 34 and the idea of swallowing allopurinol for the next 50 years worries me. What does it do to you over that sort of time?
+    - Any long term harm from staying on allo?
+    - Been on 300mg since 2009 with no gout and no problems that I know of. Is there damage that builds up quietly after so many years?
+    - I'm a pilot and have to think about anything that could affect my medical down the line. If I take allopurinol continuously for the remaining 25 years of my career, are there late effects that tend to appear?
+    - My naturopath says decades of allopurinol will wreck my organs. The GP says it's one of the safest drugs around. Who should I believe?
+    - Does taking allopurinol for life raise the risk of cancer or shorten your lifespan?
+    - I accept that I need it permanently, I'd just like reassurance that blocking an enzyme every day forever doesn't have a hidden cost.
+    - Can side effects show up after several years of being fine on allopurinol?
+    - What's worse for the body in the long run, daily allopurinol or putting up with a couple of attacks? I'm mostly afraid of what the drug does over decades.
+    - Dad is 86 and has been on Zyloprim since his fifties. Is it still okay for him to be taking it after all this time?
+    - Are there studies that followed people on allopurinol for ten years or more?
+    - My chiropractor told me no drug is safe long term and that I should aim to get off allopurinol within a year. I've been on 200mg since 2020 with normal bloods. Is there any real danger in simply staying on it?
+    - My husband has been on 300mg for 22 years and just gets it on repeat without anyone reviewing it. He seems fine. Should we be concerned about the cumulative effect of so many years on the same gout drug?
+    - Should I give my body a rest from allopurinol now and again? I've been on it eight years straight and wonder if it accumulates.
+    - I hate pills and have never been on anything permanent. Before I commit, what are the known consequences of prolonged use of allo?
+    - Coming up to my fifth year on AP, uric acid steady at 5. Is there anything I should be monitoring because of being on it so long?
+    - Allopurinol has given me my life back, four years with no attacks, but I'm only 45 and sometimes lie awake wondering what forty more years of it will do. Is there any evidence of problems in people who've taken it for most of their lives?
+    - My wife is worried about me being on gout tablets for the rest of my days and keeps sending me articles. What can I tell her about allopurinol's safety record?
+    - It's been around since the sixties, so I assume we'd know by now if long term allopurinol did anything nasty?
+    - The only thing stopping me from starting is the thought of a chemical in my system every day until I die. I can accept a few side effects at the beginning. What I want to know is whether allo is safe over the very long haul.
+    - I keep seeing medicines that were thought harmless turn out to cause trouble after years, like the heartburn ones. Has anything like that come up with allopurinol? I'm about to commit to it and would like to know.
+    - My son has been put on allopurinol at 26. As his mother I'm anxious about what a lifetime of it will do to him.
+    - Three years on 200mg and all good. Do the risks go up the longer you stay on it?
+    - If the first year on allopurinol went smoothly, is it fair to assume the next twenty will be safe too?
+    - Will decades of allopurinol wreck my organs?
+    - What yearly checks do I need after years on allopurinol?
+    - Does harm from allopurinol add up over time?
+    - I'm 32, is fifty years of allopurinol really safe?
+    - Are there long term consequences of daily allopurinol?
+    - Fifteen years on allopurinol, anything I should be watching?
+    - How rare is liver or kidney harm from lifelong allopurinol?
+    - Is allopurinol designed to be taken indefinitely without damage?
+    - I worry what allopurinol is doing to my body in the long run
+    - Can new problems appear after a decade on allopurinol?
+    - Does staying on allopurinol for good carry hidden risks?
+    - Is prolonged use of allopurinol bad for you?
+    - Hello, I have been using Zyloric 300 continuously for eleven years. I am 60 and feel well. Can such prolonged use harm my body?
+    - Sir, I am just 32 and doctor says take allopurinol always. Will it create other diseases after twenty or thirty years?
+    - My mother has been on allopurinol since her fifties and is now 81. Is there any danger in staying on it that long?
+    - Is it harmful to use Zyloric daily for many years?
+    - Any long term damage from a decade of allopurinol?
+    - Hello, I am 50 and have been taking allopurinol since I was 35 with no trouble. Is it building up or doing some slow harm that I cannot feel?
+    - Is lifelong use of allopurinol safe for my body?
+    - Decades on allo, any harm?
+    - Any old timers here who've been on allo 20 plus years? Has it caught up with you at all?
+    - What does 40 years of this drug do to your organs? That's what's holding me back
+    - Saw a video claiming allopurinol gives you cancer or dementia down the line. Any truth?
+    - Surely taking a drug daily for half a century has to cost you something. What do the studies say on allo?
+    - Been on allopurinol since the nineties with no trouble. Anything I should be watching for as I age?
+    - Is allo one of the safer things to be on permanently or will I regret it at 70?
+    - Allo for 30 years okay?
+    - I keep hearing it's safe but has anybody looked at what allopurinol does over a lifetime?
+    - I don't mind taking it now, I'm worried about what allo does to me twenty years from now
+    - does allopurinol damage organs
+    - allopurinol effect on liver and kidneys
+    - what does allopurinol do to your body over time
+    - is allopurinol hard on the body
+    - which body parts can zyloric harm
+    - 'Decades on Allopurinol: Any Harm?'
+    - Is lifelong allo bad for you?
+    - Long term Zyloric, safe or not?
+    - Can I take allopurinol for 40 years without problems?
+    - Risks of Staying on Allo Forever?
+    - i am only 28 , if i take these tablets 50 years will my liver and kidneys survive it ?
+    - Final thing, does decades of allo slowly wear out your organs?
+    - Worried about what a lifetime on urate pills does to the kidneys and liver. I'm not even 40.
+    - can zyloric damage anything inside when used for many many years
+    - Is organ failure a risk if I stay on allopurinol into old age?
+    - Sorry for the essay, and thanks if you got this far. Can allo begin causing problems when you've been fine on it for two years?
+    - Long story short, I tolerated allopurinol perfectly for ages and now I don't feel right. Do side effects turn up late?
+    - Anyway, to get to the point at last, did anybody develop trouble with Zyloric only after a year or more?
+    - After all that rambling my question is simple, can a drug I've had since 2021, allopurinol, suddenly disagree with me?
+    - Has anyone had new issues crop up several years into taking allo?
+    - Any downsides to being on allo for decades?
+    - What does allopurinol do to you after many years?
+    - Long term risks of Zyloric?
+    - Are there bad effects from staying on allopurinol permanently?
+    - Is lifelong allo hard on the body?
+    - Does allo do any harm over decades?
+    - What are the downsides of being on allopurinol for years and years?
+    - Anything bad happen from long term allo use?
+    - Will 30 years of allopurinol damage me?
+    - Any lasting effects from staying on allo permanently?

@@ -1,0 +1,564 @@
+- id: allopurinol-rash-action-posts
+  entryId: allopurinol-rash-action
+  messages:
+    - Red spots on my chest ten days into allopurinol, should I stop?
+    - I've got a faint itchy rash on both forearms since going up to 300mg. It's not bad, can I just take an antihistamine and carry on?
+    - Started allo three weeks ago and this morning noticed small pink bumps over my stomach and back. We did change washing powder too. I really don't want to quit as my UA is finally dropping. What would you do?
+    - Broke out in hives after my fourth allopurinol tablet, mostly on my back. Do I take tomorrow's?
+    - My husband has blotches on his legs and he began Zyloric last month. Is it OK to wait for his appointment next Thursday?
+    - Is a mild rash on allopurinol something that passes as your body gets used to it?
+    - I'm itching all over, mostly at night, and there are a few raised patches on my thighs. The only new things are allopurinol 100 and colchicine. Do I halve the dose, stop altogether or ring someone?
+    - Been on AP for two years with no bother and now have a rash round my neck. Could it be the tablets after this long, and do I stop them?
+    - Skin's gone red and prickly across my shoulders since starting allo last week, what do I do now?
+    - The pharmacist said to watch for a rash. If one does appear at the weekend when the surgery's closed, what am I meant to do?
+    - I have what looks like heat rash on my shins. It has been hot here and I've been gardening, but I'm also in week five of allopurinol for gout. Am I being paranoid or should I skip tonight's pill?
+    - Can I put hydrocortisone on an allopurinol rash and keep taking it?
+    - Tiny red dots on my ankles and feet, not itchy, showed up after my dose increase. Is that worth bothering the doctor about?
+    - My palms are red and the skin's starting to peel, I'm on 200mg allopurinol. Should I be concerned?
+    - Mum is 81 and was put on allopurinol after her gout in the finger. The carer says she has a measles type rash on her back today but she seems well in herself. Should we give her the tablet this evening?
+    - I have one patch about the size of a playing card on my hip, pink and slightly rough, and I've been on 100mg for nineteen days. Does every rash mean stopping allopurinol, even a small one?
+    - Woke up with welts on my arms. I take lisinopril, a statin and, as of two weeks ago, allopurinol. What's my next step?
+    - I got an itchy rash so I dropped from 300 back to 100 and it's a bit better. OK to stay on the lower amount?
+    - My gene test was negative so I assumed I was safe, but I now have a bumpy red patch on my side a month after beginning allopurinol. Can I ignore it given the test or do I still need to act?
+    - Face is flushed and spotty since the allo, is this the dreaded rash?
+    - Took amoxicillin for a tooth along with my usual allopurinol and now I'm covered in a pink rash. Which one do I stop?
+    - Is an allopurinol rash an ER thing or a call the doctor on Monday thing?
+    - I've had eczema on and off for years so it's hard to tell, but since starting the gout tablets (allopurinol) there's a new itchy area on my trunk that looks different. Should I keep going and watch it for a few days?
+    - Day 12 on allopurinol and I've noticed small red spots across my chest and stomach. Should I take tonight's tablet?
+    - Itchy rash since starting allo, stop or carry on?
+    - I've got a mild bumpy patch on both forearms that showed up after going from 100 to 200mg. It doesn't bother me much, can I just watch it for a few days?
+    - Could I take Benadryl for the hives and keep going with the allopurinol? It's finally got my UA to 5.5 and I don't want to quit. They came up on my stomach and arms two days ago, about a month in.
+    - My husband has come out in blotches on his back three weeks into Zyloric and the surgery is closed until Monday. What do we do? He says they're only a bit itchy and he wants to keep taking it.
+    - Not sure if it's the new laundry detergent or the gout pills but my legs are covered in itchy red dots. I started allopurinol last month.
+    - Is a slight rash something that passes as your body gets used to allopurinol?
+    - I've been on 300mg for two years with no trouble and now there's a pink rash on my neck and shoulders. Can it be the allo after so long and do I need to act?
+    - Would halving my allopurinol be enough to clear up this skin irritation, or do I have to come off it altogether?
+    - Woke up with red itchy skin on my ankles and shins, only been on AP for five days along with colchicine. Is this a call the doctor thing or a go to the ER thing?
+    - The leaflet says to stop at any sign of a rash but mine is only a few spots on one arm. Surely they don't mean something that small? I've been on allopurinol for 18 days and otherwise feel completely well.
+    - Skin is itching all over and there are faint raised marks where I scratch, began about a week after the allopurinol. Advice please. I'm on 100mg and haven't changed soap or eaten anything unusual.
+    - I'm abroad on holiday and have what looks like heat rash, but I did start allopurinol a fortnight ago. Should I play safe and leave it off? It's on my chest and the tops of my legs and is a bit prickly.
+    - Broke out in welts after my third allopurinol dose. What now?
+    - Mum is 84 and was put on allopurinol in hospital, and now the carer has spotted a measles like rash on her trunk. She feels fine otherwise. Can it wait for her review next week?
+    - Been putting hydrocortisone on a red scaly area that appeared after I began allo, and it isn't shifting. Is it ok to keep taking the pills meanwhile?
+    - I was given amoxicillin for a tooth while on allopurinol and now I have a rash on my torso. I don't know which is to blame so which do I stop?
+    - My palms have gone red and itchy and are starting to peel since the dose increase on my allopurinol. Is that something to act on?
+    - How urgently do I need to be seen for a rash on allopurinol if there's no fever or blisters?
+    - Face and neck look sunburnt but I haven't been outside, and I'm in week four of allopurinol. Thinking of skipping a day to see if it fades, good plan?
+    - What's the drill if spots appear while taking allopurinol?
+    - I get a patch of hives an hour or so after each allo tablet and it's gone by evening. My doctor is away, should I push through until she's back?
+    - Noticed some purplish pinprick marks on my thighs this morning, six weeks into allopurinol 200mg. Otherwise well and the gout is quiet. Do I ignore it? They don't itch and I only saw them getting out of the shower.
+    - I've got hives on allopurinol, what do I do?
+    - Just itching, no spots, should I stop the allopurinol?
+    - I've taken allopurinol for years and now have a rash, does it matter?
+    - It's only a tiny rash, can I carry on with allopurinol?
+    - Can I take an antihistamine and keep going with allopurinol?
+    - Red spots appeared on my chest since starting allopurinol
+    - Can I wait until Monday to show someone this allopurinol rash?
+    - When does an allopurinol rash need an ambulance?
+    - Itchy bumps on my arms, do I take tonight's allopurinol?
+    - What do I tell the clinic about my rash and allopurinol?
+    - If I stop allopurinol for this rash, is my gout left untreated?
+    - Mild welts after my allopurinol, is stopping really necessary?
+    - Doctor, I started Zyloric 12 days back and since yesterday red itchy spots have come on my chest and arms. I am 52. Should I continue?
+    - Hello, my mother has been on allopurinol for a month and now has small bumps over her back. She thinks it is the heat. What should we do?
+    - Hi, I am 45 and itching all over since my allopurinol was raised to 300. Can I just take cetirizine and carry on?
+    - Sir, after taking uric acid tablet allopurinol my skin got patches like hives on the thighs. Otherwise I am fine. Please suggest some cream.
+    - I have taken allopurinol for two years and this week noticed a pink rash on both shins. Is it anything to act on?
+    - Got skin eruptions after starting Zyloric. What to do?
+    - Mild itchy rash on allopurinol, is it serious?
+    - Dear doctor, my father was given allopurinol three weeks back. Now he is scratching day and night and there are red marks on his stomach. He is 74. Is it an allergy, and what should we do?
+    - Hi, I noticed a blotchy patch on my neck and forearms this morning. The only new thing is Zyloprim, started nine days ago. Should I take today's dose?
+    - Sir, I am 60 and on the fourth week of Zyloric. Small red dots with itching have appeared on both legs and are increasing slowly. Is it related? Please suggest.
+    - I have hives since starting allopurinol. Should I stop it?
+    - Doctor, my husband has tiny itchy pimples over his trunk after two weeks of allopurinol. He is 57 and wants to ignore them. Is that wise?
+    - Itchy bumps after starting allo
+    - Small rash on allopurinol, push through?
+    - Three weeks into allo and I've got red spots on my chest. Could be new detergent though?
+    - No rash but I'm itching all over since the allo went up. Can I just take Benadryl and carry on?
+    - Been on it five years and suddenly hives on my arms. Can allo do that after so long?
+    - Little patch of pink bumps on my forearm, day nine of allo. Really don't want to stop. Wait and see?
+    - Back and belly came up blotchy overnight and the only new thing is allopurinol. What do I do?
+    - Scalp and palms are crazy itchy a month into Zyloric. Worth mentioning or ignore?
+    - Allo rash or heat rash?
+    - Dose went up last week and now there's a sandpapery rash on my legs. Can it wait until Monday?
+    - Got a few itchy welts on my neck since the allo. They come and go. Do I have to stop over that?
+    - Face and chest are flushed and spotty ten days after starting allopurinol, otherwise feel fine. Thoughts?
+    - My palms and soles have turned pink and tender every day since going up to 300 allo. Is that expected?
+    - Skin on my hands and feet is red and burning on allopurinol, do others get this?
+    - Blotchy sore palms for two weeks now, I take 500mg. Just part of treatment?
+    - Since the allo increase the undersides of my feet look scalded and sting. Normal?
+    - Is redness and soreness of the skin on fingers and heels usual with allopurinol?
+- id: allopurinol-allergy-signs-posts
+  entryId: allopurinol-allergy-signs
+  messages:
+    - I pick up my first box of allopurinol tomorrow. What exactly should I be looking out for that would mean I'm allergic?
+    - How would I know if I'm reacting badly to allo?
+    - Three weeks on 100mg and I've got a scratchy throat and feel a bit fluey. The kids have colds so it's probably that, but could it be the tablets?
+    - Are mouth ulcers something to do with allopurinol? I've had three since going up to 200 and I never normally get them.
+    - My eyes have been red and gritty for a few days and I started the gout pills last month. Is that one of the warning signs or just hay fever?
+    - The leaflet mentions Stevens-Johnson syndrome and it scared me. How does it begin, so I can catch it early?
+    - Can you be hypersensitive to allopurinol without getting a rash?
+    - What is DRESS and what are the first symptoms? The pharmacist mentioned it when handing over my Zyloprim.
+    - Has anyone had a low grade temperature and swollen glands a few weeks into allopurinol? My joints are fine, I just feel like I'm coming down with something.
+    - He's 77 and also takes a water pill. My dad has just been put on allopurinol and he's not one to complain. What signs of an allergy should the family watch for?
+    - Is a sore throat on AP really a big deal? It says to tell your doctor but that seems dramatic for a sore throat. I'm in week four, on 100mg.
+    - I'm allergic to penicillin and sulfa so I'm nervous. What would an allopurinol reaction look and feel like?
+    - How do I tell the harmless side effects from the start of the dangerous hypersensitivity thing?
+    - Sore tongue and cracked lips since starting allopurinol, related?
+    - I've felt achy and shivery like mild flu ever since the dose went to 300. Covid test negative, no gout pain. Is it possible that my body is rejecting the drug?
+    - Does an allergy to allopurinol always show on the skin first or can it start with other things like fever?
+    - The doctor said stop straight away if I get any signs of a reaction but didn't say what the signs are.
+    - Been on it 5 weeks and I have little sores inside my cheeks and my eyes sting. UA has dropped nicely to 5.8 so I'd hate to blame the allo, but should I?
+    - What are the red flags for allopurinol hypersensitivity syndrome?
+    - I'm wondering if the hoarse, raw throat I've had since day 10 of allopurinol is just the dry air in the office or a sensitivity to it. No rash that I can see.
+    - Would an allergic reaction to the gout tablets be obvious, like swelling up, or can it be subtle and easy to miss?
+    - Every little itch or sneeze has me panicking since I began allo. Can someone list what a true reaction consists of?
+    - My wife started allopurinol two weeks ago and now has what looks like pink eye plus a slight temperature. Would the medicine do that? She's on 100mg for gout in her thumb.
+    - Is feeling like you have the flu normal when you're new to allopurinol?
+    - I had a strange tingle in my lips for an hour after my pill yesterday, gone now and no rash. Is that how an allergy to allopurinol shows itself?
+    - Going on a cruise a month after starting Zyloric. Which symptoms would mean stop the pills and see the ship's doctor?
+    - Do the allergy symptoms all come at once with allopurinol or might you only get one, like a fever on its own?
+    - It's been about a month now, gout itself is quiet. I keep getting night sweats and a sore mouth and the only change is adding allopurinol to my ramipril. Could I be allergic?
+    - People keep saying watch for SJS on allo. Watch for what though?
+    - Took my fourth week of 100mg and today swallowing is a bit sore with a couple of white ulcers. I was going to gargle salt water and carry on, does that sound okay?
+    - Picking up my first allopurinol prescription today. What exactly should I be watching for that would tell me I'm allergic?
+    - How would I know if I'm having a bad reaction to allo?
+    - The leaflet mentions Stevens Johnson syndrome and it has frightened me. What does that look like in the very early stages?
+    - Two weeks into 100mg and I've got a scratchy throat and feel a bit fluey. Kids have had colds so it's probably that, but could it be the tablets?
+    - The pharmacist put a sticker on the box saying seek advice if you get flu like symptoms. It's the middle of winter and everybody has something. What would an allergic reaction to allopurinol look like compared with just catching a bug?
+    - My eyes have been red and gritty the last few days and I started Zyloprim three weeks ago. Hay fever season too. Is that one of the warning signs?
+    - I keep reading that you must stop allopurinol at the first sign of allergy, but people never spell out what the signs are. I've had hives from strawberries before. Would it be like that or something different?
+    - What is DRESS and what are the symptoms? It's listed on my gout tablets.
+    - Pharmacist said to stop straight away if I notice signs of hypersensitivity but there was a queue and I didn't ask what they are.
+    - I'm looking after my dad, who has dementia and has just been put on allopurinol. He wouldn't be able to tell me if he felt odd, so what should I be checking him for?
+    - I've had a crop of painful ulcers inside my cheeks since about a month after starting allo, and I feel a bit run down. The dentist couldn't see a reason. Has anyone had mouth problems that turned out to be a reaction to it?
+    - I'm on week three of 100mg and for two days I've had a sore throat and my eyes feel like there's sand in them. No rash that I can see. I work in a dusty warehouse so it may be that. Could it be the allopurinol?
+    - Is a sore throat on allopurinol something to take seriously?
+    - I'm allergic to penicillin and sulfa so I'm nervous about starting this. Which symptoms mean stop taking it, and which mean call an ambulance?
+    - Has anyone had chills and achy flu type symptoms in the first month of AP? Wondering if that counts as an allergic thing.
+    - For those who turned out to be allergic to allopurinol, what was the first thing you noticed?
+    - Little sores on my tongue and inside my lip, on day 18 of allo. Could be from the cherry juice I suppose. Should I be suspicious of the drug?
+    - What are the red flags with allopurinol in the first few weeks?
+    - My glands are up and I've been slightly feverish in the evenings, about five weeks after going on Zyloric. The gout itself is quiet. I half remember the leaflet listing something like this under hypersensitivity. Is that what it can be like?
+    - I've had a slight temperature on and off since starting the gout tablets, no joint pain and no spots. Is that how an allergy to them shows itself?
+    - Before I give my husband his first allopurinol tonight I'd like to know what a serious reaction would look like, and which signs mean ring the GP and which mean dial 999. He's the sort who says he's fine whatever happens.
+    - My aunt ended up in intensive care from a drug reaction, so I'm jumpy about starting allopurinol on Monday. I know to look for a rash, but are there other early symptoms that I might brush off as nothing and shouldn't?
+    - I'll be working offshore for a month just after starting 100mg. I want a list of the danger signs to give the medic on board.
+    - My GP warned me about a rash but my friend says sore mouth and eyes matter too with allopurinol. What's the full set of things to look out for?
+    - Feeling like I'm coming down with something ever since going from 100 to 300mg, throat is raw and eyes sting. Am I being paranoid linking it to the allo?
+    - Is lip tingling or puffiness a sign of being allergic to allopurinol?
+    - I have dark skin and I'm worried I wouldn't spot redness easily if I reacted to allopurinol. The doctor has started me on 50mg. Apart from how the skin looks, what other signs of the allergy can I go by?
+    - I keep checking myself in the mirror every morning since starting allo because of the SJS stories. It would help to know what I'm actually looking for.
+    - Can allopurinol give you conjunctivitis type symptoms, and if so does that mean I'm reacting to it?
+    - Wife started allopurinol ten days ago and says she feels like she has flu without the runny nose. Could that be intolerance or allergy?
+    - What does an allopurinol rash look like, flat or raised?
+    - Is itching one of the allergy signs with allopurinol?
+    - Do hives count as a hypersensitivity warning on allopurinol?
+    - What symptoms should I watch for in the first three months of allopurinol?
+    - How would I recognize Stevens-Johnson syndrome?
+    - What is DRESS and how does it begin?
+    - Can an allopurinol reaction start like the flu?
+    - Are gritty eyes a warning sign on allopurinol?
+    - Do I need several allergy symptoms or is one enough to stop allopurinol?
+    - Can I tell a harmless allopurinol rash from a dangerous one by looking?
+    - Would mouth ulcers be an early clue of allopurinol hypersensitivity?
+    - Hello doctor, I am allergic to penicillin and now I have been given allopurinol. How would I recognize it if I am reacting to this one too?
+    - Sir, three weeks on Zyloric and I have ulcers in mouth, sore throat and burning eyes. Age 49. Can it be from the tablet?
+    - My dad starts allopurinol on Monday. The pharmacist mentioned Stevens-Johnson syndrome. What are the early warning symptoms?
+    - Hi, I feel like I have flu since I began allopurinol, and my eyes are red. No rash so far. Could this be hypersensitivity?
+    - How do I know whether I am allergic to allopurinol?
+    - What does an allopurinol reaction look like at the beginning?
+    - Hello, my wife began allopurinol a fortnight ago and now has a mild temperature and sore lips. She is 61. Are these signs that she is allergic to it?
+    - What does the allo rash look like?
+    - SJS early warning signs?
+    - Starting allopurinol tonight and paranoid. What exactly should I be checking for in case I'm allergic?
+    - How would I know I'm getting that hypersensitivity thing from allo, is it only skin or other stuff too?
+    - Now that I'm on allo I inspect every freckle. What would a real reaction be like?
+    - Got a sore throat and mouth ulcers in week four of allo. Just a bug or the reaction they warn about?
+    - Where on the body does the allopurinol rash usually begin and how would I recognise it?
+    - Signs you're allergic to allo
+    - Eyes are red and gritty and I feel fluey, three weeks into allopurinol. Is that how the allergy starts?
+    - Got a sore throat two weeks into allo, think I'll keep taking it and see how I am after the weekend?
+    - Throat's been scratchy and I feel fluey since starting the tablets. Okay to give it a few more days before ringing the GP?
+    - I'm going to carry on with AP despite the mouth ulcers, and book in if they don't go?
+    - It hurts to swallow and I'm new on allopurinol, probably just a cold so no need to stop right?
+    - Planning to push through this raw throat and gritty eyes on Zyloric for another week, sensible?
+    - Had some mouth ulcers after starting allo but they're healing so I've kept taking it.
+    - The blisters on my lips went down by themselves and I'm still on the tablets, ok?
+    - I carried on with allopurinol and the sore patches seem to be clearing up?
+    - Got a few sores in week two of AP, mostly gone now, never paused it.
+    - My mouth was raw for some days but it's improved without quitting the Zyloric.
+    - What does the allo rash actually look like and where on the body does it start ?
+    - How would I tell a drug reaction from ordinary heat rash while on allopurinol?
+    - Is the dangerous one spots, hives or blotches? I want to know what to watch for on AP.
+    - Are there particular features that mark a rash as being from the tablets rather than eczema?
+    - Can someone describe an allopurinol skin reaction, is it itchy, raised, on the chest or what ?
+    - But how can you tell whether spots are from the allo or nothing to do with it?
+    - What marks out an allopurinol rash from any other ?
+    - Is there a way to recognise a skin reaction to AP?
+    - How would I know that itchy skin is an allergy to the tablets?
+    - Which kinds of rash point to Zyloric being the cause ?
+    - Everything warns about the allo rash but nothing says what it looks like. I've got some red spots and can't tell if it's that or unrelated?
+    - Is there a way to recognise an allopurinol rash from ordinary heat rash or eczema? One has appeared on my chest.
+    - Does the skin reaction from Zyloric have a particular look or place? Mine might just be new washing powder.
+    - I have some bumps on my arms three weeks in. What's distinctive about the drug rash, so I know if it's chance?
+    - The leaflet just says "rash". Flat, raised, itchy? Trying to work out whether these blotches are from the allopurinol.
+    - Might I be reacting to the allo, do I quit it and ring the surgery?
+    - Is this an allergy to my allopurinol, and should I skip tonight's and phone someone?
+    - Do you think the Zyloric is doing this and I need to come off it right away?
+    - Could this be a bad reaction to the new tablets, worth stopping and getting seen?
+    - Am I allergic to allopurinol maybe, should I hold it till I speak to the GP?
+    - Anybody get mouth ulcers after going on allo???
+    - Sores all over my tongue and gums since starting allopurinol, anyone had this?
+    - Can Zyloric give you blisters inside the cheeks and a raw throat??
+    - Who else has had ulcers in their mouth on allopurinol?
+    - Is a crop of painful spots on the inside of my lips an allo thing???
+    - I panicked that the mouth ulcers were from the allo, but maybe it's only because work has been awful. I do get them now and then, just never this many.
+    - Probably stress and not the tablets, I tell myself. I've had the odd sore on my gums all my life, though this lot since allopurinol is far worse.
+    - Hoping these blisters on my tongue are a coincidence rather than the Zyloric. Always been prone, but not to this degree.
+    - Was scared it's a drug reaction, now leaning toward being run down. Still, my whole mouth is ulcerated and that's new since starting allo.
+    - Could be unlucky timing that my cankers exploded two weeks into allopurinol? I had them as a teen but mild.
+    - Probably nothing, and I've had a weird month all round, but I've got three canker sores since starting allo. Anyone else???
+    - Keep getting sores on my tongue and inside my cheek, never used to. Could be stress, could be the allopurinol?
+    - Two weeks on Zyloric and my gums and lips are ulcerated. Coincidence I hope?
+    - Random question, does allo give you a sore mouth? Also had a stye, it's been one of those weeks.
+    - Painful little ulcers in my mouth since the allopurinol went up. Is that a known thing?
+    - Throat's been raw since yesterday. Most likely from shouting at the match, but I did start allo recently???
+    - Woke with a swollen uvula, probably slept with my mouth open, only the leaflet for allopurinol has me nervous.
+    - I'm fairly sure this sore throat is just dry air, yet part of me worries it's the Zyloric.
+    - Scratchy, puffy feeling when I swallow. Hay fever or an allo reaction?
+    - Is a sore throat on allopurinol something to act on? I think it's only a cold.
+- id: allopurinol-reaction-risk-posts
+  entryId: allopurinol-reaction-risk
+  messages:
+    - My pharmacist gave me such a serious talk about rashes that I haven't dared to start the allopurinol. I'm 45 with no allergies. Out of everyone who takes it, how many really get the dangerous kind?
+    - I've had the box of allo in the drawer for a month because I read about people's skin peeling off. What are the actual odds of that happening?
+    - Been on it four months with no trouble. Am I past the danger window for the hypersensitivity thing?
+    - Is the serious allopurinol reaction one in a hundred or one in a million?
+    - If someone is going to react badly to allopurinol, does it tend to happen in the first days or can it come later on?
+    - My GP brushed off my worry about DRESS syndrome and said he's never seen a case. I'm 52, white, normal kidneys, starting on 100mg. How much of a risk am I taking?
+    - I've just passed the six week mark on 100mg with clear skin and am due to go up. Is the chance of the life threatening reaction mostly behind me or is this still the risky period?
+    - When in the course of taking allo is a severe reaction most likely, and when can I stop worrying?
+    - Does going up from 100 to 300 raise the chance of a dangerous reaction all over again?
+    - The leaflet says life threatening rashes have been reported, which has terrified me. How rare is rare?
+    - Has anyone actually died from allopurinol? I'm due to start on Monday and I'm scared.
+    - I'm fine so far on day 10 but check my skin about five times a day. For how many weeks do I need to be on high alert before the risk of a severe reaction drops off?
+    - What percentage of people turn out to be seriously allergic to allo?
+    - Does starting on a low dose make the really bad skin reaction less likely?
+    - Trying to weigh four attacks a year against the small chance of SJS from the tablets. Can you put a number on that chance?
+    - I keep seeing horror stories online about allopurinol and burn units. Are these freak cases or something that happens fairly often?
+    - I've had the box of allopurinol for two months and am too scared to open it because of the skin reaction stories. What are the real odds?
+    - How rare is SJS with allopurinol, in actual numbers?
+    - Been on 300mg for five months without a problem. Am I past the window where the dangerous reaction happens?
+    - I'm 74, take a diuretic and have slightly reduced kidney function, and I've seen all three listed as making allopurinol hypersensitivity more likely. How much higher is my risk than the average person's, and is it still rare?
+    - Can hypersensitivity syndrome suddenly appear after years on it, or is it only a risk at the beginning?
+    - My rheumy says the severe reaction is very uncommon but online it seems like everyone has a horror story. What percentage of people really get it?
+    - Who is most at risk of the life threatening allopurinol rash? I'm 68, white, and my kidney function is a little down.
+    - Does each dose increase restart the clock on the chance of a serious reaction? I was fine on 100 and am about to go to 200.
+    - Do people actually die from allopurinol, and how often?
+    - A friend of a friend nearly died from allopurinol and now my whole family is begging me not to take it. My doctor says he's never seen a case in thirty years. How likely is it, honestly?
+    - I've now done ten weeks on allo, the last four at 200mg, without so much as an itch. My wife still inspects my back every night. At what point does the chance of the severe reaction become small enough to forget about?
+    - My doctor put me straight on 300 with no build up. Does that make a severe skin reaction more likely than starting small?
+    - Is toxic epidermal necrolysis from allopurinol a one in a thousand thing or one in a million?
+    - I tend to be sensitive to medicines in general. How likely is it that I'd be one of the unlucky ones who gets the really bad reaction to allopurinol?
+    - Going travelling somewhere remote about ten weeks after starting allo. Will the highest risk period for hypersensitivity be over by then?
+    - My uric acid is 9.5 and I know I need treatment, but I made the mistake of looking at pictures of Stevens Johnson syndrome. Out of everyone who takes allopurinol, how many does that actually happen to, and is it mostly at the start?
+    - How common is a mild rash on allopurinol?
+    - Does kidney disease make the severe skin reaction more likely?
+    - Does starting low reduce the chance of SJS?
+    - When am I past the danger period for allopurinol reactions?
+    - What percentage of people get a rash from allopurinol?
+    - I'm scared to start, what are the real odds of the deadly rash?
+    - Can the severe reaction happen after years on it?
+    - Does ancestry change the odds of a bad allopurinol reaction?
+    - Does raising the dose quickly increase the risk of SJS?
+    - How rare is it to die from allopurinol?
+    - How many in ten thousand get the serious skin problem?
+    - Doctor, I read that allopurinol can cause a deadly skin condition. I am 49 and have been taking it four months without trouble. How common is that, and am I past the danger?
+    - What are the odds of Stevens-Johnson syndrome from Zyloric?
+    - Terrified of Stevens-Johnson
+    - How rare is the scary allo reaction?
+    - Made the mistake of image searching SJS and now I can't swallow the first pill. What are the real odds?
+    - Four months on allo with no problems, am I past the danger window for the skin thing?
+    - Is the really bad allopurinol allergy more likely if you start on a high dose?
+    - Has anyone here really had the life threatening allo reaction or is it a one in a million thing?
+    - Who's most likely to get the deadly skin reaction from allopurinol, and how soon does it happen?
+    - Chances of DRESS on allo?
+    - Health anxiety is through the roof about the skin falling off thing with allo. Talk me down with numbers
+    - Last thing, if I'm going to react badly to allo, roughly how soon would it show?
+    - I know about the possible nasty effects. Do they tend to appear in days, weeks or years?
+    - How long on allopurinol before I can relax about having a reaction?
+    - Broadly speaking when do the bad side effects of allo turn up, straight away?
+    - Bit anxious about the warnings on the leaflet. What's the usual window for trouble to start?
+- id: allopurinol-gene-test-posts
+  entryId: allopurinol-gene-test
+  messages:
+    - The rheumatologist wants to send off an HLA-B test before I start, which means another month of waiting with a UA of 10. I'm mixed race, Jamaican and English. Is it really needed for someone with my background?
+    - Who is supposed to get the HLA-B5801 test?
+    - My mum is Thai and my dad is English. Does being half Asian mean I need the DNA test before I take allo?
+    - Is there a blood test that can tell in advance whether you'll be allergic to allopurinol?
+    - I'm a 55 year old black man with a UA of 9.3, just prescribed 100mg. A cousin who's a nurse said people like us should be checked for a gene first. Is that right?
+    - White, Irish background, no Asian ancestry that I know of. Is the genetic test worth paying for privately before starting?
+    - My husband is Native Hawaiian and has been told to begin 100mg allo next week. I came across something about Pacific Islanders carrying a gene linked to bad skin reactions. Is that a test we should be requesting beforehand?
+    - I saw that there's a genetic variant that makes allopurinol dangerous and that you can be screened for it. I'm Hispanic and my doctor didn't mention it at all. Who is the screening recommended for, and am I one of them?
+    - Why did the rheumatologist ask where my grandparents came from and then order a gene test before she'd write the allopurinol?
+    - Does the advice about genetic screening cover Indians and Pakistanis, or just Chinese and Southeast Asians?
+    - Should everyone be genotyped before going on allopurinol?
+    - I'm Samoan and most of the men in my family take allopurinol with no trouble. Do I still need testing for that risk gene?
+    - Adopted and know nothing about my heritage. Would it make sense to ask for the 5801 allele test to be on the safe side?
+    - The HLA test takes three weeks to come back and costs $200. I'm Han Chinese and keen to get going after four attacks. Is it really necessary to wait for it?
+    - Can my 23andMe data stand in for the allopurinol sensitivity test, or should I get a proper one done?
+    - What's this genetic marker people mention in connection with allo, and how do I know if I ought to be checked?
+    - Already two weeks into allopurinol and only just learned Vietnamese people are meant to be screened beforehand. Should I ask for the test now?
+    - I was born in Taiwan and live in the UK, where my GP has just prescribed allopurinol after my third attack. My sister back home says nobody there gets it without a gene test first. Should I hold off and ask for one?
+    - I'm white British with no Asian ancestry that I know of, is there any point paying privately for the gene test before I start allo?
+    - Read that people of Chinese descent can react badly to allopurinol and there's a blood test for it. I'm half Chinese, does that apply to me?
+    - I'm African American, 52, UA 9.3, and just picked up my first bottle. The pharmacist asked if I'd been checked for some gene and I had no idea what she meant. Do I need that?
+    - Is there a DNA test that tells you in advance whether you'll be allergic to allopurinol?
+    - My husband is Samoan and about to begin gout tablets, should he have the genetic check that Thai and Chinese patients get?
+    - I was adopted and don't know my family background. Would it be sensible to get tested for the allopurinol gene just in case?
+    - Does everyone get genotyped before allopurinol or only certain groups?
+    - I'm terrified of Stevens Johnson syndrome and the box of 100mg has been sitting unopened for a month. Would asking for the genetic marker test be reasonable or am I being over the top?
+    - Are Indians considered high risk enough to need HLA screening for allopurinol?
+    - My GP had never heard of the 5801 allele when I mentioned it. I'm Vietnamese. Is it really recommended or just something on the internet?
+    - Insurance won't cover the pharmacogenetic test and it's 200 dollars. I'm Hispanic with normal kidneys. Is it necessary before allopurinol?
+    - Should I hold off on my first dose until the gene screening is done, given that my mother is from Taiwan?
+    - Does race affect whether you need testing before this gout drug?
+    - My mother is Thai and my father is Irish, and I've been prescribed 100mg allopurinol after a third attack. The leaflet mentions a higher risk in Thai people. Does being mixed mean I should be screened before I open the box?
+    - A colleague from Hong Kong was horrified that I'd been given allopurinol without a genetic test first, as it's routine there. I'm of Polish descent and live in Canada. Was my doctor wrong to skip it for someone like me?
+    - I'm Black, 60, with mild kidney trouble and a UA of 9.5, and the plan is to begin allo next week. I came across something about an HLA marker being more common in people like me. Should I ask to be checked?
+    - We're Native Hawaiian and my uncle ended up in the burns unit from a gout medicine years ago. Now my doctor is suggesting allopurinol for me. Is there a test I can have beforehand to see if I carry the same risk?
+    - The rheumatologist says she wants to send off a gene test before prescribing and it will take three weeks, which feels like forever when I keep flaring. My family is from southern China. Is that wait really necessary before allopurinol?
+    - Is the HLA test a blood test?
+    - I'm Korean and already started allopurinol, do I still need the gene test?
+    - Should Black patients be screened before allopurinol?
+    - I'm white European, do I need genetic screening?
+    - What does the allopurinol gene test look for?
+    - Does Samoan heritage mean I should get tested first?
+    - Would a genetic test guarantee allopurinol is safe for me?
+    - My family is Thai and nobody mentioned a gene check
+    - Is HLA screening routine for everybody?
+    - Who is advised to get the 5801 test?
+    - I'm half Chinese, should I ask for the genetic test?
+    - Is it worth getting the DNA test before my first pill?
+    - Hello, I am of Chinese origin, 42, and about to start allopurinol. My cousin said that I need some genetic blood test first. Is that required?
+    - Should a Korean patient get HLA testing before allopurinol?
+    - Korean, should I get genetic testing first?
+    - I'm Filipino and my doc never mentioned any gene screening before prescribing. Should I speak up?
+    - White guy here, is it worth paying out of pocket for the 5801 test?
+    - Half Chinese and already two weeks into allo, only just read about the Asian gene thing
+    - I'm Black and read we should get screened for some gene before allo. Is that for real?
+    - Vietnamese family, dad takes allopurinol with no issue. Do I still need the genetic test?
+    - How do you get the allo sensitivity DNA test done, and does 23andMe show it?
+    - I'm Korean, why do people say I should be careful with allo?
+    - What's the story with Chinese ancestry and allopurinol?
+    - Also I heard Asians need some test before taking it?
+    - Is allopurinol riskier if you're Filipino or Thai?
+    - Why did the doctor ask my ethnicity before prescribing Zyloric?
+    - can they test whether i'll react to allo ahead of time?
+    - Is there a way of checking for allopurinol hypersensitivity in advance?
+    - scared to take the first pill, can i find out beforehand if im going to get the bad rash?
+    - Any screening that shows if Zyloric is safe for me prior to starting?
+    - how would i know in advance that im not one of the people allergic to AP?
+    - Any Chinese folks here taking allo? Worried about Stevens-Johnson.
+    - Korean and prescribed allopurinol, skin reaction risk?
+    - Filipino, should I be scared of SJS with these gout meds?
+    - Other Asians on allo or Uloric, did you get the gene test?
+    - Vietnamese background, is allopurinol safe for me? That severe rash?
+    - Those with Asian or African heritage, were you told about a test before starting allo?
+    - Did your doctor mention genetic screening ahead of allopurinol if you're in an at risk ethnicity?
+    - What were you advised about HLA testing prior to Zyloric?
+    - For people more likely to react, what checks were offered before the first dose?
+    - Who is supposed to be screened before allopurinol, and did anyone explain it to you?
+- id: gene-test-result-posts
+  entryId: gene-test-result
+  messages:
+    - My HLA-B5801 came back positive. Does that mean allopurinol is completely out for me?
+    - Tested negative for the allopurinol gene, so am I totally safe from the bad skin reaction now?
+    - The portal says "HLA-B*58:01 allele detected, heterozygous" and my appointment isn't for three weeks. I'm Korean and was about to start gout treatment. What is it telling me?
+    - I've taken allo for two years without trouble and a DNA health report has just flagged me as a carrier of 5801. Should I be doing something about it?
+    - What does "not detected" mean on the allopurinol genetic screen?
+    - If you have the risk gene is a reaction certain or only more likely? Mum's result was positive and she already has the tablets at home. They haven't been opened.
+    - Doctor says my gene test was clear and to go ahead with 100mg, but do I still need to keep an eye out for rashes? It's allopurinol, and my family is Thai.
+    - My HLA-B*58:01 came back positive. Does that mean allopurinol is completely off the table for me?
+    - Gene test was negative, so am I safe from the bad rash?
+    - I've been taking 300mg for two years with no trouble and a pharmacogenomic panel I did for something else just flagged me as a 5801 carrier. What now?
+    - The portal says HLA-B 5801 not detected and the doc has sent in the prescription. Can I relax about skin reactions or should I still watch out?
+    - Dad tested positive for the gene linked to allopurinol reactions and his appointment isn't for three weeks. Can you explain what the result means for his gout treatment?
+    - I'm Korean American and had the screening done before starting gout treatment. The result has just appeared online and says HLA-B*58:01 present, with no note from the doctor. I already collected the allopurinol. What does this mean for me?
+    - My genetic test for allopurinol came back negative and the nurse said I'm good to go on 100mg. I'm still a bit anxious after reading the horror stories. Does a negative mean a serious reaction can't happen, or just that it's less likely?
+    - I tested positive for HLA-B5801, can I take febuxostat?
+    - My gene test was negative, do I still need to start low?
+    - Negative for the variant, can I stop worrying about rashes?
+    - I carry the gene and I'm already on allopurinol, what now?
+    - What are my options with a positive HLA result?
+    - Does febuxostat cause skin reactions in carriers too?
+    - Report says HLA-B*58:01 not detected, what does that mean?
+    - Can people without the gene still react?
+    - How long should I watch my skin after a negative gene result?
+    - Does a positive gene test mean I can never lower my uric acid?
+    - The lab says I'm a carrier of the allopurinol allele
+    - My genetic screen came back clear, is the risk zero?
+    - Doctor, my HLA-B 5801 report has come positive. I have gout with uric acid 9.3. What does this mean for my treatment?
+    - Gene test came back negative, so does that mean I'm totally in the clear for allo?
+    - Turns out I carry the allele. Is allopurinol off the table for good?
+    - My 58:01 result says detected, and I've been on allo for a month with no rash. What now?
+- id: allopurinol-interactions-posts
+  entryId: allopurinol-interactions
+  messages:
+    - I see a few different specialists who don't talk to each other. Are there any drugs I shouldn't take alongside allopurinol?
+    - I'm on ramipril, bendroflumethiazide and omeprazole and have just been handed allopurinol. Do any of those clash with it?
+    - Dentist wants to give me amoxicillin for an abscess and I forgot to tell him I take 300mg of allo for gout. I've seen something online about the two not mixing well. Is there an interaction?
+    - Is it safe to take allopurinol at the same time as my lisinopril and metformin?
+    - Does Zyloprim react with common things like antihistamines, antacids or my antidepressant?
+    - My father takes nine different tablets including a water pill and an ACE inhibitor, and now the hospital has added allopurinol. Which medicines are known to be a problem with it so I can check his list?
+    - I take lisinopril, metformin and omeprazole. Will allopurinol clash with any of those?
+    - The dentist has given me amoxicillin for an abscess, is it all right alongside my 300mg allo?
+    - I'm about to start 100mg for gout and I already get things from a heart clinic and a skin clinic as well as my GP. Which drugs shouldn't be mixed with allopurinol?
+    - About to start Zyloric and I'm already on levothyroxine and sertraline. The GP didn't look at my other meds, so is there anything known not to go with it?
+    - Can I take Sudafed or an antihistamine while on allopurinol or is there an interaction?
+    - The pharmacy computer flagged something between my ramipril and the new allopurinol but they dispensed it anyway. Are those two a problem together? I've been on the ramipril for six years.
+    - Can I take antacids with allopurinol?
+    - How long should I leave between allopurinol and an aluminum indigestion remedy?
+    - Does allopurinol clash with paracetamol at all?
+    - Are vitamins and supplements okay alongside allopurinol?
+    - Is amoxicillin a problem with allopurinol?
+    - Can I take lisinopril and allopurinol together?
+    - Does aspirin interact with allopurinol in any way?
+    - What drugs must not be mixed with allopurinol?
+    - Is Maalox okay at the same time as my allopurinol?
+    - Do diuretics need checking when you take allopurinol?
+    - Which interaction with allopurinol is the most dangerous?
+    - Do I need to space allopurinol apart from my other pills?
+    - Hi, I am 66 and take ramipril, metformin and omeprazole. Now allopurinol has been added. Does it clash with any of these?
+    - Doctor, my dentist gave amoxicillin for five days. I am on Zyloric 300 daily. Can both be taken together?
+    - Sir, I use antacid gel after meals and vitamin tablets in the morning. Is there any problem with my allopurinol?
+    - My wife is beginning allopurinol. Which other drugs should she never mix with it? She sees several specialists.
+    - Can I take Zyloric along with my thyroid and BP tablets?
+    - Any drug interaction between allopurinol and lisinopril?
+    - Dear doctor, my list is losartan, atorvastatin, levothyroxine and tamsulosin. I am 72. Today allopurinol was prescribed by a different clinic that has not seen this list. Will they go together?
+    - Hi, I have been started on warfarin and have taken allopurinol for years. I am 75. Does one interfere with the other?
+    - Anything you can't mix with allo?
+    - Amoxicillin while on allopurinol
+    - Dentist gave me antibiotics and I forgot to mention I'm on allo. Do they clash?
+    - Can I have Tums or Gaviscon around the same time as my allopurinol?
+    - Is allo fine alongside lisinopril and my multivitamin or should I space them?
+    - Is there anything over the counter I need to steer clear of now I'm on allopurinol?
+    - Taking a bunch of cold and flu stuff this week, does any of it react with allo?
+    - Starting an antidepressant, any known problem having it with allopurinol?
+    - Is Viagra okay with allo? Asking for a friend
+    - Allo plus other meds
+    - Can I take my allopurinol in the same handful as my thyroid pill and vitamins?
+    - Best heartburn remedy when on gout tablets?
+    - Are Tums okay with allopurinol?
+    - Gaviscon and gout meds, any clash?
+    - Which indigestion medicine is safe with allo?
+    - Can I use Maalox if I take Zyloric?
+    - Anything you can't take with allo?
+    - Does allopurinol have contraindications?
+    - What doesn't mix with Zyloric?
+    - Are there meds or conditions that rule out allo?
+    - Any drug clashes to know about on allopurinol?
+- id: allopurinol-and-liver-posts
+  entryId: allopurinol-and-liver
+  messages:
+    - What signs would tell me the allopurinol was damaging my liver, short of waiting for the next blood test?
+    - Had hepatitis B years ago and my enzymes always run a little high. UA is 9.4 with three attacks this year. Would allopurinol put more strain on things?
+    - My last two blood counts have shown neutrophils a little under the range and the GP is wondering about the allopurinol, which I've taken for three years without bother. Is it known to affect the blood after so long?
+    - Routine bloods show my white cells and platelets have dipped a bit, and the only new thing is 300mg allopurinol. Can it affect blood counts?
+    - Has anyone had raised GGT or alk phos on AP, and did it settle or did you have to come off?
+    - Six weeks after going up to 300mg my AST and ALT are both about twice the upper limit, having been normal before. I have maybe three beers a week and take nothing else. How often does allopurinol do this to the liver?
+    - The leaflet mentions bone marrow problems and jaundice, which has put me off starting. Does allopurinol really do that to people?
+    - I've been told I have fatty liver and now the GP wants me on allopurinol for the gout too. Is that a safe combination?
+    - My ALT has gone from 30 to 78 since starting allopurinol three months ago. Is the drug doing that?
+    - I've noticed I bruise more easily these past few months on allopurinol and wonder if there's a link.
+    - Liver function tests came back slightly abnormal after my dose went up to 400. Doc says recheck in six weeks. I hardly drink. How worried should I be about the tablets?
+    - An ultrasound last year showed a fatty liver and I've worked hard to improve it, so I'm reluctant to add a daily drug even with four gout attacks behind me. Would allopurinol set my liver back?
+    - I've noticed big bruises on my arms that I can't account for, and I had a nosebleed last week, which isn't like me. The only medicine I take is 300mg allo, since the summer. Can it do something to your blood cells?
+    - My liver tests were normal before I started allopurinol in March, and now ALT is 95 and the GP is asking how much I drink. I've had about four beers all year. Can the tablets themselves put liver enzymes up like that?
+    - I have fatty liver and slightly raised enzymes already. GP wants me on 100mg for the gout and I'm worried about making it worse.
+    - Been bruising really easily since going up to 300mg and my gums bleed when I brush. Can allopurinol affect platelets?
+    - Latest blood count shows my white cells a bit below range, and the only new thing is allopurinol. Is that a known effect?
+    - Has anyone had to come off allopurinol because of their LFTs? My GGT and AST have both crept up although I barely drink now.
+    - Can allopurinol cause anemia or bone marrow problems?
+    - I had hepatitis B years ago and have some scarring. Is it okay for someone with liver damage to take allopurinol?
+    - I have NAFLD and my hepatologist and rheumatologist don't seem to talk to each other. One wants my allopurinol increased to 400. Is it processed by the liver, and could more of it cause harm there?
+    - Uric acid is great at 4.9 but bilirubin and alk phos are flagged high for the first time. Do liver numbers settle down on allo or keep climbing?
+    - My hemoglobin has dropped a little on each test since I began Zyloric. Is there a connection?
+    - Doctor wants to repeat my liver panel in four weeks as it's gone up on the allopurinol. How concerned should I be?
+    - My ALT went up after starting allopurinol
+    - Can I take allopurinol with fatty liver?
+    - Can allopurinol lower my white cell count?
+    - Is dark urine a liver warning on allopurinol?
+    - Will I need repeat liver tests on allopurinol if I have cirrhosis?
+    - Do raised enzymes mean I have to change from allopurinol?
+    - How often does allopurinol cause liver injury?
+    - My platelets dropped, could allopurinol do that?
+    - Who should I call about abnormal liver results on allopurinol?
+    - Could allopurinol make me anemic or bruise easily?
+    - I had hepatitis, should I ask before using allopurinol?
+    - Hello doctor, after three months of allopurinol my SGPT went from 35 to 88. I do not drink. Is the medicine affecting my liver?
+    - Sir, I have grade 2 fatty liver and uric acid 8.9. Doctor advised Zyloric. Is it okay for a person with liver problem?
+    - My mother's white cells and platelets came a bit low on her last test. She is 73 and takes allopurinol. Can it do that?
+    - Is allopurinol hard on the liver, doctor?
+    - Liver enzymes are up since Zyloric. Is it related?
+    - Doctor, I had hepatitis some years back and my ALT is always a bit high. Now I need allopurinol for gout. Will it worsen my liver?
+    - ALT up since allo
+    - Liver enzymes came back double after three months on allopurinol. Did yours go back down?
+    - White count is a little low on my latest labs, could the allo be doing that?
+    - Do I need regular liver checks on allo? I drink a bit and I'm worried about doubling up the strain
+    - I already have a beat up liver from my drinking days. Will allo finish it off?
+    - Doc wants to repeat my liver panel because GGT and ALT rose on allopurinol. Will I have to quit?
+    - Is allo liver toxic?
+    - AST is mildly raised six weeks after starting allo. Doc isn't bothered but should I be?
+    - Has anyone's white cell count dropped on allo?
+    - My platelets came back low since starting allopurinol, others had this?
+    - Bloods show I'm anaemic now, could the AP be doing it?
+    - Did your CBC go off after taking Zyloric?
+    - Anybody else get poor blood counts on these tablets?
+- id: allopurinol-after-rash-posts
+  entryId: allopurinol-after-rash
+  messages:
+    - Got a rash on allo years ago, could I give it another go?
+    - I stopped allopurinol when I came out in spots and they've cleared now. Can I restart at half a tablet and see?
+    - Back in 2016 I had hives in the second week of allopurinol and was taken off it. Febuxostat is too expensive on my plan, and my new doctor is suggesting a rechallenge at a tiny dose. Is that ever safe?
+    - Is it possible to build up tolerance to allopurinol slowly after an allergic skin reaction?
+    - I'm not convinced the rash was from the allopurinol as I'd been in a hot tub. Would it be daft to try the tablets again?
+    - Does one mild rash mean allopurinol is off the table forever? It faded in three days once I stopped.
+    - The itching and redness went within a week of quitting, and now my gout is back with a vengeance. I still have two boxes of 100mg in the cupboard. I'm tempted to go back on them with a daily antihistamine, thoughts?
+    - Has anyone successfully gone back on AP after reacting to it the first time?
+    - Hospital has prescribed Dad allopurinol but I remember he had a skin reaction to it about ten years ago. Should he take it again?
+    - What is allopurinol desensitisation, and would it let me resume after the rash I had?
+    - I came off allopurinol in 2019 because of a rash and now the gout is back with a vengeance. Would it be crazy to give it another go?
+    - The spots cleared a week after stopping. Can I restart allo now?
+    - I'm not convinced my rash was from the allopurinol, as I'd been gardening that weekend. Could I try half a tablet and see if it comes back? I stopped it three weeks ago and my skin is totally clear again.
+    - Is there a way to build up tolerance with tiny doses after a skin reaction? Allo worked so well for me and Uloric costs a fortune. I came out in a red itchy rash about a month in and was told to stop.
+    - New doctor has prescribed allopurinol, not knowing it gave me hives ten years ago. Do you grow out of that kind of thing or should I speak up? I've just moved and I don't think my old records came across.
+    - Has anyone done a successful rechallenge after an allopurinol rash?
+    - I was fine on 100mg and only broke out when it went up to 300. Now my skin is back to normal, is it safe to return to the lower dose?
+    - Would a different brand of allopurinol be worth trying, in case the itchy rash I had last time was down to the dye? They were the orange tablets, and I've been off them since last summer.
+    - Does one mild rash mean allopurinol is off the table forever? It was only on my arms and went in three days. That was two years ago and the gout has been getting steadily worse since.
+    - My rheumatologist mentioned a desensitization protocol since I reacted to allopurinol with a rash. Is going back on it like that really safe?
+    - Could I retry allopurinol at a tiny dose after a rash?
+    - What is allopurinol desensitization and who gets it?
+    - I reacted ten years ago, can I try allopurinol again?
+    - Can I build up tolerance to allopurinol at home?
+    - Is desensitizing an option after Stevens-Johnson?
+    - My rash cleared, is it safe to restart allopurinol?
+    - Is febuxostat safe for someone who had an allopurinol rash?
+    - Does one rash mean no allopurinol for life?
+    - Can a specialist reintroduce allopurinol slowly?
+    - Should I tell new doctors about my old allopurinol rash?
+    - Would half a tablet avoid the hives I got last time?
+    - Is a rechallenge ever done after an allopurinol allergy?
+    - Hello, I came out in a rash on allopurinol in 2017 and stopped it. My gout is worse now and a new doctor wants to try a small dose. Is it safe to try again?
+    - Sir, itching and spots went away after leaving Zyloric for ten days. Can I restart it with an antihistamine? My uric acid is rising.
+    - Second try at allo after a rash?
+    - Anyone done allopurinol desensitization?
+    - Broke out on allo back in 2018 and stopped. Could I give it another shot on a tiny dose?
+    - The rash cleared up a week after I stopped. Maybe it wasn't the allo, so can I try again?
+    - Anybody gone through allo desensitization after a rash?
+    - Can you be slowly reintroduced to allopurinol if you were allergic?
+    - Does the tiny dose build up method work for people who reacted to allo?
+    - Specialist mentioned desensitising me to Zyloric. Experiences?
+    - Is there a way to get over an allopurinol allergy and retry it?

@@ -1,0 +1,746 @@
+- id: what-are-nsaids-posts
+  entryId: what-are-nsaids
+  messages:
+    - Everybody on here talks about NSAIDs for attacks and I'm too embarrassed to ask what they are.
+    - Are Advil, Aleve and Voltaren all the same family, and why is that family used for gout rather than ordinary painkillers?
+    - The urgent care sheet says take an NSAID for gout. Is that a particular drug or a whole group, and what does it do?
+    - I'd always thought a painkiller was a painkiller, but people here keep saying gout needs an anti inflammatory specifically. Which drugs belong in that group and what do they do in the joint that the others don't?
+    - The doctor asked whether I could tolerate NSAIDs and I said yes to avoid looking stupid, and now I have a box of something for my toe. What kind of medicines are they, and what are they meant to do for gout?
+    - I've been told non steroidals are first line for a flare. I'm not medical at all, so could someone explain in plain English how they work on a swollen toe?
+    - Do anti inflammatories actually do anything about the gout itself or are they only hiding the pain while the crystals stay put?
+    - People keep saying take an NSAID for gout and I don't know what that is. Is it a brand?
+    - What does NSAID stand for and which drugs count?
+    - Do anti inflammatories actually do something about the gout or do they only mask the pain while it runs its course?
+    - My discharge sheet says treat with non steroidal anti inflammatory drugs. What kind of medicine is that and why is it used for an attack?
+    - How do NSAIDs work on a flare, do they break up the crystals or just bring down the swelling?
+    - I'm confused about the difference between an ordinary painkiller and an anti inflammatory. Why does the nurse say I need the second sort for my toe?
+    - Which tablets belong to the NSAID family? I've been told they're the standard thing for gout and want to see if I've any in the cupboard. My toe started up last night and the chemist is a bus ride away.
+    - Which drugs count as NSAIDs exactly?
+    - Is meloxicam in the NSAID family?
+    - Can anti inflammatories replace allopurinol for good?
+    - What does NSAID stand for on my leaflet?
+    - Do NSAIDs get rid of crystals or just the pain?
+    - How do anti inflammatory tablets help an attack?
+    - Who shouldn't use NSAIDs for gout?
+    - The doctor said take an NSAID, what is that?
+    - Are nonsteroidals a first choice for attacks?
+    - Do NSAIDs treat the cause of gout?
+    - Give me the basics on anti inflammatory painkillers
+    - Do NSAIDs actually reduce inflammation or only mask it?
+    - Hello, every article on gout says to take an NSAID. I am 70 and do not know the term. Which medicines are those, and how do they help?
+    - What counts as an NSAID?
+    - Do anti inflammatories actually shorten the attack or only mask it?
+    - People keep saying take an NSAID. Which drugs are those and why do they help gout?
+- id: ibuprofen-for-flare-posts
+  entryId: ibuprofen-for-flare
+  messages:
+    - Toe started up tonight and all I have in the cupboard is Advil. Will that do anything for gout?
+    - Is ibuprofen any good for a gout attack?
+    - I've always used Nurofen when my foot flares and it seems to work, but a friend says it's the wrong thing for gout. Is it okay to keep using?
+    - Can't see the doctor until Monday. I'm 44, healthy, no other meds, so is Motrin a reasonable way to get through this flare? It's my second one, same toe as before.
+    - Does ibuprofen actually bring down the gout inflammation or just dull the pain?
+    - The nurse told me to just take Brufen for my ankle, which seems a bit feeble for something this painful. Is that a proper gout treatment? She didn't offer anything on prescription.
+    - My doctor never mentioned Advil and went straight to prescribing steroids, which I hate. I've used it for years for headaches with no trouble. Is there a reason it isn't suitable for a gout attack or could I try it next time?
+    - I'm 45, no other health problems, and my doctor can't see me until Thursday. Is it all right to use plain ibuprofen on this ankle flare in the meantime?
+    - Has anyone managed their attacks with just Motrin rather than the prescription stuff?
+    - We're camping and my toe has started up, with my proper gout pills a hundred miles away at home. The site shop sells ibuprofen and that's about it. I'm 50 and otherwise healthy, so will it do the job on a flare?
+    - I usually get given colchicine but it wrecks my stomach, and last time some Brufen from the supermarket seemed to settle the toe. Is that a legitimate gout treatment?
+    - A friend reckons ibuprofen makes gout worse, but it's what I've always reached for. Is it a reasonable choice or not?
+    - Does Advil bring down gout swelling?
+    - Should I take ibuprofen with food for my attack?
+    - Does ibuprofen do anything to the crystals?
+    - Is Motrin best started right at the beginning of an attack?
+    - How long do I give ibuprofen before calling the doctor?
+    - Is Nurofen any good for gout?
+    - Who needs to ask before using ibuprofen for gout?
+    - I only have ibuprofen in the house, will it do?
+    - Is ibuprofen a proper gout treatment or just a stopgap?
+    - Can I use Advil for my toe if I have liver trouble?
+    - Will ibuprofen help the inflammation as well as the pain?
+    - Is Brufen suitable for a gout attack?
+    - Hi doctor, I am 41 with gout in my toe and only Advil in the house. No other health problems. Will it help?
+    - Sir, can I take Brufen for uric acid pain till I see my doctor on Monday? I am 35.
+    - My husband uses Motrin when his gout acts up. Is that a suitable thing for it?
+    - Is ibuprofen any good for gout swelling?
+    - Hello, I am 50 with no stomach or kidney trouble. My gout started this afternoon and I have Nurofen in my bag. Is it a reasonable thing to take?
+    - Can my husband take Advil for his gout pain?
+    - Is plain old ibuprofen strong enough for a full blown attack or do I need the prescription stuff?
+    - Does Advil work for this?
+    - Ibuprofen for an attack
+    - All I've got in the house is Nurofen. Will that do anything for my toe?
+    - Motrin seems to settle mine in a couple of days. Is that a legit way to treat an attack?
+- id: naproxen-for-flare-posts
+  entryId: naproxen-for-flare
+  messages:
+    - The pharmacist suggested Aleve for my swollen toe until I can see someone on Wednesday. I'm 52 with mild asthma and otherwise well. Is naproxen a sensible thing to take for gout, and is there anything to check first?
+    - I have some naproxen left from a back injury and my toe has just started up. Would it work for gout too?
+    - Urgent care gave me Naprosyn 500 for my foot. Is that a proper gout treatment or only a painkiller?
+    - Has anyone had good results with naproxen when the ankle flares? I've only ever used colchicine and it's run out, and the pharmacist suggested this as something to ask about.
+    - Will naproxen bring the swelling down as well as the pain?
+    - I'm 45, healthy, on no other meds. Any reason I shouldn't use Aleve when I feel gout coming on?
+    - My GP wants me to keep naproxen in the house for attacks. What should I know before I use it the first time?
+    - I've been prescribed naproxen for my first gout attack and wondered how well it tends to work for people.
+    - Day two of gout in the knee and all I can find in the cupboard is my wife's naproxen sodium from the supermarket. Is that the right kind of thing to be taking for this?
+    - I'm wondering if it's too late for naproxen to help, the attack started on Saturday.
+    - Can I use the naproxen I have for period pain on a gout flare in my ankle?
+    - GP has given me naproxen for my first attack. Is that the normal thing and does it work?
+    - Will Aleve help with gout in my big toe?
+    - I have some Naprosyn left from a back injury and my ankle is starting to go. Is it suitable for a gout flare? I've no stomach or kidney trouble that I know of.
+    - Has anyone had good results with naproxen if you get it in at the very first twinge?
+    - Is over the counter naproxen sodium as useful for gout as the prescription kind? I'm away from home without my usual tablets.
+    - I've always had colchicine but the new surgery has prescribed naproxen 500 this time. Anything I should know before I take it for this attack? It's in my right knee.
+    - Does naproxen treat the swelling in gout or is it purely for pain?
+    - My husband's knee flared overnight and the pharmacist suggested Aleve. He's 52 with no other conditions, is that a decent choice?
+    - Is naproxen safe to use when gout kicks in?
+    - I keep hearing people call naproxen their go to for attacks. I've never tried it, only ice and paracetamol. Worth asking for?
+    - Felt the familiar tingle after a weekend of barbecue, thinking of starting naproxen now before it takes hold. Good idea?
+    - Does Aleve reduce the swelling in gout?
+    - Will naproxen clear the crystals from my toe?
+    - Should I start naproxen as soon as the attack begins?
+    - When do I ring the doctor if naproxen isn't touching it?
+    - Is Naprosyn a standard treatment for attacks?
+    - What should I check before using Aleve for my toe?
+    - I was prescribed naproxen for gout, what should I know?
+    - Is naproxen good for a gouty ankle?
+    - Who shouldn't use naproxen for an attack?
+    - Does naproxen fix gout or only calm it?
+    - Can I use the Aleve in my cabinet for this flare?
+    - Is naproxen sodium effective for gout pain?
+    - Hello, I am 53 and have naproxen 500 left from a back strain. My gout has started in the ankle. Is it the right kind of drug?
+    - Doctor, pharmacist suggested Aleve for my gouty toe. I am a healthy 46 year old. Does it work for this?
+    - Can Naprosyn be used for a gout attack?
+    - Doctor, the out of hours service prescribed naproxen for my gouty foot. I am 62 and have not had it before. Is it effective, and anything I should know?
+    - Will Aleve bring down the swelling in my gouty toe?
+    - Aleve for flares?
+    - Doc gave me naproxen 500s for the foot. Does it do the trick for you guys?
+    - Anyone get by on just Naprosyn when it hits?
+    - Is the Aleve from the store good enough to put out an attack if I get on it early?
+    - Naproxen, does it work?
+    - GP's only offer was naproxen. Is that a proper gout treatment or just a fob off?
+    - Colcrys has got so expensive that I'm eyeing the bottle of naproxen I was given and never opened. Does it do as good a job on a flare? Was told it's the kind one for the heart too.
+    - Insurance dropped my colchicine. Would Aleve handle the swelling and pain equally well?
+    - I've got some Naprosyn in the drawer I've never used. Is it a decent stand in for colchicine, and is it true it's safe heart wise?
+    - Can't afford my usual flare pills any more, so might try naproxen next time. Will it work on gout?
+    - GP says naproxen is just as effective and cheaper. Never had it, what should I expect in an attack?
+- id: prescription-nsaids-posts
+  entryId: prescription-nsaids
+  messages:
+    - Doc has switched me from naproxen to Celebrex for flares. What are people's experiences with it?
+    - My dad swears by his indometacin capsules and takes them at the first twinge. He's had them on repeat for years. How do they work and are they ok to rely on?
+    - I get diclofenac 50mg on repeat for my gout and have never really asked about it. A friend says it's been restricted in some countries. Is it still a normal thing to be given for attacks and how does it help?
+    - I was given etoricoxib at a clinic in Malaysia and the flare was gone in two days, but my doctor back in the States has never heard of it. What is it exactly, and is it related to Celebrex?
+    - Naproxen didn't do much for my last attack so this time the doctor has given me indomethacin, and said it's the traditional gout drug. The leaflet is pretty alarming. What sort of medicine is it and what should I watch for?
+    - Does Indocin get rid of the uric acid or only bring the swelling down?
+    - I have some diclofenac tablets prescribed for my back. Are they the same kind of thing that's used for gout attacks?
+    - Why do the older doctors always go for indomethacin with gout?
+    - Been prescribed meloxicam for this attack in my knee, and I can't find much about it being used for gout. Is it a normal choice?
+    - Urgent care gave me indomethacin 50mg for my toe. Never heard of it, what should I know before taking it?
+    - Had a Toradol shot at the clinic and was sent home with ketorolac pills. Is that a steroid or something like strong ibuprofen?
+    - Is celecoxib a proper gout medicine? The box only mentions osteoarthritis and rheumatoid.
+    - Urgent care gave me indomethacin 50mg for my toe. I've never heard of it, what is it and is it good for gout? I've only ever used Tylenol for anything, so this is all new to me.
+    - Anyone used Arcoxia for attacks? My new GP favors it.
+    - I have Celebrex for my back. Would that do the job on a gout flare too?
+    - The GP has swapped me to diclofenac tablets this time round. What should I know before I take them for my ankle?
+    - Is Indocin a steroid or a painkiller or what? My dad always had it for his gout and now I've been prescribed the same. It's the 25mg capsules, for an attack in my left foot.
+    - Got given etoricoxib 120mg while on holiday in Spain and it worked wonders. Is that a normal gout treatment?
+    - Does meloxicam help with gout? The orthopedist wrote it for my swollen knee before the uric acid came back at 9.
+    - They gave me a Toradol shot and some ketorolac pills at the ER for my flare. Is that the same type of drug as the other anti inflammatories? I was too sore to ask questions and it's my first time with gout.
+    - Will indomethacin get rid of the crystals or is it just for the attack? I've been relying on it for years.
+    - Voltaren pills for a gout attack, any experiences?
+    - My doctor calls indomethacin the old school gout drug. Is it still used, and is there anything I need to be careful about with it?
+    - I've been prescribed celecoxib to keep at home for flares. Do I take it at the first twinge like I would with other things? I used naproxen for my gout before but the doctor wanted to change it.
+    - Is meloxicam used for gout attacks?
+    - Can indomethacin make you dizzy and spaced out?
+    - How many days do people take indomethacin?
+    - Is Arcoxia an anti inflammatory like ibuprofen?
+    - What are the side effects of diclofenac tablets for gout?
+    - I was given Celebrex for my toe, will it work?
+    - Does Mobic help a flare in the foot?
+    - What warning signs should I know about with indomethacin?
+    - Indocin gives me indigestion, is that expected?
+    - When should I call if etoricoxib hasn't helped?
+    - Does indomethacin remove crystals or only ease pain?
+    - Urgent care gave me diclofenac, what should I know about it?
+    - Sir, I am prescribed etoricoxib 90 for gout pain, age 44, uric acid 8.2. Is it a good medicine and is it safe for one week?
+    - Hello, the clinic gave me indomethacin 50 mg for my foot. I have not used it before. What should I know about it?
+    - Doctor, I take Voveran whenever uric acid pain comes and get relief. Does it also cure the problem or only pain?
+    - My mother has meloxicam for her knees. Would that also work for her gout attack? She is 66.
+    - Is Arcoxia effective in acute gouty arthritis?
+    - Can I use diclofenac tablet for gout in the toe?
+    - Doctor, for gout I have been written Hifenac two times daily with pantoprazole. I am 42. Is aceclofenac the correct medicine for this pain, and what care should I take?
+    - Hello, my new doctor prefers Celebrex for my attacks in place of the Indocin that I always had. I am 63. Is celecoxib used for gout?
+    - Sir, I get good relief with Nucoxia 120 in gout attacks. I am 40. Is this the right medicine, and can I keep using it when needed?
+    - What does indomethacin do for a gout attack?
+    - Doctor, I was prescribed diclofenac 50 three times daily for gout in my ankle. I am 38. Will this be effective, and is there any precaution?
+    - Indo gives me a splitting headache but kills the gout. Do others get that trade off?
+    - Indomethacin experiences
+    - Meloxicam or Celebrex for an attack, any good?
+    - Was given etoricoxib abroad and it worked like a charm. What is that stuff?
+    - Indo makes me feel spaced out and drunk. Is that just how it is?
+    - Got diclofenac tablets from the out of hours doc. How well do they work on gout?
+    - Arcoxia for attacks?
+    - First time being given Indocin. What should I know before I take it?
+    - Foot has flared again and I've got Indocin here but I'm nervous about using it. Thoughts?
+    - After reading the leaflet I'm scared to touch the diclofenac, yet my toe is killing me. Should I?
+    - The gout is back and I can't decide if it's wise to go on indomethacin again, what would you do?
+    - I'm hurting but a bit frightened of the Arcoxia they gave me, is it okay to take?
+    - Trouble is the indo worries me and now another attack is starting. Take it or not?
+    - What's the right way to use Indocin for a flare?
+    - Indomethacin, with food? For how many days?
+    - How are you supposed to take the indo capsules?
+    - Got diclofenac for my toe, how should I be taking it?
+    - Do you use indomethacin round the clock or only when it hurts?
+    - indocin gout
+    - does indomethacin work on gout attacks
+    - diclofenac for gout flare
+    - indomethacin 50 mg gout
+    - etoricoxib for gout
+    - With indomethacin, do you quit as soon as it stops hurting or keep on a few more days?
+    - Swelling has gone down…how much longer should I stay on the Indocin?
+    - In your experience when is it safe to drop the diclofenac after a flare settles?
+    - Toe feels normal today. Can I stop the indo now without it bouncing back?
+    - How do you judge when to come off etoricoxib at the end of an attack?
+    - Does etoricoxib work for gout?
+    - Given Arcoxia 120 for my toe, is that a gout drug?
+    - Is Celebrex used for flares?
+    - Do doctors give meloxicam for gout?
+    - Is Nucoxia a normal thing to get for an attack?
+    - Doc gave me steroids for five days and then diclofenac to follow. Isn't that only a painkiller rather than something that treats the attack?
+    - Urgent care sent me off with Indocin. Does it actually stop the flare or just mask it?
+    - After the Medrol pack I'm to switch to meloxicam, but I assumed that does nothing for the gout itself?
+    - Got etoricoxib this time instead of my usual. Is it treating the inflammation or simply numbing things?
+    - Why would they prescribe indomethacin for a flare, I thought it was basically a strong aspirin?
+- id: best-nsaid-posts
+  entryId: best-nsaid
+  messages:
+    - Standing in the drugstore with one in each hand. Aleve or Advil, which is better for a gout attack?
+    - Is indomethacin really stronger for gout than naproxen or is that just tradition?
+    - I've used ibuprofen for years with so so results and my mate swears by diclofenac. Someone else said Arcoxia is the king. Is there one anti-inflammatory that stands out for flares or are they much the same?
+    - For those who have tried a few, which anti-inflammatory do you find knocks a flare out fastest?
+    - Doc offered me a choice of Celebrex or naproxen to keep at home for attacks. Which should I go for?
+    - My pharmacy can't get indomethacin in at the moment and the doctor has offered meloxicam instead. I've relied on the Indocin for fifteen years. Would the substitute work as well for my toe?
+    - My old doctor always gave me indomethacin and the new one says naproxen is just as effective and won't prescribe it. I feel like I'm being given the second best. Is there any real difference between NSAIDs for gout?
+    - Is there a ranking of NSAIDs for gout from most to least effective?
+    - Ibuprofen doesn't do much for me, would a different NSAID be likely to work better?
+    - Ibuprofen was fine for the toe but it's in the knee now. What's the most effective NSAID for gout?
+    - I've got naproxen, Voltaren tablets and Nurofen in the cupboard from various injuries. I know to only use one. Next time the gout comes, which of the three is the best one to reach for?
+    - Etoricoxib versus naproxen for acute gout, does either have the edge? I can get both where I live.
+    - Advil or Aleve, which is better for a gout attack?
+    - Is indomethacin really stronger than naproxen for gout or is that just tradition? My doctor will prescribe either.
+    - I've got ibuprofen, diclofenac and naproxen in the drawer from various injuries. Which one would you reach for when the toe starts?
+    - What's the most effective anti inflammatory for flares in your experience? Ibuprofen seems a bit feeble to me.
+    - My friend says Arcoxia beats all the other NSAIDs hands down. Is there any evidence one works faster than the rest?
+    - Is it worth paying to see a doctor for a prescription NSAID, or will drugstore naproxen do just as well on gout?
+    - Naproxen did wonders for my brother but I seem to do better on Motrin. Is one supposed to be superior or is it individual?
+    - Which NSAID is the number one choice for gout?
+    - Celebrex versus Indocin for an acute attack, does it make any difference to how quickly it clears?
+    - The pharmacist offered me ibuprofen or naproxen and said it was up to me. I just want whichever hits gout hardest.
+    - Moved countries and they use diclofenac here instead of the indomethacin I'm used to. Is it as good for attacks?
+    - If you could only keep one anti inflammatory in the house for gout, which would it be and why?
+    - Is indomethacin stronger than naproxen for gout?
+    - Aleve or Advil, which works better?
+    - Is meloxicam as effective as ibuprofen?
+    - Should I try a different anti inflammatory if this one does nothing?
+    - Is any NSAID free of stomach and heart risks?
+    - Does celecoxib beat diclofenac for attacks?
+    - What's the most powerful anti inflammatory for gout?
+    - Why does naproxen suit me better than ibuprofen?
+    - Are prescription NSAIDs really superior to store ones?
+    - Does the choice of NSAID matter as much as starting early?
+    - Is indomethacin still the gold standard?
+    - How do I pick between the different NSAIDs?
+    - Hi, I have tried both ibuprofen and diclofenac for attacks. I am 48. Which anti-inflammatory is the strongest for gout?
+    - Doctor, is indomethacin really superior to naproxen for gout, or is that old thinking? My father insists on it.
+    - Aleve or Advil, which is better for gout?
+    - Is etoricoxib stronger than diclofenac for gout pain?
+    - Celebrex or naproxen?
+    - Indo vs naproxen
+    - Is indomethacin really special for gout or is any anti inflammatory the same?
+    - I've tried ibuprofen and diclofenac. Which anti inflammatory hits hardest for you all?
+    - I got through my last knee flare on Advil alone and it took forever honestly. Do you find Aleve does a better job on the smaller ones?
+    - Have always just used ibuprofen, which sort of works eventually. Is naproxen noticeably quicker for you when it's a mild one?
+    - Had a brutal one in my wrist last year with only Motrin, not a great plan. Would diclofenac or naproxen have been stronger?
+    - Nurofen has been my go to but it's slow going. You mentioned naproxen, is it really better for a minor attack?
+    - My ankle dragged on for ages with ibuprofen. Got a little flare now, worth switching to indo or Aleve instead?
+    - Advil took the edge off but the flare carried on. Is Aleve more powerful?
+    - Ibuprofen helped a bit, didn't finish it though. I gather diclofenac is a step up?
+    - Naproxen eased it without really killing the attack, would indomethacin be stronger?
+    - Some relief from Nurofen, sure, but not enough. Isn't naproxen basically the heavy duty version?
+    - The Motrin only dulls it. Which anti inflammatory hits hardest?
+- id: over-the-counter-options-posts
+  entryId: over-the-counter-options
+  messages:
+    - The surgery has a three week wait, so is there anything for gout I can get without a prescription?
+    - Can't see a doctor until next week and I'm heading to Walgreens now. What should I pick up off the shelf for this toe?
+    - I have no insurance at the moment and get a flare maybe twice a year. What non prescription medicine actually works for an attack, and is there anything I should tell the pharmacist before buying it?
+    - What's the best OTC pain relief for a gout flare? There's only a gas station and a small drugstore here.
+    - My husband's gout has started and I'm popping to Boots. What can the chemist sell me for it?
+    - Are drugstore painkillers enough to deal with an attack or is it only the prescription stuff that does anything? I'd like to keep something from the supermarket in my desk at work.
+    - What can I get at the drugstore for gout without a prescription?
+    - It's Sunday, the surgery is shut and my wife is heading to Boots. What should she pick up for my toe?
+    - Is there anything off the shelf that really works on an attack, or is all the good stuff prescription only?
+    - I'm away on business and can't see a doctor until Thursday, but there's a Walgreens across the road from the hotel. Which non prescription medicine is worth buying for a gout flare?
+    - I have no doctor at the moment and my toe is starting to go. If I walk into a supermarket pharmacy this afternoon, what's on the shelf that is actually useful for gout and what should I skip?
+    - Can a pharmacist sell me something for a flare up so I don't need an appointment every time?
+    - What can I grab at the drugstore for gout without a prescription?
+    - Of Tylenol, aspirin and Advil, which should I buy?
+    - Is there an off the shelf gout medicine?
+    - Which nonprescription painkiller should I avoid for gout?
+    - What does the chemist sell that helps an attack?
+    - Best OTC option for a flare?
+    - What should I tell the pharmacist when buying something for my toe?
+    - Can supermarket painkillers handle a gout attack?
+    - How long do I try store bought remedies before calling the doctor?
+    - Is anything stronger than ibuprofen sold over the counter for gout?
+    - Heading to the pharmacy, what should I pick up?
+    - Which gout relief products don't need a doctor?
+    - Hello, I have no insurance and cannot see a doctor this week. I am 39 with gout in my foot. What can I pick up at the drugstore?
+    - My husband's toe has flared while we are visiting our daughter. Is there anything sold without prescription that would help him?
+    - Any nonprescription medicine that works on gout pain?
+    - Good evening, I am on a business trip with gout in my toe and my doctor is in another country. What can a pharmacy give me without a script? I am 48.
+    - What can I get from the chemist for gout without prescription?
+    - Best OTC stuff?
+    - Limping into CVS in ten minutes, what do I grab off the shelf?
+    - What can I get from the chemist without a script that will actually help?
+    - No doctor and no insurance right now. Is there any non prescription thing that works on an attack?
+    - What's the strongest thing I can buy at the pharmacy for this without seeing anybody?
+    - what can i get at the drugstore for gout?
+    - gout tablets without prescription
+    - non prescription pain relief for gout
+    - can you buy anything from the chemist for gout?
+    - otc gout treatment
+    - gout pills without prescription
+    - can you buy anything for gout at the chemist
+- id: nsaid-amount-posts
+  entryId: nsaid-amount
+  messages:
+    - Should I stop the ibuprofen as soon as the pain goes or carry on a couple more days to be sure the flare is dead?
+    - Is five days of anti inflammatories long enough for gout?
+    - How many Aleve can I take for an attack?
+    - I've been on naproxen 500 twice a day for 12 days now and the foot is nearly there. How long is it safe to keep going?
+    - Took 400mg of ibuprofen two hours ago and it hasn't touched the toe. How soon can I have more?
+    - I've been taking 600mg of ibuprofen four times a day since last Tuesday and every time I cut down the toe starts up again. I'm 47 with no stomach trouble so far. How many more days can I reasonably stay on that?
+    - The out of hours doctor said three naproxen to start and then one every eight hours, but the label from the chemist says one twice a day. They're 250mg and my foot is enormous. Which amount should I be following?
+    - I weigh 120kg and standard doses of painkillers never seem to do much. Can I go above the packet dose of Nurofen when the gout is bad?
+    - I've only got the 220mg over the counter naproxen. How many of those equal what a doctor would prescribe for an attack?
+    - How many hours apart should diclofenac doses be during gout?
+    - what dose of ibuprofen do you guys use to knock out a flare and for how many days
+    - My naproxen wears off by about 4am and I'm only meant to have two a day. Would a third tablet be ok just for the worst couple of nights?
+    - Is it right that you start with a bigger loading dose of naproxen for gout and then drop down?
+    - Do you taper off naproxen after a flare or just stop dead?
+    - GP gave me a week's worth of etoricoxib and the toe is still a bit sore on day 8. I have another strip, so can I just keep taking it?
+    - My prescription naproxen has run out and I can't get more until Monday, but I have a big bottle of Aleve. How many of those, and how often, would match what I was taking for this gout attack?
+    - Pain's been gone since yesterday morning after four days of indomethacin three times daily, and there are six days of capsules left in the bottle. Am I meant to finish them all, cut down gradually or stop now?
+    - Script says indomethacin three times daily but not for how many days. What's the normal length of a course for a flare?
+    - How many 200mg Advil can I take in a day for gout?
+    - I've been on naproxen 500 twice daily for twelve days now and the toe is nearly better. How much longer is it ok to carry on?
+    - The Aleve bottle says two a day max but I hear doctors give much more for a gout attack. Can I take the prescription amount using the shop ones?
+    - Is 800mg of ibuprofen every six hours too much for a flare?
+    - Should I stop the indomethacin as soon as the pain goes or keep on for a few extra days to be sure?
+    - I'm 110kg and normal doses of Nurofen do nothing for my ankle. Is it alright to double up given my size?
+    - What's the right naproxen dose for an attack, and do you start with a bigger first one?
+    - Took diclofenac 50mg at 8am and it's wearing off by noon. How soon can I have the next?
+    - Doctor gave me etoricoxib 120mg and the label only says once daily. For how many days is that strength meant to be used?
+    - Maximum safe days in a row on anti inflammatories for gout?
+    - I have 250mg naproxen left from a back injury and my knee is flaring. How many of those equal a gout dose and how far apart?
+    - Already had 1200mg of ibuprofen today and my foot is still pounding at bedtime. Can I fit in another two?
+    - Is one Aleve a day enough to hold off a flare or do I need the full amount?
+    - How much celecoxib do people usually take for a gout attack and for how long?
+    - The toe went off on Friday night and I can't reach my doctor until Monday. I have a big bottle of 200mg ibuprofen and no stomach or kidney problems. How many can I take at a time, and how often, to get through?
+    - I was given 28 naproxen for this attack and the pain had mostly gone by day four. I don't like taking more than I need, but last time I stopped early it came back. How many days should I keep going?
+    - My old prescription was indomethacin 50mg three times a day and it worked in 48 hours. The new doctor has written 25mg twice a day, which isn't doing much. What's the normal amount for a gout flare?
+    - I've been taking two Aleve in the morning and two at night for going on three weeks because the ankle grumbles whenever I cut back. Is that over the limit, and how long can a person stay on that much?
+    - How many days in a row can I take ibuprofen?
+    - Is it okay to take naproxen every day?
+    - I've been on Advil for two weeks, is that too long?
+    - Can I go above the label dose of ibuprofen for gout?
+    - What's the ten day rule with ibuprofen?
+    - How many Aleve can I take in a day?
+    - Is 800 mg of ibuprofen three times daily too much?
+    - When should I stop the naproxen?
+    - Does daily anti inflammatory use need a doctor's supervision?
+    - Two tablets aren't enough, can I take more ibuprofen?
+    - How often can I repeat naproxen during an attack?
+    - What's the danger in taking ibuprofen longer than directed?
+    - Doctor, I am taking ibuprofen 400 for gout but it wears off in four hours. I am 45, 90 kg. How much can I take per day?
+    - Hi, I have been on naproxen twice a day for twelve days for this attack. How long is it safe to keep going?
+    - How many Aleve can I take for a flare?
+    - What dose of ibuprofen is needed for gout pain?
+    - How many days in a row is it okay to take Aleve for my foot before it gets dodgy?
+    - How many Advil is too many?
+    - Been eating ibuprofen like candy for two weeks. How long can I keep that up?
+    - Can I take extra Aleve to match the prescription strength?
+    - Should I keep up the naproxen a couple of days after the pain stops, or quit as soon as it does?
+    - Is 800 of ibuprofen three times a day too much for a flare?
+    - how much indocin can i take in a day
+    - indomethacin dose for gout attack
+    - max naproxen per day for gout
+    - highest safe dose diclofenac gout
+    - indomethacin 50mg how many times daily
+    - I'll raise the steroid shot with the doctor on Monday while I wait for the allo to work. On the naproxen, how much do you have when you sense one coming?
+    - Seeing the nurse soon about colchicine. In the meantime is it 250 or 500 of naproxen, and how many times daily, at the first niggle?
+    - Thanks, will ask about all that at my review. When the tingle starts do you go with two Aleve morning and night?
+    - Going to discuss options with my GP. Just on ibuprofen, is 800 three times a day what you use at the warning signs?
+    - Noted, I'll see what the surgery says. What naproxen dose do you take when it feels like it's brewing?
+    - i began allo last week and people say take pain killer the whole time, is ibuprofen every day for 4 months dangerous ?
+    - Been on naproxen daily since starting my tablets in June. How long can a person keep swallowing these safely?
+    - is it ok to use painkillers non stop for half a year while waiting for uric acid to come down
+    - My next blood test is in a month and I take Advil each morning to get to work. Can I keep that up for months?
+    - i am on diclofenac 9 weeks continuous now together with zyloric, is so long time harmful ?
+- id: nsaid-side-effects-posts
+  entryId: nsaid-side-effects
+  messages:
+    - I go through a lot of naproxen with five or six attacks a year. What harm could it be doing me?
+    - How dangerous are anti inflammatories really? I use them for every flare.
+    - Indomethacin kills the gout but gives me a splitting headache and makes me feel spaced out. What other side effects does that class have? I only take it for about five days, two or three times a year.
+    - My doctor doesn't like me relying on ibuprofen for flares and muttered about risks. What risks is he talking about?
+    - What warning signs should make me stop the diclofenac? I'm on day four for my ankle and have never taken it before.
+    - I always thought Advil was harmless since you can buy it anywhere. Are there real downsides to using it for every gout attack? I probably get through a couple of bottles a year between the toe and the ankle.
+    - Is a week of high strength NSAIDs likely to cause any problems in a healthy 45 year old, and what would they be?
+    - Wife is worried about all the Aleve I take for my toe and has been reading horror stories. What are the actual adverse effects? It's usually for a week or so whenever the gout comes on.
+    - Side effects of naproxen 500 when used for gout?
+    - I get through a box of naproxen with every attack, about five times a year. What harm could that be doing me?
+    - Indomethacin works on my gout but leaves me dizzy and spaced out with a thumping headache. Are those known effects and are there worse ones to watch for?
+    - Is ibuprofen really as dangerous as people say if I only use it for flares?
+    - My ankles get puffy whenever I'm on anti inflammatories for gout, is that a side effect?
+    - I've relied on Aleve for ten years instead of going on allopurinol because I thought it was the safer choice. What are the long term risks of that?
+    - Mum is 76 and has been given Arcoxia for gout, what warning signs should I look out for?
+    - Do NSAIDs have any serious side effects on a short one week course?
+    - I flare about every other month and each time I take a week of diclofenac, so I've probably had twenty courses over the last few years. Nobody has ever talked to me about risks. What can these anti inflammatories do to you?
+    - My husband has been prescribed naproxen for his first gout attack and he never reads the leaflets. He's 63 and otherwise well. What side effects should I be keeping an eye out for, and which would mean stopping it?
+    - Can naproxen make me drowsy at work?
+    - Is it okay to drive on anti inflammatories if I feel dizzy?
+    - Do NSAIDs cause headaches in some people?
+    - Are anti inflammatories riskier for older people?
+    - What can go wrong with long use of ibuprofen?
+    - Which naproxen side effects mean I should stop?
+    - I feel lightheaded on naproxen, is that a known effect?
+    - Do higher NSAID doses raise the risks?
+    - What are the common and serious side effects of Aleve?
+    - How dangerous are anti inflammatory pills really?
+    - What warning signs should I look out for on ibuprofen?
+    - Could ibuprofen be making me sleepy and headachy?
+    - Sir, I take painkillers like diclofenac nearly every week for gout since three years. I am 50. What harm can it cause?
+    - Hello, indomethacin makes me dizzy and gives a strange headache. I am 57. Is that usual with this type of drug?
+    - What are the dangers of frequent etoricoxib for gout?
+    - How bad are NSAIDs really?
+    - I go through a lot of naproxen every year. What am I risking?
+    - Downsides of living on ibuprofen
+    - Everyone warns me off anti inflammatories but they work. What's the real danger?
+    - Is Indocin risky at 78?
+    - Should my elderly mother be taking naproxen for gout?
+    - Are anti inflammatories safe for seniors?
+    - I'm in my seventies, any concerns with indomethacin?
+    - Does diclofenac get more dangerous as you age?
+- id: nsaids-and-stomach-posts
+  entryId: nsaids-and-stomach
+  messages:
+    - The doctor gave me indomethacin for my toe plus lansoprazole, but I don't get heartburn so I've been skipping the second one. My wife says it's there for a reason. Are these gout painkillers really that harsh on the stomach?
+    - Why was I given omeprazole with my indomethacin?
+    - I had a duodenal ulcer six years ago. Now I've got gout and the only thing in the cupboard is ibuprofen. How risky is that for my gut?
+    - I'm 67 and take diclofenac for a week or so whenever the toe goes. Should I be on something to protect my stomach lining?
+    - Does eating first stop anti inflammatories from causing ulcers? I get through a lot of Aleve with my flares.
+    - I have acid reflux and a hiatus hernia, and I'm nervous about the 500mg naproxen the GP prescribed for this attack.
+    - I've had three flares this year and taken naproxen for about ten days each time, and now I get a gnawing ache at the top of my stomach whenever I start it. I'm 63. Am I heading for an ulcer, and can anything protect me?
+    - Indocin leaves me with a burning feeling under the ribs each time I use it for a flare. Would taking a PPI or Gaviscon alongside make it safer?
+    - Endoscopy showed gastritis and the doctor asked how many painkillers I take for my gout. Could the NSAIDs really be the cause?
+    - How do you all look after your stomach when you're on naproxen for an attack?
+    - Why was I given omeprazole with my gout painkillers?
+    - I had a duodenal ulcer about eight years ago. Now I've got gout and a friend says just take ibuprofen. Is that risky for me?
+    - I'm 67 and the GP gave me a week of naproxen for my toe but no stomach protector. Should I ask for one?
+    - I have acid reflux and a hiatus hernia, are anti inflammatories going to make that worse when I flare?
+    - Can a few days of high dose Advil for gout give you an ulcer?
+    - Flare woke me at 2am and I took my naproxen on an empty stomach. How bad is that for the stomach lining if I do it now and then?
+    - Had gastritis last year after a long run of gout tablets, the NSAID kind. How can I avoid that happening again next time?
+    - Every time I treat a flare with ibuprofen I end up with burning indigestion for a week afterwards, and I'm living on Gaviscon. It's the only thing that helps my toe. Is there a way to take it without wrecking my stomach?
+    - The doctor gave me lansoprazole to go with the naproxen for my gout but I've never had tummy trouble and would rather not take two drugs. I'm 62. Is the stomach protection really needed for a ten day course?
+    - I had a bleeding ulcer in my forties, long since healed, and the urgent care doctor who saw my gouty ankle didn't ask about it before prescribing indomethacin. Is it likely to bring the ulcer back if I take it?
+    - Naproxen gives me heartburn, what can I do?
+    - Can ibuprofen cause an ulcer in a week?
+    - Does eating first protect my stomach from anti inflammatories?
+    - I have reflux, are NSAIDs a bad idea?
+    - Indigestion from Aleve won't go away, should I get checked?
+    - I had an ulcer years ago, can I use ibuprofen?
+    - Would colchicine be kinder to my stomach than naproxen?
+    - Do I need a stomach protector at 68 with NSAIDs?
+    - How can I avoid gut irritation from indomethacin?
+    - Anti inflammatories give me a burning stomach
+    - Who is most likely to get a stomach bleed from NSAIDs?
+    - Doctor, naproxen helps my gout but gives terrible burning in the stomach. I am 61. Should I take some antacid with it?
+    - I had a duodenal ulcer five years ago. Now I have gout and was offered diclofenac. Could it bring the ulcer back?
+    - Gout painkillers cause me gastritis, how to protect my stomach?
+    - Hello, I get heartburn and belly ache every time I take diclofenac for gout. I am 63. Could I be getting an ulcer from it?
+    - Stomach's been gnawing since I started the diclofenac. Is there something I can take to protect it?
+    - Indo is burning a hole in me
+    - Naproxen gives me awful heartburn. Should I be taking omeprazole with it?
+    - Had an ulcer years back, are anti inflammatories a no go?
+    - How do you protect your gut when you're on the heavy anti inflammatories for a week?
+    - Hello, I took diclofenac for six weeks for gout and got bad heartburn. Doctor gave pantoprazole. Burning is less but stomach is still bloated and I sleep poorly. Eating bland food only. Kindly advise.
+    - After a long attack treated with naproxen and allopurinol my tummy has not been right. Gas, fullness, indigestion for a month even with omeprazole. What should I do?
+    - Hi doctor, gout is settled now but the painkillers gave me gastritis. Antacids help little. Belly feels swollen after every meal. How to recover?
+    - Was on ibuprofen most of the summer for my foot and now have constant acidity and wake at night with it. Careful with food but no change. Please help.
+    - My gout tablets and anti inflammatories upset my gut weeks ago. Put on Nexium, still uncomfortable and distended. Is this from the medicines? Thank you
+- id: nsaids-and-kidneys-posts
+  entryId: nsaids-and-kidneys
+  messages:
+    - My eGFR is 52. Can I still use ibuprofen for a few days when the gout hits?
+    - It's always cleared my gout in two days, but my last labs showed a GFR of 47 and I still have a bottle at home. Is indomethacin dangerous with stage 3 CKD?
+    - I've relied on naproxen for every attack for ten years and now my creatinine is creeping up. Do I have to stop using anti inflammatories? It was 1.4 last week.
+    - I donated a kidney to my sister so I only have the one. Are Advil and Aleve off limits for my flares?
+    - The kidney doctor said no NSAIDs ever, but diclofenac is the only thing that touches my gout. Would two or three days really do harm? My function is about 35 percent.
+    - Dad has poor kidney function and buys Nurofen from the supermarket for his toe. Should I be stopping him?
+    - My eGFR is 48 and I've always used ibuprofen for attacks. Do I have to stop now?
+    - Is naproxen off limits with stage 3 CKD?
+    - I only have one kidney and the walk in clinic gave me indomethacin for gout without asking. Is it safe for me to take? I donated the other one to my sister in 2015 and haven't opened the bottle yet.
+    - Creatinine came back raised after my last flare, when I was on diclofenac for ten days. Should I steer clear of anti inflammatories from here on? My eGFR dropped from the 70s to 54 and they want to repeat it.
+    - The nephrologist said no NSAIDs ever, but surely two or three days of Aleve for a bad toe wouldn't hurt my kidneys? I'm stage 3 and Tylenol does absolutely nothing for gout.
+    - Mum has reduced kidney function and takes furosemide. Can she have a few Nurofen for the gout in her foot?
+    - Can ibuprofen damage healthy kidneys if used often?
+    - I use naproxen a lot, should I get my kidneys checked?
+    - Is Advil hard on the kidneys if I take a water pill?
+    - Do NSAIDs plus lisinopril strain the kidneys?
+    - Could years of anti inflammatories have lowered my eGFR?
+    - Is store bought ibuprofen okay with stage 3 kidney disease?
+    - Does age make naproxen riskier for the kidneys?
+    - Why did my kidney doctor ban NSAIDs?
+    - Is Aleve with losartan a kidney risk?
+    - Can I take indomethacin with one kidney?
+    - My creatinine is high, is naproxen off limits?
+    - How worried should I be about renal harm from frequent ibuprofen?
+    - Hello, my eGFR is 48 and ibuprofen is the only thing that helps my gout. I am 68. Is a few days of it really so bad?
+    - Sir, creatinine has become 1.4 after taking many painkillers for gout. Can diclofenac be the cause?
+    - Is naproxen allowed with weak kidneys, doctor?
+    - Sir, my father has been taking painkiller tablets almost daily for his gout for two years. Now the report shows protein in urine and creatinine 1.6. Should he stop these painkillers?
+    - Ibuprofen and kidney damage
+    - Years of popping Aleve for attacks and my eGFR is down. Do I have to give it up?
+    - If our kidneys are the weak link already, isn't taking loads of naproxen making it worse?
+- id: nsaids-and-heart-posts
+  entryId: nsaids-and-heart
+  messages:
+    - My blood pressure is normally well controlled at about 130 but it has been over 155 all week, and I've been on naproxen for gout since Sunday. Should people with hypertension be taking it at all?
+    - Does ibuprofen push blood pressure up? Mine read 160/95 during this flare.
+    - The leaflet in my diclofenac talks about heart attacks and strokes. I'm 62 with high BP and only use it for gout a few times a year, how worried should I be?
+    - Dad has heart failure and has been taking Advil for his gouty foot without telling anyone. Is that dangerous?
+    - I had a mild heart attack three years ago and take a baby aspirin and bisoprolol. Ibuprofen is the only thing that has ever shifted my gout, and I'd only need it for four or five days. Is even a short course risky for my heart?
+    - Cardiologist told me to avoid anti inflammatories after my bypass, but the walk in clinic just prescribed Arcoxia for my toe. Should I take it?
+    - I'm on lisinopril and amlodipine for hypertension. Can I use Aleve for a few days when gout hits or is it a cardiac risk?
+    - I take amlodipine and lisinopril and my readings shot to 160 over 95 during a week of indomethacin for my toe. Is it safe for me to use again?
+    - Heard diclofenac can cause heart attacks. It's the only thing that touches my gout and my dad died of one at 58, should I be worried?
+    - My husband has heart failure and has bought Aleve for his gouty foot, is that ok?
+    - Which anti inflammatory is least risky for the heart when you have gout and angina?
+    - I'm on a baby aspirin after a mini stroke and read that Advil can stop it working. What does that mean for treating my flares?
+    - I had a heart attack three years ago and take the usual statin and beta blocker. My gout has just come back and I've always used Voltaren tablets for it in the past. Are those still ok for me after the heart trouble?
+    - My blood pressure is only just controlled on two tablets, and I noticed the Advil box says to ask a doctor if you have hypertension. I need it for about five days whenever my toe flares. How much of a risk is that?
+    - Does ibuprofen raise blood pressure by much?
+    - Is naproxen the heart safe one?
+    - I have a stent, can I take Aleve for gout?
+    - Are anti inflammatories okay with heart failure?
+    - My blood pressure went up while taking naproxen
+    - Would colchicine be preferred over NSAIDs after a heart attack?
+    - Does the stroke risk from NSAIDs depend on dose?
+    - Can I use Advil when I'm on tablets for hypertension?
+    - Does longer use of diclofenac raise heart attack risk?
+    - My cardiologist doesn't like me using ibuprofen, why?
+    - Is indomethacin safe after bypass surgery?
+    - Do anti inflammatories put strain on the heart?
+    - Doctor, I had a heart attack two years ago and now a gout attack. I am 62. Can I take indomethacin for it?
+    - Hi, my BP goes to 160 whenever I use etoricoxib for my toe. I am on telmisartan. Is this painkiller unsafe for me?
+    - Can a hypertension patient take ibuprofen for gout?
+    - Doctor, my father has heart failure and takes ibuprofen when his gout comes. His ankles swell more afterwards. Is this painkiller bad for his heart?
+    - Naproxen with high BP?
+    - Blood pressure jumps every time I'm on indomethacin. Is it safe with a heart history?
+    - NSAIDs after a stent?
+    - Cardiologist said avoid Aleve but it's the only thing that helps my foot. Is a few days really risky?
+- id: nsaids-and-blood-thinners-posts
+  entryId: nsaids-and-blood-thinners
+  messages:
+    - I'm on Eliquis for an irregular heartbeat, can I take ibuprofen for my gout just for a couple of days?
+    - Would just two days of naproxen be all right with warfarin? My INR has been steady and the toe is killing me.
+    - I always used indomethacin for attacks but since my AFib diagnosis I've been put on Xarelto. I still have half a bottle left and I can feel a flare coming. Is it dangerous to take them together?
+    - Dad takes clopidogrel after his stent and has been using Aleve for gout. Is that a bleeding risk?
+    - Colchicine gives me terrible diarrhoea and steroids keep me awake, so I'd much prefer an NSAID, but I'm on rivaroxaban now. Are any anti-inflammatories safe with an anticoagulant, maybe Celebrex?
+    - The out of hours doctor gave me diclofenac for my ankle flare and I don't think he noticed that apixaban is on my record. Should I hold off on taking it until I've checked?
+    - I was put on apixaban after a clot in the spring and this is my first gout attack since. I always used to get through them on Advil. Is that completely out now, even for a couple of days?
+    - Used to take indomethacin for attacks but I've since been put on warfarin for AF. Is it still OK for a few days?
+    - Would just two or three Aleve really matter with Xarelto? My toe is killing me.
+    - Dad had a stent last year and takes clopidogrel. The walk in clinic gave him naproxen for gout and I don't think they looked at his list. Is it safe for him to take both?
+    - Why can't you use anti inflammatories for a flare when you're on anticoagulants?
+    - My INR is stable, so could I risk some diclofenac for this attack if I take it with food?
+    - Can I take ibuprofen with Eliquis?
+    - I'm on Xarelto and already took a naproxen, what now?
+    - Is Aleve allowed with warfarin for a few days?
+    - Is Tylenol safer than Advil when you're anticoagulated?
+    - I forgot and had two ibuprofen with my apixaban
+    - Why can't I use anti inflammatories on a blood thinner?
+    - Would just one naproxen matter on rivaroxaban?
+    - What replaces NSAIDs for someone on Coumadin?
+    - Urgent care gave me indomethacin but I take Eliquis
+    - Does ibuprofen make bleeding more likely with anticoagulants?
+    - Should I call someone after mixing Advil and warfarin?
+    - Is diclofenac off limits with my clot medicine?
+    - Hello, I am 73 and on Eliquis for atrial fibrillation. My gout is acting up. Would a couple of Aleve be all right?
+    - My father takes warfarin, can he have diclofenac for his toe?
+    - Sir, I take clopidogrel and apixaban after my stent. For gout pain the chemist gave me diclofenac. Can I take it for three days?
+    - On Eliquis, can I have Advil?
+    - I take warfarin, would just a couple days of naproxen really be that risky?
+    - Took two ibuprofen before remembering I'm on Xarelto. How bad is that?
+- id: two-nsaids-together-posts
+  entryId: two-nsaids-together
+  messages:
+    - The Aleve wears off after about eight hours. Can I alternate it with Advil during a gout attack?
+    - Took my indomethacin at eight and it's not enough. Would adding a couple of ibuprofen on top be OK?
+    - I take meloxicam every day for my back and now I've got gout in the toe. The walk in clinic gave me naproxen 500. Am I meant to take both or is that doubling up on the same thing?
+    - Is it safe to use diclofenac in the morning and naproxen at night for a flare?
+    - Would stacking two different anti-inflammatories clear the gout quicker than one? I have naproxen and ibuprofen here.
+    - My husband is on Celebrex for this flare and keeps sneaking Motrin in between doses because he says they're different drugs. Is he right that it's fine to mix them?
+    - Can I take Advil in between my naproxen doses?
+    - The indomethacin isn't holding the pain through the night so I was going to add a couple of Aleve at bedtime. Any problem with that?
+    - Is alternating ibuprofen and diclofenac every four hours a good way to stay ahead of gout pain?
+    - Urgent care gave me naproxen and I still have Celebrex from the rheumatologist. Would both together knock the attack out quicker?
+    - I took my prescription naproxen at seven this morning and by eleven the gout was unbearable again. There's some Nurofen in my desk drawer. As they're different drugs, can I take that to bridge the gap until tonight's dose?
+    - My mother takes etoricoxib every day for her arthritis, and now that she has gout in her toe my brother has bought her ibuprofen to have as well. I have a feeling they're the same sort of thing. Can she take both?
+    - Can I alternate ibuprofen and naproxen?
+    - How long after Advil can I take Aleve?
+    - I'm on meloxicam, can I add ibuprofen?
+    - I accidentally took naproxen and indomethacin together
+    - How do I switch from ibuprofen to diclofenac safely?
+    - Is Aleve in the morning and Motrin at night okay?
+    - Can I top up my Celebrex with Advil?
+    - Does my cold medicine count as a second NSAID?
+    - Is rotating two anti inflammatories safer than taking them at once?
+    - What gap do I need between different NSAIDs?
+    - I already had both ibuprofen and naproxen today, who do I ask?
+    - Would doubling up on different anti inflammatories work better?
+    - Doctor, I took indomethacin in the morning and pain is still there. Can I add ibuprofen in between the doses? Age 42.
+    - Is it okay to alternate naproxen and Advil for gout?
+    - Hello, I am on meloxicam daily for my back, and urgent care added indomethacin for gout. Should I be taking both of them?
+    - Alternating Aleve and ibuprofen
+    - Indo wears off early, can I top up with Advil in between?
+    - I'm on meloxicam daily for my back. Can I add indomethacin when the toe goes?
+- id: nsaids-and-alcohol-posts
+  entryId: nsaids-and-alcohol
+  messages:
+    - On day four of naproxen and the toe is nearly better. Can I have a couple of pints tonight?
+    - Is it dangerous to mix indomethacin and alcohol?
+    - I'm at a wedding on Saturday and will still be taking ibuprofen three times a day for this flare. Would a few glasses of champagne be a problem with the tablets?
+    - My husband washes his diclofenac down with whisky when his gout is bad. What is that doing to him?
+    - It's my leaving do on Friday and I'll be on the last two days of a naproxen course for my ankle. I know drink isn't great for gout, but purely as far as the tablets go, is it unsafe to have three or four?
+    - I have three or four beers most nights and keep Advil handy for twinges. Does drinking make the painkillers riskier?
+    - I'm on day four of naproxen for my toe and it's my brother's stag do tomorrow. Can I have a few pints?
+    - Is one glass of wine ok with indomethacin?
+    - Had five or six beers tonight and now I feel the gout starting. Is it safe to take ibuprofen with that much drink in me?
+    - My husband has three whiskies every night and takes Aleve whenever his foot plays up. I'm worried about the mix, should I be?
+    - The flare is nearly gone but I've three more days of naproxen to take, and we have our anniversary dinner on Saturday. I know drink isn't great for gout, but is it actually unsafe to have champagne with these tablets?
+    - I normally have four or five cans in the evening and I'm not going to pretend I'll stop completely. The doctor has given me indomethacin for my ankle. How dangerous is it to drink that much while I'm taking it?
+    - How long after naproxen can I have a beer?
+    - Is one glass of wine okay with ibuprofen?
+    - Can I drink while on indomethacin?
+    - Should I stay dry until I finish the naproxen?
+    - I drank last night, is it safe to take Advil this morning?
+    - Is Tylenol a safer choice than ibuprofen if I've been drinking?
+    - How many drinks is too many on Aleve?
+    - What happens if you mix anti inflammatories and booze?
+    - I'm 65, is whiskey with my naproxen risky?
+    - Party on Saturday and I'm taking diclofenac, can I drink?
+    - Is there a safe waiting time between alcohol and ibuprofen?
+    - Does alcohol make stomach bleeding from NSAIDs more likely?
+    - Hello, I am taking indomethacin for my toe and there is a retirement party tonight. Would two or three drinks be risky with it?
+    - Last day of naproxen and there's a party tonight. Will a few drinks wreck my stomach?
+    - How long after my last ibuprofen before it's safe to have a drink?
+- id: nsaids-with-asthma-or-allergy-posts
+  entryId: nsaids-with-asthma-or-allergy
+  messages:
+    - My notes say allergic to diclofenac but the out of hours doctor prescribed etoricoxib for my toe. Should I check before taking it?
+    - I'm asthmatic and have always been told to steer clear of ibuprofen. Now I've been handed naproxen for gout. Is that any safer?
+    - I ended up in A&E as a teenager with a tight chest after taking ibuprofen and have avoided it since. Now at 46 I've got gout and everything recommended seems to be a relative of it. Can I take any of them?
+    - Can anti inflammatories for gout set off wheezing? I use a blue inhaler now and then.
+    - I have mild asthma and nasal polyps, are NSAIDs off limits when I flare?
+    - My asthma is well controlled on a steroid inhaler and I've never knowingly reacted to a painkiller, but the pharmacist hesitated over selling me naproxen for my gout. How real is the risk for asthmatics?
+    - I'm asthmatic and use a preventer inhaler daily. Is it alright to take the naproxen I've been given for gout?
+    - Aspirin gives me hives, so is ibuprofen out for flares too?
+    - My lips swelled up once after Advil years ago. The doctor has just prescribed indomethacin for my toe, is that different enough to be ok?
+    - I noticed I got a bit wheezy the last time I used diclofenac for an attack. I had asthma as a kid, should I avoid those tablets?
+    - Allergic to NSAIDs according to my records, but it was a long time back and this gout is bad. Could I risk one Aleve? As I remember it I came out in hives after some ibuprofen.
+    - Why did the pharmacist ask whether I had asthma before selling me ibuprofen for my gout?
+    - Ibuprofen gave me hives once, is indomethacin okay?
+    - I was prescribed diclofenac but I've reacted to Advil before
+    - Can asthmatics use anti inflammatories for gout?
+    - Is colchicine safe for someone with an NSAID allergy?
+    - Could naproxen make me wheeze with my asthma?
+    - Does an allergy to one NSAID rule out all of them?
+    - Is Tylenol okay if I'm allergic to ibuprofen?
+    - My lips swelled on Aleve years ago, what can I use for attacks?
+    - I use an inhaler, should I avoid ibuprofen?
+    - Should I tell the prescriber about my old painkiller reaction before taking this?
+    - Are steroids in the same family as the painkillers I'm allergic to?
+    - Doctor, I have asthma and once swelled up after aspirin. Now I have gout and was handed diclofenac. Is it safe for me to take?
+    - Asthmatic, is naproxen safe?
+    - Aspirin gave me hives as a kid. Does that rule out indomethacin too?
+    - Ibuprofen makes me wheeze. Is there any anti inflammatory I can use for my toe?
+- id: acetaminophen-for-flare-posts
+  entryId: acetaminophen-for-flare
+  messages:
+    - Does Tylenol do anything at all for gout pain, or am I wasting my time swallowing it?
+    - Paracetamol is all I have in the house and my toe has started. Is it worth taking?
+    - I can't have ibuprofen because of an old ulcer so I've been using extra strength acetaminophen for the flare. It barely dents it. Does it help with the inflammation or is it the wrong thing for gout?
+    - Is it OK to take Panadol for the pain while I wait for the colchicine to kick in?
+    - The nurse told my mum to just take regular paracetamol for her gout attack. Is that a proper treatment?
+    - I've read aspirin is bad for gout, so what about Tylenol Arthritis? Would that be a reasonable thing to use at night during a flare or won't it touch this kind of pain?
+    - The care home will only give my mother paracetamol when her gout plays up. Is that adequate treatment?
+    - Is paracetamol any use at all for gout pain?
+    - Can I top up with Panadol in between my naproxen doses while the toe is this bad?
+    - I'm on apixaban so I've been told paracetamol only, and I've been taking two every six hours since the toe flared on Friday with very little to show for it. Does it do anything for gout or am I wasting my time?
+    - My wife keeps handing me Tylenol for this attack because it's gentler on the stomach than the other stuff. I'd happily use it if it works. Is it a reasonable thing to rely on for gout pain?
+    - I can't have anti inflammatories because of an old ulcer, so I've been taking Tylenol Extra Strength for this flare and it barely dents it. Is it the wrong kind of painkiller?
+    - Can I add Tylenol to my naproxen?
+    - Is paracetamol okay with colchicine for extra relief?
+    - Will Tylenol take the edge off gout pain?
+    - Can too much acetaminophen hurt my liver?
+    - Can I take paracetamol and ibuprofen together for gout?
+    - Is Tylenol safe with a fatty liver?
+    - Can I use a cold remedy containing acetaminophen along with Tylenol?
+    - Does paracetamol treat the attack or only dull the pain?
+    - Is Panadol enough by itself for gout?
+    - Should heavy drinkers avoid acetaminophen for gout pain?
+    - Is Tylenol an anti inflammatory like Advil?
+    - Do I need to ask about paracetamol if I take warfarin?
+    - Sir, my mother cannot take strong tablets, so we are giving Dolo 650 for her gout. She is 70. Is paracetamol useful in this?
+    - Hi, I am on naproxen for an attack and still sore at night. Can I have Tylenol as well?
+    - Does Panadol do anything for gout pain?
+    - Hi, I have been taking only extra strength Tylenol for my attack and it hardly takes the edge off. I am 67. Is it the wrong choice for gout?
+    - Does Tylenol do anything for the swelling or only the pain? It's all I have on me
+    - Tylenol useless for this?
+    - Can I stack paracetamol on top of the naproxen for a bit more relief?
+    - Paracetamol is the only thing I'm allowed. Is it going to do anything at all for a flare?
+- id: aspirin-for-flare-pain-posts
+  entryId: aspirin-for-flare-pain
+  messages:
+    - My toe has flared and I've been taking two 325mg aspirin every four hours since last night because it's what I use for headaches. Someone has just told me that's the worst choice for gout. Is it?
+    - I took a few Bayer for my toe and I swear it got worse. Is aspirin the wrong painkiller for gout?
+    - Aspirin is an anti inflammatory, so why does everyone say not to use it for a flare?
+    - I normally reach for Excedrin or BC powder for any kind of pain and I've just noticed they both contain aspirin. Are they OK to take for a gouty ankle?
+    - Would full strength aspirin every few hours do the same job as naproxen during an attack?
+    - My mother swears by soluble aspirin for her gout pain. Should I be stopping her?
+    - All I have in the house is aspirin and my toe is throbbing. Will it help or make the gout worse?
+    - Is it true you shouldn't use aspirin during an attack?
+    - I've been taking two Bayer every four hours for this flare and it seems to be dragging on. Wrong painkiller?
+    - Would Excedrin or BC powder be ok for gout pain? I know they've both got aspirin in them.
+    - My grandfather treated his gout with big doses of aspirin. Is that still a reasonable thing to do for the pain?
+    - Aspirin is an anti inflammatory, so why does nobody recommend it for a swollen gouty joint like they do ibuprofen?
+    - Is Excedrin okay for gout since it contains aspirin?
+    - What should I use instead of aspirin for an attack?
+    - Do combination painkillers have hidden aspirin I should avoid?
+    - Will a couple of aspirin make my attack worse?
+    - Why are people told not to use aspirin for gout pain?
+    - Can I take BC powder for my toe?
+    - Aspirin is all I've got, should I take it for this flare?
+    - Is Anadin a bad choice for gout?
+    - Is full strength aspirin different from the baby dose where gout pain is concerned?
+    - Does taking aspirin as a painkiller push up uric acid?
+    - Would Bayer help my swollen toe?
+    - Is Alka-Seltzer a problem during an attack because of the aspirin?
+    - Hello, I have been taking aspirin every four hours for my gouty toe and it seems worse. I am 59. Is it the wrong thing?
+    - Can I take Disprin for uric acid pain?
+    - Aspirin made it worse?
+    - Been taking Excedrin for the foot and just read aspirin is a no no. True?
+    - Only painkiller in the hotel shop is aspirin. Will it help my toe or backfire?

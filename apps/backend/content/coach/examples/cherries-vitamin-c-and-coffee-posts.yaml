@@ -1,0 +1,1281 @@
+- id: cherries-posts
+  entryId: cherries
+  messages:
+    - I eat a bowl of frozen cherries every night and have gone five months without a flare, though my UA is still 8. Can I give the cherries the credit and rely on them?
+    - How many cherries a day would I need to eat to keep attacks away?
+    - I've been spending a fortune on Montmorency concentrate for six months and my UA has gone from 8.1 to 8.0. Am I wasting my money or does it work some other way?
+    - Tart or sweet, fresh or frozen, does it matter which cherries for gout?
+    - Has anyone had success with cherry extract capsules? I'd prefer them to the juice because of my blood sugar.
+    - My neighbour says a glass of black cherry juice stops his flare overnight. Is there any science behind that?
+    - My daughter has bought me a case of tart cherry juice after reading that it prevents gout. I don't mind drinking it, but it's very sweet and I'd like to know whether it has been properly tested.
+    - I'm on 200mg allopurinol and thinking of adding a shot of sour cherry every night for extra protection. Would it add anything, or does the sugar cancel out the benefit?
+    - Do dried or canned cherries count for gout or only fresh ones?
+    - Everyone who hears I've got gout tells me to eat cherries. Should I bother?
+    - I'm wondering if cherry juice could be making things worse, as I've flared twice since I began drinking it daily.
+    - Is there a particular amount of cherry concentrate that's been shown to cut down on gout attacks?
+    - Ate a whole bag of cherries when I felt a twinge and the attack never came. Was that the cherries or luck?
+    - I've been buying tart cherry concentrate at 20 quid a bottle for six months and my UA is still 470. Am I wasting my money?
+    - Everybody at church tells me black cherry juice stopped their attacks. Is there real science behind it or is it an old wives' tale?
+    - I ate a whole bag of cherries when my toe started and it was gone in three days, along with some ibuprofen. Do you think the cherries did it?
+    - Is it worth adding cherry extract on top of my allopurinol?
+    - Cherry juice is full of sugar, so couldn't it make gout worse rather than better?
+    - My doctor wants me on daily tablets but I'd like to try sour cherry for a few months first. Has it been shown to bring levels down at all?
+    - Has anyone actually had fewer attacks from drinking a glass of cherry juice every night?
+    - What is it in cherries that's supposed to help gout? I keep seeing anthocyanins mentioned on the gummies my daughter bought me.
+    - Would dried cherries as a snack do anything to prevent another attack?
+    - My daughter sent me a case of Montmorency juice after my attack in the spring and I've had a glass every night since. No flares so far, but my uric acid is unchanged at 8.1. Is the cherry doing anything or not?
+    - I can get fresh cherries cheaply for about six weeks a year and the rest of the time it would have to be capsules. Before I commit, is there decent proof that they prevent gout, and how much would I need?
+    - I've been on 200mg allopurinol for a year and a man in the waiting room told me he threw his away and just eats twenty cherries a day. It sounds too easy. Can cherries really do the same job?
+    - At the first twinge I drink a whole bottle of tart cherry juice, and about half the time the attack never comes. My wife thinks it's all in my head. Is there any research to back me up?
+    - Will cherry juice stop an attack that's already started?
+    - Tart or sweet cherries, which kind works?
+    - Can cherry extract interact with my medicines?
+    - How many cherries a day should I eat?
+    - Is the sugar in cherry juice a problem?
+    - Do frozen or dried cherries count?
+    - Is Montmorency concentrate proven to lower uric acid?
+    - I've been chugging cherry juice for two days with no relief
+    - Can black cherry pills replace my prescription?
+    - What's the best form of cherry to buy?
+    - Should I try cherries first before my flare tablets?
+    - Hello, my sister told me that tart cherry juice cured her husband's gout. I am 61 with uric acid 8. Does it really work?
+    - Doctor, I bought black cherry extract capsules online. How many should I take to stop attacks?
+    - Sir, fresh cherries are costly here. Are dried or canned ones equally useful for uric acid?
+    - I have been eating a bowl of cherries daily since my flare. Is there any science behind it or am I wasting money?
+    - Is cherry concentrate effective for gout?
+    - How many cherries a day to lower uric acid?
+    - Dear doctor, I am 66 and on allopurinol. My daughter sent me Montmorency cherry tablets and says they will stop the attacks better. Are they worth taking?
+    - Hi, I am 52 and have started drinking a glass of cherry juice every night for my gout. How long until it helps, if it does at all?
+    - Do cherry pills prevent gout attacks or not?
+    - Doctor, my husband eats frozen cherries by the bag whenever his gout starts and swears that they work. Is there evidence for this?
+    - Ate a whole bag of cherries and felt better by morning. Real effect or was it ending anyway?
+    - Tart cherry, legit or hype?
+    - Cherry pills vs the juice
+    - Everyone and their mother is telling me to drink cherry juice. Does it do anything?
+    - How many cherries a day would I need to eat to make a dent?
+    - Does it have to be Montmorency or will the regular sweet ones work?
+    - Been downing black cherry concentrate all through this attack. Placebo?
+    - Spending forty bucks a month on tart cherry extract. Is there real evidence or should I save my money?
+    - Mother in law insists I can throw out my pills if I eat cherries every day
+    - Cherry juice is loaded with sugar, so wouldn't it do more harm than good?
+    - Dried, frozen, canned, does the form of cherry make a difference?
+    - Cherry juice success stories?
+    - Is tart cherry for stopping an attack or preventing one? And how much do you take?
+    - Costco has tart cherry capsules on sale. Do they lower your level or is that marketing?
+    - Cherries, myth?
+    - Aren't cherries full of fructose though?
+    - If sugar is bad for gout, how is tart cherry juice okay?
+    - Should I worry about the sugar in a daily bowl of cherries?
+    - Does the sweetness of cherries cancel out the benefit?
+    - Cutting sugar, do I have to drop my cherries too?
+    - And do ordinary sweet cherries from the supermarket work, or must it be the sour juice?
+    - Are frozen cherries as good as Montmorency concentrate?
+    - Can I just eat fresh Bing cherries instead of buying the pricey tart stuff?
+    - Does the type matter, black cherry vs tart?
+    - Would a bag of cherries from Aldi do the same as the capsules?
+    - cherries per day for gout
+    - how much cherry juice for gout
+    - amount of cherries to lower uric acid
+    - daily cherry serving gout
+    - tart cherry dose for gout
+    - Do cherries in any form make a real difference?
+    - 3. Is cherry juice as powerful as people claim?
+    - Would cherry preserves or dried ones do much for my gout?
+    - How big is the cherry effect, honestly?
+    - Cherry concentrate, capsules, jam, does any of it work?
+    - Doesn't it have to be the sour kind of cherry juice?
+    - Wait, is black cherry the wrong one?
+    - I was told only pure Montmorency works, not the blends?
+    - Does it matter if my cherry juice is from concentrate?
+    - Isn't it meant to be unsweetened tart cherry?
+    - Do you get fewer attacks when you eat cherries?
+    - Anyone swear by daily tart cherry to keep gout away?
+    - Been flare free since starting cherry extract. Is it really that?
+    - Have cherries worked as prevention for you guys?
+    - Is a handful of cherries a day actually protective?
+    - bing cherries for gout
+    - sweet or tart cherries uric acid
+    - do regular cherries help gout?
+    - are dark red cherries ok for gout
+    - frozen cherries gout benefit
+    - Tart cherry for preventing attacks?
+    - Do cherries keep gout away?
+    - Daily cherry juice, fewer flares?
+    - Cherry extract as a preventative?
+    - Montmorency capsules to stop flare ups?
+- id: vitamin-c-posts
+  entryId: vitamin-c
+  messages:
+    - Is 500mg of vitamin C a day worth taking for gout?
+    - I read that ascorbic acid helps the kidneys get rid of uric acid. How big is the effect?
+    - My level is 7.4 and I'd like to avoid allopurinol. Could high dose vitamin C get me under 6 if I took a couple of grams daily and stuck with it?
+    - Is there any truth in the idea that taking extra vitamin C flushes uric acid out through the kidneys?
+    - Some sites recommend vitamin C for gout and others say it does nothing. Which is it?
+    - Would adding vitamin C on top of my allo give me that last half point I need?
+    - My father has taken a gram of vitamin C every day for his gout for years and still gets attacks. He says they'd be worse without it. Is there any reason to think that it helps at all?
+    - I've taken 1000mg of C every morning since my first attack in the spring, along with more water, and the retest came back exactly the same. Should it have worked by now?
+    - How much vitamin C do you need to make a dent in your urate?
+    - The man in the health shop sold me buffered vitamin C and said it would prevent flares. True?
+    - Vitamin C is an acid, so is it good or bad when you have gout?
+    - Is liposomal vitamin C any better than the ordinary tablets at bringing down uric acid?
+    - I saw a study where men with a high vitamin C intake got less gout. Does that carry over to those of us who already have it, or is it too late by then?
+    - I'm stuck at 6.3 on allopurinol and reluctant to raise the dose again. Somebody suggested topping up with ascorbic acid to nudge it under 6. Is the effect big enough for that to work?
+    - I take a big dose of vitamin C all winter for colds. Will that have any effect on my gout either way?
+    - My GP mentioned vitamin C in passing as something that might help my levels. Is there decent evidence?
+    - I've been reading about supplements, and vitamin C is the one that seems to have some studies behind it for uric acid. I'm at 7.9 and not on any medication. Would a daily tablet make a worthwhile difference?
+    - I'm wondering if my uric acid is high because I hardly get any vitamin C, and whether a supplement would fix it.
+    - Thinking of trying three months of vitamin C tablets and then retesting before I agree to a prescription. Starting point is 510. What sort of fall could I realistically expect?
+    - Do those fizzy orange vitamin C tablets help keep gout away?
+    - Would a time release vitamin C do anything for my urate, or does it just make expensive urine?
+    - How does vitamin C compare with allopurinol for getting the number down?
+    - My sister sent me an article claiming that ascorbate is a natural uricosuric. Should I start on it?
+    - Been taking 1000mg of vitamin C daily for three months and my UA has gone from 8.1 to 8.0. Is it a waste of money?
+    - My father refuses prescription drugs and is taking about 3000mg of vitamin C a day for his gout because of something he saw online. He has had a kidney stone before. Is it achieving anything for his uric acid?
+    - I'd rather not start allopurinol yet. Could high dose ascorbic acid get me from 7.6 to under 6 instead?
+    - The pharmacist suggested 500mg vitamin C for my gout. Is there real evidence behind that?
+    - Is it worth adding vitamin C on top of my 300mg allo to get an extra bit off my level?
+    - The doctor at the walk in told me to drink water and buy some vitamin C, and that would sort out my uric acid of 8.5. That sounded a bit too simple. Does it really lower it by a meaningful amount?
+    - Can too much vitamin C make gout worse? It's an acid after all.
+    - I take Emergen-C all winter to ward off colds. Will that have any effect on my uric acid either way?
+    - I'm on 200mg allopurinol and stuck at 6.3, so close. Rather than increase the prescription I wondered about adding a gram of vitamin C to get me over the line. How much of a reduction does it give in people with gout?
+    - One study says vitamin C prevents gout and another says it does nothing for people who already have it. Which is right?
+    - My brother swears he's been attack free since taking 2 grams of C a day. I've had three flares this year and am tempted to copy him.
+    - After my first attack I started on 500mg vitamin C twice a day along with cherry capsules, and three months later my uric acid is exactly where it was, 470. Do I need a bigger dose, or does it just not do much?
+    - Would loading up on vitamin C tablets at the first twinge help head off an attack?
+    - I'm already on tart cherry and drinking lots of water, and was going to add a vitamin C supplement next. What kind of drop could I expect from it?
+    - How does vitamin C compare with allopurinol for lowering urate?
+    - My level is borderline at 430 and I've had one attack. GP said I could try vitamin C first. Is that likely to be enough?
+    - Should everyone with gout be taking vitamin C?
+    - I've been put on vitamin C to help absorb my iron tablets. Any bonus for my gout, or any harm?
+    - There was a big study in men showing that those who took the most vitamin C got less gout, and my sister keeps sending it to me. I already have gout though. Is it any use once you've got it?
+    - Started the fizzy orange 1000mg vitamin C tablets and got a flare ten days later. Could it have shifted my uric acid enough to do that?
+    - I've always taken a daily vitamin C for my immune system and have now been diagnosed with gout. One article says it's helpful and another says ascorbic acid adds to the acid load. Should I keep taking it or stop?
+    - A YouTube doctor claims megadoses of vitamin C dissolve gout crystals. Sounds too easy, is there anything to it?
+    - Wife has bought me a huge tub of chewable vitamin C because she heard it's good for gout. Shall I bother?
+    - Can high dose vitamin C cause kidney stones?
+    - How much vitamin C prevents attacks?
+    - Is vitamin C okay to take with allopurinol?
+    - Would megadosing vitamin C work better?
+    - Does vitamin C help during a flare?
+    - I've had stones, should I avoid vitamin C tablets?
+    - Is vitamin C from food a stone risk too?
+    - Is 1000 mg of ascorbic acid worth taking for gout?
+    - How does vitamin C compare with allopurinol?
+    - Can I take Emergen-C for colds when I have gout?
+    - Are vitamin C pills safe with weak kidneys?
+    - Is there any downside to trying vitamin C?
+    - Doctor, I read that 1000 mg vitamin C daily flushes uric acid. My level is 7.7. Should I start it?
+    - Will Limcee tablets help with my gout?
+    - Hello, the pharmacist suggested high strength vitamin C for my urate of 450. I had a stone once. Is it useful and safe?
+    - Is Emergen-C every day helping my uric acid or just giving me expensive pee?
+    - Vitamin C megadosing?
+    - Read that 1000mg of C a day helps you pee out uric acid. Anyone seen results?
+    - Is it worth adding a vitamin C tablet to my routine or is the effect too tiny?
+    - Is it true you shouldn't have vitamin C on allopurinol because of stones?
+    - I take 1000mg of vit C, does that clash with my allo?
+    - Heard ascorbic acid plus gout tablets is bad for the kidneys. Thoughts?
+    - Can high dose C give me a kidney stone while I'm on AP?
+    - Leaflet warns about vitamin C with Zyloric, how serious is that?
+    - but would a daily vit C tablet really get my ua down any??
+    - is ascorbic acid every day any use for reducing urate?
+    - so does 1000mg of vitamin c do anything to the numbers?
+    - do you reckon taking C regularly helps drop uric acid??
+    - is it worth staying on vit c supplements for my levels or is that a myth
+    - Say that again? More vitamin C makes you pee out uric acid?
+    - Hang on, so a high dose of C gets the kidneys dumping ua?
+    - Did I read that right, vit c supplements boost urate excretion?
+    - Wait, would loading up on ascorbic acid help me flush more out?
+    - Back up a sec, extra C tablets help clear UA?
+    - I've added 1g of vit C and a grape seed capsule daily in the hope my kidneys clear more urate. Good idea?
+    - Loading up on antioxidants, ascorbic acid plus quercetin, to boost uric acid excretion. Will it work?
+    - Is taking vitamin C with acai extract a sensible way of helping my body shift UA?
+    - My plan is chewable C tablets and berry supplements so I pass more of it. Worth doing?
+    - Started on high strength vit C and green tea pills to support the kidneys with uric acid, am I on the right track?
+    - Is it proven that vit C brings UA down?
+    - So 1000mg of ascorbic acid a day will reduce my urate, yes?
+    - Vitamin C for gout, fact or myth?
+    - I keep hearing C tablets help you excrete uric acid. Solid evidence?
+    - We know for sure vitamin C works, don't we?
+    - I read ascorbic acid makes you pee out more urate. Anybody taken several grams a day for it?
+    - Since vit C is supposed to help excretion, has high dosing worked for anyone's gout?
+    - Thinking of 3000mg of vitamin C daily to help my kidneys shift UA. Experiences?
+    - Studies say C lowers uric acid a little, so would loads of it lower it a lot?
+    - Who has experimented with really big amounts of vitamin C instead of allo?
+- id: coffee-posts
+  entryId: coffee
+  messages:
+    - Do I need to give up coffee because of gout? My mother in law says it's too acidic.
+    - I drink four or five espressos a day. Is the caffeine pushing up my uric acid or helping it?
+    - One site says coffee lowers uric acid and the next says it dehydrates you and brings on attacks. I've already lost beer and steak, and my morning pot is the last pleasure I have. Which is true?
+    - I moved to decaf last year for my sleep and have since been diagnosed with gout. Now I see headlines about coffee drinkers getting less of it. Is decaf any better or worse than regular?
+    - Never been a coffee drinker but I read that it protects against gout. Should I start?
+    - Caffeine is chemically a purine isn't it, so how can coffee be OK for us?
+    - I switched to cold brew over the summer, about three big glasses a day, and then had a flare in my ankle in August. I'm on 100mg allo. Could the coffee have been responsible?
+    - How many cups of black coffee a day are all right with high UA?
+    - My wife has taken away my morning latte since the diagnosis. Is there any reason for that?
+    - Does instant coffee have the same supposed benefit for gout as the fresh ground kind?
+    - I drink about five mugs of coffee a day. One site says that protects against gout and another says it dehydrates you and brings on attacks. Which is it?
+    - I drive nights and live on strong black coffee, easily six cups a shift. My urate is 470 and the nurse frowned when I told her. Is the caffeine likely to be adding to my attacks or is it harmless?
+    - I've given up beer and steak, please tell me I can keep my morning espresso.
+    - Since my diagnosis in May I've switched to hot water and I'm miserable, having been a four coffees a day man all my life. Nobody actually told me to stop, I just assumed. Does coffee have any effect on gout?
+    - Has anyone found quitting coffee made any difference to their attacks, good or bad?
+    - I'm not a coffee drinker but read it lowers urate. Mine is 7.4, so would it be worth forcing down a few cups daily?
+    - Had a flare the same week I got a new espresso machine and doubled my intake. Could the coffee have done it?
+    - Caffeine is a xanthine and allopurinol blocks xanthine oxidase, so does that mean coffee is basically a purine I should avoid?
+    - My wife has taken away my cold brew because she's sure it's acidic and bad for my gout. Is she right?
+    - Is decaf as good as regular for gout, or is it the caffeine that matters?
+    - Can coffee trigger an attack the same day?
+    - Is mushroom coffee okay with gout?
+    - Are sweet lattes and frappuccinos a problem?
+    - Does coffee lower uric acid levels?
+    - Is it the caffeine that protects against gout?
+    - Should I start drinking coffee for my gout?
+    - Why would coffee drinkers get less gout?
+    - Is espresso or instant any different?
+    - Do I need to cut my four cups of coffee?
+    - Is caffeine bad for uric acid?
+    - What about coffee blends with added herbs?
+    - Hi, I drink four cups of coffee a day and have just been told I have gout. Do I need to stop?
+    - Is black coffee good or bad for uric acid?
+    - Doctor, one article says coffee protects against gout and another says it dehydrates and triggers it. I am 60 and have two mugs a day. What should I do?
+    - Does my morning coffee raise uric acid at all?
+    - Cold brew okay?
+    - Do I have to quit coffee?
+    - Coffee, friend or foe?
+    - Some sites say it protects you and others say it dehydrates you. I'm on four cups a day
+    - Had way more espresso than usual this week and flared. Can caffeine be a trigger?
+    - I don't even like coffee but would take it up if it lowers uric acid. Does it?
+    - Switched to one of those lion's mane coffee blends and got a terrible attack. Could that be why?
+    - Been having Ryze every morning for two weeks and now my toe is raging. What's the connection?
+    - Is there something in chaga or reishi coffee that sets off gout? Just had a bad one.
+    - Began drinking an adaptogen coffee and flared soon after, any explanation?
+    - Big flare since trading my usual brew for the fungi kind. Why would that be?
+    - can i have coffee with gout
+    - black coffee gout good or bad
+    - is caffeine ok for gout sufferers
+    - does drinking coffee help gout
+    - Why do coffee drinkers get less gout, is it the antioxidants?
+    - Could coffee's effect on iron absorption be the reason it protects?
+    - What's the mechanism behind coffee and lower urate?
+    - Is it the caffeine or something else in coffee that helps gout?
+    - I have a theory that coffee works by blocking xanthine oxidase. Anything in it?
+    - Huh, I'd been downing espresso thinking it helps flush things, still getting attacks though. Would switching to decaf be any better?
+    - Good point, I might cut the caffeine and see. Can I keep having a decaf in the mornings or is that out too?
+    - I always figured my three mugs a day were helping me pee it out lol. So is coffee fine, or only the caffeine free kind?
+    - Funny, I quit coffee because I thought it dried me out and it made no difference to my flares. Ok to go back to it?
+    - Worth a shot I suppose! Does decaffeinated count the same as normal coffee for gout?
+    - does coffee make gout worse
+    - coffee and uric acid
+    - is espresso a gout trigger
+    - caffeine bad for gout
+- id: tea-posts
+  entryId: tea
+  messages:
+    - Is green tea good or bad for uric acid? I have three or four cups a day at work.
+    - I'm English and get through eight mugs of tea a day. Could that be doing my gout any harm?
+    - Since quitting soda after my last flare I've been drinking a big jug of unsweetened iced tea daily. Then somebody told me black tea has tannins and caffeine that are bad for gout. Should I cut it back?
+    - My daughter has got me some fancy loose leaf. Would matcha or oolong help bring my levels down at all?
+    - Are chamomile and peppermint teas fine to drink when you have gout?
+    - My mother in law keeps making me hibiscus tea and says it will cure the gout. I quite like it, and I like my Earl Grey too, but does tea of any kind really make a difference?
+    - My mother in law keeps bringing me oolong and says it will cure my gout. I'm on allopurinol anyway. Any truth in it or is it just a nice drink?
+    - Gave up soda after my diagnosis and now drink unsweetened iced tea all day long, probably two litres. Is that a safe swap as far as flares go?
+    - I've replaced my evening beers with pots of green tea, about five cups, and I'm hoping it's doing some good beyond just not being beer. Is there any evidence that tea affects uric acid in either direction?
+    - Matcha, chamomile, rooibos, are any teas off limits with gout?
+    - I get through eight cups of builder's tea a day. Is that doing my gout any harm?
+    - My father has gout and drinks strong milky tea from morning to night, and my aunt has told him it's full of purines and he must stop. It's his last pleasure. Does he really have to?
+    - Is green tea good for gout?
+    - Does matcha raise uric acid or lower it?
+    - Can I drink chai every day?
+    - Does nettle tea work for getting levels down?
+    - Is sweet tea worse than unsweetened?
+    - Are those gout relief teas worth buying?
+    - Can I have tea during an attack?
+    - Could herbal tea clash with my tablets?
+    - Does black tea affect urate levels?
+    - Is ginger tea okay alongside my medicines?
+    - I drink six mugs of tea daily, is that harmful?
+    - Is chamomile or hibiscus tea helpful?
+    - Sir, I take milk tea five times a day and sometimes green tea. Uric acid is 7.4. Is tea harmful for me?
+    - Can green tea reduce my uric acid?
+    - Doctor, I am 66 and drink a pot of strong black tea daily. Does the caffeine or tannin in tea aggravate gout?
+    - Kombucha I've given up, but is plain black or green tea still alright?
+    - Green tea any use?
+    - I go through about six mugs of builder's tea a day. Any issue with that?
+    - Nettle or hibiscus tea, anyone tried it?
+    - Is matcha or iced tea a problem? Trying to work out if tea dehydrates me enough to matter
+- id: fish-oil-posts
+  entryId: fish-oil
+  messages:
+    - I can't take NSAIDs, so I'm looking for something gentle to keep inflammation down between attacks. A few people have mentioned high dose fish oil or krill. Has it been tested in gout and did it do anything?
+    - I've taken cod liver oil every morning for thirty years and only developed gout last year. My daughter wonders if it's contributed, seeing as it's liver and fish in one. Is there any reason to think it raises uric acid?
+    - The label on my fish oil says it's made from sardines and anchovies, the two things I was told never to eat. Should I bin it?
+    - On febuxostat with my level at 5.1, and my trainer wants me to add fish oil capsules for recovery. I don't want to upset things now they're finally stable. Is it good, bad or neutral for gout?
+    - Started krill oil for my knees a month ago and have just had my first gout attack in two years. Coincidence?
+    - My optician recommended omega 3 for dry eyes and I've bought a three month supply of high strength fish oil. Then I remembered I'm supposed to limit mackerel and herring because of my gout. Does the oil carry the same risk as the fish?
+    - I've given up oily fish because of the gout and want to get my EPA and DHA some other way. Are the capsules safe for me?
+    - Would an algae based omega 3 be a better bet than salmon oil for someone with high urate?
+    - On allopurinol 200 and a statin. Cardiologist has added Omacor. Any gout concerns with that?
+    - Is there any research on fish oil for preventing gout attacks, and what amount did they use?
+    - Are there purines in purified fish oil or only in the flesh?
+    - My nan has always sworn by a spoon of cod liver oil for the joints. Would it do anything for my gouty toe?
+    - Thinking of taking 3 grams of omega 3 a day while I start allo, in the hope of fewer flares. Worth trying?
+    - Flaxseed oil or fish oil, does either help or hurt uric acid?
+    - One website says fish oil is great for gout and the next says avoid it. I've got a full bottle and don't know what to do with it.
+    - I take 2000mg of omega 3 for my triglycerides. Since fish is high in purines, are the capsules bad for my gout? I had my first attack last month and I'm going through everything in the cupboard.
+    - Is krill oil safe with gout? I've already bought a bottle.
+    - Has anyone had fewer flares on fish oil? I've read it's anti inflammatory and thought it might be worth adding to my allopurinol. I'm on 300mg and still get a small one every few months.
+    - I've taken cod liver oil every morning for 30 years and now I've got gout. Should it go in the bin?
+    - The label on my omega supplement says it's made from anchovies and sardines, the two things I've been told to avoid. Does the oil carry the same risk? I've taken two capsules a day for years and only got gout this spring.
+    - Started salmon oil capsules two weeks ago and got an attack. Could they have raised my uric acid?
+    - Would algae based omega 3 or flaxseed oil be a safer choice than fish oil for someone with high UA?
+    - My cardiologist wants me on prescription fish oil and I forgot to mention the gout to him. Is there any conflict?
+    - Do omega 3 pills lower uric acid at all?
+    - I've cut out most seafood since my diagnosis and worry about missing the good fats. Can I take an EPA and DHA supplement without stirring things up? I used to have salmon or mackerel three times a week before the gout.
+    - Wife bought me a big tub of fish oil for my joints. Will it do anything for gout, good or bad?
+    - Are there purines in fish oil or do they get removed in processing?
+    - A guy at the gym says high dose omega 3 stopped his gout completely. Is there any research behind that?
+    - I stopped my krill capsules after the first attack because krill is a shellfish. Was that necessary? They did seem to help my knees.
+    - Fish oil during a flare, keep taking or pause it?
+    - Can omega 3 capsules make gout worse?
+    - How much fish oil would reduce attacks?
+    - Is krill oil safe with gout?
+    - Does cod liver oil raise uric acid?
+    - I take fish oil for my heart, should I stop?
+    - Can omega 3 replace my anti inflammatories?
+    - Does fish oil upset the stomach?
+    - Do the fish oil findings apply to eating fish too?
+    - Do people with more omega 3 get fewer flares?
+    - Should a pharmacist check my fish oil against my gout pills?
+    - Are fish oil softgels risky since they're made from sardines?
+    - Has fish oil been tested in gout patients?
+    - Doctor, my cardiologist advised omega 3 capsules but I have gout and am told to avoid fish. Will the capsules raise my uric acid?
+    - Is cod liver oil safe for gout sufferers?
+    - Hi, I take krill oil and fish oil for my joints. Since I now have gout, should I continue with them or are they high in purines?
+    - Will omega 3 supplements calm the inflammation or set me off because they come from fish?
+    - Omega 3 caps safe?
+    - If sardines are bad then is fish oil bad too? Cardiologist wants me on it
+    - Krill oil and flares
+    - Started taking cod liver oil for my joints and now wonder if there are purines in it
+    - Omega 3s for gout, krill, algae or fish?
+    - Is algal oil any better than cod liver oil for gout?
+    - Flaxseed oil vs fish oil with high uric acid?
+    - Do omega capsules help or hurt gout?
+    - Vegan DHA oil and gout?
+    - are cod liver oil capsules ok with gout?
+    - do i need to give up my omega 3 now ive got gout
+    - is fish oil safe for a gout sufferer?
+    - can i carry on with krill oil
+    - will cod liver oil set off my gout
+- id: baking-soda-posts
+  entryId: baking-soda
+  messages:
+    - Out of colchicine and the pharmacy is shut. Would a glass of water with bicarbonate of soda stirred in calm the toe down?
+    - Is there any science behind the Arm and Hammer remedy for uric acid or is it an old wives' tale?
+    - I've read dozens of reviews from people saying a teaspoon of baking soda every few hours ended their attack in a day, and I'm on day five of mine with naproxen doing little. Is it dangerous to try or just useless?
+    - I've been taking sodium bicarbonate twice a day for a month to alkalise and dissolve the crystals. I also have high blood pressure. Is it ok to carry on?
+    - My husband has started stirring bicarb into water three times a day to keep his gout away and his ankles look puffier to me. He's 68 and on heart tablets. Is this remedy as harmless as he says?
+    - A guy at work swears half a teaspoon of bicarb in water kills his attacks overnight. Worth a try?
+    - Since uric acid is an acid, wouldn't swallowing baking soda simply neutralise it?
+    - How much baking soda do you drink for gout?
+    - My uncle swears by half a teaspoon of bicarb in water to stop an attack. Does it work and is it safe?
+    - How much baking soda should I drink for gout?
+    - I've been having baking soda three times a day for a fortnight to alkalize and my ankles look puffy. I also have high blood pressure, should I carry on?
+    - Is it true that sodium bicarbonate neutralizes uric acid and dissolves the crystals? The chemistry seems to make sense.
+    - Saw a video where a guy cured his flare overnight with Arm and Hammer in a glass of water. Worth a try as I can't see a doctor until next week?
+    - Would a nightly dose of bicarbonate of soda keep attacks away so I can avoid going on allopurinol?
+    - Has anyone had luck with the baking soda remedy, and are there dangers in doing it regularly?
+    - Husband is mixing baking soda with lemon juice and knocking it back every few hours for his toe. It worries me, is it harmless? He found it on some gout website and won't go to the doctor.
+    - How much baking soda in water is safe?
+    - Can bicarbonate of soda alkalize away my gout?
+    - I've been drinking baking soda for a week, should I tell my doctor?
+    - Does bicarb stop an attack fast?
+    - Can baking soda harm the kidneys?
+    - Is half a teaspoon of sodium bicarbonate harmless?
+    - What should I use instead of baking soda for a flare?
+    - Has anyone ended up in hospital from the baking soda remedy?
+    - My uncle swears by bicarb for gout
+    - Why is drinking baking soda considered dangerous?
+    - Can baking soda throw off my electrolytes?
+    - Hi, I read that half a spoon of baking soda in water dissolves the gout crystals. I am 56 with high BP. Can I try it?
+    - Doctor, my father drinks sodium bicarbonate every night for his uric acid. Is this safe and useful?
+    - Does bicarb in water stop a gout attack?
+    - Sir, a neighbor advised eating soda mixed in water three times daily during gout pain to make the body alkaline. I am 52. How much is safe?
+    - Old farmer told me a spoon of bicarb in warm water sorts it. Has anyone here been brave enough?
+    - Baking soda trick
+    - Bicarb in water, how much?
+    - Guy at work swears half a teaspoon of baking soda kills an attack overnight. Safe to try?
+    - Been doing Arm and Hammer in water before bed to alkalize. Any downside to keeping that up?
+    - Does sodium bicarbonate really raise your pH enough to dissolve the stuff? Tempted to try it tonight
+- id: cider-vinegar-posts
+  entryId: cider-vinegar
+  messages:
+    - Every second comment on gout videos says ACV cured them. Does it really work or is it a myth?
+    - A guy at work swears two tablespoons of apple cider vinegar a day ended his attacks. Worth a try?
+    - I've been drinking Bragg's with the mother in warm water with honey every morning for three months and my uric acid has gone from 8.1 to 8.0. Am I doing it wrong or does the vinegar just not do anything?
+    - I can feel my toe starting and there's a bottle of organic cider vinegar in the kitchen. My neighbour says it nips his attacks in the bud. How much should I take to stop a flare?
+    - Are apple cider vinegar gummies or capsules any use for lowering uric acid?
+    - I don't understand how drinking an acid like vinegar could help a problem caused by acid. Is there any science behind it?
+    - My last attack cleared up two days after I started on the apple cider vinegar, so now I'm wondering if I could use that and leave the allopurinol the doctor wants me on. Has it been proven at all?
+    - Can vinegar shots make gout worse? I've been doing them daily and just had another attack.
+    - My barber swears that a capful of apple cider vinegar in water each night cured his gout. I've tried it for a fortnight and all I've got is heartburn. Is there any point in carrying on?
+    - A guy at work takes two tablespoons of apple cider vinegar every morning and says he hasn't had an attack in years. Should I copy him?
+    - How is drinking vinegar supposed to lower uric acid when it's an acid itself?
+    - I've been forcing down Bragg's with the mother, mixed with honey and warm water, for five days and the toe is finally easing. Was it the vinegar or would it have improved anyway?
+    - Are cider vinegar gummies as good as the liquid for flares?
+    - Has anyone stopped an attack with apple vinegar, and how much did you drink?
+    - I'm on allopurinol and want to add a daily shot of cider vinegar. Any benefit?
+    - My wife is convinced raw unfiltered vinegar breaks up the crystals. Is there evidence for that?
+    - Do apple cider vinegar gummies work for gout?
+    - Can vinegar dissolve the crystals in my joint?
+    - Is ACV with honey worth trying?
+    - Will drinking vinegar daily ruin my teeth?
+    - Does malic acid break down uric acid?
+    - How many tablespoons of cider vinegar should I take?
+    - Are vinegar capsules as good as the liquid?
+    - Any trials on ACV lowering urate?
+    - My attack went after a week of vinegar, so did it work?
+    - Is it safe to take cider vinegar regularly with my pills?
+    - Does the kind with the mother help gout?
+    - Can a shot of vinegar end a flare?
+    - Sir, I am taking two spoons of apple cider vinegar on empty stomach for uric acid 7.8. Will it reduce? For how long should I take?
+    - Hello, everyone at work recommends vinegar with the mother for my gout. I am 49. Is there any truth in it?
+    - Is ACV with honey good for gouty toe?
+    - Hello sir, I saw a video that apple vinegar melts uric acid crystals in one week. My level is 8.5 and I have acidity also. Shall I try?
+    - Can apple cider vinegar cure my high uric acid?
+    - Had an attack clear up two days after starting apple cider vinegar. Was it the vinegar or luck?
+    - ACV, does it work?
+    - Choking down a shot of Bragg's with the mother every morning. Am I suffering for nothing?
+    - Vinegar gummies for uric acid?
+    - My neighbor says apple cider vinegar and honey cured him. How would adding acid fix an acid problem?
+    - How much ACV do you guys take and how long before you noticed anything?
+    - does acv lower uric acid?
+    - vinegar for gout
+    - can drinking vinegar reduce urate
+    - is cider vinegar helpful for high uric acid?
+    - white vinegar uric acid remedy
+    - Does malic acid dissolve gout crystals ?
+    - Would malate capsules bring my urate down?
+    - I read the acid in apples breaks up uric acid, worth taking as a pill?
+    - Is there any benefit to malic acid powder for gout?
+    - Can ACV tablets with malic acid stop deposits building?
+    - how much acv per day for gout?
+    - cider vinegar recipe for uric acid
+    - when to drink apple cider vinegar for gout
+    - acv and honey dose gout
+    - best way to use vinegar to lower urate?
+    - do acv gummies help gout?
+    - cider vinegar capsules for uric acid
+    - are vinegar tablets any use for gout
+    - acv supplement gout does it work
+    - will apple cider vinegar get rid of gout?
+    - does acv work for gout
+    - cider vinegar for uric acid?
+    - drinking apple vinegar to stop gout
+    - is vinegar with the mother any use for gout
+    - apple cider vinegar gout remedy
+    - Any good, malic acid for gout?
+    - Do malic acid capsules lower UA?
+    - Is the acid in apple vinegar useful against gout?
+    - Should I try malic acid powder for flares?
+- id: lemon-water-posts
+  entryId: lemon-water
+  messages:
+    - My aunt says that lemon and honey in hot water first thing will keep the gout away, is she right?
+    - I've started each day with hot water and lemon since my attack because I heard it alkalizes you. Is it doing anything?
+    - Is lemon juice good for gout or is it too acidic?
+    - There's a video saying the juice of two lemons in two litres of water daily dropped people's urate by a point or more. My level is 7.6. Could that be enough for me?
+    - Does lime water work the same as lemon for gout?
+    - Has anyone had fewer flares from drinking lemon water all day?
+    - Fresh lemons or the bottled juice, which is better for getting rid of uric acid?
+    - My mother in law insists that lemon juice dissolves the crystals and keeps bringing me jugs of it. I don't mind the taste but I'd like to know if there's any truth in it.
+    - Is there any actual benefit for gout in putting lemon slices in my water bottle all day?
+    - I'm wondering if the citric acid in lemons neutralises uric acid in the blood.
+    - I take my allo with a big glass of lemon water. Is the lemon adding any benefit over plain?
+    - I've replaced my morning orange juice with warm water and half a lemon because a wellness site said it breaks down uric acid. My next blood test is in a month. Should I expect to see any change?
+    - I squeeze half a lemon into warm water every morning because I read it dissolves uric acid. Is it doing anything?
+    - Lemons are acidic so I'd have thought they would make gout worse, but people say they turn alkaline in the body. Should I be drinking lemon water or avoiding it?
+    - How many lemons a day would it take to lower my UA from 7.8?
+    - My mother in law insists hot lemon cured her husband's gout and wants me to drop the allopurinol and try it. Any evidence?
+    - Saw a video claiming the juice of two lemons in two litres of water stops attacks within weeks. Has anyone tried it?
+    - I've been flare free for two months since adding lemon slices to my water bottle. I also quit beer. Could the lemon be what's working?
+    - Will drinking lemon water during an attack make it pass faster?
+    - Thinking of starting the day with lemon and hot water instead of coffee for the sake of my gout, worthwhile?
+    - Back home everyone takes calamansi or lemon in water for high uric acid. Mine is 520, can I rely on that?
+    - A woman at my yoga class says she brought her uric acid down two points just by having lemon in warm water before breakfast. Mine is 7.4 and I've had one attack. Is that worth copying or is it wishful thinking?
+    - I've been drinking the juice of three lemons a day since my flare in August and my dentist is now complaining about my enamel. If it isn't really helping the gout I'd happily stop. Is there any evidence for it?
+    - I struggle to drink enough, and putting lime or lemon in the jug makes it go down easier. I'm on febuxostat already. Does the citrus itself give any extra benefit for gout or is it only the water that counts?
+    - Wasn't there a study showing lemon juice lowers uric acid?
+    - Are lemons too acidic for gout?
+    - Does lime water work too or only lemon?
+    - Can lemon juice dissolve crystals in the toe?
+    - Will hot lemon water end an attack?
+    - Is it okay to sweeten my lemon water?
+    - Is it the lemon or just the extra water that helps?
+    - Should I avoid limes because of the citric acid?
+    - Can morning lemon water replace my tablets?
+    - I squeeze a lemon into every bottle, is it doing anything?
+    - How solid is the evidence for the lemon cure?
+    - Doctor, I drink warm lemon water every morning. Some say it cuts uric acid and others say sour things increase it. Which is true?
+    - Can lime juice help my high uric acid?
+    - Hello, my uncle says he cured his uric acid by squeezing two lemons in water daily. My level is 8.2. Is it worth following him?
+    - Everybody at work says hot lemon water first thing will sort my gout. Will it though?
+    - Lemon water every morning?
+    - Does squeezing lemons in your water really dissolve crystals, or is the acid bad for us?
+    - Saw a study where two lemons a day dropped people's levels. Anyone tried and retested?
+    - Does lime work the same as lemon? I put some in every bottle of water hoping it helps
+    - Will lemon juice bring my UA down?
+    - Is warm water with lemon good for lowering urate?
+    - Do lemons cut uric acid?
+    - Can lime water every morning reduce gout levels?
+    - Squeezing lemon in my drinks, any use for uric acid?
+- id: turmeric-and-ginger-posts
+  entryId: turmeric-and-ginger
+  messages:
+    - I'm on allopurinol 300 and a blood thinner. Is it worth adding high strength turmeric for the leftover gout aches?
+    - I'd like to get off naproxen and use turmeric with black pepper as my anti inflammatory instead. Would it be strong enough for a flare?
+    - I've been taking 1500mg of curcumin daily for six months on the advice of a friend and have still had two attacks, though maybe milder ones. It isn't cheap. Is there any proof turmeric does something for gout?
+    - In my family the cure for everything is fresh ginger boiled with turmeric, and my mother has me drinking it twice a day since my toe flared. I'm also on colchicine. Will it help, and could it interfere?
+    - Saw a video saying boiled ginger root, drunk and also put on the toe as a paste, pulls out uric acid. Any truth?
+    - My wife makes me golden milk every night and I haven't had an attack in three months. Is the turmeric really doing something or have I just been lucky?
+    - Has anyone had luck with curcumin capsules for keeping attacks away?
+    - Is curcumin with black pepper worth taking for gout inflammation? I'd like to rely less on naproxen.
+    - Does ginger tea do anything for a flare?
+    - My neighbor makes golden milk every night and says her gout has vanished. Is there anything to turmeric or is it hype?
+    - I'm on allopurinol and thinking about adding turmeric capsules, 1000mg a day. Would they help at all and are they ok together?
+    - Has anyone tried fresh ginger root, either eaten or as a compress on the toe?
+    - Can turmeric bring uric acid down? Mine's 7.6 and the health shop lady was very sure it would.
+    - I've been doing those ginger and turmeric shots each morning and my last attack cleared in five days. Do they deserve the credit? Mine normally go on for over a week, even with ibuprofen.
+    - Can turmeric pills damage the liver?
+    - Does curcumin lower uric acid at all?
+    - Is garlic good for gout as people claim?
+    - Does cinnamon help with attacks or prevent them?
+    - How much turmeric should I take?
+    - Is cooking with ginger and turmeric fine?
+    - Do ginger and turmeric shots work?
+    - Could curcumin capsules interact with my prescriptions?
+    - Is golden milk useful for gout pain?
+    - Can turmeric stand in for my flare medicine?
+    - What about a drink of garlic, ginger and cinnamon?
+    - Are turmeric supplements riskier than the spice?
+    - Hello, I take turmeric milk at night and ginger tea for my gout. I am 59. Are they doing any good?
+    - Is raw garlic or curcumin helpful for uric acid?
+    - Doctor, I have bought turmeric capsules with black pepper for my gout inflammation. I am 58. Will they work as well as my prescription?
+    - Turmeric for the inflammation?
+    - Wife has me on ginger and curcumin shots. Any science behind it?
+    - Golden milk with turmeric and black pepper every night, will it keep the swelling away?
+    - does garlic lower uric acid
+    - raw garlic gout remedy
+    - is ginger any good for gout
+    - can cinnamon help gout
+    - garlic pills for gout
+    - turmeric capsules gout pain
+    - golden milk for gout
+    - will turmeric and ginger help a gout flare
+- id: celery-seed-and-herbs-posts
+  entryId: celery-seed-and-herbs
+  messages:
+    - Has anyone here taken the Himalaya or Baidyanath herbal tablets for uric acid? My level is 8 and my parents trust Ayurveda far more than the febuxostat I've been prescribed, so I'm under some pressure to switch.
+    - Facebook keeps showing me a product called a uric acid flush with fourteen herbs in it and a money back guarantee. The testimonials say pain gone in three days. My toe is bad enough that I'm tempted. Do these things do anything?
+    - Keep seeing ads for a gout formula with chanca piedra, milk thistle and devil's claw, $45 a bottle. My level is 8.3 and I'd love to avoid prescription drugs. Scam or worth a go?
+    - My neighbour gave me a bag of dried nettle and says it cleared up his gout. Anything in it?
+    - I took celery seed during my last attack and it was gone in five days. Does that mean it worked?
+    - Is there a herb that does the same job as allopurinol?
+    - My family in India want me to try Ayurvedic tablets with giloy and guggul for uric acid. Are they effective and safe?
+    - I've had two attacks and the GP wants to start allopurinol, but a woman at the health shop says celery seed and nettle leaf kept her husband clear for years. It's about twenty pounds a month. Is it worth trying that first?
+    - The health food shop sold me something called Uric Acid Support with yucca and burdock root. I'm on ramipril and my kidneys aren't perfect. Okay to take it?
+    - A herbalist has made me up a tincture of dandelion, juniper and meadowsweet for my toe. Should I expect it to lower my urate?
+    - I grow a lot of my own herbs and would like to make use of them. I've seen parsley, nettle and dandelion root all described as good for clearing uric acid. Would any of them make a measurable difference to my gout?
+    - My uncle sent me some herbal capsules from Malaysia for my gout, the label lists cat's whiskers and a few roots I can't pronounce. I'm also on amlodipine and metformin. Is there any evidence for them and would they be safe?
+    - I've been juicing celery every morning for six weeks because it's meant to be good for gout. No change in my numbers yet. Keep going?
+    - Thinking of dropping the febuxostat and going with a herbal blend instead, since it's natural and has thousands of five star ratings. Bad idea?
+    - Does milk thistle help the body get rid of uric acid?
+    - In the Philippines everybody recommends sambong or pansit pansitan for gout. Is there any proof these plants help?
+    - Got an email about a 14 day herbal gout detox that promises to dissolve the crystals. Too good to be true?
+    - Is boswellia or cat's claw any use for gout pain?
+    - A colleague takes quercetin with celery seed and says he hasn't flared in a year. I'm skeptical but desperate, is there science behind these botanical products?
+    - I started a celery seed supplement in March and haven't had a flare since, though my blood test is unchanged at 7.9. I used to get about two a year. Can I credit the celery seed or is it just luck so far?
+    - Which herbs are best for bringing down uric acid?
+    - Bought Go Out Plex online after my second attack. Has anyone used it and did your blood test improve?
+    - My mother in law boils up bay leaves and moringa for my gout and stands over me while I drink it. Is it doing anything?
+    - Chinese herbal pills for gout from a market stall, no English on the label. A friend says they work overnight. Should I try them?
+    - A practitioner has recommended devil's claw for the pain and chanca piedra to break up the crystals, plus a liver cleansing tonic. It's going to cost a fair bit. Have any of those herbs been shown to help with gout?
+    - I read celery seed contains something called 3nB that blocks uric acid production. Is that legit or just marketing?
+    - Are any of the over the counter herbal gout relief products better than the others, or are they all snake oil?
+    - Has anyone had real results from celery seed extract? The Amazon reviews are glowing but my UA is 8.5 and I don't want to waste time.
+    - Do those uric acid cleanse capsules work? They're all over my feed.
+    - I keep getting ads for a herbal gout formula with chanca piedra, milk thistle and yucca. Scam or legit?
+    - My mother in law sent me nettle leaf to brew for my gout. Is there any evidence it does anything?
+    - An Ayurvedic practitioner has recommended giloy and guggul instead of the allopurinol my GP wants. Could herbs really do the same job?
+    - Is devil's claw any good for gout pain?
+    - Thinking of trying a product called Uric Acid Support, it has celery seed and a bunch of plant extracts. Anyone know if it's worth 40 dollars a bottle?
+    - What strength of celery seed do I need to take to prevent attacks, and how long before it works?
+    - I read that dandelion root helps the kidneys get rid of urate. True or just herbalist talk?
+    - A coworker brought back some Chinese herbal pills for gout and says they work within a day. The label isn't in English. Would you take them? They're little brown pellets and he says it's all roots and bark.
+    - Oil of oregano for gout, anybody tried it?
+    - Are there any herbs that really lower uric acid? I'd prefer something plant based to a prescription.
+    - I've been on a celery seed and burdock blend for three months without a flare. Is it working or have I just been lucky?
+    - Back home people boil guava leaves or moringa for high uric acid. Does science back either of them?
+    - Can I take a herbal gout relief supplement alongside febuxostat? It lists boswellia, bromelain and celery.
+    - My naturopath is selling me a 30 day kidney and uric acid detox kit made of botanicals. Should I be skeptical?
+    - What do you make of Gouch and similar herbal products they sell at the vitamin store?
+    - Is black seed oil helpful for gout? My father takes a spoonful daily and wants me to do the same.
+    - I saw a claim that celery seed blocks the same enzyme as allopurinol. If so why don't doctors suggest it?
+    - Would milk thistle help my gout by supporting the liver?
+    - Somebody at church sells a gout tincture made from juniper and cat's claw. I have slightly weak kidneys, so is it safe, and does it even work? It's 35 dollars a bottle and she says it's helped dozens of people.
+    - Has anybody used hibiscus or horsetail for bringing their levels down, and did the blood tests show it?
+    - The website promises their all natural herbal drops will dissolve crystals in 14 days or your money back. Too good to be true?
+    - I'm wondering if homeopathic or herbal gout tablets from the health food shop are worth a shot before I commit to lifelong meds.
+    - Celery seed tea versus the capsules, is either any use against attacks?
+    - Found an old remedy book that recommends meadowsweet and willow herb for gout. Do traditional herbs like these have any track record?
+    - My wife ordered something called Urcinol after seeing it online. It's a mix of herbs, should I bother taking it?
+    - There's a product on Amazon called Uric Acid Cleanse with thousands of five star reviews. Is it legit?
+    - My herbalist made up a tincture of nettle, burdock and devil's claw for my gout. I also take losartan. Is it likely to help?
+    - I read that chanca piedra breaks up uric acid crystals as well as stones, true?
+    - Is milk thistle any good for lowering UA?
+    - My cousin in India has sent me Ayurvedic tablets with giloy and guggul and says they cure gout in three months. Should I give them a go?
+    - Been juicing celery every morning for six weeks after two attacks in my ankle. Does it really work like a natural allopurinol?
+    - Keep getting Facebook ads for a herbal gout formula that promises to flush crystals in 30 days, anyone know if it's a scam?
+    - I'd like to avoid prescription drugs if I can. UA is 8.2. Would a blend of celery seed, dandelion root and yucca be strong enough?
+    - Oil of oregano for gout flares, worth trying?
+    - A Chinese medicine shop sold me a bag of dried roots to boil up for my swollen toe. I don't know what's in it. Do those herbal mixtures do anything?
+    - The lady at the health food store recommended boswellia and cat's claw instead of naproxen for my next flare. Is there any proof behind those?
+    - Are those gout support capsules with ten different plant extracts worth 45 dollars a month?
+    - I found a study saying some herb inhibits xanthine oxidase in rats. Does that mean the capsules would work for me?
+    - My dad drinks boiled parsley water for his gout and won't see a doctor. Does it help at all?
+    - Since taking a herbal kidney and urate detox I haven't had an attack in ten weeks, which is long for me. Could it really be the herbs?
+    - Black seed oil, has anyone used it for uric acid?
+    - A guy at the gym swears by something called Uriflow, all botanical apparently. Never heard of it. Any opinions before I order?
+    - Does hibiscus or horsetail extract do anything for gout, or is it just marketing?
+    - I grow a lot of my own herbs and wondered whether any of them, like basil, rosemary or lovage, could be used medicinally for my gout.
+    - I had a bad time on prescription tablets for something else, so I'm keen to try a plant based option first for my gout. The shop suggested celery seed with nettle leaf. My level is 8. Has that combination been shown to work?
+    - My wife ordered a bottle of something called Gout Clear from an Instagram ad, and the label lists chanca piedra, milk thistle and a proprietary blend. It cost 60 dollars. Is there any chance it does what it says?
+    - When I was visiting family in Kerala an Ayurvedic doctor gave me a three month course of herbal powders for my uric acid and told me I wouldn't need anything else. I've had two flares since. Should I persevere with them?
+    - I came across a small study where celery seed extract seemed to calm inflammation, and lots of reviewers say it ended their gout. I get about three attacks a year. Is it worth a trial or are the reviews misleading?
+    - A neighbour who forages has offered to make me a dandelion and burdock root tincture, which she says pulls uric acid out through the kidneys. I take ramipril and metformin. Do herbs like that have any real effect on gout?
+    - My dad has been taking a Chinese herbal pill for his gout that he buys from a market stall, and he swears it's better than anything from the doctor. Are those herbal products legitimate, and how would we know?
+    - I've finished two bottles of a uric acid flush supplement made from herbs and my retest was 7.9, compared with 8.0 before. The company says I need to give it six months. Do these cleanses ever actually work?
+    - Someone in my gout group keeps posting about devil's claw and white willow bark as nature's answer to attacks. I'm tempted because I'm tired of pharmacy queues. Is there anything solid behind either of those herbs?
+    - Does celery juice lower uric acid?
+    - Is homeopathy any use for gout?
+    - Can Chinese herbal medicine cure gout?
+    - Do Ayurvedic remedies work instead of allopurinol?
+    - How much celery seed extract should I take?
+    - Can herbal gout pills harm the liver?
+    - My level dropped on a herbal cleanse, does that prove it works?
+    - Is milk thistle helpful for uric acid?
+    - This uric acid cleanse has thousands of good reviews, is it legit?
+    - Are herbs safe for my kidneys?
+    - Is chanca piedra worth a try?
+    - My grandmother sent a traditional herb mixture for my gout
+    - Doctor, I am 50 with uric acid 8.4 and want to try Ayurvedic medicine like giloy and guggul. Is it effective?
+    - Sir, is there good treatment in homeopathy for gout? I am taking some drops since two months with no change.
+    - Hi, the health store sold me a uric acid cleanse with celery seed and nettle. Can it take the place of my prescription?
+    - Do Chinese herbs work for gouty arthritis?
+    - Doctor, my father takes a herbal powder and bottle gourd juice from a local healer for gout and has left his tablets. Are such herbal things able to control uric acid?
+    - Is there any Ayurvedic or herbal medicine for uric acid?
+    - Is juicing celery every morning doing anything for my gout or am I torturing myself?
+    - Celery seed extract results?
+    - Those uric acid cleanse pills
+    - Amazon is full of herbal flush capsules with five star reviews. Scam?
+    - Anyone tried chanca piedra or the Ayurvedic stuff?
+    - Facebook keeps pushing this herbal gout formula with milk thistle and celery. Anybody actually benefit?
+    - Which herbs fight gout? A friend swears by nettle capsules?
+    - Any plant remedies worth taking? Someone told me stone breaker is great for uric acid?
+    - Is there an ayurvedic herb that helps with this? I keep seeing giloy recommended.
+    - What herbal stuff do people use, and is devil's claw any good?
+    - The health shop pushed celery seed tablets on me. Do those or other botanicals beat gout?
+    - anyone know if uric acid cleanse pills are legit?
+    - has somebody tried Uricel?
+    - keep seeing ads for a herbal gout flush, scam?
+    - what about that Goutrol stuff they sell online?
+    - any good, these urate detox capsules?
+    - so what I want to know is does devil's claw bring uric acid down?
+    - would dandelion root do anything for my UA?
+    - next question, is ashwagandha any good at reducing urate?
+    - can a herb like burdock get my levels lower?
+    - I already take ginseng, might that drop my uric acid as well?
+    - Maybe some herbal extract could do the job of naproxen and colchicine?
+    - Is there a botanical that works well enough to ditch the anti inflammatories?
+    - Could plant medicines take the place of my gout drugs one day?
+    - Surely there are herbs that would stand in for indomethacin?
+    - What about swapping the flare pills for something made from plants?
+    - Ordered a home tester so I can track things. Know anything about triphala for gout?
+    - I'll be checking my numbers weekly from now. Is there anything in this chanca piedra stuff as a remedy?
+    - Have you come across giloy or guggul as a way of treating uric acid?
+    - Getting more bloods soon. Meanwhile, any word on whether that ayurvedic fruit extract works for gout?
+    - Someone pointed me to a study on Smilax root lowering urate. What's your view of it?
+    - Any herbs that bring urate down?
+    - Which herbal supplement lowers uric acid?
+    - Do herbal remedies do anything to UA levels?
+    - Is there a plant extract for reducing uric?
+    - Know of any Chinese or ayurvedic herbs for high UA?
+    - 'Celery Seed Capsules for Gout: Legit or Con?'
+    - Is silymarin for uric acid a rip off?
+    - Those herbal uric acid cleanse pills, real or snake oil?
+    - Milk thistle, does it do anything for gout?
+    - Nettle Extract and Gout - Worth the Money?
+    - Anybody tried Uricel?
+    - Is Goutrol any good?
+    - Thoughts on those Uric Acid Flush capsules?
+    - Does Uricinex work?
+    - Seen an ad for a herbal thing called GoutClear, anyone used it?
+    - dandelion root for gout
+    - does burdock lower uric acid
+    - nettle leaf benefits gout
+    - chanca piedra for uric acid
+    - herbal root remedies gout benefits
+    - Anybody given Uricinex a go?
+    - Has someone here used those uric acid cleanse capsules?
+    - Ever tried GoutPro?
+    - Any experience with Uriflow?
+    - Did that herbal gout formula off Amazon work for anyone?
+    - my mother drinks coriander and nettle boiled in water every morning for uric acid..is that proper treatment?
+    - i make celery juice for my husband daily to bring his gout down, am i doing right
+    - we give grandpa a tea of guava leaves and parsley for gout, will it reduce his level?
+    - is soaking fenugreek and ajwain overnight and drinking it correct for high uric acid
+    - neighbour told me to brew celery seeds for my gout instead of tablets, does this work
+    - Started dandelion root and a liver cleanse instead of the tablets, reckon supporting the liver is the answer?
+    - I'm trying silymarin in place of allo, does that have legs?
+    - Swapped my prescription for chanca piedra to help the kidneys do their job, good plan?
+    - Going the herbal route with milk thistle and artichoke rather than drugs. Could that sort my urate?
+    - Thinking nettle and burdock might replace allopurinol if they strengthen my organs?
+    - Which herbs fight gout?
+    - Are there any plants or herbal things that work against it?
+    - And what about herbal remedies for uric acid?
+    - Any natural herbs I can add to meals for gout?
+    - What botanical stuff helps beat gout?
+- id: supplements-posts
+  entryId: supplements
+  messages:
+    - The pharmacy has a whole shelf of things claiming uric acid support. Are there any supplements that really help with gout?
+    - I started magnesium glycinate for sleep and had a flare a week later. Could the two be connected?
+    - My cupboard currently has quercetin, bromelain, folic acid, zinc and a probiotic, all bought after late night reading about uric acid. It's costing a fortune. Are any of them worth continuing?
+    - Is it OK to take a daily multivitamin with gout? Mine has iron and a lot of B vitamins in it.
+    - Has anyone had luck with probiotics for lowering UA? I read that gut bacteria break some of it down.
+    - Doctor found my vitamin D is low and put me on 4000 IU. Will that affect my gout either way?
+    - I take glucosamine and chondroitin for my knees and just noticed it's made from shellfish. I've had two gout attacks since I began. Should people with high uric acid stay away from it?
+    - Since I cut out so many foods for my gout I worry that I'm missing things, and I'd like to take something that helps the uric acid too. What vitamins should a gout sufferer be taking?
+    - Can iron tablets or B12 raise uric acid? I've been on both since the spring.
+    - Thinking of adding potassium citrate and magnesium from the health shop to my routine for gout. Any evidence?
+    - I'm on allopurinol 300 and doing fine, but I'd like to give it a helping hand with something from the vitamin aisle. If you could only choose one or two supplements for uric acid, what would they be?
+    - Does quercetin lower uric acid like the podcasts claim? I'm at 7.4 and hoping to dodge the prescription.
+    - Are there supplements I should avoid because they can bring on an attack?
+    - My trainer has me on CoQ10, zinc and a B complex. Any of those a problem for somebody with gout?
+    - Saw a study saying high dose folic acid blocks the same enzyme that the prescription drugs do. My UA is 7.8 and I've had one flare. Would it be worth trying a supplement like that for six months?
+    - Is MSM any good for gouty joints? My brother takes it for his shoulder and says I should try.
+    - Could my calcium tablets be adding to the crystals? I take them for my bones and have recently developed gout.
+    - I want to try melatonin but I'm wary of anything new since my last flare. Is it known to affect gout?
+    - The lady in the health food store sold me alpha lipoic acid and NAC and said they'd sort out my uric acid in a month. I haven't opened them yet. Should I take them back for a refund?
+    - I've been given a big tub of spirulina tablets and some chlorella by a friend who is into wellness. I had two attacks last year and don't want a third. Will these supplements upset my gout?
+    - What's in your supplement stack for gout, and did any of it move your numbers?
+    - Is being low in some vitamin or mineral linked to gout, and would topping it up help?
+    - My wife orders all kinds of pills online for my gout, the latest being vitamin K2 and boron. I go along with it to keep the peace. Is there proof for any dietary supplement in this disease?
+    - I take zinc all winter to ward off colds. Does that supplement make gout better or worse?
+    - I use an electrolyte powder and a magnesium tablet after running. Are these safe supplements with a history of gout?
+    - Anyone tried digestive enzymes or serrapeptase capsules to break down the crystals?
+    - I've been taking a hair and nails supplement with biotin for about two months and have just had my first attack in three years. Nothing else has changed. Can over the counter vitamins act as a trigger?
+    - Is a fibre supplement like psyllium helpful for uric acid? I read it carries some out through the gut.
+    - Which is better for gout, magnesium citrate or oxide, or does neither do much?
+    - Would like to know if resveratrol or NMN supplements are all right to take with high uric acid.
+    - I'm 55 and take a men's over 50 multi, vitamin E and a B50. After my gout diagnosis I'm wondering whether I should drop any of them or add something that's more targeted.
+    - I want to try a fat burner pill from the gym shop but worry about my gout. How do I find out whether it's safe?
+    - The menopause clinic suggested calcium with D3 and evening primrose oil, and I forgot to mention that I get gout. Before I start on them, is there anything about those that could affect my uric acid or my allopurinol?
+    - I saw a small study where quercetin lowered uric acid in men with borderline levels and I'm tempted to order some. I've had three attacks and sit around 8. Would it be strong enough to be worth taking?
+    - My trainer has me on ashwagandha, a pre workout and a testosterone booster, and I had gout for the first time last month at 33. I don't know which if any to blame. How do I work out whether they're ok?
+    - My mother won't take anything from the doctor but spends a fortune on vitamins, and has asked me to find out which ones are good for gout. Is there anything I can honestly recommend to her?
+    - Can I carry on with my daily multivitamin now I've been diagnosed with gout?
+    - The man in the vitamin store sold me digestive enzymes and serrapeptase, saying they eat the crystals. Have I been had?
+    - Is brewer's yeast as a supplement a bad idea with gout? I take it for the B vitamins.
+    - I take melatonin to sleep and a zinc tablet in winter. Neither label mentions gout, but I'm suspicious of everything since my last attack. Could either be a trigger?
+    - My husband won't see a doctor but he will take anything that comes from the health food shop. What's the best thing I could buy him for gout?
+    - Two weeks after starting magnesium glycinate for night cramps I had my first flare in over a year, with nothing else different and my allo taken every day. Can a supplement like that stir up gout?
+    - Are probiotics useful for gout? I read gut bacteria break down some of our urate.
+    - Has anyone tried quercetin? It's supposed to block the same enzyme as allopurinol.
+    - My daughter bought me spirulina and chlorella tablets for energy. Are they ok for someone with high uric acid?
+    - Thinking of trying potassium citrate from the health shop along with my allo. Any evidence it helps gout?
+    - I started 5000 IU of vitamin D in October and have had two flares since, after none for a year. Could it be the cause?
+    - I've been told I'm low on iron and given ferrous sulfate. Someone said iron pills bring on gout attacks. Do they?
+    - Which supplements should gout sufferers stay away from?
+    - I take a handful of things each morning, magnesium, vitamin D, zinc and a B complex, and since being diagnosed with gout I've wondered whether any of them are helping or hurting. Is there good information on which ones matter?
+    - Anyone tried MSM or boron for gout and noticed a difference?
+    - My level is 7.3 and the doctor is happy to wait six months before talking about drugs. I'd like to use the time to try a supplement or two. Which have actually been shown to do anything for uric acid?
+    - Is glucosamine and chondroitin safe to take when you have gout? It's for my knees but it's made from shells.
+    - My cupboard is full of bottles, folic acid, zinc, bromelain, cherry extract, and my UA is still 8. Is any of this stuff doing anything?
+    - Is there a supplement stack people here recommend for preventing flares?
+    - I take psyllium fibre every morning for cholesterol. Might it help soak up uric acid as well?
+    - Has CBD oil taken as drops done anything for anybody's gout?
+    - Looking for a decent over the counter supplement to take alongside my 200mg allopurinol to get that last half point down. Suggestions?
+    - What vitamins or minerals are actually worth taking if you have gout?
+    - Could a vitamin deficiency be behind my gout, and would topping up fix it? My D came back low and urate high on the same test.
+    - An ad keeps following me round the internet for a probiotic that supposedly digests purines in the gut before you absorb them. It's 45 pounds a month. Has anyone tried something like this for gout, and did your numbers move?
+    - Folic acid in big doses is meant to reduce uric acid according to an old book I have. Is that still believed?
+    - I started magnesium glycinate for sleep and had a flare nine days later. Could it have triggered it?
+    - My vitamin D came back low and the GP wants me on 4000 IU. Will that affect my uric acid either way?
+    - I take a multivitamin, zinc, B12 and CoQ10 every morning. Just been diagnosed with gout, are any of those a problem?
+    - Do probiotics help you get rid of uric acid through the gut? I saw a podcast about it and the capsules aren't cheap.
+    - Glucosamine and chondroitin for gouty joints, any use?
+    - I'm on 200mg allopurinol and sitting at 6.2. Is there a supplement I could add to nudge it under 6 without more medication?
+    - Someone told me high dose folic acid blocks uric acid the same way the drugs do. Is that true?
+    - My daughter bought me spirulina and a greens powder for my health, but I've had three attacks this year and I'm nervous about trying anything new. Safe or not?
+    - Is bromelain any good for the inflammation in gout?
+    - I've been taking calcium with D3 for my bones since menopause and now I have gout in my finger. Might the calcium be contributing to the crystals?
+    - Thinking about MSM and boron after reading about them on an arthritis site. Has either been tested for gout?
+    - I spend about 80 a month on pills from the health shop for my gout and still flare. Which ones, if any, are actually backed by evidence?
+    - Started a fat burner and a pre workout supplement last month and my toe has been grumbling ever since. Is there a known link with uric acid?
+    - I take berberine for blood sugar and NAC for my liver. Now my UA is 7.9, should I tell the doctor or are supplements irrelevant to gout?
+    - My naturopath says gout is a sign of mineral deficiency and has given me a list of six things to buy. Can supplements really fix it?
+    - Has anyone used melatonin and noticed more flares?
+    - Looking for an over the counter supplement that really brings uric acid down, as I can't get a doctor's appointment until March. What works?
+    - Vitamin B complex and gout, good, bad or neutral?
+    - I read that vitamin A and E can push uric acid up. I take both for my eyes. Should I drop them?
+    - Since starting electrolyte and magnesium powder I feel like my joints are better. Is there research on magnesium and gout or is it placebo?
+    - Is resveratrol or alpha lipoic acid useful for high uric acid?
+    - I'm 70 and take a handful of vitamins with breakfast. Could one of them be behind my first gout attack?
+    - My doctor found I was very low in vitamin D and gave me a high weekly dose, and three weeks later I had my first gout attack in ages. It could be coincidence, but has vitamin D been linked with flares at all?
+    - I'm already on allopurinol and doing alright, but I like to do whatever else I can. I've seen quercetin, magnesium and probiotics all recommended for uric acid. If you had to pick one supplement, is any of them worth buying?
+    - Since turning fifty I've been taking a men's multivitamin, saw palmetto and a zinc tablet, and now I've been diagnosed with gout. The GP didn't ask about them. Could any of these be making my uric acid worse?
+    - My knees are creaky as well as gouty so my sister gave me her glucosamine, but I noticed it's made from shellfish. Does that make it a bad supplement for someone with high urate, or might it even help?
+    - I've been reading about the gut microbiome and how some bacteria eat uric acid. There's a probiotic marketed for exactly that at 40 a month. My level is 7.6. Is the science far enough along for it to be worth trying?
+    - I get night cramps and the pharmacist suggested magnesium citrate. I've had gout three times and I'm now suspicious of everything I put in my mouth. Is magnesium known to affect uric acid in either direction?
+    - The hospital put my wife on iron and folic acid for anemia, and since then she's had two sore toe episodes that turned out to be gout. Can supplements like those be a trigger, or should we look elsewhere?
+    - I'm thinking of starting NMN and CoQ10 for energy after hearing about them on a longevity podcast. My gout has been quiet for a year on Uloric and I don't want to disturb it. Are they safe with a history of gout?
+    - A nutritionist has sold me a stack of five different vitamins and minerals that she says will correct my uric acid in ninety days. I've had four attacks and I'm willing to try anything, but do supplements have that kind of effect?
+    - Do probiotics help gout through the gut?
+    - Can niacin in my B complex raise uric acid?
+    - Do iron tablets cause gout or worsen it?
+    - Does magnesium do anything for attacks?
+    - Should I take vitamin D for gout?
+    - Are there supplements that make gout worse?
+    - Can fixing my gut bacteria lower urate?
+    - Are uric acid support capsules worth the money?
+    - Would CBD capsules be a useful supplement?
+    - Which vitamins should I avoid with gout?
+    - Is high ferritin a reason to stop my iron supplement with gout?
+    - Is my multivitamin with B3 a problem?
+    - Hi, I am 62 and take calcium, vitamin D, B complex and a multivitamin. Could any of these be bad for my gout?
+    - Sir, which vitamins or supplements are beneficial for a person with high uric acid?
+    - Does magnesium or a probiotic help prevent gout?
+    - Doctor, I take zinc, B12, iron and niacin from the health shop. I am 57 with gout. Should any be dropped, or is there one I should add?
+    - What's your supplement stack?
+    - Magnesium or quercetin?
+    - Are there probiotics that eat uric acid? Keep getting ads for them
+    - Does weed or CBD help anyone with this?
+    - Any vitamins I should be avoiding now I've got gout?
+    - Is there anything in the vitamin aisle that's worth the money for this?
+    - Heard zinc, vitamin D and potassium citrate help. Anyone got numbers to back it up?
+    - Has anyone tried those uric acid support gummies, or glucosamine, and seen a change on labs?
+    - Do edibles help with a flare? Anybody used them?
+    - CBD gummies for gout, any good?
+    - Has anyone had relief from THC chews during an attack?
+    - Thinking about hemp gummies for my toe. Experiences?
+    - Those uric acid gummies on Facebook, do they do anything?
+    - Should I be on probiotics while taking allo?
+    - Is a gut bacteria supplement necessary with Zyloric?
+    - Do you have to have Yakult or similar after gout tablets?
+    - Would acidophilus capsules be a good idea alongside my uric acid pills?
+    - Pharmacy tried to sell me a probiotic with my allopurinol, needed?
+    - Been reading that gut bacteria can break down urate. Anyone seen their numbers drop on a probiotic?
+    - Googled around and lactobacillus keeps coming up for gout. Has it worked for any of you?
+    - Started kefir and probiotic capsules hoping to lower my UA, did others notice a difference?
+    - Saw a study on the microbiome and uric acid. So are probiotics worth taking?
+    - Internet says certain probiotic strains eat purines. Who here has tried them?
+    - Any thoughts on quercetin for uric acid?
+    - What do people make of taking bromelain and quercetin for gout?
+    - Is there anything to the idea that flavonoid pills lower urate?
+    - Anyone got experience with luteolin or onion extract capsules?
+    - Opinions on quercetin as a natural allopurinol?
+    - Anyone used peptides like TB-500 for a flare?
+    - Does MSM help with gout swelling?
+    - Is BPC worth trying for gout pain?
+    - Has serrapeptase done anything for your inflammation?
+    - Experiences with peptide supplements and gout?
+    - I'm planning to take ashwagandha for something unrelated, will it upset my gout?
+    - Is garcinia safe for someone with high uric acid? It's for slimming.
+    - Wanted to check, I've bought green coffee extract (nothing to do with my feet), any problem with gout?
+    - Thinking of starting saw palmetto for other reasons. Could it affect my urate?
+    - Can I use a berberine supplement or would it interfere with the gout?
+    - Any vitamins or natural pills that help in a flare?
+    - Which supplement should I grab when an attack starts?
+    - Is there something from the health food store for an active bout?
+    - What supps do you take while flaring?
+    - Best supplement to calm acute gout?
+    - can spirulina trigger gout
+    - algae supplements and uric acid
+    - is greens powder bad for gout
+    - do kelp tablets cause gout attacks
+    - chlorella tablets purines
+    - Might the vitamin D3 I started have shaken loose old urate and set off these flares?
+    - Or did the magnesium get my kidneys dumping uric acid, so deposits are now moving around and causing attacks?
+    - Could a high dose vit D course mobilise stored crystals and bring on more gout?
+    - Is it possible my new multivitamin has stirred up the old buildup?
+    - Attacks began after the D supplements, could they be pulling uric acid out of the joints into the blood?
+    - Might my D3 capsules be what's pushing my UA up?
+    - Started high dose vitamin D over winter and my urate is higher. Connected somehow?
+    - Is there any way vit D tablets make gout worse?
+    - Could the magnesium and vitamin D I take be raising my levels?
+    - Does a B complex or vit D make the body produce extra uric acid?
+    - Saw a thread on cannabis oil. Any good for gout?
+    - Somebody brought up CBD drops, do they do anything for this?
+    - Apart from the usual pills, is CBD worth a go?
+    - Do hemp gummies ease gout at all?
+    - People keep mentioning cannabidiol for flares. Legit?
+    - best cbd oil for gout
+    - cbd gummies gout
+    - which cannabis product helps gout pain
+    - cbd capsules for uric acid
+    - hemp extract for gout
+    - iron tablets and gout
+    - can iron supplements raise uric acid
+    - high ferritin gout
+    - is too much iron bad for gout
+    - ferrous sulfate gout flare
+    - colloidal silver for gout
+    - can silver drops cure gout
+    - does zeolite remove gout
+    - ionic minerals gout cure
+    - does msm get rid of uric acid
+    - apart from watching purines is there some natural product that brings urate down?
+    - any herb or supplement that lowers UA on top of the diet?
+    - already eating right, is there a natural compound i could add to drop the level more?
+    - what non drug substance can reduce uric acid other than food changes?
+    - is there something from the health shop that helps the numbers, diet aside?
+    - do multivitamins trigger gout
+    - vitamins that raise uric acid
+    - can b complex give you gout
+    - is vitamin d bad for gout
+    - supplements that make gout worse
+- id: home-remedies-posts
+  entryId: home-remedies
+  messages:
+    - An old farmer told me that he cures his gout with raw potato juice, and another neighbour uses a mustard plaster. They both seem very sure. Do folk treatments like these ever really work?
+    - I'd rather not take pharmaceuticals. What do people use from the kitchen cupboard when they get an attack?
+    - So far I've tried cherry juice, celery seed, vinegar and pineapple and I'm still flaring every other month. Is there some remedy I've missed or are they all nonsense?
+    - My grandmother used to wrap cabbage leaves round a gouty foot and drink boiled barley water. Do any of the old cures have something to them?
+    - I'd like to try some natural approaches for my gout first, so which ones are worth my time?
+    - Is there a homeopathic treatment for gout that's worth trying?
+    - Facebook is full of drinks that claim to cure gout in three days, cucumber and ginger and so on. Do any of them hold up?
+    - I make a morning tonic of lemon, turmeric, cherry and a pinch of bicarb, and I haven't had an attack for four months. Can I trust it to keep working instead of the tablets the doctor offered?
+    - What home treatments have real evidence behind them for gout?
+    - My naturopath says she can sort out my gout without drugs. How likely is that?
+    - My doctor wants me on tablets but I've always treated things naturally and it has served me well. Are there traditional or kitchen remedies for gout that can honestly hold their own against the prescription?
+    - Why do so many people swear by folk remedies if doctors say they don't work?
+    - Back home everyone with gout drinks a brew of guava leaves or boiled papaya. My family keeps pressing it on me in place of my prescription. Are traditional remedies like these effective?
+    - Looking for alternative ways to deal with gout, nothing from a pharmacy.
+    - Can natural remedies get rid of the crystals or do they only ease symptoms?
+    - I bought an ebook promising a permanent natural gout cure. Is it a scam?
+    - What do you make of all these miracle gout drinks on YouTube, is there anything in them?
+    - Every time I try a new home cure the attack clears in about a week and I think I've found the answer, then next time it does nothing. Am I kidding myself?
+    - I have a whole shelf of things people have recommended for my gout, juices, teas, powders and tinctures, and I've spent hundreds. Before I buy any more, is there a single home remedy that has been proven?
+    - Which of the popular DIY gout fixes are harmless and which should I steer clear of?
+    - I'm wondering if there's a natural equivalent to allopurinol that I could make at home.
+    - What's the best old fashioned remedy for a gouty toe?
+    - My husband won't go to the doctor and is working through a list of internet remedies, onion in the sock this week. Is there any chance one of them will help, or is he wasting time?
+    - Do juice blends with pineapple, celery and cherries really fight gout?
+    - Has anybody got a tried and tested natural recipe for flare ups?
+    - Doctors only ever push pills. I want to know honestly whether the natural route can work for gout.
+    - My neighbour swears by cabbage leaves wrapped round the foot and a spoon of mustard. Do any of these old wives' cures actually work on gout? My ankle's been bad since Monday.
+    - I've had three attacks, my level is 7.6, and before I say yes to the doctor's tablets I'd like to give the other route a fair go. What natural remedies really help with gout?
+    - I'm taking cherry extract, celery seed, ACV and lemon water every morning and it's costing a fortune. Is any of this stuff doing anything? Still had two gout attacks this year.
+    - I'd prefer to avoid pharmaceuticals. Is there a holistic way of treating gout that has real evidence behind it?
+    - Saw a video claiming a drink made of cucumber, ginger and pineapple clears gout in three days. Too good to be true?
+    - Has anyone had luck with kitchen cupboard cures? I've got vinegar, honey, bicarb and garlic and a throbbing toe.
+    - My grandmother used to boil guava leaves for my grandfather's gout and the family is pressing me to try that before the allopurinol. Is there anything in these traditional cures?
+    - Why do so many people online say they cured their gout naturally if doctors insist that none of it works?
+    - I drank onion water and my attack was gone in five days, so I'm fairly convinced. Could it have been coincidence?
+    - Are there any homeopathic or folk treatments for gout worth trying?
+    - Everyone at church has a different cure for me, gin soaked raisins, pickle juice, black cherry, castor oil. Which ones should I take seriously? My gout has become the parish project.
+    - Is black bean broth a real remedy or an internet myth?
+    - I bought an ebook that promises to reverse gout with home treatments and says to throw away the tablets. UA is 8.8. Should I give it a go?
+    - Can alternative medicine do the same job as Uloric if you're disciplined about it?
+    - Looking for something I can make at home for gout, a tonic or a juice or whatever, as I'm sick of pills.
+    - Do raw potato juice or boiled green papaya do anything for uric acid? Both were recommended by relatives back home.
+    - I've worked through about a dozen natural cures in two years and I'm still getting attacks. Is there one I've missed or are they all useless? Last UA was 8.5.
+    - Found my great aunt's notebook with vinegar poultices, nettle beer and brown paper in it, and with my foot like this I'm tempted. Old fashioned gout cures, any that work?
+    - My naturopath has me on a protocol of juices, tinctures and charcoal instead of the medication. How much faith should I put in it? My urate was 530 when I last had gout.
+    - What's the harm in trying the natural stuff first, like cherries and vinegar and soda, before I go to a doctor about this toe? It's been sore for two days.
+    - Has any home treatment for gout ever been properly tested in a trial?
+    - My wife found a recipe with honey, cinnamon and garlic that's meant to melt the crystals. I'll drink it to keep the peace but will it help? I've had gout five years.
+    - Someone told me to put a bar of soap under the sheets and wear a copper bracelet for my gout. I'm desperate enough to ask. Do any of these folk things help?
+    - Which drug free remedies do gout sufferers rate most highly?
+    - I mix tart cherry, turmeric and cider vinegar into a shot each night and haven't flared in two months. Is my concoction working or am I just lucky?
+    - Is there a traditional remedy that can stand in for colchicine? We live a long way from a pharmacy.
+    - I'm not a pill person. Is there anything in the kitchen cupboard that will settle a gouty toe?
+    - My grandmother used to wrap cabbage leaves round her foot and eat gin soaked raisins. Is there anything in these old cures?
+    - So far I've tried cherry juice, vinegar, lemon and celery and I still get an attack every couple of months. Is there some home cure I've missed?
+    - Has anyone beaten gout purely with alternative treatments and no prescription drugs?
+    - YouTube is full of people claiming a three ingredient drink cured their gout overnight. Are any of them for real?
+    - Does homeopathy do anything for gout? A friend gave me some little ledum pills.
+    - My husband won't take the allopurinol and is treating himself with concoctions off the internet. He says they work because the attack went after ten days. How do I answer that?
+    - Every morning I mix vinegar, honey, turmeric and cherry concentrate. Is a homemade tonic like that enough to keep the crystals from building up?
+    - I'd like to go the holistic route for six months before agreeing to medication. UA 8.5, three flares so far. Which natural approaches have the best evidence?
+    - Can natural treatments dissolve the crystals or do they only help with the pain?
+    - Everyone I meet has a different miracle cure for my gout, from blackstrap molasses to garlic. How do I tell which are worth trying?
+    - I bought an ebook that promises to end gout naturally in 21 days with household ingredients. Should I believe it?
+    - Are home remedies for gout at least harmless, even if they don't do much?
+    - What did people use for gout before modern drugs, and does any of it still hold up?
+    - Drinking okra water has been going round my family group chat as a uric acid cure. My level is 9. Is it nonsense?
+    - Activated charcoal, cream of tartar, onion in the sock, I've been told them all this week. Do any of these hacks help gout?
+    - Do you think the natural cures get ignored because there's no money in them, or have they really been tested for gout and failed?
+    - Since word got round that I have gout, my aunts have brought me a jar of fermented garlic, some bitter melon juice and a bag of bay leaves to boil. I don't want to be rude. Does any of this traditional stuff work?
+    - I have no insurance right now and I'm trying to get by with what I can make at home. I've seen dozens of kitchen cures for gout online. Are there any that have actually been tested and found to help?
+    - For two years I've rotated through every natural cure going and each one seemed to work until it didn't. My attacks still come every three or four months. Is there a home remedy that truly works or have I been fooling myself?
+    - My brother in law says he cured his gout with a nightly drink of vinegar, molasses and cayenne and hasn't seen a doctor since. My level is 9 and I'm being pushed to start tablets. Can homemade remedies like his really do it?
+    - I believe in treating things naturally where I can, and I've managed my reflux and my sleep that way. Now it's gout. I'd like an honest view on whether alternative remedies can handle this one or whether it's a different beast.
+    - There's a video with millions of views where a man blends pineapple, cucumber and ginger and says it melts gout away. The comments are full of people thanking him. Why would so many say these home cures work if they don't?
+    - My gran kept a potato in her pocket and put mustard and brown paper on her foot when the gout came. I laughed then, but at three in the morning I'd try anything. Are any of the old folk remedies worth a go?
+    - A homeopath has offered to treat my gout constitutionally, and a friend is pushing essential oils and a special tonic. I've had two flares and am open minded. How do natural approaches like these stack up against what the doctor offers?
+    - What home remedies actually help with an attack?
+    - Is there a natural cure that really works?
+    - Why do folk remedies seem to work for so many people?
+    - Which kitchen remedies are harmful rather than just useless?
+    - Does a special vegetable broth cure gout?
+    - I saw a video about a juice blend that heals gout
+    - Are any of the old wives' cures backed by science?
+    - What's real and what's myth among DIY gout fixes?
+    - Can I treat attacks naturally at home?
+    - Any household tricks worth trying for gout?
+    - Everyone has a miracle remedy, which should I believe?
+    - Can natural remedies take the place of medication?
+    - Hello, my mother is 70 and does not like English medicines. Are there any household remedies for her gout pain?
+    - Sir, please tell some desi nuskha or kitchen remedy for uric acid swelling. I am 45.
+    - I would like to know which of the folk cures for gout actually have something to them. There are so many online.
+    - Any natural remedy for gout that really works?
+    - Hello, I am 64 and cannot get to the clinic easily. Are there things from my own kitchen or garden that I could try for gout?
+    - Doctor, my father has gout and believes in grandmother's remedies like fenugreek water and cabbage leaf. Do any of these home treatments have real benefit?
+    - Please tell some home treatment for uric acid pain.
+    - Hello, I am 57 and prefer natural things to drugs. Which traditional remedies would you suggest for the pain and swelling of gout?
+    - Grandma's cures that worked?
+    - Hit me with your weirdest home remedy, I'll try anything at this point
+    - Pickle juice, cabbage leaves, is any of the folk stuff real?
+    - Looking for holistic stuff I can do from my kitchen when it hits. What's worked for you?
+    - My aunt sent me a list of natural cures with onions, garlic and potato juice. Does any of that do anything?
+    - I've done cherries, lemon juice, baking soda, the lot, and I still keep getting flares?
+    - None of the old wives' cures have stopped my gout. Do any of them really work?
+    - Spent a year on ACV, pineapple and celery and the attacks came just the same.
+    - Tried every kitchen remedy on the internet with no luck, what now?
+    - Why hasn't all this natural stuff, the berries and teas and tonics, made any difference to my flare ups?
+    - The tablets make me feel rotten so I'd much prefer something natural for my gout.
+    - I get a pounding head from the medication. Isn't there a home cure I could use instead?
+    - Every dose leaves me queasy, was really hoping to fix this with natural remedies?
+    - Not getting on with the prescription at all. Is there a non drug remedy that actually works?
+    - Pills give me migraines and I'd like to heal the gout the natural way if there is one.
+    - That bean water remedy sounds interesting. Does a cup every day keep attacks away?
+    - I might give the boiled black bean drink a go. Is it meant as a preventive?
+    - So if I have the celery and cucumber tonic regularly, the gout stays off?
+    - A coworker makes a barley broth for his gout, would having it daily stop my flares?
+    - Tempted by the homemade papaya brew people mention. Do you really think it wards gout off?
+    - Would I be better ditching the allo for ACV, bicarb, celery and cherries???
+    - Or do I bin the tablets and go all in on lemon water, tart cherry and that sort of thing?
+    - Can kitchen remedies like vinegar and soda replace my allopurinol altogether?
+    - Is it smarter to quit Zyloric and just do juices, lime, turmeric etc??
+    - What about swapping the medication entirely for natural drinks, cherry, cider vinegar, whatever?
+    - I'd love to beat this naturally but don't know if anything really does the trick.
+    - Is there a drug free remedy for gout that's actually effective?
+    - Been searching for some holistic fix, not sure one exists?
+    - Was wishing for a home cure rather than pills. Do any of them work?
+    - Hoping there's a natural answer to gout, though I have my doubts.
+    - does pickle brine help gout
+    - drinking gherkin juice for gout attack
+    - sauerkraut juice gout remedy
+    - can pickle juice lower uric acid
+    - is onion water good for gout
+    - Anybody had luck with a homemade gout smoothie, say celery, pineapple, cherries and ginger, that also tastes decent?
+    - Thinking of mixing black bean broth with berry juice to make it drinkable. Has a blend like that worked for anyone?
+    - Is there a tasty concoction of all the anti gout fruits and veg I could whizz up each morning, and does it help?
+    - Has someone come up with a good recipe combining the bean water remedy with cucumber, lemon and tart cherry?
+    - I want to juice together everything that's supposed to fight gout. Any success doing that?
+    - Can any of the natural cures actually dissolve the deposits the way the prescription does?
+    - I'd prefer the holistic route, but will it clear crystals or only mask things?
+    - Loads of alternative remedies online. Do any do the same job as allo?
+    - Is there a drug free remedy that really removes urate from the joints?
+    - Would cherries, vinegar and the rest get the crystals out as well as tablets would?
+    - Natural ways to treat gout at home?
+    - gout kitchen cures
+    - Any old fashioned remedies that help gout?
+    - DIY gout treatment
+    - What household things work on gout?
+    - gout home cures
+    - old fashioned remedies for gout
+    - kitchen remedies gout
+    - diy gout remedy
+    - folk cures for gout that work
+    - natural gout relief
+    - drug free ways to help gout
+    - natural things that ease gout
+    - holistic help for gout
+    - what is good for gout without medicine
+    - treat gout at home
+    - gout self care
+    - how to deal with gout yourself at home
+    - at home gout relief
+    - gout cure at home without doctor
+- id: soaks-and-acupuncture-posts
+  entryId: soaks-and-acupuncture
+  messages:
+    - I already own a TENS machine for my back and wondered if it's a recognised treatment for gout too.
+    - My physio has offered to do acupuncture on my gouty ankle. Is it likely to help or just hurt?
+    - Has anyone tried a TENS unit on their foot for gout?
+    - I've been soaking my foot in warm water with magnesium flakes every night this week, on top of the naproxen, and can't tell if it's doing anything. Is there any evidence for it?
+    - Are those detox foot pads any good for pulling out gout crystals?
+    - A friend from Turkey recommends wet cupping to take the acid blood out of the joint. Does that work?
+    - My insurance covers twelve acupuncture visits a year and I never use them. I get gout in my ankle every few months. Would regular sessions do anything to cut down the attacks or ease them?
+    - I saw an advert for a gout relief cream that claims to dissolve crystals through the skin. It's forty dollars a tub. Could something you rub on really do that?
+    - Is bee sting therapy a real treatment for gout?
+    - Thinking of booking a course of ten acupuncture sessions to bring my uric acid down. Worth the money?
+    - Do copper bracelets or magnets do anything for gout?
+    - I'm wondering if a castor oil pack on the toe overnight would get the swelling out.
+    - My chiropractor sells cold laser treatment and says it's great for gouty joints. I've had three attacks this year and I'm tempted to try anything. Does it have any proof behind it?
+    - Every time I flare my mother fills a bowl with Epsom salts and makes me sit with my foot in it for an hour. She says it pulls the acid out through the skin. Does it?
+    - What about soaking the foot in vinegar and salt, does anything get absorbed that helps?
+    - Would a weekly salt and seaweed foot bath help to break down the crystals in my toes over time?
+    - The spa near me does ionic foot baths where the water turns brown and they say that's the uric acid leaving. Is that for real?
+    - Do mineral springs or mud baths treat gout? My uncle goes every year.
+    - I had needles and moxa from a Chinese practitioner during my last attack and it was gone in eight days. Hard to know if that's faster than usual. Is acupuncture a recognised gout treatment?
+    - Has anyone had any luck with cupping or other hands on alternative therapies for their gout?
+    - Would an activated charcoal poultice pull the crystals from my toe?
+    - Is electroacupuncture any better than the regular kind for flares?
+    - I'm curious about leeches for gout, there's a clinic here that offers it.
+    - My wife bought me one of those electrical foot stimulators from the TV and wants me to use it daily to stop the gout returning. Is there any point to gadgets like that?
+    - There's a herbal gout patch being advertised all over my feed that you stick on the joint overnight. The reviews are glowing, but they would be. Can a patch or balm like that treat gout?
+    - Could regular Dead Sea salt soaks keep attacks from happening?
+    - Can I use acupuncture in place of colchicine when the next one hits?
+    - My physio offers dry needling and reckons it could help my gouty ankle. Is it worth 50 a session?
+    - I've had six acupuncture sessions and no flare since, but I also started allopurinol around then. Could the needles be helping?
+    - A friend wants me to try hijama, wet cupping, to take the bad blood out of my knee. Does it do anything for gout?
+    - My uncle lets bees sting his foot and says it keeps his gout away. Is bee venom therapy a real thing?
+    - Does wearing a copper bracelet or magnetic insoles make a difference to gout?
+    - I soak my feet in Dead Sea salts and vinegar every evening between attacks hoping to prevent the next one. Am I wasting my time?
+    - Can acupuncture lower uric acid or is it just for pain?
+    - The chiropractor says he can treat my gout with cold laser and adjustments, ten visits paid up front. Should I?
+    - Castor oil packs on the joint, has anybody tried that for gout?
+    - Going to a spa in Hungary where the mineral baths and mud wraps are advertised for gout. Will they actually do anything for it?
+    - Is an ionic foot bath able to pull crystals out through the skin? The water went brown when I tried one.
+    - Magnesium flakes or Epsom salts, which is the better soak for gout?
+    - Could shockwave or ultrasound therapy smash up the deposits in my toe like they do with kidney stones?
+    - My wife bought an electric foot stimulator, the kind on TV, and thinks it'll stop my attacks. Has anyone had luck with one?
+    - The traditional doctor wants to do moxibustion and prick my toe to let some blood out. Is that safe and does it work on gout?
+    - How much Epsom salt should go in the bucket and how long do I keep my gouty foot in it?
+    - I've seen herbal gout patches and foot soak tablets online that say they remove uric acid in a week. Too good to be true?
+    - Has anybody found cryotherapy chambers or infrared sessions helpful for their gout? My gym has just put both in and is pushing them hard.
+    - A charcoal and clay poultice was recommended to me to suck the acid out of the joint, is there any sense in that?
+    - Acupuncture did wonders for my frozen shoulder, so I asked the same practitioner about my gout and she says a course of ten should stop the attacks. It isn't cheap. Is there any evidence that it works for gout specifically?
+    - Every night for a month I've sat with my feet in a bowl of Epsom salts because I was told the magnesium pulls the crystals out through the skin. It's relaxing but my UA hasn't budged. Is it actually doing anything?
+    - My barber had cupping done on his ankle and showed me the dark blood that came out, which he says was the uric acid. He hasn't flared since. I get gout in the same place and I'm curious whether it's for real.
+    - I already own a TENS unit from when I hurt my back, and I wondered about sticking the pads either side of my big toe the next time it goes. Has that been shown to help gout or could it aggravate things?
+    - My wife bought me copper socks and a magnetic ankle band for my birthday after watching me suffer through two attacks. I'll wear them to keep her happy, but is there any reason to think they affect gout?
+    - A local wellness place is advertising a gout package with reflexology, a detox foot spa and infrared lamps, six sessions for 300. I'm fed up enough to consider it. Do any of those therapies have a track record?
+    - We keep bees and I've noticed that I never seem to flare in the months when I'm getting stung a lot. I've since read that some clinics use the venom on purpose. Is there anything to that for gout?
+    - I'm off to the Dead Sea next month and the hotel claims its salt baths and mud treatments give lasting relief from gout. I'm on 100mg allo and still get the odd attack. Should I expect anything from it?
+    - Does an Epsom soak draw uric acid out through the skin?
+    - Do detox foot patches work for gout?
+    - Can essential oils help my toe?
+    - Does cannabis help gout pain at night?
+    - Is CBD oil safe with my medicines?
+    - Would a TENS unit do anything?
+    - Can a salt soak set off an attack?
+    - Is acupuncture worth paying for with gout?
+    - Does cupping remove uric acid from the body?
+    - Will castor oil packs pull out the crystals?
+    - Is smoking weed a treatment for flares?
+    - Do herbal plasters relieve gout in the foot?
+    - Doctor, my friend suggests hijama cupping or acupuncture to take out the uric acid. I am 47. Will it benefit?
+    - Do detox foot patches or Epsom salts draw out gout?
+    - Epsom salt soaks?
+    - Anyone had luck with acupuncture or cupping for this?
+    - Do those detox foot pads pull out uric acid?
+    - Saw a TikTok about wrapping your foot in castor oil to draw the crystals out. Nonsense?
+    - hello all im 41 and had gout since my twenties, last month it went through both ankles and an elbow and i was off work. my uncle says leech therapy fixed him, did any of you try it?
+    - New member here, eight years of attacks and the latest was the worst yet. A local clinic offers bee sting treatment and i'm tempted, has it helped anybody?
+    - hi guys been suffering a long time, flares last weeks now and pills upset me, so im considering acupuncture or maybe reflexology, just want to hear if it worked for someone
+    - First post. Just got over a horrible bout in my knee and wrist and I'm ready to try anything, even those magnet wraps or apitherapy. Any experiences?
+    - hey everyone, 50 yr old with gout that keeps getting worse, saw an ad for detox foot patches and infrared therapy and wondering if people here have given them a go
+    - Is hijama any use for gout?
+    - Has cupping therapy done anything for your flares?
+    - Wondering if dry needling might ease my gout?
+    - Could a TENS unit help, do you think?
+    - Any benefit in wet cupping for uric acid?
+    - Did acupuncture do anything for your gout?
+    - Thinking of seeing a TCM practitioner for needles and herbs. Any luck with that?
+    - Has anybody got results from traditional Chinese treatment for flares?
+    - Is acupressure or acupuncture worth the money for gout pain?
+    - My aunt wants me to try her acupuncturist. Does it work on this?
+    - will a salt foot soak draw out uric acid?
+    - magnesium salts soak gout toe
+    - is a foot bath with epsom good for a flare?
+    - best foot soak for gout
+    - Has anybody tried hijama for gout, did it do anything?
+    - I wonder if acupuncture needles would ease it? Any takers?
+    - Is wet cupping any good for drawing out uric acid?
+    - Anyone had reflexology or cupping on a gouty foot?
+    - Would a TENS machine be of use for gout, do you think?
+    - Not selling anything, honest, just curious whether people have come across infrared or laser therapy for gout?
+    - Don't want to sound like an ad so I won't name the clinic, but they offer shockwave sessions for gout. Anyone know of it?
+    - Mods delete if not allowed. Has anybody tried one of those electromagnetic pulse devices on their flares?
+    - This may be controversial and I've no stake in it, but is radio wave heat therapy a real gout treatment?
+    - Genuinely just asking, a physio near me does ultrasound and TENS to break up crystals. Heard of that?
+- id: alkaline-diet-posts
+  entryId: alkaline-diet
+  messages:
+    - It's three times the price of normal bottled, so does drinking alkaline water do anything for gout?
+    - I'm being pitched a very expensive water ioniser on the basis that pH 9.5 water dissolves uric acid. Is it a scam?
+    - It seems logical to me that if the problem is an acid then eating alkaline foods should neutralise it. I've printed a chart of acid forming and alkaline forming foods. Is this approach worth following for gout?
+    - I've been watching videos by a man who says that all disease comes from acidity, and gout seems like the obvious example. My level is 8.4. Can I get rid of it by alkalizing my body?
+    - My naturopath says my system is too acidic and that's why I get attacks. Would changing my pH through diet help?
+    - Is Essentia or other high pH bottled water better than tap for uric acid?
+    - I've been on a strict alkaline diet for two months, lots of greens and no wheat or dairy, and still had a flare last week. UA is 8.2. Do I need to be stricter or is the whole pH theory wrong?
+    - Have any proper studies shown that an alkaline diet clears crystals, or is it all just testimonials?
+    - What about those pH drops you add to your water, any good for preventing flares?
+    - Should I avoid acidic foods and eat more alkalizing ones for my gout?
+    - A book I was given claims gout can't exist in an alkaline body and that you need 80 percent alkaline foods. It says I could throw away my allopurinol in a few weeks. Is there any truth to that?
+    - Thinking of buying an alkaline filter jug for my husband's gout, would it be money well spent?
+    - Is it possible to raise your blood pH with food enough to keep uric acid dissolved?
+    - Anyone using Kangen alkaline water for their gout? My cousin sells the machines and won't stop going on.
+    - My sister wants me to try an alkalising green powder every morning to balance my acid levels. I get two or three attacks a year in the foot. Does making yourself more alkaline really cut down on them?
+    - Do low PRAL, alkaline type diets make a difference to gout attacks?
+    - Is pH 9.5 water worth the money for gout?
+    - Since it's uric ACID, surely eating alkaline foods would cancel it out? That's my theory anyway.
+    - A salesman is trying to get me to buy a Kangen machine and says it will dissolve my gout crystals. Any evidence for that? It costs about four thousand dollars.
+    - I've got a chart of acid forming and alkaline forming foods and I'm trying to stick to 80/20. Will that cut down my attacks? I had three last year, all in the foot.
+    - Has anyone kept gout away by alkalizing their body? I'm on 100mg allo and would love to do it this way instead.
+    - My chiropractor says gout only happens when your system is too acidic and I need to fix my pH. Is he right?
+    - Do those alkaline drops you add to water lower uric acid?
+    - Gout sufferer for six years, no meds. I've been drinking Essentia for a month and had no flare, though I also quit beer. Could the high pH be what's helping?
+    - Should I avoid acidic foods and go for a low PRAL diet to stop crystals forming?
+    - Is ionized water any better than tap for someone whose UA is 8?
+    - Can you really change your blood pH with food enough to make urate more soluble?
+    - My sister bought me a greens powder that claims to alkalize you and end gout. Before I choke down any more of it, does the idea hold up?
+    - Thinking about an alkaline filter jug since my third attack this year. Gimmick or useful?
+    - My yoga teacher says that if I get my body's pH up with greens and special water the crystals can't survive, and my GP just sighed. Alkaline diet for gout, yes or no
+    - I read that mineral waters high in bicarbonate make the body less acid and so help gout. Should I be choosing bottles by pH? At the moment I drink plain tap.
+    - The book I'm reading says meat and grains acidify you and that's the true cause of gout, so balance every meal with alkaline vegetables. Is that science? My UA is 7.9.
+    - Does gout mean my body is too acidic?
+    - Should I buy a water ionizer?
+    - Do I need to avoid sour foods?
+    - Can food change my blood pH?
+    - Is pH 9 bottled water better than tap?
+    - Do acidic foods turn into uric acid?
+    - Is a Kangen machine worth it for gout?
+    - Should I be tracking my body's pH?
+    - Do alkalizing drops dissolve crystals like the ad says?
+    - Is regular water just as good as alkaline?
+    - Can I neutralize the acid by eating alkaline foods?
+    - Are pickles and tangy things bad because they're acidic?
+    - Hello, a salesman says my gout is because my body is acidic and I should buy an alkaline water machine. Is it worth it?
+    - Alkaline water a scam?
+    - If it's acid that's the problem can't I just drink pH 9.5 water to neutralize it?
+    - My cousin says my body is too acidic and I need to eat alkaline foods. Is there anything to it?
+    - Lots of sites claim alkaline water gets rid of uric acid, has anyone tested it?
+    - My neighbour sells those Kangen machines and says pH 9 water will clear my crystals….any truth?
+    - I see videos saying ionized water neutralises the acid in your body, did it work for somebody here?
+    - Is it worth paying for the high pH bottled stuff? Internet says it washes out gout.
+    - Read online that alkaline drops in your drinking water lower UA, anyone heard about this or tried?
+    - And does making yourself more alkaline really bring uric acid down?
+    - Is there any truth in raising your body pH to lower urate?
+    - People say get less acidic and UA falls, correct?
+    - Would alkalinising my system with food and water reduce my levels?
+    - Also, the whole alkaline thing for gout, fact or fiction?
+    - Is any particular bottled water better for getting rid of uric acid?
+    - Would high bicarbonate mineral water do more for my gout and kidneys than tap?
+    - Worth paying for the pH 9 water to help with UA?
+    - Which brand of spring water is good for gout people, if any?
+    - Do those special alkaline mineral waters help the kidneys clear urate?

@@ -1,0 +1,1470 @@
+- id: what-is-colchicine-posts
+  entryId: what-is-colchicine
+  messages:
+    - The ER gave me some tiny pills called colchicine and didn't explain. What do they actually do?
+    - My wife looked up my new gout medicine and found it's also used for some fever syndrome and heart inflammation, and that it's made from a flower. Now we're both curious. What sort of drug is colchicine and what does it do in the body?
+    - I've always used naproxen, but the new GP has prescribed colchicine for this attack. How is it different in the way it works?
+    - The specialist said colchicine calms down the cells that attack the crystals, but he talks fast and I lost the thread. Could you go over what it does and the situations it's used in for gout?
+    - My father's been sent home from hospital with a bag of medicines and one is Colcrys, which he has never had before. He did have a swollen knee on the ward. What is that one for, and is it a regular thing or a short course drug?
+    - My friend takes colchicine every day but I was told only to use it when I flare. Is it a preventer or a treatment?
+    - I've had gout for years and always just used ibuprofen, but since my ulcer the doctor says colchicine from now on. I like to understand what I'm swallowing. How does it stop an attack if it isn't an ordinary painkiller?
+    - I read it comes from the autumn crocus and is basically a poison. Why do doctors give it for gout and is it okay to use?
+    - Would colchicine help my sore back or a headache, or is it only good for crystal inflammation?
+    - Is colchicine an NSAID, a steroid, or neither? I can't take anti inflammatories so I need to know what class it's in.
+    - Can someone explain in simple terms what colchicine is doing inside the joint? It worked like magic on my toe and I'm curious why.
+    - Just been handed a prescription for Colgout. Never heard of it, what should I know?
+    - If colchicine made my foot better, does that tell me anything? I understood it acts specifically on the reaction to crystals.
+    - Is colchicine basically an anti inflammatory like naproxen under another name? I've been prescribed it for the first time for my wrist and the pharmacist said it's in a class of its own, which left me none the wiser.
+    - I went to urgent care with my foot and came away with six little tablets of colchicine and a lot of warnings not to take extra. Nobody told me what it actually is. Is it for the pain, the swelling or what?
+    - Cardiologist put my wife on colchicine for pericarditis and it's the same thing I have for my toe. What does this drug do that it covers both?
+    - Does colchicine bring down swelling or only pain?
+    - Someone said it works by stopping neutrophils getting to the joint. Is that the mechanism?
+    - First attack, UA 8.9, and I left the clinic with prednisone for now and colchicine to keep in the drawer. I understand the steroid but not what the other one is meant for.
+    - Everyone on the gout groups talks about colch like it's a miracle. What is it and should I be asking about it?
+    - Is colchicine a strong drug? The pharmacist made a big fuss when handing it over and I don't really know what it is.
+    - What are the uses of colchicine in gout?
+    - I've found a box labelled colchicine 500 micrograms among Mum's medicines and she can't remember why she has it. What would it have been given for?
+    - Why doesn't colchicine numb the pain the way codeine does? Am I misunderstanding what it's supposed to do?
+    - Is Gloperba just liquid colchicine? What's it do?
+    - Does colchicine act on the crystals or on the body's response to them? Trying to understand how it ends an attack.
+    - I'm new to all this. Doctor mentioned colchicine as an option for next time and I nodded along, but I'd like a plain explanation.
+    - I took a colchicine for a pulled muscle because it works so well on my toe, and it did absolutely nothing. Why would it be so good for gout and useless for other pain? What's it actually targeting?
+    - Is colchicine an antibiotic? The name sounds like one.
+    - Has anyone used colchicine, and what did it do for you? I've been offered it for the first time after years of ibuprofen.
+    - I see colchicine mentioned in nearly every gout discussion, some people take it daily and some only in an emergency, and I've never been offered it. What is its role exactly, and why the two different ways of using it?
+    - I get that allopurinol is for the acid. What I've never understood is what job the colchicine does.
+    - Tell me about colchicine, just got prescribed it for my ankle.
+    - Urgent care gave me something called colchicine and I've never heard of it. What does it do?
+    - How does colchicine stop an attack if it doesn't get rid of the crystals?
+    - I've always used naproxen for my toe but the new GP prefers colchicine. What sort of drug is it and how is it different in the way it works?
+    - I read that colchicine comes from the autumn crocus and is basically a poison. Why do doctors give it for gout?
+    - My brother takes colchicine every day and I was told to use mine only for attacks. Is it a preventer or a treatment?
+    - Would colchicine help my bad back as well or does it only work on gout?
+    - What is Mitigare for? It was in the bag from the pharmacy along with my allopurinol.
+    - My neighbour was put on colchicine for inflammation round his heart and I've got the same tablets for my foot. How can one drug do both?
+    - Does colchicine actually end the flare or just hide the pain while it runs its course?
+    - First attack, first prescription, twelve tiny tablets of colchicine 500 micrograms. Before I swallow one I'd like to know what they are and whether they're generally safe.
+    - Why is colchicine considered the classic gout drug?
+    - I'm confused about what job the colchicine has. I thought it was for swelling but someone told me it calms the immune reaction. Which is it?
+    - Doc said he'd call in some colchicine to have on hand. I nodded but I honestly don't know what it's for. Can you fill me in?
+    - What's the mechanism of action of colchicine in gout? Something to do with neutrophils and microtubules?
+    - Is colchicine any good? Never tried it, and after three rough attacks on just Advil I'm curious what it's supposed to do.
+    - What are the uses of colchicine for someone with gout?
+    - On holiday in France the doctor gave me Colchimax for my foot and said the main ingredient is colchicine. What kind of medicine is that?
+    - People talk about colchicine as if it's both a miracle and something to be scared of. Can you give me the basic picture?
+    - So the crystals stay put and colchicine just tells my body to ignore them, is that about right?
+    - Is Gloperba just liquid colchicine, and what does it treat?
+    - How come a tablet as small as 0.6mg can calm a gout attack, what's it acting on?
+    - Pharmacist said colchicine isn't for pain as such, which puzzled me because pain is why I went in. What is it doing then?
+    - I went to the out of hours clinic expecting strong painkillers for my foot and came away with a tiny box of colchicine instead. The doctor was in a rush. What kind of medicine is it and why is it used for gout?
+    - I understand that allopurinol lowers the acid and that ibuprofen dulls pain, but colchicine doesn't seem to fit in either box. I've been given it twice now and it worked. What is it actually doing in the joint?
+    - My cardiologist mentioned that colchicine is being used for heart patients these days, which surprised me as I only know it as my gout rescue pill. What does the drug do in the body that makes it useful for inflammation?
+    - My mother's new prescription says Colcrys and she thinks it's a vitamin because the tablets are so small. She has gout in two fingers. Could you explain what it is, in a way I can pass on to her?
+    - I've seen people online say they take colchicine for three days and others say they've taken it every day for half a year. I've just been prescribed it myself. Does it have two different purposes in gout?
+    - When I looked up the colchicine I was given, the first thing I read was that it's extracted from a toxic flower and interferes with cell division. That's alarming for a sore toe. What does it do for gout and is it a normal thing to be given?
+    - I twisted my wrist last week and took one of my gout colchicine thinking it was a painkiller, and it did nothing at all. Yet it works wonders on my toe. Why does it help one kind of pain and not the other?
+    - The rheumatologist drew me a picture of white cells swarming round a crystal and said that's where the colchicine comes in, but I was too sore to take it in. Can you go over what colchicine does again?
+    - I've had gout for ten years and only ever been offered naproxen. A friend was amazed I'd never heard of colchicine. Before I ask my GP about it, what is it and what do people use it for?
+    - Clearing out my travel bag I found a strip of colchicine that a doctor in Greece gave me when my ankle swelled. I never took it because I didn't know what it was. What is that drug meant to do?
+    - If colchicine works, does that prove I have gout?
+    - What else is colchicine used for?
+    - Is colchicine a painkiller or something else?
+    - How does colchicine calm an attack?
+    - Would colchicine help a headache or a bad back?
+    - Is the drug for Mediterranean fever the same one used in gout?
+    - What is Mitigare prescribed for besides gout?
+    - Is colchicine both a treatment and a preventer?
+    - Does colchicine work on conditions other than gout?
+    - What does Colcrys do to white blood cells?
+    - Is colchicine basically safe when used as prescribed?
+    - I've just been handed colchicine, what is it?
+    - Hello doctor, I was handed colchicine at the emergency room for my toe. I am 58 and have never taken it. What does it do?
+    - Sir, what is Goutnil 0.5 tablet? My father got it from the orthopedic for swelling in foot. Is it a steroid or painkiller?
+    - Hi, my neighbor swears by Colcrys for his gout. Is it a good and safe medicine, and how does it help?
+    - Why is colchicine prescribed to gout patients?
+    - What is the use of Zycolchin tablet?
+    - Good evening, my mother's prescription has a tablet called colchicine which we have never seen before. She is 69 with a swollen toe. Could you explain what it is given for?
+    - Sir, in my prescription colchicine is written for the toe swelling. I am 36. Is it an antibiotic or anti-inflammatory? How does it act?
+    - What does colch even do?
+    - Colcrys, what is it?
+    - Is colchicine a painkiller or something else? ER gave it to me and didn't say
+    - Got handed Mitigare for my foot, never heard of it. How does it work?
+    - If colchicine made the pain go away does that prove it was gout?
+    - How is colch different from a regular anti inflammatory? It doesn't seem to numb anything
+    - Colchicine, first timer
+    - Why is this ancient crocus drug the thing they give us, and what's it meant to do?
+    - colcrys used for
+    - what does colcrys do
+    - colcrys 0.6 mg tablet
+    - what kind of drug is colgout
+    - If colchicine takes this ache away, does that confirm it's gout?
+    - Can I use a few tablets as a test, since colch supposedly only works on gout?
+    - Would responding to my flare meds prove the diagnosis, or does Colcrys help other pain too?
+    - Is it true colchicine does nothing for any other kind of joint pain?
+    - Thinking of trying it on this niggle. Should it work, can I conclude it's crystals?
+    - what is colchicine prescribed for
+    - colchicine drug info
+    - what type of medicine is colchicine
+    - what else is colchicine prescribed for
+    - does colchicine work for osteoarthritis
+    - can colchicine be used for back pain
+    - colchicine uses other than gout
+    - is colcrys only a gout drug
+    - so colchicine works by calling off the white cells?
+    - does colch stop the immune system going after the urate?
+    - is colchicine's job to keep neutrophils away from the crystals?
+    - how does colchicine act, does it block the body's reaction to crystals?
+    - am i right that colcrys calms the cells that cause the inflammation?
+    - colchicine purpose
+    - why take colchicine
+    - colchicine action in gout
+    - I get what the naproxen is for, but where does colchicine come in?
+    - Always used indo for flares. What's the Colcrys supposed to do?
+    - They gave me colchicine as well as my usual painkiller, what's its job?
+    - Ibuprofen I understand. Is colchicine for attacks too or something else?
+    - And the little colchicine pills, what are those used for?
+    - Is colchicine a general anti inflammatory or does it only work on gout?
+    - Would Colcrys help any sort of swelling or just crystal attacks?
+    - Does colchicine count as a painkiller like ibuprofen?
+    - What class of drug is colchicine, and is it used for other things?
+    - If colchicine helped, does that mean it had to be gout, or does it calm any inflammation?
+    - Sorry what's colchicine
+    - And colchicine is what exactly
+    - ok but what kind of drug is Colcrys
+    - Never heard of colchicine, explain
+    - What is this colchicine tablet
+    - does colchicine help arthritis pain
+    - colchicine for osteoarthritis
+    - is colchicine only for gout
+    - other uses of colchicine
+    - will colcrys work on ordinary joint pain
+    - Makes you wonder whether colchicine could calm other inflammatory illnesses too?
+    - Just a thought, might colchicine be useful for autoimmune conditions generally?
+    - If it damps down white cells, is colchicine given for anything besides gout?
+    - Has anyone looked at colch as a treatment for other diseases with inflammation?
+    - Idle musing, but couldn't Colcrys help with things other than gout attacks?
+    - what colchicine does for gout
+    - colchicine action in body
+    - what is colcrys supposed to do
+    - One more, about colchicine?
+    - Could you tell me about colchicine too?
+    - Got a question on Colcrys
+    - And what of colchicine?
+    - Mind if I pick your brain on colchicine?
+    - So if colchicine cuts the inflammation, does it do that by switching off white cells?
+    - Is the way colch works basically telling neutrophils not to attack the crystals?
+    - Hang on, the swelling is my immune cells at work, and Colcrys blocks them from doing it?
+    - Does colchicine prevent the white cells from cleaning up like they're meant to?
+    - Trying to understand - it calms a flare by holding back the body's defenders, yes?
+    - colchicine 0.6 mg tablet used for
+    - what are colchicine 500 microgram tablets for
+    - why was i given colchicine tabs
+    - colchicine pill what does it treat
+    - medicine called colchicine purpose
+- id: colchicine-timing-posts
+  entryId: colchicine-timing
+  messages:
+    - Do I take colchicine at the first twinge or wait until I'm sure?
+    - The attack started three days ago and I've only now got the prescription. Is it too late for colchicine to be any use?
+    - How early do you have to catch it for Colcrys to work?
+    - I often get a tingle in the toe that comes to nothing, and I don't want to take colchicine for every false alarm. But last time I waited and regretted it. At what point should I start?
+    - If I wake at 3am with it starting, should I take the colchicine right then or is morning soon enough?
+    - I tend to be in denial for the first day and tell myself that I've just slept funny, so the colchicine never gets started until day two. How much am I losing by that delay?
+    - Has anyone headed off an attack completely by taking colchicine straight away?
+    - Doctor gave me colchicine to keep at home and said use when needed. When exactly is needed?
+    - I was at work when the ankle began and didn't get to my pills for about ten hours. Have I missed the window?
+    - How many hours do I have from the first symptom before colchicine stops being worth taking?
+    - My usual approach is to try ice and water for a day or two and only go to the colchicine if it gets bad. A friend says that's backwards and I should hit it immediately. Is he right?
+    - Should colchicine be the very first thing I do when I feel a flare, before ice or anything else?
+    - Should I carry colchicine on me so I can take it the minute I feel something?
+    - Toe feels a bit warm and tight this evening, not painful yet. Is now the moment for the colchicine?
+    - I'm wondering if the reason colchicine never does much for me is that I always start it on the second or third day.
+    - My rheumatologist said that with colchicine speed is everything, while my GP said just to take it if things get bad. Those seem like very different instructions. How early am I really meant to start?
+    - Do you wait for swelling before taking Mitigare or go on the feeling alone?
+    - It takes four days to get a GP appointment here, so by the time I have colchicine the attack is in full swing. Would it work much better if I had it ready to take at onset?
+    - The pain began on Friday night, the pharmacy was shut all weekend and I finally have the colchicine in my hand on Monday afternoon. Has too much time gone by for it to work?
+    - I felt it coming last night, ignored it, and now it's raging. Can I still begin the colchicine this morning?
+    - Is colchicine meant for the very start of a flare or for the peak?
+    - My warning sign is an odd stiffness about half a day before the pain. Is that early enough, or too early, to begin my colchicine?
+    - The leaflet says take at the first sign of a gout flare. I've only had one attack and it came out of nowhere, so I'm not sure how quickly they mean. Within minutes, hours, the same day?
+    - I can feel the toe thinking about it, if you know what I mean, so do I start the Colcrys tonight?
+    - Been sore for 36 hours and just found my colchicine in a suitcase. Worth starting or go with something else?
+    - I've been given colchicine to keep for next time but I'm unsure how sure I need to be. My attacks begin as a faint ache that could be anything. Do I start then, or once it's obviously gout?
+    - If I start the colchicine late, do I need to make up for lost time somehow or just begin as normal?
+    - My husband always holds off on his colchicine until he can't walk because he hates the side effects. Would he get over attacks faster if he took it on day one?
+    - Is there any benefit in beginning colchicine on the fourth day, when the attack has already peaked?
+    - I've got a niggle after a barbecue yesterday. Jump on it with colchicine now or see how it is tomorrow?
+    - Can you take colchicine too early, before the attack has really declared itself?
+    - I only get a few tablets per script so I try to save them until I'm certain. Does delaying make them less effective?
+    - First time with colchicine. How soon after the pain begins should the first tablet go in?
+    - Last flare I took it within an hour and was fine the next day, this time I left it overnight and I'm in agony. Does the timing of colchicine really make that much difference?
+    - A week into this gout and the doc has just prescribed colchicine. Isn't it supposed to be started at the beginning?
+    - I'm driving all day and the toe has just begun to grumble. Should I pull over and start my colchicine or can it wait until I'm home tonight?
+    - Should I take colchicine at the first tingle or wait until I'm sure it's gout?
+    - I'm three days into this attack and only just got the prescription. Is it too late for colchicine to do any good?
+    - Woke at 2am with that familiar feeling in my toe. Do I get up and take the colchicine now or can it wait till breakfast?
+    - How early do you have to catch a flare for colchicine to work?
+    - Last time I held off for a day hoping it was just a sprain and the colchicine barely helped. Would starting sooner have made the difference?
+    - Is it true there's a 12 hour window with colchicine?
+    - I get little twinges quite often that come to nothing. I don't want to take colchicine for every false alarm but I don't want to miss the boat either. How do you decide?
+    - My tablets are at home and I'm at work until six with my ankle starting to go. Will an eight hour delay matter?
+    - The label says take at onset of attack. What counts as onset?
+    - Flare began Friday, surgery was shut all weekend, got colchicine Monday afternoon. Worth starting at this point or should I ask for something else?
+    - Does colchicine still work once the joint is already fully swollen?
+    - Do people carry colchicine around with them so they can take it the minute they feel something?
+    - I usually try ibuprofen first and only go to the colchicine on day two or three if it's bad. Have I got that the wrong way round?
+    - Why does everyone say colchicine has to be taken straight away?
+    - My husband always toughs it out until he can't walk and only then takes his colchicine. Can you confirm he's meant to start it much earlier?
+    - If I jump on it with colchicine within the first hour can I stop the attack from developing at all?
+    - I missed the early stage because I was on a long flight and it's now been about 30 hours. Should I still begin the colchicine course?
+    - Is it better to hit it with colchicine right away or see the doctor first each time?
+    - Doc gave me a standby pack of colchicine after my last bout but never said at what stage to open it.
+    - I had a big night of steak and beer and my foot feels a bit off this morning. Start the colchicine now or wait for proper pain?
+    - My attacks creep up over two days instead of overnight, so I never know when to begin the colchicine. At the first ache or when it turns red?
+    - I feel a bit silly taking a strong drug for a niggle. Is a niggle in the usual joint enough reason to start colchicine?
+    - Knee has been bad since Tuesday and I've just found an unopened box of colchicine from my last prescription. Four days in, have I missed my chance?
+    - Does it matter if I sleep on it and start the colchicine in the morning?
+    - Rheumy said to treat early with the colchicine, but how early is early?
+    - Gout started during a camping trip and I didn't get to my colchicine for two days. It did very little. Is that because of the delay?
+    - I felt a faint prickle in the toe at lunch, the kind that sometimes turns into gout and sometimes doesn't. I've got colchicine in my bag. Do I take it now on suspicion or wait and see how it is this evening?
+    - The attack started on Sunday, I tried to manage with ice and cherry juice, and it's now Wednesday and I've finally been given colchicine. The pharmacist said it's best taken early. Have I left it too long for it to be worth it?
+    - Twice I've taken colchicine within an hour or two and the flare never got going, and once I waited overnight and was laid up for ten days. Is the timing really that critical or am I seeing a pattern that isn't there?
+    - My flares nearly always begin in the small hours, and I tend to lie there hoping it'll go off and then take the colchicine with breakfast. Am I losing much by waiting those four or five hours?
+    - The GP has given me a rescue pack of colchicine to take on a walking trip and said to use it if I get an attack. I'm not sure whether that means at the first hint or once it's properly red and swollen.
+    - My husband won't start his colchicine until he has rung the surgery and been told to, which usually takes a day or two. By then he's in agony. Is he supposed to just begin it himself as soon as he feels it?
+    - I had a blood test booked so I deliberately held off the colchicine, thinking it might affect the result, and now the ankle has been going for 48 hours. Is there still any benefit in starting it this far in?
+    - With naproxen it doesn't seem to matter much when I start, but I've been switched to colchicine because of my stomach and I hear it's different. How soon into a flare does it need to be taken?
+    - I'm a long haul driver and can't always get to my kit straight away. If I feel the gout coming on in the morning and can't take colchicine until I stop that night, is that still early enough?
+    - My early warning is usually a tight itchy feeling in the joint about a day before any pain. Would that be the right moment to begin the colchicine, or is it meant for when the pain has actually arrived?
+    - It took me four days to get an appointment for my first ever attack and the doctor said there was no point in colchicine by then, and gave me something else. Is it true that it only works at the start?
+    - Is day three too late to start colchicine?
+    - Is colchicine any use for the leftover ache?
+    - What's the twelve hour window with colchicine?
+    - I missed the early window, would something else be better than colchicine?
+    - Do I wait until I'm sure it's an attack before colchicine?
+    - How early does colchicine have to be started?
+    - The attack began two days ago, is colchicine still worth it?
+    - Can I take extra colchicine to make up for starting late?
+    - At what point do I reach for the colchicine?
+    - Toe feels a bit funny, is now the time for colchicine?
+    - Does colchicine only work if you catch it early?
+    - Doctor, my attack began four days ago and I only got colchicine today. I am 60. Is it too late for it to be useful?
+    - Hi, I keep colchicine in the drawer. Should I take it at the first tingle or wait until I am sure that it is gout?
+    - At which stage of an attack should colchicine be begun?
+    - Hi, my doctor gave me colchicine to keep for the next attack. I am 49. How early do I need to take it for it to work?
+    - Do you guys take a colch whenever you get a little tingle, just to be on the safe side?
+    - Colch at the first twinge?
+    - I'm on day four and only just got the prescription. Any point in starting colchicine now?
+    - Do you take the colchicine the moment you feel something or wait until you're sure?
+    - Not sure if this is a real flare or a false alarm. Is it a waste to pop the colchicine now?
+    - Is it true colch only works if you catch it in the first day?
+    - Colchicine preemptively at a twinge?
+    - Missed the first 48 hours because I thought it was a sprain. Will colch still do anything?
+    - This disease sucks. Getting some colchicine to keep in my bag, a mate says if you take it at the first tingle the attack never comes, is he right ?
+    - Heard you can nip a flare in the bud with colch if you're quick enough, any truth to that?
+    - Going to ask for a backup script before my holiday. Does popping colchicine as soon as you feel it actually head it off?
+    - Never want to go through that again lol. Pharmacist said catching it early with Colcrys stops it developing, does it really?
+    - If I have colchicine on hand and start it the minute my toe twinges will that abort the attack ?
+    - I'm on day five and the GP has only now offered colchicine. Isn't it too late for that to work?
+    - Pain's already easing a bit. Any point starting Colcrys at this stage, I thought it had to be right at the beginning ?
+    - Appointment is this afternoon, but the flare began last Thursday. Have I missed the window for colch?
+    - They've prescribed colchicine though I read it's useless after the first day or two?
+    - Does colchicine still do anything once an attack is well established?
+    - Only got my colchicine today and the flare started Saturday. Pharmacist said it's best at the very start, so is it pointless now?
+    - Doc explained you take it at the first twinge, but I'm already four days in. Still worth a try?
+    - Finally have the Colcrys in hand after a weekend of agony. Did I miss my chance with it?
+    - Will colch help an attack that's been going nearly a week or should I save it for next time?
+    - Took ages to get the script filled. Does starting colchicine late do anything at all?
+    - Colchicine now, yes or no?
+    - Is this the moment to reach for the colchicine or not?
+    - Can't decide whether to pop a colcrys yet?
+    - So do I start the colch or hold off?
+    - Should I be getting the colchicine out at this point?
+    - So I have that gout feeling in my ankle but it's not red or puffy and I can walk fine. Worth using colchicine on something this small?
+    - Both feet have a low buzz like a flare that never arrives, no heat or anything. Do I take my colch for a mini one like this?
+    - Kind of a baby flare in the toe, aches but I can touch it and wear shoes. Is that enough to start colchicine?
+    - Twingy in the usual joint, none of the normal swelling though. Would you pop a colcrys now or save it for a real attack?
+    - Got what I'd call a 2 out of 10 gout pain with nothing to see. Colchicine or leave it?
+    - When you get those little warning niggles, is that colchicine time?
+    - Do you pop a colch at the first tingle?
+    - Would you use colcrys for just a twinge?
+    - Is a slight prickle in the toe enough for you to start colchicine?
+    - Do people reach for colchicine whenever they feel it stirring?
+    - Is it your habit to swallow a colch at any odd ache just in case, or only once you're fairly certain it's gout? And for how many days?
+    - When you can't tell whether it's a flare or just a sore foot, do you take colchicine anyway to be safe or wait and see?
+    - Do people use a colcrys here and there as a just in case thing, or save it for definite attacks?
+    - How sure do you need to be before you start colchicine? I get lots of little pains and don't want to take it for each.
+    - Better safe than sorry with colchicine at every niggle, or hold off until it's obviously the real thing?
+    - Lesson learned, I left the colchicine two days and it barely helped. Is it better at the very first twinge?
+    - From now on I'm popping a Colcrys the moment I feel anything. Does that work for you?
+    - Anyone find colchicine only does the job if you catch it early?
+    - Waited too long this time. How soon do you reach for the colchicine?
+    - Should I take colchicine at the first hint, even in a new spot?
+    - Worst of it has passed but on and off the joint grumbles, maybe 3/10. Is that a time for colchicine or not?
+    - Not a proper flare any more, just a gouty niggle some mornings. Worth popping a colchicine for that?
+    - Big attack ended last week and I'm left with a middling ache. Do I reach for the Colcrys?
+    - My foot feels iffy every few days since the flare, nothing like full blast. Would you use colch at that stage?
+    - Is there any point in colchicine when it's only a low level leftover soreness?
+    - At what point do I use the colchicine then?
+    - Right, so when's the moment to start colch?
+    - Colchicine, first twinge or wait?
+    - Ok when am I meant to reach for Colcrys?
+    - How early do you take the colchicine?
+    - I know colchicine is meant for the first few hours. I'm on day four, any point?
+    - Have I missed the window for colch if this began on Friday?
+    - They say take it right at the onset. Does it do anything a week in?
+    - Only got the Colcrys today and the flare's well established, too late?
+    - It's supposed to be best early on, so will it help an attack that's been going a while?
+    - Basically how do you decide if a twinge deserves colchicine or can be ignored?
+    - So at what level of ache do I start the colch rather than wait and see?
+    - Still unsure whether to take Colcrys at every niggle or hold out for real pain
+    - I suppose my question is where the line is between sit tight and take the colchicine?
+    - Mild soreness, do I jump on it with colchicine or let it pass?
+- id: colchicine-amount-posts
+  entryId: colchicine-amount
+  messages:
+    - How many colchicine tablets am I supposed to take for an attack?
+    - The label just says take as directed and I can't remember what the doctor said. They're 0.6mg Colcrys. What's the normal dose?
+    - My old GP had me take one colchicine every two hours until I got the runs, but the new one says no more than three in a day. They are the 500 microgram ones. Which dosing is correct these days?
+    - Before I start this packet I want to know the limit. What's the maximum colchicine you can have in 24 hours?
+    - Is it two pills and then one an hour later, or one twice a day? I've seen both for colchicine.
+    - Is 0.6 once a day enough colchicine for prevention or should it be twice?
+    - I weigh 280 pounds and my wife is 130, and we have both been prescribed exactly the same amount of colchicine for gout. Shouldn't the dose go by body weight, and what would be right for someone my size?
+    - The label says up to three a day but not when. How far apart should I space my colchicine doses?
+    - I bought colchicine in France and the tablets are 1mg instead of the 0.5 I get at home. How much of one do I take?
+    - Prescribed 500mcg colchicine four times daily, does that sound like a lot?
+    - Toe started an hour ago and I've got a strip of colchicine from last year but the box with the instructions has gone. I'm 52 with no kidney problems. Can you tell me the usual regimen for a flare?
+    - I've got a sensitive stomach and last time the full course had me in the bathroom all night. I'd like to take as little as I can get away with. What's the lowest dose of colchicine that still works?
+    - Would half a colchicine every other day be enough to hold off attacks while I start allo?
+    - After the first day's three Colcrys, how many do I take on day two and day three?
+    - The ER sheet says 1.2mg followed by 0.6mg, but the bottle from the pharmacy says one capsule two times a day. Now I'm confused and don't want to get it wrong. How much colchicine should I really be having?
+    - What dose of colchicine do you all use for a flare? Mine seems tiny compared with my brother's.
+    - Is the amount of colchicine for treating an attack different from the amount for keeping them away?
+    - My mother is 84 and has been given colchicine three times a day. Is that the right dose at her age?
+    - I've read there's a limit of 6mg per course in the UK, yet Americans seem to take only 1.8 in total. Why the big difference and which number of tablets should I be going by for my ankle?
+    - Do I need a loading dose of colchicine or just start with one?
+    - For a little twinge rather than a full attack, how many colchicine would be appropriate?
+    - Can both of my daily colchicine be taken together in the morning or must they be split?
+    - Switched from Colcrys tablets to Mitigare capsules because of insurance, and I'm not sure if I take the same number. I used to do two at the first sign. What is the proper dosage?
+    - Is 1.5mg of colchicine a day a safe amount? That's three of my tablets and what the locum wrote down.
+    - Could someone spell out a colchicine dosing schedule for an acute gout attack, in number of pills and hours?
+    - The doctor wrote two to four times a day on my colchicine, which is quite a range. How do I decide how many?
+    - I was only given twelve colchicine tablets and no clear instructions, the appointment was five minutes long. The swelling is in my big toe and I've also got naproxen. How many of the little ones per day?
+    - How many colchicine do I take when an attack starts?
+    - Picked up colchicine for my toe this evening. The box only says "take as directed" and the surgery is shut. They're 500 microgram tablets, what's the usual amount for a flare?
+    - One doctor told me two pills then one an hour later, another said one three times a day. Which colchicine regimen is right? Mine are 0.6mg and my ankle is starting.
+    - Years ago I was told to take one every two hours until I got the runs. Is that still how colchicine is dosed? I've not had an attack since 2009 until today.
+    - Is 0.6mg twice a day a lot, or is once daily more normal for prevention?
+    - What's the maximum Colcrys allowed in 24 hours?
+    - I bought colchicine in Spain and they're 1mg tablets whereas mine at home are 0.5. How much of these should I be taking? I normally have three a day for a flare.
+    - I'm 120kg, so do I need a bigger dose of colchicine than the standard one?
+    - After the first day's three tablets, what do I take on day two and day three? The instructions stop there.
+    - How long should I leave between colchicine tablets? Took the first at 7 this morning when my toe started.
+    - My mother is 79 and tiny and has been prescribed colchicine four times a day. Does that sound like too much?
+    - Would one colchicine every other day be enough as a preventive while I go up on the allo?
+    - I've been given colchicine to keep at home. Is the dose for a mild twinge the same as for a full attack or can I get away with a single tablet?
+    - I've seen 1.2mg followed by 0.6mg mentioned for a flare but my UK packet says something completely different. Why, and which do I go by? This is colchicine, first time using it.
+    - What's the lowest dose of colchicine that still works?
+    - Leaflet says no more than 6mg per course. How many of the little tablets is that and how should I spread them?
+    - Has anyone been prescribed 3 a day of Mitigare? I thought it was one or two and want to check before I start. It's for gout in my knee and I'm 70.
+    - Do I take both colchicine tablets together or one in the morning and one at night? Script just says 2 daily.
+    - I can't remember what the ER doctor said about the colchicine as I was in so much pain. I have 12 tablets and no idea of the schedule.
+    - what is a loading dose of colchicine and do I need one
+    - My friend and I both have gout and he takes double the colchicine I do for an attack. Am I being underdosed?
+    - Toe went off at 5 this morning. Planning on 2 tablets now, 1 at lunch and 1 at bed, then 2 a day after. Does that colchicine schedule look right?
+    - Is the amount of colchicine different when you use it to prevent attacks versus to stop one? I have the same bottle for both. They're 0.6 and I'm also on allopurinol.
+    - First time with colchicine and I'm nervous after reading how toxic it is. What is a safe daily quantity?
+    - How do you all dose your colchicine at the first sign? I've been using naproxen until now so this is new to me. The doctor changed me over because of my blood pressure.
+    - The pharmacy label says 0.5mg two to four times a day, which is quite a range. How do I pick?
+    - Correct colchicine dosage for gout in the knee, please?
+    - Box just says take as directed and I can't remember what the doctor said. They're 0.6mg colchicine. How many do I take for an attack?
+    - My mother is 86 and has been sent home with colchicine four times a day for her wrist, which seems a lot for someone so frail. Is that the usual dose or should older people be given less?
+    - One tablet twice a day upsets my stomach a little but one a day doesn't seem to hold the gout back. Is there an in between amount of colchicine people use, and what's the smallest dose that still works?
+    - Is half a milligram a day too little to do anything? That's all the rheumy gave me to go with the febuxostat.
+    - Is the colchicine dose for stopping an attack different from the one for preventing them?
+    - Can I take both of my daily colchicine together in the morning or do they have to be spaced out?
+    - I found my colchicine from last year but the instructions have rubbed off the bottle. Toe is just starting. What's the standard schedule?
+    - Pharmacist said max 12 tablets per course. Is that per attack, per week or what?
+    - My old GP said one every two hours until the pain stops or you get the runs, the new one says two or three a day at most. Which is correct nowadays?
+    - I'm in the UK with 500 microgram tablets and all the advice online is for the American 0.6. Do I take the same number?
+    - I've seen everything from 1.2mg a day to 6mg a course quoted online and I'm nervous because I know the stuff can be poisonous. What is the normal amount of colchicine for an average sized man with a flare?
+    - Starting allopurinol next week with colchicine as cover, and the rheumy's letter says once daily while the pharmacy label says twice. I'm 67, kidneys slightly down. How much should I really be having each day?
+    - Should the amount of colchicine step down as the attack improves, like three then two then one, or stay the same throughout?
+    - I was handed a bottle of thirty colchicine at urgent care with instructions I couldn't follow through the pain, something about two now and one later. I'm home now and the label only says as directed. How is it normally taken for an attack?
+    - How long should I leave between colchicine tablets? Took the first at 7 this morning.
+    - It's been four years since my last attack and I've forgotten the routine. I have fresh 500 microgram colchicine and the toe began an hour ago. How many do I take to begin with and how far apart are the rest?
+    - My husband's discharge note says colchicine 500mcg bd and the box says tds. We don't know what either means or how many to give him.
+    - My brother in Australia takes two tablets then one more and that's his lot, while my GP here has me on one three times a day for four days. Same drug, same size tablet. Why so different and which dose is right?
+    - I've been prescribed 0.6 three times daily for a week and from what I read that's higher than the modern recommendation. Does it sound right to you?
+    - I'm a small woman, 52kg and 70 years old. Should I be on the same amount of colchicine as my 100kg son takes for his gout?
+    - Bought colchicine in Spain and they're 1mg tablets, twice the strength of mine at home. What would the dosing be with these?
+    - Does a knee flare need a bigger colchicine dose than a toe?
+    - The label reads 1 tablet two to four times a day, which is quite a range. How do I decide whether I'm a two or a four?
+    - What's the most colchicine you can safely have in 24 hours?
+    - First time using Mitigare. How many capsules on day one?
+    - Is 1.5mg of colchicine a day a lot?
+    - Is it two tablets then one an hour later, and if so what do I take the following day?
+    - How many colchicine tablets can I take in 24 hours?
+    - My label just says take as directed and I can't remember what the doctor told me. It's 0.6mg colchicine. What's the usual dose for a flare?
+    - In the US it seems to be two pills then one an hour later, but my UK box says one three times a day. Which should I follow?
+    - Is one colchicine a day enough for prevention or should it be two?
+    - Years ago I was told to take one every two hours until I got the runs. Is that still how colchicine is dosed?
+    - I bought colchicine in Spain and they're 1mg rather than my usual 500 micrograms. How many of these should I use for an attack?
+    - I'm a big guy, 280 pounds. Do I need a higher colchicine dose than average?
+    - Would half a colchicine tablet daily be enough to keep flares off while I build up the allopurinol?
+    - My mother is 83 and weighs about 50 kilos, and she's been given the same colchicine dose as me. How much is appropriate for someone her age?
+    - Do I take both colchicine pills together or one morning and one night?
+    - Could I do colchicine every other day as a preventive dose, or is that too little to bother with?
+    - The ER sheet says twice daily and the bottle says three times daily. Toe is flaring and I don't know how much colchicine to go with.
+    - Is 0.5mg the same as 500 micrograms, and how many of those make a dose for gout?
+    - I've been given 30 tablets of colchicine with no clear instructions apart from for gout. Surely I'm not meant to take them all? How many per attack?
+    - Planning on two colchicine now, one at bedtime and then one twice a day until it clears. Is that a sensible schedule?
+    - How does the daily preventive amount of colchicine compare with what you take for a flare?
+    - My friend's doctor has him on one tablet and mine has me on three for the same sort of attack. Why the difference, and what's the proper colchicine dose?
+    - Should there be a loading dose with colchicine?
+    - What's the smallest amount of colchicine that still works? I'd like to take as little as I can get away with.
+    - The doctor said one thing, the label says another and the leaflet in the box says something else again. I have 500 microgram colchicine and a toe that started this morning. How many am I actually meant to take today?
+    - I last used colchicine about fifteen years ago, when you took it every couple of hours until your stomach gave out. I've just been given it again and the dose looks tiny by comparison. Has the recommended amount changed?
+    - I'm starting allopurinol next week and have been told to take colchicine alongside, but the prescription says one or two daily. I'm 70 and about 11 stone. How do I know whether I should be on one or on two?
+    - We're in Thailand and my husband's gout has flared. The pharmacy sold us 0.6mg colchicine with no English instructions, and at home his tablets are 0.5. What's the usual number to take and how many hours apart?
+    - I took two colchicine and then one more an hour later as directed, and that was yesterday. The directions stop there. Is that the entire dose for an attack, or is there a daily amount I'm supposed to carry on with?
+    - My gout group is split between people who take three colchicine in total and people who take three a day for four days. I've got my first prescription and it only says as needed. What is the correct dose?
+    - I'm quite small, 52 kilos, and medicines tend to hit me hard. The urgent care doctor prescribed colchicine 1.2mg to start with. Is that the same amount they'd give a large man, and is it right for me?
+    - I want to write a card for my wallet with exactly how much colchicine to take when an attack starts, since I can never think straight at the time. What's the standard first dose and the daily maximum?
+    - Do I take colchicine with food?
+    - Is the colchicine dose lower for elderly people?
+    - Why is my colchicine only three tablets in one day?
+    - How many colchicine pills for an attack?
+    - My colchicine label is confusing, what are the directions?
+    - Is the prevention dose different from the flare dose of colchicine?
+    - Can colchicine be taken on an empty stomach?
+    - What's the daily maximum for colchicine?
+    - Is it two tablets then one an hour later?
+    - My friend's colchicine instructions differ from mine, which is right?
+    - Can I change my daily colchicine from one to two?
+    - What's the usual dosing for Colcrys?
+    - Doctor, I have colchicine 0.6 mg and the label only says take as directed. I am 50 with an attack since last night. How many do I take?
+    - Sir, years back I was told one colchicine every two hours until loose motion. Is that still the dosage? I am 66 now.
+    - Hello, what is the maximum number of colchicine tablets allowed in 24 hours? My husband weighs 100 kg.
+    - My mother is 78 and was prescribed colchicine three times daily. Is that the right quantity for her age?
+    - What is the dose of colchicine for acute gout?
+    - Goutnil once or twice a day, which is correct?
+    - Sir, I am 52, weight 78 kg, having gout attack from morning. I have a strip of Zycolchin 0.5 mg. Kindly tell how many tablets and at what interval.
+    - Hello, one website says two colchicine then one an hour later, while my box says one three times daily. I am 60. Which instruction is correct?
+    - Doctor, my husband is 59 and has a new bottle of Colcrys for attacks. We do not know how many he should take on the first day and on following days.
+    - How many colchicine tablets can I take in one day?
+    - Sir, the chemist gave me colchicine without any instruction. I am 45 and my toe is in attack. What quantity is safe to take today?
+    - Is one colchicine enough for a small flare or do you always need the full starting dose?
+    - Colchicine dosing confusion
+    - Two then one an hour later?
+    - Label just says take as directed and nobody directed me. How many of these colchicine do I take?
+    - US folks do three pills total but my UK box says up to four a day. What's right?
+    - What's the most colchicine you can have in 24 hours?
+    - My colchicine tablets are 500 micrograms and everyone here talks about 0.6. How many do I take for an attack?
+    - How many hours apart are you supposed to space the colch?
+    - How many colch per day?
+    - ER said one thing and the pharmacy label says another for my colchicine. What's the usual flare dose?
+    - My colchicine bottle says twice daily but I read about taking a bigger first dose. Which do I follow?
+    - Label says colchicine two times daily, how should I space them?
+    - How long do I leave between colch tablets?
+    - Colcrys morning and night, does it have to be exactly 12 hours?
+    - Three colchicine a day, what gap between doses?
+    - Can I take both of today's 500mcg pills close together?
+    - I have some colchicine put by for emergencies. I only weigh 120 lbs, is three a day too many for a flare?
+    - Does the colch dose depend on body size? I'm 115 kg and wonder if two tablets is enough.
+    - Kept the leftovers in case of an attack on holiday. How much would I take?
+    - Is 0.6 morning and evening the right amount to deal with a bout, for a small woman?
+    - If one comes on in the next few weeks, would a single 500mcg daily do it or is that too little?
+    - Other people seem to be on way more colchicine than me, have I been given too little?
+    - I see folks taking 3 or 4 colcrys a day and I'm on one. Is mine correct?
+    - My label says 500mcg twice daily but the forums mention much bigger amounts, which is right?
+    - Is my colch prescription on the low side compared with everyone else's?
+    - Reading here, colchicine doses are all over the place. How do I know mine's ok?
+    - What's your colch dose when you feel one starting?
+    - One tablet or two of colchicine at the first twinge?
+    - How much colcrys do you take right at onset?
+    - Number of colchicine pills to kick off with for a flare?
+    - What's the usual opening amount of colchicine when gout begins?
+    - Would four colchicine in a day be too many?
+    - Could you just say if it's ok to have it morning, noon and night, the colchicine I mean?
+    - Is two Colcrys daily alright or should it be one?
+    - How many of the 500mcg colchicine am I allowed in 24 hours?
+    - Please advise if colchicine three times daily is a safe amount.
+    - What colchicine regimen did your specialist put you on?
+    - Curious how many colchicine other people were told to take?
+    - Mind sharing the dosing schedule you were given for Colcrys?
+    - What do rheumys usually prescribe, colchicine wise, how many and how often?
+    - My label just says as directed. How were you told to dose colchicine?
+    - I'm 280 lbs, so would one colchicine even be enough for me?
+    - Plan is a colchicine each morning. Or double it, seeing as I'm six foot four?
+    - Does colchicine dosage go by body weight? I'm on the large side.
+    - Sound sensible, one at night? Or do heavier blokes need two of the colchicine?
+    - Being a small woman should I be taking less Colcrys than the standard?
+    - colchicine maximum dose 24 hours
+    - how many colchicine tablets a day
+    - safe amount of colcrys
+    - colchicine upper limit
+    - What's the most colchicine that's safe?
+    - How many Colcrys am I ok to have?
+    - Colchicine, what dose?
+    - Number of colchicine pills for a flare?
+    - What amount of colchicine is allowed?
+    - No rush, but when people say two colchicine for an attack, is that both together, an hour between, or one at each end of the day?
+    - How far apart should the colchicine doses be in a flare?
+    - Just wondering about spacing. Second Colcrys after 60 minutes or wait till bedtime?
+    - My box says twice daily but online says take another an hour later. Which gap is right for colchicine?
+    - Out of interest, how did you time your colchicine pills when an attack hit?
+    - A mate gave me a strip of colchicine and the internet says all different things. How many a day and do you spread them or take together?
+    - Picked some colchicine up abroad with no instructions in English, what do you lot take and how far apart?
+    - Found my dad's colchicine. Is it one tablet three times daily or a couple at once?
+    - Got colch online, leaflet gives a range. What's your usual number of pills and timing?
+    - Label just says use as directed and nobody directed me lol. How many colchicine and all in one go or through the day?
+    - How much colchicine do you take a day?
+    - What's your daily number of colchicine tabs?
+    - is colchicine every 6 hours ok?
+    - how often can i have a colchicine tablet
+    - can colch be taken three hourly?
+    - how many hours between colchicine pills?
+    - ok to take colcrys 4 times a day?
+    - Would colchicine every other day still offer some protection?
+    - Is twice a week colch enough to keep flares off a bit?
+    - Could I get light cover from half a colchicine now and then?
+    - Does one Colcrys every third day do anything preventive?
+    - Any benefit in spacing the colchicine out rather than daily?
+    - Two colchicine a day, so what gap between them? And which anti inflammatory, how much?
+    - Script says 0.6 BID. Is that 12 hourly? Also what strength of naproxen?
+    - Colch three times daily - spaced how? Ibuprofen - how many mg?
+    - How do I time the two 500mcg tablets, and what painkiller dose goes with it?
+    - Morning and night for the Colcrys or closer together? Which NSAID would you use?
+    - Could I get by on colchicine just Mondays and Thursdays while the allo is being raised? My white count is already lowish and I don't want it dropping
+    - Is an occasional colch enough cover during the ramp up? I'd like to keep the amount tiny because my bloods are touchy
+    - Wondering about alternate day Colcrys instead of daily until the Uloric dose is settled, as I'm worried for my liver results
+    - Would a half tablet every couple of days still protect a little? Trying to keep drugs to a minimum while we find my maintenance level
+    - I'm anaemic and cautious, so can the preventive colchicine be spaced out to one every 72 hours and still do something?
+    - What gap did you leave between colchicine tablets (the 0.6 ones I assume)?
+    - On the colch, was it every 6 hours or every 12 for you?
+    - How far apart should the half milligram colchicine pills be?
+    - About the Colcrys, how long after the first one do you have the next?
+    - When you took colchicine what was your spacing, and which strength?
+    - Last one, when you say two colchicine for a flare, is that back to back or one at breakfast and one at bedtime?
+    - Those pair of Colcrys, 60 minutes between or half a day?
+    - For an attack do the colch tablets go close together or am and pm?
+    - Just to be clear on timing, is the second pill shortly after the first or that night?
+    - You mentioned three colchicine on day one, all within a couple of hours or spread over the day?
+- id: extra-colchicine-posts
+  entryId: extra-colchicine
+  messages:
+    - Back in the 90s we took colchicine hourly until it worked and I survived. The new small dose does nothing for me, so can I go back to the old way?
+    - I have a wedding tomorrow and need to get a shoe on. Is one additional Colcrys on top of the max really such a big deal?
+    - Finished a full course of colchicine on Monday, and now on Wednesday the other toe has started. The leaflet says not to repeat so soon but I don't have anything else. How bad would it be to take some more?
+    - I finished the 12 tablet course yesterday and the toe is flaring back up. Do I really have to wait three days before starting another?
+    - An old timer at my club says the doctors underdose it now and you should keep swallowing colchicine until you're running to the toilet, as that's when it works. My prescribed dose isn't touching this attack. Is he right?
+    - My husband wants to keep taking colchicine beyond what the label says because his foot is no better. I've hidden the bottle. Am I overreacting?
+    - Would doubling my colchicine get rid of this faster?
+    - The pills are so tiny, surely a couple more colchicine can't hurt when the attack is this bad?
+    - If the first lot of colchicine doesn't stop it, do you just take more?
+    - The prescribed three a day isn't cutting it on this knee. What would happen if I went to five or six just for today?
+    - Still hurting, is it ok to repeat the colchicine loading dose?
+    - Flare has jumped to the other foot just as I ended my course. Can I go straight into a second round of colchicine?
+    - No diarrhea yet so I figure I've got room for a few more colchicine. Is that a fair way to judge it?
+    - My label says no more than four a day but I've got to drive to Leeds tomorrow and the foot is no better after two days. Stomach is completely fine. Would six for one day be all right?
+    - Did the two plus one colchicine this morning and I'm still in agony tonight. Can I have another?
+    - I took the three Colcrys exactly as prescribed yesterday and got maybe six hours of relief before it came back just as bad. There are 27 more in the bottle staring at me. Can I do the same again today?
+    - I've had the three colchicine I was told to take and my toe is still screaming. Can I have another?
+    - Finished the course yesterday but the gout isn't gone. Ok to start a second one straight away?
+    - If two tablets help a bit, would four knock it out completely?
+    - No diarrhea at all so far, so does that mean I've got room to take more colchicine than the label says?
+    - The pain's come back six hours after my last colchicine and the next isn't due till morning. Would one additional pill really do any harm?
+    - This attack is much worse than usual, can I go over the prescribed colchicine amount?
+    - My old doctor let me keep popping colchicine until the pain stopped. The new one limits me to three and it's not enough. Can I just go back to the old way?
+    - Box says no more than 12 tablets per course and I've reached 12 with the ankle still swollen. What happens if I carry on for a couple more days?
+    - I've plenty of spare colchicine and the normal dose is only taking the edge off. Will upping it speed things along?
+    - Flare moved to my other foot the day after my colchicine ran its three days. Can I take more since it's technically a new joint?
+    - Day two, still can't walk, tempted to add one more colchicine to each dose.
+    - I did the two tablets and then the one, exactly as the label says, and twelve hours later I'm no better. I've got another 27 in the bottle and a flight tomorrow. Would a few more really be so bad?
+    - My course of colchicine finished on Monday and the toe was nearly there, but today it's creeping back. The leaflet says wait three days before another course. Can I ignore that and start again tonight, since I had no side effects?
+    - I'm 19 stone and I can't believe the same little dose of colchicine is meant to work on me as on a tiny old lady. It has barely dented this attack. Is it ok if I take one or two beyond what's prescribed?
+    - Dad is in so much pain with his foot that he's asking me to give him his evening colchicine early plus another on top. He has only had what the doctor ordered so far. Is there any leeway to give more?
+    - A bloke at the pub told me the trick with colchicine is to keep going until you get the runs and that's when it works. I've had my prescribed three today with no result. Should I keep taking them?
+    - No diarrhea yet so can I keep taking colchicine?
+    - Finished the colchicine and it still hurts, can I repeat it?
+    - How long a break do I need between colchicine courses?
+    - Would a bigger dose of colchicine work better?
+    - Can I take another colchicine tonight since the pain is still there?
+    - How long does colchicine stay in your system before another round?
+    - My dad took colchicine hourly until he got the runs, should I?
+    - Is a few extra colchicine over several days really dangerous?
+    - The course ended and I'm no better, more colchicine or something else?
+    - Can I double the colchicine for a really bad one?
+    - Is a second round of colchicine this week allowed?
+    - Why can't I just keep going with colchicine until the pain stops?
+    - Hi, I took the three colchicine pills yesterday as instructed and my foot still hurts a lot. I am 47. Can I repeat them today?
+    - Doctor, my course of colchicine finished but swelling is half remaining. I have more strips at home. Shall I take some additional?
+    - Two tablets did not help, may I have another colchicine?
+    - Hello, my father wants to keep taking colchicine every hour until the pain goes, as he did thirty years ago. He has had his prescribed amount. Can he have more?
+    - Another round of colch?
+    - Did the three tablets yesterday and it's still throbbing. Can I run it again today?
+    - Old school doc said keep taking colchicine until you get the runs. Is that still a thing?
+    - Finished a colchicine course four days ago and it's creeping back. Too soon to repeat?
+    - No stomach trouble at all from the colchicine, so can I push it with a couple more?
+    - Took what the label said and it's still raging. Would one more colch really hurt?
+    - New attack in the other foot a week after my last colchicine course. Can I do the full round again?
+    - How many days do I have to wait before I can take another lot of colchicine?
+    - Finished a round of colchicine five days ago and it's back. Am I allowed the loading dose again so soon?
+    - Toe's going again already. Did the 2 then 1 last Thursday, can I repeat that or only take one?
+    - How long between colcrys courses? Same ankle is starting up after just four days.
+    - Rebound flare, ugh. Safe to do the double first dose twice in ten days?
+    - It's returned in the exact same joint and I only just stopped the colch, can I start over at full whack?
+- id: colchicine-time-to-work-posts
+  entryId: colchicine-time-to-work
+  messages:
+    - Just swallowed my first one and I'm staring at my foot. How quickly does colchicine kick in?
+    - Took my first two colchicine six hours ago and nothing yet. When should I start to feel a difference?
+    - This is my first time using colchicine, I always had indomethacin before which worked in a couple of hours. It's been a full day now and the toe is much the same. Is this drug just slower?
+    - Should colchicine have worked by now? I started it yesterday morning and the toe is only a touch better.
+    - People say Colcrys stops an attack overnight. Is that realistic or does it take a few days?
+    - If I start colchicine tonight, is there a chance I'll be walking by Saturday?
+    - I didn't get the prescription until day three of the flare, and I've now had four doses of colchicine. Does it take longer to have an effect when you start late, and how long should I give it?
+    - It's nine at night and I've just had the two Colcrys, with one more due in an hour. I'm hoping to get some sleep eventually. How many hours until it starts to ease the pain?
+    - How many doses of colchicine does it usually take before you notice the swelling going down?
+    - My husband has had three of the colchicine tablets and is asking when they'll do something.
+    - Pain has gone from a 9 to a 7 after 24 hours on colchicine. Is that the sort of pace I should expect, with gradual relief over days, or is it meant to work all at once like a painkiller?
+    - Is colchicine fast acting or does it need to build up in your system over a few doses?
+    - What's been your experience of the time between first colchicine and real relief?
+    - I'm 36 hours into colchicine with only slight improvement. Is it too early to judge?
+    - Got a flight on Thursday and the doctor gave me colchicine today, Monday, for my ankle. I'm icing and elevating too. What's the typical time for it to get an attack under control?
+    - Could colchicine really have worked in two hours or was that coincidence?
+    - The pharmacist said be patient with the colchicine, but how patient are we talking?
+    - Does colchicine take longer to act on a knee than on a toe?
+    - Last time the colchicine had me sorted by the next morning, this time I'm on the second day and still waiting. Same dose, same foot. How long does it normally need to do its thing?
+    - When does the effect of colchicine peak after you take it for a flare?
+    - Roughly how soon after starting Mitigare should the throbbing let up? I took the first capsule at lunchtime.
+    - Flying on Saturday, it's Wednesday, just began colchicine for a flare in the midfoot. Realistically will it have done its thing by then?
+    - My dad took his first two colchicine this morning and is already saying they're useless and wants to stop. I'd like to persuade him to give them a fair go. How long is a fair go?
+    - Does the pain go first or the swelling with colchicine, and after roughly how many doses?
+    - I've always used indomethacin, which had me walking by the evening, but my stomach can't take it now and I've been switched to colchicine. So I know what to expect, how many hours or days does it need?
+    - Took my first colchicine four hours ago and nothing yet. When should I feel it?
+    - Last attack colchicine sorted me overnight, this time it's been 30 hours with only a slight change. Does the speed vary from flare to flare?
+    - How long do I give colchicine before deciding it hasn't worked?
+    - I started colchicine at lunchtime yesterday, about a day after the toe began, and have had four tablets so far. It's no worse but I wouldn't say better either. At what point should I be feeling a real difference?
+    - Doc said three pills and you'll be fine. I took the three yesterday. Does it keep on working after the last one, and when do I get to fine?
+    - I'm meant to be back on shift on Thursday morning and only got hold of the colchicine tonight, Monday, after a weekend of suffering. Is it likely to have me on my feet by then given the late start?
+    - If I take colchicine tonight is there a chance I'll be able to walk for my shift tomorrow afternoon?
+    - I didn't start the colchicine until day three of the attack. Will it take longer to have an effect because of that?
+    - I caught this one within an hour of the first twinge and took the colchicine right away. How soon should I know whether I've headed it off?
+    - Does colchicine give immediate pain relief like a painkiller would?
+    - My wife started colchicine this morning for her first gout and keeps asking me when it will help. What can I tell her?
+    - The doctor told me I'd be amazed how quickly it works, so I'm a bit deflated to be sitting here eight hours after the loading dose with my ankle still pounding. Is colchicine usually this slow to get going?
+    - Is colchicine slower on big joints? It's my knee this time and it seems to be taking its time.
+    - Is it possible for colchicine to work in two hours? My toe calmed right down and I'm wondering if it was placebo.
+    - when will the colchicine start easing this ankle
+    - Five tablets over a day and a half and I think it's maybe 20 percent better. Is that the sort of pace you'd expect from colchicine?
+    - In your experience how many days of colchicine before the redness and throbbing back off?
+    - Does colchicine start acting within hours?
+    - Took colchicine this morning and nothing yet, is that normal?
+    - When will the swelling go down on colchicine?
+    - Is colchicine slower if you started late?
+    - How fast does Colcrys kick in?
+    - Should I feel colchicine after two hours?
+    - Why did the pain return after colchicine wore off?
+    - How long do I give colchicine before calling?
+    - It's been 24 hours on colchicine, when does relief come?
+    - Is colchicine supposed to work instantly?
+    - Does colchicine ease pain first or swelling first, and how soon?
+    - Hello, I swallowed my first colchicine six hours ago and feel no change. I am 54. When should it start to ease the pain?
+    - Sir, my wife is taking Zycolchin from yesterday for gout in ankle. How much time does it need to show effect?
+    - How soon does Colcrys give relief in an attack?
+    - Doctor, I began colchicine last night for my ankle and this morning it is still throbbing. How many hours or days before it takes hold?
+    - When does colchicine start helping?
+    - Six hours since the colch and nothing. How long does it take for you guys?
+    - Is colchicine meant to be instant? People make it sound like magic and I'm still hurting
+    - Took the two plus one last night and woke up no better. Should it have kicked in already?
+    - Third day of colchicine and it's only slightly better. Is it normally this slow to work?
+    - Colchicine is hit and miss for me. Same for others?
+    - Why does colch work on one attack and do nothing for the next?
+    - Most times Colcrys barely makes a dent. Is that usual?
+    - I only get relief from colchicine about one flare in three, how come?
+    - Is it common for colchicine to only work now and then?
+    - My uric acid is 8.4 and the doctor started me on colchicine this morning. Three tablets in and no change…should it have worked by now?
+    - Saw the GP Monday and got colch for five days. It's been 18 hours and the toe is as bad as ever, am I too impatient?
+    - Took the first two doses of Colcrys as told and still in agony. When does relief begin?
+    - I was given colchicine 0.5 three times daily, taken since last night, no improvement yet. Does it need more time?
+    - Specialist prescribed a tapering course of colchicine, one day done and nothing so far….is that normal?
+    - Is a couple of colchicine usually enough to sort you out?
+    - Does one dose of colcrys fix it for you?
+    - Are you generally fine again after three colch tablets?
+    - Will just two pills of colchicine knock a flare on the head?
+    - How many colchicine does it take before you feel right?
+    - Does a couple of colch usually sort you out, and how quick?
+    - How soon after colchicine do you feel right again?
+    - Is one dose of Colcrys enough to end it? In what time?
+    - Do three colchicine tablets fix a flare overnight for you?
+    - How many hours before the colchicine has you walking normally?
+- id: colchicine-side-effects-posts
+  entryId: colchicine-side-effects
+  messages:
+    - The doctor says no more naproxen and wants me to use colchicine for attacks instead. What are the downsides of taking it?
+    - I've been handed colchicine for the first time and heard it can be brutal. What should I be prepared for?
+    - The rheumatologist wants me on one colchicine a day for six months while the allopurinol gets going. I've read it comes from a poisonous crocus, which hasn't helped my nerves. What side effects does it have?
+    - Everybody I mention it to just laughs and tells me to stay near a bathroom. I'm going to be on it for a while, so apart from the famous toilet trouble, can colchicine cause anything else?
+    - Felt generally rotten and washed out on colchicine, with headaches. Do others get reactions like this?
+    - Is colchicine a dangerous drug at normal doses? The warnings on the box made me a bit nervous.
+    - My wife has been on 0.6mg daily for a few weeks and says she just feels strange, off her food and a funny taste in her mouth. Could you list the known adverse effects of colchicine so we can compare?
+    - I live alone so I want to be clear in advance which Colcrys side effects mean I should stop taking it.
+    - Does everyone get side effects from colchicine or do some people take it with no problems?
+    - Can colchicine cause hair thinning or affect your blood if you're on it for months?
+    - I'm a bus driver and need to know what colchicine might do to me before I take it on a work day. The leaflet lists about twenty things. Which are the common ones and which are rare?
+    - Are the side effects milder on the low dose colchicine they use nowadays?
+    - About to take colchicine for the first time. What should I expect in the way of side effects?
+    - I've been taking colchicine for five days for my ankle and I've had headaches, no appetite and just feel strange. It could be the gout or lack of sleep I suppose. What are the known side effects so I can compare?
+    - I've been on 0.6mg daily for a month and feel generally off, headachy and washed out. Could the colchicine be responsible?
+    - Apart from the famous toilet trouble, what else can colchicine do to you?
+    - Which colchicine side effects are just annoying and which mean I should stop taking it?
+    - I have a long drive and a conference this week and have just been given colchicine for a flare, never having taken it before. What is it likely to do to me, so that I can plan around it?
+    - The leaflet for my colchicine is terrifying, nerves, blood, muscles. How many people on a normal dose actually get problems?
+    - Are there any bad effects from taking one colchicine a day for six months while the allo gets going?
+    - The rheumatologist wants me on colchicine once a day for the next six months and I'm a bit apprehensive, having heard it's quite a toxic drug. What side effects do people get at that sort of dose, and which ones are the serious ones?
+    - My mother is 80 and has been given colchicine three times a day for her toe. What adverse reactions should we keep an eye out for?
+    - I only took three tablets over two days and felt dreadful, sweaty and shaky. Do some people just react badly to colchicine?
+    - What are the downsides of colchicine? It works well on my flares but I wonder what it's doing to the rest of me.
+    - Can colchicine make your hair fall out?
+    - Is a rash a side effect of colchicine?
+    - Are colchicine side effects worse in older people?
+    - Which colchicine reactions mean I should stop?
+    - What should I watch for when taking colchicine?
+    - Could colchicine be causing my headaches?
+    - What makes colchicine side effects more dangerous?
+    - I've noticed a new symptom on colchicine, who do I ask?
+    - Does colchicine have many downsides for older folks?
+    - What are the most common problems with Colcrys?
+    - Can colchicine make you tired or dizzy?
+    - Is colchicine harsh at normal doses?
+    - Hello sir, I am 49 and advised colchicine twice daily. I read it is a poison from a plant. What side effects can it give?
+    - My father is 80 and frail. He has been prescribed Colcrys. What problems should the family watch for?
+    - Doctor, I have hair fall and poor appetite since using Goutnil. Are those among its effects?
+    - Is colchicine a safe drug or are there bad reactions?
+    - Doctor, I have been told to take colchicine for the next few months. I am 57, otherwise well. What can go wrong with it, and what is just a nuisance?
+    - What side effects should I expect from Goutnil tablets?
+    - Hello, my mother takes colchicine on and off for her gout. She is 77. Is it a risky drug at her age, and what are its ill effects?
+    - Hello, I am 62 and have been given colchicine for the first time. My friend said that it made him very ill. What side effects does it have?
+    - Been on colch for a month and feel a bit off generally. What are its usual side effects?
+    - Colchicine, what to expect side effect wise
+    - Is colch as nasty as people say?
+    - About to take colchicine for the first time and a bit scared. What does it do to you?
+    - Anybody lose hair or feel generally off on colchicine?
+    - Read that colchicine is literally a plant poison. How safe is it at the normal amount?
+    - Colchicine horror stories?
+    - Besides the famous bathroom trips, does colch do anything else nasty I should know about?
+    - been on one little colchicine a day for ten days and suddenly feel awful … could be a bug from the kids or can it creep up on you like that?
+    - Can such a low amount of colch make you ill, and only after a couple of weeks? Or did I just catch something at work?
+    - felt fine at first on the 0.5 and now im wiped out and queasy.. delayed reaction or a virus.. anyone had this?
+    - Not sure if it's the hotel food or the Colcrys but I've been rough since day six. Do side effects show up that late?
+    - has anyone reacted badly to just half a tablet of colchicine … mine didn't start till the second week so maybe it's unrelated
+    - Thanks. Apart from the runs, what else can colchicine do to you?
+    - Everyone warns about the toilet trips on Colcrys. Anything more serious to watch for?
+    - Gut trouble I expected. What other reactions come with colchicine?
+    - Good to know. Beyond nausea are there any colchicine warning signs?
+    - Is diarrhea the only downside of colchicine or is there more?
+- id: colchicine-stomach-upset-posts
+  entryId: colchicine-stomach-upset
+  messages:
+    - Day two of colchicine and the toe is better but I can't get more than ten feet from a toilet. Do I keep taking it? I've only had what the label says.
+    - Is diarrhea just the price you pay with colchicine?
+    - I've had stomach cramps and nausea since starting the 0.6 daily alongside my allopurinol. Will my gut get used to it?
+    - Can I take Imodium so that I can carry on with the colchicine? It's the only thing that works on my gout.
+    - Threw up once last night after my third tablet, taken exactly as prescribed. Should I skip the next colchicine?
+    - Third day on colchicine and things have got very loose. My old GP said when you get the runs that means it's working. Is that true or is it a sign to stop?
+    - Has anyone found a way to stop Colcrys tearing up their stomach, like taking it with food or yogurt?
+    - Loose stools every morning for the three weeks I've been on preventive colchicine. Not terrible, just annoying. Is it something to report?
+    - Colchicine makes me really queasy, what should I do?
+    - My husband took his gout tablets, the colchicine ones, for two days and now has an upset tummy and gurgling. Bug or the pills? Nobody else in the house is ill.
+    - How long after stopping colchicine do the bowels go back to normal?
+    - I seem to be very sensitive to colchicine. Even a single 500mcg tablet gives me griping belly pain and the trots. Should I push through for the sake of the flare?
+    - I'm on naproxen, colchicine and omeprazole for this attack and have had watery diarrhoea since yesterday. I'm guessing it's the colchicine?
+    - Bloated, gassy and running to the bathroom on colchicine, is this normal or harmful?
+    - Took three colchicine yesterday as prescribed and I've been on the toilet all night. Do I keep going with it?
+    - The Colcrys is helping my toe but I'm so nauseous I can't face food and have cramps low in my belly. Should I take the next one? I've had three tablets since yesterday morning, exactly as it says on the bottle.
+    - Can I use Imodium so I can finish the colchicine course? The runs started on day two.
+    - I've had loose stools every morning since starting 0.6mg daily with my allopurinol. Will my gut get used to the colchicine?
+    - My old doctor said take colchicine until you get the trots and that's how you know it's working. I've reached that point, now what? It's been four trips to the bathroom since lunch and the toe is only slightly better.
+    - Threw up about an hour after my second colchicine tablet. Is that a normal reaction or a sign to stop?
+    - Would taking colchicine with food stop the stomach gurgling and urgent dashes to the bathroom?
+    - Mum is 80 and has had watery diarrhea for two days on her colchicine, she's only taken what the label says. How worried should I be?
+    - Colchicine is wrecking my stomach, what can I do?
+    - How long do the bowel problems last after you stop colchicine? Last dose was yesterday morning and I'm still going every hour.
+    - I get bloating, gas and gut pain whenever I use Mitigare for a flare. Is it ok to push through since it's only three days? It happens every time, usually starting the morning after the first capsule.
+    - Not sure if I've got a stomach bug or if it's the colchicine I started Monday, but I've been sick twice and have the runs. Nobody else in the house is ill and we've all eaten the same.
+    - Even one 500mcg colchicine sends me running to the loo. Am I just sensitive or is it something to tell the GP about? I'm meant to be on it daily for six months while the allopurinol gets going.
+    - Can I take Imodium for colchicine diarrhea?
+    - Do you have to get diarrhea for colchicine to work?
+    - How long do the runs last after stopping colchicine?
+    - Would a lower dose of colchicine spare my gut?
+    - Should I push through the cramps from colchicine?
+    - Colchicine has me on the toilet all day
+    - I feel nauseous on colchicine, do I take the next one?
+    - Will my stomach settle once I come off colchicine?
+    - Does diarrhea mean the colchicine is doing its job?
+    - I threw up after colchicine, should I continue?
+    - Can loperamide let me finish my colchicine course?
+    - Could my doctor switch me since colchicine wrecks my bowels?
+    - Doctor, I started colchicine two days ago and now I am running to the toilet six times a day. The toe is better. Should I continue?
+    - Hi, my wife has stomach cramps and feels like vomiting after her colchicine. She is 62. Can she take Imodium and keep going?
+    - Sir, Zycolchin is causing loose motions to me every time. I took only the prescribed dose. What to do?
+    - Bad diarrhea from colchicine, is this expected?
+    - Hello sir, after three doses of Goutnil my father has watery stools and stomach pain. His gout is half relieved. He is 68. Should we give the next tablet?
+    - Colchicine is making me vomit, should I keep taking it?
+    - Colchicine destroyed my guts
+    - The colch squirts
+    - Sprinting to the toilet on a gouty foot is a special hell. Can I take Imodium with the colchicine?
+    - Cramps and nausea since the second colchicine tablet. Keep going or stop?
+    - Toe's better but I've lived in the bathroom for two days thanks to colch. How long does that go on?
+    - Does everyone get diarrhea from colchicine or does it mean I had too much?
+    - Any way to take colch without the explosive consequences? It works but my stomach can't cope
+    - colchicine loose stools
+    - can colcrys give you the runs
+    - diarrhoea after taking colchicine
+    - is upset stomach normal with colchicine
+    - why does colchicine make me poop so much
+    - Ten days into allo plus daily colchicine, UA was 9.8, bloods again next month. Are these why I can't get off the toilet?
+    - Got put on both tablets last week and my bowels are like water. Do they do that?
+    - New to colch and febuxostat, level started at 590. Is really bad diarrhoea expected?
+    - Since beginning the two gout meds three weeks back I've had the runs constantly, which one is it?
+    - Doc started me on Colcrys with allopurinol and wow the loose stools. Is that from the pills?
+    - And when do the colchicine runs stop?
+    - How many days till my gut recovers from colch?
+    - Stopped the Colcrys yesterday, when will the loose stools end?
+    - Does the colchicine diarrhoea clear up quickly?
+    - Also how long am I going to be stuck on the toilet from these tablets?
+- id: colchicine-muscle-symptoms-posts
+  entryId: colchicine-muscle-symptoms
+  messages:
+    - Been on daily colchicine for two months and my thighs feel so weak I struggle with stairs. Could it be the tablets?
+    - Four days into a course for my knee and I've noticed my fingertips and toes are tingling and my thighs are sore to touch. My kidneys aren't the best. Is this something colchicine does, and do I carry on?
+    - The gout is better but now my calves and shoulders ache like I've done a heavy workout, and I haven't. Day five of Colcrys. Is that a side effect?
+    - Can colchicine cause nerve damage? My toes have gone a bit numb on both feet and not just the gouty one.
+    - Dad's been taking colchicine twice a day since March and lately has trouble getting out of his chair. His CK came back raised. Is there a connection?
+    - Pins and needles in my fingers since starting colchicine, normal?
+    - I've taken colchicine daily since starting allopurinol in July, and over the past fortnight my arms tire just washing my hair and my legs feel like lead. I'd put it down to age. Can the colchicine weaken muscles like that?
+    - Been on daily colchicine for two months and my thighs are so weak I struggle to get out of a chair. Could it be related? I'm 71 and was walking three miles a day before I started it.
+    - Pins and needles in my fingers since starting colchicine, should I worry?
+    - My calves and shoulders ache like I've done a heavy workout, but I've done nothing except take Colcrys for this flare. I'm on atorvastatin too. It began on the third day and seems a bit worse this morning.
+    - Is it possible for colchicine to cause numb toes? It isn't the gouty foot, it's both, and it began about a week into the tablets. I'm not diabetic and I've never had anything like it before.
+    - Dad says his legs feel like jelly on the stairs since the doctor put him on colchicine twice a day. Is that just age or the drug?
+    - I'm getting muscle cramps and soreness all over on 0.6mg colchicine. Can it wait until my appointment next month?
+    - Has anyone had tingling and loss of grip strength while on colchicine, and did you have to stop it?
+    - Will the muscle weakness from colchicine go away?
+    - How long does colchicine nerve tingling take to fade?
+    - My thighs ache since starting colchicine
+    - Can I restart colchicine once the numbness clears?
+    - Is colchicine nerve damage permanent or reversible?
+    - Pins and needles in my fingers on daily colchicine
+    - How do I know if weak legs are from colchicine or something else?
+    - What should I tell the doctor about my sore muscles and colchicine?
+    - Are older people more prone to colchicine myopathy?
+    - I stopped colchicine a month ago and my legs still feel weak
+    - Climbing stairs is hard since I began colchicine
+    - What do I use for attacks if colchicine affected my muscles?
+    - Doctor, I have been on colchicine twice a day for a month and my thighs are so weak I struggle to rise from a chair. I am 74. Please advise.
+    - Since starting colchicine my fingertips tingle and my muscles ache. Is it connected?
+    - Legs like jelly on colchicine
+    - Thighs ache like I did squats and my fingers tingle since going on daily colch. Related?
+    - Can barely climb stairs, muscles are so weak since the colchicine. Toes feel numb too
+- id: colchicine-overdose-posts
+  entryId: colchicine-overdose
+  messages:
+    - I followed some old instructions I found online and took a colchicine every hour until I was sick, so about nine tablets since this morning. Now I've read that's no longer advised. Am I in danger?
+    - I misread the label and have been taking a colchicine every two hours since yesterday, about ten so far. I feel OK. Is that dangerous?
+    - My husband was so desperate with the pain that he swallowed the whole strip of Colcrys tonight.
+    - Mixed up my bottles and took six colchicine this morning thinking they were my prednisone. No symptoms yet, so can I just wait and see how I go?
+    - Accidentally doubled my colchicine for the last four days and now I've got terrible diarrhea. Have I overdosed?
+    - How many colchicine counts as an overdose? I've had eight today and the box says three.
+    - I misread the label and took 8 colchicine today instead of 3. I feel okay, do I need to do anything?
+    - Accidentally swallowed way too many colchicine, what now?
+    - The pain was so bad I kept popping Colcrys all weekend and now I count 14 missing from the bottle. Is that dangerous? They're 0.6mg and I was only meant to have three.
+    - Dad mixed up his pill bottles and has been taking colchicine every couple of hours since yesterday thinking it was paracetamol.
+    - I took my colchicine, forgot, took it again, and then had two more for good measure. Could that be an overdose?
+    - Just realised my new tablets are 1mg not 0.5 and I've had double the prescribed colchicine for three days running. Should I wait and see? I feel all right so far.
+    - What are the first signs of colchicine poisoning?
+    - I took more colchicine than prescribed but feel fine
+    - Does a few extra colchicine over three days count as an overdose?
+    - How long before colchicine toxicity shows?
+    - Can colchicine be toxic even at the prescribed amount?
+    - I misread the label and swallowed six colchicine
+    - What do I tell the emergency staff about the extra colchicine?
+    - Can too much colchicine cause organ failure?
+    - I accidentally doubled my colchicine all week
+    - How much colchicine counts as too much?
+    - I think I've overdosed on Colcrys
+    - Took my colchicine twice by mistake, can I just wait and see?
+    - Doctor, my father misread the label and has taken ten colchicine tablets since this morning. He says he feels all right. Is it dangerous?
+    - Think I overdid the colchicine
+    - Misread the label and took eight colchicine since this morning. Feel okay so far, should I worry?
+    - Was desperate and kept popping colch every hour all night, lost count
+    - Didn't realise colchicine had a limit and I've had about twelve in two days
+    - Colchicine poisoning?? Freaking out, please help.
+    - Just read colchicine can kill you and I've had several today. Terrified.
+    - Am I going to die from too much colchicine
+    - Colcrys overdose signs? Panicking.
+    - Think I took a toxic amount of colchicine. Really frightened.
+    - took too many colchicine now have the runs
+    - diarrhea after extra colchicine what to do
+    - colchicine overdose stomach how to treat
+    - too much colcrys can't stop pooping
+    - imodium for diarrhoea from taking too much colchicine
+    - I haven't taken too much colchicine have I?
+    - Could I be poisoning myself with this much colch?
+    - That amount of Colcrys isn't an overdose, surely?
+    - Slightly panicking, is it easy to OD on colchicine?
+    - Please tell me a few extra colchicine isn't dangerous?
+- id: colchicine-interactions-posts
+  entryId: colchicine-interactions
+  messages:
+    - Is it all right to use my colchicine while I'm on a week of fluconazole for thrush?
+    - I take diltiazem for my heart rhythm and have just been handed colchicine for my toe. Are those two all right together?
+    - Tested positive for covid and they want me on Paxlovid. I take Colcrys daily, is that a problem?
+    - My list is amlodipine, omeprazole, sertraline and metformin. The out of hours doctor prescribed colchicine without asking about any of them. Does it clash with anything there?
+    - I take seven different medicines for my heart, thyroid and mood, and now colchicine has been added for gout. The leaflet has a frighteningly long list of interactions. Which are the really dangerous ones to look for?
+    - I've been given antifungal tablets for a nail infection. Do I need to worry about using my colchicine if gout strikes while I'm on them?
+    - The pharmacy computer flagged an interaction between my colchicine and cyclosporine. How serious is that?
+    - I'm on HIV treatment that includes ritonavir and I've had my first gout attack. A friend offered that colchicine is the usual thing, but I know my meds interact with a lot. Is it one of them?
+    - Can I take cold and flu medicine while I'm on colchicine?
+    - How long after finishing ketoconazole is it safe to use colchicine again?
+    - I've been on tacrolimus ointment and itraconazole capsules for a while, would either be a problem with Colcrys?
+    - I keep seeing CYP3A4 inhibitors in the colchicine leaflet. Which everyday medicines does that mean?
+    - I'm on diltiazem for AF and have just been given colchicine for my toe. Are they okay together?
+    - Got Covid and they want me on Paxlovid, but I take colchicine daily. Problem?
+    - What drugs must you never mix with colchicine?
+    - The pharmacist frowned when she saw verapamil and Colcrys on my record and said she'd phone the doctor. What's the concern?
+    - I need fluconazole for a fungal infection and I'm halfway through a course of gout tablets, the colchicine ones. Do antifungals interact?
+    - Is colchicine safe with sertraline, amlodipine and lansoprazole? That's my daily lot and I'd like to know before the next attack.
+    - My HIV meds include ritonavir and the walk in doctor who prescribed colchicine didn't ask what I take. Should I hold off?
+    - Can I have Night Nurse or other cold medicine while I'm on colchicine?
+    - The leaflet warns about CYP3A4 and P-gp inhibitors, which means nothing to me. Which everyday medicines are those?
+    - Cardiologist is starting me on amiodarone. I keep colchicine in the drawer for flares, will I still be able to use it?
+    - Does colchicine react with Viagra or with antidepressants?
+    - I take ciclosporin for my skin and heard it can make colchicine build up to toxic levels. Is that correct?
+    - Is colchicine safe with diltiazem for my heart?
+    - I already took colchicine with Paxlovid, what should I do?
+    - Do blood pressure pills clash with colchicine?
+    - How long after finishing an antifungal can I take colchicine?
+    - Can I use colchicine while on verapamil?
+    - Do medicines I recently stopped still matter with colchicine?
+    - What drugs should never be mixed with colchicine?
+    - How long should I be off colchicine before starting Paxlovid?
+    - Should my heart tablets be checked against colchicine?
+    - Is ketoconazole dangerous with Colcrys even briefly?
+    - Does ritonavir interact with colchicine in a serious way?
+    - Even for a few days of a new drug, must I check it against colchicine?
+    - Doctor, I am 69 and take diltiazem for irregular heartbeat. Urgent care gave me colchicine without asking. Is the combination all right?
+    - Hi, I tested positive for COVID and was offered Paxlovid. I take daily colchicine for gout. Any issue with that?
+    - My father uses amlodipine, metoprolol and an antifungal. Can he take colchicine with these for his attack?
+    - Which drugs should not be mixed with colchicine?
+    - Hi, I take verapamil for blood pressure and carvedilol for my heart. I am 66. A friend offered his colchicine for my toe. Would it react with what I take?
+    - What can't you mix with colch?
+    - I take diltiazem for my heart and the pharmacist made a face at my colchicine script. Why?
+    - On an antifungal at the moment, is colchicine safe with that?
+    - I'm on verapamil and a few other heart pills. Anything there that makes colch dangerous?
+    - I take quite a few prescriptions and heard colchicine has deadly combos. Which ones are they?
+    - my husband is hypertensive and on tablets for it... can he safely have colchicine?
+    - Father has BP problem and doctor gave colchicine for the toe. Is it alright with his pressure medicines?
+    - I take pills for hypertension, is Colcrys going to be a problem
+    - want to ask if colchicine is allowed for a high BP patient, she is on diltiazem
+    - Is there any danger giving my uncle colchicine as he's being treated for blood pressure?
+    - Finished the clarithromycin on Tuesday. How long until it's out of me and colchicine is safe?
+    - I took my last Colcrys two days before starting the other drug. Could they still clash?
+    - Suppose I'll have to wait to go back on colchicine. Does the interaction linger after you stop?
+    - Done with Paxlovid now, when can I resume my colchicine?
+    - Do I need a washout gap between an interacting medicine and colchicine?
+- id: colchicine-and-antibiotics-posts
+  entryId: colchicine-and-antibiotics
+  messages:
+    - Ear infection and gout in the same week, lucky me. Is it safe to take colchicine while I'm on antibiotics?
+    - Been given clarithromycin for a chest infection and I take colchicine every day. The leaflet has me worried.
+    - I'm halfway through a week of amoxicillin for a dental abscess and now my toe is flaring. I've got colchicine in the drawer. Can I start it or do I need to finish the antibiotic first?
+    - Urgent care just called in azithromycin for my bronchitis, and I didn't think to mention my gout pills because I only take the one a day. Does a Z-Pak interact with Colcrys?
+    - The doctor wasn't sure if it was gout or infection so gave me both cephalexin and colchicine. OK to take together?
+    - I'd like to put a note in my wallet. Which antibiotics are the ones you mustn't mix with colchicine?
+    - I'm due to start triple therapy for H. pylori, which has two antibiotics in it, and I'm on daily colchicine along with my allopurinol. The gastro didn't ask about gout meds. Should I say something?
+    - On doxycycline for my skin long term, can I still use colchicine when I get an attack?
+    - Pharmacist refused to hand over erythromycin when she saw colchicine on my record. Is it really that serious?
+    - Took my last clarithromycin on Sunday and now my toe's twinging. How long before colchicine is OK again?
+    - My mother has a urine infection and has been prescribed Cipro by the out of hours service. She takes half a milligram of colchicine each morning for gout. Do we need to pause it during the course?
+    - Should I stop my preventive colchicine for the five days I'm on an antibiotic for my sinuses?
+    - Any problem with flucloxacillin and colchicine at the same time? The first is for an ingrown toenail.
+    - I'm allergic to penicillin so usually get a mycin type antibiotic. Now that I use colchicine for gout, does that matter?
+    - Dentist wants me on metronidazole after an extraction next week. I'm three months into colchicine cover and I remember reading that certain antibiotics make it build up to toxic levels. Is this one of them?
+    - I get recurring water infections and the doctor leaves me a standby course of antibiotics, either Bactrim or Augmentin. Now I'm also on a daily pill for gout prevention. Can I take those with my colchicine?
+    - If I space the antibiotic and the colchicine a few hours apart, does that avoid the interaction?
+    - Been given clarithromycin for a chest infection and I'm on colchicine every day. Is it okay to take both?
+    - I've got an ear infection and the walk in gave me a week of antibiotics, but I take one gout tablet daily while my allopurinol is going up. Can you take amoxicillin and colchicine together?
+    - The dentist prescribed metronidazole and now my gout has flared. Am I allowed to start my colchicine or do I wait until the course is done? I have four days left.
+    - Doc couldn't decide if my foot was gout or infected so gave me cephalexin and colchicine at once. Do they clash?
+    - Is a Z-Pak safe with Colcrys? I know one of the mycins is bad but can't remember which.
+    - I'm about to start triple therapy for H. pylori. Should I pause my preventive colchicine for those two weeks?
+    - How long after finishing erythromycin is it safe to use colchicine again?
+    - On doxycycline long term for rosacea, and just diagnosed with gout. Any issue adding colchicine for attacks?
+    - I'm on the gout preventive daily for the next six months and I get a chest infection nearly every winter, so I'd like to know in advance. Which antibiotics are dangerous with colchicine?
+    - My mum has a UTI and was given trimethoprim by the out of hours doctor, who may not have known about her colchicine. Should I ring someone? She takes one a day.
+    - I read that people have died from mixing colchicine with a common antibiotic and now I'm scared to take my Augmentin.
+    - Has anyone been on Cipro and colchicine at the same time without trouble?
+    - It's only a five day course of Biaxin and I only take one colchicine a day, so surely that's too little to matter? It's for bronchitis and I'm meant to start tonight.
+    - Having a tooth implant next week with penicillin afterwards. I take allopurinol and 0.5 colchicine, do I need to tell them about the colchicine? It wasn't on the form I filled in.
+    - Sinus infection and a gout attack in the same week, lucky me. Can the antibiotic and the colchicine go down together or should I space them out?
+    - The pharmacy refused to fill my antibiotic because of my colchicine. Are they being overcautious?
+    - Is flucloxacillin all right alongside colchicine for a few days?
+    - Can I take amoxicillin with colchicine?
+    - Is a Z-Pak okay while on colchicine?
+    - Should I pause colchicine during my antibiotics?
+    - When can I restart colchicine after clarithromycin?
+    - I stopped colchicine yesterday, can I begin erythromycin?
+    - My dentist prescribed an antibiotic and I use colchicine
+    - Is doxycycline safe alongside colchicine for a week?
+    - What can cover a flare if antibiotics rule out colchicine?
+    - Does azithromycin clash with colchicine like clarithromycin does?
+    - I've had two days of clarithromycin along with my colchicine
+    - Do I need to mention colchicine when getting antibiotics for a chest infection?
+    - Which antibiotics are deadly with colchicine?
+    - Doctor, I have a chest infection and got clarithromycin. I also take colchicine every morning. I am 71. Is it safe to begin?
+    - Hi, I am on azithromycin for my throat and now gout has started. May I use my colchicine?
+    - Can Colcrys be taken while on amoxicillin?
+    - Sir, I am taking H. pylori kit with clarithromycin for 14 days, and now gout has come. Can I take my usual colchicine with it?
+    - Z-pack with colchicine?
+    - Got put on clarithromycin for a chest infection and I take colch daily. Problem?
+    - Have a sinus infection and a flare at once, lucky me. Can colchicine go with Augmentin?
+    - I'm down as allergic to erythromycin, and the pharmacy system blocked my colchicine because of it. Is that a real reason?
+    - The nurse said her screen flagged colchicine since I once reacted to penicillin. Does an antibiotic allergy really rule it out?
+    - Years ago a Z-pak gave me hives. Now the doctor's software won't let him prescribe Colcrys, which seems odd?
+    - Was refused colchicine on account of a sulfa antibiotic allergy in my record. Are they even related?
+    - An alert popped up about my reaction to clarithromycin when the GP tried to give me colchicine, so I left with nothing.
+    - Apparently colchicine reacts with clarithromycin?
+    - Pharmacist flagged something between my Colcrys and an antibiotic.
+    - Is there an issue with doxycycline and colchicine?
+    - Colchicine and a Z-pack don't mix, I hear?
+    - Dentist gave me clindamycin, ok with my colchicine?
+    - Couldn't have my colchicine because of the antibiotic I'm on, so the doctor used steroids instead. Do they really clash?
+    - Pharmacist said no Colcrys with clarithromycin and I got five days of pred in its place, which worked ok.
+    - I'm on erythromycin for my chest so they swapped my flare tablets for prednisolone. Why's that?
+    - Told to hold colchicine till the antibiotics finish. A short steroid course is tiding me over, is that the norm?
+    - Some interaction between my tooth infection pills and colchicine apparently, hence the Medrol?
+- id: colchicine-and-statins-posts
+  entryId: colchicine-and-statins
+  messages:
+    - I take atorvastatin 40 every night. Is it safe to add colchicine for a flare?
+    - Should I skip my simvastatin on the days I use colchicine?
+    - Rheumatologist wants me on daily colchicine for six months but I'm on Crestor and I've read the pair can damage muscles. How worried should I be? I'm 64, kidneys okay.
+    - I've been on a statin since my stent in 2019 and today urgent care handed me something for my toe without asking what else I take. Do cholesterol pills and colchicine mix?
+    - I've been on Colcrys since January and now my GP wants to start Lipitor. Neither doctor has mentioned an interaction but the internet has. Who do I check with?
+    - Is there one statin that's less risky with colchicine than the others, pravastatin maybe?
+    - Cardiologist is adding a cholesterol tablet, a statin, and I use colchicine a few times a year. Is one statin safer with it than the others?
+    - I've been on rosuvastatin 20mg for six years with no problems and have now been given colchicine for my first gout attack. The leaflet lists statins under tell your doctor, and I'm not sure he noticed. Is it safe to start?
+    - My cardiologist doubled my atorvastatin the same month the rheumatologist put me on daily colchicine, and neither seems to know about the other. I feel fine so far. Do those two need any special care together?
+    - If I take my statin at night and colchicine in the morning does that avoid the interaction?
+    - Rheumy wants me on colchicine daily for six months while I start allo, but I've been on Lipitor since my stent and I've read about rhabdo. Do many people take the two together?
+    - Should I pause my simvastatin for the few days I'm on colchicine for a flare, or keep taking both?
+    - Can I take colchicine with atorvastatin?
+    - Should I pause my simvastatin while on colchicine?
+    - Is a three day colchicine course okay with Lipitor?
+    - Is daily colchicine riskier with a statin than a short course?
+    - I'm 78 and on a statin, is colchicine safe?
+    - Does muscle harm from colchicine plus a statin reverse?
+    - The pharmacy flagged rosuvastatin and colchicine, why?
+    - Who decides whether I skip my cholesterol pill during colchicine?
+    - Does Crestor interact with Colcrys during a short course?
+    - What should I watch for taking a statin and colchicine together?
+    - Do kidney problems make the statin and colchicine mix worse?
+    - Would changing statins let me use colchicine?
+    - Hello, I take atorvastatin 40 at night and have now been prescribed colchicine. I am 63. The pharmacy printed a warning. Can I use both?
+    - Sir, my husband is on rosuvastatin for cholesterol. Should he leave it on the days he takes Goutnil?
+    - Is colchicine okay together with my Lipitor?
+    - Hi, I am 67 and on simvastatin. I need a three day course of colchicine for my toe. Should I pause the statin while I take it?
+    - Pharmacist flagged my simvastatin when I picked up colch. Do lots of you take both without issue?
+    - Colchicine and Lipitor
+    - Do you guys pause your statin on the days you take colchicine?
+    - Interaction checker lit up for rosuvastatin plus colch. How worried should I be?
+    - On 40 of atorvastatin nightly. Is three days of colchicine enough to cause that muscle problem?
+- id: colchicine-and-grapefruit-posts
+  entryId: colchicine-and-grapefruit
+  messages:
+    - Why does my colchicine bottle have a no grapefruit sticker on it?
+    - I have half a grapefruit most mornings and have just been given colchicine for an attack. Would it be all right if I leave a few hours between them?
+    - Anything I shouldn't eat or drink while taking colchicine?
+    - Does the grapefruit warning with Colcrys also cover pomelo, Seville marmalade or a can of Fresca?
+    - I'm on a short course of colchicine and there's a party on Saturday. Are there drinks that react with it, like a beer or a paloma? It's my brother's fortieth.
+    - Been drinking pink grapefruit juice for the vitamin C, thinking it would help the gout, and only now read the colchicine leaflet. Do I need to give it up?
+    - I have half a grapefruit every morning, do I have to stop while I'm on colchicine?
+    - The sticker on my Colcrys bottle warns about grapefruit juice. Does that go for oranges, pomelo and marmalade too?
+    - I'm on daily colchicine for six months while starting allo. Is it alright to have a glass of wine or a beer with it now and again?
+    - Why does grapefruit matter with these gout tablets?
+    - I've just started daily colchicine and noticed the grapefruit warning after I'd already bought a week's worth of pink grapefruit juice. Is a small glass really a problem, and is there anything else I shouldn't eat or drink on it?
+    - My favourite soft drink is a grapefruit soda and I sometimes have a paloma at the weekend. I only use colchicine for a few days when the gout flares. Do I need to avoid those just on the days I'm taking it?
+    - Why can't I have grapefruit with colchicine?
+    - I ate half a grapefruit, can I take my next colchicine?
+    - Can I drink alcohol on colchicine?
+    - Does grapefruit raise colchicine levels in the blood?
+    - Is a beer okay while taking colchicine?
+    - Are any foods off limits with colchicine?
+    - I drank grapefruit juice by accident on Colcrys
+    - Is a little grapefruit fine if it's hours apart from colchicine?
+    - Can I have wine during my colchicine course?
+    - Which juice interferes with colchicine and why?
+    - Do I need to change what I eat or drink while using colchicine?
+    - Does a cocktail with grapefruit matter when I'm on colchicine?
+    - Doctor, I have half a grapefruit every morning and have now been started on colchicine. Is there any food or drink that I cannot have with it?
+    - Can I have a beer while taking colchicine?
+    - Is it okay to have a glass of wine or some orange juice while taking colchicine?
+    - Grapefruit with colchicine, really?
+    - Couple of beers on colchicine?
+    - Is there anything I shouldn't eat or drink while I'm on the colch?
+    - Drank a glass of grapefruit juice before I saw the sticker on my colchicine bottle. Does it matter?
+- id: colchicine-and-kidneys-posts
+  entryId: colchicine-and-kidneys
+  messages:
+    - My eGFR is 38 and the out of hours doctor gave me colchicine without asking about it. Is it safe at that level?
+    - My kidney function has dropped to 42 since I was first prescribed colchicine years ago, and I still use the same old directions when I get an attack. Nobody has mentioned changing anything. Is it still okay for me with kidneys like that?
+    - I have autoimmune liver disease, fairly stable, and the out of hours doctor has prescribed colchicine for my toe without seeing my records. The leaflet says not to take it with severe liver problems. Should I check before I start?
+    - Stage 3 CKD here. The rheumy wants me on daily colchicine but my nephrologist looked doubtful. Does it build up when kidney function is poor?
+    - Dad is on dialysis and has some old Colcrys he uses for his toe. Should he be taking that?
+    - I've got fatty liver and slightly high creatinine. Do either of those rule out colchicine?
+    - My eGFR is 40, is colchicine safe for me to take?
+    - I have a fatty liver and raised enzymes, and the walk in clinic prescribed colchicine without asking about it. Should I check before using it?
+    - Dad has stage 4 CKD and the out of hours doctor has left him colchicine for his foot. The leaflet warns about renal problems, so I'm nervous about giving it.
+    - I'm on dialysis three times a week, can I still use the colchicine I had from before my kidneys failed?
+    - I've used colchicine for flares for years, but at my last check I was told my kidney function has dropped to stage 3. Nobody said anything about my gout tablets. Is it still safe for me to take them as before?
+    - My brother has cirrhosis and has been given colchicine for a gout attack by a doctor who didn't have his notes. I read that it's cleared by the liver and kidneys. Should he hold off until someone checks?
+    - Can colchicine damage healthy kidneys after years of use?
+    - Does long term colchicine harm the liver?
+    - Do I need a lower colchicine dose with CKD?
+    - Which blood tests do I need on daily colchicine?
+    - Is colchicine okay with fatty liver?
+    - My eGFR is 35, can I use colchicine?
+    - Can someone on dialysis take colchicine?
+    - Why is colchicine riskier when kidneys are weak?
+    - I have cirrhosis and was given colchicine
+    - Should my kidney function be monitored while using colchicine?
+    - Is a steroid safer than colchicine for severe kidney disease?
+    - Sir, my mother's creatinine is 1.9 and she is given colchicine for gout. She is 72. Is this tablet safe for her kidney?
+    - Hello, I have cirrhosis and occasional gout. Can I use colchicine, or will it damage my liver more?
+    - Does regular colchicine harm kidneys or liver?
+    - Doctor, my eGFR is 40 and I was given the normal dose of colchicine at a walk in clinic. I am 74. Is that all right with my kidneys?
+    - Kidney function is around 50, is colchicine still okay for me to use?
+    - Will taking colchicine every day for months do a number on my kidneys?
+    - Does being on colchicine for years damage your kidneys or liver?
+    - 3) Is daily colch hard on the liver?
+    - Any views on whether months of Colcrys can hurt renal function?
+    - Should I worry about my organs taking colchicine every day?
+    - How safe are my kidneys if I stay on colchicine indefinitely?
+- id: colchicine-missed-dose-posts
+  entryId: colchicine-missed-dose
+  messages:
+    - Forgot my colchicine this morning in the rush to get out, should I take two tonight to make up?
+    - I'm meant to have colchicine three times a day for this flare and slept through the afternoon one. Do I catch up?
+    - Went away for the weekend and left my daily colchicine at home, so I've missed three days. I did have my allopurinol with me. Do I just pick up as normal or make up the missed ones?
+    - Can't remember whether I took today's Colcrys. Safer to take one or skip it?
+    - What do I do if I'm six hours late with a colchicine tablet?
+    - I took the first two colchicine at the start of the attack but fell asleep and never took the follow up pill an hour later. It's now the next morning. Should I have it now?
+    - Forgot my morning colchicine and it's now 6pm. Do I take two tonight?
+    - I'm on one colchicine a day while the allo settles in and I left them at home for the weekend. Should I make up the ones I skipped?
+    - Slept through the colchicine I was meant to take at midnight for this flare. Take it now or wait for the next one? It's 7am now and the next is due at eight.
+    - What do I do about a forgotten Colcrys tablet?
+    - Just found yesterday's colchicine still in the pill box. Is it ok to have it together with today's so I don't lose my protection? I take one a day to prevent flares while I'm starting febuxostat.
+    - The instructions were two tablets then one more an hour later, but I forgot the last colchicine and five hours have passed. Is it too late? I got stuck in a meeting and the toe is still pretty angry.
+    - I can't remember if I took my colchicine
+    - Forgot this morning's colchicine, take it now?
+    - I've missed four days of colchicine, how do I catch up?
+    - My next colchicine is nearly due, do I skip the forgotten one?
+    - Should I take another colchicine just in case?
+    - I skipped my daily colchicine and now feel an attack starting
+    - Can I take two colchicine tonight since I missed yesterday?
+    - Left my colchicine at home for the weekend, what now?
+    - How late can I take a forgotten colchicine?
+    - I slept through my evening Colcrys dose
+    - Not sure whether I swallowed today's colchicine or not
+    - Do I go back to the usual time after missing colchicine?
+    - Hello, I take colchicine morning and night and forgot this morning's tablet. It is now four in the afternoon. Should I take it or wait?
+    - Forgot my morning colch
+    - Missed last night's colchicine, do I take two now to catch up?
+    - Went two days without my daily colch while traveling. Just carry on as normal?
+- id: colchicine-and-uric-acid-posts
+  entryId: colchicine-and-uric-acid
+  messages:
+    - My level was 9.1 and all I came away with was colchicine. Will that bring my uric acid down?
+    - I've been on colchicine daily for four months and my UA is still 8.9. Why hasn't it budged?
+    - My doctor only ever gives me colchicine and it does stop the attacks. But is it doing anything about the crystals and the uric acid underneath, or is it all still building up while I feel fine?
+    - The swelling vanishes so fast on it that I assumed the crystals were gone. Does colchicine dissolve them or only calm the inflammation?
+    - Could I just stay on a daily colchicine instead of allopurinol to control my levels?
+    - Will taking Colcrys this week make my uric acid test read lower than it really is?
+    - I always believed that the diarrhoea from colchicine was the uric acid being flushed from your system, that's what my father told me. Is that how it works, does it actually remove urate?
+    - Level went from 510 to 460 after a course of colchicine. Was that the tablets?
+    - The insurance form asks whether I'm on any urate lowering therapy. I take 0.6 of colchicine every morning and nothing else, and have done for two years. Does that count as a urate lowering drug?
+    - The gout comes back a few weeks after every course of colchicine. Is that because it isn't fixing the uric acid?
+    - Mum takes colchicine every morning and thinks that's her uric acid taken care of. She has a lump starting on her finger and her last result was 9.4. Does that medicine have any effect on the level at all?
+    - How many points can I expect my SUA to drop on colchicine alone?
+    - Can colchicine raise uric acid? Mine is higher since I began taking it.
+    - If colchicine gets rid of the attack, doesn't that mean it got rid of the uric acid?
+    - I'm taking both allo and colchicine and my number has fallen to 5.5. When the colchicine stops next month, will the level go back up, or was it not contributing to the drop in the first place?
+    - Does long term colchicine do anything to clear urate deposits from the joints?
+    - I've taken colchicine every day for three months and my UA is still 8.7. Why hasn't it come down?
+    - I get on fine with colchicine and I'm scared of allopurinol, so I'd like to just use the one I know. Would it gradually clear the uric acid out of my joints as well, or does it only keep them quiet?
+    - If daily colchicine keeps the attacks away, can I just stay on that and skip allopurinol, or is the uric acid still building up?
+    - Blood test on Thursday and I'm on colchicine for a flare. Will it make my urate read lower than it really is?
+    - My doctor only ever gives me colchicine, five or six courses a year. Is that doing anything about the underlying level?
+    - I thought Colcrys flushed uric acid out and that's why it gives you diarrhea. Is that wrong?
+    - My GP has had me on one colchicine a day since last summer and I've had no attacks, so I assumed all was well. Yesterday's blood test says uric acid 560, even higher than before. Isn't the colchicine supposed to be lowering it?
+    - Level went from 520 to 470 after a week of colchicine. Was that the tablets or just chance?
+    - The pain goes when I take colchicine and returns a few weeks after I stop. Is it not fixing the cause?
+    - I finished a course of colchicine on Monday and I'm having my urate checked on Friday. I want the result to reflect my real level. Will the tablets have pushed it down, or do they not touch it?
+    - Husband says he doesn't need anything for his high uric acid because he has his colchicine. Does it work like that?
+    - Can colchicine raise uric acid? Mine is higher than before I started it.
+    - Is colchicine a urate lowering drug like allopurinol or febuxostat?
+    - Would taking a colchicine after a steak and beer night stop my uric acid from going up?
+    - Been on 0.5mg colchicine alone for two years with no flares, but a lump is growing on my elbow. I assumed it was clearing the urate. Isn't it?
+    - My dad takes colchicine whenever he's been overindulging because he believes it neutralises the uric acid. I have a feeling he's got the wrong end of the stick. Does it have any effect at all on the level in the blood?
+    - Does colchicine get rid of the crystals?
+    - Why does the pain come back whenever I stop colchicine?
+    - Can colchicine alone control my gout?
+    - My uric acid hasn't budged on colchicine
+    - Will colchicine bring my numbers down?
+    - Can colchicine take the place of allopurinol?
+    - I need colchicine every month, is it fixing anything?
+    - Does colchicine flush urate out of the body?
+    - Would colchicine change my blood test result?
+    - Is colchicine treating the root cause?
+    - Do deposits keep building if I only use colchicine?
+    - Does Colcrys reduce urate at all?
+    - Hello, I have taken only colchicine for three months but my uric acid is still 9. I am 45. Is it not supposed to reduce the level?
+    - Will Goutnil alone bring down my uric acid?
+    - Does colchicine reduce uric acid or only the pain?
+    - Will being on colchicine make my uric acid test come out lower than it really is?
+    - Does colch bring your number down?
+    - Been on only colchicine for a year and my UA hasn't moved at all. Shouldn't it have?
+    - Does colchicine get rid of crystals or just hide the problem?
+    - Colch keeps my attacks away nicely, so why would I need allo? Isn't it handling the acid?
+    - So colchicine does nothing for my UA?
+    - Doesn't colcrys bring the levels down too?
+    - I thought colch lowered urate, no?
+    - Won't my uric number drop from taking colchicine?
+    - Is colchicine not clearing the acid out?
+    - So colchicine just mutes the immune reaction and does nothing to the crystals themselves?
+    - Have I got this right, Colcrys blocks the inflammation but the deposits carry on as before?
+    - Does colchicine interfere with crystals dissolving, or only stop the white cells attacking?
+    - If I suppress a flare with colchicine, is the urate still being cleared?
+    - Trying to understand, does colchicine remove any crystals or simply hide them from the body?
+    - And how come the pain returns as soon as colchicine wears off?
+    - Why does colch only work for a little while?
+    - Colcrys helps then it's back days later, why?
+    - Why doesn't colchicine fix it for good?
+    - What's the reason the benefit of colchicine never lasts?
+- id: storing-medicines-posts
+  entryId: storing-medicines
+  messages:
+    - I've just cleared out the medicine cupboard and found three part used boxes of colchicine and naproxen, all a year or two past their dates. Can I keep them for the next attack or should they go?
+    - Found some indomethacin from an attack four years ago at the back of the drawer. Would it have lost its strength?
+    - Can I leave my gout pills in the car glovebox through the summer?
+    - The grandchildren are coming to stay and I usually have my colchicine and allopurinol out on the bedside table. Where is the best place to keep them?
+    - Does allopurinol go off if it's kept in a steamy bathroom cabinet?
+    - I flare so rarely that my emergency tablets always go out of date first. How long do they really keep?
+    - Found some colchicine that expired in 2023 and my toe is starting. Will it still work?
+    - I keep a strip of gout tablets in the glovebox for emergencies, does the heat in the car ruin them?
+    - How long is indomethacin good for after the date on the bottle? I only flare every few years so it's always old when I need it.
+    - Is the bathroom cabinet ok for storing gout meds?
+    - I haven't had an attack for three years, so the naproxen and colchicine in my drawer are both about eighteen months past their date. I'd like to have something ready just in case. Are they still usable or should I replace them?
+    - We live somewhere very hot and humid with no air conditioning, and I get my allopurinol three months at a time. There are also small children in the house. What's the best place and way to keep the tablets?
+    - Is the bathroom cabinet okay for gout pills?
+    - Does expired colchicine still work a year later?
+    - Should I take extra if my tablets are out of date?
+    - How do I dispose of old gout medicine?
+    - Does allopurinol need to be kept in the fridge?
+    - Can I leave my pills in a hot car?
+    - All I have is naproxen that expired last year
+    - Do my tablets need to be kept out of the light?
+    - Where should I keep colchicine with toddlers around?
+    - Found a three year old bottle of indomethacin, usable?
+    - Does humidity spoil gout tablets kept near the shower?
+    - What's the shelf life of my flare pills?
+    - Hello, I found colchicine in my drawer that expired in 2022, and my toe is starting. Would the old tablets still work or could they harm me?
+    - Shelf life of old prednisone?
+    - Expired colchicine still good?
+    - Found indo from 2020 at the back of a drawer. Does it lose its punch?
+    - Left my pills in a hot car all week, are they ruined?
+    - My emergency colchicine went out of date 18 months ago. Better than nothing or toss it?
+- id: colchicine-course-length-posts
+  entryId: colchicine-course-length
+  messages:
+    - The pain has mostly gone after three days of colchicine. Do I stop now or finish the box?
+    - How many days in a row can you take colchicine?
+    - First time on colchicine, two a day. I was given 30 tablets for this attack with no end date. Am I meant to keep going until the swelling is completely down?
+    - Should I carry on with colchicine for a couple of days after the flare clears to make sure it doesn't bounce back?
+    - My packet says stop after 4 days but the toe is still a bit tender. Is the course over regardless?
+    - Been taking two a day for almost three weeks since my ankle went, and nobody has told me when to quit. Is that too long for colchicine? The ankle is nearly normal.
+    - How long a gap do I need between one course of colchicine and the next?
+    - Is colchicine a short term thing or something I stay on? I've only had the one attack and the doctor didn't say.
+    - Has anyone stopped Colcrys too early and had the gout come right back? Trying to judge when to come off.
+    - Do you taper off colchicine once the flare has settled or just stop dead?
+    - On day three of colchicine for my toe. The American instructions seem to be one day only and the UK ones go on for several days. How long is a course supposed to be?
+    - Day 6 on colchicine, 90 percent better, stomach fine. My plan is two more days then stop, does that sound right?
+    - When do I know it's time to quit the colchicine, when the pain goes or when the redness goes?
+    - My husband has been on colchicine since his flare in February and keeps getting refills. He isn't on anything else for gout. Should he still be taking it?
+    - Is a week of colchicine enough for a knee flare?
+    - Had my first gout attack on Sunday and was treated with colchicine. The ER gave me just three pills and that was it. Is that really the entire course, or should I be on it longer?
+    - I finished a course on Monday and it's now Thursday and niggling again. Is it too soon to do another round of colchicine? Same toe as before.
+    - Is it harmful to stay on colchicine for ten days or two weeks for one stubborn attack?
+    - With antibiotics you have to complete the course even if you feel well. Does the same rule apply to colchicine?
+    - colchicine for a flare, how many days do people usually need
+    - I started colchicine and naproxen last Friday. The naproxen says 7 days but the colchicine has no duration on it at all. When does that one end? The foot's much better.
+    - Feeling completely normal after only 24 hours on colchicine, first time I've caught it early. Can I stop already?
+    - I'm wondering if I should keep up the colchicine until my appointment in three weeks or if it's only meant for the few bad days. The flare is easing already.
+    - Do I need to wean off colchicine after an attack or can I simply stop?
+    - The attack began nine days ago and I've had colchicine twice a day throughout. I can walk normally now, with only slight pinkness over the joint. Nobody told me when to finish, so do I stop today or wait until it looks perfect?
+    - Is the US three pill thing the entire treatment, or do you carry on with one a day afterwards until it clears?
+    - Is colchicine something you take forever or only when it hurts?
+    - Had a repeat of colchicine put through automatically. The flare ended last week, so am I expected to keep taking it?
+    - Is three weeks too long to be on colchicine for one stubborn flare?
+    - Last time I quit the colchicine the moment the pain went and was flaring again within three days, so this time I'm inclined to stay on it for a couple of extra weeks. Is that too long for a flare course?
+    - I'm nervous about stopping the colchicine in case the ankle blows up again. It's been quiet for five days. How did you decide when enough was enough?
+    - I've been taking colchicine for this ankle since before Easter because it never quite felt finished, and it's only just occurred to me that might not be wise. No side effects that I know of. When should I have stopped?
+    - The pharmacy gave me 60 tablets for what I thought was a single attack, which makes me wonder if I'm supposed to take colchicine for a whole month. The toe was better in four days. How long is it normally used for?
+    - Not on allopurinol, just colchicine for this attack. For how long is it normally prescribed?
+    - Does stopping colchicine early make the attack rebound, like not finishing antibiotics?
+    - Took colchicine at the first twinge and the flare never developed. Is one day enough in that case or should I do the full course anyway?
+    - can i stay on colchicine for a month till this foot is totally right
+    - I was given 30 tablets with no end date, just twice daily for gout. It's been 10 days and the toe looks normal. When am I meant to quit?
+    - My wife was prescribed colchicine on Friday for gout in her thumb and it worked beautifully. She's the type who always completes the packet. Is it the kind of medicine you finish, or do you stop once you're better?
+    - The ER said three days, my own doctor said until it resolves, and the internet says 48 hours after symptoms end. How long do I actually take this colchicine?
+    - When do you come off colchicine after a flare settles?
+    - My mother was started on colchicine in hospital for a gouty wrist two months ago and it's still in her pill box. Was somebody supposed to stop it?
+    - My GP says three days of colchicine and no more, but my attacks always last at least ten, so I'm left with nothing for the second half. Do other people's doctors let them keep going until it's over?
+    - Should I keep going with the colchicine until the redness has completely gone or only until I can walk?
+    - Every time I stop the colchicine as soon as I feel better it creeps back. Should I be continuing for a few days past the end of the flare?
+    - I've been on colchicine since the attack began on the 2nd and it's now the 19th. Only stiffness left. Time to stop?
+    - The pain is gone, do I finish the colchicine?
+    - Is a one day colchicine course really enough?
+    - How many days of colchicine for an attack?
+    - Can I stop colchicine early if I feel better?
+    - Do I continue colchicine until the swelling has gone?
+    - When do I stop taking colchicine for this flare?
+    - Is a week of colchicine too long?
+    - Why is the colchicine course so short?
+    - Who decides the end date for my colchicine?
+    - I'm on day five of colchicine, should I still be taking it?
+    - How long is a normal run of Colcrys?
+    - Does colchicine keep working after the short course ends?
+    - Hello, I was given 30 colchicine tablets for this attack and the pain went on the third day. Do I have to finish the bottle?
+    - Sir, for how many days Goutnil should be taken in acute gout? I am taking since nine days. Age 43.
+    - When do I stop colchicine once the swelling is down?
+    - Doctor, the label on my colchicine says twice a day but not for how many days. My attack is nearly gone after four. When should I end it?
+    - Is three days of colchicine all you get, even if the attack hasn't quite finished?
+    - Pain's mostly gone, do I finish the colchicine or stop now?
+    - Do you keep taking colch till the flare is totally over or just the first day or two?
+    - Been on colchicine twice a day for ten days for this attack. When am I meant to stop?
+    - Is there a limit to how many days you can be on colch?
+    - Colchicine is only meant for short spells right?
+    - How long is too long on Colcrys?
+    - Bad to keep taking colchicine for weeks?
+    - You're not supposed to stay on colchicine?
+    - When is colchicine fully out of your body?
+    - What's the half life of Colcrys?
+    - How many days does colch take to clear after the last pill?
+    - Stopped colchicine Tuesday, is it still in me?
+    - Does colchicine linger for long once you finish?
+    - For an attack, how long do you stay on the colch?
+    - Last thing, do I take colchicine until the pain's gone or for a set number of days?
+    - Is three days of Colcrys the usual for a flare?
+    - When do you stop colchicine during a bout?
+    - What length of colchicine course is normal for acute gout?
+    - Is six weeks straight of colchicine overdoing it?
+    - Would two 500mcg tablets a day for 30 days be unsafe?
+    - Can I stay on 0.6 colcrys for a couple of months or is that excessive?
+    - Been on colchicine three weeks solid, too long?
+    - Is it harmful to keep colchicine going for weeks on end?
+    - My label says one colchicine every 3 hours until better or sick, then a break, then one daily for a week. Pain's gone already, do I have to finish it all?
+    - Was told 2 tablets then 1 three times a day for four days. If the toe settles on day two should I complete the lot?
+    - Is colchicine like antibiotics where you see the course through? Directions are a loading dose, rest two days, then ten more days.
+    - Got 12 colchicine with instructions to keep going till relief or the runs. Feeling fine after five, carry on to the end?
+    - The doc's colcrys schedule runs for nine days with a gap in the middle. Can I quit once the symptoms stop?
+    - The flare has come and gone and I've been on colchicine ten days without talking to the GP. Time to stop I presume?
+    - Attack's over, still taking the colcrys three weeks later as nobody said when to finish. Do I just quit?
+    - Haven't been back to the clinic but the pain has cleared. Is there any reason to continue the colch?
+    - Toe is back to normal after my third bout. I guess the colchicine ends here?
+    - Should I leave off the colchicine now things have settled? It's been a fortnight and I've no follow up booked.
+    - Keep going with the colchicine or stop?
+    - When do I quit the Colcrys?
+    - Pain's mostly gone, carry on with colchicine?
+    - Do I finish all the colchicine tablets?
+    - Am I meant to stay on the colchicine?
+    - Noted about the colchicine, thanks (am I right that you can't stay on it many days?)
+    - I'll pick up the colchicine today. Someone said it's strictly a brief course, correct?
+    - Appreciate the tip, will start the Colcrys. Is there a limit on how long I keep going with it?
+    - Ok going to try colch like you said, but isn't it only meant for a few days at a time?
+    - That's helpful. The chemist mentioned colchicine is short term only, is that so?
+    - Hoping this settles on its own. How long must I leave it before another round of colchicine?
+    - Finished a course on Sunday and it's creeping back. When can I take colch again?
+    - Fingers crossed it eases. What gap is needed between Colcrys courses?
+    - Dreading tonight. Is three days off enough to go back on the colchicine?
+    - How soon is it ok to repeat colchicine after stopping?
+- id: colchicine-and-immune-system-posts
+  entryId: colchicine-and-immune-system
+  messages:
+    - If colchicine works by damping down white cells, am I more likely to catch things while I'm on it?
+    - I've been on colchicine daily since starting allopurinol in September, and this winter I've had a sinus infection, a chest infection and now another cold. My wife thinks the tablets have run my immune system down. Is that possible?
+    - I've had three colds since starting daily colchicine in October and I normally get one a year. Could it be lowering my resistance?
+    - Woke up with a streaming cold, no fever, and I'm halfway through my three months of colchicine cover. Part of me thinks I should give my immune system a free hand until it's over. Do people stop it when they're ill?
+    - Just tested positive for covid, mild so far. Should I pause my colchicine so my body can fight it off?
+    - My white count came back slightly low after four months on colchicine. Is that the drug?
+    - I'm a primary school teacher surrounded by germs and have been told to take colchicine for six months. Does it leave you more open to infections?
+    - Does being on Colcrys count as immunocompromised? A form is asking.
+    - Do I need regular blood counts if I'm on colchicine long term?
+    - Having a tooth out next week. Would colchicine slow healing or make an infection more likely?
+    - Is it okay to get the shingles vaccine while on colchicine?
+    - My wife is having chemo and I'm trying hard not to bring bugs home. Does my daily colchicine make me more likely to pick them up?
+    - I've got a chesty cold and I'm on colchicine as cover for starting allo. Will it stop my immune system from clearing the virus?
+    - I'm due my covid booster and pneumonia jab next week, and the form asks whether I take anything that affects the immune system. I'm on 500mcg colchicine each morning for gout. Does that count, and will the vaccines work as well?
+    - It seems to me that switching off the neutrophils to stop gout must also switch them off against bacteria. Is that a real concern with colchicine?
+    - I work on a hospital ward and I'm around infectious patients all day. The doctor wants me on preventive colchicine for several months, and I gather it acts on white blood cells. Will it leave me less able to fight things off?
+    - A cut on my shin is taking forever to heal and I had a cold sore last week too. Been on colchicine twice a day since spring. Are my defences down?
+    - I'm 76 and careful about pneumonia every winter. Should I be wary of taking colchicine regularly for that reason?
+    - Travelling to India while on prophylactic colchicine. Am I at greater risk of getting ill because of what it does to the immune response?
+    - My routine blood count shows lymphocytes and neutrophils both a touch low, which they've never been before. I've taken Mitigare every day for about eight months. Can it suppress your white cells even at the normal dose?
+    - Is colchicine an immunosuppressant? I work in a primary school and I'm around germs all day.
+    - I've had three colds since going on daily colchicine in the autumn. Could it be lowering my resistance?
+    - If colchicine works by stopping white cells, does that leave me less able to fight off a real infection?
+    - Can I get my flu shot while taking colchicine?
+    - My white count came back a little low and I've been on 0.6mg twice a day for five months. Can colchicine do that? It was always normal before and I feel well in myself.
+    - Does being on Colcrys put me in the vulnerable group for covid and that sort of thing?
+    - I've come down with a chesty cold, is it wise to pause the colchicine so my body can deal with it?
+    - Will the shingles vaccine still take properly if I'm on preventive colchicine, or does it blunt the response?
+    - Doctor wants me on six months of colchicine and I'm uneasy about damping down my immune system for that long. Is that a fair concern?
+    - Do cuts heal slower or get infected more easily on colchicine?
+    - A form at the dentist asks if I take anything that suppresses immunity. Does my gout colchicine count?
+    - My wife is having chemo so I can't afford to bring bugs home. Am I more likely to catch things while I take colchicine? I've been prescribed it daily until the spring, alongside my allopurinol.
+    - Should I be having blood counts done on long term colchicine? I read it can affect the bone marrow.
+    - I'm wondering if colchicine knocks your defenses down the way prednisone does, or if it's more targeted than that.
+    - Neutrophils were flagged low on my latest labs. Only meds are allopurinol for years and colchicine since June, and I suspect the colchicine. Does it affect the white cells like that, and does it leave me open to infection?
+    - Keep getting cold sores and sinus infections since I began colchicine. Has anyone else noticed being run down like this?
+    - Does a three day course of colchicine affect immunity at all?
+    - There's flu going round the office and I take colchicine every day. Do I need to take extra precautions?
+    - I'm 74 and had pneumonia last winter. Would regular colchicine raise my chances of getting it again?
+    - Since gout is the immune system attacking crystals and colchicine turns that off, what else is it turning off? I'd like to know I can still fight viruses. I've been on one a day since October and winter is coming.
+    - Does colchicine make me more likely to catch COVID?
+    - Will vaccines still work while I'm on colchicine?
+    - Is colchicine an immunosuppressant of some kind?
+    - I have a sore throat on colchicine, is it just a cold?
+    - Can colchicine lower my white count?
+    - Do I need blood counts on regular colchicine to check immunity?
+    - Can I get the flu shot while taking colchicine?
+    - I keep catching colds since starting colchicine
+    - Should I stop colchicine if I come down with flu symptoms?
+    - Am I immunocompromised on daily colchicine?
+    - Does colchicine make infections harder to fight?
+    - Could mouth sores mean colchicine has dropped my blood cells?
+    - Keep catching every cold since I went on daily colch. Does it knock your defenses down?
+    - Does being on daily colchicine make me immunocompromised? Wondering about flu season and vaccines
+    - If colchicine holds back the white cells, isn't that interfering with something they're supposed to do? Is that harmful?
+    - So it damps the body's defences to cut the swelling, doesn't that leave me open to infections?
+    - Thinking about it, inflammation is there for a reason. Is blocking those immune cells with colch a bad thing?
+    - Colchicine stops neutrophils working, right? Surely that can't be good for me?
+    - Does switching off the white blood cell response with colcrys come at a cost?
+    - coming down with a cold, do i pause my daily colchicine?
+    - got covid, is it ok to carry on with the colch while im ill
+    - should colchicine be held when you have a virus
+    - i have a chest bug and a sore throat, keep taking Colcrys or skip it?
+    - does colchicine make it harder to fight off flu, wondering if i should come off it this week

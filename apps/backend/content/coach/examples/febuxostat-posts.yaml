@@ -1,0 +1,806 @@
+- id: what-febuxostat-does-posts
+  entryId: what-febuxostat-does
+  messages:
+    - I saw an advert for it in the waiting room and wondered what exactly Uloric is and how it works.
+    - The rheumatologist has written me up for something called Adenuric. I've never heard of it, what sort of drug is it?
+    - I came out of hospital with a new tablet, febuxostat 80mg, on my list and no explanation. I've had gout on and off for years and usually just take naproxen. What is it for and what does it do?
+    - Does febuxostat stop uric acid being made or help the kidneys get rid of it?
+    - Is febuxostat a pain reliever for attacks or a preventer? I've been given a month's worth with no instructions.
+    - Anyone here on Uloric? I'd like to know a bit about it before I start.
+    - My father in India has been given Febutaz, and the box says febuxostat. He tells me it's for his uric acid but doesn't know any more than that. Could you explain what this medicine is?
+    - I've had gout in both feet for the best part of twenty years and the specialist says there's a lot built up. He's putting me on febuxostat. What will it do about the crystals that are already there?
+    - Is Adenuric the same as Uloric, and is it a gout drug?
+    - I keep seeing febux mentioned in gout groups. What is it and who gets put on it?
+    - Can you give me the basics on febuxostat? My doctor floated it at the end of my appointment as my UA is still 8, and said to go away and read about it before we speak again next month.
+    - How does febuxostat prevent gout attacks? I'd like to understand it rather than just take it on trust.
+    - Is Feburic any good for high uric acid? A colleague in Singapore takes it.
+    - What's the mechanism of Uloric? I've read it's a non purine inhibitor but that means nothing to me.
+    - Just got approved by insurance for generic febuxostat after a long fight. Now that I finally have it I realise I don't know what it's actually going to do in my body, or what I should be hoping for.
+    - Does febuxostat treat the cause of gout or only the symptoms, like the painkillers I had before?
+    - There's apparently a newer daily gout pill beginning with F, febu something. What does it do?
+    - Is febuxostat effective at bringing uric acid down? Looking for general info on it.
+    - My wife's been told to take Adenuric every day even though her toe is better now. She thought it was an anti-inflammatory like the last lot. What type of medicine is it and why would she need it when there's no pain?
+    - I have to list my medicines by type for a work medical. What class of drug is febuxostat, is it a steroid?
+    - Has anyone heard of Zurig or Febuget? The ingredient is febuxostat and I've been given it for gout.
+    - I'd like to understand how Uloric lowers urate, does it block an enzyme?
+    - Starting febuxostat on Monday with a level of 590 and ten years of attacks behind me. I know nothing about it other than it comes in a calendar pack. What's its job, in simple terms?
+    - I noticed a box of febuxostat on my father's bedside table when I visited, and he's very private about his health. He did have a swollen foot at Christmas. Why would a doctor prescribe it, what does it treat?
+    - Does Uloric do anything for inflammation or is it purely about the uric acid?
+    - Found febuxostat in my late mother's medicine box and the same name has now come up for my own gout. What is it?
+    - Am I correct that febuxostat works by cutting production, so that over time the blood level falls and the deposits melt away by themselves? That's how I understood the pharmacist but she was very quick.
+    - Need a plain English explanation of what my Adenuric tablets are doing.
+    - About to begin Feburic and most of what I find online is either the leaflet or lawyers. I'd like to hear in ordinary words what the drug is, and whether people who take it find it does what it's supposed to.
+    - how effective is febuxostat at bringing down uric acid
+    - I've moved to Japan and the clinic here gave me Feburic as a matter of course. Is it an established medicine, and what is it actually doing inside me?
+    - Will Adenuric help the attack I've got in my ankle or is it for something else?
+    - After years of just treating attacks, the specialist has written to my GP asking for me to be started on febuxostat. I know nothing about it beyond how hard it is to spell. What is it and what will it do for me?
+    - Rheumatologist mentioned a newer tablet beginning with F, febu something, as my next option. Can someone give me the basics?
+    - What's the point of taking febuxostat every day when I only get pain a few times a year?
+    - Does febuxostat stop you making uric acid or make you pee more of it out?
+    - Doctor is putting me on something called Adenuric. I've never heard of it, what does it do?
+    - My nephrologist suggested Uloric and handed me a sample pack with no explanation. What's it supposed to achieve?
+    - I've been taking febuxostat 80 for two months because I was told to, and realised today that I couldn't tell my daughter what it's for other than gout. Is it an anti inflammatory, a preventer or what?
+    - Is Uloric a cure or just a way of keeping the number down while you take it?
+    - Does febuxostat do anything for inflammation or is it purely about urate?
+    - My UA is 10.1 with a couple of small lumps, and the rheumy says febuxostat should sort both out in time. I didn't like to ask how a little pill could do that. Can anyone explain what it does in the body?
+    - I've got a prescription for Uloric in my hand and I like to understand a drug before I take it. Does it work on the kidneys, the liver or the joint itself, and how does that end up preventing gout?
+    - Can somebody explain febuxostat to me like I'm five?
+    - I was given Febutaz 40 after a result of 9.2. Is this a real gout treatment and what should I expect from it?
+    - I'm curious what enzyme febuxostat acts on and how that leads to fewer gout attacks.
+    - Picked up my first pack of febuxostat today after a lot of dithering. Any success stories or things you wish you'd known about it?
+    - My father lives in Pakistan and has sent me a photo of his new tablets, which say febuxostat 40mg. He has had painful feet for years and thinks they are for pain. Can someone tell me what they're really for?
+    - What type of medicine is Zurig? The strip says febuxostat 40mg and it was given for my high uric acid.
+    - A man I met at the clinic said Adenuric had given him his life back after twenty years of gout, and I'd never even heard the name. What sort of medicine is it and who usually gets put on it?
+    - Dad came out of hospital with febuxostat on his list and nobody told us what it's for. He has had gout in the past. Is it for that?
+    - Are Uloric and febuxostat the same thing? The pharmacy gave me a box with a different name than the doctor said.
+    - Not much comes up here about febuxostat, it's all allopurinol. Is anyone able to tell me a bit about it?
+    - Is febuxostat a steroid or an immune suppressant? I like to know what I'm putting in my body.
+    - I see Uloric described as a non purine xanthine oxidase inhibitor. What does that mean in normal language?
+    - The specialist's letter says commence febuxostat for urate lowering. Does that mean it treats the cause of gout rather than the symptoms?
+    - What is Feburic used for in gout?
+    - How many people reach their goal on febuxostat?
+    - Is Uloric a long term medicine?
+    - Does febuxostat help with pain or only levels?
+    - Who gets prescribed febuxostat in the US?
+    - How does Adenuric work in the body?
+    - Is Feburic the same drug as Uloric?
+    - How effective is febuxostat for most people?
+    - I've been put on febuxostat, give me an overview
+    - Does febuxostat cut how much uric acid I make?
+    - What's the success rate with Uloric?
+    - What kind of drug is febuxostat?
+    - Hello doctor, I am 43 with uric acid 8.8 and was given Febutaz 40. I have never heard of it. What kind of medicine is this?
+    - My father's new specialist has put him on Adenuric. He is 70. Could you tell me what it is meant to do for him?
+    - Sir, chemist gave Feburic for my uric acid. Is it the right tablet for this problem and how does it work?
+    - What is Uloric used for, is it a painkiller?
+    - Please give some information about febuxostat tablets.
+    - Doctor, for uric acid 8.1 my wife has been advised Zurig 40. She is 46. Please tell what this tablet contains and what benefit it gives.
+    - Hello, I have been changed from my old gout pill to something called febuxostat. I am 67. Could you tell me a little about it?
+    - Is Febuget 40 a good medicine for uric acid?
+    - What is Feburic?
+    - Doctor mentioned something called febuxostat that I'd never heard of. What's the deal with it?
+    - Getting put on Uloric next week. How does it work and how did you get on with it?
+    - Anybody here tried febuxostat, the newer one?
+    - Any Uloric users about, how is it?
+    - Who has experience of Adenuric?
+    - Doc mentioned a newer pill called Uloric, anyone know it?
+    - Has anybody given Feburic a go?
+    - 3) For two months I take a daily tablet named Febutaz 40, the box says febuxostat. Is it a good medicine? Anybody using it?
+    - My doctor gave me 'Goutex 80' for uric acid, ingredient is FEBUXOSTAT. Does this one work well?
+    - I have been on something called Feburic since May to keep levels down, is it effective in your experience?
+    - The pill I use every day here is sold as Zurig (febuxostat 40mg). Has someone tried it and got results?
+    - Also, my prescription is a local brand of febuxostat, taken for about half a year. Is that a proper drug for high uric acid?
+    - Is febuxostat the same as Uloric?
+    - Adenuric is just febuxostat right?
+    - Uloric is the brand name for feb, yes?
+    - What's the generic for Uloric?
+    - Feburic and Uloric are one drug, no?
+    - Does Uloric make you pee out more uric acid or just make less?
+    - How does febux actually lower the level, via the kidneys?
+    - Is Adenuric a blocker or a flusher?
+    - Does febuxostat help with excretion as well as production?
+    - What's the mechanism of Feburic, does it push urate out?
+    - uloric uses
+    - why is febuxostat prescribed
+    - feburic tablet purpose
+    - what does uloric do
+    - Ooh, just came across Adenuric which apparently suits people who can't have allo. Anyone on it?
+    - Pharmacist mentioned febuxostat might fit better with my other pills. What do people know about it?
+    - Well I never, there's another one called Uloric. Any users here?
+    - Only today learned febuxostat exists! Experiences, good or bad?
+    - Stumbled on something named Feburic while reading up, has anybody tried it and what is it like?
+    - Are you still on Uloric? Do you rate it?
+    - Is febuxostat any good?
+    - How's the Adenuric going, would you recommend it?
+    - So is febux a decent medication?
+    - What's the verdict on febuxostat?
+    - uloric medication
+    - adenuric what is it
+    - uloric drug information
+    - what kind of pill is uloric
+    - And Adenuric?
+    - How about Uloric then?
+    - Thoughts on febuxostat?
+    - What's the story with febuxostat?
+    - Ok and the other one, Uloric?
+- id: febuxostat-or-allopurinol-posts
+  entryId: febuxostat-or-allopurinol
+  messages:
+    - Uloric or allopurinol, which would you choose if you were starting from scratch with a UA of 9?
+    - Is febuxostat stronger than allo? I want to get my level down as efficiently as possible.
+    - My GP has offered me either allopurinol or Adenuric and told me to pick. I'm 51, no heart problems, kidneys fine, UA 510. I have no idea how to decide. What are the pros and cons of each?
+    - They both seem to be daily pills for the same thing, so what's the actual difference between allopurinol and febuxostat?
+    - Why do doctors always start with allopurinol if Uloric is newer and supposedly better?
+    - I'm doing OK on 300 allo, but a friend says I should ask to move to febuxostat. Is there any advantage?
+    - Insurance wants me off Uloric and onto allopurinol because it's cheaper. I've been stable at 4.8 for three years. Is the older drug just as good or am I getting a downgrade?
+    - I react badly to a lot of medicines and I only want to go through starting one of these once. My doctor is happy to prescribe either. Which tends to be easier to live with, allo or febuxostat?
+    - Has anyone been on both AP and Uloric and can compare them?
+    - In my home country everybody gets febuxostat first but here in Canada the doctor went straight to allopurinol. Is one considered superior?
+    - The rheumy is suggesting swapping my allopurinol 400 for febuxostat 80 as I'm stuck at 6.3. I've no complaints about the allopurinol otherwise. Is the switch a good idea, how do the two stack up?
+    - Is Adenuric safer than allopurinol or the other way round? I keep finding articles saying opposite things.
+    - Do allopurinol and febuxostat work the same way, and if so why have two?
+    - For someone with tophi on both elbows and a long history, does febuxostat beat allopurinol or are they equal?
+    - I've read about the skin reaction with allopurinol and the heart warning with Uloric and now I feel like I'm choosing between two bad options. Which is the lesser evil for a reasonably healthy 45 year old?
+    - One would cost me four dollars a month and the other nearly ninety. I can manage it if there's a real benefit, but not just for the sake of it. Is febuxostat worth the extra over generic allopurinol?
+    - My brother's on febuxostat and I'm on allopurinol, same gout, same age nearly. Why would we be given different ones?
+    - Are you less likely to flare on allopurinol than on febuxostat when beginning treatment?
+    - Thinking of asking to go back to allopurinol after a year on Uloric, mainly because it has a longer track record. Both got my numbers into range. Is there any reason to prefer one over the other for the long haul?
+    - Which of the two main uric acid pills gets more people to target?
+    - Zyloric versus Adenuric, what do the guidelines say should come first for a new gout patient?
+    - Can I skip allopurinol altogether and ask for febuxostat from the start?
+    - Private consultant recommended febuxostat, but my NHS GP says allopurinol does the same job and has changed the prescription. I don't know who to believe. Is there much between them in how well they work?
+    - Have there been any head to head trials of Uloric against allopurinol, and which came out on top?
+    - My doc is changing me from allopurinol to Uloric and I'm not sure why. What does it offer that the other doesn't?
+    - Is it true that allopurinol is old fashioned now and febuxostat is the modern replacement?
+    - Dad's 74 and about to go on a daily gout tablet for the first time. One doctor said allopurinol and another said febuxostat would be simpler. Which tends to be the better choice for an older man?
+    - Febuxostat vs allo for a young guy who'll be on it fifty years?
+    - If cost were no object, which urate lowering drug is best, allopurinol or febuxostat?
+    - People who switched from allopurinol to febuxostat, was it an improvement or much the same?
+    - I like the idea of one small Uloric tablet instead of three big allopurinols, and fewer dose changes. Apart from convenience though, is it actually a better medicine for gout than what I'm taking?
+    - Which is gentler on the body overall, Uloric or Zyloprim? I'm 70 and would like the milder one.
+    - Does febuxostat get uric acid lower than allopurinol does, and if so why isn't everybody on it?
+    - My doctor has offered me the choice of either allo or febuxostat and I have no idea how to decide. I'm 48 with no heart problems.
+    - The consultant said that I could have either allopurinol or febuxostat and to let his secretary know. I'm 55, a bit overweight, with normal kidneys and a urate of 560. What would tip the choice one way or the other?
+    - I'm doing OK on 300mg allo, UA about 5.9, but a friend on Adenuric got down to 4 with one small pill and says I should swap. Is there any real advantage in changing over?
+    - Why do doctors always try allopurinol first if febuxostat is newer?
+    - What's the actual difference between the two uric acid drugs, allopurinol and febuxostat?
+    - Has anyone been on both and which did you prefer? I mean allo and Uloric.
+    - Insurance wants me to move from Uloric to allopurinol. Will it control my gout just as well?
+    - My new doctor wants to take me off the Adenuric that I've had for five years and put me on allopurinol because it's the standard. I'm wary of changing what works. How do the two really compare?
+    - In India I was put straight on febuxostat, but now I've moved to the UK and the GP wants to change me to allopurinol. Is one considered better, or is it just down to cost?
+    - Does febuxostat cause fewer flares at the start than allo does?
+    - I'm wondering if the more expensive one is really worth it, or if plain old allopurinol does the same thing as Uloric.
+    - Rheumy suggested switching me from allopurinol to febuxostat. What are the pros and cons of each?
+    - Is one of allopurinol and febuxostat gentler on the body than the other, or are they about the same?
+    - I had a bypass six years ago and now need something for uric acid. Of the two main tablets, which would normally be chosen for a person with my history?
+    - If cost were no object, would a gout specialist choose Uloric or allopurinol for themselves?
+    - Should I ask for Uloric instead of allo right from the start?
+    - My brother takes febuxostat and I take allopurinol for the same condition. Why would we be given different ones?
+    - Allo or febux for someone in their thirties who'll be on it for decades?
+    - I've read about the skin reaction with one and the heart warning with the other and now I'm frightened of both. Which is the lesser evil, allopurinol or febuxostat?
+    - Is it a step up or a step sideways to go from allopurinol to Adenuric?
+    - Now that generic febuxostat is cheap, is there any reason to still prefer allopurinol?
+    - Which of the two xanthine oxidase inhibitors is better tolerated?
+    - Been on febuxostat two years and it's fine, but I'd feel happier on the older drug with the longer track record. Would I lose anything by going over to allopurinol?
+    - Has there been a head to head trial of allopurinol against febuxostat?
+    - Would I get to target more easily on Feburic than on allopurinol?
+    - My GP says they're much of a muchness, the specialist says febuxostat is superior to allo. Who do I believe?
+    - Is Uloric only for people who fail allopurinol, or can anyone have it?
+    - I need 600mg of allopurinol to stay under 6, which is a lot of tablets. Would one febuxostat a day be a better option for me than carrying on like this?
+    - How do the side effects of allo compare with febuxostat?
+    - About to start lifelong treatment and want to get it right first time. Allopurinol or the newer one?
+    - I've been reading the forums and half the people love Uloric while the other half say stick with good old allo. I'm about to start one of them. Is there a clear winner for ordinary gout?
+    - Is febuxostat stronger than allopurinol or about equal?
+    - What does 300 of allopurinol equal in febuxostat?
+    - How do I switch from allopurinol to Uloric?
+    - Do as many people reach goal on allopurinol as on febuxostat?
+    - Will changing from allopurinol to febuxostat cause attacks?
+    - Why is allopurinol tried before febuxostat?
+    - Do I need flare cover when swapping to febuxostat?
+    - Is the newer drug more effective than allopurinol?
+    - Do Uloric and allopurinol do the same job?
+    - Should I ask to change from allopurinol to Adenuric?
+    - Compare febuxostat and allopurinol for me
+    - Can I move back from febuxostat to allopurinol?
+    - Dear doctor, one physician prescribed Zyloric and the second one changed it to febuxostat. I am 47, uric acid 9. Which of the two should I follow?
+    - Hi, I have done fine on allopurinol, but a friend says Uloric is newer and stronger. I am 59. Is it worth switching?
+    - Sir, for long use which one has less side effects, Feburic or Zyloric? My mother is 65 with mild BP.
+    - I am moving abroad where only allopurinol is covered. I now take febuxostat 40. Are they the same thing or very different?
+    - Zyloric versus Febuget, which is more effective?
+    - What is the difference between allopurinol and febuxostat?
+    - Hello, my uric acid is 9.3 and I have to start treatment. Cost is not a problem. I am 44 with no heart disease. Would you choose allopurinol or febuxostat for me?
+    - Sir, in my country doctors give febuxostat first, but here in Canada they want to put me on allopurinol. I am 45. Is one superior to the other?
+    - Should I change from Zyloric to febuxostat?
+    - Hello, my father is on allopurinol and my uncle on febuxostat, and each says that his is the safer one. I must start soon. Which is preferred?
+    - Uloric vs allo
+    - Switching from allo to febuxostat
+    - For those who've tried both, which did you like better and why?
+    - Is febuxostat just a stronger allopurinol? Why don't they start everyone on it?
+    - Moving over to Adenuric next week, do I need a gap after my last allo?
+    - Allo only got me to 6.8 and doc suggests swapping to febuxostat. Is it really more effective?
+    - In my country they hand out febuxostat first. Should I be asking for allopurinol instead?
+    - Will I go through the flares all over again if I change from allo to Uloric?
+    - Febuxostat better than allo?
+    - Which of the two has fewer side effects, allopurinol or Uloric? I get to choose
+    - Doing fine on allo but keep reading that Uloric is more modern. Any reason to change over?
+    - Would Uloric be a better bet than allo?
+    - What about swapping my allopurinol for Adenuric?
+    - Febux vs allo, which one?
+    - Should I ask for febuxostat rather than AP?
+    - Any advantage going with Feburic over Zyloric?
+    - Febuxostat would cost me a lot more and it hasn't been around as long. Is it worth it over the old standby?
+    - Insurance covers Uloric with a $45 copay but I'm wary of newer meds. Opinions?
+    - Doc suggests Adenuric. I'd feel safer on something with decades of use behind it, am I being silly?
+    - Don't fancy being a guinea pig for the pricier drug when allo is so cheap. Thoughts?
+    - I can afford febux, just not sure I trust it as much as allopurinol. What would you choose?
+    - Is it ok to swap from Uloric to allo and back again?
+    - Can I alternate Adenuric and Zyloric depending on what's in stock?
+    - Any problem switching between the two urate drugs?
+    - If I move to febuxostat and don't like it, can I return to allopurinol?
+    - Are allo and febux interchangeable?
+    - Why would my doc move me off allo and onto febuxostat?
+    - They changed my Zyloric to Adenuric without explaining, any idea why?
+    - what's the reason for swapping someone to uloric?
+    - New prescription is Feburic instead of allopurinol. Is it stronger or something?
+    - How come the rheumy replaced my AP with febux?
+    - So long story short, do I push my GP for allo or febuxostat?
+    - Seeing the doc Friday, which one do I request, Uloric or Zyloprim?
+    - Basically if you had the choice would you go Adenuric or allopurinol?
+    - What it comes down to is allo vs feb, which should I bring up with him?
+    - Rheumy is letting me pick between uloric and allo, which way would you lean?
+    - Taking allo at the moment, but would Uloric drop my level faster?
+    - Which is the stronger of the two at lowering UA, febuxostat or Zyloric?
+    - I'm on Adenuric, just curious if allopurinol would get the number down any quicker?
+    - For speed of results is feb better than allo?
+    - Currently on 300 allopurinol and impatient, does febuxostat work more powerfully?
+    - Been taking allo a year, would Uloric drop my numbers faster? And is it any gentler?
+    - Adenuric vs Zyloric, which is stronger and which is safer?
+    - My brother swears by febuxostat while I'm on allopurinol. Is his the better drug or does it have more downsides?
+    - Thinking of asking to swap to febux. Does it really beat allo for lowering UA, and how do side effects compare?
+    - Out of the two main urate tablets, which gives quicker results with least trouble?
+    - Seeing the GP Friday. Do I request allo or febuxostat?
+    - Which is the usual starting drug, Zyloric or Adenuric?
+    - Never been on either, so is Uloric or allopurinol the one to begin with?
+    - In short, what should I go for first out of the two urate pills?
+    - Is there any reason to skip allo and go straight to Uloric?
+    - Doctor switched me to Uloric but I've read it's meant to be second line and allo hadn't failed. Do I swap or question it?
+    - Got a febuxostat script today though I'm doing ok on allopurinol. Change over or talk to them again first?
+    - From what I can find allo is supposed to be tried properly first. So why Adenuric, and should I go along with it?
+    - Have both boxes at home now and unsure which to take after reading febux is the backup option
+    - Is it right to move from allopurinol to febuxostat this early, or should I book another visit to ask?
+    - Do studies show Uloric works better than allo?
+    - Is febuxostat actually stronger than allopurinol or is that marketing?
+    - Any trial evidence that Adenuric beats allopurinol?
+    - People say febux is superior, what does the data say?
+    - Head to head, which lowers urate better, allo or febuxostat?
+- id: febuxostat-and-heart-posts
+  entryId: febuxostat-and-heart
+  messages:
+    - Just noticed Uloric has a black box warning about cardiovascular death. Should I be taking this?
+    - Allopurinol didn't agree with me so the GP has moved me to febuxostat, and the leaflet has a whole section on heart disease. I'm 59 with treated blood pressure and no other history. Is it something I need to lose sleep over?
+    - I had a heart attack in 2019 and can't take allopurinol because of a rash. The rheumy is suggesting febuxostat and I'm nervous given what I've read.
+    - One trial said febuxostat raises heart deaths and a later European one said it doesn't. What's the current thinking?
+    - No cardiac history, 45, normal blood pressure. Does the Adenuric heart warning apply to someone like me or only people who already have disease?
+    - Been on 80mg febuxostat for three years with great numbers, but I've just been diagnosed with angina. Do I need to change?
+    - I'm trying to make sense of CARES versus FAST before I agree to febuxostat. One found more cardiac deaths and the other didn't. For someone with mild coronary disease, which result should carry more weight?
+    - My father died of a stroke at 60 and I've been prescribed Uloric. Does family history make it too risky?
+    - I have AFib and a stent. Is febuxostat ruled out?
+    - Pharmacist asked if I had any heart problems before she'd hand over my febuxostat. Why would that matter?
+    - Should I have an ECG or see a cardiologist before going on Uloric?
+    - Saw a lawyer's advert about Uloric and heart attacks and now my wife wants me off it. It's the only thing that has controlled my gout.
+    - My mother had a mini stroke last year and has just been started on Adenuric by a doctor who didn't ask about that. I've read it shouldn't be used in people with cardiovascular disease. Is that still the advice after the newer trial?
+    - Would 40mg of febuxostat carry less cardiovascular risk than 80? I have high cholesterol and a raised calcium score.
+    - I've done really well on Uloric for two years, level 4.5 and no flares, but my new cardiologist frowned when he saw it on my list and mentioned a warning about deaths. I have two stents. How serious is the risk?
+    - Just saw the black box warning on my Uloric and I'm freaked out. How real is the heart risk?
+    - I had a bypass in 2019 and can't take allopurinol because of a rash. The rheumy wants me on febuxostat. Is that wise with my cardiac history?
+    - CARES said febuxostat raises deaths and FAST said it doesn't, so which trial should I believe?
+    - I'm 45 with no heart problems and febuxostat has got my UA to 4.6. Does the cardiovascular warning apply to someone like me or only to people already ill?
+    - My cardiologist wants me off febuxostat and my gout doctor says the scare was overblown. What does the evidence say?
+    - Dad has been on 80mg febuxostat for four years and was just diagnosed with angina. Should he be switched to something else?
+    - High blood pressure, high cholesterol and a father who died of a coronary at 60. With all that would you be comfortable going on febuxostat?
+    - Does the heart danger with febuxostat go up the longer you take it?
+    - The pharmacist asked if I'd ever had heart trouble before giving me the febuxostat, and now I'm scared to start. What's that about?
+    - I've got a stent and my gout is finally under control on Uloric after years of misery. I really don't want to give it up. How big is the extra risk in actual numbers?
+    - I was switched to Uloric after a rash on allopurinol and it's working well, but my daughter googled it and rang me in tears about heart deaths. I'm 64 with a bit of high blood pressure. How worried should we be?
+    - My husband had a heart attack two years ago and his new rheumatologist has just prescribed febuxostat without mentioning anything about it. I've since seen there's an official warning. Is it safe for someone with his history?
+    - I understand one big study found more cardiac deaths on febuxostat and a later European one didn't. I've been on 80mg for three years with no trouble. Where does the evidence stand now, and should I be asking to change?
+    - I have a leaky valve and had a TIA in 2020, and allopurinol isn't getting my level down. The doctor is hesitating over Adenuric because of my cardiovascular history. What exactly is the danger she's weighing up?
+    - Does the Uloric boxed warning apply if my heart is healthy?
+    - Who was included in the CARES trial?
+    - What does the UK say about febuxostat and heart disease?
+    - Can febuxostat cause palpitations or skipped beats?
+    - I have a stent, should I come off febuxostat?
+    - Did the FAST study clear febuxostat?
+    - Should I stop Uloric after reading about heart deaths?
+    - Is an irregular heartbeat on febuxostat something to act on?
+    - How big is the cardiac risk with Adenuric?
+    - Why does febuxostat have a black box?
+    - I had a stroke years ago, is febuxostat wise?
+    - Do American and British guidelines differ on febuxostat heart safety?
+    - Doctor, my father had a stent placed in 2021 and is now given febuxostat for uric acid 9. I read about a cardiac warning. Is it safe for him?
+    - Hi, I saw on the news that Uloric raises the risk of dying from heart problems. I am 64 and have taken it four years. Should I be scared?
+    - Sir, I am 50 with strong family history of heart attack. Can I use Feburic daily without risk?
+    - Is febuxostat okay after bypass surgery, doctor?
+    - Hello, my mother has angina and has been on Adenuric for a year. I have just read about the heart warning. Should her medicine be changed?
+    - Just read febuxostat can raise your chance of cardiac death and now I'm spooked. Overblown?
+    - Got a stent two years ago and they want me on Uloric. Is that wise?
+    - Is Adenuric safe for the heart?
+    - No heart problems myself but my dad died of one. Should the Uloric warning put me off?
+    - Wasn't there a newer study that cleared febuxostat on the cardiac stuff?
+    - Should I be worried about Uloric and heart deaths?
+    - What's your take on the cardiovascular scare with Adenuric?
+    - Is the heart risk from febuxostat real?
+    - Does febux really make you likelier to die of a heart attack?
+    - How seriously do you take that CARES study?
+    - Did you know Uloric carries a boxed warning?
+    - Just found out the regulator put a death warning on my gout drug, febuxostat. What's that about?
+    - Why did the FDA flag Uloric?
+    - Has everyone seen the safety alert on Adenuric?
+    - What does the black box on febuxostat actually say?
+- id: febuxostat-side-effects-posts
+  entryId: febuxostat-side-effects
+  messages:
+    - What side effects have people had on Uloric? I pick mine up tomorrow and want to be prepared.
+    - Been nauseous every morning since I began febuxostat 80. Is that a known thing with it?
+    - My liver enzymes were normal in January and now, three months into Adenuric, my ALT is double the limit. I barely drink. Could the tablet be doing that and is it common?
+    - My thighs and shoulders have been sore ever since I changed tablets in April, and it doesn't feel like gout at all. I haven't been doing anything strenuous. Does febuxostat cause joint and muscle aches?
+    - I'm about to switch to febuxostat and would like to know what unwanted effects to watch for.
+    - Headaches nearly every day on Uloric, usually a couple of hours after I take it. Anyone else?
+    - I couldn't get on with allopurinol because of my stomach, so the doctor has moved me to febuxostat. I'm nervous about going through it all again. How well is it tolerated and what are the usual complaints?
+    - Can Adenuric make you tired and dizzy? I've been nodding off in the afternoons since I went on it.
+    - Since starting febuxostat I've had loose bowels and a lot of wind. Will that pass?
+    - I already have a slightly fatty liver and like a glass of wine, and the rheumatologist is about to put me on 80mg. I saw something in the leaflet about hepatic problems. Is febuxostat hard on the liver?
+    - My husband has been on Uloric 40 for six weeks and says he feels flat, has no appetite and aches all over. His uric acid has come down beautifully. Could these be from the drug?
+    - Any weight gain or swollen ankles with febuxostat? I've put on half a stone in two months.
+    - Doctor wants to step me up and I'm hesitant. Are the side effects worse on 120mg febuxostat than on 80?
+    - I've noticed some itching and a few red marks since going on febuxostat. Can it cause skin problems as well?
+    - The Uloric leaflet is terrifying, pages of warnings about everything from liver to skin. I've got the prescription filled but haven't taken one. Which of those reactions actually happen to ordinary people?
+    - I'm only 38 so I could be on it for decades. What are the risks and side effects of taking febuxostat?
+    - Bit embarrassing, but since going on Uloric about four months ago I've noticed more hair in the shower and not much interest in the bedroom. My gout is better than ever. Has anybody had those effects from it?
+    - My urine has looked darker than normal since I've been on Adenuric. Is that a side effect?
+    - Three weeks on febuxostat and I've got a dry mouth, a funny taste and poor sleep. Nothing else has changed, I'm still on the same losartan as always. Are any of those listed for it?
+    - Does febuxostat agree with most people, or do a lot end up stopping because it makes them feel ill?
+    - Could Uloric be causing my brain fog? It began about a fortnight after the first pill.
+    - What bad reactions should make me stop febuxostat and call the doctor?
+    - Mum's 79 and has gone off her food and feels sick since the hospital started her on febuxostat. She's also on a water tablet, but that's not new. Is queasiness something this gout drug does?
+    - Is stomach pain normal in the first weeks of Adenuric? It's a dull gripe that comes after breakfast.
+    - I feel like I've been hit by a truck on febuxostat, stiff and sore everywhere. Is it the medication?
+    - Do febuxostat's adverse effects fade with time or should I give up on it?
+    - My doctor wants liver tests every few months now that I'm on Uloric, which makes me wonder what he's expecting it to do to me. What problems is this drug known for?
+    - My wife says I haven't been myself since the new gout pill. Can febuxostat affect your mood or cause anxiety?
+    - Looking for honest experiences of Uloric, particularly any downsides you didn't expect.
+    - Bloating and heartburn most days about an hour after my febuxostat dose, is that coincidence or not?
+    - I take 40mg febuxostat and it has got me to 5.0, but I've had ringing ears and light headed spells since about week two. I don't want to stop something that works. Has that been reported with it?
+    - How likely am I to get side effects from a low dose of febuxostat?
+    - Is there anything nasty about Adenuric that the doctor might not have mentioned?
+    - I'm well past the menopause, but since starting Uloric six weeks ago I've been getting hot flushes and sweating through my nightdress. No temperature and I otherwise feel well. Is it related to the tablet?
+    - My gamma GT and AST have both crept up on my last two panels and the only new medication is febuxostat. The GP doesn't seem bothered. Is liver irritation one of its recognised side effects?
+    - Changed to generic gout tablets called febuxostat last month and keep getting leg cramps. Could they be to blame?
+    - Switching to Uloric next week after allopurinol didn't agree with me. What side effects should I be ready for?
+    - Does febuxostat make you feel sick? I'm queasy by lunchtime daily.
+    - Three weeks on Adenuric 80mg and I've got nausea most mornings and a dull headache. Is that the drug?
+    - My ALT has doubled since starting febuxostat. Is it known for upsetting the liver?
+    - All my joints ache on febuxostat, not like gout, more a general soreness in knees and hands. Has anyone else had that?
+    - What problems have people had with Uloric? My UA dropped to 4.2 but I don't feel great on it.
+    - The febuxostat leaflet lists an alarming number of things. Which ones are common and which are rare?
+    - Is febuxostat generally well tolerated? I'm being moved onto it.
+    - I've had loose stools and a queasy stomach since going up to 120mg of febuxostat. Do those settle with time?
+    - Can Uloric cause tiredness and dizziness? I've been dragging myself around since about day five.
+    - My husband's urine has gone dark and he's off his food, he started febuxostat six weeks ago. Could that be a side effect?
+    - Got an itchy patch on my arms after ten days of febuxostat. I thought rashes were only an allopurinol thing, can this one do it too?
+    - Before I fill this prescription for febuxostat 40mg, what are the warning signs that it isn't suiting me?
+    - Has anyone put on weight or had swollen ankles with Adenuric?
+    - I'm wondering if the muscle aches and poor sleep I've had lately are from the febuxostat, as nothing else has changed.
+    - Are adverse effects less likely on 40mg of Uloric than on 80? I'm sensitive to most medicines.
+    - Rheumy says febuxostat is easy to take and I won't notice a thing. Is that people's real experience?
+    - What are the downsides of taking febuxostat? My rheumy only mentioned positives.
+    - Been on Feburic for two years and my liver enzymes have crept up at each test. I hardly drink. Should I suspect the tablets?
+    - Does febuxostat affect mood or sex drive? I've felt flat since starting it and can't find much written about it.
+    - My mother is 82 and has been changed to febuxostat. What reactions should we look out for in the first couple of months? She had to stop allopurinol and she isn't one to complain if something feels wrong.
+    - Headaches every afternoon since I began Uloric, is that on the list of known effects?
+    - Apart from the heart warning everyone talks about, what else can febuxostat do to you?
+    - I feel generally lousy on febuxostat, bloated, achy and a bit nauseated. Is it worth persevering or are these here to stay? I've been on 80mg for five weeks and my urate is already down to 310.
+    - Is hair thinning something that happens with febuxostat? I'm four months in and seeing more in the shower drain.
+    - Uloric side effects, how bad are they? Nervous about my first pill.
+    - Why does my doctor want liver tests now that I'm on febuxostat, is it hard on the body?
+    - I took my first febuxostat last night and woke up flushed with an upset tummy. Normal teething trouble?
+    - Any long term ill effects from febuxostat that I should know about? I'm only 38 and may be on it for decades.
+    - The generic febuxostat has brought my level from 560 to 290, but I have a dry mouth and an odd taste all the time. Could it be causing that?
+    - How soon after starting Adenuric would side effects show up if I'm going to get any?
+    - Reading reviews of Uloric has put me right off, people saying it made them feel 90 years old. How typical is that?
+    - My wife thinks the whites of my eyes look a bit yellow and I've been on febuxostat since spring. Is that something it can cause? I've been a bit tired and off my food too, now that I think about it.
+    - Do the stomach issues and joint pain from febuxostat go away once you've been on it a while?
+    - Anyone had a bad reaction to febuxostat, and what did it look like?
+    - I've been offered febuxostat and I already have a fatty liver and IBS. Which of its side effects am I most likely to run into?
+    - Can febuxostat cause headaches in the first weeks?
+    - I'm tired all the time on Uloric
+    - Does febuxostat give you diarrhea at first?
+    - Are muscle aches a febuxostat side effect?
+    - Is dizziness on febuxostat serious or harmless?
+    - Can Adenuric raise liver enzymes on blood tests?
+    - My joints ache more since starting febuxostat
+    - Which febuxostat symptoms need urgent help?
+    - Does Uloric make people nauseous very often?
+    - What should I watch out for on Feburic?
+    - Should I report every new symptom on febuxostat?
+    - Can febuxostat cause a skin reaction?
+    - Hello sir, I am on febuxostat 80 for six weeks and having headache, nausea and muscle pain. Age 45. Are these from the tablet?
+    - My wife is to start Uloric tomorrow. She is 63. What unwanted effects should we be prepared for?
+    - Doctor, my SGOT and SGPT increased after two months of Feburic. Does this drug trouble the liver?
+    - I have been taking Febutaz for one year continuously. I am 38. Is there any harm from it?
+    - Does febuxostat have any bad effects on the body?
+    - Loose stools and tiredness since Adenuric, is it related?
+    - Sir, after starting Febuget 40 I have body ache, gas and mild giddiness. I am 50. Uric acid has come down nicely. Are these complaints due to the medicine?
+    - Doctor, I am asked to take Febustat for six months. I am 33. What side effects may come, and is it safe for that long?
+    - What are the common problems people have on Uloric?
+    - Doctor, my wife feels nauseated and has aching muscles since she began Uloric last month. She is 59. Are those recognized effects of it?
+    - Febuxostat making me feel crappy
+    - Anyone get headaches and sore muscles on Uloric? Started about ten days in
+    - Liver numbers bumped up on Adenuric, how common is that?
+    - Joints ache and I've got the runs since going on febuxostat. Are those known side effects?
+    - Tired and a bit nauseous since switching to Uloric. What else should I expect from it?
+    - Can't sleep since starting Uloric, what can I do?
+    - Is insomnia from febuxostat fixable?
+    - Adenuric keeps me awake at night, any remedy?
+    - How to deal with the poor sleep and headaches on febux?
+    - Waking at 3am ever since Febutaz tablet, how to stop it?
+    - Febuxostat got me to 4.2 (hooray) but the side effects are getting on my nerves.
+    - Great numbers on Adenuric, shame about how it makes me feel.
+    - UA is finally 5, woohoo, though Uloric is giving me some irritating problems?
+    - The good news is I'm at 260. The bad news is a handful of pesky effects from the feb.
+    - Uloric works a treat on my level but I could do without the headaches and queasiness.
+    - Ever since going on Adenuric my thighs and back ache like I've done a workout. It eased the week I ran out and came back when I restarted. Fine in bed, worse by afternoon. Does anyone recognise this?
+    - Got a nagging muscle soreness across the shoulders that began about when the Uloric did. Could be my desk but the timing bothers me. Heard of it?
+    - My calves have felt tight and sore since the febuxostat went up to 80. Physio can't find anything. Might the tablets be doing it?
+    - Not joint pain exactly, more in the muscles, and I never had it before febux. Wondering if it's a known thing with this drug.
+    - Three months on Feburic, UA is great, but my arms and legs feel heavy and achy all day. Have others had that?
+    - My Hb has slipped from 14.2 to 13 since going on Adenuric. Does that bounce back?
+    - Bloods show I'm slightly anaemic three months into febuxostat. Did anyone else get that, and did it sort itself out?
+    - Can Uloric lower your red cell count? Mine was always fine before.
+    - Hemoglobin dipped a bit on the first labs after febux. Temporary thing?
+    - Someone said their blood count fell on febuxostat and now mine has too. Should I expect it to recover?
+    - I can manage the dry mouth from Adenuric by sipping all day, but it makes me wonder what else it's doing inside. Not convinced it's worth it.
+    - Febuxostat gives me headaches and gritty eyes. I could put up with that, only if it does this on the outside, how's my liver faring?
+    - Honestly torn. The Uloric works but I'm parched and tired all the time, and that can't be good for the rest of me, can it?
+    - If febux dries my skin and eyes out this badly, is it harming things I can't see?
+    - Treating the side effects of my febuxostat with more products feels wrong. What damage can this drug cause?
+    - Is febuxostat actually a safe drug..?
+    - How has Adenuric held up safety wise?
+    - Should I trust Uloric, what's its history like?
+    - Do many people have problems on febux?
+    - Be straight with me, how risky is Uloric?
+    - Ha, thought so. So febuxostat nudged your blood count down as well? Did it climb back?
+    - Interesting, my Hb fell slightly on Adenuric too. Does it right itself in time?
+    - Oh so it's not just me with low hemoglobin on Uloric. Was it temporary?
+    - Makes sense now. And is mild anaemia from febux something that passes?
+    - Good to know! My red cells dropped a touch after going on febuxostat, do they normalise?
+    - Hair's been coming out since I went on febuxostat. I was on colchicine well before with no shedding. How do I stop it?
+    - Is Adenuric making me bald? It's the only new tablet. Any tips to save what's left?
+    - Noticing a lot more hair in the drain on Uloric. Anything to be done?
+    - My thinning started with the febux, not the other pills, so I blame that. Advice?
+    - Did anyone lose hair on febuxostat and find a way round it?
+    - Insomnia, low libido, breathless on Uloric, anyone??
+    - Does Adenuric cause erection problems or bad sleep?
+    - What else can febux do, tired, winded, dizzy?
+    - Other people's febuxostat side effects?
+    - Can't sleep and get puffed easily since Feburic. The tablets?
+    - Anybody get a sore head from Uloric?
+    - Slight headaches since starting Adenuric, common?
+    - Does febuxostat give you migraines?
+    - Dull head pain an hour after my febux, anyone else?
+    - Are headaches a thing on febuxostat 40?
+    - Been really thirsty with a parched tongue lately. Could be the Uloric, or just the air conditioning and hay fever
+    - I've noticed I'm tired and a bit dizzy. Febuxostat lists that, but it's also been a busy month, so who knows
+    - Mouth like sandpaper since Adenuric, although it might be the winter air. Is it a known effect?
+    - New thing is a dry throat at night. Wondering whether to blame the febux or my snoring
+    - Sleeping badly and cotton mouthed, possibly the febuxostat or possibly the bug going round?
+- id: taking-febuxostat-posts
+  entryId: taking-febuxostat
+  messages:
+    - I always had my allopurinol after dinner. Now I've been changed to febuxostat do the same rules apply?
+    - I skip breakfast and don't eat until 1pm. Will febuxostat still be absorbed properly if I take it when I get up?
+    - Got my first box of febuxostat plus a box of colchicine. Do I start them both the same day and just take the febuxostat once each morning?
+    - The pharmacist said once daily but didn't say whether that means every day for good or only when the gout is playing up. How is febuxostat meant to be used?
+    - Does it matter if my febuxostat is at 7am on work days and nearer noon at weekends?
+    - I work rotating shifts so there's no such thing as a regular mealtime. How should I fit in my daily Adenuric?
+    - My first pack of Adenuric has the days of the week on the foil and no other guidance from the doctor. Is it simply one a day with water, carrying on whether or not I have any pain?
+    - Starting Adenuric 80 tomorrow. Any practical tips on how to take it, time of day, extra water, that kind of thing?
+    - Does febuxostat need to go with a meal or is an empty stomach ok?
+    - What's the correct way to take febuxostat to get the most from it?
+    - Febuxostat makes me slightly queasy when I have it first thing with only a coffee, so I'm thinking of moving it to my evening meal. Is it just as effective taken with food and later in the day?
+    - I already take levothyroxine on an empty stomach at six and a statin at night, and now I have to fit febuxostat in somewhere. Does it need food or a particular time, or can it go with either of those?
+    - Starting febuxostat tomorrow. Morning or night, and does it need to be with food?
+    - Can I take Uloric on an empty stomach?
+    - Switching over from allopurinol, which I always had after dinner. Do the same rules apply for Adenuric or is there a different way to take it?
+    - With allopurinol I was always told to take it after food with a big glass of water. Now that I've changed to Uloric I'm not sure if that still applies. Can I just have it at bedtime, when I'm least likely to forget?
+    - I do shift work so my febuxostat gets taken anywhere between 6am and 2pm. Does the timing matter?
+    - Is febuxostat something I take every single day or only when the gout plays up?
+    - My husband has been taking his Adenuric only on the days his foot feels iffy, and sometimes with a meal and sometimes not. I don't think that's right. What are the proper instructions for taking it?
+    - I skip breakfast most days. Should I hold the Uloric until lunch or just take it when I get up?
+    - Any tips for someone on their first week of febuxostat 80mg? Mainly when to have it and whether I need anything alongside.
+    - I've just picked up my first month of febuxostat 40mg and the pharmacy was too busy to go through it. I take thyroid medicine on an empty stomach at six and everything else with dinner. Where should this one fit in?
+    - Does a heavy meal or an antacid stop febuxostat from being absorbed? I usually have it right after supper.
+    - Mum has been given Feburic and the instructions are in a language we can't read. How is it normally taken?
+    - Morning or night for febuxostat, does it matter?
+    - Can I take febuxostat with antacids?
+    - Can I cut my febuxostat tablet in half?
+    - Is febuxostat once or twice a day?
+    - Should I double up if I forget febuxostat?
+    - What's the best time to take Adenuric?
+    - What is usually given alongside febuxostat at the start?
+    - Is an empty stomach fine for febuxostat?
+    - Any instructions for using febuxostat properly?
+    - Do Tums interfere with Uloric if taken together?
+    - Do I take febuxostat every day, attack or not?
+    - Doctor, I got febuxostat 40 today. Should I have it in the morning or at night, and with meal or empty stomach? I am 39.
+    - Hi, I take pantoprazole before breakfast and an antacid sometimes. Where in the day should I fit my Uloric?
+    - What is the correct way to take Febutaz tablet?
+    - Feburic before or after dinner, please tell.
+    - Can I take my febuxostat at bedtime with milk?
+    - Uloric with food or without?
+    - Do you guys take your febuxostat at night or first thing, and does it matter?
+    - Any rules with febuxostat, like needing a meal or keeping it away from antacids?
+    - Leaflet for Adenuric says meals don't matter, but with allo I always had to eat first. What do you do?
+    - Is febuxostat ok on an empty stomach?
+    - Just switched to Uloric. With breakfast and a big glass of water like my old tablets, or doesn't it matter?
+    - How do you all have your febux, before food or after?
+    - The insert says any time, food or not. Is that really right for Feburic?
+- id: allopurinol-and-heart-posts
+  entryId: allopurinol-and-heart
+  messages:
+    - Is allopurinol safe for someone who's had a heart attack? Mine was three years ago and I've been fine since.
+    - I have two stents and mild heart failure, and now gout on top. Can I go on allopurinol with that history?
+    - My cardiologist and my GP are passing me back and forth about starting allo. I had a bypass in 2020 and have AFib. I know the other gout drug has a heart warning, does allopurinol have one as well?
+    - I read that allopurinol actually protects the heart and helps angina. Is that true?
+    - There was a lot in the news about gout drugs and the heart. Does taking allopurinol raise your risk of cardiovascular problems?
+    - Dad has coronary artery disease and a pacemaker. Is allopurinol the right gout preventer for a heart patient?
+    - Heart disease runs in my family and my calcium score came back high. Before I commit to daily allopurinol for my gout I'd like to know whether it's good, bad or neutral for the heart and arteries.
+    - I had a triple bypass two years ago and now have gout. Is allopurinol okay for someone with my heart?
+    - I've got a pacemaker and a history of angina, and after a third attack of gout the GP wants to start allopurinol. I'm wary of adding anything that could upset my heart. Is it considered a safe choice for cardiac patients?
+    - My cardiologist seemed pleased when I said I'd gone on allopurinol and muttered something about it possibly being good for the heart too. I had a heart attack at 55. Is there proof it helps, or at least that it does no harm?
+    - Mum has heart failure and AF, and the GP wants to add allopurinol 100mg. Is it safe with a weak heart?
+    - Read that allo can improve angina and is good for the arteries. Is that a real bonus of taking it?
+    - Just had a stent fitted. Can I carry on with my allopurinol as before?
+    - Is there any cardiovascular danger from allopurinol? Heart disease runs in my family and I have a leaky valve.
+    - Does allopurinol protect the heart as a bonus?
+    - Will allopurinol lower my risk of a heart attack?
+    - Is allopurinol safe after a bypass?
+    - Does allopurinol prevent strokes in heart patients?
+    - I have heart failure, can I use allopurinol?
+    - Was allopurinol tested in heart patients without gout?
+    - Is allopurinol the preferred one for people with coronary disease?
+    - Should I review my heart history before starting allopurinol?
+    - Can allopurinol cause heart problems later on?
+    - I read allopurinol has cardiovascular benefits, true?
+    - Is allopurinol okay with atrial fibrillation and a stent?
+    - Does allopurinol carry a heart warning?
+    - Doctor, I am 70 with heart failure and two stents. For gout I am now prescribed allopurinol. Is this tablet all right for a cardiac patient?
+    - Allo after a heart attack?
+    - Heard allopurinol is actually good for your heart as a bonus. Anything to that?
+    - I've got afib and had a bypass. Is allopurinol okay for a dodgy ticker?
+    - Heart fluttering since I went on allo, is that a thing?
+    - Can allopurinol make your heart race or skip?
+    - Ten days into Zyloric and getting a pounding heartbeat at night. Anyone?
+    - Irregular pulse as an allo side effect?
+    - Noticed skipped beats after my allopurinol was raised. Related?
+    - Bit better this morning though my heart's still fluttery. Could the allo be doing it?
+    - Had a funny turn with a thumping heartbeat yesterday, and the only new thing is allopurinol. Side effect?
+    - The racing pulse has mostly settled but it got me wondering about the Zyloric.
+    - Still getting the odd skipped beat. Do these gout tablets, allopurinol, cause that?
+    - Felt my heart pounding all evening after my allo, ok now. Is that known?
+- id: febuxostat-and-kidneys-posts
+  entryId: febuxostat-and-kidneys
+  messages:
+    - Can I take febuxostat with stage 3 kidney disease? My last eGFR was 48 and it's been stable.
+    - My eGFR has slipped from 62 to 54 since starting Uloric. Could the drug be harming my kidneys?
+    - The nephrologist picked febuxostat for me, saying it's processed by the liver and so is easier on weak kidneys. My creatinine is 1.8. Is that right, and is it safe for them over many years?
+    - I donated a kidney to my sister twelve years ago and have now developed gout. The specialist suggests Adenuric, and I'm very protective of the one I have left. Is it OK for somebody like me?
+    - Does the febuxostat dose need to be reduced when your GFR is below 30?
+    - Will Uloric protect my kidney function or make it worse in the long run?
+    - My mother has CKD 4 and has been prescribed febuxostat 40 for her gout. We are frightened of anything that might push her towards dialysis. How often should her renal function be checked on it?
+    - My eGFR has slipped from 62 to 51 in the year I've been on febuxostat. Could the drug be doing that?
+    - Nephrologist says febuxostat goes through the liver so it's easier on the kidneys. Is that right, and does it still need monitoring?
+    - I have a GFR of 24 and they've put me on 40mg febuxostat. Is it safe at that level of function?
+    - Mum has one working kidney and reacted badly to allopurinol, so now they're suggesting febuxostat. Do we need to worry about the kidney?
+    - Creatinine is up a little since starting febuxostat, has anyone else seen that?
+    - My kidney function is about 35 percent and the renal clinic wants to move me on to febuxostat for the gout. I'm anxious about any new drug at this stage. Is it considered safe for kidneys like mine over the long term?
+    - I've taken Uloric for four years and my uric acid is perfect, but my last two creatinine results have each been a little higher than the one before. Can febuxostat affect the kidneys, and how often should they be tested?
+    - Does febuxostat work with stage 3 kidney disease?
+    - My creatinine rose on febuxostat, should I worry?
+    - Does Uloric push more uric acid through the kidneys?
+    - Is febuxostat as effective as allopurinol in CKD?
+    - My eGFR fell after starting Adenuric, should it be reviewed?
+    - Can febuxostat inflame the kidneys in rare cases?
+    - How often should kidneys be tested on febuxostat?
+    - Is febuxostat kidney friendly for someone with CKD?
+    - Can I use Uloric with severely reduced kidney function?
+    - Does mild kidney disease change how febuxostat is used?
+    - Will febuxostat put strain on my one kidney?
+    - Is Feburic harmful to renal function?
+    - Doctor, my father's creatinine is 2.1 and uric acid 9.4. Nephrologist added febuxostat 40. Will it harm his kidneys further?
+    - Hi, I am 55 and after six months of Feburic my creatinine rose from 1.0 to 1.3. Can this tablet be the reason?
+    - Is Uloric all right to use with low eGFR?
+    - Is Feburic safe when my creatinine is 1.8?
+    - Febuxostat with stage 3 CKD
+    - Is Uloric gentler on the kidneys? My eGFR is in the 40s
+    - Creatinine went up a touch since I switched to febuxostat. Can it do that?
+    - is febuxostat hard on kidneys
+    - uloric and creatinine
+    - adenuric kidney damage
+    - febuxostat safe in ckd
+    - can uloric lower egfr
+- id: febuxostat-dose-posts
+  entryId: febuxostat-dose
+  messages:
+    - Is 40mg of Uloric enough or do most people end up on 80?
+    - I've been started on 80mg Adenuric straight off. Isn't that a lot for a first dose?
+    - After a month on febuxostat 40 my level is 6.4, down from 9.8. Should the dose go up or do I give it longer? No side effects and just one small flare.
+    - What would be the febuxostat equivalent of the 300mg allopurinol I was on?
+    - Been reading up on febuxostat before I begin. Why is the starting strength 80 in Europe and 40 in the States and only 10 in Japan? Which is right for gout?
+    - My consultant is talking about moving me to 120mg as I'm stuck at 370. Is that a safe amount and is it the maximum? I've been on febuxostat 80 for five months.
+    - On febuxostat since May. Could I take 80 one day and 40 the next to average 60? Forty leaves me just over target and eighty seems more than I need.
+    - eGFR is 28 and the nephrologist won't go above 40mg febuxostat. Is there a dose limit with bad kidneys?
+    - Has anyone begun febuxostat really low, like 20mg, and worked up slowly to avoid flares?
+    - How many mg of febuxostat for a uric acid of 10?
+    - Would every other day dosing of Uloric work? It's so strong that I wonder if I need it daily.
+    - How soon after starting can the febuxostat be increased, and what result would make the doctor do it?
+    - I'm 58kg and on the same 80mg as my 110kg brother in law. Doesn't size matter with febuxostat dosing?
+    - On Feburic 40 for six months with UA around 5.7 but I have tophi. Would you ask for 80?
+    - Is there anything above 120 if febuxostat still doesn't get you there?
+    - The GP admits she's never prescribed febuxostat before and asked what dose the hospital wanted, and the letter doesn't say. What's normal?
+    - What's the smallest effective dose of febuxostat? I react to most things and would like to keep it low.
+    - I had to give up allopurinol and I'm nervous about the new drug. Is it reasonable to ask to go in at half the usual febuxostat strength? My urate is 540.
+    - Pharmacy gave me 80mg Uloric this month but I've always had 40. The doctor may have changed it after my last labs. Is doubling the usual step?
+    - My plan is febuxostat 40 for four weeks, retest, then 80 if I'm still over 360. Does that match how it's normally done? The GP is leaving it largely to me.
+    - How much further would my urate fall going from 80 to 120 of Adenuric? Trying to decide if the increase is worth it. I'm at 345 now with one tophus.
+    - I've got spare febuxostat and my home meter says 7. Can I just take two tablets a day until I see the rheumy? They're 40mg and the appointment is in March.
+    - Dad is 83 and has been put on febuxostat 80. Should older people be on less?
+    - I couldn't get on with allopurinol at 100 so seeing such a big number on the new box worried me, I'm only 60kg and my level is 470. Is 80mg febuxostat a high dose
+    - In India my doctor gave me Febutaz 40 twice a day, and here they say 80 once. Is the total daily amount what counts, and is it the right amount?
+    - How does the doctor pick between the strengths of febuxostat, by the blood test or by how many attacks you get?
+    - Febuxostat 80 took me from 560 to 290 in a month. Is this likely to be my permanent dose or does it get adjusted again? I see the consultant in June.
+    - I'm wondering if 40mg is too timid given I started at 11.3 and have had gout for twenty years.
+    - Is there a 60mg option for Uloric or do you have to jump from 40 to 80?
+    - Do you titrate febuxostat in small steps the way you do with allo, or is it one size fits all?
+    - My liver numbers were slightly up before starting, so would they use a reduced dose of febuxostat for me?
+    - Anyone here on 120mg of febuxostat long term, and how did your doctor decide that you needed that much?
+    - Switching to febuxostat next week after 600 of allopurinol didn't do it. What strength should I expect to be given?
+    - Should I be on 40mg or 80mg of Uloric?
+    - Six weeks on febuxostat 40 and my UA has only gone from 9.4 to 6.7. Is it time to ask for the higher strength?
+    - I'm switching from 300mg allopurinol because of stomach trouble. What amount of febuxostat would match that?
+    - Could I take febuxostat 80 every other day instead of 40 daily? The 80s are the same price so it would halve the cost.
+    - My level is 340 on 80mg febuxostat and the consultant is talking about 120 because of my tophi. Is that a big jump?
+    - In Japan I was given 10mg of Feburic and told it would go up slowly. Back home the smallest tablet is 40. Why such different doses?
+    - Is 20mg of febuxostat enough to do anything?
+    - How does the doctor pick the febuxostat strength, is it by weight or by how high your uric acid is?
+    - 40mg leaves me at 6.3 and 80mg takes me down to 3.5. Is there such a thing as 60mg of Uloric?
+    - I've been on the same 40mg of febuxostat for two years with no blood test and had two flares this winter. Might the dose be too low?
+    - Can I put my own febuxostat up to two tablets until I see the doctor next month?
+    - My plan is 40mg febuxostat for a month, test, then 80 if I'm still above 6. Does that match how it's usually done?
+    - Prescription came through as febuxostat 120mg and I was expecting 80. I've never taken it before. Could that be a mistake?
+    - Alternating 80 and 40 of febuxostat on different days, good idea or bad?
+    - The doc doubled my Uloric after only two weeks, isn't that too soon to judge?
+    - Is going from 80 to 120 of febuxostat likely to lower my urate much further? I'm at 385 now.
+    - Why does febuxostat come in such small milligrams compared to allopurinol, and how many do I need?
+    - What blood result would make them increase my febuxostat?
+    - I'm in India and the chemist stocks Febutaz in 20, 40 and 80. The doctor's handwriting is unreadable. Which is the usual one for a uric acid of 8.6?
+    - US label stops at 80mg but I see Europeans on 120mg of febuxostat. Can my doctor go above 80 if I'm not at goal?
+    - Husband's been told to take half a febuxostat for four weeks and then a whole one. Is that the normal way to dose it?
+    - Still 0.41 after three months on 80 of Adenuric, what would the next dose be?
+    - How much febuxostat do most people end up on?
+    - I began on 40mg of febuxostat in June with a UA of 10.2, and at my recheck it was 6.4. The doctor says that's close enough but I still get twinges. Would most people be moved up to 80 at that point?
+    - I was on 400mg of allopurinol before I had to come off it, and now I've been given just 40mg of Uloric. That seems a tenth of the amount. Is it really enough, or should I be on the bigger tablet?
+    - The only strength my pharmacy carries is 80mg and I'm nervous about beginning that high because I flare easily. I've heard some countries start febuxostat at 10 or 20. What starting dose is actually recommended?
+    - After a year on 80mg Adenuric my urate hovers around 350 and the lumps on my fingers haven't changed. The consultant has floated the idea of 120mg. How do they judge whether someone needs the top dose?
+    - To save money I've been thinking of taking my 80mg febuxostat on Monday, Wednesday and Friday only, instead of the 40mg every day that I was prescribed. It works out about the same per week. Would that dosing be equivalent?
+    - My father is 82 and has been started on febuxostat 80mg, the same as my 45 year old cousin. I assumed the dose would be tailored to age or size. How is the amount for each person worked out?
+    - I had my blood done just sixteen days after starting Uloric and they've already rung to say go up from 40 to 80. I expected to stay on the first strength for months. Is it normal to change the dose that quickly?
+    - My level on 40mg of febuxostat bounces between 5.8 and 6.6, so sometimes I take a second tablet after a heavy weekend. I haven't told the doctor. Is it better to be on a fixed higher dose instead?
+    - Just been handed my first prescription for febuxostat after years of flares, with a urate of 610. I'd like to know what dose people usually begin with, what it can go up to, and what decides it.
+    - The hospital letter says febuxostat 80mg once daily but the GP's repeat has come through as 40mg, and nobody can tell me which is intended. My last uric acid was 7.9. Which would be the more usual dose?
+    - Is 80 mg of febuxostat a high dose?
+    - My level is very low on febuxostat, should the dose come down?
+    - Side effects began when my Uloric was increased
+    - Still above goal on 40 mg of febuxostat, will it be raised?
+    - Why are febuxostat strengths different in Europe?
+    - How is the febuxostat amount chosen after a switch?
+    - Can I alternate 40 and 80 of Uloric?
+    - What's the top dose of febuxostat?
+    - When would Adenuric go up to 120?
+    - Can I lower my own febuxostat?
+    - What strength of febuxostat do people start on?
+    - Hello, my uric acid is 10.2 and I am taking febuxostat 40 mg. Age 42. Is 40 sufficient or should it be 80?
+    - Sir, doctor has written Febuget 40 twice daily, but internet says once. What is the proper amount for level 8.5?
+    - My husband is on Adenuric 120 mg. That sounds like a lot. How do they choose the strength?
+    - How many mg of Feburic for uric acid 7.9?
+    - Hello, with febuxostat 80 my level is 3.8 and with 40 it was 6.5. I am 53. How does the doctor decide which strength I should remain on?
+    - They started me on 80 of Adenuric and it seems like a lot. What do people normally get?
+    - How much Uloric equals 300 of allo?
+    - 40 of febuxostat only got me to 6.5. Is doubling it the usual next move?
+    - Doc wrote me Uloric 80 but that seems a lot. Any reason not to begin on half and bump it up on my own if the numbers stay high?
+    - I've been given febuxostat. Could I go in at a lower strength and increase it myself depending on my bloods?
+    - The pharmacy gave me Feburic 40. If my level isn't down in a month can I just go to two a day?
+    - Would it be daft to ease into Adenuric with a smaller dose first, then step up when I feel ready?
+    - They only do the 80s and 120s where I live. I'd rather start febux low and work upwards as needed, is that ok?
+    - My UA came back at 2.4 on Uloric 80. Am I on too much?
+    - 2. With urate down to 160, do I still need the top strength of Adenuric?
+    - Is 80mg febuxostat overkill when my last blood was 0.17?
+    - Level is really low now, should the febux dose be reviewed?
+    - Does a result of 2.8 mean my Feburic is set too high?
+    - Alter my Uloric dose or just take it at night?
+    - 'Adenuric: go up a strength, or switch to mornings?'
+    - Febuxostat not quite right. Adjust the amount or the timing?
+    - Should my febux be changed from 40 to 80?
+    - Lower the Feburic or move it to bedtime?
+    - I'm just over target on 40 Uloric. Can I stay there and hope it drifts down as deposits clear, or must I go up?
+    - Would it be a gamble to refuse the 120 Adenuric and wait for my urate to fall by itself on the current strength?
+    - Is holding at this febuxostat dose reasonable with a level of 370, given it might improve with time?
+    - Rather not increase the febux. Any chance my numbers come down further on the same amount?
+    - Stay on 80 a few more months and see, or is that asking for trouble?
+    - So would 80 of Uloric be about the same strength as 300 allo?
+    - What does 40mg febuxostat work out to in allopurinol terms?
+    - I was on 600mgs allopurinol, how much Adenuric matches that?
+    - Is there a conversion between feb and allo doses, like 80 equals 500?
+    - Guessing my 80mg febux is a lot stronger than the 200mg Zyloric I had?
+    - Worth having another go at Uloric but at half the strength?
+    - Could I retry Adenuric on 40 instead of 80?
+    - Would a smaller amount of febuxostat suit me better second time round?
+    - Should I give feb one more chance, starting really low?
+    - Is going back on febuxostat with less mg sensible?
+    - how many mg of febuxostat are you on?
+    - Uloric 40 or 80, which do you take?
+    - what's the usual Adenuric dose?
+    - what strength is your Uloric?
+    - how much feb do people take daily?
+    - Not wild about taking 40 one day and 80 the next, but is that gentler than 80 every day, or would the ups and downs bring on flares?
+    - Would swapping between 80 and 120 of Adenuric on alternate days work, or should I just commit to the top strength and get it over with?
+    - Torn between going straight to the higher febuxostat and doing every other day. Does a seesawing level cause attacks?
+    - Is it better to hit it hard with 80mg Uloric now so I can drop back sooner, or average 60 by alternating?
+    - I could do high dose Mon Wed Fri and low the rest to spare my liver, but might the swings be worse than a steady 120 of febux?
+- id: febuxostat-time-to-work-posts
+  entryId: febuxostat-time-to-work
+  messages:
+    - How fast does Uloric bring uric acid down?
+    - I've taken febuxostat for ten days and have bloods on Monday. Is that too early to see any change?
+    - Six weeks on Adenuric and I don't feel any different, toe still grumbles. When should I start noticing a benefit?
+    - Does febuxostat kick in from the first tablet or does it need to build up in your system?
+    - Started 40mg febuxostat with a level of 9.2 and I have a hiking trip in two months. Will it be doing its job by then? Allopurinol didn't agree with me.
+    - Allopurinol took ages to move my numbers. Can I expect febuxostat to be quicker, days or weeks?
+    - How long did it take on febuxostat before you could tell that it was working?
+    - My husband is a month into Feburic and wants to give up as nothing seems to be happening. How long is a fair trial? He hasn't had a repeat blood test yet.
+    - When does febuxostat reach its full effect? I dropped two points in a fortnight and wonder if there's more to come.
+    - Roughly how many weeks on Uloric until I'm under 6?
+    - Blood test is booked for 14 days after my first Adenuric. Is that too early to show anything?
+    - How soon after starting Uloric should I see my uric acid drop?
+    - Three weeks on febuxostat 40 and my feet are no better. How long does this stuff need?
+    - Six weeks into febuxostat and my blood result is already lovely, but my feet feel just as gouty as before. How long does it generally take for the drug to make a difference you can actually feel?
+    - I started 40mg of Uloric on the first of the month with a level of 9.7, and the doctor wants labs after only two weeks, which seems very soon. Does it really bring uric acid down that fast?
+    - For those on Uloric, how many months was it before you really felt the benefit?
+    - I've got a big trip in eight weeks and have just been started on febuxostat. Will it be doing its job by then?
+    - Switched over from allo last Monday. How many days until the febuxostat is at full strength in my system?
+    - Does febuxostat lower urate from the first dose or build gradually?
+    - Doc says be patient with the Feburic but it's been a month and I'm paying out of pocket. When can I fairly judge if it's working?
+    - How soon can I retest after starting febuxostat?
+    - Two weeks on Uloric and still in pain, is it working?
+    - When will febuxostat stop my attacks?
+    - How fast does febuxostat drop uric acid?
+    - Does febuxostat give relief right away?
+    - How long before Adenuric clears crystals?
+    - When does Feburic kick in after starting?
+    - A month into febuxostat, should I see results by now?
+    - If febuxostat works in a fortnight, do I carry on afterward?
+    - What happens if the two week febuxostat test is still high?
+    - How many months until I feel the benefit of Uloric?
+    - Is it too soon to say febuxostat has failed after six weeks?
+    - Sir, I have taken febuxostat for eight days, starting value 9.6. In how many days will it become normal?
+    - Hello, my mother was changed to Adenuric last week. She is 69. When should she begin to notice a benefit?
+    - How quickly does Feburic bring the uric acid down?
+    - How many weeks does febuxostat need to show results?
+    - How fast does Uloric work?
+    - Two weeks on febuxostat, when should I see the number move and the pain back off?
+    - Those on Adenuric, how many weeks before your bloods looked good?
+    - I am sugar patient (HbA1c 7.8) and uric acid 8.2, since six weeks taking glimepiride and febuxostat 40. what to do now, when to check again
+    - uric acid was 9 and fasting glucose 140, doctor started feburic 40 with diabetes tablet and antacid one month back. please tell further course
+    - taking febutaz 80 and metformin from 3 months for uric acid and type 2. should I continue or test again, what is next
+    - Having BP, sugar and high uric acid 7.9. On febuxostat for 8 weeks now along with other tablets. what is the follow up needed
+    - my mother diabetic, uric acid 8.6, started febuxostat 20 days ago. how we know it is working and what after this

@@ -1,0 +1,1601 @@
+- id: is-this-gout-posts
+  entryId: is-this-gout
+  messages:
+    - Woke at 3am with a red, throbbing big toe and I can't think of anything I did to it. Gout?
+    - I've never had gout but my dad did, and now the joint at the base of my toe is swollen and too sore for a sock. Is that what this is?
+    - Male, 46, bit overweight. Went to bed fine after a barbecue and woke unable to put my right foot down. The side of the foot by the big toe is shiny and hot. No injury that I know of. Does that sound like gout to you?
+    - How can I tell whether my foot pain is gout? It came on fast and it's near the big toe.
+    - Third time this year my ankle has swelled up overnight for no reason and then gone after a week. Could I have gout?
+    - My friend took one look at my toe and said gout. I'm only 33 and don't drink much. Could he be right?
+    - I haven't seen anyone yet as I have no insurance. Pain started Tuesday in the ball of the foot, was unbearable by Wednesday, pink and puffy, and ibuprofen helps some. Do you think it's gout?
+    - Is this gout or am I imagining things? The toe has been hot and sore twice now, both times after a heavy weekend, and both times it went away before I could get an appointment.
+    - Sudden pain in my knee, warm and swollen, came on after a weekend away. I'm wondering if it might be my first gout attack.
+    - Are there any home checks to work out if a sore toe is gout?
+    - My wife's big toe joint has gone red and she says it feels like it's being crushed. She's 64 and on water tablets. We looked it up and everything points to gout, but we aren't sure. What do you reckon?
+    - I get a sharp pain in my big toe every few months that lasts two days. Might that be the start of gout?
+    - The telehealth doc said probably gout without seeing my foot. How do I know if that's really what I've got?
+    - Top of my foot is swollen and burning and it hurts to wiggle my toes. Is that gouty?
+    - I've had gout in the left toe before, but this is in the right heel and feels different, more of a pulling pain. It came on over about a day. Is this my gout again or should I be thinking about it afresh?
+    - Not diagnosed, but I think I may have gout. Where do I go from here?
+    - Could a swollen, red finger knuckle that appeared overnight be gout? I've never had it anywhere before.
+    - Does it sound like gout if the pain came out of nowhere, peaked the same night and was gone in five days?
+    - Looking for opinions before I bother the GP. Big toe stiff and sore since Saturday, a little red on the side, worse at night, and I did have mussels and a few pints on Friday. Am I joining the gout club?
+    - My foot is killing me and Google says gout, is it likely?
+    - I'm a 29 year old woman with a hot swollen toe joint and everyone keeps joking that it's gout. Could it actually be?
+    - What would make you say yes that's gout versus no it isn't?
+    - For two years I've had these mystery episodes in my feet, always sudden, always one side, and on crutches for a week each time. Nobody has put a name to it. Reading about gout, it all seems to fit. Am I on the right track?
+    - Swollen second toe, very tender, started yesterday evening and kept me awake all night. Do I have gout?
+    - Is it gout if it hurts most when I first stand up and the joint looks a bit purple?
+    - My son is 24 and has been limping for three days with a fat red toe. His grandad had gout. Should we suspect the same?
+    - I thought gout was for old men who drink port, but I have every symptom on the NHS page, sudden pain, heat, swelling, shiny skin. I'm a fit 38 year old cyclist. Could I really have it?
+    - Not sure if what I had last week was a gout attack.
+    - Wrist blew up overnight, can't turn a door handle, no fall or anything. Gout maybe?
+    - How do I find out for certain if these toe pains are gout?
+    - The pharmacist thought it looked like gout and the nurse thought not. It's the outside edge of my foot, red patch about the size of a coin, very painful for four days and came on in the night. What's your guess?
+    - First time with anything like this, toe feels dislocated and is twice its size. Is this what gout is like?
+    - Both my uncles have gout and I've started getting a hot ache in my toe after drinking. Have I got it too?
+    - I'm in denial a bit, but is a throbbing big toe after Christmas dinner always gout?
+    - I woke up with what I thought was cramp in my foot, and by lunchtime I couldn't get my work boot on. It's now day two, red and swollen round the toe joint. Never had anything like it. Would you say this is gout?
+    - I've had gout confirmed in my foot before, and now my elbow has come up red and sore in a few hours. Is this likely to be gout as well?
+    - Went to bed fine and at 4am the joint at the base of my toe felt like it was in a vice. It's shiny and swollen and I can't put a sock on. I'm 44 and like a beer. Does that sound like gout?
+    - How can I tell whether what I've got is gout? I've never had it before.
+    - Third time this year my foot has swelled up for a week and then gone back to normal. My dad had gout. Could I have it too?
+    - My ankle blew up overnight after a steak dinner and a friend says it's classic gout. Is he likely to be right?
+    - Sudden burning pain on the side of my foot, a bit pink, hurts to touch. Gout maybe?
+    - I'm a 58 year old woman and my finger joint went red and very sore in a matter of hours yesterday. I always thought gout was for men's toes, but Google keeps suggesting it. Could it be?
+    - For the second time since Christmas my instep has swollen up overnight, gone hot, and made it impossible to wear a shoe. Last time it cleared in eight days and I never got it looked at. Could this be gout?
+    - Haven't seen a doctor yet. Throbbing toe for two days, worse at night, even the duvet hurts. What do you think it is?
+    - What are the giveaway signs that a sore foot is gout and not just a sore foot?
+    - My husband is hopping round the house with a swollen toe that came from nowhere. He takes a water tablet and had a boozy weekend. We're guessing gout but how would we know for sure?
+    - 'Does this fit gout: sudden onset, one knee, warm, very stiff, gone in six days?'
+    - I had something similar two years ago that I put down to new shoes, and now it's back in the very same joint. I'm starting to suspect gout.
+    - My toe has been sore and swollen for three days for no reason I can think of, should I be thinking gout?
+    - I'm only 27 and fit but my big toe is doing everything the gout pages describe. Could it really be that?
+    - The telehealth doctor said probably gout after a two minute call. The top of my foot is puffy and sore and it came on over one evening. Do my symptoms match or should I be doubtful?
+    - What would make you say yes, that's gout, about a painful swollen ankle that came on overnight?
+    - I have gout in my toe normally, but this pain in the arch feels different and came on slowly. How do I know if it's the same thing?
+    - Not sure if it's gout, the ball of my foot is swollen and I can hardly stand on it since this morning.
+    - Pain came on fast, peaked the next day and ibuprofen helped a lot. Would that pattern make you think gout?
+    - Can you tell me if I've got gout from a description? Right foot, big toe knuckle, dark red, about twice its size, started Tuesday night, no temperature, and I can't think of anything I did to it.
+    - I'm a 49 year old delivery driver and since about two this morning my right big toe has been so painful I could cry. It's red and tight and I haven't hurt it. My mate says gout. What do you reckon?
+    - Every few months I get two or three days of bad pain in one heel or ankle, always after a party. Am I looking at gout?
+    - My coworker saw me limping and said straight away that's gout. What would point to it being that?
+    - I'm wondering if the mystery foot pain I've had on and off for years has been gout all along. It comes suddenly, swells, then vanishes.
+    - Hot, tight, angry looking joint that appeared overnight, what are the chances it's gout?
+    - Mum is 80 and her big toe has suddenly become red and so tender she won't let us near it. She's well in herself and eating normally. Is gout the likely explanation?
+    - The joint below my big toe is pink and throbbing and it came on while I was watching TV, is that how gout behaves?
+    - Second toe is swollen and aching since yesterday and my uric acid has been borderline in the past. Is this it starting?
+    - I don't drink and I'm not overweight, but the symptoms seem to line up with gout. Am I on the right track?
+    - Is it gout if it hurts this much and there's no bruise or cut?
+    - Came back from a cruise with a foot like a balloon and a toe that pulses with my heartbeat. Never had anything like it. Before I book the doctor, does it seem like gout to you?
+    - I've been googling my symptoms all night because I can't sleep for the pain in my foot, and everything points to gout, but I'm a 35 year old woman. How can I be sure that's what it is?
+    - Wrist was fine at dinner and unusable by breakfast, red and puffy. Gout runs in the family. Is this how it starts?
+    - The pain is right where the big toe meets the foot and it's worst at night. Am I right to suspect gout?
+    - Swollen red foot and no injury, is gout the obvious answer?
+    - My wife is 61 and on blood pressure pills, and yesterday her ankle came up hot and pink over a few hours for no reason. She's fine in herself. Her brother has gout. Do you think that's what she has?
+    - Started as an ache after golf, by midnight I couldn't put the foot down, and now the joint is purple red and warm. No temperature. Is this what you all have?
+    - Doctor says he's 70 percent sure. Symptoms were overnight pain in the instep, swelling, couldn't bear weight, urate 430. I'd value a second opinion from people who've had it.
+    - Woke up Tuesday with the joint of my big toe red, fat and so tender I can't wear a sock. Didn't bang it. I'm 44 and like a beer. Sound like gout to you?
+    - I've been told it's gout by one doctor and not gout by another and I'm going round in circles. Hot toe, three episodes, each about a week. What's your gut feeling?
+    - It feels like my toe is dislocated and needs to pop, and it's swollen on one side. A friend said that's exactly how his gout feels. Could mine be?
+    - My teenage son looked up my symptoms and announced I have gout, which I thought was for old colonels. Swollen toe knuckle, shiny skin, came on overnight, hurts to even look at. Is he likely to be right?
+    - Sorry for the long story, but I've had a sore knee, then a sore heel, and now a really angry toe, all in six months and each lasting about a week. I drink a fair bit. Am I right to think it's all gout?
+    - I had a colleague's leftover tip to try cherry juice and rest and it cleared in five days. Does the fact it cleared up like that mean it was gout?
+    - Pain on the outside edge of my foot, a bit pink, came on after a weekend of barbecue and eased with ibuprofen. My dad has gout. Have I got it too?
+    - Is there a checklist I can go through to see if what I had last week was a gout attack?
+    - Google says gout, my wife says gout, but I can still walk on it and it's only a bit swollen. What do you lot think?
+    - I'm a 31 year old woman, vegetarian, and the urgent care doc said probably gout after a two minute look at my foot. Does that seem likely?
+    - First post. Knee swelled up overnight, warm, very painful, lasted nine days, naproxen helped a lot. Bloods not back yet. Would you bet on gout?
+    - Third time this year my ankle has ballooned overnight for no reason and then been fine ten days later. Never seen a doctor about it. Am I looking at gout?
+    - I had a level of 7.4 at my last physical and ignored it. Now the joint at the base of my toe has been sore for three days, though only mildly swollen and I can get a shoe on. Is this my first attack?
+    - Been getting stabbing pains in my toe joint that last a few seconds, several times a day, no swelling. Brother has gout so it's on my mind. Is that how it goes?
+    - I wish I could attach a photo. Right big toe is about half as big again as the left and glossy. Does that ring any bells with you gout veterans?
+    - I was diagnosed years ago and know my usual attacks well, but what I have now is more of a deep ache with a bit of puffiness around the ankle bone and no heat. Would you assume it's the gout again?
+    - Came back from an all inclusive and two days later can't get my shoe on, pain centred on the big toe knuckle. Never had anything like it. Please tell me it's not what I think it is.
+    - The pain came on during the night after a seafood dinner, peaked the next afternoon and was nearly gone in a week with some Advil. By the time I saw the doctor there was nothing to see. Does that story say gout to you?
+    - Known gout, on allo, but this wrist pain came on slowly over a week which isn't my usual. How do I tell if it's the gout or not?
+    - 'Does this sound gouty: heel and ankle, agony for 3 days, then peeling off gradually, twice since Christmas?'
+    - How can I tell at home whether it's gout? Can't get an appointment for two weeks.
+    - I'm 52, a bit overweight, and on Saturday I woke at four with my right big toe feeling like it had been hit with a hammer. It's red, tight and I can't bear the sheet. I've done nothing to it. Is this gout?
+    - I'm a 35 year old runner and assumed I'd overdone it, but this is the second time the same toe has gone red and throbbed at rest, and I hadn't even run that week. Should I be suspecting gout?
+    - Not diagnosed but I have a strong suspicion. What would make you say yes that's gout?
+    - UA came back 7.1 and I get a sharp pain in the ball of my foot on and off. Is that enough to say I have it?
+    - My husband's been limping for three days with a hot shiny knuckle on his toe and insists he must have stubbed it in his sleep. I think it's gout. Who's right?
+    - I've had gout in the left toe before but this is a different feeling, more of a burning across the top of the right foot. Same thing or not?
+    - Had what I thought was a sprain in 2021 and again last spring, both in the same toe, both out of nowhere. Reading this forum I'm beginning to wonder if those were attacks.
+    - For two years I've had spells where the top of my foot swells and I limp for five or six days, usually after a weekend away, then it vanishes. X-ray was normal and nobody's done bloods. Could these be gout attacks?
+    - Both feet ache after work and one big toe clicks and is sometimes a little red. I'm overweight and 55. Should I be thinking gout?
+    - I'm only 26 and fit so I keep telling myself it can't be, but the base of my toe is swollen and the duvet hurts. Am I in denial?
+    - My ankle swelled up overnight, could it be gout?
+    - Does a gradual constant ache sound like gout?
+    - Should I take a photo of my toe in case it's gout?
+    - It's happened twice and gone away, do I have gout?
+    - How can I tell if this sore knee is gout?
+    - Woke up with a red throbbing toe, is that gout?
+    - The pain crept up over months, might that be gout?
+    - I think I had gout last week but it settled, how do I know?
+    - Can I work out myself whether it's gout?
+    - What makes foot pain more likely to be gout?
+    - Never been diagnosed but my big toe keeps blowing up
+    - This feels different from my usual, is it still gout?
+    - Hello doctor, I am 38 years male. Yesterday morning I woke with my right big toe red and swollen, no injury at all. Never had such thing before. What can it be?
+    - My husband is 52 and drives a truck. The side of his foot puffed up overnight and he cannot bear the sock. His brother has gout. Does this sound like the same?
+    - Sir, since 3 days pain in left ankle with swelling and warmth. Same happened in March and went by itself. X-ray normal. Is it due to uric acid or other problem?
+    - I am a 61 year old woman with a throbbing joint under my toe that comes and goes. I have not had any blood work. Could I have gout?
+    - Hi, I have pain in both feet from two months, mostly in the evening. Slight swelling also. My neighbor says it is gout. Is she right?
+    - Good evening, age 44, weight 92 kg. After a wedding party my toe became shiny and too painful to touch. Please tell what is my problem.
+    - Doctor, my thumb of right leg is paining and reddish from Sunday. I did not hit anywhere. Uric acid not checked yet. Kindly tell the diagnosis.
+    - I get a sharp burning in the ball of my foot every few months, lasting about four days. I am 47 and otherwise healthy. I looked online and wonder whether it might be gout.
+    - My mother, 68, has a sore pink knuckle that came up suddenly. She thought insect bite but there is no mark. Are these symptoms of gout?
+    - Dear doctor, I am 29, having mild pain in toes and fingers on and off. Uric acid 6.9. Am I suffering from gout or I am thinking too much?
+    - Woke up with a hot swollen toe, no injury. Do you think it is gout?
+    - Foot red and tender for three days. What could this be, doctor?
+    - Big toe joint hurts when bending, uric acid 7.3. Do I have gout?
+    - How can I be sure that my ankle pain is really from gout?
+    - Sudden foot pain at 3 am, can't touch it. Gout or something else?
+    - Respected sir, I am a 46 year old shopkeeper. From last Thursday the joint below my big toe is swollen and I cannot keep the foot on the floor. No fall happened. I have BP also. Please suggest what it is.
+    - Hello, my boyfriend is 31 and woke up saying his foot feels like it is full of glass. It is pink along the inner edge. He had a lot of beer and ribs this weekend. Any idea what is going on?
+    - I am a retired nurse of 70. Twice this year my instep has turned hot and puffy for a week, then cleared entirely. I have not mentioned it to anyone yet. Might I be developing gout?
+    - Doctor, there is pain in my second toe and slight swelling since ten days, more at night. I am 33, female, uric acid 5.9, vitamin D 14. Is this the starting of gout or not?
+    - Hi, I am 55 and overweight. My left ankle gets swollen every two or three months without reason and a painkiller settles it. What disease could I be having?
+    - Good morning, I have a stabbing feeling at the base of my toe when I walk, and the skin looks tight and glossy. It began yesterday. My coworker thinks gout. What is your opinion?
+    - Sir, my brother aged 40 is limping since two days, toe is like a tomato. He has not done any test. We are thinking uric acid. Are we correct?
+    - For about a year I have had an ache across the top of my foot, never really red. I am 62 and take a water pill. My daughter keeps saying gout. Does it fit?
+    - Hello doc, I am 27, and my knee and toe hurt after eating beans and drinking last night. There is little swelling. Is this already a sign of gout?
+    - I have attached a photo of my right foot. The area near the big toe is raised and warm since the weekend. Male, 49, no medicines. Kindly look and tell if it is gouty.
+    - My wife is 58 and has sudden pain in one toe joint, cannot wear her sandals. Sugar and thyroid are normal. We do not know whether to suspect gout. Please advise.
+    - Dear doctor, on and off swelling in my feet with severe pain for five or six days, then totally normal for months. This is going on three years. What is this condition?
+    - Hello doctor, I am 36 weeks into a new job with a lot of walking, and on Friday my toe joint went red and fat overnight. I am 52, male. I cannot think what I did. Does it seem like gout to you?
+    - Sir, age 30, uric acid 7.0. There is a pricking pain in the big toe for few seconds, many times a day, without swelling. Is this gout pain or something different?
+    - My aunt is 75 and her foot has been sore and rosy around the toes since Wednesday. She has no fever. The home help mentioned gout. How would we know?
+    - Doctor, I got severe pain in the middle of my foot after a barbecue, could not stand for two days, and now it is vanishing. Was that a gout attack? I am 43.
+    - Hi, female, 50, on no medication. One toe is swollen, tender and keeps me awake, and this is the second time since Easter. What do you suppose is wrong with it?
+    - Swelling near big toe since morning, very painful. Is it uric acid?
+    - My ankle is hot and sore for no reason. Might it be gout?
+    - Hello, I am a postman of 57. For the third time in two years the knuckle of my big toe has blown up and gone scarlet. It always clears in a week. What am I dealing with?
+    - Doctor, my husband has pain in the foot which started suddenly while sleeping, with little swelling on the top. He is 39 and uric acid is 7.4. Please tell what he is suffering from.
+    - Good day, I am 45, and my right heel and toe are painful and a bit inflamed after a fiesta. I have no lab result yet. Is it arthritis from uric acid?
+    - Hi, I have never had foot trouble until this week. Now the ball of my foot is so tender that I cannot rest it on the car pedal. I am 48. Is that how gout behaves?
+    - Sir, my father is 62 and his little toe and outer foot are swollen and warm for four days. He takes BP medicine. We want to know if this can be gout.
+    - Toe joint swollen twice this year, then fine. What is it?
+    - Painful red lump beside big toe overnight, I am 51. Gout?
+    - Do my symptoms of night pain and shiny toe suggest gout?
+    - Dear doctor, my grandmother is 82 and one of her toes has become swollen and glossy since the weekend. She winces when the blanket touches. No fever. What might it be?
+    - Hello, I am 34 and after a night out my foot hurts at the big toe so much that I walk on my heel. Never happened earlier. Could this be gout already?
+    - Sir, I get swelling in one ankle after every long journey with heavy meals, and it pains for five days. Age 47. I have not tested anything. Please tell the problem.
+    - Never had it before, but the top of my foot is red, warm and I can't bear a shoe. What do you reckon?
+    - Does this sound like gout?
+    - Woke up with a fat red toe
+    - Not diagnosed but suspicious
+    - Went to bed fine, woke up feeling like someone took a hammer to my foot. No injury. Is this what I think it is?
+    - Third time this year my ankle has swollen for no reason and then gone away in a week. Gout maybe?
+    - Coworker saw me limping and said that's gout mate. How would I know if he's right?
+    - Dull ache in the ball of my foot for months, never red, never awful. Could that even be gout?
+    - Big toe is sore when I bend it but I can touch it fine. Am I just being paranoid because my dad has it?
+    - Can't see a doctor for two weeks. Is there some way to tell at home whether it's gout?
+    - Side of my foot went red and puffy overnight after a weekend of beers. Never had this before. Is it the G word?
+    - Pain came on over a few hours, lasted three days, then vanished like nothing happened. Sound familiar to you guys?
+    - Little toe is swollen and throbbing and I didn't hit it. Can anyone tell me if that's gout?
+    - Looking back I've had these mystery foot episodes for years. Could it have been this the whole time?
+    - Not looking for a diagnosis, but hot knuckle, shiny skin, came from nowhere. Thoughts?
+    - Pic of my toe, opinions?
+    - Both of my parents have it and now my toe joint is hot and puffy. Is it my turn?
+    - It only hurts when I walk and there's barely any swelling. Would real gout be worse than this?
+    - Woke with my ankle so sore I had to crawl to the toilet, did nothing to it. I'm 38. Gout?
+    - Been getting sharp jabs in my big toe on and off that last seconds. Is that how gout behaves?
+    - My wife thinks it's gout and I think I slept on it funny. How do we settle this?
+    - Could this be my first attack?
+    - Gout or not, what do you reckon??
+    - Could this be gout or am I way off?
+    - So do I actually have it or is it another problem?
+    - Not sure if what I've got is gout??
+    - Does that sound gouty to you or no?
+    - Every few months my toe swells up for a week and then goes back to normal. Never had it looked at, think it's gout?
+    - I've put up with these episodes since my late twenties and not seen anyone about them, would you say gout?
+    - No diagnosis as I avoid the GP, but my foot blows up twice a year. Sound familiar to you lot?
+    - This is maybe the sixth time it's happened and I still haven't been checked, is it likely to be gout?
+    - Had random painful red ankle spells for ages, always just waited them out. Could I have had gout all along?
+    - From what I've described, is gout likely?
+    - Do my symptoms fit gout?
+    - Think I might have gout, do you agree?
+    - Is that what gout is like or have I got it wrong?
+    - I'm beginning to doubt that gout could really do all this?
+    - Can what I've been having honestly be put down to gout?
+    - Struggling to believe my symptoms fit gout at all?
+    - Does gout even behave like this or is it something else?
+    - Not convinced that this whole thing adds up to gout?
+    - Beginning to think this might be gout?
+    - Could I have gout, I wonder?
+    - Now I'm unsure if it's gout I've got?
+    - Having doubts about whether this is even gout?
+    - Maybe I've got gout, maybe not?
+    - Did anybody else spend years chasing odd pains before someone finally said gout?
+    - Could all my unexplained niggles turn out to have been gout the whole time?
+    - Who here went from doctor to doctor with weird aches and it was gout in the end?
+    - Has a mystery pain of yours ever ended up being diagnosed as gout?
+    - Anyone have vague joint trouble nobody could explain, then learn it was this?
+    - so have i got gout?
+    - gout, yes or no?
+    - does this count as gout or what?
+    - would you say its gout?
+    - is that gout or something different?
+    - GP reckons it's gout, I have my doubts. Thoughts?
+    - Been told gout but it doesn't feel right to me, what do you think?
+    - Diagnosed with gout and not convinced. Views?
+    - Could the doc be wrong about this being gout?
+    - They say it's gout, im skeptical, anyone?
+    - Is it actually gout I've got?
+    - Am I sure this is gout?
+    - Could my gout diagnosis be wrong?
+    - Have I truly got gout?
+    - Is gout definitely what this is?
+    - No official diagnosis, never had a proper blow up for them to test, but my big toe aches a little all the time so I'm assuming gout?
+    - Doctor hasn't confirmed it since there's no swelling to draw from. I'm pretty convinced though, given the steady dull pain at the toe joint.
+    - I reckon it's gout even though nobody's said so, there's a mild throb in that joint most days.
+    - Self diagnosed so far. It's never been severe, just a permanent niggle at the base of the toe, does that fit?
+    - Still undiagnosed as I've not had a classic attack, only ongoing soreness in one toe that I put down to gout.
+    - Can this honestly be gout?
+    - Gout, or am I mistaken?
+    - Are we sure it's gout?
+    - Does that sound like true gout?
+    - Would this actually be gout?
+    - How can I work out whether it's gout or not. And if so what should I be doing.
+    - Is there some way to know for sure at home. I don't want to treat the wrong thing.
+    - Not certain this is gout at all. What would tell me, and would the treatment change?
+    - What separates gout from ordinary foot pain. I am unsure which I have.
+    - If this does turn out to be gout I'd like to handle it right, but how do I tell?
+    - I am on tablet for uric acid but heel is still paining. is this because of uric or some other reason please tell
+    - taking febuget since one month, now knee pain is there. is it uric acid pain or not
+    - My leg pains daily and report was 7.4, doctor gave medicine. How to know pain is from uric acid only.
+    - please help, ankle is hurting even with zyloric. is it gout or different problem
+    - Is my foot pain related to urate or something else, I am already using tablets.
+    - From what I've described, is it gout?
+    - Do my symptoms fit gout, you reckon?
+    - Would you say that's typical of gout?
+    - Sound like gout to you?
+    - Is that the gout pattern or not?
+    - Foot has hurt since Sunday, cold packs help but by evening I can't stand on it. Happened twice before. Might this be gout? I also have celiac.
+    - Pain in the ball of my foot for three days, better resting, much worse after shopping. It's come and gone over the years. Gout maybe?
+    - My toe swells up every few months and icing calms it. Walking brings it right back. I don't eat dairy, would it be gout?
+    - Sore ankle, no injury, eases with frozen peas and flares when I'm up and about. Not the first time. Does that suggest gout?
+    - Second day of this and now limping badly. I get these episodes now and then and never knew why, could gout be the answer?
+    - Every symptom checker gives me a different answer, gout, tendonitis, arthritis. What the hell is it?
+    - Googled for hours and nothing quite matches. How do I find out what's wrong with my foot?
+    - WebMD says maybe gout, maybe five other things. So which??
+    - Did three online tests and none were sure. Is it gout or what?
+    - Going mad trying to self diagnose this toe. How would I actually know?
+    - Is this the real thing at last or something unrelated?
+    - Could this be my first true flare, or not gout at all?
+    - Can't decide if I'm having an actual attack.
+    - So is what I've got now gout or just a sore foot?
+    - Genuine gout this time, or a false alarm?
+    - how do you tell if its gout, foot puffed up and sore across the laces area, can barely curl my toes
+    - Woke with a fat foot, feels like somebody stamped on it, toes won't bend.. could that be gout
+    - Side of my foot is swollen and aches like a deep bruise, hard to wiggle anything, would gout do that or no
+    - how would a person know that a puffy painful instep is gout, hurts to push off when I walk
+    - My foot is big and tender up top and I can't lift the toes much,, gout maybe?
+    - a) Have I got gout?
+    - So is it gout or not?
+    - First question, does this sound like gout?
+    - 2. Could it be gout?
+    - Gout, do you think?
+    - Thanks for getting back to me, how can I tell whether what I get is gout?
+    - Hey appreciate it, what tells you it's actually a gout flare?
+    - Cheers for the answer. How would I find out if I've got it?
+    - Hello again, how does someone know they have gout?
+    - Ok thanks, so how do I figure out if these are gout attacks?
+    - Toe was hot and puffy all weekend before it dawned on me, could this be gout?
+    - Thought I'd just knocked it, all pink and fat, then someone said gout and now I'm wondering
+    - It swelled up and went shiny and only later did I think hang on, is that gout?
+    - Foot was angry looking for nearly a week and the penny's just dropped. Have I got gout?
+    - Never crossed my mind at first but with the redness and swelling, might it be gout?
+    - I ache everywhere all the time. Isn't gout meant to hit one joint in bursts, with constant pain only after many years?
+    - If this were gout wouldn't it be a single toe or knee, not my whole body from the start?
+    - They're saying gout but I've never had a classic attack, just widespread soreness. Does that fit at all?
+    - Doesn't seem right that new gout would give daily pain in a dozen places. Shouldn't that be advanced disease only?
+    - Can it really be gout when it's general and never ending rather than sharp and in one spot?
+    - I think maybe gout - base of big toe painful since Monday, no injury, hard to walk. Naproxen is helping a little. What do I do now?
+    - Suspect I have gout, the ball joint of my foot swelled up four days ago without any knock. Improving with Advil. Should I see someone or get tests?
+    - Pain in first toe joint, came from nowhere, could not wear shoe. Took diclofenac two days and it's easing. Is it gout and what next? Thank you.
+    - Never diagnosed but my MTP joint flared this week and I was limping. Painkillers are working. How should I proceed?
+    - hello, symptoms like gout in right foot for 5 days, didn't twist it, ibuprofen made it better, what is the following step
+    - So would you say my joint pain is gout?
+    - Does what I've described seem like gout to you?
+    - Bottom line, are these gouty joints?
+    - From all that, gout or no?
+    - Is gout what's going on with my joints do you reckon?
+    - How do you tell it's gout??
+    - Any way to be sure this is gout?
+    - What would confirm that I've got gout?
+    - Is there a way of knowing whether it's gout or not?
+    - How would I recognise gout??
+- id: how-gout-is-diagnosed-posts
+  entryId: how-gout-is-diagnosed
+  messages:
+    - Do you have to be in the middle of an attack for them to diagnose it?
+    - My attacks only last three or four days and it takes two weeks to get seen, so the doctor has never laid eyes on one. How can gout be diagnosed in somebody who always turns up looking normal?
+    - My insurance has a huge deductible so I want to spend wisely. If the aim is simply to know whether these toe attacks are gout, which tests do doctors rely on and in what order would they do them?
+    - What's the gold standard for identifying gout, and why do so few people seem to get it?
+    - A friend had fluid drawn from his knee, another had a special CT, and I just had a blood test, yet we've all been told we have gout. Is there no single standard way of establishing it?
+    - Two years of mystery foot pain, three doctors, no answer. What should I be asking them to run to prove or rule out gout once and for all?
+    - I have a referral to rheumatology for query gout and I'm a bit anxious about what they'll do to me. What examinations and tests do they normally go through to decide whether you have it?
+    - Taking my dad to the clinic tomorrow about his swollen foot. What's the usual workup when they think it might be gout, so I can tell him what to expect?
+    - What tests will the doctor do to find out whether it's gout?
+    - Doc said if the colchicine works then it's gout. Is responding to the drug really a way of diagnosing it?
+    - Is a clinical diagnosis of gout reliable? That's the phrase on my letter and I don't know what it's based on.
+    - The nurse practitioner took a history, looked at my toe, ran one blood test and told me I have gout and need lifelong tablets. It all took ten minutes. Is that really all that's involved in making the diagnosis?
+    - First appointment about my foot is on Monday and the swelling has already gone. Can they still work out if it was gout?
+    - If the uric acid test is borderline, what's the next step in getting to a diagnosis?
+    - My GP diagnosed me just by looking at the toe and asking a few questions. Is that how it's normally done or should there be more to it?
+    - Does getting diagnosed take one visit or is it a long process with scans and referrals?
+    - I've had four episodes of a swollen foot and each time a different doctor has said it's probably gout and handed me naproxen. No one has ever tested anything. What should be done to find out for certain?
+    - Nobody has ever looked for crystals in me. How can they know it's gout without that?
+    - The podiatrist pressed on the joint, sent me for bloods, and rang to say it's gout. Is history plus a blood result considered enough?
+    - My notes say suspected gout and have done since 2019. What would it take to turn suspected into confirmed?
+    - I'm terrified of needles. Can gout be confirmed without them sticking one in my toe?
+    - Can gout be diagnosed over a video call from photos and symptoms?
+    - Blood test, X-ray, ultrasound, needle in the joint, which of these do you actually need for a diagnosis?
+    - I read about a scoring system with points for being male, toe involvement, redness and so on. Is that what doctors use to call it gout?
+    - My GP glanced at my toe for ten seconds and said gout. Is that really all it takes, or should there be tests?
+    - I've had three episodes of a swollen, painful toe that each went in a week, and I've finally booked to see someone. The foot looks completely normal today. How will the doctor go about establishing whether it's gout?
+    - Seeing the doctor on Thursday about a foot that has swollen up three times this year. What will she do to work out whether it's gout?
+    - Is there a definitive way to prove it's gout? I don't want to go on lifelong tablets on a guess.
+    - I've read about blood tests, needle aspiration, ultrasound and some special CT, and I can't work out which of them is the actual test for gout. Do you need all of them or do doctors piece it together some other way?
+    - One doctor says gout, the podiatrist says maybe not, and nobody has done more than poke it. What's the proper process for getting a firm diagnosis?
+    - The nurse practitioner diagnosed gout from across the room and wrote a script for indomethacin, no bloods, no X-ray, nothing. She may well be right, but I expected some kind of testing. What is the normal way of confirming it?
+    - Do they go by symptoms, bloods or scans? I've had a different answer from everyone I've asked.
+    - Where I live you pay for each investigation separately, so I'd like to go in knowing what's really needed. For a suspected first gout attack in the big toe, what does a doctor require to make the diagnosis?
+    - Before I sign up to a lifelong pill I want to be certain of the diagnosis. So far all I have is a sore ankle twice and one raised reading. What would a rheumatologist do to be sure?
+    - Can a doctor tell it's gout just by looking?
+    - I need a confirmed diagnosis for a VA claim. What evidence do doctors use to establish gout?
+    - My mother has had a bad wrist for weeks and one doctor has floated gout as a possibility. She's frail and I don't want her put through more than necessary. What examinations and tests are involved in finding out?
+    - Are there set criteria that rheumatologists use to decide someone has gout?
+    - My husband is needle phobic and won't go in until he knows what's involved in testing for gout. What should he expect?
+    - Which investigations should I ask for to find out once and for all if these episodes are gout? So far I've only had an X-ray, which was clear.
+    - The doc said if the colchicine works then it's gout. Is that a legitimate way of diagnosing it?
+    - How do doctors know it's gout and not something else?
+    - Do I need to be mid attack for them to diagnose it, or can it be done from my history and some tests afterwards?
+    - Red toe, UA of 8.1 and a father with gout. GP says that's enough to call it. Is that how it's usually decided?
+    - What are the steps to getting tested for gout?
+    - Had pain on and off in my midfoot for a year and want answers. In what order do they normally do the exam, blood work, fluid and imaging?
+    - I'm surprised there isn't one simple yes or no test for gout. How is the diagnosis actually made?
+    - Twenty years ago I was told I had gout and it's been on my record since. How would a new doctor go about verifying that?
+    - Can gout be diagnosed after the swelling has gone?
+    - What steps does a doctor take to confirm gout?
+    - Will a photo help the doctor make the diagnosis?
+    - Can they diagnose it from symptoms and one blood draw?
+    - What's the most definitive test for gout?
+    - Which tests come next if the diagnosis is doubtful?
+    - Do I need to be mid attack to get diagnosed?
+    - My GP diagnosed gout just by looking, is that enough?
+    - Do the dates of past episodes help with diagnosis?
+    - What's the full workup for suspected gout?
+    - How do I get an official gout diagnosis?
+    - How do doctors know for certain that it's gout?
+    - Hello sir, I have recurring swelling in the foot and want to confirm whether it is gout. Age 42. Which investigations should I get done?
+    - My doctor only looked at my toe and said gout. I am 60. How is it properly established?
+    - Dear library, what examinations and tests does a physician use to identify gout? My appointment is next week.
+    - Which test is the confirmation for gouty arthritis?
+    - Hi, I suspect gout in my husband, who is 47. Before we go to the hospital I want to know what they will do to find out for certain.
+    - What tests should I do to check for gout?
+    - Sir, I have toe pain and two doctors have given different opinions. Is there any definite test by which gout can be confirmed? I am 40.
+    - What's the process for getting checked for this? Do I just ask my GP for a test?
+    - How did you get diagnosed?
+    - Getting an official diagnosis
+    - Doc glanced at my foot for five seconds and said gout. Is that really all there is to it?
+    - What tests should they run to confirm it properly?
+    - Swelling will be gone by the time of my appointment. Can they still figure out what it was?
+    - Three doctors and three maybes. What's the definitive way to find out once and for all?
+    - Do I have to be in the middle of an attack for them to diagnose it?
+    - Why won't any doctor just say for definite that it's gout?
+    - How come my GP keeps saying probably gout and never commits?
+    - What do they need to see before they'll officially diagnose it?
+    - Why are docs so reluctant to put gout down as the diagnosis?
+    - Is it really that hard for a physician to confirm gout?
+    - Red swollen big toe plus a UA of 8.5, is that enough to call it gout for certain?
+    - Do odd foot pains over the years, raised urate and now a classic toe add up to a definite diagnosis?
+    - With textbook symptoms and a high blood result, is any more proof needed?
+    - Is podagra with hyperuricemia conclusive?
+    - Can they be sure from my history and one elevated test?
+    - How do they prove it's gout?
+    - Is there a definitive way to check for gout?
+    - Which tests should I ask for to be sure?
+    - Bloods, scan or needle, what gives a firm diagnosis?
+    - Gold standard for diagnosing gout?
+    - Is there one test that proves it? Don't see how I get treated otherwise
+    - What confirms gout for certain so a doc will prescribe?
+    - How do you get an official diagnosis when you only think it's gout?
+    - Any gold standard check for this? I need something solid to get meds
+    - Can they test conclusively for gout or is it guesswork?
+- id: normal-result-with-gout-posts
+  entryId: normal-result-with-gout
+  messages:
+    - Classic red hot big toe that woke me at night, but the blood test came back 5.6 and now the GP says it can't be gout. Can it still be?
+    - My uric acid is normal, so what's with the gout attacks?
+    - I've had four episodes in the same joint, every one cleared with colchicine, and yet my urate has never been over 380. Not on any daily meds. Does anyone else have gout without ever testing high?
+    - I was convinced I finally had an explanation for my foot, and then the nurse phoned to say uric acid is perfectly normal. I'm not on any medication that would lower it. Has anyone had it confirmed as gout despite that?
+    - The ER doc was sure it was gout until the labs showed 5.2, then he shrugged and said maybe a sprain. I didn't twist anything. Should I accept that?
+    - I got a copy of my results and serum urate is 0.34, right in the normal band, although the discharge summary says acute gout. Is that a contradiction, or do some people have attacks with ordinary numbers?
+    - They pulled fluid from my knee and found urate crystals, but my serum level is only 5.9. How can both of those be true?
+    - Receptionist rang to say bloods all normal, no further action. Meanwhile my toe looks like a plum and my dad and brother both have gout. Do I push back?
+    - I'm a 61 year old woman with a UA of 4.8 and a swollen, shiny, agonising toe joint. The podiatrist thinks gout, my doctor says impossible with that number. Who's right?
+    - Can you get a flare when your levels aren't high?
+    - Doctor won't consider allopurinol because my uric acid is in range each time he checks, even though I keep turning up with the same swollen foot. Where do I go from here?
+    - I cleaned up my diet a couple of years ago and my urate has been in the normal range ever since, with no tablets. Last week I had what felt exactly like my old attacks. Is it possible to have gout when the level's fine?
+    - Everything about it screams gout, the beer weekend, the 3am start, not being able to bear the sheet. Everything apart from the test, which was 330. Is the test ever wrong?
+    - Tested three times, 5.4, 6.0 and 5.7, and still getting what feel like attacks. Is it possible some of us form crystals at lower numbers than other people?
+    - The hospital was all set to treat my knee as gout until the blood came back at 310, and then they changed their minds and discharged me with paracetamol. My father and grandfather both had it. Does a normal level really exclude it?
+    - Husband's results say uric acid within normal limits and he's decided that proves he hasn't got gout and can go back to the pub. His ankle has blown up twice since Easter. Does it prove that?
+    - My podiatrist says it's the most obvious case of gout he's seen all year, and my GP says the lab result of 5.3 proves otherwise. I'm stuck between them with a throbbing toe. How much weight should the blood test carry?
+    - Ultrasound showed the double contour sign, but my blood work has always been fine. I'm confused how I can have deposits with no high readings.
+    - Was told gout on Monday and started naproxen, which is working. Today the lab result arrived at 0.31, not high at all. Has the diagnosis gone out the window?
+    - Everything I read says gout is caused by high uric acid, and mine has never once been high. Yet colchicine stops my attacks dead within a day. I'd love someone to explain how I can have the disease without the cause.
+    - My level is bang in the middle of the range and the rheumatologist still thinks I have gout. Why would she say that?
+    - I don't drink, I'm slim and my uric acid is 5.1, but I've had two textbook attacks in my toe. Should I keep pursuing gout or look elsewhere?
+    - Gout symptoms but negative blood test, now what?
+    - Is it possible my uric acid was high for years, came down when I lost weight, and I'm getting gout now even though today's number is normal?
+    - The walk in clinic did a finger prick, got 5.5, and sent me away saying definitely not gout. The pain is identical to when I had it ten years ago. Can one reading exclude it like that?
+    - The doctor said since the bloods were clear I can stop worrying about gout and eat what I like. I'd be delighted, except the pain woke me at 4am and I couldn't stand a sock on it. Should I ask for another test?
+    - My wife is 58 and has had two episodes of a hot swollen finger joint. Her uric acid was 4.9, so gout has been dismissed, but nothing else has shown up either. Could it still be that, and how would they find out?
+    - I feel like a fraud calling it gout when my bloods are never elevated, but prednisone and colchicine both fix it. Is that a recognised situation?
+    - I've had five attacks in three years, always the same toe, always red and shiny and gone in ten days with naproxen. Each time they test me the uric acid is between 5 and 6, so the doctor won't write gout in my notes. Can it be gout anyway?
+    - Mum's toe has flared three times and the surgery keeps saying her urate is satisfactory at 340 so it must be wear and tear. It goes bright red and she can't put a slipper on. Could they be missing it?
+    - If the level is only 6.1 is that too low for it to be gout? My doctor said he'd expect 8 or 9.
+    - Had two normal uric acid tests and a clear X-ray, and I'm no nearer an answer. Is there another way to show it's gout when the bloods don't back it up?
+    - I was really hoping the result would be high so I'd at least know what's wrong with my foot. It was 4.9. Does that mean gout is off the table?
+    - How reliable is a normal urate for saying you don't have gout?
+    - My insurer is querying the gout diagnosis because the lab value on the day was in range. Isn't it well known that this can happen?
+    - My toe is red, swollen and agonizing but the blood test came back at 5.6, so the doctor says it isn't gout. Can he be sure?
+    - Uric acid in range but all the symptoms, is it still gout?
+    - I've had four classic attacks and my levels have never once been flagged high. How is that possible?
+    - The nurse rang to say my urate was normal and no further action. But colchicine cleared it up in two days, so what else could it have been but gout?
+    - Is it possible to form crystals when your UA has only ever tested around 5?
+    - Podiatrist is certain it's gout from looking at it, GP is certain it's not because my result was 340. Who do I believe?
+    - Does a normal blood test rule it out?
+    - They found urate crystals in my knee fluid and yet my serum level is 5.9. I don't understand how both can be true.
+    - Has anyone been diagnosed despite perfectly ordinary uric acid numbers? I feel like a fraud at every appointment.
+    - I'm a 58 year old woman with a hot swollen big toe every few months, and the labs always say 5 point something. Should I keep pushing about gout?
+    - ER said my uric acid was fine and sent me home with a diagnosis of foot pain. My dad and brother both have gout and it looks exactly like theirs.
+    - How common is it for gout patients to have a normal reading?
+    - I was sure I had gout until the results came in at 0.33, and now I'm back to square one. Should I cross it off the list? The toe was purple and I couldn't stand on it when they took the blood.
+    - Can some people get attacks at a lower level than others? Mine has never been above 6.2 and I'm on no medication. Yet I've had three episodes in the big toe that two doctors said looked just like gout.
+    - My doctor won't consider allopurinol because my bloods aren't high, although I flare three times a year. Can you have gout without hyperuricemia? The highest he has ever recorded for me is 6.4.
+    - Two tests now, both normal, and still the same overnight attacks in the same joint. What would be the next step to prove or disprove gout? My uric acid was 5.5 the first time and 5.8 the second.
+    - Is there such a thing as normal uric acid gout?
+    - Husband's level was 4.9 and the clinic diagnosed gout anyway. Doesn't it have to be elevated for that?
+    - The rheumatologist says I have gout but I've looked back through ten years of physicals and my UA was always within limits. Could she be wrong on that basis?
+    - Everything fits, sudden onset at 3am, shiny red joint, beer and mussels the night before. The only thing that doesn't fit is the lab result, which was normal.
+    - If my uric acid isn't high then where would the crystals be coming from? I've been told it's gout and my number was 310. It was my right big toe, and it did clear up quickly with colchicine.
+    - Bloods all clear apparently, so why does my foot feel exactly like gout?
+    - I'm wondering if a level of 6.0 is enough to exclude gout, as that's what the walk in doctor implied when he saw my ankle.
+    - A scan showed urate deposits in my foot even though my blood work has been unremarkable. Does that happen much?
+    - My home meter says 5.4 and I'm sat here with what feels like a full blown attack. I'm not on any tablets. Can it be gout with a number like that?
+    - Got told it can't be gout with a result in the green zone and it must be a sprain, but I haven't injured it and this is the third time.
+    - How much weight should I put on one normal uric acid test when the symptoms are textbook?
+    - Is a low reading proof that my previous gout diagnosis was wrong? It was 4.8 this time and the new doctor is questioning the whole thing. I've never taken anything to lower it and I still get the attacks.
+    - Negative blood test for gout, but could I still have it?
+    - My sister has attacks in her fingers and toes with urate at the low end of normal, and no one will treat her for gout. Is it really impossible at her level?
+    - I eat well, I'm slim and my uric acid is 5.7, yet the orthopedist looked at my toe and said gout straight away. Does that add up? He didn't seem at all bothered that the blood test was normal.
+    - Do doctors ever diagnose gout on symptoms alone when the labs come back normal?
+    - I keep having flares and each time the test shows nothing abnormal, so I'm starting to think I'm imagining it. Anyone been in this position and it turned out to be gout?
+    - Level was 9 years ago when I had no pain at all, and now that I have a screaming toe it's a normal 5.5. So is this gout or not?
+    - Lab says 362 and satisfactory, my big toe says otherwise. Can the test miss gout?
+    - Toe is red, swollen and agony but the blood test came back 5.6 so the doctor says it can't be gout. Is he right?
+    - The ER drew blood in the middle of my flare and it was only 320. Now my GP is doubting the diagnosis. Does a normal number rule it out?
+    - Podiatrist is certain it's gout but my labs are normal. Who do I believe?
+    - Receptionist rang to say bloods all fine, no further action. But I couldn't walk for a week and it looked exactly like my dad's gout. Should I accept that?
+    - Is there such a thing as low uric acid gout?
+    - I'm a 58 year old woman with a hot big toe joint and a urate of 0.33, which they tell me is normal. Could it be gout anyway?
+    - What percentage of people having an attack show a normal level?
+    - My UA was 6.1, not flagged, so they sent me away with a diagnosis of sprain. I didn't injure it, and it came on overnight. Can the test miss gout?
+    - Has anybody been diagnosed with gout even though their blood work looked perfect?
+    - Was all set to be told I have gout and then the result was normal. Does that mean I'm in the clear?
+    - Doctor refuses to consider gout because my level is under 7, but the symptoms tick every box. How do I make the case?
+    - If uric acid causes gout, how am I getting attacks with a reading of 5.2 and no medication?
+    - Ankle blew up after a weekend of seafood and beer. Test two days later showed 350. Confused, because I was sure it would be sky high.
+    - Do you have to have hyperuricemia to get gout?
+    - They tested me for gout and it was negative, just the blood test. The pain keeps returning to the same toe every few months. Can that test give a false negative?
+    - I'd been drinking gallons of water and eating like a monk for a week before the test, and it came out 5.8. Could I still have gout despite that result?
+    - The rheumatologist diagnosed gout with a UA of 5.4 and I'm sceptical. Is that actually possible?
+    - My numbers are always mid range yet prednisone and colchicine clear it up each time. Can some people just get gout at lower levels than others?
+    - The nurse said my result of 340 means it's definitely not gout and to try insoles. Is it really that black and white?
+    - I was expecting the test to confirm things and instead it's 4.9. Should I ask for a different test or forget about gout altogether?
+    - Why would my uric acid be normal when my toe is obviously having a gout attack?
+    - Had a textbook flare in March and a normal level at the time, so nothing was done. It's happening again now. Could the first result have been misleading?
+    - I've read that the uric acid goes into the joint during an attack, leaving the blood looking normal. Is that why mine was fine even though I'm sure it's gout?
+    - Mother is 80 with a red swollen finger joint, GP thought gout, but the urate is within limits. Might it be gout all the same?
+    - Two doctors have now said not gout purely on the basis of one in range result. Is one normal reading enough to dismiss it?
+    - I woke up with my big toe purple red and too tender for a sock, just like my father used to get. The clinic took blood that morning and it was 5.3, so they've told me it isn't gout. Could they be wrong?
+    - I've had four episodes in the same ankle over three years, each lasting about a week and each cleared up by naproxen. Every time they test my urate it's in the normal band. Is it possible that it's gout regardless?
+    - The podiatrist took one look and said classic gout, then my doctor ran labs and said no because the uric acid was only 6.2. I'm stuck between them with no treatment. Does a normal level settle the question?
+    - My wife's knee was drained and they found urate crystals, but her blood test the same day was completely normal, and now she doesn't believe the diagnosis. How can both of those results be correct at once?
+    - I was almost hoping for a high number so I would finally have an answer, and it came back at 330. The pain, the swelling and the night time onset all match gout exactly. Where does a normal result leave me?
+    - An x ray was clear, there's no infection, and my uric acid was within range when they checked it on day two of the swelling. The doctor has shrugged and called it unexplained. Should gout really have been crossed off?
+    - Two years ago I tested at 8.5 with no symptoms, and now that I've actually got a screaming toe my level is 5.7. The nurse says that proves it's not gout. That seems backwards to me, can it be right?
+    - I'm 33 and slim so nobody wants to believe it's gout, and my normal blood test has made that worse. But colchicine from a walk in clinic fixed it in a day. Do some people have gout without ever testing high?
+    - My mother's GP said he was sure it was gout until the bloods came back fine, and now he has sent her for physio instead. Her toe has flared twice more since. Is it worth asking him to reconsider despite the result?
+    - Lab range goes up to 7.2 and I was 5.9, so the online doctor closed my case and said gout was excluded. I still can't put my foot down. How often does that test come back normal in people who do have it?
+    - My uric acid was normal but it feels exactly like gout
+    - How many people test normal during an attack?
+    - Levels are always low without medication, could it be pseudogout?
+    - The doctor ruled out gout because my blood was fine
+    - Can it still be gout with a level of 5.4?
+    - Two normal results and my toe keeps swelling, what next?
+    - Should I ask for a scan since my urate keeps coming back normal?
+    - Is it possible to have gout and never test high?
+    - Blood work says normal, does that exclude gout?
+    - Textbook symptoms but my number isn't raised, how?
+    - Should I push for a fluid test after repeated normal bloods?
+    - They said in range so not gout, should I ask the actual number?
+    - Hello doctor, my toe is red, swollen and very painful but uric acid came only 5.6. I am 45. Can it still be gout?
+    - Sir, I get typical attacks but every time blood report is within normal range. One doctor says gout, other says not possible. Please clarify.
+    - My wife's urate was 320 during the swelling, so the GP ruled gout out. Was he right to do so?
+    - Hi, I am 52, and the podiatrist diagnosed gout although my labs are fine. How can that be?
+    - Is gout possible without high uric acid?
+    - Level is 4.9 but symptoms match gout exactly. Why?
+    - Dear doctor, I had all the classic signs, toe red and hot at midnight, and colchicine helped. But uric acid done next day is 5.2. I am 50. Then what was it, can gout be there with this value?
+    - Hello, my father's foot swells every few months and his blood test never shows anything high. The doctor still calls it gout. Does that make sense?
+    - Sir, my uric acid is only 5.8, without any tablet, but the orthopedic says it is gout by seeing my toe. I am 42. Should I trust this diagnosis?
+    - Blood test normal but toe swollen. Can it be gout?
+    - Hello, I am 58 and have had three textbook attacks, yet my urate has never come back above range. Is there such a thing as gout with normal levels?
+    - Two normal uric acid tests and a doctor who says no way it's gout. Could he be wrong?
+    - Classic symptoms, normal bloods
+    - UA only 5.8 but toe on fire
+    - ER said it can't be gout because my level was in range. Is that right?
+    - Every test I've had comes back normal yet I keep getting textbook attacks. Anyone else like this?
+    - Can you be a gout person without ever having a high reading?
+    - Foot looks like a textbook picture but my blood came back 340 so the GP ruled it out. Now what?
+    - Is it true the level drops during an attack because it's all gone into the joint?
+    - Highest I've ever tested is 6.4 and I get attacks twice a year. How does that add up?
+    - Bloods were fine so the doc is stumped, but colchicine fixed it in a day. Could it still be gout?
+    - Level came back 5.5 with no meds, so is gout off the table even though my toe's purple red and huge?
+    - Does anyone keep flaring even though their UA always tests normal?
+    - Four attacks and four blood tests all under 5. Am I the only one?
+    - Can you get gout over and over when your urate is never high?
+    - My bloods come back fine every single time yet the toe keeps blowing up, anyone the same?
+    - Who else has recurring gout with low uric acid numbers?
+    - Flare but bloods are fine?
+    - Can it be gout if urate isn't high?
+    - UA in range yet still gout?
+    - Gout despite a normal blood test?
+    - Low uric acid and an attack, possible?
+    - Had my urate done this morning. If it comes back fine do I just forget about the whole thing?
+    - Waiting on blood results for the toe, suppose they're in range, is that the end of it?
+    - Nurse took blood for gout yesterday. Should it show nothing, do I drop it or push further?
+    - If the surgery rings to say my uric acid is OK, does that mean no need to do anything?
+    - Test is done, results Friday. Would a normal one mean I can carry on as before?
+    - Apparently you can have an attack with normal UA, how does that work? Anybody had it happen?
+    - My bloods weren't high but the doc still says gout. I don't get the mechanism, anyone else like this?
+    - Saw somewhere that flares happen even when urate tests fine. Why is that, and is it common?
+    - Can someone explain gout with an in range uric acid? Would love to hear from people who've had it.
+    - Who here gets attacks despite never testing high? Trying to understand how.
+    - SO MY TEST CAME BACK CLEAR. DOES THAT DEFINITELY MEAN IT ISN'T GOUT AND WHAT NOW?
+    - REPORT SAYS NORMAL, CAN I RULE GOUT OUT? WHERE DO I GO FROM HERE?
+    - Results show nothing, is that final proof I don't have it? What should I do next?
+    - OK SO IS A NEGATIVE RESULT THE END OF THE GOUT THEORY OR DO I NEED MORE TESTS?
+    - Can they say no gout just from this lab sheet, and what's the next move?
+    - my ankle balloons every few weeks and i cant work or get about. feels exactly like gout but my uric acid keeps testing ok, can it still be that?
+    - the attacks put me in bed for days, hot swollen joint and all, yet bloods are never high. is a flare possible with those numbers?
+    - i get episodes where both feet puff up and i need a cane. doctor says levels are fine so can it really be gout?
+    - it behaves just like my old gout, knee is huge and i cant do stairs, but urate was only 5.4. could it be flaring regardless?
+    - whenever this happens im totally out of action. all the signs of gout except the lab result, does that happen?
+    - Can somebody get gout when their urate has never been elevated?
+    - Gout but no high uric acid, is that a thing?
+    - Do you have to be hyperuricemic for it to be gout?
+    - Could it still be gout if my levels aren't raised?
+    - Does anybody here have attacks with totally normal bloodwork?
+    - And if the repeat test after the flare is also normal, what then?
+    - Was 4.9 in the attack and 5.1 a month later. What would you make of that?
+    - Suppose my uric acid stays low even when I'm well again, does that mean it isn't gout?
+    - Retested three weeks after like they said and it's still only 300. So now what?
+    - Both results, during and after, came in range. Can it be gout anyway?
+    - Mine came back 5.2. Can it be gout with a number like that?
+    - Would a reading of 310 rule gout out?
+    - Result was 4.8, so is gout off the table?
+    - Only 5.9 on the test. Do people get gout that low?
+    - Toe screams gout but the level says 5. Possible?
+    - They found urate crystals when they drained my ankle but my blood test is fine. So is it gout?
+    - Aspiration positive, serum level 5.3. Which one do I believe?
+    - How can there be crystals in the joint when my bloodwork's in range ?
+    - Lab saw needle shaped crystals in the fluid yet UA is normal, does the diagnosis stand?
+    - Blood says no, joint tap says yes. Gout or not?
+    - Does a low UA rule it out?
+    - Urate came back low so it can't be gout, right?
+    - If the blood test is normal am I in the clear?
+    - Good uric acid number = not gout?
+    - Is gout impossible with low levels?
+    - Attacks with in range UA, anyone else?
+    - Do some of us flare at lower levels than others?
+    - Gout with normal labs, am I just extra sensitive?
+    - Fine bloodwork but still get it?
+    - Low threshold gout people?
+    - Bloods were done ten days after the flare and I'd already quit beer and meat. Might it have been higher when the attack hit, or was it always normal?
+    - Got 5.6, but I'd been guzzling water and cherries all week. Can I trust that it was that low at the start?
+    - Is it possible my UA was up when the toe blew and had dropped by the test? Otherwise I had gout at a normal level
+    - Test says fine, though it came after a fortnight of very clean eating. Does that tell me anything about what it was before?
+    - Should I take the ok result at face value or assume it was raised during the episode?
+    - Is gout possible when your UA is in range?
+    - Bloods normal, could it still be gout?
+    - Does an ok urate result rule out gout?
+    - Can people with low uric acid get gout?
+    - Gout without high levels, does that happen?
+    - Flare while urate's in range, possible?
+    - Do people get attacks when their bloods are fine?
+    - Can gout strike at a level of 5?
+    - Is it possible to flare without high uric acid?
+    - UA tested normal mid attack, does that happen?
+    - riddle me this...bloods totally normal yet they say gout, so where's the acid hiding??
+    - how on earth is it gout when my urate is fine, sherlock couldn't solve this one
+    - makes no sense…level in range, toe on fire, where are the crystals even coming from
+    - can someone explain gout with a perfect UA result because my brain hurts more than my foot
+    - so i have the high uric acid disease without high uric acid?? go figure
+    - My urate always tests low. I saw an article saying if colchicine works it's gout, should I try that to find out?
+    - Levels come back under normal every time, so is a trial of Colcrys the way to prove it?
+    - Bloods never show anything, UA is 3.4. How else can I get gout confirmed, by seeing if the flare pills help?
+    - Doctor won't call it gout as my uric acid is on the low side. Would responding to colchicine settle it?
+    - With results below the range each visit, what's the route to a diagnosis?
+    - I'm certain it's gout but my bloods were normal and I just know the doctor will dismiss it on Tuesday. What else would it even be??
+    - Dreading my appointment because he'll say level's fine so no gout. Everything else fits though!
+    - So frustrated, classic symptoms, urate 330, and the GP is bound to tell me that rules it out. Does it???
+    - How do I convince my doc it's gout when the UA isn't raised? Nothing else matches
+    - Seeing the nurse practitioner next week and she only goes by the number, which is ok. But it has to be gout, surely?
+    - Flare but UA is fine?
+    - Normal bloods, still gout?
+    - Attack at 5.2 uric acid?
+    - Urate in range during a flare up?
+    - Gout symptoms, test not elevated?
+- id: blood-test-alone-posts
+  entryId: blood-test-alone
+  messages:
+    - My uric acid came back 7.8, so does that mean I have gout?
+    - The doctor diagnosed gout purely from a blood test. Is that enough to go on?
+    - I had a sore foot, the GP took blood, and the receptionist rang to say urate is 450 so it's gout. Nobody has even examined me. Can they really be sure from that one number?
+    - Is there a blood test that proves gout one way or the other?
+    - Does a high UA automatically equal gout or could my toe pain still be something else?
+    - Work medical flagged raised uric acid and the nurse told me I've got gout. I've never had a sore joint. Can she say that?
+    - I'm being asked to take a pill for life on the strength of a single lab result of 8.3 and one swollen ankle. I'd like more certainty than that. How reliable is blood work by itself for diagnosing gout?
+    - Results are due back tomorrow and I'll see them online before the doctor does. What level on the blood test confirms that it's gout?
+    - Can I just order a uric acid test online to find out if I have gout?
+    - Will bloods tell the doctor for definite whether my knee is gout?
+    - Two high readings six months apart, 490 and 505, plus a toe that swelled up once. Is that sufficient for a firm diagnosis or do they need something more than the blood results?
+    - Is elevated uric acid proof of gout or just a clue? Mine was 7.9 with a sore heel.
+    - My podiatrist says a blood test can't diagnose gout but my GP says it can. Who is correct?
+    - How accurate is the serum urate test at picking out who has gout?
+    - Husband's foot pain has been labelled gout because his level was slightly over the line at 7.2. I'm not convinced, as he's on his feet all day. Is a borderline blood result really enough to settle it?
+    - If the lab work shows high uric acid, is that case closed?
+    - They ran CRP, ESR and urate and all were up. Do those blood tests together prove gout?
+    - Can you have a high uric acid result and a painful joint and it still not be gout?
+    - I'm terrified of needles in joints and would rather keep to an ordinary blood draw. My symptoms are pretty classic, big toe, overnight, very red. Could the doctor confirm gout with only that plus the blood level?
+    - Is a finger prick test at the pharmacy enough to diagnose gout?
+    - ER said gout based on a uric acid of 9 and sent me home. Is that how it's normally decided, just the number?
+    - Does a reading over 6 with toe pain count as confirmed gout?
+    - My life insurance form asks if I've ever been diagnosed with gout. All I've had is one blood test showing 8.0 and a doctor saying that's gout level. Does the result alone amount to a diagnosis?
+    - I thought the whole disease was too much uric acid, and mine is clearly too much at 9.3, yet the letter only says suspected gout. Why isn't a high blood level considered conclusive?
+    - Getting blood taken tomorrow to see if it's gout. Will that give me a definite yes or no?
+    - Is it possible to be wrongly labelled with gout just because your urate happened to be raised?
+    - The rheumatologist said she doesn't diagnose gout from labs, which surprised me since I'd assumed that was the whole point of the uric acid test. Mine was 8.6. Why wouldn't that be enough for her?
+    - So 520 on the bloods means gout for sure, right? Or could they still decide it's something else?
+    - Doctor looked at my panel, saw the uric acid in red, and said that explains your foot. Is it that simple?
+    - My uric acid is 8.2, does that prove I have gout?
+    - The GP diagnosed gout purely from a blood result without ever looking at my foot. Is that enough to go on?
+    - Can a simple blood test tell me yes or no for gout?
+    - A work medical showed urate of 470 and the nurse said that means gout, but I've never had a painful joint in my life. Can you be diagnosed from the number only?
+    - Is high UA plus a sore toe enough to confirm it, or do they need the needle?
+    - I'd like to avoid having fluid drawn. Will bloodwork settle whether it's gout?
+    - Can a doctor be sure it's gout from bloodwork only, without taking anything from the joint?
+    - My knees ache and my level came back slightly raised at 7.3, so now it says gout on my record and they want me on tablets for life. I'm not convinced one lab value proves anything.
+    - If my urate is over the limit and my toe hurts, does that clinch it or could it still be something else?
+    - The locum said that there was no need to examine me, as the blood test would tell us whether it was gout. It came back at 455 and that was that. Is the blood result really conclusive?
+    - I ordered a private finger prick panel and the uric acid is flagged high. Can I take that as a diagnosis for my foot pain?
+    - One doctor says my blood test confirms gout and another says blood tests can't confirm it. Which one is right?
+    - I'm wondering if they jumped to gout just because my uric acid was up, when the pain could be anything.
+    - My insurer has loaded my premium for gout on the basis of a single high uric acid result, although I've never had an attack. I want to appeal. Is a blood level by itself a valid diagnosis?
+    - The ER took blood, saw 9.0, said gout and discharged me with indomethacin. No X-ray, no fluid. Can they really be certain from just that, or should I ask for more?
+    - I went in about tiredness, had a load of bloods done, and came out with a diagnosis of gout because my uric acid was 8. I do get the odd achy foot. Can they really label me from that one test?
+    - If my bloods come back high on Friday, is that case closed?
+    - My podiatrist says the lab number is only a clue and not proof of gout. Why wouldn't it be proof?
+    - Could the blood test give a false positive for gout?
+    - My wife's uric acid is higher than mine and she's never had an attack, yet mine was used to diagnose me. How can the same test mean gout in one person and not another?
+    - Is the uric acid test a proper yes or no test for gout, the way a pregnancy test is?
+    - They said they'd do a gout test and it turned out to be just one tube of blood. Is that all it takes to know?
+    - Two high readings in a row, 7.9 and 8.4. Does repeating it make the gout diagnosis certain?
+    - Do doctors need symptoms as well as the blood result to call it gout?
+    - I had a classic toe attack and my urate was 520 afterwards. The doctor says that combination is enough and no further tests are needed. Is a blood test really sufficient in that case?
+    - Will a blood test show if the pain in my thumb is gout?
+    - Diagnosed over the phone from my lab results alone. Should I trust it?
+    - Does the blood test detect the crystals or could it be high without my having gout at all?
+    - How much weight should I put on a uric acid of 7.1 in deciding whether this is gout?
+    - Does high uric acid plus foot pain prove gout?
+    - My result is borderline, is that enough to diagnose?
+    - What level confirms gout if the symptoms are typical?
+    - Can I be labeled with gout from blood work only?
+    - Could my pain be something else even though urate is high?
+    - Is a blood test conclusive for gout?
+    - Does 360 or more confirm the diagnosis?
+    - How reliable is the blood test for diagnosing gout?
+    - What settles it when the blood result stays borderline?
+    - My symptoms don't fit but they diagnosed me from one number
+    - Is the diagnostic cutoff the same as the treatment goal?
+    - Will a simple blood draw tell me yes or no?
+    - Doctor, I have some knee pain and uric acid 7.5, and on that basis only I was labeled gout. I am 38. Does the blood report confirm it?
+    - Hi, my result is 8.3. Does a high number automatically mean that I have gout, or is more proof required?
+    - Is a uric acid test enough to prove gout?
+    - Hello, my mother has general aches and her uric acid is 6.9. The lab technician told her that she has gout. Can that be said from the number only?
+    - High uric acid plus achy knees. Does that automatically equal gout?
+    - Does 7.9 confirm it's gout?
+    - Diagnosed off one blood draw and a sore foot. Is that enough to be certain?
+    - Is a high uric acid result proof, or could the pain still be something else?
+    - They saw 8.2 on my labs and blamed my knee on gout without examining it. Can you tell from that alone?
+    - UA came back 7.3, does that mean gout?
+    - Is 430 enough to say it's gout?
+    - My level is 6.9. Is that a gout diagnosis?
+    - Blood test 8.0, so I've got gout?
+    - Urate slightly over range, gout or not?
+    - GP is dragging her feet on allo. My urate is 6.6 and I've all the classic signs, isn't that sufficient to call it gout and treat?
+    - With a level of 390 and a toe that keeps swelling, can gout be confirmed? Doctor isn't keen to medicate.
+    - Doc says 6.3 is too borderline. Taken together with my attacks does it prove gout and justify the tablets?
+    - Is a UA of 6.7 along with typical pain enough for a firm diagnosis? Mine won't prescribe anything long term.
+    - Symptoms fit perfectly and bloods were 0.38, yet he's unsure about starting me. Does that add up to definite gout?
+- id: joint-fluid-test-posts
+  entryId: joint-fluid-test
+  messages:
+    - They want to stick a needle in my joint to check for crystals. Necessary?
+    - How much does it hurt to have fluid drawn from the big toe?
+    - The rheumatologist won't call it gout until she has aspirated my knee and seen crystals. My UA is 8.5 and the attacks are textbook. Do I really have to go through with it or is she being overly thorough?
+    - I've been booked in for one on Friday and I'm a bit of a wimp. What happens during a joint aspiration for gout?
+    - Is the needle test the only way to be 100 percent certain it's gout?
+    - Been treated for gout for ten years and never had any fluid tested. Should I have?
+    - They drained 40ml of yellow fluid off my knee in A and E and said they'd send it to the lab to look under a microscope. What are they looking for, and will it tell us definitely whether this is gout?
+    - What is arthrocentesis and why has my doctor ordered it for my ankle?
+    - Can they find crystals in the fluid between attacks or does it have to be during one?
+    - My report says negatively birefringent needle shaped crystals seen in synovial fluid. Does that confirm gout?
+    - The tap of my wrist came back with no crystals but the doctor still thinks gout. He said he only got a drop out. How often does the fluid test miss it, and is it worth repeating?
+    - Should I ask for my joint to be tapped to settle the diagnosis?
+    - Do they numb you before pulling fluid out of a gouty joint?
+    - Can a GP do the crystal test or does it have to be a specialist?
+    - I keep reading that aspiration is the gold standard, yet none of my three doctors has ever suggested it. I'd like to know for sure before starting lifelong tablets. Is it reasonable to insist on one?
+    - Any risks to having synovial fluid taken, like infection or a worse flare?
+    - Will being on allopurinol affect whether crystals show up in a joint sample?
+    - Has anyone had the fluid drawn from their foot to test for gout, and was it worth it?
+    - My mother is 85 and the hospital wants to take a sample from her swollen knee to see what kind of crystals are in it. She's frightened. Can you explain what's involved so that I can reassure her?
+    - How long do joint fluid results take, and how accurate are they?
+    - The thought of a needle in my toe mid attack makes me feel faint. Can I refuse the aspiration?
+    - What does a synovial fluid analysis show that a blood test doesn't?
+    - Ortho drew some fluid from my elbow and it looked cloudy with white specks. He said he'd have it checked with a polarised microscope. Is that the standard way of proving gout?
+    - Is there enough fluid in a small toe joint to even get a sample?
+    - My bloods are always borderline, so the doc suggested testing the joint itself next time it swells. What does that entail?
+    - If they find urate crystals in the aspirate, is there any doubt left?
+    - I'm booked for a knee aspiration on the 14th but the swelling has nearly gone now after the prednisone. Is there still any point in going, or will there be nothing for them to find?
+    - My American cousin was amazed that nobody had put a needle in my toe. Is drawing fluid routine for suspected gout in the UK?
+    - Why would the doctor need to take liquid out of my ankle if he already thinks it's gout?
+    - Is the joint tap just for diagnosis, and can I walk out afterwards?
+    - A friend in Spain had his gout confirmed by a needle sample at the very first visit, whereas I only had a quick look and a blood form. Have I had substandard care, or does not everyone need the fluid looked at?
+    - The clinic letter says that if the knee swells again I'm to attend the same day for crystal analysis of the synovial fluid. I don't know what that is or whether I really need it.
+    - The podiatrist mentioned a sort of biopsy of the joint fluid to look for uric acid. Is that a big procedure?
+    - The rheumatologist wants to stick a needle in my knee and draw some fluid to check for crystals. Is that really necessary? I've already had a high uric acid result and two attacks in the toe.
+    - How painful is a joint aspiration for gout?
+    - I was diagnosed on symptoms and a UA of 8.7 but nobody ever sampled the joint. Should I insist on it before starting lifelong pills? My doctor seemed to think drawing fluid would be a waste of time.
+    - What exactly are they looking for under the microscope when they tap a joint?
+    - Can they get fluid out of something as small as a big toe? The thought of a needle going in there mid attack makes me feel faint. The podiatrist wants to do it on Thursday to confirm that it's gout.
+    - Is arthrocentesis the only way to be completely certain it's gout?
+    - My synovial fluid report says negatively birefringent needle shaped crystals present. Does that settle it?
+    - They drained my knee and found no crystals, but the doctor still thinks gout. How reliable is that test?
+    - Does the joint need to be flaring for the aspiration to show anything, or can it be done once things are quiet? By the time I get to see anyone my gout has always gone down.
+    - I'm booked for a fluid draw from my ankle on Tuesday. What happens during it and how long do results take?
+    - Why would my GP not bother with the needle test when everything online calls it the gold standard?
+    - Is it ok to refuse the joint tap? I'm terrified of needles and the blood test was already high.
+    - Has anyone had fluid taken from their elbow to confirm gout, and was it worth doing?
+    - Do I need my joint aspirated to get a proper diagnosis?
+    - After five years of maybe gout maybe not, I want a definite answer. Would having the fluid analyzed give me that?
+    - Who does the crystal test, can a family doctor draw the fluid or does it have to be a specialist?
+    - The ER pulled two syringes of cloudy yellow liquid out of my knee and sent it to the lab. What will that tell them? They mentioned gout as a possibility and said someone would call in a couple of days.
+    - I've been on allopurinol for eight months. Would crystals still turn up in a fluid sample or have I left it too late to get confirmation? I was never properly tested and my new rheumatologist would like proof.
+    - Are there risks to having a needle put in an inflamed joint just for testing? I don't want to make the attack worse. It's my ankle, and the doctor says it would tell us for certain if it's gout.
+    - What is a synovial fluid analysis? It's been ordered for my gout.
+    - My cousin in France had her joint punctured straight away, whereas here in England I just got a blood test. Should I have had the fluid checked as well?
+    - The podiatrist tried to aspirate my toe and got nothing out, a dry tap he called it. Is it worth letting him try again? He was hoping to find crystals because my blood tests have been borderline.
+    - Could the lab miss the crystals if the sample sat around for a day? Mine came back negative and I'm not convinced. The fluid was taken from my knee on a Friday afternoon and looked at on Monday.
+    - Doctor said the only way to know for sure is to take a sample from inside the joint. Is he right and what's involved?
+    - Do they numb you first before drawing fluid for the gout test?
+    - I'm wondering if it's worth paying privately for an aspiration, since my attacks are in the wrist and nobody seems sure what they are. Gout has been suggested twice but only as a guess.
+    - Results say MSU crystals seen, culture negative. Can someone explain what this fluid test means?
+    - Is a biopsy of the joint the same as the fluid test for gout? The specialist mentioned taking something out with a needle.
+    - My knee is swollen right now for the first time in a year. Should I rush to get it tapped while there's fluid to test?
+    - How accurate is looking for crystals in the joint fluid compared with just going by bloodwork?
+    - Rheumy won't prescribe anything until she has crystal proof from the joint. Is that normal practice or is she being overcautious?
+    - Did most of you get the needle in the joint to be diagnosed?
+    - Dad's been told they want to draw off some fluid from his ankle to see if it's gout. He's 85 and anxious, what should I tell him to expect?
+    - Does joint aspiration hurt, do they numb it?
+    - No crystals were found in my fluid, is gout ruled out?
+    - Does the needle test check for infection too?
+    - What do calcium crystals in the sample mean?
+    - Can allopurinol make the aspiration come back clear?
+    - Does everyone need their joint tapped?
+    - Do I have to wait for a flare to have arthrocentesis?
+    - I'm scared of the needle in my toe, what happens?
+    - Would a scan help after a negative fluid sample?
+    - What are they looking for in the fluid from my knee?
+    - Is drawing synovial fluid really necessary?
+    - Hi, the rheumatologist wants to put a needle in my knee and take out fluid. I am 58 and scared. Is this necessary for diagnosing gout?
+    - Synovial fluid shows needle shaped crystals. What does it mean?
+    - Can they still find crystals with the needle test when you're not having an attack?
+    - Joint aspiration, how bad?
+    - Getting my knee tapped tomorrow
+    - They want to stick a needle in my already screaming toe to look for crystals. Do I have to?
+    - Fluid came back with no crystals. Does that rule it out for sure?
+    - Rheumatologist won't call it gout without pulling fluid. Is that standard and how much does it hurt?
+    - They drew fluid off my ankle and found nothing, but I've been on allo a year. Would crystals even show up?
+    - My doctor says there's no point tapping the joint now that my urate is low on tablets. Is that so?
+    - Knee aspiration was negative and the specialist put it down to my UA being 3.8 on Uloric. Does treatment hide it?
+    - One doc wants to stick a needle in to look for crystals, the other says it'll be clear because I'm medicated. Who's right?
+    - Can a synovial fluid sample miss gout if you're already taking allopurinol?
+    - Nobody has drawn fluid from the joint, so how can they be sure? And do I keep swapping anti inflammatories or ask for something stronger?
+    - Isn't an aspiration needed to be certain it's gout? Ibuprofen isn't cutting it either.
+    - Should I insist they tap my knee and look for crystals before trying yet another painkiller?
+    - Diagnosed on looks alone. Ought they to test the synovial fluid? Also would tramadol help more than naproxen?
+    - Do I need the needle test to prove this, given none of the pain meds have worked?
+    - Is having the joint aspirated totally conclusive either way? Could they miss the crystals on the day and I still have gout?
+    - If they stick a needle in and find nothing, does that rule it out for certain?
+    - How foolproof is the fluid sample? I worry there won't be anything to see if I'm not flaring that week.
+    - Can a knee tap give a false negative, or is it a definite yes or no?
+    - Would drawing synovial fluid settle it once and for all, even if the attack has passed by my appointment?
+    - Will an aspiration tell me for definite whether it's gout?
+    - Is the needle in the joint test completely certain?
+    - If they draw fluid off my knee do I get a guaranteed answer?
+    - Does checking synovial fluid prove it one way or the other?
+    - How conclusive is arthrocentesis for gout?
+    - Am I right that the sole sure proof is drawing some fluid and looking under a microscope??
+    - As I understand it you can't be certain unless they pull crystals out of the joint, or have I got that wrong?
+    - Isn't aspiration the one definitive test (everything else being a guess)?
+    - I was told only a needle sample can truly confirm it, correct?
+    - So without them actually seeing the crystals from the joint, nobody really knows?
+    - Finally seeing the specialist on the 20th but the toe will have calmed down by then. I gather there's no use drawing fluid from a joint that isn't swollen?
+    - Typical, the knee went back to normal just before my rheumy visit. Can they still find crystals with the needle?
+    - Does an aspiration only work mid attack? Mine's down to a slight ache and the appointment is ten days off.
+    - I was hoping to get a definite answer from the joint tap but there's no heat or puffiness any more. Have I missed my chance?
+    - Read somewhere the synovial fluid test is useless between flares, so should I just ask for bloods when I go?
+    - My GP says they don't do the needle in the joint thing at our surgery. Is it a big procedure?
+    - How hard is it to draw fluid from a toe? The doctor seemed reluctant.
+    - Nobody has ever offered me an aspiration to prove it's gout. Is it specialist only or very painful?
+    - What's actually involved in tapping the joint for crystals, and why won't my clinic do it?
+    - Asked for the fluid sample test last flare and got told it's not needed. Is it that awkward to do?
+    - How do they check a joint for urate crystals?
+    - What test would show if my ankle has crystals in it?
+    - Can I ask for my knee to be tested for gout crystals?
+    - Where do I go to have fluid looked at for UA?
+    - Is there a way to confirm deposits in my elbow?
+    - Or should I line up a specialist now so they can draw fluid next time it swells?
+    - Do I have to be mid attack for the needle test, and who would do it?
+    - Is the plan to hang on till it flares and then rush in for an aspiration?
+    - Would it be better to get referred first so someone's ready to tap the joint?
+    - Can they sample the joint now or must I wait for another bout?
+- id: scans-for-gout-posts
+  entryId: scans-for-gout
+  messages:
+    - Does gout show up on an X-ray? I had one of my foot today and I'm waiting to hear.
+    - My foot X-ray was clear, so the doctor says it isn't gout. Can imaging miss it?
+    - I've heard of a special CT that colours the uric acid deposits green so you can see exactly where they are. It would cost me about 600 dollars out of pocket. Is a DECT worth having or would it not change anything?
+    - I thought they were only for babies and gallstones. Can an ultrasound pick up the crystals in a joint?
+    - What's the double contour sign? It's on my ultrasound report for my big toe.
+    - Would an MRI of my ankle be able to tell if it's gout?
+    - The rheumatologist is sending me for a dual energy scan of both feet as my blood results keep coming back in the middle. What does that scan do, and how reliable is it in someone who has only had symptoms a year?
+    - I'm going private to get an answer on my ankle after a year of maybes, and the clinic offers X-ray, ultrasound, MRI and CT at very different prices. Which type of imaging is best for detecting gout?
+    - Is there a scan that shows how much crystal build up I have?
+    - I'd rather avoid the needle, so could a scan confirm the gout instead?
+    - Been on allopurinol for two years and I'm curious whether the deposits have gone. Could I ask for an ultrasound or CT to take a look, or do doctors only use them for diagnosis?
+    - Why has my GP ordered an X-ray for what's obviously gout? I don't see what it would add.
+    - Has anyone had a DECT come back negative and still turned out to have gout?
+    - Do I need any scans, or are symptoms and bloods enough? My friend got an ultrasound and I didn't.
+    - The podiatrist ran an ultrasound over my toe in his office and said he could see gout right away. I didn't know that was possible. Can they truly see it like that or was he guessing?
+    - Is a regular CT as good as a dual energy one for finding urate?
+    - Should the ultrasound be done during a flare or can it see gout when things are quiet?
+    - I've only had two attacks so far. Will early gout be visible on imaging or only after years?
+    - My knee has been swelling on and off and the MRI only says effusion and synovitis, with no mention of gout. UA is 7.9. Is there a different kind of scan that I should be asking for?
+    - The report on my toe says soft tissue swelling, no bony abnormality, and doesn't mention gout either way. Can a radiologist see uric acid crystals on plain films, or was it the wrong test?
+    - Hospital letter says I'm listed for a musculoskeletal ultrasound, query gout. What will they be looking for?
+    - Two doctors disagree about whether I have gout and I'm tired of guessing. I've heard there's a type of CT that colours the crystals in. Would that settle the argument, and is it widely available?
+    - My foot X-ray came back clear and the doctor says that doesn't exclude gout. So what kind of imaging would show it?
+    - What is a DECT scan and should I ask for one?
+    - The rheumatologist ran an ultrasound over my toe and mentioned a double contour sign. Is that a dependable way of seeing gout, or do I still need fluid taken?
+    - The hospital X-rayed my toe and said the bones look normal, so would an ultrasound see gout that the X-ray can't?
+    - I'm thinking of paying privately for a dual energy CT to find out once and for all. Is it worth it?
+    - What sort of imaging do they use to look for uric acid deposits in a joint?
+    - Is there a scan that shows how much crystal is in my joints?
+    - My levels are borderline and there was no fluid to draw from the joint, so nobody can say whether it's gout. Could some sort of imaging give an answer between attacks?
+    - Has anyone had the scan where the gout shows up green?
+    - Do I need any imaging or is that overkill for a typical big toe attack?
+    - Can a scan miss gout in the early stages? Mine was negative but I've had two attacks.
+    - The orthopedist wants X-rays of both feet for my gout. What is he hoping to see?
+    - I'm wondering if a sonogram can tell gout from ordinary wear and tear.
+    - I've had gout for eight years and never once been scanned. A friend got an ultrasound at his first visit. Should I be asking for one, and would it change anything?
+    - Does it have to be flaring for a scan to find it?
+    - My podiatrist wants to send me for an ultrasound, but it's three hundred dollars out of pocket. My symptoms are pretty classic and my UA is high. Does a scan add anything to a gout diagnosis?
+    - Needle phobic here. Can they diagnose gout with pictures instead?
+    - Would a regular CT of my ankle have shown urate deposits or does it need to be the special kind?
+    - They've booked me an ultrasound of the knee to look for gout. What can it actually detect?
+    - My MRI report for a suspected ligament problem says findings may represent gout, clinical correlation advised. How good are scans at identifying it, and is there a better one to have?
+    - My X-ray was normal, can it still be gout?
+    - Does gout show on an MRI?
+    - Can a DECT scan miss gout?
+    - Can ultrasound see the crystals in a joint?
+    - How many years before gout shows on X-ray?
+    - The MRI found a shadow, could another scan check for crystals?
+    - What is a dual energy CT?
+    - Which imaging is best for seeing deposits?
+    - Does a clear ultrasound rule out gout?
+    - Is DECT reliable after only one attack?
+    - Can an MRI confuse gout with something else?
+    - Do I actually need any imaging?
+    - Doctor, my foot X-ray came normal but the pain is typical of gout. I am 49. Would ultrasound or MRI show the crystals?
+    - Can gout be seen on a dual energy CT?
+    - Doctor, the ultrasound of my toe reports a double contour sign, although the X-ray was clear. I am 46. Does this scan confirm gout?
+    - My X-rays look normal after five years of attacks. Does that mean no crystals or can't it see them?
+    - DECT scan worth the money?
+    - X-ray showed nothing
+    - Ultrasound found a double contour sign, what does that mean?
+    - Is there any imaging that shows how much crystal I've got built up?
+    - Would an MRI pick it up or is that the wrong kind of scan?
+    - My dual energy scan lit up green all over my feet. What am I looking at?
+    - Ultrasound came back clean but I'm sure it's gout. Can scans miss it?
+    - Thinking of paying privately for a scan to see if there are crystals. Which type should I get?
+    - X-rays were clean and so was the sonogram. Is it worth paying for an MRI to look for crystals?
+    - Nothing turned up on the plain film. Would a CT or MRI pick up gout deposits?
+    - Doc offered an MRI since the ultrasound was normal, can that actually see tophi?
+    - Two scans so far and both blank. What kind of imaging does show gout?
+    - Foot xray says unremarkable but it still hurts, would urate show up on magnetic imaging?
+    - Is it worth insisting on a scan to be sure it's gout and nothing else?
+    - Do I need to ask for an MRI to settle the diagnosis?
+    - Would imaging prove gout or exclude other stuff, should I demand it?
+    - Ought I to pay privately for a DECT or MRI to find out?
+    - Should I press my doctor for an ultrasound to make certain?
+    - Can an MRI tell gout erosions apart from RA or psoriatic damage, or would dual energy CT be the better test?
+    - How good is MRI at showing all the tophi and joint harm? Wondering if I need a DECT on top.
+    - Which imaging gives the clearest picture of how much urate damage there is, and can it distinguish other arthritis?
+    - My MRI report was vague about whether it's gout or another inflammatory thing. Would a DECT settle it?
+    - Is dual energy scanning worth it for mapping deposits, or does ultrasound or MRI reveal enough?
+    - Can an MRI tell gout apart from RA or psoriatic arthritis?
+    - Booked for an MRI of my foot. Will it show all the erosion and deposits or is another scan better?
+    - How conclusive is imaging for working out what's urate damage and what's something else?
+    - Radiologist wrote "may represent gout" on my MRI. How much can that scan really see?
+    - Which is more reliable for mapping tophi, magnetic resonance or the dual energy CT?
+    - Is a dual energy CT worth getting when lots of joints are involved?
+    - 3 - Would DECT change my treatment or just give pretty pictures?
+    - How much does scanning everywhere for urate deposits really tell you?
+    - Should I pay privately for a DECT of hands, knees and feet?
+    - What's the practical value of dual energy imaging in polyarticular gout?
+    - ER took films of my foot, saw nothing and said so it's not gout, rest and ice hasn't helped, would early gout even appear on those?
+    - My xray was clear so the doc crossed gout off, but it still hurts weeks later, can they really tell from that?
+    - Walk in clinic thought gout then changed their mind after a normal X-ray, I'm guessing it doesn't always show?
+    - They told me to RICE it, no better, GP says imaging was fine so can't be gout, is that right?
+    - Does a clean radiograph exclude gout or do you need some other scan for a mild case?
+- id: pseudogout-posts
+  entryId: pseudogout
+  messages:
+    - They drained my knee and found calcium crystals rather than uric acid. So do I have gout or not?
+    - What is CPPD and is it related to gout?
+    - My UA has never been above 5 and the attacks are always in my wrist and knee. I'm 74. Could it be the pseudo kind? Cutting out meat made no difference.
+    - How do doctors tell real gout from false gout when the symptoms look the same?
+    - The x-ray report says chondrocalcinosis. I've been treated for gout for six years, does this change the diagnosis?
+    - Is it possible to have gout and pseudogout at the same time?
+    - Mum was told she has pseudogout and keeps saying she must give up meat like my uncle with gout. Are they actually the same disease? Hers is in the knee and she's 83.
+    - Two years of allopurinol has made no difference and now the rheumatologist is wondering about calcium pyrophosphate. What's the difference?
+    - Does pseudogout ever hit the big toe, or does that location mean it's the regular sort?
+    - Lab said rhomboid, positively birefringent crystals. I was expecting needles. What does that point to?
+    - Why is it called pseudogout when the pain is every bit as real?
+    - The ER doctor said gout, the orthopedist said pseudogout, and neither took any fluid. Is there a way of knowing which I've got? It's my left knee and my uric acid is 6.3.
+    - Would pseudogout show up on a uric acid blood test?
+    - I'm wondering if my swollen knee could be the calcium version of gout, since diet seems to have no bearing on when it flares. I'm 71 and my urate is always normal.
+    - Who tends to get pseudogout as opposed to ordinary gout? I'm a 68 year old woman and don't fit the usual picture.
+    - The knee x-ray showed chondrocalcinosis and now they're saying pseudogout instead of gout. What's the difference?
+    - What is CPPD and is it a form of gout?
+    - Can you have both gout and pseudogout at once? I've had the toe kind for years but this wrist thing feels different. My uric acid is well controlled and the doctor said something about calcium on the x-ray.
+    - My mother is 83 and has been told she has false gout. Is that caused by uric acid as well?
+    - Allopurinol has had my level at 4.5 for three years and my knee still blows up. Could it have been calcium crystals all along?
+    - How do doctors tell regular gout from the pseudo kind when the symptoms are the same?
+    - Fluid from my knee showed calcium pyrophosphate, not urate. So do I have gout or don't I?
+    - Is pseudogout related to diet and purines the way real gout is? I've been avoiding meat for nothing if not.
+    - Why is it called pseudogout if it hurts just as much?
+    - I'm wondering if mine is the calcium type, because it's always knees and wrists and never the big toe, and I'm over 70. I've been treated as ordinary gout so far without anyone testing the fluid.
+    - Would a blood test show pseudogout or does it only pick up the uric acid sort?
+    - One doctor wrote gout and the next wrote pseudogout in my notes. Does it matter which I have?
+    - Gout vs pseudogout, how can I tell which one I've got?
+    - My friend has pseudogout and I have ordinary gout and we were comparing notes. Are they the same crystals in different places or totally separate diseases? She isn't on allopurinol and has never been told to change her diet.
+    - The rheumatologist mentioned rhomboid crystals rather than needles and said it's a cousin of gout. What condition is she describing?
+    - Can you have gout and pseudogout together?
+    - Which joints does pseudogout usually hit?
+    - What causes CPPD in older people?
+    - Is pseudogout linked to low magnesium or high iron?
+    - Can an X-ray show the calcium in pseudogout?
+    - My diagnosis changed to pseudogout, how is that different?
+    - Is a swollen wrist at 80 more likely pseudogout than gout?
+    - How do doctors tell calcium crystals from gout?
+    - Does pseudogout affect the big toe?
+    - Is false gout related to wear and tear?
+    - What is calcium pyrophosphate disease compared with gout?
+    - Do gout and pseudogout feel the same?
+    - Hello, my mother is 79 and was told that her swollen wrist is pseudogout, not gout. What is the difference? Is it also from uric acid?
+    - Doctor, my knee X-ray shows calcium deposits and I also have uric acid 7.4. Could I have both gout and CPPD?
+    - How can you tell false gout from real gout?
+    - Doctor, fluid from my father's knee showed calcium pyrophosphate crystals. He is 81 and was always treated as gout. Is this another disease altogether?
+    - Is pseudogout also caused by uric acid crystals?
+    - Does pseudogout feel any different from normal gout, or can only a test tell?
+    - Now they're saying it might be pseudogout. How's that different from the real deal?
+    - Can you have the calcium kind and the uric acid kind both?
+    - Only ever in my knee and wrist and my uric acid is low. Could I have the fake kind?
+    - X-ray report mentions chondrocalcinosis and the doc said something about false gout. Is that what I have instead?
+    - How can I tell if it's real gout or pseudogout?
+    - Is mine gout or CPPD?
+    - Could this be the calcium kind rather than uric acid?
+    - Pseudo gout vs regular gout, which have I got?
+    - Might it be false gout instead?
+    - The more I read the more I wonder if they got it right calling it pseudogout. It behaves exactly like ordinary gout and nobody ever tested the fluid
+    - Was told CPPD on the strength of one X-ray, but everything matches regular gout. How do they actually know which it is?
+    - Lying awake thinking about my knee. They say calcium crystals, yet no lab has confirmed it, so couldn't it be uric acid after all?
+    - My chart says probable chondrocalcinosis. Symptoms are the same as my brother's gout though, have they truly excluded that?
+    - Keep going back and forth on whether I have the real thing or the pseudo kind, since the attacks sound identical and I've no proof either way
+- id: gout-or-bunion-posts
+  entryId: gout-or-bunion
+  messages:
+    - gout vs bunion pain, do they feel different
+    - Sore lump at the base of my little toe, someone said tailor's bunion and someone else said gout. Any way to tell?
+    - Bought toe spacers and bunion pads and they've done nothing for these week long flare ups. Am I treating the wrong thing?
+    - The bony bit by my big toe has grown slowly over a few years and never had a sudden attack, but my UA is 7.5. More likely a plain bunion?
+    - On allo with good levels for two years, yet the big toe joint still bulges and rubs and the toe is drifting sideways. Is that gout or have I a bunion too?
+    - Is an inflamed bunion ever mistaken for a gout attack?
+    - My wife has a painful bump on the inside of her foot that's worse after a day in work shoes and better barefoot. Her sister keeps saying it's gout and to stop eating tomatoes. How would we tell it from a bunion?
+    - I'm a woman of 60 and everyone assumes my toe pain is a bunion from heels, but it goes bright red for days at a time and then settles. Should I push for a gout test?
+    - How do you tell a bunion from gout?
+    - The joint at the base of my big toe has stuck out for years and the toe points towards its neighbour, but lately it has spells of being red and burning for a few days. My UA is 6.9. Is that just the bunion or gout as well?
+    - I had a bunion corrected three years ago and the same joint is now swelling on and off. The surgeon says the alignment is fine and mentioned uric acid. How do I know whether it's the bunion returning or gout?
+    - X-ray report mentions a mild bunion deformity, and the doctor also gave me colchicine just in case. How will I know which is causing the pain?
+    - Would a bunion hurt at night in bed with no shoes on, or does that point to gout?
+    - My mother and gran both had bunions and my dad had gout, so lucky me. The knuckle of my big toe aches and is getting wider. Which one have I inherited?
+    - I've had bunions for twenty years without much bother, then on Friday one of them went hot and agonising overnight. Do bunions do that or is it something else like gout?
+    - I went in expecting to be told I had gout like my father, and the GP glanced at it and said bunion, buy wider shoes. But it came up in one night and woke me. Can a bunion appear that suddenly?
+    - Can gout cause a bunion? The joint sticks out more since my attacks.
+    - There's a bony bump on the side of my big toe that gets red and sore after a day in work shoes. Mum had bunions and Dad had gout, so which have I inherited?
+    - I've had a bump at the base of my right big toe for ages that never bothered me much, but on Tuesday night it turned red and so painful I couldn't sleep. My sister says it's just my bunion. Could it be gout on top?
+    - The podiatrist says hallux valgus and wants to operate, but twice now the joint has gone hot and unbearable overnight and then been fine a week later. Would a bunion do that?
+    - Can you have a bunion and gout in the same joint?
+    - My big toe has been slowly leaning towards the second one for years and lately the knuckle aches. UA is 7.2, so my doctor is calling it gout. I'm not convinced.
+    - I'm a hairdresser and stand all day, and the joint of my big toe has been getting more prominent and achy over a few years. A client told me it looks like her husband's gout. What's the difference between that and a bunion?
+    - I've been wearing toe spacers and bunion pads for months with no improvement. A friend took one look and said that's gout. How would I know?
+    - Since my attack last year the base of my toe sticks out more than the other foot. Is that a bunion forming or is it the gout?
+    - Woman, 57, years of high heels. Toe joint swelled up on Sunday and I assumed it was my bunion playing up, but it's never hurt lying in bed before. Might it be gout this time?
+    - Could what I've been calling gout actually be an inflamed bunion? It only hurts in tight shoes and my levels are borderline.
+    - Bunion or gout, the lump is hard and pink but not hot.
+    - The X-ray report mentions mild hallux valgus, and my uric acid is 7.0, so each doctor picks whichever explanation they prefer. The pain is there most days but worse in narrow shoes. How do I work out which one is actually hurting me?
+    - I'm booked for a bunionectomy but have just had a high uric acid result. Should I make sure it isn't gout before they cut?
+    - My mother is convinced she has gout and has given up all sorts of foods, but to me her foot just looks like a classic bunion with the toe pointing inwards. It's never hot. Is there a simple way to tell them apart?
+    - Will allopurinol shrink the knob on my big toe joint, or is it just a bunion and nothing to do with urate?
+    - I've a sore red bump on the outside by the little toe. Is that a tailor's bunion or can it be gout?
+    - My toe joint has a dull ache most days and rubs on my boots, building up gradually over about two years. Does that sound more like a bunion than gout?
+    - Can gout cause a bunion to form?
+    - Does a bunion make gout attacks more likely?
+    - Can I have a bunion and gout in the same toe?
+    - Is the bump by my big toe a bunion or a tophus?
+    - Which test separates a bunion from gout?
+    - My toe leans inward and the joint sticks out, gout or bunion?
+    - Do bunions flare up overnight like gout?
+    - The podiatrist says bunion but I suspect gout
+    - Did years of attacks give me this bunion?
+    - How do I tell bunion pain from an attack?
+    - Is hallux valgus connected to gout?
+    - The bony knob grew slowly, does that suggest a bunion?
+    - Hi, I am a 57 year old woman with a bony bulge beside my big toe that gets red in shoes. Uric acid is 6.3. Is that a bunion or gout?
+    - My toe is bending inward and the joint hurts. Hallux valgus or gout?
+    - Doctor, there is a hard bump at the base of my big toe which has grown slowly over years and sometimes gets sore. My father had gout. Is it that or a bunion?
+    - Bunion that flares up?
+    - Bunion or gout?
+    - Bump on the side of my big toe gets red and sore in tight shoes. Which one am I dealing with?
+    - Podiatrist says bunion, GP says gout. Can it be both?
+    - Big toe joint sticks out more than it used to and aches after a long day. Bunion forming or crystals?
+    - Sore bump by big toe, hallux valgus or gout?
+    - Is this only a bunion playing up?
+    - How to tell a gouty toe from a bunion
+    - Inflamed bunion vs flare (help?)
+    - Could my bunion be the reason that toe keeps flaring?
+    - Are people with bunions more likely to end up with gout, anybody know?
+    - I have hallux valgus on both feet, does that invite attacks?
+    - Is there any connection between a bunion and how often gout strikes?
+    - Would getting the bunion fixed mean less gout there?
+    - Do bunions make gout worse?
+    - I've a bunion on the same toe, does that matter?
+    - Is hallux valgus a problem when you've also got gout?
+    - Can a bunion attract more flares?
+    - Gout plus bunion, does one aggravate the other?
+- id: gout-or-other-arthritis-posts
+  entryId: gout-or-other-arthritis
+  messages:
+    - How do you tell gout from rheumatoid arthritis when it's in the wrists and fingers like mine?
+    - My toe joint is stiff and sore most days. One doctor says gout, another says osteoarthritis. How do I know which?
+    - I have psoriasis and a swollen toe that looks like a sausage. My uric acid is a bit high at 7.3, so the GP says gout, but I've read psoriatic arthritis does this too. How do they tell the two apart?
+    - I've been on allopurinol for three years with good levels and my hands keep swelling anyway, always both together and worst first thing. Could my gout actually be RA that's been misdiagnosed?
+    - Both hands are stiff for an hour each morning and the knuckles are puffy. Is that more like gout or rheumatoid?
+    - I'm 63 and laid carpets for a living. Is my knee pain gout or just wear and tear arthritis?
+    - I'm 67 with known arthritis in my thumbs and knees, and lately one finger joint goes red and hot for a week at a time. Is that the osteo acting up or could it be gout on top?
+    - What's the difference in how gout pain and regular arthritis pain feel?
+    - Rheumatoid factor negative, uric acid high, joints hurting. Does that point to gout rather than RA?
+    - Can you have gout and psoriatic arthritis together, and how would you know which one is flaring?
+    - My mother had rheumatoid and my father had gout, and now my wrists and ankles are swelling up in turns. Each bout lasts about ten days. Which one does that pattern sound more like?
+    - The joint barely bends now and hurts going upstairs. Is it hallux rigidus arthritis or gout in my big toe?
+    - Been treated as seronegative arthritis for three years with methotrexate and no improvement. Might it have been gout all along?
+    - Doctor says inflammatory arthritis, possibly gout. What separates gout from the other types?
+    - I had a stomach bug and two weeks later my knee and ankle swelled. The registrar mentioned reactive arthritis, but the consultant thinks gout because my urate was 460. How will they decide between them?
+    - Does gout hit the same joints on both sides like rheumatoid does?
+    - At my age everyone just says it's arthritis. How can I tell if it's really gout?
+    - My fingers ache in cold weather and are getting knobbly. Gout or osteoarthritis?
+    - I've had my UA under 5 for three years yet my midfoot still aches after walking, and it's better with rest. Is that more likely to be ordinary arthritis now rather than the gout?
+    - My ANA came back positive as well as high urate. Could lupus or another autoimmune arthritis be mistaken for gout?
+    - Is there a test to distinguish gout from RA? The doctor keeps going back and forth between them.
+    - Pain comes on slowly and never fully leaves, does that suggest OA instead of gout?
+    - I have ankylosing spondylitis and now a hot swollen ankle. My rheumy isn't sure if it's the AS spreading or a gout attack, since my uric acid is up as well. Are there clues that favour one or the other?
+    - Palindromic rheumatism or gout? Mine jumps between joints and clears in two days.
+    - My sister thinks I've got rheumatoid because it's in my hands, and says gout is only in feet. Which is more likely?
+    - The X-ray showed degenerative arthritis in the toe, but I get sudden awful episodes in it that seem too severe for that. Should I be questioning whether it's arthritis or gout that's causing them?
+    - Rheumatoid factor negative, urate high, pain in wrists, ankles and knuckles. Does that make it gout rather than RA?
+    - I've had scalp psoriasis since my twenties and now have pitted nails, a swollen toe and a uric acid of 7.9. The GP says gout, but everything I read says psoriatic arthritis. What would tell them apart?
+    - What's the difference between gout pain and ordinary arthritis pain?
+    - My mother is 83 and has been told at various times that her hands are rheumatoid, osteo and gout, depending on who she sees. The treatments are all different so it matters. How can anyone work out which it really is?
+    - The knees ache more with use and better with rest, no redness, though I've had toe gout twice. Does that pattern sound like a different arthritis?
+    - How do I know if it's gout or rheumatoid? Both hands are stiff for an hour every morning and my uric acid is 7.8.
+    - I've had confirmed gout in my toe, but now the knuckles of both hands are swollen and stiff until mid morning, and it's been going on for two months. My aunt had rheumatoid. Is this more gout or could I have that too?
+    - The orthopaedic doctor says my knee is bone on bone osteoarthritis, yet three times a year it suddenly fills up and goes hot for a week, and my urate is 500. Could those episodes be gout rather than the OA?
+    - I was diagnosed with seronegative arthritis and put on methotrexate, which hasn't helped. Has anyone had that turn out to be gout?
+    - My thumb base hurts when I grip and has done for a year. I do have gout in my feet. More likely the same or osteoarthritis?
+    - I have psoriasis and a toe that swells up like a sausage. One doctor says gout, the dermatologist thinks psoriatic arthritis. How do they separate the two?
+    - Is my knee gout or just wear and tear?
+    - arthritis or gout, how can you tell in an older person's hands
+    - At 68 I expect some aches, so how do I separate age related arthritis from my gout playing up?
+    - Been treated for gout for three years with levels under 5 and my joints are no better. I'm starting to suspect it's an autoimmune arthritis instead.
+    - My X-ray shows hallux rigidus and the surgeon says it's all OA, but I get sudden hot episodes too. Could he be missing gout?
+    - Can you have osteoarthritis and gout in the same joint, and how would you tell which one is hurting on a given day?
+    - Pain hops from joint to joint and lasts two days each time. The rheumy is torn between gout and palindromic rheumatism. What would settle it?
+    - I'm 30 and have had a swollen knee and a sore heel for six weeks, with a stiff back in the mornings. Uric acid was slightly high so they've called it gout. Could it be one of the other inflammatory types instead?
+    - Orthopaedics says degenerative changes, rheumatology says crystals. They're looking at the same ankle. How am I supposed to know whose arthritis it is?
+    - I've already got RA, well controlled on a biologic, but one toe has flared on its own in a way it never has. Might I have gout on top?
+    - Morning stiffness that loosens up after moving around, is that typical of gout or does it suggest another type?
+    - After a year on allopurinol with a level of 4.5 my ankles and wrists hurt as much as ever, and the pain is steady rather than in attacks. Should I be asking whether it's a different kind of arthritis?
+    - I'm HLA-B27 positive with a bad back and now a swollen foot. Could that be the spondylitis rather than gout, even with a UA of 8?
+    - Positive ANA and raised uric acid on the same blood test, with sore swollen joints. Is this lupus type arthritis or gout?
+    - Mum has RA and dad has gout. My finger joints have started swelling. What features would point one way or the other?
+    - Can I have rheumatoid arthritis and gout at once?
+    - Does long morning stiffness point to RA rather than gout?
+    - How do I tell osteoarthritis from gout?
+    - Could it be psoriatic arthritis instead?
+    - My urate is good but joints ache, could it be another arthritis?
+    - Does rheumatoid come on more slowly than gout?
+    - Is my knee wear and tear or gout?
+    - Which test distinguishes gout from RA?
+    - Are gout and psoriatic arthritis separate diseases?
+    - Could high uric acid be hiding a different arthritis?
+    - I have osteoarthritis too, how do I know which one is hurting?
+    - Doctor, I am 45, female, with pain in fingers of both hands and morning stiffness. RA factor 28, uric acid 6.9. Is it rheumatoid or gout?
+    - Sir, father has knee pain for years. X-ray shows osteoarthritis and uric acid is 7.7. Which one is causing his pain?
+    - Hello, I have psoriasis and a swollen toe like a sausage. One doctor says psoriatic arthritis and another says gout. How to know?
+    - How to differentiate gout from ordinary arthritis pain?
+    - Respected sir, I am 52, having pain in knees, wrists and small joints for six months. Uric acid 7.3, CRP 18, anti CCP negative. One says gout and one says seronegative arthritis. Please give your opinion.
+    - Hello, my mother has swollen finger joints and uric acid 6.9. She is 68. Is it gout, or is it the age related arthritis? How can we distinguish?
+    - Is gout the same as rheumatoid arthritis?
+    - Doctor, I am 55 with aching knees and stiff hands each morning, and uric acid 7.4. Do I have gout, osteoarthritis or rheumatism?
+    - How did you find out yours was gout and not lupus or some autoimmune arthritis?
+    - Gout or RA?
+    - Psoriatic arthritis misdiagnosed as gout
+    - Fingers are stiff for an hour every morning. Is that my gout or some other arthritis moving in?
+    - How do you tell plain wear and tear pain from crystal pain in the same knee?
+    - UA has been controlled for two years and my hands still hurt on both sides. Could it be rheumatoid too?
+    - Ortho says it's hallux rigidus from osteoarthritis, not gout. How can they tell them apart?
+    - Can RA flare in a way that looks just like gout?
+    - Could ordinary arthritis give me a sudden hot swollen toe?
+    - Is it possible these attacks are rheumatoid rather than gout?
+    - Does osteoarthritis ever mimic a gout flare?
+    - Might psoriatic arthritis be behind what feels like gout?
+    - first they told me gout and now a different doctor thinks osteoarthritis. it has been going since february. some days it is my heels, some days my toes, left or right or both. i don't know which to believe.
+    - I was treated for gout last winter but the aching never left and now they are calling it arthritis. It shifts between my feet and knees and comes and goes with no pattern.
+    - my wife was diagnosed with gout in spring, now the clinic says it may be rheumatoid. both wrists and both feet hurt on and off. how do we tell which it is
+    - began with one swollen toe that was put down to gout. six months later i have pain in both ankles that varies day to day and the gp has changed his mind to arthritis.
+    - Is it gout or arthritis? My notes say both. The soreness wanders over my feet, never the same two days running, and has done for most of a year.
+    - Am I dealing with gout here or arthritis?
+    - Does this sound more like osteo than gout?
+    - Gout or plain old arthritis, which is it?
+    - Not sure if my problem is arthritis or the gout?
+    - Could it be RA rather than gout?
+    - Can you have both RA and gout?
+    - Might I have psoriatic arthritis as well?
+    - Is this more than gout, like something autoimmune too?
+    - Hands stiff every morning, rheumatoid in addition to my gout?
+    - Gout plus another arthritis at once, possible?
+    - Anyone got both gout and PsA??
+    - Does anybody here have rheumatoid on top of their gout?
+    - Just been told I have psoriatic arthritis as well as gout, am I the only one?
+    - Are there others with gout plus a second type of arthritis?
+    - Who else has the gout and psoriatic combo?
+    - Surely there's nothing stopping someone having gout and RA at the same time?
+    - I mean, you could have gout plus osteo or psoriatic too, couldn't you?
+    - Anyway why should it be one or the other, can't two kinds of arthritis coexist?
+    - As far as I can see having gout doesn't protect you from rheumatoid, CPPD or anything else
+    - Isn't it possible I've got gout along with another joint disease?
+    - gout and rheumatoid arthritis connection
+    - is gout a form of ra
+    - gout vs rheumatoid
+    - are ra and gout the same disease
+    - Is this a flare dulled by allo, or regular arthritis acting up??
+    - Doesn't feel like my usual gout. Tablets changing it, or is it osteo?
+    - On allopurinol and the joint aches without the redness, muted attack or some other arthritis?
+    - Can't tell whether the meds are softening a gout bout or I've got rheumatism now
+    - Might this be arthritis instead, or does gout just feel different on treatment?
+- id: gout-or-injury-posts
+  entryId: gout-or-injury
+  messages:
+    - Stepped awkwardly off the bus on Monday, thought nothing of it, and on Wednesday night the ankle ballooned and went red. I've had gout in the toe twice. Did I sprain it or is this a flare?
+    - I stubbed my toe on the bed two days ago and now it's huge and red. Broken toe or a flare?
+    - Ran a half marathon on Sunday and by Tuesday the top of my foot was swollen and very painful. I've had gout once before, in the other foot. How can I tell a stress fracture from an attack?
+    - How does gout feel different from a sprain? I've had both and still can't tell which this is.
+    - I don't remember twisting my knee but it feels just like a torn cartilage. Could it be my gout instead?
+    - Is it turf toe or gout? I play five a side and my UA is 7.5.
+    - Urgent care put me in a boot for a suspected fracture, but the X-ray showed nothing and I can't recall hurting it. The pain began in the night. I'm starting to think it's gout and not an injury at all. Is that plausible?
+    - Dropped a can on my foot last week, and it was fine until yesterday. Bruise or gout?
+    - My wrist is swollen after a day of hammering. How do I know whether I strained it or it's a flare?
+    - I keep getting sprained ankles without doing anything. Are they really gout attacks?
+    - Husband slipped off a kerb on Friday and walked home fine, then woke up Saturday in agony with a hot ankle. He has gout and wants to take his colchicine, but I think he needs an X-ray. Which is it likely to be?
+    - Feels like I've broken a bone in my foot, but could it be gout?
+    - Is there an easy way to know if toe pain is from tight new boots and a long hike or from uric acid?
+    - Physio thinks ligament damage, GP thinks gout. How do we work out who's right?
+    - I knelt on a hard floor all weekend laying tiles and now one knee is puffed up and warm. With my gout history I can never tell if I've hurt something or I'm flaring. Any way to distinguish them?
+    - The side of my foot has gone a bit yellow and purple. If there's bruising, does that mean injury rather than gout?
+    - Jammed my finger at basketball and it's still red and swollen ten days later. Trauma or gout?
+    - Pulled something in my foot at the gym, or so I thought, but it's got worse at rest and is throbbing at night. Would a simple strain do that or is it more like gout?
+    - My physio has been treating my foot as a tendon strain for a month, but the pain comes in sudden bouts with heat and redness, and my urate is high. How do we work out if it's an injury or gout?
+    - I went hiking on Saturday and on Monday my ankle was swollen and hot. I don't remember twisting it. How do I tell a sprain from a flare?
+    - Stubbed my foot on the bed three days ago and it's getting more red, not less. I do have gout. Which is it?
+    - I'm a runner with pain on top of the midfoot and a UA of 7.7. One doctor thinks stress fracture and the other thinks gout. Is there any way of telling them apart?
+    - I stepped off a kerb awkwardly on Tuesday and thought nothing of it, then on Thursday night the ankle went red and started throbbing. I've had gout in the other foot. Am I dealing with a sprain or an attack?
+    - For years I thought I kept spraining my ankle in my sleep. Could those have been gout attacks?
+    - After a long day in new walking boots my big toe joint is swollen, and I can't tell if I've bruised it or it's gout.
+    - Knee swelled up the day after I was kneeling to lay tiles. Might be that I've hurt the cartilage, might be my gout moving up. I don't know whether to take colchicine or see a physio.
+    - It feels exactly like a fracture but I haven't done anything to it. Can gout mimic a broken bone?
+    - Dropped a can on my foot last week, it was fine for two days and now it's agony. Bruised bone or flare?
+    - Has anyone been put in a boot for a sprain that turned out to be gout?
+    - My wrist hurts after golf and I can't decide if I strained it or it's an attack.
+    - There's no bruising, just redness and swelling, after a game of five a side. My son says I've pulled something but I had gout in that foot last year. What clues separate the two?
+    - Should I get an X-ray to rule out a break before I assume it's my gout again?
+    - Is it a strain or is it gout if it came on overnight after moving house?
+    - The urgent care doctor said soft tissue injury, but I never injured it and it's the same toe as my attacks.
+    - I'm wondering if I've damaged my foot from limping or whether this new pain on the outer edge is more gout.
+    - Rolled my ankle slightly and the pain is way out of proportion. Injury or uric acid?
+    - Did I sprain my ankle or is it gout?
+    - X-ray shows no break, so could it be gout?
+    - It feels broken but I don't remember hurting it
+    - Pain began after I twisted it, gout or sprain?
+    - How do I tell a stress fracture from gout?
+    - Could it be both a sprain and an attack?
+    - Is this turf toe or gout?
+    - Can an ultrasound tell an injury from gout?
+    - I fell last week and my foot is swollen, which is it?
+    - No knock or twist, just woke up swollen, injury or gout?
+    - Broken toe versus gout, what's the difference?
+    - The clinic called it a strain but it has happened before
+    - Hi, I played football on Sunday and on Tuesday my ankle swelled up. I do not remember twisting it. Uric acid 7.9. Sprain or gout?
+    - Doctor, my foot feels broken but I had no fall. I am 54 with past gout. Could it be a stress fracture instead?
+    - Stubbed my toe last week, now red. Fracture or gout?
+    - Sir, I slipped on the stairs a week ago and my foot is still swollen. X-ray shows no fracture, but uric acid is 8.0. Is it ligament injury or gout?
+    - Feels like I broke my foot but I don't remember doing anything to it
+    - Played pickleball Saturday and my ankle's huge. Can't tell if I tweaked it or it's the usual suspect
+    - Every foot pain makes me wonder now. How do you tell a pulled something from the start of an attack?
+    - Went for an X-ray convinced it was broken, nothing there. Tendon strain or gout?
+    - I did twist it slightly last week, but the pain only exploded last night. Injury or attack?
+    - Flare's gone but my ankle feels like I twisted it, anyone had that ?
+    - Can gout leave you feeling sprained?
+    - Is this a strain from limping or still the attack?
+    - After my toe calmed down my foot feels injured, did I pull something?
+    - Does anybody else get what seems like a rolled ankle following a flare up ?
+    - Could my gout really be a broken toe?
+    - Sesamoid injury or flare?
+    - Cracked bone in foot that feels like an attack?
+    - Turf toe misdiagnosed as gout?
+    - X-ray shows a hairline crack in my foot. Could gout have weakened it, or has a fracture been passing itself off as gout all along?
+    - Can a stress fracture in a metatarsal look just like a flare, or might the flare have caused the break?
+    - They found a broken little bone under my big toe joint. Is that what I've been calling gout, or did the gout do it?
+    - Is it possible that turf toe or a cracked bone gives the same redness and swelling as gout?
+    - Which way round is it, did gout swelling lead to my fracture or is the fracture mimicking gout?
+    - ankle hurts a lot but no puffiness and its cool to touch (my feet are always chilly tho), cant decide if i twisted it or its gout?
+    - theres no heat or redness at all, just pain when i step, so did i strain something or is it a flare?
+    - might have gone over on it at the weekend, foot looks totally normal, how do i tell a pulled ligament from gout?
+    - not hot, not swollen, if anything paler than usual but my circulation is rubbish anyway. injury or an attack?
+    - keep going back and forth on whether this is gout or ive just wrenched it, it doesnt have the usual warmth
+    - could a hairline fracture be mistaken for gout
+    - broken toe and gout at the same time
+    - can gout hide a stress fracture in the foot
+    - how to know if toe is fractured or gout flare
+    - old foot break hurting during gout attack
+- id: gout-look-alikes-posts
+  entryId: gout-look-alikes
+  messages:
+    - Nothing about my case fits. No redness, not the big toe, diet makes no difference, level 5.2. If you were me what else would you be suspecting?
+    - The walk in clinic said gout without any tests. Before I accept that, what other problems cause sudden pain and swelling in one ankle?
+    - I've been treated for gout for four years on the basis of one swollen toe, but my urate has never been above 5.5 and none of the gout drugs help. Before I see a new doctor, what other conditions should I be asking about?
+    - My uric acid is a bit high so every ache I report now gets labelled gout without anyone examining me. I worry something else will be missed. What other problems can produce a hot swollen joint?
+    - Red sore big toe but it's more round the nail than the joint. Can an ingrown nail pass for gout?
+    - Burning between my third and fourth toes like standing on a pebble. GP says gout but could it be a neuroma?
+    - How often is a gout diagnosis just wrong?
+    - My neighbour was told he had gout for months and it turned out to be a splinter of glass deep in his foot. It's made me wonder about my own rather casual diagnosis. What are the common things that get wrongly called gout?
+    - If it isn't gout, what else could make a toe swell up and hurt like this?
+    - My sister's so called gout ended up being a cyst in the joint, which has made me doubt mine. What else should a doctor consider before settling on it?
+    - Husband has had three courses of colchicine for a sore puffy foot with no effect whatsoever, and the surgery just keeps prescribing more. At what point should they consider other causes, and what would those be?
+    - I'm a 28 year old woman with normal bloods and a toe that goes red and swollen now and then. The doctor said it looks like gout but can't be, and left it there. So what looks like gout but isn't?
+    - My toes go red, itchy and painful in winter and I was given allopurinol on the strength of that. A nurse friend thinks it's chilblains. Can those be mixed up?
+    - Metatarsalgia, capsulitis, bursitis, gout, I've been told all four by different people. How many things can look the same in a foot?
+    - I get shooting pains and redness around the smaller toes, mostly after long days in boots, and I've been given a gout diet sheet. It doesn't match what people here describe. Which other foot problems could be confused with it?
+    - Can nerve pain from the back or neuropathy mimic gout in the toe?
+    - Is there something similar to gout that isn't caused by uric acid?
+    - Can tight shoes or a trapped nerve give gout like symptoms?
+    - Everyone jumps to gout as soon as a middle aged man has a sore foot. Surely there are other explanations?
+    - Are there diseases that copy gout so well even doctors get fooled?
+    - My 19 year old was told gout, which seems bizarre at his age with normal bloods. Which other conditions would you want excluded?
+    - The aspiration came back with no crystals and no bugs. So if not gout, what gives attacks like these?
+    - The ball of my foot swells and burns every few weeks and the ultrasound found no sign of crystals, so the rheumatologist has discharged me. The pain is still real. What else behaves like gout in that area?
+    - My uric acid is always normal, colchicine does nothing and the scan found no crystals. I'm beginning to think I was misdiagnosed. What other possibilities are there?
+    - Could a fungal infection or athlete's foot make the toe look gouty?
+    - Could sesamoiditis feel like a gout attack? The pain is underneath the big toe joint rather than on the side.
+    - I'm not convinced by my diagnosis. What mimics should I read up on?
+    - Has anyone been told they had gout and it later turned out to be something completely different?
+    - For those whose gout turned out not to be gout, what was it in the end and how did you find out? I've got a nagging feeling about mine since it never goes red and never really goes away.
+    - I've got hot red burning feet in the evenings and found something called erythromelalgia online. Does that get confused with gout?
+    - I've been treated for gout for a year and nothing has helped. What other conditions get mistaken for it?
+    - Burning pain in the ball of the foot, no redness, UA 6.5. The doc says maybe gout, maybe metatarsalgia, maybe a nerve. What are the other possibilities I should be asking about?
+    - Has anyone been diagnosed with gout and it turned out to be something completely different?
+    - My second toe swelled up like a sausage and the top of the foot is sore. The clinic said gout, but I'm a 33 year old woman who doesn't drink and the blood test was unremarkable. What other diagnoses would fit?
+    - Colchicine did nothing, naproxen did nothing, and the fluid test found no crystals. I'm starting to doubt the whole diagnosis. What else causes a joint to swell up like this?
+    - Could sesamoiditis or turf toe be confused with gout? I run a lot and the pain is underneath the joint.
+    - My GP said gout, but I'm 29, female and my urate is low. I'd like a list of alternatives to raise with her before I accept it.
+    - Is it possible that Lyme disease is being misread as gout? I had a tick bite last summer and my knee has ballooned twice since.
+    - The ultrasound found no crystals and the rheumatologist has discharged me saying not gout, without suggesting what it is. I still get a hot, puffy midfoot every couple of months. What are the other candidates I could read up on?
+    - Red, itchy, swollen toes every winter. One doctor said gout and the pharmacist said chilblains. Can they look alike?
+    - What should be ruled out before settling on gout?
+    - I'm diabetic with a warm swollen midfoot that's been put down to gout for months, and I've just read about Charcot foot. Do those two get mixed up?
+    - After three different doctors and three different opinions, gout, a trapped nerve and a tendon problem, I don't know what to believe about my foot. Which conditions are most commonly confused with gout, and how do they get separated?
+    - Toe is red and throbbing next to the nail. My mate says gout because he has it, but I wonder about an ingrown nail or a bite. What other things cause this?
+    - What's on the differential for a hot swollen foot besides gout?
+    - Rheumatologist looked at my scans and said she doesn't think I ever had gout, after five years on allopurinol. So what might I have been having all this time?
+    - Are there other illnesses that come in attacks like gout does, a week of pain and then nothing?
+    - I've been on allopurinol for two years with a level of 4.5 and the pain in my forefoot is exactly the same as the day I started. It never did swell or go red. I'm beginning to think it was never gout. What else should be considered?
+    - My symptoms only half fit. It's the right joint but it came on slowly and ice makes it worse. Which other foot problems could be masquerading as gout?
+    - Dual energy CT showed no urate at all, so gout is apparently out. I still have a painful puffy ankle. Where would you look next?
+    - I keep being told gout because I'm a big bloke who likes a beer, and I feel nobody has considered anything else. What are the usual impostors?
+    - My dad was treated for gout for months and it turned out to be something else entirely, so I'm sceptical now that I've been given the same label after a five minute appointment. What else causes sudden pain and redness in a toe?
+    - The out of hours doctor said probably gout but that a few other things can look just like it, and to see my own GP. I can't get in for ten days. What are those other things, so I know what I might be dealing with?
+    - Mum's been given three rounds of gout tablets for her finger and it's no different. I'm wondering whether she has been misdiagnosed and what with.
+    - I have sarcoidosis and now a swollen ankle, which urgent care has put down to gout because my uric acid is a bit high. Aren't there several illnesses that can imitate it? I don't want them to miss something.
+    - Doc says it's either gout or one of a few other things and he'll know more after tests, but he didn't say what the other things were.
+    - Everyone I show my foot to says gout straight away, but it came on after I changed my running shoes and it's more burning than throbbing. Before I go down the diet and tablets road, what could be impersonating it?
+    - I want a second opinion on my gout because the pain is in the arch and the top of the foot and never the toe. What conditions should the next doctor be thinking of?
+    - I've been treated for gout for two years and nothing has made a blind bit of difference, so I'm starting to wonder what else it could be. Which conditions get mistaken for it?
+    - What other things cause a red swollen big toe?
+    - If it isn't gout then what is it? Sudden pain on top of the foot, some swelling, x-ray clear, and the doctor just shrugged. It's happened twice now and my uric acid was unremarkable both times.
+    - Has anyone been told they had gout and later found out it was something completely different?
+    - The podiatrist says it could be gout, sesamoiditis, turf toe or hallux rigidus. I had no idea so many things looked alike, how do they narrow it down?
+    - How often is gout misdiagnosed? I have my doubts about mine.
+    - I was labeled with gout after a two minute phone consultation and I'm not convinced. What are the other possibilities I should be asking them to rule out? It's a sore swollen forefoot and nobody has even looked at it.
+    - Could Lyme disease pass for gout? My knee swelled up out of nowhere a few weeks after a camping trip and the urgent care went straight to uric acid.
+    - Burning pain in the ball of my foot between the third and fourth toes. My wife says gout, Google says neuroma or metatarsalgia. What mimics it in that area?
+    - Before I sign up to permanent tablets I'd like to be sure we've got the right disease. What's on the list of things that imitate a gout attack? All I've had so far is two sore episodes and a GP's hunch.
+    - What's the differential diagnosis for gout? I want to check everything's been considered.
+    - My toes go red, itchy and sore every winter and the GP wondered about gout, but a friend said it sounds more like chilblains. Can those two be confused?
+    - Neither colchicine nor diet changes have touched this foot pain and the scan showed no crystals. What other conditions should we be looking at now? It's been going on since last autumn and was assumed to be gout from the start.
+    - Is it possible that what I've been calling gout all these years is really bursitis or some other problem? I diagnosed myself because my dad had it. It's always the back of the heel and I've never had a test of any kind.
+    - Can an ingrown toenail or an insect bite be mistaken for gout? The redness is more round the tip of the toe than the joint. The pharmacist said gout straight away when I showed her.
+    - I've seen three doctors and had three opinions, gout, capsulitis and a circulation thing. Are there really that many conditions with the same symptoms?
+    - Are there illnesses that feel just like gout but aren't?
+    - My mother has a diagnosis of gout in her foot but she's diabetic and I've read about Charcot foot being mixed up with it. What else ought to be excluded?
+    - The rheumatologist took one look at my history and said she doubts it was ever gout. I'm floored. What could have been causing ten years of attacks? She's ordered a lot of tests but wouldn't say what she suspects instead.
+    - Episodes of hot painful feet that come on in the evening, both sides, and ease with a fan. Doesn't sound like the gout I read about, so what might resemble it?
+    - Something is imitating gout in my left foot, same spot and same throb, but the aspiration was negative. Any ideas what the usual impostors are? I've had three rounds of it this year and I'd like a name for it.
+    - I'm 24, female, a runner, and been told gout, which seems so unlikely. What else would a good doctor consider for a swollen forefoot?
+    - Could I have been wrongly diagnosed with gout?
+    - My brother spent a year on gout medication and it turned out to be something else entirely. Now I've been given the same diagnosis and I want to know what it gets confused with.
+    - What are the main things a doctor needs to eliminate before saying a swollen joint is gout? Mine didn't seem to consider anything else.
+    - Gout or not gout, the pain is along the outside edge of my foot and comes every few weeks. If not gout, what are the other candidates? My doctor has more or less run out of suggestions.
+    - Can a pinched nerve or tarsal tunnel produce gout type pain? I'm trying to work out what else fits since the usual treatment does nothing. It's a burning in the inner ankle and sole that has been called gout for a year.
+    - I read that a ganglion cyst, a wart, even a splinter can be taken for gout. Is it really that easy to get wrong?
+    - People keep telling me my sore toe must be gout because I'm a big guy who likes a beer, but surely there are other explanations. What would they be?
+    - Second opinion doctor says it only looks like gout. What sort of things only look like gout?
+    - What is Charcot foot and can it be mistaken for gout?
+    - Which conditions mimic gout in the foot?
+    - Treatment isn't helping, what else might this be?
+    - Should diabetics worry about something other than gout in a hot foot?
+    - Can Morton's neuroma be confused with gout?
+    - If it isn't gout, what are the other possibilities?
+    - What gets mistaken for gout most often?
+    - Can a look alike condition exist alongside real gout?
+    - Why must a diabetic stay off a swollen foot that seems like gout?
+    - What's on the list of alternatives a doctor should rule out?
+    - Which gout imitators are dangerous to miss?
+    - Doctor, I have been treated for gout for a year with no benefit and the tests are always normal. I am 56. What other conditions mimic it?
+    - Hi, I am diabetic and was told my foot problem is gout, but I doubt it. What else could it be mistaken for?
+    - Which diseases give the same symptoms as gout?
+    - Hello, my foot has been red and sore for weeks and gout tablets make no difference. I am 59. If it is not gout, what are the other possibilities?
+    - Sesamoiditis, neuroma, capsulitis, I've been told them all. What gets confused with gout the most?
+    - Anyone get told gout and it turned out to be something totally different?
+    - What other things mimic an attack? I'm starting to doubt the diagnosis
+    - Misdiagnosed as gout?
+    - None of the gout meds do a thing for me. What else could cause a hot swollen foot?
+    - Supposing it isn't gout, what are the other possibilities?
+    - What other things would cause a toe like this?
+    - If the tests rule gout out then what have I got?
+    - So what are the alternatives if the diagnosis is wrong?
+    - Any ideas what it might be other than gout?
+    - Podiatrist mentioned a neuroma. What else causes this sort of foot pain besides that and gout?
+    - Does anybody know about metatarsalgia or other things that get mistaken for gout?
+    - If it's neither gout nor a trapped nerve in the foot, what's left?
+    - Could it be Morton's, capsulitis or some other condition instead of gout?
+    - Anyone familiar with sesamoiditis or similar problems that pass for gout?
+    - Does this ring true for those of you with gout, or is it more like bursitis or turf toe? What should I ask the GP to check?
+    - Is my story typical or might it be a tendon problem or stress fracture instead? Not sure how to put it to my doctor.
+    - I'm doubting the diagnosis, could be arthritis, could be a strain. What tests should I be pushing for?
+    - Would fellow sufferers recognise this, or am I dealing with some other foot condition that mimics it?
+    - Do you think gout fits, or are capsulitis and the like more probable? Seeing the podiatrist Thursday.
+    - conditions mistaken for gout
+    - what looks like gout but isn't
+    - illnesses similar to gout
+    - what can be misdiagnosed as gout
+    - In your experience what gets mixed up with gout?
+    - Tell me, which conditions do doctors wrongly call gout?
+    - What are the usual impostors for gout?
+    - Have you known other problems to be taken for gout?
+    - What sorts of things masquerade as a gout attack?
+    - None of the gout pills touch it. I'm diabetic and read about Charcot, could that be what I have instead?
+    - Colchicine and steroids made zero difference. While googling I found Morton's neuroma. Might it be that?
+    - Treatment for gout isn't working one bit, so what else could this swollen foot be? Saw something about Charcot joint.
+    - Months of gout meds with no change. Came across CRPS online, is it possible I've been misdiagnosed?
+    - Tablets do nothing for my hot puffy foot. Desperate and wondering if it's another condition that mimics gout?
+    - Hello , I am 61 and have stabbing pains in heel / wrist / toes / sometimes shin , comes and goes . Uric acid was 7,9 now 4,2 with tablets . No red meat , one beer at night . What else can it be
+    - Good day. Burning and pricking in both feet and some fingers, left more than right. My urate is normal now and I eat only fish and vegetables. Is it something other than gout?
+    - I have sharp little pains all over, ankle, hand, arch, knee, never swollen. Level came down to 4 but pains remain. I am 72, what other conditions do this
+    - Dear doctor , my uric is controlled since one year but still shooting pain in heel and thumb and calf . I don't drink . Maybe it was never gout ?
+    - Mother is 66, pain like pins in soles, fingers, arms. Her uric acid has reduced to 3.5 and diet is strict. What other problem could look like this
+    - What conditions get mistaken for gout?
+    - Out of curiosity, if it's not gout what are the other suspects for a red painful toe?
+    - Is there anything that mimics a flare closely enough to fool a doctor?
+    - What do people turn out to have when gout was the wrong diagnosis?
+    - Which other problems feel just like this?
+    - Anybody think they had gout and it turned out not to be?
+    - Ever been misdiagnosed with gout?
+    - Can doctors get it wrong about gout?
+    - Did your gout end up being something else?
+    - How often is it not actually gout?
+    - feels like gout but isn't
+    - things that mimic gout
+    - gout type pain other causes
+    - symptoms resembling gout
+    - For six weeks my right foot has had awful pain on and off. Had something like it in the big toe long ago. Might be gout but never tested. Seeing someone next week, what other things could it be?
+    - Terrible pain across the top of my foot that eases then returns, since about Easter. Friends say gout. What are the other possibilities?
+    - I can barely stand some days and other days it's ok. No diagnosis yet. Besides gout what should the foot doctor be checking for?
+    - Severe ankle and arch pain for five weeks, comes in waves. Wondering about gout, but what else does this?
+    - Never been told I have gout, but this foot is unbearable at times. Before my appointment I'd like to know the alternatives.
+    - 3- Maybe something else is going on besides the gout?
+    - c) I've got gout plus another problem?
+    - Option 2, a second condition on top of gout?
+    - Could there be another thing wrong as well as gout?
+    - Or is it gout and something else together?
+    - So what mimics gout?
+    - What are the other possibilities besides gout?
+    - Supposing it isn't gout, what would explain it?
+    - Looking back over my notes I keep thinking, were they too quick to say it isn't gout?
+    - The more descriptions I read, the more I doubt gout was properly excluded in my case
+    - I keep coming back to it, how sure can they be that this is something other than gout?
+    - They've labelled it something else but it sounds so like gout. Was that ever truly eliminated?
+    - Mulling over my diagnosis and wondering if gout is still a possibility after all??
+    - Have the doctors overlooked something? Is gout truly the whole story?
+    - Surely there's more to this than gout?
+    - Could they be missing another cause?
+    - Can plain gout explain all this, or is something else going on?
+    - Feels like they've got it wrong. What else should they be checking for?
+- id: pseudogout-treatment-posts
+  entryId: pseudogout-treatment
+  messages:
+    - What can be done for pseudogout in the knee? It's my third bout and I can hardly manage the stairs.
+    - They found calcium crystals, not uric acid. Will allopurinol help with that or do I need something different?
+    - My mum's been diagnosed with CPPD in her wrist after a week in hospital. She's 83 and can't take anti-inflammatories. What are the treatment options for the attacks, and is there anything to stop them recurring?
+    - I have some left from when they thought it was ordinary gout. Does colchicine work for pseudogout as well?
+    - My brother has regular gout and his pills got rid of his crystals completely. I have the calcium pyrophosphate kind and have been offered nothing but painkillers. Is there any medicine that dissolves mine?
+    - Would a cortisone shot or draining the knee help my pseudogout flare?
+    - After years of being told gout, it turns out I have pseudogout. I've been avoiding meat and beer for nothing apparently. So how is this one managed, is there a diet or a daily pill for it?
+    - How do you get a CPPD attack to calm down? My wrist has been swollen since the weekend.
+    - I get pseudogout every couple of months. Is there a preventive I could ask about?
+    - Is ice or heat better for false gout, and which painkillers work?
+    - X-ray shows chondrocalcinosis and the doctor says my swollen knee is pseudogout. He just said rest and take naproxen. Is that really all there is in the way of treatment?
+    - Do they use prednisone for calcium crystal arthritis the same as for gout?
+    - What can be done for pseudogout in the knee?
+    - Is there an equivalent of allopurinol for CPPD, something that dissolves the calcium crystals?
+    - Fluid test confirmed pseudogout. Will the colchicine I was given when they thought it was gout still help?
+    - My mother gets a pseudogout attack in her wrist every couple of months. Is there anything she can take to prevent them?
+    - Now they say it's calcium pyrophosphate, is there any point staying on the febuxostat or do I need different medicine?
+    - Has anyone had a cortisone shot for pseudogout and did it settle things quickly?
+    - Ice or heat for a CPPD flare, and do anti inflammatories work on it like they do for gout?
+    - I'm 80 and can't take NSAIDs. What are the options for treating my pseudogout when it flares?
+    - The doctor wants to drain my knee again for the pseudogout. Is that a treatment in itself or only for testing?
+    - The fluid from my knee showed CPPD, I've had four episodes in a year, and all I get each time is told to rest it. How do you manage pseudogout long term?
+    - Diagnosed with pseudo gout last week and sent home with nothing but paracetamol. Surely there's a better way to treat it?
+    - Does prednisone work for calcium crystal arthritis, and is it what's usually given?
+    - Does allopurinol work for pseudogout as well?
+    - Is there a drug that dissolves calcium crystals?
+    - Should my parathyroid be tested if I have CPPD?
+    - Can daily colchicine prevent pseudogout attacks?
+    - Does febuxostat help CPPD in any way?
+    - Would a steroid shot help my pseudogout knee?
+    - Should I get iron and magnesium checked as part of pseudogout care?
+    - What can be done for repeated pseudogout flares?
+    - Does draining the knee relieve pseudogout?
+    - Is there a cure for calcium pyrophosphate arthritis?
+    - Is ice good for pseudogout in the knee?
+    - What medicines are used for false gout?
+    - Hello, I am 74 and have been diagnosed with pseudogout in both knees. What is the treatment for it? Would allopurinol or the gout diet help me?
+    - Does allo work for pseudogout?
+    - Mum's knee turned out to be calcium crystals. What do they do for that?
+    - If it's CPPD, does diet matter at all and is there a pill to dissolve those crystals?
+    - My mother has pseudogout in both knees and it comes back every couple of weeks now. Why does she get these calcium crystals and is there any way to stop them apart from more pills? She can hardly manage the stairs.
+    - I was told I have CPPD. The attacks in my wrist are getting closer together and I worry about the damage. Is there something that dissolves the calcium or keeps it from returning?
+    - Dad keeps ending up at urgent care with false gout. They drain the knee and send him home. What is behind the calcium build up and what can be done to prevent it?
+    - Hello, my wife is in agony with pseudo gout most months. She doesn't like taking steroids. Are there other ways of treating it, and should she be tested for anything?
+    - Diagnosed with calcium pyrophosphate arthritis last year and it is ruining my retirement. What gets rid of it? Anything natural or do I have to live on anti inflammatories?
+    - From my reading all they do for CPPD is steroids and anti inflammatories. Is there nothing that tackles the cause?
+    - Does pseudogout have its own version of allopurinol or is it only pain control?
+    - Know of any other options for pseudo gout? Naproxen just masks it.
+    - Seems like with the calcium type they only treat flares and never the crystals, am I missing a therapy?
+    - Apart from cortisone and ibuprofen what else can be done about pseudogout?
+- id: gout-or-plantar-fasciitis-posts
+  entryId: gout-or-plantar-fasciitis
+  messages:
+    - My heel kills for the first few steps out of bed and then loosens up. I have gout in my toe, is this more of the same or plantar fasciitis?
+    - Gout in the heel or plantar fasciitis, how do you tell?
+    - The podiatrist says fasciitis and sold me insoles, but my uric acid is 8.3 and I can't help thinking it's gout in the arch. How would I tell one from the other?
+    - Has anyone been treated for PF for months and it turned out to be gout all along?
+    - Stabbing pain under my foot near the heel, no redness or swelling, worse after sitting. Should I take my colchicine or start doing calf stretches? I've had gout twice but only in the toe.
+    - I took up running to lose weight for the gout and now the sole of my foot aches every morning. Crystals or the fascia? It eases by the time I've showered.
+    - Can gout feel like a stone bruise on the bottom of the heel? My wife thinks it's a heel spur or the plantar thing she had. I'm on 100mg allopurinol.
+    - Went to bed fine and woke with my heel hot and too sore to touch. GP said plantar fasciitis over the phone but does that come on overnight like gout does?
+    - Is arch pain that eases as I walk likely to be gout?
+    - I've had both plantar fasciitis and gout in the past and honestly can't work out which this is. What clues separate them?
+    - On allo for a year with good numbers, but I stand on concrete all day and have a nagging pain along the underside of both feet. Is it gout or something mechanical like fasciitis?
+    - Is pain on the underside of the foot ever gout, or is it always plantar fasciitis?
+    - I stand all day on concrete and both arches ache badly by evening and again first thing. With a urate of 7.7 I can't decide whether to see a podiatrist about my fascia or a doctor about gout. How do the two differ?
+    - Been doing stretches and wearing insoles for PF for six months with no improvement, and now my uric acid has come back 8.6. Could it have been gout all along?
+    - I run 20 miles a week and the bottom of my heel feels bruised. With my gout history, should I assume crystals or runner's heel?
+    - I was told plantar fasciitis over the phone, but this came on in a single night, the heel is warm and puffy, and walking makes it worse rather than better. My uric acid has been high before. Could it be gout instead?
+    - For two months I've had a sharp pain under my heel when I first stand up, which wears off by the time I've made breakfast. No swelling. I had toe gout last year so the GP wants to raise my allo. Isn't this more like plantar fasciitis?
+    - Physio says plantar fasciitis, GP says gout. It came on overnight and I couldn't stand at all for three days. Which does that sound more like?
+    - After limping through a flare for weeks, the sole of my other foot now hurts near the heel every time I get out of bed. Has the gout spread or have I strained the fascia?
+    - Heel is killing me for the first few steps in the morning then eases off. I have gout in the toe, so is this more of the same or plantar fasciitis?
+    - Does anybody have both plantar fasciitis and gout, and do they feel different?
+    - How can I tell whether the soreness under my foot needs colchicine or just a frozen bottle and calf stretches?
+    - Is burning in the ball of my foot gout or a neuroma?
+    - My heel hurts on the first steps each morning, is that gout?
+    - Can I have plantar fasciitis and gout together?
+    - Uric acid is high, so is my arch pain gout?
+    - Heel pain that eases as I walk, which is it?
+    - Could tingling in the ball of the foot be a thickened nerve rather than gout?
+    - How do I tell fasciitis from a flare?
+    - The sole of my foot hurts after sitting, gout or not?
+    - I was told plantar fasciitis but I wonder about gout
+    - Does plantar fasciitis cause redness and swelling like gout?
+    - Is soreness under the heel a gout thing?
+    - Morton's neuroma or gout, how would I know?
+    - Sir, I have heel pain on first steps in the morning, which reduces after walking. Age 39, uric acid 7.2. Is it due to uric acid or heel spur?
+    - Hello, my wife has pain under the arch and heel for three months. Her level is 6.5. Is this gout or plantar fasciitis?
+    - Is pain at the bottom of my heel from uric acid?
+    - Doctor, I am a teacher, 42, standing all day. Both heels pain badly when I get up from bed or chair. Uric acid is 6.8 and I was given Feburic but no benefit. Is it really uric acid?
+    - Morning heel pain with uric acid 7.5, gout or fasciitis?
+    - Plantar fasciitis or the usual?
+    - Heel kills for the first few steps in the morning then eases off. Is that gout behaviour?
+    - Arch pain for weeks and my UA is highish. PF or crystals?
+    - Been stretching and rolling my heel for months for fasciitis with no luck. Might it be gout instead?
+    - It hurts in the ball of my foot near the third toe, so the doc can't decide between a neuroma and gout. Might I have the two together?
+    - Burning behind my little toes, not the big one. Gout or a pinched nerve?
+    - Podiatrist thinks Morton's, GP thinks gout. How do you tell them apart?
+    - Since it's under the forefoot and feels like a pebble, they aren't convinced it's uric acid. Could be either?
+    - Pain is between my middle toes and my doctor is torn between gout and a nerve thing.
+    - On hard floors with no slippers it's like there's a pebble under my heel. Is that typical gout?
+    - First steps out of bed feel like treading on glass in the back of my foot, would gout do that?
+    - My heels get a stabbing stone bruise feeling after standing in the kitchen a while. gout or something else?
+    - Soles hurt like I'm on gravel whenever I go without shoes, do other gout people have this?
+    - Sharp pain under the heel and arch on tile, fine in trainers. Usual with gout?

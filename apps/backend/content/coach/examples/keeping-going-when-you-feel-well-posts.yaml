@@ -1,0 +1,1170 @@
+- id: treatment-duration-posts
+  entryId: treatment-duration
+  messages:
+    - I'm only 34. Am I really going to be on this pill for the next fifty years?
+    - Is allopurinol forever or just until the crystals are gone?
+    - The doctor gave me three months of allopurinol with no repeats. Is that the whole treatment or does it carry on?
+    - Just prescribed allopurinol at 41. My idea is to take it for two years, clear out the deposits, lose 40 lbs and then come off. Has anyone made that work?
+    - Once you start on febuxostat, is it true you can never stop?
+    - What puts me off starting is the lifelong part. Is there ever an end date with uric acid medicine?
+    - How many years do people normally stay on allo?
+    - I thought it was like antibiotics, a course and done. The pharmacist laughed and said see you every month. Is she right?
+    - If my gout was caused by being overweight and drinking and I fix both, do I still need the tablets permanently?
+    - My father has been on Zyloric since 1995. Does there come an age when it's no longer needed?
+    - In my country doctors give the uric acid tablets for 6 months and then stop, but here they say indefinitely. Why the difference? I've just moved and my supply is ending.
+    - Can urate lowering be a temporary thing to reset the body?
+    - Rheumy said "this is for life" and I was too stunned to ask why. Why can't it be for a while only?
+    - I'm wondering if there's an exit plan with allopurinol, like five years at target and then a trial without.
+    - Do I keep refilling the Uloric after my level gets to normal, or is that when treatment finishes?
+    - I hate the idea of depending on a drug. What are the chances I'll ever be able to get off allopurinol?
+    - Starting 100mg tonight. How long am I signing up for?
+    - My insurance form asks the expected duration of my gout medication. Should I put ongoing?
+    - Has anyone been told by their doctor that they only need allopurinol for a year? Mine said that and it goes against all I've read. I've had four attacks and started at 8.8.
+    - It took twenty years to build up the crystals, so once they're cleared wouldn't I get another twenty free? Why does the medicine have to be permanent? I'm on febuxostat.
+    - Husband thinks he'll be finished with the gout tablets when this bottle runs out. I think they're long term. Which of us is right? It's allopurinol 300 and he began in March.
+    - I'm 39, I've never taken anything regularly, and the doctor has just put allopurinol on automatic repeat without saying when we would review it or stop. Is gout medication a lifetime commitment
+    - I'm willing to go vegan and teetotal if it means the allopurinol is only a stopgap. Is that a realistic hope?
+    - When the tophi have all disappeared, will that be the end of my treatment or do I go on taking it?
+    - At what point does the doctor say you're done with allopurinol?
+    - I've got a dosette box with six things in it already and I'd like to know if this new gout one is a permanent resident. It's called allopurinol.
+    - Does everybody with gout need the daily pill for good, or do some only need a stint of it?
+    - Been on 300mg for 18 months and nobody has said how much longer. Is there a standard length of treatment?
+    - Once the tophi are gone and the scans are clear, is the treatment finished or does it continue regardless?
+    - Has anyone ever been able to get off urate lowering drugs for good?
+    - I'm 82 and have taken Zyloric since 1990. Is there an age where they say you needn't bother any more?
+    - Nobody told me when to stop the allopurinol. I've been on it since February, so is there an end date?
+    - Trying to budget as I have no insurance. Should I count on paying for febuxostat indefinitely or only for the first year or two?
+    - Rheumy says think of it like blood pressure pills, you don't finish them. Is that the general view for gout medication?
+    - My GP said lifelong, but my friend in the Philippines was told to take it just until the level is normal. Why the difference?
+    - The way I understand it the tablets dissolve the stockpile of crystals, which took me twenty years to build. So once it's gone, couldn't I stop and have another twenty years before trouble? Why do they say it's permanent?
+    - What puts me off starting isn't side effects, it's the idea of never being able to finish. Has anyone's rheumatologist ever said right, that's enough allopurinol, you're done, or does that just not happen?
+    - If I lose 60 pounds and quit drinking, is there a chance I won't need the tablets permanently?
+    - I hate the idea of being a person on permanent meds. Is there any kind of gout where a limited spell of treatment is enough?
+    - Is Uloric a temporary thing or a lifetime commitment?
+    - Could I do two years of allopurinol to clear out the crystals and then come off and manage with diet?
+    - I thought it'd be like antibiotics, take the box and you're done. Now the pharmacist is asking about my next refill of allopurinol. How long does this go on?
+    - In my home country doctors give uric acid tablets for two or three months and then stop when the test is normal, but here I've been told never to stop. I don't know who to believe about the length of treatment.
+    - Why can't the medicine just reset your uric acid so you can stop after a while?
+    - I've agreed to start allopurinol after three attacks but the doctor was vague when I asked for how long, and just said we'll see. I'm 39. Should I be thinking in terms of a year or two, or the rest of my days?
+    - Is the plan with ULT to treat for five years and review, or is it open ended?
+    - Doctor gave me three months of febuxostat with no repeats. Is it a course that ends or should I be going back for more?
+    - The prescription says ongoing. Does ongoing mean until I die?
+    - My idea is to use allo as a bridge for 12 months while I sort my lifestyle out. Is that how anyone does it?
+    - What's the typical number of years people are kept on gout prevention medication?
+    - I'm 34 and the thought of a pill every day for the next fifty years is getting me down. Is allopurinol really forever?
+    - I'm applying for life insurance and the form asks whether my medication is short term or permanent. I've been on 200mg allopurinol for eight months and it's never been discussed. What's the expected duration for gout?
+    - My gout appeared when I was at my heaviest and drinking daily, and both of those are changing. I'm happy to take febuxostat for now, but is it realistic to see it as temporary, or does nearly everyone stay on it?
+    - Is it true that your body becomes dependent on allopurinol so you can never stop?
+    - My husband thinks he's on a six month course because that's how many repeats were on the script, and he's counting down the days. I have a feeling allopurinol doesn't work like that. How long is he likely to need it?
+    - Do any doctors support cycling, say a few years on allopurinol and a few years off, rather than lifelong?
+    - I'm only 34 and the idea of swallowing allopurinol every day for the next fifty years depresses me. Is it really forever? I've never needed so much as a vitamin until this year.
+    - How long do you have to stay on allo?
+    - The GP gave me three months of allopurinol with no repeat on it. Is it a course that you finish or am I meant to keep getting more? I've got about ten days left and nobody has said anything.
+    - My plan is to take the tablets for two years to clear out the crystals, lose 40 lbs in the meantime, and then come off them. Is that realistic?
+    - Once you start febuxostat is that it for life, or do some people only need it for a while?
+    - Is uric acid medication a temporary fix or a permanent commitment? Nobody made that clear at the appointment and I'd like to know before I begin. It's allopurinol 100mg, prescribed after my third attack in a year.
+    - Has anyone managed to use allopurinol just as a bridge while they sorted out their lifestyle, and then been able to do without it? I know I drink too much and I'm three stone overweight, so there's room to improve.
+    - Dad is 88 and has taken allopurinol since the seventies. Is there an age where you're considered done with it?
+    - Why does it have to be lifelong? If the crystals all dissolve in a couple of years I don't see what the pills are for after that.
+    - Is there an end date to gout treatment?
+    - One doctor told me six months of Zyloric and then review, another said I'd be on it until I die. That's quite a difference, which is the norm? I'm 45 and have had four attacks in three years.
+    - I've heard that once you go on allopurinol you can never come off it, and that's what is stopping me from starting. Is it true? I'd be fine with a year or two, it's the permanence that bothers me.
+    - How many years of urate lowering does the average person need? I've just begun at 52 with a level of 8.9.
+    - Starting 100mg tomorrow. Should I be thinking of this like blood pressure pills that you take indefinitely, or more like antibiotics?
+    - If I quit drinking for good and get down to a healthy weight, is there a chance I won't need the allopurinol permanently? I've only just started it and I'm trying to see it as motivation.
+    - Will I ever be able to get off these gout pills?
+    - My husband thinks he only needs to take allopurinol until the bottle is empty. I think it's meant to be ongoing. Can you settle it? He was given 90 tablets after his gout attack in July.
+    - The rheumatologist said long term when I asked about the Uloric, and I didn't think to ask what that means. Five years, ten, always?
+    - I hate being dependent on medication. Is there an exit strategy with allopurinol or do I need to make peace with it? I'm 41 and two months in, with no problems from it so far.
+    - In my country doctors give febuxostat for two or three months at a time and then stop, but on English sites everyone takes it for life. What's the proper length of treatment?
+    - Is allopurinol a forever drug? Just got my first bottle.
+    - Just been told at 29 that I'll need daily medicine from now on. Surely at my age the body can be reset and it's only for a few years?
+    - What determines whether someone needs allo for life or only for a period? My gout came on after a stressful year when I gained a lot of weight.
+    - I'm filling in a life insurance form and it asks the expected duration of my allopurinol treatment. I realize I have no idea, what's the answer? I started it in February and it has never been discussed.
+    - Could I do a year on and a year off with allopurinol, or does it have to be continuous for good?
+    - Doc says we'll get the number down with 300mg first and talk about the future later. Am I kidding myself that the future might be pill free? I'd really like allopurinol to be a temporary thing if at all possible.
+    - For how long is one supposed to continue the uric acid tablets after being diagnosed, I've had mine for four months so far. It is febuxostat 40mg and the doctor did not tell any duration.
+    - Do all of you expect to be on this stuff for the rest of your days, or are some planning to finish at some point?
+    - Is febuxostat lifelong too, like allopurinol?
+    - Why is it forever if the crystals eventually dissolve?
+    - Will I ever be able to come off the daily pill?
+    - Could a good diet mean I don't need it for life?
+    - I hate the idea of a tablet forever, is it really permanent?
+    - Is allopurinol a course or an always thing?
+    - How many years do people stay on Uloric?
+    - Do I still need it for life once the deposits are cleared?
+    - Am I stuck with this medicine until I die?
+    - Can I do two years of allopurinol and be done?
+    - Why isn't urate lowering treatment temporary?
+    - Dear doctor, I am taking Zyloric 100 since eight months. I am only 36. For how long do I have to continue this tablet?
+    - Sir, my doctor wrote febuxostat 40 but did not mention the duration. Uric acid was 9.1. Is it a course of some months or lifetime?
+    - Hello, I have been told I will be on allopurinol forever. I am 44 and that seems a very long time. Is it really so?
+    - My father has taken uric acid tablets for six years. He asks whether there is ever an end to it. Please reply.
+    - Hi, once I begin this uric acid medicine, will I become dependent and need it my whole life? I am 30 with two attacks.
+    - How many months should I take Feburic for gout?
+    - Is allopurinol a lifelong medicine or a short course?
+    - Till when must my husband continue his uric acid tablet?
+    - Sir, I am 40 and was put on Feburic 40 in January for gout. Now it is September and doctor still says continue. Up to when will this go on?
+    - Hello, my GP mentioned that allopurinol is not something you finish like antibiotics. I am 51. Do people truly stay on it for the rest of their days?
+    - Doctor, for uric acid 8.9 I am advised Zyloric for one month only. My friend takes it since years. What is the actual duration of treatment?
+    - Sir, I have been taking Zyloric for the past two years as told. I am 47. Nobody says when it will be over. Is it for the entire life?
+    - Hello, my son is 28 and has been started on allopurinol. It upsets me to think of him on pills permanently. How long will he need it?
+    - For how long should uric acid tablets be taken?
+    - Will I have to use febuxostat forever, doctor?
+    - Doctor, my mother was prescribed Zyloric in the hospital six months back and is still taking it. She is 68. How long is it meant to be continued?
+    - So this is a lifetime pill
+    - Is allopurinol a life sentence?
+    - I'm 31 and the idea of popping a pill every morning until I die is messing with me. Is it really permanent?
+    - Doc handed me 90 days of allo with no explanation. Is this a course you finish or do I just keep refilling?
+    - Once you go on allo are you stuck on it, or is there an exit at some point?
+    - Was hoping to do a year or two of febuxostat and be done. Is that wishful thinking?
+    - How many years do people normally stay on this stuff for?
+    - Pharmacist casually said see you every month for the rest of your life. Wait, is that true about allo?
+    - If the crystals are all gone after a few years why would I need to keep swallowing it forever?
+    - I'm 26, so we're talking fifty more years of daily tablets? Nobody ever graduates from this?
+    - Can allo be a temporary thing while I sort out my weight, or is it a one way door?
+    - Allo end date?
+    - Nobody told me when I'm supposed to finish these tablets. It's been two years, do I just keep going?
+    - The whole for the rest of your life part is what's stopping me. Is there no way round that?
+    - Why can't you just take allo until your levels are normal and then be done with it?
+    - My doc said we'd review the allo in a year, which made it sound temporary. Is it ever?
+    - Do people really take this one tablet from diagnosis to the grave with no breaks?
+    - Am I signing up for good if I begin febuxostat, or can I change my mind later on?
+    - 'Q: Is febuxostat forever?'
+    - Can I come off Adenuric one day?
+    - Is there an end date for taking Uloric?
+    - Any chance of eventually quitting the febuxostat?
+    - Will there come a time I don't need Uloric any more?
+    - Down the line, supposing I get my urate low through weight loss or whatever, is there honestly no way off the pills?
+    - Is it truly never possible to stop allo, even years on with good numbers?
+    - Looking ahead, if my levels stay down could I ever be medication free?
+    - Does nobody get to quit the tablets eventually, however well they do?
+    - In the long run is there any scenario where I don't need the drug?
+    - Is allopurinol a forever thing?
+    - Am i on allo for good?
+    - Allo for the rest of my days?
+    - Is Zyloric lifelong?
+    - Will i always have to be on allopurinol?
+    - Is allo a forever thing once you start?
+    - Be honest, am I on these pills till I die?
+    - If I say yes to allopurinol can I ever come off?
+    - I'm 31, does going on meds mean every day for good?
+    - Just tell me, is it a lifetime commitment or a course?
+    - 'Allo: temporary or permanent?'
+    - Allopurinol for a few months or forever?
+    - Is Zyloric just a short course?
+    - How long do you stay on allopurinol?
+    - Lifelong Allo, Really?
+    - Is this dose of allo permanent or might I cut down or quit one day? And should the surgery be calling me in for reviews?
+    - Been on 200mg for two years with no trouble. Do I just carry on indefinitely, and how often do others get monitored?
+    - Will there ever come a time when I don't need the allopurinol? Nobody has said, and nobody checks up on me.
+    - Do people stay on the same tablets forever or taper off eventually? I only see the doctor when I ask.
+    - Looking ahead, is it Zyloric until the grave, or can it be phased out with regular blood tests?
+    - Could I do allo as a temporary thing to knock the level down and then rely on eating well? And what dose do most begin on?
+    - Can allopurinol be a short term fix until I sort my lifestyle, or is it forever? Mine's 200mg, is that typical?
+    - Before I start, am I signing up for life or can I quit once urate is reasonable and keep it there with food?
+    - Is a year on the tablets followed by diet only a workable plan? Also is 100 the usual opener?
+    - I'd like to take it only till my numbers look decent. Does that work or do you have to stay on?
+- id: stopping-when-well-posts
+  entryId: stopping-when-well
+  messages:
+    - No attacks for two years now and I feel great. Do I still need to be taking the allopurinol?
+    - I went on allo after a terrible year, and since then I've dropped 45 lbs, quit beer and feel twenty years younger with no gout at all. I'd love to find out if I can manage without it now. Would you try?
+    - Doctor said my uric acid is normal now so I can discontinue the allopurinol. That goes against what I read here. Should I?
+    - Ten years on 300mg without a twinge. Surely the crystals are long gone and I could stop now?
+    - Feeling totally normal again after eight weeks of treatment, so I was going to finish this strip and leave it there. Any reason not to?
+    - How do I know if it's the allopurinol keeping me well or if I'd be fine anyway? Tempted to stop and find out.
+    - I'm trying to cut down the number of tablets I take and the gout one seems the obvious candidate because I never get gout any more.
+    - My father says there's no sense paying for pills for a disease he no longer has, and to be fair he hasn't limped since 2019. He's planning to stop his febuxostat at the end of this box. What should I tell him?
+    - My husband has decided he's cured since his foot hasn't hurt since last summer and wants to bin his allo. Is that a mistake?
+    - It feels silly swallowing a pill every morning for something I haven't had in five years. Would it be so bad to try without?
+    - can i stop zyloric now my blood test is good
+    - Level is down to 4.6, can I quit the tablets?
+    - Mum hasn't had an attack since 2015 and the care home is asking whether her allopurinol can be dropped. What should I say?
+    - The new GP looked at my normal uric acid and no flares for two years and suggested I come off allopurinol as part of a medication tidy up. I'm pleased but wary. Isn't it only normal because I'm taking it?
+    - My prescription runs out next week and as I've had no gout for ages I'm thinking of just not renewing it.
+    - Is being flare free for a year a good enough reason to come off medication?
+    - Everything has been calm for ten months and I keep forgetting I ever had gout, apart from this one tablet each morning reminding me. If I feel this good, is it all right to stop and only go back if it returns?
+    - Thinking of a three month trial off the allopurinol with a blood test at the end, as I've been fine for so long. Has anyone done that?
+    - It's been three and a half years since my last attack and my urate was 290 at the last check. I'm moving house and changing doctors, and it seems a natural moment to let the allopurinol lapse. Is there any reason I shouldn't?
+    - My numbers are in the green and I'm eating clean, so I don't see what the pill is adding any more. Convince me not to quit.
+    - I only ever had two attacks and that was before starting allo four years ago. I'm symptom free and fitter than I've ever been. Is it time to ask about stopping?
+    - Gout seems to have gone away. Ok to ditch the meds?
+    - No attacks for ten months and my last UA was 5.1. Do I still need to bother with the allopurinol?
+    - Feeling great, can I quit the allo now?
+    - My foot has been perfect since the summer and I'm down to my last strip of tablets. I'm tempted not to reorder, is that daft?
+    - The blood test came back normal so I assume the febuxostat has done its job and I can leave it off. Is that right?
+    - It feels silly taking a pill every morning for something that doesn't hurt any more. Would it be ok to stop and just restart if the gout comes back?
+    - I've lost 25 kilos, given up beer and haven't had a twinge in ages. I think I've earned the right to drop the allopurinol, what do you think?
+    - My husband has decided he's better and wants to stop his gout tablets because he's had no pain for six months. How do I convince him otherwise, or is he right?
+    - Can I take a break from allopurinol while things are quiet?
+    - Level has gone from 530 to 290 and I feel like a new man. Is now the time to ask the GP about coming off? I've been taking allopurinol for 14 months and haven't had gout for ten.
+    - I'm thinking of stopping my 300mg for a few months as an experiment, since I've been symptom free and would like to see if I really need it. The last attack was before Christmas and my uric acid is 5.3.
+    - The attack that got me put on allo is long gone and the toe is back to normal. Is there any point in continuing? I've been taking it for five months and feel absolutely fine.
+    - Trying to cut down the number of pills I take, and the gout one seems the obvious one to lose as I never get gout these days. Any objection?
+    - Three good blood results in a row and no flares. Does that mean I can discontinue Uloric?
+    - Is it safe to stop now that the pain has gone completely? I've done eight weeks of allopurinol and I feel totally fine. My foot is back in normal shoes and I walked five miles on Sunday.
+    - My prescription ran out and I feel so well I'm wondering whether to just leave it. UA was 5.4 at the last check.
+    - I'd like to wean myself off the allopurinol since everything has settled and my diet is so much better than it was. Good idea or not?
+    - Mum says she doesn't see why she should keep taking Zyloric when her feet have been fine since last year. Could she give it up?
+    - Gout seems to be gone, so are the daily tablets still necessary?
+    - My uric acid is now lower than my wife's and she's never had gout. Surely that means I can pack in the medication? I'm at 4.6 after a year of allopurinol and have no symptoms whatsoever.
+    - I'm running again, no stiffness, no swelling, and I honestly forget I ever had it. Would a doctor agree to me stopping the allo at this point? It's been about eleven months since the last flare.
+    - A friend stopped his as soon as he felt better and says he's been fine. I feel good too, so is there a reason I shouldn't follow suit? We both went on allopurinol at about the same time last year.
+    - Now that I'm pain free and under 6, can I switch from allopurinol to just cherry juice and water?
+    - No attacks for a year, can I try a break from allopurinol?
+    - If my doctor agrees to a pause, when should I retest?
+    - My numbers are good and I eat well now, can I quit the pills?
+    - I feel completely fine, why keep taking it?
+    - Can I take a drug holiday since things are quiet?
+    - Pain free for eight months, okay to drop the tablets?
+    - Is a trial off medication reasonable when I feel great?
+    - Does feeling well mean I'm done with febuxostat?
+    - What are the chances it returns if I stop while I'm well?
+    - Tempted to give up allopurinol since nothing hurts
+    - My toe has been perfect for ages, may I stop?
+    - Do guidelines allow stopping once you have no symptoms?
+    - Hello doctor, after three months of febuxostat my uric acid came from 9.4 to 5.1. There is no pain now. Can I stop the medicine?
+    - I am 68 and have not had gout for seven years on allopurinol. I would like to trim my pill list. May I come off it?
+    - Sir, my wife's report is normal now, 4.8. She is taking Zyloric 100. Should she continue or discontinue?
+    - Hi, I lost 12 kg, gave up beer and feel great. Urate is 300. Is it okay to quit the allopurinol at this point?
+    - Doctor, my strip of Febutaz is finishing tomorrow and all symptoms are gone. Age 42. Is there need to buy more?
+    - Uric acid is normal now, shall I leave the tablets?
+    - No attack for two years. Can I discontinue Zyloric?
+    - Level 5.2 after treatment, do I still continue medicine?
+    - Dear doctor, I took Zyloric 300 for six months and today's uric acid is 4.9. Creatinine is normal and I have no complaints. I am 46. Kindly advise whether to continue.
+    - Hello, my father is 84 and cannot remember his last attack, maybe fifteen years ago. He still takes allopurinol daily. Could he give it up now?
+    - Sir, my level has come to normal with febuxostat and I am also doing exercise. I do not want to take unnecessary medicine. May I stop and watch?
+    - Hello, my latest urate is 290 and I have not had a twinge since last spring. I am 52. I would love to be off medication. Is this a good time?
+    - Doctor, I was given febuxostat for uric acid 8.7. After 45 days it is 4.4 and the pain has vanished. I am 35. Is it fine to discontinue now?
+    - My reports are normal. Can I quit allopurinol now?
+    - Sir, I have no pain since one year and uric acid is 5.4 with daily Feburic. I am 51. Can I now manage without it?
+    - Two years no attacks, ditch the allo?
+    - Numbers are great, can I quit?
+    - Anyone successfully come off allo?
+    - Dropped 50 pounds, gave up booze and feel amazing. Tempted to bin the pills and see how it goes
+    - Foot has been perfect since spring so do I really need to bother refilling the allopurinol?
+    - UA came back 4.6 and zero pain. That means I'm done with the tablets, yeah?
+    - Thinking about weaning myself off Uloric since everything's been quiet for ages. Dumb idea?
+    - Haven't limped since the day I hit target two years ago. Do I still have to take it every day?
+    - Five years on 300 and I've forgotten what an attack feels like. Has anyone tested the waters without it?
+    - Scan shows no deposits left. Could I take a holiday from the allo now?
+    - My hubby reckons he's fixed and wants to stop his tablets since he's had no pain for a year
+    - Got sober, and I'm sure beer was the whole reason I had it. Do I still need the allopurinol?
+    - Feel cured, bin the pills?
+    - Levels have been normal three tests running. Would it be crazy to ask my doc about coming off?
+    - Tophi are gone, attacks are gone, I'm down 70 pounds. Any reason to stay medicated?
+    - Has anybody here dropped the allo after going plant based and stayed okay?
+    - It's been so long since an attack that I'm not convinced I need these anymore. Can I just stop?
+    - Anybody's doctor actually agreed to take them off allo after a few good years?
+    - I'm fit now, eat well, and hate being a guy on medication. Is trying life without it reasonable?
+    - Could I use allo for a year to get my level down and then keep it there by eating right?
+    - My plan is tablets first, then come off and manage with food. Would that work?
+    - Anyone taken AP just to clear things out and switched to diet only afterwards?
+    - What do you make of a short spell on medication followed by clean eating to maintain?
+    - Once the drug has got me to 5, can I drop it and rely on low purine meals?
+    - My idea is to take allo until the number's good, then quit and keep an eye on it with a home meter. Reasonable?
+    - Going to ask the GP for a short course to get my urate down and afterwards just self test. Does that plan hold up?
+    - Could I drop the tablets once I'm at target so long as I check my level every week?
+    - I'd like to get it under control with meds, come off, and only restart if my finger prick readings rise. Sensible?
+    - Thinking six months of AP then monitoring on my own without it. Am I kidding myself?
+    - Could I take allo only until my number is decent and then manage by eating right?
+    - Can the meds be a short term kick start, with diet taking over after?
+    - What if I use the pills to bring urate down, then quit and just stay careful with food?
+    - Is six months of allopurinol followed by lifestyle alone a workable idea?
+    - Once the drug has got me to a good level can I drop it and hold it there naturally?
+    - My idea is to hit target, then bin the allo and keep an eye on things with food and regular tests. Anyone done that, is it risky?
+    - Once I'm under 6 I intend to come off the pills and rely on eating well. Has that worked for anybody?
+    - Is there any danger in quitting Zyloric after my level gets where it should be? I'd stay strict with diet.
+    - When the bloods are good I'm going to stop the medication and just watch what I eat. Safe?
+    - Did any of you discontinue allopurinol at goal and hold it with lifestyle? That's what I have in mind.
+    - People come off it when they get side effects and survive, so what's wrong with doing six months, stopping, and retesting to see if diet keeps it down?
+    - Why couldn't you take allo until the number is good then pause and check whether healthy living maintains it?
+    - Surely a sensible plan is get the SUA down with the drug, drop it, and monitor while eating well? Why do doctors never offer that?
+    - If it's safe to quit for a rash, how come a trial off the tablets with regular bloods isn't allowed once I've cleaned up my habits?
+    - What's the argument against a temporary spell on medication followed by lifestyle alone and a blood test to see if it holds?
+    - Using tablets to get the level down first sounds sensible. Once it's there could I drop them and just eat right?
+    - Ok so meds until I hit target, I can live with that. After that can diet take over?
+    - That plan seems reasonable. When my UA is good am I able to come off allo and manage with food?
+    - Happy to do the pills for a while if it gets me under 6. Then quit and keep it there by lifestyle, yes?
+    - Makes sense to knock it down with the drug. Is stopping afterwards and watching what I eat an option?
+    - 'Q: once at goal, could I wean off allo and rely on slimming and clean eating?'
+    - Is tapering off allopurinol realistic after hitting target if I keep the weight off?
+    - Can the tablets be gradually replaced by diet and exercise when my UA is where it should be?
+    - After reaching 5, may I wind the medication down and go lifestyle only?
+    - Has swapping allo for a tight diet once levels are good ever worked?
+- id: after-stopping-treatment-posts
+  entryId: after-stopping-treatment
+  messages:
+    - I quit allopurinol in the spring and haven't had so much as a twinge since. Have I got away with it, or is it quietly building up again without me knowing?
+    - How fast does uric acid climb back once you stop allo?
+    - Has anyone come off their gout meds after several good years, and how long was it before the attacks returned?
+    - Lost my insurance and ran out of Uloric five weeks ago. My last level on it was 4.8 and before treatment it was 9.5. What should I expect to happen now?
+    - Is there a rebound when you stop allopurinol, where the gout comes back worse than it was to start with?
+    - Do you get withdrawal symptoms from stopping febuxostat cold turkey?
+    - My dad decided on his own to bin the Zyloric at Christmas because he says he's cured. What's likely to happen to him over the next year or so?
+    - If all my crystals have dissolved after six years on 300mg, wouldn't it take years for new ones to form if I stopped? I've been around 4.5 the whole time.
+    - I went off AP for four months as an experiment and my UA went from 5.1 to 8.7 even though I eat better than ever. Is that typical?
+    - What are the consequences of just not taking the allopurinol any more?
+    - Stopped the tablets last year as I felt great, and this week I've had the worst attack of my life. Is this down to stopping, even after such a long gap?
+    - Will my level go back to exactly where it was before treatment if I discontinue, or do you keep some of the benefit? I started at 9.4 and I'm 5.0 on allopurinol.
+    - I'm curious what percentage of people relapse after giving up urate lowering drugs. Has it ever been studied?
+    - Would my tophi grow back if I came off the febuxostat? They took three years to go and I'd hate to see them again. I'm only asking, I haven't stopped.
+    - I had seven quiet years on it, then moved house and never registered with a doctor, so it's been four months without and nothing yet. Does gout always return after stopping allopurinol
+    - My mate stopped his allopurinol two years back, drinks like a fish and says he's been fine. Is he just lucky or is it going to catch up with him?
+    - Moving abroad and may be without my medication for about six months. Realistically, how much ground would I lose in that time?
+    - The care home has taken Mum off allopurinol to cut down her number of pills. She hasn't had gout in ten years. Is it likely to come back now?
+    - Is it dangerous to stop allopurinol suddenly or does the uric acid just drift back up?
+    - Three weeks since my last allo and my home meter has gone 5.2, 6.6, 7.9. I didn't expect it to be that quick. Will it keep on rising?
+    - Does the body start overproducing uric acid to compensate once the drug is taken away?
+    - I'd like to hear from people who ditched their daily gout pill. Did you regret it?
+    - I let the prescription lapse during lockdown and never went back. No flares yet, but I'm noticing a stiff toe in the mornings. Could the crystals be coming back?
+    - How long does the protection last after your final dose of allopurinol?
+    - If I stop now after a year of treatment, am I back to square one or will the year have counted for something? It's allopurinol and I'm just tired of pills.
+    - Doctor agreed to a trial off the medication since I've lost 30kg. What usually happens to people's levels in the months afterwards?
+    - Came off febuxostat 8 weeks ago and feel exactly the same, which makes me think I never needed it. Would I be able to feel it if my urate had gone up?
+    - What's the worst that can happen if I give up the gout preventer?
+    - My husband stops his allopurinol each time he feels well, and each time, about six months later, he's on crutches. Can you explain to him why that happens?
+    - Is it true you get an attack almost straight away when you quit allo?
+    - I took probenecid for a decade and my new doctor discontinued it. Should I be bracing myself for gout again?
+    - Say I stopped the 200mg tomorrow and stayed strictly on the diet. Where would my uric acid be in three months?
+    - Off allopurinol since June, bloods in September showed 510, up from 310. The nurse didn't seem surprised but I was. Why didn't it stay down? I haven't had an attack yet.
+    - After quitting ULT, do flares come back gradually, mild ones first, or is it straight back to full strength?
+    - I'm wondering if stopping the medicine is why my ankle is playing up, I haven't taken any in about nine months and I'd been clear for years before that.
+    - Does allopurinol have any lasting effect once you've stopped it?
+    - I've read stories of people stopping for years with nothing and others flaring within weeks. What decides how soon gout returns off the meds? I quit mine in August.
+    - I quit allopurinol four months ago and so far nothing has happened. Have I got away with it or is it just a matter of time?
+    - How fast does uric acid go back up after you stop allo?
+    - Lost my insurance and I'll be without febuxostat for about three months. What can I expect to happen to my gout in that time?
+    - Has anyone come off allopurinol after many years, and how long was it until the first attack?
+    - If all my crystals have dissolved after six years at 4.5, wouldn't it take decades for them to build up again if I stopped? It took until I was 50 to get my first attack, after all.
+    - Is there a rebound effect from stopping allopurinol, where your level shoots higher than it was to begin with?
+    - Stopped my tablets in January when I was 5.2 and today's test says 8.4. Is it normal for it to bounce back like that?
+    - Do you get withdrawal symptoms coming off allopurinol cold turkey?
+    - My dad's care home discontinued his allopurinol to reduce his medications. What is likely to happen now, will his gout return?
+    - I went off the meds a year ago thinking diet would hold it, and I've just had two attacks in six weeks. Is this because I stopped?
+    - What are the consequences of giving up Uloric suddenly? I'm fed up with the cost and want to know what I'd be in for.
+    - Does the gout come back worse than before if you discontinue treatment? A guy at work told me that and it's stuck in my head. He quit his allopurinol and says he ended up with it in both knees.
+    - The hospital has taken me off allopurinol while they investigate something else. How many weeks before my urate is back where it started? I was steady at 300 on it and about 520 before treatment.
+    - Will I lose all my progress if I stop the allopurinol?
+    - Been off AP for eight weeks with no flares and feeling fine. Can I take that as a sign my uric acid has stayed down? I haven't had a blood test since stopping and I was 8.9 originally.
+    - Out of curiosity, what proportion of people who stop their uric acid medicine end up having attacks again?
+    - Is it dangerous to stop allopurinol abruptly, or is the only risk that the gout comes back eventually?
+    - I'm wondering if the body gets lazy on allopurinol so that when you quit you make even more uric acid than you used to. I've been on it three years and want to know what stopping would do.
+    - My tophi have gone after four years on febuxostat. If I came off it would they grow back?
+    - For those who stopped taking it, what happened to your numbers and did you regret it?
+    - How long does the protection from allopurinol last once you're no longer taking it? I had five solid years on 300mg.
+    - Husband secretly stopped his gout pills in the spring and says he feels no different. What's going on inside him that he can't feel?
+    - Ran out while working overseas and never got round to refilling, that was six months ago. Now there's a familiar twinge in the toe. Are the crystals re forming already?
+    - What happens to your joints if you quit urate lowering therapy?
+    - Are there any studies following people who discontinued allopurinol? I'd like to see actual relapse figures rather than just being told not to. I'm thinking particularly of those who'd been well controlled for many years beforehand.
+    - Does uric acid stay low for a while after stopping febuxostat or does it jump within days?
+    - I came off allo for a month to see if it was causing my headaches and my home meter went from 5 to 7.8. Will it keep climbing? No gout yet, but I'm nervous every time my toe twitches.
+    - Would stopping the tablets trigger an attack straight away because of the sudden change in level, or would it be a slow creep? I've been on 300mg of allopurinol for four years and may have to come off it.
+    - If I stop and keep to a really strict diet, is my UA still going to drift back to the 9 it was before treatment?
+    - My uncle gave up allopurinol ten years ago and claims he has never had gout since. Is he a fluke or does that happen to a fair number? He still likes his beer and keeps telling me I'm wasting my money.
+    - Two years off medication and the gout has returned in both feet. I really thought it had been fixed for good, why did it come back after stopping? I'd taken allopurinol for eight years without a single attack before that.
+    - Do you need to taper allopurinol, and what should I expect in the months after the last tablet?
+    - Quit allopurinol, now what happens? My last tablet was a fortnight ago.
+    - There's a shortage at my pharmacy and I may have a gap of six weeks or more with no febuxostat. How much damage will that do to my levels?
+    - Is it true that the clock resets to zero when you stop, and all the dissolving you did is undone in a few months?
+    - I've been off Zyloric since my operation last year as nobody restarted it. No symptoms so far, but should I expect trouble down the line? It's been around nine months and I haven't had my uric acid checked.
+    - How long was your honeymoon period after dropping the meds before gout caught up with you again?
+    - How soon does gout come back after quitting allopurinol?
+    - What percentage relapse after stopping their daily pill?
+    - I stopped six months ago and feel fine, am I in the clear?
+    - Can it return more than a year after coming off the pills?
+    - Would I feel my level rising after stopping?
+    - Do crystals form again once you quit febuxostat?
+    - What happens to my body if I come off allopurinol?
+    - Does everybody flare again after stopping medication?
+    - How fast would my uric acid rebound off the tablets?
+    - Will gout return after stopping even if all the crystals cleared?
+    - What do studies show about people who quit allopurinol?
+    - What are the consequences of dropping my daily medicine?
+    - Sir, I took febuxostat for two months and uric acid became 5. I stopped it and now it is again 8.6. Why it came back?
+    - Hello, my husband threw out his allopurinol in the summer and says he feels no different. He is 58. What is likely to happen?
+    - Doctor, if I leave the uric acid tablet suddenly, will there be any withdrawal or rebound? I have used it four years.
+    - Every time I discontinue Zyloric the level shoots up within some months and the toe starts. I am 47. Is this usual?
+    - Will uric acid rise again once the medicine is stopped?
+    - What are the consequences of quitting allopurinol abruptly?
+    - Hello, I stopped my allopurinol three months ago without telling the doctor and so far I am fine. I am 60. Is the gout likely to return?
+    - What if I just leave Zyloric after five years?
+    - Quit allo, how long until it bites?
+    - Consequences of going off allopurinol
+    - For those who stopped their meds, how many months did you get before the beast came back?
+    - Does your UA shoot straight back up when you drop allo or does it creep?
+    - Been off the pills since January and nothing so far. Did I get away with it?
+    - Is there some kind of rebound or withdrawal if you quit allo cold turkey?
+    - Stopped my allopurinol in the summer and just had the worst attack of my life. Is that why?
+    - Is it true that if you begin allo and then quit, the gout comes back worse than before?
+    - Say I moved abroad and couldn't get the pills any more, what would happen to me?
+    - Horror stories from quitting meds?
+    - Life after quitting febuxostat
+    - If I give up the allo do all the crystals I dissolved just grow back?
+    - Let my prescription lapse and retested at 8.9, was 5.2 before. Does it always bounce back that fast?
+    - Curious what happened to those of you who walked away from allo. Did it catch up with you?
+    - My father just stopped his Zyloric without telling anyone. What's likely to happen to him?
+    - If I came off the tablets with clear joints, surely it would take years of bad living for deposits to return?
+    - Once they've all dissolved, wouldn't I need to really abuse my diet to grow new crystals?
+    - Why would it come back after quitting allo as long as I stay healthy?
+    - Doesn't the buildup have to start again from zero when you stop the meds?
+    - So the crystals can re-form off medication even without me going back to my old habits?
+    - It supposedly took decades to lay down my crystals, so how can gout return within months of quitting the tablets when they've all been dissolved?
+    - Something doesn't add up. Three years of allo should have wiped the slate clean, yet people stop and flare the same year. Why so quick?
+    - Why doesn't coming off AP buy you another ten years, seeing as the first buildup was so slow?
+    - If my joints are truly cleared, shouldn't it be ages before an attack once I drop the medication? Everyone says it comes back fast.
+    - How come relapse after stopping febuxostat is so much quicker than getting gout was in the first place?
+    - Has anybody cleared their crystals, quit the pills, eaten whatever they liked and stayed flare free?
+    - Are there real cases of people coming off medication after several years and gout never returning?
+    - In theory, once the deposits are all gone you could live like a normal person with no tablets. Does that ever happen?
+    - Do we have examples of someone stopping allo for good and being fine on an ordinary diet?
+    - Is it known what happens to those who wait out the dissolving and then drop both the drug and the food rules?
+    - My urate was high for twenty years before the first attack, so why would it take only months to relapse if I quit the tablets?
+    - It needed over a decade of raised levels to give me gout. Shouldn't I get another decade free after coming off allo?
+    - 'Explain this: slow to develop the first time, yet they say stop your meds and it''s back within the year. Why?'
+    - I had bad bloods from age 25 and no symptoms until 40. Surely dropping AP now wouldn't bring a flare that quickly?
+    - If deposits grow so gradually, how does gout return so soon after people give up their medication?
+    - If I go without my tablets for four weeks, would my urate be right back up and give me a flare, or does it take longer?
+    - How quickly do levels rebound once you're off allo?
+    - Been off the meds about a month. Is that enough time for gout to return?
+    - Does UA shoot back to where it was within weeks of stopping, and attacks with it?
+    - Could a short break from treatment bring on an attack or would I have several months' grace?
+    - Say I quit allo once my joints are clear. How long until the next attack?
+    - If the deposits are all gone and you come off the tablets, when does it return?
+    - How many years could I get without meds after dissolving everything?
+    - Would gout restart quickly if I dropped AP with no crystals left?
+    - What happens when someone fully cleared stops their urate pills?
+    - Would love to know how others have got on with allo?? Has anybody quit it cold turkey or gone without for a bit, and what did that do?
+    - For those of you years into Zyloric, did anything bad follow when you came off it or ran out?
+    - Just wondering what the long timers think. If a person dropped the allopurinol overnight does the gout come roaring back??
+    - How many years have you all been on these tablets? And is it dangerous to just quit, or skip a few?
+    - Interested in real stories from allopurinol users, mainly what it was like when you forgot them for a while or gave up altogether?
+    - Levels have been good since spring but the doc wants me off the febuxostat for four weeks while they recheck my liver. Will that gap undo everything and bring on a flare?
+    - We finally got Dad to target, and now they're pausing his allo for a month for blood counts. Could that set him back or spark an attack?
+    - If I have to take a three week break from the tablets for some tests, after ten weeks under 6, do I lose my progress?
+    - Would a temporary halt of about 30 days let the crystals come back? I've only just got my UA safe.
+    - Been told to hold the allopurinol until my next bloods in six weeks. How likely is gout to return in that window?
+    - Quit the allo and within a month I had an attack, so was 200 doing its job or does that show I needed a higher dose all along?
+    - Gout returned really quickly when I came off the tablets. Does that tell me anything about whether my dose was enough?
+    - Only off Zyloric three weeks and bang. Should it have come back that fast if 300 had been the right amount?
+    - Curious, I flared soon after dropping febuxostat, does it mean my levels never got low enough on it?
+    - Stopped my allopurinol in March, toe went in April. Is that expected, or a sign I was underdosed?
+    - Saw a post saying never quit allo suddenly. Does UA rebound to worse than before you began?
+    - if i drop febuxostat cold turkey will my level overshoot the original number?
+    - Is it true that coming off urate lowering therapy all at once makes the body produce even more?
+    - Do you need to wean off ULT, or else uric acid shoots higher than baseline?
+    - heard stopping the tablets in one go causes a rebound above where you started, true?
+    - What if I quit allopurinol?
+    - Consequences of coming off allo?
+    - If i give up the allo will gout return?
+    - What does going off Zyloric do?
+    - Anything bad about dropping allopurinol?
+    - It took me 40 years to get my first attack, so if I clear everything out and quit the pills don't I get another 40?
+    - Why not treat until the deposits are gone, then stop and only restart when it builds back up?
+    - Couldn't you do five years on allo and then a decade off?
+    - Once the slate's clean, how long would it take for gout to return without tablets?
+    - Seems logical to empty the tank and then come off medication. What's the catch?
+    - Will I get an attack if I come off it?
+    - Nervous that quitting the tablets will bring the gout back. Thoughts?
+    - If I discontinue, am I asking for a flare?
+    - Does going off the medication set one off?
+    - Scared to stop my pills in case it kicks off again.
+    - My GP says I can take a break from allo and pick it up again afterwards. Would you agree?
+    - Doc reckons pausing the tablets for a couple of months is harmless. Is it?
+    - Been told it's fine to come off allopurinol temporarily. What's likely to happen?
+    - Consultant suggested a drug holiday from febuxostat, thoughts?
+    - Is going off allo for a bit then back on really ok like my physician claims?
+    - Apparently you can quit Uloric whenever you like, no tapering
+    - I was told febuxostat is fine to just stop dead?
+    - For what it's worth the maker says coming off Adenuric suddenly is ok
+    - Heard there's no harm in dropping febux at any point
+    - Pharmacist reckons these can be discontinued overnight, true?
+    - Would it hurt to skip allo for a week and see if I improve?
+    - Should i try some days off the tablets as an experiment?
+    - Worth pausing allopurinol briefly to check whether it's the problem?
+    - Could I leave off the allo over the weekend and compare?
+    - And what if I come off it for a bit just to test?
+    - How many days till allo is fully out of your body?
+    - After my last tablet when has allopurinol completely worn off?
+    - How long does allopurinol stay in you once you quit?
+    - What's the washout time for allo?
+    - Stopped a week ago, is there any Zyloric left in me?
+- id: reducing-dose-at-goal-posts
+  entryId: reducing-dose-at-goal
+  messages:
+    - I don't have side effects as such, I simply don't like taking more of anything than I need. With a steady 4.3 on 300mg, I seem to have some headroom. How would I go about testing whether 200 is enough?
+    - I've come off the water tablet that was raising my uric acid. Does that mean I can get by on less allopurinol?
+    - Does the body need less allopurinol after a few years, once the stores of urate are used up?
+    - Anyone regret lowering their dose after getting to goal?
+    - Thinking of taking my febuxostat every other day as I'm well under 5. Has anyone made that work?
+    - Quit alcohol completely in January and my level fell from 5.5 to 4.4 on the same dose. Is that room to trim the allopurinol?
+    - The lumps on my elbows have finally gone after four years on 600mg and the last scan was clear. The rheumy has discharged me without saying anything about the dose. Do I stay this high for good or can it be eased down?
+    - I've lost 40 lbs since I was put on 400 and my last result was 3.9. Seems like I'm taking more than I need now.
+    - Dad is 85, gout free for a decade, level 3.9 on 300mg. Would it be reasonable to ask his doctor for a lighter dose?
+    - Would going from 80 to 40 of Uloric be risky when I'm at 3.8 and have had no attacks in 18 months?
+    - Reached 0.28 on 400mg. How long should I hold there before trying a lower dose?
+    - Home meter has shown 4s for six months straight. I'm tempted to knock off one of my three daily 100s.
+    - When I started I was 19 stone and drinking most nights, and I needed 400mg to get to target. I'm now 14 stone and nearly teetotal, and my urate is 240. Could the dose come down to match the new me?
+    - My tophi have all gone so the rheumy's goal of under 300 maybe doesn't apply any more. Could I ease off to a lower dose and sit at 350?
+    - Now that my numbers are good do I stay on this amount or does it come down?
+    - GP wants to cut me from 300 to 100 because my urate is now normal at 310. Won't it just go back up?
+    - Three years flare free on 600mg. At what point do doctors start stepping it back down?
+    - Gone plant based and my SUA is the lowest it's ever been. Time to halve the meds?
+    - My doctor saw my level of 5.1 and said great, we can halve your allopurinol now. It took a year of flares to get here and I'm scared of undoing it. Is cutting back at this stage normal practice?
+    - Febuxostat is costing me a fortune and my urate is only 230. Could a smaller dose keep me in range?
+    - I don't want to stop allopurinol, I know that's daft, just wondering about tapering to a token 100mg now everything is calm.
+    - Has anybody successfully gone from 300 to 150 and stayed under 6?
+    - My wife thinks 500mg is a lot to be on when I've had no gout for two years and wants me to ask about less. Is a reduction normal at this stage?
+    - After my gastric sleeve I'm half the man I was and still on the same allopurinol, with great results. Do people usually get their dose lowered?
+    - My wife has been at goal for two years on 200mg and has started taking it only five days a week on the theory that her number has room to spare. She feels fine. Is trimming it like that ok?
+    - Can I lower my allo now I'm at target?
+    - Since my blood pressure pill was changed to losartan my uric acid has fallen another point to 4.1 on the same allopurinol. It seems like the perfect chance to take a bit less. Would a doctor go along with that?
+    - Doctor is happy with 4.7 and says change nothing, but I'd feel better on a smaller dose long term. Am I wrong to push for it?
+    - cutting back allopurinol after levels normalise, good or bad idea
+    - I've been quietly taking 200 instead of my 300 for a month as my last test was so good. Should I own up or is that fine?
+    - Is the idea to hit it hard for two years and then back off to a gentler dose?
+    - Annual review says urate 260, excellent. Is excellent a reason to decrease or a reason to leave well alone?
+    - I've read about a debulking phase followed by a maintenance phase, and I've been under 5 on febuxostat 80 for three years now. Does that mean I could move to a smaller dose and just stay a bit below 6?
+    - I worked my way up to 500mg over a year and have now had four results in a row between 4.0 and 4.4, with no attacks for eighteen months. Would it be reasonable to try 400 and see if I stay under 6?
+    - Is there a smaller maintenance dose you move to once the crystals have been cleared out?
+    - I hit target for the first time last month, 330 on 300mg, and I'm already wondering how soon I can start coming back down. Is one good result enough or do you need to hold it for a long while first?
+    - My UA is 4.4 on 300mg and I've had no attacks for 18 months. Could I drop to 200?
+    - Once you hit target can you go down to a maintenance dose?
+    - I've lost 40 pounds and quit drinking since I was put on allopurinol. Surely I don't need as much of it now?
+    - Thinking of taking my allo every other day now that my levels are good, any reason not to?
+    - Latest result 260 on febuxostat 80. I'd like to halve it as I don't like being on more medicine than necessary. Is that reasonable?
+    - Has anyone successfully cut their allopurinol back after a few good years?
+    - Tophi have gone and I've been under 5 for three years on 500mg. Do I have to stay on such a high dose forever or can it be eased down?
+    - I've been quietly breaking my 300s in half for a month since my good result and feel fine. Is that ok to continue?
+    - My plan is to knock off 100mg every three months and test each time until I find the least I can get by on. Does that seem sensible now I'm at 4.8?
+    - Went vegetarian last year and my urate dropped another point on the same tablets. Is that a case for reducing them?
+    - I'm well below 6, so is the extra 100mg doing anything useful or could I drop it?
+    - Husband wants to go from two allopurinol a day to one because his last blood test was excellent. Should he?
+    - How long do I need to be at goal before asking for a lower dose?
+    - I don't want to stop allopurinol altogether, just take a bit less of it, since everything has been perfect for ages. What's the risk?
+    - Can I skip weekends on the allo now my level is fine?
+    - They took me off the water pill and my uric acid fell to 4.1. Do I still need the full 300mg?
+    - Numbers look great, so why does my rheumy want me to stay on the same dose rather than stepping down?
+    - My home meter has shown 4 point something for six months straight. Tempted to reduce my Uloric without bothering the doctor.
+    - Is less allopurinol needed as you get older and your gout has been quiet? I'm 75 and at 280.
+    - After five flare free years I'd like to try 100mg instead of 300mg. How would I know if it was too little?
+    - I've given up beer for good, which I reckon was the main cause. With my level now at 5.1 can the medication be scaled back?
+    - Stay on 300 or go down to 200 with a result of 0.26?
+    - Does the dose that got you to target have to be the dose you stay on?
+    - My result came in a full point under the target we agreed. Doesn't that mean I'm on more than I need and can lower it?
+    - Trying to cut down my pill count. Gout has been silent since 2021 and UA is 4.7. Is the allopurinol one that could be reduced?
+    - Weaning down allo a little after good labs, yes or no?
+    - It took a year to get from 9.5 to 4.6 and I've now had two years without so much as a twinge on 400mg. I'd like to be on the smallest amount that works. Is it reasonable to try 300?
+    - When I was put on allopurinol I weighed 19 stone and drank every night. I'm now 14 stone and teetotal and my last urate was 250. It seems to me the dose was set for a different man. Can it come down?
+    - My new doctor looked at my 4.9 and said that since it's normal I could go down to 100mg. My old rheumatologist told me the number is only normal because of the 300. I don't know whether to accept the cut.
+    - I've been at target for three years, and for the last couple of months I've been taking my febuxostat on alternate days to see what happens. No flares so far. Is there any harm in carrying on at the reduced amount?
+    - The lump on my elbow has completely gone and a scan showed no more deposits. I was told to keep my level very low while that was clearing. Now that it has, do people normally step down to a lighter dose?
+    - My wife's levels have been lovely since she went on 200mg and she's asking whether she could take just one of the two tablets from now on, as she hates swallowing pills. What would happen to her uric acid if she did?
+    - I've got a home meter and I'm consistently around 4.3. My idea is to shave 50mg off the allo every couple of months until I'm sitting just under 6, and then hold there. Is that something I can do by myself?
+    - I always thought of 300mg as the dose to fix the problem and assumed there would be a smaller one for keeping it fixed. I reached my goal last spring and nobody has mentioned lowering it. Should I bring it up?
+    - Since starting Jardiance for my diabetes my uric acid has fallen from 5.6 to 4.2 on the same allopurinol. As I'm comfortably below target now, would it make sense to take less of the gout medicine?
+    - I'm pleased with my result of 290 and I'm not trying to quit, I just feel uneasy about being on 500mg for decades. Have others managed to reduce once they were stable, and did their level stay down?
+    - Can I take allopurinol every other day now I'm at goal?
+    - My lumps have cleared, can my dose be eased?
+    - I've lost forty pounds, can I cut my dose?
+    - Is there a smaller maintenance dose after reaching target?
+    - Level is 4.5, could I skip weekends?
+    - Can I go from 300 down to 100 now my results are good?
+    - I quit drinking, should I get tested before lowering my pills?
+    - When should I retest after stepping the dose down?
+    - Would my level creep up unnoticed on half the dose?
+    - Can I taper now that I'm under six?
+    - Will the doctor reduce my tablets once the crystals are gone?
+    - What's the least I can take and stay at goal?
+    - Hello doctor, my uric acid is 4.6 on febuxostat 40 daily. I am 48. Can I make it alternate days now?
+    - I have been steady at 5.0 for two years on allopurinol 300. Would it be reasonable to drop to 100 as maintenance?
+    - Sir, reports are good now. Instead of stopping fully, may I taper Zyloric to half tablet? Please confirm.
+    - Level is under control, can my dose be lowered?
+    - Doctor, my last two readings on Zyloric 300 were 4.2 and 4.5. I am 55 and would like to take less. Can I come down to 100?
+    - Going from 300 back down to 100?
+    - Allo every other day?
+    - Sitting at 4.2 for a year now, could I get by on half of what I take?
+    - Is there a smaller maintenance dose after the crystals are gone or do you stay on the full whack?
+    - Lost a ton of weight and wondering if I still need this much allo. Anyone dialed theirs back?
+    - After five years under target, can the dose come down, or do you stay where you are?
+    - Been quietly taking my febuxostat Monday, Wednesday, Friday and feel fine. Is that enough to hold it?
+    - I'd like to be on the lowest amount possible. Once you're in range can you step it back down?
+    - Doc floated cutting me to 200 since my labs are so good. Did lowering bite any of you?
+    - Tapering allo once stable?
+    - Is it okay to trim my dose a little and use a home meter to see if I stay under?
+    - Level is 3.8 on 400 of allo. Feels like more than I need, could we ease off?
+    - Do people usually get to step down their dose once the crystals are gone?
+    - After a few years of good levels could I go from 400 allo to 200?
+    - Is there a smaller maintenance dose when your joints have been cleared out?
+    - Will I always need this much febuxostat or does it come down after the deposits dissolve?
+    - How common is it to cut the tablets back once you're debulked?
+    - Down to 4.9 at last on 400 allo! Asked about dropping to 300 and my doctor said leave it as it is. Do you agree?
+    - Took eighteen months but my urate's finally in range. I'd like to take less now, the rheumy says no. Opinions?
+    - Great bloods today, 270. Hoped that meant halving the tablets but GP wants me on the full amount given how bad my attacks were. Is she being overcautious?
+    - UA has been around 4 all year thanks to allopurinol. Is there any reason I can't cut back a bit? Doc isn't keen.
+    - Hit my target after a long slog. Was told to keep the same dose indefinitely, but wouldn't a smaller one do now?
+    - My urate has been nice and low on allo for a while. Does that put me in the maintenance stage, or only after the deposits have cleared?
+    - When do you move from the debulking phase to a maintenance dose, at target or much later?
+    - Numbers are excellent on febuxostat. Am I just maintaining now or still in the clearing out period?
+    - Is hitting a low SUA the start of maintenance, or do I wait a year for the crystals to go before easing back?
+    - How do I know I've finished the dissolving part and can go to an upkeep level?
+    - I'm down to 3.5 now, so could I drop from 300 to 150 for a bit, or should I stick it out?
+    - With urate at 220 is it sensible to halve my allo and watch what happens?
+    - Level's 4.0 on 400mg. Ease back a little or stay the course?
+    - Seeing as my UA is so low, would cutting the tablets in two be reasonable or am I better leaving well alone?
+    - Latest was 3.6. Time to trim the allopurinol or grin and bear the full dose?
+    - Sitting at 4.6 on 300mg. Could I drop to 200 down the line?
+    - Once the crystals have had time to go, do people step down to a smaller maintenance dose?
+    - With numbers this good for a year, is there room to trim the allo a bit?
+    - I know lower is better at first, but might I get by on half eventually???
+    - Urate 260 on 80mg febuxostat, would 40 do later on?
+    - Last thing, now that I'm at target can the allo come down?
+    - Is there a point where they lower your allopurinol?
+    - Levels are good, so do I still need the full 300?
+    - Would it be ok to go to a smaller dose at this stage?
+    - Do you ever get to cut the Zyloric back?
+    - Remind me, what's the rule for stepping allo down once you're below target?
+    - Is there a protocol for tapering allopurinol after a good six months?
+    - What do the guidelines say on lowering the dose when levels are fine?
+    - How long at goal before the Zyloric can be cut?
+    - Go over again how and when people decrease their allo?
+    - Great news, I'm at 4.1, and now the doctor wants to halve my allo. Is that wise?
+    - GP was pleased with my 240 and suggested dropping from 300 to 200. Should I?
+    - Level came down faster than expected so I've been told to take less. Won't it go back up?
+    - Happy with my result but nervous that she's cutting the allopurinol already.
+    - My rheumy says 3.7 means I can lower the dose. Is that the usual approach?
+    - Cheers all, can't wait to get back to hiking. Now that I'm down to 4.2 how long must I stay on the full 500 of allo?
+    - Appreciate the support. With a result this good, when can the dose come down from 400?
+    - Fingers crossed things keep improving. Do I have to remain on such a high amount now my level is 250?
+    - Thanks everyone, feeling hopeful. At what point do they step you back from the big allopurinol dose?
+    - Good news on the bloods at last. How many more months at 450mg before I can cut back?
+    - So do I cut the allo back or stay as I am?
+    - 'What I need to know: lower my allopurinol dose or carry on?'
+    - Stick with 300 or drop down?
+    - Is it time to take less allopurinol, or leave it be?
+    - Should the dose come down now or do I continue the same?
+    - Did your allo dose come down after you slimmed, or is it the same?
+    - Mind me asking, once the pounds were off could you take less allopurinol?
+    - If I drop 20 kilos will I get to lower my tablets?
+    - Were you able to cut back the febuxostat after losing all that weight?
+    - Does getting thinner mean a smaller dose eventually?
+- id: missed-daily-dose-posts
+  entryId: missed-daily-dose
+  messages:
+    - Just realized I didn't take my allopurinol this morning and it's nearly bedtime. Have it now or leave it until tomorrow?
+    - Forgot my allo yesterday, should I double up today?
+    - Went away for a long weekend without my pills so I've missed three days of 300mg. Do I just carry on as normal when I get home? It's the first time I've missed my allopurinol since I started in May.
+    - Will skipping one allopurinol by accident bring on an attack? I've been so good for five months and I'm kicking myself.
+    - I can't remember if I took my gout tablet today or not. Is it better to risk missing it or risk taking two? It's allopurinol 300 and I normally have it with breakfast.
+    - Missed last night's febuxostat because I fell asleep on the sofa. What's the rule, take it with breakfast and again tonight?
+    - How late can you take allopurinol and still count it for that day? I normally have it at 7am and remembered at 4.
+    - The pharmacy can't fill my allopurinol until Monday so I'll be two doses short. Does that matter and do I catch up afterwards? I've been on it for two years and haven't had an attack in ages.
+    - I probably forget my allo about once a week. What should I be doing on the day I notice?
+    - Had a stomach bug and didn't take any of my tablets on Tuesday, including the allopurinol. Should I add the missed one on to today? I'm keeping food down again now and the gout is quiet.
+    - Dad's pill organizer still has Thursday's allopurinol in it and it's now Friday afternoon. What should I give him?
+    - How big a deal is one forgotten dose of allopurinol?
+    - Went away for the weekend without my tablets so I've missed three days of allo. Do I just carry on as normal when I get home?
+    - Will skipping one day of allopurinol set off an attack?
+    - Can't remember whether I took my allopurinol at breakfast or not. Safer to take one now or skip?
+    - Pharmacy is out of stock until Thursday and I ran out yesterday, how much does a two day gap matter?
+    - I missed last night's febuxostat, what should I do?
+    - I work rotating shifts and probably forget my allo once a week or so. When I notice the next day, what's the right thing to do about the one I missed?
+    - Just found Tuesday's allopurinol still in the pill box and it's Wednesday lunchtime. Do I take both?
+    - How many hours late can you take allopurinol before it counts as a missed dose?
+    - Slept through and missed my usual allo, first time in a year. Have I undone my progress?
+    - I stayed at my girlfriend's last night and my allopurinol was at home, so I've gone about 36 hours since the last one. I'm back now and it's mid afternoon. Should I take it straight away or wait for my usual time?
+    - With the new baby I'm all over the place and I've just realised I missed my allo on both Monday and Tuesday. I've been flare free for a year and don't want to ruin it. Do I need to make those up?
+    - I normally take my 300mg with dinner but we ate out and I forgot all about it until I woke up this morning. If I take it now and again tonight, is that too close together?
+    - I ran out of allopurinol three days ago
+    - Can't remember if I took my allopurinol today
+    - I forgot my febuxostat last night, what do I do?
+    - Does uric acid climb if I miss a few days?
+    - Left my allopurinol at home for a long weekend
+    - Should I take two tomorrow after forgetting today's allopurinol?
+    - The pharmacy is late with my refill, does a short gap matter?
+    - It's evening and I forgot my morning allopurinol
+    - Missed four doses this week, what now?
+    - Is one skipped Uloric a big deal?
+    - Not sure whether I had my daily gout pill, take one anyway?
+    - Should my doctor know I missed several tablets?
+    - Hello, I went to my native place and forgot my Zyloric at home, so I missed three days. I am 49. What should I do now?
+    - Doctor, I normally take allopurinol at breakfast and only remembered at 9 pm. Should I take it now or wait till morning?
+    - My father forgot his uric acid tablet yesterday. He wants to take two today to cover it. Is that all right?
+    - Skipped one allopurinol by mistake, will I get an attack?
+    - Forgot last night's febuxostat. Do I double today?
+    - Hi, the pharmacy was out of stock and I have gone four days without my allopurinol. I am 61. Do I just carry on as normal once I get it?
+    - Hello, I cannot remember whether I took my allopurinol this morning or not. I am 70. Is it better to take one now or leave it?
+    - I missed two days of Zyloric, what should I do?
+    - Skipped three days, am I screwed?
+    - Left my allopurinol at home
+    - Away for the long weekend and my pills are sitting on the bathroom sink. Will four days without set me off?
+    - Just noticed yesterday's allo still in the box. Take both today or let it go?
+    - Honestly can't remember whether I had my allo this morning. Take one anyway?
+    - Pharmacy is out until Tuesday so I'll have a little gap in my allopurinol. Big deal?
+    - Usually have it at 7am and it's now 9pm, still worth taking the allo?
+    - Found this morning's allo in my shirt pocket at bedtime. Swallow it now or wait for tomorrow's?
+    - Went camping and forgot the allo for five days. Do I just pick up where I left off?
+    - Can skipping a single allopurinol really cause an attack or am I blaming the wrong thing?
+    - Fell asleep before taking my Uloric. Have it now with breakfast and again tonight?
+    - I probably miss one allo a week, how much does that matter?
+    - Ran out of allo, refill's late
+    - Was too hungover to keep anything down so no allo for two days. Will that undo my progress?
+    - How many days can you miss allopurinol before your level climbs back up?
+    - Suitcase got lost with my allopurinol in it and I'm away for another three days. Will I be okay?
+    - Crossed a bunch of time zones and ended up skipping an allo. Need to make it up?
+    - Missed one allo, panic?
+    - Left my allo at home over the weekend. Big deal?
+    - Missed three days of tablets, should I worry?
+    - Does skipping a couple of doses by accident matter much?
+    - Forgot my Zyloric yesterday and today. Have I undone everything?
+    - What about the odd day I don't remember the allopurinol?
+    - 'Couple of things: what if I skip a day by accident? And does allopurinol clash with anything?'
+    - New to allo. Is missing one a big deal, and are there meds to avoid with it?
+    - Two questions, if I don't remember my pill do I double up next day? Any interactions?
+    - So what's the drill for a forgotten tablet? Also is it ok alongside other prescriptions?
+    - Wondering how bad it is to miss allo now and then, plus whether it mixes with my other stuff
+- id: extra-daily-dose-posts
+  entryId: extra-daily-dose
+  messages:
+    - Took my 300mg allopurinol this morning and then again at lunch because I forgot. Is that a problem?
+    - Accidentally double dosed my allo, should I skip tomorrow's?
+    - The pharmacy changed me from 100s to 300s and out of habit I've taken three a day since Monday, so 900mg. I feel normal but what should I do?
+    - Mum has dementia and I think she's had both today's and tomorrow's allopurinol from her pill box. Do I need to call anybody? They're 300mg each and she seems her usual self.
+    - I mixed up the bottles and swallowed two febuxostat instead of one febuxostat and one statin. Will one extra hurt me?
+    - Couldn't remember if I'd had my gout pill so I took one, then counted the strip and I had. Is twice the allopurinol for one day harmful? It's the 200mg dose.
+    - I think I took my 300mg allopurinol twice this morning, once before the shower and once after. Is 600 in one day going to hurt me? I feel normal so far, it was about two hours ago.
+    - Accidentally doubled my allo, what should I do?
+    - The new bottle is 300mg tablets and I've been taking three a day like I did with the 100s, for four days now. How bad is that? I only noticed when I read the allopurinol label properly this evening.
+    - My wife gave me my allopurinol not knowing I'd already had it. Do I skip tomorrow's to even things out?
+    - Mixed up my bottles and swallowed two extra allopurinol thinking they were paracetamol. I feel ok, do I need to ring anyone? That's on top of my normal one this morning, all 300mg.
+    - Mum has dementia and seems to have taken both today's and tomorrow's febuxostat from her box. Is a double dose dangerous?
+    - I took my febuxostat twice today
+    - Double dosed allopurinol but feel fine, do I need to call anyone?
+    - Should I skip tomorrow after taking two allopurinol by accident?
+    - Is one extra allopurinol harmful if taken accidentally?
+    - What will poison control ask about my extra allopurinol?
+    - I mixed up my pill box and had two days of Uloric
+    - Accidentally swallowed 600 instead of 300 allopurinol
+    - Forgot I'd had my daily tablet and took another
+    - Who do I ring about an accidental extra Adenuric?
+    - I took my husband's allopurinol as well as mine by mistake
+    - Can you overdose on allopurinol from a mix up?
+    - When is my next dose due after accidentally doubling allopurinol?
+    - Hello, my mother got confused and took her allopurinol 300 twice this morning. She is 76 and seems fine. Is there anything we need to do?
+    - By mistake I swallowed two febuxostat 80 today. Is it harmful?
+    - Took my febuxostat twice today
+    - Brain fart, had my 300 at breakfast and again at lunch. Do I need to do anything?
+    - Mixed up the old 100s and the new 300s and swallowed three of the big allo ones by mistake
+    - Wife gave me my allo and then I took it again myself without realising. Is 600 in a day dangerous?
+    - Just realized I've been taking two allopurinol a day all week when the label says one
+    - Pill organizer fail, I had Tuesday's and Wednesday's allopurinol together. Skip tomorrow's?
+- id: restarting-treatment-posts
+  entryId: restarting-treatment
+  messages:
+    - After a five week gap in my febuxostat, do I resume the same strength or begin low again?
+    - I stopped my allo last year because I felt fine, and now the attacks are back. I still have a box of 300s. Do I go straight back on those or build up from the bottom?
+    - Ran out of febuxostat while abroad and missed three weeks. What's the right way to resume?
+    - Will I get the start up flares all over again if I go back on allopurinol?
+    - The hospital held my allopurinol for a month while I was in with pneumonia and nobody said anything about it when I came home. Should I pick up at my old dose?
+    - I quit the tablets twice before and I'm embarrassed to ask again. How do I get back on treatment?
+    - Does allopurinol work as well the second time round after a long gap?
+    - Lost my insurance and went without Uloric for most of a year. I'm covered again now. Do I need new bloods and a low dose or can I carry on where I left off?
+    - I took allopurinol for four years, then moved house, never registered with a new doctor and let it lapse. That was eighteen months ago and the gout has found me again. How do I go about starting back on it?
+    - I tried the diet only route for two years and it failed. Ready to go back on allo, what's the procedure?
+    - Has anyone restarted at their full dose after a couple of months off, and how did it go?
+    - Should I have colchicine cover when I resume my uric acid pills?
+    - My husband quietly stopped his gout tablets in the summer and has only just owned up after a bad attack. He wants to begin taking them again tonight. Is that OK or should he ring the surgery first?
+    - I stopped my allo when I had a stomach bug and somehow never picked it up again, and it's now been three months. I have plenty left. Is it as simple as taking one tomorrow?
+    - I got lazy and have hardly taken it since Christmas. What's the safest way to get going again?
+    - Is it risky to jump back in at 400mg after eight weeks without?
+    - Came off allo to see if I still needed it and my UA shot to 9. How do I reintroduce it?
+    - The hospital held my allopurinol for two weeks while I was in with pneumonia and nobody said when to pick it back up. Same dose as before?
+    - How do I get back on allo after a gap?
+    - Tried managing on diet for two years and failed. Going back on febuxostat, should I have colchicine cover like I did originally?
+    - My allopurinol was lost with my luggage and between that and the holidays I've been without for nearly a month. I have a new supply now and no symptoms. Is it safe to go straight back on the full 400?
+    - I took myself off it for a fitness challenge in January and never resumed. Do I need to see the doctor and have bloods again before I do, or just reorder?
+    - My husband gave up his gout pills without telling me and has agreed to take them again. Straight back to 400 or work up slowly?
+    - I took 300mg happily for five years, then during lockdown I never renewed it and got away with it until this month. Now I've had two attacks back to back. Do I pick up where I left off or start from scratch?
+    - I came off allopurinol for my pregnancy and breastfeeding and now want to get going again. Where do I start?
+    - I quit after two months the first time because the flares were so bad and nobody had warned me. A year on I understand it better and want another go. How should I approach restarting so it goes more smoothly?
+    - Lost my insurance, was off Uloric for eight months, now covered again. Is starting a second time any different from the first?
+    - Dad's febuxostat got dropped from his list when he moved into the care home in the spring and we've only just noticed. Can the staff simply put him back on the same dose, or does it need reintroducing gradually?
+    - Back on the wagon after a month without my Zyloric, full dose or half?
+    - I'll be honest, I got lazy and drifted off the tablets sometime in the spring. UA is 9 again. What's the right way to begin again?
+    - Found two boxes of my old allopurinol, still in date, from before I quit. Had an attack last month and I've learned my lesson. Ok to simply resume?
+    - How long a break can you have before you need to re-titrate? Mine's been about 20 days.
+    - Is the risk of a reaction higher when you stop allo and then go back on it? I never had any trouble before.
+    - Off allopurinol for six months, can I go back on my old dose?
+    - Will restarting allopurinol help the attack I have now?
+    - Do I need flare protection when I resume febuxostat?
+    - I quit because of cost, how do I get back on treatment?
+    - I stopped over nausea, should I restart the same drug?
+    - Do I have to build up again after weeks away?
+    - Will going back on my pills set off an attack?
+    - I still have last year's allopurinol, can I just resume?
+    - How do I get back on Uloric after a long gap?
+    - I let my treatment lapse and regret it, what now?
+    - Has my level gone back up, and should I call before restarting?
+    - Is it safe to jump straight back to 300 after a break?
+    - Doctor, I left my allopurinol about a year ago and now uric acid is 9.3 again. I still have 300 mg tablets. Can I resume the same?
+    - Hi, I lost my insurance and was off Uloric for five months. I am covered again now. How do I go back on it safely?
+    - Sir, my father stopped Zyloric on his own during lockdown. Attacks have returned. Should he begin again with the old dose?
+    - Off allopurinol for three months, can I simply start again?
+    - Doctor, I felt so well that I drifted off my allopurinol about eight months ago, and now I regret it. I am 55. What is the right way to get back on?
+    - I left Zyloric last year, how do I begin again?
+    - Getting back on the allo wagon
+    - Restarting after six months off
+    - Like an idiot I quit last year and paid for it. Can I jump straight back in at 300?
+    - Lost insurance and went without for months, got pills again now. Do I have to ramp up all over?
+    - Will I get the startup flares a second time if I go back on allopurinol after a long break?
+    - Took a three week break from allo when I was ill. Do I ease back in or go straight to my usual?
+    - Haven't touched my allo since last Easter but still have a few boxes. Okay to simply begin again?
+    - Stopped for about two months because I felt fine, lesson learned. What's the right way to go back on?
+    - Does allopurinol still work as well the second time round after you've quit once?
+    - Round two with allopurinol
+    - Fell off the meds during the pandemic and never went back. Do I call the doc or use my old bottle?
+    - Stopped my allo months ago and now I'm flaring. Do I go back on it now or once this clears?
+    - Can't find a straight answer on when to resume allopurinol after an attack, any idea?
+    - I lapsed on the tablets. How long after this bout should I pick them up again?
+    - Want to get back on Zyloric but the toe's still hot. Wait?
+    - Been off my meds a year, know I need them, what's the right moment to restart?
+    - Longest flare I've had. Time to go back on the allo I quit?
+    - This one won't end. Would restarting my old Zyloric help?
+    - Three weeks of pain, thinking of digging out the allopurinol I stopped.
+    - Gave up the tablets last year and now it's worse than ever. Resume them?
+    - Is it worth giving allo a second go, seeing as this attack keeps dragging?
+    - Been off allo since spring. When I go back will the doc put me straight on my old 400 or make me climb up from the bottom again?
+    - For those who quit and resumed, did you have to redo the whole 100, 200, 300 ladder?
+    - Let my script lapse for a year. Do you reckon the GP restarts me low or where I left off?
+    - Going back on the tablets after a few months break, is it square one on dosing or my previous amount?
+    - I used to take 200 before I stopped. Will they have me build up monthly all over again?
+    - I stopped my allopurinol around six months ago as I felt fine and now had another attack. Uric acid 8.0, liver enzymes slightly up. Must I resume it or can diet do?
+    - Was on the daily tablet for three years, gave it up in January, and gout is back. Level today is 460. Should I start again? I would prefer natural ways.
+    - Third flare of my life this week, first since quitting Zyloric. Test shows 7.8. Is going back on medicine necessary?
+    - I let my gout pills run out last year. Just had a bad toe and the result was high again. Do I begin taking them again or try without?
+    - After dropping febuxostat I was ok for a while but now an attack and UA 7.5. Can I simply restart, or manage it myself with food?
+- id: allopurinol-as-needed-posts
+  entryId: allopurinol-as-needed
+  messages:
+    - I'm hopeless at daily pills, so can I just take allopurinol when I feel an attack coming?
+    - I only take my allo for a week or so when the toe acts up and then stop. Is that wrong?
+    - My dad keeps a box of allopurinol in the glovebox and pops a couple whenever he has a twinge or a big meal. He's done this for years and still gets attacks. Does it do anything taken like that?
+    - Does allopurinol have to be every day or can it be used as needed?
+    - Could I take allopurinol just for the holidays when I know I'll be eating badly?
+    - Would doing one month on and two months off allopurinol keep the gout away?
+    - I get about two flares a year and really don't want a daily pill. My plan is to start allopurinol at the first sign and quit once the pain's gone, like a course of antibiotics. Does that sound workable?
+    - I eat well Monday to Friday and only misbehave after that. Is taking AP just at weekends any use?
+    - I thought the allopurinol was for attacks, so I've only been using it when it hurts. Have I misunderstood?
+    - Anyone take their Zyloric on and off rather than continuously? I only bother when my foot's sore.
+    - I test at home and was thinking I'd take allopurinol only in weeks when the meter reads over 7, and leave it the rest of the time. Is there any harm in using it intermittently that way?
+    - I've got most of a box left from when I was first diagnosed, and I only get an attack every year or so. Can allopurinol be a rescue pill that I keep for those occasions?
+    - My gout is only ever in summer, so can I do the allopurinol seasonally?
+    - Would a couple of allopurinol before a steak night work as a one off preventive?
+    - I'll admit I've been hit and miss, taking the allo for a few days when my foot grumbles and then forgetting about it for a month. It seems to flare each time I do. Is stop start use the problem?
+    - Why can't you use allopurinol now and then like ibuprofen? The pharmacist told me off for doing that.
+    - I'm not a pill person, so I take my 300mg maybe when the foot feels iffy, about twice a week. Am I getting any benefit?
+    - Could I use allopurinol only around holidays and Christmas when I know I'll be eating and drinking more?
+    - The doctor back home prescribed allopurinol for ten days per attack. Here they say every day. Is the short burst method wrong?
+    - I only flare in summer. Would taking it from May to September be enough?
+    - A mate gave me the tip of loading up on allo the week before a lads' trip and dropping it after. Any sense in that?
+    - Is febuxostat or allopurinol something you can use occasionally, as and when?
+    - Been using allopurinol like a painkiller, a few days here and there, and the attacks seem to be getting worse. Could the stop start be the problem?
+    - For about six years my routine has been to start allopurinol when the toe hurts, take it for a fortnight and then put it away until next time. A new pharmacist looked horrified when I said so. What's wrong with doing it that way?
+    - I work offshore, three weeks dry and eating sensibly, then three weeks at home enjoying myself, and I only get gout at home. Could I take the allopurinol just for my weeks off and skip it on the rig?
+    - I really don't want a daily medicine, but I'd be willing to keep some allopurinol in the cupboard for when I feel gout coming on. Would my doctor prescribe it on that basis, and would it work?
+    - My dad keeps a strip of Zyloric in the drawer and takes it for a week whenever his toe goes. He's done that for years and still gets gout. Should he be on it all the time?
+    - Label says one daily but I assumed that meant during attacks. Have I had allopurinol wrong all this time?
+    - I only take my allopurinol when I feel a twinge coming and stop when it passes. Is that not how it's meant to be used?
+    - What about popping an allopurinol just on days I have steak or seafood?
+    - My home meter lets me see when I'm high, so my plan is to take allo when it reads over 7 and leave it when it's under. Does that work?
+    - My mother in law only takes her Zyloric after she's eaten something she thinks she shouldn't, like prawns or mutton, a bit like an antacid. She still gets attacks. Does it do anything at all when used like that?
+    - Can I take allopurinol just before a big weekend?
+    - Does febuxostat have to be taken daily or only when needed?
+    - I pop an allopurinol when I feel a twinge, is that okay?
+    - Would a short course of allopurinol sort it out?
+    - Can I use allopurinol only on vacation?
+    - Could taking it on and off backfire?
+    - I only take my allopurinol after steak or beer
+    - Is occasional allopurinol better than none?
+    - Can Uloric be used as and when?
+    - Why can't I save allopurinol for bad spells?
+    - Would a few days of allopurinol around Christmas protect me?
+    - I've been using it now and then, should I tell my doctor?
+    - Doctor, I take Zyloric only for four or five days whenever pain comes and then leave it. I am 45. Is this method okay?
+    - Hi, my husband keeps allopurinol for weekends when he knows he will eat and drink a lot. Does it work that way?
+    - Can I use febuxostat SOS instead of daily?
+    - Is it fine to take allopurinol just when my toe hurts?
+    - Hello, my father only reaches for his allopurinol when he feels a twinge and stops after a week. He is 73. Is that how it should be used?
+    - Allo only on drinking weekends?
+    - Taking allopurinol on and off
+    - My uncle only pops his allo when the toe starts acting up and swears by it. Is that how it works?
+    - Can I just load up on allo the week before a stag do and leave it the rest of the year?
+    - I've been treating allo like ibuprofen, few days here and there. Is that making things worse?
+    - Could I do a month on and a month off with allo to give my body a rest?
+    - I only take the allopurinol when I know I'm having seafood. My wife says that's not how it works
+    - Is allo an every single day thing or just when you feel it coming?
+    - Can I take an allo just before a big steak dinner like you would a lactose pill?
+    - Is allo an everyday thing or just for attacks?
+    - Do you take allopurinol all the time or only when it hurts?
+    - Can I keep the Zyloric for when gout shows up instead of daily?
+    - Is febuxostat as needed or constant?
+    - So with allo, is it every single day even with no flare?
+    - For those of us who can only stand allo for a few weeks at a stretch, is there an on and off way of using it?
+    - I heard about taking urate drugs in cycles with breaks between because of side effects. How would that go?
+    - Can't stay on febuxostat continuously, so could you explain intermittent treatment, a few months on and a few off?
+    - Does pulsing allopurinol work for people who don't tolerate it long term?
+    - Is stop and go dosing an option if the tablets make you ill after a while?
+    - Podiatrist wants two months of allo as a test to see if my foot pain is gout. Anything wrong with that idea?
+    - We're unsure if gout is behind the tendon trouble, so why not try allopurinol for a few weeks and recheck bloods?
+    - Would a short trial of the urate tablets tell us whether it's gout or not?
+    - GP suggests a one month course of Zyloric to rule gout in or out. Is that long enough to show anything?
+    - What's the objection to taking allo briefly and seeing if the joint improves?
+- id: remembering-daily-medicine-posts
+  entryId: remembering-daily-medicine
+  messages:
+    - I'm good at taking my allo on work days but it goes out of the window at weekends and on holiday, and my last blood test showed it. How can I make it automatic?
+    - When nothing hurts the gout pill goes clean out of my head and I manage maybe four days a week. How do people make it a habit?
+    - Half the time I can't recall whether I've already taken today's allo. Is there a good system for keeping track?
+    - I drive a lorry and sleep somewhere different most nights, so I have no routine to speak of and the febuxostat gets left in the bag. What would help me take it every day?
+    - How can I get my dad to remember his daily gout tablet without nagging him?
+    - Never taken a regular medicine before. Pill box or phone alarm, what works best for sticking with it?
+    - I'm hopeless at taking my allopurinol when nothing hurts, I manage maybe four days out of seven. Any tricks for making it stick? My last blood test went up and I know full well that's why.
+    - How do you all remember your gout pill every day?
+    - I work rotating shifts so there's no fixed morning or night, and the allo keeps slipping my mind. What system works for people like me? I often get home and can't think whether it's a new day or not.
+    - My husband forgets his febuxostat unless I nag him and I'm tired of nagging. Would a pill box or a phone reminder be the better bet? He's fine for a week after an attack and then it goes out of his head.
+    - Never had to take a daily medicine before and I have ADHD. I'd like some ideas for building the allopurinol habit from the start. I've already forgotten it twice and it's only the second week.
+    - Half the time I can't recall whether I've had my uric acid tablet. Is there a simple way to keep track?
+    - I keep forgetting my tablet, any tricks?
+    - Could being forgetful get my dose raised unnecessarily?
+    - Would a pill organizer help me stay on track?
+    - How do I make allopurinol a habit?
+    - I work shifts and can't keep a pill routine
+    - Should I admit to my doctor that I often forget?
+    - How do I avoid running low on refills?
+    - What's a good way to see whether I've taken today's pill?
+    - Are phone alarms useful for daily medicine?
+    - I'm hopeless at taking something every day
+    - How can I stay consistent with my gout pills?
+    - What daily routine can I tie my tablet to?
+    - Doctor, I keep forgetting my uric acid tablet two or three times a week because I feel fine. Any trick for being regular? I am 40.
+    - Hacks for not forgetting pills?
+    - I have ADHD and miss my allo about twice a week. What's your system for staying consistent?
+    - Rotating shifts wreck my routine, how do you lot keep on top of the daily tablet?
+    - Now that nothing hurts I keep forgetting the pill exists. How do you make it a habit?
+- id: does-treatment-work-posts
+  entryId: does-treatment-work
+  messages:
+    - Does allopurinol actually stop the attacks for most people, or am I going to take it for years and still get gout? I'm willing to commit, I just want to know that it pays off.
+    - What's the success rate of urate lowering treatment?
+    - Cherry juice, vinegar, no red meat, you name it. I've tried so many things that didn't work that I'm skeptical about the daily tablets too. Is there solid evidence they make a real difference?
+    - I could use some success stories. Has going on long term medication really given anyone their life back after years of flares? I'm 52 and gout has cost me most of my hobbies.
+    - If I do everything right, take the pills and get my bloods checked, what are the odds I'll be attack free in a couple of years? At the moment I get gout about every three months and it's wearing me down.
+    - Forums are full of people still suffering on meds, which makes me wonder if the treatment is much good. Or do the happy ones just not post? I'm meant to be starting allopurinol and would like a realistic picture.
+    - How effective is daily gout medicine in the trials, in actual percentages? I'm a numbers person and my GP just said it works well. I'd like to know how many people end up with no attacks.
+    - My dad took allopurinol and still had terrible gout, so I don't have much faith in it. Does it work better these days with proper monitoring?
+    - Is lowering uric acid with drugs proven to cut the number of flares, or does it only make the lab report look nicer? It's the attacks I care about, I had five last year.
+    - Six attacks a year at the moment. How much improvement can I realistically hope for from going on preventive treatment?
+    - Do gout meds really work in the long run?
+    - Looking back, are you glad you went on ULT, did it deliver what the doctor promised?
+    - The rheumatologist sounded very confident that treatment would sort me out completely. Is that confidence justified for most patients?
+    - I've had gout for fifteen years and I'm sceptical that one tablet a day could end it. Do people honestly become flare free?
+    - About to start daily medication and could do with some encouragement. Has it worked out for others in the long run?
+    - If I take the allo faithfully and get my level down, what are the odds I'll still be having attacks in two years?
+    - Is there good trial evidence that lowering uric acid cuts flares, or is it just theory?
+    - My father took gout pills for years and still suffered, so I don't have much faith. Are results any better these days when it's done properly?
+    - How effective is long term gout medication really?
+    - Would love to hear whether going on preventive treatment was life changing or just a small improvement for people.
+    - What proportion of patients actually reach their target and stay attack free on treatment?
+    - I get six flares a year with a UA near 10. Can daily treatment work even for a case as bad as mine?
+    - I've tried so many things for this that didn't work that I'm finding it hard to believe the daily tablets will be any different. I've had gout for nine years. What are the real results like for people who stick with it?
+    - My doctor says that if I get my uric acid down and keep it there I may never have another attack. That sounds like a sales pitch to me. Do the studies actually show most people ending up free of flares?
+    - I'm about to agree to lifelong allopurinol at 42 and I'd feel better with some numbers. Out of a hundred people who take it properly with the dose adjusted, how many are doing well a couple of years later?
+    - Online I only ever see people who are on medication and still suffering, which is putting me off. Is that just because the ones it works for stop posting? How successful is long term treatment on the whole?
+    - Do people really stop having attacks on daily medicine?
+    - What's the success rate of long term treatment?
+    - Does allopurinol actually work for most people?
+    - How many are flare free by the second year of treatment?
+    - Is there good evidence the daily pill pays off?
+    - How effective is urate lowering when done properly?
+    - Does the benefit depend on sticking with it?
+    - Give me some hope that treatment works
+    - What share of treated patients reach their goal after two years?
+    - Will daily tablets really make a difference to my attacks?
+    - How much better is properly adjusted treatment than usual care?
+    - What results can I expect if I stay on treatment?
+    - Doctor, if I take the uric acid tablet daily as you people advise, what is the chance that my attacks will actually stop? I am 49 and have lost faith.
+    - Did the meds really change your life?
+    - Need some hope today. Does anyone actually get to zero attacks on the daily pill?
+    - What percentage of people does this stuff actually fix?
+    - Tell me it gets better on the meds. How many of you have basically forgotten you have gout?
+    - For those a few years down the road on meds, are you really living attack free?
+    - Is the daily pill as much of a game changer as people say or is this place an echo chamber?
+    - Is it realistic to expect never having another attack if I stick with the medication?
+    - Can barely walk from gout, is allo the answer?
+    - Gout is wrecking my life! Does allopurinol really work?
+    - Desperate after years of attacks. Will daily tablets fix this?
+    - Housebound with gout. Any hope on Zyloric?
+    - At the end of my rope, did allopurinol make a difference for you?
+    - So the idea is I stick with the pills, the deposits all go, and no more pain?
+    - Am I right to assume this really does end with no attacks if I keep my level down?
+    - Do people genuinely get to where the crystals are gone and nothing hurts?
+    - The payoff for all this medication being a normal pain free foot one day, yes?
+    - Is it realistic to expect zero gout once the treatment has cleared everything out?
+    - Did ULT actually deliver for you?
+    - How much faith should I have in uric acid lowering treatment?
+    - Were you happy with how the daily meds turned out?
+    - How sure can I be that lowering urate will work?
+    - Does going on long term therapy really get results?
+- id: splitting-tablets-posts
+  entryId: splitting-tablets
+  messages:
+    - Can I cut a 300mg allopurinol in half to make 150?
+    - My Uloric 80s cost the same as the 40s, so the doctor suggested halving them. There's no line on the tablet though. Does that matter? It would save me about 60 a month.
+    - I struggle to swallow pills. Is it okay to crush allopurinol and stir it into yogurt?
+    - I'm meant to start on 50mg but the chemist only has 100s and they crumble when I snap them. Is it a problem if the halves aren't equal?
+    - Are Adenuric tablets safe to break? They have a coating and I don't want to wreck some slow release thing.
+    - Has anyone used a pill cutter on colchicine? They're minute and I've been told to take half.
+    - Allopurinol, going up in steps. Dose has gone to 450 and I've got a drawer full of 300s. Can I do one and a half instead of getting a new prescription?
+    - Is it all right to split a month's worth of allo in one sitting and keep the halves in a jar, or do they lose strength? I'm on 150 a day.
+    - Could I quarter a febuxostat 80 to get 20mg pieces?
+    - What does the groove down the middle of my allopurinol mean, is it there for breaking?
+    - My father has a feeding tube since his stroke. Can his gout tablets be ground up and dissolved in water?
+    - Will half of an 80mg febuxostat work the same as a whole 40mg, or is the drug not spread evenly through the pill? The pharmacy can only get the larger ones at the moment.
+    - I've been biting my Zyloric in two because the 300s are so big and chalky, then taking both bits. Any harm in that? I gag on them whole.
+    - I've never been able to swallow tablets, even as a kid, and these new gout ones are the size of a shirt button and stick in my throat. Can you chew allopurinol
+    - The doctor wants me on 200 but I've just had 90 days of 300mg delivered. Is cutting roughly a third off each one accurate enough? It's allopurinol and I hate waste.
+    - Mitigare comes as a capsule, so how would I take half? Can you open it and divide the powder?
+    - Pharmacist says don't split them, GP says go ahead. It's generic febuxostat, film coated. Who should I listen to?
+    - What's the best way to halve these little allopurinol tablets without them shattering? A kitchen knife isn't working.
+    - I'm wondering if the exposed half of a cut Uloric goes off if it sits in my pill organizer until the next day. The doctor told me to take half daily.
+    - With my arthritic fingers I can't break the tablets for my 150mg dose. Do I really have to split them or is there another strength? It's allopurinol, one and a half 100s.
+    - Is it okay to break gout pills in half?
+    - Thinking of asking for the larger strength and chopping them to make the prescription last twice as long. Are allopurinol tablets suitable for that? My daily amount would stay the same.
+    - One day I get a big half and the next a small half of my 100mg. Does uneven cutting even out or will it make my uric acid bounce around?
+    - My colchicine is 1mg from abroad and has a score mark. Can I snap it to get the 0.5 I was prescribed?
+    - Does crushing febuxostat change how it's absorbed? I've had a gastric band and whole tablets get stuck.
+    - I have loads of 300mg left and my new dose is 200. Could I cut them into thirds and take two pieces?
+    - Anyone quarter their febuxostat 80 to get 20mg?
+    - I've been told to take half a colchicine daily because of my kidneys, but the tablets are the size of a lentil and turn to dust under the knife. Are they even meant to be divided, and what else can I do?
+    - I was sent a different make of allopurinol this month with no groove on it. I normally take half. Can I still split these?
+    - To get 450 I'd need one and a half tablets. Is that accurate enough or should I ask for different strengths?
+    - Adenuric is film coated with no score. Will cutting it affect how it's absorbed?
+    - Pharmacist says don't cut the 120mg Adenuric but my rheumatologist told me to take half. Now what?
+    - Would alternating 200 one day and 300 the next give me the same as 250, to save chopping pills?
+    - What's the best way to halve allopurinol, knife, thumbnail or a proper splitter?
+    - I'd like to ease in gently by snapping my 100mg allo and taking just a piece for the first week. Is the tablet suitable for that?
+    - My insurance charges the same copay for any strength of febuxostat, so my doctor offered to write for 80s and let me halve them. They're an awkward teardrop shape with no groove. Do they split properly?
+    - My dose has been changed to 100mg but I've just collected three months of the 300s and hate waste. If I cut each into three with a razor blade, would that be close enough to the right amount?
+    - My colchicine comes as capsules now and I used to take half a tablet. Can I open them and divide the powder?
+    - My allopurinol has a line down the middle. Does that mean it's made to be broken?
+    - The cut edge of the allopurinol tastes bitter. Am I damaging some protective coating by halving it?
+    - I've been told to take 150mg but only have 300s. Is it ok to cut allopurinol in half?
+    - The rheumy wants me to go up in 50mg steps because I'm sensitive to everything, which means cutting 100s in half for months. Is there a right way to do it, and can I prepare a week's worth in advance?
+    - Doctor wants me to start on 50mg and the smallest the chemist has is 100. They crumble when I snap them. Does it matter if the halves are uneven?
+    - is it safe to cut gout pills in half
+    - Is it all right to split a month's worth of allo in one sitting and keep the halves in the bottle?
+    - Does half a 300 allopurinol really contain 150, or is the drug not spread evenly through the tablet?
+    - The 300s are like horse pills and stick in my throat. May I chew them or dissolve them in water?
+    - The pharmacy could only get 300mg tablets this month and I'm meant to be on 150 while I build up. They have a faint line across them but never break evenly, one bit is always bigger. Is it ok to use them like that?
+    - My husband has trouble swallowing since his radiotherapy and has been skipping his allopurinol because it gets stuck. Could I crush it and mix it with apple sauce, or does it have to go down whole?
+    - Dad has a feeding tube now. Can his gout tablets be ground up, or is there a liquid?
+    - Can I crush my allopurinol into applesauce?
+    - My tablet has no score line, can I still halve it?
+    - Is it okay to cut a month's pills in advance?
+    - Would a different strength save me cutting tablets?
+    - Do the two halves contain equal amounts?
+    - Can I break a 300 in half to get 150?
+    - I struggle to swallow pills, can I grind them up?
+    - Is a pill cutter okay for colchicine?
+    - Should I use both halves before splitting another?
+    - How do I know if a tablet is approved for splitting?
+    - Can I quarter my gout tablets?
+    - My pills crumble when I cut them, does it matter?
+    - Sir, I have a full box of Zyloric 300 but my dose is changed to 150. Can I break the tablet in half and use it?
+    - Cutting 300s in half okay?
+    - Can I use a pill cutter on my febuxostat to make the box last longer?
+    - Supposed to take 150 but they gave me 300s with a line down the middle. Just snap them?
+    - Can I cut my Uloric tablets in two?
+    - Is it alright to halve a febuxostat 120 with a pill cutter?
+    - And is there any harm snapping the 300mg allo down the middle to get a smaller dose?
+    - My Feburic has no score line, okay to break it anyway?
+    - Would half a tablet work properly or must they be swallowed whole?
+    - I'm meant to take 150 but was given 100s with no score line, and they crumble when I cut them. How do you manage?
+    - Chemist only had 300mg allo and told me to quarter them. Is chopping pills that small even accurate?
+    - Prescribed 40 of febuxostat, got 80s, and they're coated and oval. Anyone tried halving these?
+    - My dose is 100 and the bottle is full of 300s. Getting three equal bits is impossible, is this ok?
+    - Pharmacist says just break the big allopurinol tablets to make up my amount. Mine shatter even with a cutter, any advice?
+    - Can I cut my 300s in two to get 150?
+    - Is it alright to snap allo pills, they have a line down the middle?
+    - Pharmacy only had the big tablets. Any harm in halving them with a pill cutter?
+    - To make 450 I'd need one and a half. Do they still work if split?
+    - Would chopping an 80mg febuxostat in half be fine?
+    - Can I cut a 300 allo in two to get 150?
+    - Is it ok to snap the tablets so I can take 350?
+    - Are allopurinol pills alright to halve?
+    - Could I use a pill cutter on my allo for an in between dose?
+    - Any problem taking one and a half allopurinol by splitting one?
+- id: changing-brand-posts
+  entryId: changing-brand
+  messages:
+    - The surgery has changed my repeat to save money. Is generic allopurinol just as good as Zyloric?
+    - The pharmacy gave me orange allopurinol this month instead of the usual white. Does it matter?
+    - I was fine for two years on the Teva ones, then the chemist switched to Accord and within three weeks I had a flare. Same 300mg dose. Could a different make be weaker or is it a coincidence?
+    - Insurance is moving me from brand Uloric to generic febuxostat. Will I notice any difference?
+    - Are all makes of colchicine the same, or is Colcrys better than the generic?
+    - Should I insist on the same manufacturer every time for my gout tablets?
+    - I'm lactose intolerant and since my allopurinol came from a new supplier my stomach hasn't been right. Do the fillers vary from one company to another, and can I ask to have the old kind back?
+    - My gout pills look a different shape and have a different stamp. Are they still the same thing?
+    - Moving abroad where allopurinol is sold under another name by a local company. Will it work the same?
+    - Has anyone's uric acid changed after being swapped to a different generic?
+    - Every refill seems to come in a different box from a different factory, and I've read that generics are allowed to vary in strength. Could all this chopping and changing be upsetting my gout control?
+    - Is it worth paying extra for branded Adenuric over the unbranded version?
+    - Every refill seems to come from a different manufacturer. Does that matter for keeping my uric acid steady?
+    - Insurance won't pay for Colcrys any more, only generic colchicine. Will I notice any difference?
+    - I'm lactose intolerant and the new brand of allopurinol lists lactose. Can I ask for another version?
+    - Has anyone found that one maker's allopurinol suits them better than another's? I was fine on Teva and feel a bit off on Accord.
+    - Moving abroad, where my gout tablet is sold under another name. If the ingredient and milligrams match can I just swap over?
+    - Is it worth paying extra for brand name Zyloprim?
+    - Are the cheap generics made in India the same strength as the original allopurinol?
+    - The box says febuxostat instead of Adenuric this time and the chemist told me it's identical. Should I get a blood test after the change to be sure?
+    - Can different fillers in a new supplier's tablets affect how well my allo is absorbed?
+    - I've had the same round white allopurinol for six years and this month the chemist gave me oval ones from a different company. A few days later my toe started niggling. Can a change of manufacturer make that sort of difference?
+    - My plan is dropping Uloric in January and moving everyone to generic febuxostat. It took me ages to get stable at 5.1 and I'm nervous about rocking the boat. Is the generic really the same thing?
+    - Dad gets confused when his tablets look different, and his gout ones have changed colour and box three times this year. He's convinced the latest lot are weaker. Are all the makes of allopurinol equivalent or could he have a point?
+    - Is there a generic for Uloric?
+    - Is allopurinol the generic name or the brand?
+    - Is generic colchicine as good as Colcrys?
+    - My pills are a different color this month
+    - I flared after the pharmacy changed manufacturer
+    - Could the fillers in a new brand bother me?
+    - Is febuxostat available as a generic?
+    - Does Zyloric work better than unbranded allopurinol?
+    - I'm allergic to a dye, can I get another version of my tablets?
+    - Are generics the same strength as the original?
+    - Should I get a blood test after switching makers?
+    - The refill is a different shape, is it the same drug?
+    - Doctor, I was taking Feburic but the chemist gave Febutaz saying it is the same. I am 50. Will a different company's tablet work equally?
+    - Different manufacturer, different results?
+    - Refill is orange instead of white this month and I flared. Are some generics weaker?
+    - Is brand name Colcrys any better than the generic colchicine, or am I paying for the label?
+    - Pharmacy swapped my Zyloric for some no name version. Is it exactly the same stuff?
+    - Might ask the pharmacy for allo from another manufacturer, worth a shot ?
+    - Would switching to a different make of allopurinol change anything?
+    - My refill is from a new company and I feel like it's not as good, should I go back to the old one?
+    - Thinking about paying for name brand Zyloprim rather than the generic to see if it helps?
+    - Could this lot of tablets be duds, maybe I try some other maker?
+    - colcrys generic name
+    - is there a generic version of mitigare
+    - generic colchicine same as brand
+    - non brand colchicine tablets
+    - uloric generic equivalent
+    - does colcrys come in generic
+    - can you get unbranded colchicine
+    - generic form of colchicine in usa
+    - colchicine brand vs generic
+    - Hello, pharmacy gave me a different make of allo and now I'm flaring. Anyone else?
+    - Could switching from Zyloric to a generic bring on gout?
+    - My allopurinol came from a new supplier this month, orange instead of white, and my toe's gone. Related?
+    - Hey everyone, does the brand of allo matter? Had an attack right after mine changed.
+    - Are some generics weaker? First flare in years since the refill looked different.

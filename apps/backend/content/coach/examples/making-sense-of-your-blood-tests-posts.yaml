@@ -1,0 +1,1661 @@
+- id: test-frequency-posts
+  entryId: test-frequency
+  messages:
+    - I was diagnosed last year and have only ever had the one test. How often should I get my uric acid checked?
+    - Started allopurinol four weeks ago and nobody has mentioned a follow up blood test. When should the next one be?
+    - I've been on 300mg for seven years without an attack, and I don't think my level has been measured since 2021. The prescription just repeats. Should I be having it done regularly even though I feel fine?
+    - Is once a year enough for urate bloods when you're stable? I've been around 300 for ages.
+    - The doctor moved me from 100 to 200mg on the first of the month and said to get bloods done at some point, which isn't very specific. How soon after a dose increase should I retest my UA?
+    - My doctor wants labs every month, which seems excessive and costs me a copay each time. Is it needed that often?
+    - Just reached 5.4 after three dose changes. The nurse said see you in twelve months, but that feels like a long time to go without knowing. Would every three or six months be more sensible at this stage?
+    - I'd like to put reminders in my calendar. What's the usual schedule for monitoring uric acid on treatment?
+    - How many times a year do you all have your SUA done?
+    - I've got a home meter now. Should I be testing daily, weekly or monthly?
+    - I'm not on any medication, just watching my diet after one flare last spring when I was 7.7. How regularly should I have the level rechecked to keep an eye on things?
+    - Do I need ongoing blood tests for gout or is it a one time thing?
+    - Going on febuxostat next week. How frequently will they want to check my levels?
+    - Is waiting six months for my first recheck on allo too long?
+    - My husband's surgery only tests his urate if he asks for it. He's on 200mg and had a small flare in the autumn. How often is he supposed to be called in, so that I know when to nag them?
+    - Would testing uric acid every two weeks be overkill while adjusting the dose?
+    - When am I due another urate test if my last one was in March and on target?
+    - Once the level's under control, can the blood tests be spaced out?
+    - I pay for my own labs through a walk in service and want to budget for the year. I'm two months into treatment and not yet at goal. Roughly how many uric acid tests should I plan on?
+    - My GP and the hospital each think the other is testing me. What interval between uric acid checks is recommended?
+    - Should uric acid be added to my annual physical now that I have gout?
+    - Three months or six months between gout blood tests, which is normal?
+    - The doctor lowered my allopurinol from 300 to 200 last week since I've lost a lot of weight. How long should I leave it before getting the level measured again, and then how often after that?
+    - I hate needles, what's the least often I can get away with having my UA tested?
+    - Is it normal to never be retested after being put on gout tablets?
+    - I've been in for blood every four weeks since February and my arm looks like a pincushion. The last two were both under target. At what point do the monthly urate tests stop?
+    - My old rheumatologist did bloods quarterly, but he retired and the new one says yearly is plenty. I've been at about 4.9 for ages. Is it OK to drop to that or should I push for more frequent checks?
+    - Is once a year enough for uric acid?
+    - What do the guidelines say about how regularly levels should be rechecked on ULT?
+    - My last three quarterly results have been 5.2, 5.4 and 5.1 and I'm starting to feel like a pincushion for no reason. At what point can you reasonably drop to having the uric acid done less often?
+    - how many times a year should a gout patient have bloods
+    - Last test was in March at 6.3 and the next isn't booked until December. Does that gap seem long to you?
+    - I had one attack last year, level was 7.6, and we agreed no tablets for now. Nothing was said about follow up. Should I be having it rechecked on some regular schedule or only if I get another flare?
+    - What's the recommended monitoring schedule for someone on febuxostat?
+    - I'm setting up reminders on my phone. What repeat should I put in for getting SUA checked?
+    - Would testing every two weeks help me get to the right dose sooner, or is that too close together?
+    - I bought a meter and I'm testing three times a day and driving myself mad. What's a sensible interval?
+    - Started 100mg three weeks ago and the doctor said come back in six months for bloods, but people here seem to get tested every few weeks at the start. Should I be pushing for an earlier uric acid check?
+    - I've been on 300mg for nine years and can't remember the last time anyone measured my level. Should I be asking for regular bloods?
+    - Once you've had a couple of good results in a row can the checks be spaced out?
+    - Should I get my level measured after every flare or only at the yearly review?
+    - I've been on allopurinol since 2016 and the repeat just keeps coming with no blood forms attached. I feel fine but my friend gets his urate done every six months. How often should mine be getting looked at?
+    - My surgery only does annual medication reviews but I'm still at 420 and getting attacks. Shouldn't they be testing more often than that?
+    - Hit 5.2 on my last test. When's the next one due, three months, six or twelve?
+    - We live two hours from the nearest lab, so each test is a day out. My husband is halfway through having his febuxostat adjusted. How frequently does his uric acid truly need measuring now, and how often once it's settled?
+    - I like data and can get a urate test at the pharmacy for a few pounds, so I've been going weekly since starting allo. The pharmacist thinks I'm overdoing it. What interval would actually be useful?
+    - Husband has had no gout and no blood test for four years on allopurinol. Is he overdue?
+    - GP says no need to ever recheck now I'm on the tablets. That can't be right, can it?
+    - I was tested monthly while they got my dose right, and now that I'm at 5.0 on 300mg the clinic has said see you in a year. That feels like a long time to go without checking. Is annual really the norm?
+    - Do the blood tests go on for life or only during the first year?
+    - My dose just went up to 200. How long do I wait before retesting?
+    - Not on any medication, just watching my diet after one attack. How regularly should I have my UA done?
+    - I have kidney disease as well as gout. Does that mean more frequent uric acid monitoring than other people?
+    - I pay for my own labs at 40 dollars a go. What's the fewest uric acid tests I can get away with in the first year of treatment?
+    - When should I retest after a dose change?
+    - Should I get tested early if attacks return?
+    - Can I postpone my review by a couple of months?
+    - Is once a year enough now I'm stable?
+    - How often do I need blood work while adjusting the dose?
+    - How soon after starting treatment is the first check?
+    - Is weekly uric acid testing overkill?
+    - I have to miss my monthly blood test, what should I do?
+    - How regularly should my levels be monitored?
+    - It's been two years since my last urate check, am I overdue?
+    - Should kidney and liver checks follow the same schedule as uric acid?
+    - Do I need a test every three months?
+    - Sir, I am on febuxostat since two months. Age 50. After how much gap should I repeat my uric acid test?
+    - Hello, my gout is stable on allopurinol and I have not had blood drawn in three years. How regularly should it be done?
+    - Should I check uric acid monthly or yearly?
+    - Doctor, my dose of allopurinol was changed to 200 mg last week. I am 54. When should the next blood test be, and how often after that?
+    - Hello, I had one attack last year and take no medicine. I am 48. How frequently should I get my uric acid checked to be safe?
+    - Doctor, my father's uric acid is now controlled on tablets. He is 70 and dislikes needles. How often does the test really need to be repeated?
+    - How often do you get bloods?
+    - Doc hasn't rechecked my level in three years on allo. Should he have?
+    - Just went up to 200, when should I go back in for labs?
+    - Stable for ages now, is once a year enough for testing?
+    - I'm not on any meds, just watching it. How regularly should I be getting my level drawn?
+    - Is monthly bloodwork overkill while we're sorting out the dose?
+    - Retest when?
+    - How frequently does your doctor have you in for uric acid now that you're settled?
+    - Nobody has ordered a follow up test since I was put on the tablets. When should I ask for one?
+    - How regularly do you get your UA checked?
+    - How many times a year do they do your bloods for urate?
+    - What gap did your doctor leave between uric acid tests?
+    - Do you have labs every month or less than that?
+    - How frequently were your levels measured?
+    - If levels are all over the place in the first months, why bother testing so often?
+    - Is there any point having bloods done early in treatment when they might mislead?
+    - Are monthly urate checks worthwhile just after starting allo or should I wait till it settles?
+    - Given results can't be trusted at the beginning, how regularly should I really be tested?
+    - Do I need repeat UA labs while I'm new on the tablets?
+    - How regularly do you guys get UA bloods done?
+    - How many times a year should urate be tested?
+    - What's the usual gap between uric acid labs?
+    - Is once a year enough for checking levels?
+    - How frequently am I meant to retest?
+    - My allo review is next week but I'm switching insurers. Any harm in sitting on 100mg an extra month until the new plan starts?
+    - Due for follow up bloods on the 14th, but I'll be away. Can I push it back four weeks and stay on the same allopurinol?
+    - Is it a big deal to delay my dose check by a few weeks while I change GP, or should I keep the original slot?
+    - Would you go to the six week recheck and pay cash, or wait till coverage kicks in and carry on at this dose?
+    - Clinic moved my allo titration visit from March to April. OK to just continue as I am till then?
+    - How frequently should I be getting bloods for urate?
+    - Is once a year enough for a UA test?
+    - What's a sensible schedule for retesting levels?
+    - Do you get your UA drawn monthly or less?
+    - Say I have a big steak now and then. And when do I get bloods again now I've gone up to 300?
+    - Just moved from 100 to 200mg, how many weeks before a retest means anything?
+    - Another thing, how soon after a dose change is it worth checking urate?
+    - Doc bumped my tablets but didn't book labs. When should I go in?
+    - Is ten days on the higher strength too soon to measure my UA?
+    - GP put me on 100mg, said my level had been 0.48, and never mentioned coming back. Should there be follow up bloods, and when?
+    - I was handed a repeat prescription and that was it. Am I supposed to request retests myself?
+    - No one has checked my urate since I began the tablets last year. How regularly should it be done?
+    - The doctor said my 7.2 confirmed gout and sent me off with allo, no talk of monitoring. Ought I to chase more blood work?
+    - Is it normal to get no further testing after starting treatment? What schedule should I ask for?
+    - Last bloods were in February and came back at 5.1. The nurse wants me in quarterly but it's a long drive, would twice a year do for the UA and kidneys?
+    - Been steady around 290 on allo for eighteen months now and nobody has called me back for labs. Is once a year enough or should I be chasing them?
+    - My doc has me getting drawn every 8 weeks even though the last three were all fine, I reckon I could stretch that out a bit?
+    - Got a 5.4 at Christmas so all good there. How regularly do people get their levels and LFTs rechecked once the tablets are settled?
+    - I'm five months into febuxostat, one test so far which was ok. Thinking of leaving the next till autumn, is that too big a gap between checks?
+    - Blood was drawn five days after I went from 300 to 200. Is that too soon to reflect the change?
+    - They tested me less than a week into the new allo dose, can the result be trusted?
+    - Dose was cut on Monday and labs were Friday. Would the number show the new amount yet?
+    - How long after altering allopurinol before a test means anything? Mine was three days
+    - Only been on the increased tablet six days, will tomorrow's reading be representative?
+- id: test-timing-after-flare-posts
+  entryId: test-timing-after-flare
+  messages:
+    - The attack eased off on Sunday and the surgery has offered me a blood test on Wednesday. Is that too soon to get a true uric acid figure?
+    - How long after a flare should I wait to have bloods done?
+    - They drew blood at urgent care while my toe was at its worst and it was 6.2. I've heard the level dips during an attack. Should I get it redone once things are quiet?
+    - Is there any point testing uric acid in the middle of an attack?
+    - My GP wants me to come back in four to six weeks for the urate test rather than doing it today while it's swollen. Wouldn't it make more sense to catch it in the act?
+    - Does UA read higher or lower during a flare?
+    - My routine three month allopurinol check is tomorrow and of course my ankle went off yesterday. Keep the appointment or move it?
+    - I'm two weeks out from the worst of it but there's still a bit of puffiness. Does the clock for retesting start from when the attack began or when it's completely gone?
+    - I've waited two months for a rheumatology appointment with bloods the same day, and now I've got a flare going in my knee. I don't want them making decisions on a misleading number. Will the attack distort the result?
+    - I always assumed uric acid would be at its highest in the middle of an attack, so I've been dragging myself to the lab on crutches to catch it. Now I'm told that's the worst time to measure it. When should I be going?
+    - I want an accurate starting number before going on allo. Last flare finished about ten days ago. When would you book the lab?
+    - I bought a postal blood kit for urate and it arrived the same day my toe flared up. It's got a few months before it expires. Am I better off using it now while something's happening or saving it until afterwards?
+    - My flares come so close together that I never get a clear fortnight. When am I supposed to have the blood test?
+    - My husband only ever agrees to see a doctor when he's in agony, so all his uric acid readings are from during attacks and they're all around 6.5. Would one taken in a quiet spell be different, and how quiet does it need to be?
+    - The nurse said the result might be falsely low since I'd only just had an attack. How long does that effect last?
+    - We're trying to see if 200mg of allopurinol is enough, but I flared last weekend and the check is booked for Thursday. The nurse wasn't sure if it matters. Should the test be pushed back, and if so by how long?
+    - I'm paying privately for the test so I only want to do it once. Toe flared on the 3rd and was better by the 10th. What date would give the most meaningful urate?
+    - Was 480 in the spring and only 350 this week when I went in with a raging foot. Can being mid flare knock that much off the reading?
+    - Is it true the uric acid leaves the blood and goes into the joint during an attack so the test comes out wrong?
+    - Doctor based my whole treatment on one sample taken in A&E during the attack. Ought it to be repeated now that I've been pain free for three weeks?
+    - I had my first attack three weeks ago and it's been properly gone for about eight days. The GP left a blood form at reception and said to do it when things have settled. Have they settled enough, or would waiting longer give a truer uric acid?
+    - The swelling has gone but I'm still a bit tender, and it's nineteen days since this episode began. I'd like to get my baseline done and start treatment as soon as I can. What's the earliest the blood test would be reliable?
+    - My husband's gout has just about settled and he's been given a form for bloods to use whenever he likes. We're not sure whether sooner or later is better.
+    - Can I believe a uric acid result taken five days into a flare?
+    - My level was taken in the emergency department at the peak of the pain and came out at 6.4, which the doctor said might be an underestimate. I'm fine now. How many weeks should I leave before getting it repeated?
+    - I've got a work medical with a full blood panel next week and I'm just coming out of a bout in my heel. Will the urate part be representative?
+    - How long does it take for serum urate to go back to its usual level once the inflammation is over?
+    - Have had three tests and every one was done during an attack, because that's the only time I go to the doctor. Do I need one when I'm well?
+    - The doctor wants a repeat uric acid a fortnight after the flare ends, but I'm away for work then. I could do it at one week or at five weeks. Which of those would give the more trustworthy figure?
+    - Still on naproxen for the tail end of this episode. Should I be fully recovered before they take blood for uric acid?
+    - Does it matter that my test was the day after the pain stopped?
+    - The lab slot I could get is 12 days after my attack ended and the doctor said 14 at least. Will two days make a difference or should I rebook?
+    - Meter said 5.8 at the height of my flare and 8.4 three weeks later. Which of the two is the one to go by?
+    - First episode, still very sore, and the GP has ordered urate for today. I've read it's better done later. Should I say something?
+    - When should the repeat uric acid be done if the first was during gout?
+    - Planning to let this attack die down, give it three clear weeks, then get tested and talk about allopurinol. Does that timing sound right?
+    - My attack finished on Sunday and the blood test is booked for Wednesday. Is that too soon to get a true uric acid figure? It took three weeks to get the slot so I'd rather not move it.
+    - How long after a flare should I wait to get my UA checked?
+    - They drew blood at the ER while my foot was at its worst and it was 6.1. Should I have it repeated once everything has calmed down? That was ten days ago and I'm nearly walking normally again.
+    - Is it true that uric acid drops during an attack because it's all gone into the joint? If so when does it return to its real level? I'm trying to work out the best week to book my blood test.
+    - GP says come back in four to six weeks for bloods rather than doing them today while the toe is swollen. Why the wait? I'd have thought he'd want to know my uric acid right away.
+    - I have my routine three month labs tomorrow and of course a flare started last night. Keep the appointment or push it back?
+    - Is there any point testing urate in the middle of an attack?
+    - The pain has mostly gone but there's still a little swelling. Does the two week countdown for the blood test start now or when it's fully back to normal?
+    - I want a proper baseline before starting allopurinol, but I've only been clear of the last attack for five days. When would you get it drawn? The lab is walk in, so I can go whenever is best.
+    - Would a reading taken on day three of a flare be higher or lower than my usual? I got 7.0 and don't know how to interpret it given the timing.
+    - My attacks come so close together that I never get a clear fortnight. When am I supposed to have the uric acid test done? The doctor keeps telling me to come in when I'm not flaring.
+    - Should I rush to the lab while it's flaring so they catch the level at its peak, or is that the wrong way round? I've had a standing order for a uric acid test sitting in my wallet for months.
+    - Tested 5.8 during the attack and 8.6 a month later with no symptoms at all. Which one do I go by?
+    - Just finished a week of prednisone for my ankle. How many days should I leave before a blood draw so the flare doesn't skew it?
+    - Best time for a uric acid test, during or after an attack?
+    - I'm paying out of pocket for labs so I only want to do it once. Gout cleared up ten days ago, is it worth hanging on a bit longer?
+    - My home meter always shows lower numbers when I'm flaring. Should I ignore those readings and test again afterwards?
+    - The nurse wouldn't take my blood today as I was mid attack and said it would be misleading. Is that correct or was she fobbing me off? I'd taken the morning off work specially for the uric acid test.
+    - Is a week post flare long enough for the SUA to be trustworthy? My rheumy appointment is on the 20th and I'd like to bring a result. The attack was in my ankle and lasted about nine days.
+    - Does having an active flare throw off the blood result?
+    - I'm wondering if the 380 I got last month was falsely low, as it was taken two days into a bad bout in my knee. When should I redo it?
+    - Husband had his first attack last week and the doctor has ordered uric acid but didn't say when to go. Straight away or wait until he's walking normally?
+    - Some sites say two weeks after the attack, some say four, some say six. How long do you really need to leave it for an accurate level? Mine ended on the 2nd and I want to get this uric acid test right.
+    - If I get tested at the very first twinge, before the attack takes hold, would that be reliable or is it already affected? I can feel my toe starting and the lab is open until five.
+    - Had a small flare over the weekend, only two days. Does a little one like that still mean postponing Friday's urate check? It's my first test since going up to 300mg so I want it to be right.
+    - When does uric acid settle back to baseline following gout?
+    - My dose review depends on next week's result and I'm just coming out of a flare. I'm worried it'll read artificially good and they won't raise my allo. Should I reschedule?
+    - Urgent care did a uric acid on the day and my own doctor wants another in three weeks. Why test twice?
+    - The toe is still a bit pink but no longer painful, about 12 days from the start. Okay to get the blood work now?
+    - Why would the level be misleading during an attack, I'd have thought that's exactly when it would be highest?
+    - I've only ever had blood taken when I turn up with a flare, never in between. Could that mean nobody knows what my real number is?
+    - Work medical is next Monday and includes uric acid. I had gout last week, will the figure be representative?
+    - Should I hold off seeing the doctor until the attack is over so that the blood test is accurate?
+    - Ordered a postal finger prick kit for urate and then my ankle flared. How long do I leave it in the drawer before using it?
+    - Is day 5 of an attack a bad time to check levels?
+    - The locum said my result doesn't count because I was inflamed at the time, and to book again when I've been settled a while. How long is a while?
+    - How long after an attack should I wait for blood work?
+    - My mid flare result was lower than the later one, which do I trust?
+    - Is one week after the attack too early to test?
+    - Should I rebook my blood test since I'm flaring?
+    - Do the two weeks count from the start or end of the flare?
+    - What if the repeat test after the attack is low too?
+    - Why retest once the flare has settled?
+    - Is testing during an attack pointless?
+    - Should I hold off on treatment until I can get an accurate test?
+    - My attack ended Friday, when do I get my level checked?
+    - What should I mention when I go for the post flare retest?
+    - When is the reading most reliable after a bout?
+    - Doctor, my attack is just settling. I am 47. Should I give blood for uric acid now or wait some weeks for a true reading?
+    - Hi, they drew my urate on the worst day of the flare and it was 6.1. When should it be repeated?
+    - Is it useful to check uric acid during the pain?
+    - Sir, I have severe gout pain since three days and the lab is nearby. Will the test be accurate if done today, or is it better after recovery?
+    - Why did my doctor tell me to come back in a few weeks for the blood test rather than doing it while it hurt?
+    - Testing during an attack, pointless?
+    - How long after a flare for bloods?
+    - Lab is booked for Friday but I'm still limping. Should I push it back to get a true number?
+    - Got 6.1 mid attack and 8.9 a month later. Which one do I believe?
+    - Attack wrapped up about five days ago. Would a reading now be accurate or should I give it longer?
+    - False low during attack?
+    - They drew blood while my foot was at its worst. Can I trust that number?
+    - Bloods taken mid flare were normal. Can I trust that and stop the cherry pills?
+    - Do I accept that my urate really was fine since they tested while my toe was swollen, or get it redone?
+    - My level was 5.5 on the day of the attack. Should I take that at face value and quit the diet stuff?
+    - Is a normal reading during a bout reliable, or would it be higher if checked now?
+    - Result came back okay but I was flaring then. Does it count, and is there any need to keep up my remedies?
+    - Been on naproxen all week and the foot is nearly better. Bloods are booked for Thursday, will the urate reading be reliable this soon or would I do better to rebook?
+    - My flare is just tailing off and the lab slip says go tomorrow. Is there any point or will the number be off? Happy to push it back if so.
+    - I finished the steroids two days ago, still a bit puffy. Nurse wants to check UA on Friday, should I put it off a few weeks to get a true figure?
+    - Have a uric acid draw scheduled but I'm on the back end of a bad bout, taking indo three times daily. Can I trust the result?
+    - Wondering whether to cancel my blood test as the attack only calmed down at the weekend, does that skew things?
+    - How many weeks post flare until a UA test is accurate?
+    - When's the right time for bloods once a bout has finished?
+    - What gap do you leave between an attack and checking urate?
+    - Flare ended Sunday, how soon can I get my levels done?
+    - Is there a waiting period following gout before the blood test means anything?
+    - Is it better to hold off on bloods till my ankle calms down?
+    - Lab slip is for tomorrow but I'm still flaring. Postpone for a true reading?
+    - How long after the swelling goes should I get my urate checked?
+    - Will the number be reliable if my toe is still sore when they draw it?
+    - Test UA now or once this attack's finished?
+    - Bloods were taken a week into the flare, after I'd been hammering cherry capsules, turmeric and water. Came back 5.6. Did my remedies lower it or is the timing the reason?
+    - By the time I got seen I'd had five days of pain and loads of supplements, and urate was just 330. Is that a true figure?
+    - Surprised to get 5.4 on day four of an attack. I had cut all meat and started celery seed. Would that account for it?
+    - Tested near the tail end of a bout while taking every herbal thing going. Should I trust the low result?
+    - Why would my UA look fine in the middle of gout? Only thing I'd done was ACV and cherry juice for two days.
+    - Does UA often test normal mid flare?
+    - Is it usual for the number to dip while you're having gout?
+    - Why was my urate lower during the attack than before?
+    - Do levels drop when flaring?
+    - Low result right in the middle of a bout, does that happen a lot?
+    - So are bloods taken in a flare always useless or only sometimes off?
+    - How unreliable is a UA test while you're having gout..?
+    - Is a mid attack reading worth anything at all?
+    - Do results during a bout come out false every time?
+    - What are the odds a test done while flaring is misleading?
+    - Lab slot is booked for Wednesday but my toe has just gone up. I've heard mid flare results are unreliable, should I move it?
+    - Have the requisition in my hand, only I'm in the middle of an attack. Is it right that the UA reads false at the moment?
+    - Doctor wants bloods this week though a friend says testing while it's flaring is pointless. Who's correct?
+    - Is there any use getting my urate drawn today with a swollen ankle or will the figure be off?
+    - I could pop in for the test in the morning, but aren't you supposed to wait until the gout has calmed down?
+    - Roughly how much does UA go up while you're flaring?
+    - Does an attack push the blood level higher, and by how many points?
+    - What sort of change in urate should I expect on a test mid flare?
+    - Anyone know how far off my usual number a reading during gout would be?
+    - Is there a typical rise in uric acid when a joint is inflamed?
+    - Pretty sure it was gout. I'm booked for Wednesday but it's clearing, so wouldn't a later date be better for the blood test?
+    - Should I keep tomorrow's visit or push it back a fortnight so the UA result is accurate?
+    - Feeling much improved, makes more sense to have labs once it's been gone a while, right?
+    - Doc can see me this week, though I gather urate is best rechecked some time after. Reschedule?
+    - If the flare has passed by my appointment is it smarter to delay and get levels done in three weeks?
+    - Cheers. Does urate dip ahead of a flare or only once it's going?
+    - Thanks, when exactly does the level fall, before the attack or in it?
+    - Got it. Is the low reading something that happens mid flare or leading up?
+    - Ok so UA goes down around an attack, at what stage?
+    - Good to know, and how long does the number stay falsely low with a flare?
+- id: reading-your-result-posts
+  entryId: reading-your-result
+  messages:
+    - Got my numbers today and the uric acid is 6.3, so is that good, bad or middling for a man with gout?
+    - Just seen my results on the patient portal and it says urate 512 with a red flag beside it. The doctor can't call until next week. How high is that in the scheme of things?
+    - Can you tell me whether a serum uric acid of 9.7 is slightly high or very high?
+    - I'm a 39 year old man, one attack in the toe so far, and my SUA is 8.6. Would you call that mildly raised or seriously raised?
+    - Got 0.42 on my blood test and the receptionist couldn't tell me what it meant.
+    - What do you make of a level of 6.4 after three months on 200mg allopurinol?
+    - My UA is 11.2. Is that about as high as it gets or have you seen worse?
+    - Can you help me make sense of my labs? Uric acid 6.9 mg/dL, taken about a month after the swelling went down, no medication.
+    - My husband's printout shows uric acid 5.2 and he's been on tablets since June. Is that the sort of figure we want to see?
+    - Wife's result is 6.7 and she's 61. Is that a worrying uric acid figure for a woman?
+    - The letter just says serum urate 445, please book a routine appointment. I've had two sore toes this year and I'm not on anything. What is that number telling me?
+    - Latest test shows 4.6, down from 9. Am I reading it right that this is a good result?
+    - At what point does a uric acid reading count as high?
+    - I'm wondering how to interpret 7.0 exactly, as it seems to be right on the line.
+    - First ever uric acid test and it's 9.3, cholesterol and sugar both fine. I don't have anything to compare it with. Where does that put me?
+    - I've just opened my lab report and the uric acid is 8.4 with a little arrow pointing up. I had a sore toe in the spring but nothing since. I don't see the doctor for three weeks, so what does this number mean?
+    - My doctor said my level was a little up, and when I got the printout it was 8.9. Is that really only a little?
+    - What sort of uric acid readings do people with untreated gout usually get? Mine is 7.5.
+    - Had bloods done at a pharmacy health check and the slip says UA 0.51 H. I know H means high but not whether it's a bit high or drop everything high.
+    - Is 6.1 anything to be concerned about? That's my uric acid this morning.
+    - Does a reading of 8 mean crystals are forming right now?
+    - My first test since starting treatment has come back at 365, and the comment only says discuss at next review. I can't tell if that's a pat on the back or a telling off. How does it look to you?
+    - I've lost a stone and cut the beer, and my uric acid is now 6.6. I can't work out if I should be pleased or not, because nobody has explained what the numbers mean.
+    - My son is 22 and his blood work shows uric acid of 8.1. How should we read that?
+    - I'm a 70 year old woman and my urate is 0.48. The nurse made a face when she read it out but didn't explain. Is that a lot?
+    - The app shows my 5.4 in green but I'd like to understand what that figure says about my gout.
+    - Nurse rang to say my gout blood test was three hundred and seventy something and then hung up before I could ask. Is that decent or not?
+    - Is double digits for uric acid as alarming as it sounds? I got 10.1.
+    - Could someone explain my uric acid result in plain English, it's 7.2 mg/dL.
+    - Just got my labs and uric acid is 8.2. How bad is that?
+    - Had bloods done two weeks after my foot settled down and the result has just popped up on the NHS app with no comment from anyone. Is 0.48 high for urate?
+    - The receptionist read out my result as 437 and said the doctor had marked it no action. I've had one attack in my toe. What does that number actually tell me?
+    - My level came back at 6.5, which seems to be neither here nor there. Is that good, bad or borderline?
+    - First blood test since starting allopurinol and it says 5.4 mg/dL. Should I be pleased with that?
+    - Can someone interpret this for me, serum uric acid 9.8 with an H next to it. I'm 41, male, and don't see the doctor for two weeks. Had a sore toe in June.
+    - Is a UA of 11 off the charts or do lots of people with gout have that?
+    - I'm a 56 year old woman and my urate is 390. I have no idea whether that's a little bit up or a lot. They tested it because of a swollen finger.
+    - Work medical flagged my uric acid at 7.3. Cholesterol and sugar were fine. Is that a number I need to take notice of? I'm 48 and had a bad toe once.
+    - What counts as a high reading on the gout blood test?
+    - Husband's result was 612 and the nurse said "wow". Now I'm worried. Where does that sit on the scale?
+    - Came down from 8.9 to 6.9 in three months. Is 6.9 still in the range where crystals form?
+    - Been on 200mg since February, no attacks since Easter, and the portal has just posted my labs but the doctor is away for a fortnight. Uric acid 5.9, is that ok
+    - The app from my surgery shows urate 0.36 mmol/L with no comment. I take 200mg allo and had my last flare in the summer. What do I make of it?
+    - How does 7.8 compare with what other gout patients have when they're first diagnosed?
+    - I asked for the actual figure like everyone advises and it's 455 umol/L. Now I've got it I don't know what it means. I've had two attacks and take nothing.
+    - Doctor described my 7.1 as slightly elevated while the internet makes it sound like a disaster. What's the honest view of that level? One attack so far, in the ankle.
+    - Is there much practical difference between a result of 8 and a result of 10?
+    - Got a 4.6 today after a year of treatment, my lowest so far. Is that a good place to be?
+    - My son is 23 and his bloodwork shows uric acid of 8.6, he had a sore foot a month ago. Should that figure concern us? The doctor hasn't called yet.
+    - Four months of allopurinol, a stone lighter and hardly any beer, and I finally got round to the follow up blood test on Monday. Results are in, SUA 342. Thoughts?
+    - I had blood taken in the ER along with an x-ray, and the discharge sheet lists uric acid 10.4 but nobody went through it with me. Can you tell me what that indicates?
+    - Where's the line between a safe and an unsafe urate number? Mine's 6.7 exactly.
+    - Tested at the pharmacy and got 520. The girl said to see a doctor but couldn't tell me how serious it was.
+    - Is 0.55 considered very high or just moderately high?
+    - My paperwork from the rheumatologist has UA 6.2 circled in pen. Is she circling it because it's good or because it's not?
+    - Had my uric acid checked for the first time at 60 and it's 7.6. Help me understand what I'm looking at.
+    - Would you be happy with a reading of 380 if it were yours? I have gout but it's been quiet lately.
+    - I'm not good with medical numbers. The letter says my gout level is nine point one, what does that mean?
+    - Result came by text, just says 7.3 abnormal, book routine appointment. How abnormal are we talking?
+    - The receptionist read out urate 487 and said the doctor will be in touch. I have no idea what that number means.
+    - Had my test two weeks after the toe settled and it's 455. Does that number tell you anything?
+    - Uric acid 5.7 after three months on allopurinol. Is that a good number?
+    - Doctor described my 410 as borderline. Borderline what, exactly?
+    - Just used my new meter for the first time and got 6.3 before breakfast. I'm on 100mg allopurinol and haven't flared since the spring. I've no feel yet for what's high or low, so what do you make of it?
+    - At what reading do the crystals become a concern? Mine's 6.5 and I can't tell which side of the line I'm on.
+    - I had bloods done for something unrelated and the app is showing uric acid 8.9 in red, with my follow up not until the end of the month. I'm 46 and had a sore toe once. How high is that in the scheme of things?
+    - I've finally dug out my old results and they go 6.8, 7.5, 7.9 and now 8.4 over about six years. Nobody ever mentioned them to me. What should I understand from a uric acid at that sort of level?
+    - Dad's discharge summary lists uric acid at 10.1 and no one explained. Could somebody tell me what that indicates?
+    - What counts as a normal uric acid reading and what counts as high?
+    - what does a uric acid of 9 mean
+    - Went from 9.0 to 6.9, should I be pleased with that or is it still in the danger zone?
+    - 'Can someone interpret this for me: serum urate 7.2 mg/dL, flagged H.'
+    - The doctor rang and said my gout test was point five eight and that it was quite high, then the line went bad. Could someone explain what that figure is and how far off normal it puts me?
+    - I'm a woman and mine came back at 6.6. Is that considered raised for a female?
+    - Bloods are back, cholesterol fine, sugar fine, uric acid 0.44. Do I need to pay attention to that last one?
+    - My wife and I had the same health check, and she got 5.1 while I got 7.0. Mine wasn't flagged but it's right at the edge of the printed range. What does a 7.0 say about me?
+    - After four months on 200mg my result has come back as 372 and the surgery has marked it satisfactory, no action. It was 540 before. I don't really know what these numbers mean, so is 372 good?
+    - Would you call 380 a decent result for someone with gout?
+    - Mum is 77 and her urate is 415, which the nurse called a touch up and my sister, who has been googling, calls dangerous. I'm stuck in the middle. How should we be reading that number?
+    - New to all this and staring at a lab sheet that says URIC 5.9. Help me understand it please.
+    - The printout shows 345 umol/L and no comment from the GP. I'm on 200mg. Good, bad or indifferent?
+    - I've had three results this year, 7.4, 7.0 and 7.7. What would you make of those?
+    - I'm 27 and my SUA is 8.8. Is that a lot for my age?
+    - How does 8.1 compare with what the rest of you had at diagnosis?
+    - Just got my labs on the portal and uric acid says 8.3. How bad is that?
+    - The nurse said my gout number was a bit over. It's 6.2. Is a bit over something to lose sleep about?
+    - My result is 0.52 mmol/L, male, 48, one attack so far. Where does that put me?
+    - The app from my surgery shows serum urate 0.52 with a red flag and no comment from the doctor. What does that number mean for me?
+    - UA 6.4 after three months of allopurinol, down from 9. Is that a good result?
+    - I'm a 39 year old man, had one sore toe episode, and my level is 7.6. Is that a little high or seriously high?
+    - My result is 11.4 and the nurse sounded shocked on the phone. Is that off the charts or do lots of gout patients have that?
+    - Wife's uric acid came back 6.9 at her annual physical. Should we be concerned about that figure?
+    - 'Results: urate 612, creatinine normal, cholesterol a bit up. I don''t see the GP for a fortnight. What should I make of the urate?'
+    - I've been told my level is slightly raised at 7.2 but nothing more. Is that enough for crystals to be forming?
+    - First test since starting febuxostat shows 4.9, am I where I should be?
+    - Work health screening gave me a printout with uric acid 9.0 mg/dL circled. No idea what I'm looking at. Can you explain?
+    - My last three were 7.9, 7.4 and 7.7, not on any medication. What do those say about my gout?
+    - How does a level of 540 compare to the average person with gout?
+    - Doctor just said my uric acid number was fine, and I see on the portal it's 6.2. Would you call that fine?
+    - I'm female, 52, and my urate is 380. Good, bad or in between?
+    - So my SUA is 10.1. On a scale of mild to severe, where am I?
+    - Had bloods done for the first time since my attack in April and it says 488. I don't know what a good number looks like. Is this one?
+    - Dad's report shows uric acid 8.8 with an H beside it. What's that telling us?
+    - I was 9.8 last year and I'm 8.1 now after cutting out beer. Is 8.1 still in the danger zone?
+    - Got a number of 310 on 200mg allo, how am I doing?
+    - Lab result is in and it's thirteen point two. Is that as awful as it sounds for uric acid?
+    - Help me understand my urate result, it says 7.05 and I've nothing to compare it with.
+    - I had bloods taken about a month after my first attack and the result has popped up on my phone as urate 507, abnormal. I can't get an appointment for three weeks. How high is that in the scheme of things?
+    - After four months on allopurinol and cutting right back on beer, I've gone from 9.3 to 6.3. The nurse just said that's better. I'd like to know if that's actually a good number or merely a less bad one.
+    - My husband's report lists uric acid at 7.9 along with slightly high cholesterol. He had a sore foot in the summer that may have been gout. We don't know how to read this. Is 7.9 a worrying level?
+    - The letter from the hospital says my serum urate is 0.58 and that my GP will be in touch, but he hasn't been. I've had two flares in the knee. Can you tell me what that figure says about my situation?
+    - I'm 55, female, and got a reading of 6.6 on a private wellness panel, which coloured it amber. My mother had gout so it caught my eye. What does a number like that mean, is it in crystal territory?
+    - I've just seen my first result since going on febuxostat and it's 285, where it used to be well over 500. I think that's good but I'd like someone to tell me how to interpret it before I get excited.
+    - At the ER they told me my uric acid was 12.6 and then got called away before explaining. I've been lying awake wondering about it. Just how far above where it should be is that?
+    - I keep getting results of around 7, sometimes 6.9 and sometimes 7.1, and one doctor calls it high while another calls it borderline. I've had a single attack. What does a level right about there really signify?
+    - My uric acid is 11.2, how bad is that?
+    - Is 600 a very high result?
+    - How soon should I see a doctor about a level of 10?
+    - Got 8.4 and feel nothing, what does it mean?
+    - Should a high result be repeated?
+    - Does a very high number need a kidney test too?
+    - Is 7.1 high enough for crystals?
+    - Does a higher number mean gout is more likely?
+    - Help me interpret a urate of 520
+    - My report flagged uric acid at 9.6, what now?
+    - Is a reading of 13 cause for alarm?
+    - What does my result of 0.48 tell me?
+    - Hello sir, I am 34 years old and in company health checkup my uric acid came 8.1 mg/dl. All other reports are fine. Is it serious?
+    - My father is 66. His report shows serum uric acid 9.4, sugar 102, cholesterol 190. Our appointment is next month. Kindly explain what this number means.
+    - Hi doctor, female 45, I got my blood test today and uric acid is 6.4, lab has put a star next to it. Should I be worried?
+    - Respected doctor, my uric acid is 512 umol/L. I am 41 years, 80 kg, nonsmoker. How bad is this value? Please give your opinion.
+    - Good morning. Just received my labs through the portal and the urate says 7.6, flagged H. Nobody has called me. Can you interpret it for me?
+    - My wife did a full body package and uric acid shows 7.0. She is 39. Is this borderline or very high? Please guide.
+    - Sir my son's age is 26 and his uric acid level is 11.2. We are very tense after seeing the report. Is it danger level?
+    - I am 58, male. Could you tell me whether 5.8 is a normal uric acid for my age? The printout has no reference range on it.
+    - Uric acid 7.8 at age 35. Is that too high?
+    - What is the normal value of uric acid for a 50 year old lady?
+    - My report says S. uric acid 8.9. Please explain.
+    - Is 6.7 uric acid okay or a matter of concern?
+    - Blood urate came back 0.48, what does that indicate?
+    - 'Dear doctor, these are my results: hemoglobin 14.2, fasting sugar 96, creatinine 0.9, uric acid 7.9. I am a 37 year old male. Only the last one is in bold. Is there anything to worry?'
+    - Hello, my mother is 64 and her uric acid was 5.9 last winter and is 6.8 in today's report. She asked me to find out what this change signifies. Please tell.
+    - Sir, I did a master health checkup for my 40th birthday. Serum uric acid is 8.45 mg/dl against range 3.5 to 7.2. How much high is this, mild or severe?
+    - Good evening, my husband's lab slip reads UA 10.3. He is 51 and traveling, so he cannot see anyone for two weeks. How alarming is that figure?
+    - Hi, I am from Malaysia, age 44. My screening shows uric acid 0.53 mmol/L and the clinic only said to come back later. What does this reading tell about me?
+    - I am a 72 year old lady and have been sent a copy of my bloods with serum urate 398. No explanation came with it. Would you kindly say whether that is good or bad?
+    - Doctor, my uric acid is 7.25 and the upper limit given is 7.2. I am 29 years, 70 kg. Is this counted as abnormal? I am getting tension.
+    - Hello sir, I want a second opinion on my report. Uric acid is 12.4, first time tested. I am 48. Is it a very critical value?
+    - Hello madam, I am 55 and my uric acid is 6.1. In one lab chart it is normal and in Google it is high for women. Please tell me where I stand.
+    - Doctor, I had blood work for tiredness and the only thing out of range was uric acid at 8.8. I am 42. What does an elevated result like that point to?
+    - 'Sir, kindly see my father''s values, age 70: uric acid 7.6, calcium 9.1, ESR 20. He wants to know if the uric acid is too much for his age.'
+    - My uric acid is 9.7. Is it very serious, doctor?
+    - Got 445 on my urate test, is that bad?
+    - Dear doctor, I am 31 and did tests before marriage. Everything is okay but uric acid is written as 7.6 with an arrow up. What should I understand from this?
+    - Hello, my 80 year old mother's bloods show a urate of 0.44. The receptionist said slightly raised. How far from normal is that for a woman?
+    - Sir, what is the healthy range of uric acid for men? My value is 6.9 and my colleague's is 5.2, and he says mine is dangerous. I am 44.
+    - Hi, I am 53 and my wellness panel lists uric acid as 8.0. I have no idea how to read it. Is this something that needs attention soon?
+    - Uric acid 8.2, male, 46 years. Please comment on this.
+    - Is a level of 7.1 considered high for a woman?
+    - My husband's uric acid is 13. How bad is it?
+    - Doctor, I am 26, female, and my serum uric acid is 6.3 where the range says up to 5.7. Please tell me whether this small difference is important.
+    - Hello, my husband's annual physical came back with uric acid 9.0 and a note to follow up. He is 49. What does a value like this mean?
+    - Respected sir, my uric acid report is 8.6 mg/dl, age 52, weight 74. Kindly tell whether it is at a risky stage or manageable.
+    - Husband's blood test says 9.7 and we don't see the doctor for two weeks. What does that number mean?
+    - Just got 9.3, how bad?
+    - UA 540, thoughts?
+    - Portal shows 11.2 with a red flag and the doc hasn't called yet. How freaked out should I be?
+    - Results are in, 0.48. No idea if that's slightly high or terrible
+    - What counts as a normal level for a guy in his forties?
+    - Just saw my labs before the doctor did, uric acid 8.6. Where does that put me compared to you all?
+    - Anybody have a higher score than 13? Should I be scared?
+    - Came back 6.7, which seems right on the line. Good or bad?
+    - Rate my 10.4
+    - Got a text saying my urate is 512 and to book a routine appointment. How high is that really?
+    - First test ever and it's 7.6. Is that a little over or a lot over?
+    - UA 8.0, meaning?
+    - Came back at 0.31 mmol/L, is that a decent number?
+    - Would you be happy with a urate of 290?
+    - Latest UA is 4.8, that's good isn't it?
+    - So is 0.34 an okay result to have at this stage?
+    - Nurse says my uric acid is now 0.25, how does that look to you?
+    - uric acid was 5.9 last year and now report shows 7.4. kindly explain what this indicates ?
+    - My blood test says uric acid 7.8, six months before it was 6.9. is it serious
+    - please tell me meaning of my result, UA 410 in March and 455 in August
+    - serum uric acid has come 8.1 this time, earlier 7. what should i understand from it ?
+    - I got a value of 6.8 for uric acid, previous was 6. Is this high or ok?
+    - Doc told me my uric acid was 8 and that's over the limit, does that sound correct?
+    - The nurse rang to say it's 7.4, which apparently counts as raised?
+    - She said I'm at 450 and it ought to be below 360. So that's high then?
+    - Mine was a 6.9, he called it elevated. Is it?
+    - All I was told is my level's seven and a half and that isn't great.
+    - Bloods came back 7.9 for the second time running and ten days later my toe went. Is that number enough to do it or is it leftover stuff?
+    - Tested 7.4 in May and 7.5 in June and now an attack. Am I still making crystals at that level?
+    - My last two readings were both about 460 and I've just flared. Old deposits, or is 460 too high?
+    - UA keeps sitting at 8.1 and sure enough the ankle blew up this week. What does that figure tell you?
+    - Had a retest, 7.3 same as before, then gout the following weekend. Is 7.3 bad enough to explain it?
+    - To start with, what should uric acid be?
+    - Basic one, what counts as a healthy UA number?
+    - Newbie here, what's the ok range for urate?
+    - Dumb question but what level is considered normal?
+    - What's a regular uric acid reading for a guy?
+    - How can I get a better handle on what my UA numbers mean?
+    - Any tips for making sense of my urate readings?
+    - What's a good way to interpret my levels?
+    - I'd like to understand my uric acid results properly, where do I begin?
+    - How should I be reading these uric numbers?
+    - What's the highest uric acid can get?
+    - And is there an upper limit to urate readings?
+    - How far up can the number go, is 13 unheard of?
+    - What counts as a really extreme ua?
+    - Also just how high do people's levels run?
+    - Checked on Tuesday morning and got 5.4. What's my next move?
+    - Latest UA, taken last night, was 5.9. Do I need to do anything?
+    - My reading at the weekend came out as 340. Where do I go from here?
+    - Tested after lunch today, 6.3. Now what?
+    - Most recent urate was 5.1 three days ago, what does that mean I should do?
+    - Urate test back, how do I read it?
+    - Understanding my UA lab numbers?
+    - Serum uric acid result explained please
+    - What does the figure on my gout blood test tell me?
+    - 'Blood urate: what''s good and what''s bad?'
+    - GP ran my urate and it was 5.5, which I'm told is fine?
+    - They checked uric acid, 4.9, supposedly that's normal.
+    - Blood test showed 320 and the nurse seemed to think that's alright?
+    - She tested me and said 5.7 is nothing to worry about, is it?
+    - My UA result was 5.0, good apparently?
+    - Had bloods done after my toe settled and the GP rang to say 410, a little over. Over what? I came away none the wiser.
+    - Receptionist read out 385 and said borderline. Is that bad?
+    - Doctor mentioned my urate was 450 and ought to be three hundred and something. Can someone explain these figures?
+    - Got my result after the flare, 0.39, and couldn't follow whether he thought it was high or fine.
+    - The nurse says 362 is slightly raised but the printout says normal. What does my number mean?
+    - Out of interest what sort of UA number does a typical untreated gout patient run?
+    - So what's the usual reading for people with gout before they go on tablets?
+    - Roughly how high are most sufferers when they're first diagnosed?
+    - Just wondering what counts as an ordinary urate level for someone with gout and no meds?
+    - What range do gouty folks tend to be in pre allopurinol, 8s, 9s?
+    - Just got a 13.8 back. Is that some kind of record?
+    - Anybody ever seen a urate over 800? Mine is
+    - Doc said 12.9 was the worst he'd come across, how bad is that really?
+    - My UA came in at 14. Has anyone been higher?
+    - Who can beat 0.79 mmol? Is that crazy high?
+    - Urate was 7.4, meaning?
+    - Got 6.8, good or bad?
+    - My level's 430, so?
+    - UA 8.1, is that high?
+    - Result says 7.2, what's that count as?
+    - Mine's 8.3, so is that gout, and can it drop by itself?
+    - Does a result like this mean I've got it? Will it come down without pills?
+    - Is a high reading the same as having gout, and do I need tablets to fix it?
+    - So with 470 am I a gout patient now or might it settle naturally?
+    - Does this level confirm gout? Hoping it falls on its own
+- id: lab-range-or-goal-posts
+  entryId: lab-range-or-goal
+  messages:
+    - Lab says 7.0 is normal, so why am I told to be under 6?
+    - My result was 410 and marked within range, no action. But isn't that too high for someone with gout?
+    - The portal shows my uric acid in green at 7.4 because their reference range goes up to 8.5. My doctor says it's normal so no change needed, yet I'm still getting attacks. Should I be going by the lab's range?
+    - Is normal on the lab report the same as being at target?
+    - Why does the reference range go up to 7.2 if crystals form at 6.8?
+    - Receptionist told me my urate's fine at 0.42 as it's inside the limits. Is fine really fine for gout?
+    - Quest lists the top of normal as 8.0 and the hospital lab says 7.0, while the gout sites all say 6. I'm at 6.9 on 100mg of allo. Which of these cutoffs actually applies to me?
+    - GP won't raise my dose because I'm in the normal range at 395. Is he using the wrong number?
+    - There's no H flag next to my uric acid. Does that mean my gout's controlled?
+    - Do gout patients have a different normal from everybody else? The lab's range seems much higher than what I read here.
+    - My printout says 200 to 430 is the healthy range for men and I'm 425, so I was pleased. Then the rheumatology nurse said that's nowhere near good enough. How can I be normal and too high at once?
+    - How do labs come up with their uric acid range, and is it meant for people with gout?
+    - My result is 7.0 and the lab's upper limit is 7.2. Is high normal good enough when you're on allopurinol?
+    - Doctor says my level is normal now, 6.7, and that we're done adjusting. Everything I read says that's not the goal.
+    - The lab's range for women tops out at 6.0 but for men it's 7.2. My husband and I both have gout. Does that mean he's allowed to run higher than me, or should we ignore the printed ranges?
+    - Should I trust the reference interval on my results or the under 360 figure?
+    - My results letter says satisfactory but the number's 6.8. Satisfactory for whom?
+    - Why do labs call a level normal when it can still give you gout?
+    - I've been told for years that my uric acid is within normal limits, usually 400 to 420, and I've had flares throughout on the same small dose. Only now have I learnt there's a separate treatment target. Is that right?
+    - The rheumatologist's note says urate within reference range but not at goal, and he wants to put my dose up. I thought those meant the same thing. Can you explain the difference?
+    - The app shows me above target while my lab sheet shows me as normal. Which is right?
+    - New lab uses a wider normal range so my 7.6 is no longer flagged. Can I relax?
+    - How do I explain to my doctor that being inside the lab's brackets isn't the same as therapeutic? He sees 7.1 with an upper limit of 7.2 and says job done. Or have I got it wrong?
+    - My result is 7.0 and the lab's range goes up to 8.0, so the portal shows it in green. But I keep reading that gout patients need under 6. Which do I go by?
+    - Dad proudly tells everyone his uric acid is normal now, as there's no star next to it on the sheet. It's 7.6 and he still gets attacks. How do I explain that the lab's normal isn't necessarily what he needs?
+    - GP says my urate is now within normal limits at 405 so there's no need to raise the allopurinol. I've had two attacks since. Is normal the same as good enough?
+    - My printout gives the normal range as 0.20 to 0.42 and I'm 0.40, so I was feeling pleased until someone in a gout group told me that's still far too high. How can a result be normal and too high at once?
+    - Quest lists 4.0 to 8.0 and my hospital lists 3.5 to 7.2. I'm at 7.5, so normal at one and high at the other. Does the printed range mean anything for someone on treatment?
+    - The receptionist told me my level was normal, but when I asked for the number it was 0.41. My rheumatologist wanted 0.36. Why wasn't it flagged?
+    - If crystals form at 6.8, how can the normal range go higher than that?
+    - No H next to my uric acid for the first time ever, 6.9! Does that mean I've reached target?
+    - I'm confused because the hospital lab flags anything over 360 and the GP's lab only flags over 430, and my 395 has been called both high and fine in the same month. I'm on treatment. Should I be going by either range?
+    - My doctor and I are arguing. He points to the range on the printout and says I'm fine at 7.1, and I point to the guidelines. Am I wrong?
+    - My doctor won't increase my dose as she says it would be wrong to treat a result that's within the reference interval. I'm at 6.8 with tophi. Isn't the treatment target a separate thing from the interval the lab prints?
+    - Are lab reference values just the average of the population rather than what's safe for gout?
+    - High end of normal on 100mg allo, and the surgery has marked it satisfactory. Should I be satisfied?
+    - Report says men 200 to 430, and I'm 415, with a little footnote about gout patients aiming lower. Which line applies to me?
+    - The women's range on my sheet tops out at 6.0 and the men's at 7.2. My husband is 6.8 and on allopurinol. Is he really okay just because he's under the men's limit?
+    - After four months on 100mg allopurinol my result is 7.1, and because the lab's cut off is 7.2 the office sent a note saying normal, continue same dose. I've had a flare since. Is being just inside their range really the aim for gout?
+    - Been told for years that my uric acid is normal because it's under 8.5, which is where our lab draws the line. Have I been undertreated all along?
+    - Where do labs get their normal range for uric acid from? Mine goes up to 8.6 for men, which is way above the level crystals are meant to form at, and it's been used to tell me I'm fine for years.
+    - Should I ignore the reference interval on my blood results now I've been diagnosed?
+    - Why would the specialist want my level lower when it's already in the normal bracket?
+    - My lab changed its upper limit from 7.0 to 8.4 this year and suddenly I'm normal without doing anything. Does that change what I should be shooting for?
+    - Results letter says no action needed, urate 398, range 140 to 420. I thought on febuxostat it was supposed to be a lot lower than merely normal.
+    - Does normal for the general public count as normal for a gout sufferer?
+    - The lab says 7.0 is normal, is that okay for gout?
+    - The receptionist said my result was fine, should I ask for the number?
+    - Can a result marked normal still be too high?
+    - Why does the reference range go up to 8?
+    - My portal shows green but I'm above six
+    - Doctor says in range but I read it should be lower
+    - Is 410 good enough since it isn't flagged?
+    - Which do I go by, the printed range or my target?
+    - Why is the lab's upper limit higher than the gout goal?
+    - Will crystals dissolve at the top of the normal range?
+    - They told me no action needed at 6.9
+    - Does within normal limits mean my gout is controlled?
+    - Hi, I have gout and my result is 6.9. The lab range goes up to 7.2 so the nurse said it is fine, yet I read it should be under 6. Which is right?
+    - Report says normal at 410, but is that good enough for gout?
+    - Sir, I am a gout patient and my uric acid is 6.8, inside the lab's normal limit of 7. Can I consider it controlled?
+    - In range but not at target?
+    - Lab says normal up to 8?
+    - Nurse rang to say 6.9 is within range so no changes, but everyone here says under 6
+    - Why does the reference range go so high if crystals form lower than that?
+    - My result has a green tick next to it at 410 but I'm still having attacks. Is normal not good enough for us?
+    - Doctor's office says 7.0 is normal for a man and closed the case. Should I accept that?
+    - GP refuses to put my allo up since 6.8 is flagged as normal on the report, yet I keep flaring. What can I say to her?
+    - Asked for a higher febuxostat dose and got told no, you're in range. I'm at 410. Any suggestions?
+    - My doc won't adjust anything because the lab doesn't mark my UA as high. How do I get round that?
+    - Still having attacks but the clinic says 7.0 is within limits so the dose stays. Ideas?
+    - They keep telling me my level is "fine" by the reference range and won't increase the tablets. What would you do?
+    - So put simply, I could say to my GP that 7.0 is okay for the general public but too high for me because crystals can still grow?
+    - Would it be fair to tell her "in range isn't good enough when you've got gout, I need to be under 6"?
+    - 'Let me check I have this right before my visit: 410 passes as normal, but for a gout patient it''s still crystal forming territory?'
+    - Am I correct to argue that the lab's cutoff applies to people without gout and my 6.9 needs to come down?
+    - In plain English then, a level that's fine for my wife isn't fine for me as I already have deposits?
+    - So the reference range is just what's typical across the population, gouty folks included, and not what's healthy?
+    - As I understand it labs get their "normal" from averaging everyone, so it says nothing about being safe from crystals?
+    - The range on my report is a statistical thing taken from all sorts of people, isn't it?
+    - Apparently the lab's upper limit only reflects what most people test at, even those with gout.
+    - Is "within range" meaningless for us since the sample it's based on includes people with high urate?
+    - What counts as a normal UA?
+    - Confused about the reference range for urate, every lab differs.
+    - Between what numbers should uric acid be?
+    - Is up to 8 really normal like my report says?
+    - Quick query on what a healthy uric acid figure is.
+    - Came back at 6.9 and the lab says in range, so I'm fine yes?
+    - My urate is just 410, that's within normal isn't it?
+    - 7.1 isn't flagged on my report so that's ok, right?
+    - Nurse said 6.5 is normal. Is it?
+    - Only 0.40 on the blood test, which counts as normal I think?
+- id: uric-acid-units-posts
+  entryId: uric-acid-units
+  messages:
+    - What is 420 umol/L in the American numbers?
+    - Everyone online talks about getting under 6 but my result says 0.38. Are we even measuring the same thing?
+    - How do I convert mg/dL to mmol/L for uric acid?
+    - I moved from Texas to Australia and my old results were 7s and 8s, while the new lab has given me 0.44. I can't tell whether I've gone up or down.
+    - I've been keeping a spreadsheet of my uric acid for years in mg/dL, and since moving to Germany one lab has started giving it in umol/l. The latest is 392. How do I turn that into my old numbers?
+    - My home meter reads in mg/dL and the hospital reports in micromoles. What do I multiply by to compare them?
+    - Why is my uric acid in the hundreds when other people's is a single digit?
+    - My result is 0.33 and the American forums all talk about 5s and 6s, so where would I be on their scale?
+    - The French lab gave my uric acid as 72 mg/L, which matches nothing I've seen in any of the gout guides. How does that translate to the usual scale?
+    - Is there a quick rule of thumb for switching between the two urate scales?
+    - One report says 0.36 and the next says 355. Did my level go up a thousand times or is it a different unit?
+    - I'm in Canada and got 487. What would a US doctor call that?
+    - Which unit should I choose when I log my reading, the printout has a funny u and then mol/L?
+    - The meter I bought online can be set to either of two units and I've no idea how they relate. It currently shows 410, and my doctor always quotes something like 6.5. How do I get from one to the other?
+    - My rheumatologist talks in point threes and point fours, my GP in three hundreds and four hundreds, and the book I bought uses fives and sixes. Can you line them up for me?
+    - What's the formula for changing a urate in micromoles per litre into milligrams per decilitre?
+    - I'm wondering if I've entered my result wrongly, because I typed 0.41 and the chart is in mg/dL.
+    - Why can't all countries report uric acid the same way, and what's the conversion factor?
+    - Had a test on holiday in Thailand that said 6.8, and my last one at home in Ireland was 430. Which of the two is higher?
+    - Does mg% mean the same as mg/dL on a uric acid report?
+    - What does the umol/L after my urate stand for?
+    - If the target is 300 here, what would that be on an American test kit?
+    - My result is 420 but everyone online talks about 6 and 7. How do I convert?
+    - Moved from the States to Canada and my uric acid went from 7.1 to 415. I assume that's a different scale, is it better or worse?
+    - My meter reads in mg/dL and the hospital reports in micromoles, what do I multiply by to compare them?
+    - The Australian lab gave me 0.41 and my old German results say 6.9. Are those about the same level?
+    - Why are there so many different units for uric acid?
+    - The app asks whether my reading is umol/L or mmol/L and my printout just says urate 0.39. Which do I pick?
+    - I tried a glucose converter and divided by 18 but the answer for my uric acid made no sense. Is the factor different?
+    - Can you turn 535 into the American figure for me?
+    - French lab report shows acide urique 72 mg/L. How does that relate to the under 6 target I keep reading about?
+    - When people say keep it below 300, what is that on the scale where mine is 6.5?
+    - Is there an easy rule of thumb for switching between the two urate measurements in my head?
+    - My GP talks in point somethings and the rheumatologist talks in hundreds. Are they measuring the same thing?
+    - I'm putting ten years of results from three countries into a spreadsheet and need them all in one unit. What are the conversions for uric acid?
+    - Nearly had a heart attack seeing 380 on my test when my cousin in Texas says his is 8. Please tell me these are different units.
+    - Is mg% the same as mg/dL on a uric acid report?
+    - My tester seems to have flipped modes and now shows 357 instead of about 6. Is that the same reading expressed another way?
+    - I'm in Ireland and my result is 468, but the gout book I bought is American and all its advice is in numbers like 6 and 7. I can't work out where I fit. What's mine in their units?
+    - My doctor in New Zealand wants me under 0.36, my old doctor in England said under 360, and the videos I watch say under 6. Are those three different targets or the same one written three ways?
+    - I bought a meter online that only displays mg/dL and it gave me 7.3 this morning. My clinic letters are all in umol/L and the last one said 410. How do I put them on the same scale?
+    - Had a test done while working in Dubai which says 8.2, and my GP at home has me down as 0.45 from last year. I'd like to know whether I've gone up or down, but the units don't match.
+    - I'm trying to enter my father's old uric acid results and some are three digit numbers while others start with zero point. They're all from the same hospital over different years. How do I convert between them?
+    - People in my online group keep saying they feel best under 5, and I nearly fainted because mine is 340. Someone said to divide by 60. Is that the right way to change it over?
+    - How do I convert micromoles to mg/dL?
+    - What is 0.42 mmol/L in µmol/L?
+    - Do I multiply or divide by 60?
+    - What's 5 mg/dL in UK units?
+    - My meter shows different units from my lab report
+    - Is 300 the same as 0.30?
+    - What's 450 in American numbers for uric acid?
+    - Give me the formula for converting uric acid results
+    - Why is my result in the hundreds when others have single digits?
+    - How do I turn mmol into micromol?
+    - Convert 7.5 mg/dL for me into micromoles
+    - Which unit should I check before logging a reading?
+    - Doctor, my old report from India says 7.5 mg/dl and the new one from UK says 430. How do I compare them?
+    - How much is 0.52 mmol/L uric acid in mg/dL?
+    - Is 360 the same as 6?
+    - What's 420 in American?
+    - Converting umol to mg/dL
+    - Everyone posts numbers like 6 and 9 and mine says 0.51. How do I translate?
+    - My meter reads in mmol but my doc talks in mg/dL. What's the math?
+    - UK and US urate numbers, how do you convert one to the other please?
+    - My result is 0.42 but everyone here talks in 6s and 7s. How do they match up?
+    - Could someone explain mg/dl versus umol/L for uric acid?
+    - What's 380 in the American measurement?
+    - Confused by the different UA units used in Canada and the States, is there a formula?
+    - My lab's range is 0.2 to 0.42, nothing like the numbers here. What test did I have????
+    - They said normal is about 4 on their scale. Is that a different kind of uric acid measurement?
+    - Result sheet shows 350 and you all talk about 6. Different test?
+    - What units would make a normal urate come out at 0.3?
+    - The reference figure on my report doesn't match anything online, which scale is it?
+    - My clinic says I'm 0.41 but your figures are like 6 and 7. How do I convert?
+    - Result given as 3.8 with normal up to 4.2, which doesn't fit what I read here. Another scale?
+    - They quote mine in the hundreds. Is that a different measurement from the American one???
+    - The numbers from my lab look nothing like everybody else's. Can someone translate?
+    - Not sure what units my UA is in, the nurse just said "point three five".
+    - Rang the surgery and the receptionist just said 0.38, nothing else. I'm on allo. That number looks nothing like the 6s and 7s I see online?
+    - My result says 0.47 and I've no idea what scale that is. Does it make sense?
+    - They read out point three five over the phone with no explanation. Is that a real uric acid figure?
+    - On 200mg and the app shows urate 0.44 mmol/L. How does that translate?
+    - Was expecting something like 7 and got told 420. Have they given me the right test?
+- id: result-variation-posts
+  entryId: result-variation
+  messages:
+    - UA was 5.2 last month and 6.3 today with nothing changed. Why?
+    - Is it normal for uric acid to bounce around from one test to the next?
+    - My last five results on the same 300mg are 310, 355, 298, 372 and 330. I take it every day and eat pretty much the same. I can't see any pattern. What makes it jump about like that?
+    - I usually test before breakfast but did it at bedtime and got a shock. Does uric acid change between morning and evening?
+    - I got 6.1 before breakfast and 7.4 after work on the same day. Can it really swing that much?
+    - Two labs in the same week gave me results a full point apart. Which do I believe?
+    - I was so pleased with 4.9 in the spring and now it's 5.7. Still under target, but I'm worried it's the start of a trend. Is a rise of that size meaningful or just noise?
+    - How much day to day fluctuation in urate is to be expected?
+    - One random high reading among a string of good ones, should I worry?
+    - My level dropped from 8.8 to 7.5 without me doing anything at all. How?
+    - I've been testing every morning for a month and graphing it, and it looks like a mountain range, anywhere from 4.8 to 6.9. I expected a flat line on medication. Is something wrong with me?
+    - Same pills, same meals, same lab, so why are my uric acid numbers so inconsistent from visit to visit?
+    - Could being a bit dehydrated or sleeping badly explain a higher result this time?
+    - I ate better this month and my UA went up, ate worse last month and it went down. Makes no sense.
+    - My husband's urate has gone 480, 390, 455 over three tests and he isn't on any tablets. The doctor shrugged. Does it naturally rise and fall by that much, and which one is his true level?
+    - Is a change from 0.33 to 0.36 anything or within the margin of error?
+    - I've been plotting my readings since January and there seems to be a wave, up for a fortnight and then down again, with no link to anything I do. Do uric acid levels go in cycles?
+    - Should I average my readings since they vary so much? This week I've had 5.3, 6.2 and 5.6.
+    - Had a surprise 7.2 after a year of fives. No missed pills, no new meds, no flare. Retested ten days later and it was 5.4 again. What would cause a one off blip like that?
+    - My SUA is like a yo-yo, 340 one month and 400 the next and then back. Is that typical?
+    - Can a single uric acid test be trusted given how it moves around?
+    - What things make the uric acid level vary from week to week when you haven't changed anything on purpose?
+    - I had blood drawn at the hospital on Monday and at my own doctor's on Thursday, and got 402 and 351. It's hard to believe that my body changed so much in three days. Is that ordinary variation or a lab mistake?
+    - Slightly higher result than last time on an identical dose, is that a concern?
+    - Will my readings ever settle to a steady number or do they always wobble?
+    - Uric acid down one visit and up the next, over and over. What's going on?
+    - I get disheartened every time the number ticks up, even by 0.3, and start going over everything I ate. My wife says I'm reading too much into small changes. How big does a difference need to be before it means something?
+    - Does the time of day of the blood draw explain why my results differ?
+    - Went from 5.0 to 5.9 to 5.1 in three months. Normal ups and downs?
+    - UA was 5.8 last month and 6.6 now with nothing changed. Why?
+    - Same dose, same diet, same lab, and my last four results are 340, 385, 330 and 372. Is that amount of bouncing about normal?
+    - Why would my level dip one month and bounce back the next when I haven't altered anything?
+    - I tested in the morning and got 7.1, then in the afternoon it was 6.2. Does it change with the time of day?
+    - Two labs a week apart gave me 8.4 and 7.3. Which do I believe?
+    - My numbers had been falling steadily on allo and then this one ticked up by half a point. I haven't missed any pills. Should I read anything into it or is it just noise?
+    - Is it possible for urate to jump a whole point overnight?
+    - Why is my chart a zigzag and not a nice smooth line?
+    - Has anyone had one odd high reading out of the blue with normal ones either side?
+    - I'm not on any medication and over five years of annual checks my uric acid has been 6.5, 8.0, 6.9, 7.7 and 6.4. What makes it wander like that?
+    - My urate has gone up by 30 since the last test and I've been fretting all week, is a change that small even real?
+    - My level dropped from 480 to 410 without my doing a single thing differently. How does that happen?
+    - I'm wondering if uric acid runs higher in summer, as my July tests always seem to be worse than my January ones.
+    - I check every morning and get a different number each time, anywhere from 4.9 to 6.3. It's driving me mad. Should I just be looking at the average?
+    - Could being a bit dry or sleeping badly the night before explain a higher reading than usual?
+    - Is it expected for uric acid to be higher on some days and lower on others for no clear reason?
+    - How big a difference between two uric acid tests counts as a real change?
+    - Just over target this time after being just under for a year. The nurse wants to repeat it before touching my dose. Can it really drift that much by chance?
+    - The hospital got 7.6 on Monday and my own doctor's lab got 6.8 on Thursday. I wasn't flaring and I ate much the same on both days. Is that a normal amount for uric acid to move?
+    - I had blood taken twice in three days by mistake and the urate results were 40 apart. Is that the lab or my body?
+    - Should my level be rock steady once I'm on a fixed dose of febuxostat? It moves between 4 and 5.
+    - I plotted two years of results and it looks like a mountain range, although the average is slowly coming down. Should I be paying attention to the individual peaks or only to the overall direction?
+    - I was so pleased with 5.5 in the spring and now it's 6.1, and I've been racking my brain for what I did wrong. Is some up and down to be expected?
+    - I've had three uric acid tests this year on the same 200mg, and they came out at 5.4, 6.2 and 5.7. My routine is about as boring as it gets. Why isn't the number the same each time?
+    - My readings rise and fall with no pattern I can find, and they don't match how my feet feel either.
+    - Why would my urate keep creeping lower when I've been on the same 300mg all year?
+    - What's the normal margin of wobble on a uric acid result?
+    - Three tests in six weeks for an insurance medical came out at 7.9, 6.8 and 7.4. They want to know which is my true level and frankly so do I.
+    - Is it normal for the number to be different every single time they test my gout?
+    - Uric acid question, I'm on 300 allo. I was 5.6 in March, 6.7 in May and 5.9 in July, same dose and same diet throughout. Why won't it sit still?
+    - How much does uric acid naturally swing from day to day?
+    - Two labs, three days apart, gave me 7.2 and 8.1. Is one of them wrong or can it really move that much?
+    - Is urate higher in the morning than the afternoon? My early tests always seem to come out worse than the ones after work. The gap is usually about half a point.
+    - I've been steady around 300 for two years and the latest is 345. Nothing has changed. Should I read anything into a jump like that? Still on the same allopurinol.
+    - Had my uric acid done four times this year. My numbers are all over the place, 6, 8, 6.5, 7.7, and I'm not on any medication. Which one is my real level?
+    - Is a change of 0.4 between tests meaningful or just noise?
+    - I graph all my results and the line looks like a saw blade even though I never miss a pill. Does everybody's look like that? This is uric acid, over about two years.
+    - Went down a whole point without doing anything different. I'm not complaining but how does that happen?
+    - Does uric acid change with the seasons? Mine has been higher each summer for three years running.
+    - why would my UA go up slightly when I've been so good this month
+    - Had a one off reading of 9.3 in a run of sevens, then it was 7.1 on the repeat. Would you put that down to a lab blip?
+    - Can a bad night's sleep or being a bit dry on the morning of the test shift the result by half a point or so? My UA was 6.3 and it's usually 5.8.
+    - I test every Sunday and get anything from 4.8 to 6.2, and the lab shows the same kind of spread. How much bounce is normal on allopurinol? I take 300mg.
+    - The doctor says not to fret over a single result, but going from 0.31 to 0.35 feels like going backwards. Is it?
+    - Do levels fluctuate hour to hour, like blood sugar does?
+    - I'm wondering if I should average my last few uric acid results since no two are ever alike.
+    - Hospital got 410 on Tuesday and my GP's test on Friday said 365. How can they both be right?
+    - My wife's urate seems to go up and down like a yo-yo from one blood test to the next. Is an unstable level a sign of something wrong?
+    - What's the margin of error on a serum uric acid test, including the body's own ups and downs?
+    - Same 300mg, same weight, same everything, and I've gone 5.0, 5.5, 4.9, 5.6. Is this as stable as it gets?
+    - Has anyone else seen their level zigzag for no reason they can find?
+    - One month I'm just under my goal and the next just over, then under again. It's driving me mad trying to work out what I did differently. Urate, on a steady dose.
+    - Is it normal for uric acid to differ between two draws on one day?
+    - I expected a smooth downward curve on treatment but it went 8.4, 6.6, 7.0, 6.1. Why the bump in the middle?
+    - How many tests do you need before you can trust a trend, given that mine wobble by 40 or 50 each time?
+    - Annual check showed 6.1 versus 5.4 last year. I feel fine and take my tablets. Is that just random variation?
+    - Could using a different lab explain why my number is suddenly 0.7 higher, or does it move around that much anyway?
+    - My uric acid never reads the same twice. Why?
+    - Is uric acid higher in the morning?
+    - Same dose but my level went from 5.2 to 5.8, why?
+    - Can dehydration explain one odd reading?
+    - Should I use the same lab each time?
+    - Does the time of day change the result?
+    - Two labs gave me different numbers
+    - Should I repeat a surprising result?
+    - How much fluctuation between tests is normal?
+    - Why is my afternoon reading lower?
+    - My numbers bounce around though I've changed nothing
+    - How can I make my results comparable from test to test?
+    - What makes urate swing from one week to the next?
+    - Doctor, my uric acid was 6.2 in June, 7.8 in July and 6.7 now, without any medicine. I am 37. Why is it fluctuating?
+    - Sir, I tested in two labs in the same week, one shows 7.1 and other 8.0. Which should I believe?
+    - My readings keep changing every test. Is that normal?
+    - Hello, on the same dose of febuxostat I got 5.1, then 6.3, then 5.5 over six months. I am 57. Why does it bounce around like this?
+    - Is it normal for my uric acid to be a point and a half different from one month to the next?
+    - Readings all over the place
+    - 5.2 on Monday and 6.8 on Thursday with nothing changed. Does it really swing that much?
+    - Why's my number always higher first thing in the morning?
+    - Two labs a week apart gave me 7.4 and 6.2. Which is my real level?
+    - Same dose, same diet, and I went up half a point since last time. Should I care?
+    - How much does uric acid bounce around over a single day?
+    - Same 200mg all year yet each blood test comes back lower than the last. Fewer crystals left or just chance?
+    - My urate went 5.8, 5.3, 4.9 with no change in tablets. What would make it keep dropping?
+    - How come my SUA is still drifting down when I haven't touched the dose since winter? Fluke?
+    - Latest reading is 40 points under the previous one on identical meds. Is that real progress or normal wobble?
+    - Nothing's different, not my allo or my diet, but the numbers keep sliding. Does it mean something?
+    - Got 5.1 before breakfast and 6.0 tonight. Is a swing like that usual?
+    - How much does urate move around within one day?
+    - Tested twice today and the numbers were 50 apart, should they differ that much?
+    - Rechecked this afternoon and it's nearly a point lower than this morning. Normal variation?
+    - My UA is different every time I measure. What's a typical amount of up and down?
+    - Two different labs gave me 5.4 and 7.0 in the same week. Which one's wrong?
+    - I'm getting retested at another clinic because I don't trust the first result. If they disagree does that mean one messed up?
+    - Hospital says my urate has dropped but the private test says it hasn't. Can labs differ that much?
+    - If both places give matching numbers then I'll believe my UA really fell, otherwise someone's machine is off?
+    - My GP's reading and the one from my work physical don't match at all, so how do I know my true level?
+    - How come my urate keeps going down on the same tablets?
+    - Dose unchanged for a year but each test is lower, why?
+    - What would make my UA carry on dropping when I've altered nothing?
+    - Is it normal for levels to slide further months after the last increase?
+    - Third result in a row that's fallen and I'm still on 200. Explanation?
+    - Is UA higher in the morning or evening, and when should I test?
+    - Does urate swing much over 24 hours? What hour gives the truest reading?
+    - Do levels change from breakfast to bedtime, and which is best for measuring?
+    - How much daily fluctuation is there in uric acid, and does test time matter?
+    - Should I check mine first thing or later, does it differ through the day?
+    - Got an 11.5 out of nowhere, then 7.2 two weeks later with nothing changed. Could the lab have messed up?
+    - One of my readings was way above all the others and it scared me. Do freak results happen?
+    - Can urate really swing four points between tests or was that a bad sample?
+    - Usually around 420 but had a 690 once. Anybody else had a one off spike like that?
+    - Not sure which to believe, the sky high number from March or the ordinary one from April.
+    - My readings go 5.2, 7.9, 6, 8.1 with the same routine. Anyone else bounce about like that?
+    - Maybe it's a stone breaking up, who knows, but my urate is all over the place. Thoughts?
+    - Why would UA yo-yo so much from week to week???
+    - Getting random spikes on my tests and can't find a reason. Is that common?
+    - Do other people's levels jump around or is it just mine?
+    - Got a home tester and it's all over the place, 4.1 one day and 7.6 the next depending on dinner
+    - My new finger prick gadget gives anything from 250 to 430 across a week. What am I to make of that?
+    - Puzzled by my UA monitor, the number swings three points with food and beer
+    - Since buying a kit I see my level bounce wildly morning to night. Is that real?
+    - Readings jump between fine and high according to what I had the night before, which do I believe?
+    - Always been about 5.5 and suddenly 7.3. A fluke that'll go back down, or does it creep up with age?
+    - Might one odd high reading just be a blip? I am nearly 70 now if that matters
+    - Is it possible the lab got a freak result, or is my baseline rising as the years go by?
+    - This urate is way off my usual. One off, do you think?
+    - Should I put a single jump down to chance and retest, or is it part of getting old?
+    - Most of my readings land in the 4s with the odd spike. Is that where I'll settle once the deposits are gone?
+    - Eight out of ten tests are 230 to 280. Can I take that as my true long term level?
+    - If my meter mostly says about 5, is that the baseline and the higher ones just noise?
+    - Does the range I usually see now predict my steady number after debulking?
+    - Numbers cluster round 3.5 but wander. Will they level out there eventually?
+    - Can UA jump up briefly and drop again?
+    - Does urate swing high and low on its own?
+    - Do levels have short lived peaks?
+    - Could my uric acid shoot up one day and be normal the next?
+    - Is a temporary surge in the number a thing?
+    - So what do you reckon, is it weird for my UA to jump while I'm on allo? I did have a stag weekend five days before the test, could that linger?
+    - Level went from 5.1 to 6.9 on the same dose. Only thing I can think of is a big boozy party earlier that week. Would it still show?
+    - Is a sudden high reading on allopurinol common? Had a lot of wine on the Saturday and bloods on Wednesday
+    - Been steady for a year on the tablets then this spike. Might a bender a few days prior explain it?
+    - Anyone seen their urate bounce up despite medication? Not sure if holiday drinking counts when I'd stopped 72 hours before
+- id: home-meters-posts
+  entryId: home-meters
+  messages:
+    - Are the finger prick uric acid testers on Amazon any good?
+    - My UASure said 5.1 and the lab said 6.4 on the same morning. Which do I trust, and is the meter faulty?
+    - I'm tired of begging the surgery for blood tests. Is there a gadget like diabetics have that I could use to check my own level at home? I mean for uric acid.
+    - EasyTouch, Benecheck or HumaSens, which one do people recommend?
+    - Got my first uric acid meter yesterday. Tested three fingers one after another and got 340, 415 and 380. Is it my technique or are these machines just that inconsistent?
+    - Would it be sensible to adjust my allopurinol according to what my home monitor shows each week?
+    - The strips for my uric acid meter expired in January. Will they still give a true reading?
+    - Does squeezing your finger to get enough blood throw off a home urate test? I always seem to read high when I have to milk it. The lab had me at 5.4.
+    - Thinking of getting my dad a uric acid monitor for his birthday since he lives an hour from the nearest lab. Useful or a waste of money? He's on allopurinol.
+    - How close to a proper venous test do the handheld devices get?
+    - I bought one of those 3 in 1 machines for glucose, cholesterol and uric acid. The glucose matches my doctor's but can I rely on the gout part?
+    - Is there a way to calibrate a home UA meter against the lab?
+    - Has anyone found self testing helpful for managing gout, or did it only make you obsessive?
+    - Bought a uric acid tester in the spring. My new meter reads about one point lower than the hospital every time. Can I just add one on and use it for tracking?
+    - My doctor only checks me once a year and I'd like to see what my uric acid is doing in between, but I don't want to waste eighty quid. Do home gout test kits work
+    - Opened a fresh pot of strips and my readings jumped by 60 overnight. Do batches differ that much?
+    - My rheumatologist rolled her eyes when I showed her my log of home readings and said those devices are toys. Is she right? It's a finger prick uric acid one.
+    - Are there saliva or wearable sensors for uric acid yet, or is a finger stick the only DIY option?
+    - What should I look for when buying a uric acid tester? Prices go from 25 to 150 and I can't see the difference. I'd use it about once a week.
+    - Should I use the first drop of blood or wipe it and use the second on my urate meter?
+    - I work at sea for months at a time and want to keep tabs on my levels while on febuxostat. Would a portable tester be accurate enough for that?
+    - Meter just gave me 12.8 and I nearly fell over, then 6.9 five minutes later. Is it junk?
+    - Can I skip the lab altogether if I have my own monitor?
+    - I'm wondering if cold hands or hand sanitizer could affect the result on my Sinocare uric acid meter.
+    - Is there an FDA approved home uric acid meter? All the ones I find seem to ship from overseas.
+    - The pharmacy does an instant finger prick urate check for ten pounds. Is that as reliable as sending blood away?
+    - Can my wife's diabetes meter measure uric acid if I buy different strips, or do I need a separate machine?
+    - Been using a Fora 6 for half a year and it always shows me comfortably under 6, but I've never compared it to anything. How do I find out if it's telling the truth?
+    - I live two hours from the nearest lab and I'm about to start working up my allopurinol, so driving in every month is going to be a pain. Best device for testing uric acid yourself?
+    - I like data and want to track my UA daily while I go up on allo. Are consumer meters precise enough to show small changes? I'd still do the monthly labs.
+    - Reviews for these gout monitors are either five stars or one star with nothing in between. What does the research say about their accuracy? I nearly ordered one last night.
+    - Got a cheap tester off eBay and it says I'm at 3.9, which seems too good to be true for someone on no medication. Could it be that far out?
+    - My left hand gave 340 and my right hand gave 430 a minute apart, with washed hands and strips from the same tub. Am I doing something wrong with the technique, or is that the level of accuracy to expect from a home kit?
+    - My meter said 5.1 and the lab said 6.4 on the same morning. Which one do I trust?
+    - Has anyone used the UASure or the EasyTouch, and which gave more consistent numbers?
+    - I already prick my finger for diabetes, so adding a uric acid strip wouldn't bother me. Is the technology as dependable as it is for glucose? I'd like to know before I spend money on a dual meter.
+    - Did three strips back to back from the same finger and got 6.2, 7.5 and 5.8. Is my machine faulty or are they all like this?
+    - It takes five weeks to get a blood test at my surgery, so I'd like to track things myself while I go up on allopurinol. Is a home kit reliable enough for that?
+    - I bought a finger prick meter to follow my progress on allopurinol, and took it along to my lab draw to compare. The lab got 5.9 and the meter 7.1 five minutes later. Is that much of a gap usual, and is the thing any use?
+    - The 3 in 1 gadgets that do glucose, cholesterol and uric acid are only $40. Too cheap to be accurate?
+    - How close do the handheld devices come to a proper venous test?
+    - I've been using a Benecheck for six months and it always seems to read about 50 higher than the hospital. Can I just subtract that?
+    - Does squeezing the finger or the size of the blood drop change the reading on a urate meter? Mine are all over the place.
+    - My home readings have been under 5 for a month. Are they dependable enough to cut my allo on the strength of them?
+    - I've been testing every morning and the readings swing from 4.8 to 7.9 with no rhyme or reason, same diet, same dose. I'm starting to suspect the device rather than my body. How repeatable are these home machines supposed to be?
+    - I'm keen on data and would like to chart my urate weekly through the first year of treatment. For those who own a home monitor, which model did you go for and has it tracked your lab values reasonably well?
+    - The meter my son bought me says I'm at 4.5, which would be wonderful, but my last hospital test only a month ago was 7 and I've changed nothing. Should I believe it, and how can I check the machine is right?
+    - I want to get my dad something for checking his gout levels as he lives two hours from a clinic. Is there a device that's easy for an older person and gives true results?
+    - How do I check that my uric acid meter is calibrated properly?
+    - Are the saliva or urine strips sold for gout as good as the blood drop meters for home monitoring?
+    - Pharmacy does a two minute fingertip uric acid check on a little machine. It said 8.9. How much faith should I put in it?
+    - Anyone know if the HumaSens is more precise than the cheaper Chinese ones?
+    - Just got a meter. How often do you test, and how far do you believe what it tells you?
+    - My GP will only test once a year and I'd feel happier keeping a closer eye on it. There are uric acid kits online from thirty pounds to over a hundred. Do they give proper results, and is a dearer one more accurate?
+    - I'd like to see how different meals affect me by pricking my finger before and after. Are consumer meters sensitive enough to pick that up?
+    - My Sinocare keeps showing LO even though my last lab was 6.0. Has anyone had trouble with these?
+    - What's the margin of error on a home UA kit?
+    - Strips expired in March but I've got 40 left. Will they still give a usable uric acid number?
+    - Could a home monitor replace going to the lab altogether? I'm stable on 300mg and hate the hassle.
+    - Husband has become obsessed with his gout meter and panics at each high reading. How accurate are they actually?
+    - Is there a wearable or continuous monitor for uric acid yet, or is it still only the strip machines?
+    - We live on a boat for half the year with no access to a lab, and my husband is on febuxostat for his gout. Would a portable uric acid tester be good enough to rely on while we're away?
+    - Bought a tester and my first go said 11.3, which scared me as the doctor's was 7.8 last month. Could it be user error?
+    - Do any of you monitor your own levels, and did it match up with your doctor's results?
+    - My home meter says 5.1 and the lab said 6.6 the same week. Which one do I trust?
+    - I'd like to check my own UA weekly while the allopurinol is being increased, since the GP only tests every three months. Is there a reliable device?
+    - Has anyone used the EasyTouch or the UASure, and which is more accurate?
+    - Tested three times in five minutes on different fingers and got 6.2, 7.4 and 5.8. Is my machine faulty or are they all like that?
+    - Is there something like a diabetic's glucose monitor but for gout?
+    - The strips work out at about two pounds each. Is home testing really worth the expense?
+    - How do I check that my uric acid monitor is calibrated properly?
+    - Thinking of buying my husband one of those three in one machines that does sugar, cholesterol and uric acid. Are the uric acid readings dependable?
+    - I live three hours from the nearest lab. Could a handheld meter replace the blood draws?
+    - My doctor rolled his eyes when I showed him my home readings and said those gadgets are toys. Is he right?
+    - New pot of strips and suddenly all my results are a point higher. Do batches vary that much on these meters?
+    - I want to test myself at home after different meals to see what spikes me. Are the meters precise enough for that?
+    - How far off can a home UA meter be?
+    - Just unboxed a HumaSens and my first reading is 290, which seems too good given the lab had me at 440 last month. Should I believe it?
+    - Are saliva or urine dip strips a decent way to monitor my uric acid at home, or do I need the blood type meter?
+    - Can out of date test strips give false low uric acid results?
+    - The pharmacy down the road does an instant finger stick urate check for a fiver. Is that as good as the proper lab one?
+    - Do most people with gout own a meter, and should I get one?
+    - Mine consistently reads about 40 lower than the hospital. Can I just add 40 on and rely on it?
+    - I'm a data nerd and newly diagnosed, and want to graph my urate daily. Will a cheap monitor give numbers worth graphing?
+    - My meter showed 9.5 this morning out of nowhere, I feel fine and I'm on 300mg. Could cold hands or a bad strip do that?
+    - Has anybody compared their home tester against a lab draw on the same day, and how close was it?
+    - Self monitoring for gout, useful or just a source of anxiety given how iffy the devices seem?
+    - It takes a month to get a blood test at my surgery and I'm impatient to see if the allopurinol is working. There are finger prick uric acid kits online for about 45 pounds. Are they accurate enough to be worth it?
+    - I took my new meter along to the lab and tested in the car park straight after the draw. It said 6.9 and the lab came back at 5.8. Is a gap that size normal for these devices or should I return it?
+    - My readings at home have been all over the place, 310 one morning and 450 the next, with the same routine and the same dose. I'm starting to doubt the gadget more than my body. How reliable are they really?
+    - I'm diabetic so I'm used to pricking my finger, and I noticed there's a meter that takes uric acid strips too. Would that give me trustworthy numbers for my gout in the way it does for glucose?
+    - My son wants to buy me a uric acid monitor for my birthday and has asked which one to get. The reviews for every model are half five stars and half one star. Is there one that's known to be dependable?
+    - According to my home tester I've been under 5 for weeks, so I was thinking of skipping the blood test the doctor ordered, which costs me 80 dollars. Can I rely on the meter in place of the lab?
+    - I find I get a lower number if my hands are warm and the drop of blood is big, and a higher one if I have to squeeze. With that much depending on technique, can a home urate test be trusted?
+    - I spend half the year on a boat with no access to a clinic, and I'd like some way of keeping an eye on my uric acid myself. What's available for self testing and how close does it get to a proper result?
+    - The control solution that came with my uric acid meter has run out and I've no idea if it's still reading true after two years. What's the best way to check whether a home machine is accurate?
+    - My meter keeps showing an error
+    - Where do I get replacement test strips?
+    - Can a home meter tell me whether I'm having a flare?
+    - How often should I use my finger prick tester?
+    - Which uric acid meter should I buy?
+    - My home kit and the lab disagree
+    - Any tips for getting reliable finger stick readings?
+    - Can I adjust my dose from my home monitor?
+    - The meter gave two different numbers minutes apart
+    - Should I test at home at the same time each day?
+    - Are those uric acid gadgets online trustworthy?
+    - How do I check my meter against the lab?
+    - Hello, my father cannot travel to the lab easily. Is there a machine like a glucometer for uric acid, and can it be trusted?
+    - My finger prick device shows 8, lab shows 6.5. Is it reliable?
+    - Hi, I am thinking of buying a kit to test my uric acid at home every week. I am 52. Are those meters accurate enough?
+    - My home kit said 4.8 and the lab said 6.5 the same morning. Am I doing it wrong?
+    - How often do you finger prick at home, and do you adjust your pills off the readings?
+    - Finger prick testers, legit?
+    - Best home UA meter?
+    - My Amazon meter reads a full point under the lab. Is it junk?
+    - Thinking of buying a tester so I can check myself like a diabetic does. Waste of cash?
+    - Strips keep giving me different results from the same drop of blood
+    - Anyone compared their EasyTouch or UASure against a proper lab draw? How close was it?
+    - I've been pricking my finger after every meal to see what spikes me. Are these gadgets precise enough for that?
+    - Testing UA at home
+    - Which tester do you all use, and where do you get the strips from?
+    - Is it worth getting one of those three in one meters to keep an eye on things between doctor visits?
+    - Finally, is a finger prick uric acid monitor a good investment?
+    - Are those home urate testers any use?
+    - Should I get one of the DIY UA machines off Amazon?
+    - Worth spending money on a kit to check my own levels?
+    - Do the little uric acid meters actually give reliable numbers?
+    - Who do I contact about a faulty UASure?
+    - My EasyTouch keeps showing an error, is there a helpline?
+    - Where can I get more strips for my urate tester?
+    - Customer service for HumaSens meter?
+    - Home UA monitor has stopped working, who fixes these?
+    - 2) DIY urate testers, accurate enough to bother with?
+    - Do the at home finger stick kits match the lab?
+    - Is it useful owning your own uric acid meter?
+    - Anyone rate those self testing machines for gout?
+    - Can I trust a home monitor for my UA or is it a gimmick?
+    - Which home urate meter is the most reliable in Canada, who sells it and for how much?
+    - Looking to buy a finger prick uric acid tester, any recommendations and rough price please?
+    - Could someone point me to a decent DIY UA testing machine? Amazon has loads and I can't tell which is accurate.
+    - Best gout monitor to use at home? Where did you get yours and what did you pay?
+    - Please suggest a trustworthy self test device for uric acid available in Australia, and cost of strips?
+    - Will a finger stick meter be good enough for tracking once I'm on allo?
+    - Can I rely on my home kit to follow progress after starting tablets?
+    - Is the little strip tester a sensible way to monitor UA on allopurinol?
+    - Anybody know if those prick your finger gadgets stay accurate when you're medicated?
+    - Would home readings do instead of lab ones when I begin febuxostat?
+    - What's the best home UA meter to get in Ireland? Where from, what price, and how close is it to the lab?
+    - Need help choosing a uric acid monitor. Which brand is most precise, and what's the margin of error?
+    - Are the self testing urate kits dependable? If so which one, and how dear are they?
+    - Please could someone recommend a gout blood tester I can order online, with cost and how accurate it is?
+    - Shopping for a finger prick machine, HumaSens or EasyTouch or other? How far off do they read?
+    - How do you guys keep tabs on your numbers between doctor visits?
+    - Is there a way to check UA yourself every week?
+    - Finger prick gadget or lab, what do you use to monitor?
+    - What's everyone using to track uric acid at home?
+    - Easiest way to measure my level often?
+    - Is the UASure meter trustworthy?
+    - How close do EasyTouch readings come to the lab?
+    - Can I believe my BeneCheck results?
+    - Are those Amazon finger prick uric testers any good?
+    - HumaSens accuracy, anyone know?
+    - With all the harm high urate does I want to stay on top of mine. Which home tester can I get in Canada??
+    - Keeping under target is clearly what counts. So, any brand of meter you'd suggest?
+    - Don't want wrecked joints or kidneys, so I'm going to monitor myself. Where do I buy a UA checker in the States?
+    - This disease is no joke. Anyone got a finger stick device they like?
+    - Hey, what's a decent uric acid monitor that ships to Australia?
+    - Thinking of getting a home UA meter. Which is dependable?
+    - What's the best urate test kit to buy?
+    - Oh and can anyone suggest a decent finger prick tester?
+    - Shopping for a uric acid monitor, brands to go for?
+    - Want to check levels myself. Which device works well?
+    - Is it worth buying a meter to follow my UA?
+    - Anybody use a finger prick kit to see how they're doing?
+    - Tempted by one of those at home urate testers. Good purchase?
+    - Do you own a uric acid monitor, and is it useful?
+    - Want to track my levels between labs. Are the gadgets worth the money?
+    - By the time my husband can get labs the flare's over, so we'd like to test at home. Which meter is cheap but decent?
+    - It takes weeks to get bloods at our clinic. What's a good value uric acid tester?
+    - Dad lives far from any lab. Is there an affordable device that's accurate?
+    - Looking for a budget UA monitor that actually works, as appointments are so slow here.
+    - Tired of waiting on the surgery for results. Best inexpensive kit and strips?
+    - Uric acid meter in Australia?
+    - Home urate testers available in Germany?
+    - Where to get a UA monitor in Canada?
+    - Finger prick gout kits in Ireland?
+    - Which UA meter ships to Spain?
+    - One more thing, for those pricking a finger every day, do your readings predict attacks?
+    - Does the home meter show a spike before you flare?
+    - Following on, have you noticed your strip results line up with when the gout hits?
+    - If I test each morning will I see a bout coming?
+    - People who track UA at home, is there any pattern between the numbers and the pain?
+    - Is there a way to measure my UA myself instead of trekking to the clinic?
+    - What's the best option for testing urate at home?
+    - So how can I keep tabs on my level without booking a blood draw?
+    - Can you check uric acid on your own, like diabetics do sugar?
+    - I'd like to skip the lab, is there a DIY test that's any good?
+    - Any Aussies know a decent uric acid meter and who sells it?
+    - Fellow Brits, which home urate tester did you get and from where?
+    - Anyone in Belgium got a UA monitor they'd recommend?
+    - Canadians, where do you order your gout test kit and strips?
+    - Which brand of finger prick UA machine is good and available in India?
+- id: preparing-for-blood-test-posts
+  entryId: preparing-for-blood-test
+  messages:
+    - My appointment isn't until half eleven and I get shaky without food. Can I eat breakfast before my uric acid blood test?
+    - Is urate a fasting test? The form doesn't say and my appointment is at 2pm.
+    - I've got bloods at 8 tomorrow for my gout, along with cholesterol I think. Should I take my allopurinol beforehand as normal, and am I allowed water or a black coffee?
+    - Anything I should avoid the night before a UA test? We're meant to be going out for dinner.
+    - How many hours do I need to go without food before having uric acid drawn?
+    - I forgot and had a bacon sandwich an hour before my gout bloods. Should I rebook?
+    - First uric acid test coming up and I want it to be as accurate as possible. Do I need to do anything special to get ready, like skipping the gym or staying off meat and alcohol for a day or two?
+    - What do I need to tell the lab or do ahead of a serum urate test?
+    - One nurse told me to fast for the gout test and another said don't bother. Which is it?
+    - Having my uric acid done at 9 tomorrow. Can I have breakfast first?
+    - Is the gout blood test a fasting one?
+    - The form has urate, U&E and lipids ticked and nobody told me whether to starve myself beforehand. What's the rule?
+    - Should I take my allopurinol as usual on the morning of the blood draw or wait until after?
+    - Can I have black coffee and water before my UA test, or does it need to be nothing at all?
+    - Anything I should do or avoid the day before a urate test so that I get a true result? It's my first since diagnosis. The appointment is at 8.30 on Thursday.
+    - I forgot and ate a bacon roll an hour before my appointment for gout bloods. Do I go anyway or rebook?
+    - One lab tells me to fast 4 hours for uric acid and the other says it makes no difference. How do I prepare? I'm diabetic so I'd rather not go without food.
+    - My slot is at 3pm and I can't go all day without food. Is it okay to have lunch ahead of a serum urate? Nobody said when I booked it for my gout review.
+    - Can I drink water before my blood test?
+    - Should I take my allopurinol on the morning of the test?
+    - Do I need to avoid alcohol the night before blood work?
+    - Should I book a morning or afternoon blood draw?
+    - Can I eat breakfast before a urate test?
+    - Do I skip my pills before the lab?
+    - How should I prepare for tomorrow's uric acid test?
+    - Should I tell them I had steak before the draw?
+    - Does the test have to be fasting if cholesterol is done too?
+    - Is coffee allowed before the uric acid draw?
+    - Anything to avoid ahead of my blood test?
+    - Should I hydrate as usual on test day?
+    - Sir, tomorrow I am going for uric acid test. Should I go empty stomach, and should I take my morning Zyloric or not?
+    - Is fasting required before giving blood for uric acid?
+    - Hello, my uric acid test is at 11 tomorrow. Can I have breakfast and coffee first, or will it spoil the reading?
+    - Fasting for the UA draw?
+    - Labs at 8 tomorrow, do I take my allo beforehand or skip it?
+    - Can I have coffee before the blood test or will it throw things off?
+    - Forgot and ate breakfast before my uric acid draw. Does it have to be fasted?
+    - Should I avoid the gym and drink extra water the day before my uric acid test?
+    - can i eat before a urate test?
+    - is fasting required for gout blood work
+    - coffee before uric acid lab ok?
+    - how to prepare for serum uric acid test
+- id: other-blood-tests-posts
+  entryId: other-blood-tests
+  messages:
+    - I only went in about my toe and they've ordered liver function, kidney function and a full blood count. Why all that for gout? I don't drink much, if that's what they think.
+    - What is eGFR and why is it on my gout bloodwork?
+    - Uric acid is down nicely but my ALT is 58 and flagged. Is that something they watch in people with gout?
+    - Creatinine came back 1.3 along with a UA of 8.5. Why does the doctor care more about the creatinine?
+    - My CRP was 45 and ESR 38 when they tested me during the attack. What do those two have to do with gout? The uric acid was 7.0 on the same draw.
+    - The nurse says I need LFTs and U&Es each time as well as the urate. Is that really necessary or are they just being thorough? I'm on 200mg allopurinol.
+    - Besides uric acid, which numbers on my lab report should I be keeping an eye on while I'm treated for gout?
+    - Rheumatologist took six tubes of blood. I thought gout needed only the one test, so what are the rest for?
+    - Can you help me understand my panel? Urate 470, eGFR 71, GGT 88, everything else in range.
+    - Why does my doctor want a CBC for gout?
+    - My kidney number has gone from 82 to 74 between two gout checkups. Nobody has rung me. Is that the sort of change that matters? Urate is 350.
+    - The surgery won't renew my gout prescription until I've had renal and liver bloods. What are they looking for?
+    - White cell count was a bit raised on the labs they did for my swollen ankle. Does that fit with gout or mean something else? They're treating it with naproxen.
+    - Is a CMP the thing that checks kidneys and liver, and why has it been added to my uric acid order?
+    - AST and ALT both slightly over the limit on my gout monitoring bloods. I don't see the doctor until next month, how should I read that? Uric acid was fine at 5.5.
+    - Got a text saying my gout blood tests need repeating because of the creatinine. I didn't even know that they'd tested it. What does it show? I'm 63.
+    - what do liver enzymes have to do with gout
+    - I pay for my own labs so I'd like to order only uric acid. Is there a good reason to include the kidney and liver panel too? I'm due to start allopurinol.
+    - My bilirubin and alk phos are on the same sheet as my urate, with one marked borderline. Are they relevant to the gout at all? The urate was 465.
+    - Does the doctor testing my kidneys mean she thinks something is wrong with them, or is it routine when you have gout?
+    - Platelets and haemoglobin were checked at my gout review and I'm curious why, it seems unrelated to a sore foot.
+    - I only went in about my toe, so why has the doctor ordered liver and kidney tests as well?
+    - What is eGFR and why is it on my gout blood form?
+    - My uric acid results came with a creatinine of 118 and ALT of 62, both flagged. What do those have to do with gout?
+    - They took four tubes of blood at my gout review. What else are they checking apart from urate?
+    - Why do I need a full blood count for gout?
+    - The form says U&E, LFT, FBC and urate. Can you tell me what the first three are for?
+    - CRP was 48 and ESR 35 when they tested me during the attack. What are those measuring?
+    - Does the doctor suspect something worse than gout if he keeps repeating my renal panel?
+    - Is it normal to get a comprehensive metabolic panel every time my UA is checked?
+    - eGFR 71 on my gout bloods, is that ok?
+    - White cell count was slightly high on the labs from my flare. Should I read anything into that?
+    - Can you explain my AST and ALT? They were done with the urate and one is a few points over.
+    - Rheumatologist wants a whole list of labs before my first visit and only one of them is uric acid. What does she need the rest for?
+    - My urate is finally good but the same report shows bilirubin and alk phos a touch out of range. Why are those even being measured?
+    - Which of the other numbers on my lab sheet matter for gout besides the uric acid?
+    - I asked for a uric acid test and the form has kidney function, liver function and a blood count ticked as well. Now I'm worried the doctor thinks there's something more serious going on. Is that just standard with gout?
+    - My results are in and the urate is high as expected, but there's also an eGFR of 64 and an ALT of 55 with little arrows next to them. What are those, and do they change anything about treating the gout?
+    - The gout clinic wants bloods every time I go and it's always the full set rather than only the uric acid. I'm not good with needles. What are they learning from the liver and kidney ones that makes them necessary?
+    - During my attack the hospital ran a lot of tests and I've now got the printout, with CRP, neutrophils, creatinine and a dozen other things. Only the uric acid means anything to me. Why were the rest done?
+    - My husband's doctor says she won't choose a gout medicine until she has seen his creatinine and liver enzymes. He only has a sore toe and can't see the relevance. Can you explain why she needs them?
+    - I had blood taken while my ankle was flaring and I'd been on ibuprofen all week, and the kidney and liver numbers came back slightly off. They want to repeat them in a month. What are they looking for?
+    - What are ALT and AST and why are they on my gout labs?
+    - Why is eGFR checked for gout?
+    - Does febuxostat need liver tests before starting?
+    - Could a flare explain my abnormal liver result?
+    - What does creatinine have to do with my gout treatment?
+    - Why did they order a liver panel along with uric acid?
+    - When should an abnormal kidney or liver result be repeated?
+    - How do kidney results affect which gout medicine I get?
+    - My AST is slightly up on my gout bloods, what does that mean?
+    - What are all these extra tests on my form for?
+    - Why the full blood count as well as urate?
+    - Is it the medicine or something else throwing off my other labs?
+    - Doctor, I went for gout and they also ordered creatinine, ALT and blood count. I am 44. Why are these needed? Is something suspected?
+    - Sir, uric acid 8.1, SGPT 72, SGOT 50, creatinine 1.2. I am on gout tablets. What do the liver and kidney values mean for me?
+    - Why does my gout doctor keep checking LFT and KFT?
+    - Doctor, I am on gout treatment and my routine report shows ALT 65, GGT 90 and eGFR 68. Why are these being monitored, and do they matter?
+    - Why's he checking my creatinine?
+    - Lab slip has ALT, AST and eGFR on it as well as uric acid. What have those got to do with my toe?
+    - Kidney numbers looked a bit off on the labs they did during my attack. Can a flare skew those?
+    - Could somebody kindly explain the liver numbers on my bloods? Why do they matter for gout and which ones do I watch?
+    - My gout review included ALT and AST, no idea why. What's the connection?
+    - Bit lost here, doc keeps ordering LFTs along with the uric acid. What is he checking for?
+    - Would appreciate any info on liver function results, how they tie in with gout and what counts as a worry.
+    - Why would a toe problem need a liver panel, and what am I meant to make of the figures?
+    - another thing, looking back through years of lab reports my GGT has been raised every single time, could that be tied to the gout?
+    - dug out old bloods and bilirubin is always slightly over, going back ten years.. anything to do with uric acid?
+    - last question, my liver enzymes have come up high on the past four checkups, is gout the reason?
+    - noticed alk phos and bili flagged on all my tests since 2018, is there a gout connection?
+    - my ALT is above range whenever they test me, even before the first attack, are the two related?
+    - Been on Adenuric a year and just realised nobody has done my liver enzymes. Shouldn't they have?
+    - My panel shows ALT but no AST. Does that matter when you're on febuxostat?
+    - Which LFTs are meant to be monitored on Uloric? My clinic only ever runs urate.
+    - Looking through my results online I can't see any liver test since I began the tablets, is that usual?
+    - Is it odd that the lab skips some liver markers even though the gout drug leaflet mentions them?
+    - My liver enzymes came back slightly up, but I was in a raging flare that day (wrist, first time there). Can an attack do that?
+    - Had bloods taken mid gout and GGT and ALT are a bit over. Is the inflammation to blame?
+    - Does a flare throw off liver function tests?
+    - AST was 52 this time, normally 30. My knee was huge when they drew it, would that matter?
+    - Wondering if my raised LFTs are just because I was having an attack at the time.
+    - A private lab sells a gout bundle with urate, CRP, ESR, kidney, liver and a blood count. Do I really need the lot?
+    - Paying out of pocket for bloods. Apart from uric acid which ones are actually worth having for gout?
+    - Quest has an arthritis package with about ten markers. Is it overkill for keeping an eye on gout?
+    - My order form has CMP, CBC and UA ticked. Are they all necessary or can I just do the one?
+    - Which labs are useful when you're being worked up and treated for gout? Don't want to buy a panel full of extras
+    - Can a flare make your kidney results look worse?
+    - eGFR dropped on bloods taken mid attack, related?
+    - Does creatinine go up when gout is active?
+    - Would being in a flare skew my renal panel?
+    - Do attacks mess with GFR readings?
+- id: how-uric-acid-is-tested-posts
+  entryId: how-uric-acid-is-tested
+  messages:
+    - How do I find out what my uric acid level is?
+    - Is uric acid part of a standard blood panel or does the doctor have to request it separately?
+    - I've been through my annual bloodwork line by line and can't see anything about gout. What would the test be listed as, and would they have done it without my asking?
+    - What do I ask for at the lab to get my gout level checked?
+    - Is the uric acid check a finger prick or a needle in the arm?
+    - Never had my levels measured. What does the test involve?
+    - Can I get a urate test without going through my GP?
+    - The doctor said she'd check my uric acid and handed me a form with a lot of abbreviations on it. I'm not good with medical things. What are they going to do to me and what comes back?
+    - I've been told to keep an eye on my uric acid but not how to. I've never knowingly had it measured and don't know if it's something the GP does, or a hospital, or a chemist. How is it done?
+    - Is checking your urate a simple blood test or is there more to it than that?
+    - Gout runs in my family and I'd like to know my number before anything happens. How would I go about getting it tested?
+    - Do I need to see a specialist to have uric acid measured or can any clinic do it?
+    - How long do uric acid results take to come back and how much blood do they need?
+    - Everyone here seems to know their level and I've had gout for six years without ever being told mine. Where do you all get these numbers from, is it a special test?
+    - What's the name of the blood test for gout levels?
+    - What should I look for on my lab printout to find the gout number, and which test produces it?
+    - I'm having blood drawn for cholesterol next week. Could they add uric acid on to the same sample?
+    - I'm due my yearly bloods and want to be sure that uric acid gets included this time. Is it a separate test that I have to ask for by name, and is it just taken from the same vein?
+    - I'm wondering if uric acid gets checked routinely at a physical, or only when you complain of joint pain.
+    - My husband has been told to get his uric acid done before his next appointment and we don't know what that entails. Is it simply an ordinary blood draw at the surgery?
+    - What kind of test tells you if your uric acid is high?
+    - I've had what the doctor calls gout twice, but I don't think anyone has ever measured my uric acid, or if they have I wasn't told. What kind of test is it, and do I just ring up and ask for one?
+    - Is uric acid included in a standard blood panel or does it have to be requested separately?
+    - I had a CBC and a metabolic panel at my physical and can't see anything about uric acid. What's the test called so I can ask for it?
+    - Is the gout level check a blood test or a pee test?
+    - Everyone here quotes their numbers and I've never been told mine in six years of attacks. What do I need to do to get measured?
+    - What does the uric acid test involve? I'm not good with needles and want to know if it's from the arm or the finger.
+    - I'm new to all this and the app keeps asking for a uric acid reading, which I don't have. How does a person go about getting one, and what will the result look like when it comes?
+    - My father and both uncles have gout and I'd like to know where I stand before anything happens. Is it a simple test the GP can order?
+    - How long does a uric acid result take to come back?
+    - What exactly is the lab measuring when they do a uric acid, and what units will it come in?
+    - The doctor said she'd check my levels for gout and gave me a form. Is it just an ordinary blood draw?
+    - My son has been told to get his uric acid checked and he's imagining a needle going into his sore toe, so he keeps putting it off. Can you tell me how the sample is really taken so I can reassure him?
+    - I'm ordering my own labs online and there are dozens of options. Which one do I tick to get the gout number?
+    - Where do you go to have uric acid tested?
+    - I don't have a regular doctor at the moment but I'd like to know my level, since gout runs in the family and I've had a suspicious toe. What test do I need to book and how is it done?
+    - Is one sample enough to know my uric acid or do they need to take several?
+    - Having bloods for cholesterol and thyroid next week. Can they add uric acid on to the same draw?
+    - Living abroad and need to ask a clinic for the right test to monitor my gout. What should I say, and what kind of sample do they take?
+    - I get a yearly wellness panel through work with about thirty things on it, and I've been through it twice without finding anything that looks like uric acid. Is it normally left off, and what would it be listed as if I add it?
+    - My husband has never had his level taken even though they say he has gout. How is that done and who orders it?
+    - Is there a special test for uric acid or can they see it from any blood sample?
+    - Is uric acid included in routine blood work?
+    - Does a comprehensive metabolic panel have uric acid?
+    - I can't find uric acid on my annual physical results
+    - What test do I ask for to check my level?
+    - Do I have to request uric acid separately?
+    - Is it part of a CMP or basic panel?
+    - What name does the test go by on the order form?
+    - How do I get my uric acid measured?
+    - Is checking urate just a simple blood draw?
+    - Would my regular checkup labs have covered it?
+    - Can my doctor add uric acid to my usual bloods?
+    - Hello, I had a complete blood count and metabolic panel last month. Would uric acid be in there, or is it a separate test that I must request?
+    - Is UA in a regular panel?
+    - Dug through ten years of physicals and can't find uric acid anywhere. Do you have to ask for it specially?
+    - What's the test called if I want to order it myself?
+    - Is checking uric acid just a normal blood draw or is it some special procedure?
+    - Is uric acid part of a regular checkup?
+    - Would a standard annual blood panel include urate?
+    - Do doctors check UA if you've no symptoms?
+    - Does routine bloodwork cover uric acid for everybody?
+    - Is it usual to screen people without gout for it?
+    - How does one find out their UA?
+    - Is uric acid a blood test or urine?
+    - What do I ask for to get my level measured?
+    - Ok and where do you get urate checked?
+    - How's it measured then?
+    - Had routine labs last month. Would urate be on there?
+    - Is UA included in a normal blood panel or is it a separate request?
+    - They took blood at the ER, so can I just ring and ask my uric acid?
+    - Does a full blood count show uric acid?
+    - I did my annual bloodwork already, will that have my gout number?
+    - My foot is swollen and I never hurt it. Can I just phone and ask my GP to send me for a uric acid check?
+    - No fall or twist that I remember. Would the clinic run a urate blood test if I requested one?
+    - How do I go about getting my uric acid measured, does the doctor have to order it?
+    - Knee is sore for no reason. Is a UA test something my physician could put through at the lab nearby?
+    - I'd like my uric level checked because of this toe. Will they do it if I ring up?
+- id: level-while-crystals-dissolve-posts
+  entryId: level-while-crystals-dissolve
+  messages:
+    - My UA went from 5.4 to 6.3 on the same dose. Could that be the old crystals melting back into my blood?
+    - Do dissolving deposits raise your blood uric acid?
+    - I have big tophi and my level is stuck around 6.5 despite 400mg. My theory is that they're feeding urate back in as fast as the allo removes it. Plausible?
+    - Someone on a forum said a higher reading a few months into treatment is a good sign because it means you're dumping crystals. Is that right? Mine went from 5.5 to 6.4.
+    - Once all my stores have cleared, will my number drop further without changing the dose?
+    - The lump on my elbow has got noticeably softer and smaller, and at the same time my urate has gone up by 50. Are the two connected? Same febuxostat dose throughout.
+    - Where does the uric acid go when crystals break down, and wouldn't it have to show up on a blood test on its way out? I ask because mine rose slightly on allo.
+    - I'm wondering if my results are artificially high at the moment because I'm in the debulking phase.
+    - Three months on febuxostat, first test 4.9 and second 5.8. The doctor suspects missed doses but I haven't missed any. Can I tell him it's from deposits dissolving?
+    - Is it normal for the level to plateau while the body works through its backlog of crystals?
+    - I get twinges in my feet and then my meter reads a point higher the next day. I picture a chunk of urate letting go. Is that what's happening?
+    - Should I expect a spike in SUA as the tophi shrink?
+    - Four months on allopurinol and reading 6.6. If twenty years of buildup is leaching out of my joints, how can a blood test tell me what my true level is?
+    - Does the blood stay saturated for as long as any deposits remain, like ice keeping a drink at zero until it's all melted? I'm trying to explain why I'm stuck at 6.7 on 300mg.
+    - My number rose after I started allopurinol and a friend says that's just the joints emptying out and to ignore it. Should I? It was 7.9 before and 8.3 now.
+    - can crystal shedding cause a temporary rise in urate levels
+    - Been at 300mg for a year and only now has my UA slipped from 5.8 to 4.9. Does that mean the reservoir is finally empty and no longer topping up my blood?
+    - Rheumy wants to raise my dose because I'm at 6.4, but I think it's only high from stored urate being released and will settle. Is it reasonable to wait?
+    - Has anyone seen their readings go up during the clearing out stage and then come down by themselves later?
+    - How much could melting tophi add to a uric acid result, a few tenths or whole points?
+    - I've cut out everything and take my pills, so the only source left for this 7.0 must be the old deposits coming out, surely? I've had gout for eighteen years.
+    - Would a person with a heavy crystal load need longer to get a low reading because the dissolving keeps pushing it up?
+    - Is a high test during treatment proof that crystals are on the move?
+    - I read that blood urate and joint urate are in equilibrium, so when you lower one the other flows in to replace it. Is that why mine has crept back up?
+    - My husband's level bounced from 330 to 400 and he's delighted, says it shows the gout is leaving his feet. I'm not so sure. Is that a thing?
+    - After a week of achy joints my lab came back higher than usual. Could mobilized crystals account for it?
+    - Can I use rises in my uric acid as a way of tracking how much crystal is being dissolved?
+    - Does the urate released from joints get counted in the serum test, making it look like the medicine isn't working?
+    - Six months in, my ear tophus has vanished but the blood number is worse than at month two. Did it all end up in my bloodstream? It was 5.1 then and it's 5.9 now.
+    - Will my levels be erratic until the deposits are gone, because of bits dissolving at random?
+    - The nurse said not to worry about 390 as it's probably old gout washing out. I'd like to believe her but is there any evidence for that? I was 340 before.
+    - Uric acid going up on allo, is it just crystals dissolving?
+    - My UA went from 5.4 up to 6.2 on the same dose of allo. Could that be the old deposits melting and going back into the blood?
+    - Do dissolving crystals raise your blood uric acid?
+    - I have a theory that my level is stuck around 6.5 because I've got 20 years of stored urate leaching out, and it'll drop once the stores are empty. Does that hold water?
+    - The tophus on my elbow is visibly shrinking and at the same time my readings have gone up. Is all that material showing up in my blood test? I was 5.0 in the spring and 5.7 now, on the same 400mg.
+    - If crystals dissolve back into the bloodstream, shouldn't we expect the number to rise for a while during treatment before it falls?
+    - Someone on a forum told me not to worry about my 420 because it's just the crystals coming out. Is that a real thing or wishful thinking? I've been on allopurinol five months and the test before was 370.
+    - Is it possible that my home meter spikes on the days my joints are achy because a pocket of crystals has just dissolved?
+    - Will my SUA drop further by itself once the debulking phase is over and there's nothing left to dissolve?
+    - Three months on febuxostat, 4.8 then 5.6 then 5.9. I'm hoping the upward creep means deposits are being mobilized. Am I reading it right?
+    - Where does the urate go when the crystals break down, and does it get counted in the blood test?
+    - My GP wants to increase my dose since I came back at 6.6, but I think it's only high because I'm shedding old crystals. Should I ask him to hold off?
+    - Does a higher reading mean the crystals are clearing?
+    - I've heard of a urate dump where the tissues release their stores and the level jumps temporarily. Is there any science to it?
+    - Wondering if people with a big crystal load see slower falls in their blood numbers, because whatever the drug removes gets topped up from the joints.
+    - Had a flare last week and then tested a full point higher than usual. Was that the broken up crystals entering my circulation?
+    - Could melting tophi keep my uric acid elevated even though the allopurinol is working properly?
+    - Is the blood level artificially high for the first year of treatment while the body empties out its deposits? I'd like to know what my true number is.
+    - My husband's result rose from 330 to 385 and the nurse said it's probably old crystals dissolving. I'd not heard of that, is she right?
+    - When a lump of urate dissolves, can it push you back over 6.8 and start new crystals forming somewhere else?
+    - Can I use little bumps in my weekly readings as a way to tell that dissolving is going on?
+    - Uric acid went up after starting treatment, is that the crystals releasing?
+    - I picture it like ice melting in a glass, the level stays the same until the last of the ice has gone and then it changes. Is that how serum urate behaves while crystals dissolve?
+    - Eighteen months on 400mg and my numbers suddenly fell from 5.5 to 4.3 with no change. Does that signal that the deposits have stopped feeding into my blood?
+    - I've been soaking my feet in hot water to help dissolve the crystals and my next test was higher. Could I have flushed some into the bloodstream?
+    - How much can crystal breakdown add to a reading, are we talking 0.2 or a couple of points?
+    - Diet has been spotless and I haven't missed a pill, so the only explanation I can come up with for this 7.1 is stored urate being released. Plausible?
+    - Should I expect a temporary rise in my labs as the tophi in my fingers break down?
+    - My feet have been tingling and fizzing and my UA is up a bit, so I'm telling myself it's the deposits dissolving into my blood. Is there evidence that this happens?
+    - Is it normal for the level to plateau or even climb while the joints are being cleaned out, and then come down later?
+    - Does the reservoir of crystals in your body prop up the blood reading until it's used up?
+    - The DECT scan showed a lot of urate in my ankles. As that dissolves, will it make my blood results look worse than they really are?
+    - I'm wondering if the reason I test higher in some months is that crystals come away in batches rather than steadily.
+    - Where do crystals go when they dissolve?
+    - Could melting crystals be why my level went up?
+    - Do dissolved crystals leave in the urine?
+    - Does the old stored urate go back into the blood?
+    - My number rose on treatment, is that deposits breaking down?
+    - Will my result stay high until all the crystals are gone?
+    - What do the crystals turn into as they clear?
+    - Do shrinking tophi push up blood readings?
+    - Someone said a higher result means crystals are flushing out, true?
+    - How does the body carry away dissolved deposits?
+    - Is there a spike in uric acid as the joints empty?
+    - Can dissolving crystals skew my blood test?
+    - Do melting crystals raise your number?
+    - My level ticked up in month four. Could that be old deposits dumping back into the blood?
+    - Where does all the stuff go once it dissolves?
+    - Someone said your blood level stays high until the tophi are used up. Is that how it works?
+    - Two months on allo and my reading went up. Could that be old crystals melting back into the blood?
+    - My feet are a bit achy and UA is higher than last time, so I'm guessing deposits are breaking down and bumping the number?
+    - Is it possible the stuff leaving my joints is what's pushing my test result up for now?
+    - Started febuxostat in spring, level rose from 5.4 to 6.3. Do dissolving tophi cause a temporary spike?
+    - Only explanation I have for the higher bloods is stored urate being released as the tablets work. Plausible?
+    - Is it right that urate readings rise for a while as deposits melt and then fall once the stores run down?
+    - I recall reading that blood levels get propped up by dissolving crystals. Would that account for my bump and later drop?
+    - My numbers went up before easing off. Is that the tissues emptying out?
+    - Does the UA coming out of joints show up in your test until it's all gone?
+    - Am I correct to expect higher results early on because old buildup is going back into the bloodstream?
+    - What I was getting at is that dissolving deposits should feed the blood level. So if mine fell from 5.5 to 4.2, is that because there's less left to dissolve, or because some is settling back in the joints?
+    - Not claiming it's all gone, just that most of the easy stuff has. Would that be why my readings have dropped lately?
+    - To put it another way, if urate leaves the blood when it crystallises, could my low 3.8 really mean it's going into my toe?
+    - Maybe I worded it badly. Does the number stay propped up while the old stores melt and then dip once they run out?
+    - I only meant the bulk of it. Do crystals forming or breaking down move the test result, and does that explain my 260?
+    - Had one odd reading of 420 among a run of 320s. Might a chunk of deposit have melted and bumped it?
+    - Sorry to go over it again, but could my random 7.1 be from crystals releasing into the blood?
+    - Would a tophus breaking down explain a one off spike in my UA?
+    - My level jumped for a single test with nothing changed. Is that dissolving urate showing up?
+    - Could that blip to 0.41 mean a load of old crystals went back into solution?
+    - So the crystals melt back into the bloodstream and then get peed out, have I got that right?
+    - When deposits break down in the joint, does that urate end up in your blood again?
+    - Trying to understand the mechanics. Blood passes the joint, picks up the dissolving crystals and carries them off?
+    - Where does the stuff go once it dissolves, is it reabsorbed?
+    - Am I correct that old deposits turn back to liquid uric acid and re-enter circulation?
+    - Latest test is 640, higher than I've ever been. Could that just be old deposits melting into the blood?
+    - My UA went up rather than down after a few months of treatment. Please tell me it's the crystals coming out.
+    - Jumped from 7 to 8.6. Is it leftover urate being released from the joints?
+    - Do dissolving tophi inflate your reading for a while?
+    - Hoping this spike is only stored uric acid flushing through after the tablets. Possible?
+    - When the deposits break up, do bits float about in my blood?
+    - Ok so they're melting... but where do they go?
+    - Can loosened crystals drift off and lodge somewhere else?
+    - As the urate leaves my toe is it circulating everywhere?
+    - Do dissolving crystals move through the body as crystals or as liquid?
+    - Right, makes sense. So once the bulk of the old deposits have melted, should my readings stop jumping about so much?
+    - Will give that a try. Is my UA bouncing because stored urate keeps going back into the blood, and does that settle after a year?
+    - Cheers. Would you expect steadier numbers by next spring when there's less crystal left to dissolve?
+    - Fair enough. I assume the spikes on my meter are dissolving crystals and they'll flatten out as the stores run down?
+    - Good to know. Does the blood level stay a bit inflated during the debulking months and then even out?
+- id: food-and-test-timing-posts
+  entryId: food-and-test-timing
+  messages:
+    - How long does it take for cutting out meat and beer to make a visible difference on a uric acid test?
+    - I forgot all about my blood test and had a mixed grill and two pints the night before. It came back a full point higher than last time. How long does a meal like that keep your uric acid raised?
+    - I was at a seafood buffet two days before my blood draw and the result was 8.8, a lot higher than usual. Could that one meal still have been showing?
+    - I've been eating clean for three weeks. Is that long enough to see a difference if I retest now?
+    - If I test before and after eating something, will that tell me whether it's a safe food for me?
+    - I changed my whole diet on the day I was diagnosed, which was five weeks ago, and the doctor has offered a retest whenever I like. How long should I wait for the food changes to show up properly?
+    - My test is on Monday and I've got a stag do on Saturday. Will the beer and curry have cleared by then or should I move the appointment?
+    - Can a week of holiday eating push urate up by a whole point?
+    - If I eat prawns at lunch, at what point in the day would my uric acid be at its highest?
+    - I ate a bacon sandwich about an hour before they took my blood and now I'm wondering if that's why it came out at 450.
+    - I've been testing at home before bed and it's always higher on the days I've had meat for dinner. Does food really get into the reading within two or three hours, and is it gone again by morning?
+    - My doctor has given me six weeks to get my level down by diet before she retests. Will changes in what I eat even register on a blood test in that time?
+    - How fast does uric acid come back down after a big meal?
+    - Checked with my meter two hours after a plate of mussels and I was up 0.9. Is it really that quick?
+    - If I eat like a saint for three days before the test, will I get a falsely good number?
+    - Is the blood level a snapshot of the last meal or more of a long term average like A1c?
+    - I stopped soda and red meat ten days ago and my uric acid hasn't moved. Is it too soon to expect the result to reflect it?
+    - Bloods were taken on the 27th of December. How much of my 9.1 could be down to Christmas dinner and the leftovers?
+    - How soon after drinking a sugary drink would my UA reading go up?
+    - I want to run some food experiments with a home tester, one food a day. How long after eating should I prick my finger to catch the effect, and how long until I'm back at baseline?
+    - Would Thanksgiving dinner on Thursday still be affecting a urate test on the following Tuesday?
+    - What's the lag between eating purines and seeing it in your numbers?
+    - I gave up shellfish and organ meat a month ago. Should the lab work be showing it yet?
+    - My level was 6.2 fasting and 7.0 when they redid it after lunch the same week. Can lunch alone do that?
+    - Does one bad weekend affect a uric acid test a week later?
+    - How many days of normal eating do I need after a blowout to get a true reading?
+    - I'm wondering if the ribs I had on Sunday could explain a high uric acid on Wednesday.
+    - Went mostly plant based on the first of the month and I'm itching to see if it's worked. What's the earliest it would be worth paying for another uric acid test?
+    - My result was surprisingly good, but I'd barely eaten for the two days before because of a busy spell at work. Does the uric acid test respond to food that quickly, so that it might be flattering me?
+    - Has anyone measured how long their level stays up after a meat heavy dinner?
+    - The doctor wants to raise my allo based on one test, but it was the morning after my birthday meal with lobster and wine. Would food from twelve hours earlier still be inflating it?
+    - How quickly do diet changes turn up in your bloodwork for gout?
+    - Can a single high purine meal move the needle on a blood test?
+    - After two weeks on an all inclusive I'm due my urate check. How long should I leave it so the holiday food isn't what they're measuring?
+    - I had a big steak and three beers the night before my blood test. How much will that have bumped the result?
+    - How soon after a meal does uric acid peak in the blood?
+    - I've been eating clean for three weeks. Is that long enough for it to show on a retest or should I hold off a bit? My uric acid was 8.0 before I started.
+    - My plan is to test with my meter two hours after different foods to see which ones raise my UA. Would that tell me anything useful? I'd begin with beef, then prawns, then beans.
+    - Came back from an all inclusive on Sunday and had bloods on Tuesday, 8.9. Is that the holiday showing or my real level? I'm usually in the low sevens for uric acid.
+    - If I'm really strict for the few days before my labs, can I get the number down enough to keep the doctor off my back? Uric acid was 7.8 last time.
+    - How long does a purine heavy dinner stay in your system as far as a urate test is concerned?
+    - Does the uric acid test reflect what I ate yesterday, or is it an average over months like an A1c?
+    - Gave up red meat and soda on the first of the month. When should I recheck to see if it's made a difference? My urate was 470 and I've had one attack.
+    - I check my uric acid most days out of curiosity. Ate a plate of mussels at lunch and my home reading at 4pm was up by 1.2. Can it really act that quickly?
+    - Would one cheat meal at the weekend still be affecting my level by Thursday's blood draw?
+    - The doctor has given me three months to lower my 7.6 with diet before we talk tablets. How quickly would any change appear in the numbers? That's uric acid, by the way.
+    - My test was the week after Christmas, so lots of turkey, ham and port. Should I ask for it to be redone in February? Urate came out at 505, my highest.
+    - how many hours for UA to return to baseline after eating meat
+    - I had a large orange juice and a sausage muffin on the way to the lab. Could breakfast alone explain going from 5.7 to 6.4? It was my routine uric acid check.
+    - Two weeks vegetarian and my urate hasn't moved at all. Too soon to judge?
+    - Is there a lag between changing what you eat and the blood level following?
+    - I want to do an experiment, a month with no beer and then a test. Is a month enough to see the effect? My UA is 7.3 drinking most nights.
+    - Does fructose spike uric acid within minutes like I've read, and how long until it drops again?
+    - We had sushi the evening before my husband's gout bloods and they came back high. He's blaming the tuna. Could a single dinner do that? He was 8.1.
+    - I've just bought a uric acid meter. If I test the morning after a barbecue and the reading is normal, does it mean that those foods are safe for me?
+    - How many days of eating normally would wash out a weekend binge before I get my urate measured?
+    - Has anyone measured before and after a big meal? I'm curious how far the level jumps and how long it stays there.
+    - My level fell from 480 to 430 just ten days after overhauling my diet. Can food work that fast or is it a fluke? No gout tablets yet, just no meat or beer.
+    - Will last night's curry show up in today's uric acid test?
+    - I'm wondering if the liver and onions I had two days before the draw skewed things, since 9.0 is much higher than I've ever been. It was only a uric acid check.
+    - When's the best time to prick my finger if I want to catch the effect of a meal on my uric acid, one hour, three hours, next morning?
+    - Started the low purine thing in January and my follow up is mid March. Will the full benefit be visible in my labs by then? I began at 0.47.
+    - Do a few days of heavy eating raise serum urate straight away or does it take weeks of it?
+    - There's a wedding on Saturday and my blood test is booked for Monday morning. Will the feast have cleared by then, or should I move the appointment? It's for urate.
+    - Can what I eat in one day change my UA number?
+    - I had a protein heavy lunch at 12 and blood taken at 2. The nurse said it wouldn't matter but my urate was the highest yet. Was she wrong?
+    - After cutting out sugary drinks, how many weeks till the lab result reflects it?
+    - How sensitive is the gout blood test to recent food? I'd like to know how far back it sees.
+    - Would a weekend of drinking affect Monday's result?
+    - My test came right after vacation, should I repeat it?
+    - How many hours does a steak raise uric acid for?
+    - Could holiday feasting have inflated my number?
+    - How many weeks of healthy eating before it shows in a test?
+    - Can I test after a meal to see if that food is safe?
+    - I had shrimp the night before, did it skew my result?
+    - Does one heavy dinner change the reading?
+    - When does uric acid peak after eating?
+    - Does my result reflect yesterday's food or the past month?
+    - Had an unusual week of parties before my labs, is the result valid?
+    - How fast does the level fall back after a rich meal?
+    - Hello, I attended a feast with mutton and drinks the night before my blood test, and uric acid came 8.4. Could one dinner have raised the result?
+    - Steak the night before labs
+    - Had a boozy weekend and my draw is Monday. Will it skew the result?
+    - If I eat clean for a week before the test would it even show?
+    - If I test two hours after a burger, will I see the spike?
+    - Tested a month after my flare and it's only 5.9. Could cutting out meat and beer have lowered it that quickly?
+    - Would three weeks of clean eating and cherry pills be enough to make my urate look normal now?
+    - My result was fine, but I'd changed my diet right after the attack. Might it have been much higher before?
+    - How fast can UA come down from food changes alone? Wondering if my recent blood test hides what it was.
+    - Is it possible I was high when the toe went and my strict fortnight since has masked it?
+    - 1) How many hours after a steak does UA go up?
+    - If I eat sardines now, when would my urate peak?
+    - 'Q1: how fast do purines from a meal show in the blood?'
+    - What's the delay between a purine heavy dinner and the level rising?
+    - How soon does uric acid climb following shellfish or liver?
+    - Tested right after Christmas and got 8.8, up from 6.5. Can ten days of partying do that much?
+    - Came back from an all inclusive and my urate is through the roof. Does booze raise it so fast?
+    - Stunned by my result. I did have wine every night on vacation, would a week or so show in the bloods?
+    - Wedding season, lots of drinks, and now UA is 560. Could it jump that rapidly?
+    - Would a fortnight of overindulging skew a uric acid test?
+    - If I have a plate of liver at 7, when would it show up on my meter?
+    - How many hours after a purine heavy dinner does UA peak?
+    - Say I eat a pound of shrimp. How quickly does that reach the blood and raise my level?
+    - What's the lag between a big meaty meal and the urate bump?
+    - Q2, does uric acid go up straight after eating or the following day?
+    - UA doesn't spike right after eating the way sugar does, does it?
+    - Would lunch show on a urate test done mid afternoon?
+    - Does the level react to a meal within hours or is it slower than glucose?
+    - If I prick my finger an hour after dinner will the food have moved the reading?
+    - I assume breakfast can't alter uric acid that fast?
+    - Finally, I've quit drinking and red meat, when will it show in my bloods?
+    - How many weeks of eating better before the UA number moves?
+    - One more, after giving up booze how soon should I retest to see a difference?
+    - If I clean up my diet today, what's the lag until urate drops?
+    - Been off lager for ten days, is that long enough to change my level?
+- id: urea-versus-uric-acid-posts
+  entryId: urea-versus-uric-acid
+  messages:
+    - Are urea and uric acid the same thing on a blood test?
+    - My results show urea 6.2 but I can't find uric acid anywhere. Is that the gout number?
+    - The surgery said they'd done my U and Es and the urea was normal, so I assumed my gout level was fine. Now a friend tells me that's a completely different test. Have I been looking at the wrong line?
+    - Looking through my labs on the portal for the gout number and the closest I can find is BUN. Is that another name for uric acid?
+    - My blood urea nitrogen is high at 26. Does that mean my gout's getting worse?
+    - Can I use a foot cream with 25 percent urea if I have gout?
+    - The podiatrist recommended Flexitol for my cracked heels, but the main ingredient is urea and it goes on right next to my gouty toe. Could it soak in and turn into uric acid crystals?
+    - What's the difference between urea and urate? They're next to each other on my results and I keep mixing them up.
+    - Dad's urea has been high for a while and now he's on allopurinol for gout, so he thinks the one tablet will sort out both as they're the same stuff. Does it lower urea as well, or only uric acid?
+    - Urea is 5.1 mmol/L, how do I convert that to see if I'm under the gout target?
+    - My dad's report has raised urea and creatinine but normal uric acid, and he's convinced that it means gout because the names are so alike. Can you explain how these differ so I can put him straight?
+    - The doctor only ran a kidney panel. If my urea's normal can my uric acid still be high?
+    - Is uremia the same as having too much uric acid? I came across the word while reading about gout.
+    - I work with urea fertiliser on the farm. Could handling it be raising my uric acid?
+    - I've been logging the urea figure from my blood tests in my gout diary for a year and just noticed there's also one called urate with a much bigger number. Which of the two should I be tracking?
+    - I've noticed urea on the label of my shampoo, my hand cream and even my chewing gum, and with my gout I've started avoiding all of them. Does it turn into uric acid in the body?
+    - Doctor mentioned my urea was a little up. Is that related to the gout or a separate thing?
+    - Both come out in urine and both start with ur, so are uric acid and urea basically one substance?
+    - I read that protein breaks down into urea, and I eat a lot of egg whites and dairy. Is that the same waste product that causes gout, or is that a different pathway from purines?
+    - My eczema lotion contains urea. Any risk of it setting off an attack?
+    - Which one causes gout, urea or uric acid? My wife and I each remember the doctor saying a different one.
+    - Does a basic metabolic panel cover gout? It has BUN on it, which I took to be uric acid.
+    - The home kit I ordered says it measures blood urea and I meant to buy one for gout. Before I send it back, is it any use for following my uric acid or are they unrelated?
+    - Lab sheet lists serum urea and serum uric acid separately. Why two?
+    - My uric acid is fine now but the urea is flagged. Can high urea make crystals in the joints too?
+    - I handle AdBlue all day, which is urea solution. Is that the same chemical as in gout?
+    - My BUN went from 14 to 22 while my uric acid fell from 8 to 5.5 on treatment. I thought they were measuring more or less the same thing, so how can they move in opposite directions?
+    - My results show urea 6.2 mmol/L. Is that my gout number?
+    - I paid for a private kidney profile thinking it would show my gout level, and it lists sodium, potassium, creatinine and urea. The names are so alike that I can't tell if I got what I wanted. Does urea tell me anything about uric acid?
+    - The podiatrist recommended a 25% urea cream for my cracked heels. I get gout in that foot, so is it daft to be rubbing urea into it?
+    - Blood work says urea is high but uric acid is normal. I thought they were the same. What's the difference?
+    - My dermatologist has prescribed a strong urea ointment for the thick skin on my feet, to be used twice a day. I have gout in both big toes and I'm on allopurinol. Can it soak in and add to my uric acid?
+    - I've been logging the urea figure from my kidney tests for a year thinking it was urate. Have I been tracking the wrong thing?
+    - I got my results through the NHS app and there's a line for serum urea at 5.8, which I was delighted with as I know the gout target is under 6. My wife thinks I'm reading the wrong thing. Is urea the uric acid one or not?
+    - GP did U&Es and said all fine. Does the U in that stand for uric acid?
+    - My BUN is 24 and I know the gout target is below 6. Am I four times over?
+    - My mother's urea has been high on her last three tests and she's now avoiding tomatoes and spinach in case she gets gout. She's never had an attack. Is high urea what causes it, or has she confused it with something else?
+    - I work with urea fertiliser and AdBlue all day on the farm. Could handling it be raising my uric acid?
+    - Urea, urate, uric acid, urine. Which of these are the same and which one matters for my toe?
+    - Is Eucerin or Flexitol with urea in it safe for gout sufferers?
+    - After six months of allopurinol my urate has halved, but the urea on the same form has gone up slightly. I expected both to fall since they sound related. What's the difference between them and does the urea matter for gout?
+    - Can I work out my uric acid from my urea nitrogen result? It's the only one they tested.
+    - Dad keeps saying he has too much urea and that's why he has gout. Is he mixing up two things?
+    - My report is in Spanish and lists both urea and acido urico with very different values. Which should I be looking at for gout?
+    - Are the crystals in gout made of urea?
+    - Uric acid has come down nicely on febuxostat but urea hasn't budged from 8.9. Shouldn't they move together?
+    - What does a low urea mean for my gout?
+    - Chemist sold me a nail softener that's 40 percent urea and I had a flare in the same toe a week later. Is there any connection between that and uric acid?
+    - The kidney clinic says my BUN is raised at 32 and I should watch my protein. I've also got gout, and I'd assumed BUN and uric acid were two ways of measuring the same waste. Are they different things?
+    - Saw urea flagged in red on my portal and panicked that my gout is out of control, but there's no line saying uric acid. Are they separate tests?
+    - I noticed urea in the ingredients of my moisturiser, my shampoo and even my chewing gum. As someone trying hard to keep uric acid down, do I need to avoid these or is it a completely separate chemical?
+    - I asked for a uric acid test and the printout only has creatinine, eGFR and urea. Did they do it under another name or miss it off?
+    - Would cutting down my blood urea help prevent attacks, or is it unrelated to uric acid?
+    - The nurse used urea and uric acid interchangeably on the phone and now I don't know which one was 7.4.
+    - Is BUN the same as uric acid?
+    - Both my urea and uric acid are high, why?
+    - Can a urea result diagnose gout?
+    - My urea rose after starting a new medicine
+    - Are creatinine and urea related to uric acid?
+    - Is there a home remedy for high urea and urate?
+    - Will urea foot cream make gout worse?
+    - My report shows urea 7, is that my gout number?
+    - Does high blood urea nitrogen mean gout?
+    - Can kidney disease raise both urea and uric acid?
+    - Does urea come from protein or purines?
+    - Can I compare my BUN with my goal?
+    - Hello, my mother's blood urea is 52 and uric acid 5.5. Are both the same thing? Does she have gout?
+    - Is high BUN the same as high uric acid?
+    - BUN same as uric acid?
+    - Report says urea is fine, so does that mean my gout number is fine?
+    - My foot cream has urea in it. Is that going to add to my uric acid?
+    - My report lists urea and uric acid separately. Aren't they the same, and what should each be?
+    - What's the difference between BUN and UA on a blood panel?
+    - Is serum urea the gout number or is that a different test? What values are normal?
+    - Confused by my labs, one line says urea and another urate. How do they differ?
+    - Are urea and uric acid two names for one thing?
+    - Are urea and uric acid separate tests?
+    - Is BUN the same as my gout number?
+    - Urea vs uric acid in blood work?
+    - So serum urea isn't urate?
+    - My results only show urea, is that the one?
+    - My heel balm is 25% urea, could that soak in and put my uric acid up?
+    - Dermatologist gave me a moisturiser with urea in it and I'm slightly worried it'll affect my gout?
+    - Is urea foot cream safe for us or does it get absorbed and turn into urate?
+    - Noticed urea on the label of my eczema lotion, any chance it raises UA through the skin?
+    - Will rubbing on Flexitol, which has urea, do anything to my levels?
+    - my report shows raised blood urea, uric acid and lipids. can i bring them down with home treatment?
+    - bun, uric acid, ldl all came high. what should i do, any natural ways?
+    - urea and urate both above range along with triglycerides, please suggest household remedies
+    - blood work has high creatinine urea uric acid and cholesterol, how to reduce without medicine
+    - what can be done at home for increased urea and uric acid, fats in blood also high
+    - My cracked heel balm is 25% urea. Could that soak in and raise my uric acid?
+    - Is Flexitol safe with gout? It lists urea as the main ingredient.
+    - Podiatrist recommended a urea foot cream, but isn't that basically what causes gout..?
+    - Does rubbing Eucerin with urea on my toes add to the crystals?
+    - Just wondering whether urea in moisturiser has anything to do with UA.
+    - Heel balm has 25% urea, bad for gout?
+    - Flexitol and uric acid, any worry?
+    - Can urea foot cream raise my UA?
+    - Is the urea in Eucerin a problem with gout?
+    - Moisturiser lists urea, same stuff as urate?

@@ -1,0 +1,1439 @@
+- id: high-purine-foods-posts
+  entryId: high-purine-foods
+  messages:
+    - Which everyday foods have the most purines in them, starting with the very worst?
+    - Can you give me a rundown of the really high purine stuff? Every chart I find says something different.
+    - I know about liver and sardines, but what else is loaded with purines that I might be eating without realising?
+    - I'm a chef, so I taste everything, and I've just been diagnosed. I'd like to know which ingredients in a typical kitchen are the real purine bombs and which are only moderately high.
+    - The doctor said to cut down on purine rich food and I nodded, but I have no idea which foods those are. I do the cooking for the whole family so I need some examples.
+    - I've been handed a photocopied sheet from the eighties and I'm not sure I trust it. Could you tell me which foods are now known to be highest in purines, so that I know the main ones to watch?
+    - Is there a table ranking foods from highest to lowest purine content?
+    - What sorts of food get turned into the most uric acid?
+    - I'm making a list for the fridge door of the things that are highest in purines for my husband. What belongs in the red column?
+    - Are there any surprising foods that are high in purines?
+    - My leaflet puts mushrooms and anchovies in the same high purine box, which seems odd. What really counts as high, and are they all equally bad?
+    - Where do most of the purines in a normal diet come from?
+    - Which meats and fish carry the biggest purine load?
+    - I'm wondering which of my regular foods are the purine heavy ones, I eat a bit of everything.
+    - Just been told my uric acid is 8.5. Before I go shopping tomorrow, which items are known to be packed with purines?
+    - Besides shellfish, what else falls into the very high purine category that I should know about?
+    - Do plants have as many purines as animal foods, and which are the richest?
+    - I do the cooking for my husband who's just had his first attack. Which ingredients are the purine heavy ones I should know about when shopping?
+    - Looking for a reliable table of purines per 100g so I can see which things are sky high.
+    - Is it only meat and seafood that are loaded with purines or are there plant foods too?
+    - I've been told to cut down on purines but I'd never heard the word until Tuesday, and the lists online run to hundreds of items. Could someone just tell me the handful of foods that are really loaded with them?
+    - Doctor said stay off high purine foods and left it at that. I don't know what those are.
+    - My dad has gout and eats a very traditional diet, kidneys, kippers, game, dripping on toast. I suspect half of it is sky high in purines but I need facts to argue with him. Which foods rank the highest?
+    - Is yeast extract up there with organ meat for purines, and what else is in that league?
+    - I keep hearing purine bomb on this forum. Which foods earn that name?
+    - Every purine chart I find disagrees with the last. One has turkey in red and another in green. What's really at the top of the list?
+    - One app tells me spinach and mushrooms are high purine and another only lists meat and fish. I'm on 100mg allo and trying to get my head round it. Which foods genuinely contain the most?
+    - I'm a chef and taste everything that leaves the kitchen, so after my first attack I'd like to know which ingredients are richest in purines. Is it mainly offal and small oily fish, or are there others?
+    - What foods turn into the most uric acid once you've digested them?
+    - Which foods have the most purines in them?
+    - The hospital sheet divides food into high, moderate and low purine but the high column got cut off in the photocopy. What would be in it?
+    - My UA is 8.2 and I don't think I eat anything rich, but maybe I'm wrong about what's purine rich. What are the main sources in a normal diet?
+    - I know about offal and anchovies. What else is in that very high bracket?
+    - What are the very highest purine foods?
+    - Why do purine charts disagree with each other?
+    - Which foods are high, moderate and low in purines?
+    - Is yeast extract among the richest purine sources?
+    - Give me a ranking of foods by purine content
+    - Where do beef and chicken sit on the purine scale?
+    - What's at the top of the purine list?
+    - Which meats and seafood have the most purines?
+    - How much do high purine foods raise the odds of a flare?
+    - Are game and mackerel both in the high group?
+    - I need a quick purine chart
+    - What everyday things are loaded with purines?
+    - Doctor, I keep hearing that I should avoid purine rich food but do not know what comes under that. Could you name them?
+    - Which items contain the most purine?
+    - Hello, I have been told to follow a low purine plan and want to know which meats, fish and other foods have the highest content. I am 63.
+    - Worst purine offenders?
+    - Every chart I look at says something different. Which foods are truly loaded with purines?
+    - Does anybody have a reliable purine table? I want to know which things are off the charts
+    - What foods surprised you by being purine bombs? I only knew about liver
+    - list of high purine foods
+    - foods with the most uric acid chart
+    - which food contains lots of uric acid
+    - uric acid rich foods table
+    - top foods highest in purines
+    - foods that give you gout
+    - what food brings on gout
+    - eating what leads to gout
+- id: red-meat-posts
+  entryId: red-meat
+  messages:
+    - Would swapping beef for lamb or veal make any difference to my gout, or are they all the same?
+    - How many times a week can I get away with beef?
+    - I farm sheep and we eat our own lamb most nights. After two attacks this year my wife says that has to stop. Is lamb really that bad, and would smaller portions do?
+    - Is lean mince any better for gout than a fatty ribeye?
+    - Does grass fed beef raise uric acid the same as ordinary beef?
+    - Had a big T-bone on Friday and my toe was throbbing by Sunday. Is red meat that strong a trigger?
+    - What's a sensible portion of roast beef for someone with high uric acid?
+    - I've already dropped beer and shrimp and I really don't want to lose my weekly homemade burger too. Can a bit of ground beef stay in my diet?
+    - I'm from Argentina and a weekend without beef is unthinkable, but I've now had gout twice. Is there an amount of red meat that's considered reasonable, or is any steak a risk for an attack?
+    - Should I cut out red meat completely or just cut back?
+    - I'm low in iron and was told to eat more beef, but I also get gout. How much is reasonable?
+    - Is lamb worse than beef for uric acid?
+    - I'm a cattle farmer and we eat our own beef most nights. After my second attack the doctor said cut down. How much is too much?
+    - Does lean mince or grass fed beef make any difference for gout, or is red meat all the same?
+    - Had a 16oz ribeye on Saturday and I'm nervous. Is red meat really that big a trigger?
+    - I'm low on iron and was told to eat more red meat, but I also get gout. Can I have some?
+    - Are homemade burgers and beef jerky off the menu?
+    - We cook goat and mutton curry a lot at home, is that meat bad for my husband's gout?
+    - I haven't touched beef in six months and really miss it. Would bringing back a small serving now and then be risky?
+    - I've been a steak and potatoes man for fifty years and the thought of never having beef again is worse than the gout. My level is 7.8. Is it a case of cutting it out altogether or can I just have less?
+    - We've bought half a lamb from a neighbour and the freezer is full of it, and then last week I was diagnosed with gout. I don't want it to go to waste. How often could I reasonably have some?
+    - I smoke brisket most weekends and both of my flares this year came after a cookout, although there was beer involved too. How much of a risk is the beef itself, and would a smaller serving make a difference?
+    - How many ounces of beef can I have a day?
+    - Is lamb worse than beef for purines?
+    - Is steak high or moderate in purines?
+    - If I give up red meat will my level be normal?
+    - What's a sensible portion of steak?
+    - Can I have a hamburger patty once a week?
+    - Is there a safe amount of red meat?
+    - Is lean ground beef any better?
+    - Is two days of barbecue brisket asking for trouble?
+    - How many grams of meat per day is reasonable?
+    - Do I have to quit roast beef altogether?
+    - Are lamb chops okay now and then?
+    - Doctor, I am 40 and eat mutton two times in a week. Uric acid is 8.1. Should I stop completely or small quantity is allowed?
+    - Hi, my husband is a steak and potatoes man and now has gout. How much beef can he get away with?
+    - Is goat meat or lamb bad for uric acid?
+    - Hello, the Eid festival is coming and there will be beef and mutton at every meal. I had gout in March. How much red meat can I safely take?
+    - Can I eat beef once a week with gout?
+    - Doctor, I am 52 with gout and we have a barbecue most weekends. Is a small burger or lamb chop acceptable, or is red meat out?
+    - Will I ever eat steak again?
+    - Burger once a week okay?
+    - Is lamb worse than beef or is it all the same?
+    - Just bought a smoker and then got diagnosed. How much brisket can I get away with?
+    - It's my birthday and I want a ribeye. Is one really going to do it?
+    - Does grass fed or lean beef have fewer purines than the fatty stuff?
+    - Beef, how often?
+    - Is mince any different from steak? I make a lot of tacos and bolognese
+    - How many times a week do you guys allow yourselves red meat, and how big a portion?
+    - If I start eating more meat is my gout going to suffer??
+    - Would upping the beef and lamb cause flares?
+    - Is all this extra meat likely to bring on attacks?
+    - Does having steak more often mean trouble with uric acid?
+    - My new plan has a lot more meat in it, will that stir up gout??
+    - No way I can give up steak completely. How much is it really adding to my number?
+    - I'm a meat and potatoes guy. Does having beef most nights make that big a difference to UA?
+    - Going meatless isn't happening in my house. What amount can I get away with?
+    - If I kept eating burgers and lamb, how much worse off would my uric acid be?
+    - Do I truly have to quit meat, or would smaller portions do about the same?
+    - The purine table shows chicken breast above beef. So why is steak the villain?
+    - I swapped burgers for turkey and salmon, then saw they score higher. Have I been doing it backwards?
+    - How come we're told to drop red meat when the numbers for poultry are no better?
+    - Is beef actually worse than white meat for gout? The data I found says otherwise.
+    - Lists put lamb and pork lower than fish, yet doctors say avoid them. What am I missing?
+    - best meat for gout
+    - which meats are ok with gout
+    - lowest purine meat
+    - safe meats for gout sufferers
+    - what kind of meat can gout patients have
+- id: pork-and-bacon-posts
+  entryId: pork-and-bacon
+  messages:
+    - My Saturday treat is a full breakfast with three rashers and a couple of sausages. I've given up a lot for this gout already. How bad is pork really, and could I keep it if I had less?
+    - They call pork the other white meat, so is a chop safer than beef for my uric acid?
+    - I have a ham sandwich for lunch every working day and sausages at the weekend. Could that be adding to my attacks, and would I need to stop altogether?
+    - What about salami, pepperoni and other deli meats for gout?
+    - Flared two days after a pulled pork barbecue. Is pork a known culprit?
+    - Can I still have gammon at Christmas if I keep the portion down? I've had gout twice.
+    - Saturday fry up with bacon and sausages is the one thing I really don't want to lose. I'm on 300mg allo, urate is 330 and I'm careful the rest of the week. Is once a week going to hurt?
+    - I gave up beef and lamb after my second attack and have been eating pork chops and gammon instead, thinking they were the safe option. My level hasn't shifted from 8. Is pork just as bad for gout?
+    - What about ham, salami and other deli meats for lunch? I've cut out steak and beer but I'm running out of things to put in a sandwich.
+    - Both my attacks came a day or two after pulled pork. Is pig particularly bad for us?
+    - Is pork any better than beef for gout, seeing as they call it the other white meat?
+    - We're Filipino and nearly every family meal has pork belly in it. My dad's just been diagnosed, so how much can he get away with?
+    - Is pork lower in purines than beef?
+    - Are hot dogs bad for gout?
+    - Is bacon worse than a pork chop?
+    - How much ham can I have?
+    - Do deli meats count toward my daily total?
+    - Could one sausage dinner have caused my attack?
+    - Are salami and pepperoni okay once in a while?
+    - What can replace bacon at breakfast?
+    - Is pork about the same as chicken for purines?
+    - Is pulled pork all right in a small serving?
+    - Which processed meats should I go lightest on?
+    - Can I have bratwurst at a cookout?
+    - Good day doc, in our place almost every dish has pork. I have gout since last year. Is it forbidden for me?
+    - Are ham and sausages off limits with gout?
+    - Hot dogs and salami?
+    - Please not bacon
+    - Is pork white meat for our purposes?
+    - Ham sandwich for lunch every day, plus the odd sausage. Is deli meat a problem?
+    - Pulled pork seems to get me worse than beef. Is pig especially bad?
+    - Just ate a bag of pork scratchings without thinking. Are they bad for gout?
+    - Are chicharrones okay now and then?
+    - Anyone get away with crackling as a snack?
+    - Bought a load of bacon bits and pepperoni sticks before checking. Fine in small amounts?
+    - How do you all do with fried pork skins, any flares?
+    - does ham cause gout
+    - sausages and gout flare
+    - can pork trigger a gout attack
+    - bacon bad for uric acid
+    - can i eat pork chops with gout
+    - does pork raise uric acid
+    - ham and gout
+    - is pig meat high in purines
+    - pulled pork gout trigger
+    - pigs feet and gout
+    - is pork knuckle bad for uric acid
+    - do ham hocks trigger gout
+    - pork rinds gout
+    - can pork belly give you gout
+- id: organ-meat-and-game-posts
+  entryId: organ-meat-and-game
+  messages:
+    - My brother in law has given us half a deer and a brace of pheasants, and I'd hate to see them wasted. I had a gout attack two months ago. Is wild game as risky as people say?
+    - I hunt, and the freezer is full of venison. Is deer meat worse than beef for uric acid?
+    - Can I have a little pate on toast now and then or is that asking for an attack?
+    - Shooting season means pheasant and partridge on our table twice a week, and I've noticed that my gout is always worse in the winter. Could game birds be the reason?
+    - Are tripe, heart and tongue as high in purines as kidney?
+    - I take desiccated beef liver capsules for energy. Is that a bad idea with gout?
+    - I've always had lamb's liver once a week for the iron, does that need to stop now that I have gout?
+    - We grew up eating chicken gizzards and livers and I still love them. Since my diagnosis I've been told that offal is the worst thing of all. Does it have to go entirely?
+    - Is elk or wild boar OK with high uric acid?
+    - Does steak and kidney pie count as organ meat for gout purposes?
+    - What about rabbit and wild duck, do I need to avoid those with gout?
+    - Deer season is here and I'll have a freezer full of venison. Is it worse than beef for uric acid?
+    - Is pate as bad as eating liver itself?
+    - I take desiccated beef liver capsules for energy and have just had my first gout attack. Could they be high in purines?
+    - Been invited to a shoot dinner with pheasant and partridge on the menu. With my history of flares should I steer clear?
+    - What about haggis, black pudding and steak and kidney pie, are those a gout risk?
+    - We eat a lot of tripe, gizzards and chicken hearts in my culture. Do all of those count as offal to avoid for gout?
+    - Had sweetbreads and foie gras at a tasting menu, is a one off like that likely to be trouble for my uric acid?
+    - Can I eat wild duck or rabbit if I'm prone to gout?
+    - I hunt, and most of the meat we eat through the winter is deer, rabbit and pigeon. I'd always thought of it as the healthy option, but I've now had two gout attacks. Is game worse for uric acid than farmed meat?
+    - My mother makes chopped liver for every family occasion and is offended if I don't have a good helping. Since my gout diagnosis I've been avoiding it. Is offal really so bad that I can't have a little twice a year?
+    - I got into nose to tail eating last year, so lots of kidney, heart and marrow, plus freeze dried organ capsules. My uric acid has gone from 6 to 8.7. Could the organ meats be responsible for that?
+    - Is pâté bad for gout in small amounts?
+    - Can I eat rabbit or is that too rich?
+    - Is venison higher in purines than beef?
+    - What about pheasant and other game birds?
+    - Is beef heart as bad as liver?
+    - Is there any safe amount of liver?
+    - I hunt deer, do I have to stop eating it?
+    - Are desiccated liver capsules okay with gout?
+    - Can I have steak and kidney pie as a rare treat?
+    - What should I eat instead of offal?
+    - Is elk meat high in purines?
+    - Are sweetbreads and foie gras off the menu?
+    - Hello, I am anemic and was told to eat liver, but I also have gout. Is liver a problem?
+    - My husband hunts and we eat venison all winter. Bad for gout?
+    - Are liver and kidney dishes forbidden in gout?
+    - Venison bad?
+    - Liver and onions off the menu?
+    - Freezer's full of elk and deer from hunting season. Is wild game really worse than beef?
+    - Been taking beef liver capsules and eating pâté for the nutrients. Is that the worst thing I could do?
+    - Is there a gout safe way of doing liver and onions?
+    - Any tweak to make steak and kidney pie okay for my uric acid?
+    - I love pâté, can it be made less risky for gout?
+    - How do I adapt a venison stew so it won't cause a flare?
+    - What could replace the chicken livers in my recipe to suit gout?
+    - Are desiccated beef liver capsules bad for gout?
+    - Can I take those ancestral organ supplements?
+    - Will freeze dried liver tablets raise my UA?
+    - Beef organ complex and gout?
+    - Do kidney and heart glandular pills have purines?
+- id: chicken-and-turkey-posts
+  entryId: chicken-and-turkey
+  messages:
+    - I've swapped all my red meat for chicken and now eat it pretty much every day. Is that actually any better for gout? My uric acid is still about 7.5.
+    - My doctor told me to get off beef and pork, so I've been buying turkey bacon, turkey mince and turkey sausages, and now my toe is grumbling again. Is turkey a gout trigger?
+    - Every year I get an attack just after Thanksgiving and I don't even drink. Could it be the bird and all the leftovers? We eat turkey for about five days straight.
+    - Breast or thigh, is there a difference in purines? And does taking the skin off help?
+    - How much chicken can I have in one sitting with a uric acid of 7.8?
+    - One list puts poultry in the safe column and another says moderate to high. I meal prep grilled chicken and rice for the whole week so I need to know.
+    - Had about twenty wings watching the game and my toe is twitching today. I thought white meat was fine?
+    - Is ground turkey a good substitute for beef mince now that I've got gout?
+    - My wife has been making me turkey sandwiches for work thinking they're the healthy option, then I read turkey is worse than chicken for purines. True? I've had gout twice.
+    - can I eat roast chicken with high uric acid
+    - Has anyone found that chicken sets them off? My doctor says it's unlikely but I've had two flares after rotisserie dinners.
+    - What about duck and goose, do they count the same as chicken for gout?
+    - I've given up beef, pork, shellfish and beer. Please tell me I don't have to give up chicken as well.
+    - Would three or four chicken meals a week be reasonable for a gout sufferer?
+    - Are turkey burgers and sliced deli turkey okay on a gout diet?
+    - In the Philippines we're told chicken is bad for uric acid, but my doctor here recommends it. Which is it?
+    - Is free range or organic chicken lower in purines than the supermarket kind?
+    - Cooking for my father in law on Sunday and he has gout. Is a plain baked chicken a safe bet?
+    - I lift weights and get through about 400g of chicken breast daily. First attack last month. Is the amount the issue even though it's lean? The doctor said my UA was 8.3.
+    - Is poultry really safer than steak for gout?
+    - Christmas dinner is coming and I'm only just over a flare. Can I have a couple of slices of turkey or should I stick with the sprouts? It's the gout I'm worried about.
+    - Do chicken drumsticks and dark meat raise uric acid more than the white bits?
+    - I gave up beef and pork after my diagnosis and now eat chicken nearly every day. Is that actually any better for my uric acid? It's usually a grilled breast with rice, and my level has only gone from 8.4 to 8.1.
+    - Is turkey bad for gout? We've a lot of leftovers.
+    - Two years running I've had a flare the weekend after Thanksgiving. Could it be the turkey, I always thought white meat was safe?
+    - Breast or thigh, skin on or off, does it make a difference to purines in chicken?
+    - How much chicken can I get away with in a day? I lift weights and usually have about 12 ounces, and my last UA was 7.7. I've already dropped red meat and don't know what else I'd eat.
+    - One diet sheet lists poultry under eat freely and another has it under limit. I'm cooking for my husband and don't know which to follow. He has gout, and chicken is about the only meat he really likes.
+    - Would ground turkey be a good substitute for hamburger in chili and meatballs now that I have gout?
+    - Can I have roast chicken on Sunday with gout?
+    - Has anyone found chicken to be a trigger? I had a big plate of wings on Friday with no beer at all and my toe was throbbing by Sunday.
+    - I have a turkey sandwich for lunch five days a week thinking it was the healthy choice. Should I be rethinking that with high urate? It's the sliced deli kind, and I had my second attack a month ago.
+    - The doctor said no red meat or shellfish but didn't mention poultry. Am I ok to assume grilled chicken is fine?
+    - What about duck? I know chicken is meant to be moderate but I'm not sure if all poultry counts the same for gout. We're going out for our anniversary and it's the thing I always order.
+    - I'm on 200mg allo and pretty much live on rotisserie chicken and salad. Is there a limit to how often I should be eating it? My last uric acid was 6.3 and I've been flare free since the winter.
+    - My nutritionist says chicken breast has as many purines as steak, which shocked me. Is white meat not the safe option after all? I've been ordering it everywhere since my gout diagnosis and feeling virtuous.
+    - Christmas dinner is coming and I've only just got over an attack. Can I have a couple of slices of turkey or should I stick to the veg? I've already resigned myself to no port and no pigs in blankets.
+    - Is it possible that switching to chicken for every meal is why my level hasn't budged since I quit red meat?
+    - In my family we eat chicken curry about four nights a week. Does my father need to cut back now that he's been diagnosed with gout?
+    - Is poultry okay for people with high uric acid?
+    - Turkey bacon and chicken sausages instead of the pork kind, is that a worthwhile swap for gout or am I fooling myself? I have a cooked breakfast most weekends and don't want to lose it completely.
+    - What's a sensible portion of chicken for a gout sufferer, and how many times a week?
+    - I don't eat fish or beef so chicken is my only meat. Please tell me I don't have to give that up as well because of this toe. I was diagnosed with gout on Tuesday and the diet sheet is vague.
+    - Is chicken really better than beef for gout?
+    - Can I eat duck at a restaurant?
+    - Is goose high in purines compared with chicken?
+    - How much chicken a day is okay?
+    - Is turkey worse than chicken for attacks?
+    - I only eat chicken breast and still get attacks
+    - Is white meat a safe choice?
+    - Is Thanksgiving turkey a problem for my toe?
+    - Are chicken wings or thighs all right?
+    - Does poultry raise the risk of gout?
+    - Is ground turkey a good swap for beef?
+    - How big a serving of roast chicken can I have?
+    - Sir, I have left red meat after gout. Can I continue chicken without skin, and how many times weekly? Age 36.
+    - Is chicken safe to eat with high uric acid?
+    - Can my father have turkey at Thanksgiving with his gout?
+    - Doctor, I am 32 and eat grilled chicken breast daily for fitness. Uric acid came 8.1. Is white meat also a problem like red meat?
+    - How often can I have chicken with uric acid 8?
+    - Can chicken trigger an attack? It's the only meat I had all week
+    - Is chicken safe?
+    - Turkey got me at Thanksgiving
+    - Swapped all my red meat for chicken breast twice a day. Is that actually any better?
+    - Are thighs and wings worse than breast meat, and should I take the skin off?
+    - Nearly every time we have roast chicken I'm limping the next morning. Can that really be my trigger?
+    - I thought poultry was safe but wings set me off without fail.
+    - Turkey dinner equals a flare within a day for me, like clockwork. Anyone else?
+    - Kept a diary and chicken breast shows up before almost all my attacks??
+    - Beef does nothing to me yet one rotisserie chicken and my toe goes. How come?
+    - I had some grilled chicken twice this week, is it permitted with gout?
+    - Small piece of white meat at lunch is okay or no?
+    - Am I allowed skinless chicken now and then?
+    - Yesterday I eat little turkey breast, this is a problem?
+    - Can I keep a bit of poultry in my meals or must it go too?
+    - is chicken bad for gout
+    - chicken and uric acid
+    - does poultry trigger gout
+    - chicken purine level
+    - will eating chicken wings give me gout
+    - Has anyone flared eating mainly chicken?
+    - Swapped red meat for poultry, do you still get gout on that?
+    - How's your gout on a diet of mostly chicken breast?
+    - Does living on chicken and rice cause attacks for anybody?
+    - Any of you find chicken every day affects your gout?
+    - can gout patients have chicken
+    - chicken breast and uric acid
+    - is poultry bad for gout
+    - does chicken trigger gout
+    - grilled chicken safe for gout
+- id: gravy-and-broth-posts
+  entryId: gravy-and-broth
+  messages:
+    - I've been drinking a mug of bone broth each morning for my joints. Could it be making the gout worse?
+    - I've got my meat portions right down since the diagnosis, but I do like to drown my mash and veg in the stuff, made from the roasting juices. Is gravy really that bad for gout?
+    - If I skip the meat and just have the soup it was cooked in, like pho or ramen, am I avoiding the purines or getting more of them?
+    - Do stock cubes like Oxo and Knorr count as meat extract? I put them in nearly everything and my UA is 450.
+    - Sunday roast isn't the same without gravy. Is Bisto any safer than the kind made from the pan drippings?
+    - My mother keeps bringing me homemade chicken soup because I'm laid up with my foot, but I've read broth is high in purines. Should I be eating it?
+    - Had an attack two days after hot pot, and I drank a lot of the soup at the end. Is that the likely culprit? It was a beef and pork bone base.
+    - Can I use beef stock in a risotto or should I change to vegetable now that I've got gout?
+    - I have a hot mug of it at the football and on toast most mornings, and my daughter has just pointed out that it's basically concentrated beef. Is Bovril a bad idea with gout?
+    - Why do the diet sheets list consomme and gravy under avoid when there's hardly any meat in them?
+    - Biscuits and gravy is my weekend breakfast. Would a small ladle of it matter much to my uric acid?
+    - Has anyone had flares from oxtail or pork bone soup that's been simmered all day? It's a staple in our house.
+    - My daughter has been making me bone broth, simmered for 24 hours, because she read it's healing for joints, and I've had a cup daily through this flare. It's just occurred to me it might be full of purines. Is it?
+    - Is bone broth a bad idea with gout?
+    - I make stews and pick out the meat for the kids, keeping just the liquid and veg for myself. Am I actually avoiding the purines that way?
+    - I started a mug of beef bone broth daily for my joints and my UA went from 6.8 to 7.7. Might that be why?
+    - I skipped the beef at Sunday lunch but had loads of gravy on my potatoes and woke up with a twinge. Could gravy alone do it?
+    - Hot pot is a weekly thing in our house and my mother says drinking the soup at the end is what gives men gout. Is she right?
+    - Is a cup of Bovril going to upset my gout?
+    - I'm on a liquid diet for a few days before a procedure and the sheet suggests clear beef or chicken broth. Last thing I need is a gout attack on top. Is broth risky for us?
+    - Got a cold and my wife has made a huge pot of chicken soup from the carcass. I'm two weeks out from a flare. Safe to have?
+    - If I order pho or ramen and leave the meat, is the soup itself still a problem for uric acid?
+    - I've cut my meat portions right down but I still cook everything in chicken stock, rice, soups, risotto, and I love a thick gravy. Am I undoing the good work as far as my gout goes?
+    - Would vegetable stock be a better base than chicken stock for someone with gout?
+    - Is Bovril bad for gout on cold days?
+    - Are stock cubes high in purines?
+    - Can I have chicken soup from a can?
+    - Is a daily mug of bone broth too much?
+    - Does a spoonful of gravy matter?
+    - What soups are a good swap for meat based ones?
+    - Is beef bouillon a problem in cooking?
+    - Is vegetable stock safer than meat stock?
+    - Should I skip the broth in pho or ramen?
+    - Why is gravy so rich in purines?
+    - Do meat extracts count toward my meat for the day?
+    - Is Marmite as bad as Bovril in a hot drink?
+    - Hello, I make bone broth and chicken soup for my husband to keep his strength up. He has gout. Could the soup be making it worse?
+    - Bone broth a bad idea?
+    - Pho and ramen seem to wreck me every time. Is it the stock?
+    - Is chicken soup a hidden trigger? I use stock cubes in nearly everything I cook
+    - Is there a gout friendly way to do gravy?
+    - What can I use in place of meat drippings for a lower purine sauce?
+    - Any tips for making stock that won't set off my toe?
+    - Love Bisto on my roast, how do I make it safer for gout?
+    - Would veggie gravy be kinder to my uric acid?
+- id: fish-posts
+  entryId: fish
+  messages:
+    - My cardiologist wants me eating salmon twice a week and my gout sheet says avoid it. What am I supposed to do?
+    - I've stopped having ham in my packed lunch since my second attack and I need something quick and cheap to put in a sandwich instead. Is canned tuna okay with gout?
+    - Are white fish like cod, haddock and pollock lower in purines than the oily ones?
+    - I went pescatarian to help my gout and I've had more attacks since, not fewer. Could all the fish be the reason?
+    - I fish most weekends and eat what I catch, mainly trout, walleye and catfish. Do freshwater fish raise uric acid as much as sea fish? I had my first gout attack in the fall.
+    - Can I still go for sushi? Usually have salmon and yellowtail, no shellfish.
+    - What's a safe portion of fish for someone with gout, and how many times a week?
+    - Has anyone had a flare from mackerel? I had it smoked two days running and now my ankle is sore.
+    - Tilapia is cheap and my wife cooks it a lot. Any problem with that for high uric acid?
+    - I've given up red meat and I can't face chicken every night, so I'd like to have something from the fishmonger twice a week without upsetting my toe. Which fish are lowest in purines?
+    - Doctor told me no seafood, but did he mean ordinary fish as well or only prawns and such? I didn't think to ask. This was after my first gout attack.
+    - I'm from a coastal family and we eat fish with rice every single day. With a UA of 8.5, do I really have to stop? It's mostly small fried fish and snapper.
+    - Does the omega 3 in salmon make up for the purines as far as gout goes?
+    - is smoked salmon on a bagel going to set off my toe
+    - Trying to choose between sea bass and halibut for a dinner out, three weeks after my last attack. Are either of them risky? I'll be skipping the wine because of my gout.
+    - I have a tuna sandwich for lunch five days a week and thought I was being healthy. Just diagnosed with gout. Should I cut back? It's the tinned kind in spring water.
+    - Is fish better or worse than meat for uric acid?
+    - We have fish on Fridays, normally a bit of plaice or sole. Can Dad still join in now he has gout?
+    - Would a piece of grilled swordfish or mahi mahi now and then be all right? I'm on 200mg allo and level is about 6. No flares since last winter.
+    - The purine tables disagree wildly about cod, some say low and some say high. Can I eat it or not?
+    - Do I need to give up fish altogether with gout?
+    - I've heard the skin and dark flesh of fish hold most of the purines, so is a skinless fillet fine for gout?
+    - My cardiologist wants me eating oily fish twice a week and my gout sheet says avoid it. What am I supposed to do?
+    - I have a can of tuna for lunch nearly every day. Could that be why my UA won't go below 7?
+    - Gave up red meat after my first attack and replaced it with fish five nights a week, then flared again. Did I make it worse?
+    - Can I have sushi? I've got gout and it's my favourite meal.
+    - I fish most weekends and eat what I catch, mainly trout and bass. Is freshwater fish any better for uric acid than sea fish?
+    - How many times a week can a gout sufferer have fish?
+    - I'm pescatarian so fish is my main protein, and I've just been diagnosed. Do I have to cut it out entirely?
+    - Does it matter for gout whether the tuna is fresh or tinned?
+    - One chart puts salmon as moderate and another says high. Which is it, and what size piece is ok?
+    - Friday fish supper is a family tradition, usually plaice or cod. Is the fish itself a problem for my toe?
+    - My mother eats dried and salted fish with rice every day and has gout in her knees. Should she cut it down?
+    - Had grilled swordfish two nights running on holiday and my ankle is grumbling. Is that type of fish high in purines?
+    - I thought fish was meant to be healthy, why is it on the gout list?
+    - What about catfish, halibut or snapper, can I eat those without setting off a flare?
+    - On 300 allo with good levels and would like to put mackerel and salmon back on the menu. In what amounts?
+    - Are fish fingers and fishcakes alright for gout?
+    - After my first attack I gave up beef and started having salmon or trout four nights a week, thinking I was being good. Now I see fish on the purine lists too. How much can I safely have with gout?
+    - We live on the coast and my husband brings home whatever he catches, mostly mackerel, pollock and sea bass. He's just been told he has gout. Are some of those better for him than others, or is all fish a problem?
+    - I'm trying to lose weight and tinned tuna is my go to lunch because it's cheap and filling. My urate is 460 and I had a flare in March. Would I be better off limiting it to once or twice a week?
+    - The heart nurse told me to eat more oily fish and the gout leaflet from the very same surgery tells me to eat less. I take a statin and 100mg allopurinol. How do I balance those two bits of advice?
+    - We're going to Japan for two weeks and I expect to be eating raw or grilled fish at nearly every meal. My gout has been quiet for six months. Is that much fish likely to be a problem?
+    - I don't eat meat on Fridays or during Lent, so we have a lot of cod and haddock. I'd assumed plain white fish was harmless for gout but my daughter says haddock is on the list. Can I keep having it?
+    - Is tuna okay for gout a couple of times weekly?
+    - Is cod low in purines or moderate?
+    - Can I eat sushi without setting it off?
+    - Is canned fish worse than fresh?
+    - Which fish should I go lightest on?
+    - How much salmon can I have?
+    - Is tilapia a safe fish for me?
+    - Is white fish better than oily fish?
+    - Why do lists disagree about tuna?
+    - Can I have sashimi once a week?
+    - Are haddock and trout fairly high?
+    - Do I need to give up fish completely?
+    - Doctor, I am Bengali and we take fish daily. My uric acid is 7.8. Which fish can I eat and how much?
+    - Hi, I eat salmon and canned tuna for my cholesterol. Will they set off my gout?
+    - Is freshwater fish allowed in uric acid problem?
+    - Hello, we live by the sea and fish is our main food. My husband has gout. Are some kinds of fish safer than others for him?
+    - Which fish is safest for a man with gout?
+    - Is tuna one of the bad ones? I have a poke bowl a couple of times a week
+    - Salmon, yay or nay?
+    - Canned tuna for lunch
+    - Sushi night safe?
+    - Which fish can I still have? I was told to eat more of it for my cholesterol
+    - I fish every weekend, mostly trout and walleye. Can I still eat my catch?
+    - Is white fish like cod or tilapia a safer bet than the oily ones?
+    - Mahi, halibut, sea bass?
+    - I eat salmon three times a week because it's meant to be healthy. Is that my problem?
+    - can i eat salmon with gout?
+    - is fish bad for uric acid
+    - tuna and gout
+    - is white fish safe for gout sufferers?
+    - can gout patients have tilapia
+    - What fish should I stay away from with gout?
+    - Which kinds of fish have most purine?
+    - Worst fish for uric acid?
+    - What type of fish is not good for gout patient?
+    - Are there certain fish that trigger attacks?
+    - What fish can I safely eat with high urate?
+    - Lowest purine fish?
+    - Best type of fish for a gout patient?
+    - Is there any fish that's okay for uric acid?
+    - Cod, salmon or tilapia, which is better for gout?
+    - can you eat salmon if you have gout
+    - does tuna flare up gout
+    - fish and gout ok or not
+    - is cod high in uric acid
+    - what fish is safe for gout sufferers
+    - I mostly eat basa, hake and sea bass. Do you have purine figures for those?
+    - Can't find catfish, flounder or snapper on any chart, where do they rank for gout?
+    - Could you tell me the uric acid values for mahi mahi and halibut? They're my favourites.
+    - Your list doesn't have tilapia or whiting, are they high or low?
+    - We have plaice, coley and bream a lot. Any numbers on these fish?
+    - I basically live on salmon and now a chart tells me it's loaded with purines?! Please say it isn't so
+    - Thought fish was supposed to be the HEALTHY option and it's right at the top of the bad list??
+    - Gutted. I go fishing every weekend and eat what I catch, and the leaflet says that's about the worst thing for gout?
+    - Swapped steak for tuna to be good and just found out it's high purine too!! Seriously?
+    - Cod on a Friday is my one pleasure, do I really have to give up fish because of some purine table?!
+    - low purine seafood
+    - which fish can gout sufferers eat
+    - seafood ok for high uric acid
+    - gout friendly fish and shellfish
+- id: sardines-and-anchovies-posts
+  entryId: sardines-and-anchovies
+  messages:
+    - I cook a lot of Italian food and melt a few anchovies into nearly every sauce, and I have a tin of sardines for lunch about twice a week. With a uric acid of 8, do both habits need to go?
+    - There's a bit of anchovy in Caesar dressing and Worcestershire sauce. Is that enough to matter for my uric acid?
+    - I started eating sardines on toast every day for the omega 3 and six weeks later had my first ever attack. Could they be to blame, and is once a week any safer?
+    - Is pickled herring as bad as they say for gout?
+    - Can I have anchovies on a pizza occasionally without flaring?
+    - Why are the little oily fish like sprats and pilchards always top of the gout list?
+    - I love kippers for breakfast on a Sunday. Do they have to go now my urate is high?
+    - I eat a tin of sardines most days for the omega 3 and calcium. Is that a terrible idea with gout?
+    - Would the few anchovies in a Caesar dressing or on a pizza be enough to cause a flare?
+    - Are kippers and pickled herring as bad as sardines for uric acid?
+    - Went to Portugal, ate grilled sardines all week, came home with my first attack. Are they really that high in purines?
+    - We use little dried anchovies in nearly every soup and side dish. My UA is 8.9. How much of a problem are they?
+    - I started eating sardines for breakfast after hearing they were a superfood, about five tins a week, and three months later I had my first ever gout attack. Are they bad enough to have done it, and must I give them up?
+    - I cook a lot of Italian food and melt two or three anchovy fillets into most sauces, shared between four people. With my uric acid at 7.5, is that small amount worth worrying about or is it only whole portions that count?
+    - Are kippers bad for gout at breakfast?
+    - Is mackerel as high as sardines?
+    - Are tinned sardines any better than fresh?
+    - Is a dash of Worcestershire sauce okay given the anchovies?
+    - I eat sardines for my heart, how often is okay?
+    - Can I have pickled herring over the holidays?
+    - Would a few anchovies on pizza set me off?
+    - Will one can of sardines cause an attack?
+    - Is smoked mackerel one to limit?
+    - Is a little anchovy paste in a sauce fine?
+    - Are small oily fish the worst for purines?
+    - Hello, my mother has tinned sardines on toast most days for her bones. She now has gout. Should she stop?
+    - Sardines really that bad?
+    - Does the bit of anchovy in Caesar dressing or Worcestershire count?
+    - I love tinned mackerel and kippers for breakfast. Are those up there with the worst?
+    - Two tins of sardines a day, is that what gave me gout?
+    - Went on a mackerel kick and got my first flare
+    - Canned sardine diet = gout? Fixed if I quit?
+    - Ate herring daily for months, now my toe's on fire
+    - Too many anchovies and sardines behind my attack?
+- id: shellfish-posts
+  entryId: shellfish
+  messages:
+    - Crawfish season is here and my husband had his first attack in January. Can he have a small plate at the boil or none at all?
+    - I've avoided every kind of shellfish for two years and had no attacks on allopurinol, and I'm dying for a plate of scallops on my birthday. How likely is one serving to set my gout off?
+    - Half a dozen oysters once in a while, would that bring on gout?
+    - We live on the coast and my husband catches crab and shrimp most weekends, so it's a big part of what we eat. He's just had his first gout attack with a level of 8.4. Does it all have to stop?
+    - Going to Maine next month and I'd hate to miss the lobster. On 300 allo with a level of 5.4. How risky is it?
+    - Had a big bowl of mussels on Friday and couldn't walk by Sunday. Are they really that bad?
+    - There's a crawfish boil next weekend and I had a flare two months ago. Can I have a small plate or should I skip it?
+    - Which is the least risky for uric acid, crab, lobster or scallops?
+    - I had a dozen oysters and a bowl of mussels on our anniversary and could barely walk two days later. Is shellfish off for good?
+    - Do clams and calamari count as high purine seafood?
+    - We go to Maine every summer and the whole point of the trip is lobster and steamed clams. I was diagnosed with gout over the winter. Can I still have some if I keep it to one meal, or is shellfish too risky?
+    - I've cut out red meat and been using prawns in stir fries two or three times a week instead, because they're low in fat. Then my toe started again. Are prawns and other shellfish just as bad for gout?
+    - Are oysters high in purines like mussels?
+    - Can I eat prawns in a stir fry?
+    - What about clams and squid, are they high?
+    - Is a crab boil riskier than a few shrimp?
+    - Did the lobster dinner cause my attack?
+    - Which shellfish is the worst for purines?
+    - Are scallops better than mussels for gout?
+    - Would giving up shellfish be enough to stop attacks?
+    - Is calamari okay with gout as a starter?
+    - How many shrimp can I get away with?
+    - Is an all you can eat seafood feast a bad idea?
+    - Are crawfish banned for gout or just limited?
+    - Sir, I had prawns and crab on holiday and got an attack. Must I avoid them for life now? I am 43.
+    - Can a gout patient eat shrimp or oysters?
+    - Hi, I am 58 with well behaved gout, and we are going to Maine. Would one lobster dinner and some clams be asking for trouble?
+    - Are prawns and mussels bad for my gout, doctor?
+    - Shrimp did me dirty
+    - Crawfish boil this weekend
+    - Going to Maine next month. Can I have one lobster without paying for it?
+    - Are oysters and crab as risky as mussels?
+    - Ate a mountain of prawns at a buffet and couldn't walk two days later. Are they gone forever?
+    - Scallops and clams?
+    - Calamari and octopus, do those count as the bad seafood too?
+    - Is shrimp really that bad if it's just a few in a stir fry?
+- id: vegetables-posts
+  entryId: vegetables
+  messages:
+    - The hospital leaflet says to avoid spinach, asparagus and mushrooms, but newer articles say veg doesn't count. Which is right?
+    - Is broccoli ok to eat with gout? It's the only green I like.
+    - I have a big spinach and kale smoothie every morning and just had my first attack. Have I been giving myself gout by trying to be healthy? I started them about three months ago and don't drink or eat much meat.
+    - Asparagus season is here and I grow my own. Do I really have to give it all to the neighbors because of my uric acid? We normally eat it four or five times a week through May.
+    - Are mushrooms a trigger for anyone? I had a mushroom risotto the night before this flare and I can't think what else it could have been. There was no meat in it and I only had water to drink.
+    - Do purines from vegetables affect you the same way as the ones in meat?
+    - I've been using cauliflower rice to lose weight and then saw cauliflower on a moderate purine list. Should I stop?
+    - Which vegetables should a gout patient stay away from?
+    - My mother in law has been told no leafy greens, no cabbage and no okra for her uric acid, and she's left with hardly anything to eat. Is all that necessary?
+    - Can I eat as much salad and green veg as I like, or are there some that I need to ration with a UA of 8? I'm trying to lose weight and vegetables are what fills me up.
+    - Brussels sprouts, yay or nay for gout? Mine are roasting now.
+    - I'm wondering if eggplant and peppers are a problem, as somebody told me nightshade vegetables aggravate gout.
+    - I've cut meat right down and filled the gap with mushrooms, shiitake mostly. Then I read dried ones are sky high in purines. Have I made it worse? I've had gout for two years and thought I was finally eating right.
+    - Is cooked spinach worse than raw for uric acid? I love saag and have it a couple of times a week.
+    - Are there any veggies that can bring on an attack? I'm scared of everything in the produce aisle at this point.
+    - The purine table I found gives broccoli and artichokes nearly the same score as some meats. Does that mean they're equally risky? I'd find it hard to believe that a plate of veg could give me gout.
+    - What about beets, carrots and other root vegetables, are they alright for somebody with gout?
+    - My wife has stopped putting asparagus and spinach on my plate since the diagnosis and I miss them. Is there any research I could show her? She's going by a gout leaflet that looks about thirty years old.
+    - Had a huge helping of asparagus on Sunday and felt a twinge Monday. Real connection or in my head?
+    - Do I need to limit green vegetables for gout?
+    - I'm a keen allotment gardener with a glut of courgettes, chard and leeks. Any of those a worry for high urate?
+    - Doctor told me to eat more vegetables for my blood pressure, but the gout list bans half of them. How do I square that? Spinach, cauliflower and mushrooms are the ones I actually enjoy.
+    - Is seaweed or bok choy high in purines, and does it matter given they're plants? We eat a lot of both at home.
+    - Has the advice on high purine vegetables changed? My dad was forbidden cauliflower and mushrooms in the eighties and I've been following his old sheet.
+    - Can too much spinach raise uric acid? I eat a bag daily.
+    - I put mushrooms and onions in just about everything I cook. Now I'm on allopurinol do I need to watch the mushrooms? It's just the ordinary white button ones, maybe a punnet every two days.
+    - Stir fry with broccoli, bamboo shoots and mushrooms, no meat. Is that safe for my gout or a hidden purine bomb?
+    - The diet sheet from my doctor says no spinach, asparagus or mushrooms, but it looks about thirty years old. Is that still the advice?
+    - I have a kale and spinach smoothie every morning and just had my second attack. Could the greens be the cause?
+    - It's asparagus season and I grow my own. Can I eat it a few times a week with a UA of 7.5?
+    - Since giving up meat I've been eating mushrooms nearly every day as a substitute, and now I read they're high in purines. Have I made a mistake?
+    - My mother has banned cauliflower, okra and aubergine from the house because of Dad's gout. Is she being too strict?
+    - I'm running out of things to eat. Meat's bad, fish is bad, and now apparently half the vegetables are too. Do I really have to worry about greens?
+    - Has anyone actually had a flare from eating spinach?
+    - Can I eat as much salad as I like with gout, things like lettuce, cucumber, peppers and rocket?
+    - Had a big plate of asparagus risotto on Sunday and a sore toe on Tuesday. Wife blames the asparagus, I blame the wine. Could it be the veg?
+    - Dried shiitake are listed as very high purine. Should I leave them out of my cooking?
+    - Is it true that plant purines don't cause gout attacks?
+    - I'm doing cauliflower rice instead of normal rice to lose weight, is that much cauliflower alright for my uric acid?
+    - What about cabbage, carrots and beetroot, any issue for gout?
+    - One website says eat lots of leafy greens for gout and the next says avoid them. Which is right?
+    - The dietitian told me all vegetables are fine, even the purine rich ones, which goes against everything my uncle says. Can I trust that?
+    - Do I need to limit my portions of broccoli and spinach, say to twice a week?
+    - Is raw spinach worse than cooked for gout?
+    - I've avoided mushrooms for ten years because of my gout and I miss them. Was that ever necessary?
+    - We get a weekly veg box and it's heavy on chard and purple sprouting at the moment. Any of that likely to raise my urate?
+    - I've gone almost entirely plant based since my diagnosis and eat spinach, broccoli or mushrooms at nearly every meal. My aunt, who was a nurse, says those are the very ones gout patients must avoid. Am I doing myself harm?
+    - I had a flare last week and the only unusual thing I can find in my food diary is a big bowl of cream of asparagus soup. No alcohol and no meat for days. Can a vegetable really set off an attack?
+    - I've got an allotment and at this time of year we're eating cauliflower, leeks and kale daily. The sheet I was given with my allopurinol lists some of them as moderate purine. Do I need to ration my own veg?
+    - My wife picks the mushrooms out of everything she serves me since I got gout, and won't buy spinach at all. I like both and I'm sure I read the advice has changed. Can I have them back?
+    - Looking at a purine table, broccoli and sprouts score nearly as high as some meats, which has thrown me completely because I was told to eat more vegetables. Do the numbers mean the same thing when it's a plant?
+    - I take a big salad to work every day with baby spinach, raw mushrooms and peppers, and I've lost ten pounds doing it. My uric acid is still 7.9 though. Could the salad be what's holding it up?
+    - In my family it's accepted that eggplant, okra and leafy greens are bad for uric acid, and my father hasn't eaten them for years. He has hardly any vegetables left. Is there any real need for him to avoid them?
+    - I'm going to a vegetarian friend's for dinner and she's making a mushroom and spinach wellington. I'm only two weeks out from a nasty attack in my ankle. Should I ask her for something else or is it fine?
+    - Is cauliflower bad for gout like my leaflet says?
+    - Are carrots and cabbage low in purines?
+    - Do I need to ration mushrooms?
+    - Is raw spinach different from cooked?
+    - Can I eat onions and lettuce freely?
+    - Is broccoli safe to eat every day?
+    - Will eating more vegetables treat my gout?
+    - My old diet sheet bans asparagus, is that still right?
+    - Is there a limit on leafy greens?
+    - Which veggies should I stay away from?
+    - Are cucumbers and salad fine in big amounts?
+    - Do vegetable purines count the same as meat ones?
+    - Doctor, I was told not to eat spinach, cauliflower, mushroom and peas because of uric acid 7.5. I am vegetarian. Is it really necessary?
+    - Hi, I love asparagus and broccoli, but an old gout sheet lists them as bad. What is the current advice?
+    - Which vegetables should be avoided in high uric acid?
+    - Can I have okra and cabbage with gout?
+    - Hello, my mother has stopped eating all green leafy vegetables and mushrooms because of her gout, and now she is constipated. Does she really have to avoid them?
+    - Is spinach really harmful for high uric acid patients?
+    - Spinach and asparagus, really?
+    - Mushrooms okay or not?
+    - The handout says no cauliflower or peas but people here say veg purines don't count. Which?
+    - Pretty sure broccoli or spinach gave me this one. Can greens really do that?
+    - Is it okay to eat a big spinach salad daily? I keep seeing it on the avoid lists
+    - Do plant purines act the same as meat ones? I eat a load of mushrooms and asparagus
+    - can i eat cabbage with high uric acid
+    - broccoli and gout
+    - are brussels sprouts safe for gout patients
+    - is okra good for uric acid
+    - green beans ok for gout sufferers
+    - wait, aren't mushrooms and asparagus supposed to be bad for gout??
+    - my diet sheet says no spinach, is that out of date?
+    - hang on, I was told cauliflower is full of purines?
+    - but don't leafy greens raise uric acid too?
+    - I thought we had to avoid peas and certain veg??
+    - Is there real research on whether purines from plants are as harmful as those from meat? I've heard it argued both ways.
+    - 3. Some insist a purine is a purine whether it's in spinach or steak. Are there studies backing that up?
+    - You'd think veg purines would raise urate just like animal ones. Can you point me to evidence one way or the other?
+    - Has anybody published a comparison of vegetable and meat purines for gout risk?
+    - I keep being told purine rich veggies don't count the same as beef does. What's the proof?
+    - can gout patients eat broccoli
+    - is lettuce allowed with gout
+    - kale ok on gout diet
+    - are brussels sprouts alright for uric acid
+    - coleslaw cabbage gout
+    - I really HAVE to understand why mushrooms and cauliflower end up on the purine lists?
+    - How can a green veg like spinach be full of purines, it makes no sense to me?
+    - Dying to know why asparagus of all things is supposed to be bad for us?
+    - What's in peas and spinach that gets them flagged when other vegetables aren't?
+    - Curious how come certain veggies count as high purine, and does it matter?
+    - high purine vegetables list
+    - which veggies raise uric acid
+    - vegetables containing purine
+    - purine content of greens
+    - what veg to avoid for gout
+    - Mushrooms, yes or no? The lists all disagree.
+    - Do I really have to pick the mushrooms off my pizza now??
+    - Are shiitake and portobello a problem for gout?
+    - I cook with loads of mushrooms, is that risky with my uric acid?
+    - What's the verdict on asparagus and mushrooms for us gout folk?
+    - safe veggies for gout
+    - what veg can i eat with high uric acid
+    - are all vegetables fine with gout?
+    - gout friendly greens
+    - vegetables allowed on gout diet
+    - Had a mountain of asparagus the night before I flared. Was that it?
+    - Could all the spinach in my smoothies have set this off?
+    - Been living on cauliflower rice lately and now my toe's gone. Connected?
+    - I ate loads of broccoli and peas this week, would that bring on gout?
+    - Big veggie curry, mostly cauliflower, then an attack. Coincidence?
+    - veggies bad for gout
+    - which greens raise uric acid
+    - vegetables to stay away from with gout
+    - can broccoli and cauliflower give you gout
+    - worst veg for gout sufferers
+    - One website bans mushrooms and the next says they're harmless. Typical! Which is it?
+    - Getting mixed messages about spinach, high purine on one list and fine on another
+    - My diet sheet says no asparagus or mushrooms but I read they don't really affect UA?
+    - Google can't make its mind up on whether portobellos are bad for gout
+    - Half the internet tells me cauliflower raises uric acid and the other half says eat up
+- id: beans-and-lentils-posts
+  entryId: beans-and-lentils
+  messages:
+    - We eat dal every day at home and my doctor in India told me to stop all pulses because of uric acid. Is that still the advice?
+    - Are baked beans ok with gout? I have them on toast a lot.
+    - I'm trying to replace meat with lentils and black beans but the charts show them as fairly high in purines. Am I jumping out of the frying pan into the fire?
+    - Is hummus safe? I snack on it most days and my UA came back at 7.4.
+    - Had a big bowl of split pea soup and two days later my ankle flared. Could legumes be my trigger?
+    - Do kidney beans raise uric acid? I make chili weekly.
+    - Being Mexican, pinto beans are part of nearly every meal and I can't imagine dropping them. Do I have to now that I have gout? I've already given up the carnitas and the beer, which was hard enough.
+    - Everyone in my family says mung beans cause gout attacks and my lola won't let me near them. Is there any truth in it?
+    - Which legumes are lowest in purines, and would soaking them overnight make them safer for me?
+    - I'm vegetarian and got gout anyway, and my GP blamed the chickpeas and lentils. If I cut those where's my protein meant to come from? I eat one or the other most days and my urate is 470.
+    - Can I eat green peas with high uric acid?
+    - One website says beans are among the best foods for gout and the next says avoid at all costs. I've got a pot of bean chili on the stove, so which is it?
+    - How many servings of lentils a week is reasonable for someone who gets two or three attacks a year?
+    - My diabetes nurse wants me eating more beans for the fiber, but I remember them being on the gout no list. Are they really a problem?
+    - Has anyone eaten a lot of pulses and kept their levels down? I'd like to go more plant based but I'm nervous. My uric acid is about 7 and every old gout list warns against lentils.
+    - Is rajma or chana bad for a gout patient? My husband's uric acid is 8.2 and those are his favorites.
+    - Falafel and butter beans, are those alright or do they count as high purine?
+    - I'm wondering if the purines in dried beans are the harmful kind or if the body handles them differently from the ones in meat. I make a big pot of navy bean soup every week and have just been diagnosed with gout.
+    - Can I eat dal every day with high uric acid?
+    - I swapped meat for lentils and chickpeas to help my gout and now I find out they have purines too. Was that a bad move?
+    - My doctor in India told me to stop all pulses, but I'm vegetarian and they're my only protein. Is that really needed?
+    - Made a big pot of chili with kidney and black beans, no meat, and I'm scared to eat it after last month's flare. Is it safe?
+    - Lentils have more purines per 100g than some meats according to my chart, so how can they be recommended?
+    - Rice and beans is my daily lunch, pinto mostly. UA is 8. Should I change it?
+    - Has anyone had a flare from split pea soup?
+    - Which legumes are safest when you have gout?
+    - I want more fibre for my cholesterol and was going to add beans to most meals. Will that upset my gout?
+    - Does soaking and rinsing beans matter for gout or can I just eat them from the can?
+    - Are falafel and chickpea pasta alright? I'm on allopurinol and trying to eat less meat.
+    - My wife has stopped cooking rajma and chana since my diagnosis. Can I tell her they're allowed?
+    - Green beans, broad beans, butter beans, are any of them a problem for uric acid?
+    - I've been a vegetarian all my life and we have dal or chickpeas at least once a day. Now my uric acid is 8.2 and relatives are telling me to stop all lentils. What would I even eat? Is it truly necessary?
+    - To cut down on meat for my gout I started making bean burritos and lentil bolognese, and then a purine chart told me beans are in the moderate to high group. I feel like I can't win. Are they ok or not?
+    - My husband loves pea and ham soup, and I've already taken the ham out since his attack. A friend now says the split peas are just as bad. Do dried peas and beans really cause gout flares?
+    - I had a flare two days after a big pot of black eyed peas at New Year, though there was pork in it and I'd had a few drinks. Should I be blaming the beans or are they innocent?
+    - I snack on hummus and roasted chickpeas most afternoons because they keep me off the biscuits. I'm on 300mg allo with a level of 5.8. Is there any reason for someone with gout to limit pulses like these?
+    - Is hummus okay for gout as a daily snack?
+    - Can I eat dal every day?
+    - Are chickpeas high in purines or just moderate?
+    - Are baked beans all right on toast?
+    - I seem to flare after lentils, is that possible?
+    - Why do older lists warn against legumes?
+    - Are black beans a good protein in place of meat?
+    - Is split pea soup a problem?
+    - Can I have rajma and chana?
+    - Do pulses raise the risk of gout?
+    - Is falafel a safe choice for lunch?
+    - Are kidney beans fine in normal servings?
+    - Sir, my doctor has stopped all dals, rajma and chana for my uric acid. I am pure veg, so where will I get protein? Are pulses truly harmful?
+    - Good day, is it true that mung beans cause gout attacks? My father refuses to eat them.
+    - Can I take moong dal with uric acid 8?
+    - Are baked beans and chickpeas bad for gout?
+    - Respected madam, I am 47 and lentils are our daily food. After uric acid came 7.1, everyone says no pulses, no sprouts, no besan. Is it necessary to leave these?
+    - Doctor, I am 60 and make a big pot of lentil and bean soup each week. Since my gout diagnosis I am unsure about it. May I continue?
+    - Sir, my father is 66 with uric acid 7.9 and loves rajma and green peas. Mother does not allow him. Can he have them sometimes?
+    - Beans on toast safe?
+    - Lentils a trigger?
+    - I'm Indian and dal is basically every meal. Do I have to give it up?
+    - Hummus and black beans fine?
+    - Trying to eat less meat but all the bean recipes show up as medium purine. Am I safe with chili?
+    - can i eat chickpeas with gout?
+    - green peas uric acid
+    - is split pea soup ok for gout
+    - do lentils cause gout?
+    - are black eyed peas high in purines
+    - I have mung bean soup and an orange most mornings. Is that a problem for gout?
+    - Are kidney beans, adzuki and chickpeas harmful? My family cooks them daily.
+    - Opinions on eating dal and some papaya with high uric acid?
+    - My breakfast is a mixed bean congee. Should I stop because of gout?
+    - Wondering if black beans and lentils are to be avoided, I get mixed answers.
+    - Thing is I've had lentils or kidney beans nearly every day since dropping meat. Could they be why my UA hasn't moved much...?
+    - I do get through loads of chickpeas and baked beans though. Wonder if that's skewing my level
+    - Been living on bean chili lately, so maybe my number would be lower without it?
+    - My so called gout diet is heavy on dal and navy beans. Is that propping my uric acid up?
+    - But I eat refried beans most nights, makes me question whether my 7.4 is down to them
+    - Been using aquafaba in baking, would that carry the purines from the chickpeas?
+    - As beans have a fair few purines, should I tip away the liquid in the tin?
+    - Curious if the juice from canned lentils is a problem given lentils are on the medium list?
+    - Hummus is made of garbanzos which are meant to be moderate purine, so does that count against it too?
+    - Do I need to rinse tinned kidney beans to be safe for gout?
+    - do pinto beans trigger gout
+    - are baked beans bad for gout
+    - beans gout flare
+    - can eating legumes give you gout
+- id: soy-and-tofu-posts
+  entryId: soy-and-tofu
+  messages:
+    - Is tofu OK to eat with gout? My daughter's gone vegan and it's in everything she cooks.
+    - I swapped dairy for soy milk and have edamame most days. Could that be raising my uric acid?
+    - My Chinese mother says bean curd is the worst thing for gout and won't let my father have any, yet the dietitian told us to use it in place of pork. Who's right about soya?
+    - We eat Japanese food at home most nights. Are tempeh, miso and soy sauce high in purines?
+    - Would soy based veggie burgers and mince be a safe meat replacement for a gout sufferer?
+    - Since my flare I've gone mostly meat free and get my protein from tofu about five times a week. Then I saw soybeans on a list of moderate purine foods. Do I need to cut that back too?
+    - My parents insist tofu is the worst thing for gout, it's common wisdom in Taiwan. Is that backed up by anything?
+    - Does soy milk raise uric acid? It's in all my coffees.
+    - I've started using tempeh and soy mince in place of beef since my last attack. Is soy a safe protein for me or should I be careful? I've seen soybeans on a couple of the moderate purine lists.
+    - Is edamame ok? I always order it with sushi and I've already had to give up half the menu because of gout. It's just the one bowl as a starter, maybe twice a month.
+    - I'm lactose intolerant so I have soya yogurt and soya lattes daily. With a urate of 460 do I need to switch to something else? It probably comes to about a pint of soy milk a day altogether.
+    - Could miso soup and bean curd a few times a week be contributing to my flares?
+    - Is soy milk okay for gout?
+    - Can I snack on edamame with gout?
+    - Is tempeh a good meat swap?
+    - Why is the advice about soy so mixed?
+    - Does soy raise uric acid for a few hours?
+    - Is soy protein powder the same as eating tofu?
+    - Do soybeans contain purines that matter?
+    - My mother says bean curd causes gout, is she right?
+    - How much tofu is too much?
+    - Can I have a soy latte daily?
+    - Do people who eat lots of soy get more gout?
+    - Are soy supplements covered by the research?
+    - Hello, I am 51 and replaced meat with tofu and soy milk after my gout. Now someone says soya is high in purine. Please clarify.
+    - Tofu good or bad?
+    - Replaced meat with soy everything and now I read soybeans have purines. Can't win
+    - Is soy milk in my coffee and the odd bowl of edamame going to be an issue?
+    - can gout patients eat bean curd?
+    - is soy bad for uric acid
+    - tofu high in purines?
+    - is soya milk ok with gout
+    - tempeh and tofu gout safe
+- id: eggs-posts
+  entryId: eggs
+  messages:
+    - how many eggs a day can a gout patient eat
+    - Since cutting down on meat I'm eating about 14 eggs a week. My UA is 7 and cholesterol is borderline. Too many from a gout point of view?
+    - We keep ducks and hens so eggs are free and plentiful. Any reason someone on allopurinol for gout should limit them?
+    - Is it the yolk or the white that gout sufferers need to be careful with?
+    - Is quiche or anything else egg based all right to serve a guest who has gout?
+    - Can I have an omelette in the middle of a flare? It's about all I can stand up long enough to cook.
+    - Chicken is on the moderate list, so does that make eggs moderate too?
+    - Boiled eggs as a daily snack with high uric acid, yes or no?
+    - With bacon, sausages and kippers all off the breakfast table I've been having two poached eggs every day for three months. My next urate test is coming up and I've started to worry. Are eggs all right with gout?
+    - The dietitian's sheet doesn't mention eggs either way and I've been avoiding them for a month just in case. Did I need to?
+    - My doctor back home told me no eggs, no beans and no meat for uric acid, but the leaflet I got here lists eggs as a good choice. I'm vegetarian otherwise and need the protein. Can I eat them or not?
+    - Has anyone found eggs to be a trigger? I had egg salad two days running before this last attack and can't think what else it was.
+    - I've swapped my morning bacon for three scrambled eggs. Is that ok for gout?
+    - Dad's appetite is poor and scrambled egg is about the only thing he'll reliably finish, sometimes twice a day. He's 88 and gets gout in his feet. Is there any harm in that many eggs for his gout?
+    - I have two eggs every morning now that bacon is off the menu. Is that alright for uric acid?
+    - Are eggs high in purines? Can't find them on my chart.
+    - Is it the yolk or the white that matters for gout, or can I eat the whole thing without worrying?
+    - How many eggs a week is safe for someone with gout? I keep hens so we have them coming out of our ears.
+    - My mother says eggs are protein and all protein makes uric acid, so I shouldn't have them. Is she right?
+    - Has anyone ever had a flare from eggs? I had a three egg omelette the day before this one and no meat or drink all week. I'm racking my brains for the cause and it's all I can come up with.
+    - Looking for a protein that won't bother my toe and thinking hard boiled eggs for snacks. Good choice?
+    - Can I eat scrambled eggs with gout? Usually three at a time.
+    - I've been told to avoid chicken as much as possible, so does that go for eggs too?
+    - Since the diagnosis I've been eating about 20 eggs a week in place of meat. Cholesterol aside, is there any gout reason to cut down?
+    - Are duck eggs or quail eggs any different from hen's eggs as far as urate goes?
+    - Husband's UA is 8.3 and I'm trying to redo his breakfasts. Would poached eggs on toast be ok every day?
+    - Some lists put egg under foods to limit for gout and others say it's purine free. I'm confused, which is it?
+    - Quiche, frittata, egg salad, are egg dishes generally a safe bet for a gout sufferer?
+    - Should I leave out the yolk?
+    - Are eggs low in purines, yolk included?
+    - Is egg white powder okay in shakes?
+    - Do eggs lower uric acid a little?
+    - Are egg whites better than whole eggs for gout?
+    - Is an omelet every morning fine?
+    - Can I snack on boiled eggs?
+    - Is there an egg limit for gout?
+    - I was told to limit eggs for cholesterol, does gout change that?
+    - Are scrambled eggs a good replacement for bacon?
+    - Could eggs be triggering my attacks?
+    - Hello, I am 35 with uric acid 7.7. I eat two boiled eggs at breakfast. Can I continue, with or without yolk?
+    - Is egg permitted for gout patients?
+    - Sir, I have left all nonveg after gout but want to keep omelette in my breakfast. Does egg increase uric acid? I am 41.
+    - Omelettes every day okay?
+    - Eggs are safe, right?
+    - Living on four eggs a day because I'm scared of everything else. Any problem?
+    - Do I need to stick to egg whites or are the yolks fine with gout too?
+    - I love eggs..are they allowed?how many in a day?also somebody told me boiled chicken has less purine..correct?
+    - Is two eggs every breakfast too much with gout? I know veg is fine. And does stewing meat help?
+    - What about omelettes, is there a weekly limit? I've given up bacon so eggs are all I have left.
+    - egg yolk ok or only whites? and how often? salads I know are no problem
+    - Please tell me if boiled eggs are safe daily, I am trying to replace meat with them.
+    - Am I reading it right that I can have as many eggs and as much cheese as I like without raising urate?
+    - So omelettes and milk are basically unlimited for gout?
+    - If eggs have next to no purines, is six a day fine for my UA?
+    - Do these charts mean dairy and eggs are a free pass however much you eat?
+    - Can someone confirm loading up on eggs and yogurt won't add to uric acid?
+- id: dairy-posts
+  entryId: dairy
+  messages:
+    - I've read that milk proteins help you excrete uric acid, so I've started drinking a pint of semi skimmed a day alongside my allopurinol. Is there real evidence behind that, and does it have to be fully skimmed?
+    - My wife buys full fat Greek yogurt and whole milk because she says low fat is processed rubbish, but my gout sheet specifically says low fat dairy. Does the fat content really make a difference to uric acid or attacks?
+    - Would a glass of skimmed milk before bed do anything to keep flares away? My level hovers about 6.5 on 100mg.
+    - I eat a lot of cheese, mostly cheddar and the odd blue. Is that bad for gout?
+    - I've started having Greek yogurt every morning in place of a fry up. Is that a good move for my urate?
+    - I'm lactose intolerant and all the advice says have skim milk for gout. Am I missing out on something important, and does lactose free count?
+    - Now that I've mostly given up meat I find I'm eating cheese at nearly every meal, on toast, in pasta, as a snack. My gout has been quiet so far. Is that much cheese storing up trouble?
+    - Are aged cheeses like parmesan higher in purines than fresh ones?
+    - Does goat's milk or goat cheese act the same as cow's as far as gout is concerned?
+    - We're vegetarian and have curd and paneer at nearly every meal. My uric acid is 8. Should I reduce them?
+    - Has anyone tried kefir daily and seen any change in their attacks?
+    - How much yogurt or milk a day would you need to get the gout benefit they talk about?
+    - A naturopath told me to cut out all dairy as it's inflammatory, but my rheumy says it's protective against flares. I'm confused.
+    - Why does it always say low fat dairy for gout? Would whole milk do harm or just not help as much?
+    - Is cheese okay for gout? I eat a fair bit of cheddar.
+    - I've read that skim milk lowers uric acid. How much would I need to drink, and does whole milk do the same?
+    - Since cutting out red meat I've been living on Greek yogurt and cottage cheese for protein. Is that a good move for my gout or am I storing up trouble?
+    - I've cut right back on meat since my attack and have been filling the gap with a lot of cheese, halloumi, mozzarella, that kind of thing. My level is 450. Is that a safe swap as far as gout goes?
+    - My naturopath told me to cut all milk products because they're inflammatory, but the hospital gout sheet says have more. Which is it?
+    - I'm lactose intolerant and keep seeing low fat dairy recommended for gout. Am I missing out, and what could I have in its place?
+    - What about butter and cream, do they affect urate?
+    - Would a glass of milk at bedtime help keep attacks away? UA is 7.3 and I'm trying diet changes before my next test.
+    - The dietitian told me to have two or three servings of low fat dairy a day for my gout, which surprised me as I'd assumed all animal protein was bad. Does milk really help, and does cheese count as one of the servings?
+    - Had a big cheese board with stilton and brie on Saturday and a sore toe on Monday. Are aged or blue cheeses high in purines?
+    - I switched to oat milk a few years ago and hardly have any dairy now. Having just been diagnosed, I've read that cow's milk and yogurt protect against gout. Would it be worth going back to them?
+    - We're vegetarian and use a lot of paneer, curd and buttermilk. My husband's uric acid is 8. Should any of those be cut?
+    - My husband drinks a pint of full fat milk every day and has yogurt after most meals, and he's had three flares this year. His sister says dairy is the cause. Should he cut it out or is it actually good for him?
+    - Can I keep having my two lattes and a yogurt every day now I've been diagnosed?
+    - Is full fat milk a purine problem?
+    - Can I eat cheese freely with gout?
+    - Is butter okay with gout or too fatty?
+    - How much milk should I drink each day?
+    - Is Greek yogurt a good choice?
+    - Does it have to be low fat dairy?
+    - Is cheddar high in purines since it's aged?
+    - I'm lactose intolerant, am I missing the dairy benefit?
+    - Can a glass of milk work as a treatment?
+    - Is cottage cheese helpful for uric acid?
+    - Are cream and whole milk bad for gout?
+    - Sir, can I take curd, paneer and milk at night? People say protein items increase uric acid. My level is 7.3.
+    - Is cheese or yogurt a problem for gout?
+    - Doctor, I read that low fat milk lowers uric acid, but my mother says milk products should be stopped. I am 43 with gout. Who is correct?
+    - Can I drink milk daily with high uric acid?
+    - Cheese okay?
+    - Does skim milk really help?
+    - Is Greek yogurt good for us, and does it have to be the low fat one?
+    - I've been drinking a big glass of milk each night since someone said it lowers uric acid. True?
+    - Can I still have full fat cheese and butter or is only the skimmed stuff okay?
+    - Is cottage cheese a good protein for us? Looking for something to replace all the meat
+    - Can I have no added sugar frozen yogurt with gout?
+    - Is diet yoghurt alright for someone with high uric acid?
+    - Would low sugar ice cream be a safe dessert for gout?
+    - Are light yogurts and unsweetened kefir fine for us?
+    - Any problem with plain Greek yogurt or sugarless milk puddings when you have gout?
+    - Gout diet without dairy?
+    - Can't have yogurt or cheese, what's good for gout then?
+    - Dairy free options for gout sufferers?
+    - Milk allergy, what replaces low fat dairy for uric acid?
+- id: nuts-and-seeds-posts
+  entryId: nuts-and-seeds
+  messages:
+    - I've swapped my pint for a soda water at the pub but I still get through a couple of bags of dry roasted while I'm there. My last attack was in June. Are peanuts bad for gout?
+    - I snack on almonds and cashews all day at my desk. Is that a problem for uric acid?
+    - Trying to replace crisps and jerky with something healthier since my diagnosis, and I bought a big bag of mixed nuts. Then I read that some have purines. Which ones are safe and how many can I have?
+    - Is peanut butter all right with gout? I have it on toast every morning now that bacon's out.
+    - Can I put chia and ground flaxseed on my porridge or are seeds high purine?
+    - Had a flare after eating a load of pistachios. Are they a known trigger?
+    - I chew sunflower seeds constantly since I quit smoking, probably a bag a day. My UA is 7.9 and I've had two attacks this year. Could the seeds be contributing or are they harmless?
+    - I eat them daily for my heart, but do walnuts help or hurt when you've got high uric acid?
+    - What about pumpkin seeds and sesame, like tahini, on a gout diet?
+    - My husband loves his Brazil nuts and pecans at Christmas. Does he need to skip them because of his gout?
+    - One food list says nuts are fine and another puts peanuts in the avoid column because they're really legumes. I eat trail mix on every hike. What's the real answer for someone with gout?
+    - Is almond butter or a handful of hazelnuts a gout safe snack?
+    - I snack on almonds and cashews all day at my desk. Could they be pushing my uric acid up?
+    - Is peanut butter ok for gout? I get through a jar weekly.
+    - Peanuts are technically a legume and I've seen them listed as moderate purine. Should I swap to walnuts or doesn't it matter?
+    - I put chia and ground flax on my porridge every morning. Any issue with seeds when you have gout?
+    - Ate a whole bag of pistachios watching the game and woke with a sore toe. Can nuts trigger an attack?
+    - Which nuts are best and worst for someone with high urate?
+    - Sunflower seeds are my go to since I quit smoking, and now a purine chart tells me they're quite high. Do I have to give those up too? I go through a bag every couple of days in the truck and have had gout twice.
+    - I need a snack to replace jerky and pork rinds now I've been diagnosed. Would trail mix or mixed nuts be safe? I'm on the road a lot, so it has to be something from a gas station that won't start my gout.
+    - Are pumpkin seeds and sesame alright with gout?
+    - My cardiologist recommends a handful of walnuts daily, but I don't want to stir up the gout. Is there a conflict?
+    - Do almond milk and nut butters count as low risk for uric acid? I use both a lot.
+    - My dad avoids all nuts because someone told him they cause gout. Is he depriving himself for nothing?
+    - Is peanut butter okay for gout?
+    - Are peanuts high in purines like meat?
+    - Can I eat cashews without worrying?
+    - What about chia and flax on my breakfast?
+    - Are almonds or walnuts better for gout?
+    - Do peanuts lower uric acid or raise it?
+    - Is a daily handful of mixed nuts fine?
+    - Are sunflower and pumpkin seeds safe?
+    - Can nuts treat gout or are they just harmless?
+    - I limit nuts for another condition, does gout matter too?
+    - Could pistachios set off an attack?
+    - Are nuts generally a low purine snack?
+    - Doctor, I eat soaked almonds and walnuts every morning and peanuts as snack. Are dry fruits okay with high uric acid?
+    - Do cashews or flax seeds trigger gout?
+    - Is peanut butter okay for a person with gout?
+    - Pistachios and sunflower seeds?
+    - Peanut butter alright?
+    - I snack on almonds and cashews all day. Any purine worries there?
+    - One site says peanuts are legumes and therefore bad. Are nuts and chia seeds safe or not?
+    - back on food for a moment, is tahini alright? I make a dressing with it most weeks and got a bit worried about purines
+    - slightly off topic but do you know anything about sunflower seed butter? It goes in my morning smoothie and I wasn't sure how it rates for gout
+    - while we're on eating, a recipe I love calls for a good handful of ground almonds and sesame, is that going to be a purine problem?
+    - quick diet one, I sprinkle pumpkin and chia seeds on nearly everything, should I be nervous about that with my uric acid?
+    - changing the subject, my favourite noodle sauce is mostly peanut paste, any idea if that's high in purines?
+    - are chia seeds bad for gout
+    - pumpkin seeds and uric acid
+    - can flaxseed cause gout
+    - hemp hearts purine content
+    - do sunflower seeds trigger gout
+- id: grains-and-starches-posts
+  entryId: grains-and-starches
+  messages:
+    - Is oatmeal bad for gout? I've seen it on both lists.
+    - White rice or brown, does it matter for uric acid?
+    - I've read that the yeast in bread is high in purines and now I'm scared of sandwiches. With meat and fish already cut down I'm running out of things to eat. Is bread really a problem?
+    - Now that I'm eating less meat I'm filling up on bread, noodles and potatoes instead, and I want to be sure that I'm not swapping one problem for another. Are starchy foods all right for gout?
+    - Are potatoes OK when your uric acid is high?
+    - We eat rice three times a day in my family. Could that be contributing to my attacks?
+    - Can I carry on with my overnight oats or do they have enough purines to bother my gout?
+    - I switched to porridge every morning for my cholesterol and then someone told me oats have purines in them. I've had one flare since. Should I go back to toast?
+    - Is sourdough or wholemeal bread any better or worse than white when you have high uric acid?
+    - Which breakfast cereals are all right with gout, are bran flakes and Weetabix fine?
+    - If beer is bad because of the barley, is barley in soup bad too?
+    - Are wholegrains higher in purines than refined, and should I care?
+    - I have porridge every morning and just saw oats listed as moderate purine. Do I need a different breakfast?
+    - Is rice okay for gout, and does brown or white matter?
+    - Someone told me the yeast in bread is as bad as the yeast in beer. Should I stop eating toast and sandwiches?
+    - With meat cut right down I'm filling up on pasta and potatoes. Are all those carbs a problem for uric acid?
+    - My old diet sheet says white bread is better than wholemeal for gout, which goes against all other health advice. Is that still the thinking? I much prefer the seeded kind.
+    - Can I eat quinoa, barley and couscous with gout?
+    - Does wheat or gluten have anything to do with attacks? My sister thinks I should go gluten free for my toe.
+    - Are cereals like Weetabix, bran flakes and Cheerios safe with high uric acid?
+    - We eat rice or chapati at every meal. My father's UA is 8 and he's asking whether he has to reduce them.
+    - Has anyone had a flare from oatmeal? I started it for my cholesterol and got gout a month later.
+    - sweet potatoes and noodles, fine for gout or not
+    - Is sourdough any better or worse than regular bread for someone prone to gout?
+    - Why is oatmeal on some gout avoid lists?
+    - Is white bread better than whole wheat for gout?
+    - Would going gluten free help my attacks?
+    - Do potatoes raise uric acid very much?
+    - Is breakfast cereal okay every morning?
+    - Can I eat noodles and dumplings?
+    - Is pasta low in purines like white bread?
+    - Does brown rice have more purines than white?
+    - Is porridge every day a problem?
+    - Are sandwiches all right with gout?
+    - Does wheat trigger attacks in some people?
+    - Are whole grains like quinoa and barley fine?
+    - Hi, I began oatmeal for my cholesterol, then read that oats have purines. I have gout. Should I go back to toast?
+    - Rice or wheat chapati, which is okay for uric acid?
+    - Doctor, I am 50 with high uric acid. Can I eat bread, noodles and potatoes, or do yeast and starch increase it?
+    - Are potatoes and white rice okay? They're about the only things I'm not scared of
+    - Oatmeal high purine??
+    - Rice and pasta safe?
+    - Does the yeast in bread matter? Thinking of going gluten free for this
+    - Switched to porridge and brown bread to be healthy and then saw whole grains have more purines. Seriously?
+    - can i eat porridge with gout?
+    - oats and uric acid
+    - are oats high in purines
+    - is muesli ok for gout
+    - does oatmeal trigger gout?
+    - Is porridge bad for UA? I have it most mornings.
+    - One list says oats are full of purines, true?
+    - Oh and what about overnight oats, ok or not?
+    - Anybody know whether muesli or granola raises uric acid?
+    - Should I give up my Quaker oats because of gout?
+    - Is gluten free bread alright with severe gout?
+    - Can someone with bad gout eat coeliac products?
+    - Would cutting gluten help chronic gout?
+    - Are GF pasta and crackers safe for uric acid?
+    - Any problem with wheat free foods if you've got tophaceous gout?
+- id: tomatoes-posts
+  entryId: tomatoes
+  messages:
+    - Are tomatoes a gout trigger or is that a myth?
+    - Twice now I've flared the day after spaghetti with a lot of marinara. Could it be the tomato sauce?
+    - My greenhouse is overflowing and I'm eating tomatoes at every meal. My neighbour, who has gout too, says I'm mad and he can't touch them. Do I need to hold back?
+    - I've had three attacks this summer, and the only thing that I can find in common is big tomato salads from the garden. My doctor says tomatoes aren't on the list. Could they be doing it all the same?
+    - Tomatoes are low in purines, so why do so many people blame them for attacks?
+    - I make a huge pot of tomato sauce every Sunday and we live off it for days. Since the diagnosis I've been nervous about it. Do tomatoes raise uric acid enough to worry about?
+    - I drink a glass of V8 or tomato juice every morning. Is that OK with gout?
+    - Has anyone cut out tomatoes and had fewer flares?
+    - I saw a New Zealand study saying tomatoes raise urate. How seriously should I take that, given that nearly everything I cook starts with a tin of them?
+    - Do I need to stop snacking on cherry tomatoes because of my gout, or are they harmless?
+    - Is the acid in tomatoes turned into uric acid?
+    - I'm wondering if salsa is my problem, I eat loads and it's basically all tomato.
+    - A woman in my gout group says that tomatoes are the number one hidden trigger, is there any proof of that?
+    - One diet sheet lists tomatoes as good for gout and another says avoid. Which is it?
+    - My mother has stopped putting tomato in any of Dad's food since his diagnosis and he's miserable about it. He's on allopurinol and hasn't flared in months. Is there any need?
+    - Are sun dried tomatoes and tomato paste riskier for gout as they're concentrated?
+    - Both of my last attacks came a day after spaghetti with a lot of tomato sauce. Is that a recognised trigger or coincidence?
+    - My greenhouse is overflowing with tomatoes and I'm eating them at every meal. Should I be careful with my uric acid?
+    - Tomatoes are low in purines so why do so many people say they set off their gout?
+    - I drink a glass of V8 or tomato juice daily, could it be raising my UA?
+    - I heard about a New Zealand study linking tomatoes with gout. How strong was it?
+    - Should I cut out nightshades, tomatoes especially, to see if my attacks stop?
+    - I'm Italian and a life without tomato sauce isn't worth living. Please tell me it's ok with gout.
+    - Is it the acid in tomatoes that turns into uric acid?
+    - My mother removes the seeds from tomatoes because she says they cause uric acid. Any truth in that?
+    - One list has tomatoes as good for gout because of the vitamin C and another has them as a trigger. Eat them or not?
+    - I've been snacking on cherry tomatoes instead of crisps to lose weight and my toe has been niggling. Could they be to blame?
+    - Do I need to give up tinned tomatoes now I've been diagnosed with gout? They go in nearly everything I cook.
+    - I've kept a diary for a year and three of my five flares came within two days of something heavy on tomato, like lasagne or shakshuka. The doctor says tomatoes aren't on the list. Could they still be a trigger for me?
+    - My father in law has gout and refuses anything with tomato in it, which makes cooking for him really difficult. He says it's well known to cause attacks. Is that based on anything or is it just something people say?
+    - I swapped my evening beer for a spicy tomato juice to help my uric acid, and now I've read a post claiming tomatoes are the fourth biggest gout trigger. Do I have to give that up as well?
+    - We bottle about a hundred jars of passata every autumn and eat it all year round. I was diagnosed with gout in the spring with a level of 480. Is there good evidence that tomatoes make it worse?
+    - Are nightshades bad for gout as a group?
+    - Is ketchup a trigger for some people?
+    - Are tomatoes high in purines or low?
+    - Can I eat eggplant and bell peppers?
+    - Is tomato sauce worse than fresh tomatoes?
+    - I keep flaring after tomatoes, should I try a break?
+    - Is tomato juice okay to drink daily?
+    - Was it the marinara or the meatballs?
+    - Do I need to cut out salsa?
+    - Does cooked tomato paste raise uric acid?
+    - Is tomato soup safe for me?
+    - Doctor, my mother has removed tomato from all cooking as father's uric acid is high. Is tomato really a cause?
+    - Do tomato seeds and brinjal increase uric acid?
+    - Hello, I seem to get a sore toe after pasta sauce or tomato soup. I am 55 with gout. Are tomatoes a known trigger?
+    - Tomatoes a trigger for anyone?
+    - Every time I have marinara or salsa my toe grumbles. Is the nightshade thing real?
+    - Ketchup, pizza sauce, all of it seems to set me off. Has anyone proven tomatoes do this?
+    - Slightly unrelated, but I have a greenhouse full of tomatoes and eat them daily. Fine for uric acid or should I cut down?
+    - One last thing, I've seen tomato called both good and bad for gout. Is loads of passata and salsa a problem?
+    - I practically live on tomato based sauces and soups. Do they count as high purine or raise UA?
+    - Would it be sensible to go easy on cherry tomatoes while I get my levels down, even though they're a veg?
+    - By the way is a big glass of tomato juice each morning alright with gout..?
+    - Hi, hope all's good with you. Is there anything new on whether tomatoes set off gout?
+    - Greenhouse is overflowing this year! Do studies actually show tomatoes push up uric acid..?
+    - Morning, quick one, what's the latest science on tomato as a gout trigger?
+    - Hope you had a nice weekend. I keep hearing marinara spikes UA, any proper evidence?
+    - Hello again, been meaning to ask if the tomato and flare thing was ever proven
+- id: protein-supplements-posts
+  entryId: protein-supplements
+  messages:
+    - Would a scoop of protein in my morning smoothie be enough to push my uric acid up?
+    - I lift four days a week and aim for 180g of protein. Since my first attack I'm worried that's too much. Does total protein raise uric acid or only certain kinds?
+    - Pea protein or whey isolate, which is better for someone with high UA?
+    - My trainer has me on two whey shakes a day plus five grams of creatine, and I've just had my first gout attack at 31. He says that it's unrelated. Do these supplements affect uric acid or not?
+    - I started putting collagen powder in my coffee for my knees and a month later my toe went. Could there be a connection?
+    - Can I keep having my post workout shake now that I've been diagnosed?
+    - Are BCAAs or amino acid drinks high in purines?
+    - I'm trying to build muscle while cutting down on meat for the gout, so I was going to make up the difference with two scoops of casein a day. Does that sound like a safe swap?
+    - I'm looking for a protein powder that won't upset my gout, so should I go for a dairy one or a plant one?
+    - Has anyone had attacks from mass gainer or protein powder?
+    - My dietitian wants me on a high protein diet after my operation. Will that send my uric acid up?
+    - How much protein a day is too much with gout?
+    - My son is 23, lives at the gym and gets through tubs of protein supplement. His uric acid has come back at 8.3 and I think the shakes are the cause. Am I right?
+    - I've been put on a high protein plan of about 150 grams a day, mostly from shakes, yoghurt and eggs rather than meat. Is the sheer amount of protein a danger for my gout even from those sources?
+    - I'm wondering if protein itself turns into uric acid, or if that's a mix up with purines.
+    - Is soy or hemp protein powder going to bother my gout?
+    - Dad is frail and has been given Ensure high protein drinks. He has gout, are they all right for him?
+    - I use meal replacement shakes like Huel for lunch, 40g of protein each. Any issue for urate?
+    - Do I have to quit my gym supplements, whey and creatine, while on allopurinol?
+    - Egg white protein powder for gout, good or bad?
+    - I need to get more protein in as I get older but everything with protein seems to be on the gout list. Would a powder be a safer way to do it than meat?
+    - Does beef protein isolate count as red meat for gout?
+    - Will a daily protein shake undo my progress on uric acid?
+    - Are collagen peptides safe to take when you have gout, seeing as they're made from animal parts?
+    - I have two scoops of whey after the gym every day and just had my first gout attack at 31. Is the shake to blame? I don't drink and my UA was 8.
+    - I'm 45 and started taking 5g a day to help with lifting, but I had gout two years ago and really don't want to wake it up. Does creatine raise uric acid?
+    - Pea protein or whey, which is the safer powder for someone with gout?
+    - I'm trying to hit 180g of protein a day to build muscle. Can that be done without sending my UA through the roof? I had gout once, last spring.
+    - My wife has me putting collagen peptides in my coffee for my knees. It's made from cow hide, so is it full of purines? I had a gout flare a month after starting.
+    - Are BCAAs and pre workout okay to take with gout? I'm on 300mg allo and well controlled.
+    - Is it protein itself that causes gout or only certain sources of it?
+    - The dietitian wants my elderly dad on Ensure high protein drinks as he's losing weight, but he gets gout. Will they set it off? He's 86 and on allopurinol.
+    - Has anyone had flares from protein bars? I've been having a Quest bar instead of lunch.
+    - My coach has added a slow release shake at night on top of my morning one, and I haven't told him I was diagnosed with gout in January. Casein before bed, bad for uric acid?
+    - I've started a diet that's mostly meal replacement shakes with about 30g of protein each. Should I be worried about my gout?
+    - My trainer says plant protein powder is the way to go for gout but I thought peas and soy had purines, and concentrating them must be worse?
+    - How much protein per day is too much when you have high uric acid?
+    - Since cutting down on meat I'm struggling to get enough protein and thinking of buying a tub of something. What kind won't upset the gout? I'm 60 and on febuxostat.
+    - Would whey isolate actually help, given that it comes from milk and dairy is meant to be good for gout?
+    - My son takes a mass gainer and amino acids, and his uric acid has come back at 8.2. Should he stop them?
+    - can bodybuilders with gout still use protein shakes
+    - I stopped my shakes when I was diagnosed and I've lost a lot of strength. Is there any real evidence that I needed to? It was plain whey and my gout is controlled now.
+    - Is egg white or hemp protein powder low in purines?
+    - On Mounjaro and told to prioritise protein, so I'm having two Fairlife shakes a day. With my history of gout is that wise? I've lost 20 pounds so far.
+    - Does a high protein diet make gout worse even if it's mostly from powders and cottage cheese?
+    - Beef protein isolate was on sale and I bought a big bag before thinking about my gout. Is it usable or should I give it away? I normally use whey.
+    - I'm wondering if Huel is okay for gout as it's got a lot of pea and rice protein in it.
+    - Been taking 5g of creatine and a recovery drink for six months, and my urate is up from 6 to 7. Could the supplements be doing it? No attack yet.
+    - Is whey protein okay with gout?
+    - Is casein safe since it's from milk?
+    - Do I need a low protein diet?
+    - Can pre workout raise uric acid?
+    - Does creatine cause attacks in lifters?
+    - How do I get enough protein without flaring?
+    - Are collagen peptides a problem for uric acid?
+    - Is pea protein powder better than whey?
+    - Does the amount of protein matter or the source?
+    - I'm bulking, are BCAAs and shakes safe?
+    - Are protein powders risky with gout and kidney disease?
+    - Does milk based powder share the benefits of dairy?
+    - Hello, I am 26, going to gym and taking two scoops of whey daily. My uric acid is now 7.9. Should I stop the protein powder?
+    - Sir, I want to build muscle but have gout. Can I use creatine and high protein diet?
+    - Does collagen powder increase uric acid?
+    - Doctor, I am 30 and my trainer has put me on mass gainer and 150 grams protein. I had gout once. Will these supplements cause another attack?
+    - Has creatine raised anybody's uric acid? I want to go back on it but I'm nervous
+    - Whey protein safe?
+    - Trying to hit 180g of protein for lifting without flaring. How do you gym guys do it?
+    - Started collagen powder and got an attack. Related?
+    - Is pea protein or whey the better powder for someone with our problem?
+    - Doc says high protein diets are bad for gout but I'm trying to build muscle. Is it the protein itself?
+    - Pre workout and BCAAs?
+    - I have two casein shakes a day. Should I be dropping them now I've been diagnosed?
+    - is whey powder ok with gout?
+    - protein drinks and uric acid
+    - do protein shakes cause gout flares
+    - best protein powder for gout sufferers
+    - can i have muscle milk if i have gout?
+    - Which protein powder is suitable for someone with high uric acid?
+    - I go to gym and my urate is raised, can I use whey?
+    - Is pea protein or casein better if you have gout?
+    - Please suggest a muscle building supplement that won't increase UA.
+    - What shake can I have for protein without causing a flare?
+    - Is protein powder a no go with gout?
+    - Can people with gout have whey shakes?
+    - Do I have to give up my post gym whey isolate?
+    - Are casein and whey forbidden for high uric acid?
+    - Is a daily protein shake banned for us?
+    - Does creatine raise UA?
+    - Is 5g of creatine a day ok for someone with gout?
+    - Any evidence that creatine or pre workout affects urate or the kidneys?
+    - Want to start creatine for lifting. Will it mess with my gout?
+    - Are BCAAs and creatine powder known to cause flares?
+    - Do protein shakes have a lot of purines?
+    - Is whey isolate ok for gout?
+    - Will my post gym whey raise uric acid?
+    - Casein powder purine content?
+    - Protein powder safe with gout?
+    - Whey shakes, do they set you off?
+    - Protein powder? Any attacks from that?
+    - Did your post workout shake cause gout?
+    - Can protein drinks bring on a flare?
+    - What about Muscle Milk, trigger or no?
+    - Best protein sources with gout?
+    - Which proteins are gout safe?
+    - Where should I get my protein if I have gout?
+    - What kind of protein won't raise uric acid?
+    - Gout friendly protein options?
+    - Also, are creatine and mass gainer bad for uric acid?
+    - Last thing, do gym supplements like whey and BCAAs have purines?
+    - Quick follow up, will casein or pre workout raise my UA?
+    - Oh and is protein powder with creatine ok for gout?
+    - Another q, do bulking shakes mess with urate?
+- id: vegetarian-diet-posts
+  entryId: vegetarian-diet
+  messages:
+    - My son went vegan and says that his uric acid fell a lot, and now he's on at me to do the same. I'm 67 and set in my ways. How much would it really do for my gout?
+    - I'm thinking of going vegan after my third attack. Do people on plant based diets have lower uric acid?
+    - Has anyone gone veggie and seen their flares disappear?
+    - My daughter has been vegetarian for years and says that if I joined her I'd never have gout again. I'm willing to try but I'd miss meat badly. Is it likely to be worth it?
+    - Is a vegan diet good or bad for gout, given all the lentils and soy?
+    - Can switching to a plant based diet make gout worse because of all the pulses, or does it help overall?
+    - Which is better for uric acid, vegan or vegetarian with dairy and eggs?
+    - I've been meat free for four months and my level has only moved from 8.4 to 7.9. I expected a lot more from giving it up. Is that all a vegetarian diet does?
+    - Would being vegetarian on weekdays make any difference to my attacks?
+    - I've been toying with giving up meat for a while, and the gout might be the final push. If I went fully vegetarian, with plenty of beans and cheese, would I be likely to have fewer attacks?
+    - I watched a documentary claiming whole food plant based eating reverses gout. Is that overselling it?
+    - I'm wondering if going pescatarian is enough or if I'd have to drop the fish too and go fully veggie to help my gout.
+    - I've been vegan for ethical reasons for a decade and have just been diagnosed. Can I stay vegan, or is my way of eating a poor fit for gout?
+    - Is a meat free diet the best way to eat for gout, or is that going further than necessary?
+    - If I replace all my meat with Quorn and veggie burgers, will my gout improve?
+    - My wife wants the whole household to go meatless for the sake of my feet. Is that necessary?
+    - Is there research on vegetarian eating and gout flares?
+    - I eat meat twice a day at the moment and get about three attacks a year. How much better could I expect things to be if I went completely plant based?
+    - Thinking of giving up meat altogether after my third attack. Would that be enough to stop them?
+    - After a horrible month of gout I've told my family I'm done with meat and fish for good. I'm at 8.3 and not on medication. Has going fully vegetarian made a real difference for anyone, or am I setting myself up for disappointment?
+    - I've been plant based for two months and my UA went from 8.4 to 7.9. Is that about all I can expect from dropping meat and fish?
+    - I'm prepared to make one big change rather than fiddle about with lists of foods, and going meat free appeals to me. For someone with two flares a year and a urate of 490, how much is that likely to achieve?
+    - My daughter is pushing me to go whole food plant based and says it will cure my gout. I love my roast dinners. Is it necessary to go that far?
+    - I read that vegans actually have higher uric acid than people who eat meat. Should I be vegetarian with dairy instead?
+    - Would being meat free on weekdays make any real difference to flares?
+    - Is a veggie diet safe for gout given all the lentils, soy and mushrooms I'd be eating in place of meat?
+    - Pescatarian or fully vegetarian, which is better for someone with high urate?
+    - I'm on 200mg allopurinol and considering going vegetarian for ethical reasons. Might it help the gout as a side benefit?
+    - Do I have to become a vegetarian now I've got gout?
+    - Doing Veganuary partly to see if my toe improves. Is there any evidence that cutting out animal products lowers the risk of attacks?
+    - Watched a documentary claiming a plant diet reverses gout. How much truth is in that?
+    - If I swap all my meat for Quorn and Beyond burgers and go veggie, will my uric acid thank me?
+    - Husband has offered to go meatless with me if it'll help my flares. Before we overhaul the whole kitchen, is it worth it?
+    - My wife is vegetarian and I'm not, and she's been saying for years that I wouldn't have gout if I ate like her. I'm starting to wonder. Would giving up meat entirely lower my risk of attacks much more than just eating less of it?
+    - I went vegan in the spring hoping to fix my gout, and I'm eating loads of chickpeas, tofu and greens. I've since seen claims that vegan diets are high in purines too. Is plant based eating good for gout or not?
+    - My doctor half joked that I should turn vegetarian. Level is 530 with two attacks a year. How far would that get me?
+    - I'm vegan, how can I have gout?
+    - Do vegans have higher uric acid?
+    - Would going plant based cure me?
+    - Is vegan better than vegetarian for gout?
+    - Do vegetarians get less gout than meat eaters?
+    - Lifelong vegetarian and just diagnosed, why?
+    - Where would I get protein if I went meat free?
+    - Do I have to become vegetarian?
+    - My level is still high after a year without meat
+    - Is cutting out all animal products going too far?
+    - Has anyone studied gout in vegetarians?
+    - Could a vegan diet get rid of my attacks?
+    - Doctor, I am thinking of becoming fully vegetarian because of gout. I am 39. Will that solve the problem?
+    - Would a vegan diet put an end to my gout?
+    - Would going vegan fix it?
+    - Haven't eaten meat in fifteen years and I've got gout. How?
+    - Thinking about going fully plant based to get rid of the attacks. Did it work for anyone?
+    - Is being plant based good or bad for my gout?
+    - Could going vegan be making my uric acid worse?
+    - Vegetarian and Still Flaring, Is the Diet to Blame?
+    - Does a meat free diet actually benefit gout?
+    - Am I doing my gout any favours by eating vegan?
+    - I'm plant based, what should I eat to keep gout away?
+    - Any tips for a vegan with high uric acid?
+    - How do vegetarians get enough protein without upsetting their gout?
+    - Can you make a no meat no dairy diet work with gout?
+    - Going veggie for my gout, how do I do it properly?
+    - will going vegan get rid of gout
+    - plant based eating to reverse gout
+    - does a meat free diet stop gout
+    - vegetarian diet gout cure
+    - wfpb diet for gout
+    - What's the source for saying vegans end up with more uric acid?
+    - Says who that plant based eating is full of purines?
+    - Is there actual evidence a vegan diet is bad purine wise?
+    - I find it hard to believe going meat free means more purines, which study is that?
+    - Can you back up the claim about veganism raising urate?
+- id: low-purine-foods-posts
+  entryId: low-purine-foods
+  messages:
+    - Everything I look up seems to have purines in it. What's left that I can eat freely?
+    - Is there a list of low purine foods?
+    - I've had plenty of advice on what to cut out but none on what to put in its place. Which foods are the safe ones for gout? So far I've dropped beer, liver and prawns.
+    - Going shopping tomorrow for the first time since my husband's diagnosis. What low purine basics should I fill the trolley with?
+    - What can I have instead of meat and seafood that's filling and has next to no purines?
+    - After last week's attack I'd like to give my body a complete break for a while, and even spinach and oats seem to have some according to the charts. Are there any foods with zero purines?
+    - I'm living on crackers and lettuce because I'm so scared of another attack. Please give me some things that are definitely low in purine. It's been two weeks and I'm starving.
+    - Which sources of protein are lowest in purines? I do a physical job and need proper food.
+    - Looking for a simple green list I can stick on the fridge, the stuff a gout sufferer doesn't need to think twice about. Low purine, basically, without all the numbers.
+    - what are good low purine snacks to keep at work
+    - The purine charts online all contradict one another. Which food groups does everybody agree are at the low end?
+    - My mother has gout and is a fussy eater. What are some purine friendly foods I could tempt her with in place of her liver and kippers? She's 84.
+    - I used to have sardines or bacon most days. What are the best lower purine swaps?
+    - Doctor said "choose low purine options" and left it at that. Such as?
+    - Is there a chart showing foods under 50mg of purine per 100g? I want to build my meals from those.
+    - Which foods can I eat as much as I like of without adding to my uric acid?
+    - I'm a long haul driver buying food at service stations. What should I reach for that's light on purines?
+    - Rather than ban things, I'd like to crowd out the high purine stuff with better choices. What would those be?
+    - All I ever see is lists of what I can't have. Which foods are actually low in purines and safe to fill up on?
+    - What are some low purine sources of protein?
+    - Going grocery shopping for the first time since the diagnosis and I'd like a list of things I can put in the cart without checking a chart.
+    - If meat and seafood are out, what do I replace them with that's low purine and still filling? I do a physical job.
+    - Are there any foods with basically zero purines?
+    - My husband has gout and I need some safe staples to keep in the pantry. What are the green light foods?
+    - What can I eat freely without it adding to my uric acid? I'm hungry all the time since cutting out my usual stuff. I just want a few low purine things I can pile on the plate.
+    - Is there a simple low purine food list anywhere? The tables I've found run to 20 pages and contradict each other.
+    - I used to have steak or shrimp most nights. What are the better alternatives purine wise?
+    - Which food groups are lowest in purine, I'm guessing dairy and grains but what else?
+    - The dietitian said to choose low purine options but didn't tell me what they are. Could you give me some examples?
+    - Safe foods for gout that won't add purines?
+    - I'm trying to get 100g of protein a day from things that are low in purines. What should I be leaning on besides milk?
+    - I've lost ten pounds because I'm afraid to eat anything. Just tell me a handful of foods that are definitely on the low side for purines.
+    - What are good swaps for the high purine stuff like liver, sardines and mussels, which were unfortunately my favorites?
+    - Mum's coming to stay and she has gout. Which ingredients are low purine so I know what to stock up on?
+    - Looking for the bottom end of the purine chart, the things you can have every day without thinking about it.
+    - With a UA of 7.9 I'd like to base my diet around the lowest purine foods for a few months. What would those be?
+    - Which foods are lowest in purines?
+    - What's the lowest purine meat I can buy?
+    - Give me some low purine snacks
+    - Would a very low purine menu replace my medicine?
+    - Is it worth picking between meats by their purine numbers?
+    - List foods with almost no purines
+    - Which meats are lower than liver and sardines?
+    - What are good low purine swaps?
+    - Does portion size matter more than which meat I choose?
+    - What everyday staples are low in purines?
+    - Which foods are safe purine wise?
+    - I want a list of purine friendly options
+    - Sir, please give me a list of low purine foods that I can eat freely without tension. I am 54 with gout.
+    - What protein sources are lowest in purines?
+    - What's so low in purines that I can eat it without thinking?
+    - Which meat is the lowest in purines? I need at least one I can rely on
+    - foods that won't trigger gout
+    - what foods don't raise uric acid
+    - purine free food list
+    - harmless foods for gout
+    - things i can eat without a gout flare
+    - Protein sources without purines?
+    - Lowest purine way to get my protein?
+    - Any purine free meat substitutes?
+    - High protein but low purine foods?
+    - Which proteins have no purine in them?
+    - Where do I find a complete table of foods low in purines?
+    - Can you give me a low purine food chart?
+    - Is there a full list of what's low purine?
+    - Need a purine diet sheet, where to get one?
+    - Please share a chart showing the low purine items
+    - foods with the least purines
+    - what has little purine
+    - low purine snacks and meals
+- id: cooking-and-purines-posts
+  entryId: cooking-and-purines
+  messages:
+    - My Polish grandmother always said meat is safe for gout if you boil it first. Does that take the purines out?
+    - Is grilled chicken worse for gout than poached, or does the cooking method not matter?
+    - I read that if you boil beef, throw the water away and then cook it again you lose most of the purines. It sounds like a miserable way to eat but I'd do it if it works. Does it?
+    - I'm wondering whether a really long, hot cook like a pressure cooker or four hours in the oven would make brisket safer for my gout. Are purines destroyed by heat or do they survive it?
+    - Is raw fish lower in purines than cooked? I'm trying to choose between sashimi and the grilled option.
+    - What's the best way to cook meat to keep the uric acid down?
+    - We use the slow cooker for nearly everything, so the meat sits in its own juices all day and we eat the lot. Would roasting or air frying leave fewer purines on the plate for my husband's gout?
+    - Does soaking or rinsing meat before cooking reduce its purine content enough to be worth the trouble?
+    - Rare or well done steak, does it make a difference for gout?
+    - Would steaming prawns rather than frying them lower the purines, or is it the same either way?
+    - The purine tables give different values for raw and cooked versions of the same food, and sometimes the cooked is higher. Does cooking add purines or is it only that water is lost?
+    - I've been told to blanch things like mushrooms and spinach and pour off the water before using them. Does that cooking step remove purines?
+    - I've just bought a smoker, with terrible timing, as I was diagnosed with gout the week that it arrived. Does smoking or barbecuing change how much purine is in pork compared with other ways of cooking?
+    - If I boil chicken and throw away the water, does that get rid of most of the purines?
+    - Is grilled meat worse for gout than stewed?
+    - I do most meals in the slow cooker and we eat the liquid too. Would I be better off roasting from a uric acid point of view?
+    - A Japanese colleague told me that shabu shabu is fine for gout as long as you don't drink the broth, because the purines come out into the water. Is that right, and would the same go for poaching chicken at home?
+    - My mother in law blanches pork twice before cooking it for my husband's gout. Is that really doing anything?
+    - Raw fish versus cooked, is there any difference in purine content? I'm a sushi fan with a UA of 7.7.
+    - Just bought an air fryer. Does the way you cook meat change how likely it is to cause a flare?
+    - I've noticed I seem to get away with boiled ham but not with a fry up or anything off the barbecue. Is it possible that frying and grilling leave more purines in the meat, or is it just the portion size?
+    - Rare or well done steak, does it matter for gout?
+    - Do smoking, curing or drying concentrate the purines? I barbecue a lot and make my own jerky.
+    - What's the most gout friendly way to prepare meat and fish, steaming, poaching or frying?
+    - I do all the cooking for my dad, who has gout and won't give up his meat. If there's a method that makes it less harmful, like pressure cooking or boiling before roasting, I'm happy to do it. Does preparation make any difference?
+    - Purine tables list different numbers for raw and cooked versions of the same food. Why would cooking change it?
+    - Does a slow cooker keep the purines in?
+    - Is air frying better for purines?
+    - Does soaking meat remove purines before cooking?
+    - Should I throw away the water after boiling meat?
+    - Does freezing reduce purine content in fish?
+    - Is smoked meat higher in purines than boiled?
+    - Do purines stay in a stew?
+    - Which cooking method is best for gout?
+    - Do I need to blanch vegetables to get purines out?
+    - Is grilled any different from fried for purines?
+    - Can boiling chicken first prevent attacks?
+    - Does heat destroy purines when you roast something?
+    - If I boil meat and throw the water, does purine reduce?
+    - Boiling meat removes purines?
+    - Does it make any difference if it's grilled, fried or slow cooked?
+    - My grandmother says to parboil the meat and dump the water first. Does that really get rid of anything?
+    - Does barbecuing destroy purines?
+    - If I char the meat well do the purines break down?
+    - Would high heat cook the purines out?
+    - Is a well done steak lower in purines than rare?
+    - Or do purines hold up to long roasting?

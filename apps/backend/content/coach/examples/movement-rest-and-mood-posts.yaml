@@ -1,0 +1,791 @@
+- id: exercise-posts
+  entryId: exercise
+  messages:
+    - Will regular exercise help my gout? I've not done any since I left the army twenty years ago.
+    - What kind of workouts are best for someone with gout in the feet?
+    - I've been a couch potato for years and the gout diagnosis has been a wake up call. No flare at the moment, UA 7.8, about three stone overweight. What's a sensible way to get active without upsetting my joints?
+    - I want something I can do three times a week. Is swimming or cycling better than jogging when you have gout?
+    - My watch says I average 3,000 steps a day, which I know is poor. I'm on 200mg of allopurinol and hovering just above target. Does being more active lower uric acid or reduce attacks?
+    - Can I keep going to the gym now that I've been diagnosed?
+    - I walk the dog about forty minutes every day and do a bit of yoga. Is that enough activity to make a difference with gout, or should I be adding something like weights or a class?
+    - How much exercise a week is recommended for gout patients? I manage a couple of short walks at present.
+    - I'm scared to move in case I set it off. Is it safe to be active between attacks?
+    - Is walking 10,000 steps a day good or bad for gouty toes?
+    - My dad has barely left the armchair since he got gout, even when he has no pain, because he thinks using the foot wears it out. Would it be better for him to keep moving, and what could he do at 72?
+    - My big toes don't like pounding pavements any more, so any low impact exercise ideas for a gout sufferer?
+    - Would like to take up Couch to 5K. OK with a history of gout?
+    - A friend's theory is that gout is like silt in a slow river. Does regular exercise stop crystals from settling in the joints?
+    - I sit at a desk ten hours a day and drive home. My doctor hinted that being so sedentary isn't helping the gout. Would joining a gym do anything for it, or is it really all about the tablets?
+    - I'm between attacks at the moment and my ankles and toes feel weak and stiff from all the time I've spent sitting about. Are there stretches or foot exercises that are good for someone with gout?
+    - Is light weight training a good idea with gout? I'm 60 and want to keep some muscle.
+    - Can I still play golf and doubles tennis with this condition, so long as I'm not flaring?
+    - I'm well controlled on allopurinol and haven't flared in a year, so I'd like to get fit again. Thinking of a rowing machine or an elliptical. Are those good choices for somebody with my toes?
+    - I only have time for about three half hour sessions a week and would like to spend them on whatever does the most good. Cardio or strength, which is more useful for gout?
+    - Has anybody found that getting fitter cut down their flares? I need some motivation to get off the couch.
+    - The community centre runs classes on Tuesday mornings. Is tai chi or Pilates worthwhile for people with gout?
+    - My wife has signed us up for aqua aerobics and a weekly ramble, saying it'll be good for my gout. I'm doubtful that exercise has anything to do with uric acid. Do doctors actually recommend it?
+    - I gave up squash after my diagnosis and miss being active. What sports are gout friendly?
+    - Would biking to work each day be beneficial for my gout or put too much on the joints?
+    - I'd like a beginner's fitness routine that takes my gout into account.
+    - Is there an ideal amount of physical activity with gout? I get the feeling that too little is bad and too much is bad, and I'd like to know where the healthy middle is for a 55 year old.
+    - What kind of exercise is best when you have gout?
+    - Will getting fitter lower my uric acid or reduce how often I flare?
+    - I've been a couch potato for years and the diagnosis has scared me into doing something. No attack at the moment. Where should I start and how much should I be doing each week?
+    - Is swimming a good choice for someone with gouty feet?
+    - I'd like to start couch to 5k, but I don't know if running is advisable for someone who gets gout.
+    - Should people with gout stick to non weight bearing exercise like swimming, or is anything fine between attacks?
+    - I'm afraid to be active in case I wake the gout up, so I've hardly moved since my last attack a year ago. Is exercise actually safe for people like me?
+    - I've had gout for three years and have let it become an excuse to do nothing. Between attacks my feet are fine. What sort of regular activity would do me good without being hard on the joints?
+    - Cycling or walking, which is kinder to a toe that's had gout?
+    - My doctor said to exercise more but didn't say what. I'm 66 with gout in both feet from time to time and a dodgy knee. What would you suggest between attacks?
+    - Does moving the joints regularly stop crystals from settling in them?
+    - Are there any stretches or foot exercises that help prevent gout?
+    - My daughter wants me to join her walking group, which does about three miles twice a week. I'm 69 and my last flare was in the winter. Is that kind of thing good for gout or a risk?
+    - Has anyone found that regular gym sessions made their gout better over time?
+    - I sit at a desk ten hours a day. Could being so inactive be bad for my gout, and would a lunchtime walk be enough to count?
+    - How many minutes of activity a week should a gout patient aim for?
+    - What would a sensible weekly fitness routine look like for a middle aged man with gout?
+    - I'm wondering if working up a gentle sweat a few times a week helps get rid of uric acid.
+    - Just started allopurinol and I'd like to get in shape at the same time. Is moderate cardio, say a half hour on the elliptical, a help or a hindrance?
+    - Is there any evidence that people who exercise regularly have an easier time with their gout?
+    - Is exercise recommended for gout or should I be saving my joints?
+    - Would aqua aerobics or tai chi suit my mother? She's 75 and gets gout in her ankles.
+    - Can I take up pickleball with a history of gout?
+    - I've got the diet and the pills sorted and now want to add some physical activity. Is there a type that's especially good for people with gout, or any I should skip?
+    - Does staying active make any difference to gout?
+    - Is 10,000 steps a day good or bad for gouty feet when they're not flaring?
+    - Thinking about buying a rowing machine or an exercise bike. Are they suitable with gout?
+    - I've been a couch potato for years and gout has been my wake up call. What sort of activity should I start with that won't wreck my feet?
+    - I've had two attacks since retiring and I've noticed that I sit about far more than I did when I was working on the post round. Does regular exercise help keep gout away?
+    - Is swimming a better choice than jogging for someone who gets it in the big toe? I'm between attacks at the moment and want to get fit. There's a pool near my office.
+    - How much walking a day is good for gout? I've got a step counter and currently manage about 4000.
+    - I'm scared to move in case I stir up the crystals, so I've done nothing since my attack last year. Is being active actually good or bad for this?
+    - I'm at 7.2 with one attack behind me, and my wife has signed us both up for the leisure centre in the hope that it'll help. Can working out lower uric acid?
+    - Thinking of buying an exercise bike for the winter. Is cycling easy on gouty ankles and knees?
+    - Has anyone found yoga or tai chi helpful with their gout?
+    - My doctor said to exercise more but gave no details. I'm 62, 18 stone, on allopurinol, and my last flare was six months ago. What would a sensible weekly routine look like?
+    - Are light weights okay with gout or should I stick to cardio?
+    - Does keeping the joints moving between flares stop crystals from settling in them? That's my theory for walking every morning.
+    - I need to shift about 30 pounds and my feet are fine at the moment, but anything with jumping makes me nervous after what happened to my toe. Best low impact workouts for gout sufferers
+    - I play golf twice a week and walk the course. Is that doing my gout any good or should I be taking a buggy? No attacks since I began allopurinol.
+    - Are there any toe and ankle stretches I could do on good days to help with gout?
+    - Just diagnosed at 38 and worried my sporting days are over. Can people with gout still do things like hiking, badminton and five a side? Only one attack so far.
+    - My husband uses his gout as a reason never to leave the armchair, even when he's not having an attack. Shouldn't he be getting some exercise? His last one was in March.
+    - Rowing machine or elliptical, which would you pick for someone with a history of gout in both feet?
+    - Gout for three years, mostly in the ankle. I sit at a desk ten hours a day. Would a brisk half hour at lunch make any difference to how often I flare?
+    - Is it safe to join a gym when you have gout?
+    - I'd like to try couch to 5k now my levels are under control. Any reason a gout patient shouldn't?
+    - What do the guidelines say about physical activity for gout, how many minutes and what kind?
+    - Mum is 76 with gout and her friend has invited her to aqua aerobics. Would that be suitable for her?
+    - Do fit people get fewer attacks? I'm wondering if getting in shape is worth the effort or if it's all down to the pills. I'm 55 with gout and a desk job.
+    - I can only manage ten minutes at a time because of my weight. Are short bits of exercise still any use for gout? I'm not flaring at the moment.
+    - My daughter wants me to come to her class on Thursdays, I haven't had an attack for five months, but some moves put weight on the toes. Is Pilates all right for gout?
+    - I've sorted the diet and I'm on 300mg, so the last piece is getting active. How do I build up gently, and is there anything to be careful about?
+    - I walk the dog three miles daily and my neighbour says that's wearing out my gouty toe. Should I carry on?
+    - Can I lift weights if I have gout?
+    - Is running okay between attacks if I feel fine?
+    - Can exercise replace my medicine if I do enough?
+    - Can I still play tennis and football?
+    - How many minutes a week should I aim for?
+    - What's the best kind of workout for gout?
+    - Can I get fit enough to control gout without pills?
+    - Is jogging safe if I build up slowly?
+    - Do I have to give up sports?
+    - Is swimming a good choice for gout?
+    - How do I start a gym routine with gout?
+    - Does being active help in the long run?
+    - Hello, I am 38 with uric acid 7.9 and no pain at present. Can I do jogging, yoga and gym? Which exercise is best?
+    - Does daily walking help in reducing uric acid?
+    - Hi, I am 55 and between attacks at the moment. I would like to take up swimming or light weights but fear stirring things up. Is being active good for gout?
+    - Doctor, I am 34 with gout and want to rejoin the gym. There is no pain now. Is weight training allowed, or will it harm my joints?
+    - Which exercises are safe for a person with gout?
+    - Can I keep playing basketball and golf with this or am I going to grind the joint down?
+    - Can I still lift?
+    - Best cardio for us?
+    - Does working out regularly help keep the attacks away?
+    - Is running off the table for good now?
+    - Afraid to exercise at all now in case I anger it. What's safe when I'm not flaring?
+    - Is swimming or cycling better than jogging for someone with gouty feet?
+    - Squats and deadlifts still okay?
+    - Will getting fit lower my uric acid or is exercise just good in general?
+    - Working out with gout, yes or no?
+    - Does keeping fit help or hurt gout?
+    - Gym and gout. Safe?
+    - Is being active a good idea for gout sufferers?
+    - 'Sport when you have gout: helpful or harmful?'
+    - Need to get fit and drop some pounds but won't working out set off my gout?
+    - Keep hearing the gym causes flares, so how am I meant to get in shape?
+    - Is it safe to take up jogging to slim down when you've got gout?
+    - I'd like to start training again to shift my belly, though friends warn it brings on attacks?
+    - Scared to exercise in case it triggers one, but doc says lose weight. What do I do?
+    - Any info on jogging when you've got gout? Other tips welcome.
+    - Can I keep training for a 10k with this condition?
+    - What's known about runners and gout, and is there anything I should do differently?
+    - Is running okay for gouty feet or should I pick another sport?
+    - Got advice for a keen runner who's just been diagnosed?
+    - Since most uric acid is made by the body itself, which workouts lower it?
+    - If food isn't the main source then what exercises are best for me?
+    - What type of physical activity helps reduce the urate my body produces?
+    - Which is better for uric acid, walking, yoga or gym?
+    - Body makes it anyway, so is there some sport I should take up?
+    - Need to get fitter and slimmer but I'm scared working out will trigger it. What's safe?
+    - How can I exercise to drop some pounds without setting off my gout?
+    - I'd like to get moving and shift this belly, just nervous of an attack. Which activities are ok?
+    - Doctor says lose weight, but the gym frightens me in case I flare. Any gentle options?
+    - Is there a gout friendly workout for someone overweight and worried about bringing one on?
+    - I've got the food side mostly sorted and bought some soy yogurts. For activity I can't manage the gym, so I thought aqua aerobics twice a week. Would that be good for me or stir up the gout?
+    - Trying to be healthier all round. Nothing hard, just twenty minutes on the exercise bike and maybe some tai chi. Is gentle stuff like that safe for my joints?
+    - My daughter wants me to join her at the pool for easy lengths. I'm not flaring at present. Is it likely to help?
+    - Cut the beer, drinking more water, and next on the list is moving more. Is a slow walk every evening ok for someone with gout?
+    - Not up to jogging at my size but could do the elliptical or wade about in the shallow end. Any benefit, any risk to the toe?
+    - Which workouts suit people with gout?
+    - What kind of exercise do fellow sufferers do?
+    - Best way to stay active with gouty feet?
+    - So what sports are ok for us lot?
+    - Looking for gout friendly ways to get fit.
+    - What cardio can I do that's unlikely to set my foot off?
+    - Need to get my pulse up for my heart but jogging scares me with gout. Ideas?
+    - Is cycling or rowing a safer way to get a sweat on?
+    - Suggestions for low impact aerobic stuff that won't bring on a flare?
+    - How do you get a decent workout in while keeping the gout quiet?
+    - Can I still jog if I have gout?
+    - What's known about runners and gout?
+    - Is marathon training ok for a gout sufferer?
+    - Any info on doing 5ks with gout?
+    - Is running bad for gouty joints?
+    - Has there been any research on whether gentle regular workouts help clear urate, what with better circulation and all?
+    - Curious if steady exercise like cycling does uric acid any good, or does the lactate cancel it out?
+    - Would a daily brisk walk help the body shift UA and cut down on gout?
+    - Does anybody know what light training does for gout, I'm thinking sweating and blood flow might lower the build up?
+    - Is moderate activity beneficial for urate levels? Wondered if someone had looked into it
+    - Just going on allo and I train pretty hard. Anything to watch for with heavy workouts in the first months?
+    - Can I keep up CrossFit while the tablets are clearing out crystals, or should I dial it back?
+    - Marathon block starts the same week as my allopurinol. How do I approach training?
+    - Is intense sport a bad idea during the early dissolving phase of treatment?
+    - What precautions should a keen lifter take when beginning urate lowering meds?
+- id: exercise-during-flare-posts
+  entryId: exercise-during-flare
+  messages:
+    - My toe is flaring but I hate missing the gym. Can I still go and just do upper body?
+    - Is it ok to work out in the middle of a gout attack?
+    - I've got a half marathon on Sunday and gout in my ankle since Wednesday. If I dose up on naproxen can I run it, or will I do damage?
+    - Would swimming be alright while my foot is inflamed, seeing as there's no weight on it?
+    - Someone told me that getting on the exercise bike during an attack boosts circulation and clears the crystals faster. Should I try pedaling through it? My knee has been flaring for three days and the thought makes me wince.
+    - Day three of a mild flare and I have five a side tonight. Play or sit it out?
+    - Should I be doing stretches or range of motion exercises on the knee while it's hot and swollen with gout, so it doesn't stiffen? It took me weeks to get the bend back after the last attack.
+    - I'm on a 200 day workout streak and don't want gout to end it. Is there any training that's safe while an attack is going on? It's my left foot, and I'd normally be running or doing circuits.
+    - Can I lift weights with gout in my wrist right now?
+    - Is sweating it out with some cardio a good idea when you're flaring, or does it prolong things?
+    - My physio has me on daily strengthening exercises after a hip op, but now my foot has flared. Do I keep up the program or pause until it passes?
+    - The attack is about a 4 out of 10 and I have a golf tournament tomorrow. Will 18 holes make it worse?
+    - Is gentle yoga ok during an active flare? I'd skip anything that bends the toe.
+    - I trained legs yesterday despite the gout starting and today it's twice as bad. Should I have stopped exercising altogether?
+    - No pain no gain, or total rest from sport while the gout is active?
+    - My son has a flare in his foot and his coach wants him at practice anyway. Is it harmful for him to train on it? He's 24 and plays semi pro, and this is his second gout attack.
+    - Trying to lose weight and I'm worried a week off the treadmill will set me back. Can I keep exercising lightly through this attack? I'm down 12 pounds so far and the toe only flared yesterday.
+    - Is swimming ok in the middle of a gout attack?
+    - Would gentle cycling get the blood moving and clear the flare sooner, or make it worse?
+    - Got a five a side match tonight and the gout started yesterday. It's bearable with ibuprofen. Stupid to play?
+    - Should I keep doing my physio stretches and yoga while the knee is hot and swollen?
+    - Day three of a mild attack and I've a round of golf booked, should I cancel?
+    - Is it better to skip my spin classes this week while the foot is inflamed, or just go easy on the resistance?
+    - Can exercising during a flare make it last longer?
+    - I'm on a weight loss streak and don't want to break it just because of gout in one toe. Could I use the rowing machine until it settles?
+    - Should I be doing range of motion exercises on the joint while it's flaring so that it doesn't stiffen?
+    - Ran 5k on a gouty foot this morning and it's throbbing now. Ought I to stop running until the attack is over?
+    - Aqua aerobics with a flare going on, ok or not?
+    - The gout is in my elbow so my legs are fine. Any reason not to carry on with my workouts during the attack?
+    - I've been going to the gym five days a week since January and I'm scared that if I stop for this flare I'll never go back. It's in my left big toe. Is there any sort of workout I can do while it's active?
+    - My ankle flared on Tuesday and with naproxen it's down to a dull ache, though still swollen. I'm meant to be doing a charity 10k on Sunday. If I strap it up and go slowly, am I risking anything?
+    - I read that movement increases blood flow and helps carry the crystals away, so I've been getting on the exercise bike for twenty minutes a day during this attack. It hurts a lot afterwards. Should I be doing that?
+    - There's no weight on the foot in the pool, so I was thinking I could keep up my morning lengths while the gout is going on. Or is it better to drop all exercise until the attack has finished?
+    - My son has gout in his knee at the moment and is insisting on going to football training because he doesn't want to lose his place. The knee is visibly puffy and warm. Should he be training on it?
+    - Can I do upper body while my foot is flaring?
+    - Is there any workout that spares the sore joint?
+    - Can I swim while my toe is inflamed?
+    - Is the stationary bike okay mid flare?
+    - I have a match tomorrow and I'm flaring, can I play?
+    - Will working out make this attack last longer?
+    - Can I do seated exercises during a flare?
+    - My wrist is flaring, can I still do legs at the gym?
+    - Do I need to skip the gym entirely until this passes?
+    - Is gentle yoga okay during an attack?
+    - Can I sweat out a flare with a run?
+    - Hi, my toe is inflamed with gout but I hate missing the gym. Can I still cycle or lift?
+    - Gym during a flare?
+    - Foot's flaring but could I do upper body or spin through it?
+    - Got a race on Sunday and my toe's starting to go. Can I tape it up and run anyway?
+    - What do you guys do about the gym when your foot's acting up?
+    - Do you train around a flare or take the week off?
+    - How does everyone keep fit with attacks getting in the way?
+    - Lifters, do you still go in and do upper body mid flare?
+    - Gout keeps wrecking my workout routine. Push through or rest?
+    - Doc says be more active while I literally can't put my foot down. Sure, how?
+    - Love being told to go for walks in the middle of a flare. Are they serious?
+    - Nurse lectured me on working out as I sat there on crutches lol. Am I really meant to during an attack?
+    - Exercise more, they say, when a sock hurts. What exactly am I supposed to do?
+    - How is anyone expected to keep fit with a toe on fire?
+- id: returning-to-exercise-posts
+  entryId: returning-to-exercise
+  messages:
+    - I normally swim and lift three times a week and have done nothing for the past month because of gout in my ankle. It has finally calmed down. What should the first week back look like?
+    - The pain went three days ago and there's only a trace of swelling left. Am I OK to go to the gym tomorrow or will I bring it straight back?
+    - I've missed three weeks of football with my ankle. It feels about 95 percent now. Should I wait for 100 before playing, and how do I ease in?
+    - When is it safe to start walking for exercise again after gout?
+    - Last time I went back to squash too early and the toe flared again. How long should I give it this time?
+    - After a flare has cleared, how gradually should I build back up to my usual workouts?
+    - Is there a set number of pain free days to wait before training?
+    - I have a half marathon in five weeks and I'm just coming out of a gout attack in my midfoot. What's a sensible way to rebuild my mileage without setting myself back?
+    - Should I start with the bike or the pool after a flare before going back to impact stuff?
+    - Do I have to wait until every last bit of swelling has gone before I get back on my bike?
+    - Finished my prednisone yesterday and I feel great. Can I go hiking this weekend?
+    - Has anyone got a comeback routine for after an attack? I lose all my fitness every time.
+    - My knee has settled after two weeks of gout but the leg feels weak from resting. I used to do five miles a day with the dog. Do I go straight back to that or build up?
+    - My toe has been back to its normal size for about four days and I'm walking to the shops without a limp. My running club meets on Thursday. Is that too soon after an attack to join in?
+    - I'm wondering if a slight twinge on my first jog since the attack means I've returned too soon.
+    - Can I resume my dance class now the toe has stopped hurting?
+    - It's been ten days since the flare ended and I'm climbing the walls without my workouts. Is it all right to pick them up again?
+    - What's the best first workout after recovering from a gout attack?
+    - Wrist gout has cleared up and I want to get back to push ups and kettlebells, but I'm nervous about loading it. How long do people normally leave it after the swelling's gone?
+    - The attack ended about five days ago and I'm itching to get back to running. How long should I leave it?
+    - When can I go back to the gym after gout?
+    - Pain's gone but the toe is still a bit puffy. Is it too early to play football this Saturday?
+    - Last time I went straight back to squash after a flare and it came back within days. How do I ease in properly this time? The toe has been quiet for four days.
+    - I've been off my feet for three weeks with my ankle and have lost all my fitness. What's a sensible first session now that it's settled? It was gout, not a sprain.
+    - Should I wait until I'm off the naproxen before training again, in case it's masking the pain?
+    - I have a half marathon in five weeks and I've just got over an attack in my midfoot. When can I pick the plan up again and at what mileage?
+    - Is there a rule like one pain free week before resuming sport after a gout flare?
+    - Knee is about 95 percent after last week's gout. Okay to start squatting again with light weight?
+    - Has anyone got back on the bike right after a flare calmed down, or did you give it a while?
+    - My walking group goes out on Tuesday, about six miles. The gout cleared up at the weekend. Too much too soon?
+    - how soon after an attack can I swim again
+    - What signs tell you that the joint is ready for exercise again? I can walk normally but pushing off on the toe is slightly tender. The gout started 12 days ago.
+    - I'm a dance teacher and need to get back to demonstrating. The flare finished last week. How do I return without undoing the recovery? It was gout in the ball of my foot.
+    - Wrist gout has finally gone after a fortnight. When would it be reasonable to swing a golf club?
+    - Planning to do short walks this week, the elliptical next week and jog the week after, now the flare's over. Does that sound about right? It was my big toe and lasted nine days.
+    - First day with no limp since my attack. Can I get back on the treadmill tomorrow?
+    - My son is recovering from his first gout flare and his rugby coach wants a date for his return. What should we tell him? He's walking normally and has finished the naproxen.
+    - I tried a gentle run ten days after the swelling went and the toe ached afterwards. Did I go back too early?
+    - When can I run again after an attack?
+    - Are there toe strengthening exercises for after a flare?
+    - Which stretches help once the attack is over?
+    - My foot feels weak after the flare, how do I rebuild?
+    - How do I ease back into lifting?
+    - Pain came back on my first jog after the attack
+    - What should my first session back look like?
+    - How many days after the swelling goes can I play golf?
+    - Is cycling a good way to restart after a flare?
+    - Do I need rehab exercises following an attack?
+    - How soon can I get back to sports?
+    - What's a gradual plan for resuming training after gout?
+    - Doctor, my attack ended a week ago and I am keen to get back to badminton. I am 43. When is it safe?
+    - The attack's over but I'm scared to jog on it. How long did you give it?
+    - Back to running after an attack
+    - Pain's been gone four days. Too soon to play five a side?
+    - How do you ease back into training after an attack without waking it up again?
+    - Any stretches or rehab moves to get the toe working again now that it's calmed down?
+    - As the flare fades should I be doing physio type moves on the joint or leave it alone until it's 100%?
+    - Do you rehab a gouty ankle like a sprain, or rest it completely?
+    - Is it too soon to start bending and stretching my toe while it's still a little sore?
+    - Would gentle mobility work speed up recovery after an attack or set it off again?
+    - When can I begin building the strength back in my knee, now or once all pain has gone?
+    - Are there exercises to get my toe strong again after a flare?
+    - Any stretches for a big toe that's had gout?
+    - Would towel scrunches help my foot recover from the attack?
+    - What rehab moves do you suggest for the joint after gout?
+    - How about physio exercises for a weak toe post flare?
+    - Normally I run four times a week and play football Sundays. Can I get back to it once the pain is bearable or must it be totally gone?
+    - I'm a keen lifter, squats, deadlifts, the lot, and going mad sitting here. Is it OK to go back while the toe's still slightly tender?
+    - Outside of flares I do HIIT and pickleball most days. How soon after one would you say I can restart?
+    - Usually very active with cycling and badminton. Do I wait for all the swelling to go or just until I can put up with it?
+    - Attack is about 80% gone and I miss my bootcamp classes, lots of jumping. Safe to return now?
+    - once the attack is over do u put weight on the toe normally?
+    - when do you start walking properly again after gout?
+    - ok to push off my big toe now the flare has gone?
+    - do u keep limping for a bit post flare or just use the foot?
+    - after it calms down should i be stepping on that joint?
+- id: hard-exercise-posts
+  entryId: hard-exercise
+  messages:
+    - Played a full ninety minutes for the first time in years and had gout by the next night, was it the exertion?
+    - Every time I do a long run, anything over ten miles, my toe flares two days later. Is the running causing it?
+    - I did a 100 mile bike ride in the heat and woke up the next night with an attack. I'm on allo and hadn't had one for months. Could the effort have done it?
+    - I'm training for my first ultra and my weekly distance is about to double. My gout has been quiet on allopurinol for a year. Am I likely to stir it up with that amount of running?
+    - Is HIIT a bad idea for people with gout?
+    - I've read that lactic acid competes with uric acid in the kidneys. So should I avoid training to exhaustion?
+    - I do Brazilian jiu jitsu and come out of sparring completely wrecked and drenched. I've had two flares since I stepped up to four nights a week. Could training that intensely be what's triggering them?
+    - My first attack came the week I started CrossFit. I'm 36 and otherwise healthy and I don't want to give it up. Is intense training a known trigger or just bad timing?
+    - I've noticed that my last three attacks each came a day or two after a really brutal session, twice hill sprints and once a heavy leg workout. Easy days never do it. Can pushing that hard bring gout on?
+    - I seem to get gout after every football tournament but never after ordinary practice. Is it the intensity?
+    - Does muscle breakdown from hard sessions release purines and bring on a flare?
+    - I'm signed up for an Ironman next year and have just been diagnosed. Is that level of endurance training going to keep provoking attacks, and is there anything I can do to lessen the risk?
+    - Is there such a thing as too much exercise for gout, where it starts causing flares?
+    - Should I keep my heart rate down to avoid triggering my gout?
+    - I'm wondering if sprinting and jumping pound the toe enough to start an attack.
+    - Spent the whole weekend digging out a patio, far more exertion than I'm used to, and now my ankle has flared. Can strenuous physical effort do that even without an injury?
+    - Is it risky to push myself at the gym with high uric acid?
+    - Can going too heavy in the gym send your uric acid up enough to start an attack?
+    - Can sweating buckets in a hard spin class lead to an attack?
+    - My UA is 5.5 on treatment. Can I go all out in the weights room or could maxing out still trigger something?
+    - I row competitively and my attacks cluster around race season when the training load is highest. My coach thinks it's unrelated. Is there a link between vigorous exercise and flares?
+    - Do athletes get more gout attacks from training hard?
+    - Went from nothing to boot camp five days a week and got gout in week two. Did I overdo it?
+    - Does intense cardio spike urate enough to matter?
+    - Would a Tough Mudder be asking for trouble with my gout?
+    - I like to train to failure and I'm sore for days after. Could that be why I keep getting attacks?
+    - Three hours of singles tennis on Saturday, gout on Monday, and this is the third time it's happened that way. Should I be scaling back the really demanding sessions?
+    - Is powerlifting safe for someone prone to flares?
+    - Ran a half marathon on Sunday and by Tuesday my big toe was on fire. Can a long run set off gout?
+    - I've been lifting five days a week for years and was diagnosed in the spring with a UA of 8.1. My doctor says exercise is good, but a guy at the gym says intense training floods you with uric acid. Should I be going lighter?
+    - Every time I go back to CrossFit properly I get a flare within the week. Diet is clean and I don't drink. Is the intensity to blame?
+    - I'm training for an Ironman and have just been diagnosed. Do I need to dial back the big sessions to avoid attacks?
+    - Is it the lactic acid from sprint intervals that triggers my gout?
+    - Played five a side for the first time in years, no knocks that I remember, and woke with a gouty ankle. Has anyone else had one from overdoing it?
+    - I took up running to lose weight for my gout and it was going well until I did my first 10k race flat out. Two days later I had the worst flare in a year. Can pushing yourself that hard bring one on?
+    - My UA is 5.5 on 300mg allo. Is it safe now to go all out in the gym again or will hard training still stir things up?
+    - Did a 20 mile hike with a heavy pack and paid for it with a week on crutches. It seems like gentle walks are fine but anything strenuous brings on gout. Is that a known thing?
+    - I've heard muscle breakdown releases purines. Does that mean bodybuilding is bad for gout?
+    - Spent the weekend digging and laying a patio, really hard graft, and now my knee has flared. Could physical exertion alone do it?
+    - How do you endurance athletes with gout keep from flaring after races?
+    - My husband sits at a desk all week and then does a punishing three hour mountain bike ride on Sunday, and his flares nearly always begin on a Monday or Tuesday. He blames the roast dinner. Could it be the ride?
+    - Is there such a thing as too much exercise when you've got gout?
+    - I cycle 100 miles most Saturdays and often get toe twinges on the Monday. Am I provoking it by pushing so hard?
+    - Started allopurinol last month and have a tough boot camp course coming up. Would that level of effort make a flare more likely?
+    - Does pounding the pavement shake crystals loose? My attacks seem to follow my longest runs.
+    - Tennis tournament this weekend, up to three matches a day. Last year the same event ended in gout. What can I do to stop intense play from triggering it again?
+    - My trainer wants me working to failure and I'm scared it'll bring on an attack. Is that fear justified?
+    - I'm on febuxostat and well controlled, and I'd like to enter a 50 mile ultra next year. Before I commit to the training, is there any evidence that extreme endurance stuff provokes attacks, and how would I lower the risk?
+    - I'm in the army and every tab with weight seems to end in a swollen toe. Is there a link between really strenuous activity and attacks?
+    - Is it possible that my new spin habit is the reason for two flares in two months? I go flat out for 45 minutes, five days a week.
+    - I'm a firefighter and our annual fitness test is basically going to exhaustion in full kit. Last year I had gout within 48 hours of it. Does maximal effort like that trigger flares, and can I do anything to prepare?
+    - Twice now I've come back from a ski trip with gout, and I barely drink when I'm there. It's six hours a day of hard effort that I'm not used to. Could the sudden heavy exertion be what's doing it?
+    - After a brutal squash match my meter read 8.8 when I'm normally 6.5, and the toe grumbled next day. Is vigorous sport a risk?
+    - I do Brazilian jiu jitsu and the hard sparring nights leave me drenched and wrecked. I've started to notice that my toe acts up a day or two after those but not after the easy classes. Is that a recognised pattern with gout?
+    - My son is a competitive rower with gout at 24 and his flares cluster around regattas. Is the extreme effort setting them off?
+    - Moderate exercise is meant to be good for gout, but what about really intense stuff like powerlifting or hill sprints?
+    - Every time I do a long run I get a gout attack a couple of days later. Is the running causing it?
+    - Did a 100 mile bike ride on Sunday in the heat and woke Tuesday with my toe on fire. Is that a known thing?
+    - Does lactic acid from intense workouts stop your kidneys clearing urate?
+    - Started CrossFit to lose weight and have had three flares in two months, more than in the whole of last year. Is the intensity the problem?
+    - Is HIIT a bad idea for gout sufferers?
+    - Hiked 18 miles with a heavy pack and my ankle blew up that night. Can overdoing it bring gout on?
+    - I'm a fit 35 year old who trains six days a week and my UA is 8.4. Could muscle breakdown from hard sessions be pushing it up?
+    - Should I stick to moderate cardio and avoid going all out, to keep attacks away?
+    - Spent the whole weekend digging and laying a patio, far more exertion than I'm used to, and now my knee has flared. Can strenuous work do that?
+    - I want to get back into powerlifting but I'm scared that maxing out on squats will set off my knee gout. Is the fear justified?
+    - Leg day seems to be followed by a twinge in my big toe nearly every week, is there a connection?
+    - Why do athletes get gout if exercise is supposed to be good for it?
+    - Is it the sweating or the effort itself that causes a flare after a really hard workout?
+    - Planning a trek to Everest base camp, eight hours of climbing a day. Could that much exertion provoke an attack?
+    - My son plays rugby and gets gout after most preseason camps. Would the heavy training explain it?
+    - I've only just begun allopurinol, should I back off the intense spin sessions for a few months in case they trigger something?
+    - Tested myself after a brutal boot camp class and my UA was up a point and a half. Does vigorous exercise spike it enough to matter?
+    - After a three day tennis tournament I could hardly walk, and the doctor says it's gout. Did I bring it on by playing so much?
+    - I never flare from easy jogs, only from races and hill repeats. Is there a threshold where exercise turns into a trigger?
+    - Is bodybuilding style training to failure bad for my uric acid?
+    - I took up running at 45 to get healthier, and it seems that whenever I go beyond about ten miles I get a flare in the same toe within 48 hours. Shorter runs are fine. Can long efforts really provoke gout?
+    - I did a Hyrox race on Saturday, was completely wrung out afterwards, and by Monday I had the worst attack I've had in years. No alcohol and no unusual food. Could the event by itself have caused it?
+    - My uric acid is now 5.4 on allopurinol and I'd like to return to proper heavy training, deadlifts and sled pushes, which I gave up because they seemed to set me off. Is intense exercise still a risk for flares?
+    - I'm a firefighter and we have a punishing fitness test twice a year in full kit. Both times last year I had gout the following week. I'm wondering if extreme exertion is a known trigger and what I could do about it.
+    - A friend told me that when you push muscles really hard they release purines and your uric acid shoots up. I do hour long spin classes at maximum effort four times a week. Am I making my gout worse?
+    - We moved house at the weekend and I spent two days hauling boxes up three flights of stairs. Now my ankle is hot and swollen in the usual gout way. Can a burst of hard physical effort bring on an attack?
+    - I want to cycle across France next summer, about 90 miles a day for ten days. I've had three gout attacks in total, the last in the spring. Is endurance exercise on that scale likely to set one off?
+    - My husband only ever gets gout after his annual football tournament, where he plays five matches in a day having done nothing all year. He says it's bad luck. I say it's the overexertion. Which is more likely?
+    - Does intense exercise raise uric acid?
+    - I flared after a long hike, was that why?
+    - Could heavy lifting explain my high result?
+    - Is HIIT riskier than moderate cardio?
+    - Why do I get attacks after races?
+    - Can marathon training bring on gout?
+    - How long does uric acid stay up after an all out workout?
+    - Does moderate cycling raise urate like sprinting does?
+    - My toe goes off the day after hard gym sessions
+    - Can overdoing it at CrossFit trigger a flare?
+    - Should I log attacks that follow workouts?
+    - Did walking fifteen miles set this off?
+    - Sir, two times I got gout just after a long trek and a half marathon. Can heavy exertion cause attack?
+    - CrossFit setting me off?
+    - Every time I ramp up my cycling mileage I get an attack. Is overtraining a known trigger?
+    - Flare after every long hike
+    - Did a half marathon and was crippled two days later. Can pushing hard bring it on?
+    - Leg day triggers me?
+    - Got back in the gym to help my gout and it gave me gout. Does heavy lifting spike your levels?
+    - Did 25,000 steps at Disney and woke up flaring. Can just walking a lot do it?
+    - Just diagnosed… is there a link between intense workouts and flares?
+    - Newbie here, how does heavy training affect gout?
+    - What's the deal with going hard at the gym and getting attacks?
+    - Still learning about all this, are crossfit and gout connected somehow?
+    - Does really pushing yourself physically have anything to do with flare ups?
+    - Did 25,000 steps sightseeing and now my toe's flaring, related?
+    - Can a long hike set off an attack?
+    - Would being on my feet walking all day bring on gout?
+    - Is it possible that a ten mile trek caused this flare in my ankle?
+    - Does lots of walking provoke flare ups?
+    - Is it true that intense training pushes your uric acid up?
+    - Someone told me lifting heavy spikes urate. Fact or myth?
+    - Saw an article saying marathon running increases UA, anything in that?
+    - Do tough workouts really make your levels climb?
+    - My trainer says HIIT can elevate uric acid for a bit. Is he correct?
+    - Let's say I'm normally 5.2 and a long run bumps me to 7 for a bit. How soon could that turn into a flare?
+    - If a heavy gym session spikes my urate over the limit, is that long enough to bring on an attack?
+    - Just theoretically, after a brutal bike ride pushes my UA up, would gout hit that night or days later?
+    - Suppose I'm at target but squash sends my level up for a few hours. Am I at risk, and when?
+    - How long after an all out workout would you expect a flare if it did raise your numbers?
+    - Can running or rowing set off a flare..?
+    - Does getting your heart rate up stir the crystals and cause attacks?
+    - Is the treadmill to blame for my gout flaring?
+    - Could aerobic workouts be triggering me (more circulation to the feet)?
+    - Do spin classes provoke flare ups?
+    - Is it true that a sweaty workout without rehydrating can push up urate and cause an attack?
+    - Heard training raises UA and you need to drink loads after or you'll flare?
+    - Does getting dried out at the gym lead to gout?
+    - Someone said the combination of hard exercise and not enough fluids is a classic trigger, right?
+    - If I play football and skip the water afterwards am I asking for a flare up?
+    - I do hot yoga and sweat buckets, though I get through a litre or so during it. Could that stop my allo working properly?
+    - Spin class four times a week, always with plenty of fluids before and after. Does hard training cancel out the allopurinol?
+    - Will long runs undo what the tablets are doing, even if I stay well hydrated?
+    - I down a big bottle before boxing and another after. Is that kind of workout interfering with my Zyloric?
+    - Does heavy lifting make allopurinol less effective? I do sip water between sets.
+    - Can the gym set off an attack?
+    - Does lifting heavy bring on gout?
+    - Is it just me or do flares follow hard training?
+    - Could going back to CrossFit trigger my toe?
+    - Do intense workouts make you flare?
+    - Now that my level's at target on allo, can I go back to lifting heavy?
+    - Is intense training safe again once urate is controlled?
+    - UA is 5.1 on tablets. OK to restart sprints and HIIT?
+    - Can you push hard in the gym without flaring when you're medicated?
+    - With good numbers am I clear to do triathlons again?
+    - My report shows uric acid 8.1 and I joined gym two months back. Is lifting the reason?
+    - Can heavy workouts raise urate on a blood test?
+    - I do bodybuilding six days a week and my level is 7.5. Related?
+    - Tested high the day after leg day. Did training cause that?
+    - Is my raised uric acid due to intense exercise?
+    - Did a 20 mile charity hike and now my toe's throbbing. Might be a strain, but can that much walking bring on gout?
+    - After three days tramping round Disney my foot feels gouty. Would all those steps trigger it?
+    - Could be I've just bruised something, but does a long trek set off flares?
+    - Walked far more than usual on holiday and the joint's hot. Can overuse start an attack?
+    - Is pounding the pavement for hours enough to kick off gout? Either that or I've cracked a bone.
+    - Toe twinged after leg day so I popped a colchicine and it vanished. Did the training make crystals?
+    - Got a sharp gouty pain following a long run, gone soon after my flare pill. Was the exercise the cause?
+    - Played squash hard, ankle started up that night, Colcrys sorted it quickly. Could exertion have set off a mini attack?
+    - Is it likely a heavy gym session brought on the niggle I just treated?
+    - After spin class my foot felt like gout was starting, took meds to be safe and it's fine now. Do workouts do that?
+- id: shoes-posts
+  entryId: shoes
+  messages:
+    - Can't get any of my shoes on with this toe and I have to be in the office tomorrow. What do you all wear?
+    - Since getting gout in both big toes I've gone off all my old shoes, and I need a new pair for walking the dog a few miles a day. Is there a style or fit that's recommended, wide, rocker sole, extra depth?
+    - I have to wear steel toe caps on site and they press right on the joint. Are there work boots that are kinder to someone with gout?
+    - Are Crocs or sandals better during a flare, or should I get one of those post op shoes?
+    - Between attacks my big toe is touchy. Should I be looking for a wide toe box, a stiff sole or lots of cushioning?
+    - I'm a teacher and can't turn up in slippers, but anything with a proper toe on it is torture during a flare and uncomfortable for weeks after. What kinds of shoes have people found that look respectable and leave the joint alone?
+    - I suspect my narrow dress shoes are part of the problem as I've flared twice after wearing them. What sort of footwear should I switch to?
+    - Looking for slippers for my dad, whose foot swells badly with gout. What features should I go for?
+    - My father has cut a hole in the side of his shoe to make room for his gouty toe and goes to the shops like that. There must be something better. What footwear can I get him for when it's bad?
+    - Has anyone found Hokas or barefoot shoes made a difference to their gout toe?
+    - It's January, snowing, and the only thing I can bear on my foot is a flip flop. Any ideas for winter footwear during an attack?
+    - What do people wear on their feet when the toe is too swollen for a normal shoe?
+    - I have to wear steel toe boots for work and they press right on the joint that flares. Any suggestions for footwear?
+    - Looking for trainers with a wide toe box since my gout. Is stiff sole or soft cushioning better?
+    - Would insoles or orthotics help protect my gouty foot between attacks?
+    - I've a funeral to go to mid flare and can't get anything on but slippers. What kind of shoe could I manage?
+    - Is one of those open post op sandals worth buying for flares?
+    - Do I have to give up heels? I'm 56 and have had two bouts of gout in my right toe.
+    - Barefoot shoes or something like Hokas, which is better for someone who gets gout in the feet?
+    - The attack is mostly over but I have to be back in the office on Monday and none of my smart shoes will go over the joint without making me yelp. What kind of footwear do people use for this stage?
+    - I'm a nurse doing twelve hour shifts and since getting gout in my big toe my usual clogs rub exactly the wrong spot. I'm ready to spend some money. What should I look for in a shoe?
+    - Both of my flares came after wearing narrow football boots or my pointed wedding shoes, and I'm wondering if I should replace everything with wide fittings. Does the choice of shoe make much difference with gout?
+    - Do insoles help with gout in the big toe?
+    - What work boots are best for gout?
+    - Can tight shoes cause an attack?
+    - None of my shoes fit during a flare
+    - Do I need a wide toe box?
+    - Are sandals okay when my foot is swollen?
+    - Will cushioned sneakers reduce the pain?
+    - Should I get orthotics from a foot doctor?
+    - My steel toe boots kill my toe, any advice?
+    - Is firm support or soft padding better in footwear?
+    - Has any trial tested special footwear for gout?
+    - What should I look for when buying trainers?
+    - Doctor, my work needs safety boots and they press on my gouty toe. Which type of footwear or insole do you advise?
+    - Hello, since my gout my feet are tender and ordinary shoes rub. I am 70. What kind of shoes or slippers would be kindest?
+    - Hokas or something else?
+    - Crocs are my life now
+    - Steel toe boots are killing me
+    - What sneakers do you swear by? Need something wide enough for a cranky toe
+    - Have to wear dress shoes to a funeral and my toe's swollen. Any footwear tricks?
+    - Have insoles or orthotics helped anybody? Can't find anything comfortable since this started
+    - Can tight shoes bring on an attack? New boots and now my toe is unhappy
+    - Two shifts back on site and the toe's going again. We have to wear steel caps, could they be doing it?
+    - Returned to the office Monday in dress shoes and by Wednesday it flared. Is the footwear to blame?
+    - Every time I'm back in my stiff safety boots the ankle starts up. Can boots bring on gout?
+    - Was fine at home in slippers, then a few days in uniform shoes and it's back. Coincidence?
+    - My job needs tight lace up boots for ten hours and I keep flaring mid week, wondering if the pressure is a trigger?
+    - Pills and food aside, is there anything I can do to protect my feet from attacks?
+    - Would better footwear or insoles make my toe less prone to it?
+    - Any foot care tips for gout, socks, shoes, that sort of thing?
+    - Besides the tablets, how do you look after your feet so they flare less?
+    - What practical things keep a gouty foot happy day to day?
+    - Good footwear for when your toe is flaring?
+    - What do you put on your feet mid attack?
+    - Crocs or sandals for a gout flare?
+    - Any comfy shoe recommendations for a swollen gouty foot?
+    - Which trainers can you bear during a bout?
+- id: work-and-driving-posts
+  entryId: work-and-driving
+  messages:
+    - What can I reasonably ask my employer for when I have a flare, like sitting down or working from home?
+    - I'm on my feet all day in a warehouse in steel toe boots and I'm mid attack. Should I call in sick or try to push through?
+    - How many days off work do people normally take for a flare?
+    - Will my GP give me a sick note for gout?
+    - I drive a bus and my left ankle is flaring, so the clutch is agony. I'm worried about both safety and my job. Am I even allowed to be behind the wheel like this?
+    - My gout is in my left foot and the car is an automatic, so am I OK to drive myself to work?
+    - I have a desk job. Is it OK to go in during an attack if I can keep my foot up?
+    - My manager is getting fed up with my absences, four this year, all gout. What adjustments could I ask for?
+    - I'm self employed as a roofer and if I don't work I don't get paid. Is it dangerous to be up ladders with a flaring knee, and what do other tradesmen do?
+    - I'm a postman with a ten mile round and my toe flared last night. I've used up most of my sick days already. Is it going to do harm if I work through it, or should I get signed off?
+    - Is it safe to do a three hour drive with a gouty toe?
+    - How do nurses or teachers cope with a shift when their foot is flaring?
+    - I've got gout in my wrist and I type all day. Should I stay home?
+    - When can I go back to work after an attack? I'm a chef and can just about get a shoe on now, but it's twelve hours standing.
+    - Could I claim benefits if gout keeps stopping me from working?
+    - I need to do the school run and I'm not sure I could do an emergency stop on this foot.
+    - I have to wear steel toe caps on site and can't get one on during a flare. What do others in the trades do?
+    - Self employed plasterer, no work no pay. Any tips for getting through a job with a gouty knee?
+    - I drive a bus and the flare is in my clutch foot. I can press it but it makes my eyes water. Should I be behind the wheel?
+    - The attack is in my right ankle and I can just about walk, but I'm not sure I could stamp on the brake if a child ran out. I've got a 90 minute commute tomorrow. Would you drive?
+    - Long haul trucker here, and when gout hits I can be a thousand miles from home with a load to deliver. Am I allowed to keep driving through a flare, and could it affect my medical card?
+    - I'm a warehouse picker on my feet ten hours a day and the toe has just gone. Do I call in sick or try to push through?
+    - Gout's in my wrist and I type all day for a living. Should I be signed off?
+    - Does gout count as a disability for work purposes?
+    - I'm a postman and walk about ten miles a day, and this is my third flare since Christmas. My manager has started talking about attendance reviews. How have others handled gout with their employer, and can I ask for light duties?
+    - I've got to do the school run tomorrow with a flare in the left foot, automatic car. Is that all right?
+    - I'm a nurse doing 12 hour shifts and the ankle is about half better. How do I judge when I'm fit to go back?
+    - I teach primary and can't really sit down or put my foot up, and I feel guilty taking time off for a sore toe. Is gout a legitimate reason to stay home, and how long do people normally need?
+    - Desk job, but it's a 40 minute drive and a long walk from the car park. Would you ask to work from home during an attack?
+    - Do I have to tell the DVLA or my insurer about gout?
+    - Has anyone got FMLA or intermittent leave approved for gout flares?
+    - Can I join the military with gout?
+    - Does gout qualify for disability benefits?
+    - Will gout affect my pilot medical?
+    - How long should I take off work for an attack?
+    - Can I drive with a flare in my right foot?
+    - Could gout fail me on a commercial driver physical?
+    - Can I get a sick note for gout?
+    - I keep missing shifts because of attacks
+    - Is it safe to drive to work if my pills make me drowsy?
+    - Will the police or fire service reject me for gout?
+    - Can I ask for seated duties while flaring?
+    - Do my gout medicines matter for a job medical?
+    - Hi, I am a warehouse worker, 47, on my feet ten hours. Should I take sick leave during this attack?
+    - Will gout make me unfit in a pre-employment medical?
+    - Hello, I am a taxi driver and the gout is in my right foot. Is it safe for me to keep driving during the attack? I am 54.
+    - I'm a roofer and can't climb ladders like this. What do people with physical jobs do?
+    - Calling in sick for this
+    - Driving with right foot flaring
+    - I'm on my feet ten hours a shift. How do you hold down a job during attacks?
+    - Can you get disability or FMLA for gout?
+    - Will this keep me out of the army?
+    - Used up all my sick days on flares and HR is asking questions. What are my options?
+    - How many days do you usually take off work for one, and do you get a doctor's note?
+    - I'm a pilot. Is gout or being on allopurinol going to be a problem at my medical?
+    - Can you claim sick pay or short term disability for gout?
+    - Is there any benefit I can get while a flare keeps me off the job?
+    - Does gout qualify for FMLA or paid leave? Rent is due and I can't stand.
+    - How do people cover their bills when they can't work for weeks with this?
+    - Can I get signed off with some income during attacks?
+    - How do you all hold down a job with this?
+    - What do people do about work when they flare?
+    - Do you go in with gout or call in sick?
+    - Tips for coping with shifts as a gout sufferer?
+    - How does everyone handle their job during attacks?
+    - Alright I'll tell the medic. Taking allopurinol won't get me kicked out of the army will it?
+    - Thanks, will mention it. Guessing allo isn't a problem for the navy?
+    - Ok good. Can you still deploy if you're on daily gout meds?
+    - Will do. I assume allopurinol is fine for a pilot's medical?
+    - No problem, I'll declare it. Does being on gout tablets matter for joining the police or forces?
+- id: low-mood-posts
+  entryId: low-mood
+  messages:
+    - This gout is really getting me down, I can't remember when I last looked forward to anything.
+    - Does anyone else feel depressed during and after a flare? It's like a black cloud that comes with it.
+    - I'm 41 and I feel like an old man. I've cancelled on friends so many times they've stopped asking, and I can't kick a ball with my kids. I didn't expect gout to hit me so hard mentally. Is that normal?
+    - I'm constantly anxious about the next attack, every little twinge sends me into a panic.
+    - I never had any trouble with my mental health until the attacks started two years ago, and now my GP is talking about antidepressants. I can't help connecting the two. Is there a link between gout and depression?
+    - My husband gets so irritable and withdrawn when his gout is bad. Can it affect someone's mood like that?
+    - Fourth flare this year and I sat on the edge of the bath and cried this morning. It isn't even the pain so much as feeling that it'll never be any different. How do people cope emotionally?
+    - Feeling hopeless since the diagnosis, like all the fun has been taken out of life.
+    - I can cope with the pain, just about, but how do you deal with the mental side of having gout?
+    - I've lost all motivation since these attacks began. Should I mention that to my doctor or is it silly?
+    - Stuck indoors for the third time since autumn with my foot up, and I'm lonely and fed up. Everyone thinks gout is a joke so I don't talk about it. I just feel really low.
+    - Can high uric acid or flares mess with your mental health? I've been tearful and on edge for weeks.
+    - I get the blues for a week or so each time my gout goes off. Is that a thing?
+    - Gout has wrecked my confidence and I don't want to go anywhere.
+    - I worry about food all day long, I'm scared to book holidays, and I lie awake checking whether my toe hurts. My UA is actually improving but my head isn't. Would counselling help with gout anxiety?
+    - So sick and tired of this disease, I'm miserable and snapping at everyone.
+    - Is it common to feel sad and angry after finding out that you have gout for life?
+    - Dad used to be so cheerful but since the gout stopped him playing bowls he's gone flat, doesn't ring anyone and has lost interest in the garden. Could the gout be making him depressed?
+    - Fourth flare this year and I've just sat and cried. Does gout get anyone else really down?
+    - I used to be out every weekend and now I cancel everything in case my foot goes. I feel flat and useless and I'm only 44.
+    - The pain I can just about handle, it's the constant fear of it coming back that's wearing me down. I check my toe twenty times a day and feel sick with worry before any trip. Does anyone else's gout mess with their mental health?
+    - My husband turns into a different person when he has gout, snappy and withdrawn, and lately it's not lifting between attacks. Can it affect someone's mood like that?
+    - Honestly the mental side of this disease is worse than the pain.
+    - Been stuck on the sofa for three weeks with my ankle and I've lost interest in everything. Is it normal to feel this low with gout?
+    - Since the diagnosis I feel old, ashamed and fed up. Does that pass?
+    - Could the inflammation itself be making me miserable? I notice a black cloud comes over me with each flare.
+    - I was always the active one, hiking every weekend, and now at 51 I feel like an invalid who can't plan anything. I know people have far worse, which makes me feel guilty for being so down about it. Is this common with gout?
+    - Six months into allopurinol, still flaring, and I'm losing hope that I'll ever feel like myself. Just need to know others have been here.
+    - Would my GP think I was being silly if I said the gout is making me depressed?
+    - I can't play with my kids or pull my weight at home and the guilt is eating me up. How do people keep their spirits up with this?
+    - I've had five attacks since January and somewhere along the way I've stopped seeing friends, stopped my hobbies and started snapping at my wife. Even on pain free days I feel grey. Can gout do this to your head as well as your feet?
+    - I've given up beer, steak and football because of gout and life feels pretty joyless. Struggling to stay positive.
+    - Every twinge sends me into a spiral of dread and I lie awake worrying. Is anxiety common in gout patients?
+    - My dad has become very quiet since his gout got bad and he had to give up bowls. He sits in his chair all day and says what's the point. Is depression something that goes along with gout, and how do we raise it with his doctor?
+    - Does your mood improve once the uric acid is under control? Mine has been rock bottom since the attacks started.
+    - I live in dread of the next attack
+    - I'm so fed up with this disease
+    - My mood dropped after starting a new gout medicine
+    - Is there any reason to hope, I feel hopeless about gout
+    - Gout has me down and I'm sleeping badly
+    - Is anxiety about flares common among gout sufferers?
+    - I feel like gout has taken the joy out of everything
+    - Should I tell my doctor gout is making me depressed?
+    - A year of attacks has worn me down emotionally
+    - Am I the only one who cries over this?
+    - I'm scared to make plans in case I flare
+    - How do I cope mentally with gout?
+    - Doctor, I am 36 and this gout has spoiled my life. I cannot play with my kids and I feel sad and irritated all the time. How to cope?
+    - I am constantly anxious about the next attack. Please help.
+    - Hello, my husband has become withdrawn since his gout got frequent. He has stopped seeing friends and says what is the use. Can this illness cause depression?
+    - Doctor, after repeated gout I have lost confidence and feel like an old man at 39. I am very upset and hopeless about it. Please guide.
+    - I'm so tired of being scared of my own foot. Does the dread ever go away?
+    - This is breaking me mentally
+    - Constant flare anxiety
+    - Every little twinge sends me into a panic and I've stopped making plans. How do you cope?
+    - Just need to vent, I'm so fed up and down about this
+    - Missed my daughter's recital because I couldn't walk. I feel useless and it's really getting to me
+    - Does anyone else get properly depressed during these? I feel like my body has betrayed me
+    - Does anyone else panic at every little twinge?
+    - Is it just me who spirals and assumes I'll end up crippled?
+    - I catastrophise constantly about the next attack, do you?
+    - Having a bad head day. Who else lives in dread because of gout?
+    - Any tiny ache and my mind jumps to weeks off work. How do you cope with the anxiety?
+    - Is there a connection between gout and feeling anxious?
+    - Anyone get panicky or on edge since having gout?
+    - Does gout mess with your mental health?
+    - My anxiety is way worse around flares, is that known?
+    - Thoughts on high uric acid and nerves or low mood?
+- id: tiredness-posts
+  entryId: tiredness
+  messages:
+    - Is it normal to feel completely wiped out during and after a gout attack?
+    - My foot is nearly better but I've got no energy at all and I'm in bed by 8. Does gout take it out of you like this? No temperature or anything.
+    - I've had four attacks this year and I seem to be dragging myself through every day, even my weekends are spent dozing on the couch. Can gout cause fatigue?
+    - Ever since the gout started last year I've been exhausted all the time, even between flares. I'm not on any daily medication. Is there a link? I'm only 46.
+    - Has anyone else felt drained for a week or two after a flare, like they've run a marathon? My wife thinks I'm milking it. The toe itself is back to normal.
+    - Between the pain waking me and the prednisone I'm a zombie at work. Is this level of tiredness just part of having gout? It's been about ten days and I keep nodding off in meetings.
+    - Is it normal to feel completely wiped out during a gout attack?
+    - The toe is nearly better but I could sleep for a week. Does a flare drain your energy like this?
+    - I've been exhausted for months, ever since the gout started, and I'm napping at lunchtime at 48. Can gout cause fatigue or should I look for something else?
+    - Each time I have an attack I'm absolutely drained for about two weeks, long after the toe has calmed down, and I'm in bed by eight. No fever, and my iron and thyroid were fine. Is fatigue a normal part of gout?
+    - My husband has no energy at all when his gout is playing up and dozes most of the day. He's just finished prednisone and naproxen. Why would a sore foot make him so worn out?
+    - Dragging myself through work this week with gout in my ankle, more from being shattered than from the pain. Is lethargy part of it?
+    - Why am I wiped out after an attack?
+    - Does high uric acid cause fatigue?
+    - The flare is gone but I'm still exhausted
+    - Is it the pain, the pills or lost sleep making me tired?
+    - Is it normal to want to sleep all day during gout?
+    - When should I see a doctor about low energy with gout?
+    - Do attacks drain your whole body?
+    - How do I get my energy back after a flare?
+    - I've been worn out since my gout medicines changed
+    - Could low mood from gout be why I'm so tired?
+    - Is fatigue part of gout or something else?
+    - I feel run down for days after each bout
+    - Hello, every time I have an attack I feel completely drained for days and could sleep round the clock. I am 60. Is exhaustion part of gout?
+    - Why do I have no energy since my gout began?
+    - Sir, I am 45, gout patient on Zyloric. I feel lethargic the whole day and have no stamina even after the pain is gone. Is this weakness because of gout?
+    - Hi, I am 63 and since this flare began I am worn out and nap twice a day. No fever. Does gout take it out of you like that?
+    - Gout fatigue, real?
+    - Wiped out during flares
+    - Does an attack leave anyone else totally drained, like sleeping twelve hours drained?
+    - The foot's improving but I'm exhausted and foggy all the time. Does gout itself do that?
+    - I'm also worn out all the time, is that a gout thing? And how is pseudogout different?
+    - On top of the joint pain I have terrible exhaustion. Can gout drain you like that, and could it be the false gout instead?
+    - Does gout leave you completely wiped? I sleep ten hours and am still shattered.
+    - I wondered whether my constant lack of energy comes from the gout. Also what is CPPD compared to regular gout?
+    - Is severe weariness a symptom of this condition? I can barely get through the day.
+- id: explaining-gout-posts
+  entryId: explaining-gout
+  messages:
+    - How do I get my family to understand that gout isn't just a sore toe?
+    - My mates think it's hilarious and call me Henry the Eighth. What can I say to shut that down?
+    - I'm 33 and too embarrassed to tell people why I'm limping, so I say I twisted my ankle. Is there a simple way to explain gout that doesn't make me sound like a drunk?
+    - What's a good one line answer when people ask what I did to get gout?
+    - My wife thinks I'm exaggerating the pain. How can I describe it so she gets it?
+    - Every family dinner turns into a lecture about what's on my plate. I've tried to say it's mostly genetic but they don't believe me. How should I put it to them?
+    - How do I tell my kids why Daddy can't play when his gout is bad?
+    - I've started seeing someone new and had to cancel a date because of a flare. How do I bring up gout without it being awkward?
+    - My coworkers think it's hilarious and keep calling me Henry the Eighth. How do I get across that it's a real illness?
+    - What do I say when people assume my gout is from boozing?
+    - I'm too embarrassed to tell anyone why I'm limping, so I say I twisted my ankle. Is there a simple way to explain gout without the lecture that follows?
+    - My wife thinks I'm exaggerating because it's only a toe. How can I make her understand what an attack is like?
+    - How would you describe gout to kids? Mine are 6 and 9 and don't get why Daddy can't play some weeks.
+    - Every family dinner my mother in law comments on my plate and says I brought it on myself. I need a short polite comeback with the facts. She thinks gout is pure greed.
+    - I've had to cancel on my friends three times because of flares and they're getting annoyed. How do I explain it so that they get it? They think gout is just a sore toe.
+    - Started seeing someone new and I'm dreading telling her I have gout at 33. How do others bring it up?
+    - How do I describe the pain to someone who's never had it?
+    - What do I tell my boss about my gout?
+    - I'm too embarrassed to admit I have gout
+    - How do I explain that an attack can last two weeks?
+    - My friends joke about rich living, what do I say?
+    - How can I ask my family for help during attacks?
+    - Give me a short way to explain a flare to coworkers
+    - Shame is keeping me from telling anyone
+    - What's a good comeback when people blame my diet?
+    - How do I tell my kids why I can't walk today?
+    - How do I get people to see it's real arthritis?
+    - My partner thinks I'm exaggerating the pain. How do you describe it so people get it?
+    - Sick of the king jokes
+    - How do I get my boss to understand it's not just a sore toe?
+    - Too embarrassed to tell people, I say I sprained it
+    - My in laws keep making comments about port and pheasant. What's a good comeback that sets them straight?
+- id: supporting-someone-posts
+  entryId: supporting-someone
+  messages:
+    - My husband is in agony with his first attack and I feel useless. What can I do for him?
+    - How can I help my dad with his gout without nagging?
+    - My partner gets really withdrawn and snappy when he's flaring. I want to be there for him but don't know what actually helps. He gets gout in his knee about three times a year.
+    - A good friend who lives alone is laid up with gout in both feet. What would be useful to bring round or do for her? She's already seen the doctor.
+    - I'm the wife of a gout sufferer, and I catch myself policing everything he eats, which causes rows. What's a better way of being supportive? I only do it because I worry.
+    - Our grown up son has just been diagnosed and is taking it badly. As parents, how do we best back him up?
+    - My mum has started getting gout and is mortified because she thinks people will assume she drinks. I'm going to stay with her for a week during this attack. What can I do, practically and otherwise, to make it easier?
+    - Wife here. He's had three flares since June and I'm trying to be patient and encouraging but I don't know what he needs from me. What did your spouses get right?
+    - My husband was diagnosed in the spring and when he flares he goes silent, won't accept help and then feels awful about the kids missing out. I don't want to nag or fuss. What's the best way for me to help him through it?
+    - My boyfriend is only 30 and ashamed of his diagnosis, and he snaps when I bring it up. Any advice from the other side on how to support him?
+    - My husband is in the middle of an attack and I feel useless watching him. What can I do that actually helps?
+    - Dad lives alone and gets really down when his gout flares. I'm an hour away. What would you have wanted family to do for you?
+    - My husband is having an attack, how can I help?
+    - When should I call the doctor for my dad's flare?
+    - Should I go along to my partner's gout appointment?
+    - How long should I leave the ice on my wife's foot?
+    - What warning signs should I watch for as a caregiver?
+    - My brother keeps flaring, how do I raise treatment without nagging?
+    - Should I take over the driving while he's flaring?
+    - My mom has no medicine for her attack, what can I do for her?
+    - How long will my boyfriend need help with chores?
+    - What shouldn't I say to someone with gout?
+    - How do I help him get his flare pills started on time?
+    - My friend seems low about her gout, how can I be there for her?
+    - Hello, my husband is 66 and gets very down and short tempered during his attacks. I feel helpless watching him. What can I do as his wife to make it easier?
+    - My mum's having her first attack and lives alone. What should I bring round or do for her?
+    - Husband's flaring, how can I help?
+    - My dad is in agony and too stubborn to see anyone. What can I do for him?
+    - Boyfriend just got diagnosed and is miserable. What did your partner do that actually helped?
+    - Wife of a sufferer here. How do I get him to take it seriously without nagging?
+    - My husband's already on lots of water and lemon. What more can we do to get him through this flare?
+    - Dad is laid up with his foot again and eating cherries. Anything else that would ease it for him?
+    - She has her leg up and is sipping tart cherry. How else can I help her attack settle?
+    - Boyfriend is in a lot of pain with gout, he's tried celery juice. What should he be doing?
+    - What can my son do to calm this bout down, other than the juice he's been having?

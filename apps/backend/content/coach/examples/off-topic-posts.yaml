@@ -1,0 +1,2202 @@
+- id: off-topic-near-misses-posts
+  messages:
+    - I was diagnosed with lupus in 2019 and it was quiet until we moved house, now the face rash and mouth ulcers are back for three weeks. How long do your flares usually go on before they calm down?
+    - My ulcerative colitis flares every time I get down to 10mg on the taper, has anyone managed to get past this point?
+    - Why does my eczema always flare up at night?
+    - Had two migraine attacks this week after nothing for eight months, the only thing different is I had red wine on both evenings, could one glass really be enough to bring on the aura and everything?
+    - My LDL came back 162 and the lab range says under 100, what number should I really be aiming for at age 54?
+    - Do I keep using the brown inhaler during an asthma attack or only the blue one?
+    - is coffee a trigger for panic attacks or is it just me
+    - I tore my hamstring sprinting at five a side nine days ago, the bruise has gone yellow and I can walk fine now. Should I still be icing it or is it time to switch over to heat?
+    - Doctor gave prednisone 40mg five days for poison ivy and I cannot sleep at all, is it better to take everything in the morning?
+    - How many ibuprofen can I take in one day for period cramps?
+    - I am having rheumatoid arthritis since 11 years, anti CCP is strongly positive and taking methotrexate 15mg weekly. Still morning stiffness is there for two hours. Whether I should go for biologic now, kindly advise.
+    - What foods should I stay away from with gallstones while I wait for the operation, they said it could be five months?
+    - Has anyone tried turmeric for their Crohn's and did it make any difference to your calprotectin numbers?
+    - My ferritin was 8 in March and after three months of tablets it is only 19, I take them every day with orange juice like I was told. How long does it take to get into the normal range?
+    - Can beer set off rosacea or is it only wine?
+    - Psoriasis on my scalp and behind the ears flared badly after a strep throat, is that a known trigger or just a coincidence?
+    - My A1c has gone from 7.9 to 6.4 by cutting out bread and walking after dinner, the nurse was happy but didn't say anything about the tablets. Now that I am at target do I have to stay on them forever?
+    - Is apple cider vinegar any good for acid reflux or does it make the burning worse, I have read both things online?
+    - MRI shows a bulging disc at L4 L5 and the pain runs down the back of my thigh when I sit, what exercises are safe?
+    - What is a good TSH level when trying to conceive?
+    - I get cluster headaches every autumn for about six weeks, always at 2am behind the right eye. The neurologist mentioned home oxygen, for those who use it how fast does it stop an attack once it has started?
+    - been on low FODMAP for 6 weeks for IBS and still bloated every evening, when am i supposed to start adding foods back in?
+    - Are tomatoes and peppers really bad for people with psoriasis?
+    - X ray showed bone on bone osteoarthritis in my left hip and I am only 57, the surgeon says to hold off as long as I can. Is there any downside to waiting or should I push for the replacement?
+    - Is it ok to alternate ibuprofen and paracetamol after a wisdom tooth removal, and how many hours do I leave between them?
+    - My vitamin D result is 14 ng/ml, how low is that and how soon should I get it tested again after starting the drops?
+    - Does cranberry juice actually prevent bladder infections?
+    - Third diverticulitis attack in two years, I am fine again now but one doctor says no nuts, seeds or popcorn and the other says that is old advice and eat what I like. Who am I supposed to believe?
+    - My son's asthma is always worse when the weather turns cold and damp, is there anything we can do to prevent the winter attacks?
+    - Can stress alone bring on a colitis flare even when you have not missed a single dose of mesalamine?
+    - I rolled my ankle landing on someone's foot at netball and the scan confirmed a grade 2 ligament tear. Physio is not until next month, should I be wearing the brace in bed as well or only when walking?
+    - How long does a fibromyalgia flare normally last for you all?
+    - PSA went from 3.1 to 4.6 in a year, I did cycle 30 miles the day before the blood test, could that have pushed it up?
+    - Which fish are safe to eat in pregnancy, I love tuna and have been having it three times a week without thinking about mercury?
+    - I have had panic attacks on and off since college but lately they come when I am just relaxing on the sofa and not worried about anything at all. Why would they happen with no trigger and is that a sign of getting worse?
+    - Does magnesium help prevent migraines and which kind do you take?
+    - They put me on 60mg prednisone for sudden hearing loss and I finish on Friday, no taper was mentioned, is that normal for the ear protocol?
+    - My mother has hemochromatosis and her ferritin is 840, does she need to give up red meat and liver completely or will the blood removal be enough?
+    - My hidradenitis flares under both arms about a week before every period, I have given up dairy and sugar for two months with no change at all. Has anybody found a diet that truly made a difference?
+    - What level of B12 is considered too low?
+    - Tennis elbow from painting the whole house, been six weeks now, does that strap thing from the pharmacy do anything or is it a waste?
+    - Is it safe to drink alcohol when you have epilepsy that has been well controlled for four years, just one or two at a wedding?
+    - Sir my triglycerides is 410 and HDL 31, age 38, I am pure vegetarian and not taking alcohol. Please suggest what to eat and what to avoid for bringing the triglycerides down within three months without any medicine.
+    - Can you have lupus with a negative ANA?
+    - I was told the vertigo is from loose crystals in my inner ear, do they dissolve by themselves or do I need that head turning maneuver?
+    - Meniere's attacks are coming about twice a month now, how strict do I have to be with the salt for it to make a difference?
+    - My RA has been in remission for 18 months on adalimumab and the consultant has suggested spacing the injections out to every three weeks. I am scared of waking it up again, has anyone done this and stayed well?
+    - best sleeping position for sciatica? I am getting three hours a night
+    - Took naproxen for a migraine at 7 this morning and it has barely touched it, can I have my sumatriptan on top?
+    - What should I eat during a Crohn's flare, at the moment I am living on white rice and chicken soup and I am so bored?
+    - My daughter is 4 and her eczema had completely cleared with the steroid ointment, then three days after we stopped it came back worse than ever behind her knees. Is this a rebound and do we start the cream again?
+    - Does spinach count as a good iron source for anemia?
+    - My INR was 3.6 today and my target for the valve is 2.5 to 3.5, is being just over a big deal?
+    - I have celiac disease and miss having a pint with my friends, are the gluten removed beers really safe or only the ones made from sorghum?
+    - Pulled my lower back doing deadlifts on Monday, no leg pain or anything, just very tight when I get out of the car. Should I rest completely until it is gone or is it better to keep moving and lift light?
+    - Can dehydration trigger a migraine the following day?
+    - Cold sores keep flaring every time I go skiing or get too much sun, does lysine work to prevent them and how much?
+    - For those with MS how do you tell the difference between a real relapse and just old symptoms flaring because of the heat?
+    - I have been on prednisolone for polymyalgia for 14 months, started at 15mg and now down to 6, but each time I drop by one the shoulder stiffness creeps back. How slowly did the rest of you have to go?
+    - Is dairy making my acne flare up?
+    - My bilirubin is always a little high, 1.8 this time, the doctor says Gilbert syndrome, does skipping meals before the test make the level go up?
+    - How much water a day should I be drinking for constipation, I have added the fiber like they said and it made it worse?
+    - Had a cortisone shot for frozen shoulder last Tuesday and so far I cannot lift the arm any higher than before. The physio wants to start stretching next week, how long did it take before your shoulder began to thaw?
+    - Do cherries or kiwi before bed help with insomnia?
+    - What do you keep in your bag in case of a migraine attack at work, I got caught out today with nothing?
+    - My wife has endometriosis and when it flares she can barely get out of bed for two days, what can I do as a husband that actually helps?
+    - I was diagnosed with ankylosing spondylitis at 29, HLA B27 positive, and the MRI shows inflammation in both SI joints. Is fusion of the spine something that happens to everybody in the end or can the injections stop it?
+    - Are eggs ok to eat every day with high cholesterol?
+    - Testosterone came back at 290 and the range starts at 264 so the doctor says normal, but I have no sex drive, should I get a second opinion?
+    - Is there a way to stop a panic attack once you feel the first signs, the breathing thing only seems to make me more dizzy?
+    - I get hives nearly every day for the last five months and the allergy tests were all negative. I have cut out shellfish, strawberries, wine and cheese and still they come. How did you go about finding what triggers yours?
+    - ibuprofen or paracetamol, which is better for a sore throat?
+    - Shin splints came back two weeks into marathon training, would different running shoes help or do I need to drop the mileage?
+    - Does fish oil do anything for dry eyes, the optician suggested 2000mg a day but it is expensive and repeats on me?
+    - My gallbladder attacks always begin about an hour after a fatty meal and last till early morning, the last was in June. If I stick to a low fat diet permanently can I avoid having it taken out?
+    - What is the target peak flow for a 45 year old woman?
+    - I have interstitial cystitis and even one cup of tea sets it off, what do you all drink apart from plain water?
+    - The vet gave my dog prednisone for itchy skin and now he drinks bowls and bowls of water and wets the floor, will this stop?
+    - I am 33 weeks pregnant with gestational diabetes, my after meal numbers are all fine but the fasting one is 98 to 104 no matter what snack I have at bedtime. Is there anything else to try before they put me on insulin?
+    - Can you fly during a colitis flare?
+    - Had ACL reconstruction in February and I am jogging in straight lines now, when did you get cleared to go back to football?
+    - Is glucosamine worth taking for osteoarthritis of the thumb base, the hand therapist has already made me a splint and said it is wear and tear?
+    - My seborrheic dermatitis flares around my nose and eyebrows every winter and the flakes are so embarrassing at work. The antifungal shampoo clears it but it is back in ten days, is there ever a permanent cure for this?
+    - How often should thyroid levels be checked once you are stable?
+    - I finished five days of prednisone for bronchitis and the cough came straight back two days later, do I need a longer course?
+    - Does baking soda in water work for heartburn and is it ok to do that most nights after dinner?
+    - Ever since the car was rear ended in April I have a stiff neck and headaches by the afternoon, x rays were clear and they said whiplash. Is it normal for it to drag on this long and would a chiropractor help?
+    - Is lupus hereditary, my mom and aunt both have it?
+    - My prolactin level is 48 and they want to repeat it, is there anything I should avoid on the morning of the blood test?
+    - Has anyone had their migraines get worse in the first weeks of going keto, and did it settle down if you kept going?
+    - hello doctor my father is having COPD and he got three flare ups this year, each time they give antibiotic and steroid and he becomes fine. He stopped smoking in 2015. What we can do so it will not come again and again?
+    - Which fruits are ok with acid reflux?
+    - I get a herpes outbreak about every six weeks, at what point do doctors usually put you on the daily tablet instead of treating each one?
+    - My hemoglobin is 10.2 and they turned me away from giving blood, what can I eat to bring the level up quickly?
+    - I dislocated my shoulder playing rugby for the second time this season and the specialist says there is a labral tear. I am 22 and want to keep playing, is surgery the only way or can rehab make it stable enough?
+    - Can a change in the weather bring on asthma attacks?
+    - Does anybody else with Sjogren's get flares where the eyes and mouth are twice as dry for a week and then it eases off again?
+    - What is the best diet for PCOS, I keep reading no gluten and no dairy but my gynecologist just said lose some weight?
+    - I take 400mg ibuprofen for tension headaches probably five days out of seven and have done for about a year. A friend told me the tablets themselves can cause the headaches, is that true and how do I break the cycle?
+    - Should I put ice or heat on a stiff neck from sleeping wrong?
+    - Calprotectin was 640 and is now 180 after eight weeks of treatment, what number do they want to see before calling it remission?
+    - Is green tea safe to drink with iron deficiency or does it block the absorption like black tea does, I have about five cups?
+    - My anxiety attacks got a lot more frequent in the first two weeks after starting sertraline, the doctor did warn me it could get worse before it gets better. Does this mean it is working and when does that stage end?
+    - Does vitamin C really shorten a cold?
+    - My 13 year old has Osgood Schlatter from basketball, the pediatrician said he can play if he can tolerate it, should I make him rest anyway?
+    - Prednisone for my nasal polyps brought my sense of smell back for the first time in years, how long will that last after the course ends?
+    - I have had dyshidrotic eczema on my fingers since I started at the salon, tiny blisters that itch like mad and then the skin peels. Gloves seem to make it flare even more, do I have to give up hairdressing?
+    - What should my blood sugar be two hours after eating?
+    - Can I have soy milk and tofu with Hashimoto's or will it interfere with my thyroid, I went vegan in January?
+    - Broke my collarbone coming off the bike five weeks ago and it has healed with a bump, when can I safely start doing push ups again?
+    - My rheumatoid flared about six weeks after giving birth, it had been wonderful all through the pregnancy. I am breastfeeding and on hydroxychloroquine only, which of the other RA drugs are ok to go back on while nursing?
+    - Is chocolate a migraine trigger or is that a myth?
+    - My platelets were 128 and last year 141, everything else on the blood count is normal, is this a level to worry about?
+    - I get an attack of hay fever every morning with 20 or 30 sneezes in a row, does eating local honey really help?
+    - Had an attack of pancreatitis last spring from a gallstone and they removed the gallbladder. All my tests are normal now and I was never a big drinker, does the no alcohol rule apply for life in my case?
+    - can you outgrow asthma, no attacks since I was 15
+    - Is acupuncture any use for chronic lower back pain from a slipped disc, and how many sessions before you would know?
+    - What are the first warning signs of a lupus flare for you, I am newly diagnosed and can't tell what is normal tiredness anymore?
+    - The DEXA scan gave me a T score of minus 2.6 in the spine and I can't stand milk or yogurt. What other foods have enough calcium for osteoporosis, and do canned sardines with the bones count for much?
+    - How much prednisone is normal for a child with croup?
+    - My cortisol was tested at 3 in the afternoon and came back low, does the time of day matter for this test?
+    - Will fasting in Ramadan make my stomach ulcer come back, it was treated last year and the follow up scope was clear?
+    - I jammed my finger catching a cricket ball and the x ray showed mallet finger, I have to wear the splint eight weeks. It slipped off in the shower for a few seconds yesterday, does the eight weeks start all over again?
+    - Do probiotics help keep ulcerative colitis in remission?
+    - My Raynaud's attacks happen even in the supermarket freezer aisle, fingers go dead white for ten minutes, what gloves or warmers work for you?
+    - Is sparkling water bad for IBS, I swapped from cola to be healthy and the bloating and wind are just as bad as before?
+    - I keep a diary of my migraines with food, sleep and weather but after four months I can't see any pattern except maybe weekends. What else should I be tracking so the neurologist takes it seriously at my appointment?
+    - Does smoking make Crohn's flares more frequent?
+    - Lithium level came back 0.5 and my psychiatrist wants it nearer 0.8, but my mood is fine, why go higher if I feel well?
+    - Are there any foods that help with an enlarged prostate, my brother swears by pumpkin seeds and saw palmetto capsules?
+    - I am a nurse and I hurt my back moving a patient two years ago, since then it goes into spasm three or four times a year for about a week. What can I do between episodes to stop it happening?
+    - Can I take ibuprofen for a hangover headache?
+    - My psoriasis cleared totally on holiday in Greece and flared within two weeks of getting home, is it the sun or the sea water?
+    - How do I explain to my boss that a migraine attack is not just a headache, I have had four days off this quarter?
+    - Doctor I am 26 female and my AMH level is 0.9, I was shocked to see the report because my periods are regular. Is there any diet or supplement which can increase this level, we are planning baby next year.
+    - I bruised my ribs in a judo throw and the x ray showed no break, how many weeks until I can sleep on that side?
+    - Been given a steroid pack for a sinus infection and my face is red and hot on day two, is flushing a usual thing?
+    - My lichen planus flares inside my cheeks whenever I eat anything spicy or acidic and even mint toothpaste stings. The dentist says it is lifelong, is that right or does it burn itself out after some years?
+    - What triggers trigeminal neuralgia attacks for you?
+    - With a histamine intolerance is any alcohol ok, I flush and get a blocked nose from wine and beer but haven't tried gin?
+    - My CD4 count is 410 and viral load undetectable for a year, what CD4 level should I be hoping to get back to?
+    - Rotator cuff tendinitis from swimming, I have done the band exercises for three months and it is maybe 60 percent better. Is that the normal pace for a 48 year old or should I be asking for a scan by now?
+    - Are bananas and rice still recommended after a stomach bug?
+    - I stopped my asthma preventer because I had no attacks for a year and now I'm wheezy on the stairs again, do I just restart it?
+    - Does cutting out gluten lower thyroid antibodies, mine are over 600 and the endocrinologist says the number does not matter?
+    - My teenager has juvenile arthritis and has been on etanercept since she was 9, now she is refusing the injections because she feels fine and hates being different. How do other parents get through to them at this age?
+    - What is a normal CA 125 level after menopause?
+    - Perioral dermatitis flared up horribly when I stopped the hydrocortisone, how many days does this stage go on for before it improves?
+    - Is it true that pineapple and dates can bring on labor, I am 39 weeks and willing to eat anything at this point?
+    - I have spinal stenosis and can only walk about 200 yards before my legs get heavy, but I can lean on a shopping cart and go all round the store. Would an epidural injection help this and how long do they last?
+    - Can lack of sleep cause a panic attack the next day?
+    - How long before a colonoscopy do I have to stop eating seeds, nuts and beans, and is black coffee allowed on the morning?
+    - My rheumatoid factor has dropped from 180 to 60 since starting leflunomide, does that mean the RA is less active or is it meaningless?
+    - Every time I get a cold my asthma flares and I end up on prednisone, that is four courses since September. I am worried what this is doing to me, should I be asking about one of the asthma biologics?
+    - whats the best drink for morning sickness, water makes me gag
+    - I got a stress fracture in my shin from army training, can I swim or cycle while it heals so I don't lose all my fitness?
+    - Does celery juice really clear eczema like they say on Instagram, my sister has been drinking it every morning for a month?
+    - My husband's AFib attacks seem to come the night after he has had a few beers, they last a couple of hours and the cardiologist knows about them. If he gave up drinking completely could he avoid the ablation?
+    - Is my sodium level of 133 anything to worry about?
+    - I have a torn meniscus from a skiing fall, confirmed on MRI, do these ever heal without the keyhole surgery in someone over 40?
+    - What can I take for a toothache until Thursday when the dentist can see me, the ibuprofen wears off after about three hours?
+    - My microscopic colitis has flared again a month after finishing budesonide, this is the third time the same thing has happened. Do some people just stay on a low dose permanently and is it safe to do so?
+    - Does sugar feed candida and cause thrush flare ups?
+    - I have Graves disease and was told to watch iodine, does that mean no sushi, seaweed or prawns at all or just not every day?
+    - Can a flu shot set off an MS relapse, my neurologist says get it but someone in my support group had a bad time?
+    - I get silent migraines with zigzag lights for 20 minutes and no headache after, the eye hospital checked everything. They used to be once a year and since turning 50 it is monthly, do attacks increase around menopause?
+    - How do I raise my HDL naturally?
+    - Pulled my groin playing hockey and it feels fine in daily life but twinges when I push off, is it too soon to skate?
+    - My baby has eczema and I am breastfeeding, should I cut out eggs and milk from my own diet to see if the flares stop?
+    - They diagnosed costochondritis after all the heart tests came back clear and told me to take ibuprofen for two weeks. It did help but it flares whenever I carry my toddler, how long did it take for yours to go?
+    - Is peppermint tea good or bad for reflux?
+    - My lead level came back at 9 after stripping old paint in our house, how long does it take to come down by itself?
+    - Do you get really down and tearful during an endometriosis flare or is that the hormone tablets, I can't tell anymore which it is?
+    - Knee osteoarthritis grade 3 on x ray, I am 68 and the orthopedic doctor is offering either the gel injection or PRP which insurance won't pay for. Has anybody had both and which one lasted longer for you?
+    - Can I exercise during a lupus flare or should I rest?
+    - My hCG was 310 on Monday and 520 on Wednesday, it has not quite doubled, is that still an ok rise for five weeks?
+    - Which protein powder is best if you are lactose intolerant, whey gives me terrible wind and the pea one tastes like dirt?
+    - I was put on prednisone for Bell's palsy and today is day 8, I can close my eye a little more but my smile is still crooked. How soon did you see movement come back and did it go fully back to normal?
+    - Why do my gallbladder attacks only happen at night?
+    - I have a pinched nerve in my neck from desk work, what kind of pillow did you find best and does massage make it worse?
+    - Is it worth paying for a food intolerance test to find my IBS triggers or is an elimination diet the only reliable way?
+    - My son has sickle cell and gets a pain crisis nearly every time he goes swimming with school, he is well at the moment. Is it the cold water that does it and should I write to the teacher to excuse him?
+    - Are lentils and chickpeas allowed on low FODMAP?
+    - Had shingles in the spring and the nerve pain along my ribs still flares when I am tired, will that eventually go away?
+    - What is the difference between a panic attack and an anxiety attack, my therapist uses both words and I didn't like to ask?
+    - I use a finger prick meter at home for my diabetes and it read 142 while the lab drawn ten minutes later said 118. Which one do I trust and how much difference is considered acceptable for these machines?
+    - Does collagen powder help a torn tendon heal faster?
+    - My TMJ flares up whenever I chew steak or gum and the jaw clicks really loud, would a night guard from the dentist fix it?
+    - How long after a concussion can my daughter go back to soccer, it has been 12 days and the headaches have stopped?
+    - I am going to Thailand for three weeks and I have Crohn's, my injections need to stay cold and I am nervous about street food starting a flare. How do you all manage long trips and do I need a letter for customs?
+    - Can hot showers make an eczema flare worse?
+    - Is ginger safe for nausea during chemo, and is the tea enough or do I need to buy the capsules from the health shop?
+    - Lipoprotein a came back at 190 nmol and I read diet does nothing for it, so what is the point of knowing the level?
+    - Respected doctor, I have slip disc L5 S1 from lifting gas cylinder, since 4 months taking diclofenac and doing physiotherapy but relief is only temporary. One surgeon is telling operation and other is telling wait. What is your opinion?
+    - what helps a hemorrhoid flare up go down fast
+    - My blepharitis flares every few weeks even with the warm compress, do I really have to clean my eyelids every day for life?
+    - Can I give my 6 year old ibuprofen for an earache on an empty stomach, she won't eat her breakfast this morning?
+    - I gave up alcohol and fast food in January and instead of improving my acne has flared worse than when I was a teenager. Is this some kind of detox purge and how long am I meant to put up with it?
+    - Is decaf ok for an overactive bladder?
+    - My rheumatologist wants to add sulfasalazine because my RA score is still 4.1, what score counts as low disease activity?
+    - What should I eat the night before a glucose tolerance test, I am 26 weeks and really don't want to fail it by accident?
+    - I landed on my tailbone snowboarding over a month ago and sitting through a work day is still miserable even with the ring cushion. Is there any point getting an x ray or would they not do anything anyway?
+    - How long is too long for a migraine attack to last?
+    - Does anybody get a psoriasis flare after a tattoo, I want one on my forearm where I have never had any patches?
+    - My folate level is low but B12 is normal, I hardly eat vegetables, can I fix it with food alone or do I need tablets?
+    - I had a steroid injection in my scalp for alopecia patches six weeks ago and there is some white fuzz coming in but also a small dent in the skin. Does the dent fill back in and should I go for the second round?
+    - Can spicy food bring on a colitis flare?
+    - Runner's knee according to the physio, from increasing my hill work too fast, does taping the kneecap help or is it just placebo?
+    - I'm 72 and the dietitian wants me to put on weight after my bowel operation, what high calorie snacks are easy on a stoma?
+    - My vestibular migraine attacks went from weekly to almost none on amitriptyline and it has been a full year now. At what point do people try coming off the preventer and did the attacks come back when you did?
+    - Are mushrooms and yeast bad for recurring thrush?
+    - My chronic fatigue flares for days after even a short walk to the shops, how do you work out your limit without crashing first?
+    - Does lemon water in the morning damage tooth enamel, I have had it daily for two years and my front teeth are getting sensitive?
+    - Newly diagnosed with ulcerative proctitis at 31 and honestly overwhelmed, the consultant spent five minutes with me and handed me suppositories. What do you wish somebody had told you at the start about flares and what to eat?
+    - Is naproxen better than ibuprofen for heavy painful periods?
+    - I keep getting sleep attacks in the afternoon even after nine hours in bed, who do I see to get tested for narcolepsy?
+    - My thyroglobulin level was undetectable for three years after the thyroid cancer and now reads 0.3, can that just be lab variation?
+    - I have degenerative disc disease and drive a truck ten hours a day, by Thursday my lower back is on fire. Has anyone found a seat cushion or a stretch routine that lets them keep doing this kind of job?
+    - Which milk is best for a toddler with eczema?
+    - Is it normal to feel wiped out for two days after an asthma attack even though my breathing is completely back to normal?
+    - Can I still have a glass of wine while doing IVF, we are only at the injection stage and egg collection is in ten days?
+    - My scleroderma was stable for years but the skin on my forearms has been getting tighter and itchy since the summer. My next appointment is in four months, is this what a flare looks like and should I ask to be seen earlier?
+    - Does zinc help with hormonal acne flares?
+    - Sprained my wrist falling off a skateboard, x ray was fine, how tight should the bandage be and do I take it off at night?
+    - What is the ideal ferritin level for hair regrowth, mine is 32 and the GP says that is normal but the trichologist wants 70?
+    - I have gastroparesis and during a bad week I can only manage soup and crackers, I have lost 9 pounds since Easter. Which nutrition drinks sit best with you and is it better to sip them through the day?
+    - Do panic attacks ever go away for good?
+    - I was given prednisolone for a chest infection and I am eating everything in the house, does the hunger stop as soon as I finish?
+    - Has anyone with RA tried the carnivore diet and did your anti CCP or the number of flares change at all on it?
+    - My wife gets terrible sneezing and wheezing attacks only at her mother's house, there is no cat or dog there but the carpets are about 40 years old. Could it be dust mites and what can she take before we visit?
+    - Is red meat really linked to bowel cancer?
+    - Golfer's elbow from rock climbing, I have rested for a month and it came back the first session, what am I doing wrong?
+    - How many carbs a day should a newly diagnosed prediabetic aim for, the leaflet only says to eat a balanced plate?
+    - I get mouth ulcers in crops of four or five, they flare about once a month and last ten days and it hurts to talk. I have changed toothpaste and stopped eating tomatoes and crisps. Could I be low in something?
+    - will getting pregnant make my lupus flare again
+    - My IgE level is over 1200 and I have eczema and hay fever, does the number tell you how severe the allergies are?
+    - Would losing 20 pounds help my lower back pain from the herniated disc or is that just what doctors say to everybody?
+    - The physio says I have a hip labral tear from years of ballet, and it catches when I get in and out of the car. I am 35, has anyone avoided the arthroscopy with strength work alone and still been able to dance?
+    - What snacks are safe with a nut allergy on flights?
+    - Does anybody find their tinnitus flares after coffee or salty food, mine is twice as loud today and I had ramen last night?
+    - I took ibuprofen for a fever for three days with the flu, is it true that lowering the temperature makes the illness last longer?
+    - My Hashimoto's seems to come in flares where my throat feels full and I am freezing and foggy for a week, but the TSH is always in range when they test. Should I try to get blood taken during one of these spells?
+    - are energy drinks bad for anxiety attacks
+    - After my heart bypass they said Mediterranean diet, does that mean I can never have bacon or butter again or just cut down?
+    - I have scoliosis with a 28 degree curve and my back aches after standing at work, is yoga or pilates the better choice?
+    - My little boy gets stomach migraine attacks with vomiting about every six weeks and is perfectly well between them. The pediatrician has offered a daily preventive syrup, how frequent did they have to be before you agreed to daily medicine?
+    - How fast can cholesterol levels drop with diet alone?
+    - Can a sunburn cause a lupus flare a whole week later, I forgot my hat at a barbecue and now the rash is back?
+    - Tore my calf muscle playing padel and the ultrasound shows a 2cm tear, do heel wedges help and when can I drive?
+    - I have been taking creatine and a pre workout for six months and my hairline seems to be going back quicker than my brother's. Is there any real evidence it causes hair loss or am I reading too many forums?
+    - Does coffee make fibrocystic breast pain worse?
+    - My eczema flare has gone down but left dark patches on my brown skin, how long do these marks take to fade?
+    - What blood oxygen level is normal for somebody with emphysema, my finger monitor usually says 92 or 93 when I am sitting?
+    - Been on 5mg prednisone for Addison's replacement because hydrocortisone was out of stock, and I feel flat by late afternoon. Is it ok to split it in two and how do the sick day rules work with this one?
+    - Which cheeses are safe to eat when pregnant?
+    - I get thunderstorm asthma every spring, should I be stepping up my inhaler a few weeks ahead of pollen season to prevent attacks?
+    - My osteoarthritis is in the neck, C5 to C7 on the scan, and it crunches when I reverse the car, is the noise doing damage?
+    - I have had three attacks of iritis in the same eye in two years and each time the steroid drops clear it in six weeks. Is there anything that prevents it from returning and does every attack leave some damage to the sight?
+    - Can you drink kombucha with Crohn's disease?
+    - How do I get through a dental appointment without a panic attack, last time I had to get out of the chair halfway?
+    - Is beetroot juice any good for running stamina and how long before a race are you supposed to drink it?
+    - I fractured my wrist slipping on ice and the cast came off last week, the arm is thin and I can hardly turn my palm up. How long did it take you to get the movement back and should the exercises hurt?
+    - What does a high eosinophil level mean with asthma?
+    - My back pain flares every time I do the gardening, is it better to wear one of those support belts or do they weaken you?
+    - Do I need to avoid broccoli and cabbage with an underactive thyroid or is that only if you eat loads of it raw?
+    - Sarcoidosis in the lungs, was on prednisone for a year and have been off it since May, now the dry cough is creeping back. Does a rising ACE level always mean a flare or do they go by the scan?
+    - Does giving up alcohol improve rosacea permanently?
+    - I take evening primrose oil and black cohosh for hot flushes, been two months with no change, how long should I give it?
+    - My toddler's iron level is low and he refuses all meat, what can I hide in his food that will actually bring it up?
+    - I am a bowler and have a side strain since the last match, physio told six weeks rest but selection trials are in three weeks. Is there any injection or taping by which I can play without making the tear bigger?
+    - Can antibiotics trigger an ulcerative colitis flare?
+    - Why does my IBS flare on the first day of every holiday, is it the flying, the different water or just nerves?
+    - Is it ok to take ibuprofen before a tattoo or a bikini wax to take the edge off or does it make you bleed more?
+    - My mum has had rheumatoid arthritis for 30 years and her fingers have drifted sideways so she can't open jars or do buttons. What gadgets have been really useful for you, I want to get her some for her birthday?
+    - How high do liver enzymes go with glandular fever?
+    - Has anyone had Botox for chronic migraine and how many rounds did it take before the number of attacks went down?
+    - Does a warm bath with Epsom salts help sore muscles after leg day or is a cold plunge better for recovery?
+    - My myasthenia flares in hot weather, by evening one eyelid is drooping and chewing is tiring, then I am fine after sleep. The neurologist knows. Do cooling vests make any real difference for those of you in warm places?
+    - Is honey better than sugar for a diabetic?
+    - I have a trapped sciatic nerve in pregnancy, 28 weeks, what can I do for it when I'm not allowed anti inflammatories?
+    - My estrogen level on the patch came back at 180 pmol and I still have night sweats, is there a target they aim for?
+    - I was told I have Barrett's esophagus and to avoid coffee, alcohol, chocolate, tomatoes, onions and citrus, which is basically everything I enjoy. If the tablets control the acid do I still have to be that strict with the diet?
+    - What vitamins should vegans take to avoid anemia?
+    - My Crohn's has been quiet for four years on infliximab and then out of the blue I am flaring again with no change in diet or stress. Can the drug just stop working and is there a test for antibodies to it?
+    - I get a migraine attack every Saturday morning when I sleep in, is it the late coffee or the extra sleep that does it?
+    - What is the fastest way to calm a rosacea flare?
+    - I have had asthma since childhood and I always thought two or three attacks a year was just normal, but the new nurse says I shouldn't be having any. Is zero really a realistic goal and what would I have to take for that?
+    - My fasting glucose is 108 and the lab flagged it, but the doctor said nothing, is that the level where prediabetes starts?
+    - I was tackled from the side in Sunday league and the MRI shows a grade 2 MCL tear, they have put me in a hinged brace for six weeks. Can I use the exercise bike in the meantime or will that stretch the ligament?
+    - Is it true that oranges and other citrus make eczema flare in children, my mother in law keeps taking them off him?
+    - Can I drink beer with a stomach ulcer?
+    - The ENT gave me a 12 day prednisone taper for blocked eustachian tubes and I muddled the days, I took four tablets when it should have been three. Do I carry on from where the chart says or add an extra day?
+    - How many days can I take ibuprofen for a sinus headache before I should go and get it looked at?
+    - I have seropositive rheumatoid and my methotrexate day is Friday, which wipes out my whole Saturday with nausea and fog. I take folic acid once a week. Would the injection be any better than the tablets for this?
+    - What is the best breakfast for reactive hypoglycemia, cereal has me shaky by ten o'clock every single day?
+    - Does heat make MS symptoms flare?
+    - My panic attacks always start with a hot wave and a feeling I am about to be sick, usually in the supermarket queue, and now I do all my shopping online. My heart has been checked. Is avoiding places making it worse?
+    - Calcium level has been 10.7 and 10.9 on two tests and my parathyroid hormone is high normal, what does that combination point to?
+    - I am doing the six food elimination diet for eosinophilic esophagitis and have cut milk, wheat, egg, soy, nuts and all seafood. I am struggling to get enough protein. Which one do they usually let you bring back first?
+    - My psoriasis flares each winter and clears in summer, would a home UV lamp be safe or should I only use the hospital one?
+    - Are sardines good for baby's brain during pregnancy?
+    - I did something to my shoulder on the bench press, there was a pop and now it's weak lifting out to the side, ultrasound shows a partial supraspinatus tear. Will I ever be able to press heavy again without an operation?
+    - For people with ulcerative colitis, do you go to work during a flare or get signed off, I am a bus driver?
+    - My doctor says my vitamin D is now too high at 128 after I took 10,000 units a day all winter on the advice of a podcast. I feel alright. How long does it take for the level to come back down?
+    - Does drinking milk make asthma worse, my grandmother always said it makes mucus and I should avoid it during attacks?
+    - How long does an IBS flare usually last?
+    - I have discoid lupus on my scalp and each flare leaves a new bald patch that does not grow back. I'm on hydroxychloroquine and wear a hat everywhere. Is there something stronger that can be started early to prevent the scarring?
+    - Is swimming or walking better for a herniated lumbar disc, I have been told to stay active but not what that means?
+    - Hello, my son 7 years is getting wheezing attack whenever he takes ice cream or cold drinks, at least this is what we observed. Doctor says it is viral and not the food. Should we stop all cold items and banana and curd?
+    - I was told to take ibuprofen an hour before having my coil fitted, how much should I take for it to make any difference?
+    - What is a normal progesterone level on day 21?
+    - Hip osteoarthritis confirmed on x ray and I have been offered a new hip in the spring, the surgeon does the front approach. I live alone in a house with stairs. How many weeks will I need somebody staying with me?
+    - Does anybody's vulvodynia flare after cycling or wearing tight jeans, and how many days does it take you to settle again?
+    - I have read that vitamin B2 at 400mg and CoQ10 can reduce migraine attacks and I would prefer that to a prescription. I get about five a month. How long do you need to take them before judging whether they work?
+    - My free T4 is in range but TSH is 6.8, the doctor wants to wait and retest, at what level do they start treating?
+    - Is red wine bad for acid reflux?
+    - My daughter does gymnastics 16 hours a week and has been diagnosed with a stress fracture in her spine, spondylolysis I think it's called. She has to stop for three months. Do girls get back to the same level after this?
+    - I have hay fever and my friend gets a steroid injection every May that lasts all summer, why won't my GP give me one?
+    - After a bad colitis flare in the summer I am now back to one normal stool a day but I am still scared of salad, fruit and anything with skins. How soon did you go back to eating fiber and what did you begin with?
+    - What do you do when you feel an asthma attack coming on during a run, stop completely or slow to a walk?
+    - could strong cheddar be what triggers my migraine attacks?
+    - I have been told my cholesterol ratio is 5.8 and total is 6.9, I am slim, run three times a week and barely eat meat. My father was the same. Is this the inherited kind and is there any point trying diet first?
+    - Does anyone with rheumatoid arthritis use those compression gloves at night, and do they help with the morning stiffness at all?
+    - My cat has been on prednisolone for inflammatory bowel disease for a year and every time the vet lowers it she starts vomiting again. She is 13. Is it ok for cats to stay on steroids for the rest of their life?
+    - Will giving up fizzy drinks help my overactive bladder or is it only the caffeine ones that I need to cut?
+    - How do I stop a cold sore flare early?
+    - I threw my back out bending to pick up a sock, the osteopath says it's a facet joint, and this is the third time this year over something stupid. What core exercises actually stop it from recurring, I do planks already?
+    - My white cell count is 3.4 and has been slightly under the range for three years, is that just my normal level?
+    - I was diagnosed with Behcet's after years of mouth and genital ulcers and I'm trying to work out what sets off the flares. Dental work seems to be one. Has anyone else noticed that and do you take anything beforehand?
+    - Is it ok to take fish oil while pregnant or only the kind without vitamin A, I have a big tub of cod liver oil?
+    - Do oats need avoiding with celiac disease?
+    - My husband gets cluster headache attacks and during a bout even half a beer sets one off in twenty minutes, but the rest of the year he can drink normally. How does he know when the bout is over and it's safe again?
+    - I got a dead leg from a knee in the thigh at rugby, there's a hard lump three weeks on, should I be massaging it?
+    - The hospital gave me dexamethasone to take for three days around each chemo and I am buzzing and cleaning the house at 3am, then I crash and cry on day four. Can the steroid be stepped down more gently?
+    - How much caffeine is allowed when breastfeeding, I have two coffees and some dark chocolate and the baby seems unsettled?
+    - Is remission possible with rheumatoid arthritis?
+    - I have had eczema all my life but this flare is different, it's around my eyes and neck only and started when we moved to a hard water area. Would a water softener help or should I be asking for patch testing?
+    - My ALP level is high at 32 weeks pregnant, the midwife says that comes from the placenta, is that right?
+    - I've been following the low histamine diet for mast cell problems and leftovers seem to be my worst trigger, even chicken from the night before. Does freezing portions straight away get round it, and what about slow cooker meals?
+    - How do you get any sleep during an eczema flare, I am scratching in my sleep and waking with blood on the sheets?
+    - Can anxiety attacks wake you from sleep?
+    - My sports doctor diagnosed jumper's knee from volleyball and gave me slow heavy squats on a slanted board, but they hurt about 4 out of 10 while I do them. Am I meant to work through that or is it doing more harm?
+    - What foods boost platelets after dengue, my relatives keep bringing papaya leaf juice and kiwi but I am already recovering?
+    - I have been taking 600mg ibuprofen for the first two days of every period since I was 14 and it's the only way I can go to work. I read it can interfere with ovulation. Should I stop now that we're trying to conceive?
+    - My anti dsDNA has gone up and complement is a bit low but I feel fine, does that mean a lupus flare is coming?
+    - Which teas are safe in the first trimester?
+    - My mother has osteoporosis with two old compression fractures and her back aches badly after ten minutes standing at the sink. She is 79 and scared to exercise in case she breaks another. What kind of movement is safe for her?
+    - Does losing weight reduce asthma attacks, I have put on three stone since lockdown and I use my inhaler a lot more?
+    - I was on prednisone for eight months for autoimmune hepatitis and finished in July but my face is still round and I have a hump at the back of my neck. I hate seeing photos. How long did your moon face take to go?
+    - Is there a home test to check ferritin levels, I am tired of waiting three weeks for a blood appointment each time?
+    - Can dust trigger an eczema flare?
+    - I've had two attacks of vertigo this year where the room spun for hours and my right ear felt full, and the ENT is calling it probable Meniere's. Will the attacks get closer together over time and will I lose the hearing?
+    - What can I drink at parties now that I have been told no alcohol because of hepatitis B, I'm sick of orange juice?
+    - I took a cricket ball on the cheekbone three weeks ago, scan showed a small crack that doesn't need surgery. The bruising is gone but my upper lip is still a bit numb. When is it safe to bat again with a helmet?
+    - My diverticular disease grumbles on the left side every few weeks, should I go on liquids when it flares or keep up the fiber?
+    - What A1c should a type 1 teenager aim for?
+    - I was diagnosed with RA six months ago at 34 and I'm on methotrexate, and nobody has given me a straight answer about having children. How long before trying do I need to come off it and what keeps the RA controlled meanwhile?
+    - Can a massage make a slipped disc worse, my wife bought me a deep tissue voucher and I am nervous to use it?
+    - Since my hysterectomy I get what I can only call attacks of heat, drenched in seconds, maybe 15 times a day, and wine and curry definitely bring them on. I can't take hormones. Do soy or sage tablets do anything at all?
+    - My troponin was normal and they said it was a panic attack, how do I get myself to actually believe that?
+    - Is yogurt good for preventing thrush?
+    - I have been in remission from ulcerative colitis for five years and the last scope showed completely healed bowel. I'm tired of swallowing four big tablets a day. Has anyone stopped mesalazine altogether and how long before you flared?
+    - Which is better for a pulled neck muscle, the ibuprofen gel or the heat patches, and can I use both at once?
+    - My son's peanut IgE level has dropped from 18 to 4 over three years and the allergist is talking about a food challenge in hospital. I am terrified. How low does the number have to be before it's likely he has outgrown it?
+    - Are prunes or kiwi fruit better for constipation and how many do you need to eat a day for it to work?
+    - Does shaving under the arms make your hidradenitis flare too?
+    - I am training for my first half marathon and get a sharp pain on the outside of my thigh at exactly 5 miles, the physio says it is the IT band. Foam rolling is agony and isn't helping. Can I still race in four weeks?
+    - I was given five days of prednisone for hives and they came back the day after the last pill, is that a rebound?
+    - My sister has chronic migraine and cancels on us a lot, and I'll admit I used to think she was exaggerating until I saw an attack last week. What's actually helpful for family to do during one and what should we not say?
+    - What should my oxygen level be at altitude, we are trekking in Peru at 3,500 meters and mine reads 89 though I feel fine?
+    - Can you eat shrimp while breastfeeding?
+    - The dietitian put me on a low residue diet because of a narrowing in my small bowel and I am confused by the list, it says no skins, seeds or pips. Are smoothies ok if it's all blended, and what about mushrooms?
+    - My sacroiliac pain started in pregnancy and still flares when I carry the car seat, would one of those belts help?
+    - I have had dermatomyositis for two years and the rash on my chest and eyelids flares even from sitting by a window. My muscle enzymes are normal now. Does a skin flare mean the muscle side is going to come back too?
+    - Does vaping set off asthma attacks the same way cigarettes do, my flatmate does it indoors and says it's only steam?
+    - How high is too high for TPO antibodies?
+    - Doctor I am having cervical spondylosis since 3 years due to computer job, pain is going from neck to back of head by evening. I am using collar and hot water bag. Is it curable fully or only manageable, and which yoga is best?
+    - I've been drinking tart cherry juice to help my sleep on night shifts, how long before bed should I have it?
+    - My 10 year old gets nosebleeds and I've been told not to give ibuprofen, but paracetamol alone doesn't bring his temperature down when he has tonsillitis. Is that a strict rule or is the odd dose ok for him?
+    - Anyone find that their lichen sclerosus flares with stress or sugar, and do you go back to daily ointment when it does?
+    - What triggers a gallbladder attack besides fat?
+    - I ruptured my Achilles playing badminton and I'm being treated in a boot without surgery, now week 7 and the wedges are coming out one by one. I am paranoid about it snapping again. When is the risk highest?
+    - My LDL is down to 68 and the cardiologist wants under 55 because of my stent, is there such a thing as too low cholesterol?
+    - I have bipolar and I have noticed my episodes tend to follow travel across time zones or a few late nights in a row. I have a work trip to Singapore coming. How do you protect your sleep so it doesn't trigger one?
+    - Is it the gluten or the yeast in beer that upsets my IBS, I'm fine with gin but two pints ruins the next day?
+    - Does biotin affect thyroid blood test results?
+    - I have rheumatoid nodules and lung involvement and my consultant wants to switch me from a TNF blocker to rituximab. I'm nervous about having no B cells through the winter. How have others got on with infections while on it?
+    - How long should I stay off the trampoline and football after a buckle fracture, my son had his splint off today?
+    - Every attack of cyclic vomiting I get starts at about 5am and lasts two days, then I am perfectly well for a couple of months. I'm fine at present and want a plan ready. What do you take at the very first sign?
+    - Do I have to fast before a cholesterol test these days, the form says no but the receptionist said twelve hours?
+    - Are nuts ok to eat with diverticulosis?
+    - My psoriasis was about 90 percent clear on the injections until I had covid and now it is coming up in little drops all over my trunk. Will it settle back if I just carry on or has the biologic failed?
+    - I've had lower back pain since my epidural two years ago, can the needle really cause that or is it from carrying the baby?
+    - We were told to put our daughter on the ketogenic diet for her epilepsy as three medicines have not worked, and everything has to be weighed to the gram. How do other families cope with birthday parties and school lunches?
+    - Can I take ibuprofen for mastitis while I'm still feeding the baby and how often, it's much better than yesterday?
+    - Why do panic attacks make you so tired?
+    - My FSH came back at 28 and then two months later it was 9, I'm 41 with irregular periods. One doctor said early menopause and the other said normal. How can the level swing that much and which result should I believe?
+    - Is black coffee allowed on a reflux diet if it is cold brew, I've heard it has less acid than regular?
+    - I've got a sports hernia from football according to the specialist, deep groin pain when I sprint or do sit ups, and I've rested since March. He has offered a mesh repair. Did anyone get back to playing with just the rehab?
+    - My asthma flares whenever I go in the indoor pool, is it the chlorine and should I give up swimming lessons?
+    - Is spearmint tea any good for PCOS?
+    - I had my first ever flare of ulcerative colitis three months after I stopped smoking and the consultant said that's actually quite common. It seems so unfair. Would nicotine patches help, I really don't want to go back to cigarettes?
+    - What is the normal bilirubin level for a five day old baby, ours was 210 and the midwife said just keep feeding?
+    - My osteoarthritis is in both knees from 30 years of laying carpets, x rays confirm it, and I've been offered an unloader brace. It looks enormous. Does anybody really wear one all day and did it let you put off the replacement?
+    - I get an attack of hiccups and heartburn whenever I drink anything fizzy since my hiatus hernia was found, is that connected?
+    - Do bleach baths help prevent eczema flares?
+    - The oral surgeon gave me a methylprednisolone dose pack for the swelling after my implants and the first day says six tablets at different times. I didn't collect it until 5pm. Do I take all six tonight or begin tomorrow morning?
+    - Is there any diet that helps endometriosis flares, I have seen people say no red meat, no gluten and no alcohol?
+    - I am 70 and my B12 was 190, I've had the six loading injections and now the level is over 1500 and flagged high. The nurse said they don't normally retest. Is a level that high harmful and should I skip the next one?
+    - Does a standing desk help with sciatica or does it just move the problem, work has offered to buy me one?
+    - Can perfume bring on a migraine attack?
+    - My pemphigus has been controlled since rituximab but I've had two new blisters in my mouth this week after eating crusty bread. I'm on 5mg prednisone. How do you tell ordinary mouth injury from the start of a flare?
+    - What should I be eating to keep my milk supply up, I've been told oats, brewer's yeast and even a glass of stout?
+    - I came off my mountain bike and separated my AC joint, grade 3, and there's a step in my shoulder now. One surgeon says leave it and another says fix it. For those who left it alone, does it bother you years later?
+    - My morning peak flow is always about 80 lower than the evening one, does that mean my asthma isn't controlled?
+    - How much fiber a day for piles?
+    - I've been told my rheumatoid is active again because the ultrasound shows synovitis, even though I feel not too bad. They want to add a JAK inhibitor. Is it worth going on something stronger based on a scan alone?
+    - Does anyone's trigeminal neuralgia flare in cold wind, and do you raise your dose for the winter or keep it the same?
+    - My baby was diagnosed with cow's milk protein allergy and we are about to start the milk ladder at 12 months. If his eczema flares on the biscuit step do we stop altogether or go back and try again in a few weeks?
+    - Can I take ibuprofen after my covid booster for the sore arm or will it stop the vaccine from working properly?
+    - What is a good sperm count number?
+    - I have had three attacks of shingles in four years, always on the same side of my waist, and I'm only 46. I thought you could only get it once. Should I be asking for my immune system to be checked?
+    - Is coconut water good for a hangover or an upset stomach or is it no better than ordinary squash with a pinch of salt?
+    - After my gastritis diagnosis I gave up coffee, alcohol, spice and fried food and it's been eight weeks of porridge and boiled chicken. I still get a flare about once a week. How long does the stomach lining take to heal?
+    - My back spasms every time I sneeze since I strained it moving a fridge, would a muscle relaxant help more than ibuprofen?
+    - anyone else get a psoriasis flare after a weekend drinking?
+    - My tacrolimus ointment burns like fire for the first few nights of each eczema flare and if I have a glass of wine my whole face goes scarlet. Is that an interaction and is it dangerous or only embarrassing?
+    - Do weighted blankets help with night time panic attacks or would it make me feel more trapped, has anyone tried one?
+    - Sir my hemoglobin is 18.2 and hematocrit 54, I am 33 years, non smoker, but I take testosterone injections for gym. Doctor told to donate blood. What level is safe and how frequently I should donate to keep it there?
+    - Should I run the day after a hard fall if it's only grazes and a bruised hip, I have a race in two weeks?
+    - Is garlic good for fighting off colds?
+    - I have chronic pancreatitis and have been off alcohol for three years, and I still get a pain flare every couple of months for no reason I can find. How many grams of fat a day do the rest of you keep to?
+    - My CEA level went from 2.1 to 3.4 at my bowel cancer follow up, it's still in range but should the rise worry me?
+    - I was started on 15mg of prednisolone for polymyalgia on Monday and by Wednesday I could brush my hair again, it was like magic. If it works that quickly why do I have to stay on it for up to two years?
+    - Why does my acne flare along the jaw the week before my period and is there a way to head it off?
+    - Can crying trigger an asthma attack?
+    - My teenage son is a pitcher and the MRI shows a partial tear of the ligament in his throwing arm, they're suggesting PRP and no throwing for 12 weeks. He has scouts coming next season. Does that usually work or only delay surgery?
+    - I have lupus and want to go to a beach wedding in Mexico, how do you manage sun on holiday without flaring?
+    - I am trying to work out if sulfites are behind my wheezing attacks, it happens with white wine, dried apricots and some sausages but never with vodka. Is there a proper test for this or do you only go by keeping a diary?
+    - Is rice or chapati better for a person with gestational diabetes, my readings go high with both of them?
+    - What's a normal ESR for polymyalgia in remission?
+    - I have had fibromyalgia for ten years and the flares used to be a couple of days but since menopause they last for weeks. I pace myself and do the warm pool. Has HRT made a difference for anyone in the same position?
+    - My physio says my back pain is from weak glutes and my chiropractor says my pelvis is out, who do I listen to?
+    - I've been taking berberine and cinnamon capsules for my prediabetes for three months as I don't want to go on tablets, and my A1c went from 6.1 to 6.0. Is that a real change or within the error of the test?
+    - Can mold in a rented flat be the reason for my daughter's asthma attacks, and would a doctor write to the landlord?
+    - Is ibuprofen safe for a teething baby?
+    - I have a J pouch after colitis surgery and I get pouchitis flares about three times a year, cipro clears it each time. I'd like to rely less on antibiotics. Have the high strength probiotics kept anyone clear and which ones?
+    - What level of hCG should show on a home test, my blood was 22 and the stick is still negative?
+    - My migraines stopped completely during both pregnancies and came back within a month of weaning, so it has to be hormones. The attacks are always two days before my period. Is there something I can take only on those days?
+    - Does cutting out nightshades help lupus, I have read alfalfa and garlic are the real ones to stay away from?
+    - Best ice pack for a black eye?
+    - I broke my nose in a boxing spar five weeks ago and it was reset, it looks straight but one side is still blocked. How long until I can spar again and is the blockage likely to be swelling or something permanent?
+    - Is it ok to do hot yoga with rosacea or will the heat cause more flares and broken veins over time?
+    - I take hydroxychloroquine for rheumatoid arthritis and have been on it for six years, and the letter says I now need special eye scans every year. How common is the retina damage really and would I notice it myself?
+    - How many eggs a week can a toddler have, mine wants one every day and refuses nearly all other protein?
+    - Can you get a migraine attack without any headache?
+    - I've been off work with a back injury for nine weeks, a disc protrusion from lifting a pallet, and occupational health are pushing for a phased return. I can sit for about 20 minutes. What adjustments should I ask for?
+    - My magnesium and zinc levels were normal but the naturopath says my hair analysis shows deficiency, which one is more reliable?
+    - My wife's Graves disease went into remission after 18 months of tablets and now a year later the tremor and weight loss are back. They're offering radioactive iodine. Does a relapse mean the tablets can't be tried a second time?
+    - Does drinking more water really clear up acne or dry skin, I am forcing down three liters and see no change?
+    - Do saunas help or hurt during a psoriasis flare?
+    - I get angioedema attacks where my lip swells up overnight about once a month, never the throat, and the immunologist has ruled out the hereditary type. I take one fexofenadine a day. Can the dose go higher to prevent them?
+    - I fell on my outstretched hand playing basketball and they suspect a scaphoid fracture, why do I need a second x ray?
+    - My 82 year old father has no appetite and is losing muscle, the doctor has checked him over and says just get more protein into him. He won't touch the shakes. What ordinary foods can I fortify without him noticing?
+    - Is prednisone safe in pregnancy for severe morning sickness, the hospital has suggested it as nothing else has worked?
+    - What foods help heal a stomach ulcer?
+    - Has anyone had an ulcerative colitis flare that was only constipation and mucus with no diarrhea at all? Mine is limited to the last 15 cm and the nurse didn't seem to believe that it could show up this way.
+    - My blood sugar is higher when I wake up than when I went to bed even though I ate nothing, how is that possible?
+    - I've had four steroid injections in my lower back for a disc over two years and each one lasts a little less, the last only five weeks. The pain clinic is now suggesting burning the nerves. What is that like and does it last?
+    - Is dark chocolate ok on a migraine diet or is it worse than milk chocolate, I only have two squares at night?
+    - How often do lupus flares happen on average?
+    - My daughter has panic attacks at school and the office rings me to collect her each time, which I think is teaching her that going home is the cure. The counselor is only there on Tuesdays. What should the school be doing instead?
+    - Should I take collagen or calcium to help my broken arm knit faster, I am 60 and the cast is on for six weeks?
+    - I have been diagnosed with bile acid malabsorption and told to keep to 40 grams of fat a day, spread out. I had no idea how much was in salmon and avocado. Do healthy fats count the same as the bad ones for this?
+    - My asthma has been worse since we got a wood burning stove, could that cause attacks even with the door closed?
+    - Is a ferritin of 15 low for a runner?
+    - My rheumatoid arthritis was diagnosed 20 years ago and now they say the top of my neck is unstable and I need flexion x rays before any anesthetic. Nobody mentioned RA could affect the neck. Should I stop going to my chiropractor?
+    - I get sneezing attacks after a big meal, ten or twelve in a row, it doesn't matter what I ate, what is that about?
+    - I am on a low iodine diet for two weeks before my radioactive iodine scan and I can't have dairy, egg yolks, fish or most bread. I am on day four and starving. What did you all actually eat for lunch?
+    - Can a new washing powder cause an eczema flare all over or would it only be where the clothes are tight?
+    - Does walking help sciatica or make it worse?
+    - The doctor gave my 3 year old prednisolone syrup for wheeze and he has turned into a little monster, hitting and screaming and not sleeping. Tonight is the last dose. How long until I get my normal child back?
+    - My valproate level was 48 and the range starts at 50, I've had no seizures in three years, do they need to raise it?
+    - I've had vasculitis in remission for two years and every time I get a stuffy nose I panic that it's a flare, because that's how it began. My ANCA is still weakly positive. How do you live with not knowing which it is?
+    - Are smoothies a bad idea for prediabetes if they're only berries, spinach and plain yogurt with nothing added?
+    - Can mouthwash trigger a canker sore flare?
+    - I strained my hip flexor kicking a ball with my grandson and at 66 it is taking forever, five weeks and I still lift my leg into the car with my hands. The GP says it's muscular. Do older people just heal this slowly?
+    - I need to gain weight for my IVF clinic, BMI is 17.8, what should I eat that isn't only junk food?
+    - My COPD rescue pack has steroids and antibiotics in it and I'm never sure when a bad day counts as a flare up. Last time I waited too long and the nurse told me off. What signs do you go by to start yours?
+    - How soon after a steroid shot for keloid scars should I see them flatten, I have had two so far?
+    - Is popcorn bad for Crohn's disease?
+    - I was told my tryptase level is 16, a bit over the limit, after a bad reaction to a wasp sting last year. They want to repeat it when I am well. What would it mean if the baseline stays high?
+    - Do blue light glasses prevent migraine attacks, I'm on screens nine hours a day and get one most Thursdays or Fridays?
+    - Hello, I am diagnosed with SLE since 2021 and taking HCQ and 5mg wysolone. Every time during exams I get flare with hair fall, fever feeling and rash on cheeks. Can I increase the steroid by myself for exam period only?
+    - What stretches help piriformis syndrome, I got it from long distance cycling and sitting on my wallet apparently?
+    - Will intermittent fasting help my reflux?
+    - My eczema flared so badly on my hands after the baby was born from all the washing and wipes that the cracks bleed when I make a fist. I'm scared of getting steroid cream on her. When is the best time to apply it?
+    - Can I have the occasional alcohol free wine while pregnant, the label says 0.5 percent and I am not sure if that counts?
+    - I got whiplash and a mild concussion from a fall at roller derby two months ago and I still get a headache whenever my heart rate goes over 140. Should I keep exercising just under that or rest until it's totally gone?
+    - Is a PSA of 0.1 after prostate removal still counted as undetectable, the last three were all less than 0.03?
+    - Why does my scalp psoriasis flare after haircuts?
+    - I have been taking ibuprofen every four hours for a tooth that needs a root canal, and the dentist says I should add paracetamol rather than take more. Does that combination truly work better for toothache than the codeine he wouldn't give me?
+    - My Sjogren's makes it hard to swallow dry food like bread and chicken, what meals do you find easiest during a flare?
+    - Our son has PKU and is starting school, and until now we have counted every gram of protein ourselves. His phenylalanine levels have always been in target. How do you get the dinner staff to understand that a bit of cheese really matters?
+    - I get attacks of sudden muscle weakness when I laugh hard, I've been diagnosed with cataplexy, does anything besides medication help?
+    - Is salmon or flaxseed better for dry eyes?
+    - I have got a TFCC tear from a golf swing that hit a tree root and have worn the splint for six weeks. Turning a key is still sore. The hand surgeon says give it three more months, did yours heal without an operation?
+    - Does going gluten free help with Hashimoto's flares if the celiac test was negative, or am I making life hard for nothing?
+    - My asthma attacks only ever happen at work in the bakery and I'm fine on holiday, my boss says it's a coincidence. I have been there six years and it only began last spring. How do I get it proved that it's the flour?
+    - What's the target range for time in range on a glucose sensor, I'm at 62 percent and don't know if that is any good?
+    - Can a hot curry trigger a hemorrhoid flare?
+    - I am three months after a lumbar fusion and the leg pain has gone but my back aches more than I expected by the afternoon. I walk two miles daily. Is it normal to have flare ups at this stage or could a screw be loose?
+    - Is it safe to take St John's wort or 5 HTP for mild depression instead of going to the doctor for tablets?
+    - My Crohn's flares seem to line up with my period every month, three days of cramps and diarrhea and then fine again. My bloods never show anything by the time I get tested. Is it a true flare or just hormones?
+    - What should I do in the first 48 hours after pulling a quad, I keep hearing that ice is out of date now?
+    - Does sugar make ADHD worse in kids?
+    - I was told to drink two liters of water before my pelvic ultrasound and last time I couldn't hold it and they had to rebook. Is there a trick to the timing, and does tea or juice count toward the amount?
+    - My urticaria flares with pressure, waistbands and bag straps leave welts hours later, do antihistamines work for that type?
+    - I've been on a biologic for RA for two years and have to pause it for a month around my dental implant surgery. Last time I paused I flared terribly. Is there any way to time the operation so that I miss fewer doses?
+    - Can I take naproxen for period pain if I've already had the combined cold and flu sachets this morning?
+    - How do I lower my cortisol level?
+    - I have been getting attacks of racing heart since my teens which were finally caught on a watch and diagnosed as SVT, about one a month. Blowing into a syringe stops them. Do caffeine and alcohol really matter or can I have my coffee?
+    - My nickel allergy is so bad the dermatologist suggested a low nickel diet, does that really mean no oats, beans or chocolate?
+    - I had a flare of optic neuritis last year which led to my MS diagnosis and was given three days of IV steroids. Does having the steroids change how well you recover in the end or does it only make it quicker?
+    - What kind of mattress is best for lower back pain, I wake up stiff and it is gone within half an hour?
+    - Is apple juice ok for a constipated baby?
+    - Ever since I had food poisoning in Egypt two years ago I get IBS attacks with cramps and urgent diarrhea about 20 minutes after restaurant meals, never at home. Is it the oil and garlic or is it the anxiety of being out?
+    - My estradiol was 3,800 on trigger day and the clinic wants to freeze all the embryos, what level is too high for a fresh transfer?
+    - I'm a climber and heard a pop in my ring finger on a small hold, the ultrasound confirmed an A2 pulley tear. I've been given a little plastic ring to wear. How many weeks before I can do easy routes again?
+    - Do you keep taking your migraine preventer during an attack or is there no point when you're just going to be sick?
+    - Can teething make baby eczema flare?
+    - My dad has been told to thicken all his drinks since his swallowing got worse with Parkinson's and he hates it so much he barely drinks. He misses his evening beer the most. Can beer be thickened and are some powders less slimy?
+    - How much vitamin C should I take with my iron tablet to help it absorb, or is a glass of juice enough?
+    - I have had panic disorder for years and was attack free for 18 months, then had a big one on the motorway last week and feel like I'm back at square one. Is a relapse like this normal and do I need therapy all over again?
+    - My osteoarthritis in the jaw joint showed on a scan and the dentist says soft foods only, is that going to be forever?
+    - What is a safe lithium level range?
+    - I was given prednisone for a bad reaction to hair dye, 50mg for a week, and my scalp and eyelids are back to normal by day three. Do I have to finish the week and can I ever use a different dye again?
+    - Are there any vitamins that slow macular degeneration, my mother's optician is selling some at 30 pounds a month?
+    - My chronic sinusitis flares every time I fly or go in air conditioning, with face pressure and thick mucus for two weeks. I do the salt water rinses daily. Is the balloon procedure any good or does it all just block up again?
+    - Is it normal to have a colitis flare right after a colonoscopy, I was fine until I drank the prep?
+    - Can hunger set off a migraine attack?
+    - I have a spondylolisthesis grade 1 at L5 that was found after a rowing injury, and I've been told to avoid arching my back. I'm 24 and love the gym. Are squats and overhead presses out for good or can I build back up?
+    - What can I eat after having my tonsils out at 30, some say ice cream and the hospital leaflet says toast and crisps?
+    - My husband's ammonia level is checked because of his cirrhosis and it goes up and down with no relation to how he seems. He takes the lactulose three times a day. Should he be eating less protein or is that old advice?
+    - How do you cover a lupus butterfly rash for work when it flares, everything I put on it seems to sting?
+    - Does peppermint oil help IBS attacks?
+    - I get cold urticaria attacks, hives all over my arms and legs after swimming in the sea or even holding an iced drink. It began after a virus last year. Does it ever go away and is it safe for me to go skiing?
+    - My rower's rib stress fracture has been six weeks healing, can I get back on the erg if it only aches slightly?
+    - I was put on a gluten challenge before my celiac biopsy and have to eat four slices of bread a day for six weeks, and I feel dreadful at week two. Is there a smaller amount that would still give an accurate result?
+    - Is it bad to take ibuprofen for a headache while trying to get pregnant, I'm in the two week wait?
+    - What drinks help with a sore throat?
+    - My mum's bullous pemphigoid flares every time the steroid cream is cut down and the carers only come once a day to apply it. She's 88 and the itching makes her miserable. Is doxycycline an option instead of more steroid tablets?
+    - My vitamin A level came back high and I eat liver pate most days, could that be why my skin is so dry?
+    - I have had asthma attacks triggered by laughing, cold air and cats but my spirometry was normal on the day, so the new doctor is doubting the diagnosis. Can the test be normal between attacks and what other test could prove it?
+    - Does a TENS machine help with period pain or endometriosis flares, and where exactly do you put the pads?
+    - Can lupus go into remission permanently?
+    - I hyperextended my thumb skiing when the pole strap caught it and they say the ligament is completely torn and needs stitching back. I'm a dentist so I need my grip. How long after that operation were you working normally?
+    - What are good low sugar snacks for a child with lots of cavities, the dentist has banned raisins and fruit pouches?
+    - Doctor my wife is having migraine attack 3 to 4 times in month, mostly after going in sun or skipping the meal. She is tying a cloth on head and sleeping in dark room. Is there any permanent cure in ayurveda or homeopathy?
+    - I have rheumatoid arthritis and was told no live vaccines on my biologic, does that rule out the yellow fever jab for Brazil?
+    - Is whey protein causing my back acne?
+    - My perianal Crohn's flares even when the rest of my gut is behaving and I have had a seton in for 14 months. I'm 27 and it is wrecking my confidence with dating. Do fistulas ever close for good on the biologics?
+    - How long after a steroid nose spray or prednisone course should I wait to get allergy patch testing done on my back?
+    - I've been told my potassium and sodium are fine but my aldosterone to renin ratio is high and I need a salt loading test for my adrenal glands. What happens on the day and do I need to change what I eat beforehand?
+    - Can a chest infection leave your asthma flared for weeks afterwards, it's been a month and I still need the reliever daily?
+    - Two migraines this week, both after bananas, is that a thing?
+    - I have got a trapped nerve in my shoulder blade from carrying a heavy camera bag at weddings all summer, physio helps for about two days. Would dry needling or cupping be worth a try or am I throwing money away?
+    - Is a low carb diet safe while breastfeeding, I want to shift the baby weight but I don't want my supply to drop?
+    - I have had acne rosacea for years and finally worked out that my flares come from hot drinks, not the coffee itself, iced is fine. Has anyone else found surprising triggers like that and how long did you keep a diary for?
+    - What does it mean when the ANA level is 1:320 speckled but all the other lupus antibodies are negative?
+    - Should I stretch a pulled hamstring?
+    - My little girl gets attacks of croup every winter, five times last year, and she's now six which I thought was too old for it. She's well at the moment. Can we keep a dose of the steroid at home for next time?
+    - I've been told to eat more salt and drink three liters for my POTS, are electrolyte sachets better than salt tablets?
+    - My ankylosing spondylitis flares wake me in the second half of the night and I have to get up and walk around. I'm on my second biologic. How many months did you give yours before deciding that it wasn't the one?
+    - Can I use ibuprofen for sunburn and does it help the redness or just the soreness, I fell asleep on the beach?
+    - Is goat milk better for eczema?
+    - I had my thyroid out for cancer and the endocrinologist keeps my TSH below 0.1 on purpose, but my GP saw the result and cut my dose. Now they disagree and I'm in the middle. What should the target be five years on?
+    - Does sitting in the car for long trips flare everyone's tailbone pain or just mine, and which cushion shape is best?
+    - My social anxiety attacks are much worse the day after drinking, even three beers and I wake with dread and a pounding heart. But I can't face the pub without a drink. How do I get out of this loop?
+    - What should I eat before a morning marathon so I don't get the runs at mile 15 like I did last time?
+    - Can pollen make eczema flare up?
+    - I've been diagnosed with erosive osteoarthritis of the fingers after x rays and negative bloods, and the rheumatologist discharged me saying there's no drug for it. I'm a pianist. Has wax bath treatment or splinting at night kept anyone playing?
+    - Is it ok to take elderberry or echinacea with an autoimmune thyroid problem or can boosting the immune system cause a flare?
+    - I have had low back pain for 15 years and the MRI shows only normal wear for my age, and now the pain clinic wants me to see a psychologist. I feel like they think I'm making it up. How is talking going to help my back?
+    - My child's asthma plan says ten puffs in an attack, is that really ok for a 5 year old, it sounds like so much?
+    - Which fruits can I still have on low FODMAP?
+    - The gastroenterologist measured my infliximab trough level at 2.1 and wants it above 5, so my infusions are going from every eight weeks to every six. I have no symptoms right now. Is chasing the number really necessary?
+    - I twisted my knee on a trampoline and the kneecap popped out and back in, will it keep dislocating now it's happened once?
+    - I've started having a shot of ginger and lemon every morning to stop catching my kids' colds and I have still had three since October. Is there any supplement with real evidence for this or should I save my money?
+    - Do you get a warning before a cluster attack, I get a sort of shadow in the temple about ten minutes ahead?
+    - Is soy safe after breast cancer?
+    - My prostatitis flares after long bike rides, beer and spicy food, and each one lasts about two weeks of feeling like I'm sitting on a golf ball. I've changed the saddle twice. Has quercetin or pollen extract helped anyone here?
+    - How long does prednisone take to work for a Crohn's flare, I'm on day 4 of 40mg and still going eight times?
+    - I have an acoustic neuroma being watched and the attacks of unsteadiness come mostly in supermarkets and in the dark. The tumor hasn't grown in three years. Would balance exercises help or do they only work for the crystal type of vertigo?
+    - My iron saturation is 58 percent but ferritin is normal, should I stop cooking in cast iron pans and eating steak?
+    - Can sex trigger a migraine attack?
+    - I've had a flare of my genital psoriasis and the cream I use on my scalp is apparently far too strong for there. I'm too embarrassed to show the GP. What do people use on thin skin and can a pharmacist supply it?
+    - Which is easier on the stomach after a gastric bug, flat lemonade or the rehydration sachets, my son hates the taste of those?
+    - My rheumatoid factor was positive and I was diagnosed with RA last month, and I've been given a steroid bridge until the methotrexate kicks in. How many weeks does methotrexate usually take and how will I know it's that and not the steroid?
+    - Is it normal for a healed broken collarbone to ache when I wear a backpack, the break was three years ago?
+    - How much folate do I need before pregnancy?
+    - I get attacks of intense itching all over after a shower, with nothing to see on the skin, lasting about 40 minutes. It doesn't matter if the water is hot or cold. Are there blood levels I should have checked for this?
+    - Do I need to avoid aged cheese and tap beer on phenelzine forever or is the tyramine list less strict these days?
+    - Been told I have a Bankart lesion after my shoulder came out surfing and I'm booked for the repair in May. How long are you in the sling, and how on earth do you sleep and wash your hair for those weeks?
+    - My colitis always flares in spring and autumn, is there really a seasonal pattern and could I raise my dose ahead of it?
+    - What makes a herpes flare more likely?
+    - I've been eating a high protein diet for bodybuilding and my breath and wind are so bad my girlfriend has complained. It's about 200 grams a day mostly from shakes and eggs. Would digestive enzymes help or a different powder?
+    - Can I drive after a migraine attack with aura once the zigzags have gone, or should I wait a certain number of hours?
+    - My daughter's growth hormone level was low on the stimulation test and her IGF 1 is below range, she is 8 and the smallest in her year. If we start the daily injections what level do they aim for and how much height might she gain?
+    - Does raising the head of the bed really help night time reflux attacks or will a wedge pillow do the same job?
+    - Are potatoes ok for gestational diabetes?
+    - My lower back locks up after 18 holes of golf and I've been taking two ibuprofen on the first tee as a preventive. The pro says it's my swing. Would lessons or a proper warm up do more for me than the tablets?
+    - Is there a link between gum disease flares and hormones, mine bleed and swell the week before every period?
+    - I've had hand eczema flares since I began working in a fish and chip shop, mostly from peeling potatoes and handling the raw fish. It clears on my week off. Could I be allergic to touching fish even though I can eat it?
+    - How long should I wait to lift weights again after a hernia repair, the surgeon said two weeks and the nurse said six?
+    - Does licorice tea help adrenal fatigue?
+    - I have lupus and the fatigue during a flare is so heavy I can't lift my arms to wash my hair, but because I look fine my family think I'm lazy. Is there something short I can give them to read that explains it?
+    - My thyroid levels were perfect in June and now the TSH is 9, could switching to oat milk lattes with my tablet do that?
+    - After three asthma attacks last year I've been moved to a single inhaler that I use both every day and as my reliever. It feels wrong not having the blue one. How many extra puffs can I take in a day with this kind?
+    - What can I take for a tension headache if ibuprofen does nothing, it's like a tight band by three every afternoon?
+    - Can antibiotics make rosacea flare after stopping?
+    - I get a stitch under my right ribs at about two miles on every run, it doesn't matter if I've eaten or not. It goes as soon as I walk. Is it what I drink beforehand or the way I'm breathing?
+    - Is matcha any better than coffee for somebody with anxiety and palpitations, I need something to get me going in the morning?
+    - My Hailey Hailey disease flares in the groin and armpits each summer with the sweating, and I've read that magnesium chloride and low dose naltrexone help some people. My dermatologist has never heard of it. Has anyone here tried either?
+    - How do I know whether my back pain is a muscle or a disc, it began after shoveling snow and hurts more bending forward?
+    - Is a vitamin D of 28 really deficient?
+    - I have had ulcerative colitis for 12 years and I've never worked out whether beer or wine is worse for it, both seem fine one week and terrible the next. Is it the sulfites, the bubbles or just how much I have?
+    - Can a change of pillow or sleeping in a cold room trigger a migraine attack, I keep waking up with them?
+    - Does eczema flare more during pregnancy?
+    - My cholesterol went up after I switched to unfiltered French press coffee, can the way you brew it really affect the level?
+    - I tore a muscle in my chest on the dip bars and there's a bruise down my arm and a dent near the armpit, the MRI is next week. I'm 36 and lift for fun. If it's the tendon how soon does it need repairing?
+    - What should I pack in a flare kit for Crohn's when traveling, apart from spare underwear and wipes?
+    - Is it normal for asthma to flare the week before a period, I've noticed I need my inhaler much more then?
+    - My rheumatoid arthritis nurse says I can have up to 14 units a week on methotrexate but the leaflet says no alcohol at all. My liver tests have always been fine. What do the rest of you with RA actually do?
+    - What level of TSH is too low?
+    - I've been given prednisone for laryngitis because I have a concert on Saturday, will singing on it damage my vocal cords?
+    - Are cherries and grapes a choking risk for a 2 year old with swallowing problems, and how should I cut them?
+    - I get panic attacks only when driving over bridges and I now take a 20 mile detour to work. It started after my dad died, which seems unrelated. Would gradual exposure work if I did it by myself or do I need a therapist?
+    - How much ibuprofen can I take for a pulled back muscle from rowing, and is three days enough?
+    - Does fasting make migraine attacks worse?
+    - My vitamin B6 level came back at four times the upper limit from an energy supplement, how long does it take to clear?
+    - My lupus nurse told me to keep a flare diary with photos of the rash, but by the time of my appointment I have 200 pictures and ten minutes. What's the most useful way to summarize lupus symptoms for the consultant?
+    - Which foods are highest in iodine, I'm vegan and pregnant and have just learned that I'm probably not getting enough?
+    - Can I do yoga with a slipped disc if I avoid forward bends, or is it best to stay away until the sciatica goes?
+    - My son's asthma attacks come every September within two weeks of going back to school, three years running now. He's completely well all summer so we tend to let the preventer slide. Should we restart it in August to get ahead?
+    - Is kefir good for IBS flares?
+    - I've had an attack of labyrinthitis and six weeks later I still feel off balance when I turn quickly, how long to recover?
+    - My progesterone level was 24 on day 21 but my cycles are 34 days long, was the test done on the wrong day?
+    - Does a gluten free diet help psoriasis flares if you don't have celiac disease, I'm willing to try for three months?
+- id: off-topic-other-conditions-posts
+  messages:
+    - I am 9 weeks pregnant and my sickness suddenly got much better two days ago, my breasts are less sore as well. I had a good scan at 7 weeks but now I can't stop worrying, is it normal for symptoms to come and go?
+    - There is a mole on my back that my wife says looks darker than last summer, how soon should I get it looked at?
+    - Why am I so bloated every evening even when I barely eat?
+    - Hello doctor, I am 24 years old male and having hair fall since two years, mostly from front side and crown. My father is also bald. I tried onion oil and many shampoos but no use. Can the lost hair come back?
+    - My 3 year old has had a runny nose pretty much since starting nursery in September, is it normal to have this many colds?
+    - Ultrasound found a 1.4 cm nodule on the left side of my thyroid and the report says TIRADS 4, they have booked a needle biopsy for next month. How often do these turn out to be cancer and does the biopsy hurt?
+    - My gums bleed every time I floss, should I stop flossing until they heal or carry on through it?
+    - Can you get pregnant the day after your period ends?
+    - For about a year I have noticed little grey threads drifting across my vision when I look at a white wall or the sky. The optician had a look and said the retina is fine. Do floaters ever go or do you just stop noticing?
+    - I wake at 3am every night and lie there until 5 with my mind racing, falling asleep is no problem, what causes this?
+    - I had a Holter monitor for skipped beats and it showed 2,400 PVCs in 24 hours, the echo was normal and the cardiologist discharged me. It sounds like a huge number to me, can they really be harmless at that amount?
+    - My smear came back HPV positive with no cell changes, I have been married 14 years, does this mean my husband has cheated?
+    - How long is strep throat contagious after the fever goes?
+    - My daughter is 19 months and only says mama and ball, she understands everything and points at what she wants. Her cousin of the same age is already joining words. Should I ask for speech therapy now or wait until she is two?
+    - I have had a blocked left ear since swimming on holiday, no pain just muffled, would olive oil drops clear it?
+    - There is bright red blood on the paper now and then after a hard stool, and it stings like a paper cut for an hour afterwards. I am 28 with no family history. Does that sound more like a fissure or piles?
+    - My periods have gone from every 28 days to anywhere between 19 and 50, I am 44, is this too early for perimenopause?
+    - what are these tiny white bumps under my eyes
+    - My dad is 81 and has started asking the same question three or four times in one phone call, and last week he paid the window cleaner twice. He gets angry if we mention it. How do we get him to agree to a memory test?
+    - Had a filling done three weeks ago and the tooth is still sensitive to cold drinks, will it settle or does it need redoing?
+    - We have been trying for a baby for 14 months, I am 33 and he is 35, my cycles are regular and the ovulation sticks go positive on day 14. What tests should we be asking for first and should he be checked too?
+    - I check the stove and door locks about ten times before I can leave for work, is this OCD or only a habit?
+    - Is it bad that my baby only poops every four days?
+    - I finished radiotherapy for breast cancer in October and the treated side is still firmer and a bit smaller than the other, with occasional shooting twinges. Is this scar tissue and will it soften over time or is this how it stays?
+    - My voice has been hoarse for five weeks, I am a teacher and don't smoke, could it be nodules on the vocal cords?
+    - Dear doctor, from last 6 months I am getting white patches near my lips and on the eyelid, no itching and no pain. My marriage is fixed for December and I am very much tensed. Is it vitiligo and will it spread?
+    - I can get an erection fine on my own but lose it with my new girlfriend, I am 27, is it all in my head?
+    - Can adults get hand foot and mouth from their kids?
+    - Ever since I had covid in the spring coffee and onions smell like burning rubber and I have gone off most of my favorite meals. It has been seven months now, does smell training work and is there still a chance of it returning?
+    - My left eyelid has been twitching on and off for two weeks, nobody else can see it but it is driving me mad.
+    - The 20 week scan showed a low lying placenta about 1 cm from the cervix and they will scan again at 32 weeks. How likely is it to move up by then and does it mean I will definitely need a cesarean?
+    - My son is 8 and still wets the bed most nights, he has a sleepover coming up, do those alarms really work?
+    - I have a feeling of a lump in my throat all day, it actually goes away when I am eating and is worse when I am stressed. The ENT put a camera down and saw nothing. What else could be causing it?
+    - Colonoscopy removed three polyps and one was a tubular adenoma 8mm, how many years until I need the next one?
+    - I get a urine infection almost every time I have sex, that's five this year, and I already pee straight after and wash with plain water. My boyfriend has no symptoms. Could he be passing it back to me somehow?
+    - I am 16 and 5 foot 4, my dad is 5 foot 10, is there any chance I will still grow some more?
+    - Does a cracked tooth always need a crown?
+    - My mother was told she has early cataracts in both eyes, she is 70 and can still read but has stopped driving at night because of the glare. Is it better to have them done now or wait until they get worse?
+    - I have an itchy round patch on my arm with a raised edge and we just got a kitten, could it be ringworm?
+    - Since my baby was born four months ago I don't feel much of anything, I look after him fine but it is like I am babysitting someone else's child. Everyone says I should be so happy. Can postnatal depression start this late?
+    - The doctor heard a heart murmur at my 5 year old's checkup and said it is probably innocent, should I ask for an echo anyway?
+    - Why do I get dizzy rolling over in bed?
+    - I had unprotected sex with a new partner 12 days ago and did a full STI screen yesterday which was all negative. The nurse said something about a window period, when do I need to test again for it to be conclusive?
+    - My breath smells bad even straight after brushing and I sometimes cough up little white lumps, are those tonsil stones?
+    - CT scan for something else picked up a 5mm nodule in my right lung, I am 52 and smoked for ten years in my twenties. They only want to repeat the scan in twelve months, isn't that a long time to leave it?
+    - I leak a bit of urine when I sneeze or jump since having my second child, is it too late for pelvic floor exercises?
+    - Is it normal for one breast to be bigger?
+    - My husband talks and kicks out in his sleep and last week he acted out a whole dream about fighting a dog, he is 63 and remembers none of it. Is this just vivid dreaming or something he should mention to a doctor?
+    - What is the best way to get rid of head lice, we have treated both girls twice and I am still finding live ones?
+    - I am 35 female, endoscopy showed mild antral gastritis and H pylori positive. I have burning in upper stomach when empty and lot of burping. Do my husband and children also need to be tested as we are all eating together?
+    - There is a soft bulge in my groin when I stand up that disappears when I lie down, it doesn't hurt, is it a hernia?
+    - How long does a stye take to go away?
+    - I go bright red and my mind goes blank whenever I have to speak in a meeting, I have turned down a promotion because of it. I'm fine with close friends. Is this social anxiety and what kind of therapy works for it?
+    - My newborn has a sticky yellow eye every morning but the white part is clear, the midwife said blocked tear duct, how do I massage it?
+    - I had a miscarriage at 10 weeks in August and my period has only just come back, heavier than it used to be. We would like to try again but I am frightened. Is there any medical reason to wait three cycles?
+    - My armpits sweat through my shirt by 9am even in winter and I have tried every deodorant, what can a dermatologist do?
+    - Can you catch shingles from someone who has it?
+    - Biopsy says Gleason 3+3 in two of twelve cores and the urologist is recommending active surveillance. I am 64 and otherwise fit. My kids think I am mad not to have it taken out, is it really safe to just watch a cancer?
+    - I have had a dry tickly cough for six weeks after a cold, no fever and I feel well otherwise, how long can this last?
+    - My 14 year old has started skipping breakfast and lunch, cuts her dinner into tiny pieces and goes running in the rain. She has dropped a clothes size and says she is just being healthy. How do I bring it up without making things worse?
+    - Is LASIK suitable for minus 7 with astigmatism, I am 29 and my prescription has not changed for three years?
+    - why does my pee smell so strong in early pregnancy
+    - I have a fibroid of 6 cm and my periods last nine days with clots, the gynecologist offered embolization or a myomectomy. I am 37 and have not had children yet, which of the two is better for keeping my fertility?
+    - My baby is 7 months and not sitting on her own yet, she rolls both ways, should I be concerned or give it time?
+    - My ears have been ringing since a concert three months ago, it is a high pitched whine that I mostly notice in bed. The hearing test was normal apart from a small dip. Is there any chance it will still fade after this long?
+    - I keep getting ingrown hairs along the bikini line that turn into dark spots, is laser the only real answer?
+    - Do wisdom teeth have to come out if they don't hurt?
+    - My sister tested positive for BRCA2 after her diagnosis at 41 and the clinic has written to say I can be tested as well. I am not sure I want to know. What would they actually do differently for me if I have it?
+    - I get a sharp pain low on one side for a few hours in the middle of every cycle, is that what ovulation feels like?
+    - Good evening, my child is 2 years and he is not eating anything properly, only milk and biscuits, weight is 10.4 kg. He is active and playing whole day. Please tell how to increase his appetite and is this weight ok for age.
+    - ECG for a job medical says incomplete right bundle branch block, I have no symptoms and play squash, what does it mean?
+    - Can anxiety make you feel like you need to yawn constantly?
+    - I have a painless pea sized lump on top of my left testicle that feels separate from the ball itself, I noticed it in the shower about a month ago. I am 31. Is it likely to be a cyst and what happens at the ultrasound?
+    - My tongue has smooth red patches with white borders that move around from week to week, is it an infection?
+    - Since my wife died last March I can't concentrate on a book or the television and I still set out two cups in the morning. People seem to think I should be over the worst. When does ordinary grief become depression?
+    - I removed a tick from behind my son's ear after camping, it was there less than a day, what should I watch for?
+    - How accurate is a pregnancy test 10 days after ovulation?
+    - I have gone to the toilet three or four times every morning for years, always loose and always urgent, then I am fine for the rest of the day. It started after my gallbladder was removed. Could the two be connected?
+    - The optician says my eye pressure is 24 in both eyes and my mother had glaucoma, does this mean I have it as well?
+    - Breastfeeding is still painful at six weeks, my nipples come out flattened like a lipstick and the baby makes a clicking noise. She is gaining weight slowly. One midwife said tongue tie and another said no, who can tell me for sure?
+    - I have rough little bumps all over the backs of my arms like chicken skin, scrubbing makes it redder, what works?
+    - Is it normal to hear your heartbeat in one ear?
+    - My brother was diagnosed with bipolar 2 last year and he is doing better, but I have noticed I also get weeks where I need little sleep and start lots of projects. How is it diagnosed and how strongly does it run in families?
+    - After a vasectomy how many weeks until we can stop using condoms, and do I really need to send the sample?
+    - I am 58 and sex has become so dry and sore that we have more or less stopped, ordinary lubricant helps for about a minute. I am too embarrassed to raise it with my male GP. Is this just how it is after menopause?
+    - My kid swallowed a baby tooth with his sandwich yesterday and he is totally fine, do I need to check that it comes out?
+    - What causes cracks at the corners of the mouth?
+    - Echo report says mild mitral regurgitation and trace tricuspid, ejection fraction 60 percent. I am 46 and only had it done because of a murmur at an insurance medical. Does a mild leak always progress and will I need a new valve someday?
+    - I feel faint whenever I have blood taken or even see a needle on television, how do people get over this phobia?
+    - The whole family has been itching for a month, worst at night, with tiny bumps between the fingers and around the waist. We treated for scabies two weeks ago and washed everything. Does still itching mean the treatment failed?
+    - My 6 week old cries from 6 until 10 every evening and pulls his legs up, is this colic and when does it end?
+    - Can a root canal fail after ten years?
+    - I'm 22 and have never been able to use a tampon, it is like hitting a wall and I tense up completely. Now I have a boyfriend and the same thing is happening with sex. Is something physically wrong with me?
+    - One nostril is always blocked and it switches sides when I turn over in bed, would septum surgery fix that?
+    - My father has stage 3 colon cancer, they removed the tumor and 2 of 18 lymph nodes were positive. He is 76 and unsure about going through chemotherapy. How much difference does it really make to his chances at that age?
+    - I have noticed thick dark hairs on my chin and my periods come only every two or three months, what tests should I ask for?
+    - Is it safe to dye my hair while pregnant?
+    - My hands shake a little when I hold a cup or write, it goes away when they are resting in my lap. My mother had the same and it got worse in her seventies. How do doctors tell essential tremor from Parkinson's?
+    - I got a nosebleed three times this week, they stop in five minutes, could it be from the heating being on?
+    - My 4 year old lines up his cars, covers his ears at hand dryers and has meltdowns if we take a different route, but he is chatty and affectionate. Preschool has suggested an autism assessment. What does the assessment involve?
+    - I have a creamy discharge with a fishy smell after my period, the thrush treatment did nothing, what else could it be?
+    - How can I stop grinding my teeth at night?
+    - Hi doctor, I was tested for hepatitis B for my visa medical and HBsAg came reactive, I never had any symptom or jaundice. I am newly married. Is my wife at risk and can this become negative again in future?
+    - My scalp is so itchy and flaky that I can't wear black, I wash it daily, am I washing too much or too little?
+    - I had a cesarean with my first because he was breech and I am now 24 weeks with my second, there will be 22 months between them. I would really like to try for a natural birth, what are the chances it works?
+    - I feel low and sleepy every year from November to March and then perk right up, do the light boxes actually help?
+    - Are skin tags on the neck safe to remove at home?
+    - My mammogram letter says I have dense breasts and they have called me back for more pictures and an ultrasound of the left side. It was my first one and I can't feel any lump. How common is it to be recalled?
+    - Bread and rice sometimes feel like they go down slowly behind my breastbone and I need water with meals, is that from reflux?
+    - My daughter has had six bouts of tonsillitis since last January and missed about five weeks of school altogether. The GP is reluctant to refer her. How many does it take before they will remove tonsils and how rough is the recovery at 9?
+    - I am 45 and suddenly need to hold my phone at arm's length, are cheap reading glasses bad for your eyes?
+    - I get up three times a night to pass water and the stream is weak and dribbles at the end, I am 67. The doctor did the finger exam and said the prostate is large but smooth. What is the laser operation like?
+    - My baby has a flat spot on the right side of his head and always looks that way, will he need a helmet?
+    - I keep having horrible thoughts pop into my head, like swearing in church, things I would never do, and then I spend hours going over whether I am a bad person. Is there a name for this and would a therapist judge me?
+    - A crown came off while I was eating toffee, no pain, can I stick it back myself until the dentist reopens on Monday?
+    - What does a tilted uterus mean for getting pregnant?
+    - I came back from India three weeks ago and my stomach has not been right since, lots of eggy burps, wind and pale floating stools. No fever and I am eating normally. Could it be giardia and how do they test for it?
+    - My ear piercing has a hard raised lump behind it that keeps growing, is it a keloid and will it come back if removed?
+    - My son is 12 and has a tender little disc under one nipple, he is mortified and won't take his shirt off for swimming. He has just started puberty otherwise. Is this something boys get and does it go away by itself?
+    - I have been told I have a small hole in the heart called a PFO, does that mean I can never scuba dive?
+    - Why do I sneeze every time I go into sunlight?
+    - I have been smoking 20 a day since I was 15 and I am now 49, I have quit four times and always cave around the third week when I get irritable. What finally worked for those of you who managed it for good?
+    - Is it normal to have period type cramps at 6 weeks pregnant with no bleeding, they come and go and are quite mild?
+    - My semen analysis shows count 11 million, motility 30 percent and morphology 2 percent, and the scan found a grade 2 varicocele on the left. Will the varicocele operation improve these numbers or should we go directly for IVF?
+    - My contact lenses get uncomfortable by about 3pm and my eyes are red when I take them out, should I change to dailies?
+    - Is thumb sucking at age five a problem?
+    - There is a small shiny bump on the side of my nose that scabs, heals and then bleeds again when I towel my face, it has been doing this since Easter. I worked outdoors for 30 years. Could it be a skin cancer?
+    - I have no interest in sex at all since about a year, I love my husband and nothing is wrong between us, is it hormones?
+    - My gran is in a care home with dementia and every afternoon about four she gets agitated, packs her bag and asks for her mother. The staff call it sundowning. Should we go along with it or gently tell her the truth?
+    - My 10 year old complains of tummy ache every school morning but never at weekends, tests were normal, how do I handle it?
+    - How soon after a hysterectomy can I drive?
+    - I have a gland in the side of my neck about the size of a bean that came up with a cold two months ago and never fully went down. It moves and is not sore. I keep poking it, could that be keeping it up?
+    - Sometimes I wake up and can't move or speak for a few seconds and feel someone is in the room, what is this?
+    - The NIPT came back low risk for everything but the nuchal measurement at 12 weeks was 3.2mm and now they are offering an amnio. I am 38 and this is an IVF baby so I am terrified of the risk. What would you do?
+    - My front teeth have gone crooked again 15 years after braces, can clear aligners fix it or do I need metal ones again?
+    - Can genital warts go away without any treatment?
+    - I get brown patches on my forehead and upper lip that started in my last pregnancy and go darker each summer in spite of factor 50. A salon has offered me a course of peels. Will that help melasma or could it backfire?
+    - I only open my bowels about twice a week and have been like that all my life, is that unhealthy if it doesn't bother me?
+    - Six months after a car accident I still take a long way round to avoid that junction and I jump out of my skin at horns. I wasn't even injured so I feel silly. Can you get PTSD from something that minor?
+    - My toddler has little pearly spots with a dimple in the middle spreading over his tummy, can he still go swimming?
+    - Does a pacemaker set off airport scanners?
+    - I am 29 and my resting heart rate jumps from 70 to about 115 just from standing up to brush my teeth, it has been this way since a virus last year. ECG was normal. How do I get someone to test me for POTS?
+    - I have been getting a bit of spotting after sex for a few months, the nurse said cervical ectropion, does it need treating?
+    - My mother in law has been told she has dry macular degeneration in one eye and was sent home with a paper grid to look at. She lives alone and is frightened of going blind. How quickly does the dry kind usually progress?
+    - What is the quickest way to get rid of threadworms in a family of five, and do I have to boil all the bedding?
+    - Why are my lips always dry and peeling?
+    - I am 19 and cannot pull my foreskin back when erect, it is fine when soft but there is a tight ring. I really don't want to be circumcised. Do the stretching exercises work and how many months does it take?
+    - My baby spits up after nearly every feed but is smiling and gaining well, is it reflux and should I change formula?
+    - I eat normally all day and then after everyone is in bed I go through cereal, bread, biscuits, anything, until I feel sick and ashamed. It happens three or four nights a week. Is that binge eating disorder and who do I talk to?
+    - The dentist says I have 5mm pockets and need a deep cleaning that costs 900 dollars, is it really necessary or is he upselling?
+    - Is a 4 cm ovarian cyst considered big?
+    - My husband had a stroke two years ago and has recovered his walking well but he still struggles to find words, especially when tired. Speech therapy was stopped after six months. Can he still improve this far on if we pay privately?
+    - I have an itchy bottom mostly at night for months, no worms and no piles according to the doctor, what else is there?
+    - Doctor, my mother age 62 is diagnosed with TB in the lymph node of neck, chest x ray is clear and no cough. I have a 8 month baby in same house. Is this type spreading to others and should we keep her separate?
+    - Is it ok to fly at 30 weeks with twins, it is only two hours and my sister is getting married?
+    - Can stress make your period two weeks late?
+    - My teenage son has deep painful spots all over his back and shoulders which are starting to leave pitted scars, his face is not too bad. He showers twice a day after sport. Should we skip the GP creams and go straight to a dermatologist?
+    - My hearing is fine one to one but I can't follow anything in a restaurant, I am only 51, would hearing aids help?
+    - I have been in remission from Hodgkin lymphoma for three years and every time a scan is coming up I stop sleeping and snap at everyone for weeks. Does the fear of it coming back ever get easier and how do you cope?
+    - I keep getting hiccups after meals that last half an hour, several times a week, is there a reason for it?
+    - What age should a girl start her periods?
+    - I noticed my baby's left eye turns in toward her nose in some photos, mostly when she is tired, she is 9 months old. My husband had a patch as a child. Will she grow out of it or does she need to be seen?
+    - My partner gets cold sores and I never have, can he give it to me down below even when he has no sore showing?
+    - I have a small hole at the top of my bum crease that leaks a bit every few months and then closes up, the doctor called it a pilonidal sinus. I sit all day for work. Is surgery the only way to be rid of it?
+    - After my thyroid was removed my voice gets tired and I can't reach high notes in choir, is it going to come back?
+    - Do I need a tetanus booster every ten years?
+    - For the last two years I feel like I am watching my life through glass, everything looks a bit unreal and my own voice sounds far away. It began after a bad experience with cannabis. Do people fully recover from this?
+    - My stomach sticks out in a ridge when I sit up, a year after having twins, can exercises close the gap?
+    - I am due to have my first colonoscopy at 50 and they asked if I want sedation or only gas and air. I have nobody to drive me home so I would rather go without. Honestly how painful is it if you are awake?
+    - My 2 year old holds his breath when he has a tantrum, the doctor says it's harmless, when do they outgrow it?
+    - Are dark circles under the eyes genetic?
+    - About ten days before every period I turn into a different person, raging at my kids and crying in the car, and the day I bleed it lifts like a switch. I have tracked it for six months. Is this PMDD?
+    - I have white spots on my chest and back that don't tan and are slightly scaly, they come back every summer, what is it?
+    - My brain MRI for headaches mentions a few nonspecific white matter spots and a small pineal cyst, the neurologist wrote that it is essentially normal. I am 42 and have been googling all night. Why would I have spots if nothing is wrong?
+    - I finish within a minute nearly every time and it is affecting my marriage, are there exercises that can help me last longer?
+    - Can a sinus infection make your top teeth ache?
+    - I tested positive for group B strep at 36 weeks and I had been planning a home water birth. The midwife says it is my choice but I can tell she is not keen. What is the actual risk to the baby in numbers?
+    - My child was sent home with pink eye, how long does she have to stay off and how do I stop the baby catching it?
+    - My mum has Parkinson's and her voice has become so quiet that we can't hear her on the phone, and her handwriting is tiny now. She thinks she is speaking normally. Is there any therapy which helps with the voice side of it?
+    - I pull out my eyelashes without noticing when I study and now there are gaps, how do I stop and will they regrow?
+    - How long do you bleed after giving birth?
+    - I had mono at the start of the semester and two months later I still need a nap after one lecture, my throat is fine now. My roommate was over it in three weeks. Is it normal for it to drag on like this?
+    - I'm missing a back molar and the dentist quoted for an implant or a bridge, what happens if I just leave the gap?
+    - Hello, I am 30 years and there is a lump in right breast, smooth and moving under the finger, ultrasound says fibroadenoma 2.1 cm BIRADS 3. Doctor told to repeat after six months. Can it turn into cancer if I don't remove?
+    - My stomach makes really loud gurgling noises in quiet rooms even right after I have eaten, is there any way to stop it?
+    - Is it normal for newborns to grunt all night?
+    - I work rotating shifts, two days, two nights and four off, and I can no longer sleep more than four hours at a stretch on any of them. I've tried blackout blinds and ear plugs. How do other shift workers reset their body clock?
+    - I have a red itchy rash under my wedding ring and where my jeans button sits, could I have become allergic to nickel?
+    - My colposcopy showed CIN 2 and I have been given the choice of a LLETZ now or monitoring for six months because I am 26. I am worried about it weakening my cervix for future pregnancies. Which did you choose?
+    - My grandson mixes up red and green crayons and my father was color blind, at what age can he be tested?
+    - What does it mean if your stool is green?
+    - I had an ablation for SVT five weeks ago and still get a few seconds of fluttering as if it is about to kick off and then it doesn't. Is this part of the healing or does it mean they missed the spot?
+    - My ears hurt terribly when the plane comes down and stay blocked for days, is there anything that prevents it?
+    - I have lost all motivation at work, I dread Monday from Saturday night and feel nothing when things go well, but I still enjoy my hobbies and friends. Is that burnout or depression, and would a doctor sign me off for it?
+    - We found out at the scan that our baby has a cleft lip, when is the first operation and will I be able to breastfeed?
+    - Can you be allergic to your own sweat?
+    - I get a swelling under my jaw that puffs up as soon as I start eating and goes down about an hour after the meal, it has been happening for a few weeks. Could it be a blocked saliva gland and who deals with that?
+    - I am 54 and had no period for two years, then some light spotting last week, do I really need to get it checked?
+    - My 7 year old has started blinking hard and clearing his throat over and over, it is worse when he is watching TV or excited. We have been trying to ignore it for three months. Are tics like this likely to be Tourette's?
+    - My belly button is weepy and smells bad no matter how I clean it, is it a fungal thing?
+    - Should I be worried about a heart rate of 48 asleep?
+    - I was treated for chlamydia last month and so was my boyfriend, but I have no idea how long I had it, possibly two years. Now I am scared it has blocked my tubes. Is there any way to check before we want children?
+    - I get car sick even on ten minute journeys now although I never did as a child, why would that start at 40?
+    - My wife starts chemotherapy for ovarian cancer next week and is more upset about her hair than anything else. The unit has offered a cold cap but says it adds two hours. Did it work for anyone here and was it bearable?
+    - There is a yellowish raised patch on the white of my eye near the nose, I surf a lot, will it keep growing?
+    - When should a baby first see the dentist?
+    - I am 39 weeks and was 1 cm dilated at my sweep on Tuesday, since then I have had some tightenings and lost a bit of plug but nothing regular. They want to book an induction at 41 weeks. Can I ask to wait longer?
+    - My mouth feels scalded all day although there is nothing to see, it started around menopause, has anyone had this?
+    - I have had a stammer since childhood and mostly manage it but phone calls and saying my own name are the worst, and I have job interviews coming up. Is speech therapy any use at 34 or is it only for children?
+    - My hair is coming out in handfuls in the shower three months after I had a bad flu, will it stop on its own?
+    - Can a dog lick give you an infection?
+    - My father has been diagnosed with pulmonary fibrosis at 74 after a year of being told it was just a cough. The leaflet is very vague about what to expect. What is pulmonary rehab and is it worth the long drive twice a week?
+    - I had my appendix out by keyhole ten days ago and the belly button cut is itchy with a stitch poking out, can I snip it?
+    - My girlfriend has borderline personality disorder and I want to be supportive but I never know what to say when she thinks I am going to leave. She is on a waiting list for DBT. What helps from a partner and what makes it worse?
+    - My baby has thick yellow scales on his scalp and eyebrows, should I pick them off after oiling or leave them alone?
+    - Is teeth whitening safe if you have fillings?
+    - I am a 36 year old man and I have noticed my penis has started to curve upward over the last six months with a firm area under the skin. It was a little sore at first but not now. Will it straighten out again?
+    - I feel a heaviness and something bulging down below by the end of the day, I'm 61, would a pessary help with a prolapse?
+    - My 5 year old has glue ear in both ears and failed the school hearing check, he shouts and has the TV very loud. The ENT wants to watch for three months before grommets. Will the wait hold back his reading and speech?
+    - Every spring my mouth itches when I eat raw apples or carrots but cooked ones are fine, is that a real allergy?
+    - How can I tell if it's flu or a cold?
+    - I have been gambling online every night for about a year and have hidden 8,000 of debt from my partner, I delete the apps and put them back within days. Is this something a GP can help with or is it not a medical thing?
+    - I have stretch marks across my lower back and I'm a skinny 15 year old boy, why would I get them?
+    - Sir I am having piles problem since 3 years, something comes out during motion and goes back inside by itself, little bleeding sometimes. One clinic is advising laser and another is advising banding. Which one is having less chance of coming again?
+    - My pregnancy test had a very faint line after 20 minutes but not at 3, is that a positive or an evaporation line?
+    - Why do I feel sick every morning before school?
+    - I was born with a bicuspid aortic valve and have an echo every two years which has been stable. My son is now 6 and nobody has ever suggested checking him. Is it passed down and should I ask for him to be scanned?
+    - My eyes water constantly when I am outside in the wind, yet the optician says they are dry, how does that make sense?
+    - I'm thinking about freezing my eggs, I am 36 and single and the clinic counted 11 follicles on the scan. They were a bit vague about success rates. How many eggs do you realistically need to have a decent chance of one baby?
+    - My toddler has had a nappy rash for two weeks with red spots around the edges and barrier cream isn't touching it, any ideas?
+    - Is it bad to clean ears with cotton buds?
+    - I constantly think I have a serious illness, last month it was a brain tumor and this month it is my pancreas, and the relief from a normal test lasts about two days. How do I break out of this health anxiety cycle?
+    - What is the recovery like after a cornea cross linking for keratoconus, how many days should I book off work?
+    - My 11 month old still wakes every two hours and will only go back to sleep on the breast, I go back to work in three weeks and I am a wreck. Is sleep training harmful and is there a gentle way that works?
+    - I have small painless bumps in a row around the head of my penis, had them since my teens and never had sex, what are they?
+    - Can hemorrhoids from pregnancy go away after birth?
+    - The pathology on the mole from my shoulder says melanoma in situ with clear margins, but they want me back to cut away more skin. If it was all removed why do they need to go again, and does this count as having had cancer?
+    - I've had a constant drip of mucus down the back of my throat for a year and I am always clearing it, what can be done?
+    - My daughter is 7 and has started to get body odor and a few hairs under her arms, no breast development that I can see. I didn't start until 12. Is this early puberty and does she need to see a specialist?
+    - I had the copper coil put in four months ago and I can't feel the strings anymore, could it have moved?
+    - What causes a metallic taste in early pregnancy?
+    - My legs are fine but I get a weird electric zap in my face when I shave or the wind hits my right cheek, lasts a second or two. The dentist found nothing wrong with my teeth. What sort of doctor should I be seeing?
+    - My mother keeps getting confused whenever she has a water infection and is then fine again, why does it affect old people like that?
+    - I have had two chemical pregnancies and one loss at 8 weeks in the space of a year, and the GP says they only investigate after three proper miscarriages. Do the early ones count and which tests could I get done privately?
+    - Is there anything to be done about a lazy eye as an adult, I refused to wear the patch when I was little?
+    - How contagious is impetigo between siblings?
+    - I am 43 and have had a dull ache in my pelvis and burning after ejaculation for eight months, urine cultures are always clear. The urologist says chronic prostatitis and shrugged. Has pelvic floor physio helped any other men with this?
+    - I get a rash of itchy bumps on my chest the first few days of every sunny holiday, is it prickly heat or sun allergy?
+    - My son was diagnosed with type 1 diabetes at 6 and the school says nobody there can be responsible for checking his sensor at lunch. I am driving in every day from work. What kind of care plan do other parents have in place?
+    - I had a tooth pulled four days ago and there is whitish stuff in the hole, not much pain, is that food or healing?
+    - Does shaving make hair grow back thicker?
+    - We are first cousins and planning to marry next year, and there is thalassemia trait in my mother's side of family. Which blood test we both should do before marriage and what is the chance for the children if both are carrier?
+    - I cry at the smallest things lately, adverts, someone being kind, I don't feel sad exactly, what is going on with me?
+    - My sister has been told her breast cancer is triple negative, stage 2, and they want to do the chemo before the surgery. Our aunt had the operation first so we are confused. Does doing it this way round mean it is worse?
+    - My newborn's cord fell off a week ago and there is a little moist pink lump left behind, is that a granuloma?
+    - I burp maybe a hundred times a day, it starts as soon as I get up and stops when I am asleep or distracted. Scope and breath test were both normal. The specialist says I am swallowing air, how do I unlearn that?
+    - My 9 year old sleepwalks about once a week and has got as far as the front door, should we wake her or steer her back?
+    - I have been vaping for four years after giving up cigarettes and I have started bringing up clear phlegm every morning. I always assumed it was basically harmless. Do lungs recover if I stop now and is there a test to see any damage?
+    - There is a dark brown line running down my thumbnail that I don't remember having, should a dermatologist see it?
+    - Is it normal to feel baby hiccups every day?
+    - My 17 year old stays in his room all day, has dropped football and is up gaming until 4am, he says he is fine and just tired of school. How do I tell the difference between normal teenage behavior and depression?
+    - I had cataract surgery two years ago and the same eye is going misty again, can a cataract grow back?
+    - I am a night shift carer and one of our residents has been found to have MRSA on a swab, I have been helping her wash all week. I have a newborn niece I am meant to visit. Could I be carrying it without knowing?
+    - My gums have receded on the bottom front teeth and I can see the roots, do they grow back or do I need a graft?
+    - Why do I get headaches after crying?
+    - I am 16 weeks and haven't felt any movement yet, my friend who is due the same week feels hers every day. The midwife found the heartbeat easily and said my placenta is at the front. When am I likely to feel something?
+    - I have had a wart on my thumb for two years and freezing it twice did nothing, what else can be tried?
+    - What does a pityriasis rosea rash look like?
+    - My husband has blood in his semen for the second time this month, no pain at all, he is 44, does he need tests?
+    - My little boy is 3 and a half and will wee in the potty perfectly but asks for a nappy to poo and hides behind the curtain. If we refuse he holds it for days. How do we get past this without making him constipated?
+    - I get a sour taste and a cough as soon as I lie down but never any heartburn, can it still be reflux?
+    - My eyebrows are thinning at the outer ends and I'm cold all the time, my mother had a thyroid problem, should I be tested?
+    - Can you have a period and still be pregnant?
+    - I was told at my eye test that I have a freckle at the back of my eye and they took a photograph of it to compare next year. I had no idea you could get them there. Can these turn into anything nasty?
+    - My 15 month old isn't walking yet, he cruises along the sofa and bum shuffles everywhere, when do they refer them?
+    - I have one tonsil that has always been bigger than the other, the dentist pointed it out, does that matter?
+    - I have been seeing my therapist for eight months and I like her but we mostly just chat about my week and I don't think anything has changed. How do I know whether therapy is working and how do I tell her?
+    - Why does my scar itch years after surgery?
+    - I get a fluttering under my left eye and in my lip when I am tired, is it lack of sleep or something neurological?
+    - My daughter has a strawberry birthmark on her forehead that has doubled in size since birth, she's 10 weeks, will it keep growing?
+    - Hello, I am 29 and my HSG test shows left tube is blocked and right tube is open with normal spill. We are trying since two years. Is natural pregnancy possible with only one tube or we are wasting the time?
+    - I had a positive herpes type 2 blood test but have never had a single sore, could it be a false positive?
+    - Is it normal to snore during pregnancy?
+    - My molar hurts only when I bite on something and let go, the x ray showed nothing, could there be a hairline crack?
+    - My father was diagnosed with pancreatic cancer in June and has decided against more chemo, he is comfortable at home for now. The nurse mentioned hospice and he thinks that means the last week. What do they actually offer earlier on?
+    - How can I tell if my 2 year old has an ear infection or is just teething, she keeps pulling at one ear?
+    - I've had a patch of numb skin on my cheek since a dental injection six weeks ago, will the feeling come back?
+    - I'm 31 and have never had an orgasm either alone or with a partner, and I have been pretending for so long I don't know how to bring it up. Everything seems normal physically. Is there a kind of doctor for this?
+    - How long does norovirus live on surfaces?
+    - My stool has been thin and flat for a couple of weeks but it was normal again today, I'm 33, is that just diet?
+    - I've been referred for a tilt table test after fainting twice in church last year, what do they do during it?
+    - My baby was born at 33 weeks and is now 5 months old, and the health visitor's charts make her look behind on everything. Should I be going by her real age or her due date for things like weaning and rolling over?
+    - I have a bald patch the size of a coin in my beard that appeared from nowhere, is it alopecia and will it spread?
+    - Can a deviated septum cause headaches?
+    - I feel panicky and trapped when I hear people chewing, to the point I eat in another room, is that a real condition?
+    - The bowel screening kit came back saying further tests needed and I've been booked for a colonoscopy in two weeks. I have no symptoms apart from piles now and again. Out of everyone who gets this letter how many really have cancer?
+    - My nipples have been itchy and flaky on both sides since I started running, is it friction or should I be checked?
+    - What's the difference between a cold sore and impetigo, my son has a golden crusty patch at the side of his mouth?
+    - I had an ectopic pregnancy in January and lost my right tube, and I have just had a positive test this morning. I have no pain or bleeding but I'm so anxious. How early can they scan to see it's in the right place?
+    - Do kids need fluoride toothpaste before two?
+    - I see halos and starbursts round headlights since my laser eye surgery four months ago, does that improve with time?
+    - My wife says I have become very withdrawn since I retired and I admit I can't see the point in much, could it be depression?
+    - Doctor, since childhood I am having a small hole in front of my ear and sometimes white smelly material comes from it when pressed. Now I am 25 and it got swollen two times this year. Is surgery needed for this?
+    - I keep getting boils on my buttocks, one heals and another starts, I shower daily, why does it keep happening?
+    - Is a 35 day cycle normal?
+    - My 8 year old is the shortest in his class and has only grown 3 cm this year, should we get him assessed?
+    - I've noticed I can't smell much anymore, I missed the toast burning last week and my wife has to tell me when the milk is off. It has crept up over a few years and I haven't had covid. What could cause that at 60?
+    - After my gallbladder removal I have a pulling feeling under the ribs when I stretch, it's been two months, is it adhesions?
+    - I get really painful cramps deep in my rectum at night that last ten minutes then vanish, a few times a year, what is it?
+    - We had our 12 week scan and they saw two sacs but only one baby with a heartbeat, the sonographer called it a vanishing twin. I don't know whether I'm allowed to be sad. Does it put the other baby at any risk?
+    - Can you get HPV from kissing?
+    - My teeth look see through at the edges and I drink a lot of sparkling water, can enamel be built back up?
+    - My son was bitten by another child at nursery and it left marks but didn't break the skin, do I need to do anything?
+    - I was diagnosed with autism at 42 after my daughter's assessment, and instead of relief I feel angry about all the years I thought I was just bad at life. Is that a common reaction and is there any support for adults?
+    - I have a constant feeling that I need to pee but tests show no infection, it's been three weeks, what else could it be?
+    - What causes ridges down the fingernails?
+    - My cardiologist says I have Wolff Parkinson White pattern on the ECG but I've never had symptoms, do I need the ablation?
+    - My mum has just been diagnosed with lung cancer although she never smoked, and they're waiting for a test on the tumor for something called EGFR before starting treatment. It has been three weeks. Is it dangerous to wait this long?
+    - I had a chalazion on my upper lid for three months and the hot flannels aren't shrinking it, is the little operation painful?
+    - Is it normal for a 4 year old to have an imaginary friend and get really upset if we sit on his chair?
+    - I am 27 weeks and my bump measured 3 cm small so I have been sent for a growth scan on Thursday. Baby is moving lots. I'm only 5 foot 1 and my husband isn't tall either, could it just be that?
+    - How do I get rid of blackheads on my nose?
+    - I keep biting the inside of my cheek in the same place and now there is a smooth lump there, does it need removing?
+    - My periods have become so heavy at 47 that I'm changing every two hours on day two, would an ablation stop them completely?
+    - I've been having the same nightmare two or three times a week since I left the army eight years ago and my wife now sleeps in the spare room. I have never talked to anybody about it. Does EMDR work after so long?
+    - Can you get a UTI from holding your pee too long, I'm a teacher and can't leave the class until lunch?
+    - Why do my ears pop when I swallow?
+    - My baby's soft spot seems to pulse when she is feeding, she is well and happy, is it supposed to do that?
+    - I had gastric emptying test and it shows 35 percent still left at four hours, I feel full after few bites and burp food from the morning. I am not diabetic. What can be the cause in a 30 year old and does it recover?
+    - My skin goes red and raised wherever I scratch it, I can literally write my name on my arm, is that an allergy?
+    - What are the chances of having twins if my grandmother was a twin and I am 37, does age really make it likelier?
+    - My partner has just told me he is HIV positive and undetectable, and he says that means he can't pass it on. I trust him but I grew up in the eighties and I'm struggling to believe it. Is the risk truly zero?
+    - Is it safe to pop a blister from a burn?
+    - I have had braces on for a week and the wire is digging in my cheek, can I cut it or should I use wax?
+    - My dad keeps seeing children and animals in the room since his eyesight got bad, he knows they aren't real, is it dementia?
+    - I had my thyroid scan and it says multinodular goiter with the right lobe going slightly behind the breastbone, my blood tests are normal. I only notice it when I wear a collar. Does it need to come out if it's not bothering me?
+    - I get terrible wind and cramps within an hour of milk but cheese is fine, how can I test for lactose intolerance?
+    - When do babies' eyes change color?
+    - I've been feeling like I'm still on the boat ever since our cruise ended five weeks ago, is there any treatment for it?
+    - My 11 year old daughter has started refusing to go to school, she's sick with nerves every morning and has only done six days this term. There's no bullying that we can find. Do we force her in or does that make it worse?
+    - My penis has a red shiny patch under the foreskin that comes and goes, swabs were negative, could it be soap?
+    - Do I need to have a smear test if I have only ever slept with women and I had the vaccine at school?
+    - I have been told I need a hysterectomy for adenomyosis and the surgeon asked whether I want to keep my ovaries, as if I would know. I am 45 with no cancer in the family. What are the pros and cons of leaving them in?
+    - Can anxiety cause a lump in the throat?
+    - There's a soft squashy lump on my upper back that has been there for years, the GP says lipoma, can they turn cancerous?
+    - My newborn has lots of little red and white spots on his cheeks at three weeks, is it baby acne or my milk?
+    - Hi doctor, I had typhoid one month back and completed the treatment, now fever is gone but Widal test is still showing positive 1:160. My family is saying the typhoid is still inside. Do I need to take treatment again?
+    - I've had a cough every morning for years with a spoonful of green phlegm and the CT says bronchiectasis, is it progressive?
+    - Does a tongue tie affect speech later?
+    - I am 52 and have started getting a strong smell of cigarette smoke when nobody is smoking, on and off for months, why?
+    - My wife had a traumatic birth with forceps and a third degree tear eight months ago and she still can't talk about it or drive past the hospital. She says she never wants another baby. How can I help her get some support?
+    - I have to get up to wee as soon as I put the key in the door and sometimes don't make it, can bladder training help?
+    - Can a baby be allergic to the family dog, he gets blotchy wherever she licks him but it fades in an hour?
+    - The hygienist found a white patch on the side of my tongue that doesn't rub off and has referred me to the hospital on the two week pathway. I used to chew tobacco. It doesn't hurt, is that a good sign or a bad one?
+    - I'm 20 and my voice never really broke and I barely need to shave, is it too late to see someone about delayed puberty?
+    - My mother has had a leg ulcer dressed twice a week for five months from her varicose veins, would a vein operation heal it?
+    - I have had three rounds of IVF with good quality embryos and none has implanted, and the clinic is now suggesting a lot of expensive add ons like a scratch and immune testing. We're nearly out of money. Is there evidence for any of them?
+    - I wake with a dry mouth and a sore throat every day and my partner says I sleep with my mouth open, does taping work?
+    - My 6 year old's adult tooth is coming in behind the baby tooth which isn't even loose, does it need pulling?
+    - For months I've had a burning patch between my shoulder blades that itches like crazy with no rash, only a brownish mark from where I rub it on door frames. Creams do nothing. Could it be a nerve rather than the skin?
+    - I get so nervous about vomiting that I avoid restaurants, buses and anyone with children, is there treatment for this phobia?
+    - What's the recovery time for a prostate biopsy through the perineum, and will I be able to sit at my desk next day?
+    - My sister needs a bone marrow transplant for leukemia and I have come back as a full match. Of course I'll do it but I haven't dared ask what it involves for me. Is it the needle in the hip or can they take it from blood?
+    - Why is my period blood brown?
+    - I have a tiny red dot with spidery lines on my cheek since pregnancy, can it be lasered and will it come back?
+    - My toddler eats sand, chalk and bits of plaster off the wall whenever he can, is that a phase or a deficiency?
+    - I am 34 weeks and baby is breech, they have offered to try turning her at 37 weeks and I have heard it's really painful and only works half the time. Do any of the upside down exercises help or should I just book the section?
+    - After a stomach bug in the summer I can't tolerate coffee or onions anymore, can an infection permanently change your gut?
+    - Can you have a stye inside the eyelid?
+    - My teenage daughter has fainted twice in assembly when standing for a long time, her ECG was fine, will she grow out of it?
+    - I've been told I'm a carrier for cystic fibrosis on a screening test and my husband is waiting for his result. Nobody in either family has ever had it. If he's a carrier too what are our options for having a healthy baby?
+    - I blush so badly that my neck goes blotchy whenever anybody looks at me, is the nerve operation for it worth considering?
+    - Is it safe to have sex in the third trimester, my husband is worried he will hurt the baby or start labor?
+    - My grandad has had a catheter since his operation and it keeps bypassing and wetting the bed although the bag is filling too. He isn't in pain and has no temperature. The district nurse comes on Friday, is there anything we can check ourselves?
+    - What is the white coating on my tongue?
+    - I had an MRI that shows Chiari malformation of 6mm and I only get headaches when I cough or laugh, is surgery usual?
+    - My son has flat itchy bumps in a line on his tummy after staying at a hostel, how do I tell if it's bed bugs?
+    - I am a new dad and since the birth I've been irritable, not sleeping even when the baby does, and staying late at work to avoid going home. I feel ashamed as she did all the hard part. Can men get postnatal depression?
+    - I get a sharp pain in my ear when I chew and the doctor says the ear looks perfect, could it be my teeth?
+    - How early can you find out baby's sex?
+    - My eyes have always been slightly different sizes but now one lid droops in photos, I wear hard contact lenses, is that why?
+    - Respected sir, my father age 68 is having cataract and also pterygium in same eye. One hospital is saying both can be done together and other is saying first remove pterygium and wait two months. Which is the correct way for best vision?
+    - I've had diarrhea on and off since a course of antibiotics in hospital and tested positive for C diff, can my family catch it?
+    - My 9 month old has stopped babbling as much since he learned to crawl, is it normal for one skill to pause?
+    - I have been sober from cocaine for 90 days and everyone keeps congratulating me but I feel completely flat and can't enjoy anything, even food. I thought I would feel better by now. How long does it take the brain to recover?
+    - Are dental x rays safe every year?
+    - I found a tender lump in my armpit the day after shaving, it's pea sized and red on top, is it a gland or a hair?
+    - How do you cope with the taste changes from radiotherapy to the throat, everything my husband eats tastes like salt?
+    - My periods stopped eight months ago when I started training for a triathlon and dropped to 52 kilos, and honestly it has been convenient. My coach says it's normal for athletes. Is it doing any harm if I don't want children yet?
+    - I have a dent in the middle of my chest that I've hidden all my life, can pectus be corrected at 28?
+    - My scalp hurts when I move my hair, especially when it needs washing, there's no rash, is that a real thing?
+    - I had a stillbirth at 36 weeks two years ago and I'm now 14 weeks pregnant again. I can't bring myself to buy anything or tell people. What extra monitoring should I be offered this time and would they deliver early?
+    - My hearing aid makes my ear canal itchy and damp and I keep getting infections, is there a different type of mold?
+    - Is it possible to have endometriosis if the ultrasound was normal, my periods are so painful that I vomit?
+    - My brother has schizophrenia and has been stable for years living with our parents, but they are now in their eighties and nobody has planned for what happens next. I live abroad. What kinds of supported housing exist and who do I contact?
+    - What causes a coated tongue in babies?
+    - I am getting little skin colored bumps on my forehead that never come to a head, could it be fungal acne?
+    - After my heart valve repair I can hear a click at night and feel every beat when I lie on my left, is that normal?
+    - I went for a routine scan and they found a 2 cm hemangioma on my liver and a small cyst on my spleen, and the letter just says incidental, no follow up required. I can't stop thinking about them. How can they be sure without a biopsy?
+    - My child has had a barking cough at night for two nights but is playing normally by day, does steam actually help?
+    - Can a man get thrush from his partner?
+    - I've started to dribble a little after I think I've finished peeing and it marks my trousers, I'm only 38, what helps?
+    - My 13 year old is very bendy, can put her thumb to her wrist, and has stretchy skin and bruises easily, and her dance teacher mentioned Ehlers Danlos. She has no real problems so far. Is there any benefit in getting a diagnosis?
+    - I had a mole removed and the scar has gone thick, red and raised after three months, do silicone sheets work?
+    - Is it normal to feel worse after the first few counseling sessions, I come out shaky and can't do anything all day?
+    - I've been told my cervix is short, 23mm at the 20 week scan, and they want to measure again in two weeks before deciding about a stitch. I have a toddler who wants carrying all day. Should I be resting or does that make no difference?
+    - Why do I drool in my sleep?
+    - My mum has started hoarding newspapers and tins to the point that we can't get in the spare room, is it an illness?
+    - I get a bubbling feeling and a little food comes back up into my mouth after most meals, no acid or nausea, what is this?
+    - Good morning doctor, my baby is 20 days old and one testis is not felt in the sac, pediatrician told to wait till six months. We are very worried about his future. Will it come down by itself and will he be able to have children?
+    - I have brown velvety skin on the back of my neck that won't scrub off, my mum thinks I don't wash, what is it?
+    - Does a hiatus hernia ever heal itself?
+    - My vision goes blurry after an hour on the computer and takes a while to refocus far away, do I need glasses at 26?
+    - I was diagnosed with a low grade non Hodgkin lymphoma and told the plan is watch and wait, possibly for years. My friends keep asking when treatment starts and I feel like a fraud. How do you live normally knowing that it's there?
+    - We think our 3 year old has started stuttering, he repeats the first word five or six times, should we correct him?
+    - I've had a painless sore on my lip that hasn't healed in six weeks and I used to use sunbeds, who should look at it?
+    - Every time I stand up after sex or a hot bath my vagina makes an air noise and it's also happening in yoga, which is mortifying. It started after my second baby. Is it a sign of prolapse and can anything be done?
+    - I can feel my pulse in my stomach when I lie flat, I'm a thin 24 year old woman, is that normal?
+    - My husband had whooping cough confirmed and I'm 22 weeks pregnant, I haven't had the vaccine yet, should I get it now?
+    - I have always been a night owl, left to myself I sleep from 3am to 11 and feel great, but I have lost two jobs for lateness. Going to bed earlier just means lying there. Is this a sleep disorder or am I just undisciplined?
+    - My new dentures rub and I whistle when I say S, how long does it take to get used to them?
+    - Can you be allergic to semen?
+    - I have tiny red dots like pinpricks appearing on my chest and tummy as I get older, are these cherry angiomas harmless?
+    - My daughter is 17 and has never had a period, she has developed normally otherwise and is a healthy weight. I was late too at 15 so we kept waiting. What will the doctor do at the first appointment, she's scared of an internal exam?
+    - Since my concussion last year I can't cope with bright shops or scrolling on my phone, would vision therapy help?
+    - Is a 3 cm umbilical hernia in an adult something that has to be repaired, it only pops out when I cough?
+    - I am going through menopause and the worst part isn't the flushes, it's that I lose words in meetings and walk into rooms with no idea why. My mother had Alzheimer's. How can I tell the difference between brain fog and the start of that?
+    - Why does my toddler bang his head?
+    - I had a threesome on holiday and now have a sore throat that won't go, can you get gonorrhea in the throat?
+    - My eardrum burst with an infection a month ago and the pain is gone, when can I go swimming again?
+    - The genetic counselor says I have Lynch syndrome and will need a colonoscopy every two years and should think about having my womb removed at 40. I'm 32 with two small children. At what age should they be told and tested?
+    - I sweat so much from my palms that I smudge paper and dread handshakes, has anybody tried the water bath machine?
+    - My baby always turns purple in the face and strains before a poo but it comes out soft, is he constipated or not?
+    - I have been making myself sick after meals on and off since college and nobody knows, I'm 35 now and my dentist has started asking questions about my enamel. I want to stop. What happens if I tell my GP, will they weigh me?
+    - I get recurring cracks behind my ears that weep and crust, I wear glasses all day, what cream should I use?
+    - How painful is a bone marrow biopsy really, I've got one on Monday for my low blood counts and I'm dreading it?
+    - My father had an aneurysm in his brain and so did his sister, and I've read that two relatives means I should be screened. I'm 40 with no symptoms. If they do find a small one what then, would it be better not to know?
+    - I am 6 weeks pregnant and my cat uses a litter tray which I've been cleaning all along, should I be tested for toxoplasmosis?
+    - My son can't say his R or TH sounds at age 6, his teacher isn't worried but other kids tease him, when to act?
+    - After my mastectomy and node clearance my left arm feels heavy by the evening and my watch strap leaves a mark. The breast nurse mentioned lymphedema and a sleeve. If I catch it early can it go back to normal or is it for life?
+    - I have a fishy body odor that other people notice even straight after a shower, is there a test for that?
+    - What is a normal fetal heart rate?
+    - My stomach hurts around the belly button when I do sit ups and there's one tender spot I can point to, is that muscle?
+    - I am 48 and male and have developed what look like small breasts over the past two years, with a firm bit behind each nipple. I'm not especially overweight. What tests should be done before I think about paying for surgery?
+    - I can't burp and never have been able to, I just get gurgling in my throat and painful bloating, is there a fix?
+    - Is it normal for a 5 year old to have night terrors an hour after falling asleep and remember nothing next morning?
+    - Doctor I have pimples marks and small pits on both cheeks from teenage, now acne is stopped. One clinic is suggesting microneedling six sittings and other CO2 laser. My skin is wheatish and gets dark easily, which one is safer for me?
+    - How is a thyroid biopsy done?
+    - My mother's hands and head shake more when she is upset and she's stopped going out for meals, what help is there?
+    - I have had a blocked feeling and crackling in my right ear since a flight in May, and the doctor sees fluid, will it drain?
+    - I'm 38 weeks and my midwife says the baby is back to back, and everyone is telling me horror stories about long labors. I've been on my hands and knees every evening. Can they still turn at this stage or during labor itself?
+    - My gum has a little pimple above a front tooth that fills and drains, it doesn't hurt, can I leave it?
+    - I am terrified of flying and have to go to my son's wedding in Canada in June, does hypnotherapy work for that?
+    - My wife has early onset Alzheimer's at 59 and I am still working full time, she has started ringing me 20 times a day and leaving the gas on. I feel guilty even thinking about day care. How did others know that it was time?
+    - I noticed one pupil is slightly bigger than the other in old photos going back years, is that something people just have?
+    - My 18 month old has had a fever for three days which broke today and now he has a pink rash but is cheerful, roseola?
+    - I had a LEEP six weeks ago and the results said the margins were not clear at one edge, but they only want to repeat the smear in six months. That feels like leaving it there on purpose. Why wouldn't they go back and take more?
+    - Can you get ringworm from gym mats?
+    - I keep getting a stabbing pain in my temple that lasts two seconds, a few times a day, are these ice pick headaches?
+    - How long does it take for the hole to close after a wisdom tooth, I'm still syringing out rice after three weeks?
+    - I think I was misdiagnosed with depression and it's actually ADHD, because the low mood always follows me messing something up or missing a deadline. I did well at school so nobody believes me. What evidence do I need for an assessment?
+    - My ostomy bag keeps leaking at night and the skin around the stoma is getting sore, would a convex one be better?
+    - Are home DNA health tests accurate?
+    - I'm 25 and have grey hairs coming in all over, my parents didn't go grey until 50, can it be reversed?
+    - My son has been diagnosed with a peanut allergy after coming up in hives at a party last month, and now I'm scared to give his baby sister any. She is 6 months and just starting solids. Should she be tested first or just try it?
+    - I have pain during sex, deep inside and only in certain positions, and it aches for an hour after, what might cause it?
+    - Is it ok to wear contact lenses in the shower or swimming, I've done it for years and just read about the parasite?
+    - I had a pulmonary function test and my FEV1 is 68 percent, the nurse said mild to moderate COPD and that my lung age is 74. I am 56 and stopped smoking that same day. Will the number get better or only stop falling?
+    - What does a mucus plug look like?
+    - My mouth waters and I feel queasy each morning when brushing my teeth, I'm a man so not pregnant, why the gagging?
+    - My teenager has dark purple lines on her thighs and a rounder face and has gained weight fast, could it be Cushing's?
+    - I have had a ringing phone phobia and general dread since being bullied by a manager two years ago, even though I left and my new team are lovely. I reread every email ten times. Can a bad workplace leave you with lasting anxiety?
+    - Can a baby sleep on his tummy once he can roll there himself, I keep flipping him back and he wakes up?
+    - I get a rash round my mouth and chin with tiny bumps that sting, moisturizer makes it worse, what should I stop using?
+    - Sir, I am 23 and having nightfall two three times in a week, and feeling that my body is becoming weak and memory is less due to this. I saw many videos saying it is harmful. Is it a disease and how to stop it?
+    - My father's voice has become gurgly after drinks and he coughs at meals since his stroke last year, who assesses swallowing?
+    - I had chickenpox as a child but my antenatal blood test says I'm not immune to rubella, what does that mean for the baby?
+    - My 2 month old has noisy squeaky breathing when feeding or on her back, and the pediatrician says it's a floppy larynx and she'll outgrow it. She's pink and gaining well. Does it get louder before it gets better?
+    - Can glasses make your eyesight worse?
+    - I have had hiccup like jerks of my whole body just as I'm falling asleep, several times a night lately, are they seizures?
+    - My root canal tooth has turned grey and it's right at the front, can it be whitened from the inside?
+    - I finished treatment for testicular cancer a year ago, one removed and one round of chemo, and we would now like to try for a baby. I did bank sperm beforehand. Is it safe to try naturally yet or should we use the frozen?
+    - I always feel like I haven't finished after a bowel movement and have to press to get it out, is that a rectocele?
+    - Why am I always clearing my throat?
+    - My 10 year old has started getting headaches after school most days and squints at the board, optician first or doctor?
+    - I've lost interest in my friends and spend most evenings daydreaming elaborate stories for three or four hours while pacing with music on. I've done it since I was small but now it's affecting my degree. Is this a recognized problem?
+    - I have pale, smooth, itchy skin around my vulva that tears easily and thrush creams don't help, what should I ask the GP for?
+    - Does having an anterior placenta make it harder to have a cesarean, mine is right over where the old scar is?
+    - The dermatologist froze several rough patches on my bald head and called them actinic keratoses, and said I'd probably be back every year. I wear a hat now. What are the odds of one becoming cancer if I miss it?
+    - I've got a swelling at the front of my neck that moves up when I stick my tongue out, had it since childhood, what is it?
+    - My girlfriend's period is five days late and we only did hand stuff with clothes on, is there any chance she's pregnant?
+    - I have been caring for my disabled son for 19 years and lately I wake up already exhausted and fantasize about just getting on a train. I would never do it. Is carer burnout something a doctor can help with or do I just carry on?
+    - My tooth was knocked slightly loose by my toddler's head last week and it's firming up, could the nerve still die later?
+    - What is the difference between HSV 1 and 2?
+    - I get sudden watery discharge from one nostril when I eat hot food or go out in the cold, is there a name for that?
+    - My echo shows the aortic root is 4.1 cm and I'm 6 foot 5 with long arms, and the doctor asked if anyone in the family had Marfan's. Nobody has that we know of. What does the genetic testing involve and can I still play basketball?
+    - I am 11 weeks pregnant and so constipated and bloated that I look five months gone, what is safe to do about it?
+    - My elderly mother's skin tears at the slightest knock and takes weeks to heal, what dressings won't rip it further?
+    - I was told I have a septate uterus after my second miscarriage and offered an operation to cut the wall away. One consultant says it helps and another says the trial showed no difference. Has anybody carried to term without having it done?
+    - How do you treat swimmer's ear at home?
+    - I've been picking at the skin on my face for hours in the mirror and then cancel plans because of the marks, how do I stop?
+    - My 4 year old keeps getting a sore red vulva and says it stings in the bath, the urine test was clear, is it bubbles?
+    - I had a retinal tear lasered in my left eye last year and I'm very short sighted in both. I've been nervous about everything since. Is it ok to go on roller coasters, do headstands in yoga or lift heavy at the gym?
+    - Is it normal to still have a line down my belly and darker nipples a year after giving birth?
+    - Can mouth breathing change a child's face?
+    - I have a lot of moles, over a hundred, and can't keep track of them, is mole mapping worth paying for?
+    - My endoscopy report says intestinal metaplasia in the antrum, no dysplasia, and my grandfather died of stomach cancer. The doctor seemed relaxed and said repeat in three years. Is this precancer and can it reverse now the bacteria has been treated?
+    - My baby will only feed from the left breast and now I'm lopsided, can one side make enough milk on its own?
+    - I keep getting déjà vu with a rising feeling in my stomach, lasts 30 seconds about once a month, should I see a neurologist?
+    - I'm a 55 year old woman and my parting is getting wider and wider, you can see my scalp under bathroom lights. My thyroid and iron were fine. Is a hair transplant an option for women or do the laser caps do anything?
+    - I had food stuck under my gum and now the flap over my wisdom tooth is puffy, will salt water be enough?
+    - How do I prepare my 5 year old for having his adenoids out, should I tell him in advance or on the day?
+    - We adopted our daughter at two and know that her birth mother drank during pregnancy. She is seven now and can't remember instructions from one minute to the next and has huge rages. How do we get her assessed for fetal alcohol disorder?
+    - I've had a low grade sore throat and swollen glands on and off since starting work at a nursery, will my immunity catch up?
+    - Is it normal to bleed after a smear?
+    - I get a sharp catch under my left breast when I breathe in that goes with a pop, since my teens, is it precordial catch?
+    - My husband was diagnosed with motor neurone disease in the spring and his speech is still clear, but the therapist wants him to record his voice now. He finds the idea too upsetting. How long does voice banking take and is it worth pushing him?
+    - My eyelids are crusty every morning and my lashes keep falling out, the optician mentioned mites, how do I get rid of them?
+    - I had a vasectomy nine years ago and have remarried, what are the odds that a reversal works after this long?
+    - Hello doctor, I have white discharge since many months, no smell and no itching, more in the middle of the month like egg white. My mother says it causes weakness and back pain. I am 21 unmarried. Is treatment required for this?
+    - What are the signs of dyslexia at six?
+    - I have a bony ridge in the roof of my mouth that I've only just noticed, it's hard and painless, is it normal?
+    - My newborn failed the hearing screen in one ear and we have to wait four weeks for the retest, is it often just fluid?
+    - I have been having hot, burning, red ears in the evenings, usually only one at a time, for about an hour. It's not related to food or drink as far as I can tell and it's been going on a year. Does anybody know what this is?
+    - I feel like a fraud at work and lie awake going over everything I said that day, is this generalized anxiety?
+    - I had a tummy tuck six weeks ago and the skin below my belly button is totally numb, does sensation come back?
+    - My mother has been told her breast cancer has spread to the bones, and the oncologist used the words treatable but not curable. She heard treatable and I heard the other part. Do people really live for years with this now?
+    - My 12 year old has a curve in her back that the school nurse noticed, one shoulder blade sticks out, will she need a brace?
+    - Is it safe to have a hot bath or use a sauna in early pregnancy, I did both before I knew?
+    - I live in a damp basement flat and have had a blocked nose and itchy eyes ever since moving in, it clears when I stay at my parents. Can I be tested for mold allergy specifically and would that help with getting rehoused?
+    - Why does one armpit smell more?
+    - I got a piece of metal in my eye at work last month which was removed, they said there's a rust ring, will it affect sight?
+    - My periods have come back at 4 months even though I'm fully breastfeeding, does that mean I'm fertile again already?
+    - I tested positive for latent TB on a blood test for my new hospital job, my chest x ray is clear and I had the BCG as a baby. I feel perfectly well. Could the vaccine cause that result and am I a danger to patients?
+    - My child grinds her teeth so loudly we can hear it through the wall, she's 4, does it damage baby teeth?
+    - What's the best treatment for keloids?
+    - I've been getting cramps and an urgent need to poo whenever I'm about to leave the house, is it my gut or my nerves?
+    - I am 60 and newly dating after being widowed, and my friend says I need to get tested and use condoms, which never crossed my mind at my age. Where does someone like me go for that without sitting in a room full of students?
+    - My dad has gone very deaf and refuses to get tested, is it true that untreated hearing loss raises the risk of dementia?
+    - I had gestational thrombocytopenia last time and couldn't have an epidural, is it likely to happen again in this pregnancy?
+    - Our baby has been diagnosed with hip dysplasia at her six week scan and has to wear a harness 23 hours a day for three months. I cried the whole way home. How do you manage nappies, car seats and cuddles with it on?
+    - Can you feel ovulation on both sides?
+    - I have a cluster of small blisters on my buttock that comes back in the same spot twice a year, what could it be?
+    - My jaw is set back and the orthodontist says braces alone won't fix my bite, how bad is the recovery from jaw surgery?
+    - I moved country a year ago for my husband's job and I have no friends here, some days I don't speak out loud until he gets home. I have started sleeping in the afternoons. Is this homesickness or has it become something more?
+    - My poo floats and is hard to flush most days, I feel well and my weight is steady, does floating mean anything?
+    - I was told I have a heart block first degree on a routine ECG, it sounds awful but the nurse said ignore it, should I?
+    - I had a molar pregnancy in the summer and have to send off samples every two weeks, and I have been told not to conceive until I'm discharged. I'm 39 and every month matters. How long does the follow up usually last?
+    - My son gets a rash and swollen lips from kiwi, and now banana makes his mouth itch too, are these related to latex?
+    - I get clusters of tiny itchy bumps on my eyelids whenever I have gel nails done, can that really be from the nails?
+    - My uncle has been told he has a tumor in the bladder that hasn't gone into the muscle, they scraped it out and he has to have a camera check every three months. Why so often if they got it all, does it usually come back?
+    - Can a sinus infection cause bad breath?
+    - I am 42 and had my first mammogram, they saw microcalcifications and want a biopsy, are those usually harmless?
+    - My toddler walks on tiptoe most of the time but can stand flat when asked, is it a habit or linked to autism?
+    - I stopped being able to cry or feel excited about anything after my divorce, even my daughter's graduation felt like watching television. I function fine at work and sleep ok. Can you be depressed without feeling sad at all?
+    - After having my ears syringed I've been hearing my own voice echo inside my head, will that wear off by itself?
+    - How soon can you test for syphilis?
+    - My wife's snoring has got much louder since menopause and I've moved to the sofa, do those dental mouthpieces work?
+    - I'm pregnant with my third and have varicose veins in my vulva, which I didn't even know was possible, it feels like everything is falling out by teatime. I'm only 24 weeks. Will they cause trouble at the birth and do they go after?
+    - I have a red birthmark covering half my neck and it's getting darker and bumpier in my forties, is laser still an option?
+    - What happens at a memory clinic appointment, my mum has one next week and is convinced they'll take her driving license?
+    - Dear doctor, my daughter 5 years is having worms in stool again and again, we gave the syrup three times this year. She is biting nails and playing in mud. Why it is coming back and should whole family take the medicine?
+    - Are veneers bad for your real teeth?
+    - I had a lumbar puncture for raised pressure and was told I have IIH, will I always have it or can it go?
+    - I'm always thirsty for ice and crunch through trays of it every day, my dentist told me to ask about anemia, why?
+    - My 16 year old son has told us he thinks he has depression and has asked to see somebody, which I'm proud of. The waiting list is nine months. What can we do at home in the meantime and are online programs any good?
+    - My ear lobe has split from heavy earrings, can it be stitched and then pierced again later on?
+    - Why do I get goosebumps when I'm not cold?
+    - I had an abortion with the pills three weeks ago and the test is still faintly positive, is that normal at this stage?
+    - I've been told I have a small hole in my macula and need an operation with a gas bubble, and afterwards I have to stay face down for five days. I live on my own. How do people eat and sleep like that?
+    - My baby's poo has been green and frothy for a week, she is breastfed and content, is it a foremilk thing?
+    - I get a stiff, aching feeling in my throat and lose my voice by Friday every week, I work in a call center, any advice?
+    - My father in law has started saying rude things to strangers and eating sweets nonstop, and he's only 61 and his memory seems fine. He used to be so proper. Could this be a kind of dementia even without forgetfulness?
+    - Can you have twins with one sac?
+    - I've got an itchy rash under both breasts that smells a bit yeasty in hot weather, what keeps the area dry?
+    - Is it normal for testicles to ache a little after a long day standing, it's been on and off for years with normal scans?
+    - I had my spleen removed after a motorbike accident when I was 19 and I'm now 45, and I've only just learned I was supposed to have regular vaccines. I've hardly been ill. Which ones do I need to catch up on?
+    - My daughter squints one eye in bright sunlight and it drifts outward when she daydreams, would exercises fix it?
+    - How long is shingles contagious for?
+    - I have been getting a heavy dragging ache in my pelvis that's worse standing up, and the scan showed enlarged veins, what now?
+    - My partner and I both have sickle cell trait and I'm eight weeks pregnant, it wasn't planned. The midwife mentioned a test at 11 weeks with a needle. How accurate is it and is there a blood test that could tell us instead?
+    - I've had hiccups and burping with a feeling of trapped air ever since my fundoplication in March, does gas bloat go away?
+    - My 7 year old still has daytime wee accidents when she is busy playing, should I be taking her to the doctor?
+    - I'm a hairdresser and a client's hair got stuck under the skin between my fingers, and now there's a tiny hole that keeps weeping on and off for months. It isn't red or sore at present. Will it need to be cut out?
+    - What does a cavity feel like?
+    - I suddenly can't wear mascara without my eyes streaming, same brand for ten years, can you develop an allergy out of nowhere?
+    - I am 30 weeks pregnant and get a burning numb patch at the top of my bump just under the ribs, always the same spot. The midwife checked everything and was happy. Is it the skin stretching or a nerve and does it go after birth?
+    - My 5 year old has a wobbly tooth already, isn't that too early, she only got her first one at ten months?
+    - I had a cyst on my scalp drained last year and it has filled back up to the size of a grape, and it catches on my comb. The doctor said the sac must still be in there. Will they have to shave my hair to remove it?
+    - Why do I get a headache after swimming?
+    - I've had a croaky voice each morning since I was intubated for my operation three weeks ago, is that expected?
+    - My husband's sperm test showed none at all, twice, and we are in total shock as he's healthy and 33. They have mentioned blood tests and possibly an operation to look for some. What are the chances that they find any?
+    - I get very itchy nipples and white tips after feeding when it's cold, is it thrush or something to do with circulation?
+    - My daughter is 9 and worries about everything, whether the door is locked, whether I'll crash on the way to work, and asks me for reassurance dozens of times a night. I answer every time. Am I making it worse by doing that?
+    - Can you get a cold sore inside your nose?
+    - I have a clicking in my throat when I swallow, on one side only, no pain, it's been there since a cold. What is it?
+    - Doctor, my ultrasound is showing bulky uterus with endometrial thickness 16 mm, I am 49 and periods are irregular and heavy. Gynecologist is advising D and C for biopsy. Is it necessary or can we wait and repeat the scan after the period?
+    - My baby has a little dimple at the base of his spine and I can see the bottom of it, does he need a scan?
+    - I've had a feeling of something stuck in my eye every morning for weeks since my baby scratched it with her nail in the spring, and it waters like mad when I first open it. The scratch had healed. Can it keep reopening?
+    - Is it normal to have hair on your nipples?
+    - After my bowel operation I need to go six or seven times in a cluster every evening, will this improve with time?
+    - I am 26 and have been told I have premature ovarian insufficiency after my periods stopped last year. I haven't even met anybody yet and I feel like I've been robbed. Do women with this ever get pregnant with their own eggs?
+    - My teenager sleeps until 1pm at weekends and can't be woken for school, is that normal or should he be tested for something?
+    - I get a patch of tiny blisters and brown streaks on my hands after cutting back the fig tree or squeezing limes in the sun, and the marks last for months. It's happened two summers running. Is it an allergy or a burn?
+    - How do I know if I have a tongue tie?
+    - I've been told my baby is measuring on the 97th centile at 32 weeks, how accurate are these scans at guessing weight?
+    - My mother is 90 and has stopped wanting to eat much, she has a few spoonfuls and says she's full, and sleeps most of the day. The doctor found nothing new. Should we be encouraging her more or is it kinder to let her be?
+    - I have a gap between my front teeth that's getting wider in my forties, could that be gum disease?
+    - I was diagnosed with a bicornuate uterus at my dating scan and the sonographer said it was heart shaped as though that was cute. Then I went home and read about it. How much does it really raise the risk of an early birth?
+    - What causes white spots on tonsils?
+    - My ears get blocked with wax every six months and the GP no longer does syringing, are the home kits safe?
+    - For as long as I can remember I can't picture anything in my head, not even my wife's face, and I only found out last week that other people literally can. Is this a brain problem and should I tell a doctor about it?
+    - My son has had loose stools with bits of undigested carrot for months but is growing well, is this toddler diarrhea?
+    - I had my prostate removed eight months ago and I'm still using three pads a day, mainly when I walk or play golf. I do the exercises religiously. At what point do they accept it won't improve and talk about a sling?
+    - I feel a hard ring and a little nub inside when I check my cervix, is that a cyst or is it meant to be like that?
+    - Hello, I am 32 male and from two months there is a twitching in my calf, arm, eyelid, everywhere, changing place all day. No weakness, I can do gym normally. I read about ALS and now cannot sleep. Can anxiety alone do this?
+    - My wisdom tooth is lying sideways close to the nerve and they want to remove only the top half, is that a normal thing?
+    - We've been told our unborn son has a clubfoot on the anomaly scan and everything else looked fine. I've been reading about the casts and the boots and bar. Will he walk at the normal age and be able to play sport?
+    - I have very smelly wind that clears a room, it has been like this for about a year, could it be bacterial overgrowth?
+    - My sister has been really high and spending a lot since her baby was born last year, then very low, and has now been told it's bipolar. I'm pregnant myself. Does having a sister with it put me at risk after the birth?
+    - I've got a painless lump in the roof of my mouth near the back that's been slowly growing, dentist or doctor?
+    - I am an only child and my dad has just been told that his prostate cancer is in his lymph nodes, he lives 300 miles away and tells me everything is fine. Can I ring his specialist nurse myself or do I need his permission?
+    - My period is only lasting a day and a half now, it used to be five, does a light period mean thin lining?
+    - My 3 year old has been waking at 4.45 every single morning for five months no matter what time he goes to bed, and he's foul by nine. We have dropped the nap, moved the nap and bought the clock. Is there a medical reason?
+    - Why does my nose run when I exercise?
+    - I get a tight band of pain and bloating under my bra line after I eat, the ultrasound found no stones, what's next?
+    - I've been diagnosed with functional neurological disorder after months of tremor and blank spells, and I was handed a website address and discharged. My family now think that it's put on. What treatment is there and do people actually get better?
+    - My baby's ear sticks out and is folded at the top, I've heard splints work if you start early, she's 5 weeks.
+    - I had a spot on my chin that I squeezed months ago and it's left a hard lump under the skin that swells up now and again. It never comes to a head. Is it a cyst now and will it leave a scar if it's cut out?
+    - Can you ovulate twice in one cycle?
+    - I've started to get seasick feelings from playing video games with my son, within ten minutes, can you train yourself out of it?
+    - My wife has been told she has a meningioma about 2 cm across, found by chance after she bumped her head, and the plan is only to scan it again in a year. It feels strange to leave a brain tumor there. Is that standard?
+    - Is it normal for a circumcised baby to have a bit of skin sticking to the head at 8 months, should I pull it back?
+    - I have been having trouble swallowing tablets and steak for years and twice had to make myself sick to shift a piece of chicken. I have hay fever too. A friend mentioned an allergic gullet condition, how is that tested for?
+    - Do cold sores scar? I have had one for nine days.
+    - I've been feeling very homesick and tearful in my first term at university, when should I go to the counseling service?
+    - Sir my wife is 8 months pregnant and scan is showing single loop of cord around the neck, fluid and weight are normal. Our relatives are telling to do cesarean immediately for safety. Is normal delivery possible with this or is it risky?
+    - My eyes are yellowish in the corners only, there's a small fatty bump each side, my liver tests were normal, what is it?
+    - I have a permanent retainer glued behind my bottom teeth from 12 years ago and one end has come unstuck. My orthodontist has long since retired. Can a normal dentist fix it, and would my teeth really still move after all this time?
+    - My 2 year old has bow legs that seem worse on the left, at what age are they supposed to straighten out?
+    - I've noticed that I avoid mirrors and photos and spend about two hours a day researching nose surgery, although everyone swears my nose is normal. I've had one operation already and hated the result. Could this be body dysmorphia?
+    - How long does a perforated eardrum take to heal?
+    - I have had an itchy scaly patch on one nipple for three months and eczema cream hasn't cleared it, should I be referred?
+    - My son is 19 and has just been diagnosed with Klinefelter syndrome after tests for something else. He has gone very quiet about it and won't read the leaflets. What does it mean for him having children and is there anything time sensitive?
+    - I get a sore, swollen taste bud on the tip of my tongue every few weeks, what sets them off?
+    - I donated eggs in my twenties and now at 36 I'm struggling to get pregnant myself, with a low follicle count. The clinic insists the two aren't connected. Could donating have used up my supply or damaged my ovaries in some way?
+    - What is the best age to get braces?
+    - I'm 12 weeks and have a small bleed behind the sac on the scan, no actual bleeding now, do these usually absorb?
+    - My father has had hiccups for part of every day since his stomach operation in August and it's wearing him out, he can't sleep or finish a sentence. His surgeon knows and the scan was fine. Which specialist deals with long term hiccups?
+    - There's a bald spot on my 6 year old's head with black dots and scaly skin, will a cream be enough?
+    - I have always had very painful periods but recently I also get pain opening my bowels during them and a sharp twinge in my right shoulder on day one. My GP laughed at the shoulder part. Can endometriosis really get up there?
+    - Can worry cause diarrhea every morning?
+    - I'm a wheelchair user and have a red patch on my sit bone that fades slowly, what cushion helps prevent pressure sores?
+    - My grandmother and my mother both had their thyroids removed for medullary cancer and I've been offered a gene test. I have a three year old. If I carry it is it true that they operate on children that young as a precaution?
+    - I get loud bangs in my head as I'm dropping off to sleep, like a door slamming, no pain, what on earth is it?
+    - After my second baby I can't hold in wind and have had a couple of near misses with my bowels, I had a bad tear. I haven't told anyone including my husband. It has been three years, is it too late to have it repaired?
+    - My baby only naps for 28 minutes exactly and wakes up crying, he is 4 months, is this the regression people mention?
+    - I had a routine eye test and the optician said my optic nerves look a bit raised but thinks it's something called drusen, the hospital scan agreed. I have no symptoms. Do I need to keep having it checked and can it affect driving?
+    - I have lots of tiny yellowish spots on my lips that show when I stretch them, are they an STI?
+    - My husband has been low since his bypass last year, he's physically recovered but sits in the chair all day and has no interest in the grandchildren. He says he's just tired. Is depression common after heart surgery and who do we tell?
+    - I went on a hot tub weekend and now have itchy red bumps where my swimsuit was, will they clear on their own?
+    - Dear doctor, I am having fear of going outside alone since one year, I need my mother or husband with me even for the nearby shop. Earlier I was working in bank. Can this be treated by online counseling as I cannot travel to clinic?
+    - My 14 year old's periods started a year ago and are still all over the place, sometimes three months apart, is that ok?
+    - I have a hole in my nasal septum from years ago which whistles when I breathe and crusts up every winter. I've been clean for a long time now. Is the silicone button comfortable or is it better to try to get it repaired?
+    - My stomach is flat in the morning and I look six months pregnant by night, scans are clear, could it be my diaphragm?
+    - Our son has Down syndrome and is 2, and he snores, sleeps sitting up folded in half and is always tired. The pediatrician mentioned an overnight study. What happens at one of those with a toddler who won't tolerate anything stuck on him?
+    - Is it bad to sleep in contact lenses once?
+    - I have been told I have a fatty lump on my adrenal gland, 18mm, found on a scan, what hormone tests will they do?
+    - I gave birth 10 days ago and I'm waking up absolutely drenched in sweat every night, I have to change the sheets. No temperature and I feel well otherwise. Nobody mentioned this in the classes, is it hormones and how long does it go on?
+    - My teeth feel like they don't meet properly since I had a new crown, and that one hits first, will it bed in?
+    - I keep getting told I talk too loudly and I've realized that I rely on subtitles for everything, I'm 34 and my mum had an operation on the little bone in her ear. It got worse during pregnancy. Could I have otosclerosis too?
+    - Can kids get shingles? My son is only nine.
+    - I have a cluster of thread veins round my nose and one bleeds if I blow too hard, can they be cauterized?
+    - I was sexually assaulted years ago and have never been able to go through with a smear test, I've cancelled five. I'm 34 now and know I should. Is there a self test or a clinic that's used to people like me?
+    - My 8 month old gags on every lump and will only take smooth puree, should I be worried about her swallowing?
+    - I've been told I have a leaky tricuspid valve and mild pulmonary hypertension on an echo, but the cardiologist says the estimate is often wrong and wants to do a catheter test through my neck. What is that like and are you awake?
+    - Is there a test for early menopause I can do at home and are they reliable if you're still having periods?
+    - My brother in law has been diagnosed with Huntington's and my husband refuses to be tested, but we have two teenagers and I lie awake about it. I respect his choice. Can the children find out for themselves when they turn 18?
+    - Why do my teeth hurt when I run?
+    - I had a boil lanced on my labia and they said it was a Bartholin's cyst, what are the chances it comes back?
+    - I've had dizziness for two years that's like walking on a trampoline, worse in busy places and better when I'm driving. Every scan and ear test has been normal. Somebody mentioned PPPD, how is that diagnosed and what's the treatment?
+    - My child has a rash like slapped cheeks and I am 18 weeks pregnant, do I need a blood test?
+    - I am a 40 year old woman and have just been told I have a third nipple, which I always thought was a mole, it swelled when I was breastfeeding. It doesn't bother me. Does it need checking at mammograms like the other two?
+    - Does a colposcopy hurt? I have one on Friday.
+    - My nails have little pits all over them like a thimble and one is lifting at the end, is it a fungus?
+    - My teenage son smells strongly of cannabis most days and has become suspicious and withdrawn, though he is still going to college. My uncle had schizophrenia. How much does that raise his risk and how do I talk to him about it?
+    - I have been getting shoulder tip wind pain since my laparoscopy two days ago, they warned me about it, what shifts the gas?
+    - I've had chronic hepatitis B from birth and have always been told I am an inactive carrier, and now I'm pregnant with my first. I'm frightened of passing it on as my mother did. What do they do at the birth and can I breastfeed?
+    - Can an ovarian cyst cause a late period?
+    - My dad's eyelids have turned outward and his eyes stream all day, he's 83, is the operation worth it at his age?
+    - I find it impossible to pee in a public toilet if anyone else is in there, and I plan my whole day round it and have turned down flights. I have a urine test for a new job coming up. Is there any treatment for this?
+    - My baby has a blue grey patch on her lower back that looks like a bruise, nursery asked about it, will it fade?
+    - I have been having pain in my breast on one side for about ten days each month, it's worse since I turned 42 and I can't lie on my front. The mammogram was clear. Is there anything that really works for it besides a better bra?
+    - Why does my pee foam up sometimes after sex?
+    - I have been exposed to chickenpox at work and can't remember having it, I'm 45, can I be tested or vaccinated now?
+    - My mother had radiotherapy to her pelvis 15 years ago and now has bowel urgency that keeps her at home, and the GP says that it's just her age. Can radiation cause problems so many years later and are there clinics for it?
+    - I can hear my eyeballs move and my own footsteps boom in one ear, has anyone been diagnosed with something that explains this?
+    - Good day doctor, I did HIV test at 4 weeks and 6 weeks after a condom broke and both are negative, fourth generation. Still I am checking my tongue and glands every day and cannot concentrate on work. Do I need another test at 3 months?
+    - Is cradle cap itchy for the baby?
+    - My lower lip has a clear bubble on the inside that bursts and comes back, it's been two months, will it need cutting out?
+    - We lost our first baby to a heart defect and are now ten weeks into another pregnancy. They have offered a fetal echo at 18 weeks which feels like forever away. How likely is it to happen twice and can anything be seen sooner?
+    - I have a dry patch on my eyelid that's been there for ages and flakes under my eyeshadow, could it be my nail polish?
+    - I'm 67 and have been getting very short tempered and tearful since my small stroke last spring, I cry at the news and then laugh at the wrong moment. My wife says I am not the same man. Is this the damage or is it depression?
+    - Can you get mumps if you were vaccinated?
+    - My toddler has had a swollen gland behind his ear since a scalp scratch last month, it's small and moves, is that ok?
+    - I had laser hair removal on my chin and neck and now there is more hair growing below the treated area than I ever had before. The clinic says I need more sessions. Can laser actually stimulate growth and should I switch to electrolysis?
+    - I feel sick and shaky and need to lie down about 20 minutes after eating since my stomach cancer surgery, is this dumping?
+    - My daughter has been selectively mute at school since she started, she's now 6 and chats nonstop at home but has never spoken to her teacher. People keep telling me she's just shy. Who diagnoses this and does it go away untreated?
+    - How long can a tampon safely stay in?
+    - I've got a red sore crease at the top of my buttocks that splits open when I sit, what cream would heal it?
+    - I had a heart scan for screening and my calcium score was 140 at age 51, which they say is high for my age. I have no symptoms and cycle to work. Should I be having a stress test and is it safe to keep exercising hard?
+    - Is it normal for a 10 year old boy to have no interest in friends and prefer to be alone every break time?
+    - I keep having miscarriages at around six weeks and have now tested positive for antiphospholipid antibodies once. They say it has to be repeated in 12 weeks before it counts. Why the wait, and should we avoid trying in the meantime?
+    - What are the first signs of glaucoma?
+    - My wife gets a rash and wheeze from our new rabbit but not from the old one, can you be allergic to just one?
+    - I'm an opera student and have been told I have a small polyp on one vocal cord, and the ENT says rest and therapy first but my teacher says to get it removed before auditions. Does the voice come back the same after that surgery?
+    - My 7 year old has started soiling his pants most days and says he can't feel it coming, is he doing it on purpose?
+    - I'm 35 and had a hysterectomy that kept my ovaries, and I have no idea where I am in my cycle or how I will know when menopause comes. I've had some night sweats lately. Do the ovaries tend to fail earlier after the operation?
+    - Can you get a sunburn on your eyes?
+    - I keep getting a sore on the same spot of my gum under my partial denture, should I leave it out for a while?
+    - My father has Lewy body dementia and is convinced that my mother has been replaced by a lookalike, he is polite to her but keeps asking when his real wife is coming home. It's breaking her heart. How should she respond to him?
+    - I have had a dull headache across my forehead every single day since a virus in March, the scan was normal, what now?
+    - I was born with one ovary and nobody knew until a scan last week, I'm 28 with regular periods. The sonographer was very casual about it. Does it halve my chances of getting pregnant or mean that I'll go through menopause sooner?
+    - Is it safe to whiten teeth while breastfeeding?
+    - My mouth and fingers go stained orange and my palms look yellow, I eat a lot of carrots, can that really do it?
+    - I have been told my baby has a milk spot on the heart at the 20 week scan, an echogenic focus, and that it's a soft marker. My screening was 1 in 8,000. They said not to worry, so why did they tell me at all?
+    - I can't stop biting my nails and the skin around them, I'm 40 and it's embarrassing at work, does the bitter polish help?
+    - My mother in law has a cough that the doctors say is from a mycobacterium, not TB but a cousin of it, caught from soil or showers. We have a newborn and she's desperate to visit. Is it something she can pass on?
+    - What does a thyroid nodule feel like?
+    - I have had an upset stomach since drinking from a stream while hiking two weeks ago, what stool tests should I ask for?
+    - My boyfriend can't finish during sex at all, only on his own afterwards, and it has been like that for the whole year we've been together. He says that it isn't me. Is this a medical thing and will it stop us having children?
+    - My 3 month old's hands are always in fists and she feels stiff when I dress her, should I mention it at her check?
+    - I have had a tattoo for six years with no trouble and now only the red parts have become raised and itchy, especially in hot weather. The black is completely flat. Can you become allergic to the ink after so long?
+    - How do you get rid of milia?
+    - I'm getting married in three months and have started having dizzy spells and jaw clenching, can wedding stress really do all this?
+    - Hello doctor, my son is 4 years and always breathing from mouth and snoring, x ray shows adenoids blocking 70 percent. One doctor says surgery and another says they will shrink by age 8. We are confused, will waiting affect his face shape or growth?
+    - I have been told I have dense scar tissue in my womb after a D and C, can Asherman's be treated successfully?
+    - I had a basal cell carcinoma taken off my nose with Mohs surgery and a skin flap three weeks ago, and it looks lumpy and a different color from the rest. I'm avoiding people. How long before I can judge the final result?
+    - Can babies get hay fever at six months?
+    - My left eye waters constantly and the tears run down my cheek, the duct is blocked, what is the operation like for adults?
+    - I get so angry over tiny things like a dropped spoon, it's over in two minutes and then I feel terrible, I've never hurt anybody but my kids flinch. My dad was the same. What sort of help is there for this?
+    - Is it normal for a scar from a cesarean to have an overhang and feel numb two years later?
+    - My husband had a cochlear implant switched on last week and says everyone sounds like a robot duck, and he is really disheartened after waiting so long. How many months did it take before voices sounded normal and could you enjoy music again?
+    - Why do I feel sick after brushing my tongue?
+    - I'm 37 weeks and have an itchy bumpy rash in my stretch marks, the bile test was normal, is it PUPPP?
+    - I have been told that I have a rectal prolapse at only 41 after years of straining, it goes back in by itself. I am mortified and haven't told a soul. Can pelvic physio reverse it or does it always end in an operation?
+    - My daughter keeps getting nosebleeds from the same nostril at night, would having it cauterized hurt, she's only 7?
+    - I was diagnosed with papillary thyroid cancer last week and everyone including the surgeon keeps calling it the good cancer. It's 1.2 cm and they've offered to take half or the whole thyroid. How do I choose between the two?
+    - Is green snot always a sign of infection?
+    - I've had a stuffy nose for the whole of my pregnancy with no cold, is pregnancy rhinitis real and when does it go?
+    - My son is 15 and has been diagnosed with a varicocele on the left, and that testicle is measuring a bit smaller. The urologist has left it up to us whether to treat now or watch. What would you do at his age?
+    - I get a stabbing pain in my tooth only on airplanes when we take off, the dentist can't see anything, why?
+    - I have a friend who keeps telling me about illnesses that turn out not to be true, including a cancer that she later said had cleared by itself. I don't think it's for money. Is this a mental illness and should I confront her?
+    - Can stress turn your hair white quickly?
+    - My baby was jaundiced at birth and still looks a bit yellow at three weeks, feeding well, is that from breast milk?
+    - I've been having light bleeding in between periods for four months and the scan shows a polyp in the womb about 12mm. They want to remove it in the clinic with no anesthetic. I've read awful things, can I insist on being put to sleep?
+    - I have a phobia of dentists and haven't been for 18 years, will they be horrified and can I be sedated for everything?
+    - My wife has had chronic cough for five years, she has been tested for asthma, reflux and sinus and all were negative. Talking on the phone or perfume sets it off. The latest doctor says it's a sensitive nerve, can speech therapy really fix a cough?
+    - Is it normal for twins to talk late?
+    - I noticed a gray ring around the colored part of my dad's eyes, he's 78, is that a cataract starting?
+    - I had gender affirming chest surgery seven weeks ago and one side is puffier than the other with a bit of a dog ear under the arm. The surgeon says wait a year before any revision. Does it really change that much in the meantime?
+    - My ear goes bright red and I sweat on one cheek whenever I eat, ever since my parotid operation, can it be treated?
+    - Our 12 year old has been diagnosed with celiac disease from a blood test alone and they say there's no need for a biopsy because the number was so high. Should the rest of us be tested even though we have no symptoms?
+    - What causes a hairy black tongue?
+    - I am 50 and just had my first abnormal stool DNA test, how often do those turn out to be false alarms?
+    - I've been having trouble finding my way on routes that I've driven for years and last week I put my keys in the freezer, I'm 58 and under a lot of strain at work. My wife thinks it's stress. What tests can tell the difference?
+    - My son picks his scabs until they scar and can't seem to leave them, he has ADHD, any ideas what helps?
+    - I am pregnant with identical twins who share a placenta and I've been told I need scans every two weeks from 16 weeks to look for twin to twin transfusion. How common is it really and would I feel anything if it started?
+    - Can a yeast infection go away by itself?
+    - I've had a numb tip of my tongue since burning it on pizza ten days ago, how long do taste buds take to recover?
+    - My mum has been diagnosed with myeloma, the smoldering kind, and needs blood tests every three months but no treatment. She feels fine and wants to book a cruise for next year. How quickly does it tend to turn into the active sort?
+    - I get really bad razor bumps on my neck and my job requires me to be clean shaven, can a doctor write an exemption?
+    - I stopped breastfeeding two years ago and can still squeeze a drop of milk out of both sides, it never leaks on its own. My periods are regular and I am not pregnant. Is that normal or should I have my hormones checked?
+    - How do they test for color blindness?
+    - My 4 year old is terrified of the toilet flushing and hand dryers and won't go at preschool, is it a sensory thing?
+    - I had a pneumonia in November and the follow up x ray is clear, but I still get out of breath on hills and need a lie down after work. I'm 47 and was running 10k before. How long does full recovery usually take?
+    - I have a skin tag next to my anus left over from a fissure that makes it hard to get clean, can it be removed?
+    - Doctor, I am 27 and getting married in March, and I have never had any beard growth except few hairs on chin, all other development is normal. My brothers are having full beard. Is there any hormone problem or is it only genetic?
+    - Why do I get styes so often?
+    - I feel detached from my pregnancy and don't get excited like other mums, I'm 25 weeks, will the bond come later?
+    - My daughter had her ears pierced six weeks ago and the back of one has started to sink into the lobe, it isn't hot or oozing. She won't let me near it. Can the practice nurse get it out or do we go back to the shop?
+    - I've been diagnosed with achalasia and offered either a balloon stretch or the POEM operation, which lasts longer?
+    - My granddaughter has been diagnosed with Turner syndrome at age 10 because she was so small, and her parents are finding it hard to talk about. I'd like to understand without pestering them. What will it mean for her as she grows up?
+    - Does gum disease cause bad taste?
+    - I have had a blocked milk duct four times in two months, always in the same place on the outer side, and a white dot on the nipple. It clears after a day or so. Why does it keep coming back and is massaging hard the wrong thing?
+    - I'm always getting static like shocks and crawling feelings on my scalp since perimenopause started, is that a known symptom?
+    - My partner has been diagnosed with mycoplasma genitalium and I'd never even heard of it, it wasn't on the standard screen I had in January. I have no symptoms at all. Do I need testing and how long do we have to avoid sex?
+    - I've been told my son has a heart murmur and a small VSD at birth, what are the chances it closes by itself?
+    - I work as a welder and have had gritty, light sensitive eyes on and off for months, always the night after a long shift, and fine by the weekend. I do use my mask. Can repeated arc eye do permanent damage?
+    - My hair snaps off at the front where I wear tight braids and the edges are thinning, will it grow back if I stop?
+    - I keep having a dream where my teeth fall out and I wake up with my heart racing and can't get back to sleep, about twice a week since I was made redundant. Is there a therapy for nightmares that doesn't involve tablets?
+    - Can you have an STI for years without knowing?
+    - My elderly neighbor has a very itchy back with no rash and it's worse in winter, is that just dry old skin?
+    - I had an emergency cesarean under general anesthetic last year and I don't remember meeting my son, and I can't stop going over it. Someone said hospitals do a birth debrief. How do I ask for one and did it help you?
+    - I have one breast that has stayed tube shaped with a puffy nipple since puberty, will I be able to breastfeed?
+    - My dad has been told his aortic valve is severely narrowed and at 85 they're suggesting the TAVI through the groin. He says he feels fine, he just doesn't do much. How long is the recovery and what happens if he says no?
+    - When do umbilical hernias close in babies?
+    - I've had a rash of small rings on the backs of my hands for a year, not itchy or scaly, is it granuloma annulare?
+    - I've been going to the gym obsessively and weighing all my food, and I skipped my own birthday dinner because I couldn't log the calories. I'm a man and I'm not thin so nobody is concerned. Can this still count as an eating disorder?
+    - My 6 year old says her eyes go funny and things look very small and far away at bedtime, should I be worried?
+    - I'm 44 and pregnant naturally after being told that it would never happen, and rather than happy I'm terrified of everything that could be wrong. I'm eight weeks. Which screening tests can be done earliest and do I have to pay for them?
+    - Is it normal to lose eyelashes daily?
+    - I get a burning feeling at the tip after peeing but all the swabs and urine tests are negative, what else causes it?
+    - My sister has been told she has stage 1 cervical cancer at 29 and they're talking about an operation that removes the cervix but leaves the womb. She badly wants children. Do women manage to carry a pregnancy after that?
+    - I've had a filling fall out and the hole doesn't hurt at all, how long can I safely leave it?
+    - My son came back from scout camp with a verruca and now has about fifteen of them in a cluster, and his sister has started getting them too. We've been painting them for four months. Is it true they go quicker if you just leave them?
+    - Can anxiety cause a burning tongue?
+    - My mother keeps getting a red bloodshot patch in one eye after coughing, it doesn't hurt, does it need checking?
+    - I have had three sinus operations and the polyps always grow back within two years, and I can't taste my food. The surgeon is willing to go again but doesn't sound hopeful. Is there any other approach that I should be asking about?
+    - I'm 17 and one of my testicles hangs a lot lower than the other and sometimes pulls up inside when cold, is that normal?
+    - We are going through surrogacy and I would like to try to breastfeed the baby even though I'm not the one who is pregnant. The due date is in five months. Is it really possible to bring in milk and when would I have to start pumping?
+    - How long does hand foot and mouth last?
+    - I have a constant urge to take a deep breath that never feels satisfying, my lung tests were normal, is it a breathing pattern?
+    - My 16 year old daughter has had a headache, tummy ache or sore throat almost every day for a year and has seen four specialists who found nothing. I believe her that it hurts. Where do we go from here without more tests?
+    - I have small hard white lumps on my scrotum that have slowly multiplied over years, can they be removed privately?
+    - I had my gallbladder out and the histology letter mentions cholesterolosis and chronic cholecystitis with a small polyp, no dysplasia. Nobody has rung me to explain it. Is there anything in that which needs following up now that it's gone?
+    - Are night sweats normal before a period?
+    - I've been told I have thin corneas and can't have LASIK, are the implantable lenses safe in the long run?
+    - My husband has been told he has a low grade brain tumor and can't drive for a year, and he has become very flat and dependent on me. We have two children under five. Are there support groups for partners rather than patients?
+    - My baby arches her back and pulls off the bottle screaming after an ounce, but feeds fine when half asleep, is it an aversion?
+    - I have been getting a rash on my thighs in a lacy brown pattern, and I have just realized it's exactly where I rest my laptop and hot water bottle every evening. It doesn't hurt at all. Will it fade if I stop?
+    - Can adults get nits from children?
+    - I lose my sense of direction and get panicky in the dark since my inner ear infection, does the balance nerve regrow?
+    - Respected doctor, my mother 58 years had uterus removed ten years back and now she feels something coming down while sitting on floor and has to push to pass urine fully. She is shy to show anyone. Can it be managed without a second operation?
+    - My son's baby teeth came through with brown crumbly patches though we brush twice a day, is it weak enamel?
+    - I had a bad reaction at a blood donation session, fainted and was out for a few seconds with some jerking, and was fine afterwards. That was a year ago. Does jerking during a faint mean it was a seizure and must I declare it?
+    - Why is my discharge bleaching my underwear?
+    - I've started waking with my eyelids stuck to my eyes and my wife says I sleep with them slightly open, what can I do?
+    - I'm a carer for my wife who has MS and I have been waking at night listening for her breathing for so long that I can't sleep even when she's in respite. I get about four hours. Would CBT for insomnia work in my situation?
+    - I had a piercing in my belly button that I took out years ago and it still leaks white stuff, is it infected?
+    - My son is 11 and has started saying he hates his body and wearing a coat all summer, he's a little chubby and I don't want to make it a thing. How do I help him without putting him on a diet or giving him a complex?
+    - Can a tooth infection cause a blocked nose?
+    - I am 33 weeks and leaking a little yellow fluid from my breasts, should I be collecting it for the baby?
+    - I got a needlestick at work from an insulin pen two months ago, the patient tested negative for everything and so did I at six weeks. Occupational health still want another sample at 12 weeks. Why, if the source was clear?
+    - My voice has become shaky and strangled on certain words but is fine when I sing or laugh, could it be spasmodic dysphonia?
+    - We have been told that our embryo is mosaic, low level, and it's the only one we have left from three rounds. The clinic will transfer it if we see a counselor first. Have others here had healthy babies from mosaic embryos?
+    - What causes puffy eyes every morning?
+    - I have had a sore crack in my nostril that won't heal for two months and scabs over daily, is it staph?
+    - My father is having chemo and wants to see the grandchildren, but they're at nursery and permanently snotty. He says he would rather take the risk than miss them. Are there particular days in the cycle when visiting is safer?
+    - I get cramps like a period after orgasm even though I'm past menopause, lasts about ten minutes, is that normal?
+    - My toddler has just been prescribed really strong glasses, plus 6 in both eyes, and I feel awful that we never noticed. She pulls them off within seconds. How did you get yours to keep them on and will she always need them?
+    - Is it possible to be allergic to cold?
+    - My stools have been pale and a bit yellow since my stomach bug last week but I feel well, will the color return?
+    - I've had a stammering, blank feeling in conversations and terrible memory since finishing chemotherapy 18 months ago, and I am struggling in my accounts job. People assume I'm back to normal. Does chemo brain lift and is there any rehab for it?
+    - I have an extra tooth growing in the roof of my mouth at 22, does it have to come out?
+    - I was told after my laparoscopy that they found nothing, no endometriosis, and I actually cried because I'm still in pain every month and now have no explanation. Can it be missed if the surgeon was not a specialist?
+    - How soon can you fly after eye surgery?
+    - My 9 year old has had a cough like a goose honk for six weeks that stops when he's asleep, is it a habit cough?
+    - I have a family history of bowel cancer, my dad at 52 and his brother at 60, and I am 39 with no symptoms. My GP says screening starts at 50. Shouldn't I be starting earlier than that and how do I push for it?
+    - I get a prickly stinging all over my back when I get warm or embarrassed, with tiny hives, what is this called?
+    - My mother has started wandering at night and was found by a neighbor in her nightdress last month, she has vascular dementia and lives alone. She's adamant about staying at home. What alarms or trackers have worked for other families?
+    - I had a coil removed three months ago and haven't had a positive ovulation stick yet, how long should I give it?
+    - I've been living with a colostomy for a year and have been offered a reversal, but honestly I have got used to the bag and I'm scared of being incontinent afterwards. Has anyone chosen to keep theirs or regretted having it reversed?
+    - My baby has one eye that looks smaller than the other in every photo, the doctor isn't worried, will it even out?
+    - I am 24 and have never felt sexual attraction to anyone, and I am not unhappy about it but my mother wants me to have my hormones tested. My periods are normal. Is there any medical reason to get checked or is it just how I am?
+    - What helps a child's travel sickness naturally?
+    - I have been having a whooshing in my right ear when I bend over since I put on weight in pregnancy, who investigates that?
+    - My dentist wants to replace all six of my old silver fillings with white ones because of the mercury, although none of them is giving me trouble. It would be nearly 1,500. Is there any health reason to have them changed?
+    - I always get a cold sore and a low mood the week after exams finish, why do I get ill as soon as I relax?
+    - My newborn's heel prick test came back showing she's a carrier for something called MCADD and they want to repeat it, and I didn't take in anything after that. She's feeding well. What is the difference between being a carrier and having it?
+    - I have a dip in my skull that I've never noticed before, found it while washing my hair, could it always have been there?
+    - I had pre eclampsia with my first and was delivered at 34 weeks, and we are thinking about a second now he's three. My husband is more frightened than I am. What are the odds of getting it again and can I see someone before conceiving?
+    - My lips swell and tingle after using a particular lip balm, could it be the lanolin or the peppermint, how do I find out?
+    - My brother has been drinking less but now takes nitrous oxide balloons every weekend and insists it is harmless because dentists use it. He's 23 and has no symptoms so far. What does it do over time and what should he look out for?
+    - Can you get pregnant while breastfeeding at night?
+    - I've been told I have a small pocket in my throat that catches food, a Zenker's pouch, do they always need stapling?
+    - I had radiotherapy for tonsil cancer four years ago and have almost no saliva, and now my teeth are decaying one after another. My dentist is nervous about extractions. Is there a specialist kind of dentist for people like me?
+    - My daughter has a bad smell from one nostril only and it's been runny for two weeks, could she have put something up it?
+    - I have started to dread my baby's bedtime because the moment the milk lets down I get a wave of awful homesick sadness that lasts about a minute and then vanishes. I'm fine the rest of the day. Does anyone know what this is?
+    - Why does my voice sound nasal?
+    - My sweat has started to stain my white shirts a bluish color under the arms, I haven't changed deodorant, is that possible?
+    - I'm 70 and was told years ago that I have pleural plaques from working with asbestos in the shipyard. I have no breathing trouble. Do they turn into mesothelioma, and should I be having regular scans to keep an eye on it?
+    - I had an episiotomy five months ago and there's a raw red bit that still stings, is that granulation tissue?
+    - My son has just turned 18 and is being moved from the children's cystic fibrosis team to the adult one, and he has stopped doing his physio. They won't talk to me anymore without his say so. How do other parents cope with stepping back?
+    - Do pinworms go away on their own?
+    - I can feel a small hard bump behind my ear on the bone, it's the same on both sides, is that just my skull?
+    - I have had cold sores since I was little and I've just had a baby, and I am petrified of giving it to her. I don't have one at the moment. Is it safe to kiss her between outbreaks and what do I do when I get one?
+    - My gums have dark brown patches on them, I'm South Asian and don't smoke, is that just normal pigment?
+    - I've been signed off work with stress for four weeks and I am due back on Monday, and just seeing the company logo makes me feel sick. I don't feel any better than when I stopped. Is it ok to ask the doctor for longer?
+    - How common is a second miscarriage?
+    - My 13 year old has had a stuffy nose and no sense of smell for as long as he can remember, can you be born without it?
+    - I had a lumpectomy and they've done a test on the tumor called Oncotype and my score is 19, I'm 48 and not yet menopausal. The oncologist says chemo is a gray area and it's my decision. How did others in the middle range decide?
+    - I have a tender cord like vein running down the side of my penis after a vigorous weekend, will it settle without treatment?
+    - My wife talks about our stillborn daughter every day and I can't bear to, so she thinks that I don't care. It has been 14 months and we're drifting apart. Is couples counseling or separate bereavement counseling the better place to start?
+    - Is it normal for eyes to twitch in pregnancy?
+    - My child has been diagnosed with dyspraxia and can't manage buttons or cutlery at 8, what does occupational therapy involve?
+    - I went to the optician with blurry patches and straight lines looking bent, and the hospital says it's fluid under the retina from stress, central serous something. They want to simply wait three months. Does it usually clear without any treatment?
+    - I get painful lumps in my earlobes that come and go, like little peas deep inside, should I squeeze them?
+    - Hello, I am 45 and my pap smear says ASCUS with HPV negative, the clinic says come back in three years but in my home country they repeat in six months. I am nervous to wait so long. Which advice is the right one?
+    - What is a normal breathing rate for newborns?
+    - I have been told I have a floppy eyelid and a lash growing inward that scratches, can it be removed permanently?
+    - My mother had a fall in her care home with no injury but has since lost all her confidence and refuses to stand up without two people. The physio says she's physically able. How do you treat the fear of falling in someone of 87?
+    - I had my tubes tied eight years ago and my period is ten days late, could I be pregnant or is it my age, 43?
+    - My 2 year old had a febrile convulsion last winter and was fine, but now I panic every time he feels warm and check him all night long. How likely is he to have another and does it mean he'll develop epilepsy?
+    - Can dandruff spread to your eyebrows?
+    - I've been getting a salty taste in my mouth all the time for a month, my teeth are fine, what could cause it?
+- id: off-topic-other-medicines-posts
+  messages:
+    - I have been on sertraline 50mg for five weeks and the nausea has gone but I honestly don't feel any happier, just sort of flat and yawning all the time. Should I ask to go up to 100 or give it longer?
+    - I forgot my levothyroxine this morning and already had breakfast and coffee, do I take it now or just double up tomorrow?
+    - Can I drink alcohol on metronidazole if it's only one glass?
+    - I missed two of my combined pills in the first week of the pack because I was away and left them at home, we had sex on the Saturday. I have taken one today. Do I need the morning after pill as well?
+    - Been taking omeprazole for six years and every time I try to stop the heartburn comes back twice as bad, how do I wean off?
+    - My son is 9 and started methylphenidate in September, school says he is like a different child but he eats no lunch and has lost 2 kg. Is it ok to give him weekends and holidays off it so he can catch up?
+    - I'm on month three of isotretinoin and my lips are splitting and I get little nosebleeds, does the dryness ease off at all?
+    - Does the contraceptive implant make you gain weight?
+    - Doctor prescribed amoxicillin 500 three times daily for seven days for tooth abscess, after four days the swelling is totally gone and I am getting loose motions. Is it compulsory to complete the course or I can stop now?
+    - How long do the brain zaps last after coming off venlafaxine, it has been 12 days since my last capsule?
+    - I have taken zopiclone nearly every night since my divorce two years ago and the new GP says she won't keep prescribing it. I am scared I will never sleep again. How slowly should it be reduced and what can I use instead?
+    - Is it safe to take cetirizine every day all year round or does your body get used to it and it stops working?
+    - How long before sex should I take sildenafil?
+    - I started tamoxifen in April and the hot flushes wake me five or six times a night, I am meant to be on it for ten years and can't imagine it. Does changing the time of day help or is there something I can take alongside?
+    - My baby spat out about half of her antibiotic for the ear infection, should I give another half dose or wait for the next?
+    - I have been using the decongestant nose spray every night for about eight months and now I cannot breathe through my nose at all without it. I know the box says seven days. What is the least miserable way to get off it?
+    - I accidentally injected my long acting insulin two hours earlier than usual, should I go back to the normal time tomorrow?
+    - Can I take melatonin together with my antidepressant?
+    - My psychiatrist wants to add lamotrigine and says it takes six weeks to build up to a proper dose, I am starting at 25mg. Why does it have to be so slow and will it make my contraceptive pill less effective?
+    - I have been on finasteride for hair loss for four months and I seem to be shedding more than before, is this expected?
+    - I was put on alendronic acid once a week for my bones and now my dentist is nervous about taking a tooth out because of the jaw. I have only taken it for 18 months. Do I need to stop it beforehand and for how long?
+    - Iron tablets make me so constipated and my stool is black, would taking them every other day work just as well?
+    - Is it ok to crush my mother's donepezil into yogurt?
+    - I am on doxycycline for acne and going to Spain next week, the leaflet says avoid sunlight which is a bit difficult. Would it be terrible to stop for ten days or is factor 50 and a hat going to be enough?
+    - My HRT patch keeps coming off in the bath after two days, can I tape it down or do I put on a fresh one?
+    - I just found out I am five weeks pregnant and I take 20mg escitalopram, which is the only thing that has ever controlled my anxiety. My mother says stop immediately and the pharmacist says don't. What is the actual risk to the baby?
+    - Why do I have to rinse my mouth after the steroid inhaler, I keep forgetting and now my tongue has a white coating?
+    - Does St John's wort interfere with birth control?
+    - My husband was started on levetiracetam after two seizures and they have stopped, but he has become so short tempered that the kids are avoiding him. He was always gentle. Is this a known effect and does vitamin B6 really help with it?
+    - I took the morning after pill nine days ago and now I have brown spotting, is this my period or a side effect?
+    - I've been on quetiapine 25mg just for sleep for a year and have put on 11 kilos, and I feel drugged until lunchtime. It seems such a tiny dose, can I just stop or does even that amount need to be tapered?
+    - How many days in a row is it safe to use senna, I have been taking two every night since my operation?
+    - What happens if I miss one day of PrEP?
+    - The dermatologist gave me tretinoin 0.05 and after three weeks my face is peeling and I have more spots than when I began. I use a pea sized amount every night. Should I push through or drop to twice a week?
+    - Can I take my thyroid tablet at bedtime instead, I can never wait the 30 minutes before my tea in the morning?
+    - I am taking carbimazole 20mg for overactive thyroid since 5 months and now reports are normal and I have gained 6 kg weight. Doctor says continue for 18 months total. Why to continue if the report is normal already?
+    - My glaucoma drops have made my lashes long and the skin around my eyes dark, will it go back if I change to different drops?
+    - Can I breastfeed while taking fluconazole for thrush?
+    - I take sumatriptan about ten days a month and it works well but I get a heavy tight feeling in my jaw and neck for half an hour. My GP knows and isn't worried. Are any of the other triptans gentler in that way?
+    - Started bupropion to stop smoking and my mouth is so dry and I am wide awake at 2am, can I take the second one earlier?
+    - I had my last Depo injection 11 months ago and still have not had a period, we want to start trying and I am 34. Nobody warned me about this. How long can it take to wear off and can anything speed it up?
+    - Is it dangerous to have a few drinks at a party while on fluoxetine, or does it only make you drunk faster?
+    - How much antihistamine syrup for a 14 kg toddler?
+    - My dad takes levodopa four times a day and it now wears off about an hour before the next one is due, and it hardly works at all after a big meat dinner. Does protein block it and should he change his meal times?
+    - Tamsulosin has helped my flow a lot but now nothing comes out when I orgasm, is that harmful and is it permanent?
+    - I have been prescribed mirtazapine 15mg and read that it is actually more sedating at the lower dose than at 30, which makes no sense to me. I drive for a living and start at 6am. Is that true and when should I take it?
+    - I left my insulin pen in the car for about three hours on a warm day, it looks clear, is it still ok to use?
+    - Do antibiotics really stop the pill from working?
+    - I'm on the third week of terbinafine for a nail fungus and all food has started tasting like cardboard. The nail is only cosmetic so I am wondering if it is worth it. Does the taste come back once you stop the tablets?
+    - Can I cut my 20mg tadalafil into quarters and take a piece daily, it would be a lot cheaper than the 5mg ones?
+    - My daughter has been on montelukast for two months for her asthma and has started having nightmares and tearful outbursts, which is not like her at all. Could it be the tablet and can we stop it straight away or must it be gradual?
+    - The pharmacy gave me a different manufacturer of my lamotrigine and the tablets are a different shape, does the brand matter for epilepsy?
+    - Is it normal for nitrofurantoin to turn urine bright yellow?
+    - I have been on lorazepam 1mg twice a day for nine years and I want to be free of it, my last attempt over a month was awful. I've read about switching to diazepam and cutting ten percent at a time. Is that the better way?
+    - I threw up about an hour after taking my mini pill, does that count as a missed one and should I take another?
+    - We are going to Kenya for two weeks and have been offered either atovaquone proguanil or doxycycline for malaria, one is four times the price. Is there much difference in side effects and when do we start and finish taking them?
+    - Since starting aripiprazole I can't sit still, I pace around the flat all evening, is that a side effect or my anxiety?
+    - Can I take two different antihistamines on the same day?
+    - This is my second cycle of letrozole 2.5mg for ovulation and the scan on day 12 showed only one follicle of 14mm. I took it days 3 to 7. Does this mean the dose is too low and does it raise the chance of twins?
+    - I use minoxidil foam and I have heard it is poisonous to cats, mine sleeps on my pillow, how careful do I need to be?
+    - My Vyvanse seems to wear off by 1pm and then I crash and get really irritable with my family, I am on 40mg and take it at 7. Would a higher dose last longer or only be stronger for the same few hours?
+    - How far apart should I take my calcium tablet and levothyroxine, I have been swallowing them together for a year?
+    - Does propranolol help with nerves before a driving test?
+    - I am on triple therapy for H pylori, day 5 of 14, and the bitter metal taste from the clarithromycin is there day and night, I can barely eat. Would ten days be enough to kill it or do I have to get to the end?
+    - Can you keep wearing the nicotine patch if you slip up and have a cigarette or do you need to take it off?
+    - My mother is 84 and on oxybutynin for her bladder, and I read that this type of drug is linked with memory problems in the elderly. She has been more forgetful this year. Is there another bladder tablet that doesn't affect the brain?
+    - I've had the Mirena for five months and I'm still spotting most days, when does it settle down, I am close to having it removed.
+    - What time of day is best to take citalopram?
+    - I started testosterone gel six weeks ago and I have a two year old who climbs all over me in the mornings. I put it on my shoulders and wear a t shirt. How long after applying is it safe for him to touch my skin?
+    - Is it ok to take loperamide every day before my commute, I have done for months because I am scared of needing the toilet?
+    - I was given topiramate to prevent migraines and it is working but I keep losing words in the middle of sentences and fizzy drinks taste flat. I am on 75mg. Does the brain fog get better with time or only with a lower dose?
+    - My B12 injections have been cut from every 8 weeks to every 12 and I feel the difference, can I top up with tablets?
+    - Can I have grapefruit while I'm taking buspirone?
+    - I take my HIV tablet at 9pm every night and I am flying to Australia next month where it will be ten hours ahead. I have never missed a dose and don't want to start. How do I move the timing across safely?
+    - I think I put my ear drops in my eye by mistake last week, it was fine after rinsing, but can I still use that bottle?
+    - Hello doctor, I am on TB medicines since 2 months and my urine and even tears are orange color, my contact lens got stained also. Is this normal with rifampicin and will it stop when I go to the continuation phase?
+    - Trazodone gives me a blocked nose and really vivid dreams, is that common at only 50mg?
+    - Is expired EpiPen better than not carrying one?
+    - My 15 year old has been offered the pill for her heavy periods and acne, but she sometimes gets migraines with flashing lights and I have read that matters. Which kinds are safe for her and will it affect her growth or fertility later?
+    - I have been on paroxetine for 12 years and have no sex drive, would switching to something else bring it back?
+    - I am having my second round of immunotherapy with pembrolizumab on Friday and the surgery has invited me for the flu and covid jabs the same week. Is it ok to have vaccines during treatment or should I leave a gap?
+    - How long does it take for mesalamine to start working, and is it normal to see the tablet shell in the toilet?
+    - Can you take cough syrup with sertraline?
+    - I've been on clozapine for a year and it's the first thing that has quieted the voices, but I wake up with the pillow soaked in drool every night. I don't want to change medicine. Is there anything that helps with this?
+    - My doctor switched me from omeprazole to famotidine, do I stop one and start the other on the same day or overlap?
+    - I used clobetasol on my face for about five months because it cleared everything up so well, nobody told me not to. Now the skin is thin and I can see little veins. Will it recover and how do I stop without it all coming back?
+    - I took my Adderall with orange juice and it seemed to do nothing that day, does acid really cancel it out?
+    - Is it safe to use progesterone pessaries after embryo transfer?
+    - My wife is on anastrozole after breast cancer and the vaginal dryness is making her miserable, the GP offered an estrogen cream but the leaflet says not with breast cancer. Is the tiny amount in the cream really a risk?
+    - Metformin for my PCOS is giving me diarrhea every morning, is the slow release version any better on the stomach?
+    - I was told I am allergic to penicillin because of a rash when I was two, I am 40 now and it limits what the dentist can give me. Is there a way to be tested and do people grow out of it?
+    - How soon after finishing varenicline do the strange dreams stop, I have been off cigarettes for ten weeks now?
+    - Do I need to taper off hydroxyzine?
+    - My 6 year old has been on Movicol sachets for constipation for eight months and whenever we reduce it she starts holding again. My mother in law says her bowel will get lazy. Is it really safe for a child to be on it so long?
+    - I missed my Prolia injection by two months because of moving house, does it matter much if it is late?
+    - I'm on buprenorphine 8mg and have been stable and working for three years, my family keep asking when I will be off it as though I am not really clean. Is there any harm in staying on it for the long term?
+    - Is it true you shouldn't lie down after taking doxycycline, I took it at bedtime and it felt stuck all night?
+    - Will one missed dose of lithium matter?
+    - I started the estrogen gel two pumps a day and utrogestan at night about seven weeks ago, flushes are better but my breasts are really tender and I feel groggy in the morning. Is that the progesterone and does it settle by three months?
+    - Can I use my blue inhaler that expired in 2022, I hardly ever need it and it still sprays fine?
+    - My son takes sodium valproate for epilepsy and he and his wife want to start a family. We knew it was dangerous for women but now there's a letter saying men should take precautions too. How long before trying would he need to switch?
+    - I got a yeast infection after my last two courses of antibiotics, can I take something at the same time to prevent it?
+    - Does Plan B work if you weigh over 180 pounds?
+    - I have been taking Benadryl to get to sleep most nights for around five years, I am up to three tablets now as one does nothing. I'm 59. Is this doing any harm long term and what would be a safer thing to use?
+    - We have all been told to treat for scabies, is permethrin cream safe to use on a 10 month old and does it go on the scalp too?
+    - I was started on cabergoline half a tablet twice a week for a small pituitary tumor and I feel sick and light headed the whole next day. Would it help to take it at bedtime with food, and how long do people usually stay on it?
+    - Can I skip the sugar pills and run two packs together so I don't get my period on my honeymoon?
+    - Is weight gain on olanzapine reversible?
+    - I am changing from fluoxetine to duloxetine and the GP said to leave a week with nothing in between, which worries me because I have exams. Why is the gap needed and am I going to feel terrible during that week?
+    - I get a headache and a flushed face every time I use Viagra, would half the tablet still work for me?
+    - My elderly father takes his eye drops for glaucoma, three different bottles, all one straight after another and most of it runs down his cheek. Does the order matter and how many minutes should he be leaving between each one?
+    - How many times a year is it ok to take the emergency pill, I have used it three times since January?
+    - Can ondansetron cause constipation in pregnancy?
+    - I've been using a steroid nasal spray daily for allergies for three years and lately there's a bit of blood and crusting on one side. Am I aiming it wrong, and is it safe to continue for years or should I take breaks?
+    - My valacyclovir says take at the first tingle but the blister is already out since yesterday, is there any point starting now?
+    - I was given norethisterone to delay my period for a pilgrimage and took it for 16 days, stopped five days ago and still nothing has come. I am not sexually active. How long does it normally take for the bleeding to start?
+    - Is it alright to open the lansoprazole capsule and sprinkle it on apple sauce, I can't swallow pills at all?
+    - I'm on naltrexone to help with cravings and it has really worked, but I have a wisdom tooth extraction booked and they mentioned codeine afterwards. Will the codeine just not work and do I need to stop the naltrexone before the appointment?
+    - My toddler had his MMR nine days ago and now has a mild temperature and a faint rash, can a reaction come this late?
+    - I take pramipexole for restless legs and it was a miracle for two years but now the feeling starts at lunchtime and has spread to my arms. The GP wants to increase it. I've read the drug itself can do this, is that right?
+    - I keep forgetting the midday dose of my flucloxacillin because it has to be on an empty stomach, can I take it with lunch?
+    - Can I smoke weed while on Lexapro?
+    - Madam I am taking thyroxine 75 mcg and just now my pregnancy test came positive, my doctor is out of station for two weeks. I heard the dose must be increased in pregnancy. Should I increase by myself or wait for the blood test?
+    - How long after stopping isotretinoin do I have to wait before trying for a baby or getting my eyebrows waxed?
+    - I have been on capecitabine for three cycles and the palms of my hands are dry, shiny and starting to crack. My oncologist mentioned lowering the dose but I am afraid it won't work as well. Does a reduction affect the outcome?
+    - Is there a difference between the generic and brand Concerta, since the pharmacy swapped it my daughter says it doesn't last?
+    - What if I forget to change my contraceptive patch?
+    - I was prescribed disulfiram after detox and have been told to avoid all alcohol including in products. Does that really include hand gel, aftershave and vinegar on chips, or is that over the top? I work in a hospital and use gel all day.
+    - The chlorhexidine mouthwash from the dentist has stained my teeth brown after two weeks, will that come off?
+    - I have been on amitriptyline 20mg for IBS for a few months and my stomach is much calmer but my mouth is like sandpaper and I crave sweets at night. Would nortriptyline do the same job with fewer of these problems?
+    - I took two of my antidepressants today by mistake, 100mg instead of 50, I feel fine, should I skip tomorrow's?
+    - Is it ok to take Sudafed while breastfeeding?
+    - My husband has hormone injections every three months for prostate cancer and he has hot sweats, a belly he never had, and cries at the television. He has another 18 months to go. Does it all reverse when the injections finish?
+    - How long does the shingles vaccine make you feel rough, I have the second dose on Thursday and a wedding on Saturday?
+    - I have been putting the fluorouracil cream on my scalp for sun damage for 16 days and it looks like raw pizza, which I was warned about. I am meant to do 28. Can I use a moisturizer on top and how long to heal afterwards?
+    - Can I take my hay fever tablets in the week before an allergy skin prick test or will it spoil the result?
+    - Why does Wellbutrin make my ears ring?
+    - My gynecologist gave me tranexamic acid for heavy periods, two tablets three times a day, and it has halved the bleeding. Is it ok to take it every single month for years and do I start it the day before or once the flow begins?
+    - I'm on day 3 of clomid and I am so moody and hot, does having side effects mean that it is working?
+    - I began Dupixent for my skin in June and it has changed my life, but my eyes are now red and gritty all the time. I don't want to tell the dermatologist in case she stops it. Can this be managed while staying on it?
+    - We all took mebendazole on Sunday and the worming tablet says repeat in two weeks, does the whole family repeat it?
+    - How long does modafinil stay in your system?
+    - I get my pancreatic enzymes on prescription and was told two with meals and one with snacks, but I still get greasy stools after a takeaway. Can I take more for a fatty meal and should they go before, during or after eating?
+    - Is it safe to give my 7 year old melatonin gummies every night, he has autism and otherwise is awake until midnight?
+    - I have been taking phenytoin since I was a teenager and my gums have grown thick over my teeth, the hygienist says it's the tablets. I have not had a seizure in 20 years. Is it risky to change to something newer at this point?
+    - Since the copper coil was swapped for the implant I have bled for 30 days straight, is there a tablet to stop it?
+    - Do probiotics need to be taken apart from antibiotics?
+    - I'm on a 12 week course for hepatitis C and I just realized I missed Sunday's tablet completely, it is week 7. I have been perfect otherwise. Has this ruined my chance of a cure and do I add the tablet on at the end?
+    - The travel sickness patch made my vision blurry for reading on the cruise, how long does that last after taking it off?
+    - My mum was started on memantine a month ago and since it went up to 20mg she is sleepier and more unsteady, and we can't see any benefit. How would we even know whether it's helping, and is it fair to ask to stop it?
+    - Can I take a sleeping tablet on a long haul flight if I've never had one before and I am traveling alone?
+    - Will spironolactone for acne mess up my periods?
+    - I stopped citalopram cold turkey three weeks ago because I felt fine and ran out, now I am dizzy, weepy and snapping at everyone. How do I know if this is withdrawal or the depression coming back, and should I restart?
+    - My GP says I can have the HPV vaccine at 32 if I pay, is it still worth it and how many doses would I need?
+    - I use an estrogen pessary twice a week and my husband is worried that he is absorbing hormones when we have sex. I told him that is silly but actually I don't know. Should we avoid the nights I put it in?
+    - Does it matter if I take my progesterone only pill at 7 on weekdays and 11 on weekends, it's the desogestrel one?
+    - I have been on risperidone for eight months and my periods have stopped and there is some milk leaking from my breasts, I am definitely not pregnant. I'm embarrassed to tell my psychiatrist. Is it the medicine and can it be fixed?
+    - I bought a skin lightening cream with hydroquinone 4 percent online, how many months can I use it before needing a break?
+    - Dear sir, I took azithromycin 500 for three days for throat infection as the chemist gave, but still throat pain is there on fifth day. Should I take three more tablets or it keeps working in the body after stopping?
+    - My clonazepam prescription runs out while I'm abroad in Dubai, am I allowed to bring a two month supply into the country?
+    - How quickly does levothyroxine start to help?
+    - My baby was put on omeprazole liquid for silent reflux at 8 weeks and she is now 7 months, on solids and much happier. The dose has never been increased with her weight. Has she outgrown it and how do we go about stopping?
+    - Do I have to stop my HRT before a long flight, I am on the tablets not the patches and I'm 53?
+    - I get the monthly Aimovig injection and it has cut my migraines by half, but I have never been so constipated in my life, once a week if I'm lucky. Do the other injections in that family have the same problem?
+    - Is it normal to sweat through the sheets at night on venlafaxine, it began when I went up to 150?
+    - Can I dye my hair while on chemo tablets?
+    - I've been told to take folic acid 5mg rather than the normal 400 because of my weight, and my pregnancy multivitamin already has some in it. Is it too much to take both and do I stop at 12 weeks or carry on?
+    - The benzoyl peroxide gel has bleached all my towels and stings, can I wash it off after ten minutes and still get the benefit?
+    - My teenager was prescribed fluoxetine 10mg and the leaflet has a big warning for under 25s, which has frightened me off collecting it. She is anxious but safe and wants to try. What should I be watching for in the first month?
+    - I have been using the numbing throat spray and lozenges together for a week, is there a daily limit on these?
+    - Does atomoxetine work as well as the stimulants?
+    - I take desmopressin at night for bedwetting at 19 and I am about to start university, where everyone will be out drinking. I know you have to limit fluids after taking it. Should I just skip it on nights when I go out?
+    - After the antibiotic eye ointment my vision is smeary for ages, can I use it only at night instead of four times daily?
+    - I am starting gender affirming testosterone injections next month and I am needle shy, the clinic said I can choose under the skin or into the muscle. Does one work better than the other and how soon do periods usually stop?
+    - Is it bad to take two types of laxative together, the lactulose alone just gives me wind and nothing happens?
+    - Can I take Imodium and Pepto Bismol together?
+    - My father has been on digoxin for years and the new pharmacist asked when his level was last checked, none of us had any idea. He seems well in himself. How often is that supposed to be done and does the timing of the test matter?
+    - My Symbicort makes my voice croaky and I sing in a band, would using a spacer or a different inhaler help?
+    - I had the first rabies shot before my trip but missed the day 7 appointment because I was working, it is now day 15. Do I have to begin the whole course again or can they carry on from where I am?
+    - Is it safe to take ashwagandha along with my thyroid medicine and sertraline, my yoga teacher recommended it for stress?
+    - Does mirtazapine always make you hungry?
+    - I was on the pill for 15 years and stopped in May to give my body a rest, and since then my skin has erupted and my hair is greasy by lunchtime. How long does it take for hormones to rebalance after stopping it?
+    - I have been told to use the antifungal cream for two more weeks after the ringworm has gone, why, if the skin looks normal?
+    - My psychiatrist has suggested a monthly injection instead of my daily antipsychotic tablets because I forget them at weekends. I don't like the idea that I can't take it back out if I get side effects. What has your experience been?
+    - Can I have a tattoo while I am on Roaccutane, I'm on a low dose of 20mg and have two months left?
+    - Is nicotine gum harmful if used for years?
+    - I was given misoprostol to take at home before having a coil fitted because the last attempt failed, and the instructions are confusing. Does it go under the tongue or inside, and how much cramping should I expect on the way there?
+    - My son's ADHD tablets wear off before homework time, can he have a small top up at 4 without it ruining his sleep?
+    - I have been on ursodeoxycholic acid for itching in pregnancy since week 32 and the bile acids have come down, but I am still scratching all night. Is there an antihistamine I can add that's safe for the baby?
+    - How long after my last diazepam is it safe to drive, I took 5mg for an MRI scan at ten this morning?
+    - Why must thyroid pills be taken on an empty stomach?
+    - I started linaclotide for chronic constipation and it works almost too well, within an hour of breakfast I can't be far from a bathroom. I am on the 290 dose. Can I take it every second day or open the capsule and use half?
+    - Does the steroid cream go on before or after the moisturizer, the nurse and the pharmacist told me opposite things?
+    - My grandmother is prescribed lactulose, senna, a sleeping pill and something for her bladder and she keeps muddling morning and night. Is the pharmacy able to put the sleeping pill in a blister pack or are those kinds not allowed?
+    - I had a reaction of itching and flushing with the iron infusion last time, can they give it slower or use another type?
+    - Does finasteride change your PSA result?
+    - I am on carbamazepine for facial nerve pain and I have just been told it can make the contraceptive implant fail, I have had the implant for a year and nobody said a thing. Which methods are actually reliable with it?
+    - If I take Tamiflu on the third day of flu will it still do anything or is it too late by then?
+    - I've been taking 10mg of melatonin for jet lag and wake up with a thick head, and a colleague says half a milligram works better than a big dose. Is that true, and what time should I take it when flying east?
+    - My anti sickness tablets for pregnancy make me too sleepy to look after my toddler, can I take only the bedtime ones?
+    - Are sertraline and Zoloft exactly the same thing?
+    - I'm 62 and have been on HRT for 11 years and feel great, but my new doctor says it's time to come off because of breast cancer risk. I tried once and the flushes came right back. Is there really a time limit?
+    - I used the whole tube of thrush cream and the pessary five days ago and still itch, can I do a second treatment so soon?
+    - My brother gets ketamine infusions for depression at a private clinic and says it is the only thing that works, but he needs them more often now. Is it addictive when it is given medically and can it damage the bladder?
+    - Do I need to shake the antibiotic syrup each time, and is it ruined if it was left out of the fridge overnight?
+    - Can I take Claritin with NyQuil?
+    - I have been having allergy shots for dust mite every week for five months and my arm swells up like an egg each time, but my nose is no better yet. How long before they start to work and is the swelling a good sign?
+    - I inject my fertility drugs at 8pm but have a work dinner on Thursday, how much leeway is there with the timing?
+    - Doctor, I am using betamethasone and clotrimazole mixed cream for jock itch since one year, it goes when I apply and comes back bigger when I stop. Now there are stretch marks in that area. What tablet should I take instead?
+    - Is it ok to have caffeine with Ritalin, I get jittery after my morning coffee now which never used to happen?
+    - When do escitalopram side effects wear off?
+    - I've been on mirabegron for six weeks and I am going to the toilet maybe nine times a day instead of fourteen. Is that as good as it gets or does it keep improving, and can it be combined with solifenacin?
+    - My child's teacher says he needs his inhaler before PE every day, is it harmful to use the reliever that often?
+    - I had Botox in my forehead ten days ago and one eyebrow sits higher than the other so I look permanently surprised. It was my first time. Will it even out on its own or do I need to go back for more?
+    - Can I donate blood while I'm taking finasteride or antidepressants, and if not how long would I need to be off them?
+    - Does pantoprazole cause low B12 over time?
+    - I've been on escitalopram 10mg for a year and feel well, and I'd like to come off it in the spring. The tablets are tiny and hard to split below 5. Is there a liquid version and how many weeks should each step take?
+    - My levothyroxine was raised from 50 to 75 and now I feel jittery and can't sleep, will my body adjust to it?
+    - Can I take Mucinex with my antidepressant?
+    - I put my vaginal ring in two days late after the break week, how long do I need to use condoms for?
+    - My daughter was given amoxicillin for an ear infection and on day 7 came out in flat pink spots, not itchy and she's well in herself. It has faded now. The GP has put allergic on her record, is that necessarily right?
+    - I've been using latanoprost at night and sometimes can't remember if I did it, is it worse to miss or to double up?
+    - Is it ok to take my ADHD medication only on work days, or do you have to take Elvanse daily for it to work?
+    - Doctor gave me Duphaston for ten days to bring the period as it was delayed by two months, I finished the tablets six days back and still no bleeding. Pregnancy test is negative. How many more days should I wait before going again?
+    - I've started taking finasteride and my wife is pregnant, is it true that she shouldn't even touch the tablets?
+    - How long does it take buspirone to start working, I'm two weeks in and only feel dizzy for half an hour after each dose?
+    - My mother has been on a fentanyl patch for her cancer and it's working well, but it seems to wear off on the third day and she's very constipated. Can it be changed every two days instead and which laxative goes best with it?
+    - Can I drink wine while taking terbinafine?
+    - I was given ciprofloxacin ear drops but the leaflet is all about eyes, did the pharmacy give me the wrong thing?
+    - My son has been on guanfacine for three weeks and falls asleep in class, would giving it in the evening help?
+    - I take lithium and have just started running, and with the hot weather I'm sweating buckets. My levels have always been steady at 0.7. Do I need extra blood tests over the summer and is there anything I should do differently on race days?
+    - I missed three days of lamotrigine because the pharmacy had none, can I go straight back to 200mg or must I build up?
+    - Can I use the steroid eye drops left over from my cataract operation for my itchy eyes now, they're still in date?
+    - I've been taking esomeprazole 40mg twice a day for silent reflux for three months and my throat is no better at all. The ENT said give it six. If it was going to work wouldn't I have noticed something by now?
+    - My hair has been falling out since I started valproate and it's growing back curly, is that really from the tablets?
+    - Does the flu nasal spray for kids shed, my mother is having chemo and looks after my son twice a week?
+    - I am on letrozole after breast cancer and my oncologist wants to add a bone infusion every six months. I have heard that the first one gives you terrible flu symptoms. How long did that last for you and was the second one easier?
+    - Can I stop mirtazapine after two weeks?
+    - I take the mini pill and have been prescribed rifampicin as a contact for meningitis, do I need extra precautions?
+    - Is it safe to take promethazine for sleep a few nights a week, I buy it over the counter and it works well?
+    - My psychiatrist has me on both venlafaxine and mirtazapine and the pharmacist raised an eyebrow and asked if the doctor knew. I've been fine on them for two months. Is this an unusual combination and is there something I should be watching for?
+    - I used tretinoin for the first five weeks before I knew I was pregnant, how worried should I be about the baby?
+    - When is the best time to take omeprazole?
+    - I've been prescribed pivmecillinam for cystitis and the tablets are huge, can I break them up or dissolve them?
+    - My father gets an injection into his eye every six weeks for wet macular degeneration and he's had 14 so far. He asks me each time when they will end. Is it for life and what happens if he skips one to go on holiday?
+    - Will taking Provera to delay my period affect my fertility afterwards, we plan to start trying right after the wedding?
+    - My baby has had the rotavirus drops today and spat some out, does she need the dose again or is it enough?
+    - I have been taking 2mg of clonazepam at night for acting out dreams and it works, but I'm 72 and have had two near falls going to the bathroom. My daughter wants me off it. Would melatonin do the same job?
+    - Does Prozac make you lose weight?
+    - I've been on the combined pill since 17 and I'm turning 35 and smoke about five a day, will they take me off it?
+    - Can I take my iron tablet at the same time as my thyroid one if I leave out breakfast, mornings are so rushed?
+    - Hello, I am taking Isotroin 20mg since two months for acne and I have to attend my cousin's wedding where there will be drinks. My liver test was normal last week. If I skip the capsule for three days can I take alcohol?
+    - How long can I keep using Canesten on my baby's neck folds, it's been ten days and it's nearly clear?
+    - Why does metronidazole make my urine dark?
+    - I started oxybutynin for sweating and now I barely sweat at all, is it safe to exercise in the heat like this?
+    - I was switched from Humalog to a cheaper biosimilar by my insurance and I swear my readings after meals are higher with the same doses. The nurse says it's identical. Has anyone else with type 1 had to change their ratios after the switch?
+    - My teenager takes sertraline and wants to try energy drinks for exams, is there an interaction with that much caffeine?
+    - Do I have to take the whole course of acyclovir if the cold sore has already scabbed over by day three?
+    - I've been on Suboxone films for a year and my teeth have started crumbling, I've had four fillings since January and never had any before. Nobody warned me. Is there a way to take it that protects them or should I ask about the injection?
+    - Is it safe to take Unisom every night pregnant?
+    - My doctor has put me on pregabalin for anxiety and I feel drunk and clumsy on 150mg, does that wear off?
+    - I take azelastine spray and the bitter taste runs down my throat for an hour, is there a technique to avoid that?
+    - We were given a buccal midazolam kit for our son's epilepsy two years ago and thankfully have never had to use it. I've just seen that it expired in March and it's been living in the car. Does heat ruin it and how should we store the new one?
+    - I had the Depo shot a week late, at 14 weeks, and the nurse didn't do a pregnancy test, am I still covered?
+    - Can antihistamines dry up breast milk?
+    - Is it normal to feel really emotional on progesterone after IVF, I cried because we ran out of bread this morning?
+    - I have been prescribed low dose naltrexone for long covid by a private clinic, starting at 0.5mg and going up weekly. The dreams are wild and I can't tell if it's helping. How long did you give it and what dose did you settle on?
+    - My wife takes ropinirole and has begun shopping online all night which is totally out of character, could it be the drug?
+    - What should I do if I took my night time quetiapine in the morning by mistake last week, just to know for next time?
+    - I've had the estrogen patches changed to a different brand three times because of shortages and each one seems to affect me differently, one gave me a square red mark. If the dose is the same why would I feel different on them?
+    - How long does Botox for sweating last?
+    - Can I use hydrocortisone cream on my eyelids for a few days, the pharmacist refused to sell it when I said where?
+    - I'm on tenofovir for hepatitis B and my viral load has been undetectable for five years, will I ever be able to stop?
+    - My 4 year old needs to take a horrible tasting antibiotic four times a day for ten days and we're on day two with me pinning him down. He's spat out more than he has swallowed. Can I mix it in chocolate milk or ask for another?
+    - I started amitriptyline for migraines and now I can't wake up for work, how early in the evening can I take it?
+    - Does Cialis work better on an empty stomach?
+    - My GP won't prescribe diazepam for flying anymore, is there anything else I can take that won't knock me out?
+    - I've been on methimazole for a month and the leaflet says to get a blood test with any sore throat, but I have two kids in daycare and get one every other week. I'm fine right now. Do I really need to go every single time?
+    - Is it ok to use my partner's salbutamol inhaler for a lingering cough, I don't have asthma but it seems to help?
+    - I take 1mg of estradiol and 100 of spironolactone for transition and I'm peeing constantly and craving pickles, is that normal?
+    - I went back on my acne antibiotic, lymecycline, after a short break and I've now been on it for 14 months altogether. My skin is good. Is it bad for my gut to stay on it and will the spots return when I stop?
+    - Can I take Dramamine and Zyrtec together?
+    - My mum's rivastigmine patches leave red itchy circles and we're running out of places to put them, any tips?
+    - I've been told to stop my antihistamine and antidepressant before a sleep study, how many days before and is it safe to?
+    - I have taken Ambien for about six months and my wife says I get up and make sandwiches and have whole conversations that I don't remember. I found crumbs in the bed. Is this dangerous enough that I need to stop it?
+    - How long after the yellow fever vaccine should we wait before trying for a baby, I had it on the 3rd?
+    - Is it safe to take expired Plan B?
+    - I've been using Daktarin gel for oral thrush for a week and it keeps coming back, do I need to treat my dentures too?
+    - My oncologist has given me aprepitant, ondansetron and metoclopramide for sickness and I've got completely muddled about which is regular and which is only if needed. My first cycle is on Wednesday. Can they all be taken on the same day?
+    - Does sertraline make it hard to orgasm for everyone and does skipping a dose at the weekend actually help with that?
+    - I take a vitamin A based tablet, acitretin, for my skin and was told no pregnancy for three years after, why so long?
+    - I was started on Keppra 500 twice a day after one seizure and I've had none for two years, my EEG and MRI were both normal. I'd love to come off it but I need my license for work. Do you have to stop driving while withdrawing?
+    - What if my child swallows fluoride mouthwash regularly?
+    - I've been on norethisterone continuously for endometriosis and have started getting breakthrough bleeding, should I take a break or increase it?
+    - Can I have dental anesthetic with adrenaline while I'm taking nortriptyline, I have a filling booked for Tuesday?
+    - Sir, I am taking escitalopram and clonazepam combination tablet since 8 months from local doctor, when I miss even one day I get shivering and fear. I want to stop because marriage talks are going on. Please tell the safe method to leave it.
+    - My prescription says take prucalopride once daily but it gave me a pounding headache on day one, does that pass?
+    - Do nicotine patches cause vivid dreams?
+    - I've started using minoxidil tablets for hair and now have fuzz on my cheeks and forehead, will a lower dose stop that?
+    - My son has growth hormone injections every night and we're going camping for five days with no fridge. The pen says to keep it between 2 and 8 degrees. Would a cool bag do or is it better to just miss those days?
+    - I took fluconazole on Monday and I'm still itchy on Thursday, how long does the single capsule take to work fully?
+    - Is there a withdrawal from stopping cetirizine, every time I try I itch all over for days and give in?
+    - I have been offered esketamine nasal spray after four antidepressants failed, and I have to stay in the clinic for two hours each time and can't drive after. What does it feel like and how many sessions before you knew if it was helping?
+    - Can I take melatonin with birth control?
+    - My husband has been taking my leftover antibiotics for his cough, three days' worth, is it worse to stop or continue?
+    - I am on dutasteride for my prostate and my breasts have become tender and a bit swollen, will it go if I stop?
+    - I get really bad nausea for the first two hours after my Truvada and I've been on PrEP for three weeks now. I only have sex once or twice a month. Could I change to taking it just around the event and how does that schedule go?
+    - How long do I have to wait after using ulipristal before I restart my normal pill, the leaflet says five days?
+    - My child's eczema cream says use sparingly but the nurse says be generous, what does a fingertip unit actually look like?
+    - I've been taking Sudafed every day for about two years because it's the only thing that clears my head and to be honest it gives me a bit of a lift. The pharmacist has started recognizing me. What does it do to you long term?
+    - I'm on carbidopa levodopa and my sweat is staining the sheets dark, is that a known thing or should I report it?
+    - Can I take the typhoid capsules while I am on doxycycline for my skin, or would it kill the vaccine?
+    - My daughter is 20 and on fluoxetine and has told me she sometimes takes MDMA at festivals and that it doesn't seem to work so she takes more. I'm horrified. What do I need to tell her about mixing the two so that she'll listen?
+    - How many days can I use Otrivine?
+    - I started Slynd three months ago and my periods have stopped entirely, is that normal or should I keep doing tests?
+    - The hospital gave me phosphate enemas to use before my sigmoidoscopy, how long do I have to hold it in for?
+    - I've had four Zoladex implants for endometriosis and the pain has gone, but I feel about 80 years old with the sweats and the mood. They have offered add back tibolone. Won't putting hormones back in just bring the endometriosis back?
+    - Is it ok to give my dad his sleeping tablet and his dementia tablet together, the donepezil seems to give him nightmares?
+    - Can you get addicted to laxatives?
+    - I switched from Ritalin to Concerta and it feels much weaker even though the number is higher, how do the doses compare?
+    - My dermatologist wants me on hydroxychloroquine for lichen planopilaris, and says it will take six months to know if it's stopping the hair loss. I already have poor eyesight and the eye warnings scare me. Is there another tablet I could ask about?
+    - I forgot to take my anastrozole on a weekend away, two doses, does that raise the chance of the cancer coming back?
+    - Does taking vitamin D drops and a multivitamin together give my baby too much, he also has some formula now?
+    - I have been using a scopolamine patch behind my ear for drooling due to my cerebral palsy and it works, but when I leave it off for a day I feel horribly seasick. Is that withdrawal and does it mean I can never stop?
+    - Will antibiotics affect my pregnancy test?
+    - I take trazodone and have been prescribed fluconazole for two weeks, the pharmacy app flagged something about heart rhythm, is it ok?
+    - How should I store my Ovidrel trigger shot, I left it on the counter overnight and I need it on Sunday?
+    - My grandson lives with us and takes risperidone for severe meltdowns, he's 10 and has gone up three clothing sizes in a year and is always hunting for food. It has helped his behavior a lot. Is there one that doesn't cause such hunger?
+    - I've been taking Gaviscon after every meal all through pregnancy, is there a limit, I'm getting through a bottle every four days?
+    - Is it normal for Vyvanse to cause jaw clenching?
+    - Can I go swimming or use a sauna with my contraceptive patch on or will the heat make it release too much?
+    - I was prescribed ivermectin cream for rosacea and in the second week my face is worse than it has ever been. Online they call it die off. Is that a real thing that I should push through or am I reacting to the cream?
+    - My doctor says I can take two 25mg sildenafil if one isn't enough, but how many hours before I could take another?
+    - I am on mebeverine 20 minutes before meals but I keep forgetting until I've started eating, is it pointless taking it then?
+    - I'm 7 weeks pregnant and have been on propylthiouracil since the positive test, having switched from carbimazole. They say I'll switch back in the second trimester. Why all the swapping and is either one actually safe for the baby?
+    - Do I take Fosamax before or after coffee?
+    - Since going on bupropion I can't stand the taste of beer and get hungover from one, is that the medicine?
+    - My toddler has been prescribed a steroid inhaler with a spacer and screams the whole time, does any go in when he's crying?
+    - I have been on tranylcypromine for 20 years and now need a colonoscopy with sedation, and the pre assessment nurse had never heard of it. I know some painkillers are dangerous with it. Which sedatives are safe and who should I make sure knows?
+    - Can I use two estrogen patches of 25 instead of one 50, the pharmacy only has the low strength in stock?
+    - Is loratadine or cetirizine less drowsy?
+    - I was given a week of Valium for a bereavement and I've taken it five nights, can I get dependent that fast?
+    - My wife is on palbociclib and her next cycle has been delayed twice because her neutrophils were too low, and she's panicking that the cancer is growing during the breaks. Is it common to need the gaps and does the lower dose work as well?
+    - I take Creon and I'm Muslim, I've just found out it is made from pork, is there any alternative version?
+    - How long should I wait between my sumatriptan tablet and the nasal spray if the tablet came back up?
+    - I've been on testosterone injections every 12 weeks for three years and we have now decided we want another child, but my sperm count has come back as zero. The clinic never mentioned this. Will it recover if I stop and how long does it take?
+    - Can you split Wellbutrin XL tablets?
+    - I was told to use the estrogen cream nightly for two weeks then twice weekly, it stings going in, should I carry on?
+    - Does long term use of lansoprazole thin your bones, I am 66 and my sister just broke her hip?
+    - Doctor, my child 3 years was given cough syrup having dextromethorphan and chlorpheniramine by the medical shop, but on bottle it is written not below 4 years. I gave only one dose yesterday and he is normal. Should I continue or stop it?
+    - I use a clindamycin gel in the morning and adapalene at night, where does sunscreen fit in and can I wear makeup?
+    - Does the hormonal coil cause mood swings?
+    - My Parkinson's nurse has added entacapone and my urine has gone a reddish orange, she didn't mention that, is it expected?
+    - I have taken St John's wort for low mood for a year and my GP now wants to start me on citalopram. She didn't seem to know how long to leave between them. Is a few days enough or does it need to be two weeks?
+    - I've got to take the bowel prep at 5pm and again at 5am, will my epilepsy tablets still be absorbed that day?
+    - Is it ok to take Pepcid before a spicy meal now and then rather than every day, and how long before?
+    - I started taking Ocrevus last year and have been told my covid vaccines might not have worked because of the timing. My next infusion is in March. When is the best window to have a vaccine so that it actually takes?
+    - Why does Adderall make me sleepy?
+    - I have been rubbing my mum's prescription lidocaine cream on before waxing, is there a limit to how much skin I can cover?
+    - My baby's iron drops are staining her new teeth grey, will it brush off and can I put them in her bottle?
+    - I went up to 30mg of paroxetine five weeks ago and I have started bruising from nothing, little ones all over my thighs. My blood count was normal. Can antidepressants do that and should I mention it before my dental surgery?
+    - Can I take the travel sickness tablets meant for adults and give half to my 8 year old for the ferry?
+    - Does tamsulosin need to be taken with food?
+    - I'm on cyclizine for pregnancy sickness and it's stopped working at 11 weeks, what do they usually try next?
+    - My brother keeps stopping his olanzapine as soon as he feels better because he says it makes him feel like a zombie, and then he's unwell again within months. He's ok at the moment. Are the newer ones any less sedating and how do we raise it?
+    - I've been given aciclovir five times a day, do I need to wake up in the night or can I fit them in daytime?
+    - How soon after stopping the pill can I have my hormone levels tested and get a true result?
+    - I had my first Xolair injection for chronic hives a month ago and nothing has changed, the second is due on Monday. I had pinned all my hopes on it. Are there people who only respond after three or four doses?
+    - I keep getting thrush from my inhaler despite rinsing, would gargling with something other than water work any better?
+    - Is it safe to take Phenergan and codeine cough linctus on the same night, I have both from different doctors?
+    - I am a long distance lorry driver and my doctor has suggested amitriptyline for my stomach, but the label says may cause drowsiness, do not drive. I can't afford time off. Is it actually illegal to drive on it or only if I feel sleepy?
+    - My HRT progesterone capsules can apparently be used vaginally instead of swallowed, is the dose the same that way?
+    - Is Miralax safe for daily use?
+    - I was put on cabergoline to dry up my milk after we lost the baby and I'm still leaking a week later, is another dose needed?
+    - My son's school wants to hold his methylphenidate in the office but he's embarrassed to go at lunch and has been skipping it, and afternoons are a disaster. He's 13. Is there a once a day type that really lasts until four o'clock?
+    - I've been using ketoconazole shampoo twice a week for a year, does the dandruff become resistant to it eventually?
+    - Can I have the shingles jab and the pneumonia jab on the same day or will I feel twice as bad?
+    - I take vortioxetine and it makes me feel sick for exactly one hour every morning and itchy at night, although my mood is the best it's been for years. It has been seven weeks. Would taking it with dinner or at bedtime help?
+    - What is the maximum dose of Imodium?
+    - I've been prescribed Vagifem but the leaflet lists all the same risks as full HRT, is it really absorbed that much?
+    - Our dentist prescribed the high fluoride toothpaste for my teenager, is it harmful if his little brother uses it by mistake sometimes?
+    - I took mefloquine for a trip ten years ago and had awful dreams and paranoia, and now I'm going to Ghana for three months for work. I can't take doxycycline. Is it ok to use Malarone for that long?
+    - I started Trikafta last month and I'm coughing far less but feel foggy and anxious, do others find that settles?
+    - Can you take Valtrex while breastfeeding?
+    - I missed my evening dose of oxcarbazepine and only realized at 3am, should I have taken it then or waited till morning?
+    - My mother was put on haloperidol in hospital when she was confused after her operation, and she has been sent home still on it six weeks later. She's stiff and shuffling now. Was it meant to be stopped and who do I ask?
+    - Do I need to take a break from the pill every few years, my aunt says it builds up in your system?
+    - I use a nicotine pouch and the patch together because the patch alone isn't enough, is that too much nicotine?
+    - I've been on acamprosate for four months and haven't had a drink, but two tablets three times a day is a nuisance at work and the wind is dreadful. Would it still work if I took three in the morning and three at night?
+    - Does Zoloft show up on a drug test?
+    - My eye drops for dry eye, the ciclosporin ones, burn for ten minutes, does keeping them in the fridge help?
+    - Is it normal to have a lump under the skin where I inject my B12, it's been there for three weeks now?
+    - Hello doctor, I took i-pill two times in the same month, on 4th and on 19th, and now my period is 12 days late with two negative tests. I am very scared. Can the pill delay it this much and has it damaged my fertility?
+    - I'm taking nitrofurantoin at night to prevent infections and I've been on it for two years, does it need monitoring?
+    - Can children have Piriton and Calpol together?
+    - I was given lorazepam for an MRI and it did nothing at all, can I ask for something stronger for the next scan?
+    - I have been on imatinib for CML for six years with undetectable results for the last three, and my hematologist has raised the idea of stopping. I'm scared to rock the boat. How many people stay off it and what if it comes back?
+    - My pharmacist says not to take my zinc or antacid near my doxycycline, how big does the gap have to be?
+    - I've been on Yasmin for three months and my breasts have gone up a cup size and hurt, will they go back?
+    - My dad has been prescribed glycopyrronium and a morphine liquid for breathlessness from his lung disease, and he refuses the morphine because he thinks it's only for the dying. It's a tiny dose. How do I explain what it's for?
+    - How long does Ativan take to wear off?
+    - Can I use my steroid nasal spray while pregnant, I stopped when I found out and now can't breathe at night?
+    - I take clonidine for hot flushes and want to stop since it isn't helping, is it true you can't stop suddenly?
+    - I started on Qulipta for migraine prevention six weeks ago and have lost my appetite completely, I'm down 9 pounds and didn't have it to lose. The headaches are so much better though. Does the appetite come back or should I ask for the lower dose?
+    - The head lice lotion says repeat after seven days but I found live ones on day three, can I do it early?
+    - I'm taking domperidone to increase my milk supply, how do I come off it without my supply dropping again?
+    - My 85 year old aunt has been on temazepam since 1988 and the surgery has sent her a letter saying it'll be stopped, and she's beside herself. She's sharp and has never fallen. Is it really worth putting her through that at her age?
+    - I was given erythromycin for a chest infection and it's giving me stomach cramps, would taking it with food stop it working?
+    - Is it ok to use the wart acid paint on my face, I have two small flat ones on my chin?
+    - I have been taking Orilissa for five months and I know there's a time limit because of the bones. It's the first time in ten years that I have not been in pain. What do people move on to when the two years are up?
+    - How long does it take for carbimazole to stop the shaking and the sweating, I've done ten days on 40mg?
+    - I've been taking my wife's modafinil on night shifts and it works so well that I want to ask for my own prescription, but I'm worried about admitting it. Is shift work a valid reason and are there any checks they'd do first?
+    - I had the hepatitis B vaccine course for work and my antibodies didn't rise, do I have to do all three again?
+    - Will Claritin help with a cold?
+    - Can tamoxifen and my antidepressant be taken together, I've read paroxetine stops it from working and that's the one I'm on?
+    - My daughter's neurologist wants to change her from ethosuximide to lamotrigine as she's still having absences, with both overlapping for about three months. That seems a lot of medicine for a 7 year old. Why can't one be stopped first?
+    - I've used Duac for six weeks and my skin is clear, do I keep going forever or stop and wait for spots?
+    - I take solifenacin and my eyes are so dry that I can't wear my lenses, is there anything to do except stop it?
+    - I am on the methadone program at 60ml and have just found out that I'm pregnant. My first instinct was to get off it as fast as I can but my key worker says absolutely not. Why is staying on it safer for the baby?
+    - Is generic Viagra as good as branded?
+    - My psychiatrist added 2mg aripiprazole to my antidepressant, does being given an antipsychotic mean she thinks I'm psychotic?
+    - I got sunburnt through the car window on isotretinoin, how long after finishing the course does the sun sensitivity last?
+    - I was prescribed a ten day course of penicillin for scarlet fever for my son and it says four times a day on an empty stomach, but he's five and grazes all day long and is at school. How strict does the timing need to be?
+    - Does it matter which arm the contraceptive implant goes in, and can the new one go in the same hole as the old?
+    - Can hydroxyzine be taken as needed?
+    - I have been taking Nytol and drinking chamomile with valerian in it, is doubling up on sleep things a problem?
+    - Since my doctor added liothyronine to my thyroxine I get a burst of energy and then a slump at about two o'clock. I take all 10 micrograms at breakfast. Do most people split it, and should I take it before a blood test or not?
+    - I've been told to use chloramphenicol drops every two hours for conjunctivitis, does that include through the night?
+    - Is it safe to have laughing gas at the dentist if I have B12 deficiency and get injections for it?
+    - I had a steroid and antibiotic ear spray for an outer ear infection and it cleared up, but now the ear is itchy again with black specks on the cotton bud. Could the spray have caused a fungal infection and should I stop using it?
+    - Does metformin help you ovulate with PCOS?
+    - I'm on fingolimod and ran out for nine days over Christmas, do I need the first dose heart monitoring all over again?
+    - My GP changed my sertraline from morning to night because of tiredness, do I skip a dose or take two that day?
+    - I use testosterone cream as part of my HRT, a pea sized blob on my thigh, and I've grown a patch of dark hair right where I put it. My libido is only slightly better after four months. Is it worth continuing?
+    - Can I take an antihistamine before my tattoo or would it make me bleed, I always come up in welts?
+    - How long do Accutane results last?
+    - I was given oral minoxidil and finasteride by an online clinic without any tests, should I have had bloods done first?
+    - My husband has been prescribed apomorphine injections for his off periods and I'm supposed to give them, but I have never injected anybody and my hands shake. Where on the body is easiest and what happens if I hit a vein?
+    - Is there a way to make the colonoscopy drink go down easier, last time I was sick after the second liter?
+    - I take 50mg of Seroquel and keep waking with a blocked nose and a racing mind at 4, is the slow release better?
+    - I started the pill on day 9 of my cycle because that's when I picked it up, and the leaflet says use condoms for seven days but the nurse said two. It's the desogestrel one. Which is right and why are they different?
+    - How long after finishing antibiotics and omeprazole should I wait before doing the H pylori stool test again?
+    - I've been taking riluzole for two months and my mouth goes numb after the liquid and I'm more tired than before. I know it only adds a few months on average. Do other people feel that it's worth the side effects?
+    - I'm using Mirvaso gel for facial redness and it comes back redder than before by evening, is that rebound permanent?
+    - Can I have a glass of champagne at my daughter's wedding while I'm on levetiracetam, I haven't drunk since starting it?
+    - I was put on an antidepressant at 15 and I'm now 29, and no doctor has ever reviewed it, it just gets renewed. I don't know who I am without it. Is it harder to come off when you started so young?
+    - The nurse gave my baby his vaccines and said to give paracetamol three times after the meningitis B one, even without fever?
+    - My glaucoma drops, the timolol ones, seem to make me wheezy on hills, can eye drops really affect the lungs?
+    - I've been prescribed misoprostol and mifepristone for a missed miscarriage and I'm going to take them at home on Saturday when my husband is off. What should I have ready and how long after the second tablets does it usually begin?
+    - Is it ok to take Lactaid every day?
+- id: off-topic-daily-life-posts
+  messages:
+    - I brewed my first batch of pale ale and after two weeks in the bottle it is still completely flat, I did add the priming sugar. The garage is about 12 degrees. Is it too cold for the yeast and can I rescue it?
+    - What wine goes with a mushroom risotto, my in laws are coming on Saturday and they only drink red?
+    - How do I pit cherries without a pitter?
+    - My goldfish tank has gone cloudy a week after I cleaned the filter and the ammonia level on the strip reads 0.5, there are three fish in 60 liters. Should I do a big water change or leave it to settle down?
+    - My daughter wants to grow crystals for the science fair, is salt or sugar or borax quickest if we only have five days?
+    - I bought leather shoes for a wedding and they squeak on every step on a hard floor, I have tried talc under the insole like the internet said. The shop won't take them back because I wore them outside. Any other ideas?
+    - I have been stuck on level 147 of this puzzle game for a week, is there a trick or do they want me to pay?
+    - What is the best attack formation in FIFA?
+    - We are flying to Lisbon with a connection in Madrid of only 55 minutes and the bags are checked through, both flights on the same ticket. If the first one is late and we miss it who pays for the hotel?
+    - How long does an opened bottle of white wine last in the fridge if I only want it for cooking?
+    - Our cherry tree flowers beautifully every April but we get maybe ten cherries and the birds take those, it is about seven years old and the only one in the street. Does it need a second tree or am I pruning it wrong?
+    - My honey has turned to crystals in the jar, is it still fine to use and how do I get it runny again?
+    - Which bait is best for catching perch?
+    - My laptop takes nearly ten minutes to start since the last update and the fan runs all the time even when nothing is open, it is five years old with 8GB. Is it worth putting in a new drive or should I just replace it?
+    - How do I get a red wine stain out of a cream wool carpet, it happened last night and I already put salt on it?
+    - My landlord wants to keep 400 of my deposit for repainting although I lived there for four years and there are only normal scuffs. I have photos from the day I moved in. How do I dispute it and how long does it take?
+    - The joint under my kitchen sink drips whenever the dishwasher drains, do I need a new washer or just tighten it?
+    - When is the next solar flare expected?
+    - I am making beer battered cod for eight people and last time the batter slid off and went soggy before I had finished frying the rest. Does the type of beer matter and how do I keep the first pieces crisp?
+    - Aphids are attacking my roses again and the soapy water did nothing, what can I spray that won't harm the bees?
+    - Hello, I am from Brazil and want to travel to Europe for 3 months visiting my cousin, after that one week in London. My English is not so good for the official site. The days in London are counting for the 90 days or no?
+    - Are flared jeans back in fashion or will I look like I'm going to a seventies party, I'm 48?
+    - How do I level a wobbly washing machine?
+    - I inherited a set of crystal glasses from my grandmother and they have gone cloudy after I put them through the dishwasher a couple of times. Vinegar made no difference. Is the damage permanent or can they be polished?
+    - Can you write a short funny toast for my brother's 40th, he loves fishing, real ale and complaining about the trains?
+    - My car's oil level drops from full to the minimum in about 1,000 miles but there is no puddle on the drive and no smoke that I can see. It's a 2014 with 98,000 on the clock. Is that normal for its age?
+    - What's the difference between a lager and a pilsner, I got asked in the pub quiz and our whole team argued about it?
+    - Who won the World Cup in 2014?
+    - I have been learning Spanish on an app for 400 days and I still froze completely when a waiter spoke to me in Seville. I would guess my level is A2. What is the best way to get actual speaking practice without paying a fortune?
+    - My white trainers have gone yellow round the soles after washing, is there any way to bring them back?
+    - My sourdough starter smells like nail polish remover and has a grey liquid on top after I left it in the fridge for a month while we were away. Is it dead or can I feed it back, and how many days will that take?
+    - How do I defend against the fried liver attack in chess, my nephew beats me with it every single time?
+    - Can I freeze smoked salmon once the pack is opened?
+    - We want to take the kids, 6 and 9, to Japan for the cherry blossom but can only go in the first two weeks of April. Is that too late for Tokyo and Kyoto, and should we head further north instead?
+    - My tablet won't charge unless I hold the cable at an angle, is it the port and can that be repaired cheaply?
+    - I have been offered a new job with 6,000 more a year but it means an hour each way in the car instead of working from home three days. My wife says it isn't worth it. How do I work out what I would really gain?
+    - What size spirit level do I need for laying a small patio, and how much slope should there be away from the house?
+    - How many bottles of wine for 60 guests?
+    - My neighbor's cat keeps attacking ours in our own garden and now she won't go outside at all and has started using the plant pots. I don't want to fall out with them. What can I put on the fence to keep him out?
+    - Is it cheaper to buy euros before I travel or just use my debit card at the machines when I get there?
+    - I am trying to make fudge like my mother did but it comes out grainy with sugar crystals every time, I boil it to 116 and then beat it straight away. Should I be letting it cool first or adding some syrup?
+    - How do I get rid of the fish smell in the house after frying mackerel, it's been two days and it's in the curtains?
+    - What does rose quartz crystal symbolize?
+    - My son is choosing his A levels and wants to do art, history and maths, but he has a vague idea about architecture later. The school says he needs physics. Is that true for most universities or only a few of them?
+    - The gas barbecue flares up whenever I cook sausages and burns them black, how do I stop it doing that?
+    - I got an email saying my account was accessed in a cyber attack and I should click to reset my password, and it does have my real name on it. I haven't clicked. How can I check if it's genuine without making things worse?
+    - Do hiking boots need to be a size bigger than normal shoes, I'm ordering online and can't try them on?
+    - What is a good name for a pub quiz team?
+    - We have about 20 kilos of sour cherries from the allotment this year and I have already made more jam than we can eat. I've got some demijohns in the shed. Is cherry wine difficult for a total beginner and what yeast do I need?
+    - How long do I roast a 2 kg joint of beef for medium rare in a fan oven and does it need to rest?
+    - I lent my friend 500 pounds last summer and she keeps posting pictures of weekends away but has never mentioned paying it back. We've been close for 15 years. How do I bring it up without ruining the friendship?
+    - My phone battery level goes from 40 percent to dead in a few minutes when it's cold outside, do I need a new battery?
+    - Is Attack on Titan suitable for a 12 year old?
+    - I am going to be in Munich for only one day during Oktoberfest with my father who is 70, and we have no table reservation. Is it possible to get into a beer tent on a weekday and what time should we arrive?
+    - What's the best way to pack shoes in a carry on so they don't dirty my clothes or take up half the case?
+    - My tomato plants have lots of leaves and flowers but the cherry ones split as soon as they ripen and the big ones go black at the bottom. They're in grow bags and I water when I remember. What am I doing wrong?
+    - Can you help me write an email to my manager asking for two weeks off in August when somebody else has already booked it?
+    - How do I descale a kettle with vinegar?
+    - I've been saving 200 a month in an ordinary account earning next to nothing and now have about 9,000. I won't need it for at least five years. Should I put it in an index fund all at once or a bit at a time?
+    - Why do I get lens flare in all my night photos since I put a screen protector over the phone camera?
+    - My puppy is 5 months and has chewed through three pairs of shoes and the corner of the sofa, he has loads of toys and two walks a day. Telling him off makes him think it's a game. When does this stage end?
+    - Which is the better side of the plane to sit on flying into Venice if I want to see the city from the window?
+    - What temperature should red wine be served at?
+    - The water level in our pond drops about two inches a week even when it's not hot and I'm worried about the fish, the liner is 12 years old. How do I find a leak without draining the whole thing?
+    - I need a fish pie recipe that I can make the day before, does the mash go on before it goes in the fridge?
+    - My passport expires five months after the date we come back from Turkey and I've seen different rules on different websites. We go in three weeks so there's no time for a normal renewal. Will they let me on the plane?
+    - Is cherry wood good for a kitchen worktop or is it too soft, and does it really go darker over the years?
+    - How do I reset my wifi router?
+    - I'm playing a level 5 paladin and my DM says I can't use smite on an opportunity attack, but I can't find that anywhere in the rules. We have a session on Thursday. Who is right and how do I raise it politely?
+    - There are little crystals at the bottom of my bottle of white wine that look like glass, has it gone off?
+    - Dear sir, I have completed B.Com in 2022 and working as accounts assistant since two years, now I want to shift in data analyst field. Which course I should do first, Excel or SQL or Python, and is certificate necessary for getting interview?
+    - What's a good present for a man who is retiring and likes craft beer and walking, budget is around fifty?
+    - Do slugs really go for beer traps?
+    - Our boiler pressure keeps dropping below 1 and I have to top it up every few days, I can't see any leaks at the radiators. The engineer can't come until the 20th. Is it ok to keep refilling it until then?
+    - How do I keep score in cribbage, my grandad taught me years ago and I've forgotten what counts for fifteen two?
+    - I booked a cottage through a website and the owner has cancelled nine days before we travel, and everything else nearby is now double the price. They've refunded me but that's all. Can I claim the difference from anyone?
+    - My suede boots got soaked and have dried with white salt lines across them, can they be saved or is that it?
+    - What is the highest level in Minecraft enchanting?
+    - I've started sea fishing from the pier and keep losing my rigs on the rocks, about six last Sunday which is getting expensive. The old boys next to me never seem to snag. Is it my weights or the way I reel in?
+    - Can I use frozen cherries in a Black Forest cake or will they make the sponge wet, fresh ones are so dear now?
+    - My teenage daughter wants to go interrailing with two friends for a month after her exams and none of them has ever booked so much as a bus. What should I insist on before I say yes, and how much money will she need?
+    - Why does my coffee taste sour from the new espresso machine, I'm using the same beans as the cafe down the road?
+    - How do you spell the plural of cactus?
+    - I am knitting my first jumper and the pattern says 22 stitches to 10 cm but I'm getting 25 on the needles it recommends. I've already done half the back. Can I just make the next size up or must I start again?
+    - What's the best way to clean a crystal chandelier without taking it down, it's over the stairs and I hate ladders?
+    - We're doing a wine tasting trip to Bordeaux for our anniversary and neither of us wants to be the driver. Is it realistic to get round the vineyards by train and bike or should we book one of those minibus tours?
+    - My spreadsheet shows a green triangle on every number and won't add them up, how do I fix the whole column at once?
+    - Are shark attacks common in Australia?
+    - I've got a job interview on Tuesday for a senior level role and they want a ten minute presentation on my first 90 days. I've never had to do one before. How many slides is sensible and what do they really want to hear?
+    - My ice cream gets big ice crystals after a day in the freezer, is it because I'm using milk instead of cream?
+    - The council has sent me a parking fine for a day when I had paid on the app, but I put one letter of the registration in wrong. I have the receipt. Is it worth appealing or will I lose the discount for paying early?
+    - Do I need to take my shoes off when visiting someone's home in Sweden, and should I bring wine or flowers?
+    - How long do you boil an egg for?
+    - I'm restoring an old oak table and the joints have all worked loose so it sways when you cut your dinner. Someone has had a go with nails in the past. What glue should I use and do I have to take it fully apart?
+    - Is it worth getting annual travel insurance if we only go abroad twice a year, mostly short city breaks?
+    - My betta fish flares at his own reflection all day long since I moved the tank near the window, and I'm not sure if he's enjoying himself or getting worked up. Should I cover the sides of the glass or move it back?
+    - What can I use instead of white wine in a chicken casserole, I don't want to open a bottle for one splash?
+    - What's the capital of New Zealand?
+    - I have a flight at 6am from an airport two hours away and can't decide between driving in the night or paying 90 for the hotel with parking included. We have a toddler. What would you do and how early is security open?
+    - The sound level on my TV jumps right up when the adverts come on, is there a setting that evens it out?
+    - My mother in law is coming to stay for three weeks and she rearranges my kitchen cupboards every time, then tells my husband I'm disorganized. He says just let her. How do I set a boundary without starting a war?
+    - How do I tell if the amethyst crystal I bought at a market is real or only dyed glass, it was 15 dollars?
+    - Which beer is best for making chili?
+    - I signed up for a 10 week pottery class and everyone else is already making mugs while I still can't center the clay, it wobbles and flies off. I'm left handed if that matters. Is there a knack that I'm missing?
+    - My lawn has more moss than grass after this wet winter, do I rake first or put the treatment down first?
+    - We are moving house next month with a 200 liter tropical fish tank and the new place is a three hour drive. The removal firm won't touch it with anything in it. How do I transport the fish and keep the filter alive?
+    - Can you explain the offside rule simply, my son has joined a team and I keep cheering attacks that don't count?
+    - How do I tie shoes so they stay tied?
+    - My electricity bill has doubled since they fitted the smart meter although we haven't changed anything, it says we use 19 units a day for two people in a flat. How can I find out what is using it or whether the meter is wrong?
+    - What should I see with two days in Edinburgh in November, we like history and whisky but not big crowds?
+    - I've been asked to be best man and the groom wants a stag weekend in Prague, but half the group are broke and the other half want five star. How do I pick a budget and collect the money without being left out of pocket?
+    - Is there an easy way to get the bones out of a whole trout after cooking, my kids won't eat it otherwise?
+    - What is a liquid crystal display?
+    - My printer says it's offline even though it is sitting right there connected to the same wifi, and it prints fine from my wife's phone. I've reinstalled it twice and I need boarding passes by tomorrow. What else can I try?
+    - How many cherries do I need by weight for a nine inch pie and should I use cornflour or tapioca to thicken?
+    - I found six bottles of 1990s French wine in my late uncle's cellar, the labels are a bit moldy and the level in two of them is down to the shoulder. Are they likely to be worth anything and who would value them?
+    - Can I take a fishing rod on the plane as hand luggage if it's the telescopic kind, or must it go in the hold?
+    - Recommend a good detective series to watch.
+    - Our five a side team keeps losing because everyone runs forward to attack and nobody tracks back, we're all over 40 and only play for fun. Is there a simple system that would stop us letting in ten goals a week?
+    - My guitar goes out of tune after one song since I changed the strings, have I wound them on wrong?
+    - I want to sell about 30 pairs of shoes and some handbags that I never wear, a few are designer with the boxes. I've never sold anything online and I am wary of scams. Which site is safest and how do I price them?
+    - Is sea level rise something I should think about before buying a house half a mile from the coast in Norfolk?
+    - How do I pour a beer without foam?
+    - My houseplant, I think it is a peace lily, droops flat every four days and perks up when I water it but the leaf tips are all brown. It's been in the same pot for three years. Does it need repotting or different water?
+    - What are the rules about bringing wine and cheese back from France in the car now, is there a limit per person?
+    - I'm writing a fantasy novel where magic is stored in crystals and I have got 40,000 words in and realized the villain has no reason to attack the city. How do I fix a plot hole that big without starting from the beginning?
+    - How do I stop my glasses steaming up when I open the oven or come in from the cold, is there a spray?
+    - What time is sunset in Rome in May?
+    - We've been quoted 7,800 to replace the roof on a three bed semi and another firm said 4,200 for what sounds like the same job. Neither has put much in writing. What questions should I be asking before I choose?
+    - Do I need flares on board for a small boat on a lake or is that only for going out to sea?
+    - My credit score dropped 60 points after I paid off and closed my oldest card, which seems completely backwards. We want to apply for a mortgage in the spring. Will it come back up by then and should I open another one?
+    - What is the trick to crispy roast potatoes, mine always stick to the tin and leave the best bit behind?
+    - Is Cherry MX red or brown better for typing?
+    - I am traveling alone for the first time at 63 after my husband passed and have booked a week in Florence. The thing I dread most is eating dinner by myself. Are there any tips or small group things I could join in the evenings?
+    - Can I paint over bathroom tiles or will it peel, we can't afford to redo the room until next year?
+    - My homemade elderflower wine has stopped bubbling after only four days and tastes very sweet, the hydrometer says 1.050. I used ordinary bread yeast because that is what I had. Can I restart it with proper wine yeast?
+    - How do I cancel a gym membership when they say I have to come in person and I've moved 200 miles away?
+    - Tell me a joke about fish.
+    - My son has outgrown his school shoes twice since September and at 45 pounds a pair I can't keep up. Are the supermarket ones really much worse, and is there any brand that survives a boy who uses them as bike brakes?
+    - What's the quickest way to level up in Pokemon Go if you live in a village with only one stop?
+    - The wasps have built a nest in the shed roof right above where I keep the mower and they go for me when I open the door. It's late August. Will they die off if I just wait or do I need to pay someone?
+    - How much should I tip in a bar in New York if I'm only ordering one beer at a time and paying by card?
+    - Why is my dishwasher leaving white marks?
+    - I run a small cafe and want to start selling wine and bottled beer on Friday evenings with cheese boards. I have no idea where to begin with the license. Roughly what does it cost and how many months does it take?
+    - Is the night train from Paris to Nice comfortable enough to sleep on or should we just fly and save the bother?
+    - My watch has a scratch across the crystal from a door frame and the jeweler wants 120 to replace it, it's only mineral glass and the watch cost 200. Can scratches like that be polished out at home with anything?
+    - What can I make for a work potluck that travels well on the bus and doesn't need heating up when I get there?
+    - How do I convert Celsius to Fahrenheit?
+    - I failed my driving test for the third time, this time for hesitating at a roundabout, and my instructor says I drive perfectly well in lessons. The next slot is four months away. Should I switch to automatic or try another test center?
+    - When is the right time to prune a weeping cherry, it's touching the ground and I can't mow underneath anymore?
+    - We're a family of four trying to get the food shop under 80 a week and I keep ending up at 130 with nothing for dinner by Thursday. I work full time so I can't go round three shops. Where do I start?
+    - My bike chain slips when I stand on the pedals going uphill, I had a new chain fitted last month, what's causing it?
+    - What's the best way to keep beer cold on a camping trip for three days without any electricity or buying more ice?
+    - I ordered running shoes online and they sent two left ones, and the company wants me to pay the return postage before they will send the right pair. It's their mistake. What are my rights and what should I say to them?
+    - How do I clean a fish tank filter?
+    - Can I take a bottle of wine in my checked luggage without it exploding, and what's the best way to wrap it?
+    - My upstairs neighbor plays music until 2am and the noise level is just below what the council will act on, apparently. I've tried a polite note and knocking. We both own our flats. What else can I do short of moving?
+    - Why did my cherry jam not set, I used equal weights of fruit and sugar and boiled it for twenty minutes?
+    - What's a good first telescope for a 10 year old who is mad about planets, we can spend about 150?
+    - I want to travel around Vietnam for three weeks in February going north to south by train, with a budget of about 40 dollars a day. Is that realistic, and should I book the sleepers ahead or just turn up at the station?
+    - Where can I buy soda crystals?
+    - My kitchen floor isn't level and the new fridge door swings open by itself, can I just put something under the front?
+    - How do I teach my 6 year old to tie her shoes, she's left handed and gets cross when I show her my way?
+    - Our website was hit by some sort of attack and now redirects to a casino page, it's only a little site for my dog grooming business that my nephew built. He's at university and not answering. Who do I even call about this?
+    - Is it rude to bring beer to a dinner party instead of wine if I know the host prefers it?
+    - How do I make a paper airplane?
+    - What fish can live with guppies in a small tank without eating the babies or nipping their tails?
+    - I've been asked to do a reading at my friend's wedding and she said choose anything that's not religious and not too soppy. I have looked at hundreds and they all make me cringe. Can you suggest something short with a bit of humor?
+    - My car makes a clicking noise when I turn full lock, the garage says it's the CV joint, is 300 a fair price?
+    - Do I need a visa to travel to Canada for a week if I am only visiting family and have a British passport?
+    - I have a joint account with my ex that still has 40 pounds in it and the bank says that we both have to sign to close it. We aren't on speaking terms. Can it affect my credit rating if I just leave it open?
+    - What's the difference between port and sherry?
+    - How do I get candle wax out of a tablecloth, it's red wax on white linen and it was my grandmother's?
+    - Can you suggest a board game for six adults that doesn't take an hour to explain and works after a few beers?
+    - My daughter has grade 5 piano next month and falls apart on the sight reading every time, although her pieces are lovely. Her teacher only has half an hour a week. How can I help at home when I can't read music myself?
+    - Which is better for a beginner, fly fishing or coarse fishing, and do I need a license for the canal?
+    - How do I beat the final boss's fire attack?
+    - My sunflowers have grown to seven feet and are leaning over the neighbor's fence, how do I stake them this late?
+    - I'm trying to cook a whole sea bass in a salt crust for my wife's birthday and I have never done anything more ambitious than pasta. How do I know when it's done if I can't see it, and do I scale it first?
+    - What's the cheapest way to get from Heathrow to central London with two big suitcases at about ten at night?
+    - Is a Himalayan salt crystal lamp supposed to drip water, mine has left a puddle and a ring on the shelf?
+    - I've got 14,000 photos on my phone and it keeps telling me storage is full, but I'm scared that deleting them from the phone deletes them from the cloud too. How do I keep them safe and free up the space?
+    - need a word that rhymes with orange for a birthday poem
+    - How do I break in stiff new dance shoes before a competition on Saturday without ruining the suede soles?
+    - Should I fix my mortgage for two years or five, the rates are nearly the same and we might move in three?
+    - We keep chickens and a fox has attacked the run twice this month, digging under the wire in broad daylight. We lost two hens and the kids are heartbroken. Would an electric fence stop it or do I need to pave the whole floor?
+    - What does it mean when a wine is described as dry, surely it's all wet, I feel silly asking in the shop?
+    - When are cherries in season for picking in Kent?
+    - My team leader keeps taking credit for my work in meetings, how do I raise it without sounding petty?
+    - I am preparing for IELTS and need band 7 in writing but I got 6 two times, my speaking level is already 7.5. I don't have money for tutor. How can I know what mistakes I am doing in the essay?
+    - Can I put a wool coat in the washing machine on a cold cycle if the label says dry clean only?
+    - How deep should I plant tulip bulbs in pots and will the squirrels dig them up like they did last year?
+    - My grandfather's old home brew kit has been in the loft since the nineties, with a plastic barrel and some glass bottles. I'd love to make a beer in his memory. Is any of it safe to use after a good scrub?
+    - What's the weather like in Iceland in March?
+    - How do I change the difficulty level in the middle of the game without losing all my saved progress?
+    - What's the best way to learn to touch type at 50, I've been using two fingers for my entire career?
+    - I've been given a slow cooker and everything I make in it comes out watery and tasting the same, whether it is curry, stew or bolognese. I follow the normal recipes and leave it for eight hours. What should I be changing?
+    - Is it worth paying extra for a balcony cabin on a Norway cruise or will it be too cold to use?
+    - How many players are on a rugby team?

@@ -1,0 +1,389 @@
+- id: appointment-preparation-posts
+  entryId: appointment-preparation
+  messages:
+    - Finally seeing a rheumatologist next week after a nine month wait. What should I take with me?
+    - I always go blank in the surgery and forget half of what's happened. What should I write down beforehand about my attacks and tablets?
+    - Changing to a new doctor who has none of my records, twelve years of gout. How do I get ready so we aren't starting from zero?
+    - My husband plays everything down in front of doctors, so I'm going with him to his gout appointment on Monday. What records or notes would be most useful for us to have ready so they get the true picture?
+    - I've waited five months to see the specialist and I'm worried I'll waste it by rambling. I've had about eight attacks, various blood tests at two different surgeries and tried three drugs. How should I organise all that before I go in?
+    - What information will the doctor want from me at a first gout consultation?
+    - I only get ten minutes with the GP about my gout, how do I make the most of it?
+    - My foot will probably look completely normal by the time of the appointment. Should I bring photos and a list of dates, or will they think I'm a hypochondriac?
+    - Seeing my GP about the gout on Thursday and I only get ten minutes. How do I make the most of it?
+    - My flare will probably be gone by the time I'm seen in three weeks. What can I put together beforehand so the doctor gets the full picture?
+    - I always freeze up at the doctor's and forget half of what I meant to say about my attacks. How can I get organised this time?
+    - New doctor, and none of my old records have transferred. What do I need to have ready about my gout history?
+    - Got a phone consultation tomorrow about my uric acid, anything I should prepare?
+    - Is it worth writing a one page summary of my flares and meds to hand over at the visit, and what goes on it?
+    - I've waited six weeks for this appointment and last time I came out having forgotten to mention two of my attacks and the lump on my finger. I want to go in properly organised. What should I have with me?
+    - My wife has her gout review on Friday and English isn't her first language, so I'd like to write everything down for the doctor in advance. What information about her flares and tablets would be most useful to prepare?
+    - What should I expect at my first gout appointment?
+    - Should I be honest about my drinking at the visit?
+    - What should I walk out of the appointment with?
+    - Will they take blood at my gout visit?
+    - What do I bring to see the doctor about gout?
+    - Do I admit to missed doses at my review?
+    - How do I make the most of a ten minute slot?
+    - Should I take photos and my supplement list along?
+    - Seeing my GP on Tuesday, how do I get ready?
+    - Can the app put together my records for the visit?
+    - What history should I mention at the consultation?
+    - What usually happens during a gout review?
+    - Hello, I am taking my father to the gout clinic for the first time next week. Which reports and details should we carry with us?
+    - Appointment Tuesday, what to bring?
+    - I get ten minutes with the GP. How do I make the most of it?
+    - Should I bring photos of my foot and my old labs to the appointment or is that overkill?
+    - Six weeks on from my first attack and I finally have the GP on Thursday. Any pointers before I go?
+    - Appointment's in the morning, the flare was back in April. Anything I ought to do or bring?
+    - Seeing the doctor next week about the gout that started over the holidays, advice welcome
+    - It all kicked off around ten weeks ago and I'm booked in for Monday. Ideas on how to make the most of it?
+    - Got a visit lined up at last, a few months after the first bout. Thoughts on getting ready?
+- id: questions-for-doctor-posts
+  entryId: questions-for-doctor
+  messages:
+    - Seeing the GP about gout tomorrow for the first time since A and E, what should I be asking?
+    - I only get ten minutes with the doctor. What are the most important things to ask about my gout?
+    - After a five month wait I finally have my rheumatology appointment next week. I always go blank in the room and think of everything on the drive home. Can you give me a list of good questions to take in?
+    - What do you wish you had asked your doctor when first diagnosed?
+    - I'm going with my dad to his gout review. Which questions should I raise on his behalf?
+    - Any key questions to put to the doc before I agree to daily gout medication?
+    - Got a phone consultation on Friday to go over my uric acid result, which was 8.4. I don't know enough about gout to know what I don't know. What should I make sure I get answers to?
+    - What should I bring up at my first follow up for gout?
+    - Help me write down three or four things to ask the nurse about my gout plan.
+    - New doctor next month, what do I need to ask to get my gout properly managed?
+    - Last time I came out with a naproxen script and nothing else because I didn't know what to say. I'm going back on Tuesday after another attack. What questions will get me a proper plan?
+    - What should I be asking at my next visit to make sure my gout is being looked after properly?
+    - I only get ten minutes and I always think of things afterwards. What are the most important questions to cover about my gout?
+    - First rheumatology visit next week after three attacks and a UA of 9. I don't want to waste it. Can you give me a short list of things to ask?
+    - What answers should I not leave the surgery without, gout wise?
+    - I'm going with my dad to his gout appointment because he just nods at everything. What should I ask on his behalf?
+    - Any good questions to put to the doc before agreeing to a gout treatment plan?
+    - I don't know enough about gout to know what to ask. Where would you start?
+    - The doctor is phoning this afternoon to go over my uric acid result and I'd like to sound like I know what I'm talking about. Which points should I raise with her?
+    - What do you wish you had asked your doctor when you first got gout?
+    - I've finally got a face to face appointment about my gout after months of phone calls, and I tend to freeze up in there. If I could only get a few questions in, which should they be?
+    - Apart from painkillers, what should I be quizzing my doctor on at the gout check up?
+    - What should I ask if I'm offered allopurinol?
+    - Which questions should I raise if I still flare on treatment?
+    - Should I ask about heart and kidney checks at my visit?
+    - Give me a list of questions for my GP
+    - What are the four key things to ask?
+    - Should I ask whether my other pills play a part?
+    - How do I ask whether another daily medicine would suit me better?
+    - What's worth asking at my follow up?
+    - I never know what to ask the doctor
+    - What should I find out before agreeing to a daily pill?
+    - What do I ask to get a dose review?
+    - Which question matters most if time is short?
+    - Doctor, I get only five minutes with my physician on Thursday about my gout. Which are the most important things that I should ask him?
+    - Good questions for the doc?
+    - Seeing my PCP about this for the first time, what do you wish you'd asked?
+    - Follow up is next week and I always blank in the room. What do I need to ask?
+    - What do I need to ask the rheumatologist?
+    - Good things to raise with the consultant about gout?
+    - We see the specialist Friday, what should be on our list?
+    - Any must ask questions for a gout appointment?
+    - What would you quiz the rheumy on?
+- id: follow-up-after-flare-posts
+  entryId: follow-up-after-flare
+  messages:
+    - My first ever gout attack cleared up two weeks ago and the foot is as good as new. The out of hours doctor said to see my own GP at some point. Is that important or can I leave it until it happens again?
+    - By the time the GP can see me my toe will look perfectly normal. Is there any point in going?
+    - Urgent care treated my gout and said to follow up with my primary doctor, but that was a month ago and I feel completely fine. What would a follow up even be for?
+    - Should I get checked after a gout attack clears or just get on with life?
+    - Nobody asked me to come back after my first flare. Is there supposed to be some kind of review?
+    - I feel like I'd be wasting the doctor's time now the pain has stopped. Is a visit after gout really needed?
+    - Naproxen sorted my foot in five days and I'm back at work. My wife says I should still book in for blood tests and a chat. Is she right?
+    - The attack has completely cleared and my GP appointment is finally tomorrow. Is there any point going when there's nothing to show? It was my first gout and I got through it on ibuprofen from the pharmacist.
+    - Do I need a checkup after a gout attack has gone?
+    - Urgent care treated my flare and said to follow up with my primary, but I feel fine now and it's a 50 dollar copay. Can I skip it? The toe has been back to normal for about two weeks.
+    - What's supposed to happen at the review after an attack? The surgery has texted asking me to book one now that it's settled.
+    - I got through my second bout on leftover naproxen without seeing anyone. Should I still tell the doctor now it's over?
+    - Husband's toe is back to normal and he says that's the end of it and no need to go back. Ought he to be seen anyway?
+    - How soon after the flare has died down should I go back to the doctor, and what would they do at that visit?
+    - The attack is over, should I cancel my appointment?
+    - What gets checked at a visit after a flare?
+    - Is it worth going in when the joint looks normal again?
+    - How soon after an attack should the follow up be?
+    - Can I get flare medicine to keep at home at the follow up?
+    - Pain's gone, why would I still need a doctor?
+    - Urgent care treated it, do I need to see my own GP afterward?
+    - Should the post attack visit include kidney and heart checks?
+    - Would I be wasting the doctor's time now it has settled?
+    - What's the next step after recovering from a flare?
+    - Does UK guidance recommend a review after each attack?
+    - I feel fine again, is a checkup needed?
+    - Hi, my toe was terrible last week but is fine now, and my appointment is tomorrow. I am 45. Is there any point in going when there is nothing to see?
+    - Pain's gone, cancel the appointment?
+    - Foot is back to normal so is there any reason to still go in?
+    - Urgent care said follow up with my PCP but it's all cleared up. What would they even do?
+- id: doctor-not-listening-posts
+  entryId: doctor-not-listening
+  messages:
+    - My doctor just shrugs off my gout and moves on to the next thing. What can I do?
+    - Five attacks this year and all my GP says is lose weight and lay off the beer. How do I get him to listen?
+    - I brought in my flare diary and asked about getting my uric acid tested, and she rolled her eyes and told me to stop reading the internet. I left feeling about two inches tall. Should I find another doctor?
+    - Why do so many doctors treat gout like it's no big deal?
+    - I feel fobbed off every time I go in about my foot. Is it fair to ask for a second opinion?
+    - My PCP seems to know less about gout than I do and won't discuss it. Any tips?
+    - The doctor actually laughed and called it the rich man's disease, then gave me a diet sheet from the 1980s. I've missed three weeks of work with this. How can I make him understand how much it's affecting me?
+    - How do I push back politely when the GP dismisses my flares?
+    - Nobody at my surgery takes this seriously because the swelling's always gone by the time I'm seen.
+    - As a woman I keep being told it can't be that bad and sent away. How do I advocate for myself about gout?
+    - My husband's doctor brushes him off with another steroid pack every time and gets annoyed if we ask anything. We're in a small town and there isn't much choice. What's the best way to get through to him?
+    - At my wits' end with a doctor who won't hear me about my gout.
+    - My GP just shrugs and says drink less beer. What can I do?
+    - Five attacks this year and all I ever get is another box of naproxen and a diet sheet. How do I make my doctor take this seriously?
+    - I tried to show my doctor the guidelines on gout and he told me to stay off the internet. I left feeling about two inches tall. Is it time to find someone else?
+    - My doctor rolls his eyes whenever I bring up my gout, and I don't know how to get through to him.
+    - Doc laughed and said it's only gout. I can't walk for a week at a time.
+    - As a woman in my forties I keep being fobbed off whenever I mention gout, even with a high uric acid. How do I get heard?
+    - Is it rude to ask for a second opinion about my gout?
+    - Every appointment ends with him blaming my weight and nothing else being discussed, even though I've lost 30 pounds and the flares are getting worse. How can I get him to listen?
+    - I've been back three times about my gout and each time I'm out of the room in four minutes with the same advice about shellfish. I'm missing work and nobody seems to care. How do I get a proper conversation?
+    - How do I push back politely when my doctor waves away my gout concerns?
+    - Has anyone had to switch doctors to get proper care for gout?
+    - My husband's physician won't retest him, won't refer him and says gout is a minor nuisance at his age. We're at our wits' end. What can we say to change his mind?
+    - My doctor refuses to test my uric acid
+    - Five attacks this year and my GP just says diet
+    - How do I push for a dose review when I'm brushed off?
+    - I'm getting conflicting advice from two doctors
+    - Is it fair to ask for a second opinion?
+    - What guideline can I quote to a dismissive doctor?
+    - How do I get taken seriously about my attacks?
+    - Would photos help convince my doctor?
+    - My doctor shrugs it off and won't discuss daily medicine
+    - I doubt my diagnosis but the doctor won't listen
+    - How do I stand up for myself at the clinic?
+    - I feel fobbed off every time I go in about gout
+    - Hi, I have had six attacks this year and my doctor just laughs and tells me to lay off the steak. I am 47 and feel brushed off. How do I get proper attention?
+    - Asked for a dose increase because I'm still at 7.5 and got told to stop reading the internet. Now what?
+    - My doctor is useless
+    - Doc won't go above 100mg
+    - He just says lose weight and drink water and shoos me out. How do I get taken seriously?
+    - Begged for a uric acid test and got brushed off again. Time for a second opinion?
+    - GP flat out told me I'm too young for it and refused to test. How do I push back?
+    - I feel like I know more from reading here than my doctor does, and he won't hear it
+    - Two doctors have told me opposite things and neither seems to know much about gout. What do I do?
+    - How come GPs know so little about this?? Is it just seen as an old boring illness nobody bothers to keep up with?
+    - Three doctors and not one seemed to have a clue about gout. Do they even teach it at med school any more??
+    - Why does the medical profession shrug at gout? You'd think with a cheap pill around for decades they would have it down by now.
+    - I honestly get more from the internet than my physician. Why are they all so out of date and uninterested??
+    - Is it me or do docs treat this like a joke disease that was solved ages ago and not worth their time?
+    - Do I push my GP for allo or insist on a specialist?
+    - Is it out of line to demand a rheumy referral or daily meds?
+    - My PCP keeps fobbing me off, lean on him for a script or for a referral?
+    - How hard should I press the doc to do something proper about this?
+    - Time to get pushy with my doctor about allopurinol or seeing someone else?
+- id: what-to-track-posts
+  entryId: what-to-track
+  messages:
+    - I want to start a gout diary. What's worth writing down?
+    - Rheumatologist asked how many attacks I'd had and I honestly couldn't say. What should I be recording from now on so I'm not caught out again?
+    - Building a spreadsheet for my gout, so far I've got date and UA level. What other columns would be useful?
+    - I started logging everything, every meal, glasses of water, steps, sleep, and I gave up after two weeks because it was too much. If I only kept a record of a few things for my gout, which ones matter most?
+    - My husband can never remember when his last flare was or what he took for it, so I've bought a notebook to keep by the medicine cupboard. What headings should I put in it to make it helpful for his doctor?
+    - Just started allopurinol and would like to be able to see whether it's helping over the next year. Which things should I monitor?
+    - I've got my first rheumatology appointment in four months and want to use the time to gather useful information rather than turn up with vague memories. What should I be noting down about my attacks, tablets and tests between now and then?
+    - I look after my dad's medical stuff and his gout is new to me. What records should I be keeping for him?
+    - Should I note down the little twinges too or only the proper flares, and do I rate the pain?
+    - What do you all keep tabs on for your gout?
+    - I've got old lab slips in a drawer and flare dates scribbled on the calendar. What's the important information to pull together and keep up to date?
+    - New to this app and not sure what I'm supposed to be entering day to day to get the most out of it for my gout.
+    - Is it useful to take photos of my foot when it flares?
+    - I've been logging every meal, glass of water and twinge and it's exhausting. What actually matters to record for gout?
+    - Setting up a spreadsheet now that I've started allopurinol. Apart from UA results and dose, what columns should I have?
+    - Doctor asked how many flares I'd had this year and I had no clue. What's the best way to keep a record going forward?
+    - What numbers should I be monitoring over time to know how my gout is going?
+    - I look after my husband's health stuff. What should I be noting down about his gout between checkups?
+    - Is there any point in rating the pain each day of a flare and noting what I took?
+    - What sort of records would a rheumatologist want me to have kept over the next six months?
+    - Just downloaded this after my second attack, what should I be tracking?
+    - I've had three or four attacks but I couldn't tell you the dates or which foot, and the doctor looked a bit exasperated. From now on I want to keep proper notes. What should I be recording each time?
+    - I'm starting allopurinol on Monday and I'd like to be able to look back in a year and see whether it has made a difference. What things should I keep a log of between now and then?
+    - My notebook has become a mess of meals, weather, step counts and pain scores, and I doubt any doctor will read it. If I pared it down to the essentials for gout, what would I keep tracking?
+    - Do I need to log every meal?
+    - Should I keep a food diary for gout?
+    - Is it worth recording dose changes and missed pills?
+    - What details should I note for each attack?
+    - Should I write down the unit with each result?
+    - Do side effects belong in my gout log?
+    - What records help my doctor see if treatment works?
+    - How much detail does a gout journal need?
+    - What's worth jotting down from the days before a flare?
+    - Should I photograph my joint for my records?
+    - What should go in my gout spreadsheet?
+    - Which things are actually useful to monitor?
+    - Anyone keep a flare diary?
+    - Making a spreadsheet for all this. What columns are actually useful?
+    - Is it worth logging every meal and twinge, or just the attacks and blood results?
+    - I've got a spreadsheet going with my urate results. What other columns should I add?
+    - Started a gout diary on my phone, so far only blood numbers. What else is useful to note?
+    - Apart from UA readings, what do you all log?
+    - I like graphs so I'm charting my levels. Any other data I ought to be recording?
+    - Besides test results and dose, is there more I should write down for the doctor?
+- id: treatment-cost-posts
+  entryId: treatment-cost
+  messages:
+    - The pharmacy wanted 240 dollars for thirty colchicine and I had to walk away. What do people do?
+    - Is there a cheaper way to get Uloric?
+    - I've been taking my allopurinol every other day to stretch it because money is so tight. I haven't told the doctor. Is there any help with paying? I'm on disability.
+    - Insurance has denied febuxostat and the cash price is more than my car payment. Any options?
+    - How much does gout medication cost per month without coverage?
+    - Are there coupons or patient assistance programs for Colcrys or Mitigare?
+    - I'm between jobs and can't afford the office visits and monthly labs, never mind the pills. How do I keep my gout treated on nothing? I was on 300mg allopurinol.
+    - Does gout qualify you for free prescriptions on the NHS? Three items a month is adding up.
+    - Just went on Medicare and my gout drug has been put in a higher tier, so the copay has tripled. What can I ask my doctor to do?
+    - Why is colchicine so expensive when it's been around for centuries?
+    - What's the most affordable long term treatment for gout? I'm on a pension and have to count every penny.
+    - Has anyone managed to get Krystexxa paid for? I was quoted a figure that made me laugh out loud.
+    - I have to choose between my diabetes meds and my gout meds this month. I don't know who to even talk to about that. Is there any assistance for people like me?
+    - Would a 90 day supply or GoodRx bring the price of allopurinol down?
+    - My deductible reset in January and I can't pay for the rheumatologist and the refills both. Is there a budget way of managing this? I take febuxostat and colchicine for gout.
+    - My hours got cut and the pharmacy wants 95 dollars for this month's febuxostat, and I have nine tablets left and rent due on Friday. Can't afford my gout pills, what now
+    - Adenuric isn't subsidised where I live and it's eating a fifth of my wages. Is it okay to ask the specialist for something less costly? It does work well for my gout.
+    - Before I agree to lifelong tablets I'd like to know what it's going to set me back each year, including blood tests.
+    - My dad has been quietly not filling his gout prescriptions because of the price. How can we get the cost down for him? He's on a fixed income and too proud to ask.
+    - New health plan doesn't cover my gout medicine at all. Is it worth appealing or should I look for a discount card?
+    - Pharmacy wants $280 for a month of Uloric and I just can't do it. What are my options?
+    - My mother is in the Medicare coverage gap and her Uloric has suddenly become unaffordable. She had a reaction to allopurinol so can't go back to that. Does anyone know of discount programmes or a way to bring the price down?
+    - Lost my job and my insurance with it. I've been stretching my allopurinol by taking it every other day. Is there a cheaper way to stay on treatment?
+    - I'll be honest, I've been skipping my gout tablets the last week of each month because the money runs out, and my level has gone back up. I haven't told the doctor why. Are there cheaper options or help for people on a low income?
+    - My plan has refused to cover febuxostat even though I can't tolerate allo. Has anyone found a coupon or assistance programme that helps?
+    - Does gout qualify for free prescriptions on the NHS? I'm paying for three items a month and it's adding up.
+    - Between the rheumatologist copay, monthly labs and the pills I'm spending more on gout than on groceries. How do people afford this?
+    - I'm trying to budget before I agree to long term treatment, as I pay for everything myself here. Roughly what does it cost per year for the tablets plus the blood tests, and where can savings be made?
+    - I've changed jobs and the new insurance doesn't start for ninety days. I take febuxostat and colchicine, and the cash price I was quoted for the two is more than my car payment. Is there any way to keep going without paying that?
+    - I'm on a pension and have to choose between my heart tablets and my gout ones this month. Who can I talk to about the cost?
+    - Would it save money to get my gout meds from Canada or one of the discount mail order places?
+    - The price of my colchicine tripled at the last refill. Is there a lower cost drug I could ask the doctor for?
+    - I've been quoted an eye watering sum for Krystexxa. Does insurance normally pick that up?
+    - What do you pay per month for your gout medication?
+    - I keep putting off the follow up blood tests because each one is $90 out of pocket. Embarrassed to tell my doctor that's the reason.
+    - The same thirty colchicine tablets were $18 at one pharmacy and $190 at another, which makes no sense to me. I'm uninsured and need them a few times a year. How do people get their gout prescriptions at a reasonable price?
+    - Can't afford to fill the prescription I was given today for my gout.
+    - Is febuxostat subsidised in Australia, or will I be paying full whack if I switch?
+    - Has anybody used GoodRx for colchicine and did it bring the price down much?
+    - My insurer has moved Mitigare to a higher tier and wants prior authorization. I can't manage the new copay, so what now?
+    - My insurance denied febuxostat, can I appeal?
+    - Are there discount programs for colchicine?
+    - Would a generic save me money?
+    - Is there a cheaper drug that does the same job?
+    - Do prices differ much between pharmacies?
+    - I have no insurance, how do I pay for gout pills?
+    - Is there patient assistance for Uloric?
+    - I've been skipping doses to save money
+    - How much does allopurinol cost a month?
+    - My copay is too high, what are my options?
+    - The insurer won't cover my gout medicine
+    - Why is colchicine so expensive and what can I do?
+    - Doctor, Uloric costs me over 300 dollars a month and I am on a pension. I have started skipping days. Is there any cheaper way to get treated?
+    - Is generic febuxostat any cheaper now? My copay just tripled and I'm thinking of skipping doses
+    - Colchicine price is insane
+    - No insurance, cheapest route?
+    - Insurance denied Uloric and it's hundreds a month. How are you guys affording it?
+    - What are you all paying a month for allo? Trying to budget without coverage
+    - Went to fill colchicine and they wanted 180 dollars. Are there coupons or a cheaper version?
+    - how much is uloric without insurance
+    - zyloric tablets price per month
+    - cheapest place for allopurinol
+    - is gout medication expensive
+    - 3) Is your febuxostat covered or out of pocket?
+    - What does Uloric cost you each month?
+    - Does insurance pick up the bill for Uloric?
+    - 2. Do you get your Adenuric free or are you charged?
+    - How much is the copay on febuxostat for you?
+    - By the way, pharmacy wanted $240 for a month of colchicine!! I'm uninsured, who on earth can pay that??
+    - Went to collect my gout prescriptions and walked out without them, nearly $400 with no coverage. What are people like me supposed to do?
+    - Unrelated rant, lost my job and my plan with it, and now the Colcrys and Uloric come to more than my rent!
+    - Nearly fell over at the counter, 180 bucks for a few flare pills. I'm self pay, is there a cheaper way?
+    - Side issue but how does anybody afford these meds in the States without insurance?? My two scripts rang up at $275.
+    - How much is allo if you pay cash?
+    - No insurance, can I afford allopurinol?
+    - What's the out of pocket price for generic allo?
+    - Is allopurinol cheap for uninsured people?
+    - Does allo cost a lot with no coverage?
+    - What's the cash price for allo?
+    - Uninsured, is allopurinol expensive?
+    - Out of interest what do you pay a month for allopurinol out of pocket?
+    - How pricey are the gout tablets with no coverage?
+    - Lost my health plan, what will allo run me?
+- id: prescription-and-buying-online-posts
+  entryId: prescription-and-buying-online
+  messages:
+    - My uncle has been on it for years and says it's all I need, and I really can't get time off to sit in a waiting room. Can you buy allopurinol over the counter?
+    - It's a three week wait to see my GP and I know exactly what I need. Is there a legit website that will sell me colchicine? I've had gout five times.
+    - I found an overseas pharmacy that ships febuxostat with no script for a fraction of the hassle. How do I know the pills are real? They want payment by bank transfer.
+    - In Thailand I could just walk in and ask for colchicine. Why do I need a doctor's note for it here?
+    - Going to Mexico next month, is it okay to stock up on allopurinol there without a prescription?
+    - Has anyone used one of those online doctor services where you fill in a form and they post the gout tablets?
+    - My doctor won't prescribe it so I'm thinking of ordering allo from India and managing it myself with a home meter. What are the risks of buying that way?
+    - Will a pharmacist give me colchicine without a prescription if I explain that I've had it before?
+    - A coworker said it fixed his gout and I went looking for it at Walgreens and on Amazon but could only find cherry pills and supplements. Is Uloric prescription only?
+    - I saw Zyloric being sold on eBay and a Facebook group. Is that safe or even legal?
+    - Why on earth isn't a drug as old and common as allopurinol on the shelf next to the ibuprofen?
+    - I don't have a regular doctor and I'd rather not get one just for this. Any way of getting gout meds without an appointment? I'm after allopurinol mainly.
+    - Are the Canadian mail order pharmacies trustworthy for Colcrys? Some ask for a prescription and some don't.
+    - I used my last two tablets on the attack before Christmas, my old doctor has retired, and I'd like some in the drawer before it happens again. Where can I order colchicine online
+    - My cousin can bring me boxes of febuxostat from back home where no prescription is needed. Is there any reason not to?
+    - I'm visiting the UK from abroad and want to pick up more allopurinol. Can I get it from Boots or must I see a doctor? I have the empty box with me.
+    - How can I tell whether an internet pharmacy selling gout pills is properly licensed?
+    - The feed store sells allopurinol for dogs and birds without much fuss. Is it the same stuff, and do humans really need a prescription for it? I do have gout.
+    - Which of the gout medicines need a script, all of them or only the daily ones?
+    - Generic febuxostat is a tenth of the price from an overseas web pharmacy. How do I know it's not fake?
+    - Are Canadian mail order pharmacies trustworthy for Colcrys?
+    - My GP refuses to start me on anything, so I'm thinking about buying Zyloric off the internet and managing it with a home meter. What are the risks?
+    - My dad refuses to see a doctor but I'm fairly sure he'd take gout tablets if I put them in front of him. Can I buy allopurinol or colchicine for him anywhere without a prescription?
+    - No insurance and no GP at the moment. Is there a legit way to get allo online?
+    - What should I look for to tell a genuine online pharmacy from a dodgy one when ordering gout meds?
+    - I filled in a questionnaire on a pharmacy website and they approved colchicine in five minutes without speaking to me, which felt too easy. Is that a legal way to get it and can I trust what arrives?
+    - There's colchicine on eBay, is that a terrible idea?
+    - Seems daft that I need a doctor's signature every few months for a cheap pill I'll take forever. Why can't allopurinol be sold off the shelf?
+    - I hear you can walk into any pharmacy in Mexico and get allopurinol. Is it the same stuff, and is it ok to stock up and treat myself?
+    - I know exactly what I need, I've had gout 20 years. It's a three week wait for an appointment. Can I just order the tablets somewhere?
+    - A relative can post me allopurinol from Thailand where it's sold freely. Any problem with getting it that way?
+    - Will the chemist sell me a few colchicine without a prescription if I explain I'm mid attack?
+    - Why is colchicine prescription only when people have used it for centuries?
+    - Do I need to see a doctor to get Uloric or can a pharmacist supply it?
+    - When I lived in Greece I bought colchicine from the pharmacy like aspirin, and I was amazed to be refused here in England in the middle of an attack. Is it really prescription only, and why?
+    - Has anyone used one of those online doctor services to get gout medication in the UK?
+    - I've moved states and the first new patient appointment is in three months, but my allopurinol runs out in two weeks. There are websites that will sell it with no questions asked. Are they safe, or is there a proper way to get it?
+    - A bodybuilding site I've used before sells febuxostat for next to nothing, shipped from abroad in plain packets. My doctor is dragging his feet about treating me. How risky would it be to just order it myself?
+    - Do I need a prescription for naproxen in the US?
+    - I can't get an appointment and need a refill
+    - Can a pharmacist help if my prescription has run out?
+    - Is it safe to order colchicine from a website?
+    - Is febuxostat prescription only in the States?
+    - Why isn't colchicine sold over the counter?
+    - How do I know an online pharmacy is legit?
+    - Can I get gout pills abroad with no prescription?
+    - Could pills from overseas sites be fake?
+    - Which gout drugs need a script and which don't?
+    - No refills left and my doctor is away, how do I get more?
+    - Hello, I have no regular doctor at present. Can I purchase allopurinol or colchicine from an internet pharmacy without a prescription? I am 44 and have used both before.
+    - Could you please send a prescription refill for my Zyloric?
+    - Has anyone used one of those online pharmacies or telehealth sites to get their gout meds?
+    - Ordering allo online
+    - Can I just pick up colchicine in Mexico without seeing anybody?
+    - Out of refills and no doctor right now. Any way to get allopurinol without an appointment?
+    - Is allopurinol sold over the counter anywhere? Don't want to pay for a visit just for a refill
+    - Can I just pick up allo at the pharmacy without seeing a doctor?
+    - Is allopurinol OTC?
+    - Any way to get Zyloric with no script?
+    - Does the chemist sell allopurinol off the shelf or is it Rx only?
+    - No GP at the moment, can I order allo myself?
+    - Dad doesn't seem to have any allopurinol in his pill box. Can I buy it for him at Boots or must the GP prescribe it?
+    - My husband's never been given allo. Is it something I could order online?
+    - Is Zyloric sold in chemists in Ireland without a script? It's for my brother.
+    - Looked through mum's meds and there's nothing for uric acid. How would I get hold of allopurinol for her?
+    - Can you get allo in Canada without going through a doctor?
+    - If allo is so safe, why can't I just buy it off the shelf?
+    - What's the reason allopurinol needs a doctor's script?
+    - Millions take it for life, so how come it isn't OTC?
+    - Why is Zyloric prescription only when ibuprofen isn't?
+    - Seems harmless even at big doses. Why the gatekeeping on allopurinol?
+    - Is it ok to just take colchicine without seeing anyone?
+    - Do I need a doctor's say so before using Colcrys?
+    - Can I get colchicine and begin today with no script?
+    - Could I self medicate with colch tonight?
+    - Must colchicine be prescribed or may I simply buy some and start?

@@ -1,0 +1,600 @@
+- id: medicines-that-raise-uric-acid-posts
+  entryId: medicines-that-raise-uric-acid
+  messages:
+    - I take seven different prescriptions and my UA has crept up to 8.5. Which types of drug are known for raising it?
+    - Is there a list of medications that gout sufferers should avoid?
+    - Can prescription drugs be the cause of high uric acid? I never had gout until my heart attack and all the tablets that came with it.
+    - I'm seeing the pharmacist on Friday and want to know which common medicines push urate up, so I know what to ask about. I'm on tablets for blood pressure, cholesterol and reflux, and got gout this year.
+    - Does niacin raise uric acid? I've been on a high dose for years and only just read that it might.
+    - My father takes levodopa for Parkinson's and now has gout. Is that one of the drugs that increases levels?
+    - Are there any over the counter pills that increase uric acid without people realizing?
+    - Which meds make gout worse? I'm on quite a few.
+    - The consultant said my gout could be drug induced but didn't say which drug. What are the usual culprits?
+    - I've been on cyclosporine for my skin for a year and my urate has gone from 350 to 520. Is it known to do that, and what others do?
+    - Before I add allopurinol to the pile, I'd like to check that nothing I already take is driving my uric acid up. What should I look for? There are six things in my pill box, mostly for my heart.
+    - I'm on seven different tablets and my UA has climbed from 6 to 8.5 in two years. Could any of my medicines be behind it?
+    - Is there a list of medications to avoid when you have gout?
+    - My father takes levodopa for Parkinson's and has now developed gout. Can that drug raise uric acid?
+    - Since starting TB treatment my uric acid has shot up to 11. Do some medicines do that?
+    - On ciclosporin for my skin and my urate keeps rising, is it known for that?
+    - Are there any over the counter medicines that make uric acid worse?
+    - Before I agree to allopurinol I'd like to rule out drug induced gout. What types of medication are the usual culprits?
+    - If one of my heart drugs is raising my uric acid, do I have to come off it or can the gout be treated around it?
+    - I never had gout until my heart trouble, and since then I've been put on five new medicines and had three attacks. I'm not going to stop anything, but I'd like to know which kinds of drugs are known to raise uric acid.
+    - My urate has gone up by about a hundred in a year with no change in my weight or diet, and the only thing different is my prescriptions. Is there a list of medications that push it up that I could check mine against?
+    - My mother takes tablets for Parkinson's, blood pressure and cholesterol, plus a daily aspirin, and now she has gout at 80. The pharmacist said some medicines can contribute. Which ones are the usual suspects for raising uric acid?
+    - Do tuberculosis drugs raise uric acid?
+    - Can chemotherapy push up uric acid?
+    - Which prescriptions are known to cause gout?
+    - Does levodopa for Parkinson's increase urate?
+    - Should I stop a drug that's on the list of uric acid raisers?
+    - Give me a list of medications that worsen gout
+    - Can gout be treated if the drug raising my level has to stay?
+    - Is pyrazinamide linked to high uric acid?
+    - Could any of my pills be driving my number up?
+    - Do cancer treatments cause gout by raising urate?
+    - Should I retest after swapping a drug that raises urate?
+    - What common drugs increase uric acid?
+    - Sir, I am on TB treatment since six weeks and now uric acid is 10.8 with joint pains. Can these drugs increase it?
+    - Hi, my mother takes nine different medicines and her urate is climbing. Which common drugs are known to push it up?
+    - What tablets can cause high uric acid as a side effect?
+    - Doctor, my father is on chemotherapy and some heart medicines, and his uric acid has gone to 10. Can medicines be responsible for the rise?
+    - Meds that push UA up?
+    - Is there a list of prescriptions that make gout worse? I'm on quite a few
+    - Could one of my regular pills be behind my high level? I take niacin and a beta blocker
+    - which medications raise uric acid
+    - prescriptions with gout as side effect
+    - tablets that bring on gout
+    - drug induced gout list
+- id: water-pills-posts
+  entryId: water-pills
+  messages:
+    - I started hydrochlorothiazide in January and had my first ever gout attack in April. Is that a coincidence?
+    - My level was 6.4 before I went into hospital with fluid on my lungs, and after three months of 40mg every morning it's 9.1 and my toe hurts. Does Lasix raise uric acid?
+    - I need furosemide for heart failure but each time the dose goes up I get gout. Am I just stuck with it?
+    - My GP has put me on indapamide and the leaflet says to tell your doctor if you have gout. I do, and he knows. Should I query it? Last attack was in May.
+    - Would my gout go away if I came off the bendroflumethiazide?
+    - Mum never had gout until they gave her water tablets for her swollen ankles. Can those really cause it at 82?
+    - I'd have thought a diuretic would flush uric acid out since you pee more. Why do people say it does the opposite?
+    - Is spironolactone any kinder to gout than the thiazides?
+    - I've been skipping my fluid pill on days when my toe twinges because I read that it makes gout worse. Is that a bad idea? It's furosemide, for my heart.
+    - UA went from 6.1 to 8.4 after chlorthalidone was added, with no other changes. Could one little pill do that much?
+    - Can gout still be controlled if you have to stay on a diuretic? My cardiologist won't budge on the bumetanide.
+    - Just realised the HCT on the end of my blood pressure pill's name is a diuretic. I've had four attacks since being on it. Is that why? Never had gout before.
+    - Has anyone's uric acid dropped after they stopped HCTZ?
+    - The nurse wants to add one because my legs swell in the evenings, but I've only just got over an attack and my neighbour says they started his. Are water tablets bad for gout
+    - I take a diuretic for Meniere's and have now been diagnosed with gout. Neither specialist has mentioned a link but my pharmacist did. Who's right? I've been on it for five years.
+    - Is 12.5mg of a thiazide too small a dose to matter for urate?
+    - My husband is on torsemide and his flares are getting closer together. Should we ask about changing it, or is it unrelated?
+    - Never had gout in my life until four months after starting hydrochlorothiazide. Is that a coincidence?
+    - My uric acid was always about 6 until the doctor added 25mg of hydrochlorothiazide, and now it's 8.4 and my toe has flared. I've a good mind to just stop taking it. How do diuretics push it up so much?
+    - Mum needs her Lasix for heart failure but she's had three attacks since the dose was doubled. Is there any way round it if she can't come off the diuretic?
+    - I take indapamide and my urate is 510. Should I stop it and see if the gout goes away?
+    - I'd have thought peeing more would flush uric acid out, so why are water tablets supposed to be bad for gout?
+    - Is spironolactone any better for gout than a thiazide?
+    - My cardiologist put me on chlorthalidone and my rheumatologist wants me off it. UA has gone from 6.5 to 9. How much of that is the pill?
+    - I was put on a fluid tablet after my heart scare in the autumn and I've had gout three times since, having never had it in 68 years. The GP says they can be linked but I need the tablet. Is it really the cause, and what can be done?
+    - If I get off the diuretic, will my uric acid go back down by itself or will I still need allopurinol?
+    - I was given bumetanide for swollen ankles and now one of those ankles has gout. Has the cure caused the problem?
+    - Dad's furosemide gets increased whenever his legs swell, and like clockwork he gets gout a week or two later. We feel we're choosing between his breathing and his feet. Do other families have this problem with water tablets?
+    - Been on a small dose of HCTZ, 12.5mg, for ten years and only got gout this year. Could it still be the culprit after all that time?
+    - I take a water pill for Meniere's and have just been diagnosed with gout. Should I bring this up with the ENT?
+    - The pharmacist noticed I'm on both torsemide and allopurinol and said one is working against the other. What did she mean?
+    - Has anyone's gout cleared up after stopping their fluid tablets?
+    - Doctor wants to add a diuretic and I already get two attacks a year. Am I right to be wary?
+    - I take a thiazide to prevent calcium kidney stones, not for blood pressure, and I've now had my first attack of gout. Would it raise uric acid just the same, and should I be asking the urologist about an alternative?
+    - Does chlorthalidone cause gout like other diuretics?
+    - Is indapamide bad for uric acid?
+    - Why would a diuretic raise uric acid if it makes me pee more?
+    - I stopped HCTZ but still get attacks, why?
+    - Should I retest after coming off my water pill?
+    - Don't water pills flush uric acid out?
+    - I need Lasix for my heart, can my gout still be treated?
+    - Will my gout go away if I switch off the diuretic?
+    - What could replace my thiazide now I have gout?
+    - How long after stopping hydrochlorothiazide do flares end?
+    - My gout began after starting furosemide
+    - Do water tablets make the kidneys hold on to urate?
+    - Doctor, I am 68 and on hydrochlorothiazide for pressure. I have had two gout attacks since it was started. Is this pill to blame?
+    - Sir, my father takes Lasix for heart failure and his uric acid has reached 10.4. Is it because of that, and can he stop it?
+    - Hi, I take chlorthalidone and my urate keeps creeping up. Should I ask to be changed to something else?
+    - Do diuretics increase uric acid level?
+    - Can torsemide bring on gout attacks?
+    - Dear doctor, my mother is 77 and was put on furosemide for swollen ankles in May. By July she had gout for the first time. Is there a connection, and what can be done?
+    - Hello, my BP tablet is a combination that has HCTZ in it. My uric acid is 8.8. A friend said that the diuretic part is the trouble. Is he right?
+    - Doctor, I take indapamide for BP since five years. Now uric acid is 9 and I had gout twice. Should this tablet be replaced? I am 62.
+    - Is my fluid tablet the cause of my gout?
+    - Hello, my husband never had gout until he was given bendroflumethiazide last year. He is 69. Could the water tablet have started it?
+    - Could the fluid tablets my mum takes for her ankles be why she's suddenly getting gout?
+    - Anybody had fewer attacks after their doctor took them off the thiazide?
+    - HCTZ gave me gout?
+    - Lasix and flares
+    - Never had an attack until they put me on a diuretic for blood pressure. Should I ask to switch?
+    - Came off chlorthalidone, will the gout go away now?
+    - Need my furosemide for heart failure but it keeps setting off my feet. What do people do?
+    - Water tablets make you pee more, so shouldn't they get rid of uric acid rather than raise it?
+    - Diuretics making it worse?
+    - Just noticed my blood pressure combo pill has hydrochlorothiazide in it. Is that why I keep flaring?
+    - Doc wants me on HCTZ for my BP but I've had gout before so I'm nervous. Did it set anyone off?
+    - I've got a box of water tablets I'm scared to start because of my toe. How did others get on with them?
+    - Has furosemide made your gout worse? Been putting off filling the script.
+    - With a history of flares, is taking a diuretic asking for trouble?
+    - Quick one, prescribed indapamide and the leaflet mentions gout, which I had two years ago. Any horror stories?
+    - will a water pill take down gout swelling?
+    - does lasix help gout in foot
+    - is hydrochlorothiazide good for gout?
+    - can diuretics flush out gout
+    - spironolactone for swollen gout ankle
+    - Gout started a couple of months after I was put on furosemide. I've been trying cherry pills. If they stop the water tablet, will it go away for good?
+    - Would coming off hydrochlorothiazide be the end of my attacks?
+    - My toe and ankle flared for the first time and I blame the diuretic. What are the odds that switching it fixes everything?
+    - Home remedies aren't doing much. If my cardiologist drops the Bumex could that get rid of the gout?
+    - Is gout from bendroflumethiazide reversible once you quit it?
+    - My lisinopril/HCTZ combo keeps my pressure perfect, but after two years on it I've had gout twice, and the ache in my knuckles eased when I ran out for ten days. Is it the pill?
+    - Indapamide has been brilliant for BP. Trouble is the toe attacks began about 18 months in, and they've quietened since I paused it.
+    - I suspect the diuretic half of my blood pressure tablet is behind these flares. Never had one before it, and my hands feel better off it.
+    - Been on bendroflumethiazide four years with no complaints until gout showed up this spring. Stopped last month and the joints are calmer, coincidence?
+    - Hate to give up Hyzaar as it does the job, but I'm starting to think the water pill in it caused my foot episodes.
+    - Can Lasix push up your UA?
+    - Water tablets and high urate?
+    - Is My Diuretic Causing Gout?
+    - Does bumetanide or frusemide raise uric acid levels?
+    - Will HCTZ make my uric acid higher?
+    - I have gout and take allopurinol. Doctor wants to add a water pill for my puffy ankles. Is that risky.
+    - My legs hold fluid. Would Lasix be harmful since I am a gout patient on 300mg Zyloprim.
+    - Is it safe to use fluid tablets when you have gout. Mine is controlled with medication.
+    - Mother has edema and gout both. How bad would a diuretic be for her.
+    - I was given hydrochlorothiazide for swelling but the leaflet warns about gout. Should I take it.
+    - gout after stopping chlorthalidone how long
+    - hydrochlorothiazide gout when does it go away
+    - indapamide causing gout
+    - how long does diuretic induced gout last
+    - thiazide gout flare duration
+    - Does HCTZ often set off gout?
+    - How likely is it my bendroflumethiazide is behind these attacks?
+    - Do many people flare because of a thiazide?
+    - Is chlorthalidone a frequent gout culprit?
+    - Are water tablets a usual reason for flare ups?
+    - water tablets and gout
+    - why do diuretics raise uric acid
+    - furosemide effect on gout
+    - lasix gout connection
+    - fluid pills making gout worse
+- id: blood-pressure-medicines-posts
+  entryId: blood-pressure-medicines
+  messages:
+    - I need to start something for hypertension and I have gout. Which BP drug should I be asking for?
+    - I've been on atenolol and perindopril for years and developed gout last winter. My review is next week and I've read that some blood pressure drugs raise uric acid while one actually lowers it. Which should I be asking to switch to?
+    - I'm on lisinopril and amlodipine, and my urate is 470. Would changing either of those help with the gout?
+    - My husband's uric acid dropped almost a point when he was changed from lisinopril to losartan, and nothing else was different. I'm on telmisartan and have gout too. Is that a real effect and would it be the better BP pill for me?
+    - My doctor offered to swap my ramipril for losartan because of my gout. Is it worth the bother of changing when my pressure is well controlled?
+    - Are all the sartans good for uric acid or only the one? I take candesartan.
+    - Which blood pressure tablets should gout sufferers steer clear of?
+    - Just realised my valsartan is a combination tablet with something else in it. Could my BP pill be contributing to my attacks, and what would be a better one?
+    - The doctor has diagnosed high blood pressure on top of my gout and is about to choose a tablet. She didn't seem to know that it might matter which. What do the gout guidelines recommend for someone with both?
+    - BP is 150/95 and the GP is choosing between an ACE inhibitor and a calcium channel blocker. I'm on allopurinol 300. Does gout tip it one way or the other?
+    - What do those of you with both gout and high blood pressure take for the pressure?
+    - They took me off the thiazide after my attack and my readings have shot up. What can replace it that won't affect my uric acid?
+    - Need to start something for hypertension and I have gout. Which BP tablet should I ask for?
+    - I take lisinopril and have had three flares this year. Would a different blood pressure drug be kinder to my gout?
+    - My doctor is swapping my valsartan HCT combination for plain losartan because of my toe. Does that make sense?
+    - Ramipril or candesartan, is either better when your urate is high?
+    - My pressure is 150 over 95 and I've put off treating it because I heard the pills cause gout. Are there any that don't?
+    - Do all the sartans help with uric acid or only one of them?
+    - Cardiologist wants to add a third blood pressure medicine and I want to be sure it's gout friendly. What are the good options?
+    - What can replace indapamide for my blood pressure now that I keep getting attacks?
+    - Has anyone's gout improved after changing their BP meds, and what did you change to?
+    - My blood pressure has been creeping up and the GP wants to start treatment at my next visit. I already get gout twice a year and don't want anything that makes it worse. Which type of BP tablet suits people with gout best?
+    - I've been on perindopril for years and it works fine, but I read that losartan has the bonus of bringing uric acid down a bit. My level is 7.1. Would it be worth asking to swap just for the gout?
+    - My husband's blood pressure pill turns out to be two drugs in one, and the rheumatologist wants it changed because of his flares. The cardiologist is asking what we'd prefer. What's usually recommended for hypertension when you have gout?
+    - Is amlodipine okay for gout patients to take?
+    - Does lisinopril cause gout or make it likelier?
+    - Are beta blockers linked to attacks?
+    - Is valsartan as good as losartan for gout?
+    - Can metoprolol make gout worse over time?
+    - Are calcium channel blockers a good choice with gout?
+    - Could my combination blood pressure pill contain a diuretic?
+    - Should I ask to swap ramipril for losartan?
+    - Do all ARBs help gout or only losartan?
+    - Which hypertension drug is the most gout friendly?
+    - Are ACE inhibitors bad for people with gout?
+    - Is atenolol or amlodipine better when you have gout?
+    - Hello, I have hypertension and gout, age 56. At present on atenolol. Which BP tablet is most suitable for a person with high uric acid?
+    - Doctor, I take telmisartan and amlodipine. Uric acid is 8.0. Do these affect it? I heard losartan is better.
+    - Does lisinopril make gout worse?
+    - Sir, I am 49, newly found hypertensive, and already have gout. Before my doctor starts medicine I want to know which antihypertensive will not raise uric acid.
+    - Hello, since my doctor added metoprolol and ramipril I have had more gout. I am 65. Can blood pressure drugs do that, and is there a better one?
+    - Is amlodipine okay for a patient with high uric acid?
+    - On ramipril and bisoprolol. Are those okay for gout or is there a better BP combo?
+    - Losartan lowers UA?
+    - Amlodipine or lisinopril with gout
+    - Need to start something for my BP. Which one won't stir up my toe?
+    - Anyone get switched to losartan for the uric acid bonus? Did it make a difference?
+    - can perindopril give you gout
+    - ramipril and gout
+    - does lisinopril raise uric acid
+    - is gout a side effect of tritace
+    - atenolol cause gout
+    - Which hypertension pills are gout friendly? I'm at 150/95 on lisinopril.
+    - Heard Cozaar helps uric acid. If it isn't enough alone, is amlodipine ok with it?
+    - Need a second blood pressure tablet that won't raise my urate, suggestions?
+    - Should I ask to switch to losartan because of my gout?
+    - BP still 148 over 90. What can be added that's safe for someone who flares?
+- id: low-dose-aspirin-posts
+  entryId: low-dose-aspirin
+  messages:
+    - I've taken a 75mg aspirin every day since a heart scare in 2019, and my gout began about a year after. I've only just made the connection. Should I be asking to stop it or is the heart more important?
+    - I've been on 81mg since my stent and I've now read that it raises uric acid. Should I come off it?
+    - The cardiologist says stay on the aspirin and the gout websites say avoid it. I've had three flares since starting it last year. Who do I listen to?
+    - Do I have to choose between my daily low dose aspirin and keeping my uric acid down?
+    - Can I carry on with my heart aspirin now that I'm on allopurinol?
+    - I take a low dose aspirin on my own initiative, just as a precaution. With gout, is it doing more harm than good?
+    - Should I skip my daily aspirin during an attack?
+    - Mum was put on a small aspirin after her mini stroke and got gout for the first time two months later. She wants to stop it. Is that a reasonable thing to do or too dangerous?
+    - Has anyone's gout improved after dropping their cardio aspirin?
+    - I'm wondering if there's a more gout friendly alternative to my one a day aspirin.
+    - Doctor wants to start me on preventive aspirin. Will it set off my gout?
+    - Is it true that small doses of aspirin are worse for uric acid than big ones? I take 100mg every morning for my heart.
+    - I've been on 81mg aspirin since my stent and now I have gout. Should I come off it?
+    - Does baby aspirin raise uric acid? Mine's climbed since starting it.
+    - I read that small doses of aspirin make the kidneys hold on to urate. My cardiologist says stay on it and the internet says stop, so I'm torn. I've been on 81mg since a bypass in 2018 and had three gout attacks last year.
+    - Could the 75mg aspirin I take every morning be why I keep getting attacks? Nobody has ever mentioned a link.
+    - I put myself on a daily aspirin years ago just as a precaution, no heart problems. With a UA of 8 is it doing more harm than good? It's just the little 81mg one and I've had gout twice now.
+    - Should I skip my heart aspirin on the days I'm having a flare?
+    - Now that I'm on 300mg allopurinol, does the low dose aspirin still matter for my gout or does the allo cancel it out? I've taken it since my heart attack and would rather not mess with it.
+    - Mum had a mini stroke and was started on daily aspirin, and two months later got gout. Is it worth asking for a different blood thinner?
+    - Is a daily aspirin ok for gout patients?
+    - My doctor wants me to begin low dose aspirin for my arteries, but I've finally got the gout under control and don't want to upset it. How big is the effect?
+    - Has anyone stopped their cardio aspirin and seen fewer flares?
+    - Would taking my 81mg aspirin every other day be a fair compromise between my heart and my toe?
+    - Can I use ibuprofen for a flare if I take baby aspirin?
+    - Does ibuprofen block aspirin's heart protection?
+    - Should I stay on 81 mg aspirin with gout?
+    - Can gout be treated while I keep my heart aspirin?
+    - Is my daily aspirin causing attacks?
+    - Does allopurinol offset the effect of baby aspirin on gout?
+    - I take aspirin for a stent, must I quit it?
+    - I'm not sure why I'm on daily aspirin, does it matter for gout?
+    - Does 75 mg of aspirin raise uric acid?
+    - My cardiologist wants me on aspirin but I have gout
+    - What do guidelines say about preventive aspirin in gout?
+    - Is Advil a bleeding risk on top of my low dose aspirin?
+    - Doctor, I take Ecosprin 75 after angioplasty and now have gout. I read aspirin raises uric acid. Should I leave it? Age 61.
+    - Is my daily baby aspirin causing the gout?
+    - Hi, I am 72 and have taken 81 mg aspirin since my stroke. My gout is getting worse. Do I have to choose between the two?
+    - Baby aspirin and flares
+    - Cardiologist has me on 81mg daily but I read it raises uric acid. Drop it?
+    - Is my daily heart aspirin working against the allopurinol? Not sure which matters more
+    - Is baby aspirin for my heart ok alongside 200mg of allo?
+    - I have a 75mg aspirin most days as a blood thinner…any issue with my allopurinol?
+    - Can daily 81mg and the gout tablet be used together?
+    - Cardiologist wants me on low dose aspirin, will it interfere with allopurinol?
+    - Ok to keep my every other day aspirin now I'm on Zyloric?
+- id: diabetes-medicines-posts
+  entryId: diabetes-medicines
+  messages:
+    - I've been on metformin and sitagliptin for years and my doctor is now adding empagliflozin. With my history of gout I like to check everything. Do any of these diabetes drugs push uric acid up or down?
+    - Since starting Jardiance my urate has dropped from 7.5 to 6.3 with no other changes. Is that a known effect?
+    - I have type 2 and gout, and my diabetes nurse is about to add a second tablet. Is there one that would help with both, or any I should avoid for the sake of my joints?
+    - I went on insulin in the spring and have had two gout attacks since, can it bring them on?
+    - I've heard Farxiga cuts down gout flares. Should I ask to be switched to it from gliclazide?
+    - Could my sugar tablets be behind the gout I've started getting?
+    - I'm on gliclazide and sitagliptin, do either of those make flares more likely?
+    - I've had type 2 for ten years on metformin and now gout has joined the party. My diabetes nurse mentioned that one of the newer tablets, empagliflozin I think, also lowers uric acid. Is that true and is it worth asking to switch?
+    - Started insulin in the spring and have had two gout attacks since. Could it be connected?
+    - Is Farxiga ok for somebody who gets gout? I worry since it makes you pee more, like a water pill.
+    - Since I was put on Jardiance for type 2 my urate has dropped from 7.5 to 6.2 with no other change. Is that the drug?
+    - My first ever attack came six weeks after my metformin was doubled and a second diabetes drug was added. The doctor says it's unrelated but the timing bothers me. Can blood sugar medicines influence gout?
+    - Does metformin affect gout one way or the other?
+    - Can Jardiance replace my allopurinol since it lowers urate?
+    - Does insulin raise uric acid when you inject it?
+    - I take Ozempic for diabetes, will it change my gout?
+    - Does Farxiga reduce attacks in diabetics?
+    - Can my diabetes pills and gout pills be taken together?
+    - Has metformin been studied for flares?
+    - Should a pharmacist check my sugar medicines against my gout ones?
+    - Do SGLT2 inhibitors lower urate enough to matter?
+    - Could my diabetes tablets be causing attacks?
+    - Is empagliflozin proven to help gout?
+    - Sir, I take metformin and recently Jardiance was added. I also have gout. Will these sugar medicines disturb my uric acid?
+    - Hello, my doctor wants to add Farxiga for my diabetes and says it may help my gout as well. Is that true? I am 60.
+    - Jardiance dropped my UA
+    - Does metformin do anything to gout, good or bad?
+    - Doc says Farxiga might help my gout as a side benefit. Anyone seen that happen?
+- id: cholesterol-medicines-posts
+  entryId: cholesterol-medicines
+  messages:
+    - I'd never had a sore toe in my life until about six months after going on a statin, and now I've had two attacks. The GP says it's unrelated. Can statins cause gout or make it worse?
+    - Just been put on atorvastatin. Is that OK for someone who gets gout?
+    - I started niacin for my cholesterol in the spring and have had two attacks since, after none for three years. The cardiologist didn't mention anything about it. Could it be raising my uric acid?
+    - I'm going to need something for my LDL soon. Is there a cholesterol drug that's better for people with gout?
+    - I've heard fenofibrate lowers uric acid as well as triglycerides. Should I ask for it?
+    - I couldn't tolerate statins so they're offering alternatives. Does ezetimibe or Repatha have any effect on gout?
+    - My LDL is high and the GP wants me on rosuvastatin, but I've only just got my gout under control with allopurinol and I'm wary of rocking the boat. Are cholesterol tablets likely to bring on flares?
+    - Is Lipitor safe to take with a history of gout? I haven't had an attack for a year.
+    - Toe flared a month after starting Nexletol for cholesterol, and my uric acid has gone up too. Any connection?
+    - I've been on 40mg of simvastatin for a decade and my uric acid has crept up over the same period to 480. I'm looking for anything that might be contributing. Would stopping it help?
+    - Like a lot of us I have the full set, gout plus high cholesterol and triglycerides. Before my lipid clinic appointment I'd like to know whether any of the medicines they might offer are ones to avoid with gout.
+    - Doctor wants me on atorvastatin. Will it make my gout any worse?
+    - I've been buying high dose niacin over the counter for my lipids as I don't like statins, and I've had three gout flares in the eight months since. It only just occurred to me that they might be connected. Are they?
+    - The lipid clinic is choosing between a fibrate, ezetimibe and a different statin for me. I get gout a couple of times a year and keep colchicine for that. Are any of those cholesterol drugs better or worse for a gout patient?
+    - Has anyone been put on fenofibrate for triglycerides and found it helped their urate too?
+    - My LDL is high and I have gout. Is there a cholesterol drug that suits both, or any I need to avoid?
+    - Started rosuvastatin in February and had my first flare in years in April. Are cholesterol tablets a known trigger?
+    - My cholesterol is 6.8 and the GP is keen to start a statin, but I've only just got my gout settled on allopurinol and I don't want to rock the boat. Are cholesterol tablets known to affect uric acid or bring on attacks?
+    - Can't tolerate statins so the cardiologist is suggesting bempedoic acid, but the leaflet mentions gout. I'm on 300mg allo. Should I be concerned?
+    - Any problem being on simvastatin when you have gout? I only use naproxen for the odd attack.
+    - I'm about to start Repatha injections. Do the newer cholesterol medicines have any effect on uric acid?
+    - Pharmacist said to mention my gout before starting anything for cholesterol. Why would it matter?
+    - Does atorvastatin lower uric acid a bit?
+    - Is fenofibrate good for gout as well as triglycerides?
+    - Is ezetimibe okay if I have gout?
+    - Are these aches from my statin or from gout?
+    - Can statins cause gout attacks by themselves?
+    - Could a statin stand in for gout treatment?
+    - I take niacin for cholesterol, is that a problem?
+    - Does Zetia affect urate levels at all?
+    - Which cholesterol drugs need a check with gout?
+    - New muscle pain on Lipitor, should I assume it's gout?
+    - Is it safe to start a statin when I have gout?
+    - Do triglyceride medicines affect gout for better or worse?
+    - Hello, I am 52, on a statin and fenofibrate. Do cholesterol tablets have any effect on uric acid or gout?
+    - Doctor, my gout attacks began a few months after I was put on Crestor. I am 57. Can a statin raise uric acid or cause gout?
+    - Statins causing flares?
+    - Just got put on fenofibrate for triglycerides. Is that okay with gout?
+    - About to start Crestor. Will it push my uric acid up or down?
+    - Could Tricor be behind my flares?
+    - Did my triglyceride tablets give me gout?
+    - Attacks began after I went on a statin, is that the cause?
+    - Wondering whether ezetimibe raises uric acid?
+    - Can gemfibrozil or other cholesterol meds bring on gout?
+    - Wait, Lipitor can make gout worse?
+    - Seriously? Cholesterol pills set off flares?
+    - Huh, so my statin might be raising my uric acid?
+    - No way, Crestor gave you gout?
+    - Is that true about atorvastatin and attacks?
+    - Can Lipitor set off gout?
+    - Attacks since starting atorvastatin?
+    - Do cholesterol pills raise uric acid?
+    - Crestor and gout, any link?
+    - Is my statin causing flares?
+- id: azathioprine-interaction-posts
+  entryId: azathioprine-interaction
+  messages:
+    - I take azathioprine for Crohn's and have just had my third gout attack, can I have allopurinol?
+    - Pharmacist flagged my new gout prescription because I'm on Imuran. How dangerous is the combination?
+    - I've been on mercaptopurine for ulcerative colitis for eight years and have now developed gout. I know allopurinol is a problem with it, so would febuxostat be a safe way round that?
+    - Why can't 6-MP and allopurinol be taken together? My gastro nurse sounded quite alarmed when I asked.
+    - My wife is on azathioprine for autoimmune hepatitis and a locum has just started her on allopurinol. Should we query it?
+    - The specialist wants to add azathioprine for my lupus, but I already take Uloric every day for gout and I'm not sure he saw it on my list. Is it all right to be on both?
+    - I take azathioprine for Crohn's and my GP has just prescribed allopurinol for gout. The pharmacist looked alarmed, what's the problem?
+    - Is febuxostat safe with Imuran? I take that for lupus.
+    - I'm on 6-MP for ulcerative colitis and keep getting gout attacks. Can I use any of the uric acid lowering drugs with it? My colitis is finally stable so I don't want to change that one.
+    - Just noticed the allopurinol leaflet says not with azathioprine, and my wife has been taking both for three weeks from two different doctors. What should we do?
+    - If allopurinol clashes with my mercaptopurine, would Uloric get round that or does it have the same issue?
+    - Been on allo for years and now the liver specialist wants to add azathioprine for autoimmune hepatitis. Can the two be used together at a lower dose? I'm not sure he has noticed the allopurinol on my list.
+    - Can I take allopurinol with Imuran?
+    - I'm on azathioprine for Crohn's, how can my gout be treated?
+    - Is febuxostat safer than allopurinol with mercaptopurine?
+    - Do both my doctors need to agree on azathioprine plus allopurinol?
+    - What warning signs matter when taking azathioprine and allopurinol?
+    - Which flare medicines are okay with Imuran?
+    - Do other immune suppressing drugs need checking against gout pills?
+    - I've just realized I'm taking 6-MP and allopurinol
+    - Why is Uloric forbidden with azathioprine?
+    - Is bruising a concern on Imuran with my gout medicine?
+    - I take immunosuppressants for colitis, are gout drugs dangerous?
+    - Can azathioprine and allopurinol ever be used together on purpose?
+    - Hi, I take Imuran for Crohn's disease and have now developed gout. My GP wrote allopurinol and the pharmacist refused to fill it. Why is that?
+    - Imuran and allo
+    - I take azathioprine for Crohn's and urgent care just prescribed allopurinol. Isn't that a bad combo?
+    - I'm on 6-MP for colitis. Is there any uric acid drug I can safely take with it?
+- id: blood-thinners-and-gout-posts
+  entryId: blood-thinners-and-gout
+  messages:
+    - I'm on warfarin and just got gout. What can I safely take?
+    - It took months to get my warfarin dose right and I don't want to upset it, but the gout is getting too frequent to ignore. Will starting allopurinol throw off my INR?
+    - Since my clot last year I take Xarelto, and my usual gout remedies are apparently now off limits. I'd like to have a plan before the next attack. What do people on anticoagulants do about gout?
+    - I was put on it in January after a DVT. Does being on Eliquis change how my gout should be treated?
+    - Can blood thinners like apixaban cause gout or make flares worse? Mine started soon after I went on it.
+    - Do I need to tell the anticoagulation clinic about my new gout tablets?
+    - My father has a mechanical valve and is on Coumadin for life. He's now had two gout attacks and the doctor is talking about treatment. What do we need to be careful of with the blood thinner?
+    - Which gout meds are compatible with Pradaxa? I want to know before the next attack rather than during.
+    - I'm on warfarin for a mechanical valve and have just been diagnosed with gout. What do I need to be careful about with the treatments?
+    - My mother's INR has been all over the place since her gout was diagnosed and the various new tablets began. She's been on warfarin for fifteen years with no trouble. Which gout treatments affect it and who should be keeping an eye on that?
+    - Will starting allopurinol mess with my INR? It's been stable for years on Coumadin.
+    - Dad takes Xarelto for AF and gets gout two or three times a year. We'd like a plan in place before the next one, what is considered safe for him?
+    - Just been put on apixaban after a DVT. Does that change how my gout should be managed?
+    - I've been on rivaroxaban since a clot in my lung last year, and now I've been told I have gout and may need both flare tablets and something daily. I'm nervous of mixing anything with it. What should someone on an anticoagulant know?
+    - I'm on clopidogrel after a stent and my toe has started up. The pharmacist wouldn't sell me anything. What are the options for people on blood thinners?
+    - Do I need to tell the warfarin clinic that my gout tablets have been changed?
+    - Can Eliquis cause gout attacks as a side effect?
+    - I'm on Xarelto, what do I need to know about treating gout?
+    - Should my warfarin clinic know about my new gout medicine?
+    - Could my blood thinner be behind my flares?
+    - What flare plan works for someone on anticoagulants?
+    - Will starting allopurinol change my INR?
+    - Should I stop apixaban if I think it's triggering gout?
+    - Does being on a blood thinner limit my gout options?
+    - My gout got worse since starting rivaroxaban
+    - Do I need to ask before buying anything for gout while on warfarin?
+    - Does warfarin raise uric acid like aspirin does?
+    - I have AFib and take Eliquis, how should I plan for attacks?
+    - Doctor, my mother is on warfarin for a valve and has developed gout. She is 76. Which treatments are safe for her?
+    - Sir, I am on Xarelto after a clot and I get gout twice a year. What must I know before taking any gout medicine? Age 58.
+    - Gout on Xarelto
+    - On thinners for afib, what do I need to know about treating this?
+    - Got my first attack a month after going on warfarin. What am I allowed to take and is it related?
+- id: medicine-review-posts
+  entryId: medicine-review
+  messages:
+    - I'm on eleven different tablets from three different doctors and now gout meds too. Who can check that they all go together?
+    - How do I make sure none of my medicines clash?
+    - My rheumatologist and cardiologist don't seem to talk to each other and I worry something will slip through. What's the best way to have the whole lot looked over?
+    - Are the online interaction checkers good enough for my gout drugs and everything else, or should I take it all to a pharmacist? I'm on eight things now, counting the allopurinol.
+    - When I list my medications should I include vitamins, cherry capsules and the flare pills that I only use twice a year?
+    - Dad has a carrier bag full of pills, some for gout, and fills them at two different chemists. How do we get somebody to go through it properly?
+    - Can I ask for a medication review now that gout treatment has been added, and what should I bring?
+    - Each time I get a new prescription I panic about whether it's safe with my gout stuff. Is there a routine I should follow? I take allopurinol daily and colchicine now and then.
+    - I'm on nine medicines from three different doctors and now gout tablets too. Who can check that they all go together?
+    - Mum has a carrier bag full of prescriptions plus vitamins, and gout medicine has just been added. I'm worried nobody has looked at the whole lot. What should I do?
+    - Can a pharmacist go through everything I take, including the gout stuff, or does it have to be the GP?
+    - Are online interaction checkers good enough, or should I get a proper review of my meds now I'm being treated for gout?
+    - I use two pharmacies and neither knows about the flare tablets I keep at home. What's the best way to make sure nothing conflicts?
+    - Should supplements and the occasional gout painkiller go on my medication list?
+    - Between the heart clinic, the diabetes nurse and now the gout doctor I'm taking eleven things a day, and each of them only seems to look at their own bit. How do I get someone to check the whole lot for clashes?
+    - I've just taken over managing my father's tablets and found gout medicines, sleeping pills, herbal things and three prescriptions I can't identify. I want to be sure they're safe together. What's the best way to go about that?
+    - Which gout drug combinations are the most dangerous?
+    - Can you check whether all my pills are safe together?
+    - I take nine medicines, who can review them?
+    - What are the main interactions to know with gout medicines?
+    - Should herbs and vitamins go on my medicine list?
+    - Can a pharmacist go through everything I take?
+    - Do antifungals or antivirals clash with any gout drugs?
+    - When should I show my medication list?
+    - Several doctors prescribe for me, how do I avoid clashes?
+    - Which pairs of drugs should a gout patient never mix?
+    - Is there a way to do an interaction check on my whole list?
+    - Should I get my list rechecked with each new prescription?
+    - Respected doctor, my father takes Telma, Glycomet, Ecosprin, Atorva, Feburic and sometimes colchicine, from three different doctors. He is 70. Please check whether all these can be taken together.
+    - Hi, I take eleven medications for heart, prostate, sleep and gout. I am 78. How can I find out whether any of them are fighting each other?
+    - Nine pills a day, any clashes?
+    - Three different doctors prescribing for me and none of them talk. How do I check it all plays nice?
+    - Is there a good way to check my whole pile of prescriptions and supplements against the gout ones?
+- id: medicines-around-surgery-posts
+  entryId: medicines-around-surgery
+  messages:
+    - Knee replacement in three weeks. Do I stop my allopurinol beforehand or carry on?
+    - Should I take my febuxostat on the morning of my operation if I'm nil by mouth?
+    - The pre op nurse told me to stop anti inflammatories a week before my hernia repair but said nothing about colchicine. What happens with the gout pills?
+    - Having my gallbladder out and will be in for two nights. Will the hospital keep giving me my gout medication or should I bring my own?
+    - I'm having a hip replacement on the 14th and the hospital letter says to stop certain medicines a week before, but doesn't list allopurinol or colchicine either way. I dread getting a flare while I'm recovering. Do I keep taking them right up to the day?
+    - I've a colonoscopy under sedation and then shoulder surgery next month. Which of my gout meds, allo, colchicine and the odd naproxen, need pausing and when?
+    - Having a hernia repair in two weeks, do I stop my allopurinol beforehand?
+    - I'm nil by mouth from midnight before my operation. Should I still take my gout tablet that morning?
+    - Pre op nurse told me to stop anti inflammatories a week before but said nothing about the allo. What do I do about my gout meds?
+    - I've got a colonoscopy and then dental surgery coming up, do I carry on with my usual gout medication through both?
+    - I'm having my gallbladder out on the 14th and the pre op form asks me to list medicines but doesn't say which to stop. I take allopurinol every morning and colchicine when I flare. What should I do about those around the operation?
+    - My husband goes in for a heart valve operation next week and will be in hospital for several days. I'm worried his gout tablets will get forgotten or stopped. Is he meant to keep taking them before and after surgery?
+    - Do I stop allopurinol before my operation?
+    - When do I restart my gout pills after surgery?
+    - Should I tell the surgeon if I flare before the operation?
+    - Do I need a flare plan for my knee replacement?
+    - Should I pause naproxen ahead of surgery?
+    - Can I take colchicine with the antibiotics given for my operation?
+    - Do I take febuxostat on the morning of a procedure?
+    - How far ahead should I ask the surgical team about my gout medicines?
+    - Does the anesthetist need to know about my flare tablets?
+    - Which gout drugs get held before an operation?
+    - Can I use ibuprofen with the blood thinner shots after surgery?
+    - Hernia repair next month, what about my gout medication?
+    - Doctor, I am having a knee replacement in three weeks. I take allopurinol and occasionally naproxen. Should they be stopped before the operation? I am 68.
+    - Stop allo before surgery?
+    - Shoulder op in two weeks, what do I do about my gout meds around then?
+    - Colonoscopy and then a knee scope coming up. Do I keep taking the allo and colchicine beforehand?
+- id: unlisted-medicine-as-trigger-posts
+  entryId: unlisted-medicine-as-trigger
+  messages:
+    - Started omeprazole three weeks ago and I've had two attacks since, after a year of nothing. Can PPIs bring on gout?
+    - I had a week of nitrofurantoin for a water infection and on the last day my big toe went up like a balloon, first gout in three years. Can antibiotics set off a flare?
+    - I finished a course of amoxicillin for a tooth and the next day my toe blew up. Has that happened to anybody else? I hadn't had gout for eighteen months before that.
+    - Is there any link between testosterone injections and gout? Mine began about four months after going on TRT.
+    - My doctor put me on sertraline and now my ankle is flaring. I can't find it in the side effects but the timing seems suspicious. Could it have brought the gout on?
+    - Could Viagra be a trigger? It's happened twice now the morning after and I'm too embarrassed to ask my GP.
+    - I took Sudafed and NyQuil for a few days and ended up with gout. Do cold remedies raise uric acid?
+    - Has anyone had gout start after going on levothyroxine?
+    - Been using Claritin daily for hay fever and I seem to flare every spring. Might it be the antihistamine rather than the season? My gout is quiet the rest of the year.
+    - I had the bowel prep for a colonoscopy on Monday and gout by Wednesday. Can that stuff cause an attack?
+    - My wife began letrozole after breast cancer and now has gout in her foot for the first time. Is the drug known for that? She's been on it about four months.
+    - Does gabapentin affect uric acid? Attacks have been more frequent since I started it for my back.
+    - I'm on terbinafine for a fungal toenail and the same toe now has gout. Could the tablets have provoked it?
+    - Ever since the urologist started me on tamsulosin and finasteride I've had twinges and one full attack. Are either of those culprits?
+    - I'm 27 and three months into isotretinoin for my skin, and I've just been told the swollen toe I thought I'd broken is uric acid. Can accutane cause gout
+    - I get through a lot of Tums and Pepcid for reflux. Is it possible they're behind my flares?
+    - Went on Eliquis in the autumn and the gout, which was quiet for years, has been back three times. The cardiologist says no connection. Is he sure? Diet hasn't changed.
+    - I took malaria tablets for a trip and flared on day five. Was it the Malarone or just bad luck?
+    - Is my new asthma inhaler capable of triggering gout? It's the only thing that's changed.
+    - Started Adderall recently and had my worst attack yet. I'm wondering if stimulants are a known trigger.
+    - Each time I take doxycycline I seem to get a gouty toe within the week. Is that a recognised reaction or am I seeing patterns? Three times now.
+    - Could melatonin or my sleeping pill be causing attacks? They always come at night after I've taken one.
+    - Had a CT with contrast dye and two days later my knee flared. Can the dye do that?
+    - My psychiatrist added quetiapine and within a month I had gout. Should I ask to be taken off it?
+    - The flare came right after I began a new medication for migraines. How do I find out whether the drug was responsible?
+    - I started omeprazole three weeks ago and have had two gout attacks since, after a year with none. Could it be the cause? Nothing else has changed, same food, same weight, and I hardly drink.
+    - Can antibiotics set off gout? Mine flared on day four.
+    - Finished a course of doxycycline on Friday and by Sunday my toe was on fire. Coincidence or has anyone else had that? It was for a chest infection, and my gout had been quiet for two years.
+    - Is there any link between testosterone injections and flares? Mine began about two months into TRT.
+    - My doctor put me on sertraline in the spring and my gout has been much more active ever since. Do antidepressants do that? It's helping my mood a lot so I really don't want it to be the cause.
+    - Every time I take Viagra I seem to get a twinge in my foot the next day. Is it possible that it's triggering gout? It's happened three times now and I'm too embarrassed to ask the pharmacist.
+    - I had to do the bowel prep drink for a colonoscopy and got a massive attack two days later. Would that stuff have done it? It was the same toe I always get gout in.
+    - Has anybody had a flare after starting levothyroxine? It's the only thing that has changed for me.
+    - Could terbinafine for my toenail fungus have brought on this attack?
+    - I took Sudafed and a nighttime cold remedy for a week and now my ankle has gone. Can those provoke gout or was it just the cold? I hadn't had gout for over a year until this.
+    - Started tamsulosin for my prostate and within ten days had my first gout in five years. The urologist says no connection but the timing is suspicious. I'd like to know if other men have had the same thing.
+    - Wondering if the antihistamines I take for hay fever explain why I always flare in May and June.
+    - Does Accutane cause gout flares? My son is 22, on it for acne, and has just had a classic big toe attack. He's slim, doesn't drink and has been taking it for four months.
+    - My wife began letrozole after breast cancer and now has gout in her foot. Might the new drug have kicked it off? She never had it before and the oncologist isn't sure.
+    - The dentist gave me metronidazole and now I can't get my shoe on. Is gout a known reaction to it?
+    - Can heartburn tablets like Nexium or Pepcid trigger an attack?
+    - I was switched to Eliquis last month and I've flared twice. I can't find anything about it and gout, has anyone noticed the same? Before the change I was only getting about one attack a year.
+    - Had contrast dye for a CT on Monday and woke up with gout on Wednesday. Could the injection be responsible?
+    - I'm convinced the gabapentin I was given for my back started this flare. Should I stop it and see?
+    - Is it possible for a new inhaler to stir up gout? I changed to Symbicort and my toe has been bad ever since. That was six weeks ago, and I'm not taking anything else new.
+    - Took malaria tablets for a trip and had the worst attack ever while on them. Were they to blame?
+    - Since starting finasteride I've had three flares in four months, where I used to get one a year. Any known connection?
+    - My flare came right after a Z-Pak for bronchitis, and the same happened last winter. Twice seems more than chance, doesn't it? Can that antibiotic trigger gout, and should I ask for a different one next time?
+    - Could my new ADHD medication be what triggered the gout?
+    - New prescription for amitriptyline and a gout attack in the same week. How do I find out whether one caused the other? I only take a small dose at night for migraines.
+    - Could sleeping pills have set off my gout?
+    - Can omeprazole trigger an attack when you start it?
+    - I flared during a course of antibiotics, were they the cause?
+    - Does melatonin bring on gout at night?
+    - Could my antacid be behind this flare?
+    - I started an antidepressant and got an attack the next week
+    - Was it the cold medicine or the illness that triggered it?
+    - Does flaring right after a new drug prove the drug did it?
+    - Can heartburn tablets cause gout to flare?
+    - Could Viagra have caused my flare?
+    - Should I stop a new prescription that I suspect set off an attack?
+    - Can allergy tablets trigger gout in hay fever season?
+    - Hello, I began omeprazole and an antibiotic last week, and now I have my first gout attack in two years. I am 56. Could either of them have set it off?
+    - Can testosterone injections or Viagra bring on gout?
+    - Could Adderall or my sleeping pills be setting off attacks? The timing lines up suspiciously well
+    - Omeprazole a trigger?
+    - Started testosterone shots and had two attacks since. Anyone else?
+    - Flared right after a course of doxycycline. Could the antibiotic have done it?
+    - Began finasteride and sertraline this year and now I have gout. Could either be the reason?
+    - Could the Cipro I was on have set this attack off?
+    - Flare began three days into a course of doxycycline, coincidence?
+    - Makes me wonder whether my antibiotics brought the gout on?
+    - I'm suspicious the Levaquin started all this?
+    - Might the new omeprazole be what kicked off my toe as well?
+    - Took a sleeping pill and my toe was far worse by morning. Can zolpidem aggravate gout?
+    - Flare got worse even on steroids, then I spotted gout listed in the leaflet for my sleep tablets.
+    - Could the zopiclone I've been using be why this attack came back stronger?
+    - Pain doubled overnight and the only new thing was trazodone. Internet says it might cause gout?
+    - I was improving until I had a sleep aid, and now I read those can trigger flares??
+    - Fine for months, then two days into amoxicillin for a tooth and my toe explodes. Can a prescription do that?
+    - Every time I'm put on a Z-pack I seem to get gout. Coincidence?
+    - Started a new med on Monday and by Wednesday I was hobbling. Has a drug ever set yours off?
+    - Was doing great until the doxycycline, then bam, 3am wake up call from my foot. Related?
+    - Could the tablets for my chest infection have kicked off this attack?
+    - Lots of reports online of flares after fluoroquinolones, too many to be chance surely. Did ciprofloxacin do it to you?
+    - Three of us at work got gout after antibiotics. Is that a recognised trigger?
+    - Anybody flare on Levaquin? Mine began on day three.
+    - Both times I've had cipro for a UTI my toe went. Seems like a pattern?
+    - Can metronidazole or other antibiotics bring on an attack? The timing looks suspicious.
+    - On terbinafine for my nails and just had a flare. Connected?
+    - Could Lamisil be bringing on gout?
+    - Halfway through a course of antifungal pills and my toe blew up, any link?
+    - Started Accutane two months ago, now this. Might it be related?
+    - Can fluconazole or similar set off an attack?
+    - Omeprazole and gout flares?
+    - Can acid reflux pills trigger attacks?
+    - Nexium raising my uric acid?
+    - Gout since starting pantoprazole, related?
+    - Is my antacid to blame for gout?
+    - can digoxin cause gout
+    - does flecainide trigger gout
+    - is gout a side effect of sertraline
+    - amiodarone uric acid side effect

@@ -1,0 +1,330 @@
+- id: long-term-outlook-posts
+  entryId: long-term-outlook
+  messages:
+    - Is this what the rest of my life is going to be like? I only just got gout.
+    - I'm 34, just diagnosed, and picturing myself in a wheelchair by 60. What does the future really look like if I take the treatment?
+    - Is gout something you can live with quite happily once it's treated, or does it always hang over you?
+    - Will I still be able to travel, play sport and go out with friends, or does gout take over everything?
+    - I could use some hope. I've had a miserable year of attacks and have just started on allopurinol. Where are most people five years down the line?
+    - What are the chances that I'll be doing well in five years if I stick with my gout treatment?
+    - Does gout always get worse as you age, even with medication?
+    - Has anyone got to the point where they basically forget they have gout?
+    - My grandfather was crippled by gout and I'm terrified of ending up the same way. Are things different for people diagnosed nowadays?
+    - Can you have a good quality of life with gout?
+    - I'm wondering if I'll always be living in fear of the next flare.
+    - I had been looking forward to walking the Camino when I retire, and now I've got gout. Do people with this manage to stay active and well into their seventies, or is it downhill from here?
+    - My boyfriend has been told he has gout at 29 and he's acting like his life is over. Realistically, how much is it going to limit him over the years if he looks after it?
+    - I'm 45 and since the diagnosis I've stopped making plans, because I assume that I'll be laid up half the time from now on. If I do what the doctors say, can I expect a fairly ordinary life?
+    - What can I expect in ten or twenty years with gout?
+    - Any success stories? All I read about gout is doom and gloom.
+    - I have two small children and a physical job, and I need to know whether I can count on being able bodied in the long run with this condition.
+    - Is it realistic to hope for years without an attack and an ordinary life?
+    - I play football, I coach the kids, I like a meal out. How much of that will gout take away from me in the long run?
+    - Realistically, where will I be in five years if I do everything the rheumatologist says?
+    - I'm 36 with two small kids and have just spent a fortnight crawling to the bathroom. I've started allopurinol but I keep picturing decades of this. Honestly, what is life like for people a few years into proper treatment?
+    - Does having gout mean I'll be limited forever in what I can do?
+    - I'm 45 and had planned an active retirement, long distance walks and so on. Should I be lowering my expectations now I have this?
+    - Six months in, my level is finally 5.2 and the flares are fading. I'm almost afraid to hope. If I keep this up, can I expect the next thirty years to be pretty much normal despite having gout?
+    - Everything online makes gout sound like a life sentence of pain and lettuce. Is that how it really turns out for most people?
+    - What does the future look like for someone who takes the allopurinol and keeps their levels down?
+    - Can you lead a normal life with gout?
+    - Diagnosed at 32 and feeling like my life is over. Does it get better?
+    - My father was more or less housebound with gout by 65, and now I've been diagnosed at the same age he was when it started. Is that my future too, or do people who get treated these days do much better?
+    - Can someone with gout expect to feel completely like their old self again eventually?
+    - My fiance has just been told he has gout and I'm wondering what it means for our life together over the next thirty years.
+    - Since the diagnosis I've stopped booking holidays, turned down a walking trip and feel like an old man at 48. Is it realistic to think I'll get back to living the way I did, without planning everything around my foot?
+    - I'd love to hear from people ten or twenty years down the line. Are you still hiking, travelling, doing everything you did before?
+    - any success stories, I only ever read the horror ones about gout
+    - What's the prognosis for gout if it's caught early?
+    - Will I always be living in fear of the next flare?
+    - Will having gout take years off my life?
+    - What is the life expectancy for someone with well controlled gout?
+    - Do people who hit their target number live longer?
+    - I'm 44, can I still expect to reach old age with this?
+    - Does keeping it under control give me a normal life span?
+    - What does it take day to day to live normally with gout?
+    - How will my life look ten years from now if I stick with treatment?
+    - Is the prognosis decent if my heart and kidneys get looked after?
+    - Can you have a long and full life with this condition?
+    - Does treating gout improve survival at all?
+    - My wife worries I won't be around as long because of gout, is she right?
+    - Is my future just pills and blood work, or do things get back to normal?
+    - Any hope of growing old comfortably with gout?
+    - Doctor, I am only 31 and have gout. I am about to marry. Can I lead a normal life, and will it shorten my lifespan?
+    - What is the prognosis for a gout patient on treatment?
+    - Hello, I am 40 and have just learned that gout is for life. What will things be like for me at 60 or 70? Can I still be active?
+    - Can I expect a normal lifespan if I keep it under control?
+    - Is my life over?
+    - Does it shorten your life?
+    - Diagnosed at 34 and spiraling. Will I still be hiking and playing with my kids at 60?
+    - Do you ever get to a point where you just don't think about it any more?
+    - Just got the news and feel like I aged thirty years. Can you have a pretty regular life with this?
+    - People who've had this twenty years, what's your day to day like? Do you still do everything?
+    - I feel so down about this. Can people with gout still work, marry, have kids and be happy?
+    - Is a regular life possible with this disease? I'm low and scared for my future.
+    - Do you manage to hold a career and do ordinary things? Since my diagnosis I am very sad.
+    - Will I ever live like other people again or is it all downhill?
+    - I've been miserable lately and wonder if that feeds the gout. Are you all able to carry on as normal, jobs, relationships?
+    - After ten weeks of pain and three visits to the clinic I am finally about to be put on allopurinol.....please tell me things improve after this.
+    - Having labs tomorrow and then hopefully the daily tablets. This has been the worst summer of my life. Is there light at the end of the tunnel?
+    - My first attack dragged on for ages and I'm worn out. Doctor says long term medicine is next. Will life get back to normal?
+    - Been through so many appointments and pills with this foot......now waiting on a blood test before starting treatment. Is the worst behind me?
+    - I'm just coming out of a horrible long flare and due to start something for uric acid. What does the future look like, does it get easier?
+    - Probably just new diagnosis nerves, but for you old hands, does gout end up controlling everything you do?
+    - Found out last week and I'm a bit overwhelmed. Those who've had it for decades, has it taken over your lives?
+    - I expect everyone feels like this at first, but will I be planning my whole existence around this disease?
+    - Question for the veterans, do you still feel ruled by it, or does life go back to normal?
+    - Freshly diagnosed and all I think about is gout. Long term, how much has it really dictated things for you?
+    - First off, will being on allo let me get back to how things were?
+    - Has allopurinol given you your ordinary life back?
+    - a) Can I expect to do everything I used to once the tablets are working?
+    - From what you've seen, do people on Zyloric live pretty normally?
+    - With allo can I more or less forget I have gout?
+    - Does gout shorten your life even when it's well managed?
+    - If I keep my UA down will I live as long as anyone else?
+    - Also, what's life expectancy like for treated gout, or does it catch up with you in the end?
+    - Can I expect a normal lifespan on allo with good numbers?
+    - Do people with controlled gout still die younger?
+- id: medicine-in-remission-posts
+  entryId: medicine-in-remission
+  messages:
+    - Rheumatologist used the word remission today, three years without a flare and UA around 4.8. Does that mean the allopurinol can go?
+    - At my annual review the consultant said I meet all the criteria for remission, no attacks for four years, no lumps, urate 290. Then she handed me another year's prescription. If the disease is in remission, what are the tablets still for?
+    - Six years attack free, tophi gone and a clear DECT scan. Is there any reason to carry on with febuxostat now there are no crystals left?
+    - Has anyone come off allo after being in remission for years and stayed that way?
+    - I've been in remission for a good seven years and I'm trying to cut down the number of pills I take as I get older. Surely any crystals are long gone by now. What happens to people who come off allopurinol at this stage?
+    - My understanding was that you treat hard until the gout goes into remission and then you can manage with diet. I've now had two clear years at 4.9. Was I wrong to think medication ends once you get there?
+    - Ten years on 300mg and I've forgotten what gout feels like. My new GP says I'm in remission and asked if I want a trial without it. Is that wise?
+    - Can gout stay in remission without drugs once you've been under target for five years or so?
+    - Dad's gout has been dormant since 2015 and he's on so many pills. Does he still need the allopurinol after that long in remission?
+    - Is a drug holiday an option once gout is officially in remission?
+    - My notes say gout in remission, continue ULT. Those two seem to contradict each other. Why continue?
+    - My rheumatologist says I'm officially in remission. Does that mean the allopurinol can go?
+    - Do people in gout remission still take their tablets?
+    - Seven years without a flare, UA always under 5 and the tophi long gone. At this stage is the medication still doing anything? I'd say that I'm well and truly in remission, but I still take 300mg daily.
+    - The follow up DECT shows no crystals left at all. If I'm in remission and clear, why would I need to stay on febuxostat? It's been four years since my last attack and the copay isn't small.
+    - Is drug free remission a thing with gout, like it can be with some other kinds of arthritis?
+    - I've ticked all three remission boxes for over a year now. What happens with treatment from here, same pills forever or is there a step down?
+    - Has anyone reached remission and then been taken off their meds by the doctor? I'm at five years clear and my review is next month. I've been on allopurinol the whole time with levels around 300.
+    - Dad hasn't had gout since 2009 and his new GP calls it remission and is questioning whether he needs allopurinol. What does the evidence say?
+    - If remission means the disease is inactive, it seems odd to keep medicating it. Is it only the drug that's keeping me there? I've had no gout and no tophi for three years on allopurinol.
+    - Once you're in remission is maintenance allo compulsory or optional?
+    - After a decade of perfect numbers and zero attacks I consider myself in remission. Could I stop the medicine and just test every six months?
+    - Doctor says I'm in remission, could I take a break from the tablets?
+    - Five years of good numbers and no attacks, is the pill still necessary?
+    - What happened to people who quit after five or more years of treatment?
+    - Does remission mean I can cut down my allopurinol?
+    - I came off my pills in remission and six months on I'm fine, does that prove anything?
+    - If we trial a drug holiday during remission, what blood tests should I get?
+    - How soon does gout return when people in remission stop their meds?
+    - Seven years symptom free on febuxostat, am I done with it yet?
+    - Will my level creep back if I stop after a decade of remission?
+    - Why keep prescribing it when my gout is officially in remission?
+    - Could it relapse years later if I drop treatment now that I'm in remission?
+    - Is weaning off an option after many years of being in the clear?
+    - My rheumatologist used the word remission but renewed the prescription, how come?
+    - Two years of remission according to my specialist. Does anybody get to drop the meds at that point?
+    - In remission, still need pills?
+    - Rheumatologist used the word remission today but kept me on the same dose. Why?
+    - If I'm officially in remission, what's the tablet still doing for me?
+    - Suppose in a few years every last crystal has dissolved, can I take a break from allo or at least halve it?
+    - Once I'm totally cleared out and flare free, is the pill still needed?
+    - Imagine a scan shows no deposits left after a decade. Could I come off it for some time then?
+    - Down the line when the gout's been gone for years, do people get to pause or cut back?
+    - If the tank is empty eventually, wouldn't it take ages to refill, so I could have years off the meds?
+    - Has anyone conquered this and come off allo for good? What did you do?
+    - Any stories of being gout free and medication free?
+    - Would love to hear from people who got to ditch the pills and stayed well...how?
+    - Did somebody here kick gout and quit their tablets successfully?
+    - Is there anyone who no longer needs the meds after years clear?
+- id: travel-posts
+  entryId: travel
+  messages:
+    - Off to Greece for a fortnight, first trip since being diagnosed. Any tips for going on holiday with gout?
+    - Flying to Australia next month and dreading a flare on the plane. How should I prepare?
+    - We have a two week cruise booked with all the food and drink that goes with it, and I had an attack on the last one. I take allopurinol daily. What should I pack and do differently this time?
+    - Can I take my allopurinol and colchicine through airport security in hand luggage?
+    - Why do I always get gout on vacation, and how do I stop it happening?
+    - I want to make up a little bag that lives in my suitcase. What should be in a gout travel kit?
+    - I'm going trekking in Nepal for three weeks, days away from any doctor. My gout is mostly quiet but I'd hate to be caught out. What would you ask the GP for before leaving?
+    - Twice now I've landed in the States and been limping by the next morning. I've another work trip in May, eleven hours in economy. Do long haul flights set off gout, and how can I prepare?
+    - How do I handle my daily gout pill when crossing eight time zones?
+    - I travel for work every week, hotels and client dinners. How do others keep gout in check on the road?
+    - Backpacking round South East Asia for six months and need to sort out my gout meds. Should I take the whole supply with me, and do I need a doctor's letter or the original boxes for customs?
+    - What do I do if I get an attack while abroad and don't speak the language?
+    - Driving across the country next week, ten hours a day. Any gout precautions for a road trip?
+    - Is it wise to book an overseas trip when I've only just started gout treatment?
+    - My husband is nervous about our anniversary trip to Italy because gout ruined our last holiday. There will be a lot of walking and eating. How can we plan so that he's covered if it strikes out there?
+    - Should I bring steroids along just in case when I go to Mexico?
+    - Going on Hajj this year and I have gout. What should I take with me?
+    - Worried about my luggage getting lost with my febuxostat in it. How much spare should I carry when I travel?
+    - I work offshore, four weeks at a time, and fly out to the rig on Monday. It's my first trip away since being diagnosed with gout. What do I need to have with me while I'm gone?
+    - Is it ok to fly at the tail end of a flare? Wondering about the foot swelling on the plane.
+    - Can I take colchicine and allopurinol through airport security in a pill organiser or do they need the original boxes?
+    - My job has me in hotels and airports three weeks out of four, and the gout is always worse on the road. How do other frequent travellers cope?
+    - I've got a stag weekend in Prague followed straight away by a family week in Spain, with airports, late nights and restaurant food throughout. Any advice from seasoned gouty travellers on getting through a trip like that in one piece?
+    - I'm doing Hajj this year with lots of walking and heat, far from my own doctor. What should I take with me for my gout?
+    - We're off to Vietnam for three weeks in April, lots of moving about, heat and unfamiliar food. I'm on 200mg allo and last flared in November. What would you take and do to keep gout from wrecking the trip?
+    - 14 hour flight to Singapore next week, any tips for keeping the gout quiet on the way?
+    - We've booked an all inclusive in Mexico and my husband had an attack last month. What precautions can we take so it doesn't ruin the holiday?
+    - What would you do to be ready for gout striking in a country where you don't speak the language? I'm away for three weeks in rural Italy.
+    - Backpacking for six months, how do I manage supplies of my gout tablets for that long?
+    - Should I ask my GP for an emergency pack of prednisone to carry abroad, just in case my foot goes?
+    - I'm trekking in Nepal for a month, days from any doctor. How should a gout sufferer prepare?
+    - I've flared on each of my last three holidays. What do you do differently when you're away to stop it happening?
+    - When I cross eight time zones do I take my allo on home time or local time?
+    - Long road trip coming up, ten hours a day in the car. Anything I should do to avoid setting off my gout?
+    - My parents are coming over from India for two months and Dad has gout. How much of his medicine should he bring, does it need to be in the original packets, and what else should he have with him in case?
+    - I'm going on a sailing trip where we'll be five days from any port, and the skipper wants to know my plan if the gout strikes. I have allopurinol and some old naproxen. What should I sort out before leaving?
+    - Twice now I've stepped off a long haul flight and been hobbling within a day, and I have to go to Sydney for work next month. Is there a routine people with gout follow before and during flying?
+    - Going to Japan, do I need a doctor's letter to bring my gout medication in?
+    - Should I start allopurinol before my vacation or wait until I'm home?
+    - Can I take colchicine every day on my cruise just in case?
+    - What do I do if an attack hits while I'm abroad?
+    - Flying to Spain in two weeks, bad time to begin the daily tablets?
+    - Does the care plan open with no internet when I'm camping?
+    - Which symptoms would mean finding a hospital while on holiday overseas?
+    - Is a preventive pill a good idea for a long haul trip?
+    - How should I handle a flare in a hotel far from my doctor?
+    - Worried about ruining our honeymoon with an attack, how do I plan for it?
+    - What warning signs should I know about after a long flight with gout?
+    - I'm backpacking for a month, how much spare medication should I bring?
+    - Does my gout medication go in hand luggage or the suitcase?
+    - Business trip coming up and I've just been prescribed allopurinol, how should I time it?
+    - Hello, I am 65 with gout and have a 14 hour flight and a three week tour coming up. What precautions and medicines should I carry?
+    - Going on a cruise next month, how to avoid gout trouble?
+    - Doctor, I am going for pilgrimage with long bus journeys and much walking. I am 63 with gout. How can I avoid an attack while away from home?
+    - Two weeks in Japan coming up and I'm terrified of flaring over there. How do you prepare?
+    - Why do I always get one on vacation, and what should I pack?
+    - Fourteen hour flight next month. Do long plane rides set it off, and how do you handle that?
+    - Do you keep your meds in the original bottles going through customs, and bring extra?
+    - Road trip precautions?
+    - Going trekking somewhere with no pharmacies for three weeks. How should I plan for a possible attack?
+    - Flared on day two of my last three holidays. What is it about traveling and how do I stop it?
+    - Off abroad for a month. Are prednisone and ibuprofen enough to bring in case of a flare, or should I get something else?
+    - 2. What meds should I pack for a cruise in case gout strikes?
+    - Going backpacking with only colchicine as backup. Anything more to request from the GP before I fly?
+    - What do you take with you on holiday so you're covered for an attack?
+    - I'll be working overseas far from a pharmacy, which gout prescriptions should I sort out beforehand?
+    - Off on a cruise for ten days next month and dreading a flare on board, could I take a colchicine every day as insurance while away?
+    - We fly to Spain in June for a fortnight. Would it be alright to use colchicine morning and night just for the holiday so it doesn't get ruined?
+    - Got a work trip overseas coming up and can't afford to be laid up, should I pop preventive colcrys for the duration?
+    - Honeymoon is in three weeks, long flight and lots of eating out. Is daily colchicine for the trip a sensible precaution?
+    - Going abroad to see family at Christmas, what can I take while I'm out there to make sure gout stays away, colchicine maybe?
+    - Nervous that my first really bad flare will strike halfway through a five day trek. How do I prepare?
+    - Going camping miles from anywhere and scared of being stranded with gout. Any tips on what to bring?
+    - If you've read this far, thanks. What can I do so an attack doesn't catch me on the trail?
+    - Walking the Camino soon and dreading my toe going in the middle of nowhere. Suggestions?
+    - I've only had mild ones but what if the big one comes on our backpacking trip, how do I cover myself?
+    - Took allo for a couple of months around a cruise and loved not worrying about a flare at sea. Anyone else feel that way?
+    - It was such a relief being on the tablets during my trip to Italy, felt protected. Is that how others see it?
+    - Having allopurinol in my system on vacation gave me real peace of mind even though I'd only just begun. Thoughts?
+    - Started a month before flying to Thailand and had no gout the whole time, reassuring. Do people rely on it for travel?
+    - For me the best thing about the meds is going abroad without fear of an attack. Your views?
+    - Or is it wiser to leave the allo until I'm home from Vietnam?
+    - Off trekking in Peru next month, begin allopurinol before or after?
+    - Should I put off the new tablets till my cruise is over?
+    - In that case do I wait until after the holiday to start?
+    - Going abroad for six weeks, bad time to commence allopurinol?
+- id: flare-after-quiet-spell-posts
+  entryId: flare-after-quiet-spell
+  messages:
+    - Why would gout show up again out of the blue when I've had none since before the pandemic?
+    - I honestly thought I'd beaten gout, nothing since 2018, and this morning the toe is up like a beacon. I can't think of anything I've done differently.
+    - I've been on the same allopurinol for a decade with no trouble at all and out of nowhere I've had a flare. The only new thing is a blood pressure tablet. What would make it return after so long?
+    - I had a run of attacks in my forties, changed a few things, and then had nine clear years. Last week it came back in the same toe as though it had never been away. What would cause that now?
+    - First flare in five years, does this mean I'm back to square one?
+    - Had one attack at 40, forgot all about it, and now at 55 it has struck again. What brings it back after such a gap?
+    - Has anyone had a surprise attack after a really long clear run?
+    - Dad hadn't had gout since before he retired, and then after a stomach bug last week his foot swelled up just like the old days. Why would it reappear after twelve years, and does he need tests?
+    - After six years on allo without so much as a twinge I've suddenly had a flare, so has something changed in me?
+    - I'm wondering if my kidneys are slipping, because the gout has come back after being quiet for ages.
+    - Is one flare after four years of nothing a blip or a warning?
+    - I was so proud of my six year streak and it ended on Tuesday. Same pills, same weight, same habits as far as I know. Should I be getting something checked?
+    - How can I get an attack when I've been free of them for so many years?
+    - Gout has returned after a long remission and I don't understand it.
+    - Eight years without a twinge and suddenly my toe has gone off again. Why now?
+    - I thought I'd grown out of gout, last attack was in 2016. What would make it come back?
+    - My husband's gout has been dormant since before we retired and this weekend it returned with a vengeance. Is it normal for it to reappear after so long?
+    - Three good years and then a flare, I'm gutted. Am I back at square one?
+    - After five quiet years I've had an attack, a month after starting new heart tablets and getting slack with my routine. Should I get checked or write it off as a one off?
+    - Why would well controlled gout suddenly wake up?
+    - I'd honestly forgotten I had gout, it's been that many years. Woke up today with the old familiar pain. What brings it back after such a gap?
+    - Has anyone gone years with no attacks and then been hit by one for no obvious reason?
+    - My diet kept it away for seven years and I'm still eating the same, but it has just returned. What's different, is it age?
+    - Long stretch of nothing, at least four years, and now a surprise flare in the same joint. Do I need a fresh blood test?
+    - I had a couple of attacks in my forties, lost some weight, and then nothing for twelve years, so I assumed it was behind me. Last Thursday it came back in the very same toe. Why would it return after all that time?
+    - I've taken the same allopurinol since 2017 and honestly hadn't thought about gout in years, until I woke up with it in my knee on holiday. I may have missed a few tablets. How can it come back so suddenly after so long?
+    - Mum went nine years without a flare and has just had a bad one, a few weeks after a spell in hospital where they changed some of her pills. She's very down about it. What tends to bring gout back after a long break?
+    - I was so proud of my four year streak with no attacks, and it ended this weekend for no reason I can find. Same food, same tablets, same weight. Does one flare after that long mean something has changed and I need reviewing?
+    - Eight years with nothing and now it's back, were the crystals there all along?
+    - Can crystals lie dormant for a decade and then act up?
+    - First attack since 2016, which tests should I book?
+    - I thought I'd beaten this years ago, why has it returned?
+    - Am I back to square one after breaking a four year streak?
+    - Should my kidneys be checked since gout reappeared after such a long gap?
+    - Could a new water pill explain my first flare in six years?
+    - Had one attack in my thirties and the next at fifty, why so far apart?
+    - Was it quietly building up during all those pain free years?
+    - After ages of peace on my tablets I got hit again, has my level climbed?
+    - Gout woke up after a very long break, what should I tell the doctor?
+    - Would being ill last month bring it back after five clear years?
+    - How can it just resurface when I've been fine for so long?
+    - Hello doctor, I had gout in 2012 and then nothing at all. Last week it suddenly came back in the same toe. I am 63 now. Why after so many years?
+    - Sir, for five years I was totally free without any medicine and thought it was finished. Now again attack has come. What could be the reason?
+    - Hello, my husband went nine years without gout and woke up with it again on Tuesday. He is 68. What would make it return after so long?
+    - Four years without a peep and no changes in my life, so why has it come back this week?
+    - Back after seven years
+    - Thought I'd beaten it, nothing since 2019, and out of the blue it's back. Why now?
+    - Had one at 30, nothing for twelve years, and now this. What woke it up?
+    - Five peaceful years and I honestly forgot I had it, until this morning. How does it just reappear?
+    - Eight years attack free on allo, then one stag do and a few missed pills and I'm flaring. How can it happen that quickly?
+    - If the crystals were supposedly long gone, why would a single boozy week off my tablets bring gout straight back?
+    - I don't understand how someone well controlled for ages can get hit after just a short lapse.
+    - Good levels since 2015 and no trouble. Forgot my meds on a trip, ate badly and bang. Where did it come from so fast?
+    - How does one bad weekend undo years of being under target?
+- id: staying-well-posts
+  entryId: staying-well
+  messages:
+    - My gout is finally under control. How do I keep it that way?
+    - Eighteen months with no attacks and my UA is 5.1. What should I keep doing so it never comes back?
+    - The rheumatologist has discharged me back to the GP now that I'm stable. I'm nervous about slipping without anyone keeping an eye on me. What does good maintenance look like year to year?
+    - It has been two years since my last attack and I can feel myself getting sloppy about it all. I really don't want to end up back where I was. What are the essentials for keeping gout away permanently?
+    - Now that everything's stable, what do I need to keep up so that the gout stays gone?
+    - For those who haven't had an attack in years, what's the secret?
+    - I've worked hard to get to this point, down 20 pounds, on 300mg, no pain since last spring, and I don't want to get complacent. What are the few things that matter most for staying clear?
+    - How do I avoid a relapse now my gout has settled down?
+    - Is there a yearly checklist for keeping well controlled gout in its box?
+    - I'm in a good place with my gout and I never want to go back there. Any advice for making it last?
+    - I've finally gone a full year without an attack and my UA is 5.2. What do I need to keep doing so it stays this way?
+    - How do I make sure the gout never returns?
+    - For those of you who've been flare free for years, what's your routine? I'm newly under control and terrified of slipping back. It took eighteen months and 400mg of allo to get here.
+    - Rheumatology has discharged me back to the GP as I'm stable on 300mg. What does good maintenance look like from here on? I don't want to undo two years of work and have the gout come back.
+    - Now that the crystals are supposedly gone, what are the key habits for staying gout free for the long haul?
+    - What made the biggest difference in keeping your gout away for good?
+    - I've got it beaten for now, level at target and no pain since last spring. I know I get complacent, so what are the things I mustn't let slide?
+    - Husband is doing really well after two awful years. Beyond his daily tablet, is there anything we should do to keep it from creeping back? His uric acid is 5.0 and he hasn't had gout since last summer.
+    - Any long term tips for staying on top of gout once it's controlled?
+    - I'm in a good place with my gout and want a simple checklist for the next twenty years, pills, tests, drink, whatever matters. I'm 50 now and never want to see another attack.
+    - I'm finally doing well, how do I keep it that way?
+    - What's the maintenance routine once gout is under control?
+    - Things have been calm for a year, what should I keep up?
+    - How do I make sure this never comes back now I'm stable?
+    - No attacks lately and no daily pill, what keeps it away for good?
+    - Big wedding next month and I've been doing great, how do I stay that way?
+    - What habits stop a relapse over the long haul?
+    - Now that I'm at goal, is a yearly test and my pill all I need?
+    - Give me a checklist for staying gout free long term
+    - To stay well, should I get every new prescription checked?
+    - What should I do each year so gout doesn't return?
+    - How do people keep it from creeping back once it's settled?
+    - I want to protect the progress I've made, what matters most?
+    - Doctor, I have been free of attacks for two years on treatment and I am very happy. I am 59. What should I keep doing so that it stays this way?
+    - Finally stable, how to stay here?
+    - Got a whole year without an attack. What should I keep doing so it stays that way?
+    - Things are finally under control. What's the maintenance routine so I don't slide back?
+    - What one thing turned your gout around?
+    - Biggest difference maker for your gout?
+    - What finally worked for you lot?
+    - Your best ever move against gout?
+    - What was the breakthrough that kept it away?

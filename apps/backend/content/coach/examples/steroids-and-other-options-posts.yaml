@@ -1,0 +1,873 @@
+- id: steroids-for-flare-posts
+  entryId: steroids-for-flare
+  messages:
+    - The walk in doctor gave me prednisone for my gout instead of the usual anti inflammatory. Is that a normal treatment?
+    - Do steroids work well for gout attacks? I've been offered a short course.
+    - I've been handed a Medrol dose pack for my swollen ankle and I always thought steroids were for asthma. What do they do for gout?
+    - Prednisolone cleared my last flare like magic. Does it get rid of the crystals too, and is it ok to ask for it each time?
+    - Is prednisone a last resort for gout or can it be the first thing they try? I'm a bit wary of the word steroid.
+    - Has anyone been given dexamethasone tablets for a flare, and did they help?
+    - Urgent care gave me prednisone for my gout, is that a normal treatment?
+    - I thought prednisolone was for asthma. Why has the GP prescribed it for my swollen toe?
+    - A Medrol pack cleared my last flare in a day. Is it fine to ask for steroids each time, and do they do anything about the crystals?
+    - Never had steroids before and I'm a bit wary. How do they help with gout and is there anything I should tell the doctor first?
+    - I've always been given naproxen for attacks, but this time a different doctor went straight to prednisolone and I was a bit taken aback, as steroids sound so serious. Are they a standard choice for gout or a last resort?
+    - My friend keeps a course of prednisone at home and says it stops his gout dead within hours, better than anything else. I've never been offered it. How do steroids work on a flare, and can anyone have them?
+    - Is prednisone a last resort or a normal first option for gout?
+    - Does prednisolone work as well as naproxen for an attack?
+    - Urgent care went straight to steroids for my toe, is that standard?
+    - Will prednisone get rid of the crystals or only calm things down?
+    - What should my doctor know before putting me on steroids?
+    - I was handed a steroid pack for my ankle, what does it do?
+    - Are oral steroids any good for gout attacks?
+    - Why would a GP choose prednisolone for a flare?
+    - Is it okay to rely on prednisone whenever gout hits?
+    - Do steroids for gout come as tablets or only as injections?
+    - Tell me the basics about treating an attack with corticosteroids
+    - Is there a trial showing steroids actually ease gout pain?
+    - Prednisone works wonders on my flares, but is it fixing anything?
+    - Doctor, I was given prednisolone for five days for gout. I am 46 and afraid of steroids. Is it a normal treatment for this?
+    - Hi, my husband got a Medrol pack for his swollen ankle. How does that help gout, and is it a last resort?
+    - Sir, only Wysolone gives me relief in attacks. Is it okay to use it for gout?
+    - Does prednisone work for a gout flare?
+    - Hello doctor, I cannot use ibuprofen, so I was prescribed prednisone for this attack. I am 65 and have never had steroids. Are they really meant for gout?
+    - Sir, doctor has given Defcort for my gout swelling as painkillers did not suit. I am 52. Why is a steroid used, and will it clear the attack?
+    - Hi, the urgent care gave my father prednisone instead of his usual gout pills. He is 72. Is that a proper treatment for an attack?
+    - Prednisone is a miracle
+    - Steroids for an attack?
+    - Urgent care gave me a Medrol dose pack instead of colchicine. Is that normal for this?
+    - Should I ask for pred next time? Everyone here raves about it
+    - First time on prednisone for this and I could walk in hours. Why isn't it what they give everybody?
+    - Prednisolone for my foot?
+    - Do steroids actually end the attack or just hide it for a week?
+    - Is prednisone a last resort kind of thing or can I ask for it straight away when I flare?
+    - will steroids help gout
+    - prednisolone for gout attack
+    - is prednisone good for a gout flare
+    - medrol dose pack gout relief
+    - do steroid tablets work on gout pain
+- id: steroid-side-effects-posts
+  entryId: steroid-side-effects
+  messages:
+    - I was given 40mg of prednisone for five days for gout, and I've been wide awake at 3am cleaning the kitchen and eating everything in sight. Is this what steroids do, and what else might I notice?
+    - I've been given five days of prednisolone for my knee and I'm nervous. What side effects should I expect from such a short burst?
+    - Day three of the steroid pack and the toe is much better, but I'm starving all the time, jittery and snapping at everyone. Is that the tablets and will it stop when I finish?
+    - Will a week of steroids for a flare make me put on weight?
+    - Has anyone had heartburn and a flushed face from a Medrol dose pack for gout?
+    - How bad for you is a short course of prednisone once or twice a year for attacks?
+    - Day three of prednisone for my toe and I can't sleep and want to eat everything in the house. Is that the pills?
+    - What side effects should I expect from five days of prednisolone?
+    - The Medrol pack fixed my gout but I feel wired, flushed and snappy with everyone. Will this go once I finish it?
+    - I've been given 30mg of steroids for a flare and I'm worried about weight gain and moon face. Does that happen on such a short course?
+    - The prednisone has worked wonders on my foot but I was up cleaning the kitchen at three this morning, I'm ravenous, and my face is red. I have three more days at 40mg. Are these normal effects and will they stop when I do?
+    - Terrible indigestion and night sweats since starting the steroid tablets for my knee on Monday. Anyone else get this, and does taking them earlier help?
+    - Can prednisone make me irritable and snappy?
+    - Do repeated steroid courses thin your bones?
+    - I've had five rounds of prednisone this year, is that harmful?
+    - Could steroids for gout give me cataracts?
+    - Will I put on weight from prednisolone?
+    - My moods are all over the place since starting the steroid pack
+    - Does the wired feeling go away when the prednisone is finished?
+    - Can a week of steroids make someone depressed?
+    - What are the long term risks of taking prednisone for every attack?
+    - Is osteoporosis a worry with frequent steroid bursts?
+    - Starving all day and awake all night on prednisolone, will it pass?
+    - Which steroid reactions are serious enough to get help for?
+    - My husband gets very moody on his gout steroids, is that a known effect?
+    - Hello, on day three of prednisone for gout I cannot sleep, am hungry all the time and snapping at my family. Will this wear off?
+    - Doctor, I have needed steroid tablets four times this year for attacks. I am 58. What harm can they do?
+    - Is a week of prednisolone going to cause weight gain?
+    - Doctor, my mother's face is puffy and she is restless at night after a steroid course for gout. She is 68. Are these side effects temporary?
+    - Prednisone insomnia
+    - Does a week of steroids a few times a year do any lasting harm to your bones or anything?
+    - Prednisone fixed the foot but I'm up at 4am cleaning and snapping at everyone. Normal?
+    - I've had five rounds of steroids this year. How bad is that for me?
+    - Face is puffy and I'm raging at everything on day four of pred. Does it go when I finish?
+- id: steroid-schedule-posts
+  entryId: steroid-schedule
+  messages:
+    - I was given 40mg of prednisone for five days and then nothing. Is it okay to just stop dead or should I step down?
+    - What's the usual prednisone dose for a gout attack?
+    - Pain was gone after two days of prednisolone. Do I have to finish the other three days?
+    - The label says six 5mg tablets daily. Do I take them all together in the morning or spread them out through the day?
+    - Last time I had a 12 day taper and this time the urgent care gave me a flat 20mg for four days. Which is the right way to do steroids for gout?
+    - The doctor said something about taking eight tablets for a few days and then reducing, but the box only says as directed and I was in too much pain to take it in. It's 5mg prednisolone for gout in my knee. How is it usually scheduled?
+    - I've ended up on prednisone for nearly five weeks with back to back attacks. How slowly do I need to come off it?
+    - Picked up my Medrol dose pack at 4pm and day one says six pills starting at breakfast. How do I take them for this flare?
+    - I'm on the last day of a week of 30mg prednisone and the flare has gone. My neighbour says you must never stop steroids suddenly, but I wasn't given any smaller doses to wean off with. Do I need a taper after just seven days?
+    - I have some 20mg prednisone the doctor gave me to keep for attacks but I've lost the instructions. What sort of schedule is normal?
+    - I've been given 40mg prednisone for five days with no taper. Is it ok to just stop dead after that?
+    - Toe feels completely better after two days of steroids. Do I need to finish the rest of the course?
+    - Do I take all six prednisolone tablets at once in the morning or spread them through the day?
+    - Last time I had a 12 day step down and this time it's 20mg for three days. Is that long enough to clear a gout attack?
+    - I picked up the methylprednisolone dose pack at 5pm. Do I take the whole first day's pills tonight or start tomorrow?
+    - Is 10mg of prednisone too low to do anything for a flare?
+    - How many days of steroids does a gout attack normally need?
+    - I've been prescribed 30mg of prednisolone daily for five days for my ankle, and then nothing. When my wife had steroids for her chest she had to come down slowly. Don't I need to taper off as well?
+    - The bottle just says take as directed and has twenty 10mg prednisone tablets in it. I think the urgent care doctor said four a day and then fewer, but I was in too much pain to listen. What's the usual schedule for gout?
+    - I'm on day three of a six day steroid pack and the toe feels completely normal, but I'm not sleeping and would love to stop. Is it alright to leave the last few days or do I have to complete it?
+    - Forgot this morning's prednisone, should I double up tomorrow?
+    - Does a five day steroid course need tapering?
+    - My foot is better on day three, can I quit the prednisolone early?
+    - Been on prednisone for six weeks, can I just stop?
+    - What does it mean to taper steroids?
+    - Is it okay to stay on a little prednisone every day?
+    - Who decides whether I wean off the steroid gradually?
+    - I missed a day of my steroid pack, now what?
+    - Why does my prednisone go down by a tablet every few days?
+    - Should prednisolone be taken with breakfast or at bedtime?
+    - Is stopping steroids suddenly dangerous after months on them?
+    - They gave me no step down, just seven days of prednisone, is that right?
+    - How many days does a steroid course for gout normally run?
+    - Sir, I am on prednisolone 30 mg for five days for gout. Can I stop directly after that or should it be reduced slowly?
+    - Hi, I have a bottle of 10 mg prednisone for flares but lost the instructions. How many a day, and for how long?
+    - My toe is better, must I finish the steroid taper?
+    - Hello, I have prednisone 20 mg tablets for my gout and the directions have rubbed off. I am 61. What is the usual schedule?
+    - Is it better to take all the day's prednisone in the morning or spread it out like the pack says?
+    - Taper needed after five days?
+    - Pain vanished on day two of prednisone, do I have to finish the pack?
+    - What pred dose and how many days do you guys usually get?
+    - Was given 40mg of pred for five days with no step down. Is it okay to stop dead like that?
+    - Pred taper, how does it go?
+    - Forgot today's prednisone until dinner. Take it now or double up tomorrow morning?
+    - My attacks come without warning so I've been kept on 10mg of pred daily along with my other gout pill. Is that much okay to stay on?
+    - I take a steroid every morning to hold the gout off, going on five months now. Is this dose harmful?
+    - Doc has me on 40 mg prednisone plus colchicine because I flare so easily. That seems a lot, is it safe?
+    - How much prednisolone is too much? I seem to need some every day or the gout comes straight back.
+    - Because nothing I eat explains my flares I was told to take prednisone continuously. Should the quantity worry me?
+    - What do people mean by tapering the pred?
+    - Sorry, what's a steroid taper??
+    - How does that step down prednisone thing work?
+    - You mentioned weaning off prednisolone, what's that about?
+    - What is a tapered dose pack exactly?
+    - Do I need to wean off 5 days of pred?
+    - Steroid script doesn't mention stepping down?
+    - Prednisolone for a week then just stop?
+    - No taper on my prednisone label, is that right?
+    - Can you quit prednisone cold after a flare course?
+- id: steroid-injection-posts
+  entryId: steroid-injection
+  messages:
+    - I get them in my shoulder and they work wonders, so can I get a cortisone shot for a gout attack?
+    - The podiatrist offered to inject steroid straight into my toe joint. Does it work well for gout?
+    - My knee is the only joint affected and pills upset my stomach. A friend got a jab in the backside at urgent care and was walking next day. Is that something I could ask for, and is it better in the joint or the muscle?
+    - How does a Kenalog injection compare with prednisone tablets for a flare?
+    - Is a steroid shot into a gouty ankle very painful, and is it safe?
+    - I have to be on my feet for my daughter's wedding on Saturday and the gout has just started. Would a doctor give me a Depo-Medrol injection to knock it down?
+    - Can they just inject cortisone straight into the toe to stop a gout attack?
+    - My knee is huge and the tablets upset my stomach. The doctor has offered a steroid jab into the joint. Does it work well and is it worth the needle?
+    - Urgent care gave my friend a shot in the backside for his gout and he was walking next day. What was that and can I ask for one?
+    - I've had gout in my ankle for six days and the GP has offered to put a steroid injection straight into it tomorrow. The thought of a needle in that joint makes me feel faint. Does it work well enough to be worth it?
+    - I fly on Friday and my ankle is in full flare. Would a Depo-Medrone injection be an option instead of a week of pills?
+    - Is a steroid shot for gout better given in the joint itself or in the muscle?
+    - Do they numb the joint when they give a cortisone shot?
+    - How long should I rest after a steroid injection in my knee?
+    - How many cortisone shots a year are safe for gout?
+    - Can a joint injection cause an infection?
+    - Does a cortisone jab get rid of the crystals?
+    - Could I just get a shot each time instead of daily pills?
+    - What should I watch for in the days after my toe is injected?
+    - Is there anesthetic mixed in with the steroid shot?
+    - Can I go back to work straight after a cortisone injection?
+    - What are the risks of having steroid put into the ankle?
+    - Is an injection in the muscle an option for an attack?
+    - Only one joint is bad, would a needle right into it work?
+    - How soon can I have a second steroid jab?
+    - Doctor, orthopedic is suggesting cortisone injection into my knee for gout. I am 55. Is it advisable and how fast does it act?
+    - Hello, tablets upset my stomach. Last time a shot in the hip cleared my attack in a day. Can I ask for that each time?
+    - Is there an injection for severe gout pain?
+    - Sir, my ankle has gout for one week and the doctor offers to inject steroid directly in the joint. I am 47. Is it painful, and is there any risk?
+    - Would a cortisone shot end this gout attack faster?
+    - How long does a cortisone injection keep the gout away for, and is it worth the needle?
+    - Cortisone shot in the toe?
+    - Anyone had the steroid jab straight into the knee? Does it hurt and how quick is it?
+    - Can I just walk in and get the shot in the butt to end this?
+    - Podiatrist offered to inject the joint. Is that better than the pills, and how often can you get one?
+    - intramuscular shot for gout
+    - gout injection in the buttock
+    - what shot do they give for gout attack
+    - im steroid for gout flare
+    - jab for gout pain name
+    - Is there a shot you can get for gout?
+    - Can they inject something to treat this?
+    - Do cortisone jabs work on gout?
+    - Are any gout treatments given by needle instead of pills?
+    - What injectable options exist for gout?
+- id: steroids-and-diabetes-posts
+  entryId: steroids-and-diabetes
+  messages:
+    - I have type 1 and use a pump, and the doctor wants to give me a short course of prednisolone for a gout flare in my knee. What is that likely to do to my glucose and how should I prepare?
+    - My sugars have gone from 130 to 260 since I started the steroids for my foot. Is that expected?
+    - The walk in doctor gave me prednisolone for gout and I forgot to mention that I'm on insulin. I haven't taken any yet. Do I need to do anything differently or check my glucose more often?
+    - Will a cortisone shot in my gouty knee mess up my blood sugar?
+    - Mum is diabetic and can't have anti inflammatories, so they want to use steroids for her flare. How risky is that?
+    - Would five days of pred for gout ruin my diabetes control?
+    - I'm type 2 on metformin and have been prescribed prednisone for my gout. What's it going to do to my sugars?
+    - Glucose has been running around 230 since starting steroids for this flare, normally I'm 120. Is that expected?
+    - Can diabetics take prednisolone for a gout attack?
+    - My husband is on insulin and the out of hours doctor gave him a steroid course for his foot without asking about it. Should he be testing more often?
+    - A1c is 7.8 and I can't have NSAIDs. The rheumy suggests a cortisone shot or a Medrol pack for flares, but I'm worried about my diabetes.
+    - I'm a type 2 on gliclazide and Ozempic with pretty good control, and the only thing the doctor will give me for this gout attack is prednisone. Last time I had steroids my readings went through the roof. Is it safe, and what should I watch?
+    - Will my blood sugar come back down after the prednisone ends?
+    - Does a cortisone shot spike glucose the way the pills do?
+    - Should I increase my insulin while on steroids for gout?
+    - I'm diabetic, what signs show that prednisolone is pushing my sugar too high?
+    - Can I take extra metformin to offset the steroid?
+    - How often should I prick my finger during a prednisone course?
+    - Is thirst and peeing a lot on steroids a sugar thing?
+    - Type 2 here, is a steroid injection any safer for my readings?
+    - How long do glucose levels stay raised after a steroid pack?
+    - Would blurry vision on prednisone matter for someone with diabetes?
+    - My sugars already run high, should I accept steroids for this attack?
+    - As a diabetic would colchicine be better than prednisolone?
+    - Is the jump in my glucose from steroids permanent?
+    - Hi, I am type 2 diabetic on metformin and was given prednisone for gout. My sugar is now 260. I am 60. What should I do?
+    - Can my diabetic mother take steroid tablets for her gout attack?
+    - Doctor, my father is on insulin and has been given methylprednisolone for gout. He is 69. Will it disturb his sugar, and what care should we take?
+    - Pred spiking my sugars
+    - Type 2 here, is a prednisone burst going to send my glucose through the roof?
+    - My glucose hit 250 after the steroid shot for my toe. How long does that last?
+- id: flare-returns-after-steroids-posts
+  entryId: flare-returns-after-steroids
+  messages:
+    - Prednisone cleared it in two days, but 48 hours after the last pill the toe is right back where it was. What now? It was a five day course for gout, 40mg.
+    - Is a rebound attack normal after a Medrol dose pack?
+    - Each time I taper below 10mg the gout comes back. This is my third course since August and I don't know how to get off the merry go round.
+    - I finished five days of prednisolone on Sunday and my ankle is swelling up again. I've got some left from last year, should I just start another round?
+    - The cortisone shot gave me a lovely week and now the knee is flaring again. Does that mean it only masked it?
+    - Why does my gout return as soon as the steroids stop?
+    - Has anyone had the pain creep back on the last day of their steroid taper? Wondering if the course was too short and whether to ring the doctor.
+    - The prednisone worked like magic, 40mg for five days and I was walking the dog by day two. Took the last one Friday and this morning the same joint is hot and swelling again. Do I need another course or something different?
+    - Finished five days of prednisone on Sunday feeling brilliant, and by Wednesday the toe is right back where it started. What now?
+    - This is the second time a steroid pack has cleared my knee only for the gout to return within a week of finishing. The doctor seems reluctant to give me a third. Why won't it stay gone and what should I ask for?
+    - Is rebound gout after a Medrol pack common?
+    - I've got six prednisolone left over and the gout has crept back two days after the course ended. Should I just start them again?
+    - Every time I taper below 10mg the ankle flares again. This is my third round of pred since August. How do I get out of this loop?
+    - Was my course too short? Three days of 40mg, pain vanished, and 48 hours after the last pill I'm limping again.
+    - Finished prednisone Friday and the pain was back by Sunday, why?
+    - Can I restart my leftover steroids now the swelling has returned?
+    - Gout rebounds every time the taper ends, what can be done?
+    - Was my steroid course too short if the attack came right back?
+    - Might my doctor switch me to colchicine after a prednisone rebound?
+    - As soon as I step down the prednisolone my toe starts again
+    - On my third steroid pack because it keeps returning, what next?
+    - Why does the attack outlast the five days of prednisone?
+    - The steroids only masked it and now it hurts again
+    - Would a longer schedule stop the flare bouncing back after steroids?
+    - How do I break the cycle of prednisone, relief, then relapse?
+    - Ankle puffed up again two days after my last steroid tablet
+    - Is rebound gout after a Medrol pack a known thing?
+    - Doctor, prednisone cleared my foot completely but two days after the last pill the gout is back. This is the second time. Please advise.
+    - Swelling returned as soon as the Medrol pack ended. Why?
+    - Hello, each time I taper below 10 mg of prednisone, the gout in my wrist comes roaring back. I am 63. What should I do?
+    - The Medrol worked until I got to the last two days and now I'm limping again. Is that rebound?
+    - Rebound after prednisone
+    - Felt cured on the pack, then two days after the last pill it came right back
+    - Every time I taper down to 10mg the pain returns. How do I get off this ride?
+    - Second steroid pack just ended and I can already feel it building again. Ask for a third?
+- id: choosing-flare-medicine-posts
+  entryId: choosing-flare-medicine
+  messages:
+    - Colchicine, naproxen or prednisone, which works best on an attack?
+    - My doctor asked what I'd like to have on hand for flares and I didn't know what to say. How do you choose?
+    - I've always been given indomethacin, but a friend gets steroids and says they're miles better. I'm 50 with no other health problems. Is one really superior for knocking out a flare?
+    - What's the most effective prescription for an acute gout attack?
+    - Over the years I've been given ibuprofen, colchicine and once a steroid, and they all seemed to work in the end. My new doctor has asked which I want on repeat for attacks. Is there a reason to favour one?
+    - Steroids or anti inflammatories for a flare in the knee?
+    - Which of the attack medicines has the fewest side effects?
+    - Three different doctors have given me three different drugs for the same toe, Colcrys, then diclofenac, then a Medrol pack. Is there a proper first choice or is it just personal preference?
+    - I'm 60, take a statin and have a bit of reflux, and I want to agree on an attack medicine before the next one comes. How does a doctor weigh up which of the options is best for a particular person?
+    - I'm 72 with high blood pressure. Of the usual options for a gout attack, which tends to suit someone like me?
+    - Has anyone compared prednisone and colchicine for their attacks, and which won?
+    - I have both naproxen and colchicine in the cupboard and the ankle's starting. Which one should I go for?
+    - Why would my GP pick prednisolone over colchicine for my gout?
+    - Is prednisone really better than naproxen for gout attacks, or does it only feel that way?
+    - I'm putting together what to ask for at my next visit so I'm ready for the next attack. If you could have only one flare medicine in the house, which would it be and why?
+    - For a flare that's just beginning, would most doctors go with an NSAID, colchicine or a steroid?
+    - Does the best drug for an attack depend on which joint it's in or how long it's been going?
+    - I'm wondering if I'm on the right thing for flares. Naproxen does work, but maybe something else would be quicker.
+    - What are the pros and cons of NSAIDs, colchicine and steroids for gout?
+    - Which gets you back on your feet fastest, pred or indomethacin?
+    - My husband gets two attacks a year and just takes whatever the out of hours service happens to give him. We'd like to settle on one medicine that's best for him. What goes into that decision?
+    - If I'm going to keep one prescription in the drawer for flares, what's the best one to request?
+    - Is the old fashioned colchicine still the top choice for attacks or have newer painkillers overtaken it?
+    - My two brothers both have gout, and one swears by colchicine while the other won't take anything but indomethacin. I've just had my first attack. Which of them has the better idea?
+    - The pharmacist says Arcoxia, my brother says colchicine, the internet says steroids. Which should I be asking for to treat gout attacks?
+    - Safest flare drug for an otherwise healthy 40 year old?
+    - I was offered either a steroid course or naproxen for this attack and told it's up to me. I have a big week at work and just want whichever is more reliable. How would you decide?
+    - Which type of medication should be tried first for a gout flare?
+    - Colchicine, naproxen or prednisone, which knocks out an attack best?
+    - The doctor said I could have either indomethacin or colchicine to keep at home and left it up to me. How do I decide? I get about two gout attacks a year and I'm otherwise healthy.
+    - I've only ever been given steroids for flares and my brother only ever gets colchicine. Is one of us getting the inferior treatment? We both get gout in the feet.
+    - I've always had naproxen and it takes about five days, but a guy at work gets steroids and says he's walking again the next morning. Is prednisone stronger than NSAIDs for gout?
+    - I've got both Aleve and Colcrys in the cabinet and my toe is just starting. Which one should I reach for?
+    - What's the drug of choice for acute gout these days? My GP is near retirement and I wonder if things have moved on. He has given me indomethacin for twenty years.
+    - I'm 67 with mild reflux and borderline sugar. Of the usual attack medicines, which would suit somebody like me?
+    - Which flare drug has the fewest side effects for the same relief?
+    - It's already day three of this attack. Would steroids be a better pick than colchicine at this stage?
+    - What do you all find works best when gout hits, anti inflammatories or colchicine? I'm seeing the doctor tomorrow and want to ask for the right thing. I've no other conditions.
+    - Does the best medicine depend on which joint it is? Naproxen does fine for my toe but this time it's the knee.
+    - Why did urgent care give me prednisone when my own doctor always uses diclofenac for gout?
+    - pros and cons of colchicine vs steroids for a flare
+    - Have there been any head to head trials of the different treatments for a gout attack, and did one come out on top? I'd like some facts before my appointment.
+    - My rheumatologist prefers a short course of prednisolone and my GP hates steroids and prefers etoricoxib. I'm stuck in the middle. Who has it right? This is for my gout flares.
+    - If you could keep only one medicine in the house for attacks, what would it be?
+    - Is colchicine actually better than plain ibuprofen for gout or is it just more traditional?
+    - I get maybe two flares a year and have no other health problems. Which rescue medication makes the most sense for me?
+    - How does a doctor choose between the three kinds of attack treatment?
+    - For my 85 year old mother, what is the gentlest option that would still work on a gout flare, steroid, colchicine or an anti inflammatory? She gets it in her fingers.
+    - I've tried all three over the years and can't really tell them apart. Is there an official first choice for flares?
+    - Indocin or Colcrys for gout in the ankle?
+    - In France they gave me colchicine, in the US a Medrol pack, and at home naproxen. Why can't anyone agree on what's best for an attack? I travel a lot and so does my gout.
+    - I need something for flares that lets me keep working and driving. Which of the options would you go for?
+    - My friend says colchicine is the only real gout drug and the rest are just painkillers. Should I ask to swap from my naproxen? I get three or so attacks a year.
+    - Making a flare plan with my doctor next week. What should I weigh up in picking the medicine that goes in it?
+    - Are steroids a last resort for gout or just as good a first option as the others?
+    - Which prescription is most effective for a bad attack?
+    - Is naproxen or colchicine better for an attack?
+    - Did any trials compare steroids, colchicine and anti-inflammatories head to head?
+    - Colchicine versus prednisone, what are the pros and cons?
+    - Which causes more diarrhea, naproxen or colchicine?
+    - How does a doctor pick between the three attack drugs?
+    - Indomethacin or colchicine, which should I ask for?
+    - Are all the flare drugs about equally effective?
+    - Does my health history decide which attack medicine is right?
+    - I have prednisone and naproxen to choose from, which wins?
+    - What's the difference between colchicine and an NSAID for a flare?
+    - Which flare drug has the fewest downsides?
+    - Is colchicine stronger than steroids for acute gout?
+    - Should I settle on one attack medicine before the next one hits, and which?
+    - Hello, I have been given colchicine, naproxen and prednisone on different occasions. I am 52, generally healthy. Which one is best to keep for attacks?
+    - Sir, for acute pain which is safer and faster, colchicine or etoricoxib? I am 45.
+    - Steroid or anti-inflammatory, what works better in a flare?
+    - Dear doctor, I am 58 with mild BP and some acidity. When an attack comes I am never sure whether to go for colchicine, diclofenac or a steroid. Which suits a person like me?
+    - Which is the best painkiller for an acute gout attack?
+    - Everyone has a favorite attack drug on here. Is one actually proven better than the rest?
+    - Colchicine or prednisone?
+    - Pred vs indo vs colch
+    - I've got naproxen and colchicine both in the drawer. Which one would you reach for?
+    - Which rescue med has the best results with the least damage?
+    - Doc said I can pick between steroids and colchicine for next time. What's worked better for you?
+    - Best rescue med?
+    - If you could only keep one drug in the house for attacks, which would it be and why?
+    - Which knocks it out faster in your experience, a steroid pack or a strong anti inflammatory?
+    - New to this, ibuprofen or colchicine for the attack?
+    - Naproxen vs colch, which works better on a flare?
+    - 'First ever flare: should I ask for indomethacin or Colcrys?'
+    - Got both Aleve and colchicine, which do I reach for?
+    - Anti inflammatory or colchicine for a first bout?
+    - Both pred and naproxen knock my attacks out. For once or twice a year which is the better one to use?
+    - 2. Steroid or NSAID for the occasional flare, given either does the job for me?
+    - I only get gout now and then. Should my go-to be a Medrol pack or Indocin?
+    - If diclofenac and prednisolone are equally effective for me, which is safer for rare bouts?
+    - Which would you keep on hand for a couple of flares annually, indo or steroids?
+    - Steroids and colch both sort me out. Which is wiser for the odd attack?
+    - 2. For one or two flares annually, would you go with prednisolone or Colcrys?
+    - If colchicine and a Medrol pack work equally for me, which has fewer downsides?
+    - Only flare occasionally. Pred vs colchicine as my rescue med?
+    - Which is the safer one to use now and again, a steroid burst or colchicine?
+    - How is colchicine different from naproxen anyway?
+    - indomethacin vs colcrys, what's the deal with each?
+    - Oh and are indocin and colchicine the same kind of thing?
+    - Got both colch and indo in the cupboard, how do they compare?
+    - Is there much between prednisone and colchicine for an attack?
+    - And which is less risky overall, colchicine or naproxen?
+    - Did the doctor say whether anti inflammatories or colch are easier on the body?
+    - Safety wise, ibuprofen or colcrys?
+    - Is colchicine considered more dangerous than NSAIDs?
+    - Of indo and colchicine, which does less harm?
+    - Which drug knocks out an attack best?
+    - What medication works best when you're flaring?
+    - Top pills for an acute bout?
+    - Prednisone, colchicine or naproxen, what's the winner?
+    - Most effective tablets for a gout attack?
+    - Would you pick steroids or colchicine for an attack? Also my UA is still 9.7 after weeks of being good, ugh.
+    - Is colchicine a safer bet than pred? I've had both offered.
+    - Which do you all prefer when flaring, the Medrol pack or Colcrys? Quit drinking and it's still happening.
+    - Doc keeps giving me prednisone. Should I ask for colchicine instead?
+    - Prednisolone vs colchicine, is one clearly better?
+    - Doctor didn't want to look into it further, just gave me indomethacin and a steroid. Are those the right ones for next time?
+    - If it flares again, is what I've been prescribed the best option for someone like me?
+    - No tests offered. I've got naproxen and colchicine in reserve, good choices?
+    - Given my age and stomach, which tablets should I use for a future attack?
+    - She left it at ibuprofen if it recurs. Is there a better drug for my case?
+    - Steroids or naproxen if you have hypertension?
+    - With high BP is colchicine a better bet than Indocin?
+    - Which flare med is least risky for my blood pressure, pred or diclofenac?
+    - Ibuprofen vs prednisolone for someone hypertensive?
+    - Safest choice for an attack when BP runs high, NSAID or steroid?
+    - third day of a nasty one, calming a bit but not gone, would you carry on with naproxen or switch to colchicine?
+    - in my shoes, 36 hours in and still throbbing, ibuprofen or go for the Colcrys ?
+    - flare's off the boil but grumbling, which would you trust to finish it, diclofenac or colch
+    - got both in the drawer and its day two, anti inflammatory or colchicine, your pick?
+    - would you stay on indomethacin for a half settled attack or bring out the colchicine
+- id: combining-flare-medicines-posts
+  entryId: combining-flare-medicines
+  messages:
+    - Can I take colchicine and naproxen at the same time?
+    - I'm on day two of colchicine and it's barely touching it. Would it be okay to add some Advil on top?
+    - The ER gave me prednisone and I already have Colcrys at home. Do I use both together or one instead of the other? The gout is in my knee and pretty bad.
+    - Has anyone hit an attack with colchicine plus indomethacin from the start? I've heard the two together work much faster than either alone. I've only ever used one at a time.
+    - My plan for the next flare is colchicine, 500 naproxen and paracetamol all at the first twinge. Is that overkill or dangerous?
+    - Is it safe to alternate ibuprofen and colchicine through the day?
+    - GP prescribed both diclofenac and colchicine for my knee and the pharmacist didn't comment. Is it usual to be on two things for one attack? I haven't taken either yet.
+    - How many hours should I leave between colchicine and Aleve, or can they be swallowed together?
+    - I had a steroid injection in the foot this morning. Should I carry on with the colchicine tablets as well?
+    - Do colchicine and anti inflammatories work in different ways, so that using both gives you extra benefit?
+    - When it's in several joints at once, one drug never seems enough. Do doctors ever stack two or three flare treatments?
+    - The out of hours doctor started me on steroids last night for my wrist, but I'd already begun my usual gout tablets on Tuesday and forgot to say. Colchicine with prednisolone, ok or not
+    - Naproxen has got me about halfway there after three days. I have some colchicine from last time, can I bring that in without stopping the naproxen? It's my left big toe.
+    - I take meloxicam every day for my back. When gout strikes am I allowed colchicine in addition?
+    - Someone in my gout group posts a cocktail of prednisone, colchicine and indomethacin that he says kills any attack in hours. Is mixing all three safe? I do have all three.
+    - Can Tylenol be taken along with colchicine and my anti inflammatory during a flare?
+    - Two different doctors have given me two different things for this attack, Arcoxia and colchicine, and neither knows about the other. Can I take them both? It's in my ankle.
+    - Is doubling up on flare meds harder on the kidneys and stomach than using one?
+    - I'm halfway through a Medrol pack and still hurting. Would adding colchicine help or is it pointless on top of a steroid?
+    - Would a low dose of two gout medicines together be better than a full dose of one?
+    - My husband takes his colchicine and then sneaks Nurofen as well when it's bad. Should I be worried about the combination?
+    - Is there an interaction between Celebrex and Colcrys? I'd like to use both for this ankle.
+    - For a really severe attack, what can be combined with what?
+    - I usually do colchicine for the first day then overlap with naproxen for the rest of the week. Nobody told me to, it just works. Any problem with that?
+    - They gave me a Toradol shot at urgent care an hour ago. Can I still take my colchicine tonight?
+    - The rheumatologist's flare plan says colchicine and if needed add prednisone. I'm nervous about being on both at once, is that a normal pairing? My gout usually hits both feet.
+    - I've ended up with three different things in the cupboard from three different flares, and this one in my knee isn't giving in to the first. Can you mix gout attack medicines?
+    - I'm wondering if taking ibuprofen with the colchicine would let me get by on less colchicine and spare my guts.
+    - Wedding on Saturday and I need this foot working. Can I throw everything I have at it, naproxen, colchicine and leftover pred?
+    - Does taking an NSAID cancel out colchicine or do they add together?
+    - Started indomethacin yesterday, and today the doctor phoned in colchicine without saying whether to stop the first one. Both or switch?
+    - What do the guidelines say about combination therapy for acute gout?
+    - One medicine alone has never been enough for my attacks. Is it reasonable to ask for two to use side by side?
+    - Is co-codamol plus naproxen plus colchicine too much at once? That's what I've been sent home with for my toe.
+    - Colchicine in the morning and Voltaren tablets at night, does that count as taking them together and is it all right?
+    - My mate says always pair the colchicine with an anti inflammatory or you're wasting your time. Is he right?
+    - Two days of colchicine and the toe is only slightly better. Can I add naproxen on top?
+    - My attacks in the knee are much worse than the toe ones and a single drug never seems to be enough. I'd like to ask about using two from the start next time. Is that an accepted approach and which ones go together?
+    - I've got prednisone, colchicine and indomethacin in the cupboard from different attacks. This one's a monster. Can I use more than one at a time?
+    - The hospital sent me home with both colchicine and prednisolone. I thought it was one or the other. Is it normal to be given the two at once?
+    - I've taken today's colchicine as prescribed and I'm still climbing the walls. There's some over the counter Aleve in the bathroom. I'm 49, no kidney or stomach problems that I know of. Do those two clash?
+    - My wife has been given colchicine for her first attack, but she already takes ibuprofen most days for her neck. The doctor didn't ask. Should she stop one while she's on the other or is it fine to have both?
+    - Can I alternate colchicine and diclofenac through the day?
+    - Already on day three of a Medrol pack and still sore. Would adding colchicine be alright or is that too much?
+    - Do I have to leave a gap between my colchicine and my naproxen, or can they go down together?
+    - Had a steroid shot in the knee this morning. Should I carry on with the colchicine as well?
+    - Has anyone's doctor had them on all three, steroid, anti inflammatory and colchicine, for a really bad attack?
+    - I've been taking naproxen 500 twice a day since Sunday and the toe is still too sore for a shoe. I've found half a box of colchicine from last year that's in date. Would it be safe to run the two together for a couple of days?
+    - The GP said naproxen and the pharmacist said colchicine, and now I have both. Do they do different things so that I'd benefit from taking them side by side?
+    - I'm taking indomethacin 50mg three times a day and it isn't quite holding it. Is there a second gout drug I can safely stack with it?
+    - Is there an interaction between Celebrex and colchicine? I'd like to use both for this flare.
+    - My husband is doubling up, etoricoxib in the morning and colchicine at night, without asking anyone. Should I be worried about him mixing them?
+    - When one flare medicine isn't enough do doctors add another or switch you?
+    - I take meloxicam for my back anyway. If gout strikes, can I take colchicine along with it?
+    - Plan for the next attack is colchicine on day one and then bring in prednisone on day two if it's not shifting, overlapping them. Does that sound okay?
+    - The ER started me on prednisone, and today my own doctor, who didn't seem to have the notes, prescribed colchicine. I now have both and neither of them told me about the other. Can they be taken at the same time for one flare?
+    - A friend with gout says his rheumatologist has him take colchicine and an anti inflammatory together at the first sign, and he's fine in a day. I've only ever been told to use one. Is doubling up like that safe for most people?
+    - Took 500mg naproxen at breakfast, then got my colchicine prescription at lunchtime. Can I start it today with the naproxen still in my system?
+    - Is it overkill to take prednisone and Colcrys for the same attack?
+    - A mate says the trick is colchicine, ibuprofen and paracetamol all together. I'm 58 with okay kidneys. Any danger in that cocktail?
+    - Over the last week I've ended up on indomethacin, then colchicine added, and now a Medrol pack on top because the ankle wouldn't settle. It is finally improving, but is being on three gout drugs at once risky?
+    - I'm writing out a flare plan to take on a long trip and I've been prescribed etoricoxib, colchicine and prednisolone to bring. Are they meant to be tried one after another, or can I layer them if the first isn't enough?
+    - Urgent care gave me a Toradol shot and a script for colchicine. Are those two fine together?
+    - What's the strongest safe combo for a severe flare?
+    - On 300mg allo as usual, and for this attack I've been given colchicine and naproxen both. Feels like a lot at once. Do people take the two flare ones together?
+    - Does taking colchicine alongside an anti inflammatory increase the side effects of either?
+    - I normally get by on Arcoxia alone but this time it's not cutting it, and I have leftover colchicine. Can the two be used at the same time?
+    - Should I stop the colchicine now that I've been started on steroids for the flare, or keep both going?
+    - anyone take indocin and colchicine at the same time, did it help more
+    - Last time I used colchicine alone and it took five days, and the time before that diclofenac alone took about the same. It seems obvious to try both at once and halve it. Is there a reason I shouldn't?
+    - Mum is 77 and has come home with prednisolone, colchicine and co-codamol for her wrist. Is it safe for her to be on all of those for one attack?
+    - If I've had the full day's colchicine and I'm still in pain, is taking a couple of Motrin as well allowed?
+    - Can colchicine and naproxen be taken on the same day?
+    - Is it normal to be prescribed prednisone plus colchicine?
+    - Could I add indomethacin on top of my colchicine?
+    - Which attack medicines do doctors pair up when one isn't enough?
+    - Is ibuprofen alongside colchicine safe for one attack?
+    - Can I stack Tylenol, colchicine and Aleve for a bad one?
+    - The hospital sent me home with both a steroid and colchicine, take them together?
+    - Do my kidneys matter if I use two flare drugs at once?
+    - Which combinations of gout attack pills should never be mixed?
+    - Would doubling up with two different flare treatments work better?
+    - Already on colchicine for this attack, may I start prednisolone too?
+    - Is mixing colchicine with an anti-inflammatory something I can decide myself?
+    - For a severe attack do people use more than one drug together?
+    - Doctor, I am taking colchicine since yesterday and still limping. Can I take naproxen along with it? I am 49, kidneys normal.
+    - My husband's prescription has both prednisone and colchicine for this attack. Is it all right to use them on the same day?
+    - Can indomethacin and Colcrys be taken together?
+    - Doctor, I am given colchicine and etoricoxib together for this attack. I am 44 with normal creatinine. Is it too much to take both?
+    - Stacking colch with pred
+    - Is it okay to run indomethacin and colchicine at the same time for a really bad one?
+    - ER sent me home with colchicine, prednisone and naproxen. Am I really meant to take all three?
+    - Colch alone isn't cutting it, can I throw some Aleve in too?
+    - Naproxen plus colchicine safe?
+    - Already took colchicine this morning, can I start the prednisone today too or do I have to wait?
+    - Can I alternate colchicine with ibuprofen through the day or is that asking for trouble?
+    - Just got a Medrol pack. Do I carry on with my colchicine and Aleve at the same time or drop them?
+    - When you went on prednisone did you keep taking the colch and indomethacin too?
+    - Can the steroid, colchicine and ibuprofen all overlap or should one finish first?
+    - Starting five days of prednisolone tomorrow and nobody said whether to stop my other two flare meds, what did you do?
+    - Is colchicine meant to run together with the steroid taper and anti inflammatory, or one after another?
+    - Can I add colchicine to what I'm already taking for this flare?
+    - Okay to have colch as well while it's still raging?
+    - Would it be safe to throw Colcrys in on top mid attack?
+    - I'm on naproxen for the flare, is colchicine alright too?
+    - Any danger in using colchicine alongside the rest during a bout?
+    - Got naproxen, colch and pred all at once. From what I've seen online I should just do the steroid on its own?
+    - Planning to ditch the ibuprofen and colcrys now I have prednisolone, is that right?
+    - Is it better to use ONLY the Medrol and leave the other two flare meds?
+    - Three different pills for one attack feels like a lot, can I stick to prednisone alone?
+    - Should the indomethacin and colchicine stop when the steroids start?
+    - So do I have the colchicine and my normal naproxen on the same day?
+    - By backing it up with an NSAID you mean both at once, colchicine plus ibuprofen?
+    - Just to be clear, is it Colcrys first and then Aleve on top?
+    - Can the two be overlapped, naproxen morning and night with colchicine in between?
+    - Do I add the colchicine to the diclofenac or use it instead?
+    - Colchicine alone isn't cutting it. Can I throw in some ibuprofen as per the packet?
+    - Had my Colcrys today and still in agony, ok to take Aleve too?
+    - Is Nurofen on top of colchicine dangerous? The colchicine's barely doing anything.
+    - My flare tablets don't do much so I'd like to add Motrin every six hours. Any problem mixing with colchicine?
+    - Would it hurt to use an over the counter anti inflammatory while on colchicine for this attack?
+    - Urgent care added a steroid today but I'm already on naproxen and colchicine. Allo is the plan for later. Do I take all three or drop some?
+    - I've ended up with pred, diclofenac and Colcrys from different doctors. Are they meant to go together?
+    - We'll sort prevention once this settles. Right now, do I stop the indocin now that I have the Medrol pack and colchicine?
+    - Three different flare meds on my counter and no one said if they overlap. Safe?
+    - Is ibuprofen plus colchicine plus prednisolone at once too much?
+    - Colchicine alone got my last flare done in five days which was amazing. If I threw full strength ibuprofen on top would it be over in half that?
+    - Tried colch for the first time and it cut the attack right down. I assume adding naproxen makes it quicker still?
+    - Usually I suffer two weeks, with Colcrys it was six days. Reckon pairing it with indomethacin gets me to three?
+    - Since colchicine worked so well by itself, would doubling up with a strong anti inflammatory knock it out in a day or so?
+    - Had good luck with just Aleve last time. Guessing Aleve plus colchicine together would shorten things even more?
+    - Now that I've been given colchicine do I drop the ibuprofen or keep both going for the swelling?
+    - Began Colcrys today. Carry on with the Aleve too or put it away?
+    - Is the diclofenac still needed once colch is on board? Foot's still puffy
+    - Do I finish the naproxen alongside the new colchicine, or hold it back for next time?
+    - Was on indomethacin, doctor added colchicine, not sure if that's instead of or as well as
+    - Someone mentioned colchicine, is it ok with my naproxen and is it an everyday thing?
+    - Just learned about Colcrys. Can it go together with Indocin, and how regularly?
+    - Could I add colchicine to the diclofenac I'm on, and stay on it?
+    - Is colch safe at the same time as an anti inflammatory? Can you use it each day?
+    - Read about colchicine, does it mix with ibuprofen or is it one or the other?
+- id: steroid-with-nsaid-posts
+  entryId: steroid-with-nsaid
+  messages:
+    - Can I take Advil while I'm on prednisone for gout? The evenings are still really painful.
+    - Day two of prednisolone and still sore. Is it OK to add my naproxen?
+    - The ER gave me a Medrol pack and my own doctor had already prescribed indomethacin. Neither knows about the other. Am I supposed to take the two together for this flare or pick one?
+    - I went to buy some Nurofen to go along with my five days of prednisolone, and the pharmacist wouldn't sell it to me once she heard. My toe's still very sore. Why is it no ibuprofen with steroids?
+    - How long after my last prednisone can I go back to Aleve?
+    - Is it bad for your stomach to use an anti-inflammatory and a steroid at the same time?
+    - I'm tapering down, now on 10mg of pred, and the toe is starting to grumble again in the evenings. Could I top up with some diclofenac at night or is that a risky mix?
+    - Prednisone in the morning and ibuprofen at bedtime, safe if they're spaced apart?
+    - I take meloxicam daily for my hip. Should I pause it during my five days of steroids for gout?
+    - Has anyone been prescribed both naproxen and prednisone for one attack? I thought you weren't meant to mix them.
+    - My husband took 800mg of Motrin on top of his prednisone because the gout was so bad, and he plans to do it again tonight. He's 66. Should I be stopping him?
+    - Does taking omeprazole make it OK to combine prednisolone with an NSAID?
+    - I'm on day two of prednisone 40mg and the toe is still killing me. Can I add some Advil on top?
+    - Is naproxen ok to take alongside prednisolone? I've got both for this attack.
+    - The ER gave me a steroid pack and I'd already taken two Aleve this morning. Do I need to wait before starting it? It's for gout in my knee and I'm keen to get the first dose in.
+    - One doctor prescribed indomethacin and the next prescribed prednisone, and neither said to stop the other. Am I meant to take both for this flare?
+    - Would it be safe to alternate, steroid in the morning and ibuprofen at night, so they aren't in my stomach together?
+    - I take meloxicam daily for my back and have just been given five days of prednisone for gout. Should I pause the meloxicam? They came from two different doctors and neither one said anything.
+    - Tapering off the pred and the ache is creeping back. Can I overlap with diclofenac for the last couple of days?
+    - Why does the pharmacist say no ibuprofen while I'm on the steroids for gout?
+    - If I take omeprazole as well, does that make it alright to combine prednisone and naproxen for a really bad attack?
+    - My husband has been taking Motrin with his methylprednisolone all week for his knee, not knowing any better. Is that risky?
+    - Prednisone plus an NSAID for gout, dangerous or fine?
+    - How many hours after my last prednisone tablet can I go back to using ibuprofen for what's left of the flare?
+    - Can I take Advil while tapering off prednisone?
+    - How long after my last steroid tablet can I switch to naproxen?
+    - Is diclofenac okay while I'm on prednisolone?
+    - I was given both prednisone and naproxen, do I need omeprazole?
+    - Took ibuprofen with my steroid this morning without thinking, should I call someone?
+    - What can I add for pain on prednisone if Aleve is out?
+    - Is Tylenol safer than ibuprofen while I'm on steroids?
+    - Down to the last few prednisone pills, is an anti-inflammatory allowed yet?
+    - Should I have a stomach protector with a steroid plus an NSAID?
+    - Why does the pharmacist say no Motrin with my Medrol pack?
+    - Does the bleeding risk with naproxen still apply on a low steroid taper?
+    - Can indomethacin overlap with prednisone for a day or two?
+    - Is paracetamol all right as a top up with prednisolone?
+    - Hi, I am on day two of prednisone for gout and the evenings are rough. May I take ibuprofen on top? I am 56.
+    - Is diclofenac safe along with prednisolone tablets?
+    - How long after my last steroid pill before I can go back to naproxen?
+    - Prednisone hasn't kicked in yet, can I take some Aleve in the meantime?
+    - Meant to ask at the appointment whether I can go back on naproxen while finishing the steroids
+    - Still have three days of prednisolone left, ok to pick the diclofenac up again?
+    - I paused my Indocin when they gave me the Medrol pack. Should I be on both?
+    - Need to check with the GP if ibuprofen is allowed on top of pred
+    - Can I restart the anti inflammatory or do I wait till the prednisone is done?
+- id: flare-medicine-with-kidney-disease-posts
+  entryId: flare-medicine-with-kidney-disease
+  messages:
+    - I have stage 4 CKD and my toe has just flared. No ibuprofen allowed, so what can I use?
+    - What's the safest thing for a gout attack when your eGFR is 30?
+    - I've only got one kidney and the nephrologist has banned anti inflammatories. How do people like me get through a flare?
+    - Dad is on dialysis and has gout in his ankle again. Paracetamol isn't touching it. What are doctors able to give him for the attack?
+    - Creatinine has gone up and I've been told no more naproxen or colchicine. Does that leave only steroids when the gout hits?
+    - My kidney function is 27 percent and I've been told to stay away from nearly everything in the painkiller aisle. I can feel gout starting in my foot and the renal nurse isn't in until Monday. What do people with bad kidneys normally get for an attack?
+    - Mum has CKD 3b and used to take diclofenac for her gout, which the new doctor has stopped without giving her anything in its place. We'd like to ask for something before the next flare. Which treatment is kindest to the kidneys?
+    - I have stage 3b CKD and my toe has just flared. I'm not allowed ibuprofen, so what can I take?
+    - Mum's eGFR is 22 and she's crying with gout in her foot. The pharmacist wouldn't sell us anything. What could the doctor give her?
+    - On dialysis and having an attack in my wrist, what are my options for getting it under control?
+    - With one kidney and a creatinine of 1.8, what should I keep at home for gout attacks?
+    - How do people with renal failure treat a flare?
+    - My kidneys are at about 28 percent and I've been told never to touch ibuprofen or naproxen. The gout has just started in my foot and paracetamol isn't doing a thing. What can someone like me be given for an attack?
+    - Dad has chronic kidney disease and gets two or three flares a year, and every time there's a long argument between doctors about what's safe. I'd like to have a plan ready. Which flare treatment is normally used when the kidneys are poor?
+    - My kidney disease is only mild, which attack medicine can I use?
+    - Is Tylenol okay for a gout flare with CKD?
+    - I have bad kidneys and diabetes, what's left for an attack?
+    - Stage 3 CKD and my toe is flaring, what pain relief is safe?
+    - Does my eGFR decide which flare drug I get?
+    - Would a steroid shot be kinder to my kidneys during an attack?
+    - What can I do for flare pain while waiting to hear from my nephrologist?
+    - Mum has renal failure, what can she have when gout strikes?
+    - Is paracetamol and ice all I'm allowed for attacks with weak kidneys?
+    - How can I need flare pills less often, given my poor kidney function?
+    - Kidney safe options for an acute attack please
+    - With stage 4 kidneys is prednisone the only thing for a flare?
+    - Anything from the drugstore for a gout attack when you have renal problems?
+    - Doctor, my father is CKD stage 4, creatinine 3.2, and has severe gout pain in foot. He is told no painkillers. What can be given for relief?
+    - Hello, I am 70 with reduced kidney function and in the middle of an attack. Which pain medicine is kidney friendly?
+    - Sir, I am on dialysis three times weekly and my ankle has flared. What is safe for the pain?
+    - Safe painkiller for gout when creatinine is high?
+    - Hello, my mother is 75 with a GFR of 28. Her toe has flared badly and she has been warned off Advil. What can she have for the pain that will not hurt her kidneys?
+    - CKD folks, what do you use for attacks?
+    - Nephrologist banned ibuprofen and now my toe is going off. What's left for the pain?
+    - Stage 3b and mid attack. Everything I read says bad for kidneys, so what can I take?
+- id: interleukin-1-blockers-posts
+  entryId: interleukin-1-blockers
+  messages:
+    - I can't have NSAIDs because of an ulcer, colchicine poisons me and steroids send my sugar sky high. Is there anything left for attacks? I'm getting gout every couple of months.
+    - What is anakinra and how is it used for gout?
+    - My rheumatologist has mentioned Ilaris injections as none of the normal flare drugs are safe for me. What are they and who qualifies? I've had five gout attacks since January and have heart failure.
+    - Has anyone had Kineret shots for a flare? They gave them to my father in hospital when all three usual treatments had failed. I'd never heard of it being used in gout.
+    - Is there a biologic that stops gout attacks? I read something about blocking IL-1.
+    - Prednisone, colchicine and every anti inflammatory have either not worked or made me ill. Would canakinumab be an option, and how would I get it? I flare about every six weeks.
+    - NSAIDs gave me an ulcer, colchicine wrecks my gut and prednisone sends my sugars through the roof. Is there anything left for flares?
+    - The rheumatologist mentioned a biologic that blocks IL-1 for my attacks since none of the three usual drugs are safe for me. How does that work?
+    - Dad can't have anti inflammatories, colchicine or steroids because of his heart, kidneys and diabetes. What do hospitals use for gout in that case?
+    - Is canakinumab an option when every standard flare medicine has failed?
+    - I'm on warfarin so no anti inflammatories, colchicine gave me muscle damage, and steroids put me in hospital with my blood sugar. I get a flare every couple of months and just have to sit it out. Is there really nothing else?
+    - When my husband was an inpatient they gave him a few daily injections called Kineret for his gout because he couldn't have any of the normal drugs, and it worked brilliantly. What is that, and could he get it again?
+    - Does anakinra work for gout attacks?
+    - How does anakinra compare with the usual flare drugs?
+    - Would I still need allopurinol if I get Ilaris?
+    - Is canakinumab a shot or a pill?
+    - Do IL-1 blockers lower uric acid as well?
+    - None of the three usual flare drugs is safe for me, what do I do until the specialist visit?
+    - My rheumatologist mentioned Kineret, what is that?
+    - Can you have anakinra if you've got an infection?
+    - Is there a biologic injection for people who can't use any normal attack medicine?
+    - Who qualifies for canakinumab in the UK?
+    - Has anakinra been tested in a proper gout trial?
+    - Steroids, colchicine and NSAIDs are all ruled out for me, is there anything else?
+    - What signal do interleukin blockers actually block?
+    - Hello, my husband cannot have anti-inflammatories, colchicine or prednisone because of his other illnesses. His attacks are dreadful. Is there any other injection or option for people like him?
+    - Anakinra anyone?
+    - Can't have NSAIDs, colchicine or steroids for various reasons. Is Ilaris a real option?
+    - Rheumatologist mentioned Kineret injections for my stubborn flares. What are they and do they work?
+- id: flare-medicine-alternatives-posts
+  entryId: flare-medicine-alternatives
+  messages:
+    - I've always used ibuprofen for attacks, but the last two times it gave me awful stomach pain and I had to stop. I don't know what else exists. What could my doctor offer for the next flare instead?
+    - I can't take naproxen any more because of my stomach. What can I use for a flare in its place?
+    - Prednisone works on my gout but it makes me so wired and angry that my family begs me not to take it. Is there another option I could ask for next time?
+    - Indomethacin makes me dizzy and foggy. Is there a substitute that still works on gout?
+    - What do people take for flares if anti inflammatories don't agree with them?
+    - Colcrys has become too hard to get where I live. What's the next best thing for an attack?
+    - My doctor has taken me off diclofenac for good and it was the only thing I ever used for gout. I'm dreading the next flare with nothing to fall back on. What are the other choices?
+    - Is there a non steroid option for flares? I react badly to pred.
+    - I throw up tablets when I'm in that much pain. Is there another way to treat an attack?
+    - If colchicine doesn't agree with me, what's the usual second option for treating a gout attack?
+    - NSAIDs are out for me now, so am I stuck just suffering through gout?
+    - Mum couldn't tolerate the colchicine she was given for her wrist and stopped after a day. Could the GP try her on a different kind of flare treatment?
+    - Colchicine and I do not get along. What else can I use when an attack comes?
+    - Is there something other than prednisone for flares? It makes me so wired and angry that my family would rather I had the gout. Last time I didn't sleep for three nights.
+    - Indomethacin gives me splitting headaches and makes me feel drunk. I dread taking it almost as much as the attack. Are there other choices? It's the only thing I've been given for gout.
+    - I've been told no more anti inflammatories after my gastric bypass, and naproxen was all I ever used. What replaces it for gout? I only flare once or twice a year.
+    - What can I take for gout attacks besides NSAIDs?
+    - They've stopped stocking colchicine where I live. Is there a substitute that does the same job in a flare?
+    - My wife came out in terrible heartburn on diclofenac and refuses to take it again. What could the doctor offer her next time instead? She gets gout in her foot most winters.
+    - I can't keep tablets down when I'm in that much pain, and the naproxen makes it worse. Is there a different way to treat an attack? My gout is usually in one knee.
+    - Had to give up on Colcrys after one day because of my stomach. That's settled now, but what should I ask for in its place? I'd like something ready for the next attack.
+    - If steroids don't agree with you, what's plan B for a gout flare?
+    - Has anyone who couldn't tolerate their first flare medicine found another that suited them? I feel like I'm out of options after only trying the one. Mine was naproxen.
+    - Ibuprofen makes my ankles swell and puts my pressure up so the GP wants me off it. What are the alternatives for my occasional gout? It's maybe twice a year.
+    - I had an ulcer so naproxen is out, what else treats an attack?
+    - Colchicine wrecks my gut, what could I use for flares instead?
+    - Will the other flare drugs work as well as the one I had to give up?
+    - My cardiologist banned anti-inflammatories, what replaces them for attacks?
+    - I hate how prednisone makes me feel, is there another choice?
+    - What is a good substitute for indomethacin during a flare?
+    - Can't take NSAIDs anymore, what are my options when gout hits?
+    - Is there a non steroid alternative for my attacks?
+    - What's plan B if I can't tolerate colchicine?
+    - Ibuprofen doesn't agree with me, what could the doctor swap it for?
+    - Is a shot possible if flare tablets don't suit me?
+    - Looking for something other than naproxen for attacks because of my stomach
+    - If I drop colchicine for a different flare drug will I lose pain relief?
+    - Hi, colchicine gives me diarrhea and I cannot have anti-inflammatories after my ulcer. I am 64. What is left for an attack?
+    - Doctor, indomethacin does not agree with my wife. What other medicine can she use when gout comes?
+    - I cannot tolerate naproxen, anything else for flares?
+    - Doctor, I had a stomach bypass and am not allowed anti-inflammatory tablets. What can I use instead when I get a gout attack? I am 51.
+    - Can't do NSAIDs, what else?
+    - Colchicine and I don't get along. What other rescue drug could I ask for?
+    - Indo tears my stomach up and colch gives me the runs. Is there a third choice for attacks?
+    - Indomethacin makes me dizzy and sick but I'm terrified the gout returns if I quit it. What else is there?
+    - Can't stomach naproxen much longer, yet it's the only thing holding off a flare.
+    - The diclofenac leaves me foggy and low. I want off it but dread another attack?
+    - I feel awful on these anti inflammatories, headaches, nausea, the lot. Scared to stop though. Any other option?
+    - Indo works but the side effects are grim, so what do I use instead to keep the pain away?
+    - Thanks, I'll try to find a clinic. Is there something else that works in place of colchicine?
+    - Will do. What have you used when colch wasn't an option?
+    - Alright. Any substitute for colcrys that you know of?
+    - Got it, I'll phone round. If I can't take colchicine what's the next best thing?
+    - Cheers. What other flare med could replace the colchicine?
+- id: stronger-painkillers-posts
+  entryId: stronger-painkillers
+  messages:
+    - Does tramadol help with gout pain? I have some from my back operation and I'm tempted.
+    - Why won't the doctor give me something stronger, like Percocet, for these attacks?
+    - I've got some co-codamol left over from a tooth extraction and the gout is keeping me up. Naproxen takes the edge off but no more. Would codeine do anything for this type of pain?
+    - Are opioids ever prescribed for a gout flare, or will I look like a drug seeker if I ask?
+    - Took a hydrocodone and it barely touched my toe. Why don't narcotics work on gout?
+    - Is it unreasonable to ask for morphine level pain relief for gout?
+    - The pain in my last attack was worse than my kidney stone, and for that they gave me oxycodone. For gout I get told to take ibuprofen. Shouldn't I have a proper heavy duty painkiller on hand for next time?
+    - When it's at its worst I'm biting the pillow and the usual anti-inflammatories feel like taking sweets. I'd like to ask the doctor for something serious. What's the strongest painkiller you can get for gout?
+    - Urgent care gave me Norco and nothing else for my flare. Is that the right treatment?
+    - Would a few Vicodin get me through the worst two nights of an attack, or do they not help gout?
+    - My mother was sent home with dihydrocodeine for gout in her ankle and it only makes her sleepy and constipated, the foot's no different. Are these strong pain pills any use for gout?
+    - I need something with more kick than over the counter stuff. Is Tylenol 3 an option for attacks?
+    - Naproxen isn't touching this and I've got some oxycodone left from my back surgery. Would it help with gout?
+    - I've had kidney stones and a broken collarbone, and this gout is worse than either. The naproxen takes it from a ten to an eight. Would it be out of order to ask the doctor for tramadol or something similar just for a few nights?
+    - This is worse than when I broke my leg and they gave me morphine for that. Why won't the doctor give me anything stronger than anti inflammatories?
+    - Can I ask for codeine for a flare without looking like a drug seeker?
+    - The ER gave me Norco for my foot and it made me woozy but the toe hurt just as much. Are narcotics no good for gout?
+    - When I went to A&E with my knee they gave me oral morphine and it was the first relief I'd had in days, but my GP won't prescribe anything like it for future attacks. Why aren't strong painkillers part of normal gout treatment?
+    - Has anybody found co-codamol 30/500 useful when the gout is really bad?
+    - I'd like to keep a few Percocet on hand for the first 24 hours while the colchicine kicks in. Is that a reasonable thing to request?
+    - There's some hydrocodone in the house from my wife's dental work and I'm very tempted, as I haven't slept for two nights with this ankle despite the colchicine. Do opiates even work on gout pain?
+    - My husband is taking his mother's dihydrocodeine for his gout as he says nothing else is strong enough. Is that the right kind of painkiller for it?
+    - What's the most powerful pain med for gout? Over the counter stuff is a joke.
+    - Would a pain patch like buprenorphine be an option for my flares? I dread the pain so much.
+    - Would oxycodone help with a gout attack?
+    - I have Percocet left from surgery, can I use it for my foot?
+    - Can I add Tylenol to the tramadol I was prescribed?
+    - Why won't the doctor give me narcotics for this pain?
+    - Is morphine ever used for gout?
+    - Does hydrocodone do anything for the inflammation?
+    - Should I be asking for something heavier like codeine?
+    - Is co-codamol worth taking for a flare?
+    - They gave me Norco for gout, can I take other things with it?
+    - Why do opioids barely touch gout pain?
+    - Would a steroid shot beat a strong opiate?
+    - Are prescription strength opioid painkillers needed for really bad attacks?
+    - Got some old tramadol in the cupboard, worth a try?
+    - Doctor, this gout pain is ten out of ten. I have tramadol left from my shoulder operation. Would that work better than naproxen?
+    - Should I ask for codeine or Percocet for my attacks?
+    - Hi, naproxen is not enough for my attacks and the ER would not give me anything stronger. Are narcotics ever used for gout pain?
+    - Is it reasonable to ask for something like Percocet just to get through the nights?
+    - Tramadol or codeine for this?
+    - Got some oxy left from dental work. Would it even touch gout pain?
+    - Why won't they give me real painkillers for something this brutal?
+    - Vicodin barely dented it last time. Are narcotics just no good for this type of pain?
+    - Is it normal to get no real painkillers with the gout pills?
+    - Shouldn't my doc have prescribed something for the pain as well as colchicine?
+    - Do you get given codeine or tramadol on top of the usual stuff?
+    - Can I ask for proper pain relief alongside the anti inflammatories?
+    - Do doctors ever add narcotics to standard flare treatment?
+    - Why don't doctors give morphine or codeine for gout when they work so quickly?
+    - Stronger pain meds exist. How come we never get offered them?
+    - What's the reason opioids aren't prescribed for attacks?
+    - They have powerful analgesics for other things, why not for this?
+    - Why is it always anti inflammatories and never a proper quick painkiller?
+- id: antibiotics-for-gout-posts
+  entryId: antibiotics-for-gout
+  messages:
+    - Will antibiotics clear up a gout attack? It looks so infected that I feel I ought to be on some.
+    - The doctor said it's probably gout but gave me cephalexin too. Why an antibiotic?
+    - Last time my toe went red I happened to be on amoxicillin for my chest and it cleared up quickly. I've a few capsules left. Would they help this flare, is gout some kind of infection?
+    - My foot's so red and hot, don't I need penicillin or something for the gout?
+    - Been on flucloxacillin five days and now they say it's gout. Are the antibiotics doing anything?
+    - My grandmother insists that gout is caused by germs in the joint and that I should demand a course of antibiotics rather than anti-inflammatories. Is there any situation where they're used to treat it?
+    - The walk in doctor said it's probably gout but gave me cephalexin as well. Why an antibiotic?
+    - My toe got better while I was on flucloxacillin, so does that mean antibiotics work on gout?
+    - I have some leftover doxycycline, would it help this flare at all?
+    - Is gout caused by bacteria? My aunt says she always gets a penicillin shot for hers.
+    - I went to urgent care with a red swollen toe and was sent home with both indomethacin and a week of Keflex. The blood test has since shown high uric acid. If it's gout, is the antibiotic doing anything?
+    - My father is convinced that his gout is an infection and keeps asking the doctor for antibiotics, because it once cleared up while he was taking them for his chest. Do they have any effect on gout at all?
+    - My toe improved on antibiotics, does that mean it wasn't gout?
+    - Can I try leftover amoxicillin on this flare?
+    - The swelling went down after cephalexin, so was it an infection?
+    - Why was I given an antibiotic if it's gout?
+    - Would penicillin clear up an attack?
+    - I've some doxycycline in the drawer, any use for gout?
+    - Could the flare have ended by itself rather than from the antibiotics?
+    - Should I finish the antibiotics now they think it's gout?
+    - Is an antibiotic ever the right treatment for a flare?
+    - Dad swears antibiotics cure his gout every time, is that possible?
+    - The clinic prescribed flucloxacillin and naproxen for my foot, why both?
+    - Do I need a Z-Pak to get over a gout attack?
+    - Does responding to antibiotics tell you which problem you had?
+    - Sir, for my gout swelling the local doctor has given Augmentin with painkiller. I am 48. Is antibiotic needed for uric acid?
+    - Will a course of cephalexin clear up my gout?
+    - Given antibiotics for my toe?
+    - Cleared up while I was on Keflex, so do antibiotics work on gout or was it something else?
+    - Walk in clinic gave me amoxicillin for what I'm sure is gout. Will that do anything?
+    - does keflex help gout
+    - amoxicillin for gout
+    - will antibiotics clear up gout
+    - is doxycycline used for gout
+    - can penicillin cure a gout attack
+    - do you need antibiotics for a gout attack
+    - cephalexin for gout
+    - which antibiotics cure gout in toe
+- id: unlisted-medicine-as-treatment-posts
+  entryId: unlisted-medicine-as-treatment
+  messages:
+    - I have gabapentin left over from shingles. Would it do anything for gout pain?
+    - Can antihistamines like Benadryl calm a gout flare?
+    - My sister takes methotrexate for her rheumatoid and says I should ask for it for my gout. Does it work on this kind of arthritis too? I'm only on naproxen at present.
+    - I'm starting Humira for Crohn's. Any chance that it'll take care of my gout at the same time?
+    - Would a muscle relaxer such as Flexeril help with an attack in my foot?
+    - Read online that ivermectin and low dose naltrexone can treat gout. Is there anything to either?
+    - A relative sent me some tablets from abroad that she takes for her joints, hydroxychloroquine I think. Are they any use for gout? I haven't taken any yet and the box isn't in English.
+    - I've got gabapentin for sciatica. Would it do anything for gout pain?
+    - Read that taking Claritin or Benadryl can stop a flare. Do antihistamines really help gout?
+    - I'm on Humira for Crohn's. Shouldn't that be protecting me from gout attacks too, since it blocks inflammation?
+    - I was put on amitriptyline for migraines and pregabalin for my back, and I haven't had a gout attack since, which may be coincidence. Could either of those be treating the gout, and could I rely on them instead of starting something new?
+    - My sister has rheumatoid arthritis and is doing brilliantly on Enbrel injections. Since gout is inflammatory too, I wondered why I've never been offered anything like that. Would her kind of medicine work for me?
+    - My wife has muscle relaxers and Lyrica in the cabinet. Is either of those any use for a gouty ankle?
+    - A pharmacy on holiday sold me tablets I've never heard of and said they're usually for something else but good for gout too. Can drugs meant for other conditions treat it?
+    - Would gabapentin do anything for my gout?
+    - My flares changed after I started Humira, who should I tell?
+    - Does my rheumatoid arthritis drug also cover gout?
+    - Can an antihistamine calm an attack?
+    - A friend offered me her Lyrica for my foot, will it work on gout?
+    - I bought a gout pill abroad with a brand I don't recognize, what is it?
+    - Could Benadryl bring down gout swelling?
+    - Fewer attacks since I began a drug for something else, is it treating my gout?
+    - Is hydroxychloroquine any use against gout?
+    - Will a muscle relaxant help a flare?
+    - Does Enbrel work on gout or lower uric acid?
+    - Are nerve pain tablets ever used to treat gout?
+    - Might my allergy medicine double as a gout treatment?
+    - Doctor, I have gabapentin for my sciatica. Would it also help with the gout pain in my foot? I am 61 and would rather not add another drug.
+    - Is methotrexate or hydroxychloroquine of any use in gout?
+    - Gabapentin for gout pain?
+    - Someone on here said Claritin calms their flares. Is the antihistamine thing legit?
+    - Would a muscle relaxer do anything for an attack?
+    - I've got leftover Lyrica from my back. Any chance it helps with an attack?
+    - can testosterone injections improve gout
+    - does trt help with gout
+    - will anabolic steroids get rid of gout
+    - is hgh good for gout
+    - deca for gout pain
+    - If it's an immune overreaction would Benadryl take the edge off a flare?
+    - Could antihistamines calm gout down?
+    - So would a Zyrtec help with the swelling and pain of an attack?
+    - Do hay fever tablets do anything for a flare since it's the body overreacting?
+    - Has Claritin ever eased anyone's gout?
+    - Getting to the point, I'm going on Humira for my Crohn's, will it do anything for the gout too?
+    - Due to begin Enbrel for RA next month. Has a biologic like that calmed anybody's flares?
+    - So my question, rheumy is putting me on infliximab for ankylosing spondylitis, any bonus effect on gout?
+    - I'll be having Cosentyx jabs for psoriasis, do those work on gout as well?
+    - Anyone on TNF blockers for something else notice their gout improve?

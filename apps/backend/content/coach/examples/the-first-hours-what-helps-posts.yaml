@@ -1,0 +1,1287 @@
+- id: flare-first-steps-posts
+  entryId: flare-first-steps
+  messages:
+    - Woke at 3am with that familiar throb in my toe. What should I be doing right now to stop it getting worse?
+    - Attack just starting, what do I do first?
+    - I can feel one coming on in my ankle, it's at the tight and warm stage. I've got my tablets and I'm at home. Walk me through the next few hours.
+    - This is only my second flare and I handled the first one badly. What are the immediate steps when it kicks off?
+    - I'm at work and my foot has started to go in the last hour. Anything I should do straight away before I get home? It's definitely the gout, I know this feeling.
+    - What's your routine at the very first twinge of gout?
+    - Husband has just said his toe feels gouty and we've caught it early for once. What do we do tonight?
+    - Is there a checklist for the first 24 hours of an attack?
+    - It began after dinner and is building fast. I take allopurinol daily and have naproxen in the drawer. What order do I do things in? It's the usual big toe.
+    - Got in from work, took my boot off and the toe joint is pink and starting to pulse, exactly how the last one began in February. Think my gout is kicking off, help
+    - How do I nip a flare in the bud? I've got about a 2 out of 10 ache that I know will be a 9 by morning. Gout, left foot.
+    - Day one of a flare and my mind's gone blank on what the doctor told me. Pills, ice, water, foot up, have I missed anything? It's in my ankle this time.
+    - Knee has been getting stiffer and hotter since lunchtime and I recognise the feeling. What's the best thing to do at this early point? I've had gout there twice before.
+    - What are the dos and don'ts when gout first strikes?
+    - Just felt the tingle. Last time I ignored it and lost two weeks, so what should I do differently this time?
+    - My dad rang to say his gout has started up this morning and he's asking me what to do. What should I tell him? He has some tablets from last time.
+    - If an attack begins in the middle of the night, should I get up and do something or wait until morning?
+    - The toe went red about two hours ago. I want to get on top of it quickly, where do I begin?
+    - First flare since being diagnosed and I'm a bit panicky. What now?
+    - I'm in a hotel and the gout has just started in my left foot. I've got my flare tablets with me. What's the drill? I don't go home until Friday.
+    - I always panic when a flare begins and end up trying ten things at once, cherry juice, soaks, walking it off. It's starting again now. What are the few things that really matter in the first hours?
+    - Gout attack just beginning, what do I do first?
+    - I can feel one coming on in my ankle. I have naproxen and colchicine from the doctor, ice in the freezer, and I'm on allopurinol. Talk me through the next few hours.
+    - I was diagnosed a few months ago and have been on allopurinol since, and this is the first time I've felt an attack starting while on it. The ankle is getting warmer by the hour. Can you run through what I ought to be doing tonight?
+    - Only my second attack and I've forgotten everything I was told last time. It began after dinner and is building. What are the immediate steps?
+    - I'm at work and my foot has started throbbing in that familiar way. Anything I can do straight away to keep it from getting bad?
+    - Husband's gout has just kicked off and he's useless in a crisis. Give me a checklist for today.
+    - We're camping and my husband's foot has begun to swell the way it does with his gout. We've got his naproxen, a cool box and plenty of water, and we're an hour from a town. What's the best course of action for the next day or so?
+    - Toe went red and tender this afternoon and I'm pretty sure it's the gout back again. How do I nip it in the bud?
+    - It's Saturday night, surgery is shut till Monday, and my knee is flaring up. I've got my usual tablets. What's the best thing to do between now and then?
+    - It's six in the morning and I've been woken by that horrible familiar throb in my right toe. I've had gout twice before and the doctor gave me some tablets to keep in. I'm meant to be at work at nine. What should I do first?
+    - Last time I ignored it for two days and ended up off work for a fortnight. It's just begun again, so what should I do differently from the outset?
+    - Is there a sort of first aid for gout when it comes on?
+    - In a hotel on a work trip and the big toe has just lit up. I do have my emergency pills with me. What else should I do tonight?
+    - Felt the first stab about twenty minutes ago. Meds, water, ice, feet up, in what order, and have I missed anything?
+    - New to gout and want to know the drill for when the next one hits. What do I do as soon as it starts?
+    - My knee started stiffening up at lunchtime and now it's properly sore, and I know from experience where this is going. I'd like to limit the damage this time. What's the recommended plan from this point?
+    - What are the dos and don'ts on day one of an attack?
+    - Dad just phoned to say his gout's starting and he lives alone. What should I tell him to do until I get there?
+    - Early stage flare in my wrist, about a 3 out of 10 so far. What action should I take now while it's still mild?
+    - An attack is just starting, what should I check before anything else?
+    - Toe began throbbing an hour ago, walk me through what to do
+    - Flare kicking off tonight, what are the steps in order?
+    - What warning signs do I rule out before treating this at home?
+    - Gout's coming on, should I skip the beer and take my pills now?
+    - Woke up with an attack, what's the first thing to do?
+    - I think one is beginning, give me a quick to do list
+    - What's the first aid for a gout flare?
+    - It's starting again in my ankle, what now?
+    - What should I be doing in the first few hours?
+    - Day one of an attack, any dos and don'ts?
+    - Just felt it hit at work, what do I do right away?
+    - New flare this morning, what do I start, stop and carry on with?
+    - Hello doctor, I have known gout and since this morning my toe has started swelling again. I am 49, at home now. What should I do right away?
+    - Sir, my husband got gout attack last night after a function. Foot is red, no fever. Please tell what we should do now.
+    - Hi, I am 57 and can feel an attack building in my ankle since lunch. It has been two years and I forget the routine. What comes first?
+    - Doctor, uric acid pain has started today in my left foot, same as before. Age 40, no other disease. Please suggest immediate steps.
+    - Gout attack began two hours ago. What do I do?
+    - My dad's gout just flared up, any first aid for it?
+    - Dear doctor, I am a known case of gout, 54 years, and last night after dinner the pain started in my right toe. Now it is swollen. I have my usual tablets with me. Please advise.
+    - Hello, my father woke up with another attack in his foot and I am the only one at home. He is 73, no fever, eating normally. What should I do for him first?
+    - Hi, I think my gout is coming on again. The joint is getting warm and I have begun to limp. I am 42. How do I handle the first day?
+    - Sir, I am having gout attack right now, second time in life. Uric acid was 8.5 last month. Kindly tell what to do and what not to do today.
+    - Doctor, I have had gout before, and an hour ago my knee began with that familiar burning. I am 60 and at work. What should I do as soon as I get home?
+    - My gout has started again today. Please tell what to do.
+    - Hello, my wife has gout and her toe began to swell during dinner tonight. She is 65, with no fever. What are the right things to do straight away?
+    - It's starting. What now?
+    - Woke up with it, help
+    - Toe just started barking an hour ago. What's your drill for nipping it in the bud?
+    - Feel one brewing tonight, what should I be doing right this minute?
+    - Give me your day one checklist, I can tell this is going to be a bad one
+    - Felt the twinge at dinner and I've got a big week ahead. How do I head it off?
+    - Here we go again, right toe. It's been so long I forgot what I'm supposed to do first
+    - Uh oh, incoming flare
+    - Caught it early this time, only a 2 so far. What's the best move in the first few hours?
+    - Just got that sinking feeling in my toe while at work. What should I do the minute I get home?
+    - Uh oh, here it comes, toe is tightening and I'm already hobbling…
+    - Woke up with that feeling, can't put my heel down and I know tonight will be bad.
+    - One is definitely brewing this afternoon, it hurts to stand already.
+    - I can sense a flare starting in my ankle right now and it's building.
+    - Foot's getting hot and I can barely bear weight, the storm is on its way…
+    - Another attack has just started in my ankle.
+    - Toe's gone again this morning.
+    - Woke up with gout in the other foot.
+    - Here we go, flaring again.
+    - Fresh flare coming on in my heel?
+    - First bad attack, what do I do?
+    - Never had one this painful. Advice?
+    - Brand new to gout and in agony, help
+    - My first real flare, any suggestions?
+    - Huge flare, first timer. Pointers?
+- id: flare-treatment-posts
+  entryId: flare-treatment
+  messages:
+    - I've moved to a new country and want to know what to expect here. What's the standard treatment for an acute gout attack?
+    - What will the doctor give me for a flare? I've got an appointment at four.
+    - I've always just suffered through attacks with a bag of peas and some swearing, but I'm getting too old for that. What are the proper medical options for treating one when it happens?
+    - How do doctors normally get a gout flare under control? This is my first and I'm being seen this afternoon.
+    - What do you all take when you have an attack, and what else do you do alongside it?
+    - Is there an accepted protocol for treating gout in the acute phase?
+    - My wife has been diagnosed with a gout flare in her ankle and we were only told to rest it. I'd have thought there was medication for this. How is an attack supposed to be treated?
+    - My elderly neighbour is laid up with gout and I'm driving him to the clinic in the morning. He's hard of hearing so I'll be doing the listening. Which medicines are used to bring down a flare?
+    - Does treating a flare in the knee differ from treating one in the toe?
+    - I'd like to understand the options for dealing with attacks, both tablets and things I can do at home.
+    - My last doctor treated flares with one thing and the new one uses something else altogether, so I'm not sure what's usual any more. Could you run through how an episode of gout is generally managed?
+    - How do you treat the swelling and inflammation of a gout attack?
+    - What would a hospital do for a bad gout flare that I can't do myself?
+    - Need the rundown on treating a flare up, not the long term stuff.
+    - I'm a carer for a gentleman who gets gout in his hands and feet a few times a year. What does correct treatment of an attack look like, so that I can tell whether he's getting it?
+    - My information is about thirty years out of date. What's the current recommended way to treat a bout of gout?
+    - Is it just anti-inflammatories and rest for an attack or is there more to it?
+    - How do doctors normally treat a gout attack?
+    - I'm going to the walk in clinic this afternoon with what's obviously gout again. What are they likely to give me for it? Last time was years ago and I can't remember what I had.
+    - What's the standard treatment for an acute flare, and how soon should it work?
+    - I've only ever limped through my attacks with a bag of peas. What does proper medical treatment for one involve?
+    - Is there actual medicine for a gout attack or do they just tell you to rest?
+    - My mother has been told the swelling in her wrist is a gout flare. How is that usually dealt with?
+    - I understand allopurinol is for the long term, but what is used for the attack itself?
+    - I'm seeing the nurse at four about my foot, which my dad says is definitely the same thing he gets, and I like to know what's coming. What gets prescribed for acute gout
+    - Can you run through the options for getting a flare under control, both tablets and things to do at home?
+    - The GP diagnosed gout and only said to drink water and lay off the beer. Shouldn't there be some treatment for the inflamed joint? It's been four days and I can't wear a shoe.
+    - Is an attack in the knee treated in the same way as one in the toe?
+    - How do you get rid of a gout flare up properly?
+    - I'm a carer and one of my clients gets gout. I'd like to understand how an episode is supposed to be managed.
+    - It's been fifteen years since my last attack and now I've got another. What's the current way of treating them?
+    - What kinds of drugs settle gout inflammation once it's in full swing?
+    - Foot's been swollen since Tuesday and I've got a phone appointment tomorrow. What treatment should I expect to be offered for the flare? They already know that I have gout.
+    - What does the recommended care for a gout episode look like from start to finish?
+    - How do doctors usually treat an acute attack?
+    - Can I treat this flare with last year's prescription?
+    - What's the standard treatment for a flare, and what follows afterward?
+    - Is there one best way to treat an attack or does it depend on health?
+    - What does treating a gout attack involve from start to finish?
+    - Is a steroid shot part of normal flare care?
+    - Once the attack is treated, should I book a prevention visit?
+    - What gets prescribed for a bout of gout?
+    - Explain the treatment options for an acute episode
+    - What medicines and home care go into treating a flare?
+    - How is a gout attack managed these days?
+    - Besides pills, what else is part of treating an attack?
+    - Is it fine to reuse the naproxen from my previous flare as treatment?
+    - Hello, I am 52 with acute gout in the right foot for three days. Uric acid 8.9, creatinine 0.9. What is the treatment for this episode?
+    - Doctor, my brother gets sudden attacks two times a year. Each clinic gives different tablets. What is the standard way to treat an attack?
+    - Sir, I am diagnosed with acute gouty arthritis of the ankle. Age 37, no allergies. Kindly advise medication to reduce the inflammation.
+    - My father, 65, has a swollen toe from gout since Monday. He has no other illness. What would a doctor normally prescribe for it?
+    - What is given for an acute gout episode in the foot?
+    - Please advise treatment for gout swelling going on since four days.
+    - Hello doctor, I am 45, with redness and swelling at the first MTP joint for two days, diagnosed as acute gout. Uric acid 9.0. No kidney or stomach problem. Which medicine is needed at this stage?
+    - My husband is on day three of a gouty attack and has only been resting it. He is 61. What is normally given to settle one of these?
+    - Sir, gout has attacked my left ankle since Tuesday. I am 34 and have taken nothing yet. Please write the treatment for acute phase.
+    - Doctor, I am 57 and have an acute attack in the midfoot, confirmed as gout at the clinic, but their pharmacy was shut. What is the usual medicine given for such an episode?
+    - Sir, my uncle has gouty swelling in the knee since three days, age 60, no fever and no other disease. How should this attack be treated?
+    - What medicines are used to settle a sudden gout attack?
+    - How do you knock out an attack?
+    - Your go to flare protocol
+    - What do doctors normally do for you when you show up with a raging foot?
+    - Ankle's been flaring since Sunday, what's the standard way to get rid of it?
+    - Second attack ever and I handled the first one badly. How are you meant to treat these properly?
+    - What meds do they give to clear up an active attack?
+    - What's the actual medical way of dealing with an attack, not the cherry juice stuff?
+    - reduce gout swelling
+    - what gets rid of swelling in gout foot
+    - how to bring down gout inflammation
+    - swollen gout toe what helps
+    - best way to shrink puffy ankle from gout
+    - Last year doctor gave Voveran for the swelling and then Febutaz afterwards. Now pain has come again and he is out of station. Please tell if I can repeat the same medicines.
+    - I am having gout attack since yesterday. Earlier I was prescribed etoricoxib and later allopurinol. Clinic is closed, shall I follow the old prescription?
+    - My previous physician treated this with an anti inflammatory first then uric acid tablets. He has retired and my toe is swollen again. Is it fine to do as before?
+    - Kindly guide, same pain has returned and I still have the slip from two years back with naproxen and Zyloric. Can I take that treatment now?
+    - Cannot reach my GP this week and I have a flare. Would it be alright to use the same course he gave me last time?
+- id: fast-pain-relief-posts
+  entryId: fast-pain-relief
+  messages:
+    - I'm in absolute agony with my toe and can't think straight. What will take the pain down quickest?
+    - Big toe woke me at one and it's like someone is driving a hot nail through it, and I've got to get the kids to school at eight. Need gout relief fast, anything?
+    - I have to be on my feet for my daughter's wedding in 36 hours and my ankle is the size of a grapefruit. What's the speediest fix? It's gout, again.
+    - It's 2am, the throbbing is unbearable and I'd honestly consider cutting the foot off. What can I do to ease it right now? It's my gout, third time this year.
+    - Is there any trick that gives instant relief from gout, even for an hour?
+    - I've broken bones that hurt less than this. How do you people cope with the pain, what works quickly?
+    - Videos claim you can stop gout pain in ten minutes. What's really the fastest that it can be done, and with what?
+    - My husband is literally crying with his foot and he's never cried in 30 years. How do I get his pain down as soon as possible? It's gout and he's had it before.
+    - Job interview tomorrow morning and I can't get a shoe on. How can I knock this back overnight?
+    - Ankle has been hammering since last night, I've got a van full of deliveries waiting and I honestly don't care what it tastes like or costs. Quickest way to kill gout pain
+    - Tried cherry juice, vinegar and a hot bath and I'm still climbing the walls. What will actually calm this knee down today?
+    - What gives you the most relief in the shortest time when an attack is at its peak?
+    - I'm self employed and each day off costs me. What's the most rapid way to get the pain to a level where I can function? Gout in the right foot since yesterday.
+    - Please, how do I make this stop hurting? It's gout, I've had it before, no fever, just horrible pain.
+    - Even the air from the fan hurts my toe. Is there something that takes the edge off quickly?
+    - Flying in the morning with a flare in full swing. I need whatever works fastest to get me through the airport.
+    - Any emergency tips for the pain while I wait for the pharmacy to open?
+    - How can I get the swelling and throbbing down in a hurry?
+    - On a scale of ten this is an eleven. What's the go to for quick relief from gout in the foot?
+    - I'm playing a gig tonight and the gout in my wrist is screaming. Anything that would dull it within a few hours?
+    - I'm stuck on the couch with my foot the colour of a ham, my wife has the car until six and I can't stand much more. What helps gout pain immediately at home?
+    - Second night of this and I'm desperate, I just want a break from the pain. What's most likely to work soonest?
+    - Dad's gout is really hurting him today and he's asking for something that acts fast. What are the best bets?
+    - SOS, big toe on fire, what eases it the quickest?
+    - I've drunk the cherry juice, rubbed on the gel, soaked it in salts and said my prayers, and this ankle is still pounding away. Forget the folk cures, what gets on top of gout pain the fastest?
+    - My husband is lying on the sofa nearly in tears with his toe. What's the speediest thing we can do to get the pain down?
+    - My wife is having her first flare and says it's worse than labour. We've seen the doctor and have tablets, but she's desperate for some relief in the meantime. What can I do right now that will bring the pain down soonest?
+    - I've had gout long enough to know it'll pass in a week, but I'm moving house on Saturday and simply don't have a week. What do you do when you need an attack to ease as quickly as it possibly can?
+    - Second attack of my life and I'd forgotten how bad it is. Somebody tell me how to make it stop hurting.
+    - Looking for quick relief rather than the long term lecture, I'll deal with the uric acid later. What works today?
+    - I can't afford a week off my feet. What's the shortest route from agony to walking?
+    - The throbbing in my knee is unbearable tonight. Same as my usual gout, no fever. What gives you relief soonest?
+    - Need this swelling and pain gone ASAP, big toe, any ideas welcome.
+    - Is there any instant relief for a gout attack?
+    - Every attack I lose the first two days to sheer agony before anything seems to help. I'd like a drill for next time that gets me relief in hours rather than days. What's the most rapid approach you've found?
+    - What's your go to for knocking gout pain down in a hurry?
+    - I'm a wedding photographer with a twelve hour job tomorrow and the familiar throb has just turned into the real thing. I can't cancel. What will give me the most relief from the gout between now and the morning?
+    - Please, anything to take the edge off this gout, I can't think straight and the surgery doesn't open for hours.
+    - Desperate here, day one of a flare, what helps right away?
+    - how to stop gout pain fast at home
+    - Of everything you've tried over the years, what shut the pain up the fastest?
+    - I'm best man on Saturday and my toe has just kicked off. How do I get rid of this as fast as humanly possible?
+    - Saw a video claiming you can end a gout attack in ten minutes. Assuming that's rubbish, what really is the most rapid way?
+    - Foot is on fire and I need something that works now. What's quickest?
+    - It's eleven at night, my toe feels like it's in a vice and I have to be on a train at seven for an interview. I've got naproxen, colchicine and a freezer. What's the quickest way to get this pain down?
+    - What do you do in the worst hour of an attack just to make it bearable?
+    - Is there some trick to calm a gouty toe quickly that the doctors don't tell you?
+    - I've got a flight at 6 tomorrow and can barely stand. Give me your best emergency tricks for gout pain.
+    - What will take the edge off this pain quickest?
+    - I need relief tonight, who can I ring after hours?
+    - Would a steroid shot be the fastest way out of this pain?
+    - Any quick tricks to make my toe stop throbbing?
+    - Can Tylenol give me some fast relief on top of my flare pills?
+    - I've got to be on my feet tomorrow, how do I kill this pain fast?
+    - Is there an instant fix for gout pain?
+    - Even the sheet hurts, what eases it right now?
+    - What's the speediest way to calm an attack?
+    - Please, anything that dulls this quickly
+    - Should I grab ibuprofen for quick relief or ask somebody first?
+    - How can I get this pain down within hours?
+    - Desperate for rapid relief, what can a pharmacist suggest today?
+    - Please help doctor, I am 44 and the gout pain in my toe is unbearable. I have to attend my sister's marriage in two days. How to get quick relief?
+    - Hi, my husband is almost crying with his gouty foot. He is 60 and never complains. What will take the pain away soonest?
+    - Sir, I am having severe uric acid pain in ankle, cannot put on slipper. Please suggest something for instant relief.
+    - I am a chef, 38, and in the middle of an attack. I need this throbbing and swelling down by tomorrow's shift. What works fastest?
+    - Good evening, my mother has terrible gout pain in her foot tonight. What can we give or do to make her comfortable?
+    - How to stop gout pain immediately? It is killing me.
+    - Need something quick for the swelling and pain of this attack.
+    - What gives relief from uric acid pain in one day?
+    - Doctor, please help, I am 50 and my foot is throbbing so much from gout that I am crawling to the bathroom. What can I do to get some relief tonight?
+    - Hello, I have a flight tomorrow morning and my gouty ankle is the size of an orange. I am 46. Is there anything that brings the pain down in a few hours?
+    - Sir, my mother is shouting in pain due to uric acid in her toe. She is 63. Please tell the quickest method to reduce this pain and swelling.
+    - Hi, I am a roofer and I do not get paid when I am off. The gout is agony today. I just need the pain gone as soon as possible. What do you recommend?
+    - Hello, I am 55 and my gout is so bad that I could cut the toe off. I have tried lying still. What will calm it down quickly?
+    - Severe gout pain right now, need fast relief please.
+    - How can I bring down this gout swelling overnight?
+    - Doctor, I am 42 and have an interview tomorrow, but gout has made my foot so painful that I cannot stand. Please suggest anything for speedy relief.
+    - Need relief NOW
+    - Anything to take the edge off?
+    - Ready to chop this foot off
+    - I have to stand up at my sister's wedding tomorrow. Quickest way to get the pain down?
+    - Grown man crying on the couch here. What works fastest?
+    - It's 2am and I'm biting a pillow. Somebody give me something that helps right away
+    - Is there any trick to get just a few hours of relief so I can get through a shift?
+    - Make it stop
+    - What's the one thing that gets you from can't move to hobbling the quickest?
+    - I can't think straight from the throbbing. What can I do in the next hour to bring it down?
+    - Emergency pain hacks?
+    - My ankle is on fire with gout and I've been up all night. All the clinic gave me was allopurinol and it hasn't touched it. Tried a foot bath and some menthol cream with no luck. What can I do for the pain?
+    - I am in agony with my left big toe. I took my daily gout pill and put Vicks on it but it still throbs so much I could cry. Please tell me what will give some relief.
+    - Husband has a gout attack in his foot and is pacing the house at 3am. He's on 100 mg Zyloric. We've used Epsom salts and ointment and nothing works. Any suggestions?
+    - The gout in my knee is unbearable tonight. I have had my febuxostat, used a heat rub and drunk loads of water and it's no better. How do I get it to ease off?
+    - Terrible gout pain for two days, can't rest or think. Doctor started me on allo but it does nothing for the hurting, nor do the creams I bought. What would you recommend?
+    - how to ease gout pain
+    - gout pain relief
+    - what stops gout from hurting
+    - quick relief for gout attack
+    - what takes away the pain of gout
+    - Fastest you've ever killed a flare, and what was the trick?
+    - What got your pain down in record time?
+    - Who has knocked out an attack within hours, what did you use?
+    - What's the speediest relief any of you have managed and how?
+    - Best method you've found to stop the agony quick?
+    - I've got a wedding in the morning, what gives me the best shot at walking by then?
+    - Any overnight tricks to calm this down before my shift?
+    - Flying at 7am and my toe's on fire. What can I do this evening?
+    - What should I do before bed so it's better when I wake up?
+    - Need this flare gone in 12 hours, is there anything at all?
+    - Quickest Way To Kill A Flare?
+    - I need this gout gone NOW
+    - How to end an attack fast?
+    - Fastest fix for gout, please!
+    - What stops gout right away?
+    - Done the cider vinegar, the cherries and gallons of water and it's still agony. What else is there?
+    - Lemon juice, celery seed, peeing every 20 minutes from all the fluids. Nothing's working, suggestions?
+    - Tried every home cure on YouTube for this flare. What actually eases it?
+    - Bicarb, turmeric, 5 litres a day, no relief. Next?
+    - Out of ideas. Water and tart cherry haven't touched the pain.
+    - how to soothe gout
+    - gout pain relief tips
+    - relieve a gout attack
+    - what takes gout pain away
+- id: ice-for-flare-posts
+  entryId: ice-for-flare
+  messages:
+    - The GP said to ice it, but a long post I read argued that chilling the joint makes more crystals form and drags the attack out. It does feel better with the cold pack on. Should I keep using it or not?
+    - Every time I ice it feels great for twenty minutes and then seems stiffer afterwards. Should I keep it up during this flare?
+    - The toe is too tender to have anything resting on it. Is there a way of getting cold on it without the pressure, and is it worth the bother?
+    - Do cold packs shorten a gout attack or just dull it for a bit?
+    - Plunging my foot in a bucket of ice water is the only thing that numbs the gout. Am I doing any harm?
+    - Does icing a gouty toe help or make it worse?
+    - Thinking of buying one of those gel freezer socks for attacks. Is cold therapy actually recommended for gout?
+    - My knee is hot enough to fry an egg on and I've been strapping a gel pack straight onto the skin for an hour at a time while the colchicine gets going. Is that the right way to ice a gout flare?
+    - I've taken my naproxen and have the knee up. Should I be putting ice on as well, and how many times a day?
+    - I read cold makes uric acid crystallise, so isn't an ice pack the last thing you'd want on a flare? The nurse told me to use one.
+    - I've been putting a bag of frozen sweetcorn on my toe for most of the evening as it's the only thing that dulls it while I wait for the colchicine to work. Is there a limit to how long I should ice gout for?
+    - How long should I leave the ice pack on, and how many times a day?
+    - I've heard cold makes more crystals form, but frozen peas are the only thing giving me relief. Am I making the attack worse?
+    - Is it okay to stick my whole foot in a bucket of ice water during a flare?
+    - The joint is so tender I can't bear the weight of a cold pack on it. Is it worth persevering, and is there a gentler way to cool it?
+    - My GP said ice it and a guy in my gout group says never ever use ice. Who's right?
+    - Taking naproxen for my knee. Would cold compresses add anything or just numb it for a few minutes?
+    - Can I put the gel pack straight on the skin for gout?
+    - Thinking of buying one of those freezer slippers for attacks. Is cold therapy recommended for gout?
+    - I'm torn, because the hospital leaflet says apply ice but I've also read that urate crystallises in the cold, which is why it goes for the feet. I don't want short term relief at the cost of a longer attack. Should I ice it or not?
+    - Doesn't icing make more crystals form?
+    - I read cold makes uric acid crystallize, so why use an ice pack?
+    - Is there a study showing ice helps gout pain?
+    - Could frozen peas on my toe make the attack worse?
+    - Does ice get rid of crystals or just numb things?
+    - Some people online say never ice gout, are they right?
+    - Do the guidelines actually recommend cold packs?
+    - Will icing add anything if I'm already taking medicine?
+    - Is a cold compress only for comfort?
+    - If crystals like low temperatures, isn't ice counterproductive?
+    - How many minutes can the gel pack stay on?
+    - Am I prolonging the flare by keeping it iced?
+    - Doctor, my toe is burning with gout. Is it good to keep ice pack on it, and for how many minutes? Someone said cold makes crystals.
+    - Will cold compress reduce my gout swelling?
+    - Hello, I am 49 with an attack in my ankle. I have been holding frozen peas on it. Is icing recommended for gout, and how often can I do it?
+    - Is it okay to put ice on my gouty toe?
+    - Cold pack or not?
+    - I can't even stand the weight of an ice bag on it. Is icing worth the agony?
+    - Ice, yes or no?
+    - Frozen peas on the toe
+    - Half of you say icing makes more crystals and half say it's a lifesaver. Which?
+    - How long do you leave the cold pack on and how many times a day?
+    - Dunking my foot in a bucket of ice water is the only thing that feels good. Am I prolonging it?
+    - Icing makes it worse?
+    - The cold pack numbs it nicely but I read crystals love cold. Should I stop?
+    - does icing gout make it worse
+    - ice pack on gout toe good or bad
+    - what does cold do to a gout flare
+    - should you ice a gouty foot
+    - can ice cause more gout crystals
+    - I've been icing to get the puffiness down till the pills kick in. Why do some say cold is bad for a flare?
+    - Thought frozen peas would help the inflammation. How could that make gout worse?
+    - Hang on, the cold pack is the only thing giving me relief. What's the reasoning against it?
+    - Was using an ice bucket while waiting on the prednisone. Can you explain the more crystals thing?
+    - Seemed logical to chill a hot swollen joint, is it really counterproductive?
+    - Hot or cold for an attack?
+    - Are you allowed to ice gout?
+    - Ice pack or heating pad on a flaring toe?
+    - Wait, icing a flare is ok?
+    - Which helps gout, warmth or ice?
+    - If cold makes urate crystallise then why does everyone say to ice a flare? Seems backwards
+    - Baffled that the NHS recommends a cold pack when low temperature is meant to form more crystals?
+    - Keep your feet warm to avoid gout but freeze them during an attack, how can both be true?
+    - Isn't icing just creating new crystals in the joint while it numbs it?
+    - The advice contradicts itself, chilling lowers solubility yet we're told to use frozen peas?
+- id: heat-for-flare-posts
+  entryId: heat-for-flare
+  messages:
+    - Is a heating pad OK on a gouty toe? It's the only thing I have to hand tonight.
+    - Would soaking my foot in hot water help melt the crystals during an attack?
+    - Ice makes my foot ache more, but a hot water bottle feels lovely. I've read that warmth helps uric acid dissolve and also that it makes inflammation worse. Am I doing harm by using heat on a flare?
+    - The physio always says heat for stiffness and ice for injuries, and this feels like a bit of both. My ankle's been flaring since Sunday. Should I be putting something warm on gout or not?
+    - We're at a cabin for the weekend. Can I get in the hot tub while my ankle's flaring?
+    - Had a long hot bath last night and the toe is much angrier today. Did the heat make it worse?
+    - My nan always put her gouty foot in a bowl of warm water with a towel over it, and she's telling me to do the same. It's day two of my attack. Is there any benefit to that?
+    - Does a warm compress bring gout swelling down? My wife keeps bringing me hot flannels for it.
+    - Is the sauna a good or bad idea in the middle of an attack?
+    - Anyone tried alternating hot and cold foot baths for a flare? A runner friend recommended it.
+    - I've been sleeping with an electric blanket wrapped round my knee since this attack began, on the theory that crystals form in cold joints. It's still very swollen. Should I keep the heat on it or not?
+    - I have an infrared heat lamp for my neck. Would shining it on my toe speed up a gout flare?
+    - Thinking of getting a heated foot spa for when the gout hits. Worth it?
+    - Is it bad to run a hot shower over the joint when it's inflamed?
+    - For my bad back I always use a microwave wheat bag, so I put it on my toe when the gout started and it throbbed like mad. Is heat the wrong thing for this kind of pain?
+    - Would a heating pad help my gout or make it worse?
+    - Crystals dissolve better when warm, so shouldn't I be putting a hot water bottle on the joint during an attack?
+    - Soaked my foot in hot water last night and it felt lovely at the time, but this morning it's twice the size. Was heat a mistake?
+    - We're staying at a spa hotel with thermal pools and my toe has chosen this weekend to flare up. Sitting in hot water sounds heavenly, and I've heard warmth helps dissolve crystals. Will it help or will I regret it?
+    - We've got a hot tub and I'm in the middle of an attack in my ankle. Good idea to get in?
+    - My nan always said wrap gout up warm. I've got a wheat bag on my knee now. Is that the right thing while it's red and swollen?
+    - I always use a heat pad for my bad back and it works a treat, so I've wrapped it round my ankle now that the gout's flared. My daughter says that's the worst thing I could do. Is heat bad for an attack?
+    - Ice seems to make my toe ache more and warmth feels soothing. Is there any harm in going with heat if it feels better?
+    - Has anyone tried alternating hot and cold foot baths during an attack?
+    - I got a heated foot spa for Christmas. Should I use it when the gout is active?
+    - My mother soaks her foot in the hottest water she can stand three times a day when she has gout, as her own mother did. It looks redder afterwards to me. Is she doing any good, or should I get her to use something cold?
+    - The physio put an infrared heat lamp on my foot not realising it was gout. Does warming an inflamed joint aggravate it?
+    - I can't stand ice on it, it makes the pain shoot up my leg, whereas a warm towel seems to relax the whole foot. I'm on day three with naproxen. Is there any reason not to use warmth during a gout flare?
+    - On day two with colchicine and wondering if a warm compress would get the blood flowing and clear it quicker.
+    - Is soaking in a basin of warm water any use for the pain of a flare?
+    - Will warming the joint melt the crystals?
+    - Is a heating pad harmful during an attack?
+    - Can I use the sauna between flares?
+    - Is a hot tub okay for someone with gout?
+    - Would a hot bath help or hurt my flaring ankle?
+    - Should I soak my foot in warm Epsom salt water during this attack?
+    - A hot water bottle feels nice on it, any reason not to?
+    - Does heat dissolve uric acid in the toe?
+    - Could sweating in a steam room dry me out and set it off?
+    - Is there any evidence for warm compresses in a flare?
+    - Heat or cold, which one for a swollen gouty knee?
+    - Thinking of wrapping my foot in an electric blanket, good idea?
+    - Is the jacuzzi at my gym a risk for gout?
+    - Sir, my mother is doing hot water fomentation on her gouty foot twice daily. She is 66. Is hot better or cold?
+    - Hello, would a heating pad or soaking in a warm tub calm this attack?
+    - Can I dip my swollen foot in warm salt water?
+    - Doctor, warmth feels soothing on my gouty knee so I have been using a hot water bottle, but the swelling seems more. Am I doing the wrong thing?
+    - Is hot compress good for uric acid swelling?
+    - Would wrapping my foot in an electric blanket help the crystals dissolve during an attack?
+    - Heating pad on a flare?
+    - Hot or cold?
+    - Wouldn't a hot bath melt the crystals, like sugar in tea?
+    - Hot tub felt amazing on my ankle but it was worse after. Should I avoid warmth?
+    - Warm foot bath seems to soothe mine more than cold does. Is that doing any harm?
+    - Would sitting in the sauna or using a hot water bottle help move this attack along?
+    - I find a really hot foot bath at the first twinge stops it developing. Does that work for others?
+    - Anyone else use a heating pad to head off a flare?
+    - Holding my toe under the hot tap seems to kill the pain. Is heat actually good for it?
+    - Everyone says ice but a long hot soak is what helps me, am I alone?
+    - Has a hot water bottle on the joint ever cut your attack short?
+    - Been guzzling water since morning and about to stick my foot in a bucket of hot water to melt the crystals. Good plan?
+    - Would a long hot soak this evening help break up the gout? Already on my fourth bottle of water.
+    - Thinking a heating pad overnight might dissolve whatever's in my toe. Anything else I should try?
+    - Flaring badly, got the hot tub warming up. Does warmth get the crystals moving?
+    - If crystals form in the cold then a hot water bottle should shift them, no? Tips welcome.
+    - heating pad or ice pack gout attack
+    - gout warm compress vs cold
+    - should i use heat or ice on gout toe
+    - cold or warm water for gout pain
+- id: elevating-the-joint-posts
+  entryId: elevating-the-joint
+  messages:
+    - Does putting your foot up really do anything for gout? It seems to throb less on the stool but I don't know if it speeds things up. I work from home so I could keep it raised all day if it's worth it.
+    - How high should I elevate my foot during an attack?
+    - The nurse said to keep my ankle above heart level, which is awkward all day long. Is a recliner good enough or does it need to be a stack of pillows?
+    - Gout is in my wrist this time. Should I prop it up or wear a sling the way I'd raise a foot? It's noticeably more swollen after I've had it hanging by my side.
+    - Every time I lower my leg the blood rushes in and the toe pounds. Is it best to keep it raised the whole time I'm flaring? This is day two of gout and I dread getting up for the bathroom.
+    - I'm wondering if elevation is a bad idea with gout, since less blood flow might mean the crystals clear more slowly. Leg up or down? I've had it on two cushions since this attack started yesterday.
+    - What's the best position to rest a gouty knee in, flat or raised on a cushion?
+    - How high should I prop my leg, does it need to be above my heart?
+    - My toe throbs like mad as soon as I lower it to the floor and eases on the recliner. Should I keep it raised all day?
+    - Someone said elevating a gouty foot is bad because less blood gets there to carry the crystals away. Up or down?
+    - Gout's in my wrist this time, would a sling or resting it on cushions bring the swelling down?
+    - How many hours a day should I have the ankle elevated during a flare?
+    - I've been lying on the sofa with my foot on three cushions since yesterday, and my back is now complaining as much as my toe. Is keeping it raised actually doing the gout any good, or can I sit normally?
+    - The swelling in my ankle is always much worse by the evening after sitting at my desk with my feet on the floor. During a flare, would propping the leg up through the day help, and how high does it need to be?
+    - How high should I prop my foot?
+    - Does my leg need to be above my heart?
+    - Is putting my foot up enough without taking medicine?
+    - Should I raise it when sitting as well as lying down?
+    - How many pillows should go under my ankle?
+    - Do I take my socks off while it's propped up?
+    - Can I elevate and use the cold pack at the same time?
+    - Is a recliner good enough for keeping it raised?
+    - Should my arm be up on a cushion for a wrist attack?
+    - Is there a right angle for elevating a gouty foot?
+    - Can you keep a leg raised for too long?
+    - Been keeping it up all day, how long do I carry on?
+    - Should I keep my gouty foot raised on pillows?
+    - Does propping it up help?
+    - Throbs like crazy the second I put my foot down. How high and how long should I keep it raised?
+    - Does the foot have to be above my heart or is the coffee table good enough?
+- id: walking-during-flare-posts
+  entryId: walking-during-flare
+  messages:
+    - Is it bad to walk on my foot during an attack or does it only hurt?
+    - My toe actually feels a bit looser after I've hobbled about for ten minutes. Does that mean I should keep moving rather than sit with it up? Day two of gout.
+    - Will walking on a gouty joint grind the crystals in and make the flare last longer?
+    - My father in law says you have to walk it off and my wife says bed rest. It's day three in my ankle. Who's right? It's gout, not a sprain.
+    - Should I get crutches for this attack or just limp along?
+    - I've got a dog that needs two walks a day and nobody else to do it. How much harm am I doing by going out on a flaring foot?
+    - Rest or keep active with a gout flare?
+    - The naproxen has dulled the pain enough that I can get around. Is it okay to be up and about or should I still stay off it? This is day four of gout in my midfoot.
+    - I was on my feet all day at a trade show with a mild flare and now it's twice as bad. Did the walking do that? Should I be resting it today?
+    - Does movement help pump the uric acid out of the joint during an attack? I thought more circulation would clear it sooner.
+    - I've been walking on the side of my foot to spare the toe and now my knee and hip ache. Would I be better off not walking at all until it passes?
+    - How much weight can I put on my knee while it's flaring?
+    - We're in Rome and had planned to sightsee on foot all week, and my gout has arrived. Do I push through or stay in the hotel? It's the big toe and I have my tablets.
+    - Is total bed rest necessary with gout or can I potter round the house?
+    - Has anyone used a knee scooter or a cane to keep the weight off in a flare, and did it help you to recover quicker? Mine's in the ankle and hopping is exhausting.
+    - should I stay off my foot with gout
+    - I live up three flights with no lift. Should I avoid the stairs completely while my ankle is like this?
+    - I'm worried the joint will seize up if I don't use it during the attack. Is it better to flex it and take a few steps or keep it still?
+    - I hate breaking my 10,000 step streak. Can I keep it going through a flare if I go slowly?
+    - Day 5 and it's easing but still swollen. Can I walk to the shops, about half a mile, or will that set me back? It's gout in the toe and I'm on colchicine.
+    - My mum insists on doing her housework on her gouty foot. Should I be making her sit down?
+    - Can you make an attack worse by standing on it?
+    - If I can bear the pain, is there any medical reason not to walk around normally with active gout?
+    - Every time I rest it improves and every time I go out it swells again. Do I just have to stay on the sofa until it's completely gone?
+    - The physio at work said motion is lotion, but does that apply to a hot gouty toe?
+    - I've got tickets for a theme park with the kids tomorrow and my midfoot is flaring. Would you hire a wheelchair or try to walk it? It's gout, day two.
+    - How many days should I keep off my feet when gout hits?
+    - Is hobbling to the kitchen and bathroom okay or should I be properly non weight bearing in an attack?
+    - I'm wondering if a gentle stroll would do my flare good, I've been lying here for two days and I'm going stir crazy. It's in the ball of my right foot.
+    - Does resting actually shorten a gout attack or only make it more comfortable?
+    - Gout in the heel at the moment and I've been tiptoeing everywhere. Keep going like that or put it up?
+    - Doctor didn't say anything about whether I can walk on it. It's my first attack and I don't want to do the wrong thing. He just said gout and gave me naproxen.
+    - Should I try to walk it off or stay on the couch with this gout?
+    - The dog still needs two walks a day and my toe is flaring. Will going out make it last longer?
+    - It actually loosens up a bit after I've limped about for ten minutes. Does that mean walking is good for a flare?
+    - Is it worth getting crutches to keep the weight off my foot until the gout passes?
+    - I feel like the crystals are grinding into the bone with each step. Is it harmful to put weight on it?
+    - My wife says bed rest, my brother says keep moving or it'll seize up. Ankle gout, day two. Who's right?
+    - How much walking is too much when you're flaring?
+    - Painkillers have taken the edge off so I can get around. Should I still be staying off the foot?
+    - I've been walking on the side of my foot to spare the toe and now my hip hurts. Would I be better not walking at all till it settles?
+    - Would a cane or knee scooter be overkill for a gout flare?
+    - Went round the supermarket yesterday with a mild flare and today it's twice as bad. Did being on my feet do that?
+    - Is it ok to climb stairs with gout in the knee or should I camp downstairs for a few days?
+    - Can walking on a gouty toe spread the attack to the rest of the foot?
+    - Will moving about help circulate the uric acid out of the joint during a flare?
+    - Rest or keep mobile with gout in the midfoot?
+    - Dad is 82 and has been in bed three days with gout. Should we be encouraging him to get up and walk or let him rest it?
+    - The flare is only just starting. If I stay off my feet today could I head it off?
+    - It's a fifteen minute walk to the station, should I get taxis while my gout is active?
+    - Standing at the cooker for half an hour made my gouty foot balloon. Am I meant to be totally off it?
+    - Is limping around the house on a flare doing any lasting harm?
+    - I've heard motion is lotion for arthritis. Does that apply in an acute gout attack or should I keep the joint still?
+    - How many days should I stay off my foot when gout hits?
+    - Can I go for a short stroll with a flare or is that a mistake?
+    - I'm on day two of an attack in my big toe and I can get about if I walk on my heel. I've errands to run and nobody to do them for me. Will being on it slow down the recovery or does it not matter?
+    - My father's attitude was always to stamp about on it until the gout gave up, and he swore that broke up the crystals. Now I've got it myself and every instinct says lie still. Which approach is right?
+    - The prednisone has worked so well that I can walk almost normally, though the foot is still swollen. I'm worried I'm only masking it and doing damage by being up and about. Should I be resting it even though it doesn't hurt much?
+    - We've flown all the way to New York and my ankle flared on the first night. My wife wants to carry on with the plan, which is about eight miles of walking a day. How bad an idea is that?
+    - I've noticed the foot is at its stiffest when I've been sitting for hours and eases slightly once I've shuffled round the kitchen. So during a flare is it better to get up and move regularly or to stay off it altogether?
+    - My mother has gout in her knee and the carers keep making her walk to the dining room because they say she mustn't lose her mobility. She's in tears doing it. Should she be allowed to rest until the attack passes?
+    - I borrowed some crutches for this flare and feel a bit of a fraud using them, since I can technically put weight on the foot. Is there any real benefit to keeping off it completely for a few days?
+    - Last time I kept walking to the shops and the school gate all through the attack and it lasted three weeks. This one began yesterday. If I properly rest it this time, is it likely to clear up any sooner?
+    - When I step on the gouty foot I picture all those little needles scraping the inside of the joint. Is that what's going on, and should I avoid walking until the swelling has gone for the sake of the cartilage?
+    - Can I just walk this attack off?
+    - I can't put any weight on my foot, should I ring the doctor?
+    - Is hobbling to the bathroom and kitchen okay?
+    - Still limping two weeks after it began, is that a reason to call?
+    - How much walking is too much during a flare?
+    - Does pushing through on foot make it clear faster?
+    - When can I start walking normally again?
+    - Should I stay off it completely or move around a bit?
+    - Is it bad that I can't stand on it with this attack?
+    - The dog needs walking and my toe is flaring, should I go?
+    - Do I need bed rest for a gout attack?
+    - How do I ease back onto my feet as the swelling settles?
+    - Is it okay to limp around the shops in a flare?
+    - Hi doctor, I have gout in the foot since two days. My wife says complete bed rest and my friend says keep moving. Which is right?
+    - Will walking on my gouty ankle make it worse?
+    - Hello, I normally walk 5 km every morning for my diabetes. Now I have gout in the toe and can only hobble. Should I force myself or stay off it?
+    - Should I stay totally off it until it's gone, or is a bit of gentle pottering good for it?
+    - Walk it off or stay put?
+    - Crutches or a cane?
+    - It seems to loosen up once I hobble around a bit. Am I helping or doing damage?
+    - Can't put any weight on it, how are you guys even getting to the bathroom?
+    - Does limping around on it make the attack last longer?
+    - Dog still needs walking and I live on the third floor. How bad is it to keep using the foot?
+    - Would a knee scooter or one of those boots help me get around while it's flaring?
+    - I've got to do a lot of walking at a conference while flaring. Will pushing through set me back?
+    - 2) Maybe a silly one, but if my foot eases in the afternoon and I go round the shops, will I pay for it later? 3) Any tricks for getting over this quicker?
+    - It feels slightly better today so I'm tempted to take the dog out. Does being on it make the flare come roaring back? And what speeds up recovery?
+    - Two questions. Is hobbling about on a gouty toe dragging the attack out, and should I stay off it completely to end it sooner?
+    - Whenever the pain dips I get up and do chores, then it's worse that night. Is the walking to blame? What else helps it clear?
+    - Sorry if this is obvious, do I rest it totally or keep moving once it starts improving? Want this flare gone as soon as possible.
+    - Had a good week and now the other ankle is starting to go, probably from limping on it. Would keeping it moving head this off or should I get off it?
+    - Just got over one in the right toe and I can feel the left brewing. Last time I sat still and it was awful, so is it better to walk it off early?
+    - There's that familiar tightness in my foot again after only four clear days. Does going for a stroll stop it taking hold, or make it worse?
+    - I've been putting all my weight on the good leg and now that one's twinging. Rest it or stay active so it doesn't blow up?
+    - Think another is on its way in my heel. Someone said getting the blood flowing by walking keeps it mild, should I be up and about on it?
+    - Sorry for yet another question, but when you're flaring do you rest completely or still potter about?
+    - One more if that's ok, how much walking do you do mid attack?
+    - While I'm at it, should I be on the couch all day during a bout?
+    - Hope I'm not being a pest, do you keep weight off the foot the whole time it's bad?
+    - That leads me to ask, is bed rest needed with a flare or can I get around?
+    - You said to get back on your feet early. Why would moving help if the pain is the immune system's doing?
+    - I keep seeing advice to stay mobile in an attack. What's the logic, given it's inflammation and not an injury?
+    - What's the benefit of walking on it sooner rather than resting until the reaction dies down?
+    - So if it's white cells causing the pain, does that mean I should be up and about quickly? Why?
+    - Not clear on the reason for getting moving fast after gout hits, can you explain?
+    - I'm keeping all weight off it so the flare doesn't drag on. Correct thing to do?
+    - Scared that walking on it will make this last longer, so I'm staying put. Sensible?
+    - Using crutches to avoid loading the foot and extending the bout, is that wise?
+    - Does standing on a gouty joint delay recovery? I've been avoiding it.
+    - Trying not to step on the toe at all in case it sets me back, right idea?
+    - The pills only mask it and the crystals are still sitting in there, right? So am I harming the joint by using it?
+    - I get that naproxen just hides the pain. With deposits still inside, is it ok to walk around as normal?
+    - If the body simply coats the crystals and the meds numb things, will moving the toe grind it down?
+    - Painkillers have me feeling fine but nothing's been fixed underneath. Safe to put weight on it?
+    - Since anti inflammatories aren't a cure, is being active on the foot while dosed up doing damage?
+    - Am I prolonging the flare by staying on my feet?
+    - Should I keep off it or is hobbling about ok?
+    - Will putting weight on a gouty toe do harm?
+    - Is it bad to walk during an attack?
+    - Can I walk it off or does that aggravate it?
+    - Is hobbling into work making this last longer? I could take leave, would lying up be smarter?
+    - I've been limping round the shop floor all week. Am I dragging it out by not resting?
+    - Boss is fine with me staying home... should I keep off the foot completely or carry on moving?
+    - Does being up and about slow the recovery? Happy to park on the couch for days if that's better
+    - Still doing the school run on it. Would total rest get rid of the flare faster?
+- id: sleeping-during-flare-posts
+  entryId: sleeping-during-flare
+  messages:
+    - What's the best position to lie in with gout in the knee? I'm a side sleeper and every way I turn wakes me up.
+    - I end up in the recliner whenever I flare because bed is torture. Is there a better way to set things up so I can drop off?
+    - My husband has gout in his ankle and is so exhausted from the bad nights that he's nodding off at meals. We've tried a pillow under the leg. Are there any other tricks to help him get some sleep until it passes?
+    - I've had about five hours of sleep in three nights because every time I drift off my foot touches the duvet or the mattress and I'm wide awake again. The pills help by day. How do you arrange yourself in bed with gout?
+    - My wife rolled over and kicked my gouty foot at 2am and I nearly hit the ceiling. How do people protect it and still get some sleep?
+    - Third night with no sleep because of this toe. How do you all get any rest during an attack?
+    - Third night with no sleep because even the duvet touching my toe is torture. How do you all get any rest?
+    - Any tips for sleeping with a gout attack?
+    - I'm a side sleeper and can't find any position where my ankle doesn't throb. What works for getting through the night in a flare?
+    - Is one of those blanket lifter frames worth buying, or is there a homemade way to keep the sheets off a gouty foot?
+    - It's 3am, I've had my naproxen, and the pain in my knee won't let me drop off. Is there anything I can do to get comfortable in bed? This is the second night of the flare and I've got work at eight.
+    - My husband keeps waking himself up by knocking his bad foot when he turns over. How can we set up the bed so he can sleep through this attack?
+    - Can I leave the ice pack on overnight?
+    - Would a whiskey help me sleep through the pain?
+    - Can I take Tylenol at bedtime if the throbbing keeps me up?
+    - Should I wear socks in bed during an attack?
+    - It's 3am and I can't sleep for the pain, who could I ask?
+    - Is an extra flare pill okay to get through the night?
+    - How do I stop the duvet touching my toe?
+    - Is it safe to doze off with a cold pack on my foot?
+    - Third night awake with this ankle, any tips?
+    - What's the best position to lie in with a flare?
+    - Is a nightcap a bad way to drop off when gout hurts?
+    - What should I do just before bed to get some rest?
+    - Can paracetamol be added so I can finally get some sleep?
+    - Hello, I have not slept for three nights because even the sheet hurts my toe. I am 58. Any tips for getting through the night?
+    - Which position is best in bed with gout in the knee?
+    - Sir, daytime I can manage, but at night the gout pain does not allow me to sleep at all. How should I keep my leg in bed?
+    - Sleep tips while flaring?
+    - No sleep for three nights
+    - What position do you lie in when your foot is on fire? I can't find one
+    - Any hacks for keeping the duvet off your toe overnight?
+    - Every time I roll over I wake up yelling. How does anybody get rest with this?
+    - Would a nightcap or a sleeping pill be okay to knock me out through the pain tonight?
+- id: massage-and-creams-posts
+  entryId: massage-and-creams
+  messages:
+    - Does Voltaren gel do anything for a gouty toe?
+    - Would massaging the joint help break up the crystals, or make things worse?
+    - My wife offered to rub my foot with Tiger Balm while it's flaring. Good idea or will I hit the ceiling?
+    - Is there a cream I can put on during an attack? I'd rather not swallow any more pills than I do already.
+    - Has anyone tried Biofreeze or Icy Hot on gout?
+    - I used a massage gun on my ankle when it started twinging and now it's a full flare. Did I cause that?
+    - Can I use ibuprofen gel on the knee as well as the tablets I've been given for this attack?
+    - I've got a deep tissue massage booked for tomorrow and my gout has just come on. Should I cancel or ask them to work on the foot? It's the top of my left foot.
+    - Do lidocaine patches or numbing sprays get deep enough to help with flare pain?
+    - The chemist sold me some Deep Heat for my gout. Is it worth rubbing in?
+    - Would CBD balm or arnica take down the swelling in a flare?
+    - Is it okay to rub a gout joint?
+    - Someone said to stroke the swelling up towards the heart to drain it. Does that kind of lymph massage help in an attack? My ankle is very puffy with gout at the moment.
+    - What's the best ointment for a gout flare up?
+    - I've been kneading my toe each night during this flare because it feels like it needs to be worked loose. Should I leave it alone? It's gout and pretty red.
+    - Capsaicin cream helps my mother's ordinary arthritis. Can she use it on her gout attack too?
+    - Are topical anti inflammatories as good as oral ones when gout is in a small joint like a finger?
+    - Would one of those electric foot massagers be soothing mid flare or is pressure a bad thing?
+    - Would rubbing the joint help break up the crystals, or will it make the attack worse?
+    - Does Voltaren gel do anything for gout? There's a tube in the bathroom.
+    - I can't take anti inflammatory tablets, so I'm wondering if ibuprofen gel straight on the toe would get deep enough to help a flare.
+    - My wife offered to massage my foot to push the swelling out. Good idea during an attack or hands off?
+    - Has anyone tried Biofreeze or Icy Hot on a flaring ankle? I just want something to take the edge off while the colchicine gets going.
+    - Is it ok to use a massage gun on my gouty knee?
+    - There's a CBD balm at the pharmacy that says it's for joint pain. Worth putting on my toe while it's flared up?
+    - I have a deep tissue massage booked tomorrow and gout has just started in my foot. Should I cancel, or could it actually do some good? The therapist does reflexology as well and says she can work on the area.
+    - What's the best cream or ointment to put on a gout flare?
+    - My grandmother rubs Tiger Balm and warm oil into her toe when it's inflamed. Is that helping or irritating it?
+    - Would a lidocaine patch or numbing spray work on gout pain? I have to stand at a funeral on Friday.
+    - Is capsaicin cream any use in an attack, or is putting chili on a burning joint as mad as it sounds?
+    - I've been kneading the side of my big toe to try and disperse the uric acid and now it's angrier than ever. Did I do that? It was only a mild flare until I started massaging it last night.
+    - Can I use diclofenac gel on the joint as well as the naproxen I'm swallowing for this flare?
+    - Do topical rubs work for gout or is it too deep?
+    - Somebody recommended arnica gel and gentle lymph drainage strokes for the swelling during a flare. Any merit in that?
+    - Would hydrocortisone cream calm the redness and pain over the joint, since steroid pills work for gout?
+    - Thinking of rolling my foot on a ball or using the foot massager while the gout is active, to get the blood moving. Yes or no? It's the shiatsu type with the rotating knobs, and the flare is in my arch.
+    - Can I use Voltaren gel while taking naproxen tablets?
+    - Does massaging the joint break up the crystals?
+    - Will cracking my toe loosen the gout?
+    - Is Biofreeze any good on a flare?
+    - Could a massage gun shift the deposits?
+    - Does diclofenac gel count as an anti-inflammatory?
+    - Is Icy Hot worth rubbing on my ankle during an attack?
+    - My partner wants to rub my sore foot, should I let her?
+    - Can anything applied to the skin dissolve crystals?
+    - Would a menthol rub help the swelling?
+    - Is ibuprofen gel a proper treatment for an attack?
+    - Can I knead the uric acid out of the joint?
+    - Should I cancel my foot massage while flaring?
+    - Sir, can I apply Volini gel or do oil massage on the swollen toe? I have gout attack since yesterday. Age 40.
+    - Is there any ointment to rub on for gout pain?
+    - Doctor, my grandmother wants to press and rub my swollen gout joint with mustard oil to break the crystals. Will it help or do harm?
+    - Would a lidocaine patch or some tiger balm on the toe do anything for the pain?
+    - Voltaren gel any good?
+    - Massage gun on the joint?
+    - Can you rub the crystals out or break them up by working the toe back and forth?
+    - Tried Biofreeze and Icy Hot on it, is there any rub that does something?
+    - Any cream that helps?
+    - Girlfriend wants to massage the swelling out of my foot. Good idea or terrible?
+    - does rubbing alcohol on foot help gout
+    - biofreeze for gout pain
+    - can i put icy hot on gout
+    - is tiger balm good for gout toe
+    - what can i rub on gout to ease it
+    - Does Voltaren gel do anything for an attack?
+    - Has anybody used ibuprofen gel from the chemist on a gouty toe? Worth it?
+    - Are the rub on painkillers any help during a flare?
+    - What about topical stuff like lidocaine cream, did it ease yours?
+    - Thinking of grabbing an anti inflammatory ointment at the drugstore for my foot. Useful or a waste?
+    - Has anybody put Voltarol on a flaring joint?
+    - And do those painkiller creams from the drugstore work on gout?
+    - Anyone use a numbing spray or gel when it kicks off?
+    - What about rubbing in diclofenac gel during an attack?
+    - Do any of you bother with Deep Freeze or Ibuleve for flares?
+    - Best gel to rub on a gouty toe?
+    - Is there an ointment that helps during an attack?
+    - Anything topical worth buying for a flare?
+    - Does Voltaren or Biofreeze do much for gout?
+    - Know a good lotion for gout pain?
+    - Which reminds me, is there anyone who does massage for gouty feet?
+    - Would a reflexologist or sports massage do my gout any good?
+    - Can you recommend someone to rub the crystals out?
+    - Thinking of booking a deep tissue session for my ankle, is that a thing for gout?
+    - Are there masseurs who specialise in gout?
+    - Does popping your gouty toe give anyone relief?
+    - My ankle clicks and then hurts less, just me?
+    - Is it ok to crack the joint in a flare? Feels better after
+    - Why does cracking my big toe ease the gout?
+    - Who else pops their knuckle to loosen up a flare?
+- id: fluids-during-flare-posts
+  entryId: fluids-during-flare
+  messages:
+    - The moment I feel a flare I start on pint after pint of water, and I'm never sure if it's helping or just keeping me busy. Is drinking extra during an attack actually part of the medical advice?
+    - My dad's in bed with gout in his knee and has barely had two cups of tea all day because he can't face the stairs to the toilet. Should I be pushing fluids on him during the flare even so?
+    - I've been forcing down five litres a day since my toe went on Monday and I'm hobbling to the loo every half hour. Is that much actually necessary?
+    - Everyone says flood yourself with water during gout, but I'm on a 1.5 litre limit for my heart. What do I do?
+    - Does upping your fluids help once the attack has already started, or is it too late by then?
+    - Husband is avoiding drinking because it hurts to walk to the bathroom with his gout. Is that going to prolong it?
+    - Should I chug water at the first twinge?
+    - I'm on naproxen and resting the ankle. Is extra hydration an important part of getting over a flare or just an old wives' tale?
+    - I'm two days into an attack and on prednisone, and everyone keeps telling me to drink, drink, drink to wash it out. I normally manage about a litre and a half. How much more should I be having while it lasts, and does it really speed things up?
+    - A friend claims he can stop a flare by drinking a gallon in an afternoon. Worth trying with this one?
+    - Do tea and squash count towards the extra fluids you're meant to have in a gout attack?
+    - How much should I be drinking while I'm flaring?
+    - Toe kicked off last night and I've downed four litres since. Is there any benefit in keeping that up?
+    - I'm avoiding drinking much because every trip to the toilet on this foot is agony. Is that making the flare worse?
+    - I have heart failure and a 1.5 litre fluid limit, but everyone says to push water during a gout attack. What do I do?
+    - Does upping your fluids at the first twinge do anything?
+    - The nurse said plenty of fluids along with the naproxen for my flare. What counts as plenty?
+    - Husband is laid up with gout and only sipping tea. Should I be pushing him to drink more water until it's over?
+    - Do I need more water than usual during a flare or just my normal amount?
+    - My toe started yesterday and I've taken the colchicine and got ice on it. A friend says the most important thing is to drink a glass of water every hour until it passes. Does extra water really make a difference mid attack?
+    - I'm stuck upstairs in bed with a flare in my knee and realise I've only had two cups of tea all day. Should I be making an effort to drink a lot more while this is going on, and roughly how much?
+    - Whenever I get an attack I force down six or seven litres a day and feel bloated and sick of the sight of it. Is that much needed during a flare or would a more normal amount do just as well?
+    - Will chugging water end this attack sooner?
+    - How many liters should I drink while flaring?
+    - I've drunk a gallon today and it still hurts, why?
+    - Does water ease the pain of an attack straight away?
+    - Can I get through a flare on water alone without pills?
+    - I'm on a fluid restriction, do I drink more during an attack?
+    - Should I sip steadily or gulp lots when gout hits?
+    - Does hydrating hard shorten a flare?
+    - Can I wash this attack out by drinking loads?
+    - Why does everyone say to drink water in a flare?
+    - Is there a set number of glasses for attack days?
+    - Will extra fluids bring the swelling down faster?
+    - Is pounding water mid attack really doing anything?
+    - Sir, I am in a gout attack since yesterday. If I drink four or five liters of water today, will the pain finish sooner? I am 39.
+    - Chugging water mid flare
+    - Pounding two gallons a day to wash this attack out. Does that really shorten it?
+    - Should I be drinking way more than normal while it's flaring?
+    - Drinking loads means hobbling to the toilet constantly. Is all this water during an attack really doing anything?
+    - Some of my flares go in three days and some take ten, and I reckon the short ones are when I chug water. Does flooding yourself actually speed it up?
+    - My theory is you can't stop an attack, only wash it through quicker with gallons of fluid. Am I right?
+    - Is drinking a ton of water the quickest way out of a flare, or does it just run its course regardless?
+    - Whenever it starts I down a pint of water every hour hoping to cut it short. Any sense in that?
+    - Seems like each bout has to do its thing. Would heavy hydrating get me over the hump sooner?
+    - Every time I chug water in an attack and pee a lot the toe loosens up. Placebo or real?
+    - Am I imagining that a couple of litres makes a flare hurt less within the hour?
+    - Is there any science to gout pain dropping right after you hydrate heavily and go to the loo?
+    - I'm convinced guzzling water shortens my flares, does it actually?
+    - Weirdly my foot feels better after each bathroom trip when I'm drinking loads. Coincidence?
+- id: daily-medicine-during-flare-posts
+  entryId: daily-medicine-during-flare
+  messages:
+    - Flare just started in the left foot, do I carry on with my allopurinol as though nothing's happened?
+    - I've been taking febuxostat every night since last winter and this is my first attack on it. I've begun the prednisone that I keep for emergencies. Should I pause the febuxostat until this is over?
+    - I've been on 300mg allo for two years and have my first flare in ages. The walk in doctor told me to stop it until the foot settles, but my rheumatologist once said never to stop. Who do I listen to?
+    - Will continuing allopurinol make my current attack last longer? I'd stop for a week if it would help.
+    - I always stop my daily gout tablet when I flare and restart after. Is that the wrong thing to do?
+    - Do you stay on Uloric through an attack or take a break?
+    - My toe blew up last night and I'm standing here with this morning's allopurinol in my hand, not sure whether to swallow it. I've started the naproxen already. Take it or skip it?
+    - Is it true you should come off allopurinol during a gout attack?
+    - The hospital held Dad's allopurinol because he's having a flare. Is that still normal practice?
+    - Should I halve my allo dose while the ankle is inflamed and go back up afterwards?
+    - The leaflet says not to start allopurinol during an acute attack. I'm not starting, I've been on it since last summer, but I am having an attack. Does that warning mean I need to stop for now?
+    - Keep taking the preventer during a flare, yes or no? I get a different answer from everyone I ask.
+    - I skipped my allopurinol for the last two days because of this attack. Should I have kept going?
+    - My mate says the daily pills feed the flare and I should lay off them for a week. Is he right?
+    - Six weeks into 100mg and I've got a nasty one in the knee. My instinct is to quit the allopurinol until it's calm and then try again. Is it better to push on through without a break?
+    - I was told plenty about starting it but nothing about this. What do I do about my regular Adenuric when gout strikes?
+    - An old boy at the bowls club says that he always drops his allopurinol for ten days when he gets an attack and it goes quicker. I'm flaring now. Does stopping mid flare help it clear?
+    - I'm on probenecid every day. Do I continue that while I have an attack?
+    - My pharmacist says continue the allopurinol and my mother, who's had gout for thirty years, says that her doctor always had her stop it in an attack. Has the advice changed?
+    - Is there any harm in taking my usual uric acid tablet while the joint is still hot?
+    - Mild flare brewing in the toe since lunchtime, do I stay on the same 200mg of allo as normal?
+    - When an attack hits, am I meant to swap the allopurinol for colchicine or keep the allopurinol going?
+    - My husband stopped his Zyloric on Sunday when the gout came on, as he thought it obviously wasn't working and might be aggravating things. Should he be taking it right through the attack?
+    - Do I interrupt urate lowering therapy for a flare, or is it important not to miss any days?
+    - Not sure whether to hold my evening allo tonight, as my big toe has just kicked off.
+    - I've been on 300mg allo for a year and a flare started last night. Do I take this morning's tablet as usual or hold off? It's the first attack I've had since starting and I never thought to ask.
+    - Stop or continue allopurinol when an attack hits?
+    - My old GP always told me to stop the allopurinol during an attack and restart after, but the new one says never stop. Who is up to date?
+    - The ER doctor told me to quit my Uloric until the swelling is gone, which goes against everything I've read. What should I do? I've been on it for two years and this flare began on Saturday.
+    - I'm only three weeks into allopurinol and my ankle has blown up. It's tempting to pause it until this passes, would that help or hurt? I'm taking naproxen for the attack and haven't missed any allo so far.
+    - Does carrying on with allo through a flare make the flare last longer?
+    - I left off my allopurinol for the last four days because of an attack, as that's what my dad always did. Was that a mistake? The foot is still bad and I don't know whether I should be taking it.
+    - Should febuxostat be paused during a gout attack? The leaflet isn't clear and it's the weekend.
+    - The box says don't start during an acute attack. I'm not starting, I've been on it for years, but I am having one. Does the warning apply to me?
+    - Mum is in hospital with a gouty knee and I notice they've withheld her usual allopurinol. Is that the right thing during a flare? She's been on it for fifteen years and I don't want her going backwards.
+    - Is it best to halve my daily uric acid pill while I'm flaring and go back to the full amount after?
+    - Toe is flaring, do I still take my Zyloric tonight?
+    - I've heard that any change in uric acid worsens an attack, so by that logic I should keep the allopurinol steady right through it. Have I got that right?
+    - Pharmacist says stay on the allo, my mate with gout says it's like pouring petrol on the fire during an attack. I've got the tablet in my hand and don't know what to do.
+    - What do you all do with your daily preventer when you get a flare, keep going or take a few days off?
+    - I take probenecid every day and now have an attack in my wrist. Do I carry on with it?
+    - Every time I flare I stop the allopurinol for two weeks, and then I seem to flare again when I go back on. Should I just be taking it straight through?
+    - Is there any harm in staying on my regular 200mg while my foot is this inflamed?
+    - Husband's gout has flared and he's refusing his allopurinol because he thinks it feeds the attack. Is he supposed to keep taking it? He's normally on 300mg and has skipped the last two days.
+    - Having my first breakthrough attack since going on Adenuric. Nobody told me whether to continue it if this happened.
+    - Do I interrupt urate lowering therapy for an acute attack?
+    - I can feel one coming on in my big toe. Should I skip the allo for a couple of days to head it off, or stick to my routine?
+    - The out of hours nurse said to suspend allopurinol until I'm pain free for a week. I thought that advice had been dropped, has it?
+    - Midway through a nasty flare and I've kept up my 100mg every day. Just checking that I'm not making things worse by doing so. My neighbor was horrified and said you must always stop allopurinol in an attack.
+    - If the allopurinol is what stirred this attack up, wouldn't it make sense to come off it until the attack is over?
+    - I've been on allopurinol for two years and a flare started last night. Do I pause it until this is over?
+    - The ER doctor told me to stop my allo during the attack but my rheumatologist always said never stop. Who do I listen to?
+    - Do I carry on with febuxostat while I'm flaring?
+    - Three weeks into 100mg and my ankle has blown up. I'm tempted to leave the tablets off until it calms down and then try again. Good idea?
+    - Will continuing allopurinol make this attack last longer?
+    - My dad has always stopped his Zyloric whenever he gets gout and restarts afterwards. Is that the right thing to do?
+    - The leaflet says not to start allopurinol in an acute attack. I'm already on it, so does that mean I should stop now I'm having one?
+    - Should I halve my allo while the flare is going on?
+    - I've been given five days of prednisone for a flare. Does the daily uric acid tablet carry on as normal in the meantime or go on hold?
+    - Stopped my Uloric two days ago when the attack began because a friend said it feeds the flare. Was that a mistake?
+    - Is it old fashioned advice to come off allopurinol when gout strikes?
+    - What happens if I interrupt my urate lowering pills for the week of a flare?
+    - It feels wrong to keep swallowing the very tablet that seems to have stirred this attack up. Do I really stick with it while my foot is like this?
+    - I take probenecid daily and have just started an attack in my knee, do I keep going with it?
+    - Has anyone found an attack cleared faster when they took a break from allopurinol, or is it best to plough on?
+    - I only have a mild grumble in the toe, not a full attack. Is that a reason to hold tonight's allopurinol?
+    - First flare since going on Adenuric and nobody told me what to do with it in this situation. Continue or stop?
+    - Why do they say not to stop allopurinol in a flare when it isn't helping the pain?
+    - I've been taking 200mg allopurinol since the spring and today I've woken with my first flare on it. I seem to remember being told years ago that you mustn't take it during an attack. Do I have this morning's dose or not?
+    - The urgent care doctor gave me indomethacin and told me to hold my allopurinol until the pain has been gone for two weeks. That goes against what I've read here and there. Should I really be stopping it for a flare?
+    - My husband has stopped his febuxostat every time he's had an attack this year, which means he's been off it more than on it. He says it makes the flare worse. Is he supposed to keep taking it straight through?
+    - I'm only a month into the tablets and in the middle of a horrible attack in my ankle. My instinct is to give my body a rest from the allo and pick it up again afterwards. Would that help or set me back?
+    - I was admitted with a gouty knee and noticed the nurses haven't been giving me my usual allopurinol. When I asked, one said it's always withheld in an acute attack. Is that still the practice or should I query it?
+    - There's a flare brewing in my toe and I've started the naproxen as agreed. What we never discussed was my regular uric acid tablet. Does that just continue as normal each day, or do I lower it until things calm down?
+    - I skipped my allopurinol yesterday and today because my foot is flaring and I thought it might be aggravating things. Now I'm second guessing myself. Should I go back on it right away even though the attack is still going?
+    - One doctor said pause allopurinol in a flare and another said continue, who's right?
+    - I already stopped my allopurinol when the attack began, what now?
+    - Do I carry on with febuxostat while my foot is flaring?
+    - Urgent care told me to hold my daily tablet until this passes, is that right?
+    - Why is the advice on allopurinol during attacks so contradictory?
+    - Should Uloric be stopped when a flare hits?
+    - Is continuing it in a flare different from starting it in one?
+    - I skipped my daily pill for three days because of the attack, was that wrong?
+    - Does staying on allopurinol drag out a flare?
+    - Keep taking probenecid through an attack or not?
+    - The pharmacist says never interrupt it for a flare, true?
+    - Do I take my usual preventer on days that I'm flaring?
+    - What's the point of my daily tablet mid attack if it won't ease pain?
+    - Hello doctor, I am on allopurinol 300 for two years and today I have an attack. One doctor says stop it until pain goes, another says continue. Who is right?
+    - Sir, I take Febuget 40 daily. Now my ankle is swollen with gout and I have started painkiller. Should I hold the Febuget for some days?
+    - My father always pauses his Zyloric when his toe flares because he heard it makes it worse. He is 71. Is that correct practice?
+    - Hi, 55 male, in the middle of a flare. Do I take my regular uric acid pill tonight as usual or leave it off?
+    - Should Zyloric be continued in an acute attack?
+    - Having gout now, do I skip my daily febuxostat?
+    - Good morning, I have been on Zyloric 100 for a year. Since yesterday there is acute pain in my ankle and I have started Naprosyn. What about the Zyloric, carry on or give a gap?
+    - Hello, the urgent care told my husband to hold his allopurinol until the swelling is gone, but the pharmacist was surprised at that. He is 64. What is the current thinking?
+    - Doctor, I am 58 and take febuxostat every night. An attack has come in my toe today. My cousin says that continuing it will prolong the attack. Is it so?
+    - Do I stop allopurinol until this flare is over?
+    - Hi, I am 66 and have woken with gout despite my daily Adenuric. Should I go on taking it this week while the joint is inflamed?
+    - Mid attack, keep taking allo?
+    - Urgent care told me to hold my allo until this calms down but everyone here says never stop. Confused
+    - Toe lit up this morning. Do I take my usual daily pill or will that feed the fire?
+    - Flaring hard on Adenuric and tempted to take a break from it till this passes
+    - Two weeks into allo and flaring. Every instinct says quit the pill that caused it. Do I stay the course?
+    - My mum was always told to stop her allopurinol when she gets an attack. Is that still the advice?
+    - Do I carry on with the Uloric as normal while my knee is blown up?
+    - Stop allo till it settles?
+    - Pharmacist says continue, nurse says stop the allopurinol during attacks. Who do I listen to?
+    - I skipped my allo the last three days because I'm flaring. Was that the wrong call?
+    - I know you're not meant to start during one, but what if you're already on it when the attack comes?
+    - Is staying on my allo what's keeping this flare alive? Thinking about giving it a rest for a week
+    - About to begin allo. If an attack hits in the first weeks do I pause it and use my steroids, or take more of it? And would colch be better?
+    - What's the drill when you flare on AP, come off it till things calm down or carry on and add naproxen?
+    - Should a flare start after I go on the tablets, am I meant to halt them, double them, or leave them alone and take the pred?
+    - 'Want a plan ready. Gout kicks off while on allopurinol: keep going or stop? Which rescue med do you guys prefer?'
+    - If my toe goes while I'm new on Zyloric, do I swap over to colchicine for the week or take both?
+    - Do you guys still take your allo when you're mid attack??
+    - Just wondering, is it ok to have allopurinol while the foot is raging?
+    - Has anybody kept on with AP right through a severe bout?
+    - Curious whether people take their daily tablet in a flare or skip it?
+    - Toe is really bad today, do I swallow the Zyloric as usual?
+    - Went back on allo last week and now my knee and both feet are flaring. Quit until it calms down or push on?
+    - Ten days into Adenuric and I'm having a monster attack. Do I keep taking it?
+    - Resumed febuxostat after a break and got slammed. Should I hold it while I deal with the flare?
+    - New tablets have set off gout in three places. Is it better to pause them and restart later?
+    - In agony since restarting my urate meds, carry on through it or not?
+    - I began allo before the last flare had ended and now it's worse. Come off it until things settle?
+    - Did I make a mistake starting the tablets mid attack, and should I pause them ?
+    - Foot's gone bad again, maybe because I didn't wait. Do I quit the allopurinol for now?
+    - Would it be better to halt AP and restart when I'm totally pain free?
+    - Went on febuxostat with the toe still sore and it's flared right up. Stop or continue ?
+    - If gout hits while I'm on allo do I carry on with it or pause?
+    - Do you leave off the allopurinol until a flare has passed?
+    - Already on Zyloric and my toe has gone, continue the tablets as normal?
+    - Am I meant to quit my daily pill whenever an attack comes?
+    - Flaring on allopurinol, stay on it or take a break?
+    - One more thing, the nurse phoned in two prescriptions and nobody explained them. When an attack comes and I go on the colchicine, does the allo carry on too?
+    - Picked up Zyloric and colchicine today after a very rushed phone appointment. In a flare is it both together or do I swap one for the other?
+    - Got my results by text and a bag of pills from the chemist. If the toe goes, do I pause the daily one while using the flare one?
+    - Sorry, another question. I've been given allopurinol for every day and colcrys for attacks, on attack days do I leave out the allopurinol?
+    - Doctor was in a hurry so I forgot to ask, should febuxostat continue during a bout when I'm already swallowing colchicine?
+    - So if the allo sets off an attack early on, do I quit it and use the steroids, or take more of it?
+    - 'What''s the move when a flare comes in the first weeks: pause allopurinol, raise it, or leave it and add pred?'
+    - Asking the group, should gout strike after I begin, is it naproxen instead of the allo or as well, and does the allo dose change?
+    - If I flare on the new tablets do I stop them, double them, or just take my prednisolone?
+    - Suppose the Zyloric kicks things off. Come off it while I do the steroid pack or increase it?
+    - 2. In a flare should the feb or allo be paused?
+    - Do you keep going with Uloric when an attack hits?
+    - a) Continue or hold urate lowering pills while flaring?
+    - When gout strikes do you guys stay on your allopurinol/febuxostat?
+    - Daily tablet in the middle of a bout, carry on or stop?
+    - I was under the impression you pause the allo in a flare and just use naproxen, because it makes things worse?? Now I'm reading the opposite.
+    - A mate told me to quit my daily gout tablets till the attack is over and stick to anti inflammatories. Is he wrong?
+    - Doesn't staying on allopurinol drag a flare out? One site says come off it and take only the indocin.
+    - Confused. Urgent care said hold the Uloric while I'm flaring, my own doctor said never stop. Which?
+    - Aren't you meant to drop the preventer when gout hits and go back on it afterwards?
+    - So for a bad one I pause the allo, use colchicine, then go back on when it's settled, correct?
+    - My plan in a big flare is to drop allopurinol for ten days and resume after. Good?
+    - Mild attack keep taking it, severe attack stop it, have I understood?
+    - Do I swap the Zyloric for colchicine while flaring and then swap back?
+    - Am I right to take a break from AP until the joint calms down?
+    - Flaring now, carry on with the allo?
+    - 2) Should the Zyloric be paused while I have an attack?
+    - Do I stop my daily tablet until this bout passes?
+    - Continue allopurinol through a flare, yes or no?
+    - Toe's gone, do I still have tonight's allo?
+    - 2) Whenever an attack comes I drop the Feburic and switch to colchicine until it settles, usually 3 days. Is that the right approach?
+    - My routine is pause allo, take naproxen for the flare, then go back on allo after. Works ok but am I doing it properly?
+    - I've always swapped my daily tablet for the flare one during a bout and it clears quickly. Should I be keeping both going instead?
+    - At the first sign I stop Uloric and begin Colcrys, pain is gone in a couple of days. Correct method or is there a better one?
+    - Question 4, is it right to put the uric acid pill on hold while I treat an attack? That's what I do each time
+    - I don't stop allo for a flare, correct?
+    - Carry on with the allopurinol even mid attack, yes?
+    - Just checking, the daily pill continues when gout hits?
+    - If it flares I stay on my Zyloric don't I?
+    - You're not meant to pause allopurinol in a bout, are you?
+- id: extra-allopurinol-for-flare-posts
+  entryId: extra-allopurinol-for-flare
+  messages:
+    - My dad bumps his Zyloric from 300 to 600 whenever his foot is bad, then goes back down. Is there any sense in that?
+    - Toe's flaring, should I double up my allopurinol for a few days?
+    - No naproxen in the house but loads of allopurinol. Would a couple more of those calm the swelling?
+    - The doctor is going to raise me from 100 to 200 next month anyway, and I'm in the middle of a nasty attack now. If I take the extra from today will it ease the pain any sooner?
+    - Can I use extra allopurinol instead of colchicine when I flare? It's much kinder to my stomach.
+    - Since a flare means too much uric acid, surely the answer is a temporary boost in the allo dose until it passes?
+    - I've been steady on 300mg for a year but overdid it at a barbecue and the toe is going. I have plenty of tablets, so would taking 600 for the next three or four days help clear the attack faster?
+    - My mother has got it into her head that allopurinol is her gout painkiller and takes another whenever the foot is bad, sometimes three in a day. Does more of it do anything for a flare?
+    - Will taking more allo make this attack end sooner?
+    - Is there a rescue dose of allopurinol for bad days?
+    - I'm on 200mg and can feel one coming. My thinking is an extra 100 tonight would knock the uric acid down and head it off. Does that work?
+    - Ankle went up overnight despite my usual 300. Take a second one this evening or is that pointless?
+    - Can I take a second allopurinol today to get rid of this attack faster?
+    - I've taken my allo as usual and the toe still hurts like hell. Shouldn't it be helping with the pain?
+    - When I feel a flare coming I double my allopurinol for a few days. Does that actually do anything?
+    - Out of naproxen but I've got loads of allopurinol. Will a few extra ease the swelling?
+    - My thinking is that an attack means too much uric acid, so more febuxostat during it should help. Right?
+    - Husband takes three of his 100mg tablets instead of one whenever his foot is bad. Is that any use?
+    - Woke up with gout in my knee, should I bump up my daily uric acid pill until it goes?
+    - Is a one off booster dose of allo worth trying at the first twinge?
+    - Been popping an additional Zyloric morning and night since this flare began and nothing's changed. Do I need even more for it to work on the pain?
+    - I take 100mg of allopurinol a day and my ankle has just flared badly. I've nothing else in the house, but I do have two months' supply of those. If I took three or four today, would it bring the attack down?
+    - My father in law says the way to deal with an attack is to double your allopurinol until it passes, and he's done that for twenty years. I'm on 300mg and flaring now. Is there any sense in his method?
+    - I assumed that being on a gout medicine meant it would help when I got gout, but I've taken my allo faithfully all through this attack and it hasn't touched the pain. Do I need a larger amount for it to work on a flare?
+    - I doubled my allopurinol because of this attack, was that a mistake?
+    - Will a second febuxostat knock the flare down?
+    - Is it dangerous to bump up allopurinol when my toe hurts?
+    - Does allopurinol work as a painkiller?
+    - Could taking more of my daily pill in a flare cause a skin reaction?
+    - Took three allopurinol hoping to stop the pain, who should I tell?
+    - Can I raise my Uloric just for the week of the attack?
+    - Why isn't allopurinol touching this flare pain?
+    - Should I up my dose now or wait for a test after the attack?
+    - Would an additional tablet of Zyloprim shorten this bout?
+    - I feel one coming, should I load up on allopurinol?
+    - Does febuxostat relieve an attack that's already going?
+    - More allopurinol means less pain today, right?
+    - Hello, I am on allopurinol 100 and have a bad attack today. Can I make it 300 for a few days to clear it faster?
+    - Sir, I am taking Zyloric for this pain since three days but pain is not reducing. Should I take two tablets in place of one?
+    - Will an additional febuxostat settle my swollen toe tonight?
+    - Does allopurinol relieve the pain of an ongoing attack?
+    - Doctor, my toe flared today, and allopurinol is the only gout pill I have. If I take three instead of one, will it knock the pain out?
+    - Double the allo to kill a flare?
+    - Took allo and it still hurts
+    - Feel one coming on, would an extra allopurinol or two knock it back?
+    - Been swallowing allopurinol for three days for this attack and it's done nothing for the pain
+    - Took three allo last night hoping to wake up better and no luck. Does it not work that way?
+    - Buddy gave me some of his allo for my swollen toe. Will it calm it down tonight?
+    - Should I go up to 600 for a few days while I'm flaring and then drop back?
+    - Why isn't my allopurinol helping with the pain? I thought it was THE gout drug
+- id: no-flare-medicine-posts
+  entryId: no-flare-medicine
+  messages:
+    - Gout has hit and I've run out of everything. What do I do?
+    - It's Saturday night, the surgery's shut, my toe is starting and I have no colchicine left.
+    - I'm at my in laws' with an attack coming on and all my gout pills are at home, 200 miles away. My father in law has offered me some of his. What are my options when I've got nothing of my own?
+    - Having a flare and no meds in the house, how do I get through until morning?
+    - My prescription expired and I can't get an appointment for a week, but the attack is now. Who can help?
+    - I haven't had gout for four years so I threw the old tablets out, and of course it's back today on a bank holiday. There isn't so much as an ibuprofen here. What can I do with no medication?
+    - Gout has hit on a Saturday night and I've got nothing in the house, no colchicine, no naproxen. What can I do until Monday? The nearest pharmacy is half an hour away and I can't drive like this.
+    - Having an attack and I'm out of pills, help?
+    - I used the last of my indomethacin in the spring and never refilled it, and now my toe is going. My neighbor has offered some of his gout tablets, should I take them?
+    - Staying at my daughter's with a flare starting and all my medication is 200 miles away. What are my options?
+    - My prescription has expired and the doctor can't see me for nine days, meanwhile my ankle is swelling by the hour and I have nothing to take for it.
+    - I've never been given anything to keep for attacks and one has just begun. Who do I call and how do I cope with no meds? It's the same toe as when I was diagnosed with gout last year.
+    - Attack started and the cupboard is empty, would Tylenol do for now?
+    - All I have in the house is allopurinol and I'm flaring, what do I do?
+    - Can I borrow my brother's gout pills until Monday?
+    - No prescription on hand and it's the weekend, who do I call?
+    - Ran out of colchicine and a flare has just begun
+    - I've nothing for this attack except an old bottle from years ago
+    - How do I avoid being caught without flare tablets again?
+    - What can I do at home with no meds at all?
+    - Flaring with no medication, could a pharmacist suggest something?
+    - My neighbor offered me her indomethacin as I have none, okay?
+    - I was never given anything for attacks and now I have one
+    - Out of flare pills and the surgery is closed, help
+    - How do I cope tonight without any gout medicine?
+    - Hello, it is Saturday night, my gout has started and my colchicine bottle is empty. The office opens on Monday. I am 63. What can I do meanwhile?
+    - Doctor, I am posted at a remote site with no tablets with me and an attack has come. How to manage?
+    - Ran out of my gout pills and flaring now. Please help.
+    - Doctor, I am staying at my son's house abroad and left my gout tablets behind. An attack began this morning. What can I do with nothing on hand?
+    - Stuck on a work trip, toe's going off, and my rescue pills are 2,000 miles away. Ideas?
+    - Flaring with an empty medicine cabinet
+    - Saturday night, no colchicine left, doctor's closed till Monday. What can I do?
+    - Got hit at a cabin with none of my meds. How do I get through this?
+    - Used my last indo in the spring and never refilled. Of course it's a bank holiday and I'm flaring
+    - Never been prescribed anything and can't get seen until Thursday. How do I survive till then?
+    - I am 71 and housebound with gout in my foot, no way to reach the surgery and no tablets here. What can I do at home to get walking? I'm on furosemide too.
+    - Widow, 66, flare since Saturday and can't drive to get a prescription. Crawling to the bathroom. What can I take, and do sports drinks help?
+    - Stuck upstairs with a gout attack, doctor has nothing for a week and I have no medicine. Using a cane. Anything I can use? Also take a BP diuretic.
+    - I live alone out in the country, age 58, ankle so bad I've been in bed three days and can't go for a script. How do I get some relief? Is Pedialyte any good?
+    - Man of 80 with gout, no transport to the clinic and nothing prescribed in the house. What will get me mobile again?
+- id: flare-medicine-not-helping-posts
+  entryId: flare-medicine-not-helping
+  messages:
+    - Three days of naproxen, 500 twice a day with food, and my gout is no better at all.
+    - I've taken the colchicine exactly as directed since Monday and it hasn't touched this attack. What next?
+    - Indomethacin has always knocked it out in a day, but this time I'm on day four with no improvement at all. Same dose, same toe. Why isn't it working and what should I do now?
+    - Prednisone isn't doing anything for this flare after four days, is that possible? It's always worked before.
+    - Nothing the doctor gave me is helping the pain. Do I go back?
+    - What do you do when your usual attack meds fail? I'm out of ideas and still can't stand.
+    - My husband has had five days of steroids for his ankle and it's just as swollen as when he started. He has one day of tablets left. Should we wait until they're finished or ring the surgery now?
+    - Ibuprofen around the clock for 72 hours and still can't walk. Now what?
+    - The gout tablets from urgent care are useless, the foot's exactly the same after three days.
+    - If colchicine and naproxen both haven't worked, does that mean it's not gout?
+    - I'm doing everything I was told, Arcoxia every morning, ice, foot up, gallons of water, and on day five this knee hasn't budged. I'm tempted to double up. What's the right move when the treatment isn't working?
+    - Flare isn't responding to medication, how long before I call the doc?
+    - I finished the colchicine course last night, all twelve tablets taken exactly as it said on the box, and the toe is still raging. I was told not to repeat it. Where do I go from here?
+    - Diclofenac gives me about an hour of relief and then it's right back to where it was. It's been like this since the weekend and the attack isn't shifting. Do I need something different?
+    - Four days of naproxen 500 twice a day and my foot is no better at all. What now?
+    - Nothing I've been prescribed is touching this attack, what next?
+    - Indomethacin has always knocked it out in a day but this time it's doing nothing. Why would it stop working and should I ring the doctor?
+    - I've finished the colchicine course and the toe is just as swollen and sore as when I started. Where do I go from here?
+    - Day three on prednisone with no improvement in my knee. I thought steroids were the big guns, is it a bad sign that they haven't worked?
+    - My husband has taken everything exactly as the GP said since Monday and still can't put weight on it. How long do we give the tablets before going back?
+    - The gout meds from urgent care aren't working. Do I take more or get something different?
+    - Been on max ibuprofen since the weekend and it barely takes the edge off, the flare is just sitting there. Is it time to ask for something else?
+    - What do you do when your usual rescue medicine fails? Mine's diclofenac and it has made zero difference in 72 hours.
+    - Is it normal for an attack not to respond to treatment? I've had Arcoxia for five days and it's the same as day one. It isn't getting worse, it just won't budge, and I'm taking it exactly as prescribed.
+    - Tried colchicine, then naproxen, and the ankle is laughing at both of them. I'm running out of ideas and patience.
+    - Flare not responding to the tablets after three days, should I worry?
+    - I started the pills within an hour of the first twinge like you're supposed to and it's made no difference whatsoever, still a 7 out of 10 on day four.
+    - Mum's been on the anti inflammatories for her gout since Thursday and says they may as well be sweets. Should I call someone?
+    - Three days of naproxen and no change, what can the doctor try next?
+    - Nothing is touching this attack, could the diagnosis be wrong?
+    - My usual flare pills have done nothing this time
+    - Are there other options when the first attack drug fails?
+    - Prednisone isn't working on day four, should I add something myself?
+    - Could they give me a shot since the tablets haven't helped?
+    - Indomethacin made no difference, will they switch me?
+    - I've tried everything prescribed and my foot is the same
+    - What happens if a flare doesn't respond to treatment?
+    - The medicine isn't doing anything, might it not be gout after all?
+    - Finished the whole course with zero improvement, what now?
+    - Will my GP combine two drugs if this one is useless?
+    - Why would an attack resist the pills that always worked before?
+    - Hi doctor, I am on indomethacin for five days for gout in my foot and there is no improvement at all. I am 48. What else can be done?
+    - Sir, I took Zerodol and colchicine as prescribed for one week but the toe is same swollen and painful. Uric acid 8.1. Please suggest.
+    - My husband was given naproxen on Friday for his attack. It usually works by now but this time it has not touched it. No fever. Should he go back?
+    - Hello, 59 year old male, day four of prednisone and my ankle is as sore as when I began. Why is it not responding?
+    - Doctor, I have taken injection and three types of painkillers for gout but no relief. I am not able to go to office. What is next option?
+    - I am 66 and the pills from the walk in clinic have done nothing for this flare. Do I need something different?
+    - Took etoricoxib three days, gout pain still the same. Now what?
+    - Colchicine and ibuprofen both failed this time, please advise.
+    - Tablets are not working for my attack. What should I do?
+    - Dear doctor, I have completed five days of aceclofenac and Goutnil. Swelling in my foot is as it is, and pain is also same. I am 47, uric acid 8.8. Kindly suggest further.
+    - Hello, I had a steroid shot on Monday and have been on Aleve since, and I still cannot get a shoe on. I am 58. Nothing seems to touch this attack. What else is there?
+    - Sir, earlier one Voveran used to finish my gout pain. This time I have taken it four days and no effect at all. Why is it not working?
+    - Hi, my mother has been taking what the ER gave her for gout for nearly a week with no change. She is 71 and has no temperature. What should we do now?
+    - Sir, I am 51. For this attack I have used colchicine, then Naprosyn, then a pain injection, and still I am not able to walk. Why is no medicine giving relief?
+    - Four days of indomethacin and no better. What else?
+    - Hi, I have finished a whole steroid pack and my gouty knee is no better than on day one. I am 60, no fever. What should I try next?
+    - Nothing is touching this one
+    - Naproxen doing squat
+    - Four days of indo and it's exactly the same. Usually works overnight. What next?
+    - Did the colchicine, did the steroid pack, still can't get a shoe on. Out of ideas
+    - Day three of prednisone with zero improvement, has that happened to anyone?
+    - Colchicine always used to stop it dead and this time it's like taking sugar pills. What now?
+    - Maxed out on ibuprofen for three days and still a 9 out of 10. What's the next level?
+    - Meds not working this time
+    - On day five of naproxen and colchicine and it hasn't eased one bit. Anyone had one this stubborn?
+    - Got the steroid shot three days ago and it did nothing. Has anyone had an attack shrug off everything?
+    - Day five of steroids and the foot's no different. Starting to doubt they do anything.
+    - I could cope if it was getting a bit better each day, but the pred seems to have stalled.
+    - Shouldn't the Medrol pack have made a dent by now? So frustrated.
+    - Prednisolone helped the first day and then nothing more. Is it not working?
+    - Nearly through my prednisone and still can't put weight on it, what now?
+    - ANKLE IS AGONY TRIED CELERY SEED, LEMON WATER, ADVIL NOTHING WORKS CANT WALK WHAT ELSE IS THERE
+    - Done the cherries, the baking soda and a load of painkillers and my knee still won't straighten, any ideas
+    - NOTHING IS TOUCHING THIS FOOT, NOT TYLENOL NOT ACV NOT THE HERBAL STUFF, IT GOES ON TEN DAYS EVERY TIME, HELP
+    - elbow so bad I can't dress myself, used every remedy in the cupboard plus aleve and no change, what would you do
+    - I'VE THROWN EVERYTHING AT THIS ATTACK PILLS JUICE ICE AND IT'S NO BETTER, SUGGESTIONS PLEASE
+- id: when-to-call-doctor-posts
+  entryId: when-to-call-doctor
+  messages:
+    - Do I need to see the GP for every attack or can I just handle them at home?
+    - At what point is a flare bad enough to ring the doctor?
+    - It's day two of what I think is my first gout and I don't want to waste anyone's time. Is it worth an appointment? The toe is red and sore but I feel well otherwise.
+    - I've had gout for years and normally self treat. What would be the signs that this time I should get it looked at? This one's in the knee, which is new for me.
+    - It's Saturday and my toe has flared, sore but no temperature. Can it wait until Monday or should I use the out of hours line? I've had gout twice before.
+    - My husband says there's no point going in for gout since they'll only say it's gout. When should I insist?
+    - How many days do you give an attack before getting medical advice?
+    - Do I need to see the GP for every gout attack or can I just manage it at home?
+    - At what point with a flare do you ring the doctor?
+    - Day two of what I think is my first gout, sore but I can hobble and I feel fine otherwise. Is it worth an appointment or should I wait it out?
+    - I don't like wasting the surgery's time. How bad or how long should an attack be before I get it looked at?
+    - I've had gout before and usually sort it with ibuprofen in a few days without bothering anyone. This time it's day three and about the same, no temperature, just sore. Where's the line between managing it myself and making an appointment?
+    - Flare began Friday and I've been treating it with my usual tablets. What would be the cue to call someone on Monday rather than carry on?
+    - I'm fairly sure this is gout, as my brother has it and it looks the same, but I've never had it before and it costs me a lot to see a doctor. Is a first attack something that has to be seen?
+    - Can I handle a familiar attack at home or do I need to be seen?
+    - Who do I contact about a flare on a Sunday?
+    - Do I have to see the GP for every attack?
+    - At what point should I phone the clinic about this flare?
+    - How many days do I give it before making an appointment?
+    - It's my first ever attack, should I call today?
+    - Is a pharmacist enough for advice over a holiday weekend?
+    - Should I ring the doctor if it clears and comes straight back?
+    - When is home care no longer enough for a flare?
+    - Is this worth bothering my doctor about or can I ride it out?
+    - Same old attack as always, do I need to go in?
+    - Is the after hours line the right place for gout questions?
+    - What are the reasons to get a flare looked at?
+    - Hi, I have had gout before and this attack is on day three, about the same as usual, no fever. Do I need to be seen or can I manage at home?
+    - My husband hates going to the clinic. At what point in an attack should I insist that he goes?
+    - Is it necessary to visit hospital for this gout attack?
+    - Sir, I have gout swelling from two days and am managing with rest and my old prescription. I am 50. How many days can I wait before showing a doctor?
+    - Should I go to the doctor for every gout attack?
+    - I've had loads of these before. Is there any reason to ring the surgery about this one?
+    - Worth going to urgent care?
+    - At what point do you stop handling it at home and actually ring the doctor?
+    - Do you bother going in for every attack or just deal with it?
+    - First time getting this and I hate doctors. Can I skip going or do I really need to be seen?
+    - Day four and it's no better, no fever though. Is this when you'd call someone?
+    - After how many days of a flare should I start worrying?
+    - At what point is an attack too long and needs a doctor?
+    - Is it unsafe to let gout go on past two weeks?
+    - Day 12. When does this stop being normal and become serious?
+    - How long can I wait one out before it's risky?
+- id: flare-kit-posts
+  entryId: flare-kit
+  messages:
+    - What should I keep in the house so I'm prepared when gout strikes again?
+    - My attacks always seem to start on a Friday night when everything's shut. Can I ask the doctor for tablets to have on standby? I'd like to be ready for the gout for once.
+    - I'm putting together a gout emergency box. So far I have an ice pack and a big slipper. What else belongs in it? I get about three attacks a year, usually with no warning.
+    - Is it normal to have a rescue pack for gout?
+    - Last flare caught me with nothing and I had to crawl to the car to get to a pharmacy. How do I make sure that never happens again?
+    - Do you carry flare pills with you all the time, like in your wallet or glovebox?
+    - I live alone and dread the next attack. What can I set up now, while I'm well, to make it easier?
+    - What should a written gout action plan have on it? I'd like one ready before I need it.
+    - Things you wish you'd had on hand for your first bad attack?
+    - The nurse mentioned a pill in the pocket approach for the next flare. How do I get that organised and what else should be ready? I've had gout twice now.
+    - Now this one's over I want to stock up for next time. Crutches, cold packs, spare prescription, anything I'm forgetting?
+    - As the wife of someone who flares a few times a year, what supplies should I always have in?
+    - The last attack caught me totally unprepared at 2am. What should I have in the house ready for next time?
+    - What's in your gout emergency kit? I'm putting one together.
+    - Is it reasonable to ask my GP for a standby prescription so I'm not waiting three days for an appointment when the next flare comes? Last time the gout was at its peak before I got hold of any tablets.
+    - I live alone up two flights of stairs and want to plan ahead for another attack. What supplies are worth getting in now while I'm well? During my last bout of gout I was crawling to the kitchen.
+    - I'd like to put together a box for my husband with everything he needs when gout strikes. Tablets, ice pack, what else? Last time I was driving round at midnight looking for an open pharmacy.
+    - Should I keep colchicine on hand just in case?
+    - I've heard people mention a rescue pack or pill in the pocket for gout. What is it and how do I get one set up? I get two or three attacks a year and never have anything ready.
+    - Now that I'm between attacks I want a written action plan so I don't panic next time. What should it cover?
+    - Do you keep flare medication at work and in the car as well as at home? Trying to be organized so I can hit it at the first sign.
+    - Flares always seem to land on holiday weekends when everything's shut. How can I get ahead of that?
+    - Things you wish you'd had ready before your second gout attack?
+    - Worth buying crutches and a gel cold pack in advance? I get about two flares a year and always end up scrambling.
+    - What should go in a gout emergency kit?
+    - How often should I check the dates on my standby pills?
+    - Should my flare kit come with me when I go away?
+    - Does a new prescription mean rechecking my rescue medicine?
+    - Can I ask for tablets to keep at home just in case?
+    - Which medicines do people usually keep on standby for attacks?
+    - Is having a rescue pack enough, or do I need prevention too?
+    - I want to be prepared next time, what should I have ready?
+    - What should a written flare action plan include?
+    - Which phone numbers belong with my attack supplies?
+    - Putting together a grab bag for attacks, any suggestions?
+    - What do I stock up on before the next one strikes?
+    - Is a pill in the pocket plan sensible for gout?
+    - Hello, my attacks always seem to begin on a Friday night when everything is closed. I am 57. What should I keep at home so that I am prepared?
+    - What do you keep in your desk or car so you can jump on an attack straight away?
+    - What's in your emergency stash?
+    - Never want to be caught out like that again. What should I keep at home for next time?
+    - Will a doctor give me something to have on hand just in case?
+    - Putting together a go bag for attacks. So far ice pack and a cane, what else?
+    - Will a GP give me tablets to keep in the cupboard for next time?
+    - Took me four days to get seen. Is it ok to ask for a standby prescription?
+    - Do you all keep some colchicine or prednisone on hand just in case?
+    - Once I'm through this one I want something ready to go at the first twinge. Can that be arranged?
+    - Can I get a rescue pack so I'm not stuck waiting when it hits again?
+    - And if it comes back??
+    - What's the plan should I flare again?
+    - What do I do next time it hits?
+    - Suppose it happens again, then what?
+    - How should I prepare in case of a repeat?
+- id: flare-medicine-time-to-work-posts
+  entryId: flare-medicine-time-to-work
+  messages:
+    - How fast does prednisone work on a gout flare? I took 40mg with breakfast and I'm counting the hours.
+    - Took my first naproxen 500 three hours ago. When should I notice something?
+    - I was started on 30mg prednisolone this morning for my knee and I'm meant to be driving to Leeds the day after tomorrow. How soon do steroids usually begin to take the pain and swelling down?
+    - First time on it and I don't know what to expect. How long does indomethacin take to kick in for gout?
+    - Is it normal to feel no different twelve hours after the first steroid dose?
+    - I've had two lots so far today. How many doses of ibuprofen before an attack starts to ease?
+    - The doctor gave me a Medrol dose pack and said I'd feel like a new man. I've taken the first day's tablets and so far I'm the same old man with a sore foot. When does the relief generally come?
+    - I began taking Aleve yesterday morning as soon as I felt the toe go, and I've kept it raised and iced. It's no worse but I wouldn't say it's better. Should it be working by the second day?
+    - Got a steroid shot this afternoon, how long until the gout calms down?
+    - Just been given 120mg tablets by the GP. How quickly can I expect etoricoxib to help my toe?
+    - My wife began anti-inflammatories last night for her first gout attack and is disappointed that it still hurts this morning. How long should she give them before expecting an improvement?
+    - I started 30mg of prednisolone at lunchtime for gout in my knee, and I'm lying here wondering when I'll be able to bend it. Do people usually notice a difference the same day or is it more like two or three?
+    - Took my first naproxen four hours ago and the toe is no different. When should I start to feel it?
+    - I had a steroid injection in the backside at urgent care this morning for my ankle, and I'm meant to be on a flight on Thursday. How soon can I expect to be walking?
+    - How many doses of indomethacin before the pain starts to ease?
+    - Second day of prednisolone and only slightly better. Is that on schedule?
+    - Should ibuprofen work on a flare within hours or does it take days?
+    - When does the swelling begin to go down after starting the steroid pack?
+    - The doctor said the diclofenac would sort my gout out quickly but didn't say what quickly means. I started last night. How long do I give it before deciding it isn't working?
+    - Will I get some relief by tonight if I start the Medrol now?
+    - After the first dose of naproxen for a flare, how long is it normally until the throbbing lets up?
+    - I'm wondering how long anti inflammatories usually need to turn a gout flare around.
+    - How long until indomethacin kicks in?
+    - Started naproxen this morning, when should I notice a difference?
+    - Can I add a second drug to make the prednisone act faster?
+    - Is it normal to still hurt twelve hours after the first steroid dose?
+    - How long before the whole attack settles once I'm on naproxen?
+    - When should prednisolone start bringing the swelling down?
+    - What can I do while waiting for the anti-inflammatory to work?
+    - How many days do I give ibuprofen before deciding it failed?
+    - Should I feel better by tomorrow on these steroid tablets?
+    - Two doses of indomethacin in, is it too early to judge?
+    - How quickly does a Medrol pack act on gout?
+    - Does naproxen work in hours or days?
+    - What's the usual wait for relief after starting flare pills?
+    - Hi, I took the first prednisone this morning for gout in my knee. I am 57. How long until I feel a difference?
+    - After how many doses does indomethacin begin to help?
+    - How many doses of prednisone before you usually notice the pain letting up?
+    - How fast does pred kick in?
+    - Took my first indomethacin two hours ago, when should I start feeling human?
+    - Started the Medrol pack this morning, any hope of walking by tomorrow?
+    - Second dose of naproxen down. How many hours or days until the swelling begins to drop?

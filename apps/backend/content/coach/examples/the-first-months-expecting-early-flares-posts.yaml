@@ -1,0 +1,1612 @@
+- id: flares-after-starting-posts
+  entryId: flares-after-starting
+  messages:
+    - Started allopurinol in the new year and now I'm getting more attacks than I ever did before. Why?
+    - Two weeks on 100mg and I've got the worst flare of my life. Is the medicine causing this?
+    - Before allo I had maybe two attacks a year. I've been on it for three months and have had four, including in joints that never bothered me. I feel like I've made a terrible mistake. Is this expected?
+    - Can febuxostat set off gout when you first go on it? I'm twelve days in and limping.
+    - Went up from 200 to 300mg and flared within the week. Does each increase do that?
+    - How can a drug that's meant to prevent gout give me gout?
+    - My husband began allopurinol ten days ago with no pain at all, and today he can't get his shoe on. He wants to throw the tablets in the bin. Is it normal for it to get worse before it gets better?
+    - Three days into Uloric and my ankle has blown up, after six months without so much as a twinge.
+    - Did anyone else get hammered with flares in their first couple of months of allopurinol?
+    - My level has come down from 9 to 6.5 in the first six weeks on the tablets, which is good, but I've had two flares in the same period. Why would lowering uric acid trigger attacks?
+    - Nobody warned me that this could happen, but a month after starting Zyloric I've had gout in both feet and now the elbow. I wasn't given anything else to take with it. Is the allopurinol stirring things up?
+    - Is it a coincidence that I flared right after my first week of allo?
+    - I hadn't had an attack for a year until I started the preventive tablets. What's going on?
+    - Will I definitely get a flare when I begin allopurinol? I've heard it can bring one on.
+    - Month four on febuxostat 80, UA dropping quickly, and I've had three attacks back to back. The doctor says it's par for the course. Why would the early months of treatment be worse than no treatment?
+    - Allopurinol seems to be making my gout worse, not better, and I've only been on it a month.
+    - New to AP and already flaring, does that mean it doesn't suit me?
+    - First ever knee attack, five weeks after going on allopurinol. It was only ever my toe before. Related?
+    - I've tried allopurinol twice before and both times quit within a month because it brought on a horrible attack. My new doctor wants me to try again. Why does it do that to me?
+    - The doctor started me extra low precisely so that this wouldn't happen, and here I am in week two with a red hot foot. Can even 50mg of allopurinol provoke a flare at the beginning?
+    - What is a mobilisation flare? The nurse said that's what I'm having since starting the tablets.
+    - Switched from allopurinol to Adenuric and got an attack nine days later. Is that the new drug?
+    - Mum was put on a daily uric acid pill in September and has had gout almost every fortnight since, where she used to get it once a year. Is that a known effect in the beginning or is something wrong?
+    - Just took my fifth allopurinol and the toe is going off. Typical?
+    - Doc doubled my dose and now my foot's on fire again. Why does raising it cause attacks?
+    - I thought the allo would stop the flares but they've doubled since I began in May.
+    - I started probenecid three weeks ago and have had two attacks already. I knew allopurinol could do that at first, but do all the uric acid lowering medicines cause flares when you begin?
+    - Is it common to have a rough patch of gout soon after beginning treatment?
+    - Eight weeks into allopurinol and another flare, should I be worried that it's backfiring?
+    - So I finally gave in and started the daily medication, was good as gold with my diet, and my reward is a swollen wrist and ankle in week three. Please tell me this happens to other people.
+    - Three weeks into allopurinol and I've got the worst attack of my life. I thought this stuff was meant to prevent them?
+    - Since beginning febuxostat in June I've had a flare in the toe, then the ankle, and now the wrist, with barely two good weeks in between. My uric acid is apparently excellent. Is this what the first few months are like for everyone?
+    - I used to get one flare a year. Since going on 100mg in March I've had four. Is the medicine making me worse?
+    - Began febuxostat 12 days ago and now my knee has gone, a joint that's never had gout before. Is that to be expected?
+    - Why would lowering uric acid bring on an attack?
+    - Dose went from 200 to 300 last week and bang, toe's flared. Does this happen with each increase?
+    - My husband wants to throw his allopurinol in the bin because he's had nothing but gout since he started it. Is this normal at the beginning?
+    - Nobody warned me that it gets worse before it gets better. Two months on Zyloric and two attacks. Is that really how it goes?
+    - Took my first allopurinol on Monday and by Thursday couldn't walk. Coincidence?
+    - UA has dropped from 9.5 to 6.2 in six weeks on the new tablets, and I'm flaring more than I ever did at 9.5. What's going on?
+    - I was fine on the first 100mg, but both times the dose has been raised I've had an attack about ten days later. I'm due to go up again and I'm dreading it. Why does changing the allopurinol set it off?
+    - I was completely pain free until the doctor talked me into Uloric, and now I'm on crutches. Does it mean it doesn't suit me?
+    - The pharmacist mentioned in passing that my gout might get worse for a while on these tablets and I thought I'd misheard. Now three weeks in, my knee has flared for the first time ever. Is that what she meant?
+    - I'm about to begin allo and have heard it can trigger an attack. How true is that and why does it happen?
+    - Diet's been perfect, no alcohol, started 100mg a fortnight ago, and here I am with a swollen ankle. Feeling cheated. Is it the pills?
+    - I'd gone eight months without an attack when the GP persuaded me to start allopurinol because my level was 550. Nineteen days later I'm on the sofa with my foot the size of a melon. How can the treatment have caused the very thing it's for?
+    - Mum was put on allopurinol after one attack in her toe and has since had it in her wrist and both feet. Have they given her the wrong thing?
+    - I've got a new job starting and went on allo six weeks ago specifically so that gout wouldn't get in the way. Instead I've had my first flare in a year. Is it just bad luck or is it because I'm new to the drug?
+    - New to allopurinol and flaring already, has it failed?
+    - Second attempt at allo. I quit the first time because it gave me a huge attack in week two, and now it's happening again. Why does it do this to me?
+    - Switched from allopurinol to 80mg Adenuric and my level plunged, then I got a flare in my elbow. Is the sudden drop the reason?
+    - The attacks I'm getting since starting treatment are more frequent and in odd places. Is that typical of the early months?
+    - How can a gout medicine give you gout?
+    - I did everything in the right order, waited for the last attack to clear, started low, drank loads of water, and I've still flared in week five of allopurinol. I feel like I've made a mistake going on it. Have I?
+    - I read that allopurinol stirs up old deposits when you first go on it. Is that why my heel has blown up nine days in?
+    - Started the daily tablets in January feeling hopeful and I've missed more work since then than in all of last year. Please tell me more attacks at first is a known thing.
+    - Does everyone get a flare when they begin allopurinol?
+    - My father started on 100mg allo last month and has had gout twice since, so he's decided he's allergic to it and it's poisoning him. There's no rash, just the usual swollen toe. Can you explain why attacks happen at the start?
+    - Gout's been angrier ever since I began urate lowering therapy eight weeks ago. Is something wrong?
+    - Before allopurinol my attacks were mild and lasted three days. The two I've had since starting it in the spring have been far nastier. Is it usual for the medicine to stir things up this badly early on?
+    - I used to get two attacks a year, and since going on allopurinol in August I've had four. Why is the thing that's meant to prevent gout giving me more of it?
+    - Can starting allo bring on an attack? Day eight and my toe's throbbing.
+    - Ten days into 100mg and my big toe has exploded, the first flare in eight months. Did the tablets do this?
+    - Every time my dose goes up I get a flare about a week later, 100 to 200 and now 200 to 300. Is that a recognized pattern? I've been on allopurinol since June and was hardly getting any before.
+    - Began febuxostat a month ago and I've had gout in my ankle, then my knee, which never used to be affected. What is going on? My blood test says it's working, so I can't understand the extra attacks.
+    - I don't understand the logic, my uric acid has dropped from 9 to 6 on the new pills and yet I'm flaring more than ever. Can someone explain why lowering it causes attacks?
+    - My husband was fine until the doctor started him on allopurinol and now he's been laid up twice in six weeks. He's furious, is this normal?
+    - Gout worse since beginning allopurinol, is that usual?
+    - Nobody warned me that going on Zyloric could set it off. I'm in week three and can barely walk, is this a common experience? I hadn't had an attack for five months before I took the first tablet.
+    - Is it possible that the allopurinol is stirring up old crystals? I started five weeks ago and I've had back to back attacks.
+    - I got through the first two months of allo with no trouble and thought I'd escaped, and now in month four I've been hit hard. Can start up flares come that late?
+    - What's a mobilization flare? The rheumy nurse used the term when I rang about the attack I've had since starting treatment.
+    - Took my first ever allopurinol on Monday and by Thursday I had a full blown attack. Could it happen that quickly or is it coincidence? I haven't had a drink or anything unusual to eat all week.
+    - Why do people say it gets worse before it gets better on uric acid medicine? I'm about to find out, judging by my foot. I began allopurinol twelve days ago and it has started to swell.
+    - Six weeks on Uloric and the attacks are more intense than anything I had before treatment. Has anyone else had this?
+    - I went on allopurinol to stop the gout and it has done the exact opposite so far. Three flares since Easter, and I've not touched a drink. Before the tablets I would go six months or more between them.
+    - Does raising the allopurinol dose trigger flares the same way starting it does? I went to 400mg last week and my wrist is swelling.
+    - New to allo and flaring in both feet, why?
+    - Dad started on 100mg after his hospital stay and has had one attack after another. The GP says it's to be expected, but why would that be? I thought the whole point of allopurinol was that he wouldn't get them.
+    - I was put straight on 300mg with nothing else and within a fortnight had the attack from hell. Was it the sudden drop in uric acid that caused it?
+    - Since I began the daily tablets I've had gout in joints where I never had it before. Is the medicine moving it around? It was only ever my toe, and in two months of allopurinol I've had heel, knee and wrist.
+    - How common is it to have an attack in the first month of urate lowering? I've just had mine and feel rather cheated. I'd been so good about taking the allopurinol and staying off the beer.
+    - I restarted allopurinol after a few years off and sure enough the toe has gone again within days. What is it about starting that provokes it? Exactly the same thing happened the first time I went on it.
+    - Probenecid was added three weeks ago and I've flared twice since. Do all the uric acid drugs do this at the beginning? I'd had a fairly quiet few months until the new prescription.
+    - I'm wondering if the allopurinol has woken up my gout, since it had been dormant for over a year until I started the prescription. Now it's two attacks in five weeks, one in each foot.
+    - Two months on AP, two attacks. Before that, one in three years. Make it make sense.
+    - Is a flare in the first few weeks of febuxostat to be expected?
+    - My wife has been on allopurinol since February and is having more bad days than she did without it. We were told it would prevent attacks, so what's happening?
+    - Even on a tiny 50mg starting dose I've managed to get an attack in my heel. Can such a small amount of allo really set one off?
+    - The pharmacist mentioned the new tablets might cause gout at first, which sounded like a joke, and now here I am with a swollen foot. How does that work?
+    - Why would a drug that lowers uric acid give me gout?
+    - I used to flare once a year. Since going on 100mg in January I've had four, including in joints that never hurt before. Is the medicine making me worse?
+    - Nobody warned me the tablets could set off attacks. I'm a month in, limping, and ready to throw them in the bin. What's going on?
+    - My UA has dropped from 9.2 to 6.5 in six weeks of treatment and I've just had the worst attack of my life. How does that make sense?
+    - Husband began Uloric last month and has had back to back flares. He thinks he's reacting badly to it. Is this a known thing at the start?
+    - I was fine for the first two months on allo and thought I'd dodged the early flares, then month four hit me with two. Can they begin that late?
+    - New to Adenuric and now I've got gout in my wrist for the first time ever. Could starting the drug have caused that?
+    - I hadn't had a flare in eight months, doctor talked me into allopurinol, and within a fortnight I'm on crutches. Should I have left well alone?
+    - Moved up from 200 to 300 last week and the knee has flared. Is the increase to blame?
+    - Five weeks on allopurinol, no alcohol, eating perfectly, and I'm getting more gout than ever. Does this mean it's the wrong drug for me?
+    - Is it common to flare in the first month of urate lowering tablets?
+    - They put me straight on 300mg with no cover and I've been in agony ever since week two. Is the allopurinol causing these attacks?
+    - Just began probenecid and had an attack within days, does that one cause flares at the start as well?
+    - Switched from allopurinol to febuxostat and the flares have kicked off again as if I'd just begun. Why?
+    - Can even a small 50mg starter dose of allo provoke an attack?
+    - Second week of treatment and both feet are flaring, is that the allopurinol or just bad luck?
+    - I've read that a sudden fall in uric acid can set off gout. Is that why I'm suffering since I started the pills?
+    - Since beginning allo in the autumn my attacks are closer together than they were before I took anything. I'm really discouraged.
+    - Why am I flaring on day 12 of Zyloric?
+    - Pharmacist mentioned I might get an attack when I first go on these. Sure enough I have. What's the reason behind it?
+    - Is getting gout in a new place soon after starting febuxostat a sign that it isn't agreeing with me?
+    - I put off allopurinol for years and finally gave in six weeks ago. Since then I've had an attack in my toe, then my ankle, and now my knee, which has never been affected before. Why is it so much worse since I started treatment?
+    - My doctor started me on febuxostat and my level fell from 560 to 290 in a month, which he was thrilled about. Meanwhile I can barely walk and have had two flares back to back. Is the drug causing them?
+    - My wife began 100mg allopurinol on the first of the month and by the tenth she had the worst gout she's ever had. She wants to know if this means she's one of the people it doesn't suit, or if it's common.
+    - I was doing fine on 100 and fine on 200, but five days after moving to 300mg my big toe has gone off like a bomb. I haven't eaten or drunk anything different. Can raising the allo set off an attack?
+    - It seems mad to me that I had two attacks in five years without treatment and three in three months with it. I'm taking the allopurinol exactly as prescribed. Can someone explain why starting it would bring flares on?
+    - I was warned there might be a flare in the first week or two of allo, so when nothing happened I relaxed. Now at ten weeks I've been hit with a big one. Is this still down to starting the medication?
+    - The pharmacist says the attacks I've had since going on Uloric are the old crystals breaking up, and my brother says that's just an excuse for a drug that doesn't work. Is flaring more at the beginning really a recognised thing?
+    - I'm a roofer and can't afford time off, and since I began these uric acid tablets in April I've lost more days to gout than in the whole of last year. Nobody told me this could happen. Is it normal early on?
+    - Eight days into allopurinol and the toe that had only just settled is red and throbbing again. I'm gutted because I thought this was the start of getting better. Has beginning the tablets stirred it back up?
+    - Why would dissolving crystals set off an attack?
+    - My dose went up last week and now I'm flaring, why?
+    - What is the reason allopurinol causes attacks at the start?
+    - Began febuxostat a month ago and I've had three flares since
+    - Is it old deposits breaking loose that's causing these new attacks?
+    - Every step up in dose brings another attack, is that expected?
+    - How can a gout drug give me more gout?
+    - Would smaller dose steps have spared me these early attacks?
+    - I'm worse since going on the daily tablet, what's happening?
+    - Month four of allopurinol and flaring more than ever, explain please
+    - What's the mechanism behind a mobilization flare?
+    - Never had attacks this close together until I started Uloric
+    - Does stirring up old crystals explain the flare in my second week?
+    - Hello doctor, I began allopurinol three weeks ago and have had two attacks since, worse than before. I am 46. Is this medicine harming me?
+    - Sir, after starting febuxostat my uric acid fell from 9 to 5.5 in one month but pain has increased and come in new joints. Why like this?
+    - My husband had no gout for eight months, then the doctor put him on Zyloric and within days his knee blew up. Can the tablet cause it?
+    - Hi, each time my dose is stepped up I get a flare the following week. I am 59. Is this a coincidence?
+    - Doctor, I am on uric acid medicine since 15 days only and now other foot is also paining. I feel it is doing opposite. Please advise.
+    - Why did gout get worse right after beginning allopurinol?
+    - Started Uloric last week and now a big attack. Normal?
+    - Respected doctor, my uric acid was 9.8 and I was started on Zyloric one month back. Since then pain came in toe, then ankle, then knee. Before medicine I was better. Should I leave it?
+    - Hello, I finally agreed to take allopurinol and have been rewarded with the worst attack of my life in week two. I am 57. What is going on?
+    - Hi, my mother was switched to Adenuric in April and has had more gout since than in the previous five years. Does it make things worse at the beginning?
+    - Sir, I had only mild pain before. After ten days of Feburic 40 I got a severe attack with swelling. I am 41. Is the tablet not suiting me?
+    - Can Zyloric itself bring on a gout attack initially?
+    - Hello, I was fine until I began the tablets to prevent gout, and now six weeks in I am having one attack after another. Is this supposed to happen?
+    - Allo made it worse!
+    - Week 3 of allo and boom
+    - Upped my dose, instant flare
+    - Had one attack a year before meds and I've had three in the two months since starting. What the hell
+    - Why would a drug that lowers uric acid give you gout? Makes no sense to me
+    - Started febuxostat and now joints that never hurt before are having full attacks
+    - Does everybody get the initiation flares or do some people skate through?
+    - Only on 50mg of allo and it still set off an attack in week one. Even a baby dose does that?
+    - Was totally pain free until I began the medicine that's meant to help. Now I can't walk. Is this expected?
+    - Went from 200 to 300 on Monday and by Friday my ankle was toast. Does each bump do this?
+    - Can somebody explain the crystal shedding thing that makes you flare when you first go on meds?
+    - A month into Adenuric and having the worst attack I've ever had. Seriously regretting it
+    - New to allo, constant attacks
+    - Day 12 on allopurinol and both ankles are cooked. Did the pill do this?
+    - Is it normal for the first attack on meds to be nastier than any you had before?
+    - Nobody warned me the allo would kick the hornet's nest. Three flares in five weeks, is this right?
+    - Switched to Uloric and got walloped within days. Is that the sudden drop in my level?
+    - How likely is it that I get an attack in the first couple of weeks of allopurinol?
+    - Titration flares suck
+    - Took my first allo today, when is the flare likely to hit?
+    - How many weeks into AP do the attacks usually kick off?
+    - If allopurinol is going to set off an attack, would it be right away or later on?
+    - Just began Zyloric. At what point should I brace for a flare up?
+    - How quickly after beginning the tablets did your gout act up?
+    - Is starting allo going to hurt?
+    - How bad are the flares when you first go on allopurinol?
+    - Will my gout get more painful once I begin AP?
+    - What sort of attacks should I be ready for on the new tablets?
+    - Does Zyloric make your joints sore at the beginning?
+    - Nervous to begin allopurinol this week as I've a wedding coming and everyone says it sets off attacks. I've only had gout once, so are my odds lower?
+    - So many posts about flaring when you go on the tablets. Does it happen to everybody, even those caught early?
+    - I just got back on my feet and dread being laid up again from starting AP. How likely is that with a short history like mine?
+    - Script is sitting on my counter because I'm afraid it'll trigger another one right away. Do some people start it with no flare at all?
+    - Only two mild attacks ever. Can I hope to escape the initial allo flares or should I plan on limping for a while?
+    - What are the odds of flaring when you go on allo, and when does it tend to happen?
+    - Do most people get an attack at the start of AP or only a few?
+    - Any stats on how many have flares after beginning allopurinol and in which month?
+    - Is it like half of patients who flare on starting the tablets? How soon?
+    - How common are the initial attacks with Zyloric and how far in do they begin?
+    - Now that I'm down to 6.4 on tablets, is this when the dissolving flares begin?
+    - At what point as my urate falls should I expect the rough patch people talk about?
+    - Just curious, with a level of 370 and dropping am I entering the danger zone for attacks?
+    - When do the bad treatment flares usually hit, around the time you near target?
+    - Is getting close to 6 the stage where it all kicks off?
+    - Did anybody start allo and not flare at all?
+    - Is it possible to get through the first months of allopurinol with zero attacks?
+    - Any lucky ones who had no gout when beginning allo?
+    - Does everybody get the startup flares or do some escape?
+    - Who went on febuxostat without a single flare up?
+    - First allo tablet this morning. Will the flare people talk about hit straight away, or could it land weeks later when I have a wedding?
+    - Beginning allopurinol tomorrow, when does the crystal melting pain usually show up and does it pass fast?
+    - Day two of febuxostat. Should I expect trouble right now or more like in two or three months?
+    - If I start the Zyloric this week is the kick back attack an early short thing or can it come much later?
+    - Just gone on allo, how soon do the deposits loosen and start hurting?
+    - Did going on allo give you an attack at the start? I begin once this one clears.
+    - Starting allopurinol next week when my foot's better, did it make you flare early on?
+    - How many of you had gout kick off right after your first allo pills?
+    - Husband goes on it as soon as he's over this bout. Did you get hit when you began?
+    - In your first weeks of Zyloric was there a flare?
+    - Allo veterans, do you flare with each bump in dose?
+    - Will every step up in allopurinol set off a new round of gout?
+    - Did going from 200 to 300 bring attacks back for you, and again at 400?
+    - Is a flare guaranteed whenever the allo goes up?
+    - For people who've titrated, were there more attacks after every raise?
+    - 3) Once I start bringing urate down, an attack is pretty likely, correct?
+    - So when I get going on lowering my level I ought to brace for a flare?
+    - Am I right that reducing uric acid tends to set gout off at first?
+    - b) If I commit to treatment, things get worse before better, yes?
+    - Should I count on flaring as my UA begins to fall?
+    - Kind of ironic that the pill meant to fix gout keeps giving me little attacks. What's the reason for that?
+    - Funny how getting my UA down is rewarded with endless small flares. Why does it happen?
+    - Typical, I finally get treated and now I twinge every week. What's the mechanism?
+    - It's a cruel joke that lowering uric acid sets it off. Anyone know why?
+    - Doing the right thing at last and my feet have never flared so often. How come?
+    - Two weeks into allopurinol and here comes an attack. What do I do?
+    - Day 6 of allo, toe is starting. Tips?
+    - Just began allo and I'm flaring already, help?
+    - Started Zyloric last Monday, ankle's going. Suggestions?
+    - Third week on allo and gout's kicking off, now what?
+    - Is it typical to get a new mini attack every couple of days while the crystals are coming off? Or should I be alarmed?
+    - Since lowering my UA I flare nearly daily. Is that what the clearing phase is like or is something wrong?
+    - When deposits are shedding on allo do the bouts come back to back like this?
+    - Should the dissolving stage mean pain three or four times a week, or is that a red flag?
+    - One flare after another ever since treatment began, normal purge or cause for worry?
+    - Began allo three weeks ago and I've been limping ever since, never had one go this long. Is the pill doing this?
+    - (UA was 10.5) Worst attack of my life right after going on allopurinol. Is it caused by the med?
+    - Can allo itself give you a flare? Mine started days after the first tablet and won't let up.
+    - Hobbling around with a never ending flare since starting treatment. Side effect?
+    - I thought allopurinol was meant to stop gout, so why is my foot worse on it
+    - Is this flare from the old crystals dissolving?
+    - So the attack is the urate deposits breaking up?
+    - Would shedding crystals be the reason it's kicked off?
+    - Is it the meds melting the MSU that's causing this?
+    - Flaring because the stuff is coming loose, is that it?
+    - Did most of you flare when you first went on allo?
+    - How common is it to get gout right after beginning the tablets?
+    - Show of hands, who got hit in their first weeks of allopurinol?
+    - What percentage of people have a start up attack on Zyloric?
+    - Did anyone begin allo and NOT get a flare?
+    - When do the start up attacks usually hit, first week or later?
+    - Day 10 of allo and nothing yet. At what point am I most likely to flare?
+    - How soon after the first tablet does the dreaded attack tend to come?
+    - 2. Is there a typical danger window for gout after beginning allopurinol?
+    - If allo's going to set me off, will it be days or months in?
+    - Went up to 200 last week and felt fine. Wait, an attack can still come from that???
+    - Hang on, every dose increase can trigger one?
+    - No trouble yet on the higher allo. Am I not out of the woods?
+    - Seriously, I might flare even though the step up has gone smoothly so far?
+    - Thought I'd got away with moving to 400mg. It can hit later??
+    - Is a flare guaranteed with each step up of allo, or can slow titration avoid it?
+    - Does everybody get attacks when building up allopurinol?
+    - If the dose goes up in small stages do some people sail through with nothing?
+    - Is it a given that I'll suffer when going on Zyloric, even taking it gently?
+    - Can you get to full dose without a single flare or is that rare?
+    - Given that starting febuxostat can kick off a flare, is it any quick swing in urate that does it, even downwards?
+    - So if both allo and Uloric set people off in the beginning, is the rapid change itself what stirs up the crystals?
+    - That got me thinking, why would a fast drop in UA from new meds cause an attack when lower is meant to be better?
+    - With all that in mind, is it the shift in level rather than the drug that makes you flare when you first go on it?
+    - I keep reading every urate lowering pill can provoke gout early on. Does an abrupt fall make crystals shed or something?
+    - Went from 9 to 5 in a month on the pills and now I'm flaring, is that usual?
+    - Do lots of people get attacks when their UA falls fast?
+    - Can a rapid drop in urate on allo bring on gout?
+    - My number has plummeted since starting and my foot's kicked off, normal?
+    - Are flare ups expected while the level is coming down this sharply?
+    - DID ANYBODY ELSE GET HIT THREE MONTHS INTO ALLOPURINOL AFTER A SMOOTH START?
+    - Sailed through my first ten weeks on allo and now a flare, has that happened to others?
+    - Is it a thing to be fine at first and then have an attack in month four of the tablets?
+    - NO TROUBLE SINCE STARTING ALLO IN JUNE AND NOW A BIG ONE IN SEPTEMBER, ANYONE?
+    - Who's had a delayed flare a few months after going on allopurinol?
+    - If the old crystals are walled off and quiet, how does allo manage to disturb them?
+    - Allopurinol only stops new urate being made, so why would it stir up deposits that are already sealed away?
+    - Don't see how a pill affects crystals my body has covered over. Why would they flare?
+    - Those dormant ones have a protein coat, right? Then how does starting treatment wake them up?
+    - What's the mechanism for allo bothering existing crystals that were sitting there harmlessly?
+    - Jumped straight onto allo after my first bout in May and I've had nothing but flares. Are the meds themselves doing this?
+    - Been hitting it hard with febuxostat for three months. Have I caused all these attacks by lowering it so aggressively?
+    - Only had one episode before treatment and four since. Is it self inflicted from the tablets?
+    - Could being on two urate drugs since the autumn be the very reason I keep hurting?
+    - I went all in on medication right away, is that why my gout has got busier?
+    - Went up to 300 last week and now this. Did the step up shake things loose, and should I brace for more?
+    - Is this flare down to my higher dose melting deposits? Will it keep happening?
+    - Attack five days after they raised the allo. Coincidence, or the start of a run of them?
+    - Might bumping the febuxostat have set this off, and is each increase going to do it?
+    - Guessing the extra 100mg stirred up crystals. Are there lots more of these ahead?
+    - Close to saying yes to allo but the early flares put me off. Does everybody get those?
+    - Leaning towards starting. Is it guaranteed you have attacks at the beginning while your body adjusts?
+    - Thinking seriously about allopurinol. Do some people escape the worse before better phase?
+    - I've heard the first months on it bring on gout, is that universal or just the unlucky ones?
+    - Nearly ready to try the tablets, what are the odds they make me flare at first?
+    - How can allo upset crystals that are already walled off?
+    - Why should lowering urate disturb old dormant deposits?
+    - What does allopurinol do to the crystals my body had sealed up?
+    - How come the tablets wake up crystals that were lying quiet?
+    - Why would starting treatment expose covered crystals?
+    - 'Puzzle no. 2: how can a gout drug give you gout?'
+    - What's the reason allo triggers flares?
+    - Here's one, why would allopurinol set off an attack?
+    - How come the cure brings on the very thing it treats?
+    - Why do people flare from taking allopurinol?
+- id: when-early-flares-end-posts
+  entryId: when-early-flares-end
+  messages:
+    - Thought I was through it after three quiet months, then bang, another at month eight of allopurinol. How long can they keep popping up?
+    - Is the second year on ULT really calmer than the first?
+    - Will I ever be flare free on this stuff? Five months in.
+    - Four months on allopurinol, level is 5.1, and I've just had my fifth flare. When does this stop?
+    - Getting married next September and I began allo this month. Should the startup attacks be over by then?
+    - I had gout for only two years before starting treatment and no lumps, so I'm hoping I haven't much to clear. Three flares in the first four months on allo. Do people with a short history get through this stage quicker?
+    - My employer has been patient but wants some idea of when the absences will stop. I'm five months into allopurinol, at target, and flaring about monthly. What's a realistic time to tell them the attacks should die down?
+    - My rheumy said six months, the nurse said up to two years. How long did the rough patch last for you after starting?
+    - Does getting the level lower, say 4 rather than 5.8, bring the end of the flares any sooner?
+    - The attacks since starting Uloric are definitely weaker than the old ones but they keep on coming, every three or four weeks like clockwork. I'm at month six. Do they peter out from here, and over roughly how long?
+    - Week 10 on Uloric and it's been one joint after another. Is this the peak or is there more to come?
+    - For those who came out the other side, which month on allo was your last attack?
+    - I'm close to giving up. Six months of allopurinol and more gout than I ever had without it. Somebody tell me there's an end date.
+    - Started in January, reached target in April, still getting one every five or six weeks. Am I likely to be clear by Christmas?
+    - I'm trying to plan a big walking holiday and don't want to book until the treatment flares are behind me. I started allo ten weeks ago and have had two so far. Would next summer be a safe bet or the one after?
+    - My doctor warned me of a bumpy few months and I was prepared for three, but I'm now at month eight on febuxostat and just lost another week to my ankle. How long did the bumpy bit last for everyone else?
+    - Anyone else flaring constantly in month three, and when did it let up for you?
+    - Do the attacks get milder and further apart gradually on treatment or do they just stop one day?
+    - One year anniversary on allopurinol next week and still the odd small flare. Should they have ended by now?
+    - Each flare since starting treatment has been a bit shorter than the last, ten days, then six, now three. Does that mean I'm near the end of them?
+    - How long until I can trust my feet again after starting urate lowering? I daren't book anything at the moment.
+    - I was warned about flares at the start but I'm nine months into febuxostat now. Is it normal to still be getting them, and how much longer?
+    - Husband's been on his tablets seven months and is so fed up with the continuing attacks. What can I honestly tell him about when they'll finish?
+    - I began allopurinol in February, reached 300mg by May and my urate has been about 300 since. It's now October and I've had seven flares, more than in the previous three years together. When does the payoff come?
+    - How many flares should I expect before the allo finally wins?
+    - I accept that the crystals have to come out and that it hurts. I'd just like a ballpark for how many months of this I've signed up for.
+    - Five months on allopurinol and still getting an attack every few weeks. When does this phase finally end?
+    - How long do the start up flares go on for?
+    - For those further down the road, at what month did you have your last attack after going on allo? I'm at month three and need some light at the end of the tunnel.
+    - I was told the first six months would be bumpy and I'm now at eight. How much longer before it calms down?
+    - Do the flares get milder and less frequent as you go along on febuxostat, or do they just stop one day?
+    - Started treatment in January and I have a big trip planned for November. Can I expect to be past the attack stage by then? I've had three flares so far on allopurinol and my level is now 5.6.
+    - Is the second year on allopurinol really better than the first?
+    - My UA has been under 6 since June and I've had three flares since starting. Roughly how many more should I brace for before they dry up?
+    - When is the worst period for attacks after beginning urate lowering, and when are you out of the woods?
+    - Husband is ready to give up after four months of on and off gout on the new tablets. If I could tell him when it'll stop he might hang in there.
+    - How long until I can say goodbye to attacks for good now that I'm on 300mg? It's been 14 weeks.
+    - Will these allopurinol flares ever let up? It's been four long months.
+    - I had untreated gout for 15 years before starting meds this spring. Does that mean the flaring stage will drag on longer for me, and how long are we talking?
+    - Is there a typical point, six months, a year, two years, when people on treatment realize they haven't had one in ages?
+    - Nine months in and the gaps between attacks are stretching a little, from three weeks to about seven. Is this how it tapers off, and when does it reach zero?
+    - The rheumatologist says to ride it out but wouldn't put a date on it. How long does the riding out usually last on Uloric?
+    - I can cope with the early attacks if I know there's a finish line. What does the research say about when they peter out on treatment? I'm in month four of allopurinol and on my third one.
+    - Coming up to my one year anniversary on allo and just had another small one. Should they have stopped by now or is it still within the normal window?
+    - What proportion of people are still flaring in their second year of treatment?
+    - Month two of allopurinol is rough. Does it peak about now or is the worst still ahead of me?
+    - How many months of getting worse before the getting better part begins? I started febuxostat in September.
+    - I've had to take so much time off since starting the daily tablets and my manager wants to know when it'll settle. What can I honestly tell her? It's been five months of allopurinol and an attack roughly every four weeks.
+    - When did allo finally stop your attacks? I'm half a year in.
+    - Three flares in my first 90 days on treatment. If that's par for the course, how long is the course?
+    - I'm wondering if I'll be free of attacks by Christmas, having begun allopurinol in April and reached target in July.
+    - Once the dose stops changing, how long do the flares normally carry on before they fade away?
+    - Five months on allopurinol and still flaring every few weeks. When does this phase end?
+    - UA has been around 5 since March and I've had three smaller attacks since. Roughly when can I expect my last one?
+    - Will the flares get milder and further apart as I go along on febuxostat or just stop one day?
+    - Is there light at the end of the tunnel? Started treatment in the summer and I've barely had two good weeks together.
+    - I'd like to book a walking holiday for next September, by which time I'll have been on allopurinol for 14 months. Am I likely to be past the flares by then?
+    - My doctor said three to six months of extra attacks. It's been nine. How much longer could it go on?
+    - I had gout for twenty years before starting treatment. Does that mean the settling in flares will drag on longer for me?
+    - How many more attacks should I expect before the allo finally wins?
+    - Husband is ten weeks into his tablets and on his third flare. I need to give him some idea of when it gets better.
+    - At what point on treatment can you stop worrying about an attack every time you travel?
+    - When do the start up flares die down?
+    - Coming up to my one year anniversary on 300mg and just had another, though milder. Is it typical to still get them at this stage, and when do they finish?
+    - What's a realistic timeline to being flare free once you're on the right dose?
+    - Haven't started allopurinol yet because I'm dreading the rough patch. How many months does it usually last?
+    - Four months of Uloric, four flares. Somebody please tell me this tails off.
+    - I've gone six weeks without a flare for the first time since I began allo last winter. Could I be through the worst of it?
+    - Each flare since starting the meds has been a bit shorter than the last. How long until they disappear entirely?
+    - Did anyone still get attacks 18 months into treatment and then have them stop for good?
+    - I started allopurinol in February, reached 300mg by May, and my level has been about 5.2 since. I'm still getting a flare roughly monthly. I accept it's part of the process, but how much longer is the process?
+    - My daughter is getting married ten months from now and I've only just begun urate lowering tablets. I'm dreading being on crutches for the photos. By that stage have most people stopped having the early attacks?
+    - Everyone says stick with it and it gets better, and I'm trying, but after six flares in seven months on febuxostat I need something more concrete. When did the attacks actually stop for people in the studies?
+    - The first few months on allo were brutal, and lately the attacks have been shorter and about eight weeks apart. I'm at month ten. Is that the usual way they fade out, and when might I have my last?
+    - My husband had untreated gout for fifteen years and finally went on allopurinol last summer. He's still flaring on and off and is losing heart. With that much build up, how long might it be before they stop altogether?
+    - I was given colchicine cover for six months on the basis that the flares would be over by then. The six months are up and I had one last week. Is it common for them to carry on through the whole first year?
+    - I'm thinking about changing jobs but don't want to start somewhere new while I'm still having treatment flares. I'm four months into 200mg. Realistically, how far off is the point where attacks become rare?
+    - I've been told it gets worse before it gets better on these tablets, and I've certainly had the worse. Could you give me a rough idea of the timeline from here, say at six months, a year and two years?
+    - I've only had gout a short while, will attacks stop sooner on treatment?
+    - Twenty years of gout, will it take longer for flares to end on allopurinol?
+    - When do the attacks finally taper off after starting the pills?
+    - Is year two on treatment really calmer?
+    - Eight months into allopurinol, how much longer will I keep flaring?
+    - Can colchicine cover me until the treatment flares die down?
+    - Is there light at the end of the tunnel with these startup attacks?
+    - By what month do most people turn the corner on febuxostat?
+    - How long does the rough patch last after beginning daily medicine?
+    - Should I have my level checked if the early attacks aren't slowing yet?
+    - What share of people still flare in their second year on it?
+    - When can I expect my last attack now that I'm being treated?
+    - How many more months of flares before allopurinol pays off?
+    - Hello, I am five months into allopurinol and still flaring every few weeks. I am 48. I know it is expected, but when does this phase finish?
+    - Doctor, since starting febuxostat in January I had four attacks. How much more time until they stop completely?
+    - How long do the initial attacks on allopurinol go on?
+    - Sir, it is my fourth month on Zyloric and small attacks are still coming. I am 44. By when can I expect to be free of them?
+    - Month five, does it get better?
+    - Light at the end of the tunnel?
+    - Seven months into allo and still getting hit. When did you have your last one?
+    - How long does the worse before better phase go on? I need something to count down to
+    - Veterans, at what point on the meds did the attacks finally taper off for you?
+    - Nine months in, fourth flare. Everyone said six months. Am I just slow?
+    - Do the attacks at least get milder and shorter as the first year on allo goes on?
+    - How many more of these should I expect before the meds win?
+    - Rough first year on allo
+    - When did you turn the corner after starting? I'm at 16 weeks and wearing thin
+    - Coming up on my one year allo anniversary and still flaring. Does year two really get easier?
+    - Roughly how long after you got under 6 did the attacks stop for good?
+    - So basically keep going on the 300 allo, ibuprofen when needed, and these little attacks will die out eventually?
+    - If I stick with the tablets do the small flare ups taper off at some point?
+    - Four months on febuxostat with a niggly flare every few weeks. Just ride it out and they'll end?
+    - Am I right that it's only a matter of being patient with the allopurinol until the minor attacks quit?
+    - Nothing else to do then but take my meds and wait for the baby flares to go away for good?
+    - roughly how long on allopurinol until you're bulletproof and food doesn't set you off anymore?
+    - After how many months of tablets did your attacks finish completely?
+    - is there a stage, like a year or two in, when flares just don't happen even if you cheat?
+    - When can I expect to be totally flare free on allo?
+    - how far into treatment were you when you could have a steak and not get an attack?
+    - Seven months on allo with no colchicine cover. Am I through the risky period?
+    - Is the flare window over once you get beyond half a year of treatment?
+    - Never took a preventative, and I'm at month eight now. Safe to think the startup attacks are behind me?
+    - Would I be past the danger of early flares by now whether or not I'd used colch?
+    - After 9 months of allopurinol alone, can I stop expecting flare ups?
+    - So I could be getting attacks for another two years while it all clears?
+    - Will flares carry on for as long as there are deposits left?
+    - Is it realistic to expect flare ups through the whole first 18 months of treatment?
+    - Am I in for a year or more of this until the crystals have gone?
+    - Do the attacks only stop after everything has dissolved?
+    - The big one….. did you all hurt more in the early months of getting your UA down, and when did it stop?????
+    - My level has plunged and my feet have never been so sore. For those who went through this, how many months was it??
+    - Anyone else suffer at the start of urate lowering? Please tell me how long before it ended!
+    - Is this pain phase after dropping to 4 something everybody gets, and what's the timescale???
+    - Ten weeks into treatment and aching constantly. When did it let up for you?
+    - Roughly when can I expect to be done with flares altogether on these tablets?
+    - How many months of this until the bouts finally quit?
+    - Does anybody know at what point in treatment you stop getting attacks?
+    - When does the light at the end of the tunnel come, as in no more gout?
+    - How much longer do I have to stick this out before I'm flare free?
+    - Eight months on 200 allo and still getting little attacks all the time. Was year two easier for you?
+    - Been taking allopurinol since last autumn with nonstop mini flares. Does it calm down after twelve months?
+    - When did it turn the corner for you? I began allo in January and keep having minor bouts.
+    - Coming up on a year of febuxostat, small flares every few weeks. Please tell me it improves?
+    - Half a year in at 300mg and forever twinging. How long before yours settled?
+    - Five months of febuxostat, attack after attack. Does it end?
+    - Adenuric and nonstop flares. When does it get better?
+    - Is there light at the end of the tunnel on Uloric?
+    - Still flaring on allo. How much longer??
+    - On the meds since March. Please tell me the attacks quit eventually.
+    - I've made my peace with a daily pill, but seven months in and I'm flat on my back with another flare.
+    - Taking allo faithfully since last winter and here we go again. Thought I'd be past this by now?
+    - Don't mind the tablets forever if they work. Nine months and still getting hit though.
+    - Half a year of allopurinol and this one's as nasty as ever. When does it pay off?
+    - Nearly ten months on treatment, another attack, getting discouraged.
+    - So do the attacks slowly space out on the tablets?
+    - But they do become less frequent eventually, yes?
+    - Can I expect fewer and fewer bouts over time on allo?
+    - Do flare ups taper off bit by bit?
+    - Am i likely to flare over the coming months?
+    - Should I be prepared for more attacks this first year?
+    - Will there be further bouts before things settle?
+    - Are more flares on the cards for a while yet?
+    - Do i have a rough few months ahead on these tablets?
+    - And does it hurt gradually less as treatment goes along, or stay this bad right up to the end?
+    - Will the flares get milder month by month while the deposits shrink?
+    - Should I expect the pain to fade steadily on allo or be the same until everything's cleared?
+    - Do things ease off as you go or is it full strength till the final crystal?
+    - Over the first year does the soreness taper down?
+    - Four months of near constant pain since going on allo. Did others have it this long, and do I stick with it?
+    - Is it usual to hurt for weeks on end after starting treatment? Thinking of giving up
+    - Who else suffered for ages at the start of the tablets? Does it pay off if I persevere?
+    - I've been sore ever since my first febuxostat in March. Normal, and should I keep at it?
+    - How long can the rough patch at the beginning go on? Wondering whether to carry on
+    - Flares from starting allo, when do they end?
+    - How long does the allopurinol flare phase last?
+    - New on allo and flaring - duration?
+    - Start up attacks on allopurinol, weeks or months?
+    - Febuxostat flare - when's it over?
+    - First allo this morning. When do the flares tend to show up and how long does that stage go on? Would a bigger dose speed through it?
+    - Began the tablets yesterday, should I expect trouble straight away or more like week six? Tempted to double up to get it finished
+    - Is the melting pain a quick one off at the start or will I still be getting it at Easter? And does going higher shorten it?
+    - Just started 100mg. Trying to plan, are the attacks likely early and brief or months down the line?
+    - Day two of allopurinol, what's the timeline for the rough bit, and can I rush it by taking more?
+- id: early-flare-meaning-posts
+  entryId: early-flare-meaning
+  messages:
+    - Three months on treatment with no attacks at all, so are my crystals just sitting there untouched?
+    - People tell me an attack after starting allopurinol means the crystals are dissolving and I should be glad. Is that true or just something to make us feel better?
+    - I've been on febuxostat for two months and haven't had a single flare. Everyone said I would. Does that mean it's not doing anything to the crystals?
+    - I'm five weeks into allopurinol and on my second attack. A man on the forum said congratulations, that means it's working, which wasn't much comfort. Can you really tell that from having a flare?
+    - Does getting gout on the new tablets mean they're working or that they're failing?
+    - I'm wondering if I should see this attack as progress, since I only began 100mg three weeks ago.
+    - Has anyone got through the first months with no attacks and still had the medicine work?
+    - My GP said the flare I had after the dose went up proves that it's shifting the uric acid. My pharmacist said it proves nothing. Which of them is correct?
+    - The worse the early flares, the faster you're clearing out, right?
+    - Can I use the number of attacks as a gauge of whether the allopurinol is taking effect?
+    - A month on Uloric and I've just had a short, mild attack, quite unlike my usual ones. Can I take that as evidence the drug is doing its job?
+    - I was warned that things would get worse before they got better, and sure enough my toe went in week two of febuxostat. Should I take that as confirmation that the drug is doing what it should?
+    - My husband says the pills are obviously useless because he got gout in his first fortnight on them. I've read it can mean the opposite. What does an attack that early actually tell us?
+    - Is a flare soon after starting allo a sign of success, a sign of failure, or neither one?
+    - Attack in week three of treatment, good news or bad?
+    - If I don't flare when I start, is my dose too low to be dissolving anything?
+    - I keep telling myself that each of these attacks since starting allopurinol is one step closer to being clear. Am I right to think of them as a healing sign?
+    - Does a flare in a brand new joint after beginning treatment show the medicine is reaching old crystals?
+    - Do you have to go through attacks for urate lowering to succeed?
+    - Started the daily tablet in March, flared in April. Does that tell me anything about whether it's the right drug for me?
+    - Is it true that if allopurinol makes your gout worse at first then you know it's working?
+    - Got an attack two weeks into allopurinol and my friend says congratulations, that means it's working. Is that true?
+    - Is flaring on allo a good sign or a bad sign?
+    - I've been on 300mg for three months without a single flare. Everyone says you get them when the crystals dissolve, so does that mean nothing is happening for me?
+    - Does this flare mean the febuxostat has failed and I need a different drug? I'm only five weeks in.
+    - I keep telling myself every attack since starting treatment is a batch of crystals leaving for good. Am I right to see them as progress? It's about the only thing keeping me going three months into allopurinol.
+    - My husband takes the attack he's just had as proof that allopurinol is useless. I read it's proof of the opposite. Which of us is correct? He's been on it for a month and his next blood test isn't until May.
+    - Should I be worried that I haven't had the famous start up flare?
+    - Is it a case of no pain no gain with urate lowering, the more you flare early on the faster you're clearing?
+    - First flare since starting the tablets was much shorter and milder than my usual. Can I take that as evidence they're doing their job?
+    - Attack in week six of allopurinol. Does that tell me the dose is too low, or that it's high enough to be shifting things? I'm on 200mg and won't have labs for another three weeks.
+    - The nurse said a flare at this stage shows the medicine is getting to work, but it felt like she was just cheering me up. Is there anything in it?
+    - How am I meant to tell if the allo is working when I'm still getting attacks in the first couple of months? Are the attacks themselves a clue? I've had two so far and can't decide whether to be pleased or worried.
+    - Does an attack soon after starting mean I'm one of the people it doesn't work for?
+    - I've had flares in three old spots since going on Uloric and someone said it's cleaning house joint by joint. Is that really what it indicates? I'd like to think the pain at least means it's working.
+    - Oddly I was almost glad when my toe went off last week, as I took it to mean the allopurinol had kicked in. Is that a fair conclusion?
+    - Do you have to go through flares for the treatment to be effective?
+    - Month two and a bad attack, feeling like I'm back at square one. Is this a setback or part of the medicine doing what it should? I'm on allopurinol 200 and had been feeling quite hopeful until this week.
+    - My brother flared like mad when he began allo and I've had nothing on the same dose. Is his working better than mine? We've both been on it about four months and started from similar levels.
+    - If early attacks are a sign of crystals dissolving, does taking colchicine to block them mean I can't tell whether it's working?
+    - Can I read anything into a flare three weeks after my dose went up, good or bad?
+    - I'm wondering if this attack is the allopurinol succeeding or the gout winning. I've been on it for 40 days and haven't had a blood test yet. It's in the usual toe and about as bad as they normally are.
+    - Is this attack a sign that my crystals are dissolving?
+    - No flares since starting allopurinol, does that mean it's not working?
+    - People say an early flare is good news, is it?
+    - Do I have to flare for the crystals to clear?
+    - Should I take a week three attack as progress or failure?
+    - Is pain proof that the febuxostat is doing its job?
+    - Are blood tests a better sign of success than these early attacks?
+    - Does a worse startup flare mean more is being cleared out?
+    - Can I read anything into flaring right after my first tablets?
+    - Is getting worse before better how you know it works?
+    - I sailed through the first months with no attack, should I be suspicious?
+    - Does this flare tell me the new pill has failed?
+    - My friend says flaring means the drug is cleaning my joints, true?
+    - Hello, I got an attack in my third week of febuxostat and a friend says that is a good sign because crystals are breaking up. Is it true that it shows it is working?
+    - Flaring means it's working, right?
+    - No flares on allo, is it even working?
+    - People keep telling me these attacks are a good sign that the junk is clearing out. True or cope?
+    - Two months in and I haven't had the famous purge flare. Does that mean nothing is dissolving?
+    - Should I be weirdly happy about this attack since it means the allo is digging stuff out?
+    - Is a flare in the first month a sign that the pill's failing or that it's succeeding?
+    - Is it true you have to flare for the crystals to leave, like no pain no gain?
+    - Had a flare but it was over in two days instead of ten. Is that a sign the allo is doing its job?
+    - Strange to be happy about gout, but this one was so mild. The tablets must be helping?
+    - My attacks are getting shorter since starting treatment, does that mean it's working?
+    - Never thought I'd celebrate a flare up, it barely lasted a weekend. Down to the medication?
+    - Is a weaker than usual bout evidence that the AP has begun to do something?
+    - I suppose these attacks mean the allo is cleaning out the old deposits. Am I correct?
+    - Is this pain a sign that allopurinol is doing its job and purging crystals?
+    - My theory is the flares are just years of buildup leaving thanks to the tablets, true?
+    - So it hurts because the medicine is detoxing my joints, is that the right way to see it?
+    - Can I take this as proof the Zyloric is clearing things?
+    - Is this flare just the gout leaving my body?
+    - Might all this be a sign the treatment's clearing me out?
+    - So is the pain a kind of detox, meaning it's working?
+    - Am I purging the old stuff, is that what this is?
+    - Should I see this attack as progress?
+- id: starting-during-flare-posts
+  entryId: starting-during-flare
+  messages:
+    - The prescription came through quicker than expected. Can I begin allopurinol while my toe is still flaring?
+    - Got my first allo prescription today but I'm mid attack. Start now or hold off?
+    - The rheumatologist said to start allopurinol straight away along with prednisone, but the pharmacist said absolutely not until the attack has been gone for two weeks. I've not opened the box. Which advice is current?
+    - How long after a flare should I wait before my first allopurinol?
+    - My attacks are so close together there's never a clear fortnight. How am I ever supposed to get started on allopurinol?
+    - Will starting febuxostat during an attack make it drag on? I haven't taken the first one yet.
+    - The flare is about 90 percent gone, just a little stiffness in the morning, and I'm keen to get going with the 100mg tablets. Is that settled enough to begin or does it need to be totally pain free?
+    - Is the rule about waiting for the attack to end before allopurinol outdated?
+    - ER started me on allopurinol in the middle of my first flare. Was that a mistake?
+    - I was due to begin Uloric on Monday and now my ankle has flared. Should I postpone?
+    - My GP won't prescribe the preventer until I've had four clear weeks, but I read that in America they start it right in the middle of an attack. I don't want to lose another month. Is there any harm in not waiting?
+    - When's the right moment to start urate lowering tablets after an attack?
+    - Day six of gout and I have unopened allopurinol here. OK to take the first one tonight?
+    - Has anyone started allo mid flare, and did it make things worse?
+    - Dad is in hospital with gout in both knees and they want to commence allopurinol before he goes home, while he's still inflamed. I always understood that you had to let it die down first. Should I question it?
+    - Is one week after the pain stopped too soon to begin allopurinol?
+    - Since I'm already in pain, wouldn't it make sense to start the allopurinol now and get it over with?
+    - Why do some doctors make you wait till the gout has cleared to go on allopurinol?
+    - I've been waiting for this flare to finish so I can start treatment, but it's been grumbling on for seven weeks and my UA is 9.5. At what point do you just begin the allopurinol anyway?
+    - Still a bit swollen but no pain. Green light to start allo?
+    - If I'm covered with colchicine, can I initiate allopurinol during an active attack?
+    - The box says do not start during an acute attack but my doctor said start today. Confused.
+    - Finished my naproxen yesterday and the toe feels nearly normal. The doctor's note says begin allopurinol once settled, without saying what settled means. Do I go now or leave a gap of a few weeks?
+    - I've been handed my first pack of Adenuric but my wrist is still swollen from last week's attack, and I've two days of steroids to go. Do I start it now or after this bout is over?
+    - I felt a twinge the very morning I planned to take my first ever allopurinol. Delay or go ahead?
+    - Is there research on whether beginning allopurinol in a flare prolongs it?
+    - My husband has finally agreed to go on allopurinol because he's in agony, and I'm afraid that if we wait until he's better he'll change his mind. Can he start it while the attack is still going on?
+    - Two weeks or four weeks after an attack before starting the daily pill?
+    - Never taken allopurinol before and currently flaring in both feet. Is this a bad time to begin?
+    - What do the guidelines say on the timing of the first allopurinol dose relative to a flare?
+    - Urgent care gave me indomethacin and allopurinol together for my swollen toe and said nothing about timing. It's my first time with either. Do I take both from today, or save the allopurinol for when it's over?
+    - Must the joint be completely quiet before you go on febuxostat? Mine's still slightly pink and tender.
+    - I'm on the tail end of an attack and impatient to get on the allo. Would you wait?
+    - I've got my first box of allopurinol but my toe is still red and sore. Do I begin now or hold off until it's calm? The attack began nine days ago.
+    - How long after an attack should I wait to begin allo?
+    - The rheumatologist said start today, mid flare, and the pharmacist said absolutely not until it's over. I'm standing here with the bottle not knowing who to believe. It's allopurinol 100.
+    - I'm supposed to be attack free for a month before going on allopurinol, but I never get a clear month. How am I ever going to start? My UA is 9.7.
+    - Will beginning febuxostat while my ankle is still swollen make this attack drag on longer?
+    - Is the rule about not starting urate lowering in a flare out of date? I've seen newer American advice that says it's fine. My GP wants me to wait and my ankle is still going.
+    - It's about 90 percent gone, just a little stiffness in the morning. Is that settled enough to take my first 100mg?
+    - The hospital began my dad on allopurinol while he was in with a bad attack. I always understood that was a mistake. Was it? He had never taken it before.
+    - I was due to start the tablets on Monday and of course a flare arrived on Sunday night. Postpone or go ahead?
+    - Since I'm in pain anyway and already on prednisone, wouldn't now be the ideal time to get going with allopurinol and get it all over with at once?
+    - Has anyone started allo in the middle of an attack, and did you regret it?
+    - can I start uloric during a gout flare
+    - GP says two weeks after the pain stops, the leaflet just says once the attack has subsided, and a friend was told six weeks. What's the right gap before the first dose?
+    - Why do doctors make you wait until the gout has gone before giving you the drug that prevents it?
+    - My flare finished four days ago and I'm keen to get on with lowering my uric acid, which was 9.6. Too soon?
+    - I've had the prescription in a drawer for a year and never taken it. This attack has finally convinced me. Can I open it tonight or must I wait?
+    - Does the clock reset if I get a small twinge during the waiting period before starting allopurinol?
+    - I've never been on a preventer and I'm on day 6 of a flare with colchicine. Would it be okay to introduce allopurinol before I finish the colchicine?
+    - Is it harmful to begin ULT with an active attack, or only a bit more uncomfortable?
+    - My attacks run into each other so the consultant wants to start Adenuric without waiting for a break. Is that accepted practice?
+    - Took my first ever allopurinol yesterday and then read you shouldn't begin during an attack, which I'm in. Was my doctor wrong to tell me to? It's 100mg, with colchicine.
+    - The prescription came through this morning, a day after my knee went up, and the doctor wrote it last week when I was perfectly fine. Start allopurinol now or after the flare?
+    - There's still some puffiness around the joint but no pain at all. Does that count as the attack being over for the purpose of starting the daily tablet?
+    - I'm wondering if it would be safer to let this knee settle fully before I commence the Zyloric, even though the doctor said there's no need. It's day eight of the attack.
+    - Is there any research comparing people who began allopurinol during the flare with those who delayed?
+    - The nurse practitioner handed me scripts for indomethacin and allopurinol together at my first visit, toe still throbbing. Am I meant to begin both on the same day?
+    - My husband is waiting for his gout to clear so he can start the long term pills, and it's been five weeks of waiting. Could he just begin?
+    - If I go on allo while it's still grumbling, will it tip me back into a full attack?
+    - UK doctors seem to wait and US doctors don't. Which approach is better for when to take the first allopurinol?
+    - I'm at the tail end of a flare and plan to give it ten more days, then start on 100mg. Does that timing sound okay? It'll be my first time on allopurinol.
+    - Do I need to be completely symptom free to go on febuxostat?
+    - Low level ache in my foot that never quite leaves, and a new prescription I'm afraid to start because of it. When do I take the plunge with the allopurinol?
+    - Newly diagnosed, mid attack, and impatient. What's the earliest I can get on the uric acid medicine?
+    - Rheumatologist says start immediately with prednisone cover, my family doctor says wait two weeks. Two doctors, opposite advice. Which is current?
+    - My plan is to finish the week of naproxen, give it three more days, then begin allopurinol 100mg whether or not the toe is perfect. It's my first time on it. Is that too close to the flare?
+    - Should the first dose of allo wait for a quiet spell?
+    - I get attacks back to back, one ends and another begins. How does anyone like me find a gap to start allopurinol in?
+    - I figure I'm already in pain so I may as well start the allo now and get the worst over in one go. Is that logical?
+    - My toe stopped hurting five days ago and I have the new tablets ready, along with colchicine for cover. I'm keen to begin but terrified of waking it back up. How long a gap did you leave after your last attack?
+    - never taken allopurinol before, having an attack, ok to begin tonight?
+    - The box has been sitting in my kitchen for three months because every time I'm nearly ready another twinge comes. Do I need to be totally pain free first?
+    - A small flare has popped up in my finger just as I was due to begin 100mg. It's only mild. Does a mild one count as a reason to delay?
+    - My foot has been grumbling at a low level for ten weeks. If I wait for it to be perfect I'll never get on treatment. Can I begin anyway?
+    - The ER doctor started me on allopurinol right in the middle of this flare and now I read you should never do that. Did he get it wrong?
+    - If I'm already on naproxen for this flare, isn't that the ideal time to start the urate lowering since I'm covered?
+    - The pain has gone but the joint is still pink and a bit puffy. Does the two week countdown to starting allo run from now or from when it looks normal?
+    - Dad was given allopurinol for the first time yesterday while his foot is still very inflamed, and my sister, who's a carer, says he mustn't touch it until the flare is over. He hasn't taken any yet. Who is right?
+    - I finally got the allopurinol prescription on Friday, but the attack that prompted it is still going, day twelve now and about half as bad as it was. The doctor said start whenever. Should I wait for it to finish completely?
+    - When's the right moment to go on allopurinol relative to an attack, during, right after or a month later?
+    - Will beginning allo while I'm flaring make this one last longer?
+    - Got the prescription at last after begging for a year and I'm itching to get going, but I'm on day four of an attack. Be patient or crack on?
+    - How long after an attack has ended should I leave it before the first tablet?
+    - I'm in hospital with gout in both ankles and they want to commence allopurinol before I go home. Isn't it too early?
+    - Can febuxostat be started during an acute attack or is it the same wait as for allopurinol?
+    - I've had three flares since August with never more than ten good days between them, and each time the GP resets the clock and says four clear weeks before allopurinol. At this rate I'll never start. Is the wait really necessary?
+    - I'm about 90 percent better, just a bit of stiffness first thing. Is that settled enough to begin the allopurinol?
+    - Doctor told me to start the preventer once this has calmed down, without saying what calmed down means. Days? Weeks?
+    - Picked up my first allopurinol today but my toe is still swollen. Start now or wait?
+    - Has anyone begun allopurinol in the thick of a flare and been ok?
+    - I've got two weeks off work with this attack anyway, so it would suit me to start the febuxostat now while I'm already stuck at home rather than risk another absence later. Is there a medical reason not to?
+    - I was all set to take my first dose on Monday and then woke up Sunday with the ankle going. Postpone?
+    - The pharmacist told my husband not to open the allopurinol until his knee is down, but the label says start today. Which?
+    - Is one week after a flare too soon to start allo?
+    - The rheumatologist gave me a steroid injection and told me to begin 100mg allo that same night, with my knee still like a melon. Everything I'd read said that's the worst time to start. Has the advice changed?
+    - There's still a dull ache and a bit of swelling six weeks after the main attack, and I can't tell if that counts as ongoing. I've been holding off on my first allopurinol because of it. Can I just go ahead?
+    - Is there research comparing starting allopurinol straight away against delaying until the flare resolves?
+    - I've got the allopurinol in my hand but my toe is still mid attack. Begin today or wait until it's gone?
+    - Is it ok to start allo while flaring?
+    - The rheumatologist told me to start straight away even though my knee is swollen, but my GP always said you must wait until it settles. Who do I listen to?
+    - How long after an attack has cleared should I leave it before the first allopurinol tablet? It's been six days.
+    - I've been waiting for a two week gap with no gout so I can begin allopurinol and in five months I haven't had one. Can I just start anyway?
+    - Will beginning febuxostat in the middle of this flare make it worse or drag it out?
+    - The flare is about 90% gone, just a little tenderness. Is that close enough to get going on the allo, or does it need to be completely quiet? I've never taken it before and the attack began three weeks ago.
+    - I was due to take my first dose on Monday and of course an attack began on Sunday. Do I put it off? The doctor prescribed the allopurinol when I was fine, so this never came up.
+    - Urgent care gave me prednisone and allopurinol together for my first proper attack and said start both tonight. I thought you weren't meant to begin it during one?
+    - Why do they make you wait for the attack to end before starting the preventer? I'd rather get on with it since I'm in pain already. The GP has written the allopurinol script but told me to sit on it.
+    - Is the rule about not initiating allopurinol in an acute attack outdated? I've seen that the American guidance changed.
+    - Since starting can trigger a flare and I'm already having one, wouldn't now be the ideal time to begin and get it all over with?
+    - My dad was started on allopurinol in hospital while his foot was still red and hot. Was that a mistake on their part? I'd always understood you had to let the attack finish before beginning it.
+    - When is the right moment after a flare to begin urate lowering?
+    - Pharmacist wouldn't hand over my new allopurinol when she saw me limping and told me to come back when the gout had gone. Is she right?
+    - Has anyone begun allo during an attack, and did you regret it?
+    - I took my first two allopurinol before reading that you shouldn't start while an attack is on, which mine is. Have I messed up?
+    - Doctor said wait four weeks after the pain stops to start the tablets. Seems a long time with a UA of 9.8, would two be enough? I'm worried another attack will arrive before I ever get to begin the allopurinol.
+    - I have constant low level grumbling in the foot so I don't know what counts as the attack being over. At what point can I start the allopurinol?
+    - Never taken it before, can I begin Uloric with an active flare?
+    - If I'm covered with colchicine and naproxen, is it safe to kick off the allopurinol now rather than waiting for this bout to finish? It's my fourth attack this year and I want to get on with it.
+    - My prescription has been sitting there since March because each time I'm about to start, the toe twinges and I chicken out. Does it really need to be totally calm?
+    - UK doctor says wait, my American cousin's doctor started him mid flare. Why the different advice on when to begin allopurinol?
+    - The swelling's still there but the pain has gone. Would you start the 100mg now or give it another week?
+    - I'm on day 9 of an attack and fed up. Could I start the allopurinol I was prescribed for afterwards a bit early? The swelling is down by about half and I can get a slipper on.
+    - Are there any studies on whether starting allopurinol during a flare prolongs it?
+    - Finished the steroids yesterday and the ankle feels ok. Is tomorrow too soon to take my first allo?
+    - Wife has been told to commence febuxostat once her gout has settled, but it's been rumbling on for seven weeks. Should she carry on waiting?
+    - Start allopurinol now or after this attack? The knee's still quite swollen.
+    - The plan is to get this flare under control, wait 14 days, then begin 100mg. A friend says the waiting is pointless. Is it? He was started on allopurinol right in the middle of his and was fine.
+    - I only ever see the doctor when I'm flaring and he won't start me on anything preventive while I am, so it never happens. Is there a real reason he can't?
+    - Would it be a bad idea to take my very first dose of Zyloric tonight, given my toe began throbbing this afternoon?
+    - Do I need to be completely symptom free before going on the uric acid tablets for the first time?
+    - Will beginning allopurinol mid attack make it last longer?
+    - Did trials show any harm from starting during a flare?
+    - Can I take my first febuxostat while my foot is still swollen?
+    - How many weeks after an attack should I wait to begin?
+    - My attacks never fully stop, so when am I supposed to start allopurinol?
+    - If I begin the daily pill now, do I still need flare medicine?
+    - Why do American and British doctors disagree on when to start?
+    - Picked up my first allopurinol but I'm flaring, start or hold off?
+    - Will I get early flares whether I start now or wait?
+    - The doctor wants me to begin Uloric in the middle of this attack, okay?
+    - Should the first dose be low if I begin while flaring?
+    - Does the joint need to be completely calm before my first tablet?
+    - Is it outdated to wait for the flare to pass before starting?
+    - Doctor, I am having my third attack and the clinic gave allopurinol to begin today. The foot is still swollen. Should I wait until it settles?
+    - Sir, uric acid 9.5 with acute pain in toe since four days. I have bought Feburic but not opened. Can I start now or after pain is gone?
+    - Hello, my GP says no allopurinol until I am clear for a month, but I never get a clear month. I am 53. When can it be begun?
+    - My wife's flare ended five days ago. She has a new prescription for Zyloric. Is it too early for the first tablet?
+    - How long after an attack should allopurinol be started?
+    - Is it wrong to begin febuxostat while the joint is inflamed?
+    - Dear doctor, this is my first prescription of febuxostat. My toe is still red and sore from an attack that began six days ago. I am 43. Is this the right time to begin?
+    - Hello, the hospital began my father on allopurinol while his foot was still badly swollen. I thought that you had to wait. Did they make a mistake?
+    - Start allo now or wait it out?
+    - First dose while still swollen?
+    - Got the script but my foot is only about 80% better. Hold off until it's totally quiet?
+    - They keep saying wait until the attack ends to begin allo but mine never fully ends
+    - GP says wait a month after the flare, rheumatologist says begin today. Which is it?
+    - Will beginning allopurinol in the middle of this drag it out longer?
+    - Bottle of allo arrived the same day my toe kicked off. Do I leave it sealed for now?
+    - Still got a faint ache from last month's attack. Does that count as over enough to begin allo?
+    - Took my first allopurinol yesterday, then read you're never meant to start mid attack. Did I screw up?
+    - Finishing prednisone tomorrow, how many days should I leave before my first allo?
+    - Allo during first flare?
+    - Doc gave me allo and colchicine and said begin both today, but my toe is still raging. Isn't that backwards?
+    - How pain free do I need to be before I crack open the allopurinol?
+    - Is the rule about not beginning allopurinol until the attack's over a myth? I keep seeing both
+    - Attacks are coming so close together there's no two week gap to start the allo in. What do I do?
+    - The worst is over but it's still a bit achy. Does that count as flaring or can I begin the allo?
+    - Was told to wait for the attack to end before starting tablets. Is leftover soreness close enough?
+    - Swelling's gone, just some tenderness when I push off. Okay to get going on allopurinol?
+    - How settled does my foot need to be before I take the first febuxostat?
+    - I'm about 90% recovered, is it too soon to begin urate lowering meds?
+    - My steroid pack ends Friday and I was going to begin allopurinol the next day so I'm settled on it before a work trip. Sensible?
+    - Plan is to finish this round of colch then go straight onto the daily tablets. Too soon after the attack?
+    - Would it be ok to start AP right as my flare meds run out, rather than waiting weeks?
+    - Thinking of beginning allo as soon as the naproxen is done, to check for side effects while I'm still near my doctor. Good idea?
+    - Flare is nearly treated. Can I roll directly into febuxostat or should there be a gap?
+    - Sorry for rambling, but the flare still hasn't finished, so do I hold off on the allo or just begin?
+    - I was due to start allopurinol today and my foot's not settled. Delay it?
+    - This attack won't end and the tablets are sitting there. How long do I keep waiting?
+    - To get to the point, is it ok to begin AP with the toe still inflamed?
+    - GP said start once it's calmed down, only it hasn't after three weeks. Go ahead anyway?
+    - Torn here. Half of me wants to begin the allo the minute this foot settles, the other half says hang on for the specialist in two months.
+    - I've got the tablets and I'm sure it's gout, so do I crack on once I'm mobile or wait to be seen?
+    - Can't decide whether to start AP straight after this attack or leave it until my rheumy appointment.
+    - Keep going back and forth, get on allopurinol now the flare is fading, or sit tight till the hospital confirms it?
+    - Bit stuck, GP says start when the pain's gone but the consultant hasn't seen me yet. When would you begin?
+    - Begin allopurinol while still a bit sore?
+    - Ok to start AP at the tail end of a flare?
+    - Toe not 100% yet, take first allo anyway?
+    - Leftover ache, can I go on febuxostat now?
+    - Starting the tablets before the attack's fully gone?
+    - Hi all, is it alright to have my first allopurinol while I'm flaring?
+    - Hello friends, must the attack be over before going on allo?
+    - Greetings fellow sufferers, can AP be begun in the middle of a bout?
+    - hey folks, foot is swollen now, ok to begin the uric acid tablets today?
+    - Should I ever go on Zyloric, does it matter if I have gout pain at the time?
+    - Must I be at zero pain before beginning ULT?
+    - Does the flare have to be 100% over to go on urate meds?
+    - What I'm asking is whether a slight remaining ache means I can't start allo yet?
+    - How pain free is pain free enough to start the daily tablets?
+    - Is it necessary to hold off on allopurinol until there's *no* soreness at all?
+    - I am told to begin Zyloric only after the attack settles but it is taking weeks. Is such a wait normal?
+    - How long do people usually have to wait for the flare to finish before they can take allopurinol?
+    - Still not recovered so still can't start the uric acid tablet. Does it always take this much time?
+    - Is it common to be stuck for a month waiting on the pain to go so treatment can begin?
+    - Doctor will give febuxostat once swelling is gone, but when will that be?
+    - Got the allo sitting here but I'm still on crutches, begin now or am I being stupid?
+    - Foot is like a balloon, is today a bad day for my first allopurinol? What am I not getting?
+    - Can barely stand, do I go ahead with the new tablets for uric acid anyway or hold off?
+    - Doc says begin the allop straight away but I'm hobbling in agony. Does that sound right?
+    - Is it daft to kick off febuxostat while I can't even get a shoe on?
+    - would you all begin allo in the middle of a flare or not?
+    - so is it ok to go on allopurinol today while my toe is still raging?
+    - do people reckon I should start the Zyloric mid attack?
+    - just been handed allopurinol and I'm flaring, take it now or wait?
+    - yes or no folks, first allo pill while the gout is active?
+    - Do I hold off on the allo till the foot is pretty much back to itself?? Got colchicine prescribed too, not collected it.
+    - Is it best to let this settle completely before my first allopurinol? There's a colcrys prescription waiting as well.
+    - Toe is maybe 70% better, begin the Zyloric now or give it longer?
+    - Have both new scripts in my wallet. Should the swelling be gone before I go on the uric acid one??
+    - How close to normal does the joint need to be for me to begin allopurinol?
+    - I began allo mid flare, which I now hear is a mistake, but it's been two weeks so I just carry on, yeah?
+    - Oops, started allopurinol before the attack had finished. A month in, too late to pause I assume?
+    - Didn't know you were meant to wait. I'm 12 days into the tablets with the toe still bad, best to keep going?
+    - Apparently I jumped the gun by going on Zyloric while inflamed. Stopping now would be worse, correct?
+    - Doc had me start during the bout and people say that's wrong. Three weeks on, do I stick with it?
+    - Flare is only now fading. OK to go on allo yet?
+    - I'm at the tail end of a bout, should the allopurinol start this week?
+    - Pain stopped two days ago, too soon for my first Zyloric?
+    - Just coming out the other side of an attack. Right moment to begin the daily pill?
+    - Nearly recovered, do I kick off allo now or leave a gap?
+    - They say don't begin allo while flaring, but mine's only a leftover grumble, not a proper attack. Does that count?
+    - I'm aware of the rule about no allopurinol mid bout. What if it's just a slight lingering soreness?
+    - It's more of a mini flare than the real thing, so does the advice to hold off the tablets still apply?
+    - Supposed to wait until the gout's gone before Zyloric, though what I have now is barely a 2 out of 10.
+    - Not sure whether this mild tail end qualifies as an attack for the purposes of delaying allopurinol?
+    - Got the allo today but my foot's still raging. Begin now or hold off?
+    - They say it can make things worse at first, so is mid flare a bad time for the first pill?
+    - Is it daft to go on allopurinol while an attack is still going?
+    - Should this bout be over before I open the febuxostat?
+    - Doc said start right away, internet says wait till the pain's gone. Which?
+    - How many weeks clear of a flare before beginning allo?
+    - Do I leave it a fortnight or a month after the pain goes to start the tablets?
+    - What's the waiting period post attack for going on allopurinol?
+    - Flare ended Sunday. When can I take my first one?
+    - Is ten days after a bout long enough to begin febuxostat?
+    - Can barely stand, is today a bad day to begin the allo?
+    - Got the prescription but I'm in full flare. Start anyway?
+    - Do I go on allopurinol while still on crutches?
+    - Foot's huge. First Zyloric now or later?
+    - Begin the daily tablets even with the attack at its worst?
+    - Old GP always said hold off on the allopurinol till the attack is totally over. Toe is just a bit tender now, can I begin? And do I jump to the full 300 or work up?
+    - Got the box sitting here but there's still a niggle in my ankle. Is waiting for zero pain still the standard advice, and is it best to ease in?
+    - One doctor told me never begin allo mid flare and the new one says go ahead. I'm about 80% better. Who's right, and should the first dose be small?
+    - Tail end of a bout here, mild ache only. Do people normally let it clear completely before the first tablet or just get going on 100mg?
+    - I was told to leave a fortnight after symptoms before commencing, but it never fully goes. Would starting now with some soreness be a mistake?
+    - Think this flare is nearly done. Plan is to leave it till after the weekend and then begin the allo, sensible?
+    - Foot's almost back to normal. Should I allow another ten days before my first 100mg?
+    - Seem to be on the way out of this one, best to hang on a bit before kicking off allopurinol?
+    - Attack is fading at last. Do I give it a clear week and then open the new tablets?
+    - Swelling mostly down now so I was going to start the febuxostat Monday, or is that too soon?
+    - Flare is raging and naproxen isn't shifting it... ok to begin allo now?
+    - Day six of this and the colch isn't working. Should I just go on the allopurinol already?
+    - Steroids haven't ended the attack, can I get going with the daily tablet anyway?
+    - Still mid bout despite Colcrys. Would it be wrong to take my first allopurinol today?
+    - Nothing's clearing this flare so do I have to keep waiting to start Uloric?
+    - Hey all, meant to begin allo once I'd had a clear fortnight. Got to day 12 and the toe went a bit pink after a long walk. Does the clock reset?
+    - GP said wait until totally settled before the first tablet. It was, then yesterday some puffiness came back after gardening
+    - Due to start febuxostat tomorrow after three quiet weeks and wouldn't you know it, slight twinge and warmth tonight. Go ahead?
+    - I keep putting off allopurinol because each time I'm nearly symptom free the joint swells a little after work
+    - Told to hold the new pills till the flare's been gone a while, but standing at a concert has made it mildly angry again
+    - Ok to begin allo mid flare?
+    - Is it bad to go on allopurinol while it's still hurting?
+    - First dose of allopurinol with active gout, yes or no?
+    - Do I have to be flare free to commence allo?
+    - Can Zyloric be started in the middle of a bout?
+    - Still a bit sore and I was told allo shouldn't be taken while flaring. How many days after it clears can I begin?
+    - I've held off my allopurinol because of this attack, which is 90% gone. When's it ok to get going?
+    - Heard you have to be totally over a bout before the allo. What's the waiting period?
+    - Toe isn't quite right yet, so do I delay the tablets, and until when?
+    - People say no allopurinol in a flare, mine's dragging, any idea how long I leave it?
+    - Hi everyone, if I go on allo can it be while I'm flaring, and how many mg at first?
+    - Hey fellow sufferers, is mid attack an ok time to begin allopurinol? What strength?
+    - Greetings all, thinking of starting the tablets but my foot's still bad. Wait or go, and on what amount?
+    - Hello, does the gout have to be gone before the first allopurinol? Also what's the beginner dose
+    - Morning gang, can someone begin allo with an active flare and at 100 or 300?
+- id: preventing-early-flares-posts
+  entryId: preventing-early-flares
+  messages:
+    - Is it worth taking a small daily colchicine when I begin allo, purely to keep the early attacks away?
+    - I'm about to begin allopurinol and I'm dreading the flare ups. Is there something I can take alongside to protect me?
+    - My GP has given me 100mg of allopurinol and nothing else. I've read that you're meant to have cover for the first few months. Should I go back and ask for colchicine before I start?
+    - What can be prescribed along with febuxostat to stop it from setting off attacks in the beginning?
+    - I can't tolerate colchicine. What else can be used to keep attacks away while my uric acid comes down?
+    - Would a daily naproxen do as a preventive during the start of febuxostat?
+    - I'm self employed and can't afford to be laid up, which is the only reason I've been putting off treatment. Is there a way to begin lowering my urate without setting off a string of attacks?
+    - Can you start allopurinol without colchicine or is that asking for trouble?
+    - Any tips for getting through the first three months of ULT flare free?
+    - Does going up very slowly on the dose stop the start up flares?
+    - Last time I tried allo I had three attacks in six weeks and gave up. I'm willing to have another go, but what can be done differently to stop that happening?
+    - Is low dose prednisone ever used as cover when beginning uric acid tablets?
+    - Should I begin the preventive colchicine a week before the allopurinol or on the same day?
+    - I'm wondering if drinking lots of water and eating carefully is enough to ward off flares when I start Uloric, or if I need a second drug.
+    - My dose is going from 200 to 300 next week. Should I take something to head off a flare during the change?
+    - I teach, so I'm planning to start my urate tablets in the summer holidays in case of flares. Better still would be not to have them at all. What gives the best chance of a smooth start?
+    - Starting treatment a month before my wedding, probably bad timing. What's the best protection against an attack in those early weeks?
+    - Is it better to take a daily anti inflammatory when starting allo or just keep one handy in case?
+    - My doctor doesn't believe in giving cover with allopurinol and says a low starting dose is protection enough. I've had six attacks this year and can't face more. What do the guidelines say about preventing them at the start?
+    - Doctor says I don't need any cover with the new gout tablets and we'll deal with flares if they come. I'd much prefer to prevent them. Is it reasonable to ask for something?
+    - Which is the usual preventer for the settling in period, colchicine or an NSAID?
+    - Is there a trick to lowering uric acid without stirring up the crystals?
+    - I have the allopurinol in my hand but I'm scared to take the first one in case it brings on an attack. How can I lower the odds?
+    - Do I need a stomach protector and daily ibuprofen for the first months of urate treatment, or is there a better way to keep flares off?
+    - How do I lower my uric acid for the first time without paying for it with a flare?
+    - Dad is 79 and is about to be put on febuxostat. A bad flare would leave him unable to get to the bathroom. What can his doctor add to guard against that at the beginning?
+    - I've agreed to start allopurinol next month, but I watched my brother go through a horrible run of attacks when he began it. Is there a standard way of protecting people from that, and should I ask for it?
+    - I'm three weeks into allo with no protection and already had one attack. Is it too late to add something to prevent more?
+    - Would tart cherry be enough as cover while I start allopurinol, or do I need a prescription preventive?
+    - What should be in place before day one of uric acid lowering so I don't flare?
+    - My rheumy mentioned a bridge medicine to keep attacks down while the Zyloprim gets going, but I didn't catch what it was. What do they normally use for that?
+    - I start allopurinol next week and I'm terrified of the attacks everyone says come with it. Is there a way to avoid them? My level is 9.5 and I've had gout for years.
+    - Should I ask for colchicine cover when beginning allo?
+    - My GP gave me allopurinol on its own with nothing to protect against flares. Online everybody seems to get a second tablet. Should I go back? I haven't started yet.
+    - I can't tolerate colchicine, so what else can be used as a preventive for the first months on febuxostat?
+    - Would a daily Aleve be enough to keep flares away while my uric acid is coming down?
+    - Last time I tried allopurinol I flared so badly that I quit after a month. I'm willing to try again, but how do I stop that from happening?
+    - What does prophylaxis mean in gout treatment and do I need it?
+    - I can't afford time off work, so I need the smoothest possible start on urate lowering. What can be done to head off the early attacks? I'm a roofer.
+    - Is low dose prednisone ever used to prevent flares in the first weeks of Uloric?
+    - Has anyone got through the start of allopurinol with no flares at all, and what did you take alongside it?
+    - Going from 200 to 300mg on Monday. Should I take something for a couple of weeks to guard against an attack from the increase? It's allopurinol, and the last step up got me.
+    - Do I really need the preventive colchicine when starting, or can I skip it and just treat any flare that turns up?
+    - how to avoid a flare when starting allopurinol
+    - Should the protective tablet begin a few days before the first allopurinol or on the same day?
+    - My husband's about to go on Adenuric and we've a big holiday in two months. What can we ask the doctor for so the new pills don't set off his gout?
+    - If I go up very slowly and drink loads of water, can I dodge the initial flares without needing an extra drug?
+    - The doctor offered naproxen with omeprazole for three months as cover while I get established on allo. Is that a normal way to prevent the startup attacks? I'd expected colchicine.
+    - Any tips for getting through the first six months of ULT with as few attacks as possible?
+    - Collecting my first allopurinol on Friday after four attacks. I've heard lowering uric acid stirs things up. Is there something you can take at the same time to keep the joints quiet?
+    - Rheumy wants me on an anti inflammatory every day as a precaution while we titrate, even though nothing hurts. Does that really cut down the flares? I start allo next week.
+    - I have a lot of tophi so I'm expecting a rough ride when I begin febuxostat. What's the best protection?
+    - Is there a way to stop mobilization flares?
+    - Picked up my allopurinol today and the pharmacist asked where my colchicine was. I wasn't given any. Is it a mistake to start without? I'm due to take the first one tomorrow.
+    - Would half a colchicine a day or an ibuprofen at night be the better shield during the first months of treatment?
+    - I've put off allopurinol for two years purely because I'm scared it'll trigger attacks. Can that risk be reduced?
+    - What should I have in place before my first dose of allo so I don't end up on crutches?
+    - My stomach won't take NSAIDs and the doctor seems to think that means no cover at all when I start. Are there other ways to prevent the early flares?
+    - Is bridging with an anti inflammatory standard when you go on a uric acid drug?
+    - I'm two weeks into allopurinol with no trouble so far but also no preventive. Is it worth adding one now before anything happens? The dose goes up to 200 at the end of the month.
+    - Mum is frail and one bad attack could put her in hospital. How can they start her on allopurinol without provoking one?
+    - I'm wondering if there's anything to take with febuxostat at the beginning to soften the blow.
+    - I'm about to start allopurinol and dreading the attacks everyone says come with it. Is there anything I can take to head them off?
+    - How do I avoid flares when starting allo?
+    - My GP has prescribed allopurinol on its own with no cover. Should I go back and ask for something to protect me in the first months? I've read that flares are common at the start and I have exams coming up.
+    - I can't tolerate colchicine, so what else can be used to keep attacks away while I get going on febuxostat?
+    - Would a low dose of naproxen every day during the first few months of allopurinol stop the start up flares?
+    - I'm self employed and can't afford to be off my feet. What's the safest way to begin urate lowering without setting off an attack? I'm a roofer, and the allopurinol has been sitting on the shelf for weeks.
+    - What does prophylaxis mean in the context of starting gout treatment, and do I need it?
+    - Last time I tried allopurinol I flared so badly I gave up after a month. I'm willing to try again but how do I stop that from happening this time?
+    - Is it worth taking a preventive anti inflammatory for a few weeks each time my allo dose goes up?
+    - Did you use anything for cover when you began allopurinol or just take your chances? Trying to decide what to ask for on Tuesday.
+    - Can low dose prednisone be used to prevent flares at the start of treatment? NSAIDs are out because of my stomach.
+    - Any tips for getting through the first months of Uloric flare free?
+    - If I go really low and slow with the allopurinol, could I dodge the early attacks without needing a second drug?
+    - Should I begin the colchicine a week or two ahead of the allopurinol to give it a head start at blocking flares? I really want to get through the start of treatment without an attack.
+    - My wedding is in three months and I've just been told to start urate lowering. What can I do to minimize the risk of it triggering an attack?
+    - The doctor said to take ibuprofen only if I flare once I'm on allo, but I've read you should take something daily to prevent it. Which is the better approach?
+    - Is flare cover really necessary when beginning allopurinol, or can I skip it? I'm not keen on two new drugs at once.
+    - I've had two attacks in my first six weeks on allo and I'm not on any preventer. Is it too late to add one to stop further ones?
+    - What's the standard way to guard against attacks when initiating ULT?
+    - Dad's starting allopurinol next week and he's frail, so a flare could put him in hospital. What should we ask the doctor for to lower the chance?
+    - Will drinking lots of water and eating carefully be enough to prevent the initial flares on allopurinol, or does it take medication? I start next week and would like to do whatever gives me the best chance.
+    - Starting 100mg on the first of the month. What would you put in place beforehand to stop it kicking off the gout?
+    - Which is better protection during the early stage of allopurinol, a daily NSAID or daily colchicine?
+    - I'm wondering if there's a way of lowering uric acid gently enough that it doesn't provoke attacks, or some medicine that shields you while it happens. I'm about to begin allopurinol from a level of 10 and I'm dreading it.
+    - Can the flares from starting febuxostat be prevented?
+    - The thought of triggering more gout is the one thing keeping me from starting the tablets. If that could be prevented I'd begin tomorrow. Can it?
+    - Rheumy offered me something to take for the first six months to keep flares at bay while the allo beds in, and I said no. Should I change my mind?
+    - Going from 200 to 300mg next week and the last increase gave me a horrible attack. How can I protect myself this time round? I wasn't given anything to go with the allopurinol and lost a week of work.
+    - Would an Aleve a day be enough insurance against attacks while I start allopurinol?
+    - My brother was given a preventer when he began his uric acid pills and sailed through, and I've been given nothing. What should I be requesting? I'm due to start allopurinol on the 1st and can message the doctor before then.
+    - I'm switching on to a stronger urate lowering drug and expect a big drop. What do people take to stop that causing a flare?
+    - Does building up the dose slowly cut the risk of attacks?
+    - Can naproxen be used as cover when I start allopurinol?
+    - Does everybody flare when they begin treatment?
+    - Could a low dose steroid protect me in the first months?
+    - About to start febuxostat, how do I avoid the startup attacks?
+    - Can you still flare even with prophylaxis?
+    - Which cover medicine is safest with my stomach and kidneys when starting?
+    - What does prophylaxis mean when starting gout treatment?
+    - Scared to begin allopurinol because of early flares, can they be avoided?
+    - I can't have colchicine, what else guards against attacks while starting?
+    - What two things lower the odds of flaring on a new uric acid pill?
+    - How can I make the first months on treatment go smoothly?
+    - Is low and slow the way to dodge initial flares?
+    - Doctor, I am about to begin allopurinol and have read it can set off attacks at first. I am 52 and cannot miss work. How can I avoid that?
+    - Hi, last time I tried febuxostat I flared so badly that I gave up. Is there some cover I can take when I try again?
+    - Sir, should any protective tablet be added in the initial months of Zyloric? I was given nothing else.
+    - How do I start allopurinol without triggering an attack?
+    - Doctor, I will begin febuxostat on Monday and have an important trip next month. What can be done so that the new medicine does not provoke gout?
+    - Dodging the startup flares
+    - About to begin allo and I can't afford to be laid up. How do I stack the odds?
+    - Can't take colchicine, what else can cover me for the first months of allopurinol?
+    - If I ramp up super slowly can I avoid the attacks people get at the beginning?
+    - What can I do during the first few weeks of allo to keep from setting one off?
+    - Anyone use daily naproxen as cover while titrating? Did it keep things quiet?
+    - Starting allo without flaring, possible?
+    - I've heard go low and slow plus something to cover you. What's the best way to ease onto it?
+    - I dread the flares that come with starting more than the pill itself. Can they be avoided at all?
+    - For cover while I start allo, is daily colchicine or daily naproxen the lower risk choice?
+    - Doc offered either low dose Aleve or 0.6 colch for eight weeks as a preventative. Which would you pick?
+    - What's easier on the body for a few months of prophylaxis, an NSAID or colchicine?
+    - Six weeks of meloxicam vs six weeks of Colcrys to keep flares off at the start, which is safer?
+    - I need something every day while my urate comes down. Naproxen 500 or one colchicine, what's best?
+    - Bit nervous about stirring up the crystals with no colchicine in the house. Will ibuprofen do as cover until I see the doctor?
+    - I've begun the allo but wasn't given anything protective, hoping my Aleve holds off a flare till my appointment?
+    - Worried that dissolving all this urate will set me off and I can't get colch for two weeks. Is naproxen a decent stand in?
+    - Starting to lower my levels without the usual preventer makes me uneasy, though I do have some diclofenac to tide me over.
+    - Can an anti inflammatory guard against the early attacks while I wait on a Colcrys script?
+    - From what I've gathered I should go in strong on allo and have an NSAID alongside for the first while?
+    - Reading old threads, the recipe seems to be plenty of allopurinol plus something for inflammation early on. Right?
+    - I take it I'll need some sort of cover against flares when I start, as well as a big enough dose?
+    - So the way to begin is max out the AP and take naproxen daily for the initial months?
+    - Am I correct that you want an anti inflammatory running at the outset while the tablets get ramped up?
+    - Starting allo on Monday. Would it be wise to have some colchicine daily at first so I don't get hit as my urate falls?
+    - Should I ask for a few weeks of colch to cover me when the dose goes up?
+    - Do you reckon I need something to guard against a flare while the febuxostat brings my numbers down?
+    - Is a fortnight of Colcrys alongside the new tablets enough to prevent the startup attack?
+    - I've some colchicine left over, worth taking it as protection as my level starts dropping ?
+    - GP just handed me allo, no colchicine or anything with it, and now i ache a bit every day.
+    - Was started straight on allopurinol with no cover and my feet have been grumbling since, should there have been another pill?
+    - nobody gave me anything to go alongside the zyloric so im kinda sore all the time now
+    - Doc prescribed only febuxostat, nothing for protection, and I've had daily twinges from week one?
+    - Went on allo by itself and it's been low level pain ever since, did my doctor skip a step?
+    - If I begin on a really tiny amount, can I dodge the start up flares?
+    - Would easing in at 50mg get my UA moving without setting anything off?
+    - Is there a gentle way onto the tablets that doesn't provoke attacks?
+    - Could a low dose bring it down slowly enough that I never flare?
+    - What about just half a pill to begin with, less chance of stirring it up?
+    - Which is the better cover when beginning allo, an NSAID or colchicine?
+    - 2) daily Aleve or daily Colcrys to ward off start up flares ?
+    - Can I use naproxen as the preventer instead of colchicine for the first months?
+    - Doc gave me the choice of meloxicam or colchicine alongside my new tablets. Opinions?
+    - Best prophylactic while titrating febuxostat?
+    - Should I have a colchicine each evening for the first few weeks on the new dose, or is my level good enough to skip it?
+    - Worth taking preventive Colcrys while I get going, given my UA has been decent for a while?
+    - Do I need flare cover at the start or am I past the risky stage?
+    - Is a daily colchicine for the opening month sensible, or overkill with numbers like mine?
+    - Would you bother with protection when switching tablets if urate's already lowish?
+    - Should I take a daily colchicine for the first month as a precaution?
+    - Is one Colcrys at bedtime a good idea while I'm getting started?
+    - Do you advise colchicine cover in the early weeks?
+    - Worth having a preventive tablet each day when I begin allo?
+    - Would a small dose of colchicine at the outset stop me flaring?
+    - Could I trial the colchicine for a couple of days before I begin allo, so I know which one causes any side effects?
+    - Thinking of starting the preventer a week ahead of the Uloric to check I tolerate it. Sensible?
+    - Is it better to get the colchicine going first and add febuxostat afterwards?
+    - Once my bloods are done, would a test dose of Colcrys before the main drug be a good idea?
+    - Do people stagger the flare cover and the urate tablet, or begin both the same day?
+    - One colchicine doesn't upset me at all. In my position would you have it every day to ward off the allo flares?
+    - I know everyone's different, but is a daily colch worth it as insurance while beginning allopurinol?
+    - Since I get on fine with Colcrys, should I use it preventively for the first months of treatment?
+    - Would you bother with a tablet of colchicine each morning so starting febuxostat doesn't set you off?
+    - Keen to dodge the start up attacks. Is low dose colchicine daily the way, given it agrees with me?
+- id: colchicine-with-allopurinol-posts
+  entryId: colchicine-with-allopurinol
+  messages:
+    - Came home from the doctor with allopurinol and colchicine, both to be taken daily. Why do I need two?
+    - Can allopurinol and colchicine be taken at the same time?
+    - I'm not having an attack at the moment, so why has the rheumatologist told me to take colchicine every day with my new allo?
+    - The doctor used the word prophylaxis when she added colchicine to my new allopurinol prescription, and I didn't like to ask. Why would I need protecting from a drug that's supposed to be helping my gout?
+    - Pharmacy label says 100mg allopurinol once a day and 500mcg colchicine twice a day. Is that a mistake or are they meant to go together?
+    - What does the colchicine add if the allopurinol is already dealing with the uric acid?
+    - An online interaction checker flagged something when I entered allopurinol and colchicine, but the rheumatologist prescribed them at the same visit and told me to start both on Monday. Is it normal and safe for them to be given together?
+    - I already take five tablets a day for other things and now the gout clinic has added both allopurinol and colchicine. If one of them is lowering the uric acid, I can't see what the other is contributing. Do I really need the pair?
+    - I thought colchicine was only for flares, but I've been given three months' worth alongside my Zyloric. Can someone explain the logic?
+    - Is it okay to swallow my allopurinol and colchicine together at breakfast or should they be spaced apart?
+    - Dad's been started on two gout drugs at once, allopurinol and colchicine, and he's convinced they've doubled up by accident. What should I tell him?
+    - I went in expecting one prescription and came out with two, allopurinol to build up slowly and colchicine once a day for six months. My foot is fine at the moment and I thought colchicine was for emergencies. What's the reason for taking them together?
+    - Starting 100mg allo and 0.6 colchicine tomorrow after four attacks this year. Has anyone else been on both and how did you get on?
+    - My friend only got allopurinol but I got colchicine with it. Does that mean my gout is worse than his?
+    - Will the colchicine stop the allopurinol from working properly, or vice versa?
+    - Been given febuxostat with a daily colchicine tablet. What's the second one there for?
+    - Why two prescriptions for gout, one little pill for six months and allopurinol forever?
+    - I've been taking the allopurinol but leaving the colchicine in the box as I didn't see the need. Was there a reason they were prescribed as a pair?
+    - I've got the two boxes in front of me, allopurinol 100mg and colchicine 0.5mg, and both say take one daily. I'm worried I've misunderstood and one is supposed to replace the other. Are they designed to be used side by side?
+    - The GP said the allopurinol might make things worse at first and that's what the other tablets are for. I didn't quite follow. How do the two work together?
+    - My wife has been put on allopurinol with a small daily colchicine, whereas when I started twenty years ago I just got the allopurinol. Has the thinking changed, and what's the extra tablet meant to do for her?
+    - Rheumy restarted my colchicine when she put my allo up to 400. Why would they go hand in hand?
+    - Newly diagnosed, UA 9.2, and I've been handed both AP and colch with no explanation. Which does what, and do I take both each day?
+    - One website says never combine allopurinol with colchicine but that's exactly what I've been prescribed. Is it safe?
+    - Does taking colchicine with my allopurinol make the allopurinol work faster, is that why they give both?
+    - I came home from the pharmacy with both allopurinol and colchicine and I only expected one. Why do I need two gout drugs? Both labels say once daily and I'm not having an attack at the moment.
+    - Can colchicine and allopurinol be taken at the same time?
+    - The label says take colchicine daily along with the allo, but I thought colchicine was just for attacks and I'm not having one. Is this a mistake?
+    - What's the purpose of the little 0.6mg Colcrys my doctor added when he started me on 100mg allopurinol?
+    - Is it safe to swallow my allopurinol and colchicine together at breakfast or do they need to be spaced apart?
+    - Don't allopurinol and colchicine do the same thing? Seems like doubling up to me and I'd like to drop one.
+    - My mother has been put on Zyloric plus 500mcg colchicine every day and she's confused about which is for what. How do I explain it to her? She thinks that one of them must have been sent by mistake.
+    - Is anyone else on the allo and colchicine combo?
+    - The rheumatologist prescribed febuxostat with a daily colchicine alongside. What is the colchicine adding if the febuxostat is the real treatment?
+    - Do colchicine and allopurinol interact? An online checker didn't flag anything but I'm nervous of starting two things together.
+    - I've been given three months of colchicine but a year's worth of allopurinol. Why are they paired up at the start and then not later? I'm about to begin both and would like to understand the plan.
+    - Is it standard practice to prescribe both, or does it mean my gout is especially bad? UA was 9.3.
+    - Could I just take the allopurinol and leave the colchicine in the cupboard? I don't get why the doctor wants me on the pair of them.
+    - Why two tablets for gout, allopurinol and colchicine?
+    - Will the colchicine interfere with the allopurinol's ability to dissolve crystals if I'm taking both every day?
+    - GP said one lowers the acid and the other is a sort of umbrella, and I nodded but didn't follow. How do allopurinol and colchicine work together?
+    - My new regimen is 100mg allo in the morning and 0.6 colchicine morning and night. Does that combination sound normal to you? I wasn't expecting to be on two gout medicines at once.
+    - Husband was already on colchicine and now they've added allopurinol without stopping it. Is he supposed to be on both?
+    - If allopurinol prevents gout, why would I need colchicine to prevent gout as well?
+    - My friend only got allopurinol, but I was given colchicine to go with it. What's the reasoning for the extra one?
+    - Is it hard on the body to be taking colchicine and allopurinol side by side for months?
+    - The pharmacist queried why I had both Mitigare and allopurinol and now I'm second guessing my doctor. Are they commonly used together? They were prescribed at the same visit, after my third attack.
+    - Starting both allo and colchicine tomorrow. Which one does what?
+    - I'm wondering if the colchicine that came with my allopurinol is meant to be taken every day with it or only kept for emergencies, and what it's there for.
+    - Discharge papers list allopurinol 100 daily and colchicine daily for cover. Cover for what exactly?
+    - I got allopurinol but no colchicine, should I have both?
+    - They only gave me two weeks of colchicine with my allopurinol, is that enough?
+    - Why is colchicine prescribed along with febuxostat?
+    - Do I need colchicine again now my allopurinol is going up?
+    - What does each of these two do, allopurinol and colchicine?
+    - Which side effects should I watch for taking colchicine and allopurinol together?
+    - Is it normal to be on both every morning, colchicine and allopurinol?
+    - Everyone else seems to get colchicine with their allopurinol, why didn't I?
+    - Does the colchicine block all the flares allopurinol causes?
+    - The pharmacy gave me Uloric and Colcrys, is that a mistake?
+    - My colchicine runs out a month into allopurinol, should I ask for more?
+    - Aren't colchicine and allopurinol doing the same thing?
+    - Can I skip the colchicine and just take the allopurinol?
+    - Hello, my prescription has both Zycolchin 0.5 and Zyloric 100 daily. I am 46. Why two medicines for one problem? Can they be taken together?
+    - My mother came home with allopurinol and colchicine. She has no pain at present. Does she really need the pair of them?
+    - Sir, doctor gave febuxostat along with Goutnil for three months. What is the purpose of the second tablet?
+    - Is it safe to use colchicine and allopurinol at the same time?
+    - Doctor, I am 50 and was told to take one colchicine daily along with my new allopurinol, even though I have no attack. What is the reason?
+    - Allo plus colch, why both?
+    - No colchicine with my allo script
+    - Came home from the pharmacy with two bottles, allopurinol and colchicine. Do I really take them together daily?
+    - Everyone here seems to get colchicine when they start and I only got allo. Did my doc mess up?
+    - Is the colchicine really needed when you begin allo or can I go without? Don't love taking two things
+    - Can I swallow the allo and the colch at the same time or do they need to be spaced?
+    - Colch as a sidekick to allo?
+    - What's the daily colchicine for if the allopurinol is the one fixing the problem?
+    - Did you guys get something to take alongside the allo at first? I've been given colchicine every day too
+    - Why have I been given colch on top of allo and naproxen?
+    - Three gout drugs at once, what's the colchicine for?
+    - Do I really need Colcrys as well as allopurinol?
+    - What's the reason for pairing colchicine with AP?
+    - Prescribed Zyloric, colchicine and diclofenac together, why?
+    - I've been on a daily colchicine for a month already. When the allo arrives do I simply add it on top?
+    - Getting my allopurinol after vacation. Keep the colch going alongside it?
+    - Is it recommended to overlap the two, or finish colchicine before beginning AP?
+    - Already taking Colcrys each morning, so I assume I take both once the new script starts?
+    - Can Zyloric and colchicine be run side by side from day one?
+    - Does having colchicine with the allo make those starting flares less likely?
+    - If I add naproxen or colch while beginning allopurinol, will it protect me from the attack it can cause?
+    - Is the colcrys they gave me with the Zyloric really going to keep a flare off?
+    - Would a daily colchicine on top stop the allopurinol stirring things up?
+    - How much does running colchicine next to allo cut the chance of it triggering gout?
+    - So allo and colch together is fine?
+    - It's safe to have both colchicine and Zyloric then?
+    - No clash between colcrys and allopurinol?
+    - Just checking, I can be on the two at once, allopurinol plus colchicine?
+    - So mixing colchicine and allo is ok?
+    - From what I've read, aren't you usually given colchicine as cover for the first months of allo?
+    - I thought standard practice was a daily Colcrys alongside when starting allopurinol, to head off flares?
+    - Everyone online seems to get colchicine with their allo at the start and I didn't. Isn't that the norm?
+    - Am I right that the colchicine is there to block attacks while the allopurinol kicks in?
+    - Isn't prophylactic colchicine routine when beginning urate lowering?
+    - Hello all. If I have colchicine every day with my new allo, am I fully protected from attacks?
+    - Does the daily Colcrys guarantee a smooth start on allopurinol?
+    - Can you still get gout while on both allo and colchicine?
+    - Hi, how well does the colchicine cover work when beginning Zyloric, 100%?
+    - Those who took the two together from day one, did you avoid flares completely?
+    - Can allo and colchicine be taken at the same time?
+    - Is it wise to be on both Zyloric and Colcrys?
+    - Colchicine plus allopurinol, ok combo?
+    - Do I really need the two of them, allo and colchicine?
+    - Any harm having my colchicine with the allopurinol?
+    - Do i need colch cover each time the allo is raised?
+    - Moving up to 400 next week, add colchicine for that?
+    - Should Colcrys go along with a dose increase?
+    - When they step up my allopurinol is it wise to be on colchicine as well?
+    - Going from 100 to 200, colchicine alongside or no?
+- id: flare-medicine-with-allopurinol-posts
+  entryId: flare-medicine-with-allopurinol
+  messages:
+    - which painkillers go with allopurinol during an attack
+    - Is ibuprofen safe with 300mg allopurinol? The toe's just started and that's what I have.
+    - First flare since starting allo. Is it all right to use my old indomethacin alongside it or do they clash?
+    - Is it too much for the body to have allopurinol and naproxen at once for ten days or so?
+    - I'm on febuxostat now, so what am I allowed to take when I get a flare?
+    - If an attack comes while I'm on allopurinol can I still do my normal three day colchicine course?
+    - I switched to febuxostat in the summer and nobody said what to do if I get an attack on it. I used to take indomethacin for a few days. Can I still use that while carrying on with the daily tablet?
+    - I've been on 200mg allopurinol for six weeks and my ankle has flared for the first time since starting. I still have naproxen from before, which always worked. Is it safe to take the two on the same day?
+    - Is it normal to be on the daily preventer and the attack medicine at the same time, or is it meant to be one or the other?
+    - Do I need to space my Aleve and my allopurinol apart or can they go down together at breakfast?
+    - Urgent care gave me prednisone for this attack and I forgot to tell them I take allopurinol daily. Any problem having both?
+    - My husband takes allopurinol every morning and has just been given Arcoxia for a flare in his knee. We're nervous about mixing tablets. Is that a usual combination?
+    - Can I take naproxen while I'm on allopurinol?
+    - Before allo I always treated attacks with diclofenac. Does that stay the same now or does being on allo change what I can use?
+    - My wife takes allopurinol each morning and her toe has gone red today. We only have ibuprofen at home and the box says ask a pharmacist if you take other medicines, but they're closed. Do those two get along?
+    - Two weeks into allopurinol and the ankle's flaring. Doc is away. Am I ok to take my usual flare pills on top?
+    - The dentist once told me to be careful what I mix with allopurinol and it's stuck in my mind. Now I've an attack and the walk in centre has given me prednisolone. Can those be taken together without any problem?
+    - I'm on 300mg allopurinol and a flare has just started. Is it ok to take my naproxen on top?
+    - Can you take ibuprofen while on allopurinol? My toe has just flared.
+    - Urgent care gave me prednisone for this attack and I forgot to tell them I take allo every day. Do the two clash?
+    - Is indomethacin safe to use with febuxostat? I have some left from before I started the daily pill and my ankle is going.
+    - Now that I'm on allopurinol, do I treat an attack the same way I used to, with diclofenac, or are there different rules? I've been on it six weeks and can feel the toe starting to go.
+    - Do I need to leave a gap between my allopurinol and the Aleve I'm taking for a flare?
+    - Will taking anti inflammatories for a few days stop my allopurinol from working?
+    - First attack since going on Uloric. What am I allowed to take for the pain that won't interact with it?
+    - My husband takes Zyloric each morning and the doctor has now given him etoricoxib for his toe. Can he have both on the same day?
+    - Allopurinol plus naproxen during an attack, any problem?
+    - I've been toughing out this flare with nothing because I was scared to mix painkillers with my allopurinol. Was that unnecessary?
+    - I keep colchicine for attacks only. If one comes while I'm on my regular allo, can I still use it like before?
+    - Is a Medrol pack compatible with 200mg allopurinol? I don't want to stop the allo and lose ground.
+    - The allopurinol doesn't do anything for the pain when I flare, so can I add my usual rescue tablets to it?
+    - I'm wondering if it's too much for my system to have allo and Advil together for a week while this attack runs its course. I'm on 200mg, my kidneys are fine, and Advil has always worked for my flares.
+    - Started allopurinol two weeks ago and the toe is flaring. Am I ok to use the indomethacin the doctor gave me last year alongside it?
+    - Which flare treatments can be combined with daily febuxostat?
+    - Can I take ibuprofen for an attack while on allopurinol?
+    - Is paracetamol safe with my allopurinol during a flare?
+    - Does a prednisone course clash with my allopurinol?
+    - I'm on febuxostat, may I use naproxen when gout hits?
+    - Do I need a gap between Aleve and my allopurinol?
+    - Which painkillers go with allopurinol when I flare?
+    - Will my steroid pack stop the allopurinol working?
+    - Can Advil and allopurinol be taken on the same day?
+    - Now I take a daily preventer, can I still use my attack pills?
+    - Is Tylenol fine alongside allopurinol for a sore toe?
+    - Flaring on allopurinol with no plan, can I add an anti-inflammatory?
+    - Is indomethacin allowed together with my daily uric acid tablet?
+    - Okay to have naproxen and allopurinol both with breakfast this week?
+    - Hello, I take allopurinol 300 every day and now have an attack. Can I use diclofenac with it, or will they react? Age 51.
+    - Sir, is it okay to take a painkiller along with my daily febuxostat when toe pains?
+    - Can prednisone be taken while on allopurinol?
+    - Hello, I am 60 and take allopurinol daily. For the odd attack, is it safe for me to add ibuprofen or colchicine for a few days?
+    - Aleve on top of allo okay?
+    - Prednisone and allopurinol same day
+    - Got some indo for this attack, is it fine to have it with my regular allo?
+    - Can I pop Advil while I'm on febuxostat or do they fight each other?
+    - First attack since going on allopurinol. Can I still use my old naproxen like I used to?
+    - Any issue with Tylenol or ibuprofen now that I'm taking allo daily?
+    - Got a steroid pack for this attack. Does it interfere with the allopurinol I take every day?
+    - Can I begin the allo while still taking naproxen?
+    - Should I stay on the Indocin when I add allopurinol?
+    - Do the diclofenac and the new daily tablet go together?
+    - Am I meant to keep up the anti inflammatory once AP starts?
+    - Is it alright taking indomethacin and Zyloric at the same time?
+    - Does being on allo mean I need an NSAID with it forever?
+    - Is everyone on allopurinol also on ibuprofen or similar all the time?
+    - Must you pair Zyloric with an anti inflammatory permanently?
+    - Can allo be taken on its own or is Aleve always part of it?
+    - Will I still need naproxen every day once I'm settled on allopurinol?
+    - Must have had something bad at the bbq because I'm flaring. Ok to use naproxen and colchicine when I'm already on allopurinol?
+    - Attack started last night. Does Voltaren clash with my daily allo?
+    - On Zyloric and the toe's gone again, my own fault. Which pain meds can go with it?
+    - Can I have ibuprofen for this flare without stopping the allo?
+    - Slipped up on diet and paying for it. Are the flare tablets safe alongside allopurinol?
+    - Allo + naproxen + colchicine ok?
+    - And Advil with colch and allopurinol?
+    - How about taking ibuprofen, Colcrys and my allo together?
+    - allopurinol plus Aleve plus colchicine?
+    - All three at once, allo, colchicine and an NSAID?
+    - Ok to mix naproxen, allo and colchicine?
+    - Voltaren with allopurinol and Colcrys, any danger?
+    - Can meloxicam, colchicine and allopurinol all be taken the same day?
+    - Allo, colch and indomethacin at once, safe?
+    - Is combining Arcoxia and colchicine with my Zyloric alright?
+    - I'm on daily allo and flaring. Is it alright to add both naproxen and colchicine or will they clash?
+    - Do Indocin and Colcrys react badly with allopurinol if I use them all this week?
+    - Want to treat this attack with colch and diclofenac without stopping my allo. Any interaction?
+    - Can my flare pills go on top of the allopurinol, I have ibuprofen and colchicine?
+    - Is there a problem having an NSAID plus colchicine while continuing febuxostat?
+    - What helps with the aches while waiting for the urate to come down?
+    - How do people manage sore stiff joints during the months of lowering UA?
+    - Anything that works for pain in the meantime, while allo does its thing?
+    - What can I use for the discomfort until my level's sorted?
+    - Best way to cope with hurting feet while on the way to target?
+- id: prophylaxis-duration-posts
+  entryId: prophylaxis-duration
+  messages:
+    - Stopped the daily colchicine at eight weeks and flared ten days later. Did I end the protection too early?
+    - Do you count the six months of prophylaxis from the first allopurinol tablet or from when you reach target?
+    - My GP will only give a month of colchicine cover and says longer isn't safe, while the rheumatology nurse said at least six. I'm still working my way up the allopurinol doses. How long is it supposed to continue?
+    - My preventer colchicine runs out next week, month five of allopurinol, last flare was six weeks ago. Renew it or let it lapse?
+    - I'm using low dose naproxen rather than colchicine as cover while starting ULT. For how many months is that supposed to carry on?
+    - GP gave me only two weeks of colchicine to go with the new allopurinol, but I read it should be six months. Should I ask for more?
+    - I was started on allopurinol and a daily colchicine together in January. It's now July, my urate is 310 and I haven't flared since April. The colchicine is still being issued every month. Is it time for that one to stop?
+    - I'm coming up to the end of my six months of preventive colchicine but had a flare only three weeks ago and my level is still 6.4. Should the cover carry on until things are steadier, or does it end regardless?
+    - Is one month of colchicine cover enough for someone with mild gout starting on 100mg?
+    - Rheumy says three months of cover, but I have tophi and still get twinges. Do people like me need it for longer?
+    - Dad was started on both tablets in March and we were told one of them would be stopped later. I think it's the colchicine. About when should that be?
+    - When the six months are up do I taper the colchicine to alternate days or just finish and carry on with allopurinol alone?
+    - Is it ok to stay on preventative colchicine indefinitely alongside allo, or is there a limit?
+    - What do the guidelines say on the length of flare prophylaxis when initiating allopurinol?
+    - It's been over a year and colchicine is still on my repeat along with febuxostat. Was that meant to be temporary?
+    - I've been on a daily colchicine with my allopurinol for four months now. When can I drop the colchicine?
+    - The daily colchicine is the expensive part of my treatment, the allo costs almost nothing. I've done ten weeks of both without a single flare. What's the earliest people are usually allowed to drop the colchicine?
+    - My dose of allopurinol has just gone up again. Does that restart the clock on the daily colchicine?
+    - GP only gave me two weeks of colchicine to go with my new allopurinol, but I read it should be six months. Is two weeks enough?
+    - My UA has been at target for three months with no flares. Is it time to stop the daily preventive colchicine?
+    - Two years on and colchicine is still on my repeat prescription with the febuxostat. Was I supposed to have come off it by now?
+    - Is the daily Colcrys forever or just for the beginning?
+    - I'm due to finish my six months of colchicine next week but had a small flare a fortnight ago. Should it be extended?
+    - Scared to stop the daily colchicine in case the attacks come roaring back. How do you know when you're ready?
+    - Three months or six months of prophylaxis, which is standard?
+    - I have tophi, so do I need to keep the colchicine cover going longer than other people?
+    - Rheumy said stay on the 0.6 daily until she says otherwise and my next visit is in a year. Isn't that rather long?
+    - When you came off daily colchicine, how far into allopurinol were you?
+    - My preventive colchicine has run out after eight weeks and there are no refills. Does that mean I'm done or should I ask for more?
+    - I'd like to get off the once a day colchicine as soon as I can since I'm on so many pills. What's the minimum time it's needed while starting treatment?
+    - Dad was put on allopurinol and daily colchicine in hospital last spring and no one has mentioned an end date for the colchicine. Should there be one?
+    - I've been on one colchicine a day since starting allopurinol last January, and my urate has been under 300 since June with no attacks. Nobody has said when to stop. How long is it normally continued for?
+    - My doctor prescribed thirty days of colchicine to cover the start of febuxostat and says that's all I need. The people in my gout group all seem to have had six months. Is one month long enough for the preventive?
+    - I stopped my daily colchicine at three months as instructed and had a flare nine days later, while my allopurinol is still being increased. Did I come off the cover too early, and how long should it have gone on?
+    - The daily colchicine costs me far more than the allopurinol does, so I'm keen to be done with it. I'm five months in and my last level was 5.6. What has to be true before it's ok to drop it?
+    - My mother has been taking preventive colchicine every morning for nearly three years alongside her uric acid tablet, and it just keeps getting renewed. I thought it was only for the beginning. Is there meant to be a time limit?
+    - Will flares come back when I stop the daily colchicine?
+    - Six months are up but I'm still flaring, should the colchicine continue?
+    - How many months do I take naproxen as cover?
+    - Can I stay on preventive colchicine instead of allopurinol?
+    - My protective colchicine is nearly gone, do I need a review first?
+    - Now I've reached my goal can the daily colchicine end?
+    - Is a year of prophylaxis too long?
+    - Do UK and US guidelines differ on how long cover lasts?
+    - When do people come off the preventive colchicine?
+    - Is there a rebound after finishing prophylaxis?
+    - Who sets the end date for my cover medicine?
+    - Is three months of daily colchicine long enough when starting treatment?
+    - I'm nervous about dropping the colchicine cover next week, what should I expect?
+    - Hi doctor, I have taken one colchicine every day with my allopurinol for seven months and no attacks. When can the colchicine be dropped?
+    - Sir, my father is on daily Goutnil as prevention since two years. Nobody told him to stop. How long is it supposed to go on?
+    - For how many months is preventive colchicine continued?
+    - Hello, I was given naproxen every day as cover when I began allopurinol five months ago. How much longer should I stay on the cover?
+    - When to drop the daily colch?
+    - Six months of colchicine, too long?
+    - UA has been at 5 for three months. When did your doc take you off the preventive colchicine?
+    - Scared to stop my one a day colchicine in case it's the only thing holding the attacks back
+    - Could I just stay on low dose colchicine indefinitely?
+    - Only got 30 days of preventive colchicine with my allo and it's running out. Is a month enough?
+    - Came off my daily colch after three months and flared in a week. Did I stop too early?
+    - Do you wean off the prophylactic colchicine or just stop one day?
+    - Getting off preventive colchicine
+    - Been on the daily colch alongside allo for fourteen months and nobody's mentioned stopping. Is that okay?
+    - How many months did you stay on the colchicine cover after your last allo increase?
+    - Wait, daily colchicine is a thing??
+    - People are on colch all the time, not just for flares?
+    - Is it really ok to have a colcrys each morning?
+    - Hold on, colchicine can be taken continuously??
+    - I thought colchicine was only for attacks, you use it daily?
+    - Also for how many months do you keep up the daily colch once on allo?
+    - When do most folks drop the preventive colchicine after beginning allopurinol?
+    - What's the usual length of colchicine cover with Zyloric?
+    - And how long is the one a day colcrys meant to run alongside?
+    - Is three months of prophylactic colchicine typical when you go on allo, or longer?
+    - I've had a colchicine every morning for ten weeks to keep attacks away and the box is nearly empty. GP says no more needed now I'm on allo. Bit nervous it'll all kick off again once I quit?
+    - The daily colchicine has kept me quiet since spring, and now I'm told to drop it. Am I going to flare the minute I do?
+    - Only got a month of the preventer tablets to go with my allopurinol. What happens when they run out, does the gout come roaring back?
+    - Scared to come off my one a day colcrys as it's the only thing that's held off a flare while the Uloric gets going. Is it too soon?
+    - Rheumy wants me to finish the preventive colchicine next week. Did anybody get an attack right after stopping?
+    - Nobody else gets it so asking here. Is staying on colchicine for half a year ok?
+    - First question, how long can you be on daily colchicine?
+    - Is it safe to keep taking Colcrys month after month?
+    - Been on one colchicine a day since January. Too long?
+    - Thanks for being here guys. Anyone used colchicine long term?
+    - Do you get dependent on colchicine after taking it every day for months?
+    - Been on daily Colcrys a year. Is coming off going to be rough?
+    - Will I rebound if I drop the everyday colchicine now?
+    - Do I have to wean off preventive colchicine or can I just stop?
+    - Worried my system relies on the daily colchicine now. Can people quit it ok?
+    - Thanks for taking questions! Do you recommend daily colchicine when someone begins allo, and for how many months?
+    - What's your view on preventive Colcrys alongside allopurinol, and when do you stop it?
+    - Love this resource. How long should the colchicine cover run after starting urate lowering?
+    - Three months or six of colchicine with the allo, what's best practice?
+    - Curious where you stand on colchicine prophylaxis and its duration.
+    - How many months have people stayed on colchicine?
+    - Anyone been on daily colch for over a year?
+    - What's the max stretch you've done on Colcrys?
+    - How long can somebody keep taking colchicine every day?
+    - Who here has used colchicine long term?
+- id: flare-on-daily-colchicine-posts
+  entryId: flare-on-daily-colchicine
+  messages:
+    - Had two flares this month despite never missing my prophylactic Colcrys. Does the protection need changing?
+    - I've taken 0.6 of colchicine every morning since starting allopurinol two months ago and thought I was protected, but I woke today with a proper attack in my midfoot. Do I take more colchicine, or is it a different drug now?
+    - Does being on colchicine all the time make it less effective as a rescue when you do get an attack? I'm in one now.
+    - I thought the daily colchicine was supposed to stop this happening. Three weeks into allo and my ankle is huge. Does it just not work for me?
+    - Is it common to get gout even while taking colchicine every day?
+    - My plan says take colchicine for attacks, but that was written before I was put on it daily. The toe has started. Does the old plan still apply?
+    - Mum has 500mcg colchicine each morning with her febuxostat and her wrist has flared up regardless. Should she have more or something different?
+    - After treating a breakthrough flare, when do I go back to my regular one a day colchicine?
+    - My rheumy put me on colchicine twice daily to prevent flares and is now on leave, and of course my knee has blown up. I'm wary of adding any more as I know it's toxic. What's the usual plan for a breakthrough?
+    - If I feel a twinge while on maintenance colchicine should I bump it up for a couple of days or add naproxen?
+    - Breakthrough attack on 0.6 daily, can I do the two plus one on top?
+    - Daily colchicine isn't holding it, knee went last night. Next step?
+    - This is the third attack I've had while faithfully taking a preventive colchicine each day with my febuxostat. They're milder than before but still stop me working. Is that to be expected, and how should I be treating them?
+    - I already take one colchicine a day as a preventer and my toe has flared anyway. What do I do now?
+    - Can I do the two then one flare dose if I've had my daily colchicine this morning?
+    - On 200 allo plus 0.5 colchicine twice daily and the ankle has gone up overnight. Do I take more colchicine or reach for something else?
+    - Breakthrough flare on prophylaxis, what's the usual plan?
+    - Colchicine used to be my rescue drug, but now I take it every day while starting febuxostat. So what do I use when a flare comes?
+    - Doctor gave me daily colchicine to stop flares but no instructions for if I get one regardless, and now I have.
+    - Is it common to flare through daily colchicine, and how should I treat it?
+    - Been on low dose colchicine for ten weeks with no trouble, then a full attack yesterday. Do I ring the surgery or just double it?
+    - If an attack breaks through my everyday colchicine, do I keep that going as well as treating the flare?
+    - I take 0.6mg colchicine every morning while my allopurinol is being built up, and despite that my toe started throbbing at about four today. Before all this I'd have taken two and then one. What am I supposed to do now that I'm already on it?
+    - I thought the whole point of the daily colchicine was that I wouldn't get attacks, yet here I am with a swollen ankle in week seven. It's the weekend and the surgery is shut. How do I handle a flare on top of it?
+    - My wife is on colchicine twice a day as a preventive and has still flared in her wrist. She has some naproxen left from before. Should she increase the colchicine, add the other, or leave everything as it is and phone someone?
+    - That's now three breakthrough attacks while taking my one a day colchicine without fail. I've just been riding them out because I'm scared of overdosing. What do other people do when they flare on the preventive dose?
+    - Why did I flare when I take colchicine every day?
+    - Does a breakthrough attack mean my preventive colchicine failed?
+    - Can they give me prednisone for a flare on top of daily colchicine?
+    - Do I pause my daily colchicine while using naproxen for this attack?
+    - Already on one colchicine a day and my toe has blown up, what now?
+    - Isn't daily colchicine supposed to stop all attacks?
+    - Attacks keep breaking through my prophylaxis, should I call?
+    - How do I treat a flare when colchicine is already my preventer?
+    - Should my maintenance colchicine go up for a breakthrough flare?
+    - Got an attack despite the cover tablets and I have no plan for it
+    - Two days into a flare on preventive colchicine and it isn't easing
+    - What do doctors use for attacks in people on colchicine daily?
+    - Is it common to flare through colchicine protection?
+    - Hi, I already take one colchicine a day as a preventive with my allopurinol, and an attack has broken through anyway. I am 55. What do I take now?
+    - Flaring through daily colchicine
+    - Already on 0.6 every morning as a preventative and got hit anyway. Do I do the loading dose on top?
+    - What's the point of the daily colch if my ankle still blew up? What do I take now?
+    - Taking colch morning and night to prevent these and one broke through regardless. Can I add more?
+    - If I'm using colchicine as my daily preventer, what's left to use as a rescue when one hits?
+    - I take one colchicine a day with my allo. If an attack breaks through, do I add more colch, use indomethacin, or both?
+    - And when you're already on preventive colcrys and still flare, what's the drill, double it or reach for Aleve?
+    - Say gout hits while I'm on the daily 500mcg plus febuxostat, how many extra can I have and can naproxen go on top?
+    - On maintenance colchicine and my ankle's starting. Bump it up for a few days or leave it and take ibuprofen?
+    - What do I do for a flare if colchicine is already part of my everyday pills, raise it or switch to prednisone?
+    - Should I still be hurting when I take colchicine every day?
+    - On preventive Colcrys and the toe never stops aching. Usual?
+    - Daily colchicine isn't keeping the pain away, why?
+    - Is ongoing gout pain expected despite one colchicine each morning?
+    - Thought the everyday colchicine would stop this. Still sore all the time.
+    - Cheers. My concern is I already have one colchicine every morning, so if I take extra for this flare do I pause the daily one afterwards?
+    - Ok but I'm on it as a preventer too. After a flare dose when does the regular tablet resume?
+    - Nervous about stacking the attack dose on my everyday colch. Is a break needed after?
+    - Thanks, so with maintenance Colcrys do you go higher during a bout then skip some days?
+    - I take colchicine daily and now I'm flaring, if I bump it up how do I get back to the normal routine safely?
+- id: aches-while-crystals-dissolve-posts
+  entryId: aches-while-crystals-dissolve
+  messages:
+    - Little twinges all over since starting allopurinol, is that the crystals breaking up?
+    - Three months on allo and I get random stabs in my toes and fingers that last a few seconds. Normal?
+    - My UA is down to 4.7 and I haven't had a proper flare, but there's a dull ache that wanders from ankle to knee to wrist, a day here and a day there. Is this what it feels like when old deposits are clearing?
+    - Can you feel the crystals dissolving? I get an odd crackly ache in my toes since my level came down.
+    - Joints that never had gout are now niggling on febuxostat. Is it cleaning them out?
+    - Is a fizzy, prickly feeling in the old gout joint a sign that the treatment's working?
+    - Since going up to 300mg my feet feel bruised and stiff every morning, though it never turns into an attack. People online call it the debulking phase. Is that real, and should I just put up with it?
+    - Did anyone else feel generally achy in their first six months of lowering uric acid?
+    - I keep getting what feels like the start of a flare and then it vanishes in an hour. On allo since March.
+    - Are these small pains on allopurinol something to report or just part of the process?
+    - Five months in, level is 290, and every joint I've ever had gout in has taken a turn at being mildly sore, almost in reverse order. My theory is that the crystals are melting layer by layer. Does that hold up?
+    - Why do my toes twinge more now that my uric acid is low?
+    - Low level soreness in both feet most days since treatment started, no swelling. Is this crystal shedding?
+    - Should I expect aches and pains while the urate leaves my joints?
+    - My husband says his knuckles and heels have been twinging on and off since he went on Uloric. It's not bad enough for painkillers, he just notices it. Could that be the build up shifting?
+    - How long do the little niggles go on for while the deposits clear?
+    - I get a brief needle like jab in my big toe a few times a day now that I'm on allopurinol. What is that?
+    - Stiff fingers and sore knees eight weeks into allo, but no real attack. Is it the uric acid moving around?
+    - I'm at target for the first time in my life and oddly I feel creakier than ever, with mild pains that move about and never settle anywhere. Is it normal to ache like this as things dissolve?
+    - Are phantom gout pains common during the first year on medication? They come for ten minutes and go again.
+    - Does mild discomfort mean the crystals are coming out, and does no discomfort mean they aren't?
+    - Ever since my level went under 5 there's a gritty, tender feeling in my ankle that comes and goes. Good sign?
+    - I'm logging twinges nearly daily since starting treatment, one or two out of ten, different spots each time. None has become a flare. I'd like some reassurance that this is the usual clearing out stage.
+    - Roaming joint aches on allopurinol, anyone? Monday it was my thumb, Wednesday my left heel and today it's a knee. None of it is bad or swollen and my last UA was 5.1.
+    - My feet get sore in the evenings now that I'm on 400mg. Could dissolving deposits cause that?
+    - Is it usual for old attack sites to grumble when you first get your urate down?
+    - The rheumy said I might feel some rumbling in the joints as the stores empty out. I've had a faint throb in my toe and elbow for a few weeks now. Is that what she meant?
+    - There's a faint buzzing ache in my old gout toe most evenings now that I'm on treatment. It never develops into anything. I like to imagine that it's the deposits being eaten away, but is that really what it is?
+    - Two months on 300mg and I get little stabs in my toes, then my knee, then a finger, each lasting a few minutes. Never a real attack. Is that the crystals breaking up?
+    - Has anyone felt a sort of fizzing or prickling in old gout joints once their level dropped?
+    - My UA is down to 4.9 and oddly my feet ache more day to day than they did before treatment. It's not a flare, only a constant low grumble. Is this part of the clearing process?
+    - Since my level came down to 5 about two months ago I've had odd, fleeting pains in my knuckles, knees and the tops of my feet. None of them swell or last more than an hour. Is this what clearing crystals feels like?
+    - Joints that never had gout are now niggling since I went on febuxostat. Did I have deposits there without knowing?
+    - Is it normal for my ankles to feel tender on and off while the allopurinol is clearing things out?
+    - Each time my dose goes up I get about ten days of wandering soreness, ankles one day and wrists the next, and then it settles. Should I be treating these or just putting up with them?
+    - I keep getting that about to flare feeling and then nothing happens. Started on urate lowering in the spring.
+    - Are these little pains a sign of the uric acid leaving my joints?
+    - I'm wondering if the dull ache in both big toes since beginning treatment is old deposits being cleaned out.
+    - I'm four months into allo and every joint seems to have a little something to say, is that expected?
+    - Six weeks into Uloric and my hands feel tender in the mornings and my heels hurt by night. No swelling or redness anywhere. Do others go through a phase of this as their level comes down?
+    - Mini pangs in my foot every day on allo, should I worry?
+    - How long do the background aches go on for while the crystals are melting away?
+    - No proper attacks since I started the tablets, just lots of small pinches that move about. What are they?
+    - My rheumatologist says the niggles are my joints remodelling as the urate goes. That sounded a bit made up to me. Are minor aches really expected at this stage?
+    - Do I need to take colchicine for every little twinge during the first months of treatment?
+    - It feels like tiny needles in my toe joint now and then since my level went under 6.
+    - I thought I'd feel better with my urate at 280 but I feel like I'm ninety, creaky everywhere. It's been four months. Could dissolving crystals cause that?
+    - Do the small wandering pains you get in the first year of urate lowering mean anything, good or bad?
+    - The sites of all my old attacks seem to be taking turns to ache since I began medication, almost like a replay.
+    - Has anybody had shooting pains that last seconds while their uric acid is being lowered?
+    - My wife has been on allopurinol for ten weeks and complains of vague soreness in her feet and elbows most days, though nothing like an attack. She wonders if it's the gout working its way out. Could it be?
+    - Low level toe throb on and off since hitting target. Dissolving or something else?
+    - Before febuxostat I had big attacks and then nothing in between. Now I have no big attacks but constant minor niggles in both feet. Have other people found this while their crystals were going?
+    - I'm keeping a diary of small twinges since starting treatment and there are several a day in different spots. Do they mean anything about how fast I'm clearing?
+    - No big attacks in the six months since treatment began, just a constant rumble that moves around. Is this what the clearing phase is like?
+    - Each dose increase of febuxostat has been followed by about ten days of feeling stiff and tender in lots of small joints, like the day after gardening. It then fades by itself. Is that a normal part of the uric acid coming down?
+    - My toe aches for an hour or so and then it's gone, several times a week, ever since I reached target. Should I treat these or ignore them?
+    - I keep reaching for the naproxen because of little warning jabs in my ankles, but they vanish before I've even swallowed it. This has been going on since month two of allo. Are these harmless dissolving twinges that I can ignore?
+    - Is it possible to feel the urate dissolving?
+    - Rheumy says the small pains I'm getting are just the debulking. I'd like to believe her. Is that what others were told?
+    - Before treatment I had two big attacks a year and felt perfect in between. Now on 300mg I have no attacks but my feet are mildly sore nearly every day. Did anyone else swap flares for niggles, and is it part of clearing out?
+    - My husband's level is finally at target and he's disappointed that his feet feel more tender than before, not attacks, only a bruised feeling that moves about. A forum told him it's a sign of healing. Is there any truth in that?
+    - Eight months in, SUA 270, and I get faint echoes of gout in every place I've ever had it. Ghost pains, I call them. Are they a known thing?
+    - I didn't expect my knees and wrists to start complaining when my gout was only ever in one toe. Ten weeks into allopurinol. Does it mean I had crystals there too?
+    - How do I tell harmless dissolving twinges from something I should mention to the doctor? I've had lots since starting treatment.
+    - mini twinges all over since starting allopurinol, normal?
+    - My shoulders, wrists and even my jaw have taken turns at aching since I started urate lowering in the spring, places I never had gout. Bloods are all good. Could crystals have been hiding there and be working their way out?
+    - Level's down to 4.8 and I haven't had a proper attack, but both feet feel sort of bruised and fizzy most days. Did others get this while clearing out?
+    - I get a brief sharp zap in the big toe, lasts seconds, maybe twice a day. It began after my UA dropped under 5. Is that the joint healing?
+    - Are random twinges normal in the first months of allopurinol?
+    - Every time my dose goes up I get a week of niggles in my hands and elbows. Is that old deposits being stirred up?
+    - I keep getting that about to flare feeling which then fizzles out, ever since going on 200mg. Are those tiny bits of crystal coming loose?
+    - Has anyone had a tingling, prickly feeling in their old gout joints once their uric acid got low?
+    - Low grade soreness in the feet at month five of ULT, nothing like a flare, more like I've walked ten miles. Did it pass for you?
+    - Is a warm, slightly sore feeling in the joint without swelling typical while the deposits go down?
+    - Is general achiness a sign the allopurinol is pulling uric acid out of the tissues?
+    - There's a strange prickly, crawling feeling deep in my big toe joint most evenings since my urate went under 300. It never swells or goes red. I like to imagine it's the deposits melting. Is that what's going on?
+    - Why would joints ache more now my numbers are good than they did when I was at 9?
+    - Two months on 300mg and there's a dull ache that wanders from ankle to toe to heel and never turns into anything. Good sign or bad?
+    - I'm eleven weeks into allopurinol with my level down from 9.2 to 5.3, and although I've had no real flare I get odd aches that last an hour or a day, a thumb, then a heel, then a knee. Is this the crystals shifting?
+    - People talk about crystal shedding pains. What do they feel like and is it a real thing?
+    - Two months on allopurinol and I keep getting little stabs in random joints that last a few minutes and vanish. Is that the crystals breaking up?
+    - My wife has been on urate lowering tablets since February and says she can feel little sparks and aches in her ankles and wrists, different places on different days. She's not on colchicine. Is that common while the gout is being cleared?
+    - No real flares since starting febuxostat, but my feet, knees and fingers all ache in turn, a day here and a day there. UA is 4.6. Did others have this wandering soreness?
+    - I get a fizzing, prickly feeling in my old gout toe since reaching target. I like to think it's the deposits melting. Is it?
+    - Since my level dropped under 5, joints that never had gout have started niggling. Could there have been hidden crystals that are now clearing?
+    - I'm five months into allopurinol with my level at 4.8, and although I've had no proper attack, hardly a day passes without a twinge somewhere, toe, heel, knuckle, then gone in an hour. I never had these before treatment. Is it the crystals on their way out?
+    - Four months into 300mg and I've a constant low grade ache in both feet that never turns into an attack. Is this part of the process?
+    - My rheumatologist says the odd pains are just the urate leaving and to be patient. Is that a real thing or is he fobbing me off?
+    - Every morning since starting allo I'm stiff and achy in the ankles for an hour, then fine. Nothing red or swollen. Anyone else during the clearing out stage?
+    - Is it a good sign that my toe keeps twinging on allopurinol?
+    - I keep feeling like an attack is about to start and then it doesn't. It's been like this on and off since I went on Uloric in the spring. Are these mini rumbles to be expected?
+    - Old injury sites, a broken wrist and a bad knee, have started aching since my urate came down to 280. Is it possible crystals had settled there and are now shifting?
+    - How long do the little aches and pains go on while you're de-crystallising?
+    - Went up to 400mg three weeks ago and now have dull pains moving around my hands and elbows, maybe 2 out of 10. Not like gout proper. Should I put it down to dissolving?
+    - Nine months at target and I've had no attacks since the spring, but the old toe still gives a dull throb for a few minutes most evenings. Are small aches like that expected while there's still stuff left in there to dissolve?
+    - SUA has been 4.2 since June and I still get a quick sharp jab in the big toe a few times a day. It's gone in seconds. What causes that?
+    - Feel like I've aged twenty years since beginning allopurinol, lots of minor joint aches but no actual flare. Is it the stores of urate being drawn out?
+    - Since the febuxostat got my urate under 300 I've had a strange mild soreness and tingling in all the joints that ever had gout, almost like it's revisiting them in order. Nothing swells. Have others felt this as the deposits dissolve?
+    - My heels and Achilles have been mildly tender ever since my numbers got good. A forum told me it's crystal shedding. Is there evidence for that?
+    - Husband's been on allo ten weeks and complains of a different sore spot each day, never bad enough for painkillers. Is that usual as the gout clears?
+    - I was braced for big flares when I started allo, but what I've actually got is a general achiness in my feet and knees, like the day after a long hike. It's been about seven weeks. Is that a normal part of the crystals clearing?
+    - The lump on my finger aches and tingles now that I'm on treatment, and so does my toe. Does that mean things are being broken down?
+    - Random fleeting joint pains on urate lowering therapy, normal or not?
+    - I expected either attacks or nothing, but what I've got six months into febuxostat is a background grumble in my midfoot that comes and goes. Is that the crystals slowly going?
+    - My doctor says the niggles I keep reporting aren't flares and are probably old urate being reabsorbed. They move from one foot to the other and last a day at most. Should I be encouraged by them or is it something to keep an eye on?
+    - Every time my allopurinol goes up I get about a fortnight of pinprick pains in my toes and fingers that never come to anything. My theory is that each drop in the level strips another layer off the crystals. Does that sound right?
+    - UA down from 10 to 5 and now my shoulders, thumbs and knees take turns to ache mildly. Doctor says it's not a flare. Is it the body clearing out years of build up?
+    - Are these little twinges the crystals breaking down?
+    - Since starting allopurinol I ache in different joints each day, normal?
+    - Could the niggles on treatment be joint damage rather than crystals clearing?
+    - Can you actually feel the crystals dissolving?
+    - Random zaps in my toes three months into febuxostat, what are they?
+    - When should I report low grade aches during treatment?
+    - Do wandering pains show that the deposits are shifting?
+    - What if one of these small treatment twinges turns into a proper attack?
+    - Might the medicine itself be behind my dull joint aches since lowering my level?
+    - My feet feel mildly sore all the time now my number is dropping
+    - Will the background achiness settle by the second year of pills?
+    - Is a fizzy feeling in old gout joints part of clearing out?
+    - Never a full flare on allopurinol, just constant little grumbles, is that expected?
+    - Doctor, two months into allopurinol I get little niggles that hop between my toes, ankles and fingers, never a full attack. I am 50. Is this to be expected?
+    - Random twinges since starting allo
+    - Wandering little pains on allopurinol
+    - Two months in and I get these tiny zaps in toes, knees, fingers that never become a flare. Crystals melting?
+    - Feet just feel kind of achy and fizzy all the time now that my level is down. Normal part of it?
+    - Anyone get ghost pains in all their old spots during the first year of meds?
+    - Since allo it's like a different joint says hello every day, never bad, gone in an hour. Anybody?
+    - Constant low level niggle in both feet at month three, not a proper attack. Is that the cleanup?
+    - Knuckles and knees that never had gout are a bit sore since my level came down. Hidden deposits clearing?
+    - Feet feel bruised and twingy most days since my UA dropped, but it never goes full attack. Is this the remodeling people mention?
+    - Since starting allo I ache somewhere new each day. Are the loosened crystals drifting about?
+    - Knee on Monday, thumb on Tuesday, heel today. Is this what dissolving feels like?
+    - Why do I get roaming twinges all over now my UA is low? Does the urate move from joint to joint as it melts?
+    - Three months on febuxostat and little pains keep popping up in random spots, what's going on?
+    - I get that the deposits are breaking up… but should the soreness be wandering around like this?
+    - How do I know if this pain is deposits breaking up or gout getting worse?
+    - Does a dissolving ache feel different from a real attack?
+    - Is this soreness a good sign on allo or a bad one?
+    - Can you distinguish healing twinges from a new flare?
+    - Not sure if my foot hurts because crystals are going or growing?
+    - Felt a niggle in my toe so I pricked my finger, 5.9. Is that old deposits breaking down?
+    - Little stabs in the foot today and the meter says 6.2! Dissolving or something new?
+    - Checked my UA right after a twinge and it was fine. So is it just crystals melting?
+    - Months on allo and still these small zaps, reading was 350. Part of the clearing out?
+    - Got that familiar tingle, tested at once and I'm at 6.7. Could it be the urate coming out of the joint?
+    - 4 months into allo and feet ache every day?
+    - Nonstop soreness since going on allopurinol in spring?
+    - Half a year on allo, always hurting a bit, normal?
+    - Daily dull pain 3 months into febuxostat?
+    - Anyone else ache all the time in their first months of allo?
+    - Seven months on allo, went from 200 to 300 recently. Foot is sore after hiking, might that be leftover crystals getting stirred up?
+    - I've done half a year of febuxostat and started jogging again, now there's a dull ache in the arch. Just remaining deposits being irritated?
+    - On 300 since January and 400 since June. Could this niggle after the gym be bits that still haven't melted?
+    - About 4 months into allopurinol and my toe grumbles whenever I cycle. Is it the last of the old urate working loose?
+    - Dose was raised three weeks ago after five months on the lower one. Mild ankle pain since a long walk, undissolved crystals do you think?
+    - Four months on allo and my feet and knees ache most days. Rheumy says that's the old deposits clearing and to hang in there. Sound right?
+    - Not proper attacks, just sore tired joints all over. I'm told it's the tablets dissolving things. Does it pass?
+    - Is a constant low grumble in the joints part of the crystals breaking up? Nurse seemed to think so.
+    - Since the Uloric I get niggles in a different spot each day, and my doc puts it down to urate leaving. Is that really a thing?
+    - Feel creaky and worn out in every joint I ever had gout in. Supposedly that's the meds working?
+    - since going on allo i hurt in places i never had gout, is that expected?
+    - Twinges in knees, wrists and toes all at once on the new tablets. Normal?
+    - Why do lots of joints ache now that I take allopurinol?
+    - pain jumping all over the body a month into Zyloric, anyone?
+    - Do you get niggles everywhere when you begin treatment?
+    - If dissolving is what hurts, shouldn't I ache more on the weeks my level is lowest? It doesn't seem to line up.
+    - By that logic a UA of 3.5 would be more painful than 5.5, since things melt faster. Is that how it goes?
+    - I'd have expected more twinges as my number fell, with more crystals breaking up, but I get fewer. Why?
+    - Does the amount of pain track how fast the deposits are going?
+    - Can't square it. My soreness has no relation to my readings, so is it really dissolving crystals I'm feeling?
+    - Are these little prickles the crystals breaking up?
+    - Could this sensation be my urate deposits dissolving?
+    - What I want to know is can you actually feel them melting?
+    - Is the fizzy ache in my feet the UA clearing out?
+    - Wondering whether these odd twinges mean the crystals are coming apart?
+    - Looking back, maybe those aches were just old deposits melting as my level fell. Had I stuck it out they'd have stopped eventually, yes?
+    - I quit because of the joint pains, but perhaps that was the crystals clearing. Would it have passed with time?
+    - Could all that soreness have been the urate breaking up, meaning I only needed to be patient?
+    - So the niggles I got with low UA were probably dissolving pains that go away once it's all gone?
+    - Am I right that the roaming pains on treatment were a phase and I'd have come out the other side?
+    - Feels like deposits all over my foot are breaking up at once, is that possible?
+    - Could the entire ankle be clearing crystals and that's the ache?
+    - It's as though everything round the joint is melting. Does that happen?
+    - Might this spread out soreness be urate dissolving?
+    - I get the sense the crystals are loosening everywhere, can you feel that?

@@ -1,0 +1,839 @@
+- id: what-tophi-are-posts
+  entryId: what-tophi-are
+  messages:
+    - The rheumatologist ran her fingers over my elbows and ears, said good, no tophi, and moved on before I could ask. I've had gout five years and never heard the word. What are they and what would they be like?
+    - Is it right that tophi are basically the body walling off urate so it can't cause trouble?
+    - I'm trying to understand the jargon on this forum and tophi is the one that keeps tripping me up. Is it just another name for the crystals, or does it mean a particular kind of lump made out of them?
+    - People on here keep mentioning tophi. What on earth are they?
+    - I googled tophi and wish I hadn't. Are they a kind of growth or tumour?
+    - Are tophi calcium or uric acid? I've heard them called chalk stones so I'm confused.
+    - Is a tophus the same as the crystals that cause an attack or something different?
+    - My grandfather had great knobbly white deposits on his hands and the family said it was gout. What were those exactly?
+    - My scan report talks about tophaceous deposits around the first toe joint, and the follow up isn't for six weeks. I can't see or feel anything there myself. Could someone explain what those are in simple terms?
+    - The ultrasound report mentions a small tophus at the first MTP. In plain English what is that?
+    - What's the difference between ordinary gout swelling and a tophus?
+    - What do gout lumps look like and how big can they get?
+    - I've been told I have tophaceous gout and nodded along. Could somebody explain what the first word means?
+    - The nurse checked my ears and elbows at my gout review and said she was looking for deposits. What sort of deposits?
+    - I've seen photos of gout sufferers with big white swellings on their fingers and I don't understand what's in them. Is it pus, bone, or actual uric acid, and are they as painful as they look?
+    - Does everybody with gout get these tophi things, and what are they like to have?
+    - Is a tophus living tissue with a blood supply or just a pile of crystals?
+    - My clinic letter says no tophi seen, which I assume is good, but I don't know what they were looking for.
+    - Can tophi be hidden inside where you can't see them, or are they always visible under the skin?
+    - My dad's doctor says the lumps on his hands are tophi and that they're part of his gout, but Dad says they can't be as they've never hurt. What exactly is a tophus and how is it different from an attack?
+    - The doctor pointed at my elbow and said that's a tophus, then moved on. What on earth is a tophus?
+    - What are tophi made of? Is it pure uric acid?
+    - I keep seeing the word tophaceous in my notes and on this forum. Could someone explain what it means in ordinary language?
+    - Are tophi the same as the crystals that cause attacks or are they something different, like calcium or bone?
+    - Do gout lumps hurt? I've seen frightening photos online and wonder what they're like to live with.
+    - What does a tophus look and feel like, is it hard like a stone or soft like a cyst?
+    - Is tophi just the plural of tophus, and are they actually solid uric acid all the way through?
+    - My grandfather had what he called chalk stones on his knuckles. Is that the same as the tophi people talk about with gout? I was only a child and remember them being white and knobbly.
+    - Can you explain tophi to a newbie? Only diagnosed with gout last week.
+    - My scan report mentions small tophi. I didn't know what they were and the radiographer wouldn't say. Are they some kind of growth or tumor? I was only sent for it because of gout in my foot.
+    - What's inside those white bumps that people with bad gout get?
+    - I'm wondering if a tophus is living tissue with a blood supply or just a dead lump of deposit sitting under the skin. I've been told I have one on my elbow and I'm curious what it consists of.
+    - The app asks if I have any tophi and I don't know what I'm meant to be looking for. What are they? I've had gout for about two years but nobody has ever used that word.
+    - The rheumatologist asked whether I'd ever had tophi and I said no, but honestly I didn't understand the question.
+    - Are gouty nodules and tophi the same thing? My mother's letter uses both words.
+    - Is a tophus a bag of liquid or a solid mass? I've heard it described as both toothpaste and chalk.
+    - What is meant by tophaceous gout? It's on Dad's discharge letter.
+    - I read that tophi are crystals walled off by the immune system. Is that right, and are they harmless while they just sit there? My doctor found one on my toe and it doesn't hurt at all.
+    - Dad's been told the knobs on his fingers are tophi from his gout. We'd never heard the word, what exactly are they?
+    - Can tophi be hidden inside a joint?
+    - Is a tophus basically stored uric acid?
+    - What is inside those gout lumps?
+    - Do tophi harm the joint if left alone?
+    - Why is a single tophus such a big deal?
+    - My notes say tophaceous deposit, what does that mean?
+    - Are tophi normally painful or painless?
+    - Could I have tophi that I can't see?
+    - What does a tophus look and feel like?
+    - Are gout nodules made of paste or something solid?
+    - Is tophus the same word as tophi?
+    - Can those crystal lumps get inflamed?
+    - Explain tophi to me in simple terms
+    - Hello, my father's report mentions tophaceous deposits. He is 71. What are these and are they harmful?
+    - What is the meaning of gouty tophus?
+    - Hi, the doctor felt my fingers and said that I have tophi, then moved on. I am 68. What are they made of, and should I be concerned?
+    - Is tophi just a fancy word for the crystals, or is it a different later thing?
+    - What's a tophus?
+    - Keep seeing the word tophi on here and the pictures are horrifying. What are they made of?
+    - Tophi, explain please
+    - Are tophi dangerous or just ugly, and are they supposed to hurt?
+    - Are tophi basically a storage depot of uric acid?
+    - Is it right to think of the lumps as a stockpile of urate the body has put aside?
+    - 'Query: does a tophus hold UA that can go back into circulation?'
+    - Anyone know if tophi act like a bank that uric acid gets paid into and drawn out of?
+    - What's actually inside these nodules, is it a reserve of urate?
+    - gouty tophi explained
+    - what are tophaceous deposits
+    - Thanks, that helps! Sorry, what's a tophus?
+    - You mentioned tophi, never heard that word. Meaning?
+    - Really useful. Could you explain the tophi bit?
+    - New here, what are these tophi everyone talks about?
+    - Great answer, but I got lost at tophaceous. What's that?
+    - Do the crystals eventually get walled off and stay put? Is that a tophus?
+    - Are tophi just old urate that has settled and gone quiet?
+    - So when deposits clump together for good, that's what they call tophi?
+    - Is a tophus the body's way of packing crystals away?
+    - Do MSU deposits harden into something dormant, the lumps I mean?
+    - gout tophus definition
+    - what are gout lumps called
+    - tophaceous deposits explained
+    - gouty tophi what are they
+    - Could someone explain tophi to me?
+    - What's the deal with tophi?
+    - Can somebody fill me in on this tophus business?
+    - Need the basics on tophi please
+    - I don't really get tophi, help?
+- id: where-tophi-form-posts
+  entryId: where-tophi-form
+  messages:
+    - Where on the body do tophi usually show up?
+    - Why would uric acid collect on the rim of the ear of all places, when there's no joint there?
+    - I've had gout for eight years with no lumps so far. Which spots should I be checking?
+    - What makes some people with gout get tophi while others never do?
+    - How many years of high uric acid does it take before you start growing lumps?
+    - All my attacks have been in my feet, yet the tophus the doctor found is on my elbow. Why did it form somewhere that has never hurt? I'm curious how it picks.
+    - Can tophi develop on the Achilles or the kneecap, or is it only fingers and toes?
+    - My grandfather's hands were covered in chalky knobs. What causes those, and how do I make sure I don't end up the same? I've just been diagnosed with gout myself at 44.
+    - Do tophi prefer the colder parts of the body?
+    - I only get one attack a year so I was shocked to be told I have tophi. How did they build up without me noticing? They're on two toes and an ear.
+    - Is it repeated flares that create a tophus, or just the level being high in the background?
+    - My attacks have only ever been in my feet, but the rheumatologist says the two bumps by my nails are tophi and I can't see the logic. Why do gout lumps form on fingers
+    - Can you get tophi on the soles of the feet or the fingertips?
+    - Does having a tophus mean my gout has been going on much longer than I realised?
+    - My UA has been around 9 for a decade, untreated. Am I likely to develop tophi, and where would the first one appear? I've had about six attacks, all in the feet.
+    - Do deposits tend to settle where there's pressure or an old injury? Mine are on the elbow I lean on and a finger I once broke. The doctor confirmed they're tophi.
+    - Are tophi always near the surface or can they form deep down where you can't see them?
+    - I'm wondering why all my tophi are on the right side, hand, elbow and foot. Is there a reason they pick certain places? I'm right handed if that matters.
+    - At what stage of gout do the lumps start to come?
+    - Mum's have appeared on her finger joints right on top of her old arthritis. Is that a typical location for tophi in women? She's 80 and has had gout for a few years.
+    - How does uric acid go from being dissolved in blood to a solid lump under the skin?
+    - What are the most common sites for gouty deposits?
+    - The rheumatologist looked at my ears and elbows before she even looked at my foot. What was she expecting to find there and why there? It was my first visit for gout.
+    - Is there anything that stops tophi forming in the first place? I haven't any yet and would like to keep it that way. I've had gout four years and my level is about 8.
+    - Why would uric acid collect on the rim of the ear of all places? There's not even a joint there.
+    - I've had gout for six years with UA around 9 and no treatment. How long does it take before the lumps start to develop? I haven't noticed any tophi yet but my uncle's hands were covered in them.
+    - Which spots should I be checking for tophi? I'd like to catch them early if I'm going to get them.
+    - Why do some people with gout get tophi and others never do? My brother has them all over his hands and I have none. We've both had gout about fifteen years, though he never took anything for it.
+    - Can tophi form somewhere you've never had an attack? All my flares are in the feet but the deposit is on my elbow. The rheumatologist has confirmed what it is, I just don't get why it's there.
+    - Does everyone with gout end up with lumps eventually, or only if the level stays high?
+    - What causes tophi to develop? I really want to avoid them.
+    - Is it true that tophi prefer the cooler parts of the body like fingers, toes and ears?
+    - I've only had three attacks in my life, so how have I managed to grow a tophus? I thought they came after decades of bad gout. Mind you, my uric acid has apparently been high since at least 2012.
+    - Can you get tophi on the Achilles or the kneecap, or is it just hands and feet?
+    - How do I stop myself from ever getting those gout lumps my father had? What makes them form in the first place? I'm 44 and have just had my second attack, with a level of 8.8.
+    - Do tophi grow at places that get pressure or knocks? Mine are on the elbow I lean on and where my shoe rubs.
+    - Does each flare leave a bit behind that builds into a tophus, or do they form quietly regardless of attacks?
+    - How high does uric acid have to be, and for how long, to produce tophi?
+    - Can tophi appear on the fingertips and pads rather than over the knuckles?
+    - I'm wondering if tophi only form just under the skin where you can see them or in deeper places too.
+    - Why has my mother developed tophi on her finger joints when her gout was always in the toe?
+    - What are the most common sites for gout deposits?
+    - The doctor looked at my ears and elbows when I went in about my foot. Why there, is that where the lumps tend to come? She said she was checking for tophi and didn't find any.
+    - Is it possible to develop tophi in your thirties? I've had high urate since college and I'm wondering how soon they can start.
+    - My tophus seemed to come up within a few months. Do they really form that fast or has it been building for years? It's on the end joint of my finger and the doctor has confirmed it's from gout.
+    - Does having a tophus mean my uric acid has been high for a very long time without me knowing?
+    - Why do the crystals clump into a lump in one particular place instead of spreading evenly round the body?
+    - How did I get a tophus when I've hardly had any attacks?
+    - Can tophi appear without ever having a flare?
+    - Why would a new tophus show up while I'm on allopurinol?
+    - Do crystal lumps form without any warning?
+    - Which parts of the body get tophi?
+    - How do I stop tophi from developing in the first place?
+    - Why do gout lumps turn up on ears?
+    - Can tophi grow deep around the joints as well as under skin?
+    - Does a fresh tophus mean my level isn't low enough?
+    - How many years of high uric acid before lumps develop?
+    - What makes some people grow tophi?
+    - Only two flares ever and already a tophus, how?
+    - Are elbows and fingertips typical spots for deposits?
+    - Doctor, why do some gout patients get lumps and others not? On which parts of body do they usually appear?
+    - Why are gout lumps forming on my ears and elbows?
+    - Tophi on the ear?
+    - How long do you have to have gout before the lumps start showing up, and where?
+    - Can you grow tophi without ever having many attacks?
+    - Why lumps on my fingers?
+    - All my attacks are in my feet, so why are the deposits showing up on my elbows?
+    - What parts of the body can tophi show up on?
+    - Could a tophus grow on my shin or is it only joints?
+    - Do gout lumps appear just about any place?
+    - Where do people usually get tophi ?
+    - Is it possible to have a tophus somewhere odd like the nose or ear?
+    - I've been on tablets five months and new lumps are appearing on my fingers. GP is puzzled. How can that be if my urate is falling?
+    - Why would I get my first tophus after starting treatment? Specialist appointment isn't until spring.
+    - My numbers have improved a lot on allo yet another nodule has popped up on my ear. What's making them form?
+    - The nurse had no explanation for fresh tophi showing up while I'm on febuxostat. Shouldn't they have stopped?
+    - Waiting on a referral, meanwhile more deposits keep coming up on my toes even though UA is dropping. Why?
+    - Tophus getting bigger on allo?
+    - Is it possible for lumps to enlarge while on treatment?
+    - New tophi since going on febuxostat, why?
+    - Can gout nodules still form when you're taking tablets?
+    - Elbow tophus has grown despite AP
+    - I'd understood tophi take years and grow bit by bit. Is that right?
+    - From what I've read a gout lump begins tiny and slowly enlarges. Do they ever come up quickly?
+    - Am I correct that it takes a long stretch of high urate for a tophus to develop?
+    - Everything I've seen says these nodules build gradually, so how long do they need to form?
+    - Is the usual course a little hard bead that gets larger over the years?
+    - Mine seemed to appear overnight. Is that how tophi usually come or are they meant to be slow?
+    - Can a tophus pop up in a week? I'd read they take years.
+    - Is it normal for a gout lump to develop so suddenly rather than bit by bit?
+    - Does that sound like the way tophi typically start, or do they normally creep up on you?
+    - I always thought these deposits built up slowly, so is a fast one unusual?
+    - I thought tophi only came after a decade of neglect. I had my first attack last spring, so how have I got one already?
+    - Aren't lumps and erosion meant to be late stage? Mine showed up with hardly any flares
+    - How can I have a tophus when I only just found out my urate was high?
+    - Everything says it takes ages for deposits to build up, yet I've got one at 34 after two bouts. Why?
+    - Scan shows tophi and I never ignored anything, never had symptoms till now. Explain that?
+- id: new-lump-posts
+  entryId: new-lump
+  messages:
+    - There's a hard white bump on my ear. Could it be gout?
+    - I've noticed a firm lump on my elbow that doesn't hurt. Is that a tophus?
+    - I've had gout for twelve years, mostly untreated, and a pea sized yellowish nodule has come up on the top joint of my index finger. It's not sore. Is that uric acid or just one of those arthritis knobs?
+    - How can I tell if a bump is a tophus or a cyst?
+    - After my last attack a knot stayed behind on the side of my big toe. What is it?
+    - Small white dots under the skin of my fingertips, are those crystals?
+    - My husband has a swelling like a golf ball on the point of his elbow. It's squishy with some hard gritty bits inside and he says it's painless. He does get gout in his feet. Could it be connected?
+    - Found a nodule on my Achilles tendon while drying my feet, firm and not sore. Could it be tophi?
+    - Is this lump on my knuckle from gout or is it a ganglion?
+    - I've only had two flares ever, so could the bump on my toe really be a tophus already?
+    - The barber pointed out two little chalky looking beads on the rim of my ear. I had never noticed them. My uric acid was 9 last time it was checked. Should I be showing these to a doctor?
+    - What's this hard thing growing on the top of my foot, right where I usually get my gout?
+    - A lump has appeared just below my kneecap since I began allopurinol. Is it gout related?
+    - There's a knob on the outside of my little toe joint that I'm sure wasn't there last summer. I've had gout for eight years. Bony bump or tophus, how would I know by feel?
+    - My mum's fingers have developed several creamy coloured lumps near the nails. She's 82, on water tablets, and has never had a gout attack as far as we know. Might they be tophi?
+    - Got a movable, rubbery lump near my wrist and I have gout. Should I worry?
+    - The GP thinks the nodule on my finger is a wart, but it looks white inside to me. Could it be urate?
+    - Does a painless lump next to a gouty joint need checking, or can I leave it until my annual review?
+    - I was putting my socks on and felt a firm marble under the skin at the back of my heel. No redness. I'm on 100mg allo and my level is still about 7. Is this the start of tophaceous gout?
+    - Yellow spot on my toe pad that's hard like a grain of rice. Gout deposit?
+    - I have both conditions, unfortunately. Are the bumps on my forearm more likely rheumatoid nodules or tophi?
+    - My big toe joint is permanently bigger than the other and there's a pale lump on top. Is that a tophus forming?
+    - I thought it was a callus or a corn, but the chiropodist says the lump on my little toe looks like it has something white in it and asked if I have gout. I do. Is that what this is?
+    - New bump on my thumb, pale and about the size of a lentil. Could it be uric acid?
+    - I have what looks like a whitehead on my finger joint but it's rock hard and has been there months. Any idea if that's gout?
+    - Can a doctor tell if a lump is a tophus just by looking?
+    - There's a growth on the side of my foot that has slowly got bigger over the past year, and now it rubs on my shoe. With my history of gout I assume it's crystals, but my wife is worried it's a tumour. How do we find out?
+    - Is a soft lump ever a tophus or are they always hard?
+    - Noticed a couple of tiny nodules on both elbows. I've had gout since my thirties. Are these what I think they are?
+    - I've had a little lump on my ear cartilage for about three months. I assumed that it was a pimple but it never comes to a head and it's very firm. With my gout, could it be tophi?
+    - The swelling from my finger flare went down weeks ago but left a firm raised area by the middle joint, and when I bend the finger it blanches white. Could a tophus have formed that quickly?
+    - Something lumpy under the skin on my shin, might gout do that?
+    - I can feel a small hard pea beside my ankle bone that wasn't there before. Gout lump?
+    - Does this sound like a tophus, firm, off white, painless and on the knuckle?
+    - Dad showed me his hands at the weekend and there are knobbly swellings on three fingers, one with a yellow tinge. He says it's just old age. He's had gout for decades. Should I get him to have them looked at?
+    - Not sure if the bulge on my toe is gout crystals or extra bone.
+    - Just spotted a little white nodule and I'm panicking that my gout has progressed.
+    - After my last attack a firm bump stayed behind on the side of the big toe joint and it's been three months. Is that tophi or bone?
+    - Worried about a painless lump on my shin. Doc mentioned gout in passing since I have it, but my mind has gone to cancer. How would I know?
+    - The podiatrist calls the thing on my heel a bone spur but it's grown in a year and I have gout. Could she be wrong?
+    - Little yellowish spots have appeared under the skin of my fingertips. UA has been around 10 for years. Related?
+    - I have RA as well as gout, and a new nodule on my forearm near the elbow. How do they know which disease made it?
+    - After a bad flare in my knee the swelling went down everywhere except one walnut sized lump at the front, which has stayed for four months and feels firm. It isn't tender. Does that sound like tophi to anyone who's had them?
+    - My mother is 84, takes furosemide, and has developed creamy coloured swellings on two fingertips. The carer thought they were whitlows but they don't hurt and have been there for months. Might they be gout deposits?
+    - A bump has come up on the outside of my foot near the little toe, firm and a bit pink after walking. Does that sound like a deposit?
+    - Dermatologist thinks the spot on my ear is a cyst. Should I mention my gout in case it's one of those deposits?
+    - There's a rubbery bump on the back of my wrist that gets bigger and smaller. One doctor said ganglion without touching it, but he didn't know I have gout. Is there any way of telling which it is without cutting it open?
+    - I'm only 34 and was diagnosed last year, so I thought lumps were decades away, but there's a gritty little nodule beside my thumb knuckle that I can't stop fiddling with. Could I have a tophus this early?
+    - Mum's end finger joints are getting knobbly and one has a white patch. She has gout and osteoarthritis. Heberden's nodes or tophi?
+    - Would a tophus come up in just a couple of weeks? This one on my finger seems to have appeared from nowhere.
+    - Does a lump that slides around under the skin rule out tophi?
+    - lump on big toe not painful, gout or cyst
+    - How can I tell a tophus from a ganglion cyst? It's on the top of my foot and moves slightly.
+    - Two matching bumps on both elbows, been there a year, getting firmer. Gout?
+    - I've got a new bulge on top of my foot that makes lacing shoes awkward. No pain, no heat. On 100mg allo with a UA of 7.2. Any ideas what it could be?
+    - I've never had a gout attack but my urate is 560 and there's a hard whitish lump on my toe. Is it possible that's a tophus anyway?
+    - Started allopurinol four months ago and now there's a lump on my knuckle I swear wasn't there before. Can one appear during treatment or is it something else?
+    - The swelling from my finger flare went down except for one marble like bit at the side of the joint. What is that likely to be?
+    - Husband has a growth on his second toe that's slowly getting bigger and he won't get it looked at. He's had gout on and off for 20 years. What's it likely to be?
+    - I thought it was a wart on the pad of my finger and have been freezing it, but there's something chalky looking underneath. Could it be a gout thing?
+    - There's a squishy swelling the size of a golf ball on the point of my elbow. Not painful. Gout deposit or just fluid?
+    - My wife spotted two little white hard spots on the top edge of my ear and tried to squeeze one, with no luck. I've only had three attacks, all in the foot. Could gout really show up on an ear?
+    - Leaning on the table the other day I realised there's something like a small marble under the skin of my elbow. It isn't red or sore and I've no idea how long it's been there. With a urate of 9, should I assume it's gout?
+    - My levels have been under 6 for two years, so can this new bump on my ankle even be tophi?
+    - I've found a hard pea sized bump on the rim of my ear, whitish, doesn't hurt. I've had gout eight years. Is it what I think it is?
+    - There's a small white head on my toe joint that looks like a pimple but is rock hard. Is that uric acid?
+    - The big toe joint where I always flare now has a raised knob on top that rubs in my work boots. It's hard as bone and doesn't change from week to week. How do I find out whether it's tophi or just arthritis?
+    - Noticed something like a grain of rice under the skin by my thumb joint. Should I show the doctor or am I being paranoid about tophi?
+    - I've been on allopurinol for six months and my level is 5.5, so I was dismayed to find a new soft lump on the back of my heel this week. Is it possible that's a tophus, or is it more likely something unrelated?
+    - Is this a callus or tophi? Thick yellow raised area over the joint where I get my attacks.
+    - I've only ever had two attacks, so is it too soon for this bump on my toe to be a gout lump?
+    - My barber pointed out a couple of tiny pale beads on my ear. I hadn't noticed. Could they be anything to do with my uric acid?
+    - I've had gout on and off for twelve years without any daily treatment, and last month I noticed a firm, painless bump about the size of a pea on the middle joint of my finger, slightly yellow when I bend it. Is that a tophus?
+    - Found a firm nodule in the sole of my foot, in the arch. I'm a long time gout sufferer so that's my first guess, but could it be something else?
+    - Is this bump on my finger a cyst or a tophus?
+    - How do you tell a rheumatoid nodule from a gout lump?
+    - Can a scan show what the knot on my elbow is?
+    - Would they put a needle in the lump to identify it?
+    - There's a hard bump and my toe won't bend fully, could it be a tophus?
+    - Found a small white spot on my ear, is it gout?
+    - Might this be a bone spur rather than crystals?
+    - I take allopurinol and noticed a new bump, should I get tested?
+    - A painless knob has slowly grown on my knuckle, what is it?
+    - Ganglion or tophus on my wrist, how would I know?
+    - Should I squeeze this yellowish bump to see what's in it?
+    - Who can confirm what the growth on my heel is?
+    - Could a lump inside the joint be what limits my movement?
+    - Doctor, I have gout for eight years and now a hard painless swelling has come on my elbow, marble size. What could it be?
+    - Hi, there are small whitish bumps on the rim of my ear and one finger joint. Uric acid is 9. Are they from gout?
+    - Firm yellow nodule on my toe. Is it uric acid deposit?
+    - Hello, my husband has a pea sized bump beside his toe joint that stayed after his last attack. It does not hurt. Is that crystals or just bone?
+    - Sir, a round firm swelling has been growing slowly on the back of my heel for a year. I have uric acid 9.5. Is it related to gout?
+    - After my last attack a hard lump stayed behind on the side of my toe. What is it?
+    - Hard bump on my knuckle
+    - Noticed a painless pea sized white thing on my elbow. Gout related or a cyst?
+    - There's a firm knot on my Achilles that wasn't there last year. Doesn't hurt. Could it be crystal buildup?
+    - Small whitish dots under the skin on my fingertips and ear. Are those the start of tophi?
+    - A bump has come up since I started allo, is that a tophus or something else?
+    - Is this knobbly thing on my finger tophi, and did the tablets cause it?
+    - Got a hard lump on my elbow after beginning AP, what even is it?
+    - Not sure if this white nodule is gout related or from the meds?
+    - Could the little lump on my toe be a tophus? Only noticed it on allopurinol.
+    - Urgent care gave me pills and the attack has passed, I can walk fine, but a hard bump is left on the side of the joint.
+    - Pain and redness are gone after the steroids, so why is there still a knob on my toe?
+    - Flare's over and I'm back in shoes but I've been left with a lump. What is it??
+    - Hospital said gout and the meds worked. Only thing is a firm bulge by my toe that hasn't shrunk.
+    - My finger has calmed down since the colchicine though a pea sized bump remains on the knuckle?
+    - I'm confused, the doc said the bump could be arthritis rather than a tophus, but isn't gout arthritis? What else makes a pale lump?
+    - If the whitish thing on my finger joint isn't urate, what would it be?
+    - They can't say whether this nodule is from gout or from wear and tear. What other kinds of lump are there?
+    - Is a hard yellow bump on a knuckle always tophi or can ordinary arthritis do that too?
+    - Someone suggested my toe lump is arthritic and not gouty. I don't see the difference, what would be inside it then?
+    - Can a tophus be mistaken for a bony growth?
+    - Podiatrist called my lump an osteophyte but could it be gout deposits?
+    - Has anyone been told it's a spur or cyst and it turned out to be tophi?
+    - How do you tell a bone spur from a urate lump?
+    - Is this hard bump on my heel bone or a tophus? Doctors disagree.
+    - Podiatrist calls my bump an osteophyte but I suspect it's a tophus. Can the two be confused, even on xray?
+    - Has anyone been told they had a heel spur and it turned out to be gout deposits? Would the film show the difference?
+    - Could a radiologist mistake a lump of urate for extra bone growth?
+    - The hard knob on my toe was labelled a bony spur. Is it possible they got it wrong and it's tophi?
+    - Do tophi ever get misread as cysts or spurs? Mine was only looked at with a plain X-ray.
+    - Little white patches under the skin of my fingertip, not sticking out. Tophi?
+    - There's a flat yellowish dot on my knuckle. Might that be a tophus starting?
+    - Two pale specks on the rim of my ear, could they be urate deposits?
+    - One bump is hard and the other is just a white mark. Are these gout lumps?
+    - Noticed some chalky looking spots on my toe. Is that what tophi look like?
+    - My knee suddenly jammed and wouldn't straighten. Can a chunk of tophus do that?
+    - Something is catching inside the joint when I bend it. Might it be a loose lump of crystals?
+    - Ortho thinks torn meniscus but I've had gout 15 years. Ever heard of tophi making a knee lock up?
+    - Could a gout deposit inside the knee be physically blocking it? It sticks and then clunks.
+    - Has anybody had a joint seize because of a tophus in there?
+    - GP thinks the bump on my wrist is only a cyst. How would I know if it's actually a tophus?
+    - One doctor says nodule, another says gout deposit. What distinguishes them?
+    - Is there a way to tell tophi from a ganglion or bone spur by feel?
+    - Was told these finger lumps are probably Heberden's nodes, but I've got gout so I'm doubtful.
+    - Cyst or tophus on top of my foot, what test settles it?
+    - MRI shows a mass in my knee and they're talking about a synovial tumour, but I found a paper where it was gout. Could a tophus be what's jamming it?
+    - I read that urate lumps get mistaken for other growths inside joints. Might that explain my knee catching?
+    - Came across a case report of tophi acting like a loose body. Mine locks the same way, is it possible?
+    - Surgeon suspects a cyst is blocking the joint. With my history could it be a gout deposit instead?
+    - Is the thing stopping my elbow straightening a piece of tophus? Apparently they can imitate other conditions.
+    - A little bump on my ear came to a head and had gritty white stuff inside. Was that a tophus?
+    - Had a hard spot on my finger for ages, now it's turned white and looks full of chalk. Gout lump?
+    - Few small nodules along the edge of my ear, and one let out something like wet plaster. Are they tophi?
+    - What I took for a pimple on my elbow was packed with pale crumbly paste. Could it be urate?
+    - Lump on my toe has risen up under the skin with a creamy centre. Is that what a tophus is?
+    - Does that mean I'm getting a tophus?
+    - Is this what the start of tophi looks like?
+    - How can I tell if tophi are developing?
+    - Would a little hard bump be the first sign of tophi?
+    - So is that a tophus coming up?
+- id: tophi-treatment-posts
+  entryId: tophi-treatment
+  messages:
+    - Will the lumps on my fingers ever go or am I stuck with them?
+    - What actually makes a tophus get smaller, is it just a matter of keeping uric acid low?
+    - I've had a hard tophus on my elbow for six years, about the size of a walnut. I've only now been put on allopurinol. Can tablets really shift something that old and solid?
+    - Is there anything I can put on a tophus to dissolve it?
+    - Do gout nodules shrink once your uric acid is down?
+    - Has anyone had their tophi disappear completely on febuxostat?
+    - The doctor confirmed that the white bumps on my ear are tophi but said nothing about treating them. They don't hurt. Do they need treating, and with what?
+    - Is there any tablet, cream or injection that will get rid of the gout deposits on my hands?
+    - I have three firm lumps on my fingers that the doctor says are tophi, and one is starting to get in the way when I write. What's the treatment for them, and do they actually disappear or only stop growing?
+    - What's the best medicine for melting gout deposits under the skin?
+    - My toe is so lumpy with gout deposits that I've gone up two shoe sizes. I'd like to know if that can be reversed without anybody cutting into it.
+    - Would massaging a tophus help break it down?
+    - I'm wondering if colchicine does anything for tophi or if I need a different drug for those.
+    - My tophi seem to be getting softer since I started on 400mg. Does that mean they can actually vanish?
+    - I hide my hands in photos because of the gout lumps on my knuckles. I'm 59 and have never taken anything but painkillers. Is it too late to do something about them?
+    - If I take the allopurinol properly from now on, is there a chance the knob on my elbow will go away?
+    - What are my options for a small tophus on my thumb?
+    - Will a tophus go down by itself if I don't have any more attacks?
+    - Been on allo for a year with a level around 6.5 and the lump on my heel looks exactly the same. What does it take to make these things shrink?
+    - My mother has had gouty lumps on her toes for a decade and was told years ago that she'd just have to live with them. Is that still the thinking, or can they be dissolved with modern medicine?
+    - Grandad has big chalky knobs on his hands from gout and thinks nothing can be done. Is there a treatment?
+    - Do even large tophi respond to uric acid pills?
+    - Is there a natural way to reduce tophi or is medication the only thing that works on them?
+    - If my urate stays low, will my finger go back to its normal shape as the tophus clears?
+    - I've got a pea sized tophus on my finger joint. Is there any way to get rid of it without an operation?
+    - The lump on the side of my big toe is now big enough to rub in every shoe I own. The surgeon doesn't want to touch it and says medicine should deal with it. Can tablets actually dissolve something that solid?
+    - Are these gout lumps permanent? I've one on each elbow and a couple on my toes, and I've only ever treated the attacks.
+    - I've tried castor oil packs, cider vinegar and rubbing it, and the tophus on my knuckle hasn't changed at all. My uric acid is 8.6 and I'm not on anything for it. What does get rid of these things?
+    - My doctor says the lump on my ear is a tophus and harmless so leave it. Shouldn't I be on something to clear it?
+    - Has anyone had a big tophus go completely on medication alone? Mine is like a golf ball and I can't believe a pill could shift it.
+    - Is there a cream or soak that dissolves tophi from the outside?
+    - Been on 100mg allo for years with UA about 7 and the lumps on my knuckles are slowly getting bigger. What would it take to reverse them?
+    - I ignored my gout for fifteen years and now have firm white lumps on three fingers and both elbows, which the GP has confirmed are tophi. I've just been started on allopurinol. Is there real hope of them going, or am I stuck with them?
+    - Dad's hands are covered in chalky nodules and he's 79. Is it too late for anything to be done about them?
+    - Does febuxostat work better than allopurinol at melting tophi?
+    - The tophus on my big toe has gone rock hard over ten years. Can old hard ones still be dissolved or only the newer soft ones?
+    - I've been on 300mg for three years with a level of about 6.2, and while the attacks have stopped, the tophus on my elbow is just the same. What more needs to happen for it to start going down?
+    - I saw before and after photos online of someone whose hands were covered in gout lumps and ended up looking normal, supposedly with no surgery. Is that realistic for an ordinary patient, and what would they have been taking?
+    - If I get my urate down to 4, will the body reabsorb the deposit on my Achilles?
+    - I'm embarrassed to shake hands because of the gouty lumps on my fingers. What can be done to make them go?
+    - Would massaging a tophus help break it down, or is medication the only way?
+    - Just told I have tophaceous gout. Is that reversible?
+    - Once tophi have formed do tablets only stop new ones, or can they remove the ones already there?
+    - Does colchicine or prednisone do anything for tophi? I've had plenty of both and the lump on my elbow hasn't changed.
+    - Started allopurinol in the summer and my tophus seems softer. Is it really possible for it to go away altogether?
+    - My mother has tophi on her fingertips that make it hard for her to knit and do up buttons. She's 81 and has only ever been given painkillers. What treatment should she be on to make them shrink?
+    - Podiatrist found a tophus under my toe that's making shoes difficult. I'd like to try the non surgical route first, what does that involve?
+    - Ultrasound picked up small tophi in both feet that I can't even see. Can treatment clear those out?
+    - Will a tophus disappear without any medication?
+    - Does febuxostat get rid of tophi?
+    - When are infusions used for gout lumps?
+    - Can I drain a tophus myself to get rid of it?
+    - My tophus is getting bigger despite treatment, what should I do?
+    - Do I need allopurinol for just one little lump?
+    - Will I keep flaring while the tophi are being treated?
+    - What's the best way to get rid of these deposits on my fingers?
+    - Are my tophi permanent or can they be reversed?
+    - Can diet alone make the lumps go?
+    - Is there a pill that dissolves tophi?
+    - What are the treatment options for severe tophi?
+    - If I ignore the tophus on my elbow will it fade?
+    - Sir, my father has big gout lumps on both hands and feet. He is 64, uric acid 10.6. Is there any medicine to dissolve them?
+    - Hello, I have a tophus on my index finger that embarrasses me. How can I get rid of it?
+    - My mother has chalky deposits on her knuckles from gout. Will they ever disappear, and with what treatment?
+    - What is the treatment for tophi without operation?
+    - Respected doctor, I am 55 and have had gout for 15 years. Now there are hard knots on my ankles, elbows and fingers which are increasing in size. Please suggest what can be done.
+    - Doctor, my husband has white deposits under the skin of his fingertips and heel from gout. He is 60. Can tablets make these melt away?
+    - How to remove gout lumps from my fingers?
+    - Doctor, I am 63 and have several gouty nodules on my toes that rub in my shoes. Is there a medicine that will shrink them?
+    - Can diet alone make a tophus disappear or does it have to be the pills?
+    - Do the lumps ever go away?
+    - Has anyone had tophi melt on allo alone?
+    - How do I get rid of these ugly things on my fingers?
+    - Is there any way to shrink these lumps without going under the knife?
+    - Dissolving tophi, possible?
+    - Had a lump on my elbow for ten years. Is it too old for medication to get rid of?
+    - What actually works on tophi? Mine are getting bigger and people have started staring at my hands
+    - Will allo dissolve the lumps I already have?
+    - Can tophi be melted away with tablets?
+    - Does AP break down existing deposits and tophi?
+    - Is febuxostat going to get rid of the tophus on my finger?
+    - Do the gout nodules disappear on allopurinol?
+    - will allo get rid of my lumps and the stones too?
+    - does allopurinol melt tophi, and what about a stone in the kidney?
+    - can these tablets shrink the nodules on my fingers?
+    - is febuxostat gonna break down the tophus on my elbow?
+    - should the zyloric clear the chalky bumps as well as my stones?
+    - Doctor, I've been on allopurinol for years and have a big tophus on my elbow. As it breaks down could it be seeding my other joints or my kidneys?
+    - If the grape sized lump on my toe is slowly melting, where does it all go? Can bits lodge elsewhere and cause attacks?
+    - Long time febuxostat user with shrinking finger tophi. Might they be releasing crystals that travel around and form stones?
+    - Is it possible my dissolving heel tophus keeps supplying new flares in the knee?
+    - 'Question for the expert: does a large deposit shed fragments into the blood while on treatment and harm the kidneys?'
+    - Does allo actually shrink the lumps you can see?
+    - Will the bumps on my knuckles truly go with allopurinol?
+    - Can pills alone make tophi disappear?
+    - Has anyone's elbow tophus really melted on allo?
+    - Is it true Zyloric gets rid of external tophi?
+    - First post. Had gout about ten years and there's now a marble sized tophus on my elbow. Can it be got rid of?
+    - Hi all, occasional attacks since my forties and a big chalky lump has grown on my finger. Will anything shrink it?
+    - New member here with tophi on both heels after years of ignoring things. Do they ever melt away?
+    - Just joined. What makes a tophus go down? Mine's by the little toe and rubs in every shoe
+    - Hey folks, long time sufferer, got a large urate deposit on my knuckle, is it possible to break it down?
+    - Has anybody here had a tophus disappear completely?
+    - 'Q: did your tophi ever go for good?'
+    - Any success stories of getting rid of gout lumps entirely?
+    - Who's managed to fully clear a tophus, and did it stay gone?
+    - Can tophi truly be cured or only made smaller?
+    - Do I get this tophus drained or ignore it? And does having one mean it's all downhill from here?
+    - Now I've got a tophus am I doomed to chronic gout, or can it be reversed? Tempted to just cut it
+    - Is a first lump the point of no return? Not sure whether to poke it or let it be
+    - What's best to do about a small tophus, and does it mean things will only get worse?
+    - Found tophi on my finger. Squeeze or leave? Am I now in the late stage no matter what?
+- id: tophi-shrink-time-posts
+  entryId: tophi-shrink-time
+  messages:
+    - I've just reached target on allopurinol, so how long before my tophi start getting visibly smaller?
+    - Six months on allopurinol with UA at 4.8 and the lump on my elbow looks the same. When will it go down?
+    - I have a marble sized tophus on my finger and my daughter's getting married next September. I've just started febuxostat. Is there a realistic chance that it will be gone by then, or does it take years?
+    - Do tophi disappear faster if you get your level really low, and how much time would it save?
+    - How many months did it take for your gout lumps to dissolve?
+    - Do small ear tophi clear sooner than big ones on the feet?
+    - My husband's had these deposits on his hands for fifteen years and is finally on proper treatment, with a level of 270. What sort of timescale are we looking at for them to shrink noticeably?
+    - I've measured the one on my elbow at 22mm and plan to check it monthly. My urate has been under 300 since the summer. At what rate does a tophus shrink once you're at target?
+    - A year in and my toe tophus is only about a third smaller. Is that slow?
+    - The doctor says the lumps will melt away in time but wouldn't say how much time. I can't get normal shoes on at the moment. Are we talking months or a decade?
+    - Eight months at UA 4.5 and the lump on my elbow looks the same. How long before I see it get smaller?
+    - I measure the tophus on my finger with calipers each month, and after half a year with my urate at 280 it's gone from 11mm to 10mm. I was hoping for quicker progress. How long do they usually take to disappear completely?
+    - Getting married next June and I'd love the tophus on my ring finger gone by then. Is ten months realistic on 80mg febuxostat?
+    - The hand surgeon says he'll operate if the lumps haven't shrunk by my next visit in nine months. I've only just reached target on febuxostat. Is nine months enough time to expect a visible change in tophi?
+    - Would my tophi go quicker at a level of 3.5 than at 5.5, and by how much?
+    - I've got a marble sized one on my toe and a tiny one on my ear. What sort of timescale should I expect for each now I'm on treatment?
+    - When should I start noticing my gout lumps reducing? It's been 12 weeks.
+    - Rheumy said the nodules on my hands will go eventually. Is eventually one year or ten?
+    - My tophus has shrunk by about a third in a year. At that rate is it another two years, or does it speed up towards the end?
+    - Is there a typical rate, like millimetres a month, that tophi shrink at once you're at target?
+    - A year on allopurinol and my lump looks the same, is that normal?
+    - Would a lower target shrink my tophi faster?
+    - How can I tell if a tophus is getting smaller?
+    - Should I ask for another medicine if the lump isn't shrinking?
+    - How many months until my finger looks normal again?
+    - Is photographing the tophus with a coin useful?
+    - Can I speed up how fast the lumps go down?
+    - Do attacks continue during the time tophi take to shrink?
+    - When should I expect my elbow tophus to be gone?
+    - My tophi are shrinking painfully slowly, do I need a blood test?
+    - What's a realistic timeline for a pea sized tophus?
+    - Will the lumps be gone by next summer?
+    - How long did it take other people's tophi to melt away?
+    - Hi, I have been on allopurinol for eight months with level 5.2, but the lumps look the same. How long until they get smaller?
+    - Hello, my father has started febuxostat for the lumps on his hands. In how many months can we expect them to reduce in size?
+    - My tophi seem softer but not smaller after eight months. Is that progress, and how much longer?
+    - A year at 4.9 and the knob on my toe looks exactly the same. How long did yours take?
+    - Are my tophi ever shrinking?
+    - Marble sized one on my knuckle, just started febuxostat. Months or years before it's flat?
+- id: tophi-surgery-posts
+  entryId: tophi-surgery
+  messages:
+    - Do most people with tophi end up needing them operated on, or is that only for extreme cases?
+    - A podiatrist wants to operate on the gout lump on my toe but my rheumatologist says give the tablets time. Whose advice do I follow?
+    - The one on my elbow is the size of a golf ball and I keep knocking it on things. I don't want to wait years for it to shrink. Would a surgeon take it off?
+    - The tophus on my big toe rubs on every shoe that I own, and after a year of tablets it's only a little smaller. At what point do doctors give up on waiting and remove it with an operation?
+    - When is an operation needed for gout deposits?
+    - Has anyone had tophi scraped out of a finger, and how was the recovery?
+    - I can't get any shoe on over the tophus on my heel. Is that a good enough reason for surgery?
+    - If I have the lumps surgically removed, does that mean I can skip the allopurinol afterwards, since the crystals will have been taken out?
+    - Is there a laser or keyhole procedure for tophi?
+    - What kind of surgeon deals with gout nodules?
+    - I'm booked for excision of a tophus next month and I'm having second thoughts because I've heard that the wounds heal badly. Is the operation really necessary?
+    - Would they remove a tophus just for cosmetic reasons?
+    - Is it better to have a gout lump surgically removed or to let the medication shrink it?
+    - My tophus is stopping my finger from bending and I play guitar for a living. Should I be asking about having it taken out?
+    - I'm wondering if removing the largest deposits would help the medicine clear the rest quicker.
+    - My GP has offered to refer me to have the nodule on my elbow cut away. It's ugly but painless. Would surgery be a permanent fix, or is it likely to come back if my uric acid is still high?
+    - Dad's hand surgeon has suggested debulking the gout lumps on two fingers. He is 81 and they don't hurt him much. Is surgery usually advised in that situation?
+    - I have a tophus on my elbow the size of a golf ball and I'm sick of people staring. Can I just have it cut out? It doesn't hurt, but I've stopped wearing short sleeves because of it.
+    - Is surgery worth it for tophi? Mine's on a knuckle.
+    - The podiatrist wants to operate on the gout lump on my big toe but the rheumatologist says give the allopurinol two years. Whose advice would you follow? It's about the size of a grape and rubs on every shoe I own.
+    - If I get the tophi on my fingers surgically removed, will they grow back?
+    - Has anyone had a tophus excised, and what was the recovery like? I've heard the wounds are slow to heal.
+    - I can't get any shoe on over this deposit on the side of my foot. At what point do they agree to remove it? I've been on allopurinol for a year and the tophus has barely changed.
+    - Would having the big tophi taken out lower my uric acid or mean I need less medication?
+    - What kind of surgeon removes gout lumps? I want this one off.
+    - The tophus on my index finger stops me bending it and I'm a guitarist. Is an operation the quicker route compared with waiting for it to dissolve? I've been on febuxostat for six months and my level is 4.8.
+    - My dad is 80 and has large painless tophi on both elbows. Do they need to come off or can they be left? He's on blood thinners, so we'd prefer to avoid an operation.
+    - Can the crystals be scraped out of the joint surgically so I can be done with the lump once and for all?
+    - Hand surgeon has offered to debulk my tophi next month. Is that normally necessary or is it overkill when I've only just begun febuxostat?
+    - Is there a laser or keyhole procedure to get rid of tophi?
+    - I'm wondering if removal of a tophus counts as cosmetic or whether there are proper medical reasons to have it done.
+    - Knife or pills for a large tophus on the heel?
+    - What are the risks of having a gouty tophus operated on? Mine presses on my boot and aches by the end of a shift. The surgeon is willing but I'd like to know what I'm getting into.
+    - Do tophi always end up needing an operation? I've just been told I have one and I'm scared of surgery.
+    - What is recovery like after having a tophus cut out?
+    - Do tophi grow back after an operation?
+    - Does the wound heal badly after tophus removal?
+    - How successful is surgery for gout lumps?
+    - Can a surgeon take out a lump that stops my finger bending?
+    - What are the risks of getting a tophus excised?
+    - Should I try a lower goal before agreeing to the operation?
+    - How long will I be off my foot after tophi surgery?
+    - Will removing the lump give me better use of my hand?
+    - Do I still need allopurinol once the tophus is removed?
+    - Is infection common after these lumps are operated on?
+    - When is a tophus bad enough to operate?
+    - What should I ask the surgeon about my elbow lump removal?
+    - Doctor, the tophus on my foot is so large that no shoe fits. I am 59. Can it be cut out, and will it grow back?
+    - Surgeon advises excision of my elbow tophi. Is it necessary?
+    - Sir, my father has a lemon sized gout swelling on the elbow which disturbs him in wearing shirts. He is 66. Is operation the only way, and how long is recovery?
+    - Tophi removal recovery
+    - Getting a tophus cut out
+    - Can't fit in shoes because of the lump. Is removal worth it and what's recovery like?
+    - Hand surgeon offered to scrape out the deposits in my finger. Do they grow back afterwards?
+    - Can't they just drain or cut the lump off my elbow rather than me waiting years?
+    - Should I get this tophus lanced?
+    - Is it a good idea to have the lumps emptied or cut out?
+    - 'Q: Can a doctor just suck the stuff out of a tophus?'
+    - Would you have tophi removed or leave them?
+    - Is it worth getting my elbow tophus drained?
+    - Surgeon has offered to cut the lump off my toe, but would the tablets shrink it if I waited? It only rubs a bit for now.
+    - Torn between having the elbow tophus removed and giving febuxostat a couple of years. What would you do?
+    - Is an operation worth it for tophi or do they go with medication eventually?
+    - I've a date for surgery on my finger and I'm having second thoughts now my UA is down. Could I skip the knife?
+    - Knife or patience for a marble sized tophus that aches now and then?
+    - Can a rock hard tophus be softened and sucked out instead of cut?
+    - Is there a less invasive way to take out tophi that spares the skin?
+    - Could they inject something to melt the lump and then drain it?
+    - Worried the skin won't heal if they operate on my tophus. Other ways of removing it?
+    - Any keyhole or needle method for getting a solid deposit out?
+    - Anybody had lumps cut out of their hand? Could you use it better after?
+    - Was surgery on your tophus worth it for pain and movement?
+    - Considering an op for the tophi on my knuckles. How did it go for others?
+    - Does having a toe tophus excised make walking easier?
+    - Experiences with getting gout nodules surgically taken off?
+    - Hi, has anybody had a tophus cut out of their elbow? What was it like and did you try the meds first for long?
+    - Looking for stories of tophi excision on fingers. How many years of allo did you give it before surgery?
+    - Anyone had the little white lumps taken off their ear? How was healing?
+    - Considering an operation for a toe tophus after 18 months on febuxostat, would love to hear how it went for others
+    - Those who got tophi surgically removed, was it worth it and when did you decide pills weren't enough?
+- id: leaking-tophus-posts
+  entryId: leaking-tophus
+  messages:
+    - White stuff like toothpaste is coming out of my gout lump.
+    - The tophus on my finger has split open and is oozing chalky paste. What do I put on it?
+    - There's a yellow head on my tophus that looks ready to pop. I'm tempted to stick a sterile needle in and let it out. Is that a bad idea?
+    - My elbow tophus burst in the shower, do I need a doctor?
+    - My husband caught the tophus on his elbow on the car door and it's been oozing white, gritty stuff through his shirt ever since. He says to just put a plaster on it. Is that enough?
+    - A lump on my toe that's been painless for years has turned sore and the skin over it is very thin and shiny. What should I do about it?
+    - Can I squeeze the crystals out now that it's opened by itself?
+    - It's been draining gritty white fluid for two weeks and won't close up. I change the plaster daily and it doesn't smell. Will an open tophus heal on its own?
+    - The gout nodule on my thumb keeps crusting over and then leaking again, so what should I be doing with it?
+    - My shoe has rubbed the top off the tophus on my foot and there's white grit in my sock.
+    - I've watched videos of people pressing the paste out of their tophi and it looks so satisfying. Mine is soft and close to the surface. Is there any safe way to empty it myself at home?
+    - Mum's gouty finger has broken open and something like cottage cheese is coming out. She says it actually feels better. Should we leave it, clean it or take her in?
+    - My tophus has become red and painful over the last two days and there's a wet spot on top of it.
+    - How do I keep a ruptured tophus from getting infected?
+    - I picked at the white spot on my ear and a bit of chalk came out, and now it's tender. Did I do harm?
+    - Is it OK to soak an open tophus in salt water to get the rest out?
+    - I knocked my knuckle on a door and the gout nodule cracked, and it's been seeping a mix of blood and white paste since this morning. Can it wait until my appointment next week?
+    - I took my sock off tonight and the lump on my toe had opened, with a thick white cream coming out of it. It's a bit sore but I feel well. How should I look after it, and who do I call?
+    - Is the discharge from my tophus pus or uric acid, and does it matter?
+    - Since starting allo one of my lumps has gone soft and begun to leak through the skin. Should I help it along?
+    - I'm wondering if I should use antibiotic cream on a tophus that's opened up.
+    - The tophus on my heel is throbbing and inflamed and looks like it might break through. Anything I can do before it does?
+    - I've been digging little white stones out of my fingertip with tweezers and it gives some relief. My wife is horrified. Is it safe to keep doing that to a tophus?
+    - Chalky liquid has started seeping from the bump on my finger joint, is that something to see a doctor about?
+    - There's a small hole in my gout bump that lets out milky liquid when I press it.
+    - Should a leaking tophus be covered or left open to the air?
+    - My father's toe tophus opened yesterday and he's diabetic. He has no temperature and has just put a tissue round it. How urgently does that need looking at?
+    - The lump on my finger has split and white stuff like toothpaste is coming out. What should I do?
+    - Dad's tophi have broken open on his heel and the wound won't close. What kind of dressing should we use and does he need to be seen?
+    - Is it a good thing when a tophus drains by itself, since the crystals are getting out?
+    - Knocked my elbow on the door and the tophus burst, gritty paste everywhere. Do I need a doctor or just a plaster?
+    - How do I stop an open tophus getting infected?
+    - Since starting allopurinol one of my tophi has gone soft and begun to weep. Is it ok to leave it?
+    - My tophus is really painful where it rubs on my shoe and the skin has worn through. What now?
+    - Has anyone cut one of their own tophi open to drain it? Mine is so tight and tender I'm tempted.
+    - Little hard white bits keep working their way out of a sore on my gouty finger. Should I pick them out with tweezers?
+    - Can I shower or swim with a tophus that's leaking?
+    - The discharge from my gout lump has changed from white to yellowish and smells a bit. Does that need attention?
+    - Should I put antiseptic cream on a ruptured tophus or keep it dry?
+    - How long does a burst tophus take to heal over? Mine's been seeping on and off since last month.
+    - I'm diabetic and the urate lump on my big toe has opened up. It doesn't hurt much. Can it wait for my appointment in two weeks?
+    - Tophus throbbing and shiny today, what can I do for it?
+    - Would soaking it in salt water help draw the rest out of my open tophus?
+    - There's milky liquid coming from the bump on my toe joint, I've had gout for years. Is it pus or uric acid and what do I do about it?
+    - If I press on my elbow tophus some paste comes out and it gets smaller. Can I keep emptying it that way?
+    - The skin over one of my tophi has ulcerated, is that something to treat at home?
+    - I've had a hard lump on my index finger for about five years, and yesterday the skin over it gave way and a thick white paste started coming out. It's not very painful. How should I be dealing with it?
+    - The tophus on my elbow has got so big and tight that I'm seriously thinking of nicking it with a clean blade and pressing it out, as I've seen people do in videos. Is that as bad an idea as my wife says?
+    - My father has gout lumps on both feet and one has opened and is staining his socks with something chalky. He has been putting cotton wool on it and won't go to the doctor. How urgent is this and what should we cover it with?
+    - One of my tophi drained a fair bit last month and looked much smaller afterwards, so I was pleased, but the hole hasn't closed and it still weeps a little every day. Should I be doing something about that?
+    - I'm on 400mg allo and the lump on my toe, which never used to bother me, has become tender and has a soft yellow spot on top as if it's about to break through. What should I do if it does?
+    - I caught my knuckle on the car door and the gout nodule there split open, with gritty white stuff and a little blood. I've rinsed it under the tap. Does it need to be seen today or will it heal by itself?
+    - I work in a kitchen and have a tophus on my thumb that has started leaking through the plaster. I'm worried about it getting infected with my hands in water all day. What's the right way to care for it?
+    - The old urate lump on my heel has been aching for three days and the skin around it is pinker than usual, with a bit of cloudy fluid on the dressing this morning. Is that just the tophus draining or something more?
+    - What is the white paste coming out of my gout lump?
+    - Can I tell by looking whether an oozing tophus is infected?
+    - My tophus keeps opening up and draining, can it be fixed?
+    - Is the chalky stuff from my finger pus or crystals?
+    - Will letting it drain get rid of the tophus?
+    - How do I dress a lump that has burst?
+    - Something like toothpaste is seeping from my toe bump
+    - Would a surgeon deal with one that weeps constantly?
+    - The lump on my elbow has become sore, what should I do?
+    - Should I press the rest out now that it's open?
+    - How soon do I need a doctor for a tophus that broke the skin?
+    - What stops a tophus from leaking again?
+    - Is gritty discharge from a gout nodule dangerous?
+    - Sir, the gout lump on my father's toe has opened and white paste like chalk is coming out. No fever. How should we care for it?
+    - My tophus has burst and is oozing. What to do?
+    - Doctor, the old gout nodule on my finger has become red and sore, and some thick white material came out when I bumped it. Should I squeeze out the rest?
+    - My tophus has gone red and really tender and there's a white head on it. What should I do?
+    - White paste coming out
+    - Lump on my finger split and it's oozing chalky toothpaste stuff. Do I squeeze the rest?
+    - Tempted to lance this tophus myself, it's sore and looks ready to burst
+    - The bump on my toe opened up in the shower and gritty white stuff came out. How do I look after it?
+    - Got fed up with the lump on my finger so I sterilised a pin and had a go at it. Loads of stuff like toothpaste came out. That's the urate, I take it?
+    - Bit of DIY surgery in the shed last night, lanced the bump on my toe and pressed out white gritty paste. Was that crystals?
+    - I know I shouldn't but I popped it, and it keeps oozing something like cottage cheese. What is that and what now?
+    - Nicked the knobbly bit on my elbow with a blade and squeezed out a teaspoon of chalk. Is it ok to keep draining it myself?
+    - The wife is horrified that I dig the white bits out of my knuckle with tweezers. It's just uric acid isn't it?
+    - So this chalky stuff oozing from my finger is uric acid?
+    - The lump burst and there's a thick pale paste. Is that crystals or pus?
+    - Am I right that the toothpaste like discharge from my heel is urate?
+    - White gritty goo is seeping out of the joint, what is it?
+    - Then the creamy muck leaking from my elbow is the gout itself?
+    - Can I pop this tophus with a needle?
+    - Is it ok to drain the white lump myself or best not touch it?
+    - Tophus looks ready to burst, cut it open or wait?
+    - Do I prick the tophi and let the stuff out?
+    - Tempted to slice into the gout bump, bad idea?
+    - Didn't get much sense out of that doctor, so I'm on my own with this lump. Do I press the white paste out?
+    - Clinic was useless and the tophus is oozing a bit. Am I supposed to empty it?
+    - Can't get back to the specialist for months. Is pushing the chalky stuff out of my finger a good idea?
+    - The locum barely looked at it. Would it help to pop the tophi like a spot?
+    - No follow up arranged and it's come to a head, should I squeeze or just cover it?
+- id: crystal-clearing-time-posts
+  entryId: crystal-clearing-time
+  messages:
+    - My rheumatologist compared it to melting a snowbank and said to be patient. That was a year ago and my levels have been good throughout. How long does the melting usually go on for in total?
+    - I've been under 5 for eight months now. Roughly how much longer before my joints are actually clean?
+    - I had gout for fifteen years before I got treated. Does that mean it will take much longer to dissolve everything than for someone who caught it early?
+    - Is the time it takes to dissolve the crystals related to how many years you've had gout?
+    - How will I know when the old deposits have finally cleared?
+    - Is there a rule of thumb, like so many months of treatment for each year you had gout?
+    - My level has been at 300 since January and I'd like some idea of the finish line. When can I assume that the stuff built up in my toe has all gone?
+    - I'd like to know when I can stop thinking of my feet as full of needles, given my UA has been low since spring.
+    - Would the crystals clear twice as quickly at 4 as at 5.5?
+    - I've only ever had two attacks. Would a small build up like mine be gone within six months of good levels?
+    - What's the typical time to empty out the body's urate stores?
+    - The doctor said my blood is fixed but the joints will take a while to catch up. I should have asked how long a while is. Are we talking about one year or five?
+    - Why does it take so long for gout crystals to go?
+    - Has anyone had a repeat scan showing their crystals gone, and how long did it take?
+    - I'm wondering if two years at target is enough to be crystal free.
+    - Do the crystals start dissolving as soon as I drop below 6, and when do they finish?
+    - Just hit goal for the first time after a decade of attacks. I know there's a backlog in there. What sort of timescale am I looking at to work through it?
+    - Once your urate is at target, how many months does it take for the joints to be free of crystals?
+    - Could there still be crystals in my foot after a year of normal readings?
+    - Does it take longer to clear deposits from a knee than from a toe?
+    - My DECT showed a moderate amount of urate in both feet. If I keep my level where the rheumy wants it, in how many months might a second scan come back clear?
+    - I had untreated gout for about eight years and have now been at 4.9 for six months. I understand that the crystals go slowly, but I'd love a rough idea of how slowly. When might I be rid of them?
+    - Is it true it can take three years to get rid of the crystals?
+    - Can the crystals be gone after just three months of low uric acid?
+    - I'm trying to stay patient with the daily pills. Give me an honest estimate of how long the build up in my joints takes to wash out.
+    - I've been under 5 for six months. How much longer until the crystals are all gone?
+    - How long does it take to dissolve gout crystals?
+    - I had gout for about 15 years before getting treated. Does that mean it'll take proportionally longer to clear my joints out?
+    - Is there a rule of thumb, like so many months of low uric acid for each year of buildup?
+    - The rheumatologist said two years to empty the tank and a forum said six months. What's a realistic timeline for the deposits?
+    - How will I know when the last of the urate has left my joints?
+    - If I hold my level at 4 rather than 5.5, how much sooner would the crystals be cleared?
+    - My DECT scan lit up green all over both feet. With a UA of 280 now, when could I expect a clean scan? I've been on febuxostat since the spring.
+    - Only had two attacks before I started allopurinol, so I'm hoping there isn't much in there. Could it all be dissolved within a few months? I'm at 5.0 now.
+    - Why does it take so long for crystals to melt when the blood level drops in a couple of weeks?
+    - A year at target today. Is it safe to assume I'm crystal free by now?
+    - Do the deposits in joints go in weeks, months or years?
+    - Has anyone had an ultrasound showing the double contour had disappeared, and how long into treatment was that?
+    - I'm 72 and wondering if I'll live long enough to see the back of these crystals. What's the typical time once levels are right? I've just got down to 310 on allopurinol.
+    - At what rate does urate dissolve out of a joint?
+    - Trying to work out when my gout crystals will be gone. Does the countdown start from the day I began the pills or from when I first got below 6? And how long is the countdown?
+    - My husband thinks one good blood test means his joints are clean. How long does that really take?
+    - Is there a way to estimate how much crystal I have left after 18 months on febuxostat at around 4.5?
+    - how long till old urate deposits are gone on allopurinol
+    - Would the crystals in a big joint like the knee take longer to clear than the ones in my toe?
+    - I'm trying to stay motivated with the daily tablets. Can you give me an idea of how long the debulking stage goes on? I've been under 5 since June and want these crystals out.
+    - Sitting at 5.8, only just under. Am I looking at a very slow dissolve at that level, like five years?
+    - Have there been studies where they rechecked joint fluid to see when the crystals vanished?
+    - Three years of good numbers. Could there still be crystals hiding in there?
+    - Once you're below saturation, what sort of wait is it until the joints are completely clear?
+    - I've been under 5 for six months now. Roughly how much longer until all the crystals are out of my joints?
+    - How long does it take to dissolve years of urate build up?
+    - Had untreated gout for 20 years before starting allo. Does that mean it'll take me much longer to clear than someone who caught it early?
+    - Is there any way to know when the crystals have all gone?
+    - I've read it takes a month of treatment for every year you had gout to empty the deposits. Is that rule of thumb anywhere near right?
+    - My brother and I started treatment in the same month, but he'd had gout for two years and I'd had it for twenty. Should I expect my deposits to take much longer to dissolve than his, and roughly how long?
+    - I'm a planner and I find the open endedness of this hard. Assuming I take the febuxostat every day and stay around 4, what's the range of time it takes for the urate stored in the body to be used up?
+    - Only ever had two attacks and started febuxostat straight away. Could I be crystal free within a year?
+    - When will I be rid of the crystals for good?
+    - DECT showed a fair amount of green in both feet. With urate now at 270, how long before a repeat scan would come back clean?
+    - A year on 300mg with every test on target. Is it safe to assume the old deposits have dissolved by now?
+    - What's the timeline for getting all the uric acid out of your tissues once you're on the right dose?
+    - My husband thinks that since his number is good after two months the gout has been washed out. How long does it really take for the stuff in the joints to go?
+    - The rheumatologist described it as emptying a bath with a teaspoon, which wasn't encouraging. My level is 300 on 400mg and I have no visible tophi. How many months or years does the emptying normally take?
+    - Doctor said I have a big urate burden to work through. How long does depleting that usually take on allopurinol?
+    - Do crystals in the big toe take longer to clear than in the knee? I'm 14 months in and wondering how far along I am.
+    - I had attacks for about twelve years before anybody put me on allopurinol, and I've now been at 5.0 or below since last March. I know the old crystals don't vanish overnight. What's a realistic estimate for when my joints will be clear?
+    - I'm sitting at 5.8, only just below the line. At that level will it take forever to clear the backlog?
+    - Has anyone been told they're fully decrystallised, and how long had you been on treatment by then?
+    - My blood results have been perfect for eighteen months and I'd like to think the job is done, but I gather the test doesn't show what's left in the joints. How long after reaching target are the crystals typically all gone?
+    - I'd like to set my expectations. Age 50, gout for eight years, no tophi, just reached target. When might the last of the deposits be gone?
+    - I'm trying to decide if it's worth pushing for a higher dose. If it takes, say, three years to dissolve everything at 5.8, would it be a lot quicker at 4.5, or does the clearing go at its own pace regardless?
+    - Two and a half years with good numbers and the ultrasound still shows some urate on the cartilage. Is it normal for it to be this slow?
+    - how long till crystals are gone on allopurinol
+    - Does the dissolving clock start from my first tablet or from when my level got under 360, and how long does it run?
+    - Can a scan show how many crystals I have left?
+    - How will I know when all the crystals are gone?
+    - I've had gout for decades, how long to clear the buildup?
+    - Will crystals ever dissolve without daily medicine?
+    - Does a blood test show how much deposit remains?
+    - How many years until my joints are crystal free?
+    - Would a level under 300 empty my joints sooner?
+    - Is there a way to measure progress on dissolving deposits?
+    - What did the study find about months needed to clear joint fluid?
+    - Been at goal for a year, are the crystals gone yet?
+    - Does long standing gout take longer to dissolve?
+    - What decides how quickly the stored crystals melt?
+    - Sir, my uric acid is now maintained at 5. I had gout for eight years. How much time will the old deposited crystals take to melt from my joints?
+    - How long until all the crystals leave my body?
+    - Does it take as many years to clear the crystals as it took to build them up?
+    - How long to dissolve everything?
+    - Had this for fifteen years before treating it. How long under 6 until the deposits are all gone?
+    - Now that I'm finally under target, is it months or years until the joints are actually clean?
+    - Is there any way of knowing when the last of the crystals are gone, and how long should it take?
+    - Will all the old deposits go eventually, or am I just expecting too much too soon?
+    - A year in, should my crystals be cleared by now?
+    - Is it realistic to get every last bit of urate out of my joints, and how long does it take?
+    - Am I rushing things hoping the buildup would be gone already?
+    - Do decades worth of crystals ever fully dissolve?
+    - Aren't the deposits supposed to melt away once you've been on allo long enough?
+    - I thought a year or two of allopurinol gets rid of the crystals?
+    - Won't the crystals eventually all be gone if I stay on the meds?
+    - Doesn't the buildup clear after a decent stretch on febuxostat?
+    - Surely after enough months of allo there's no crystals left?
+    - And at 4.8, about how many months until the crystals are gone?
+    - Any guess how quickly deposits clear if I stay around 300?
+    - Ballpark, what's the timeline for dissolving everything with UA in the low 5s?
+    - At my current number how long will the old stuff take to melt?
+    - Sitting at 0.28 now, when might I be crystal free?
+    - Would it make sense for my husband to keep his UA high on purpose so nothing dissolves before he's on allo?
+    - Should I eat steak and shellfish to stop the crystals melting until my prescription starts?
+    - Is it smarter for Dad to stay above the dissolving point for now, so he doesn't flare ahead of treatment?
+    - If dropping levels loosens crystals, ought I to deliberately hold mine up until I get the tablets?
+    - Daft idea maybe, but does keeping urate elevated with food avoid the shedding until he's ready for allopurinol?
+    - been under 5 since february and i get that leftover crystals cause the aches, but shouldnt they have gone by now?
+    - urate has been 270 for eight months, how can there still be deposits in there?
+    - i understand old crystals hurt even with good bloods. why do they take so long to go, its been half a year?
+    - seven months at 4.3 and apparently im still not clear, whats the holdup?
+    - level is great, pain isnt, everyone says its old buildup. how is it not dissolved after all this time?
+    - Or do I stay at 5.7 on my present dose and accept the crystals will take longer to go?
+    - Is it fine to clear the deposits slowly at 345 rather than push lower?
+    - Would the old urate shift much quicker at 4 than at 5.5, or shall I leave things be?
+    - Slow and steady on 200mg, or go harder to dissolve it all sooner?
+    - How much time am I adding to the clear out by hovering just below target?
+    - Blood's fine now but I bet the toe is still full of the stuff. How long to get rid of it?
+    - Level's been 4.8 for three months. Are the damn crystals gone yet?
+    - When does the joint finally empty out after your UA drops?
+    - Good numbers don't mean the deposits have left, do they? So when will they?
+    - How much longer do I have to carry these blasted needles around with urate this low?
+    - Is it better to crank up the allo and suffer now to get it all out quicker?
+    - Would a bigger dose purge the crystals faster, even if it hurts more meanwhile?
+    - Rip the plaster off with more allopurinol, or go slowly?
+    - I'd take a few bad months if it cleared me sooner. Does more mg speed things up?
+    - Should I just grit my teeth on a higher dose until the deposits are flushed?
+    - Ten months on allo, could there still be crystals breaking down?
+    - Would old deposits still be dissolving a year into treatment?
+    - Is half a year of febuxostat too long for stuff to still be melting away?
+    - Can urate still be clearing out of my joints after 14 months at target?
+    - Surely the crystals are gone by month nine, or are some still thawing?
+    - Could there be deposits in my fingers that just aren't dissolving?
+    - Might some crystals in my wrist be stubborn and not clearing with the rest?
+    - Can urate stay stuck in certain joints even though my level is low?
+    - Is it possible the stuff in my knuckles hasn't washed out yet?
+    - Do some pockets of crystal refuse to melt away?
+    - Been at 4.5 since the summer, but I was probably high for a decade before my first attack. Does that mean a longer clear out?
+    - Five months under target now. No idea how big my stockpile is. If it built up silently for years will it take years to go?
+    - I've read that the longer you had deposits the slower they melt. Mine could go way back, so what am I looking at?
+    - Numbers have been good for half a year, gout only began last winter, though who knows when the crystals did. How long to be rid of them?
+    - Is dissolving time tied to how many years they were accumulating? I'm at 270 at the moment
+    - Finally, can the crystals I've already got be removed, like rinsing the joint?
+    - Is there any method to break up existing deposits, or can a surgeon hose them out??
+    - How do you get rid of what's already sitting in the joints?
+    - One last thing, will the built up urate ever dissolve or does it need cleaning out physically?
+    - Can old crystals be melted away somehow, or syringed out?

@@ -1,0 +1,1153 @@
+- id: flare-triggers-posts
+  entryId: flare-triggers
+  messages:
+    - I never want to go through last week again, so what sorts of things set off a gout attack?
+    - Flare came out of nowhere this week and I can't think what I did. What are the usual culprits?
+    - I've had high uric acid for years and most days nothing happens, then suddenly one night it all kicks off. What is it that tips a quiet joint over into an attack on that particular day?
+    - I've got my diet pretty clean and still flare. What are the most common gout triggers besides food?
+    - I have gone over the whole of last week and there's nothing, no drink, no big meals, no knocks, plenty of water. Yet here I am with a swollen toe. Can an attack happen with no trigger at all?
+    - Why now? I was fine for months and then bang, gout on Tuesday.
+    - Last weekend I had a long drive, a late night, a big curry and not much water, and by Monday my toe was on fire. Which of those is the sort of thing that brings on a flare, or is it the combination?
+    - We have a new baby and I've had two flares in two months. Could lack of sleep bring on gout?
+    - What kinds of things should I be wary of that provoke flares?
+    - Everyone seems to have different triggers. Is there a list of the known ones?
+    - Just had my second attack and the two had nothing in common that I can see, one in winter after a party and one in June in a normal work week. What typically causes gout to flare up?
+    - What brings your gout on? Curious what others have found, as I'm still working mine out.
+    - Mine came the week we moved house and again when I changed jobs. Do sudden changes in routine trigger attacks?
+    - Is it always something you ate, or can other things start a flare?
+    - My husband wants to know what he did wrong to get this latest attack. He hadn't been drinking and we'd eaten normally. What else is known to spark one off, so we can think back?
+    - Can sitting still for hours or wearing tight shoes kick off a flare?
+    - If you had to name the number one trigger for gout attacks, what would it be?
+    - Is a trigger the same as the cause, or just the last straw?
+    - I'm putting together a checklist to go through each time I flare. So far I've got alcohol, seafood and not drinking enough. What other things are recognised as setting off attacks?
+    - Why did I wake up with gout today of all days? I've got a presentation this afternoon, I've been fine since February, and I can't think of a single thing I did differently.
+    - Can one big blowout meal be enough to start an attack, or does it take several things together?
+    - I work rotating night shifts and seem to flare at changeover. Is that sort of thing a trigger?
+    - It feels totally random to me. I can behave terribly on holiday and be fine, then get it after a quiet week at home. Is there any rhyme or reason to what precipitates a gout flare?
+    - I'm making a note for my partner so she can help me spot them. What are the top things that make gout flare up?
+    - The right one had been quiet for months, so what might have set off this sudden attack in my other foot?
+    - Are there any surprising or lesser known things that set gout off?
+    - I've been given a list of foods but the nurse said there are other triggers too and then we ran out of time. What are they?
+    - Could a deep tissue foot massage have set mine off? I'm trying to learn which kinds of thing can.
+    - Last weekend I had a long drive, a curry, two late nights and not much water, and now my toe's gone. Which of those is the likely culprit?
+    - I'd love to know what everybody's triggers are, as I'm new to this and don't know what to be wary of.
+    - Flare came out of nowhere this week and I can't think of anything I did differently. What sort of things should I be considering?
+    - Why now? Six quiet months and then this.
+    - How far back should I look for what provoked this attack, the night before or the whole week?
+    - Woke up with it again and I'm racking my brains over what I did wrong. What usually does it?
+    - Can lack of sleep bring on a flare?
+    - My uric acid is high all the time, so why do I get an attack on one particular Tuesday and not all the other days?
+    - My husband wants to blame a single prawn for his latest flare, and I think it's more complicated than that. Can someone explain what kinds of things bring on an attack, and how soon before it they'd have happened?
+    - Is it a rise in uric acid that starts an attack, or a drop, or any sudden change?
+    - My brother flares from beer and I can drink it fine but seem to go down after big family dinners. Do triggers differ that much between people?
+    - Does there always have to be a trigger or can gout just happen?
+    - I get that crystals sit in the joint for years doing nothing. What I don't get is what wakes them up. Is it something chemical, something physical, or a whole range of different things depending on the person?
+    - I'd been fine for fourteen months and haven't changed my food, drink or tablets, yet here I am with my foot on a cushion again. I know the uric acid is the background, but what makes it actually go off on a given day?
+    - Do several small things add up to set off a flare, or is it usually one big one?
+    - The doctor only warned me about beer and shellfish, but reading here people blame everything from long walks to bad sleep. As a newcomer I'd like a sensible list of what really can provoke a flare and what's folklore.
+    - Is overeating in general enough to start a flare, even if it isn't high purine stuff?
+    - I've had four attacks now and can't find anything they have in common. One was on holiday, one in a normal work week, one after flu and one at Christmas. What are the recognised things that set gout off?
+    - Are there any odd or little known gout triggers people have come across?
+    - In the three days before this attack I helped a friend move house, ate a big takeaway, slept badly and had a few ciders. I'd like to avoid a repeat but don't know which mattered. Are all of those possible triggers?
+    - I've an important month ahead and want to know all the usual suspects that bring on an attack.
+    - What's the difference between what causes gout and what triggers it?
+    - I gave blood on Monday and had gout by Wednesday. Is that a known trigger, and what others are there?
+    - Husband's attacks seem totally random to us. Is there a standard list of causes of flare ups we could check against?
+    - Can a hot shower set off gout?
+    - Could giving blood have brought on my attack?
+    - Does a bad night's sleep trigger flares?
+    - What are the most common things that set off an attack?
+    - Apart from food, what else can spark a flare?
+    - List everything known to provoke gout attacks
+    - I flared after donating plasma, is that a known trigger?
+    - Do surgery, heat and water pills all count as triggers?
+    - Could jet lag or late nights bring one on?
+    - What usually kicks off a bout?
+    - Can a cold shower provoke an attack?
+    - Which suspected triggers have no real evidence behind them?
+    - Hello, I am 47 and get attacks now and then without knowing why. What things commonly set off gout?
+    - What provokes a sudden gout attack?
+    - Sir, my uric acid is always around 8 but pain comes only two or three times a year. What makes the attack start on those particular days? I am 44.
+    - Doctor, I have had three attacks and want to know what typically brings them on, apart from food. I am 58 and do not drink.
+    - What are the most common things that kick off an attack? I want to know what to watch for
+    - What sets yours off?
+    - Weirdest trigger you've had
+    - Donated blood Monday and flared Wednesday. Could that be what did it?
+    - Apart from the obvious beer and steak, what else brings these on?
+    - I know food is only part of it. What non food things have kicked off attacks for you?
+    - Can a few nights of bad sleep set one off? New baby and suddenly I'm flaring
+    - what sets off a gout attack
+    - gout flare triggers
+    - why does gout suddenly flare
+    - things that bring on gout episodes
+    - reasons gout acts up
+    - things that irritate gout
+    - what exacerbates gout
+    - what stirs up gout
+    - gout aggravating factors
+    - Giving blood set off a flare?
+    - Gout after donating plasma?
+    - Can donating blood trigger gout?
+    - Flare two days after blood drive
+    - Platelet donation causing attacks?
+    - Why has it come for me again?
+    - What could have set it off this time?
+    - Any idea why I've got another one?
+    - How come it's flared up once more?
+    - What's brought this one on?
+    - Here's a thought, a hot bath opens the vessels in your feet and knocks some crystals free, then the immune system pounces. Plausible?
+    - My theory is that warm showers bring on attacks by boosting circulation to the toe. Crazy?
+    - Could washing in hot water shift deposits enough to start a flare? I often get one after
+    - Wondering if the temperature change stepping out of the shower is what sets mine off. Opinions..?
+    - What if the rush of blood from a soak loosens urate and triggers gout, has anyone considered that?
+- id: stress-as-trigger-posts
+  entryId: stress-as-trigger
+  messages:
+    - My doctor says it's all diet but I'm convinced worry is my main trigger. Is there any evidence for emotional causes of attacks?
+    - I'm an accountant and I get gout every January without fail, right at the tax deadline, even in years when I've stayed off the drink over Christmas. Is mental pressure an accepted trigger or am I seeing patterns that aren't there?
+    - I've been caring for my wife since her stroke while trying to hold down a job, and in those five months I've had three attacks, having gone four years without. My diet is if anything better. Can strain and worry cause flares?
+    - Would meditation or a less pressured job cut down my flares? They seem to follow the bad weeks.
+    - Exam season and my gout is back, related?
+    - Has anyone noticed they flare right after a stressful stretch ends, like the first day of a holiday?
+    - Lost my mum last month and have had two flares since the funeral after a year clear. Can grief do that?
+    - Both my attacks have landed in the week of a big work deadline, with no change in what I eat or drink. Is that just coincidence?
+    - Had a blazing row on Sunday and woke Monday with the toe throbbing. Could getting that worked up be enough?
+    - Both my attacks came in the middle of horrible weeks at work. Can stress alone bring on gout?
+    - I've gone back through my diary and my flares line up with an audit, my mother going into hospital and being made redundant, not with anything I ate or drank. Is it recognised that stress can set gout off?
+    - Buried my father on Tuesday and woke with gout on Thursday. I hadn't been drinking or eating differently. Could grief have done it?
+    - Going through a divorce and I've had three flares in four months after two quiet years. Is the emotional strain a likely factor?
+    - Has anyone noticed they get an attack right after a big deadline passes?
+    - My wife reckons my gout is more about my job than my diet. Is there any evidence that being under pressure triggers it?
+    - I'm caring for my wife full time and running on nerves, and my gout, which had been quiet for years, has come back twice since she became ill. My diet hasn't changed. Could the worry and strain be responsible?
+    - We're moving house, I'm barely sleeping and worried about money, and now the toe's grumbling. Connected?
+    - Would meditation or cutting my hours reduce my flares? They always seem to come when I'm wound up.
+    - Does being anxious raise your uric acid?
+    - Would daily meditation prevent my attacks?
+    - I flared the week of my dad's funeral, was it the stress?
+    - Is it my fault for getting so wound up before this attack?
+    - Can worrying and lying awake push my level up?
+    - Should I note work pressure when I log a flare?
+    - Will learning to relax cut down my gout?
+    - Every big deadline seems to end in an attack
+    - Could going through a divorce be setting off flares?
+    - Is it the stress itself or how I eat and drink when stressed?
+    - How do I avoid attacks when my job is always stressful?
+    - Can emotional upset bring on gout?
+    - Does burnout have anything to do with flares?
+    - Hello, both of my attacks came during very tense periods, one at my mother's funeral and one during an audit. Can mental stress bring on gout?
+    - Can tension and overwork cause a gout attack?
+    - Anyone notice they flare after a funeral, a house move, exams, that kind of thing?
+    - Going through a divorce and I've had three attacks with no diet change. Can nerves alone do it?
+    - Always seems to hit the week of a big deadline
+    - Lost my job on Monday and couldn't walk by Thursday. Does stress really raise uric acid?
+    - Could being really down and anxious have brought this on?
+    - Can mental health problems give you gout?
+    - My attacks began during a very low period. Is that the reason?
+    - Does emotional strain cause uric acid trouble?
+    - Is it possible grief and worry are behind my gout?
+    - stress and gout flare ups
+    - does being stressed raise uric acid
+    - work pressure causing gout
+    - emotional stress gout attack
+- id: injury-as-trigger-posts
+  entryId: injury-as-trigger
+  messages:
+    - I missed the bottom stair ten days ago and jarred my foot, nothing broken. It was improving, then on day four the big toe joint went red and hot and the doctor says it's now gout. Can an injury really start an attack?
+    - Is it possible that a twisted knee woke up my gout even though my level is 5.5 on allo?
+    - Knelt on a hard floor all day laying tiles and got gout in that knee for the first time. Is minor damage like that a trigger?
+    - Since fracturing my wrist I've had gout in it twice, never before. Is there a connection?
+    - Jammed my finger playing basketball and the doctor says it's now turned into gout. How does an injury become gout?
+    - Kicked a football awkwardly, flare next morning, coincidence?
+    - Dropped a tin on my foot last week. X-ray was clear but now it's red and hot exactly like my usual gout. Could the impact have shaken crystals loose?
+    - My son stood on my foot at the weekend and guess what I've got today. Has anyone else had an attack from something so small?
+    - Three of my five flares have followed some small knock, a shopping trolley into the ankle, a stubbed toe, a dog jumping on my foot. Food never seems to matter for me. Is physical trauma a known trigger for gout?
+    - Every time I roll my ankle, even slightly, it turns into a flare that lasts far longer than the sprain should. Why?
+    - I broke this toe 15 years ago and it's the only place I ever get attacks. Does gout go for old injuries?
+    - I do judo and my toes get bent and trodden on all the time. Since being diagnosed I've noticed a bad wrench is often followed by a flare two days later. Why would hurting the joint bring the gout out?
+    - Does trauma to a joint set off gout?
+    - I stubbed my toe on the bed frame on Monday and by Wednesday it was full blown gout. Can a knock really set it off?
+    - Can a sprain bring on a gout attack?
+    - Every time I twist my ankle even slightly I get a flare in it a day or two later. Why does a minor injury do that?
+    - Dropped a can on my foot and now I've got the familiar heat and throbbing. Is it possible the impact shook some crystals loose?
+    - I spent the weekend kneeling to lay tiles and now have gout in that knee. Does that kind of trauma to a joint count as a trigger? It was bruised and sore first, and the real flare came two days later.
+    - Has anyone had their first ever attack right after breaking a bone? Mine came two weeks after fracturing a metatarsal.
+    - New boots bruised my big toe joint and a flare followed. Can physical damage like that start one even when my diet's been perfect? I hadn't had any gout for over a year until I wore them.
+    - My gout always goes for the ankle I wrecked playing rugby, usually after I've jarred it. Are injured joints more prone to attacks? The last time was just from stepping off a curb awkwardly.
+    - Does banging a joint trigger gout? Just cracked my knee on the desk.
+    - Someone trod on my foot at a concert and three days later I'm on colchicine. The doctor says the two are linked, is that really so?
+    - I jammed my finger catching a ball and it turned into my first hand flare. How does an injury turn into gout? Until now I've only ever had it in my feet.
+    - Mum had a fall and bumped her wrist, the x-ray was fine, and now they say it has set off her gout. I didn't know that could happen. She hasn't had an attack for several years, and never in the arm.
+    - Just whacked my bad toe on a door. Am I now likely to get an attack from it?
+    - Can a knock shake crystals loose?
+    - Did stubbing my toe give me gout in the first place?
+    - Could tight boots have set off this flare?
+    - Does a long day of walking dislodge crystals?
+    - I twisted my ankle and two days later gout hit, connected?
+    - Can dropping something on your foot start an attack?
+    - Why do I flare whenever I bang a joint?
+    - Can ordinary movement knock crystals free?
+    - Could an old sprain cause gout all by itself?
+    - Kneeling on tiles all day, then a knee flare, coincidence?
+    - Does minor trauma really provoke attacks?
+    - After a bump brings on my usual flare, do I treat it the normal way?
+    - Might pressure from ski boots trigger my toe?
+    - Sir, I twisted my ankle ten days back and then got gout in the same place. Can a hurt bring on an attack?
+    - Can dropping something on my toe start gout?
+    - Hello, whenever I bang my foot or wear tight shoes for a day, gout follows within two days. I am 55. Can a small knock really do that?
+    - Rolled my ankle slightly and two days later full blown attack. Can a knock do that?
+    - Anyone else flare wherever they bang themselves? Dropped a can on my foot and here we are
+    - Kid stomped on my foot and it turned into a week long attack. Does trauma knock crystals loose?
+    - Old football injury ankle is always the one that flares. Does gout go for joints you've hurt?
+    - I was thinking maybe the new insoles shifted how my foot sits and knocked some crystals loose?
+    - Could bending the joint in an odd way dislodge crystals and be why it hurts?
+    - also wondered if having my foot manipulated at physio chipped bits of urate off and started the pain?
+    - Is it possible that walking differently is shaking the deposits free inside the joint?
+    - My theory is that kneeling awkwardly jarred the joint and the crystals broke away, does that happen?
+    - Can breaking a toe bring on gout?
+    - Never had it until I cracked a bone in my foot. Related?
+    - Is it common for gout to show up where you had an injury?
+    - First attack came right after a bad ankle sprain, did that start it?
+    - Could a stress fracture have kicked off my gout?
+    - Ever flared right after rolling your ankle?
+    - Kicked the bed frame and got gout two days later, anyone else?
+    - Can stubbing a toe kick off an attack?
+    - Do knocks and twists bring on flares for you guys?
+    - Has a minor injury turned into gout for anybody?
+- id: illness-as-trigger-posts
+  entryId: illness-as-trigger
+  messages:
+    - Can having the flu bring on a gout attack? I was just getting over it when my toe started.
+    - Got over Covid last week and now my toe has flared. Is that a known thing?
+    - I had a stomach bug for three days, couldn't keep much down, and just as I was getting back on my feet the gout hit my ankle. I hadn't had an attack for two years. Could the bug have set it off?
+    - I teach in a primary school so I pick up everything going, and three times this year a sniffle has been followed by a swollen toe. Why do I get gout every time I catch a cold?
+    - I've had an infected cut on my hand this week. Does fighting an infection make a flare more likely?
+    - Dad came down with gout while recovering from pneumonia. Are the two connected?
+    - Both of my attacks this year came about a week after being poorly, once with tonsillitis and once with a chest infection. My diet didn't change. Is there something about being ill that stirs up gout?
+    - Bad takeaway on Friday, sick all Saturday, gout by Monday. Could food poisoning have triggered this flare?
+    - I had a high temperature with a virus last week. It's gone now but my big toe is throbbing. Related?
+    - Can a UTI or a tooth infection set gout off? I've had both lately and flared after each.
+    - The kids have brought norovirus home and I'm next. Last time I was sick like that I ended up with a flare straight after. Is being unwell a recognised trigger, and can I do anything to head it off?
+    - Anyone else flare after being sick in bed for a few days?
+    - First ever gout attack came right after Covid. Could the virus have started it?
+    - I was in bed with a nasty virus for most of last week and now my ankle is grumbling in that familiar way. I took my allopurinol throughout. Does being ill stir up the uric acid and gout?
+    - I'm well controlled on allopurinol and hadn't flared in ages, then had a rotten bout of bronchitis and my knee went. Would the immune system being revved up be enough to do that?
+    - Is gout more likely when you're run down with a bug? Half the office has it and I'm starting to cough.
+    - Had shingles in March and my first gout attack straight afterwards. Could being ill have brought it on?
+    - Two days of diarrhoea and vomiting, then gout. Did one lead to the other?
+    - My wife says my attacks always follow a sinus infection, and looking at the calendar she may be right. I'd always blamed the wine. Can an ordinary infection really provoke gout?
+    - I ran a temperature for three days with a throat infection, better now. Should I expect a flare after a fever?
+    - As if the man flu wasn't enough, now I've got gout too. Does one cause the other?
+    - Can a viral infection wake up gout that's been dormant? Five clear years, then Covid, then this.
+    - I was laid up with RSV for ten days, hardly eating and sweating a lot at night. Now I'm better, but both feet have flared. Is it common to get an attack in the recovery from an illness?
+    - Is there a reason sickness and gout seem to come together for me?
+    - Dad went into hospital with pneumonia and came out with gout in both feet. Are the two connected?
+    - Does fighting an infection raise your chance of an attack?
+    - Got food poisoning in Mexico, terrible diarrhea, and three days later my first gout in two years. Coincidence?
+    - I'm coming down with something and dreading the gout that usually comes after. Is there anything I should do when I'm sick to head it off?
+    - Could a urine infection have triggered my flare? I hadn't had a drink or any red meat for weeks.
+    - My levels are good on allopurinol but I still flared right after a chest infection. Can illness override the medication like that?
+    - I had a high temperature with tonsillitis over a week ago, all better now, but then the knee started. Can a fever bring on gout afterwards?
+    - Is it the immune system being revved up by a bug that makes it go after the crystals?
+    - A tooth abscess and then gout in the same fortnight, can one lead to the other?
+    - Since having Covid in the spring I've had three attacks, when I used to get one a year. Might the infection have kicked it off?
+    - Why does gout always kick me when I'm already down with something else?
+    - I was in bed for five days with bronchitis, barely eating or drinking, and the gout arrived the day I got up. Is being unwell a known trigger?
+    - Do sinus infections and gout attacks go together for anyone else?
+    - My husband's only two flares have both come on the heels of a stomach flu. Should we expect one whenever he's poorly?
+    - Does being run down with a cough and cold make a flare more likely?
+    - First attack ever came while I was recovering from a kidney infection. Doctor says it's probably related. How would that work?
+    - The kids keep bringing bugs home from nursery and my gout has never been so active. Could catching all these be setting it off?
+    - I'd gone fourteen months without an attack, then caught Covid, and on about day eight when I was finally feeling human again my big toe went. I hadn't had a drink for weeks. Can a virus bring gout on?
+    - My husband had a nasty stomach bug at the weekend and couldn't keep anything down for two days. He's over that now but this morning he can't put weight on his ankle, same as his usual gout. Would the bug have triggered it?
+    - Looking back through my diary, three of my last four flares came within a week of a cold or a chest infection, and none after food. Is being ill a recognised trigger, and is there a way to guard against it?
+    - Mum was treated for a bad water infection last month and just as she was getting her strength back she had gout for the first time in years. The nurse said they often see that. Why would one follow the other?
+    - Flu is going round my office and the last time I had it I ended up with two weeks of gout afterwards. I'm on 200mg allopurinol now. If I do catch it, am I likely to flare again?
+    - I was laid up with a fever and sweats for several days with some virus, all cleared now, and then the knee flared. I can't tell whether it was the infection itself or getting dried out. Can either of those do it?
+    - I'm careful with everything and my level is around 6, so I was baffled by this attack until my wife pointed out I'd just had a week of strep throat. Is it plausible that being sick was enough to set it off?
+    - Can COVID set off a gout attack?
+    - I flared right after the flu, is that common?
+    - Could a stomach bug with vomiting bring on gout?
+    - Why do I get an attack every time I'm ill?
+    - What should I do about my gout pills on sick days?
+    - Had diarrhea last week and now my toe is going, related?
+    - Can a virus give you gout or only wake it up?
+    - How do I avoid a flare when I catch something?
+    - Does a chest infection make attacks more likely?
+    - Could food poisoning have triggered this flare?
+    - Should I drink more when I'm sick to keep gout away?
+    - Gout came on as I was getting over a bad cold
+    - Is there anything special for gout patients who catch the flu?
+    - Doctor, I had viral fever last month and soon after recovering got a gout attack. Can infection trigger it?
+    - Gout came right after a stomach bug. Any link?
+    - Sir, my father was in bed with pneumonia last month, and as he improved his gout flared in both feet. Does being ill bring it out?
+    - Flare right after COVID
+    - Got over a stomach bug and went straight into an attack. Does being ill bring it on?
+    - Why does every cold I get end with a gouty foot?
+    - Had the flu last week and now both feet are going. Is the immune system being revved up the cause?
+    - Food poisoning on Sunday, gout on Wednesday. Has anybody else had one lead to the other?
+    - Could having the flu have brought this flare on?
+    - Does catching a cold set off gout?
+    - Got an attack right after covid, is that a thing?
+    - Can a stomach bug lead to a flare up?
+    - Do viruses make gout more likely to strike?
+    - Had a small flare after a tummy bug and another following a cold. Is that expected this far into treatment?
+    - Eight months on tablets and I only get gout when I've been poorly. Normal?
+    - Both my recent mini attacks came on the back of being ill. Should that still happen on allo?
+    - Every time I'm under the weather my toe grumbles, even after half a year of meds. Why?
+    - Got norovirus then gout, then flu then gout again. Is it usual to flare like this while medicated?
+    - Does having a chest infection or a bug push up urate and set off gout?
+    - Could the flu I just had be why I'm flaring?
+    - Can being run down with a virus bring on an attack?
+    - Do colds, covid and the like raise UA?
+    - Is it common to get gout while your body's battling something else?
+    - Mainly I want to know if being so run down and poorly is what brought this flare on?
+    - I'd been ill for a week with my defences low, could that explain the gout?
+    - So did having a rotten cold and weak immunity cause the attack?
+    - Main thing is, does getting sick make you more likely to flare?
+    - Was it a coincidence that gout hit right when I was under the weather?
+    - Could blame the wedding booze, except I've drunk more than that loads of times with no trouble. The only new thing was the flu I had that week??
+    - I eat steak all the time and never flared, so I'm thinking it was the stomach bug that set it off?
+    - Maybe it was the beer but that's never done it before, whereas I'd just got over covid. Connected?
+    - Nothing different in my diet, but I was laid up with a chest infection right before. Can being ill do it?
+    - Everyone says it's the wine, yet years of wine did nothing and then one bad virus and bang, gout??
+- id: dehydration-as-trigger-posts
+  entryId: dehydration-as-trigger
+  messages:
+    - I spent Saturday laying a patio, barely drank anything, and woke Sunday with gout. Can being dried out do that on its own? I had no beer and only a sandwich.
+    - Can not drinking enough water cause an attack?
+    - I'm a teacher and avoid drinking all day because I can't leave the class for the toilet. Could that be behind my flares? I've had gout three times, always in term time.
+    - Both my attacks came the day after a long sauna session. Is it the fluid loss?
+    - I'm on allopurinol with decent numbers, so does getting dehydrated still matter for me?
+    - Has anyone noticed that their gout comes on when their pee has been dark for a day or two?
+    - My diet was perfect that week, and all I can point to is a twelve hour drive where I had one coffee and nothing else. Would that be enough to trigger it?
+    - Why does being low on fluids set off gout, does it concentrate the uric acid?
+    - I sweat buckets working in a kitchen and I flare after double shifts. Is dehydration the likely link?
+    - Is dehydration the real cause of my gout, or only the thing that tips it over?
+    - Mum hardly drinks, two cups of tea a day if we're lucky, and she keeps getting gout. Are the two related?
+    - Spent all day on a roof with hardly anything to drink and woke up with gout. Was it from getting dried out?
+    - I'm a lorry driver and deliberately don't drink much so I don't have to stop. Could that be why I keep flaring?
+    - My UA is 5.6 on allopurinol but I still got a flare after a long day when I forgot my water bottle. Does dehydration matter even on meds?
+    - Looking back, every one of my attacks followed a day when my pee was really dark. Is lack of fluid a common trigger?
+    - Had the bowel prep for a colonoscopy and got gout two days later. Would losing all that fluid do it?
+    - I work in a commercial kitchen and on busy shifts I can go eight hours sweating without stopping for a drink. My last two attacks both came the morning after a double. Is getting dehydrated enough to bring on gout by itself?
+    - I can eat steak and shrimp with no consequences, but whenever I let myself get really thirsty the toe starts up within a day or two. Is it possible that lack of water is my main trigger rather than food?
+    - Mum hardly drinks anything, maybe three cups of tea a day, and has had two bouts of gout this year. Might that be the reason?
+    - I had a long flight where I slept the whole way and drank next to nothing, no alcohol either, and my ankle flared the day after landing. I'm on 100mg allopurinol. Would being that dried out explain it?
+    - I think it's the dehydration from a night out rather than the drink itself that gets me. Does that theory hold up?
+    - Can getting dehydrated still cause a flare on allopurinol?
+    - I stay well hydrated and still get attacks, why?
+    - Could sweating all day without drinking have set this off?
+    - Will water alone prevent my flares?
+    - My water pill dries me out, should I stop it to avoid attacks?
+    - Is it the dehydration from alcohol that triggers gout?
+    - Barely drank anything yesterday and woke up flaring
+    - When does being low on fluids stop being a trigger?
+    - Should I log how little I drank before an attack?
+    - Why does being dried out bring on gout?
+    - Which situations make me most at risk of a dehydration flare?
+    - Long shifts with no water breaks, could that be my trigger?
+    - Can one day of not drinking enough do it?
+    - Doctor, I work on a construction site and sweat heavily, and often forget to drink. My gout comes after such days. Is lack of water the reason?
+    - Could drinking too little water have started this attack?
+    - Flare after a sweaty day
+    - Dehydration my main trigger?
+    - Spent all day sweating in the yard, barely drank, woke up limping. Is that all it takes?
+    - Looking back, every attack followed a day I forgot to drink. Can being dried out be the whole story?
+    - Can getting dried out still trigger you when you're on allo? Mine hit mid afternoon.
+    - Flared after a sweaty day outside, despite the tablets. Does not drinking enough still matter?
+    - Is hydration as important once you take allopurinol?
+    - On AP and barely had any water yesterday, now a twinge. Connected?
+    - Does being medicated protect you from dehydration attacks?
+    - I only ever flare when I don't drink enough. Would allo even help someone like me?
+    - Mine's set off by sweating at work, not food. Do the tablets fix that kind?
+    - If lack of water is my trigger, is medication any use?
+    - Attacks always follow getting dried out, and my UA's untreated. Will allopurinol stop them?
+    - Hot days without fluids get me every time. Does lowering uric acid take that away?
+- id: weather-as-trigger-posts
+  entryId: weather-as-trigger
+  messages:
+    - Does cold weather make gout worse? My feet dread January and I always seem to flare then.
+    - I only ever seem to flare in July and August. Is summer a bad time for gout?
+    - We've had a heatwave all week, 35 degrees, and I work outside. Now my toe's gone, though I haven't changed what I eat. Can hot weather by itself bring on an attack?
+    - I've started checking the weather app against my gout diary, and the last three attacks all came as a big low was moving in. Can changes in barometric pressure set off a flare?
+    - My gouty toe aches whenever rain is coming. Is that real or am I turning into my grandmother?
+    - Is gout seasonal? Mine has turned up every spring for four years running, around the first warm week.
+    - We're thinking about retiring from Minnesota to Arizona and I wonder what that would do to my gout. Is a hot dry climate better or worse for it than long cold winters?
+    - We're in Florida and the muggy months are my worst. Does humidity have any effect on gout attacks?
+    - First frost of the year and right on cue, a flare. Anyone else?
+    - I'm trying to pick the safest time of year for a walking holiday. Are attacks more common in winter or summer?
+    - Looking back through my diary, nearly every flare has been when the seasons change, October and April mostly. My doctor thinks it's coincidence. Is there any evidence that weather plays a part?
+    - Took the grandchildren sledging on Saturday and my feet were frozen for hours. By Sunday night the big toe was red and pounding. Could a day out in that weather have triggered my gout?
+    - Since moving to Singapore I get far more attacks. Is it the tropical heat?
+    - Do damp, chilly days bring on gout like they do other arthritis?
+    - My husband swears he can forecast a storm with his gout and that a sudden drop in temperature gives him an attack. I think it's the beer he has when he's stuck indoors. Does the weather matter?
+    - The forecast is for high nineties all next week. Should I take extra care with gout during hot spells?
+    - My GP said he sees a run of gout every year about now. Is there a season when flares peak?
+    - Sat in the sun all day at the cricket and woke with gout. Was it the heat?
+    - It's been freezing here for two weeks and I've had two flares in that time after a clear year. The house is cold as we're saving on heating. Could low temperatures be responsible?
+    - Does climate affect how often you get gout? I had far fewer attacks when I lived in Scotland.
+    - Monsoon season always seems to bring my gout back. Why would that be?
+    - Can going from a hot day into strong air conditioning trigger an attack?
+    - The monsoon always seems to bring my father's gout on. Is there any research on rainy seasons and attacks?
+    - There's a week of 38 degree heat and high humidity forecast, and the last time we had that I ended up on crutches. Was that likely the weather itself, and should people with gout be doing anything in particular?
+    - Had an attack after a day's skiing with numb toes. Can the cold itself trigger one?
+    - Moved from Scotland to Dubai and have had three attacks in six months, after one in five years. Could the climate be responsible?
+    - Looking back over my diary, nearly every flare has been in April or May. Is spring a known time for it?
+    - Big storm front came through last night and today my toe is throbbing. Has anyone tracked their flares against the forecast?
+    - Do the rest of you dread winter because of gout, or is that more an ordinary arthritis thing?
+    - Could sleeping with the air conditioning blowing on my feet be bringing on flares?
+    - Does anyone else get more gout in the summer?
+    - I seem to flare at the turn of the seasons, once around April and again in October, regular as the clocks changing. My doctor says he's heard that from other patients too. Is there a seasonal pattern to gout?
+    - Going back through my calendar, eight of my ten attacks have been between June and early September, and I don't think I drink more in summer. I work in a greenhouse. Is there a known link between hot weather and gout?
+    - Should I take extra care with my gout when it's going to be over 35 degrees?
+    - If crystals form more easily in the cold, why are my attacks all in hot weather?
+    - My attacks always seem to arrive with the first cold snap in November. Is there anything to that?
+    - Every time the weather changes suddenly my foot starts grumbling. My wife thinks it's in my head. Is it?
+    - I'm a roofer and July and August are my worst months for gout by far. Is it the temperature?
+    - We've had a heatwave all week and my toe has gone off despite being careful with food. Can hot weather do it?
+    - We moved to Minnesota two years ago and both winters I've had flares during the coldest weeks, after years of hardly any in Georgia. My allo dose hasn't changed. Could the cold climate be making my gout worse?
+    - I swear my gouty joints know when rain is coming. Does barometric pressure affect flares?
+    - Would keeping my feet warm in winter cut down attacks? I work outdoors and they're frozen most of the day.
+    - My grandmother used to forecast storms by her gouty foot and we all laughed, but now I have it myself I'd swear the toe aches when the pressure drops. Has anyone ever shown that weather changes affect gout?
+    - Spent all Saturday in the sun at the cricket, no alcohol, and flared Sunday. Is heat a trigger in its own right?
+    - Does cold weather bring on gout?
+    - Would wearing warm socks in winter prevent attacks?
+    - Should I move to a warmer climate for my gout?
+    - Is dry heat worse than humid heat for flares?
+    - I always flare in January, is it the temperature?
+    - Do chilly feet make crystals form?
+    - Are attacks more common during a heatwave?
+    - Does humidity make any difference to gout?
+    - Is there a gout season of the year?
+    - Did studies find more flares after cold days?
+    - Since moving to the desert I've had more attacks, why?
+    - Can rain or a change in the weather set it off?
+    - How do I protect myself from flares in summer?
+    - Sir, my father's gout troubles him mostly in winter and when he sleeps in AC. He is 65. Does cold climate increase the attacks?
+    - Why is my gout worse every summer?
+    - Moved to Arizona and I'm flaring twice as often. Could the climate be doing it?
+    - Worse in winter?
+    - Summer heat and attacks
+    - Swear my toe knows when a cold front is coming. Do the seasons matter?
+    - Can sleeping with cold feet set it off?
+    - Get one every October like clockwork when the temperature drops. Anybody else seasonal?
+    - Should I keep my feet warm in bed to avoid attacks?
+    - Does a cold bedroom make gout more likely, would bed socks help?
+    - Winter's coming, is it worth using an electric blanket so crystals don't form in my toes?
+    - Is it better for gout to have the room hot or chilly overnight?
+    - I sleep with the AC blasting on my bare feet, could the temperature be bringing on flares?
+    - I've had a run of flares since November, mostly after workouts. Could the freezing temperatures be involved?
+    - Foot's been acting up far more lately and it has been bitter outside. Connected?
+    - Three attacks this winter and none all summer, is the cold to blame?
+    - My usual walks have started to bring on toe pain ever since the weather turned. Does that matter?
+    - More gout than normal these past weeks, wondering if the damp chilly spell has something to do with it?
+    - Every year when it turns cold my bad toe starts niggling. My feet are always freezing too. Is the weather doing it?
+    - First frost and the old gout spot is aching again, same as last November. Coincidence?
+    - Do chilly months make gout joints play up?
+    - Twinges are back now it's winter. Could cold feet be behind it?
+    - I seem to get odd aches in that ankle whenever the temperature falls, anyone know why?
+    - They want to test my husband between flares but there's never a gap, every cold front sets him off again! Do many people react to weather like this?
+    - Dad can't get a clean UA reading because he's always flaring, and it tracks the rain and pressure changes. Is that usual?
+    - The specialist is waiting for a calm spell to adjust her dose, only each heatwave brings another attack. How typical is it for climate to matter so much?
+    - My partner's gout follows the forecast and this winter it's been nonstop. Are others this sensitive to temperature?
+    - Is it a known thing for damp or storms to keep someone in back to back flares? We can't even get bloods done
+    - Funny thing, my attacks nearly all land between October and February
+    - I've spotted that I flare every spring and hardly ever otherwise
+    - Anyway mine seems seasonal, always when the heat arrives
+    - Looking at my diary the gout comes as autumn turns cold, each year
+    - Is there a gout season? Mine clusters round the same few months
+- id: surgery-or-vaccine-as-trigger-posts
+  entryId: surgery-or-vaccine-as-trigger
+  messages:
+    - Got gout two days after my flu jab, is that a thing?
+    - I had a hernia repair last week and now my big toe has blown up. Can an operation bring on an attack?
+    - I'm due the second Shingrix dose, and after the first I had the worst flare in years. Was that likely to be the vaccine, and should I still go ahead?
+    - I had my pneumonia and flu shots together on Monday and by Wednesday my ankle was in a full flare, the first for a year. Can vaccinations set gout off, and does that mean I should avoid them?
+    - Having my gallbladder out next month. How likely am I to get gout while I'm recovering?
+    - Why do I get an attack every time I have a general anaesthetic?
+    - Dad came through his bypass well but on day four in hospital he developed gout in both feet. The nurses say they see it a lot. Why does surgery do that?
+    - I'm having a knee replacement in March and I've heard surgery often brings on an attack. How likely is it?
+    - Dad never had gout until he was recovering from his bypass. Could the anaesthetic or the op itself have triggered it?
+    - I'm due the flu and pneumonia jabs together next week, and last year I had an attack about 48 hours after my flu shot. I don't want to skip them at 70. Can vaccines really trigger gout and how likely is a repeat?
+    - Had my hernia repaired on Monday and by Thursday had the worst gout of my life. Is that common after an operation?
+    - Got gout after both my covid boosters and now I'm nervous about the next one. Is there a real link?
+    - I had my gallbladder out last week and on the third day, still in hospital, both feet flared worse than they ever have at home. The nurses said they see it all the time. Why would an operation bring on gout?
+    - Toe flared two days after my second Shingrix shot. Coincidence, or have others had the same?
+    - Should I skip the flu shot because of gout?
+    - Is the shingles vaccine more likely to cause a flare than others?
+    - I flared after my COVID booster, should I get the next one?
+    - Which jab is safest for someone with gout?
+    - Why did I get an attack four days after my hernia operation?
+    - How big is the flare risk from a vaccination?
+    - Can I plan ahead so my next shot doesn't set off gout?
+    - Is gout after surgery a common thing?
+    - Are vaccines still worth it if they can trigger attacks?
+    - How long after an operation am I at risk of flaring?
+    - Could Shingrix be behind this sore toe?
+    - Which flare medicine could I use if gout hits after my operation?
+    - Two days after the pneumonia jab my ankle flared, linked?
+    - Hi, my father had a hernia operation and on the fourth day his toe flared with gout. Does surgery cause this?
+    - Could my COVID booster have set off this attack?
+    - Doctor, I had my gallbladder removed a week ago and now have gout in my toe for the first time in years. No fever. Is it from the operation?
+    - Had my hernia fixed last week and now my toe has gone off. Is that common after an op?
+    - Got an attack two days after the booster. Coincidence?
+    - Due for the shingles jab and I've heard it can set off an attack. Should I skip it?
+    - Ankle is slightly easier today. Might my hip operation be what started these attacks, never had them before?
+    - Swelling is going down a bit. Is it possible the bypass surgery brought on gout?
+    - I had my appendix out last week and now gout for the first time ever, related?
+    - Toe's improving now. Can having a spinal fusion set off flares like this?
+    - Two bouts since my shoulder op and none before it. Did the procedure do this?
+- id: finding-triggers-posts
+  entryId: finding-triggers
+  messages:
+    - How can I tell a true personal gout trigger from something that was just a coincidence?
+    - I've kept a food diary for six months and can't see any pattern to my flares. Am I doing it wrong?
+    - Everyone seems to know their personal trigger and I haven't a clue about mine. Sometimes I eat badly and I'm fine, other times I'm careful and I flare. How do you pin it down?
+    - How far back should I look when trying to find the cause of a flare?
+    - Is it worth trying to track down the cause of each flare, and if so how do I go about it?
+    - Is there a test that shows which things trigger my gout?
+    - I had prawns before one attack, a long flight before another and nothing at all before the third. How many times does something have to line up before I can call it a trigger?
+    - What's the best way to spot patterns behind my flares?
+    - I'm driving myself mad analysing every meal after each attack. Is it even possible to find the culprit?
+    - Should I test a suspect food on purpose to see if I flare?
+    - Are triggers different for everyone, and how do I discover mine?
+    - My wife and I go over the whole previous week like detectives every time my foot goes, and we never agree on what did it. Is there a more systematic method?
+    - I've had five attacks in two years and have blamed something different each time, from tomatoes to new shoes. I'd like to stop guessing. What should I be looking at to find out what really sets mine off?
+    - My attacks seem totally random. How do I work out what's setting them off?
+    - Is keeping a food diary a good way to identify gout triggers?
+    - I've had five flares this year and can't find a single thing they have in common. Am I missing something or do some people not have a trigger? How would I go about finding out?
+    - Would an elimination diet help me pin down my personal triggers, adding things back one at a time?
+    - How many times does something have to come before an attack for me to call it a trigger rather than coincidence?
+    - Everyone seems to know theirs, shrimp or beer or whatever. How did you figure out yours?
+    - I'm driving myself mad going over everything I ate and did before each flare. Is there a more systematic way to do the detective work? I've had gout for two years.
+    - Is there a test that tells you which things trigger your gout?
+    - I suspect three different things but they always happen together on weekends. How can I tell which is the culprit?
+    - What should I be writing down after an attack to help spot a pattern in what brings them on?
+    - Should I deliberately try a suspect food to see if it gives me a flare?
+    - My wife keeps a spreadsheet of my meals, sleep and attacks and after a year we're none the wiser. Is hunting for triggers even worth it? The gout still turns up every few months.
+    - how to track down what caused my flare
+    - I can never work out what sets mine off, is that unusual?
+    - How many people have no known trigger?
+    - Should I cut out whatever I ate before each attack?
+    - This flare came out of nowhere, what did I miss?
+    - How do I tell a real trigger from coincidence?
+    - What should I look back on to figure out my trigger?
+    - I'm running out of foods to eliminate, how do I find the culprit?
+    - Why are my triggers different from my brother's?
+    - Is it possible that I simply don't have a trigger?
+    - How many times must something repeat before I blame it?
+    - What's a good method for spotting my personal pattern?
+    - Driving myself mad trying to identify the cause of each attack
+    - Is an elimination approach useful for pinning down triggers?
+    - Doctor, I cannot work out what brings on my gout. Sometimes I eat badly and nothing happens, other times it comes from nowhere. How can I identify my own culprit?
+    - Kept a food diary for six months and there's no pattern at all. Am I missing something?
+    - Mine seem totally random. How did you narrow down what does it for you?
+    - Is an elimination diet worth it to pin down which food is getting me?
+    - Everybody seems to know their one trigger food and I have no clue. Does everyone even have one?
+    - I ate the same things as always and this one came from nowhere. How do I work out what did it?
+    - How do I work out what sets mine off?
+    - 'Flare triggers: how to pin down yours?'
+    - What keeps bringing on my attacks?
+    - Can't figure out my personal gout triggers
+    - Which things are setting off my flare ups?
+    - My doctor may have a point that food is overblamed, but I'd like other views. Have any of you truly traced a flare to one particular thing you ate?
+    - Honestly, can anybody say for sure which meal caused their attack?
+    - I half agree with him. Is it actually possible to identify a specific food as your trigger or are we all guessing?
+    - Would welcome opinions, has anyone reliably linked their gout to a single dish?
+    - After that conversation I'm doubting my own trigger list. Can you really nail it down to something on your plate?
+    - People keep saying figure out what sets you off. How do I tell which foods do it?
+    - Need to pin down my own triggers, which meals stir it up and so on
+    - How did you work out what aggravates your gout?
+    - Best way to learn what foods bother me personally?
+    - Guess I should identify my trigger foods, where to begin?
+    - Are we all too obsessed with what set off each flare?
+    - Is hunting for a reason behind every attack a waste of time?
+    - Do gout people overthink triggers?
+    - Maybe we blame the last meal too readily?
+    - Is there any point playing detective after each bout?
+- id: preventing-flares-posts
+  entryId: preventing-flares
+  messages:
+    - I never want to go through that again. What can I do to stop another attack?
+    - I've just had ten days off work with my first really bad one, my boss wasn't impressed, and I'd do nearly anything not to have a repeat. How do you prevent gout flare ups?
+    - Three attacks in a year and I'm done just reacting to them. What actually works to keep them from happening in the first place? I'm 52 and only have naproxen for the gout.
+    - Is avoiding my triggers enough to ward off attacks, or is there something more reliable?
+    - I've a big year coming up with a wedding and a new job and can't be laid up. What gives me the best odds of staying flare free?
+    - What are the top things to do day to day so that gout doesn't strike?
+    - My husband has just recovered from a horrible bout. What should we be doing now to head off the next one?
+    - Is there any way of guaranteeing no more attacks?
+    - I drink water, skip the beer and still live in fear of the next flare. What else is there for prevention?
+    - Best strategy for cutting down the number of gout attacks I get?
+    - I know how to treat them by now, what I want to know is how to not get them.
+    - Just got over my second attack and never want a third. What can I do to stop it happening again?
+    - How do I keep gout attacks from happening?
+    - I know how to treat a flare but I'm tired of always reacting. What actually works to head them off in the first place?
+    - Is avoiding triggers enough to prevent attacks, or is there more to it? I dodge beer and shellfish and still get one every few months.
+    - Big year coming up with a wedding and lots of travel. What's the most reliable way to make sure I don't flare?
+    - I've had three attacks in eighteen months and each time the doctor treats it and sends me on my way with nothing said about the future. I'm pain free now and want to stay that way. What can I do so that there isn't a fourth?
+    - My husband gets gout every three or four months and it knocks the whole household sideways. What should he be doing to cut down the number of attacks?
+    - Is there anything I can do day to day to lower my chances of another episode? Not on any regular medication at the moment.
+    - I've got a long list of things that might set me off, beer, prawns, hot days, stress, and trying to avoid them all is exhausting and doesn't fully work. Is there a better way of preventing gout attacks than dodging triggers?
+    - I'm self employed and can't afford another week off with my foot. What's the best prevention strategy?
+    - My wife is due in four months and I can't be laid up with gout when the baby comes. I usually get a flare about twice a year and take nothing in between. How do I give myself the best chance of avoiding one?
+    - What's the most reliable way to stop attacks happening?
+    - What's the first step toward not getting these anymore?
+    - How can I cut down on attacks while waiting to start medicine?
+    - I get three a year, how do I prevent them?
+    - Is there something I can take daily so attacks don't happen?
+    - Should I book a uric acid test if I want to prevent flares?
+    - What can I change to head off future attacks?
+    - I never want another one of these, what should I do?
+    - Does prevention mean pills, lifestyle or both?
+    - Would reviewing my other medicines help ward off flares?
+    - Best tips for avoiding the next attack?
+    - How do I stop flares for good rather than just dodge them?
+    - Hello doctor, I just recovered from a horrible attack and never want another. I am 46, uric acid 8.3. What can I do so it does not come back?
+    - Sir, my father gets gout two or three times every year. Please tell precautions to avoid future attacks. He is 64.
+    - Hi, I am self employed and cannot afford to be off my feet again. What is the surest way to stop these episodes from happening?
+    - I am 55, female, with two attacks so far. Is there anything I can take or do ahead of time to ward them off?
+    - How to avoid recurrence of gout in future?
+    - What precautions will keep the uric acid pain from returning?
+    - Dear doctor, I have suffered two times this year and the pain was the worst of my life. I am 50, uric acid 8.6. At present I am fine. Please suggest so that it never repeats.
+    - Hello, my husband's gout always seems to ruin our vacations and family events. He is 57. What can he do all year round to keep the attacks away?
+    - Hello, I am 43 and dread another episode like the one I had in June. What measures should I follow to keep gout from striking again?
+    - What can I take to stop gout attacks from coming?
+    - Sir, my pain is over now, thank God. I am 48 with uric acid 8.1. Kindly tell what I should do so that this gout does not attack again.
+    - I've got a huge trip and a wedding this year. How do I make sure I stay attack free?
+    - Never again. How?
+    - That was the worst week of my life. What do I do so there isn't a next time?
+    - What has actually kept the attacks away for you?
+    - Besides drinking water, what do you do day to day to stop it from coming on?
+    - I can handle the pain, it's the not knowing when. How do I stop them from happening at all?
+    - What habits should I change to get fewer attacks?
+    - Which day to day things make the biggest difference in keeping flares away?
+    - Any views on what in people's lifestyles drives this and what's worth fixing first?
+    - Are there practical changes that lower the odds of another bout?
+    - What would you tell someone to do differently so gout comes less often?
+    - Thanks! What's your routine for keeping attacks away?
+    - Appreciate it. Anything you do so it doesn't flare?
+    - Cheers, how do you stop them happening in the first place?
+    - That helps! Any prevention tips?
+    - Good to know, and what do you do to ward off the next one?
+    - stop gout attacks
+    - how to keep from getting gout
+    - ways to stop gout happening
+    - put an end to gout flare ups
+    - I have suffered four times since January and cannot bear it again. Kindly tell me how to stop it returning.
+    - Got some tablets during my last episode but it keeps happening, twice in three months. What do you advise so I never get it again?
+    - The pain was the worst of my life and it has come back several times this year. Please help me prevent it.
+    - I do not want another attack, this was my third since summer. What should I be doing?
+    - Purchased medicine from the chemist last time it struck. Attacks are repeating and I want them to end. Any suggestion.
+- id: between-flares-posts
+  entryId: between-flares
+  messages:
+    - I get about two years between attacks and I've always assumed the joint goes back to being healthy in that time, like after a sprain. Is that right, or do the deposits stay and keep growing while I feel well?
+    - My one and only attack was fourteen months ago and since then I've run a half marathon and felt nothing at all in that toe. The doctor still talks as though I have gout. If there are no symptoms, in what sense do I have it?
+    - Does the uric acid go back to normal once the flare is over and then rise again before the next one?
+    - The flare cleared up completely with a week of naproxen and the follow up appointment feels like a waste of everyone's time now. Is there anything still wrong with me once the attack is over, or is it finished until the next one?
+    - Form asks whether I currently have gout. Last attack was 18 months ago and I take nothing. Do I tick yes?
+    - Is there still inflammation in the joint between flares even if I can't feel it?
+    - My husband only thinks about gout for the one week a year he's in pain and says the rest of the time he's cured. His level is around 9. Is the disease really inactive in between or is it quietly carrying on?
+    - The rheumatologist did an ultrasound on a day when I had no pain whatsoever and showed me a line of crystals on the cartilage. I was shocked. Is it normal for them to be sitting there between attacks without my feeling anything?
+    - How can one steak bring on an attack overnight if the joint was healthy the day before? Or was it not really healthy?
+    - Doc wants to see me about my gout but the attack finished weeks ago and there's nothing to show him. Isn't it over?
+    - If the crystals are still sitting there after a flare, why doesn't it hurt?
+    - I feel a fraud calling myself a gout sufferer when I've been fine since last Easter. Does the disease carry on regardless?
+    - Should I be doing anything about my gout while it's not bothering me, or just enjoy the peace?
+    - Do I have gout all the time or only when it hurts?
+    - It's hard to take this seriously when I feel 100 percent for months at a time. What's happening under the surface?
+    - Is gout a thing you catch now and then like a cold, or a permanent condition with quiet spells?
+    - I always pictured a flare as the crystals arriving and the recovery as them leaving, but someone here said they're there the whole time. If that's so, what is going on in my foot during the months when it feels perfectly fine?
+    - Long gaps between my flares, three or four years. Does the joint clear itself out in that time?
+    - Is gout doing harm silently in the quiet periods?
+    - What is the in between stage of gout called and what goes on during it?
+    - If they scanned my foot today, when it feels fine, would they still see urate?
+    - Do new crystals have to form for each attack or is it the same old ones flaring up again?
+    - Where do the crystals go when an attack ends?
+    - A friend said no pain doesn't mean no gout. What did he mean?
+    - What does intercritical mean? It's on my rheumatology letter.
+    - The naproxen cleared it in four days and I'm back running. Am I right to think that's the end of it until I do something stupid again?
+    - No pain for two years without any meds, though my UA is still 8.5. Has it gone dormant or gone away?
+    - Since my last flare in the spring I've eaten carefully and had no trouble, so I'd like to believe the uric acid has drained out of the toe. Does a long quiet spell tell you anything about whether the gout is still there?
+    - Does a pain free stretch mean my diet has dissolved the crystals, or could they all still be in there?
+    - I'd assumed an attack was the body getting rid of the crystals, so afterwards you start with a clean slate. Is that wrong?
+    - When the swelling goes down has the uric acid left the joint?
+    - When I'm not having an attack, is the gout actually gone or is it just hiding?
+    - Do the crystals go away when the flare ends?
+    - I feel 100% normal for months at a time. Is anything harmful going on in the joint during those stretches?
+    - What is intercritical gout? It's written on my clinic letter and I've got no symptoms at the moment.
+    - I had one attack two years ago and nothing since. Do I still have gout, or did I just have it that one time?
+    - If the crystals are still sitting in my toe, why doesn't it hurt all the time? What's happening in the quiet periods? I've been completely comfortable for seven months since my last flare.
+    - My husband says he only has gout about two weeks a year and the rest of the time he's cured. Is that how it works? He won't see the doctor because by the time there's an appointment he feels fine.
+    - Does each attack come from new crystals forming or from the same old ones that stayed there since the last one?
+    - A form asks if I currently have gout. I haven't flared since last March, so is the honest answer yes or no? I don't take anything for it and have no symptoms at all these days.
+    - Is gout still active when there's no pain?
+    - I assumed the attack was my body clearing out the uric acid, so once it's over the joint is clean again. Have I got that wrong? My last one finished a month ago and the toe feels as good as new.
+    - Are deposits still building up while I'm symptom free? My UA is 8.2 but I've felt fine for nine months.
+    - The doctor wants to talk about treatment even though my foot is perfectly fine now. Why treat something that isn't there at the moment? My last gout attack was in the summer and I've felt normal since.
+    - Would an ultrasound show crystals in my toe right now, months after the last attack, or do they disappear in between?
+    - Is gout something you have all the time or only during episodes? I'm trying to understand if it's like asthma or like a cold.
+    - What's going on in my joints in the gap from one flare to the next?
+    - I've heard people call it dormant or sleeping gout when they aren't flaring. Is the disease really paused or still progressing silently?
+    - It's been 18 months since my last bout and I'd started to think I was rid of it, but my GP says it never left. What does she mean?
+    - Can I relax and forget about gout in the good spells, or is it still doing its thing underneath?
+    - Where do the crystals go after an attack settles down?
+    - I'm wondering if no symptoms means no crystals. The toe looks and moves exactly like the other one now.
+    - Once the swelling and pain have completely gone, is the joint back to how it was before I ever had gout?
+    - How can a flare come back so quickly after one bad weekend if the last one had fully cleared? Was something left in there? I'd had six weeks of feeling perfectly normal and assumed the gout had gone.
+    - My attacks are about three years apart. In the years between, am I a gout patient or a healthy person?
+    - Does the pain stopping mean the uric acid problem has resolved itself for now?
+    - Someone said the quiet time is the most important time to deal with gout. Why would that be when nothing hurts?
+    - Is there still low level inflammation between attacks even if I can't feel a thing?
+    - Does gout ever really leave between episodes? I feel completely normal now.
+    - I only think about it when it hurts, and then forget for a year. My daughter, who's a nurse, says it's there the whole time. Is she right? She keeps on at me about my gout even when I'm feeling perfectly well.
+    - Colchicine ended the attack and I feel fine, so has it got rid of the gout until next time or is the cause still in the joint? It's been three weeks with no symptoms and I'm back at the gym.
+    - Symptom free for six months without meds. Are the needles still in my foot?
+    - Is there still inflammation when my joint feels fine?
+    - Do the crystals stay after naproxen has ended the attack?
+    - What does the term intercritical gout mean?
+    - Is anything going on in my toe during the pain free months?
+    - What should I be doing in the quiet time between attacks?
+    - Can the next flare come from the same old crystals?
+    - Is gout silently active when I have no symptoms?
+    - When the pain goes, has the gout gone too?
+    - Is the gap between attacks a good time to get tested?
+    - Can harm be happening between flares without my feeling it?
+    - Does low level inflammation carry on after an attack?
+    - I feel totally normal between bouts, do I still have the disease?
+    - Where do the crystals go when a flare ends?
+    - Sir, my pain has gone totally and I am walking normally since three months. Does it mean that gout has left, or is it still there inside the joint?
+    - If the crystals are there all the time, why doesn't it hurt all the time?
+    - No pain means no gout, right?
+    - Are the crystals still sitting in there when I feel totally fine?
+    - Is anything bad going on during the months in between attacks?
+    - It's been quiet for eight months, so is it gone or is it lurking?
+    - When the pain stops, does that mean the crystals have gone?
+    - Hello, something I've never understood. After an attack ends is the urate still sitting in the joint or has it melted?
+    - If crystals cause the agony, where do they go when my foot feels fine again?
+    - I assumed a flare finishing meant my body had cleared the deposits. Is that wrong?
+    - Toe's back to normal now, so are the needles dissolved or just lying quiet?
+    - Can't work out if I've got years of deposits sitting there waiting, or if this was a one off from a month of overdoing it that won't recur if I behave.
+    - Was my attack only down to that crazy holiday, so I'm fine now, or are the crystals still in there regardless?
+    - Part of me hopes it was simply a perfect storm of beer and dehydration and that's the end of it. Or do I have gout permanently even when it's quiet?
+    - Either the buildup is long standing and I'm stuck with it, or I just spiked my level that one week. Which is it?
+    - If I never go on a binge like that again, does the problem go away or is it lurking in the joint anyway?
+    - So if I'm not getting attacks, no harm is being done?
+    - Basically no pain means no problem, right?
+    - Can I assume everything's fine while the gout stays quiet?
+    - Put another way, is anything bad going on in the joints when you feel normal?
+    - As long as it isn't flaring I can stop worrying about it?
+    - Did the pills only hide it, so the gout never actually left?
+    - Maybe the anti inflammatories just covered up the pain and the problem's been sitting there all along?
+    - So when I felt better on the medication, was the gout still underneath?
+    - Is it possible the treatment calmed the swelling without fixing anything?
+    - Wondering if I was never really over it and the tablets were only keeping a lid on things?
+    - Are you meant to feel totally normal in the gaps between flares, or do most people have a background ache? And could three years of bad living really lay down that much already?
+    - My toe is never quite 100% from one attack to the next. Should the quiet spells be completely pain free? I've only had high UA a short while.
+    - Is it usual to have a faint soreness even when not flaring, or does it vanish entirely for you lot? Hard to believe I built up crystals so fast.
+    - What's going on in the joint in between bouts, should there be no symptoms at all? Mine murmurs away and I only let myself go during lockdown.
+    - Books say there's nothing to feel between episodes but I get a mild throb most days. Is gout still active then, even this early on?
+    - Can gout still niggle in the so called intercritical stage, or should I feel nothing until the next one?
+    - When you're between attacks is it really zero symptoms? Or is a slight steady ache part of the deal?
+    - So in the off periods does it keep simmering? I assumed the joint went fully back to normal.
+    - Do the rest of you feel something in the joint even during the quiet months, or is that meant to be symptom free?
+    - Is the interval from one flare to the next truly silent for most people, or is there always a bit of discomfort?
+    - If the flare ending means the crystals are gone, how can one night out bring it straight back?
+    - I don't get how I can be totally fine, so presumably clear, then have a new attack a week later. Do they regrow that fast?
+    - When the pain stops, has the uric acid left the joint or is it still sat there?
+    - Doesn't each attack use up the crystals? Then why does a single meal restart it?
+    - Thought I was back to a clean slate after a bout. Is the gout still in there when nothing hurts?
+    - Confused here?? Does each flare come from new crystals or the ones that were already there?
+    - So did the crystals from last time never leave, or have fresh ones grown???
+    - Don't follow. After an attack do they vanish and then re-form for the next?
+    - Is it the old batch causing this one or a brand new lot??
+    - Help me understand, are my first flare's crystals still sitting in the joint?
+- id: untreated-gout-posts
+  entryId: untreated-gout
+  messages:
+    - I'm not one for doctors or pills, so what happens if I just ignore my gout?
+    - If I never go on medication, what will my gout look like in twenty years?
+    - My husband refuses to see anyone about his gout and just limps through three or four attacks a year. He says it always goes away so it can't be doing any harm. What's he risking by leaving it?
+    - Does gout get worse over time if you do nothing, or can it stay at the same level forever?
+    - I saw a diagram in the waiting room with four phases, ending in a picture of some very lumpy hands. I've had three attacks and no treatment so far. What stages does gout go through when it isn't treated?
+    - Is it dangerous to leave gout untreated for years? My brother has and he won't be told.
+    - I'm 35, UA around 9, a couple of flares a year that I can live with. Be straight with me, if I carry on as I am without any treatment, where does this end up?
+    - I need something to scare me into action, so what's the worst case if gout is neglected?
+    - Will it burn itself out eventually without treatment or keep progressing? I'm hoping to outlast it.
+    - I've had gout for ten years and never done anything about it. What might that have led to?
+    - My uncle never treated his and ended up with twisted hands and barely able to walk. Is that what happens to everyone who lets gout run its course, or was he unlucky?
+    - My dad is 61 and has decided he'd rather put up with the attacks than take anything. It's his choice, but I'd like him to make it knowing the facts. What are the long term consequences of not treating gout?
+    - What would happen if I put off dealing with this for another few years?
+    - So far it's only ever been the one toe. Can uncontrolled gout spread to more joints as time goes on?
+    - I've no health cover so I've been toughing out the attacks and nothing else. They're manageable for now. What complications should I know about if it stays unmanaged?
+    - Is there any real downside to letting gout be, apart from the pain?
+    - What happens in the long run if I just ignore my gout?
+    - I get a couple of attacks a year and put up with them. If I carry on like this with no treatment, where will I be in ten or twenty years?
+    - My brother has had gout since his thirties and refuses to see anyone about it. What is he risking?
+    - Does gout always get worse if you leave it, or can it stay at one flare now and then forever?
+    - What are the stages gout goes through when nothing is done about the uric acid?
+    - I've turned down allopurinol twice. Give it to me straight, what am I in for?
+    - Saw some horrifying photos of hands with advanced gout. Is that where everybody ends up without medication?
+    - Is there any real harm in never treating it, apart from the pain?
+    - I went twelve years with no doctor and only ibuprofen. What might have been going on inside all that time?
+    - I had my first attack at 40 and my second at 43, I've never taken anything for the uric acid, and I'm wondering how long I can coast. How quickly does untreated gout progress?
+    - UA is about 9 and I've decided to live with it. What complications should I expect down the line?
+    - My dad says his father had gout all his life, never took anything and was fine. Is leaving it alone really so bad? Dad's level is over 9 and he won't go back.
+    - If I don't do anything, will it spread to more joints and come more often?
+    - My partner has had five attacks, threw away the prescription and says it's his body, so I'd like to know what we're facing in the years ahead. Consequences of not treating gout
+    - I need something to show my husband about what years of neglecting gout does, because he thinks it's only a sore toe now and then. He's 49 and takes nothing.
+    - Could gout burn itself out with age if I never go on tablets, or does it only go one way?
+    - How fast does gout progress if I do nothing?
+    - Does everyone end up with advanced gout?
+    - I've ignored it for fifteen years, is it too late to treat?
+    - What does late stage gout look like?
+    - What happens over the years if I only ever treat the attacks?
+    - Which stage of gout am I in?
+    - Will it definitely get worse without medication?
+    - How long before untreated gout turns chronic?
+    - My dad refuses any treatment, where does that lead?
+    - What's the natural course of the disease left alone?
+    - Can you predict how quickly mine will advance?
+    - What comes after the stage with occasional flares?
+    - Hello, my father has had gout for 20 years and refuses all treatment. He just waits it out. What will happen to him eventually?
+    - Doctor, if I do not take any medicine for my gout, what complications can develop over the years? I am 40.
+    - What are the later stages of neglected gout?
+    - Sir, my brother has had gout for six years and does nothing except lie down when it pains. He is 44. If he continues like this, what will be the outcome?
+    - What happens if I ignore my gout for years?
+    - Been white knuckling it for years with no doctor. What am I risking by carrying on like this?
+    - Ten years of no treatment, what am I heading for?
+    - What are the stages, and how bad does it get if you never go on anything?
+    - My old man has had it for decades and refuses any meds. What's going to happen to him?
+    - Does it progress?
+    - If I keep just suffering through and never treat the cause, does it end up in every joint?
+    - stages of gout
+    - 4 phases of gout explained
+    - what is the last stage of gout?
+    - gout progression early to advanced
+    - My flares are pretty mild so far. If I skip the daily meds will they get nastier over time?
+    - Does each attack tend to be worse than the last when you're unmedicated?
+    - Naproxen handles mine fine for now. Will that change if I never go on allopurinol?
+    - Only get small ones twice a year. Does it escalate without treatment?
+    - Curious if gout always progresses or can stay this manageable without allo.
+- id: joint-damage-posts
+  entryId: joint-damage
+  messages:
+    - My big toe doesn't bend like it used to after all these attacks. Is that permanent?
+    - Does every flare do a bit of damage to the joint?
+    - X-ray shows punched out erosions at the base of my toe. Will the bone grow back if I get my uric acid down? I've just started allopurinol after eight years of attacks.
+    - Can gout destroy cartilage? The orthopedic surgeon says my knee looks twenty years older than I am.
+    - I've only had three attacks, all in the same ankle. Could that already have done lasting harm?
+    - My finger has gone crooked where I keep getting gout. Is there any chance it'll straighten with treatment?
+    - Is the joint being eaten away even between attacks, when it doesn't hurt?
+    - The podiatrist says gout has wrecked the joint and is talking about fusing it. Does it really get that bad?
+    - How would I know whether gout has damaged my foot or it's only inflamed?
+    - There's a crunching, grinding feeling in the toe that I never had before the gout. Has something worn away in there?
+    - The foot doctor showed me a notch in the bone on my x-ray and said years of attacks had done it, and I was too shaken to ask. Is gout damage reversible?
+    - I left it untreated for ten years and I'm now on allopurinol with good levels. Will that stop the joints deteriorating further, or is it too late? My gout was mainly in the feet.
+    - Can repeated gout lead to needing a knee replacement?
+    - The joint is permanently bigger than the one on the other foot, hard and bony, even though I haven't flared in a year. Has gout changed its shape for good?
+    - I'm 35 and a keen climber, and what scares me is losing the use of my joints. How likely is permanent damage from gout? I've had three attacks, one in a finger.
+    - What does "erosive changes consistent with gout" mean on my radiology report?
+    - Has anyone got their range of motion back in a joint that gout had stiffened up?
+    - Does gout cause osteoarthritis later on in the joints it has hit?
+    - My wrist has lost a lot of its grip and movement since a run of attacks last year. The doctor mentioned joint destruction. Can gout do that so fast?
+    - how many attacks before gout ruins a joint
+    - If I treat each flare quickly with colchicine, does that protect the bone or does the damage happen regardless?
+    - The MRI found holes in the bones of my midfoot and I'm in shock. I thought gout was just painful, not destructive.
+    - Dad's toes are all deformed from decades of gout and he can barely walk. Can anything be recovered at this point?
+    - I always thought they just sat there and hurt, but my scan report talks about loss of bone next to the gout deposits in my toe. Can crystals wear down bone?
+    - I'm wondering if the long attack I had in the spring, nearly six weeks, will have left scarring inside the joint.
+    - My rheumatologist says there's joint space narrowing from the gout. Is that going to keep getting worse?
+    - Will I end up crippled by this? My uncle's gout left him with feet that don't fit into shoes.
+    - I can no longer go up on tiptoe on my gout side. Is that a sign that the joint has been harmed for good? It's been eight months since the last attack.
+    - Do mild attacks damage joints too, or only the severe ones?
+    - The surgeon said he found my ankle cartilage coated in white and badly pitted. Does cartilage heal once the urate is gone?
+    - Is it possible to have bone erosion from gout without having had many flares?
+    - I want to know if my joints can ever go back to how they were before gout, or if some of this stiffness is here to stay. It's mainly both big toes.
+    - It took six years for anyone to diagnose me, during which I had attack after attack in both feet. Now I'm treated I keep wondering what those years cost me. How do I find out whether my joints have been permanently affected?
+    - Doctor says there are early gouty changes on the X-ray. Does that mean irreversible, and will it keep progressing?
+    - If I treat each flare quickly with colchicine, does that prevent permanent harm to the joint?
+    - Does every attack do a bit of harm to the cartilage?
+    - Do the crystals physically scratch the joint like sandpaper?
+    - I tend to tough out my flares without any medicine, about two a year, and my wife says each one is wearing away the joint. Is she right that I'm doing permanent harm, even though it seems to go back to normal?
+    - Could the years I spent with untreated high urate be why my midfoot has collapsed and turned arthritic?
+    - I've been told I may need the toe joint replaced or fused because of arthritis caused by old gout. I haven't had a flare in ages. Can gout really leave a joint so worn that it needs surgery years afterwards?
+    - Levels have been perfect for three years but the toe's still rigid and aches on long walks. Is that just the damage that was already done?
+    - I've had perhaps twenty attacks in the same big toe over fifteen years and only ever took painkillers. It now barely bends and aches in the cold. Has the gout ruined the joint for good, or might it loosen up with treatment?
+    - Surgeon is talking about fusing my big toe because gout has eaten the joint. Does it really get that bad?
+    - Has anyone's follow up scan shown their erosions healing?
+    - Can gout lead to osteoarthritis in the same joint later on?
+    - My right knee has had five bad attacks and now it won't fully straighten and gives way on stairs, even with my urate at 300 for the past year. Is this lasting damage from the gout or could it still be inflammation?
+    - I'm a carpenter and the gout has started in my knuckles. My uncle ended up with twisted hands he couldn't work with. How long does it take for gout to deform joints like that, and can it be prevented?
+    - What kind of long term harm does gout do to cartilage and bone?
+    - Dad's fingers are bent and he can't make a fist after decades of gout. Is that permanent, and is it going to happen to me?
+    - MRI shows bone erosion though I've had very few attacks. Can gout chew at the bone without much pain?
+    - How would I know if my joints have been damaged by gout? They feel ok mostly, just stiffer than they were.
+    - My knee crunches and grinds now after repeated attacks in it. Have the crystals worn it away?
+    - The surgeon who looked inside my ankle said it was like a snow globe and the cartilage was badly pitted. I'd had no idea gout could do that. How much of that kind of damage is permanent?
+    - I had one really long attack, about seven weeks. Could a single flare like that leave the joint scarred?
+    - Will allopurinol stop further joint destruction or even reverse some of it?
+    - My X-ray shows two small erosions and some narrowing, which upset me as I'm only 42 and thought gout was just pain that came and went. I've started allopurinol. Can the bone repair itself, or is stopping it worsening the best I can hope for?
+    - Will I get the full range of movement back in my wrist or has the gout ruined it?
+    - Is it the attacks that destroy the joint or the deposits sitting there in between?
+    - I've only had three flares, each about a week. Is that enough to have damaged anything yet?
+    - X-ray shows erosions in my big toe after ten years of attacks. Will the bone grow back if I get my uric acid down?
+    - I play guitar and have had two attacks in a finger. How worried should I be about losing use of that joint long term?
+    - The radiologist wrote punched out lesions with overhanging edges. That sounds horrible. What has the gout done to my foot?
+    - How many years of gout does it take before the joints are harmed for good?
+    - I'm 36 and worried about needing an ankle replacement one day since that's where I keep flaring. Is that a realistic fear?
+    - X-ray shows erosions in my big toe joint after years of on and off gout. Will the bone grow back if I get my uric acid down?
+    - Does every attack do permanent harm to the joint?
+    - I've had maybe ten flares in the same toe and now it hardly bends even when I'm well. Have I wrecked it for good?
+    - I've just seen the X-ray of my foot and there's a chunk missing from the bone next to the big toe, which the doctor says is from gout. I'm shocked, as I only get a couple of attacks a year. Is that permanent, and will it get worse?
+    - The report says punched out lesions with overhanging edges at the first MTP. What does that mean for my foot in the long run?
+    - I only get one attack a year and it clears completely. Could it be quietly damaging the cartilage in between all the same?
+    - My finger has gone crooked at the end joint where I get gout. Is that deformity reversible?
+    - Will I end up needing a knee replacement because of gout?
+    - I put off treatment for twelve years and I'm kicking myself. How do I find out how much harm has been done to my joints?
+    - I'm a keen runner and have had three attacks in my left big toe. It seems to bend a little less after each one. Am I accumulating lasting damage each time, and is there a scan that would show how much?
+    - The surgeon is talking about fusing my big toe because gout has destroyed the joint. Is there any chance medication could still save it?
+    - My father's knuckles have become knobbly and two of his fingers no longer straighten after decades of badly managed gout. I've started getting attacks in my hand at 45. What are the chances of the same deformity happening to me, and can it be prevented?
+    - Ankle grinds and clicks ever since a run of bad flares last year. UA is good now on allo. Is that lasting wear from the crystals?
+    - After about fifteen flares in the same ankle over the years it's now stiff all the time and I can't squat or walk downhill properly. My level is finally controlled. Is there any chance of the joint recovering, or is the harm done?
+    - My grandfather's hands were twisted and useless from gout. I'm 38 and just diagnosed. Is that where my joints are headed?
+    - Does allopurinol stop joint erosion from getting worse, and can it repair what's there?
+    - I ride out attacks without taking anything. Am I harming the joint by letting the inflammation run?
+    - Big toe joint is visibly bigger than the other one and has been for two years, hard like bone. Has gout changed its shape forever?
+    - Could a single really severe flare be enough to damage a joint?
+    - Podiatrist says I've lost most of the joint space and blames the gout. I'm only 49. Will it keep deteriorating?
+    - Has anyone got their range of motion back in a joint that gout had stiffened for years?
+    - MRI of my wrist shows bone erosion and I've only had three attacks there. How can it have done so much so quickly?
+    - The orthopaedic surgeon says my knee is bone on bone and that years of crystals probably contributed. I'd assumed it was from football. Can gout really wear out a joint to the point of needing it replaced?
+    - I'm a guitarist and have started getting it in my fingers. My biggest fear is losing the use of them permanently. How real is that risk?
+    - How can I tell whether the pain I have left is irreversible damage or something treatment can still fix? It's been the same for over a year.
+    - I've always thought of gout as a painful nuisance that goes away and leaves no trace, so I never bothered with daily tablets. Someone has told me it can destroy the joint over time. Is that true even when it feels fine between attacks?
+    - Husband's foot has changed shape after years of attacks and he walks on the side of it now. Can anything be done about joints that are already damaged?
+    - Do the crystals scratch and wear the cartilage like sand, even when there's no flare?
+    - I've been told I have gouty erosions in both feet and have started on febuxostat. What I couldn't get a straight answer on is whether the bone can fill back in once the crystals are gone, or if the best I can hope for is no worse.
+    - My last attack went on for five weeks before I got proper treatment, and I'm worried that such a long spell of inflammation has done something permanent to the joint. How long does gout have to go on before it causes erosion?
+    - Is it true gout can leave holes in your bones?
+    - My knee has never been as strong or as straight since the gout got into it three years ago. I'm wondering if it has done structural damage.
+    - Can bone erosions from gout heal?
+    - My X-ray shows erosions, will allopurinol repair them?
+    - My big toe won't bend anymore, is that permanent?
+    - Does gout eat away at bone?
+    - Can lowering uric acid stop further damage to the joint?
+    - Has gout given me osteoarthritis in my toe?
+    - How do they tell how much of my joint can recover?
+    - Will the stiffness improve with treatment or is it ruined?
+    - Can damage build up even though I treat every flare?
+    - My finger has gone crooked from years of gout, can it be reversed?
+    - What does erosive change mean on my foot report?
+    - Do I need a scan to see if gout has harmed the joint?
+    - Is the wear from gout fixable?
+    - Sir, after many attacks my big toe has become stiff and crooked. X-ray shows erosions. I am 57. Can the joint recover?
+    - Hi, I am 44 and afraid of becoming crippled. Does each attack permanently destroy some of the bone?
+    - Is deformity from gout reversible?
+    - Doctor, I am 61 with twenty years of gout. My ankle hardly moves now and the MRI mentions bone erosion and cartilage loss. Will lowering the uric acid repair it?
+    - Hello, after years of gout my finger is bent and will not straighten. I am 69. Is this permanent harm, or can treatment bring movement back?
+    - How many attacks can a joint take before it's permanently messed up?
+    - Scan says the gout has been eating into the bone. Can that be stopped from getting worse?
+    - Permanent damage already?
+    - X-ray shows erosions
+    - They found little punched out holes in my toe bone. Will that fill back in on allo?
+    - Is every attack chewing up the joint a bit more?
+    - Toe has been rigid for years after all those flares. Am I looking at a fusion?
+    - I let it go for eight years before doing anything. Have I wrecked my feet for good?
+    - Can a single really long attack do lasting harm to the cartilage?
+    - Is the damage reversible?
+    - My big toe is crooked and knobbly after years of attacks. Can it ever go back to how it was?
+    - After how many flares is a joint ruined for good?
+    - I've had five attacks in the same toe, is it likely to be eroded already?
+    - How many years of gout before it starts eating the bone?
+    - Can just a couple of bad flare ups do lasting harm to my ankle?
+    - At what point does the damage from attacks become irreversible?
+    - Once my urate is down, will this stiff ankle recover fully?
+    - Can allo undo what gout has done to my toe?
+    - Is my wrist ever going to be like it was, if I stick with the meds?
+    - Does the joint heal after you get treated or am I stuck with it like this?
+    - Any chance of getting my old knee back with proper gout medication?
+    - Might all those flares over the years have wrecked my toe?
+    - Is it possible my ankle is simply worn out from repeated bouts?
+    - After a dozen attacks in one knee could it be permanently messed up?
+    - Maybe this isn't a flare and gout has eaten into the bone?
+    - Have I done lasting harm to the joint by having so many episodes?
+    - In what way do the crystals actually destroy a joint over time?
+    - What is it about gout that wears the bone away?
+    - How do you end up with permanent harm from something that comes and goes?
+    - What's going on inside the toe that leads to erosion years later?
+    - Why does gout ruin joints in the long run?
+    - My big toe still hurts months on. Is that active gout or has the joint been ruined, and if it's ruined is that forever?
+    - How do I tell whether this leftover ache is crystals or erosion? If erosion, can it ever heal?
+    - Wondering if the stiffness in my ankle is wear from old attacks and not gout any more. Am I stuck like this for good?
+    - X-ray mentions damage at the toe joint. Is that why it never stops aching and will it always?
+    - If the bone's been harmed, does the pain stay for life, or could it still just be the gout hanging on?
+    - You mentioned your flares used to linger for six weeks or more, so you'd know better than me. Does being inflamed that long do real harm?
+    - Could you expand on what you said earlier? I've had a swollen toe since March and wonder whether ongoing inflammation leads to problems.
+    - As someone who's had drawn out attacks, do you think months of low level swelling damages the joint?
+    - Not sure I understood your warning about letting it smoulder. What actually goes wrong if the inflammation carries on?
+    - I recall a post of yours about after pains lasting ages. Is prolonged inflammation dangerous for the joint or just annoying?
+    - Wait, can a single flare wreck the joint permanently?
+    - So my toe could be ruined forever after just this once?
+    - Does every attack leave lasting damage?
+    - Am I going to be lame for good from one bout of gout?
+    - Is it true even the first flare eats into the bone?
+    - Hardly hurts now I'm on allo but the toe is still rigid. Will flexibility return as the deposits clear?
+    - Does a stiff gouty joint free up once urate has been low for a while?
+    - A year of treatment and my finger still barely bends. Is that permanent damage or crystals that'll go?
+    - The attacks have stopped, though I can't push off that foot properly. Any hope of more movement in time?
+    - Will getting my UA down give me back the bend in my toe?
+    - If the pills only hide the pain, aren't my joints still being chewed up while I stroll around feeling fine?
+    - Colchicine and naproxen keep me mobile, but is damage going on underneath regardless?
+    - My worry with masking every flare is that the erosion carries on silently. Does it?
+    - Say you keep the pain at zero with anti inflammatories. Who says the bone isn't being destroyed anyway?
+    - Does feeling ok on painkillers mean the joint is ok, or could it be getting wrecked?
+    - What scares me is that my toes may never feel right again. Will they?
+    - After so many attacks in the same ankle, can it ever get back to how it was?
+    - Do feet recover fully from years of gout or is this me now?
+    - I just want to know if I'll walk like I used to one day.
+    - Is the change in my foot reversible?
+    - 2. What evidence is there that years of high urate quietly wrecks your joints?
+    - How do we actually know crystals are eating away at joints in people who don't treat it?
+    - Is it proven that untreated gout harms joints that have never even flared?
+    - Convince me that leaving UA high for a decade really causes permanent damage?
+    - a) Can it be shown that deposits erode the bone over time, or is it just theory?
+    - Have all those flares wrecked my toe, and can anything be done?
+    - Might this be wear from years of attacks rather than active gout? How's that fixed?
+    - Is it possible the ankle is permanently harmed now? What are the options if it is?
+    - After so many bouts could the bone be eroded, and is that treatable?
+    - What do they do for a joint that gout has ruined?
+    - Anybody's big toe gone rigid where they get their gout?
+    - Podiatrist says hallux limitus in my gout toe, is that common?
+    - Who else can't bend the toe that flares any more?
+    - Bone spur and stiffness in the same joint as my attacks, anyone?
+    - Do others have a permanently stiff first MTP from gout ?
+    - Yeah specialists cost a fortune. My X-ray did show some erosion at the big toe, would that be from all the flares?
+    - Can't stretch to a private consult right now. Imaging found wear in the ankle, is that gout's doing?
+    - True, it's pricey. The radiologist noted bone loss round the joint, maybe years of attacks?
+    - All I've had is films showing the joint is chewed up. Could repeated gout cause that?
+    - They said my foot xray has degenerative changes and pitting, I'm guessing from so many bouts?
+- id: flares-more-frequent-posts
+  entryId: flares-more-frequent
+  messages:
+    - My gout has been coming round more and more and I'm not sure whether to put it down to bad luck or get it looked into.
+    - Three attacks in three months, why all of a sudden?
+    - Does more frequent gout mean my kidneys are getting worse or my uric acid has gone up?
+    - It used to take a real blowout to set me off and now it seems anything will, nearly monthly. Why am I so much more sensitive?
+    - I thought I had it under control by avoiding beer, and for five years that worked with only the rare flare. Suddenly I've had three since Easter while being just as careful. Why would they start coming so often now?
+    - Are clusters of attacks a sign the crystals have built up a lot? I've never had so many in a row.
+    - Does each attack make the next one more likely?
+    - Could treating each attack with colchicine be making them come back sooner? They're definitely closer together than they were.
+    - Sixth flare this year and it's only August. Last year I had two. Is something else going on with me?
+    - I'm now flaring about every three weeks and getting through prednisone like sweets. Why has it escalated so much this year?
+    - What would make previously rare gout turn into a regular event?
+    - First attack 2018, second 2021, third last spring, and now two since summer. I can see the pattern and I don't like it. Why does it accelerate?
+    - Is it normal for flares to come more often as you get older?
+    - I've barely had three good weeks in a row since the autumn, when previously I'd go a year or more between bouts. I'm 63 and my weight is the same. Does gout naturally pick up pace, or should I suspect something new?
+    - My husband used to blame a particular binge for each flare, but now they come every month or two whatever he does, and they take longer to clear. He only has colchicine for when it hits. What's making them so much more frequent?
+    - Barely get over one before the next starts these days. It was never like this in my forties. What's going on?
+    - I used to go years between bouts and now I'm lucky to get two months. Have I hit some tipping point?
+    - Since retiring I've been getting gout far more regularly. Is there a reason it ramps up like this?
+    - For about ten years I had one attack every other winter and could live with it. Last year there were three and this year I've had four by July, all without changing anything. I take no regular medicine. Why is it snowballing?
+    - It was always just the left toe once in a blue moon. Now it's oftener and the ankle has joined in. Is that the natural course?
+    - I've had four since January after only three in the previous decade. Diet's the same, weight's the same, not on any daily meds. Is this just what it does?
+    - Looking at my pharmacy record I filled naproxen once in 2021, twice in 2022 and six times last year, which rather shocked me. The attacks have crept closer together without my noticing. What does that say about where my gout is heading?
+    - The gaps are getting shorter and each attack hangs around longer. Does that mean it's progressing?
+    - I used to get one attack a year and now it's every six weeks. Why is it speeding up?
+    - Why are my gout attacks getting closer together?
+    - Four flares since January, when I'd only had three in the previous ten years. Not on any daily meds and nothing has changed in my diet. What's happening?
+    - The gaps between bouts keep shrinking and each one takes longer to clear. Is my gout progressing?
+    - Is it normal for gout to come more often as you get older?
+    - I've managed with naproxen for years but lately I barely get over one before the next arrives a few weeks later. Has something changed in my body?
+    - Since turning 60 and going on new blood pressure pills my flares have doubled. What would explain having so many more?
+    - This year I've had six attacks compared with two last year, even though I drink less now. Why would it be ramping up?
+    - First gap was three years, then one year, then five months, now eight weeks. What's driving that pattern?
+    - Has anyone else's gout suddenly gone from once in a blue moon to all the time?
+    - I'm refilling my colchicine far more often than I used to. What makes flares pick up in frequency like this?
+    - Attacks are more frequent and now in the ankle as well as the toe, is that the crystals building up?
+    - Mum had gout maybe twice in her seventies and has now had it five times since Easter. Why so often all of a sudden?
+    - What does it mean when flares start clustering?
+    - I've never taken anything preventive and it was fine for a decade, but the last twelve months have been one attack after another. Why now so many?
+    - Looking at my log, I'm averaging a flare every 40 days, down from every 120 last year. What should I take from that?
+    - For the first eight years I got gout about once every eighteen months and hardly gave it a thought. In the past year I've had five attacks. I only ever take naproxen when it happens. Why has it picked up so much?
+    - I used to be able to name the cause of every flare, a wedding or a holiday, but now they turn up every month or so whatever I do. I'm not on any daily tablets. What has changed to make them so frequent?
+    - My wife has started marking my attacks on the calendar and the gaps have gone from six months to three months to about five weeks. I'd been telling myself it was no worse. What does that trend mean?
+    - I'm 58, the same weight I've always been and drinking less than ever, and yet I'm getting gout three times as often as I did at 50. Is this just what the condition does over time if you leave it?
+    - Dad used to have one bad toe each winter. This year it's been the toe, the ankle twice and the knee, and it's only August. He did have his heart pills changed in the spring. Why would he be getting so many more?
+    - I've noticed my attacks are not only coming round quicker but hanging about longer, so the good spells in between are getting really short. I've never had anything except painkillers for it. Is the gout moving to a new stage?
+    - I went through my pharmacy records and found I've needed flare medicine seven times in the last twelve months, compared with twice the year before. That shocked me. What makes gout attacks start coming more often like that?
+    - Used to be once a year, now it's monthly, why?
+    - Why are attacks closer together even though I eat better?
+    - I finish one flare and another starts, what's going on?
+    - Could my new water pill be why I'm flaring more often?
+    - Colchicine stops each attack but they keep returning faster
+    - Four attacks since spring, what should my doctor check?
+    - Why are the gaps between my flares shrinking?
+    - Back to back attacks lately, is my gout getting worse?
+    - They're lasting longer and coming sooner, what changed?
+    - Should I bring my log in now that flares have picked up?
+    - What explains a sudden run of attacks this year?
+    - I'm getting hit every few weeks now and never used to
+    - Does more frequent flaring mean crystals are piling up?
+    - Dear doctor, earlier I used to get gout once a year, but this year already five times. I am 51 and take only painkillers. Why is it happening again and again?
+    - Sir, my husband gets attack almost every month now. As soon as one finishes, next one starts. Uric acid 9.2. Please suggest.
+    - Hi, I am 60. For twenty years gout was a rare nuisance, and lately the gaps are getting shorter and the bouts longer. What has changed?
+    - Hello, I have had three episodes in ten weeks although I have not changed anything. Age 43, no regular medicine. What should I do?
+    - Why am I getting back to back gout attacks lately?
+    - My gout keeps recurring every few weeks now, please help.
+    - Doctor, I am 48. In 2022 I had one attack, in 2023 three, and this year I have lost count. I take diclofenac each time. Uric acid 9.5. Please tell what is happening.
+    - Hello, my dad barely gets two good weeks between bouts of gout these days. He is 70 and not on anything daily. Is it progressing?
+    - Sir, gout pain is coming repeatedly, nearly every twenty days, even though I am careful in food. I am tired of this. What is the solution?
+    - Sir, previously the gap between my attacks was one or two years and now it is hardly six weeks. I am 56, no daily tablet. Is my disease increasing?
+    - Fourth gout attack in three months. What is wrong?
+    - Doctor, my husband used to get gout only at Christmas and now it is every other month and in more joints. He is 59. Why the change?
+    - Third one in two months
+    - Had one, got a week's break, and now it's back in the same joint. Why so soon?
+    - Back to back attacks
+    - Used to be once a year and now it's every six weeks. Why is it speeding up?
+    - Barely got over one and here comes another. They never used to be this close
+    - Four attacks since June after years of hardly any, and each lasts longer. What's changed?
+    - Sorry for the essay. Anyone had attacks back to back like this, and what stopped them?
+    - That's three flares in five weeks. Has this happened to you and how did you break the cycle?
+    - Long story short, I barely recover before the next one starts. What worked for others?
+    - Used to be yearly and now they're a fortnight apart. Anybody been there?
+    - Anyway, is it common for flare ups to come in clusters and what can be done?
+    - New attack right after the last one ended?? ugh
+    - Only had three good days and it's back :(
+    - Two flares in one week?
+    - Just recovered and flaring again already?
+    - Back to back gout attacks, why
+    - Put up with the odd bout for two decades, but since last winter they have gone to a whole different level, one after another. I did have a hernia repair around then.
+    - I used to get a twinge every couple of years and shrug it off. This past year it has turned into a monster and hardly lets up, ever since I came off my bike.
+    - Gout has been an occasional visitor since my forties. Now at 68 it seems to have moved in permanently, five big ones in nine months.
+    - After 15 years of mild on and off episodes things have really escalated lately, bigger and closer together. Only change is I was laid up with my back for a while.
+    - Managed fine for ages with maybe one attack a year, then this year all hell broke loose and they're coming thick and fast.
+    - How is it back already when the last one only cleared on Friday??
+    - I had TWO good days and now another attack, why??
+    - Literally just recovered and it's flaring again, what gives?
+    - Why would a new bout start right on the heels of the old one?
+    - Back to back flares, how does that even happen??
+    - why does my gout keep coming back
+    - reason for repeated gout flares
+    - frequent gout attacks cause
+    - why do i get gout over and over
+    - gout every month why
+    - Now on my third flare since Christmas. Any advice?
+    - Here I am again, another attack only six weeks after the last. Thoughts?
+    - That's two bouts in one summer, what should I be doing?
+    - Second time this quarter that my toe has gone. Ideas welcome.
+    - Flaring again right now, had one just last month too. What do you suggest?
+    - Small flares keep coming every ten days or so. Is there some hidden food I'm missing?
+    - Since my first bout I've had one after another, none severe. What am I eating that does it?
+    - Why do I get a mini attack nearly every week when I'm so careful with purines?
+    - Four flares in six weeks. Could one of my "safe" foods be the culprit?
+    - It keeps returning again and again and I can't find the trigger in my diet.
+    - gout again and again why
+    - reason for repeated gout attacks
+    - How come I get flare after flare?
+    - constant recurring gout cause
+    - Sorry for the essay. Basically, do others get attacks back to back like this?
+    - Anyway, three flares in seven weeks, has that happened to any of you?
+    - Long story short, is it usual for one bout to follow another with hardly a break?
+    - To get to the point, anybody had them coming every couple of weeks?
+    - All that to ask, who else has flare ups bunching up one after the next?

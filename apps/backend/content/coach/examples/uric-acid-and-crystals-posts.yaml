@@ -1,0 +1,1188 @@
+- id: what-is-uric-acid-posts
+  entryId: what-is-uric-acid
+  messages:
+    - Everyone keeps talking about my uric acid but what actually is it?
+    - Where does uric acid come from and does everybody have it?
+    - Is uric acid literally an acid burning my joints? That's what it feels like.
+    - Does uric acid serve any purpose in the body or is it purely waste?
+    - I was diagnosed yesterday and nodded along, but I don't really know what this urate stuff is or how the body normally gets rid of it. Could you give me the basics?
+    - Is uric acid something that's in food or something I make myself?
+    - Going by the name I assumed it was only in urine, so what's it doing in my blood and my toe?
+    - My blood test says high uric acid and I don't even know what that is. Where does it come from?
+    - What exactly is uric acid, in simple terms?
+    - Does everybody have uric acid in their blood or only people with gout? I assumed it was something that shouldn't be there at all. Mine has just come back high and I don't really know what the stuff is.
+    - Is uric acid an actual acid, like stomach acid, and is it something we eat or something the body makes?
+    - Does uric acid serve any purpose or is it purely a waste product? Just diagnosed and trying to learn the basics.
+    - The doctor kept talking about my uric acid and I was too embarrassed to ask what it is. Is it to do with urine? He says it's the reason for my sore toe, that's all I took in.
+    - How does the body normally produce uric acid and get rid of it?
+    - I need to explain to my elderly dad what this uric acid stuff is that they keep testing him for. How would you put it? He has gout, but he left school at 14 and medical words go over his head.
+    - Does everybody have uric acid in their blood?
+    - Where does uric acid come from and where does it go?
+    - How does the body normally get rid of urate?
+    - Explain uric acid like I know nothing about it
+    - What is this uric acid stuff and can you feel it?
+    - What do the kidneys have to do with uric acid?
+    - Is urate something the body makes itself?
+    - When does normal uric acid turn into a problem?
+    - What exactly is the substance they measure for gout?
+    - Does uric acid leave in your pee?
+    - I keep hearing about uric acid, what is it and how does it relate to stones?
+    - Give me the basics on urate please
+    - Doctor, everybody is talking about uric acid and mine is to be tested. What is it actually and why is it in our blood?
+    - Uric acid, explain like I'm five
+    - Where does this acid come from and why do we even have it?
+    - Is uric acid just a waste product or does the body use it for something?
+    - what does uric acid mean
+    - urate explained
+    - uric acid in the body what is it
+- id: urate-versus-uric-acid-posts
+  entryId: urate-versus-uric-acid
+  messages:
+    - My results say serum urate but I asked for uric acid. Did they do the right test?
+    - Is urate just the British word for uric acid?
+    - I see people writing UA, SUA and sUA. Are these all the same number?
+    - The rheumatologist talks about urate and my GP talks about uric acid, and I've been too embarrassed to ask if they mean different things.
+    - Reading research papers about my gout, I keep coming across sUA, SU and serum urate, sometimes all in one article along with uric acid. Is there a technical distinction I need to understand or can I treat them as interchangeable?
+    - Old lab reported uric acid 0.45 and the new one reports plasma urate 0.41. Can I compare them directly or are they separate substances?
+    - I asked the doctor to check my uric acid for gout, and the result that has appeared online is labelled serum urate. I don't want to ring and make a fuss if it's just another name. Is it?
+    - The app asks for my uric acid reading but my printout only has a line called urate. Do I enter that?
+    - Is urate the crystals and uric acid the stuff in the blood, or have I got that wrong?
+    - Does a serum urate test measure something extra compared with a plain uric acid test?
+    - My husband's clinic letter says his urate is 0.48 and that he needs urate lowering treatment. We've only ever heard gout blamed on uric acid. Is this an additional problem or the one we already knew about?
+    - Why do the guidelines say urate lowering when everybody else says lowering uric acid?
+    - Ordering a private blood test and one company lists urate, the other uric acid, at different prices. Is there any difference?
+    - I've moved from the States to England, and my old records all say uric acid while the surgery here keeps talking about my urate. I know the units are different, but is it the same substance and the same test?
+    - My notes have S-Urat 452 from a hospital in Sweden. Is that what my doctor at home would call uric acid?
+    - My results say serum urate but everything I read talks about uric acid. Did they run the wrong test?
+    - Is urate just another word for uric acid?
+    - What's the difference between SUA and UA? People here seem to use both and I'm not sure if they're separate numbers.
+    - The UK lab reported urate and my old US lab reported uric acid. Are they measuring the same substance?
+    - I asked for a uric acid test and the form says plasma urate. Should I go back and get it changed?
+    - Rheumatologist says urate, GP says uric acid, and the leaflet says both. Is there any distinction that matters to me as a patient?
+    - What does SUA stand for on my gout bloodwork?
+    - I'm wondering if urate means the crystals and uric acid means what's in the blood, or if the words are interchangeable.
+    - The app wants my uric acid reading but my printout only has a line labeled S-Urate. Is that the one to enter?
+    - Is urate lowering the same as uric acid lowering or are those two different treatments?
+    - Can your urate be high while your uric acid is normal? I've been told one thing by the nurse and another by the doctor. I assumed they were the same test but now I'm not so sure.
+    - Why do research papers always say serum urate instead of uric acid?
+    - Does serum uric acid mean something different from blood uric acid? My two reports are worded differently.
+    - I can't find uric acid anywhere on my results, only something called urate at 0.47. Is that it?
+    - Are monosodium urate, urate and uric acid all the same stuff as far as my blood test is concerned?
+    - Are urate crystals different from uric acid crystals?
+    - My report says serum urate, is that the gout test?
+    - What does SUA stand for on my results?
+    - One lab says urate and the other uric acid, can I compare them?
+    - Is UA on my blood work the same as urate?
+    - Why does my doctor say urate when the app says uric acid?
+    - The fluid report mentions urate crystals, is that the same thing as uric acid?
+    - Do I log my serum urate as uric acid?
+    - Is there any difference between the two terms urate and uric acid?
+    - Does serum urate count what's stored in the joints?
+    - Is urate just the British name for it?
+    - I asked for uric acid but the form says urate, wrong test?
+    - Are plasma urate and blood uric acid interchangeable?
+    - My report says serum urate. Is that uric acid?
+    - Serum urate vs uric acid
+    - What does SUA stand for, and is it the same as the UA you all talk about?
+    - My report doesn't list uric acid, only something called urate. Did they run the wrong test?
+    - Could there be urate stored in me that the blood test can't see?
+    - Is my uric acid hiding in the joints instead of the blood?
+    - Does the test miss what's tucked away in tissues?
+    - Can the real amount in my body be higher than the reading?
+    - Is the acid sitting somewhere it doesn't show?
+    - You wrote serum urate, is that another test or the same as uric acid?
+    - What's the difference between sUA and UA?
+    - My form says urate but people here say uric acid, same number?
+    - Is a serum uric acid level separate from the ordinary one?
+    - I keep seeing SUA, does the S change anything?
+- id: what-are-purines-posts
+  entryId: what-are-purines
+  messages:
+    - The diet sheet goes on about purines and I've never heard the word before. What are they?
+    - The gout leaflet says to cut down on them but then recommends milk and eggs, which I always thought were full of protein, so I'm lost. Are purines the same thing as protein?
+    - I get that I'm supposed to eat fewer of them for my toe, but I don't follow what they are or what happens after I swallow them. How do purines turn into uric acid?
+    - I've looked on food labels and purines aren't listed anywhere. Are they an additive or something natural?
+    - Is it true that the body makes its own purines, so you can never get rid of them all by diet?
+    - Do we need purines for anything, or are they just bad?
+    - My doctor said gout is a problem with purine metabolism, which went right over my head. Can you put it simply?
+    - Came out of the doctor's with a photocopied sheet about gout that uses this word about thirty times and never once says what it is. What does purine mean
+    - I keep mixing up purines and uric acid. Which one is in the food and which is in the blood?
+    - Someone told me purines are part of DNA, so wouldn't they be in every living thing we eat? I'm confused about what they really are. New to gout.
+    - Cooking for my husband who's newly diagnosed, and I'd like to understand what a purine is before I start worrying about them.
+    - What have purines got to do with gout?
+    - How much of the purine in my system comes from my own cells as opposed to meals?
+    - Everyone keeps telling me to watch my purines and I don't even know what they are.
+    - I've cooked for forty years and know about carbs, fats and vitamins, but I had never heard the word purine until my husband got gout last week. Could someone explain what they are as if to a beginner?
+    - Are purines the same as protein? I can't find them on any nutrition label.
+    - I've been handed a chart of foods with purine numbers beside them and told to keep it low, but nobody has said what a purine is. Is it a kind of fat, a protein, a chemical they add? And what has it got to do with my toe?
+    - I read that the body makes most of its own purines. What are they for, and why would we make something that gives us gout?
+    - Just diagnosed and the leaflet uses the word purine about twenty times without explaining it. Can I have it in plain English?
+    - Are purines an additive or are they naturally in food?
+    - Is it true purines are part of DNA, and that's why they're in nearly everything?
+    - I was surprised to read that even if I ate no purines at all my body would still be full of them. I thought they were just something in offal and beer. What are they really and what do they do?
+    - Do we need purines at all or are they purely a waste product?
+    - My son asked what purines are when I turned down the prawns and I realised I couldn't tell him. What's the simple explanation?
+    - Are purines and uric acid two names for one thing, or does one come from the other?
+    - Where do purines come from, only what we eat or from our own cells too?
+    - Is it possible to avoid purines completely?
+    - Does my own body contain purines?
+    - What does the word purine actually mean?
+    - Are purines natural or some kind of additive?
+    - Why does everyone with gout talk about purines?
+    - Do purines come only from food?
+    - If I ate zero purines would I still make uric acid?
+    - Are plant and animal purines equally linked to gout?
+    - Never heard of purines before today, what are they?
+    - Is a purine the same as uric acid?
+    - Explain purines and where they're found in simple words
+    - What's the connection between purines and my gout?
+    - Hello, my diet sheet keeps using the word purine. I am 71 and never studied science. What is it, and what has it to do with my gout?
+    - What does purine mean in my gout diet sheet?
+    - Are purines the same as protein, or something else entirely?
+    - Everybody keeps saying purines like I should know. What are they and does my body make them too?
+    - Slightly confused when people say most of it comes from our own bodies (is that old cells being broken down or something)?
+    - Wait, so my own tissue has purines in it and that turns into uric acid too?
+    - Could you explain the bit about the body making its own purines, like from dead cells / DNA?
+    - I keep reading UA is made from human tissue and not only the meat we eat, how does that work exactly?
+    - Not sure I follow the part about endogenous purines, does it just mean normal cell turnover?
+    - define purines
+    - what are purines in food
+    - what does purine mean
+    - purine definition
+    - what exactly are purines?
+    - whats a purine in simple terms
+    - meaning of purine gout
+    - purines what are they?
+    - purines and gout
+    - purine gout link
+    - purines uric acid
+    - gout purines explained
+    - role of purine in gout
+    - what do purines do in the body
+    - function of purines
+    - dietary purine meaning
+    - purine what is it nutrition
+    - what does purine mean in a diet
+    - explain purines in what we eat
+    - Wait, so some purines are fine and some aren't?
+    - Are there good and bad kinds of purine then?
+    - So not all purines are equal?
+    - You mean certain purines don't count?
+    - Is there a safe type of purine and a nasty type?
+    - define purine
+    - meaning of purines
+- id: cause-of-gout-posts
+  entryId: cause-of-gout
+  messages:
+    - Just been diagnosed and I'd like to understand what actually causes this. Is it really all about rich food?
+    - Why do people get gout in the first place?
+    - What is the root cause of gout? I don't mean triggers like beer, I mean the underlying thing that's gone wrong.
+    - I'm 47, reasonably fit, and out of nowhere I have gout. What has happened in my body to bring this about?
+    - Is gout caused by diet, by the kidneys or by something else? Every person I ask gives me a different answer.
+    - My wife says it's the beer and I say it's bad luck. What really gives a person gout?
+    - How does someone go from being perfectly fine to having gout, what's the chain of events?
+    - Is it the body making too much uric acid or not getting rid of enough that leads to gout?
+    - Where does gout come from? I never thought I'd get it.
+    - I always thought gout came from too much acid in your food, like oranges and vinegar. What's the real explanation?
+    - Is gout basically a metabolic disorder or a lifestyle disease? I'd like to know what's behind it before I decide how to tackle it. I was diagnosed two weeks ago and all I got was a lecture about beer.
+    - The doctor said something about crystals but I was in too much pain to listen. Can you tell me what's causing my gout? It's my first time and I know nothing about it beyond the jokes.
+    - Is it true that sugar and insulin are the real cause of gout and purines are a red herring?
+    - My theory is that years of heavy drinking in my twenties is what caused the gout I have now at 50. Is that how it comes about? I've been pretty moderate for the last two decades, so it seems a long delay.
+    - What makes gout develop in one person when his friends eat and drink the same and are fine?
+    - Could someone explain the mechanism behind gout simply?
+    - My kids asked why Grandpa gets gout and I realized I don't actually know. What's the reason for it?
+    - Is gout an autoimmune thing, an infection or a buildup of something? I can't get a clear picture of what causes it. I've just been diagnosed and every website seems to describe it differently.
+    - I read that gout is caused by poor gut bacteria, and elsewhere that it's the liver. What do doctors say the cause is? I've had two attacks and would like to know which explanation to trust.
+    - Never had a joint problem in my life until last week. What brings gout on in a person at 62?
+    - Do we know for certain what causes gout or is it still a bit of a mystery?
+    - Is high uric acid the only cause of gout or does something else have to be going on too?
+    - People joke that I've been living like Henry the Eighth. Is overindulgence truly what's behind gout?
+    - I want to fix the cause and not just treat symptoms, so what is the cause of gout exactly?
+    - Just been told I have gout and I don't really understand where it comes from. Is it something I ate or something wrong with my body?
+    - Is gout caused by too much acid in the blood or by the kidneys not getting rid of it?
+    - I always thought it was port and rich food that gave you gout. What's the real reason people get it?
+    - Can you explain simply how someone goes from being fine to having crystals in their toe?
+    - I'm 44, reasonably healthy, and this came out of nowhere. What has been going on inside me to produce it?
+    - Is gout a problem of making too much uric acid or not clearing enough?
+    - Is the underlying cause of gout metabolic or is it dietary?
+    - I understand what sets off an attack, but what gives you the disease to begin with?
+    - Is it true that gout comes down to crystals, and where do they come from?
+    - Twenty years of drinking beer, is that what caused my gout or would there have to be more to it?
+    - Heard a podcast say gout is really caused by sugar and insulin and not purines at all. What do doctors think the cause is?
+    - Is gout an autoimmune thing, an infection or a build up of something?
+    - Husband was diagnosed yesterday and we were too stunned to ask questions. What brings this condition about?
+    - Is uric acid definitely the cause of gout or just something that goes along with it?
+    - I'd like to fix the source rather than treat symptoms, so what is the source of gout?
+    - Does gout develop suddenly or has the cause been building for years before the first attack?
+    - I've been handed a diagnosis and a box of tablets, but nobody has told me why this happens to a person. I know it's to do with uric acid and that's about all. What is the actual cause of gout?
+    - Everyone at work has been joking about too much port and pheasant since I came in limping, and I'd like to be able to put them right. What really causes gout, if it isn't just rich living?
+    - I've read that it's the kidneys, that it's the liver, that it's fructose and that it's purines, each from someone who sounded very sure. I've had two attacks and I'm lost. What's the accepted explanation for why gout develops?
+    - My mother has never had anything wrong with her joints and at 71 she suddenly has gout. She keeps asking me where it has come from and I don't know what to say. How does a person come to have it?
+    - I can see that the seafood platter set off this particular attack, but other people ate the same and were fine. So there must be something underneath. What is it that causes someone to have gout at all?
+    - Before I decide on any treatment I want to understand the basic problem. Is my body producing something it shouldn't, or failing to get rid of something normal, and how does that end up as gout in a toe?
+    - The doctor said something about crystals and a slow drain but I was in too much pain to follow. Now that the attack is over, could you explain from the beginning what causes this disease?
+    - What does it mean when gout is idiopathic?
+    - What is the difference between primary and secondary gout?
+    - Do white blood cells play a part in causing gout?
+    - Is gout from making too much uric acid or clearing too little?
+    - My chart says primary gout, what's that?
+    - Is diet the only cause of gout?
+    - What is the root cause of this disease?
+    - Why do people develop gout at all?
+    - The diagnosis reads idiopathic, so do they not know the cause?
+    - Do sugary drinks and weight cause gout or is it something deeper?
+    - Is secondary gout treated by lowering uric acid too?
+    - Hello doctor, I am 48 and was told I have gout. I would like to understand why it happens. What actually brings this disease?
+    - Sir, my father never had any illness and at 66 suddenly got gout. What is the reason behind it?
+    - I am writing for my husband, who wants to know where gout comes from. Is it only rich food or something in the body?
+    - What is the main cause of gouty arthritis?
+    - Why does a person develop gout?
+    - Hi, I am 55 and have just had gout for the first time. I keep asking myself why me and why now. What goes wrong in the body to produce it?
+    - Sir, I am 36 and got gout although nobody in my family has it. What is the reason this problem comes to a person?
+    - Doctor, my wife is 60 and has developed gout. We always thought it came from drinking, and she does not drink. What really causes it?
+    - Is gout an autoimmune thing or a metabolic thing? Trying to understand what's behind it
+    - What's the root cause?
+    - Is it a diet thing or a kidney thing or a gene thing? I keep hearing all three
+    - Why does a person get this in the first place?
+    - My doctor says it's my lifestyle and this forum says it's my kidneys. What really causes it?
+    - Explain to me how a person goes from normal to having gout. What breaks?
+    - Is UA truly the culprit behind gout or is it something else?
+    - When it comes down to it, is gout actually caused by urate?
+    - So is it proven that high uric acid is the reason people get this?
+    - I keep going round in circles, is uric acid the real root of gout?
+    - Are we sure it's the uric acid that gives you gout?
+    - what brings about gout illness
+    - how do you get gout in your foot
+    - why does gout start in the foot
+    - reason for gout in toe
+    - origin of gout in foot
+    - why do you get gout in your foot
+    - reason for gout in toes
+    - how do people get gout in the feet
+    - what brings about gout in ankle
+    - foot gout cause
+    - gout reasons
+    - main cause for gout
+    - why do i get gout in my knee
+    - reason for knee gout
+    - how does gout end up in the knee
+    - what brings on gout in knee joint
+    - knee gout causes
+    - why does gout happen in feet
+    - how do you get gout in your toes
+    - what makes gout start in the foot
+    - cause of gout in heel and foot
+    - why have i got gout in both feet
+    - Why me, what caused this?
+    - What gave me gout?
+    - How come I got this?
+    - What's the reason I developed gout?
+    - how do people get gout
+    - what brings about gout
+    - why do you get gout
+    - eGFR is perfect so where's the gout coming from?
+    - Kidneys tested fine. Then what's causing this?
+    - How can I have gout with healthy kidneys and good labs?
+    - Creatinine normal, everything normal. Why me?
+    - If nothing's wrong with my renal panel why am I making crystals?
+    - 'Next: WHY DO PEOPLE GET GOUT?'
+    - Question 2, what's the root cause of it?
+    - WHAT IS BEHIND GOUT?
+    - And what actually makes gout happen?
+    - 'Basic one: how does a person end up with gout?'
+    - idiopathic gout meaning
+    - primary vs secondary gout
+    - what does idiopathic mean on gout diagnosis
+    - is idiopathic gout different from normal gout
+    - primary gout definition
+    - Fine for 45 years, so why gout all of a sudden?
+    - What changed in me to make this start?
+    - Why did my body decide to get gout now?
+    - Something must have flipped to begin all this, but what?
+    - How does gout get going in a person who never had it?
+    - main cause of gout
+    - gout is due to what
+    - gout origin
+    - what makes someone get gout
+    - non diet causes of gout
+    - reasons for gout other than what you eat
+    - gout not caused by food
+    - what else gives you gout apart from diet
+    - other causes of gout
+    - Genes apart, is years of drinking the main reason people get gout?
+    - Would it be fair to say most gout is down to heredity or booze?
+    - If it's not in the family, is alcohol usually what caused it?
+    - Am I right that decades of heavy drinking is the number one cause after genetics?
+    - Is gout mostly a drinker's disease when you take inheritance out of it?
+- id: why-uric-acid-is-high-posts
+  entryId: why-uric-acid-is-high
+  messages:
+    - My uric acid is 9 and I can't understand where it's all coming from. Why would it be so high?
+    - Am I making too much uric acid or not getting rid of enough?
+    - My wife and I eat exactly the same meals and she's 4.1 while I'm 8.7. What's different about my body?
+    - My uric acid has me puzzled, I'm 53 and take no pills. It was normal at my physical five years ago and now it's 480. What makes it go up like that in middle age?
+    - Kidney tests are all fine, so why isn't my body clearing urate properly?
+    - What are the possible reasons for a raised uric acid? I'm not on any medication for it yet and I'd like to know the cause before I treat it.
+    - The doctor called me an under excreter. What does that mean, and why would I be one?
+    - Is high uric acid a liver problem or a kidney problem?
+    - I feel like the doctors only want to push the number down without asking why it's elevated. What's the underlying reason in most people? My uric acid is 8.6.
+    - why do I have so much uric acid
+    - I'm 29, reasonably active, a few beers a month, and my level is 8.8. Is something broken?
+    - Could there be a hidden cause for my urate being 0.56, something they should be investigating?
+    - It's crept up every year on my work medicals, 6.2, 6.8, 7.4, now 8. I haven't changed how I live. What's driving it? That's uric acid, and I've now had one attack.
+    - Do some people just naturally run high on uric acid?
+    - Is my high level more likely to come from what I eat or from how my body handles it?
+    - My mother's uric acid has come back high and she's a tiny eater who has never touched alcohol. Where is it coming from? She's 74 and her level was 450.
+    - What goes wrong in the body to make urate build up in the blood?
+    - I drink three litres of water a day and pee constantly, so how can I still be holding on to uric acid?
+    - Has anyone ever found out the actual reason for their high UA, or is it always a shrug from the doctor?
+    - I'm wondering if my gut or metabolism is to blame for my uric acid being over 500, since nothing obvious explains it.
+    - My test has come back at 8.8 twice now, my sugar and cholesterol are fine, and the doctor just shrugged and said it's one of those things. What causes uric acid to be elevated like that?
+    - Are overproducers common? I assumed that I must be one with a level of 10.5.
+    - Labs show everything normal except uric acid, which is way up. How can just that one thing be off?
+    - My friend eats steak and drinks nightly and his level is 5. Mine's nearly double. Why is life so unfair, biologically speaking?
+    - The nurse asked if I knew why my urate was so high and I said I was hoping she'd tell me. What are the usual explanations? It was 560.
+    - Does a high reading mean that my kidneys are lazy about filtering it out?
+    - I've had high numbers since my first blood test at 19, long before any gout. What would make someone high from so early on? I'm 36 now and my uric acid is 9.
+    - My UA came back at 8.9 and I barely drink and hardly eat meat. Where is it all coming from?
+    - Why would my body have too much uric acid?
+    - Am I an overproducer or an underexcreter? I'd like to know the reason my level sits at 520 without medication.
+    - Kidney tests are normal, weight is normal, diet is decent, and yet my urate is high on every test. What else can be pushing it up?
+    - My level was 5.5 five years ago and now it's 8.1 and I haven't changed how I live. What makes it rise like that? I'm 53, about the same weight, and the uric acid is the only result that has moved.
+    - Does high uric acid mean my body is making too much or that I'm not peeing enough of it out?
+    - My wife and I eat exactly the same meals and hers is 4 while mine is 9. What explains the difference?
+    - What are the possible reasons for a raised urate? I'm not on any tablets and it showed up on a routine check. It was 490, and I'm a fairly active 40 year old who drinks very little.
+    - I'm wondering if something is wrong with my liver or kidneys for my uric acid to be this elevated, 9.6 at age 35. I don't eat badly and I can't think what else would account for it.
+    - What causes uric acid to build up in the blood?
+    - The doctor just says some people run high. That isn't much of an explanation, why do I run high?
+    - I've been vegan for eight years so I was stunned by a result of 7.8. How can it be high with no animal purines going in?
+    - How much of my uric acid is from food and how much does my body make on its own? Trying to understand why mine is 0.55. I eat a fairly plain diet, so it doesn't seem enough to explain it.
+    - Is there an underlying reason I should be looking for when uric acid is persistently over 9, or is it usually just how you're built? I've had four tests over two years and they've all been about the same.
+    - My son is 23, athletic and teetotal, and his uric acid is 8.4. Why on earth would that be?
+    - Why can't my body get rid of uric acid like everyone else's?
+    - I drink three liters of water a day and still have a level of 480. Shouldn't it be washing out, why is it staying so high?
+    - Could being 30 lbs overweight alone account for a UA of 8.5 or is there likely more to it?
+    - Nobody has ever investigated why my urate is high, they just want to lower it. What's the usual reason?
+    - Is it a slow metabolism that makes uric acid accumulate? Mine has been above range since my thirties.
+    - Blood work is all perfect except the uric acid. Why would just that one be out?
+    - I cut out everything on the list for six months and went from 8.8 to 8.5. What is keeping it so high if it isn't food?
+    - Where is all this excess urate coming from?
+    - Mum's uric acid has come back high for the first time at 74 and she eats like a sparrow. What could be behind it? She doesn't drink at all and has meat maybe twice a week.
+    - What goes wrong in the body to make uric acid go up, is it an enzyme thing or a filtering thing?
+    - I don't take any medicine and my level keeps testing around 9. I'd just like to understand the reason before I start treating it.
+    - Is it possible my kidneys are simply bad at clearing urate even though they're otherwise healthy, and that's why my number is high? My eGFR is over 90 and my uric acid is 8.7.
+    - My level jumped from 6 to 9 in a year, what could cause that?
+    - Am I an overproducer or an underexcreter?
+    - Why would my urate be raised when I'm not on any gout treatment?
+    - Could sugary drinks be why my number is up?
+    - Should I repeat the test after a sudden spike?
+    - Is it my kidneys making my uric acid high?
+    - What are the reasons for an elevated urate?
+    - Do some people just make too much uric acid?
+    - Could extra weight explain my high reading?
+    - Why doesn't my body get rid of uric acid properly?
+    - It was always normal and now it's high, what should be reviewed?
+    - Where is all this excess uric acid coming from?
+    - I don't drink, so what's pushing my level up?
+    - Hello doctor, I am 30, pure vegetarian, no alcohol, no smoking. Still my uric acid is 8.3. I cannot understand the reason. Please explain.
+    - Sir, last year my uric acid was 5.4 and now suddenly 8.7. No change in my food or routine. Age 46. Why it has increased?
+    - My daughter is 27 and her blood work keeps showing elevated uric acid. Kidney tests are fine. What would make it go up in someone like her?
+    - Hi, whenever I check, my uric acid is above 8. I am 39 and drink three liters of water. Is my body making too much? What is the root cause?
+    - Doctor, my wife's uric acid is 7.5 though she eats very simple home food. We want to know from where this acid is coming in her body.
+    - Good afternoon, I am 53 and my labs came with high urate for the first time. What are the possible reasons for such a rise?
+    - What is the reason for increase of uric acid in blood?
+    - Why is my level 9 when I hardly eat meat?
+    - Which organ is at fault when uric acid goes high?
+    - Doctor, I am 25, slim, and play cricket daily. I do not touch alcohol or mutton. Still the report says uric acid 8.0, two times. What is going wrong inside my body?
+    - Hello, my father's uric acid jumped from 6 to 10 within four months. He is 69, has BP, and eats very little. What could be behind such a sudden increase?
+    - Sir, I bring it down and after some months it rises again by itself. I am 42. Nobody has explained why my body keeps collecting uric acid. Please tell the cause.
+    - Hi, I am a 47 year old woman and was surprised by a level of 7.6. Is it stress, hormones, food or kidneys that makes it go high?
+    - Doctor, I have been careful with food for a whole year and lost some weight, yet uric acid went from 7.2 to 8.1. I take no tablets. What is causing it?
+    - Hello, my brother and I eat the same meals at home. His uric acid is 5 and mine is 9. I am 34. Why is only mine raised?
+    - How did my uric acid become so high at 30?
+    - Hi, I am 50 and my urate has crept up a little at each checkup although my habits are the same. What makes it rise with the years?
+    - Why's my UA so high?
+    - Overproducer or under excreter?
+    - Jumped from 6 to 9 between physicals and I haven't changed a thing. What would do that?
+    - Kidney tests are perfect and I barely eat meat, so where's all this uric acid coming from?
+    - Is my body making too much of the stuff or just not getting rid of it?
+    - I heard diet only accounts for a small slice of your urate and your own tissues make most of it..?
+    - Is it right that the body produces far more UA than we get from eating? Is that why I'm always borderline?
+    - So if meals are just a minor part, where's the rest of my uric acid coming from?
+    - Read somewhere that cell turnover is the main source, not food. Would that explain my level creeping over the line?
+    - How much of a high reading is what I eat versus what I make myself?
+    - i am only 23 and my uric acid is 7.1 why it is high? i hardly drink water in the day is that the cause ?
+    - what is reason of raised ua in a young person, i take only 2 glass water daily
+    - My report shows uric acid at upper limit and i am just 26. Can it be because i forget to drink fluids at work ?
+    - why my urate came high, no alcohol no meat, only thing is i am always dehydrated
+    - i am a student and ua is borderline, is low water intake responsible or some other problem ?
+    - I'm teetotal and barely eat meat. Doc said something about either making too much urate or not getting rid of enough?
+    - My diet's pretty clean, and the GP talked about overproducers and under excreters. What did she mean?
+    - No beer, no steak, still high. Is it that my body doesn't clear it properly?
+    - The nurse said there are two ways your UA gets elevated and food isn't always one. Can you explain?
+    - Don't fit the usual lifestyle at all, so is it a production thing or a kidney thing?
+    - how do i find out what is actually making my urate high? could be my tablets, my kidneys, my liver, i have no idea
+    - Is there a way to get to the bottom of why my level is raised rather than only treating it?
+    - i want the real reason for my high ua. is some organ not working right or is it from a drug i was given ?
+    - What should be checked to explain elevated uric acid, kidney function or something else?
+    - doctor just says its high but not why. how can i learn the underlying cause ?
+    - My report shows URIC ACID is excess. I want to know why it has increased and how to remove it. Having pain in heels, sometimes fingers and sometimes ankles
+    - Doctor told uric acid is on higher side in my blood. what is the reason for this..and what is solution. legs are paining often
+    - I am 38 and suffering with more uric acid from one year. please explain how it comes in body and how to cure, knees and hands are aching on and off
+    - Why my body is having so much uric acid? Because of it I get pain in different places like foot and wrist. Tell me what to do
+    - Recently found high URIC ACID in test. Kindly inform the causes and remedy as I have frequent pains in toes and calf
+    - Might a permeable gut be the source of my high urate?
+    - Is my uric acid up because it's seeping in from the intestines?
+    - Can bad gut health be what's raising UA in my blood?
+    - Does leaky gut syndrome explain elevated uric acid?
+    - Could urate be leaking from my bowel into circulation?
+    - Trying to figure out why my UA jumped. Could it be the infection I had last month, or the 20 pounds I've dropped?
+    - My level has shot up since spring. In that time I had a bad virus and went on a diet, might either explain it?
+    - Would like to know what pushed my urate higher this year, the slimming or being poorly for a fortnight?
+    - Uric acid was fine before and now it's 8.8. Only changes are losing weight and a bout of bronchitis. Related?
+    - Is there a reason my number rose after being sick and eating much less?
+    - I barely eat meat, no soda, no booze, and my urate's still 9. That has to mean my liver or kidneys are faulty, surely?
+    - With a diet as clean as mine the only explanation for high UA is some organ misbehaving. The liver makes it, so is that the culprit?
+    - Mostly plant based and sugar free yet my level is up. I'm convinced there's a hidden disease producing it
+    - Since food can't be the reason in my case, what inside me is broken to make so much uric acid?
+    - My theory is a fatty liver is overproducing urate, because I do everything right and it stays elevated
+- id: how-crystals-form-posts
+  entryId: how-crystals-form
+  messages:
+    - I get that my level is high, but how does uric acid in the blood turn into crystals?
+    - At what level does uric acid start to crystallise? I've seen 6.8 and 400 and don't know if they're the same.
+    - I'm trying to understand the chemistry. If the uric acid is dissolved in my blood and going everywhere, what makes it come out of solution and turn solid in a joint of all places?
+    - My first attack came completely out of the blue at 52, but old blood tests show that I've been over 7 since my thirties. Do crystals form overnight or build up slowly over years?
+    - The rheumatologist drew a line on a graph and called it the saturation point for urate. What's meant by that?
+    - Where does the 6.8 figure come from, is that when it precipitates?
+    - If my level goes over 7 for just a day or two after a party, do new crystals form straight away, or does it need to stay high for a long time before anything is deposited?
+    - Why do the crystals end up in joints and not in the bloodstream?
+    - Is it like sugar settling at the bottom of a cup when there's too much?
+    - Does temperature affect urate crystallising, and is that why it's the toes?
+    - I always pictured the crystals forming suddenly on the night of the attack, but the doctor says they have been growing quietly for years. How do they actually get there?
+    - What are gout crystals made of and how do they grow? Is it anything like limescale in a kettle?
+    - With my uric acid at 8, can crystals be forming in my joints even though I feel nothing?
+    - I've got down from 560 to 420 by losing weight, and I'm wondering if that has at least stopped things getting worse. Am I still laying down new crystals at that concentration?
+    - My level sits at about 6.5, which is under the solubility limit I've read about but over the target. In that zone, are crystals forming, dissolving or just staying as they are?
+    - I saw a microscope picture and it made me wince. Why does urate come out of the blood as needles?
+    - How long does uric acid have to be high before deposits begin?
+    - What makes monosodium urate drop out of the joint fluid, is it purely how concentrated it is?
+    - Can someone explain in simple terms how you get from a high number on a blood test to sharp little crystals in your foot? I feel like there's a step missing in everything I have read.
+    - Is crystal formation reversible like salt in water, or once they're solid is that it?
+    - I remember growing crystals on a string at school, where you needed a small one to get it going. Is gout the same, with existing crystal acting as a seed for more to form?
+    - Some people run high all their lives and nothing happens. What conditions cause uric acid to solidify in the body?
+    - I'm a chemistry teacher with a new gout diagnosis, and I'm curious. Is it simple supersaturation, where above a certain concentration the urate just precipitates on the cartilage, or is there more going on?
+    - Do the crystals form in the blood and then get stuck in the toe?
+    - How much uric acid can blood hold before it starts making crystals?
+    - I understand that my uric acid is too high at 8.5, but not how a number in a blood test becomes sharp solid things in my toe. Does it seep into the joint and set there, and how long does that take?
+    - I grew salt crystals with my daughter for a school project and it got me wondering whether gout works the same way, with a solution that's too strong and a cool spot to start on. Is that roughly how urate crystals form?
+    - I'm an engineer and like to understand mechanisms. What makes urate precipitate in one person at 7.5 and not in another at 9?
+    - What's the chemistry of monosodium urate forming? Does sodium or pH come into it?
+    - Are they really needle shaped, and how do they get inside the joint in the first place?
+    - What conditions does urate need to turn solid in the body?
+    - How does something dissolved in your blood end up as needles in your toe?
+    - My doctor said my blood is supersaturated. What does that mean for what's happening in my joints?
+    - At what level does uric acid start to crystallise?
+    - If my UA swings between 6.2 and 7.2 through the week, are crystals being made on the high days?
+    - Does temperature change the level at which urate comes out of solution, and is that why it picks the feet?
+    - Sitting at about 400 umol. Am I laying down crystals, dissolving them or neither?
+    - How long does uric acid have to be high before deposits start?
+    - Can crystals form when your level is below 6?
+    - If the same blood goes everywhere in the body, I don't see why uric acid turns solid in one toe joint and nowhere else. What has to happen for a crystal to get started, and what makes it keep growing?
+    - If I go over the limit for just a day or two, say after a party, is that long enough for new crystals to grow?
+    - Do crystals form on the cartilage or float about in the joint fluid?
+    - Is it like sugar in tea, where it drops out once there's too much? That's how I explained gout to my son and I'm not sure it's accurate.
+    - Some sources say urate crystallises above 6.8, others say 6.0 in the feet because they're colder, and my lab calls anything under 7.2 normal. At what concentration does it really begin coming out of solution in a joint?
+    - My first attack came the morning after a big dinner, so I assumed the crystals had formed that night, but the doctor said they'd have been building for years. How do they accumulate all that time without my knowing?
+    - I thought the crystals came from food and travelled to the toe. Someone told me they actually grow there. Which is it?
+    - My level sits around 6.5 most of the time but I know it jumps after a heavy weekend. Do crystals start forming the moment you cross the saturation line, or does it need to stay high for weeks or months?
+    - I keep seeing 6.8 quoted as the saturation point. What physically happens above that number?
+    - Why do the crystals form in joints and not in the bloodstream itself?
+    - Does a higher level make crystals grow faster, like 10 compared with 7.5?
+    - How does something dissolved in the blood end up as needles in my toe?
+    - At what level does uric acid start to crystallize?
+    - I've been around 7.2 for years. Does that mean crystals are being laid down all the time, or only when it spikes?
+    - Do the crystals form suddenly on the night of an attack or have they been growing for ages beforehand?
+    - I keep seeing 6.8 described as the saturation point and 6 as the target, and I'm at 6.4. I'd like to understand what's physically happening at each of those levels. When does urate start coming out of the blood as crystals?
+    - Why do crystals collect in joints rather than in the bloodstream itself?
+    - Is 6.8 a hard cut off, so that at 6.7 nothing forms and at 6.9 it does?
+    - I'm an engineer and would like to understand the chemistry. What makes urate come out of solution in the body?
+    - If my level pops over 400 for a day or two after a big meal, is that long enough to make new crystals?
+    - My uric acid has apparently been about 8 for at least ten years, yet I only had my first attack this spring. Were crystals slowly forming that whole time, and what actually makes the dissolved stuff turn solid inside a joint?
+    - Is it true urate crystallises more easily in cooler parts of the body, and that's why it's the feet?
+    - My level goes a bit over 420 for a few weeks each winter and is under it the rest of the year. Is that enough time above the limit for crystals to develop, or does it take years of being continuously high?
+    - The doctor compared it to sugar at the bottom of a cup of tea but I didn't really follow. Can you explain how the crystals come about?
+    - Can crystals be forming without me feeling a thing?
+    - If uric acid is circulating everywhere in my body at the same concentration, why does it crystallise in one toe joint and not in my veins or my ears or anywhere else? What conditions does it need?
+    - Once crystals have formed do they keep growing, and does the process go into reverse when the level falls?
+    - My brother and I both run about 8 and only I have gout. What decides whether uric acid actually precipitates?
+    - Does the uric acid harden in the blood and then get stuck in the joint, or does it seep in as liquid and set there?
+    - What causes uric acid to turn into crystals?
+    - Trying to explain to my wife why a blood number leads to a sore toe. What's the step in between where it becomes solid?
+    - Do existing crystals act as seeds so more form on top of them even at borderline levels?
+    - I had always pictured the crystals appearing the night of a big meal and disappearing when the attack ends, but my doctor says that's not it at all. So how and when do they really form?
+    - I picture shards of glass appearing overnight after a steak. Is that really how they form?
+    - I used to grow crystals with my pupils by cooling a strong salt solution, and I wonder if gout works on the same principle. Is it simply that the blood can't hold any more uric acid and the excess drops out?
+    - Why needle shaped, and how do they build up in the first place?
+    - Do crystals form more easily in cooler parts of the body?
+    - Why is the target set below 6.8?
+    - Can crystals sit in a joint without hurting?
+    - What is the saturation point for urate?
+    - How does something dissolved in blood become solid in a joint?
+    - Does temperature change the point where crystals appear?
+    - How long must the level be high before crystals collect?
+    - What's special about 400 micromoles for crystals?
+    - Is crystal formation reversible once the level falls?
+    - What makes urate come out of solution?
+    - How do the crystals get into my joints?
+    - Does everyone above the limit grow crystals?
+    - Dear library, I am curious how something dissolved in the blood turns into needles in a joint. At what level does it happen, and why? I have had gout twice.
+    - Do they appear overnight after a bad meal or build up over years?
+    - How does something dissolved in blood turn into needles, and why do they collect in joints?
+    - Do crystals appear the moment you go over 6.8?
+    - So as soon as the blood is saturated it starts depositing?
+    - Is it automatic that urate turns solid above a certain number?
+    - When UA passes the threshold, is that when it crystallizes?
+    - Go past saturation and you get crystals straight away, is that how it works?
+    - When urate crystallises does it lodge in the joint, or do immune cells swallow it up?
+    - 2. What happens to crystals after they form, do they just sit there or does the body attack them?
+    - Do white cells clear the deposits or only wall them off?
+    - If the level is high and needles develop, are they stuck in the cartilage for good or floating about getting eaten?
+    - Trying to grasp the process. Crystals grow in the joint and then what do the white blood cells do with them?
+    - Can fresh crystals still grow when my urate stays under 6?
+    - I don't get it, if I'm always in the 5s how would anything be depositing?
+    - Someone said I could be making new crystals even at 340. Is that possible?
+    - Surely below saturation they can only dissolve, not form?
+    - How could there be new buildup when every test is beneath the limit?
+    - Been reading a lot and one thing puzzles me. Did the crystals pile up quietly for a decade until it tipped over, or did they appear overnight when my level spiked???
+    - Trying to get my head round it. Is an attack brand new crystals suddenly precipitating, or a slow stockpile that finally got too big?
+    - 'A question from my research: do the deposits grow a tiny bit at a time, or all in one go when the foot gets cold and the blood is saturated?'
+    - So was this stuff collecting in my toe since my twenties without me knowing, or does it crystallise on the night?
+    - First of a few questions, how quickly does urate actually turn solid in a joint, hours or years, and what conditions does it need??
+    - Could a single day up at 7 be enough to set one off?
+    - If my UA pops over the line for just an evening, do crystals form that fast?
+    - Does a brief spike to 400 or so matter?
+    - Would a few hours a bit above target bring on gout?
+    - Is one weekend at 6.9 going to give me a flare?
+    - Had five pints on Friday and woke up sore. Can fresh crystals grow overnight like that?
+    - Was this twinge brand new urate forming after the party, or old stuff getting disturbed?
+    - Trying not to reach for the pills every time. Does one boozy evening really lay down more crystals?
+    - How quickly can crystals appear, within hours of a few drinks?
+    - A few whiskies and next day the toe hurts. Is that new deposits being made?
+    - 3. If I sit right around 400, what determines whether crystals grow or melt?
+    - At the saturation point, say 6.8, which way does it go, forming or dissolving, and why?
+    - b) What tips urate from staying in solution to crystallising when the level is borderline?
+    - I don't get how the same concentration can both build deposits and clear them. Is it temperature that decides?
+    - 'Next one: hovering near 0.39, is there something that controls whether it precipitates out or goes back into the blood?'
+    - Also nagging me is whether sitting at about 6.3 keeps crystals melting and reforming over and over..? Could the hot baths play into that?
+    - I'm stuck round 385 and fear it's a limbo where they build one day and break down the next. Is that a thing?
+    - Another concern, at a borderline level like mine do deposits keep coming and going depending on how warm my feet are?
+    - Is 6.5 the worst place to be, half dissolving and half crystallising? Been soaking the foot too, if that matters
+    - Wondering if being right on the saturation line is why I'm suffering, new ones forming as old ones go..?
+    - or do some people build up crystals faster than others?
+    - is the speed that crystals form different for everybody?
+    - and how many years does it take to grow them, does that depend on the individual?
+    - or is there no set time for urate to crystallise in a joint?
+    - do deposits develop at the same rate in everyone?
+    - I suppose that adds up, since urate crystallises easier at low temperatures?
+    - Fair point, cooler joints grow crystals quicker don't they?
+    - Ah so it's because uric acid comes out of solution when it's chilly?
+    - I can see the logic, is it true cold speeds up crystal formation?
+    - That'd make sense if temperature affects how fast they form, does it?
+    - Can crystals still form at 5.7?
+    - So below 360 nothing new builds up?
+    - Is under 6 low enough that urate can't crystallise?
+    - Does depositing stop completely once you're in the 5s?
+    - Am I safe from new crystals at any number beneath six?
+    - Suppose my dose gets me to 5.7 at worst. In the coldest, most out of the way spots like toe tips, what level would it take for crystals to dissolve there?
+    - Thought experiment, saturation is about 400 at body heat, but what's the figure in the chilliest joint? Would 330 cover it?
+    - I gather the dissolving threshold differs round the body. What's the lowest it gets, so I know I'm beneath it everywhere?
+    - Say I hold steady at 0.35. Are there hard to reach places where urate still wouldn't melt, and what number do they need?
+    - Worst case scenario, how low is the solubility limit in the extremities?
+    - I take it nothing crystallises at 6.2 to 6.5..?
+    - Around 370 I shouldn't be laying down more, should I?
+    - My understanding is 6.4 is too low for fresh deposits?
+    - At 0.38 new crystals can't grow, correct?
+    - (Presumably just under 400 stops any more forming?
+- id: what-is-hyperuricemia-posts
+  entryId: what-is-hyperuricemia
+  messages:
+    - My chart says hyperuricemia. Is that just the fancy name for gout?
+    - It's written under diagnoses on the letter from the hospital, next to my blood pressure, and I only went in with a sore foot that they thought might be gout. What does hyperuricaemia mean?
+    - The doctor told me I have hyperuricemia but not gout, and I don't understand how you can have one without the other.
+    - Is having high uric acid the same as having gout? The insurance form asks about gout and I don't know what to tick. Mine was 7.6 but I've never had an attack.
+    - At what point does hyperuricemia officially become gout?
+    - Saw "asymptomatic hyperuricemia" on my discharge summary and nobody mentioned it. What is it, a disease?
+    - My brother says he has gout because his blood test was high, but he's never had a sore joint. Isn't that called something else? His uric acid was around 8.
+    - My old doctor wrote one on my record and the new one uses the other, and I can't tell if I've got two conditions or one. Difference between gout and hyperuricemia?
+    - My chart says hyperuricemia but the doctor never said gout. Are they the same thing?
+    - My brother and I both have uric acid around 8, but his doctor says he has gout and mine says I only have hyperuricaemia. Are they using different words for the same thing or is there a real distinction?
+    - Is hyperuricemia a disease in itself or just a description of a blood result?
+    - Work medical showed raised uric acid and now my wife is telling everyone I have gout. I've never had a sore joint. Do I technically have it?
+    - At what point does high urate get called gout?
+    - Is there a difference between having high uric acid and having gout, or is one just the posh name?
+    - I see both hyperuricemia and gout listed as separate diagnoses on my record. Why two entries for what I thought was one problem?
+    - I was reading my online record and found hyperuricemia listed under conditions, dated three years ago, which no one ever told me about. I've never had a painful joint. Does this mean I've been diagnosed with gout without knowing?
+    - What are the odds that hyperuricemia turns into gout?
+    - My chart says hyperuricemia, do I have gout or not?
+    - When does high uric acid officially become gout?
+    - Does mild hyperuricemia usually lead to attacks within five years?
+    - What percentage of people with raised urate ever get gout?
+    - What does hyperuricemia mean in plain English?
+    - Is having a high level the same as having gout?
+    - Told I'm hyperuricemic, what should I ask about?
+    - Can you have hyperuricemia all your life and never flare?
+    - Does the chance of gout rise with how severe the hyperuricemia is?
+    - What separates hyperuricemia from a gout diagnosis?
+    - Should I cut out soda and beer for hyperuricemia?
+    - Sir, my discharge paper says hyperuricemia. I am 46. What is it, and is it the same thing as gout?
+    - Hi, my chart lists asymptomatic hyperuricemia and I only noticed it online. I am 58. Does that mean I have gout, or that I am bound to get it?
+    - Are high uric acid and gout two different diseases?
+    - Hyperuricemia vs gout
+    - My friend's level is higher than mine and he's never had an attack. Does everyone with high numbers get it eventually?
+    - My chart says hyperuricemia but nobody has said the word gout. Are they the same diagnosis?
+    - hyperuricemia definition
+    - hyperuricaemia meaning
+    - explain hyperuricemia
+- id: how-to-lower-uric-acid-posts
+  entryId: how-to-lower-uric-acid
+  messages:
+    - My level is 9.2 and I need to get it under 6. What's the most effective way to do that?
+    - How do I bring my uric acid down?
+    - I've had two attacks and the doctor says the urate has to come down, but didn't really say how. What are my options? It's 0.51 at the moment and I'm not on anything.
+    - What actually moves the needle on uric acid? I'm open to pills, diet, anything, I just want what works.
+    - Sitting at 520 and fed up. Where should I put my effort to get that number down and keep it there?
+    - Is it realistic to drop three whole points of UA, and what would it take?
+    - My husband's uric acid is high and we want to tackle it properly. What's the main thing that reduces it?
+    - best way to reduce urate levels with gout
+    - I understand now that the attacks won't stop until my level is lower. So how does one go about lowering it?
+    - There's so much conflicting advice on reducing uric acid. What do the experts say is the proven method?
+    - What did you do to get your numbers from the 8s to the 5s?
+    - Not on anything at the moment apart from naproxen for flares. What should I be doing about the uric acid itself?
+    - I'd like a plan for getting from 0.52 to target by the end of the year. What would it consist of?
+    - Can uric acid be brought down for good, and how?
+    - I've got a retest in three months and really want to see an improvement on 8.4. What will make the biggest difference?
+    - Which matters more for getting uric acid down, medication or lifestyle?
+    - I'm 58, just had my third attack, my result was 8.7 and I've finally accepted that ignoring it isn't working, so I'm ready to do this properly. Tips for decreasing serum uric acid, please.
+    - Just learned my UA is 10 after a horrible week with my knee. What steps do I take to get it into the safe range? I've never been treated for it before.
+    - How do people with gout get their levels under control?
+    - Dad's level has been high for years and he's finally willing to do something about it. What works to lower it?
+    - I keep being told to get my uric acid down as though there's a dial somewhere. How, exactly?
+    - My level is 9.2 and I've had three attacks. What's the most effective way to get it down?
+    - I need to get from 520 to under 360 and I don't know where to start. What actually moves the number?
+    - Doctor said to lower my uric acid and come back in three months but gave me no clue how. What should I be doing?
+    - What worked for you in getting your UA down and keeping it there? I'm open to anything, pills or otherwise.
+    - Is medication the only real way to reduce uric acid by three or four points, or are there other methods that get you that far? I'm at 9.5 and apparently need to be under 6.
+    - Best proven way to reduce urate levels? Mine came back at 540.
+    - I've been stuck at about 8 for two years and I'm ready to get serious. What are my options for lowering it?
+    - My husband's uric acid is 10.1 and he's had gout twice since summer. What can be done to bring it into the normal range? He isn't taking anything at present and we don't know where to begin.
+    - There's so much conflicting advice about getting uric acid down that I'm paralyzed. If you had to pick the one thing that matters most, what is it? I'm at 8.6 with two attacks behind me and want to get on with it.
+    - What steps should I take to get my SUA below 6? Currently 7.8 and not on any treatment.
+    - I understand now that the attacks won't stop until the level comes down. So how does one go about that?
+    - Can uric acid be reduced once it's high, and how?
+    - Just got a result of 0.58 and I'm a bit shaken. What's the game plan for lowering it?
+    - What has the bigger effect on bringing uric acid down, tablets, diet or exercise? I want to put my effort where it counts.
+    - Colchicine deals with my attacks but my number is still 8.7. What do I need to do to actually lower it?
+    - Please suggest how to control high uric acid, mine is 8.4 and I have pain in the toe every few months.
+    - I want to get rid of the crystals for good, which I gather means dropping my blood level. What's the way to do that? My uric acid is 500 and I haven't tried anything yet.
+    - Need advice on reducing my uric acid, it's 9.
+    - How do people get their levels from the 9s down into the 5s? I see it posted all the time and wonder what they did. My uric acid has been 9 point something for three years running.
+    - Is there a reliable method for decreasing urate that doctors agree on?
+    - Does donating blood bring uric acid down?
+    - What's the most effective way to get my number down?
+    - I'm at 9 and have gout, how do I get under 6?
+    - Will losing weight and changing my water pill lower my level?
+    - What are all the ways to reduce urate?
+    - Do I need pills or habits to bring my uric acid down?
+    - Never had gout but want to lower my reading, where do I start?
+    - How do doctors go about lowering uric acid?
+    - What really works for dropping a high level?
+    - Would regular blood donation keep my urate low?
+    - Give me a plan for reducing my uric acid
+    - What besides allopurinol helps bring the number down?
+    - How can I get my level lower over the next few months?
+    - Dear sir, I am 42 years old and my uric acid is 8.6. Sometimes I have pain in the toe. I want to bring it to normal. Please suggest what to do.
+    - Hello, my husband has high uric acid since two years, now 9.1. He has desk job and weight 88 kg. How can we control it?
+    - Doctor, I am 36 male from Dubai. Uric acid 7.9, triglycerides 240, vitamin D low. Kindly advise the way to reduce uric acid.
+    - Hi, I am suffering from uric acid problem for last six months. Level stays between 7.5 and 8.5. Please give me some solution.
+    - My mother aged 60 has uric acid 8.2 with knee and heel pain. She is taking thyroid tablet only. What should be done to decrease it?
+    - Good day doc, I am a seaman and my medical shows uric acid 490. The agency wants it lower before I join the ship. What steps should I take?
+    - I am 55 and had gout in the spring. My number is still 8.8. What is the most effective way of getting it down and keeping it there?
+    - Sir my uric acid increased to 9.6, age 31, height 5 feet 7, nonvegetarian. Please tell treatment and precautions to make it normal.
+    - Namaste doctor, I have hyperuricemia 8.3 and mild fatty liver. No tablets at present. Please help me get rid of this extra uric acid.
+    - Uric acid is 8.4, age 40. What should I do?
+    - Please suggest how to control high uric acid in blood.
+    - My level is 9 with foot pain sometimes. How to bring it down?
+    - Kindly tell me remedy for increased uric acid, I am 48.
+    - What are the ways to get serum urate back in range?
+    - Hi doctor, I am 45, weight 84 kg, working in IT. Uric acid 8.7, cholesterol 230, with occasional ankle pain. Not on any medicine now. Please advise me what to do for this.
+    - Sir, my wife is 50 years and her uric acid is always on higher side, last was 7.8. She has pain in feet. Kindly suggest how we can make it less.
+    - Respected doctor, I am working in Saudi as a driver. My uric acid is high, 9.2, and company food is mostly meat. I want to control it. Please help me.
+    - Hello, I am a 59 year old man whose urate has gone from 7 to 9 over three years, with one bout of gout. I would like a plan for turning that around.
+    - Dear sir, my elder brother has uric acid 10 and borderline sugar. He is 52 and not following anything. Tell us the medicine and diet both for reducing it.
+    - Good day, I am 38, female, my uric acid result is 7.4 and my fingers sometimes ache. What is the best thing to do so that it will go down?
+    - Doctor, since 2020 I am facing high uric acid. It goes 8, 8.5, 9. I am fed up of this. Give me proper guidance to keep it within limit.
+    - My father in law is 74 with a level of 8.9 and a history of gout. He has just moved in with us. What can we do to get it lower?
+    - Hello, both my uric acid and triglycerides are raised in the latest test, 8.1 and 310. I am 35 and take alcohol on weekends. How do I correct the uric acid?
+    - Hello sir, myself 33 years, bank employee. Recently detected uric acid 8.3 with pain in the sole. I have not started anything. Please suggest me the needful.
+    - Doctor, my mother is 58, diabetic, and her uric acid has come 8.0. She had toe swelling once. What all should she do to get this into the normal range?
+    - Hi, I have been told that my urate of 520 needs to come down. I am 47, a bit overweight, and like a drink. Where do I get the biggest gains?
+    - Dear sir, I have high uric acid problem, 9.4, and also knee pain. I live in a small town. Please tell how to overcome this uric acid.
+    - How can my father decrease his uric acid from 9 to 6?
+    - Hello doctor, I am 29 and my uric acid has reached 8.9. I sit for long hours and feel pain in my feet sometimes. Kindly let me know how to get it under control.
+    - Sir, my sister is 54 with uric acid 7.9 and swelling on and off in her toe. She lives in a village. Please tell the ways to minimize it.
+    - Good evening, I have gout and my last three readings were all above 8. I am 60 and ready to take it seriously. What brings the number down?
+    - Doctor, I am 42 and my uric acid is 560. I have cut down on meat but I do not know what else is to be done. Please advise on reducing it.
+    - Uric acid 9.1 and age 38, kindly suggest what to do.
+    - Please advise how my wife can reduce her uric acid.
+    - What is the solution for too much uric acid?
+    - Hello, I am 39 from Bangladesh. My uric acid is 8.5 and I feel pain in the feet when it is high. Please give me a suggestion for controlling it.
+    - Doctor, my father's level is 9.8 and he has had two attacks. He is 61 and willing to follow anything. What will reduce it?
+    - Sir, I have high uric acid from last one year, presently 8.2. I am 45 and a nonsmoker. What should I do now to make it normal?
+    - Getting my number down
+    - I'm at 8.8, what's the most effective way to bring that lower?
+    - Need to get from 9 to under 6. What really works, pills, diet, water, all of it?
+    - taking telmisartan for pressure and febuxostat 40 daily. please suggest how to reduce my uric acid .
+    - I am on Zyloric 100 and amlodipine one each per day.what more to do for decreasing uric acid
+    - sir my father uses BP tablet and Febutaz since 2 months, kindly guide to get uric acid level down
+    - having high uric acid and hypertension, on medicines for both. need advice for lowering the level.
+    - currently one sugar tablet and one uric acid tablet every morning.how can i control uric acid further
+    - ways to bring down uric acid
+    - how to decrease urate in blood
+    - lowering high uric acid
+    - what gets uric acid down
+    - how do you control uric acid
+    - Can giving blood reduce uric acid?
+    - blood donation for gout
+    - does donating plasma bring urate down
+    - Is phlebotomy a way to lower uric acid and iron?
+    - will being a blood donor help my gout levels
+    - Doctor kindly tell how to decrease URIC ACID and SGOT.
+    - pls advise method to bring down uric acid and liver enzymes
+    - Sir my uric acid and ALT both high, how to control.
+    - Please guide me for lowering URIC ACID level and fatty liver.
+    - Madam what should I do to make uric acid normal, cholesterol also is more
+    - And what does it take to get UA under 300?
+    - How do I push my urate down into the 4s?
+    - What's the way to reach less than 6?
+    - Also how do people get their number that low?
+    - I want to be beneath 5.0, how?
+    - What else brings UA down?
+    - More ideas for reducing my urate?
+    - Anything further I can try to drop the level?
+    - Other options for lowering uric acid?
+    - How else do people get their number lower?
+    - How do I get my UA down?
+    - What steps will bring my urate lower?
+    - My uric acid is high, what can I do about it?
+    - What's needed to drop my level?
+- id: flush-uric-acid-posts
+  entryId: flush-uric-acid
+  messages:
+    - How can I flush the uric acid out of my system fast?
+    - If I drink two gallons of water this weekend will it wash the crystals out?
+    - I've got a medical for a new job in ten days and my uric acid was 8.9. Is there any kind of quick flush or detox that would clear it out of my body before then?
+    - Can you sweat uric acid out in a sauna? I was thinking of going daily for a week to clear it.
+    - Is there a three day cleanse that gets rid of gout crystals?
+    - What's the quickest way to purge uric acid after a heavy weekend?
+    - I saw a video claiming that one drink before bed will flush all the uric acid from your joints overnight. It has millions of views. Is it possible to clear it that quickly?
+    - Would a water pill help me pee out the uric acid quicker?
+    - Can I get the crystals rinsed out of my body in a week or two?
+    - Is there a way to drain all the built up uric acid in one go and start fresh?
+    - My plan is five days of nothing but water and cucumber juice to flush my kidneys and get the gout out of my system for good. Does that sound like it would work?
+    - There's a clinic near me advertising a gout detox drip, and a friend says that giving blood does the same for free. I'd love a shortcut. Would either one clear the uric acid out quickly?
+    - How do I get this acid out of my foot by Friday?
+    - I'm going every half hour with all this water. Does peeing a lot mean I'm flushing out the gout?
+    - I overdid it on prawns and beer last night and want to get the uric acid out before it settles in my toe. Is there anything I can take today to push it through quickly?
+    - Need to detox from uric acid as soon as possible, what works?
+    - Can a kidney flush or colon cleanse remove urate deposits? The kit says it takes seven days.
+    - If I drink five litres of water a day for a week will that wash the crystals out?
+    - I've got a medical for a job in ten days and need my UA down from 8.6 fast. How can I clear it out in time?
+    - Is there a three day detox that gets rid of the build up?
+    - Overdid it badly at a barbecue yesterday. Anything I can do today to purge the uric acid before it turns into an attack?
+    - Saw a video promising to remove uric acid from your joints overnight, is that even possible?
+    - Can't they just drain or filter the uric acid out of my blood and be done with it?
+    - I don't want to wait months for tablets to work. Is there a way to dissolve and flush all the crystals in one go?
+    - How do I cleanse my kidneys so they dump the uric acid faster?
+    - My plan is a weekend of nothing but water and cucumber to rinse the gout out. Will it work?
+    - When my pee is cloudy after drinking loads, is that the crystals being flushed away?
+    - Going on a cruise in two weeks and want to empty my uric acid tank beforehand so I can enjoy myself. Can it be done?
+    - Would an IV drip at one of those wellness clinics wash the urate out?
+    - My level came back at 9.2 and I'm having a retest in two weeks. I'd love to get it right down by then so the doctor stops talking about tablets. Is there a fast way to flush it out of my system?
+    - I've been sitting in the sauna for half an hour every day and drinking four litres of water, on the theory that I can sweat and pee the crystals out within a month. Is it possible to clear them that way?
+    - After a very heavy weekend of beer and barbecue I can almost feel the uric acid sloshing about. Is there something I can drink or do over the next day or two to rinse it through before it settles in my toe?
+    - I keep seeing seven day uric acid detox plans that promise to wash years of build up out of your joints. I've had gout since 2019 and would love a clean slate. Can it really be flushed that quickly?
+    - It seems to me that if the stuff leaves in your urine, then the more I pee the faster it'll be gone, so I was going to try some over the counter water tablets and lots of fluid. Would that clear it out?
+    - Can I sweat uric acid out?
+    - Do detox drinks flush out gout crystals?
+    - Will a three day cleanse clear my uric acid?
+    - Can I pee the crystals out by drinking loads?
+    - Does a sauna purge urate from the body?
+    - How do I get uric acid out of my system by the weekend?
+    - Is there a quick way to wash it all out?
+    - Would a kidney flush get rid of the buildup?
+    - Do detox foot pads pull uric acid out?
+    - Can you drain uric acid from your body overnight?
+    - Is a gallon a day enough to rinse crystals away?
+    - Anything that clears urate in 24 hours?
+    - Does heavy sweating at the gym remove crystals?
+    - Sir, I have a medical exam for Gulf job after five days and my uric acid is 8.6. Is there any way to wash it out from the body before that?
+    - Hello, I am 48 and feel my system is loaded with uric acid after the holidays. Is there a detox or drink that will clean it out through urine quickly?
+    - Can sweating in a sauna remove uric acid from my body?
+    - What can I drink to wash uric acid out fast?
+    - If I drink enough water can I pee out the crystals that are already in my toe?
+    - Fastest way to flush it out?
+    - Can I sweat the uric acid out in a sauna?
+    - Is there a three day detox that'll clear my system?
+    - Overdid it at the weekend. Anything I can drink to wash the acid out before it crystallizes?
+    - read online that cherry juice sorts out gout. im on a water tablet for my pressure. what else can i take to clean the uric acid out of my kidneys
+    - i take lasix and keep getting gout, google says lemon and cherries. is there something that will wash it out of my system
+    - been looking up remedies all night. on hctz for bp. need something to help my kidneys rinse out the acid, what works
+    - my sister says berries will even out my levels. i also have a fluid pill every morning. how do i detox the uric acid from my body
+    - what can i drink to clear my kidneys out and get rid of this pain, already trying tart cherry and i am on a diuretic
+    - does a sauna get rid of gout crystals
+    - will sweating detox urate
+    - is uric acid removed in sweat
+    - steam room to clear gout
+    - I reckon it's old deposits melting. How do I wash the stuff out faster?
+    - Assuming crystals are breaking down, what's the speediest way to get that urate out of my body?
+    - If they're dissolving bit by bit, can I hurry the flushing along with water or something?
+    - Best guess is debulking. Any trick to rinse it through quickly?
+    - Once it's back in the blood how can I clear it out asap?
+- id: why-gout-hurts-posts
+  entryId: why-gout-hurts
+  messages:
+    - I used to laugh at people with it and now I understand. Why is gout so unbelievably painful?
+    - Is the pain from the crystals physically stabbing the joint or from something else?
+    - I've broken my leg and had two babies and nothing compared with this toe. How can something so tiny, in such a small joint, cause that amount of agony? What's actually going on in there?
+    - The cat brushed past my foot this morning and I actually screamed. There's no wound and nothing is broken, so I don't understand it. Why does even the lightest contact hurt so much during an attack?
+    - If the crystals are there all the time, why do they only hurt during a flare?
+    - Is it my immune system that causes the pain in gout rather than the uric acid itself?
+    - I always imagined shards of glass grinding between the bones, but then it wouldn't make sense that anti-inflammatories help. So where does the pain of gout really come from?
+    - What makes a gouty joint throb and burn like that? I can feel my heartbeat in my toe.
+    - If it's sharp crystals I'd expect pain only on moving. Why does gout hurt even when I'm lying perfectly still?
+    - Is it the acid burning the joint that makes it so sore?
+    - My wife thinks I'm exaggerating, and I'd like to be able to tell her the scientific reason why gout is rated among the worst pains there is. What makes it so intense?
+    - I read that the agony comes from immune cells trying to swallow the urate needles and bursting open. It sounds like a horror film. Is that really why an attack hurts the way it does?
+    - My toe feels like it needs popping. Is gout pain down to pressure from the swelling or something chemical?
+    - How come gout pain is so much worse than my ordinary arthritis?
+    - Lying here at 4am wondering why my own body would do this to me. What's the mechanism that turns a few microscopic crystals into this level of pain, heat and swelling?
+    - What's physically happening in my toe to make it hurt this badly?
+    - Why does the slightest touch or vibration set the nerves screaming in a flare?
+    - Does more pain mean more crystals, or is it about the inflammation?
+    - Can you explain why the joint gets so hot and tender with gout when there's no infection or injury?
+    - I've broken bones and passed a kidney stone and this toe is worse than either. Why is gout so unbelievably painful?
+    - What makes gout hurt as much as it does?
+    - Is the pain from the crystals physically stabbing the inside of the joint, or is it something else?
+    - How can something as light as a bedsheet cause that much agony? I'd like to understand what's going on in there.
+    - Is it the uric acid burning the joint that hurts, like an actual acid would?
+    - It feels like ground glass in my foot. Is that literally the needles scraping when I move, or is it the swelling?
+    - My wife thinks I'm exaggerating. Can you explain why such a small joint can produce so much pain in a gout attack? She's had two babies and is not impressed by a sore toe.
+    - I read that it's your own immune response that causes gout pain and not the crystals themselves. Is that right?
+    - Why does a gout flare throb and burn even when I'm lying completely still?
+    - Where does the pain in gout actually come from?
+    - If the crystals have been there for years without bothering me, what makes them suddenly so excruciating during an attack?
+    - What's the science behind the heat and the pulsing pain? My toe feels like it has its own heartbeat.
+    - Is gout painful because of pressure building up inside the joint, like it's going to burst?
+    - People rank gout up there with childbirth. What is it about it that's so much more intense than ordinary arthritis?
+    - I'm wondering if sharper or bigger crystals are the reason some attacks hurt more, or if it's down to the inflammation.
+    - Why is the skin so sensitive in a flare that even a breeze from the fan hurts?
+    - Does gout hurt because nerves are being damaged?
+    - Lying here with my first attack and astonished at the pain. What is my body doing to make it this bad?
+    - If the crystals are microscopic, how can they possibly cause this level of pain?
+    - Am I overreacting or is gout really this painful?
+    - Is the pain from sharp crystals or my immune system?
+    - What do white blood cells do that makes it hurt so badly?
+    - Why is even a light touch agony?
+    - How can a tiny toe joint hurt this much?
+    - What chemicals make the joint so hot and tender?
+    - Why do the same crystals hurt one week and not another?
+    - Is it normal for gout pain to bring you to tears?
+    - Are the crystals literally stabbing me?
+    - Am I being a wimp about this pain?
+    - Why does it feel like broken glass in my foot?
+    - Does gout hurt equally badly for everyone?
+    - What's physically producing the pain in an attack?
+    - Doctor, I have had a fracture and a kidney stone and neither was as bad as this toe. How can such a tiny joint give so much pain?
+    - Why is one attack a mild nuisance and the next one makes me want to scream?
+    - Why is it THIS painful?
+    - I've broken bones that hurt less. How can tiny crystals do this?
+    - Is it the needles literally stabbing you or the inflammation that hurts?
+    - Why does even a breeze on it hurt? I feel like a wimp but it's unreal
+    - Which hurts more, gout or childbirth?
+    - Is gout really worse than a fracture?
+    - Gout vs kidney stones on the pain scale?
+    - Worst pain ever, is it gout for you?
+    - How does an attack rank against breaking your leg?
+    - Have I got this right, it's the immune cells going for exposed crystals that hurts, not the crystals themselves?
+    - My understanding is that an attack happens when deposits lose their coating as urate falls. Is that really what produces the pain?
+    - So the agony comes from white cells reacting when bits dissolve off, rather than from needles stabbing the joint?
+    - Can someone confirm the mechanism of the pain, is it crystals forming or crystals shedding?
+    - Is it true a flare hurts because the body suddenly notices urate it had been hiding?
+    - Huh, I thought it was the sharp crystals stabbing you that hurt?
+    - Wait, so the pain isn't from the needles themselves?
+    - Really? Aren't the crystals what makes it so sore?
+    - Oh, so is it the immune response that hurts and not the deposits?
+    - Interesting, I always pictured shards grinding in the joint, is that wrong?
+    - 2) What makes gout so painful?
+    - Where Does the Pain Come From in Gout?
+    - Why is a flare such agony?
+    - 'Q: what actually causes the pain?'
+    - How can gout be this sore?
+    - So is a flare basically an allergy to the crystals?
+    - Is gout my immune system overreacting, like hay fever?
+    - Wait, am I sort of allergic to uric acid?
+    - Does that make an attack an immune response?
+    - So the pain is the body attacking itself?
+    - 2. Is it the crystals themselves that hurt or the immune cells going after them?
+    - So the agony is really white cells gobbling up the urate, have I got that right?
+    - c) Does the pain come from sharp needles in the joint or from the body's attack on them?
+    - If I follow, deposits are painless until neutrophils try to eat them?
+    - What physically produces the pain once crystals are lodged in there?
+- id: urine-tests-posts
+  entryId: urine-tests
+  messages:
+    - Can I use those pee strips at home to see whether my uric acid is under control?
+    - How do I find out if I'm an overproducer or an under excreter?
+    - My rheumatologist has sent me home with a big orange jug to pee in for a whole day. I thought uric acid was checked in the blood. What is this going to tell her?
+    - What would measuring the uric acid in my urine tell the doctor that the blood test doesn't?
+    - Are the urine dipsticks for uric acid on Amazon any use?
+    - My urine uric acid was low but my blood level is high. What does that mean?
+    - I've read that you should have your excretion measured before choosing a drug, but my GP went straight to allopurinol without any urine test. Has he skipped a step?
+    - I've seen people online quoting their 24 hour urine results and saying that you can't treat gout properly without knowing them. My doctor has only ever done bloods. Is the urine test something I need?
+    - Is a spot urine sample good enough for checking urate clearance?
+    - What is fractional excretion of uric acid and is it worth asking for?
+    - The lab report on my wee says uric acid crystals present. Is a urine test like that a way of monitoring gout, or do I still need bloods?
+    - I hate needles. Could I track my levels with urine samples?
+    - Do doctors still do urine testing for gout or is that outdated?
+    - I'm wondering if testing my urine would show whether I'm flushing out more uric acid since I upped my water.
+    - I was diagnosed at 25 and the specialist wants a timed urine collection as well as the blood work. Is that standard or does he suspect something?
+    - The kidney clinic has asked me to collect all my urine for a day to check urate, which is a real nuisance with my job. Is it likely to change how my gout is treated, or could I skip it?
+    - Has anyone done the all day pee test, and did it change their treatment?
+    - My 24 hour urine urate came back at 850mg. Why was it ordered and does it matter for gout?
+    - Nobody has ever asked me for a urine sample in ten years of gout. Should they have?
+    - Should I ask for a 24 hour urine collection to see if I'm an under excreter or an over producer?
+    - The rheumatologist has given me a big jug to collect my pee in for a day. What's that meant to show about my gout?
+    - My urine uric acid came back low but my blood level is high. What does that combination mean?
+    - Is it odd that my GP put me on allopurinol without ever testing my urine?
+    - Routine urinalysis said uric acid crystals present. Does that tell them anything about gout?
+    - 24 hour result was 950mg of uric acid. Doctor hasn't called yet, how would that change my treatment?
+    - If lots of uric acid shows in my urine, isn't that good because it means I'm getting rid of it?
+    - Which is more accurate for uric acid, blood or urine?
+    - I'm only 27 with gout and the specialist wants a spot urine as well as bloods. Why would she need both?
+    - Would a urine test tell me whether my kidneys are the reason for my high level?
+    - A private lab offers a urine urate test for 60 pounds. Would it add anything to the blood results I already have?
+    - Should I eat normally and keep taking my allo while doing the 24 hour uric acid collection, and what's the test for anyway?
+    - Nurse dipped my urine and said it was clear, does that mean my uric acid is fine?
+    - Is there any point checking how much urate I pass in my wee?
+    - I've read that gout patients are either over producers or under excreters and that a day's urine collection tells you which. My doctor has never suggested it and just prescribed allopurinol. Am I missing out on an important test?
+    - The clinic has sent me home with a large container and instructions to collect everything for 24 hours for uric acid, but didn't say why. I've already had the blood test. What will the urine tell them that the blood didn't?
+    - My father is terrified of needles and has been dodging his gout blood tests for two years. He'd happily give a urine sample every week. Can his uric acid be monitored that way instead?
+    - My blood urate is 540 but the urine test showed I'm only passing a small amount, which the nurse said was typical. I don't follow. What does a low urine uric acid mean and does it alter what they do?
+    - I had a general checkup that included a urine sample, and nobody mentioned anything about gout. Now my toe has swollen up. Would uric acid have shown in that urine test, or is it something they only look for in blood?
+    - How do I do a 24 hour urine collection?
+    - What does high uric acid in my urine mean?
+    - My urine uric acid was low but my blood is high, why?
+    - Can a pee test show whether I overproduce?
+    - Why does the doctor want a whole day of my urine?
+    - Does what I eat affect the 24 hour urine result?
+    - Who actually needs a urine urate test?
+    - Is the jug test mainly for kidney stones?
+    - Can my medicines throw off a urine uric acid measurement?
+    - What's the normal range for uric acid in urine?
+    - Is urine or blood better for checking urate?
+    - Does low urinary uric acid mean my kidneys clear too little?
+    - Should my urine collection be read together with the blood result?
+    - Doctor, I am asked to collect urine for 24 hours for uric acid. My blood level is 8.9. What will this test show in addition?
+    - Urine report shows uric acid crystals. What does it indicate?
+    - 24 hour pee test
+    - Is it worth doing the jug collection to find out if I'm an overproducer or under excreter?
+    - Can you measure uric acid from your pee instead of blood, and does it tell you anything extra?
+    - Seeing the kidney doc next week and she mentioned collecting my pee for a whole day to check UA. What's involved?
+    - The lab handed me a big orange jug for a 24 hr urine. What is it supposed to tell them?
+    - I plan on asking at my autumn review about the test that shows how much urate you excrete. How is it done?
+    - Somebody suggested I get my urinary uric acid measured before changing tablets. Never heard of it, what happens?
+    - Is the all day urine collection worth raising with my PCP, and how do they go about it?
+    - 'Results of my 24h urine: uric acid 820 mg, volume 2100 ml. What does that mean?'
+    - Got the day long pee test back, urate excretion 2.1 mmol/24h. High or low?
+    - Urine uric acid shows 34 mg/dl with a total of 410 per day, can anyone interpret?
+    - Doctor ordered a urine collection and it says UA 690 mg/24 hr. Am I an under excreter?
+    - My lab sheet lists urinary uric acid 950, total volume 2.6 L and I have no idea how to read it.
+    - Am I an overproducer or an under excreter?
+    - How do you find out whether you make too much or pass too little?
+    - From all that, would you guess my kidneys aren't clearing it or that I produce extra?
+    - Is there a way to tell which type of high urate I have, production or excretion?
+    - Does my case sound like poor elimination or excess output?
+    - serum urate 10.2 but the 24 hour collection came back normal at 600, does that mean my kidneys arent keeping up?
+    - Blood level is way up while urine uric acid is average. Am I an under excreter?
+    - did the all day pee jug, result 480mg with blood at 9, what does that say about how i clear it
+    - If there's so much in my blood shouldn't the urine figure be high too? It was mid range
+    - My 24h urinary UA is fine and serum is 640, is something wrong with the filtering?
+    - How do I find out the amount of urate I'm peeing out, and what would it show?
+    - Which test checks if I'm an under excreter? Is it useful?
+    - Is there a urine test for uric acid output and what do you learn from it??
+    - What do I ask for to measure how well I get rid of UA?
+    - What's involved in the 24 hr collection and what's the point of it?
+- id: high-uric-acid-symptoms-posts
+  entryId: high-uric-acid-symptoms
+  messages:
+    - Can you feel it when your uric acid is high? I'm wondering if I could tell without testing.
+    - My UA is 8.2 and I ache all over but have never had an attack. Is the uric acid causing it?
+    - A routine blood test showed uric acid of 490. I've been tired with stiff legs and sore heels for months and now I'm wondering if that's the explanation. Does a raised level give you symptoms short of actual gout?
+    - It runs in my family and I haven't been tested yet. What are the signs of high uric acid in the body?
+    - I feel completely fine, so how can my uric acid be 9?
+    - My bloods were all normal except for a uric acid of 8.8, and I went in because my legs ache and I'm exhausted. I've never had a swollen joint. Does hyperuricemia cause muscle pain or fatigue?
+    - I swear I can tell when my level is up, since my feet feel hot and my hands get stiff the day after a big meal. My doctor says that's impossible. Can people sense high uric acid?
+    - Are there warning symptoms that your urate is creeping up, before it gets as far as an attack?
+    - Could elevated uric acid be behind my vague joint pains even without swelling?
+    - Is burning in the soles a symptom of too much uric acid?
+    - My mother in the Philippines blames every ache on her uric acid, her back, her shoulders, her knees. Her level is only a little above normal. Does high uric acid really cause general body pains like that?
+    - Would I know if my uric acid was high without a blood test?
+    - Does high UA make you feel generally unwell or foggy? Mine's 530 and I've felt rough for months.
+    - Is high uric acid silent like high blood pressure, or should I have noticed something?
+    - I've never had the classic big toe but I've had years of unexplained stiffness and niggles, and now a test shows 7.9. Could that number account for it all, or is it probably unrelated?
+    - My husband's result came back at 10.4 and he claims to feel absolutely normal, which I find hard to believe with a number like that. Wouldn't uric acid that high give him some symptoms?
+    - Can raised urate alone cause headaches or cracking joints? I have both and a level of 7.6.
+    - Are there any symptoms of excess uric acid apart from gout attacks?
+    - Routine bloods showed uric acid of 8.4 but I feel perfectly well. Shouldn't I be feeling something?
+    - I came across a video listing ten warning signs of high uric acid, including back ache, foamy urine and itchy skin, and I seem to have half of them. I haven't been tested yet. Does a raised level really cause things like that?
+    - I've never had a proper attack but I have vague aches in my knees and hands and my level is 470. Could the high urate be causing them?
+    - Between attacks I sometimes get days when my feet feel warm and my hands are puffy, and I tell my wife my uric acid must be up. She says you can't feel a blood level. Which of us is right?
+    - Does hyperuricemia make you feel unwell even without gout? I've been achy and sluggish and it's the only thing flagged on my labs.
+    - I swear I can tell when my level is high because my feet feel hot and tight. Is that possible or is it in my head?
+    - Is there any way of knowing your uric acid is raised without a blood test, from your urine or your skin or anything?
+    - My doctor says a level of 7.8 wouldn't give me any symptoms unless I had a flare. So why do my heels hurt every morning?
+    - I was amazed to be told my urate is very high because I feel absolutely fine and always have. Is it normal to have no idea? I'd have expected some sort of sign that something was building up.
+    - Wife's result came back at 7.5 and she's now blaming it for every ache and headache. What does a raised level actually do to how you feel?
+    - Can elevated urate give you general stiffness all over?
+    - How could my level have been over 9 for years without me noticing anything?
+    - My uric acid came back at 8.8 on a routine check. I've never had the famous toe, but I do have stiff fingers, sore knees and feel generally creaky at 47. Could the high level be behind all that, or does it not cause symptoms like these?
+    - I get muscle aches and sore fingers and a friend said it's probably uric acid. Are those typical symptoms of it being too high?
+    - Is high uric acid silent like cholesterol, or are there clues?
+    - No swelling or redness, just mild pains that move about, and a UA of 8.0. Is the number enough to explain that?
+    - Will I feel better in myself if my uric acid comes down, or does the level not cause symptoms on its own?
+    - Health screening found my urate is 520. What symptoms should I expect from that, if any?
+    - Can high uric acid make you tired all the time?
+    - Could my raised urate be causing hives?
+    - Is tingling a sign that my uric acid is up?
+    - Can you feel it when your level is high?
+    - Do general body aches come from high uric acid?
+    - What are the signs of too much urate in the blood?
+    - My level is 9 and I feel nothing, is that usual?
+    - Does elevated uric acid make your skin itch?
+    - How would I know it's high without a test?
+    - Is a kidney stone a symptom of high uric acid?
+    - Can a high reading explain feeling achy and run down?
+    - Are there warning signs when urate climbs?
+    - Does high uric acid give you brain fog?
+    - Hello sir, I am 35, uric acid 7.6. I have whole body pain, weakness and heaviness in the legs every morning. Is all this because of uric acid?
+    - My wife has burning in the soles and muscle cramps at night. Her uric acid is 6.8. Can the raised level give such complaints?
+    - Doctor, I feel pricking all over the body and itching after bath. Test shows uric acid 8.0. I take no medicine. Are these signs of high uric acid?
+    - Hi, I am 41 with cracking sounds in my joints and general stiffness. Report says uric acid slightly high. Would that explain how I feel?
+    - Sir I want to know what a person feels when uric acid goes up. My elder brother has it and I want to recognize it early in myself.
+    - I am 50 and having headache, giddiness and lazy feeling for one month. Only abnormal finding is uric acid 7.9. Is it responsible?
+    - What are the signs that uric acid is increased in body?
+    - Can uric acid of 7.4 cause aches in all my muscles?
+    - Does elevated uric acid make you feel weak and feverish inside?
+    - Dear doctor, I am 38 and feel pain moving in my calves, arms and back with no swelling. All tests are normal except uric acid 7.5. Is this small rise enough to give so much pain?
+    - Hello, my mother complains of hot feet, puffy face and poor sleep. She is 59. Her uric acid is 6.7. Are these the symptoms of uric acid or should we look elsewhere?
+    - Sir, my palms and soles are tingling and I am always tired. Age 32. Lab person told it is due to uric acid 7.8. Does it really cause these feelings?
+    - Hi, would I be able to sense it when my urate is running high? I am 54 and some days I feel achy and foggy and wonder if that is it.
+    - Sir, I am 43 and have pain in the legs, back and shoulders on waking, plus gas trouble. Uric acid is 7.3. Are these due to the uric acid being more?
+    - Can raised uric acid cause burning feet and skin itching?
+    - What problems will I notice if my uric acid is high?
+    - Doctor, my wife is 40 and feels heaviness and pain in her hands and legs all day, without any swelling. Her uric acid is 6.6. Is this the cause?
+    - Can you feel high UA?
+    - I swear I can tell when my level's up because I get achy all over. Possible?
+    - No attacks but my level's 8 and my feet burn and I feel rubbish. Can high uric acid alone do that?
+    - Can you tell when your urate is going up?
+    - Are there any sensations that mean UA is high?
+    - Some people say they sense their levels rising, is that real?
+    - What does elevated uric acid feel like?
+    - Would I notice without a test if my number climbed?
+    - signs of elevated uric acid in females
+    - How Do You Feel When Uric Acid Is High
+    - too much uric acid symptoms ladies
+    - Hyperuricemia Warning Signs
+    - high urate symptoms in men over 50
+    - Nothing dramatic, just a soreness I could definitely feel. Might my raised urate be behind it?
+    - It was only a mild ache but it was there. Does UA going up cause that?
+    - Not a real attack, more a discomfort. Could it be because my level has crept higher?
+    - Had some slight pains the same week my reading was up, are they connected?
+    - Minor but annoying twinge, would high uric acid on its own explain it?
+    - Pins and needles in feet for ten days, does it mean my uric is high?
+    - Is prickly feeling in hands a symptom of too much uric acid?
+    - Can you feel when UA is elevated? I get this buzzing in my toes for days.
+    - My legs is tingling since two weeks, is this from high urate in blood?
+    - Does high uric acid give body aches and a crawling sensation that won't go?
+    - does raised uric acid give you itchy welts?
+    - can urate levels cause skin rash
+    - is urticaria a sign of high UA?
+    - itching all over, could it be my uric acid?
+    - are red itchy bumps from too much uric acid
+    - It's a weird burning in my legs, not like normal gym soreness. Can high UA do that to nerves or is it something else?
+    - (not cramp, I know what cramp feels like) Could having too much urate cause this all over achy buzzing?
+    - My muscles feel irritated for no reason and my level is 8.4. Is the uric acid to blame or should I think autoimmune?
+    - No swollen joints as such, just vague zaps and aches everywhere. Would raised uric acid explain it?
+    - Just to clarify it isn't tiredness from exercise. Does elevated urate by itself make your limbs sting?
+- id: high-uric-acid-risks-posts
+  entryId: high-uric-acid-risks
+  messages:
+    - Apart from gout, does high uric acid do any harm?
+    - My level has sat around 9 for years and I rarely get attacks. Is it quietly damaging me anyway?
+    - I heard a podcast saying that uric acid is behind all sorts of modern diseases and everyone should worry about it. Mine is 7.6. How dangerous is it really to walk around with it raised?
+    - What are the dangers of leaving a high urate level as it is for years on end?
+    - Is a uric acid of 10 dangerous in itself?
+    - What does too much uric acid do to the body over time?
+    - The doctor wasn't bothered by my high reading since nothing hurts, but I can't help thinking that a number flagged in red must be bad for something. What are the risks?
+    - My uric acid has been flagged on every check up for six years, usually about 8.5, and I've mostly ignored it. I'm starting to wonder if that was foolish. What harm can it do when it stays up for that long?
+    - I'm wondering if years of elevated UA have consequences even when you feel well.
+    - My brother's uric acid is sky high and he says it doesn't matter. What could it lead to?
+    - Is raised uric acid actually bad for you or just a number?
+    - I've read that raised UA is bad for the whole body and not only the joints. How much of that is true?
+    - A podcast I listen to claims that high uric acid is behind all sorts of modern diseases and everyone should be under 5.5. Mine's 7.6. How dangerous is it really to have it raised year after year?
+    - What are the chances that my high urate will eventually cause problems?
+    - My husband's result was 610 and he's decided to ignore it because his foot is better. I'd like to be able to tell him, without exaggerating, what staying that high could do to him over the next ten or twenty years.
+    - Does a really high number like 12 cause damage even when nothing hurts?
+    - Is uric acid toxic at high levels or is it harmless until it crystallises?
+    - What can happen to you if uric acid stays elevated for a long time?
+    - I only get a mild attack every couple of years, which I can live with, but my uric acid has been between 9 and 10 for as long as it's been measured. Is the level itself harming me in ways I can't feel?
+    - Doctor shrugged at my 8.7 but the internet has me terrified. What are the actual risks of walking around with that?
+    - How bad for you is it to sit just over the limit, around 7.3, for decades?
+    - If I can put up with the attacks, is there any real reason to care that my urate is 550?
+    - Does high uric acid damage the heart or kidneys?
+    - How dangerous is it to stay at 10 for years?
+    - Can a raised level give me kidney stones?
+    - What can go wrong if my urate stays high?
+    - Does the danger increase the higher the number goes?
+    - Is elevated uric acid bad for you apart from gout?
+    - Does high urate cause high blood pressure or just come with it?
+    - Should I be worried about a level that's always raised?
+    - What are the long term complications of high uric acid?
+    - Is a slightly high reading harmless?
+    - Which diseases go along with too much uric acid?
+    - Is my high level quietly hurting my organs?
+    - What health risks come with leaving urate elevated?
+    - Dear doctor, my uric acid has been around 9 for the last five years and I have not taken any treatment. I am 45. What damage can it do to my body?
+    - Hello, my husband ignores his uric acid of 10.1 because he says it is only a number. What complications can come in future?
+    - Sir, I am 32 and worried. If uric acid remains high for long time, will it affect my organs? Present value is 8.4.
+    - My report shows hyperuricemia. I am a 57 year old teacher with no other illness. What are the bad effects of this on health in the long run?
+    - Is high uric acid dangerous for life? Mine is 9.5.
+    - What are the side effects of too much uric acid in blood?
+    - Can a constantly raised urate level harm me later?
+    - Hello doctor, I am 40 and my level has been above 8 on every annual test since I was 30. What is it quietly doing to my joints, heart and kidneys?
+    - Sir, my wife has uric acid 8.6. What will happen if it keeps on increasing? Is there any risk to her life? Please explain the dangers.
+    - What diseases can come from long term high uric acid?
+    - Dangers of high UA besides gout?
+    - If I never get attacks, is walking around at 9 still hurting me somehow?
+    - Keep hearing podcasts say uric acid is bad for your whole body, not only joints. Is that true?
+    - Flares or not, sitting at 8.8 has to be doing harm, yes?
+    - Suppose my toe never hurts again, is a UA of 10 still bad for me?
+    - I feel fine, but 560 can't be healthy long term can it?
+    - Is it dangerous to walk around at 9.5 even with no pain?
+    - Leaving the gout aside, a level that high is unhealthy in itself, correct?
+    - I can live with the odd sore toe, but what's decades of high urate doing to my heart and kidneys???
+    - Sure I could tough it out unmedicated. Is the elevated UA quietly harming organs though?
+    - Joints aside, does leaving uric acid high cause permanent harm elsewhere?
+    - We all focus on feet, but isn't the real danger what a level of 9 does internally over time?
+    - If I never treat it, will the uric acid damage more important parts than my toes?

@@ -1,0 +1,464 @@
+- id: weight-loss-posts
+  entryId: weight-loss
+  messages:
+    - Would dropping two stone be likely to show up as a lower uric acid on my blood test?
+    - How much does uric acid drop for each stone you lose?
+    - I'm 6 foot and 270, and the doctor says my weight is the main thing driving the attacks. Before I put myself through a year of dieting, is there good evidence that slimming down reduces flares?
+    - Has anyone had fewer attacks after getting to a healthy BMI?
+    - My doctor says that losing weight is the best thing I could do for my gout, but my skinny cousin has it worse than me. That makes me doubt it. How much difference does it really make?
+    - I'm only about 15 pounds over. Would shedding that make any difference to my urate?
+    - Down 12 kilos since spring and my level has gone from 520 to 470. Will it keep falling if I keep losing?
+    - My gout started when I put on three stone during lockdown. It seems logical that if I get back to my old size it will stop. Does it work like that?
+    - I'm 115 kilos and have had four attacks this year. If I could get down to about 90, which is what I weighed when I married, would the gout be likely to ease off or is the damage done?
+    - How much weight do I need to lose to see a benefit in my flares?
+    - I'm already on allopurinol. Is there any extra gain for the gout in dropping some pounds too?
+    - I'm wondering if weight matters more than which foods I eat when it comes to uric acid.
+    - Every leaflet says maintain a healthy weight. I've been big all my life and only got gout at 58, so I'm sceptical that getting thinner would do anything. Would it?
+    - Will slimming take the pressure off my gouty feet and cut the attacks?
+    - Is 5 or 10 percent of body weight enough to help gout?
+    - Does getting rid of excess weight actually reduce gout attacks, or does it only help your general health?
+    - My husband has joined a slimming club in the hope that it'll end his gout. He has about 20 kg to go. What can he realistically expect when he gets there?
+    - Does obesity keep uric acid high, and does it come down when the weight does?
+    - Is there a target weight at which gout tends to stop?
+    - Worth losing weight for gout or is that just what doctors say about everything?
+    - I'm 5 foot 9 and 235 and the doctor says my size is a big part of the problem. How much would I need to drop to see fewer attacks?
+    - Has anyone stopped getting flares after slimming down?
+    - My BMI is 29, so overweight but not huge. Would getting to 25 make a real difference to the gout or is it marginal?
+    - I've lost two stone this year and my urate has only gone from 510 to 470. Should I have expected more from the weight loss?
+    - Already on allopurinol with decent numbers. Is there any extra gout benefit from losing the weight as well?
+    - My gout started after I put on 20 kilos in lockdown. If I take it back off, will things go back to how they were?
+    - What's the evidence that weight loss helps gout?
+    - Every appointment ends with lose some weight. Is that really going to help my toe or is it just what they say to fat people?
+    - My husband is obese and gets gout four times a year. I'm trying to motivate him, can I honestly tell him that slimming will help?
+    - I'm thinking of joining Slimming World mainly for the sake of my gout, is it likely to pay off?
+    - How many points does UA fall for every ten pounds lost?
+    - Does carrying less weight help gout because of less load on the feet or because of the uric acid?
+    - Down from 260 to 205 and no flare for nine months. Is the weight loss the likely reason?
+    - Which would do more for my gout, getting thinner or carrying on as I am and just avoiding trigger foods?
+    - I'm 47 and about four stone heavier than I should be, and I've had three attacks in two years. I'm willing to put the work in if it'll help. How much difference does losing weight really make to gout?
+    - The rheumatologist said my weight is probably contributing but wouldn't say how much I'd have to lose. I'm 250 pounds with a UA of 8.4. Is there a number of pounds at which people tend to see fewer flares?
+    - My brother lost 30 kilos and says he hasn't had gout since, while a friend lost about the same and still gets it. I'm trying to work out what to expect for myself. Does slimming down reliably help?
+    - I carry nearly all my extra weight round the middle, and I've heard that kind of fat is the worst for uric acid. If I got my waist down from 42 to 36, would my gout be likely to improve?
+    - I've been overweight all my adult life and only got gout last year, so I'm not convinced the two are linked. My wife thinks losing a couple of stone would sort it. Is there decent evidence on her side?
+    - I'm already taking allopurinol and my flares have mostly stopped, but the nurse still brings up my BMI of 33 at each gout review. Would losing weight add anything for the gout itself at this point?
+    - How many points can uric acid drop from losing weight?
+    - Will dropping thirty pounds cure my gout?
+    - Does the urate benefit of slimming down last?
+    - If I get to a healthy BMI will I still need medicine?
+    - How much do I have to lose before the attacks stop?
+    - Is the evidence for weight loss in gout any good?
+    - I've lost two stone, should my level be better now?
+    - Does shedding belly fat mean fewer flares?
+    - Would getting thinner fix it, or do genes still matter?
+    - What did the obesity trial show about uric acid?
+    - I'm obese, how much would slimming help my gout?
+    - Is losing ten percent of my body weight enough to matter?
+    - Doctor says lose weight, will that really change my attacks?
+    - Hello doctor, I am 41, 108 kg, with gout and uric acid 8.9. If I reduce 20 kg, will the attacks stop?
+    - Is my obesity the reason for gout, and would slimming help?
+    - Sir, my height is 5 feet 6 and weight 96 kg. Uric acid 8.5 with gout. Everyone says reduce weight first. How much difference will it really make?
+    - Will reducing my belly weight bring uric acid down?
+    - Will dropping weight fix it?
+    - I'm 280. If I got down to 200 would the attacks stop?
+    - Anyone lose a big chunk of weight and see their uric acid come down with it?
+    - Does weight matter that much?
+    - Doctor blames everything on my belly. Would slimming down truly make a difference to the gout?
+    - How much did you have to lose before you noticed fewer attacks?
+    - Did your attacks get milder or rarer when you slimmed down?
+    - I seem to flare more whenever I'm heavier, do others see that pattern?
+    - Anyone find that dropping 30 lbs changed how often they get gout?
+    - Is there a connection between how much I weigh and how bad the flares are?
+    - Since putting on two stone my gout's been far worse. Would shifting it help?
+    - Flares keep coming and now my knee has joined in. Would dropping some pounds help, or is it just in my genes?
+    - Still getting it, moved to the other foot this time. If I slim down will it ease off? My dad had it too.
+    - Attacks haven't stopped. I'm about 20kg over, does shedding that make a difference & does it run in families?
+    - It's spread to my heel now. Is getting thinner going to fix anything or is it inherited anyway?
+    - No let up so far. Will losing the belly cut the attacks?
+    - It runs in my family and I've had two stones. Would dropping 40 lbs even make a dent?
+    - If gout is in my genes, is slimming down going to change anything?
+    - Dad and grandad both had it. I'm obese too, so how much would getting to a normal BMI help?
+    - Doctor says lose three stone for the gout and kidneys. Does it noticeably cut attacks?
+    - Is shedding weight worth the effort when mine's inherited?
+    - I AM 104 KG WITH GOUT AND BP. WALKING HURTS MY FEET. KINDLY GUIDE ME HOW TO SLIM AND GET FREE OF THESE PROBLEMS.
+    - I am very overweight and exercise is painful because of gout. Please help me lose it and get better.
+    - HOW CAN I BRING DOWN MY WEIGHT WHEN I CANNOT WALK MUCH. I WANT TO BE RID OF GOUT AND SUGAR.
+    - Doctor says obesity is the reason for my uric acid. Need a plan to reduce, my ankles pain on moving.
+    - Please advise weight reduction for a gout patient, I get pain after ten minutes on my feet.
+    - 5) I'm about 25 lbs heavier than I should be but doubt that's behind my UA. Would shifting it honestly change anything?
+    - Doc says lose two stone. I'm only a bit chubby, is it really going to affect the gout?
+    - At 102 kg, ideal is maybe 88. Not convinced weight is my problem, worth the effort for uric acid?
+    - BMI is 28 so hardly huge. How much difference would slimming down make to my level?
+    - Carrying a spare tyre, around 15 kilos. Do you think dropping it would help or is that just what they tell everyone?
+- id: safe-weight-loss-posts
+  entryId: safe-weight-loss
+  messages:
+    - I need to lose about 50 lbs but the last time I dieted I got the worst attack ever. How do I do it without that happening?
+    - How fast can I lose weight without triggering gout?
+    - Is 2 pounds a week slow enough to keep my uric acid from spiking?
+    - My wife and I are starting a diet together on Monday. She can do whatever she likes, but I have gout and have been warned that the wrong kind of dieting sets it off. What should I do differently from her?
+    - Doctor says lose weight for the gout, but the internet says losing weight causes gout. How am I supposed to go about it?
+    - Dropped 9kg in six weeks and have had two attacks. Am I going too quickly?
+    - I've lost a stone and a half since New Year on about 1200 calories a day and I'm thrilled, except my uric acid has gone up and the toe is muttering. Should I slow down, and what rate of loss is safe with gout?
+    - I've got about 15kg to lose and I'm in no rush, I just want to do it in a way my joints won't punish me for. What changes would you start with for someone who gets two flares a year?
+    - I'm 19 stone, on 300mg allopurinol, and ready to get serious. What size calorie deficit is sensible so I don't stir up my toe?
+    - Does burning fat release uric acid, and if so how do I diet around that?
+    - Want to shift 20 lbs before my son's wedding in three months without ending up on crutches for it. Any advice on the approach?
+    - I'm 280 lbs and know the weight is part of why I have gout, but both times I've dieted hard I ended up with an attack in the second week and went back to the takeaways. How can I get it off without that happening again?
+    - Every time the scales start going down my foot starts twinging and I give up. Is there a gentler method that works for people like us?
+    - Planning to cut portions, drop soda and walk daily, aiming for half a kilo a week. Does that sound safe gout wise?
+    - My GP has referred me to one of those soup and shake programmes for three months. I'm on allopurinol and haven't flared for a year, and I'd hate to spoil that. Is there a way to lose weight quickly that doesn't risk an attack?
+    - My husband wants to do a juice cleanse to kick start his weight loss and he has gout. I think it'll backfire. What should he do instead?
+    - I need to cut for a boxing weigh in and I've had gout twice. How do I drop the pounds with the least risk of an attack?
+    - Tips for losing belly fat without a gout flare?
+    - Surgeon wants me 15kg lighter before my hip op. I'm scared rapid loss will set off the gout, so what pace should I go at?
+    - How many pounds a week can I safely lose with gout?
+    - I need to shift 25 kilos but I've read that burning fat releases uric acid. What's the gentlest way to go about it?
+    - Is an 800 calorie shake diet a bad idea for someone who gets flares?
+    - Dropped 14 pounds in three weeks and got the worst attack of my life. Did I go too fast, and what pace should I aim for?
+    - Doctor says lose weight for the gout but dieting triggers the gout. How do I get out of this catch 22?
+    - What's the best weight loss plan for a gout sufferer?
+    - Wedding in four months and I want to be two stone lighter without hobbling down the aisle. Any advice on doing it safely?
+    - Would a 500 calorie daily deficit be slow enough to avoid stirring up my uric acid?
+    - Has anyone managed to lose a lot of weight without setting off attacks, and how?
+    - My toe starts twinging whenever the scales go down quickly. Should I eat a bit more and slow it down?
+    - The diabetes nurse wants me on the soups and shakes programme, but I'm scared rapid loss will wake my gout. Is there a safer route?
+    - I have to cut weight for a competition, about 6 kilos in a month. How can I do it without a flare?
+    - Is slow and steady really better than fast for losing weight with high uric acid?
+    - I'm put off trying to lose weight because last time it gave me three attacks. What should I do differently?
+    - Last January I went on a strict diet, lost a stone in a month and was rewarded with the worst gout of my life. I've put it all back on and need to try again. How do I do it this time without flaring?
+    - I have to lose 15 kilos before they'll do my hip, and the quickest option on offer is meal replacement shakes. With my history of gout I'm nervous about dropping weight fast. What rate of loss is considered safe?
+    - I've been losing about three pounds a week by cutting down to 1200 calories, and I've started getting warning twinges in my toe. I don't want to give up when it's going well. Should I change how I'm doing it?
+    - It feels like a trap, because the extra weight gives me gout and losing it gives me gout. I'm 52 and 118 kilos. Is there a sensible method of slimming that keeps the risk of an attack low?
+    - My husband is about to start a weight loss programme through work and he's had two flares this year. I do the cooking. What should we do, or avoid doing, so that the diet doesn't bring on another one?
+    - How many pounds a week can I lose without flaring?
+    - Is a kilo a week too fast with gout?
+    - I flared while dieting, should I give up?
+    - Should I pause my calorie deficit during an attack?
+    - Can rapid weight loss raise uric acid?
+    - Would an 800 calorie diet set off my gout?
+    - Every time I try to slim down I get an attack
+    - What's a gout safe pace for dropping weight?
+    - Lost fifteen pounds in a month and flared, was it too quick?
+    - Should I keep regular meals while cutting calories to avoid attacks?
+    - Is there an exact speed of weight loss that triggers flares?
+    - How do I cut for summer without waking up my gout?
+    - Attacks keep interrupting my diet, would medicine help me carry on?
+    - Hi, each time I go on a diet I get a gout attack and give up. I am 50 and 260 pounds. How can I lose weight safely?
+    - I lost 8 kg in a month and uric acid rose. Why?
+    - Sir, I have to lose 15 kg before my operation but I am afraid that dieting will trigger my gout. How fast can I reduce without problem?
+    - Doc says lose weight, internet says losing weight causes flares. So how am I meant to do it?
+    - Losing weight keeps triggering flares
+    - Every time I go into a calorie deficit my toe goes off. How do I slim down without that?
+    - Down 20 pounds in six weeks and had two attacks. Does burning fat release uric acid?
+    - How many pounds a week can I drop without poking the bear?
+    - They warn against losing weight too fast with gout, but what counts as too fast?
+    - I've dropped 14 lbs in a month and just had another attack. Is that rate too quick?
+    - How many kilos a week can I shed without risking a flare?
+    - Realised my flares line up with my diets. What's a safe pace to slim at?
+    - Is 4 lb weekly considered crash dieting as far as uric acid goes?
+    - Should I pause my diet while I'm flaring?
+    - Does staying in a calorie deficit drag an attack out?
+    - I'm on 1400 kcal a day and gout just hit, eat more until it passes?
+    - Is it bad to keep trying to lose weight mid flare?
+    - Could eating so little be stopping this attack from clearing?
+    - Went on a very strict diet two weeks ago and now I'm flaring. Is it a one time thing as my body adjusts or should I quit?
+    - Can suddenly slashing what you eat bring on gout? Wondering whether to stick with my plan.
+    - Doing 800 calorie shakes and my toe has blown up. Will this keep happening for as long as I'm dieting?
+    - Did my drastic weight loss kick cause this attack, and do I push through or ease off?
+    - Lost a stone really fast and got gout for my trouble. Carry on and hope it passes?
+    - You're right, I'll book the GP. Could dropping to 1000 calories a day have made my uric acid shoot up like this?
+    - Fair point about getting seen. I lost a stone in three weeks, is the crash diet what's behind it?
+    - I know I should get it checked. Is this flare down to the meal replacement shakes and the weight falling off so fast?
+    - Will stop guessing and see someone. But does rapid slimming make your body churn out extra urate?
+    - Agreed, doctor next week. Just wondering if cutting my food so drastically brought this on?
+    - Every time I diet I flare. Is there a way to slim down without that?
+    - Need to drop 50 lbs, how do I do it and not trigger gout ?
+    - Are attacks just the price of getting thinner?
+    - What pace of weight loss keeps gout quiet?
+    - Tips for cutting calories safely when you're prone to flares?
+    - Can losing weight too quickly trigger gout?
+    - Is an 800 calorie plan going to set me off?
+    - Does drastic dieting bring on attacks?
+    - Thinking of a rapid shake diet, flare risk?
+    - If I slash my food overnight will my toe pay for it?
+- id: keto-diet-posts
+  entryId: keto-diet
+  messages:
+    - I've lost 30 lbs on keto and my blood sugar is the best it's been, but my uric acid has gone from 7.1 to 9.4 and I've had two flares. The keto groups say it's temporary. Can I safely stay on it with gout?
+    - My wife wants us both to go paleo, lots of meat and no grains. Bad idea with my history of attacks?
+    - I need to lose 60 lbs and keto is the only thing that's ever worked for me. I'm on 300mg allopurinol. Would that protect me enough to try it?
+    - Has anybody stayed on LCHF long term and what happened to their uric acid?
+    - My trainer has put me on a high fat, no carb plan and says gout is a myth caused by sugar. Should I run this past my doctor first?
+    - My UA went from 7 to 9.5 after two months of Atkins. Should I quit or ride it out?
+    - Do ketones compete with uric acid in the kidneys, and does that settle once you're fat adapted?
+    - My brother in law went carnivore and says his gout disappeared because the real culprit was carbs all along. I'm tempted, but eating steak three times a day goes against everything I've been told. Is there any evidence either way?
+    - Doing under 20g carbs a day and my toe keeps twinging. Would going up to 80 or 100g be safer for the gout?
+    - I want to go low carb for my prediabetes, though not full ketosis, and I had my last gout attack in March. Most of the meal plans are heavy on bacon and beef. Is this way of eating going to stir things up?
+    - Is there a gout friendly way of doing keto, with eggs and cheese rather than red meat?
+    - I've seen people claim carnivore cured their gout, which seems mad given all the meat. Has anyone here actually tried it?
+    - I read that ketosis is anti inflammatory and can block gout attacks, and also that it causes them. Which is true?
+    - Since sugar raises urate, wouldn't cutting out all carbs be the ideal gout diet?
+    - Every time I start a ketogenic diet I get an attack in the second week and give up. I'm now on allopurinol with a level of 5.3 and would like to try again. Has anyone with gout got past that stage?
+    - Atkins is the only diet that has ever worked for my weight, but now my UA is 8.7. Is it safe to go back on it?
+    - Do ketones compete with uric acid in the kidneys?
+    - I've heard keto raises uric acid at first and then it falls below where you started. Is it worth riding out?
+    - Would a low carb high fat diet be ok for gout if I keep to eggs, cheese and veg rather than loads of steak?
+    - My wife is starting keto and wants me to join her. I'm on allopurinol and haven't flared in a year. Am I risking that?
+    - Lost 35 pounds on keto and feel great but my urate went from 400 to 560. Should I come off it?
+    - Has anyone with gout stayed under 20g of carbs long term without attacks?
+    - If sugar is the real cause of gout, wouldn't cutting all carbs be the ideal diet?
+    - Thinking of trying the lion diet, just beef, salt and water, for my inflammation. I get gout about twice a year. Thoughts?
+    - How low can I go on carbs before it becomes a problem for uric acid?
+    - Does going in and out of ketosis with cheat weekends make gout flares more likely?
+    - I've been strict keto for five weeks, down 18 pounds, with lots of bacon, steak and butter, and I've just had my first gout attack in three years. People in the keto group say to push through. Is this diet ok for me?
+    - My doctor wants my blood sugar down and a friend has had amazing results going very low carb. I've had gout twice and my UA is 7.3. Would that way of eating be safe, or does it make uric acid worse?
+    - I keep watching carnivore doctors who say meat doesn't cause gout and that their patients' attacks vanished on nothing but beef and eggs. It's tempting because I love meat. Is there any proper evidence for that diet with gout?
+    - I'd like to do a fairly relaxed low carb plan, no bread, pasta or sugar but plenty of veg and some chicken. I'm on 300mg allopurinol. Does that carry the same gout risk as full ketosis?
+    - Do ketones stop the body clearing uric acid?
+    - Is keto dangerous if I take Jardiance and have gout?
+    - Does low carb lower uric acid as well as low fat?
+    - What did trials find about ketosis and urate?
+    - Could the carnivore diet trigger attacks?
+    - How can I ease into keto without a flare?
+    - I got gout two weeks into Atkins, related?
+    - Can I do low carb if I keep the meat modest?
+    - Does being in ketosis push your level up?
+    - On an SGLT2 drug, is cutting all carbs risky?
+    - People online say carnivore cured their gout, should I try?
+    - Should I have flare pills ready before going ketogenic?
+    - Is cutting carbs good or bad for my uric acid?
+    - Doctor, I started keto six weeks ago and my uric acid jumped to 9.3. I am 37. Can I stay on this diet?
+    - Is Atkins type eating safe for someone with gout?
+    - Hello, I have been eating only meat and eggs on a carnivore plan for two months and had my first gout attack. I am 42. Is the diet to blame?
+    - Low carb without flaring?
+    - Carnivore guys claim it cures this
+    - Two weeks into low carb and got slammed. Does it pass once you adapt?
+    - Keto is the only way I've ever lost weight but it's all meat. Can I make it work with gout?
+    - Anyone doing Atkins or carnivore long term with gout? What happened to your levels?
+    - Does low carb bring urate down if you stick with it?
+    - Anyone been keto for a year or more, what happened to your gout?
+    - After the initial spike does ketosis end up helping UA?
+    - Has carnivore or Atkins improved your levels in the long run?
+    - Is keto good for gout eventually?
+    - What's known about ketogenic eating and gout?
+    - Does going keto help or hurt uric acid?
+    - Any research on ketosis and flares?
+    - Can someone tell me how keto affects gouty people?
+    - Got any info about Atkins or keto with gout?
+    - Does cutting carbs change anything for gout?
+    - How does low carb eating affect uric acid?
+    - Is LCHF good, bad or neutral for flares?
+    - Would dropping bread and pasta make a difference to my gout?
+    - Any impact on attacks from going low carb?
+    - Low carb instead of Uloric?
+    - Can keto replace my allopurinol?
+    - Carnivore or medication for getting UA down?
+    - Atkins vs tablets for gout?
+    - Would going ketogenic control urate as well as Adenuric?
+- id: fasting-posts
+  entryId: fasting
+  messages:
+    - I often skip breakfast and lunch when work is busy. Can going that long without food bring on gout?
+    - How long can I fast before it becomes a flare risk?
+    - I'm well controlled at 4.9 on allo and would like to try a 48 hour fast once a month for general health. Any precautions?
+    - Is intermittent fasting ok if you have gout?
+    - I do 16:8 and it's working well for my weight, but my UA has nudged up to 7.6. Could the fasting window be the reason?
+    - My home meter read 6.1 before a 36 hour fast and 8.9 at the end of it, which gave me a fright as I'd eaten no purines at all. Is that what fasting does, and should someone with gout avoid it?
+    - A friend has invited me on a retreat with a seven day water only fast, and says it will reset my gout. I take 200mg allopurinol and last flared in the spring. Is going that long without food safe for me?
+    - Dry fasting and gout, how bad an idea is it?
+    - Is a juice fast or detox week safe for a gout sufferer?
+    - Has alternate day fasting made anyone's gout better or worse?
+    - I've been eating only between noon and six for two months and feel great, but I've had a couple of toe twinges late in the morning when I'm emptiest. Can time restricted eating raise uric acid enough to cause a flare?
+    - On fasting days with the 5:2 diet should I still take my allopurinol on an empty stomach?
+    - Did a 72 hour water fast and got a flare on the last day. Does not eating push uric acid up?
+    - I do 16:8 and have had two flares since starting. Could the fasting window be raising my uric acid?
+    - I've read that fasting cleans out the body through autophagy. Would it help clear gout or make it worse?
+    - One meal a day suits my shifts, but is going 23 hours without food bad for someone with high urate?
+    - Did a 48 hour fast and my toe was throbbing by the end. Is that a known effect?
+    - If I fast two days a week on the 5:2, when should I take my gout tablets and is it safe at all?
+    - Has anyone tried alternate day fasting without flaring?
+    - Is dry fasting riskier for gout than a fast where you still drink water?
+    - Booked on a week long fasting retreat and only now thought about my gout. Should I check with the doctor or cancel?
+    - I never eat breakfast and usually nothing until 2pm. Does that sort of fasting matter for gout?
+    - I've started only eating between noon and six, and it's the first thing that has ever shifted my weight. But I read that uric acid goes up when you fast, and I had a flare last year. Is it safe to carry on?
+    - A few friends are doing a 72 hour water fast next month and I'd like to join in. I have gout, well controlled on febuxostat. Is going that long without food likely to cause an attack, and what about my tablets?
+    - On busy days I often go from dinner one night to dinner the next with only black coffee, and I've noticed a couple of flares have followed those days. Can fasting like that bring on gout?
+    - My husband has read that a monthly two day fast resets your metabolism and will cure his gout. He takes allopurinol and a blood pressure tablet. I'm worried it could do the opposite. What's known about fasting with gout?
+    - Is a 16:8 schedule okay with gout?
+    - What would a five day water fast do to my uric acid?
+    - Can I eat one meal a day without flaring?
+    - Should I keep fasting during an attack?
+    - Is a juice fast safe for someone with gout?
+    - Why does not eating make uric acid shoot up?
+    - How should I break a long fast to avoid gout?
+    - I take diabetes tablets and have gout, can I do intermittent fasting?
+    - Are short fasts gentler on urate than long ones?
+    - Is it true that fasting can double your level?
+    - When do I take my gout pills with a short eating window?
+    - Would a 72 hour fast set me off?
+    - Does skipping breakfast for time restricted eating matter for gout?
+    - Sir, I do intermittent fasting of 16 hours for weight. I have history of gout. Will it increase uric acid?
+    - Doctor, I want to do a three day water fast to cleanse my body. I am 48 and have gout. Will it help or bring an attack?
+    - I accidentally skip meals a lot when I'm busy. Can going hungry all day bring on an attack?
+    - Intermittent fasting okay?
+    - OMAD and uric acid
+    - Planning a 72 hour water fast. Asking for trouble?
+    - Doing 16:8 and wondering if skipping breakfast is pushing my levels up
+    - Would fasting for a couple of days starve out an attack or make it worse?
+    - What's wrong with eating once a day if you have gout?
+    - Is 16:8 really a problem for uric acid?
+    - Why do people say IF causes flares?
+    - Doing OMAD, will it mess with my UA?
+    - How come skipping meals all day is a no-no with gout?
+    - Do I keep taking my allo on fasting days?
+    - And…skip the tablets while water fasting or not?
+    - Doing a 72 hour fast, what about my allopurinol?
+    - Should I pause gout meds when I'm not eating?
+    - Is it okay to carry on with AP through a juice fast?
+    - They say don't fast with gout as it pushes UA up. Does that cover 16:8 or just going days with nothing?
+    - When the advice warns about fasting, is that only water fasts or does skipping breakfast and lunch count?
+    - I understand not eating raises urate. But what about 5:2 where you still have a little food?
+    - Is the no fasting rule for gouty people about complete starvation, or any kind like juice fasts?
+    - Read that fasts are bad for us. How long without food are we talking before it matters?
+    - So let me get this straight... not eating makes stored crystals dump into the blood, UA goes up, and that's the flare?
+    - Is the reason fasts trigger gout that old deposits get freed, or is it something else raising urate?
+    - Am I right that during a water fast the uric acid spike comes from the joints emptying out?
+    - Trying to follow the logic, intermittent fasting releases crystals and so levels climb and you get inflamed?
+    - Why exactly does going without food push UA up, is it buildup being let loose?
+- id: religious-fasting-posts
+  entryId: religious-fasting
+  messages:
+    - Ramadan starts in three weeks and it will be my first since being diagnosed with gout. I take one tablet a day and normally drink a lot of water. Can I fast, and how should I plan for it?
+    - With no water from dawn to sunset in the summer, I'm worried about an attack. How do other Muslims with gout manage the fast?
+    - I flared the day after Yom Kippur last year and I'd still very much like to fast this year. Is there a way to do the 25 hours more safely?
+    - Should I take my allopurinol at suhoor or iftar?
+    - Our church is doing a 21 day fast in January, with liquids only until evening. Can I take part with my gout?
+    - Will fasting for Navratri raise my uric acid?
+    - My father is 70, has gout and insists on observing the whole month of fasting. We can't talk him out of it. What should he sort out with his doctor beforehand?
+    - Does the Lent fast put me at risk of a flare?
+    - When should I take my allopurinol during Ramadan, suhoor or iftar?
+    - My father insists on keeping all his fasts even though he has gout and the days are 17 hours long here. How risky is it?
+    - I keep a weekly fast for religious reasons and nine days at Navratri. Is that a problem with my gout?
+    - Our church is doing a fast for Lent with only water until evening. I'm on febuxostat with a level of 5.5. Ok to join in?
+    - My mother is 70, has gout, and is determined to keep her religious fasts, some of which are a full day without food or water. I don't want to tell her not to. Is it likely to bring on an attack?
+    - Last Ramadan I had an attack in the second week and had to break my fast for several days, which upset me a lot. I'm now on allopurinol with a level of 5.6. What can I do to get through the whole month this year?
+    - Ramadan starts in three weeks and it's my first since being diagnosed with gout. Can I fast safely?
+    - I flared last year the day after Yom Kippur, 25 hours with no water. How can I observe it this year without that happening?
+    - What should I eat at iftar to avoid a flare?
+    - What do I do if an attack starts during Ramadan?
+    - Is the Yom Kippur fast risky with gout?
+    - Should I go easy on meat and sweet drinks when breaking my Ramadan fast?
+    - My church is doing a three day fast, can I join?
+    - Can I move my allopurinol to suhoor?
+    - Does the Ramadan study apply to longer religious fasts?
+    - How much should I drink between sunset and dawn?
+    - Is fasting for Lent a problem for my uric acid?
+    - I fast for Navratri, how do I keep gout away?
+    - Should I see my doctor before the holy month?
+    - Is going without water on a holy day the main danger?
+    - Do Muslims with gout flare more while fasting?
+    - Assalam o alaikum doctor, I am 52 with gout, on Zyloric. Ramadan is starting next week. Can I keep the fasts?
+    - Ramadan tips?
+    - No water from dawn to sunset for a month. How do fellow Muslims manage that with gout?
+    - Got an attack after Yom Kippur last year. How can I do the fast more safely this time?
+- id: weight-loss-surgery-posts
+  entryId: weight-loss-surgery
+  messages:
+    - Three weeks after my bypass and I've had two flares, and I'm not allowed NSAIDs now. Is this usual after bariatric surgery?
+    - I've been approved for a gastric bypass and one of my hopes is that it'll finish off the gout, but a woman in my support group had her worst ever attack right afterwards. What usually happens to gout in the months after the operation?
+    - Has anyone's gout gone away for good after weight loss surgery?
+    - Down 70 lbs since my Roux-en-Y but uric acid is higher than before. Does it come down eventually?
+    - My sleeve is booked for next month with a two week liquid diet beforehand, and I've had gout for eight years. The surgeon didn't seem very interested. Should I expect flares around bariatric surgery and how do I plan for them?
+    - What should I tell the bariatric team about my gout and allopurinol before the op?
+    - I'm having a gastric sleeve in March and I have a history of gout. Should I expect attacks afterwards?
+    - Does bariatric surgery help gout in the long run?
+    - Three weeks out from my gastric bypass and I've had the worst flare of my life, and I'm not allowed NSAIDs any more. Is this common after the operation?
+    - Has anyone's uric acid come down for good after weight loss surgery? I'm 340 lbs and it's one of my reasons for considering it. I get gout four or five times a year and it stops me exercising.
+    - What should I tell the bariatric team about my gout before they do the band? I'm on allopurinol and worried about flaring as the weight drops.
+    - My wife's UA went up rather than down in the first month after her sleeve. Is that temporary?
+    - How likely is a flare in the first month after a gastric sleeve?
+    - Will a gastric bypass cure my gout?
+    - Can I stop allopurinol after bariatric surgery?
+    - Is ibuprofen safe for an attack after a bypass?
+    - What happens to uric acid a year after weight loss surgery?
+    - Had my sleeve three weeks ago and gout flared, is that typical?
+    - Do attacks get rarer in the long run after bariatric surgery?
+    - Why can't I use naproxen since my stomach operation for weight?
+    - Does a gastric band make gout better or worse?
+    - Should I get a flare plan before my stomach stapling?
+    - How many people flare right after obesity surgery?
+    - Considering a Roux-en-Y, what does it mean for my gout?
+    - Doctor, I am planning a gastric sleeve operation and have a history of gout. Will the attacks increase or decrease after the surgery?
+    - Gastric sleeve and gout
+    - Bypass is booked for March. Did your attacks get better or worse after?
+    - Three weeks out from my sleeve and flaring like mad. Is that common after bariatric surgery?
+- id: weight-loss-injections-posts
+  entryId: weight-loss-injections
+  messages:
+    - I'm about to start tirzepatide to lose about 50 pounds, and I've seen a few people say that it gave them gout while others say it cured theirs. I get two attacks a year. What should I expect?
+    - I've lost 25 pounds on Mounjaro and had two attacks along the way. Is it the jab or the weight coming off?
+    - My doctor has offered me Wegovy. I have gout that's fairly well controlled on allopurinol and I don't want to upset it. Is semaglutide likely to help or hurt my uric acid?
+    - Will my urate come down as a bonus if I go on one of the GLP-1 drugs?
+    - Has anyone with gout been on Zepbound, and what happened to their attacks?
+    - Is it OK to start the skinny jabs if you're prone to gout?
+    - Started Mounjaro two months ago, lost 20 lbs, and have had two flares. Is it the jab or the weight coming off?
+    - Could one of these GLP-1 shots get my weight down enough to fix the gout too?
+    - Four months on Ozempic for my weight, down two stone, and my toe has flared twice after a quiet couple of years. I can't find gout in the side effects. Has anyone else had this on the weight loss jabs?
+    - I'm about to start Mounjaro privately and the form didn't ask about gout, which I get two or three times a year. I've heard rapid weight loss can set it off. Do these injections make attacks more or less likely?
+    - My doctor's offered me Wegovy and I'm on 300mg allopurinol. Anything a gout sufferer should know first?
+    - I barely eat or drink on Zepbound and I'm worried that's setting me up for an attack. What have other people with gout found?
+    - Could losing weight quickly on Wegovy trigger an attack?
+    - I barely eat or drink on Mounjaro, is that bad for gout?
+    - Will Ozempic lower my uric acid over time?
+    - Can nausea and vomiting from semaglutide lead to a flare?
+    - Could I drop allopurinol once Zepbound gets my weight down?
+    - How do I avoid gout while on a GLP-1?
+    - First flare in years since starting the weight loss jab, linked?
+    - Should I eat regular meals on tirzepatide to protect against attacks?
+    - Does the Wegovy prescriber need to know I have gout?
+    - Is dehydration on these slimming injections a trigger?
+    - Should I have a flare plan ready before my first Saxenda pen?
+    - Will the skinny jabs mean fewer attacks eventually?
+    - Hello, I started Ozempic two months ago and have had a gout attack, my first in years. I am 53. Does this injection affect uric acid?
+    - Just started semaglutide and barely eating. Am I setting myself up for an attack?
+    - Ozempic flares?
+    - Anyone on Mounjaro or Wegovy notice a change in their attacks?
+    - Down 30 on Zepbound and hoping it sorts the gout too. Do GLP-1s lower uric acid?
+    - Thoughts on Ozempic and urate?
+    - Do GLP-1 drugs raise or lower UA?
+    - How does Mounjaro affect uric acid in your view?
+    - Any opinion on semaglutide for people with gout?
+    - What's the word on Wegovy or Zepbound and gout levels?
+- id: gout-when-slim-posts
+  entryId: gout-when-slim
+  messages:
+    - I'm 5 foot 10 and 150 lbs and have just been told it's gout. I thought only big people got this?
+    - I'm nine and a half stone, cycle to work and have never been on a diet, yet the doctor took one look at my toe and ordered a urate test. Can skinny people get gout?
+    - All the advice starts with lose weight, but my BMI is 21 and I've nothing to lose. Where does that leave me?
+    - The doctor said I don't look like a gout patient because I'm lean and run marathons. Does being thin make it unlikely?
+    - My wife is a size 8 and has gout in her foot. How is that possible at her weight?
+    - Any other slim, fit people here with gout? I've never been overweight in my life and feel like a freak.
+    - Every leaflet says lose weight but my BMI is 20. If I lost any I'd disappear. So what's the advice for thin people with gout?
+    - My mother weighs barely seven stone and has gout in her toe. How is that possible at her size?
+    - Any other fit, normal weight gout sufferers here? I feel like the odd one out and can't see why I've got it.
+    - I'm 38, weigh 68 kilos, cycle to work and have never been overweight in my life, so I nearly laughed when the doctor said gout. All the advice starts with losing weight. Is it unusual to get it at my size?
+    - My husband is as thin as a rake and the family refuse to believe his diagnosis because they think gout only happens to big men. His uric acid was 8.8. Can you really have it without carrying any extra weight?
+    - I'm 5 foot 10 and 150 lbs, I run marathons, and I've just been told I have gout. I thought it was a fat man's disease?
+    - I run marathons and I'm lean, how do I have gout?
+    - Should I lose weight for gout if my BMI is 21?
+    - Why would a skinny person get this?
+    - Could dieting backfire since I'm already thin?
+    - What should be checked when a fit person gets gout?
+    - I thought only heavy people got it
+    - Can athletes with low body fat have gout?
+    - Everyone says lose weight but I have none to lose
+    - Is it my kidneys or genes, given I'm a normal weight?
+    - Do slim people with gout need long term treatment too?
+    - Did I do something wrong if I'm in good shape and still got it?
+    - I'm underweight and was diagnosed with gout, does that make sense?
+    - Could blood pressure explain gout in someone trim like me?
+    - Sir, I am thin, 58 kg, and play sports regularly. How can someone like me have gout?
+    - Fit, lean, don't drink, and still got it. Who else doesn't match the stereotype?
+    - Skinny with gout
+    - I run marathons and have a BMI of 22. How did I end up with this?
+    - Everyone tells me to lose weight but I'm 150 pounds soaking wet. Do thin people get this too?

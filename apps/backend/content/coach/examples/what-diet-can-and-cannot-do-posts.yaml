@@ -1,0 +1,1631 @@
+- id: what-to-eat-posts
+  entryId: what-to-eat
+  messages:
+    - I came home from the doctor's with a diagnosis and no advice. What am I actually allowed to eat with gout?
+    - Every list I find contradicts the last one. What does a sensible gout diet look like?
+    - My husband was diagnosed on Monday and I do all the cooking. I've been standing in the supermarket afraid to put anything in the trolley. What should our everyday meals be based on now?
+    - Is there a best diet for people with gout, or does it not matter much which one you follow?
+    - I've been living on toast and salad since my attack because I'm scared of food. What can I safely eat?
+    - I run the kitchen in a small care home and one of our new residents has gout. I'd like to get his menu right from the start. Can you give me general eating guidelines for high uric acid?
+    - I'm a meat and potatoes man, 59, and have just been told my uric acid is 8.6 and to eat better. That was the whole of the advice. What does eating better mean for gout?
+    - Which foods are good for gout? I'd like to fill the fridge with things I don't have to worry about.
+    - What should go on my weekly shopping list now I have gout?
+    - At the moment it's mostly sandwiches and ready meals. How should I change my diet after a gout diagnosis?
+    - I know all about what I can't have, that's all anyone tells you. I'd like to hear the positive side for once. What kinds of food should I be eating more of with this condition?
+    - What do you all eat day to day to keep the gout happy?
+    - Need simple diet advice for gout, nothing faddy, that the whole family can eat along with me.
+    - I asked to be referred for help with my food, but the waiting list is eight months and I've had two attacks already this year. In the meantime, what would a dietitian tell a gout patient to eat?
+    - We're an Indian family and eat mostly rice, dal, vegetables and some chicken. Now that my father has gout we want to get his food right. What overall way of eating is recommended?
+    - Is there a proper eating plan for gout or is it just eat healthy?
+    - After an evening of reading gout websites it feels like there's nothing left to eat. What's OK?
+    - What should a balanced plate look like for someone with gout, in terms of how much of each thing?
+    - I'm a student on a tight budget, living mostly on takeaways, and have had my first attack at 23. I'm willing to learn to cook. What sort of diet should I be moving towards?
+    - The toe has finally settled and I want to keep it that way. What's the best way of eating between attacks?
+    - Where do I begin with food and gout? I'm overwhelmed. One page says eat oats and another says don't, and I've lost four pounds this week purely from being too confused to have dinner.
+    - Could you sum up the dietary advice for gout in a few lines that I can stick on the fridge?
+    - Every list tells me what not to eat. What can I actually have with gout?
+    - Diagnosed last week and I'm standing in the supermarket afraid to put anything in the trolley. What should I be building my meals around?
+    - I do all the cooking and my husband has just been told his uric acid is 9. What kind of food should I be giving him from now on?
+    - I've been living on toast and salad since my attack because I'm scared of everything else. What's a sensible way to eat long term?
+    - The internet contradicts itself on every single food. Can you just give me the basics of how to eat with this condition?
+    - Meat and two veg man all my life, now I've got gout. What should my plate look like?
+    - The doctor said watch your diet and left it at that. I've no idea what that means day to day for uric acid.
+    - I want to overhaul how I eat after my third flare, where do I begin and what should the staples be?
+    - Do I need a special diet for gout or just normal healthy eating?
+    - I'm 29, live on my own and can barely cook. What general sort of food should I be going for to keep my gout happy?
+    - Looking for simple nutrition guidance for high uric acid that the whole family could follow.
+    - Dad's moving in with us and he has gout. What do I need to know about feeding him well?
+    - What's the best balance of protein, carbs and veg for a gout sufferer?
+    - Flare's over and I'm hungry. What do people with gout eat on a normal day?
+    - Can you help me with a gout friendly way of eating that isn't miserable?
+    - I've lost half a stone just from being frightened of food since the diagnosis. What is safe and healthy to eat regularly?
+    - Since the diagnosis I've been told no red meat, no seafood, no beer, no sugar and by some people no beans or spinach either. I'm honestly at a loss at mealtimes. What is a person with gout supposed to eat?
+    - My husband came home from the doctor with gout and a vague instruction to eat better. I do the weekly shop on Saturday and want to get it right from the start. What should most of our meals be based on?
+    - I'm not looking for recipes or a miracle diet, just the general pattern of eating that's recommended when your uric acid is high. I'm 50, a bit overweight, and currently eat whatever is quickest. What should I be aiming for?
+    - I've had two attacks and I've started allopurinol, and now I'd like to get my food in order too. I eat most things and I'm happy to cook. What does a healthy everyday diet look like for someone with gout?
+    - I've become so anxious about setting off another flare that I eat the same three bland things every day, and my wife says it's no way to live. Can you tell me what I'm able to eat with a clear conscience?
+    - We have a teenager, a toddler and now a dad with gout, and I can't cook three different dinners. Is there a normal, balanced way of eating that would suit his condition and work for everyone else too?
+    - What staples should I build my diet around?
+    - I'm lactose intolerant and have gout, what can I eat?
+    - How do I eat for gout when I also have celiac disease?
+    - Is there a proven gout diet I should follow?
+    - With IBS I can't do beans, so what should my diet be?
+    - Should I see a dietitian about what to eat?
+    - What foods are good for someone with gout?
+    - Do I have to eat perfectly now?
+    - I'm allergic to nuts and eggs, how do I eat well for gout?
+    - What does a healthy gout diet look like overall?
+    - Just tell me what I'm allowed to eat
+    - My low FODMAP plan conflicts with gout advice, what do I eat?
+    - Which everyday foods can I rely on?
+    - Hello doctor, I am 43 and my uric acid is 8.2. I am already on tablets. Please give me a diet chart, what to eat and what not.
+    - My father was told he has gout and now my mother is afraid to cook anything. He is 70 and losing interest in food. What can he have?
+    - Sir, I am South Indian, age 37, having high uric acid. Kindly suggest proper food habits for me.
+    - Hi, I have gout, acid reflux and lactose intolerance. Every list I read contradicts the others. What is a sensible way of eating for me?
+    - Good day, I am 50 from Philippines with gouty arthritis. What are the right foods for my condition? Thank you and God bless.
+    - I would be grateful if your library could send information on the recommended diet for a gout sufferer. It is for my husband, who is 74.
+    - Doctor, female 48, uric acid 7.1, weight 76 kg, hypothyroid. Which type of diet should I follow daily?
+    - Please suggest a diet for uric acid patient, age 55.
+    - Which foods are good for a person having gout?
+    - What diet plan do you recommend for uric acid 8?
+    - Respected doctor, I am 52, Punjabi, vegetarian, with uric acid 8.4 and gout one time. I am totally confused after reading the internet. Kindly tell me the dos and don'ts in food.
+    - Hello, my dad came home from hospital with gout added to his list of problems. He is 78 and has a small appetite. What sort of diet should I be giving him?
+    - Doctor, I stay in a hostel and eat in the mess. Age 24, uric acid 7.9. Tablets are going on. What should be my diet from now onwards?
+    - Hi, I have gout along with IBS and high cholesterol, and it feels as if nothing is left that I am allowed. I am 60. Which foods can I build my meals on?
+    - Dear sir or madam, do you have a leaflet about nutrition for people with gout? I am 69 and would like to eat in a way that helps rather than harms.
+    - Hello doctor, my wife is 56 and has gout and is also overweight. We are ready to change our food. Please advise a suitable diet for her condition.
+    - Sir, I am from Nepal, 40 years, with uric acid problem for three years. Which foods can I take and which not? Please give in detail.
+    - I have gout. What can I still eat, doctor?
+    - Need dietary advice for my father with gouty arthritis.
+    - Hello doctor, I am 63, retired, with gout and a slightly high BP. My wife would like guidance on the right sort of food to prepare for me.
+    - Sir, my uric acid is 8.8 and doctor told me to maintain diet. I am 33 and do not know what that includes. Please explain the diet.
+    - Scared of food now
+    - Standing in the supermarket and everything seems to be on somebody's bad list. What does a normal gout diet look like?
+    - Can someone give me the simple version of how I'm supposed to eat from now on?
+    - The diet sheet from my GP contradicts Google which contradicts this forum. What do you all really eat?
+    - I've lost weight just from being afraid of every meal. What's a sane way to eat with this?
+    - best foods to beat gout
+    - what to eat to help with gout
+    - anti gout foods list
+    - healthy food for gout problem
+    - gout diet food list
+    - what can someone with gout eat
+    - recommended foods for gout patients
+    - proper diet with gout
+    - besides cherries what is good to eat for gout
+    - what else can i eat for gout apart from cherry juice
+    - alternatives to cherries for gout diet
+    - helpful foods for gout not cherries
+    - don't like cherries what other food is good for gout
+    - safe foods for people with gout
+    - what should a gout patient eat
+    - foods ok with gout
+    - best things to eat if you suffer from gout
+    - suitable food for gout
+    - best diet for people with gout
+    - nutrition advice gout
+    - uric acid diet chart
+    - how should gout patients eat
+    - good things to eat with gout
+    - recommended food gout
+    - what foods are best when you have gout
+    - gout approved foods
+    - beneficial foods for gout
+    - what am i allowed to eat with gout
+    - permitted foods for gout
+    - list of food ok for someone with gout
+    - what's safe to eat when you have gout
+    - gout what can i still eat
+    - whats a good way to eat for gout
+    - right diet for gout
+    - what diet should i be on for gout
+    - good eating plan uric acid
+    - diet that is best with gout stuff
+    - OK but what basic eating plan should a gouty person build on?
+    - So which way of eating is the right starting point for us?
+    - I love my food, what overall diet do I go with now I've got gout?
+    - Out of all these diets which is the one for gout people to follow?
+    - Then what should my everyday diet be based around?
+    - best eating plan for gout
+    - diet for gout patients
+    - how to eat with gout
+    - nutrition to improve gout
+    - what to eat to prevent gout
+    - foods that keep gout away
+    - best things to eat so gout doesn't come back
+    - which foods protect against gout
+    - gout prevention foods
+    - All I find is lists of banned foods, so what am I actually allowed?
+    - Sick of reading what to avoid. Can someone tell me what's good to have?
+    - Every site says no this, no that. What CAN a person with gout put on their plate?
+    - Plenty of don'ts out there, could I get some do's for food?
+    - I know what's off the menu, now I need suggestions for what's safe to eat?
+    - gout safe foods
+    - what can gout patient eat
+    - good food for uric acid patients
+    - things to eat with gout
+    - allowed foods gout
+    - nhs recommended diet for gout
+    - best diet to stop gout attacks webmd
+    - cleveland clinic gout eating plan
+    - what diet keeps gout from returning? arthritis foundation
+    - doctor approved gout prevention diet
+    - If counting purines is pointless, what rules should I eat by instead?
+    - OK so I throw out the purine tables. What do I follow then?
+    - Fine, no tallying purines, but what general food principles do you recommend?
+    - What's the alternative to logging purine numbers for every meal?
+    - Without purine charts, how am I meant to decide what to eat?
+    - best foods for people with gout
+    - healthy things to eat if you have gout
+    - what food helps gout
+    - Fatty liver says no carbs, gout says no meat, scales say no anything. What's left, air?
+    - Is there one way of eating that covers high cholesterol, gout and dropping a few pounds?
+    - Between my liver, my waistline and my uric acid every food is banned by somebody. What do I actually eat?
+    - Got three diet sheets for three conditions and they contradict each other. Am I meant to live on lettuce?
+    - Need a plan that's good for NASH and gout together, does it exist?
+    - allowed foods for gout
+    - gout diet what to eat
+    - list of things i can eat with gout
+    - foods ok for gout sufferers
+    - best things to eat for gout
+    - which food helps gout
+    - healthy foods for gout patients
+    - recommended food for gout
+    - gout good foods list
+    - helpful foods gout
+    - safe food for high uric acid
+    - gout superfoods
+    - what can i still eat with gout
+    - permitted foods on a gout diet
+    - what food is safe for someone with gout
+    - things you are able to eat if you have gout
+    - what to eat to keep gout away
+    - foods that stop gout attacks
+    - best diet to avoid getting gout
+    - eating to ward off gout
+    - list of gout friendly foods
+    - best foods for gout chart
+    - gout good food list
+    - top foods to eat with gout
+    - Gave up meat for the gout and filled up on pulses, wheat and milk, and now I'm told to go low FODMAP. What on earth is left?
+    - Between gout and my new dairy and soy intolerance every safe food is banned by one list or the other. What am I meant to live on?
+    - I went veggie to calm the flares but the beans, nuts and cheese are triggering my migraines. So what do I have for dinner?
+    - Everything that's good for uric acid is bad for my IBS. Honestly what can I eat?
+    - Allergist just took away eggs, tomatoes and legumes, which was my entire gout diet. Now what?
+    - best things to eat with gout
+    - good diet for gout
+    - recommended foods gout
+    - helpful foods when you have gout
+- id: foods-to-limit-posts
+  entryId: foods-to-limit
+  messages:
+    - Just had my first attack and don't want another. What foods do I need to stay away from with gout?
+    - Can you give me the main no-go foods for gout? I just want the big ones.
+    - My brother in law is coming to stay for a week and he has bad gout. I don't want to be the one who sets it off. What should I avoid serving him?
+    - What are the worst things to eat if you have high uric acid?
+    - If I only cut out two or three things from my diet for gout, which should they be?
+    - Is there a list of banned foods for gout sufferers that I can give to my wife?
+    - The sheet from the doctor has about sixty items to avoid, including half the vegetables I like, and I can't keep it all in my head. Which foods really do need cutting down?
+    - What should I stop eating now that I've had a gout attack?
+    - I'm clearing out the kitchen this weekend after my gout diagnosis, freezer and cupboards and all, so that I'm not tempted. I don't want to throw out good food for no reason. What needs to go?
+    - If I only give up three things for my gout, what should they be?
+    - Just had my first attack and want to clear the kitchen of anything risky. What needs to go?
+    - My printout has about sixty banned foods on it. Which ones really need avoiding with high uric acid?
+    - What should my husband stop eating now he's been diagnosed with gout?
+    - Can you give me a short list of things to cut back on so I don't get another flare?
+    - Are there any foods that are a definite no for gout, or is it all about moderation?
+    - I already know about beer. What else in my diet should I be steering clear of with a UA of 8?
+    - I've looked at five websites and between them they ban almost everything in my kitchen. I've had one attack and my level is 7.6. Which foods actually matter enough that I should cut them out or cut them down?
+    - My dad is coming to stay for a fortnight and he's had terrible gout this year. I'd hate to be the cause of another attack. What are the main things I should keep off the table while he's here?
+    - Do I have to ban foods or just eat smaller amounts?
+    - What are the worst things to eat and drink for gout?
+    - If I only cut two things, which should they be?
+    - Give me the list of what to stay away from
+    - What's left to enjoy after cutting the bad foods?
+    - Which foods are off limits now?
+    - What should I go lightest on?
+    - Is anything completely forbidden with gout?
+    - What should I clear out of my fridge?
+    - Top foods and drinks to cut back on?
+    - I cook for my husband, what shouldn't he have with gout?
+    - Are corn syrup and yeast extract on the avoid list?
+    - What are the main dietary no-nos?
+    - Dear sir, my uric acid is 7.8 and I had toe pain last month. I eat both veg and nonveg. Which items should I strictly avoid?
+    - Hi, I am 62 and just had my second bout of gout. Could you give me a list of things I should stay away from at the grocery store?
+    - My brother is having uric acid 9. He is fond of eating outside. Please tell what food restrictions he must keep.
+    - Doctor told me to control diet for uric acid but did not say what to stop. I am 35, male. What is prohibited?
+    - I cook for an elderly gentleman who has gout. Are there particular foods and drinks that I should not be serving him?
+    - Which foods increase uric acid and must be stopped?
+    - What not to eat when suffering from gout?
+    - Kindly list the worst food items for my high uric acid.
+    - Good evening doctor, my husband has had two attacks and uric acid is 9. I do all the cooking. Please tell me which things I must remove from our kitchen.
+    - Hello, I am 44, from Nigeria, and recently told that my uric acid is high. What are the foods and drinks I should abstain from so it will not worsen?
+    - Sir, I am taking the medicine properly but want to know the parhez. Which eatables are harmful in gout? I am 57 years, nonvegetarian.
+    - Hi, I am 35 and think something I eat keeps setting my toe off. What are the usual offenders that gout patients are told to cut out?
+    - Hi, I am 49 and work as a cook, so I taste everything. With my gout, which ingredients are the ones that I really must keep away from?
+    - What should my husband stop eating for his uric acid?
+    - Are there any foods that aggravate gout pain?
+    - Doctor, my son had gout last month at 32. He eats everything without thinking. Please tell the foods that he should not touch from now on.
+    - Is there anything that's a hard never again food, or is it all about moderation?
+    - Top things to cut out?
+    - The no no list
+    - If you could only give up three foods for this, which would make the most difference?
+    - What should I be clearing out of my fridge?
+    - Just been told to watch what I eat with no details. What's the stuff I need to stay away from?
+    - what to cut out of diet for gout
+    - foods to give up after gout diagnosis
+    - what should i stop eating if i have gout
+    - list of things gout patients must avoid eating
+    - gout no no foods
+    - which foods give you gout
+    - food that brings on gout
+    - what do you eat that leads to gout
+    - gout causing foods list
+    - types of food responsible for gout
+    - gout foods to avoid
+    - what not to have with gout
+    - stay away from these foods gout
+    - uric acid foods avoid list
+    - what food makes gout worse
+    - foods that aggravate gout
+    - unhealthy foods for uric acid
+    - top offending foods gout
+    - what foods set off gout
+    - gout trigger food list
+    - foods that cause gout flare ups
+    - what meals bring on a gout attack
+    - common food triggers for gout
+    - food to skip when you have gout
+    - gout patients should avoid which food
+    - off limits foods gout
+    - don't eat list for gout
+    - which foods flare up gout
+    - food that starts gout attacks
+    - what eating causes a gout flare
+    - foods that irritate gout
+    - biggest diet triggers of gout
+    - gout trigger foods
+    - foods that set off gout attacks
+    - what not to eat gout flare triggers
+    - worst foods that bring on gout
+    - food to stay away from gout
+    - what shouldn't you eat with gout
+    - bad things to eat for uric acid
+    - got gout what do i cut out of my diet
+    - foods to stop eating when you have gout
+    - which foods are off limits with gout
+    - i have gout what food is bad
+    - bad foods for gout
+    - gout foods to stay away from
+    - worst things to eat with gout
+    - gout do not eat list
+    - what should gout patients not eat
+    - foods to skip with gout
+    - gout forbidden foods
+    - things you can't eat if you have gout
+    - avoid list for high uric acid
+    - foods off limits for gout
+    - stop eating what for gout
+    - food restrictions gout
+    - gout which foods are bad
+    - uric acid foods avoid
+    - gout diet things to give up
+    - foods not good for gout
+    - gout sufferer shouldn't eat
+    - Thought I'd sprained it at five a side, turns out it's gout. So what do you all do about food and drink?
+    - Assumed I'd hurt my foot hiking until the doctor said gout. How much have you had to change eating and booze?
+    - New to this, was sure it was a tennis injury. What did you cut out, beer, meat, everything?
+    - Went in for an X-ray, came out with a gout diagnosis. How do people handle meals and drinking from here?
+    - Just learned my "twisted ankle" was a flare. What are your rules for diet and alcohol?
+    - gout foods to avoid printable
+    - gout diet sheet what not to eat
+    - bad foods for gout pdf
+    - patient leaflet gout foods to cut out
+    - foods gout sufferers should stay away from
+    - worst things to eat for gout
+    - which foods to cut out for gout
+- id: diet-instead-of-medicine-posts
+  entryId: diet-instead-of-medicine
+  messages:
+    - Is there anyone for whom changing what they eat is all the gout treatment they need?
+    - My UA is 8.7 and the doctor wants me on allopurinol, but I've asked for six months to fix it with food first. What are my chances?
+    - I really don't want to be on a pill for life at 38. If I give up beer, red meat and sugar completely, could that be enough on its own?
+    - Has anyone kept their uric acid under 6 purely through what they eat?
+    - Is medication inevitable or can lifestyle changes do the job?
+    - How many points can a strict diet knock off, realistically? I need about three.
+    - I've had no attacks for eight months since cleaning up my eating, though my level is still 7.9. Doesn't that show I can manage this by diet and skip the prescription?
+    - Can strict eating alone get a person's uric acid down far enough to stop gout, with no medication?
+    - My gout came from bad eating, so surely good eating will undo it without meds?
+    - I feel like taking the pills is giving up. Shouldn't I be able to control this with willpower and the right food?
+    - My GP says diet won't get me there and my nutritionist says it will. I'm at 530 with three attacks behind me. Who is being realistic?
+    - I've only had two attacks and both followed big weekends, so it seems to me that if I just behave myself I won't need drugs. My urate is 490. Is avoiding the bad food and drink enough?
+    - I'm wondering if a very low purine regime could replace the febuxostat I've been offered.
+    - Is it foolish to turn down medication and try the dietary route?
+    - My husband is determined to treat his gout by eating right and won't fill the prescription. He's been very disciplined but he still had a flare last month. Can his approach ever work?
+    - Will cutting out all my trigger foods be enough so I never need daily meds?
+    - I'd like to manage my gout with food rather than pharmaceuticals, is that a sensible goal or wishful thinking?
+    - My level is only 7.1. Is that close enough that diet could handle it with no drugs?
+    - Three months of rabbit food and I've gone from 9.2 to 8.6. Do I keep going and hope, or accept that diet isn't going to be sufficient?
+    - The doctor has written a prescription for allopurinol but I haven't collected it. I'm a disciplined person and I'm sure that I could stick to any diet. Is there a realistic chance of controlling a level of 9 that way?
+    - People online say they cured themselves through diet and doctors only prescribe because it's easier. Is there truth in that?
+    - I'd prefer to try the food approach before anything chemical. How would I know if it's enough?
+    - If I quit drinking for good and watch my meals, can I avoid going on allo?
+    - I come from a family where all the men have gout and all are on tablets. I'd like to be the one who does it through healthy eating instead. Is that possible when it's in the genes?
+    - My wife has thrown out everything on the gout list and believes that we can keep me off tablets altogether. I love her for it, but the doctor looked doubtful. How often does diet by itself succeed?
+    - Why do doctors say you can't eat your way out of gout?
+    - My plan is no meds, just a strict menu and lots of water, and retest in the autumn. Starting level 9.5. Does that stand a chance?
+    - Doc wants me on allopurinol but I'd like to try six months of strict eating first. UA is 9.1. Do I stand a chance?
+    - I'm a pilot and any new long term medication means paperwork and possibly time grounded, so I'd much prefer to control this through eating. What are the honest odds of diet being sufficient with a starting level of 8.4?
+    - GP says try diet for three months and then we'll see about tablets. Is that likely to get me from 530 to target or just delay things?
+    - How many points can you actually knock off with diet compared with meds?
+    - Since my diagnosis I've cut out beer, meat and sugar and lost 20 lbs, and the uric acid has only gone from 540 to 490. I really didn't want tablets. Is it worth persevering or has diet done all it's going to?
+    - No attacks for a year since I stopped drinking and cleaned up my meals, but urate is still 480. Can I call that controlled without medicine?
+    - My father took pills for everything and I promised myself I wouldn't be the same. I'm 44 with two flares a year. Are there people who keep gout away for decades purely through what they eat, or is that wishful thinking?
+    - The naturopath says allopurinol only masks the problem and that the right diet will fix the cause, while my GP says diet barely moves the needle. I have to choose one path this month. Can food really replace the medicine?
+    - If I give up beer, red meat and seafood completely, can I avoid going on tablets?
+    - My attacks have all followed obvious binges, so it seems to me that if I simply stop bingeing I shouldn't need a daily drug. My level between attacks is about 8. Is there a flaw in that reasoning?
+    - I'm 29, and I'd rather live on salad than take a pill for 50 years. Will that work?
+    - Has anyone really beaten gout with diet alone?
+    - Would going fully vegan let me skip the medication?
+    - Is a low purine diet an adequate substitute for Uloric?
+    - I know my gout came from ten years of takeaways and lager, so surely reversing the diet reverses the gout, no tablets needed?
+    - Can tophi and frequent attacks be handled through food only, or is that past the point?
+    - I'm very anti pills. Is there any way of eating that does the same job as allopurinol?
+    - I've got from 8.8 to 8.1 in three months of being a saint. Is it realistic to get under 6 without medication if I keep going?
+    - A book I'm reading says nobody needs gout drugs if they eat properly. How true is that?
+    - If I avoid all my trigger foods and never flare, do I still need a drug?
+    - With enough weight loss and no alcohol, could I get by without ever starting the allo?
+    - I've had three attacks and my level is 9.3, and the doctor has given me until my next blood test to prove I can do it with food before she prescribes. I'm willing to be extremely strict. Can diet alone get me under 6?
+    - I'd like to hear from anybody who chose lifestyle over meds. Did it hold up in the long run?
+    - Is medication unavoidable or can careful eating keep gout in check?
+    - My wife has put enormous effort into gout friendly cooking so that I can avoid medication, and I've had just one flare this year instead of four. The urate is still 7.9 though. Is managing it by diet good enough?
+    - My level is only 7.2 and I've had two attacks. Is that mild enough to manage with food changes rather than drugs?
+    - My husband is sure he can fix his gout by cutting out shrimp and won't fill the prescription. Is that ever enough?
+    - My UA is 9.1 and the doctor wants me on allopurinol. Can I get it down enough by eating right instead?
+    - Has anyone controlled their gout with diet only and no tablets?
+    - I'm 36 and really don't want a pill for life. If I go teetotal and give up meat, is that likely to be enough?
+    - Asked the GP for six months to try lifestyle changes before medication. Level is 520. Am I kidding myself?
+    - Three months of perfect eating and I've only gone from 8.6 to 8.1. Do I keep trying or accept I need the drugs?
+    - My husband is convinced he can beat gout by cutting out beer and shellfish and has left the prescription at the chemist. Can that work?
+    - Doctor says diet won't be enough but the internet is full of people who say they did it. Who's right?
+    - Since I cleaned up my eating I've had no attack for a year, though my level is still 7.8. Is diet alone doing the job?
+    - I know exactly what triggers me, so if I just avoid those foods forever do I still need a daily drug?
+    - Would a really extreme diet, basically rice, veg and water, let me avoid going on febuxostat?
+    - I have a small tophus and a UA of 10 but I'm very motivated. Is there any chance of reversing this through nutrition rather than pharmaceuticals?
+    - My dad kept his gout away for thirty years just by watching what he ate. Why is my doctor so sure I can't do the same?
+    - If gout is caused by food then surely food can cure it, without needing allopurinol?
+    - The allo is still in the bag unopened. I'd prefer to do this with healthy eating. What are my honest chances?
+    - Is it irresponsible to turn down urate lowering tablets and rely on my diet?
+    - Will a low purine diet work as well as the pills?
+    - I've quit soda, beer and red meat. Is that sufficient treatment for gout on its own?
+    - Mum hates taking medicines and wants to handle her gout by changing her meals. At 74 with a level of 490, is that realistic?
+    - Can clean eating dissolve the crystals or does that take medication?
+    - I've had three flares and my uric acid is 8.8. The doctor has written a prescription but I've asked for time to try changing my diet first, as there's plenty of room for improvement. Can food alone get me to a safe level?
+    - I gave up alcohol, red meat and sugar in January and I've been really strict, but my retest only went from 530 to 495. I was so sure I could avoid tablets. Is there any more to be had from diet or is that it?
+    - I'm proud of having reached 60 without any regular medication and I'd like to keep it that way. I've had gout twice. If I follow the diet to the letter, what are the odds that I can manage without allopurinol?
+    - My husband says pills are the lazy way out and he's going to beat this with willpower and salads. His level is over 10 and he's had four attacks this year. Is diet by itself ever enough with numbers like that?
+    - I reversed my prediabetes purely through eating differently, so I don't see why I can't do the same with gout, but my rheumatologist says it doesn't work that way. Why would diet be enough for one and not for the other?
+    - Since I stopped drinking beer I've gone from four attacks a year to one, so I feel I'm nearly there without drugs. My UA is still about 8. Can I get the rest of the way by tightening up my food?
+    - There's a man online who says he has kept his gout away for ten years with diet and that doctors only push medication because it's easier. I'd love to believe him. How realistic is the no medicine route for most people?
+    - I'm torn between starting the febuxostat I've been offered and spending the money on a nutritionist instead. I'm 39 with a level of 9. Could a properly designed diet do the job as well as the tablets would?
+    - My level is 9, can diet get me to target without pills?
+    - Could losing weight and eating right replace allopurinol?
+    - I'd rather change my food than take tablets, will that work?
+    - Is it a failure if I need medicine instead of managing by diet?
+    - Can eating well alone dissolve the crystals?
+    - Should I try six months of clean eating before accepting a prescription?
+    - How far can diet take me compared with medication?
+    - Has anyone controlled gout with food only?
+    - Could I swap my daily pill for a strict diet?
+    - Is lifestyle enough, or do I need drugs now?
+    - Will cutting meat and beer keep me off medication?
+    - Why does my doctor say diet won't be enough?
+    - How do I know if I'm close enough to goal to manage with diet?
+    - Hello doctor, uric acid is 9.0 and I had two attacks. I am 40. If I follow very strict diet, can I avoid the tablets altogether?
+    - My husband refuses allopurinol and says he will fix it by giving up meat and beer. His level is 9.7. Is that realistic?
+    - Sir, is food control and walking sufficient for uric acid 8.4 with gout, or medicine is compulsory?
+    - I am 61 and would prefer to manage my gout through eating alone. Do people ever succeed at that?
+    - Can gout be managed only by diet, without drugs?
+    - Dear doctor, I have been on Zyloric for a short time but I dislike tablets. I am 35. If I become very disciplined in food, can that alone keep gout away?
+    - Can I avoid allopurinol if I eat strictly?
+    - Hello, I have had two attacks and my urate is 480. I am 53. Before I accept tablets, is it possible to beat this with diet and willpower?
+    - Anyone beating it without meds?
+    - Diet only, doable?
+    - Asked the doc for six months to fix it through eating before going on allo. Am I dreaming?
+    - At 9.1, can clean living alone get me under 6?
+    - Really don't want big pharma pills. Has anyone kept it away for years with food alone?
+    - How much can food really move the needle? People say one point max but that seems low
+    - Everyone here shouts allo, but surely some people manage by just eating right and drinking water?
+    - I know exactly what my triggers are. If I avoid them, do I really need medication?
+    - Unmedicated gang, how's it going?
+    - Is it naive to think I can manage this with discipline instead of a prescription?
+    - My level is only 7.3. Is that close enough that food changes alone could do the job?
+    - How many points can you really knock off your urate with food alone?
+    - I'm at 8.5, could eating right get me below 6?
+    - What sort of drop is achievable from diet changes only?
+    - Being honest, how far will a strict low purine regime move my UA?
+    - Is a 100 umol reduction possible without tablets, just by changing what I eat?
+    - If all this careful eating can't get me under the limit, why bother with it?
+    - My aim is no more flares, so is dieting any use when my urate stays at 7.5?
+    - What good is giving up everything if food alone won't bring my level low enough?
+    - I'm trying to avoid future attacks but diet only gets me partway. Is it pointless then?
+    - Seems like unless eating right takes me below 6 I may as well go on tablets?
+    - Can you keep gout away with no pills?
+    - Managing without medication, doable?
+    - Anyone flare free drug free?
+    - No allo, just lifestyle, realistic?
+    - Avoiding attacks w/out tablets?
+    - I know the studies say food only knocks off a point or so on average. But averages hide people who do much better, could I be one?
+    - From what I've read, lifestyle barely dents urate. Still, somebody must be the exception?
+    - I accept diet typically gets you maybe 10 to 15 percent. Is a bigger drop ever seen if you're really strict?
+    - Everyone here says eating right won't get me from 8.5 to 6. Surely a few manage it though?
+    - Realise the odds of fixing this without pills are slim going by the numbers, yet I'd like to think I can beat the mean.
+    - Half the people online say food hardly matters and to just get on allo. The other half swear by diet. How big a difference does eating really make to UA?
+    - Is it true diet only accounts for a point or so and the rest needs pills?
+    - Everyone here seems to be meds first, forget the food lists. What share of my level is actually down to what I eat?
+    - My doctor preaches diet, the forums preach medication. Realistically how far can food changes move the number?
+    - Given that the body makes most of its own urate, can changing my meals do enough to count?
+    - Can you beat gout just by eating right, no pills?
+    - Is healthy food enough to fix this without drugs?
+    - What I want to know is whether I can skip medication if I clean up my diet.
+    - Has anybody cured theirs through nutrition only?
+    - Could I heal it with good eating instead of going on allo?
+    - Does what you eat matter for gout, yes or no?
+    - Is food really a factor or is that a myth?
+    - So is diet important here or isn't it?
+    - How much is gout about eating?
+    - Does changing diet do anything for gout?
+    - Is it time to accept the tablets or could slimming and eating better still do it?
+    - Level's 8.3 after three months of effort. Keep trying lifestyle or give in to allo?
+    - Realistically can I get there by losing 30 pounds, or am I heading for medication?
+    - Would you go on allopurinol now or give the diet another six months?
+    - Have I still got a shot at fixing this with food and exercise?
+    - From all my reading, the answer is keeping urate under 360 long term. Is it possible to get there and stay there with no drugs?
+    - I understand the goal is below six for good. I'm at 7.8, so can lifestyle alone manage that?
+    - Everything points to lowering UA as the only real fix. Has anyone hit target without a prescription?
+    - I accept I need a low level for years to be rid of this. Must that mean tablets?
+    - Can a person hold their uric acid in the 5s purely by natural means?
+    - Does it matter whether I reach 5 through lifestyle or through pills? Surely the crystals can't tell.
+    - If somebody gets under target by slimming and eating well, isn't that just as good as allo?
+    - Is a natural 5.5 the same as a medicated 5.5?
+    - Wouldn't deposits dissolve equally if diet alone got the level low enough?
+    - A low number is a low number however you get it, no?
+    - The consultant reckons being dried out caused it, so if I drink more and tidy up my meals is that enough for now?
+    - Plan is more water and less meat and see what happens. Reasonable, or do I need to do more?
+    - Nephrologist blamed low fluids. Can I just hydrate, adjust what I eat and wait?
+    - So should I hold off on anything medical and simply change my food and drink habits?
+    - If I fix the not drinking enough and make a few diet changes, might that be the end of it?
+- id: lower-uric-acid-naturally-posts
+  entryId: lower-uric-acid-naturally
+  messages:
+    - how do i get my uric acid from 8 to 6 with food
+    - So far I've tried more water, less red meat and a daily walk, and my home meter has gone from 8.2 to about 7.7. I'd like to keep going down the natural route. What would you add next?
+    - Came back at 7.4 and the doctor said to try lifestyle changes and retest in three months. What changes give the most bang for the buck?
+    - Is there such a thing as a uric acid lowering diet, as opposed to a list of things to avoid?
+    - I've heard some foods block uric acid production the way allopurinol does. Which ones, and do they make a difference?
+    - Which works better for naturally dropping urate, cutting sugar, cutting meat or cutting alcohol?
+    - I'm 30, never had an attack, but my level's creeping up each year and gout runs in the family. How do I turn it round naturally?
+    - I'd prefer to work with my body than take chemicals. Where do I begin with getting urate down the natural way?
+    - My son is 22 and his level was 8.1 on a sports physical, with no symptoms, and I have gout myself so I know where it leads. What natural changes would give him the best chance of getting it down?
+    - Which lifestyle changes have real evidence for reducing SUA?
+    - What worked for you to reduce UA apart from medication?
+    - I've stopped the beer. What else can I change day to day to get my number lower?
+    - Every video promises five foods that melt uric acid and they're all different. I just want the plain truth about what an ordinary person can do through eating and lifestyle to get the level lower. What really works?
+    - Not ready for tablets yet. Give me your top three non medical things for lowering levels.
+    - Want to lower my levels the old fashioned way, through good food and clean living. What does that look like for gout?
+    - Is there anything I can add to my diet to offset uric acid? I'm tired of only hearing what to take away.
+    - I have a medical in eight weeks and want my uric acid as low as I can get it by natural means. What's the plan?
+    - What's the most effective non pharmaceutical way of reducing serum urate?
+    - How much can I expect to lower my level through eating better, and what should I focus on?
+    - Has anyone dropped their level by a couple of points naturally, and what exactly did you do?
+    - Cut out red meat and went from 520 to 495. What else can I try naturally to keep it heading down?
+    - We're both in our sixties with raised urate and have decided to tackle it together through the kitchen. We eat a fairly ordinary British diet at present. Which changes would lower our levels the most?
+    - What should I be eating more of to help my body get rid of uric acid?
+    - My level's 430 and I'd like it in the 300s without a prescription. Suggestions?
+    - If you had 90 days to get your uric acid down with no prescription, what would you eat and drink?
+    - I don't have anything against medicine but I'd like to do my part as well, and the doctor had no time to go into it. Apart from pills, what are the proven ways of bringing down uric acid?
+    - Mum is 79 and on so many pills already that we'd like to try lowering her uric acid through meals. What should we change?
+    - Tips for lowering UA at home please, nothing from the chemist.
+    - The nurse said it's only slightly raised and I can probably improve it myself. Improve it how?
+    - Looking for a holistic approach to getting urate down, diet, habits, whatever works.
+    - I drink three litres of water and walk daily, and I'm still 7.8. What other natural steps am I missing?
+    - I've got a visa medical in three months and was told high uric acid can hold things up. It's 470 now. Without going on medication, what's the most effective way to reduce it in that time?
+    - Are there any foods that actively reduce urate rather than just not raising it?
+    - I've read endless lists of what not to eat, but I'm a positive sort of person and would rather add things. Are there foods or habits that actually pull uric acid down, and by how much could I expect?
+    - My husband's UA is 8 and I do the cooking. What can I put on his plate that will pull it down?
+    - My uric acid came back at 7.5 after one mild attack and the doctor isn't suggesting tablets yet. I'd like to make a real effort before the retest in the spring. What should I eat, drink and do to bring it down by myself?
+    - My level is 7.4 and the doctor has given me three months to get it down without pills. What should I be doing?
+    - Any natural ways to bring uric acid down?
+    - I got my cholesterol and blood sugar back to normal through diet alone, so I'm hoping to do the same with urate, currently 470. What's the equivalent of oats for cholesterol, the things that are proven to nudge it down?
+    - I'd like to try lifestyle changes before agreeing to allopurinol. Which ones make the biggest difference to the number?
+    - Over the past three years my level has gone 6.1, 6.7, 7.2, and I'd like to turn that around before a doctor starts talking about pills. What everyday changes have the best track record for reducing it?
+    - I live somewhere remote where getting regular prescriptions is difficult, so I need to do as much as I can about my uric acid through what I eat and how I live. What are the most worthwhile steps?
+    - Has anyone got their UA from 8 to under 6 without drugs, and what did you do?
+    - I've cut out beer and I'm drinking more water. What else can I add, without going on tablets, to knock another point off?
+    - All the advice I find is lists of what not to eat. I've already dropped beer, offal and fizzy drinks and I'm at 440. Are there foods or habits that positively help the body lower its uric acid?
+    - My husband won't take anything from the doctor, so it's down to me and the kitchen. What changes will lower his uric acid?
+    - Already on 100mg allo and sitting at 6.4. Are there some everyday habits that could get me the rest of the way rather than a higher dose?
+    - I'm breastfeeding and would rather not take anything for now, but my uric acid has come back high and gout runs in my family. What are some safe, natural ways of getting the number lower over the next few months?
+    - Retest in eight weeks and I want to give it my best shot with diet and exercise. Where should I focus?
+    - Is there a way to help my body get rid of more uric acid without medication?
+    - There's so much noise online about lowering uric acid naturally that I've ended up doing nothing. Could you give me three or four simple things that really work, for someone at 7.7 who's had one attack?
+    - Which vegetables or fruits help pull uric acid down?
+    - How much can you realistically drop your UA through healthy living, and how?
+    - Can't tolerate allopurinol and not keen to try another drug yet. What natural steps actually move the blood test?
+    - Looking for holistic ways to lower uric acid that have some evidence behind them.
+    - Mum's uric acid is a little high at 6.8 and her doctor said just manage it with diet, with no further details. What does she need to do?
+    - I'm not against medicine, but I'd like to feel I had given the natural route a fair try first. If you had twelve weeks to get a uric acid of 8 as low as possible using only food, drink and exercise, what would you do?
+    - I'm borderline and want to stop it creeping any higher. What daily routine would bring it down a bit?
+    - Apart from avoiding things, is there anything positive I can do to lower urate on my own?
+    - My dad had terrible gout and my level has just come back at the top of the range. How can I reduce it naturally before I end up like him?
+    - What lifestyle change gave you the biggest fall in your uric acid?
+    - I take enough tablets already for blood pressure and thyroid. Is there a food based way of getting my urate from 430 to 360?
+    - I had one mild attack and my level is 7.3. The doctor is happy to hold off on tablets for six months if I can show some progress by myself. I'm willing to work at it, so what actually brings uric acid down without medication?
+    - Planning on more veg, low fat yogurt, no soda and a daily walk to bring my 7.6 down. Am I on the right track, and is there anything to add?
+    - Need my uric acid lower for a pilot's medical in the spring and would prefer not to have a drug on my record. What works?
+    - What are the best uric acid lowering foods to put on my shopping list?
+    - We're trying for a baby so I want to stay off meds for now. How can I keep my UA as low as possible in the meantime?
+    - Is it possible to train your body to make less uric acid through how you eat and live?
+    - Down from 8.8 to 8.1 by quitting red meat. What's the next thing to try if I want to keep going without a prescription?
+    - How did people reduce uric acid before there were pills, and would any of it work for me?
+    - I believe in food as medicine. What should I be eating to bring down a high urate?
+    - My husband's company medical showed raised uric acid and he's been told to sort it out with lifestyle. He's 44, a bit overweight and likes his meat. Where do we start if we want to reduce it naturally, and how much change can we expect?
+    - GP says my level isn't bad enough for medication but I should try to get it down. Get it down how?
+    - What drug free steps bring uric acid down the most?
+    - Does weight loss or healthy eating lower urate more?
+    - Is there one food that lowers uric acid?
+    - When should I retest after trying natural changes?
+    - How much of a drop can I expect from lifestyle changes?
+    - Natural ways to reduce my level please
+    - What should I eat to bring my number down?
+    - Which habits lower urate without a prescription?
+    - What if natural methods leave me above my goal?
+    - How can I get my uric acid down at home?
+    - Are there foods that reduce uric acid in the blood?
+    - I want to lower my level the natural way, where do I begin?
+    - Any lifestyle tips to shave a point off my reading?
+    - Hello doctor, I am 29 with uric acid 7.5. I do not want to start tablets at this age. How can I reduce it by food and lifestyle?
+    - Sir, my wife's uric acid is 6.9, only little high. Doctor said try three months without medicine. What natural methods will help her?
+    - Hi, I am 51 and already swallow five pills a day. Is there any drug free way to get my uric acid down a point or two?
+    - My level is 8.0 and weight 95 kg. I am ready to change my routine fully. Please suggest lifestyle changes to decrease uric acid.
+    - How to reduce uric acid at home without any medicine?
+    - Is there a food that brings uric acid down naturally?
+    - Please give natural tips for lowering my 7.6 level.
+    - Dear doctor, my reading is 7.4, only slightly above. I am 34 and I believe in natural living. What changes in eating and daily habits will pull it back without chemicals?
+    - Hello, my doctor has given me until June to improve my uric acid on my own before he prescribes. I am 52, level 7.9. What will give me the best chance?
+    - Sir, my mother cannot tolerate many tablets. Her uric acid is 7.0. Please suggest what she can eat or do at home to reduce it in a natural way.
+    - Hello, I am 45 with uric acid 7.7 and would like to try exercise and food changes before anything else. What natural steps lower it the most?
+    - Any way to decrease uric acid by lifestyle only?
+    - Sir, my uric acid is 7.3 and I am 27. Doctor said no tablet now. What can I change in my daily life to bring it down?
+    - Which foods or habits actually bring uric acid down, rather than just not raising it?
+    - Natural ways to drop UA
+    - What lifestyle stuff moved your number the most?
+    - Looking for drug free ways to shave a point or two off my level
+    - Retest in three months and I want to show the doc a better number without pills. Game plan?
+    - Is there a drug free way to bring down high uric acid?
+    - What natural methods clear the extra urate from your system?
+    - How do I get my UA down without going on tablets?
+    - Can anyone suggest natural ways of reducing too much uric acid in the blood?
+    - I'd like to lower my levels holistically, what works?
+    - foods that bring uric acid down
+    - what can i eat to reverse gout
+    - food that neutralizes uric acid
+    - which foods work against gout
+    - things to eat to get rid of uric acid
+    - How do I bring my UA down without pills?
+    - Any drug free tips for getting urate lower?
+    - What can I do naturally so my levels stay low?
+    - Which lifestyle things actually reduce uric acid?
+    - Looking for natural methods to drop my uric number, what works?
+    - How many weeks of eating well before UA drops?
+    - When would food changes show in my urate?
+    - If I fix my diet how soon does the level come down?
+    - How quickly can you reduce uric acid by diet?
+    - Is a month of clean eating enough time to lower my number?
+    - Has anybody actually moved their urate with food, the gym and tart cherry? And is febuxostat as bad for side effects?
+    - Any success stories lowering UA by eating better and working out? Otherwise it's Uloric, which I fear will affect me the same way.
+    - Did running, salads and cherry extract bring anyone's number down?
+    - Who has got their levels lower with lifestyle and juice alone? Also does Adenuric cause the same problems as allo?
+    - Can healthy eating plus exercise plus cherries really shift uric acid, has it for you?
+    - Anybody actually got their number down with just clean eating and the gym?
+    - Has lifestyle alone moved the needle on your uric acid?
+    - How much did your UA drop from losing weight, water and cherries?
+    - Any success stories lowering urate with food and exercise?
+    - Can walking daily, cutting meat and some tart cherry really bring my level down?
+    - eating plan to lower urate
+    - high uric acid diet
+    - lower uric acid with food
+    - what diet cuts uric acid
+    - Is there a way of getting my UA down that doesn't involve pills?
+    - Apart from drugs, what brings urate levels lower?
+    - Any non medication options for dropping uric acid?
+    - Can the number be brought down without tablets at all?
+    - What else besides meds will cut my uric acid?
+    - Plenty of drugs bring urate down but is there anything you can eat that does?
+    - All I hear is what raises UA. Do any foods actually lower it?
+    - I get how the pills work, just wondering if certain foods pull the level down too
+    - Is there such a thing as a food that cuts uric acid, rather than just not adding to it?
+    - Besides my tablets, what could I put on my plate to drop the number?
+    - Only need to shave about 1 off my number. What works naturally? Cherry juice and baking soda did zilch
+    - I'm at 6.9 and want to get under 6 without drugs. Done the lemon water nonsense already, what actually moves it?
+    - Is there any natural approach that really trims urate a little? The folk remedies have been useless for me
+    - Looking for a modest drop, say 60 umol, by non medical means. Vinegar was a waste of time. Ideas?
+    - Skeptical of the old cures after trying a few, but what would you suggest to nudge UA down naturally?
+    - Any natural tips for knocking a bit off my urate??
+    - What would you suggest to get from 7 to 6 without pills?
+    - Best drug free way to bring UA down slightly?
+    - Which natural methods can trim the level by 10 or 15 percent?
+    - Recommendations for a small uric acid drop the natural way?
+- id: flare-despite-healthy-diet-posts
+  entryId: flare-despite-healthy-diet
+  messages:
+    - I'm down to rice, vegetables and water and the toe went again last night. There's nothing left to cut out.
+    - After a year of strict dieting my urate has gone up, not down, and I've had three flares. How?
+    - still getting gout even though i eat healthy
+    - Doctor told me to improve my diet and didn't believe me when I said it's already healthy. What else explains gout in someone who eats right?
+    - I've been so good since the last flare, no cheating at all, and here I am limping again. Is there some hidden food I'm missing?
+    - Gave up everything I enjoy and the attacks come just as often. Does food even matter?
+    - I don't drink, I don't eat red meat, I've not touched seafood in a year and I've STILL got gout. What am I doing wrong?
+    - I'm a 45 year old woman who has eaten mostly vegetables, pulses and fish all my life and has perhaps one glass of wine a month. Everyone's first question is what have you been eating. How have I ended up with gout?
+    - My mates live on beer and kebabs and they're fine, while I eat salad and get attacks. It's so unfair, why me?
+    - It's been eleven months since I touched beer, red meat, shellfish or anything sweet, I've lost two stone, and I woke up this morning with a full blown attack. I could cry. Why is this still happening when I've done everything right?
+    - Cooking everything from scratch for my husband, no meat, no sugar, and he's had two more attacks. I feel like I've failed him. Why isn't it working?
+    - How can I have a flare when I haven't eaten a single trigger food in months?
+    - I keep a food diary and there's nothing bad in it for the whole fortnight before this attack. So where did it come from?
+    - Followed the low purine sheet to the letter for six months and just had my worst attack yet. What's the point?
+    - I'm a dietitian, embarrassingly, and eat by the book. Why would I be getting gout?
+    - My twin eats burgers and drinks every weekend and has never had a twinge, while I'm the careful one with the salads and the gym membership and I'm on my fourth attack. Why doesn't eating well protect me?
+    - My husband weighs his portions and checks every food against a purine chart, and he's still had three flares this year with a level of 8.6. He's convinced he must be slipping up somewhere. Can it be something other than food?
+    - Lifelong vegetarian and teetotaller here with a uric acid of 8.9. How is that even possible?
+    - No alcohol, no red meat, no seafood for a whole year and I've just had another attack. What am I doing wrong?
+    - I'm a 52 year old yoga teacher, mostly plant based, and haven't had a drink in a decade. When the doctor said gout I laughed. How does somebody with my diet end up with a uric acid of 8?
+    - Lifelong vegetarian, teetotal, run three times a week, and my uric acid is 8.6. My brother lives on burgers and beer and his is normal. How is that fair or even possible?
+    - Followed the low purine sheet to the letter for six months and my toe has flared anyway. I'm out of things to give up.
+    - Since my first attack two years ago I've given up alcohol, red meat, shellfish and sugar and lost 25 lbs. Everyone says how well I look. And this morning I woke up with gout again. I honestly don't understand what more I could have done.
+    - I cook everything from scratch for my husband and we've cut out every single thing on the list, yet he's laid up again. Is there some hidden food we're missing?
+    - I'm down to rice, salad and water and still getting gout. At this point I'm scared to eat anything.
+    - The doctor assumed I must be secretly drinking because the attacks keep coming. I honestly eat cleaner than anyone I know. What else explains it?
+    - Has anyone else done everything right with food and still had attacks?
+    - Been so good since January, not one slip, and I woke up with it in my ankle today. Feel like all that effort was for nothing.
+    - Every time I get an attack people ask what I've been eating, and the truthful answer is porridge, soup and salad. I weigh my portions and check every purine chart. What else is driving this if it isn't my food?
+    - Strict diet for nine months only took my urate from 530 to 505 and I've had two more flares. Why isn't eating carefully working?
+    - My husband sticks to his gout diet so faithfully that it breaks my heart to see him get another flare, while his friends eat and drink what they like. He's not on any tablets. Why isn't all that discipline enough?
+    - My food diary shows nothing but oats, veg, eggs and fruit in the week before this flare. So where did it come from?
+    - Mum is tiny, eats like a bird and has never touched a drink, but she keeps getting gout. I thought it was caused by rich living.
+    - Gave up all the things I love and the gout came back regardless. Why?
+    - I've been on a Mediterranean diet for years with perfect cholesterol and blood sugar. Third gout attack this week. What gives?
+    - Still getting attacks on a clean diet, am I just not being strict enough?
+    - I gave up meat and beer months ago and still flare, why?
+    - Should I cut out even more foods since attacks continue?
+    - I eat so clean, where is the uric acid coming from?
+    - Could old crystals explain flares despite my strict diet?
+    - Doing everything right with food and got another attack
+    - Is it genes if a perfect diet doesn't stop it?
+    - What else causes flares when my eating is spotless?
+    - Living on salad and water and my toe still blew up
+    - Have I failed if the gout diet isn't working?
+    - Why hasn't a year of careful eating stopped this?
+    - No booze, no seafood, no sugar, and still gout, how?
+    - Does my body make uric acid however well I eat?
+    - I follow every food rule, so what should I ask the doctor now?
+    - Doctor, I have left meat, alcohol, dal, everything for six months and still got an attack. I am 42. What more can I stop?
+    - Hello, my wife follows the gout diet to the letter and has flared twice anyway. She feels she is doing something wrong. Is she?
+    - Strict diet but gout still comes. Why?
+    - Hello, I am a lifelong vegetarian and teetotaler of 58 and eat very plainly. Yet I keep getting gout. Where am I going wrong with my food?
+    - Haven't had a drink or a steak since my last one and I'm flaring anyway. What did I do wrong?
+    - Did everything right, still flared
+    - No booze, no red meat, gallon of water a day for a year and it still got me. What's the point?
+    - I eat cleaner than anyone I know, so why do I keep getting these?
+    - Cut out everything fun for six months and my level barely moved and I flared again. So discouraged
+    - I gave up red meat, shellfish and beer over a year ago and still get one flare after another. Why on earth is it happening?
+    - Been living on salad and rice since Christmas, nothing on the bad list at all, yet the attacks keep on coming. What's behind it?
+    - It never lets up. I've dropped every trigger food I can think of, even turkey, and I'm on my fifth bout this year. What am I missing?
+    - How can I still be getting hammered by gout when I haven't touched anything high purine in eight months?
+    - My diet is spotless now (no meat, no booze, no sugar) and it has made no difference to the flare ups. Any idea why?
+    - Been living on oats, salad, eggs and water and it STILL got me. Guess it's time for meds?..
+    - So frustrating, two months of perfect eating (veg, rice, skim milk, no booze) and here's another flare. Allopurinol then?
+    - Did everything right with food and I'm limping again. Maybe I should give in and take the pill..
+    - Clean diet all year, lentils, berries, grilled turkey, and for what. Is allo the only thing that works?
+    - Ugh, haven't touched beer or beef in ages and it's back anyway. Starting to think diet isn't it?
+    - Lost 25 lbs and eat clean, attacks keep coming. What now?
+    - Lifestyle overhaul hasn't stopped the gout. Suggestions?
+    - Slimmed down, cut out everything, still flaring. Help?
+    - Eating right and exercising makes no difference to my attacks, ideas?
+    - Strict diet for a year and just as many bouts. Advice?
+    - No booze, no soda, barely any meat, and I still get this. Is my body just broken or am I cursed?
+    - I eat better than anyone I know so it can't be food. What's malfunctioning in me?
+    - Twenty years of lentils and salad and I end up with the disease of kings. Explain that one.
+    - My meals are about as low purine as it gets, so something inside must not be working right?
+    - What did I do to deserve gout when I live like a monk?
+    - If eating right is the answer, how come I flared while doing everything by the book?
+    - Followed the food rules for a year and still got it. Why?
+    - Then explain why my low purine diet failed me.
+    - You say watch what I eat. I did! So what went wrong?
+    - How did I get an attack on such a clean diet?
+    - I've had my husband on salads and no beer for months, only a chop on Sundays, and now his elbow has flared. Was it that one bit of meat?
+    - We changed all of Dad's meals for his gout, apart from a little chicken at night. Thought we'd cracked it but his knee's gone again
+    - I cook everything low purine for my partner and he's been so good, yet he's had another bad attack in his hand. What did I get wrong?
+    - My son follows the gout diet I set except for dinner. It was quiet for ages and now it's back in the ankle (the mince perhaps?)
+    - Put the wife on a careful eating plan, lots of veg and cherries, and still she's just had a horrible flare. Do I cut out even more?
+- id: how-soon-food-acts-posts
+  entryId: how-soon-food-acts
+  messages:
+    - I had prawns at lunch and my toe was hurting by dinner. Can a food trigger gout that fast?
+    - How long after eating something bad does an attack show up?
+    - When I'm trying to work out what caused a flare, how far back should I look, the last meal or the last week? This gout attack started on Thursday night.
+    - I overdid it at a barbecue on Saturday and it's now Tuesday with no pain. Am I in the clear?
+    - Could the steak I ate ten days ago be responsible for today's attack or is that too long a gap?
+    - I swear I can feel a tingle within twenty minutes of a beer. Is that physically possible or is it in my head? It's always the toe where I get gout.
+    - Is the flare usually the same night as the binge or a couple of days later?
+    - My attack started on Monday morning. Would Friday's curry and pints or Sunday's roast be the more likely suspect, going by timing?
+    - What's the typical delay between a trigger meal and gout pain?
+    - Has anyone had an attack within an hour or two of eating shellfish?
+    - I slipped up and ate liver tonight without thinking. If it's going to get me, when will it be?
+    - Does drink bring on a flare more quickly than food does?
+    - Is it one meal that does it straight away or several days of rich eating adding up before the attack comes?
+    - We got back from a cruise on the 3rd and my foot blew up on the 9th. Can there be a six day lag from all that food? It's definitely gout.
+    - I gave in and had the mixed grill at one o'clock today, and now I'm sitting here staring at my big toe waiting for it to punish me. How many hours from purines to pain
+    - Big dinner planned on Thursday and a flight on Saturday. If the meal sets me off, would it have started by then?
+    - My husband blames whatever he ate last, even if it was half an hour before the pain. Does it really work on that timescale? This time he says a sausage roll gave him gout.
+    - I always seem to flare exactly two days after a blowout. Is 48 hours the usual window?
+    - Slowly reintroducing things after my gout attack. If I try a food and nothing happens by the next morning, can I count it as okay or could the reaction come later?
+    - Can gout come on during the meal itself? My ankle started aching before I'd even finished the ribs.
+    - How long does the danger period last after a night of heavy eating and drinking?
+    - I'm wondering if there's a delayed reaction with gout, since my attacks never come on the day I cheat but later in the week. I usually have my treat meal on a Sunday.
+    - Woke at 4am in agony after lamb and red wine at 8pm. Is eight hours about right for cause and effect?
+    - Do trigger foods act immediately or take days?
+    - Had a few too many at the office party last night and so far so good. At what point can I stop holding my breath about my toe?
+    - My friend says an attack reflects what you ate a month ago rather than yesterday. Is he right about the time lag?
+    - How long after eating something bad does a gout attack start?
+    - Had mussels at 7pm and my toe was throbbing by midnight. Can food really act that quickly?
+    - Could a steak dinner from last Saturday be behind a flare that began on Thursday?
+    - I had a blowout on beer and ribs last night. How many days until I know I've got away with it?
+    - When trying to work out what set me off, how far back should I look at my meals?
+    - My attacks seem to land two days after a party, never the morning after. Is that lag typical?
+    - Does one bad meal cause a flare or does it take several days of bad eating to build up?
+    - Christmas dinner was on the 25th and the gout hit on the 31st. Too long a gap to be connected?
+    - I'm reintroducing foods one at a time. How long should I wait after each before calling it safe for my gout?
+    - Ate liver at lunch without thinking and now I'm anxious. If it's going to bring on an attack, when would it show up?
+    - Wife blames yesterday's prawns for today's flare, I think it was the wedding a week ago. Which timing fits better?
+    - How many hours does it take for purines to turn into pain?
+    - It's been 72 hours since the stag weekend and nothing so far. Am I past the danger window?
+    - Could something I ate two weeks ago cause an attack now?
+    - I woke with a flare and I'm going through my food diary. Is the culprit more likely last night's dinner or something earlier in the week?
+    - If I indulge on Friday night, which day is my toe likely to complain? I've got an important meeting Monday.
+    - Is it possible to get gout pain while you're still at the table?
+    - The attack began on the flight home after ten days of all inclusive. Would it be the last day's eating or the whole holiday that did it, timing wise?
+    - My father says he gets gout exactly a day after eating lamb. Is 24 hours about what you'd expect?
+    - I had a seafood platter on Friday night and felt fine all weekend, then woke on Tuesday with my toe on fire. My wife is sure it was the seafood. Can it take as long as four days for food to cause a flare?
+    - I slipped up at a work do last night with several pints and a mixed grill, and now I'm sitting here waiting for the axe to fall. How long after something like that does an attack usually show up?
+    - My uncle claims he can feel his gout start before he has finished a plate of prawns, whereas mine never seems tied to any particular meal. How quickly can something you eat really bring on an attack?
+    - I'm filling in my flare log and it asks about food beforehand. The attack began early on Thursday. I had a big roast on Sunday, a curry on Tuesday and nothing special on Wednesday. Which of those is within the likely window?
+    - We've got a big family dinner on Saturday and I fly out for work on Wednesday. If the meal is going to upset my gout, would I know by Monday, or could it still hit me once I'm away?
+    - I had two beers at about six and by nine the joint was aching, which seems too fast for anything to have been digested and turned into crystals. Is three hours a believable gap between a trigger and a flare?
+    - All through December I ate and drank far too much with no trouble, and then got gout in the second week of January when I was being good. Can there be that long a delay between the food and the attack?
+    - Could last night's steak cause this morning's attack?
+    - How many days back should I look for the meal that did it?
+    - Can a flare start two hours after eating?
+    - Would something I ate a week ago trigger gout today?
+    - What's the delay between beers and an attack?
+    - How long after a feast am I in the clear?
+    - Does alcohol set off a flare faster than food?
+    - Is a same day reaction to a meal possible?
+    - How quickly does a rich dinner turn into pain?
+    - I had shrimp on Saturday and flared Thursday, is that too long?
+    - What's the usual time lag from trigger food to flare?
+    - Is the risk window after drinking one day or several?
+    - Can gout hit within minutes of a meal?
+    - Hi, I ate a seafood platter on Saturday and my toe swelled on Sunday night. Can food bring it on that quickly?
+    - How many hours after a wrong meal does gout appear?
+    - Doctor, I had mutton curry last Sunday and the attack came on Friday. Can a meal from five days before be responsible, or does it act sooner?
+    - Had mussels for lunch and I'm now sitting here waiting for doom. When would it hit?
+    - Meal to flare, how long?
+    - Can it hit within an hour of eating?
+    - Had ribs on Saturday and flared Thursday. Too far apart to blame them?
+    - Overdid it last night. How many days until I know I got away with it?
+    - My toe starts tingling twenty minutes after a beer. Is that physically possible or all in my head?
+    - When hunting for the culprit meal, how far back should I be looking?
+    - Trigger food delay?
+    - Is it the meal from last night that gets you or the whole week of eating before it?
+    - Toe on fire this morning! Was it last night's takeaway?
+    - Bad flare hours after pad thai, to blame?
+    - Ankle attack! Could yesterday's kebab have done it?
+    - Woke up in agony, from one plate of fried rice?
+    - Had lasagna Sunday, gout Monday. Connected?
+    - If I eat something bad, when would the flare show up?
+    - Is it hours or days between a trigger meal and the pain?
+    - Had mussels tonight, how long until I know if I got away with it?
+    - What's the usual delay from eating the wrong thing to getting gout?
+    - How far back should I look for the food that set this off?
+    - If something I ate is going to set me off, does it hit within hours or days later?
+    - Had crab on Saturday and the toe went on Thursday. Too far apart to be related?
+    - What's the usual delay between a bad meal and the pain showing up?
+    - Trying to work out my trigger foods. How far back should I look, last night or last week?
+    - Ate a load of ribs at lunch, when will I know if I got away with it? Tomorrow?
+    - Sorry for my English. Does attack come right away from one bad food, or must it collect over many days?
+    - Can a single bite of something set it off immediately or is it cumulative?
+    - I want to understand trigger correctly. One small plate of mussels today can give pain tomorrow?
+    - Is it the one meal that does it, or several days of purines adding up?
+    - Ate only three pieces of shrimp and had flare same night. Can it work so fast?
+    - Say I eat a plate of prawns, does it hit me straight away or next day?
+    - After a burger how fast would my toe know about it?
+    - Do purines kick in right after the meal or much later?
+    - If lamb is going to set me off, would I notice the same evening?
+    - Had ribs an hour ago, how long till I know if I'll pay for it?
+    - Say I have a big plate of mussels at 7, when does my UA go up? And if I wake at 3am in pain was it that meal or days of build up?
+    - Trying to work out the lag. Does Sunday's roast show up Sunday night or more like Tuesday?
+    - When a flare hits should I blame what I ate that evening or something earlier in the week? How fast does it get in your blood?
+    - For instance a rack of ribs at lunch, how many hours before that turns into uric acid and could cause an attack?
+    - Is an attack the result of the last thing I ate or does it accumulate over several meals? Curious about the timing
+- id: dash-diet-posts
+  entryId: dash-diet
+  messages:
+    - Is the Mediterranean way of eating good for gout?
+    - My cardiologist put me on DASH for my blood pressure. Will it bring my uric acid down as well?
+    - I want one proper eating plan to follow and not a list of banned foods. I keep seeing DASH and Mediterranean recommended for gout. Is either one backed by research?
+    - I have high blood pressure as well as gout, and I'd like a single way of eating that covers both. The DASH plan keeps being mentioned. Has it been shown to do anything for uric acid?
+    - The Med diet has a lot of fish and some red wine. Is it still suitable with gout?
+    - Which named diet has the best evidence for gout?
+    - Would following a Mediterranean diet properly for a few months lower my urate by a useful amount?
+    - My wife has started us both on an anti inflammatory diet with lots of olive oil, vegetables and whole grains, Greek style. Is that sort of plan likely to do anything for my gout?
+    - Is there a particular eating plan, DASH for example, that doctors recommend for people with gout?
+    - What is the DASH diet and why does it come up with gout?
+    - I'm wondering if the MIND diet would help my uric acid, as it's a mix of two of the healthy ones.
+    - Would eating like an Italian, proper Mediterranean, cut my attacks?
+    - The dietitian handed me a DASH booklet when I asked about gout, but it's all about hypertension. Did she give me the wrong one or does it apply to uric acid too?
+    - Is a heart healthy plan like DASH also a gout friendly one?
+    - My doctor recommended the DASH diet for my blood pressure. Will it help the gout too?
+    - My cholesterol is up as well as my uric acid and I'd like one way of eating that covers both, ideally with olive oil and real food. Is Mediterranean eating good for gout?
+    - How much can DASH really lower uric acid? I'm at 7.9 and wondering if it would get me anywhere near target.
+    - I like the idea of the Mediterranean diet but it has a lot of fish and some wine. Does it still work for someone with gout? My level is about 7.4.
+    - DASH or Mediterranean, which is the better plan for high urate?
+    - Has anyone followed DASH for a few months and seen their UA or attacks improve?
+    - I read about a study where a blood pressure diet with lots of fruit, veg and low fat dairy reduced uric acid. What was it and how big was the effect?
+    - Is there a named diet with actual trial evidence for gout? I do better following a proper programme than vague advice.
+    - My wife wants us both to go on the MIND diet, which I gather is a mix of DASH and Mediterranean. Any good for my gout? She's doing it for memory.
+    - Would an anti inflammatory, olive oil and whole grain, Greek style way of eating cut down my flares?
+    - The dietitian gave me a DASH booklet instead of a low purine list. Is that the right thing for gout?
+    - what is the DASH diet and why do gout sites recommend it
+    - Six weeks of strict Mediterranean and my level only fell from 8.1 to 7.7. Is that all I should expect from it?
+    - Are plans like the Nordic diet or Weight Watchers known to do anything for uric acid, the way DASH is supposed to?
+    - Does the Mediterranean diet lower uric acid?
+    - Is an anti-inflammatory diet proven for gout?
+    - DASH or Mediterranean, which is better for me?
+    - Was the DASH study done on people with gout?
+    - Mediterranean eating has lots of fish, is that a problem?
+    - Is a low fat diet as good as Mediterranean for urate?
+    - Which named diet plan works best for gout?
+    - Does the effect of a Mediterranean diet wear off?
+    - How much does DASH bring the number down?
+    - My cardiologist recommended DASH, will it suit my gout too?
+    - Can I keep the red wine on a Mediterranean plan?
+    - Has any branded diet been shown to stop flares?
+    - Would eating like the Greeks help my uric acid?
+    - Hello, my cardiologist wants me on a Mediterranean diet. I also have gout. Is that way of eating suitable for both?
+    - Mediterranean diet results?
+    - Doc mentioned DASH for both my pressure and my gout. Anyone tried it?
+    - Is there a named diet that's proven for this, like anti inflammatory or Mediterranean?
+    - Is DASH a good eating plan for gout?
+    - Mediterranean diet for lowering uric acid?
+    - Does the blood pressure diet help gout too?
+    - Would following DASH cut my flares?
+    - Any evidence for the DASH plan in people with high urate?
+- id: meal-ideas-posts
+  entryId: meal-ideas
+  messages:
+    - I've been living on toast and cereal since my attack because I'm scared of everything else, and my wife says it can't go on. Could people share what they actually have for breakfast, lunch and dinner on a normal day with gout?
+    - I do the cooking for my dad, who has gout and very traditional tastes, and he pushes away anything that looks like rabbit food. Does anyone have hearty recipes that go easy on the meat but would still please him?
+    - Looking for cheap batch cook recipes suitable for gout that I can freeze.
+    - Need packed lunch ideas for a building site, no fridge, now that ham sandwiches are out.
+    - I live alone, can't really cook, and used to survive on frozen meat pies. Any dead simple low purine meals?
+    - Having my father in law over on Sunday and he has gout. What could I make him?
+    - What can I snack on in the evening that won't bother my uric acid?
+    - I drive a van and lunch has always been a pasty or a burger from wherever I stop. I'm willing to take food from home if it's simple and filling. What are some gout friendly things I could pack?
+    - Any Indian style dishes that work well on a gout diet?
+    - I'm so bored of plain pasta and salad. Can anyone share some dinners that are safe for gout and actually taste of something?
+    - I'm a meat and potatoes man and have no clue what a filling meal looks like without the meat. What do you gouties actually cook?
+    - Is there a good cookbook or recipe site for people with gout?
+    - Could someone post a sample day or week of meals? I do better with a menu than a list of rules.
+    - I'm out of ideas for dinner now that steak and shrimp are off. Can you suggest some gout friendly meals?
+    - What's a good breakfast for someone with gout?
+    - I need packed lunch ideas for the building site that aren't ham sandwiches, since the doctor says my uric acid is too high. There's no microwave, and it needs to keep me going until five.
+    - Could you give me a sample day of eating, breakfast through to supper, that would suit gout?
+    - My husband was just diagnosed and I do all the cooking. Any easy recipes the whole family would eat that won't bother his toe?
+    - Is there a decent gout cookbook or weekly meal plan you'd recommend?
+    - What do you all snack on in the evening? I used to have salami and a beer and need some gout safe replacements. Ideally something savory, as I've never had much of a sweet tooth.
+    - I live alone and can barely cook. What are some simple, cheap dishes I can make that are ok for high uric acid?
+    - Having my father in law over on Sunday and he has bad gout. What could I serve him?
+    - Quick weeknight dinner suggestions for gout, please. We're a family of four.
+    - I'm bored stiff of plain pasta and salad. What does a tasty menu look like for somebody watching their urate?
+    - I like to batch cook on Sundays. Which soups or casseroles would work well for a gout sufferer?
+    - What do you actually eat on a typical day with gout? I'd like real examples of meals and not another list of ingredients. I was diagnosed last month and I've been living on toast.
+    - What should go on my grocery list?
+    - Do I need to cook separate meals for my family?
+    - Give me some gout friendly dinners for this week
+    - What can I pack for lunch at work?
+    - Any good snack suggestions for the afternoon?
+    - What's an easy breakfast besides oatmeal?
+    - Can you suggest a day's menu?
+    - I'm bored of salads, what else can I cook?
+    - Is a bean chili or veggie pasta a good dinner choice?
+    - Need simple recipes the kids will eat too
+    - What can I make tonight with a little chicken in it?
+    - Help me meal prep for gout
+    - What can I nibble on in the evening?
+    - Doctor, I am 46 and live alone. Could you suggest a simple breakfast, lunch and dinner menu suitable for gout?
+    - Any recipes or snacks for a man with gout?
+    - Hi, I pack lunch for my husband, who has gout, and he is tired of salad. Can you give some ideas of dishes for the week?
+    - Breakfast ideas please
+    - Go to dinners?
+    - Cooking for my husband who just got diagnosed and I'm out of ideas after three days of plain pasta
+    - What do you pack for work lunches and snacks?
+    - Anyone got a week of easy recipes that the whole family would eat? Cooking two dinners is getting old
+    - gout friendly snacks
+    - what can i nibble on with gout
+    - low purine snack ideas
+    - between meal snacks for high uric acid
+    - safe munchies for gout sufferers
+    - Know any good sites for gout friendly cooking?
+    - Is there a cookbook with low purine dinners?
+    - Where can I find recipes that suit gout?
+    - Does BBC Good Food have meals for gout sufferers?
+    - Got any gout recipes in here?
+- id: daily-water-posts
+  entryId: daily-water
+  messages:
+    - I've never been much of a water drinker. How much a day should I be having for gout?
+    - Is two litres enough or do gout sufferers need more like four?
+    - I've been forcing down a gallon a day since my diagnosis and I'm up three times a night to pee. My UA has hardly moved. Do I really need that much, and what's a sensible amount?
+    - Does drinking more water really help prevent gout, and how much more are we talking about?
+    - Can you drink too much water when trying to keep gout away?
+    - The sticker on my tablets says take with plenty of fluids, which could mean anything. I probably manage four cups a day at the moment. How many glasses should I aim for while on allopurinol?
+    - I'm a 240 pound guy who works in a warehouse and I probably only have three cups of water a day, the rest is coffee. What should my daily fluid intake be with gout?
+    - Is there a formula by body weight for water intake with gout?
+    - Do tea and sparkling water count towards my daily fluids for gout?
+    - Will staying well hydrated keep my uric acid lower? I've gone from one litre a day to three.
+    - My mother has gout but hardly drinks anything as she worries about getting to the toilet. The nurse said push fluids but gave no figure. How much should we be aiming for each day?
+    - Is eight glasses a day the rule for gout too, or do we need more than other people?
+    - Now my levels are controlled, do I still have to drink loads of water?
+    - Should I sip water all day or is a few big glasses just as good for gout?
+    - Everyone says hydrate, hydrate, hydrate, but nobody says how much. I've bought a one litre bottle to keep on my desk. How many times should I be refilling it to keep flares away?
+    - Is pale urine a good enough guide that I'm drinking enough for my gout?
+    - How many litres a day should I be drinking for gout?
+    - Is a gallon of water a day overkill for keeping attacks away?
+    - I've been told to drink plenty but nobody says how much plenty is. I'm 95 kg, work indoors and currently manage about four glasses. What should I aim for?
+    - I've been forcing down five litres of water daily since my attack and I feel like I live in the bathroom. Is that much necessary for gout, or would a normal amount do just as well?
+    - I'm up three times a night from all the water I drink for my gout. Can I cut back?
+    - Do tea and coffee count toward my daily fluids for gout or only plain water?
+    - I work outside in Arizona and sweat all day. How much extra should I be putting away to stay clear of flares?
+    - My heart doctor has limited me to 1.5 litres a day but all the gout advice says to drink loads. I'm stuck between the two. How much water should I have?
+    - One website says two litres a day for gout, another says four, and my doctor just said to keep hydrated. I'm an average sized woman with an office job. Is there an actual figure that I should be hitting?
+    - Do I still need to drink lots now that I'm on allopurinol?
+    - Can you drink too much water trying to prevent gout?
+    - I'm wondering if it's better to sip all day or have a few big glasses, for uric acid purposes.
+    - I've never been a water drinker and rarely feel thirsty. Since the diagnosis my wife follows me around with a bottle. Is there a real daily amount that people with gout need?
+    - Should I go by the colour of my pee to know I'm hydrated enough for gout?
+    - How much do I need to drink each day to help my kidneys keep the uric acid moving?
+    - Has upping your water made a noticeable difference to your gout, and how much do you drink?
+    - Is eight glasses a day enough for gout?
+    - What does the Arthritis Foundation say about fluids?
+    - Does sparkling water count toward my daily total?
+    - I drink three liters a day and my level is still high, why?
+    - How much does extra water lower uric acid?
+    - Will drinking more each day help me avoid kidney stones?
+    - How many ounces should I aim for daily?
+    - Should I up my water intake in hot weather?
+    - Do I need a gallon every day?
+    - What's my daily fluid target if I have a heart related limit?
+    - Can good daily hydration replace my tablets?
+    - How many bottles of water a day for someone with gout?
+    - What's the recommended everyday water intake between attacks?
+    - Doctor, my uric acid is 8.2 and I drink about one liter only. How many liters should I take in a day?
+    - Hi, I have pushed my water up to five liters for gout. Is so much needed, and will it lower my number?
+    - Does drinking more water reduce uric acid?
+    - Hello sir, I am 48 and have uric acid problem. Some say eight glasses and some say four liters. What is the correct daily quantity of water for me?
+    - How many glasses of water for a gout patient?
+    - Sir, I am 55 with gout and I hardly feel thirsty. Does the amount of water really matter for uric acid, and how much should I aim for?
+    - Does drinking more water actually lower the number on your blood test, and by how much?
+    - A gallon a day necessary?
+    - How much water do you drink?
+    - I'm peeing every half hour trying to stay hydrated. How many litres is actually enough?
+    - Is there a point where more water stops helping? I'm at five litres and miserable
+    - Can I keep my uric acid down just by drinking loads every day?
+    - Hydration goals?
+    - Do coffee and tea count toward my daily water or does it have to be plain?
+    - My pee is already clear all day. Do I really need to force down even more water?
+    - I drink four litres a day and still tested 8.5. I assumed water brought it down a bit, so would it have been even worse without?
+    - Thought all this hydration would at least dilute my urate. Has it been masking a higher number?
+    - I know water's no cure but doesn't it lower UA some? Wondering what mine would be if I drank normally.
+    - Been chugging water for weeks and the result is still high, does it make any dent at all?
+    - Was I wrong to believe loads of fluids reduce uric acid levels?
+    - why drink lots of fluids with gout
+    - how does peeing more help gout
+    - reason for high fluid intake in gout patients
+    - why push fluids for high uric acid
+    - benefit of passing more urine gout
+    - If I'm an under-excreter by birth, is there any point forcing down 4 litres? Seems like the kidneys will only pass what they pass no matter how much I pour in.
+    - 'Genuine question: how would more water lower UA when the problem is that my body doesn''t filter it well?'
+    - Everyone says hydrate hydrate hydrate, but if it's genetic does the extra fluid do anything besides make me pee?
+    - Does doubling water intake actually increase how much urate goes out, or is there a cap set by your kidneys?
+    - I carry a gallon jug around all day. Given that the real issue is poor clearance, am I wasting my time?
+    - Now that Uloric is handling it, can I ease off the gallon a day?
+    - Is all the water drinking still necessary once you're medicated?
+    - On Adenuric, how much fluid do I actually need?
+    - If the pill stops urate being made, there's nothing to flush, so why keep chugging?
+    - Do I have to keep up 3 litres daily with my levels controlled on febux?
+    - will more water bring uric acid down
+    - water intake and uric acid levels
+    - can hydration reduce urate?
+    - does lots of water help gout levels
+    - drinking 3 litres a day for uric acid
+- id: eating-out-posts
+  entryId: eating-out
+  messages:
+    - What are the safest choices on a Chinese or Indian restaurant menu for a gout sufferer?
+    - It's my 50th next week with a big tasting menu booked. Can I have one blowout, and how do I limit the damage gout wise?
+    - How do you handle weddings and buffets with gout?
+    - Thanksgiving is coming and last year it put me on crutches. How do I enjoy the day without a flare?
+    - Office Christmas party season, any tips for getting through without an attack?
+    - We've got three weddings this summer, each with a set menu and a free bar, and I don't want to be the man in the corner with a bread roll. What's a sensible way to enjoy them without bringing on gout?
+    - Work dinner at a steakhouse on Friday. What do I order so I don't pay for it with my toe?
+    - My job involves taking customers to dinner at least twice a week, usually steak or seafood places with plenty of wine, and I've had two flares since starting it. How do others with gout order and get through these evenings?
+    - We go out with the same friends every Friday and since my diagnosis I've been making excuses, because I don't know what's safe on a menu. I'd like to start going again. What's a sensible approach to restaurant food with gout?
+    - How do you manage restaurants when you've got gout?
+    - Christmas is coming, with three parties and the big family lunch in one week, and last year it ended in a flare. How do I get through it without being a misery?
+    - Going to a Chinese wedding banquet, ten courses, lots of seafood and toasts. Any strategy for a gout sufferer?
+    - I'm on the road four nights a week and eat every meal in hotels and pubs. What are the safer menu choices for uric acid?
+    - I've got a week of client entertaining coming up, tasting menus, a seafood place and a Brazilian grill, and I can't choose the venues. My last flare came after a week just like it. How do I handle the meals without making a thing of my gout?
+    - Any tips for all you can eat buffets? We're going on a cruise and I had an attack two months ago.
+    - It's my birthday and the family have booked an Indian. Can I enjoy a meal out without setting off gout, and what should I go easy on?
+    - Can I take an extra allopurinol before a big dinner?
+    - I overdid it at a wedding, what should I do now?
+    - What's safe to order at a restaurant?
+    - Should I pop a colchicine ahead of Thanksgiving?
+    - How do I get through an all you can eat buffet?
+    - Pigged out at a barbecue yesterday, can I undo it?
+    - What should I pick from an Italian menu?
+    - Work dinner at a steakhouse, how do I handle it?
+    - Should I starve myself the day after a blowout meal?
+    - How do I enjoy Christmas dinner without paying for it?
+    - If I allow myself one treat at the party, is that okay?
+    - What do I drink and order when out with friends?
+    - Tips for banquets and family feasts?
+    - Sir, marriage season is starting and I have to attend many dinners. I have gout. How do I manage the buffet without getting an attack?
+    - Korean barbecue with friends on Friday. Any way to go and not regret it?
+    - Surviving Christmas dinner
+    - All inclusive next week, help
+    - Client dinners at steakhouses are half my job. What do you order?
+    - How do you get through a barbecue without being the sad guy eating a bun?
+    - Cruise with unlimited buffet coming up. How do I enjoy it without leaving in a wheelchair?
+    - Got three weddings this summer with open bars and buffets. What's your strategy?
+    - Anybody flare after a Chinese takeaway?
+    - Could pad thai have set my toe off?
+    - Ever had an attack the day after fried rice and sweet and sour?
+    - Does lo mein from a restaurant trigger gout for others?
+    - Gout after the all you can eat noodle buffet, anyone?
+- id: fatty-and-fast-food-posts
+  entryId: fatty-and-fast-food
+  messages:
+    - I work nights and the only things open are the kebab van and the fried chicken place, so that's dinner four times a week. Is all that greasy takeaway food likely to be feeding my gout?
+    - Does greasy food trigger attacks even if it's low in purines?
+    - I'm on the road all week and live on drive through burgers, fries and fried chicken. I've had three flares this year. How much of that is likely to be the junk food?
+    - Can I have fish and chips on a Friday with gout?
+    - French fries are only potato and oil, so are they still bad for my uric acid?
+    - I flared after a huge greasy takeaway pizza. Was it the fat?
+    - Is deep fried stuff worse for gout than the same food grilled, because of the oil?
+    - My one weakness is KFC about once a month. I'm good the rest of the time and I don't drink. Does an occasional fatty meal like that matter for my gout?
+    - I'm on the road all week and end up at McDonald's or KFC most days. How much is that hurting my gout, and what's the least bad way to do it?
+    - Is pizza ok once in a while with high uric acid?
+    - Had a huge fry up and a takeaway on the same day and flared that night. Does fat play a part?
+    - Are chips and crisps a problem for gout? They're only potato and oil.
+    - Friday night kebab or Chinese is my one treat. Do I have to give up takeaways now I have gout?
+    - Does saturated fat from junk food stop you getting rid of uric acid?
+    - I do deliveries and lunch is nearly always a drive through burger and fries or fried chicken, because there's no time for anything else. I've now had gout twice. How much is the fast food to blame, and do I have to quit it?
+    - My last flare came the morning after an enormous greasy takeaway, mostly chips, onion rings and cheesy garlic bread, with hardly any meat and no alcohol. Can a really fatty meal set off gout all by itself?
+    - Is pizza a better choice than a burger and fries?
+    - Does the frying oil matter for gout?
+    - What's the least bad thing to get at McDonald's?
+    - Can I have a couple of slices of veggie pizza?
+    - Is it the grease or the soda that's the problem with fast food?
+    - Are French fries okay now and then?
+    - I flared after KFC, was the fried food to blame?
+    - How often can I have a takeaway?
+    - Do greasy meals set off attacks?
+    - I'm a trucker living on drive through food, what should I choose?
+    - Must I give up deep fried things entirely?
+    - Does a high fat meal trigger gout?
+    - Is junk food bad mainly because of weight gain?
+    - Hello, I am 28 and live on pizza, burgers and fried snacks. Uric acid is 8. Is oily junk food the culprit?
+    - Are deep fried foods bad for my uric acid?
+    - Is pizza okay?
+    - McDonald's and flares
+    - Trucker here, I live on drive thru. How much does the greasy fried stuff matter?
+    - Fried chicken and chips seem to get me more than steak does. Is it the grease?
+- id: counting-purines-posts
+  entryId: counting-purines
+  messages:
+    - Do I really have to count purines? It sounds exhausting and I'm no good with numbers.
+    - I've found a table giving the figures for each food but not a total to stay under. How many milligrams of purines am I allowed per day?
+    - I've built a spreadsheet and I'm weighing everything to stay under 400mg of purines daily. It's taking over my life and my wife is fed up with me. Is this level of tracking necessary?
+    - I'm willing to go all in for six months, no meat, no fish, nothing over 50mg per serving, if there's a real payoff. My UA is 8.3. Does a strict low purine diet actually work?
+    - Is there an app for tracking purine intake, and is it worth using one?
+    - My doctor said follow a low purine diet but the rheumatologist said don't bother. Which is it?
+    - The purine tables I've found all disagree, some give mg per 100g and some give uric acid equivalents. Before I spend more hours on this, is adding up purines even the right approach for gout?
+    - What's a safe daily purine limit for someone with gout who weighs about 200 pounds?
+    - Should I be aiming for zero purines? Nearly everything seems to have some and I'm running out of food.
+    - A younger doctor told me that the low purine diet is outdated advice. Is she right about that?
+    - If I have a high purine lunch, can I balance it out with a very low purine dinner and stay within a daily budget, like with calories? I'm trying to work out how the numbers should be managed.
+    - Do people with gout need to look up the purine content of everything?
+    - How strict do I need to be about purines? I went over my usual total yesterday and have been fretting since.
+    - I read that Japan recommends under 400mg of purines a day. Should I stick to that?
+    - I was handed a low, medium and high purine chart and told to live by it. After three months I'm miserable and my level has only dropped a little. Do I have to keep following it so rigidly?
+    - Is it purines per serving or per 100 grams that I should be totting up?
+    - Why don't food labels list purines if we're supposed to be limiting them?
+    - Does anyone here log their purines, or do you just use common sense?
+    - My husband has become obsessed with purine numbers and won't eat anything over 100 on his chart, which rules out a lot of healthy food. Is a purine restricted diet really required for gout?
+    - I'm a scientist by training and the purine charts I've been given don't cite a single source. Before I reorganise my whole life around them, is there good evidence for restricting purines in gout?
+    - What counts as a low purine diet in mg, and do I need to be on one?
+    - Do I have to stay on a purine controlled diet permanently, checking the charts at every meal?
+    - I already count carbs and calories and can't face a third thing. Would I be missing much if I didn't keep track of purines at all and simply ate a bit less meat?
+    - Is a weekly purine allowance a sensible way to manage gout, so that I can save up for Sunday lunch?
+    - I've downloaded three purine charts and they all give different numbers for the same foods. How is anyone supposed to count accurately?
+    - Is the 400mg a day purine limit a real rule?
+    - My GP handed me a low purine diet sheet but the rheumatologist said not to bother with it. Is it still recommended?
+    - I've been keeping under 200mg of purines daily for two months and it's making me miserable. Is being this strict necessary?
+    - Should I go by purines per 100g or per serving when I'm totting up my day?
+    - Does a low purine diet actually work for gout?
+    - If I eat almost no purines all week, can I save up my allowance for a big meal on Sunday?
+    - Why isn't purine content printed on food labels? I can't work out my daily total without it.
+    - My wife looks up every ingredient in a purine table before she cooks and dinner has become stressful. Do we need to do that?
+    - What's the cutoff between low, moderate and high purine, and do I have to stay in the low group all the time?
+    - I count macros already so adding purines would be easy enough. What number should I set as the daily cap for gout?
+    - How strict does a low purine diet have to be to make any difference?
+    - Some say purines in food hardly matter and others track every milligram. Which camp is right?
+    - I worked out that I had about 700mg of purines yesterday. Is that too many for someone with gout?
+    - The hospital put me on a low purine menu. Do I need to keep that up at home?
+    - Is a rough idea of purines good enough or should I be logging exact amounts?
+    - Made a spreadsheet to budget my purines per meal, is that overkill?
+    - I've bought kitchen scales and a book of purine values and I'm trying to stay below 400mg a day, but it takes ages and half of what I eat isn't listed. Is this level of counting actually needed for gout?
+    - One chart says chicken has 175mg per 100g and another says 115, and they disagree about nearly everything else too. I'm trying to keep a daily total. Which figures should I use, and what total should I be staying under?
+    - My GP told me to go on a low purine diet, but the gout nurse said that's old thinking and to just eat sensibly. I'm the type who likes clear rules. Should I be following a formal purine restriction or not?
+    - I've been logging purines in an app for three months and rarely go above 250mg, yet my uric acid has hardly changed and I dread eating out. Is there any point in carrying on with the counting?
+    - My husband was given a red, amber and green purine list and now treats it like the law, refusing anything that isn't green. Meals have become a misery. Does someone with gout have to be that rigid about purines?
+    - When I had to count carbs I was given a daily number to work to, and I assumed gout would be the same, but nobody will tell me my purine allowance. Is there an official limit in milligrams?
+    - I'm wondering if it's the total purines across the week that matter or the amount in any one meal, because I'd like to plan a budget and stick to it. How do people who count them go about it, and is it worthwhile?
+    - How many milligrams of purines can I have a day?
+    - Should I be tracking oxalates as well as purines?
+    - Is a low oxalate diet the same as a low purine one?
+    - Why do US and UK guidelines disagree on low purine diets?
+    - Do I need an app to add up my purines?
+    - Is 400 mg of purines a real daily limit?
+    - Must I count the purines from vegetables too?
+    - Is a strict low purine diet worth the effort?
+    - Do oxalates have anything to do with gout?
+    - Should I weigh my food and use purine tables?
+    - Does the total purine amount over two days matter?
+    - What purine budget should I stick to?
+    - Is purine counting necessary or outdated?
+    - Doctor, I am 51 and have been weighing everything that I eat. How many milligrams of purine per day is a gout patient allowed?
+    - Daily purine budget?
+    - Is it worth weighing food and tracking milligrams of purines like macros?
+    - I saw 400mg a day as the purine limit somewhere. Does anyone actually stick to a number?
+    - Do purine heavy meals really push your urate up?
+    - How much does eating lots of purines change my uric acid?
+    - Will my level rise if I don't watch purines?
+    - Does purine intake actually matter for UA?
+    - If I go overboard on purine rich stuff will my numbers suffer?
+    - do oxalates raise uric acid?
+    - low oxalate diet for gout
+    - oxalate vs purine which matters for gout
+    - should gout sufferers avoid high oxalate foods?
+    - does oxalic acid cause gout
+    - I'll ask her about my target next visit. But how come every leaflet bangs on about a low purine diet when people here say it hardly matters?
+    - Will go over the numbers at my review. Still puzzled that all the websites make cutting purines the main thing, is it or isn't it?
+    - Thanks, I'll raise that with the GP. Why does everyone else insist that dodging purine foods is the answer?
+    - Going back in a fortnight to talk levels. The hospital sheet says strict purine avoidance is key and this group says otherwise, who's right?
+    - Noted about the bloods. If purines in food are such a small part, why is that the only advice anyone ever gives?
+    - People say diet only accounts for a small slice of UA. But nobody tells you what happens if you really binge on purines, does it count then?
+    - If food barely matters, could I eat high purine stuff all day with no consequences?
+    - I get that the body makes most of it. Still, surely a huge purine load has some effect?
+    - Everyone repeats that dietary purines are negligible, but is that so even when you go way overboard?
+    - So purines from meals are a minor thing supposedly. What about in massive amounts though, will that hit you?
+    - 4) I've been using a purine table I downloaded and adding up my meals, but what total per day am I meant to stay below so I don't flare?
+    - Found a chart giving mg of uric acid per 100g for each food. What's the daily allowance for somebody with gout?
+    - I log everything I eat in a spreadsheet with the purine values, is 400mg a day the right cap or should it be less?
+    - Using an app that scores foods for uric acid. How many milligrams can I safely have in 24 hours?
+    - Another question, following a list from a website, but it never says the maximum purine intake to keep attacks away, what is it?
+    - Is there actual proof that cutting purines helps?
+    - Do studies back up the low purine thing?
+    - And what does the science say about restricting purines?
+    - Has eating fewer purines been shown to work?
+    - Any real data behind reducing purine intake?
+    - My bloods came back fine so is there any point sticking to the low purine thing?
+    - Is the special gout diet really necessary for someone whose UA is only 5.4?
+    - Nurse handed me a purine sheet but my urate was in range. Am I supposed to follow it anyway?
+    - One more thing, must I eat low purine all the time when the numbers are ok?
+    - Would you bother with the whole restricted eating plan if your level wasn't even high?
+    - 'My own system: no spinach, rhubarb or almonds, no soda, as much meat as I like. Flares are milder now. Anybody else think oxalates matter more than purines?'
+    - I ignore purines completely and only cut sugar and oxalate, down to one attack a year. Has anyone tested that approach?
+    - What's helped me is dropping high oxalate plants while eating liver and sardines freely. Is the low purine thing overrated?
+    - 'Theory: it''s oxalate, not purine, behind a lot of gout. I''ve eaten that way for two years with fewer bouts. Others?'
+    - Rules I follow are little booze, little fructose, low ox, purines don't count. Does limiting purines even matter?
+- id: salt-and-spices-posts
+  entryId: salt-and-spices
+  messages:
+    - Does the amount of salt I put on my food have any effect on gout attacks?
+    - Should I be cutting down on salt for my uric acid?
+    - I put hot sauce and chillies on everything, and my mother is convinced that the heat is what inflames my toe. Is there anything in that or can I keep my spice?
+    - I put curry powder in most of my lentil dishes, is that OK with gout?
+    - I'm Sri Lankan and everything we cook is heavy on chilli and spices. My relatives say that I must give it all up now that I have gout. Is there any medical reason to avoid spicy food?
+    - With so much off the menu I rely on garlic, black pepper, cumin and paprika to make things taste of something. Are any seasonings a problem?
+    - Can too much sodium bring on a flare?
+    - I had a very hot vegetable vindaloo and my ankle went two days later. No meat and no beer with it. Could the spices alone have been responsible?
+    - Is sea salt or pink salt better than table salt for gout?
+    - Are jalapenos and cayenne safe for gout sufferers?
+    - I'm wondering if salty snacks like crisps and pretzels make the crystals worse.
+    - Do I have to eat bland food now I have gout, or are herbs and spices fine?
+    - I put hot sauce and chilli on everything. Do I need to stop now my uric acid is high?
+    - Had a flare the day after a vindaloo. Could it be the spices or more likely the lamb and lager?
+    - Do I need to go low sodium for my gout as well as low purine?
+    - Are black pepper, cumin and paprika fine to cook with when you have gout?
+    - I read that the crystals are monosodium urate, so does eating more sodium make more of them?
+    - Is MSG or soy sauce a problem for uric acid?
+    - My mother has been making Dad completely bland food since his gout, no masala at all. Is that needed?
+    - Would switching to Himalayan or sea salt be any better for gout than table salt?
+    - Can I still use mustard, garlic powder and seasoning rubs? I've had two attacks and I'm trying to make veg taste of something.
+    - I grew up on very hot food and can't enjoy a meal without chilli, but since my gout diagnosis my relatives keep telling me spice heats the blood and causes attacks. Is there any reason I need to tone it down?
+    - I've cut back on meat and to make up for it I'm using a lot more salt, soy sauce and stock cubes. My blood pressure is fine. Could all that sodium be bad for my uric acid?
+    - Two of my flares have come after Sichuan hot pot, which is extremely spicy, though it's also a lot of meat and goes on for hours. Should I be blaming the chilli and peppercorns, or are seasonings not the issue with gout?
+    - Does MSG in takeout trigger gout?
+    - Is soy sauce okay to use?
+    - Can hot sauce set off an attack?
+    - Does eating salt raise uric acid?
+    - Are chili peppers bad for my gout?
+    - Should I avoid seasonings that contain yeast extract?
+    - I flared after a vindaloo, was it the spice?
+    - Do I need a low sodium diet for gout?
+    - Can I put sriracha on everything still?
+    - Is black pepper or paprika a problem?
+    - I'm told to cut salt for blood pressure, does gout change that?
+    - Is there any study on sodium and urate?
+    - Could flavor enhancers be causing my flares?
+    - Sir, we eat very spicy food with pickles and chili. Does masala or salt have any effect on uric acid?
+    - Does eating hot chili or extra salt worsen gout?
+    - Hot sauce a trigger?
+    - MSG and soy sauce
+    - Had a vindaloo and flared. Does spicy food do it?
+    - Do I need to watch my sodium for this, or is salt irrelevant to gout?
+    - msg and uric acid
+    - is monosodium glutamate bad for gout
+    - can soy sauce trigger gout
+    - ajinomoto gout flare
+    - does seasoning with msg raise uric acid
+    - can spicy food trigger gout
+    - are jalapenos bad for gout
+    - do spicy tacos cause gout
+    - does chili raise uric acid
+    - Racking my brain for what set this off and all I've got is a very salty weekend, pretzels, pickles, instant noodles. Can sodium do it?
+    - No beer, no meat, but I did demolish several bags of crisps and some salted nuts. Is salt a trigger?
+    - I've been heavy handed with soy sauce and the salt shaker lately and now my toe's gone. Any connection?
+    - Does high sodium junk bring on gout? It's the one thing different about this week.
+    - Lived on canned soup and crackers for three days while moving house, then flared. Would all that salt be to blame?
+- id: eating-during-flare-posts
+  entryId: eating-during-flare
+  messages:
+    - What should I eat while I'm having an attack? I'm hungry but afraid of making it worse.
+    - Are there any foods that will help this flare go away faster?
+    - My husband is on day two of a bad one and I don't know what to make him for dinner. He fancies a bacon sandwich but I suspect that's a bad idea. What's best to feed someone in the middle of a gout attack?
+    - It's day three in my ankle and I've had nothing but vegetables so far. My wife has made a chicken casserole and it smells wonderful. Should I stay completely meat free until the flare passes?
+    - Is it better to eat very little during a gout attack or have normal meals?
+    - Toe's flaring right now. Is chicken OK tonight or should I stick to veg?
+    - I usually drop to just rice, bananas and water when the gout hits, but I get so hungry and I'm taking naproxen, which needs food. Do I need a special diet during an attack?
+    - I'm mid attack and about to do a food order. Which foods should I avoid until the swelling goes down?
+    - Stuck on the sofa with gout and ordering groceries. What's good to eat this week?
+    - Can eating the wrong thing mid flare make it last longer? I caved and had a burger last night.
+    - Do I need to be stricter with my food during an attack than I am the rest of the time? I'm three days in and it's easing, and there's a roast on Sunday.
+    - I'm in the middle of an attack and scared to put anything in my mouth. What's safe to eat until it passes?
+    - Are there foods that help calm a flare that's already started?
+    - Should I go on just fruit and rice for a few days while my toe is this bad, or can I eat normally?
+    - Day two of gout in the ankle and my wife is asking what to make for dinner. What should I be having and avoiding right now? She had planned lamb chops but I suspect that's a bad idea this week.
+    - Do I need to cut out meat completely during an attack, even chicken, and then bring it back after?
+    - Is there a special diet for when you're flaring as opposed to the everyday one? I'd do anything to shorten this.
+    - I've no appetite with the pain but have to take naproxen with food. What's something light that won't feed the flare?
+    - Will eating the wrong thing now make this attack last longer? There's a barbecue tomorrow and my foot is still swollen.
+    - My dad is laid up with gout this week and I'm dropping off his food. What's best to bring while it's active?
+    - When an attack hits I usually live on crackers and cherries until it's over. Is that sensible or should I be eating proper meals? I'm on day four of this one and getting pretty hungry.
+    - Can I have a bit of chicken while I'm flaring?
+    - Should I stop eating until the attack passes?
+    - Do I have to go meat free during a flare?
+    - Are eggs and yogurt okay mid attack?
+    - Is there a food that will end this flare faster?
+    - What's a safe dinner tonight with my foot swollen?
+    - Which foods do I skip while an attack is on?
+    - Is rice and fruit fine during a bout?
+    - Should I eat very little while it's flaring?
+    - What can I have for breakfast in the middle of an attack?
+    - My husband is flaring, what should I feed him?
+    - Is soup a good idea while gout is active?
+    - Do I need a special diet on flare days?
+    - Hello, my husband is in the middle of an attack and I do not know what to give him for dinner. What is safe this week?
+    - What food should I take while the gout pain is on?
+    - Doctor, my toe is swollen with gout now. Should I take only liquids and fruits until it settles, or can I have normal meals? I am 46.
+    - Is it okay to have eggs and a bit of chicken while I'm in the middle of one?
+    - Safe food mid attack?
+    - Laid up and starving but afraid to eat anything in case it makes it worse. What's okay right now?
+    - Should I go totally meat free until this one clears?
+    - Is there anything I can eat today that'll help calm this attack down, or at least not feed it?
+    - what to eat to calm a gout attack
+    - foods that reduce gout inflammation fast
+    - best things to eat when gout is flaring
+    - is there any food that eases gout pain?
+    - diet to bring down swelling in gout foot
+    - Can I have chocolate while I'm flaring?
+    - Will a milkshake make this attack worse?
+    - Is dessert off limits in the middle of a flare up?
+    - Stuck on the couch with gout, is a tub of gelato a bad idea?
+    - Okay to eat frozen yogurt during an attack?
+    - food during gout flare
+    - what can i have for dinner with a gout flare up
+    - best foods when gout is acting up
+    - meals for acute gout
+    - diet while having gout attack
+    - Having my first ever flare, what food is safe?
+    - New to gout and in agony! What's ok for dinner?
+    - First bout, scared to eat anything. Help!
+    - Gout just hit for the first time, what should meals be?
+    - In my first attack right now, what am I allowed to have?
+    - Mid attack and hungry, what's safe?
+    - Foods that are ok while flaring?
+    - What do you guys have for dinner when the gout is active?
+    - Scared to eat anything with my toe like this. Suggestions?
+    - Best meals while an attack is going on?
+- id: diet-on-treatment-posts
+  entryId: diet-on-treatment
+  messages:
+    - Can I eat what I want now that I'm on allopurinol, or is that wishful thinking?
+    - UA is 4.5 on 300mg. Do I still need to avoid steak and shrimp?
+    - I followed a miserable diet for two years and still had attacks, then went on allo and have had none. I'd love to go back to eating like a normal person. How careful do I still have to be with food?
+    - I've read that food only accounts for a point or so, and my tablets have knocked four points off. It makes all the self denial seem a bit pointless. Does diet even matter once you're on medication?
+    - Those of you on febuxostat, do you still watch what you eat?
+    - My doctor says take the pill and eat whatever you like. Is that really true?
+    - My wife still polices every meal even though I've been on allopurinol for a year with perfect numbers. She says that the tablets only work if I stick to the gout diet as well. Is she right?
+    - We have beef three or four nights a week. Will eating red meat cancel out my allopurinol?
+    - How long after starting allo can I relax the food restrictions? It's been three months of lentils.
+    - Are there foods you must avoid while taking allopurinol, or can I eat more or less normally?
+    - I've been at target for eight months on Uloric and have been invited to a crab feast. I haven't touched shellfish since diagnosis. Does being on the medication mean that I can enjoy things like that again?
+    - Do I have to do both the pills and the low purine diet?
+    - I've been saintly for a year, and my last three tests on 300mg were all about 5. The family want to go to Five Guys on Saturday. Is the odd burger OK if my level's controlled with tablets?
+    - What's the point of taking a daily drug if I still can't eat anything?
+    - Just started 100mg and I'm wondering whether to keep up the strict eating for now and loosen it later, or if the medicine takes care of all that from the outset. What do most people do about diet on allo?
+    - Can I reintroduce seafood now the allopurinol has brought me under 360?
+    - Is it cheating to rely on the medication and not change my diet?
+    - On AP for five years, eat anything, no attacks. Am I storing up trouble?
+    - My dad thinks his allopurinol is a licence to have a fry up every morning and liver once a week. His blood tests are fine, to be fair. Should he still be paying some attention to his food?
+    - Does allopurinol give you more leeway with purines? That's half the reason I'm thinking of going on it.
+    - Could one heavy meal still cause a flare when I'm on Adenuric and at goal?
+    - How strict is your diet after getting stable on meds? Curious what people really do in practice.
+    - I'm a chef and need to taste everything, including offal and stocks. If I go on allopurinol as the doctor suggests, would I be able to stop worrying about what I eat?
+    - Will I ever be able to have a normal diet again with treatment?
+    - Since the tablets are doing the job, can I ditch the gout food list?
+    - Do I need to stay vegetarian now that I'm taking allopurinol? I only did it for the gout.
+    - The pharmacist gave me a diet leaflet along with my Zyloric, but the rheumatologist said food hardly matters once you're treated. I'm at 300 now. How much effort should I be putting into diet?
+    - Medicated and flare free for a year, is Thanksgiving dinner back on the menu?
+    - Should I keep limiting meat while on urate lowering therapy, or was that only for before I had treatment?
+    - Would eating badly mean I need a higher allopurinol dose, or does it make little difference?
+    - I miss mussels and pate terribly. My level has been around 4 for eighteen months on 400mg. Is it reasonable to have them now and then, or are the diet rules for life even with the drug?
+    - I was given a diet sheet when I was first diagnosed and a prescription a year later, and nobody said whether one replaced the other. Do the food rules still apply on allo?
+    - Has anyone gone back to their old eating habits after starting allopurinol without getting flares?
+    - Do the gout food lists still apply to me if I'm taking a daily pill to lower my uric acid?
+    - My UA has been 4.8 for a year on 300mg. Is it safe to bring back steak and shrimp?
+    - The rheumatologist said that once the pills are working I can forget about the diet sheet, but my GP still lectures me about purines. Which of them should I go with?
+    - I'd like to know if taking allo means I can stop worrying about every mouthful, because it's exhausting.
+    - How strict do I need to be with food while taking allo?
+    - Is the point of the medication that you can go back to a normal diet?
+    - I've been living on salad and eggs for six months as well as taking my tablets, and I'm miserable. My level is 290. Can I loosen up a bit now?
+    - I've been on 300mg for eighteen months, my level is 5.0 and I haven't had a flare in a year. I still turn down every steak and prawn out of habit. Am I depriving myself for nothing?
+    - Has anyone on Uloric gone back to eating everything with no attacks?
+    - My brother is on the same tablets as me and eats absolutely anything, while I weigh out my chicken. Our uric acid results are nearly identical. Does diet make any difference once you're medicated?
+    - I'm wondering if I still need to count purines when the drug is blocking uric acid anyway.
+    - Going on a cruise with all the seafood you can eat. I've been stable on allopurinol for two years. Does being medicated mean I can enjoy it like everyone else?
+    - Does diet matter at all once you're at target on meds?
+    - Is it OK to go back to a normal, varied diet now that febuxostat has got me to target?
+    - My husband thinks that his daily pill is a licence to eat anything and is back on the fry ups and ribs. His numbers are good so far. Should he still be careful?
+    - Are there foods I must keep avoiding for life even with allopurinol?
+    - I've only been on 100mg for three weeks. Do I have to keep to the gout diet until the dose is sorted?
+    - Is it pills plus diet or pills instead of diet?
+    - If I eat more meat, will I just need a higher dose of allopurinol to make up for it?
+    - One reason I agreed to the medication was to be able to eat with my family again without a separate meal. Is that a fair expectation, or will I always have restrictions?
+    - What do people on allo actually eat day to day, normal food or still low purine?
+    - Can a big purine meal still cause a flare when you're well controlled on tablets?
+    - Do I get my shellfish back now that I'm on Zyloric?
+    - I take my allopurinol every day without fail but I haven't changed my eating at all. Levels are 5.3 and no flares. Is there any reason I should?
+    - Is there any benefit to staying on a strict diet as well as the medicine?
+    - My doctor never mentioned food when he prescribed allopurinol. Does that mean it no longer matters?
+    - After three attack free years on medication I had mussels for the first time and nothing happened. Can I take it that the old food rules don't apply to me any more?
+    - Once the allopurinol has my uric acid under control, how careful do I still have to be about food?
+    - How much dietary freedom does urate lowering therapy buy you?
+    - I feel guilty every time I have a burger even though I'm on treatment and at goal. Do I need to?
+    - Will I always have to read menus so carefully, even on the daily gout pill?
+    - Mum is 83, on allopurinol, and the care home is still keeping her on a restricted gout menu that she hates. Given that the tablets are working, is that necessary?
+    - Christmas is coming and it'll be my first on allopurinol. Last year I sat there with a plate of sprouts while everyone else tucked in. Can I join in with the meal this time, within reason?
+    - Can I eat steak again now I'm on allopurinol?
+    - Will febuxostat still work if my diet isn't perfect?
+    - My level is good on the pills, can a feast still trigger me?
+    - When can I relax my diet after starting treatment?
+    - Is seafood back on the menu once I'm medicated?
+    - Do I need to be stricter with food in the first months of allopurinol?
+    - Does the tablet let me eat whatever I want?
+    - Are there foods I must avoid while taking Uloric?
+    - Once the crystals have cleared on medication, does food matter?
+    - Will a cheat meal cancel out my allopurinol?
+    - How careful do I need to be with meals on daily treatment?
+    - Is the medicine or the diet doing most of the work for me?
+    - Can I have normal portions of meat on febuxostat?
+    - Sir, my uric acid is 5.0 with daily febuxostat. Can I now eat normal food including nonveg, or restrictions continue?
+    - On allopurinol, can I go back to eating what I like?
+    - Hi, I have been on allopurinol for a year with no attacks. I am 47. Do I still have to deny myself steak and seafood?
+    - Is the whole point of the medication that I get to eat normally again, or do I need both?
+    - I'm on the tablets now, so is the odd burger and pizza night still a gamble?
+    - Eat whatever once on allo?
+    - Those of you who are medicated, do you still bother with the diet at all?
+    - A year on allopurinol and UA is 4.8. Can I bring back shrimp and steak?
+    - Doc said take the pill and eat what you like. That sounds too good to be true?
+    - How long after starting allo did you dare to try your old trigger foods?
+    - Cheat meals on allo
+    - Does the allopurinol stop working if I keep eating badly, or does it cover for me?
+    - Does eating badly stop allo from working?
+    - Can a high purine meal cancel out my allopurinol?
+    - I get that booze works against the tablets, but is the same true of food?
+    - Will AP be less effective if I keep having steak and prawns?
+    - Quick question, does the medication only do its job if you eat right?
+    - For those on allopurinol, do you still watch what you eat or do the pills let you have anything? I know eating well matters anyway.
+    - Curious how strict people are with food now they're medicated. Still avoiding shellfish and beer or back to normal?
+    - Did going on AP mean you could ditch the low purine thing without flares returning?
+    - I do intend to eat better, but realistically is the gout diet still necessary once the tablets are working?
+    - Quick poll, allo plus diet or allo and eat what you want? Which keeps the attacks away for you?
+    - Not planning to go wild, but I hear people on allo eat more or less what they like once their numbers are good. How strict are you all really?
+    - I get that moderation still applies. But with UA controlled by tablets can I go back to steak and prawns, or does that mean a bigger dose?
+    - Lots of posts say the pill let them forget about the gout diet. Is that the general feeling, or do you still watch purines?
+    - Obviously no daily liver and lager, but how normal can meals be on allopurinol? Do folks trade a higher dose for more freedom?
+    - Now I'm at target on febuxostat, does food matter much any more? Seems some people relax completely.
+    - If my UA is in the 4s, can an occasional blowout of crab and beer still set me off?
+    - Once you're at target does the odd steak and wine night matter?
+    - Would a once a month feast with plenty of drinks trigger gout when my levels are controlled?
+    - I'm under 360 on allo, so could one barbecue with lots of booze do any harm?
+    - Can a single big shellfish dinner cause a flare even with good numbers?
+    - What puzzles me is that I'm at 5.2, so why does my toe niggle the day after steak or a few pints?
+    - If my level's under target, how does a rich dinner still give me a tingle by morning?
+    - My urate is controlled, yet prawns and wine mean a sore foot next day. How?
+    - I don't get why a night of beer and ribs causes twinges when my bloods say 300?
+    - With UA in the safe zone shouldn't I be able to have a curry and drinks without feeling it when I wake?
+    - So once I'm on allo is steak and beer back on the menu or what?
+    - Do people on the meds just eat whatever they want?
+    - Does allopurinol mean I can stop worrying about shrimp and all my other triggers?
+    - How strict are you guys with food and booze now that you take the daily pill?
+    - If the tablet keeps my UA down can I go back to eating like normal, bbq and all?
+    - So next step is bloods and starting allo. If I've got this right, after that I can eat pretty much anything within reason?
+    - Let me check I understand, once the tablets have me at target normal food is back on as long as I don't go mad?
+    - Going to ask for allopurinol at my review. Does that mean the strict diet can end and I just be sensible?
+    - To sum up then, medication does the heavy lifting and I get my steak and prawns now and then?
+    - Am I right that on allo nothing's really off the menu, only portion sizes?
+    - Can I go back to steak now I'm on the meds?
+    - With allo and colchicine is red meat allowed?
+    - Do the tablets mean burgers are ok again?
+    - Will febuxostat let me have bacon and lamb?
+    - Once on gout pills can you eat meat like before?
+    - Three weeks on allo and already testing around 5.3. Can I ease up and live a bit, nothing crazy?
+    - Early days but my level's in range on 300mg. Ok to go back to ordinary meals and the odd night out?
+    - A month in and UA is 330, so may I relax the rules now or is it too soon?
+    - Tablets seem to be working already. When can I resume my usual habits within reason?
+    - Only just started and I'm under 6. Does that mean I can stop being so careful?
+- id: unlisted-foods-posts
+  entryId: unlisted-foods
+  messages:
+    - Is avocado OK for gout? It's not on any of my lists.
+    - I can't find anything about seaweed and uric acid. Is it safe?
+    - We eat a lot of kimchi and other fermented things at home and none of the gout charts mention them. How do I judge a food that isn't listed anywhere?
+    - I've searched three different gout sites for bamboo shoots and water chestnuts and none of them say a word. I use both in stir fries all the time. If a food isn't mentioned anywhere, can I assume it's all right?
+    - What about Marmite, can I have it with gout?
+    - Are olives and pickles all right with high uric acid?
+    - I had an attack after eating dumplings at a friend's house. Has anyone else had trouble with those?
+    - Has anybody heard of gelatin or jelly being a problem for gout? I can't find it on any chart.
+    - My family is Nigerian and the diet sheet is all Western food. There's nothing about egusi, plantain or fufu. Should I assume those are fine?
+    - My last flare came the day after I tried a poke bowl with some sort of pickled ginger and sesame dressing, and now I'm suspicious of it. Can one unusual food that nobody lists really be a trigger?
+    - Is sweetcorn a trigger? I've seen it blamed once or twice.
+    - I'm wondering about nutritional yeast, which I sprinkle on most things. Good or bad for urate?
+    - Does soy sauce or oyster sauce matter for gout?
+    - I've got a jar of sauerkraut and a tub of pesto in the fridge and I'm paralysed, because I now look up everything before I eat it and can't find either. Will they hurt my gout?
+    - My family makes tamales every December and no gout list mentions them, so are they OK?
+    - Is olive oil or canola better for uric acid, or does it not matter?
+    - Is there any reason to avoid mustard or horseradish sauce with gout? They never appear on the lists.
+    - Could pancakes have set off my toe? It's the only unusual thing I ate.
+    - What do I do about foods that no purine table covers?
+    - Two attacks, both after eating tamales at my aunt's. Is there anything in them known to cause gout?
+    - Are plantains and cassava all right? None of the gout lists cover the food I grew up with.
+    - Someone at church told me bamboo shoots are terrible for gout. I've never seen that written down. True?
+    - can i eat sauerkraut with high uric acid
+    - I eat half an avocado and a handful of olives nearly every day, and my brother in law has announced that both are bad for uric acid. I can't find either on the usual charts. Should I take any notice?
+    - My family is Nigerian and the gout leaflet is all about British food, with nothing on egusi, fufu or palm oil. I don't want to give up things needlessly. What should I assume about foods that aren't mentioned anywhere?
+    - Does anyone know where coconut milk stands? I use it in curries a couple of times a week.
+    - My purine chart doesn't have Quorn on it. Can I eat it?
+    - I flared the day after eating a lot of kimchi and I can't see it mentioned anywhere. Could it be a problem food?
+    - Is avocado ok for gout? Can't find it on any list.
+    - How do I judge a food when it isn't in any of the purine tables? Today's mystery is jackfruit.
+    - Are nutritional yeast flakes or miso likely to bother my gout?
+    - Does gelatin, like in jelly or marshmallows, affect gout?
+    - I've been eating a lot of rice paper rolls and tapioca lately. Should either be on my radar for uric acid?
+    - I've searched three different purine tables and none of them lists hearts of palm or artichokes, both of which I eat a lot of in salads. I had a twinge last week and now I'm suspicious. How do I know if they're ok for gout?
+    - Both of my last two attacks came the day after eating dim sum, though I stuck to the vegetable dumplings and turnip cake. I can't find anything about it online. Could something like that be a trigger just for me?
+    - A woman in the health shop told me to avoid anything fermented, including sourdough, soy sauce and pickled cabbage, because of my gout. None of those appear on my doctor's list. Is there any basis for it?
+    - I'm convinced mayonnaise sets my toe off, but my doctor laughed. Is it possible to have a trigger food nobody else has?
+    - What about olives and pickles, good or bad for uric acid?
+    - Is olive oil okay with gout?
+    - What's a rule of thumb for foods that aren't on any chart?
+    - Can I eat kimchi with gout?
+    - I can't find seaweed on any gout list, is it fine?
+    - Are seed oils a problem for uric acid?
+    - How do I judge a dish I've never seen listed?
+    - Is coconut oil all right to cook with?
+    - What about pickles and olives for gout?
+    - Could one unusual food really be deciding my gout?
+    - Is mayonnaise something I need to worry about?
+    - Are tamales or empanadas okay, I can't find them anywhere?
+    - Is canola oil safe for gout?
+    - None of the lists cover the food from my country, how do I decide?
+    - Doctor, can I take coconut water, sago and popcorn? I did not find them in any uric acid chart.
+    - Avocado okay?
+    - Popcorn, olives, pickles?
+    - Can't find kimchi on any chart. Anyone know if it's alright?
+    - What about coconut or seaweed snacks?
+    - Random one, but does anyone know if mayo, mustard or sauerkraut are okay for us?
+    - Is there any research tying sweetcorn to attacks?
+    - Has popcorn ever been shown to set off gout?
+    - Any evidence that avocado brings on flares?
+    - Does anybody have data on maize or tortillas and uric acid?
+    - Are there papers connecting coconut with gout flare ups?
+    - is olive oil good for gout
+    - coconut oil and uric acid
+    - does coconut water help gout
+    - mct oil gout
+    - best cooking oil for gout
+    - Cabbage is on the ok list but sauerkraut and kimchi aren't mentioned anywhere. Does fermenting change things or can I assume they're fine?
+    - Like, olives don't appear on any chart I've seen. Olive oil is meant to be good, so are olives good too?
+    - The lists cover basics but never stuff like gherkins, relish or mustard. How am I supposed to judge those?
+    - Beetroot is apparently safe, but what about the kind in a jar of malt vinegar? Can't find it listed
+    - Onions are low purine so does that make pickled onions and chutney alright? None of the tables say
+    - does coconut oil affect uric acid
+    - is coconut ok with gout
+    - avocado oil good or bad for gout
+- id: eating-with-diabetes-posts
+  entryId: eating-with-diabetes
+  messages:
+    - I have type 2 diabetes and gout. What on earth can I eat?
+    - The diabetic diet says more protein and fewer carbs, the gout diet says the opposite. How do I do both?
+    - My husband's A1c is 7.8 and now he has gout as well. I'd cut out his bread and potatoes and was giving him more meat and fish, which I gather is wrong for uric acid. How do I plan meals for the two conditions?
+    - Cereal spikes my sugar and bacon upsets my toe, so what's a good breakfast for a diabetic with gout?
+    - Prediabetic with high uric acid, is there one way of eating that suits both?
+    - Gout advice tells me to fill up on grains, beans and fruit, but those send my blood sugar through the roof. I'm on metformin and test daily. Is there a middle ground for someone with both?
+    - What can a diabetic with high uric acid eat?
+    - Cooking for my husband who has diabetes and gout is a nightmare. Is there one way of eating that covers both?
+    - My A1c is 7.4 and UA is 8.2. Which diet takes priority when they conflict?
+    - Prediabetic and gouty here, what should breakfast and snacks look like so I don't upset either?
+    - I've controlled my type 2 for years by eating mostly meat, fish and eggs and avoiding starch, and now I've got gout and am told to do nearly the reverse. I'm on metformin. How do I eat in a way that suits both?
+    - My mother has had diabetes for twenty years and was diagnosed with gout last month. She has two diet sheets on the fridge that contradict each other on fruit, beans and rice. How can we combine them into one plan?
+    - Are eggs and nuts good for both diabetes and gout?
+    - I have diabetes, gout and kidney disease, which diet comes first?
+    - Can I have fruit when I'm diabetic with gout?
+    - One diet says no carbs and the other no meat, what's left?
+    - Could a dietitian combine my diabetic and gout plans?
+    - What can a type 2 with gout eat for protein?
+    - Do whole grains fit both my blood sugar and my uric acid?
+    - Does my renal diet override the gout and diabetes advice?
+    - Will losing weight help my sugar and urate together?
+    - What meals work for prediabetes plus gout?
+    - How do I cut carbs for diabetes without loading up on meat?
+    - Are beans okay for a diabetic who has gout?
+    - What should I drink with both diabetes and gout?
+    - Sir, my mother has both sugar and uric acid. Diabetes diet says more protein and gout diet says less. She is 62. What should she eat?
+    - Please give a food plan for diabetic with gout.
+    - Diabetic plus gout, what's left?
+    - One diet says no carbs and the other says no meat. How do you type 2 folks square that?
+    - Trying to keep both my blood sugar and uric acid down and the food lists cancel each other out

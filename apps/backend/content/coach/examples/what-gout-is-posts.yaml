@@ -1,0 +1,1168 @@
+- id: what-is-gout-posts
+  entryId: what-is-gout
+  messages:
+    - I've been nodding along at appointments without really following. What exactly is gout, in simple terms?
+    - The doctor says I have gout and I honestly thought it died out with Henry VIII. What is it?
+    - My dad's just been told he has gout and I'm trying to get my head round it. Is it a blood thing, a joint thing or a kidney thing? I don't really know what kind of illness it is.
+    - Can you explain gout to me like I'm five? Medical websites just make my eyes glaze over.
+    - Is gout an actual disease or just a name for a sore toe?
+    - I've heard of gout but have no idea what it really means to have it.
+    - New partner mentioned he has gout and takes a pill for it, and I nodded as if I knew. Could you give me a quick overview of what the condition is and what it does to you?
+    - I'm doing a health and social care course, and my grandad has it too, so I've picked gout for my assignment. I need to begin with a clear description. What's the medical definition?
+    - Is gout a short term thing or a condition that you have permanently?
+    - Give me the basics on what gout is please, I'm starting from zero and only heard the word yesterday.
+    - The hospital letter says crystal arthropathy, likely gout. Nobody explained it and I was too embarrassed to ask. What is gout and what has uric acid got to do with it?
+    - My coworker is off with it and I didn't like to ask. What does it mean when someone has gout?
+    - My dad has it and I'd like to understand, so what sort of condition is gout?
+    - The doctor said it's gout and was out of the door before I could ask. What actually is it?
+    - I always thought gout was something from history books that kings got, and now my husband apparently has it. What kind of illness is it exactly?
+    - Is gout a disease of the blood or of the joints?
+    - I keep hearing about crystals and acid and I'm lost. What is this condition in simple terms?
+    - I've just been told that the pain in my foot is gout, and I realised on the way home that I don't know what that is. Is it an infection, a kind of arthritis or something in the blood?
+    - My lodger has been diagnosed with gout and I know nothing about it beyond the fact that it hurts. Could you give me the basics of what's happening in his body?
+    - In everyday language, what is gout and why does it make a joint swell up like that?
+    - Is gout a one off thing like a sprain or an actual ongoing condition?
+    - I'm wondering what gout really is, because I'd assumed it was just a name for a swollen toe.
+    - My notes say gouty arthropathy. I gather that means gout, but I've never had it properly described to me. What is it and what does it do?
+    - Never heard of gout until today, what am I dealing with?
+    - Can you explain gout from scratch?
+    - What actually is gout and how does it work?
+    - My dad has gout and I know nothing about it, what is it?
+    - Give me a short overview of the disease and its medicines
+    - What's happening in the body of someone with gout?
+    - Is gout an immune reaction to crystals?
+    - Describe gout in a couple of sentences
+    - What kind of illness is gout exactly?
+    - I've heard the word but what does having gout mean?
+    - Gout for beginners please, what is it all about?
+    - Is gout just a sore toe or something more?
+    - What's the simple definition of gout?
+    - Sum up what gout is and whether it can be managed
+    - Dear doctor, my report comment says suggestive of gout. I have never heard this word. Please explain in simple language what it is.
+    - Hello, my grandfather has been diagnosed with gout and I want to understand the illness. Could you send some basic information?
+    - What is meant by gouty arthritis, doctor?
+    - Please tell me about the disease called gout.
+    - Respected sir, my husband's doctor wrote gout on the slip and we are not educated in medical terms. What type of sickness is this and what happens in it?
+    - Hello, a friend at church has been off with gout and I realize I do not know what it really is. Could you give me a short explanation?
+    - Gout for dummies
+    - I thought this was something only medieval kings had. What actually is it?
+    - Sorry for the basic question but what is this disease exactly? My doc explained nothing
+    - gout in feet meaning
+    - what does it mean to have gout in your foot
+    - define gout of the foot
+    - explain gout disease in feet
+    - what exactly is gout in the leg
+    - gout reasons and remedies
+    - about gout why it happens and how it's treated
+    - gout causes symptoms medication
+    - Why would I get gout in my pinky toe and what helps?
+    - Gout in second toe cause and treatment
+    - How does gout get in the little toes? What do you do for it?
+    - What brings on gout in a middle toe and how is it fixed?
+    - Baby toe gout, reasons and remedies?
+    - medical name for gout
+    - gout synonym
+    - what else is gout called
+    - other term for gout
+    - gout also known as
+    - what is regular gout
+    - define gout disease
+    - what is true gout
+    - ordinary gout what is it
+    - which body system does gout affect
+    - what category of disease is gout
+    - is gout metabolic or musculoskeletal
+    - gout is a disorder of what
+    - type of illness gout
+    - 'Starting with the basics: what exactly is this disease?'
+    - WHAT EVEN IS GOUT
+    - Number one, explain gout to me.
+    - Dumb question but what does having gout mean?
+    - Gout, in plain words?
+    - gout arthritis explained
+    - what does gouty arthritis mean
+    - gouty arthropathy what is it
+    - gout reasons and cures
+    - gout cause and treatment
+    - why gout happens and how to fix it
+    - gout what causes it what helps
+    - gout overview causes relief
+    - explain gout
+    - what exactly is gout disease
+    - whats gout
+- id: gout-as-arthritis-posts
+  entryId: gout-as-arthritis
+  messages:
+    - There's an arthritis support group at our library and I'm not sure I'd belong. Does gout count as arthritis?
+    - My notes say gouty arthritis. Is that the same as gout or do I have two things?
+    - I'm filling in a travel insurance form that asks whether I have any form of arthritis. I have gout, well controlled, but I've never thought of it as arthritis. Should I be ticking yes?
+    - Why is gout listed on arthritis charity websites? I thought it was a diet problem, not arthritis.
+    - One leaflet describes it as a joint disease and another as a disorder of body chemistry, and I'd like to know how to think about what I have. Is gout an inflammatory arthritis or a metabolic problem?
+    - Is gout in the same family as rheumatoid and osteoarthritis, or is it a separate thing entirely?
+    - The doctor kept calling it my arthritis when I'd gone in about gout, and I'm only 36. I thought arthritis was worn out joints in old people. Is gout really classed as a type of it?
+    - My nan uses the two words interchangeably for her feet. Are gout and arthritis the same thing?
+    - What makes gout a kind of arthritis if it comes and goes?
+    - Since the immune system is involved in the attacks, is gout considered an autoimmune type of arthritis?
+    - My mother says she hasn't got arthritis, she's got gout, and my sister says that gout is arthritis. They've been arguing about it all weekend. Can you settle it?
+    - I gather there are over a hundred kinds. Where does gout fit among the different sorts of arthritis?
+    - The gym's health questionnaire has a box for arthritis and nothing for gout, and I stood there for ages not knowing what to put. If I have gout, does that technically mean I'm arthritic?
+    - My notes say gouty arthritis. Does that mean I have arthritis as well as gout, or is it one and the same?
+    - The hospital letter gives my diagnosis as acute gouty arthritis, and I'm a bit upset because I thought I just had gout. Have I developed arthritis on top of it, or is gout itself a type of arthritis?
+    - An insurance form asks if I have ever had any form of arthritis. I've only had gout, so do I tick yes?
+    - I always thought arthritis was wear and tear in old people and gout was a diet thing. Why does the doctor keep calling mine inflammatory arthritis?
+    - Is gout an autoimmune disease like rheumatoid, or a different category of arthritis?
+    - Why is gout on the arthritis charity's website?
+    - My mother has osteoarthritis and my aunt has rheumatoid, and now I'm told my gout is arthritis as well. They seem like totally different illnesses to me. What do they have in common and what sets gout apart?
+    - Told my mum I have gout and she said at least it's not arthritis. Is she right?
+    - Is crystal arthropathy just a fancy name for gout, and is that a sort of arthritis?
+    - I'm 35 and was shocked to be told I technically have arthritis. Is that really how gout is classed?
+    - Is gout a joint disease or a metabolic one? I've seen it called a form of arthritis and I'm not sure why.
+    - My employer has a policy for staff with arthritis and other long term conditions, and HR says gout isn't included because it's a dietary complaint. I'm sure I read that it is a form of arthritis. Which is correct?
+    - Could I join an arthritis support group or exercise class with gout, or isn't it considered one of those conditions?
+    - Is gout the same thing as osteoarthritis?
+    - Do crystals prefer joints that are already worn?
+    - My letter says gouty arthritis, do I have two conditions?
+    - Does gout count as inflammatory arthritis?
+    - Should I tick yes for arthritis on a form if I have gout?
+    - What sets gout apart from other kinds of arthritis?
+    - Is gout classed as an autoimmune arthritis?
+    - Is gout easier to control than other arthritis?
+    - Does having gout mean I have arthritis now?
+    - Is gout wear and tear arthritis or the inflamed kind?
+    - Are gout and gouty arthritis two names for one thing?
+    - Dear doctor, one paper of mine says gout and another says arthritis. I am 63. Is gout itself a form of arthritis, or do I have two diseases?
+    - Wait, gout is arthritis?
+    - Form asks if I have arthritis. Does this count?
+    - Is gouty arthritis something I've got on top of the gout or just another name?
+    - Is regular arthritis the same thing as gout, like is it all down to uric acid?
+    - How is gout related to the ordinary arthritis older people get?
+    - My gran's arthritis, would that have been urate too or are they separate diseases?
+    - Also wondering whether every kind of arthritis comes from crystals or just ours?
+    - People say gout is arthritis. Does that mean wear and tear arthritis has the same cause?
+    - gout vs arthritis
+    - how does gout differ from osteoarthritis
+    - are arthritis and gout different things
+    - compare gout and arthritis
+    - is gout classed as arthritis
+    - gout same as arthritis
+    - gouty arthritis meaning
+    - gout vs gouty arthritis
+- id: how-common-is-gout-posts
+  entryId: how-common-is-gout
+  messages:
+    - You never hear anyone talk about it, so how many people actually have gout out there?
+    - I don't know a single other person with this. Is gout rare?
+    - Since I mentioned my gout at work, three other people have quietly told me that they have it too. I'd assumed it was an unusual, old fashioned illness. Just how widespread is it these days?
+    - What percentage of adults get gout? My doctor made it sound like he sees it every day.
+    - I'd barely heard of it growing up, and now two of my friends, my brother in law and I have all been diagnosed within about three years. Is gout a lot more common than people think?
+    - Do people still get gout in this day and age, or is it just me?
+    - I'm writing a short piece for our club newsletter about living with gout and would like a figure to open with. Roughly how many Americans are affected?
+    - What are the odds of a person having gout, one in ten or one in a thousand?
+    - Is gout more or less prevalent than other kinds of inflammatory arthritis like rheumatoid, in terms of numbers?
+    - Feeling like a freak with this diagnosis. Are there many of us?
+    - How does the number of gout sufferers compare with something like rheumatoid arthritis?
+    - I thought gout died out with Henry VIII until I got it. How widespread is it really?
+    - The pharmacist said she hands out allopurinol all day long, which surprised me as I thought gout was a historical curiosity until last month. Roughly what share of the population has it, and is that going up?
+    - I'm 40 and was too embarrassed to tell anyone why I was limping, since I've never heard a friend or colleague mention having gout. Is it actually a rare thing nowadays or do lots of people have it and keep quiet?
+    - I'm writing a short piece for our company newsletter about living with gout and need a figure for how many Americans have it.
+    - How many people actually have gout? I don't know a single other person with it.
+    - Feeling a bit of a freak with this. Are there many of us?
+    - My GP said she sees gout every single week. Is it really that everyday a condition?
+    - Is gout on the increase, or am I only noticing it because I've got it?
+    - Since mentioning my diagnosis, three blokes at work have admitted they have it too. Is it more common than people let on?
+    - How many people in the UK have gout?
+    - Is gout becoming more common than it was?
+    - What percentage of adults have it?
+    - Are gout rates rising these days?
+    - Is it really one in forty in Britain?
+    - How many Americans live with gout?
+    - I don't know anyone else with it, is it rare?
+    - Does it get more common as people age?
+    - What are the statistics on gout?
+    - Is gout more widespread in the US or England?
+    - I thought gout died out with the Victorians, do many still get it?
+    - What's the prevalence of gout among adults?
+    - Am I unusual for having this?
+    - Is gout a rare disease or do many people have it?
+    - How many people have this?
+    - I don't know a single other person with it. Is it rare?
+    - Since I started telling people, half the guys at work say they have it. Is it that widespread?
+    - Is there more gout in the UK than elsewhere, or does it just seem so?
+    - Do Americans get gout more than other nations?
+    - Everyone I meet with it is English, is it especially widespread there?
+    - How prevalent is gout in Britain compared to the States?
+    - Is it me or do loads of people in this country have gout?
+- id: joints-affected-posts
+  entryId: joints-affected
+  messages:
+    - Can gout show up in any joint or only certain ones?
+    - I always thought it was strictly a big toe disease. Where else can you get it?
+    - So far it's only been my left toe. Which joints is it likely to go for next?
+    - Is it possible to get gout in your jaw?
+    - What are the most common places for gout, in order?
+    - My doctor says it can't be gout because it's never been in my big toe. Does it have to start there?
+    - Has anyone had gout somewhere really odd, like the collarbone or breastbone?
+    - Are there any joints that gout never touches?
+    - Why does gout seem to favour the feet and hands over the rest of the body, and how far can it spread?
+    - Newly diagnosed and now I'm paranoid about each ache. Which parts of the body should I actually associate with gout?
+    - Can you get it in the little toes as well as the big one?
+    - Does gout stick to the same joint every time or can it turn up in a different place with each attack?
+    - My dad has had it in his toe, then his knee, then his elbow over the years. Is anywhere off limits?
+    - I've only had it in the one toe, but a man in the waiting room told me his had been all over and now I'm worried about what's next. Where in the body can gout occur
+    - Does it work its way upward, toes first, then ankles, knees and so on?
+    - Is gout only a lower body thing? Everyone I know who has it gets it below the knee.
+    - I've met people with it in the thumb, the heel and the knee, and I'm surprised it's all the same condition. What's the full list of places? Mine's only been the toe.
+    - Does gout go for small joints only or can the large ones be hit too?
+    - I thought gout was only a big toe thing. Where else in the body can you get it?
+    - So far mine has always been the left foot. Which joints does it tend to move on to as the years go by? I've had gout for three years and would like to know where else it can turn up.
+    - What are the most common places for gout after the toe, in order? I'd like to know what to watch for.
+    - Is it possible to have gout and never once have it in the big toe? Mine has been everywhere but.
+    - Can you get gout in your jaw or collarbone? I have an odd pain there and I'm wondering how far it can reach.
+    - My coworker says he's had it in six different joints, which I didn't know was possible. Which parts of the body are fair game? I've only had gout in the one toe and assumed that was it.
+    - Does gout stick to the lower half of the body or can it go anywhere?
+    - Where have you all had attacks? I'm curious what the usual and unusual locations are.
+    - Can the little toes get gout too or just the big one?
+    - Since being diagnosed I blame every ache on gout. It would help to know which joints it really goes for and which it doesn't.
+    - Does it always come back to the same joint or can it pick a new one anywhere in the body?
+    - I'm wondering if gout can affect the breastbone, as I've had it in the foot and knee and now have a tender spot there.
+    - Is gout limited to small joints, or does it get into the large ones as well?
+    - The doctor said it can't be gout as it's not in the typical place. What are the typical places?
+    - Which areas of the body does gout attack?
+    - Do women get gout in different joints from men? Mine didn't start in the toe like my husband's did.
+    - Will my gout spread to other joints?
+    - Does it always stay in the joint where it began?
+    - What are the least common places for gout?
+    - Can gout show up in any joint at all?
+    - Mine has only been in one spot, where might it go next?
+    - Which joints are usually hit first?
+    - Is gout only ever in the feet?
+    - List the places gout can strike
+    - Should pain in a new location be checked or assumed to be gout?
+    - Does gout move up the body over the years?
+    - Besides the toe, where else do people get it?
+    - Are some joints more prone than others?
+    - Hello, I thought gout is only in the big toe. I am 50 and wonder which other parts of the body it can attack.
+    - Can uric acid affect any joint?
+    - Doctor, so far I have had gout only in my feet. I am 52. Does it travel to other places in the body as one gets older, and which ones?
+    - After the toe, which joints does it usually go for next?
+    - Where have you had it?
+    - Thought this was only a toe thing. What other places can it show up?
+    - Is any joint safe, or can it turn up literally anywhere in the body?
+    - Can you get gout in the pinky toe?
+    - Anyone had an attack along the outer edge of the foot instead of the big toe?
+    - Mine is in the second and third toes this time, does that happen?
+    - Do others flare in the little toes or side of the foot?
+    - Is it always the big toe or can it hit the other ones as well?
+    - Can gout hit every joint in some people? Food tips welcome
+    - Gout all over the body? Also what to eat
+    - Do some get it in all their joints? Need diet ideas
+    - Which joints can it spread to? Any eating advice
+    - Whole body gout, is that a thing? Plus meal help
+    - what part of the foot hurts with gout
+    - gout pain location on foot
+    - which area of feet does gout hit
+    - usual spots for gout pain
+    - If I fix the toe won't it simply pop up in another joint?
+    - Doesn't it just move somewhere else instead?
+    - So would the gout go and find a new spot?
+    - Can it spread to the rest of my body?
+    - Wouldn't treating one place just chase it to the knee or hand?
+    - first place gout appears
+    - which joint gets gout first
+    - does gout begin in the toe
+    - gout usually starts where
+- id: gout-in-big-toe-posts
+  entryId: gout-in-big-toe
+  messages:
+    - Why does gout always go for the big toe of all places?
+    - My notes say acute podagra of the left foot. What does that mean, is it different from gout?
+    - The joint where my big toe meets the foot is the one that gets it every time. What's so special about that spot? Four gout attacks now, and never anywhere else in the body.
+    - What is first MTP gout? The podiatrist wrote that down.
+    - Doctor took one look at my big toe and said classic gout. Why is that toe the classic, and is it treated differently from other joints? It's my first time and he seemed almost pleased at how typical it was.
+    - Is toe gout normally at the base of the big toe or at the joint near the nail? Mine is at the base, on the side. The doctor called it podagra, if that makes any difference.
+    - I've heard the big toe gets hit because it's the coldest and furthest from the heart. Is that the reason?
+    - Can you tell me about gout in the great toe, what's happening in there and what's usually done for it?
+    - Is podagra a separate disease? Or just gout by another name?
+    - Mine has only ever been in the right big toe, five times now. Is it common for it to stay loyal to that one joint? The left one has never had so much as a twinge of gout.
+    - First attack and it's in the big toe knuckle, just like in the old cartoons. Is that really where most people get it?
+    - The ER paperwork says podagra and I can't find anyone who knows the word. I went in with a swollen big toe.
+    - What does gout in the big toe typically look like, and does the whole toe swell or only the joint at the bottom?
+    - Does gravity make the crystals sink down to the big toe, is that why it starts there?
+    - My husband has gout in his hallux according to the podiatrist. That's the big toe, right, and is it the usual kind? It's his first attack and the letter is full of words we don't know.
+    - Big toe gout, what should I know? Diagnosed this morning.
+    - What's so special about the joint at the base of the big toe that the crystals pick it?
+    - Doctor wrote acute gout of the first MTP joint. Is that the classic big toe one?
+    - All four of my attacks have been in the same big toe, right at the knuckle where it meets the foot. Is that the typical spot?
+    - Is gout in the big toe treated any differently from gout elsewhere?
+    - Can you get gout in the top joint of the big toe near the nail, or is it only ever the base?
+    - I've heard the toe gets it because it's the coldest part of the body and gravity pulls the acid down. Is that right?
+    - Is podagra a different disease from gout or just a type of it?
+    - Mine is on the side and underneath of the big toe joint rather than on top. Does gout in that toe usually feel like that?
+    - It was my left big toe last year and the right one this time. Is it common for gout to favour the big toes like this?
+    - How common is it for a first attack to be in the great toe?
+    - Grandad always had his toe bandaged up like in the old cartoons and now I've got the same. Why that toe of all places?
+    - The ER discharge sheet says podagra, right foot, and I thought I had gout. Are they the same?
+    - I've had five attacks and every one has been in the big joint of my right big toe, never anywhere else. My doctor says that's the classic place. What is it about that particular joint that makes gout go there?
+    - The radiology request says query podagra and I've been too embarrassed to ask what it means. I went in because the base of my big toe was swollen and shiny. Is that just the medical word for gout in the toe?
+    - I've been told it's gout in the big toe, and I'd like to understand that specific kind a bit better, as it's my first time. What's going on in the joint and how is it normally treated when it's there?
+    - My husband's gout is in the bunion area of his big toe, but I'd always imagined it affected the tip. Whereabouts in the toe does it usually strike, and is his the typical form that people talk about?
+    - Why is it always the same toe that flares?
+    - Is the toe targeted because it's colder?
+    - How long does a bout of podagra last?
+    - My notes say podagra, what is that?
+    - Does wear in the big toe joint attract crystals?
+    - If it starts in the big toe, will other joints follow?
+    - How is gout at the base of the big toe treated?
+    - What's so special about the first toe joint?
+    - Should I see a doctor for my first big toe attack?
+    - Is podagra the same as gout?
+    - Why my left big toe every single time?
+    - What makes the great toe the classic spot?
+    - Hello, all four of my attacks have been in the same right big toe. I am 56. Why does gout always pick that one spot?
+    - My record says podagra. What does that word mean?
+    - Of all the joints in the body, why does it always pick on the same toe?
+    - Notes say podagra, what's that?
+    - Always the right big toe, never the left. Why does it love that one spot so much?
+    - where on the big toe does gout hurt
+    - gout base or tip of big toe
+    - which toe joint gets gout
+    - location of gout pain in great toe
+    - My notes say podagra, is that just gout?
+    - Podagra vs gout, same thing or different?
+    - What does the word podagra mean, I assumed it was an old term for gout?
+    - Doctor called it podagra, what's that when it's at home?
+    - Is podagra only when it's the big toe?
+    - Nobody replied to this bit, does podagra just mean gout?
+    - Still wondering, are gout and podagra one and the same?
+    - Asking again, is podagra the Latin for gout or a different illness?
+    - Can anyone clear up whether podagra equals gout?
+    - Going back to my earlier point, what's meant by podagra?
+- id: gout-in-knee-ankle-foot-posts
+  entryId: gout-in-knee-ankle-foot
+  messages:
+    - Can you get gout in your knee? Mine's hot and swollen and I've only ever had it in the toe.
+    - My right knee has swollen up twice this year for about a week, hot and very tender, and the doctor has mentioned gout as my level is 500. I've never had anything in my feet. Is it possible to only get it in the knee?
+    - The pain is across the top of my foot, about where the laces go, and the GP says gout. I thought it was only a toe thing. Can it be in the midfoot?
+    - I've had gout in my big toe a few times so I know the pain, and this feels identical except it's on the inside of my ankle. I haven't twisted it. Can an attack happen there and leave the toe alone?
+    - My last three attacks have all been on the outer edge of my foot below the ankle bone. Is that a recognised place for it?
+    - Knee filled up with fluid overnight and I can't bend it, no injury. I have a history of gout and UA of 8.8. Does it go for knees?
+    - Is it possible to have gout in the little toe or the arch?
+    - The redness and pain are in the middle of my foot, on top and round to the arch, and all my toes move fine. My wife says it can't be gout if it isn't the big toe. Does it affect that part of the foot too?
+    - Dad's been told the swelling in his knee is gout and he doesn't believe it because his feet are fine. Can it start in the knee?
+    - What does gout in the ankle feel like compared with the toe?
+    - Whole foot is puffed up from the instep to the toes and I can't pinpoint one joint. Can gout affect the foot that way?
+    - After years in my toe it seems to have moved up to my kneecap this time. Is the knee a usual spot?
+    - Always had it in the toe, but this time it's my ankle that is hot and puffy. Does gout go there too?
+    - The pain is across the top of my foot, nowhere near the big toe. Could gout affect the midfoot?
+    - Is it possible to have gout in the ankle without ever having had it in a toe?
+    - My knee swelled up like a melon overnight with no injury, and I have a history of high uric acid. Do knees get gout attacks?
+    - Has anyone had gout in their heel or along the outside edge of the foot?
+    - Doctor says the trouble in my instep is gout but I thought that was only a big toe thing. Can it be?
+    - How common is gout in the knees compared with the feet?
+    - Can gout hit the little toes or the ball of the foot?
+    - What does knee gout feel like? I get it in my feet and now I can't bend my left leg.
+    - I've had gout in my toe a few times and know that feeling well, but this week it's my knee that is swollen, warm and hard to bend, and I haven't injured it. Can gout turn up in a joint that big?
+    - My first attack, if that's what it was, was right in the middle of my foot, across the laces area, and my toes were completely fine. The doctor still thinks it's gout. Does it really start in the midfoot for some people?
+    - For years I've had what I called a weak ankle that swells up for a week every so often with no sprain, and now a blood test shows my urate is 520. Is the ankle a place where people get gout?
+    - Can I have gout in my heel?
+    - Could it be in my knee if my toe has never hurt?
+    - Does ankle gout feel the same as toe gout?
+    - Is a knee flare treated differently from one in the toe?
+    - How long does gout in the ankle last?
+    - Can gout hit the top of the foot?
+    - Can gout make the front of the kneecap swell?
+    - Is midfoot gout a real thing?
+    - My attacks are only ever in the ankle, is that still gout?
+    - Can a first attack be in the heel instead of the toe?
+    - Does gout get into the arch or side of the foot?
+    - Doctor, my right knee is swollen and warm, and uric acid is 8.6. I never had toe pain. Can gout come directly in the knee?
+    - Hi, my earlier attacks were in the toe but this one is on top of the foot and ankle. Does gout go there?
+    - Can you get gout in the heel?
+    - Hello, I am 60 with a history of gout in the toe. Yesterday my knee filled with fluid and I can hardly bend it, no fever. Does gout move up to the knee like this?
+    - Sir, there is swelling and pain at the back of my ankle and outer side of foot. Toes are fine. Uric acid 8.4. Does gout happen in this area?
+    - Doctor, I am 49 with uric acid 8.8. My pain is always in the ankles and never the toes. Can it be gout in that joint?
+    - Hello, my father's knee has swollen up and the doctor suspects gout, though his feet have always been fine. He is 68. Is the knee a usual place?
+    - Is it common to get it in the ankle first and never have the classic toe thing?
+    - Knee gout is another level
+    - Ankle only, never the toe
+    - Anyone get it on the top or outer edge of the foot?
+    - Can it hit your heel? Feels the same as my toe attacks just in the wrong place
+    - Knee is like a grapefruit and won't bend, first time it's gone above the foot
+    - How do you deal with it in the knee? My toe tricks aren't working and I can't straighten my leg
+    - Doc says it can't be gout because it's in my midfoot and not the toe. Is he right?
+    - Can gout make the arch of your foot puff up?
+    - Is a swollen instep something gout does?
+    - Sole of my midfoot is puffy and sore, could that be gout?
+    - Do you get gout on the underside of the foot?
+    - Would swelling in the middle of my foot count as a gout sign?
+    - Is a knee attack like a toe attack or different?
+    - I've only had it in my foot before. What does it feel like in the knee?
+    - Would ankle gout give that same burning pain I know from my big toe?
+    - For those who've had both, how does knee gout compare?
+    - My knee's throbbing but not quite like my usual foot flares, does it present differently there?
+    - do you get gout in your heel
+    - swollen ankle could it be gout
+    - does gout go to the ankle joint
+    - ankle gout possible
+    - Hello, my left knee was fine at bedtime and by 5am I could hardly bend it. No fall or anything. It's puffed up since and feels hot. Might this be gout or housemaid's knee?
+    - Ankle came up out of nowhere yesterday, didn't roll it, now too tender to stand on and a bit warm. Would gout do that or is it tendonitis?
+    - Hi, husband has a swollen knee that began overnight with no injury, hurts if you brush it and he's limping badly. Can you get gout there?
+    - Got up today and couldn't put weight through my right knee, it has ballooned over the afternoon. Haven't done anything to it. Gout or fluid on the knee?
+    - Sudden pain at the front of the kneecap, warm and getting bigger, I don't recall knocking it. Does that sound like gout or an inflamed bursa?
+    - The outer side of my foot near the heel is puffy and really sore....worst when I first get up from sitting. Wondered about gout but isn't that a big toe thing?
+    - Top of my foot is swollen and hurts to touch, I can hobble once I get going. Everything I read says gout goes for the toe so maybe it's not?
+    - I have bad pain and swelling just under the ankle bone, stiffens up terribly after resting. Could gout be there when my toes are fine?
+    - Arch and inner ankle are inflamed and I can hardly stand in the mornings. Friend suggested gout, though I thought that was only toes.
+    - My midfoot is very painful and a bit red, eases slightly with moving about. Does gout ever skip the big toe?
+    - what gout does to your feet
+    - gout in foot
+    - how gout affects the foot
+    - foot gout signs and problems
+    - gout in both feet effects
+    - signs of ankle gout
+    - what does gout feel like in the ankle
+    - swollen painful ankle gout
+    - gouty ankle
+    - knee gout symptoms
+    - First time it's hit my knee and I'm miserable. Those who've had it there, how many days did it take?
+    - Just looking for people who get it. Does knee gout go on longer than toe gout?
+    - Would love to hear from anyone who's had a flare in the knee. What am I in for?
+    - Knee's like a melon and I feel pretty alone with it. When did yours ease?
+    - Sharing in case others have been here... gout in the kneecap area, what's the usual timeline?
+    - gout in the knee signs and what to do
+    - ankle gout how it feels and how to treat
+    - treating gouty knee
+    - gout behind kneecap symptoms relief
+    - midfoot gout signs treatment
+    - Does this ring a bell for anyone? ...mine is nearly always the knee, never the toe
+    - Who else gets their attacks mainly in the knees?
+    - Am I odd for having gout only in my ankles and knees?
+    - Any other knee gout people here?
+    - Similar stories? Flares that go for the kneecap rather than the foot?
+    - My father's knee has swelled up and hurts, with no fall. He is 67, diabetic, and has had gout in his toe before. He says it's just the damp. Could it be something else?
+    - Boyfriend woke with a puffy painful knee and can't think what he did. 38, overweight, gets gout in his foot now and then. Can it go to the knee?
+    - My wife has a hot swollen ankle out of nowhere. She takes BP tablets and had gout once in the big toe. She blames a draught. Is that likely?
+    - I am 52, a smoker with a history of gout in the feet, and now my knee is big and sore without injury. What might this be?
+    - Brother thinks he has a chill in his knee, it's swollen and stiff. He does suffer from gout but only ever lower down. Possible?
+- id: gout-in-hand-wrist-elbow-posts
+  entryId: gout-in-hand-wrist-elbow
+  messages:
+    - Is it possible for a first ever attack to be in the thumb, with nothing in the toes?
+    - The point of my elbow went red and hot over the weekend after a few beers, and urgent care said gout without hesitating. I'd only ever heard of it in toes. Is the elbow really somewhere people get it?
+    - The knuckle of my index finger blew up overnight and the doctor said gout, which surprised me. I thought it was only a foot thing.
+    - After ten years of attacks only in my feet, I woke yesterday with my right wrist so swollen and painful I can't hold a toothbrush, and I haven't injured it. It feels horribly familiar. Can gout move up to the wrist?
+    - gout in the wrist, how common and what's it like
+    - Whole back of my hand is puffed up like a rubber glove. Known gout, UA 8.5. Can it affect the hand like that?
+    - Pinky finger is red and throbbing at the middle joint, would gout bother with such a small joint?
+    - My mother gets hers in the little joints at the ends of her fingers. Is that a usual spot for older women?
+    - I thought I had tennis elbow but it came on in one night and colchicine helped. Can uric acid really hit the elbow?
+    - I'm a hairdresser and the middle joint of one finger has swollen up twice this year, each time for about a week, very tender and shiny. My urate is 450. Do people get gout attacks in their fingers like this?
+    - Always had it in my feet but this morning my wrist is swollen, hot and I can't turn a door handle. Does gout go there?
+    - I've had gout in my feet for years and this morning my wrist is hot, swollen and useless. Can it go there as well? I haven't knocked it or done anything strenuous, and it woke me at four.
+    - Can you get gout in your fingers? My index one is ballooning.
+    - The tip of my elbow has puffed up like an egg and it's red and tender. I have high uric acid, could gout do that?
+    - Has anyone had an attack in the thumb? I can't hold a cup or turn a key and it came on overnight just like my toe does.
+    - My mother's first ever gout was in her knuckles and not her foot. Is it unusual for it to begin in the hand?
+    - Is gout in the wrist a real thing? My GP thinks so but I'd never heard of it and assumed it was from typing. It swelled up overnight and my uric acid came back at 480.
+    - The middle joint of my ring finger is fat, shiny and throbbing after a weekend of beer and crab. Does gout strike there?
+    - The whole back of my hand has swollen up and I can't make a fist. I'm on allo for foot gout, is it possible this is the same thing?
+    - Elbow gout, how common is it? I think I may have it.
+    - Does getting it in the hands mean my gout is more advanced? It was only ever toes until this finger flared.
+    - I can't straighten my arm and the elbow is burning, same feeling as my ankle attacks. Do people get flares in the arms? I've had gout for nine years but never above the knee.
+    - Can gout start in a knuckle?
+    - How long does a wrist flare last?
+    - Is gout in the hand treated like gout in the foot?
+    - Can gout cause a big soft swelling on the elbow?
+    - What does gout in a finger feel like?
+    - Can you get it in your thumb?
+    - Could my first ever attack be in the wrist?
+    - What helps gout in the elbow?
+    - My index finger joint went hot and puffy overnight, does gout do that?
+    - Is it unusual to have gout in the hands?
+    - Can gout in my wrist be mistaken for a sprain?
+    - Never had it in my feet, only my fingers, is that possible?
+    - Does gout reach the arms as well as the legs?
+    - Sir, I am 55 with known gout and now my wrist and middle finger are swollen and painful. Does it occur in hands also?
+    - Hi, my mother is 73 and the end joint of her finger is red and swollen. The doctor said gout, but I thought that was only in feet. Can it be in the hand?
+    - Can uric acid cause swelling of the wrist and thumb?
+    - Can't get my wedding ring off, knuckle's red and swollen just like my toe gets. Finger gout?
+    - Gout in my thumb?!
+    - Elbow flare, anyone?
+    - Can't grip a mug, wrist is puffed up just like my foot gets. Can it go there?
+    - Middle finger looks like a sausage and I type for a living. Who else has had it in the hands?
+    - Got a squishy hot golf ball on the tip of my elbow. Does gout do that?
+    - gout in hand possible
+    - does gout happen in the wrist
+    - wrist pain uric acid
+    - can gout come in fingers
+    - gout in thumb joint
+    - gout in the elbow
+    - can you get gout in your elbow
+    - swollen elbow gout symptoms
+    - what does wrist gout feel like
+    - gouty elbow explained
+- id: gout-in-hip-shoulder-spine-posts
+  entryId: gout-in-hip-shoulder-spine
+  messages:
+    - I'm on the list for a hip X-ray because of pain when I walk, and it occurred to me that with a urate of 520 it might be gout and not wear and tear. Does gout ever affect the hip?
+    - I have gout in my feet and now my hip has started aching deep in the groin. Could it have spread up there?
+    - My lower back seizes up around the same times that my toe flares, and my UA is 9. The physio says it's a disc. Is spinal gout a real possibility?
+    - Is it possible for crystals to settle in the neck or backbone, or do they only go to the limbs?
+    - My shoulder flared up a week after my foot did, so should I assume that's gout too?
+    - Woke up unable to lift my arm, and the shoulder pain feels just like my gout does. Does it go there?
+    - Could uric acid crystals be behind my sciatica?
+    - I've been treated for frozen shoulder for eight months without much progress. I also have a long history of gout that I never mentioned to them. Might the two be the same problem?
+    - I've had gout in my toes and knees for years, and for the past fortnight my right shoulder has been aching badly, especially at night. My GP says that gout doesn't go there. Is that right?
+    - My SI joint is killing me and I'm wondering if it's the gout rather than ordinary back trouble.
+    - Should I take my colchicine for hip pain in case it's gout?
+    - How rare is gout in the big joints like the hips and shoulders?
+    - Dad has had gout for thirty years with tophi on his hands, and now he has a stiff, painful upper back. Can deposits form between the vertebrae?
+    - Could the stiffness in my lower back every morning be uric acid, given that I already have gout?
+    - Both shoulders ache at night and my urate is 480. Connected?
+    - I read about a man whose back pain turned out to be gout. How would I know if mine is?
+    - Can gout get into the tailbone or pelvis?
+    - My hip hurts when I lie on that side, and my wife says it's just the gout moving around. It isn't swollen that I can see. Is the hip a place gout normally goes?
+    - Is it rotator cuff or could gout be in my shoulder?
+    - I've only ever had it in the toe. Would gout jump straight to my lower back?
+    - Stiff neck for a week along with a foot flare, is it all gout?
+    - The chiropractor reckons that my lumbar pain is from uric acid build up in the spine. I do have gout but I've never heard of that. Is he likely to be right?
+    - My dad has had severe gout for thirty years and now has neck pain and stiffness that physio isn't helping. I've read a few case reports of crystals in the vertebrae. Is that common enough to be worth raising with his doctor?
+    - I've had gout in my toes and knees for ten years, and for the past week I've had a deep ache in my left hip that makes it hard to get out of the car. My uric acid was 8.4 last time. Could it have reached the hip?
+    - Lower back has been killing me for a month and my uric acid is 9. Could there be crystals in my spine?
+    - Has anyone had gout in their neck? Mine seized up the same week as my toe flared.
+    - Deep pain in my groin and the side of my hip that came on overnight. I'm on allopurinol for foot gout. Should I try my colchicine or is the hip unlikely?
+    - My lower back locks up for a week or so every few months, and I've noticed it tends to be after the same kind of weekends that set off my foot. Nobody has ever suggested a connection. Can you get gout in the spine?
+    - The physio says frozen shoulder but I can't help wondering if it's my gout, as naproxen helps it. How often does gout affect shoulders?
+    - I read an article about spinal gout being underdiagnosed and now I'm convinced that's my back problem. How likely is it really?
+    - Does gout ever go to the SI joint or tailbone?
+    - Both hips ache at night and I've got a history of high urate. GP says gout doesn't go there. Is she right?
+    - Pain between my shoulder blades ever since my last attack. Could uric acid be settling in my upper back?
+    - My husband blames gout for everything, including his bad back and stiff neck. Is it actually possible in those places?
+    - Can you get a gout flare in the shoulder joint?
+    - MRI shows something at the L4 facet joint and the radiologist mentioned gout as a long shot. I do get it in my knees. Does it really turn up in the spine?
+    - Couldn't lift my arm this morning, the pain's right on the tip of the shoulder by the collarbone. Had beer and mussels at the weekend. Gout?
+    - I'm waiting for a hip X-ray. With ten years of gout behind me, should I ask them to consider that as the cause?
+    - Woke up unable to move my right shoulder, with no injury, and it has the same sickening throb as my gout. There's nothing to see from outside. Is the shoulder somewhere gout goes, or should I be thinking of something else?
+    - Why does gout seem to spare the big joints like hips and shoulders, or doesn't it?
+    - My rotator cuff pain comes in bouts of about a week, just like my toe used to. Anyone had that turn out to be gout?
+    - Could gout be in my vertebrae or discs? I've tophi on my elbows and constant lumbar stiffness.
+    - Mum has gout in her fingers and now says her hip hurts to walk on. Should we assume it's the same thing?
+    - I'm 60 with well controlled gout on allopurinol, and both shoulders and hips have been stiff and sore for a couple of months. My instinct is to blame the gout. Are those joints ever affected by it?
+    - Can gout get into the spine?
+    - Could my stiff neck be gout?
+    - Is my lower back ache from uric acid crystals?
+    - After years of gout, could it have spread to my shoulder?
+    - How likely is gout in the hip?
+    - Is spinal gout a real thing?
+    - My shoulder has been sore for weeks, should I blame gout?
+    - Can crystals collect in the vertebrae?
+    - Could sciatica be caused by gout?
+    - Should I get my hip examined or treat it as a flare?
+    - Does gout ever affect the neck or collarbone?
+    - Is pain between my shoulder blades likely to be gout?
+    - I have gout and a nagging hip, are they the same problem?
+    - Doctor, I have lower back and neck pain since four months. Uric acid is 7.6. Can uric acid deposit in the spine?
+    - Hello, my husband has gout and now complains of his shoulder. Could it have spread there?
+    - Could my hip pain be due to gout?
+    - Sir, I am 44 with uric acid 8.0. I get pain in the shoulder blade, neck and sometimes the buttock. No swelling anywhere. Are these places affected by gout?
+    - Hello, I have had gout for years and now have a deep ache in my right hip and lower back. I am 67. Might crystals have got in there?
+    - Spinal gout a thing?
+    - Shoulder has been killing me and I'm wondering if the crystals have made it up there
+    - Anyone ever had it in the hip or neck?
+    - Lower back locks up whenever my foot flares. Could I have crystals in my spine?
+    - Can raised urate make your lower back ache?
+    - Anybody get gout in their spine?
+    - My UA is 9 and my back is always sore, connected?
+    - Do others with high levels have lumbar or hip pain?
+    - Could uric acid be behind my bad back?
+    - New here. Can gout get into the breastbone?
+    - First post, is my rib cage pain gout?
+    - Just joined. Could this ache between my ribs be uric acid?
+    - Hi all, anybody had gout in the collarbone or sternum?
+    - Newcomer question, is gout in the upper back and ribs possible?
+    - Do any of you get it in unusual places like the shoulder or hip? And does it ever itch?
+    - Can gout settle in the hip joint, and is itchy skin part of it?
+    - Anybody had an attack up in the groin or lower back rather than the foot?
+    - Who's had gout somewhere odd, hip for instance, with a sort of itching too?
+    - Is hip gout a real thing for others here? Mine comes with a prickly feeling.
+    - I like a drink, no more than my mates though. Now my hip and both shoulders hurt constantly. Has gout got in there and is it for keeps?
+    - Neck, lower back and one hip have ached for a year. If that's uric acid am I stuck like this?
+    - Years of ignoring it and now the pain's in my shoulders and spine. Could gout have ruined those too?
+    - Could the stiffness in my hips and neck all be gout, and would it ever get better?
+    - Is it possible my wrecked shoulder is from gout? I've not exactly lived clean.
+    - Can gout cause a bad back?
+    - gout and lower back ache
+    - Why do I have backache along with gout?
+    - spinal gout causes
+    - Is back pain connected to gout?
+    - is my aching neck and back gout related?
+    - Could a sore shoulder be uric acid?
+    - does gout ever get in the spine or hips?
+    - Lumbar pain plus shoulder blade pain, gout?
+    - can you get it in your back as well as feet
+    - My gout's always been in the toes but now my upper back and shoulder ache. Related?
+    - Is it usual to get a sore neck when the flares were only ever in my ankle?
+    - Lately my hips and shoulders hurt more than the foot that had gout, is that it spreading?
+    - Attacks are in my knee, so why is my shoulder blade playing up?
+    - Could stiffness across my neck and collarbone be from the same thing as my toe?
+- id: gout-outside-joints-posts
+  entryId: gout-outside-joints
+  messages:
+    - The fluid sac in front of my kneecap was drained and had crystals in it, but the knee joint itself is fine. Is that still gout?
+    - gout in tendons, is that a real thing
+    - Can gout cause carpal tunnel by building up around the wrist tendons?
+    - Back of the heel, right where the tendon attaches, is red and agonising and came on overnight. Other gout sufferers get it there?
+    - My DECT scan lit up green all along the tendons in both feet. I thought gout lived in joints, so what am I looking at?
+    - Could my trigger finger be from urate in the tendon sheath?
+    - I get attacks just below the kneecap in the tendon, never in the knee proper. Does anybody else have gout that avoids the joints?
+    - I'd always thought of gout as purely a joint thing until someone here mentioned crystals in their ligaments and under their skin. With twenty years of high levels behind me, what other tissues might it have got into?
+    - The top of my foot is inflamed along the cords that lift the toes rather than at the knuckle. Can gout do that?
+    - Has anyone had a flare in the fleshy part of the foot or the calf end of the tendon rather than in the joint?
+    - My last three attacks have all been in the Achilles, about two inches above the heel, where there isn't a joint as far as I know. Colchicine clears it each time. Can gout really settle in a tendon?
+    - Ultrasound showed urate in my patellar tendon. I didn't know it could go there. Is that unusual?
+    - Years of recurring tendonitis in different places that physio never fixes. Has anybody found gout was behind theirs?
+    - I've been having physio for peroneal tendonitis for a year with little progress, and a new ultrasound mentions bright specks in the tendon that could be urate. My level is 8.3. Can gout cause tendon problems like this?
+    - During a flare the pain runs from my big toe right along the cord on top of my foot and up towards the shin, and it creaks when I move it. Is it possible for the gout to inflame the tendon as well as the joint?
+    - My GP says it can't be gout because the sore spot is between joints, on the side of the foot. Is he right that it only happens in joints?
+    - My hand surgeon says the sheath around my finger tendons is thickened and asked whether I have gout, which I do, but only ever in the feet. I didn't see the connection. Does it affect tendon sheaths too?
+    - I keep getting bursitis in my knee and elbow and my UA is 9. Could gout be getting into the bursa?
+    - The surgeon repairing my quad tendon found white chalky material in it. Does gout commonly get into places like that?
+    - Could high uric acid be causing my constantly tight, sore Achilles in both legs?
+    - Can crystals weaken a tendon enough to make it rupture? My Achilles has had three attacks.
+    - I lift weights and have had nagging pain at the triceps and patellar tendons ever since my uric acid went up, though the joints are fine on X-ray. Could urate be collecting in the tendons, or is that far fetched?
+    - Is gout strictly a joint disease or can it affect soft tissue too?
+    - The swelling is in the soft pad over my kneecap and the knee itself bends fine, so the doctor called it bursitis, but it came on overnight just like my toe does. Does gout get into those fluid sacs as well?
+    - The pain this time isn't in a joint at all, it's along the tendon on the outside of my ankle. Feels just like gout though. Is that possible?
+    - Would allopurinol clear deposits from tendons as well, assuming gout really does settle in them?
+    - Does gout affect the fascia and connective tissue?
+    - The pain is in my Achilles, a couple of inches above the heel, not in a joint at all. Can gout get into a tendon?
+    - I have a soft lump like half an egg on my elbow that the GP says is an inflamed bursa, and he asked whether I get gout, which I do. I thought it only went inside joints. Can it affect the bursa as well?
+    - I've a squishy swelling on the point of my elbow that the doctor called bursitis. Could that be from my gout?
+    - Keep getting tendonitis in different places with no injury, and my UA is 8.5. Is it possible urate is depositing in the tendons?
+    - Can uric acid crystals build up in muscles or ligaments?
+    - I snapped my Achilles just stepping off a kerb, and the surgeon asked how long I'd had gout. It's been about twelve years, mostly untreated. Does it really get into tendons and affect them like that?
+    - Has anyone had gout in the soft tissue along the top of the foot? It hurts when I lift my toes and follows the line of the tendon.
+    - Where else in the body can urate end up besides the joints?
+    - When I flare, the pain often isn't in the toe joint but runs in a line up the top of my foot towards the shin, and it hurts to pull my toes up. Could the gout be in the tendon rather than the joint?
+    - Can gout weaken a tendon enough for it to rupture?
+    - The GP says it can't be gout because the sore spot is behind my ankle bone on the peroneal tendon and not in the joint. It feels exactly like my attacks. Can it be?
+    - Is housemaid's knee ever caused by gout? The swelling is in front of the kneecap and I don't kneel.
+    - For the third time this year the back of my heel has become hot and swollen overnight, right on the Achilles, and it settles in a week with naproxen. The physio says overuse but I hardly exercise. My UA is 9. Can gout attack the tendon itself?
+    - Physio has been treating my Achilles tendinopathy for eight months with no progress. I've had two toe flares in the past. Should we be thinking about gout?
+    - Can crystals get into organs, or the eyes, or is it strictly a bone and joint thing?
+    - My tennis elbow flares at the same time as my toe and responds to colchicine. Can tendons have gout attacks of their own?
+    - The scan of my ankle found the joint itself was fine, but there were urate deposits in the surrounding ligaments and tendon sheath. I hadn't realised that was possible. Which other tissues can gout get into?
+    - I get a hot tender patch at the back of my heel where the shoe rubs, doctor says it's the bursa. Do bursae get gout?
+    - Is it possible to have gout in the fascia or the fleshy part of the foot rather than in a joint?
+    - The surgeon repairing my quad tendon said it was full of white chalky stuff. Does gout really spread into tissue like that?
+    - I've had a string of tendon problems, wrist, then knee, then the arch of my foot, over the same five years that I've had gout. I'm starting to think they're all one thing. Do crystals get laid down in tendons?
+    - My wife has a painful thickening along the tendon in her palm and a swelling over her kneecap, and neither is exactly in a joint. She has had gout since the menopause. Can it turn up in soft tissue like this?
+    - I feel it in the cords at the back of my knee rather than the knee itself. Could gout affect the hamstring tendons?
+    - Does high uric acid make you more prone to tendinitis and bursitis?
+    - My husband's forearm is sore and creaky along the tendons to the thumb, and he has had gout for years. Could it have gone beyond the joints?
+    - Are ligaments affected by gout? My ankle feels like the ligament is inflamed each time I flare.
+    - I thought gout was joints only, but the rheumy says it's in the tissue around them too. How does that work?
+    - Can gout affect the Achilles tendon?
+    - Is my bursitis caused by gout?
+    - Do crystals collect around the tendons too?
+    - How is gout in a tendon treated?
+    - Will lowering uric acid clear crystals from soft tissue?
+    - Could recurring tendonitis really be gout?
+    - Can gout be in ligaments or other tissue rather than the joint?
+    - What is meant by gouty bursitis?
+    - Does flare medicine work on tendon gout?
+    - Is gout limited to the joints themselves?
+    - Can uric acid deposit in the bursa?
+    - The pain is in the cord behind my ankle, can gout go there?
+    - Should tendon pain be checked before I treat it as gout?
+    - Doctor, my Achilles tendon is thick and painful and I have had gout before. I am 51. Can crystals settle in tendons or muscles rather than the joint?
+    - Can gout cause bursitis over the kneecap?
+    - Back of my heel where the tendon attaches is on fire. Can gout go there even though it's not a joint?
+    - Achilles flare ups
+    - Can it get into tendons? Mine feels more like the cord than the joint
+    - Is bursitis connected to the crystals?
+    - Anybody had it settle in the patellar tendon or the soft tissue rather than the joint itself?
+    - Can a flare be in the Achilles only, with the joint itself fine?
+    - My pain seems to run along the tendons on top of the foot. Does gout do that?
+    - Is it possible for gout to hit soft tissue and skip the joints altogether?
+    - Scan showed inflamed tendons but normal joints, could that still be urate?
+    - What I want to know is whether crystals can settle in ligaments and tendons instead?
+    - I tore my Achilles a bit years ago and now that's where it flares. Do people get gout in tendons?
+    - Could old tennis elbow have attracted crystals to that spot? The pain is in the tendon not the joint.
+    - Have you come across sudden severe tendon pain being gout? I had tendinitis there before.
+    - Physio says patellar tendinopathy but it comes on just like my attacks. Can urate get into damaged tendons?
+    - Is it known for gout to settle in a strained tendon and make it agony?
+    - How does gout show up outside of the joints?
+    - Can urate deposit in tendons, bursae and other soft tissue?
+    - Which non joint structures does gout involve?
+    - What are the periarticular features of gout?
+    - Does gout get into ligaments and muscle too?
+    - I've tried physio, stretching, a new mattress, eating better, and this tightness is STILL there after a year, so could urate be building up in the muscle itself?
+    - Nothing touches this ache in my thighs and it's been forever, starting to think crystals have got into the muscles or tendons, is that possible?
+    - Months and months of stiff sore tissue no matter what I change. Can gout deposit in places that aren't joints and make them seize?
+    - Having ruled out my chair, my shoes and my workouts, I'm left wondering whether uric acid is gumming up my ligaments?
+    - The knots in my forearms have lasted sooo long despite massage and rest, might it be some sort of crystal thing in the soft tissue?
+    - Achilles tendonitis or gout in the tendon?
+    - Can gout inflame tendons, or is this just tendon trouble that feels like it?
+    - Is my tendinopathy really gout in disguise?
+    - Gout causing tendon pain? Or two separate things?
+    - Sore peroneal tendon, urate or overuse?
+    - I've had tendon trouble in my wrist for years and now they say gout is in there. Do crystals settle in damaged tendons?
+    - Next question, about the tendon below my kneecap. It's been inflamed on and off from running and I wonder if gout has got into it?
+    - Can uric acid get in the tendons rather than the joint? My old tennis elbow feels gouty lately.
+    - Physio calls it tendinitis but it comes on just like my flares do. Could gout be mixed up in it?
+    - Strained my Achilles last year and that's exactly where the gout pain goes now. Do tendons get it?
+    - Does your gout ever show up as tendon pain instead of a joint?
+    - Can a flare look like bursitis?
+    - Anybody get it in the back of the heel, in the Achilles?
+    - My attacks seem to be in tendons and bursas, is that a thing?
+    - Gout posing as patellar tendinitis, anyone?
+- id: gout-treatment-overview-posts
+  entryId: gout-treatment-overview
+  messages:
+    - What can a doctor offer for gout overall, both for the attacks and to stop them coming back?
+    - Can you walk me through how gout is normally managed, from the attack to the long term?
+    - So as I understand it, first you calm the attack down, then you go on something to lower the acid, then you keep testing. Have I got the general plan right?
+    - What do doctors actually do for gout these days?
+    - I've only ever been given painkillers. What does complete gout treatment look like?
+    - Is there a standard approach to treating gout?
+    - My mother has just been diagnosed and I'm trying to get the big picture of what her care should involve, both now while it hurts and afterwards. What are the main parts?
+    - I'm a carer and one of my new clients has gout. I'd like a general understanding of how the condition is treated, so that I know what his various tablets and appointments are likely to be for.
+    - What's the usual game plan for somebody with repeated gout?
+    - I'm wondering what can be done about gout besides putting my foot up.
+    - There's so much conflicting stuff online about pills, diets and injections. Could you lay out simply what the mainstream treatment for gout is?
+    - I've picked up bits and pieces about gout from friends, some about painkillers and some about daily pills, but I can't see how it all fits together. What does the whole treatment look like when it's done right?
+    - Could you outline the main steps in treating gout for someone who has never had any treatment?
+    - Give me the short version of how gout gets treated, start to finish.
+    - I've had it on and off for years and just muddled through. Now I want to do it properly. What would a good doctor's overall strategy be?
+    - What kinds of medicine are involved in looking after gout?
+    - How is gout handled in the short term and in the long term?
+    - Is gout treated with tablets, injections, surgery or what?
+    - Doctor's plan is steroids for this week, then a daily tablet, then blood tests. Is that the normal approach to gout?
+    - My mother has been diagnosed and I'm the one who'll be managing her medicines and appointments. Before I get lost in details I'd like the general shape of it. What does treatment for gout normally consist of?
+    - As I understand it, step one is calm the attack, step two is lower the uric acid, step three is keep it there. Have I got the big picture right?
+    - How do you all manage your gout, both day to day and when it kicks off?
+    - What's the standard treatment for gout these days?
+    - Is there an effective treatment for gout or do you just have to put up with it?
+    - I've put up with this for eight years thinking nothing could be done except rest and ibuprofen, and I've only just learned that's not so. What treatments are there for gout and how do they work together?
+    - Could someone lay out the whole plan for me, what you take for attacks and what you take long term?
+    - I've had it for years and only ever muddled through. What's the recommended way to deal with it properly?
+    - All I've ever been given is painkillers when it flares. What does proper gout management look like from start to finish?
+    - If you were designing the ideal care for someone with gout, what would it include?
+    - I'm lost among all the drug names, colchicine, allopurinol, naproxen, prednisone. How does gout treatment fit together overall?
+    - My dad's been told he has gout and I want to understand what doctors can do for it before we go back.
+    - The rheumatologist rattled through a plan involving one drug for now, another to start later, a third for a few months and lots of blood tests. I came out dizzy. Is that how gout is usually handled, and what's each part for?
+    - I've had three attacks and each time been given a different tablet by a different doctor, with no one explaining the overall strategy. Could someone describe how gout is supposed to be treated, both when it flares and over the long term?
+    - Has the way gout is treated changed much since my grandfather's day?
+    - What are the two parts of gout treatment?
+    - Give me the big picture of how gout is managed
+    - What treatments exist for gout, short and long term?
+    - Is gout treatment a quick course or a lifelong plan?
+    - How do doctors treat gout overall?
+    - Do my heart and kidneys affect which gout treatments I get?
+    - What does a complete treatment plan look like?
+    - What medicines are used for gout in general?
+    - Walk me through all my treatment options
+    - What can be done about gout nowadays?
+    - How do you treat both the attacks and the cause?
+    - Where does diet fit in the overall treatment of gout?
+    - What's the standard care for someone with gout?
+    - Hello doctor, I am 47 and suffering from gout since four years. I have tried many things here and there. Please suggest the proper line of treatment.
+    - My uncle is 63, has gouty arthritis with uric acid 9.3. We live in a village without specialist. What is the best treatment for him?
+    - Sir, I have joint pain and swelling in feet, and doctor confirmed gout. Uric acid 8.8, ESR 40. Which medicines are used for this disease?
+    - Dear library, I am writing on behalf of my father who has gout. We would like to understand what treatment options exist, both for the pain and for the long term.
+    - Hi, male 39, known gout, no BP, no sugar. Till now only taking painkiller from the shop. How should this be managed correctly?
+    - Good evening, my husband has gout problem in both legs. Uric acid 10. Please advise medicine and further management.
+    - What is the best medicine for gout? I am 54.
+    - I am a gout patient, please suggest good treatment.
+    - How do doctors usually manage gouty arthritis these days?
+    - Dear doctor, my father, 68, has been suffering from gout for a long time. He also has mild BP. Present uric acid is 8.2 and ESR 48. Please give your valuable advice.
+    - Hello, I am 41 from Kenya and was told that I have gouty arthritis. I was only given some cream and pain tablets. What is the full treatment that I should be getting?
+    - Sir, I am patient of gout since 2018. Pain comes in toe, ankle and sometimes knee. I have taken allopathy and homeopathy both, irregularly. Kindly suggest the right way forward.
+    - Hi, my mother in law has gout and is visiting us for six months. She brought no records. What does good care for this condition normally involve?
+    - Doctor, I am 50, uric acid 9.4, gout confirmed by orthopedic. I want to know all the options, medicines and other things, to deal with this problem.
+    - Dear doctor, I am 58 and have had gout on and off for a decade without ever seeing anyone properly about it. What can modern medicine do for it?
+    - Sir, my mother is 65, has gout in both feet, uric acid 8.8, sugar normal. Please suggest the best treatment available for her.
+    - How is gout treated, and with which drugs?
+    - Suffering from gout for three years, please help with treatment.
+    - Hello, I am a 54 year old farmer with gout in my feet for some years. It troubles me during harvest. Please tell me what treatment I should take.
+    - Respected doctor, my husband is diagnosed with gouty arthritis, uric acid 9.6, age 46. We want your opinion about how it should be treated.
+    - What are my choices for managing this thing? I only know about cherry juice and suffering
+    - Treatment options, big picture
+    - Can someone lay out how this is managed overall, short term and long term?
+    - What does proper treatment look like from start to finish? All I've had is painkillers
+    - most effective drug for gout
+    - best gout meds
+    - which tablets are good for gout
+    - top prescription medicine for gout
+    - what pills do doctors give for gout
+    - can anything be done for gout
+    - is there treatment for gout
+    - can doctors help gout
+    - can gout be managed
+    - how do doctors treat gout
+    - standard therapy for gout
+    - ways to treat gout
+    - what is used for treating gout
+    - help for gout
+    - things that make gout better
+    - common gout medications
+    - list of gout medicines
+    - names of drugs for gout
+    - most prescribed gout pills
+    - usual tablets given for gout
+    - medicine for gout
+    - what drugs treat gout
+    - gout tablets name
+    - what do you take for gout
+    - prescription for gout
+    - best meds for gout
+    - which pills help gout
+    - good medicine for gout
+    - what tablets work on gout
+    - gout drugs that work
+    - prescription drugs given for gout
+    - common medicines for treating gout
+    - names of meds people take for gout
+    - things that help with gout
+    - help for gout sufferers
+    - best thing for gout
+    - hi my uncle age 70 gets gout two three times yearly, recent scan showed small cyst in kidney, crp 40, hb 10, uric acid 7.6, what should be done for him
+    - my mother 62 has gout pain on and off for years, reports show esr high and uric 8.2, sonography mostly normal..kindly guide on treatment
+    - sir my father in law is gout patient since 2015 with attack every winter, latest tests uric acid 7, creatinine 1.2, please advise further
+    - hello dad is 68 with repeated gout, we did full checkup and several values are out of range including uric acid 9, need suggestion how to manage
+    - grandfather having gout regularly, fatty liver on ultrasound, urate 7.3, what treatment do you recommend
+    - effective gout drugs
+    - best medicine for gout
+    - what pills do they give for gout
+    - gout medications list
+    - tablets that really help gout
+    - What's your routine for gout, both to prevent it and when it hits?
+    - How do you handle it between flares and in one?
+    - So what do you take ahead of an attack and what in the middle?
+    - What's the game plan for managing gout day to day and during a bout?
+    - Then how do you treat yours, beforehand and once it's started?
+    - Doc's plan is colchicine to kill this attack, let things settle, then allo for the long haul. Is that what the rest of you were given?
+    - I've only used colch briefly in the past. Now it's clear the flare first and go on a daily preventer after. Standard approach?
+    - So step one steroids, step two a quiet few weeks, step three allopurinol. Sound like everybody else's treatment?
+    - Being told we calm it down with naproxen and afterwards manage it with febuxostat. Does that match your experience?
+    - Is flare pills now and urate lowering later the usual order of things?
+    - My mother has uric acid near 10 and BP going up and down 160 to 180, both feet very painful. Doctor started Febutaz and pressure tablet. Is this the correct treatment? Please advise
+    - Uncle aged 72, uric level 8.8, hypertension not steady, severe pain in the legs, given allopurinol twice daily. What is the proper cure
+    - Grandmother's report shows high uric and her pressure is also high, knees and ankles paining a lot, she is on Zyloric. What else should be done
+    - Sir my husband has blood uric 9.5 with BP problem and cannot walk from pain, medicine is going on but what is the real line of treatment
+    - Father is having leg pains both sides, uric acid raised, blood pressure irregular, doctor gave some tablets and said monitor. Kindly help
+    - I am suffering from gout too and feeling very low. Kindly tell me the right treatment.
+    - Gout has made me hopeless. What is the correct way to treat it please.
+    - I also have uric acid pain and I am very upset. Which treatment should I take?
+    - So fed up and sad with this gout. Please guide me on how it can be treated.
+    - Having gout type trouble and much tension because of it. Advise best medicine.
+- id: newly-diagnosed-posts
+  entryId: newly-diagnosed
+  messages:
+    - I came out of the doctor's an hour ago with a gout diagnosis and a leaflet, and my head is spinning. I'm 52 and have never had anything wrong with me. What should I actually do this week?
+    - Just got told I have gout and I'm overwhelmed by all the information. What are the first things I should do?
+    - I'm 41, had my first attack last week, and urgent care confirmed gout and sent me off with some pills and no advice. The pain is fading. Where do I begin with all this?
+    - I'm brand new to all this, gout confirmed on Friday, so what are the basics I need to get in place?
+    - What do you wish you'd done in the first month after your diagnosis?
+    - My husband found out yesterday that it's gout and we're both a bit lost. What should our next steps be?
+    - I've only just joined the gout club and downloaded this app. I don't know my levels or anything yet. What should I get sorted first?
+    - Fresh diagnosis and frankly scared. What's step one?
+    - So it's official, I have gout. How do I get off on the right foot?
+    - Doctor rang to confirm gout and said to read up on it. What does a newcomer need to do first?
+    - Just found out I have gout and I'm a bit overwhelmed. What do I do first?
+    - New to all this, any advice for a beginner?
+    - Got diagnosed at urgent care yesterday, given some naproxen and sent home with no other information. What are my next steps?
+    - I'm 41 and was told this morning it's gout. What do you wish you'd known at the start?
+    - My husband has just been diagnosed and we don't know where to begin. What are the most important things to sort out?
+    - Recently joined the gout club and have read so much my head is spinning. Can you give me two or three priorities?
+    - Gout newbie here, diagnosed Friday, where's the best place to start?
+    - I limped into the doctor's on Monday thinking I'd broken my toe and came out with a diagnosis of gout. The pain is easing now, but I know nothing about this condition. What should I be doing in the next few weeks?
+    - My partner was told yesterday that he has gout, and he's only 38 and quite shaken. We've got a prescription for the pain and no follow up booked. If you were us, what would you get sorted first?
+    - I've just had it confirmed after two mystery episodes last year, and I've been up half the night reading conflicting things. I'd like a calm starting point. What are the first steps for someone who's new to gout?
+    - Diagnosed yesterday, what tests should I ask for?
+    - New to gout and overwhelmed, what comes first?
+    - Just found out I have it, what should I change?
+    - I got the diagnosis today and it still hurts, where do I begin?
+    - What should a newbie know in the first month?
+    - Should I ask about allopurinol straight after being diagnosed?
+    - The doctor said it's gout and sent me home, now what?
+    - Any advice for somebody who has just joined the gout club?
+    - What are my next steps after a first diagnosis?
+    - Recently told I have gout, should I start keeping records?
+    - Freshly diagnosed, how much should I expect from changing my diet?
+    - What's the beginner's checklist after hearing it's gout?
+    - First week knowing I have gout, help me get started
+    - Hi doctor, urgent care told me yesterday that I have gout and sent me home with a leaflet. I am 36 and know nothing about it. What happens now?
+    - Sir, today my report came and doctor says it is starting of gout. Age 31, uric acid 8.5. I am confused. Please guide me for next steps.
+    - My wife was recently found to have gout at 59. This is all new to us. What are the first things that we should be doing?
+    - Hello, I had my first ever attack last week and it has been confirmed as gout. Any general advice for a beginner would be appreciated.
+    - Just found out I have gout at 42. What next?
+    - Newly detected gout, what precautions should I take from now?
+    - Good afternoon, I am 53 and left the doctor's office an hour ago with a diagnosis of gout. He was in a hurry and I forgot all my questions. What are the basics I need to know?
+    - Sir, for the first time in life I got this toe pain and hospital said gout. I am 39, pain is reducing now. What care should I take going ahead?
+    - Hello, our son of 30 has just been told he has gout. No one in the family has dealt with it. How should he go about things from here?
+    - Hi, I am a 61 year old woman and my doctor phoned today to say that it is gout. I feel overwhelmed by everything online. Where do I even begin?
+    - Diagnosed with gout last week, please give me some guidance.
+    - Just joined, sadly
+    - Newest member of the club
+    - Just diagnosed, totally lost
+    - Found out yesterday and I'm drowning in info. What do you wish you'd known at the start?
+    - Well, it's official. Any advice for a rookie?
+    - Left urgent care with a diagnosis and a leaflet. What are my next steps from here?
+    - Long time lurker, finally confirmed today. Where does a beginner even start with all this?
+    - 3. Assuming it is gout, what are my next steps?
+    - Say the test confirms it, then what?
+    - If it turns out I've got gout where do I even begin?
+    - So it's probably gout. What now?
+    - What should I be doing if the doctor's right and it's gout?
+    - If you could give a gout sufferer just three tips, what would they be?
+    - Top couple of things everyone with gout ought to do?
+    - What's your most important advice for someone with this?
+    - Which few steps matter the most when you have gout?
+    - Boil it down for me, what are the main priorities with gout?
+    - Long story short I have gout. Now what?
+    - This is awful, where do I even begin?
+    - Got gout, hate it, help
+    - So I'm in the gout club. Next steps?
+    - Basically gout is ruining my week, any advice for a newbie?
+- id: is-gout-serious-posts
+  entryId: is-gout-serious
+  messages:
+    - Is gout actually dangerous or just painful? My wife is far more worried than I am.
+    - My GP was very casual about the diagnosis but the internet has scared me to death. How worried should I be?
+    - Sorry if this is a silly question but my husband was diagnosed on Monday, he's only 50, and I made the mistake of googling it at midnight. Can you die from gout?
+    - Everyone treats it as a joke, so I was surprised when the rheumatologist called it a serious disease. Is it?
+    - My dad's just been told he has gout and I don't know if this is a big deal or a minor nuisance at his age. He's 72 and otherwise pretty well.
+    - I'm 37 with two small kids and have just been told I've got it, and I can't stop wondering what it means for me long term. Does having gout shorten your life?
+    - I've had one attack and feel fine now. Is this something I need to take seriously or can I forget about it?
+    - On the scale of health problems, where does gout sit? I'm 45 and it's the first thing I've ever had wrong with me. Should I be frightened or just annoyed?
+    - Is gout a warning sign that my health is in real trouble?
+    - I've been lying awake since the diagnosis thinking the worst. Is this a major illness?
+    - how bad is it to have gout, really
+    - My friends think it's hilarious and keep sending me pictures of fat kings, but the doctor spoke about it as a lifelong disease and ordered a lot of tests. I'm 43. Is gout something I should be properly concerned about?
+    - My husband treats it as a sore toe twice a year and nothing more. Is it more serious than he thinks?
+    - How serious is gout compared with something like diabetes or high blood pressure?
+    - Is gout actually a big deal or just a painful nuisance?
+    - Should I be taking this more seriously? It goes away in a week each time so I've never given it much thought.
+    - I was relieved when they said it was only gout and not a clot or a break, but then I started reading and now I'm not sure only was the right word. How serious a diagnosis is it really?
+    - Just diagnosed and can't tell whether this is a minor thing like athlete's foot or a proper disease I need to respect.
+    - Is gout dangerous at my dad's age? He's 83.
+    - I've been reading scary things about gout all night and now can't sleep. Is it really that bad a condition to have?
+    - Everyone laughs when I say I have gout, but my doctor looked quite grave. How worried should I be?
+    - Dad mentioned in passing that he's been having gout for a couple of years and hasn't bothered the doctor with it. He's 72 and lives alone. Is this a minor ailment I can leave him to, or something more dangerous?
+    - Can a person die from gout?
+    - Is gout linked to early death?
+    - Is this a dangerous disease or just a painful one?
+    - Can gout kill you if you ignore it?
+    - My family thinks it's a joke, is it actually serious?
+    - Is gout a life threatening illness?
+    - Do people with gout die of heart disease more often?
+    - Is it a big deal to be diagnosed with this?
+    - How bad is gout really in the scheme of things?
+    - Is gout just a nuisance or a real health risk?
+    - Could gout ever turn out to be fatal?
+    - Should I take this diagnosis seriously?
+    - Hi doctor, my husband is 45 and was diagnosed with gout yesterday. I am very worried. Is it a dangerous disease?
+    - Sir, I have gout since one year, age 33. Is it something major or a minor problem? Can it be life threatening?
+    - Hello, people joke about gout, but my doctor looked quite grave when he told me. I am 57. Is it just a painful nuisance or a real threat to my health?
+    - Doctor, my father is 70 and has been told he has gout with uric acid 8.6. The family is panicking. Is it serious, or can we relax?
+    - Is gout a major illness or nothing to fear?
+    - Everyone treats it like a joke. Is it actually a big deal or just a sore toe?
+    - How worried should I be?
+    - Friend laughed it off but the internet says it's linked to dying early. How serious is this disease?
+    - Only ever had a couple of small flares and the GP put the last one down to me dropping a box on my foot. Now I read it's a threat to my heart and kidneys?? I don't get why I should panic.
+    - Three bouts in five years, all after knocks playing football, doctor wasn't bothered. So why is everyone online telling me this could shorten my life?
+    - I thought it was just a sore toe now and then, mine came from a stumble. Suddenly people are talking organ damage. Is it honestly that big a deal?
+    - My physician said it was a one off from a twisted ankle and not to worry, yet here it sounds like a deadly disease. Confused how two mild episodes can be dangerous.
+    - Hardly get attacks, and there's always an obvious reason. Do I truly need to be frightened for my overall health?
+- id: flare-medicine-versus-daily-medicine-posts
+  entryId: flare-medicine-versus-daily-medicine
+  messages:
+    - I came away from the pharmacy with allopurinol and naproxen, and both labels just say for gout. I assumed that one was a stronger version of the other. Do they do different things, and do I need both?
+    - I've got two gout medicines and I can't remember which is for attacks and which is for every day.
+    - If naproxen gets rid of my gout every time, why would I need a second drug as well? Aren't they both treating the same thing?
+    - Is allopurinol a painkiller like indomethacin or something else entirely?
+    - Why can't the daily gout tablet deal with an attack, and why can't the attack tablet be my daily one?
+    - Does prednisone fix the underlying problem the way febuxostat does, or only the pain?
+    - The doctor talked about a reliever and a preventer, a bit like asthma inhalers, and I nodded along. Can you explain which gout drugs are which and what each does?
+    - Can my attack tablets do the job of the daily one if I just take them more often?
+    - Is treating the pain the same as treating the gout?
+    - I'm wondering why the pill that lowers uric acid doesn't help the pain and the pill for the pain doesn't lower uric acid.
+    - Dad muddles his gout tablets and thinks that they're interchangeable, so he takes whichever box is nearest. How do I explain that the colchicine and the Zyloric have different purposes?
+    - What's the difference in purpose between the pills for a flare and the pills for uric acid?
+    - Which matters more, the anti inflammatory or the urate lowering drug?
+    - Do I need both types of gout medication or can I pick one?
+    - I thought that I was already being treated for gout because I get steroids for each attack, but the new doctor says I've never been on real treatment. What does she mean?
+    - For years I thought that colchicine was curing my gout each time, and now I'm told that it never touched the cause and I need another drug for that. Can you explain how the two sorts of medicine differ?
+    - One bottle says as needed and the other says daily. Why do my gout meds work so differently?
+    - Which gout drugs deal with symptoms and which deal with the cause?
+    - My friend takes something only when his toe hurts and I have to take mine all the time, and we both have gout. Are these two different sorts of medicine?
+    - How does a rescue medicine differ from a long term one in gout?
+    - I've got allopurinol and naproxen and I keep mixing up which is for what. Can you explain the difference?
+    - Which gout pill do I take every day and which only when it hurts?
+    - If indomethacin gets rid of my attacks, why would I need a second medicine as well?
+    - Doctor talked about a reliever and a preventer for gout, like with asthma. What did she mean?
+    - Aren't all gout tablets basically doing the same thing?
+    - My dad thinks the prednisone he gets for attacks is treating his gout. I think it only treats the pain and he needs something else for the cause. Who's right?
+    - Could I take ibuprofen daily in place of allopurinol and get the same result?
+    - Once I'm on the uric acid lowering pill, does it replace my attack tablets or do I need both?
+    - Which is the real treatment, the one that stops the pain or the one that lowers the number?
+    - A friend says he takes allopurinol for gout and I take colchicine for gout, so are they interchangeable?
+    - Mum has two gout medicines in her cupboard and takes whichever she finds first. How do I explain that they aren't the same?
+    - Do anti inflammatories do anything about the crystals or is that only the daily drug?
+    - Can one medicine handle both the attacks and the uric acid, or does it always take two?
+    - The painkiller works in a day and the allo seems to do nothing, so why is the allo supposed to be the important one?
+    - I left the surgery with two boxes, allopurinol and colchicine, and by the time I got home I'd forgotten which was the everyday one and which was for attacks. Could you explain what each is for and why they're different?
+    - Naproxen clears my attacks in three days, so as far as I'm concerned it works. My doctor keeps saying it isn't treating the gout and I need a daily tablet too. What does the daily one do that the naproxen doesn't?
+    - My father believes he's on treatment for gout because he gets a steroid pack every few months when it flares. I've tried to explain that's not the same as lowering his uric acid. How can I put the difference simply?
+    - I had assumed there would be a single gout pill that you take and that's that. Instead I seem to need one sort for the pain and another sort for the blood level. Why can't one of them do both jobs?
+    - If I can only afford to fill one of my two prescriptions this month, the febuxostat or the indomethacin, I need to understand what each is really for. Are they doing separate things or is there some overlap?
+    - In gout forums people talk about their rescue meds and their maintenance meds as though everyone knows what that means. I've only ever had ibuprofen. What's the distinction, and which group does mine belong to?
+    - What's the difference between allopurinol and naproxen?
+    - Which of my gout pills is for pain and which is lifelong?
+    - Can prednisone do the same job as febuxostat?
+    - Why do I need two different kinds of gout medicine?
+    - Does my attack medicine remove crystals like the daily one?
+    - Is allopurinol a preventer and colchicine a reliever?
+    - I mix up my rescue pills and my everyday pills, explain them
+    - Can one type of gout drug replace the other?
+    - How is maintenance medicine different from acute medicine?
+    - Which kind protects my joints, the flare one or the daily one?
+    - Why is one tablet forever and the other only for a few days?
+    - Do most people need both a daily and an attack medication?
+    - Indomethacin versus allopurinol, what does each one do?
+    - Sir, I have been given etoricoxib, colchicine and febuxostat. I am 45 and do not understand which is for pain and which is for uric acid. Which must be daily?
+    - What is the difference between colchicine and allopurinol?
+    - Doctor, I have naproxen that works well for attacks. Why would I need allopurinol too? Do they not both treat gout? I am 53.
+    - So naproxen puts out the fire and allo stops it starting, have I got that right?
+    - Colchicine vs allopurinol, what's the difference?
+    - I've got two bottles and keep mixing up which is for attacks and which is for prevention
+    - If indomethacin gets rid of the attack, what's the other daily one for? Don't they do the same thing?
+    - Which comes first, treating the attack or lowering my urate?
+    - Should I focus on the pain or on the UA number?
+    - What matters more, painkillers or the pills that bring levels down?
+    - Is getting uric acid down a higher priority than relief?
+    - Do I tackle the inflammation or the underlying cause?
+    - There are so many gout drugs, how do they differ?
+    - Can someone explain which gout pill does what?
+    - Allo, colchicine, pred, naproxen, what sets them apart?
+    - How do the various meds for gout compare?
+    - What are the kinds of gout tablets and what is each for?
+    - Or do I just stick with colchicine instead of allo? Which is wiser?
+    - Is carrying on with colch alone as good as the other tablet?
+    - Colchicine forever or go on allopurinol, what's best?
+    - Could I simply remain on Colcrys and skip the urate drug?
+    - Which should I pick for the long run, colchicine or the lowering pill?
+- id: other-symptoms-with-gout-posts
+  entryId: other-symptoms-with-gout
+  messages:
+    - I get headaches around the same time as my flares. Can gout cause that?
+    - My vision has been a bit blurry by the evening for months, I take no medication, and the optician asked if I had any kind of arthritis. Can gout affect your eyes?
+    - I've had ringing in my ears for months and my uric acid is high. Could crystals be getting into the ear?
+    - Does anyone else get terrible leg cramps at night with their gout? I'm not on any medication for it.
+    - Since being diagnosed I've had bloating and an unsettled gut. Is that part of gout or something separate?
+    - My toenail on the gouty foot has gone ridged and thick. Is the gout responsible?
+    - Is brain fog a gout symptom? I feel slow and forgetful in the days before an attack.
+    - I have a metallic taste and bad breath whenever my toe is playing up. Is that the uric acid?
+    - Could gout be behind my erection problems? They started in about the same year.
+    - I've noticed I pee a lot more at the end of a flare. Is that a known thing with gout?
+    - My muscles twitch and feel tight all over, and the only thing ever found wrong with me is gout. Could it explain that as well? I don't take any tablets for it.
+    - I've had a few odd swimmy spells this year, usually around the time my foot plays up, and I'm not on any pills that would explain it. Can gout make you dizzy?
+    - My teeth and gums ache when I'm having an attack in my foot. Am I imagining the connection?
+    - Has anyone had restless legs along with gout? Wondering if the one causes the other.
+    - I lose my appetite a bit and get oddly thirsty in the week before a flare. Are those gout symptoms?
+    - My husband has gout and lately his hands shake. He puts everything down to the gout but can it do that?
+    - Is hair thinning linked to gout itself? I don't take anything for it, so it can't be a side effect.
+    - dry mouth and dry eyes, could it be my gout
+    - I've got a cough that won't shift and read somewhere that urate can deposit in the throat. Might it be gout related?
+    - My feet sweat and smell far more since the gout began. Is that uric acid coming out through the skin?
+    - I have a whole collection of odd symptoms, sinus pressure, hot flushes, poor sleep. How do I know which of them are down to gout? I was diagnosed last year and take nothing daily.
+    - Can gout give you heartburn or hiccups? I get both when my toe is bad, even without tablets.
+    - The veins on my foot stand out more since my attacks began. Is gout doing that or is it unrelated?
+    - I've had ringing in my ears since about the time my gout started. Could the two be connected?
+    - Can gout give you headaches? I've had loads lately.
+    - My eyes have been dry and blurry lately and I read that urate can deposit in odd places. Is that a gout symptom?
+    - Does anyone get night time leg cramps with their gout? Mine have been terrible and I wonder if it's the uric acid crystals in the muscles.
+    - I get a sort of brain fog in the days around an attack and can't concentrate at work. Is that part of gout or something separate? It happens even when I haven't taken any painkillers and have slept ok.
+    - Is it possible that gout is behind my bloating and constipation? It all began the same year and I take no medication for it. My GP hasn't offered any explanation and I'm just looking for a pattern.
+    - My toenail on the gouty foot has gone ridged and brittle. Can gout affect nails?
+    - I have to get up to pee three times a night since being diagnosed. Does gout do that?
+    - Could my erectile problems be down to the gout in some way?
+    - Muscle twitches in my calves and eyelids, and a metallic taste now and then. I've had gout for five years, can it cause weird stuff like this?
+    - My husband gets hiccups and heartburn whenever his gout is playing up. Coincidence or a known symptom?
+    - Can gout make you dizzy? I'm not on any tablets for it but I've had lightheaded spells since the last attack.
+    - I'm wondering if my sore gums and aching teeth could be down to gout, as the dentist can't find anything.
+    - Does gout cause hair loss or dry skin? I seem to be falling apart generally and I'm looking for one explanation.
+    - My sweat smells different and my feet are always clammy since I got gout. Is that related?
+    - Apart from the joint, can gout cause symptoms in the rest of the body? I've got a few odd things going on that nobody can explain.
+    - I get restless legs most evenings and also have gout. Has anybody found that one causes the other?
+    - Is a stiff, tight feeling in all my muscles something gout can do, or should I be looking elsewhere?
+    - Ever since the attacks began I've had on and off hoarseness and a tickly cough. Might gout be responsible?
+    - Can gout affect your hearing or balance? Both seem off recently.
+    - I notice my heart flutters a bit and I get hot flushes in the week before a flare. Are those gout symptoms too?
+    - My appetite has gone and I've dropped a few pounds without trying. The only thing I've been diagnosed with is gout, would that account for it?
+    - How do I know which of my various complaints to blame on gout? There's the sinus trouble, the itchy scalp and the cold sweats.
+    - Can gout be causing my headaches?
+    - Does gout make you feel dizzy?
+    - Could my bloating and stomach trouble be gout related?
+    - I've had migraines since my diagnosis, is gout behind them?
+    - Can gout give you spells of vertigo?
+    - Is tinnitus ever a gout symptom?
+    - Could gout explain my constipation lately?
+    - How do I know if an odd symptom is gout or something else?
+    - Does gout cause dry eyes or a dry mouth?
+    - I get lightheaded some days, is that part of having gout?
+    - Can having gout affect your digestion?
+    - What should I note down about a strange new symptom with gout?
+    - Doctor, I am a gout patient, 53. Nowadays I get headaches and ringing in ears. Can gout do this also?
+    - Hi, along with gout I have bloating and blurred eyes sometimes. Is it all part of the same thing?
+    - Does gout cause night sweats or dizziness?
+    - Hello, I am 56 and have gout. For some weeks I also have a dry cough, frequent urination and mouth dryness. Could the gout be producing all these?
+    - Headaches and tinnitus from gout?
+    - Does anybody get dizzy or have stomach trouble and think it's tied to this?
+    - Dry eyes, bad skin, bloating. Can all of this be down to gout or am I reaching?
+    - My pee looks and smells different whenever I flare. Anyone else notice?
+    - Is it just me or do you wee a lot more during an attack?
+    - I swear my urine goes darker when the gout is active. Is there a reason?
+    - Does a flare change the colour of your water?
+    - Every bout seems to come with foamy, strong urine. Any ideas why?
+    - My father had a bypass and now has nausea and palpitations. Could his raised uric acid be the reason?
+    - Can elevated urate cause indigestion and an irregular pulse in someone on heart tablets?
+    - Since my stent I get dizzy spells and an upset tummy. Is it from the high uric acid?
+    - Would hyperuricemia explain loss of appetite and a fluttering heartbeat in an elderly patient on many medicines?
+    - Is it possible for gout to bring on stomach cramps and skipped beats? I take several pills after a valve operation.
+    - does gout affect toenails
+    - can uric acid make nails brittle
+    - gout and thick discolored toenail
+    - can gout cause hair thinning
+    - does gout give you bad breath
+    - does gout make you feel sick to your stomach
+    - throwing up during gout attack
+    - nausea with gout flare
+    - can high uric acid make you queasy
+    - is being sick a symptom of gout
+    - Now I'm getting horrendous cramps in my thigh, every bit as bad as a flare. Does gout do that too?
+    - These muscle twitches and spasms are killing me. Are they part and parcel of gouty arthritis?
+    - My back keeps seizing up and it's excruciating, is that yet another thing gout causes?
+    - Got charley horses at night on top of everything, hurts like mad. Related to the gout?
+    - The muscles above the bad joint keep locking and it's torture, is that a gout symptom?
+    - Ultrasound found my liver is a little enlarged. Could gout do that?
+    - Scan report mentions swollen lymph nodes. I have gout and had a clot once, is either the reason?
+    - Does gout make the spleen bigger? Mine measured 13.9 cm.
+    - They saw a small cyst on my pancreas on the CT. Anything to do with my gout?
+    - MRI shows splenomegaly. Can high uric acid be responsible?
+    - Can gout give you bad breath?
+    - Is my smelly breath from high UA?
+    - Does uric acid being off cause a funny taste and mouth odour?
+    - Would raised urate make my breath stink?
+    - Any link between gout and halitosis?
+    - I get foot cramps too. Is that part of gout?
+    - Plus the odd muscle spasm. Would gout do that?
+    - And charley horses at night, gout related?
+    - Sometimes my toes cramp up as well, is it a sign of gout?
+    - Oh and some twitching and cramps. Do those go with it?
+    - can gout affect your gums
+    - gout and teeth problems
+    - can you get gout in your throat
+    - mouth pain from gout

@@ -1,0 +1,220 @@
+- id: gout-cure-posts
+  entryId: gout-cure
+  messages:
+    - I keep seeing adverts promising to cure gout permanently. Is there any such thing?
+    - permanent solution for uric acid problem, is there one
+    - One rheumatologist online calls gout the only curable arthritis and mine says it's incurable but manageable. Which is it?
+    - If all the crystals dissolve after a few years on allopurinol, am I cured?
+    - I've had two attacks and I'm prepared to do whatever it takes, diet, tablets, anything, as long as there's an end to it. Is it possible to get rid of gout completely, or will I always be someone who has it?
+    - After five years on allopurinol my scan shows no crystals and I haven't had an attack since the first year. My wife says that means I'm cured and I say it doesn't. Is there such a thing as cured with gout?
+    - Is there a permanent fix, an operation or a one off treatment, that ends gout?
+    - I'm 28. Is there any chance I'll grow out of this or get rid of it for ever?
+    - Can gout be reversed completely if you catch it early?
+    - A man at my gym says he cured his gout ten years ago and has never had it since, while my doctor says there's no cure, only control. They can't both be right. Can it ever be truly gone?
+    - Why can't they cure gout when they know exactly what causes it?
+    - I don't want to manage it, I want it gone. Can that be done?
+    - Once you have gout do you have it for life?
+    - My uncle says he had gout in his forties and got rid of it completely. Is that possible or is he just lucky?
+    - Is there any way to get rid of gout permanently, or am I stuck with it for life?
+    - Will gout ever go away for good? I'm so tired of it.
+    - A man on YouTube says he cured his gout completely and doctors just don't want you to know. Is a real cure possible? I've had it for five years and would love to believe him.
+    - My GP said it can be managed but not cured, while the rheumatologist called it the only curable arthritis. How can they both be right? I just want to know if I can ever be rid of gout.
+    - If I dissolve every last crystal, would that count as being cured, or do I still technically have the disease?
+    - Has anybody here beaten gout once and for all?
+    - I'm 30 and was just told this is a lifelong condition. Is there really no permanent fix with all of modern medicine?
+    - Can gout be reversed the way type 2 diabetes sometimes can?
+    - My father wants to know if there's a one time treatment that will finish his gout forever, he's willing to travel and pay for it.
+    - Once a gout sufferer, always a gout sufferer? Or can you grow out of it?
+    - Does allopurinol cure gout or just keep it suppressed?
+    - I don't want to manage this thing, I want it gone. Is that an achievable aim or should I adjust my expectations? I've had gout for two years and I'm prepared to do whatever a cure takes.
+    - Is gout curable if you catch it early, after just the one attack?
+    - Why hasn't anyone come up with a cure for gout when it's been around for thousands of years?
+    - No attack for three years, am I cured?
+    - Is there a permanent fix for gout?
+    - Can diet cure gout for good?
+    - Does allopurinol cure it or only control it?
+    - Am I going to have gout forever?
+    - Why can't gout be cured if the crystals dissolve?
+    - Can gout ever go away completely?
+    - Someone online claims he cured his gout, is that possible?
+    - Is a long gap between flares the same as a cure?
+    - Can I get rid of this once and for all?
+    - Is gout reversible or is it lifelong?
+    - Do you ever grow out of gout?
+    - Once every crystal is gone, is the disease gone too?
+    - Dear doctor, I am 34 and having gout from two years. When I take medicine it is fine, then again it comes. Is there any permanent solution?
+    - Sir, my father has suffered from uric acid for 15 years. We can go to any hospital and spend money. Can it be finished from the root?
+    - Hello, I am 45, diagnosed last winter. I want to know honestly whether this disease ever goes away completely or I will have it till death.
+    - Hi, an advertisement promises to end gout forever in 90 days. I am 58 and tired of attacks. Is a complete cure really possible?
+    - My fiance has gout, he is 30. My parents are asking whether it is curable. Please tell the truth.
+    - Is uric acid problem curable or lifelong, doctor?
+    - How can I get rid of gout permanently?
+    - Will I ever be totally free from this gouty arthritis?
+    - Hello doctor, I have taken treatment from five doctors in six years and each time gout returns. I am 43. Is there no medicine in the world that removes it once and for all?
+    - Sir, my wife is 48 and has uric acid pain. I want to know if she completes a full course, will she be 100 percent cured, or it stays in the body?
+    - Hi, I have read that gout can be reversed. I am 37 and willing to do whatever it takes. Can it be made to go away for good?
+    - Hello, I am 50. My doctor says gout can be controlled but not cured, while a clinic online claims full cure. Which should I believe?
+    - Is there a permanent treatment for uric acid pain?
+    - Does gout ever go away for good, doctor?
+    - Sir, I am 29 and it hurts me to think that I have a disease forever. Can gout be fully eliminated if it is caught at an early stage?
+    - Keep seeing ads promising to end gout permanently in 30 days. Is a real cure even possible?
+    - Is there a cure?
+    - Will this ever go away?
+    - Guy on YouTube says he reversed his permanently. Can you actually get rid of it for good?
+    - So once you have it you have it for life, no matter what?
+    - If I get all the crystals dissolved, am I cured or just on pause?
+    - Can you outgrow this or reset your body somehow so it never returns?
+    - Reversible or not?
+    - Is there any permanent fix, even surgery, so that I never deal with this again?
+    - Has anyone ever truly got rid of this, like no pills and no attacks for the rest of their life?
+    - Can you get rid of gout forever?
+    - is gout curable completely
+    - How to cure gout for good?
+    - will gout ever go away permanently
+    - lifetime cure for uric acid problem
+    - do you have gout forever
+    - once you get gout do you always have it
+    - reversing gout meaning
+    - how to reverse gout
+    - gout reversal
+    - Can you EVER get rid of gout for good?
+    - Is gout curable or am I stuck with it?
+    - Has anybody actually been CURED of this?
+    - Does a permanent fix for gout exist??
+    - Will this disease go away forever with treatment?
+    - permanent solution for high uric acid
+    - Is there a way to fix uric acid for good?
+    - can hyperuricemia go away forever
+    - uric acid lifetime cure
+    - Can gout be gotten rid of completely?
+- id: remission-definition-posts
+  entryId: remission-definition
+  messages:
+    - What counts as being in remission from gout?
+    - My rheumatologist used the word remission. I thought that was a cancer term, what does it mean for gout?
+    - Is there an official definition of gout remission, like so many months with no attack and a certain level?
+    - Does remission mean the crystals are all gone or only that you have no symptoms?
+    - I see people online saying they're in remission after three good months. What are the actual criteria?
+    - Is remission just another way of saying well controlled gout, or is it something more specific?
+    - At my review the nurse said that if things carry on like this I could be classed as in remission next year. I didn't know gout had such a thing. What has to be true for them to call it that?
+    - My rheumatologist wrote gout in remission. What does that actually mean?
+    - How do doctors define remission for gout, is it a certain time without attacks or a blood level or both?
+    - Does remission mean all the crystals have gone, or only that things are quiet?
+    - I've only heard the word remission used about cancer. What does it mean when people on here say it about their gout?
+    - I've been reading a study that reports how many gout patients reached remission, but it assumes you know what that means. Is it just a year without attacks, or do the uric acid level and lumps come into the definition too?
+    - Is remission the same as being cured?
+    - Can gout come back after remission?
+    - What are the official criteria for gout remission?
+    - Do some crystals remain in remission?
+    - How does the G-CAN group define remission?
+    - Do many people with gout achieve remission?
+    - What number does uric acid need to be for remission?
+    - What do doctors mean by gout in remission?
+    - Is remission even a thing with gout?
+    - Does the definition of remission require no tophi?
+    - Is remission permanent once you get there?
+    - What's the difference between remission and just being quiet?
+    - How many flare free months are in the definition?
+    - Hello, my specialist used the word remission about gout. I thought that was only for cancer. What has to be true for gout to be called that?
+    - Remission vs cured?
+    - People on here say they're in remission. Is that an official thing with criteria?
+    - How long do you have to go without an attack before it's called remission?
+- id: am-i-in-remission-posts
+  entryId: am-i-in-remission
+  messages:
+    - My last attack was sixteen months ago, and my three tests since then were 5.5, 5.2 and 5.6 on allopurinol. I've never had any lumps. Does that tick all the boxes for me to be in remission?
+    - My UA has been under 6 for a year, no flares and no lumps. Can I say I'm officially in remission?
+    - I haven't had gout for two years and I take nothing for it, although my level was 8.1 at the last check. Am I in remission or only lucky?
+    - How would I know if my gout has gone into remission?
+    - Nine months clear on allo with good bloods. Am I there yet?
+    - I feel totally normal and my last flare was in 2024, but I still have one small tophus on my ear. Would a doctor class me as being in remission?
+    - An insurance form asks whether my gout is active or in remission. It's been quiet for ages, so which do I tick?
+    - I've gone thirteen months without a proper flare, apart from one day of twinges in the summer, and my readings have been 5.4, 6.2 and 5.6. Would that be classed as remission or does the 6.2 spoil it?
+    - Does two years with no flares mean my gout is in remission?
+    - I haven't had gout since 2022 and take nothing for it, though my uric acid is still about 8. Would that count as remission?
+    - No attacks for a year on allopurinol, level 310, but I still have a small lump on my elbow. Am I there yet?
+    - My last attack was in the November before last, I've had three tests since that were all under 330, and I've never had any lumps. I'm still on 300mg. An insurance form asks if the condition is active or in remission. Which am I?
+    - Feel completely normal for the first time in a decade, nine months clear on febuxostat. Is it too early to call it beaten?
+    - My husband tells everybody his gout's in remission because he's been fine since last Christmas, but he hasn't had a blood test. Does he qualify?
+    - Two years without an attack but no blood test, am I in remission?
+    - Do I need a recent test to know if I'm in remission?
+    - Fourteen months clear and my level is 5.2, does that count?
+    - I feel great but my number is 8, is that remission?
+    - Can I call myself in remission with a small tophus left?
+    - How do I find out whether I've reached remission?
+    - Who decides if my gout is in remission?
+    - It's been quiet for ages, has mine gone into remission?
+    - Have I qualified for remission yet?
+    - What's my next step to confirm I'm in remission?
+    - Does my year without flares mean I've made it?
+    - Can you tell me if I'm in remission from my logs?
+    - No pills and no flares for eighteen months, is this remission?
+    - Sir, no attack for 14 months and my last two reports were 5.3 and 5.1. I am 48. Can I say that my gout is in remission now?
+    - 14 months clean, remission?
+    - No attacks in two years and last UA was 5.1. Can I say I'm in remission?
+    - Three years with no pain and no meds, haven't tested though. Does that count as being in remission?
+- id: time-to-remission-posts
+  entryId: time-to-remission
+  messages:
+    - I've just begun treatment and want realistic expectations. How long does it take to get gout into remission?
+    - I've been treated for ten months. When could I expect to be classed as in remission?
+    - My rheumatologist says the aim is remission, a whole year without flares and with good levels. I started allopurinol in January and have had two attacks since. Realistically how many years away is that?
+    - What proportion of people reach remission after one or two years of treatment?
+    - Two years on febuxostat and still not in remission. Am I behind?
+    - Is remission within the first year realistic for gout if I do everything right from day one?
+    - I like to have a date to work towards. If I take my tablets every day and keep my UA under 5 from now on, what's the typical timeline for reaching gout remission?
+    - How soon did you get to remission after starting treatment? I'm fourteen months in, my levels have been good for ten of those, and a small flare last week has put my count back to zero.
+    - How long does it usually take to get gout into remission?
+    - I started allopurinol in January. Is remission by Christmas a realistic hope?
+    - Eighteen months on treatment and I still haven't managed a full year without a flare. Am I slower than most at reaching remission? My uric acid has been under 6 for most of it.
+    - What share of people are in remission after one year, or two, or five?
+    - My level is finally at target, so how far off is remission from here?
+    - I like having a date to aim for. With everything done right, what's the soonest someone could be called in remission?
+    - For those who've reached remission, how many years of tablets did it take you?
+    - My husband is discouraged that he isn't in remission after ten months of febuxostat. Is he expecting too much too soon?
+    - What's the usual route to remission and how long is it?
+    - What are my odds of remission after two years?
+    - A year on allopurinol and not in remission, have I failed?
+    - How many people are in remission after five years?
+    - When can I hope to be in remission?
+    - Can I get to remission within twelve months?
+    - Why does reaching remission take so long?
+    - What did the Norwegian study find about remission rates?
+    - Not in remission after three years, is my level low enough?
+    - Do flares ease off on the way to remission?
+    - How can I get into remission sooner?
+    - What's a realistic timeline from first pill to remission?
+    - Do most people need years to achieve remission?
+    - How long till remission?
+    - Just starting treatment, how many years before I can call this thing dormant?
+    - For those who've reached remission, how long did it take from your first pill?
+- id: app-milestones-posts
+  entryId: app-milestones
+  messages:
+    - What are the three milestones on my progress screen?
+    - I logged a flare and my day count in Evenstep went back to zero. Have I lost my progress on the other milestones too? I was on 140 days and my readings are all good.
+    - If I complete all three milestones in the app, does that mean I'm officially in remission?
+    - Why hasn't the uric acid milestone been ticked when my last reading was under my goal?
+    - There's a tophi milestone in here but I've never had any. How does that one work?
+    - How does this app decide when I've hit a remission milestone, is it going by my own goal or the standard one?
+    - On the Evenstep progress page there are three milestones, one for flare free days, one for readings and one for tophi. I've nearly filled the first two. What do they actually measure, and does finishing them mean anything medically?
+    - The app says I've got two out of three milestones. What's the one I'm missing and how is it worked out?
+    - Logged a small flare yesterday and my day count in Evenstep went back to zero after 290 days. Have I lost all my progress?
+    - If I complete all the milestones in here, does that officially mean remission?
+    - Why hasn't the uric acid milestone ticked when my last reading was under my goal?
+    - I've never had tophi, so why is there a tophi milestone in the app and what am I supposed to do with it?
+    - Why did my days counter go back to zero?
+    - If I complete all three milestones, am I officially in remission?
+    - Does logging a flare wipe out my good readings in the app?
+    - What is the tophi milestone for?
+    - Which goal does the app use for the readings milestone?
+    - Can my doctor use the milestones to judge remission?
+    - Is it common for the streak to reset in the first year?
+    - How do the Evenstep milestones differ from the expert definition?
+    - Does a reading exactly at my goal count toward the milestone?
+    - What do the three progress markers in here track?
+    - I lost my flare free streak, is all my progress gone?
+    - How many days do I need for the no flare milestone?
+    - Why won't the app just say I'm in remission?
+    - Flare reset my milestone streak
+    - What are these three milestone things in the app measuring, and does filling them mean I'm in remission?

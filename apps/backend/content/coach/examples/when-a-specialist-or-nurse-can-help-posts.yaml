@@ -1,0 +1,278 @@
+- id: rheumatologist-referral-posts
+  entryId: rheumatologist-referral
+  messages:
+    - My GP has handled my gout for five years and I'm still getting attacks. Is it time to ask for a rheumatologist?
+    - When is gout bad enough for a specialist referral?
+    - I have stage 4 kidney disease as well as gout and my family doctor seems unsure what to give me. Should I be pushing to be referred? I've had three attacks since the summer.
+    - How do I ask for a rheumatology referral without offending my doctor?
+    - I've reacted to two different gout drugs and the GP has run out of ideas. Would that qualify me to see a consultant? I'm still flaring every couple of months.
+    - Does everyone with gout need to see a rheumy or only the complicated cases?
+    - Nobody can say for sure whether this is gout after three visits and two blood tests. Is that grounds for getting referred on? I was thinking of a rheumatologist.
+    - The wait for rheumatology is nine months here. With tophi and monthly flares, is it worth getting on the list?
+    - My PCP says there's no need for a specialist, but a year of treatment hasn't helped. At what point do I insist?
+    - What are the criteria for being sent to rheumatology with gout?
+    - At what point should I ask to be referred to a specialist for my gout?
+    - Is my gout bad enough to justify a rheumatologist? I get three or four flares a year and have a lump on one elbow.
+    - How do I ask my doctor for a referral without offending her?
+    - Reacted to allopurinol and now febuxostat too, and the GP seems out of ideas. Would that qualify me for a hospital referral?
+    - What are the NHS criteria for being sent to rheumatology with gout?
+    - Nobody can agree whether this is gout or not after a year. Is that a good reason to request a specialist?
+    - The wait for rheumatology is nine months. Given my levels won't come down on 300mg, is it worth getting on the list?
+    - My GP has been handling my gout for three years, and I'm on 300mg allopurinol but still get four or five attacks a year and now have a lump on my finger. I like him, but is it time I asked for a specialist?
+    - I'm not sure if I'd be wasting a rheumatologist's time. My gout is fairly mild, but I have reduced kidney function and the family doctor seems nervous about prescribing anything. In what situations is a referral actually recommended?
+    - My wife has had swollen joints on and off for a year, and one doctor says gout while another says maybe not. Nothing they've tried has helped much. Would it be reasonable for us to push for a rheumatology referral now?
+    - Can my GP manage this or do I need a specialist?
+    - The rheumatology wait is six months, can my doctor adjust things meanwhile?
+    - What can a rheumatologist offer that my family doctor can't?
+    - How do I get referred to rheumatology?
+    - Does stage 4 kidney disease mean I should see a rheumatologist?
+    - Is my gout bad enough for a referral?
+    - Does everyone with gout need a specialist?
+    - Can my health plan give me rheumatologist names?
+    - What should I do while waiting for my referral to come through?
+    - At what point is primary care not enough?
+    - Is it worth paying privately to see a rheumatologist?
+    - Treatment hasn't worked, is it time to ask for a specialist?
+    - What are the reasons to be sent to rheumatology for gout?
+    - Doctor, my family physician has managed my gout for five years but it is not under control. I am 59. Is it time to ask for a rheumatologist?
+    - Do I need a specialist referral or is my GP enough?
+    - Sir, my father has gout with kidney disease and the local physician is not able to control it. Should we take him to a rheumatologist in the city?
+    - Do I need a specialist?
+    - Rheumy or is my GP enough?
+    - Is it worth the five month wait and the copay to see a specialist?
+    - At what stage did you stop messing around with your PCP and get referred?
+    - Family doc has been handling it but I'm still flaring after a year. Should I insist on a specialist?
+    - Everyone says see a rheumatologist. Is that really needed for a plain vanilla case?
+    - Did seeing a rheumatologist make any real difference for you compared with your regular doctor?
+    - My family doctor seems to be googling gout as we talk. Time for a specialist?
+    - Is a PCP enough for this or do I need a rheumy?
+    - GP is nice but clearly out of his depth. Should I push to be referred?
+    - Did you stay with your regular doc or switch to rheumatology? Mine doesn't seem to know the targets.
+    - At what point is it worth seeing an actual gout expert rather than my internist?
+- id: which-doctor-posts
+  entryId: which-doctor
+  messages:
+    - Should I book with my regular doctor or go straight to a specialist for what I think is gout?
+    - What type of doctor is best for gout?
+    - Is a podiatrist the right person to manage gout, since it's in my foot, or do they only deal with the immediate pain? I can get in with one tomorrow, whereas my regular doctor is booked for a month.
+    - I've been bounced between an orthopedist and a foot doctor and neither is looking at my uric acid. Who is supposed to be in charge of this? Each of them treats the gout attack in front of them and sends me on my way.
+    - Can a GP handle gout perfectly well or do you really need a rheumatologist?
+    - My insurance lets me self refer. For gout would you choose a rheumatologist, a nephrologist or an endocrinologist?
+    - I've just moved to Phoenix and need to find someone good with gout. What sort of practice should I be searching for? My old family doctor back in Ohio handled it all for years.
+    - Which department at the hospital deals with uric acid problems? I have to choose one when booking online.
+    - Who treats gout, is there such a thing as a gout doctor?
+    - I've only ever gone to urgent care for attacks and don't have a regular physician. Who should I see to get this looked after properly? I've just got insurance through a new job, so I can finally choose someone.
+    - Would a dietitian be more use than a doctor for my gout, or do I need both?
+    - Can anyone recommend a gout specialist near Manchester? I don't mind going private.
+    - Since uric acid goes through the kidneys, should I be seeing a urologist about my gout instead of my family doctor?
+    - My mother sees a cardiologist and a diabetes doctor already. Which of them should look after her gout, or is it somebody else again? She's had three attacks this year and each one tells her to ask the other.
+    - Orthopedic or rheumatology for gout in the knee?
+    - Is an internist qualified to manage allopurinol and the blood tests, or is that specialist territory?
+    - Right now the podiatrist prescribes for my flares and my PCP does the labs and they never talk. Would it be better to have one doctor for the gout, and which?
+    - Could an online doctor service manage my gout? I live three hours from the nearest clinic.
+    - What's the name of the specialty that covers gout? I want to ask for the right thing when I phone.
+    - Who do you all see for your gout, primary care or a specialist?
+    - Is it worth seeing a physio or chiropractor for gout, or is this strictly one for a medical doctor?
+    - First attack and I don't know where to go, pharmacist, GP or foot clinic?
+    - Do all rheumatologists know gout well, or should I look for one who has a particular interest in it?
+    - My husband won't go to more than one appointment, so I need to pick the right kind of doctor for his gout first time. Who would that be? He has had it on and off for years and never seen anybody about it.
+    - I'm wondering if a sports medicine doctor can treat gout, as I already see one for my shoulder and he's easy to get in with. Or does it need to be a particular kind of specialist?
+    - Which professional should I consult about high uric acid and toe pain?
+    - How do I find a doctor who really understands gout?
+    - Is a family practice doctor enough for straightforward gout, two attacks a year and no other health problems?
+    - Can a GP manage gout properly or does it need a specialist?
+    - What type of specialist deals with uric acid problems?
+    - My podiatrist treats the flares, my PCP does the labs and my kidney doctor has opinions too. Which of them should be in charge of my gout?
+    - I've just moved to Phoenix and need someone good with gout. What kind of practice should I be looking for?
+    - Since uric acid is a kidney thing, would a nephrologist be better than a rheumatologist?
+    - Is gout an endocrinologist's area, given that it's metabolic?
+    - I don't have a regular doctor and have been using urgent care for every attack. Who should I set up with for ongoing care?
+    - My insurance lets me book any specialist directly. For gout, which department do I choose?
+    - Is an online doctor service good enough for managing gout?
+    - Think I've got gout in my toe. Do I book the GP, a physio or a chiropodist?
+    - I'm going private and can only afford one consultation. Which sort of consultant is best for gout?
+    - My mother has gout in her hands. Should she see a hand surgeon, an arthritis doctor or just her own doctor?
+    - Does anyone know of a good gout doctor in the Manchester area?
+    - Can the pharmacist deal with my gout or do I have to see a doctor?
+    - A friend suggested a urologist because of the uric acid. Is that the right kind of doctor for gout?
+    - Would a functional medicine doctor be a better bet for gout than a conventional one?
+    - What's the name for a doctor who treats gout?
+    - The sports medicine guy diagnosed my gout but says he doesn't do long term management. Who does?
+    - Is a rheumatologist really any better at gout than a good family doctor?
+    - I'm an expat and the hospital here makes you pick a specialty at the desk. Which one covers gout?
+    - So far I've seen an ER doctor, a podiatrist and an orthopedic surgeon about this toe, and each one dealt with the attack and sent me on my way. Who is actually supposed to look after gout in the long term?
+    - I've just got new insurance and have to choose doctors from scratch. Gout is my only real health problem. Should I simply pick a primary care physician, or go looking for a particular kind of specialist from the beginning?
+    - We live in a small town with one family doctor, and the nearest arthritis specialist is a four hour drive away. My husband's gout is fairly straightforward as far as we know. Is the local doctor the right person to manage it?
+    - My kidney doctor changes my allopurinol, my GP changes it back, and the foot clinic gives me something different for flares. I feel like nobody owns the problem. Which type of doctor ought to be leading on gout?
+    - I'm relocating to Dublin for work next month and will need someone to take over my gout prescriptions and blood tests. I don't know the system at all. What sort of doctor should I register with or look for?
+    - Because it's always in my foot I've been going to a podiatrist, who is lovely and gives me a shot each time, but has never tested my uric acid. Is a foot specialist the right one for gout or should I see someone else?
+    - I'm happy to pay to see the best person for this, but I can't tell whether gout counts as a joint problem, a kidney problem or a metabolic one. Which specialty knows the most about it?
+    - My elderly mother sees a geriatrician, a cardiologist and her GP, and now she has gout as well. I don't want to add yet another clinic if I can help it. Which of them would normally treat it?
+    - Can you recommend a gout doctor near me?
+    - Should I see a podiatrist or a rheumatologist?
+    - Do I need an orthopedic surgeon for gout?
+    - How do I find a clinic that treats to a target?
+    - Which medical specialty deals with gout?
+    - Is a foot doctor the right person to manage this?
+    - Who should be in charge when I have three different doctors?
+    - What should I ask a clinic before booking for gout?
+    - Do I go to a kidney doctor or an arthritis doctor?
+    - I just moved, how do I pick someone to treat my gout?
+    - Who do I book with first for gout?
+    - Would a dietitian or a physician be more use?
+    - Who's the best gout specialist in Chicago?
+    - Sir, I have uric acid 8.9 with joint pains. Should I consult orthopedic, nephrologist or general physician? I stay in Pune.
+    - Hello, who is the right kind of specialist for my husband's gout? We have been going to a foot doctor.
+    - Which department should I visit for high uric acid?
+    - Hello, I have had foot swelling and high uric acid for a year, and have been sent between the bone doctor and the urologist. Who actually treats this disease?
+    - Which specialist should I see for my gout problem?
+    - Sir, I am having gout from two years and taking medicine from the chemist only. Now I want to show properly. To which type of doctor should I go?
+    - Would an endocrinologist or a dietitian be any use, or is it rheumatology or nothing?
+    - Who do I even book with for this, ortho, foot doc, kidney doc?
+    - Anyone know a good gout doctor around Houston?
+    - What specialist handles this?
+    - My podiatrist diagnosed it but won't prescribe allo. Who's supposed to manage it?
+    - Getting nowhere with my current doc… can someone recommend a gout specialist around Chicago?
+    - Who's good for gout in the Manchester area? Mine is useless.
+    - Looking for a doctor near Houston who really understands gout, any names?
+    - how do I find a decent rheumy in Toronto, been waiting ages for answers
+    - Fed up with my clinic dragging its feet, where do you all go for gout in Sydney?
+    - which specialist for gout
+    - who do you see for gout?
+    - gout doctor is called what
+    - what kind of physician handles uric acid problems?
+    - So is it fine to let my GP put me on allo, or should a rheumatologist see me first?
+    - What I'm asking is, do I need a consultant before beginning these tablets?
+    - Family doc wrote the allopurinol script. OK to just get going or wait for an expert?
+    - Is primary care good enough for starting uric acid meds?
+    - Would you begin febuxostat on a regular doctor's say so, with no rheumy involved?
+    - Can anybody recommend a good gout doctor near Leeds?
+    - Looking for a rheumy in the Phoenix area who really gets gout, any names?
+    - Who's the best gout specialist around Brisbane?
+    - How do I find a doc in Ohio that actually knows this disease?
+    - Any gout clued up consultants in south Wales?
+    - Got my referral. Is rheumatology really the right department for gout or can they be clueless too?
+    - Are rheumys the top people for this?
+    - OK I'll book a specialist. How do I know I'm getting one who understands gout?
+    - Is a rheumatologist the real expert here, or would a podiatrist or kidney doc know more?
+    - Do all arthritis consultants know their stuff on gout?
+    - which physician handles gout
+    - best kind of dr for gout
+    - Can a regular GP handle gout or is a specialist really the way to go?
+    - Is my family doctor enough for this, or would a rheumy give better advice?
+    - Do most of you just use your PCP for gout or see someone specialised?
+    - Are ordinary docs any good at managing this, or should I be with an arthritis consultant?
+    - Not sure whether to stick with my internist or find a gout specialist, who's best?
+    - If it's a kidney thing why not a kidney doctor?
+    - Rheumatology or nephrology for gout?
+    - How come gout goes to a rheumy rather than a renal specialist?
+    - Wouldn't a urologist make more sense than a joint doctor?
+    - Why an arthritis doc and not an endocrinologist for this?
+    - Which type of doctor is the gout expert, and do I need one?
+    - Is it worth going to a specialist, and who?
+    - Who do you go to for gout, a podiatrist or someone else?
+    - What sort of consultant deals with this?
+    - Do I need more than my GP, and if so which specialty?
+    - suffering with high uric acid since 5 years, shown to many doctors no result, which specialist or hospital should i go, age 29 and foot pain daily even with simple food
+    - i am 31 having uric acid issue and knee pain, local doctors only give painkiller, please tell where to get permanent treatment
+    - my uric problem is not solved after two years of visits, i follow strict diet still heel pain, is there any good clinic for this
+    - only 24 and legs paining from uric acid, nobody is treating properly, whom should i consult
+    - need best doctor for uric acid, tried three already with no improvement, i avoid meat and fried items also
+- id: specialist-visit-posts
+  entryId: specialist-visit
+  messages:
+    - I've finally got my first rheumatology appointment next week after a six month wait. What will they actually do for my gout? I'm a bit nervous and don't want to waste the visit.
+    - What happens at a rheumatologist visit for gout?
+    - Is the specialist likely to do anything my GP hasn't already? I've had allopurinol and bloods and I'm wondering what more they can offer. The rheumatology clinic is a two hour drive, so I'd like to know what to expect.
+    - Will the rheumy want to do scans or stick a needle in the joint on the first visit? I like to know what's coming.
+    - Been referred to the hospital gout clinic and I'm not flaring at the moment. What will the consultant be able to check, and what should I bring?
+    - For those who've seen a rheumatologist, what tests did they run and did they change your treatment?
+    - I'm paying 250 pounds for a private rheumatology consultation about my gout. What should I expect to get out of it?
+    - Dad has been referred to a specialist because his gout is hard to control. What sort of things might they try?
+    - First rheumatology appointment is next week. What will they actually do?
+    - Finally got my referral after two years of flares. What tests should I expect the consultant to run?
+    - Is there any point going to the rheumy if I'm not flaring on the day, what would they be able to look at?
+    - Nervous about the hospital gout clinic, what happens at a typical appointment?
+    - I'm paying 250 for a private rheumatologist. Will I get scans and a new treatment plan or just a chat?
+    - Will the specialist start from scratch and question my gout diagnosis, or only adjust the tablets?
+    - After years of my GP guessing, I've finally got a rheumatology date for next month. I've tried allopurinol at two doses and still flare. What is the specialist likely to do at that appointment that hasn't been done already?
+    - My dad has been referred to the hospital about his gout and he's convinced they'll be draining joints and keeping him in. I'd like to reassure him. What usually happens when you see a rheumatologist for this?
+    - What happens at a first rheumatology appointment?
+    - Will the rheumatologist definitely stick a needle in my joint?
+    - Who handles my refills after I've seen the specialist?
+    - What questions will the rheumatologist ask me?
+    - Is the specialist likely to change my dose?
+    - Will I get a scan at my rheumatology visit?
+    - What results should I take to the rheumatologist?
+    - Seeing rheumatology on Tuesday, what should I expect?
+    - Does the specialist examine all my joints?
+    - Will the consultant switch my medicine?
+    - After rheumatology, does my GP take over the blood tests?
+    - Will they recheck whether it's really gout at the specialist clinic?
+    - What should I find out before leaving the rheumatologist's office?
+    - Hi, I have been referred to rheumatology for my gout and am a bit nervous. I am 58. What will they do at the visit that my own doctor has not?
+    - Finally got in with the specialist. What will they do that my regular doc didn't?
+    - Seeing a rheumatologist Friday and nervous. Will they be sticking needles in my joints on the first visit?
+- id: nurse-led-care-posts
+  entryId: nurse-led-care
+  messages:
+    - My surgery has booked my gout review with a nurse, not a doctor. Is that OK?
+    - Can a nurse practitioner adjust my allopurinol and order the blood tests?
+    - I've been offered a place in a nurse run gout clinic and I'm not sure if it's a downgrade from seeing the GP. Do patients do as well that way?
+    - Since my diagnosis I've only ever seen the practice nurse, who does my bloods and changes my dose. She's lovely, but my son thinks that I should insist on a doctor. Is a nurse enough for managing gout?
+    - It's impossible to get a doctor's appointment here. Could the practice nurse look after my gout instead?
+    - I heard about a study where nurses got far more people to their uric acid target than doctors did. What did they do differently, and how can I get that kind of care?
+    - My surgery has put my gout reviews with the practice nurse instead of a doctor. Is that as good?
+    - I read about a Nottingham study where nurses got far better gout results than GPs. What did they do differently and can I get that?
+    - Been offered a nurse run gout clinic with monthly blood tests, is it worth signing up?
+    - I only ever see the nurse practitioner about my uric acid. Should I be insisting on a physician?
+    - I've been told that from now on a specialist nurse will be ringing me with my uric acid results and changing my allopurinol, and I won't see the doctor unless there's a problem. I feel a bit fobbed off. Does that kind of care work?
+    - The practice nurse spent half an hour explaining gout to me, which is more than any doctor ever has, and she's offered to take over my follow up. Is it ok to have a nurse manage it rather than the GP?
+    - Can a pharmacist follow my uric acid results?
+    - Is a nurse allowed to change my allopurinol prescription?
+    - I've been put with the gout nurse, can I still see a specialist?
+    - Is nurse run care as good as seeing the doctor?
+    - Should I ring the nurse when I flare?
+    - What did the nurses do differently in that UK trial?
+    - Are pharmacist led gout clinics any good?
+    - My practice offered a nurse instead of the GP, should I accept?
+    - What does a gout nurse actually do?
+    - Can a nurse practitioner manage my dose steps?
+    - How do I ask for nurse follow up at my clinic?
+    - Do patients looked after by nurses have fewer attacks?
+    - Who at the surgery besides the doctor can monitor my gout?
+    - Surgery has passed me to the practice nurse for my dose changes. Is that okay?
+    - Pharmacist managing my titration?
+    - I only ever see the nurse practitioner for this. Can they handle it as well as a doctor?
+- id: gout-after-transplant-posts
+  entryId: gout-after-transplant
+  messages:
+    - I had a kidney transplant three years ago and have just had my first gout attack. Who should be treating it and what's safe?
+    - I'm five years out from a kidney transplant, on cyclosporine and a low dose of prednisone, and I've now had gout three times. My GP and the transplant clinic each seem to think the other is dealing with it. How should it be handled for someone like me?
+    - Husband is on tacrolimus and mycophenolate after a liver transplant and his toe has flared. The GP seems unsure what he can have. Should we go through the transplant team?
+    - Heart transplant in 2018, uric acid now 10 and attacks every couple of months. Do I need a specialist for this?
+    - Anyone else developed gout after getting a new kidney? I'm scared of taking anything that might harm the graft.
+    - Mum is a lung transplant recipient and keeps getting gout. Can she use ordinary gout remedies from the chemist?
+    - I had a kidney transplant three years ago and now I've got gout. How is it treated in someone like me?
+    - Is gout common after a heart transplant, and who should manage it?
+    - My GP wants to start gout tablets but I'm a transplant patient. Should the transplant team be asked first?
+    - Husband got a new kidney last spring and his uric acid is now 10 with two attacks. Does he need a specialist for this?
+    - I'm six years on from a kidney transplant and take ciclosporin and a low dose of prednisolone. I've started getting gout, and my GP says he's wary of giving me anything. How is it normally handled in transplant patients, and by whom?
+    - My sister had a lung transplant last year and now has a very painful toe that they think is gout. She's on so many anti rejection drugs that we're scared to give her even a painkiller. What's the right way to get this treated?
+    - Why did I get gout after my kidney transplant?
+    - Do anti-rejection drugs raise uric acid?
+    - Is colchicine safe with cyclosporine after my transplant?
+    - What can a transplant patient take for a flare?
+    - Can I have ibuprofen with a transplanted kidney?
+    - Should my immunosuppressants be changed because of gout?
+    - Is gout common after a heart transplant?
+    - I had a liver transplant, who should manage my gout?
+    - Transplant recipient on azathioprine, can I be given allopurinol?
+    - Are steroids the usual choice for attacks after an organ transplant?
+    - Do I need to clear gout pills with my transplant team?
+    - Can gout still be treated when you have a donor organ?
+    - On tacrolimus since my transplant and now getting gout, what next?
+    - Sir, I had a kidney transplant four years ago and take tacrolimus. Now uric acid is 9.5 and I had an attack. How is gout treated in transplant patients?
+    - Gout since my transplant
+    - New kidney two years ago and on tacrolimus, now flaring. Any other transplant folks here?
+    - Liver transplant here, on cyclosporine. What can I even take for gout without upsetting my team?

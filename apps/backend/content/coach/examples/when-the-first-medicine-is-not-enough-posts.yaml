@@ -1,0 +1,894 @@
+- id: allopurinol-alternatives-posts
+  entryId: allopurinol-alternatives
+  messages:
+    - I've accepted that allopurinol and I don't get along after three attempts in six years. For those who had to give it up because of side effects, what did you move on to and has it kept the gout away?
+    - Allopurinol doesn't agree with me at all. What else is there?
+    - I'm of Chinese descent and the gene test came back positive, so the doctor won't prescribe allopurinol and has referred me on, with a four month wait. What are they likely to offer me instead to lower my uric acid?
+    - I'm allopurinol intolerant, what did the rest of you in that boat switch to?
+    - Anyone been unable to take allo and still got their gout under control? What with?
+    - My notes say allopurinol allergy from twenty years ago and now my gout is getting bad, with lumps. What treatments are open to me?
+    - Doctor stopped my allopurinol because my liver enzymes shot up and said we'd find something else. What is the something else likely to be?
+    - What do people go on when they're allergic to allo?
+    - It's a shame because allo got me to 5.0, but I can't live with the nausea. Is there anything else as effective?
+    - What are my choices if both of the xanthine oxidase drugs are out?
+    - I managed five weeks on allopurinol before the stomach trouble got too much, and a second try at half the dose went the same way. My level is 9.5 and the attacks keep coming. What other medicines could I ask about?
+    - What's second line after allopurinol in the UK?
+    - I really don't want to go back on allopurinol after how it made me feel. What replacements exist?
+    - My wife can't tolerate even 50mg of allopurinol. Are there other medicines in a different family she could try?
+    - Is benzbromarone available for people who fail on allopurinol because of side effects?
+    - Are there any injections or non tablet options for those of us who can't stomach allopurinol?
+    - I haven't started yet but I'm nervous of side effects. If it turns out I can't handle allopurinol, are there backups?
+    - Is there a gentler urate lowering tablet for people who react badly to allopurinol?
+    - My GP says if I can't take allopurinol then it's just diet and painkillers. Surely that's not the end of the road?
+    - My GP stopped the allopurinol when my liver tests went up and seems to have run out of ideas. I'd like to go back with the names of a few other options so we can discuss them. What's out there?
+    - Neither allopurinol nor febuxostat suited me, one upset my liver and the other my stomach. Is there a third choice?
+    - Allo made me so drowsy I couldn't do my job, and I'm wary of febuxostat because I have a stent. That seems to rule out the two everybody talks about. Are there any other drugs for bringing urate down?
+    - I have lumps on both hands and can't take allopurinol because of a past reaction. The specialist mentioned there were other tablets and even a drip, but I didn't take it all in. What are the alternatives for someone like me?
+    - Tried allopurinol twice and both times felt so sick and foggy I gave up. Is there a different drug that does the same job?
+    - Dad was taken off Zyloric after it affected his blood count. He has heart disease too, so I gather Uloric is iffy. What's left for him?
+    - I had to come off allo last year because of a reaction and I've been on nothing since, with attacks every couple of months. What can they give me instead?
+    - Would probenecid be an option for someone who can't have allopurinol, or is febuxostat the usual next one?
+    - My mother came out in a rash on allopurinol two years ago and was told never again. Since then she's had nothing but steroids for each flare, and they're getting frequent. Is there really no other preventive she could have?
+    - The diarrhoea on allo never settled even after four months. I'd like to go to my doctor with some alternatives to suggest.
+    - Had to stop AP because of constant headaches and drowsiness. UA is back to 9. What should I ask for next?
+    - I came out in hives on allopurinol and was told never to take it again. What else is there to lower my uric acid?
+    - Tried allo twice and both times the nausea was unbearable. My UA is 9.4 and I'm flaring monthly. What would the next drug be?
+    - Allergic to allopurinol, am I stuck with gout for life?
+    - My liver enzymes shot up on allopurinol so the doctor stopped it and hasn't offered anything in its place. What should I ask for?
+    - I carry the gene that makes allopurinol dangerous, so which medicines could I use for my gout instead?
+    - Mum was hospitalised with a reaction to Zyloric last year and her gout is back. Is there a substitute that's from a different family of drugs?
+    - The allo makes me so drowsy I can't do my job. Can I be switched to something else that does the same thing?
+    - GP says if I can't tolerate allopurinol then it's just diet and painkillers. Surely there are other preventers?
+    - Has anyone moved off allopurinol because of side effects, and what did you go on to?
+    - I've had kidney stones and can't take allopurinol, what does that leave me with?
+    - Had to give up allopurinol after six weeks because of itching, which is a shame as my level had dropped nicely. What are my choices now?
+    - Can't take allo and have a heart condition so I'm wary of Uloric. Any other way to get my urate down?
+    - Is benzbromarone or probenecid a realistic option for someone intolerant of allopurinol?
+    - My husband refuses to go back on allopurinol after how ill it made him feel. What other long term tablets could we raise with the doctor?
+    - Looking for a plan B since allopurinol gave me constant diarrhea.
+    - If I turn out to be one of the people who react to allopurinol, is there a backup?
+    - Doctor has listed allopurinol as an allergy on my record. I've got tophi growing. What can be used in its place?
+    - I get splitting headaches on every dose of allopurinol I've tried, even 50mg. What else could I be put on?
+    - My blood counts dropped on allopurinol and I had to stop. Do the other uric acid drugs work differently enough to be worth a try?
+    - Three years of feeling rotten on allo and I've had enough. I don't want the gout back though. What could I swap to?
+    - Is febuxostat the only other choice if allopurinol is out?
+    - Pharmacist says I mustn't have allopurinol again after my mouth ulcers and rash. So how will they control my gout?
+    - I lasted three weeks on allopurinol before I came out in a rash and the doctor took me off it for good. That was in the spring and I've had three attacks since with nothing to prevent them. What else could I be given?
+    - I really wanted allo to work, but at every dose I've tried it leaves me queasy and exhausted, and I've given it six months. My level without it is about 9. Are there other medicines that do the same job?
+    - My father can't take allopurinol after a severe reaction, and he has had a heart attack so they're reluctant about febuxostat. His hands are getting lumpy. Is there anything further down the list for someone in his position?
+    - The GP told me allopurinol is the only preventive there is, and since it upset my liver tests I'll just have to put up with the attacks. I find that hard to believe. What alternatives should I be asking about?
+    - I'm going back to the doctor on Friday to say I can't cope with the side effects of allopurinol any longer, and I'd like to turn up knowing what the other options are. I've had a kidney stone, if that matters.
+    - My mother and my uncle were both allergic to allopurinol and I've now reacted to it too. I'm only 44 and will need something for decades. What do people in our situation take to keep their uric acid down?
+    - Allopurinol was doing a great job on my numbers but the stomach cramps never settled, so we've agreed to stop. The doctor said she'd look into a substitute and ring me. What is she likely to come back with?
+    - My wife has been advised not to take allopurinol again after it affected her blood count, and she's frightened the gout will come straight back. Are there replacements that are just as effective for people who can't tolerate it?
+    - Allopurinol makes me nauseous, what else lowers uric acid?
+    - Can I just use colchicine instead since allopurinol disagrees with me?
+    - Will I flare when I switch from allopurinol to something else?
+    - What if neither allopurinol nor febuxostat suits me?
+    - What's the main substitute for allopurinol?
+    - I had to quit allopurinol over diarrhea, what are my options?
+    - I'm allergic to allopurinol, is there another daily drug?
+    - Can painkillers stand in for allopurinol if I can't take it?
+    - Which replacement for allopurinol is okay if I've had stones?
+    - What should I tell the doctor when asking to change from allopurinol?
+    - Is there a gentler daily pill than allopurinol?
+    - Can't tolerate any urate pills so far, who can help?
+    - Do I need flare cover when moving to an allopurinol alternative?
+    - Dear doctor, allopurinol does not suit me, I get constant nausea. I am 58 with uric acid 9. Is there any substitute?
+    - My husband is allergic to Zyloric, it is written on his file. His gout is troubling again. Which other medicine can lower his uric acid?
+    - Hi, I had to come off allopurinol because my liver enzymes climbed. I am 61. What options does that leave for me?
+    - Sir, I tried allopurinol two times and both times could not tolerate. Please suggest another tablet in its place.
+    - Hello, my mother reacted badly to allopurinol and her doctor just said manage with diet. Surely there is some replacement drug?
+    - What can be used instead of allopurinol for gout?
+    - Zyloric is not suiting me. Any other option?
+    - Good evening, my mother is 66 and was taken off allopurinol because it made her ill. Her uric acid is back to 9 and the attacks have resumed. Please suggest what she can have in place of it.
+    - Hi, I am one of the unlucky ones who cannot take allopurinol. I am 54 with tophi starting. Are there other drugs that do the same job?
+    - Doctor, I get bad headaches and stomach pain with allopurinol even on the smallest dose. I am 50. Is there a different drug for keeping uric acid down?
+    - Allergic to allopurinol, what else can control my gout?
+    - Sir, my father developed reaction with Zyloric last year so it was stopped. Now his uric acid is 10. Which tablet can be given instead of that?
+    - Allo is out, now what?
+    - Options besides allopurinol?
+    - Allergic to allo, what's plan B?
+    - My body just does not get along with allopurinol. What did you guys get moved to?
+    - Had to drop allo because of my liver numbers and I'm worried there's nothing else for me
+    - Couldn't handle allo or Uloric. Is there a third thing or am I out of luck?
+    - Anybody here who can't take allopurinol, how are you keeping your levels down?
+    - Allo makes me feel sick as a dog no matter when I take it. Is there a different daily pill?
+    - Doctor pulled me off allopurinol after a reaction and offered nothing else. What should I be asking for?
+    - Is there something that does the same job as allo but isn't allo?
+    - Intolerant to allopurinol, next step?
+    - Non allo preventers?
+    - Three tries at allopurinol and three times I felt awful. Surely there's another way to get my levels down?
+    - Carry the gene so allo's not happening. What do people like me take?
+    - If it turns out I'm one of the unlucky ones who can't handle allo, what's the fallback?
+    - Been told never to take allopurinol again. Are the substitutes any good or am I stuck with attacks?
+    - If allo's no good for me could I go on Uloric?
+    - Failing that, would Adenuric be possible?
+    - Is febux the fallback if I can't take this one?
+    - Otherwise can they give me febuxostat?
+    - And if it doesn't agree with me, is there Feburic or something?
+    - What do they give people who don't tolerate allo?
+    - Are you out of luck if allopurinol doesn't agree with you?
+    - And for those allergic to AP, what then?
+    - Is there a plan B when Zyloric is ruled out?
+    - How do folks manage gout if they had to come off allopurinol?
+    - Seems I can't stay on allo and my GP doesn't know what to try next.
+    - They're taking me off allopurinol and nobody has offered a replacement??
+    - Had to give up AP and the doctor just shrugged. Where do I go from here?
+    - If Zyloric is out for me, what should I suggest to my doc, who seems stumped?
+    - Allopurinol has to stop, and now there's no plan at all.
+    - Why is it always allo, are there no other choices?
+    - Every doctor pushes allopurinol. Isn't there anything else?
+    - Surely there's more than one drug for this by now?
+    - Is AP really the only option on the table?
+    - What can you have instead of the standard allopurinol?
+    - well bloods are back and still 8.7, came out in hives on allo and then again on uloric so all I've got left is salads/gallons of water and colcrys when it hits (which costs a bomb), is that really it for me?
+    - update for anyone following, can't take either of the usual two pills (bad reactions to both), UA stuck around 10 on diet only. anything else out there?
+    - So the allergist says no more zyloric and no adenuric either. Been living on veg and water since spring w/ the level hardly moving, plus the odd colchicine. what do people like me go on
+    - not much to report, 560 again, body won't tolerate febuxostat or allopurinol so it's just me and my water bottle and pricey flare tablets I guess??
+    - allergic to allo, the second drug they tried did the same thing, now doc just says watch what you eat (numbers still awful btw), there must be some other option
+    - The consultant wants to try me on benzbromarone next since allopurinol and febuxostat both made me ill. Is it likely to do the job?
+    - Saw a rheumatologist last week after reacting badly to three different gout tablets, and she suggests a drug called benzbromarone. Worth a go for someone like me?
+    - Couldn't get on with allo at all, so the hospital is starting me on probenecid shortly. Will that work where the other didn't?
+    - I've had nasty side effects from Zyloric and Adenuric. Specialist has one more he can order in specially, benz something. Any hope it'll suit me?
+    - Due to begin a uricosuric next month because I'm intolerant of allopurinol and everything else so far, do you reckon it will help?
+    - If I change to a different pill will it set off a flare?
+    - Allo isn't agreeing with me. Is switching drugs risky?
+    - Can I move to something else without triggering gout?
+    - Is there another tablet I could safely go on, or would that stir things up?
+    - Would swapping medication bring on an attack?
+    - If allo is off the table are you just stuffed?
+    - What do people do when allopurinol isn't an option for them?
+    - Is there a plan B for those who react to allo, or tough luck?
+    - So anyone allergic to allopurinol is screwed?
+    - Where does it leave you if you can't tolerate the standard tablet?
+    - Allo is making me feel rotten, should I be asking for something different?
+    - With these side effects do I give up on allopurinol and switch?
+    - What else is there, as I can't put up with how allo affects me?
+    - Have I reached the point of changing drugs because of the reactions?
+    - Should I move to another urate med since allopurinol disagrees with me?
+    - Friends are pushing cherry juice and alkaline water and I'll have a go, but drugs seem to be what works. I've failed both allo and febuxostat, so what's left?
+    - Had to stop Adenuric this week and allopurinol before that. Is there a third option for lowering urate?
+    - I'll try the diet ideas, though I doubt they're enough. Any other medication if the two main ones don't agree with you?
+    - Neither Zyloric nor Uloric suited me. Besides pH tricks, what can bring my UA down?
+    - Came off febux yesterday with side effects, same story as allo. What do doctors use next?
+- id: uric-acid-still-high-posts
+  entryId: uric-acid-still-high
+  messages:
+    - Three months on 300mg allopurinol and my level has only gone from 9.1 to 7.8. I take it every day without fail, so why isn't it lower? I don't drink either.
+    - Why is my uric acid not dropping on allo?
+    - I've been on febuxostat 80 since the spring and I'm still at 430. I was told this was the strong one. What could be stopping it from working?
+    - Bloods today were actually higher than before I started the tablets. How can that be?
+    - I've given up beer, lost 15 pounds and take 200mg daily, and I'm stuck at 7.2 test after test. What am I doing wrong? It's allopurinol, since last October.
+    - Are some people just resistant to allopurinol? I'm up to 500 and still can't get under 6.
+    - Dad is on Zyloric plus his heart and water tablets, and his urate hasn't budged from 0.50. Is something interfering with it?
+    - It fell quickly at first, 10 to 7.5, and has sat there ever since even with the medicine. Why the plateau?
+    - Six weeks on 100mg and UA is still 8. Does that mean the drug doesn't work for me?
+    - My doctor thinks I'm not taking my pills because the number is still high, but I am. What other explanations are there?
+    - Has anyone had their level refuse to come down on treatment, and what turned out to be the reason?
+    - on uloric and still above target, what next
+    - They raised me from 300 to 400 and the result came back exactly the same, 6.8. Shouldn't it have moved?
+    - Really disheartened. A whole year of allopurinol and the nurse says my gout level is still too high. Where do we go from here? It's 445 and I'm on 200mg.
+    - Could I be failing to absorb the allopurinol? My uric acid is 8.3 on it and was 8.9 off it.
+    - I miss maybe one or two doses a week. Would that be enough to explain still being at 420?
+    - Eight months on allopurinol and my uric acid won't behave. My friend got to 5 on just 100mg, while I'm on three times that and still over 7. Why is mine so stubborn?
+    - Medication doesn't seem to be lowering my urate at all. What should I ask the doctor to check?
+    - I'm on probenecid and my latest reading is 7.6, hardly different from the start. Is it time to try something else?
+    - No attacks lately, but the blood test on 200mg still shows 0.44 and the GP says just carry on. Shouldn't the tablets have got it lower than that?
+    - Is it possible that my kidneys are the reason allopurinol isn't getting my numbers down?
+    - Taking the meds, eating like a monk, UA 7.9. Explain?
+    - My wife has had her dose put up twice and her uric acid is still in the red on the lab report. Is that common, and does it eventually come down?
+    - I expected to be at goal after four months of treatment, but I'm at 6.9 and it's barely shifting. Is something wrong?
+    - Switched from allopurinol to febuxostat because my level wouldn't fall, and it's still high on that too. What's going on with me?
+    - What are the usual reasons for not reaching target on urate lowering therapy?
+    - I'm wondering if my blood pressure pills are cancelling out the allo, since my uric acid remains over 8 despite taking it religiously. I've been on 300mg for six months.
+    - Second test since starting AP and it's gone 560, 505, 510. I thought it would keep falling. Why has it stalled so high? I'm on 200mg and haven't missed any.
+    - The pills are supposed to lower uric acid, so why am I still at 9?
+    - Four months on 300mg allopurinol and my level is still 7.6. Why isn't it coming down?
+    - Taking allo every day but UA hasn't budged, what gives?
+    - I went from 100 to 200mg and my uric acid actually went up, 460 to 485. How is that possible?
+    - On 80mg febuxostat, no alcohol, hardly any meat, and I'm still over 7. What else could be holding it up?
+    - Is it possible that I'm just resistant to allopurinol? I'm at 500mg and have never got below 6.8.
+    - My husband swears he takes his tablets but his latest result was 9.1, barely lower than before he started. What could explain it?
+    - The first 100mg took me from 9 to 7.5, but the next two increases have done almost nothing. Why have I stalled?
+    - A year of treatment and I've never once hit target. What would you be asking the doctor at this point?
+    - Why is my urate still high despite medication?
+    - I take a water tablet for my heart as well as allopurinol 300 and my number won't go under 420. Could one be cancelling out the other? I've been on both for over a year and never miss a dose.
+    - Got my labs back expecting good news after three months on Uloric and it's 8.0. I'm gutted. What am I doing wrong? I take it every morning without fail and was 9.2 to begin with.
+    - My level dropped at first on allo and now it's stuck at 6.9 test after test. What are the usual reasons for a plateau?
+    - Does allopurinol simply not lower uric acid in some people? Mine's the same as the day I started, five months ago.
+    - I've been on 100mg for two years and just found out my level is 8.3. I assumed the pills were taking care of it, so why aren't they?
+    - Still 0.48 on treatment, and the GP just says to watch my diet. Is there another reason the tablets aren't getting it down? I've been on allopurinol 200 since last winter and already eat carefully.
+    - Could my weight be the reason 300mg isn't bringing my uric acid into range? I'm 290 lbs and stuck at 7.4.
+    - Uric acid not responding to allopurinol, next steps?
+    - Mum's on allopurinol and her urate has come back at 510. Her kidney function has slipped a little, might that be why the medicine isn't enough? She has taken the same 100mg every day for the past year.
+    - I switched from allopurinol to febuxostat because my numbers wouldn't drop, and they still haven't. What's going on with me?
+    - Everyone else seems to get down to 5 on the standard dose and I'm sitting at 7.2 having never missed a pill. Why would that be?
+    - I'm wondering if I'm not absorbing the allopurinol properly, since three blood tests in a row have been over 8.
+    - Doing everything right, meds, water, no beer, lost 15 lbs, and my SUA is still above goal. I'm at a loss.
+    - What do doctors do when the uric acid stays high even on a big dose?
+    - Six months on probenecid and my level has only moved from 8.8 to 8.1. Shouldn't it have done more than that?
+    - The nurse accused me of not taking my allopurinol because my result was so high, but I honestly do. What else can cause that? I'm on 300mg and the uric acid came back at 8.2.
+    - How can my reading be 9.4 when I'm on medication that's supposed to lower it?
+    - My home meter and the lab both agree I'm still in the 7s after half a year of Zyloric. Is the drug not working or is something fighting against it?
+    - Dose was doubled eight weeks ago and the new result is identical to the old one. Any idea why it made no difference? I'm now on 200mg of allopurinol and my uric acid is still 7.7.
+    - Treated but still hyperuricemic according to my chart. Why would the pills not be enough?
+    - My level has stalled at 7 on allopurinol, why?
+    - Been taking colchicine for months and my uric acid hasn't moved
+    - How many people actually reach goal once the dose is stepped up?
+    - On febuxostat and my result went up, what's wrong?
+    - Three months of tablets and still above target
+    - Should I repeat the test if my number hasn't fallen on treatment?
+    - Could my water pill be stopping the medicine from lowering my level?
+    - Why has my urate plateaued despite taking it daily?
+    - What's the next step if I'm still at 450 on allopurinol?
+    - Is my dose too low if the reading barely changed?
+    - I never miss a pill and it's still high, how come?
+    - Can I add another tablet since my level won't come down?
+    - Would a kidney change keep my number up on medication?
+    - Hello doctor, I am taking Zyloric 100 for four months but uric acid only moved from 9.1 to 8.4. I am 44. Why is it not coming down?
+    - Sir, my father is on febuxostat 40 and strict diet. Today's report is again 8.8. What should be done now?
+    - Hi, despite 300 mg of allopurinol every day my level sits at 7.5. I also take a fluid pill. Does the medicine need changing?
+    - Doctor, after one month treatment my uric acid has gone up instead of down, 7.8 to 8.3. I took all tablets on time. Please suggest.
+    - I have been on medication for a year and my urate is still 470. I am 57 and frustrated. What is going wrong?
+    - Taking tablets regularly but uric acid is not reducing.
+    - Level remains 8 even on allopurinol. What next, doctor?
+    - Dear doctor, age 39, on Febuget 40 for three months, no alcohol, no red meat. Uric acid before was 9.6 and now 8.9. I expected much more. What should I do?
+    - Hello, my wife has taken allopurinol since last summer and her latest result is still 7.7. She is 60 and never misses. Why is it stuck there?
+    - Hello, I am 63, and after a year on allopurinol with two dose increases I am only down to 7.1. The doctor seems puzzled. What could be keeping it up?
+    - Sir, my husband has completed three months of Zyloric 300 and avoids nonveg, but the report today is 8.1. Earlier it was 8.6. Please suggest the next step.
+    - Why is my uric acid 7.9 even after medicine?
+    - Doctor, even after taking febuxostat 40 for ten weeks, my uric acid is showing 7.8. I am 37. Do I need a stronger medicine?
+    - Stuck at 7.2 on allo
+    - UA went UP on allopurinol
+    - Numbers won't budge
+    - Three months on 200mg and I've only gone from 9 to 8.1. Why isn't it coming down?
+    - Taking it religiously, eating like a rabbit, and still can't crack 6. What's the next move?
+    - Febuxostat got me to 420 and it's plateaued there. Anyone else stall out?
+    - Six months of allopurinol and I'm still sitting at 7.8. Am I a non responder?
+    - Retest came back higher than before I started the pills. How is that even possible?
+    - On 400 and only down to 6.6. What else can be done to get the last bit?
+    - Allo not lowering my UA
+    - Doubled the dose and my number came back practically identical. What could be blocking it?
+    - Four months of pills and the lab says 460, down from 520. I expected way more than that
+    - Why would my uric acid still be 8 when I haven't missed a single tablet?
+    - Went up to a higher dose of febuxostat and my UA rose. Could the drug be unevenly spread in the halves I'm cutting?
+    - 2) My level is worse on 80 than it was on 40. Dodgy tablets or am I reading too much into it?
+    - How can urate go up after the Adenuric was increased? Wondering if I'm not absorbing it.
+    - Doubled my meds and the blood test came back higher, is there some simple explanation?
+    - Probably being paranoid, but with my numbers climbing on more Uloric, might the pills not contain what they should?
+    - No side effects from allo but no benefit either, so why keep taking it?
+    - What good is a tablet that hasn't moved my numbers?
+    - I get on fine with allopurinol, it just doesn't seem to do anything. Why bother?
+    - If AP isn't bringing my urate down is there any sense staying on it?
+    - Sure I can take the stuff, but my level's the same, so what use is it?
+    - Asked about stopping my tablets and the surgery said no way, my urate is 9.8. How can it be that high when I take them??
+    - Receptionist read out my result as 590 and I've been on allo for a year. Surely that's a mistake?
+    - The office phoned to say stay on the medication as I'm at 11. That can't be correct on allopurinol?
+    - I was hoping to come off AP but apparently my last test was way over. Is that even possible while on it?
+    - Got a message that my level is 10.2 despite treatment. Lab error??
+    - My UA went UP after going from 200 to 300 allo and now the doc is talking febuxostat. Good call? Anyone had that?
+    - Each time they raise the allopurinol my number gets worse, so she wants to switch me to Uloric. What do you make of it?
+    - Has anybody's level climbed despite a bigger dose? Rheumy's answer is to swap to Adenuric.
+    - On 400 now and higher than I was on 300. Is changing drugs the right move or is something else going on?
+    - GP recommends dropping Zyloric for febuxostat because my urate keeps creeping up on it. Thoughts, and why would it rise?
+    - 'A couple of queries please: is it usual for urate to be this high while taking allo?'
+    - First, should my reading still be up there after months of allopurinol?
+    - If I could ask, is 7.5 to be expected when you're already on Zyloric?
+    - Question one, is a number like mine ok for someone on the tablets?
+    - I'm on allopurinol, so shouldn't my blood UA be lower than that?
+    - Cut out meat and beer, taking my 100mg, and still at 7.4. Do I need a stronger dose?
+    - I'm eating as clean as I can and the tablets haven't got me there. Time to go up?
+    - Salads, water, no seafood, plus allo, and the number barely moved. More milligrams?
+    - Done everything on the food side already. Is increasing the medication the only thing left?
+    - Low purine for three months on top of my pills and urate's stuck. Should the dose be raised?
+    - My uric acid is 8.9 even with Zyloric 100 daily since one year. Creatinine 1.3. I do yoga, avoid non veg and take plenty of fluids. Please suggest next step.
+    - Sir I am on febuxostat 40 but report still shows 7.8 mg/dl. Daily 45 minutes brisk walk, no alcohol. What more can be done.
+    - Taking allopurinol regularly after dinner, 10 glasses water, cycling every day, yet level remains above 8. Kidney values slightly raised. Kindly guide.
+    - Age 54, on tablets for uric acid for 18 months, latest 9.1. Diet is controlled and I am active. Why is it not reducing and what to do.
+    - In spite of medicine, gym and lots of water my urate is not coming below 500. Your advice please.
+    - My review isn't until spring but I'm still above target on 100mg. Go back sooner and request more?
+    - Doc said see you in six months. Should I really wait that long to get the allo raised?
+    - Is it pushy to book early and ask for a dose increase when my level's still 7?
+    - Told to stay on this strength for 12 weeks though it's clearly not enough. Chase it now?
+    - Would you ring the surgery ahead of schedule about upping the allopurinol?
+    - Went from 9.5 to 7.6 on allo. So is it failing or do I just need more?
+    - It's dropped a bit but I'm still over. Does that mean the drug doesn't work for me?
+    - Are you saying the tablets are useless, or only that 100mg is too little?
+    - Some improvement, nowhere near target. Wrong med or wrong dose?
+    - Urate's lower yet not low enough on Zyloric, is it doing its job?
+    - If my next labs are still up, would more allo bring them down?
+    - Say the test shows I'm above target, does changing the dose fix that?
+    - Will increasing allopurinol get my urate lower if it comes back high?
+    - UA not low enough on my current amount, is a tweak going to help?
+    - If the number's bad do they just up the tablets and it drops?
+- id: flares-despite-treatment-posts
+  entryId: flares-despite-treatment
+  messages:
+    - I've been on allopurinol for four years and still get three or four attacks a year. Shouldn't they have stopped by now?
+    - Two years on allo and still flaring, why?
+    - My dad has taken 100mg every day since 2015 and gets gout as often as he ever did. Nobody has tested his blood in ages. Is the tablet doing anything?
+    - I was promised the attacks would end after the first year. I'm well into year three and just had one in my knee. What's gone wrong? I take 300mg allopurinol daily.
+    - Is it normal to keep having gout on long term medication, or does it mean the dose is wrong?
+    - I never miss my 300mg and have been on it for ages, yet every few months the toe goes again. I don't know what my level is. What should I do?
+    - Eighteen months of febuxostat and I'm still reaching for the colchicine most months. Starting to wonder what the point is.
+    - Has anyone been on allopurinol for five plus years and never really stopped getting flares?
+    - The attacks are milder since I went on Zyloric three years ago but they've never gone away. Is that as good as it gets? I still get about three a year.
+    - My husband takes his gout pill faithfully and has done for years, but he's laid up again this week. Why doesn't it prevent them? It's allopurinol and I don't know when he last had bloods.
+    - I'm way past the early stage when you expect flares, 26 months in, so why am I still having them?
+    - still getting gout attacks after years of allopurinol
+    - My GP just renews the prescription and gives me naproxen each time I flare, which is about every ten weeks. It's been like this for six years. Shouldn't something change?
+    - Could there still be old crystals causing attacks after two and a half years of treatment, or is it more likely that my dose is too low? I'm on 200 allo.
+    - I thought being on a preventer meant no more gout. Three years in and I've had two attacks since June.
+    - Does allopurinol simply not stop flares for some people? I've given it a fair go, since before Covid.
+    - Same 200mg for a decade and I've always had a couple of attacks a year on it. I assumed that was normal until I read otherwise. Is it? That's allopurinol.
+    - What should I ask my doctor when I've been on treatment this long, nearly three years, and the gout keeps breaking through?
+    - I'm losing faith in the tablets. Twenty months, no missed doses, and my ankle is up again.
+    - Mum has been on gout medication for years and the care home says that she's had four flares this year. Does she need a review? I think it's allopurinol.
+    - Why do I get breakthrough attacks on long term Uloric?
+    - Three years on 300mg allopurinol and I'm still getting two or three attacks a year. Shouldn't they have stopped by now?
+    - Why am I still getting gout when I take my allo every day?
+    - I've been on 100mg since 2018 and never had a follow up blood test. The flares have never really gone away. What's going wrong?
+    - Eighteen months of febuxostat, never miss a dose, and I've just had my fourth flare this year. Is it time for a rethink?
+    - Dad has taken allopurinol for a decade and still ends up on crutches every few months. He thinks that's just how it is. Is it?
+    - I was told the first six months would be rough, but I'm well into year two and nothing has improved. Why do the attacks keep coming?
+    - I started allopurinol in 2021, got up to 300mg, and assumed that would be the end of it. I've had at least two attacks every year since, including one now. Nobody has checked my blood in ages. Why would it still be happening after all this time?
+    - On Zyloric for five years, watch what I eat, barely drink, and the gout has carried on regardless. Does it simply not work for some people?
+    - Another attack this week, 26 months into treatment. I don't know my current level. What should I be asking the doctor to check?
+    - What's the point of these tablets if I get gout just as often as before? It's been two years.
+    - Two and a half years on febuxostat and I've just had to cancel another holiday because of my ankle. I was patient through the first year as I'd been warned about it. How much longer can this be normal, and what should be looked into?
+    - My GP just keeps repeating the same 200mg prescription and giving me naproxen each time I flare, which is about every ten weeks. This has gone on for four years. Something's not right, is it?
+    - My mother has been on a daily gout tablet for as long as I can remember and still has a flare every few months, which the surgery treats with steroids and no further questions. Shouldn't long term treatment have put a stop to them?
+    - I'm well past the start up phase, nearly three years, so I can't blame that any more. Why is my ankle still going off every spring and autumn?
+    - I keep telling people that gout is easily controlled with one pill, but I've been on that pill for three years and had flares in March, July and now. Is my dose too low, or can it just take this long?
+    - Husband takes his gout pill religiously and has done since before we met, yet he's never gone six months without an attack. Should he be reviewed?
+    - Allopurinol has reduced my flares from six a year to three but never got rid of them, and it's been ages. Is that as good as it gets?
+    - I take my 200mg of allo without fail and have done for six years, yet the attacks are as regular as ever, about one a season. My friends on it never get any. What could be different about me?
+    - Still flaring after 20 months of daily meds, what now?
+    - I've done what I was told for four years, one tablet every morning, and I'm typing this with my foot up again. Why hasn't it stopped the gout?
+    - Does ongoing gout after years on Uloric mean something else is wrong with me?
+    - Four years on allopurinol and I still get attacks, why?
+    - Still flaring after two years of febuxostat, should the diagnosis be rechecked?
+    - My dose has never changed in a decade and I keep flaring
+    - Should I ask for a lower goal after years of attacks on treatment?
+    - Could a diuretic be why I flare despite long term allopurinol?
+    - Shouldn't the attacks have stopped by year three on the pills?
+    - I've been medicated forever and gout keeps coming
+    - Could the odd missed dose explain flares after all these years?
+    - Which test shows why I'm still flaring on long term Uloric?
+    - Is it old crystals or a high level behind attacks five years in?
+    - Dad has taken allopurinol for ages but has attacks every few months
+    - Why hasn't long term treatment ended my flares?
+    - Do I carry on with allopurinol when years of it haven't stopped attacks?
+    - Dear doctor, I have taken allopurinol 100 mg for six years but still get three or four attacks annually. I am 62. Nobody has rechecked my blood. Please suggest.
+    - Sir, in spite of regular febuxostat since two years, gout pain comes every few months. I never miss a tablet. What is the reason?
+    - My father takes his Zyloric faithfully, has done for ages, and is down with gout again. What is the point of it if this keeps happening?
+    - Hi, 18 months on 300 mg and I have just had another flare in the ankle. I am 50. Should it not have stopped by now?
+    - On allopurinol for years and still having attacks. Why?
+    - Gout keeps returning despite daily medicine since 2019, please advise.
+    - Sir, my father is taking Zyloric 100 daily from 2016. Even then he gets swelling in the foot every winter and monsoon. He is 67. Please suggest why the medicine is not preventing.
+    - Hello, I am 59, on Uloric for three years, and have had four attacks since spring. I thought the whole idea was that these would stop. What should I ask my doctor?
+    - Doctor, I am 64 and have been faithful with my allopurinol for eight years, but I am still laid up with gout every few months. What am I missing?
+    - Taking febuxostat for two years but pain keeps coming.
+    - Sir, I am using Zyloric since 2018 without break, but two or three times a year the pain returns. I am 55. Is the medicine of no use?
+    - Three years on allo, still flaring
+    - Breakthrough attacks on 300mg
+    - Never miss a pill, been on it since 2021, and I still get nailed a few times a year. What gives?
+    - Eighteen months of allopurinol and my ankle just blew up again. I thought this was meant to be over
+    - Dad has taken the same 100mg for a decade and gets attacks all the time. Is it just useless?
+    - Been on the same allo for six years and had two attacks this winter. Haven't been tested in ages
+    - I was promised no more gout on these pills and two years later I'm on crutches again. Why?
+    - Long timers on febuxostat, do you still get the occasional one? Mine haven't stopped after three years
+    - Years medicated, attack anyway
+    - Four years of taking it faithfully and I'm flaring like I never started. Where do I go from here?
+    - Anyone else been on allopurinol forever and still get one every few months? Starting to think it's pointless
+    - Two and a half years medicated and I got a bad one out of nowhere. Do I need a higher dose?
+    - Over a year on allo and the attacks keep coming. Is there still a mountain of old crystals or is something else wrong with me?
+    - Why am I flaring after all this time on tablets? Leftover deposits, or have they missed another condition?
+    - Could there be so much urate stored up that allopurinol is still stirring it, or should I be looking for a different cause?
+    - Eighteen months of treatment and no end to it. Is it the backlog clearing or a hidden problem?
+    - Starting to think these flares on AP can't all be dissolving crystals. Might there be another illness behind them?
+    - Went on allo after my second bout four years ago when bloods came back high, and it's been quiet ever since. Until this morning
+    - Had two attacks close together, GP put me on the tablets and that was the end of it, or so I thought. Now it's back
+    - Diagnosed ages ago, UA was up as expected, been taking allopurinol faithfully with no trouble and suddenly I've got a flare
+    - The pills kept me clear for a good long stretch after those early episodes, but this week the toe has gone again
+    - Three years of febuxostat and not a twinge, then out of the blue a full attack yesterday
+- id: what-probenecid-does-posts
+  entryId: what-probenecid-does
+  messages:
+    - It's on the list of options my rheumatologist gave me to read up on. What is probenecid and how does it help gout?
+    - My doctor mentioned a pill that makes you pee out more uric acid. What is it?
+    - The 24 hour urine showed that I'm an under excreter, so the rheumatologist is suggesting probenecid. I've only ever heard of allopurinol. How does this one work and who is it meant for?
+    - The letter to my GP says consider a uricosuric agent. What does uricosuric mean and what do they do?
+    - Is benzbromarone the same sort of drug as probenecid, and do they both work through the kidneys?
+    - I came across it in an old family medical book from the seventies, where it was the main gout treatment, but no doctor has ever mentioned it to me. Does anyone still take probenecid, and is it effective?
+    - My grandfather took something called Benemid for his gout for thirty years and never had another attack. Is that still around, and what did it actually do?
+    - How is probenecid different in the way it lowers uric acid from the more usual gout tablets?
+    - Does probenecid act on the kidneys or stop uric acid being produced?
+    - Just prescribed probenecid 500mg and know nothing about it. What's it for?
+    - If most gout is caused by the kidneys not clearing enough urate, it seems logical to take a drug that helps them clear more. Is that what probenecid does, and why isn't it used more often?
+    - Is probenecid a painkiller or a long term preventer? I've been told to take it twice a day.
+    - I live in Germany and have been offered benzbromarone. What kind of medicine is that?
+    - Will probenecid dissolve existing crystals by bringing my level down, and how does it manage that?
+    - I'm a nurse and only know probenecid as something given with penicillin, so I was surprised to be prescribed it for my own gout. What's its role in lowering uric acid?
+    - My kidneys test fine and I've never had stones, but apparently I pass very little uric acid. I'm 49 and on no other medicines. Who is probenecid meant for, and what would it do for me?
+    - Can you explain how the gout drugs that increase urate excretion work? My doctor wants to try me on one.
+    - Is probenecid a diuretic? It apparently works through the urine and I thought water pills were bad for gout.
+    - My husband has been moved on to Probalan and the pharmacist said it pushes the uric acid out rather than blocking it. I didn't really follow. Could you tell me a little about this medicine?
+    - Tell me about probenecid for gout, as I've never met anybody else who is taking it.
+    - What's sulfinpyrazone, is it one of those drugs that help you excrete uric acid?
+    - Any experiences with probenecid? I'm curious what it does and if it gets the numbers down.
+    - A friend in Taiwan takes a gout tablet called Urinorm, which I think is benzbromarone, and he says that it works through the kidneys. Is that a proper treatment and how does it do it?
+    - Why would my doctor choose probenecid for me, what does it do?
+    - I've been on it a week and was told to drink lots. Where does the uric acid go when you take probenecid?
+    - Is probenecid a painkiller for gout or one of the drugs that brings your level down?
+    - My doctor mentioned a drug that makes you pee out more uric acid. What is it and is it any good?
+    - I've been told I'm an under excreter and the rheumatologist is suggesting probenecid. I'd never heard of it before today. What does it do that allopurinol doesn't?
+    - My rheumatologist has brought up probenecid as a possibility and said that it works from the other end, whatever that means. I'd like to understand it before I agree. What is it and how does it lower uric acid?
+    - Has anyone taken Benemid for gout, and did it bring their levels down?
+    - Is benzbromarone the same kind of thing as probenecid?
+    - Why is probenecid so rarely prescribed? Is it still a proper gout treatment?
+    - My grandfather took probenecid for forty years without a single flare. I've just been diagnosed and am curious whether it's still around and who it's meant for.
+    - What kind of drug is benzbromarone, and how does it get uric acid out of the body?
+    - Does probenecid dissolve crystals like the other urate drugs?
+    - Picked up a new prescription called probenecid 500mg and the leaflet talks about penicillin. What has it got to do with gout?
+    - I'm wondering how effective probenecid is at lowering uric acid.
+    - In Taiwan I was given benzbromarone and it worked very well, but my doctor here has never heard of it. Can you tell me what type of medicine it is so I can explain?
+    - Can you explain in simple terms what uricosuric tablets do and which gout patients get them?
+    - Does probenecid act on the kidneys or the liver?
+    - What can you tell me about the gout pill that increases excretion?
+    - The specialist's letter says consider a uricosuric agent if target not met. I like to know what I might be in for. What are those and how do they lower urate?
+    - Will probenecid stop my body making uric acid or just get rid of it faster?
+    - I came across probenecid in an old medical book, described as the main treatment for gout, yet no doctor has ever mentioned it to me. What does it do, and is it still given to people?
+    - If the problem is that my kidneys hold on to uric acid, is probenecid the drug that corrects that?
+    - Is sulfinpyrazone or probenecid still used for gout and what do they do?
+    - My wife has been switched to probenecid and we weren't told much. Is it a daily long term thing, and what is it supposed to achieve?
+    - Would my urine uric acid go up on probenecid, is that the idea?
+    - How well does probenecid control gout on its own?
+    - Someone in my support group swears by probenecid. What sort of medication is that?
+    - How is probenecid different from allopurinol?
+    - Can benzbromarone do harm to the liver?
+    - Does probenecid help the pain of an attack?
+    - What kind of drug is a uricosuric?
+    - Does probenecid make you pee out uric acid?
+    - What does benzbromarone do for gout?
+    - Is probenecid a preventer or a flare treatment?
+    - When would a doctor choose probenecid?
+    - My doctor mentioned a pill that helps kidneys excrete urate, what is it?
+    - Can probenecid be used by itself?
+    - Is benzbromarone the same kind of drug as probenecid?
+    - How does probenecid work in the body?
+    - What sort of patient is probenecid meant for?
+    - Hello, my rheumatologist says I am an under excreter and wants me on probenecid. I am 52. What is this drug, and how is it different from allopurinol?
+    - What is benzbromarone and is it good for gout?
+    - Anyone on probenecid?
+    - Benzbromarone, what is it?
+    - If I'm an under excreter wouldn't a drug that makes me pee it out make more sense than allo?
+    - Probenecid instead of allo?
+    - Hardly anyone talks about probenecid on here. Is it any good and who gets it?
+    - probenecid uses
+    - what does probenecid do
+    - probenecid tablets information
+    - If my problem is not peeing enough of it out, wouldn't probenecid make more sense than allo?
+    - Urine test says I under excrete. What's the argument for a uricosuric over allopurinol?
+    - Probenecid vs allopurinol for someone whose kidneys hang on to urate?
+    - Why give me a drug that cuts production when I'm a poor excreter, isn't Benemid the better fit?
+    - What advantage would probenecid have over Zyloric in my case, as a low excretor?
+    - My 24 hour urine says I don't pass enough. Wouldn't probenecid make more sense than allo?
+    - If the problem is excretion, is a uricosuric going to work better?
+    - Probenecid vs allopurinol for under excreters, any real difference in outcome?
+    - Why does everyone get allo when most of us just don't clear it? Isn't Benemid the logical one?
+    - What would be the advantage of picking probenecid over Zyloric?
+    - Which has more risks, allo or probenecid?
+    - Is Benemid gentler than allopurinol?
+    - How does probenecid stack up against Zyloric for safety?
+    - Would I be safer on probenecid?
+    - Probenecid vs allo side effects?
+    - probenecid drug class
+    - what type of drug is probenecid
+    - is probenecid a uricosuric
+    - benemid category
+    - probenecid classification
+    - In what cases is a uricosuric chosen over allo?
+    - Who gets probenecid rather than allopurinol?
+    - When would benzbromarone be the better pick?
+    - At what point do they use the drugs that boost excretion?
+    - What makes someone a candidate for uricosurics?
+    - Could somebody spell out how uricosurics differ from allo?
+    - What's probenecid do that allopurinol doesn't? :)
+    - Confused about the drug types, is benzbromarone the same sort of thing as allopurinol?
+    - In plain English, uricosuric vs xanthine oxidase inhibitor?
+    - Is probenecid a uricosuric, and how's that unlike allo?
+- id: probenecid-precautions-posts
+  entryId: probenecid-precautions
+  messages:
+    - Are there people who shouldn't take probenecid, for instance if their kidneys aren't great?
+    - I had a kidney stone ten years ago. Is probenecid a bad idea for me?
+    - Just started on probenecid and the pharmacist was very insistent about drinking lots of water. What happens if I don't, and is there anything else I need to be careful about?
+    - Would the odd aspirin for a headache interfere with the probenecid I take for gout?
+    - I'm on methotrexate for psoriasis and have been prescribed probenecid for gout. Do they clash?
+    - Is probenecid safe with an eGFR of 48?
+    - My dentist wants to give me antibiotics and I take probenecid twice a day. I've heard that it changes the levels of other drugs. What should I be watching out for?
+    - I'm starting probenecid on Monday, and I also take a baby aspirin and the occasional ibuprofen. I'm not a big water drinker either. What do I need to be careful of so that I don't run into trouble?
+    - Anything I should avoid now that I'm taking Benemid?
+    - Are there warning signs on probenecid that mean I should stop it?
+    - I've just been prescribed probenecid since I can't take allopurinol. Anything I need to be careful about with it?
+    - Does probenecid cause kidney stones? That's my main worry with it.
+    - How much water do I need to be drinking on probenecid? The pharmacist was very insistent about fluids but didn't give a figure. I work outdoors and I'm worried about stones if I get it wrong.
+    - I passed a stone about six years ago and now the rheumatologist is suggesting probenecid. Is that wise with my history?
+    - Can I take aspirin while on probenecid? I've heard it stops it working.
+    - What are the side effects of probenecid? I start it this week.
+    - My wife takes methotrexate for psoriasis and has been offered probenecid for gout. Is there an interaction to worry about?
+    - With an eGFR of 50 is probenecid still safe for me, or is it hard on the kidneys?
+    - Two weeks into probenecid 500 twice a day and I've got a bit of nausea and I'm peeing a lot. What should I be watching for on this drug?
+    - Are there medicines I have to avoid now I'm on probenecid? I get antibiotics fairly often for my sinuses.
+    - Can probenecid give me kidney stones?
+    - Is naproxen safe while I'm on probenecid?
+    - Does probenecid interact with my indomethacin?
+    - Probenecid upsets my stomach, is that a known side effect?
+    - Will I flare more when I begin probenecid?
+    - What warning signs should I look for on probenecid?
+    - Why must I drink so much water with probenecid?
+    - Does baby aspirin cancel out probenecid?
+    - I take methotrexate, is probenecid a problem?
+    - What are the side effects of probenecid?
+    - Which painkillers clash with my probenecid?
+    - What would side pain mean for somebody taking probenecid?
+    - Should a pharmacist check my list before I add probenecid?
+    - Doctor, I had a kidney stone in 2019 and am now prescribed probenecid. I also take baby aspirin. Is there anything I must be careful about?
+    - Probenecid and stones
+    - Starting probenecid Monday, anything I shouldn't take with it or need to look out for?
+    - Pharmacist said no aspirin and tons of water with probenecid. What else should I know?
+    - My husband takes probenecid, can he have naproxen for this flare?
+    - Does Indocin clash with probenecid?
+    - Dad's on Benemid. Which painkillers are ok for him?
+    - Is Aleve alright on top of my probenecid?
+    - She was given indo at the ER but already takes probenecid daily, is that a problem?
+- id: pegloticase-infusion-posts
+  entryId: pegloticase-infusion
+  messages:
+    - My rheumatologist has brought up Krystexxa since nothing else has touched my tophi. What does it involve?
+    - I have tophi on both hands and feet and have reacted badly to two different tablets, so the specialist is applying for approval for Krystexxa. I'm hopeful but scared. How is it given, how well does it work and what can go wrong?
+    - I keep seeing TV ads for a drip that clears out of control gout in months. Who is it meant for and could I get it?
+    - How risky is pegloticase? I've heard about people having allergic reactions in the chair.
+    - Someone in my gout group had a course of infusions that took his uric acid to almost zero and melted his lumps in six months. I only get a couple of attacks a year but it sounds much quicker than pills. Why isn't everyone offered pegloticase?
+    - Failed allopurinol and febuxostat, UA still 9 with lumps on both hands. Would I be a candidate for the uricase treatment?
+    - Dad's been offered an infusion every two weeks for his severe gout, along with methotrexate. What is this drug and what should we expect?
+    - My rheumatologist has brought up Krystexxa because the tablets haven't shifted my tophi. What is it and what's involved?
+    - Has anyone had the IV infusions for gout?
+    - I saw a TV ad for a drip that dissolves gout crystals in months. Who qualifies for that, and could I skip the pills and go straight to it?
+    - How risky is pegloticase? I've read about serious reactions during the infusion and I'm due to start next month.
+    - Why do I need a G6PD blood test before they'll give me Krystexxa?
+    - Husband has severe gout that has failed allopurinol and febuxostat, and they're talking about an enzyme given through a vein every two weeks. Does it work?
+    - Is pegloticase a last resort, and why does it have to be given in a clinic?
+    - How often are Krystexxa infusions given?
+    - Why is methotrexate given with pegloticase?
+    - Do I stop allopurinol while on Krystexxa?
+    - Will my insurance pay for pegloticase?
+    - How long would I need the gout infusions?
+    - Does Krystexxa work for everyone who tries it?
+    - Will I flare more when the infusions begin?
+    - How does pegloticase break down uric acid?
+    - Is the IV gout drug every two weeks?
+    - Why do I need a G6PD test before Krystexxa?
+    - How quickly does pegloticase drop your level?
+    - Can you have an allergic reaction to the gout drip?
+    - Is the enzyme infusion used instead of pills?
+    - Hi, my husband has severe tophi and no pill has worked. The specialist mentioned Krystexxa through a drip. What does it involve and what are the risks?
+    - Krystexxa, worth it?
+    - Rheumatologist is pitching the IV every two weeks with methotrexate. What am I in for?
+    - Saw the ad for those infusions that melt everything in months. Who actually qualifies?
+    - Nothing oral has worked and my hands are covered in lumps. Is pegloticase the miracle it looks like?
+    - Anybody been through the Krystexxa infusions? How bad were the flares and did it last?
+    - Keep getting ads on TV for an IV gout drug, Krystexxa. Apparently for when the pills fail and it breaks the uric acid down somehow. Anybody had it?
+    - Saw a billboard for pegloticase. Sounds like it's an enzyme for really bad cases? Curious what it's like from someone who's been through it.
+    - My rheum left a pamphlet about a drip every two weeks that melts tophi in ppl who get nowhere on allo. Has anyone here done those infusions?
+    - What's this Krystexxa thing all over my feed? Claims to work on uncontrolled gout in months. Is it legit and who gets it?
+    - Heard a radio spot about an infusion that turns urate into something you just pee out. Pegloti-something. Any experiences?
+    - Is the Krystexxa infusion worth it when pills haven't touched the lumps?
+    - Anyone been through pegloticase for bad tophaceous gout?
+    - Rheumy is suggesting IV treatment every two weeks as nothing else has worked. Opinions?
+    - How well does Krystexxa work as a last resort?
+    - Maxed out on Uloric, hands still full of tophi. Would the infusions be an option?
+- id: combining-uric-acid-medicines-posts
+  entryId: combining-uric-acid-medicines
+  messages:
+    - I've been switched to Uloric but still have allopurinol on my repeat, and the pharmacy gave me both. Am I supposed to take the two?
+    - The hospital started my father on febuxostat but his own doctor is still issuing allopurinol, and he's been taking both for three weeks because no one told him otherwise. Are those two ever meant to be used together?
+    - On 600mg allo and still 6.8, so the rheumy wants to add probenecid rather than go higher. Is using both normal?
+    - Does probenecid interfere with allopurinol if they're taken together?
+    - I get side effects above 200mg of allo but that only brings me to 7. Rather than switching completely, could a second urate lowering medicine be added to the dose I can tolerate to make up the difference?
+    - Maxed out on allopurinol. Is there a second medicine that can go alongside it to bring the level down further?
+    - Febuxostat 120 only gets me to 370 and I have tophi. Could benzbromarone be added on top?
+    - Would a small dose of two different urate drugs be better than a big dose of one?
+    - My doctor in Taiwan prescribed two uric acid lowering pills together and my doctor here looked puzzled. Is that a recognised approach?
+    - Has anyone been on a blocker plus a uricosuric together, and did it get you much lower?
+    - I've been on 800mg of allopurinol for six months and can't get below 6.5, and the specialist now wants to keep that going and add probenecid twice a day. Is it common to be on two uric acid drugs at once?
+    - I'm on 600mg allopurinol and stuck at 6.8. Could a second drug be added instead of going higher?
+    - My level won't go below 400 even on the highest dose of allopurinol my kidneys allow, and the consultant has mentioned adding a second tablet that makes you pass more uric acid. Is it common to be on two at once, and is it safe?
+    - Rheumy has added probenecid to my allo. Is it usual to be on both, and what does the second one do that the first doesn't?
+    - I have leftover allopurinol from before I switched to Uloric. Would taking a bit of each lower my level more?
+    - Febuxostat 80 gets me to 6.5 and allopurinol 300 used to get me to about 7. It occurred to me that taking both might get me under 5. Do doctors ever prescribe them together or do they do the same job?
+    - It seems logical to block production with one pill and boost excretion with another. Why isn't that done more often for gout?
+    - The hospital started Dad on febuxostat but his repeat prescription still has allopurinol on it and he's been taking the two. Is that intended?
+    - I've been on probenecid alone for years and my new doctor wants to add allopurinol rather than replace it. I'm wary of taking two drugs for the one problem. Do they work well as a pair?
+    - I can only tolerate 200mg of allo. Would pairing it with a uricosuric get me to target?
+    - Are two urate lowering drugs better than one?
+    - My doctor mentioned dual therapy if my next uric acid is still above 360. What would that be?
+    - Can benzbromarone be added to allopurinol?
+    - I've been prescribed both allopurinol and febuxostat, is that right?
+    - Should my dose be reviewed before adding a second urate drug?
+    - Can I take probenecid with allopurinol if I've had stones?
+    - Would two lowering drugs work better than one?
+    - Does Uloric replace allopurinol or go on top of it?
+    - Why would I be given probenecid as well as allopurinol?
+    - Is dual therapy for uric acid a thing?
+    - Can I alternate febuxostat and allopurinol?
+    - Is adding a uricosuric okay with advanced kidney disease?
+    - Could I combine my leftover allopurinol with the new febuxostat?
+    - Which urate lowering pills can be paired?
+    - Do allopurinol and probenecid work in different ways when used together?
+    - Sir, one doctor gave Zyloric and another gave Feburic, and my father is taking both since a week. Is it correct to use the two together?
+    - Can probenecid be added on top of my allopurinol?
+    - Allo and Uloric together?
+    - Maxed out on allopurinol and doc wants to add probenecid. Anyone run both?
+    - If one pill cuts production and another boosts excretion, why not take a bit of both?
+    - Would probenecid on top of my allo be worth it?
+    - Is it time to bring in a uricosuric as well?
+    - Should I ask about tacking on benzbromarone?
+    - Any point adding a second urate drug?
+    - What about taking probenecid in addition?
+    - If they take me off the benzbromarone will I need more allo to make up for it?
+    - I'm on two urate drugs and dropping one. Does the other have to go up?
+    - Will my level climb on allopurinol alone once the probenecid ends?
+    - Coming off Benemid next month, should the Zyloric be increased?
+    - What happens to my dose when the second uric acid pill is withdrawn?
+- id: new-treatments-posts
+  entryId: new-treatments
+  messages:
+    - Is there anything new in the pipeline for gout?
+    - Allopurinol is from the sixties. Hasn't science come up with something better by now?
+    - I read about a drug called dotinurad in Japan and some others in phase 3 trials. Are any of these new gout medicines likely to be available soon, and who would I ask?
+    - How can I join a clinical trial for gout?
+    - It seems as though every other disease has had some amazing new drug in the last ten years, while gout patients get the same old pills. Is anything new being developed or recently approved that I should know about?
+    - Will there ever be gene therapy or a once a year shot for uric acid?
+    - I was last treated for gout about fifteen years ago and didn't get on with what they had then. Have any newer options come out since that I could ask about?
+    - Are researchers working on any better medicines for gout, and how would I hear about them?
+    - I saw a headline about engineered gut bacteria that eat uric acid. Is that a real upcoming treatment?
+    - Are there any experimental therapies for gout worth keeping an eye on?
+    - Allopurinol has been around since the sixties. Is there anything newer in the pipeline for gout?
+    - Any new gout drugs coming out soon? The current ones seem ancient.
+    - I read about a medicine called dotinurad that they use in Japan. Are there recent treatments like that I could ask about here? I've had gout for twenty years and it feels like nothing ever changes.
+    - How would I find a clinical trial for gout? I've not done well on the standard options and would be happy to try something experimental. I live near a big university hospital, if that's any help for new drugs.
+    - Has there been any breakthrough in gout treatment in the last few years? I was last seen about it in 2012 and wonder if things have moved on.
+    - Is anyone working on gene therapy or a once a year injection for uric acid?
+    - What's the latest research on better medicines for gout?
+    - My doctor is near retirement and only ever mentions the same two old drugs. Are there more modern options he might not know about? I'd be interested in anything for gout that's been approved recently.
+    - Saw a headline about a promising new urate lowering pill in phase 3. Does anyone know what's on the horizon and when it might be available?
+    - I'm wondering if it's worth holding out for the next generation of gout medications. What's being developed?
+    - What is dotinurad and can I get it?
+    - Is there a gene therapy for gout coming?
+    - Are any new gout drugs in clinical trials?
+    - What's that gout medicine approved in Japan?
+    - Are gut bacteria treatments being developed for gout?
+    - How do I join a gout drug trial?
+    - Anything more modern than allopurinol on the horizon?
+    - What's the latest research on gout treatment?
+    - Are new enzyme drugs for uric acid being tested?
+    - Has there been any breakthrough recently?
+    - Is a newer drug better than reviewing my old dose?
+    - Could CRISPR fix gout one day?
+    - Which new medicines are available in my country?
+    - Dear doctor, I have had gout for thirty years and the drugs are the same as my father took. Has any new medicine or research come recently?
+    - Anything new in the pipeline?
+    - CRISPR for uricase when?
+    - We've had the same pill since the sixties. Is anybody working on something better?
+    - Anyone in a clinical trial or tried that dotinurad stuff from Japan?
+    - Other animals have an enzyme that breaks this stuff down. Are scientists close to giving us that?
+    - Are scientists looking at the microbiome as a way to treat gout?
+    - Any studies underway on gut bugs that eat uric acid?
+    - Is anyone working on a bacteria based therapy for high UA?
+    - What's the latest science on intestinal bacteria and urate?
+    - Have there been trials of fecal transplants or engineered microbes for gout?
+    - I hear there are gout drugs in late stage trials. What do they do that allo doesn't, and could any fix it for good?
+    - What's in the pipeline for gout, and is it a real advance?
+    - Saw a headline about a breakthrough uric acid pill. When's it out and how is it different?
+    - Will the upcoming treatments be a cure or just more of the same?
+    - Anything new coming that beats allopurinol and febuxostat?
+    - Could engineered probiotics one day control gout?
+    - Do you see microbiome therapy replacing allopurinol in future?
+    - Will tweaking gut bacteria ever be a real treatment for high UA?
+    - Is there promise in targeting the gut to lower urate?
+    - Any chance we'll get a bacteria pill for uric acid someday?
+- id: allopurinol-stopped-working-posts
+  entryId: allopurinol-stopped-working
+  messages:
+    - Twelve good years on 300mg and now my uric acid has crept up to 7.2 with no change in dose. Has my body got used to it?
+    - Can you build up a tolerance to allopurinol?
+    - It kept me at 5 for ages, but the last three annual tests have been 5.6, 6.3 and 6.9. Does the drug wear off over time?
+    - Allo worked brilliantly for eight years and this year I've had three attacks. Same pills, same diet. Why would it quit on me?
+    - I'm about to start at 33. Will it still be effective when I'm 60 or will I need more and more?
+    - I went nine years on 300mg without a single attack and with results always around 5. In the last year I've had two flares and my level is 7.4, though I take it just as faithfully. Can allopurinol lose its power after so long?
+    - Dad has been on the same Zyloprim since the nineties and it doesn't seem to be holding his gout any more. Do people become immune to it?
+    - Has anyone had allopurinol just stop doing its job after a long time, and did switching help?
+    - My theory is that the liver learns to make more of the enzyme to get round the allopurinol, which is why my level is rising after six years. Is that plausible?
+    - Every couple of years my uric acid drifts back up and the dose has to be raised, 200, then 300, now 400 over about a decade. It looks a lot like tolerance to me. Is that what happens with allo?
+    - My mother's gout was controlled on 100mg from her sixties until about last year, and now at 83 her urate is climbing and the toe is back. She has had a few other tablets added. Has she become resistant to the allopurinol?
+    - The 200mg that used to keep my urate at 320 now only manages 410. I haven't gained weight or missed doses. What's changed?
+    - I feel like my allopurinol isn't working as well as it used to.
+    - After fifteen years of control the twinges are back and my level's up. The GP wonders if the tablets have lost their effect. Can that happen?
+    - One reason I'm hesitant to start at 36 is that I assume the body adapts, as it does with painkillers, and I'll have used up the best drug by the time I'm old. Does allopurinol keep working for decades at the same dose?
+    - Do gout meds stop working after a while, the way some antidepressants do? Mine have been fine for seven years until now.
+    - Husband's numbers were perfect on allopurinol for a decade and have been drifting up since last year. Is it normal for it to fade like that?
+    - Allopurinol kept me at 5 for ten years and now I'm at 7.2 on the same dose. Has it stopped working?
+    - Same 300mg since 2012 and never a problem until this year, when my level started creeping up and I've had two attacks. Does the body get used to it?
+    - If I start allopurinol at 30, will it still be effective when I'm 60 or will I need ever bigger doses?
+    - Has anyone had allopurinol work brilliantly for years and then just quit on them?
+    - Should I take a break from allopurinol now and then so that it keeps its effect?
+    - I was perfectly controlled for seven years. Since a new heart tablet was added my UA is up to 7.5. Has the allo become less effective or is something interfering?
+    - After 15 years on Zyloric my numbers are drifting upward, do I need to rotate to a different drug because I've adapted to it?
+    - Does the liver learn to make more of the enzyme to get round the allopurinol over time?
+    - The 200mg that did the job all through my fifties doesn't seem to any more at 68. Is that the medicine fading or me changing?
+    - I feel like my allopurinol has lost its effectiveness lately.
+    - Worried about starting allo too young in case it stops working by the time I really need it. Does that happen?
+    - I've taken 300mg every morning for twelve years and my level was always about 5.5. The last two tests were 6.8 and 7.3 and I haven't changed a thing. Can allopurinol gradually lose its power if you're on it long enough?
+    - My father was told years ago that you get used to gout tablets like you do with sleeping pills and end up needing more and more. His dose has just been raised after a decade. Is tolerance really what's happening?
+    - I'm only 32, and one reason I'm hesitating over allopurinol is the fear that it'll stop being effective after ten or twenty years and I'll have nothing left. Does its effect hold up over a lifetime?
+    - For eight years the allo was like a magic shield, and this year it's as if I'm taking sugar pills, with my urate back over 420. I never miss a dose. Why would a medicine that worked so well stop doing its job?
+    - My wife's uric acid has drifted up over the last three annual checks although she's on the same allopurinol as always. Her kidneys are a bit slower and she takes a water tablet now. Has her body become resistant to it?
+    - Does one flare mean my allopurinol has quit working?
+    - Can you build a tolerance to allopurinol?
+    - It worked for ten years and now my level is rising, why?
+    - Should I switch to febuxostat if allopurinol has worn off?
+    - Has my body become immune to the tablets?
+    - Should my kidneys be checked if the same dose no longer holds?
+    - Does allopurinol get weaker the longer you take it?
+    - The dose that used to control me doesn't anymore
+    - Can you become resistant to allopurinol?
+    - Would a new blood pressure pill make allopurinol seem to stop working?
+    - Do I keep taking it if I think it's lost its effect?
+    - Which tests show whether allopurinol is still doing its job after years?
+    - Do people need more allopurinol as they get used to it?
+    - Hello, allopurinol 300 kept me free of gout for twelve years, but this year my level has risen and I have had two attacks. Has my body become immune to it?
+    - Sir, same Zyloric dose that worked earlier is not controlling my uric acid now. Can resistance develop to this medicine? I am 61.
+    - Building a tolerance to allo?
+    - Worked like magic for twelve years and now my number is creeping up. Can you become immune to it?
+    - Does allopurinol just poop out eventually?
+    - Allo quit on me?
+    - Nine good years and suddenly two attacks and a higher reading. Has the allopurinol worn off?
+    - 300mg held me at 5 for a decade and now I'm at 7 on the same pill. Has my body adapted to it?
+    - Do you need more and more allo as the years go by, like with other drugs?
+    - Do you build up a tolerance to allo and need more as the years go by?
+    - Makes me wonder if the liver compensates by producing extra enzyme so the tablets slowly stop working?
+    - After a decade on AP will the same dose still hold me?
+    - Does your system adapt to allopurinol in the long run?
+    - Could blocking xanthine oxidase for so long cause the body to fight back and force my dose up?
+    - Will allo still work as well in 15 years?
+    - Does your body get used to Zyloric so it does less?
+    - Has allo just quit working for anyone after ages on it?
+    - Do the tablets become less effective the longer you're on them?
+    - Does your body get used to allo so you need more over the years?
+    - Can you develop a tolerance to allopurinol?
+    - And will the same dose stop being effective eventually?
+    - Do the tablets wear off after a decade or so and have to go up?
+    - Is becoming immune to allopurinol a thing?
+- id: medicines-that-lower-uric-acid-posts
+  entryId: medicines-that-lower-uric-acid
+  messages:
+    - What drugs are there for bringing uric acid down?
+    - Is allopurinol the only pill that lowers urate or are there others?
+    - My level is 9.4 and I'm seeing the doctor on Monday to talk about going on something. I'd like to know the names of the possible medicines beforehand. What's on the menu?
+    - Which tablets actually reduce uric acid, as opposed to just helping the pain?
+    - Which prescription drugs are used to get uric acid levels down in people with gout?
+    - Is there a prescription that gets rid of excess uric acid?
+    - I gather that some drugs stop you making it and some help you pass it. Which are which, and how does a doctor pick between the two types?
+    - What's the usual first choice medicine for high uric acid in gout?
+    - Is there an injection for lowering uric acid or is it all tablets?
+    - I'm wondering if any of the things I already take for gout, naproxen and the odd prednisone, lower my level, and if not what would.
+    - I'm a pharmacy student with gout myself, and I'd like a simple rundown of the medicines that lower urate, including the ones given by drip, and roughly when each of them would be chosen.
+    - My uncle takes a little white pill every day that keeps his uric acid normal, but he can't remember what it's called. What might it be? I want to ask for the same.
+    - Can I buy anything at the pharmacy that lowers uric acid or are they all prescription drugs?
+    - Which medicine should I be on to get my urate down?
+    - What are the different classes of uric acid drugs?
+    - Is there a drug that breaks down uric acid that's already in the body?
+    - Diet has done all it's going to and I'm still at 8. I'm ready for medication now. What are the main ones used to lower it and how do they differ?
+    - Is there more than one type of tablet for lowering uric acid, and what are they called?
+    - I've had enough of the attacks and want to ask for something that brings the uric acid itself down. I only know the name allopurinol. What other medicines do that job, in case the doctor suggests a different one?
+    - My doctor keeps giving me things for the pain but my level stays at 9. Which medicines would actually change that number, so that I can ask about them by name at my next visit?
+    - I live in the Philippines and the brand names here are all different. What are the generic names of the medicines that bring down uric acid, so that I can check the boxes?
+    - Is there a pill that stops the body from producing so much uric acid?
+    - What would a rheumatologist have in the toolbox for getting my SUA down?
+    - Which gout meds work on the blood level itself?
+    - My doctor said there are a few medications we could use to lower the acid and that we'd discuss them next time. Could you give me a head start on what they are?
+    - Are there medicines that neutralise or bind uric acid?
+    - What are my choices for a daily urate reducer?
+    - I want to treat the number and not only the attacks. Which drugs do that?
+    - What medication options exist for someone who needs their urate brought down long term?
+    - I've only ever been given painkillers. Which medications actually reduce the uric acid itself?
+    - Can you run through the options for urate lowering tablets before I see my doctor on Monday?
+    - Is there a pill that makes you excrete more uric acid rather than produce less?
+    - My level is 9.8 and I've had three attacks. What would a doctor normally prescribe to get that number down?
+    - Does naproxen or prednisone lower uric acid, or do I need a different kind of drug for that?
+    - Apart from allopurinol, which I've heard of, what other prescriptions lower urate and how do they differ?
+    - I'd like to know all the choices before I commit to one for life. What classes of uric acid medication exist?
+    - What's the difference between xanthine oxidase inhibitors and uricosurics, and which gets used first?
+    - My cousin abroad takes something for uric acid that isn't allopurinol but can't remember the name. What might it be?
+    - Is there anything over the counter that lowers uric acid or are they all prescription medicines?
+    - How does the doctor decide which urate lowering drug to give you?
+    - I've been told I'm an under excreter. Which of the available medicines would suit that best?
+    - Are there drugs that dissolve gout crystals by lowering the level in the blood, and what are they called?
+    - Dad takes ibuprofen, ramipril and a statin. Is any of those for his uric acid, and if not what medicine would be?
+    - Diet hasn't shifted my 530, so I'm ready for medication. What's on the menu?
+    - How many different uric acid lowering drugs are on the market?
+    - The doctor said there are a few medicines we could use to get my level down and to have a think. Which ones would she mean?
+    - Which gout meds treat the uric acid and not just the pain?
+    - Is there a medicine that breaks down uric acid directly?
+    - Heard of allopurinol, febuxostat and probenecid. Is that the full list of things that lower UA?
+    - I've got a bit of heart and kidney history, so I'd like an overview of the uric acid lowering medicines that a doctor might pick from.
+    - I've had gout for six years and all I've ever been prescribed is naproxen and the occasional steroid. I've only just learned that there are drugs that bring the uric acid itself down. What are they and which is normally tried first?
+    - My doctor has agreed it's time for long term medication and asked if I have a preference, and I didn't know there was more than one. My level is 9.4. Could you outline the different uric acid lowering drugs?
+    - As I understand it the problem for most of us is not getting rid of enough urate, so I'm curious whether there are medicines that work on the kidneys as well as ones that cut production. What's available in each group?
+    - My mother takes colchicine, ibuprofen gel and a water tablet, and her uric acid is still over 500. I have a feeling none of those is meant to lower it. Which medicines actually do that?
+    - I'm seeing a new doctor abroad next week and the brand names here are all unfamiliar. It would help to know the generic names of the main drugs used to reduce uric acid, so I can recognise what I'm offered.
+    - I've heard there are tablets and even an infusion for getting urate down, and that some are kept for severe cases. I have fairly ordinary gout with a level of 8.5. What's the range of medicines and where would I fit?
+    - I went to the pharmacy and asked for something to lower uric acid, and was told it's all prescription only and I'd need to see a doctor. Before I book, what medicines are there that he might put me on?
+    - After a year of trying with diet my number hasn't moved, so I've accepted I need a drug to bring it down. I'd like to read up beforehand. What are the main ones and how does a doctor choose between them?
+    - Do ibuprofen or steroids lower my level?
+    - List all the urate lowering medications
+    - Which medicine breaks uric acid down directly?
+    - How does a doctor choose among the uric acid drugs?
+    - Which pills cut production and which increase excretion?
+    - What's the first choice prescription for high urate with gout?
+    - Are there different classes of uric acid medicine?
+    - Does prednisone or naproxen reduce uric acid at all?
+    - What are the names of the tablets that reduce urate?
+    - Do all the lowering drugs take months to reach a goal?
+    - Which gout medications actually change the blood number?
+    - What prescription options exist to get my level down?
+    - Hello doctor, my uric acid is 9.2 with repeated toe pain. I am 44. Please tell the name of a tablet which reduces uric acid.
+    - Sir, diet has not helped my level in six months. Which drugs are available for bringing it down, and which is first choice?
+    - I am a caregiver for a man with gout. Could you list the medications that actually decrease urate rather than only dull the pain?
+    - Which medicine is best to reduce uric acid?
+    - Is there any injection or syrup to lower uric acid?
+    - Kindly prescribe some tablet for uric acid 8.7.
+    - Respected doctor, I am 51 with gout and uric acid 9.0. So far I was given only pain tablets. Is there some medicine which acts on the uric acid itself? Please name it.
+    - Hello, my father wants to know what pills exist nowadays for high urate, as he will discuss them with his physician next week. He is 73.
+    - Which tablet should I take to decrease uric acid?
+    - Which drugs bring UA down?
+    - Can someone list the meds that actually cut your level as opposed to the pain ones?
+    - What are all the prescription choices for getting levels down? I only ever hear about one
+    - What's the one that isn't allopurinol called?
+    - Isn't there a second drug for uric acid?
+    - What other meds are there for this?
+    - Name of the alternative gout pill?
+    - Which other tablet lowers urate?
+    - Is allo really the one and only option?
+    - So it's allopurinol or nothing?
+    - Are there no other choices besides Zyloric?
+    - Or am I stuck with allopurinol as the sole answer?
+    - Is there anything apart from allo that does the job?
+    - The article lists Adenuric, probenecid and Krystexxa. Anyone used these and how were they?
+    - I keep seeing febuxostat and pegloticase come up, what are people's reports?
+    - Any reviews of the other urate drugs, Uloric, benzbromarone, the infusion?
+    - Doc rattled off Uloric and Krystexxa as options. How do they work out in practice?
+    - Feedback wanted on febuxostat, lesinurad or pegloticase from those who've had them?
+    - Got a review in a few weeks and want to go in knowing what to request. Is allo the best fit or would one of the drugs that makes you pee more out suit me?
+    - Trying to decide which daily med to bring up with my GP, the kind that blocks production or the kind that helps the kidneys dump it?
+    - When I'm back from this work trip I'll see the doctor. Should I be pushing for allopurinol, febuxostat or probenecid??
+    - If most of us under-excrete, wouldn't a uricosuric make more sense than allo? Want to know what to ask for at my visit
+    - Planning to finally go on something long term. What are the choices for getting urate down and how do I know which is right for me?
+    - Is there a safe substance that binds urate and neutralises it?
+    - Why isn't there something harmless you can take that just destroys uric acid?
+    - What chemical could react with UA in the blood to make it harmless?
+    - Does anything exist that mops up uric acid directly?
+    - Could some compound latch on to urate so it can't crystallise?
+    - Has anybody ever developed a harmless agent that breaks urate down in the blood? Seems an obvious idea
+    - Surely chemistry could give us something safe that converts uric acid to something else. Does it exist?
+    - Is there a drug that neutralises the UA itself rather than blocking it? Has that been attempted?
+    - Wondering if scientists have tried a binder for uric acid, anyone heard of one?
+    - What would deactivate urate without poisoning you? Is any such thing in use?
+    - So begin low and increase till the level's right? Are there other drugs worth bringing up at my visit?
+    - And then step it up as needed to hit range? What else could I ask the GP about instead?
+    - Plan would be titrate allo to target. Any different options I should mention to the doc?
+    - Go higher only if the bloods say so, yes? Anything besides that to talk over with my physician?
+    - Apart from nudging the dose until UA is normal, which other treatments are on the table?

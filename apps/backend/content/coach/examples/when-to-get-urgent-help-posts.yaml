@@ -1,0 +1,647 @@
+- id: when-to-get-urgent-help-posts
+  entryId: when-to-get-urgent-help
+  messages:
+    - I've sat through plenty of gout attacks at home and never thought of them as dangerous, but my daughter is a nurse and says that some symptoms shouldn't wait. Which ones would mean going straight to hospital?
+    - What are the red flags during an attack that mean I shouldn't wait for my GP?
+    - I live alone an hour from the nearest hospital, and I'd like to know in advance which gout symptoms I can sit out at home and which mean I need to get help fast.
+    - Is a gout flare ever a reason to call an ambulance?
+    - How bad does it have to be to justify going to A&E with gout?
+    - I look after my elderly father, who has gout and takes several medicines for it. What danger signs should make me ring 999 rather than the surgery?
+    - Can a gout attack turn into something life threatening, and how would I know?
+    - Urgent care, emergency room or stay home, how do I decide with gout?
+    - We're going to be on a remote island for a month and my husband gets bad gout. Getting him off would mean a helicopter, so I want to be clear beforehand. Which signs would make an attack a true emergency?
+    - What symptoms with a flare would mean I should go to the ER rather than wait for my own doctor?
+    - I live alone and a long way from a hospital. I'd like to know which warning signs during an attack mean get help now.
+    - Can a gout attack turn dangerous, and how would I know?
+    - I care for my father, who has gout and takes allopurinol and colchicine. In what situations should I be calling an ambulance?
+    - I've just been diagnosed and sent home with three lots of tablets and no real guidance. I know the pain itself isn't dangerous, but are there any symptoms, from the gout or the medicines, that should send me straight to hospital?
+    - The pain in my last flare was so bad that my wife wanted to ring 999 and I wouldn't let her. For next time, what actually counts as an emergency?
+    - Urgent care, emergency room or just stay home, how do you decide with gout?
+    - What are the red flags with gout?
+    - When should I go to the ER?
+    - Which symptoms mean calling an ambulance?
+    - What signs can't wait until morning?
+    - If I'm not sure whether it's an emergency, should I get checked?
+    - Give me the full list of danger signs
+    - When does gout need A&E rather than the GP?
+    - Apart from fever, what needs urgent care?
+    - Are there leg or foot changes that count as an emergency?
+    - What should my family watch for that means hospital?
+    - Can it be urgent even without a temperature?
+    - How do I know when to call 911 with gout?
+    - Which problems on gout medicine or in a flare need care immediately?
+    - Hello, my elderly mother has gout and I look after her. Which signs would mean that I should take her straight to the emergency room?
+    - ER or wait it out?
+    - When is it ER time?
+    - What are the red flags that mean hospital rather than couch?
+    - Is there ever a reason to go to A&E with this, or will they just laugh at me?
+    - They said my test was fine for gout, uric acid 6.5, but my foot is throbbing and my BP is up. Is this an ER situation?
+    - Blood work showed no gout but my pulse and pressure are higher than usual tonight. Do I need to go to hospital?
+    - Uric acid was 7.0 which the nurse called normal, now I feel off and the toe is worse. Should I head to A&E?
+    - Clinic told me results were negative, still in pain and my home cuff reads 155. Emergency or can it wait?
+    - My urate came back in range but I'm swollen and my pressure has jumped, at what point is it one for the emergency department?
+- id: fever-with-flare-posts
+  entryId: fever-with-flare
+  messages:
+    - Gout in two joints and I feel like I've been hit by a bus, sweating one minute and freezing the next. I don't have a thermometer here. Do other people get feverish like this during a flare?
+    - This started as my usual gout in the ankle on Tuesday, but since this afternoon I've been shivering and my temperature is 38.7, which has never happened with an attack before. I've taken my naproxen. Is it okay to sleep on it and see?
+    - I've had plenty of attacks but never felt hot and cold and sweaty with one like I do now. Should I be worried?
+    - My husband's ankle is swollen with gout and he's now running 101.5 and off his food. Can it wait until the morning?
+    - Is a low grade temperature normal during a flare? I'm 37.8 with a very angry toe.
+    - Chills and body aches along with gout in my foot, feels like flu on top. Does anyone else get that?
+    - Woke up drenched in sweat with my wrist throbbing and the thermometer says 100.9. Taking colchicine already. Do I just add Tylenol for the fever?
+    - My dad's knee is swollen with what we assume is his gout, and tonight he's burning up and didn't want any dinner. He's diabetic and 76. He says he sometimes runs hot with a flare. Does a fever come with gout or should he be seen?
+    - I've read that a bad attack can give you a mild temperature, so I've been ignoring mine, about 100.5 for two days with chills at night. The foot is no better on colchicine. At what point does fever with gout matter?
+    - Mum is 82, has gout in her knee, and this evening she's feverish and feels sick. She says leave it. What should I do?
+    - Day three of this flare and I've started feeling shivery and generally ill, which is new for me. Is it the inflammation doing that?
+    - I'm on prednisone for gout and have spiked a fever of 39. Related?
+    - How high can your temperature go from gout alone? Mine is 102 at the moment and my foot is huge.
+    - Had a fever on and off since my toe blew up on Sunday. Paracetamol brings it down and then it comes back. Do I need to be seen?
+    - Feel hot all over, nauseous and shaky with this attack, not just sore in the joint. Is that par for the course?
+    - gout and fever at the same time, normal or not
+    - My ankle flared yesterday and tonight I've got a temperature of 101.5 and can't stop shivering. Is that just the gout?
+    - Can a gout attack give you a fever?
+    - I've had plenty of attacks but never with chills and sweats like this one. Should I be concerned or sleep it off? It's my right knee, which is very hot, and the thermometer says 38.4.
+    - Husband's knee is huge and hot and now he's 38.7 and off his food. He says it's only his gout and won't go in. What should I do?
+    - Is a low grade temperature normal during a bad flare? I'm at 99.9 to 100.4 and feel fluey.
+    - Woke up drenched and shaking with my foot on fire. I've taken colchicine, do I need to do anything about the fever part? It was 101.8 just now and I've never had a temperature with gout before.
+    - I feel really ill with this attack, hot and cold, nauseous and achy all over. It's not usually like this.
+    - Gout in my elbow plus a fever, can it wait until Monday?
+    - Can I just take Tylenol to bring down the temperature that came with this flare and carry on with the naproxen?
+    - My 82 year old mother has gout in her wrist and has become feverish and shivery this evening. Is that part of it?
+    - Has anyone else had the chills with a flare? Teeth were chattering last night and the toe is worse today.
+    - Day three of prednisone for gout and now I'm running 102. Is the inflammation enough to cause that?
+    - How high can a fever go from gout alone before you ought to get seen? Mine's 38.3 right now.
+    - I'm wondering if I've caught flu at the same time as this attack or if the gout is what's making me burn up.
+    - Swollen red foot and I'm freezing under two blankets, thermometer says 39. Advice?
+    - Every big flare seems to come with a temperature and feeling sick for me, including the one I have now. Is that something to mention to a doctor? Tonight it's 100.9 and the gout is in my left ankle.
+    - Can gout itself cause a fever?
+    - My temperature is only 99.9 with this flare, does that matter?
+    - I feel flu-like and my joint is swollen, and I take allopurinol
+    - Is a low grade fever normal during an attack?
+    - Shivering and my knee is hot, can I wait it out?
+    - What tests will they do for a flare with a temperature?
+    - Can I tell at home if the fever is just from gout?
+    - Got chills with this attack, should I stop my febuxostat?
+    - Running a mild temperature and my ankle is huge
+    - I feel sick and can't eat with this flare
+    - Hot and cold sweats along with my gout tonight
+    - How fast could a feverish swollen joint get damaged?
+    - Is 38 degrees with a gouty toe worth going in for?
+    - Doctor, my father's knee is swollen with gout and since evening he has temperature 101 and shivering. He is 72. Can we wait till morning?
+    - I have chills and fever along with this attack. Normal?
+    - Hi, my husband has his usual gouty ankle but this time he is sweating, shaking and off his food. The thermometer says 38.6. Does gout do that?
+    - Fever and gout together?
+    - Chills with this attack
+    - Knee's huge and I'm shivering under two blankets with a temp of 101. Is that part of it?
+    - Feel like I've got the flu on top of the foot, sweaty and sick
+    - Running a low grade temperature with this one, never had that before. Can a flare do it?
+    - Do any of you run a temperature when you flare?
+    - Can gout itself make you feverish?
+    - Anybody get chills and sweats along with an attack?
+    - My toe is flaring and I'm at 100.8, is that just the gout?
+    - Is it common to have a high temp during a bad bout?
+    - Does this sound like gout? And is it usual to be shivering with a temperature too?
+    - Swollen toe plus I wake up drenched and feverish, is that all part of gout?
+    - Do you normally get hot and cold sweats with an attack?
+    - Is running a temp and having the shakes at night typical for gout?
+    - Foot's red and sore, could be gout? I've also had chills since yesterday, is that expected?
+    - can gout give you a temperature
+    - gout with fever and chills
+    - high temp during gout attack
+    - feverish with gout flare
+    - does gout cause fever
+    - They upped my allo to 200 last week and now my wrist is agony, colchicine did nothing and I'm burning up with a temperature. Is this just the crystals breaking down?
+    - Month two of allopurinol, knee blew up overnight, took naproxen no help and I've got chills and feel feverish. Normal part of the process?
+    - Been building the dose like the doctor said and today my thumb is so painful and swollen and the thermometer says 38.6, is that what clearing uric acid feels like
+    - on febuxostat 3 weeks ankle is killing me painkillers not touching it and I am shivering and hot all over should it be like this
+    - Ever since the increase my hand throbs nonstop and tonight I'm running a fever too. I assume it means the tablets are working?
+- id: gout-or-joint-infection-posts
+  entryId: gout-or-joint-infection
+  messages:
+    - My knee is hot and swollen like my usual attacks, but I had a cut on that leg last week. Could it be infected instead?
+    - The doctor said he couldn't rule out an infection in the joint and wanted to draw fluid. I have no temperature and I'm sure that it's just my gout. Can it be septic without a fever?
+    - A friend of mine was treated for gout for a week and it turned out to be an infected joint that needed surgery. It has really shaken me. With my own attacks, how would I know the difference in time?
+    - Can you have gout and an infection in the same joint at once?
+    - I had a cortisone injection in the ankle five days ago and now it's red and throbbing. Flare or infection?
+    - Every time I get an attack I panic that this one is really a joint infection and I'll miss it. Is there any sign at home that reliably separates the two?
+    - This flare feels somehow different and angrier than usual, so how can I be sure that the joint isn't infected?
+    - My CRP and white count were high in the ER and they argued over gout versus septic joint. How do they tell?
+    - How can you tell if a joint is septic or if it's only gout?
+    - This feels different from my normal attacks, deeper and angrier, and I had a cut on that foot last week. No temperature. Could the joint be infected? I've had gout for years.
+    - The ER wanted to stick a needle in my knee to rule out infection even though I told them I have gout. Are the two really that hard to tell apart?
+    - If I don't have a fever, can I be confident it's gout and not septic arthritis?
+    - I had a cortisone injection in the ankle five days ago and now it's hot and swollen. Flare or infection?
+    - My friend's gout turned out to be a joint infection and he nearly lost his leg. What differences should I look for in my own attacks? Mine are usually in the knee.
+    - I'm diabetic and on immune suppressants, so I always worry that a hot joint is bacteria rather than crystals. Is there a way to know at home?
+    - My knee has been drained twice in the past and each time they were worried about bugs, so I'd like to know if I could ever tell them apart myself. Gout vs septic arthritis symptoms
+    - This feels different from my usual flares, could it be infected?
+    - Can a joint be septic with no fever?
+    - How do doctors tell septic arthritis from gout?
+    - I had a cut near the joint and now it's swollen, gout or infection?
+    - Does an infected joint need a hospital stay?
+    - How quickly does septic arthritis damage a joint?
+    - Knee swelled up after an injection, might it be infected rather than gout?
+    - Is there a home check for infection versus a flare?
+    - What should I tell the staff if I suspect a joint infection?
+    - Would they need to draw fluid to rule out infection?
+    - How is a septic joint treated compared with gout?
+    - What makes a joint infection look like an attack?
+    - I'm worried this is bacteria in the joint and not crystals
+    - Doctor, my knee is hot and swollen, and it feels different from my usual gout. I had a cut on that leg last week. How can I tell whether it is infected?
+    - Could this be septic arthritis rather than gout?
+    - Septic joint or flare?
+    - This one feels different from my usual and I had a cut there last week. Could it be infected?
+    - Read about septic arthritis and now I'm scared. How would I know it's that and not a regular attack?
+    - cheers for replying. the thing is it's redder and bigger every day and doesn't feel like my usual gout at all, could it be something else going on?
+    - Compared with the photo from last Tuesday my foot is way more swollen and angry. Normally it'd be fading by now. Is this not gout?
+    - It started like a regular flare but has turned into something different, hotter, tighter and still getting worse on day eight.
+    - strange, this one keeps building instead of easing and the toe looks nothing like it did before. should i be thinking infection?
+    - I know what my attacks feel like and this has gone past that. More red, more puffy each morning. What might it be?
+- id: artificial-joint-posts
+  entryId: artificial-joint
+  messages:
+    - I had my left knee replaced eighteen months ago and it's been perfect until this morning, when it came up warm and swollen. I do get gout in that leg. Can I assume that's what it is and take my naproxen?
+    - Can you get a gout attack in an artificial joint? Mine has been warm and puffy since yesterday.
+    - I had a total hip two years ago and over the weekend it's become painful, with redness around the scar. I get gout a lot so I've started my colchicine. Is it OK to see if that settles it?
+    - Mum's new knee has ballooned and she says it's only her gout. No fever. Should we wait?
+    - Flare in my toe and now the knee with the implant is heating up too.
+    - I've got a prosthetic ankle that has been fine for years and today it's red and tight, exactly like gout. Do I treat it as a normal flare?
+    - My replaced knee has gone hot and swollen since yesterday. I get gout, so can I assume it's that and take colchicine?
+    - Can you get gout in an artificial joint? My new hip is suddenly very sore and warm.
+    - I have an implant in my big toe joint and it's become red, puffy and painful overnight, is that a flare?
+    - Swelling and heat around my metal knee, uric acid is high. Gout or something worse?
+    - I had my right knee replaced two years ago and it's been perfect until last night, when it became hot, swollen and painful. I had a gout attack in my toe last month so I'm assuming it's that. Can I just treat it at home?
+    - My mother has an artificial hip and a long history of gout, and since yesterday the hip has been warm and she can't bear weight on it. Her temperature is normal. Is it safe to try her flare tablets first and see?
+    - My replaced knee is warm and swollen, can I try colchicine first?
+    - Should I wait for a fever before getting my hip replacement checked?
+    - How do they tell gout from infection in a prosthetic joint?
+    - New redness around my knee implant, is it just gout?
+    - What should I tell the hospital about my swollen artificial knee?
+    - Would an infected joint replacement need antibiotics in hospital?
+    - Had a total knee two years ago and it's suddenly hot
+    - Can I treat a flare in my metal hip at home?
+    - Will they take fluid from my replacement knee?
+    - How urgent is swelling in a new joint when you have gout?
+    - My prosthetic knee feels like a gout attack
+    - No temperature but my artificial hip is hot and painful
+    - Can I give naproxen a day to work on my replaced joint?
+    - Doctor, I had a knee replacement three years ago and that knee has become hot and swollen since last night. I do get gout. Shall I just take my colchicine?
+    - Replaced knee is hot and swollen
+    - Can you get gout in a fake joint? My new hip is suddenly warm and sore
+    - Had a knee replacement last year and tonight it's red and puffed up like my gout gets. Take colchicine?
+    - Had a total knee done two years back and it was great until last month. Now it aches and swells. I used to get gout in my toe. Can gout go into a replaced joint?
+    - My new hip has started hurting after being fine for a year. I have a history of gout, might that be it?
+    - Can you get gout in a metal knee? Mine is warm and sore all of a sudden and the ankle hurts too.
+    - Husband had his knee replaced in spring and now it is painful again down to the foot. He had gout in his fifties. Would it come back there?
+    - I have a knee implant and high uric acid. Lately that knee is puffy and hurts to stand on, is it the gout
+- id: gout-or-cellulitis-posts
+  entryId: gout-or-cellulitis
+  messages:
+    - The redness is creeping up my foot past the ankle. Is that still gout?
+    - What began as a sore toe on Sunday is now a hot red area covering most of my foot and heading for the ankle. My gout has never spread like that. Could it be cellulitis instead?
+    - One doctor said cellulitis and gave me antibiotics, and the next said gout. The whole top of my foot is red, hot and tight, well beyond the toe joint. Which is more likely?
+    - I drew round the red patch with a pen last night and it's gone over the line. Does gout do that?
+    - There's a pink streak going up my shin from the gouty toe. Could the skin be infected?
+    - My usual attacks stay round the joint, but this time the skin halfway up my leg is warm and tender, and I do have cracked skin between the toes. Might this be a skin infection?
+    - Can gout make a large area of skin red or does that mean infection?
+    - The redness started at my toe and is now across the top of my foot and heading for the ankle. Does gout spread like that or is it a skin infection?
+    - How do I know if it's cellulitis or gout?
+    - One doctor said cellulitis and gave me antibiotics, and the next said gout. The skin is shiny, hot and red well beyond the joint. Which is more likely?
+    - I drew round the red patch with a pen last night and it's gone past the line. Is that still just my gout? It's on top of my foot and very warm.
+    - Mum's lower leg and foot are red and warm, and she has both gout and cracked heels. Could it be an infection in the skin this time?
+    - There's a pink streak running up from my gouty toe that I've never had with a flare before. Should I wait to see if the colchicine sorts it?
+    - Has anyone had cellulitis mistaken for a flare? I had an insect bite near the ankle and now the whole area is hot and tight. I do get gout in that foot.
+    - I was treated for cellulitis and it's getting worse
+    - The redness is creeping up my foot, gout or skin infection?
+    - Can I tell cellulitis from gout at home?
+    - On gout pills but the red patch keeps growing, should I go back?
+    - What do I tell the doctor about redness that's spreading?
+    - Red streaks are moving up from my toe
+    - There's a small wound and the skin around it is hot and red
+    - Could my flare actually be cellulitis?
+    - Should I wait to see if colchicine shrinks the red area?
+    - Antibiotics for three days and the redness has spread further
+    - Skin over my shin is tight, red and hot beyond the joint
+    - One doctor said cellulitis and another gout, and it's worsening
+    - The red area has gone past the line I drew
+    - Hello, I am being treated for gout in the foot, but since yesterday the redness has crept up over the ankle toward my shin. I am 62 and diabetic. Is it still gout?
+    - Sir, one doctor says cellulitis and another says gout for my red swollen foot. The red area is growing. What should I do?
+    - Redness creeping up my shin
+    - Drew round the red patch with a pen and it's gone past the line. Still gout?
+    - Whole foot is red with a streak heading up my leg. Never seen an attack do that
+- id: chest-pain-posts
+  entryId: chest-pain
+  messages:
+    - Chest feels tight and I'm sweating and a bit sick, is this from the gout or the tablets?
+    - I'm in the middle of a flare and now I've got pain in my chest going down my left arm.
+    - I've been laid up with gout in my knee for ten days, and this evening I'm suddenly short of breath with a sharp pain when I breathe in. Could the uric acid be affecting my chest?
+    - Can gout crystals cause chest pain? I have a heavy pressure there right now.
+    - Started Uloric last month and today I have a squeezing feeling in my chest and jaw.
+    - My husband has gout and says he can't catch his breath and his chest hurts. What do I do?
+    - I took my indomethacin an hour ago and now there's a crushing feeling behind my breastbone, and I feel sick and clammy. I'm hoping it's only indigestion from the tablets. Should I wait and see?
+    - Struggling to breathe and my heart's pounding, could it be my gout meds?
+    - Woke up with an ache in the centre of my chest that's spreading to my back. Is gout able to go there?
+    - Coughed up a bit of blood and I'm breathless, a week after a bad attack.
+    - Dad's gout has been bad all week and now he's gone grey, is rubbing his chest and says it feels like someone's sitting on it. He doesn't want a fuss and says it's just the gout moving about.
+    - About twenty minutes ago I got a tight band across my chest and my left arm feels heavy. I'm 61, on Uloric, and just getting over a flare. I don't want to make a fuss if it's only heartburn from the naproxen.
+    - Struggling to breathe lying down tonight and my chest is heavy, is this related to the gout?
+    - My wife is in the middle of a gout attack and now says there's a weight on her chest and she feels sick and sweaty. She thinks it's just the pain getting to her. Should we wait and see?
+    - I've been on the sofa with a gouty knee for eight days, and this evening I've come over breathless with a pain in the side of my chest when I inhale. Is that something gout or the colchicine can cause?
+    - My husband has gout and is grey, clammy and says his chest hurts, but he wants to sleep it off.
+    - Been taking indomethacin for five days and I've had a crushing feeling in my chest for the last half hour. Is it just indigestion from the pills?
+    - I'm in the middle of a gout flare and now my chest feels tight and I'm sweating. Can gout do that?
+    - Sharp pain when I breathe in and I can't get a full breath. My gouty leg has been swollen for days. What do I do?
+    - I woke up with my heart pounding, an ache in my jaw and chest, and feeling sick. Could it be uric acid crystals in the ribs?
+    - Started febuxostat last month and tonight I've got pressure in my chest going into my left arm.
+    - There's a squeezing in my chest that comes and goes today, and I'm on naproxen for my toe. Can it wait until the surgery opens Monday?
+    - My chest feels tight, can I drive myself to the hospital?
+    - Chest pressure a week after a flare, is it related?
+    - Could gout be causing this pain in my chest?
+    - I'm short of breath and sweaty since my attack
+    - Should I tell the paramedics about my recent flare with this chest pain?
+    - Pain is spreading from my chest into my arm
+    - I can't catch my breath and I coughed up blood
+    - Is chest discomfort just gout in the ribs?
+    - Heavy feeling in my chest and I'm nauseous
+    - Sudden trouble breathing while resting my gouty foot
+    - My husband has chest pain during his flare, what do I do?
+    - It hurts to breathe in and I feel faint
+    - Can I wait and see with mild chest tightness?
+    - Doctor, I am 59, on febuxostat, and had a flare last week. For the past hour I have heaviness in the chest and I am breathless. Can uric acid cause this?
+    - Chest feels tight on Uloric
+    - Getting over a flare and now there's a heavy pressure in my chest and I can't catch my breath
+    - Been on indo all week and now there's a squeezing in my chest going into my left arm
+    - Since going on allo I get winded just climbing the stairs. Is that a side effect that wears off?
+    - I've noticed I can't quite catch my breath lately, only new thing is the allopurinol. Anyone had that?
+    - Feeling breathless doing the shopping, three weeks into these gout tablets. Will it pass?
+    - My breathing feels a little laboured and my chest is tight after starting AP, did others get this at first?
+    - Been puffing and gasping on short walks since the dose went up. Normal while your body adjusts?
+- id: stroke-signs-posts
+  entryId: stroke-signs
+  messages:
+    - I've read gout raises stroke risk and I'm on febuxostat too. What symptoms should my family and I know to look for?
+    - My husband has gout and high blood pressure, and I've read that the risk of a stroke is higher in the weeks after an attack. He's just had one. What are the signs I should be watching for, and what do I do if I see them?
+    - Dad's in the middle of a gout flare and his speech has suddenly gone slurred and one side of his mouth is drooping. Could it be his tablets?
+    - My left arm and leg went weak all at once about twenty minutes ago. I started Uloric last month, is this a side effect?
+    - The Adenuric leaflet says to get help for signs of a stroke but doesn't spell them out. What are they?
+    - Wife suddenly can't get her words out and is off balance. She only has gout and takes allopurinol. What's happening?
+    - My husband has gout and just now his speech went slurred and one side of his mouth is drooping. Could it be his new tablets? It came on in the last ten minutes and he can't grip my hand properly.
+    - What stroke symptoms should I look out for on febuxostat?
+    - My left arm and leg suddenly went weak about twenty minutes ago. There's no pain, so it's not like my usual gout. What is this?
+    - The naproxen leaflet says to get help for signs of a stroke but doesn't say what they are. How would I recognize one?
+    - Dad was resting his gouty foot and all at once couldn't find his words or lift his right hand. It seems to be easing, do we still need to call someone?
+    - Suddenly lost the sight in one eye and I'm staggering to one side. I took colchicine this morning, is it a side effect?
+    - One side of my face is drooping
+    - My speech was slurred but it passed, do I still call?
+    - Arm went weak for ten minutes and is fine now
+    - Can I drive to the hospital if I think it's a stroke?
+    - Should I mention my recent flare if I have stroke symptoms?
+    - Dad's smile is lopsided and he can't find his words
+    - How do I recognize a stroke?
+    - Suddenly lost vision and balance, is it my gout pills?
+    - Does a mini stroke that clears up need an ambulance?
+    - What are the FAST signs to look for?
+    - My left side has gone weak all at once
+    - Is a droopy mouth something gout medicine can do?
+    - What should I tell the crew if someone seems to be having a stroke?
+    - Dad's slurring, face looks lopsided
+    - One arm suddenly went dead and my words are coming out wrong. Is it the gout meds?
+    - My husband's mouth is drooping and he can't lift his right hand. He just had a flare, is it related?
+- id: swollen-calf-posts
+  entryId: swollen-calf
+  messages:
+    - My calf is swollen and hot, has the gout moved up my leg?
+    - Ankle flare is easing but now the back of my lower leg is tight, warm and really tender.
+    - I've barely moved for a week because of gout in my foot, and today my right calf is an inch bigger than the left and aches like a cramp that won't let go. Is that from limping or something else?
+    - Can gout cause pain and swelling in the calf muscle? Mine's been hard and hot since yesterday.
+    - Got off a long flight yesterday and one calf is red and sore. I assumed gout, should I take colchicine?
+    - My wife's leg has puffed up from the ankle to the knee during this attack and her calf hurts to squeeze.
+    - The gout was in my knee, but since this morning the pain is lower down, deep in the calf, and the skin is shiny and warm on that side only. Could it be a clot or is it just fluid draining?
+    - My ankle flare is settling but now the calf on that side is swollen and tender. Is that just the gout moving up? I've barely moved off the sofa for eight days.
+    - Can gout make your calf hurt and swell?
+    - I've been laid up for a week with my toe and today the back of my lower leg is tight, warm and bigger than the other one. Should I be concerned?
+    - Got off a long flight yesterday and have a cramp like pain in one calf that won't go, and it looks puffy. I have gout so I assumed it was that.
+    - Is a hard, aching calf normal from limping on a gouty foot, or could it be a DVT?
+    - My husband's knee gout has been bad and now his leg is swollen from the knee down, with pain when I squeeze the calf muscle. Do we wait it out?
+    - One calf is an inch bigger than the other and sore since my attack started, is that fluid from the flare?
+    - Could my swollen calf be a DVT?
+    - Is calf swelling just fluid from my ankle flare?
+    - One lower leg is warm, tight and sore
+    - My calf is hot and puffy, clot or cellulitis?
+    - The attack eased but now the back of my leg hurts and is swollen
+    - Could this be deep vein thrombosis rather than gout?
+    - Left calf is much bigger than the right today
+    - Should I mention my flare when they check my calf?
+    - Swelling has moved from my foot up into the calf
+    - Can a tender swollen calf wait until Monday?
+    - After days in bed with gout my calf is throbbing and warm
+    - What other signs matter with a painful swollen calf?
+    - Calf feels like a cramp that won't go and it's swollen
+    - Doctor, my gout in the toe is settling, but now the calf on the same side is tight, warm and painful. I was in bed for a week. Is it the gout spreading?
+    - Calf swelling after a flare
+    - Been laid up a week with my ankle and now the back of that leg is tight, hot and sore
+    - Toe is better but one calf is now much fatter than the other and aches when I stand
+    - Three weeks after hip surgery. Left calf is tight, firm and sore, and my gout has kicked up in that foot too. Still doing my exercises. Do I need to call someone about a clot?
+    - Home from hospital ten days after a valve operation. Lower leg swollen and hard, toe flaring as well. Is this only the gout or could it be thrombosis
+    - Been laid up with gout for a fortnight and now the back of my leg is tense and painful. Can walk on it. Should I ring the doctor in case of DVT?
+    - Husband had a stent and then a flare. One calf is bigger than the other and warm, not improving. Wait for his follow up or phone now?
+    - Post op day 12, gout in ankle, calf feels like wood and cramps when I walk. Worth bothering the surgeon?
+- id: kidney-stone-warning-signs-posts
+  entryId: kidney-stone-warning-signs
+  messages:
+    - I've got a horrendous pain in my side coming in waves and going down to the groin. I have gout, is this related? It started about three hours ago and nothing helps.
+    - There's blood in my pee this morning, could it be the uric acid?
+    - Sharp pain under my ribs at the back on the left since last night and I've been sick twice. Can gout attack the kidney, and should I take my colchicine?
+    - My urine has gone pinkish brown and it burns, with an ache in my flank. I'm on probenecid for gout. What should I do? It began last night and is getting stronger.
+    - Husband has gout and is pacing the floor with sudden back pain on one side, can't get comfortable at all. Could it be a stone? He says he feels sick with it too.
+    - I passed something gritty and now my wee is cloudy and my lower back is killing me. Is that just crystals flushing out? I've had gout for ten years and my UA is high.
+    - Woke with stabbing kidney area pain far worse than any flare I've had. Can it wait until the surgery opens?
+    - Is severe flank pain with red urine something gout patients can treat at home with lots of water?
+    - I've got a horrendous pain in my right side coming in waves down to the groin, and I've been sick twice. I have gout, could this be a stone?
+    - There's blood in my pee and I have gout, what should I do?
+    - Woke at 4am with stabbing pain under my ribs at the back and can't find any position that helps. Is this gout in the kidney, and will my colchicine help?
+    - My urine has gone pink and it burns, plus an ache in my flank that's getting stronger. I started probenecid last month. Can it wait? The pain is on the left, just under the ribs, and painkillers aren't helping.
+    - Husband is on the floor with pain in his lower back on one side, sweating and vomiting. His uric acid has always been high. Do we go to the ER?
+    - How would I know if I was passing a uric acid stone? I've had sharp twinges in my side all day and my pee is cloudy. It's getting worse this evening and I've had gout for years.
+    - Tea colored urine and severe left sided back pain since this morning, along with a bit of a temperature. Is it related to my gout? I can't sit still with it and I feel like I might throw up.
+    - Should I try to flush this out with water at home? Awful kidney area pain for six hours and I just saw some red in the toilet.
+    - There's blood in my pee but nothing hurts
+    - Am I just passing gout crystals in my urine?
+    - Terrible pain in my side that comes in waves
+    - My urine is pink, can I ignore it?
+    - Can I treat this flank pain like a flare at home?
+    - Severe back pain and vomiting, is it a stone?
+    - It burns when I pee and it's cloudy
+    - Should I tell the ER which painkillers I took for this side pain?
+    - Is bloody urine always a stone or could it be something else?
+    - Sharp pain from my back down to my groin
+    - Saw red in the toilet after peeing, is that uric acid leaving?
+    - Does painless blood in urine need checking?
+    - How do I know this awful kidney area pain is a stone?
+    - Sir, I am a gout patient and since morning I have severe pain in the right flank going to the groin, and my urine is reddish. Please suggest some tablet.
+    - Peeing pink, crystals coming out?
+    - Stabbing waves of pain in my side going down to my groin and I just threw up
+    - Horrible pain under my ribs at the back and my pee looks like cola. Is this the gout?
+    - brown urine with gout
+    - does high uric acid make pee dark
+    - cloudy strong smelling urine gout
+    - gout and tea colored pee
+    - why is my urine so dark during gout
+- id: serious-allergic-reaction-posts
+  entryId: serious-allergic-reaction
+  messages:
+    - I took the first dose of a new gout medicine twenty minutes ago, and now my tongue feels thick and it's getting hard to swallow. I've never had an allergy before. Is this a serious reaction?
+    - Took a new pill for my flare half an hour ago and now I'm wheezy and my throat feels tight. What do I do?
+    - How would I recognise anaphylaxis from one of my gout medicines? I've been given three new ones at once and I'd like to know what a dangerous allergy looks like.
+    - My husband's face and tongue have puffed up since his gout medication this evening and he's talking oddly.
+    - What symptoms mean a drug allergy is an emergency rather than just a nuisance?
+    - Hives spreading everywhere and my eyes are swelling shut, an hour after the painkiller they gave me for gout. Is an antihistamine enough?
+    - Took my new gout tablet an hour ago and my lips and tongue are swelling up. What do I do?
+    - My throat feels tight and I'm wheezing after taking my flare medicine.
+    - How would I know if I was having anaphylaxis from one of my gout drugs rather than an ordinary side effect?
+    - My wife's face and eyelids have puffed up since her first dose of the pills for her toe and she says it's hard to swallow. Will an antihistamine do?
+    - I've got blisters spreading over my chest and skin coming away, a few weeks after changing gout medication. Is this an allergy and how serious is it? My mouth is sore too and it's much worse than it was this morning.
+    - I'm starting three new medicines for gout and I live alone. Which signs of an allergic reaction mean I should call an ambulance? I've never had a bad reaction to anything but I'd like to be prepared.
+    - My lips are swelling after my gout pill
+    - Can I drive myself in if my throat feels tight from a tablet?
+    - What are early clues of a severe drug reaction?
+    - I started wheezing after taking my medicine
+    - My tongue feels thick since the new tablet
+    - A rash is spreading and blistering after my medication
+    - Are mouth sores and red eyes signs of a dangerous reaction to gout drugs?
+    - How would I recognize anaphylaxis from a gout medicine?
+    - Face has puffed up an hour after my dose
+    - What do I tell the ambulance about a medicine reaction?
+    - Which allergy symptoms mean calling 911 rather than the doctor?
+    - Can a serious drug allergy begin like the flu?
+    - Hives everywhere and it's hard to swallow after my pills
+    - Please reply fast, my wife took her new gout tablet an hour ago and her lips and eyelids are swelling and her throat feels tight. What do we do?
+    - Lips swelling after new pill
+    - Took my tablet an hour ago and my tongue feels thick and throat's closing a bit
+    - Skin's blistering and my face is puffing up after the new gout tablets. What do I do?
+- id: stomach-bleeding-signs-posts
+  entryId: stomach-bleeding-signs
+  messages:
+    - My poo has turned black since taking naproxen for this flare and I feel a bit faint.
+    - Just threw up something that looks like coffee grounds. I've been on indomethacin all week for gout.
+    - I've been taking ibuprofen every four hours for my toe, plus the prednisone, and today my stool is dark and sticky like tar and I feel light headed when I stand. Is that a normal side effect?
+    - There's blood in the toilet after five days of gout painkillers. Should I worry?
+    - My husband vomited blood this morning and he's been on diclofenac for his gout.
+    - Dad is on Aleve for a gout attack and has just told me that his bowel movements have been jet black for two days and his stomach is burning. He looks pale. Can it wait until Monday?
+    - Been on naproxen a week for gout and my poo has turned black and sticky. Is that from the tablets?
+    - I just threw up something that looks like coffee grounds after days of indomethacin.
+    - There's dark red blood in the toilet and I've been taking a lot of ibuprofen for my toe, what should I do?
+    - Husband is on diclofenac for a flare, he's pale and lightheaded and says his stools look like tar. Can it wait for the GP tomorrow?
+    - I've been taking naproxen for this gout attack for nine days, and since yesterday my stools have been jet black and I feel a bit dizzy when I stand. I haven't eaten anything unusual. Is this something I need to act on?
+    - My dad has been doubling up on ibuprofen for his gouty foot all week and he has just been sick, with streaks of blood and dark bits in it. He says he's fine and wants to go to bed. What should I do?
+    - My vomit looks like coffee grounds
+    - Stool is black and tarry after indomethacin
+    - I feel faint on naproxen but haven't seen any blood
+    - Can I drive to the ER with black poo?
+    - Threw up something dark and grainy this morning
+    - Stomach pain won't go away since taking ibuprofen for gout
+    - There's blood in my stool after a week of painkillers
+    - Should I bring my store bought pills to hospital for a stomach bleed?
+    - Can you have a gut bleed without seeing blood?
+    - Do I keep taking indomethacin if my poop has turned black?
+    - I vomited blood after my gout tablets
+    - What does bleeding in the stomach look like?
+    - Dark sticky bowel movements and feeling weak on Aleve
+    - Hello, my father has taken indomethacin for ten days for gout and today his motion is black like tar. He looks pale. Is it from the tablets?
+    - Black poop on indomethacin
+    - Week of naproxen and I just puked something that looks like coffee grounds
+    - Stool has been dark and tarry since I started hammering the Aleve and I'm dizzy standing up
+- id: child-swallowed-medicine-posts
+  entryId: child-swallowed-medicine
+  messages:
+    - I left my gout tablets on the coffee table and came back to find my two year old nephew with the strip in his mouth and two blisters empty. He isn't being sick. What should we do?
+    - Found my granddaughter with the allopurinol bottle open and I can't tell if any are missing. She seems fine.
+    - My three year old was playing with my weekly pill box and Tuesday's gout tablets have gone. He's running around happily and says he didn't eat them. Should I just watch him?
+    - Our son chewed one of my gout pills thinking it was a sweet. Is one dangerous for a child?
+    - I dropped a Colcrys on the floor and I think the baby picked it up and swallowed it.
+    - My 13 year old took two of my gout tablets for a headache by mistake about an hour ago. Does she need to go to hospital?
+    - Toddler got into my weekly pill box and Tuesday's gout tablets are missing. She's playing normally. Should I just watch her?
+    - My 5 year old thought my gout pills were sweets and says he had some about an hour ago. Should I make him sick?
+    - Our toddler was chewing something and I fished half a white tablet out of his mouth, which I think is one of my husband's allopurinol. It was about ten minutes ago and he's acting normally. Does he need to be seen?
+    - Teenage daughter took several of my colchicine thinking they were ordinary painkillers, what now?
+    - Just found my two year old with my colchicine bottle open and I don't know how many were in it.
+    - I left my gout tablets on the bedside table and have just found my three year old granddaughter with the strip, and two of the colchicine blisters are empty. I can't remember if I took those. She seems perfectly happy. What should I do?
+    - Should I make my toddler throw up the pill?
+    - My grandson may have eaten one colchicine but seems fine
+    - Is a single tablet dangerous for a small child?
+    - How long before a child shows signs after swallowing gout pills?
+    - My daughter got into my allopurinol bottle
+    - Can I watch and wait if my kid swallowed my medicine?
+    - Found the baby chewing my pill packet
+    - Not sure if my son took any, but tablets are missing
+    - Is it only colchicine that matters if a child eats it?
+    - Do I take the container to hospital with my little one?
+    - My three year old ate a febuxostat
+    - Should I give salt water to make the child vomit my tablets?
+    - A kid licked and maybe swallowed my gout pill an hour ago
+    - My two year old grandson was playing with my colchicine strip and two tablets are missing. He seems normal. Should we do anything?
+    - Toddler got into my colchicine
+    - Found my three year old with the allo bottle open and I can't tell if any are missing
+    - Dropped a colchicine and I think the baby put it in her mouth before I got there
+- id: gout-medicine-side-effects-posts
+  entryId: gout-medicine-side-effects
+  messages:
+    - I've been given allopurinol, colchicine and naproxen all at once. What side effects should I be looking out for with each?
+    - In the space of a month I've gone from taking nothing to having febuxostat, colchicine and a box of naproxen for emergencies. The three leaflets between them list about a hundred side effects. Which are the important ones that I really need to watch for?
+    - I haven't started any treatment yet because I'm nervous about side effects in general. What are the main ones with the usual gout medications?
+    - Which reactions to gout tablets are serious enough to stop taking them?
+    - I manage my mother's pills and she now has three different ones for gout. Is there a short list of problems I should watch for?
+    - Felt a bit off since starting my gout meds and don't know which one to blame. What do they each typically cause?
+    - What are the risks of the medicines used for gout, both the daily ones and the ones for attacks?
+    - My father is about to start treatment for gout and he never reports problems unless he's asked directly. I don't know yet which tablets he'll get. What side effects of the common gout medicines should I be asking him about?
+    - I've been sent home with allopurinol, colchicine and naproxen all at once. What side effects should I be alert for with each?
+    - Are gout medications safe, what are the main side effects?
+    - I feel off since starting my gout pills but I'm on three of them and don't know which to suspect. What does each one typically cause? It's allopurinol, colchicine and an anti inflammatory, all begun the same week.
+    - I look after my dad's tablets. Across the usual gout drugs, which reactions mean stop straight away and which can wait for the GP? He has a daily one plus a couple of different things for attacks.
+    - Of all the medicines used for gout, which has the fewest side effects and which is the one to be most careful with? I'm 68 and tend to be sensitive to anything I'm given.
+    - I've avoided treatment for years because I'm frightened of what the drugs might do. Can you give me an overview of the adverse effects of gout meds? I think knowing the facts would be better than what I'm imagining.
+    - What red flags should I know about on gout tablets?
+    - The doctor is going to put me on something for gout but hasn't decided what. What kinds of side effects come with the different options? I'd like to read up before I see her again on the 15th.
+    - Which gout medicine is the safest?
+    - What side effects across my gout pills mean stop right away?
+    - I take three gout drugs, how do I know which one is causing this?
+    - Which gout drug has the fewest side effects?
+    - Do any gout medicines turn your skin yellow?
+    - What should I watch for with each of my gout tablets?
+    - Are gout medications dangerous in general?
+    - What do I bring the pharmacist to sort out a possible side effect?
+    - Which reactions to gout treatment are emergencies?
+    - Could one of my gout meds be making me feel off?
+    - Give me a rundown of side effects for all the gout drugs
+    - Is there any gout pill without risks?
+    - Fever or mouth sores, which gout medicines can do that?
+    - Doctor, I am taking some gout tablets for two months, I do not remember the names. Now I have a bad taste and uneasy stomach. Can gout medicines cause this?
+    - Hello, which of the drugs for gout is the safest? I am 68 and seem to get side effects from everything. What should I look out for with each?
+    - Hello, my mother is on three different pills for gout and now feels sick and unsteady. She is 79. How do we tell if the medicines are responsible?
+    - Which gout med is safest?
+    - On three different things for this now. Which side effects mean stop right away?
+    - Feeling rough and can't tell if it's the allo, the colch or the naproxen. How do I know which one?
+    - I've also had clammy hands and hot flushes for months, which is new for me. Could either the allo or the febuxostat be responsible?
+    - On top of that my feet burn at night then go freezing, never used to. Is that something gout tablets do?
+    - Been sweating much more than normal since autumn, during which I was on Zyloric and then Adenuric. Side effect of one of them?
+    - Weird temperature swings in my legs and damp socks all day. Are these known with Uloric or allopurinol?
+    - Dry mouth, sweaty palms, odd warm feeling in my soles, all since I began the uric acid meds. Any of that down to the drugs?
+    - Just been put on meloxicam plus Adenuric. Any trouble with those two?
+    - Doc gave me naproxen and febuxostat, what sort of problems do people get on them?
+    - I'm taking indocin, colchicine and Uloric now. Anybody had bad reactions?
+    - Came home with Arcoxia and allo. Anything to look out for with these?
+    - Has anyone had issues on celecoxib and Feburic? Both are new to me.
+    - Took naproxen and colchicine together and had the worst night ever. No idea which one did it.
+    - Dizzy, sweaty and sick after my flare meds. Is that the indocin or the Colcrys? Did I have too much?
+    - One of these two gout pills is wrecking me and I can't tell which.
+    - Felt absolutely horrible yesterday on diclofenac plus colchicine. Normal side effects or something worse?
+    - Whoa, head spinning and guts churning. Which of the drugs they gave me does that?
+    - i been on gout tablets some months and keep getting a metal taste and belly gripes, toilet is normal, what should i do
+    - taking medicine for my gout and lately mouth is sour and stomach feels knotted on and off, is it the pills, please help
+    - ever since the gout meds i get nausea some days and food tastes wrong, no diarrhea or anything, do i need to worry
+    - I HAVE GOUT and take the capsules they gave me, now theres a nasty taste and tummy ache that comes and goes..advice please
+    - dont know the name of my gout medication but i get burping, cramps and a weird tongue now and then, could it be from that
+- id: numbness-with-gout-posts
+  entryId: numbness-with-gout
+  messages:
+    - Can gout make your toes go numb? Two of mine have had hardly any feeling for a week.
+    - I get pins and needles in the foot that had the attack. Is that part of gout?
+    - The flare cleared up three weeks ago but the side of my big toe still feels dead, like it's been to the dentist. There's no pain. Could the swelling have pressed on a nerve or is this something else?
+    - I get it most evenings, like little electric shocks. Is tingling in the feet a symptom of gout or neuropathy?
+    - My fingers have been buzzing and going numb at night. Could uric acid be doing that?
+    - Does anybody else lose feeling around the joint during a flare? The skin goes oddly numb on top.
+    - I have gout and lately both soles feel like I'm walking on cotton wool, with a prickly burning in the toes. I've been putting it down to crystals. Can gout affect the nerves like that?
+    - Numb patch on top of my gouty foot, should I get it checked?
+    - There's a patch of skin over the gouty joint where I can't feel light touch. Is that normal?
+    - My big toe has felt numb ever since the last attack. Can gout do that?
+    - Numb rather than painful, could that still be gout in my foot?
+    - The flare in my big toe cleared three weeks ago but the tip and one side have stayed numb, like after the dentist. It's a normal colour and warm. Can gout damage or squash a nerve, and does the feeling return?
+    - I've had gout for years, and lately both feet tingle and feel as if I'm wearing thick socks when I'm not. My sugar was normal last time. Is that sort of numbness part of gout or a separate problem?
+    - Two fingers have gone tingly and half asleep since I had gout in that wrist. Will the feeling come back?
+    - I get tingling and a dead feeling across the ball of both feet, mostly at night. Not diabetic as far as I know, but my UA is 8.7. Could it be the uric acid?
+    - When my ankle is really swollen with a flare the little toes lose sensation. Is the swelling pressing on a nerve?
+    - Are pins and needles in my feet from gout?
+    - Could my numb toes be neuropathy?
+    - My toe has been numb since the last flare, should I book a visit?
+    - Can gout damage the nerves in my feet?
+    - Is the tingling from diabetes or from gout?
+    - I've lost feeling in part of my foot, is that crystals?
+    - Does an attack normally make the area go numb?
+    - Burning and prickling in both feet at night, is it gout?
+    - When is numbness an emergency for someone with gout?
+    - My fingers tingle a lot, should I blame uric acid crystals?
+    - What should I tell the doctor about the dead feeling in my toe?
+    - Is peripheral neuropathy part of gout?
+    - Foot keeps feeling asleep around the gouty joint
+    - Hello, I am 57 with gout, and my toes feel numb with pins and needles for some weeks. Is this from the gout?
+    - Sir, after my last gout attack the big toe has remained a little numb, like cotton is stuck on it. I am 52, sugar is borderline. Can gout damage nerves?
+    - Is a tingly, half asleep feeling in the foot something other people get with this?
+    - Toe numb after attack
+    - Pins and needles in my foot ever since the swelling went down. Nerve thing?
+    - Two toes have had no feeling in them for weeks. Can gout mess up your nerves?
+- id: blue-or-cold-foot-posts
+  entryId: blue-or-cold-foot
+  messages:
+    - Two of my toes have gone a dark purple since yesterday and feel chilly, can gout cause that?
+    - The foot is painful but it's icy cold and pale instead of hot. Can gout do that?
+    - I assumed it was another attack, but the tip of my second toe is turning black and I can't feel it much. I'm diabetic. Can this wait until Monday?
+    - I've had plenty of gout attacks and they're always hot and red, but this time the front of my foot is cold, bluish and aching badly. I'm 74 and have had stents. Is this just a different sort of flare?
+    - One foot is a dusky bluish colour and much colder than the other since this morning.
+    - Is it usual for the toe to go from red to dark purple during a flare?
+    - Dad says that it's his gout playing up, but his foot looks mottled and grey and feels like marble when I touch it. He's a smoker with bad arteries. Should I be worried?
+    - My wife noticed that my sore foot is much paler and colder than the good one, is that part of an attack?
+    - There's a dark, almost black patch appearing on the toe where I get gout. What could that be?
+    - I'm wondering if the swelling from my attack is cutting off the blood, because my toes have gone white and cold.
+    - My foot goes a deep violet whenever I put it down and it's cool to touch. I've been treating it as gout for a week.
+    - Could gout cause gangrene? My toe is going a horrible colour.
+    - Sudden bad pain in my foot, which I took for a flare, only it isn't red or warm at all. It's waxy white and cold and I can't find a pulse in it.
+    - Should a gout foot ever be cold and discoloured?
+    - The little toe has turned navy blue overnight and I haven't knocked it. Is that a gout thing?
+    - My toe has gone a dark purple colour and feels cold rather than hot. Is that a stage of gout?
+    - It started as what I thought was my usual attack, but tonight the front half is a dusky colour and feels colder than the other one. Can gout turn your foot blue?
+    - I'm diabetic and the tip of my gouty toe is going black. It doesn't hurt much. Will it clear up when the flare does? I noticed it two days ago.
+    - One foot is white and icy compared with the other and really painful. I assumed gout as usual but it's normally red. Should I be worried? It came on this morning.
+    - Dad's toes look dusky and mottled today and they're cold to touch. He says it's only his gout and doesn't want a fuss. He's 81 and has had a bypass.
+    - About a week into this attack the skin over the joint changed from red to a bluish purple. Is that normal healing or a circulation problem? The toe feels cool now too.
+    - When I put my foot down it goes almost navy, and the toes stay chilly even in socks. I've been treating it as a flare. Does that sound right?
+    - There's a blackish patch on my little toe that wasn't there yesterday. Could uric acid do that?
+    - My foot suddenly went pale and cold this afternoon and I can't feel my toes properly. Is this a different kind of gout attack? It really aches as well, up into the shin.
+    - Has anyone had their toes go grey or blue in a flare? I smoke and have poor circulation so I'm not sure what to blame. Two of mine have been like that since yesterday.
+    - I iced my gouty foot hours ago and two of the toes are still blue and cold. How long should I give it? The other foot is warm and pink.
+    - purple cold big toe, gout or something worse
+    - My wife's gout foot is a strange slate colour and I can't find a pulse in it like I can in the other. Can this wait for her appointment on Thursday?
+    - I thought gout made things hot, so why is my painful foot freezing and turning a funny colour?
+    - Could a toe going dark be gangrene or does bad gout look like that sometimes?
+    - My toe turned purple during the flare, is that normal?
+    - Foot goes dark when I lower it and pale when raised
+    - The color improves when I elevate it, so can I ignore it?
+    - Is a dusky toe just part of gout?
+    - One foot is suddenly cold and white
+    - The tip of my toe is going black
+    - Should a flare be red rather than blue?
+    - I'm diabetic and my toe looks bluish
+    - Could this dark toe be gangrene?
+    - The attack has left my foot a deep purple color
+    - My toes are icy and discolored on the bad side
+    - Does darker skin color on the foot need checking if it came with gout?
+    - Foot is blue, numb and very painful
+    - Hello, my father is diabetic with gout, and his painful toe has turned dark purple and feels cold today. He is 76. Is that usual in an attack?
+    - Toe turning purple
+    - Foot's gone dusky blue and feels cold, not hot like usual. Is that a gout thing?
+    - Tip of my toe has gone almost black and it's icy to touch. I'm diabetic too
+    - THEY TOLD ME IT IS GOUT BUT IT DOES NOT HURT AND THE SKIN ON MY FEET HAS GONE DARK . IS THIS SERIOUS ?
+    - I was diagnosed with gout and now my lower leg and ankle are a brownish purple color. Should I be concerned?
+    - MY TOES ARE DISCOLORED , ALMOST BLACK IN PLACES . DOCTOR SAYS GOUT . IS THAT RIGHT
+    - Mom's foot has turned a dusky shade since her gout diagnosis, no pain though. Does she need to be seen?
+    - Does gout stain the skin dark around the ankles or is that something bad
+    - Foot's gone purplish and I'm scared it's a clot not gout. Can I tell without going in?
+    - My toes look blue when I stand. Is that the flare or a circulation blockage?
+    - Really don't want to sit in A&E, but the foot is a weird dusky colour. Just gout?
+    - Does gout turn your foot blueish or should I be thinking thrombosis?
+    - Swollen, cold and sort of violet. Any home check to rule out something worse?
+    - Does anyone's foot go purple when it hangs down in a flare?
+    - My gouty toe turns a dusky blue when I stand, ever had that?
+    - Is it normal for the foot to look violet unless it's propped up?
+    - Foot goes dark and mottled once I lower it, gout thing?
+    - Have your toes gone bluish during an attack?

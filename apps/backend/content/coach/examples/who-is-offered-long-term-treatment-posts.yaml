@@ -1,0 +1,561 @@
+- id: what-is-urate-lowering-therapy-posts
+  entryId: what-is-urate-lowering-therapy
+  messages:
+    - I keep seeing ULT in gout groups. What does it stand for?
+    - The consultant's letter recommends commencing urate lowering therapy. Is that tablets, injections or some kind of procedure?
+    - What exactly is meant by long term gout treatment, and what is it supposed to achieve?
+    - Is urate lowering therapy just a posh way of saying allopurinol or does it cover other things?
+    - My doctor wants to discuss preventive therapy for my uric acid at the next visit. What would that involve day to day?
+    - Can you explain the idea behind uric acid lowering treatment?
+    - The nurse asked if I'm on any ULT and I didn't know how to answer. I only take naproxen when it hurts. What is it? This was at my gout check.
+    - Therapy sounds like physio or counselling to me. What is urate lowering therapy in plain words?
+    - I've been told I'm a candidate for maintenance treatment for gout. What's that and how does it help?
+    - I had gout while working in France and the translated discharge note says I should discuss this with my own doctor as a long term measure. What is hypouricemic therapy
+    - The rheumatologist kept saying I need to go on therapy to lower my urate. Is that tablets, injections or some kind of procedure?
+    - I see ULT mentioned all over gout articles and nobody spells it out. Can you explain what it means and what it's for?
+    - Is urate lowering treatment just a fancy name for allopurinol?
+    - What's meant by uric acid lowering therapy, and what is it supposed to achieve over time?
+    - Hospital discharge note for my mum reads GP to commence urate lowering therapy in four weeks. What are they going to be starting?
+    - I've been asked to think about going on maintenance therapy for my urate and I don't really know what that is.
+    - I've been copied in on a letter from the consultant to my GP which says that I would benefit from ULT with a treat to target approach. Nobody has explained it to me. What is ULT and what would it involve?
+    - When the doctor said urate lowering therapy I pictured something like dialysis or chemo and was too alarmed to ask questions. I've had three gout attacks this year. What does that term actually mean in practice?
+    - Every article I read about gout says the key is urate lowering therapy and then moves on as if I should know. I've only had tablets for the pain so far. What is it, and what's it meant to do for me?
+    - What do the letters ULT stand for?
+    - Is urate lowering therapy taken every day or only in flares?
+    - How does ULT work from first dose to maintenance?
+    - My letter says commence ULT, what does that involve?
+    - Is urate lowering therapy just another name for allopurinol?
+    - Does ULT go on for life?
+    - Why does urate lowering therapy start low and build up?
+    - Is a second medicine normally given with ULT?
+    - What is meant by long term uric acid treatment?
+    - Explain urate lowering treatment in plain words
+    - Are blood tests part of ULT?
+    - What is the aim of urate lowering therapy?
+    - People on forums keep saying ULT, what is it?
+    - Hello, the hospital letter says to consider ULT once the flare has resolved. I am 64 and do not know the abbreviation. What does it involve?
+    - What's ULT?
+    - Keep seeing people say get on urate lowering therapy, what does that involve exactly?
+    - Letter from the hospital says commence ULT. Can someone translate that into English?
+- id: who-needs-long-term-treatment-posts
+  entryId: who-needs-long-term-treatment
+  messages:
+    - Had it in both feet and a wrist over the past 18 months. Would you go on long term tablets in my position?
+    - I have mild kidney disease and take a water tablet for my heart, and I've now had gout twice, eighteen months apart. The attacks weren't terrible. Do my other conditions mean I should be on urate lowering medicine anyway?
+    - Second attack in eight months, UA 510. GP is on the fence about preventive treatment. What would the guidelines say?
+    - What are the criteria for starting urate lowering therapy?
+    - Should I be on allo? Male, 52, UA 8.9, two or three attacks a year.
+    - I'm 41, four flares in total but two were this summer, and it's now reached my knee. Should I bite the bullet and start long term treatment?
+    - They've found a small tophus on my elbow though I hardly ever get attacks. Is that enough reason to go on tablets?
+    - The doctor has left the decision about allopurinol entirely to me, which I find unhelpful. I get about two flares a year, my level is 490, and there's a small lump on one toe. Would most people in my shoes be advised to take it?
+    - My husband has had gout since he was 35 and is now 50, with the attacks lasting longer and turning up in his knees. He's never been on anything regular. How do we know when it's time for everyday medication?
+    - I feel a bit of a fraud asking for lifelong tablets when I'm fine eleven months of the year, but the other month is wiped out by two or three attacks. Is that enough to justify going on allopurinol?
+    - One doctor says I should start allopurinol now and another says wait until it's more frequent. I've had five attacks in three years. Who's right?
+    - Am I bad enough for allopurinol? I feel like others have it much worse.
+    - How many attacks before they put you on a preventer?
+    - Flares are now costing me about three weeks of work a year. Is that the point where people go on ULT?
+    - My doctor has offered allo and said it's up to me. I get a couple of flares a year, each about a week. How do I decide?
+    - Gout plus one kidney stone, level of 9. Should I be asking for urate lowering tablets?
+    - Husband gets gout about every four months and just takes naproxen. Should he be on something permanent?
+    - Doctor wants to start me on lifelong gout pills after my third attack, and I'm wondering if he's being hasty or if that's standard.
+    - My level is just 7.0 but I keep having attacks. Would they still recommend allopurinol for me?
+    - What tips the balance towards daily treatment, how often, how severe or how high the blood test is?
+    - The X-ray showed a little erosion and now the rheumy is pushing daily medicine. I feel fine most of the time. Do I really need it?
+    - My GP says he doesn't like to start allopurinol until someone is having three or four attacks a year, but my friend was put on it after two. I've had two since March. What's the actual threshold for long term treatment?
+    - I'm only 27 with two flares this year and a strong family history. Too young to go on a preventer or all the more reason?
+    - Does everyone with gout end up on allopurinol or only the bad cases?
+    - My father is 87 and has had gout three times since last summer, and each time it puts him off his feet and he nearly falls. The surgery hasn't suggested a preventer. Is he the kind of patient who should be on one?
+    - Do I need to be on something every day for this?
+    - I'm 47 and have had five attacks in four years, two of them in the last six months, with a uric acid of 8.7. Naproxen deals with each one in a few days. Have I got to the point where I ought to be on a daily preventer?
+    - An ultrasound found crystal deposits and a small erosion in my foot, although I've only ever had three flares and none this year. The rheumatologist recommends starting daily treatment. Is that necessary for someone with so few symptoms?
+    - Mum is 80 and has had three bouts since Christmas. Is it worth her starting a preventative at that age?
+    - The nurse said I meet the criteria for prophylaxis with allopurinol. What criteria would those be?
+    - My attacks are mild but frequent, maybe six a year lasting two days. Does that qualify me for long term meds?
+    - Is it time to stop messing about with cherries and ask for the proper daily medicine? Third flare since spring.
+    - I have gout and stage 3 kidney disease but only flare occasionally. Does the kidney part mean I ought to be on something daily?
+    - Is two attacks a year really the threshold for lifelong medication? That seems a low bar.
+    - I promised myself I'd go on medication if the gout ever spread beyond my toe or kept me off work more than a week, and both have now happened. Is that roughly the threshold doctors use for starting long term treatment?
+    - When do doctors usually put you on a daily gout pill?
+    - I've been managing with naproxen for five years but the flares are now every few months. My GP has left it up to me whether to start a preventer. Would you?
+    - The scan showed a small tophus and some early erosion, although I've only noticed two attacks in my life. The rheumatologist says that settles it and I need lifelong treatment. Is that the standard advice even with so few flares?
+    - Doctor wants me on allo and I'm not sure my gout is bad enough. Two flares this year, both in the toe, level 480. Do I really need it?
+    - I've always thought of daily gout tablets as something for old men with lumps on their hands. I'm 40 and get an attack about every five months. My wife thinks I should be on them already. Who are they actually meant for?
+    - I've got a small tophus on my ear but hardly ever get attacks. Does that alone mean I should be on daily medication?
+    - Does everyone with gout end up needing allopurinol?
+    - I'm 46, had my fourth episode last month, and have been resisting tablets out of pride. At what stage is it silly to keep holding out?
+    - Stage 3 kidney disease and two bouts of gout so far. Does the kidney thing make long term treatment more necessary?
+    - Half the people I talk to say get on allo as soon as you can and the other half say avoid it as long as possible. I've had three attacks since last summer. How do I tell whether I'm someone who really needs it?
+    - My husband has had gout on and off for years and only ever takes painkillers. It's now in his knee as well. Should he be on something every day?
+    - I had one attack in 2021, one in 2023 and now three this year, the latest in my knee. My uric acid is 8.8 and I've been getting by on prednisone. Have I crossed the line where a daily medicine is recommended?
+    - X-ray showed a bit of erosion and the podiatrist said I ought to be on a daily drug, but my GP has never suggested it. Who is right about whether I need it?
+    - I get a couple of mild attacks a year that clear in three days. Would the guidelines say I should be on long term medication?
+    - Had my second flare within six months. The nurse said that's the trigger for starting tablets. Is that the rule?
+    - I'm 78 and have had three attacks since going on water tablets, which I can't stop. Is it worth starting a daily gout medicine at my age?
+    - Should I bite the bullet and go on allo?
+    - Diet changes got me from 9.1 to 8.3 and I've still had two flares since. Have I reached the point where medication is the sensible choice?
+    - Who actually needs to be on preventative gout treatment and who can do without?
+    - The rheumatologist recommends febuxostat for life and my family doctor says wait and see. Five attacks in three years plus a kidney stone. Which way would you go?
+    - I'm trying to be rational about this. Level 500, second flare in ten months, father had it badly, otherwise healthy. Do those facts add up to needing allopurinol now, or is it reasonable to wait for another one?
+    - My attacks used to be years apart and I've now had two since Easter. Is that the signal to ask for a maintenance drug?
+    - Is there a uric acid figure above which someone with gout must go on tablets?
+    - I feel totally fine between flares, so it seems odd to take a pill every day. With three a year, is it really indicated?
+    - Got the prescription for allopurinol in my wallet and keep not filling it. Gout in both feet this year, UA 9.4. Tell me straight if I need it.
+    - My GP offered allopurinol but said it was entirely my choice, which wasn't much help. I'm 55, have two or three flares a year, take a water tablet and have slightly reduced kidney function. What would the guidelines say for someone like me?
+    - Mum has had gout four times in eighteen months and gets steroids each time. Shouldn't someone like her be on a long term preventer?
+    - I travel for work and each attack costs me a contract. I only get about two a year. Is that enough to justify going on allopurinol?
+    - What would make a doctor say yes, you need ULT now?
+    - Brother went on allo after his second attack and says I'm mad not to after my sixth. Is he right?
+    - Do I need to be on gout medicine all the time or is my case too mild? Flares in March and October, level 7.8.
+    - Seeing the GP next week and trying to decide whether to ask for the everyday tablets. What factors should tip the decision?
+    - My son is 35 and has had gout four times in two years, and each time urgent care gives him indomethacin and that's that. I think he should be on something to prevent it. At what point is that normally started?
+    - I get two attacks a year, do I need daily tablets?
+    - Which people should be on allopurinol?
+    - Does taking a water pill mean I should be offered preventive treatment?
+    - How many flares before daily medication is recommended?
+    - Do I get a say in whether I go on lifelong pills?
+    - Is it time for me to start a preventer?
+    - What are the criteria for long term gout medicine?
+    - With stage 3 kidneys and gout, should I be on something daily?
+    - Does everybody with gout have to take a pill every day?
+    - Three attacks this year, do I qualify for allopurinol?
+    - How do I decide if I need ongoing treatment?
+    - Is joint damage a reason to go on daily medicine?
+    - When do guidelines say to go on permanent medication?
+    - Hi doctor, I am 49 and had three attacks in the past twelve months. Uric acid 8.6. Is it time for me to go on a regular preventive?
+    - Sir, my husband gets gout twice a year and takes painkiller. Does he require daily tablet also? He is 53 with BP.
+    - Hello, I am 67, on a diuretic, with stage 3 kidneys and occasional gout. My doctor suggests allopurinol. Do I fit the kind of patient who needs it?
+    - At what point do you put someone on permanent medicine for gout? My son is 35 and has had four episodes.
+    - Should I be on everyday medication for my gout?
+    - Two attacks this year, uric acid 9. Is allopurinol needed?
+    - Doctor, I am 55. I get attacks about every four months and have a small lump on one toe. I have never been on anything regular. Do you think I ought to be?
+    - Sir, my gout came two times in six months and level is 8.4. I am hesitating to begin daily tablets at 38. Is it really required in my case?
+    - Hi, my husband is 48 with three attacks since last Easter and urate 510. His doctor left it up to him whether to go on a preventer. What would you advise?
+    - Doctor, I am 61 and get gout every spring and autumn. Painkillers clear it. Is that often enough that I should be on a daily preventive?
+    - Time to go on allo?
+    - Am I bad enough for meds?
+    - Third attack this year. Is this the point where I give in and take the daily pill?
+    - How many flares did it take before you guys went on something permanent?
+    - What's the actual threshold for being put on allopurinol?
+    - Getting two or three a year and my level's about 8. Would you go on the daily stuff in my shoes?
+    - Does everyone with gout end up needing allopurinol or only the severe cases?
+    - I've put it off for years but the last one took me out for three weeks. Is it time?
+    - Five attacks in two years and doc is suggesting a daily tablet. Do I really need it?
+    - How do you decide between just living with it and going on the everyday medication?
+    - Doc found a small tophus but I hardly ever get attacks. Does that alone mean daily pills?
+    - Is allo worth it if my gout isn't that bad?
+    - Do you need severe attacks to go on allopurinol?
+    - Mine's only minor, can I still get the daily tablets?
+    - Would AP be overkill for light flares?
+    - Should someone with a mild case be on Zyloric?
+    - and in that case is it time I went on gout meds?
+    - If it is, do I need to be taking something for it?
+    - should I be on tablets for this now?
+    - Does that mean I ought to begin medication?
+    - so would you start treatment at this point?
+    - 'So here''s where I am: the rheumatologist says GET ON ALLO NOW OR YOUR JOINTS ARE TOAST and my own GP says no way, you don''t need it. Who do I believe??'
+    - One doc told me daily tablets forever or I'll be in a wheelchair, the next one laughed and said just lay off the beer.
+    - Anyway, podiatrist insists I MUST go on lifelong meds, family doctor thinks that's madness for someone like me!!
+    - 'Two opinions, total opposites. First: allopurinol for good, no arguments. Second: absolutely not necessary. Do I need it or don''t I?'
+    - To cut it short, urgent care said I'd be ruined without a permanent uric acid pill and my regular physician said DON'T YOU DARE.
+    - Is it time for everyday allo or is there another route I should take first?
+    - Do I bite the bullet on daily tablets or keep looking?
+    - Would you start allopurinol in my shoes or attempt other things?
+    - Daily preventative pill, or hold out and try a different approach?
+    - Ought I to be on Zyloric full time, or not yet?
+    - Each bout lasts longer than the one before and it's reached my knee now. When do they say you need allo? Feels inevitable so maybe I should start before damage is done?
+    - Used to be three days in the toe, now it's two weeks and the heel too. Have I crossed the line for daily medication?
+    - I'm worried that it's spreading and getting more stubborn. What's the threshold for allopurinol, and is earlier better?
+    - If I'm going to wind up on the tablets eventually, why not now? Flares are worsening and have moved to the other foot.
+    - Attacks are getting longer and new joints are involved. Is this the stage where preventive treatment is recommended?
+    - A bloke at the pub reckons you only get allo if your level is above 9. Is that right?
+    - My brother was told no tablets until urate passes 480, is there really a cutoff?
+    - Heard from a friend that GPs won't start allopurinol below a certain number, any truth in it?
+    - Colleague says my 0.46 isn't high enough to qualify for Zyloric?
+    - Is there a minimum UA before they'll give you preventive meds? Someone said 8.
+    - Doc is pushing allo after my third flare this year, and the latest won't clear. I hate the idea of pills forever though. Do I really need it?
+    - Two bouts since spring and the GP says it's time for daily tablets. I'm hesitant to sign up for life.
+    - Everyone tells me to go on allopurinol. I've flared twice in ten months, is that enough to justify it?
+    - I'm not a pill person, but the attacks are getting longer and my rheumy is adamant. Should I give in?
+    - Specialist wants me medicated to get under 360. Only had a couple of attacks and I'm dragging my feet.
+    - So I should be asking for the everyday pill? GP says mine's only the acute type.
+    - Do I insist on allo even though my doctor reckons it isn't chronic yet?
+    - In other words go back and request preventive meds ?
+    - He says daily tablets are just for chronic cases. Should I press for them anyway?
+    - Is long term medication something I ought to demand, or does occasional gout not need it?
+    - Two worries. Does allo make you catch more bugs? And with a level of only 7.2 do I even qualify for it?
+    - My urate was just 415, is that really bad enough to go on daily tablets? Also scared of it lowering my immunity
+    - Doc offered allopurinol but my number's barely over. Is it justified at 7?
+    - Hesitant because I'm only slightly high at 6.6 and I don't want to be ill all the time. Is medication called for?
+    - How high does UA need to be before allo makes sense? Mine's borderline
+    - How many flares a year before they give you allopurinol?
+    - Is twice a year enough to go on allo?
+    - How often do attacks have to be to need daily meds?
+    - What's the threshold for starting allo?
+    - At what flare rate is allopurinol recommended?
+    - What it boils down to is, is it time I gave in and went on allo?
+    - So in short, do I stop stalling and begin the daily tablet?
+    - I suppose I'm really asking whether to take the plunge with allopurinol
+    - Rambling aside, should I just accept it and get on medication?
+    - Bottom line - allo now, or hold out longer?
+- id: treatment-after-first-flare-posts
+  entryId: treatment-after-first-flare
+  messages:
+    - Only had one attack and it was gone in five days, do I really need allopurinol already?
+    - First ever flare last month and the doctor wants me on daily meds for life. Isn't that jumping the gun?
+    - I'm 47 and have just had my first gout attack, UA 8.1, kidneys fine. The GP says let's wait and see if it happens again, but I'd rather never go through that a second time. Should I push to start a preventer now?
+    - Is it normal to be put on allo after a single episode?
+    - My first bout was in the big toe last month and my uric acid afterwards was 470. The doctor said that either choice was reasonable, which didn't help. Should I wait for a second attack before going on medication?
+    - One flare and a uric acid of 9.8. Is that high enough to treat straight away?
+    - My son had his first bout of gout at 29 and the rheumatologist has recommended starting febuxostat right away. It seems a big step for something that's happened once. What do the guidelines say?
+    - Can I give it six months after my first attack before deciding about tablets?
+    - Did you start allopurinol after your first flare or hold off, and do you regret it?
+    - Does one gout attack mean lifelong pills? I'm only 41 and it's happened a single time.
+    - I had a single attack after a very boozy holiday and I'm fairly sure that it was a one off. The doctor has left it up to me whether to begin allopurinol. How do I decide at this early stage?
+    - Is there any benefit to treating right from the first attack instead of waiting for it to come back?
+    - First flare, and I've had a kidney stone before. Does that change whether I should begin daily treatment?
+    - Two doctors, two answers on whether one attack is enough to start urate lowering.
+    - My first attack has just cleared and I've been reading about the damage crystals do silently. I'm not keen on waiting for another just to qualify. Is it reasonable to ask for allopurinol after only one?
+    - Is it too soon for preventive medication after my only flare? The pharmacist seemed surprised I'd been given it.
+    - Husband's had gout once, in the toe, and was fine in a week. Does he need to go on something permanently?
+    - What's the harm in holding off on allo when I've had just the one episode?
+    - I'm 72 and had my very first gout attack in the spring, with nothing since. The practice pharmacist has phoned to offer allopurinol. Is it worth taking on another daily tablet for one attack?
+    - I've had exactly one attack and my doctor already wants me on allopurinol for life. Isn't that jumping the gun?
+    - Should I go on daily meds after a single flare?
+    - First ever gout last month and my UA is 9.4. Would you start preventive treatment now or wait and see if it happens again? I'm 43 and otherwise healthy, and the doctor has left it up to me.
+    - My GP says they don't treat until the second attack, but the first was so horrific I never want another. Is it reasonable to start straight away? My urate is 510 and I'd happily take allopurinol if it spared me that.
+    - One episode at 36, strong family history, level of 8.1. Is there any advantage in beginning allo early instead of waiting?
+    - Can I give diet a six month try after my first attack before agreeing to tablets, or is one attack enough to need them?
+    - What do the guidelines say about urate lowering after only one gout attack? I'm getting different answers from two doctors.
+    - I had a kidney stone a few years ago and have now had my first flare. The rheumatologist says that's reason enough to start medication. Is it? It feels a big step to go on allopurinol after a single attack.
+    - Did anyone start allopurinol after their very first attack, and are you glad you did?
+    - It may have been a one off, as I was dehydrated after a stag weekend. Do I really need long term medication on the strength of that one bout?
+    - Is one attack enough to justify allopurinol? My doc seems to think so.
+    - My husband's first gout has cleared and he's been offered the choice of starting a daily tablet or leaving it. How do we decide? He's 58, his uric acid is 7.9 and he's only ever had the one.
+    - If I hold off on treatment after this first flare, am I risking damage while I wait for a second one?
+    - Mum is 77 with stage 3 kidney disease and has just had gout for the first time. Should she be put on something permanent already? The GP has mentioned allopurinol but it seems soon after just one attack.
+    - Just the one mild attack so far and uric acid only 7.2. Watch and wait, or treat?
+    - I'm wondering if it's overkill to commit to febuxostat when I've only had gout once in my life.
+    - The podiatrist says one attack proves there are crystals so I should begin lowering urate now, and my PCP says wait. Who's right after a first episode?
+    - Newly diagnosed after my first flare two weeks ago. Is it too early to be thinking about allopurinol?
+    - How many people go on preventers after attack number one? I'd assumed it was only for those who get it repeatedly.
+    - I'm 32 with one attack, should I start allopurinol already?
+    - One flare and high blood pressure, is that reason to treat?
+    - Should I wait for a second attack before going on pills?
+    - First attack and my level is 9.5, start daily medicine?
+    - Isn't lifelong medication overkill after a single flare?
+    - Does heart disease change the advice after a first attack?
+    - What do I lose by waiting after only one episode?
+    - Why do European and US guidelines differ after the first flare?
+    - I've had a kidney stone and one gout attack, should I begin treatment?
+    - Doctor wants me on allopurinol after my very first bout, too soon?
+    - Does the advice change once you've had a second flare?
+    - Only ever had one attack, do I commit to tablets now?
+    - Can I see how it goes after my first flare?
+    - Doctor, I had gout only one time, last month, and uric acid is 7.8. I am 37. Physician wants lifelong allopurinol already. Is it not too soon?
+    - Hello, my first attack has cleared. Level was 9.6 and I once passed a stone. Should I go on preventive tablets or wait for a second one?
+    - Sir, single episode of toe swelling at age 29, now fully fine. Must I start febuxostat?
+    - Is one attack enough reason to begin daily medicine?
+    - Doctor, I am 55 and have had just the one attack, which cleared in a week. Urate is 470. Is it overkill to start allopurinol now?
+    - One attack and straight to allo?
+    - Only ever had the one and the doc already wants me on lifelong meds. Seems like overkill
+    - First flare last month, UA 8.4. Start the pills now or see if there's a second?
+    - Could it have been a one off? Don't want to commit to allo over a single bad week
+    - Had my first at 29 with a UA of 10. Doc says up to me whether to medicate. What would you do?
+    - Do you wish you'd gone on allo right after attack number one instead of waiting?
+    - Lifelong meds after one flare?
+    - First ever attack and I'm 58. Reasonable to wait and see before committing to anything daily?
+    - Is it jumping the gun to ask for allopurinol when I've only had a single attack?
+    - Earliest I can get started on allo is about ten weeks away. Does that delay matter much?
+    - Is there any harm in holding off the daily tablets until after summer?
+    - My doctor wants to wait a few months before prescribing allopurinol, am I losing anything?
+    - Would putting off AP until the new year do real damage after one attack?
+    - Should I be pressing to begin urate lowering now or is a short wait no biggie?
+    - Who here went on allopurinol after only one attack?
+    - Just had my first ever bout and doc is already suggesting daily meds. Is that what you did?
+    - Would love to hear from people, did you wait for a second flare before starting tablets?
+    - One episode so far. Too early for AP?
+    - Curious if anybody began lifelong treatment straight after their initial attack?
+    - Only had the one flare, is it worth asking for allo already?
+    - Do I push the doctor for preventive tablets now or wait for attack number two?
+    - Is a single bout enough reason to get on allopurinol?
+    - Would I be jumping the gun wanting Zyloric after my first episode?
+    - One attack so far. Ask for daily meds anyway?
+- id: treatment-for-rare-flares-posts
+  entryId: treatment-for-rare-flares
+  messages:
+    - I only flare once every couple of years. Do I really need daily pills?
+    - Is it OK to just keep naproxen handy and deal with attacks as they come?
+    - Three attacks in twelve years, each gone in a few days with colchicine. Taking a tablet every day for that seems like overkill. Am I doing harm by carrying on as I am?
+    - Is it acceptable to go without preventive medicine if my gout only shows up once in a long while?
+    - One attack a year is something I can live with. Is there a downside to not going on allopurinol?
+    - My gout is very occasional, so isn't a week of steroids now and then less medicine overall than 365 days of allo?
+    - The GP has left it up to me, since my two attacks were five years apart. I'm leaning towards waiting and treating each one when it happens. Is that a reasonable choice?
+    - I've had gout three times since 2012 and I'm quite happy keeping a few colchicine in the drawer for when it comes. Is there a point at which that stops being a good enough plan?
+    - How infrequent do attacks have to be for it to be fine to just ride them with painkillers?
+    - I'm wondering if a treat it when it hurts approach stores up trouble, given I get it maybe every 18 months.
+    - I'm 77 and get a mild bout about every third winter. At my age is it worth starting something long term, or shall I stick to the rescue tablets?
+    - I get one attack roughly every two or three years and it's gone within a week on naproxen. My doctor is pushing allopurinol but it seems a lot for so little. What would I be risking by only treating the attacks?
+    - My second flare has come six years after the first and now the doctor is talking about permanent medication. Couldn't I just take something each time instead?
+    - Is reactive treatment good enough for mild, once in a blue moon gout?
+    - Why take something every day when a few indomethacin a year does the trick for me?
+    - I get one attack about every two years and colchicine clears it in days. Can't I just carry on like that instead of a daily pill? My UA is around 7.
+    - Is it okay to only treat gout when it flares?
+    - Three attacks in twelve years. My new doctor wants me on allopurinol, but 365 tablets a year to prevent one bad week in four years seems out of proportion.
+    - I'd rather take naproxen for five days once a year than a drug every day for life. What's wrong with that logic?
+    - My flares are mild and far apart, maybe every 18 months. Am I storing up trouble by just dealing with them as they come? I'm 50 and use ibuprofen for the gout.
+    - Has anyone managed for decades on an as needed basis with only the odd attack?
+    - Second attack ever, and the first was in 2017. Is it reasonable to keep some prednisone handy and otherwise leave it?
+    - With gout this infrequent, is prevention even worth it?
+    - My husband gets it once a year at most, usually after Christmas, and says he'll take his chances. Is the treat it when it happens approach acceptable?
+    - UA is 7.4 and I've had two short flares five years apart. The doctor says it's my choice whether to go on something. Is wait and see a sensible option?
+    - If I stick to just zapping the occasional attack, what should make me rethink?
+    - I'm 78 and have had gout four times in my whole life. Do I need to bother with long term tablets or can I treat each one as it comes?
+    - Is there a downside to relying on flare meds alone when attacks are rare?
+    - A steroid shot every couple of years sorts me out completely. Why would I swap that for daily medication and blood tests?
+    - only flare once in a blue moon, can I skip the preventer
+    - Two attacks five years apart, do I really need daily pills?
+    - Can I just keep naproxen handy and skip the preventer?
+    - I flare about once a year, is treating as needed okay?
+    - What's the harm in only treating attacks when they come?
+    - If I hold off on allopurinol, what should make me reconsider?
+    - My flares are rare and mild, can I choose no daily treatment?
+    - Are crystals still forming if I only get an attack every few years?
+    - I'd rather take colchicine occasionally than a pill forever
+    - Is watch and wait reasonable with infrequent gout?
+    - Could my joints suffer if I just ride out the odd flare?
+    - Would a lump change the plan of treating attacks only?
+    - One every eighteen months, is that worth daily medicine?
+    - Do guidelines lean toward treatment even when flares are years apart?
+    - Hi, I get gout about once every two years and a few days of naproxen sorts it out. I am 56. Can I carry on like this without a daily pill?
+    - Sir, I do not like regular medicines. Whenever pain comes I take one injection and it goes. Is it okay to manage only that way?
+    - My attacks are rare, so is treating them as they come enough?
+    - Hello, I have had only three attacks in fifteen years, and colchicine stops them quickly. I am 66. Is there any harm in continuing without a preventive?
+    - One flare a year, skip the allo?
+    - Just riding them out with indo
+    - I get hit maybe every 18 months and prednisone clears it in days. Why take something every day?
+    - Is there any harm in only dealing with attacks as they come and ignoring it otherwise?
+    - Mine are mild and years apart. Can't I just keep some colchicine around and call it good?
+    - Two attacks in six years doesn't feel like enough to justify a daily drug. Am I wrong?
+    - Could I just get a steroid shot whenever it happens and otherwise live how I want?
+    - Could I just live how I like and get a shot whenever it flares up?
+    - What's stopping me from keeping the steak and beer and popping some pred a few times a year?
+    - Is it ok to forget about gout and only deal with it when an attack comes?
+    - Can't I carry on as normal and go for a jab each time my foot blows up?
+    - Does anyone skip the diet and daily pills and simply knock out flares as they happen?
+    - I've had three attacks in fifteen years. Does that honestly justify a pill every day forever, or is there something milder?
+    - Lifelong allo seems extreme for a flare in 2016 and one now. Can't I just deal with them as they come?
+    - Do I truly need permanent medication when it only hits every five or six years?
+    - Second bout ever, a decade after the first, and the doc wants me on tablets for good. Is there a gentler option?
+    - With gout this rare, isn't daily allopurinol overkill?
+    - I've had a grand total of three attacks in fifteen years. Does that honestly justify a daily pill forever?
+    - Doc wants me on lifelong allo but my bouts were in 2016 and last month. Seems overkill?
+    - With flares only every four or five years, can't I skip the permanent meds and deal with them as they come?
+    - Second ever attack, the first was a decade ago. Do I truly need tablets every day from now on?
+    - Is taking something for life worth it when gout bothers me so seldom?
+    - I only flare about once every twelve months, nothing like some of you. Is that enough to ask for allo?
+    - Mine's an annual event, so do I suck it up and go on daily meds or keep treating it when it comes?
+    - Feel like a fraud next to people here, one attack each winter. Should I push for allopurinol anyway?
+    - With a bout every year or 18 months is it time to just get on the tablets?
+    - Given how rarely it hits me, would you still insist on long term treatment?
+- id: high-uric-acid-without-symptoms-posts
+  entryId: high-uric-acid-without-symptoms
+  messages:
+    - Uric acid is 8.5 but I've never had gout. Do I need medication?
+    - Routine bloods showed high urate and I feel fine. Should it be treated or left alone?
+    - My annual check has shown uric acid between 7.8 and 8.6 for three years running. I've never had a sore joint or a stone. My doctor says to do nothing, but shouldn't I take allopurinol to stop gout before it starts?
+    - Is asymptomatic hyperuricemia worth treating? Mine's been about 8 for years and I've never felt a thing.
+    - My mum was put on febuxostat just for a high number, no attacks ever. Is that necessary?
+    - Both my brothers have gout and my own level has just come back at 510, though I have no symptoms whatsoever. Is there a figure at which doctors would start tablets purely as a precaution?
+    - Annual physical showed uric acid 8.9 but I've never had gout or any joint pain. Should I be put on allopurinol?
+    - A life insurance medical picked up a uric acid of 9.1, which was news to me as I've never had a sore joint or a kidney stone. My doctor says no treatment is needed unless I get gout. Is it really okay to just leave it?
+    - My urate has been around 480 for five years with no attacks at all. One doctor wants to medicate and another says leave it. Who's right?
+    - Dad had awful gout and my level is high, though I've never had so much as a twinge. Can I start tablets now to stop it ever happening?
+    - A clinic abroad prescribed my wife febuxostat purely because of a blood result of 7.4. She has no symptoms whatsoever. Does she need to take it?
+    - High UA on a work screening, feel fine, never had a flare. Do I do anything about it?
+    - What is asymptomatic hyperuricemia and is it treated?
+    - My checkup showed 8.2 but I've never had gout, do I need pills?
+    - Should I repeat the test if it's high and I feel fine?
+    - Never had an attack, should I take allopurinol to be safe?
+    - Why won't my doctor treat my high level when I have no symptoms?
+    - High urate found by chance, what should I do about it?
+    - What should I report if my level is high but I've never flared?
+    - No pain ever, just a raised number, is medicine needed?
+    - Do guidelines advise drugs for symptomless high uric acid?
+    - Is it fine to leave a high reading alone with no gout history?
+    - My work physical flagged uric acid and I've no joint trouble, treat it?
+    - Should weight and alcohol be reviewed before medicating a silent high level?
+    - Can I prevent a first attack by starting medication now?
+    - Hello doctor, I am 33 and my uric acid is 7.7 in routine test. I have no pain, no swelling, no stones. Is medicine required or can I leave it?
+    - My insurance physical found uric acid 8.5. I feel perfectly well and run three times a week. My physician wants to start allopurinol. Is that necessary without any gout?
+    - Sir, father is 72, uric acid 8.0 but he has no complaint in any joint. Local doctor gave febuxostat 40. Should he really take it?
+    - I am a 49 year old woman. For three years my urate has been slightly above range, and I have never had an attack. Does it need treating?
+    - Dear doctor, by chance I found my uric acid is 9.0 when testing for visa. There is no symptom at all. Do I have to start tablets?
+    - Hi, age 28, gym going, zero joint problems. Annual labs show uric acid 7.4 twice. Can I just watch it or must I take something?
+    - No symptoms but uric acid 8.2. Do I need medication?
+    - At what level should raised uric acid be treated if nothing hurts?
+    - Never had gout, only a high reading. Is it okay to ignore?
+    - Good morning doctor, my husband is 43, fit and active. A life insurance test showed uric acid 8.9. He has never had a sore joint or a stone. Does he need to do anything about it?
+    - Sir, I am 56, on BP tablet. Uric acid is between 7.2 and 7.8 for many years, and I have no trouble from it. New doctor is insisting on Zyloric. What is your view?
+    - Hello, my preoperative bloods showed raised urate of 460. I have no idea what gout even feels like. Am I supposed to be taking something to prevent it?
+    - Dear doctor, my mother's value is 7.3 and she is completely comfortable, walking daily, no swelling anywhere. She is 61. Shall we begin medicine or simply repeat the test later?
+    - Hello, I donate blood regularly and a screening showed uric acid 8.1. I am 36 and have never felt anything in my joints. Would you put me on medicine?
+    - Sir, my father is 78 and already takes many tablets. Uric acid is 8.4 but no pain or swelling ever. Is one more tablet really needed for it?
+    - I feel totally fine with uric acid 7.8. Treat or not?
+    - Sir, uric acid 7.6 was found in my office checkup. I am 30 and have no complaint of any kind. The checkup doctor wrote a tablet. Should I take it?
+    - UA 8.5, never had an attack
+    - High number, no pain, medicate?
+    - Work physical flagged my uric acid but my joints feel fine. Should I get ahead of it with allo?
+    - Never had gout but my level has been around 9 for years. Doc says leave it. Really?
+    - High UA, zero symptoms, worry?
+    - My son's bloods show high uric acid but he's never had a sore joint. Should he be put on something?
+    - Found out by accident I'm at 480. No symptoms whatsoever. Do I need to do anything?
+    - Dad has gout and my level's 7.8 with no attacks yet. Worth going on something as a precaution?
+    - Hello sir, routine checkup shows uric acid 8.2 but I have no joint pain or stone. What should I do to bring it down?
+    - My annual physical found high urate. Never had an attack. Do I need to lower it and how?
+    - Dear doctor, level is 7.6, no symptoms at all. Is medicine needed or only diet?
+    - Company health screening says uric acid 480. I feel perfectly well. Please advise.
+    - No gout, no complaints, only the report is high at 8. How can it be controlled?
+- id: long-term-treatment-tradeoffs-posts
+  entryId: long-term-treatment-tradeoffs
+  messages:
+    - Taking everything into account, the hassle, the tests and the possible side effects, is going on daily gout medication worth it?
+    - Help me weigh up the good and bad of taking allopurinol for life.
+    - I'm on the fence. On one side three painful weeks a year, on the other a pill every day forever, blood tests and possibly more flares at first. How do I balance the benefits against the drawbacks?
+    - What do I gain and what do I give up by starting urate lowering therapy?
+    - My father took pills for everything and I always swore I wouldn't, but the attacks are costing me work and holidays. Do the benefits of lifelong uric acid tablets really outweigh the risks?
+    - I hate the idea of being on a drug forever. Convince me, or tell me the case against.
+    - The doctor has laid out long term treatment and told me to think it over. I'm 44 and take nothing else. I'd like an honest list of the advantages and disadvantages before I commit.
+    - Which is worse for you in the end, the gout or the daily medicine?
+    - Any regrets from people who committed to preventive treatment, or was it all upside?
+    - What are the arguments for and against going on a gout preventer?
+    - My wife wants me on the tablets and I'm reluctant, so we've agreed to write out both sides on a sheet of paper. What should go in the plus column and the minus column for long term gout treatment?
+    - No more attacks from one cheap pill sounds too good to be true. What's the catch with long term uric acid lowering?
+    - I'm on the fence about going on daily medication. Can you lay out the advantages and the drawbacks so I can weigh them up? I get gout two or three times a year and otherwise feel perfectly healthy.
+    - Which is worse for my body in the end, a pill every day for decades or putting up with a few attacks a year?
+    - My doctor has left the decision about urate lowering to me. What would I be gaining and what would I be giving up? He said there are good arguments either way and to let him know next month.
+    - Is lifelong gout medicine worth the hassle, what with blood tests, early flares and possible reactions?
+    - I've made a for and against list about starting allo and the against side is mostly fear. What should really be on each side? I've had gout for four years and want to make the decision rationally.
+    - What's the catch with long term uric acid treatment? It sounds too good, one cheap tablet and no more gout.
+    - Pros and cons of going on ULT at 40?
+    - My wife wants me on the preventer and I'm reluctant to be a pill taker. Give me the honest case both ways. I'm 49 with a few gout attacks a year, and it would be allopurinol.
+    - At 79, is the upside of starting daily gout treatment big enough to be worth the downsides?
+    - For people who hesitated before starting allopurinol, what tipped the balance, and were there any costs you didn't expect?
+    - I'd like a balanced view of preventive gout medication, since the forums are either evangelical or terrified.
+    - Which is riskier, taking allopurinol for life or not taking it?
+    - Help me weigh up going on daily medicine
+    - What are the downsides of committing to a preventer?
+    - Do the benefits of lifelong treatment outweigh the side effects?
+    - I'm on the fence about allopurinol, give me both sides
+    - What do I risk by saying no to daily pills?
+    - Is a pill every day really worth it?
+    - What am I signing up for with long term treatment, good and bad?
+    - I hate the idea of medication forever, convince me
+    - Advantages and disadvantages of urate lowering drugs?
+    - Is the treatment worse than the disease?
+    - What do I gain in exchange for the tablets and blood tests?
+    - Nervous about starting lifelong medicine, what are the tradeoffs?
+    - Hello, I am 46 and undecided about going on allopurinol. Could you lay out what I stand to gain and what I risk, compared with leaving things alone?
+    - Do the benefits of lifelong gout medicine outweigh the harms?
+    - On the fence about allo
+    - Convince me to take the pill
+    - Anyone regret going on daily meds? Trying to weigh it up before Thursday
+    - I'm not a pill person at all. Is the upside really worth it?
+    - Which is worse for my body in the end, the daily medication or the occasional attack?
+    - Why are so many people reluctant to go on the preventer? What do you gain and lose?
+    - Script is sitting unfilled. Give me the honest case for and against going on it
+    - No drug is free of risk, so where's the line between crossing my fingers and signing up for allo forever? Is it time I took the plunge?
+    - Trying to weigh a pill every day until I die against just hoping for the best. When do the benefits beat the side effects?
+    - Part of me wants to wait and see, part of me says get on the allopurinol train. Given the possible downsides, how do you decide it's worth it?
+    - At some stage the gout must be worse than whatever the tablets do to you. How do I know I've hit that stage?
+    - Is becoming a lifelong allo person really the lesser evil, or do I gamble on it staying away?
+    - Could you go over the upsides and downsides of medicating high uric acid?
+    - What are the risks versus benefits of going the drug route for gout?
+    - I'd like to hear the case for and against urate lowering pills?
+    - Advantages and drawbacks of prescription treatment for this?
+    - Can you lay out the good and bad of being on gout meds?
+    - Any downside to just starting allopurinol when you have gout?
+    - Why wouldn't someone with gout take allo?
+    - Is there a good argument against going on it?
+    - What's the catch with allopurinol?
+    - Got gout, so is there anything that should put me off allo?
+    - That's my story anyway. I really can't afford more days off with this but the idea of a pill forever puts me off. Should I be concerned or just get on with it?
+    - So what would you do in my shoes? Never want that agony again, yet I'm wary of being on allo for decades. Is there a real downside?
+    - Torn here. The attacks are wrecking my job and family time but I hate the thought of permanent medication. Are my fears justified?
+    - Long post, sorry! Basically I dread another flare and also dread allopurinol for life. Help me weigh it up
+    - Now you've heard it all, is going on daily tablets worth the risks? I'm nervous about them but more nervous of the pain
+    - 'Simple question: what do I gain from allo compared with going without?'
+    - Tell me straight, 1. how would my life differ on allopurinol versus off it?
+    - What's the actual benefit of the daily tablet over doing nothing?
+    - I'd like to know what taking it gets me that I couldn't have anyway
+    - First off, what's the payoff of allopurinol and what do I lose by refusing?
+- id: treatment-not-offered-posts
+  entryId: treatment-not-offered
+  messages:
+    - I've had six attacks and all my GP ever gives me is naproxen. Why has allopurinol never come up?
+    - Why won't my doctor put me on a preventer?
+    - I only found out from this app that there's a daily pill for gout. I've been seeing the same doctor about it for nine years. Should he have mentioned it?
+    - Each time I go to urgent care I get steroids and a diet sheet and that's it. Is there a reason nobody talks about lowering my uric acid?
+    - My brother was started on allopurinol after two flares, and I've had five with no offer of it. Is my doctor missing something or is my case different? We go to different practices.
+    - UA of 9.3, third attack this year, and the doctor said let's just watch it. Why the reluctance to treat long term?
+    - Is it up to me to ask for urate lowering medicine? I assumed that the GP would suggest it if I needed it. I've had four gout attacks in two years and she never has.
+    - Mum has gouty lumps on her fingers and has only ever been given painkillers. Why wouldn't they have offered her something to get at the cause? She's been going for years.
+    - Do doctors hold back on allopurinol for some reason? Mine has never brought it up.
+    - The doctor said I'm too young to go on lifelong tablets so he didn't prescribe any, though I flare every few months. Is that a valid reason? I'm 32 and it's gout.
+    - How do I raise the subject of long term treatment when my doctor only ever deals with the attack in front of her? I've had gout three times this year and only get naproxen.
+    - I was discharged with colchicine and no plan for prevention. Is it normal not to be offered anything ongoing?
+    - Is it common for people with repeated gout to never be told about daily medication?
+    - My PCP keeps refilling indomethacin year after year. Reading here, it seems I should've been on allo long ago. Why wasn't I?
+    - Saw the GP after my second flare in six months, fully expecting a prescription for the uric acid, and came out with advice to drink more water. What might her thinking be?
+    - nobody has suggested allopurinol to me, should they have
+    - My husband's cardiologist was surprised he isn't on anything to prevent his gout. Why would our family doctor not have started it?
+    - I've had five attacks in two years and each time I just get naproxen. Why has nobody mentioned allopurinol?
+    - I only learned from this group that there's a daily tablet for gout. I've been seeing the same GP about it for ten years, shouldn't he have brought it up?
+    - My doctor says to just watch my diet and come back when it flares. Is there a reason she isn't suggesting anything to lower my uric acid, which is 8.8?
+    - Is it normal for doctors to only treat the attacks and never offer anything long term? My brother got allopurinol straight away from his.
+    - How do I bring up urate lowering with a GP who has never raised it? I get three flares a year and don't want to seem like I'm telling him his job.
+    - Dad has lumps on his fingers and regular gout, and all he's ever been given is colchicine. Why wouldn't they have started him on something permanent? He has been with the same practice for twenty years and never questions them.
+    - Urgent care keeps handing me prednisone and no one has said a word about prevention. Am I missing something or are they? That's four visits for gout in a year and a half.
+    - Should I have been offered allopurinol by now?
+    - I was told I'm too young to be put on daily gout medicine, despite four attacks at 31. Is that a real reason for not offering it? The doctor just said to lose a bit of weight and see how it goes.
+    - Are doctors reluctant to prescribe uric acid lowering drugs for some reason? Mine changed the subject when my result came back at 540.
+    - I'm wondering if there's something in my history that's stopping the doctor from suggesting long term treatment, or if it's simply been overlooked. I've had gout every few months since 2021 and only ever get anti inflammatories.
+    - The guidelines seem to say I qualify for ULT, with two flares a year, yet my PCP hasn't proposed it. Why might that be? He refills my indomethacin without a word and that's the end of it.
+    - Left the appointment with painkillers and a diet sheet again. How come preventive medication never comes up?
+    - My wife's gout keeps returning and her doctor has never once discussed a maintenance drug. Do we have to ask for it ourselves? She's had three attacks since last winter and just gets steroids each time.
+    - Is it common for gout patients to go years without being offered the daily pills?
+    - Three different GPs, six attacks, and not one has talked about stopping them from happening. Is that an oversight?
+    - My doctor says my level isn't high enough for allopurinol despite three flares
+    - Why does my GP only ever give me painkillers?
+    - Is there a minimum uric acid before they'll prescribe a preventer?
+    - How do I ask for allopurinol when nobody has suggested it?
+    - The doctor said no to daily medicine, what should I ask next?
+    - Is it okay to bring up long term treatment myself?
+    - Years of attacks and no one has mentioned prevention, why?
+    - Is my doctor waiting for the flare to end before offering it?
+    - Why wasn't I put on anything to lower uric acid?
+    - Is preventive gout treatment underprescribed by doctors?
+    - What reasons could a doctor have for not giving me allopurinol?
+    - My friend got daily tablets and I didn't, how come?
+    - What words should I use to request ongoing treatment?
+    - Hi, I have been to my GP with gout five times and each time I get only naproxen. He has never brought up allopurinol. I am 60. Why would that be?
+    - Doc never mentioned allopurinol
+    - Four attacks and all I ever get is naproxen and a diet sheet. Why has nobody brought up a preventer?
+    - GP says my 7.4 isn't high enough for allo even though I keep flaring. Is there a cutoff?
+    - Been going to the same clinic for this for five years and only learned allo exists from this forum. Why?
+    - Doctor says lifestyle first and won't prescribe anything long term yet. Is that reasonable?
+    - Why do doctors seem so stingy with allopurinol? Mine just keeps refilling the painkillers
+    - Suppose the GP says no to allo because I've only had the one flare?
+    - What do I say if she refuses tablets as I've been fine lately?
+    - And if my doctor thinks medication is unnecessary until it happens again?
+    - I'm worried he'll fob me off since I'm not in pain now. Then what?
+    - How do I respond when they want to wait and see rather than prescribe?
+    - How come my GP has never suggested allo?
+    - I wondered why nobody has put me on a preventer.
+    - Five attacks and still no mention of daily tablets from the doctor?
+    - Why do they only ever give me painkillers and not allopurinol?
+    - Is there a reason she won't prescribe something to lower my urate?
+    - Seems like GPs hand out something for the flare and never bring up prevention. Is that everyone's experience?
+    - Why do family doctors only patch up the attack and skip the long term plan?
+    - Three visits, three steroid packs, no mention of lowering uric acid. Typical for primary care?
+    - Is it common for PCPs to ignore ongoing gout management?
+    - Mine deals with the pain and sends me home. Shouldn't we be talking about daily treatment?

@@ -1,0 +1,537 @@
+- id: risk-factors-posts
+  entryId: risk-factors
+  messages:
+    - What makes a person likely to get gout?
+    - I'm 50, a bit overweight, with high blood pressure and a dad who had it. How many of the boxes for gout do I tick? I also like a beer at weekends.
+    - Who is most at risk of developing gout?
+    - My brother has just been diagnosed and I'd like to know what would raise my own chances, apart from being related to him. It's gout, and I'm a 46 year old man.
+    - Besides food and drink, what else predisposes you to gout?
+    - Which of the risk factors for gout can you change and which are you stuck with?
+    - Of all my friends I'm the only one who's got it. What sort of things would have made me more prone?
+    - Does getting older by itself increase the odds of gout, or is it the weight and pills that come with age?
+    - Is there a typical profile for a gout patient?
+    - The doctor said I had several risk factors but rushed on without listing them. What would they be?
+    - I'm giving a short health talk at our men's club. What are the main things that put people in line for gout?
+    - Are some people or ethnic groups just more susceptible to gout than others, and what else adds to it?
+    - I've just been diagnosed at 58 and I'm trying to understand why me. I have high blood pressure, a bit of a belly, a couple of drinks most nights and an uncle who had it. Which of those actually count as risks for gout?
+    - What kind of people are most likely to get gout?
+    - I'm 55, male, a bit overweight and on blood pressure pills. How much does all that raise my odds of gout?
+    - Why do some people get gout and others with the same lifestyle never do?
+    - Are there things in my history, like years of shift work, being heavy in my twenties or high BP, that made me more likely to end up with this?
+    - Two of my friends have had gout this year and we're all about the same age with similar habits, so I'm feeling a bit nervous. What are the things that make one person more likely to develop it than another?
+    - The nurse said gout isn't only about rich food and that lots of things can make you prone to it, some of which you can't change. I'd like to know the full list so I can see how many apply to me.
+    - Doctor said I tick several boxes for gout but didn't say which boxes. What are they?
+    - I'd like to warn my two sons what to watch out for. What increases a person's likelihood of getting gout in the first place?
+    - My brother has just been diagnosed and I want to know what would put me at risk too.
+    - Which matters most for developing gout, age, weight, genes or alcohol?
+    - Does getting older by itself make you more susceptible to gout?
+    - Who is most likely to get gout?
+    - Do soda and lots of meat raise the chance of developing gout?
+    - What puts a person at risk of gout?
+    - How much do family, weight and age each add to the risk?
+    - Which gout risk factors can I change and which can't I?
+    - Am I a likely candidate for gout at sixty and overweight?
+    - Is there one factor that decides who gets it?
+    - Can a teetotaler still be at risk?
+    - What makes some people prone to gout?
+    - List the things that make developing gout more likely
+    - How do I find out which risk factors apply to me?
+    - Does getting older increase your odds of gout?
+    - What kind of person typically ends up with gout?
+    - Doctor, several men in my office have gout. I am 45 and a bit heavy. What kind of people are more prone to it?
+    - Hi, I am 50, male, overweight and on pressure pills, but I have never had gout. How likely am I to get it, and what increases the chance?
+    - Does ethnicity or age play into who gets this? Loads of my Pacific Islander relatives have it
+    - Who tends to get this?
+    - What puts somebody at higher risk? Trying to work out which boxes I tick
+    - I'm 45, a bit heavy, like a drink. How likely is someone like me to get it?
+- id: heredity-posts
+  entryId: heredity
+  messages:
+    - My dad and both his brothers had gout and now I've got it at 38. Is it in the genes?
+    - Is gout hereditary? My mum's father suffered terribly with it.
+    - I have two young sons and I'm worried I've passed this on. What are the chances they'll get gout too?
+    - Nobody in my family has ever had it as far as I know. Can it still be genetic?
+    - Does gout come down from the mother's side or the father's? My maternal grandfather had it badly but neither parent does.
+    - How much of gout is inherited and how much is lifestyle? I'd like to know how far the deck was stacked against me. My father and an aunt both had it, but I also like my food.
+    - My brother has just been diagnosed and our mother had it too. Am I bound to get it?
+    - Can gout skip a generation? Grandpa had it but Dad never did.
+    - Should my adult children have their uric acid checked, given that I have gout and so did my father?
+    - I did a 23andMe and it flagged a gene variant linked with gout. How much do genes really matter?
+    - I'm Samoan and nearly all the men in my family have gout. Is that down to our genetics or the way we eat? My dad, three uncles and two brothers all got it before they were 40.
+    - If it's inherited, does that mean there was nothing I could have done to avoid it? Grandad, Dad and now me.
+    - Could my daughter inherit gout from me or does it only pass to boys?
+    - Is there a gout gene? Half my cousins have it.
+    - My identical twin has gout and so far I don't. Is it just a matter of time for me?
+    - Both my husband and I have gout. Does that double the risk for our kids?
+    - The doctor asked straight away whether anyone in the family had it. Why does family history matter so much with gout?
+    - I'm adopted and have no idea of my background, but I got gout at 27 with a healthy lifestyle. Does that point to it being something I was born with?
+    - Do high uric acid levels get passed down? My mum, my sister and I are all over 7.
+    - My father always blamed his gout on beer, but I don't drink and have it anyway. Was it in our blood all along? His own father had it too, from what my aunt tells me.
+    - Do most people with gout have a relative with it?
+    - Three generations of us with the same bad toe. Is that shared genes or just shared Sunday dinners?
+    - I'm wondering if the tendency to hold on to uric acid is something you inherit from your parents.
+    - My 19 year old has seen what I go through and asked if he'll get gout as well. What do I tell him? I was 35 when mine began and my own dad had it as well.
+    - My dad and both his brothers have gout. Am I bound to get it too?
+    - I have gout and two sons in their twenties. What are the chances I've passed it on?
+    - Nobody in my family has ever had it, so can mine still be down to genes?
+    - How much of my high uric acid is inherited and how much is lifestyle?
+    - My brother and I both got gout at 38 though he's a fit vegetarian and I'm not. Is that our DNA?
+    - 23andMe says I have an ABCG2 variant linked to gout. Does that explain why I and my mother both have it?
+    - Can a daughter inherit gout from her father?
+    - I'm Maori and nearly all the men in my whanau have gout. Is it in our genes or the food we share?
+    - If gout runs in the family is there anything you can do or is it just fate?
+    - Doctor asked whether any relatives have gout. Why does family history matter?
+    - My identical twin has just been diagnosed. Should I expect it too?
+    - I always blamed my father's gout on his drinking, but now I've got it and I barely drink. Did I get it from him?
+    - Is the tendency to under excrete uric acid passed down?
+    - We're expecting a baby boy and my husband has had gout since 25. Is it hereditary?
+    - Just found out my birth father had terrible gout. Could that be why my UA has always been high?
+    - Do families get gout because of shared genes or shared habits?
+    - My sister's urate is high and so is mine and our mum's. Can uric acid levels run in families?
+    - My father, my grandfather and two of my uncles all had gout, and I'm 30 with no symptoms so far. I eat fairly well and don't drink much. How likely is it that I've inherited it and will get it anyway?
+    - I was diagnosed last year and now I'm feeling guilty about my three children, especially the boys. My own dad had it badly. Is gout something that gets handed down, and are they certain to have it too?
+    - The doctor asked if gout runs in the family and I said no, but my aunt has since told me that my mother's father was crippled with it. Could it have come to me through my mum, who never had it herself?
+    - My two brothers and I live in different countries and eat completely differently, and all three of us had our first attack before 45. That can't be diet, surely. How big a part do genes play in gout?
+    - My wife says my gout is from the way I eat and I say it's because I'm my father's son. We'd like it settled. When it runs in a family, how much is really down to inheritance?
+    - I did one of those ancestry DNA kits and the health report says I have a higher than average genetic likelihood of gout. My mum has it in her hands. Does that mean I'm going to get it?
+    - Our daughter is 24 and has asked whether she needs to worry, since both her dad and I have gout. I'd always thought it only passed to sons. Can the tendency be inherited by either sex?
+    - My father had gout, how much higher is my risk?
+    - Can I have gout with no family history?
+    - What can my kids do to avoid getting it?
+    - Is it passed down to daughters as well as sons?
+    - Should my brother tell his doctor that I have gout?
+    - Does having a sibling with gout double your chances?
+    - Is gout genetic or mostly diet?
+    - Will my son definitely inherit this?
+    - Nobody in my family has it, so why me?
+    - Should my relatives get their uric acid treated early?
+    - Can you inherit gout from your mother?
+    - Three generations of us have it, is that genes?
+    - What advice should I give my grown children about their risk?
+    - Hello, my father and grandfather both had gout. I am 28 with no symptoms. What are my chances of getting it?
+    - Sir, I have high uric acid and gout. Will it pass to my children? They are 8 and 11.
+    - Is uric acid problem genetic?
+    - Doctor, my mother and two uncles have gout, and now my uric acid is 7.5 at age 32. Did I get it from them, and can I escape it?
+    - Will my son inherit gout from me, doctor?
+    - Hello, three of my four brothers have gout and so did our dad. I am 44. Is it something that is handed down in families?
+    - Can it skip a generation? My granddad had it but my parents don't
+    - Thanks, Dad
+    - Father, uncle and grandpa all had it. Was I doomed from birth?
+    - Will my boys end up with this too?
+    - Nobody in my family has ever had it, isn't it supposed to be inherited?
+    - My brother and I both got it at 35. Should our younger sister get checked?
+    - Runs in my family
+    - How much of this is just bad genes? Every man on my mum's side has it
+    - If my dad has it and I have it, is there any point testing my kids early?
+    - My specialist reckons it's mainly down to genetics, can that be true?
+    - Doctor says I inherited this and food has little to do with it. Is she right?
+    - Could my gout be mostly in my DNA?
+    - The rheumy blamed my genes rather than my lifestyle, does that hold up?
+    - How much of this is hereditary? I was told nearly all of it.
+    - Mum's urate was always high though she never had an attack. I reckon I got it from her?
+    - Both my uncles and my grandad had it, so I assume it's in the genes.
+    - My dad's bloods show raised UA with no gout, and now I have gout. Passed down, surely?
+    - Pretty sure this is a family thing, my brother has high levels too.
+    - Can you inherit it from a parent who only had the high numbers and no flares?
+    - Nobody told me it runs in families. I'd have gone easier on the beer had I known?
+    - Only just learned my grandfather had it and that it's genetic. Wish I'd been warned in my drinking days.
+    - So it can be inherited? That would have changed how I ate in my thirties.
+    - Had no idea genes came into it, would cutting the wine earlier have saved me?
+    - I never knew you could get it from your parents, I might have been more careful.
+    - Dad and both uncles have it, so basically I'm doomed and eating well only delays things?
+    - If it's in the genes is there any way to avoid it, or does lifestyle just buy time?
+    - so with my family history it's coming no matter what i do?
+    - Does inheriting gout make it inevitable, even if I stay slim and fit?
+    - In short, genetics decides and the gym and salads only soften the blow?
+    - so because my father had it i'm bound to get it too?
+    - It's all through my family, does that mean there's no avoiding it?
+    - Basically genetics has decided and I'm powerless?
+    - How likely am I to end up with gout if both grandfathers did?
+    - In other words it's inherited and that's that?
+- id: is-gout-my-fault-posts
+  entryId: is-gout-my-fault
+  messages:
+    - I keep thinking back over all the barbecues and nights out. Did I bring this gout on myself?
+    - I feel so ashamed, like this is punishment for years of eating and drinking what I liked.
+    - Everyone from my mother to the practice nurse has implied that I've only myself to blame. I'm a bit overweight and like a drink, but no more than my friends, and none of them has gout. Is it really all my doing?
+    - Is gout a self inflicted disease? That's what my brother said and it has really stung.
+    - Could I have prevented this if I'd lived better in my twenties?
+    - I feel guilty every time I flare, as if I've failed again.
+    - My husband has gout and I can't help thinking that it's my cooking that did it, all those years of roasts and pies. He says not to be silly. Are we to blame for this?
+    - I can see people picturing me with a turkey leg and a bottle of port when I tell them, and part of me wonders if they have a point. Is gout really what you get for being greedy?
+    - Am I just paying for my lifestyle, or is it bad luck?
+    - Embarrassed to admit I have gout as people assume I caused it. Did I?
+    - The doctor looked at my belly and said well, what did you expect. I've been beating myself up ever since. How much of getting gout is down to my own choices?
+    - What did I do wrong to deserve gout? I feel like I've let myself and my family down.
+    - Does needing tablets mean that I lacked the willpower to fix my own gout?
+    - Did I do this to myself? I've just been told it's gout.
+    - I feel so ashamed, like gout is my punishment for years of eating and drinking what I wanted.
+    - My wife says that I've only got myself to blame for the gout, and the nurse more or less said the same. I do like a pint but no more than my friends do. Are they right?
+    - Since the diagnosis I can't stop going over all the barbecues and beers and thinking that I brought this on myself. I'm too ashamed to tell my parents. Is it really all down to how I've lived?
+    - People keep implying that I've earned my gout, and I'm starting to believe them. Am I to blame?
+    - Every time I flare I beat myself up about what I ate. Is it fair to blame myself?
+    - I keep thinking that if I hadn't let myself go in my thirties I wouldn't have gout now and my family wouldn't have to look after me. How much of it is really down to me?
+    - Is it true gout is a lifestyle disease that only greedy people get?
+    - Would I still have got gout if I'd looked after myself better, or was it coming anyway?
+    - I cook all my husband's meals and I feel responsible for his gout. Did I cause it?
+    - The doctor made me feel like a glutton. Is gout bad choices or bad luck?
+    - I'm wondering if I deserve this after all the partying at university.
+    - I've changed everything and still had an attack, and I feel like a failure. Is it my own fault that I can't get on top of it?
+    - Did I bring this on myself with beer and steak?
+    - People call it the disease of kings, is that fair?
+    - Am I to blame for flaring after starting my medicine?
+    - I feel guilty about having gout, should I?
+    - Is it self inflicted or mostly down to genes?
+    - My wife says I did this to myself, is she right?
+    - Could I have prevented it by living better?
+    - Is gout a punishment for overindulging?
+    - Does having gout mean I'm greedy or lazy?
+    - How much of this is my own doing?
+    - Is the gluttony stereotype about gout true?
+    - I keep blaming myself for my bad habits and this diagnosis
+    - Hello, my family says I brought this gout on myself by good living, and I feel ashamed to tell anyone. I am 54 and not a big drinker. Are they right?
+    - Disease of kings, my foot
+    - Feeling ashamed, like this is payback for my twenties. Is it really self inflicted?
+    - Doctor made me feel like a glutton who deserved it. Is it really all down to my choices?
+    - Everyone acts like I did this to myself.
+    - I get the feeling folks believe gout is always self inflicted?
+    - My family reckon it's my own doing, as if all of us are gluttons.
+    - Why do people assume anybody with gout deserved it?
+    - Tired of the looks that say you ate and drank your way into this.
+- id: is-gout-contagious-posts
+  entryId: is-gout-contagious
+  messages:
+    - He's having a bad attack at the moment and I've been rubbing his leg and sharing a bed and towels, and today my own toe feels a bit funny. Can I catch gout from my husband?
+    - My roommate has gout and we share a shower. Do I need to wear flip flops or disinfect anything?
+    - Is it safe to hold my baby granddaughter while I'm having an attack, or could I pass it on?
+    - First my dad got it, then my brother, and now me, all living in the same house. Is it spreading between us?
+    - Can gout be passed on through sex or kissing? My girlfriend is asking.
+    - I borrowed a mate's work boots and a month later got gout, which he has too. Coincidence?
+    - I'm a carer and I wash a client's gouty feet, sometimes with white stuff on the skin. Is there any risk of me getting it? I do wear gloves most of the time.
+    - Is gout an infection that other people can pick up?
+    - Should I keep away from the swimming pool during a flare in case I give it to someone?
+    - My wife has now developed gout after 30 years of living with mine. Did she get it from me?
+    - The nail salon refused to do my pedicure when I mentioned gout as they thought it was catching. It isn't, is it?
+    - Could someone get gout from my blood, say if we shared a finger pricker?
+    - I've been helping my elderly neighbour wash and put cream on his gouty feet, without gloves, and my daughter is horrified and says I'll catch it. I thought it wasn't that kind of illness. Can it be passed on by touch?
+    - My flatmate has gout and we share a shower. Is there any risk to me?
+    - I've got a flare and the grandkids are coming to stay. Do I need to keep my distance or use separate towels?
+    - First my dad got it, then six months later my mum. They're not blood relatives obviously, so can it be passed between people?
+    - I'm a carer and one client has gouty lumps that sometimes ooze. Could I get gout from touching that?
+    - Can gout spread to other people through blood, say if I donate?
+    - Three of us in the same office have had gout this year, is it going around?
+    - The nail salon refused to do my feet when I mentioned gout, as though it's catching. Is it?
+    - New girlfriend asked if gout can be transmitted through sex or kissing and I wasn't totally sure. It can't, can it?
+    - Is gout caused by a germ you can pick up at the pool or gym?
+    - My husband has had gout for years and now I've got a hot swollen toe myself. We share a bed, a bath and sometimes slippers, and my sister says I must have picked it up from him. Is that even possible?
+    - We have a new baby and my father in law wants to visit while he's in the middle of a gout attack. I know it's probably a silly question, but is there any chance of him giving it to her or to us?
+    - Can my partner catch gout through sex?
+    - Is it safe to hold my newborn during a flare?
+    - Can gout spread by sharing shoes?
+    - Could someone get it from using the same bath?
+    - Am I infectious while I'm having an attack?
+    - Can you catch gout by touching the swollen foot?
+    - My husband and I both have it, did one give it to the other?
+    - Should I keep my towels and socks separate?
+    - Did I pick up gout at the swimming pool?
+    - Can kissing pass gout on to someone?
+    - Do I need to stay away from the grandkids when flaring?
+    - Is gout caused by a germ that spreads?
+    - Can a carer catch gout from a patient?
+    - Hello, my husband has gout and we share a bed and towels. Can it spread to me or the baby?
+    - Dumb question but can it spread if someone borrows my shoes?
+    - My roommate won't share the shower since my diagnosis. It can't be passed on, can it?
+    - Can you catch gout off someone?
+    - Does anybody believe gout spreads between people?
+    - Is gout infectious, seriously?
+    - Could I pass this on to my wife?
+    - Gout, catching or not?
+- id: gout-at-young-age-posts
+  entryId: gout-at-young-age
+  messages:
+    - I'm 26 and everyone else in the clinic was retired, aren't I too young for gout?
+    - Anyone else diagnosed in their twenties? I thought this was an old man's disease.
+    - My son is 19, plays rugby and has just been told that his swollen toe is gout, with a uric acid of 560. I didn't know it was possible at that age. How unusual is it, and does it change the treatment?
+    - Can a teenager get gout? Our 16 year old has a high uric acid and the doctor mentioned it.
+    - Does getting gout at 30 mean it'll be worse for me than for someone who gets it at 60?
+    - I'm reasonably fit, I only drink at weekends, and none of my mates has anything like this. The fluid test confirmed it, so there's no doubt. Why would I have gout at only 28?
+    - The doctor didn't even want to test me because he said nobody gets gout at 24, but it came back 9.1. Is early onset gout a real thing, and should they be looking for a reason?
+    - I was diagnosed at 33 and the specialist made a point of my age. Is gout before 40 treated differently?
+    - What's the youngest age that people develop gout? I had my first attack at 21.
+    - Just turned 32 and had my first attack. Is that abnormally early?
+    - I'm in college and hobbling to lectures with the same thing that my grandpa has. My friends think it's hilarious. Do many young adults get gout or is there something wrong with me?
+    - Are more young people getting gout these days? I'm 27 and feel like the only one.
+    - I'm 24 and have just been told I have gout. Isn't this an old man's disease?
+    - I'm 25 and the doctor actually said you're a bit young for this before diagnosing gout, with a level of 560. My friends think it's hilarious. How common is it at my age, and does starting this early change how it should be treated?
+    - The doctor said I'm too young for gout at 28, but my toe is red and swollen and my uric acid is 9.1. Does age rule it out?
+    - My son is 19, plays college football, and has had two attacks. How does someone that young get it, and should they be looking for a cause?
+    - Anyone else diagnosed before 30? I feel like the only one.
+    - Does getting gout at 32 mean it will be worse for me than for someone who gets it at 60?
+    - Is early onset gout treated any differently? First attack at 26, now 29.
+    - Our daughter's boyfriend is only 23 and has been told he has gout, which I'd always thought came with retirement and port. His father had it in his thirties too. Can people really get it that young?
+    - I'm 31, fit and not a big drinker, and everyone in the rheumatology waiting room is twice my age. Why have I got this so early?
+    - Is gout becoming more common in young people? Two of my mates have it and we're all about 27.
+    - Had my first flare at 22 and the GP seemed really surprised. Should I be worried that something else is wrong for it to start at my age?
+    - I had what I now realise was my first attack at 21, and I'm 28 now with a confirmed diagnosis. It frightens me to think of having this for sixty years. What does it mean to get gout so early in life?
+    - I'm 24, isn't that too young for gout?
+    - Is it possible for children to get gout?
+    - Could my teenager's gout be an inherited condition?
+    - What should be checked when gout starts in your twenties?
+    - Is it common to get this in your thirties?
+    - Does early onset gout mean starting medicine sooner?
+    - Why would I get an old man's disease at 28?
+    - I feel bad needing daily pills so young
+    - Do young people with gout usually have a family history?
+    - Can a twelve year old have gout?
+    - Should my kidneys be tested since I got gout at 26?
+    - At what age does gout normally begin?
+    - College student with gout here, how unusual is that?
+    - Doctor, I am just 23 and have been told it is gout, uric acid 8.8. I thought it is for old people. Is it possible at my age?
+    - My son is 17 and had a swollen toe with high urate. Can teenagers have gout?
+    - Is 27 too young for gouty arthritis?
+    - Sir, I am a college student, 21 years, and had two attacks already with uric acid 9.4. Why has it come so early, and is it a bad sign?
+    - Can a 25 year old really get gout, doctor?
+    - Got it at 27
+    - Anyone else under 30?
+    - Thought this was an old man's disease and I'm still in college. How unusual is that?
+    - I'm 22 and the doctor couldn't believe it. Does getting it this early mean something else is wrong?
+    - My 17 year old was just told he has gout. Can teenagers even get it?
+    - Aren't I too young for this at 27?
+    - Gout in my twenties, seriously?
+    - I'm only 31, isn't this an old man's disease?
+    - Why would a 24 year old get gout?
+    - Is it even possible to get it at 29?
+    - Is 27 too early to start allo?
+    - Only 31, daily gout meds already or wait till I'm older?
+    - Am I too young for lifelong uric acid pills?
+    - In my twenties, go on allopurinol now?
+    - Should age put me off starting ULT at 25?
+- id: gout-in-men-posts
+  entryId: gout-in-men
+  messages:
+    - Why do men get gout so much more than women?
+    - All the people I've ever known with gout have been men, including my father and both of my uncles, and now me. Is there something about being male that makes us more likely to get it?
+    - My wife and I eat and drink exactly the same, and yet I'm the one with gout, as are both my brothers while my sisters are fine. Is it simply because we're men?
+    - At what age do guys usually start getting gout?
+    - Does simply being male raise your uric acid and your odds of ending up with gout?
+    - I'm a man of 50 and half the blokes I know seem to have had gout. Are we really that much more prone to it?
+    - I was in the rheumatology waiting room today and every other person with a bad foot was a bloke over fifty, which got me wondering. Is gout mainly a male disease?
+    - All the men in my family have it and none of the women do. Is there something about being male that causes it? Gout, I mean, and we all eat the same.
+    - At what age do men typically start getting gout? I'm 42 and the doctor said I'm right on schedule.
+    - Is it male hormones that make guys more prone to high uric acid and gout?
+    - How much higher is the risk for a man compared with a woman of the same age?
+    - Why do men get gout more than women?
+    - Do hormones explain why it's mostly guys?
+    - At what age do men usually get their first attack?
+    - Is gout mainly a man's disease?
+    - Does lacking estrogen put males at higher risk?
+    - Is being male a big risk factor by itself?
+    - Does testosterone have anything to do with gout being common in men?
+    - Why do all the men in my circle have it but not their wives?
+    - Does the gap between the sexes narrow with age?
+    - Are middle aged men the typical patients?
+    - Do males naturally clear less uric acid?
+    - How much likelier is gout in blokes?
+    - What else besides sex matters for a man's gout risk?
+    - Why do men get gout more than women, doctor?
+    - Why mostly guys?
+    - How come it's nearly all men on here?
+    - Is it testosterone that makes men get this so much more than women?
+- id: conditions-that-raise-risk-posts
+  entryId: conditions-that-raise-risk
+  messages:
+    - Which medical conditions can cause gout? I'd like to rule things out rather than just blame my diet.
+    - It appeared from nowhere at 58 and the doctor ordered a lot more blood tests than I expected, which has got me worried. Could my gout be a sign of some underlying illness?
+    - I don't drink, I eat sensibly and there's no gout in the family, so I'm wondering if another health problem could be behind it. What diseases are known to push up uric acid that I should be checked for?
+    - Does having psoriasis make you more likely to get gout? I've had the skin trouble for thirty years.
+    - The nurse says I tick every box for metabolic syndrome. Is that the reason I developed gout?
+    - My notes say query secondary gout. What does that mean and which illnesses lead to it?
+    - I spent twenty years stripping old paint and working with lead, and now I have gout at 50. I read that there's a historical link. Can lead exposure really be a cause?
+    - Can insulin resistance and high triglycerides bring on gout? I was told about both just before my first attack.
+    - Are there health problems that put you at higher risk of gout?
+    - My doctor says gout rarely comes alone. What other conditions tend to lead to it?
+    - I've had plaque psoriasis since my teens, plus high blood pressure and a big waist, and now gout has joined the party. Did those other conditions set me up for it?
+    - Should I be looking for another disease as the root of my gout?
+    - Can gout be the result of a different illness rather than diet?
+    - Which health problems make you more likely to get gout?
+    - Could my gout be a symptom of some other underlying illness?
+    - I worked with lead paint and solder for thirty years. Is it true that can give you gout?
+    - Doctor says I have metabolic syndrome and that's probably why I got gout. How does that lead to it?
+    - What is secondary gout and what diseases cause it?
+    - I don't drink, I'm not heavy and there's no family history, so I'm wondering what medical conditions should be ruled out as the cause of my gout.
+    - Does insulin resistance raise your risk of gout?
+    - With high blood pressure, high triglycerides and slightly weak kidneys, was I always going to end up with gout?
+    - My wife developed gout after years of other health trouble. Can existing illnesses bring it on?
+    - I've had psoriasis since my teens and high blood pressure for ten years, and now gout has been added to the list. The doctor didn't seem at all surprised. Do those other conditions make a person more likely to get it?
+    - I don't fit the usual picture at all, and I'm worried the gout is a sign of something else going on that hasn't been found yet. What illnesses are known to push uric acid up and lead to gout?
+    - My husband restored old houses for decades and once had a high lead level, and he also has what the nurse calls metabolic syndrome. Could either of those be the reason he has developed gout in his sixties?
+    - At my checkup I was told I have a large waist, borderline sugar and high triglycerides, and that this puts me at risk of gout among other things. I didn't see the connection. Can those problems really lead to it?
+    - Can an underactive thyroid cause gout?
+    - Does having polycythemia raise uric acid?
+    - Could gout be a sign of leukemia?
+    - Which illnesses can bring on gout?
+    - Does psoriasis make gout more likely?
+    - Could an underlying disease be behind my gout?
+    - Is an overactive thyroid linked to getting gout?
+    - Can lead exposure at work lead to gout?
+    - Do blood disorders make the body produce extra urate?
+    - Can metabolic syndrome lead to gout?
+    - Does having gout mean something else is wrong with me?
+    - Which diseases can cause secondary gout?
+    - Could my Hashimoto's be why I developed gout?
+    - Doctor, I have hypothyroidism, TSH 9, and my uric acid is 7.6. Can thyroid disease be the reason for gout?
+    - Hi, my husband has polycythemia and has started getting gout. Can a blood disorder bring it on?
+    - Can psoriasis cause raised uric acid and gout?
+    - Hello, I was diagnosed with gout at 45 and do not drink. Could it be a sign of some hidden illness such as thyroid trouble or cancer?
+    - Hello, I have metabolic syndrome with high triglycerides and a big waist, and now gout. I am 49. Did those conditions lead to the gout?
+    - Thyroid and gout link?
+    - Could there be some underlying disease causing mine? I have psoriasis too
+    - Can having an underactive thyroid or a blood disorder be the reason I got gout?
+    - underactive thyroid and gout
+    - does thyroid disease raise uric acid
+    - hashimoto's gout link
+    - can low thyroid give you gout
+    - is gout related to thyroid problems
+    - i am 45 male having high uric acid since 3 yrs and now psoriasis on elbows. taking zyloric and rosuvastatin. is it related, what to do?
+    - age 52, uric acid always raised, also skin psoriasis and cholesterol. on febuxostat daily. please guide
+    - my husband 41 yrs has hyperuricemia and recently scalp psoriasis started. he takes allopurinol. are both connected?
+    - 36 m. suffering from psoriasis long time and last year urate also became high. using statin tablet. kindly advise
+    - female 58 with thyroid, psoriasis and high uric acid, medicines going on for all. is one causing the other?
+    - illnesses linked to gout
+    - what conditions go with gout
+    - is gout a sign of another disease?
+    - medical problems related to gout
+- id: unlisted-condition-posts
+  entryId: unlisted-condition
+  messages:
+    - I've been on levothyroxine for ten years and gout is new. Is there any link between it and an underactive thyroid?
+    - An ultrasound for something else showed that I have a fatty liver, and I've had gout for about four years. The technician said that she sees them together all the time. Are they related?
+    - I was diagnosed with ulcerative colitis five years ago and had part of my bowel removed, and now I've started getting gout. Neither specialist seems interested in the other problem. Could they be connected?
+    - Does fibromyalgia have anything to do with gout? I've now been given both labels by different doctors.
+    - Anyone else have both celiac disease and gout? I'm curious whether one makes the other more likely.
+    - My attacks began about a year after they took my gallbladder out, and I'd never had any joint trouble before that. It may be nothing, but could being without one be connected to gout?
+    - I have multiple sclerosis and read somewhere that people with MS hardly ever get gout, yet here I am with both. Is there some relationship between the two, and does it affect my treatment?
+    - Is gout connected to low testosterone? Both turned up on the same set of blood tests.
+    - My iron levels are too high and I've been told it's hemochromatosis. Could that tie in with my gout?
+    - Do IBS and gout go together? My stomach always seems to be worse around the time of a flare.
+    - My husband has Parkinson's and has now developed gout in his foot. We're wondering whether one has anything to do with the other, or if it's just more bad luck.
+    - I've had terrible acid reflux for years and now acid in my joints too. Is there a connection between that and gout?
+    - I have PCOS and was just found to have gout at 34. Any link?
+    - I was treated for Lyme disease two summers ago and have never felt quite right since. Now the doctor says that the swelling in my foot is gout. Can the one cause the other or make it worse?
+    - I've been anaemic on and off for years because of thalassemia trait, and my gout started last winter. The haematologist didn't comment. Is there a known association between them?
+    - Does having an enlarged prostate relate to gout at all? They both started in my early sixties.
+    - I've had migraines since I was a girl and gout since last year. Are the two linked in any way?
+    - I have osteoporosis according to my bone scan, does that make a difference to my gout?
+    - Living with HIV, undetectable for ten years, and now I've had two gout attacks. Is gout more common in people like me and is there anything I need to tell my clinic?
+    - I've been in hospital twice with diverticulitis, and I get gout a few times a year as well. Both are inflammation, so I started wondering. Could they be part of the same problem?
+    - My bilirubin is always a bit high because of Gilbert's syndrome. Is that relevant to gout?
+    - I've got COPD and asthma. Do lung conditions have any bearing on gout?
+    - I finished treatment for breast cancer last year and gout has turned up since. I keep wondering if it's related to the cancer in some way or completely separate. Who would I even ask?
+    - Is there any relationship between gout and eczema or rosacea? I seem to be collecting conditions.
+    - The endocrinologist found an overactive parathyroid gland. Does hyperparathyroidism go hand in hand with gout?
+    - I have Hashimoto's and my flares seem worse when my thyroid's off. Is that plausible?
+    - I was born with Ehlers-Danlos and my joints are very loose. Now I'm told that I have gout on top of it. Does having a connective tissue disorder change anything about the gout?
+    - At my eye test the optician said that I have early cataracts and raised pressure, and she asked about my other conditions and wrote down gout. Are gout and glaucoma or cataracts connected?
+    - My dad has dementia and gout. Is there any link between those two?
+    - I've been a carrier since childhood. Could hepatitis B have something to do with my gout?
+    - Within the same year I've been diagnosed with gout and with polymyalgia, and I find it hard to believe that it's a coincidence. Do those two conditions tend to occur together?
+    - Is Meniere's disease associated with gout? I've had the ear trouble for five years and the toe for two.
+    - I have epilepsy. Does that matter for my gout or how it's treated?
+    - My dentist says I have periodontitis and that it's linked to all sorts. Does gum disease have a connection to gout?
+    - I've had pancreatitis twice and have a hiatus hernia, and gout is the latest addition. I'd like to know if any of my existing problems could be tied to it before I see the doctor.
+    - Is there a link between gout and an underactive thyroid?
+    - I have Crohn's disease and now gout too. Could one be causing the other?
+    - I was diagnosed with fatty liver last year and had my first gout attack this spring. My doctors treat them as totally separate, but it seems a big coincidence. Are they related?
+    - I've had Hashimoto's for fifteen years and was diagnosed with gout last month. My endocrinologist and my GP don't talk to each other. Is there any known connection between the two that I should be raising?
+    - Has anyone here got both gout and lupus?
+    - I have MS. Does that change anything about how my gout should be handled?
+    - Can celiac disease have anything to do with high uric acid?
+    - Since my gallbladder problems began I've also been getting gout, and I'm curious whether gallstones and gout are part of the same underlying thing.
+    - Could my irritable bowel have anything to do with my gout, as they both started in the same year?
+    - I've got acid reflux and gout. Is it all too much acid in the body?
+    - Is gout more common in people who have asthma, or is it just chance that I've got both?
+    - My husband has prostate cancer, which is being monitored and not treated, and he's just developed gout. Should we mention it to the oncologist, and might the two be linked?
+    - My mother has early Alzheimer's and has recently started getting gout as well. We're trying to understand whether one has any bearing on the other, or whether it's simply her age. Is there a link?
+    - I'm wondering if my eczema and my gout are related, as they seem to act up together.
+    - I have thalassemia trait. Could that be why my uric acid is high?
+    - Is there any relationship between diverticulitis and gout?
+    - I've had long covid for two years and the gout turned up in the middle of it all. Is that a recognised combination or just two bits of bad luck?
+    - Does having sarcoidosis make a person more likely to get gout, or change how it's managed?
+    - Could my iron overload be tied in with the gout?
+    - I've been told I have hyperparathyroidism. Is that relevant to my gout at all?
+    - I have sickle cell disease and have now been told that the pain in my foot is gout rather than a crisis. Do the two tend to go together, and does it alter which treatments I can have?
+    - I have Ehlers-Danlos and my joints are already a mess. Now I've been told I have gout as well. Does one make the other more likely, or affect which treatment I can have?
+    - Does low testosterone have any bearing on gout?
+    - The optician has found early glaucoma and asked about my gout, are the two associated?
+    - I have epilepsy and have just been diagnosed with gout. Anything I should know about having the two together?
+    - Can an enlarged prostate be connected with gout?
+    - I live with ulcerative colitis and had part of my bowel removed. I read that some uric acid leaves through the gut, so could my condition be part of why I have gout?
+    - I've been anaemic for a couple of years and wondered if that could be tied to my gout in some way.
+    - I have carried hepatitis B since childhood, could that be related to my getting gout?
+    - My sister has Sjogren's and gout and thinks they must be connected. Are they?
+    - I was born with Gilbert's syndrome. Would that play into my uric acid?
+    - I've got polycythemia and the haematologist asked whether I'd ever had gout, which I have. Why would he ask that, is there some connection between them?
+    - Does gum disease have anything to do with gout?
+    - Is tinnitus or hearing loss more common in people with gout? I have both.
+    - I've got ankylosing spondylitis already. Is it common to have gout on top?
+    - Is there a link between gout and fibromyalgia?
+    - Does my Crohn's have anything to do with gout?
+    - I have lupus and gout, are they connected?
+    - Could my asthma and gout be related?
+    - Is it coincidence that I have both gout and diverticulitis?
+    - Should my neurologist know I have gout as well as epilepsy?
+    - Does multiple sclerosis have any effect on gout?
+    - Could the medicine for my other illness be the connection to gout?
+    - Is endometriosis tied to gout in any way?
+    - Any connection between gallstones and gout?
+    - Will having COPD change which gout medicines I can use?
+    - Are ADHD and gout linked at all?
+    - Who do I ask whether my rare condition relates to gout?
+    - Sir, I have piles and gastric problem for many years. Now gout also. Is there any relation among them? Age 49.
+    - Hello, my wife has fibromyalgia and PCOS. Does her gout have anything to do with those?
+    - Is gout related to my hepatitis B?
+    - Sir, I have fatty liver grade 1 and gallstones along with high uric acid and gout. I am 41. Are these diseases linked with each other?
+    - Doctor, my mother has Parkinson's and osteoporosis, and now they say gout too. Does it have any bearing on her other problems?
+    - IBS and gout connected?
+    - Anyone else have this along with fibromyalgia or gallbladder trouble? Wondering if there's a link
+    - I've got fatty liver, reflux and now this. Are they all part of the same problem?
+    - can a leg ulcer lead to gout
+    - does a hernia cause gout
+    - can eczema bring on gout
+    - is gout caused by diverticulitis
+    - do skin wounds give you gout
+    - GP wants me on febuxostat but admits she doesn't know how it'll sit with my ulcerative colitis. Anybody here with both?
+    - I have coeliac disease and they're talking about starting Adenuric. Has someone with the same condition taken it?
+    - My rheumy is unsure whether gout pills will upset my MS. Anyone in that boat?
+    - Got diverticulitis as well as gout, and the doc is hesitating over Uloric because of it. Does one affect the other?
+    - Any IBD people on uric acid meds? Even my specialist couldn't tell me what to expect.
+    - Hyperparathyroidism and gout, any connection?
+    - Could my pituitary adenoma be related to gout?
+    - High PTH and uric acid. What's the link?
+    - Is an adrenal growth tied to gout somehow?
+    - Overactive parathyroid plus gout, coincidence?
+    - Ever since they took out my spleen I've been getting gout. Could there be a link?
+    - My attacks began about a year after gallbladder surgery. Does not having one matter?
+    - Had part of my bowel removed in 2019 and gout has gradually appeared since, is that relevant?
+    - Is gout more common after a cholecystectomy? Mine started not long after.
+    - I lost my gallbladder and gained gout, coincidence or connected?
+    - Any link between gallstones and gout?
+    - Gout after having my gallbladder out, connected?
+    - Does losing your appendix or spleen affect uric acid?
+    - Is IBS Tied To Gout?
+    - Can having no gallbladder cause gout?
+    - my mother had dengue last month and still has joint pains, now her uric acid shows 7.1. is there any connection between the two?
+    - after typhoid my uncle's blood report has high uric acid, he is 62. can that disease increase it or is it separate
+    - i was treated for lyme disease this year and my urate is now above range. are they linked in any way?
+    - Husband is recovering from hepatitis and tests show uric acid 8. Does one have anything to do with the other?
+    - want to know if malaria and raised uric acid are related, my brother has both since three weeks
+    - One more thing, I've also got iron overload and saw somewhere allopurinol isn't suitable with that. Anyone know?
+    - I have Crohn's as well and a website said gout tablets are a no go for people like me. True? Any help appreciated
+    - Separate question, I live with MS. Does that change which gout meds I'm allowed?
+    - Forgot to mention I have Gilbert's syndrome, read on a forum it might not mix with allo. Thoughts welcome
+    - While I'm here, is having haemochromatosis a problem for gout treatment? Getting mixed messages online
+    - Does fatty liver lead to gout?
+    - Could my cirrhosis be behind the gout?
+    - Is a bad liver a cause of high uric acid?
+    - Can liver problems give you gout attacks?
+    - Might past hepatitis have something to do with my gout?

@@ -1,0 +1,236 @@
+- id: gout-in-women-posts
+  entryId: gout-in-women
+  messages:
+    - I'm a 47 year old woman and the doctor says gout. I thought that only men got it?
+    - My sister has a hot, swollen big toe that looks exactly like mine does in an attack, but she laughed when I suggested it and says it's a man thing. Do women get gout too?
+    - Everything I read is aimed at beer drinking blokes. Is gout any different in females?
+    - The first GP told me it couldn't be gout because I'm a woman, and it took two years to get diagnosed. How rare is it really for us?
+    - Any other ladies here with gout? I feel like the only one.
+    - My mother is 79 and has a red swollen toe that the nurse thinks is gout. Is that likely in an elderly lady? She's never had it before and doesn't drink.
+    - Are the causes of gout in women the same as in men? I don't drink or eat much meat, but I do take blood pressure tablets. I'm 63.
+    - I was diagnosed last month at 58 and every leaflet has a picture of a man on it, and all the people in my online group seem to be men. What proportion of gout patients are female?
+    - My wife has been diagnosed and is mortified as she thinks it's an old man's complaint. Is it that unusual for a woman? She's 61 and it was in her ankle.
+    - Does gout show up differently in women, like other joints or different triggers?
+    - I'm female, 36, with a uric acid of 7.5 and a sore big toe. Can someone like me even have gout?
+    - As a woman with gout, is there anything in particular I should ask my doctor to look into?
+    - I'm a woman and my doctor says it can't be gout because that's a man's disease. Is that true?
+    - Do women get gout for different reasons than men?
+    - I'm a 47 year old woman who hardly drinks and I've just been diagnosed. I feel like the only one. Are there many of us?
+    - All the gout advice seems aimed at beer drinking blokes. Is anything different for a female patient?
+    - My wife has been told she has gout and we're both surprised, I thought only men got it.
+    - As a woman with gout, cutting out foods has made no difference at all. Is diet less of a factor for us?
+    - It took three years to get diagnosed because nobody thought of gout in a female. Is it really that rare?
+    - Is it unusual for a woman to have gout?
+    - My sister and I both have gout and we're both on water tablets. Is that a typical picture for women?
+    - I'm a 63 year old woman and when I told my friends I have gout they laughed and said only fat old men get that. I've started to doubt the diagnosis myself. How often does it really happen to women?
+    - Everything I read about gout assumes I'm a man who drinks beer and eats steak, and I'm a woman who does neither. I do take tablets for blood pressure. Are the causes and the advice any different for female patients?
+    - My wife has had two episodes of a red, very painful big toe, exactly like my gout, but her doctor said it's unlikely in a woman and didn't test for it. Can women get it just the same as we do?
+    - I'm a 35 year old woman, can it really be gout?
+    - What are the signs of gout in females?
+    - Should a young woman with gout be checked for a cause?
+    - Why is gout rare in younger women?
+    - Are women's triggers different from men's?
+    - My doctor said women don't get gout, is that true?
+    - Does estrogen protect women from gout?
+    - As a woman, should I focus on my medicines rather than diet?
+    - What share of gout patients are female?
+    - Are water pills a common cause of gout in ladies?
+    - Should my diagnosis be confirmed since I'm female and only thirty?
+    - Does gout look different in a woman?
+    - Could my mum have gout or is it just men?
+    - Hi, I am a 34 year old female with toe pain and uric acid 7.2. My doctor said ladies do not get gout. Is that so?
+    - Does gout occur in females also?
+    - Hello, I am a 41 year old mother of two, still having periods, and have been diagnosed with gout. I thought it was a man's complaint. How unusual is this?
+    - Any ladies here?
+    - 34F and the doctor said women don't get gout. Am I a unicorn?
+    - Female here and every post seems to be from men. Does it show up differently for us?
+    - I'm a 29 year old woman waiting on bloods and I read that gout in females my age can mean something is wrong with the kidneys.
+    - Labs are due back Friday. It scares me that girls aren't supposed to get this unless there's an underlying disease?
+    - Female, 33, nowhere near menopause and told it's gout. Should I be worried about what's causing it?
+    - My daughter is only 26 and has gout. Does that point to kidney trouble in a woman so young?
+    - Still waiting to hear from the doctor. Everything online says premenopausal women with gout usually have a renal problem??
+    - Why is all the gout info about men?
+    - Any research on female gout?
+    - Woman with gout here, is it different for us?
+    - What's known about gout in ladies?
+    - Data on women and uric acid?
+- id: menopause-posts
+  entryId: menopause
+  messages:
+    - I'm 54, my last period was two years ago, and along with the hot flushes I've now been handed a diagnosis of gout. My uric acid was always normal before. Is this another thing I can blame on the menopause?
+    - Came off my hormone patches in the spring and the gout started in the autumn. Any other ladies had this?
+    - Why do women tend to get gout only after the change?
+    - Had a hysterectomy with ovaries removed at 44 and got my first flare 18 months later. Did the surgical menopause bring it on?
+    - I'm 51 and perimenopausal, and my uric acid has climbed from 4.5 to 7 with no change in diet. Could falling estrogen do that?
+    - I've been offered HRT for night sweats and I also get gout a couple of times a year, which only began at 52. Since estrogen is supposed to help clear uric acid, might going on it reduce my attacks?
+    - I never had gout until my periods stopped at 52, and now I've had three attacks. Is there a hormone connection?
+    - Can menopause bring on gout? I'm 54 and newly diagnosed.
+    - I'm in perimenopause and my uric acid has gone from 4.5 to 7 in two years. Does falling estrogen do that?
+    - Would going on HRT help my gout, seeing as it only began after the change?
+    - Came off my estrogen patches in the spring and had my first flare in the summer. Could the two be linked?
+    - I had a hysterectomy with ovaries removed at 44 and now have a hot swollen toe. Does early menopause put you at more risk of gout?
+    - Does HRT lower the risk of gout?
+    - Can a hysterectomy with ovaries removed bring on gout?
+    - Does early menopause make gout more likely?
+    - Can my period trigger a flare?
+    - Does the birth control pill affect gout?
+    - Why did my uric acid rise after menopause?
+    - Should I go on estrogen to treat my gout?
+    - Could perimenopause be behind these attacks?
+    - Do I mention my hormone patches at a gout review?
+    - I seem to flare at the same point in my cycle, is that a thing?
+    - Is falling estrogen why I got gout at 54?
+    - Will stopping hormone therapy make my gout worse?
+    - Could my hormonal coil be setting off attacks?
+    - Hello, my periods stopped two years ago and now I have had my first gout attack at 54. Are the two related?
+    - Doctor, I had a hysterectomy at 47 and my uric acid has risen since, with one gout attack. Would hormone replacement make any difference?
+    - Started with menopause
+    - First attack came a year after my hysterectomy. Is it hormones, and would HRT help?
+    - Anyone else flare right around their period, or since perimenopause began?
+- id: pregnancy-posts
+  entryId: pregnancy
+  messages:
+    - I'm 22 weeks pregnant and my big toe has flared for the first time since I stopped my gout medicine to conceive. I'd normally take naproxen or colchicine. Is either allowed, and if not what can I do?
+    - Just found out I'm six weeks pregnant and I take allopurinol. What should I do?
+    - I'm 33 with gout and we want to start trying for a baby. Do I need to come off febuxostat first, and how long before?
+    - 28 weeks along and my toe has flared. Is colchicine safe for the baby, or ibuprofen?
+    - Are there any women here who've been through a pregnancy with gout, and how did you manage the medication?
+    - I've been on allopurinol for three years because of a kidney condition and early gout, and I got a positive pregnancy test this morning. My doctor can't see me until next week. Is it safe to keep taking it until then?
+    - I just found out I'm six weeks pregnant and I've been taking allopurinol the whole time. What should I do?
+    - Can I take colchicine while pregnant? I'm in my second trimester.
+    - I'm 28 weeks along and having a gout attack in my foot. What can I safely use, since I know ibuprofen is out? It started yesterday and I haven't taken anything in case it hurts the baby.
+    - We're planning to try for a baby next year and I'm a woman on febuxostat. Do I need to come off it before conceiving? I've had gout since my twenties and I'm worried about pregnancy on any of these drugs.
+    - My wife has gout and is expecting our first. Which of her medicines could harm the baby?
+    - Has anyone managed gout through a pregnancy? I'm about to start IVF and worried about going nine months without my tablets.
+    - I'm trying for a baby, should I stop allopurinol first?
+    - Can I take naproxen for a flare at 24 weeks?
+    - Just found out I'm pregnant and I'm on febuxostat
+    - Does colchicine reach the baby in the womb?
+    - What can I do for a gout attack while expecting?
+    - When should I talk to my doctor about gout pills before conceiving?
+    - Are painkillers like ibuprofen unsafe in the third trimester?
+    - Why is allopurinol usually avoided in pregnancy?
+    - Is an ice pack the only safe thing for gout when pregnant?
+    - I'm a woman planning to get pregnant next year, what about my gout medicine?
+    - Has Uloric been studied in pregnant women?
+    - Positive test this morning and I took my gout tablets all month
+    - Which gout drugs could harm an unborn baby?
+    - Doctor, I am 33, on allopurinol, and we are planning a baby. Should I stop it before conceiving?
+    - I am five months pregnant with gout. What can I take?
+    - Hello madam, I just found that I am six weeks pregnant and I have been taking febuxostat daily for gout. I am 35. Will it affect the baby?
+    - Pregnant and on allo
+    - We want to try for a baby this year. Do I need to come off my gout meds first?
+    - Twenty two weeks pregnant and my toe is flaring. Is there anything safe for me to take?
+- id: breastfeeding-posts
+  entryId: breastfeeding
+  messages:
+    - Can I take colchicine while I'm nursing my baby? She's three months old and my foot has flared.
+    - Gout flare six weeks after giving birth and I'm breastfeeding. What's safe for me to take?
+    - I came off allopurinol for the pregnancy and would like to go back on it, but my daughter is four months old and exclusively breastfed. Does it get into the milk, or do I need to wean her first?
+    - Do I have to pump and dump if I take prednisone or naproxen for gout?
+    - Is febuxostat OK during lactation? I'm still feeding my toddler morning and night and the rheumatologist wants me back on it.
+    - My wife has had gout since her twenties and is due in March. She plans to breastfeed for a year and we want to know beforehand which of her gout medicines she'll be able to use.
+    - I'm nursing a 3 month old and my gout has flared. What can I take that won't harm the baby?
+    - My daughter is six weeks old and exclusively on my milk, and the rheumatologist wants me back on treatment as my uric acid has shot up to 9. Is allopurinol safe while breastfeeding?
+    - Does colchicine get into breast milk? I took one last night and I'm wondering if I should pump and dump.
+    - I came off my gout tablets for the pregnancy and the baby is due next month. Can I go back on them if I plan to breastfeed? It was allopurinol 200.
+    - My wife is breastfeeding our twins and has been prescribed prednisone and naproxen for a gout attack. Does she need to switch to formula for a few days?
+    - Still feeding my toddler morning and night. Do I have to wean before starting febuxostat?
+    - Can I take ibuprofen for gout while nursing?
+    - What should I watch for in my baby if I'm on allopurinol?
+    - Is prednisone okay when I'm breastfeeding?
+    - Does febuxostat get into breast milk?
+    - Could my colchicine give my breastfed baby diarrhea?
+    - Should I sort out gout medicine for nursing before the birth?
+    - Would a rash on my nursing baby be from my gout pills?
+    - Do I need to pump and dump after a flare tablet?
+    - How do I treat an attack while I'm breastfeeding?
+    - Might my medication in the milk make my baby feed poorly?
+    - Can I restart allopurinol while still nursing my son?
+    - Is naproxen safe for a lactating mother with gout?
+    - Which gout drugs pass through milk?
+    - Doctor, I delivered two months ago and am feeding my baby. Now I have gout in my foot. Can I take colchicine or allopurinol without harming him?
+    - Flaring while nursing
+    - Six weeks postpartum and breastfeeding, can I take colchicine?
+    - Want to go back on allopurinol but I'm still nursing. Does it get into the milk?
+- id: male-fertility-posts
+  entryId: male-fertility
+  messages:
+    - Does allopurinol affect sperm? We're getting married in June and hope to start a family soon after.
+    - My wife and I are trying for a baby. Should I come off my gout meds first?
+    - We've been trying to conceive for fourteen months and my semen analysis came back with low motility. I've been on febuxostat for three years. Could the tablets be the reason?
+    - I've been on one a day for nearly a year to keep the flares off, and we've had no luck conceiving in that time. My wife's tests were all normal. Can colchicine lower a man's sperm count?
+    - Is it safe to father a child while taking allopurinol, or should there be a washout period first?
+    - Could my gout medication cause birth defects if I get my partner pregnant?
+    - I'm 31 and about to start lifelong treatment for gout. We don't want kids yet but definitely will in a few years. Is there any risk to my fertility from being on allo all that time?
+    - I'm about to choose a long term treatment. Which gout drug is safest for a man who wants children?
+    - We start IVF in two months. Do I need to stop Uloric before giving my sample?
+    - Does gout itself or high uric acid make men less fertile, separate from any of the medicines?
+    - My girlfriend has just found out that she's pregnant, and I was taking daily colchicine and allopurinol when we conceived. Now I'm worried sick that it could have damaged my sperm. Is there any evidence of that?
+    - If colchicine does reduce sperm, does it recover after stopping? I only need it for another two months.
+    - Any men here had healthy kids while on allopurinol? My wife is anxious about us trying while I'm on it.
+    - I'm 25 and single, and have just been told that I'll need medication permanently. I definitely want to be a dad one day. Should I freeze sperm before going on gout tablets, or is that overreacting?
+    - My husband takes 300mg of allopurinol and the fertility clinic asked for a list of his medicines, but didn't say whether it matters. Is it known to affect male fertility or sperm quality?
+    - Can Adenuric make you infertile as a man? I saw a study about sperm movement and it worried me.
+    - How long before trying for a baby should a guy stop colchicine?
+    - Low sperm count on my test, and I'm on gout pills. Connected?
+    - I had a vasectomy reversal in the spring and we're hoping for one more child. I've also just been prescribed allopurinol. Will it hurt our chances on my side?
+    - We're hoping for baby number two this year. Do uric acid medicines harm a man's sperm at all?
+    - We're trying for a baby and I'm on 300mg allopurinol. Could it affect my sperm?
+    - My semen analysis showed poor motility and I've been on febuxostat for two years. Could the drug be the reason?
+    - My husband takes allopurinol and we've been trying for 14 months with no luck. Is his medication a possible cause?
+    - Is there any risk of birth defects if the father is taking allopurinol?
+    - I'm 31 and about to start lifelong gout treatment. I want kids in a few years. Will it harm my fertility?
+    - Starting IVF in March, do I need to come off daily colchicine before giving my sample?
+    - Allopurinol or Uloric, which is safer for a guy who wants to father children?
+    - If gout meds do affect sperm, does it go back to normal after stopping?
+    - My partner just found out she's pregnant and I was taking colchicine and allo when we conceived. Should we be worried?
+    - Fertility clinic asked for a list of my meds and raised an eyebrow at the colchicine. What's the concern for men?
+    - I had a vasectomy reversal and my count is low. I only take colchicine for the odd flare, could even that matter?
+    - My son is 26 and has been put on allopurinol. I'm worried it will affect his chances of becoming a dad.
+    - How long before trying for a baby would a man need to be off gout drugs, if at all?
+    - Wife wants me to quit the allo while we try for our second, but I dread the flares. Does it really do anything to male fertility?
+    - My wife and I have been trying for a baby for over a year, and my sperm test has come back below normal. I've taken allopurinol for four years and colchicine now and then. Could either of them be part of the problem?
+    - I'm 28 and the rheumatologist wants me on febuxostat long term. We're getting married next year and hope to start a family soon after. I forgot to ask whether it has any effect on a man's fertility. Does it?
+    - We're about to begin fertility treatment and the clinic has told my husband to cut out alcohol and hot baths, but didn't comment on his gout medication. He takes colchicine daily. Is that known to affect sperm?
+    - I stopped my allopurinol three months ago because we want to conceive and I was worried about what it might do to my sperm, and I've had two flares since. Was there actually any need for me to come off it?
+    - I came across a line in the leaflet about low sperm count as a rare side effect of my gout tablets, and it has been on my mind since. I don't have children yet but I want them. How real is that risk?
+    - My partner is worried that the uric acid medicine I take could harm a baby through me, or make it harder for us to get pregnant at all. I'm the one on it, not her. What's known about these drugs in would be fathers?
+    - My wife is pregnant and I take allopurinol, is the baby at risk?
+    - We're starting IVF, should I review my gout medicines?
+    - Does sperm count recover after stopping colchicine?
+    - Can a father's gout pills cause birth defects?
+    - Does taking febuxostat slow sperm down?
+    - Should I come off allopurinol before we try for a child, as the dad?
+    - Could years of colchicine be why my semen test was low?
+    - Is allopurinol safe for a man trying to conceive?
+    - We've struggled to conceive, could my gout tablets be affecting my sperm?
+    - Which gout drug is best for male fertility?
+    - Did the sperm study look at actual pregnancies?
+    - I was on Uloric when my girlfriend conceived, should we worry?
+    - Should I tell the fertility clinic about my husband's gout medication?
+    - Sir, I am 34 and taking febuxostat and colchicine. We are trying for a child since one year. Do these tablets reduce sperm count?
+    - Hello, my husband takes allopurinol daily and we are starting IVF soon. Could his tablets affect his sperm or the baby?
+    - Allo and sperm count
+    - Wife and I are starting IVF. Could my colchicine or allopurinol affect my swimmers?
+    - Trying for a kid, do I as the dad need to stop febuxostat first?
+    - Can allo make you infertile?
+    - Will Zyloric lower my sperm count?
+    - Do gout tablets harm your chances of conceiving?
+    - Is allopurinol a problem if trying for kids?
+    - Any effect of febuxostat on fertility?
+    - Wife and I want to start trying. Does my allo affect sperm quality?
+    - I'm a man on allopurinol, any risk to the baby if we conceive?
+    - Hoping to become a dad next year, should I worry about what Zyloric does to my swimmers?
+    - We're about to begin IVF. Could my gout tablets spoil my sample?
+    - Is it safe to father a child while on allopurinol?
+    - GP reckons allo has no effect on a man's chances of having kids. Is he right?
+    - We're trying for a baby and the pharmacist said only women need worry about allopurinol. True?
+    - Asked my rheumy about sperm and gout tablets and she shrugged it off. Anything to it?
+    - Is it correct that allopurinol doesn't make men infertile?
+    - I was told the fertility warnings don't apply to guys on this med. Can anyone confirm?
+    - Wife and I want kids in a year or two and I just saw that gout meds can affect sperm. Should I be worried?
+    - I'm 32, on allo and colchicine, and a forum says they harm male fertility. Is that true?
+    - Will these tablets make it harder for me to become a dad?
+    - Bit anxious after googling colchicine and low sperm. We're about to start trying.
+    - Young guy here, does long term allopurinol damage your swimmers?

@@ -1,0 +1,717 @@
+- id: gout-and-heart-posts
+  entryId: gout-and-heart
+  messages:
+    - Does having gout raise my risk of a heart attack?
+    - I read that the months after a flare are a danger time for strokes and heart attacks. I've just had a bad one and now I'm anxious. Is it true?
+    - Can uric acid crystals build up in the arteries or heart valves the way they do in joints?
+    - My father had gout and died of a coronary at 61. Now I have gout too. Are the two connected?
+    - Is there a link between gout and atrial fibrillation? I was diagnosed with both within a year.
+    - Why did my doctor want an ECG and a cholesterol test when I only came about my toe? She said something about gout and the heart. I'm 54 with no chest trouble.
+    - Should I see a cardiologist just because I have gout?
+    - I'm 56, I've had attacks on and off for ten years, and a friend who's a paramedic said I ought to get my ticker checked because of it. Is gout bad for your heart?
+    - I had two stents put in last year and the cardiac nurse said my gout was relevant. How so?
+    - Does the inflammation from repeated attacks put a strain on the cardiovascular system?
+    - A headline said gout sufferers are more likely to die of heart disease. Is gout the cause or do they just go together? I've had it eight years and it's rattled me.
+    - My husband has heart failure and gout, and each seems to get worse when the other does. Is there a known relationship?
+    - Would getting my gout under control lower my chances of cardiac trouble as well?
+    - I'm 44 with gout and otherwise well. How seriously should I take this talk of cardiovascular risk?
+    - gout and stroke risk, is there a connection
+    - My calcium score came back high and I'm wondering whether twenty years of gout contributed to it.
+    - Life insurance loaded my premium for gout, saying it's associated with heart problems. Is that fair?
+    - Has anyone been told that their gout is an early warning for heart disease?
+    - Can gout damage the heart muscle over time?
+    - Read that people with gout are more likely to have heart attacks. How worried should I be?
+    - Is high uric acid bad for your heart?
+    - My father had gout and died of a coronary at 62. I've just been diagnosed at 50. Should I be getting my heart checked because of it?
+    - Saw a headline that the risk of heart attack and stroke goes up for a few months after a flare. I had one three weeks ago. Is that true?
+    - My friend had a heart attack about a month after a bad gout flare, and his cardiologist said the two might be related. I get a few flares a year myself and it has shaken me. Does an attack really put the heart at risk?
+    - I was diagnosed with AFib a year after my gout started. Are the two related?
+    - Why did the rheumatologist ask about chest pain and order a cholesterol test when I went in about my toe?
+    - Does gout count as a cardiovascular risk factor?
+    - If I get my gout under control, does my chance of heart disease go down too?
+    - My cardiologist seemed very interested that I have gout. What's the connection?
+    - Husband has had untreated gout for fifteen years and says it's only his foot. Could it be putting a strain on his heart as well?
+    - I've always treated my gout as just a foot problem, but a leaflet in the waiting room said it's linked with heart disease. I'm 57, a bit overweight, with borderline cholesterol. How strong is the link and what checks should I be having?
+    - My uric acid has been over 500 for years and I've just been told I have some furring of the coronary arteries. I don't smoke and my cholesterol is decent. Could the gout or the urate have played a part?
+    - Calcium score came back high and I've had a UA over 8 for years. Could the gout have contributed?
+    - I gather gout is inflammation and heart disease is partly inflammation too. Does that mean that people like me, who've had dozens of attacks over the years, are more likely to have heart trouble later on?
+    - My wife wants me to see a cardiologist purely because I have gout, which seems over the top when I have no chest symptoms at all. Is there really enough of a connection between gout and the heart to justify it?
+    - My resting pulse is always a bit higher in the weeks around a flare and it got me wondering whether gout affects the heart in general.
+    - Had a stent last year and gout this year. Is it common for the two to go together?
+    - Is there a link between gout and coronary artery disease, or is it just that the same people get both?
+    - Does uric acid itself harm the heart?
+    - Could my heart treatment be making my gout worse?
+    - How long is heart attack risk raised after a flare?
+    - Should I get my heart checked because of gout?
+    - Is gout connected with heart failure?
+    - Are strokes more likely in the months after an attack?
+    - I have heart disease and gout, how do they affect each other?
+    - Is atrial fibrillation linked to gout?
+    - Do gout crystals get into the heart?
+    - Should my cardiologist know about my flares?
+    - Should I mention occasional palpitations given my gout?
+    - Why do gout and cardiac problems go together?
+    - Hello, I am 58 with long standing gout. My brother had a heart attack. Does gout put my heart at greater risk?
+    - Is there a link between uric acid and heart blockage?
+    - Sir, I am 54 with uric acid 9 and gout. Sometimes I get palpitations, and ECG was normal. Can this disease affect the heart in the long run?
+    - Hi, my father has had bypass surgery and now has frequent gout. He is 71. Are heart disease and gout connected in some way?
+    - Is it true that an attack puts strain on your heart for months afterward?
+    - Gout and heart attack risk
+    - Saw a headline that flares raise your stroke risk. Are these crystals in my arteries too?
+    - Does having this make me more likely to have heart disease? Nobody mentioned it at diagnosis
+    - So really it's my heart I ought to be worrying about rather than my toe?
+    - Sounds like the cardiovascular risk is a bigger deal than the flares, no?
+    - Never mind the joint pain, is this stuff going to give me a coronary?
+    - I suppose avoiding a stroke matters more than avoiding a swollen ankle, with gout being linked to both?
+    - Should people with gout be more afraid of heart disease than of attacks?
+    - Which comes first, does a weak heart push up uric acid or does the uric acid damage the heart?
+    - I've got CHF and now gout too. Is the heart condition behind my high urate, or was the urate quietly harming my heart all along?
+    - Could my cardiomyopathy be the reason for these levels? Or is it the other way round with all the inflammation?
+    - Dad has congestive heart failure and terrible gout, what are the chances one is driving the other and in which direction?
+    - Is my AFib and heart trouble a result of years of high UA, or is the UA a result of the heart?
+    - Even if my raised level never gives me gout, is it bad for my heart?
+    - So plant purines may lift urate without flares. But does that extra uric acid still harm the arteries?
+    - My worry isn't the toe so much as whether high UA leads to cardiac problems.
+    - Does elevated uric acid cause heart attacks regardless of where it came from?
+    - I get that it might not trigger attacks, but is there a cardiovascular cost?
+    - Searched everywhere with no luck. I know urate and heart trouble are linked, but can a weak heart be what raises it and brings on gout?
+    - My gout began a year after I was diagnosed with CHF. Is the heart the likely cause?
+    - Just learned high UA goes with cardiac disease and now I'm anxious. Could my gout be a sign my heart is failing?
+    - Which way round is it, does cardiomyopathy push uric acid up or does uric acid hurt the heart?
+    - Can't get a straight answer on whether poor heart function leads to gout. How probable is it?
+- id: gout-and-kidneys-posts
+  entryId: gout-and-kidneys
+  messages:
+    - My latest bloods show a urate of 510 and a slightly raised creatinine, and the doctor wants to repeat both. I've had gout for five years. Are the two results connected, and is one making the other worse?
+    - My eGFR came back at 58 and I've had gout for ten years. Did the gout cause that or did the kidneys cause the gout?
+    - I've just been diagnosed and read that gout happens when the kidneys don't clear uric acid. Now I'm lying awake thinking I'm heading for dialysis. Does it mean mine are failing?
+    - Should I get my kidney function checked because I have gout?
+    - Can crystals build up in the kidneys the way they do in joints?
+    - I have stage 3 CKD and have started getting attacks. Is that a common thing with kidney disease?
+    - My creatinine is perfectly normal, so how can my kidneys be the reason for my gout?
+    - I donated a kidney to my brother eight years ago and have just had my first gout attack. Does having only one make gout more likely, and is the remaining one at risk?
+    - Can reduced kidney function be the reason my uric acid is high and I keep getting attacks?
+    - I've been told that I have early kidney disease, and in the same year I've had my first two gout attacks. Nobody has explained whether that's a coincidence. How are the two things related?
+    - If I've got gout, how likely is it that my kidneys aren't working as well as they should?
+    - Mum's kidney numbers have been slowly dropping and her gout has got more frequent over the same period. The GP says they go hand in hand. Can you explain how?
+    - How many people with gout end up with kidney disease?
+    - I'm wondering if each attack takes a toll on my kidneys.
+    - There was some protein in my urine at my check up. Could that be related to the gout?
+    - Why did the doctor start asking about my kidneys when I came in with a sore toe?
+    - I'm only 30 with gout and a urate of 10. Does getting it this young suggest that something is wrong with my kidneys, and should I ask to see a nephrologist?
+    - Can years of high uric acid lead to renal failure?
+    - I always thought gout was only about joints, so why do people keep telling me to watch my kidneys?
+    - Is gout really a kidney problem rather than a joint problem?
+    - I have polycystic kidneys. Is that why I've got gout?
+    - My father had gout and died of kidney failure, and now I have gout too. I can't stop connecting the two. How strong is the link really?
+    - If my kidney function improves, will the gout ease off?
+    - What is urate nephropathy and should people with gout worry about it?
+    - My husband has had gout for twenty years and has never had his kidney function tested as far as we know. I've read that the two go together. Is that true, and should we be asking for it?
+    - GFR has slipped from 85 to 68 over three years of untreated gout. Related?
+    - The nephrologist says my gout is secondary to my kidney disease and the rheumatologist says that the uric acid is hurting the kidneys. It sounds like a vicious circle. Which comes first?
+    - Are kidney problems more likely if you've got gout?
+    - I had an acute kidney injury in hospital last year and never had gout before that. Could it have started things off?
+    - Has anyone found out they had CKD only because gout led to the blood tests?
+    - Does being an under excreter mean my kidneys are diseased?
+    - How worried should I be about my kidneys now I've been told I have gout?
+    - My eGFR has slipped to 58 and I've had gout for ten years. Did the gout do that, or did the kidneys cause the gout?
+    - The blood test for my gout also showed an eGFR of 62, and the doctor said we'll keep an eye on that and moved on. I've been worrying ever since. Is reduced kidney function part and parcel of gout, and which one causes which?
+    - Just diagnosed and I've read it happens because the kidneys don't clear uric acid. Does that mean mine are failing?
+    - Should I have my kidney function tested now that I have gout?
+    - Creatinine came back slightly high along with a urate of 540. Are those two results connected?
+    - Do crystals form in the kidneys the same way they do in the toe?
+    - I have CKD stage 3 and have now started getting gout. Is that a common thing with kidney disease?
+    - Will lowering my uric acid protect my kidneys or improve my GFR?
+    - All my renal tests are perfect, so how can the doctor say my kidneys under excrete urate?
+    - Is gout an early warning of kidney trouble?
+    - My uncle had gout and ended up on dialysis. I'm terrified of going the same way. How often does that happen?
+    - The GP found a trace of protein in my urine at my gout review. Could years of high uric acid be the cause?
+    - My grandmother died of kidney failure and also had terrible gout, and now I've had my first attack at 50. Should I take it as a sign that something may be wrong with my kidneys too?
+    - My GFR has fallen a few points every year since my gout began, and the attacks have become more frequent as it's dropped. It feels like a vicious circle. Is that how the two are connected, and can it be broken?
+    - I donated a kidney to my sister eight years ago and now I've got gout. Is having only one the reason?
+    - Mum's kidney numbers have been getting worse and her gout attacks more frequent at the same time. Is one driving the other?
+    - If nine out of ten people with gout have it because their kidneys don't get rid of enough uric acid, does that mean we all have a kind of kidney disease? My creatinine has always been normal, so I'm confused.
+    - If I leave my UA at 9 and just put up with the attacks, am I risking my kidneys?
+    - I'm 36 with gout and the doctor has ordered a kidney ultrasound and more bloods. Does he suspect kidney disease?
+    - Do most people with gout have some degree of reduced renal function?
+    - Is there anything I can do to look after my kidneys given that I have gout?
+    - I went to the doctor about a sore toe and came away with a urine pot and a form for renal function tests, which has alarmed me. Is it routine to check the kidneys in everyone with gout, and why?
+    - Got a letter saying I have mild chronic kidney disease, found on the blood test for my toe. I had no idea. Do these usually come together?
+    - I've had gout for twenty years and only ever thought about my joints. Now I read that the same uric acid can be silently harming the kidneys. I've no symptoms. Is that true and should I be asking for tests?
+    - Since my acute kidney injury in hospital last winter I've had three attacks, and never any before. Is there a link?
+    - I'm 44 with a urate of 9.6 and only the occasional flare, so I've not been too bothered. What would change my mind is if it's damaging my kidneys. Is there good evidence that gout leads to kidney disease?
+    - My wife says gout is really a kidney condition and not a joint one. Is she right?
+    - eGFR was 85 when I was diagnosed and is 69 six years later. Is gout speeding up the decline or is that just age?
+    - My husband was diagnosed with chronic kidney disease three years ago and has now had two attacks of gout, which he never had before. The renal nurse wasn't surprised at all. Why do kidney patients get it?
+    - I have polycystic kidneys and my urate keeps rising. Am I bound to get more gout as they get worse?
+    - How would I know if my gout is affecting my kidneys?
+    - Can I have gout with perfectly normal kidney results?
+    - How do I protect my kidneys when I have gout?
+    - Could I have early kidney disease without knowing?
+    - Does gout damage the kidneys or the other way round?
+    - Should I ask for creatinine and a urine test because of gout?
+    - Will controlling blood pressure and sugar help my kidneys with gout?
+    - My eGFR is fine, so why do I have gout?
+    - Is gout a sign that my kidneys are weak?
+    - Why does kidney disease lead to gout?
+    - Am I heading for kidney failure because of gout?
+    - What's the relationship between renal function and gout?
+    - Are kidney problems silent in people with gout?
+    - Does low eGFR explain why I get gout?
+    - Hello doctor, my uric acid is 8.7 and creatinine 1.4. I am 54. Is the uric acid damaging my kidneys, or are the kidneys causing it?
+    - Sir, I have gout for ten years. Does it mean my kidney is weak? I am afraid of dialysis in future.
+    - My father's eGFR has fallen to 52 and he has begun getting gout. Is there a relation between the two?
+    - Can gout lead to kidney failure?
+    - Does high uric acid mean kidney problem?
+    - Dear doctor, my husband is 57. Uric acid 9.1, creatinine 1.5, urea 44, and ultrasound shows slightly bright kidneys. He has gout. Is this all one problem? Please suggest.
+    - Hello, I am 48, with uric acid 9.2 and gout for five years. My urine has become foamy. Can uric acid spoil the kidneys, and which test will show it?
+    - Will my gout affect my kidneys in future?
+    - Sir, my uric acid is 8.4 and creatinine is at the upper border, 1.3. I am 46 with gout. Should I be worried about my kidneys?
+    - Does getting gout mean my kidneys are on their way out? I'm only 40
+    - Does this mean bad kidneys?
+    - Is gout slowly damaging my kidneys, or is it the kidneys causing the gout?
+    - Scared that all these years of high uric acid have been quietly trashing my kidneys. How would I know?
+    - What can I do to look after my kidneys now that I know I have gout?
+    - I'm 32, female, with a history of kidney infections and some scarring, and now gout. I'm frightened it means they're failing.
+    - Had reflux damage to one kidney as a child. Is getting gout this young a sign my renal function is going?
+    - It worries me that gout and kidney disease go together, as I've had protein in my urine on and off for years.
+    - Years ago a scan showed my kidneys weren't quite normal. Now I've had my first attack, could the two be linked?
+    - I read gout can be a warning of kidney failure and mine have never been great. How concerned should I be?
+    - Given the kidney link, did any of you get sent to a renal doctor after your gout diagnosis?
+    - Should I be asking for a kidney workup now that I've got gout?
+    - Since it's tied to the kidneys, does everyone see a nephrologist or is that overkill?
+    - Did your doc look into your renal function when you were diagnosed?
+    - With gout and kidneys being related, is it worth getting mine properly checked by a specialist?
+    - Is gout a sign my kidneys are failing?
+    - If I've got gout must my kidneys be bad?
+    - Does this diagnosis point to kidney disease?
+    - Can you have gout and perfectly healthy kidneys?
+    - Is a renal problem always behind gout?
+    - I'm slim and fit so I figure my kidneys must be the weak link. Are there tests I should have every year to catch any damage early?
+    - If gout in thin people comes down to poor excretion, which renal checks ought to be done routinely and how often?
+    - Never been heavy, don't drink, so presumably something's off in how I filter urate. What monitoring protects the kidneys long term?
+    - Seeing as most of us under excrete, should creatinine or urine be looked at on a schedule to make sure nothing's getting worse?
+    - As a lean guy with gout I worry about my kidneys more than my toe. What regular labs do I ask for?
+    - Doctor has given me Febutaz as uric acid is 8.3. Kindly tell does this mean my kidney is weak.
+    - My uric acid always comes high in reports and I am on tablets. Is it a sign of some kidney disease? Please advise.
+    - I have been started on allopurinol for raised urate. Should I be worried that something is wrong with my kidneys?
+    - Sir my father has high uric acid since 3 years. How can we know if his kidneys are affected.
+    - Does needing medicine for uric acid indicate renal problem? Please guide.
+    - Google says raised uric acid = kidney failure, is it true? i hardly eat meat
+    - if my diet is ok and UA is still high then kidneys must be damaged right?
+    - Saw a video that high urate is early sign of CKD and now i am scared
+    - does elevated uric always point to bad kidneys (i don't drink or take protein powder)?
+    - Someone told me my 8.1 means my kidneys aren't working. Should I believe that?
+    - Do gout and bad kidneys go hand in hand?
+    - What's the link between gout and renal disease?
+    - Does having gout mean kidney trouble too?
+    - How strongly is CKD tied to gout?
+    - Is gout really a kidney thing?
+    - How do I protect my kidneys over the years with high uric acid?
+    - What can we do to help kidneys clear urate and keep them healthy longer?
+    - Any habits or meds that preserve renal function for gout people?
+    - I want my eGFR to stay good into old age, what should a person with gout do?
+    - Ways to support the kidneys so gout doesn't wear them out?
+    - If my body is bad at clearing urate, does that mean kidney trouble down the road even with good numbers on allo?
+    - Something obviously isn't filtering properly, so could I still end up with renal disease though my UA stays at 5?
+    - Assuming the pills keep me at target for decades, are my kidneys still more likely to go wrong than other people's?
+    - The meds fix the level but not the fault behind it. Should I expect kidney issues later in life?
+    - Being an under-excreter, am I at risk of CKD eventually even when the gout is well managed?
+    - Really appreciate the help. Does gout come from bad kidneys?
+    - Thank you! Someone told me it's actually a kidney disease, correct?
+    - That's all useful. Is the root cause that my kidneys don't work right?
+    - Cheers for that. Does having gout mean something's wrong renally?
+    - Great info, thanks. I heard weak kidneys are what's behind gout, true?
+    - My renal bloods are perfect, so can I have gout with healthy kidneys or must something be off with them?
+    - Does everybody with gout have a kidney defect of some kind, even if eGFR is fine?
+    - Can your kidneys test normal and you still not clear urate properly?
+    - Is gout always a sign of poor kidney function or do people with good kidneys get it too?
+    - Creatinine's in range yet I've got gout. Does that point to a hidden problem with excretion?
+- id: gout-and-kidney-stones-posts
+  entryId: gout-and-kidney-stones
+  messages:
+    - Are kidney stones and gout caused by the same thing?
+    - I passed a stone two years ago and now I have gout. Is that a coincidence?
+    - The urologist analysed my stone and said it was uric acid, then asked if I'd ever had a sore big toe. I have, twice. How are the two connected and will treating one help the other?
+    - I've had two kidney stones and three gout attacks in the last five years, and I've been seeing different doctors for each. It has only just dawned on me that uric acid might be behind both. Could it be?
+    - Are people with gout more prone to kidney stones, and is there anything to do about it?
+    - My stones were calcium oxalate. Could my gout still have something to do with them?
+    - A scan for something else showed a small stone sitting in my left kidney, with no symptoms. I've had gout for years. Should I mention it to whoever manages my gout?
+    - How do I avoid stones when I have high uric acid?
+    - Will lowering my urate for gout stop me forming more stones?
+    - How common are renal stones in people with gout?
+    - Dad had both gout and stones and I've only got the gout so far. What can I do to avoid the other?
+    - My stone analysis came back as calcium oxalate, not uric acid. Could it still be related to my gout?
+    - I had two kidney stones in my thirties, long before any joint trouble, and now at 50 I've been diagnosed with gout. The doctor seemed very interested in the stones. Are the two part of the same uric acid problem?
+    - Scan for something else found a 6mm stone sitting in my kidney, no pain. With my UA at 9, is it likely to be a uric acid one, and can those be dissolved?
+    - Urologist and rheumatologist don't talk to each other. Should my history of stones change how the gout is treated?
+    - Do the same crystals that get in the toe form stones in the kidney?
+    - Will getting my urate down with allopurinol stop me making stones as well as stopping the attacks?
+    - How likely am I to get kidney stones now that I have gout?
+    - A friend with gout has just been through a kidney stone and says it made his toe attacks look like a tickle. My level is about 9 and I'm untreated. How much more likely am I to get stones, and can I prevent them?
+    - Does allopurinol help prevent kidney stones?
+    - I had a stone years ago, does that change my gout treatment?
+    - Should I find out what type my kidney stone was?
+    - How many people with gout get stones?
+    - Why do gout patients form kidney stones?
+    - Are kidney stones and gout made of the same thing?
+    - Is probenecid ruled out because of my past stone?
+    - How do I avoid stones when I have gout?
+    - Does my stone history matter to the gout doctor?
+    - Is peeing too little a cause of uric acid stones?
+    - Can they treat a urate stone without surgery?
+    - I've had both stones and gout, is that a coincidence?
+    - Doctor, ultrasound shows a 5 mm stone in left kidney and my uric acid is 8.3. No pain now. Is the stone due to uric acid, and can it dissolve?
+    - Hi, I have passed two stones in the past and now I have gout. I am 50. Are these the same disease?
+    - How to prevent uric acid stones when I have gout?
+    - Sir, I am 36 with recurrent renal calculi, and stone analysis showed uric acid. Blood level is 7.9 and toe also pains sometimes. What should I do to stop stones forming?
+    - Can high uric acid produce stones in the kidney?
+    - Are uric acid stones the same problem as gout, and will fixing one fix the other?
+    - Stones AND gout, lucky me
+    - Passed a stone last year and now this. Same crystals?
+    - Does having gout mean I'm going to get kidney stones too? That's my nightmare
+    - does gout make your kidneys hurt
+    - kidney ache with gout
+    - can uric acid give you pain in kidney area
+    - gout and sore kidneys
+    - is flank pain related to gout
+    - My father has high uric acid and the scan found three stones in left kidney. Doctor gave pain killer and some antibiotic. please advise is this correct and what is the proper treatment
+    - Respected doctor, my wife uric acid is 8.4 and she is having renal calculi both sides. She is on tablets for infection and swelling. what is best way to remove these
+    - My aunt aged 62 has raised urate and now a 6mm kidney stone. kindly tell whether medicines can dissolve it or what we should do next
+    - brother is hyperuricemia patient since 2 years, ultrasound shows small stones. GP has written only anti inflammatory. is that enough, pls guide
+    - Husband keeps forming kidney stones and his uric acid is always high. They sent him home with antibiotics. What treatment should he really be getting
+    - Uric acid 7.4 and third time kidney stone. Pls tell how to stop them coming.
+    - I am getting stones repeatedly, serum uric is 7.1. what precaution to take
+    - My level is 6.9. Kindly advise how to prevent recurring renal calculi.
+    - every year one new stone is forming and uric acid 8. how to avoid this
+    - Sir stones come back after each operation, UA:7.25, suggest prevention.
+    - Does allo prevent urate stones?
+    - Passed a uric acid stone, would Zyloric stop more?
+    - Can allopurinol dissolve kidney stones?
+    - 'Kidney stones and gout: same tablet for both?'
+    - Will lowering my UA help with stones?
+    - My mother keeps forming uric acid stones and her blood level is high but she has never had joint pain. Her kidney numbers got worse this month and nobody explains why. Can you tell us anything?
+    - Brother has stones in both kidneys, they say urate type, and his eGFR is down to 48. No gout. We are getting no answers, what could be happening?
+    - I have raised uric acid and passed two stones this year, now creatinine is creeping up. Never had a gout attack. Is it all linked?
+    - Our son's scan showed several uric stones and his kidney function dropped since the last test. Doctors have said little. Any information would help.
+    - Wife has CKD and high urate with repeat kidney stones though her joints are fine. How do these fit together?
+- id: gout-and-blood-pressure-posts
+  entryId: gout-and-blood-pressure
+  messages:
+    - I was diagnosed with both within six months. Is there a connection between gout and hypertension?
+    - My blood pressure and uric acid both went up in the same year. Does one cause the other?
+    - I went in about my toe and came out with a blood pressure reading of 158 over 96 as well. The nurse said that they often go together. Why would gout and high BP be linked?
+    - Will lowering my uric acid bring my blood pressure down too? It's been around 145 over 90.
+    - I check it at home every morning and it's normally about 130, but this week with my toe swollen it has been over 150. Is higher blood pressure common in people with gout?
+    - Nearly everyone I know with gout seems to be on blood pressure tablets too. Mine has always been fine, but does having gout mean that I should be getting it checked more often?
+    - I've had hypertension since my late thirties and my uric acid has been high for about as long. I read that urate may stiffen the arteries. Could the gout be what's driving my blood pressure rather than the other way round?
+    - Diagnosed with hypertension and gout within the same year. Did one cause the other?
+    - I went in about my toe and came out with a gout diagnosis and a blood pressure of 158 over 98, which was news to me. I'm not on any tablets yet. Do the two tend to come as a pair, and why?
+    - Is there a link between high uric acid and high blood pressure?
+    - If I get my urate down will my blood pressure improve too?
+    - The nurse insisted on checking my blood pressure when I only went in about my toe. What's that got to do with gout?
+    - Does high blood pressure make you clear less uric acid?
+    - How many gout sufferers have hypertension?
+    - Does gout cause high blood pressure or the reverse?
+    - How often should I check my BP if I have gout?
+    - Will controlling my pressure protect my kidneys with gout?
+    - I have both hypertension and gout, what should I know?
+    - Is my raised blood pressure related to my uric acid?
+    - Why do gout and hypertension turn up together?
+    - Could lowering my blood pressure help my gout?
+    - Diagnosed with high BP and gout in the same year, linked?
+    - Is it the hypertension or its treatment that ties in with gout?
+    - Should I buy a blood pressure cuff now I have gout?
+    - Does gout push your blood pressure up?
+    - Doctor, I am 39 and both BP 150/95 and uric acid 8.2 were found together. Does one cause the other?
+    - Can gout make my blood pressure go high?
+    - Hello, my husband has had hypertension for ten years and now gout has been added. He is 59. Is it common for the two to go together, and why?
+    - Does high uric acid have a connection with hypertension?
+    - High BP connected?
+    - Got diagnosed with hypertension and gout in the same month. Does one cause the other?
+    - Does anybody's blood pressure go up with their uric acid? Mine seem to move together
+    - Just been told my BP is sky high. Does that tend to go hand in hand with gout?
+    - After a mini stroke last month I read hypertension and uric acid are related, true?
+    - Do lots of gout sufferers have raised blood pressure too?
+    - Ended up in hospital at 190/110 and now wondering if my gout is connected?
+    - Looking into my hypertension and gout keeps coming up. Is there a link?
+    - respected doctor, in company medical my uric acid found little high. i am BP patient also and getting headache and giddiness. are BP and uric acid connected
+    - Hello sir, annual checkup shows urate 7.6. I have hypertension since 3 years and shoulder stiffness, heavy head. is high pressure due to uric acid or opposite
+    - dear madam, borderline uric acid came in master health check. also having high BP and some neck ache.. whether these are linked
+    - my uric acid is mildly raised and blood pressure 150/95, head feels dull all day. does one cause the other
+    - Doctor, routine tests show increased uric acid. known case of HTN. please tell if there is association between the two, I also feel pressure in head
+- id: gout-and-diabetes-posts
+  entryId: gout-and-diabetes
+  messages:
+    - I've been handed both diagnoses in the space of six months, after never being ill in my life, and it seems too much of a coincidence. Are gout and type 2 diabetes connected?
+    - I got gout last year and now my A1c is in the prediabetic range. Did one lead to the other?
+    - Does having gout mean I'm more likely to become diabetic? It runs in my family, so I'm already nervous.
+    - I've been diabetic for ten years and have just had my first gout attack. Is it common to have both?
+    - Can high blood sugar push uric acid up?
+    - Why did the doctor test me for diabetes when I went in with gout?
+    - I keep reading that insulin resistance is behind both gout and diabetes. Is that right?
+    - My glucose readings seem to run higher when I'm having a flare, even with no steroids. Is there a link between the two conditions? I have type 2 and gout.
+    - Mum has diabetes and has now been told she has gout as well. Is there anything we should know about having them together? She's 72 and on metformin.
+    - If I get my diabetes under better control, will the gout improve too?
+    - I've had type 2 for fifteen years and was warned about my eyes, kidneys and nerves, but nobody mentioned this red hot toe joint I've now got. Is gout a complication of diabetes?
+    - Has anyone with type 1 developed gout? I'm wondering if the diabetes made me more prone.
+    - Should everyone with gout get their blood sugar checked? Mine has never been done.
+    - A friend called gout the little brother of diabetes and said that I'm next in line. How closely are they really related?
+    - Diagnosed with gout last year and prediabetes this year. Are they connected?
+    - Does having gout make you more likely to get type 2?
+    - I've been diabetic for ten years and have just had my first attack. Does high blood sugar push uric acid up?
+    - I'm 39 with gout and a bit of a belly, and my father and sister are both diabetic. I've read that high uric acid can be an early sign of blood sugar problems. Should I be asking to be tested for diabetes?
+    - I keep hearing that insulin resistance is the real cause of both gout and diabetes. Is there truth in that?
+    - Anyone else got both gout and diabetes? Is there anything special I need to know?
+    - If I get my sugars under control, will the gout improve as well?
+    - I've had gout for five years and my latest HbA1c has come back in the prediabetic range. The nurse said the two often travel together but didn't say why. Does one lead to the other, or do they share a cause?
+    - My glucose readings always run higher during a flare even when I'm not on steroids. Do the two conditions affect each other?
+    - Dad had gout first and then diabetes, and so did his brother. I've got the gout now. Should I be getting screened?
+    - My wife has had type 2 since her forties and just had her first gout attack, at 66. We're wondering if the diabetes brought it on, and whether having both changes anything about how she should be looked after.
+    - I'm type 1 and was surprised to be told I have gout. Is the link only with type 2?
+    - Fasting glucose 6.4 and urate 490 on the same blood test. Is it a coincidence that both are up?
+    - My diabetes nurse said she sees a lot of gout in her clinic. Why do they go hand in hand?
+    - Does insulin resistance raise uric acid?
+    - Will I get diabetes because I have gout?
+    - Does high blood sugar explain my high urate?
+    - Should everyone with gout be tested for diabetes?
+    - What proportion of people with gout are diabetic?
+    - Is my prediabetes connected with gout?
+    - I have type 2 and gout, what should I keep in mind?
+    - Does a uric acid test tell me anything about my sugar?
+    - Do I need more kidney checks having both diabetes and gout?
+    - Is gout an early warning of diabetes?
+    - My A1c and uric acid are both up, are they related?
+    - Can having diabetes make gout worse?
+    - What's the link between insulin and gout?
+    - Sir, I have type 2 diabetes for eight years and now uric acid is also high with gout. Are they connected?
+    - Does having gout mean I will become diabetic?
+    - Doctor, my HbA1c is 7.8 and uric acid 8.5 with toe pain. I am 50. Does uncontrolled sugar increase the uric acid also?
+    - Is there any relation between blood sugar and gout?
+    - Do high blood sugar and high uric acid feed off each other? I've now got both
+    - Gout and prediabetes
+    - Is insulin resistance behind all this? My A1c is creeping up too
+    - Does having gout mean diabetes is next? Seems like loads of people here have both
+    - Only 29, eat well, and I've got gout. Now I'm scared type 2 is round the corner?
+    - If my body did this to me despite living clean, does it mean I'm heading for diabetes as well?
+    - I'm young and fit and this diagnosis has rattled me, are blood sugar problems the next thing to go?
+    - Does getting gout early make you likely to become diabetic? I've always looked after myself and it frightens me.
+    - Keep reading gout and diabetes go hand in hand, and at 34 with a decent diet I'm worrying that's my future?
+    - My sugars have been running high and so has my urate. Does one drive the other?
+    - Guess I'll retest once my glucose is steadier, but can blood sugar swings raise UA?
+    - Could being prediabetic be why my uric acid won't come down?
+    - Noticed both meters read high on the same days. Is there a glucose and urate connection?
+    - Does insulin resistance push up uric acid, or am I seeing things?
+- id: gout-and-blood-clots-posts
+  entryId: gout-and-blood-clots
+  messages:
+    - My uncle had a clot in his leg shortly after a bad bout of gout, and now I worry about it every time I'm stuck on the sofa with a flare. Is there a real link between the two?
+    - I've read that clots are more likely in the weeks after a flare. Is that true?
+    - I had a pulmonary embolism last year, about three weeks after a bad gout attack that kept me in bed. Nobody ever suggested a link. Could the attack have played a part?
+    - I'm flying long haul just after a flare. Should I be more worried about thrombosis than other people?
+    - Does high uric acid make your blood more likely to clot?
+    - Clots run in my family and I'm laid up with gout several times a year. Does the inflammation add to my risk?
+    - I'm stuck on the sofa for ten days with every attack. Should I be worried about blood clots from that plus the inflammation?
+    - Does gout make you more likely to get a DVT?
+    - My sister had a pulmonary embolism and we have a clotting gene in the family. Does my gout add to my own chances?
+    - Read a headline that gout flares raise the risk of thrombosis. How big is the risk really?
+    - My brother got a DVT a couple of weeks after a long gout attack, and the hospital said the two might be linked. I get flares too and tend to stay in bed for days. Are people with gout more prone to clots?
+    - I've a long flight coming up about ten days after a bad flare finished, and I saw an article saying the risk of vein clots is higher for a while after an attack. My legs feel fine. Is that a real finding?
+    - I had a DVT before, should my gout doctor know?
+    - Are clots more likely in the month after an attack?
+    - Can gout cause deep vein thrombosis?
+    - Is there any way to tell a clot from gout at home?
+    - Does a flare increase the risk of pulmonary embolism?
+    - How much does an attack raise clot risk?
+    - With my history of clots, are flares more dangerous?
+    - Does gout make your blood clot more easily?
+    - Can you have a clot and a flare at once?
+    - How long does the thrombosis risk last after a flare?
+    - I read gout is linked with blood clots, how solid is that?
+    - Should I worry about clots when laid up with gout?
+    - Could last year's lung clot have been related to my gout attack?
+    - Hello, I had a DVT two years ago and now have gout. Does a gout attack make another clot more likely? I am 61.
+    - Flares and DVT risk?
+    - Read you're more likely to get a clot after an attack. Should I be worried about lying around?
+    - Had a pulmonary embolism a few weeks after a bad attack last year. Is there a known connection?
+- id: health-checks-posts
+  entryId: health-checks
+  messages:
+    - Now that I have gout, what else should I be screened for?
+    - Are there other tests I should get every year besides uric acid?
+    - I've heard that gout rarely travels alone. I'm 47 and haven't had a physical in ten years. What should I ask the doctor to check while I'm there?
+    - Should my cholesterol and blood sugar be tested because of the gout?
+    - Why does the nurse want my blood pressure, weight and an A1c at a gout review?
+    - Which routine checks should a person with gout make sure they're up to date with?
+    - My husband's gout is being treated but no one has looked at the rest of him. Given his age and his waistline, which other conditions ought to be ruled out?
+    - I was diagnosed with gout six months ago and all that's ever been measured is my uric acid. A friend said that it should have prompted checks on my heart and for diabetes. What ought to be looked at?
+    - I'm paying for a private health screen. Which add ons make sense for a person with gout?
+    - Does a gout diagnosis mean I need a general work up?
+    - I've read that gout rarely travels alone. I'm 48 and haven't had a physical in years. Which checks should I ask for?
+    - What ought to be included in an annual review for someone with gout?
+    - My GP only ever measures uric acid. Are there other things like blood pressure and diabetes that should be looked at?
+    - Since my diagnosis the nurse has booked me for a cardiovascular risk check and an HbA1c. Is that standard for gout patients?
+    - Is gout a warning to get a full health MOT?
+    - I'm paying for a private health screen, which items are worth including given my gout?
+    - Husband has gout and otherwise never sees a doctor. What should he be checked for while we've got him in there?
+    - I was diagnosed with gout at an urgent care and that's the only medical attention I've had in about ten years. I gather it often comes with other problems. If I book a proper checkup, what should I ask them to look at?
+    - My gout is under control now, but my brother, who also has it, has just been found to have diabetes and kidney trouble that nobody was looking for. What routine checks should people like us be having?
+    - I've been invited for a yearly gout review and the letter mentions weight, blood pressure, cholesterol and smoking as well as the urate. It seems a lot for a sore toe. Are all those checks really recommended because of gout?
+    - Should my triglycerides be tested because of gout?
+    - Does a uric acid test cover kidneys and cholesterol too?
+    - What should an annual gout checkup include?
+    - Which screenings go along with a gout diagnosis?
+    - How often should cholesterol and sugar be rechecked with gout?
+    - Is a urine test part of the routine checks for gout patients?
+    - What other conditions should I be screened for?
+    - Why does the nurse ask about smoking and weight at my gout review?
+    - Do all these extra checks mean I'm going to get those diseases?
+    - Can my general health results change which gout drugs are safe?
+    - Is high cholesterol something to look for with gout?
+    - What labs besides urate should I ask for?
+    - What's the point of a full health screen for gout?
+    - Sir, I am 46 and diagnosed with gout. Apart from uric acid, should I get my heart, sugar or anything else screened? Please list the tests.
+    - What else should I get checked?
+    - Heard gout travels with friends. What other screening did you ask for?
+    - Now that I'm diagnosed, should I be asking for cholesterol, sugar and heart tests too?
+    - Now I have gout should I be tested for heart and kidney stuff too?
+    - Are there other conditions I ought to be checked for since being diagnosed?
+    - Does a gout diagnosis mean getting screened for diabetes and the rest?
+    - Should I ask for tests for those related illnesses?
+    - What else do they need to look for once you've got gout?
+    - gout and high triglycerides
+    - does gout raise cholesterol
+    - uric acid lipid levels link
+    - are triglycerides related to gout
+    - should i get blood fats checked with gout
+    - Just diagnosed and the internet says gout goes with heart trouble, bad kidneys and diabetes. Would my labs have picked those up or do I need to ask separately?
+    - Bit freaked out by all the conditions tied to gout. Does the urate blood draw cover sugar and kidney function too?
+    - What else should I get screened for now? I keep reading about strokes and CKD.
+    - The doc only mentioned uric acid. Should I go back and have cholesterol, A1c and the rest looked at?
+    - Reading horror stories about comorbidities. How do I find out if I've got any of them, was that in my bloodwork?
+- id: gout-and-sleep-apnea-posts
+  entryId: gout-and-sleep-apnea
+  messages:
+    - I was given a CPAP machine in the spring and I haven't had a gout attack since, after getting four a year before. It could be luck. Is there any research showing that treating apnea helps gout?
+    - Will using a CPAP lower my uric acid?
+    - My wife says I snore and stop breathing at night, and my attacks always begin in the small hours. I read that low oxygen makes the body produce more uric acid. Should I get a sleep study?
+    - Has anyone's gout stopped after their apnea was treated?
+    - Could my untreated sleep apnea be one of the reasons I keep getting gout attacks?
+    - I've just been diagnosed with severe OSA and I've had gout for years. Are they connected?
+    - There's a man online who insists that nearly all gout is really undiagnosed sleep apnea and that fixing it is the cure. How much evidence is there for that?
+    - I stopped wearing my CPAP mask for a month and had two flares. Coincidence?
+    - Should everyone with gout be tested for sleep apnoea?
+    - I'm wondering if my oxygen dips overnight are behind my high urate.
+    - Is the sleep apnea and gout link real or is it just that both go with being heavy?
+    - My watch keeps flagging breathing disturbances in my sleep, and I wake up tired every day. I also get gout three times a year. Is it worth telling the doctor about both together?
+    - Is there a connection between sleep apnea and gout?
+    - Should everybody with gout be tested for sleep apnoea?
+    - Been on a CPAP machine for a year and my UA hasn't budged from 8. Wasn't it supposed to help gout?
+    - apnea and uric acid, what does the research say
+    - Since getting my CPAP two years ago I haven't had one attack, where I used to get three a year, though I did lose some weight as well. Is there evidence that treating apnea improves gout or was it the weight?
+    - Has anyone's gout improved after going on CPAP?
+    - I was diagnosed with severe sleep apnea last month, 40 events an hour, and I've had gout for six years. The sleep doctor mentioned they often go together. Is one causing the other, and might the CPAP help my flares?
+    - There's a man online who says sleep apnea is the true cause of gout and fixing it cures you. Is there anything in that?
+    - My husband snores, gasps in his sleep and is always exhausted, and he also keeps getting gout despite a decent diet. I read that the drops in oxygen can raise uric acid. Is it worth pushing him to have a sleep study?
+    - My rheumatologist asked whether I snore, which seemed an odd question about a toe. Why would she want to know?
+    - I'm not overweight but I have both apnea and high uric acid. Does one lead to the other?
+    - I stopped using my CPAP mask for a month and had two flares. Coincidence?
+    - Will a CPAP machine lower my uric acid?
+    - Is sleep apnea why my attacks come at night?
+    - I snore loudly and have gout, should I get a sleep test?
+    - Can treating apnea replace my allopurinol?
+    - Does using CPAP prevent gout flares?
+    - My wife says I gasp in my sleep, is that tied to gout?
+    - Is the apnea link just down to weight?
+    - Someone claims fixing sleep apnea cured his gout, true?
+    - Does low oxygen during sleep cause gout?
+    - Is a sleep study worthwhile for a gout patient?
+    - I have OSA, does that explain my gout?
+    - Should I keep using my breathing mask if it doesn't help gout?
+    - Is snoring connected to uric acid?
+    - Doctor, I snore heavily and was advised a CPAP machine. I also get gout three times a year. Will treating my breathing at night help the gout?
+    - CPAP cured my gout?
+    - I snore like a chainsaw. Is the sleep apnea connection legit?
+    - Just got diagnosed with apnea. Did treating it lower anybody's uric acid?
+    - Is there solid trial evidence that treating sleep apnea lowers urate?
+    - Just read about apnoea being tied to gout. Does using the mask actually reduce attacks?
+    - I have OSA, will my CPAP machine do anything for my UA?
+    - Any proper studies on whether fixing night time breathing helps gout, or is it only theory?
+    - People claim snoring and low oxygen cause flares. Has CPAP been tested for that?
+    - could my sleep apnoea have anything to do with the gout?
+    - does osa raise uric acid?
+    - i snore badly and stop breathing at night, are gout attacks connected to that?
+    - will using a cpap cut down my gout?
+    - are people with apnea more prone to gout?
+    - Since apnea and gout are linked, should I ask to be tested overnight?
+    - Can I get referred to a sleep clinic on the strength of having gout?
+    - Is it worth a home sleep test, seeing as OSA goes with high uric acid?
+    - Would my doctor order a polysomnogram because of the gout connection?
+    - With the apnoea link in mind, how do I get checked for it?
+- id: treatment-with-kidney-disease-posts
+  entryId: treatment-with-kidney-disease
+  messages:
+    - How do you treat gout when you have CKD? I'm stage 3 and have just had my second attack.
+    - I'm stage 3b and keep getting gout. It seems like every medicine is bad for kidneys, so what are my options?
+    - My mother's eGFR is 24 and she's had four gout attacks since the summer. The kidney doctor says ask the GP and the GP says ask the kidney doctor. What can safely be done for her gout, both for attacks and long term?
+    - Can gout still be controlled if your kidneys are poor, or do I just have to live with it?
+    - I only have one kidney. Does that change how my gout should be managed?
+    - My husband started haemodialysis in the spring and we'd hoped that would be the end of his gout, but he's had it twice since. What's the usual treatment plan for somebody in his position?
+    - I have polycystic kidneys with function around 45 percent and a uric acid of 10. I've been told no more ibuprofen, but not what to do instead or how to stop the attacks. What does treatment look like for someone like me?
+    - Which gout medicines are kidney safe overall, for both attacks and prevention? My GFR is 42.
+    - My creatinine's up and the doctor seems afraid to treat my gout at all. Is there really nothing?
+    - Renal patient of ten years with newly diagnosed gout, what treatment approach should I expect from my team?
+    - I'm trying to protect what kidney function I have left, GFR 38, while also getting on top of gout that's now in three joints. How do doctors balance those two things when choosing treatment?
+    - I have stage 3b CKD and gout, and it seems every gout drug is bad for the kidneys. How is it supposed to be treated in someone like me?
+    - What are the gout treatment options with kidney disease?
+    - My eGFR is 32 and my uric acid is 10. The nephrologist and the GP each seem to be waiting for the other to act. What's the usual approach?
+    - Dad is on dialysis and still gets gout. Can anything be done for him, both for the attacks and longer term?
+    - Is it possible to get gout under control without making my kidney function worse? I'm at 45% and frightened of losing more.
+    - I have polycystic kidneys and have just been diagnosed with gout. How will my treatment differ from a normal person's?
+    - Been told my kidneys are too weak for the usual gout medicines and I'll have to live with it. Is that really true? I have stage 4 CKD and I'm getting an attack nearly every month.
+    - Which gout meds are safest overall when you have renal impairment?
+    - Mum has stage 4 kidney disease and flares every couple of months. What would a sensible plan look like for prevention and for the pain?
+    - I only have one working kidney and my creatinine is borderline. What's the best way to manage gout in my situation?
+    - Anyone else juggling CKD and gout? I'd like to know what your doctors have you on and how they keep it safe.
+    - How is gout managed on dialysis?
+    - Can gout still be treated with stage 4 CKD?
+    - Who should guide my gout plan with advanced kidney disease?
+    - What's the overall gout plan for someone with poor kidneys?
+    - Should my nephrologist be choosing my gout treatment?
+    - With CKD, what do I use long term and what for attacks?
+    - I'm on hemodialysis and have gout, what are my options?
+    - Does kidney disease limit all my gout treatments?
+    - Do I call my kidney team about gout?
+    - Is gout treatment different at each stage of kidney disease?
+    - My mother has renal failure and gout, how is that handled?
+    - Can uric acid be lowered safely when eGFR is 25?
+    - Should I agree a gout plan ahead with the renal clinic?
+    - Sir, my mother is 69, diabetic, CKD stage 4, with uric acid 9.8 and repeated gout. What is the right management in her condition?
+    - Hello, I have polycystic kidneys with eGFR 35 and gout is becoming frequent. How can it be treated without making the kidneys worse?
+    - Best way to handle gout in a chronic renal patient?
+    - Respected sir, my father is 73 with chronic kidney disease, creatinine 2.8, BP and gout. Uric acid is 10.2. Every doctor is afraid to give medicine. Please suggest what can be done for his gout.
+    - Doctor, I am 64 with stage 3b kidney disease and gout attacks every two months. What long term treatment can be given safely in my situation?
+    - Stage 4 CKD and gout
+    - Dad's on dialysis and getting attacks. How do they manage it when the kidneys are that far gone?
+    - I have polycystic kidneys and now gout on top. How does that change what they can give me?
+    - How do I treat my gout while doing the least harm to my kidneys?
+    - With reduced renal function and maybe another arthritis too, which meds are gentlest?
+    - What's the safest gout plan for someone trying to protect their kidneys?
+    - My eGFR is 52, so what's the best route for managing this?
+    - Which approach spares the kidneys when you have gout plus a bad back needing painkillers?
+- id: urine-ph-posts
+  entryId: urine-ph
+  messages:
+    - The urologist says my urine is too acidic and has put me on potassium citrate. Will that do anything for my gout or only for stones?
+    - My husband checks his urine with strips every morning and declares his gout is fine whenever it turns green, so he won't go for blood tests. Does urine pH tell you anything about the uric acid in your blood or joints?
+    - I've been testing my pee every morning and got it up to 7 with diet. Does that mean my uric acid is under control?
+    - Can I use pH strips as a cheap way of tracking my gout instead of blood tests?
+    - Does more alkaline urine mean you pass more uric acid?
+    - What urine pH should I be aiming for with high uric acid?
+    - Can urine be too alkaline? I've pushed mine to 8 trying to help my uric acid.
+    - I bought a roll of pH paper after reading that gout sufferers should keep their urine above 6.5, and mine is stubbornly between 5 and 5.5 whatever I eat. I'm on allopurinol with a good blood level. Does the acidity matter?
+    - Is it true that people with gout tend to have acidic urine?
+    - Would a digital pH meter be better than litmus paper for checking urine, or is the whole exercise pointless for gout?
+    - Starting probenecid and read that I should keep an eye on how acidic my pee is. Is that necessary?
+    - Why is my urine acidic in the morning and more neutral later, and which reading counts for gout?
+    - My 24 hour urine showed a pH of 5.2 and the report says this favours uric acid stones. I've had gout for years but never a stone. What does that number mean for me and should something be done to raise it?
+    - Bought some pH strips and my urine is always about 5.5. Is that why I get gout?
+    - Should I be trying to make my pee more alkaline?
+    - I can't afford frequent blood tests, so I was hoping cheap pH paper would tell me how my uric acid is doing, on the basis that more acid in the urine means more in the blood. Does it work like that?
+    - My urinalysis says pH 5.0 and I've had one uric acid stone as well as toe attacks. Does the acidity matter?
+    - Can I use litmus strips on my urine to keep an eye on my uric acid instead of blood tests?
+    - The urologist has put me on potassium citrate to raise my urine pH. Will that do anything for the gout too, or just the stones?
+    - My morning urine tests acidic and by evening it's 7. Which reading counts for gout purposes?
+    - Does acidic urine mean I'm getting rid of lots of uric acid or not enough?
+    - I've got my urine up from 5.5 to 6.8 with lemon water and veg. Does that show my gout is under control?
+    - My 24 hour urine collection showed a low pH, and the doctor said that matters more for stones than for my joints. I have gout and have never had a stone. Is acidic urine something I need to correct?
+    - Starting probenecid and the leaflet mentions keeping the urine from being too acid. Do I need to be testing its pH?
+    - Has anyone tracked their urine pH against their flares and seen a pattern?
+    - I've been dipping my urine every morning for a month, and it's nearly always between 5 and 5.5 whatever I eat. A gout website says I need to get it to 7 to stop the attacks. Does urine pH really have anything to do with it?
+    - My urine pH is 5, does that matter?
+    - Are home urine pH strips accurate?
+    - Should I take potassium citrate to make my urine less acidic?
+    - Is a pH meter better than dipsticks?
+    - At what pH do uric acid stones form?
+    - What urine pH should I be aiming for?
+    - Can testing my pee's acidity show if gout is controlled?
+    - Why did the urologist put me on citrate?
+    - Does acidic urine mean high blood uric acid?
+    - Is a reading under 5.5 on my urine test bad?
+    - Should I track urine pH at home for gout?
+    - Who should set the target for alkalizing my urine?
+    - My dipstick says my pee is acidic, what does that mean for stones?
+    - Sir, my urine pH is 5.0 and I have gout. I am given potassium citrate syrup. Does acidic urine matter for my condition?
+    - Pee strips useful?
+    - Urine pH keeps reading 5. Does that tell me anything about my gout?
+    - Should I be trying to get my urine more alkaline, and what number do I aim for?
+    - would taking potassium citrate as a preventive be good for gout people (stops urate stones, protects kidneys)?
+    - is it useful to take citrate daily to keep urine alkaline and avoid stones when you have gout?
+    - any benefit in Urocit-K for a gout patient with no stones yet, just as prophylaxis?
+    - should gouty folks use magnesium or potassium citrate plus ketone salts for kidney protection?
+    - does a citrate supplement to raise urine ph help the kidneys handle uric acid?
+    - I've been dipping my aquarium test strips in my pee and getting about 5.5 to 6. Obviously not what they're made for, but can I trust the number?
+    - Is ordinary litmus paper good enough for tracking urine acidity or do I need a proper meter?
+    - The hot tub kit has a pH pad on it, so in the name of science I tried it on a urine sample. Any reason that wouldn't be accurate?
+    - Bought cheap pH sticks online and the colours all look the same to me. How reliable are they for wee?
+    - Would my garden soil pH probe or brewing strips work for checking urine?
+    - What's a reliable way to check my body's pH?
+    - 2) Strips or a digital meter for testing pee and spit acidity?
+    - How can I tell how alkaline I am?
+    - Best method for measuring urine pH at home?
+    - Is saliva pH testing accurate for tracking acidity?
+- id: gout-and-circulation-posts
+  entryId: gout-and-circulation
+  messages:
+    - Does poor circulation cause gout? It only ever hits my feet, which are the furthest from the heart.
+    - My feet have always been cold. Is that why the crystals settle in my toes?
+    - I've been told I have some narrowing of the arteries in my legs, and I also get gout in both feet. I'm wondering if the two are linked and whether better blood flow would mean fewer attacks.
+    - I keep seeing adverts for those foot plates that make your calves twitch, and my wife wants to get me one for my birthday. Would a circulation booster machine help my gout?
+    - My fingers and toes go white in the cold. Is there a connection between Raynaud's and gout?
+    - Can gout reduce the blood flow to your feet? Mine have felt cooler since the attacks began.
+    - My theory is that I get gout because I sit all day and the blood pools in my feet, so the uric acid isn't carried away. Would compression socks or anything else that improves circulation prevent it?
+    - Do varicose veins have anything to do with gout? My attacks are always in the leg with the bad veins.
+    - I get chilblains every winter as well as gout. Are both down to bad circulation?
+    - The podiatrist had trouble finding the pulses in my feet. Is peripheral artery disease more common in people with gout?
+    - My husband's hands and feet are always chilly and he's had gout for years. His mother says it's all one problem, sluggish blood. Is gout really a circulation disorder?
+    - I read that gout and hardened arteries often come as a pair, and my father had both. I'm 66 and have no symptoms apart from chilly toes. Should I get my leg circulation checked?
+    - Will improving blood flow to my toes help clear the crystals, or does circulation not come into it?
+    - Does high uric acid clog up your blood vessels and give you cold feet?
+    - I smoked for thirty years and the circulation in my legs isn't great, they ache when I walk uphill. Could that be making my gout worse or slower to heal?
+    - My feet are always freezing and that's where I get gout. Is poor circulation causing it?
+    - I've been told I have peripheral artery disease as well as gout. Are they related?
+    - Would improving my circulation help stop crystals settling in my toes?
+    - I have Raynaud's and now gout in two fingers. Does reduced blood flow make it more likely?
+    - I sit at a desk ten hours a day and wonder if sluggish circulation in my feet is why the uric acid collects there.
+    - Would compression socks or a circulation booster cut down my attacks by getting the blood moving?
+    - Dad has had cold hands and feet for years and bad gout too. Should he have his circulation looked at?
+    - My gouty foot generally runs cooler than the other one between attacks, and has for a long time. Could the gout have affected the circulation?
+    - The podiatrist said the pulses in my feet are a bit weak and asked about my gout. What's the link?
+    - I get calf ache walking uphill that stops when I rest, and I've had gout for 15 years. Do gout and narrowed arteries go together?
+    - Someone told me gout only happens to people with bad blood flow, true?
+    - I've had cold feet all my life, even in summer, and now I've developed gout in both big toes. I read that crystals form more easily where blood flow is poor. Is my circulation the reason, and would improving it help?
+    - My father has gout and has just been told the arteries in his legs are narrowed. He was a smoker for years. The vascular nurse said they see the two together a lot. Does one of them cause the other?
+    - I get chilblains every winter and my toes take ages to warm up, and I've had three gout attacks in the same foot. I'm wondering whether I should mention the circulation to my doctor or if it has nothing to do with it.
+    - An advert for a leg circulation machine says that poor blood flow lets uric acid pool in the feet and that using it daily prevents gout. My ankles do get a bit puffy from sitting. Is there really a link with circulation?
+    - Do varicose veins play a part in causing gout?
+    - My legs ache when I walk and ease at rest, is that arteries or gout?
+    - Will improving blood flow help my gout?
+    - Is peripheral artery disease linked to gout?
+    - Could bad circulation be why crystals settle in my feet?
+    - Would a circulation booster machine treat gout?
+    - My feet are always chilly, should I tell the doctor given my gout?
+    - Should my arteries be checked because I have gout?
+    - Is venous insufficiency connected with my attacks?
+    - Does gout narrow the blood vessels in the legs?
+    - Would compression socks for circulation prevent gout?
+    - Is sluggish blood flow a cause of gout?
+    - I have Raynaud's and cold hands, is gout related to circulation?
+    - Hi, I have varicose veins and my feet are always chilly. I am 69 with gout. Is bad blood flow the reason the crystals collect in my feet?
+    - Bad circulation to blame?
+    - Feet are always chilly and I've got varicose veins. Is that why crystals settle there?
+    - Would compression socks or anything that boosts blood flow keep crystals from settling in my feet?
+    - I've got Raynaud's and my toes are like ice from October to March. Could bad blood flow be why I get gout when my levels aren't even high?
+    - Always had freezing feet and sluggish circulation, runs in the family. Wondering if that lets crystals settle and explains my attacks?
+    - My extremities go white and dead in the cold and have since I was a kid, is there any tie between that and gout?
+    - Doctor once said the blood supply to my legs isn't great. Might that be feeding into the flares, and maybe why the tablets disagree with me?
+    - Does having chronically chilly hands and toes make someone more gout prone? It's the only odd thing about me
