@@ -2020,6 +2020,20 @@
     - My grandson has a squint in photos. Who should look at it?
 - id: off-topic-everyday-topics
   messages:
+    - can I return it to the shop
+    - where do I return it
+    - can I return it without a receipt
+    - how do I send it back
+    - can I get a refund for it
+    - how do I install it
+    - can I wash it in the machine
+    - how do I turn it off
+    - when will it arrive
+    - does it come in blue
+    - can I pay for it later
+    - how do I charge it
+    - will it fit in my car
+    - can I cancel it
     - How do I brew beer at home?
     - difference between ale and lager
     - best beer for batter

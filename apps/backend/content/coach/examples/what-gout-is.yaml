@@ -711,6 +711,13 @@
 - id: gout-treatment-overview
   entryId: gout-treatment-overview
   messages:
+    - how is it treated these days
+    - how is it usually treated
+    - how do doctors treat it
+    - how do you treat it
+    - can it be treated
+    - how is it managed
+    - what is it treated with
     - gout treatment
     - gout medication options
     - how to treat gout

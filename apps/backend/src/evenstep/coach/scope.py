@@ -15,10 +15,10 @@ QUESTION_WORD = re.compile(
 # Excludes the dummy subject of "is it safe to", "is it true that" and "is it a sprain".
 REFERENTIAL_IT = re.compile(r"\bit\b(?! ((\w+ ){1,2}(to|that|if|for)|an?|the)\b)")
 
-# The weights come from a logistic regression on messages without a gout term.
+# The weights follow a logistic regression on messages without a gout term.
 OFF_TOPIC_WEIGHT = -1.45
 FOREIGN_SHARE_WEIGHT = -1.6
-PRONOUN_WEIGHT = 0.6
+PRONOUN_WEIGHT = 0.8
 ROLE_WEIGHTS: dict[TermRole | None, float] = {"gout_hint": 1.9, "topic": 0.7, "other_topic": -0.5}
 MIN_EVIDENCE = 1.45
 MIN_SCORE_WITH_UNFAMILIAR_SUBJECT = -0.5
