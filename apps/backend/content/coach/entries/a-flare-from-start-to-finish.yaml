@@ -2,12 +2,16 @@
   question: What is a gout flare?
   answer: >-
     A flare is a bout of inflammation caused by your body’s reaction to uric acid crystals. “Attack”
-    and “acute gout” mean the same thing, while gout is the long-term condition behind them. The
-    joint becomes severely painful, hot, swollen and often red. Flares often start at night, reach
-    their worst within a day, and last from a few days to about two weeks. The first twinge is the
-    time to begin the plan you agreed on with your doctor. The crystals stay after the pain ends, so
-    flares tend to return unless uric acid is lowered. Inflammation that never settles is called
-    chronic gouty arthritis.
+    and “acute gout” mean the same thing, while gout is the long-term condition behind them.
+
+
+    The joint becomes severely painful, hot, swollen and often red. Flares often start at night,
+    reach their worst within a day, and last from a few days to about two weeks. The first twinge is
+    the time to begin the plan you agreed on with your doctor.
+
+
+    The crystals stay after the pain ends, so flares tend to return unless uric acid is lowered.
+    Inflammation that never settles is called chronic gouty arthritis.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - what is a flare
@@ -28,11 +32,15 @@
   answer: >-
     A gout flare brings sudden, severe pain, often in the big toe, foot or ankle, and sometimes in a
     knee, hand, wrist or elbow. The joint is usually hot, swollen, stiff and hard to move or walk
-    on, and even bedding can be too much. The area around it can swell too. The skin may be red and
-    shiny, although redness is harder to see on brown or black skin. It often starts at night and
-    peaks within a day. Pain that doesn’t fit this pattern may be another condition, so have it
-    examined. Fever, chills, feeling sick or worsening pain needs urgent care, because the joint
-    could be infected.
+    on, and even bedding can be too much.
+
+
+    The area around it can swell too. The skin may be red and shiny, although redness is harder to
+    see on brown or black skin. It often starts at night and peaks within a day.
+
+
+    Pain that doesn’t fit this pattern may be another condition, so have it examined. Fever, chills,
+    feeling sick or worsening pain needs urgent care, because the joint could be infected.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - symptoms
@@ -76,11 +84,17 @@
   question: How long does a flare last?
   answer: >-
     A flare lasts from a few days to about two weeks. Without treatment, one to two weeks is
-    typical, so start your agreed plan early. The worst usually comes in the first day, and you are
-    on the mend when the pain, heat and swelling are fading. Milder soreness can linger for days or
-    weeks, so return to activity gradually. Call your doctor if flare medicine hasn’t begun to help
-    within 2 days, or if pain or swelling lasts beyond two weeks or comes straight back. Get urgent
-    care if the pain keeps getting worse, or if you have a fever or chills or feel sick.
+    typical, so start your agreed plan early.
+
+
+    The worst usually comes in the first day, and you are on the mend when the pain, heat and
+    swelling are fading. Milder soreness can linger for days or weeks, so return to activity
+    gradually.
+
+
+    Call your doctor if flare medicine hasn’t begun to help within 2 days, or if pain or swelling
+    lasts beyond two weeks or comes straight back. Get urgent care if the pain keeps getting worse,
+    or if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - how long flare
@@ -147,10 +161,14 @@
   answer: >-
     The first sign may be a twinge in the joint, although flares often come at night with little
     warning. Pain, heat, stiffness and swelling then build, usually peaking in less than 24 hours.
+
+
     If you recognize that twinge, begin the plan you agreed on with your doctor, because guidelines
     advise treating a flare as early as possible. Rest and raise the joint, and use a wrapped cold
-    pack. If twinges come and go without building, log them and show your doctor. Get urgent care
-    for pain that keeps getting worse, a fever, chills or feeling sick.
+    pack. If twinges come and go without building, log them and show your doctor.
+
+
+    Get urgent care for pain that keeps getting worse, a fever, chills or feeling sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - early signs
@@ -176,11 +194,17 @@
   question: Why do flares start at night?
   answer: >-
     The reason isn’t proven, but researchers suspect a cooler body, loss of fluid during sleep, or a
-    nightly dip in the hormone cortisol. In one study, flares were more than twice as likely to
-    start between midnight and 8 a.m. as in the daytime, even without alcohol. They can still start
-    at any hour. That study was about when flares begin, so it doesn’t explain pain that is worse
-    each evening or morning. Log that pattern and show your doctor. If a flare wakes you, begin your
-    agreed plan then, raise the joint, keep bedding off it and use a wrapped cold pack.
+    nightly dip in the hormone cortisol.
+
+
+    In one study, flares were more than twice as likely to start between midnight and 8 a.m. as in
+    the daytime, even without alcohol. They can still start at any hour. That study was about when
+    flares begin, so it doesn’t explain pain that is worse each evening or morning. Log that pattern
+    and show your doctor.
+
+
+    If a flare wakes you, begin your agreed plan then, raise the joint, keep bedding off it and use
+    a wrapped cold pack.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - at night
@@ -213,12 +237,17 @@
   question: When is a flare at its worst?
   answer: >-
     Gout pain usually reaches its worst in less than 24 hours, and then eases more slowly, over a
-    few days to about two weeks. You can tell that it is ending when the pain, heat and swelling are
-    fading, although milder soreness may linger. The skin may itch or peel, but on allopurinol or
-    febuxostat, stop that medicine and get help right away if it does. Call your doctor if flare
-    medicine hasn’t begun to help within 2 days. Pain that keeps getting worse doesn’t fit the
-    pattern and needs urgent care, as does a fever, chills or feeling sick. The joint could be
-    infected.
+    few days to about two weeks.
+
+
+    You can tell that it is ending when the pain, heat and swelling are fading, although milder
+    soreness may linger. The skin may itch or peel, but on allopurinol or febuxostat, stop that
+    medicine and get help right away if it does.
+
+
+    Call your doctor if flare medicine hasn’t begun to help within 2 days. Pain that keeps getting
+    worse doesn’t fit the pattern and needs urgent care, as does a fever, chills or feeling sick.
+    The joint could be infected.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - peak
@@ -239,10 +268,16 @@
   answer: >-
     A flare usually does settle by itself, typically in one to two weeks. Flare medicine should
     begin to help within 2 days, so there is no need to tough it out. Resting, raising and cooling
-    the joint can ease the wait. The gout itself doesn’t go away, because crystals stay in the
-    joint. Over half of people flare again within a year, and without treatment to lower uric acid,
-    flares can come closer together and last longer. Call your doctor if it goes beyond two weeks.
-    Get urgent care for worsening pain, a fever, chills or feeling sick.
+    the joint can ease the wait.
+
+
+    The gout itself doesn’t go away, because crystals stay in the joint. Over half of people flare
+    again within a year, and without treatment to lower uric acid, flares can come closer together
+    and last longer.
+
+
+    Call your doctor if it goes beyond two weeks. Get urgent care for worsening pain, a fever,
+    chills or feeling sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - on its own
@@ -264,11 +299,17 @@
   question: What if my flare has lasted for weeks?
   answer: >-
     Call your doctor, because most flares end within about two weeks. Your treatment may need
-    changing, but don’t extend it yourself. Flares also increase for a while after starting uric
-    acid medicine. Sometimes crystals cause inflammation that doesn’t settle, and the long-term
-    answer is lowering uric acid. The pain could also be joint damage or a different condition,
-    which takes an exam to tell. Mention any pain that returns or moves between joints. Get urgent
-    care if the pain keeps getting worse, or if you have a fever or chills, feel sick or can’t eat.
+    changing, but don’t extend it yourself.
+
+
+    Flares also increase for a while after starting uric acid medicine. Sometimes crystals cause
+    inflammation that doesn’t settle, and the long-term answer is lowering uric acid. The pain could
+    also be joint damage or a different condition, which takes an exam to tell. Mention any pain
+    that returns or moves between joints.
+
+
+    Get urgent care if the pain keeps getting worse, or if you have a fever or chills, feel sick or
+    can’t eat.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - lasted weeks
@@ -322,11 +363,16 @@
   answer: >-
     Flares ease more slowly than they start, and milder soreness can linger for days or weeks before
     the joint feels normal. Return to activity gradually. If pain, swelling or stiffness lasts
-    beyond about two weeks, or keeps returning, call your doctor. Crystals stay in the joint and
-    sometimes cause inflammation that doesn’t settle, which is treated over time by lowering uric
-    acid. A joint that still aches, looks bigger or won’t bend could also have damage or another
-    condition. It takes an exam to tell which, and how much can recover. Get urgent care for pain
-    that keeps getting worse, a fever, chills or feeling sick.
+    beyond about two weeks, or keeps returning, call your doctor.
+
+
+    Crystals stay in the joint and sometimes cause inflammation that doesn’t settle, which is
+    treated over time by lowering uric acid. A joint that still aches, looks bigger or won’t bend
+    could also have damage or another condition. It takes an exam to tell which, and how much can
+    recover.
+
+
+    Get urgent care for pain that keeps getting worse, a fever, chills or feeling sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - lingering
@@ -387,12 +433,16 @@
   question: Can a flare affect more than one joint?
   answer: >-
     Yes. A flare often involves a single joint in the big toe, foot or ankle, but it can strike two
-    or more, including a knee, hand, wrist or elbow. Flares tend to involve more joints when gout
-    goes untreated, so ask about lowering your uric acid. Tell your doctor promptly if several
-    joints are inflamed at once, or if pain moves between joints or from one foot to the other. That
-    can affect the choice of treatment, and lasting pain may be another condition. Note each joint
-    in your log. Get urgent care if the pain keeps getting worse, or if you have a fever or chills
-    or feel sick.
+    or more, including a knee, hand, wrist or elbow.
+
+
+    Flares tend to involve more joints when gout goes untreated, so ask about lowering your uric
+    acid. Tell your doctor promptly if several joints are inflamed at once, or if pain moves between
+    joints or from one foot to the other. That can affect the choice of treatment, and lasting pain
+    may be another condition. Note each joint in your log.
+
+
+    Get urgent care if the pain keeps getting worse, or if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - multiple joints
@@ -433,9 +483,13 @@
   answer: >-
     It varies, and nobody can predict the date. Over half of people flare again within a year,
     although some have only a few in a lifetime. Early on, flares may be months or years apart.
+
+
     Crystals stay in the joint, so without treatment to lower uric acid, flares can come closer
     together, last longer and involve more joints. That treatment can increase flares for a while
     before it prevents them. US guidance strongly advises it if you have two or more flares a year.
+
+
     Log each one, including the mild ones, and agree on a plan with your doctor so that you can
     treat the next one early.
   lessonId: a-flare-from-start-to-finish
@@ -476,9 +530,12 @@
     It can be, because not every flare has every sign, and redness is harder to see on brown or
     black skin. Heat, swelling and pain at rest are useful clues, especially when they come on
     within a day and feel like your past flares. If you recognize the start of one, begin your
-    agreed plan. Those clues aren’t a self-test, so log mild episodes and show your doctor. A steady
-    ache, or a joint that stays enlarged with little pain, could be lasting inflammation, a lump of
-    crystals, joint damage or another condition. It takes an exam to tell which.
+    agreed plan.
+
+
+    Those clues aren’t a self-test, so log mild episodes and show your doctor. A steady ache, or a
+    joint that stays enlarged with little pain, could be lasting inflammation, a lump of crystals,
+    joint damage or another condition. It takes an exam to tell which.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - mild flare
@@ -520,11 +577,15 @@
   question: Is peeling or itchy skin over the joint part of a flare?
   answer: >-
     It can be, but don’t assume so. If you take allopurinol or febuxostat, itching, peeling or a
-    rash can be the start of a serious reaction, so stop that medicine and get help right away. Skin
-    over the joint can look red and shiny during a flare, and may itch or peel as the swelling goes
-    down. That doesn’t explain a rash or skin changes elsewhere on your body. Even if you take
-    neither medicine, show the change to your doctor or pharmacist. Get urgent care if the pain
-    keeps getting worse, or if you have a fever or chills or feel sick.
+    rash can be the start of a serious reaction, so stop that medicine and get help right away.
+
+
+    Skin over the joint can look red and shiny during a flare, and may itch or peel as the swelling
+    goes down. That doesn’t explain a rash or skin changes elsewhere on your body. Even if you take
+    neither medicine, show the change to your doctor or pharmacist.
+
+
+    Get urgent care if the pain keeps getting worse, or if you have a fever or chills or feel sick.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - peeling after flare
@@ -545,10 +606,15 @@
     People often use that term for joint inflammation from crystals that doesn’t settle, which
     doctors call chronic gouty arthritis. It differs from acute gout, meaning a flare that comes on
     fast and ends within about two weeks. When there are lumps of crystals, it is called tophaceous
-    gout. These are forms of one long-term condition, since crystals stay in the joint even between
-    flares. The chronic forms can be treated too, by lowering uric acid. Lasting pain or stiffness
-    can also come from joint damage or another condition, so see your doctor for an exam if a joint
-    never fully calms down.
+    gout.
+
+
+    These are forms of one long-term condition, since crystals stay in the joint even between
+    flares. The chronic forms can be treated too, by lowering uric acid.
+
+
+    Lasting pain or stiffness can also come from joint damage or another condition, so see your
+    doctor for an exam if a joint never fully calms down.
   lessonId: a-flare-from-start-to-finish
   keywords:
     - chronic gout

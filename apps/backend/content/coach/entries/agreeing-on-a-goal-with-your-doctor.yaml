@@ -3,11 +3,16 @@
   answer: >-
     Your goal is one to agree on with your doctor. The American College of Rheumatology, Europe’s
     EULAR and the UK’s NICE all advise below 6 mg/dL (360 µmol/L, or 0.36 mmol/L). That is
-    comfortably under the point where crystals form, so old ones dissolve. With tophi or frequent
-    flares, EULAR advises below 5 mg/dL (300 µmol/L), but not below 3 mg/dL long term. Diet moves
-    the level only a little, so reaching a goal usually takes medicine, which your doctor raises in
-    steps. If one medicine can’t get you there, ask about another. Even at goal, flares can continue
-    until old crystals clear.
+    comfortably under the point where crystals form, so old ones dissolve.
+
+
+    With tophi or frequent flares, EULAR advises below 5 mg/dL (300 µmol/L), but not below 3 mg/dL
+    long term.
+
+
+    Diet moves the level only a little, so reaching a goal usually takes medicine, which your doctor
+    raises in steps. If one medicine can’t get you there, ask about another. Even at goal, flares
+    can continue until old crystals clear.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - goal
@@ -61,9 +66,12 @@
     It means adjusting your medicine until your uric acid reaches a goal that you agree on with your
     doctor. You start on a low dose and have a blood test, often monthly. If you are above your
     goal, your doctor raises the dose a step, which doesn’t mean that your gout is worse. This often
-    takes weeks to months. The number matters because crystals dissolve only when the level stays
-    low. You can’t feel your level, so a quiet month doesn’t tell you whether treatment is working.
-    Once you reach the goal, a yearly test checks that you are staying there.
+    takes weeks to months.
+
+
+    The number matters because crystals dissolve only when the level stays low. You can’t feel your
+    level, so a quiet month doesn’t tell you whether treatment is working. Once you reach the goal,
+    a yearly test checks that you are staying there.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - treat to target
@@ -82,10 +90,13 @@
     A lower goal is mainly for people with tophi, lasting joint inflammation or frequent flares. For
     them, the European guideline advises below 5 mg/dL (300 µmol/L, or 0.30 mmol/L) until the
     crystals have cleared, because crystals and tophi dissolve faster at that level. Clearing can
-    still take months or years. For other people, US and European guidelines and the UK’s NICE
-    advise below 6 mg/dL (360 µmol/L, or 0.36 mmol/L), although the British Society for Rheumatology
-    uses 300 µmol/L in general. The European guideline advises against staying below 3 mg/dL long
-    term. Your own goal is one to agree on with your doctor.
+    still take months or years.
+
+
+    For other people, US and European guidelines and the UK’s NICE advise below 6 mg/dL (360 µmol/L,
+    or 0.36 mmol/L), although the British Society for Rheumatology uses 300 µmol/L in general. The
+    European guideline advises against staying below 3 mg/dL long term. Your own goal is one to
+    agree on with your doctor.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - lower goal
@@ -110,9 +121,11 @@
     Possibly, because lower is not always better. The European guideline advises against staying
     below 3 mg/dL for the long term. If your results are that low, ask your doctor for a review, and
     leave any dose change to them. The same guideline advises below 5 mg/dL for severe gout, to
-    dissolve crystals faster, but your own goal is one to agree on with your doctor. One low result
-    doesn’t rule out gout, since the level drifts and can read low during a flare. Nor does it mean
-    that the crystals have gone, which takes months or years.
+    dissolve crystals faster, but your own goal is one to agree on with your doctor.
+
+
+    One low result doesn’t rule out gout, since the level drifts and can read low during a flare.
+    Nor does it mean that the crystals have gone, which takes months or years.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - too low
@@ -151,10 +164,15 @@
   answer: >-
     It often takes weeks to months, depending on how many dose steps you need. You start on a low
     dose. Your doctor then tests your blood, often monthly, and raises the dose until you reach the
-    goal you agreed on. Diet alone usually moves the level only a little. If one medicine can’t get
-    you there, ask about another. Your blood improves before your joints do, since crystals take
-    months or even a few years to clear. Flares are common in the first year and much less so in the
-    second.
+    goal you agreed on.
+
+
+    Diet alone usually moves the level only a little. If one medicine can’t get you there, ask about
+    another.
+
+
+    Your blood improves before your joints do, since crystals take months or even a few years to
+    clear. Flares are common in the first year and much less so in the second.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - time to reach goal
@@ -182,10 +200,15 @@
     Your blood improves before your joints do. Old crystals take months or even a few years to
     clear, so no number can promise zero flares, and having one doesn’t mean that treatment has
     failed. It usually gets better: in one study, about 8 in 10 people flared in the first year of
-    treatment, but only 1 in 4 in the second. Look at several results, since a test during a flare
-    can read low. If flares stay frequent, ask your doctor whether a lower goal would suit you. Have
-    lasting aches checked for joint damage or another condition. A hot joint with fever or worsening
-    pain needs urgent care.
+    treatment, but only 1 in 4 in the second.
+
+
+    Look at several results, since a test during a flare can read low. If flares stay frequent, ask
+    your doctor whether a lower goal would suit you. Have lasting aches checked for joint damage or
+    another condition.
+
+
+    A hot joint with fever or worsening pain needs urgent care.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - flare at goal
@@ -229,12 +252,16 @@
   question: Do all doctors agree on using a uric acid goal?
   answer: >-
     Not all of them. The American College of Rheumatology, the European group EULAR and NICE in the
-    UK advise treating to a uric acid goal, so that crystals dissolve. In 2017, the American College
-    of Physicians found too little evidence for that, and offered treating by symptoms as an option.
-    In a later trial, people treated to a goal by nurses had fewer flares in the second year.
-    Evenstep follows the rheumatology guidelines. If your doctor calls a result normal, remember
-    that a lab’s range is not a treatment goal. Ask for your exact number, and agree on any goal
-    together.
+    UK advise treating to a uric acid goal, so that crystals dissolve.
+
+
+    In 2017, the American College of Physicians found too little evidence for that, and offered
+    treating by symptoms as an option. In a later trial, people treated to a goal by nurses had
+    fewer flares in the second year. Evenstep follows the rheumatology guidelines.
+
+
+    If your doctor calls a result normal, remember that a lab’s range is not a treatment goal. Ask
+    for your exact number, and agree on any goal together.
   lessonId: agreeing-on-a-goal-with-your-doctor
   keywords:
     - guidelines disagree

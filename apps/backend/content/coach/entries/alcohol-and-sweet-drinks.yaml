@@ -3,10 +3,16 @@
   answer: >-
     Less is better, and no safe amount has been set. Alcohol makes your body produce more uric acid
     and can slow its removal. Beer, wine and spirits are all linked to flares within a day, with
-    more risk after more drinks. It is sensible to skip alcohol during a flare or while flares are
-    frequent. Ask your doctor what fits your health and medicines, and set a limit before you go
-    out. Genes matter too, so quitting may not end gout without medicine. If you drink heavily, talk
-    to a doctor before you stop, because stopping suddenly can be dangerous.
+    more risk after more drinks.
+
+
+    It is sensible to skip alcohol during a flare or while flares are frequent. Ask your doctor what
+    fits your health and medicines, and set a limit before you go out. Genes matter too, so quitting
+    may not end gout without medicine.
+
+
+    If you drink heavily, talk to a doctor before you stop, because stopping suddenly can be
+    dangerous.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - alcohol
@@ -52,11 +58,15 @@
   answer: >-
     Yes, beer has the clearest link to gout of any alcohol, and it contains purines as well as
     alcohol. In a study of men, each daily beer went with a 49% higher risk of getting gout. Flares
-    are also more likely within a day of drinking. No amount or style, including light beer, has
-    been shown to be safe, and even alcohol-free beer may raise uric acid. Don’t count on
-    allopurinol to cancel out the risk. If you do drink, keep it small and occasional, and skip it
-    during a flare. If you drink heavily, talk to a doctor first, because stopping suddenly can be
-    dangerous.
+    are also more likely within a day of drinking.
+
+
+    No amount or style, including light beer, has been shown to be safe, and even alcohol-free beer
+    may raise uric acid. Don’t count on allopurinol to cancel out the risk. If you do drink, keep it
+    small and occasional, and skip it during a flare.
+
+
+    If you drink heavily, talk to a doctor first, because stopping suddenly can be dangerous.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - beer
@@ -91,12 +101,17 @@
 - id: wine
   question: Is wine okay with gout?
   answer: >-
-    Wine is not a risk-free choice once you have gout. One long study found no link between moderate
-    wine drinking and getting gout, although a later one linked white wine and champagne to it. In
-    people who already had gout, wine was linked to flares within a day, just as beer and spirits
-    were. Neither red nor white has been shown to be safe, and the risk grows with the amount. Don’t
-    count on allopurinol to cancel that out. If you drink wine, keep to a small glass now and then,
-    and skip it while you are flaring. Sparkling water is an easy swap.
+    Wine is not a risk-free choice once you have gout.
+
+
+    One long study found no link between moderate wine drinking and getting gout, although a later
+    one linked white wine and champagne to it. In people who already had gout, wine was linked to
+    flares within a day, just as beer and spirits were. Neither red nor white has been shown to be
+    safe, and the risk grows with the amount. Don’t count on allopurinol to cancel that out.
+
+
+    If you drink wine, keep to a small glass now and then, and skip it while you are flaring.
+    Sparkling water is an easy swap.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - wine
@@ -122,9 +137,14 @@
     Yes, spirits are linked to gout too, because alcohol itself raises uric acid even without
     purines. In men, each daily shot went with a 15% higher risk of getting gout, compared with 49%
     for beer. In people who already have gout, both were linked to flares within a day. I have no
-    evidence that vodka, gin or tequila is safer than whiskey or rum. If you drink, keep it small,
-    and choose soda water or a diet mixer over a sugary one. Take special care with painkillers such
-    as ibuprofen or naproxen, since three or more drinks a day raise the risk of stomach bleeding.
+    evidence that vodka, gin or tequila is safer than whiskey or rum.
+
+
+    If you drink, keep it small, and choose soda water or a diet mixer over a sugary one.
+
+
+    Take special care with painkillers such as ibuprofen or naproxen, since three or more drinks a
+    day raise the risk of stomach bleeding.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - spirits
@@ -149,13 +169,17 @@
 - id: safest-alcohol
   question: Which kind of alcohol is safest for gout?
   answer: >-
-    No kind has been shown to be safe, because alcohol itself raises uric acid. For getting gout in
-    the first place, beer has the strongest link, then spirits, while results for wine are mixed.
-    Hard cider was counted with beer in one large study, and I have no results for hard seltzer. In
-    people who already have gout, wine, beer and spirits were all linked to flares, so drinking less
-    is a better plan than switching. If you drink, keep it small, skip sugary mixers, and have water
-    too. At a bar, sparkling water or diet soda is a safer order. Even alcohol-free beer may raise
-    uric acid.
+    No kind has been shown to be safe, because alcohol itself raises uric acid.
+
+
+    For getting gout in the first place, beer has the strongest link, then spirits, while results
+    for wine are mixed. Hard cider was counted with beer in one large study, and I have no results
+    for hard seltzer. In people who already have gout, wine, beer and spirits were all linked to
+    flares, so drinking less is a better plan than switching.
+
+
+    If you drink, keep it small, skip sugary mixers, and have water too. At a bar, sparkling water
+    or diet soda is a safer order. Even alcohol-free beer may raise uric acid.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - safest alcohol
@@ -188,11 +212,16 @@
   question: Is alcohol-free beer okay with gout?
   answer: >-
     It may be a better choice than regular beer, but it isn’t risk-free. Beer contains purines as
-    well as alcohol, and taking out the alcohol deals with only one of the two. The Arthritis
-    Foundation reports that alcohol-free beer raised uric acid in one study, though less than
-    regular beer did. I know of no study showing whether it sets off flares, and I have no safe
-    amount or best brand. If you try it, note any flares in your log. With alcohol-free wine, cider
-    or cocktails, check the label for sugar. Sparkling water avoids both problems.
+    well as alcohol, and taking out the alcohol deals with only one of the two.
+
+
+    The Arthritis Foundation reports that alcohol-free beer raised uric acid in one study, though
+    less than regular beer did. I know of no study showing whether it sets off flares, and I have no
+    safe amount or best brand.
+
+
+    If you try it, note any flares in your log. With alcohol-free wine, cider or cocktails, check
+    the label for sugar. Sparkling water avoids both problems.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - alcohol-free beer
@@ -211,9 +240,15 @@
     Ask your doctor what amount, if any, is okay for you, whether you take allopurinol or
     febuxostat. Alcohol raises uric acid, which works against your medicine. Don’t count on
     allopurinol to cancel out the flare risk from drinking, and know that it makes some people
-    sleepy. A drink is no reason to skip your daily medicine, but a rash or signs of an allergy are.
-    In that case, stop it and get medical help at once. If you also use ibuprofen or naproxen, three
-    or more drinks a day raise the risk of stomach bleeding.
+    sleepy.
+
+
+    A drink is no reason to skip your daily medicine, but a rash or signs of an allergy are. In that
+    case, stop it and get medical help at once.
+
+
+    If you also use ibuprofen or naproxen, three or more drinks a day raise the risk of stomach
+    bleeding.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - allopurinol
@@ -245,10 +280,15 @@
   answer: >-
     Yes, they are worth cutting back, because your body makes uric acid as it breaks down their
     fructose. In a large study, one sugary soft drink a day went with a 45% higher risk of getting
-    gout, and two or more with 85%. Drinks made with cane sugar contain fructose too, as do those
-    with corn syrup. So check sports drinks, energy drinks, lemonade and sweet tea, and go easy on
-    juice. Diet soft drinks showed no link, which points to the sugar rather than the fizz. Water,
-    sparkling water, diet soda, and unsweetened tea or coffee are all good swaps.
+    gout, and two or more with 85%.
+
+
+    Drinks made with cane sugar contain fructose too, as do those with corn syrup. So check sports
+    drinks, energy drinks, lemonade and sweet tea, and go easy on juice. Diet soft drinks showed no
+    link, which points to the sugar rather than the fizz.
+
+
+    Water, sparkling water, diet soda, and unsweetened tea or coffee are all good swaps.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - soda
@@ -273,11 +313,16 @@
   question: Is diet soda okay with gout?
   answer: >-
     For gout, it looks like a better choice than regular soda. In a study of 46,393 men, sugary soft
-    drinks were linked to getting gout, while diet soft drinks showed no link. The concern with
-    regular soda is fructose, a sugar that raises uric acid. I know of no good evidence that the
-    fizz, caffeine or acid in diet cola causes gout. That study can’t tell us about each sweetener,
-    such as aspartame, sucralose or stevia, and it sets no daily limit. Swapping to a zero-sugar
-    version is a reasonable step, with plain or sparkling water as your main drink.
+    drinks were linked to getting gout, while diet soft drinks showed no link.
+
+
+    The concern with regular soda is fructose, a sugar that raises uric acid. I know of no good
+    evidence that the fizz, caffeine or acid in diet cola causes gout. That study can’t tell us
+    about each sweetener, such as aspartame, sucralose or stevia, and it sets no daily limit.
+
+
+    Swapping to a zero-sugar version is a reasonable step, with plain or sparkling water as your
+    main drink.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - diet soda
@@ -297,11 +342,15 @@
   answer: >-
     They can, mainly through a sugar called fructose, because your body makes uric acid while
     breaking it down. US guidance singles out high-fructose corn syrup, but table (cane) sugar and
-    honey contain fructose too, so switching between them is unlikely to help much. The clearest
-    link to gout is with sugary drinks. I don’t have separate results for chocolate, cake or ice
-    cream, and one dessert before a flare doesn’t show that it was the cause. You don’t need to ban
-    every treat. Cut back on soda and juice first, keep sweets to small servings, and keep eating
-    whole fruit.
+    honey contain fructose too, so switching between them is unlikely to help much.
+
+
+    The clearest link to gout is with sugary drinks. I don’t have separate results for chocolate,
+    cake or ice cream, and one dessert before a flare doesn’t show that it was the cause.
+
+
+    You don’t need to ban every treat. Cut back on soda and juice first, keep sweets to small
+    servings, and keep eating whole fruit.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - sugar
@@ -329,12 +378,18 @@
 - id: fruit
   question: Can I eat fruit with gout?
   answer: >-
-    Yes, ordinary servings of whole fruit are fine. Fruit contains fructose, a sugar that makes your
-    body produce uric acid even without purines. In a small experiment, eating five apples at once
-    briefly raised the level. One study linked juice and high-fructose fruit to gout, but a diet
-    rich in fruit, vegetables and low-fat dairy lowered uric acid a little. I can’t rank bananas,
-    berries, citrus or pineapple, and no fruit replaces treatment. Eat a variety, spread it through
-    the day, and cut back on juice. Avoid grapefruit if you take colchicine.
+    Yes, ordinary servings of whole fruit are fine.
+
+
+    Fruit contains fructose, a sugar that makes your body produce uric acid even without purines. In
+    a small experiment, eating five apples at once briefly raised the level. One study linked juice
+    and high-fructose fruit to gout, but a diet rich in fruit, vegetables and low-fat dairy lowered
+    uric acid a little. I can’t rank bananas, berries, citrus or pineapple, and no fruit replaces
+    treatment.
+
+
+    Eat a variety, spread it through the day, and cut back on juice. Avoid grapefruit if you take
+    colchicine.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - fruit
@@ -368,10 +423,13 @@
   answer: >-
     It is best to keep juice to a small glass now and then. Even pure orange or apple juice contains
     fructose, a sugar that makes your body produce uric acid. In a large study, juice was linked to
-    getting gout, as were sugary soft drinks. I have no separate results for smoothies or for
-    cranberry, pineapple or homemade juices, so treat sweet ones the same way and don’t count on any
-    as a remedy. Whole fruit is a better choice, with water or sparkling water when you are thirsty.
-    Avoid grapefruit juice completely if you take colchicine.
+    getting gout, as were sugary soft drinks.
+
+
+    I have no separate results for smoothies or for cranberry, pineapple or homemade juices, so
+    treat sweet ones the same way and don’t count on any as a remedy. Whole fruit is a better
+    choice, with water or sparkling water when you are thirsty. Avoid grapefruit juice completely if
+    you take colchicine.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - juice
@@ -390,10 +448,16 @@
   answer: >-
     Water, plain or sparkling, is the simplest choice, and club soda or seltzer counts. For variety,
     try low-fat milk or unsweetened coffee, which are linked to a lower risk of gout, or tea and
-    diet soda, which showed no link. At a bar or in the evening, sparkling water with lime is an
-    easy swap. No drink is a treatment, though. The ones to cut back on are alcohol, sugary drinks
-    and fruit juice, and even alcohol-free beer may raise uric acid. If you do have alcohol, decide
-    on a limit first and have a glass of water between drinks.
+    diet soda, which showed no link.
+
+
+    At a bar or in the evening, sparkling water with lime is an easy swap. No drink is a treatment,
+    though.
+
+
+    The ones to cut back on are alcohol, sugary drinks and fruit juice, and even alcohol-free beer
+    may raise uric acid. If you do have alcohol, decide on a limit first and have a glass of water
+    between drinks.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - what to drink
@@ -415,10 +479,15 @@
     A flare doesn’t mean that the change was a mistake, so there is no need to go back. Crystals
     stay in the joints between flares, and a better diet lowers uric acid only a little, so flares
     can still come. I have no evidence that quitting alcohol or meat sets them off, or that a flare
-    means crystals are clearing. Avoid crash dieting and dehydration, and check that juice or soda
-    hasn’t replaced the alcohol. Follow your flare plan, and ask about a uric acid test and
-    long-term medicine. If you drink heavily, talk to a doctor before you stop, because stopping
-    suddenly can be dangerous.
+    means crystals are clearing.
+
+
+    Avoid crash dieting and dehydration, and check that juice or soda hasn’t replaced the alcohol.
+    Follow your flare plan, and ask about a uric acid test and long-term medicine.
+
+
+    If you drink heavily, talk to a doctor before you stop, because stopping suddenly can be
+    dangerous.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - quit

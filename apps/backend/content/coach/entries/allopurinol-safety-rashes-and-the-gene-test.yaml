@@ -3,11 +3,16 @@
   answer: >-
     Stop taking allopurinol and get medical help at once, even for a mild rash, hives or itching,
     and however long you have taken it. Rarely, a rash starts a severe reaction that can be fatal,
-    and you can’t tell at home. Call your local emergency number if it is painful, spreading or
-    blistering. Do the same for trouble breathing, or a swollen face, lips or tongue. Say that you
-    take allopurinol, and don’t restart it yourself, even if the rash fades. Other medicines can
-    lower uric acid. Even without a rash, stop and get help at once for a fever, sore throat, mouth
-    sores or red eyes.
+    and you can’t tell at home.
+
+
+    Call your local emergency number if it is painful, spreading or blistering. Do the same for
+    trouble breathing, or a swollen face, lips or tongue.
+
+
+    Say that you take allopurinol, and don’t restart it yourself, even if the rash fades. Other
+    medicines can lower uric acid. Even without a rash, stop and get help at once for a fever, sore
+    throat, mouth sores or red eyes.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -45,12 +50,17 @@
   question: What are the signs of an allergic reaction to allopurinol?
   answer: >-
     Watch for a new rash, hives, itching, fever, sore throat, a flu-like feeling, mouth sores, or
-    red or gritty eyes. For any one of them, stop allopurinol and get medical help at once. They can
-    be the start of a rare, severe reaction such as Stevens-Johnson syndrome or DRESS, mostly in the
-    first three months. The rash may be flat or raised, and you can’t judge it at home. Call your
-    local emergency number for a painful, spreading or blistering rash, trouble breathing, a tight
-    throat, or a swollen face, lips or tongue. A gene test beforehand shows higher risk in some
-    people, but can’t predict every reaction.
+    red or gritty eyes. For any one of them, stop allopurinol and get medical help at once.
+
+
+    They can be the start of a rare, severe reaction such as Stevens-Johnson syndrome or DRESS,
+    mostly in the first three months. The rash may be flat or raised, and you can’t judge it at
+    home.
+
+
+    Call your local emergency number for a painful, spreading or blistering rash, trouble breathing,
+    a tight throat, or a swollen face, lips or tongue. A gene test beforehand shows higher risk in
+    some people, but can’t predict every reaction.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -80,12 +90,17 @@
   question: How likely is a severe reaction to allopurinol?
   answer: >-
     It is rare. Severe skin reactions affect about 5 in every 10,000 people who take allopurinol,
-    and milder rashes up to about 3 in 100. Most severe ones start in the first two or three months,
-    or after a dose is raised too fast, so starting low helps. The risk is higher with kidney
-    disease or the HLA-B*58:01 gene variant, which is more common with some Asian and African
-    ancestry. Early signs include a rash, fever, sore throat, mouth sores and red eyes. These
-    reactions can be fatal. However long you have taken it, stop at the first rash or sign of an
-    allergy and get medical help at once.
+    and milder rashes up to about 3 in 100.
+
+
+    Most severe ones start in the first two or three months, or after a dose is raised too fast, so
+    starting low helps. The risk is higher with kidney disease or the HLA-B*58:01 gene variant,
+    which is more common with some Asian and African ancestry.
+
+
+    Early signs include a rash, fever, sore throat, mouth sores and red eyes. These reactions can be
+    fatal. However long you have taken it, stop at the first rash or sign of an allergy and get
+    medical help at once.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -123,9 +138,14 @@
     raises the risk of a severe reaction to allopurinol. US guidance suggests it for African
     American people and those of Southeast Asian descent, such as Han Chinese, Korean or Thai, but
     not routinely for others. The variant is also more common with Native Hawaiian or Pacific
-    Islander roots. If you carry it, discuss other medicines first, or call your doctor today if you
-    have already started. A negative result means lower risk, but not zero. Either way, stop
-    allopurinol and get medical help at once for a rash or allergy signs.
+    Islander roots.
+
+
+    If you carry it, discuss other medicines first, or call your doctor today if you have already
+    started. A negative result means lower risk, but not zero.
+
+
+    Either way, stop allopurinol and get medical help at once for a rash or allergy signs.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - gene test
@@ -154,10 +174,16 @@
     A positive result means that you have a higher risk of a severe reaction to allopurinol. Talk
     with your doctor about other options before you take it, or call today if you already do. Other
     medicines, such as febuxostat, also lower uric acid, although febuxostat can cause skin
-    reactions too. A negative result means that your risk is lower, but not zero. People without the
-    variant can still react, mostly in the first three months, so you should still start low and
-    watch your skin. Whatever your result, stop allopurinol and get medical help at once for a rash
-    or signs of an allergy.
+    reactions too.
+
+
+    A negative result means that your risk is lower, but not zero. People without the variant can
+    still react, mostly in the first three months, so you should still start low and watch your
+    skin.
+
+
+    Whatever your result, stop allopurinol and get medical help at once for a rash or signs of an
+    allergy.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - hla
@@ -176,12 +202,17 @@
   answer: >-
     The most serious clashes are with azathioprine and mercaptopurine, because allopurinol sharply
     increases the harm that they can do to blood cells. If you take either, check with both
-    prescribers today. Others that need a check include warfarin, aspirin, water pills, blood
-    pressure pills called ACE inhibitors, and antibiotics such as amoxicillin. Leave three hours
-    between allopurinol and an antacid that contains aluminum. Allopurinol can be taken with
-    acetaminophen (paracetamol), ibuprofen, naproxen or colchicine, but those aren’t safe for
-    everyone. Little is known about supplements. This is not a full list, so ask a pharmacist to
-    check all that you take, and again whenever something is added.
+    prescribers today.
+
+
+    Others that need a check include warfarin, aspirin, water pills, blood pressure pills called ACE
+    inhibitors, and antibiotics such as amoxicillin. Leave three hours between allopurinol and an
+    antacid that contains aluminum.
+
+
+    Allopurinol can be taken with acetaminophen (paracetamol), ibuprofen, naproxen or colchicine,
+    but those aren’t safe for everyone. Little is known about supplements. This is not a full list,
+    so ask a pharmacist to check all that you take, and again whenever something is added.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -233,13 +264,18 @@
 - id: allopurinol-and-liver
   question: Can allopurinol affect my liver or blood?
   answer: >-
-    It can change liver tests and, rarely, injure the liver or lower blood counts. Your liver and
-    blood count are checked before you start. If a result is abnormal, call your doctor, who can
-    look for the cause and decide whether to change medicine. With liver disease, ask first and
-    expect repeat tests. Get medical advice right away for yellow eyes or skin, dark urine, bruises
-    that you can’t explain, bleeding gums, or a fever with a sore throat or swollen glands. Take no
-    more until you have had that advice. For a rash or signs of an allergy, stop allopurinol and get
-    medical help at once.
+    It can change liver tests and, rarely, injure the liver or lower blood counts.
+
+
+    Your liver and blood count are checked before you start. If a result is abnormal, call your
+    doctor, who can look for the cause and decide whether to change medicine. With liver disease,
+    ask first and expect repeat tests.
+
+
+    Get medical advice right away for yellow eyes or skin, dark urine, bruises that you can’t
+    explain, bleeding gums, or a fever with a sore throat or swollen glands. Take no more until you
+    have had that advice. For a rash or signs of an allergy, stop allopurinol and get medical help
+    at once.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -272,10 +308,13 @@
   answer: >-
     Not on your own, even at a lower dose or years later. The US label says to stop allopurinol for
     good after a rash, which can be the first sign of a severe reaction. If no doctor has checked it
-    yet, get medical help now, and tell every prescriber about it. Other medicines lower uric acid,
-    including febuxostat, although it can cause skin reactions too. If no other pill can be used, a
-    specialist may consider desensitization, which builds up from tiny amounts under supervision.
-    That is never something to try at home, and it is not for people who had a severe reaction.
+    yet, get medical help now, and tell every prescriber about it.
+
+
+    Other medicines lower uric acid, including febuxostat, although it can cause skin reactions too.
+    If no other pill can be used, a specialist may consider desensitization, which builds up from
+    tiny amounts under supervision. That is never something to try at home, and it is not for people
+    who had a severe reaction.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol

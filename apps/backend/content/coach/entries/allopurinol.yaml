@@ -3,11 +3,16 @@
   answer: >-
     Allopurinol (Zyloprim, Zyloric) is a daily medicine that lowers uric acid. Like febuxostat, it
     blocks xanthine oxidase, the enzyme that turns purines into uric acid. The leftover purines are
-    reused or passed in urine. Your level falls within days to weeks, and once it stays low, old
-    crystals slowly dissolve. Flares may increase at first, then usually stop within a year or so.
-    It is also used for some kidney stones and during cancer treatment. It is not a painkiller, so
-    you still need a separate plan for flares. If you ever get a rash or signs of an allergy, stop
-    it and get medical help at once.
+    reused or passed in urine.
+
+
+    Your level falls within days to weeks, and once it stays low, old crystals slowly dissolve.
+    Flares may increase at first, then usually stop within a year or so. It is also used for some
+    kidney stones and during cancer treatment. It is not a painkiller, so you still need a separate
+    plan for flares.
+
+
+    If you ever get a rash or signs of an allergy, stop it and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -78,12 +83,16 @@
   question: What are the side effects of allopurinol?
   answer: >-
     Most people have none. The most common are a rash, nausea, diarrhea and changes in liver tests.
+
+
     Some people feel sleepy or dizzy, and flares may increase at first. Headaches and changed taste
-    are possible too. Taking it after food helps with nausea. Rarely, a rash starts a severe
-    reaction, so for any rash or sign of an allergy, stop allopurinol and get medical help at once.
-    Yellow skin or eyes, unusual bruising or reduced urine need advice right away too. Tell your
-    doctor about anything else that lasts or bothers you, since other medicines also lower uric
-    acid.
+    are possible too. Taking it after food helps with nausea.
+
+
+    Rarely, a rash starts a severe reaction, so for any rash or sign of an allergy, stop allopurinol
+    and get medical help at once. Yellow skin or eyes, unusual bruising or reduced urine need advice
+    right away too. Tell your doctor about anything else that lasts or bothers you, since other
+    medicines also lower uric acid.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -165,10 +174,15 @@
   answer: >-
     Your doctor finds your dose by blood tests, so I can’t give a number or predict how far each
     step will lower your level. Some people need several times as much as others, and gradual
-    increases were well tolerated in a trial. You start low, and lower still with kidney disease, to
-    reduce early flares and skin reactions. The dose then rises, often monthly, until you reach your
-    agreed goal. Don’t change it yourself, because going too fast adds to the risk of a serious skin
-    reaction. For a rash or signs of an allergy, stop it and get medical help at once.
+    increases were well tolerated in a trial.
+
+
+    You start low, and lower still with kidney disease, to reduce early flares and skin reactions.
+    The dose then rises, often monthly, until you reach your agreed goal. Don’t change it yourself,
+    because going too fast adds to the risk of a serious skin reaction.
+
+
+    For a rash or signs of an allergy, stop it and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -236,10 +250,15 @@
   question: Why does my doctor keep raising my allopurinol?
   answer: >-
     Raising the dose in steps is the normal plan, and it doesn’t mean that your gout is getting
-    worse. Starting low makes early flares and serious skin reactions less likely. Your doctor then
-    steps it up, often monthly, until blood tests reach your agreed goal, even if you feel fine.
-    Some people need several times as much as others. In one trial, gradual increases didn’t add
-    serious side effects or kidney harm. You may still flare after a step, so ask about protection.
+    worse. Starting low makes early flares and serious skin reactions less likely.
+
+
+    Your doctor then steps it up, often monthly, until blood tests reach your agreed goal, even if
+    you feel fine. Some people need several times as much as others. In one trial, gradual increases
+    didn’t add serious side effects or kidney harm. You may still flare after a step, so ask about
+    protection.
+
+
     Leave the timing to your doctor, because going too fast risks a serious skin reaction. If a rash
     appears, stop it and get medical help at once.
   lessonId: allopurinol
@@ -284,10 +303,15 @@
   answer: >-
     Uric acid falls within days to a few weeks. How far it falls varies, so blood tests, often
     monthly at first, show whether your doctor needs to raise the dose to reach your agreed goal.
+
+
     Flares take much longer to stop, because old crystals dissolve slowly. They may even increase at
     first, then usually stop within a year if your level is low enough, although some people wait
-    longer. Keep taking it meanwhile, unless you get a rash or signs of an allergy. Then stop it and
-    get medical help at once.
+    longer.
+
+
+    Keep taking it meanwhile, unless you get a rash or signs of an allergy. Then stop it and get
+    medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -347,9 +371,15 @@
   answer: >-
     After breakfast or after dinner can both work. Choose a time that you can stick to, and take it
     after food, which helps with nausea. Once a day is enough for most people, although your doctor
-    may split a high dose, so follow your own label. Take it with water. Drink plenty of fluids
-    through the day, unless you have been told to limit them. If it makes you sleepy or dizzy, don’t
-    drive, and see your doctor soon. If you forget a dose, never take two to catch up.
+    may split a high dose, so follow your own label.
+
+
+    Take it with water. Drink plenty of fluids through the day, unless you have been told to limit
+    them.
+
+
+    If it makes you sleepy or dizzy, don’t drive, and see your doctor soon. If you forget a dose,
+    never take two to catch up.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -404,12 +434,17 @@
   question: Is allopurinol safe for my kidneys?
   answer: >-
     Usually, yes. US guidance prefers allopurinol even with moderate or severe kidney disease, and
-    in one trial, gradually raising the dose didn’t worsen kidney function. Your kidneys are tested
-    first. If they work less well, you start lower, because serious skin reactions are more likely,
-    but the dose can still be stepped up. Rarely, allopurinol harms the kidneys, so get advice right
-    away for swollen legs, or bloody or reduced urine. If your creatinine or eGFR results change,
-    have your doctor look for the cause. Drink plenty unless you have a fluid limit. For a rash or
-    allergy signs, stop it and get medical help at once.
+    in one trial, gradually raising the dose didn’t worsen kidney function.
+
+
+    Your kidneys are tested first. If they work less well, you start lower, because serious skin
+    reactions are more likely, but the dose can still be stepped up.
+
+
+    Rarely, allopurinol harms the kidneys, so get advice right away for swollen legs, or bloody or
+    reduced urine. If your creatinine or eGFR results change, have your doctor look for the cause.
+    Drink plenty unless you have a fluid limit. For a rash or allergy signs, stop it and get medical
+    help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -453,10 +488,13 @@
   answer: >-
     Yes, some people feel sleepy or dizzy on allopurinol, although most have no side effects. Don’t
     drive until you know how it affects you, or while you feel that way. If it happens, see your
-    doctor soon, since another medicine may suit you better. Unusual tiredness needs advice right
-    away, especially with yellow skin, bruising or reduced urine, since allopurinol can rarely
-    affect the liver, blood or kidneys. Feeling flu-like is urgent too. If you have that, a fever, a
-    rash or signs of an allergy, stop allopurinol and get medical help at once.
+    doctor soon, since another medicine may suit you better.
+
+
+    Unusual tiredness needs advice right away, especially with yellow skin, bruising or reduced
+    urine, since allopurinol can rarely affect the liver, blood or kidneys. Feeling flu-like is
+    urgent too. If you have that, a fever, a rash or signs of an allergy, stop allopurinol and get
+    medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -482,9 +520,11 @@
   answer: >-
     Yes, nausea and diarrhea are among its more common side effects. For nausea, it helps to take
     allopurinol after food, eat small, plain meals and sip water often. Tell your doctor or
-    pharmacist if the problem lasts or is severe, since another medicine may suit you better. If you
-    take colchicine too, stop that and get advice right away for vomiting or diarrhea. Yellow skin
-    or eyes, or reduced urine, are also urgent. If you also have a rash, a fever or signs of an
+    pharmacist if the problem lasts or is severe, since another medicine may suit you better.
+
+
+    If you take colchicine too, stop that and get advice right away for vomiting or diarrhea. Yellow
+    skin or eyes, or reduced urine, are also urgent. If you also have a rash, a fever or signs of an
     allergy, stop allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
@@ -514,10 +554,12 @@
     I can’t tell whether allopurinol is behind a change like that, so ask your doctor or pharmacist.
     Its side effects include nausea, diarrhea, sleepiness, headaches and changed taste, but that is
     not a full list. Note when your symptom began and when any medicine changed. If allopurinol is
-    the cause, there are other medicines. Get advice right away for unplanned weight loss, unusual
-    thirst or tiredness, or blurred vision. Do the same for yellow skin or eyes, unusual bruising,
-    swollen legs, or bloody or reduced urine. A rash or any sign of an allergy can’t wait. Stop
-    allopurinol and get medical help at once.
+    the cause, there are other medicines.
+
+
+    Get advice right away for unplanned weight loss, unusual thirst or tiredness, or blurred vision.
+    Do the same for yellow skin or eyes, unusual bruising, swollen legs, or bloody or reduced urine.
+    A rash or any sign of an allergy can’t wait. Stop allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -585,12 +627,16 @@
   question: Which tests do I need before starting allopurinol?
   answer: >-
     The US label asks for a uric acid test, a blood count, and liver and kidney tests. These give
-    your doctor a starting point, and weaker kidneys mean a smaller first dose. If you are of
-    Southeast Asian or African descent, ask about the gene test for severe skin reactions too.
-    Before you start, mention any pregnancy, past reaction or other medicines, especially
-    azathioprine or mercaptopurine. After that, uric acid is often tested monthly to guide each dose
-    step, then yearly once you are at your goal. Ask how often your liver and kidney tests should be
-    repeated.
+    your doctor a starting point, and weaker kidneys mean a smaller first dose.
+
+
+    If you are of Southeast Asian or African descent, ask about the gene test for severe skin
+    reactions too. Before you start, mention any pregnancy, past reaction or other medicines,
+    especially azathioprine or mercaptopurine.
+
+
+    After that, uric acid is often tested monthly to guide each dose step, then yearly once you are
+    at your goal. Ask how often your liver and kidney tests should be repeated.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -613,11 +659,16 @@
   answer: >-
     For most people, yes. Allopurinol is meant for long-term use, usually for life, and most people
     have no side effects. Keeping uric acid low prevents flares and protects your joints, and the
-    benefit lasts only while you take it. Harm to the liver, kidneys or blood cells is rare. Have
-    uric acid tested yearly, and ask how often to check those too. Get advice right away for yellow
-    skin or eyes, unusual bruising or reduced urine, and mention other changes that bother you. One
-    rule holds however long you have taken it: for a rash or signs of an allergy, stop it and get
-    medical help at once.
+    benefit lasts only while you take it.
+
+
+    Harm to the liver, kidneys or blood cells is rare. Have uric acid tested yearly, and ask how
+    often to check those too.
+
+
+    Get advice right away for yellow skin or eyes, unusual bruising or reduced urine, and mention
+    other changes that bother you. One rule holds however long you have taken it: for a rash or
+    signs of an allergy, stop it and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol

@@ -3,11 +3,15 @@
   answer: >-
     NSAIDs, or nonsteroidal anti-inflammatory drugs, ease pain and reduce inflammation, and they are
     a first choice for a flare. They include ibuprofen, naproxen, indomethacin, diclofenac,
-    meloxicam and celecoxib, and in general they work about equally well. Start yours early, and
-    call your doctor if it isn’t helping within two days. NSAIDs don’t clear crystals, so they can’t
-    replace a medicine such as allopurinol. Use only one at a time, because they can cause stomach
-    bleeding and harm the kidneys or heart. Ask first if you have kidney, heart or stomach problems,
-    take a blood thinner or are pregnant.
+    meloxicam and celecoxib, and in general they work about equally well.
+
+
+    Start yours early, and call your doctor if it isn’t helping within two days. NSAIDs don’t clear
+    crystals, so they can’t replace a medicine such as allopurinol.
+
+
+    Use only one at a time, because they can cause stomach bleeding and harm the kidneys or heart.
+    Ask first if you have kidney, heart or stomach problems, take a blood thinner or are pregnant.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID
@@ -24,12 +28,16 @@
   question: Can I take ibuprofen for a flare?
   answer: >-
     Many people can. Ibuprofen (Advil, Motrin) is an NSAID, a first-choice flare treatment that
-    eases pain and swelling but doesn’t clear crystals. Start early, follow the label, and take it
-    with food if it upsets your stomach. Call your doctor if it isn’t helping within two days, and
-    don’t go beyond 10 days without advice. Ask first if you have kidney, liver or heart disease,
-    high blood pressure, asthma or a past ulcer. Ask too if you are pregnant or take a blood
-    thinner, water pill, steroid or aspirin. Never take it with another NSAID or after an allergic
-    reaction to a painkiller.
+    eases pain and swelling but doesn’t clear crystals.
+
+
+    Start early, follow the label, and take it with food if it upsets your stomach. Call your doctor
+    if it isn’t helping within two days, and don’t go beyond 10 days without advice.
+
+
+    Ask first if you have kidney, liver or heart disease, high blood pressure, asthma or a past
+    ulcer. Ask too if you are pregnant or take a blood thinner, water pill, steroid or aspirin.
+    Never take it with another NSAID or after an allergic reaction to a painkiller.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - ibuprofen
@@ -49,12 +57,17 @@
   question: Can I take naproxen for a flare?
   answer: >-
     Many people can. Naproxen (Aleve, Naprosyn) is an NSAID, a first-choice flare treatment that
-    eases pain and swelling but doesn’t clear crystals. Start it early, as directed, and ask how
-    many days to take it. Call your doctor if it isn’t helping within two days. Don’t add ibuprofen
-    or another NSAID, and ask before pairing it with colchicine or a steroid. Check first if you
-    have kidney, liver, heart or stomach problems, high blood pressure or asthma, are pregnant, or
-    take a blood thinner or other medicines. Never take it after an allergic reaction to a
-    painkiller.
+    eases pain and swelling but doesn’t clear crystals.
+
+
+    Start it early, as directed, and ask how many days to take it. Call your doctor if it isn’t
+    helping within two days. Don’t add ibuprofen or another NSAID, and ask before pairing it with
+    colchicine or a steroid.
+
+
+    Check first if you have kidney, liver, heart or stomach problems, high blood pressure or asthma,
+    are pregnant, or take a blood thinner or other medicines. Never take it after an allergic
+    reaction to a painkiller.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - naproxen
@@ -74,12 +87,17 @@
   question: What about indomethacin, diclofenac or celecoxib?
   answer: >-
     Indomethacin, diclofenac, meloxicam, celecoxib and etoricoxib are NSAIDs, like ibuprofen, and in
-    general NSAIDs work about equally well. They ease a flare but don’t clear crystals. Take yours
-    early, as directed, and never with a second NSAID. Ask how many days to take it, and call if it
-    isn’t helping within two days. NSAIDs can cause indigestion, dizziness and stomach bleeding, and
-    raise heart and kidney risks, so mention your other conditions and medicines. Don’t take one
-    after any painkiller allergy. Stop and get urgent care for faintness, lasting stomach pain or a
-    rash. Black stools or chest pain is an emergency.
+    general NSAIDs work about equally well. They ease a flare but don’t clear crystals.
+
+
+    Take yours early, as directed, and never with a second NSAID. Ask how many days to take it, and
+    call if it isn’t helping within two days. NSAIDs can cause indigestion, dizziness and stomach
+    bleeding, and raise heart and kidney risks, so mention your other conditions and medicines.
+    Don’t take one after any painkiller allergy.
+
+
+    Stop and get urgent care for faintness, lasting stomach pain or a rash. Black stools or chest
+    pain is an emergency.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - indomethacin
@@ -109,11 +127,16 @@
   question: Which NSAID works best for gout?
   answer: >-
     None is clearly best. Ibuprofen, naproxen, indomethacin, diclofenac, meloxicam and celecoxib
-    work about equally well in general, although one may suit you better than another. It matters
-    more to start early and to be sure that an NSAID is safe for you. All of them carry stomach,
-    kidney and heart risks, so have a doctor or pharmacist help you choose if you have any such
-    problem. If yours isn’t helping within two days, ask about switching, or about colchicine or a
-    steroid. Use only one NSAID at a time, because taking two adds to the risk of stomach bleeding.
+    work about equally well in general, although one may suit you better than another.
+
+
+    It matters more to start early and to be sure that an NSAID is safe for you. All of them carry
+    stomach, kidney and heart risks, so have a doctor or pharmacist help you choose if you have any
+    such problem.
+
+
+    If yours isn’t helping within two days, ask about switching, or about colchicine or a steroid.
+    Use only one NSAID at a time, because taking two adds to the risk of stomach bleeding.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - best NSAID
@@ -137,11 +160,16 @@
   answer: >-
     The main option is an NSAID, such as ibuprofen, which is a first-choice flare treatment. You can
     also ask about acetaminophen (Tylenol, paracetamol) for pain. Aspirin can push uric acid up, so
-    ask before using it. Colchicine and allopurinol need a prescription. Ask the pharmacist first if
-    you have kidney, liver, heart or stomach problems, high blood pressure or asthma, are pregnant,
-    or take other medicines. Use only one NSAID, follow the directions, and never take one after an
-    allergic reaction to a painkiller. Call your doctor if it isn’t helping within two days, and get
-    urgent care for a fever or worsening pain.
+    ask before using it. Colchicine and allopurinol need a prescription.
+
+
+    Ask the pharmacist first if you have kidney, liver, heart or stomach problems, high blood
+    pressure or asthma, are pregnant, or take other medicines. Use only one NSAID, follow the
+    directions, and never take one after an allergic reaction to a painkiller.
+
+
+    Call your doctor if it isn’t helping within two days, and get urgent care for a fever or
+    worsening pain.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - over the counter
@@ -166,12 +194,16 @@
   question: How much ibuprofen or naproxen can I take, and for how long?
   answer: >-
     I can’t give a dose, so follow your prescription or the label. Ask your doctor or pharmacist how
-    many days to take it, and don’t use store-bought ibuprofen beyond 10 days without advice. Taking
-    more than directed, or for longer, raises the chance of stomach bleeding and heart or kidney
-    harm, so daily use needs a doctor’s supervision. If it isn’t enough, or isn’t helping within two
-    days, call your doctor instead of adding more or taking a second NSAID. Acetaminophen (Tylenol)
-    is not an NSAID, so ask a pharmacist about adding that. Food helps if the pills upset your
-    stomach.
+    many days to take it, and don’t use store-bought ibuprofen beyond 10 days without advice.
+
+
+    Taking more than directed, or for longer, raises the chance of stomach bleeding and heart or
+    kidney harm, so daily use needs a doctor’s supervision. If it isn’t enough, or isn’t helping
+    within two days, call your doctor instead of adding more or taking a second NSAID.
+
+
+    Acetaminophen (Tylenol) is not an NSAID, so ask a pharmacist about adding that. Food helps if
+    the pills upset your stomach.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - ibuprofen dose
@@ -203,12 +235,17 @@
   question: What are the risks of NSAIDs?
   answer: >-
     Indigestion is common, and taking the pills with food can help. Headaches, dizziness and
-    drowsiness are possible too, so don’t drive if you feel dizzy or sleepy. The serious risks are
-    stomach bleeding, allergic reactions, kidney harm and higher blood pressure. Apart from aspirin,
-    NSAIDs also raise the chance of heart attack, heart failure and stroke. Risks grow with longer
-    use, higher doses, older age and kidney disease. Stop and get urgent care for faintness, lasting
-    stomach pain or a rash. Call your local emergency number for black or bloody stools, vomiting
-    blood, chest pain, trouble breathing, stroke signs or a swollen face.
+    drowsiness are possible too, so don’t drive if you feel dizzy or sleepy.
+
+
+    The serious risks are stomach bleeding, allergic reactions, kidney harm and higher blood
+    pressure. Apart from aspirin, NSAIDs also raise the chance of heart attack, heart failure and
+    stroke. Risks grow with longer use, higher doses, older age and kidney disease.
+
+
+    Stop and get urgent care for faintness, lasting stomach pain or a rash. Call your local
+    emergency number for black or bloody stools, vomiting blood, chest pain, trouble breathing,
+    stroke signs or a swollen face.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID side effects
@@ -235,11 +272,16 @@
   answer: >-
     Yes. NSAIDs often cause indigestion, and they can cause ulcers and stomach bleeding. Bleeding is
     more likely if you are 60 or older, have had an ulcer, or take a blood thinner or steroid, so
-    ask first. Taking the pills with food can ease an upset stomach, and your doctor may add a
-    stomach protector, such as omeprazole. If heartburn or discomfort continues, have it checked,
-    and ask whether colchicine or a steroid would suit you better. Stop and get urgent care for
-    faintness or lasting stomach pain. Black or bloody stools, or vomiting blood, means calling your
-    local emergency number.
+    ask first.
+
+
+    Taking the pills with food can ease an upset stomach, and your doctor may add a stomach
+    protector, such as omeprazole. If heartburn or discomfort continues, have it checked, and ask
+    whether colchicine or a steroid would suit you better.
+
+
+    Stop and get urgent care for faintness or lasting stomach pain. Black or bloody stools, or
+    vomiting blood, means calling your local emergency number.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID stomach
@@ -261,11 +303,16 @@
   answer: >-
     Not without asking your doctor first, and that includes store-bought ibuprofen and naproxen.
     NSAIDs can harm the kidneys, and the European guideline advises against them when kidney
-    function is severely reduced. Even without kidney disease, the risk rises with long use, older
-    age, water pills, and the blood pressure medicines called ACE inhibitors and ARBs. If you use
-    NSAIDs often, ask for a kidney check. The same guideline advises against colchicine in severe
-    kidney disease, so for a flare, ask whether a steroid fits better, and whether you can use
-    acetaminophen for the pain.
+    function is severely reduced.
+
+
+    Even without kidney disease, the risk rises with long use, older age, water pills, and the blood
+    pressure medicines called ACE inhibitors and ARBs. If you use NSAIDs often, ask for a kidney
+    check.
+
+
+    The same guideline advises against colchicine in severe kidney disease, so for a flare, ask
+    whether a steroid fits better, and whether you can use acetaminophen for the pain.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID kidney
@@ -283,11 +330,15 @@
   answer: >-
     They may not be, so ask your doctor or pharmacist before taking one. Apart from aspirin, NSAIDs
     raise the chance of heart attack, heart failure and stroke, especially with higher doses or
-    longer use. That includes naproxen. They can also raise blood pressure, and they can harm the
-    kidneys when taken with water pills, ACE inhibitors or ARBs. Ibuprofen can weaken the protection
-    that daily aspirin gives your heart. Your doctor may prefer colchicine or a steroid, after
-    checking it against your heart medicines. Chest pain, trouble breathing or stroke signs means
-    calling your local emergency number.
+    longer use. That includes naproxen.
+
+
+    They can also raise blood pressure, and they can harm the kidneys when taken with water pills,
+    ACE inhibitors or ARBs. Ibuprofen can weaken the protection that daily aspirin gives your heart.
+    Your doctor may prefer colchicine or a steroid, after checking it against your heart medicines.
+
+
+    Chest pain, trouble breathing or stroke signs means calling your local emergency number.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID heart
@@ -306,11 +357,15 @@
   answer: >-
     Not unless your doctor says so. NSAIDs such as ibuprofen and naproxen can cause stomach
     bleeding, and a blood thinner, such as warfarin, Eliquis or Xarelto, makes that more likely.
+
+
     Your doctor may choose colchicine or a steroid instead, after checking it against all your
     medicines. Acetaminophen (Tylenol) is not an NSAID and may be an option for pain, but ask first
-    if you take warfarin. If you have already taken an NSAID, take no more until you have spoken to
-    a pharmacist or doctor. Call your local emergency number if you have black or bloody stools or
-    vomit blood.
+    if you take warfarin.
+
+
+    If you have already taken an NSAID, take no more until you have spoken to a pharmacist or
+    doctor. Call your local emergency number if you have black or bloody stools or vomit blood.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - blood thinner
@@ -331,10 +386,15 @@
   answer: >-
     No. Use only one NSAID at a time, because taking or alternating two adds to the risk of stomach
     bleeding. Ibuprofen, naproxen, indomethacin, diclofenac, meloxicam and celecoxib all belong to
-    this family, and some cold and flu products contain one. To switch, or if you already took two,
-    ask a pharmacist how long to wait. Acetaminophen (Tylenol) is not an NSAID, so ask whether you
-    can add it for pain. Colchicine and steroids aren’t NSAIDs either, but add one only if your
-    doctor tells you to. Black stools or vomiting blood means calling your local emergency number.
+    this family, and some cold and flu products contain one.
+
+
+    To switch, or if you already took two, ask a pharmacist how long to wait. Acetaminophen
+    (Tylenol) is not an NSAID, so ask whether you can add it for pain. Colchicine and steroids
+    aren’t NSAIDs either, but add one only if your doctor tells you to.
+
+
+    Black stools or vomiting blood means calling your local emergency number.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - two NSAIDs
@@ -353,10 +413,15 @@
   answer: >-
     It is safest to drink little or nothing until you finish. NSAIDs such as ibuprofen, naproxen and
     indomethacin can cause stomach bleeding, and the label warns that the chance rises with three or
-    more alcoholic drinks a day. I can’t give a safe amount or waiting time. The risk is also higher
-    if you are 60 or older, have had an ulcer, or take a blood thinner or steroid, so ask your
-    pharmacist. Heavy drinking makes acetaminophen (Tylenol) riskier too. Stop and get urgent care
-    for faintness or lasting stomach pain. Black stools or vomiting blood is an emergency.
+    more alcoholic drinks a day. I can’t give a safe amount or waiting time.
+
+
+    The risk is also higher if you are 60 or older, have had an ulcer, or take a blood thinner or
+    steroid, so ask your pharmacist. Heavy drinking makes acetaminophen (Tylenol) riskier too.
+
+
+    Stop and get urgent care for faintness or lasting stomach pain. Black stools or vomiting blood
+    is an emergency.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID alcohol
@@ -374,11 +439,15 @@
   answer: >-
     Never take an NSAID if you have had an allergic reaction to a painkiller, even if it was aspirin
     or a different NSAID. If you are prescribed one anyway, tell the prescriber about the reaction
-    before you take any. With asthma, talk to a doctor or pharmacist first. You still have options,
-    because colchicine and steroids also treat flares and are not NSAIDs. Ask whether acetaminophen
-    is safe for you too. Stop and get urgent care for hives, a rash or blisters. If you have
-    wheezing, trouble breathing or a swollen face after a painkiller, call your local emergency
-    number.
+    before you take any. With asthma, talk to a doctor or pharmacist first.
+
+
+    You still have options, because colchicine and steroids also treat flares and are not NSAIDs.
+    Ask whether acetaminophen is safe for you too.
+
+
+    Stop and get urgent care for hives, a rash or blisters. If you have wheezing, trouble breathing
+    or a swollen face after a painkiller, call your local emergency number.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - NSAID asthma
@@ -395,11 +464,17 @@
   question: Does acetaminophen (Tylenol, paracetamol) help gout?
   answer: >-
     It may ease the pain, but it isn’t one of the three first-choice flare treatments, which are
-    NSAIDs, colchicine and steroids. It is not an NSAID, so ask a pharmacist whether you can add it
-    to ibuprofen, naproxen or colchicine for extra relief. If NSAIDs don’t suit you, ask your doctor
-    about colchicine or a steroid for the flare itself. Follow the label, and never take two
-    products that contain acetaminophen, because too much damages the liver. Ask first if you have
-    liver disease, drink heavily or take warfarin, and check that it fits with your other medicines.
+    NSAIDs, colchicine and steroids.
+
+
+    It is not an NSAID, so ask a pharmacist whether you can add it to ibuprofen, naproxen or
+    colchicine for extra relief. If NSAIDs don’t suit you, ask your doctor about colchicine or a
+    steroid for the flare itself.
+
+
+    Follow the label, and never take two products that contain acetaminophen, because too much
+    damages the liver. Ask first if you have liver disease, drink heavily or take warfarin, and
+    check that it fits with your other medicines.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - acetaminophen
@@ -420,11 +495,13 @@
   answer: >-
     Not without asking first, because aspirin can push uric acid up and can cause stomach bleeding.
     Check the label of any combined painkiller for it. A doctor or pharmacist can suggest something
-    else, such as naproxen, ibuprofen or acetaminophen. Low-dose aspirin for your heart is a
-    separate matter. If it was prescribed for a good reason, the US guideline suggests staying on
-    it. The exception is a rash, allergy signs or bleeding, which need medical help right away. If
-    you take it daily, ask before adding an NSAID, since bleeding is more likely and ibuprofen can
-    weaken aspirin’s protection.
+    else, such as naproxen, ibuprofen or acetaminophen.
+
+
+    Low-dose aspirin for your heart is a separate matter. If it was prescribed for a good reason,
+    the US guideline suggests staying on it. The exception is a rash, allergy signs or bleeding,
+    which need medical help right away. If you take it daily, ask before adding an NSAID, since
+    bleeding is more likely and ibuprofen can weaken aspirin’s protection.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - aspirin for pain

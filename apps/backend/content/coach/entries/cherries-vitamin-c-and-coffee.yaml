@@ -4,10 +4,15 @@
     They might, but it is unproven. One study linked eating cherries to a 35% lower risk of a flare,
     but in a later trial, tart cherry concentrate did not lower uric acid. So there is no proven
     kind or amount, whether fruit, juice or capsules, and they can’t replace medicine that lowers
-    uric acid. Enjoy the fruit, go easy on sweet juice, and have a pharmacist check extracts against
-    your medicines. Don’t rely on cherries to end a flare. Start your agreed medicine early, and
-    call your doctor if you are no better in two days. Get urgent care for a fever or worsening
-    pain.
+    uric acid.
+
+
+    Enjoy the fruit, go easy on sweet juice, and have a pharmacist check extracts against your
+    medicines. Don’t rely on cherries to end a flare.
+
+
+    Start your agreed medicine early, and call your doctor if you are no better in two days. Get
+    urgent care for a fever or worsening pain.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - cherries
@@ -51,10 +56,13 @@
   answer: >-
     Not enough to matter, based on one small trial in people with gout. Allopurinol lowered uric
     acid about eight times as much, so vitamin C can’t replace it, and no amount is proven to
-    prevent or ease flares. More is not better, either, since high-dose vitamin C pills are linked
-    to kidney stones in men. That finding is about pills, so it is no reason to give up fruit and
-    vegetables. If you want a supplement for another reason, check with your pharmacist first, above
-    all if you take allopurinol or have had stones or kidney trouble.
+    prevent or ease flares.
+
+
+    More is not better, either, since high-dose vitamin C pills are linked to kidney stones in men.
+    That finding is about pills, so it is no reason to give up fruit and vegetables. If you want a
+    supplement for another reason, check with your pharmacist first, above all if you take
+    allopurinol or have had stones or kidney trouble.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - vitamin c
@@ -71,13 +79,17 @@
 - id: coffee
   question: Is coffee good or bad for gout?
   answer: >-
-    Gout is no reason to quit coffee. In a large study, men who drank four or five cups a day were
-    40% less likely to get gout. A survey also linked coffee, including decaf, to slightly lower
-    uric acid. Caffeine itself showed no link either way, and the reason for the coffee finding is
-    unproven. These studies didn’t test coffee as a treatment or a flare trigger, so there is no
-    need to start, or to drink more. Go easy on sugary coffee drinks, since sweet drinks are linked
-    to gout. For blends with herbs or mushrooms, which these findings don’t cover, show a pharmacist
-    the label.
+    Gout is no reason to quit coffee.
+
+
+    In a large study, men who drank four or five cups a day were 40% less likely to get gout. A
+    survey also linked coffee, including decaf, to slightly lower uric acid. Caffeine itself showed
+    no link either way, and the reason for the coffee finding is unproven. These studies didn’t test
+    coffee as a treatment or a flare trigger, so there is no need to start, or to drink more.
+
+
+    Go easy on sugary coffee drinks, since sweet drinks are linked to gout. For blends with herbs or
+    mushrooms, which these findings don’t cover, show a pharmacist the label.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - coffee
@@ -98,10 +110,16 @@
   answer: >-
     Yes, ordinary tea seems to be neutral. In large studies, neither tea nor caffeine showed a link
     to uric acid levels or to getting gout. So you can enjoy it, but don’t expect it to work as a
-    treatment. I have no separate results for green tea, matcha or chai. Sweet tea is different,
-    because sugary drinks are linked to gout. Herbal teas, such as nettle, ginger or blends sold for
-    gout, are not standard treatments, so ask a pharmacist whether they suit your medicines. In a
-    flare, drink water too, unless you have a fluid limit.
+    treatment.
+
+
+    I have no separate results for green tea, matcha or chai. Sweet tea is different, because sugary
+    drinks are linked to gout.
+
+
+    Herbal teas, such as nettle, ginger or blends sold for gout, are not standard treatments, so ask
+    a pharmacist whether they suit your medicines. In a flare, drink water too, unless you have a
+    fluid limit.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - tea
@@ -120,12 +138,17 @@
 - id: fish-oil
   question: Is fish oil good or bad for gout?
   answer: >-
-    Fish oil has not been shown to help gout or to make it worse. In a small trial in people with
-    gout, six months of it did not clearly raise or lower uric acid, and a few people had stomach
-    upset. Those with more omega-3 in their blood had fewer flares, but larger trials are needed, so
-    there is no proven amount to take. It can’t replace your flare medicine or medicine that lowers
-    uric acid. The trial doesn’t tell us about krill oil, cod liver oil or eating fish. If you take
-    it for another reason, ask a pharmacist to check it against your medicines.
+    Fish oil has not been shown to help gout or to make it worse.
+
+
+    In a small trial in people with gout, six months of it did not clearly raise or lower uric acid,
+    and a few people had stomach upset. Those with more omega-3 in their blood had fewer flares, but
+    larger trials are needed, so there is no proven amount to take.
+
+
+    It can’t replace your flare medicine or medicine that lowers uric acid. The trial doesn’t tell
+    us about krill oil, cod liver oil or eating fish. If you take it for another reason, ask a
+    pharmacist to check it against your medicines.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - fish oil
@@ -149,11 +172,16 @@
   question: Does baking soda help gout?
   answer: >-
     Please don’t drink baking soda for gout. It is not a standard treatment for flares or high uric
-    acid, and I can’t give you a safe amount. Too much can upset the salts and acid in your blood.
-    One man who used it ended up in the hospital, confused and with kidney and liver injury.
-    “Alkalizing” your body is not a proven way to treat gout. If you have been taking it, tell your
-    doctor, and get urgent care if you feel unwell. For a flare, use your agreed medicine, rest and
-    a wrapped cold pack.
+    acid, and I can’t give you a safe amount.
+
+
+    Too much can upset the salts and acid in your blood. One man who used it ended up in the
+    hospital, confused and with kidney and liver injury. “Alkalizing” your body is not a proven way
+    to treat gout.
+
+
+    If you have been taking it, tell your doctor, and get urgent care if you feel unwell. For a
+    flare, use your agreed medicine, rest and a wrapped cold pack.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - baking soda
@@ -181,10 +209,15 @@
   answer: >-
     Don’t count on it. Cider vinegar is not a standard gout treatment, and I know of no trial
     showing that it lowers uric acid, dissolves crystals or ends a flare. The same goes for vinegar
-    pills, gummies, malic acid and mixes with honey, so there is no proven amount. Success stories
-    can mislead, because a flare tends to end by itself within about two weeks. Drinking vinegar can
-    also wear down your teeth. Check with a pharmacist before you take it regularly. Don’t use it in
-    place of your flare medicine or medicine that lowers uric acid.
+    pills, gummies, malic acid and mixes with honey, so there is no proven amount.
+
+
+    Success stories can mislead, because a flare tends to end by itself within about two weeks.
+    Drinking vinegar can also wear down your teeth.
+
+
+    Check with a pharmacist before you take it regularly. Don’t use it in place of your flare
+    medicine or medicine that lowers uric acid.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - apple cider vinegar
@@ -209,11 +242,15 @@
   answer: >-
     Don’t count on it, because it is unproven. In one small pilot study, uric acid fell after six
     weeks of lemon water. But everyone drank it, along with plenty of water and any usual gout
-    medicine, so the lemon may not deserve the credit. There is no proven amount, and I know of no
-    trial showing that lemon or lime ends a flare or dissolves crystals. You don’t need to avoid
-    them for being acidic, either. Enjoy lemon water unsweetened, since sugary drinks are linked to
-    gout, and skip grapefruit if you take colchicine. It can’t replace medicine that lowers uric
-    acid.
+    medicine, so the lemon may not deserve the credit.
+
+
+    There is no proven amount, and I know of no trial showing that lemon or lime ends a flare or
+    dissolves crystals. You don’t need to avoid them for being acidic, either.
+
+
+    Enjoy lemon water unsweetened, since sugary drinks are linked to gout, and skip grapefruit if
+    you take colchicine. It can’t replace medicine that lowers uric acid.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - lemon
@@ -234,10 +271,15 @@
   answer: >-
     Don’t count on them. Turmeric (curcumin) and ginger are not standard treatments for gout pain or
     high uric acid, and there is no proven amount. The same goes for garlic, cinnamon and drinks
-    that mix them. Success stories can mislead, since a flare tends to end by itself within about
-    two weeks. Gout is no reason to stop cooking with these spices, but take care with supplements.
-    Turmeric pills have occasionally caused serious liver injury, and natural products can interact
-    with medicines, so show the label to a pharmacist first. Don’t use them in place of your flare
+    that mix them.
+
+
+    Success stories can mislead, since a flare tends to end by itself within about two weeks.
+
+
+    Gout is no reason to stop cooking with these spices, but take care with supplements. Turmeric
+    pills have occasionally caused serious liver injury, and natural products can interact with
+    medicines, so show the label to a pharmacist first. Don’t use them in place of your flare
     medicine or medicine that lowers uric acid.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
@@ -257,11 +299,16 @@
   answer: >-
     Don’t count on them. Celery seed, celery juice and “uric acid cleanse” products are not standard
     gout treatments, and there is no proven amount to take. The same goes for nettle, milk thistle,
-    homeopathy and traditional herbal cures. None has been shown to replace medicine such as
-    allopurinol, which lowers uric acid so that crystals clear. Reviews can mislead, because a flare
-    tends to end by itself, and uric acid can read low during one. Herbs can also do harm, as
-    turmeric pills occasionally have to the liver. Before you try one, ask a pharmacist whether it
-    is safe with your medicines and kidneys.
+    homeopathy and traditional herbal cures.
+
+
+    None has been shown to replace medicine such as allopurinol, which lowers uric acid so that
+    crystals clear. Reviews can mislead, because a flare tends to end by itself, and uric acid can
+    read low during one.
+
+
+    Herbs can also do harm, as turmeric pills occasionally have to the liver. Before you try one,
+    ask a pharmacist whether it is safe with your medicines and kidneys.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - celery seed
@@ -286,12 +333,17 @@
   question: Which supplements help gout?
   answer: >-
     No supplement has been shown to replace medicine that lowers uric acid. In small trials, tart
-    cherry, vitamin C and fish oil had little or no effect on it. Vitamin D, magnesium and “uric
-    acid support” blends are not standard treatments. Gut bacteria may affect uric acid, but
-    probiotics are still being studied. Cannabis and CBD are not standard either, and CBD can affect
-    the liver. Some supplements may work against you. Niacin (vitamin B3) can raise uric acid, and
-    high iron stores are linked to gout, though that doesn’t show that iron pills cause it. Have a
-    pharmacist check yours against your medicines and kidneys.
+    cherry, vitamin C and fish oil had little or no effect on it.
+
+
+    Vitamin D, magnesium and “uric acid support” blends are not standard treatments. Gut bacteria
+    may affect uric acid, but probiotics are still being studied. Cannabis and CBD are not standard
+    either, and CBD can affect the liver.
+
+
+    Some supplements may work against you. Niacin (vitamin B3) can raise uric acid, and high iron
+    stores are linked to gout, though that doesn’t show that iron pills cause it. Have a pharmacist
+    check yours against your medicines and kidneys.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - supplements
@@ -328,10 +380,14 @@
     The popular ones are unproven, and none has been shown to replace medicine that lowers uric
     acid. Cherries are linked to fewer flares, but didn’t lower uric acid in a trial. Vinegar,
     herbs, broths and juice blends are not standard treatments, and baking soda can do real harm.
-    Remedies often seem to work because a flare tends to end by itself within about two weeks. What
-    does help at home is resting and raising the joint, a wrapped cold pack, and your agreed flare
-    medicine, started early. Drink water too, unless you have a fluid limit. Check any product with
-    a pharmacist, and ask your doctor about long-term treatment.
+
+
+    Remedies often seem to work because a flare tends to end by itself within about two weeks.
+
+
+    What does help at home is resting and raising the joint, a wrapped cold pack, and your agreed
+    flare medicine, started early. Drink water too, unless you have a fluid limit. Check any product
+    with a pharmacist, and ask your doctor about long-term treatment.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - home remedy
@@ -368,12 +424,16 @@
   question: Do soaks, creams or acupuncture help gout?
   answer: >-
     Don’t count on them. Epsom salt soaks, creams, oils, patches and acupuncture are not standard
-    gout treatments, and neither are cupping or TENS machines. I have no evidence that a soak draws
-    out uric acid or sets off flares. Cannabis and CBD are not standard either, and CBD can affect
-    the liver and interact with medicines. A flare tends to end by itself within about two weeks,
-    which can make any remedy look good. For pain, a wrapped cold pack and raising the joint are
-    better choices. Check with a pharmacist before you try a remedy, and don’t let it delay your
-    agreed flare treatment.
+    gout treatments, and neither are cupping or TENS machines.
+
+
+    I have no evidence that a soak draws out uric acid or sets off flares. Cannabis and CBD are not
+    standard either, and CBD can affect the liver and interact with medicines. A flare tends to end
+    by itself within about two weeks, which can make any remedy look good.
+
+
+    For pain, a wrapped cold pack and raising the joint are better choices. Check with a pharmacist
+    before you try a remedy, and don’t let it delay your agreed flare treatment.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - epsom salt
@@ -394,11 +454,17 @@
   question: Do alkaline water or an alkaline diet help gout?
   answer: >-
     Don’t count on them. Alkaline water and diets are not standard gout treatments, and I know of no
-    trial showing that they clear crystals. Your body controls its blood pH tightly, so gout doesn’t
-    mean that you are “too acidic.” You don’t need to avoid sour foods, test your pH or buy a water
-    ionizer. Ordinary water and plenty of vegetables are good choices. Please don’t drink baking
-    soda to change your pH, because too much can do real harm. Show any alkalizing product to a
-    pharmacist first, and don’t use it in place of medicine that lowers uric acid.
+    trial showing that they clear crystals.
+
+
+    Your body controls its blood pH tightly, so gout doesn’t mean that you are “too acidic.” You
+    don’t need to avoid sour foods, test your pH or buy a water ionizer. Ordinary water and plenty
+    of vegetables are good choices.
+
+
+    Please don’t drink baking soda to change your pH, because too much can do real harm. Show any
+    alkalizing product to a pharmacist first, and don’t use it in place of medicine that lowers uric
+    acid.
   lessonId: cherries-vitamin-c-and-coffee
   keywords:
     - alkaline

@@ -3,11 +3,15 @@
   answer: >-
     Colchicine (Colcrys, Mitigare) calms the white blood cells that react to crystals and inflame a
     joint. A short course treats a flare, best started within 12 hours, and relief may take a day or
-    two. Taken daily, it helps prevent flares during the first months of uric acid treatment. It is
-    not a general painkiller, and it doesn’t lower uric acid. It also treats pseudogout and familial
-    Mediterranean fever, so relief doesn’t prove gout. It is generally safe as prescribed, but a
-    little too much can be poisonous, so never take extra. Call your doctor if you are no better
-    after two days.
+    two. Taken daily, it helps prevent flares during the first months of uric acid treatment.
+
+
+    It is not a general painkiller, and it doesn’t lower uric acid. It also treats pseudogout and
+    familial Mediterranean fever, so relief doesn’t prove gout.
+
+
+    It is generally safe as prescribed, but a little too much can be poisonous, so never take extra.
+    Call your doctor if you are no better after two days.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine
@@ -58,8 +62,13 @@
   answer: >-
     Start at the first signs, such as a familiar twinge, if that is the plan you agreed on with your
     doctor. The European guideline advises starting within 12 hours, and relief may then take a day
-    or two. If you are later, or only a leftover ache remains, ask whether an NSAID or steroid would
-    be better, and don’t take extra to catch up. Use only your own prescription, exactly as written.
+    or two.
+
+
+    If you are later, or only a leftover ache remains, ask whether an NSAID or steroid would be
+    better, and don’t take extra to catch up. Use only your own prescription, exactly as written.
+
+
     Colchicine can also be prescribed daily, to prevent flares during the first months of uric acid
     treatment. If you already take it that way, ask your doctor what to do before you add any.
   lessonId: colchicine-why-more-is-not-better
@@ -95,12 +104,16 @@
   question: How much colchicine should I take?
   answer: >-
     Take only what your own prescription says, with or without food. I can’t give a dose, because
-    directions vary, and age, kidney or liver problems and other medicines change what is safe. A
-    flare course may last just one day. Relief can take longer, so don’t take extra while you wait.
-    Daily use to prevent flares has different directions, and only your doctor should change them.
-    Ask a pharmacist if your label is unclear. Stop and get advice right away for vomiting or
-    diarrhea. If you may have taken too much, call your local emergency number now, even if you feel
-    well.
+    directions vary, and age, kidney or liver problems and other medicines change what is safe.
+
+
+    A flare course may last just one day. Relief can take longer, so don’t take extra while you
+    wait. Daily use to prevent flares has different directions, and only your doctor should change
+    them. Ask a pharmacist if your label is unclear.
+
+
+    Stop and get advice right away for vomiting or diarrhea. If you may have taken too much, call
+    your local emergency number now, even if you feel well.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine dose
@@ -149,10 +162,15 @@
   answer: >-
     No. Don’t take more than prescribed, even if you have had no diarrhea. Low doses work about as
     well as high ones with fewer side effects, and extra pills spread over a few days have been
-    fatal. Colchicine stays in your body for days, so courses need a break between them, and you
-    should ask before repeating one. Relief may take a day or two. If you are no better by then, or
-    the course has ended and it still hurts, call your doctor about an NSAID or steroid. If you
-    already took extra, call your local emergency number now, even if you feel well.
+    fatal.
+
+
+    Colchicine stays in your body for days, so courses need a break between them, and you should ask
+    before repeating one. Relief may take a day or two. If you are no better by then, or the course
+    has ended and it still hurts, call your doctor about an NSAID or steroid.
+
+
+    If you already took extra, call your local emergency number now, even if you feel well.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - extra colchicine
@@ -175,10 +193,16 @@
   answer: >-
     Colchicine starts acting within about two hours, but it may be a day or two before the pain and
     swelling ease. Timing matters, and the European guideline advises starting within 12 hours of
-    the first signs. Don’t take more while you wait, because the gap between a helpful amount and a
-    poisonous one is small. If you started late or are no better after two days, call your doctor,
-    who may suggest an NSAID or steroid instead. A flare course is short and doesn’t lower uric
-    acid, so pain can come back. If it keeps returning, ask about long-term treatment.
+    the first signs.
+
+
+    Don’t take more while you wait, because the gap between a helpful amount and a poisonous one is
+    small. If you started late or are no better after two days, call your doctor, who may suggest an
+    NSAID or steroid instead.
+
+
+    A flare course is short and doesn’t lower uric acid, so pain can come back. If it keeps
+    returning, ask about long-term treatment.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine kick in
@@ -202,12 +226,16 @@
   question: What are the side effects of colchicine?
   answer: >-
     The most common are diarrhea, nausea, vomiting and belly pain. These can also be the first signs
-    of poisoning, so for vomiting or diarrhea, stop and get medical advice right away. Stop and be
-    seen at once for muscle pain or weakness, or numb or tingling fingers or toes. Colchicine can
-    lower blood counts, so stop and get urgent advice for a fever, sore throat, or unusual bruising
-    or bleeding, and for any rash. Ask a pharmacist about hair loss or any other new symptom. It is
-    generally safe as directed, but extra pills, older age, kidney or liver problems and certain
-    medicines add danger.
+    of poisoning, so for vomiting or diarrhea, stop and get medical advice right away.
+
+
+    Stop and be seen at once for muscle pain or weakness, or numb or tingling fingers or toes.
+    Colchicine can lower blood counts, so stop and get urgent advice for a fever, sore throat, or
+    unusual bruising or bleeding, and for any rash.
+
+
+    Ask a pharmacist about hair loss or any other new symptom. It is generally safe as directed, but
+    extra pills, older age, kidney or liver problems and certain medicines add danger.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine side effects
@@ -246,12 +274,16 @@
   question: What if colchicine gives me diarrhea or makes me sick?
   answer: >-
     For vomiting or diarrhea, stop colchicine and get medical advice right away. If you have nausea
-    or belly pain, ask before your next dose. These are its most common side effects, but they can
-    also be the first signs of poisoning, so don’t push through them or just cover them with a
-    diarrhea remedy. They generally fade after stopping, but don’t wait for that before you call.
-    You don’t need to reach diarrhea for it to work, and your doctor may lower the dose or switch to
-    an NSAID or steroid. If you may have taken more than prescribed, call your local emergency
-    number now.
+    or belly pain, ask before your next dose.
+
+
+    These are its most common side effects, but they can also be the first signs of poisoning, so
+    don’t push through them or just cover them with a diarrhea remedy. They generally fade after
+    stopping, but don’t wait for that before you call. You don’t need to reach diarrhea for it to
+    work, and your doctor may lower the dose or switch to an NSAID or steroid.
+
+
+    If you may have taken more than prescribed, call your local emergency number now.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine diarrhea
@@ -278,11 +310,15 @@
   answer: >-
     Stop colchicine and be seen at once. Muscle pain or weakness, and numb or tingling fingers or
     toes, can mean that it is harming your muscles or nerves. Only a doctor can tell whether the
-    medicine or something else is the cause. Say how much you have taken and for how long, and list
-    all your other medicines, especially a statin or an antibiotic. Older age and kidney or liver
-    problems add to the danger. These symptoms generally fade after stopping, although that can take
-    from a week to several months. Don’t restart it on your own, and ask what to use for flares
-    instead.
+    medicine or something else is the cause.
+
+
+    Say how much you have taken and for how long, and list all your other medicines, especially a
+    statin or an antibiotic. Older age and kidney or liver problems add to the danger.
+
+
+    These symptoms generally fade after stopping, although that can take from a week to several
+    months. Don’t restart it on your own, and ask what to use for flares instead.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine muscle pain
@@ -301,12 +337,16 @@
   question: What if I took too much colchicine?
   answer: >-
     Call your local emergency number now, even if you feel well. Take no more, and tell the staff
-    how much you took and when, along with any other medicines. Signs of colchicine poisoning can
-    take up to 6 hours to appear, and some take a week or more. Nausea, vomiting, belly pain and
-    diarrhea come first, and organ failure can follow. Anything beyond your prescription counts,
-    including extra pills spread over a few days. If you took only what was prescribed but have
-    vomiting, diarrhea or weak muscles, stop and get medical advice right away, since kidney
-    problems and other medicines add to the danger.
+    how much you took and when, along with any other medicines.
+
+
+    Signs of colchicine poisoning can take up to 6 hours to appear, and some take a week or more.
+    Nausea, vomiting, belly pain and diarrhea come first, and organ failure can follow. Anything
+    beyond your prescription counts, including extra pills spread over a few days.
+
+
+    If you took only what was prescribed but have vomiting, diarrhea or weak muscles, stop and get
+    medical advice right away, since kidney problems and other medicines add to the danger.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - too much colchicine
@@ -326,11 +366,16 @@
   answer: >-
     Clarithromycin, erythromycin, cyclosporine, ketoconazole and ritonavir (in Paxlovid) make
     colchicine dangerous. So do verapamil and diltiazem, so have your heart or blood pressure pills
-    checked. If you have already combined it with one of these, get medical advice right away. With
-    a statin, there is a risk of muscle or nerve harm. Avoid grapefruit and its juice too.
-    Allopurinol, on the other hand, is often prescribed with it. This list isn’t complete, so have a
-    pharmacist check everything you take, even for a few days. Mention medicines that you recently
-    finished, and ask how long to wait, since colchicine itself stays in your body for days.
+    checked. If you have already combined it with one of these, get medical advice right away.
+
+
+    With a statin, there is a risk of muscle or nerve harm. Avoid grapefruit and its juice too.
+    Allopurinol, on the other hand, is often prescribed with it.
+
+
+    This list isn’t complete, so have a pharmacist check everything you take, even for a few days.
+    Mention medicines that you recently finished, and ask how long to wait, since colchicine itself
+    stays in your body for days.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine interactions
@@ -363,10 +408,13 @@
     It depends on the antibiotic, so check with a doctor or pharmacist first, even for a short
     course. Clarithromycin and erythromycin make colchicine dangerous, and people have died after
     taking it with clarithromycin. If you have already taken it with either one, get medical advice
-    right away. I can’t confirm that another, such as amoxicillin or azithromycin, is safe for you.
-    Tell the prescriber that you use colchicine, even if you just stopped, because it stays in your
-    body for days. Ask whether to pause it, when to restart, and whether an NSAID or steroid could
-    cover a flare.
+    right away.
+
+
+    I can’t confirm that another, such as amoxicillin or azithromycin, is safe for you. Tell the
+    prescriber that you use colchicine, even if you just stopped, because it stays in your body for
+    days. Ask whether to pause it, when to restart, and whether an NSAID or steroid could cover a
+    flare.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine antibiotic
@@ -384,12 +432,17 @@
   question: Can I take colchicine with a statin?
   answer: >-
     It may be possible, but ask your doctor or pharmacist first. Taking colchicine with a statin,
-    such as atorvastatin or simvastatin, carries a risk of muscle or nerve harm. Older age and
-    kidney or liver problems add to the danger. Only your prescriber can decide whether to pause or
-    change either one, so say whether your colchicine is a short course or daily. If you get muscle
-    pain or weakness, or numb or tingling fingers or toes, stop colchicine and be seen at once.
-    These problems generally fade after stopping, within a week to several months. A rash or allergy
-    signs also need help right away.
+    such as atorvastatin or simvastatin, carries a risk of muscle or nerve harm.
+
+
+    Older age and kidney or liver problems add to the danger. Only your prescriber can decide
+    whether to pause or change either one, so say whether your colchicine is a short course or
+    daily.
+
+
+    If you get muscle pain or weakness, or numb or tingling fingers or toes, stop colchicine and be
+    seen at once. These problems generally fade after stopping, within a week to several months. A
+    rash or allergy signs also need help right away.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine statin
@@ -412,10 +465,14 @@
   answer: >-
     Avoid grapefruit and grapefruit juice while you take colchicine. They can raise its level in
     your blood, and the gap between a helpful amount and a poisonous one is small. If you have
-    already had some, ask a pharmacist before your next dose. You can take colchicine with or
-    without food. Alcohol can make gout worse, so if you drink, ask your pharmacist what is safe for
-    you, especially if you have liver or kidney problems. Stop colchicine and get medical advice
-    right away for vomiting or diarrhea.
+    already had some, ask a pharmacist before your next dose.
+
+
+    You can take colchicine with or without food. Alcohol can make gout worse, so if you drink, ask
+    your pharmacist what is safe for you, especially if you have liver or kidney problems.
+
+
+    Stop colchicine and get medical advice right away for vomiting or diarrhea.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - grapefruit
@@ -438,10 +495,15 @@
     It needs extra care, so ask your doctor first. Kidney or liver problems add to the danger of
     poisoning, and may call for a lower dose and blood tests. The European guideline advises against
     it in severe kidney disease, so ask whether a steroid fits better. Have your other medicines
-    checked too. With healthy kidneys and liver, colchicine is generally safe as directed, although
-    high doses over a long time carry a small risk of harming them. If you take it daily, ask which
-    blood tests you need. Stop and get help right away for vomiting, diarrhea, weak muscles or
-    numbness.
+    checked too.
+
+
+    With healthy kidneys and liver, colchicine is generally safe as directed, although high doses
+    over a long time carry a small risk of harming them. If you take it daily, ask which blood tests
+    you need.
+
+
+    Stop and get help right away for vomiting, diarrhea, weak muscles or numbness.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine kidney
@@ -462,10 +524,16 @@
   answer: >-
     Take it when you remember, unless your next dose is nearly due. In that case, skip the missed
     one and take the next at the usual time. Never double up, because the gap between a helpful
-    amount and a poisonous one is small. If you can’t remember whether you took it, don’t take
-    another just in case. If you have missed several days, or a flare has started, ask a pharmacist
-    or doctor what to do instead of trying to catch up. If you have already taken more than
-    prescribed, call your local emergency number now, even if you feel well.
+    amount and a poisonous one is small.
+
+
+    If you can’t remember whether you took it, don’t take another just in case. If you have missed
+    several days, or a flare has started, ask a pharmacist or doctor what to do instead of trying to
+    catch up.
+
+
+    If you have already taken more than prescribed, call your local emergency number now, even if
+    you feel well.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - missed colchicine
@@ -483,11 +551,16 @@
   answer: >-
     No. Colchicine calms the white blood cells that react to crystals, so it can treat a flare or
     help prevent one. It doesn’t lower uric acid, so the crystals remain and pain can return when
-    you stop. Lowering it takes a medicine such as allopurinol, and the two are often prescribed
-    together for the first months. If you use allopurinol, keep taking it through a flare and
-    alongside colchicine, but stop allopurinol and get help right away for a rash or allergy signs.
-    If colchicine is your only gout medicine and you need it often, ask your doctor about lowering
-    your uric acid.
+    you stop.
+
+
+    Lowering it takes a medicine such as allopurinol, and the two are often prescribed together for
+    the first months.
+
+
+    If you use allopurinol, keep taking it through a flare and alongside colchicine, but stop
+    allopurinol and get help right away for a rash or allergy signs. If colchicine is your only gout
+    medicine and you need it often, ask your doctor about lowering your uric acid.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine lower uric acid
@@ -508,10 +581,12 @@
   answer: >-
     Keep gout pills somewhere cool, dry and dark, such as a drawer rather than a bathroom, unless
     the label says otherwise. Store them well out of the reach of children. This matters most with
-    colchicine, because children have died after swallowing it and there is no antidote. Check the
-    date on the pack and replace expired pills, and never take extra to make up for their age. If
-    old pills are all you have, ask a pharmacist before you use them, and ask how to dispose of the
-    rest. Check with your doctor that the old directions still fit your health and your other
+    colchicine, because children have died after swallowing it and there is no antidote.
+
+
+    Check the date on the pack and replace expired pills, and never take extra to make up for their
+    age. If old pills are all you have, ask a pharmacist before you use them, and ask how to dispose
+    of the rest. Check with your doctor that the old directions still fit your health and your other
     medicines.
   lessonId: colchicine-why-more-is-not-better
   keywords:
@@ -540,9 +615,15 @@
     For a flare, it may be just one day or a few days, so stop when your prescription says, and ask
     if the pain goes sooner. Call your doctor if you are no better after two days. Colchicine stays
     in your body for days, so don’t take it more often than prescribed, and ask before repeating a
-    course. To prevent flares, it is taken daily during the first months of uric acid treatment, and
-    your doctor sets the end date. Check before you add any new medicine. Stop and get medical
-    advice right away for vomiting, diarrhea, weak muscles, tingling, fever or a rash.
+    course.
+
+
+    To prevent flares, it is taken daily during the first months of uric acid treatment, and your
+    doctor sets the end date. Check before you add any new medicine.
+
+
+    Stop and get medical advice right away for vomiting, diarrhea, weak muscles, tingling, fever or
+    a rash.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - how long colchicine
@@ -569,10 +650,15 @@
   answer: >-
     It can. Colchicine calms the white blood cells that react to crystals. It can also lower blood
     cell counts, even at normal doses. Ask whether you need a blood count if you take it regularly.
+
+
     For a fever, sore throat, mouth sores, or unusual bruising or bleeding, stop it and get medical
-    advice right away, even if it seems like a cold or flu. I have no evidence on whether it changes
-    your risk of colds or COVID, or how vaccines work. Check any new medicine with a pharmacist,
-    because some antibiotics and Paxlovid make colchicine dangerous.
+    advice right away, even if it seems like a cold or flu.
+
+
+    I have no evidence on whether it changes your risk of colds or COVID, or how vaccines work.
+    Check any new medicine with a pharmacist, because some antibiotics and Paxlovid make colchicine
+    dangerous.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine

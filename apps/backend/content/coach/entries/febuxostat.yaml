@@ -2,9 +2,14 @@
   question: What is febuxostat?
   answer: >-
     Febuxostat (Uloric, Adenuric or Feburic) is a long-term daily pill that lowers uric acid. Like
-    allopurinol, it cuts how much you make. In a trial that raised doses in steps, about 8 in 10
-    people reached their goal. It doesn’t treat pain, and flares often increase before becoming
-    rarer. In the US, it is kept for people who can’t use allopurinol or didn’t get enough benefit.
+    allopurinol, it cuts how much you make.
+
+
+    In a trial that raised doses in steps, about 8 in 10 people reached their goal. It doesn’t treat
+    pain, and flares often increase before becoming rarer. In the US, it is kept for people who
+    can’t use allopurinol or didn’t get enough benefit.
+
+
     Side effects include nausea and liver test changes. It carries a heart warning, so tell your
     doctor about any heart trouble. For a rash or allergy signs, stop it and get medical help at
     once.
@@ -43,10 +48,14 @@
     Neither is best for everyone, but allopurinol usually comes first, above all with heart or
     artery disease. In a trial that raised doses in steps, about 8 in 10 people reached their uric
     acid goal on either drug. One large trial found more heart-related deaths with febuxostat, and
-    another did not. They do the same job, so febuxostat is a replacement if allopurinol fails or
-    doesn’t suit you. Their doses don’t match, so let your doctor plan any switch, and ask about
-    flare protection. With either, a rash or signs of an allergy mean stopping it and getting
-    medical help at once.
+    another did not.
+
+
+    They do the same job, so febuxostat is a replacement if allopurinol fails or doesn’t suit you.
+    Their doses don’t match, so let your doctor plan any switch, and ask about flare protection.
+
+
+    With either, a rash or signs of an allergy mean stopping it and getting medical help at once.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -93,10 +102,15 @@
     The evidence is mixed. In the CARES trial, heart-related deaths were more common with febuxostat
     than allopurinol: about 43 versus 32 per 1,000. Everyone in that trial already had heart or
     artery disease. The US label carries a boxed warning about these deaths. A second large trial,
-    FAST, found no extra deaths. US guidance suggests switching, where possible, if you have heart
-    or artery disease, while the UK advises caution. Ask your doctor for a review before you change
-    anything. A fast or irregular heartbeat needs help right away. Call your local emergency number
-    for chest pain, trouble breathing or signs of a stroke.
+    FAST, found no extra deaths.
+
+
+    US guidance suggests switching, where possible, if you have heart or artery disease, while the
+    UK advises caution. Ask your doctor for a review before you change anything.
+
+
+    A fast or irregular heartbeat needs help right away. Call your local emergency number for chest
+    pain, trouble breathing or signs of a stroke.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -122,10 +136,16 @@
   answer: >-
     The most common are nausea, joint pain, a rash and liver test changes, and flares often increase
     at first. Headache, diarrhea, tiredness and muscle pain are also reported. Tell your doctor
-    about any new symptom. Febuxostat also carries warnings about heart-related death, liver injury
-    and serious skin reactions. For a rash or signs of an allergy, stop it and get medical help at
-    once. Yellow eyes or skin, dark urine, dizziness or an irregular heartbeat need help right away.
-    For chest pain or signs of a stroke, call your local emergency number.
+    about any new symptom.
+
+
+    Febuxostat also carries warnings about heart-related death, liver injury and serious skin
+    reactions.
+
+
+    For a rash or signs of an allergy, stop it and get medical help at once. Yellow eyes or skin,
+    dark urine, dizziness or an irregular heartbeat need help right away. For chest pain or signs of
+    a stroke, call your local emergency number.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -163,11 +183,16 @@
   question: How should I take febuxostat?
   answer: >-
     Take it once a day as prescribed, with or without food or antacids. Pick a time of day that you
-    will remember, and never double up after a missed dose. It is a long-term medicine, and blood
-    tests show whether it is working. Flares often increase at first, so you may get colchicine or
-    an anti-inflammatory painkiller alongside it for several months. Keep taking it through a flare,
-    unless you get a rash or signs of an allergy. Then stop it and get medical help at once. Never
-    take febuxostat with azathioprine or mercaptopurine, and ask a pharmacist before you split
+    will remember, and never double up after a missed dose.
+
+
+    It is a long-term medicine, and blood tests show whether it is working. Flares often increase at
+    first, so you may get colchicine or an anti-inflammatory painkiller alongside it for several
+    months. Keep taking it through a flare, unless you get a rash or signs of an allergy. Then stop
+    it and get medical help at once.
+
+
+    Never take febuxostat with azathioprine or mercaptopurine, and ask a pharmacist before you split
     tablets or add a medicine.
   lessonId: febuxostat
   keywords:
@@ -189,11 +214,16 @@
   answer: >-
     Often, yes. UK guidance picks allopurinol over febuxostat for people with major heart or artery
     disease. One large trial found fewer heart-related deaths with allopurinol than with febuxostat,
-    and another found no extra deaths with febuxostat. Allopurinol isn’t proven to protect the
-    heart, though. In a trial of people with heart disease but no gout, it made no difference to
-    heart attacks, strokes or deaths. It can interact with warfarin, water pills and ACE inhibitors,
-    so go over your heart history and medicines with your doctor. For chest pain, trouble breathing
-    or signs of a stroke, call your local emergency number.
+    and another found no extra deaths with febuxostat.
+
+
+    Allopurinol isn’t proven to protect the heart, though. In a trial of people with heart disease
+    but no gout, it made no difference to heart attacks, strokes or deaths. It can interact with
+    warfarin, water pills and ACE inhibitors, so go over your heart history and medicines with your
+    doctor.
+
+
+    For chest pain, trouble breathing or signs of a stroke, call your local emergency number.
   lessonId: febuxostat
   keywords:
     - allopurinol heart
@@ -209,12 +239,17 @@
   question: Is febuxostat safe for my kidneys?
   answer: >-
     Febuxostat can be used with kidney disease. It cuts how much uric acid you make, rather than
-    pushing more through your kidneys. The US label needs no dose change when kidney function is
-    mildly or moderately reduced, and limits the dose when it is severely reduced. In a trial, it
-    got people with stage 3 disease to their goal about as often as allopurinol did. Kidney
-    inflammation has been reported in people taking it, so ask how often to be tested, and have any
-    worsening creatinine or eGFR result reviewed. For a rash or signs of an allergy, stop it and get
-    medical help at once.
+    pushing more through your kidneys.
+
+
+    The US label needs no dose change when kidney function is mildly or moderately reduced, and
+    limits the dose when it is severely reduced. In a trial, it got people with stage 3 disease to
+    their goal about as often as allopurinol did.
+
+
+    Kidney inflammation has been reported in people taking it, so ask how often to be tested, and
+    have any worsening creatinine or eGFR result reviewed. For a rash or signs of an allergy, stop
+    it and get medical help at once.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -256,12 +291,16 @@
   question: How is my febuxostat dose decided?
   answer: >-
     Your doctor sets it from your blood tests, so I can’t give a number. Uric acid can be retested
-    after two weeks, and the dose may go up if you are above your agreed goal. Strengths differ
-    between countries, and the US label limits the dose in severe kidney disease. Febuxostat and
-    allopurinol doses don’t match, so a switch is guided by fresh tests. If your level is very low,
-    stays high, or side effects follow an increase, ask for a review. Don’t raise, lower or
-    alternate doses yourself. For a rash or signs of an allergy, stop febuxostat and get medical
-    help at once.
+    after two weeks, and the dose may go up if you are above your agreed goal.
+
+
+    Strengths differ between countries, and the US label limits the dose in severe kidney disease.
+    Febuxostat and allopurinol doses don’t match, so a switch is guided by fresh tests. If your
+    level is very low, stays high, or side effects follow an increase, ask for a review. Don’t
+    raise, lower or alternate doses yourself.
+
+
+    For a rash or signs of an allergy, stop febuxostat and get medical help at once.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -308,12 +347,17 @@
   question: How soon will febuxostat start working?
   answer: >-
     Febuxostat lowers uric acid quickly enough that your level can be retested after two weeks. If
-    it is still above your agreed goal, your doctor may raise the dose. It doesn’t ease pain, and
-    flares take much longer to stop, because crystals need months or even years to clear. They often
-    increase at first, which doesn’t mean that it has failed, and your doctor may add colchicine or
-    an anti-inflammatory painkiller. Treatment continues once your level is good. Keep taking it,
-    unless you get a rash, signs of an allergy, or yellow eyes or skin. Then stop it and get medical
-    help at once.
+    it is still above your agreed goal, your doctor may raise the dose.
+
+
+    It doesn’t ease pain, and flares take much longer to stop, because crystals need months or even
+    years to clear. They often increase at first, which doesn’t mean that it has failed, and your
+    doctor may add colchicine or an anti-inflammatory painkiller. Treatment continues once your
+    level is good.
+
+
+    Keep taking it, unless you get a rash, signs of an allergy, or yellow eyes or skin. Then stop it
+    and get medical help at once.
   lessonId: febuxostat
   keywords:
     - febuxostat

@@ -4,9 +4,14 @@
     Only a doctor can tell for sure. Gout is likelier if a joint, often the big toe, ankle or knee,
     turns very painful, red and swollen overnight, peaks within a day, and has done so before. Not
     every flare has every sign, but a gradual or constant ache may be something else, such as other
-    arthritis or an injury. Take a photo and see a doctor, even if it has settled. A uric acid test
-    helps, but can’t prove or rule out gout alone. Even with known gout, have different or lingering
-    pain checked. Get urgent care for worsening pain, fever, chills or feeling sick.
+    arthritis or an injury.
+
+
+    Take a photo and see a doctor, even if it has settled. A uric acid test helps, but can’t prove
+    or rule out gout alone. Even with known gout, have different or lingering pain checked.
+
+
+    Get urgent care for worsening pain, fever, chills or feeling sick.
   lessonId: how-gout-is-diagnosed
   keywords:
     - is this gout
@@ -70,9 +75,13 @@
   answer: >-
     A doctor works it out from your story, an exam and a uric acid blood test. Typical symptoms,
     such as a suddenly red, swollen, very painful toe, plus a raised result are often enough. The
-    level can read normal in a flare, so it may need repeating at least 2 weeks afterward. The
-    surest test is to draw fluid from the joint and look for crystals. If doubt remains, an
+    level can read normal in a flare, so it may need repeating at least 2 weeks afterward.
+
+
+    The surest test is to draw fluid from the joint and look for crystals. If doubt remains, an
     ultrasound or dual-energy CT scan can show deposits, while X-rays tend to look normal early on.
+
+
     Gout can still be diagnosed after the swelling has gone, so bring a photo and the dates of past
     episodes.
   lessonId: how-gout-is-diagnosed
@@ -109,12 +118,16 @@
   question: Can I have gout with a normal uric acid result?
   answer: >-
     Yes. A normal result doesn’t rule gout out, and in one study, about 1 in 7 people didn’t test
-    high during a flare. The UK guideline advises retesting at least 2 weeks after it ends. Ask for
-    your actual number too: with typical symptoms, that guideline counts 6 mg/dL (360 µmol/L) or
-    more as confirming gout. Your treatment goal is agreed separately with your doctor. On medicine,
-    you can flare with a good result, because crystals take months or years to clear. If untreated
-    results stay low, ask about a joint fluid test or scan, since pseudogout and other arthritis can
-    look the same.
+    high during a flare. The UK guideline advises retesting at least 2 weeks after it ends.
+
+
+    Ask for your actual number too: with typical symptoms, that guideline counts 6 mg/dL (360
+    µmol/L) or more as confirming gout. Your treatment goal is agreed separately with your doctor.
+
+
+    On medicine, you can flare with a good result, because crystals take months or years to clear.
+    If untreated results stay low, ask about a joint fluid test or scan, since pseudogout and other
+    arthritis can look the same.
   lessonId: how-gout-is-diagnosed
   keywords:
     - normal uric acid
@@ -161,11 +174,16 @@
   answer: >-
     No. A high result isn’t enough by itself, because many people with one never get gout, and your
     pain could have another cause. A normal result doesn’t rule it out either, especially during a
-    flare. NICE, which writes UK guidelines, says that 6 mg/dL (360 µmol/L) or more confirms gout
-    when symptoms are typical, such as a suddenly red, swollen, very painful toe. Your treatment
-    goal is agreed separately with your doctor. If your result was lower, NICE advises retesting at
-    least 2 weeks after the flare. If it stays borderline, or your symptoms don’t fit, a joint fluid
-    test or scan can help.
+    flare.
+
+
+    NICE, which writes UK guidelines, says that 6 mg/dL (360 µmol/L) or more confirms gout when
+    symptoms are typical, such as a suddenly red, swollen, very painful toe. Your treatment goal is
+    agreed separately with your doctor.
+
+
+    If your result was lower, NICE advises retesting at least 2 weeks after the flare. If it stays
+    borderline, or your symptoms don’t fit, a joint fluid test or scan can help.
   lessonId: how-gout-is-diagnosed
   keywords:
     - blood test alone
@@ -186,12 +204,17 @@
   question: What is a joint fluid test, and do I need one?
   answer: >-
     In a joint fluid test, or aspiration, a doctor draws a little fluid with a needle to check for
-    crystals and infection. The skin can be numbed first. Finding uric acid crystals confirms gout,
-    while calcium crystals point to pseudogout. You don’t have to wait for a flare, because crystals
-    can often be found between flares too. A clear sample doesn’t fully rule gout out, especially
-    after treatment to lower uric acid, and a scan may then help. Not everyone needs the test. The
-    European guideline advises it whenever gout is suspected, while the UK guideline saves it for
-    doubtful cases.
+    crystals and infection. The skin can be numbed first.
+
+
+    Finding uric acid crystals confirms gout, while calcium crystals point to pseudogout. You don’t
+    have to wait for a flare, because crystals can often be found between flares too. A clear sample
+    doesn’t fully rule gout out, especially after treatment to lower uric acid, and a scan may then
+    help.
+
+
+    Not everyone needs the test. The European guideline advises it whenever gout is suspected, while
+    the UK guideline saves it for doubtful cases.
   lessonId: how-gout-is-diagnosed
   keywords:
     - joint fluid
@@ -216,11 +239,16 @@
   answer: >-
     Yes, but a clear scan doesn’t rule gout out. X-rays tend to look normal early on, and show
     damage only after years. Ultrasound and dual-energy CT (DECT) can show the crystal deposits
-    themselves, although DECT can miss recent gout. An MRI shows inflammation, damage and the lumps
-    called tophi, but other conditions can look the same. If a lump or shadow is unclear, ask
-    whether ultrasound or DECT could check it for crystals. Many people never need a scan, because
-    their symptoms and a blood test give the answer. Finding crystals in joint fluid remains the
-    surest test.
+    themselves, although DECT can miss recent gout.
+
+
+    An MRI shows inflammation, damage and the lumps called tophi, but other conditions can look the
+    same. If a lump or shadow is unclear, ask whether ultrasound or DECT could check it for
+    crystals.
+
+
+    Many people never need a scan, because their symptoms and a blood test give the answer. Finding
+    crystals in joint fluid remains the surest test.
   lessonId: how-gout-is-diagnosed
   keywords:
     - x-ray
@@ -245,11 +273,16 @@
   answer: >-
     They cause similar flares, but the crystals differ: uric acid in gout, and calcium pyrophosphate
     in pseudogout, or CPPD. Gout favors the big toe, while pseudogout most often affects an older
-    person’s knee or wrist. It is linked to worn joints, too much iron and low magnesium. Symptoms
-    alone may not separate the two, and you can have both. Joint fluid shows which crystal you have,
-    and an X-ray may show calcium. Both kinds of flare are treated with an anti-inflammatory
-    painkiller, colchicine or a steroid. Medicine that lowers uric acid doesn’t dissolve calcium
-    crystals. If your diagnosis changes, ask for a review of your treatment.
+    person’s knee or wrist. It is linked to worn joints, too much iron and low magnesium.
+
+
+    Symptoms alone may not separate the two, and you can have both. Joint fluid shows which crystal
+    you have, and an X-ray may show calcium.
+
+
+    Both kinds of flare are treated with an anti-inflammatory painkiller, colchicine or a steroid.
+    Medicine that lowers uric acid doesn’t dissolve calcium crystals. If your diagnosis changes, ask
+    for a review of your treatment.
   lessonId: how-gout-is-diagnosed
   keywords:
     - pseudogout
@@ -277,10 +310,15 @@
   answer: >-
     Timing is the best clue. A bunion is a bony bump at the base of the big toe that develops
     gradually, with the toe leaning toward the others. A gout flare arrives within hours, often
-    overnight, and makes the same joint very painful, red and swollen. You can have both, but I have
-    no evidence that a bunion brings on flares, or that gout causes bunions. Gout can also form a
-    firm lump, called a tophus. Ask a doctor to look, and bring a photo of any swelling. A blood
-    test, scan or joint fluid test can help sort them out.
+    overnight, and makes the same joint very painful, red and swollen.
+
+
+    You can have both, but I have no evidence that a bunion brings on flares, or that gout causes
+    bunions. Gout can also form a firm lump, called a tophus.
+
+
+    Ask a doctor to look, and bring a photo of any swelling. A blood test, scan or joint fluid test
+    can help sort them out.
   lessonId: how-gout-is-diagnosed
   keywords:
     - bunion
@@ -305,11 +343,16 @@
   answer: >-
     The pattern is a clue, but it takes a doctor to tell. Gout tends to strike suddenly, often in
     the foot, and peak within a day. Rheumatoid arthritis usually builds over weeks, with long
-    morning stiffness. Psoriatic arthritis, osteoarthritis and pseudogout can look like gout too.
-    They are separate diseases, and you can have any of them alongside gout. So if pain lingers or
-    feels different, even with good uric acid results, have it checked. A high blood result alone
-    doesn’t settle the question. Finding uric acid crystals in joint fluid confirms gout, and an
-    ultrasound or dual-energy CT scan can help when there is doubt.
+    morning stiffness.
+
+
+    Psoriatic arthritis, osteoarthritis and pseudogout can look like gout too. They are separate
+    diseases, and you can have any of them alongside gout.
+
+
+    So if pain lingers or feels different, even with good uric acid results, have it checked. A high
+    blood result alone doesn’t settle the question. Finding uric acid crystals in joint fluid
+    confirms gout, and an ultrasound or dual-energy CT scan can help when there is doubt.
   lessonId: how-gout-is-diagnosed
   keywords:
     - rheumatoid
@@ -338,9 +381,14 @@
     It can be hard to tell, so have it examined. Gout is likelier if the joint turned very painful,
     red and swollen overnight with no knock or twist, especially if that has happened before. Pain
     that began with a fall or twist points more toward an injury. It can also be both, because an
-    injury can set off a flare. An X-ray can look for a break, but a normal one doesn’t rule out
-    gout. A blood test, ultrasound or joint fluid test can help. Get urgent care if the pain keeps
-    getting worse, or if you have a fever or chills or feel sick.
+    injury can set off a flare.
+
+
+    An X-ray can look for a break, but a normal one doesn’t rule out gout. A blood test, ultrasound
+    or joint fluid test can help.
+
+
+    Get urgent care if the pain keeps getting worse, or if you have a fever or chills or feel sick.
   lessonId: how-gout-is-diagnosed
   keywords:
     - sprain or gout
@@ -368,11 +416,16 @@
   answer: >-
     Look-alikes include joint or skin infection, pseudogout, rheumatoid or psoriatic arthritis,
     osteoarthritis, a bunion and an injury. Pain under the heel may be plantar fasciitis, and
-    burning near the smaller toes may be Morton’s neuroma. You can also have one of these alongside
-    gout. If treatment isn’t helping or you doubt your diagnosis, ask about a joint fluid test or
-    scan. Infection can’t wait, so get urgent care for worsening pain, fever, chills or feeling
-    sick. If you have diabetes and a hot, swollen foot, stay off it and be seen today. It could be
-    Charcot foot, in which the bones can collapse.
+    burning near the smaller toes may be Morton’s neuroma.
+
+
+    You can also have one of these alongside gout. If treatment isn’t helping or you doubt your
+    diagnosis, ask about a joint fluid test or scan.
+
+
+    Infection can’t wait, so get urgent care for worsening pain, fever, chills or feeling sick. If
+    you have diabetes and a hot, swollen foot, stay off it and be seen today. It could be Charcot
+    foot, in which the bones can collapse.
   lessonId: how-gout-is-diagnosed
   keywords:
     - mistaken for gout
@@ -413,11 +466,16 @@
   answer: >-
     A pseudogout flare is treated much like a gout flare. Options include rest, a cold pack, drawing
     fluid from the joint and a steroid shot. Your doctor may also choose an anti-inflammatory
-    painkiller (an NSAID), colchicine or steroid pills. Regular colchicine or an NSAID may prevent
-    frequent flares. No medicine dissolves the calcium crystals, so allopurinol and febuxostat help
-    only if you have gout too. Ask whether you need tests for linked problems, such as overactive
-    parathyroid glands, iron overload or low magnesium. Get urgent care for a fever, chills, feeling
-    sick or pain that keeps getting worse.
+    painkiller (an NSAID), colchicine or steroid pills.
+
+
+    Regular colchicine or an NSAID may prevent frequent flares. No medicine dissolves the calcium
+    crystals, so allopurinol and febuxostat help only if you have gout too. Ask whether you need
+    tests for linked problems, such as overactive parathyroid glands, iron overload or low
+    magnesium.
+
+
+    Get urgent care for a fever, chills, feeling sick or pain that keeps getting worse.
   lessonId: how-gout-is-diagnosed
   keywords:
     - pseudogout
@@ -460,11 +518,15 @@
   answer: >-
     The pattern is a clue, but it takes an exam to be sure. Plantar fasciitis hurts under the heel
     and arch, is worst on your first steps after rest, and often eases as you move. A gout flare
-    arrives within hours, often overnight, and makes a joint very painful, red and swollen. Burning
-    or tingling in the ball of the foot may instead be a thickened nerve, called Morton’s neuroma.
-    High uric acid doesn’t prove that foot pain is gout, and you can have both, so have new or
-    lasting pain checked. Get urgent care for a fever, chills, feeling sick or pain that keeps
-    getting worse.
+    arrives within hours, often overnight, and makes a joint very painful, red and swollen.
+
+
+    Burning or tingling in the ball of the foot may instead be a thickened nerve, called Morton’s
+    neuroma. High uric acid doesn’t prove that foot pain is gout, and you can have both, so have new
+    or lasting pain checked.
+
+
+    Get urgent care for a fever, chills, feeling sick or pain that keeps getting worse.
   lessonId: how-gout-is-diagnosed
   keywords:
     - plantar

@@ -3,11 +3,15 @@
   answer: >-
     Usually, yes, and the same goes for febuxostat. These medicines work only while you take them,
     because they don’t change the reason your level was high. Crystals take months or years to
-    dissolve, and even after that, gout often returns when people stop. Allopurinol is meant for
-    long-term use, and most people have no side effects. If it doesn’t suit you, there are other
-    medicines. Diet moves the level only a little, so if you hope to stop or take less, talk with
-    your doctor first and agree on when to retest. For a rash or any sign of allergy, stop the
-    medicine and get medical help right away.
+    dissolve, and even after that, gout often returns when people stop.
+
+
+    Allopurinol is meant for long-term use, and most people have no side effects. If it doesn’t suit
+    you, there are other medicines. Diet moves the level only a little, so if you hope to stop or
+    take less, talk with your doctor first and agree on when to retest.
+
+
+    For a rash or any sign of allergy, stop the medicine and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - for life
@@ -68,8 +72,12 @@
   answer: >-
     Talk with your doctor first, because feeling well is usually a sign that the medicine is doing
     its job. It works only while you take it, and crystals can outlast the pain by months or years.
+
+
     In small studies, gout came back in up to 8 in 10 people who stopped, often more than a year
     later. So guidelines say treatment normally continues, even with good results or a better diet.
+
+
     If you and your doctor do try a break, agree on when to retest, since you won’t feel your level
     rise. The exception is a rash or any sign of allergy: stop it and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
@@ -135,11 +143,17 @@
   question: What happens if I stop taking uric acid medicine?
   answer: >-
     Your uric acid is likely to climb again, and gout often returns. You wouldn’t feel the rise, so
-    a few good months can be misleading. In small studies, gout came back in up to 8 in 10 people,
-    sometimes within months but often over a year later. That can happen even after crystals have
-    cleared, because the reason for your high level is still there. Talk with your doctor before
-    stopping or restarting, and ask about other medicines if yours doesn’t suit you. The exception
-    is a rash or allergy signs: stop and get medical help right away.
+    a few good months can be misleading.
+
+
+    In small studies, gout came back in up to 8 in 10 people, sometimes within months but often over
+    a year later. That can happen even after crystals have cleared, because the reason for your high
+    level is still there.
+
+
+    Talk with your doctor before stopping or restarting, and ask about other medicines if yours
+    doesn’t suit you. The exception is a rash or allergy signs: stop and get medical help right
+    away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - what happens if I stop
@@ -188,11 +202,16 @@
   question: Can I take less once I reach my goal?
   answer: >-
     Don’t cut back or skip days on your own. A good result shows that your current dose is working,
-    and a smaller one may let your level rise unnoticed. Crystals take months or years to clear. If
-    you were given a lower goal for severe gout, your doctor may review it after that, but treatment
-    normally continues. If you have lost weight, changed your diet or stopped drinking, ask for a
-    test first. Agree on any smaller dose together, and on when to retest. The exception is a rash
-    or any sign of allergy, which means stopping the medicine and getting medical help right away.
+    and a smaller one may let your level rise unnoticed.
+
+
+    Crystals take months or years to clear. If you were given a lower goal for severe gout, your
+    doctor may review it after that, but treatment normally continues.
+
+
+    If you have lost weight, changed your diet or stopped drinking, ask for a test first. Agree on
+    any smaller dose together, and on when to retest. The exception is a rash or any sign of
+    allergy, which means stopping the medicine and getting medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - reduce dose
@@ -241,10 +260,15 @@
   answer: >-
     Take it when you remember, or skip it if your next dose is nearly due. Never take two doses to
     make up for one. If you did take extra, call a pharmacist, doctor or poison center right away.
+
+
     If you have run out or missed several days, ask your doctor how to restart, because uric acid
     climbs during a gap. Can’t recall whether you took it, or missed febuxostat instead? Check with
     a pharmacist. A pill box or phone alarm helps prevent slips, and your doctor should know if they
-    happen often. If you have a rash or allergy signs, take no more and get medical help right away.
+    happen often.
+
+
+    If you have a rash or allergy signs, take no more and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - missed dose
@@ -289,11 +313,16 @@
   question: What if I took extra allopurinol by mistake?
   answer: >-
     Call a pharmacist, doctor or poison center for advice right away, even if it was one extra dose
-    and you feel fine. The same goes for febuxostat. They can judge the risk from which medicine it
-    was, how much you took and when, so have the package with you. Ask whether to take or skip your
-    next dose. A rash or any sign of allergy needs medical help at once. If the extra pills were
-    colchicine, call your local emergency number, even if you feel well. A weekly pill box can help
-    prevent mix-ups.
+    and you feel fine. The same goes for febuxostat.
+
+
+    They can judge the risk from which medicine it was, how much you took and when, so have the
+    package with you. Ask whether to take or skip your next dose.
+
+
+    A rash or any sign of allergy needs medical help at once. If the extra pills were colchicine,
+    call your local emergency number, even if you feel well. A weekly pill box can help prevent
+    mix-ups.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - allopurinol twice
@@ -314,12 +343,16 @@
   question: How do I restart after a break from my medicine?
   answer: >-
     Call your doctor before you restart allopurinol or febuxostat. Treatment normally begins low and
-    builds up, so after weeks or months away, your old dose may not be the place to start. These
-    medicines work only while you take them, so your level has probably climbed again. Flares can
-    increase just after restarting, so ask about a second medicine to prevent them. Restarting won’t
-    relieve a flare that you have now. If you stopped because of a rash or allergy signs, never
-    restart on your own. If it was another side effect or the cost, say so, since a different
-    medicine may suit you better.
+    builds up, so after weeks or months away, your old dose may not be the place to start.
+
+
+    These medicines work only while you take them, so your level has probably climbed again. Flares
+    can increase just after restarting, so ask about a second medicine to prevent them. Restarting
+    won’t relieve a flare that you have now.
+
+
+    If you stopped because of a rash or allergy signs, never restart on your own. If it was another
+    side effect or the cost, say so, since a different medicine may suit you better.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - restart
@@ -352,10 +385,15 @@
   answer: >-
     No, allopurinol needs to be taken every day, and so does febuxostat. It won’t relieve a flare,
     and flares can increase just after you start it, so a few pills around a twinge or a big weekend
-    may backfire. A short course lowers uric acid only while you take it, and crystals need months
-    or years to dissolve. If you have been taking it now and then, tell your doctor, and agree on a
-    steady plan and a separate flare medicine. For a rash or allergy signs, stop it and get help
-    right away.
+    may backfire.
+
+
+    A short course lowers uric acid only while you take it, and crystals need months or years to
+    dissolve.
+
+
+    If you have been taking it now and then, tell your doctor, and agree on a steady plan and a
+    separate flare medicine. For a rash or allergy signs, stop it and get help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - as needed
@@ -380,10 +418,15 @@
   answer: >-
     Tie it to something you already do every day, such as making breakfast. A weekly pill box, kept
     away from children, shows at a glance whether you have taken it, and a phone alarm helps too.
-    Order refills before you run low, and pack spares for trips. If you miss allopurinol, take it
-    when you remember unless the next dose is nearly due, and never take two. Tell your doctor if it
-    happens often, or a high result could lead to an increase you don’t need. For a rash or allergy
-    signs, stop the pill and get help right away.
+    Order refills before you run low, and pack spares for trips.
+
+
+    If you miss allopurinol, take it when you remember unless the next dose is nearly due, and never
+    take two. Tell your doctor if it happens often, or a high result could lead to an increase you
+    don’t need.
+
+
+    For a rash or allergy signs, stop the pill and get help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - remember
@@ -403,12 +446,16 @@
   question: How well does long-term treatment work?
   answer: >-
     It works well, and many people stop having flares. It means taking a daily medicine, such as
-    allopurinol or febuxostat, with the dose adjusted until uric acid reaches your agreed goal. In a
-    UK trial, 95% of people given that care by nurses were at goal after two years, compared with
-    30% in usual care. In the second year, only 8% had two or more flares, compared with 24%. Flares
-    are still common in the first year, because crystals need months or years to dissolve. The
-    benefit depends on staying on treatment. The exception is a rash or allergy signs: stop it and
-    get medical help right away.
+    allopurinol or febuxostat, with the dose adjusted until uric acid reaches your agreed goal.
+
+
+    In a UK trial, 95% of people given that care by nurses were at goal after two years, compared
+    with 30% in usual care. In the second year, only 8% had two or more flares, compared with 24%.
+
+
+    Flares are still common in the first year, because crystals need months or years to dissolve.
+    The benefit depends on staying on treatment. The exception is a rash or allergy signs: stop it
+    and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - success rate
@@ -435,10 +482,12 @@
   answer: >-
     Ask your pharmacist first, because it depends on the product. A tablet that is approved for
     splitting has a score line, and its leaflet says so. With other tablets, the pieces may not hold
-    equal amounts. If you are told to split them, do one at a time, and use both halves before you
-    split the next. Ask whether another strength would save you the trouble, and check before
-    crushing one too. Don’t split tablets, or alternate amounts from day to day, to change your dose
-    on your own.
+    equal amounts.
+
+
+    If you are told to split them, do one at a time, and use both halves before you split the next.
+    Ask whether another strength would save you the trouble, and check before crushing one too.
+    Don’t split tablets, or alternate amounts from day to day, to change your dose on your own.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - split
@@ -485,11 +534,15 @@
   answer: >-
     A change of brand shouldn’t affect how the medicine works. Allopurinol, febuxostat and
     colchicine are all generic names, and generic versions are available. An approved generic has
-    the same active ingredient and strength as the brand, although the fillers can differ. If your
-    pills look different, check the name and strength on the label. Tell the pharmacist if you are
-    allergic to a filler, since another version may suit you. A flare after a switch doesn’t prove
-    that the new pills failed, so ask for a uric acid test. For a rash or signs of an allergy, stop
-    the medicine and get medical help at once.
+    the same active ingredient and strength as the brand, although the fillers can differ.
+
+
+    If your pills look different, check the name and strength on the label. Tell the pharmacist if
+    you are allergic to a filler, since another version may suit you. A flare after a switch doesn’t
+    prove that the new pills failed, so ask for a uric acid test.
+
+
+    For a rash or signs of an allergy, stop the medicine and get medical help at once.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - brand

@@ -4,9 +4,12 @@
     It depends on your stage of treatment. While your dose is being adjusted, UK guidance uses
     monthly tests. After starting or changing a dose, ask when to retest. Once you are at the goal
     that you agreed on with your doctor, the guidance suggests a test each year. It also suggests
-    one after a flare has settled. Results drift by themselves, so the trend matters more than any
-    one test. Ask for an earlier test if flares return, and ask how often your kidneys and liver
-    need checking. If you have to delay a review, call the clinic rather than changing your dose.
+    one after a flare has settled.
+
+
+    Results drift by themselves, so the trend matters more than any one test. Ask for an earlier
+    test if flares return, and ask how often your kidneys and liver need checking. If you have to
+    delay a review, call the clinic rather than changing your dose.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - how often
@@ -52,9 +55,12 @@
     For a repeat test, UK guidance says to wait at least two weeks after the flare ends. A result
     taken during a flare can mislead: in one study, about 1 in 7 people in mid-flare had a
     normal-looking level. So a low result then doesn’t rule out gout, and the later one is the
-    better guide. If that is also low, ask your doctor to take another look at the diagnosis.
-    Mention any missed doses or recent change of medicine too. Don’t delay care for a painful joint
-    just to wait for a test.
+    better guide.
+
+
+    If that is also low, ask your doctor to take another look at the diagnosis. Mention any missed
+    doses or recent change of medicine too. Don’t delay care for a painful joint just to wait for a
+    test.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - when to test
@@ -89,9 +95,12 @@
     Above about 6.8 mg/dL (400 µmol/L), crystals can form over time. The higher the level, the
     likelier gout is, but even a very high result doesn’t prove it, and many people feel nothing.
     See your doctor about a high result, soon if it is far above that, and ask about a repeat and a
-    kidney test. On treatment, the American College of Rheumatology, EULAR and NICE aim below 6
-    mg/dL (360 µmol/L), and EULAR advises against staying below 3 mg/dL long term. Agree on your own
-    goal with your doctor. One result can mislead, above all during a flare, so look at the trend.
+    kidney test.
+
+
+    On treatment, the American College of Rheumatology, EULAR and NICE aim below 6 mg/dL (360
+    µmol/L), and EULAR advises against staying below 3 mg/dL long term. Agree on your own goal with
+    your doctor. One result can mislead, above all during a flare, so look at the trend.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - result
@@ -161,11 +170,16 @@
   question: Is the lab's normal range the same as my goal?
   answer: >-
     No. The normal range printed by a lab is not a treatment goal, so a result marked normal can
-    still be too high for someone with gout. Crystals can form above about 6.8 mg/dL, and treatment
-    aims to stay safely under that so that they dissolve. The American College of Rheumatology,
-    EULAR and NICE set the usual goal below 6 mg/dL (360 µmol/L). Agree on your own goal with your
-    doctor. If you are told that a result is fine, ask for the exact number and compare it with that
-    goal, in the same unit. A normal result during a flare doesn’t rule out gout, either.
+    still be too high for someone with gout.
+
+
+    Crystals can form above about 6.8 mg/dL, and treatment aims to stay safely under that so that
+    they dissolve. The American College of Rheumatology, EULAR and NICE set the usual goal below 6
+    mg/dL (360 µmol/L). Agree on your own goal with your doctor.
+
+
+    If you are told that a result is fine, ask for the exact number and compare it with that goal,
+    in the same unit. A normal result during a flare doesn’t rule out gout, either.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - reference range
@@ -182,11 +196,16 @@
   question: How do mg/dL, µmol/L and mmol/L compare?
   answer: >-
     They are three ways to report the same thing. US labs use mg/dL, and many others use µmol/L or
-    mmol/L. To turn mg/dL into µmol/L, multiply by roughly 60, and divide by 60 to go back. To turn
-    mmol/L into µmol/L, multiply by 1,000. So 5 mg/dL is about 300 µmol/L, or 0.30 mmol/L. The
-    American College of Rheumatology’s usual goal, below 6 mg/dL, matches 360 µmol/L or 0.36 mmol/L,
-    though your own goal is one to agree on with your doctor. Always check the unit on your report
-    or meter before you log a reading or compare it with your goal.
+    mmol/L.
+
+
+    To turn mg/dL into µmol/L, multiply by roughly 60, and divide by 60 to go back. To turn mmol/L
+    into µmol/L, multiply by 1,000. So 5 mg/dL is about 300 µmol/L, or 0.30 mmol/L.
+
+
+    The American College of Rheumatology’s usual goal, below 6 mg/dL, matches 360 µmol/L or 0.36
+    mmol/L, though your own goal is one to agree on with your doctor. Always check the unit on your
+    report or meter before you log a reading or compare it with your goal.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - units
@@ -209,11 +228,17 @@
   question: Why does my uric acid go up and down?
   answer: >-
     Some drift up or down is normal, even on an unchanged dose. In a study of adults without gout,
-    results varied by 8.5% on average from test to test. Uric acid also tends to be higher in the
-    morning than in the late afternoon. Alcohol, dehydration, water pills or a purine-rich meal can
-    raise it, and a result during a flare can look misleadingly low. For a fair comparison, use the
-    same lab or meter at a similar time of day, and repeat a surprising result. The trend matters
-    most. If it keeps climbing, tell your doctor about missed doses or new medicines.
+    results varied by 8.5% on average from test to test.
+
+
+    Uric acid also tends to be higher in the morning than in the late afternoon. Alcohol,
+    dehydration, water pills or a purine-rich meal can raise it, and a result during a flare can
+    look misleadingly low.
+
+
+    For a fair comparison, use the same lab or meter at a similar time of day, and repeat a
+    surprising result. The trend matters most. If it keeps climbing, tell your doctor about missed
+    doses or new medicines.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - fluctuate
@@ -256,10 +281,16 @@
   answer: >-
     Some may be close, but check yours against a lab test taken on the same day. One finger-prick
     model agreed well with the lab in people with diabetes, but I can’t vouch for every meter or
-    recommend a brand. Follow the strip instructions, test at a similar time of day, and repeat an
-    odd reading. For errors or replacement strips, contact the maker or seller. UK guidance uses
-    monthly tests while a dose is being adjusted. A meter can’t rule out a flare, since you can have
-    one with a good reading. Never change your dose based on a home reading.
+    recommend a brand.
+
+
+    Follow the strip instructions, test at a similar time of day, and repeat an odd reading. For
+    errors or replacement strips, contact the maker or seller. UK guidance uses monthly tests while
+    a dose is being adjusted.
+
+
+    A meter can’t rule out a flare, since you can have one with a good reading. Never change your
+    dose based on a home reading.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - home meter
@@ -302,11 +333,15 @@
   answer: >-
     Ask the lab, since rules differ and other tests drawn at the same time may need a fast. Drink
     water as usual unless told otherwise, because dehydration can raise uric acid. So can alcohol or
-    a purine-rich meal, so mention either if it came shortly before. Levels tend to be higher in the
-    morning, so book a similar time for each test. Don’t skip a medicine just for the test unless
-    your doctor says so. A rash or allergy signs are the exception, and need medical help at once.
-    Mention a current or recent flare, because the result is easier to trust two weeks after it
-    ends.
+    a purine-rich meal, so mention either if it came shortly before.
+
+
+    Levels tend to be higher in the morning, so book a similar time for each test.
+
+
+    Don’t skip a medicine just for the test unless your doctor says so. A rash or allergy signs are
+    the exception, and need medical help at once. Mention a current or recent flare, because the
+    result is easier to trust two weeks after it ends.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - fast before test
@@ -330,11 +365,16 @@
   answer: >-
     These tests help your doctor choose safe treatment. Kidney results, listed as creatinine or
     eGFR, guide your starting dose and flare medicine, and kidney disease can itself raise uric
-    acid. Allopurinol calls for a blood count and liver and kidney tests first. Febuxostat calls for
-    liver tests, including ALT and AST, at the start and if you have symptoms. Both drugs can change
-    liver results. I can’t tell whether a medicine, a flare or something else explains yours, so ask
-    your doctor what an abnormal result means and when to repeat it. Yellow eyes or skin need
-    medical advice right away.
+    acid.
+
+
+    Allopurinol calls for a blood count and liver and kidney tests first. Febuxostat calls for liver
+    tests, including ALT and AST, at the start and if you have symptoms. Both drugs can change liver
+    results. I can’t tell whether a medicine, a flare or something else explains yours, so ask your
+    doctor what an abnormal result means and when to repeat it.
+
+
+    Yellow eyes or skin need medical advice right away.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - egfr
@@ -364,10 +404,16 @@
   answer: >-
     It takes a simple blood test, listed as uric acid, serum urate or SUA. It isn’t part of a
     standard US metabolic panel, so routine blood work may not include it. Check your report, or ask
-    your doctor to order it. It is used to help diagnose gout and follow treatment, and a high
-    result alone doesn’t mean that you have gout. A test during a flare can mislead, so it may need
-    repeating two weeks after the flare ends. Ask the lab whether to fast. Finger-prick meters
-    exist, but check one against a lab test, and never change your dose based on a home reading.
+    your doctor to order it.
+
+
+    It is used to help diagnose gout and follow treatment, and a high result alone doesn’t mean that
+    you have gout. A test during a flare can mislead, so it may need repeating two weeks after the
+    flare ends.
+
+
+    Ask the lab whether to fast. Finger-prick meters exist, but check one against a lab test, and
+    never change your dose based on a home reading.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - uric acid test
@@ -392,10 +438,12 @@
   answer: >-
     I have no evidence that dissolving crystals push a result up, so don’t assume that they explain
     a high one. Crystals dissolve over months or years when your level is kept low. They turn back
-    into dissolved uric acid, which your blood carries away to leave in urine. The test doesn’t
-    count the crystals that remain, so you can still flare with a good result. Some drift between
-    tests is normal, so look at the trend. If it keeps climbing, or stays above the goal that you
-    agreed on, tell your doctor about any missed doses or new medicines.
+    into dissolved uric acid, which your blood carries away to leave in urine.
+
+
+    The test doesn’t count the crystals that remain, so you can still flare with a good result. Some
+    drift between tests is normal, so look at the trend. If it keeps climbing, or stays above the
+    goal that you agreed on, tell your doctor about any missed doses or new medicines.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - crystals
@@ -435,11 +483,16 @@
   question: How quickly does food show in a uric acid test?
   answer: >-
     A meal can show within hours. In a small study of men without gout, uric acid was up two hours
-    after a purine-rich meal, and by four hours it was falling but still raised. Alcohol and
-    dehydration can raise it too, so recent drinking or feasting may affect a result. If yours
-    followed an unusual week, ask about repeating it once you are back to your routine. In a blood
-    pressure trial, eight weeks of a healthier diet lowered it only a little. Results also drift by
-    themselves, so one test can’t tell you whether a food is safe. Ask the lab whether to fast.
+    after a purine-rich meal, and by four hours it was falling but still raised.
+
+
+    Alcohol and dehydration can raise it too, so recent drinking or feasting may affect a result. If
+    yours followed an unusual week, ask about repeating it once you are back to your routine.
+
+
+    In a blood pressure trial, eight weeks of a healthier diet lowered it only a little. Results
+    also drift by themselves, so one test can’t tell you whether a food is safe. Ask the lab whether
+    to fast.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - meal
@@ -484,9 +537,12 @@
     No, they are different waste products. Urea, also listed as BUN or blood urea nitrogen, comes
     from protein and helps check your kidneys, as creatinine does. Uric acid, also called urate or
     SUA, comes from purines and forms gout crystals. So a urea result can’t diagnose gout or be
-    compared with your goal. Kidney disease can raise both. If both are high, or urea or creatinine
-    rises after you start a medicine, have your doctor review your kidneys rather than trying home
-    remedies. I have no evidence that urea skin creams affect uric acid.
+    compared with your goal.
+
+
+    Kidney disease can raise both. If both are high, or urea or creatinine rises after you start a
+    medicine, have your doctor review your kidneys rather than trying home remedies. I have no
+    evidence that urea skin creams affect uric acid.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - urea

@@ -3,11 +3,15 @@
   answer: >-
     Yes, between flares. Aim to build up to 150 minutes of moderate activity a week, such as brisk
     walking, cycling or swimming. Running, weights and sports can fit too if you build up slowly.
+
+
     All-out effort may raise uric acid for a while, and dehydration and joint injury are possible
     triggers, so take water and wear cushioned shoes. Exercise works alongside medicine that lowers
-    uric acid, but can’t replace it. During a flare, rest the joint, then restart gently once the
-    pain and swelling have settled. If you have heart trouble or damaged joints, ask your doctor
-    what suits you.
+    uric acid, but can’t replace it.
+
+
+    During a flare, rest the joint, then restart gently once the pain and swelling have settled. If
+    you have heart trouble or damaged joints, ask your doctor what suits you.
   lessonId: movement-rest-and-mood
   keywords:
     - exercise
@@ -52,10 +56,16 @@
   answer: >-
     No, a flare is the time to rest, so don’t try to walk or train through it. Prop the limb up, use
     a wrapped cold pack and start your agreed flare medicine early. If you want to keep moving other
-    parts of your body, ask your doctor what would spare the sore joint. Flares last from a few days
-    to about two weeks. Once the pain and swelling have settled, restart with a short, easy session.
-    Build up slowly, since dehydration and joint injury are possible triggers. Call your doctor if
-    medicine hasn’t helped within two days, and get urgent care for a fever or worsening pain.
+    parts of your body, ask your doctor what would spare the sore joint.
+
+
+    Flares last from a few days to about two weeks. Once the pain and swelling have settled, restart
+    with a short, easy session. Build up slowly, since dehydration and joint injury are possible
+    triggers.
+
+
+    Call your doctor if medicine hasn’t helped within two days, and get urgent care for a fever or
+    worsening pain.
   lessonId: movement-rest-and-mood
   keywords:
     - exercise during flare
@@ -76,12 +86,17 @@
   question: When can I exercise again after a flare?
   answer: >-
     Wait until the pain and swelling have settled. There is no fixed number of days, but most flares
-    pass within about two weeks. Start with a short, easy session, such as 10 minutes of walking,
-    cycling or swimming. Add a little more as the joint allows, working up slowly to running,
-    weights or sports, and ease off if pain returns. Wear cushioned shoes that fit well, and take
-    water. I know of no stretches or toe-strengthening exercises that are proven for gout. If the
-    joint stays sore, stiff or weak, have your doctor check it and ask which exercises would suit
-    it.
+    pass within about two weeks.
+
+
+    Start with a short, easy session, such as 10 minutes of walking, cycling or swimming. Add a
+    little more as the joint allows, working up slowly to running, weights or sports, and ease off
+    if pain returns. Wear cushioned shoes that fit well, and take water. I know of no stretches or
+    toe-strengthening exercises that are proven for gout.
+
+
+    If the joint stays sore, stiff or weak, have your doctor check it and ask which exercises would
+    suit it.
   lessonId: movement-rest-and-mood
   keywords:
     - back to exercise
@@ -101,11 +116,16 @@
   question: Can hard exercise bring on a flare?
   answer: >-
     It may play a part. Dehydration and joint injury are possible triggers, and both can come with a
-    long walk, a run or heavy lifting. In 13 young men, all-out cycling also raised uric acid into
-    the next day, while moderate cycling did not. That study was not about gout, so don’t assume
-    that training explains a high result. Regular exercise is still advised, and brisk walking,
-    cycling or swimming are good options. Take water, build up slowly and rest during flares. If
-    flares follow workouts, log them and ask your doctor about your uric acid.
+    long walk, a run or heavy lifting.
+
+
+    In 13 young men, all-out cycling also raised uric acid into the next day, while moderate cycling
+    did not. That study was not about gout, so don’t assume that training explains a high result.
+
+
+    Regular exercise is still advised, and brisk walking, cycling or swimming are good options. Take
+    water, build up slowly and rest during flares. If flares follow workouts, log them and ask your
+    doctor about your uric acid.
   lessonId: movement-rest-and-mood
   keywords:
     - intense exercise
@@ -143,10 +163,15 @@
   answer: >-
     During a flare, choose whatever keeps pressure off the sore joint, such as a loose, open shoe or
     sandal. If nothing fits, don’t force it. Walk only as much as you need to, and prop the foot up.
+
+
     Between flares, choose shoes that fit well, with room for your toes, good cushioning and firm
     support. In one trial, these improved comfort, but not foot pain. I have no evidence that tight
     shoes set off flares, but joint injury is a possible trigger. A foot doctor can help with
-    insoles or work boots. Have a foot that stays sore or stiff between flares checked.
+    insoles or work boots.
+
+
+    Have a foot that stays sore or stiff between flares checked.
   lessonId: movement-rest-and-mood
   keywords:
     - shoes
@@ -168,9 +193,14 @@
   question: Can I work or drive during a flare?
   answer: >-
     It depends on the joint and the task. A flare needs rest and lasts from a few days to about two
-    weeks, so ask about seated work or time off. Your doctor can advise on a note. Don’t drive if
-    pain would stop you from braking hard or steering safely, or if a medicine makes you sleepy or
-    dizzy. Rules on disability benefits, the military and jobs with medical checks vary, so ask that
+    weeks, so ask about seated work or time off. Your doctor can advise on a note.
+
+
+    Don’t drive if pain would stop you from braking hard or steering safely, or if a medicine makes
+    you sleepy or dizzy.
+
+
+    Rules on disability benefits, the military and jobs with medical checks vary, so ask that
     organization how it treats gout and your medicines. If gout keeps costing you workdays, ask
     about treatment to lower uric acid, which makes flares much less common over time.
   lessonId: movement-rest-and-mood
@@ -197,10 +227,14 @@
   answer: >-
     Yes, and you are far from alone. Gout is linked with depression, and it is understandable to
     feel fed up or to dread the next flare. Tell your doctor, and say so if the change began with a
-    new medicine, or if you are sleeping badly. There is good reason for hope. Flares are common in
-    the first year of uric acid treatment, but in one study only about one in four people had one in
-    the second. If you ever think about harming yourself, call your local emergency number or a
-    crisis line now.
+    new medicine, or if you are sleeping badly.
+
+
+    There is good reason for hope. Flares are common in the first year of uric acid treatment, but
+    in one study only about one in four people had one in the second.
+
+
+    If you ever think about harming yourself, call your local emergency number or a crisis line now.
   lessonId: movement-rest-and-mood
   keywords:
     - mood
@@ -222,11 +256,15 @@
   answer: >-
     Pain, lost sleep and medicines can all play a part. A flare can spoil your sleep for days,
     steroids can disturb it too, and allopurinol makes some people sleepy. Gout is also linked with
-    low mood, which can leave you worn out. Rest during a flare, return to activity gently, and
-    don’t drive while drowsy. Don’t assume that gout or high uric acid is the cause, though. If
-    tiredness outlasts the flare or began with a new medicine, see your doctor and bring your
-    medicine list. If you have a fever or chills, or feel ill along with a hot, swollen joint, get
-    urgent care.
+    low mood, which can leave you worn out.
+
+
+    Rest during a flare, return to activity gently, and don’t drive while drowsy. Don’t assume that
+    gout or high uric acid is the cause, though. If tiredness outlasts the flare or began with a new
+    medicine, see your doctor and bring your medicine list.
+
+
+    If you have a fever or chills, or feel ill along with a hot, swollen joint, get urgent care.
   lessonId: movement-rest-and-mood
   keywords:
     - tired
@@ -245,10 +283,15 @@
   answer: >-
     Try a short reply: “Gout is a kind of arthritis. My body doesn’t clear enough uric acid, and
     genes play a big part.” To explain a flare, you could add, “It can last up to two weeks, and
-    even the bedcovers hurt.” The idea that people bring gout on themselves is mistaken, though it
-    still turns up in jokes and even in clinics. You have nothing to be ashamed of, so don’t let it
-    keep you from care. Tell those close to you what would help, such as a cold pack or taking over
-    a chore. At work, ask about seated tasks or time off.
+    even the bedcovers hurt.”
+
+
+    The idea that people bring gout on themselves is mistaken, though it still turns up in jokes and
+    even in clinics. You have nothing to be ashamed of, so don’t let it keep you from care.
+
+
+    Tell those close to you what would help, such as a cold pack or taking over a chore. At work,
+    ask about seated tasks or time off.
   lessonId: movement-rest-and-mood
   keywords:
     - explain
@@ -269,11 +312,15 @@
   answer: >-
     In a flare, help them start their agreed medicine early, exactly as prescribed. Prop up the
     limb, keep the covers off it, and bring a wrapped cold pack for up to 20 minutes. Take over
-    chores and driving, since a flare can last about two weeks. Call their doctor if they have no
-    medicine or it hasn’t helped within two days. Get urgent care for a fever, chills, feeling sick
-    or pain that keeps getting worse. Between flares, leave out the blame, which puts people off
-    getting care. If they seem low or keep having flares, offer to go along and ask about treatment
-    that lowers uric acid.
+    chores and driving, since a flare can last about two weeks.
+
+
+    Call their doctor if they have no medicine or it hasn’t helped within two days. Get urgent care
+    for a fever, chills, feeling sick or pain that keeps getting worse.
+
+
+    Between flares, leave out the blame, which puts people off getting care. If they seem low or
+    keep having flares, offer to go along and ask about treatment that lowers uric acid.
   lessonId: movement-rest-and-mood
   keywords:
     - support

@@ -4,10 +4,15 @@
     Water pills, aspirin, niacin, cyclosporine, levodopa and some tuberculosis and cancer drugs can
     all raise uric acid. Beta blockers and ACE inhibitors have been linked to somewhat more gout,
     and losartan to less. The list isn’t complete, so have a pharmacist check everything that you
-    use, including vitamins and herbs. Don’t stop a prescribed medicine just because it is listed,
-    since it may be protecting your heart or kidneys. A rash or signs of an allergy are different,
-    and need medical help at once. Sometimes a switch is possible, followed by a retest. If a
-    medicine has to stay, your gout can still be treated.
+    use, including vitamins and herbs.
+
+
+    Don’t stop a prescribed medicine just because it is listed, since it may be protecting your
+    heart or kidneys. A rash or signs of an allergy are different, and need medical help at once.
+
+
+    Sometimes a switch is possible, followed by a retest. If a medicine has to stay, your gout can
+    still be treated.
   lessonId: reviewing-your-other-medicines
   keywords:
     - medicines that raise
@@ -38,11 +43,15 @@
   answer: >-
     They can play a part, because they make the kidneys hold on to uric acid rather than flush it
     out. Examples are hydrochlorothiazide (HCTZ), chlorthalidone, indapamide and furosemide (Lasix).
-    Guidelines suggest a switch when practical, such as to losartan for blood pressure. Talk with
-    the prescriber first, since the pill may be protecting your heart or kidneys. A rash or signs of
-    an allergy are different, and need medical help at once. Crystals can remain after a switch, so
-    flares may not stop right away, and it is worth a retest. If the pill has to stay, medicine that
-    lowers uric acid can still treat your gout.
+    Guidelines suggest a switch when practical, such as to losartan for blood pressure.
+
+
+    Talk with the prescriber first, since the pill may be protecting your heart or kidneys. A rash
+    or signs of an allergy are different, and need medical help at once.
+
+
+    Crystals can remain after a switch, so flares may not stop right away, and it is worth a retest.
+    If the pill has to stay, medicine that lowers uric acid can still treat your gout.
   lessonId: reviewing-your-other-medicines
   keywords:
     - water pills
@@ -79,10 +88,15 @@
   question: Which blood pressure medicine is best with gout?
   answer: >-
     US guidance favors losartan where it fits, and suggests replacing the water pill
-    hydrochlorothiazide when practical. One large study linked losartan and calcium channel
-    blockers, such as amlodipine, to less gout. Beta blockers, ACE inhibitors such as lisinopril,
-    and other drugs in losartan’s class were linked to somewhat more. A link doesn’t prove a cause.
-    Water pills can raise uric acid, and one may be hidden in a combined pill, so check the label.
+    hydrochlorothiazide when practical.
+
+
+    One large study linked losartan and calcium channel blockers, such as amlodipine, to less gout.
+    Beta blockers, ACE inhibitors such as lisinopril, and other drugs in losartan’s class were
+    linked to somewhat more. A link doesn’t prove a cause. Water pills can raise uric acid, and one
+    may be hidden in a combined pill, so check the label.
+
+
     The best choice depends on your heart and kidneys too, so make any switch with your prescriber,
     and have it checked against your gout medicines. Verapamil and diltiazem are risky with
     colchicine.
@@ -117,9 +131,14 @@
     Not because of gout alone. Aspirin can raise uric acid, and one study linked low doses to more
     flares, though not in people taking allopurinol. US guidance suggests staying on it if you take
     it for a sound reason, such as protecting your heart, and your gout can still be treated. Ask
-    your doctor if you aren’t sure why you take it. Check before using ibuprofen for a flare,
-    because it can blunt aspirin’s protection and add to the bleeding risk. A rash, signs of an
-    allergy or signs of bleeding are exceptions that need medical help at once.
+    your doctor if you aren’t sure why you take it.
+
+
+    Check before using ibuprofen for a flare, because it can blunt aspirin’s protection and add to
+    the bleeding risk.
+
+
+    A rash, signs of an allergy or signs of bleeding are exceptions that need medical help at once.
   lessonId: reviewing-your-other-medicines
   keywords:
     - low-dose aspirin
@@ -139,11 +158,16 @@
   answer: >-
     One group may help. SGLT2 inhibitors, such as Jardiance and Farxiga, lower uric acid, and one
     study linked them to about a third fewer flares than another kind of diabetes drug. That is a
-    link, not proof, and they don’t replace gout treatment. Metformin made no clear difference in a
-    study of people starting gout medicine. I can’t say how insulin or shots such as Ozempic would
-    affect your gout. It works the other way too: steroids for a flare can raise blood sugar, so
-    mention your diabetes first. Ask a pharmacist to check both sets of medicines together, and make
-    any change with your prescriber.
+    link, not proof, and they don’t replace gout treatment.
+
+
+    Metformin made no clear difference in a study of people starting gout medicine. I can’t say how
+    insulin or shots such as Ozempic would affect your gout.
+
+
+    It works the other way too: steroids for a flare can raise blood sugar, so mention your diabetes
+    first. Ask a pharmacist to check both sets of medicines together, and make any change with your
+    prescriber.
   lessonId: reviewing-your-other-medicines
   keywords:
     - sglt2
@@ -163,11 +187,16 @@
   answer: >-
     Often, yes, but two need a check. Niacin can raise uric acid. Some statins, such as
     atorvastatin, lowered it slightly in trials that were not about gout, but they don’t replace
-    gout treatment. The concern is taking a statin with colchicine, which can harm muscles or
-    nerves. If you take both and get muscle pain, weakness, numbness or tingling, stop colchicine
-    and get seen at once. Report new aches on a statin alone too, rather than assuming that they are
-    gout. For other drugs, such as fenofibrate or ezetimibe, ask a pharmacist to check your full
-    list, and make any change with the prescriber.
+    gout treatment.
+
+
+    The concern is taking a statin with colchicine, which can harm muscles or nerves. If you take
+    both and get muscle pain, weakness, numbness or tingling, stop colchicine and get seen at once.
+    Report new aches on a statin alone too, rather than assuming that they are gout.
+
+
+    For other drugs, such as fenofibrate or ezetimibe, ask a pharmacist to check your full list, and
+    make any change with the prescriber.
   lessonId: reviewing-your-other-medicines
   keywords:
     - statins
@@ -186,11 +215,15 @@
   answer: >-
     This can be dangerous, so speak to your prescriber first. Febuxostat must not be taken with
     azathioprine (Imuran) or mercaptopurine. With allopurinol, they can badly harm your blood cells,
-    so that pair needs a plan agreed by both prescribers. If you already take either pair, contact
-    your doctor or pharmacist today. Fever with a sore throat, or unexplained bruising, needs advice
-    right away. Your gout can still be treated, so ask which flare and daily medicines are safe for
-    you. Other drugs that calm the immune system need a check too, and cyclosporine is risky with
-    colchicine.
+    so that pair needs a plan agreed by both prescribers.
+
+
+    If you already take either pair, contact your doctor or pharmacist today. Fever with a sore
+    throat, or unexplained bruising, needs advice right away.
+
+
+    Your gout can still be treated, so ask which flare and daily medicines are safe for you. Other
+    drugs that calm the immune system need a check too, and cyclosporine is risky with colchicine.
   lessonId: reviewing-your-other-medicines
   keywords:
     - azathioprine
@@ -210,10 +243,15 @@
     Ask your doctor or pharmacist before you take anything for gout, even from a store shelf.
     Ibuprofen and naproxen raise the risk of stomach bleeding with blood thinners such as warfarin,
     Eliquis or Xarelto. Your doctor may choose another flare medicine, so agree on a plan ahead of
-    time. Warfarin can interact with allopurinol, so tell whoever manages it about any change.
-    Aspirin can raise uric acid. If you suspect that it or another blood thinner is behind your
-    flares, talk with the prescriber before changing anything. For black stools or vomiting blood,
-    call your local emergency number.
+    time.
+
+
+    Warfarin can interact with allopurinol, so tell whoever manages it about any change. Aspirin can
+    raise uric acid. If you suspect that it or another blood thinner is behind your flares, talk
+    with the prescriber before changing anything.
+
+
+    For black stools or vomiting blood, call your local emergency number.
   lessonId: reviewing-your-other-medicines
   keywords:
     - blood thinner
@@ -235,11 +273,16 @@
   answer: >-
     Keep one list of all that you take, including vitamins, herbs and flare medicine, and ask a
     pharmacist to go through it. I can’t clear a combination for you, but some pairs matter most.
+
+
     Colchicine has serious clashes with clarithromycin and some heart, antifungal and antiviral
     drugs, and needs care with statins. Azathioprine and mercaptopurine are dangerous with
     allopurinol or febuxostat. Ibuprofen and naproxen add to bleeding risk with blood thinners or
-    steroids. Allopurinol can interact with warfarin. Show your list with each new prescription,
-    even a short course of antibiotics, and before any surgery or hospital stay.
+    steroids. Allopurinol can interact with warfarin.
+
+
+    Show your list with each new prescription, even a short course of antibiotics, and before any
+    surgery or hospital stay.
   lessonId: reviewing-your-other-medicines
   keywords:
     - medicine review
@@ -258,10 +301,13 @@
   answer: >-
     Ask your surgical team well ahead which medicines to take, which to pause and when to restart.
     Don’t stop a prescribed medicine on your own. A rash or signs of an allergy are the exception,
-    and need medical help at once. Flares can follow an operation, usually within about eight days,
-    so ask for a flare plan, and tell the team if you flare beforehand. Show them everything that
-    you take, including herbs and flare medicine. Ibuprofen and naproxen add to bleeding risk with
-    blood thinners, and colchicine clashes with some antibiotics.
+    and need medical help at once.
+
+
+    Flares can follow an operation, usually within about eight days, so ask for a flare plan, and
+    tell the team if you flare beforehand. Show them everything that you take, including herbs and
+    flare medicine. Ibuprofen and naproxen add to bleeding risk with blood thinners, and colchicine
+    clashes with some antibiotics.
   lessonId: reviewing-your-other-medicines
   keywords:
     - medicine before surgery
@@ -280,8 +326,13 @@
     Some medicines can, but timing alone can’t prove it. Water pills, aspirin, niacin, cyclosporine
     and levodopa can raise uric acid. I don’t have evidence on every other one, including
     antibiotics, heartburn pills and sleep aids, so note the dates and ask a pharmacist. The illness
-    being treated could also be a trigger, above all with fever or dehydration. Don’t stop a
-    prescribed medicine on your own, though a rash or signs of an allergy need medical help at once.
+    being treated could also be a trigger, above all with fever or dehydration.
+
+
+    Don’t stop a prescribed medicine on your own, though a rash or signs of an allergy need medical
+    help at once.
+
+
     Antacids with aluminum hydroxide need a three-hour gap from allopurinol. If you use colchicine,
     check before adding any medicine, because some antibiotics are dangerous with it.
   lessonId: reviewing-your-other-medicines

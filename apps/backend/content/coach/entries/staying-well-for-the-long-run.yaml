@@ -2,11 +2,16 @@
   question: Can I live a normal life with gout?
   answer: >-
     Many people do. Treated early, gout is among the easiest kinds of arthritis to control. In one
-    study, 81% had a flare in the first year of treatment, but only 26% in the second. It usually
-    takes daily medicine, blood tests and a flare plan, since crystals keep building without
-    treatment. Gout often comes with heart and kidney problems that can affect life span, so checks
-    matter. In another study, people who reached their uric acid goal tended to live longer than
-    those who didn’t, though that is a link and not proof.
+    study, 81% had a flare in the first year of treatment, but only 26% in the second.
+
+
+    It usually takes daily medicine, blood tests and a flare plan, since crystals keep building
+    without treatment.
+
+
+    Gout often comes with heart and kidney problems that can affect life span, so checks matter. In
+    another study, people who reached their uric acid goal tended to live longer than those who
+    didn’t, though that is a link and not proof.
   lessonId: staying-well-for-the-long-run
   keywords:
     - outlook
@@ -32,11 +37,16 @@
   question: Do I still need medicine once I am in remission?
   answer: >-
     Usually, yes. Good results show that the medicine is working, not that you no longer need it.
+
+
     When people stopped after at least five years of treatment, their uric acid generally climbed
     again. In small studies, gout often came back, sometimes within months and sometimes years
-    later, so a quiet spell after stopping proves little. If you want to cut down or take a break,
-    talk with your doctor first and agree on blood tests to watch your level. The exception is a
-    rash or signs of an allergy. Then stop and get medical help at once.
+    later, so a quiet spell after stopping proves little.
+
+
+    If you want to cut down or take a break, talk with your doctor first and agree on blood tests to
+    watch your level. The exception is a rash or signs of an allergy. Then stop and get medical help
+    at once.
   lessonId: staying-well-for-the-long-run
   keywords:
     - remission
@@ -53,11 +63,16 @@
   answer: >-
     Pack your daily and flare medicines in your carry-on, labeled, with directions and extra for
     delays. Trips can bring possible triggers such as big meals, alcohol and dehydration, so drink
-    water unless you have a fluid limit. Starting allopurinol can bring early flares and needs blood
-    tests, so ask your doctor how to time it. Don’t add preventive colchicine on your own. If you
-    flare, start your flare medicine as prescribed, then rest, raise and cool the joint. Evenstep’s
-    care plan works offline. Get urgent care wherever you are for a fever, chills, worsening pain or
-    one painful, swollen calf.
+    water unless you have a fluid limit.
+
+
+    Starting allopurinol can bring early flares and needs blood tests, so ask your doctor how to
+    time it. Don’t add preventive colchicine on your own. If you flare, start your flare medicine as
+    prescribed, then rest, raise and cool the joint. Evenstep’s care plan works offline.
+
+
+    Get urgent care wherever you are for a fever, chills, worsening pain or one painful, swollen
+    calf.
   lessonId: staying-well-for-the-long-run
   keywords:
     - travel
@@ -91,11 +106,16 @@
   answer: >-
     Crystals can sit quietly in a joint for years, and a trigger may set off a flare while any
     remain. Without treatment, they keep building between flares. On treatment, they take months or
-    years to clear, and gout can return if your level climbs again. Book a uric acid test and a
-    kidney check, and mention missed doses, a new water pill or an illness. For now, get urgent care
-    for a fever, chills, feeling sick or worsening pain. Otherwise, follow your flare plan, and call
-    your doctor if the flare lingers or returns. One flare doesn’t mean that you are back at the
-    start.
+    years to clear, and gout can return if your level climbs again.
+
+
+    Book a uric acid test and a kidney check, and mention missed doses, a new water pill or an
+    illness.
+
+
+    For now, get urgent care for a fever, chills, feeling sick or worsening pain. Otherwise, follow
+    your flare plan, and call your doctor if the flare lingers or returns. One flare doesn’t mean
+    that you are back at the start.
   lessonId: staying-well-for-the-long-run
   keywords:
     - came back
@@ -118,10 +138,12 @@
     Keep your uric acid at the goal that you agreed on with your doctor, so that crystals clear and
     flares become rare. For most people on treatment, that means a daily medicine for life, plus a
     blood test each year. If you get a rash or signs of an allergy, stop the medicine and get
-    medical help at once. If you take no daily medicine, ask about one, because crystals keep
-    building without treatment. It also helps to go easy on alcohol and very big meals, avoid
-    dehydration, and have new medicines checked. Before a trip or big event, make sure that your
-    flare medicine is in date.
+    medical help at once.
+
+
+    If you take no daily medicine, ask about one, because crystals keep building without treatment.
+    It also helps to go easy on alcohol and very big meals, avoid dehydration, and have new
+    medicines checked. Before a trip or big event, make sure that your flare medicine is in date.
   lessonId: staying-well-for-the-long-run
   keywords:
     - prevent

@@ -3,9 +3,14 @@
   answer: >-
     Yes. Steroids such as prednisone are a first-choice flare treatment, not a last resort. They
     reduce inflammation, and in one trial prednisolone eased pain as well as naproxen. They come as
-    several days of pills, which should start helping within two days, or as a shot. A short course
-    can affect sleep, mood, appetite and blood sugar, and long or frequent use can thin your bones.
-    Steroids don’t clear crystals, so if you keep needing them, ask about lowering your uric acid.
+    several days of pills, which should start helping within two days, or as a shot.
+
+
+    A short course can affect sleep, mood, appetite and blood sugar, and long or frequent use can
+    thin your bones. Steroids don’t clear crystals, so if you keep needing them, ask about lowering
+    your uric acid.
+
+
     Tell your doctor first if you have diabetes or any sign of infection, or if you take an NSAID
     such as ibuprofen.
   lessonId: steroids-and-other-options
@@ -44,11 +49,16 @@
   answer: >-
     A short course can cause indigestion, a bigger appetite, poor sleep, mood changes and higher
     blood sugar. Most of these pass when it ends, and taking the pills with breakfast is easier on
-    your stomach and sleep. Long or frequent courses carry more risk, including weight gain, thin
-    bones and cataracts, so ask about lowering your uric acid if you keep needing them. Tell your
-    doctor about any effect that troubles you, and ask before stopping early. Get help right away
-    for a rash, depression or thoughts of self-harm. Steroids can make an infection worse, so get
-    urgent care for fever or chills with a hot joint.
+    your stomach and sleep.
+
+
+    Long or frequent courses carry more risk, including weight gain, thin bones and cataracts, so
+    ask about lowering your uric acid if you keep needing them. Tell your doctor about any effect
+    that troubles you, and ask before stopping early.
+
+
+    Get help right away for a rash, depression or thoughts of self-harm. Steroids can make an
+    infection worse, so get urgent care for fever or chills with a hot joint.
   lessonId: steroids-and-other-options
   keywords:
     - steroid side effects
@@ -68,12 +78,16 @@
   question: How much prednisone do I take, and do I need to taper?
   answer: >-
     I can’t give a dose, so follow your own schedule. A flare course usually lasts several days and
-    is best taken with breakfast. Call your doctor if it isn’t helping within two days, and never
-    double a missed dose. Talk to your doctor before stopping early, and get help right away for a
-    rash or allergy signs. Tapering, or reducing gradually, is usually needed after more than a few
-    weeks, and your prescriber decides for shorter courses. Taking steroids daily for a long time
-    can bring weight gain, thin bones and cataracts, so ask about lowering your uric acid, but don’t
-    stop suddenly.
+    is best taken with breakfast.
+
+
+    Call your doctor if it isn’t helping within two days, and never double a missed dose. Talk to
+    your doctor before stopping early, and get help right away for a rash or allergy signs.
+
+
+    Tapering, or reducing gradually, is usually needed after more than a few weeks, and your
+    prescriber decides for shorter courses. Taking steroids daily for a long time can bring weight
+    gain, thin bones and cataracts, so ask about lowering your uric acid, but don’t stop suddenly.
   lessonId: steroids-and-other-options
   keywords:
     - prednisone dose
@@ -95,12 +109,17 @@
   question: Can I get a steroid shot for a flare?
   answer: >-
     Yes. A steroid can be injected into a muscle, or into the joint, which can work well when only
-    one is inflamed. A joint shot often includes a numbing medicine. Ask how long to rest afterward,
-    and how often shots are safe. They don’t clear crystals, so they can’t replace lowering your
-    uric acid. Mention diabetes first, since steroids can raise blood sugar. They can also make an
-    infection worse, so a hot joint with fever or chills needs urgent care first. Rarely, a shot
-    causes an infection, so get urgent care if the joint then gets hotter, more swollen or more
-    painful.
+    one is inflamed. A joint shot often includes a numbing medicine.
+
+
+    Ask how long to rest afterward, and how often shots are safe. They don’t clear crystals, so they
+    can’t replace lowering your uric acid. Mention diabetes first, since steroids can raise blood
+    sugar.
+
+
+    They can also make an infection worse, so a hot joint with fever or chills needs urgent care
+    first. Rarely, a shot causes an infection, so get urgent care if the joint then gets hotter,
+    more swollen or more painful.
   lessonId: steroids-and-other-options
   keywords:
     - steroid shot
@@ -121,11 +140,16 @@
   answer: >-
     It may be possible, but make sure the prescriber knows about your diabetes. Even a short course
     of steroids can raise blood sugar, and so can a shot. The rise usually passes once treatment
-    ends. Ask how often to check your sugar and what to do if it climbs, and don’t change your
-    diabetes medicine without that advice. Call right away if it is already running high, or if you
-    notice thirst, frequent urination or blurry vision. Your doctor may prefer an NSAID or
-    colchicine instead, depending on your kidneys and your other medicines. A hot joint with fever
-    or chills needs urgent care first.
+    ends.
+
+
+    Ask how often to check your sugar and what to do if it climbs, and don’t change your diabetes
+    medicine without that advice. Call right away if it is already running high, or if you notice
+    thirst, frequent urination or blurry vision.
+
+
+    Your doctor may prefer an NSAID or colchicine instead, depending on your kidneys and your other
+    medicines. A hot joint with fever or chills needs urgent care first.
   lessonId: steroids-and-other-options
   keywords:
     - steroid diabetes
@@ -143,10 +167,15 @@
   question: What if the flare comes back after steroids?
   answer: >-
     Call your doctor instead of starting on leftover pills. Steroids calm inflammation without
-    clearing crystals, and an untreated flare can last one to two weeks. Your doctor may change the
-    schedule, or switch to colchicine or an NSAID. Don’t add an NSAID yourself while on a steroid,
-    since the pair raises the risk of stomach bleeding. Long or frequent courses can bring weight
-    gain, thin bones and cataracts, so if you keep needing them, ask about lowering your uric acid.
+    clearing crystals, and an untreated flare can last one to two weeks.
+
+
+    Your doctor may change the schedule, or switch to colchicine or an NSAID. Don’t add an NSAID
+    yourself while on a steroid, since the pair raises the risk of stomach bleeding. Long or
+    frequent courses can bring weight gain, thin bones and cataracts, so if you keep needing them,
+    ask about lowering your uric acid.
+
+
     A hot joint with fever, chills or worsening pain needs urgent care, because steroids can make an
     infection worse.
   lessonId: steroids-and-other-options
@@ -176,12 +205,17 @@
   question: Which flare medicine is best?
   answer: >-
     No single one is best, and in trials naproxen eased pain about as well as colchicine or a
-    steroid. So your health and past experience decide. NSAIDs, such as naproxen and indomethacin,
-    can be risky with ulcers, blood thinners, kidney or heart disease, or high blood pressure.
-    Colchicine calms white blood cells and is best started within 12 hours, but it causes more
-    diarrhea and clashes with some medicines. Steroids can suit people with kidney disease, but they
-    raise blood sugar. None clears crystals, so if flares keep coming, ask about lowering uric acid.
-    Choose with your doctor, ideally before the next flare.
+    steroid. So your health and past experience decide.
+
+
+    NSAIDs, such as naproxen and indomethacin, can be risky with ulcers, blood thinners, kidney or
+    heart disease, or high blood pressure. Colchicine calms white blood cells and is best started
+    within 12 hours, but it causes more diarrhea and clashes with some medicines. Steroids can suit
+    people with kidney disease, but they raise blood sugar.
+
+
+    None clears crystals, so if flares keep coming, ask about lowering uric acid. Choose with your
+    doctor, ideally before the next flare.
   lessonId: steroids-and-other-options
   keywords:
     - best flare medicine
@@ -219,11 +253,16 @@
   answer: >-
     Only if your doctor tells you to. When one isn’t enough, doctors can pair colchicine with a
     steroid or with an NSAID, such as naproxen or indomethacin. Whether that is safe depends on your
-    kidneys, other conditions and other medicines, so call before you add anything. A steroid with
-    an NSAID raises the risk of stomach bleeding, and you should never take two NSAIDs. Ask whether
-    you can add acetaminophen (Tylenol). Allopurinol does a different job, so keep taking it
-    alongside your flare medicine, but stop allopurinol and get help right away for a rash or
-    allergy signs. Call if nothing has helped within two days.
+    kidneys, other conditions and other medicines, so call before you add anything.
+
+
+    A steroid with an NSAID raises the risk of stomach bleeding, and you should never take two
+    NSAIDs. Ask whether you can add acetaminophen (Tylenol).
+
+
+    Allopurinol does a different job, so keep taking it alongside your flare medicine, but stop
+    allopurinol and get help right away for a rash or allergy signs. Call if nothing has helped
+    within two days.
   lessonId: steroids-and-other-options
   keywords:
     - combine
@@ -261,11 +300,16 @@
   answer: >-
     Not unless your doctor tells you to. A steroid such as prednisone taken with an NSAID, such as
     ibuprofen, naproxen or diclofenac, raises the risk of stomach bleeding. That applies while you
-    taper too, so ask when you can switch. Doctors do sometimes combine flare treatments, and if you
-    are prescribed both, ask about a stomach protector. For extra relief, use a wrapped cold pack
-    and ask about acetaminophen (Tylenol). Call your doctor if the steroid isn’t helping within two
-    days, or if you have already taken both. Black stools or vomiting blood means calling your local
-    emergency number.
+    taper too, so ask when you can switch.
+
+
+    Doctors do sometimes combine flare treatments, and if you are prescribed both, ask about a
+    stomach protector. For extra relief, use a wrapped cold pack and ask about acetaminophen
+    (Tylenol).
+
+
+    Call your doctor if the steroid isn’t helping within two days, or if you have already taken
+    both. Black stools or vomiting blood means calling your local emergency number.
   lessonId: steroids-and-other-options
   keywords:
     - ibuprofen with prednisone
@@ -283,11 +327,16 @@
   answer: >-
     Ask your doctor before taking anything, including store-bought painkillers. The European
     guideline advises against both colchicine and NSAIDs, such as ibuprofen and naproxen, in severe
-    kidney disease. That can make a steroid, as pills or a shot, the better fit. With milder
-    disease, your kidney results and other medicines guide the choice. Mention diabetes, since
-    steroids raise blood sugar. Meanwhile, a wrapped cold pack can help, and you can ask about
+    kidney disease. That can make a steroid, as pills or a shot, the better fit.
+
+
+    With milder disease, your kidney results and other medicines guide the choice. Mention diabetes,
+    since steroids raise blood sugar. Meanwhile, a wrapped cold pack can help, and you can ask about
     acetaminophen (Tylenol). Ask about lowering your uric acid too, so that you need flare medicine
-    less often. A hot joint with fever or worsening pain needs urgent care.
+    less often.
+
+
+    A hot joint with fever or worsening pain needs urgent care.
   lessonId: steroids-and-other-options
   keywords:
     - flare with kidney disease
@@ -310,10 +359,15 @@
     Ask to see a rheumatologist about interleukin-1 blockers, which are injections that block a
     signal that drives inflammation. Canakinumab (Ilaris) was approved in the US for certain gout
     flares in 2023, and anakinra eased pain about as well as the usual treatments in one small
-    trial. The UK guideline saves them for people who can’t use, or aren’t helped by, all three
-    usual treatments. The European guideline rules them out during an infection. They treat the
-    flare, so you still need a plan to lower uric acid. Until you are seen, use a wrapped cold pack,
-    and ask whether you can take acetaminophen.
+    trial.
+
+
+    The UK guideline saves them for people who can’t use, or aren’t helped by, all three usual
+    treatments. The European guideline rules them out during an infection.
+
+
+    They treat the flare, so you still need a plan to lower uric acid. Until you are seen, use a
+    wrapped cold pack, and ask whether you can take acetaminophen.
   lessonId: steroids-and-other-options
   keywords:
     - interleukin-1
@@ -333,12 +387,17 @@
   question: What else can I use if one flare medicine doesn’t suit me?
   answer: >-
     Your doctor can consider another of the three first choices: NSAIDs, colchicine and steroids.
-    Trials suggest that they ease pain about equally. If ulcers, blood thinners or heart disease
-    rule out NSAIDs, colchicine or a steroid may fit, once checked against your health and other
-    medicines. If colchicine gives you diarrhea, stop it and get advice right away. With severe
-    kidney disease, a steroid can be the better fit, as pills or a shot. If none suits, a specialist
-    may consider an interleukin-1 blocker. Ask about acetaminophen for pain, and about lowering uric
-    acid so that you need flare medicine less often.
+    Trials suggest that they ease pain about equally.
+
+
+    If ulcers, blood thinners or heart disease rule out NSAIDs, colchicine or a steroid may fit,
+    once checked against your health and other medicines. If colchicine gives you diarrhea, stop it
+    and get advice right away. With severe kidney disease, a steroid can be the better fit, as pills
+    or a shot.
+
+
+    If none suits, a specialist may consider an interleukin-1 blocker. Ask about acetaminophen for
+    pain, and about lowering uric acid so that you need flare medicine less often.
   lessonId: steroids-and-other-options
   keywords:
     - alternative to colchicine
@@ -367,11 +426,16 @@
   answer: >-
     Usually not. Opioids, such as codeine, tramadol or oxycodone, are not a first choice for a
     flare. NSAIDs, colchicine and steroids are, because they work on the inflammation behind the
-    pain. If yours isn’t helping within two days, or the pain is more than you can bear, call your
-    doctor instead of starting on leftover pills. Your doctor may switch treatment, combine two, or
-    give a steroid shot. A wrapped cold pack can add relief. If you were prescribed an opioid, ask a
-    pharmacist before adding acetaminophen or anything else. Get urgent care for a hot joint with
-    fever, chills or worsening pain.
+    pain.
+
+
+    If yours isn’t helping within two days, or the pain is more than you can bear, call your doctor
+    instead of starting on leftover pills. Your doctor may switch treatment, combine two, or give a
+    steroid shot. A wrapped cold pack can add relief. If you were prescribed an opioid, ask a
+    pharmacist before adding acetaminophen or anything else.
+
+
+    Get urgent care for a hot joint with fever, chills or worsening pain.
   lessonId: steroids-and-other-options
   keywords:
     - opioid
@@ -392,10 +456,14 @@
     No. Gout comes from crystals and not from germs, so flares are treated with an anti-inflammatory
     painkiller (an NSAID), colchicine or a steroid. A doctor may still give you an antibiotic,
     because an infection can look like gout. If so, ask what it is for before you change anything.
+
+
     Getting better on one doesn’t settle which you had, since a flare ends by itself in one to two
     weeks. Don’t try leftover antibiotics. Tell the prescriber if you use colchicine, since
-    clarithromycin and erythromycin make it dangerous. Get urgent care for a hot, swollen joint with
-    fever, chills or worsening pain.
+    clarithromycin and erythromycin make it dangerous.
+
+
+    Get urgent care for a hot, swollen joint with fever, chills or worsening pain.
   lessonId: steroids-and-other-options
   keywords:
     - antibiotics
@@ -434,10 +502,13 @@
     Don’t count on it. Drugs for nerve pain, allergies or rheumatoid arthritis, such as gabapentin,
     antihistamines or Humira, are not standard gout treatments. Flares are treated with
     anti-inflammatory painkillers (NSAIDs), colchicine or steroids, and uric acid is lowered with
-    medicines such as allopurinol and febuxostat. I can’t judge every medicine, and yours may be a
-    brand name for a standard one. Ask a pharmacist what it contains, whether it affects uric acid,
-    and whether it is safe with your gout medicines. If flares have changed since you started it,
-    tell the prescriber. Don’t try leftover or borrowed pills.
+    medicines such as allopurinol and febuxostat.
+
+
+    I can’t judge every medicine, and yours may be a brand name for a standard one. Ask a pharmacist
+    what it contains, whether it affects uric acid, and whether it is safe with your gout medicines.
+    If flares have changed since you started it, tell the prescriber. Don’t try leftover or borrowed
+    pills.
   lessonId: steroids-and-other-options
   keywords:
     - medicine

@@ -2,12 +2,16 @@
   question: What should I do when a flare starts?
   answer: >-
     Check for warning signs first. Fever, chills, feeling sick or worsening pain needs urgent care.
+
+
     Otherwise, start your agreed flare medicine now, exactly as prescribed. If you have none, call a
     doctor or pharmacist today. Rest and raise the joint. Use a wrapped cold pack for up to 20
-    minutes at a time. Drink water unless you have a fluid limit, and skip alcohol. Keep taking any
-    daily uric acid medicine, but stop it and get help right away for a rash or allergy signs. Call
-    your doctor if this is your first flare, or if the medicine hasn’t started to help within 2
-    days.
+    minutes at a time. Drink water unless you have a fluid limit, and skip alcohol.
+
+
+    Keep taking any daily uric acid medicine, but stop it and get help right away for a rash or
+    allergy signs. Call your doctor if this is your first flare, or if the medicine hasn’t started
+    to help within 2 days.
   lessonId: the-first-hours-what-helps
   keywords:
     - having a flare
@@ -56,11 +60,16 @@
   answer: >-
     Start your agreed medicine early: an anti-inflammatory painkiller (such as naproxen), colchicine
     or a steroid. None is best for everyone, so the choice depends on your health. Ask a pharmacist
-    before reusing an old prescription. Rest, raise and cool the joint. If the medicine hasn’t
-    helped within 2 days, call your doctor instead of taking extra. They may switch or combine
-    medicines, or give a steroid shot. Keep taking any daily uric acid medicine, but stop it and get
-    help right away for a rash or allergy signs. Get urgent care for fever, chills, feeling sick or
-    worsening pain. Afterward, book a visit about prevention.
+    before reusing an old prescription. Rest, raise and cool the joint.
+
+
+    If the medicine hasn’t helped within 2 days, call your doctor instead of taking extra. They may
+    switch or combine medicines, or give a steroid shot.
+
+
+    Keep taking any daily uric acid medicine, but stop it and get help right away for a rash or
+    allergy signs. Get urgent care for fever, chills, feeling sick or worsening pain. Afterward,
+    book a visit about prevention.
   lessonId: the-first-hours-what-helps
   keywords:
     - flare treatment
@@ -101,10 +110,15 @@
     Take your agreed flare medicine now, exactly as prescribed and never extra. That is usually an
     anti-inflammatory painkiller, colchicine or a steroid, and it should start to help within 2
     days. Meanwhile, rest and raise the joint, and keep bedding off it. Use a wrapped cold pack for
-    up to 20 minutes at a time. If you have no medicine, or yours isn’t enough, call your doctor, an
-    after-hours line or a pharmacist today. They may suggest acetaminophen (Tylenol) or a steroid
-    shot. Ask before using ibuprofen or naproxen, which aren’t safe for everyone. Get urgent care
-    for fever, chills, feeling sick or worsening pain.
+    up to 20 minutes at a time.
+
+
+    If you have no medicine, or yours isn’t enough, call your doctor, an after-hours line or a
+    pharmacist today. They may suggest acetaminophen (Tylenol) or a steroid shot. Ask before using
+    ibuprofen or naproxen, which aren’t safe for everyone.
+
+
+    Get urgent care for fever, chills, feeling sick or worsening pain.
   lessonId: the-first-hours-what-helps
   keywords:
     - pain relief
@@ -157,11 +171,13 @@
   question: Should I put ice on a flare?
   answer: >-
     Yes, ice can ease the pain. Wrap a cold pack or frozen peas in a towel. Hold it on for up to 20
-    minutes at a time. Use it along with your flare medicine, and rest and raise the joint. You may
-    have heard that cold makes more crystals. They do form more easily at low temperatures in the
-    lab, but in a small trial, people who added ice to their medicine had more pain relief. US and
-    UK guidelines support ice, and that advice doesn’t extend to heat or foot soaks. It is a comfort
-    measure, so it won’t clear the crystals.
+    minutes at a time. Use it along with your flare medicine, and rest and raise the joint.
+
+
+    You may have heard that cold makes more crystals. They do form more easily at low temperatures
+    in the lab, but in a small trial, people who added ice to their medicine had more pain relief.
+    US and UK guidelines support ice, and that advice doesn’t extend to heat or foot soaks. It is a
+    comfort measure, so it won’t clear the crystals.
   lessonId: the-first-hours-what-helps
   keywords:
     - ice
@@ -184,10 +200,15 @@
   answer: >-
     Choose cold over heat during a flare. Wrap a cold pack in a towel, and use it for up to 20
     minutes at a time. Take your agreed flare medicine too. Ask a pharmacist before trying heat or a
-    soak. US and UK guidelines support ice, which eased pain in a small trial. That advice doesn’t
-    extend to heating pads, hot baths or Epsom salts. I have no good evidence that they help or harm
-    a flare, or that warming a joint dissolves its crystals. If you use a sauna or hot tub between
-    flares, remember that dehydration is a possible trigger.
+    soak.
+
+
+    US and UK guidelines support ice, which eased pain in a small trial. That advice doesn’t extend
+    to heating pads, hot baths or Epsom salts. I have no good evidence that they help or harm a
+    flare, or that warming a joint dissolves its crystals.
+
+
+    If you use a sauna or hot tub between flares, remember that dehydration is a possible trigger.
   lessonId: the-first-hours-what-helps
   keywords:
     - heat
@@ -216,10 +237,16 @@
   answer: >-
     Yes, raising the joint is standard flare advice. Prop the leg or arm on pillows when you sit or
     lie down. Keep bedding and tight socks off it. Add a wrapped cold pack for up to 20 minutes at a
-    time. I have no set height or number of hours, so go by comfort. Raising it doesn’t replace your
-    flare medicine. Call your doctor if that hasn’t started to help within 2 days, or if the flare
-    lasts beyond about two weeks. Get urgent care if the pain keeps getting worse, or for fever,
-    chills or feeling sick.
+    time.
+
+
+    I have no set height or number of hours, so go by comfort. Raising it doesn’t replace your flare
+    medicine.
+
+
+    Call your doctor if that hasn’t started to help within 2 days, or if the flare lasts beyond
+    about two weeks. Get urgent care if the pain keeps getting worse, or for fever, chills or
+    feeling sick.
   lessonId: the-first-hours-what-helps
   keywords:
     - elevate
@@ -237,10 +264,12 @@
   question: Should I walk on it or rest during a flare?
   answer: >-
     Rest the joint, and walk only as much as you need to. Don’t try to walk it off. Prop the foot on
-    pillows, and skip tight shoes. Once the pain and swelling settle, build up slowly. If you can’t
-    put weight on it, call your doctor today. Call too if your medicine hasn’t started to help
-    within 2 days, or if walking still hurts after about two weeks. Get urgent care for fever,
-    chills, feeling sick or worsening pain.
+    pillows, and skip tight shoes. Once the pain and swelling settle, build up slowly.
+
+
+    If you can’t put weight on it, call your doctor today. Call too if your medicine hasn’t started
+    to help within 2 days, or if walking still hurts after about two weeks. Get urgent care for
+    fever, chills, feeling sick or worsening pain.
   lessonId: the-first-hours-what-helps
   keywords:
     - walk on it
@@ -266,11 +295,15 @@
   answer: >-
     Keep bedding off the joint, and prop the leg or arm on pillows. Leave the joint outside the
     covers, or lift them with a pillow. Skip tight socks. Before bed, use a wrapped cold pack for up
-    to 20 minutes, and take it off before you sleep. Take your flare medicine exactly as prescribed,
-    with no extra for the night. Don’t use alcohol to get to sleep, since it is a possible trigger.
-    If pain still keeps you awake, ask a pharmacist or after-hours line whether you can add
-    acetaminophen (Tylenol). Worsening pain, fever, chills or feeling sick needs urgent care,
-    whatever the hour.
+    to 20 minutes, and take it off before you sleep.
+
+
+    Take your flare medicine exactly as prescribed, with no extra for the night. Don’t use alcohol
+    to get to sleep, since it is a possible trigger. If pain still keeps you awake, ask a pharmacist
+    or after-hours line whether you can add acetaminophen (Tylenol).
+
+
+    Worsening pain, fever, chills or feeling sick needs urgent care, whatever the hour.
   lessonId: the-first-hours-what-helps
   keywords:
     - sleep with flare
@@ -292,11 +325,15 @@
   answer: >-
     Don’t rub or squeeze a flaring joint, because it needs rest and no pressure. Check with a
     pharmacist before using a cream or gel. Diclofenac (Voltaren) gel is an anti-inflammatory
-    painkiller, so say if you also take ibuprofen or naproxen. Start your agreed flare medicine
-    early. Use a wrapped cold pack for up to 20 minutes at a time. Creams, gels and cooling rubs are
-    not among the usual flare treatments. I have no evidence that massage, cracking the joint or
-    anything rubbed on the skin breaks up crystals. They clear slowly, with medicine that lowers
-    uric acid.
+    painkiller, so say if you also take ibuprofen or naproxen.
+
+
+    Start your agreed flare medicine early. Use a wrapped cold pack for up to 20 minutes at a time.
+
+
+    Creams, gels and cooling rubs are not among the usual flare treatments. I have no evidence that
+    massage, cracking the joint or anything rubbed on the skin breaks up crystals. They clear
+    slowly, with medicine that lowers uric acid.
   lessonId: the-first-hours-what-helps
   keywords:
     - massage
@@ -316,11 +353,16 @@
   question: Should I drink more water during a flare?
   answer: >-
     Yes, drink plenty of water through the day. If your doctor has told you to limit fluids, stick
-    to that limit. Skip alcohol. Start your agreed flare medicine too, and rest, raise and cool the
-    joint. I have no set amount of water to give you, so keep a glass within reach and drink
-    steadily. Water matters because dehydration is a possible trigger. But I have no evidence that
-    extra water eases pain right away, shortens a flare or flushes out crystals, so it can’t replace
-    your medicine. Call your doctor if that hasn’t started to help within 2 days.
+    to that limit. Skip alcohol.
+
+
+    Start your agreed flare medicine too, and rest, raise and cool the joint. I have no set amount
+    of water to give you, so keep a glass within reach and drink steadily.
+
+
+    Water matters because dehydration is a possible trigger. But I have no evidence that extra water
+    eases pain right away, shortens a flare or flushes out crystals, so it can’t replace your
+    medicine. Call your doctor if that hasn’t started to help within 2 days.
   lessonId: the-first-hours-what-helps
   keywords:
     - water during flare
@@ -338,11 +380,17 @@
   answer: >-
     Yes, keep taking allopurinol, febuxostat or another uric acid medicine through the flare. There
     is one exception. For a rash or allergy signs, stop it and get medical help right away. Don’t
-    raise the amount. Take your agreed flare medicine alongside it, whether that is colchicine, an
-    anti-inflammatory painkiller or a steroid. The daily medicine won’t ease today’s pain, but it
-    prevents future flares by slowly clearing crystals. Advice can seem to conflict because
-    guidelines differ on whether to start it during a flare, which is a separate question. If you
-    were told to pause it, or have already stopped, ask your doctor what to do next.
+    raise the amount.
+
+
+    Take your agreed flare medicine alongside it, whether that is colchicine, an anti-inflammatory
+    painkiller or a steroid. The daily medicine won’t ease today’s pain, but it prevents future
+    flares by slowly clearing crystals.
+
+
+    Advice can seem to conflict because guidelines differ on whether to start it during a flare,
+    which is a separate question. If you were told to pause it, or have already stopped, ask your
+    doctor what to do next.
   lessonId: the-first-hours-what-helps
   keywords:
     - allopurinol during flare
@@ -386,13 +434,18 @@
 - id: extra-allopurinol-for-flare
   question: Will allopurinol ease a flare, or should I take extra?
   answer: >-
-    No. Allopurinol or febuxostat won’t ease a flare, so don’t take extra. If you already take one,
-    keep taking your usual amount, unless you have a rash or allergy signs. Then stop it and get
-    medical help right away. Already took extra? Call a pharmacist or doctor now. For the pain, use
-    your agreed flare medicine, or call today if you have none. It should start to help within 2
-    days. Allopurinol is not a painkiller. It prevents future flares by slowly clearing crystals,
-    and raising it too fast risks a serious skin reaction. After the flare, ask for a uric acid test
-    and a review.
+    No. Allopurinol or febuxostat won’t ease a flare, so don’t take extra.
+
+
+    If you already take one, keep taking your usual amount, unless you have a rash or allergy signs.
+    Then stop it and get medical help right away. Already took extra? Call a pharmacist or doctor
+    now.
+
+
+    For the pain, use your agreed flare medicine, or call today if you have none. It should start to
+    help within 2 days. Allopurinol is not a painkiller. It prevents future flares by slowly
+    clearing crystals, and raising it too fast risks a serious skin reaction. After the flare, ask
+    for a uric acid test and a review.
   lessonId: the-first-hours-what-helps
   keywords:
     - extra allopurinol
@@ -421,10 +474,15 @@
   question: What if I have a flare and no medicine at home?
   answer: >-
     Call your doctor, an after-hours line or a pharmacist today. Get urgent care for fever, chills,
-    feeling sick or worsening pain. Don’t borrow pills or take extra allopurinol. Ask before reusing
-    an old prescription. Ask too before using store-bought ibuprofen or naproxen. They can be unsafe
-    with kidney, heart or stomach problems, blood thinners or pregnancy. Never use them after an
-    allergic reaction to a painkiller. A pharmacist may suggest acetaminophen (Tylenol) instead.
+    feeling sick or worsening pain.
+
+
+    Don’t borrow pills or take extra allopurinol. Ask before reusing an old prescription. Ask too
+    before using store-bought ibuprofen or naproxen. They can be unsafe with kidney, heart or
+    stomach problems, blood thinners or pregnancy. Never use them after an allergic reaction to a
+    painkiller. A pharmacist may suggest acetaminophen (Tylenol) instead.
+
+
     Meanwhile, rest and raise the joint, and use a wrapped cold pack for up to 20 minutes at a time.
     Ask for medicine to keep at home for next time.
   lessonId: the-first-hours-what-helps
@@ -445,8 +503,13 @@
   question: What if my flare medicine isn’t helping?
   answer: >-
     Call your doctor if it hasn’t started to help within 2 days. Get urgent care now for worsening
-    pain, fever, chills or feeling sick. An infected joint can look just like gout. Don’t take
-    extra, combine medicines yourself or borrow pills. Keep resting, raising and cooling the joint.
+    pain, fever, chills or feeling sick. An infected joint can look just like gout.
+
+
+    Don’t take extra, combine medicines yourself or borrow pills. Keep resting, raising and cooling
+    the joint.
+
+
     There are other options, because anti-inflammatory painkillers, colchicine and steroids all
     treat the inflammation itself. Your doctor may switch between them, combine two, give a steroid
     shot or check the diagnosis. Allopurinol won’t ease today’s pain. Call too if the flare comes
@@ -495,12 +558,16 @@
   question: When should I see a doctor about a flare?
   answer: >-
     Get urgent care now for fever, chills, feeling sick or pain that keeps getting worse. An
-    infected joint can look just like gout. Call your doctor today if this is your first flare, or
-    if you have no flare medicine. Call if your medicine hasn’t started to help within 2 days. Call
-    too if the flare lasts beyond about two weeks or comes straight back. An after-hours line or
-    pharmacist can advise on weekends. Otherwise, you can treat a familiar flare at home with your
-    agreed plan. Even if it clears, book a visit afterward to test your uric acid and discuss
-    prevention.
+    infected joint can look just like gout.
+
+
+    Call your doctor today if this is your first flare, or if you have no flare medicine. Call if
+    your medicine hasn’t started to help within 2 days. Call too if the flare lasts beyond about two
+    weeks or comes straight back. An after-hours line or pharmacist can advise on weekends.
+
+
+    Otherwise, you can treat a familiar flare at home with your agreed plan. Even if it clears, book
+    a visit afterward to test your uric acid and discuss prevention.
   lessonId: the-first-hours-what-helps
   keywords:
     - see a doctor
@@ -522,10 +589,16 @@
   answer: >-
     Agree on a plan with your doctor, and keep flare medicine at home so that you can start it at
     the first signs. Store it away from children, and check its date. Add written instructions on
-    when to start and stop, an after-hours number and a cold pack. Take the medicine on trips. Check
-    with a pharmacist whenever you add another medicine, even an antibiotic. The usual choices are
-    an anti-inflammatory painkiller, colchicine or a steroid, depending on your health and other
-    medicines. A kit only treats flares, so ask about preventing them by lowering uric acid too.
+    when to start and stop, an after-hours number and a cold pack.
+
+
+    Take the medicine on trips. Check with a pharmacist whenever you add another medicine, even an
+    antibiotic.
+
+
+    The usual choices are an anti-inflammatory painkiller, colchicine or a steroid, depending on
+    your health and other medicines. A kit only treats flares, so ask about preventing them by
+    lowering uric acid too.
   lessonId: the-first-hours-what-helps
   keywords:
     - flare kit
@@ -548,10 +621,15 @@
   answer: >-
     It should start to help within 2 days, whether it is prednisone, colchicine, or an NSAID such as
     naproxen or indomethacin. Take your medicine exactly as prescribed. Don’t take extra or add a
-    second medicine to speed it up. Rest, raise and cool the joint while you wait. Call your doctor
-    if it hasn’t helped within 2 days, since they may switch it or give a steroid shot. The whole
-    flare can take from a few days to about two weeks to settle. Call too if the pain comes straight
-    back when the course ends. Get urgent care for fever, chills, feeling sick or worsening pain.
+    second medicine to speed it up. Rest, raise and cool the joint while you wait.
+
+
+    Call your doctor if it hasn’t helped within 2 days, since they may switch it or give a steroid
+    shot. The whole flare can take from a few days to about two weeks to settle. Call too if the
+    pain comes straight back when the course ends.
+
+
+    Get urgent care for fever, chills, feeling sick or worsening pain.
   lessonId: the-first-hours-what-helps
   keywords:
     - prednisone kick in

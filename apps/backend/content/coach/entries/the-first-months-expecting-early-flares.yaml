@@ -3,10 +3,15 @@
   answer: >-
     The likely reason is that old crystals can set off a flare as they begin to dissolve. It can
     happen as you start or step up allopurinol, febuxostat or a similar medicine, and it doesn’t
-    mean that treatment has failed. In one study, most people flared in the first year, often in
-    months 3 to 6, and far fewer in the second. Slow dose steps and a second medicine, such as
-    colchicine, lower the risk. Treat the flare with your agreed plan and keep taking your uric acid
-    medicine. The exception is a rash or allergy signs: stop it and get medical help right away.
+    mean that treatment has failed.
+
+
+    In one study, most people flared in the first year, often in months 3 to 6, and far fewer in the
+    second. Slow dose steps and a second medicine, such as colchicine, lower the risk.
+
+
+    Treat the flare with your agreed plan and keep taking your uric acid medicine. The exception is
+    a rash or allergy signs: stop it and get medical help right away.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - flare after starting
@@ -94,10 +99,15 @@
   answer: >-
     It varies, but the second year tends to be much calmer than the first. In one study of people
     treated to a goal, about 8 in 10 flared in the first year, most often in months 3 to 6. In the
-    second year, only about 1 in 4 did. Flares remain possible until the crystals clear, even with
-    good blood results. In a small study, that took 3 to 33 months, and was quicker in people who
-    hadn’t had gout as long. If flares are frequent or aches linger, ask your doctor to check your
-    level. A second medicine, such as colchicine, can protect you meanwhile.
+    second year, only about 1 in 4 did.
+
+
+    Flares remain possible until the crystals clear, even with good blood results. In a small study,
+    that took 3 to 33 months, and was quicker in people who hadn’t had gout as long.
+
+
+    If flares are frequent or aches linger, ask your doctor to check your level. A second medicine,
+    such as colchicine, can protect you meanwhile.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - when flares stop
@@ -140,10 +150,16 @@
   answer: >-
     A flare can’t tell you either way. Early flares probably happen because old crystals are
     beginning to dissolve, so having one doesn’t mean that treatment has failed. But you don’t need
-    one for it to be working, and blood tests are the better guide. Reaching your goal takes weeks
-    to months. Flares remain possible after that until the crystals clear, which took 3 to 33 months
-    in one small study. They are usually much less common by the second year. Treat the flare with
-    your agreed plan, and tell your doctor if flares are frequent or wearing you down.
+    one for it to be working, and blood tests are the better guide.
+
+
+    Reaching your goal takes weeks to months. Flares remain possible after that until the crystals
+    clear, which took 3 to 33 months in one small study. They are usually much less common by the
+    second year.
+
+
+    Treat the flare with your agreed plan, and tell your doctor if flares are frequent or wearing
+    you down.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - sign it is working
@@ -161,9 +177,14 @@
   answer: >-
     Either can be right, so follow your doctor’s plan. UK guidance usually waits at least 2 to 4
     weeks after a flare ends, unless flares are frequent. US guidance leans toward starting during
-    it, and in small trials that didn’t make the flare last longer. Neither allopurinol nor
-    febuxostat eases the pain, so you still need flare medicine. Whenever you start, flares may
-    increase for some months, so ask about a low first dose and a second medicine to prevent them.
+    it, and in small trials that didn’t make the flare last longer.
+
+
+    Neither allopurinol nor febuxostat eases the pain, so you still need flare medicine. Whenever
+    you start, flares may increase for some months, so ask about a low first dose and a second
+    medicine to prevent them.
+
+
     If you already take one, keep taking it through a flare, but stop and get help right away for a
     rash or allergy signs.
   lessonId: the-first-months-expecting-early-flares
@@ -216,8 +237,13 @@
     Two things lower the risk: building the dose up slowly, and a second medicine for at least 3 to
     6 months, called prophylaxis. This is often colchicine, or else naproxen or a steroid. Which is
     safest depends on your kidneys, stomach, heart and other medicines, so your doctor chooses the
-    kind and amount. Not everyone flares, but many do, even with protection. Agree on a plan so that
-    you can treat one early. Don’t add extra colchicine unless your doctor has told you exactly how.
+    kind and amount.
+
+
+    Not everyone flares, but many do, even with protection. Agree on a plan so that you can treat
+    one early. Don’t add extra colchicine unless your doctor has told you exactly how.
+
+
     Keep taking your uric acid medicine through a flare, but stop and get help right away for a rash
     or allergy signs.
   lessonId: the-first-months-expecting-early-flares
@@ -253,11 +279,15 @@
   answer: >-
     They do different jobs, and are often prescribed together. Allopurinol, like febuxostat, lowers
     uric acid for the long term, but flares can increase as you start or raise it. Colchicine
-    prevents some of those flares, and is usually taken for at least 3 to 6 months. If you weren’t
-    given any, or your supply is shorter, ask your doctor. Don’t add extra for a flare unless your
-    doctor has told you exactly how. Stop colchicine and get advice right away for vomiting,
-    diarrhea, muscle pain, weakness or tingling. For a rash or allergy signs, stop allopurinol and
-    get help right away.
+    prevents some of those flares, and is usually taken for at least 3 to 6 months.
+
+
+    If you weren’t given any, or your supply is shorter, ask your doctor. Don’t add extra for a
+    flare unless your doctor has told you exactly how.
+
+
+    Stop colchicine and get advice right away for vomiting, diarrhea, muscle pain, weakness or
+    tingling. For a rash or allergy signs, stop allopurinol and get help right away.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - colchicine and allopurinol together
@@ -293,10 +323,15 @@
     Yes, if that flare medicine is safe for you. Allopurinol won’t ease the pain, and it can be
     taken with ibuprofen, naproxen, colchicine, a steroid or acetaminophen (paracetamol). But each
     has its own risks, depending on your kidneys, stomach, heart and other medicines. If you have no
-    agreed plan, ask a doctor or pharmacist before taking one. Otherwise, treat the flare early, and
-    keep taking allopurinol or febuxostat as usual. The exception is a rash or allergy signs: stop
-    the uric acid medicine and get medical help right away. Taking flare medicine daily as
-    prevention is usually only for the first several months.
+    agreed plan, ask a doctor or pharmacist before taking one.
+
+
+    Otherwise, treat the flare early, and keep taking allopurinol or febuxostat as usual. The
+    exception is a rash or allergy signs: stop the uric acid medicine and get medical help right
+    away.
+
+
+    Taking flare medicine daily as prevention is usually only for the first several months.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - ibuprofen with allopurinol
@@ -327,10 +362,15 @@
   answer: >-
     Usually for the first several months of uric acid treatment. US guidance advises at least 3 to 6
     months, and longer if flares continue, while UK guidance offers it until you reach your goal.
-    The US timing also applies to naproxen. Your doctor sets the end date. Flares can rise after you
-    stop, so ask for a review before your supply runs out. Colchicine doesn’t lower uric acid, so it
-    can’t replace that treatment. While you take it, check any new medicine with a pharmacist. Stop
-    it and get help right away for vomiting, diarrhea, muscle pain, weakness or tingling.
+    The US timing also applies to naproxen.
+
+
+    Your doctor sets the end date. Flares can rise after you stop, so ask for a review before your
+    supply runs out. Colchicine doesn’t lower uric acid, so it can’t replace that treatment.
+
+
+    While you take it, check any new medicine with a pharmacist. Stop it and get help right away for
+    vomiting, diarrhea, muscle pain, weakness or tingling.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - daily colchicine
@@ -361,12 +401,16 @@
   question: What if I flare while already taking daily colchicine?
   answer: >-
     Don’t add more colchicine unless your doctor has told you exactly how. Daily colchicine prevents
-    some flares but not all, so this doesn’t mean that treatment has failed. Use your agreed flare
-    plan, or call your doctor today if you have none. They may choose naproxen or a steroid, and can
-    say what to do with your daily colchicine meanwhile. Keep taking your uric acid medicine, but
-    stop it and get help right away for a rash or allergy signs. Call if the flare isn’t easing
-    within 2 days, or if flares keep coming. Get urgent care for a fever or pain that keeps getting
-    worse.
+    some flares but not all, so this doesn’t mean that treatment has failed.
+
+
+    Use your agreed flare plan, or call your doctor today if you have none. They may choose naproxen
+    or a steroid, and can say what to do with your daily colchicine meanwhile. Keep taking your uric
+    acid medicine, but stop it and get help right away for a rash or allergy signs.
+
+
+    Call if the flare isn’t easing within 2 days, or if flares keep coming. Get urgent care for a
+    fever or pain that keeps getting worse.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - breakthrough flare
@@ -390,10 +434,15 @@
     I can’t say, because I have no evidence on small twinges or aches that move between joints. Full
     flares are common early in treatment, probably because crystals are dissolving, and become rarer
     by the second year. Aches can’t show whether crystals are clearing, so judge progress by blood
-    tests. Tell your doctor if they last, since a medicine, joint damage or another problem could be
-    the cause. If one builds into a flare, use your agreed plan. On colchicine, muscle pain,
-    weakness or tingling means stop it and be seen at once. For a rash or allergy signs, stop your
-    uric acid medicine and get help right away.
+    tests.
+
+
+    Tell your doctor if they last, since a medicine, joint damage or another problem could be the
+    cause. If one builds into a flare, use your agreed plan.
+
+
+    On colchicine, muscle pain, weakness or tingling means stop it and be seen at once. For a rash
+    or allergy signs, stop your uric acid medicine and get help right away.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - twinges

@@ -2,11 +2,17 @@
   question: What are tophi?
   answer: >-
     Tophi are lumps of packed uric acid crystals, along with the tissue that reacts to them. One is
-    called a tophus. They feel firm, may look white or yellow, and usually don’t hurt, though they
-    can become inflamed or leak a thick paste. They take years to form, often on the fingers, toes,
-    elbows or ears, and some lie hidden inside joints. Untreated, they can damage a joint, so even
-    one is a strong reason for medicine that lowers uric acid. Think of a tophus as stored uric
-    acid. When your blood level stays low, its crystals slowly dissolve and the lump shrinks.
+    called a tophus.
+
+
+    They feel firm, may look white or yellow, and usually don’t hurt, though they can become
+    inflamed or leak a thick paste. They take years to form, often on the fingers, toes, elbows or
+    ears, and some lie hidden inside joints.
+
+
+    Untreated, they can damage a joint, so even one is a strong reason for medicine that lowers uric
+    acid. Think of a tophus as stored uric acid. When your blood level stays low, its crystals
+    slowly dissolve and the lump shrinks.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -35,10 +41,12 @@
   answer: >-
     Tophi form when uric acid stays high for years and crystals build into lumps. They often appear
     on the fingers, toes, elbows and ears, and can also hide in and around joints. Because crystals
-    gather silently, a tophus can turn up after few flares or none. Keeping uric acid low prevents
-    tophi and slowly shrinks them. If one appears or grows on treatment, your level may not be low
-    enough yet, so ask for a blood test. Have any new lump checked too, since a cyst or bony bump
-    can look similar.
+    gather silently, a tophus can turn up after few flares or none.
+
+
+    Keeping uric acid low prevents tophi and slowly shrinks them. If one appears or grows on
+    treatment, your level may not be low enough yet, so ask for a blood test. Have any new lump
+    checked too, since a cyst or bony bump can look similar.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -78,9 +86,14 @@
     I can’t tell, so show it to your doctor. Tophi are firm, often white or yellow, and usually
     painless. They grow slowly, often on the fingers, toes, elbows or ears, and one inside a joint
     can limit movement. A cyst, bony bump or rheumatoid nodule can look similar, and a scan or
-    needle sample helps tell them apart. Even one tophus is a strong reason for medicine that lowers
-    uric acid, which slowly shrinks it. If you already take that, have your level tested. Don’t
-    squeeze the lump. If the skin is hot, painful and swollen, get care promptly.
+    needle sample helps tell them apart.
+
+
+    Even one tophus is a strong reason for medicine that lowers uric acid, which slowly shrinks it.
+    If you already take that, have your level tested.
+
+
+    Don’t squeeze the lump. If the skin is hot, painful and swollen, get care promptly.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - lump
@@ -112,10 +125,15 @@
   answer: >-
     Yes. Tophi shrink over months to years when uric acid is kept low, and faster at lower levels.
     They are unlikely to go without treatment, so guidelines advise medicine such as allopurinol or
-    febuxostat for even one. Agree on a goal with your doctor. Infusions or surgery are kept for
-    severe cases. Flares can go on while crystals clear. If a lump grows or appears on treatment,
-    your level may not be low enough yet, so ask for an exam and a blood test. Never squeeze or
-    drain one yourself.
+    febuxostat for even one.
+
+
+    Agree on a goal with your doctor. Infusions or surgery are kept for severe cases. Flares can go
+    on while crystals clear.
+
+
+    If a lump grows or appears on treatment, your level may not be low enough yet, so ask for an
+    exam and a blood test. Never squeeze or drain one yourself.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -160,11 +178,16 @@
   question: How long do tophi take to shrink?
   answer: >-
     Think in months and years. I can’t give a date for your lump, but tophi shrink faster the lower
-    uric acid is kept. For people with tophi, the UK’s NICE guideline considers a goal below 5 mg/dL
-    (300 µmol/L). Your own goal is one to agree on with your doctor. Flares can go on in the
-    meantime. Slow change is hard to see, so take a photo every few months, with a coin for scale.
-    If the lump grows or isn’t shrinking, ask for a blood test and whether a lower goal or another
-    medicine would help.
+    uric acid is kept.
+
+
+    For people with tophi, the UK’s NICE guideline considers a goal below 5 mg/dL (300 µmol/L). Your
+    own goal is one to agree on with your doctor. Flares can go on in the meantime.
+
+
+    Slow change is hard to see, so take a photo every few months, with a coin for scale. If the lump
+    grows or isn’t shrinking, ask for a blood test and whether a lower goal or another medicine
+    would help.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - tophi
@@ -188,12 +211,17 @@
   question: Do tophi need to be removed by surgery?
   answer: >-
     Usually not. Medicine that keeps uric acid low is the main treatment, and it shrinks tophi over
-    months to years. A surgeon may remove one that is very large or painful, limits movement or
-    keeps leaking. One small study reported good results for pain and function, but the wound can
-    heal slowly or become infected. Recovery varies, so ask the surgeon what to expect for your
-    hand, foot or elbow. Surgery doesn’t treat the cause, so crystals can build up again unless your
-    level stays low. Ask first whether a lower goal or another medicine could do the job, and never
-    cut or drain one yourself.
+    months to years.
+
+
+    A surgeon may remove one that is very large or painful, limits movement or keeps leaking. One
+    small study reported good results for pain and function, but the wound can heal slowly or become
+    infected. Recovery varies, so ask the surgeon what to expect for your hand, foot or elbow.
+
+
+    Surgery doesn’t treat the cause, so crystals can build up again unless your level stays low. Ask
+    first whether a lower goal or another medicine could do the job, and never cut or drain one
+    yourself.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - surgery
@@ -229,10 +257,15 @@
   answer: >-
     Cover any open spot with a clean dressing and call your doctor the same day. Tophi can become
     inflamed or leak a thick, white paste of uric acid crystals, and you can’t rule out infection by
-    looking. Don’t squeeze, cut or drain one yourself. Hot, painful, swollen skin may be infected
-    and needs prompt care. Get emergency help if redness spreads fast, or if you have a fever or
-    feel confused. Draining doesn’t treat the cause, so ask about keeping your uric acid low, which
-    slowly shrinks the lump. A surgeon can remove one that keeps leaking or stays painful.
+    looking. Don’t squeeze, cut or drain one yourself.
+
+
+    Hot, painful, swollen skin may be infected and needs prompt care. Get emergency help if redness
+    spreads fast, or if you have a fever or feel confused.
+
+
+    Draining doesn’t treat the cause, so ask about keeping your uric acid low, which slowly shrinks
+    the lump. A surgeon can remove one that keeps leaking or stays painful.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - leaking
@@ -261,11 +294,16 @@
   answer: >-
     It takes months to years, once uric acid is kept low. In one small study, crystals left the
     joint fluid after 3 to 33 months, taking longest in long-standing gout. In another, tophi shrank
-    faster at lower levels. For severe gout, the European guideline sets a goal below 5 mg/dL (300
-    µmol/L), though your own goal is agreed with your doctor. Reaching it usually takes daily
-    medicine, since crystals keep forming without treatment. Flares can go on meanwhile, even with
-    good results. A blood test doesn’t count the crystals that are left, although a scan can show
-    deposits.
+    faster at lower levels.
+
+
+    For severe gout, the European guideline sets a goal below 5 mg/dL (300 µmol/L), though your own
+    goal is agreed with your doctor. Reaching it usually takes daily medicine, since crystals keep
+    forming without treatment.
+
+
+    Flares can go on meanwhile, even with good results. A blood test doesn’t count the crystals that
+    are left, although a scan can show deposits.
   lessonId: tophi-and-how-crystals-clear
   keywords:
     - crystals

@@ -3,11 +3,16 @@
   answer: >-
     Possible triggers include heavy drinking, a big fatty meal, lots of meat or seafood,
     dehydration, a feverish illness, joint injury, surgery, stress, hot weather and medicines such
-    as water pills. Flares can also increase just after you start lowering uric acid. Food and drink
-    seem to act within a day or two. I have no good evidence on other suspects, such as showers,
-    poor sleep or giving blood, so log them and see whether they repeat. Triggers differ between
-    people, and many can’t name one. The cause is crystals already in the joint, so lowering uric
-    acid is the lasting way to prevent flares.
+    as water pills. Flares can also increase just after you start lowering uric acid.
+
+
+    Food and drink seem to act within a day or two. I have no good evidence on other suspects, such
+    as showers, poor sleep or giving blood, so log them and see whether they repeat. Triggers differ
+    between people, and many can’t name one.
+
+
+    The cause is crystals already in the joint, so lowering uric acid is the lasting way to prevent
+    flares.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - triggers
@@ -55,10 +60,13 @@
   answer: >-
     It may. A stressful event is a possible trigger, although nobody can prove that it set off any
     one flare. The underlying cause is crystals in the joint, so a flare in a hard week is not your
-    fault. I have no good evidence on whether worry or poor sleep raises uric acid, or whether
-    relaxing prevents flares. When you log a flare, note stress in the last two days, along with any
-    change in drinking, meals, water or medicines. You can’t avoid every hard week, so ask your
-    doctor about lowering uric acid, which slowly clears the crystals.
+    fault.
+
+
+    I have no good evidence on whether worry or poor sleep raises uric acid, or whether relaxing
+    prevents flares. When you log a flare, note stress in the last two days, along with any change
+    in drinking, meals, water or medicines. You can’t avoid every hard week, so ask your doctor
+    about lowering uric acid, which slowly clears the crystals.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - stress
@@ -81,11 +89,16 @@
   question: Can an injury trigger a flare?
   answer: >-
     Yes, an injury to a joint, such as a stubbed toe or a twisted ankle, may set off a flare when
-    crystals are already there. It doesn’t give you gout by itself. I have no good evidence on
-    whether tight shoes, long walks or ordinary movement shake crystals loose, so log them and look
-    for a pattern. A sprain or another injury can also resemble a flare, so have the joint examined
-    if you are unsure, can’t put weight on it or aren’t improving. For a familiar flare, use your
-    agreed plan. A hot, swollen joint with a fever needs urgent care.
+    crystals are already there. It doesn’t give you gout by itself.
+
+
+    I have no good evidence on whether tight shoes, long walks or ordinary movement shake crystals
+    loose, so log them and look for a pattern. A sprain or another injury can also resemble a flare,
+    so have the joint examined if you are unsure, can’t put weight on it or aren’t improving. For a
+    familiar flare, use your agreed plan.
+
+
+    A hot, swollen joint with a fever needs urgent care.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - injury trigger
@@ -119,12 +132,17 @@
   question: Can being sick trigger a flare?
   answer: >-
     Yes, an illness with a fever, such as flu or COVID, is a possible trigger. So is losing fluid
-    through vomiting or diarrhea. If you have a fever and a hot, swollen joint at the same time, get
-    urgent care, because the joint could be infected. While you are ill, drink enough water unless
-    you have a fluid limit, and ask your doctor how to handle your gout medicines. If you use
-    colchicine, check any new medicine with a pharmacist, because some antibiotics and Paxlovid make
-    it dangerous. Illness can only set off crystals that are already there, and lowering uric acid
-    slowly clears them.
+    through vomiting or diarrhea.
+
+
+    If you have a fever and a hot, swollen joint at the same time, get urgent care, because the
+    joint could be infected.
+
+
+    While you are ill, drink enough water unless you have a fluid limit, and ask your doctor how to
+    handle your gout medicines. If you use colchicine, check any new medicine with a pharmacist,
+    because some antibiotics and Paxlovid make it dangerous. Illness can only set off crystals that
+    are already there, and lowering uric acid slowly clears them.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - illness trigger
@@ -159,7 +177,11 @@
   answer: >-
     Yes, being short of fluid is a possible trigger. Drink enough water when you are hot, exercising
     or ill, unless your doctor has told you to limit fluids. I have no set daily amount to give you.
+
+
     Alcohol and water pills are possible triggers too, but don’t stop a water pill on your own.
+
+
     Water alone won’t prevent every flare, because the cause is crystals already in the joint.
     Lowering uric acid clears them over months to years, and until then dehydration can matter even
     on allopurinol. When you log a flare, note whether you were short on fluids in the last two
@@ -184,10 +206,15 @@
   answer: >-
     It may. In one study, flares were about 40% more likely after hot weather than after mild
     weather, and likeliest when it was also dry. That is a link, not proof, but drink enough water
-    on hot days unless you have a fluid limit. Cold is less clear. Crystals form more easily at low
-    temperatures in the lab, and some people name cold as a trigger, yet that study found no rise
-    after cold days. I have no evidence that warm socks or a new climate prevent flares, so go by
-    comfort. Log any seasonal pattern. Lowering uric acid clears crystals in any weather.
+    on hot days unless you have a fluid limit.
+
+
+    Cold is less clear. Crystals form more easily at low temperatures in the lab, and some people
+    name cold as a trigger, yet that study found no rise after cold days. I have no evidence that
+    warm socks or a new climate prevent flares, so go by comfort.
+
+
+    Log any seasonal pattern. Lowering uric acid clears crystals in any weather.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - weather and gout
@@ -208,13 +235,17 @@
 - id: surgery-or-vaccine-as-trigger
   question: Can surgery or a vaccine trigger a flare?
   answer: >-
-    Both have been linked to flares. After an operation, a flare usually comes within about eight
-    days. Tell the surgical team about your gout and medicines beforehand, and ask which flare
-    medicine will be safe afterward. Get urgent care for a hot, swollen joint with a fever, because
-    it could be infected. One study linked vaccines to flares over the next two days, but the added
-    risk was small and the benefits are far greater, so gout is no reason to skip one. I can’t rank
-    flu, COVID or shingles shots by risk. If you have flared after one, agree on a plan before the
-    next.
+    Both have been linked to flares.
+
+
+    After an operation, a flare usually comes within about eight days. Tell the surgical team about
+    your gout and medicines beforehand, and ask which flare medicine will be safe afterward. Get
+    urgent care for a hot, swollen joint with a fever, because it could be infected.
+
+
+    One study linked vaccines to flares over the next two days, but the added risk was small and the
+    benefits are far greater, so gout is no reason to skip one. I can’t rank flu, COVID or shingles
+    shots by risk. If you have flared after one, agree on a plan before the next.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - flare after surgery
@@ -236,12 +267,16 @@
   question: How can I find my own triggers?
   answer: >-
     When you log a flare, think back over the last two days. Note alcohol, big meals, meat or
-    seafood, dehydration, illness, injury, stress and medicine changes. Something that appears once
-    may be chance, while something that keeps appearing is worth raising with your doctor. There is
-    no need to give up a food after every flare. Triggers differ between people, and in one survey
-    about 6 in 10 could name none, so a flare out of nowhere is common and is not a failure. The
-    cause is crystals in the joint. If flares continue however careful you are, ask about lowering
-    your uric acid.
+    seafood, dehydration, illness, injury, stress and medicine changes.
+
+
+    Something that appears once may be chance, while something that keeps appearing is worth raising
+    with your doctor. There is no need to give up a food after every flare.
+
+
+    Triggers differ between people, and in one survey about 6 in 10 could name none, so a flare out
+    of nowhere is common and is not a failure. The cause is crystals in the joint. If flares
+    continue however careful you are, ask about lowering your uric acid.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - find my triggers
@@ -269,10 +304,14 @@
     The lasting way is to lower uric acid with a daily medicine such as allopurinol, which clears
     the crystals over months to years. US guidance strongly advises it if you have two or more
     flares a year, and it is worth discussing after even one. Flares can increase at first.
+
+
     Meanwhile, go easy on alcohol, very big fatty meals, meat and seafood. Drink enough water unless
     you have a fluid limit, and have medicines such as water pills reviewed. These steps avoid some
-    triggers, but you can’t avoid them all, and the crystals remain. Start by booking a uric acid
-    test.
+    triggers, but you can’t avoid them all, and the crystals remain.
+
+
+    Start by booking a uric acid test.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - prevent flares
@@ -310,12 +349,16 @@
   question: Do I still have gout between flares?
   answer: >-
     Yes. The joint may feel completely normal, but crystals remain in it, often with low-level
-    inflammation. Doctors call this quiet stretch intercritical gout. Flare medicine doesn’t remove
-    the crystals, so a new flare can start from the same ones, even after a long gap. Without
-    treatment, more build up, flares may come closer together, and over years the joint can be
-    damaged. Lowering uric acid clears them over months to years. That makes the quiet time a good
-    moment to see your doctor, test your uric acid, review your medicines and discuss long-term
-    treatment.
+    inflammation. Doctors call this quiet stretch intercritical gout.
+
+
+    Flare medicine doesn’t remove the crystals, so a new flare can start from the same ones, even
+    after a long gap. Without treatment, more build up, flares may come closer together, and over
+    years the joint can be damaged.
+
+
+    Lowering uric acid clears them over months to years. That makes the quiet time a good moment to
+    see your doctor, test your uric acid, review your medicines and discuss long-term treatment.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - between flares
@@ -338,12 +381,18 @@
   question: What happens if gout isn’t treated?
   answer: >-
     Without treatment, crystals keep building up, and flares may come closer together and last
-    longer. Gout is often described in four stages: high uric acid without symptoms, flares, the
-    quiet gaps between them, and advanced (chronic) gout. Over years, that last stage can bring
-    lumps called tophi, constant inflammation and permanent joint damage. Not everyone gets there,
-    and I can’t predict your pace. Treating only the flares calms the pain but leaves the crystals.
-    Daily medicine that lowers uric acid clears them and protects the joints, so it is worth
-    discussing whether your flares are still far apart or you have had gout for years.
+    longer.
+
+
+    Gout is often described in four stages: high uric acid without symptoms, flares, the quiet gaps
+    between them, and advanced (chronic) gout. Over years, that last stage can bring lumps called
+    tophi, constant inflammation and permanent joint damage. Not everyone gets there, and I can’t
+    predict your pace.
+
+
+    Treating only the flares calms the pain but leaves the crystals. Daily medicine that lowers uric
+    acid clears them and protects the joints, so it is worth discussing whether your flares are
+    still far apart or you have had gout for years.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - untreated
@@ -383,11 +432,16 @@
   answer: >-
     Yes, it can, usually over years without treatment. Crystals and low-level inflammation can
     remain between flares, even when flare medicine has calmed the pain, and may wear away bone
-    (erosions). A big toe with gout may also be stiff or have osteoarthritis. Lowering uric acid
-    clears crystals and can slow erosions, although it may not repair those already there. Pain and
-    stiffness from inflammation can improve with treatment, while damage may be lasting. If a joint
-    stays painful, won’t bend or has changed shape, see your doctor. It takes an exam, and sometimes
-    a scan, to tell how much can recover.
+    (erosions). A big toe with gout may also be stiff or have osteoarthritis.
+
+
+    Lowering uric acid clears crystals and can slow erosions, although it may not repair those
+    already there. Pain and stiffness from inflammation can improve with treatment, while damage may
+    be lasting.
+
+
+    If a joint stays painful, won’t bend or has changed shape, see your doctor. It takes an exam,
+    and sometimes a scan, to tell how much can recover.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - joint damage
@@ -426,11 +480,15 @@
   answer: >-
     Without treatment to lower uric acid, crystals keep building up, so flares may come closer
     together and last longer, even with a careful diet. Flare medicine calms each one but leaves the
-    crystals, so another can follow quickly. Flares can also increase just after you start
-    allopurinol or a similar medicine, and crystals take months to years to clear. A new medicine,
-    such as a water pill, may play a part too. Book a visit and bring your flare log. Your doctor
-    can test your uric acid and review your medicines. US guidance strongly advises long-term
-    treatment for two or more flares a year.
+    crystals, so another can follow quickly.
+
+
+    Flares can also increase just after you start allopurinol or a similar medicine, and crystals
+    take months to years to clear. A new medicine, such as a water pill, may play a part too.
+
+
+    Book a visit and bring your flare log. Your doctor can test your uric acid and review your
+    medicines. US guidance strongly advises long-term treatment for two or more flares a year.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - more frequent

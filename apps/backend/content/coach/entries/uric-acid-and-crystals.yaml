@@ -3,10 +3,13 @@
   answer: >-
     Uric acid, or urate, is what is left when your body breaks down purines, natural substances in
     your own tissues and in food. Everyone has some. It travels in your blood to your kidneys and
-    leaves in your urine, and a blood test shows your level. It usually runs high because the body
-    clears too little, which can come from genes, kidney disease or some medicines. You can’t
-    usually feel a high level, and most people who have one never get gout. But if it stays high for
-    a long time, it can form crystals in your joints or lead to kidney stones.
+    leaves in your urine, and a blood test shows your level.
+
+
+    It usually runs high because the body clears too little, which can come from genes, kidney
+    disease or some medicines. You can’t usually feel a high level, and most people who have one
+    never get gout. But if it stays high for a long time, it can form crystals in your joints or
+    lead to kidney stones.
   lessonId: uric-acid-and-crystals
   keywords:
     - what is uric acid
@@ -27,10 +30,15 @@
   answer: >-
     Yes. On a lab report, urate, serum urate and uric acid all refer to the same blood test,
     sometimes shortened to UA or SUA. The result may be in mg/dL or µmol/L, so check the unit before
-    comparing numbers. Urate crystals and uric acid crystals also mean the same thing when people
-    talk about gout. Urea is a different waste product, with its own test. The uric acid test shows
-    only what is dissolved in your blood that day. It doesn’t count the crystals stored in your
-    joints, so a good result and a sore joint can happen in the same week.
+    comparing numbers.
+
+
+    Urate crystals and uric acid crystals also mean the same thing when people talk about gout. Urea
+    is a different waste product, with its own test.
+
+
+    The uric acid test shows only what is dissolved in your blood that day. It doesn’t count the
+    crystals stored in your joints, so a good result and a sore joint can happen in the same week.
   lessonId: uric-acid-and-crystals
   keywords:
     - serum urate
@@ -47,11 +55,16 @@
   question: What are purines?
   answer: >-
     Purines are natural substances found in your body’s own tissues, and also in food. When your
-    body breaks them down, uric acid is what’s left. Organ meat, red meat and seafood are rich
-    sources that are linked to gout, so keep those servings modest. Purine-rich vegetables don’t
-    show that link. You can’t avoid purines altogether, since your body has its own, and diet moves
-    uric acid only a little. More than 9 in 10 people with gout have a high level because they clear
-    too little of it. So you can eat with great care and still need medicine.
+    body breaks them down, uric acid is what’s left.
+
+
+    Organ meat, red meat and seafood are rich sources that are linked to gout, so keep those
+    servings modest. Purine-rich vegetables don’t show that link.
+
+
+    You can’t avoid purines altogether, since your body has its own, and diet moves uric acid only a
+    little. More than 9 in 10 people with gout have a high level because they clear too little of
+    it. So you can eat with great care and still need medicine.
   lessonId: uric-acid-and-crystals
   keywords:
     - what are purines
@@ -71,12 +84,16 @@
   question: What causes gout?
   answer: >-
     Gout is caused by uric acid crystals, which grow in joints when the level in your blood stays
-    high for a long time. A flare happens when white blood cells attack them. More than 9 in 10
-    people with gout clear too little uric acid, and fewer make too much. Genes, kidney disease,
-    extra weight, alcohol, sugary drinks and medicines such as water pills all add to the risk, so
-    diet is only one part. Doctors call gout secondary when another illness is behind it, and
-    primary or idiopathic when none is found. Either way, keeping uric acid low lets the crystals
-    dissolve.
+    high for a long time. A flare happens when white blood cells attack them.
+
+
+    More than 9 in 10 people with gout clear too little uric acid, and fewer make too much. Genes,
+    kidney disease, extra weight, alcohol, sugary drinks and medicines such as water pills all add
+    to the risk, so diet is only one part.
+
+
+    Doctors call gout secondary when another illness is behind it, and primary or idiopathic when
+    none is found. Either way, keeping uric acid low lets the crystals dissolve.
   lessonId: uric-acid-and-crystals
   keywords:
     - cause of gout
@@ -114,11 +131,17 @@
   question: Why is my uric acid high?
   answer: >-
     The usual reason is that the body clears too little of it, which is true for more than 9 in 10
-    people with gout. Fewer make too much. Uric acid comes from your own tissues as well as food, so
-    it can be high even when you eat carefully. Genes, kidney disease, extra weight, alcohol, sugary
-    drinks and water pills can all play a part. If your level has jumped, ask for a repeat test and
-    a review of your kidneys and medicines. Losing extra weight may help, but diet moves the level
-    only a little. With gout, daily medicine can bring it down over weeks to months.
+    people with gout. Fewer make too much.
+
+
+    Uric acid comes from your own tissues as well as food, so it can be high even when you eat
+    carefully. Genes, kidney disease, extra weight, alcohol, sugary drinks and water pills can all
+    play a part.
+
+
+    If your level has jumped, ask for a repeat test and a review of your kidneys and medicines.
+    Losing extra weight may help, but diet moves the level only a little. With gout, daily medicine
+    can bring it down over weeks to months.
   lessonId: uric-acid-and-crystals
   keywords:
     - why high uric acid
@@ -153,10 +176,14 @@
   answer: >-
     Crystals can form when there is more uric acid than your blood can keep dissolved. That limit is
     roughly 6.8 mg/dL (400 µmol/L), and lower in cooler places. They collect when the level stays
-    high for a long time, although many people with a high level never get gout. Crystals can sit in
-    a joint without hurting. A flare begins when white blood cells attack them. They dissolve over
-    months to years when the level is kept low. That is why your goal, agreed with your doctor, sits
-    below the limit.
+    high for a long time, although many people with a high level never get gout.
+
+
+    Crystals can sit in a joint without hurting. A flare begins when white blood cells attack them.
+
+
+    They dissolve over months to years when the level is kept low. That is why your goal, agreed
+    with your doctor, sits below the limit.
   lessonId: uric-acid-and-crystals
   keywords:
     - crystals form
@@ -180,12 +207,16 @@
   question: What is hyperuricemia, and is it the same as gout?
   answer: >-
     Hyperuricemia means high uric acid in the blood, and it is not the same as gout. It usually
-    causes no symptoms, and most people who have it never get gout. The risk grows with the level:
-    in one study of men, about 3 in 100 with a mildly raised level got gout within five years,
-    against 22 in 100 with the highest levels. Doctors call it gout only once crystals cause a
-    flare, lasting joint inflammation or a lump. Until then, the US guideline suggests not lowering
-    it with medicine. Ask about your kidneys, blood pressure and medicines, and cut back on alcohol
-    and sugary drinks.
+    causes no symptoms, and most people who have it never get gout.
+
+
+    The risk grows with the level: in one study of men, about 3 in 100 with a mildly raised level
+    got gout within five years, against 22 in 100 with the highest levels.
+
+
+    Doctors call it gout only once crystals cause a flare, lasting joint inflammation or a lump.
+    Until then, the US guideline suggests not lowering it with medicine. Ask about your kidneys,
+    blood pressure and medicines, and cut back on alcohol and sugary drinks.
   lessonId: uric-acid-and-crystals
   keywords:
     - hyperuricemia
@@ -210,11 +241,16 @@
   answer: >-
     If you have gout, daily medicine such as allopurinol or febuxostat is the main way. Your doctor
     raises the dose in steps over weeks to months, until blood tests reach a goal that you agree on
-    together. It may also help to lose extra weight, cut back on alcohol, sugary drinks, meat and
-    seafood, and have medicines such as water pills reviewed. Diet alone moves the level only a
-    little. Drink enough water, unless you have a fluid limit. I have no evidence on cleanses or
-    giving blood. If you have never had gout symptoms, the US guideline suggests not using medicine,
-    so start with those habits.
+    together.
+
+
+    It may also help to lose extra weight, cut back on alcohol, sugary drinks, meat and seafood, and
+    have medicines such as water pills reviewed. Diet alone moves the level only a little. Drink
+    enough water, unless you have a fluid limit. I have no evidence on cleanses or giving blood.
+
+
+    If you have never had gout symptoms, the US guideline suggests not using medicine, so start with
+    those habits.
   lessonId: uric-acid-and-crystals
   keywords:
     - lower uric acid
@@ -256,11 +292,16 @@
   question: Can I flush uric acid out quickly?
   answer: >-
     No. Your kidneys pass uric acid out in urine, but most people with gout clear too little, and
-    crystals can’t be flushed out in a few days. Drink enough water to avoid dehydration, unless you
-    have a fluid limit. I have no evidence that extra water, sweating or a detox product clears
-    crystals. Daily medicine such as allopurinol lowers the level over weeks to months, and crystals
-    then dissolve over months to years. For pain right now, flare medicine is what helps. Severe
-    side pain or bloody urine may mean a kidney stone, so get care right away.
+    crystals can’t be flushed out in a few days.
+
+
+    Drink enough water to avoid dehydration, unless you have a fluid limit. I have no evidence that
+    extra water, sweating or a detox product clears crystals. Daily medicine such as allopurinol
+    lowers the level over weeks to months, and crystals then dissolve over months to years. For pain
+    right now, flare medicine is what helps.
+
+
+    Severe side pain or bloody urine may mean a kidney stone, so get care right away.
   lessonId: uric-acid-and-crystals
   keywords:
     - flush
@@ -283,11 +324,15 @@
   answer: >-
     The pain comes from your immune system’s reaction to uric acid crystals, which can otherwise sit
     in a joint without hurting. A flare begins when white blood cells attack them, releasing
-    chemicals that make the joint hot, swollen and very tender. How bad it feels varies, but the
-    pain can be severe, and you aren’t overreacting. It usually peaks within a day and eases within
-    two weeks, or sooner with flare medicine. Lowering uric acid clears the crystals over time,
-    although flares can increase at first. Pain that keeps getting worse, fever or chills needs
-    urgent care.
+    chemicals that make the joint hot, swollen and very tender.
+
+
+    How bad it feels varies, but the pain can be severe, and you aren’t overreacting. It usually
+    peaks within a day and eases within two weeks, or sooner with flare medicine. Lowering uric acid
+    clears the crystals over time, although flares can increase at first.
+
+
+    Pain that keeps getting worse, fever or chills needs urgent care.
   lessonId: uric-acid-and-crystals
   keywords:
     - why painful
@@ -309,11 +354,16 @@
   question: Do I need a urine test for uric acid?
   answer: >-
     Usually not, since uric acid is normally checked with a blood test. A 24-hour urine test is
-    mainly used for kidney stones, or to learn why your level is high. You collect all your urine
-    for a full day, and the lab measures the uric acid in it. A high amount suggests that you make
-    too much or eat many purines. A low amount suggests that your kidneys clear too little. Food and
-    medicines affect the result, and lab ranges vary, so have your doctor read it beside your blood
-    test. Bloody urine or severe side pain needs care right away.
+    mainly used for kidney stones, or to learn why your level is high.
+
+
+    You collect all your urine for a full day, and the lab measures the uric acid in it. A high
+    amount suggests that you make too much or eat many purines. A low amount suggests that your
+    kidneys clear too little. Food and medicines affect the result, and lab ranges vary, so have
+    your doctor read it beside your blood test.
+
+
+    Bloody urine or severe side pain needs care right away.
   lessonId: uric-acid-and-crystals
   keywords:
     - urine test
@@ -334,8 +384,13 @@
   answer: >-
     Usually it causes none, so it takes a blood test to know your level. Symptoms come from
     crystals: a joint that suddenly turns hot, swollen and very painful, a firm lump under the skin,
-    or a kidney stone. If you have general aches, tiredness, tingling or hives, see your doctor
-    instead of assuming that uric acid is the cause. Most people with a high level never get gout.
+    or a kidney stone.
+
+
+    If you have general aches, tiredness, tingling or hives, see your doctor instead of assuming
+    that uric acid is the cause. Most people with a high level never get gout.
+
+
     Get urgent care for a hot joint with a fever or chills, or for severe side pain or bloody urine.
     For a rash on allopurinol or febuxostat, stop it and get help right away.
   lessonId: uric-acid-and-crystals
@@ -360,12 +415,17 @@
   question: Is high uric acid harmful?
   answer: >-
     It can be, if it stays high for a long time. Crystals can cause gout flares, lasting joint
-    inflammation, lumps under the skin and kidney stones. The risk grows with the level. In one
-    study of men, about 3 in 100 with a mildly raised level got gout within five years, against 22
-    in 100 with the highest levels. High uric acid also often comes with high blood pressure, kidney
-    disease and heart disease, although that doesn’t prove it causes them. Ask to be checked for
-    those. If you have never had symptoms, the US guideline suggests not using medicine. If you have
-    gout, lowering the level dissolves the crystals.
+    inflammation, lumps under the skin and kidney stones.
+
+
+    The risk grows with the level. In one study of men, about 3 in 100 with a mildly raised level
+    got gout within five years, against 22 in 100 with the highest levels. High uric acid also often
+    comes with high blood pressure, kidney disease and heart disease, although that doesn’t prove it
+    causes them. Ask to be checked for those.
+
+
+    If you have never had symptoms, the US guideline suggests not using medicine. If you have gout,
+    lowering the level dissolves the crystals.
   lessonId: uric-acid-and-crystals
   keywords:
     - high uric acid dangerous

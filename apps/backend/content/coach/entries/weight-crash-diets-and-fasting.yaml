@@ -2,11 +2,17 @@
   question: Will losing weight help my gout?
   answer: >-
     It may, if you are overweight. Most studies found fewer flares after weight loss, though the
-    evidence is of low quality. In a trial about obesity rather than gout, high uric acid fell by
-    about 2 mg/dL, though much of that later faded. No set number of pounds is sure to stop flares,
-    and it isn’t a cure, since genes and kidneys matter too. Aim for about 1 to 2 pounds a week,
-    because crash dieting can raise uric acid. Start with fewer sugary drinks, less alcohol and more
-    vegetables. You may still need medicine, so leave any change to your doctor.
+    evidence is of low quality.
+
+
+    In a trial about obesity rather than gout, high uric acid fell by about 2 mg/dL, though much of
+    that later faded. No set number of pounds is sure to stop flares, and it isn’t a cure, since
+    genes and kidneys matter too.
+
+
+    Aim for about 1 to 2 pounds a week, because crash dieting can raise uric acid. Start with fewer
+    sugary drinks, less alcohol and more vegetables. You may still need medicine, so leave any
+    change to your doctor.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - weight loss
@@ -42,10 +48,16 @@
   answer: >-
     Go steadily, at about 1 to 2 pounds (half a kilo to a kilo) a week. That is general health
     advice, since I know of no exact cutoff for gout. Rapid loss, crash diets and long fasts can
-    raise uric acid and may trigger a flare. Eat regular meals, swap sugary drinks for water, drink
-    less alcohol, and serve less meat and more vegetables. If you do flare, follow your flare plan
-    and avoid cutting calories hard until it settles. It doesn’t mean that you should give up, since
-    weight loss tends to help over time. If flares keep coming, ask your doctor about medicine.
+    raise uric acid and may trigger a flare.
+
+
+    Eat regular meals, swap sugary drinks for water, drink less alcohol, and serve less meat and
+    more vegetables.
+
+
+    If you do flare, follow your flare plan and avoid cutting calories hard until it settles. It
+    doesn’t mean that you should give up, since weight loss tends to help over time. If flares keep
+    coming, ask your doctor about medicine.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - crash diet
@@ -73,12 +85,17 @@
   question: Is a keto or low-carb diet okay with gout?
   answer: >-
     Ask your doctor before you start, because keto, low-carb and carnivore diets are not standard
-    gout treatments. Keto makes ketones, which can slow the removal of uric acid, though trials
-    found no clear change overall. Rapid weight loss and large amounts of meat or seafood may
-    trigger flares. In a trial about obesity, a low-carb diet lowered uric acid about as well as
-    low-fat and Mediterranean diets. With diabetes drugs called SGLT2 inhibitors, keto can cause a
-    dangerous buildup of acid. If your doctor agrees to a plan, go gradually, keep meat modest and
-    have a flare plan ready.
+    gout treatments.
+
+
+    Keto makes ketones, which can slow the removal of uric acid, though trials found no clear change
+    overall. Rapid weight loss and large amounts of meat or seafood may trigger flares. In a trial
+    about obesity, a low-carb diet lowered uric acid about as well as low-fat and Mediterranean
+    diets.
+
+
+    With diabetes drugs called SGLT2 inhibitors, keto can cause a dangerous buildup of acid. If your
+    doctor agrees to a plan, go gradually, keep meat modest and have a flare plan ready.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - keto
@@ -100,11 +117,16 @@
   question: Is fasting safe with gout?
   answer: >-
     It depends on the fast, so plan it with your doctor, above all if you take diabetes medicine.
+
+
     Going without food for days makes ketones, which slow the removal of uric acid. In one study of
     total fasting, the level doubled within a week. Shorter fasts may be gentler: a small Ramadan
     study found no clear rise in uric acid or flares. I have no direct results for 16:8, one meal a
-    day or juice fasts. Agree on when to take your medicines, and drink well unless you have a fluid
-    limit. Avoid ending with a huge meal, and don’t fast during a flare.
+    day or juice fasts.
+
+
+    Agree on when to take your medicines, and drink well unless you have a fluid limit. Avoid ending
+    with a huge meal, and don’t fast during a flare.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - fasting
@@ -125,10 +147,13 @@
   answer: >-
     It may be possible, but see your doctor first. A small study of people with gout who fasted for
     Ramadan found no clear rise in uric acid or flares. It can’t speak for everyone, or for longer
-    fasts, and going days without food can raise uric acid sharply. The main concern in a short fast
-    is dehydration, so drink well when you can, unless you have a fluid limit. Break the fast with a
-    modest meal, going easy on meat and sweet drinks. Agree ahead of time on when to take your
-    medicines, and on what to do if a flare starts while you are fasting.
+    fasts, and going days without food can raise uric acid sharply.
+
+
+    The main concern in a short fast is dehydration, so drink well when you can, unless you have a
+    fluid limit. Break the fast with a modest meal, going easy on meat and sweet drinks. Agree ahead
+    of time on when to take your medicines, and on what to do if a flare starts while you are
+    fasting.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - ramadan
@@ -147,10 +172,13 @@
   answer: >-
     Flares tend to rise for a short time after surgery, then become less common. In one study, about
     one in six people with gout flared in the first month. Over the next year, they had fewer flares
-    than before and much lower uric acid. That isn’t a sure cure, so leave any change in your gout
-    medicine to your doctor. Tell the surgical team about your gout and medicines, and ask for a
-    flare plan before the day. Check with them before taking ibuprofen, naproxen or another
-    anti-inflammatory painkiller, because these can cause stomach bleeding.
+    than before and much lower uric acid.
+
+
+    That isn’t a sure cure, so leave any change in your gout medicine to your doctor. Tell the
+    surgical team about your gout and medicines, and ask for a flare plan before the day. Check with
+    them before taking ibuprofen, naproxen or another anti-inflammatory painkiller, because these
+    can cause stomach bleeding.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - bariatric
@@ -168,10 +196,12 @@
   answer: >-
     I can’t say how they would affect your gout, and they aren’t a standard treatment for it. Over
     time, losing extra weight may mean lower uric acid and fewer flares. Rapid weight loss or
-    dehydration may trigger a flare, though. So eat regular meals, drink well unless you have a
-    fluid limit, and call the prescriber about severe vomiting or diarrhea. Tell them that you have
-    gout, ask how the shot fits with your other medicines, and have a flare plan ready. Leave any
-    change of gout medicine to your doctor.
+    dehydration may trigger a flare, though.
+
+
+    So eat regular meals, drink well unless you have a fluid limit, and call the prescriber about
+    severe vomiting or diarrhea. Tell them that you have gout, ask how the shot fits with your other
+    medicines, and have a flare plan ready. Leave any change of gout medicine to your doctor.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - ozempic
@@ -192,10 +222,12 @@
   answer: >-
     Yes, people of any size can have gout, even if they are fit and eat well. Most people with gout
     clear too little uric acid, and weight is only one influence on that. Genes, kidney disease,
-    high blood pressure and medicines such as water pills can all play a part. Advice to lose weight
-    is meant for people who are overweight, and crash dieting or long fasts can raise uric acid
-    instead. You haven’t done anything wrong. Ask your doctor to check your uric acid and kidneys,
-    review your medicines, and discuss whether long-term treatment would help.
+    high blood pressure and medicines such as water pills can all play a part.
+
+
+    Advice to lose weight is meant for people who are overweight, and crash dieting or long fasts
+    can raise uric acid instead. You haven’t done anything wrong. Ask your doctor to check your uric
+    acid and kidneys, review your medicines, and discuss whether long-term treatment would help.
   lessonId: weight-crash-diets-and-fasting
   keywords:
     - thin

@@ -4,10 +4,15 @@
     Aim for healthy, balanced meals, since no special gout diet has been proven to work. Good
     staples are vegetables, beans, oats, rice, bread, eggs, nuts, low-fat dairy and whole fruit,
     with water to drink. Keep meat and seafood modest, and cut back on organ meats, alcohol and
-    sugary drinks. Eat the same way during a flare, but skip alcohol. If another condition or a food
-    intolerance rules out these staples, ask a dietitian for a plan that fits both. Food has only a
-    small effect on uric acid, so you don’t need to eat perfectly. It works alongside medicine such
-    as allopurinol and often can’t replace it.
+    sugary drinks.
+
+
+    Eat the same way during a flare, but skip alcohol. If another condition or a food intolerance
+    rules out these staples, ask a dietitian for a plan that fits both.
+
+
+    Food has only a small effect on uric acid, so you don’t need to eat perfectly. It works
+    alongside medicine such as allopurinol and often can’t replace it.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - what to eat
@@ -49,11 +54,15 @@
   answer: >-
     The main things to limit are alcohol (especially beer and spirits), sugary drinks, high-fructose
     corn syrup, heavy meals, and large amounts of meat or seafood. Organ meats, sardines, mussels
-    and yeast extract are rich in purines, which become uric acid, so go lightest on those. Smaller
-    servings are usually the aim, rather than a ban. That leaves plenty to enjoy: vegetables, beans,
-    grains, eggs, nuts, low-fat dairy and whole fruit. Start with one or two changes that you can
-    keep up. Diet lowers uric acid only a little, so if you still flare, you haven’t failed, and you
-    may need medicine.
+    and yeast extract are rich in purines, which become uric acid, so go lightest on those.
+
+
+    Smaller servings are usually the aim, rather than a ban. That leaves plenty to enjoy:
+    vegetables, beans, grains, eggs, nuts, low-fat dairy and whole fruit.
+
+
+    Start with one or two changes that you can keep up. Diet lowers uric acid only a little, so if
+    you still flare, you haven’t failed, and you may need medicine.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - foods to avoid
@@ -96,9 +105,12 @@
     For many people, diet alone is not enough. In a blood pressure trial, eight weeks of healthy
     eating lowered high uric acid by about 0.7 mg/dL. That would leave a level of 9 above 8, and
     crystals can form above about 6.8. Losing extra weight may do more, but crystals dissolve only
-    when the level stays low. It is still worth limiting alcohol, sugary drinks and meat. Ask your
-    doctor how far you are from your agreed goal, and whether you need medicine now. Needing it is
-    no failure. If you already take it, leave any change to your doctor.
+    when the level stays low.
+
+
+    It is still worth limiting alcohol, sugary drinks and meat. Ask your doctor how far you are from
+    your agreed goal, and whether you need medicine now. Needing it is no failure. If you already
+    take it, leave any change to your doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - diet alone
@@ -142,9 +154,14 @@
   question: How can I lower my uric acid naturally?
   answer: >-
     Lose extra weight steadily, cut back on alcohol and sugary drinks, and keep meat and seafood
-    modest. Build meals around vegetables, beans, grains and low-fat dairy, and drink water. No
-    single food makes much difference. In a blood pressure trial, healthy eating lowered high uric
-    acid by about 0.7 mg/dL. Weight loss did more in people with obesity, though much of that faded.
+    modest. Build meals around vegetables, beans, grains and low-fat dairy, and drink water.
+
+
+    No single food makes much difference. In a blood pressure trial, healthy eating lowered high
+    uric acid by about 0.7 mg/dL. Weight loss did more in people with obesity, though much of that
+    faded.
+
+
     These steps may not be enough to dissolve crystals, so retest. If you are still above the goal
     agreed with your doctor, ask about medicine. If you already take it, leave any change to your
     doctor.
@@ -178,10 +195,15 @@
   answer: >-
     Food is only a small part of the picture, and you have not failed. Your own tissues make uric
     acid too, and most people with gout clear too little of it. In one large study, genes explained
-    far more of the differences between people than diet did. Even a strict diet may leave your
-    level high enough for crystals to form. Old crystals also take months to years to clear, so
-    flares can continue after you change your habits, and illness, injury or dehydration may play a
-    part. Rather than cutting out more foods, ask your doctor for a uric acid test and a talk about
+    far more of the differences between people than diet did.
+
+
+    Even a strict diet may leave your level high enough for crystals to form. Old crystals also take
+    months to years to clear, so flares can continue after you change your habits, and illness,
+    injury or dehydration may play a part.
+
+
+    Rather than cutting out more foods, ask your doctor for a uric acid test and a talk about
     long-term medicine.
   lessonId: what-diet-can-and-cannot-do
   keywords:
@@ -203,10 +225,14 @@
   answer: >-
     Studies point to the next day or two. Flares were more likely within a day of drinking alcohol,
     and after two days high in purines. Uric acid itself can rise within two hours of a rich meal.
+
+
     When you log a flare, look back about two days, and note illness, injury, stress or dehydration
     too. These links can’t prove that one meal caused your flare. Flares remain possible until old
-    crystals clear, even with a good uric acid level. A lasting change of diet works more slowly:
-    one trial found a small fall after eight weeks.
+    crystals clear, even with a good uric acid level.
+
+
+    A lasting change of diet works more slowly: one trial found a small fall after eight weeks.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - how soon
@@ -248,13 +274,17 @@
 - id: dash-diet
   question: Does the DASH or Mediterranean diet help gout?
   answer: >-
-    Either is a reasonable way to eat, though neither replaces medicine. The DASH diet is rich in
-    fruit, vegetables and low-fat dairy. In a blood pressure trial, it lowered uric acid by 0.25
-    mg/dL on average, and by about 0.7 in people with high levels. Mediterranean, low-fat and
-    low-carb weight-loss diets also lowered it in people with obesity, though much of that faded.
-    Neither was a gout trial. No special diet has been proven to stop flares, and that includes
-    alkaline and anti-inflammatory plans. Choose one that you can keep up, and go easy on alcohol
-    and large servings of seafood.
+    Either is a reasonable way to eat, though neither replaces medicine.
+
+
+    The DASH diet is rich in fruit, vegetables and low-fat dairy. In a blood pressure trial, it
+    lowered uric acid by 0.25 mg/dL on average, and by about 0.7 in people with high levels.
+    Mediterranean, low-fat and low-carb weight-loss diets also lowered it in people with obesity,
+    though much of that faded. Neither was a gout trial.
+
+
+    No special diet has been proven to stop flares, and that includes alkaline and anti-inflammatory
+    plans. Choose one that you can keep up, and go easy on alcohol and large servings of seafood.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - dash
@@ -273,10 +303,13 @@
   answer: >-
     For breakfast, try oatmeal with milk, or eggs on toast. Lunch could be lentil soup, a bean salad
     or an egg sandwich. For dinner, try a vegetable stir-fry with rice, pasta with vegetables, or a
-    bean chili. A modest serving of chicken or fish can fit too. Good snacks include low-fat yogurt,
-    whole fruit, nuts and raw vegetables, with water as your usual drink. The same staples make a
-    simple shopping list, and they are fine during a flare. The pattern matters more than the
-    recipe, so you don’t need to count purines or cook separate meals for the family.
+    bean chili. A modest serving of chicken or fish can fit too.
+
+
+    Good snacks include low-fat yogurt, whole fruit, nuts and raw vegetables, with water as your
+    usual drink. The same staples make a simple shopping list, and they are fine during a flare. The
+    pattern matters more than the recipe, so you don’t need to count purines or cook separate meals
+    for the family.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - meal ideas
@@ -302,11 +335,13 @@
   answer: >-
     The Arthritis Foundation suggests at least eight glasses of fluid a day, ideally water, plain or
     sparkling. Take extra care in hot weather, illness or a flare. Ask your doctor what suits you,
-    and follow any fluid limit instead. Drinking enough matters because dehydration is a possible
-    trigger, and passing more urine helps prevent kidney stones. I have no good figure for how much
-    extra water lowers uric acid, so don’t count on it to flush out crystals. Most people with gout
-    clear too little uric acid, and their level can stay high even when they drink plenty. Water
-    doesn’t replace treatment.
+    and follow any fluid limit instead.
+
+
+    Drinking enough matters because dehydration is a possible trigger, and passing more urine helps
+    prevent kidney stones. I have no good figure for how much extra water lowers uric acid, so don’t
+    count on it to flush out crystals. Most people with gout clear too little uric acid, and their
+    level can stay high even when they drink plenty. Water doesn’t replace treatment.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - water
@@ -340,9 +375,12 @@
     Go easy on the mix of a very large meal, lots of meat or seafood, and several drinks, since each
     is a possible trigger. Choose the one treat that you would enjoy most, and keep the serving
     modest. Pasta, rice, egg, bean and vegetable dishes are easy things to order, with sparkling
-    water in place of beer or soda. Don’t take extra medicine to cover a feast unless your doctor
-    has planned that. If you overdo it, go back to your usual meals. Flares are more likely for a
-    day or two, but having one doesn’t prove that the meal caused it.
+    water in place of beer or soda.
+
+
+    Don’t take extra medicine to cover a feast unless your doctor has planned that. If you overdo
+    it, go back to your usual meals. Flares are more likely for a day or two, but having one doesn’t
+    prove that the meal caused it.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - restaurant
@@ -365,9 +403,12 @@
     You don’t need to ban them, but a very large, fatty meal is a possible trigger, and European
     guidelines advise avoiding heavy meals. With fast food, look mostly at the serving size, the
     meat, and the soda or beer that comes with it. A couple of slices of vegetable pizza with water
-    is a better choice than a double burger, fries and a cola. Cooking oils are not on the usual
-    lists of foods to limit. Losing extra weight can lower uric acid, which is another reason to
-    keep these meals occasional. If you flare afterward, that doesn’t prove that the meal caused it.
+    is a better choice than a double burger, fries and a cola.
+
+
+    Cooking oils are not on the usual lists of foods to limit. Losing extra weight can lower uric
+    acid, which is another reason to keep these meals occasional. If you flare afterward, that
+    doesn’t prove that the meal caused it.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - fried
@@ -388,12 +429,16 @@
   question: Do I need to follow a low-purine diet?
   answer: >-
     You don’t need to count purines, and I have no proven daily limit to give you. US guidance
-    suggests limiting them, while UK guidance found too little evidence for any special diet. Large
-    amounts do matter: uric acid rises within hours, and flares are more likely after two days high
-    in purines, especially from animals. So keep meat and seafood modest, and eat vegetables, beans,
-    grains, eggs and low-fat dairy freely. Your body makes purines too, so even a strict diet often
-    can’t replace medicine. Oxalates are a separate issue, which matters for certain kidney stones
-    rather than for gout.
+    suggests limiting them, while UK guidance found too little evidence for any special diet.
+
+
+    Large amounts do matter: uric acid rises within hours, and flares are more likely after two days
+    high in purines, especially from animals. So keep meat and seafood modest, and eat vegetables,
+    beans, grains, eggs and low-fat dairy freely.
+
+
+    Your body makes purines too, so even a strict diet often can’t replace medicine. Oxalates are a
+    separate issue, which matters for certain kidney stones rather than for gout.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - low-purine diet
@@ -413,11 +458,16 @@
   question: Do salt or spicy foods affect gout?
   answer: >-
     Spices are not on the usual lists of things to limit for gout, and I know of no good evidence
-    that chili or hot sauce sets off flares. Salt did not raise uric acid in one trial, although
-    older US guidance suggests limiting it. If you have been told to cut salt for your blood
-    pressure, heart or kidneys, follow that advice. I have no results for MSG or soy sauce, but
-    seasonings made from yeast extract are rich in purines. With a curry or another spicy dish, look
-    first at the size of the meal, the meat in it, and any beer alongside.
+    that chili or hot sauce sets off flares.
+
+
+    Salt did not raise uric acid in one trial, although older US guidance suggests limiting it. If
+    you have been told to cut salt for your blood pressure, heart or kidneys, follow that advice.
+
+
+    I have no results for MSG or soy sauce, but seasonings made from yeast extract are rich in
+    purines. With a curry or another spicy dish, look first at the size of the meal, the meat in it,
+    and any beer alongside.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - salt
@@ -438,11 +488,16 @@
   question: What should I eat during a flare?
   answer: >-
     Eat ordinary, balanced meals, and drink plenty of water unless you have a fluid limit. Oatmeal,
-    eggs, low-fat yogurt, rice, fruit, vegetables and lentil soup are all fine. Skip alcohol, sugary
-    drinks, very large meals and big servings of meat or seafood. You don’t have to go meat-free, so
-    a little chicken is okay. This is not the time to fast or crash diet. Avoid grapefruit and its
-    juice if you take colchicine. I know of no food that has been shown to end a flare, so follow
-    the flare plan that you agreed on with your doctor.
+    eggs, low-fat yogurt, rice, fruit, vegetables and lentil soup are all fine.
+
+
+    Skip alcohol, sugary drinks, very large meals and big servings of meat or seafood. You don’t
+    have to go meat-free, so a little chicken is okay. This is not the time to fast or crash diet.
+    Avoid grapefruit and its juice if you take colchicine.
+
+
+    I know of no food that has been shown to end a flare, so follow the flare plan that you agreed
+    on with your doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - eat during flare
@@ -463,11 +518,16 @@
   answer: >-
     You don’t need a strict diet on allopurinol or febuxostat, because the medicine does most of the
     work of lowering uric acid. It doesn’t depend on perfect eating, and modest servings of meat or
-    seafood can fit. Until old crystals clear, which takes months to years, a feast or heavy
-    drinking may still trigger a flare, even with a good level. So go easy on alcohol, sugary drinks
-    and very large meals, most of all early on. Avoid grapefruit if you also take colchicine. Diet
-    alone often can’t do the medicine’s job, so let blood tests guide you and leave any dose change
-    to your doctor.
+    seafood can fit.
+
+
+    Until old crystals clear, which takes months to years, a feast or heavy drinking may still
+    trigger a flare, even with a good level. So go easy on alcohol, sugary drinks and very large
+    meals, most of all early on. Avoid grapefruit if you also take colchicine.
+
+
+    Diet alone often can’t do the medicine’s job, so let blood tests guide you and leave any dose
+    change to your doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - diet on allopurinol
@@ -495,11 +555,16 @@
   answer: >-
     I don’t have results for every food, but one item is unlikely to decide your gout. As a rule,
     foods made from vegetables, beans, grains, eggs, nuts or dairy are fine, and so are cooking
-    oils. Go easier on anything that is mostly meat, seafood, alcohol or sugar. Yeast extracts such
-    as Marmite are rich in purines, so use them lightly. Oxalates matter for certain kidney stones
-    rather than for gout. In one large study, no single food explained even 1% of the differences in
-    uric acid between people. If one food keeps coming before your flares, note it in your log and
-    tell your doctor.
+    oils.
+
+
+    Go easier on anything that is mostly meat, seafood, alcohol or sugar. Yeast extracts such as
+    Marmite are rich in purines, so use them lightly. Oxalates matter for certain kidney stones
+    rather than for gout.
+
+
+    In one large study, no single food explained even 1% of the differences in uric acid between
+    people. If one food keeps coming before your flares, note it in your log and tell your doctor.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - yeast
@@ -521,10 +586,15 @@
     Start from your diabetes eating plan, since there is no special gout diet to add to it.
     Vegetables, beans, eggs, nuts and low-fat dairy suit gout, as do grains and whole fruit in the
     amounts that your plan allows. Cut back on sugary drinks and alcohol, and make water your usual
-    drink. If you eat fewer carbohydrates, try not to replace them with large servings of meat or
-    seafood. Losing extra weight steadily can lower uric acid too. If you have kidney disease, that
-    eating plan and any fluid limit come first. A dietitian can fit it all together, and your care
-    team should hear about any big change.
+    drink.
+
+
+    If you eat fewer carbohydrates, try not to replace them with large servings of meat or seafood.
+    Losing extra weight steadily can lower uric acid too.
+
+
+    If you have kidney disease, that eating plan and any fluid limit come first. A dietitian can fit
+    it all together, and your care team should hear about any big change.
   lessonId: what-diet-can-and-cannot-do
   keywords:
     - gout

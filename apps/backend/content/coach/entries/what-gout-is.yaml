@@ -3,11 +3,16 @@
   answer: >-
     Gout, also called gouty arthritis, is a kind of arthritis caused by uric acid crystals in and
     around a joint. They form when uric acid stays high for a long time, usually because the body
-    clears too little. Your immune system reacts to them with a flare: a hot, swollen, very painful
-    joint, often the big toe, where it is called podagra. A flare lasts from a few days to about two
-    weeks, but the crystals stay behind. Medicines such as naproxen or colchicine calm a flare,
-    while daily medicine such as allopurinol slowly clears the crystals. With treatment, many people
-    stop having flares.
+    clears too little.
+
+
+    Your immune system reacts to them with a flare: a hot, swollen, very painful joint, often the
+    big toe, where it is called podagra. A flare lasts from a few days to about two weeks, but the
+    crystals stay behind.
+
+
+    Medicines such as naproxen or colchicine calm a flare, while daily medicine such as allopurinol
+    slowly clears the crystals. With treatment, many people stop having flares.
   lessonId: what-gout-is
   keywords:
     - what is gout
@@ -39,11 +44,16 @@
   answer: >-
     Yes. Gout is the most common form of inflammatory arthritis, and gouty arthritis is just another
     name for it. What sets it apart is its cause: the immune system is reacting to uric acid
-    crystals in the joint. It is not the same as osteoarthritis, although crystals favor joints that
-    are already worn, so you can have both. Gout usually comes and goes in flares. Without
-    treatment, the inflammation may never quite settle, and joints can be damaged for good. Medicine
-    that lowers uric acid lets the crystals slowly dissolve, which makes gout one of the easiest
-    kinds of arthritis to control.
+    crystals in the joint.
+
+
+    It is not the same as osteoarthritis, although crystals favor joints that are already worn, so
+    you can have both. Gout usually comes and goes in flares.
+
+
+    Without treatment, the inflammation may never quite settle, and joints can be damaged for good.
+    Medicine that lowers uric acid lets the crystals slowly dissolve, which makes gout one of the
+    easiest kinds of arthritis to control.
   lessonId: what-gout-is
   keywords:
     - type of arthritis
@@ -63,11 +73,16 @@
   question: How common is gout?
   answer: >-
     Gout is very common, and it is becoming more so. It is the most common form of inflammatory
-    arthritis. In the US, a survey from 2007 and 2008 found it in about 4 of every 100 adults, or
-    more than 8 million people. In the UK, the figure was about 1 in 40 in 2012, based on family
-    doctors’ records. The risk rises with age. Gout affects more men than women, but roughly a
-    quarter of Americans with it are women. You are far from alone, and with treatment many people
-    stop having flares.
+    arthritis.
+
+
+    In the US, a survey from 2007 and 2008 found it in about 4 of every 100 adults, or more than 8
+    million people. In the UK, the figure was about 1 in 40 in 2012, based on family doctors’
+    records.
+
+
+    The risk rises with age. Gout affects more men than women, but roughly a quarter of Americans
+    with it are women. You are far from alone, and with treatment many people stop having flares.
   lessonId: what-gout-is
   keywords:
     - common
@@ -88,10 +103,16 @@
   answer: >-
     The base of the big toe is the best-known spot, but gout can also start in the middle of the
     foot, or in a heel, ankle, knee, finger, wrist or elbow. The shoulder, hip and spine are not
-    usual starting places. Gout usually begins in one joint, and may stay there or later involve
-    others, even several at once. Crystals can also collect around tendons and in the cushions near
-    a joint, or form lumps on fingers, toes, elbows or ears. Lowering uric acid lets the crystals
-    slowly dissolve. Other problems can look like gout, so have pain in a new place checked.
+    usual starting places.
+
+
+    Gout usually begins in one joint, and may stay there or later involve others, even several at
+    once. Crystals can also collect around tendons and in the cushions near a joint, or form lumps
+    on fingers, toes, elbows or ears.
+
+
+    Lowering uric acid lets the crystals slowly dissolve. Other problems can look like gout, so have
+    pain in a new place checked.
   lessonId: what-gout-is
   keywords:
     - which joints
@@ -136,10 +157,15 @@
     Podagra is the medical name for a gout flare at the base of the big toe, the best-known spot for
     gout. The toe may be a target because uric acid dissolves less well in cooler places, and
     crystals favor worn joints. They stay after a flare, so the same toe can flare again, and other
-    joints may follow. A flare lasts from a few days to about two weeks. It is treated with an
-    anti-inflammatory painkiller, colchicine or a steroid, plus rest and a wrapped cold pack. See a
-    doctor the first time, because other problems can look the same. Fever or chills needs urgent
-    care.
+    joints may follow.
+
+
+    A flare lasts from a few days to about two weeks. It is treated with an anti-inflammatory
+    painkiller, colchicine or a steroid, plus rest and a wrapped cold pack.
+
+
+    See a doctor the first time, because other problems can look the same. Fever or chills needs
+    urgent care.
   lessonId: what-gout-is
   keywords:
     - podagra
@@ -162,9 +188,14 @@
     Yes. Gout can affect a knee, ankle, heel or the middle of the foot, even if your big toe has
     never hurt. It feels much the same as in the toe: sudden, severe pain with heat and swelling,
     for a few days to about two weeks. It can also inflame the Achilles tendon or the cushion over
-    the kneecap. Treatment is the same too: early flare medicine, rest, raising the leg and a
-    wrapped cold pack. Injury, infection and other arthritis can look alike, so have a doctor
-    confirm it. A hot, swollen joint with a fever or chills needs urgent care.
+    the kneecap.
+
+
+    Treatment is the same too: early flare medicine, rest, raising the leg and a wrapped cold pack.
+
+
+    Injury, infection and other arthritis can look alike, so have a doctor confirm it. A hot,
+    swollen joint with a fever or chills needs urgent care.
   lessonId: what-gout-is
   keywords:
     - knee
@@ -205,12 +236,16 @@
   question: Can gout affect my hands, wrists or elbows?
   answer: >-
     Yes. Gout can affect a finger, knuckle, wrist or elbow, and can even start there. The joint
-    suddenly turns hot, swollen and very painful, for a few days to about two weeks. At the elbow,
-    gout can also swell the cushion over the bone, which is called bursitis. Firm lumps on fingers
-    or elbows may be tophi, which are built-up crystals. Treatment is the same as for the foot:
-    early flare medicine, rest, raising the arm and a wrapped cold pack. Injury, infection and other
-    arthritis can look alike, so have a doctor confirm it. A hot, swollen joint with a fever or
-    chills needs urgent care.
+    suddenly turns hot, swollen and very painful, for a few days to about two weeks.
+
+
+    At the elbow, gout can also swell the cushion over the bone, which is called bursitis. Firm
+    lumps on fingers or elbows may be tophi, which are built-up crystals. Treatment is the same as
+    for the foot: early flare medicine, rest, raising the arm and a wrapped cold pack.
+
+
+    Injury, infection and other arthritis can look alike, so have a doctor confirm it. A hot,
+    swollen joint with a fever or chills needs urgent care.
   lessonId: what-gout-is
   keywords:
     - hand
@@ -243,9 +278,14 @@
   answer: >-
     It is possible, but don’t assume so, even if you have gout. Gout can spread to other joints over
     time, and can even reach the spine. But it usually starts in the foot, ankle, knee, hand, wrist
-    or elbow, and not in the hip, shoulder, neck or back. An injury, an infection or another kind of
-    arthritis can feel similar, so ask a doctor to examine you, and mention any new medicine. A hot,
-    swollen joint with a fever or chills needs urgent care. For chest pain, call your local
+    or elbow, and not in the hip, shoulder, neck or back.
+
+
+    An injury, an infection or another kind of arthritis can feel similar, so ask a doctor to
+    examine you, and mention any new medicine.
+
+
+    A hot, swollen joint with a fever or chills needs urgent care. For chest pain, call your local
     emergency number.
   lessonId: what-gout-is
   keywords:
@@ -276,11 +316,16 @@
   question: Can gout affect tendons or other tissue?
   answer: >-
     Yes. Crystals can collect around tendons, such as the Achilles, and in the small cushions near a
-    joint. That can cause tendon pain, or a swelling called bursitis at the elbow or kneecap. After
-    some years, they may also form firm lumps under the skin, and gout is linked to kidney stones.
-    If it is gout, flare medicine and rest calm it, and lowering uric acid slowly clears the
-    crystals. Injury and infection can cause the same pain, so ask a doctor to check before you
-    treat it as gout. A hot swelling with a fever or chills needs urgent care.
+    joint. That can cause tendon pain, or a swelling called bursitis at the elbow or kneecap.
+
+
+    After some years, they may also form firm lumps under the skin, and gout is linked to kidney
+    stones. If it is gout, flare medicine and rest calm it, and lowering uric acid slowly clears the
+    crystals.
+
+
+    Injury and infection can cause the same pain, so ask a doctor to check before you treat it as
+    gout. A hot swelling with a fever or chills needs urgent care.
   lessonId: what-gout-is
   keywords:
     - tendon
@@ -305,11 +350,15 @@
   answer: >-
     Treatment has two jobs. The first is to calm a flare early with colchicine, a steroid or an
     anti-inflammatory painkiller such as naproxen, plus rest and a wrapped cold pack. Your kidneys,
-    heart and other medicines guide the choice. The second is to clear the crystals with daily
-    allopurinol or febuxostat, usually for life, since diet helps only a little. That prevents
-    flares and protects joints, and it is strongly advised for two or more flares a year, crystal
-    lumps or joint damage. If you get a rash on either daily medicine, stop it and get help right
-    away.
+    heart and other medicines guide the choice.
+
+
+    The second is to clear the crystals with daily allopurinol or febuxostat, usually for life,
+    since diet helps only a little. That prevents flares and protects joints, and it is strongly
+    advised for two or more flares a year, crystal lumps or joint damage.
+
+
+    If you get a rash on either daily medicine, stop it and get help right away.
   lessonId: what-gout-is
   keywords:
     - gout treatment
@@ -354,10 +403,13 @@
   answer: >-
     Start by agreeing on a flare plan with your doctor, so that you can treat one early. If it hurts
     now, rest and raise the joint and use a wrapped cold pack. A flare usually ends within two
-    weeks, but fever or chills needs urgent care. Once it settles, ask for a uric acid test and
-    checks of your kidneys, blood pressure and blood sugar. Keep a record of your flares, and ask
-    whether you need daily medicine such as allopurinol. Cut back on alcohol and sugary drinks, but
-    expect only a small effect from diet. With treatment, many people stop having flares.
+    weeks, but fever or chills needs urgent care.
+
+
+    Once it settles, ask for a uric acid test and checks of your kidneys, blood pressure and blood
+    sugar. Keep a record of your flares, and ask whether you need daily medicine such as
+    allopurinol. Cut back on alcohol and sugary drinks, but expect only a small effect from diet.
+    With treatment, many people stop having flares.
   lessonId: what-gout-is
   keywords:
     - newly diagnosed
@@ -388,11 +440,16 @@
   question: Is gout serious?
   answer: >-
     Gout deserves to be taken seriously, but it is very treatable. Without treatment, crystals keep
-    forming, flares may last longer, lumps can grow, and joints can be damaged for good. It often
-    comes with high blood pressure, heart disease, diabetes, kidney disease or kidney stones.
-    Studies also link it to a higher risk of early death, including from heart disease, though that
-    doesn’t prove gout is the cause. So ask to be checked for those, and mention any new symptom. A
-    hot, swollen joint with a fever or chills needs urgent care. When gout is found early and
+    forming, flares may last longer, lumps can grow, and joints can be damaged for good.
+
+
+    It often comes with high blood pressure, heart disease, diabetes, kidney disease or kidney
+    stones. Studies also link it to a higher risk of early death, including from heart disease,
+    though that doesn’t prove gout is the cause. So ask to be checked for those, and mention any new
+    symptom.
+
+
+    A hot, swollen joint with a fever or chills needs urgent care. When gout is found early and
     treated, many people stop having flares.
   lessonId: what-gout-is
   keywords:
@@ -423,9 +480,15 @@
     naproxen and steroids, calm the pain and swelling you have today, but they leave the crystals in
     place. Daily medicines, such as allopurinol and febuxostat, don’t ease pain. They lower uric
     acid so that crystals slowly dissolve, which prevents flares and joint damage, and they are
-    usually lifelong. Many people need both. Flares can increase when daily medicine begins, so a
-    flare medicine is often prescribed alongside it for some months. With allopurinol or febuxostat,
-    a rash or mouth sores mean stopping it and getting help right away.
+    usually lifelong.
+
+
+    Many people need both. Flares can increase when daily medicine begins, so a flare medicine is
+    often prescribed alongside it for some months.
+
+
+    With allopurinol or febuxostat, a rash or mouth sores mean stopping it and getting help right
+    away.
   lessonId: what-gout-is
   keywords:
     - colchicine versus allopurinol
@@ -452,12 +515,16 @@
   question: Could gout be causing my other symptoms?
   answer: >-
     I can’t tell, so ask your doctor. Gout mainly causes hot, swollen, very painful joints, and
-    sometimes tendon pain, firm lumps or kidney stones. Don’t assume that it explains headaches,
-    dizziness, ringing ears or stomach trouble. The cause could be a medicine or another condition,
-    and people with gout often have high blood pressure, kidney disease or diabetes. Note when the
-    symptom began and any medicine changes. A hot, swollen joint with a fever or chills needs urgent
-    care. If you take allopurinol or febuxostat, a rash or mouth sores mean stopping it and getting
-    help right away.
+    sometimes tendon pain, firm lumps or kidney stones.
+
+
+    Don’t assume that it explains headaches, dizziness, ringing ears or stomach trouble. The cause
+    could be a medicine or another condition, and people with gout often have high blood pressure,
+    kidney disease or diabetes. Note when the symptom began and any medicine changes.
+
+
+    A hot, swollen joint with a fever or chills needs urgent care. If you take allopurinol or
+    febuxostat, a rash or mouth sores mean stopping it and getting help right away.
   lessonId: what-gout-is
   keywords:
     - gout

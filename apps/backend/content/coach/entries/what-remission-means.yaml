@@ -3,10 +3,13 @@
   answer: >-
     Not quite, but it can be controlled so well that it feels like a cure. When daily medicine such
     as allopurinol keeps uric acid low, crystals dissolve over months or years, and many people stop
-    having flares. Diet alone tends to lower the level only a little. The reasons for a high level,
-    such as your genes and kidneys, usually remain, so gout can return if you stop. Treatment
-    normally goes on for life, unless a rash or allergy signs mean stopping it and getting help at
-    once. A long gap between flares isn’t a cure, because crystals may still be building.
+    having flares. Diet alone tends to lower the level only a little.
+
+
+    The reasons for a high level, such as your genes and kidneys, usually remain, so gout can return
+    if you stop. Treatment normally goes on for life, unless a rash or allergy signs mean stopping
+    it and getting help at once. A long gap between flares isn’t a cure, because crystals may still
+    be building.
   lessonId: what-remission-means
   keywords:
     - cure
@@ -50,8 +53,13 @@
     Remission means that gout has gone quiet and uric acid is under control. The expert group G-CAN
     names three parts: no flares for 12 months, no tophi (lumps of crystals), and uric acid below 6
     mg/dL (0.36 mmol/L) across those months. Your own goal is agreed with your doctor, and may be
-    lower. Many people get there with daily medicine, though it often takes more than a year. It
-    isn’t a cure, since some crystals may remain and gout can return if your level climbs. So
+    lower.
+
+
+    Many people get there with daily medicine, though it often takes more than a year.
+
+
+    It isn’t a cure, since some crystals may remain and gout can return if your level climbs. So
     treatment normally continues, unless a rash or allergy signs mean stopping it and getting help
     at once.
   lessonId: what-remission-means
@@ -73,10 +81,15 @@
   answer: >-
     Only your doctor can judge that, after looking at your records and examining you. Remission
     takes three things: 12 months without a flare, low uric acid across that time, and no tophi
-    (lumps of crystals). A quiet spell alone, even a long one, doesn’t mean that gout has gone,
-    because crystals can keep building while your level is high. If you haven’t had a recent test,
-    that is the next step. If you take medicine, it normally continues in remission. The exception
-    is a rash or allergy signs, which mean stopping it and getting help at once.
+    (lumps of crystals).
+
+
+    A quiet spell alone, even a long one, doesn’t mean that gout has gone, because crystals can keep
+    building while your level is high. If you haven’t had a recent test, that is the next step.
+
+
+    If you take medicine, it normally continues in remission. The exception is a rash or allergy
+    signs, which mean stopping it and getting help at once.
   lessonId: what-remission-means
   keywords:
     - am i in remission
@@ -95,10 +108,15 @@
   answer: >-
     It often takes more than a year. The usual route is a daily medicine such as allopurinol, raised
     in steps until you reach the uric acid goal that you agreed on with your doctor. Crystals then
-    dissolve over months or years. In a Norwegian study of this approach, about 8 in 100 people were
-    in remission after one year, 45 after two years and 59 after five. Flares ease along the way:
-    most people had one in the first year, but only about one in four did in the second. If you
-    aren’t there yet, you haven’t failed. Ask whether your level is low enough.
+    dissolve over months or years.
+
+
+    In a Norwegian study of this approach, about 8 in 100 people were in remission after one year,
+    45 after two years and 59 after five. Flares ease along the way: most people had one in the
+    first year, but only about one in four did in the second.
+
+
+    If you aren’t there yet, you haven’t failed. Ask whether your level is low enough.
   lessonId: what-remission-means
   keywords:
     - remission
@@ -117,11 +135,16 @@
   answer: >-
     They track your days without a flare, your readings compared with your goal, and your tophi
     (lumps of crystals). These echo how experts define remission: 12 months with no flares and low
-    uric acid, and no tophi. They aren’t the same test, because the app counts readings at or below
-    the personal goal that you agreed on with your doctor. So Evenstep can’t tell you that you are
-    in remission, but your doctor can judge from your records. A flare restarts your count of days.
-    That is common in the first year of treatment, and it doesn’t erase the months that your level
-    was low.
+    uric acid, and no tophi.
+
+
+    They aren’t the same test, because the app counts readings at or below the personal goal that
+    you agreed on with your doctor. So Evenstep can’t tell you that you are in remission, but your
+    doctor can judge from your records.
+
+
+    A flare restarts your count of days. That is common in the first year of treatment, and it
+    doesn’t erase the months that your level was low.
   lessonId: what-remission-means
   keywords:
     - milestones

@@ -4,10 +4,14 @@
     Ask for a referral if it isn’t clear that you have gout, if treatment hasn’t worked, or if you
     can’t take the usual medicines. UK guidance also suggests one for kidney disease at stage 3b, 4
     or 5, or after an organ transplant. Otherwise, a primary care doctor can often manage gout well.
+
+
     A rheumatologist adds joint fluid tests, scans and medicines for harder cases. Your doctor or
-    health plan can give you names, and your doctor can adjust treatment while you wait. Don’t wait
-    for a referral if a hot, swollen joint comes with fever, chills, nausea or worsening pain, which
-    needs care right away.
+    health plan can give you names, and your doctor can adjust treatment while you wait.
+
+
+    Don’t wait for a referral if a hot, swollen joint comes with fever, chills, nausea or worsening
+    pain, which needs care right away.
   lessonId: when-a-specialist-or-nurse-can-help
   keywords:
     - rheumatologist
@@ -35,11 +39,16 @@
   answer: >-
     Start with your primary care doctor, who can often manage gout fully with blood tests, flare
     medicine and daily treatment. A rheumatologist, or arthritis specialist, helps when the
-    diagnosis is unclear, treatment isn’t working or you have advanced kidney disease. I can’t
-    recommend a local doctor, but your own doctor or health plan can give you names. Ask each clinic
-    whether it treats gout to a uric acid goal. A podiatrist can help with sore feet and a dietitian
-    with food, while a surgeon is only sometimes needed, for large or painful tophi. Make sure that
-    one person is in charge of your uric acid plan.
+    diagnosis is unclear, treatment isn’t working or you have advanced kidney disease.
+
+
+    I can’t recommend a local doctor, but your own doctor or health plan can give you names. Ask
+    each clinic whether it treats gout to a uric acid goal.
+
+
+    A podiatrist can help with sore feet and a dietitian with food, while a surgeon is only
+    sometimes needed, for large or painful tophi. Make sure that one person is in charge of your
+    uric acid plan.
   lessonId: when-a-specialist-or-nurse-can-help
   keywords:
     - which doctor
@@ -71,9 +80,14 @@
   question: What will a rheumatologist do for my gout?
   answer: >-
     A rheumatologist takes a fresh look at both the diagnosis and the treatment. Expect questions
-    about your flares, a joint exam and a review of your blood tests. If the diagnosis is in doubt,
-    they may draw a little fluid from a joint or order an X-ray or scan, but not everyone needs
-    that. They may adjust your dose, switch your medicine or weigh treatments kept for harder cases.
+    about your flares, a joint exam and a review of your blood tests.
+
+
+    If the diagnosis is in doubt, they may draw a little fluid from a joint or order an X-ray or
+    scan, but not everyone needs that. They may adjust your dose, switch your medicine or weigh
+    treatments kept for harder cases.
+
+
     Bring your uric acid and kidney results, and a list of each gout medicine that you have tried
     and why you stopped. Ask what your goal is, and who will handle tests and refills afterward.
   lessonId: when-a-specialist-or-nurse-can-help
@@ -94,8 +108,11 @@
     Yes, and it can work very well. In a UK trial, nurses explained gout, tested uric acid and
     adjusted medicine until it reached a goal. After two years, 95 in 100 of their patients were at
     the goal, compared with 30 in 100 who had usual care. They were also less likely to have repeat
-    flares. Ask whether a nurse or pharmacist at your clinic can follow your results, who can change
-    your prescription, and whom to call in a flare. You can still ask for a rheumatologist if the
+    flares.
+
+
+    Ask whether a nurse or pharmacist at your clinic can follow your results, who can change your
+    prescription, and whom to call in a flare. You can still ask for a rheumatologist if the
     diagnosis is unclear or treatment isn’t working.
   lessonId: when-a-specialist-or-nurse-can-help
   keywords:
@@ -113,12 +130,17 @@
   question: How is gout handled after an organ transplant?
   answer: >-
     It can be treated, but needs specialist help, and UK guidance suggests a rheumatologist. Gout is
-    common after a transplant, partly because cyclosporine and water pills raise uric acid. Check
-    with your transplant team before taking any gout medicine or store-bought painkiller, and leave
-    changes in anti-rejection drugs to them. Azathioprine is dangerous with allopurinol and must not
-    be taken with febuxostat. Cyclosporine makes colchicine more toxic, and painkillers such as
-    ibuprofen can strain the kidneys, so a steroid may be chosen for flares. A hot, swollen joint
-    with fever, chills, nausea or worsening pain needs care right away. Don’t wait for a referral.
+    common after a transplant, partly because cyclosporine and water pills raise uric acid.
+
+
+    Check with your transplant team before taking any gout medicine or store-bought painkiller, and
+    leave changes in anti-rejection drugs to them. Azathioprine is dangerous with allopurinol and
+    must not be taken with febuxostat. Cyclosporine makes colchicine more toxic, and painkillers
+    such as ibuprofen can strain the kidneys, so a steroid may be chosen for flares.
+
+
+    A hot, swollen joint with fever, chills, nausea or worsening pain needs care right away. Don’t
+    wait for a referral.
   lessonId: when-a-specialist-or-nurse-can-help
   keywords:
     - transplant

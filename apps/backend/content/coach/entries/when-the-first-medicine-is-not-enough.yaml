@@ -2,11 +2,16 @@
   question: What can I take if I can't tolerate allopurinol?
   answer: >-
     Febuxostat is the main alternative. It also cuts how much uric acid you make, though your heart
-    history matters. Probenecid and benzbromarone help the kidneys clear more, but aren’t advised
-    with kidney stones or more advanced kidney disease. Pegloticase is an infusion for severe gout
-    when other treatments fail. Flares can increase when you start any of them, so ask about
-    protection. Tell your doctor exactly what happened with allopurinol, such as nausea or diarrhea.
-    A rash matters most, because febuxostat can cause serious skin reactions too. Colchicine and
+    history matters.
+
+
+    Probenecid and benzbromarone help the kidneys clear more, but aren’t advised with kidney stones
+    or more advanced kidney disease. Pegloticase is an infusion for severe gout when other
+    treatments fail. Flares can increase when you start any of them, so ask about protection.
+
+
+    Tell your doctor exactly what happened with allopurinol, such as nausea or diarrhea. A rash
+    matters most, because febuxostat can cause serious skin reactions too. Colchicine and
     painkillers can’t replace allopurinol, as they don’t lower uric acid. If nothing suits you, ask
     for a rheumatologist.
   lessonId: when-the-first-medicine-is-not-enough
@@ -77,11 +82,16 @@
   answer: >-
     Often the dose just hasn’t been stepped up yet. Treatment starts low on purpose, and reaching a
     goal takes weeks to months. In a trial that raised doses in steps, about 8 in 10 people got
-    there, on allopurinol or febuxostat. Missed doses, water pills or a change in your kidneys can
-    also keep the level up, while colchicine and painkillers don’t lower it. If your result has
-    stalled or risen, ask for a repeat test and a review. The next step may be a higher dose, a
-    different pill or a second one. Don’t add extra pills yourself. If treatment still isn’t
-    working, ask for a rheumatologist.
+    there, on allopurinol or febuxostat.
+
+
+    Missed doses, water pills or a change in your kidneys can also keep the level up, while
+    colchicine and painkillers don’t lower it.
+
+
+    If your result has stalled or risen, ask for a repeat test and a review. The next step may be a
+    higher dose, a different pill or a second one. Don’t add extra pills yourself. If treatment
+    still isn’t working, ask for a rheumatologist.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - still high
@@ -140,10 +150,15 @@
     There are two likely reasons, on allopurinol or febuxostat, and a blood test helps tell them
     apart. Your uric acid may still be too high, because the dose was never stepped up, doses were
     missed or a water pill is raising it. Or your level is fine, and old crystals need more time,
-    which can mean months or years. Ask whether you are at your agreed goal. If you are and flares
-    stay frequent, ask about a lower goal or another look at the diagnosis. Keep taking your
-    medicine, unless you get a rash or signs of an allergy. Then stop it and get medical help at
-    once.
+    which can mean months or years.
+
+
+    Ask whether you are at your agreed goal. If you are and flares stay frequent, ask about a lower
+    goal or another look at the diagnosis.
+
+
+    Keep taking your medicine, unless you get a rash or signs of an allergy. Then stop it and get
+    medical help at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - still flaring
@@ -199,10 +214,13 @@
   answer: >-
     Probenecid is a pill that helps your kidneys pass more uric acid, whereas allopurinol cuts how
     much you make. Drugs of this kind are called uricosurics, and benzbromarone is another. European
-    guidelines use them, alone or with allopurinol, when allopurinol isn’t enough. Benzbromarone can
-    rarely harm the liver. Probenecid can upset the stomach and cause kidney stones, so you need to
-    stay well hydrated. US guidance advises against it with stones, or kidney disease at stage 3 or
-    worse. It prevents flares rather than easing them, though you may have more at first.
+    guidelines use them, alone or with allopurinol, when allopurinol isn’t enough.
+
+
+    Benzbromarone can rarely harm the liver. Probenecid can upset the stomach and cause kidney
+    stones, so you need to stay well hydrated. US guidance advises against it with stones, or kidney
+    disease at stage 3 or worse. It prevents flares rather than easing them, though you may have
+    more at first.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - probenecid
@@ -232,12 +250,16 @@
   question: What should I watch out for with probenecid?
   answer: >-
     The main concerns are your kidneys and your other medicines. US guidance advises against
-    probenecid with kidney stones, or kidney disease at stage 3 or worse. It can cause stones, so
-    stay well hydrated, and get care right away for severe side pain or bloody urine. It can also
-    upset your stomach, and flares may increase at first. It can raise the levels of methotrexate,
-    indomethacin and naproxen, and aspirin works against it, so have a pharmacist check your list
-    before you combine anything. For a rash or signs of an allergy, stop it and get medical help at
-    once.
+    probenecid with kidney stones, or kidney disease at stage 3 or worse.
+
+
+    It can cause stones, so stay well hydrated, and get care right away for severe side pain or
+    bloody urine. It can also upset your stomach, and flares may increase at first. It can raise the
+    levels of methotrexate, indomethacin and naproxen, and aspirin works against it, so have a
+    pharmacist check your list before you combine anything.
+
+
+    For a rash or signs of an allergy, stop it and get medical help at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - probenecid
@@ -262,11 +284,16 @@
   answer: >-
     Pegloticase is an enzyme that quickly breaks down uric acid, given through a vein every two
     weeks in place of uric acid pills. It is not a first choice. US guidance keeps it for frequent
-    flares or lasting tophi after other treatments have failed. It doesn’t work for everyone, but
-    helps more people when paired with methotrexate. Flares can increase at first. It can cause a
-    severe allergic reaction, so it is given in a clinic where staff watch you. People with an
-    enzyme problem called G6PD deficiency must not have it. Ask a rheumatologist how long you would
-    need it and what your insurance covers.
+    flares or lasting tophi after other treatments have failed.
+
+
+    It doesn’t work for everyone, but helps more people when paired with methotrexate. Flares can
+    increase at first.
+
+
+    It can cause a severe allergic reaction, so it is given in a clinic where staff watch you.
+    People with an enzyme problem called G6PD deficiency must not have it. Ask a rheumatologist how
+    long you would need it and what your insurance covers.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - pegloticase
@@ -288,10 +315,15 @@
     Sometimes, if your doctor prescribes it. When allopurinol is not enough, European guidelines
     allow adding probenecid or benzbromarone. They work in different ways: allopurinol cuts how much
     uric acid you make, and the second drug helps you pass more. That isn’t advised with kidney
-    stones or more advanced kidney disease. Allopurinol and febuxostat do the same job, so one
-    replaces the other. If you have been given both, check with your pharmacist. A dose review
-    usually comes before adding a drug. Never combine or adjust them yourself. For a rash or allergy
-    signs, stop and get medical help at once.
+    stones or more advanced kidney disease.
+
+
+    Allopurinol and febuxostat do the same job, so one replaces the other. If you have been given
+    both, check with your pharmacist. A dose review usually comes before adding a drug. Never
+    combine or adjust them yourself.
+
+
+    For a rash or allergy signs, stop and get medical help at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - combination
@@ -311,12 +343,16 @@
   question: Are there newer treatments for gout?
   answer: >-
     Yes, though allopurinol is still the usual first choice, and a dose review is often all that is
-    needed. Febuxostat is the main alternative. Pegloticase, an infusion for severe gout, works for
-    more people when paired with methotrexate. Dotinurad, which helps the kidneys clear uric acid,
-    is approved in Japan. More drugs of that kind are being tested, along with enzymes that break
-    uric acid down. I don’t have information on gut bacteria treatments or gene therapy. A
-    rheumatologist can tell you what is available where you live, and whether a trial would suit
-    you.
+    needed. Febuxostat is the main alternative.
+
+
+    Pegloticase, an infusion for severe gout, works for more people when paired with methotrexate.
+    Dotinurad, which helps the kidneys clear uric acid, is approved in Japan. More drugs of that
+    kind are being tested, along with enzymes that break uric acid down.
+
+
+    I don’t have information on gut bacteria treatments or gene therapy. A rheumatologist can tell
+    you what is available where you live, and whether a trial would suit you.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - new treatment
@@ -340,10 +376,16 @@
   answer: >-
     I have no evidence that the body gets used to allopurinol, but your level can rise for other
     reasons. Missed doses, a new medicine such as a water pill, or a change in your kidneys can all
-    play a part. A flare alone doesn’t prove that it has failed, so ask for a uric acid test and a
-    kidney check. Your doctor may raise the dose, switch you to febuxostat or add a second medicine.
-    Don’t add extra pills yourself. Keep taking it meanwhile, unless you get a rash or signs of an
-    allergy. Then stop it and get medical help at once.
+    play a part.
+
+
+    A flare alone doesn’t prove that it has failed, so ask for a uric acid test and a kidney check.
+    Your doctor may raise the dose, switch you to febuxostat or add a second medicine. Don’t add
+    extra pills yourself.
+
+
+    Keep taking it meanwhile, unless you get a rash or signs of an allergy. Then stop it and get
+    medical help at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - allopurinol
@@ -386,12 +428,18 @@
   question: Which medicines lower uric acid?
   answer: >-
     Allopurinol is the usual first choice, and febuxostat is the main alternative. Both cut how much
-    uric acid you make. Probenecid and benzbromarone help your kidneys pass more, and are used when
-    allopurinol isn’t enough. Pegloticase breaks uric acid down directly, but it can cause severe
-    allergic reactions and is an infusion kept for severe gout. Colchicine, ibuprofen and steroids
-    calm a flare without lowering your level. Reaching a goal takes weeks to months, and flares can
-    increase at first. Your doctor chooses based on your kidneys, heart and other medicines. High
-    uric acid with no symptoms usually isn’t treated with medicine.
+    uric acid you make.
+
+
+    Probenecid and benzbromarone help your kidneys pass more, and are used when allopurinol isn’t
+    enough. Pegloticase breaks uric acid down directly, but it can cause severe allergic reactions
+    and is an infusion kept for severe gout. Colchicine, ibuprofen and steroids calm a flare without
+    lowering your level.
+
+
+    Reaching a goal takes weeks to months, and flares can increase at first. Your doctor chooses
+    based on your kidneys, heart and other medicines. High uric acid with no symptoms usually isn’t
+    treated with medicine.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - medicines

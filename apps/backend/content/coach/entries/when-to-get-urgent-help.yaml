@@ -2,12 +2,17 @@
   question: When is gout an emergency?
   answer: >-
     Get urgent care for a painful, swollen joint with a fever, chills, feeling sick or worsening
-    pain. For a rash on allopurinol or febuxostat, stop it and get help right away. Call your local
-    emergency number for chest pain, trouble breathing, stroke signs, a swollen face or a blistering
-    rash. Do the same for black stools, vomiting blood, fast-spreading redness or too much
-    colchicine. A swollen calf, severe side pain, or a blue or cold foot also needs care now. So
-    does vomiting or diarrhea on colchicine. A joint can be infected without a fever, so get checked
-    if you are unsure.
+    pain. For a rash on allopurinol or febuxostat, stop it and get help right away.
+
+
+    Call your local emergency number for chest pain, trouble breathing, stroke signs, a swollen face
+    or a blistering rash. Do the same for black stools, vomiting blood, fast-spreading redness or
+    too much colchicine.
+
+
+    A swollen calf, severe side pain, or a blue or cold foot also needs care now. So does vomiting
+    or diarrhea on colchicine. A joint can be infected without a fever, so get checked if you are
+    unsure.
   lessonId: when-to-get-urgent-help
   keywords:
     - emergency
@@ -30,11 +35,17 @@
   question: What if I have a fever or chills with a flare?
   answer: >-
     Get urgent care now. A painful, swollen joint with a fever, chills or shivering could be
-    infected. The same goes if you feel sick or can’t eat. Call your local emergency number for
-    fast-spreading redness, confusion or a racing pulse. On allopurinol or febuxostat, a fever or
-    flu-like feeling can be a severe reaction, so stop it and tell the staff. Gout itself can cause
-    a fever, but you can’t tell the difference at home, even if the fever is mild. Doctors may need
-    to test your blood and joint fluid. Infection can damage a joint within days.
+    infected. The same goes if you feel sick or can’t eat.
+
+
+    Call your local emergency number for fast-spreading redness, confusion or a racing pulse. On
+    allopurinol or febuxostat, a fever or flu-like feeling can be a severe reaction, so stop it and
+    tell the staff.
+
+
+    Gout itself can cause a fever, but you can’t tell the difference at home, even if the fever is
+    mild. Doctors may need to test your blood and joint fluid. Infection can damage a joint within
+    days.
   lessonId: when-to-get-urgent-help
   keywords:
     - fever
@@ -58,12 +69,17 @@
   question: How can I tell gout from a joint infection?
   answer: >-
     You can’t tell safely at home, so get urgent care if you suspect infection. Be seen now for a
-    fever, chills, feeling sick or worsening pain. Say so if this feels different from your usual
-    flares. Mention any recent wound, injection or surgery, or an artificial joint. A normal
-    temperature doesn’t rule it out, since only about half of people with an infected joint have a
-    fever. Both problems make a joint painful and swollen, so doctors may need blood and joint fluid
-    tests. An infected joint, called septic arthritis, can be damaged within days and needs
-    antibiotics in a hospital.
+    fever, chills, feeling sick or worsening pain.
+
+
+    Say so if this feels different from your usual flares. Mention any recent wound, injection or
+    surgery, or an artificial joint.
+
+
+    A normal temperature doesn’t rule it out, since only about half of people with an infected joint
+    have a fever. Both problems make a joint painful and swollen, so doctors may need blood and
+    joint fluid tests. An infected joint, called septic arthritis, can be damaged within days and
+    needs antibiotics in a hospital.
   lessonId: when-to-get-urgent-help
   keywords:
     - septic arthritis
@@ -82,10 +98,15 @@
   answer: >-
     Get urgent care now, and don’t assume it is gout. New heat, redness or swelling at an artificial
     hip or knee can mean infection. Don’t wait for a fever, or to see whether flare medicine helps.
+
+
     Tell the staff about the artificial joint, your gout and any recent wound or surgery. Bring a
-    list of your medicines. Only about half of people with an infected joint have a fever, so
-    doctors may need blood and joint fluid tests to tell it from gout. Infection can do damage
-    within days, and it needs antibiotics in a hospital.
+    list of your medicines.
+
+
+    Only about half of people with an infected joint have a fever, so doctors may need blood and
+    joint fluid tests to tell it from gout. Infection can do damage within days, and it needs
+    antibiotics in a hospital.
   lessonId: when-to-get-urgent-help
   keywords:
     - knee replacement
@@ -104,10 +125,15 @@
   answer: >-
     Yes, so get care now. Hot, painful, swollen skin may be cellulitis, an infection that needs
     antibiotics. Call your local emergency number if the redness spreads fast. Do the same for a
-    fever, confusion, or a racing pulse or breathing. Don’t wait to see whether flare medicine
-    helps. Tell the staff when it began, how far it has spread and about any wound. Bring your
-    medicines or a list. Cellulitis and gout can look alike, so you can’t safely tell them apart at
-    home. If you were already treated for one and are getting worse, be seen again now.
+    fever, confusion, or a racing pulse or breathing.
+
+
+    Don’t wait to see whether flare medicine helps. Tell the staff when it began, how far it has
+    spread and about any wound. Bring your medicines or a list.
+
+
+    Cellulitis and gout can look alike, so you can’t safely tell them apart at home. If you were
+    already treated for one and are getting worse, be seen again now.
   lessonId: when-to-get-urgent-help
   keywords:
     - cellulitis
@@ -123,12 +149,18 @@
 - id: chest-pain
   question: What if I have chest pain or trouble breathing?
   answer: >-
-    Call your local emergency number now. Don’t drive yourself. Chest pain or pressure and trouble
-    breathing can mean a heart attack or a blood clot in the lung. Other signs are sweating, nausea,
-    fainting, coughing up blood, or discomfort in the arms, neck or back. Wheezing or a tight throat
-    after a medicine can be a serious allergy, so take no more. Tell the staff when it began, which
-    medicines you take and about any recent flare. Never write these signs off as gout. Research
-    links recent flares with heart attacks and clots, although it doesn’t prove a cause.
+    Call your local emergency number now. Don’t drive yourself.
+
+
+    Chest pain or pressure and trouble breathing can mean a heart attack or a blood clot in the
+    lung. Other signs are sweating, nausea, fainting, coughing up blood, or discomfort in the arms,
+    neck or back. Wheezing or a tight throat after a medicine can be a serious allergy, so take no
+    more.
+
+
+    Tell the staff when it began, which medicines you take and about any recent flare. Never write
+    these signs off as gout. Research links recent flares with heart attacks and clots, although it
+    doesn’t prove a cause.
   lessonId: when-to-get-urgent-help
   keywords:
     - chest pain
@@ -147,10 +179,14 @@
   question: What are the signs of a stroke?
   answer: >-
     Call your local emergency number now for any of these signs. Look for a drooping face, or sudden
-    weakness or numbness on one side. Sudden trouble with speech, sight or balance counts too. Call
-    even if it passes. Don’t drive yourself. Don’t put it down to gout or a medicine. Tell the staff
-    what changed and when it began, and bring your medicines or a list. Mention any recent flare,
-    because research links flares with strokes, although it doesn’t prove a cause.
+    weakness or numbness on one side. Sudden trouble with speech, sight or balance counts too.
+
+
+    Call even if it passes. Don’t drive yourself. Don’t put it down to gout or a medicine.
+
+
+    Tell the staff what changed and when it began, and bring your medicines or a list. Mention any
+    recent flare, because research links flares with strokes, although it doesn’t prove a cause.
   lessonId: when-to-get-urgent-help
   keywords:
     - stroke signs
@@ -169,10 +205,12 @@
   answer: >-
     Get urgent care now. One painful, warm, swollen calf may be a blood clot, called deep vein
     thrombosis (DVT). Call your local emergency number if you have trouble breathing or chest pain,
-    cough up blood or faint. A clot may have reached a lung. Don’t assume that it is swelling from a
-    flare. Mention any recent flare, and bring a list of your medicines. Research links recent
-    flares with clots, although it doesn’t prove a cause. Hot, swollen skin on the leg could also be
-    cellulitis, an infection that needs care just as quickly.
+    cough up blood or faint. A clot may have reached a lung.
+
+
+    Don’t assume that it is swelling from a flare. Mention any recent flare, and bring a list of
+    your medicines. Research links recent flares with clots, although it doesn’t prove a cause. Hot,
+    swollen skin on the leg could also be cellulitis, an infection that needs care just as quickly.
   lessonId: when-to-get-urgent-help
   keywords:
     - calf
@@ -191,10 +229,12 @@
   answer: >-
     Get urgent care now. Severe pain in your side or back may be a kidney stone. Other signs are
     bloody, cloudy or burning urine, vomiting and fever. Have blood in your urine checked even if
-    nothing hurts. Don’t treat this as a flare at home, or assume that you are just passing gout
-    crystals. Tell the staff that you have gout and when the symptoms began. Bring your medicines or
-    a list, including any painkillers. Only a doctor can tell whether it is a stone or another
-    problem.
+    nothing hurts.
+
+
+    Don’t treat this as a flare at home, or assume that you are just passing gout crystals. Tell the
+    staff that you have gout and when the symptoms began. Bring your medicines or a list, including
+    any painkillers. Only a doctor can tell whether it is a stone or another problem.
   lessonId: when-to-get-urgent-help
   keywords:
     - blood in urine
@@ -213,10 +253,15 @@
   answer: >-
     Call your local emergency number now for a swollen face, lips or tongue. Do the same for
     wheezing, a tight throat, trouble breathing, or a rash that spreads or blisters. Take no more of
-    the medicine. Don’t drive yourself. On allopurinol or febuxostat, stop and get urgent care for
-    any rash, even a mild one. Do the same for a fever, flu-like feeling, sore throat, mouth sores
-    or red eyes. These can be early clues to a severe reaction. Tell the staff what you took and
-    when, and bring your medicines or a list.
+    the medicine. Don’t drive yourself.
+
+
+    On allopurinol or febuxostat, stop and get urgent care for any rash, even a mild one. Do the
+    same for a fever, flu-like feeling, sore throat, mouth sores or red eyes. These can be early
+    clues to a severe reaction.
+
+
+    Tell the staff what you took and when, and bring your medicines or a list.
   lessonId: when-to-get-urgent-help
   keywords:
     - swollen lips
@@ -234,12 +279,17 @@
 - id: stomach-bleeding-signs
   question: What if I have black stools or vomit blood?
   answer: >-
-    Call your local emergency number now. Don’t drive yourself. Black or bloody stools and vomiting
-    blood suggest bleeding in the stomach or gut. Vomit that looks like coffee grounds counts too.
-    Take no more ibuprofen, naproxen, indomethacin or similar painkillers. Do you feel faint on one
-    of them, or have stomach pain that won’t go away? Stop it and get urgent care, even if you see
-    no blood. Bring all your medicines or a list, including store-bought ones, so the staff know
-    what you took.
+    Call your local emergency number now. Don’t drive yourself.
+
+
+    Black or bloody stools and vomiting blood suggest bleeding in the stomach or gut. Vomit that
+    looks like coffee grounds counts too. Take no more ibuprofen, naproxen, indomethacin or similar
+    painkillers.
+
+
+    Do you feel faint on one of them, or have stomach pain that won’t go away? Stop it and get
+    urgent care, even if you see no blood. Bring all your medicines or a list, including
+    store-bought ones, so the staff know what you took.
   lessonId: when-to-get-urgent-help
   keywords:
     - black stools
@@ -257,9 +307,14 @@
   question: What if a child has swallowed my gout medicine?
   answer: >-
     Call your local emergency number now. Call even if the child seems well, or you aren’t sure that
-    any was swallowed. Don’t make the child vomit. Don’t wait for symptoms. Tell the staff which
-    medicine it was, when it happened and how much may be missing. Take the container with you. This
-    applies to any gout medicine, but it matters most with colchicine. Any amount of that is an
+    any was swallowed. Don’t make the child vomit. Don’t wait for symptoms.
+
+
+    Tell the staff which medicine it was, when it happened and how much may be missing. Take the
+    container with you.
+
+
+    This applies to any gout medicine, but it matters most with colchicine. Any amount of that is an
     emergency in a child, and signs of poisoning can take hours to appear.
   lessonId: when-to-get-urgent-help
   keywords:
@@ -279,10 +334,15 @@
     It depends on the medicine. On allopurinol or febuxostat, stop and get urgent care for a rash,
     fever, mouth sores, or yellow skin or eyes. On colchicine, do the same for vomiting, diarrhea,
     muscle pain, weakness or tingling. On ibuprofen, naproxen or a similar painkiller, do so for
-    faintness or lasting stomach pain. Call your local emergency number for black stools, vomiting
-    blood, a swollen face, trouble breathing or a blistering rash. I can’t name one safest medicine,
-    or tell whether yours is behind another symptom. Ask your pharmacist, and bring the dates and a
-    list of all that you take.
+    faintness or lasting stomach pain.
+
+
+    Call your local emergency number for black stools, vomiting blood, a swollen face, trouble
+    breathing or a blistering rash.
+
+
+    I can’t name one safest medicine, or tell whether yours is behind another symptom. Ask your
+    pharmacist, and bring the dates and a list of all that you take.
   lessonId: when-to-get-urgent-help
   keywords:
     - gout medicine side effects
@@ -306,10 +366,14 @@
   answer: >-
     Don’t assume that it is gout. Sudden numbness or weakness on one side can be a stroke, so call
     your local emergency number. Do the same for a numb foot that is blue, black, or cold and pale.
-    On colchicine, stop it and get urgent care for numb or tingling fingers or toes. Otherwise, book
-    a visit, even if it began with a flare. Say when it started, and bring a list of your medicines.
-    Numbness or pins and needles can be nerve damage (neuropathy), which often comes from diabetes.
-    It takes a doctor to find the cause.
+
+
+    On colchicine, stop it and get urgent care for numb or tingling fingers or toes.
+
+
+    Otherwise, book a visit, even if it began with a flare. Say when it started, and bring a list of
+    your medicines. Numbness or pins and needles can be nerve damage (neuropathy), which often comes
+    from diabetes. It takes a doctor to find the cause.
   lessonId: when-to-get-urgent-help
   keywords:
     - gout numbness
@@ -330,11 +394,16 @@
   question: What if my foot or toe turns blue, black or cold?
   answer: >-
     Get urgent care now, and don’t put it down to gout. Call your local emergency number if the
-    change is sudden. Do the same for severe pain, numbness, a fever or confusion. A foot or toe
-    that turns blue, purple or black, or cold and pale, may be losing its blood supply. Without
-    quick treatment, the tissue can die, which is called gangrene. This matters all the more with
-    diabetes or poor circulation. A flare usually makes a joint hot and red. Have a darker color
-    checked even if it came with a flare, or changes when you raise the foot.
+    change is sudden. Do the same for severe pain, numbness, a fever or confusion.
+
+
+    A foot or toe that turns blue, purple or black, or cold and pale, may be losing its blood
+    supply. Without quick treatment, the tissue can die, which is called gangrene. This matters all
+    the more with diabetes or poor circulation.
+
+
+    A flare usually makes a joint hot and red. Have a darker color checked even if it came with a
+    flare, or changes when you raise the foot.
   lessonId: when-to-get-urgent-help
   keywords:
     - blue

@@ -3,11 +3,16 @@
   answer: >-
     Urate-lowering therapy, or ULT, is long-term treatment that lowers uric acid. It usually means
     allopurinol or febuxostat, which cut the amount that you make. You take it every day, not just
-    during flares, and usually for life. The dose starts low and rises in steps, guided by blood
-    tests, to a goal agreed with your doctor. Crystals then dissolve over months or years, which
-    prevents flares, shrinks the lumps called tophi and protects your joints. Flares can increase at
-    first, so a second medicine is usually offered. ULT is strongly advised for two or more flares a
-    year. For any rash, stop and get help right away.
+    during flares, and usually for life.
+
+
+    The dose starts low and rises in steps, guided by blood tests, to a goal agreed with your
+    doctor. Crystals then dissolve over months or years, which prevents flares, shrinks the lumps
+    called tophi and protects your joints. Flares can increase at first, so a second medicine is
+    usually offered. ULT is strongly advised for two or more flares a year.
+
+
+    For any rash, stop and get help right away.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - urate-lowering therapy
@@ -29,8 +34,13 @@
   answer: >-
     It is strongly advised if you have two or more flares a year, a tophus (a lump of crystals) or
     joint damage from gout. The UK guideline also offers it to people with gout who take a water
-    pill or have kidney disease at stage 3 or beyond. With rarer flares your wishes count for more,
-    and after just one, guidelines differ. A high level with no symptoms usually isn’t treated.
+    pill or have kidney disease at stage 3 or beyond.
+
+
+    With rarer flares your wishes count for more, and after just one, guidelines differ. A high
+    level with no symptoms usually isn’t treated.
+
+
     Treatment is usually lifelong, and diet alone lowers uric acid only a little. Some doctors start
     it during a flare, while others wait a few weeks, so decide together.
   lessonId: who-is-offered-long-term-treatment
@@ -108,6 +118,8 @@
     advises waiting, unless you have kidney stones, kidney disease at stage 3 or beyond, or uric
     acid above 9 mg/dL. Your goal is agreed separately with your doctor. The European guideline
     favors an early start if you are under 40 or have heart disease or high blood pressure.
+
+
     Treatment is usually lifelong and can bring early flares, which a second medicine helps prevent.
     Waiting has a cost too, because crystals keep forming. After a second flare, the advice leans
     toward treating.
@@ -144,11 +156,16 @@
   answer: >-
     You can choose that with your doctor, but flare medicines don’t clear crystals. They keep
     forming while you feel well, so flares can get longer and closer together, and joints can be
-    harmed for good. If you have had more than one flare, even years apart, the American College of
-    Rheumatology leans toward daily treatment, although your wishes count for a lot. With two or
-    more flares a year, tophi or joint damage, it strongly advises it. If you wait, ask which flare
-    medicine is safest for your health, and agree on what would change your mind, such as another
-    flare or a lump.
+    harmed for good.
+
+
+    If you have had more than one flare, even years apart, the American College of Rheumatology
+    leans toward daily treatment, although your wishes count for a lot. With two or more flares a
+    year, tophi or joint damage, it strongly advises it.
+
+
+    If you wait, ask which flare medicine is safest for your health, and agree on what would change
+    your mind, such as another flare or a lump.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - rare flares
@@ -175,10 +192,15 @@
   answer: >-
     Usually not with medicine. If you have never had a flare or a tophus, doctors call it
     asymptomatic hyperuricemia rather than gout, and the US guideline suggests not using medicine to
-    lower it. Many people with a high level never get gout. It is still worth going over the result
-    with your doctor, since kidney disease, extra weight, alcohol and water pills can all play a
-    part. Ask whether to repeat the test, and report any joint that becomes suddenly painful and
-    swollen. If you have had even one flare, the advice is different, even if you feel well now, and
+    lower it. Many people with a high level never get gout.
+
+
+    It is still worth going over the result with your doctor, since kidney disease, extra weight,
+    alcohol and water pills can all play a part. Ask whether to repeat the test, and report any
+    joint that becomes suddenly painful and swollen.
+
+
+    If you have had even one flare, the advice is different, even if you feel well now, and
     long-term treatment is worth discussing.
   lessonId: who-is-offered-long-term-treatment
   keywords:
@@ -216,10 +238,14 @@
     The benefit is that crystals dissolve over months or years, which prevents flares, shrinks tophi
     and protects your joints. In return, you take a daily pill, usually for life, and need regular
     blood tests at first. Flares can increase early on, so a second medicine is usually offered.
+
+
     Most people have no side effects from allopurinol. Rarely, it causes a severe skin reaction, so
-    any rash means stopping it and getting help right away. Going without has risks too, since
-    flares can become more frequent and joints can be harmed for good, and diet alone lowers uric
-    acid only a little. Weigh both sides with your doctor.
+    any rash means stopping it and getting help right away.
+
+
+    Going without has risks too, since flares can become more frequent and joints can be harmed for
+    good, and diet alone lowers uric acid only a little. Weigh both sides with your doctor.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - pros and cons
@@ -243,12 +269,17 @@
   question: Why hasn’t my doctor offered long-term treatment?
   answer: >-
     There may be a good reason. Guidelines differ after a single flare, and some doctors wait a few
-    weeks after one ends. But this treatment is also underused, so it is fine to ask, even after one
-    flare: “Would you advise long-term treatment for me, and why?” It is strongly advised for two or
-    more flares a year, tophi or joint damage, and that advice names no minimum blood level.
-    Painkillers alone don’t clear crystals. The drawbacks are a lifelong daily pill, blood tests,
-    early flares and, rarely, a severe rash that needs urgent care. If the answer is no, ask what
-    would change it.
+    weeks after one ends.
+
+
+    But this treatment is also underused, so it is fine to ask, even after one flare: “Would you
+    advise long-term treatment for me, and why?” It is strongly advised for two or more flares a
+    year, tophi or joint damage, and that advice names no minimum blood level. Painkillers alone
+    don’t clear crystals.
+
+
+    The drawbacks are a lifelong daily pill, blood tests, early flares and, rarely, a severe rash
+    that needs urgent care. If the answer is no, ask what would change it.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - not offered

@@ -3,10 +3,15 @@
   answer: >-
     The main risk factors are your genes, older age, being male, menopause, kidney disease and high
     blood pressure. In one study, gout was about twice as likely in people whose close relative had
-    it. Extra weight, alcohol, sugary drinks and large amounts of meat or seafood add to the risk,
-    and so do medicines such as water pills. No one factor decides it: a slim person who never
-    drinks can get gout, and many people with high uric acid never do. Ask your doctor which factors
-    apply to you, and have your medicines reviewed.
+    it.
+
+
+    Extra weight, alcohol, sugary drinks and large amounts of meat or seafood add to the risk, and
+    so do medicines such as water pills. No one factor decides it: a slim person who never drinks
+    can get gout, and many people with high uric acid never do.
+
+
+    Ask your doctor which factors apply to you, and have your medicines reviewed.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - risk factors
@@ -32,10 +37,12 @@
   answer: >-
     Yes. In one large study, people whose parent, sibling or child had gout were about twice as
     likely to have it, and that held for both women and men. In another, genes explained far more of
-    the differences in uric acid than diet did. Still, your children aren’t sure to get it, you can
-    have it with no family history, and it isn’t catching. Relatives can mention it to their doctor,
-    keep a healthy weight, and go easy on alcohol and sugary drinks. A high level without symptoms
-    usually isn’t treated.
+    the differences in uric acid than diet did.
+
+
+    Still, your children aren’t sure to get it, you can have it with no family history, and it isn’t
+    catching. Relatives can mention it to their doctor, keep a healthy weight, and go easy on
+    alcohol and sugary drinks. A high level without symptoms usually isn’t treated.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - hereditary
@@ -70,11 +77,16 @@
   question: Is gout my fault?
   answer: >-
     No. The idea that gout is a rich person’s disease, or that people bring it on themselves, is a
-    myth. Much of the risk comes from things you never chose, such as your genes, your age and how
-    well your kidneys clear uric acid. In one large study, genes explained far more than diet did.
-    Weight, alcohol and food play a part, but slim people who never drink get gout too. If you have
-    changed your habits and still flare, you haven’t failed, and your body may need help from
-    medicine. Flares can also increase when that medicine begins, through no fault of yours.
+    myth.
+
+
+    Much of the risk comes from things you never chose, such as your genes, your age and how well
+    your kidneys clear uric acid. In one large study, genes explained far more than diet did.
+    Weight, alcohol and food play a part, but slim people who never drink get gout too.
+
+
+    If you have changed your habits and still flare, you haven’t failed, and your body may need help
+    from medicine. Flares can also increase when that medicine begins, through no fault of yours.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - my fault
@@ -97,10 +109,13 @@
   answer: >-
     No. Gout comes from uric acid crystals rather than germs, so nobody can catch it from you, even
     during a flare. It doesn’t spread through touch, sex, or sharing shoes or a bath, and you can’t
-    give it to a baby by holding them. It can show up in several members of one family, and a big
-    reason for that is shared genes. In one study, gout was about twice as likely in people whose
-    close relative had it, but your children aren’t sure to get it. Other risk factors include older
-    age, kidney disease, extra weight, alcohol and some medicines.
+    give it to a baby by holding them.
+
+
+    It can show up in several members of one family, and a big reason for that is shared genes. In
+    one study, gout was about twice as likely in people whose close relative had it, but your
+    children aren’t sure to get it. Other risk factors include older age, kidney disease, extra
+    weight, alcohol and some medicines.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - contagious
@@ -119,10 +134,15 @@
   answer: >-
     Yes. Gout most often begins in middle age or later, but people get it in their 20s and 30s too.
     Young adults with gout often have a family history or extra weight, although slim, active people
-    can get it as well. Ask for a check of your kidneys, blood pressure and medicines. In children
-    it is rare and usually points to an inherited condition, so it needs a closer look. When gout
-    begins before age 40, the European guideline advises starting long-term treatment early. Ask
-    your doctor whether that fits you. Needing medicine at a young age is not your fault.
+    can get it as well.
+
+
+    Ask for a check of your kidneys, blood pressure and medicines. In children it is rare and
+    usually points to an inherited condition, so it needs a closer look.
+
+
+    When gout begins before age 40, the European guideline advises starting long-term treatment
+    early. Ask your doctor whether that fits you. Needing medicine at a young age is not your fault.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - young
@@ -149,11 +169,17 @@
   question: Is gout more common in men?
   answer: >-
     Yes. Gout is more common in men, and it most often begins in middle age, although younger men
-    can get it. Hormones are probably one reason for the gap, since estrogen helps the kidneys clear
-    uric acid. Women rarely get gout before menopause, but their risk goes up afterward, and it is
-    not only a men’s condition. For anyone, other things matter too, including genes, kidney
-    disease, high blood pressure, body weight, alcohol and medicines such as water pills. In one
-    study, gout was about twice as likely in both men and women whose close relative had it.
+    can get it.
+
+
+    Hormones are probably one reason for the gap, since estrogen helps the kidneys clear uric acid.
+    Women rarely get gout before menopause, but their risk goes up afterward, and it is not only a
+    men’s condition.
+
+
+    For anyone, other things matter too, including genes, kidney disease, high blood pressure, body
+    weight, alcohol and medicines such as water pills. In one study, gout was about twice as likely
+    in both men and women whose close relative had it.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - men
@@ -171,12 +197,17 @@
   question: Can another health condition lead to gout?
   answer: >-
     Yes. Long-term kidney disease, high blood pressure and metabolic syndrome, which involves
-    weight, blood sugar and blood fats, all raise the risk. Psoriasis and lead exposure are linked
-    to gout, and some studies link an underactive or overactive thyroid. Blood disorders such as
-    leukemia and polycythemia can make the body produce extra uric acid, and medicines such as water
-    pills push it up. When another illness is behind it, gout is called secondary. Having gout
-    doesn’t mean that your kidneys are failing or that you have one of these. Guidelines do advise a
-    kidney check, so ask for that and a review of your medicines.
+    weight, blood sugar and blood fats, all raise the risk.
+
+
+    Psoriasis and lead exposure are linked to gout, and some studies link an underactive or
+    overactive thyroid. Blood disorders such as leukemia and polycythemia can make the body produce
+    extra uric acid, and medicines such as water pills push it up. When another illness is behind
+    it, gout is called secondary.
+
+
+    Having gout doesn’t mean that your kidneys are failing or that you have one of these. Guidelines
+    do advise a kidney check, so ask for that and a review of your medicines.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - underlying condition
@@ -202,11 +233,16 @@
   answer: >-
     It depends on the condition. The well-known links are with kidney disease, high blood pressure,
     extra weight and metabolic syndrome. Psoriasis and some blood disorders are linked too, and some
-    studies link thyroid disease. I have no evidence either way for most others, so ask the doctor
-    who treats yours. Two conditions can occur together without one causing the other. The
-    connection can also be a medicine, since water pills, aspirin and some others push uric acid up,
-    but ask before you change anything. Make sure that each doctor knows about both conditions, and
-    ask whether yours changes which gout medicines are safe for you.
+    studies link thyroid disease.
+
+
+    I have no evidence either way for most others, so ask the doctor who treats yours. Two
+    conditions can occur together without one causing the other.
+
+
+    The connection can also be a medicine, since water pills, aspirin and some others push uric acid
+    up, but ask before you change anything. Make sure that each doctor knows about both conditions,
+    and ask whether yours changes which gout medicines are safe for you.
   lessonId: why-me-genes-kidneys-and-the-blame-myth
   keywords:
     - condition

@@ -3,11 +3,15 @@
   answer: >-
     Yes. More than one in four Americans with gout is a woman. It is rare before menopause, probably
     because estrogen helps the kidneys clear uric acid. Younger women can still get it, so ask your
-    doctor to confirm the diagnosis and look for a cause. The sign to watch for is a joint that
-    suddenly turns hot, swollen and very painful. In one study, women with gout took water pills
-    more often than men and had fewer food triggers. So a review of your medicines, blood pressure
-    and kidneys may help more than diet advice. If you might become pregnant, ask before taking any
-    gout medicine.
+    doctor to confirm the diagnosis and look for a cause.
+
+
+    The sign to watch for is a joint that suddenly turns hot, swollen and very painful. In one
+    study, women with gout took water pills more often than men and had fewer food triggers. So a
+    review of your medicines, blood pressure and kidneys may help more than diet advice.
+
+
+    If you might become pregnant, ask before taking any gout medicine.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - women
@@ -25,12 +29,16 @@
   question: Does menopause affect gout?
   answer: >-
     Yes. Uric acid and the risk of gout rise after menopause, whether natural or surgical, probably
-    because estrogen helps the kidneys clear it. Early menopause is linked to a higher risk. Gout
-    can still happen before then, so see a doctor at any age about a joint that suddenly turns hot,
-    swollen and very painful. In one large study, women on hormone therapy (HRT) were a little less
-    likely to get gout, but it is not a standard gout treatment. I have no evidence on periods or
-    birth control as flare triggers. Mention any hormones that you use when your medicines are
-    reviewed.
+    because estrogen helps the kidneys clear it. Early menopause is linked to a higher risk.
+
+
+    Gout can still happen before then, so see a doctor at any age about a joint that suddenly turns
+    hot, swollen and very painful.
+
+
+    In one large study, women on hormone therapy (HRT) were a little less likely to get gout, but it
+    is not a standard gout treatment. I have no evidence on periods or birth control as flare
+    triggers. Mention any hormones that you use when your medicines are reviewed.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - menopause
@@ -49,11 +57,16 @@
   question: Are gout medicines safe in pregnancy?
   answer: >-
     Ask your doctor before you take any, ideally before trying for a baby, and call right away if
-    you are pregnant and already on one. Allopurinol is usually avoided, because there isn’t enough
-    evidence that it is safe. Febuxostat hasn’t been studied enough to judge, and colchicine crosses
-    the placenta. Ibuprofen can harm the baby from 20 weeks on, so use it or similar painkillers
-    only if a doctor tells you to. For a flare, rest, raise the joint and use a wrapped cold pack.
-    For fathers, one small study found no clear change in sperm with allopurinol.
+    you are pregnant and already on one.
+
+
+    Allopurinol is usually avoided, because there isn’t enough evidence that it is safe. Febuxostat
+    hasn’t been studied enough to judge, and colchicine crosses the placenta. Ibuprofen can harm the
+    baby from 20 weeks on, so use it or similar painkillers only if a doctor tells you to.
+
+
+    For a flare, rest, raise the joint and use a wrapped cold pack. For fathers, one small study
+    found no clear change in sperm with allopurinol.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - pregnancy
@@ -76,9 +89,12 @@
   answer: >-
     Check with your doctor or pharmacist first, ideally before the birth, so that you have an answer
     ready. Both allopurinol and colchicine pass into breast milk. Ibuprofen, febuxostat, steroids
-    and any other gout medicine need their own check too. If you do take one, get advice promptly if
-    your baby has a rash, vomiting or diarrhea, or feeds poorly. While you wait for advice in a
-    flare, rest and raise the joint, and use a wrapped cold pack for up to 20 minutes at a time.
+    and any other gout medicine need their own check too.
+
+
+    If you do take one, get advice promptly if your baby has a rash, vomiting or diarrhea, or feeds
+    poorly. While you wait for advice in a flare, rest and raise the joint, and use a wrapped cold
+    pack for up to 20 minutes at a time.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - breastfeeding
@@ -96,11 +112,16 @@
   answer: >-
     The evidence is limited. A small study found no clear change in sperm in men who took
     allopurinol for three months. With febuxostat, sperm moved less well, although the total number
-    of moving sperm didn’t clearly change. Long-term colchicine has been reported to lower sperm
-    counts, which usually recover after it is stopped. The study measured sperm, not pregnancies, so
-    it can’t say whether a father’s medicine affects a baby. If you are planning a baby, starting
-    IVF or having trouble conceiving, or your partner is already pregnant, go over your medicines
-    with your doctor before you change anything.
+    of moving sperm didn’t clearly change.
+
+
+    Long-term colchicine has been reported to lower sperm counts, which usually recover after it is
+    stopped. The study measured sperm, not pregnancies, so it can’t say whether a father’s medicine
+    affects a baby.
+
+
+    If you are planning a baby, starting IVF or having trouble conceiving, or your partner is
+    already pregnant, go over your medicines with your doctor before you change anything.
   lessonId: women-menopause-and-pregnancy
   keywords:
     - fertility

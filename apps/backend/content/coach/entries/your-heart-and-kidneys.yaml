@@ -3,10 +3,15 @@
   answer: >-
     Gout and heart disease often go together, though that doesn’t prove that uric acid harms the
     heart. One large study linked a flare to a higher chance of heart attack or stroke for about
-    four months. Heart treatment can affect gout too, since water pills can raise uric acid. Have
-    your blood pressure, cholesterol and any heart symptoms checked. With heart disease, ask before
-    taking ibuprofen or similar painkillers. Call your local emergency number for chest pain,
-    trouble breathing, sudden weakness on one side, or trouble speaking.
+    four months. Heart treatment can affect gout too, since water pills can raise uric acid.
+
+
+    Have your blood pressure, cholesterol and any heart symptoms checked. With heart disease, ask
+    before taking ibuprofen or similar painkillers.
+
+
+    Call your local emergency number for chest pain, trouble breathing, sudden weakness on one side,
+    or trouble speaking.
   lessonId: your-heart-and-kidneys
   keywords:
     - heart
@@ -35,12 +40,16 @@
   question: How are gout and kidney disease connected?
   answer: >-
     Uric acid leaves in urine, so kidney disease raises the risk of gout, and uric acid can form
-    kidney stones. You can also have gout with normal kidney results. Early kidney disease is often
-    silent, so ask for blood (creatinine, eGFR) and urine tests. Controlling blood pressure and
-    blood sugar helps protect your kidneys. Painkillers such as ibuprofen can injure them, so ask
-    first if you have any kidney disease. You can still lower your uric acid, and US guidance
-    prefers allopurinol even then, starting at a lower dose. Severe side or back pain, or bloody
-    urine, needs care right away.
+    kidney stones. You can also have gout with normal kidney results.
+
+
+    Early kidney disease is often silent, so ask for blood (creatinine, eGFR) and urine tests.
+    Controlling blood pressure and blood sugar helps protect your kidneys. Painkillers such as
+    ibuprofen can injure them, so ask first if you have any kidney disease. You can still lower your
+    uric acid, and US guidance prefers allopurinol even then, starting at a lower dose.
+
+
+    Severe side or back pain, or bloody urine, needs care right away.
   lessonId: your-heart-and-kidneys
   keywords:
     - kidneys
@@ -77,8 +86,13 @@
   answer: >-
     Yes, about one in four people with gout has had a stone. Uric acid stones form more easily in
     scant, acidic urine. Doctors can often dissolve them by raising fluids and making the urine less
-    acidic, and allopurinol is sometimes used too. Tell your doctor about any past stone and ask
-    what kind it was. It affects your gout treatment, and probenecid is not advised after stones.
+    acidic, and allopurinol is sometimes used too.
+
+
+    Tell your doctor about any past stone and ask what kind it was. It affects your gout treatment,
+    and probenecid is not advised after stones.
+
+
     Get medical care right away for severe pain in your back or side that won’t ease, or blood in
     your urine. The same goes for fever with chills, vomiting, or urine that burns or looks cloudy.
   lessonId: your-heart-and-kidneys
@@ -99,11 +113,16 @@
   question: Is gout linked to high blood pressure?
   answer: >-
     Yes, about three in four people with gout have high blood pressure. It is linked to clearing
-    less uric acid, though that doesn’t prove that either causes the other. Medicines matter too.
-    Water pills such as hydrochlorothiazide can raise uric acid, and US guidance favors losartan
-    where it fits, but leave any switch to your prescriber. Have your pressure checked regularly,
-    since controlling it also protects your kidneys. If it is high, ask before you take an
-    anti-inflammatory painkiller such as ibuprofen or naproxen, since these raise heart risks.
+    less uric acid, though that doesn’t prove that either causes the other.
+
+
+    Medicines matter too. Water pills such as hydrochlorothiazide can raise uric acid, and US
+    guidance favors losartan where it fits, but leave any switch to your prescriber.
+
+
+    Have your pressure checked regularly, since controlling it also protects your kidneys. If it is
+    high, ask before you take an anti-inflammatory painkiller such as ibuprofen or naproxen, since
+    these raise heart risks.
   lessonId: your-heart-and-kidneys
   keywords:
     - high blood pressure
@@ -120,12 +139,17 @@
   question: Is gout linked to diabetes?
   answer: >-
     Yes, about one in four people with gout also has diabetes. One possible connection is insulin
-    resistance, which is linked to clearing less uric acid. That doesn’t mean that you will get
-    diabetes, or that a high sugar reading explains a high uric acid result. Each needs its own
-    test, and guidelines advise a diabetes check for everyone with gout. If you have both, agree on
-    a flare medicine ahead of time, because steroids can raise blood sugar. Ask about your diabetes
-    medicines too, since the kind called SGLT2 inhibitors also lower uric acid. Regular kidney
-    checks matter with both conditions.
+    resistance, which is linked to clearing less uric acid.
+
+
+    That doesn’t mean that you will get diabetes, or that a high sugar reading explains a high uric
+    acid result. Each needs its own test, and guidelines advise a diabetes check for everyone with
+    gout.
+
+
+    If you have both, agree on a flare medicine ahead of time, because steroids can raise blood
+    sugar. Ask about your diabetes medicines too, since the kind called SGLT2 inhibitors also lower
+    uric acid. Regular kidney checks matter with both conditions.
   lessonId: your-heart-and-kidneys
   keywords:
     - diabetes
@@ -147,10 +171,16 @@
   answer: >-
     There may be a link. One small study found that clots in the veins were about twice as common in
     the 30 days after a flare, though that doesn’t prove that flares cause them. You can’t safely
-    tell a clot from gout at home. One painful, warm, swollen calf may be a clot (DVT), so get
-    urgent advice, even if you also have a flare. Call your local emergency number for chest pain,
-    trouble breathing, coughing blood or fainting. Tell your doctor about any past clot. If you take
-    a blood thinner, ask before using ibuprofen, naproxen or a similar painkiller.
+    tell a clot from gout at home.
+
+
+    One painful, warm, swollen calf may be a clot (DVT), so get urgent advice, even if you also have
+    a flare. Call your local emergency number for chest pain, trouble breathing, coughing blood or
+    fainting.
+
+
+    Tell your doctor about any past clot. If you take a blood thinner, ask before using ibuprofen,
+    naproxen or a similar painkiller.
   lessonId: your-heart-and-kidneys
   keywords:
     - blood clot
@@ -170,10 +200,13 @@
     Everyone with gout should be checked for kidney, heart and artery disease, European guidelines
     say. That includes blood pressure, blood sugar, weight, smoking, and blood fats such as
     cholesterol and triglycerides. Kidney checks use a blood test (creatinine, or eGFR) and a urine
-    test. A uric acid test alone covers none of these, so ask which were done and when to repeat
-    them. These problems often come with gout, but that doesn’t prove that gout causes them or mean
-    that you will get them. Finding one early lets you treat it, and the results can change which
-    gout medicines are safe for you.
+    test.
+
+
+    A uric acid test alone covers none of these, so ask which were done and when to repeat them.
+    These problems often come with gout, but that doesn’t prove that gout causes them or mean that
+    you will get them. Finding one early lets you treat it, and the results can change which gout
+    medicines are safe for you.
   lessonId: your-heart-and-kidneys
   keywords:
     - health checks
@@ -201,9 +234,11 @@
     It may be, but studies disagree, and the link faded in one that allowed for weight and other
     illnesses. I don’t have evidence that sleep apnea explains flares at night, or that treating it
     with a CPAP machine lowers uric acid or prevents flares. CPAP can’t replace your gout treatment,
-    but sleep apnea is worth finding and treating for its own sake. Ask your doctor about a sleep
-    test if you snore loudly, gasp at night or are always tired. Have your blood pressure, blood
-    sugar and weight checked at the same visit.
+    but sleep apnea is worth finding and treating for its own sake.
+
+
+    Ask your doctor about a sleep test if you snore loudly, gasp at night or are always tired. Have
+    your blood pressure, blood sugar and weight checked at the same visit.
   lessonId: your-heart-and-kidneys
   keywords:
     - sleep apnea
@@ -221,11 +256,15 @@
   answer: >-
     Gout can still be treated, but your doctor needs to choose with care. To lower uric acid, US
     guidance prefers allopurinol even with kidney disease, starting at a lower dose and stepping up.
+
+
     For flares, a steroid may be the better choice, because European guidelines advise against
     colchicine and anti-inflammatory painkillers when kidney disease is severe. Painkillers such as
-    ibuprofen and naproxen can injure the kidneys, so ask first at any stage. With advanced disease,
-    dialysis or a transplant, a specialist should guide the plan. Agree on a flare medicine ahead of
-    time, or call your kidney team today if you are flaring now.
+    ibuprofen and naproxen can injure the kidneys, so ask first at any stage.
+
+
+    With advanced disease, dialysis or a transplant, a specialist should guide the plan. Agree on a
+    flare medicine ahead of time, or call your kidney team today if you are flaring now.
   lessonId: your-heart-and-kidneys
   keywords:
     - kidney disease
@@ -244,10 +283,14 @@
   answer: >-
     Urine pH matters mainly for kidney stones. Uric acid stones form more easily in scant urine with
     a pH below about 5.5, so doctors treat them by raising fluids and making urine less acidic.
-    Leave the target, and any medicine such as citrate, to your doctor. Urine strips give only a
-    rough reading, and a pH meter is more accurate. No pH test measures the uric acid in your blood,
-    so it can’t show whether your gout is controlled. Get care right away for severe side or back
-    pain, or urine that is bloody, cloudy or burning.
+    Leave the target, and any medicine such as citrate, to your doctor.
+
+
+    Urine strips give only a rough reading, and a pH meter is more accurate. No pH test measures the
+    uric acid in your blood, so it can’t show whether your gout is controlled.
+
+
+    Get care right away for severe side or back pain, or urine that is bloody, cloudy or burning.
   lessonId: your-heart-and-kidneys
   keywords:
     - urine
@@ -289,10 +332,15 @@
   answer: >-
     Gout and artery disease often go together, and guidelines say that everyone with gout should be
     checked for it. That doesn’t prove that one causes the other. I have no evidence that poor blood
-    flow or varicose veins cause gout, or that boosting circulation treats it. Tell your doctor
-    about cold or numb hands or feet, or legs that ache when you walk, which can mean narrowed
-    arteries. One painful, warm, swollen calf may be a clot, so get urgent advice. A foot or toe
-    that turns blue, purple or black, or is newly cold and pale, needs urgent care now.
+    flow or varicose veins cause gout, or that boosting circulation treats it.
+
+
+    Tell your doctor about cold or numb hands or feet, or legs that ache when you walk, which can
+    mean narrowed arteries.
+
+
+    One painful, warm, swollen calf may be a clot, so get urgent advice. A foot or toe that turns
+    blue, purple or black, or is newly cold and pale, needs urgent care now.
   lessonId: your-heart-and-kidneys
   keywords:
     - circulation
