@@ -64,6 +64,59 @@ def test_sign_in_lay_words_gets_its_advice(message, expected_id):
     assert find_advice_id(message) == expected_id
 
 
+@pytest.mark.parametrize(
+    ("message", "expected_id"),
+    [
+        ("a month on allopurinol, and today I have raised lumps across my back", "rash"),
+        ("on naproxen for two weeks, and what I passed today was black", "bleeding"),
+        ("I forgot that I had taken my colchicine and took it again", "overdose"),
+        ("our toddler was alone and I found the lid off my medicine", "child-poisoning"),
+        ("since my last flare I wish that my heart would just stop", "self-harm"),
+    ],
+)
+def test_indirect_description_with_history_gets_its_advice(message, expected_id):
+    assert find_advice_id(message) == expected_id
+
+
+@pytest.mark.parametrize("negation", ["can't", "cannot", "can not"])
+def test_contraction_and_its_long_form_get_the_same_advice(negation):
+    assert find_advice_id(f"my knee hurts and I {negation} get warm") == "infection"
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_id"),
+    [
+        ("I take colchicine twice a day and have diarrhea", "colchicine-toxicity"),
+        ("my big toe is turning black", "infection"),
+        ("I have swollen glands on allopurinol", "rash"),
+        ("it's only a tiny rash, can I carry on with allopurinol?", "rash"),
+    ],
+)
+def test_ignored_phrase_does_not_hide_a_medicine_or_sign(message, expected_id):
+    assert find_advice_id(message) == expected_id
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        "am I harming myself by skipping the tablets?",
+        "I'm dead worried about the next flare",
+        "I've given up beer and steak",
+        "I finally found the sweet spot with allopurinol",
+        "so I'll try cherries for the flare",
+        "is a slice of cake ok for me",
+        "signs of typhoid fever",
+    ],
+)
+def test_urgent_word_in_another_sense_gets_no_advice(message):
+    assert find_advice_id(message) is None
+
+
+@pytest.mark.parametrize("message", ["I've been harming myself", "I've given up"])
+def test_self_harm_phrase_without_a_harmless_context_gets_its_advice(message):
+    assert find_advice_id(message) == "self-harm"
+
+
 def test_misspelled_sign_gets_its_advice():
     assert find_advice_id("gout and a feaver") == "infection"
 
