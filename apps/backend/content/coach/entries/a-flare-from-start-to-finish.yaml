@@ -241,8 +241,8 @@
 
 
     You can tell that it is ending when the pain, heat and swelling are fading, although milder
-    soreness may linger. The skin may itch or peel, but on allopurinol or febuxostat, stop that
-    medicine and get help right away if it does.
+    soreness may linger. If you take allopurinol or febuxostat and your skin itches or peels, stop
+    that medicine and get help right away.
 
 
     Call your doctor if flare medicine hasn’t begun to help within 2 days. Pain that keeps getting
@@ -581,8 +581,8 @@
 
 
     Skin over the joint can look red and shiny during a flare, and may itch or peel as the swelling
-    goes down. That doesn’t explain a rash or skin changes elsewhere on your body. Even if you take
-    neither medicine, show the change to your doctor or pharmacist.
+    goes down. But you can’t tell that from a medicine reaction at home. If you take neither
+    medicine, show the change to your doctor or pharmacist.
 
 
     Get urgent care if the pain keeps getting worse, or if you have a fever or chills or feel sick.

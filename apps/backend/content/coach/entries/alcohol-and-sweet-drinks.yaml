@@ -66,7 +66,8 @@
     small and occasional, and skip it during a flare.
 
 
-    If you drink heavily, talk to a doctor first, because stopping suddenly can be dangerous.
+    If you drink heavily, talk to a doctor before you stop, because stopping suddenly can be
+    dangerous.
   lessonId: alcohol-and-sweet-drinks
   keywords:
     - beer

@@ -202,7 +202,7 @@
   answer: >-
     The most serious clashes are with azathioprine and mercaptopurine, because allopurinol sharply
     increases the harm that they can do to blood cells. If you take either, check with both
-    prescribers today.
+    prescribers today, before taking any more allopurinol.
 
 
     Others that need a check include warfarin, aspirin, water pills, blood pressure pills called ACE
@@ -212,7 +212,7 @@
 
     Allopurinol can be taken with acetaminophen (paracetamol), ibuprofen, naproxen or colchicine,
     but those aren’t safe for everyone. Little is known about supplements. This is not a full list,
-    so ask a pharmacist to check all that you take, and again whenever something is added.
+    so ask a pharmacist to check all that you take, and anything new.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol
@@ -273,9 +273,9 @@
 
 
     Get medical advice right away for yellow eyes or skin, dark urine, bruises that you can’t
-    explain, bleeding gums, or a fever with a sore throat or swollen glands. Take no more until you
-    have had that advice. For a rash or signs of an allergy, stop allopurinol and get medical help
-    at once.
+    explain, bleeding gums, or swollen glands. Take no more until you have had that advice. For a
+    rash, fever, sore throat or other sign of an allergy, stop allopurinol and get medical help at
+    once.
   lessonId: allopurinol-safety-rashes-and-the-gene-test
   keywords:
     - allopurinol

@@ -182,7 +182,7 @@
     because going too fast adds to the risk of a serious skin reaction.
 
 
-    For a rash or signs of an allergy, stop it and get medical help at once.
+    For a rash or signs of an allergy, stop allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -260,7 +260,7 @@
 
 
     Leave the timing to your doctor, because going too fast risks a serious skin reaction. If a rash
-    appears, stop it and get medical help at once.
+    appears, stop allopurinol and get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol
@@ -443,8 +443,8 @@
 
     Rarely, allopurinol harms the kidneys, so get advice right away for swollen legs, or bloody or
     reduced urine. If your creatinine or eGFR results change, have your doctor look for the cause.
-    Drink plenty unless you have a fluid limit. For a rash or allergy signs, stop it and get medical
-    help at once.
+    Drink plenty unless you have a fluid limit. For a rash or allergy signs, stop allopurinol and
+    get medical help at once.
   lessonId: allopurinol
   keywords:
     - allopurinol

@@ -96,8 +96,8 @@
     Don’t take one after any painkiller allergy.
 
 
-    Stop and get urgent care for faintness, lasting stomach pain or a rash. Black stools or chest
-    pain is an emergency.
+    Stop and get urgent care for faintness, lasting stomach pain or a rash. Black stools, chest pain
+    and stroke signs are emergencies.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - indomethacin
@@ -499,9 +499,9 @@
 
 
     Low-dose aspirin for your heart is a separate matter. If it was prescribed for a good reason,
-    the US guideline suggests staying on it. The exception is a rash, allergy signs or bleeding,
-    which need medical help right away. If you take it daily, ask before adding an NSAID, since
-    bleeding is more likely and ibuprofen can weaken aspirin’s protection.
+    the US guideline suggests staying on it. For a rash, allergy signs or bleeding, get medical help
+    right away, and take no more aspirin until advised. If you take it daily, ask before adding an
+    NSAID, since bleeding is more likely and ibuprofen can weaken aspirin’s protection.
   lessonId: anti-inflammatory-painkillers-nsaids
   keywords:
     - aspirin for pain

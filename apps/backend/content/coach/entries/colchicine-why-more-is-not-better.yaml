@@ -366,16 +366,17 @@
   answer: >-
     Clarithromycin, erythromycin, cyclosporine, ketoconazole and ritonavir (in Paxlovid) make
     colchicine dangerous. So do verapamil and diltiazem, so have your heart or blood pressure pills
-    checked. If you have already combined it with one of these, get medical advice right away.
+    checked. If you have already combined it with one of these, get medical advice right away, and
+    take no more colchicine until advised.
 
 
     With a statin, there is a risk of muscle or nerve harm. Avoid grapefruit and its juice too.
-    Allopurinol, on the other hand, is often prescribed with it.
+    Allopurinol, however, is often prescribed with it.
 
 
     This list isn’t complete, so have a pharmacist check everything you take, even for a few days.
-    Mention medicines that you recently finished, and ask how long to wait, since colchicine itself
-    stays in your body for days.
+    Mention medicines that you recently finished, and ask how long to wait, since colchicine stays
+    in your body for days.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine interactions
@@ -408,7 +409,7 @@
     It depends on the antibiotic, so check with a doctor or pharmacist first, even for a short
     course. Clarithromycin and erythromycin make colchicine dangerous, and people have died after
     taking it with clarithromycin. If you have already taken it with either one, get medical advice
-    right away.
+    right away, and take no more colchicine until advised.
 
 
     I can’t confirm that another, such as amoxicillin or azithromycin, is safe for you. Tell the
@@ -442,7 +443,7 @@
 
     If you get muscle pain or weakness, or numb or tingling fingers or toes, stop colchicine and be
     seen at once. These problems generally fade after stopping, within a week to several months. A
-    rash or allergy signs also need help right away.
+    rash or allergy signs also mean stopping colchicine and getting help right away.
   lessonId: colchicine-why-more-is-not-better
   keywords:
     - colchicine statin
@@ -554,8 +555,8 @@
     you stop.
 
 
-    Lowering it takes a medicine such as allopurinol, and the two are often prescribed together for
-    the first months.
+    Lowering uric acid takes a medicine such as allopurinol, which is often prescribed with
+    colchicine for the first months.
 
 
     If you use allopurinol, keep taking it through a flare and alongside colchicine, but stop

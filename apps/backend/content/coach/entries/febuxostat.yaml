@@ -143,9 +143,9 @@
     reactions.
 
 
-    For a rash or signs of an allergy, stop it and get medical help at once. Yellow eyes or skin,
-    dark urine, dizziness or an irregular heartbeat need help right away. For chest pain or signs of
-    a stroke, call your local emergency number.
+    For a rash or signs of an allergy, stop febuxostat and get medical help at once. Yellow eyes or
+    skin, dark urine, dizziness or an irregular heartbeat need help right away. For chest pain or
+    signs of a stroke, call your local emergency number.
   lessonId: febuxostat
   keywords:
     - febuxostat
@@ -249,7 +249,7 @@
 
     Kidney inflammation has been reported in people taking it, so ask how often to be tested, and
     have any worsening creatinine or eGFR result reviewed. For a rash or signs of an allergy, stop
-    it and get medical help at once.
+    febuxostat and get medical help at once.
   lessonId: febuxostat
   keywords:
     - febuxostat

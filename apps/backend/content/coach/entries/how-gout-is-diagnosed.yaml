@@ -122,7 +122,8 @@
 
 
     Ask for your actual number too: with typical symptoms, that guideline counts 6 mg/dL (360
-    µmol/L) or more as confirming gout. Your treatment goal is agreed separately with your doctor.
+    µmol/L) or more as confirming gout. That figure is for diagnosis, and any treatment goal is
+    agreed with your doctor.
 
 
     On medicine, you can flare with a good result, because crystals take months or years to clear.
@@ -178,8 +179,8 @@
 
 
     NICE, which writes UK guidelines, says that 6 mg/dL (360 µmol/L) or more confirms gout when
-    symptoms are typical, such as a suddenly red, swollen, very painful toe. Your treatment goal is
-    agreed separately with your doctor.
+    symptoms are typical, such as a suddenly red, swollen, very painful toe. That figure is for
+    diagnosis, and any treatment goal is agreed with your doctor.
 
 
     If your result was lower, NICE advises retesting at least 2 weeks after the flare. If it stays

@@ -79,7 +79,8 @@
 
 
     If you and your doctor do try a break, agree on when to retest, since you won’t feel your level
-    rise. The exception is a rash or any sign of allergy: stop it and get medical help right away.
+    rise. The exception is a rash or allergy signs: stop the medicine and get medical help right
+    away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - stop allopurinol
@@ -152,8 +153,8 @@
 
 
     Talk with your doctor before stopping or restarting, and ask about other medicines if yours
-    doesn’t suit you. The exception is a rash or allergy signs: stop and get medical help right
-    away.
+    doesn’t suit you. The exception is a rash or allergy signs: stop the medicine and get medical
+    help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - what happens if I stop
@@ -320,9 +321,9 @@
     package with you. Ask whether to take or skip your next dose.
 
 
-    A rash or any sign of allergy needs medical help at once. If the extra pills were colchicine,
-    call your local emergency number, even if you feel well. A weekly pill box can help prevent
-    mix-ups.
+    For a rash or any sign of allergy, stop the medicine and get medical help at once. If the extra
+    pills were colchicine, call your local emergency number, even if you feel well. A weekly pill
+    box can help prevent mix-ups.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - allopurinol twice
@@ -393,7 +394,8 @@
 
 
     If you have been taking it now and then, tell your doctor, and agree on a steady plan and a
-    separate flare medicine. For a rash or allergy signs, stop it and get help right away.
+    separate flare medicine. For a rash or allergy signs, stop allopurinol or febuxostat and get
+    help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - as needed
@@ -454,8 +456,8 @@
 
 
     Flares are still common in the first year, because crystals need months or years to dissolve.
-    The benefit depends on staying on treatment. The exception is a rash or allergy signs: stop it
-    and get medical help right away.
+    The benefit depends on staying on treatment. The exception is a rash or allergy signs: stop the
+    medicine and get medical help right away.
   lessonId: keeping-going-when-you-feel-well
   keywords:
     - success rate

@@ -339,9 +339,9 @@
     Levels tend to be higher in the morning, so book a similar time for each test.
 
 
-    Don’t skip a medicine just for the test unless your doctor says so. A rash or allergy signs are
-    the exception, and need medical help at once. Mention a current or recent flare, because the
-    result is easier to trust two weeks after it ends.
+    Don’t skip a medicine just for the test unless your doctor says so. For a rash or allergy signs,
+    stop any allopurinol or febuxostat and get medical help at once. Mention a current or recent
+    flare, because the result is easier to trust two weeks after it ends.
   lessonId: making-sense-of-your-blood-tests
   keywords:
     - fast before test

@@ -8,7 +8,8 @@
 
 
     Don’t stop a prescribed medicine just because it is listed, since it may be protecting your
-    heart or kidneys. A rash or signs of an allergy are different, and need medical help at once.
+    heart or kidneys. For a rash or allergy signs, stop any allopurinol or febuxostat, and get help
+    at once, before taking other medicines.
 
 
     Sometimes a switch is possible, followed by a retest. If a medicine has to stay, your gout can
@@ -41,17 +42,18 @@
 - id: water-pills
   question: Do water pills cause gout?
   answer: >-
-    They can play a part, because they make the kidneys hold on to uric acid rather than flush it
-    out. Examples are hydrochlorothiazide (HCTZ), chlorthalidone, indapamide and furosemide (Lasix).
-    Guidelines suggest a switch when practical, such as to losartan for blood pressure.
+    They can play a part, because they make the kidneys hold on to uric acid. Examples are
+    hydrochlorothiazide (HCTZ), chlorthalidone, indapamide and furosemide (Lasix). Guidelines
+    suggest a switch when practical, such as to losartan for blood pressure.
 
 
-    Talk with the prescriber first, since the pill may be protecting your heart or kidneys. A rash
-    or signs of an allergy are different, and need medical help at once.
+    Talk with the prescriber first, since the pill may be protecting your heart or kidneys. For a
+    rash or allergy signs, stop any allopurinol or febuxostat, get help at once, and ask before your
+    next water pill.
 
 
-    Crystals can remain after a switch, so flares may not stop right away, and it is worth a retest.
-    If the pill has to stay, medicine that lowers uric acid can still treat your gout.
+    Crystals can remain after a switch, so flares may continue. Ask for a retest. If the pill has to
+    stay, medicine that lowers uric acid can still treat your gout.
   lessonId: reviewing-your-other-medicines
   keywords:
     - water pills
@@ -138,7 +140,8 @@
     the bleeding risk.
 
 
-    A rash, signs of an allergy or signs of bleeding are exceptions that need medical help at once.
+    For a rash, allergy signs or bleeding, get medical help at once, and take no more aspirin until
+    advised. A rash also means stopping any allopurinol or febuxostat.
   lessonId: reviewing-your-other-medicines
   keywords:
     - low-dose aspirin
@@ -185,14 +188,14 @@
 - id: cholesterol-medicines
   question: Are cholesterol medicines okay with gout?
   answer: >-
-    Often, yes, but two need a check. Niacin can raise uric acid. Some statins, such as
-    atorvastatin, lowered it slightly in trials that were not about gout, but they don’t replace
-    gout treatment.
+    Often, yes, but niacin and statins need a check. Niacin can raise uric acid. Some statins, such
+    as atorvastatin, lowered uric acid slightly in trials that were not about gout, but they don’t
+    replace gout treatment.
 
 
-    The concern is taking a statin with colchicine, which can harm muscles or nerves. If you take
-    both and get muscle pain, weakness, numbness or tingling, stop colchicine and get seen at once.
-    Report new aches on a statin alone too, rather than assuming that they are gout.
+    A statin taken with colchicine can harm muscles or nerves. If you take both and get muscle pain,
+    weakness, numbness or tingling, stop colchicine and get seen at once. Report new aches on a
+    statin alone too, rather than assuming that they are gout.
 
 
     For other drugs, such as fenofibrate or ezetimibe, ask a pharmacist to check your full list, and
@@ -218,8 +221,9 @@
     so that pair needs a plan agreed by both prescribers.
 
 
-    If you already take either pair, contact your doctor or pharmacist today. Fever with a sore
-    throat, or unexplained bruising, needs advice right away.
+    If you already take either pair, call your doctor or pharmacist now, before your next dose. For
+    a fever, sore throat, rash or unexplained bruising, stop allopurinol or febuxostat and get
+    medical help at once.
 
 
     Your gout can still be treated, so ask which flare and daily medicines are safe for you. Other
@@ -300,8 +304,9 @@
   question: What do I do about my gout medicine before surgery?
   answer: >-
     Ask your surgical team well ahead which medicines to take, which to pause and when to restart.
-    Don’t stop a prescribed medicine on your own. A rash or signs of an allergy are the exception,
-    and need medical help at once.
+    Don’t stop a prescribed medicine on your own. The exception is a rash or signs of an allergy:
+    stop any allopurinol, febuxostat, colchicine or anti-inflammatory painkiller, and get medical
+    help at once.
 
 
     Flares can follow an operation, usually within about eight days, so ask for a flare plan, and
@@ -329,8 +334,8 @@
     being treated could also be a trigger, above all with fever or dehydration.
 
 
-    Don’t stop a prescribed medicine on your own, though a rash or signs of an allergy need medical
-    help at once.
+    Don’t stop a prescribed medicine on your own. But for a rash or allergy signs, stop any
+    allopurinol or febuxostat and get help at once.
 
 
     Antacids with aluminum hydroxide need a three-hour gap from allopurinol. If you use colchicine,

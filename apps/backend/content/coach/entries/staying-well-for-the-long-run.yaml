@@ -45,8 +45,8 @@
 
 
     If you want to cut down or take a break, talk with your doctor first and agree on blood tests to
-    watch your level. The exception is a rash or signs of an allergy. Then stop and get medical help
-    at once.
+    watch your level. The exception is a rash or signs of an allergy. Then stop the medicine and get
+    medical help at once.
   lessonId: staying-well-for-the-long-run
   keywords:
     - remission

@@ -308,8 +308,9 @@
     (Tylenol).
 
 
-    Call your doctor if the steroid isn’t helping within two days, or if you have already taken
-    both. Black stools or vomiting blood means calling your local emergency number.
+    Call your doctor if the steroid isn’t helping within two days. If you already took both without
+    advice, call before taking more NSAID. Black stools or vomiting blood means calling your local
+    emergency number.
   lessonId: steroids-and-other-options
   keywords:
     - ibuprofen with prednisone

@@ -244,8 +244,8 @@
     medicine.
 
 
-    Call your doctor if that hasn’t started to help within 2 days, or if the flare lasts beyond
-    about two weeks. Get urgent care if the pain keeps getting worse, or for fever, chills or
+    Call your doctor if the medicine hasn’t started to help within 2 days, or if the flare lasts
+    beyond about two weeks. Get urgent care if the pain keeps getting worse, or for fever, chills or
     feeling sick.
   lessonId: the-first-hours-what-helps
   keywords:

@@ -185,8 +185,8 @@
     medicine to prevent them.
 
 
-    If you already take one, keep taking it through a flare, but stop and get help right away for a
-    rash or allergy signs.
+    If you already take one, keep taking it through a flare, but stop it and get help right away for
+    a rash or allergy signs.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - start during flare
@@ -244,8 +244,8 @@
     one early. Don’t add extra colchicine unless your doctor has told you exactly how.
 
 
-    Keep taking your uric acid medicine through a flare, but stop and get help right away for a rash
-    or allergy signs.
+    Keep taking your uric acid medicine through a flare, but stop it and get help right away for a
+    rash or allergy signs.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - prophylaxis
@@ -369,8 +369,8 @@
     supply runs out. Colchicine doesn’t lower uric acid, so it can’t replace that treatment.
 
 
-    While you take it, check any new medicine with a pharmacist. Stop it and get help right away for
-    vomiting, diarrhea, muscle pain, weakness or tingling.
+    While you take colchicine, check any new medicine with a pharmacist. Stop it and get help right
+    away for vomiting, diarrhea, muscle pain, weakness or tingling.
   lessonId: the-first-months-expecting-early-flares
   keywords:
     - daily colchicine

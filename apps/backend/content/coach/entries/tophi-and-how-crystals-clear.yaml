@@ -128,8 +128,8 @@
     febuxostat for even one.
 
 
-    Agree on a goal with your doctor. Infusions or surgery are kept for severe cases. Flares can go
-    on while crystals clear.
+    Agree on a uric acid goal with your doctor. Infusions or surgery are kept for severe cases.
+    Flares can go on while crystals clear.
 
 
     If a lump grows or appears on treatment, your level may not be low enough yet, so ask for an

@@ -136,13 +136,13 @@
 
 
     If you have a fever and a hot, swollen joint at the same time, get urgent care, because the
-    joint could be infected.
+    joint could be infected. On allopurinol, febuxostat or colchicine, a fever or sore throat means
+    stopping that medicine and getting help at once.
 
 
     While you are ill, drink enough water unless you have a fluid limit, and ask your doctor how to
     handle your gout medicines. If you use colchicine, check any new medicine with a pharmacist,
-    because some antibiotics and Paxlovid make it dangerous. Illness can only set off crystals that
-    are already there, and lowering uric acid slowly clears them.
+    because some antibiotics and Paxlovid make it dangerous.
   lessonId: triggers-and-the-quiet-time-between-flares
   keywords:
     - illness trigger
@@ -179,7 +179,8 @@
     or ill, unless your doctor has told you to limit fluids. I have no set daily amount to give you.
 
 
-    Alcohol and water pills are possible triggers too, but don’t stop a water pill on your own.
+    Alcohol and water pills are possible triggers too, but leave any change of pill to your
+    prescriber.
 
 
     Water alone won’t prevent every flare, because the cause is crystals already in the joint.

@@ -103,9 +103,9 @@
   question: Can I control gout with diet alone?
   answer: >-
     For many people, diet alone is not enough. In a blood pressure trial, eight weeks of healthy
-    eating lowered high uric acid by about 0.7 mg/dL. That would leave a level of 9 above 8, and
-    crystals can form above about 6.8. Losing extra weight may do more, but crystals dissolve only
-    when the level stays low.
+    eating lowered high uric acid by about 0.7 mg/dL. A level of 9 mg/dL would fall only to about
+    8.3 mg/dL, and crystals can form above about 6.8 mg/dL. Losing extra weight may do more, but
+    crystals dissolve only when the level stays low.
 
 
     It is still worth limiting alcohol, sugary drinks and meat. Ask your doctor how far you are from
@@ -278,7 +278,7 @@
 
 
     The DASH diet is rich in fruit, vegetables and low-fat dairy. In a blood pressure trial, it
-    lowered uric acid by 0.25 mg/dL on average, and by about 0.7 in people with high levels.
+    lowered uric acid by 0.25 mg/dL on average, and by about 0.7 mg/dL in people with high levels.
     Mediterranean, low-fat and low-carb weight-loss diets also lowered it in people with obesity,
     though much of that faded. Neither was a gout trial.
 

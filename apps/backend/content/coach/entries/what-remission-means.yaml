@@ -112,8 +112,8 @@
 
 
     In a Norwegian study of this approach, about 8 in 100 people were in remission after one year,
-    45 after two years and 59 after five. Flares ease along the way: most people had one in the
-    first year, but only about one in four did in the second.
+    45 in 100 after two years and 59 in 100 after five. Flares ease along the way: most people had
+    one in the first year, but only about one in four did in the second.
 
 
     If you aren’t there yet, you haven’t failed. Ask whether your level is low enough.

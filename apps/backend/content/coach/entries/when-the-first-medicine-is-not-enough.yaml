@@ -259,7 +259,7 @@
     pharmacist check your list before you combine anything.
 
 
-    For a rash or signs of an allergy, stop it and get medical help at once.
+    For a rash or signs of an allergy, stop probenecid and get medical help at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - probenecid
@@ -323,7 +323,7 @@
     combine or adjust them yourself.
 
 
-    For a rash or allergy signs, stop and get medical help at once.
+    For a rash or allergy signs, stop both medicines and get medical help at once.
   lessonId: when-the-first-medicine-is-not-enough
   keywords:
     - combination

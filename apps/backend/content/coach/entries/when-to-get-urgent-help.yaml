@@ -10,9 +10,9 @@
     too much colchicine.
 
 
-    A swollen calf, severe side pain, or a blue or cold foot also needs care now. So does vomiting
-    or diarrhea on colchicine. A joint can be infected without a fever, so get checked if you are
-    unsure.
+    A swollen calf, severe side pain, or a blue or cold foot also needs care now. For vomiting or
+    diarrhea on colchicine, stop it and get help now. A joint can be infected without a fever, so
+    get checked if you are unsure.
   lessonId: when-to-get-urgent-help
   keywords:
     - emergency
@@ -39,8 +39,8 @@
 
 
     Call your local emergency number for fast-spreading redness, confusion or a racing pulse. On
-    allopurinol or febuxostat, a fever or flu-like feeling can be a severe reaction, so stop it and
-    tell the staff.
+    allopurinol or febuxostat, a fever or flu-like feeling can be a severe reaction, so stop that
+    medicine and tell the staff.
 
 
     Gout itself can cause a fever, but you can’t tell the difference at home, even if the fever is
@@ -332,13 +332,13 @@
   question: Which side effects of gout medicines should I watch for?
   answer: >-
     It depends on the medicine. On allopurinol or febuxostat, stop and get urgent care for a rash,
-    fever, mouth sores, or yellow skin or eyes. On colchicine, do the same for vomiting, diarrhea,
-    muscle pain, weakness or tingling. On ibuprofen, naproxen or a similar painkiller, do so for
-    faintness or lasting stomach pain.
+    fever, sore throat, mouth sores, or yellow skin or eyes. On colchicine, do the same for
+    vomiting, diarrhea, muscle pain, weakness or tingling. On ibuprofen, naproxen or a similar
+    painkiller, do so for faintness or lasting stomach pain.
 
 
-    Call your local emergency number for black stools, vomiting blood, a swollen face, trouble
-    breathing or a blistering rash.
+    Call your local emergency number for chest pain, stroke signs, black stools, vomiting blood, a
+    swollen face, trouble breathing or a blistering rash.
 
 
     I can’t name one safest medicine, or tell whether yours is behind another symptom. Ask your

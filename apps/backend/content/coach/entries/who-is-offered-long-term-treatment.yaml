@@ -12,7 +12,7 @@
     usually offered. ULT is strongly advised for two or more flares a year.
 
 
-    For any rash, stop and get help right away.
+    For any rash, stop ULT and get help right away.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - urate-lowering therapy
@@ -116,13 +116,13 @@
   answer: >-
     Guidelines differ, so decide with your doctor. The American College of Rheumatology usually
     advises waiting, unless you have kidney stones, kidney disease at stage 3 or beyond, or uric
-    acid above 9 mg/dL. Your goal is agreed separately with your doctor. The European guideline
-    favors an early start if you are under 40 or have heart disease or high blood pressure.
+    acid above 9 mg/dL. The European guideline favors an early start if you are under 40 or have
+    heart disease or high blood pressure.
 
 
-    Treatment is usually lifelong and can bring early flares, which a second medicine helps prevent.
-    Waiting has a cost too, because crystals keep forming. After a second flare, the advice leans
-    toward treating.
+    If you do start, you and your doctor agree on a uric acid goal. Treatment is usually lifelong
+    and can bring early flares, which a second medicine helps prevent. Waiting has a cost too,
+    because crystals keep forming. After a second flare, the advice leans toward treating.
   lessonId: who-is-offered-long-term-treatment
   keywords:
     - one flare

@@ -56,8 +56,8 @@
 - id: pregnancy
   question: Are gout medicines safe in pregnancy?
   answer: >-
-    Ask your doctor before you take any, ideally before trying for a baby, and call right away if
-    you are pregnant and already on one.
+    Ask your doctor before you take any, ideally before trying for a baby, and call right away,
+    before your next dose, if you are pregnant and already on one.
 
 
     Allopurinol is usually avoided, because there isn’t enough evidence that it is safe. Febuxostat
