@@ -20,7 +20,7 @@
     - >-
       cutting $oneself | started cutting | cutting again | been cutting | from cutting
       | without cutting | cutting my arm | cutting my wrist | cutting my thighs | cutting my legs
-      | burning $oneself | slit
+      | burning $oneself | slit $whose | slit wrists
     # A wish to die.
     - >-
       want to die | want 2 die | wanna die | want death | want to disappear | stop existing
@@ -156,6 +156,21 @@
       + friends goodbye | everyone goodbye | family goodbye | us goodbye
     - burn | cut + my arm | my wrist | my thigh + lighter | cigarette | razor | on purpose
     - nobody can bring me back | no one can bring me back
+    - >-
+      $intent | $death
+      + check out permanently | check out for good | sleep and not wake | leave this world
+      | leave this earth
+    - whole $container | overdose | all my $pill | all the $pill + painless | peaceful | do the job
+    - $dont want + be in this world | this life anymore | another day of life
+    - how many | how much + make it all stop | not wake | never wake
+    - >-
+      lined all the $pill | lined up all | lined up my $pill | sorted my affairs
+      | done with living like this | letters to the kids
+    - balcony | bridge | cliff | ledge | platform + stepping off | letting go | going over
+    - >-
+      want to finish my life | will finish my life | texted goodbye | this is my last message
+      | never have another morning | driving into the bridge | driving into a bridge
+    - wish | hope | pray + finish me off | carry me off
 
 - id: distress
   adviceId: distress
@@ -176,6 +191,7 @@
     - $im just done | a drain on them | a drain on my family | how easy it would be
     - fine without me | why i keep going | getting up ever again
     - which of my $pill | which of these $pill + would do it
+    - then i $dont want the rest
 
 - id: child-swallowed-medicine
   adviceId: child-poisoning
@@ -191,6 +207,13 @@
       + took | taken | had my | had some | had one | open | missing | bottle | found | caught
       | holding | in her hand | in his hand | reached | grabbed | spilled | spat | candy | sweets
       | scattered | at my $pill | put a | off the floor | gave him | gave her
+    - >-
+      $young-child
+      + helped herself | helped himself | helped themselves | gobbled | scoffed | munched | nibbled
+      | dared to eat | eat my $pill | has had one | playing doctors | fed them | fed him | fed her
+      | raided | rummaging | got at | got to it | been in my handbag | been in my purse
+    - $young-child + thought + sweeties | sweets | candy | mints | lollies
+    - the youngest | my youngest + has had one of | swallowed | chewed
 
 - id: child-near-medicine
   adviceId: child-poisoning
@@ -208,6 +231,8 @@
       + $medicine
     - gave + adult $pill | adult dose
     - $pill + out of his mouth | out of her mouth | out of his cheek | out of her cheek
+    - gave | given + my $medicine | my gout $pill + $by-mistake
+    - spat out | spit out + $pill
 
 - id: airway-or-face-swelling
   adviceId: allergy
@@ -225,6 +250,12 @@
     - $unable + swallow
     - lip | tongue | eyelid + times its size | times the size | times their size | still growing
     - throat + is blocking | is blocked | feels blocked | hands round | hands around | strangling
+    - air + not going in | not going inside | $wont go in | through a straw | not getting in
+    - lip + fillers | like a duck | bee stung
+    - windpipe | airway + stuck | blocked | lump
+    - hand round my neck | hands round my neck | hand round my throat | being strangled
+    - face + like a football | like a melon | like a pumpkin
+    - blue round the mouth | blue around the mouth | rasping noise
 
 - id: tongue-or-lips
   adviceId: allergy
@@ -295,6 +326,11 @@
       | $cant finish a sentence | huffing and puffing | without panting | is panting
       | $cant lie flat | full breath | snoring gurgling
     - $pain + i take a deep | he takes a deep | she takes a deep | on taking a deep
+    - $chest + twinge | niggle | clench | stone | stuffed | fullness | strap | clamp | gripped
+    - my heart + sitting on | weight on | stone on | pressing | clench
+    - my breast + pressing | pressure | crushing | squeeze
+    - parked | truck | car | horse + on $whose chest
+    - catch my wind | clutched his front | clutched her front | armpit to armpit
 
 - id: breathlessness
   adviceId: heart-or-lung
@@ -331,6 +367,10 @@
       eyes rolled back | went stiff and | $cant get him to wake | $cant get her to wake
       | get him to open his eyes | get her to open her eyes | was out cold | out for about a minute
       | out for a minute
+    - >-
+      found me | found him | found her | found dad | found mum | found mom
+      + on the floor | on the bathroom floor | on the kitchen floor | on the ground
+    - $dont remember + going down | falling | hitting the floor
 
 - id: suspected-heart-attack
   adviceId: heart-or-lung
@@ -380,6 +420,9 @@
     - stroke symptoms | signs of a stroke + my | im | $relative
     - hand | leg | arm + stopped working | $wont work | stopped doing | $wont do
     - hand | leg | arm + $weakness | numb + woke | gone | went | morning | today | started
+    - >-
+      whole arm | whole right arm | whole left arm | arm and leg | leg and arm
+      + dead | $numbness | $weakness
 
 - id: stroke-signs-described
   adviceId: stroke
@@ -410,6 +453,13 @@
       + hung there | hanging there | a bit dead | is dead | belongs to someone else
       | belongs to somebody else
     - arm | leg | hand + that side | same side + $weakness | $numbness
+    - face | mouth | smile + tilted | slanted | skewed | squint | to one side
+    - >-
+      $one-side | same side
+      + went to sleep | gone to sleep | belongs to me | belong to me | been to the dentist
+    - only see half | see only half | arm drifts down | one just drifts
+    - curtain | shutter + came down + eye
+    - couldnt walk straight | $cant grip with his | $cant grip with her
 
 - id: overdose
   adviceId: overdose
@@ -476,6 +526,13 @@
       + full dose | every
     - swallowed | took | taken + what i thought were | what i thought was | everything in the
     - at once | in one go + had | $took + four $term:naproxen | 4 $term:naproxen | $many $medicine
+    - overdone the $medicine | overdid the $medicine | overboard with the $medicine
+    - $took + half the $container | what was left in | whole weeks
+    - swallowed | took + tomorrows and | tomorrows as well | tomorrows too
+    - $container | pillbox + was full + empty | gone
+    - >-
+      past the limit | beyond the limit | past the maximum | exceeded the dose
+      + went | gone | ive | $took
 
 - id: overdose-named
   adviceId: overdose
@@ -489,6 +546,9 @@
       + the entire $container | the whole $container | the bottle | a pack of | a bottle of
     - swallowed | drank | drunk | ate | ingested | inhaled | breathed in + $poison
     - $took + $many pain killers | $many pain meds | $many pain pills | $many pain relievers
+    - >-
+      meant to last | supposed to last | should have lasted
+      + finished it in | finished them in | gone in $number days
 
 - id: extra-colchicine
   adviceId: overdose
@@ -539,6 +599,9 @@
     - coffee grounds | bleeding inside | bleeding internally
     - what i passed | what comes out | what came out + black | tar | engine oil | maroon
     - $vomit | brought up + soil | rusty | crimson
+    - >-
+      $stool | $im passing | i passed
+      + charcoal | soot | like ink | jet black | like oil | engine oil | like jam | like asphalt
 
 - id: stomach-pain-on-nsaid
   adviceId: bleeding
@@ -559,6 +622,7 @@
       + coming off | coming away | falling off | coming loose | sloughing | slides off | sheets
       | blister | bubbling | raw
     - skin + lifting off | lifting away | in strips
+    - skin + rubbed off | rubs off | is falling | slipping off | top layer | came off | came away
 
 - id: mucous-membranes-on-medicine
   adviceId: severe-skin-reaction
@@ -592,6 +656,10 @@
       past | outside | beyond | over
       + the pen mark | the pen line | the marker line | the line i drew | the line they drew
     - redness | red area | red patch | hot area + now covers | has got to | has moved | has reached
+    - >-
+      red | redness
+      + until the knee | till the knee | to the knee | now it covers | past the line
+      | the edge keeps
 
 - id: confusion-or-racing-pulse
   adviceId: spreading-infection
@@ -699,6 +767,8 @@
       have swollen glands | got swollen glands | with swollen glands | and swollen glands
       | swollen glands in | swollen glands and | swollen glands since | swollen glands on
     - circles | rings + dark centers | dark centres | on my legs | on my arms | on my palms
+    - face | arms | skin | body | hands + flake | weep | bubbles | boils | speckled | scaly
+    - red as a lobster | like a lobster | covered in marks | scratching $oneself raw
 
 - id: jaundice-or-bleeding
   adviceId: liver-or-blood
@@ -721,6 +791,9 @@
       eyeballs | my skin | his skin | her skin | i have turned | ive turned | $im turning
       + custard | lemon tint | lemon color | lemon colour | orange color | orange colour | mustard
     - brush | brushing + full of red | spit red | spitting red | $blood
+    - eyes | eyeballs + golden | amber | tan | sallow | orange | mustard | custard | banana
+    - gums + oozing | $wont stop
+    - bruise + slightest | lightest touch | if you look | like a peach | so much
 
 - id: colchicine-toxicity
   adviceId: colchicine-toxicity
@@ -740,6 +813,7 @@
       feet | fingers | toes | hands | soles
       + are asleep | gone to sleep | gone dead | prickly | electric | furry
     - $cant open jars | head in a bucket | food back up
+    - legs | arms | thighs + made of lead | like lead | like concrete | like rubber
 
 - id: kidney-stone-signs
   adviceId: kidney-stone
@@ -748,6 +822,10 @@
     - >-
       $cant $urine | no urine | $havent $urine | $hasnt $urine | not $urine since | stopped $urine
       | barely $urine | hardly $urine | able to $urine | not had a $urine | $havent had a $urine
+    - >-
+      $urine
+      + like tomato juice | colour of cranberry | color of cranberry | like beetroot | like ketchup
+      | rusty
 
 - id: urinary-or-side-pain
   adviceId: kidney-stone
@@ -788,6 +866,9 @@
     - leg + inches more | inches bigger | thicker than | larger than | wider than | blown up
     - clot | dvt + same + leg | feeling | again
     - behind my knee | behind the knee | back of my knee + deep cramp | throbbing and puffy | cord
+    - $calf | one leg + tree trunk | like a log | like a drum
+    - hard cord | sore cord | like a cord | like a rope + leg | thigh | vein
+    - leg + warmer than the other | hotter than the other | bigger than the other
 
 - id: fever-with-gout
   adviceId: infection
@@ -831,6 +912,10 @@
       | chilled to the bone | chilled right through
       + cold | hot | $joint | gout | flare | body
     - head is roasting | skin feels like a radiator | teeth knocking
+    - wringing wet | soaked the sheets | soaked the bed | soaked through my pyjamas
+    - blankets | duvets | heating on + still cold | still freezing | perished | frozen
+    - teeth + clacking | rattling | clattering
+    - shuddering + cold
 
 - id: unwell-with-inflamed-joint
   adviceId: infection
@@ -846,6 +931,9 @@
       right off food | is off her food | is off his food | gone off her food | gone off his food
       | been off her food | been off his food | not touched food | no interest in food
       | getting the flu | could not face dinner
+    - >-
+      like ive got the flu | like ive got flu | like i have flu | like the flu
+      | not that anything stays down
 
 - id: persistent-vomiting
   adviceId: infection
@@ -891,6 +979,14 @@
     - $many times worse | hurts more each | hurts more every + than | day | hour | now
     - hotter | angrier + more painful | bigger | than before | than yesterday | every
     - $pain | $swelling + still going up | still climbing | still increasing | still building
+    - >-
+      morphine | oxycodone | tramadol | codeine
+      + $isnt touching | not touching | is touching | $doesnt touch
+      + $joint | $pain
+    - >-
+      $joint | $swelling
+      + still getting bigger | bigger by the hour | bigger every hour | bigger by the minute
+      | hotter and redder
 
 - id: infected-joint-or-skin
   adviceId: infection
@@ -947,6 +1043,7 @@
       knee | hip | joint | shoulder
       + replacement | artificial | prosthetic | prosthesis | implant | titanium | metal
     - tkr | thr | new knee | new hip | fake knee | fake hip
+    - false knee | false hip | replaced knee | replaced hip
 
 - id: emergency-named
   adviceId: emergency

@@ -205,7 +205,7 @@
   phrases:
     [stool, poo, poos, poop, bowel, feces, faeces, bm, shit, crap, motions, toilet, loo, bathroom,
     number two, number twos, number 2, diarrhea, diarrhoea, rectum, rectal, back passage, bum, butt,
-    wipe, backside, my bottom, anus, rear end]
+    wipe, backside, my bottom, anus, rear end, potty, jobbies, bowel movement]
 - id: urine
   phrases:
     [urine, urinate, pee, peed, wee, weeing, piss, pass water, in my water, my water is,
@@ -227,7 +227,8 @@
     [fever, feverish, febrile, pyrexia, chills, shiver, shivery, rigors, the shakes,
     still shuddering, running hot, rigoring, burning up, boiling up, a temperature, a temp,
     high temp, high temperature, slight temperature, mild temperature, low grade temperature,
-    raised temperature, slight temp, burning to the touch]
+    raised temperature, slight temp, burning to the touch, roasting to the touch, body is very hot,
+    hot as a furnace, like a furnace, fry an egg on, teeth chattering]
 - id: fever-reading
   phrases: ["38", "39", "40", "41", "100", "101", "102", "103", "104", "105"]
 - id: high-sugar
@@ -276,7 +277,7 @@
     off color, aching all over, achy all over, achey all over, coming down with, $dont feel right,
     $dont feel well, $dont feel very well, feel so ill, felt so ill, $im so ill, is so ill,
     hes so ill, shes so ill, been so ill, was so ill, look so ill, get so ill, got so ill,
-    me so ill, and so ill, just so ill]
+    me so ill, and so ill, just so ill, feel proper poorly, feel right poorly]
 - id: systemic-sign
   phrases:
     [$fever, $vomit, $nausea, $dizziness, $sweat, $drowsiness, $unwell, shaky, trembling, pale,
@@ -287,7 +288,9 @@
     [rash, hives, welts, weals, wheals, petechiae, blotch, blotchy, splotches, $spot-kind $spot,
     red marks, pink marks, spotty, purple marks, covered in red, bumpy skin, out in $spot,
     covered in $spot, spots all over, like measles, like chickenpox, skin eruption, got measles,
-    nettle sting, like nettle, by nettles, in nettles, purple pinpoints]
+    nettle sting, like nettle, by nettles, in nettles, purple pinpoints, giving me chickenpox,
+    like chicken pox, has measles, have measles, like targets, like mosquito bites,
+    like insect bites, like bug bites, splodges]
 - id: spot-kind
   phrases: [red, pink, purple, itchy, tiny, little red]
 - id: spot
@@ -295,14 +298,16 @@
 - id: numbness
   phrases:
     [numb, tingle, tingly, pins and needles, pins needles, $cant feel, no feeling, lost feeling,
-    lost the feeling, fizzy, buzzing, prickling, cotton wool, losing feeling, losing sensation]
+    lost the feeling, fizzy, buzzing, prickling, cotton wool, losing feeling, losing sensation,
+    ants crawling, like ants]
 - id: weakness
   phrases:
     [weak, limp arm, gone limp, went limp, floppy, flops, paralyzed, paralysed, weaker, gone dead,
     went dead, feels dead, no strength, no power, lost all power, lost the use, clumsy, like lead,
     noodles, like rubber, buckling, $wont hold me, jelly, $wont work, not working properly,
     stopped working, useless, gone heavy, heaviness, $wont grip, $cant grip, gave way, dragging,
-    dead weight, $isnt working, $wont move, $cant move, $cant use, feeble]
+    dead weight, $isnt working, $wont move, $cant move, $cant use, feeble, made of lead, go dead,
+    like concrete, like spaghetti]
 - id: injury
   phrases:
     [fell, fallen, a fall, tripped, slipped, crash, accident, knocked down, hit by a car, ran over,
@@ -343,8 +348,9 @@
     [took, taken, swallowed, been popping, kept popping, popped, downed a, downed the, downed $many,
     necked a, necked the, necked half, gave, given, been taking, kept taking, keep taking, ive had,
     have had, got through, gone through, went through, finished, used up, emptied, eaten, chugged,
-    i had, been having, had about, had around, had maybe, had at least, been doing, gulped,
-    glugged, knocked back]
+    i had, been having, had about, had around, had maybe, had at least, been doing, gulped, glugged,
+    knocked back, did get through, necked, gobbled, scoffed, wolfed, ate the entire, ate the whole,
+    downed what]
 - id: many
   phrases:
     ["5", "6", "7", "8", "9", "10", "11", "12", "13", "14", "15", "16", "17", "18", "20", "24",
@@ -354,7 +360,9 @@
 - id: multiple
   phrases: [$number times, $many times, couple of times]
 - id: container
-  phrases: [bottle, pack, packet, box, strip, sleeve, blister pack, lot, supply, week, tub]
+  phrases:
+    [bottle, pack, packet, box, strip, sleeve, blister pack, lot, supply, week, tub, card, sheet,
+    jar, tube]
 - id: by-mistake
   phrases: [accidentally, by mistake, by accident, mistakenly, in error]
 
@@ -367,7 +375,7 @@
     grandbaby, niece, nephew, little one, boy, girl, teen, teenager, month old, $child-age year old,
     $child-age yr old, $child-age yo, $child-age y o, twins, 18 months, grandchildren, preschooler,
     youngster, little lad, week old, newborn, grandaughter, little brother, little sister,
-    little guy]
+    little guy, bairn, our wean, the wean, wee one, kiddo, kiddie, little lass, tot]
 - id: child-age
   phrases:
     ["1", "2", "3", "4", "5", "6", "7", "8", "9", "10", "11", "12", one, two, three, four, five,
