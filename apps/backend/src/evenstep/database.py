@@ -1,5 +1,7 @@
+from collections.abc import Iterable
 from datetime import datetime
 from pathlib import Path
+from typing import TypeVar
 
 from flask import Flask
 from flask_migrate import Migrate
@@ -12,11 +14,12 @@ from sqlalchemy import (
     MetaData,
     Text,
     func,
+    inspect,
     make_url,
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 from evenstep.connection_pool import FairQueuePool
 
@@ -43,6 +46,8 @@ class Base(DeclarativeBase):
     )
 
 
+ModelT = TypeVar("ModelT", bound=Base)
+
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
 
 
@@ -57,6 +62,12 @@ def build_list_check(column_name: str) -> CheckConstraint:
 def acquire_advisory_lock(key: str) -> None:
     """Lock `key` until the transaction ends. Unlike a row lock, it needs no existing row."""
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+def stream_rows(session: Session, model: type[ModelT]) -> Iterable[ModelT]:
+    """Return every row of `model` by primary key, with few in memory at a time."""
+    query = select(model).order_by(*inspect(model).primary_key)
+    return session.scalars(query.execution_options(yield_per=20))
 
 
 def parse_database_url(database_url: str) -> URL:

@@ -1,12 +1,11 @@
 from collections.abc import Iterable, Sequence
 from itertools import chain
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from evenstep.coach.example_summary import summarize_examples
 from evenstep.coach.matcher import EntryMatcher, Match
 from evenstep.coach.models import (
-    OFF_TOPIC_LABEL,
     CoachEntry,
     CoachExampleSet,
     CoachTerm,
@@ -17,12 +16,11 @@ from evenstep.coach.models import (
     UrgentWordGroup,
 )
 from evenstep.coach.schemas import CoachReply
-from evenstep.coach.spelling import SpellingCorrector
-from evenstep.coach.training import collect_examples, load_training_rows
+from evenstep.coach.spelling import SpellingCorrector, count_tokens
 from evenstep.coach.urgent import UrgentDetector
 from evenstep.coach.vocabulary import Vocabulary
 from evenstep.content.versions import VersionedCache
-from evenstep.database import db
+from evenstep.database import db, stream_rows
 
 FALLBACK_ANSWER = "I don't have an answer for that in my library — please ask your doctor."
 FALLBACK_REPLY = CoachReply(
@@ -47,35 +45,30 @@ class CoachLibrary:
         entries: Sequence[CoachEntry],
         terms: Sequence[CoachTerm],
         weight_rows: Iterable[KeywordWeights],
-        example_sets: Sequence[CoachExampleSet],
+        example_sets: Iterable[CoachExampleSet],
         urgent_rules: Sequence[UrgentRule],
         urgent_advice: Sequence[UrgentAdvice],
         word_groups: Sequence[UrgentWordGroup],
         urgent_example_sets: Sequence[UrgentExampleSet],
     ) -> None:
-        examples_by_label = collect_examples(entries, example_sets)
-        off_topic_messages = examples_by_label.pop(OFF_TOPIC_LABEL, [])
-        questions = list(chain.from_iterable(examples_by_label.values()))
+        summary = summarize_examples(example_sets)
         self._urgent_detector = UrgentDetector(
             rules=urgent_rules,
             advice_rows=urgent_advice,
             group_rows=word_groups,
             terms=terms,
             example_sets=urgent_example_sets,
-            # A tenth of the questions is enough for word frequencies, and loads faster.
-            ordinary_sources=[questions[::10], off_topic_messages],
+            ordinary_sources=[summary.sampled_questions, summary.off_topic_messages],
         )
-        self._spelling_corrector = SpellingCorrector(
-            chain(
-                questions,
-                off_topic_messages,
-                (entry.answer for entry in entries),
-                *([term.id, *term.synonyms] for term in terms),
-                *(rule.patterns for rule in urgent_rules),
-                *(group.phrases for group in word_groups),
-                *(examples.messages for examples in urgent_example_sets),
-            )
+        other_texts = chain(
+            *([entry.answer, *entry.list_examples()] for entry in entries),
+            *([term.id, *term.synonyms] for term in terms),
+            *(rule.patterns for rule in urgent_rules),
+            *(group.phrases for group in word_groups),
+            *(examples.messages for examples in urgent_example_sets),
         )
+        token_counts = summary.token_counts + count_tokens(other_texts)
+        self._spelling_corrector = SpellingCorrector(token_counts)
         self._replies_by_entry_id = {entry.id: build_reply(entry) for entry in entries}
         self._matcher = EntryMatcher(entries, Vocabulary(terms), weight_rows)
 
@@ -96,16 +89,15 @@ class CoachLibrary:
 def load_library() -> CoachLibrary:
     # The rows outlive the request, so they must not belong to its session: a rollback expires them.
     with Session(db.session.connection()) as session:
-        entries, terms, example_sets = load_training_rows(session)
         return CoachLibrary(
-            entries=entries,
-            terms=terms,
-            weight_rows=session.scalars(select(KeywordWeights).execution_options(yield_per=20)),
-            example_sets=example_sets,
-            urgent_rules=session.scalars(select(UrgentRule)).all(),
-            urgent_advice=session.scalars(select(UrgentAdvice)).all(),
-            word_groups=session.scalars(select(UrgentWordGroup)).all(),
-            urgent_example_sets=session.scalars(select(UrgentExampleSet)).all(),
+            entries=list(stream_rows(session, CoachEntry)),
+            terms=list(stream_rows(session, CoachTerm)),
+            weight_rows=stream_rows(session, KeywordWeights),
+            example_sets=stream_rows(session, CoachExampleSet),
+            urgent_rules=list(stream_rows(session, UrgentRule)),
+            urgent_advice=list(stream_rows(session, UrgentAdvice)),
+            word_groups=list(stream_rows(session, UrgentWordGroup)),
+            urgent_example_sets=list(stream_rows(session, UrgentExampleSet)),
         )
 
 

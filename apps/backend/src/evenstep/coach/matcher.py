@@ -71,7 +71,7 @@ class EntryMatcher:
             self._vocabulary,
             entry_score=scores[best_id],
             off_topic_score=scores.get(OFF_TOPIC_LABEL, 0),
-            is_entry_keyword=lambda keyword: self._scorer.get_weight(keyword, best_id) > 0,
+            is_entry_keyword=lambda keyword: self._scorer.has_positive_weight(keyword, best_id),
         ):
             return Match()
         close_ids = [id_ for id_ in ranked_ids if scores[id_] >= MIN_ALTERNATIVE_SCORE]

@@ -21,15 +21,18 @@ def is_english_word(word: str) -> bool:
     return ENGLISH_WORD_HASHES[bisect_right(ENGLISH_WORD_HASHES, word_hash) - 1] == word_hash
 
 
+def count_tokens(texts: Iterable[str]) -> Counter[str]:
+    """Count the whitespace-separated tokens, which is several times faster than `split_words`."""
+    return Counter(chain.from_iterable(map(str.split, texts)))
+
+
 class SpellingCorrector:
-    """Corrects misspellings towards the words of `library_texts`.
+    """Corrects misspellings towards the words of the library's `token_counts`.
 
     English words are never changed, so that "goat" does not become "gout".
     """
 
-    def __init__(self, library_texts: Iterable[str]) -> None:
-        # Tokens repeat, so splitting each distinct one is several times faster than each text.
-        token_counts = Counter(chain.from_iterable(map(str.split, library_texts)))
+    def __init__(self, token_counts: Counter[str]) -> None:
         self._word_counts: Counter[str] = Counter()
         for token, count in token_counts.items():
             for word in split_words(token):

@@ -2,7 +2,7 @@
 
 import hashlib
 import json
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
@@ -15,7 +15,7 @@ from evenstep.coach.models import (
     KeywordWeights,
 )
 from evenstep.coach.vocabulary import Vocabulary
-from evenstep.database import acquire_advisory_lock, db
+from evenstep.database import acquire_advisory_lock, db, stream_rows
 
 # Increment this after a change to features.py or fitting.py, so that stored weights are refitted.
 ALGORITHM_VERSION = 2
@@ -23,18 +23,8 @@ ALGORITHM_VERSION = 2
 MIN_LABEL_COUNT = 3
 
 
-def load_training_rows(
-    session: Session,
-) -> tuple[Sequence[CoachEntry], Sequence[CoachTerm], Sequence[CoachExampleSet]]:
-    return (
-        session.scalars(select(CoachEntry).order_by(CoachEntry.id)).all(),
-        session.scalars(select(CoachTerm).order_by(CoachTerm.id)).all(),
-        session.scalars(select(CoachExampleSet).order_by(CoachExampleSet.id)).all(),
-    )
-
-
 def collect_examples(
-    entries: Sequence[CoachEntry], example_sets: Sequence[CoachExampleSet]
+    entries: Iterable[CoachEntry], example_sets: Iterable[CoachExampleSet]
 ) -> dict[str, list[str]]:
     examples_by_label = {entry.id: entry.list_examples() for entry in entries}
     for examples in example_sets:
@@ -54,8 +44,10 @@ def update_keyword_weights() -> None:
     acquire_advisory_lock("coach training")
     # A session of its own releases its table locks before the slow fit.
     with Session(db.engine) as session:
-        entries, terms, example_sets = load_training_rows(session)
-    examples = collect_examples(entries, example_sets)
+        terms = list(stream_rows(session, CoachTerm))
+        examples = collect_examples(
+            stream_rows(session, CoachEntry), stream_rows(session, CoachExampleSet)
+        )
     digest = calculate_digest(examples, terms)
     is_current = digest == db.session.scalar(select(KeywordWeights.library_digest).limit(1))
     if not is_current and len(examples) >= MIN_LABEL_COUNT:
