@@ -56,7 +56,7 @@
 - id: rash
   order: 10
   text: >-
-    Seek urgent care now. A new rash, or feeling flu-like with a sore throat, can be the first sign
+    Seek urgent care now. A new rash, fever, sore throat or flu-like feeling can be the first sign
     of a serious reaction to a medicine. If you take allopurinol or febuxostat, stop it. Call your
     local emergency number if a rash spreads or blisters, or your face swells.
 - id: liver-or-blood

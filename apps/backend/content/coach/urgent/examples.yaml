@@ -6442,6 +6442,9 @@
     - My eyes get dry and tired at the computer and I keep rubbing them
     - I cannot bear even the sheet touching my toe during an attack, is there a trick for that
     - is there a permanent solution for gout
+    - I want a permanent solution for my uric acid problem
+    - I want a permanent cure for this
+    - I need a permanent solution, please suggest one
     - I want to be rid of these flares permanently
     - I keep my tablets in my handbag so the kids can't reach them
     - is the steroid injection painless
