@@ -180,6 +180,7 @@
       | want to give up | $dont want to go on | $dont want to carry on | had it with living
       | engine on | not exist | my death | your death | my time to go | if i died | goodbye forever
       | final goodbye | final good bye | the rope | access to knives
+    - hate my life | hate your life | hate this life | hate being alive
     - only thing | only reason + keeping me | stopping me | $im still here | $im alive | still alive
     - will | would + kill me | be lethal | be fatal
     - dose | my $pill | whole $container + lethal | fatal | to die
@@ -195,7 +196,9 @@
 
 - id: child-swallowed-medicine
   adviceId: child-poisoning
-  context: $medicine | $poison | bottle | packet | pack | pillbox | organizer | organiser
+  context: >-
+    $medicine | $poison | bottle | packet | pack | pillbox | organizer | organiser | nicotine
+    | nicorette | lozenge | vitamin | supplement | gummies | cabinet
   patterns:
     - >-
       $child
@@ -229,6 +232,9 @@
       swallowed | ate | took | has taken
       + some of my | one of my | $number of my | a strip of my
       + $medicine
+    - >-
+      he swallowed | she swallowed | he ate one | she ate one | he ate the | she ate the
+      | he ate them | she ate them | he chewed one | she chewed one
     - gave + adult $pill | adult dose
     - $pill + out of his mouth | out of her mouth | out of his cheek | out of her cheek
     - gave | given + my $medicine | my gout $pill + $by-mistake
@@ -792,6 +798,7 @@
       + custard | lemon tint | lemon color | lemon colour | orange color | orange colour | mustard
     - brush | brushing + full of red | spit red | spitting red | $blood
     - eyes | eyeballs + golden | amber | tan | sallow | orange | mustard | custard | banana
+    - bruise + mystery | mysterious | no idea why | no idea how | not sure why | not sure how
     - gums + oozing | $wont stop
     - bruise + slightest | lightest touch | if you look | like a peach | so much
 
@@ -1000,6 +1007,7 @@
       $joint
       + turning black | turned black | gone black | going black | blacker | is black | are black
       | turned dark | turning dark | gone blue | turning blue | purple and cold | cold and purple
+      | turning bluish | gone bluish | bluish black
       | cold and blue | cold and pale | cold and numb | white and cold | gone cold | ice cold
       | blackened | dusky | rotten | black at | ulcer | $wont heal | not healing
     - >-

@@ -175,7 +175,8 @@
 - id: unable
   phrases:
     [cant, cannot, can not, couldnt, unable, not able, trouble, difficult, difficulty, hard to,
-    harder to, hard time, hardly, barely, struggle, fighting]
+    harder to, hard time, hardly, barely, struggle, fighting, not being able, not been able,
+    could not, wasnt able, inability]
 - id: suspecting
   phrases:
     [$im having, am having, i having, hes having, shes having, is having, he having, she having,
