@@ -30,7 +30,7 @@ def find_advice_id(message):
         ("I have not been able to breathe well since lunch", "heart-or-lung"),
         ("my toddler climbed up and ate a nicotine lozenge", "child-poisoning"),
         ("My 3 year old found my bag. She ate one before I saw.", "child-poisoning"),
-        ("I hate my life", "distress"),
+        ("what do you do when you hate your life", "distress"),
         ("there's blood whenever I clean my teeth", "liver-or-blood"),
         ("my lips are puffy and my throat feels tight", "allergy"),
         ("took 12 colchicine since last night but feel fine", "overdose"),

@@ -180,7 +180,7 @@
       | want to give up | $dont want to go on | $dont want to carry on | had it with living
       | engine on | not exist | my death | your death | my time to go | if i died | goodbye forever
       | final goodbye | final good bye | the rope | access to knives
-    - hate my life | hate your life | hate this life | hate being alive
+    - hate your life | hate this life
     - only thing | only reason + keeping me | stopping me | $im still here | $im alive | still alive
     - will | would + kill me | be lethal | be fatal
     - dose | my $pill | whole $container + lethal | fatal | to die
